@@ -1,0 +1,63 @@
+# The server's direct dependencies. docs/development.md says how to lock them again.
+channels:
+  - conda-forge
+platforms:
+  - linux-64
+dependencies:
+  - python=3.12
+  # HTTP and Socket.IO
+  - flask
+  - flask-compress
+  - flask-cors
+  - flask-jwt-extended
+  - flask-socketio
+  - simple-websocket
+  - gevent
+  - gunicorn
+  - apispec
+  - pydantic>=2
+  - pydantic-settings
+  # Database and jobs
+  - flask-migrate
+  - flask-sqlalchemy
+  - sqlalchemy>=2
+  - psycopg
+  - celery
+  - redis-py<6.5 # The range that kombu declares.
+  # Rasters and geometry
+  - numpy
+  - scipy
+  - rasterio
+  - libgdal-jp2openjpeg # Sentinel-2 bands are JPEG 2000.
+  - sqlite>=3.45 # The solver otherwise selects a version with which rasterio fails to import.
+  - shapely
+  - pyproj
+  # Language and speech
+  - anyascii
+  - babel
+  - onnxruntime=*=*cpu*
+  - pyicu
+  - rapidfuzz
+  - scikit-learn
+  # Other
+  - cryptography
+  - phonenumbers
+  - prometheus_client
+  - python-dateutil
+  - pyyaml
+  - requests
+  - structlog
+  - tenacity
+  # Tests and checks
+  - aiosmtpd
+  - hypothesis
+  - mypy
+  - pytest
+  - pytest-xdist
+  - responses
+  - ruff
+  - time-machine
+  - types-python-dateutil
+  - types-pyyaml
+  - types-requests
+  - websocket-client
