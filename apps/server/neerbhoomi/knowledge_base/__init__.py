@@ -1,0 +1,1 @@
+"""Crop facts, crop problems, schemes and support prices, as validated data files."""

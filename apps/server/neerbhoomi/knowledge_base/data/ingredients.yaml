@@ -1,0 +1,3 @@
+- {code: propiconazole, kind: fungicide, name: {en: propiconazole, hi: प्रोपिकोनाज़ोल, ta: புரோபிகோனசோல்}}
+- {code: clodinafop, kind: herbicide, name: {en: clodinafop, hi: क्लोडिनाफॉप, ta: குளோடினாஃபாப்}}
+- {code: urea, kind: nutrient, name: {en: urea, hi: यूरिया, ta: யூரியா}}

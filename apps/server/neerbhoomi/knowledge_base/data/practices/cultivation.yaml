@@ -1,0 +1,5 @@
+- {code: seed_trichoderma, text: {en: Coat the seed with Trichoderma as its label says., hi: बीज को लेबल के अनुसार ट्राइकोडर्मा से उपचारित करें।, ta: லேபிளில் உள்ளபடி டிரைக்கோடெர்மாவால் விதை நேர்த்தி செய்யுங்கள்.}}
+- {code: grow_tillers, text: {en: Top-dress urea on moist soil., hi: नम मिट्टी में यूरिया डालें।, ta: ஈர மண்ணில் யூரியா மேலுரம் இடுங்கள்.}}
+- {code: weed_wheat, text: {en: Hoe once 30 days after sowing., hi: बुवाई के 30 दिन बाद गुड़ाई करें।, ta: விதைத்த 30 நாளில் களை எடுங்கள்.}}
+- {code: store_grain, text: {en: Dry the grain well before storing., hi: दाना अच्छी तरह सुखाकर रखें।, ta: தானியத்தை நன்கு காயவைத்துச் சேமியுங்கள்.}}
+- {code: limit_nitrogen, text: {en: Hold back extra urea., hi: ज़्यादा यूरिया न डालें।, ta: அதிக யூரியா இட வேண்டாம்.}}

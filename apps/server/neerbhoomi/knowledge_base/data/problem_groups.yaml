@@ -1,0 +1,2 @@
+- {code: fungus, kind: disease, name: {en: fungus, hi: फफूंद, ta: பூஞ்சை}, advice: {en: Remove diseased leaves., hi: रोगी पत्तियां हटा दें।, ta: நோயுற்ற இலைகளை அகற்றுங்கள்.}, sources: [model_written]}
+- {code: deficiency, kind: deficiency, name: {en: nutrient deficiency, hi: पोषक तत्व की कमी, ta: சத்துக் குறைபாடு}, advice: {en: Have the soil tested., hi: मिट्टी की जांच कराएं।, ta: மண் பரிசோதனை செய்யுங்கள்.}, sources: [model_written]}

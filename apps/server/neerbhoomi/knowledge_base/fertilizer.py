@@ -1,0 +1,119 @@
+"""Converts a nutrient schedule into urea, DAP and potash (MOP) for one field."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, timedelta
+
+from neerbhoomi.knowledge_base.models.crops import CropGuide, NutrientSplit
+
+UREA_N_FRACTION = 0.46
+DAP_N_FRACTION = 0.18
+DAP_P2O5_FRACTION = 0.46
+POTASH_K2O_FRACTION = 0.60
+UREA_BAG_KG = 45
+DAP_BAG_KG = 50
+POTASH_BAG_KG = 50
+GRAMS_PER_KG = 1000
+# A split is still worth applying this long after its date.
+GRACE_PERIOD = timedelta(days=10)
+# With the grace period, a yearly split stays due until about the end of its month.
+YEARLY_SPLIT_DAY_OF_MONTH = 20
+
+
+@dataclass(frozen=True)
+class FertilizerAmounts:
+    urea_kg: float
+    dap_kg: float
+    potash_kg: float
+
+    @property
+    def urea_bags(self) -> float:
+        return self.urea_kg / UREA_BAG_KG
+
+    @property
+    def dap_bags(self) -> float:
+        return self.dap_kg / DAP_BAG_KG
+
+    @property
+    def potash_bags(self) -> float:
+        return self.potash_kg / POTASH_BAG_KG
+
+
+@dataclass(frozen=True)
+class FertilizerApplication:
+    split: NutrientSplit
+    amounts: FertilizerAmounts
+
+
+@dataclass(frozen=True)
+class DueApplication:
+    """`due_date` is at most GRACE_PERIOD in the past."""
+
+    application: FertilizerApplication
+    due_date: date
+
+
+def compute_applications(
+    crop: CropGuide, area_hectares: float, plant_count: float | None = None
+) -> list[FertilizerApplication]:
+    """Return the products for each split of crop on area_hectares.
+
+    DAP supplies all P2O5. Its nitrogen is subtracted from the urea of the same split, and any
+    surplus from later splits. plant_count applies to per-plant schedules only, and defaults to
+    the crop's lowest recommended density.
+    """
+    if area_hectares <= 0:
+        raise ValueError(f"area_hectares must be positive, got {area_hectares}")
+    if plant_count is not None and plant_count <= 0:
+        raise ValueError(f"plant_count must be positive, got {plant_count}")
+    scale = area_hectares
+    if crop.nutrients.unit == "g_per_plant":
+        scale = (
+            plant_count or crop.seed_rate.per_hectare.minimum * area_hectares
+        ) / GRAMS_PER_KG
+
+    applications = []
+    nitrogen_credit_kg = 0.0
+    for split in crop.nutrients.splits:
+        dap_kg = split.p2o5 * scale / DAP_P2O5_FRACTION
+        nitrogen_balance_kg = (
+            split.n * scale - dap_kg * DAP_N_FRACTION - nitrogen_credit_kg
+        )
+        nitrogen_credit_kg = max(0.0, -nitrogen_balance_kg)
+        amounts = FertilizerAmounts(
+            urea_kg=max(0.0, nitrogen_balance_kg) / UREA_N_FRACTION,
+            dap_kg=dap_kg,
+            potash_kg=split.k2o * scale / POTASH_K2O_FRACTION,
+        )
+        applications.append(FertilizerApplication(split, amounts))
+    return applications
+
+
+def sum_applications(
+    applications: Sequence[FertilizerApplication],
+) -> FertilizerAmounts:
+    return FertilizerAmounts(
+        urea_kg=sum(application.amounts.urea_kg for application in applications),
+        dap_kg=sum(application.amounts.dap_kg for application in applications),
+        potash_kg=sum(application.amounts.potash_kg for application in applications),
+    )
+
+
+def find_next_application(
+    applications: Sequence[FertilizerApplication], sowing_date: date, today: date
+) -> DueApplication | None:
+    """Return the application that is due now or next, or None after the season's last one."""
+    pending_applications = [
+        DueApplication(application, due_date)
+        for application in applications
+        for due_date in _list_due_dates(application.split, sowing_date, today)
+        if due_date >= today - GRACE_PERIOD
+    ]
+    return min(pending_applications, key=lambda pending: pending.due_date, default=None)
+
+
+def _list_due_dates(split: NutrientSplit, sowing_date: date, today: date) -> list[date]:
+    if split.month is None:
+        return [sowing_date + timedelta(days=split.day or 0)]
+    years = (today.year, today.year + 1)
+    return [date(year, split.month, YEARLY_SPLIT_DAY_OF_MONTH) for year in years]

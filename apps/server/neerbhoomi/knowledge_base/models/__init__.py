@@ -1,0 +1,1 @@
+"""Pydantic models of the files in the data directory."""

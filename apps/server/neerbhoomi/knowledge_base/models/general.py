@@ -1,0 +1,51 @@
+"""Schemes, support prices and topics that concern no single crop."""
+
+from typing import Annotated, Literal
+
+from neerbhoomi.knowledge_base.models.base import (
+    Code,
+    KnowledgeModel,
+    LocalizedText,
+    SourceReferences,
+    Term,
+)
+from pydantic import Field, PositiveInt
+
+
+class SchemeQuestion(Term):
+    """A frequent question about one scheme, such as PM-KISAN's e-KYC."""
+
+    answer: LocalizedText
+
+
+class Scheme(Term):
+    benefit: LocalizedText
+    eligibility: LocalizedText
+    application: LocalizedText
+    contact: LocalizedText
+    phone: Annotated[str, Field(pattern=r"^\d[\d-]+\d$")]
+    website: Annotated[str, Field(pattern=r"^https://")] | None = None
+    questions: tuple[SchemeQuestion, ...] = ()
+    sources: SourceReferences
+
+
+class SupportPrice(KnowledgeModel):
+    """A minimum support price, or for `season` "sugar" the fair and remunerative price."""
+
+    crop_code: Code
+    season: Literal["kharif", "rabi", "sugar", "copra"]
+    marketing_year: Annotated[str, Field(pattern=r"^20\d\d(-\d\d)?$")]
+    rupees_per_quintal: PositiveInt
+    grade: LocalizedText | None = None
+    sources: SourceReferences
+
+
+class Topic(Term):
+    """`summary` is spoken, in at most two sentences; `details` are the lines of the card."""
+
+    category: Literal[
+        "weather", "fertilizer", "pest", "weed", "irrigation", "sowing", "harvest"
+    ]
+    summary: LocalizedText
+    details: tuple[LocalizedText, ...] = ()
+    sources: SourceReferences

@@ -1,0 +1,107 @@
+"""Active ingredients, their doses and the evidence that a dose requires."""
+
+from typing import Annotated, Literal, Self
+
+from neerbhoomi.knowledge_base.models.base import (
+    MODEL_WRITTEN_SOURCE_CODE,
+    Code,
+    KnowledgeModel,
+    NonEmptyString,
+    Range,
+    SourceReference,
+    SourceReferences,
+    Term,
+    build_reference_validator,
+)
+from pydantic import model_validator
+
+MINIMUM_DOSE_PUBLISHER_COUNT = 2
+
+IngredientKind = Literal[
+    "insecticide",
+    "fungicide",
+    "herbicide",
+    "rodenticide",
+    "biological",
+    "hormone",
+    "nutrient",
+]
+ApplicationMethod = Literal[
+    "spray",
+    "seed_treatment",
+    "drench",
+    "soil",
+    "bait",
+    "pre_emergence",
+    "post_emergence",
+]
+DoseUnit = Literal[
+    "ml_per_litre", "g_per_litre", "ml_per_hectare", "g_per_hectare", "kg_per_hectare"
+]
+
+
+class Ingredient(Term):
+    kind: IngredientKind
+
+
+class BannedPesticide(Term):
+    """A pesticide that is not legal on any crop, or only not on `crop_codes` if given."""
+
+    status: Literal["banned", "withdrawn", "refused", "restricted"]
+    crop_codes: tuple[Code, ...] = ()
+    sources: SourceReferences
+
+
+class DoseEvidence(KnowledgeModel):
+    """The amount that `source` states, converted to the unit of the dose."""
+
+    source: SourceReference
+    amount: Range
+
+
+class Dose(KnowledgeModel):
+    """An amount of the product as sold (`formulation`), not of its active ingredient."""
+
+    amount: Range
+    unit: DoseUnit
+    formulation: NonEmptyString | None = None
+    evidence: tuple[DoseEvidence, ...] = ()
+
+    @model_validator(mode="after")
+    def validate_agreement(self) -> Self:
+        for item in self.evidence:
+            if not item.amount.contains_range(self.amount):
+                raise ValueError(
+                    f"amount ({self.amount}) is outside that of {item.source.code} ({item.amount})"
+                )
+        return self
+
+
+class Remedy(KnowledgeModel):
+    """A product to apply. Without `dose`, the answer refers to the product's label.
+
+    Empty `crop_codes` means every crop of the problem.
+    """
+
+    ingredient: Annotated[Ingredient, build_reference_validator("ingredients")]
+    method: ApplicationMethod = "spray"
+    dose: Dose | None = None
+    crop_codes: tuple[Code, ...] = ()
+
+    @model_validator(mode="after")
+    def validate_pesticide_dose(self) -> Self:
+        if self.dose is None or self.ingredient.kind == "nutrient":
+            return self
+        publishers = {
+            item.source.publisher
+            for item in self.dose.evidence
+            if item.source.code != MODEL_WRITTEN_SOURCE_CODE
+        }
+        if len(publishers) < MINIMUM_DOSE_PUBLISHER_COUNT:
+            raise ValueError(
+                f"dose of {self.ingredient.code} has evidence from {len(publishers)} publishers, "
+                f"expected at least {MINIMUM_DOSE_PUBLISHER_COUNT}"
+            )
+        if self.dose.formulation is None:
+            raise ValueError(f"dose of {self.ingredient.code} has no formulation")
+        return self
