@@ -1,0 +1,66 @@
+import type { StyleProp, ViewStyle } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** Makes the chip one of a set of radio buttons. */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({
+  label,
+  onPress,
+  icon,
+  trailingIcon,
+  isSelected,
+  isDisabled,
+  accessibilityLabel,
+  style,
+}: ChipProps) {
+  const color = isSelected ? "primary" : "text";
+  return (
+    <Touchable
+      role={isSelected === undefined ? "button" : "radio"}
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel ?? label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected, style]}
+    >
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <Text weight="medium" color={color} style={styles.label}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  chip: {
+    minHeight: theme.sizes.touchTarget,
+    minWidth: theme.sizes.touchTarget,
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    paddingVertical: 4,
+    paddingHorizontal: 16,
+    borderRadius: theme.radii.card,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.surface,
+  },
+  selected: { borderColor: theme.colors.primary, backgroundColor: theme.colors.primaryContainer },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,88 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import type { Tone } from "../theme/tokens";
+import { Icon, type IconName } from "./Icon";
+import { IconTile } from "./IconTile";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** A picture in place of the icon. */
+  leading?: ReactNode;
+  value?: string;
+  /** Replaces the chevron of a row that can be pressed. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Makes the row one of a set of radio buttons. */
+  isSelected?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  onPress,
+  isSelected,
+}: ListRowProps) {
+  const isRadio = isSelected !== undefined;
+  const hasChevron = onPress && !isRadio && trailing === undefined;
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <View style={styles.texts}>
+        <Text weight="semibold">{title}</Text>
+        {subtitle ? (
+          <Text variant="callout" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text
+          weight={onPress ? "regular" : "semibold"}
+          color={onPress ? "textSecondary" : "text"}
+          align="right"
+          style={styles.value}
+        >
+          {value}
+        </Text>
+      ) : null}
+      {trailing ? <View>{trailing}</View> : null}
+      {isSelected && <Icon name="checkmark-circle" size={24} color="primary" />}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={isRadio ? "radio" : "button"}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingVertical: 12,
+    paddingHorizontal: 16,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: "40%" },
+});

@@ -1,0 +1,118 @@
+import { useState, type ReactNode } from "react";
+import { RefreshControl, View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
+
+/** Keeps the error below a focused input visible above the keyboard. */
+const KEYBOARD_CLEARANCE = 64;
+
+interface ScreenProps {
+  children: ReactNode;
+  header?: ReactNode;
+  /** Stays at the bottom, and above the keyboard. */
+  footer?: ReactNode;
+  /** Enables pull to refresh. The indicator shows until the returned promise settles. */
+  onRefresh?: () => unknown;
+  /** False gives an unpadded body that fills the screen, for content that scrolls by itself. */
+  isScrollable?: boolean;
+}
+
+export function Screen({ children, header, footer, onRefresh, isScrollable = true }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerElement = footer ? (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={styles.footer}
+    >
+      {footer}
+    </View>
+  ) : null;
+
+  return (
+    <View style={styles.screen(insets.top, insets.bottom)}>
+      {header}
+      {isScrollable ? (
+        <>
+          <ScrollingBody footerHeight={footer ? footerHeight : 0} onRefresh={onRefresh}>
+            {children}
+          </ScrollingBody>
+          {footerElement && (
+            <KeyboardStickyView offset={{ opened: insets.bottom }}>
+              {footerElement}
+            </KeyboardStickyView>
+          )}
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+          <View style={styles.fixedBody}>{children}</View>
+          {footerElement}
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+}
+
+interface ScrollingBodyProps extends Pick<ScreenProps, "children" | "onRefresh"> {
+  footerHeight: number;
+}
+
+function ScrollingBody({ children, footerHeight, onRefresh }: ScrollingBodyProps) {
+  const { theme } = useUnistyles();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refreshContent() {
+    setIsRefreshing(true);
+    void Promise.resolve(onRefresh?.()).finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{ flexGrow: 1 }}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshContent}
+            colors={[theme.colors.primary]}
+            tintColor={theme.colors.primary}
+            progressBackgroundColor={theme.colors.surface}
+          />
+        )
+      }
+    >
+      <View style={styles.scrollingContent}>{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  screen: (topInset: number, bottomInset: number) => ({
+    flex: 1,
+    paddingTop: topInset,
+    paddingBottom: bottomInset,
+    backgroundColor: theme.colors.background,
+  }),
+  fixedBody: { flex: 1 },
+  scrollingContent: {
+    flexGrow: 1,
+    gap: theme.spacing.gap,
+    paddingTop: 4,
+    paddingBottom: 20,
+    paddingHorizontal: theme.spacing.screen,
+  },
+  footer: {
+    gap: 8,
+    paddingVertical: 12,
+    paddingHorizontal: theme.spacing.screen,
+    backgroundColor: theme.colors.background,
+  },
+}));

@@ -1,0 +1,124 @@
+import { TrueSheet } from "@lodev09/react-native-true-sheet";
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { useUiLocalization } from "../localization";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+const TALL_DETENT = 0.92;
+
+export interface SheetControlProps {
+  isOpen: boolean;
+  /** Called when the user closes the sheet; not when `isOpen` turns false. */
+  onClose: () => void;
+  title: string;
+}
+
+interface SheetProps extends SheetControlProps {
+  children: ReactNode;
+  /** Stays below the title while the content scrolls. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** A fixed height, for content whose length changes as the user types. */
+  isTall?: boolean;
+}
+
+/** The platform's bottom sheet. Its content scrolls, and is mounted only while it is shown. */
+export function Sheet(props: SheetProps) {
+  const [presentation, setPresentation] = useState({ index: 0, isMounted: props.isOpen });
+  if (props.isOpen && !presentation.isMounted) {
+    setPresentation({ index: presentation.index + 1, isMounted: true });
+  }
+  if (!presentation.isMounted) return null;
+  return (
+    <PresentedSheet
+      key={presentation.index}
+      {...props}
+      onDismissed={() => setPresentation({ ...presentation, isMounted: false })}
+    />
+  );
+}
+
+function PresentedSheet({
+  isOpen,
+  onClose,
+  onDismissed,
+  title,
+  header,
+  footer,
+  isTall,
+  children,
+}: SheetProps & { onDismissed: () => void }) {
+  const { theme } = useUnistyles();
+  const { labels } = useUiLocalization();
+  const isAnimated = !useReducedMotion();
+  const sheetRef = useRef<TrueSheet>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isClosingByProp = useRef(false);
+
+  const dismissSheet = useEffectEvent(async () => {
+    isClosingByProp.current = true;
+    await sheetRef.current?.dismiss(isAnimated);
+    onDismissed();
+  });
+  useEffect(() => {
+    if (!isOpen) void dismissSheet();
+  }, [isOpen]);
+
+  function handleDidDismiss() {
+    if (isClosingByProp.current) return;
+    onClose();
+    onDismissed();
+  }
+
+  return (
+    <TrueSheet
+      ref={sheetRef}
+      initialDetentIndex={0}
+      initialDetentAnimated={isAnimated}
+      detents={[isTall ? TALL_DETENT : "auto"]}
+      cornerRadius={theme.radii.card}
+      backgroundColor={theme.colors.background}
+      accessibilityOptions={{ paneTitle: title }}
+      scrollableRef={scrollViewRef}
+      style={isTall ? { flex: 1 } : undefined}
+      header={
+        <View style={styles.header}>
+          <View style={styles.titleRow}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" variant="muted" label={labels.close} onPress={onClose} />
+          </View>
+          {header}
+        </View>
+      }
+      footer={footer ? <View style={styles.footer}>{footer}</View> : undefined}
+    >
+      <ScrollView ref={scrollViewRef} nestedScrollEnabled keyboardShouldPersistTaps="handled">
+        <View style={styles.content}>{children}</View>
+      </ScrollView>
+    </TrueSheet>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  header: { gap: 8, paddingTop: 20, paddingBottom: 8, paddingHorizontal: theme.spacing.screen },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: 12 },
+  title: { flex: 1 },
+  content: {
+    gap: theme.spacing.gap,
+    paddingTop: 4,
+    paddingBottom: 16,
+    paddingHorizontal: theme.spacing.screen,
+  },
+  footer: {
+    gap: 8,
+    paddingTop: 8,
+    paddingBottom: 16,
+    paddingHorizontal: theme.spacing.screen,
+    backgroundColor: theme.colors.background,
+  },
+}));

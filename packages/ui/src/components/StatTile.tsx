@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Grid } from "./Grid";
+import { Text } from "./Text";
+
+export function StatTile({ value, label }: { value: string; label: string }) {
+  return (
+    <View accessible style={styles.tile}>
+      <Text variant="heading">{value}</Text>
+      <Text variant="callout" color="textSecondary">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function StatGrid({ children }: { children: ReactNode }) {
+  return <Grid columnCount={2}>{children}</Grid>;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  tile: {
+    flexGrow: 1,
+    paddingVertical: 12,
+    paddingHorizontal: 14,
+    borderRadius: theme.radii.tile,
+    borderCurve: "continuous",
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.surface,
+  },
+}));

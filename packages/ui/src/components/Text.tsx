@@ -1,0 +1,69 @@
+import { Children, createContext, isValidElement, use, type ReactNode } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import type { ColorRole } from "../theme/tokens";
+import { useFontScale } from "../typography/fontScale";
+import { detectScript, splitByFont } from "../typography/scripts";
+import {
+  getFontStyle,
+  type FontStyle,
+  type FontWeight,
+  type TextVariant,
+} from "../typography/typeScale";
+
+interface Appearance {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: ColorRole;
+}
+
+export interface TextProps extends NativeTextProps, Appearance {
+  align?: "left" | "center" | "right";
+}
+
+const ParentAppearanceContext = createContext<Appearance>({});
+
+function collectText(node: ReactNode): string {
+  return Children.toArray(node)
+    .map((child) => (isValidElement<TextProps>(child) ? collectText(child.props.children) : child))
+    .join("");
+}
+
+/** Text in the font and line height of its own script, which may not be the interface's. */
+export function Text(props: TextProps) {
+  const parent = use(ParentAppearanceContext);
+  const { variant, weight, color, align, style, children, maxFontSizeMultiplier, ...nativeProps } =
+    props;
+  const appearance = {
+    variant: variant ?? parent.variant ?? "body",
+    weight: weight ?? parent.weight,
+    color: color ?? parent.color ?? "text",
+  };
+  const fontScale = Math.min(useFontScale(), maxFontSizeMultiplier ?? Infinity);
+  const script = detectScript(collectText(children));
+  const font = getFontStyle({ ...appearance, script, fontScale });
+  const runs = typeof children === "string" ? splitByFont(children) : [];
+  const content =
+    runs.length > 1 ? runs.map((run, index) => <Text key={index}>{run}</Text>) : children;
+
+  const element = (
+    <NativeText
+      {...nativeProps}
+      allowFontScaling={false}
+      style={[styles.text(font, appearance.color, align), style]}
+    >
+      {content}
+    </NativeText>
+  );
+  if (typeof content === "string") return element;
+  return <ParentAppearanceContext value={appearance}>{element}</ParentAppearanceContext>;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  text: (font: FontStyle, color: ColorRole, align: TextProps["align"]) => ({
+    ...font,
+    color: theme.colors[color],
+    textAlign: align,
+    includeFontPadding: false,
+  }),
+}));

@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from "react";
+import { FormField, InputFrame, type FormFieldTexts } from "./FormField";
+import { Input, type InputProps } from "./Input";
+import { Text } from "./Text";
+
+interface TextFieldProps extends InputProps, FormFieldTexts {
+  leading?: ReactNode;
+  /** A unit after the value. */
+  suffix?: string;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  leading,
+  suffix,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FormField label={label} error={error} hint={hint}>
+      <InputFrame isFocused={isFocused} isInvalid={Boolean(error)}>
+        {leading}
+        <Input
+          aria-label={label}
+          textVariant="subheading"
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+        />
+        {suffix ? <Text color="textSecondary">{suffix}</Text> : null}
+      </InputFrame>
+    </FormField>
+  );
+}

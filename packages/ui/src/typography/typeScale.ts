@@ -1,0 +1,52 @@
+import type { Script } from "./scripts";
+
+export type FontWeight = "regular" | "medium" | "semibold";
+
+/** Tamil words are about twice as wide as English ones, and its letters look larger. */
+const variants = {
+  answer: { size: 40, tamilSize: 28, weight: "semibold" },
+  title: { size: 32, tamilSize: 26, weight: "semibold" },
+  heading: { size: 22, tamilSize: 19, weight: "semibold" },
+  subheading: { size: 20, tamilSize: 17, weight: "semibold" },
+  body: { size: 17, tamilSize: 15, weight: "regular" },
+  callout: { size: 15, tamilSize: 14, weight: "regular" },
+  caption: { size: 13, tamilSize: 13, weight: "regular" },
+} as const;
+
+export type TextVariant = keyof typeof variants;
+
+const lineHeightRatios: Record<Script, { display: number; text: number }> = {
+  latin: { display: 1.12, text: 1.3 },
+  devanagari: { display: 1.36, text: 1.48 },
+  tamil: { display: 1.3, text: 1.4 },
+};
+
+const MIN_DISPLAY_SIZE = 26;
+/** Display sizes are legible already, so they take only part of the increase, as on Android 14. */
+const DISPLAY_SCALE_FRACTION = 0.25;
+
+export interface FontRequest {
+  script: Script;
+  variant: TextVariant;
+  weight?: FontWeight;
+  fontScale: number;
+}
+
+export interface FontStyle {
+  fontFamily: `anek-${Script}-${FontWeight}`;
+  fontSize: number;
+  lineHeight: number;
+}
+
+export function getFontStyle({ script, variant, weight, fontScale }: FontRequest): FontStyle {
+  const definition = variants[variant];
+  const baseSize = script === "tamil" ? definition.tamilSize : definition.size;
+  const isDisplay = baseSize >= MIN_DISPLAY_SIZE;
+  const fontSize =
+    baseSize * (isDisplay ? 1 + (fontScale - 1) * DISPLAY_SCALE_FRACTION : fontScale);
+  return {
+    fontFamily: `anek-${script}-${weight ?? definition.weight}`,
+    fontSize,
+    lineHeight: Math.round(fontSize * lineHeightRatios[script][isDisplay ? "display" : "text"]),
+  };
+}
