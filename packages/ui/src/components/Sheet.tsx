@@ -83,6 +83,7 @@ function PresentedSheet({
       backgroundColor={theme.colors.background}
       accessibilityOptions={{ paneTitle: title }}
       scrollableRef={scrollViewRef}
+      onDidDismiss={handleDidDismiss}
       style={isTall ? { flex: 1 } : undefined}
       header={
         <View style={styles.header}>
