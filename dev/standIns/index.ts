@@ -1,0 +1,16 @@
+import type { PlatformServices } from "@neerbhoomi/app/src/services/platform/platformServices";
+import { config } from "./config";
+import { keyValueStore } from "./keyValueStore";
+import { network } from "./network";
+import { secureStore } from "./secureStore";
+import { simNumber } from "./simNumber";
+import { speech } from "./speech";
+
+export const standInServices: PlatformServices = {
+  config,
+  keyValueStore,
+  network,
+  secureStore,
+  simNumber,
+  speech,
+};

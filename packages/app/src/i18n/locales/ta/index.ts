@@ -1,0 +1,5 @@
+import common from "./common.json";
+
+export const ta = {
+  common,
+};

@@ -1,0 +1,16 @@
+import type { ConfigService } from "./config";
+import type { KeyValueStoreService } from "./keyValueStore";
+import type { NetworkService } from "./network";
+import type { SecureStoreService } from "./secureStore";
+import type { SimNumberService } from "./simNumber";
+import type { SpeechService } from "./speech";
+
+/** Everything that needs a native module. An entry point hands these in. */
+export interface PlatformServices {
+  config: ConfigService;
+  keyValueStore: KeyValueStoreService;
+  network: NetworkService;
+  secureStore: SecureStoreService;
+  simNumber: SimNumberService;
+  speech: SpeechService;
+}
