@@ -1,0 +1,1 @@
+export { NotFoundScreen as default } from "@neerbhoomi/app/src/screens/shell/NotFoundScreen";

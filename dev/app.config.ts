@@ -1,0 +1,16 @@
+// Expo transpiles only this file; tsx lets it import another TypeScript file.
+import "tsx/cjs";
+import type { ExpoConfig } from "expo/config";
+import productionConfig from "../apps/mobile/app.config";
+
+const config: ExpoConfig = {
+  ...productionConfig,
+  platforms: ["android", "ios", "web"],
+  web: { output: "single" },
+  extra: {
+    ...productionConfig.extra,
+    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? "http://127.0.0.1:5000",
+  },
+};
+
+export default config;

@@ -1,0 +1,11 @@
+export { ApiError, type ErrorDescription } from "./apiError";
+export { createApiClient, type ApiClient } from "./client";
+export { resolveRoute } from "./routes";
+export type {
+  AnyRequestInput,
+  RequestArguments,
+  RequestInput,
+  ResponseBody,
+  Route,
+  Schemas,
+} from "./routes";

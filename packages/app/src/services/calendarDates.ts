@@ -1,0 +1,32 @@
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
+
+/** Constructing a DateTimeFormat takes milliseconds on Hermes. */
+const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/** Returns the "YYYY-MM-DD" date of `instant` in `timeZone`, by default the phone's. */
+export function getCalendarDate(instant: number | string | Date, timeZone?: string): string {
+  if (!timeZone) return formatISO(new Date(instant), { representation: "date" });
+  const format =
+    formatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+    });
+  formatsByTimeZone.set(timeZone, format);
+  const [month, day, year] = format.format(new Date(instant)).split("/");
+  return `${year}-${month}-${day}`;
+}
+
+export function addCalendarDays(date: string, dayCount: number): string {
+  return getCalendarDate(addDays(parseISO(date), dayCount));
+}
+
+/** The result is positive when `endDate` is after `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}

@@ -1,0 +1,16 @@
+interface Listeners {
+  /** Returns the function that unsubscribes, as useSyncExternalStore expects. */
+  subscribe(listener: () => void): () => void;
+  notify(): void;
+}
+
+export function createListeners(): Listeners {
+  const listeners = new Set<() => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    notify: () => listeners.forEach((listener) => listener()),
+  };
+}

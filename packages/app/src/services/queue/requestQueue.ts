@@ -1,0 +1,166 @@
+import { ApiError, type AnyRequestInput, type ApiClient, type RequestInput } from "@neerbhoomi/api";
+import { createListeners } from "../listeners";
+import type { KeyValueStoreService } from "../platform/keyValueStore";
+import { readJson } from "../storedJson";
+import {
+  addItem,
+  dropObsoleteItems,
+  findNextDeliverable,
+  getMethod,
+  listDependents,
+  type QueueItem,
+  type WriteRoute,
+} from "./queuedRequests";
+
+const STORAGE_KEY = "requestQueue";
+const MIN_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 60_000;
+/** A request that keeps causing HTTP 500 is rejected, so that it does not block the queue. */
+const MAX_INTERNAL_ERRORS = 5;
+/** Delivered items are overlaid on cached data until that data is fetched again. */
+const MAX_DELIVERED_ITEMS = 50;
+
+export interface RequestQueue {
+  /**
+   * Stores a request, starts its delivery and returns the item's id. The request must be
+   * idempotent. It replaces a rejected request with the same route and record.
+   */
+  enqueue<R extends WriteRoute>(route: R, input: RequestInput<R>): string;
+  /** Removes an item and the items that depend on it. To undo a write, enqueue its inverse. */
+  discard(itemId: string): void;
+  /** Sends a rejected item again, unchanged. */
+  retry(itemId: string): void;
+  /** Delivers in order, and resolves when nothing more can be delivered now. */
+  flush(): Promise<void>;
+  /** Enables delivery. Returns the function that disables it. */
+  start(): () => void;
+  getItems(): readonly QueueItem[];
+  subscribe(listener: () => void): () => void;
+}
+
+interface RequestQueueOptions {
+  storage: Pick<KeyValueStoreService, "getItem" | "setItem">;
+  send: ApiClient["send"];
+  createId: () => string;
+  onDelivered: () => void;
+}
+
+/** Creates the durable, ordered queue through which an account's changes reach the server. */
+export function createRequestQueue({
+  storage,
+  send,
+  createId,
+  onDelivered,
+}: RequestQueueOptions): RequestQueue {
+  const listeners = createListeners();
+  let items = readJson<QueueItem[]>(storage, STORAGE_KEY) ?? [];
+  let isStarted = false;
+  let delivery: Promise<void> = Promise.resolve();
+  let isFlushWaiting = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+  let internalErrorCount = 0;
+
+  function saveItems(newItems: QueueItem[]): void {
+    const expired = newItems
+      .filter((item) => item.status === "delivered")
+      .slice(0, -MAX_DELIVERED_ITEMS);
+    const keptItems = dropObsoleteItems(newItems).filter((item) => !expired.includes(item));
+    // Written first: when the write throws, the change must not appear saved.
+    storage.setItem(STORAGE_KEY, JSON.stringify(keptItems));
+    items = keptItems;
+    listeners.notify();
+  }
+
+  function updateItem(itemId: string, changes: Partial<QueueItem>): void {
+    saveItems(items.map((item) => (item.id === itemId ? { ...item, ...changes } : item)));
+  }
+
+  /** Returns the changes to `item`, or null when it has to be sent again later. */
+  async function sendItem(item: QueueItem): Promise<Partial<QueueItem> | null> {
+    try {
+      await send(item.route, item);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      if (error.status === 500) internalErrorCount += 1;
+      // After a 401, the item waits for the account's next sign-in.
+      const canSucceedLater = error.isRetryable || error.status === 401;
+      if (canSucceedLater && internalErrorCount < MAX_INTERNAL_ERRORS) return null;
+      const isAlreadyDeleted = error.status === 404 && getMethod(item) === "DELETE";
+      if (!isAlreadyDeleted)
+        return { status: "rejected", error: { code: error.code, details: error.details } };
+    }
+    return { status: "delivered", deliveredAt: Date.now() };
+  }
+
+  async function deliverItems(): Promise<void> {
+    isFlushWaiting = false;
+    clearTimeout(retryTimer);
+    for (
+      let item = findNextDeliverable(items);
+      item && isStarted;
+      item = findNextDeliverable(items)
+    ) {
+      const changes = await sendItem(item);
+      // A later session of this account may own the storage by now.
+      if (!isStarted) return;
+      if (!changes) {
+        retryTimer = setTimeout(
+          flush,
+          Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS),
+        );
+        failureCount += 1;
+        return;
+      }
+      failureCount = 0;
+      internalErrorCount = 0;
+      updateItem(item.id, changes);
+      if (changes.status === "delivered") onDelivered();
+    }
+  }
+
+  /** One pass runs at a time, and at most one more waits behind it. */
+  function flush(): Promise<void> {
+    if (!isFlushWaiting) delivery = delivery.then(deliverItems, deliverItems);
+    isFlushWaiting = true;
+    return delivery;
+  }
+
+  return {
+    enqueue(route, input) {
+      const id = createId();
+      saveItems(
+        addItem(items, {
+          ...(input as AnyRequestInput),
+          id,
+          route,
+          status: "pending",
+          createdAt: Date.now(),
+        }),
+      );
+      void flush();
+      return id;
+    },
+    discard(itemId) {
+      const discarded = items
+        .filter((item) => item.id === itemId)
+        .flatMap((item) => [item, ...listDependents(items, item)]);
+      saveItems(items.filter((item) => !discarded.includes(item)));
+    },
+    retry(itemId) {
+      updateItem(itemId, { status: "pending", error: undefined });
+      void flush();
+    },
+    start() {
+      isStarted = true;
+      void flush();
+      return () => {
+        isStarted = false;
+        clearTimeout(retryTimer);
+      };
+    },
+    flush,
+    getItems: () => items,
+    subscribe: listeners.subscribe,
+  };
+}

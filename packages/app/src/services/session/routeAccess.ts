@@ -1,0 +1,25 @@
+import type { User } from "./credentials";
+
+/** The routes of apps/mobile/app that each kind of visitor can open. The first is their start. */
+export const ROUTES_BY_ACCESS_LEVEL = {
+  anonymous: ["sign-in", "code"],
+  newUser: ["profile-setup"],
+  user: [
+    "(tabs)",
+    "call",
+    "conversation/[conversationId]",
+    "field/new",
+    "field/[fieldId]/index",
+    "field/[fieldId]/ar",
+    "field/[fieldId]/edit",
+    "field/[fieldId]/log",
+    "field/[fieldId]/pump",
+    "field/[fieldId]/seasons",
+    "field/[fieldId]/sensor",
+  ],
+};
+
+export function getAccessLevel(user: User | null): keyof typeof ROUTES_BY_ACCESS_LEVEL {
+  if (!user) return "anonymous";
+  return user.name ? "user" : "newUser";
+}

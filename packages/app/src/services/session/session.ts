@@ -1,0 +1,60 @@
+import { createApiClient, type ApiClient } from "@neerbhoomi/api";
+import { focusManager, onlineManager, type QueryClient } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { synchronizeClock } from "../clock";
+import type { KeyValueStoreService } from "../platform/keyValueStore";
+import type { PlatformServices } from "../platform/platformServices";
+import { createRequestQueue, type RequestQueue } from "../queue/requestQueue";
+import { createAccountStorage, type Credentials, type User } from "./credentials";
+import { persistQueryCache, refreshQueries, restoreQueryCache } from "./queryCache";
+
+/** Everything that belongs to the signed-in account. */
+export interface Session {
+  token: string;
+  userId: string;
+  /** The profile as it was stored when the session opened. `useUser` has the current one. */
+  storedUser: User;
+  storage: KeyValueStoreService;
+  api: ApiClient;
+  queue: RequestQueue;
+  /** Starts delivery and persistence. Returns the function that stops them. */
+  start(onUnauthorized: () => void): () => void;
+}
+
+export function openSession(
+  { token, user }: Credentials,
+  platform: PlatformServices,
+  queryClient: QueryClient,
+): Session {
+  let handleUnauthorized: (() => void) | undefined;
+  const storage = createAccountStorage(platform.keyValueStore, user.id);
+  const api = createApiClient({
+    baseUrl: platform.config.apiUrl,
+    token,
+    onServerTime: synchronizeClock,
+    onUnauthorized: () => handleUnauthorized?.(),
+  });
+  const queue = createRequestQueue({
+    storage,
+    send: api.send,
+    createId: randomUUID,
+    onDelivered: () => void refreshQueries(queryClient),
+  });
+  restoreQueryCache(queryClient, storage);
+
+  function start(onUnauthorized: () => void): () => void {
+    handleUnauthorized = onUnauthorized;
+    const stopFunctions = [
+      queue.start(),
+      persistQueryCache(queryClient, storage),
+      onlineManager.subscribe((isOnline) => isOnline && void queue.flush()),
+      focusManager.subscribe((isFocused) => isFocused && void queue.flush()),
+    ];
+    return () => {
+      handleUnauthorized = undefined;
+      stopFunctions.forEach((stop) => stop());
+    };
+  }
+
+  return { token, userId: user.id, storedUser: user, storage, api, queue, start };
+}

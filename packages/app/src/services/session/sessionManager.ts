@@ -1,0 +1,91 @@
+import { createApiClient } from "@neerbhoomi/api";
+import { onlineManager, type QueryClient } from "@tanstack/react-query";
+import type { Language } from "../../i18n/languages";
+import { createListeners } from "../listeners";
+import type { PlatformServices } from "../platform/platformServices";
+import { clearCredentials, loadCredentials, saveCredentials } from "./credentials";
+import { createQueryClient } from "./queryCache";
+import { openSession, type Session } from "./session";
+import { revokePendingTokens, revokeToken } from "./tokenRevocation";
+
+export interface SessionState {
+  session: Session | null;
+  /** True after the server has refused the token. The account's queue and cache are kept. */
+  hasExpired: boolean;
+}
+
+interface LanguageChoice {
+  language: Language;
+  /** Whether the user picked `language`. If not, an existing profile keeps its own. */
+  isExplicit: boolean;
+}
+
+export interface SessionManager {
+  queryClient: QueryClient;
+  getState(): SessionState;
+  subscribe(listener: () => void): () => void;
+  /** Starts the background work of the restored session. Returns the function that stops it. */
+  start(): () => void;
+  signIn(token: string, languageChoice: LanguageChoice): Promise<void>;
+  /** Revokes the token and erases the account's data, unsynced changes included, from the phone. */
+  signOut(): void;
+}
+
+export function createSessionManager(platform: PlatformServices): SessionManager {
+  const listeners = createListeners();
+  const queryClient = createQueryClient();
+  const credentials = loadCredentials(platform);
+  let state: SessionState = {
+    session: credentials && openSession(credentials, platform, queryClient),
+    hasExpired: false,
+  };
+  let stopSession: (() => void) | undefined;
+
+  function setState(newState: SessionState): void {
+    stopSession?.();
+    state = newState;
+    stopSession = state.session?.start(() => closeSession({ hasExpired: true }));
+    listeners.notify();
+  }
+
+  function closeSession({ hasExpired }: { hasExpired: boolean }): void {
+    clearCredentials(platform.secureStore);
+    setState({ session: null, hasExpired });
+    queryClient.clear();
+  }
+
+  return {
+    queryClient,
+    getState: () => state,
+    subscribe: listeners.subscribe,
+    start() {
+      setState(state);
+      void revokePendingTokens(platform);
+      const unsubscribe = onlineManager.subscribe(
+        (isOnline) => isOnline && void revokePendingTokens(platform),
+      );
+      return () => {
+        unsubscribe();
+        stopSession?.();
+      };
+    },
+    async signIn(token, { language, isExplicit }) {
+      const user = await createApiClient({ baseUrl: platform.config.apiUrl, token }).request(
+        "GET /users/me",
+      );
+      saveCredentials(platform, { token, user });
+      const session = openSession({ token, user }, platform, queryClient);
+      if (user.language !== language && (isExplicit || !user.name)) {
+        session.queue.enqueue("PATCH /users/me", { body: { language } });
+      }
+      setState({ session, hasExpired: false });
+    },
+    signOut() {
+      const { session } = state;
+      if (!session) return;
+      void revokeToken(platform, session.token);
+      closeSession({ hasExpired: false });
+      session.storage.getAllKeys().forEach((key) => session.storage.removeItem(key));
+    },
+  };
+}
