@@ -1,0 +1,42 @@
+"""Creation, change and deletion of users."""
+
+from collections.abc import Mapping
+
+from sqlalchemy import delete, select, update
+
+from neerbhoomi.accounts.models import OneTimeCode, User
+from neerbhoomi.database import db
+from neerbhoomi.errors import InvalidInputError
+from neerbhoomi.localization import AreaUnit
+from neerbhoomi.rate_limits import delete_subject_counters
+
+
+def get_or_create_user(phone: str) -> User:
+    user = db.session.scalar(select(User).where(User.phone == phone))
+    if user is None:
+        user = User(phone=phone)
+        db.session.add(user)
+        db.session.flush()
+    return user
+
+
+def update_profile(user: User, changes: Mapping[str, object]) -> None:
+    """Apply changes, whose keys are attribute names of User."""
+    if push_token := changes.get("push_token"):
+        # On a shared phone, the previous account's alerts must stop.
+        db.session.execute(
+            update(User)
+            .where(User.push_token == push_token, User.id != user.id)
+            .values(push_token=None)
+        )
+    for name, value in changes.items():
+        setattr(user, name, value)
+    if user.area_unit is AreaUnit.BIGHA and user.bighas_per_acre is None:
+        raise InvalidInputError("bigha_size_required", "areaUnit bigha requires bighasPerAcre")
+
+
+def delete_user(user: User) -> None:
+    """Delete user with the rows keyed by phone or id. Foreign keys cascade to all others."""
+    db.session.execute(delete(OneTimeCode).where(OneTimeCode.phone == user.phone))
+    delete_subject_counters(user.phone, str(user.id))
+    db.session.execute(delete(User).where(User.id == user.id))

@@ -1,0 +1,21 @@
+"""The soil and irrigation types that a farmer chooses from."""
+
+from enum import StrEnum
+
+
+class SoilType(StrEnum):
+    ALLUVIAL = "alluvial"
+    BLACK = "black"
+    RED = "red"
+    LATERITE = "laterite"
+    SANDY = "sandy"
+    CLAY = "clay"
+    LOAMY = "loamy"
+
+
+class IrrigationType(StrEnum):
+    DRIP = "drip"
+    SPRINKLER = "sprinkler"
+    FLOOD = "flood"
+    RAINFED = "rainfed"
+    MANUAL = "manual"

@@ -1,0 +1,59 @@
+"""The application factory."""
+
+from pathlib import Path
+
+from flask import Flask
+from flask_compress import Compress
+from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from neerbhoomi import cli, tasks
+from neerbhoomi.api.authentication import register_authentication
+from neerbhoomi.api.errors import register_error_handlers
+from neerbhoomi.api.routers import ROUTERS
+from neerbhoomi.calls.server import register_call_server
+from neerbhoomi.database import build_engine_url, db
+from neerbhoomi.discovery import import_submodules
+from neerbhoomi.providers.container import Providers
+from neerbhoomi.runtime import register_runtime
+from neerbhoomi.settings import Settings
+from neerbhoomi.task_queue import configure_celery
+
+MAX_BODY_BYTES = 256 * 1024
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+
+def create_app(settings: Settings, providers: Providers) -> Flask:
+    app = Flask("neerbhoomi", static_folder=None)
+    app.config.update(
+        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        SQLALCHEMY_DATABASE_URI=build_engine_url(settings.database_url),
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "connect_args": {"options": "-c timezone=UTC"},
+            # Parameters can be phone numbers or transcripts, which must not reach the logs.
+            "hide_parameters": True,
+            "pool_pre_ping": True,
+        },
+    )
+    register_runtime(app, settings, providers)
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    Compress(app)
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
+
+    register_authentication(app)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.register_blueprint(router.blueprint)
+    register_call_server(app)
+    for module in import_submodules(cli):
+        app.cli.add_command(module.commands)
+
+    schedule: dict[str, object] = {}
+    for module in import_submodules(tasks):
+        schedule.update(module.SCHEDULE)
+    configure_celery(app, settings, schedule)
+    return app

@@ -1,0 +1,80 @@
+from datetime import date, datetime
+from enum import StrEnum
+from typing import TypedDict
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
+from neerbhoomi.clock import get_current_time, get_local_time
+from neerbhoomi.database import Base
+from neerbhoomi.fields.geometry import GeoJsonPolygon
+
+
+class SeasonStatus(StrEnum):
+    ACTIVE = "active"
+    CLOSED = "closed"
+
+
+class Zone(TypedDict):
+    """One grid cell, clipped to the boundary. zone_id is its index in Season.zones."""
+
+    zone_id: int
+    polygon: GeoJsonPolygon
+    area_ha: float
+    lat: float
+    lon: float
+
+
+class Field(Base):
+    __tablename__ = "fields"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    name: Mapped[str]
+    boundary: Mapped[GeoJsonPolygon] = mapped_column(JSONB)
+    area_ha: Mapped[float]
+    centroid_lat: Mapped[float]
+    centroid_lon: Mapped[float]
+    time_zone: Mapped[str]
+    soil_type: Mapped[SoilType]
+    soil_detected: Mapped[bool] = mapped_column(default=False)
+    irrigation_type: Mapped[IrrigationType]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    # A field always has exactly one active season.
+    active_season: Mapped["Season"] = relationship(
+        primaryjoin="and_(Season.field_id == Field.id, Season.status == 'active')",
+        lazy="joined",
+        innerjoin=True,
+        viewonly=True,
+    )
+
+    def get_local_date(self) -> date:
+        return get_local_time(self.time_zone).date()
+
+
+class Season(Base):
+    __tablename__ = "seasons"
+    __table_args__ = (
+        Index(
+            "uq_seasons_active_field_id",
+            "field_id",
+            unique=True,
+            postgresql_where=text("status = 'active'"),
+        ),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    field_id: Mapped[UUID] = mapped_column(ForeignKey("fields.id", ondelete="CASCADE"), index=True)
+    crop_code: Mapped[str]
+    # The transplanting date of a transplanted crop.
+    sowing_date: Mapped[date]
+    duration_days: Mapped[int]
+    end_date: Mapped[date | None]
+    status: Mapped[SeasonStatus] = mapped_column(default=SeasonStatus.ACTIVE)
+    # Kept per season, so that a closed season's scenes survive a change of the boundary.
+    zones: Mapped[list[Zone]] = mapped_column(JSONB)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

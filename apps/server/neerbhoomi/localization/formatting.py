@@ -1,0 +1,60 @@
+"""Numbers, dates and quantities as text. Units are whole words, so that they can be spoken."""
+
+from collections.abc import Sequence
+from datetime import date
+from decimal import ROUND_HALF_UP, localcontext
+
+from babel import dates, lists, numbers
+
+from neerbhoomi.localization.catalog import LOCALES, translate
+from neerbhoomi.localization.preferences import Language, Preferences
+
+
+def format_number(value: float, max_fraction_digits: int = 0) -> str:
+    """Return value with Indian digit grouping: 2,52,000."""
+    pattern = "#,##,##0." + "#" * max_fraction_digits
+    # The app rounds halves up, and speech must give the figure that the screen shows.
+    with localcontext(rounding=ROUND_HALF_UP):
+        return numbers.format_decimal(value, pattern, locale=LOCALES[Language.ENGLISH])
+
+
+def format_quantity(
+    language: Language, value: float, unit: str, max_fraction_digits: int = 0
+) -> str:
+    """Return value followed by unit, a key of catalogs/units.yaml."""
+    return translate(
+        language,
+        f"units.{unit}",
+        plural_count=round(value, max_fraction_digits),
+        value=format_number(value, max_fraction_digits),
+    )
+
+
+def format_area(preferences: Preferences, area_ha: float) -> str:
+    """Return area_ha in the farmer's unit: 1.5 acres."""
+    area = preferences.convert_area(area_ha)
+    max_fraction_digits = 2 if area < 1 else 1
+    return format_quantity(preferences.language, area, preferences.area_unit, max_fraction_digits)
+
+
+def format_duration(language: Language, total_minutes: float) -> str:
+    """Return total_minutes as hours and minutes: 9 hours 20 minutes."""
+    hours, minutes = divmod(round(total_minutes), 60)
+    parts = [format_quantity(language, hours, "hour")] if hours else []
+    if minutes or not hours:
+        parts.append(format_quantity(language, minutes, "minute"))
+    return " ".join(parts)
+
+
+def format_date(language: Language, day: date, *, has_year: bool = False) -> str:
+    """Return day as 8 January or 8 January 2027."""
+    return dates.format_date(day, "d MMMM y" if has_year else "d MMMM", locale=LOCALES[language])
+
+
+def format_weekday(language: Language, day: date) -> str:
+    return dates.format_date(day, "EEEE", locale=LOCALES[language])
+
+
+def format_list(language: Language, items: Sequence[str]) -> str:
+    """Return items joined as "a, b and c"."""
+    return lists.format_list(items, locale=LOCALES[language])

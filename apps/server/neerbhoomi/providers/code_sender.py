@@ -1,0 +1,91 @@
+"""Delivery of one-time codes through the operator's email-to-message gateway."""
+
+import logging
+import smtplib
+import ssl
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid, parseaddr
+from typing import Protocol
+from urllib.parse import unquote, urlsplit
+
+import phonenumbers
+
+from neerbhoomi.providers.errors import ProviderError
+from neerbhoomi.settings import Settings, SettingsError, require_setting
+
+DEFAULT_PORT_BY_SCHEME = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
+# Below the app's 10-second timeout, so that the farmer gets our error.
+TIMEOUT_SECONDS = 8
+
+logger = logging.getLogger(__name__)
+
+
+class CodeSender(Protocol):
+    def send_code(self, phone: str, code: str) -> None:
+        """Send code to the E.164 number phone, or raise ProviderError."""
+
+
+class SmtpCodeSender:
+    def __init__(self, settings: Settings) -> None:
+        self._url = urlsplit(require_setting(settings.smtp_url, "SMTP_URL").get_secret_value())
+        if self._url.scheme not in DEFAULT_PORT_BY_SCHEME or not self._url.hostname:
+            raise SettingsError("SMTP_URL must start with smtp://, smtp+starttls:// or smtps://")
+        self._host = self._url.hostname
+        self._port = self._url.port or DEFAULT_PORT_BY_SCHEME[self._url.scheme]
+        self._sender_address = require_setting(settings.sms_sender_address, "SMS_SENDER_ADDRESS")
+        self._templates = (
+            require_setting(settings.sms_recipient_template, "SMS_RECIPIENT_TEMPLATE"),
+            settings.sms_subject_template,
+            settings.sms_body_template,
+        )
+        self._validate_templates()
+
+    def send_code(self, phone: str, code: str) -> None:
+        message = self._build_message(phone, code)
+        try:
+            with self._connect() as connection:
+                if self._url.scheme == "smtp+starttls":
+                    connection.starttls(context=ssl.create_default_context())
+                if self._url.username:
+                    connection.login(unquote(self._url.username), unquote(self._url.password or ""))
+                connection.send_message(message)
+        except OSError as error:
+            # The gateway's own text can quote the recipient.
+            reason = f"SMTP delivery failed with {type(error).__name__}"
+            logger.error(reason)
+            raise ProviderError(reason) from None
+
+    def _connect(self) -> smtplib.SMTP:
+        if self._url.scheme == "smtps":
+            context = ssl.create_default_context()
+            return smtplib.SMTP_SSL(
+                self._host, self._port, timeout=TIMEOUT_SECONDS, context=context
+            )
+        return smtplib.SMTP(self._host, self._port, timeout=TIMEOUT_SECONDS)
+
+    def _build_message(self, phone: str, code: str) -> EmailMessage:
+        placeholders = {
+            "code": code,
+            "phone_e164": phone,
+            "phone_digits": phone.removeprefix("+"),
+            "phone_national": phonenumbers.national_significant_number(phonenumbers.parse(phone)),
+        }
+        recipient, subject, body = (template.format(**placeholders) for template in self._templates)
+        sender_domain = parseaddr(self._sender_address)[1].rpartition("@")[2]
+        message = EmailMessage()
+        message["From"] = self._sender_address
+        message["To"] = recipient
+        message["Subject"] = subject
+        message["Date"] = formatdate()
+        message["Message-ID"] = make_msgid(domain=sender_domain)
+        # Gateways compare the text with a registered template, so lines must not be wrapped.
+        message.set_content(body, cte="7bit" if body.isascii() else "base64")
+        return message
+
+    def _validate_templates(self) -> None:
+        if not any("{code}" in template for template in self._templates):
+            raise SettingsError("SMS_BODY_TEMPLATE must contain {code}")
+        try:
+            self._build_message("+919876543210", "000000")
+        except (LookupError, ValueError) as error:
+            raise SettingsError(f"an SMS_*_TEMPLATE setting is invalid: {error!r}") from None

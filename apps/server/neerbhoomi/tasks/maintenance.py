@@ -1,0 +1,29 @@
+"""Removal of rows that have served their purpose."""
+
+from datetime import timedelta
+
+from sqlalchemy import inspect, text
+
+from neerbhoomi.accounts.codes import delete_expired_codes
+from neerbhoomi.accounts.sessions import delete_expired_sessions
+from neerbhoomi.database import db
+from neerbhoomi.rate_limits import delete_expired_counters
+from neerbhoomi.task_queue import celery_app
+from neerbhoomi.weather.cells import delete_unused_cells
+
+
+@celery_app.task
+def delete_expired_rows() -> None:
+    delete_expired_codes()
+    delete_expired_sessions()
+    delete_expired_counters()
+    delete_unused_cells()
+    # The PostgreSQL broker keeps consumed messages.
+    if inspect(db.session.connection()).has_table("kombu_message"):
+        db.session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+    db.session.commit()
+
+
+SCHEDULE = {
+    "delete-expired-rows": {"task": delete_expired_rows.name, "schedule": timedelta(minutes=15)}
+}

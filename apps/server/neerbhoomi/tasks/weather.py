@@ -1,0 +1,49 @@
+from datetime import date, timedelta
+
+from neerbhoomi.database import db
+from neerbhoomi.fields.models import Field
+from neerbhoomi.runtime import get_providers, get_settings
+from neerbhoomi.task_queue import celery_app
+from neerbhoomi.weather.cells import VIEWED_MAX_AGE, record_view, register_field
+from neerbhoomi.weather.field_weather import FieldWeather
+from neerbhoomi.weather.refresh import list_due_cell_ids, refresh_cell
+
+CELLS_PER_MINUTE = 60
+
+
+@celery_app.task
+def refresh_cell_weather(cell_id: int) -> None:
+    daily_call_limit = get_settings().open_meteo_daily_call_limit
+    refresh_cell(cell_id, get_providers().weather_provider, daily_call_limit)
+
+
+@celery_app.task
+def refresh_due_weather() -> None:
+    """Refresh due cells one after another, since Open-Meteo limits concurrent requests."""
+    for cell_id in list_due_cell_ids(CELLS_PER_MINUTE):
+        refresh_cell_weather(cell_id)
+
+
+def request_field_weather(field: Field, first_date: date) -> None:
+    """Commit, and fetch a new or changed field's weather from first_date in the background."""
+    cell = register_field(field, first_date)
+    db.session.commit()
+    refresh_cell_weather.delay(cell.id)
+
+
+def request_viewed_weather(field: Field, weather: FieldWeather) -> None:
+    """Refresh weather that a farmer is looking at in the background, if it is old or coarse."""
+    today = weather.days.get(field.get_local_date())
+    is_current = today is not None and today.hours and not weather.is_older_than(VIEWED_MAX_AGE)
+    if weather.cell_id is not None and not is_current and record_view(weather.cell_id):
+        db.session.commit()
+        refresh_cell_weather.delay(weather.cell_id)
+
+
+SCHEDULE = {
+    "refresh-due-weather": {
+        "task": refresh_due_weather.name,
+        "schedule": timedelta(minutes=1),
+        "options": {"expires": 60},
+    }
+}

@@ -1,0 +1,69 @@
+"""Reads of the weather cache. They never wait for the provider."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+
+from neerbhoomi.clock import get_current_time
+from neerbhoomi.database import db
+from neerbhoomi.fields.models import Field
+from neerbhoomi.providers.weather import DayWeather, HourWeather
+from neerbhoomi.weather.models import FieldWeatherCell, WeatherCell, WeatherDay
+
+# Every cell is refreshed at least daily, so an older forecast means that refreshes fail.
+STALE_AGE = timedelta(hours=30)
+DAY_COLUMNS = [WeatherDay.__table__.c[name] for name in DayWeather._fields]
+
+
+@dataclass(frozen=True)
+class FieldWeather:
+    cell_id: int | None
+    # None until the first forecast has arrived.
+    fetched_at: datetime | None
+    # In date order. A date can be missing.
+    days: dict[date, DayWeather]
+
+    def is_older_than(self, age: timedelta) -> bool:
+        return self.fetched_at is None or get_current_time() - self.fetched_at > age
+
+    @property
+    def is_stale(self) -> bool:
+        return self.is_older_than(STALE_AGE)
+
+
+def load_weather_by_field(fields: Sequence[Field], first_date: date) -> dict[UUID, FieldWeather]:
+    """Return each field's cached days from first_date on, in two queries."""
+    links = db.session.execute(
+        select(FieldWeatherCell.field_id, WeatherCell.id, WeatherCell.fetched_at)
+        .join(WeatherCell)
+        .where(FieldWeatherCell.field_id.in_([field.id for field in fields]))
+    ).all()
+    rows: Sequence[Any] = db.session.execute(
+        select(WeatherDay.cell_id, *DAY_COLUMNS)
+        .where(WeatherDay.cell_id.in_({link.id for link in links}), WeatherDay.date >= first_date)
+        .order_by(WeatherDay.date)
+    ).all()
+
+    days_by_cell: dict[int, dict[date, DayWeather]] = defaultdict(dict)
+    for cell_id, *values, hours in rows:
+        day = DayWeather._make((*values, tuple(map(HourWeather._make, hours or ()))))
+        days_by_cell[cell_id][day.date] = day
+
+    weather_by_field = {field.id: FieldWeather(None, None, {}) for field in fields}
+    for field_id, cell_id, fetched_at in links:
+        weather_by_field[field_id] = FieldWeather(cell_id, fetched_at, days_by_cell[cell_id])
+    return weather_by_field
+
+
+def load_field_weather(field: Field, first_date: date) -> FieldWeather:
+    return load_weather_by_field([field], first_date)[field.id]
+
+
+def compute_elapsed_rain(day: DayWeather, local_hour: int) -> float:
+    """Return the rain in mm of day's hours that ended by local_hour; 0 without hourly data."""
+    return sum(hour.rain_mm or 0 for hour in day.hours if hour.hour < local_hour)

@@ -1,0 +1,40 @@
+"""Division of Open-Meteo's daily quota between scheduled, viewed and back-fill requests."""
+
+from datetime import timedelta
+
+from neerbhoomi.database import db
+from neerbhoomi.errors import RateLimitError
+from neerbhoomi.providers.open_meteo import compute_forecast_weight
+from neerbhoomi.rate_limits import GLOBAL_SUBJECT, RateLimit, consume_rate_limit
+
+# Separate shares, so that a busy day of views or new fields cannot stop the daily forecasts.
+QUOTA_SHARES = {"scheduled": 0.6, "viewed": 0.25, "history": 0.15}
+# The free tier allows 5,000 calls an hour and 600 a minute of its 10,000 a day.
+HOURLY_SHARE = 0.5
+MINUTE_SHARE = 0.06
+MIN_REFRESH_INTERVAL = timedelta(hours=6)
+
+
+def reserve_calls(share_name: str, call_weight: float, daily_call_limit: int) -> bool:
+    """Count call_weight against the quota and commit. Return False if it does not fit."""
+    shares = (
+        (share_name, QUOTA_SHARES[share_name], timedelta(days=1)),
+        ("hourly", HOURLY_SHARE, timedelta(hours=1)),
+        ("per_minute", MINUTE_SHARE, timedelta(minutes=1)),
+    )
+    try:
+        with db.session.begin_nested():
+            for name, share, window in shares:
+                limit = RateLimit(f"open_meteo_{name}", share * daily_call_limit, window)
+                consume_rate_limit(limit, GLOBAL_SUBJECT, call_weight)
+    except RateLimitError:
+        return False
+    db.session.commit()
+    return True
+
+
+def compute_refresh_interval(cell_count: int, daily_call_limit: int) -> timedelta:
+    """Return the shortest interval at which cell_count cells fit in the scheduled share."""
+    calls_per_round = cell_count * compute_forecast_weight(has_hours=False)
+    interval = timedelta(days=calls_per_round / (QUOTA_SHARES["scheduled"] * daily_call_limit))
+    return max(MIN_REFRESH_INTERVAL, interval)

@@ -1,0 +1,44 @@
+"""Writes to the weather cache."""
+
+from datetime import timedelta
+
+from sqlalchemy import func, update
+from sqlalchemy.dialects.postgresql import insert
+
+from neerbhoomi.clock import get_local_time
+from neerbhoomi.database import db
+from neerbhoomi.providers.weather import DayWeather, WeatherSeries
+from neerbhoomi.weather.et0 import fill_missing_et0
+from neerbhoomi.weather.models import WeatherCell, WeatherDay
+
+HOURLY_DAY_COUNT = 3
+
+
+def store_series(cell: WeatherCell, series: WeatherSeries) -> None:
+    """Store series. An unknown value leaves the stored one in place."""
+    today = get_local_time(cell.time_zone).date()
+    hourly_end = today + timedelta(days=HOURLY_DAY_COUNT)
+    rows = [
+        {
+            **fill_missing_et0(day, cell.lat, series.elevation_m)._asdict(),
+            "cell_id": cell.id,
+            "hours": day.hours if day.hours and today <= day.date < hourly_end else None,
+        }
+        for day in series.days
+    ]
+    statement = insert(WeatherDay)
+    merged_values: dict[str, object] = {
+        name: func.coalesce(statement.excluded[name], WeatherDay.__table__.c[name])
+        for name in DayWeather._fields
+    }
+    # The hours of an older forecast could contradict the new daily sums.
+    merged_values["hours"] = statement.excluded.hours
+    db.session.connection().execute(
+        statement.on_conflict_do_update(index_elements=["cell_id", "date"], set_=merged_values),
+        rows,
+    )
+    db.session.execute(
+        update(WeatherDay)
+        .where(WeatherDay.cell_id == cell.id, WeatherDay.date < today, WeatherDay.hours.isnot(None))
+        .values(hours=None)
+    )

@@ -1,0 +1,8 @@
+"""The production entry point of the API: `gunicorn neerbhoomi.wsgi:app`."""
+
+from neerbhoomi.app import create_app
+from neerbhoomi.providers.container import create_providers
+from neerbhoomi.settings import load_production_settings
+
+settings = load_production_settings()
+app = create_app(settings, create_providers(settings))

@@ -1,0 +1,55 @@
+"""Routes that only the development server has, for the app's tests and screenshots."""
+
+from collections.abc import Callable
+
+from flask import Blueprint, Response, abort, jsonify, request
+
+from neerbhoomi.accounts.models import User
+from neerbhoomi.accounts.phone_numbers import normalize_phone
+from neerbhoomi.accounts.sessions import create_session_token
+from neerbhoomi.accounts.users import update_profile
+from neerbhoomi.api.resources.users import UserUpdate
+from neerbhoomi.database import db
+from neerbhoomi.discovery import import_submodules
+from neerbhoomi.fields.records import list_owned_fields
+from neerbhoomi.runtime import get_providers
+from neerbhoomi_dev import scenarios
+from neerbhoomi_dev.builders import create_user
+from neerbhoomi_dev.stand_ins.code_sender import StandInCodeSender
+
+blueprint = Blueprint("dev", __name__, url_prefix="/dev")
+
+
+def find_scenario(name: str) -> Callable[[User], object] | None:
+    for module in import_submodules(scenarios):
+        if name in module.SCENARIOS:
+            scenario: Callable[[User], object] = module.SCENARIOS[name]
+            return scenario
+    return None
+
+
+@blueprint.get("/ready")
+def get_readiness() -> Response:
+    return Response(status=204)
+
+
+@blueprint.get("/codes/<phone>")
+def get_last_code(phone: str) -> Response:
+    sender = get_providers().code_sender
+    codes = sender.last_code_by_phone if isinstance(sender, StandInCodeSender) else {}
+    code = codes.get(normalize_phone(phone)) or abort(404, "no code was sent to phone")
+    return jsonify(code=code)
+
+
+@blueprint.post("/scenarios/<name>")
+def create_scenario_account(name: str) -> Response:
+    """Create an account in the named state. The optional body changes its profile."""
+    build_scenario = find_scenario(name) or abort(404, f"scenario {name} does not exist")
+    profile = UserUpdate.model_validate_json(request.get_data() or "{}")
+    user = create_user()
+    update_profile(user, profile.model_dump(exclude_unset=True, by_alias=False))
+    build_scenario(user)
+    token = create_session_token(user)
+    db.session.commit()
+    field_ids = [field.id for field in list_owned_fields(user)]
+    return jsonify(token=token, userId=user.id, phone=user.phone, fieldIds=field_ids)
