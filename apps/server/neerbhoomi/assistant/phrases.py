@@ -1,0 +1,18 @@
+"""What opens and closes a call. Neither text is personal, so its audio can be cached."""
+
+from neerbhoomi.localization import Language, translate
+
+
+def get_greeting(language: Language) -> str:
+    return translate(language, "dialogue.greeting")
+
+
+def get_disclaimer(language: Language) -> str:
+    return translate(language, "dialogue.disclaimer")
+
+
+def list_opening_suggestions(language: Language) -> tuple[str, ...]:
+    return tuple(
+        translate(language, f"dialogue.suggestions.{name}")
+        for name in ("irrigation", "weather", "crop_health", "fertilizer")
+    )

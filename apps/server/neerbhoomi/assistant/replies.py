@@ -1,0 +1,90 @@
+"""What the assistant returns for one turn. All text is already in the reply's language."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+from typing import Literal
+from uuid import UUID
+
+from pydantic import JsonValue
+
+from neerbhoomi.localization import Language
+from neerbhoomi.schema import CamelModel
+
+
+class Intent(StrEnum):
+    IRRIGATION = "irrigation"
+    CROP_HEALTH = "crop_health"
+    WEATHER = "weather"
+    SPRAY_WINDOW = "spray_window"
+    PEST_CONTROL = "pest_control"
+    SYMPTOM_DIAGNOSIS = "symptom_diagnosis"
+    FERTILIZER_DOSE = "fertilizer_dose"
+    WEED_CONTROL = "weed_control"
+    SOWING_DATE = "sowing_date"
+    SEED_VARIETY = "seed_variety"
+    HARVEST = "harvest"
+    MARKET_PRICE = "market_price"
+    GOVERNMENT_SCHEME = "government_scheme"
+    OUT_OF_SCOPE = "out_of_scope"
+    # A turn without a topic: hello, thanks, goodbye.
+    GREETING = "greeting"
+
+
+CardKind = Literal[
+    "water",
+    "health",
+    "weather",
+    "spray",
+    "pest",
+    "fertilizer",
+    "weed",
+    "seed",
+    "harvest",
+    "price",
+    "scheme",
+    "phone",
+    "history",
+]
+
+
+class AnswerCardRow(CamelModel):
+    """`text` can be a whole sentence."""
+
+    label: str | None = None
+    text: str
+
+
+class AnswerCardTarget(CamelModel):
+    """What a card opens. `phone` is the dialler; the others are screens of the app."""
+
+    screen: Literal["irrigation", "field", "weather", "new_field", "conversation", "phone"]
+    field_id: UUID | None = None
+    conversation_id: UUID | None = None
+    phone: str | None = None
+
+
+class AnswerCard(CamelModel):
+    kind: CardKind
+    title: str
+    subtitle: str | None = None
+    rows: tuple[AnswerCardRow, ...] = ()
+    source: str | None = None
+    target: AnswerCardTarget | None = None
+
+
+@dataclass(frozen=True)
+class Reply:
+    # At most three sentences, with units as words.
+    text: str
+    language: Language
+    intent: Intent
+    is_answered: bool
+    # A few words that can title a conversation, such as "Mustard price".
+    subject: str | None
+    # The field that the answer is about, which need not be the selected one.
+    field_id: UUID | None
+    cards: tuple[AnswerCard, ...]
+    # Texts that the farmer can send as the next turn.
+    suggestions: tuple[str, ...]
+    # To be passed to the next turn of the same conversation.
+    state: dict[str, JsonValue]
