@@ -1,0 +1,35 @@
+"""Water limits of the seven soil types, in m³/m³.
+
+They are medians over the top metre of the Indian profiles in the DSSAT soil files. Alluvial soil
+has the silt loam midpoints of FAO-56 Table 19. Single fields differ too much from these figures
+for them to interpret a sensor.
+"""
+
+from dataclasses import dataclass
+
+from neerbhoomi.agronomy.kinds import SoilType
+
+MM_PER_M = 1000
+
+
+@dataclass(frozen=True)
+class Soil:
+    field_capacity: float
+    wilting_point: float
+    # What a puddled paddy field loses downwards in a day. Assumed from the texture.
+    percolation_mm: float = 4
+
+    def compute_total_available_water(self, root_depth_m: float) -> float:
+        """Return TAW in mm (FAO-56 equation 82)."""
+        return MM_PER_M * (self.field_capacity - self.wilting_point) * root_depth_m
+
+
+SOILS = {
+    SoilType.ALLUVIAL: Soil(0.29, 0.15),
+    SoilType.BLACK: Soil(0.35, 0.21, percolation_mm=3),
+    SoilType.RED: Soil(0.29, 0.19, percolation_mm=5),
+    SoilType.LATERITE: Soil(0.30, 0.20, percolation_mm=5),
+    SoilType.SANDY: Soil(0.10, 0.03, percolation_mm=5),
+    SoilType.CLAY: Soil(0.34, 0.22, percolation_mm=3),
+    SoilType.LOAMY: Soil(0.28, 0.15),
+}
