@@ -1,9 +1,80 @@
+"""The operator's self-hosted chat-completions server, such as llama.cpp's llama-server."""
+
+from collections.abc import Mapping, Sequence
+from typing import Literal, Protocol, TypedDict
+
+import requests
+from pydantic import BaseModel, Field, ValidationError
+
+from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.settings import Settings
 
+# Hindi and Tamil take several tokens a word.
+DEFAULT_MAX_TOKENS = 512
 
-class LanguageModel:
-    pass
+
+class ChatMessage(TypedDict):
+    role: Literal["system", "user", "assistant"]
+    content: str
+
+
+class LanguageModel(Protocol):
+    def complete_chat(
+        self,
+        messages: Sequence[ChatMessage],
+        *,
+        timeout_seconds: float,
+        json_schema: Mapping[str, object] | None = None,
+        max_tokens: int = DEFAULT_MAX_TOKENS,
+    ) -> str:
+        """Return the reply to messages, as JSON text when json_schema is given.
+
+        Raises ProviderError on a timeout, a refusal or a reply that max_tokens cut off.
+        """
+
+
+class ReplyMessage(BaseModel):
+    content: str
+
+
+class ReplyChoice(BaseModel):
+    message: ReplyMessage
+    finish_reason: str
+
+
+class ChatCompletion(BaseModel):
+    choices: list[ReplyChoice] = Field(min_length=1)
+
+
+class ChatCompletionsClient:
+    def __init__(self, base_url: str) -> None:
+        self._url = f"{base_url.rstrip('/').removesuffix('/v1')}/v1/chat/completions"
+
+    def complete_chat(
+        self,
+        messages: Sequence[ChatMessage],
+        *,
+        timeout_seconds: float,
+        json_schema: Mapping[str, object] | None = None,
+        max_tokens: int = DEFAULT_MAX_TOKENS,
+    ) -> str:
+        body: dict[str, object] = {"messages": messages, "max_tokens": max_tokens, "temperature": 0}
+        if json_schema is not None:
+            body["response_format"] = {
+                "type": "json_schema",
+                "json_schema": {"name": "reply", "strict": True, "schema": json_schema},
+            }
+        try:
+            response = requests.post(self._url, json=body, timeout=timeout_seconds)
+            response.raise_for_status()
+            choice = ChatCompletion.model_validate_json(response.content).choices[0]
+        except (requests.RequestException, ValidationError) as error:
+            # The error's own text can quote the farmer's question.
+            raise ProviderError(f"chat completion failed with {type(error).__name__}") from None
+        if choice.finish_reason == "length":
+            raise ProviderError(f"chat completion was cut off at max_tokens {max_tokens}")
+        return choice.message.content.strip()
 
 
 def create_language_model(settings: Settings) -> LanguageModel | None:
-    return None
+    return ChatCompletionsClient(settings.llm_url) if settings.llm_url else None

@@ -1,0 +1,72 @@
+import datetime as dt
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from neerbhoomi.clock import get_current_time
+from neerbhoomi.database import Base
+
+
+class SensorProtocol(StrEnum):
+    FLOWER_CARE = "flowerCare"
+    BTHOME = "bthome"
+    ENVIRONMENTAL_SENSING = "environmentalSensing"
+
+
+class SetAsideReason(StrEnum):
+    FUTURE_DATED = "futureDated"
+    OUT_OF_SOIL = "outOfSoil"
+    IMPLAUSIBLE = "implausible"
+    STUCK = "stuck"
+
+
+class Sensor(Base):
+    """A field has at most one sensor, and its calibration holds for that field alone."""
+
+    __tablename__ = "sensors"
+
+    field_id: Mapped[UUID] = mapped_column(
+        ForeignKey("fields.id", ondelete="CASCADE"), primary_key=True
+    )
+    # A MAC address on Android and a UUID on iOS.
+    device_id: Mapped[str]
+    name: Mapped[str]
+    protocol: Mapped[SensorProtocol | None]
+    lat: Mapped[float | None]
+    lon: Mapped[float | None]
+    battery_pct: Mapped[int | None]
+    paired_at: Mapped[dt.datetime] = mapped_column(default=get_current_time)
+    last_sync: Mapped[dt.datetime | None]
+    # The farmer answered that the moisture jump on this date was not a watering.
+    dismissed_jump_date: Mapped[dt.date | None]
+
+
+class SensorReading(Base):
+    __tablename__ = "sensor_readings"
+
+    field_id: Mapped[UUID] = mapped_column(
+        ForeignKey("sensors.field_id", ondelete="CASCADE"), primary_key=True
+    )
+    at: Mapped[dt.datetime] = mapped_column(primary_key=True)
+    moisture_pct: Mapped[float]
+    temp_c: Mapped[float | None]
+    set_aside_reason: Mapped[SetAsideReason | None]
+
+
+class SensorDay(Base):
+    """One local date's readings, aggregated when they are stored so that reads stay cheap."""
+
+    __tablename__ = "sensor_days"
+
+    field_id: Mapped[UUID] = mapped_column(
+        ForeignKey("sensors.field_id", ondelete="CASCADE"), primary_key=True
+    )
+    date: Mapped[dt.date] = mapped_column(primary_key=True)
+    # None where every reading of the date was set aside.
+    moisture_pct: Mapped[float | None]
+    temp_c: Mapped[float | None]
+    set_aside_count: Mapped[int]
+    # The most frequent reason of the date.
+    set_aside_reason: Mapped[SetAsideReason | None]
