@@ -110,7 +110,7 @@ class CropCalendar:
             return None
         return self.sowing_date + timedelta(days=self.duration_days)
 
-    @property
+    @cached_property
     def irrigation_end_date(self) -> date | None:
         """The first date on which the crop needs no more water. None for a perennial."""
         if self.harvest_date is None or self.crop.is_picked_green:

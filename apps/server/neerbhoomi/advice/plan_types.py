@@ -1,0 +1,128 @@
+"""The result of compute_plan."""
+
+from dataclasses import dataclass
+from datetime import date
+from enum import StrEnum
+
+from neerbhoomi.agronomy.growth import GrowthStage
+from neerbhoomi.agronomy.scheduling import Decision
+from neerbhoomi.agronomy.water_balance import BalanceDay
+
+
+@dataclass(frozen=True)
+class Watering:
+    """An advised watering, in each unit that the field's set-up allows."""
+
+    net_mm: float
+    # What has to be pumped, losses included.
+    gross_litres: float
+    # Shallower than the irrigation type's usual minimum.
+    is_light: bool
+    duration_minutes: int | None
+    # With limited power: the first day's share, and the number of days that the run takes.
+    daily_minutes: int | None
+    day_count: int
+    litres_per_plant: float | None
+
+
+@dataclass(frozen=True)
+class DatedRain:
+    date: date
+    rain_mm: float
+
+
+@dataclass(frozen=True)
+class DailyAdvice:
+    date: date
+    decision: Decision
+    stage: GrowthStage
+    et0_mm: float
+    kc: float
+    etc_mm: float
+    effective_rain_mm: float
+    # The need that is shown. Unlike depletion_mm, it is 0 on a day when the sensor reads wet.
+    net_mm: float
+    net_litres: float
+    depletion_mm: float
+    # By the balance alone, whatever the decision. For a rainfed field: the crop lacks water.
+    is_due: bool
+    # Standing water of ponded paddy.
+    water_level_mm: float | None
+    # Set when decision is WATER_TODAY.
+    watering: Watering | None
+    # The first day to water, from this one on. None if the forecast has no such day.
+    next_irrigation_date: date | None
+    # The rain that WAIT_FOR_RAIN waits for; otherwise the first useful rain of the forecast.
+    next_rain: DatedRain | None
+
+
+class QuestionKind(StrEnum):
+    LAST_WATERING = "last_watering"
+    UNLOGGED_WATERING = "unlogged_watering"
+    RAIN = "rain"
+
+
+@dataclass(frozen=True)
+class Question:
+    kind: QuestionKind
+    # The start of the balance, the day on which water fell due, or the day of the rain.
+    date: date
+    rain_mm: float | None = None
+
+
+class AdviceSource(StrEnum):
+    SATELLITE = "satellite"
+    SENSOR = "sensor"
+    RAIN = "rain"
+    WATERING = "watering"
+
+
+@dataclass(frozen=True)
+class SourceEffect:
+    source: AdviceSource
+    # Of the source's latest observation.
+    date: date
+    # Today's need minus the need of a balance without this source.
+    change_mm: float
+
+
+class UniformReason(StrEnum):
+    """Why every zone gets the same depth."""
+
+    NO_IMAGE = "no_image"
+    OLD_IMAGE = "old_image"
+    SPARSE_CANOPY = "sparse_canopy"
+    PADDY = "paddy"
+
+
+@dataclass(frozen=True)
+class ZoneDepth:
+    zone_id: int
+    mm: float
+    # mm as a multiple of the field's need.
+    factor: float
+    # Hidden by cloud, so it gets the field's depth.
+    is_covered: bool
+
+
+@dataclass(frozen=True)
+class Plan:
+    today: DailyAdvice
+    # The advice of each later day if nothing is logged until then.
+    coming_days: tuple[DailyAdvice, ...]
+    # From the start of the balance to today, both included.
+    history: tuple[BalanceDay, ...]
+    # From today on, if the farmer follows the advice.
+    projection: tuple[BalanceDay, ...]
+    # The watering after the one that is advised today.
+    following_irrigation_date: date | None
+    last_watering_date: date | None
+    # The last watering is unknown, one seems to be unlogged, or weather days are missing.
+    is_estimate: bool
+    missing_weather_day_count: int
+    # The sensor reads wet on black or clay soil, while the balance says that water is due.
+    needs_hand_check: bool
+    question: Question | None
+    effects: tuple[SourceEffect, ...]
+    zones: tuple[ZoneDepth, ...]
+    uniform_reason: UniformReason | None

@@ -1,0 +1,201 @@
+"""When to water and how deep, given the balance so far and the forecast."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import StrEnum
+from itertools import takewhile
+from typing import NamedTuple
+
+from neerbhoomi.agronomy.delivery import Delivery
+from neerbhoomi.agronomy.growth import EARLY_STAGES, CropCalendar, GrowthStage
+from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi.agronomy.water_balance import (
+    PADDY_REFILL_LEVEL_MM,
+    BalanceDay,
+    DayInput,
+    RootZone,
+    advance_balance,
+    compute_balance,
+)
+
+MAX_RAIN_DEFERRAL_DAYS = 2
+# Rain is worth waiting for when it replaces this share of the watering.
+MIN_DEFERRING_RAIN_SHARE = 0.25
+# A day's watering counts as done at this share of what one day allows.
+FULL_DAY_SHARE = 0.8
+# A run over several days ends once less than this share of the trigger is left.
+RUN_END_SHARE = 0.15
+
+
+class Decision(StrEnum):
+    WATER_TODAY = "water_today"
+    NOT_YET = "not_yet"
+    # A watering is logged for the day, and no more is due.
+    WATERED = "watered"
+    WAIT_FOR_RAIN = "wait_for_rain"
+    WAIT_FOR_CANAL = "wait_for_canal"
+    # Not due by a balance that had to assume a full soil.
+    LAST_WATERING_UNKNOWN = "last_watering_unknown"
+    SENSOR_WET = "sensor_wet"
+    RAINFED = "rainfed"
+    NOT_SOWN = "not_sown"
+    # The last days before the harvest.
+    DRYING = "drying"
+    READY_TO_HARVEST = "ready_to_harvest"
+
+
+class DepthLimits(NamedTuple):
+    """Net depths of one watering. It is due at due_mm even if the soil holds more."""
+
+    min_mm: float
+    due_mm: float
+    max_mm: float
+
+
+DEPTH_LIMITS = {
+    IrrigationType.FLOOD: DepthLimits(40, 75, 75),
+    IrrigationType.SPRINKLER: DepthLimits(15, 40, 40),
+    IrrigationType.MANUAL: DepthLimits(15, 40, 40),
+    IrrigationType.DRIP: DepthLimits(8, 8, 20),
+    IrrigationType.RAINFED: DepthLimits(0, float("inf"), 50),
+}
+
+
+@dataclass(frozen=True)
+class Scheduler:
+    """In each method, history ends with the day to decide and forecast starts with that day.
+
+    The two versions of that day differ in their rain: history has what has fallen so far.
+    """
+
+    calendar: CropCalendar
+    root_zone: RootZone
+    delivery: Delivery
+
+    @property
+    def limits(self) -> DepthLimits:
+        return DEPTH_LIMITS[self.delivery.irrigation_type]
+
+    def compute_trigger(self, day: BalanceDay) -> float:
+        """Return the depletion in mm at which a watering is due."""
+        trigger_mm = min(day.raw_mm, self.limits.due_mm)
+        return min(trigger_mm, day.taw_mm / 2) if day.inputs.stage in EARLY_STAGES else trigger_mm
+
+    def is_due(self, day: BalanceDay) -> bool:
+        if day.water_level_mm is not None:
+            return day.water_level_mm <= 0
+        return day.depletion_mm >= self.compute_trigger(day)
+
+    def count_due_days(self, history: Sequence[BalanceDay]) -> int:
+        return sum(1 for _ in takewhile(self.is_due, reversed(history)))
+
+    def compute_depth(self, day: BalanceDay) -> float:
+        """Return the net depth in mm of a watering that starts on day."""
+        if day.water_level_mm is not None:
+            return PADDY_REFILL_LEVEL_MM - day.water_level_mm
+        return min(day.depletion_mm, self.limits.max_mm - day.inputs.irrigation_mm)
+
+    def compute_daily_depth(self, day: BalanceDay) -> float:
+        """Return the part of compute_depth that day's remaining power can pump."""
+        capacity_mm = self.delivery.daily_capacity_mm
+        if capacity_mm is None:
+            return self.compute_depth(day)
+        return min(self.compute_depth(day), capacity_mm - day.inputs.irrigation_mm)
+
+    def decide_day(self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> Decision:
+        day = history[-1]
+        if day.inputs.stage is GrowthStage.NOT_SOWN:
+            return Decision.NOT_SOWN
+        if day.inputs.stage is GrowthStage.MATURE:
+            return Decision.READY_TO_HARVEST
+        if not self._is_in_season(day.inputs):
+            return Decision.DRYING
+        if self.delivery.irrigation_type is IrrigationType.RAINFED:
+            return Decision.RAINFED
+        if self._has_full_watering(day):
+            return Decision.WATERED
+
+        has_water = self.delivery.has_water_on(day.date.isoweekday())
+        if self.is_due(day):
+            if not has_water:
+                return Decision.WAIT_FOR_CANAL
+            is_deferred = self.find_deferring_rain(history, forecast) is not None
+            return Decision.WAIT_FOR_RAIN if is_deferred else Decision.WATER_TODAY
+        if day.inputs.irrigation_mm > 0:
+            return Decision.WATERED
+        if has_water and (self._is_run_open(history) or self._is_last_turn(history, forecast)):
+            return Decision.WATER_TODAY
+        return Decision.NOT_YET
+
+    def find_deferring_rain(
+        self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
+    ) -> DayInput | None:
+        """Return the day whose rain makes a due watering unnecessary, if it comes in time."""
+        if self.delivery.canal_weekdays:
+            # If the rain failed, the crop would have to wait for the next turn.
+            return None
+        day_count = max(0, MAX_RAIN_DEFERRAL_DAYS + 2 - self.count_due_days(history))
+        missing_rain_mm = MIN_DEFERRING_RAIN_SHARE * self.compute_depth(history[-1])
+        for day in self.project_unwatered(history, forecast[:day_count]):
+            missing_rain_mm -= day.effective_rain_mm
+            if missing_rain_mm <= 0 and not self.is_due(day):
+                return day.inputs
+        return None
+
+    def project_unwatered(
+        self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
+    ) -> list[BalanceDay]:
+        """Return the balance over forecast if the farmer does nothing."""
+        return compute_balance(forecast, self.root_zone, history[-2] if len(history) > 1 else None)
+
+    def project_watered(
+        self, history: Sequence[BalanceDay], forecast: Sequence[DayInput], *, skips_first_day: bool
+    ) -> list[BalanceDay]:
+        """Return the balance over forecast if the farmer follows the advice."""
+        days = list(history[:-1])
+        for index, inputs in enumerate(forecast):
+            previous = days[-1] if days else None
+            days.append(advance_balance(previous, inputs, self.root_zone))
+            if index == 0 and skips_first_day:
+                continue
+            if self.decide_day(days, forecast[index:]) is Decision.WATER_TODAY:
+                depth_mm = inputs.irrigation_mm + self.compute_daily_depth(days[-1])
+                watered = inputs._replace(irrigation_mm=depth_mm)
+                days[-1] = advance_balance(previous, watered, self.root_zone)
+        return days[len(history) - 1 :]
+
+    def _is_in_season(self, day: DayInput) -> bool:
+        end_date = self.calendar.irrigation_end_date
+        return end_date is None or day.date < end_date
+
+    def _has_full_watering(self, day: BalanceDay) -> bool:
+        limit_mm = min(self.limits.max_mm, self.delivery.daily_capacity_mm or self.limits.max_mm)
+        return day.inputs.is_refilled or day.inputs.irrigation_mm >= FULL_DAY_SHARE * limit_mm
+
+    def _is_run_open(self, history: Sequence[BalanceDay]) -> bool:
+        """Return whether yesterday's power ran out before the watering was complete."""
+        capacity_mm = self.delivery.daily_capacity_mm
+        if capacity_mm is None or len(history) == 1:
+            return False
+        return history[-2].inputs.irrigation_mm >= FULL_DAY_SHARE * capacity_mm and all(
+            self._has_remaining_need(day) for day in history[-2:]
+        )
+
+    def _has_remaining_need(self, day: BalanceDay) -> bool:
+        if day.water_level_mm is not None:
+            return day.water_level_mm < PADDY_REFILL_LEVEL_MM / 2
+        return day.depletion_mm > RUN_END_SHARE * self.compute_trigger(day)
+
+    def _is_last_turn(self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> bool:
+        """Return whether a watering falls due before the next canal turn."""
+        if not self.delivery.canal_weekdays:
+            return False
+        dry_days = takewhile(
+            lambda day: not self.delivery.has_water_on(day.date.isoweekday()), forecast[1:]
+        )
+        days = [
+            day if index <= MAX_RAIN_DEFERRAL_DAYS else day._replace(rain_mm=0)
+            for index, day in enumerate([forecast[0], *dry_days])
+            if self._is_in_season(day)
+        ]
+        return any(map(self.is_due, self.project_unwatered(history, days)))

@@ -1,0 +1,71 @@
+import datetime as dt
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, SmallInteger
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from neerbhoomi.clock import get_current_time
+from neerbhoomi.database import Base
+
+
+class IrrigationEvent(Base):
+    __tablename__ = "irrigation_events"
+    __table_args__ = (Index(None, "field_id", "date"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    field_id: Mapped[UUID] = mapped_column(ForeignKey("fields.id", ondelete="CASCADE"))
+    date: Mapped[dt.date]
+    # Net: what reached the root zone.
+    mm: Mapped[float]
+    duration_minutes: Mapped[float | None]
+    # The flow that converted duration_minutes, which a later change of pump must not alter.
+    flow_litres_per_hour: Mapped[float | None]
+    # The farmer gave only the date. mm is then a typical depth.
+    fills_soil: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time)
+
+
+class RainCorrection(Base):
+    """The rain that the farmer saw, which replaces the weather model's."""
+
+    __tablename__ = "rain_corrections"
+
+    field_id: Mapped[UUID] = mapped_column(
+        ForeignKey("fields.id", ondelete="CASCADE"), primary_key=True
+    )
+    date: Mapped[dt.date] = mapped_column(primary_key=True)
+    rain_mm: Mapped[float]
+
+
+class LogConfirmation(Base):
+    """The farmer's statement, on date, that no watering is missing from the log."""
+
+    __tablename__ = "log_confirmations"
+
+    season_id: Mapped[UUID] = mapped_column(
+        ForeignKey("seasons.id", ondelete="CASCADE"), primary_key=True
+    )
+    date: Mapped[dt.date]
+    # Whether it covers the days between sowing and the creation of the season too.
+    is_since_sowing: Mapped[bool]
+
+
+class IrrigationSetup(Base):
+    """The pump, drip lines, power and canal of a field, as the farmer described them."""
+
+    __tablename__ = "irrigation_setups"
+
+    field_id: Mapped[UUID] = mapped_column(
+        ForeignKey("fields.id", ondelete="CASCADE"), primary_key=True
+    )
+    drum_litres: Mapped[float | None]
+    drum_fill_seconds: Mapped[float | None]
+    horsepower: Mapped[float | None]
+    lift_m: Mapped[float | None]
+    row_spacing_m: Mapped[float | None]
+    plant_spacing_m: Mapped[float | None]
+    emitters_per_plant: Mapped[float | None]
+    emitter_litres_per_hour: Mapped[float | None]
+    power_hours_per_day: Mapped[float | None]
+    canal_weekdays: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), default=list)
