@@ -1,4 +1,5 @@
 import type { PlatformServices } from "@neerbhoomi/app/src/services/platform/platformServices";
+import { bluetooth } from "./bluetooth";
 import { config } from "./config";
 import { keyValueStore } from "./keyValueStore";
 import { network } from "./network";
@@ -7,6 +8,7 @@ import { simNumber } from "./simNumber";
 import { speech } from "./speech";
 
 export const standInServices: PlatformServices = {
+  bluetooth,
   config,
   keyValueStore,
   network,

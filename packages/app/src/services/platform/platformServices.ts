@@ -1,3 +1,4 @@
+import type { BluetoothService } from "./bluetooth";
 import type { ConfigService } from "./config";
 import type { KeyValueStoreService } from "./keyValueStore";
 import type { NetworkService } from "./network";
@@ -7,6 +8,7 @@ import type { SpeechService } from "./speech";
 
 /** Everything that needs a native module. An entry point hands these in. */
 export interface PlatformServices {
+  bluetooth: BluetoothService;
   config: ConfigService;
   keyValueStore: KeyValueStoreService;
   network: NetworkService;
