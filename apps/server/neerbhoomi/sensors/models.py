@@ -9,12 +9,6 @@ from neerbhoomi.clock import get_current_time
 from neerbhoomi.database import Base
 
 
-class SensorProtocol(StrEnum):
-    FLOWER_CARE = "flowerCare"
-    BTHOME = "bthome"
-    ENVIRONMENTAL_SENSING = "environmentalSensing"
-
-
 class SetAsideReason(StrEnum):
     FUTURE_DATED = "futureDated"
     OUT_OF_SOIL = "outOfSoil"
@@ -33,7 +27,6 @@ class Sensor(Base):
     # A MAC address on Android and a UUID on iOS.
     device_id: Mapped[str]
     name: Mapped[str]
-    protocol: Mapped[SensorProtocol | None]
     lat: Mapped[float | None]
     lon: Mapped[float | None]
     battery_pct: Mapped[int | None]

@@ -1,0 +1,113 @@
+"""Storage of readings, with their screening and daily aggregates."""
+
+from collections.abc import Sequence
+from dataclasses import asdict
+from datetime import date, datetime, time, timedelta
+from itertools import groupby
+from statistics import fmean, median, mode
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from neerbhoomi.agronomy.crops import CROPS
+from neerbhoomi.clock import get_current_time
+from neerbhoomi.database import db
+from neerbhoomi.fields.models import Field
+from neerbhoomi.sensors.models import SensorDay, SensorReading, SetAsideReason
+from neerbhoomi.sensors.pairing import get_sensor
+from neerbhoomi.sensors.screening import Reading, screen_readings
+
+MAX_CLOCK_SKEW = timedelta(minutes=10)
+# A new reading can complete a stuck run that started this long before it.
+SCREENING_CONTEXT = timedelta(days=14)
+# The balance describes the end of a day, so a date's value comes from its last readings.
+DAY_VALUE_WINDOW = timedelta(hours=2)
+
+
+def store_readings(
+    field: Field, readings: Sequence[Reading], battery_pct: int | None = None
+) -> int:
+    """Store the readings whose time is new for the sensor of field, and return their count."""
+    sensor = get_sensor(field, is_locked=True)
+    now = get_current_time()
+    rows = [
+        {
+            **asdict(reading),
+            "field_id": field.id,
+            "set_aside_reason": (
+                SetAsideReason.FUTURE_DATED if reading.at > now + MAX_CLOCK_SKEW else None
+            ),
+        }
+        for reading in readings
+    ]
+    statement = insert(SensorReading).on_conflict_do_nothing().returning(SensorReading.at)
+    new_times = db.session.scalars(statement, rows, execution_options={"render_nulls": True}).all()
+    if not new_times:
+        return 0
+
+    # Queued readings can arrive days after the phone took them.
+    sync_time = min(now, max(new_times))
+    if sensor.last_sync is None or sync_time >= sensor.last_sync:
+        sensor.last_sync = sync_time
+        if battery_pct is not None:
+            sensor.battery_pct = battery_pct
+    rescreen_period(field, min(new_times) - SCREENING_CONTEXT, max(new_times) + SCREENING_CONTEXT)
+    return len(new_times)
+
+
+def list_readings(field: Field, start: datetime, end: datetime) -> list[SensorReading]:
+    return list(
+        db.session.scalars(
+            select(SensorReading)
+            .where(SensorReading.field_id == field.id, SensorReading.at.between(start, end))
+            .order_by(SensorReading.at)
+        )
+    )
+
+
+def rescreen_period(field: Field, start: datetime, end: datetime) -> None:
+    """Screen the readings of the local dates from start to end again, and rebuild those days."""
+    time_zone = ZoneInfo(field.time_zone)
+    start = datetime.combine(start.astimezone(time_zone), time.min, time_zone)
+    end = datetime.combine(end.astimezone(time_zone), time.max, time_zone)
+    context = list_readings(field, start - SCREENING_CONTEXT, end + SCREENING_CONTEXT)
+    # A future-dated reading stays set aside once its time has passed: its real time is unknown.
+    dated_rows = [row for row in context if row.set_aside_reason != SetAsideReason.FUTURE_DATED]
+    reasons = screen_readings(
+        [Reading(row.at, row.moisture_pct, row.temp_c) for row in dated_rows],
+        field.soil_type,
+        is_paddy=CROPS[field.active_season.crop_code].is_paddy,
+    )
+    for row in dated_rows:
+        if start <= row.at <= end:
+            row.set_aside_reason = reasons.get(row.at)
+
+    db.session.execute(
+        delete(SensorDay).where(
+            SensorDay.field_id == field.id, SensorDay.date.between(start.date(), end.date())
+        )
+    )
+    rows = [row for row in context if start <= row.at <= end]
+    for local_date, day_rows in groupby(rows, lambda row: row.at.astimezone(time_zone).date()):
+        db.session.add(summarize_day(local_date, list(day_rows)))
+    db.session.flush()
+
+
+def summarize_day(local_date: date, rows: Sequence[SensorReading]) -> SensorDay:
+    accepted_rows = [row for row in rows if row.set_aside_reason is None]
+    last_moistures_pct = [
+        row.moisture_pct
+        for row in accepted_rows
+        if accepted_rows[-1].at - row.at <= DAY_VALUE_WINDOW
+    ]
+    temperatures_c = [row.temp_c for row in accepted_rows if row.temp_c is not None]
+    reasons = [row.set_aside_reason for row in rows if row.set_aside_reason is not None]
+    return SensorDay(
+        field_id=rows[0].field_id,
+        date=local_date,
+        moisture_pct=median(last_moistures_pct) if last_moistures_pct else None,
+        temp_c=round(fmean(temperatures_c), 1) if temperatures_c else None,
+        set_aside_count=len(reasons),
+        set_aside_reason=mode(reasons) if reasons else None,
+    )
