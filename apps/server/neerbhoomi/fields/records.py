@@ -4,15 +4,20 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import delete, func, select
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
 from neerbhoomi.database import db
-from neerbhoomi.errors import NotFoundError
-from neerbhoomi.fields.geometry import SQUARE_METRES_PER_HECTARE, GeoJsonPolygon, LocalPlane
-from neerbhoomi.fields.models import Field, Season
+from neerbhoomi.errors import ConflictError, NotFoundError
+from neerbhoomi.fields.boundaries import list_vertices, parse_boundary
+from neerbhoomi.fields.geometry import GeoJsonPolygon
+from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.seasons import Planting, add_season, apply_planting, lock_field
+from neerbhoomi.fields.time_zones import select_time_zone
 from neerbhoomi.fields.zones import build_zones
+
+MAX_FIELDS_PER_USER = 100
 
 
 @dataclass(frozen=True)
@@ -25,7 +30,22 @@ class NewField:
     crop_code: str
     sowing_date: date
     duration_days: int | None = None
+    soil_detected: bool = False
+    # The phone's zone, which select_time_zone takes as a hint.
     time_zone: str | None = None
+
+
+@dataclass(frozen=True)
+class FieldChanges:
+    """None keeps the stored value, so edits of different attributes never undo each other."""
+
+    name: str | None = None
+    boundary: GeoJsonPolygon | None = None
+    soil_type: SoilType | None = None
+    irrigation_type: IrrigationType | None = None
+    crop_code: str | None = None
+    sowing_date: date | None = None
+    duration_days: int | None = None
 
 
 def get_owned_field(user: User, field_id: UUID) -> Field:
@@ -43,33 +63,83 @@ def list_owned_fields(user: User) -> list[Field]:
     )
 
 
+def find_created_field(user: User, field_id: UUID) -> Field | None:
+    """Return the field that an earlier delivery of a creation request stored.
+
+    The user's row stays locked until the commit, so concurrent creations run one at a time.
+    """
+    db.session.execute(select(User.id).where(User.id == user.id).with_for_update(key_share=True))
+    field = db.session.get(Field, field_id)
+    if field and field.user_id != user.id:
+        raise ConflictError("id_in_use", f"field id {field_id} is in use")
+    return field
+
+
+def validate_field_count(user: User) -> None:
+    field_count = db.session.scalars(select(func.count()).where(Field.user_id == user.id)).one()
+    if field_count >= MAX_FIELDS_PER_USER:
+        raise ConflictError(
+            "too_many_fields",
+            f"an account holds at most {MAX_FIELDS_PER_USER} fields",
+            {"maxCount": MAX_FIELDS_PER_USER},
+        )
+
+
+def apply_boundary(field: Field, polygon: GeoJsonPolygon, time_zone: str | None) -> None:
+    boundary = parse_boundary(polygon)
+    field.boundary = boundary.polygon
+    field.area_ha = boundary.area_ha
+    field.centroid_lat = boundary.centroid_lat
+    field.centroid_lon = boundary.centroid_lon
+    field.time_zone = select_time_zone(boundary.centroid_lat, boundary.centroid_lon, time_zone)
+
+
 def add_field(user: User, new_field: NewField) -> Field:
-    plane = LocalPlane.from_boundary(new_field.boundary)
-    outline = plane.project_polygon(new_field.boundary)
-    lon, lat = plane.unproject_point(outline.centroid.x, outline.centroid.y)
+    validate_field_count(user)
     field = Field(
         id=new_field.id,
         user_id=user.id,
         name=new_field.name,
-        boundary=new_field.boundary,
-        area_ha=outline.area / SQUARE_METRES_PER_HECTARE,
-        centroid_lat=lat,
-        centroid_lon=lon,
-        time_zone=new_field.time_zone or "Asia/Kolkata",
         soil_type=new_field.soil_type,
+        soil_detected=new_field.soil_detected,
         irrigation_type=new_field.irrigation_type,
     )
+    apply_boundary(field, new_field.boundary, new_field.time_zone)
     db.session.add(field)
     db.session.flush()
-    db.session.add(
-        Season(
-            id=uuid4(),
-            field_id=field.id,
-            crop_code=new_field.crop_code,
-            sowing_date=new_field.sowing_date,
-            duration_days=new_field.duration_days or 150,
-            zones=build_zones(field.boundary),
-        )
-    )
-    db.session.flush()
+    planting = Planting(new_field.crop_code, new_field.sowing_date, new_field.duration_days)
+    add_season(field, uuid4(), planting, build_zones(field.boundary))
     return field
+
+
+def is_new_boundary(field: Field, polygon: GeoJsonPolygon) -> bool:
+    return list_vertices(polygon) != list_vertices(field.boundary)
+
+
+def change_field(field: Field, changes: FieldChanges) -> None:
+    """Apply changes. The crop, sowing date and duration correct the active season."""
+    lock_field(field)
+    season = field.active_season
+    field.name = changes.name or field.name
+    field.irrigation_type = changes.irrigation_type or field.irrigation_type
+    if changes.soil_type and changes.soil_type != field.soil_type:
+        field.soil_type = changes.soil_type
+        field.soil_detected = False
+    if changes.boundary and is_new_boundary(field, changes.boundary):
+        apply_boundary(field, changes.boundary, field.time_zone)
+        season.zones = build_zones(field.boundary)
+    if changes.crop_code or changes.sowing_date or changes.duration_days:
+        crop_code = changes.crop_code or season.crop_code
+        kept_duration_days = season.duration_days if crop_code == season.crop_code else None
+        planting = Planting(
+            crop_code,
+            changes.sowing_date or season.sowing_date,
+            changes.duration_days or kept_duration_days,
+        )
+        apply_planting(field, season, planting)
+    db.session.flush()
+
+
+def remove_field(field: Field) -> None:
+    """Delete field. Foreign keys delete its seasons, scenes, waterings and sensor."""
+    db.session.execute(delete(Field).where(Field.id == field.id))

@@ -1,0 +1,102 @@
+from datetime import date, datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from neerbhoomi.agronomy.crops import MAX_DURATION_DAYS, MIN_DURATION_DAYS
+from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
+from neerbhoomi.fields.models import SeasonStatus
+from neerbhoomi.schema import CamelModel, Page
+
+# Above the vertex limit, so that a ring with too many vertices gets its own error code.
+MAX_RING_LENGTH = 2_000
+
+FieldName = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=40)]
+CropCode = Annotated[str, StringConstraints(min_length=1, max_length=40)]
+DurationDays = Annotated[int, Field(ge=MIN_DURATION_DAYS, le=MAX_DURATION_DAYS)]
+# Sentinel-2 takes no images nearer to the poles.
+Latitude = Annotated[float, Field(ge=-83, le=83)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+Ring = Annotated[list[tuple[Longitude, Latitude]], Field(max_length=MAX_RING_LENGTH)]
+
+
+class GeoPolygon(CamelModel):
+    """A GeoJSON polygon without holes."""
+
+    type: Literal["Polygon"]
+    coordinates: Annotated[list[Ring], Field(min_length=1, max_length=1)]
+
+
+class FieldCentroid(CamelModel):
+    lat: float
+    lon: float
+
+
+class FieldZone(CamelModel):
+    zone_id: int
+    polygon: GeoPolygon
+    area_ha: float
+    lat: float
+    lon: float
+
+
+class FieldZoneList(Page[FieldZone]):
+    pass
+
+
+class SeasonCreation(CamelModel):
+    id: UUID
+    crop_code: CropCode
+    sowing_date: date
+    duration_days: DurationDays | None = None
+
+
+class SeasonResponse(CamelModel):
+    id: UUID
+    field_id: UUID
+    crop_code: str
+    sowing_date: date
+    duration_days: int
+    end_date: date | None
+    status: SeasonStatus
+
+
+class FieldCreation(SeasonCreation):
+    name: FieldName
+    boundary: GeoPolygon
+    soil_type: SoilType
+    irrigation_type: IrrigationType
+    soil_detected: bool = False
+    time_zone: Annotated[str, StringConstraints(max_length=64)] | None = None
+
+
+class FieldUpdate(CamelModel):
+    """An omitted or null property keeps its stored value."""
+
+    name: FieldName | None = None
+    boundary: GeoPolygon | None = None
+    soil_type: SoilType | None = None
+    irrigation_type: IrrigationType | None = None
+    crop_code: CropCode | None = None
+    sowing_date: date | None = None
+    duration_days: DurationDays | None = None
+
+
+class FieldResponse(CamelModel):
+    id: UUID
+    name: str
+    boundary: GeoPolygon
+    area_ha: float
+    centroid: FieldCentroid
+    time_zone: str
+    soil_type: SoilType
+    soil_detected: bool
+    irrigation_type: IrrigationType
+    created_at: datetime
+    active_season: SeasonResponse
+    zones: list[FieldZone]
+
+
+class FieldList(Page[FieldResponse]):
+    pass
