@@ -2,6 +2,8 @@ import type { PlatformServices } from "@neerbhoomi/app/src/services/platform/pla
 import { bluetooth } from "./bluetooth";
 import { config } from "./config";
 import { keyValueStore } from "./keyValueStore";
+import { location } from "./location";
+import { map } from "./map";
 import { network } from "./network";
 import { secureStore } from "./secureStore";
 import { simNumber } from "./simNumber";
@@ -11,6 +13,8 @@ export const standInServices: PlatformServices = {
   bluetooth,
   config,
   keyValueStore,
+  location,
+  map,
   network,
   secureStore,
   simNumber,

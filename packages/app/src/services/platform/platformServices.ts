@@ -1,6 +1,8 @@
 import type { BluetoothService } from "./bluetooth";
 import type { ConfigService } from "./config";
 import type { KeyValueStoreService } from "./keyValueStore";
+import type { LocationService } from "./location";
+import type { MapService } from "./map";
 import type { NetworkService } from "./network";
 import type { SecureStoreService } from "./secureStore";
 import type { SimNumberService } from "./simNumber";
@@ -11,6 +13,8 @@ export interface PlatformServices {
   bluetooth: BluetoothService;
   config: ConfigService;
   keyValueStore: KeyValueStoreService;
+  location: LocationService;
+  map: MapService;
   network: NetworkService;
   secureStore: SecureStoreService;
   simNumber: SimNumberService;

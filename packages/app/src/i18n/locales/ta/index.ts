@@ -1,7 +1,9 @@
 import account from "./account.json";
 import common from "./common.json";
+import fields from "./fields.json";
 
 export const ta = {
   account,
   common,
+  fields,
 };
