@@ -1,0 +1,65 @@
+import {
+  createProjection,
+  MAX_ZOOM,
+  type MapCamera,
+} from "@neerbhoomi/app/src/services/geometry/mercator";
+import type { BaseMapProps, MapService } from "@neerbhoomi/app/src/services/platform/map";
+import { useEffect, useEffectEvent, useState } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Farmland } from "./Farmland";
+
+const MIN_ZOOM = 3;
+const TAP_DISTANCE = 8;
+const WHEEL_DISTANCE_PER_ZOOM_LEVEL = 200;
+
+/** Pans by dragging, and zooms by pinching or with the mouse wheel. */
+function InteractiveMap({ camera: requestedCamera, size, onCameraChange, onPress }: BaseMapProps) {
+  const [state, setState] = useState({ requestedCamera, camera: requestedCamera });
+  if (state.requestedCamera !== requestedCamera) {
+    setState({ requestedCamera, camera: requestedCamera });
+  }
+  const reportCamera = useEffectEvent((camera: MapCamera) => onCameraChange?.(camera));
+  useEffect(() => reportCamera(state.camera), [state.camera]);
+
+  function moveCamera(offsetX: number, offsetY: number, zoomChange: number) {
+    setState((previous) => {
+      const target = { x: size.width / 2 - offsetX, y: size.height / 2 - offsetY };
+      const center = createProjection(previous.camera, size).unproject(target);
+      const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, previous.camera.zoom + zoomChange));
+      return { ...previous, camera: { ...center, zoom } };
+    });
+  }
+
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(TAP_DISTANCE)
+    .onChange(({ changeX, changeY }) => moveCamera(changeX, changeY, 0));
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange }) => moveCamera(0, 0, Math.log2(scaleChange)));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .withTestId("mapTap")
+    .maxDistance(TAP_DISTANCE)
+    // A loaded test machine can take seconds between the touch's start and end.
+    .maxDuration(60_000)
+    .onStart((point) => onPress?.(createProjection(state.camera, size).unproject(point)));
+  const wheelProps = {
+    onWheel: (event: WheelEvent) => moveCamera(0, 0, -event.deltaY / WHEEL_DISTANCE_PER_ZOOM_LEVEL),
+  };
+
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pan, pinch, tap)}>
+      <View style={size} {...wheelProps}>
+        <Farmland camera={state.camera} size={size} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+function BaseMap(props: BaseMapProps) {
+  return props.onCameraChange ? <InteractiveMap {...props} /> : <Farmland {...props} />;
+}
+
+export const map: MapService = { BaseMap };

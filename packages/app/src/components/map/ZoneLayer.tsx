@@ -1,0 +1,67 @@
+import type { Schemas } from "@neerbhoomi/api";
+import { useId } from "react";
+import { Defs, G, Path, Pattern, Rect } from "react-native-svg";
+import { useUnistyles } from "react-native-unistyles";
+import { listCorners, type Projection } from "../../services/geometry/plane";
+import { listEdges } from "../../services/geometry/polygon";
+import { createLinePath, createPolygonPath } from "../../services/geometry/svgPath";
+
+export type MapZone = Omit<Schemas["FieldZone"], "areaHa"> & {
+  /** Without it, the imagery shows through a tint. */
+  color?: string;
+  /** Under cloud: hatched. */
+  isCovered?: boolean;
+  isHighlighted?: boolean;
+  label?: string;
+};
+
+interface ZoneLayerProps {
+  zones: readonly MapZone[];
+  projection: Projection;
+}
+
+export function ZoneLayer({ zones, projection }: ZoneLayerProps) {
+  const { map } = useUnistyles().theme;
+  const hatchId = `hatch${useId()}`;
+  return (
+    <G>
+      <Defs>
+        <Pattern id={hatchId} width={8} height={8} patternUnits="userSpaceOnUse">
+          <Rect width={8} height={8} fill={map.cloud} />
+          <Path d="M-2 2L2 -2M0 8L8 0M6 10L10 6" stroke={map.cloudHatch} strokeWidth={1.5} />
+        </Pattern>
+      </Defs>
+      {zones.map((zone) => (
+        <Path
+          key={zone.zoneId}
+          d={createPolygonPath(zone.polygon, projection)}
+          fill={zone.isCovered ? `url(#${hatchId})` : (zone.color ?? map.fill)}
+          stroke={map.outline}
+          strokeOpacity={0.3}
+          strokeWidth={0.6}
+        />
+      ))}
+    </G>
+  );
+}
+
+/** Outlines the highlighted zones. Edges between two of them are left out. */
+export function ZoneHighlight({ zones, projection }: ZoneLayerProps) {
+  const { map } = useUnistyles().theme;
+  const edges = zones
+    .filter((zone) => zone.isHighlighted)
+    .flatMap((zone) => listEdges(listCorners(zone.polygon).map(projection.project)));
+  if (edges.length === 0) return null;
+  // Neighbouring zones traverse their common edge in opposite directions.
+  const reversedPaths = new Set(edges.map(([start, end]) => createLinePath([end, start])));
+  const outline = edges
+    .map((edge) => createLinePath(edge))
+    .filter((path) => !reversedPaths.has(path))
+    .join("");
+  return (
+    <G strokeLinecap="round">
+      <Path d={outline} stroke={map.onLabel} strokeWidth={6} />
+      <Path d={outline} stroke={map.outline} strokeWidth={3} />
+    </G>
+  );
+}

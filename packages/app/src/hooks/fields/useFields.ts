@@ -1,0 +1,19 @@
+import type { QueryState } from "../../components/query/QueryView";
+import { FIELD_ROUTES, overlayRequests, type Field } from "../../services/fields/fieldOverlay";
+import { useApiQuery } from "../api/useApiQuery";
+import { useQueuedRequests } from "../queue/useQueuedRequests";
+
+/** Returns the account's fields, oldest first, including changes that wait in the queue. */
+export function useFields(): QueryState<Field[]> {
+  const { data, dataUpdatedAt, error, refetch } = useApiQuery("GET /fields");
+  // Any positive time keeps a delivered field listed until the first list arrives.
+  const requests = useQueuedRequests(FIELD_ROUTES, Math.max(dataUpdatedAt, 1));
+  const fields = overlayRequests(data?.items ?? [], requests);
+  return { data: data || fields.length > 0 ? fields : undefined, dataUpdatedAt, error, refetch };
+}
+
+/** The data is null when the account has no field with `fieldId`. */
+export function useField(fieldId: string): QueryState<Field | null> {
+  const query = useFields();
+  return { ...query, data: query.data && (query.data.find(({ id }) => id === fieldId) ?? null) };
+}

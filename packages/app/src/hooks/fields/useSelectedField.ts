@@ -1,0 +1,30 @@
+import { useSyncExternalStore } from "react";
+import type { QueryState } from "../../components/query/QueryView";
+import type { Field } from "../../services/fields/fieldOverlay";
+import { createListeners } from "../../services/listeners";
+import { useSession } from "../session/useSession";
+import { useFields } from "./useFields";
+
+const STORAGE_KEY = "selectedFieldId";
+const listeners = createListeners();
+
+interface FieldSelection {
+  query: QueryState<Field[]>;
+  field: Field | undefined;
+  selectField: (fieldId: string) => void;
+}
+
+/** Returns the field that every tab shows: the last one chosen, or else the first. */
+export function useSelectedField(): FieldSelection {
+  const { storage } = useSession();
+  const query = useFields();
+  const selectedId = useSyncExternalStore(listeners.subscribe, () => storage.getItem(STORAGE_KEY));
+
+  function selectField(fieldId: string) {
+    storage.setItem(STORAGE_KEY, fieldId);
+    listeners.notify();
+  }
+
+  const field = query.data?.find(({ id }) => id === selectedId) ?? query.data?.[0];
+  return { query, field, selectField };
+}
