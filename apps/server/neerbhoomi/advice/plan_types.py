@@ -114,6 +114,8 @@ class Plan:
     history: tuple[BalanceDay, ...]
     # From today on, if the farmer follows the advice.
     projection: tuple[BalanceDay, ...]
+    # The depletion at which a watering is due today.
+    trigger_mm: float
     # The watering after the one that is advised today.
     following_irrigation_date: date | None
     last_watering_date: date | None

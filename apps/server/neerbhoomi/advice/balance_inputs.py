@@ -1,0 +1,129 @@
+"""A field's records as the daily inputs of the water balance."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from datetime import date, timedelta
+from zoneinfo import ZoneInfo
+
+from neerbhoomi.advice.field_state import MAX_HISTORY, FieldState
+from neerbhoomi.advice.zone_depths import compute_sensor_zone_factor
+from neerbhoomi.agronomy.canopy import CanopyObservation, apply_kc_offset, compute_kc_offsets
+from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi.agronomy.sensor_fusion import SensorObservation
+from neerbhoomi.agronomy.soils import SOILS
+from neerbhoomi.agronomy.water_balance import EFFECTIVE_RAIN_THRESHOLD_MM, DayInput, RootZone
+from neerbhoomi.providers.weather import FORECAST_DAY_COUNT
+from neerbhoomi.satellite.indices import IndexName
+from neerbhoomi.weather.field_weather import compute_elapsed_rain
+
+ONE_DAY = timedelta(days=1)
+# The soil is wet at sowing, and a seedling takes next to nothing from it in this time.
+SOWING_GRACE = timedelta(days=3)
+UNPONDED_TYPES = frozenset({IrrigationType.DRIP, IrrigationType.SPRINKLER})
+
+
+@dataclass(frozen=True)
+class BalanceInputs:
+    # From the start of the balance to today, with only the rain that has fallen so far today.
+    past: list[DayInput]
+    # From today, with its whole rain, to the end of the forecast.
+    forecast: list[DayInput]
+    # Nothing says that the soil was full when the balance started.
+    is_start_assumed: bool
+    # Past dates without ET0 or rain.
+    missing_dates: list[date]
+
+
+def build_root_zone(state: FieldState) -> RootZone:
+    crop = state.calendar.crop
+    is_ponded = crop.is_paddy and state.field.irrigation_type not in UNPONDED_TYPES
+    return RootZone(SOILS[state.field.soil_type], crop.depletion_fraction, is_ponded)
+
+
+def find_start(state: FieldState) -> tuple[date, bool]:
+    """Return the date on which the soil counts as full, and whether that is an assumption."""
+    sowing_date = state.season.sowing_date
+    first_date = min(state.today, max(sowing_date, state.today - MAX_HISTORY))
+    is_rainfed = state.field.irrigation_type is IrrigationType.RAINFED
+    if is_rainfed or state.log.is_confirmed_since_sowing:
+        return first_date, False
+    created_date = state.season.created_at.astimezone(ZoneInfo(state.field.time_zone)).date()
+    watering_dates = [item.date for item in state.log.waterings if item.date >= sowing_date]
+    start_date = max(first_date, min(state.today, created_date, *watering_dates[:1]))
+    return start_date, not watering_dates and created_date > sowing_date + SOWING_GRACE
+
+
+def find_last_weather_date(state: FieldState) -> date:
+    """Return the last date of the unbroken forecast, or today if there is none."""
+    day = state.today
+    while day + ONE_DAY in state.weather.days and (day - state.today).days < FORECAST_DAY_COUNT - 1:
+        day += ONE_DAY
+    return day
+
+
+def find_latest_et0(state: FieldState) -> float | None:
+    """Return the newest ET0 up to today, unless it is older than a whole forecast."""
+    days = (
+        state.weather.days.get(state.today - age * ONE_DAY) for age in range(FORECAST_DAY_COUNT)
+    )
+    return next((day.et0_mm for day in days if day and day.et0_mm is not None), None)
+
+
+def build_balance_inputs(state: FieldState) -> BalanceInputs | None:
+    """Return None while there is no weather. A day without ET0 repeats the last known one."""
+    et0_mm = find_latest_et0(state)
+    if et0_mm is None:
+        return None
+    start_date, is_start_assumed = find_start(state)
+    kc_offsets = compute_kc_offsets(
+        state.calendar,
+        (
+            CanopyObservation(scene.date, scene.means[IndexName.NDVI])
+            for scene in state.scenes.trusted_scenes
+            if scene.date >= state.season.sowing_date
+        ),
+    )
+    irrigation_mm_by_date: dict[date, float] = defaultdict(float)
+    for watering in state.log.waterings:
+        irrigation_mm_by_date[watering.date] += watering.mm
+    refill_dates = {watering.date for watering in state.log.waterings if watering.fills_soil}
+    moisture_pct_by_date = state.sensor.moisture_pct_by_date if state.sensor else {}
+    zone_factor = compute_sensor_zone_factor(state)
+
+    days, missing_dates = [], []
+    for ordinal in range(start_date.toordinal(), find_last_weather_date(state).toordinal() + 1):
+        day = date.fromordinal(ordinal)
+        weather = state.weather.days.get(day)
+        rain_mm = state.log.rain_mm_by_date.get(day, weather.rain_mm if weather else None)
+        if weather and weather.et0_mm is not None:
+            et0_mm = weather.et0_mm
+        if day <= state.today and (rain_mm is None or not weather or weather.et0_mm is None):
+            missing_dates.append(day)
+
+        stage, kc, root_depth_m, _ = state.calendar.get_crop_day(day)
+        if offset := kc_offsets.get(day):
+            kc = apply_kc_offset(kc, offset)
+        rain_mm, irrigation_mm = rain_mm or 0, irrigation_mm_by_date.get(day, 0)
+        sensor = None
+        # A reading on a wet day may have been taken before the water arrived.
+        is_wet_day = irrigation_mm > 0 or rain_mm > EFFECTIVE_RAIN_THRESHOLD_MM
+        if day in moisture_pct_by_date and not is_wet_day:
+            sensor = SensorObservation(day, moisture_pct_by_date[day] / 100, zone_factor)
+        is_refilled = day in refill_dates
+        days.append(
+            DayInput(
+                day, stage, kc, root_depth_m, et0_mm, rain_mm, irrigation_mm, is_refilled, sensor
+            )
+        )
+
+    today_index = (state.today - start_date).days
+    past = [*days[:today_index], days[today_index]._replace(rain_mm=compute_fallen_rain(state))]
+    return BalanceInputs(past, days[today_index:], is_start_assumed, missing_dates)
+
+
+def compute_fallen_rain(state: FieldState) -> float:
+    """Return today's rain in mm so far."""
+    if state.today in state.log.rain_mm_by_date:
+        return state.log.rain_mm_by_date[state.today]
+    weather = state.weather.days.get(state.today)
+    return compute_elapsed_rain(weather, state.now.hour) if weather else 0

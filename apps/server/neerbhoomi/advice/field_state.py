@@ -1,0 +1,79 @@
+"""A field's records, read once. Every kind of advice is a function of this state."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+from functools import cached_property
+from uuid import UUID
+
+from neerbhoomi.agronomy.crops import CROPS, MAX_DURATION_DAYS
+from neerbhoomi.agronomy.delivery import Delivery
+from neerbhoomi.agronomy.growth import CropCalendar
+from neerbhoomi.clock import get_local_time
+from neerbhoomi.fields.models import Field, Season
+from neerbhoomi.irrigation_events.setups import build_delivery
+from neerbhoomi.irrigation_events.water_log import WaterLog, load_water_logs
+from neerbhoomi.satellite.history import SceneHistory, load_scene_histories
+from neerbhoomi.sensors.history import SensorHistory, load_sensor_histories
+from neerbhoomi.weather.field_weather import FieldWeather, load_weather_by_field
+
+# A perennial's balance has forgotten its starting value long before this.
+MAX_HISTORY = timedelta(days=MAX_DURATION_DAYS)
+
+
+@dataclass(frozen=True)
+class FieldState:
+    field: Field
+    season: Season
+    # In the field's time zone.
+    now: datetime
+    # weather and log can reach back before the season.
+    weather: FieldWeather
+    log: WaterLog
+    scenes: SceneHistory
+    sensor: SensorHistory | None
+
+    @cached_property
+    def today(self) -> date:
+        return self.now.date()
+
+    @cached_property
+    def calendar(self) -> CropCalendar:
+        season = self.season
+        return CropCalendar(CROPS[season.crop_code], season.sowing_date, season.duration_days)
+
+    @cached_property
+    def delivery(self) -> Delivery:
+        return build_delivery(self.field, self.log.setup)
+
+
+def compute_first_date(field: Field) -> date:
+    today = field.get_local_date()
+    return max(today - MAX_HISTORY, min(today, field.active_season.sowing_date))
+
+
+def load_field_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:
+    """Return the state of each field's active season, in a constant number of queries."""
+    if not fields:
+        return {}
+    first_date = min(map(compute_first_date, fields))
+    weather = load_weather_by_field(fields, first_date)
+    logs = load_water_logs(fields, first_date)
+    scenes = load_scene_histories([field.active_season.id for field in fields])
+    sensors = load_sensor_histories(fields)
+    return {
+        field.id: FieldState(
+            field=field,
+            season=field.active_season,
+            now=get_local_time(field.time_zone),
+            weather=weather[field.id],
+            log=logs[field.id],
+            scenes=scenes[field.active_season.id],
+            sensor=sensors.get(field.id),
+        )
+        for field in fields
+    }
+
+
+def load_field_state(field: Field) -> FieldState:
+    return load_field_states([field])[field.id]

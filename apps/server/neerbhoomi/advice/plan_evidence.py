@@ -1,0 +1,127 @@
+"""What the plan rests on: each source's effect, and the question that would firm it up."""
+
+from collections.abc import Callable, Sequence
+from datetime import date
+from itertools import pairwise
+
+from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.advice.plan_types import AdviceSource, Question, QuestionKind, SourceEffect
+from neerbhoomi.agronomy.scheduling import Scheduler
+from neerbhoomi.agronomy.water_balance import (
+    PADDY_REFILL_LEVEL_MM,
+    BalanceDay,
+    DayInput,
+    RootZone,
+    compute_balance,
+)
+
+RECENT_RAIN_DAYS = 7
+RAIN_QUESTION_DAYS = 3
+# A farmer whose crop has been due for this long has probably watered it.
+UNLOGGED_DUE_DAYS = 7
+
+
+def rerun_balance(
+    history: Sequence[BalanceDay],
+    root_zone: RootZone,
+    first_index: int,
+    change_inputs: Callable[[DayInput], DayInput],
+) -> BalanceDay:
+    """Return history's last day as it would be with change_inputs applied from first_index on."""
+    first_index = max(0, first_index)
+    days = (change_inputs(day.inputs) for day in history[first_index:])
+    return compute_balance(days, root_zone, history[first_index - 1] if first_index else None)[-1]
+
+
+def remove_rain(day: DayInput) -> DayInput:
+    return day._replace(rain_mm=0)
+
+
+def remove_watering(day: DayInput) -> DayInput:
+    return day._replace(irrigation_mm=0, is_refilled=False)
+
+
+def remove_sensor(day: DayInput) -> DayInput:
+    return day._replace(sensor=None) if day.sensor else day
+
+
+def list_source_effects(
+    state: FieldState, history: Sequence[BalanceDay], root_zone: RootZone, net_mm: float
+) -> tuple[SourceEffect, ...]:
+    """Return the effect of each source that the field has. net_mm is the need that is shown."""
+    depletion_mm = history[-1].depletion_mm
+
+    def compute_change(first_date: date, change_inputs: Callable[[DayInput], DayInput]) -> float:
+        first_index = min((first_date - history[0].date).days, len(history) - 1)
+        other_day = rerun_balance(history, root_zone, first_index, change_inputs)
+        return depletion_mm - other_day.depletion_mm
+
+    def remove_canopy(day: DayInput) -> DayInput:
+        table_kc = state.calendar.get_crop_day(day.date).kc
+        return day if table_kc == day.kc else day._replace(kc=table_kc)
+
+    effects = []
+    if scenes := state.scenes.trusted_scenes:
+        change_mm = compute_change(scenes[0].date, remove_canopy)
+        effects.append(SourceEffect(AdviceSource.SATELLITE, scenes[-1].date, change_mm))
+    if state.sensor and (reading := state.sensor.latest_reading):
+        first_date = min(state.sensor.moisture_pct_by_date, default=state.today)
+        change_mm = compute_change(first_date, remove_sensor) + net_mm - depletion_mm
+        effects.append(SourceEffect(AdviceSource.SENSOR, reading.local_date, change_mm))
+    if rain_dates := [day.date for day in history[-RECENT_RAIN_DAYS:] if day.effective_rain_mm]:
+        change_mm = compute_change(rain_dates[0], remove_rain)
+        effects.append(SourceEffect(AdviceSource.RAIN, rain_dates[-1], change_mm))
+    if watering_date := find_last_watering_date(history):
+        change_mm = compute_change(watering_date, remove_watering)
+        effects.append(SourceEffect(AdviceSource.WATERING, watering_date, change_mm))
+    return tuple(effects)
+
+
+def find_last_watering_date(history: Sequence[BalanceDay]) -> date | None:
+    return next((day.date for day in reversed(history) if day.inputs.irrigation_mm), None)
+
+
+def has_rain_filled_soil(history: Sequence[BalanceDay]) -> bool:
+    """Return whether enough rain has drained away to have filled a soil that started due."""
+    drained_mm = sum(
+        max(0, day.effective_rain_mm - day.etc_mm - previous.depletion_mm)
+        for previous, day in pairwise(history)
+    )
+    today = history[-1]
+    return drained_mm >= (today.raw_mm if today.water_level_mm is None else PADDY_REFILL_LEVEL_MM)
+
+
+def find_unlogged_question(
+    state: FieldState, history: Sequence[BalanceDay], scheduler: Scheduler
+) -> Question | None:
+    due_day_count = scheduler.count_due_days(history)
+    if due_day_count < UNLOGGED_DUE_DAYS:
+        return None
+    known_dates = (state.log.confirmed_date, find_last_watering_date(history))
+    since_date = max([history[-due_day_count].date, *filter(None, known_dates)])
+    if (state.today - since_date).days + 1 < UNLOGGED_DUE_DAYS:
+        return None
+    return Question(QuestionKind.UNLOGGED_WATERING, since_date)
+
+
+def find_rain_question(
+    state: FieldState, history: Sequence[BalanceDay], scheduler: Scheduler
+) -> Question | None:
+    """Ask about recent modelled rain without which a watering would be due."""
+    rain_mm_by_date = {
+        day.date: day.inputs.rain_mm
+        for day in history[-RAIN_QUESTION_DAYS:]
+        if day.effective_rain_mm and day.date not in state.log.rain_mm_by_date
+    }
+    if not rain_mm_by_date or scheduler.is_due(history[-1]):
+        return None
+    dry_day = rerun_balance(
+        history,
+        scheduler.root_zone,
+        len(history) - RAIN_QUESTION_DAYS,
+        lambda day: remove_rain(day) if day.date in rain_mm_by_date else day,
+    )
+    if not scheduler.is_due(dry_day):
+        return None
+    rain_date, rain_mm = max(rain_mm_by_date.items(), key=lambda item: item[1])
+    return Question(QuestionKind.RAIN, rain_date, rain_mm)

@@ -1,0 +1,30 @@
+"""Rain as the farmer saw it. A weather model can be wrong by a whole shower."""
+
+from datetime import date
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from neerbhoomi.database import db
+from neerbhoomi.fields.models import Field
+from neerbhoomi.irrigation_events.models import RainCorrection
+from neerbhoomi.irrigation_events.waterings import check_log_date
+
+
+def correct_rain(field: Field, day: date, rain_mm: float) -> None:
+    check_log_date(field, day)
+    db.session.execute(
+        insert(RainCorrection)
+        .values(field_id=field.id, date=day, rain_mm=rain_mm)
+        .on_conflict_do_update(index_elements=["field_id", "date"], set_={"rain_mm": rain_mm})
+    )
+
+
+def restore_modelled_rain(field: Field, day: date) -> None:
+    db.session.execute(delete(RainCorrection).filter_by(field_id=field.id, date=day))
+
+
+def list_rain_corrections(field: Field, max_count: int) -> list[RainCorrection]:
+    """Return the newest corrections, newest first."""
+    query = select(RainCorrection).filter_by(field_id=field.id)
+    return list(db.session.scalars(query.order_by(RainCorrection.date.desc()).limit(max_count)))

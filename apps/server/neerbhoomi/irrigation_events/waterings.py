@@ -1,0 +1,154 @@
+"""The log of waterings."""
+
+from dataclasses import dataclass
+from datetime import date, timedelta
+from uuid import UUID, uuid5
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi.database import db
+from neerbhoomi.errors import InvalidInputError, NotFoundError
+from neerbhoomi.fields.models import Field
+from neerbhoomi.irrigation_events.models import IrrigationEvent, LogConfirmation
+from neerbhoomi.irrigation_events.setups import load_delivery
+
+MAX_DEPTH_MM = 500
+MAX_LOG_AGE = timedelta(days=550)
+MAX_WATERINGS_PER_DAY = 12
+TYPICAL_DEPTHS_MM = {
+    IrrigationType.FLOOD: 50,
+    IrrigationType.SPRINKLER: 25,
+    IrrigationType.MANUAL: 25,
+    IrrigationType.RAINFED: 25,
+    IrrigationType.DRIP: 8,
+}
+
+
+@dataclass(frozen=True)
+class WateringAmount:
+    """At most one attribute is set. With none, the watering is taken to have filled the soil."""
+
+    mm: float | None = None
+    gross_mm: float | None = None
+    duration_minutes: float | None = None
+
+
+def check_log_date(field: Field, day: date) -> None:
+    today = field.get_local_date()
+    if day > today:
+        raise InvalidInputError("date_in_future", f"date {day} is after the local date {today}")
+    if day < today - MAX_LOG_AGE:
+        raise InvalidInputError("date_too_old", f"date {day} is over {MAX_LOG_AGE.days} days ago")
+
+
+def build_amount_columns(field: Field, amount: WateringAmount) -> dict[str, object]:
+    delivery = load_delivery(field)
+    if amount.mm is not None:
+        net_mm = amount.mm
+    elif amount.gross_mm is not None:
+        net_mm = amount.gross_mm * delivery.efficiency
+    elif amount.duration_minutes is None:
+        net_mm = TYPICAL_DEPTHS_MM[field.irrigation_type]
+    elif delivery.net_mm_per_minute is None:
+        raise InvalidInputError("pump_flow_unknown", "durationMinutes needs a pump set-up")
+    else:
+        net_mm = amount.duration_minutes * delivery.net_mm_per_minute
+    if net_mm > MAX_DEPTH_MM:
+        raise InvalidInputError("watering_too_deep", f"{net_mm:.0f} mm exceeds {MAX_DEPTH_MM} mm")
+    return {
+        "mm": net_mm,
+        "duration_minutes": amount.duration_minutes,
+        "flow_litres_per_hour": delivery.flow_litres_per_hour if amount.duration_minutes else None,
+        "fills_soil": amount == WateringAmount(),
+    }
+
+
+def get_watering(field: Field, event_id: UUID) -> IrrigationEvent:
+    event = db.session.get(IrrigationEvent, event_id)
+    if event is None or event.field_id != field.id:
+        raise NotFoundError("watering_not_found", f"irrigation event {event_id} does not exist")
+    return event
+
+
+def list_waterings(field: Field, max_count: int) -> list[IrrigationEvent]:
+    """Return the newest waterings of every season, newest first."""
+    return list(
+        db.session.scalars(
+            select(IrrigationEvent)
+            .where(IrrigationEvent.field_id == field.id)
+            .order_by(IrrigationEvent.date.desc(), IrrigationEvent.created_at.desc())
+            .limit(max_count)
+        )
+    )
+
+
+def check_watering_date(field: Field, event_id: UUID, day: date) -> None:
+    check_log_date(field, day)
+    other_count = db.session.scalars(
+        select(func.count()).where(
+            IrrigationEvent.field_id == field.id,
+            IrrigationEvent.date == day,
+            IrrigationEvent.id != event_id,
+        )
+    ).one()
+    if other_count >= MAX_WATERINGS_PER_DAY:
+        raise InvalidInputError("too_many_waterings", f"date {day} has {other_count} waterings")
+
+
+def log_watering(
+    field: Field, event_id: UUID, day: date, amount: WateringAmount
+) -> IrrigationEvent:
+    """Store a watering. Repeating an event_id returns the stored watering unchanged."""
+    if db.session.get(IrrigationEvent, event_id) is None:
+        check_watering_date(field, event_id, day)
+        db.session.execute(
+            insert(IrrigationEvent)
+            .values(id=event_id, field_id=field.id, date=day, **build_amount_columns(field, amount))
+            .on_conflict_do_nothing()
+        )
+    return get_watering(field, event_id)
+
+
+def correct_watering(
+    field: Field, event_id: UUID, day: date, amount: WateringAmount
+) -> IrrigationEvent:
+    event = get_watering(field, event_id)
+    check_watering_date(field, event_id, day)
+    event.date = day
+    # Unchanged hours keep the flow of the pump that ran them.
+    if amount.duration_minutes is None or amount.duration_minutes != event.duration_minutes:
+        for name, value in build_amount_columns(field, amount).items():
+            setattr(event, name, value)
+    db.session.flush()
+    return event
+
+
+def delete_watering(field: Field, event_id: UUID) -> None:
+    db.session.delete(get_watering(field, event_id))
+
+
+def confirm_log(field: Field, *, is_since_sowing: bool) -> None:
+    """Record that the log of the active season lacks no watering as of today."""
+    today = field.get_local_date()
+    db.session.execute(
+        insert(LogConfirmation)
+        .values(season_id=field.active_season.id, date=today, is_since_sowing=is_since_sowing)
+        .on_conflict_do_update(
+            index_elements=["season_id"],
+            set_={
+                "date": today,
+                "is_since_sowing": LogConfirmation.is_since_sowing | is_since_sowing,
+            },
+        )
+    )
+
+
+def record_last_watering(field: Field, day: date | None) -> None:
+    """Record the answer to "When did you last water?". None means not since sowing."""
+    season = field.active_season
+    if day is None or day < season.sowing_date:
+        confirm_log(field, is_since_sowing=True)
+    else:
+        log_watering(field, uuid5(season.id, day.isoformat()), day, WateringAmount())
