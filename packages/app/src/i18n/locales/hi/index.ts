@@ -1,9 +1,11 @@
 import account from "./account.json";
 import common from "./common.json";
+import crops from "./crops.json";
 import fields from "./fields.json";
 
 export const hi = {
   account,
   common,
+  crops,
   fields,
 };
