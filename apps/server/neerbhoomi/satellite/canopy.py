@@ -1,0 +1,32 @@
+"""Whether a low index value means stress at a crop's age."""
+
+from datetime import date, timedelta
+from enum import StrEnum
+
+from neerbhoomi.agronomy.growth import EARLY_STAGES, CropCalendar, GrowthStage
+from neerbhoomi.satellite.indices import CLASS_THRESHOLDS, IndexName
+
+# A healthy stand varies by about 0.1 around its expected NDVI.
+MIN_GROWN_NDVI = CLASS_THRESHOLDS[IndexName.NDVI].healthy + 0.1
+YOUNG_ORCHARD_AGE = timedelta(days=2 * 365)
+
+
+class CanopyPhase(StrEnum):
+    """Only in GROWN does a zone's class justify stress advice."""
+
+    SMALL = "small"
+    GROWN = "grown"
+    RIPENING = "ripening"
+
+
+def get_canopy_phase(calendar: CropCalendar, day: date) -> CanopyPhase:
+    crop_day = calendar.get_crop_day(day)
+    if calendar.crop.is_perennial:
+        is_leafless = crop_day.expected_ndvi < CLASS_THRESHOLDS[IndexName.NDVI].stressed
+        is_young = day - calendar.sowing_date < YOUNG_ORCHARD_AGE
+        return CanopyPhase.SMALL if is_leafless or is_young else CanopyPhase.GROWN
+    if crop_day.stage is GrowthStage.MATURE:
+        return CanopyPhase.RIPENING
+    if crop_day.stage is GrowthStage.MID or crop_day.expected_ndvi >= MIN_GROWN_NDVI:
+        return CanopyPhase.GROWN
+    return CanopyPhase.SMALL if crop_day.stage in EARLY_STAGES else CanopyPhase.RIPENING

@@ -1,0 +1,73 @@
+from datetime import timedelta
+
+from neerbhoomi.clock import get_current_time
+from neerbhoomi.database import db
+from neerbhoomi.fields.models import Field
+from neerbhoomi.runtime import get_providers
+from neerbhoomi.satellite.area_search import list_due_area_ids, search_area
+from neerbhoomi.satellite.catalogue import delete_old_products
+from neerbhoomi.satellite.product_job import count_due_products, process_next_product
+from neerbhoomi.satellite.subscriptions import subscribe_field
+from neerbhoomi.task_queue import SATELLITE_QUEUE, celery_app
+
+DISPATCH_INTERVAL = timedelta(minutes=1)
+AREAS_PER_DISPATCH = 20
+MAX_CONCURRENT_PRODUCTS = 8
+
+
+@celery_app.task(queue=SATELLITE_QUEUE)
+def process_due_products() -> None:
+    """Run product jobs for one DISPATCH_INTERVAL, so that a queued search gets its turn."""
+    deadline = get_current_time() + DISPATCH_INTERVAL
+    has_more = True
+    while has_more and get_current_time() < deadline:
+        has_more = process_next_product(get_providers().satellite_provider)
+
+
+@celery_app.task(queue=SATELLITE_QUEUE)
+def search_area_products(area_id: int) -> None:
+    search_area(area_id, get_providers().satellite_provider)
+    enqueue_product_jobs()
+
+
+@celery_app.task
+def dispatch_satellite_jobs() -> None:
+    """Enqueue what is due. A message that waits too long expires, since the rows stay due."""
+    for area_id in list_due_area_ids(AREAS_PER_DISPATCH):
+        search_area_products.apply_async([area_id], expires=DISPATCH_INTERVAL.total_seconds())
+    enqueue_product_jobs()
+
+
+@celery_app.task
+def delete_old_catalogue_entries() -> None:
+    delete_old_products()
+    db.session.commit()
+
+
+def enqueue_product_jobs() -> None:
+    for _ in range(count_due_products(MAX_CONCURRENT_PRODUCTS)):
+        process_due_products.apply_async(expires=DISPATCH_INTERVAL.total_seconds())
+
+
+def request_field_scenes(field: Field, *, has_new_zones: bool = False) -> None:
+    """Commit, and fetch the missing scenes of the field's active season in the background.
+
+    Call it for a new field, season or sowing date. After a change of boundary, pass has_new_zones
+    in the transaction that stores the zones, so that no reader sees them with the old scenes.
+    """
+    subscription = subscribe_field(field, has_new_zones=has_new_zones)
+    db.session.commit()
+    search_area_products.delay(subscription.area_id)
+
+
+SCHEDULE = {
+    "dispatch-satellite-jobs": {
+        "task": dispatch_satellite_jobs.name,
+        "schedule": DISPATCH_INTERVAL,
+        "options": {"expires": DISPATCH_INTERVAL.total_seconds()},
+    },
+    "delete-old-catalogue-entries": {
+        "task": delete_old_catalogue_entries.name,
+        "schedule": timedelta(days=1),
+    },
+}
