@@ -1,11 +1,12 @@
 """Committed users, fields and weather for tests, scenarios and sample farms."""
 
 import secrets
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from datetime import timedelta
 from uuid import uuid4
 
 from shapely import Polygon, affinity
+from sqlalchemy import select
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
@@ -14,6 +15,9 @@ from neerbhoomi.database import db
 from neerbhoomi.fields.geometry import SQUARE_METRES_PER_HECTARE, GeoJsonPolygon, LocalPlane
 from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.records import NewField, add_field
+from neerbhoomi.gazetteer.bundle import BUNDLE_SOURCE, read_bundled_places
+from neerbhoomi.gazetteer.models import PlaceName
+from neerbhoomi.gazetteer.storage import replace_places
 from neerbhoomi.localization import Language
 from neerbhoomi.weather.cells import link_field_to_cell, register_field
 from neerbhoomi.weather.storage import store_series
@@ -103,3 +107,11 @@ def seed_weather(
     cell.fetched_at = get_current_time() - age
     cell.next_refresh_at = get_current_time() + timedelta(hours=6)
     db.session.commit()
+
+
+def load_gazetteer(states: Collection[str] | None = None) -> None:
+    """Load the bundled places of states, or of all India, unless places are loaded already."""
+    if db.session.scalar(select(PlaceName.id).limit(1)) is None:
+        places = (item for item in read_bundled_places() if states is None or item.state in states)
+        replace_places(BUNDLE_SOURCE, places)
+        db.session.commit()

@@ -14,6 +14,7 @@ import flask_migrate
 from neerbhoomi.app import MIGRATIONS_DIRECTORY
 from neerbhoomi.database import db
 from neerbhoomi_dev.application import create_development_app, load_development_settings
+from neerbhoomi_dev.builders import load_gazetteer
 from neerbhoomi_dev.databases import (
     DEVELOPMENT_DATABASE_NAME,
     create_database,
@@ -22,12 +23,17 @@ from neerbhoomi_dev.databases import (
 from neerbhoomi_dev.sample_farms import TEST_LOGIN_PHONE, seed_test_login
 
 SERVER_DIRECTORY = MIGRATIONS_DIRECTORY.parent
+# Where the scenarios are. Loading only these shortens the start of a test run.
+SAMPLE_STATES = ("Haryana", "Punjab", "Tamil Nadu")
 
 
-def prepare_database(database_url: str, *, has_test_login: bool) -> None:
+def prepare_database(database_url: str, *, is_temporary: bool) -> None:
     with create_development_app(load_development_settings(database_url)).app_context():
         flask_migrate.upgrade()
-        if has_test_login:
+        if is_temporary:
+            load_gazetteer(SAMPLE_STATES)
+        else:
+            load_gazetteer()
             seed_test_login()
         db.engine.dispose()
 
@@ -69,7 +75,7 @@ def serve_until_interrupted(port: int, *, is_temporary: bool) -> None:
             database_url = stack.enter_context(create_temporary_database())
         else:
             database_url = create_database(DEVELOPMENT_DATABASE_NAME)
-        prepare_database(database_url, has_test_login=not is_temporary)
+        prepare_database(database_url, is_temporary=is_temporary)
 
         stack.callback(stop_process, start_api(database_url, port))
         stack.callback(stop_process, start_celery(database_url, "worker", "--pool=solo"))

@@ -1,0 +1,155 @@
+"""Place search by name, PIN code or coordinates.
+
+Misspellings are found by looking up every spelling one edit away in a B-tree index, so the time
+does not grow with the number of places.
+"""
+
+import math
+import re
+from collections.abc import Iterator
+from functools import lru_cache
+from string import ascii_lowercase
+from typing import NamedTuple
+
+from rapidfuzz.distance import OSA
+from sqlalchemy import ColumnElement, and_, any_, func, select
+
+from neerbhoomi.database import db
+from neerbhoomi.gazetteer.coordinates import parse_coordinates
+from neerbhoomi.gazetteer.models import PlaceName
+from neerbhoomi.gazetteer.places import NameKeys, Place, build_name_keys
+from neerbhoomi.gazetteer.regions import Region, find_region
+from neerbhoomi.localization.transliteration import romanize_text
+
+MAX_RESULT_COUNT = 10
+MAX_CANDIDATE_COUNT = 400
+MIN_NAME_LENGTH = 2
+MIN_PREFIX_LENGTH = 3
+MAX_EDITED_NAME_LENGTH = 30
+MAX_REGION_WORD_COUNT = 3
+MIN_NAME_SCORE = 0.6
+MIN_REGION_SCORE = 0.7
+MIN_PHONETIC_SCORE = 0.7
+PREFIX_SCORE = 0.74
+REGION_WEIGHT = 0.5
+# The share of a difference in spelling that is forgiven when the names sound alike.
+PHONETIC_WEIGHT = 0.3
+# A city outranks a village with an equally close name, but not one that is a letter closer.
+POPULATION_WEIGHT = 0.01
+PLACE_COLUMNS = [PlaceName.__table__.c[name] for name in Place._fields[:-1]]
+
+
+class Candidate(NamedTuple):
+    keys: NameKeys
+    place: Place
+
+
+def list_single_edits(key: str) -> set[str]:
+    """Return key with one letter inserted, replaced, deleted or swapped with the next."""
+    edits = set()
+    for index in range(len(key) + 1):
+        head, tail = key[:index], key[index:]
+        edits |= {head + tail[1:], head + tail[1:2] + tail[:1] + tail[2:]}
+        edits |= {head + letter + rest for letter in ascii_lowercase for rest in (tail, tail[1:])}
+    return edits
+
+
+def build_edit_array(key: str) -> ColumnElement[bool]:
+    keys = (
+        list_single_edits(key) if MIN_PREFIX_LENGTH < len(key) <= MAX_EDITED_NAME_LENGTH else {key}
+    )
+    # One string is sent several times faster than an array of hundreds.
+    return any_(func.string_to_array(",".join(keys), ","))
+
+
+def select_candidates(condition: ColumnElement[bool], max_count: int) -> list[Candidate]:
+    rows = db.session.execute(
+        select(PlaceName.spelling_key, PlaceName.phonetic_key, *PLACE_COLUMNS)
+        .where(condition)
+        .order_by(PlaceName.population.desc(), PlaceName.is_precise.desc(), PlaceName.id)
+        .limit(max_count)
+    )
+    return [Candidate(NameKeys._make(row[:2]), Place._make((*row[2:], ()))) for row in rows]
+
+
+def find_candidates(name: NameKeys) -> list[Candidate]:
+    candidates = select_candidates(
+        (PlaceName.spelling_key == build_edit_array(name.spelling))
+        | (PlaceName.phonetic_key == name.phonetic),
+        MAX_CANDIDATE_COUNT,
+    )
+    if len(name.spelling) >= MIN_PREFIX_LENGTH:
+        is_prefixed = and_(
+            PlaceName.spelling_key > name.spelling, PlaceName.spelling_key < f"{name.spelling}~"
+        )
+        candidates += select_candidates(is_prefixed, MAX_CANDIDATE_COUNT // 4)
+    if len(candidates) < MAX_RESULT_COUNT:
+        sounds_similar = PlaceName.phonetic_key == build_edit_array(name.phonetic)
+        candidates += select_candidates(sounds_similar, MAX_CANDIDATE_COUNT // 4)
+    return candidates
+
+
+def score_name(typed: NameKeys, stored: NameKeys) -> float:
+    """Return a similarity from 0 to 1."""
+    spelling_score = OSA.normalized_similarity(typed.spelling, stored.spelling)
+    if typed.phonetic == stored.phonetic:
+        return max(MIN_PHONETIC_SCORE, spelling_score + PHONETIC_WEIGHT * (1 - spelling_score))
+    if stored.spelling.startswith(typed.spelling):
+        return max(spelling_score, PREFIX_SCORE)
+    return spelling_score
+
+
+@lru_cache(maxsize=4096)
+def score_region(typed_region: str, region_name: str) -> float:
+    typed = build_name_keys(typed_region)
+    initials = "".join(word[0] for word in region_name.split() if word[0].isupper()).lower()
+    score = 1 if typed.spelling == initials else score_name(typed, build_name_keys(region_name))
+    return score if score >= MIN_REGION_SCORE else 0
+
+
+def score_places(name: str, typed_regions: list[str]) -> Iterator[tuple[float, float, Place]]:
+    """Yield (total score, region score, place) for each place whose name resembles name."""
+    typed = build_name_keys(name)
+    if len(typed.spelling) < MIN_NAME_LENGTH:
+        return
+    for keys, place in find_candidates(typed):
+        if (name_score := score_name(typed, keys)) >= MIN_NAME_SCORE:
+            region_score = sum(
+                max(score_region(region, place.district), score_region(region, place.state))
+                for region in typed_regions
+            )
+            size_score = POPULATION_WEIGHT * math.log10(1 + place.population)
+            yield name_score + REGION_WEIGHT * region_score + size_score, region_score, place
+
+
+def search_by_name(query: str) -> list[Place]:
+    name, *typed_regions = [part for part in map(romanize_text, query.split(",")) if part] or [""]
+    matches = list(score_places(name, typed_regions))
+    if not any(score >= 1 for score, _, _ in matches):
+        # The last words can be a district or state that was typed without a comma.
+        words = name.split()
+        for index in range(max(1, len(words) - MAX_REGION_WORD_COUNT), len(words)):
+            split_matches = score_places(" ".join(words[:index]), [" ".join(words[index:])])
+            matches += [match for match in split_matches if match[1] > 0]
+    matches.sort(key=lambda match: match[0], reverse=True)
+    return list(dict.fromkeys(place for _, _, place in matches))[:MAX_RESULT_COUNT]
+
+
+def search_by_pin_code(pin_code: str, typed_name: str) -> list[Place]:
+    """Return every place of the postal area, the one most like typed_name first."""
+    typed = build_name_keys(typed_name)
+    candidates = select_candidates(PlaceName.pin_code == pin_code, MAX_CANDIDATE_COUNT)
+    candidates.sort(key=lambda candidate: score_name(typed, candidate.keys), reverse=True)
+    return list(dict.fromkeys(candidate.place for candidate in candidates))
+
+
+def search_places(query: str) -> list[Place]:
+    """Return the best matches first."""
+    if position := parse_coordinates(query):
+        lat, lon = position
+        region = find_region(lat, lon) or Region("", "")
+        return [Place(f"{lat:.5f}, {lon:.5f}", region.district, region.state, lat, lon)]
+    text = romanize_text(query)
+    if match := re.search(r"\b(\d{3}) ?(\d{3})\b", text):
+        return search_by_pin_code(match[1] + match[2], text.replace(match[0], ""))
+    return search_by_name(query)
