@@ -7,12 +7,12 @@ from zoneinfo import ZoneInfo
 
 from neerbhoomi.advice.field_state import MAX_HISTORY, FieldState
 from neerbhoomi.advice.zone_depths import compute_sensor_zone_factor
-from neerbhoomi.agronomy.canopy import CanopyObservation, apply_kc_offset, compute_kc_offsets
+from neerbhoomi.agronomy.canopy import CanopyObservation
+from neerbhoomi.agronomy.daily_inputs import Observations, WaterDay, list_day_inputs
 from neerbhoomi.agronomy.kinds import IrrigationType
-from neerbhoomi.agronomy.sensor_fusion import SensorObservation
 from neerbhoomi.agronomy.soils import SOILS
-from neerbhoomi.agronomy.water_balance import EFFECTIVE_RAIN_THRESHOLD_MM, DayInput, RootZone
-from neerbhoomi.providers.weather import FORECAST_DAY_COUNT
+from neerbhoomi.agronomy.water_balance import DayInput, RootZone
+from neerbhoomi.providers.weather import FORECAST_DAY_COUNT, DayWeather
 from neerbhoomi.satellite.indices import IndexName
 from neerbhoomi.weather.field_weather import compute_elapsed_rain
 
@@ -69,61 +69,60 @@ def find_latest_et0(state: FieldState) -> float | None:
     return next((day.et0_mm for day in days if day and day.et0_mm is not None), None)
 
 
-def build_balance_inputs(state: FieldState) -> BalanceInputs | None:
-    """Return None while there is no weather. A day without ET0 repeats the last known one."""
-    et0_mm = find_latest_et0(state)
-    if et0_mm is None:
-        return None
-    start_date, is_start_assumed = find_start(state)
-    kc_offsets = compute_kc_offsets(
-        state.calendar,
-        (
-            CanopyObservation(scene.date, scene.means[IndexName.NDVI])
-            for scene in state.scenes.trusted_scenes
-            if scene.date >= state.season.sowing_date
-        ),
-    )
-    irrigation_mm_by_date: dict[date, float] = defaultdict(float)
-    for watering in state.log.waterings:
-        irrigation_mm_by_date[watering.date] += watering.mm
-    refill_dates = {watering.date for watering in state.log.waterings if watering.fills_soil}
-    moisture_pct_by_date = state.sensor.moisture_pct_by_date if state.sensor else {}
-    zone_factor = compute_sensor_zone_factor(state)
-
-    days, missing_dates = [], []
-    for ordinal in range(start_date.toordinal(), find_last_weather_date(state).toordinal() + 1):
-        day = date.fromordinal(ordinal)
-        weather = state.weather.days.get(day)
-        rain_mm = state.log.rain_mm_by_date.get(day, weather.rain_mm if weather else None)
-        if weather and weather.et0_mm is not None:
-            et0_mm = weather.et0_mm
-        if day <= state.today and (rain_mm is None or not weather or weather.et0_mm is None):
-            missing_dates.append(day)
-
-        stage, kc, root_depth_m, _ = state.calendar.get_crop_day(day)
-        if offset := kc_offsets.get(day):
-            kc = apply_kc_offset(kc, offset)
-        rain_mm, irrigation_mm = rain_mm or 0, irrigation_mm_by_date.get(day, 0)
-        sensor = None
-        # A reading on a wet day may have been taken before the water arrived.
-        is_wet_day = irrigation_mm > 0 or rain_mm > EFFECTIVE_RAIN_THRESHOLD_MM
-        if day in moisture_pct_by_date and not is_wet_day:
-            sensor = SensorObservation(day, moisture_pct_by_date[day] / 100, zone_factor)
-        is_refilled = day in refill_dates
-        days.append(
-            DayInput(
-                day, stage, kc, root_depth_m, et0_mm, rain_mm, irrigation_mm, is_refilled, sensor
-            )
-        )
-
-    today_index = (state.today - start_date).days
-    past = [*days[:today_index], days[today_index]._replace(rain_mm=compute_fallen_rain(state))]
-    return BalanceInputs(past, days[today_index:], is_start_assumed, missing_dates)
-
-
 def compute_fallen_rain(state: FieldState) -> float:
     """Return today's rain in mm so far."""
     if state.today in state.log.rain_mm_by_date:
         return state.log.rain_mm_by_date[state.today]
     weather = state.weather.days.get(state.today)
     return compute_elapsed_rain(weather, state.now.hour) if weather else 0
+
+
+def list_water_days(
+    state: FieldState, start_date: date, et0_mm: float
+) -> tuple[list[WaterDay], list[date]]:
+    """Return the days from start_date to the end of the forecast, and the incomplete past dates.
+
+    A day without ET0 repeats the last known one, which is et0_mm at first.
+    """
+    irrigation_mm_by_date: dict[date, float] = defaultdict(float)
+    for watering in state.log.waterings:
+        irrigation_mm_by_date[watering.date] += watering.mm
+    refill_dates = {watering.date for watering in state.log.waterings if watering.fills_soil}
+
+    days, missing_dates = [], []
+    ordinals = range(start_date.toordinal(), find_last_weather_date(state).toordinal() + 1)
+    for day in map(date.fromordinal, ordinals):
+        weather = state.weather.days.get(day) or DayWeather(day)
+        rain_mm = state.log.rain_mm_by_date.get(day, weather.rain_mm)
+        if (rain_mm is None or weather.et0_mm is None) and day <= state.today:
+            missing_dates.append(day)
+        if weather.et0_mm is not None:
+            et0_mm = weather.et0_mm
+        irrigation_mm = irrigation_mm_by_date.get(day, 0)
+        days.append(WaterDay(day, et0_mm, rain_mm or 0, irrigation_mm, day in refill_dates))
+    return days, missing_dates
+
+
+def build_observations(state: FieldState) -> Observations:
+    return Observations(
+        canopy=[
+            CanopyObservation(scene.date, scene.means[IndexName.NDVI])
+            for scene in state.scenes.trusted_scenes
+            if scene.date >= state.season.sowing_date
+        ],
+        moisture_pct_by_date=state.sensor.moisture_pct_by_date if state.sensor else {},
+        sensor_zone_factor=compute_sensor_zone_factor(state),
+    )
+
+
+def build_balance_inputs(state: FieldState) -> BalanceInputs | None:
+    """Return None while there is no weather."""
+    et0_mm = find_latest_et0(state)
+    if et0_mm is None:
+        return None
+    start_date, is_start_assumed = find_start(state)
+    water_days, missing_dates = list_water_days(state, start_date, et0_mm)
+    days = list_day_inputs(state.calendar, water_days, build_observations(state))
+    today_index = (state.today - start_date).days
+    past = [*days[:today_index], days[today_index]._replace(rain_mm=compute_fallen_rain(state))]
+    return BalanceInputs(past, days[today_index:], is_start_assumed, missing_dates)

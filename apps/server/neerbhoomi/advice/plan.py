@@ -110,7 +110,7 @@ def list_daily_advice(
     for index, decision in enumerate(decisions[: COMING_DAY_COUNT + 1]):
         day = histories[index][-1]
         has_no_need = decision in OUT_OF_SEASON_DECISIONS or (is_wet and index == 0)
-        net_mm = 0.0 if has_no_need else day.depletion_mm
+        net_mm = 0.0 if has_no_need else round(day.depletion_mm, 2)
         if decision is Decision.WAIT_FOR_RAIN:
             rain = scheduler.find_deferring_rain(histories[index], forecast[index:])
         else:
@@ -128,8 +128,9 @@ def list_daily_advice(
                 net_mm=net_mm,
                 net_litres=compute_litres(net_mm, state.field.area_ha),
                 depletion_mm=day.depletion_mm,
+                water_left_pct=day.water_left_pct,
                 is_due=scheduler.is_due(day),
-                water_level_mm=None if day.water_level_mm is None else max(0, day.water_level_mm),
+                water_level_mm=day.standing_water_mm,
                 watering=build_watering(day, scheduler) if is_watering_day else None,
                 next_irrigation_date=next((d for d in watering_dates if d >= day.date), None),
                 next_rain=DatedRain(rain.date, rain.rain_mm) if rain else None,

@@ -1,7 +1,7 @@
 """The result of compute_plan."""
 
+import datetime as dt
 from dataclasses import dataclass
-from datetime import date
 from enum import StrEnum
 
 from neerbhoomi.agronomy.growth import GrowthStage
@@ -27,13 +27,13 @@ class Watering:
 
 @dataclass(frozen=True)
 class DatedRain:
-    date: date
+    date: dt.date
     rain_mm: float
 
 
 @dataclass(frozen=True)
 class DailyAdvice:
-    date: date
+    date: dt.date
     decision: Decision
     stage: GrowthStage
     et0_mm: float
@@ -44,6 +44,7 @@ class DailyAdvice:
     net_mm: float
     net_litres: float
     depletion_mm: float
+    water_left_pct: float
     # By the balance alone, whatever the decision. For a rainfed field: the crop lacks water.
     is_due: bool
     # Standing water of ponded paddy.
@@ -51,7 +52,7 @@ class DailyAdvice:
     # Set when decision is WATER_TODAY.
     watering: Watering | None
     # The first day to water, from this one on. None if the forecast has no such day.
-    next_irrigation_date: date | None
+    next_irrigation_date: dt.date | None
     # The rain that WAIT_FOR_RAIN waits for; otherwise the first useful rain of the forecast.
     next_rain: DatedRain | None
 
@@ -66,7 +67,7 @@ class QuestionKind(StrEnum):
 class Question:
     kind: QuestionKind
     # The start of the balance, the day on which water fell due, or the day of the rain.
-    date: date
+    date: dt.date
     rain_mm: float | None = None
 
 
@@ -81,7 +82,7 @@ class AdviceSource(StrEnum):
 class SourceEffect:
     source: AdviceSource
     # Of the source's latest observation.
-    date: date
+    date: dt.date
     # Today's need minus the need of a balance without this source.
     change_mm: float
 
@@ -117,8 +118,8 @@ class Plan:
     # The depletion at which a watering is due today.
     trigger_mm: float
     # The watering after the one that is advised today.
-    following_irrigation_date: date | None
-    last_watering_date: date | None
+    following_irrigation_date: dt.date | None
+    last_watering_date: dt.date | None
     # The last watering is unknown, one seems to be unlogged, or weather days are missing.
     is_estimate: bool
     missing_weather_day_count: int

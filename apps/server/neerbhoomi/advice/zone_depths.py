@@ -1,12 +1,16 @@
 """How the field's need is shared among its zones, from the newest trusted scene."""
 
+from collections.abc import Sequence
+
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan_types import UniformReason, ZoneDepth
 from neerbhoomi.agronomy.canopy import ZERO_WEIGHT_DAYS, compute_zone_factor
 from neerbhoomi.satellite.indices import IndexName
+from neerbhoomi.satellite.regions import FieldRegion, locate_zones
 
 # Below this, NDWI shows how much bare soil a zone has and not how much water its leaves hold.
 MIN_CANOPY_NDVI = 0.35
+DRY_ZONE_FACTOR = 1.06
 
 
 def find_uniform_reason(state: FieldState) -> UniformReason | None:
@@ -45,3 +49,9 @@ def compute_sensor_zone_factor(state: FieldState) -> float:
     if state.sensor is None or state.sensor.zone_id is None:
         return 1
     return list_zone_factors(state)[state.sensor.zone_id] or 1
+
+
+def find_dry_region(state: FieldState, zones: Sequence[ZoneDepth]) -> FieldRegion | None:
+    """Return where the zones lie that need clearly more than the field."""
+    zone_ids = [zone.zone_id for zone in zones if zone.factor >= DRY_ZONE_FACTOR]
+    return locate_zones(state.season.zones, zone_ids) if zone_ids else None

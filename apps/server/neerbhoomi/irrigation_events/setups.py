@@ -43,8 +43,12 @@ def build_delivery(field: Field, setup: IrrigationSetup | None) -> Delivery:
     )
 
 
+def find_setup(field: Field) -> IrrigationSetup | None:
+    return db.session.get(IrrigationSetup, field.id, populate_existing=True)
+
+
 def load_delivery(field: Field) -> Delivery:
-    return build_delivery(field, db.session.get(IrrigationSetup, field.id))
+    return build_delivery(field, find_setup(field))
 
 
 def save_setup(field: Field, values: Mapping[str, object]) -> None:

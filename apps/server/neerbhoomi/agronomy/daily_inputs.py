@@ -1,0 +1,52 @@
+"""The inputs of the balance: tables and weather, joined with what satellite and sensor saw."""
+
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass, field
+from datetime import date
+from typing import NamedTuple
+
+from neerbhoomi.agronomy.canopy import CanopyObservation, apply_kc_offset, compute_kc_offsets
+from neerbhoomi.agronomy.growth import CropCalendar
+from neerbhoomi.agronomy.sensor_fusion import SensorObservation
+from neerbhoomi.agronomy.water_balance import DayInput
+
+# A reading on a wetter day is not used, since it may have been taken before the water arrived.
+# A day of drip stays below this.
+WET_DAY_MM = 10
+
+
+class WaterDay(NamedTuple):
+    date: date
+    et0_mm: float
+    rain_mm: float = 0
+    irrigation_mm: float = 0
+    is_refilled: bool = False
+
+
+@dataclass(frozen=True)
+class Observations:
+    # In date order.
+    canopy: Sequence[CanopyObservation] = ()
+    moisture_pct_by_date: Mapping[date, float] = field(default_factory=dict)
+    sensor_zone_factor: float = 1
+
+
+def list_day_inputs(
+    calendar: CropCalendar, days: Iterable[WaterDay], observations: Observations
+) -> list[DayInput]:
+    kc_offsets = compute_kc_offsets(calendar, observations.canopy)
+    inputs = []
+    for day, et0_mm, rain_mm, irrigation_mm, is_refilled in days:
+        stage, kc, root_depth_m, _ = calendar.get_crop_day(day)
+        if offset := kc_offsets.get(day):
+            kc = apply_kc_offset(kc, offset)
+        sensor = None
+        moisture_pct = observations.moisture_pct_by_date.get(day)
+        if moisture_pct is not None and irrigation_mm + rain_mm <= WET_DAY_MM:
+            sensor = SensorObservation(day, moisture_pct / 100, observations.sensor_zone_factor)
+        inputs.append(
+            DayInput(
+                day, stage, kc, root_depth_m, et0_mm, rain_mm, irrigation_mm, is_refilled, sensor
+            )
+        )
+    return inputs

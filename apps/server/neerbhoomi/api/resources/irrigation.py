@@ -1,0 +1,78 @@
+from collections.abc import Sequence
+from uuid import uuid5
+
+from neerbhoomi.advice.field_state import FieldState, load_field_state
+from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.advice.plan_types import Plan
+from neerbhoomi.advice.zone_depths import find_dry_region
+from neerbhoomi.agronomy.soils import SOILS
+from neerbhoomi.agronomy.water_balance import BalanceDay
+from neerbhoomi.api.routing import Router
+from neerbhoomi.api.schemas.irrigation import IrrigationAdvice, IrrigationPlanResponse
+from neerbhoomi.fields.models import Field
+from neerbhoomi.tasks.weather import request_viewed_weather
+
+CHART_DAY_COUNT = 14
+
+router = Router("irrigation")
+
+
+def list_soil_water(days: Sequence[BalanceDay]) -> list[int]:
+    return [
+        round(day.water_left_pct if day.standing_water_mm is None else day.standing_water_mm)
+        for day in days
+    ]
+
+
+def build_advice(state: FieldState, plan: Plan) -> IrrigationAdvice:
+    is_ponded = plan.today.water_level_mm is not None
+    return IrrigationAdvice.model_validate(
+        {
+            "days": [plan.today, *plan.coming_days],
+            "forecast": [day for day in state.weather.days.values() if day.date >= state.today],
+            "following_irrigation_date": plan.following_irrigation_date,
+            "last_watering_date": plan.last_watering_date,
+            "harvest_date": state.calendar.harvest_date,
+            "is_estimate": plan.is_estimate,
+            "missing_weather_day_count": plan.missing_weather_day_count,
+            "needs_hand_check": plan.needs_hand_check,
+            "question": plan.question,
+            "effects": plan.effects,
+            "uniform_reason": plan.uniform_reason,
+            "dry_region": find_dry_region(state, plan.zones),
+            "past_soil_water": list_soil_water(plan.history[-CHART_DAY_COUNT:-1]),
+            "projected_soil_water": list_soil_water(plan.projection[1:]),
+            "stress_threshold_pct": round(100 * (1 - state.calendar.crop.depletion_fraction)),
+            "percolation_mm": SOILS[state.field.soil_type].percolation_mm if is_ponded else None,
+            "weather_fetched_at": state.weather.fetched_at,
+            "is_weather_stale": state.weather.is_stale,
+            "sensor_reading": state.sensor and state.sensor.latest_reading,
+        }
+    )
+
+
+@router.route("GET", "/fields/{fieldId}/irrigation")
+def get_irrigation_plan(field: Field) -> IrrigationPlanResponse:
+    state = load_field_state(field)
+    request_viewed_weather(field, state.weather)
+    plan = compute_plan(state)
+    today = plan and plan.today
+    return IrrigationPlanResponse.model_validate(
+        {
+            "id": uuid5(state.season.id, state.today.isoformat()),
+            "season_id": state.season.id,
+            "date": state.today,
+            "status": "ready" if plan else "pending",
+            "et0": today and today.et0_mm,
+            "kc": today and today.kc,
+            "etc": today and today.etc_mm,
+            "eff_rain": today and today.effective_rain_mm,
+            "net_mm": today and today.net_mm,
+            "net_litres": today and today.net_litres,
+            "depletion_mm": today and today.depletion_mm,
+            "next_irrigation_date": today and today.next_irrigation_date,
+            "zones": plan.zones if plan else [],
+            "delivery": state.delivery,
+            "advice": plan and build_advice(state, plan),
+        }
+    )

@@ -1,0 +1,93 @@
+from neerbhoomi.api.routing import Router
+from neerbhoomi.api.schemas.water_log import (
+    IrrigationEventCreation,
+    IrrigationEventList,
+    IrrigationEventPath,
+    IrrigationEventResponse,
+    IrrigationEventUpdate,
+    IrrigationSetupResponse,
+    IrrigationSetupUpdate,
+    LogConfirmationUpdate,
+    RainCorrectionList,
+    RainCorrectionPath,
+    RainCorrectionUpdate,
+)
+from neerbhoomi.database import db
+from neerbhoomi.fields.models import Field
+from neerbhoomi.irrigation_events import rain_corrections, waterings
+from neerbhoomi.irrigation_events.setups import build_delivery, find_setup, save_setup
+
+# More than a year of daily drip.
+MAX_LISTED_COUNT = 400
+
+router = Router("water_log")
+
+
+@router.route("GET", "/fields/{fieldId}/irrigation-events")
+def list_irrigation_events(field: Field) -> IrrigationEventList:
+    """The newest waterings, newest first."""
+    items = waterings.list_waterings(field, MAX_LISTED_COUNT)
+    return IrrigationEventList.model_validate({"items": items})
+
+
+@router.route("POST", "/fields/{fieldId}/irrigation-events", 201)
+def create_irrigation_event(field: Field, body: IrrigationEventCreation) -> IrrigationEventResponse:
+    event = waterings.log_watering(field, body.id, body.date, body.amount)
+    db.session.commit()
+    return IrrigationEventResponse.model_validate(event)
+
+
+@router.route("PUT", "/fields/{fieldId}/irrigation-events/{eventId}")
+def update_irrigation_event(
+    field: Field, path: IrrigationEventPath, body: IrrigationEventUpdate
+) -> IrrigationEventResponse:
+    event = waterings.correct_watering(field, path.event_id, body.date, body.amount)
+    db.session.commit()
+    return IrrigationEventResponse.model_validate(event)
+
+
+@router.route("DELETE", "/fields/{fieldId}/irrigation-events/{eventId}", 204)
+def delete_irrigation_event(field: Field, path: IrrigationEventPath) -> None:
+    waterings.delete_watering(field, path.event_id)
+    db.session.commit()
+
+
+@router.route("PUT", "/fields/{fieldId}/log-confirmation", 204)
+def confirm_water_log(field: Field, body: LogConfirmationUpdate) -> None:
+    """Record that no watering of the active season is missing from the log."""
+    waterings.confirm_log(field, is_since_sowing=body.is_since_sowing)
+    db.session.commit()
+
+
+@router.route("GET", "/fields/{fieldId}/rain-corrections")
+def list_rain_corrections(field: Field) -> RainCorrectionList:
+    items = rain_corrections.list_rain_corrections(field, MAX_LISTED_COUNT)
+    return RainCorrectionList.model_validate({"items": items})
+
+
+@router.route("PUT", "/fields/{fieldId}/rain-corrections/{date}", 204)
+def save_rain_correction(
+    field: Field, path: RainCorrectionPath, body: RainCorrectionUpdate
+) -> None:
+    rain_corrections.correct_rain(field, path.date, body.rain_mm)
+    db.session.commit()
+
+
+@router.route("DELETE", "/fields/{fieldId}/rain-corrections/{date}", 204)
+def delete_rain_correction(field: Field, path: RainCorrectionPath) -> None:
+    rain_corrections.restore_modelled_rain(field, path.date)
+    db.session.commit()
+
+
+@router.route("GET", "/fields/{fieldId}/irrigation-setup")
+def get_irrigation_setup(field: Field) -> IrrigationSetupResponse:
+    setup = find_setup(field)
+    return IrrigationSetupResponse.model_validate(
+        {"setup": setup or {}, "delivery": build_delivery(field, setup)}
+    )
+
+
+@router.route("PUT", "/fields/{fieldId}/irrigation-setup", 204)
+def save_irrigation_setup(field: Field, body: IrrigationSetupUpdate) -> None:
+    save_setup(field, body.model_dump(by_alias=False))
+    db.session.commit()

@@ -1,0 +1,141 @@
+"""The reply of GET /fields/{fieldId}/irrigation."""
+
+import datetime as dt
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import AfterValidator
+
+from neerbhoomi.advice.plan_types import AdviceSource, QuestionKind, UniformReason
+from neerbhoomi.agronomy.growth import GrowthStage
+from neerbhoomi.agronomy.scheduling import Decision
+from neerbhoomi.satellite.regions import FieldRegion
+from neerbhoomi.schema import CamelModel
+
+Rounded = Annotated[float, AfterValidator(lambda value: round(value, 2))]
+
+
+class AdvisedWatering(CamelModel):
+    """With limited power, dailyMinutes is the first of dayCount days' share of durationMinutes."""
+
+    net_mm: Rounded
+    gross_litres: Rounded
+    is_light: bool
+    duration_minutes: int | None
+    daily_minutes: int | None
+    day_count: int
+    litres_per_plant: Rounded | None
+
+
+class ExpectedRain(CamelModel):
+    date: dt.date
+    rain_mm: Rounded
+
+
+class IrrigationDay(CamelModel):
+    """One day's advice, if nothing is logged until then."""
+
+    date: dt.date
+    decision: Decision
+    stage: GrowthStage
+    et0_mm: Rounded
+    kc: Rounded
+    etc_mm: Rounded
+    effective_rain_mm: Rounded
+    net_mm: float
+    net_litres: Rounded
+    water_left_pct: Rounded
+    water_level_mm: Rounded | None
+    is_due: bool
+    watering: AdvisedWatering | None
+    next_irrigation_date: dt.date | None
+    next_rain: ExpectedRain | None
+
+
+class IrrigationForecastDay(CamelModel):
+    date: dt.date
+    rain_mm: float | None
+    weather_code: int | None
+
+
+class IrrigationQuestion(CamelModel):
+    kind: QuestionKind
+    date: dt.date
+    rain_mm: Rounded | None
+
+
+class IrrigationEffect(CamelModel):
+    """changeMm is today's need minus the need of a balance without the source."""
+
+    source: AdviceSource
+    date: dt.date
+    change_mm: Rounded
+
+
+class IrrigationZone(CamelModel):
+    """factor is mm as a multiple of the field's need, and applies to the later days too."""
+
+    zone_id: int
+    mm: Rounded
+    factor: Rounded
+    is_covered: bool
+
+
+class IrrigationSensorReading(CamelModel):
+    at: dt.datetime
+    moisture_pct: float
+
+
+class IrrigationDelivery(CamelModel):
+    efficiency: float
+    flow_litres_per_hour: Rounded | None
+    is_flow_estimated: bool
+    net_mm_per_minute: float | None
+
+
+class IrrigationAdvice(CamelModel):
+    """Everything else that the Irrigation screen shows. days starts with today.
+
+    The soil water series hold the share of available water in %, or a paddy's water level in mm.
+    pastSoilWater ends yesterday. projectedSoilWater starts tomorrow and follows the advice.
+    """
+
+    days: list[IrrigationDay]
+    forecast: list[IrrigationForecastDay]
+    following_irrigation_date: dt.date | None
+    last_watering_date: dt.date | None
+    harvest_date: dt.date | None
+    is_estimate: bool
+    missing_weather_day_count: int
+    needs_hand_check: bool
+    question: IrrigationQuestion | None
+    effects: list[IrrigationEffect]
+    uniform_reason: UniformReason | None
+    dry_region: FieldRegion | None
+    past_soil_water: list[int]
+    projected_soil_water: list[int]
+    stress_threshold_pct: int
+    percolation_mm: float | None
+    weather_fetched_at: dt.datetime | None
+    is_weather_stale: bool
+    sensor_reading: IrrigationSensorReading | None
+
+
+class IrrigationPlanResponse(CamelModel):
+    """While status is pending, the weather has not arrived and every figure is null."""
+
+    id: UUID
+    season_id: UUID
+    date: dt.date
+    status: Literal["pending", "ready"]
+    et0: Rounded | None
+    kc: Rounded | None
+    etc: Rounded | None
+    eff_rain: Rounded | None
+    net_mm: float | None
+    net_litres: Rounded | None
+    depletion_mm: Rounded | None
+    next_irrigation_date: dt.date | None
+    zones: list[IrrigationZone]
+    delivery: IrrigationDelivery
+    advice: IrrigationAdvice | None

@@ -1,0 +1,105 @@
+"""Waterings, rain corrections and the pump set-up."""
+
+import datetime as dt
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from neerbhoomi.api.schemas.irrigation import IrrigationDelivery, Rounded
+from neerbhoomi.irrigation_events.waterings import MAX_DEPTH_MM, WateringAmount
+from neerbhoomi.schema import CamelModel, Page
+
+MAX_DURATION_MINUTES = 14 * 24 * 60
+MAX_RAIN_MM = 1000
+
+Depth = Annotated[float, Field(ge=0.01, le=MAX_DEPTH_MM)]
+
+
+class IrrigationEventUpdate(CamelModel):
+    """Has exactly one of mm (net), grossMm, durationMinutes and fillsSoil (amount unknown)."""
+
+    date: dt.date
+    mm: Depth | None = None
+    gross_mm: Depth | None = None
+    duration_minutes: Annotated[float, Field(ge=1, le=MAX_DURATION_MINUTES)] | None = None
+    fills_soil: bool = False
+
+    @model_validator(mode="after")
+    def check_amount_count(self) -> Self:
+        if sum(map(bool, (self.mm, self.gross_mm, self.duration_minutes, self.fills_soil))) != 1:
+            raise ValueError("exactly one of mm, grossMm, durationMinutes and fillsSoil is needed")
+        return self
+
+    @property
+    def amount(self) -> WateringAmount:
+        return WateringAmount(self.mm, self.gross_mm, self.duration_minutes)
+
+
+class IrrigationEventCreation(IrrigationEventUpdate):
+    id: UUID
+
+
+class IrrigationEventResponse(CamelModel):
+    """mm is net. With fillsSoil, it is a typical depth."""
+
+    id: UUID
+    field_id: UUID
+    date: dt.date
+    mm: Rounded
+    duration_minutes: float | None
+    flow_litres_per_hour: Rounded | None
+    fills_soil: bool
+
+
+class IrrigationEventList(Page[IrrigationEventResponse]):
+    pass
+
+
+class IrrigationEventPath(CamelModel):
+    event_id: UUID
+
+
+class RainCorrectionUpdate(CamelModel):
+    rain_mm: Annotated[float, Field(ge=0, le=MAX_RAIN_MM)]
+
+
+class RainCorrectionResponse(CamelModel):
+    date: dt.date
+    rain_mm: float
+
+
+class RainCorrectionList(Page[RainCorrectionResponse]):
+    pass
+
+
+class RainCorrectionPath(CamelModel):
+    date: dt.date
+
+
+class LogConfirmationUpdate(CamelModel):
+    """isSinceSowing extends the confirmation to the days before the field was added."""
+
+    is_since_sowing: bool
+
+
+class IrrigationSetupUpdate(CamelModel):
+    """Flow comes from the four drip values, else from the drum, else from horsepower and lift."""
+
+    drum_litres: Annotated[float, Field(ge=1, le=5000)] | None = None
+    drum_fill_seconds: Annotated[float, Field(ge=1, le=3600)] | None = None
+    horsepower: Annotated[float, Field(ge=0.5, le=50)] | None = None
+    lift_m: Annotated[float, Field(ge=0, le=400)] | None = None
+    row_spacing_m: Annotated[float, Field(ge=0.05, le=15)] | None = None
+    plant_spacing_m: Annotated[float, Field(ge=0.05, le=15)] | None = None
+    emitters_per_plant: Annotated[float, Field(ge=0.1, le=20)] | None = None
+    emitter_litres_per_hour: Annotated[float, Field(ge=0.5, le=100)] | None = None
+    power_hours_per_day: Annotated[float, Field(ge=1, le=24)] | None = None
+    canal_weekdays: list[Annotated[int, Field(ge=1, le=7)]] = Field(
+        default=[], max_length=7, description="ISO weekdays: 1 is Monday."
+    )
+
+
+class IrrigationSetupResponse(CamelModel):
+    setup: IrrigationSetupUpdate
+    delivery: IrrigationDelivery
