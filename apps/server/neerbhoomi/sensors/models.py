@@ -10,8 +10,8 @@ from neerbhoomi.database import Base
 
 
 class SetAsideReason(StrEnum):
-    FUTURE_DATED = "futureDated"
-    OUT_OF_SOIL = "outOfSoil"
+    FUTURE_DATED = "future_dated"
+    OUT_OF_SOIL = "out_of_soil"
     IMPLAUSIBLE = "implausible"
     STUCK = "stuck"
 

@@ -16,10 +16,15 @@ from neerbhoomi.sensors.models import Sensor
 MAX_DISTANCE_OUTSIDE_M = 10
 
 
+class SensorNotFoundError(NotFoundError):
+    def __init__(self, field: Field) -> None:
+        super().__init__("sensor_not_found", f"field {field.id} has no sensor")
+
+
 def get_sensor(field: Field, *, is_locked: bool = False) -> Sensor:
     sensor = db.session.get(Sensor, field.id, with_for_update=is_locked or None)
     if sensor is None:
-        raise NotFoundError("sensor_not_found", f"field {field.id} has no sensor")
+        raise SensorNotFoundError(field)
     return sensor
 
 

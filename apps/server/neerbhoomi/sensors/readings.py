@@ -66,6 +66,32 @@ def list_readings(field: Field, start: datetime, end: datetime) -> list[SensorRe
     )
 
 
+def list_hourly_readings(field: Field, start: datetime) -> list[SensorReading]:
+    """Return the last accepted reading of each hour from start on."""
+    rows = list_readings(field, start, get_current_time() + MAX_CLOCK_SKEW)
+    rows_by_hour = {
+        row.at.replace(minute=0, second=0, microsecond=0): row
+        for row in rows
+        if row.set_aside_reason is None
+    }
+    return list(rows_by_hour.values())
+
+
+def list_measured_days(field: Field, first_date: date) -> list[SensorDay]:
+    """Return the days from first_date on that have an accepted reading."""
+    return list(
+        db.session.scalars(
+            select(SensorDay)
+            .where(
+                SensorDay.field_id == field.id,
+                SensorDay.date >= first_date,
+                SensorDay.moisture_pct.is_not(None),
+            )
+            .order_by(SensorDay.date)
+        )
+    )
+
+
 def rescreen_period(field: Field, start: datetime, end: datetime) -> None:
     """Screen the readings of the local dates from start to end again, and rebuild those days."""
     time_zone = ZoneInfo(field.time_zone)

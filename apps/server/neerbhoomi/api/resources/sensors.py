@@ -1,0 +1,102 @@
+from neerbhoomi.accounts.models import User
+from neerbhoomi.advice.field_state import load_field_state
+from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.advice.sensor_report import build_sensor_report
+from neerbhoomi.api.routing import Router
+from neerbhoomi.api.schemas.sensors import (
+    LatestSensorReading,
+    SensorBatchReceipt,
+    SensorPage,
+    SensorPairing,
+    SensorPosition,
+    SensorReadingBatch,
+    SensorReportResponse,
+    SensorResponse,
+    SensorUpdate,
+)
+from neerbhoomi.database import db
+from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.records import list_owned_fields
+from neerbhoomi.sensors.history import SensorHistory, load_sensor_histories
+from neerbhoomi.sensors.models import Sensor
+from neerbhoomi.sensors.pairing import (
+    SensorNotFoundError,
+    get_sensor,
+    list_owned_sensors,
+    pair_sensor,
+    set_sensor_position,
+    unpair_sensor,
+)
+from neerbhoomi.sensors.readings import store_readings
+from neerbhoomi.sensors.screening import Reading
+
+router = Router("sensors")
+
+
+def build_sensor_response(sensor: Sensor, history: SensorHistory | None) -> SensorResponse:
+    reading = history.latest_reading if history else None
+    lat, lon = sensor.lat, sensor.lon
+    return SensorResponse(
+        id=sensor.device_id,
+        field_id=sensor.field_id,
+        name=sensor.name,
+        position=None if lat is None or lon is None else SensorPosition(lat=lat, lon=lon),
+        battery_pct=sensor.battery_pct,
+        last_sync=sensor.last_sync,
+        latest_reading=LatestSensorReading.model_validate(reading) if reading else None,
+    )
+
+
+@router.route("GET", "/sensors")
+def list_sensors(user: User) -> SensorPage:
+    sensors = list_owned_sensors(user.id)
+    histories = load_sensor_histories(list_owned_fields(user)) if sensors else {}
+    return SensorPage(
+        items=[build_sensor_response(sensor, histories.get(sensor.field_id)) for sensor in sensors]
+    )
+
+
+@router.route("GET", "/fields/{fieldId}/sensor")
+def get_field_sensor(field: Field) -> SensorResponse:
+    return build_sensor_response(get_sensor(field), load_sensor_histories([field]).get(field.id))
+
+
+@router.route("PUT", "/fields/{fieldId}/sensor")
+def pair_field_sensor(field: Field, body: SensorPairing) -> SensorResponse:
+    pair_sensor(field, body.id, body.name)
+    db.session.commit()
+    return get_field_sensor(field)
+
+
+@router.route("PATCH", "/fields/{fieldId}/sensor")
+def update_field_sensor(field: Field, body: SensorUpdate) -> SensorResponse:
+    sensor = get_sensor(field)
+    if body.position:
+        set_sensor_position(field, sensor, body.position.lat, body.position.lon)
+    if body.dismissed_jump_date:
+        sensor.dismissed_jump_date = body.dismissed_jump_date
+    db.session.commit()
+    return get_field_sensor(field)
+
+
+@router.route("DELETE", "/fields/{fieldId}/sensor")
+def unpair_field_sensor(field: Field) -> None:
+    unpair_sensor(field)
+    db.session.commit()
+
+
+@router.route("POST", "/fields/{fieldId}/sensor/readings", 201)
+def create_sensor_readings(field: Field, body: SensorReadingBatch) -> SensorBatchReceipt:
+    readings = [Reading(item.at, item.moisture_pct, item.temp_c) for item in body.readings]
+    stored_count = store_readings(field, readings, body.battery_pct)
+    db.session.commit()
+    return SensorBatchReceipt(stored_count=stored_count)
+
+
+@router.route("GET", "/fields/{fieldId}/sensor/report")
+def get_sensor_report(field: Field) -> SensorReportResponse:
+    state = load_field_state(field)
+    if state.sensor is None:
+        raise SensorNotFoundError(field)
+    report = build_sensor_report(state, compute_plan(state), state.sensor)
+    return SensorReportResponse.model_validate(report)
