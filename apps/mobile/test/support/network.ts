@@ -1,0 +1,28 @@
+import type { NetworkService } from "@neerbhoomi/app/src/services/platform/network";
+import axios, { AxiosError, getAdapter } from "axios";
+
+const listeners = new Set<(isOnline: boolean) => void>();
+let isOnline = true;
+
+const httpAdapter = getAdapter("http");
+axios.defaults.adapter = async (config) => {
+  if (!isOnline) throw new AxiosError("The test is offline", AxiosError.ERR_NETWORK, config);
+  // Without keep-alive, the server cannot close an idle connection just as a request reuses it.
+  config.headers.set("Connection", "close");
+  // A loaded machine can block the event loop for longer than the app's timeout.
+  return httpAdapter({ ...config, timeout: 0, proxy: false });
+};
+
+export const network: NetworkService = {
+  subscribe(listener) {
+    listeners.add(listener);
+    listener(isOnline);
+    return () => void listeners.delete(listener);
+  },
+};
+
+/** While the state is offline, every HTTP request fails, the test's own included. */
+export function setNetworkState(newIsOnline: boolean): void {
+  isOnline = newIsOnline;
+  listeners.forEach((listener) => listener(isOnline));
+}
