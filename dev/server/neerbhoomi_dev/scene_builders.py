@@ -8,11 +8,10 @@ from functools import partial
 import numpy as np
 from numpy.typing import NDArray
 
-from neerbhoomi.agronomy.crops import CROPS
-from neerbhoomi.agronomy.growth import CropCalendar
 from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.providers.copernicus.products import Bounds
+from neerbhoomi.satellite.canopy import build_calendar
 from neerbhoomi.satellite.coverage import Floats, build_coverage_matrix
 from neerbhoomi.satellite.measurement import measure_fields
 from neerbhoomi.satellite.outlines import ZoneOutlines, project_zones
@@ -114,7 +113,7 @@ def seed_scenes(
     field are rounded to whole 20 m pixels, of which a hectare has 25.
     """
     season = season or field.active_season
-    calendar = CropCalendar(CROPS[season.crop_code], season.sowing_date, season.duration_days)
+    calendar = build_calendar(season)
     bounds = Bounds(*(field.centroid_lon, field.centroid_lat) * 2)
     today = field.get_local_date()
     parts = FieldParts(project_zones(build_synthetic_product(bounds, today).grid, [season.zones]))

@@ -3,11 +3,13 @@
 from datetime import date, timedelta
 from enum import StrEnum
 
+from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.agronomy.growth import EARLY_STAGES, CropCalendar, GrowthStage
-from neerbhoomi.satellite.indices import CLASS_THRESHOLDS, IndexName
+from neerbhoomi.fields.models import Season
+from neerbhoomi.satellite.indices import INDEX_SCALES, IndexName
 
 # A healthy stand varies by about 0.1 around its expected NDVI.
-MIN_GROWN_NDVI = CLASS_THRESHOLDS[IndexName.NDVI].healthy + 0.1
+MIN_GROWN_NDVI = INDEX_SCALES[IndexName.NDVI].healthy + 0.1
 YOUNG_ORCHARD_AGE = timedelta(days=2 * 365)
 
 
@@ -19,10 +21,14 @@ class CanopyPhase(StrEnum):
     RIPENING = "ripening"
 
 
+def build_calendar(season: Season) -> CropCalendar:
+    return CropCalendar(CROPS[season.crop_code], season.sowing_date, season.duration_days)
+
+
 def get_canopy_phase(calendar: CropCalendar, day: date) -> CanopyPhase:
     crop_day = calendar.get_crop_day(day)
     if calendar.crop.is_perennial:
-        is_leafless = crop_day.expected_ndvi < CLASS_THRESHOLDS[IndexName.NDVI].stressed
+        is_leafless = crop_day.expected_ndvi < INDEX_SCALES[IndexName.NDVI].stressed
         is_young = day - calendar.sowing_date < YOUNG_ORCHARD_AGE
         return CanopyPhase.SMALL if is_leafless or is_young else CanopyPhase.GROWN
     if crop_day.stage is GrowthStage.MATURE:

@@ -14,7 +14,7 @@ from neerbhoomi.database import db
 from neerbhoomi.fields.models import Season
 from neerbhoomi.satellite.confirmation import DropStatus, classify_drops
 from neerbhoomi.satellite.encoding import decode_means, decode_zone_values
-from neerbhoomi.satellite.indices import IndexName, ZoneClass, classify_value
+from neerbhoomi.satellite.indices import IndexName, ZoneClass, classify_value, compute_level
 from neerbhoomi.satellite.models import (
     SatelliteScene,
     SceneStatus,
@@ -77,6 +77,12 @@ class ClearScene:
             for value in self.zone_values[index_name]
         ]
 
+    def list_zone_levels(self, index_name: IndexName = IndexName.NDVI) -> list[int | None]:
+        return [
+            None if value is None else compute_level(index_name, value)
+            for value in self.zone_values[index_name]
+        ]
+
 
 @dataclass(frozen=True)
 class SceneHistory:
@@ -109,6 +115,12 @@ class SceneHistory:
     def latest_trusted_scene(self) -> ClearScene | None:
         """The scene to base advice on."""
         return self.trusted_scenes[-1] if self.trusted_scenes else None
+
+    def find_previous_scene(self, scene: ClearScene) -> ClearScene | None:
+        """Return the trusted scene with which to compare scene."""
+        return next(
+            (item for item in reversed(self.trusted_scenes) if item.date < scene.date), None
+        )
 
 
 def build_history(rows: Sequence[Any]) -> SceneHistory:

@@ -35,32 +35,48 @@ class ZoneClass(StrEnum):
     HEALTHY = "healthy"
 
 
-class ClassThresholds(NamedTuple):
-    """A value beyond either threshold has that class. The thresholds themselves are WATCH."""
+class IndexScale(NamedTuple):
+    """An index's values from bare soil to a dense canopy."""
 
+    bare: float
+    # WATCH runs from stressed to healthy, both included.
     stressed: float
+    watch: float
     healthy: float
+    good: float
+    very_good: float
+    dense: float
 
 
-# NDWI = (1 - MSI) / (1 + MSI), so its thresholds follow from those of MSI. Those of NDRE and SAVI
-# are about what a canopy has at the NDVI thresholds.
-CLASS_THRESHOLDS = {
-    IndexName.NDVI: ClassThresholds(0.3, 0.5),
-    IndexName.NDWI: ClassThresholds(-0.09, 0.05),
-    IndexName.NDRE: ClassThresholds(0.2, 0.3),
-    IndexName.SAVI: ClassThresholds(0.2, 0.3),
-    IndexName.MSI: ClassThresholds(1.2, 0.9),
+# NDWI = (1 - MSI) / (1 + MSI), so those two rows agree. NDRE and SAVI are about what a canopy has
+# at the NDVI in the same position.
+INDEX_SCALES = {
+    IndexName.NDVI: IndexScale(0.15, 0.3, 0.4, 0.5, 0.62, 0.74, 0.9),
+    IndexName.NDWI: IndexScale(-0.2, -0.09, -0.02, 0.05, 0.19, 0.3, 0.45),
+    IndexName.NDRE: IndexScale(0.1, 0.2, 0.25, 0.3, 0.41, 0.49, 0.65),
+    IndexName.SAVI: IndexScale(0.1, 0.2, 0.25, 0.3, 0.42, 0.53, 0.68),
+    IndexName.MSI: IndexScale(1.5, 1.2, 1.04, 0.9, 0.68, 0.54, 0.38),
 }
+CLASS_BY_LEVEL = (ZoneClass.STRESSED, *[ZoneClass.WATCH] * 2, *[ZoneClass.HEALTHY] * 3)
+
+
+def compute_level(index_name: IndexName, value: float) -> int:
+    """Return the step of the heatmap that value has, from 0 (worst) to 5."""
+    scale = INDEX_SCALES[index_name]
+    direction = 1 if scale.dense > scale.bare else -1
+    if direction * value < direction * scale.stressed:
+        return 0
+    thresholds = (scale.watch, scale.healthy, scale.good, scale.very_good)
+    return 1 + sum(direction * value > direction * threshold for threshold in thresholds)
 
 
 def classify_value(index_name: IndexName, value: float) -> ZoneClass:
-    stressed, healthy = CLASS_THRESHOLDS[index_name]
-    direction = 1 if healthy > stressed else -1
-    if direction * value < direction * stressed:
-        return ZoneClass.STRESSED
-    if direction * value > direction * healthy:
-        return ZoneClass.HEALTHY
-    return ZoneClass.WATCH
+    return CLASS_BY_LEVEL[compute_level(index_name, value)]
+
+
+def estimate_index(index_name: IndexName, ndvi: float) -> float:
+    """Return about what index_name is on a healthy canopy of ndvi."""
+    return float(np.interp(ndvi, INDEX_SCALES[IndexName.NDVI], INDEX_SCALES[index_name]))
 
 
 def convert_to_reflectance(values: NDArray[np.uint16], file: BandFile) -> Raster:

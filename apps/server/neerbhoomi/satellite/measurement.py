@@ -18,6 +18,8 @@ MAX_CLOUD_PCT = 40
 # With less data over a field, as at the edge of a swath or tile, the product has missed it.
 MIN_COVERAGE_PCT = 60
 MIN_ZONE_CLEAR_SHARE = 0.5
+# Eight 20 m pixels. In a smaller field nearly every pixel includes a neighbour's land.
+MIN_RESOLVED_AREA_HA = 0.32
 REFLECTANCE_BANDS = [band for band in Band if band is not Band.CLASSIFICATION]
 
 
@@ -39,6 +41,10 @@ class FieldMeasurement(NamedTuple):
     @property
     def is_missed(self) -> bool:
         return self.coverage_pct < MIN_COVERAGE_PCT
+
+
+def are_zones_approximate(zones: Sequence[Zone]) -> bool:
+    return sum(zone["area_ha"] for zone in zones) < MIN_RESOLVED_AREA_HA
 
 
 def sum_by_zone(coverage: sparse.csr_array, rasters: Sequence[NDArray[np.generic]]) -> Floats:

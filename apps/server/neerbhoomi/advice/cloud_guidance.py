@@ -1,0 +1,202 @@
+"""What is known from the satellite, how old it is, and what to do until the next clear image."""
+
+import math
+from dataclasses import dataclass
+from datetime import date
+from enum import StrEnum
+
+from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.agronomy.canopy import FULL_WEIGHT_DAYS, ZERO_WEIGHT_DAYS
+from neerbhoomi.agronomy.growth import GrowthStage
+from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
+from neerbhoomi.satellite.canopy import CanopyPhase, get_canopy_phase
+from neerbhoomi.satellite.changes import compare_scenes
+from neerbhoomi.satellite.history import ClearScene
+from neerbhoomi.satellite.indices import IndexName, ZoneClass
+from neerbhoomi.satellite.models import SceneStatus
+from neerbhoomi.satellite.next_pass import REVISIT_DAYS, predict_next_pass
+from neerbhoomi.satellite.regions import FieldRegion, locate_zones
+
+LIKELY_CLEAR_PCT = 65
+LIKELY_CLOUDY_PCT = 35
+# Depletion moves by about 17 mm in 3 to 8 days, so an older reading says little.
+MAX_SENSOR_AGE_DAYS = 2
+DRIEST_ZONE_SHARE = 0.2
+
+
+class CloudSituation(StrEnum):
+    CLEAR = "clear"
+    PARTLY_CLOUDED = "partly_clouded"
+    UNCONFIRMED_DROP = "unconfirmed_drop"
+    CLOUDED = "clouded"
+    NEVER_CLEAR = "never_clear"
+    # The last pass was clear, but later ones have not arrived.
+    OUTDATED = "outdated"
+    NOT_SOWN = "not_sown"
+    PENDING = "pending"
+    FAILED = "failed"
+
+
+class ImageConfidence(StrEnum):
+    HIGH = "high"
+    MEDIUM = "medium"
+    LOW = "low"
+    # There is no image, or it is too old for advice to use.
+    NONE = "none"
+
+
+class PassOutlook(StrEnum):
+    LIKELY_CLEAR = "likely_clear"
+    UNCERTAIN = "uncertain"
+    LIKELY_CLOUDY = "likely_cloudy"
+    UNKNOWN = "unknown"
+
+
+class GuidanceStep(StrEnum):
+    WALK = "walk"
+    HAND_TEST = "hand_test"
+    CHECK_WATER_LEVEL = "check_water_level"
+    SYNC_SENSOR = "sync_sensor"
+    PAIR_SENSOR = "pair_sensor"
+
+
+@dataclass(frozen=True)
+class NextPass:
+    date: date
+    clear_chance_pct: int | None
+    outlook: PassOutlook
+
+
+@dataclass(frozen=True)
+class CloudGuidance:
+    situation: CloudSituation
+    # Of the scene that is shown.
+    image_date: date | None
+    image_age_days: int | None
+    confidence: ImageConfidence
+    # Since that scene.
+    cloudy_pass_count: int
+    next_pass: NextPass | None
+    # What water advice rests on besides the weather.
+    uses_image: bool
+    uses_sensor: bool
+    steps: tuple[GuidanceStep, ...]
+    # Empty, with walk_region None, when no image singles out a part of the field.
+    walk_zone_ids: list[int]
+    walk_region: FieldRegion | None
+    soil_type: SoilType
+
+
+def rate_confidence(scene: ClearScene | None, today: date) -> ImageConfidence:
+    """Rate scene by its age, in step with the weight that it has in Kc."""
+    if scene is None or (age_days := (today - scene.date).days) >= ZERO_WEIGHT_DAYS:
+        return ImageConfidence.NONE
+    if age_days > FULL_WEIGHT_DAYS or not scene.is_trusted:
+        return ImageConfidence.LOW
+    return ImageConfidence.MEDIUM if age_days > REVISIT_DAYS else ImageConfidence.HIGH
+
+
+def classify_situation(state: FieldState) -> CloudSituation:
+    scene, status = state.scenes.latest_scene, state.scenes.status
+    if state.today < state.season.sowing_date:
+        return CloudSituation.NOT_SOWN
+    if status is SceneStatus.FAILED:
+        return CloudSituation.FAILED
+    if status is SceneStatus.CLOUDY:
+        return CloudSituation.CLOUDED if scene else CloudSituation.NEVER_CLEAR
+    if scene is None:
+        return CloudSituation.PENDING
+    if not scene.is_trusted:
+        return CloudSituation.UNCONFIRMED_DROP
+    if (state.today - scene.date).days > FULL_WEIGHT_DAYS:
+        return CloudSituation.OUTDATED
+    if None in scene.zone_values[IndexName.NDVI]:
+        return CloudSituation.PARTLY_CLOUDED
+    return CloudSituation.CLEAR
+
+
+def forecast_next_pass(state: FieldState) -> NextPass | None:
+    pass_date = predict_next_pass([item.date for item in state.scenes.passes], state.today)
+    if pass_date is None:
+        return None
+    weather = state.weather.days.get(pass_date)
+    if weather is None or weather.pass_cloud_pct is None:
+        return NextPass(pass_date, None, PassOutlook.UNKNOWN)
+    # A field is far smaller than a cloud, so the clear share of the sky is its chance to be seen.
+    # No forecast justifies 0 or 100.
+    chance_pct = min(90, max(10, int(round(100 - weather.pass_cloud_pct, -1))))
+    if chance_pct >= LIKELY_CLEAR_PCT:
+        return NextPass(pass_date, chance_pct, PassOutlook.LIKELY_CLEAR)
+    if chance_pct <= LIKELY_CLOUDY_PCT:
+        return NextPass(pass_date, chance_pct, PassOutlook.LIKELY_CLOUDY)
+    return NextPass(pass_date, chance_pct, PassOutlook.UNCERTAIN)
+
+
+def find_weakest_zones(scene: ClearScene) -> list[int]:
+    """Return the zones in the worst class by NDVI or MSI; in a healthy field, the driest ones."""
+    classes = list(zip(scene.classify_zones(), scene.classify_zones(IndexName.MSI), strict=True))
+    for zone_class in (ZoneClass.STRESSED, ZoneClass.WATCH):
+        if zone_ids := [zone_id for zone_id, pair in enumerate(classes) if zone_class in pair]:
+            return zone_ids
+    ndwi_values = scene.zone_values[IndexName.NDWI]
+    ranked = sorted((ndwi, zone_id) for zone_id, ndwi in enumerate(ndwi_values) if ndwi is not None)
+    return sorted(zone_id for _, zone_id in ranked[: math.ceil(DRIEST_ZONE_SHARE * len(ranked))])
+
+
+def choose_walk_zones(state: FieldState, situation: CloudSituation) -> list[int]:
+    scene, trusted_scene = state.scenes.latest_scene, state.scenes.latest_trusted_scene
+    if scene is None or trusted_scene is None:
+        return []
+    if situation is CloudSituation.PARTLY_CLOUDED:
+        ndvi_values = scene.zone_values[IndexName.NDVI]
+        return [zone_id for zone_id, ndvi in enumerate(ndvi_values) if ndvi is None]
+    if not scene.is_trusted:
+        return compare_scenes(IndexName.NDVI, trusted_scene, scene).fallen_zone_ids
+    is_grown = get_canopy_phase(state.calendar, scene.date) is CanopyPhase.GROWN
+    return find_weakest_zones(scene) if is_grown else []
+
+
+def has_recent_reading(state: FieldState) -> bool:
+    reading_dates = state.sensor.moisture_pct_by_date if state.sensor else ()
+    return any((state.today - day).days <= MAX_SENSOR_AGE_DAYS for day in reading_dates)
+
+
+def list_steps(state: FieldState, situation: CloudSituation) -> tuple[GuidanceStep, ...]:
+    is_mature = state.calendar.get_crop_day(state.today).stage is GrowthStage.MATURE
+    needs_no_step = (CloudSituation.CLEAR, CloudSituation.NOT_SOWN, CloudSituation.PENDING)
+    if is_mature or situation in needs_no_step:
+        return ()
+    is_drying = state.today >= (state.calendar.irrigation_end_date or date.max)
+    if is_drying or situation in (CloudSituation.PARTLY_CLOUDED, CloudSituation.UNCONFIRMED_DROP):
+        return (GuidanceStep.WALK,)
+    if state.calendar.crop.is_paddy and state.field.irrigation_type is IrrigationType.FLOOD:
+        return (GuidanceStep.WALK, GuidanceStep.CHECK_WATER_LEVEL)
+    if has_recent_reading(state):
+        return (GuidanceStep.WALK, GuidanceStep.HAND_TEST)
+    sensor_step = GuidanceStep.SYNC_SENSOR if state.sensor else GuidanceStep.PAIR_SENSOR
+    return (GuidanceStep.WALK, GuidanceStep.HAND_TEST, sensor_step)
+
+
+def build_cloud_guidance(state: FieldState) -> CloudGuidance:
+    scene = state.scenes.latest_scene
+    situation = classify_situation(state)
+    steps = list_steps(state, situation)
+    walk_zone_ids = choose_walk_zones(state, situation) if steps else []
+    trusted_confidence = rate_confidence(state.scenes.latest_trusted_scene, state.today)
+    return CloudGuidance(
+        situation=situation,
+        image_date=scene.date if scene else None,
+        image_age_days=(state.today - scene.date).days if scene else None,
+        confidence=rate_confidence(scene, state.today),
+        cloudy_pass_count=sum(
+            item.status is SceneStatus.CLOUDY and (scene is None or item.date > scene.date)
+            for item in state.scenes.passes
+        ),
+        next_pass=forecast_next_pass(state),
+        uses_image=trusted_confidence is not ImageConfidence.NONE,
+        uses_sensor=has_recent_reading(state),
+        steps=steps,
+        walk_zone_ids=walk_zone_ids,
+        walk_region=locate_zones(state.season.zones, walk_zone_ids) if walk_zone_ids else None,
+        soil_type=state.field.soil_type,
+    )

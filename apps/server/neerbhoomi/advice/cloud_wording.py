@@ -1,0 +1,86 @@
+"""Cloud guidance in the farmer's language, for the screens, the assistant and the report."""
+
+from dataclasses import dataclass
+
+from neerbhoomi.advice.cloud_guidance import CloudGuidance, CloudSituation, GuidanceStep
+from neerbhoomi.agronomy.kinds import SoilType
+from neerbhoomi.localization import Language, translate
+from neerbhoomi.localization.formatting import format_date
+from neerbhoomi.satellite.regions import format_region_locative
+
+TEXTURE_BY_SOIL = {
+    SoilType.SANDY: "coarse",
+    SoilType.RED: "light",
+    SoilType.LATERITE: "light",
+    SoilType.ALLUVIAL: "medium",
+    SoilType.LOAMY: "medium",
+    SoilType.BLACK: "heavy",
+    SoilType.CLAY: "heavy",
+}
+# The title of the others says all that there is to explain.
+EXPLAINED_SITUATIONS = frozenset(CloudSituation) - {CloudSituation.CLEAR, CloudSituation.CLOUDED}
+# With no current image, the farmer is told what advice rests on instead.
+IMAGELESS_SITUATIONS = frozenset(
+    {
+        CloudSituation.CLOUDED,
+        CloudSituation.NEVER_CLEAR,
+        CloudSituation.OUTDATED,
+        CloudSituation.PENDING,
+        CloudSituation.FAILED,
+    }
+)
+WALK_REASONS = {CloudSituation.PARTLY_CLOUDED: "covered", CloudSituation.UNCONFIRMED_DROP: "drop"}
+
+
+@dataclass(frozen=True)
+class WordedStep:
+    kind: GuidanceStep
+    text: str
+
+
+@dataclass(frozen=True)
+class WordedGuidance:
+    # Has no final full stop.
+    title: str
+    message: str
+    steps: list[WordedStep]
+
+
+def word_title(guidance: CloudGuidance, language: Language) -> str:
+    if guidance.image_date is None:
+        return translate(language, f"cloud.title.{guidance.situation}")
+    image_date = format_date(language, guidance.image_date)
+    return translate(language, f"cloud.dated_title.{guidance.situation}", date=image_date)
+
+
+def word_message(guidance: CloudGuidance, language: Language) -> str:
+    sentences = []
+    if guidance.situation in EXPLAINED_SITUATIONS:
+        count = guidance.cloudy_pass_count
+        key = f"cloud.explanation.{guidance.situation}"
+        sentences.append(translate(language, key, plural_count=count, count=count))
+    if (next_pass := guidance.next_pass) and guidance.situation is not CloudSituation.PENDING:
+        key = f"cloud.next_pass.{next_pass.outlook}"
+        sentences.append(translate(language, key, date=format_date(language, next_pass.date)))
+    if guidance.situation in IMAGELESS_SITUATIONS:
+        basis = "sensor" if guidance.uses_sensor else "image" if guidance.uses_image else "weather"
+        sentences.append(translate(language, f"cloud.basis.{basis}"))
+    return " ".join(sentences)
+
+
+def word_step(guidance: CloudGuidance, step: GuidanceStep, language: Language) -> str:
+    if step is GuidanceStep.WALK and guidance.walk_region:
+        key = f"cloud.walk.{WALK_REASONS.get(guidance.situation, 'weakest')}"
+        return translate(
+            language, key, where=format_region_locative(language, guidance.walk_region)
+        )
+    dry_sign = translate(language, f"cloud.dry_sign.{TEXTURE_BY_SOIL[guidance.soil_type]}")
+    return translate(language, f"cloud.step.{step}", dry_sign=dry_sign)
+
+
+def word_cloud_guidance(guidance: CloudGuidance, language: Language) -> WordedGuidance:
+    return WordedGuidance(
+        title=word_title(guidance, language),
+        message=word_message(guidance, language),
+        steps=[WordedStep(step, word_step(guidance, step, language)) for step in guidance.steps],
+    )

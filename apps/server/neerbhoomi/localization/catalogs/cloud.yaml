@@ -1,0 +1,159 @@
+title:
+  never_clear:
+    en: No clear image yet
+    hi: अभी तक साफ़ तस्वीर नहीं मिली
+    ta: இன்னும் தெளிவான படம் இல்லை
+  not_sown:
+    en: Images start after sowing
+    hi: तस्वीरें बुवाई के बाद आएँगी
+    ta: விதைத்த பின் படங்கள் வரும்
+  pending:
+    en: Getting the first satellite image
+    hi: सैटेलाइट की पहली तस्वीर आ रही है
+    ta: முதல் செயற்கைக்கோள் படம் வருகிறது
+  failed:
+    en: Could not get the satellite image
+    hi: सैटेलाइट की तस्वीर नहीं मिल पाई
+    ta: செயற்கைக்கோள் படம் கிடைக்கவில்லை
+dated_title:
+  clear:
+    en: Clear image of {date}
+    hi: "{date} की साफ़ तस्वीर"
+    ta: "{date} அன்று எடுத்த தெளிவான படம்"
+  partly_clouded:
+    en: Partly clouded on {date}
+    hi: "{date} को कुछ हिस्से पर बादल थे"
+    ta: "{date} அன்று ஒரு பகுதியில் மேகம்"
+  unconfirmed_drop:
+    en: Drop on {date}, to be confirmed
+    hi: "{date} की गिरावट अभी पक्की नहीं"
+    ta: "{date} சரிவு இன்னும் உறுதியாகவில்லை"
+  clouded:
+    en: Clouded. Showing {date}
+    hi: बादल थे। यह तस्वीर {date} की है
+    ta: மேகமூட்டம். இது {date} படம்
+  outdated:
+    en: No new image since {date}
+    hi: "{date} के बाद नई तस्वीर नहीं आई"
+    ta: "{date} முதல் புதிய படம் இல்லை"
+  failed:
+    en: New image failed. Showing {date}
+    hi: नई तस्वीर नहीं मिली। यह {date} की है
+    ta: புதிய படம் கிடைக்கவில்லை. இது {date} படம்
+explanation:
+  partly_clouded:
+    en: Zones under cloud or shadow are left out, and get the field's average water.
+    hi: बादल या छाया वाले हिस्से गिने नहीं गए। उनके लिए खेत का औसत पानी बताया गया है।
+    ta: மேகம் அல்லது நிழல் மறைத்த பகுதிகள் கணக்கில் இல்லை. அவற்றுக்கு வயலின் சராசரி நீர் அளவே பொருந்தும்.
+  unconfirmed_drop:
+    en: The crop suddenly looks less green. Thin haze can cause this, so water advice ignores it until the next clear image.
+    hi: फसल अचानक कम हरी दिख रही है। हल्की धुंध से भी ऐसा होता है, इसलिए अगली साफ़ तस्वीर तक पानी की सलाह में इसे नहीं गिना जाएगा।
+    ta: பயிரின் பசுமை திடீரெனக் குறைந்து தெரிகிறது. லேசான பனிமூட்டத்தாலும் இப்படி ஆகலாம், அதனால் அடுத்த தெளிவான படம் வரும் வரை பாசன ஆலோசனையில் இது சேராது.
+  never_clear:
+    en:
+      one: Cloud hid the field on the only pass so far.
+      other: Cloud hid the field on all {count} passes so far.
+    hi:
+      one: सैटेलाइट अब तक एक बार गुज़रा, तब खेत पर बादल थे।
+      other: सैटेलाइट अब तक {count} बार गुज़रा, हर बार खेत पर बादल थे।
+    ta:
+      one: செயற்கைக்கோள் ஒரு முறை கடந்தது, அப்போது மேகம் வயலை மறைத்தது.
+      other: செயற்கைக்கோள் கடந்த {count} முறையும் மேகம் வயலை மறைத்தது.
+  outdated:
+    en: The crop may have changed since then.
+    hi: तब से फसल बदल चुकी हो सकती है।
+    ta: அதன் பிறகு பயிர் மாறியிருக்கலாம்.
+  not_sown:
+    en: From the sowing date, the satellite looks at this field about every 5 days.
+    hi: बुवाई के दिन से सैटेलाइट लगभग हर 5 दिन में इस खेत को देखेगा।
+    ta: விதைத்த நாள் முதல் சுமார் 5 நாட்களுக்கு ஒரு முறை செயற்கைக்கோள் இந்த வயலைப் பார்க்கும்.
+  pending:
+    en: This usually takes a few minutes, or up to 5 days just after sowing.
+    hi: इसमें आम तौर पर कुछ मिनट लगते हैं। बुवाई अभी हुई हो तो 5 दिन तक लग सकते हैं।
+    ta: பொதுவாகச் சில நிமிடங்கள் ஆகும். இப்போதுதான் விதைத்திருந்தால் 5 நாட்கள் வரை ஆகலாம்.
+  failed:
+    en: The satellite service did not deliver it.
+    hi: सैटेलाइट सेवा ने तस्वीर नहीं भेजी।
+    ta: செயற்கைக்கோள் சேவை படத்தை அனுப்பவில்லை.
+next_pass:
+  likely_clear:
+    en: The next pass, on {date}, is likely to be clear.
+    hi: अगली तस्वीर {date} को ली जाएगी, तब आसमान साफ़ रहने की उम्मीद है।
+    ta: அடுத்த படம் {date} அன்று எடுக்கப்படும், அன்று வானம் தெளிவாக இருக்க வாய்ப்பு அதிகம்.
+  uncertain:
+    en: The next pass, on {date}, has about an even chance of being clear.
+    hi: अगली तस्वीर {date} को ली जाएगी, उसके साफ़ आने की उम्मीद आधी है।
+    ta: அடுத்த படம் {date} அன்று எடுக்கப்படும், அது தெளிவாக வரப் பாதி வாய்ப்பு உள்ளது.
+  likely_cloudy:
+    en: The next pass, on {date}, is likely to be clouded.
+    hi: अगली तस्वीर {date} को ली जाएगी, तब बादल रहने के आसार हैं।
+    ta: அடுத்த படம் {date} அன்று எடுக்கப்படும், அன்று மேகம் இருக்க வாய்ப்பு அதிகம்.
+  unknown:
+    en: The next pass is expected on {date}.
+    hi: अगली तस्वीर {date} को ली जानी है।
+    ta: அடுத்த படம் {date} அன்று எதிர்பார்க்கப்படுகிறது.
+basis:
+  sensor:
+    en: Water advice still follows your sensor and the weather.
+    hi: पानी की सलाह आपके सेंसर और मौसम के हिसाब से मिलती रहेगी।
+    ta: உங்கள் சென்சார், வானிலை அடிப்படையில் பாசன ஆலோசனை தொடரும்.
+  image:
+    en: Water advice follows the weather and the last clear image.
+    hi: पानी की सलाह मौसम और पिछली साफ़ तस्वीर के हिसाब से है।
+    ta: வானிலை, கடைசித் தெளிவான படம் அடிப்படையில் பாசன ஆலோசனை தொடரும்.
+  weather:
+    en: Water advice follows the weather and the crop's age.
+    hi: पानी की सलाह मौसम और फसल की उम्र के हिसाब से है।
+    ta: வானிலை, பயிரின் வயது அடிப்படையில் பாசன ஆலோசனை தொடரும்.
+walk:
+  covered:
+    en: Look at the crop {where}, which the satellite could not see.
+    hi: "{where} जाकर फसल देखें, सैटेलाइट वहाँ नहीं देख पाया।"
+    ta: "{where} பயிரைப் போய்ப் பாருங்கள், அங்கு செயற்கைக்கோளால் பார்க்க முடியவில்லை."
+  drop:
+    en: Look for wilting, yellowing or pests {where}.
+    hi: "{where} देखें कि फसल मुरझाई या पीली तो नहीं, या कीट तो नहीं लगे।"
+    ta: "{where} வாடல், மஞ்சள் நிறம் அல்லது பூச்சி உள்ளதா என்று பாருங்கள்."
+  weakest:
+    en: Look at the crop {where}, where it was weakest in the last image.
+    hi: "{where} जाकर फसल देखें, पिछली तस्वीर में वहीं सबसे कमज़ोर थी।"
+    ta: "{where} பயிரைப் போய்ப் பாருங்கள், கடைசிப் படத்தில் அங்குதான் பலவீனமாக இருந்தது."
+step:
+  walk:
+    en: Walk the field from corner to corner, and look for wilting, yellowing or gaps.
+    hi: खेत में एक कोने से दूसरे कोने तक चलें और मुरझाए, पीले या खाली हिस्से देखें।
+    ta: வயலில் மூலைக்கு மூலை நடந்து வாடல், மஞ்சள் நிறம் அல்லது இடைவெளி உள்ளதா என்று பாருங்கள்.
+  hand_test:
+    en: Dig one hand deep and squeeze some soil in your fist. {dry_sign}
+    hi: एक बित्ता गहरा खोदकर मिट्टी मुट्ठी में दबाएँ। {dry_sign}
+    ta: ஒரு சாண் ஆழத்தில் மண் எடுத்துக் கையில் அழுத்துங்கள். {dry_sign}
+  check_water_level:
+    en: Check the standing water at the highest spot. Do not let the soil crack.
+    hi: खेत की सबसे ऊँची जगह पर खड़ा पानी देखें। मिट्टी में दरार न पड़ने दें।
+    ta: மேடான இடத்தில் தண்ணீர் நிற்கிறதா என்று பாருங்கள். மண் வெடிக்க விடாதீர்கள்.
+  sync_sensor:
+    en: Take your phone to the sensor to get its new readings.
+    hi: नई रीडिंग लेने के लिए फ़ोन को सेंसर के पास ले जाएँ।
+    ta: புதிய அளவுகளைப் பெற போனை சென்சார் அருகே கொண்டு செல்லுங்கள்.
+  pair_sensor:
+    en: If you have a soil sensor, pair it. It works under cloud too.
+    hi: मिट्टी का सेंसर हो तो उसे जोड़ें। वह बादलों में भी काम करता है।
+    ta: மண் சென்சார் இருந்தால் இணையுங்கள். அது மேகமூட்டத்திலும் வேலை செய்யும்.
+# How each texture feels once about half of its available water is used.
+dry_sign:
+  coarse:
+    en: If it falls apart and leaves your palm dry, it is too dry.
+    hi: मिट्टी बिखर जाए और हथेली सूखी रहे, तो नमी कम है।
+    ta: மண் உதிர்ந்து உள்ளங்கையில் ஈரம் ஒட்டாவிட்டால் ஈரம் போதாது.
+  light:
+    en: If the ball crumbles as you open your hand, it is too dry.
+    hi: मुट्ठी खोलते ही लड्डू बिखर जाए, तो नमी कम है।
+    ta: கையைத் திறந்ததும் உருண்டை உதிர்ந்தால் ஈரம் போதாது.
+  medium:
+    en: If the ball breaks when you toss it lightly, it is too dry.
+    hi: हल्का उछालने पर लड्डू टूट जाए, तो नमी कम है।
+    ta: லேசாகத் தூக்கிப் போட்டதும் உருண்டை உடைந்தால் ஈரம் போதாது.
+  heavy:
+    en: If it cracks when you press it into a ribbon with your thumb, it is too dry.
+    hi: अंगूठे से दबाने पर पट्टी न बने और मिट्टी चटक जाए, तो नमी कम है।
+    ta: கட்டைவிரலால் அழுத்தும்போது நாடா போல நீளாமல் வெடித்தால் ஈரம் போதாது.
