@@ -24,6 +24,8 @@ export function findDefects(): string[] {
     if (isTruncated || element.scrollWidth > element.clientWidth + TOLERANCE) return true;
 
     const box = element.getBoundingClientRect();
+    // Text lowers its baseline with a negative margin, below which it draws nothing.
+    const bottom = box.bottom + Math.min(0, parseFloat(getComputedStyle(element).marginBottom));
     let scrollsX = false;
     let scrollsY = false;
     for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
@@ -34,7 +36,7 @@ export function findDefects(): string[] {
       const hasVisibleEdge =
         style.overflowX === "hidden" || parseColor(style.backgroundColor).alpha > 0;
       const exceedsX = box.left < bounds.left - TOLERANCE || box.right > bounds.right + TOLERANCE;
-      const exceedsY = box.top < bounds.top - TOLERANCE || box.bottom > bounds.bottom + TOLERANCE;
+      const exceedsY = box.top < bounds.top - TOLERANCE || bottom > bounds.bottom + TOLERANCE;
       if (hasVisibleEdge && ((exceedsX && !scrollsX) || (exceedsY && !scrollsY))) return true;
       if (style.position === "fixed") break;
     }

@@ -2,10 +2,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { Tone } from "../theme/tokens";
+import { useFontScale } from "../typography/fontScale";
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+const MAX_FONT_SCALE_FOR_TWO_COLUMNS = 1.15;
 
 export interface ListRowProps {
   title: string;
@@ -35,6 +38,16 @@ export function ListRow({
 }: ListRowProps) {
   const isRadio = isSelected !== undefined;
   const hasChevron = onPress && !isRadio && trailing === undefined;
+  const isValueBelow = useFontScale() > MAX_FONT_SCALE_FOR_TWO_COLUMNS;
+  const valueText = value ? (
+    <Text
+      weight={onPress ? "regular" : "semibold"}
+      color={onPress ? "textSecondary" : "text"}
+      style={!isValueBelow && styles.value}
+    >
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
@@ -45,17 +58,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isValueBelow && valueText}
       </View>
-      {value ? (
-        <Text
-          weight={onPress ? "regular" : "semibold"}
-          color={onPress ? "textSecondary" : "text"}
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      ) : null}
+      {!isValueBelow && valueText}
       {trailing ? <View>{trailing}</View> : null}
       {isSelected && <Icon name="checkmark-circle" size={24} color="primary" />}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
@@ -84,5 +89,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
   },
   texts: { flex: 1 },
-  value: { maxWidth: "40%" },
+  value: { maxWidth: "40%", textAlign: "right" },
 });

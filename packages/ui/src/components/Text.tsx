@@ -5,6 +5,7 @@ import type { ColorRole } from "../theme/tokens";
 import { useFontScale } from "../typography/fontScale";
 import { detectScript, splitByFont } from "../typography/scripts";
 import {
+  getBaselineShift,
   getFontStyle,
   type FontStyle,
   type FontWeight,
@@ -42,26 +43,38 @@ export function Text(props: TextProps) {
   const fontScale = Math.min(useFontScale(), maxFontSizeMultiplier ?? Infinity);
   const script = detectScript(collectText(children));
   const font = getFontStyle({ ...appearance, script, fontScale });
-  const runs = typeof children === "string" ? splitByFont(children) : [];
-  const content =
-    runs.length > 1 ? runs.map((run, index) => <Text key={index}>{run}</Text>) : children;
+  const baselineShift = getBaselineShift(script, font.fontSize);
+
+  function renderRun(run: string, index: number) {
+    const { fontFamily } = getFontStyle({ ...appearance, script: detectScript(run), fontScale });
+    if (fontFamily === font.fontFamily) return run;
+    return (
+      <NativeText key={index} style={{ fontFamily }}>
+        {run}
+      </NativeText>
+    );
+  }
 
   const element = (
     <NativeText
       {...nativeProps}
       allowFontScaling={false}
-      style={[styles.text(font, appearance.color, align), style]}
+      style={[styles.text(font, baselineShift, appearance.color, align), style]}
     >
-      {content}
+      {Children.map(children, (child) =>
+        typeof child === "string" ? splitByFont(child).map(renderRun) : child,
+      )}
     </NativeText>
   );
-  if (typeof content === "string") return element;
+  if (typeof children === "string") return element;
   return <ParentAppearanceContext value={appearance}>{element}</ParentAppearanceContext>;
 }
 
 const styles = StyleSheet.create((theme) => ({
-  text: (font: FontStyle, color: ColorRole, align: TextProps["align"]) => ({
+  text: (font: FontStyle, baselineShift: number, color: ColorRole, align: TextProps["align"]) => ({
     ...font,
+    // Padding, because Android clips the vowel signs that rise above a text's bounds.
+    ...(baselineShift > 0 && { paddingTop: baselineShift, marginBottom: -baselineShift }),
     color: theme.colors[color],
     textAlign: align,
     includeFontPadding: false,

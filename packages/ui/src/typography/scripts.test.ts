@@ -15,5 +15,5 @@ test("Latin letters stay in the run of the surrounding script", () => {
 });
 
 test("Tamil inside Devanagari text is a run of its own", () => {
-  expect(splitByFont("हिन्दी · English · தமிழ்")).toEqual(["हिन्दी · English · ", "தமிழ்"]);
+  expect(splitByFont("हिन्दी, English, தமிழ்")).toEqual(["हिन्दी, English, ", "தமிழ்"]);
 });

@@ -2,7 +2,8 @@ export type Script = "latin" | "devanagari" | "tamil";
 
 const DEVANAGARI = /[\u0900-\u097F]/;
 const TAMIL = /[\u0B80-\u0BFF]/;
-const TAMIL_RUN = /([\u0B80-\u0BFF]+)/;
+/** Anek Devanagari has no Tamil letters, and its middle dot touches the next word. */
+const NON_DEVANAGARI_RUN = /([\u0B80-\u0BFF]+| · )/;
 
 /** Returns the script whose font sets `text`. Devanagari wins: it needs the tallest line. */
 export function detectScript(text: string): Script {
@@ -13,5 +14,5 @@ export function detectScript(text: string): Script {
 /** Splits `text` into runs that one font covers. Every font includes the Latin letters. */
 export function splitByFont(text: string): string[] {
   if (!DEVANAGARI.test(text)) return [text];
-  return text.split(TAMIL_RUN).filter((run) => run !== "");
+  return text.split(NON_DEVANAGARI_RUN).filter((run) => run !== "");
 }

@@ -50,3 +50,11 @@ export function getFontStyle({ script, variant, weight, fontScale }: FontRequest
     lineHeight: Math.round(fontSize * lineHeightRatios[script][isDisplay ? "display" : "text"]),
   };
 }
+
+/** How far above Anek Latin's the baseline of each font lies in a line, in em. */
+const baselineOffsets: Record<Script, number> = { latin: 0, devanagari: 0.19, tamil: 0.07 };
+
+/** Returns the points by which to lower text of `script` to centre it beside an icon. */
+export function getBaselineShift(script: Script, fontSize: number): number {
+  return Math.round(baselineOffsets[script] * fontSize);
+}
