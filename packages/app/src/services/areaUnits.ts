@@ -8,8 +8,14 @@ export interface AreaPreference {
   bighasPerAcre: number | null;
 }
 
-const ACRES_PER_HECTARE = 10_000 / 4046.8564224;
-const UNITS_PER_ACRE = { acre: 1, hectare: 1 / ACRES_PER_HECTARE, guntha: 40, cent: 100, kanal: 8 };
+export const ACRES_PER_HECTARE = 10_000 / 4046.8564224;
+export const UNITS_PER_ACRE = {
+  acre: 1,
+  hectare: 1 / ACRES_PER_HECTARE,
+  guntha: 40,
+  cent: 100,
+  kanal: 8,
+};
 
 /** Converts `areaHa` to the farmer's unit, or to acres while the size of their bigha is unknown. */
 export function convertArea(
@@ -21,4 +27,8 @@ export function convertArea(
   return unitsPerAcre
     ? { value: acres * unitsPerAcre, unit: areaUnit }
     : { value: acres, unit: "acre" };
+}
+
+export function isAreaPreferenceComplete({ areaUnit, bighasPerAcre }: AreaPreference): boolean {
+  return areaUnit !== "bigha" || bighasPerAcre !== null;
 }

@@ -1,0 +1,1 @@
+export { SignInScreen as default } from "@neerbhoomi/app/src/screens/account/SignInScreen";
