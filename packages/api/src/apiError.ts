@@ -1,7 +1,7 @@
 import type { AxiosError } from "axios";
 
 export interface ErrorDescription {
-  /** A snake_case code of the server, or "timeout", "network_error" or "server_unavailable". */
+  /** A snake_case code of the server, or "timeout", "network_error" or "service_unavailable". */
   code: string;
   details: Record<string, unknown>;
 }
@@ -43,6 +43,6 @@ export function convertAxiosError({
   if (!response) return new ApiError(code === "ETIMEDOUT" ? "timeout" : "network_error", message);
   const error = response.data?.error;
   // A reply without the API's error body comes from a proxy and says nothing about the request.
-  if (!error?.code) return new ApiError("server_unavailable", message);
+  if (!error?.code) return new ApiError("service_unavailable", message);
   return new ApiError(error.code, error.message, response.status, error.details ?? {});
 }

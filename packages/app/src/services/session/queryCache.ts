@@ -1,10 +1,13 @@
 import { ApiError } from "@neerbhoomi/api";
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { hydrate, onlineManager, QueryClient, type Query } from "@tanstack/react-query";
 import {
-  persistQueryClientSubscribe,
-  type PersistedClient,
-} from "@tanstack/react-query-persist-client";
+  dehydrate,
+  focusManager,
+  hydrate,
+  onlineManager,
+  QueryClient,
+  type DehydratedState,
+  type Query,
+} from "@tanstack/react-query";
 import type { KeyValueStoreService } from "../platform/keyValueStore";
 import { readJson } from "../storedJson";
 
@@ -17,7 +20,8 @@ declare module "@tanstack/react-query" {
 
 const STORAGE_KEY = "queryCache";
 /** Increment when the app can no longer display the replies that an earlier version cached. */
-const CACHE_VERSION = "1";
+const CACHE_VERSION = 1;
+const SAVE_DELAY_MS = 500;
 const STALE_TIME_MS = 60_000;
 const MAX_PERSISTED_AGE_MS = 90 * 24 * 60 * 60_000;
 
@@ -54,30 +58,36 @@ function shouldPersistQuery({ state, meta }: Query): boolean {
 /** Replaces the content of `queryClient` with the cache in `storage`. */
 export function restoreQueryCache(queryClient: QueryClient, storage: KeyValueStoreService): void {
   queryClient.getQueryCache().clear();
-  const persisted = readJson<PersistedClient>(storage, STORAGE_KEY);
-  if (persisted?.buster === CACHE_VERSION) hydrate(queryClient, persisted.clientState);
+  const persisted = readJson<{ version: number; state: DehydratedState }>(storage, STORAGE_KEY);
+  if (persisted?.version === CACHE_VERSION) hydrate(queryClient, persisted.state);
 }
 
-/** Writes each change of `queryClient` to `storage` until the returned function is called. */
+/** Keeps `storage` up to date with `queryClient`. The returned function writes once more and stops. */
 export function persistQueryCache(
   queryClient: QueryClient,
   storage: KeyValueStoreService,
 ): () => void {
-  let isStopped = false;
-  const persister = createAsyncStoragePersister({
-    key: STORAGE_KEY,
-    // Writes are throttled, so one can be due after the account has signed out.
-    storage: { ...storage, setItem: (key, value) => isStopped || storage.setItem(key, value) },
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function savePendingChanges(): void {
+    if (saveTimer === undefined) return;
+    clearTimeout(saveTimer);
+    saveTimer = undefined;
+    const state = dehydrate(queryClient, { shouldDehydrateQuery: shouldPersistQuery });
+    storage.setItem(STORAGE_KEY, JSON.stringify({ version: CACHE_VERSION, state }));
+  }
+
+  const unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === "updated" || event.type === "removed") {
+      saveTimer ??= setTimeout(savePendingChanges, SAVE_DELAY_MS);
+    }
   });
-  const unsubscribe = persistQueryClientSubscribe({
-    queryClient,
-    persister,
-    buster: CACHE_VERSION,
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
-  });
+  // Timers do not run in the background, where the system can end the app.
+  const unsubscribeFromFocus = focusManager.subscribe(savePendingChanges);
   return () => {
-    isStopped = true;
-    unsubscribe();
+    unsubscribeFromCache();
+    unsubscribeFromFocus();
+    savePendingChanges();
   };
 }
 
