@@ -1,11 +1,17 @@
 import account from "./account.json";
 import common from "./common.json";
 import crops from "./crops.json";
+import drawing from "./drawing.json";
 import fields from "./fields.json";
+import insights from "./insights.json";
+import sensor from "./sensor.json";
 
 export const ta = {
   account,
   common,
   crops,
+  drawing,
   fields,
+  insights,
+  sensor,
 };
