@@ -48,6 +48,11 @@ class MoistureJump:
     previous_pct: float
     moisture_pct: float
 
+    @property
+    def watering_date(self) -> date:
+        """local_date after a reading of the day before; otherwise the middle of the gap."""
+        return self.local_date - timedelta(days=(self.local_date - self.previous_date).days // 2)
+
 
 @dataclass(frozen=True)
 class SensorHistory:
@@ -69,7 +74,8 @@ class SensorHistory:
         """Return the newest recent jump, unless rain or a watering on wet_dates explains it."""
         for newer, older in pairwise(reversed(list(self.moisture_pct_by_date.items()))):
             (local_date, moisture_pct), (previous_date, previous_pct) = newer, older
-            if (today - local_date).days > MAX_JUMP_AGE_DAYS:
+            jump = MoistureJump(previous_date, local_date, previous_pct, moisture_pct)
+            if (today - jump.watering_date).days > MAX_JUMP_AGE_DAYS:
                 break
             if moisture_pct - previous_pct < MIN_JUMP_PCT:
                 continue
@@ -78,9 +84,7 @@ class SensorHistory:
             is_explained = any(
                 local_date - timedelta(days=offset) in wet_dates for offset in range(day_count)
             )
-            if is_explained or local_date == self.dismissed_jump_date:
-                break
-            return MoistureJump(previous_date, local_date, previous_pct, moisture_pct)
+            return None if is_explained or local_date == self.dismissed_jump_date else jump
         return None
 
 

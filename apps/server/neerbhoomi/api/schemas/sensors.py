@@ -97,6 +97,7 @@ class SensorSetAsideCount(CamelModel):
 class SensorMoistureJump(CamelModel):
     previous_date: dt.date
     local_date: dt.date
+    watering_date: dt.date
     previous_pct: float
     moisture_pct: float
 
