@@ -5,11 +5,7 @@ from dataclasses import dataclass
 
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.lookup import list_problems
-from neerbhoomi.knowledge_base.models.problems import (
-    IndexSignal,
-    Problem,
-    WeatherCondition,
-)
+from neerbhoomi.knowledge_base.models.problems import IndexSignal, Problem, WeatherCondition
 
 TYPICAL_SYMPTOM_WEIGHT = 1.0
 SECONDARY_SYMPTOM_WEIGHT = 0.7
@@ -46,9 +42,7 @@ def rank_problems(
     for problem in list_problems(crop_code, group_code):
         score = PREVALENCE_FACTORS[problem.prevalence]
         if symptom_codes:
-            score *= sum(
-                _score_symptom(problem, code) for code in sorted(set(symptom_codes))
-            )
+            score *= sum(_score_symptom(problem, code) for code in sorted(set(symptom_codes)))
         matches_weather = bool(problem.favouring_weather) and all(
             condition in weather for condition in problem.favouring_weather
         )
@@ -58,9 +52,7 @@ def rank_problems(
         if matches_indices:
             score *= FIELD_EVIDENCE_FACTOR
         if score > 0:
-            candidates.append(
-                Candidate(problem, score, matches_weather, matches_indices)
-            )
+            candidates.append(Candidate(problem, score, matches_weather, matches_indices))
     return sorted(candidates, key=lambda candidate: -candidate.score)
 
 

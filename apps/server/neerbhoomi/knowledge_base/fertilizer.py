@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 
+from neerbhoomi.knowledge_base.lookup import get_nutrient_schedule
 from neerbhoomi.knowledge_base.models.crops import CropGuide, NutrientSplit
 
 UREA_N_FRACTION = 0.46
@@ -54,9 +55,12 @@ class DueApplication:
 
 
 def compute_applications(
-    crop: CropGuide, area_hectares: float, plant_count: float | None = None
+    crop: CropGuide,
+    area_hectares: float,
+    plant_count: float | None = None,
+    state: str | None = None,
 ) -> list[FertilizerApplication]:
-    """Return the products for each split of crop on area_hectares.
+    """Return the products for each split of crop on area_hectares in state.
 
     DAP supplies all P2O5. Its nitrogen is subtracted from the urea of the same split, and any
     surplus from later splits. plant_count applies to per-plant schedules only, and defaults to
@@ -66,19 +70,16 @@ def compute_applications(
         raise ValueError(f"area_hectares must be positive, got {area_hectares}")
     if plant_count is not None and plant_count <= 0:
         raise ValueError(f"plant_count must be positive, got {plant_count}")
+    schedule = get_nutrient_schedule(crop, state)
     scale = area_hectares
-    if crop.nutrients.unit == "g_per_plant":
-        scale = (
-            plant_count or crop.seed_rate.per_hectare.minimum * area_hectares
-        ) / GRAMS_PER_KG
+    if schedule.unit == "g_per_plant":
+        scale = (plant_count or crop.seed_rate.per_hectare.minimum * area_hectares) / GRAMS_PER_KG
 
     applications = []
     nitrogen_credit_kg = 0.0
-    for split in crop.nutrients.splits:
+    for split in schedule.splits:
         dap_kg = split.p2o5 * scale / DAP_P2O5_FRACTION
-        nitrogen_balance_kg = (
-            split.n * scale - dap_kg * DAP_N_FRACTION - nitrogen_credit_kg
-        )
+        nitrogen_balance_kg = split.n * scale - dap_kg * DAP_N_FRACTION - nitrogen_credit_kg
         nitrogen_credit_kg = max(0.0, -nitrogen_balance_kg)
         amounts = FertilizerAmounts(
             urea_kg=max(0.0, nitrogen_balance_kg) / UREA_N_FRACTION,
@@ -89,9 +90,7 @@ def compute_applications(
     return applications
 
 
-def sum_applications(
-    applications: Sequence[FertilizerApplication],
-) -> FertilizerAmounts:
+def sum_applications(applications: Sequence[FertilizerApplication]) -> FertilizerAmounts:
     return FertilizerAmounts(
         urea_kg=sum(application.amounts.urea_kg for application in applications),
         dap_kg=sum(application.amounts.dap_kg for application in applications),

@@ -6,13 +6,8 @@ from functools import cache
 from pathlib import Path
 
 import yaml
-from neerbhoomi.knowledge_base.models.base import (
-    Entry,
-    KnowledgeModel,
-    Practice,
-    Source,
-    Term,
-)
+
+from neerbhoomi.knowledge_base.models.base import Entry, KnowledgeModel, Practice, Source, Term
 from neerbhoomi.knowledge_base.models.crops import CropGuide, Region
 from neerbhoomi.knowledge_base.models.general import Scheme, SupportPrice, Topic
 from neerbhoomi.knowledge_base.models.problems import Problem, ProblemGroup, Symptom
@@ -48,9 +43,7 @@ class TableReader:
         self._data_directory = data_directory
         self._tables: dict[str, Mapping[str, Entry]] = {}
 
-    def read_rows[Row: KnowledgeModel](
-        self, table_name: str, model: type[Row]
-    ) -> list[Row]:
+    def read_rows[Row: KnowledgeModel](self, table_name: str, model: type[Row]) -> list[Row]:
         """Return the rows of `<table_name>.yaml` or of the files in `<table_name>/`."""
         paths = [
             *self._data_directory.glob(f"{table_name}.yaml"),
@@ -62,9 +55,7 @@ class TableReader:
             for row in yaml.load(path.read_bytes(), Loader=yaml.CSafeLoader)
         ]
 
-    def read_table[Row: Entry](
-        self, table_name: str, model: type[Row]
-    ) -> dict[str, Row]:
+    def read_table[Row: Entry](self, table_name: str, model: type[Row]) -> dict[str, Row]:
         table: dict[str, Row] = {}
         for row in self.read_rows(table_name, model):
             if row.code in table:

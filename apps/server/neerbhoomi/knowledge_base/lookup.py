@@ -7,6 +7,7 @@ from datetime import date
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.crops import (
     CropGuide,
+    NutrientSchedule,
     RegionalEntry,
     SowingWindow,
 )
@@ -24,9 +25,7 @@ class SowingPeriod:
     is_open: bool
 
 
-def list_sowing_periods(
-    crop: CropGuide, state: str | None, today: date
-) -> list[SowingPeriod]:
+def list_sowing_periods(crop: CropGuide, state: str | None, today: date) -> list[SowingPeriod]:
     """Return the sowing periods of crop in state, earliest first. Never empty."""
     periods = [
         _compute_sowing_period(window, today)
@@ -37,45 +36,34 @@ def list_sowing_periods(
 
 def list_varieties(crop: CropGuide, state: str | None) -> list[str]:
     """Return the variety names of crop for state. Never empty."""
-    return [
-        name
-        for entry in _filter_by_state(crop.varieties, state)
-        for name in entry.names
-    ]
+    return [name for entry in _filter_by_state(crop.varieties, state) for name in entry.names]
 
 
-def list_problems(
-    crop_code: str | None, group_code: str | None = None
-) -> list[Problem]:
+def get_nutrient_schedule(crop: CropGuide, state: str | None) -> NutrientSchedule:
+    return _filter_by_state([crop.nutrients, *crop.regional_nutrients], state)[0]
+
+
+def list_problems(crop_code: str | None, group_code: str | None = None) -> list[Problem]:
     """Return the matching problems, most prevalent first. A None argument matches all."""
     problems = [
         problem
         for problem in load_knowledge_base().problems.values()
-        if crop_code in (None, *problem.crop_codes)
-        and group_code in (None, problem.group.code)
+        if crop_code in (None, *problem.crop_codes) and group_code in (None, problem.group.code)
     ]
-    return sorted(
-        problems, key=lambda problem: (-problem.prevalence, len(problem.crop_codes))
-    )
+    return sorted(problems, key=lambda problem: (-problem.prevalence, len(problem.crop_codes)))
 
 
 def list_support_prices(crop_code: str) -> list[SupportPrice]:
     """Return the prices of crop_code: latest marketing year first, then the common grade."""
     prices = [
-        price
-        for price in load_knowledge_base().support_prices
-        if price.crop_code == crop_code
+        price for price in load_knowledge_base().support_prices if price.crop_code == crop_code
     ]
     return sorted(prices, key=lambda price: price.marketing_year, reverse=True)
 
 
-def _filter_by_state[Row: RegionalEntry](
-    entries: Sequence[Row], state: str | None
-) -> list[Row]:
+def _filter_by_state[Row: RegionalEntry](entries: Sequence[Row], state: str | None) -> list[Row]:
     state_entries = [
-        entry
-        for entry in entries
-        if any(state in region.states for region in entry.regions)
+        entry for entry in entries if any(state in region.states for region in entry.regions)
     ]
     return state_entries or [entry for entry in entries if not entry.regions]
 

@@ -62,9 +62,7 @@ class Range(KnowledgeModel):
     @model_validator(mode="after")
     def validate_order(self) -> Self:
         if self.minimum > self.maximum:
-            raise ValueError(
-                f"minimum {self.minimum} is greater than maximum {self.maximum}"
-            )
+            raise ValueError(f"minimum {self.minimum} is greater than maximum {self.maximum}")
         return self
 
     def contains_range(self, other: Self) -> bool:
@@ -93,9 +91,12 @@ class Practice(Entry):
 
 
 class Source(Entry):
+    """`is_second_hand` marks a publication read only as quoted by third parties."""
+
     title: NonEmptyString
     publisher: NonEmptyString
     url: Annotated[str, Field(pattern=r"^https?://")] | None = None
+    is_second_hand: bool = False
 
 
 PracticeReference = Annotated[Practice, build_reference_validator("practices")]

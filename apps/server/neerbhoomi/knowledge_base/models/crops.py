@@ -4,6 +4,15 @@ import math
 from datetime import date
 from typing import Annotated, Literal, Self
 
+from pydantic import (
+    Field,
+    NonNegativeFloat,
+    NonNegativeInt,
+    PositiveFloat,
+    PositiveInt,
+    model_validator,
+)
+
 from neerbhoomi.knowledge_base.models.base import (
     KnowledgeModel,
     LocalizedText,
@@ -15,14 +24,6 @@ from neerbhoomi.knowledge_base.models.base import (
     build_reference_validator,
 )
 from neerbhoomi.knowledge_base.models.remedies import Remedy
-from pydantic import (
-    Field,
-    NonNegativeFloat,
-    NonNegativeInt,
-    PositiveFloat,
-    PositiveInt,
-    model_validator,
-)
 
 NON_LEAP_YEAR = 2001
 
@@ -105,13 +106,11 @@ class NutrientSplit(Nutrients):
     @model_validator(mode="after")
     def validate_timing(self) -> Self:
         if (self.day is None) == (self.month is None):
-            raise ValueError(
-                f"expected exactly one of day ({self.day}) and month ({self.month})"
-            )
+            raise ValueError(f"expected exactly one of day ({self.day}) and month ({self.month})")
         return self
 
 
-class NutrientSchedule(KnowledgeModel):
+class NutrientSchedule(RegionalEntry):
     """`advice` covers manure, micronutrients and the conditions that change `total`."""
 
     unit: Literal["kg_per_hectare", "g_per_plant"] = "kg_per_hectare"
@@ -124,9 +123,7 @@ class NutrientSchedule(KnowledgeModel):
         for nutrient, total in self.total:
             split_sum = sum(getattr(split, nutrient) for split in self.splits)
             if not math.isclose(split_sum, total):
-                raise ValueError(
-                    f"splits of {nutrient} sum to {split_sum}, expected {total}"
-                )
+                raise ValueError(f"splits of {nutrient} sum to {split_sum}, expected {total}")
         return self
 
 
@@ -151,6 +148,7 @@ class CropGuide(Term):
     duration_days: Range | None = None
     irrigation_stages: Annotated[tuple[IrrigationStage, ...], Field(min_length=1)]
     nutrients: NutrientSchedule
+    regional_nutrients: tuple[NutrientSchedule, ...] = ()
     growth_advice: PracticeReference
     weed_control: WeedControl
     harvest_signs: LocalizedText

@@ -2,6 +2,8 @@
 
 from typing import Annotated, Literal
 
+from pydantic import Field, PositiveInt
+
 from neerbhoomi.knowledge_base.models.base import (
     Code,
     KnowledgeModel,
@@ -9,7 +11,6 @@ from neerbhoomi.knowledge_base.models.base import (
     SourceReferences,
     Term,
 )
-from pydantic import Field, PositiveInt
 
 
 class SchemeQuestion(Term):
@@ -43,9 +44,7 @@ class SupportPrice(KnowledgeModel):
 class Topic(Term):
     """`summary` is spoken, in at most two sentences; `details` are the lines of the card."""
 
-    category: Literal[
-        "weather", "fertilizer", "pest", "weed", "irrigation", "sowing", "harvest"
-    ]
+    category: Literal["weather", "fertilizer", "pest", "weed", "irrigation", "sowing", "harvest"]
     summary: LocalizedText
     details: tuple[LocalizedText, ...] = ()
     sources: SourceReferences

@@ -2,6 +2,8 @@
 
 from typing import Annotated, Literal
 
+from pydantic import Field, field_validator
+
 from neerbhoomi.knowledge_base.models.base import (
     Code,
     LocalizedText,
@@ -11,7 +13,6 @@ from neerbhoomi.knowledge_base.models.base import (
     build_reference_validator,
 )
 from neerbhoomi.knowledge_base.models.remedies import Remedy
-from pydantic import Field, field_validator
 
 LANGUAGE_FORMS = ("en", "hi", "hi_latn", "ta", "ta_latn")
 
@@ -29,9 +30,7 @@ class Symptom(Term):
     @classmethod
     def flatten_aliases(cls, aliases: dict[str, list[str]]) -> list[str]:
         if tuple(aliases) != LANGUAGE_FORMS or not all(aliases.values()):
-            raise ValueError(
-                f"aliases {aliases} must have entries for each of {LANGUAGE_FORMS}"
-            )
+            raise ValueError(f"aliases {aliases} must have entries for each of {LANGUAGE_FORMS}")
         return [alias for form_aliases in aliases.values() for alias in form_aliases]
 
 
@@ -43,6 +42,9 @@ class ProblemGroup(Term):
     sources: SourceReferences
 
 
+ProblemGroupReference = Annotated[ProblemGroup, build_reference_validator("problem_groups")]
+
+
 class Problem(Term):
     """`symptom_codes` starts with the most typical one; a yes to `question` confirms it.
 
@@ -50,7 +52,8 @@ class Problem(Term):
     The conditions of `favouring_weather` hold together.
     """
 
-    group: Annotated[ProblemGroup, build_reference_validator("problem_groups")]
+    group: ProblemGroupReference
+    secondary_group: ProblemGroupReference | None = None
     crop_codes: Annotated[tuple[Code, ...], Field(min_length=1)]
     prevalence: Literal[1, 2, 3]
     symptom_codes: Annotated[tuple[Code, ...], Field(min_length=1)]
@@ -60,6 +63,10 @@ class Problem(Term):
     practices: Annotated[tuple[PracticeReference, ...], Field(min_length=1)]
     remedies: tuple[Remedy, ...] = ()
     sources: SourceReferences
+
+    @property
+    def group_codes(self) -> list[str]:
+        return [group.code for group in (self.group, self.secondary_group) if group]
 
     def list_remedies(self, crop_code: str | None) -> list[Remedy]:
         """Return the alternatives for crop_code, preferred first; for None, the common ones."""

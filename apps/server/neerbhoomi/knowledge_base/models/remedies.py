@@ -2,6 +2,8 @@
 
 from typing import Annotated, Literal, Self
 
+from pydantic import PositiveInt, model_validator
+
 from neerbhoomi.knowledge_base.models.base import (
     MODEL_WRITTEN_SOURCE_CODE,
     Code,
@@ -13,27 +15,14 @@ from neerbhoomi.knowledge_base.models.base import (
     Term,
     build_reference_validator,
 )
-from pydantic import model_validator
 
 MINIMUM_DOSE_PUBLISHER_COUNT = 2
 
 IngredientKind = Literal[
-    "insecticide",
-    "fungicide",
-    "herbicide",
-    "rodenticide",
-    "biological",
-    "hormone",
-    "nutrient",
+    "insecticide", "fungicide", "herbicide", "rodenticide", "biological", "hormone", "nutrient"
 ]
 ApplicationMethod = Literal[
-    "spray",
-    "seed_treatment",
-    "drench",
-    "soil",
-    "bait",
-    "pre_emergence",
-    "post_emergence",
+    "spray", "seed_treatment", "drench", "soil", "bait", "pre_emergence", "post_emergence"
 ]
 DoseUnit = Literal[
     "ml_per_litre", "g_per_litre", "ml_per_hectare", "g_per_hectare", "kg_per_hectare"
@@ -53,18 +42,24 @@ class BannedPesticide(Term):
 
 
 class DoseEvidence(KnowledgeModel):
-    """The amount that `source` states, converted to the unit of the dose."""
+    """The amount that `source` states on `page` of its PDF, in the unit of the dose."""
 
     source: SourceReference
+    page: PositiveInt | None = None
     amount: Range
 
 
 class Dose(KnowledgeModel):
-    """An amount of the product as sold (`formulation`), not of its active ingredient."""
+    """An amount of the product as sold (`formulation`), not of its active ingredient.
+
+    `waiting_days` is the registered minimum between the application and the harvest.
+    """
 
     amount: Range
     unit: DoseUnit
     formulation: NonEmptyString | None = None
+    water_litres_per_hectare: PositiveInt | None = None
+    waiting_days: PositiveInt | None = None
     evidence: tuple[DoseEvidence, ...] = ()
 
     @model_validator(mode="after")

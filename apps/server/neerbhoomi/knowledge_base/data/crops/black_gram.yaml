@@ -1,0 +1,57 @@
+- code: black_gram
+  name: {en: black gram, hi: उड़द, ta: உளுந்து}
+  aliases: [blackgram, urad, urd, udad, udid, urdbean, urd bean, उडद, उरद, उर्द, ulundu, ulunthu, ulundhu, உளுந்தில், உளுந்துக்கு]
+  sowing_windows:
+    - {season: kharif, start: 06-25, end: 07-25}
+    - {season: zaid, start: 03-10, end: 04-10}
+    - {season: kharif, start: 06-15, end: 07-15, regions: [south]}
+    - {season: rabi, start: 10-01, end: 12-15, regions: [south]}
+    - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
+    - {season: purattasi, start: 09-15, end: 10-31, regions: [tamil_nadu]}
+    - {season: thai, start: 01-01, end: 02-15, regions: [tamil_nadu]}
+    - {season: chithirai, start: 04-01, end: 04-30, regions: [tamil_nadu]}
+  seed_rate:
+    per_hectare: 20
+    unit: kg
+    note:
+      en: Use half as much again for a summer or rice-fallow crop.
+      hi: गर्मी की या धान के बाद की फसल में डेढ़ गुना बीज लें।
+      ta: கோடை அல்லது நெல் தரிசுப் பயிருக்கு ஒன்றரை மடங்கு விதை தேவை.
+  seed_treatment: seed_legume
+  spacing: {row_cm: 30, plant_cm: 10}
+  varieties:
+    - {names: [Pant U 31, IPU 2-43, Pratap Urd 1, Mash 1137]}
+    - {names: [LBG 752, TBG 104, Pant U 31], regions: [south]}
+    - {names: [VBN 8, VBN 6, ADT 5, CO 6, MDU 1], regions: [tamil_nadu]}
+  duration_days: [65, 85]
+  irrigation_stages:
+    - {stage: flowering, day: 35}
+    - {stage: pod_filling, day: 50}
+  nutrients:
+    unit: kg_per_hectare
+    total: {n: 20, p2o5: 40, k2o: 20}
+    splits:
+      - {stage: sowing, day: 0, n: 20, p2o5: 40, k2o: 20}
+    advice: &nutrient_advice
+      en: Give it all at sowing with 8 kg of sulphur an acre, and half as much to a rainfed crop. The crop makes its own nitrogen, so it needs no urea later.
+      hi: पूरी खाद बुवाई पर प्रति एकड़ 8 किलो गंधक के साथ दें, और असिंचित फसल में आधी। फसल अपनी नाइट्रोजन खुद बनाती है, इसलिए बाद में यूरिया नहीं चाहिए।
+      ta: முழு உரத்தையும் ஏக்கருக்கு 8 கிலோ கந்தகத்துடன் அடியுரமாக இடுங்கள்; மானாவாரிக்குப் பாதி போதும். பயிரே தழைச்சத்தை உருவாக்குவதால் பிறகு யூரியா தேவையில்லை.
+  regional_nutrients:
+    - regions: [tamil_nadu]
+      unit: kg_per_hectare
+      total: {n: 25, p2o5: 50, k2o: 25}
+      splits:
+        - {stage: sowing, day: 0, n: 25, p2o5: 50, k2o: 25}
+      advice: *nutrient_advice
+  growth_advice: grow_pulse
+  weed_control:
+    practice: weed_short_crop
+    herbicides:
+      - {ingredient: imazethapyr, method: post_emergence, target: mixed, days_after_sowing: [15, 20]}
+      - {ingredient: quizalofop, method: post_emergence, target: grasses, days_after_sowing: [15, 20]}
+  harvest_signs:
+    en: Harvest when four fifths of the pods have turned black, before they shatter.
+    hi: करीब 80 प्रतिशत फलियां काली पड़ने पर, चटकने से पहले काटें।
+    ta: 80 சதவீதக் காய்கள் கருத்ததும், வெடிக்கும் முன் அறுவடை செய்யுங்கள்.
+  storage: store_pulse
+  sources: [tnau_agriculture, cibrc_herbicides, model_written]

@@ -1,0 +1,40 @@
+- code: citrus
+  name: {en: citrus, hi: नींबू वर्गीय फल, ta: எலுமிச்சை வகை}
+  aliases: [lemon, acid lime, orange, oranges, mandarin, kinnow, sweet lime, mosambi, mausambi, nimbu, neembu, santra, नींबू, नीबू, निम्बू, संतरा, संतरे, किन्नू, मौसमी, मौसंबी, elumichai, sathukudi, எலுமிச்சை, சாத்துக்குடி, ஆரஞ்சு]
+  sowing_windows:
+    - {season: kharif, start: 07-01, end: 09-30}
+    - {season: spring, start: 02-15, end: 03-31}
+    - {season: kharif, start: 06-01, end: 09-30, regions: [tamil_nadu]}
+    - {season: margazhi, start: 12-01, end: 02-28, regions: [tamil_nadu]}
+  seed_rate:
+    per_hectare: 277
+    unit: plants
+  seed_treatment: seed_sapling
+  spacing: {row_cm: 600, plant_cm: 600}
+  varieties:
+    - {names: [Kagzi lime, Sai Sharbati, Nagpur mandarin, Mosambi]}
+    - {names: [Kinnow, Daisy, Baramasi lemon], regions: [north_west]}
+    - {names: [PKM 1, Balaji, Sathgudi], regions: [tamil_nadu, south]}
+  irrigation_stages:
+    - {stage: new_flush}
+    - {stage: fruit_set}
+    - {stage: fruit_development}
+  nutrients:
+    unit: g_per_plant
+    total: {n: 600, p2o5: 200, k2o: 300}
+    splits:
+      - {stage: new_flush, month: 3, n: 300}
+      - {stage: monsoon_end, month: 10, n: 300, p2o5: 200, k2o: 300}
+    advice:
+      en: This is for trees from the sixth year, with 30 kg of manure each; start with a third in the first year and raise it yearly.
+      hi: यह मात्रा छठे साल से है, साथ में हर पेड़ को 30 किलो गोबर खाद दें; पहले साल एक तिहाई से शुरू करके हर साल बढ़ाएं।
+      ta: இது ஆறாம் ஆண்டு முதல், மரத்துக்கு 30 கிலோ எருவுடன் இடும் அளவு; முதல் ஆண்டு மூன்றில் ஒரு பங்கில் தொடங்கி ஆண்டுதோறும் கூட்டுங்கள்.
+  growth_advice: grow_orchard
+  weed_control:
+    practice: weed_orchard
+  harvest_signs:
+    en: Clip the fruit when it is full-sized and the rind starts to change colour.
+    hi: फल पूरा बढ़ जाए और छिलके का रंग बदलने लगे, तब डंठल से काटकर तोड़ें।
+    ta: காய் முழு வளர்ச்சி அடைந்து தோல் நிறம் மாறத் தொடங்கியதும் காம்புடன் நறுக்கிப் பறியுங்கள்.
+  storage: store_fresh
+  sources: [tnau_horticulture, model_written]

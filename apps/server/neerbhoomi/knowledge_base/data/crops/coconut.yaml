@@ -1,0 +1,37 @@
+- code: coconut
+  name: {en: coconut, hi: नारियल, ta: தென்னை}
+  aliases: [coconuts, coconut palm, cocnut, nariyal, narial, thennai, tennai, thengai, தேங்காய், தென்னையில், தென்னைக்கு, தென்னைமரம், தென்னந்தோப்பு, copra, खोपरा, கொப்பரை]
+  sowing_windows:
+    - {season: kharif, start: 05-15, end: 07-31}
+    - {season: adi, start: 06-01, end: 07-31, regions: [tamil_nadu]}
+    - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
+  seed_rate:
+    per_hectare: 175
+    unit: plants
+  seed_treatment: seed_sapling
+  spacing: {row_cm: 750, plant_cm: 750}
+  varieties:
+    - {names: [West Coast Tall, East Coast Tall, Chandra Sankara, Chowghat Orange Dwarf]}
+    - {names: [East Coast Tall, West Coast Tall, VHC 3, ALR 1], regions: [tamil_nadu]}
+  irrigation_stages:
+    - {stage: dry_season}
+    - {stage: fruit_set}
+  nutrients:
+    unit: g_per_plant
+    total: {n: 560, p2o5: 320, k2o: 1200}
+    splits:
+      - {stage: monsoon_start, month: 6, n: 280, p2o5: 160, k2o: 600}
+      - {stage: monsoon_end, month: 12, n: 280, p2o5: 160, k2o: 600}
+    advice:
+      en: This is for palms from the fifth year, with 50 kg of manure each, in a moist basin. Give a quarter, a half and three quarters of it in the second, third and fourth years.
+      hi: यह मात्रा पांचवें साल से है, हर पेड़ को 50 किलो गोबर खाद के साथ नम थाले में दें। दूसरे, तीसरे और चौथे साल इसका चौथाई, आधा और तीन चौथाई दें।
+      ta: இது ஐந்தாம் ஆண்டு முதல், மரத்துக்கு 50 கிலோ எருவுடன் ஈரமான வட்டப்பாத்தியில் இடும் அளவு. இரண்டு, மூன்று, நான்காம் ஆண்டுகளில் முறையே கால், அரை, முக்கால் பங்கு இடுங்கள்.
+  growth_advice: grow_coconut
+  weed_control:
+    practice: weed_orchard
+  harvest_signs:
+    en: Cut tender nuts at about seven months, and nuts for copra at 11 to 12 months when the water sloshes inside.
+    hi: पानी वाला नारियल करीब सात महीने पर और खोपरे वाला 11 से 12 महीने पर तोड़ें, जब हिलाने पर पानी बजे।
+    ta: இளநீரை ஏழு மாதத்திலும், கொப்பரைக்கான காயை நீர் குலுங்கும் 11, 12 மாதத்திலும் வெட்டுங்கள்.
+  storage: store_oilseed
+  sources: [tnau_horticulture, model_written]

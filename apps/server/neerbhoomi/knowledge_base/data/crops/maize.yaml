@@ -1,0 +1,68 @@
+- code: maize
+  name: {en: maize, hi: मक्का, ta: மக்காச்சோளம்}
+  aliases: [corn, sweet corn, maze, makka, makki, makai, makke, bhutta, मक्के, मक्की, मकई, भुट्टा, makkacholam, makka cholam, makkasolam, மக்காச்சோள, மக்கா சோளம், மக்காசோளம், மக்காச்சோளத்தில், மக்காச்சோளத்துக்கு]
+  sowing_windows:
+    - {season: kharif, start: 06-15, end: 07-15}
+    - {season: rabi, start: 10-15, end: 11-15}
+    - {season: kharif, start: 05-20, end: 06-30, regions: [north_west, hills]}
+    - {season: spring, start: 01-20, end: 02-15, regions: [north_west]}
+    - {season: adi, start: 07-01, end: 08-31, regions: [tamil_nadu]}
+    - {season: purattasi, start: 09-01, end: 10-31, regions: [tamil_nadu]}
+    - {season: thai, start: 01-01, end: 02-28, regions: [tamil_nadu]}
+  seed_rate:
+    per_hectare: [20, 25]
+    unit: kg
+  seed_treatment: seed_trichoderma
+  spacing: {row_cm: 60, plant_cm: 20}
+  varieties:
+    - {names: [DHM 117, HQPM 1, Bio 9544, DKC 9144]}
+    - {names: [PMH 1, PMH 13, PMH 14, DKC 9144], regions: [north_west]}
+    - {names: [CO 6, COH(M) 8], regions: [tamil_nadu]}
+  duration_days: [95, 120]
+  irrigation_stages:
+    - {stage: knee_high, day: 25}
+    - {stage: tasselling, day: 50}
+    - {stage: grain_filling, day: 75}
+  nutrients:
+    unit: kg_per_hectare
+    total: {n: 120, p2o5: 60, k2o: 40}
+    splits:
+      - {stage: sowing, day: 0, n: 40, p2o5: 60, k2o: 40}
+      - {stage: knee_high, day: 25, n: 40}
+      - {stage: tasselling, day: 45, n: 40}
+    advice: &nutrient_advice
+      en: Add 10 kg of zinc sulphate an acre at sowing. High-yielding irrigated hybrids can use more nitrogen, so ask for a soil test.
+      hi: बुवाई पर प्रति एकड़ 10 किलो जिंक सल्फेट डालें। ज़्यादा उपज वाली सिंचित संकर किस्मों को और नाइट्रोजन लग सकती है, इसलिए मिट्टी की जांच कराएं।
+      ta: விதைக்கும்போது ஏக்கருக்கு 10 கிலோ ஜிங்க் சல்பேட் இடுங்கள். இறவை வீரிய ஒட்டு ரகங்களுக்குக் கூடுதல் தழைச்சத்து தேவைப்படலாம், எனவே மண் பரிசோதனை செய்யுங்கள்.
+  regional_nutrients:
+    - regions: [tamil_nadu]
+      unit: kg_per_hectare
+      total: {n: 135, p2o5: 62.5, k2o: 50}
+      splits:
+        - {stage: sowing, day: 0, n: 33.75, p2o5: 62.5, k2o: 50}
+        - {stage: knee_high, day: 25, n: 67.5}
+        - {stage: tasselling, day: 45, n: 33.75}
+      advice: *nutrient_advice
+  growth_advice: grow_thinning
+  weed_control:
+    practice: weed_field_crop
+    herbicides:
+      - ingredient: atrazine
+        method: pre_emergence
+        target: mixed
+        days_after_sowing: [1, 3]
+        dose:
+          formulation: 50% WP
+          amount: [1250, 2000]
+          unit: g_per_hectare
+          water_litres_per_hectare: 500
+          evidence:
+            - {source: cibrc_herbicides, amount: [1000, 2000]}
+            - {source: pau_kharif, page: 39, amount: [1250, 2000]}
+      - {ingredient: tembotrione, method: post_emergence, target: mixed, days_after_sowing: [15, 20]}
+  harvest_signs:
+    en: Harvest when the husk is dry and the kernels are hard, with a black spot at their base.
+    hi: भुट्टे का छिलका सूख जाए, दाने सख्त हों और उनकी जड़ पर काला निशान दिखे, तब तोड़ें।
+    ta: கதிரின் மேலுறை காய்ந்து, மணிகள் கடினமாகி அடியில் கரும்புள்ளி தெரிந்ததும் அறுவடை செய்யுங்கள்.
+  storage: store_grain
+  sources: [pau_kharif, tnau_agriculture, icar_rabi, cibrc_herbicides, model_written]

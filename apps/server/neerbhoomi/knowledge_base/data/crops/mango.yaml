@@ -1,0 +1,44 @@
+- code: mango
+  name: {en: mango, hi: आम, ta: மாமரம்}
+  aliases: [mangoes, mango tree, aam, आम का बाग, mangai, maangai, mambalam, maamaram, மாங்காய், மாம்பழம், மா மரம், மாமரத்தில், மாமரத்துக்கு, மாந்தோப்பு, மாவில்]
+  sowing_windows:
+    - {season: kharif, start: 07-01, end: 09-15}
+    - {season: kharif, start: 07-01, end: 12-31, regions: [tamil_nadu]}
+  seed_rate:
+    per_hectare: 100
+    unit: plants
+  seed_treatment: seed_sapling
+  spacing: {row_cm: 1000, plant_cm: 1000}
+  varieties:
+    - {names: [Dashehari, Langra, Chausa, Amrapali, Mallika]}
+    - {names: [Alphonso, Kesar, Ratna], regions: [west]}
+    - {names: [Banganapalli, Totapuri, Neelum, Alphonso, Imam Pasand], regions: [south, tamil_nadu]}
+  irrigation_stages:
+    - {stage: fruit_set}
+    - {stage: fruit_development}
+  nutrients:
+    unit: g_per_plant
+    total: {n: 1000, p2o5: 500, k2o: 1000}
+    splits:
+      - {stage: after_harvest, month: 7, n: 500, p2o5: 500, k2o: 500}
+      - {stage: monsoon_end, month: 9, n: 500, k2o: 500}
+    advice: &nutrient_advice
+      en: This is for full-grown trees, with 50 kg of manure each, in a ring under the edge of the canopy. Give a young tree a tenth of it for each year of its age.
+      hi: यह मात्रा पूरे बढ़े पेड़ की है, 50 किलो गोबर खाद के साथ छतरी के घेरे में दें। छोटे पेड़ को उम्र के हर साल पर इसका दसवां हिस्सा दें।
+      ta: இது வளர்ந்த மரத்துக்கு, 50 கிலோ எருவுடன் கிளைப் பரப்பின் கீழ் வட்டமாக இடும் அளவு. இளம் மரத்துக்கு ஒவ்வொரு வயதுக்கும் இதில் பத்தில் ஒரு பங்கு இடுங்கள்.
+  regional_nutrients:
+    - regions: [tamil_nadu]
+      unit: g_per_plant
+      total: {n: 1000, p2o5: 1000, k2o: 1500}
+      splits:
+        - {stage: after_harvest, month: 9, n: 1000, p2o5: 1000, k2o: 1500}
+      advice: *nutrient_advice
+  growth_advice: grow_orchard
+  weed_control:
+    practice: weed_orchard
+  harvest_signs:
+    en: Pick with a short stalk when the shoulders have filled out and the first ripe fruits drop by themselves.
+    hi: फल के कंधे भर जाएं और पहले पके फल खुद टपकने लगें, तब छोटी डंडी के साथ तोड़ें।
+    ta: காயின் தோள் திரண்டு, முதல் பழங்கள் தானாக விழத் தொடங்கியதும் சிறு காம்புடன் பறியுங்கள்.
+  storage: store_fresh
+  sources: [tnau_horticulture, model_written]

@@ -1,0 +1,44 @@
+- code: pigeon_pea
+  name: {en: pigeon pea, hi: अरहर, ta: துவரை}
+  aliases: [pigeonpea, red gram, redgram, arhar, tur, toor, tuar, tuvar, तुअर, तूर, तुवर, thuvarai, tuvarai, துவரையில்]
+  sowing_windows:
+    - {season: kharif, start: 06-10, end: 07-15}
+    - {season: kharif, start: 05-15, end: 06-15, regions: [north_west]}
+    - {season: adi, start: 06-15, end: 08-15, regions: [tamil_nadu]}
+    - {season: purattasi, start: 09-01, end: 10-15, regions: [tamil_nadu]}
+  seed_rate:
+    per_hectare: [10, 15]
+    unit: kg
+  seed_treatment: seed_legume
+  spacing: {row_cm: 90, plant_cm: 25}
+  varieties:
+    - {names: [BDN 716, BSMR 736, ICPL 87119, GRG 811]}
+    - {names: [PAU 881, AL 882, Pusa 992], regions: [north_west]}
+    - {names: [Narendra Arhar 2, IPA 203, UPAS 120], regions: [gangetic]}
+    - {names: [CO 8, CO (Rg) 7, VBN 3], regions: [tamil_nadu]}
+  duration_days: [140, 190]
+  irrigation_stages:
+    - {stage: branching, day: 35}
+    - {stage: flowering, day: 90}
+    - {stage: pod_filling, day: 120}
+  nutrients:
+    unit: kg_per_hectare
+    total: {n: 25, p2o5: 50, k2o: 25}
+    splits:
+      - {stage: sowing, day: 0, n: 25, p2o5: 50, k2o: 25}
+    advice:
+      en: Give it all at sowing with 8 kg of sulphur an acre, and half as much to a rainfed crop. The crop makes its own nitrogen, so it needs no urea later.
+      hi: पूरी खाद बुवाई पर प्रति एकड़ 8 किलो गंधक के साथ दें, और असिंचित फसल में आधी। फसल अपनी नाइट्रोजन खुद बनाती है, इसलिए बाद में यूरिया नहीं चाहिए।
+      ta: முழு உரத்தையும் ஏக்கருக்கு 8 கிலோ கந்தகத்துடன் அடியுரமாக இடுங்கள்; மானாவாரிக்குப் பாதி போதும். பயிரே தழைச்சத்தை உருவாக்குவதால் பிறகு யூரியா தேவையில்லை.
+  growth_advice: grow_pulse
+  weed_control:
+    practice: weed_field_crop
+    herbicides:
+      - {ingredient: pendimethalin, method: pre_emergence, target: mixed, days_after_sowing: [1, 2]}
+      - {ingredient: imazethapyr, method: post_emergence, target: mixed, days_after_sowing: [15, 20]}
+  harvest_signs:
+    en: Cut the plants when four fifths of the pods are brown.
+    hi: करीब 80 प्रतिशत फलियां भूरी होने पर पौधे काटें।
+    ta: 80 சதவீதக் காய்கள் பழுப்பானதும் செடிகளை அறுங்கள்.
+  storage: store_pulse
+  sources: [tnau_agriculture, cibrc_herbicides, model_written]

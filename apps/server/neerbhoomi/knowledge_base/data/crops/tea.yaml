@@ -1,0 +1,36 @@
+- code: tea
+  name: {en: tea, hi: चाय, ta: தேயிலை}
+  aliases: [tea garden, tea plant, chai, chay, चाय बागान, theyilai, தேயிலையில்]
+  sowing_windows:
+    - {season: kharif, start: 05-15, end: 07-15}
+    - {season: autumn, start: 09-01, end: 10-31}
+  seed_rate:
+    per_hectare: [10800, 13200]
+    unit: plants
+  seed_treatment: seed_sapling
+  spacing: {row_cm: 120, plant_cm: 75}
+  varieties:
+    - {names: [TV 1, TV 23, TV 25, TV 26]}
+    - {names: [UPASI 3, UPASI 9, TRF 1], regions: [south, tamil_nadu]}
+  irrigation_stages:
+    - {stage: dry_season}
+    - {stage: new_flush}
+  nutrients:
+    unit: kg_per_hectare
+    total: {n: 120, p2o5: 30, k2o: 120}
+    splits:
+      - {stage: new_flush, month: 4, n: 70, p2o5: 30, k2o: 70}
+      - {stage: monsoon_end, month: 9, n: 50, k2o: 50}
+    advice:
+      en: This is for mature tea of average yield; the right dose depends on your yield and soil test. Apply it on moist soil, not in heavy rain.
+      hi: यह औसत उपज वाले पुराने बागान की मात्रा है; सही मात्रा उपज और मिट्टी की जांच पर निर्भर है। नम मिट्टी में डालें, तेज़ बारिश में नहीं।
+      ta: இது சராசரி மகசூல் தரும் முதிர்ந்த தோட்டத்துக்கான அளவு; சரியான அளவு மகசூலையும் மண் பரிசோதனையையும் பொறுத்தது. கனமழையில் அல்லாமல் ஈர மண்ணில் இடுங்கள்.
+  growth_advice: grow_tea
+  weed_control:
+    practice: weed_orchard
+  harvest_signs:
+    en: Pluck two leaves and a bud every 7 to 10 days in the growing season.
+    hi: बढ़वार के मौसम में हर 7 से 10 दिन पर दो पत्ती और एक कली तोड़ें।
+    ta: வளரும் பருவத்தில் 7 முதல் 10 நாளுக்கு ஒருமுறை இரண்டு இலை ஒரு மொட்டு பறியுங்கள்.
+  storage: store_none
+  sources: [tnau_horticulture, model_written]

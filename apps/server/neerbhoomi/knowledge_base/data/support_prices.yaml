@@ -1,0 +1,30 @@
+- {crop_code: rice, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 2441, grade: {en: common, hi: सामान्य, ta: பொது ரகம்}, sources: [msp_kharif_2026]}
+- {crop_code: rice, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 2461, grade: {en: grade A, hi: ग्रेड ए, ta: சன்ன ரகம்}, sources: [msp_kharif_2026]}
+- {crop_code: sorghum, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 4023, grade: {en: hybrid, hi: संकर, ta: வீரிய ஒட்டு}, sources: [msp_kharif_2026]}
+- {crop_code: sorghum, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 4073, grade: {en: Maldandi, hi: मालदांडी, ta: மால்தண்டி}, sources: [msp_kharif_2026]}
+- {crop_code: pearl_millet, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 2900, sources: [msp_kharif_2026]}
+- {crop_code: finger_millet, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 5205, sources: [msp_kharif_2026]}
+- {crop_code: maize, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 2410, sources: [msp_kharif_2026]}
+- {crop_code: pigeon_pea, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 8450, sources: [msp_kharif_2026]}
+- {crop_code: green_gram, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 8780, sources: [msp_kharif_2026]}
+- {crop_code: black_gram, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 8200, sources: [msp_kharif_2026]}
+- {crop_code: groundnut, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 7517, sources: [msp_kharif_2026]}
+- {crop_code: sunflower, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 8343, sources: [msp_kharif_2026]}
+- {crop_code: soybean, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 5708, sources: [msp_kharif_2026]}
+- {crop_code: sesame, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 10346, sources: [msp_kharif_2026]}
+- {crop_code: cotton, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 8267, grade: {en: medium staple, hi: मध्यम रेशा, ta: நடுத்தர இழை}, sources: [msp_kharif_2026]}
+- {crop_code: cotton, season: kharif, marketing_year: 2026-27, rupees_per_quintal: 8667, grade: {en: long staple, hi: लंबा रेशा, ta: நீண்ட இழை}, sources: [msp_kharif_2026]}
+- {crop_code: wheat, season: rabi, marketing_year: 2026-27, rupees_per_quintal: 2585, sources: [msp_rabi_2026]}
+- {crop_code: barley, season: rabi, marketing_year: 2026-27, rupees_per_quintal: 2150, sources: [msp_rabi_2026]}
+- {crop_code: chickpea, season: rabi, marketing_year: 2026-27, rupees_per_quintal: 5875, sources: [msp_rabi_2026]}
+- {crop_code: lentil, season: rabi, marketing_year: 2026-27, rupees_per_quintal: 7000, sources: [msp_rabi_2026]}
+- {crop_code: mustard, season: rabi, marketing_year: 2026-27, rupees_per_quintal: 6200, sources: [msp_rabi_2026]}
+- {crop_code: safflower, season: rabi, marketing_year: 2026-27, rupees_per_quintal: 6540, sources: [msp_rabi_2026]}
+- {crop_code: wheat, season: rabi, marketing_year: 2027-28, rupees_per_quintal: 2610, sources: [msp_rabi_2027]}
+- {crop_code: barley, season: rabi, marketing_year: 2027-28, rupees_per_quintal: 2286, sources: [msp_rabi_2027]}
+- {crop_code: chickpea, season: rabi, marketing_year: 2027-28, rupees_per_quintal: 5958, sources: [msp_rabi_2027]}
+- {crop_code: lentil, season: rabi, marketing_year: 2027-28, rupees_per_quintal: 7390, sources: [msp_rabi_2027]}
+- {crop_code: mustard, season: rabi, marketing_year: 2027-28, rupees_per_quintal: 6613, sources: [msp_rabi_2027]}
+- {crop_code: safflower, season: rabi, marketing_year: 2027-28, rupees_per_quintal: 7215, sources: [msp_rabi_2027]}
+- {crop_code: sugarcane, season: sugar, marketing_year: 2026-27, rupees_per_quintal: 365, grade: {en: at 10.25% sugar recovery, hi: 10.25% चीनी रिकवरी पर, ta: 10.25% சர்க்கரைக் கட்டுமானத்துக்கு}, sources: [frp_sugarcane_2026]}
+- {crop_code: coconut, season: copra, marketing_year: '2026', rupees_per_quintal: 12027, grade: {en: milling copra, hi: मिलिंग खोपरा, ta: அரவைக் கொப்பரை}, sources: [msp_copra_2026]}
