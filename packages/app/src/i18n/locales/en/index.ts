@@ -4,6 +4,7 @@ import crops from "./crops.json";
 import drawing from "./drawing.json";
 import fields from "./fields.json";
 import insights from "./insights.json";
+import seasons from "./seasons.json";
 import sensor from "./sensor.json";
 
 export const en = {
@@ -13,5 +14,6 @@ export const en = {
   drawing,
   fields,
   insights,
+  seasons,
   sensor,
 };
