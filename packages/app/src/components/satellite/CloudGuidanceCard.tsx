@@ -1,0 +1,101 @@
+import type { Schemas } from "@neerbhoomi/api";
+import { Button, Notice, useToast, type IconName, type Tone } from "@neerbhoomi/ui";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useApi } from "../../hooks/api/useApi";
+import { useCloudGuidance } from "../../hooks/satellite/useCloudGuidance";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { ReadAloudButton } from "../ReadAloudButton";
+import { GuidanceSteps } from "./GuidanceSteps";
+import { ImageConfidence } from "./ImageConfidence";
+
+type NotableSituation = Exclude<Schemas["CloudSituation"], "clear">;
+
+const APPEARANCES: Record<NotableSituation, { icon: IconName; tone: Tone }> = {
+  partly_clouded: { icon: "partly-sunny", tone: "neutral" },
+  unconfirmed_drop: { icon: "help-circle", tone: "warning" },
+  clouded: { icon: "cloud", tone: "neutral" },
+  never_clear: { icon: "cloud", tone: "neutral" },
+  outdated: { icon: "time", tone: "neutral" },
+  not_sown: { icon: "calendar", tone: "neutral" },
+  pending: { icon: "time", tone: "neutral" },
+  failed: { icon: "alert-circle", tone: "warning" },
+};
+
+interface CloudGuidanceCardProps {
+  fieldId: string;
+  /** Highlights the zones to walk on the screen's map. */
+  onSelectZones?: (zoneIds: number[]) => void;
+}
+
+/** Says what is known without a current image, and what to do. With one, it renders nothing. */
+export function CloudGuidanceCard({ fieldId, onSelectZones }: CloudGuidanceCardProps) {
+  const { t } = useTranslation("satellite");
+  const guidance = useCloudGuidance(fieldId).data;
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!guidance || guidance.situation === "clear") return null;
+
+  const { situation, title, message, steps, walkZoneIds, imageAgeDays } = guidance;
+  function toggleSteps() {
+    onSelectZones?.(isExpanded ? [] : walkZoneIds);
+    setIsExpanded(!isExpanded);
+  }
+
+  return (
+    <Notice {...APPEARANCES[situation]} title={title} message={message}>
+      {imageAgeDays !== null && (
+        <ImageConfidence ageDays={imageAgeDays} confidence={guidance.confidence} />
+      )}
+      {situation === "failed" && <RetryButton fieldId={fieldId} />}
+      {steps.length > 0 && (
+        <View style={styles.actions}>
+          <Button
+            label={t("guidance.steps")}
+            icon={isExpanded ? "chevron-up" : "chevron-down"}
+            variant="secondary"
+            size="compact"
+            onPress={toggleSteps}
+            style={styles.stepsButton}
+          />
+          <ReadAloudButton
+            text={[`${title}.`, message, ...steps.map((step) => step.text)].join(" ")}
+            variant="surface"
+          />
+        </View>
+      )}
+      {isExpanded && <GuidanceSteps fieldId={fieldId} steps={steps} />}
+    </Notice>
+  );
+}
+
+function RetryButton({ fieldId }: { fieldId: string }) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const retry = useMutation({
+    mutationFn: () => api.request("POST /fields/{fieldId}/scenes/retry", { path: { fieldId } }),
+    onSuccess: () => queryClient.invalidateQueries(),
+    onError: (error) => showToast({ tone: "warning", message: getErrorMessage(error) }),
+  });
+  return (
+    <Button
+      label={t("actions.retry")}
+      icon="refresh"
+      size="compact"
+      isLoading={retry.isPending}
+      onPress={() => retry.mutate()}
+      style={styles.retryButton}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", alignItems: "center", gap: 8, marginTop: 6 },
+  stepsButton: { flex: 1 },
+  retryButton: { marginTop: 6 },
+});

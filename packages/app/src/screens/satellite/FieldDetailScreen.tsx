@@ -1,0 +1,77 @@
+import { Notice, playHaptic } from "@neerbhoomi/ui";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useUnistyles } from "react-native-unistyles";
+import { FieldRoute } from "../../components/fields/FieldRoute";
+import { FieldSyncNotice } from "../../components/fields/FieldSyncNotice";
+import { QueryView } from "../../components/query/QueryView";
+import { FieldActions } from "../../components/satellite/FieldActions";
+import { FieldDetailLayout } from "../../components/satellite/FieldDetailLayout";
+import { SceneSection, SceneSectionSkeleton } from "../../components/satellite/SceneSection";
+import { ZoneSheet } from "../../components/satellite/ZoneSheet";
+import { useSceneSelection } from "../../hooks/satellite/useSceneSelection";
+import type { Field } from "../../services/fields/fieldOverlay";
+import { colorZones } from "../../services/satellite/heatmap";
+import type { IndexName } from "../../services/satellite/scenes";
+
+export function FieldDetailScreen() {
+  return <FieldRoute>{(field) => <FieldDetail field={field} />}</FieldRoute>;
+}
+
+function FieldDetail({ field }: { field: Field }) {
+  const { t } = useTranslation("satellite");
+  const { theme } = useUnistyles();
+  const selection = useSceneSelection(field);
+  const { scene } = selection;
+  const [indexName, setIndexName] = useState<IndexName>("ndvi");
+  const [selectedZoneIds, setSelectedZoneIds] = useState<number[]>([]);
+  const [isZoneSheetOpen, setIsZoneSheetOpen] = useState(false);
+
+  const selectedZone = field.zones.find((zone) => selectedZoneIds.includes(zone.zoneId));
+  const coloredZones = scene ? colorZones(field.zones, scene, indexName, theme.scales.health) : [];
+  const mapZones = coloredZones.map((zone) => ({
+    ...zone,
+    isHighlighted: selectedZoneIds.includes(zone.zoneId),
+  }));
+
+  function selectZone(zoneId: number | null) {
+    playHaptic("selection");
+    setSelectedZoneIds(zoneId === null ? [] : [zoneId]);
+    setIsZoneSheetOpen(zoneId !== null);
+  }
+
+  return (
+    <>
+      <FieldDetailLayout field={field} zones={mapZones} onPressZone={scene && selectZone}>
+        <FieldSyncNotice field={field} />
+        {selection.isAwaitingSync ? (
+          <Notice icon="planet" title={t("unsynced.title")} message={t("unsynced.message")} />
+        ) : (
+          <QueryView query={selection.query} skeleton={<SceneSectionSkeleton />}>
+            {(list) => (
+              <SceneSection
+                field={field}
+                list={list}
+                selection={selection}
+                indexName={indexName}
+                onChangeIndex={setIndexName}
+                selectedZoneIds={selectedZoneIds}
+                onSelectZones={setSelectedZoneIds}
+              />
+            )}
+          </QueryView>
+        )}
+        <FieldActions field={field} />
+      </FieldDetailLayout>
+      {scene && selectedZone && (
+        <ZoneSheet
+          zone={selectedZone}
+          scene={scene}
+          trendScenes={selection.trendScenes}
+          isOpen={isZoneSheetOpen}
+          onClose={() => setIsZoneSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import type { Schemas } from "@neerbhoomi/api";
+import type { Point } from "../geometry/plane";
+import { createLinePath } from "../geometry/svgPath";
+import type { IndexName } from "./scenes";
+
+export type SeasonHistory = Schemas["SeasonIndexHistoryResponse"];
+
+/** Room for the axis labels. */
+const MARGINS = { left: 32, right: 14, top: 10, bottom: 24 };
+const DAY_STEPS = [10, 20, 30, 60, 90, 180];
+const VALUE_STEPS = [0.1, 0.2, 0.3, 0.5];
+const MAX_INTERVAL_COUNT = 5;
+
+interface SeasonLine {
+  seasonId: string;
+  solidPath: string;
+  /** Bridges the cloudy passes between two images. */
+  gapPath: string;
+  dots: (Point & { isTrusted: boolean })[];
+}
+
+interface HistoryChartGeometry {
+  plot: { left: number; right: number; top: number; bottom: number };
+  dayTicks: { day: number; x: number }[];
+  valueTicks: { label: string; y: number }[];
+  expectedPath: string;
+  cloudBands: { x: number; width: number }[];
+  line: SeasonLine;
+  otherLines: SeasonLine[];
+}
+
+function chooseStep(span: number, steps: readonly number[]): number {
+  const minStep = span / MAX_INTERVAL_COUNT;
+  return steps.find((step) => step >= minStep) ?? Math.ceil(minStep);
+}
+
+function listMultiples(step: number, firstFactor: number, lastFactor: number): number[] {
+  const length = lastFactor - firstFactor + 1;
+  return Array.from({ length }, (_, index) => (firstFactor + index) * step);
+}
+
+function listValueTicks(values: readonly number[]): number[] {
+  const [min, max] = [Math.min(0, ...values), Math.max(0.1, ...values)];
+  const step = chooseStep(max - min, VALUE_STEPS);
+  return listMultiples(step, Math.floor(min / step), Math.ceil(max / step));
+}
+
+function buildSeasonLine(
+  season: SeasonHistory,
+  project: (point: Schemas["IndexPointResponse"]) => Point,
+): SeasonLine {
+  const paths = { solidPath: "", gapPath: "" };
+  const trustedPoints = season.observed.filter((point) => point.isTrusted);
+  trustedPoints.forEach((end, index) => {
+    const start = trustedPoints[index - 1];
+    if (!start) return;
+    const hasGap = season.cloudyDays.some((day) => day > start.day && day < end.day);
+    paths[hasGap ? "gapPath" : "solidPath"] += createLinePath([project(start), project(end)]);
+  });
+  const dots = season.observed.map((point) => ({ ...project(point), isTrusted: point.isTrusted }));
+  return { seasonId: season.seasonId, ...paths, dots };
+}
+
+/** Lays out `season` and `otherSeasons` on one axis of days since sowing. */
+export function buildHistoryChart(
+  season: SeasonHistory,
+  otherSeasons: readonly SeasonHistory[],
+  indexName: IndexName,
+  size: { width: number; height: number },
+): HistoryChartGeometry {
+  const { left, top } = MARGINS;
+  const [right, bottom] = [size.width - MARGINS.right, size.height - MARGINS.bottom];
+  const points = [season, ...otherSeasons].flatMap((item) => item.observed);
+  const dayCount = Math.max(season.dayCount, ...points.map((point) => point.day));
+  const values = listValueTicks(
+    [...points, ...season.expected].map(({ means }) => means[indexName]),
+  );
+  const [minValue, maxValue] = [Math.min(...values), Math.max(...values)];
+
+  const getX = (day: number) => left + ((right - left) * day) / dayCount;
+  const getY = (value: number) =>
+    bottom - ((bottom - top) * (value - minValue)) / (maxValue - minValue);
+  const project = ({ day, means }: Schemas["IndexPointResponse"]) => ({
+    x: getX(day),
+    y: getY(means[indexName]),
+  });
+  const dayStep = chooseStep(dayCount, DAY_STEPS);
+  const days = listMultiples(dayStep, 0, Math.floor(dayCount / dayStep));
+  const bandWidth = getX(4) - left;
+
+  return {
+    plot: { left, right, top, bottom },
+    dayTicks: days.map((day) => ({ day, x: getX(day) })),
+    valueTicks: values.map((value) => ({ label: value.toFixed(1), y: getY(value) })),
+    expectedPath: createLinePath(season.expected.map(project)),
+    cloudBands: season.cloudyDays.map((day) => ({
+      x: getX(day) - bandWidth / 2,
+      width: bandWidth,
+    })),
+    line: buildSeasonLine(season, project),
+    otherLines: otherSeasons.map((item) => buildSeasonLine(item, project)),
+  };
+}

@@ -1,0 +1,24 @@
+import type { Schemas } from "@neerbhoomi/api";
+
+export const INDEX_NAMES = ["ndvi", "ndwi", "ndre", "savi", "msi"] as const;
+export type IndexName = (typeof INDEX_NAMES)[number];
+
+type Scene = Schemas["SatelliteSceneResponse"];
+export type ClearScene = Scene & { indices: NonNullable<Scene["indices"]> };
+
+export function isClearScene(scene: Scene): scene is ClearScene {
+  return scene.indices !== null;
+}
+
+/** Returns undefined for a zone under cloud. */
+export function findZoneValue(
+  scene: ClearScene,
+  indexName: IndexName,
+  zoneId: number,
+): Schemas["ZoneValueResponse"] | undefined {
+  return scene.indices[indexName].zones.find((zone) => zone.zoneId === zoneId);
+}
+
+export function formatIndexValue(value: number): string {
+  return value.toFixed(2).replace("-0.00", "0.00");
+}
