@@ -1,0 +1,1 @@
+export { SensorScreen as default } from "@neerbhoomi/app/src/screens/sensor/SensorScreen";

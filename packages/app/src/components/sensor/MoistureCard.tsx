@@ -1,0 +1,94 @@
+import { useValue } from "@legendapp/state/react";
+import type { Schemas } from "@neerbhoomi/api";
+import { Button, GradientCard, Icon, Text } from "@neerbhoomi/ui";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useSyncServices } from "../../hooks/sensor/useSyncServices";
+import { useFormatters } from "../../hooks/useFormatters";
+import type { Sensor } from "../../services/sensor/sensorOverlay";
+import { syncSensor } from "../../services/sensor/sensorSync";
+import { syncStatuses$ } from "../../state/sensor/syncStatus";
+import { ReadAloudButton } from "../ReadAloudButton";
+
+const NO_VALUE = "–";
+
+interface MoistureCardProps {
+  sensor: Sensor;
+  report?: Schemas["SensorReportResponse"];
+}
+
+function selectMeaning({ sensor, report }: MoistureCardProps) {
+  if (!sensor.latestReading) return "missing";
+  if (sensor.latestReading.setAsideReason) return "setAside";
+  // The report describes an earlier reading until the queued ones have arrived.
+  if (!report || sensor.queuedReadingCount > 0) return "pending";
+  return report.wetness ?? "old";
+}
+
+export function MoistureCard({ sensor, report }: MoistureCardProps) {
+  const { t } = useTranslation("sensor");
+  const { formatAge, formatNumber, formatPercent } = useFormatters();
+  const services = useSyncServices();
+  const isSyncing = useValue(() => syncStatuses$.get()[sensor.fieldId] === "syncing");
+
+  const { latestReading, batteryPct, lastSync } = sensor;
+  const moisture = latestReading ? formatPercent(latestReading.moisturePct) : NO_VALUE;
+  const tempC = latestReading?.tempC ?? null;
+  const meaning = t(`meaning.${selectMeaning({ sensor, report })}`);
+  const figures = [
+    [t("temperature"), tempC === null ? NO_VALUE : `${formatNumber(tempC)}°C`],
+    [t("battery"), batteryPct === null ? NO_VALUE : formatPercent(batteryPct)],
+    [t("lastSync"), lastSync ? formatAge(lastSync) : NO_VALUE],
+  ];
+
+  async function startSync() {
+    await services.bluetooth.requestPermission();
+    await syncSensor(services, sensor);
+  }
+
+  return (
+    <GradientCard gradient="crop">
+      <View style={styles.heading}>
+        <Icon name="water" size={20} color="onGradient" />
+        <Text weight="medium" color="onGradient" style={styles.title}>
+          {t("moisture")}
+        </Text>
+        <ReadAloudButton text={`${t("moisture")} ${moisture}. ${meaning}`} variant="onGradient" />
+      </View>
+      <View accessible>
+        <Text variant="answer" color="onGradient">
+          {moisture}
+        </Text>
+        <Text variant="subheading" weight="medium" color="onGradient">
+          {meaning}
+        </Text>
+      </View>
+      <View style={styles.figures}>
+        {figures.map(([label, value]) => (
+          <View key={label} accessible>
+            <Text variant="subheading" color="onGradient">
+              {value}
+            </Text>
+            <Text variant="callout" color="onGradientSecondary">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Button
+        label={t(isSyncing ? "sync.running" : "sync.start")}
+        icon="sync"
+        variant="onGradientMuted"
+        isLoading={isSyncing}
+        onPress={startSync}
+      />
+    </GradientCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", alignItems: "center", gap: 8, marginBottom: -8 },
+  title: { flex: 1 },
+  figures: { flexDirection: "row", flexWrap: "wrap", columnGap: 28, rowGap: 8 },
+});

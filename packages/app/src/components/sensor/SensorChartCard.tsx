@@ -1,0 +1,97 @@
+import { Card, Icon, SegmentedControl, Text, useFontScale } from "@neerbhoomi/ui";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useFormatters } from "../../hooks/useFormatters";
+import { useToday } from "../../hooks/useToday";
+import { addCalendarDays, countDaysBetween } from "../../services/calendarDates";
+import type { Field } from "../../services/fields/fieldOverlay";
+import type { ChartData } from "../../services/sensor/sensorChart";
+import { AXIS_WIDTH, BAR_COLORS, SensorPlot } from "./SensorPlot";
+
+const RANGES = ["week", "month", "season"] as const;
+const LEGEND = [
+  { kind: "watering", icon: "water", property: "irrigationMm" },
+  { kind: "rain", icon: "rainy", property: "rainMm" },
+] as const;
+
+export function SensorChartCard({ field, report }: { field: Field; report: ChartData }) {
+  const { t } = useTranslation("sensor");
+  const { formatDate, formatDay, formatMm, formatNumber, formatPercent } = useFormatters();
+  const fontScale = useFontScale();
+  const today = useToday(field.timeZone);
+  const [range, setRange] = useState<(typeof RANGES)[number]>("week");
+
+  const measuredDayCount = countDaysBetween(report.days[0]?.date ?? today, today) + 1;
+  const dayCount = { week: 7, month: 30, season: Math.max(30, measuredDayCount) }[range];
+  const firstDate = addCalendarDays(today, 1 - dayCount);
+  const period = { firstDate, dayCount };
+  const days = report.days.filter(({ date }) => date >= firstDate);
+  const waterInputs = report.waterInputs.filter(({ date }) => date >= firstDate);
+
+  return (
+    <Card style={styles.card}>
+      <SegmentedControl
+        options={RANGES.map((value) => ({ value, label: t(`chart.${value}`) }))}
+        value={range}
+        onChange={setRange}
+      />
+      {days.length === 0 ? (
+        <Text color="textSecondary" align="center">
+          {t("chart.empty")}
+        </Text>
+      ) : (
+        <View style={styles.plots}>
+          <Text weight="semibold">{t("moisture")}</Text>
+          <SensorPlot
+            data={report}
+            quantity="moisturePct"
+            period={period}
+            height={150}
+            formatValue={formatPercent}
+          />
+          <View style={[styles.dates, { marginLeft: AXIS_WIDTH * fontScale }]}>
+            {[formatDate(firstDate), formatDay(today, today)].map((label) => (
+              <Text key={label} variant="caption" color="textSecondary">
+                {label}
+              </Text>
+            ))}
+          </View>
+          <View style={styles.legend}>
+            {LEGEND.map(({ kind, icon, property }) => (
+              <View key={kind} style={styles.legendItem}>
+                <Icon name={icon} size={16} color={BAR_COLORS[kind]} />
+                <Text variant="callout" color="textSecondary">
+                  {t(`chart.${kind}`, {
+                    depth: formatMm(waterInputs.reduce((sum, input) => sum + input[property], 0)),
+                  })}
+                </Text>
+              </View>
+            ))}
+          </View>
+          {days.some(({ tempC }) => tempC !== null) && (
+            <>
+              <Text weight="semibold">{t("temperature")}</Text>
+              <SensorPlot
+                data={report}
+                quantity="tempC"
+                period={period}
+                height={80}
+                formatValue={(tempC) => `${formatNumber(tempC)}°C`}
+              />
+            </>
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 16 },
+  plots: { gap: 4 },
+  dates: { flexDirection: "row", justifyContent: "space-between", marginTop: -8 },
+  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 20, marginTop: 4, marginBottom: 8 },
+  legendItem: { flexDirection: "row", alignItems: "center", gap: 6 },
+});

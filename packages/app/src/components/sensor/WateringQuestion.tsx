@@ -1,0 +1,80 @@
+import { Button, Notice, playHaptic, useToast } from "@neerbhoomi/ui";
+import { randomUUID } from "expo-crypto";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useQueue } from "../../hooks/queue/useQueue";
+import { useQueuedRequests } from "../../hooks/queue/useQueuedRequests";
+import { useSensorReport } from "../../hooks/sensor/useSensorReport";
+import { useFormatters } from "../../hooks/useFormatters";
+import { useToday } from "../../hooks/useToday";
+import { countDaysBetween } from "../../services/calendarDates";
+import type { Field } from "../../services/fields/fieldOverlay";
+
+const ANSWER_ROUTES = [
+  "POST /fields/{fieldId}/irrigation-events",
+  "PATCH /fields/{fieldId}/sensor",
+] as const;
+const RECENT_DAYS = ["today", "yesterday"] as const;
+
+/** Asks about a rise in soil moisture that no rain or logged watering explains. */
+export function WateringQuestion({ field }: { field: Field }) {
+  const { t } = useTranslation("sensor");
+  const { formatDate, formatPercent } = useFormatters();
+  const queue = useQueue();
+  const showToast = useToast();
+  const today = useToday(field.timeZone);
+  const report = useSensorReport(field.id);
+  const answers = useQueuedRequests(ANSWER_ROUTES, report.dataUpdatedAt);
+  const jump = report.data?.unexplainedJump;
+  if (!jump || answers.some(({ path }) => path.fieldId === field.id)) return null;
+
+  const path = { fieldId: field.id };
+  const { localDate, wateringDate } = jump;
+  const isDateKnown = countDaysBetween(jump.previousDate, localDate) === 1;
+  const dayName = RECENT_DAYS[countDaysBetween(wateringDate, today)] ?? "weekday";
+
+  function logWatering() {
+    const id = randomUUID();
+    const body = { id, date: wateringDate, fillsSoil: true };
+    queue.enqueue("POST /fields/{fieldId}/irrigation-events", { path, body });
+    playHaptic("success");
+    showToast({
+      message: t("question.logged", { date: formatDate(wateringDate) }),
+      onUndo: () =>
+        queue.enqueue("DELETE /fields/{fieldId}/irrigation-events/{eventId}", {
+          path: { ...path, eventId: id },
+        }),
+    });
+  }
+
+  function dismissJump() {
+    queue.enqueue("PATCH /fields/{fieldId}/sensor", {
+      path,
+      body: { dismissedJumpDate: localDate },
+    });
+  }
+
+  return (
+    <Notice
+      tone="water"
+      icon="help-circle"
+      title={t(`question.${isDateKnown ? dayName : "around"}`, {
+        weekday: formatDate(wateringDate, "weekdayLong"),
+      })}
+      message={t("question.reason", {
+        from: formatPercent(jump.previousPct),
+        to: formatPercent(jump.moisturePct),
+      })}
+    >
+      <View style={styles.answers}>
+        <Button label={t("question.yes")} icon="checkmark" size="compact" onPress={logWatering} />
+        <Button label={t("question.no")} variant="secondary" size="compact" onPress={dismissJump} />
+      </View>
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 8 },
+});

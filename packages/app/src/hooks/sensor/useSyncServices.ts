@@ -1,0 +1,7 @@
+import type { SyncServices } from "../../services/sensor/sensorSync";
+import { useQueue } from "../queue/useQueue";
+import { usePlatform } from "../usePlatform";
+
+export function useSyncServices(): SyncServices {
+  return { bluetooth: usePlatform().bluetooth, queue: useQueue() };
+}

@@ -1,0 +1,110 @@
+import type { Schemas } from "@neerbhoomi/api";
+import { parseISO } from "date-fns/parseISO";
+import type { Point } from "../geometry/plane";
+import { createLinePath } from "../geometry/svgPath";
+
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
+/** The report has hourly readings for this many days, and one value a day before them. */
+const HOURLY_DAY_COUNT = 7;
+/** A line across a longer gap would show values that nobody measured. */
+const MAX_JOINED_GAP_MS = 4 * DAY_MS;
+/** Even, so that the middle of the axis is a whole number. */
+const TICK_STEP = 4;
+const MIN_VALUE_RANGE = 8;
+const MAX_BAR_WIDTH = 14;
+const MIN_BAR_SIZE = 3;
+const MAX_BAR_HEIGHT_SHARE = 0.35;
+const MIN_FULL_BAR_MM = 40;
+
+export type ChartData = Pick<Schemas["SensorReportResponse"], "readings" | "days" | "waterInputs">;
+export type ChartQuantity = "moisturePct" | "tempC";
+
+/** A plot of `dayCount` whole days from `firstDate`, with its origin at the top left. */
+export interface ChartFrame {
+  firstDate: string;
+  dayCount: number;
+  width: number;
+  height: number;
+}
+
+export interface SeriesGeometry {
+  /** Runs of points without a gap. */
+  segments: Point[][];
+  /** Lowest first. */
+  ticks: { value: number; y: number }[];
+}
+
+export interface WaterBar extends Point {
+  kind: "rain" | "watering";
+  date: string;
+  depthMm: number;
+  width: number;
+  height: number;
+}
+
+function getNoon(date: string): number {
+  return parseISO(date).getTime() + 12 * HOUR_MS;
+}
+
+function scaleTime({ firstDate, dayCount, width }: ChartFrame, timeMs: number): number {
+  return (width * (timeMs - parseISO(firstDate).getTime())) / (dayCount * DAY_MS);
+}
+
+/** Returns the line of `quantity`, or null when `frame` has no value of it. */
+export function computeSeries(
+  data: ChartData,
+  quantity: ChartQuantity,
+  frame: ChartFrame,
+): SeriesGeometry | null {
+  const rows = frame.dayCount <= HOURLY_DAY_COUNT ? data.readings : data.days;
+  const samples = rows.flatMap((row) => {
+    const timeMs = "at" in row ? Date.parse(row.at) : getNoon(row.date);
+    const value = row[quantity];
+    return value === null || scaleTime(frame, timeMs) < 0 ? [] : [{ timeMs, value }];
+  });
+  if (samples.length === 0) return null;
+
+  const values = samples.map(({ value }) => value);
+  const min = TICK_STEP * Math.floor(Math.min(...values) / TICK_STEP);
+  const max = Math.max(
+    min + MIN_VALUE_RANGE,
+    TICK_STEP * Math.ceil(Math.max(...values) / TICK_STEP),
+  );
+  const scaleValue = (value: number) => (frame.height * (max - value)) / (max - min);
+
+  const segments: Point[][] = [];
+  let previousTimeMs = -Infinity;
+  for (const { timeMs, value } of samples) {
+    if (timeMs - previousTimeMs > MAX_JOINED_GAP_MS) segments.push([]);
+    segments.at(-1)?.push({ x: scaleTime(frame, timeMs), y: scaleValue(value) });
+    previousTimeMs = timeMs;
+  }
+  return {
+    segments,
+    ticks: [min, (min + max) / 2, max].map((value) => ({ value, y: scaleValue(value) })),
+  };
+}
+
+export function createAreaPath(points: readonly Point[], baselineY: number): string {
+  return `${createLinePath(points)}V${baselineY}H${points[0]?.x.toFixed(1)}Z`;
+}
+
+/** Returns bars on one scale: rain hangs from the top, and waterings stand on the bottom. */
+export function computeWaterBars(data: ChartData, frame: ChartFrame): WaterBar[] {
+  const inputs = data.waterInputs
+    .filter(({ date }) => date >= frame.firstDate)
+    .flatMap(({ date, rainMm, irrigationMm }) => [
+      { kind: "rain" as const, date, depthMm: rainMm },
+      { kind: "watering" as const, date, depthMm: irrigationMm },
+    ])
+    .filter(({ depthMm }) => depthMm > 0);
+  const fullBarMm = Math.max(MIN_FULL_BAR_MM, ...inputs.map(({ depthMm }) => depthMm));
+  const width = Math.max(MIN_BAR_SIZE, Math.min(MAX_BAR_WIDTH, frame.width / frame.dayCount - 1));
+  return inputs.map((input) => {
+    const heightShare = (MAX_BAR_HEIGHT_SHARE * input.depthMm) / fullBarMm;
+    const height = Math.max(MIN_BAR_SIZE, heightShare * frame.height);
+    const x = scaleTime(frame, getNoon(input.date)) - width / 2;
+    return { ...input, x, y: input.kind === "rain" ? 0 : frame.height - height, width, height };
+  });
+}
