@@ -4,6 +4,7 @@ import crops from "./crops.json";
 import drawing from "./drawing.json";
 import fields from "./fields.json";
 import insights from "./insights.json";
+import irrigation from "./irrigation.json";
 import satellite from "./satellite.json";
 import seasons from "./seasons.json";
 import sensor from "./sensor.json";
@@ -15,6 +16,7 @@ export const ta = {
   drawing,
   fields,
   insights,
+  irrigation,
   satellite,
   seasons,
   sensor,
