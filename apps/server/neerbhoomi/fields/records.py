@@ -13,7 +13,7 @@ from neerbhoomi.errors import ConflictError, NotFoundError
 from neerbhoomi.fields.boundaries import list_vertices, parse_boundary
 from neerbhoomi.fields.geometry import GeoJsonPolygon
 from neerbhoomi.fields.models import Field
-from neerbhoomi.fields.seasons import Planting, add_season, apply_planting, lock_field
+from neerbhoomi.fields.seasons import Planting, add_season, apply_planting
 from neerbhoomi.fields.time_zones import select_time_zone
 from neerbhoomi.fields.zones import build_zones
 
@@ -118,7 +118,6 @@ def is_new_boundary(field: Field, polygon: GeoJsonPolygon) -> bool:
 
 def change_field(field: Field, changes: FieldChanges) -> None:
     """Apply changes. The crop, sowing date and duration correct the active season."""
-    lock_field(field)
     season = field.active_season
     field.name = changes.name or field.name
     field.irrigation_type = changes.irrigation_type or field.irrigation_type

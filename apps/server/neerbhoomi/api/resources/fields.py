@@ -1,9 +1,13 @@
 from neerbhoomi.accounts.models import User
+from neerbhoomi.advice.field_overview import build_field_overview
+from neerbhoomi.advice.field_state import FieldState, load_field_state, load_field_states
+from neerbhoomi.api.observations import request_field_observations
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.fields import (
     FieldCentroid,
     FieldCreation,
     FieldList,
+    FieldOverviewResponse,
     FieldResponse,
     FieldUpdate,
     FieldZone,
@@ -21,12 +25,14 @@ from neerbhoomi.fields.records import (
     list_owned_fields,
     remove_field,
 )
-from neerbhoomi.tasks.weather import request_field_weather
+from neerbhoomi.fields.seasons import lock_field
+from neerbhoomi.irrigation_events.waterings import record_last_watering
 
 router = Router("fields")
 
 
-def build_field_response(field: Field) -> FieldResponse:
+def build_field_response(state: FieldState) -> FieldResponse:
+    field = state.field
     return FieldResponse(
         id=field.id,
         name=field.name,
@@ -38,35 +44,46 @@ def build_field_response(field: Field) -> FieldResponse:
         soil_detected=field.soil_detected,
         irrigation_type=field.irrigation_type,
         created_at=field.created_at,
-        active_season=SeasonResponse.model_validate(field.active_season),
-        zones=[FieldZone.model_validate(zone) for zone in field.active_season.zones],
+        active_season=SeasonResponse.model_validate(state.season),
+        zones=[FieldZone.model_validate(zone) for zone in state.season.zones],
+        overview=FieldOverviewResponse.model_validate(build_field_overview(state)),
     )
 
 
 @router.route("GET", "/fields")
 def list_fields(user: User) -> FieldList:
-    return FieldList(items=[build_field_response(field) for field in list_owned_fields(user)])
+    states = load_field_states(list_owned_fields(user))
+    return FieldList(items=[build_field_response(state) for state in states.values()])
 
 
 @router.route("POST", "/fields", 201)
 def create_field(user: User, body: FieldCreation) -> FieldResponse:
     field = find_created_field(user, body.id)
     if field is None:
-        field = add_field(user, NewField(**body.model_dump(by_alias=False)))
-    request_field_weather(field, field.active_season.sowing_date)
-    return build_field_response(field)
+        attributes = body.model_dump(by_alias=False, exclude={"last_watering"})
+        field = add_field(user, NewField(**attributes))
+        if body.last_watering:
+            # The phone's date can be ahead of the field's.
+            day = body.last_watering.date
+            record_last_watering(field, day and min(day, field.get_local_date()))
+    request_field_observations(field)
+    return build_field_response(load_field_state(field))
 
 
 @router.route("GET", "/fields/{fieldId}")
 def get_field(field: Field) -> FieldResponse:
-    return build_field_response(field)
+    return build_field_response(load_field_state(field))
 
 
 @router.route("PATCH", "/fields/{fieldId}")
 def update_field(field: Field, body: FieldUpdate) -> FieldResponse:
+    lock_field(field)
+    previous_boundary = field.boundary
     change_field(field, FieldChanges(**body.model_dump(by_alias=False)))
-    request_field_weather(field, field.active_season.sowing_date)
-    return build_field_response(field)
+    if body.boundary or body.sowing_date or body.crop_code or body.duration_days:
+        request_field_observations(field, has_new_zones=field.boundary != previous_boundary)
+    db.session.commit()
+    return build_field_response(load_field_state(field))
 
 
 @router.route("DELETE", "/fields/{fieldId}")

@@ -4,9 +4,13 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
+from neerbhoomi.advice.cloud_guidance import CloudSituation
+from neerbhoomi.advice.field_overview import CropCondition
 from neerbhoomi.agronomy.crops import MAX_DURATION_DAYS, MIN_DURATION_DAYS
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
 from neerbhoomi.fields.models import SeasonStatus
+from neerbhoomi.satellite.canopy import CanopyPhase
+from neerbhoomi.satellite.models import SceneStatus
 from neerbhoomi.schema import CamelModel, Page
 
 # Above the vertex limit, so that a ring with too many vertices gets its own error code.
@@ -62,6 +66,12 @@ class SeasonResponse(CamelModel):
     status: SeasonStatus
 
 
+class FieldLastWatering(CamelModel):
+    """A null date means that the field has not been watered since sowing."""
+
+    date: date | None
+
+
 class FieldCreation(SeasonCreation):
     name: FieldName
     boundary: GeoPolygon
@@ -69,6 +79,7 @@ class FieldCreation(SeasonCreation):
     irrigation_type: IrrigationType
     soil_detected: bool = False
     time_zone: Annotated[str, StringConstraints(max_length=64)] | None = None
+    last_watering: FieldLastWatering | None = None
 
 
 class FieldUpdate(CamelModel):
@@ -81,6 +92,26 @@ class FieldUpdate(CamelModel):
     crop_code: CropCode | None = None
     sowing_date: date | None = None
     duration_days: DurationDays | None = None
+
+
+class FieldImage(CamelModel):
+    """The latest clear image. zoneLevels (of NDVI) is indexed by zoneId, and null under cloud."""
+
+    date: date
+    ndvi_mean: float
+    zone_levels: list[int | None]
+    canopy_phase: CanopyPhase
+    condition: CropCondition
+    affected_zone_count: int
+
+
+class FieldOverviewResponse(CamelModel):
+    scene_status: SceneStatus
+    cloud_situation: CloudSituation
+    next_pass_date: date | None
+    image: FieldImage | None
+    next_irrigation_date: date | None
+    harvest_date: date | None
 
 
 class FieldResponse(CamelModel):
@@ -96,6 +127,7 @@ class FieldResponse(CamelModel):
     created_at: datetime
     active_season: SeasonResponse
     zones: list[FieldZone]
+    overview: FieldOverviewResponse
 
 
 class FieldList(Page[FieldResponse]):

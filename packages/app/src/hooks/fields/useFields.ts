@@ -1,11 +1,24 @@
+import type { Schemas } from "@neerbhoomi/api";
 import type { QueryState } from "../../components/query/QueryView";
+import { getCurrentTime } from "../../services/clock";
 import { FIELD_ROUTES, overlayRequests, type Field } from "../../services/fields/fieldOverlay";
 import { useApiQuery } from "../api/useApiQuery";
 import { useQueuedRequests } from "../queue/useQueuedRequests";
 
+const POLL_INTERVAL_MS = 15_000;
+const MAX_POLLED_AGE_MS = 15 * 60_000;
+
+function isAwaitingFirstImage({ overview, createdAt }: Schemas["FieldResponse"]): boolean {
+  const ageMs = getCurrentTime() - Date.parse(createdAt);
+  return overview.cloudSituation === "pending" && ageMs < MAX_POLLED_AGE_MS;
+}
+
 /** Returns the account's fields, oldest first, including changes that wait in the queue. */
 export function useFields(): QueryState<Field[]> {
-  const { data, dataUpdatedAt, error, refetch } = useApiQuery("GET /fields");
+  const { data, dataUpdatedAt, error, refetch } = useApiQuery("GET /fields", undefined, {
+    refetchInterval: ({ state }) =>
+      state.data?.items.some(isAwaitingFirstImage) ? POLL_INTERVAL_MS : false,
+  });
   // Any positive time keeps a delivered field listed until the first list arrives.
   const requests = useQueuedRequests(FIELD_ROUTES, Math.max(dataUpdatedAt, 1));
   const fields = overlayRequests(data?.items ?? [], requests);

@@ -20,9 +20,24 @@ export type Field = Schemas["FieldResponse"] & {
   rejectedRequest?: FieldRequest;
 };
 
+const PENDING_OVERVIEW: Field["overview"] = {
+  sceneStatus: "pending",
+  cloudSituation: "pending",
+  nextPassDate: null,
+  image: null,
+  nextIrrigationDate: null,
+  harvestDate: null,
+};
+
 function describeBoundary(boundary: GeoPolygon) {
   const corners = listCorners(boundary);
-  return { boundary, areaHa: measureAreaHa(corners), centroid: computeCenter(corners), zones: [] };
+  return {
+    boundary,
+    areaHa: measureAreaHa(corners),
+    centroid: computeCenter(corners),
+    zones: [],
+    overview: PENDING_OVERVIEW,
+  };
 }
 
 function createSeason(fieldId: string, body: Schemas["SeasonCreation"]): Field["activeSeason"] {
@@ -79,7 +94,11 @@ function applyRequest(fields: Field[], request: FieldRequest): Field[] {
   const changed =
     request.route === "PATCH /fields/{fieldId}"
       ? applyFieldUpdate(target, request.body)
-      : { ...target, activeSeason: createSeason(target.id, request.body) };
+      : {
+          ...target,
+          activeSeason: createSeason(target.id, request.body),
+          overview: PENDING_OVERVIEW,
+        };
   return fields.map((field) => (field === target ? changed : field));
 }
 

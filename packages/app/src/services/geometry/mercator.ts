@@ -61,7 +61,12 @@ export function computeZoom(longitudeSpan: number, width: number): number {
 }
 
 /** Returns the closest camera that shows `positions` inside the padding of a view of `size`. */
-export function fitCamera(positions: readonly Position[], size: Size, padding: Padding): MapCamera {
+export function fitCamera(
+  positions: readonly Position[],
+  size: Size,
+  padding: Padding,
+  maxZoom = MAX_ZOOM,
+): MapCamera {
   const points = positions.map(projectToWorld);
   const xs = points.map(({ x }) => x);
   const ys = points.map(({ y }) => y);
@@ -70,7 +75,7 @@ export function fitCamera(positions: readonly Position[], size: Size, padding: P
   const scale = Math.min(
     Math.max(1, size.width - padding.left - padding.right) / (right - left),
     Math.max(1, size.height - padding.top - padding.bottom) / (bottom - top),
-    2 ** MAX_ZOOM,
+    2 ** maxZoom,
   );
   const center = unprojectFromWorld({
     x: (left + right + (padding.right - padding.left) / scale) / 2,

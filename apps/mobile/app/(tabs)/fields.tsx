@@ -1,0 +1,1 @@
+export { FieldsScreen as default } from "@neerbhoomi/app/src/screens/fields/FieldsScreen";

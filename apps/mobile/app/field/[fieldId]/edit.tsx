@@ -1,0 +1,1 @@
+export { EditFieldScreen as default } from "@neerbhoomi/app/src/screens/fields/EditFieldScreen";

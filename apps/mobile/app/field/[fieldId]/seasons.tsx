@@ -1,0 +1,1 @@
+export { SeasonHistoryScreen as default } from "@neerbhoomi/app/src/screens/fields/SeasonHistoryScreen";

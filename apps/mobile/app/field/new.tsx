@@ -1,0 +1,1 @@
+export { NewFieldScreen as default } from "@neerbhoomi/app/src/screens/fields/NewFieldScreen";

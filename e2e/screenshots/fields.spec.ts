@@ -1,0 +1,112 @@
+import { chooseOption, tapCorners } from "../support/drawing";
+import { expect, test } from "../support/test";
+
+test("fields list", async ({ app }) => {
+  await app.open({ scenario: "field_list", route: "/fields" });
+  await expect(app.getText("fields:statuses.healthy")).toBeVisible();
+  await app.capture("fields");
+  await app.capture("fields-every-status", { isFullHeight: true });
+
+  await app.setOnline(false);
+  await app.capture("fields-offline");
+});
+
+test("fields list without data", async ({ app, page }) => {
+  await app.stallRequests("/fields");
+  await app.open({ scenario: "no_fields", route: "/fields" });
+  await expect(page.getByLabel(app.t("common:query.loading")).last()).toBeVisible();
+  await app.capture("fields-loading");
+
+  await app.failRequests("/fields");
+  await page.reload();
+  await expect(app.getButton("common:actions.retry")).toBeVisible();
+  await app.capture("fields-error");
+
+  await page.unrouteAll();
+  await app.getButton("common:actions.retry").tap();
+  await expect(app.getText("fields:empty.title")).toBeVisible();
+  await app.capture("fields-empty");
+});
+
+test("a new field, from its details to a rejection", async ({ app, page }) => {
+  await app.open({ scenario: "no_fields", route: "/fields" });
+  await app.getButton("fields:addField").tap();
+  await app.getButton("drawing:find.locate").tap();
+  await expect(app.getText("drawing:tap.first")).toBeVisible();
+  await tapCorners(app, [
+    [66, 240],
+    [276, 214],
+    [286, 366],
+    [80, 388],
+  ]);
+  await app.getButton("drawing:next").tap();
+  await expect(app.getText("fields:soils.alluvial.name")).toBeVisible();
+  await app.getButton("fields:form.save").tap();
+  await app.capture("add-field-details-incomplete");
+
+  await chooseOption(app, "seasons:crop.more");
+  await expect(app.getText("crops:groups.cereal")).toBeVisible();
+  await app.capture("add-field-crop-picker");
+
+  await chooseOption(app, "crops:names.wheat");
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await chooseOption(app, "seasons:ages.twoMonths");
+  await app.getText("fields:soils.alluvial.name").tap();
+  await expect(app.getText("fields:soils.black.name")).toBeVisible();
+  await app.capture("add-field-soil-picker");
+
+  await app.getButton("common:actions.close").tap();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(app.getText("fields:form.cropRequired")).toBeHidden();
+  await app.capture("add-field-details", { isFullHeight: true });
+
+  await app.setOnline(false);
+  await app.getButton("fields:form.save").tap();
+  await expect(app.getText("fields:sync.pendingMessage")).toBeVisible();
+  await app.getButton("common:actions.back").tap();
+  await expect(app.getText("fields:statuses.waitingToSync")).toBeVisible();
+  await app.capture("fields-waiting-to-sync");
+
+  await app.failRequests("/fields", {
+    status: 409,
+    code: "too_many_fields",
+    details: { maxCount: 100 },
+  });
+  await app.setOnline(true);
+  await expect(app.getText("fields:statuses.rejected")).toBeVisible();
+  await app.capture("fields-rejected");
+
+  await app.getText("fields:statuses.rejected").tap();
+  await expect(app.getButton("fields:sync.correct")).toBeVisible();
+  await app.capture("field-detail-rejected");
+});
+
+test("edit field", async ({ app, page }) => {
+  await app.open({ scenario: "field_list", route: "/field/{fieldId}/edit" });
+  await expect(app.getText("seasons:crop.more")).toBeVisible();
+  await app.capture("edit-field", { isFullHeight: true });
+
+  await app.getButton("fields:menu.delete").tap();
+  await expect(app.getText("fields:delete.message")).toBeVisible();
+  await app.capture("edit-field-delete-confirmation");
+
+  await app.getButton("common:actions.cancel").tap();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await app.getText("fields:form.editBoundary").tap();
+  await expect(app.getButton("drawing:useBoundary")).toBeVisible();
+  await app.capture("edit-field-boundary");
+});
+
+test("season history", async ({ app }) => {
+  await app.open({ scenario: "compared_seasons", route: "/field/{fieldId}/seasons" });
+  await expect(app.getText("seasons:history.closed")).toBeVisible();
+  await app.capture("season-history", { isFullHeight: true });
+
+  await app.getButton("seasons:change.title").tap();
+  await chooseOption(app, "crops:names.mustard");
+  await app.capture("change-crop");
+
+  await app.getButton("seasons:change.confirm").tap();
+  await expect(app.getText("seasons:history.noImages")).toBeVisible();
+  await app.capture("season-history-new-season");
+});

@@ -1,0 +1,27 @@
+import { expect } from "@playwright/test";
+import type { AppDriver } from "./appDriver";
+
+export type ViewportPoint = readonly [x: number, y: number];
+
+/** Taps each of `points` on the drawing map, and waits for its corner to appear. */
+export async function tapCorners(
+  app: AppDriver,
+  points: readonly ViewportPoint[],
+  firstNumber = 1,
+): Promise<void> {
+  for (const [index, [x, y]] of points.entries()) {
+    await app.page.touchscreen.tap(x, y);
+    await expect(app.getButton("drawing:corner", { number: firstNumber + index })).toBeVisible();
+  }
+}
+
+export function chooseOption(
+  app: AppDriver,
+  key: string,
+  values?: Record<string, unknown>,
+): Promise<void> {
+  return app.page
+    .getByRole("radio", { name: app.t(key, values), exact: true })
+    .last()
+    .tap();
+}

@@ -1,0 +1,31 @@
+import { useValue } from "@legendapp/state/react";
+import { Circle } from "react-native-svg";
+import { useUnistyles } from "react-native-unistyles";
+import { createLocalPlane } from "../../services/geometry/plane";
+import type { MapViewStore } from "../../state/drawing/mapViewStore";
+import { MapMarker } from "../map/MapMarker";
+import { MapLayer, type LayerProps } from "./MapLayer";
+
+/** The phone's position inside its circle of uncertainty. */
+export function PositionLayer({ view, projection, size }: LayerProps & { view: MapViewStore }) {
+  const { map } = useUnistyles().theme;
+  const fix = useValue(view.fix$);
+  if (!fix) return null;
+  const center = projection.project(fix);
+  const rim = projection.project(createLocalPlane(fix).unproject({ x: fix.accuracyM, y: 0 }));
+  return (
+    <>
+      <MapLayer size={size}>
+        <Circle
+          cx={center.x}
+          cy={center.y}
+          r={Math.min(rim.x - center.x, size.width / 2)}
+          fill={map.position}
+          fillOpacity={0.28}
+          stroke={map.position}
+        />
+      </MapLayer>
+      <MapMarker point={center} />
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { useValue } from "@legendapp/state/react";
+import { playHaptic } from "@neerbhoomi/ui";
+import { useTranslation } from "react-i18next";
+import { G, Path } from "react-native-svg";
+import { useUnistyles } from "react-native-unistyles";
+import { useFormatters } from "../../hooks/useFormatters";
+import { isInView, listHandleIndices } from "../../services/drawing/handleLayout";
+import { MIN_CORNER_COUNT } from "../../services/fields/boundaryRules";
+import { measureDistance, type Point } from "../../services/geometry/plane";
+import { interpolatePoint, listEdges, measureLength } from "../../services/geometry/polygon";
+import { createLinePath, createRingPath } from "../../services/geometry/svgPath";
+import type { DrawingStore } from "../../state/drawing/drawingStore";
+import { MapLabel } from "../map/MapLabel";
+import { CornerHandle } from "./CornerHandle";
+import { MapLayer, type LayerProps } from "./MapLayer";
+
+/** A shorter edge has no room for its label between the handles. */
+const MIN_LABELLED_EDGE_LENGTH = 92;
+const LABEL_MARGIN = 36;
+
+/** The tapped boundary with its edge lengths, crossing edges and draggable corners. */
+export function ShapeLayer({ drawing, projection, size }: LayerProps & { drawing: DrawingStore }) {
+  const { t } = useTranslation("drawing");
+  const { formatNumber } = useFormatters();
+  const { map } = useUnistyles().theme;
+  const corners = useValue(drawing.state$.corners);
+  const isClosed = useValue(drawing.state$.isClosed);
+  const selectedIndex = useValue(drawing.state$.selectedIndex);
+  const { crossingEdgeIndices } = useValue(drawing.check$);
+  const points = corners.map(projection.project);
+  const edges = listEdges(points);
+  const isRing = corners.length >= MIN_CORNER_COUNT;
+  const crossingEdges = edges.filter((_edge, index) => crossingEdgeIndices.includes(index));
+  const handleIndices = listHandleIndices(points, size, selectedIndex);
+
+  function pressCorner(index: number) {
+    playHaptic("selection");
+    if (index === 0 && isRing && !isClosed) drawing.closeShape();
+    else drawing.selectCorner(index === selectedIndex ? null : index);
+  }
+
+  function dragCorner(offset: Point) {
+    drawing.dragSelectedCorner((corner) => {
+      const { x, y } = projection.project(corner);
+      return projection.unproject({ x: x + offset.x, y: y + offset.y });
+    });
+  }
+
+  return (
+    <>
+      <MapLayer size={size}>
+        <Path d={createRingPath(points)} fill={map.fill} />
+        <G
+          fill="none"
+          stroke={map.outline}
+          strokeWidth={3}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          <Path d={createLinePath(points)} />
+          <Path
+            d={createLinePath(edges.at(-1) ?? [])}
+            strokeDasharray={isClosed ? undefined : "2 8"}
+          />
+          <Path
+            d={crossingEdges.map(createLinePath).join("")}
+            stroke={map.invalid}
+            strokeWidth={5}
+          />
+        </G>
+      </MapLayer>
+      {listEdges(corners)
+        .slice(0, isRing ? undefined : 1)
+        .map(([start, end], index) => {
+          const edge = [projection.project(start), projection.project(end)] as const;
+          const midpoint = interpolatePoint(edge, 0.5);
+          const hasRoom =
+            measureLength(edge) >= MIN_LABELLED_EDGE_LENGTH &&
+            isInView(midpoint, size, LABEL_MARGIN);
+          if (!hasRoom || crossingEdgeIndices.includes(index)) return null;
+          const text = t("metres", { value: formatNumber(measureDistance(start, end)) });
+          return <MapLabel key={index} point={midpoint} text={text} />;
+        })}
+      {points.map(
+        (point, index) =>
+          handleIndices.includes(index) && (
+            <CornerHandle
+              key={index}
+              point={point}
+              label={t("corner", { number: index + 1 })}
+              isSelected={index === selectedIndex}
+              onPress={() => pressCorner(index)}
+              onDragStart={() => drawing.startDrag(index)}
+              onDrag={dragCorner}
+              onDragEnd={drawing.finishDrag}
+            />
+          ),
+      )}
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import { Badge, Card, Icon, Text, useFontScale, type IconName, type Tone } from "@neerbhoomi/ui";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { useCropName } from "../../hooks/crops/useCropName";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { useFormatters } from "../../hooks/useFormatters";
+import { useToday } from "../../hooks/useToday";
+import type { Field } from "../../services/fields/fieldOverlay";
+import { listFieldStatuses, type FieldStatus } from "../../services/fields/fieldStatus";
+import { getLevelColor } from "../../services/satellite/indexColors";
+import type { MapZone } from "../map/ZoneLayer";
+import { FieldShape } from "./FieldShape";
+
+const BADGES: Record<FieldStatus, { icon: IconName; tone: Tone }> = {
+  healthy: { icon: "checkmark-circle", tone: "primary" },
+  watch: { icon: "eye", tone: "warning" },
+  stressed: { icon: "alert-circle", tone: "danger" },
+  small: { icon: "leaf", tone: "primary" },
+  ripening: { icon: "sunny", tone: "primary" },
+  unconfirmed: { icon: "help-circle", tone: "neutral" },
+  pending: { icon: "time", tone: "neutral" },
+  cloudy: { icon: "cloud", tone: "neutral" },
+  outdated: { icon: "hourglass", tone: "neutral" },
+  notSown: { icon: "calendar", tone: "neutral" },
+  failed: { icon: "warning", tone: "warning" },
+  waitingToSync: { icon: "cloud-upload", tone: "neutral" },
+  rejected: { icon: "close-circle", tone: "danger" },
+  waterToday: { icon: "water", tone: "water" },
+  waterTomorrow: { icon: "water-outline", tone: "water" },
+  harvest: { icon: "basket", tone: "primary" },
+};
+
+interface FieldCardProps {
+  field: Field;
+  hasNewWatering: boolean;
+  onPress: () => void;
+}
+
+export function FieldCard({ field, hasNewWatering, onPress }: FieldCardProps) {
+  const { t } = useTranslation("fields");
+  const { theme } = useUnistyles();
+  const { formatArea, formatDate } = useFormatters();
+  const getCropName = useCropName();
+  const getErrorMessage = useErrorMessage("fields");
+  const today = useToday(field.timeZone);
+  const hasLargeText = useFontScale() > 1.15;
+  const { image, sceneStatus, cloudSituation, nextPassDate } = field.overview;
+
+  const zones = field.zones.flatMap((zone): MapZone[] => {
+    const level = image?.zoneLevels[zone.zoneId];
+    if (!image) return sceneStatus === "cloudy" ? [{ ...zone, isCovered: true }] : [];
+    if (level == null) return [{ ...zone, isCovered: true }];
+    return [{ ...zone, color: getLevelColor(theme.scales.health, level, image.canopyPhase) }];
+  });
+
+  function describeImage(): string {
+    if (field.rejectedRequest) return getErrorMessage(field.rejectedRequest.error);
+    if (!field.isOnServer) return t("card.savedOnPhone");
+    if (cloudSituation === "not_sown")
+      return t("card.sowing", { date: formatDate(field.activeSeason.sowingDate, "short") });
+    if (!image && nextPassDate && sceneStatus === "cloudy")
+      return t("card.nextPass", { date: formatDate(nextPassDate, "short") });
+    if (!image) return t(`card.noImage.${sceneStatus === "ready" ? "pending" : sceneStatus}`);
+    return t("card.image", {
+      ndvi: image.ndviMean.toFixed(2),
+      date: formatDate(image.date, "short"),
+    });
+  }
+
+  const status = (
+    <>
+      <View style={styles.badges}>
+        {listFieldStatuses(field, today, hasNewWatering).map((key) => (
+          <Badge
+            key={key}
+            label={t(`statuses.${key}`, { count: image?.affectedZoneCount ?? 0 })}
+            {...BADGES[key]}
+          />
+        ))}
+      </View>
+      <Text variant="callout" color="textSecondary">
+        {describeImage()}
+      </Text>
+    </>
+  );
+
+  return (
+    <Card onPress={onPress} isPadded={false} style={styles.card}>
+      <View style={styles.row}>
+        <FieldShape boundary={field.boundary} zones={zones} size={hasLargeText ? 68 : 84} />
+        <View style={styles.fill}>
+          <View style={styles.titleRow}>
+            <Text variant="subheading" maxFontSizeMultiplier={1.15} style={styles.fill}>
+              {field.name}
+            </Text>
+            <Icon name="chevron-forward" size={18} />
+          </View>
+          <Text variant="callout" color="textSecondary">
+            {`${getCropName(field.activeSeason.cropCode)} · ${formatArea(field.areaHa)}`}
+          </Text>
+          {!hasLargeText && status}
+        </View>
+      </View>
+      {hasLargeText && status}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 14 },
+  row: { flexDirection: "row", alignItems: "center", gap: 14 },
+  fill: { flex: 1 },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: 4 },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginVertical: 6 },
+});

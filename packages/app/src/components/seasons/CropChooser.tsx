@@ -1,0 +1,105 @@
+import {
+  ChoiceGrid,
+  ChoiceTile,
+  FormField,
+  IconTile,
+  Notice,
+  SearchField,
+  SectionTitle,
+  Sheet,
+} from "@neerbhoomi/ui";
+import { Fragment, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useCropName } from "../../hooks/crops/useCropName";
+import { LANGUAGES } from "../../i18n/languages";
+import type { Crop } from "../../services/seasons/planting";
+import { CropPicture } from "../pictures/CropPicture";
+
+const SHORTLIST_LENGTH = 5;
+const PICTURE_SIZE = 56;
+
+interface CropChooserProps {
+  crops: readonly Crop[];
+  value: Crop | undefined;
+  onChange: (crop: Crop) => void;
+  error?: string;
+  hint?: string;
+}
+
+/** The most common crops as pictures, and a sheet with all of them. */
+export function CropChooser({ crops, value, onChange, error, hint }: CropChooserProps) {
+  const { t } = useTranslation(["seasons", "crops"]);
+  const getCropName = useCropName();
+  const [isOpen, setIsOpen] = useState(false);
+  const [searchText, setSearchText] = useState("");
+  const commonCrops = crops.slice(0, SHORTLIST_LENGTH);
+  const shortlist =
+    !value || commonCrops.includes(value) ? commonCrops : [...commonCrops.slice(0, -1), value];
+
+  // The keyboard's language often differs from the interface's.
+  const matches = crops.filter(({ code, name }) =>
+    [name, ...LANGUAGES.map((lng) => t(`crops:names.${code}`, { lng, defaultValue: name }))].some(
+      (text) => text.toLowerCase().includes(searchText.trim().toLowerCase()),
+    ),
+  );
+  const groups = [...new Set(matches.map((crop) => crop.group))];
+
+  function openList() {
+    setSearchText("");
+    setIsOpen(true);
+  }
+
+  function renderTile(crop: Crop) {
+    return (
+      <ChoiceTile
+        key={crop.code}
+        label={getCropName(crop.code)}
+        picture={<CropPicture code={crop.code} size={PICTURE_SIZE} />}
+        isSelected={crop === value}
+        onPress={() => {
+          setIsOpen(false);
+          onChange(crop);
+        }}
+      />
+    );
+  }
+
+  return (
+    <FormField label={t("crop.label")} error={error} hint={hint}>
+      <ChoiceGrid>
+        {shortlist.map(renderTile)}
+        <ChoiceTile
+          label={t("crop.more")}
+          picture={<IconTile icon="grid" tone="primary" size={PICTURE_SIZE} />}
+          isSelected={false}
+          onPress={openList}
+        />
+      </ChoiceGrid>
+      <Sheet
+        isTall
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t("crop.choose")}
+        header={
+          <SearchField
+            placeholder={t("crop.search")}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        }
+      >
+        {groups.length === 0 && (
+          <Notice icon="search" title={t("crop.noneTitle")} message={t("crop.noneMessage")} />
+        )}
+        {groups.map((group) => (
+          <Fragment key={group}>
+            <SectionTitle>{t(`crops:groups.${group}`)}</SectionTitle>
+            <ChoiceGrid>
+              {matches.filter((crop) => crop.group === group).map(renderTile)}
+            </ChoiceGrid>
+          </Fragment>
+        ))}
+      </Sheet>
+    </FormField>
+  );
+}

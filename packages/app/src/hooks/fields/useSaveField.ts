@@ -1,0 +1,55 @@
+import { randomUUID } from "expo-crypto";
+import { getCalendars } from "expo-localization";
+import { useState } from "react";
+import {
+  buildAttributes,
+  buildLastWatering,
+  buildUpdate,
+  type FieldFormValues,
+} from "../../services/fields/fieldForm";
+import type { Field } from "../../services/fields/fieldOverlay";
+import { useQueue } from "../queue/useQueue";
+import type { SoilSuggestion } from "./useSoilSuggestion";
+
+type SaveField = (values: FieldFormValues, suggestion: SoilSuggestion) => string;
+
+/** Returns the function that queues the form of `field`, or of a new one, and returns its id. */
+export function useSaveField(field: Field | undefined, today: string): SaveField {
+  const queue = useQueue();
+  // One id per form, so that a double tap creates one field.
+  const [newFieldId] = useState(() => randomUUID());
+
+  function createField(values: FieldFormValues, suggestion: SoilSuggestion) {
+    const attributes = buildAttributes(values, suggestion.soilType);
+    queue.enqueue("POST /fields", {
+      body: {
+        id: newFieldId,
+        ...attributes,
+        soilDetected:
+          suggestion.status === "detected" && attributes.soilType === suggestion.soilType,
+        timeZone: getCalendars()[0].timeZone,
+        lastWatering: buildLastWatering(values, today),
+      },
+    });
+  }
+
+  function updateField(current: Field, values: FieldFormValues) {
+    const rejected = current.rejectedRequest;
+    if (rejected?.route === "POST /fields") {
+      queue.enqueue(rejected.route, {
+        body: { ...rejected.body, ...buildAttributes(values, current.soilType) },
+      });
+    }
+    if (rejected?.route === "PATCH /fields/{fieldId}") queue.discard(rejected.id);
+    const body = buildUpdate(current, values);
+    if (Object.keys(body).length > 0) {
+      queue.enqueue("PATCH /fields/{fieldId}", { path: { fieldId: current.id }, body });
+    }
+  }
+
+  return (values, suggestion) => {
+    if (field) updateField(field, values);
+    else createField(values, suggestion);
+    return field?.id ?? newFieldId;
+  };
+}

@@ -1,0 +1,44 @@
+import type { Schemas } from "@neerbhoomi/api";
+import type { IconName, Tone } from "@neerbhoomi/ui";
+import { useTranslation } from "react-i18next";
+import { useFormatters } from "../useFormatters";
+
+export type Season = Schemas["SummarizedSeason"];
+
+export interface SeasonMetric {
+  key: Exclude<keyof Season["summary"], "imageCount">;
+  icon: IconName;
+  tone: Tone;
+  /** The smallest value that fills a bar, so that a small figure does not look large. */
+  fullScale: number;
+  formatValue: (value: number) => string;
+}
+
+/** Returns the figures by which seasons are compared. */
+export function useSeasonMetrics(): SeasonMetric[] {
+  const { t } = useTranslation("seasons");
+  const { formatMm } = useFormatters();
+  const ndvi = {
+    tone: "primary",
+    fullScale: 1,
+    formatValue: (value: number) => value.toFixed(2),
+  } as const;
+  const depth = {
+    tone: "water",
+    fullScale: 400,
+    formatValue: (value: number) => formatMm(value, 0),
+  } as const;
+  return [
+    { key: "peakNdvi", icon: "trending-up", ...ndvi },
+    { key: "meanNdvi", icon: "leaf", ...ndvi },
+    { key: "appliedMm", icon: "water", ...depth },
+    { key: "rainMm", icon: "rainy", ...depth },
+    {
+      key: "stressDayCount",
+      icon: "sunny",
+      tone: "warning",
+      fullScale: 30,
+      formatValue: (count) => t("dayCount", { count }),
+    },
+  ];
+}

@@ -1,0 +1,110 @@
+import { LegendList } from "@legendapp/list/react-native";
+import { Button, EmptyState, Screen, Skeleton, TitleHeader } from "@neerbhoomi/ui";
+import { useRouter } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { FieldCard } from "../../components/fields/FieldCard";
+import { FieldPicture } from "../../components/fields/FieldPicture";
+import { OfflineNotice } from "../../components/query/OfflineNotice";
+import { QueryView } from "../../components/query/QueryView";
+import { useSelectedField } from "../../hooks/fields/useSelectedField";
+import { useQueuedRequests } from "../../hooks/queue/useQueuedRequests";
+import { useFormatters } from "../../hooks/useFormatters";
+
+const CARD_HEIGHT = 134;
+
+export function FieldsScreen() {
+  const { t } = useTranslation(["fields", "common"]);
+  const router = useRouter();
+  const { formatArea } = useFormatters();
+  const { query, selectField } = useSelectedField();
+  const newWaterings = useQueuedRequests(
+    ["POST /fields/{fieldId}/irrigation-events"],
+    query.dataUpdatedAt,
+  );
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const fields = query.data ?? [];
+  const title = t("common:tabs.fields");
+  const openNewField = () => router.push("/field/new");
+
+  function openField(fieldId: string) {
+    selectField(fieldId);
+    router.push(`/field/${fieldId}`);
+  }
+
+  async function refreshFields() {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  if (fields.length === 0) {
+    return (
+      <Screen header={<TitleHeader title={title} />} onRefresh={query.refetch}>
+        <QueryView
+          query={query}
+          skeleton={[0, 1, 2].map((key) => (
+            <Skeleton key={key} height={CARD_HEIGHT} />
+          ))}
+        >
+          {() => (
+            <EmptyState
+              picture={<FieldPicture />}
+              title={t("empty.title")}
+              message={t("empty.message")}
+              action={{ label: t("addField"), icon: "add", onPress: openNewField }}
+            />
+          )}
+        </QueryView>
+      </Screen>
+    );
+  }
+
+  const totalAreaHa = fields.reduce((sum, field) => sum + field.areaHa, 0);
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <TitleHeader
+          title={title}
+          subtitle={t("summary", { count: fields.length, area: formatArea(totalAreaHa) })}
+          trailing={<Button label={t("add")} icon="add" size="compact" onPress={openNewField} />}
+        />
+      }
+    >
+      <LegendList
+        data={fields.map((field) => ({
+          field,
+          hasNewWatering: newWaterings.some(
+            ({ path, status }) => path.fieldId === field.id && status !== "rejected",
+          ),
+        }))}
+        keyExtractor={({ field }) => field.id}
+        estimatedItemSize={CARD_HEIGHT}
+        recycleItems
+        refreshing={isRefreshing}
+        onRefresh={refreshFields}
+        showsVerticalScrollIndicator={false}
+        style={{ flex: 1 }}
+        contentContainerStyle={{ paddingBottom: 14 }}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <OfflineNotice query={query} />
+          </View>
+        }
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <FieldCard {...item} onPress={() => openField(item.field.id)} />
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  header: { paddingBottom: 2, paddingHorizontal: theme.spacing.screen },
+  row: { paddingVertical: theme.spacing.gap / 2, paddingHorizontal: theme.spacing.screen },
+}));

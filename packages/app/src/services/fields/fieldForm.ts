@@ -1,0 +1,74 @@
+import type { Schemas } from "@neerbhoomi/api";
+import { createPolygon, listCorners, type Position } from "../geometry/plane";
+import type { Planting } from "../seasons/planting";
+import type { Field } from "./fieldOverlay";
+
+export const MAX_NAME_LENGTH = 40;
+
+export interface FieldFormValues {
+  name: string;
+  corners: Position[];
+  planting: Planting;
+  /** Null until the farmer chooses; the suggested soil applies meanwhile. */
+  soilType: Schemas["SoilType"] | null;
+  irrigationType: Schemas["IrrigationType"];
+  /** A date, "never" (not since sowing) or "unknown". */
+  lastWatering: string;
+}
+
+export function readFormValues(field: Field): FieldFormValues {
+  const { cropCode, sowingDate, durationDays } = field.activeSeason;
+  return {
+    name: field.name,
+    corners: listCorners(field.boundary),
+    planting: { cropCode, sowingDate, durationDays },
+    soilType: field.soilType,
+    irrigationType: field.irrigationType,
+    lastWatering: "unknown",
+  };
+}
+
+/** Returns the first numbered name that no field has. */
+export function suggestName(
+  fields: readonly Field[],
+  formatName: (number: number) => string,
+): string {
+  let number = fields.length + 1;
+  while (fields.some(({ name }) => name === formatName(number))) number += 1;
+  return formatName(number);
+}
+
+export function needsLastWatering(
+  { planting, irrigationType }: FieldFormValues,
+  today: string,
+): boolean {
+  return planting.sowingDate < today && irrigationType !== "rainfed";
+}
+
+export function buildLastWatering(
+  values: FieldFormValues,
+  today: string,
+): Schemas["FieldLastWatering"] | null {
+  if (!needsLastWatering(values, today) || values.lastWatering === "unknown") return null;
+  return { date: values.lastWatering === "never" ? null : values.lastWatering };
+}
+
+/** Returns the properties that creation and update share. */
+export function buildAttributes(values: FieldFormValues, suggestedSoilType: Schemas["SoilType"]) {
+  return {
+    name: values.name.trim(),
+    boundary: createPolygon(values.corners),
+    soilType: values.soilType ?? suggestedSoilType,
+    irrigationType: values.irrigationType,
+    ...values.planting,
+  };
+}
+
+/** Returns only the changed properties, so that an edit made on another phone is not undone. */
+export function buildUpdate(field: Field, values: FieldFormValues): Schemas["FieldUpdate"] {
+  const previous: Record<string, unknown> = buildAttributes(readFormValues(field), field.soilType);
+  const changes = Object.entries(buildAttributes(values, field.soilType)).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(previous[name]),
+  );
+  return Object.fromEntries(changes);
+}

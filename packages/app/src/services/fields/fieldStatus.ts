@@ -1,0 +1,49 @@
+import type { Schemas } from "@neerbhoomi/api";
+import { countDaysBetween } from "../calendarDates";
+import type { Field } from "./fieldOverlay";
+
+export type FieldStatus =
+  | Schemas["CropCondition"]
+  | Exclude<Schemas["SceneStatus"], "ready">
+  | "notSown"
+  | "outdated"
+  | "waitingToSync"
+  | "rejected"
+  | "waterToday"
+  | "waterTomorrow"
+  | "harvest";
+
+export function isReadyToHarvest({ overview }: Field, today: string): boolean {
+  return overview.harvestDate !== null && overview.harvestDate <= today;
+}
+
+function listImageStatuses({
+  overview: { sceneStatus, cloudSituation, image },
+}: Field): FieldStatus[] {
+  if (cloudSituation === "not_sown") return ["notSown"];
+  if (image && sceneStatus === "ready" && cloudSituation !== "outdated") return [image.condition];
+  const status = sceneStatus === "ready" ? "outdated" : sceneStatus;
+  // Cloud does not cure the stress that the last clear image showed.
+  return image?.condition === "stressed" ? ["stressed", status] : [status];
+}
+
+/** Returns the badges of a field's card. `hasNewWatering` is a watering that the overview lacks. */
+export function listFieldStatuses(
+  field: Field,
+  today: string,
+  hasNewWatering: boolean,
+): FieldStatus[] {
+  const statuses: FieldStatus[] = [];
+  if (field.syncStatus === "rejected") statuses.push("rejected");
+  if (field.syncStatus === "pending") statuses.push("waitingToSync");
+  if (!field.isOnServer) return statuses;
+  if (isReadyToHarvest(field, today)) return [...statuses, "harvest"];
+
+  statuses.push(...listImageStatuses(field));
+  const { nextIrrigationDate } = field.overview;
+  if (nextIrrigationDate && !hasNewWatering) {
+    const dayCount = countDaysBetween(today, nextIrrigationDate);
+    if (dayCount <= 1) statuses.push(dayCount === 1 ? "waterTomorrow" : "waterToday");
+  }
+  return statuses;
+}
