@@ -1,6 +1,121 @@
 """Socket.IO payloads. They are components of openapi.json."""
 
+from enum import StrEnum
+from typing import Annotated, Literal
+from uuid import UUID, uuid4
+
+from pydantic import Field, StringConstraints
+
+from neerbhoomi.assistant.replies import AnswerCard, Intent
+from neerbhoomi.conversations.models import CallEndReason, TurnRole
+from neerbhoomi.localization import Language
 from neerbhoomi.schema import CamelModel
 
-CLIENT_PAYLOADS: list[type[CamelModel]] = []
-SERVER_PAYLOADS: list[type[CamelModel]] = []
+MAX_QUESTION_LENGTH = 500
+
+
+class CallStart(CamelModel):
+    """`call:start`. A conversationId that exists is continued; any other is created."""
+
+    language: Language
+    field_id: UUID | None = None
+    conversation_id: UUID = Field(default_factory=uuid4)
+    # True after a dropped connection: the call keeps its start time and has no second greeting.
+    is_resumed: bool = False
+
+
+class ChatText(CamelModel):
+    """`chat:text`."""
+
+    text: Annotated[
+        str,
+        StringConstraints(
+            strip_whitespace=True,
+            min_length=1,
+            max_length=MAX_QUESTION_LENGTH,
+            pattern=r"^[^\x00]*$",
+        ),
+    ]
+
+
+class CallSentencePlayed(CamelModel):
+    """`audio:played`."""
+
+    turn_id: UUID
+    sentence_index: Annotated[int, Field(ge=0, le=1_000)]
+
+
+class CallTurn(CamelModel):
+    id: UUID = Field(default_factory=uuid4)
+    role: TurnRole
+    text: str
+    language: Language
+    intent: Intent | Literal["disclaimer"] | None = None
+    is_answered: bool = False
+    is_interrupted: bool = False
+    cards: tuple[AnswerCard, ...] = ()
+
+
+class CallStarted(CamelModel):
+    """`call:started`."""
+
+    conversation_id: UUID
+    elapsed_seconds: float
+    is_voice_input_enabled: bool
+    # The turns that the conversation already has.
+    turns: list[CallTurn]
+
+
+class CallCaption(CallTurn):
+    """`caption`. One that is not final is not stored, and is void if the farmer goes on."""
+
+    is_final: bool = True
+    suggestions: tuple[str, ...] = ()
+
+
+class CallActivity(StrEnum):
+    CONNECTING = "connecting"
+    LISTENING = "listening"
+    SPEAKING = "speaking"
+
+
+class CallState(CamelModel):
+    """`state`."""
+
+    state: CallActivity
+    # True once the phone's echo has been heard: a reply is then interrupted only by a tap.
+    is_half_duplex: bool = False
+    # The reply whose playback must stop now.
+    interrupted_turn_id: UUID | None = None
+
+
+class CallSentence(CamelModel):
+    """`audio:out`, whose further property `audio` is the sentence's PCM."""
+
+    turn_id: UUID
+    sentence_index: int
+    text: str
+
+
+class CallWarning(CamelModel):
+    """`call:warning`."""
+
+    remaining_seconds: float
+
+
+class CallEnd(CamelModel):
+    """`call:end` from the server."""
+
+    conversation_id: UUID
+    reason: CallEndReason
+
+
+CLIENT_PAYLOADS: list[type[CamelModel]] = [CallStart, ChatText, CallSentencePlayed]
+SERVER_PAYLOADS: list[type[CamelModel]] = [
+    CallStarted,
+    CallCaption,
+    CallState,
+    CallSentence,
+    CallWarning,
+    CallEnd,
+]

@@ -1,9 +1,30 @@
-from neerbhoomi.settings import Settings
+"""Self-hosted speech engines."""
+
+from neerbhoomi.localization import Language
+from neerbhoomi.providers.speech.coqui import CoquiSynthesizer
+from neerbhoomi.providers.speech.engines import SpeechEngines, SpeechSynthesizer, VoiceInput
+from neerbhoomi.providers.speech.espeak import EspeakSynthesizer
+from neerbhoomi.providers.speech.silero import SileroModel
+from neerbhoomi.providers.speech.whisper import WhisperClient
+from neerbhoomi.settings import Settings, require_setting
+
+__all__ = ["SpeechEngines", "create_speech_engines", "create_synthesizer"]
 
 
-class SpeechEngines:
-    pass
+def create_synthesizer(settings: Settings) -> SpeechSynthesizer:
+    base_urls = {
+        Language.ENGLISH: settings.tts_url_en,
+        Language.HINDI: settings.tts_url_hi,
+        Language.TAMIL: settings.tts_url_ta,
+    }
+    return CoquiSynthesizer(base_urls, fallback=EspeakSynthesizer())
 
 
 def create_speech_engines(settings: Settings) -> SpeechEngines:
-    return SpeechEngines()
+    voice_input = None
+    if settings.voice_input_enabled:
+        voice_input = VoiceInput(
+            SileroModel(require_setting(settings.vad_model_path, "VAD_MODEL_PATH")),
+            WhisperClient(require_setting(settings.whisper_url, "WHISPER_URL")),
+        )
+    return SpeechEngines(create_synthesizer(settings), voice_input)

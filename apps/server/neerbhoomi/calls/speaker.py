@@ -1,0 +1,191 @@
+"""The assistant's voice: synthesis by sentence, and what the phone is playing."""
+
+import logging
+from dataclasses import dataclass, field
+from functools import lru_cache
+from typing import Literal
+from uuid import UUID
+
+import gevent
+import numpy as np
+
+from neerbhoomi.calls.channel import CallChannel
+from neerbhoomi.calls.echo import is_echo_audio
+from neerbhoomi.calls.payloads import (
+    CallActivity,
+    CallCaption,
+    CallSentence,
+    CallSentencePlayed,
+    CallState,
+)
+from neerbhoomi.calls.spoken_text import convert_to_spoken_text, split_sentences
+from neerbhoomi.clock import get_current_time
+from neerbhoomi.errors import UnavailableError
+from neerbhoomi.localization import Language
+from neerbhoomi.providers.errors import ProviderError
+from neerbhoomi.providers.speech.engines import SpeechSynthesizer
+from neerbhoomi.providers.speech.pcm import SAMPLE_RATE_HZ, Samples, encode_pcm
+
+# How long after its expected end a reply counts as played, when the client does not report it.
+PLAYBACK_REPORT_TIMEOUT_SECONDS = 3
+ECHO_TAIL_SAMPLE_COUNT = SAMPLE_RATE_HZ // 2
+ECHO_COUNT_FOR_HALF_DUPLEX = 2
+
+logger = logging.getLogger(__name__)
+
+
+@lru_cache(maxsize=32)
+def synthesize_fixed_phrase(
+    synthesizer: SpeechSynthesizer, text: str, language: Language, _hour: int
+) -> Samples:
+    """_hour expires the entry, so that a fallback voice does not outlast an outage for long."""
+    return synthesizer.synthesize_speech(text, language)
+
+
+@dataclass
+class Playback:
+    reply: CallCaption
+    is_fixed_phrase: bool
+    sentences: list[str]
+    # The sentences that have been synthesized so far.
+    audio: list[Samples] = field(default_factory=list)
+    played_count: int = 0
+    status: Literal["playing", "interrupted", "finished"] = "playing"
+
+
+class Speaker:
+    def __init__(self, channel: CallChannel, synthesizer: SpeechSynthesizer) -> None:
+        self._channel = channel
+        self._synthesizer = synthesizer
+        self._playback: Playback | None = None
+        self._sender = gevent.Greenlet()
+        self._echo_count = 0
+        self._remaining_tail_sample_count = 0
+
+    @property
+    def is_speaking(self) -> bool:
+        return self._playback is not None and self._playback.status == "playing"
+
+    @property
+    def is_half_duplex(self) -> bool:
+        return self._echo_count >= ECHO_COUNT_FOR_HALF_DUPLEX
+
+    @property
+    def audible_reply(self) -> CallCaption | None:
+        """The reply that the microphone may be picking up."""
+        is_audible = self.is_speaking or self._remaining_tail_sample_count > 0
+        return (
+            self._playback.reply if self._playback and self._playback.audio and is_audible else None
+        )
+
+    def speak_reply(self, reply: CallCaption, *, is_fixed_phrase: bool = False) -> None:
+        """Start sending reply's audio, in place of any other."""
+        self._start_playback(Playback(reply, is_fixed_phrase, split_sentences(reply.text)))
+
+    def speak_closing_phrase(self, reply: CallCaption) -> None:
+        """Return once all of reply's audio has been sent."""
+        self.stop_reply()
+        self._send_sentences(Playback(reply, True, split_sentences(reply.text)))
+
+    def stop_reply(self) -> None:
+        self._sender.kill(block=False)
+        if self._playback:
+            self._playback.status = "finished"
+
+    def interrupt_reply(self) -> UUID | None:
+        """Stop the reply on the phone too, and return its id if one was being spoken."""
+        if self._playback is None or not self.is_speaking:
+            return None
+        self._sender.kill(block=False)
+        self._end_playback(self._playback, "interrupted")
+        return self._playback.reply.id
+
+    def resume_reply(self) -> UUID | None:
+        """Go on from the sentence that was interrupted, and return the reply's id if any."""
+        if self._playback is None or self._playback.status != "interrupted":
+            return None
+        self._start_playback(self._playback)
+        return self._playback.reply.id
+
+    def confirm_sentence(self, report: CallSentencePlayed) -> None:
+        playback = self._playback
+        if playback is None or playback.reply.id != report.turn_id or not self.is_speaking:
+            return
+        playback.played_count = min(report.sentence_index + 1, len(playback.audio))
+        if playback.played_count == len(playback.sentences):
+            self._sender.kill(block=False)
+            self._end_playback(playback, "finished")
+
+    def count_echo(self) -> None:
+        self._echo_count += 1
+
+    def advance_time(self, sample_count: int) -> None:
+        """Account for sample_count samples of microphone audio."""
+        self._remaining_tail_sample_count -= sample_count
+
+    def is_echo(self, window: Samples) -> bool:
+        """Return whether the microphone's window must not count as the farmer's speech."""
+        playback = self._playback
+        if playback is None or self.audible_reply is None:
+            return False
+        if self.is_half_duplex and self.is_speaking:
+            return True
+        recent_audio = playback.audio[max(playback.played_count - 1, 0) :]
+        return is_echo_audio(window, np.concatenate(recent_audio))
+
+    def send_state(self, activity: CallActivity, interrupted_turn_id: UUID | None = None) -> None:
+        state = CallState(
+            state=activity,
+            is_half_duplex=self.is_half_duplex,
+            interrupted_turn_id=interrupted_turn_id,
+        )
+        self._channel.send_event("state", state)
+
+    def _start_playback(self, playback: Playback) -> None:
+        self.stop_reply()
+        playback.status = "playing"
+        self._playback = playback
+        self._sender = gevent.spawn(self._play_reply, playback)
+
+    def _end_playback(self, playback: Playback, status: Literal["interrupted", "finished"]) -> None:
+        playback.status = status
+        self._remaining_tail_sample_count = ECHO_TAIL_SAMPLE_COUNT
+        interrupted_turn_id = playback.reply.id if status == "interrupted" else None
+        self.send_state(CallActivity.LISTENING, interrupted_turn_id)
+
+    def _play_reply(self, playback: Playback) -> None:
+        if sample_count := self._send_sentences(playback):
+            gevent.sleep(sample_count / SAMPLE_RATE_HZ + PLAYBACK_REPORT_TIMEOUT_SECONDS)
+        if playback.status == "playing":
+            self._end_playback(playback, "finished")
+
+    def _send_sentences(self, playback: Playback) -> int:
+        """Send the sentences that have not been played, and return their number of samples."""
+        sample_count = 0
+        for index in range(playback.played_count, len(playback.sentences)):
+            text = playback.sentences[index]
+            if index == len(playback.audio):
+                try:
+                    playback.audio.append(self._synthesize_sentence(playback, text))
+                except ProviderError as error:
+                    logger.error("%s", error)
+                    self._channel.send_error(UnavailableError("synthesis_failed", str(error)))
+                    break
+            # A greenlet that is being killed can still run once.
+            if playback.status != "playing":
+                break
+            if sample_count == 0:
+                self.send_state(CallActivity.SPEAKING)
+            sentence = CallSentence(turn_id=playback.reply.id, sentence_index=index, text=text)
+            self._channel.send_audio(sentence, encode_pcm(playback.audio[index]))
+            sample_count += len(playback.audio[index])
+        return sample_count
+
+    def _synthesize_sentence(self, playback: Playback, sentence: str) -> Samples:
+        language = playback.reply.language
+        text = convert_to_spoken_text(sentence, language)
+        if playback.is_fixed_phrase:
+            return synthesize_fixed_phrase(
+                self._synthesizer, text, language, get_current_time().hour
+            )
+        return self._synthesizer.synthesize_speech(text, language)

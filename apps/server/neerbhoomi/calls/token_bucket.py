@@ -1,0 +1,22 @@
+"""A rate limit in memory, for what arrives too often to be counted in the database."""
+
+import time
+
+
+class TokenBucket:
+    def __init__(self, capacity: float, refill_per_second: float) -> None:
+        self._capacity = capacity
+        self._refill_per_second = refill_per_second
+        self._token_count = capacity
+        self._refilled_at = time.monotonic()
+
+    def consume_tokens(self, count: float) -> bool:
+        """Take count tokens, or return False if the bucket holds fewer."""
+        now = time.monotonic()
+        refill = (now - self._refilled_at) * self._refill_per_second
+        self._token_count = min(self._capacity, self._token_count + refill)
+        self._refilled_at = now
+        if count > self._token_count:
+            return False
+        self._token_count -= count
+        return True

@@ -1,0 +1,115 @@
+from urllib.parse import parse_qs
+
+import numpy as np
+import pytest
+import requests
+import responses
+
+from neerbhoomi.localization import Language
+from neerbhoomi.providers.errors import ProviderError
+from neerbhoomi.providers.speech import create_speech_engines
+from neerbhoomi.providers.speech.coqui import CoquiSynthesizer
+from neerbhoomi.providers.speech.engines import Transcript
+from neerbhoomi.providers.speech.espeak import EspeakSynthesizer
+from neerbhoomi.providers.speech.pcm import SAMPLE_RATE_HZ, encode_wav, resample_audio
+from neerbhoomi.providers.speech.whisper import WhisperClient
+from neerbhoomi.settings import SettingsError
+from neerbhoomi_dev.callers import build_silence
+
+COQUI_URL = "http://tts.test"
+
+
+def build_tone(frequency_hz, sample_rate_hz):
+    times = np.arange(sample_rate_hz) / sample_rate_hz
+    return (0.5 * np.sin(2 * np.pi * frequency_hz * times)).astype(np.float32)
+
+
+def recognize_speech(whisper_server, seconds=2):
+    client = WhisperClient(whisper_server.url)
+    return client.recognize_speech(build_silence(seconds), previous_language=Language.TAMIL)
+
+
+@pytest.fixture
+def coqui():
+    return CoquiSynthesizer({Language.HINDI: COQUI_URL}, fallback=EspeakSynthesizer())
+
+
+def test_resampling_keeps_pitch_and_level():
+    resampled = resample_audio(build_tone(440, 22_050), 22_050)
+
+    expected = build_tone(440, SAMPLE_RATE_HZ)
+    np.testing.assert_allclose(resampled[50:-50], expected[50:-50], atol=0.001)
+
+
+def test_resampling_removes_frequencies_above_8_khz():
+    assert resample_audio(build_tone(10_000, 48_000), 48_000).std() < 0.01
+
+
+def test_identified_language_needs_one_request(whisper_server):
+    whisper_server.set_transcript("पानी कब दूँ?", "hi")
+
+    assert recognize_speech(whisper_server) == Transcript("पानी कब दूँ?", Language.HINDI)
+    assert [request["language"] for request in whisper_server.requests] == ["auto"]
+
+
+def test_speech_identified_as_urdu_is_decoded_again_as_hindi(whisper_server):
+    whisper_server.set_transcript("پانی", "ur", {"ur": 0.5, "hi": 0.3, "en": 0.1})
+
+    assert recognize_speech(whisper_server).language == Language.HINDI
+    assert [request["language"] for request in whisper_server.requests] == ["auto", "hi"]
+
+
+def test_uncertain_language_keeps_the_previous_one(whisper_server):
+    whisper_server.set_transcript("urea", "en", {"en": 0.6, "ta": 0.4})
+
+    assert recognize_speech(whisper_server).language == Language.TAMIL
+
+
+@pytest.mark.parametrize(("seconds", "expected"), [(1, Language.TAMIL), (2, Language.ENGLISH)])
+def test_short_utterance_needs_more_certainty_to_change_language(whisper_server, seconds, expected):
+    whisper_server.set_transcript("OK", "en", {"en": 0.85, "ta": 0.15})
+
+    assert recognize_speech(whisper_server, seconds).language == expected
+
+
+@pytest.mark.parametrize("reply", [("busy", 503), "<html>", {"error": "failed to process audio"}])
+def test_unusable_whisper_reply_is_a_provider_error(whisper_server, reply):
+    whisper_server.reply = reply
+
+    with pytest.raises(ProviderError):
+        recognize_speech(whisper_server)
+
+
+@responses.activate
+def test_coqui_server_speaks_its_language(coqui):
+    tone = build_tone(440, SAMPLE_RATE_HZ)
+    responses.post(f"{COQUI_URL}/api/tts", body=encode_wav(tone))
+
+    samples = coqui.synthesize_speech("पानी दें।", Language.HINDI)
+
+    np.testing.assert_allclose(samples, tone, atol=0.001)
+    assert parse_qs(responses.calls[0].request.body) == {
+        "text": ["पानी दें."],
+        "speaker_id": ["female"],
+    }
+
+
+@responses.activate
+@pytest.mark.parametrize(
+    "reply", [{"body": requests.Timeout()}, {"status": 500}, {"body": "noise"}]
+)
+def test_espeak_replaces_a_failed_coqui_server(coqui, reply):
+    responses.post(f"{COQUI_URL}/api/tts", **reply)
+
+    assert coqui.synthesize_speech("पानी दें।", Language.HINDI).any()
+
+
+def test_espeak_speaks_text_that_looks_like_an_option():
+    assert EspeakSynthesizer().synthesize_speech("--version", Language.ENGLISH).any()
+
+
+def test_missing_vad_model_is_refused_at_start(settings, tmp_path):
+    settings.vad_model_path = tmp_path / "absent.onnx"
+
+    with pytest.raises(SettingsError, match="VAD_MODEL_PATH"):
+        create_speech_engines(settings)
