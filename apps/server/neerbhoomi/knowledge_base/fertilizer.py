@@ -15,6 +15,7 @@ UREA_BAG_KG = 45
 DAP_BAG_KG = 50
 POTASH_BAG_KG = 50
 GRAMS_PER_KG = 1000
+DAYS_PER_YEAR = 365
 # A split is still worth applying this long after its date.
 GRACE_PERIOD = timedelta(days=10)
 # With the grace period, a yearly split stays due until about the end of its month.
@@ -59,12 +60,14 @@ def compute_applications(
     area_hectares: float,
     plant_count: float | None = None,
     state: str | None = None,
+    age_days: int | None = None,
 ) -> list[FertilizerApplication]:
     """Return the products for each split of crop on area_hectares in state.
 
     DAP supplies all P2O5. Its nitrogen is subtracted from the urea of the same split, and any
     surplus from later splits. plant_count applies to per-plant schedules only, and defaults to
-    the crop's lowest recommended density.
+    the crop's lowest recommended density. age_days since planting reduces the amounts for a young
+    perennial; None means full-grown.
     """
     if area_hectares <= 0:
         raise ValueError(f"area_hectares must be positive, got {area_hectares}")
@@ -74,6 +77,9 @@ def compute_applications(
     scale = area_hectares
     if schedule.unit == "g_per_plant":
         scale = (plant_count or crop.seed_rate.per_hectare.minimum * area_hectares) / GRAMS_PER_KG
+
+    if age_days is not None:
+        scale *= _get_age_fraction(crop, age_days)
 
     applications = []
     nitrogen_credit_kg = 0.0
@@ -109,6 +115,12 @@ def find_next_application(
         if due_date >= today - GRACE_PERIOD
     ]
     return min(pending_applications, key=lambda pending: pending.due_date, default=None)
+
+
+def _get_age_fraction(crop: CropGuide, age_days: int) -> float:
+    year_index = max(age_days, 0) // DAYS_PER_YEAR
+    fractions = crop.young_plant_nutrient_fractions
+    return fractions[year_index] if year_index < len(fractions) else 1.0
 
 
 def _list_due_dates(split: NutrientSplit, sowing_date: date, today: date) -> list[date]:

@@ -48,7 +48,7 @@ def list_problems(crop_code: str | None, group_code: str | None = None) -> list[
     problems = [
         problem
         for problem in load_knowledge_base().problems.values()
-        if crop_code in (None, *problem.crop_codes) and group_code in (None, problem.group.code)
+        if crop_code in (None, *problem.crop_codes) and group_code in (None, *problem.group_codes)
     ]
     return sorted(problems, key=lambda problem: (-problem.prevalence, len(problem.crop_codes)))
 

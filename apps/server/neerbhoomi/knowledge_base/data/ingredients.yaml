@@ -69,9 +69,6 @@
   kind: fungicide
   name: {en: azoxystrobin with difenoconazole, hi: एज़ोक्सीस्ट्रोबिन और डाइफेनोकोनाज़ोल का मिश्रण, ta: அசாக்ஸிஸ்ட்ரோபின் டைஃபெனோகோனசோல் கலவை}
   aliases: [amistar top]
-- code: bordeaux_mixture
-  kind: fungicide
-  name: {en: Bordeaux mixture, hi: बोर्डो मिश्रण, ta: போர்டோ கலவை}
 - code: carbendazim
   kind: fungicide
   name: {en: carbendazim, hi: कार्बेन्डाज़िम, ta: கார்பெண்டாசிம்}

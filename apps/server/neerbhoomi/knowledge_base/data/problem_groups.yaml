@@ -80,8 +80,8 @@
 
 - code: beetle
   kind: pest
-  name: {en: beetles and weevils, hi: भृंग, ta: வண்டுகள்}
-  aliases: [beetle, beetles, weevil, बीटल, गुबरैला, bhring, வண்டு, vandu]
+  name: {en: beetles and other chewing insects, hi: भृंग और कुतरने वाले कीट, ta: வண்டுகளும் கடிக்கும் பூச்சிகளும்}
+  aliases: [भृंग, வண்டுகள், beetle, beetles, weevil, बीटल, गुबरैला, bhring, வண்டு, vandu]
   advice:
     en: Collect the beetles by hand early in the morning and clear the waste in which they breed. Neem keeps them from feeding.
     hi: सुबह जल्दी भृंग हाथ से चुनकर नष्ट करें और वह कचरा हटाएं जिसमें ये पनपते हैं। नीम की दवा से ये खाना छोड़ देते हैं।

@@ -138,7 +138,10 @@ class WeedControl(KnowledgeModel):
 
 
 class CropGuide(Term):
-    """`duration_days` runs from sowing or transplanting to harvest; None for a perennial."""
+    """`duration_days` runs from sowing or transplanting to harvest; None for a perennial.
+
+    `young_plant_nutrient_fractions` scales a perennial's schedule in each of its first years.
+    """
 
     sowing_windows: Annotated[tuple[SowingWindow, ...], Field(min_length=1)]
     seed_rate: SeedRate
@@ -149,6 +152,7 @@ class CropGuide(Term):
     irrigation_stages: Annotated[tuple[IrrigationStage, ...], Field(min_length=1)]
     nutrients: NutrientSchedule
     regional_nutrients: tuple[NutrientSchedule, ...] = ()
+    young_plant_nutrient_fractions: tuple[Annotated[float, Field(gt=0, lt=1)], ...] = ()
     growth_advice: PracticeReference
     weed_control: WeedControl
     harvest_signs: LocalizedText

@@ -26,9 +26,10 @@
       - {stage: new_flush, month: 3, n: 300}
       - {stage: monsoon_end, month: 10, n: 300, p2o5: 200, k2o: 300}
     advice:
-      en: This is for trees from the sixth year, with 30 kg of manure each; start with a third in the first year and raise it yearly.
-      hi: यह मात्रा छठे साल से है, साथ में हर पेड़ को 30 किलो गोबर खाद दें; पहले साल एक तिहाई से शुरू करके हर साल बढ़ाएं।
-      ta: இது ஆறாம் ஆண்டு முதல், மரத்துக்கு 30 கிலோ எருவுடன் இடும் அளவு; முதல் ஆண்டு மூன்றில் ஒரு பங்கில் தொடங்கி ஆண்டுதோறும் கூட்டுங்கள்.
+      en: Trees get the full dose from their sixth year, with 30 kg of manure each. Spread it in a ring under the edge of the canopy.
+      hi: पेड़ों को पूरी मात्रा छठे साल से, 30 किलो गोबर खाद के साथ दी जाती है। इसे छतरी के घेरे में डालें।
+      ta: ஆறாம் ஆண்டு முதலே மரத்துக்கு 30 கிலோ எருவுடன் முழு அளவு உரம் தேவை. கிளைப் பரப்பின் கீழ் வட்டமாக இடுங்கள்.
+  young_plant_nutrient_fractions: [0.33, 0.5, 0.6, 0.75, 0.9]
   growth_advice: grow_orchard
   weed_control:
     practice: weed_orchard

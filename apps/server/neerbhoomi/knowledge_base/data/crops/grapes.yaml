@@ -24,9 +24,9 @@
       - {stage: foundation_pruning, month: 4, n: 300, p2o5: 120, k2o: 600}
       - {stage: fruit_pruning, month: 10, n: 300, p2o5: 120, k2o: 600}
     advice: &nutrient_advice
-      en: This is for seedless vines from the third year; give a third in the first year and two thirds in the second. Spread each dose over two months, and use much less with drip.
-      hi: यह मात्रा तीसरे साल से बीजरहित बेलों की है; पहले साल एक तिहाई और दूसरे साल दो तिहाई दें। हर खुराक दो महीने में बांटकर दें, और ड्रिप में इससे काफी कम लगती है।
-      ta: இது மூன்றாம் ஆண்டு முதல் விதையில்லா ரகக் கொடிக்கான அளவு; முதல் ஆண்டு மூன்றில் ஒரு பங்கும், இரண்டாம் ஆண்டு இரண்டு பங்கும் இடுங்கள். ஒவ்வொரு அளவையும் இரண்டு மாதத்தில் பிரித்து இடுங்கள்; சொட்டுநீரில் மிகக் குறைவாகவே தேவை.
+      en: Vines get the full dose from their third year. Spread each dose over two months, and use much less with drip.
+      hi: बेलों को पूरी मात्रा तीसरे साल से दी जाती है। हर खुराक दो महीने में बांटकर दें, और ड्रिप में इससे काफी कम लगती है।
+      ta: கொடிகளுக்கு மூன்றாம் ஆண்டு முதலே முழு அளவு உரம் தேவை. ஒவ்வொரு அளவையும் இரண்டு மாதத்தில் பிரித்து இடுங்கள்; சொட்டுநீரில் மிகக் குறைவாகவே தேவை.
   regional_nutrients:
     - regions: [tamil_nadu]
       unit: g_per_plant
@@ -42,6 +42,7 @@
         - {stage: fruit_pruning, month: 2, n: 230, p2o5: 240, k2o: 240}
         - {stage: fruit_set, month: 4, n: 230, k2o: 240}
       advice: *nutrient_advice
+  young_plant_nutrient_fractions: [0.33, 0.67]
   growth_advice: grow_orchard
   weed_control:
     practice: weed_orchard

@@ -45,7 +45,7 @@
     herbicides:
       - {ingredient: imazethapyr, method: post_emergence, target: mixed, days_after_sowing: [15, 20]}
   harvest_signs:
-    en: Harvest when four fifths of the pods have turned dark, before they shatter.
+    en: Harvest when 80 percent of the pods have turned dark, before they shatter.
     hi: करीब 80 प्रतिशत फलियां काली पड़ने पर, चटकने से पहले काटें।
     ta: 80 சதவீதக் காய்கள் கருத்ததும், வெடிக்கும் முன் அறுவடை செய்யுங்கள்.
   storage: store_pulse

@@ -23,9 +23,9 @@
       - {stage: after_harvest, month: 7, n: 500, p2o5: 500, k2o: 500}
       - {stage: monsoon_end, month: 9, n: 500, k2o: 500}
     advice: &nutrient_advice
-      en: This is for full-grown trees, with 50 kg of manure each, in a ring under the edge of the canopy. Give a young tree a tenth of it for each year of its age.
-      hi: यह मात्रा पूरे बढ़े पेड़ की है, 50 किलो गोबर खाद के साथ छतरी के घेरे में दें। छोटे पेड़ को उम्र के हर साल पर इसका दसवां हिस्सा दें।
-      ta: இது வளர்ந்த மரத்துக்கு, 50 கிலோ எருவுடன் கிளைப் பரப்பின் கீழ் வட்டமாக இடும் அளவு. இளம் மரத்துக்கு ஒவ்வொரு வயதுக்கும் இதில் பத்தில் ஒரு பங்கு இடுங்கள்.
+      en: Trees get the full dose from their tenth year, with 50 kg of manure each. Spread it in a ring under the edge of the canopy.
+      hi: पेड़ों को पूरी मात्रा दसवें साल से, 50 किलो गोबर खाद के साथ दी जाती है। इसे छतरी के घेरे में डालें।
+      ta: பத்தாம் ஆண்டு முதலே மரத்துக்கு 50 கிலோ எருவுடன் முழு அளவு உரம் தேவை. கிளைப் பரப்பின் கீழ் வட்டமாக இடுங்கள்.
   regional_nutrients:
     - regions: [tamil_nadu]
       unit: g_per_plant
@@ -33,6 +33,7 @@
       splits:
         - {stage: after_harvest, month: 9, n: 1000, p2o5: 1000, k2o: 1500}
       advice: *nutrient_advice
+  young_plant_nutrient_fractions: [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9]
   growth_advice: grow_orchard
   weed_control:
     practice: weed_orchard

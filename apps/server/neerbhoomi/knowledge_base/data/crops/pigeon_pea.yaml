@@ -37,7 +37,7 @@
       - {ingredient: pendimethalin, method: pre_emergence, target: mixed, days_after_sowing: [1, 2]}
       - {ingredient: imazethapyr, method: post_emergence, target: mixed, days_after_sowing: [15, 20]}
   harvest_signs:
-    en: Cut the plants when four fifths of the pods are brown.
+    en: Cut the plants when 80 percent of the pods are brown.
     hi: करीब 80 प्रतिशत फलियां भूरी होने पर पौधे काटें।
     ta: 80 சதவீதக் காய்கள் பழுப்பானதும் செடிகளை அறுங்கள்.
   storage: store_pulse

@@ -82,7 +82,7 @@
       - ingredient: bispyribac
         method: post_emergence
         target: mixed
-        days_after_sowing: [15, 25]
+        days_after_sowing: [10, 25]
         dose:
           formulation: 10% SC
           amount: 250
@@ -93,7 +93,7 @@
             - {source: cibrc_herbicides, amount: [200, 250]}
             - {source: pau_kharif, page: 17, amount: 250}
   harvest_signs:
-    en: Harvest when about four fifths of the grains are straw-coloured, and drain the field 10 days before.
+    en: Harvest when about 80 percent of the grains are straw-coloured, and drain the field 10 days before.
     hi: करीब 80 प्रतिशत दाने सुनहरे होने पर कटाई करें और उससे 10 दिन पहले खेत का पानी निकाल दें।
     ta: 80 சதவீத மணிகள் பொன்னிறமானதும் அறுவடை செய்யுங்கள்; அதற்கு 10 நாள் முன்பே நீரை வடித்துவிடுங்கள்.
   storage: store_grain

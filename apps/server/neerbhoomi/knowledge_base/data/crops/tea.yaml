@@ -22,9 +22,10 @@
       - {stage: new_flush, month: 4, n: 70, p2o5: 30, k2o: 70}
       - {stage: monsoon_end, month: 9, n: 50, k2o: 50}
     advice:
-      en: This is for mature tea of average yield; the right dose depends on your yield and soil test. Apply it on moist soil, not in heavy rain.
-      hi: यह औसत उपज वाले पुराने बागान की मात्रा है; सही मात्रा उपज और मिट्टी की जांच पर निर्भर है। नम मिट्टी में डालें, तेज़ बारिश में नहीं।
-      ta: இது சராசரி மகசூல் தரும் முதிர்ந்த தோட்டத்துக்கான அளவு; சரியான அளவு மகசூலையும் மண் பரிசோதனையையும் பொறுத்தது. கனமழையில் அல்லாமல் ஈர மண்ணில் இடுங்கள்.
+      en: The full dose is for mature tea of average yield; adjust it to your yield and soil test. Apply it on moist soil, not in heavy rain.
+      hi: पूरी मात्रा औसत उपज वाले पुराने बागान की है; सही मात्रा उपज और मिट्टी की जांच पर निर्भर है। नम मिट्टी में डालें, तेज़ बारिश में नहीं।
+      ta: முழு அளவு சராசரி மகசூல் தரும் முதிர்ந்த தோட்டத்துக்கானது; சரியான அளவு மகசூலையும் மண் பரிசோதனையையும் பொறுத்தது. கனமழையில் அல்லாமல் ஈர மண்ணில் இடுங்கள்.
+  young_plant_nutrient_fractions: [0.3, 0.6, 0.8]
   growth_advice: grow_tea
   weed_control:
     practice: weed_orchard

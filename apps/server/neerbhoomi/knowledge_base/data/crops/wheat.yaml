@@ -47,18 +47,7 @@
     practice: weed_wheat
     herbicides:
       - {ingredient: clodinafop, method: post_emergence, target: grasses, days_after_sowing: [30, 35]}
-      - ingredient: metsulfuron
-        method: post_emergence
-        target: broadleaf
-        days_after_sowing: [30, 35]
-        dose:
-          formulation: 20% WP
-          amount: 20
-          unit: g_per_hectare
-          water_litres_per_hectare: 500
-          evidence:
-            - {source: cibrc_herbicides, amount: 20}
-            - {source: icar_rabi, page: 132, amount: 20}
+      - {ingredient: metsulfuron, method: post_emergence, target: broadleaf, days_after_sowing: [30, 35]}
   harvest_signs:
     en: Harvest when the straw is golden and dry and the grain is hard to bite.
     hi: जब डंठल सुनहरा और सूखा हो जाए और दाना दांत से सख्त लगे, तब कटाई करें।

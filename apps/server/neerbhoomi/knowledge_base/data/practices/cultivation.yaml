@@ -163,6 +163,11 @@
     en: Dry it to about 8 percent moisture, remove anything mouldy and stack the bags on planks in a dry room.
     hi: करीब 8 प्रतिशत नमी तक सुखाएं, फफूंद लगे दाने हटाएं और बोरियां सूखे कमरे में तख्तों पर रखें।
     ta: சுமார் 8 சதவீத ஈரம் வரை காயவைத்து, பூசணம் பிடித்தவற்றை நீக்கி, உலர்ந்த அறையில் பலகை மீது மூட்டைகளை அடுக்குங்கள்.
+- code: store_copra
+  text:
+    en: Keep whole nuts in their husks in the shade, or dry the kernel to about 6 percent moisture and store it away from damp.
+    hi: साबुत नारियल छिलके समेत छाया में रखें, या गिरी को करीब 6 प्रतिशत नमी तक सुखाकर सीलन से दूर रखें।
+    ta: தேங்காயை மட்டையுடன் நிழலில் வையுங்கள், அல்லது கொப்பரையை 6 சதவீத ஈரம் வரை காயவைத்து ஈரம் படாமல் சேமியுங்கள்.
 - code: store_cotton
   text:
     en: Dry it in the shade, keep stained cotton apart and store it in cloth, not plastic bags.

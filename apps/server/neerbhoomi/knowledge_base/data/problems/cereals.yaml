@@ -35,7 +35,6 @@
         evidence:
           - {source: cibrc_fungicides, amount: 300}
           - {source: pau_rabi, page: 27, amount: 300}
-    - {ingredient: propiconazole}
   sources: [cibrc_fungicides, pau_rabi, model_written]
 
 - code: wheat_brown_rust
@@ -150,7 +149,7 @@
   index_signal: ndvi_decline
   practices: [balanced_fertilizer, clean_seed]
   remedies:
-    - {ingredient: mancozeb}
+    - {ingredient: mancozeb, crop_codes: [wheat]}
   sources: [cibrc_fungicides, model_written]
 
 - code: wheat_manganese_deficiency
@@ -284,7 +283,8 @@
   index_signal: ndvi_patches
   practices: [remove_dead_hearts, sow_on_time]
   remedies:
-    - {ingredient: thiamethoxam, method: seed_treatment}
+    - {ingredient: thiamethoxam, method: seed_treatment, crop_codes: [maize, sorghum]}
+    - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
 - code: maize_leaf_blight

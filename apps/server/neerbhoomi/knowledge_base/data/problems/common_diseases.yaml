@@ -100,5 +100,6 @@
           - {source: tnau_horticulture, page: 91, amount: 1}
     - {ingredient: carbendazim, crop_codes: [cucumber, watermelon]}
     - {ingredient: hexaconazole, crop_codes: [grapes]}
-    - {ingredient: wettable_sulphur, crop_codes: [pea, green_gram, black_gram, chilli, tomato, grapes, mustard, wheat, sesame, sunflower]}
+    - {ingredient: wettable_sulphur, crop_codes: [pea, green_gram, black_gram, chilli, grapes, wheat]}
+    - {ingredient: neem}
   sources: [cibrc_fungicides, tnau_horticulture, model_written]

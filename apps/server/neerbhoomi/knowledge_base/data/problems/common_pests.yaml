@@ -164,7 +164,7 @@
   group: caterpillar
   crop_codes: [groundnut, sesame, sunflower, castor, soybean, green_gram, black_gram, mustard, pearl_millet]
   prevalence: 1
-  symptom_codes: [leaf_holes]
+  symptom_codes: [hairy_larvae, leaf_holes]
   question:
     en: Are the caterpillars covered with long hairs?
     hi: क्या इल्लियों के शरीर पर लंबे बाल हैं?

@@ -198,8 +198,9 @@
   index_signal: ndvi_decline
   practices: [limit_nitrogen, clear_residue, clean_seed]
   remedies:
-    - {ingredient: copper_oxychloride}
-  sources: [model_written]
+    - {ingredient: pseudomonas}
+    - {ingredient: carboxin, method: seed_treatment}
+  sources: [cibrc_fungicides, model_written]
 
 - code: cotton_leaf_spot
   name: {en: leaf spot, hi: पत्ती धब्बा रोग, ta: இலைப்புள்ளி நோய்}
@@ -241,8 +242,6 @@
     ta: மழைக்குப் பின் அடிக்காய்கள் கருத்து அழுகுகின்றனவா?
   favouring_weather: [humid, rainy]
   practices: [remove_damaged_fruit, open_canopy, limit_nitrogen]
-  remedies:
-    - {ingredient: copper_oxychloride}
   sources: [model_written]
 
 - code: cotton_reddening
@@ -269,7 +268,7 @@
   aliases: [para wilt, sudden wilt]
   group: disorder
   crop_codes: [cotton]
-  prevalence: 1
+  prevalence: 2
   symptom_codes: [wilting, plant_death]
   question:
     en: Did plants droop suddenly after heavy rain or irrigation, although their roots look healthy?

@@ -75,7 +75,7 @@
   group: deficiency
   crop_codes: [groundnut, sugarcane, rice, soybean, chickpea, green_gram, black_gram, sorghum, citrus, grapes, turmeric, cassava, banana]
   prevalence: 2
-  symptom_codes: [interveinal_yellowing, yellow_leaves, silver_streaks]
+  symptom_codes: [yellow_leaves, interveinal_yellowing, silver_streaks]
   question:
     en: Are the newest leaves yellow or almost white while the old ones stay green?
     hi: क्या सबसे नई पत्तियां पीली या लगभग सफेद हैं और पुरानी हरी हैं?
@@ -125,7 +125,7 @@
   sources: [model_written]
 
 - code: boron_deficiency
-  name: {en: boron deficiency, hi: बोरॉन की कमी, ta: போரான் குறைபாடु}
+  name: {en: boron deficiency, hi: बोरॉन की कमी, ta: போரான் குறைபாடு}
   aliases: [browning of curd, बोरान की कमी, boron ki kami, boron kuraipadu]
   group: deficiency
   crop_codes: [cabbage, cauliflower, sunflower, mustard, groundnut, coconut, tomato, banana, mango, grapes]

@@ -114,7 +114,7 @@
   aliases: [water logging, waterlogged, जल भराव, jalbharav, நீர் தேக்கம், neer thekkam]
   group: disorder
   crop_codes: [wheat, barley, maize, sorghum, pearl_millet, finger_millet, cotton, sugarcane, soybean, groundnut, mustard, sunflower, sesame, castor, safflower, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, potato, onion, tomato, brinjal, chilli, cauliflower, cabbage, cucumber, watermelon, turmeric, cassava, banana, grapes, citrus, coconut, tea, mango]
-  prevalence: 2
+  prevalence: 1
   symptom_codes: [yellow_leaves, wilting, root_rot, stunting]
   question:
     en: Did it start in the low parts of the field after heavy rain or irrigation?

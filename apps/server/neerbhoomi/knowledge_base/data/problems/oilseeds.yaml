@@ -60,8 +60,10 @@
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, clean_seed, clear_residue]
   remedies:
-    - {ingredient: mancozeb}
-  sources: [model_written]
+    - {ingredient: metalaxyl_mancozeb, crop_codes: [mustard]}
+    - {ingredient: mancozeb, crop_codes: [cauliflower]}
+    - {ingredient: pseudomonas}
+  sources: [cibrc_fungicides, model_written]
 
 - code: mustard_stem_rot
   name: {en: Sclerotinia stem rot, hi: तना गलन, ta: தண்டு அழுகல்}

@@ -188,7 +188,6 @@
   practices: [clean_wound]
   remedies:
     - {ingredient: copper_oxychloride}
-    - {ingredient: bordeaux_mixture}
   sources: [cibrc_fungicides, model_written]
 
 - code: coconut_basal_stem_rot

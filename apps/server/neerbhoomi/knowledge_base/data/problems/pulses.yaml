@@ -118,7 +118,7 @@
   index_signal: ndvi_patches
   practices: [keep_leaves_dry, remove_sick_plants, clean_seed]
   remedies:
-    - {ingredient: mancozeb}
+    - {ingredient: trichoderma, method: seed_treatment}
   sources: [model_written]
 
 - code: yellow_mosaic
@@ -127,7 +127,7 @@
   group: virus
   crop_codes: [green_gram, black_gram, soybean]
   prevalence: 3
-  symptom_codes: [mosaic, yellow_leaves, stunting, white_insects]
+  symptom_codes: [yellow_leaves, mosaic, stunting, white_insects]
   question:
     en: Do the leaves have bright yellow patches mixed with green?
     hi: क्या पत्तियों पर हरे के बीच चटक पीले चकत्ते हैं?
@@ -153,7 +153,7 @@
     ta: செடி புதர் போல வெளிறி, இலை சிறுத்து, பூக்காமல் உள்ளதா?
   practices: [remove_virus_plants, resistant_variety]
   remedies:
-    - {ingredient: wettable_sulphur}
+    - {ingredient: neem}
   sources: [model_written]
 
 - code: pulse_leaf_crinkle
@@ -208,7 +208,7 @@
   practices: [scout_patches, resistant_variety]
   remedies:
     - {ingredient: hexaconazole, crop_codes: [soybean]}
-    - {ingredient: wettable_sulphur, crop_codes: [pea, lentil]}
+    - {ingredient: wettable_sulphur, crop_codes: [pea]}
   sources: [cibrc_fungicides, model_written]
 
 - code: soybean_girdle_beetle

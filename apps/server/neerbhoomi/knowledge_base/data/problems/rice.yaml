@@ -373,7 +373,7 @@
   group: deficiency
   crop_codes: [rice]
   prevalence: 3
-  symptom_codes: [brown_spots, yellow_leaves, red_leaves, stunting, few_tillers]
+  symptom_codes: [yellow_leaves, brown_spots, red_leaves, stunting, few_tillers]
   question:
     en: Did rusty brown patches appear on the lower leaves two to four weeks after transplanting?
     hi: क्या रोपाई के दो से चार हफ्ते बाद नीचे की पत्तियों पर कत्थई धब्बे आए?

@@ -114,9 +114,7 @@
     hi: क्या चोटी की पत्तियां सिकुड़ी, उलझी और जड़ के पास पीली-सफेद हैं?
     ta: நுனி இலைகள் சுருங்கி முறுக்கி, அடிப்பகுதியில் வெளிறி உள்ளதா?
   favouring_weather: [humid, rainy]
-  practices: [remove_diseased_leaves, clean_seed]
-  remedies:
-    - {ingredient: copper_oxychloride}
+  practices: [remove_diseased_leaves, limit_nitrogen, clean_seed]
   sources: [model_written]
 
 - code: sugarcane_pyrilla

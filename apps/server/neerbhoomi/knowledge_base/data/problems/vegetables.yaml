@@ -125,7 +125,7 @@
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, clean_seed, rotate_crops]
   remedies:
-    - {ingredient: copper_oxychloride}
+    - {ingredient: pseudomonas}
   sources: [model_written]
 
 - code: clubroot
@@ -179,7 +179,8 @@
     - {ingredient: cymoxanil_mancozeb, crop_codes: [cucumber, grapes]}
     - {ingredient: chlorothalonil, crop_codes: [watermelon]}
     - {ingredient: azoxystrobin_difenoconazole, crop_codes: [onion]}
-    - {ingredient: metalaxyl_mancozeb, crop_codes: [mustard, cabbage, cauliflower]}
+    - {ingredient: metalaxyl_mancozeb, crop_codes: [mustard]}
+    - {ingredient: pseudomonas}
   sources: [cibrc_fungicides, model_written]
 
 - code: turmeric_rhizome_rot

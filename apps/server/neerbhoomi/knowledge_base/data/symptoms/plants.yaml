@@ -201,3 +201,12 @@
     hi_latn: [kale keede, kala keeda, bhure keede]
     ta: [கருப்பு பூச்சி, பழுப்பு பூச்சி]
     ta_latn: [karuppu poochi, paluppu poochi]
+
+- code: hairy_larvae
+  name: {en: hairy larvae, hi: बालों वाली इल्लियां, ta: முடியுள்ள புழுக்கள்}
+  aliases:
+    en: [hairy, hairy worms, furry worms]
+    hi: [बाल वाली इल्ली, बालों वाले कीड़े, रोएंदार]
+    hi_latn: [bal wali illi, balo wale keede]
+    ta: [முடி உள்ள புழு, ரோமப் புழு]
+    ta_latn: [mudi ulla puzhu]
