@@ -61,6 +61,7 @@ def build_watering(day: BalanceDay, scheduler: Scheduler) -> Watering:
             day_count += math.ceil(later_minutes / (power_hours * MINUTES_PER_HOUR))
     return Watering(
         net_mm=net_mm,
+        net_litres=compute_litres(net_mm, delivery.area_ha),
         gross_litres=compute_litres(gross_mm, delivery.area_ha),
         is_light=net_mm < scheduler.limits.min_mm,
         duration_minutes=duration_minutes,

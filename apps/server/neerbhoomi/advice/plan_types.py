@@ -14,6 +14,7 @@ class Watering:
     """An advised watering, in each unit that the field's set-up allows."""
 
     net_mm: float
+    net_litres: float
     # What has to be pumped, losses included.
     gross_litres: float
     # Shallower than the irrigation type's usual minimum.

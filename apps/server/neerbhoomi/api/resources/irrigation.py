@@ -1,9 +1,11 @@
 from collections.abc import Sequence
 from uuid import uuid5
 
+from neerbhoomi.advice.cloud_guidance import CloudSituation, classify_situation
 from neerbhoomi.advice.field_state import FieldState, load_field_state
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.plan_types import Plan
+from neerbhoomi.advice.sensor_report import list_water_inputs
 from neerbhoomi.advice.zone_depths import find_dry_region
 from neerbhoomi.agronomy.soils import SOILS
 from neerbhoomi.agronomy.water_balance import BalanceDay
@@ -13,6 +15,8 @@ from neerbhoomi.fields.models import Field
 from neerbhoomi.tasks.weather import request_viewed_weather
 
 CHART_DAY_COUNT = 14
+# The zone map already says that the first image is pending.
+QUIET_SITUATIONS = frozenset({CloudSituation.CLEAR, CloudSituation.PENDING})
 
 router = Router("irrigation")
 
@@ -22,6 +26,13 @@ def list_soil_water(days: Sequence[BalanceDay]) -> list[int]:
         round(day.water_left_pct if day.standing_water_mm is None else day.standing_water_mm)
         for day in days
     ]
+
+
+def has_sensor_jump(state: FieldState) -> bool:
+    if state.sensor is None:
+        return False
+    wet_dates = {item.date for item in list_water_inputs(state)}
+    return state.sensor.find_unexplained_jump(state.today, wet_dates) is not None
 
 
 def build_advice(state: FieldState, plan: Plan) -> IrrigationAdvice:
@@ -47,6 +58,8 @@ def build_advice(state: FieldState, plan: Plan) -> IrrigationAdvice:
             "weather_fetched_at": state.weather.fetched_at,
             "is_weather_stale": state.weather.is_stale,
             "sensor_reading": state.sensor and state.sensor.latest_reading,
+            "has_cloud_guidance": classify_situation(state) not in QUIET_SITUATIONS,
+            "has_sensor_jump": has_sensor_jump(state),
         }
     )
 
@@ -73,6 +86,7 @@ def get_irrigation_plan(field: Field) -> IrrigationPlanResponse:
             "next_irrigation_date": today and today.next_irrigation_date,
             "zones": plan.zones if plan else [],
             "delivery": state.delivery,
+            "setup": state.log.setup or {},
             "advice": plan and build_advice(state, plan),
         }
     )

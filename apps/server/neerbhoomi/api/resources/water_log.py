@@ -5,7 +5,6 @@ from neerbhoomi.api.schemas.water_log import (
     IrrigationEventPath,
     IrrigationEventResponse,
     IrrigationEventUpdate,
-    IrrigationSetupResponse,
     IrrigationSetupUpdate,
     LogConfirmationUpdate,
     RainCorrectionList,
@@ -15,7 +14,7 @@ from neerbhoomi.api.schemas.water_log import (
 from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
 from neerbhoomi.irrigation_events import rain_corrections, waterings
-from neerbhoomi.irrigation_events.setups import build_delivery, find_setup, save_setup
+from neerbhoomi.irrigation_events.setups import save_setup
 
 # More than a year of daily drip.
 MAX_LISTED_COUNT = 400
@@ -77,14 +76,6 @@ def save_rain_correction(
 def delete_rain_correction(field: Field, path: RainCorrectionPath) -> None:
     rain_corrections.restore_modelled_rain(field, path.date)
     db.session.commit()
-
-
-@router.route("GET", "/fields/{fieldId}/irrigation-setup")
-def get_irrigation_setup(field: Field) -> IrrigationSetupResponse:
-    setup = find_setup(field)
-    return IrrigationSetupResponse.model_validate(
-        {"setup": setup or {}, "delivery": build_delivery(field, setup)}
-    )
 
 
 @router.route("PUT", "/fields/{fieldId}/irrigation-setup", 204)

@@ -1,24 +1,22 @@
 """The reply of GET /fields/{fieldId}/irrigation."""
 
 import datetime as dt
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID
-
-from pydantic import AfterValidator
 
 from neerbhoomi.advice.plan_types import AdviceSource, QuestionKind, UniformReason
 from neerbhoomi.agronomy.growth import GrowthStage
 from neerbhoomi.agronomy.scheduling import Decision
+from neerbhoomi.api.schemas.water_log import IrrigationSetupResponse, Rounded
 from neerbhoomi.satellite.regions import FieldRegion
 from neerbhoomi.schema import CamelModel
-
-Rounded = Annotated[float, AfterValidator(lambda value: round(value, 2))]
 
 
 class AdvisedWatering(CamelModel):
     """With limited power, dailyMinutes is the first of dayCount days' share of durationMinutes."""
 
     net_mm: Rounded
+    net_litres: Rounded
     gross_litres: Rounded
     is_light: bool
     duration_minutes: int | None
@@ -119,6 +117,9 @@ class IrrigationAdvice(CamelModel):
     weather_fetched_at: dt.datetime | None
     is_weather_stale: bool
     sensor_reading: IrrigationSensorReading | None
+    # The app requests the cloud guidance and the sensor report only when these are true.
+    has_cloud_guidance: bool
+    has_sensor_jump: bool
 
 
 class IrrigationPlanResponse(CamelModel):
@@ -138,4 +139,5 @@ class IrrigationPlanResponse(CamelModel):
     next_irrigation_date: dt.date | None
     zones: list[IrrigationZone]
     delivery: IrrigationDelivery
+    setup: IrrigationSetupResponse
     advice: IrrigationAdvice | None

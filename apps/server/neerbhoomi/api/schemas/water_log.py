@@ -4,15 +4,15 @@ import datetime as dt
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import AfterValidator, Field, model_validator
 
-from neerbhoomi.api.schemas.irrigation import IrrigationDelivery, Rounded
 from neerbhoomi.irrigation_events.waterings import MAX_DEPTH_MM, WateringAmount
 from neerbhoomi.schema import CamelModel, Page
 
 MAX_DURATION_MINUTES = 14 * 24 * 60
 MAX_RAIN_MM = 1000
 
+Rounded = Annotated[float, AfterValidator(lambda value: round(value, 2))]
 Depth = Annotated[float, Field(ge=0.01, le=MAX_DEPTH_MM)]
 
 
@@ -100,6 +100,5 @@ class IrrigationSetupUpdate(CamelModel):
     )
 
 
-class IrrigationSetupResponse(CamelModel):
-    setup: IrrigationSetupUpdate
-    delivery: IrrigationDelivery
+class IrrigationSetupResponse(IrrigationSetupUpdate):
+    pass

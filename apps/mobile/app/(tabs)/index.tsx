@@ -1,0 +1,1 @@
+export { IrrigationScreen as default } from "@neerbhoomi/app/src/screens/irrigation/IrrigationScreen";

@@ -1,0 +1,1 @@
+export { WaterLogScreen as default } from "@neerbhoomi/app/src/screens/irrigation/WaterLogScreen";

@@ -1,0 +1,1 @@
+export { PumpSetupScreen as default } from "@neerbhoomi/app/src/screens/irrigation/PumpSetupScreen";

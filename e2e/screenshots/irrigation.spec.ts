@@ -1,0 +1,156 @@
+import { expect, test } from "../support/test";
+
+const DAY_MS = 86_400_000;
+
+/** Each scenario with a text that only its state shows. */
+const STATES = {
+  no_pump: "links.noPump",
+  limited_power: "statuses.waterToday",
+  not_yet: "statuses.enough",
+  wait_for_rain: "headlines.waitForRain",
+  wait_for_canal: "headlines.waitForCanal",
+  unlogged: "actions.yesWatered",
+  sensor_wet: "statuses.sensorWet",
+  hand_check: "headlines.handCheck",
+  rainfed: "statuses.rainfed",
+  paddy: "chart.paddyTitle",
+  not_sown: "statuses.notSown",
+  drying: "headlines.drying",
+  harvest: "headlines.harvest",
+  stale_weather: "statuses.enough",
+  pending: "waiting.weather.title",
+};
+
+for (const [name, textKey] of Object.entries(STATES)) {
+  test(`irrigation: ${name}`, async ({ app }) => {
+    await app.open({ scenario: `irrigation_${name}` });
+    await expect(app.getText(`irrigation:${textKey}`)).toBeVisible();
+    await app.capture(`irrigation-${name.replaceAll("_", "-")}`, { isFullHeight: true });
+  });
+}
+
+test("irrigation: no fields", async ({ app }) => {
+  await app.open({ scenario: "no_fields" });
+  await expect(app.getText("irrigation:empty.title")).toBeVisible();
+  await app.capture("irrigation-no-fields");
+});
+
+test("irrigation: water today, then offline", async ({ app }) => {
+  await app.open({ scenario: "irrigation_water_today" });
+  await expect(app.getText("irrigation:statuses.waterToday")).toBeVisible();
+  await app.capture("irrigation");
+  await app.capture("irrigation-water-today", { isFullHeight: true });
+
+  await app.setOnline(false);
+  await app.capture("irrigation-offline");
+
+  await app.getButton("irrigation:actions.markIrrigated").tap();
+  await expect(app.getText("irrigation:watering.title")).toBeVisible();
+  await app.capture("irrigation-mark-irrigated");
+
+  await app.getButton("common:actions.save").tap();
+  await expect(app.getText("irrigation:watering.title")).toBeHidden();
+  await app.capture("irrigation-queued-watering");
+});
+
+test("irrigation: later days without a network", async ({ app, page }) => {
+  await app.open({ scenario: "irrigation_not_yet" });
+  await expect(app.getText("irrigation:statuses.enough")).toBeVisible();
+  await app.setOnline(false);
+
+  await page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
+  await expect(app.getText("irrigation:notices.projection")).toBeVisible();
+  await app.capture("irrigation-projection", { isFullHeight: true });
+
+  await page.clock.setSystemTime(Date.now() + 9 * DAY_MS);
+  await page.reload();
+  await expect(app.getText("irrigation:waiting.outdated.title")).toBeVisible();
+  await app.capture("irrigation-outdated");
+});
+
+test("irrigation: loading and error", async ({ app, page }) => {
+  await app.stallRequests("/fields/*/irrigation");
+  await app.open({ scenario: "irrigation_pending" });
+  await expect(app.getText("crops:names.wheat")).toBeVisible();
+  await app.capture("irrigation-loading");
+
+  await app.failRequests("/fields/*/irrigation");
+  await page.reload();
+  await expect(app.getButton("common:actions.retry")).toBeVisible();
+  await app.capture("irrigation-error");
+});
+
+test("irrigation: last watering unknown", async ({ app }) => {
+  await app.open({ scenario: "irrigation_unknown_watering" });
+  await expect(app.getText("irrigation:statuses.question")).toBeVisible();
+  await app.capture("irrigation-unknown-watering", { isFullHeight: true });
+
+  await app.getButton("irrigation:actions.pickDay").tap();
+  await expect(app.getButton("irrigation:lastWatering.never")).toBeVisible();
+  await app.capture("irrigation-last-watering");
+});
+
+test("irrigation: rain question", async ({ app }) => {
+  await app.open({ scenario: "irrigation_rain_question" });
+  await expect(app.getButton("irrigation:rain.otherAmount")).toBeVisible();
+  await app.capture("irrigation-rain-question", { isFullHeight: true });
+
+  await app.getButton("irrigation:rain.otherAmount").tap();
+  await app.getButton("common:actions.save").tap();
+  await expect(app.getText("irrigation:invalidRange", { min: 0, max: 1000 })).toBeVisible();
+  await app.capture("irrigation-rain-amount");
+});
+
+test("irrigation: sensor jump", async ({ app }) => {
+  await app.open({ scenario: "irrigation_sensor_jump" });
+  await expect(app.getButton("sensor:question.yes")).toBeVisible();
+  await app.capture("irrigation-sensor-jump");
+});
+
+test("irrigation: clouded", async ({ app }) => {
+  await app.open({ scenario: "irrigation_clouded" });
+  await expect(app.getButton("satellite:guidance.steps")).toBeVisible();
+  await app.capture("irrigation-clouded", { isFullHeight: true });
+});
+
+test("irrigation: drip and its set-up", async ({ app }) => {
+  await app.open({ scenario: "irrigation_drip" });
+  await expect(app.getText("irrigation:stats.perPlant")).toBeVisible();
+  await app.capture("irrigation-drip", { isFullHeight: true });
+
+  await app.getText("irrigation:setup.title").tap();
+  await expect(app.getText("irrigation:setup.flowTitle")).toBeVisible();
+  await app.capture("pump-drip", { isFullHeight: true });
+});
+
+test("pump set-up", async ({ app, page }) => {
+  await app.open({ scenario: "irrigation_wait_for_canal", route: "/field/{fieldId}/pump" });
+  await expect(app.getButton("irrigation:setup.startTimer")).toBeVisible();
+  await app.capture("pump-drum", { isFullHeight: true });
+
+  await app.getText("irrigation:setup.methods.horsepower.label").tap();
+  await page.getByLabel(app.t("irrigation:setup.inputs.horsepower")).fill("500");
+  await app.getButton("common:actions.save").tap();
+  await expect(app.getText("irrigation:invalidRange", { min: 0.5, max: 50 })).toBeVisible();
+  await app.capture("pump-invalid");
+});
+
+test("water log", async ({ app }) => {
+  await app.open({ scenario: "irrigation_log" });
+  await expect(app.getText("irrigation:headlines.watered")).toBeVisible();
+  await app.capture("irrigation-watered", { isFullHeight: true });
+
+  await app.getText("irrigation:log.title").tap();
+  await expect(app.getText("irrigation:log.fullWatering")).toBeVisible();
+  await app.capture("water-log");
+
+  await app.getText("irrigation:log.fullWatering").tap();
+  await expect(app.getButton("common:actions.delete")).toBeVisible();
+  await app.capture("water-log-correction");
+});
+
+test("water log: empty", async ({ app }) => {
+  await app.open({ scenario: "irrigation_pending", route: "/field/{fieldId}/log" });
+  await expect(app.getText("irrigation:log.emptyTitle")).toBeVisible();
+  await app.capture("water-log-empty");
+});

@@ -1,0 +1,81 @@
+import { GradientCard, Icon, Text, type IconName } from "@neerbhoomi/ui";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useFormatters } from "../../hooks/useFormatters";
+import type { Field } from "../../services/fields/fieldOverlay";
+import { createSpokenAdvice, describeAdvice } from "../../services/irrigation/adviceText";
+import type { PlanView } from "../../services/irrigation/planView";
+import type { AdviceDay } from "../../services/irrigation/types";
+import { ReadAloudButton } from "../ReadAloudButton";
+import { AdviceActions } from "./AdviceActions";
+
+const DECISION_ICONS: Record<AdviceDay["decision"], IconName> = {
+  water_today: "water",
+  not_yet: "checkmark-circle",
+  watered: "checkmark-circle",
+  wait_for_rain: "rainy",
+  wait_for_canal: "time",
+  last_watering_unknown: "help-circle",
+  sensor_wet: "bluetooth",
+  rainfed: "rainy",
+  not_sown: "calendar",
+  drying: "sunny",
+  ready_to_harvest: "basket",
+};
+
+export function AdviceCard({ field, view }: { field: Field; view: PlanView }) {
+  const { t } = useTranslation("irrigation");
+  const context = { ...view, field, t, format: useFormatters() };
+  const { status, headline, stats, notes } = describeAdvice(context);
+  const { decision } = view.day;
+  const isDue = !view.queuedChange && ["water_today", "wait_for_canal"].includes(decision);
+
+  return (
+    <GradientCard gradient={isDue ? "water" : "crop"}>
+      <View>
+        <View style={styles.statusRow}>
+          <Icon
+            name={view.queuedChange ? "cloud-upload" : DECISION_ICONS[decision]}
+            size={20}
+            color="onGradient"
+          />
+          <Text weight="semibold" color="onGradient" style={styles.status}>
+            {status}
+          </Text>
+          <ReadAloudButton text={createSpokenAdvice(context)} variant="onGradient" />
+        </View>
+        <Text role="heading" aria-live="polite" variant="answer" color="onGradient">
+          {headline}
+        </Text>
+      </View>
+      {stats.length > 0 && (
+        <View style={styles.stats}>
+          {stats.map(({ value, label }) => (
+            <View key={label} accessible style={styles.stat}>
+              <Text variant="heading" color="onGradient">
+                {value}
+              </Text>
+              <Text variant="callout" color="onGradientSecondary">
+                {label}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+      {notes.length > 0 && (
+        <Text variant="callout" color="onGradientSecondary">
+          {notes.join(" ")}
+        </Text>
+      )}
+      <AdviceActions field={field} view={view} isDue={isDue} />
+    </GradientCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  statusRow: { flexDirection: "row", alignItems: "center", gap: 8 },
+  status: { flex: 1 },
+  stats: { flexDirection: "row", flexWrap: "wrap", columnGap: 14, rowGap: 8 },
+  stat: { flexGrow: 1, maxWidth: "100%" },
+});

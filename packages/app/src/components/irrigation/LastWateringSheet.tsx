@@ -1,0 +1,41 @@
+import { Button, Calendar, Sheet, Text } from "@neerbhoomi/ui";
+import { useTranslation } from "react-i18next";
+import { useLogActions } from "../../hooks/irrigation/useLogActions";
+import { useLogDates } from "../../hooks/irrigation/useLogDates";
+import type { Field } from "../../services/fields/fieldOverlay";
+
+interface LastWateringSheetProps {
+  field: Field;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function LastWateringSheet({ field, isOpen, onClose }: LastWateringSheetProps) {
+  const { t } = useTranslation("irrigation");
+  const { addWatering, confirmNoWatering } = useLogActions(field.id);
+  const dates = useLogDates(field);
+
+  function saveAnswer(date: string | null) {
+    onClose();
+    if (date) addWatering({ date, fillsSoil: true });
+    else confirmNoWatering(true);
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t("questions.last_watering")}
+      footer={
+        <Button
+          label={t("lastWatering.never")}
+          variant="secondary"
+          onPress={() => saveAnswer(null)}
+        />
+      }
+    >
+      <Text color="textSecondary">{t("lastWatering.hint")}</Text>
+      <Calendar {...dates} value={null} onChange={saveAnswer} />
+    </Sheet>
+  );
+}

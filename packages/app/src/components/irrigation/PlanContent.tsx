@@ -1,0 +1,101 @@
+import type { Schemas } from "@neerbhoomi/api";
+import { ListGroup, ListRow, Notice, Text } from "@neerbhoomi/ui";
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useFormatters } from "../../hooks/useFormatters";
+import type { Field } from "../../services/fields/fieldOverlay";
+import { isInSeason, type PlanView } from "../../services/irrigation/planView";
+import { CloudGuidanceCard } from "../satellite/CloudGuidanceCard";
+import { WateringQuestion } from "../sensor/WateringQuestion";
+import { AdviceCard } from "./AdviceCard";
+import { FigureGrid } from "./FigureGrid";
+import { RainQuestion } from "./RainQuestion";
+import { ReasonList } from "./ReasonList";
+import { SoilWaterCard } from "./SoilWaterCard";
+import { SourceBadges } from "./SourceBadges";
+import { WeekCard } from "./WeekCard";
+import { ZoneDepthCard } from "./ZoneDepthCard";
+
+interface PlanContentProps {
+  field: Field;
+  view: PlanView;
+  depths: readonly Schemas["IrrigationZone"][];
+}
+
+export function PlanContent({ field, view, depths }: PlanContentProps) {
+  const { t } = useTranslation("irrigation");
+  const { formatDay, formatLitres } = useFormatters();
+  const router = useRouter();
+  const { advice, day, delivery, question } = view;
+  const isIrrigated = field.irrigationType !== "rainfed";
+  const hasFigures = isInSeason(day) && !view.queuedChange;
+  const isWateringDay = hasFigures && day.watering !== null;
+  const flow = delivery.flowLitresPerHour;
+  const isPumpPrompted = isWateringDay && !flow && field.irrigationType !== "manual";
+  const flowKey = delivery.isFlowEstimated ? "links.estimatedFlow" : "links.flow";
+
+  const pumpRow = (
+    <ListRow
+      icon="flash"
+      tone="warning"
+      title={t("setup.title")}
+      subtitle={flow ? t(flowKey, { litres: formatLitres(flow) }) : t("links.noPump")}
+      onPress={() => router.push(`/field/${field.id}/pump`)}
+    />
+  );
+
+  return (
+    <>
+      <DataNotice view={view} />
+      <AdviceCard field={field} view={view} />
+      {hasFigures && <SourceBadges view={view} />}
+      {question?.kind === "rain" && (
+        <RainQuestion field={field} rain={{ date: question.date, rainMm: question.rainMm ?? 0 }} />
+      )}
+      {advice.hasSensorJump && <WateringQuestion field={field} />}
+      {isPumpPrompted && <ListGroup>{pumpRow}</ListGroup>}
+      {!isWateringDay && <WeekCard view={view} />}
+      {hasFigures && (
+        <>
+          {isIrrigated && <ZoneDepthCard field={field} view={view} depths={depths} />}
+          {advice.hasCloudGuidance && <CloudGuidanceCard fieldId={field.id} />}
+          {isWateringDay && <WeekCard view={view} />}
+          <SoilWaterCard view={view} />
+          <ReasonList view={view} />
+          <FigureGrid view={view} />
+        </>
+      )}
+      <ListGroup>
+        <ListRow
+          icon="list"
+          tone="water"
+          title={t("log.title")}
+          subtitle={
+            advice.lastWateringDate
+              ? t("links.lastWatering", { day: formatDay(advice.lastWateringDate, day.date) })
+              : t("links.noWatering")
+          }
+          onPress={() => router.push(`/field/${field.id}/log`)}
+        />
+        {isIrrigated && !isPumpPrompted && pumpRow}
+      </ListGroup>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t("disclaimer")}
+      </Text>
+    </>
+  );
+}
+
+/** Says why the figures are less certain than usual. */
+function DataNotice({ view: { advice, dayIndex } }: { view: PlanView }) {
+  const { t } = useTranslation("irrigation");
+  const { formatAge } = useFormatters();
+  if (dayIndex > 0) return <Notice tone="warning" icon="time" message={t("notices.projection")} />;
+  if (advice.isWeatherStale && advice.weatherFetchedAt) {
+    const age = formatAge(advice.weatherFetchedAt);
+    return <Notice tone="warning" icon="time" message={t("notices.staleWeather", { age })} />;
+  }
+  if (advice.missingWeatherDayCount > 0)
+    return <Notice tone="warning" message={t("notices.missingWeather")} />;
+  return null;
+}

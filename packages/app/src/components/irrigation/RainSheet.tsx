@@ -1,0 +1,69 @@
+import { Chip, TextField } from "@neerbhoomi/ui";
+import { useFormik } from "formik";
+import { useTranslation } from "react-i18next";
+import { parseNumber } from "../../i18n/parseNumber";
+import type { Rain } from "../../services/irrigation/types";
+import { LogEntrySheet, type LogSheetProps } from "./LogEntrySheet";
+import { WrappingRow } from "./WrappingRow";
+
+const MAX_RAIN_MM = 1000;
+/** For a farmer without a rain gauge. */
+const TYPICAL_RAINS = [
+  { name: "none", rainMm: "0" },
+  { name: "light", rainMm: "4" },
+  { name: "good", rainMm: "20" },
+  { name: "heavy", rainMm: "50" },
+] as const;
+
+interface RainSheetProps extends LogSheetProps {
+  rain: Pick<Rain, "date"> & Partial<Rain>;
+  onSave: (rain: Rain) => void;
+}
+
+export function RainSheet({ rain, onSave, ...sheetProps }: RainSheetProps) {
+  const { t } = useTranslation("irrigation");
+  const form = useFormik({
+    initialValues: { date: rain.date, rainMm: String(rain.rainMm ?? "") },
+    enableReinitialize: true,
+    validate: ({ rainMm }) =>
+      (parseNumber(rainMm) ?? Infinity) > MAX_RAIN_MM
+        ? { rainMm: t("invalidRange", { min: 0, max: MAX_RAIN_MM }) }
+        : {},
+    onSubmit: ({ date, rainMm }, { resetForm }) => {
+      sheetProps.onClose();
+      onSave({ date, rainMm: Number(parseNumber(rainMm)) });
+      resetForm();
+    },
+  });
+  const setRainMm = form.handleChange("rainMm");
+
+  return (
+    <LogEntrySheet
+      {...sheetProps}
+      title={t("rain.title")}
+      date={form.values.date}
+      onDateChange={form.handleChange("date")}
+      onSubmit={form.handleSubmit}
+    >
+      <WrappingRow>
+        {TYPICAL_RAINS.map(({ name, rainMm }) => (
+          <Chip
+            key={name}
+            label={t(`rain.amounts.${name}`)}
+            isSelected={form.values.rainMm === rainMm}
+            onPress={() => setRainMm(rainMm)}
+          />
+        ))}
+      </WrappingRow>
+      <TextField
+        label={t("rain.mm")}
+        hint={t("rain.hint")}
+        error={form.submitCount > 0 ? form.errors.rainMm : undefined}
+        value={form.values.rainMm}
+        onChangeText={setRainMm}
+        keyboardType="decimal-pad"
+        maxLength={6}
+      />
+    </LogEntrySheet>
+  );
+}

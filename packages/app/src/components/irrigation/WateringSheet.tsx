@@ -1,0 +1,101 @@
+import { Notice, SegmentedControl, TextField } from "@neerbhoomi/ui";
+import { useFormik } from "formik";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useFormatters } from "../../hooks/useFormatters";
+import type { Delivery, Watering } from "../../services/irrigation/types";
+import {
+  createWateringValues,
+  MAX_WATERING_MM,
+  parseWatering,
+} from "../../services/irrigation/wateringForm";
+import { LogEntrySheet, type LogSheetProps } from "./LogEntrySheet";
+
+const UNITS = ["time", "mm", "unknown"] as const;
+
+interface WateringSheetProps extends LogSheetProps {
+  delivery: Delivery | undefined;
+  watering: Watering;
+  onSave: (watering: Watering) => void;
+}
+
+export function WateringSheet({ delivery, watering, onSave, ...sheetProps }: WateringSheetProps) {
+  const { t } = useTranslation("irrigation");
+  const { formatMm } = useFormatters();
+  const form = useFormik({
+    initialValues: createWateringValues(watering, delivery),
+    enableReinitialize: true,
+    onSubmit: (values, { resetForm }) => {
+      const result = parseWatering(values, delivery);
+      // A second tap can arrive while the sheet is closing.
+      if (!result || !sheetProps.isOpen) return;
+      sheetProps.onClose();
+      onSave(result);
+      resetForm();
+    },
+  });
+  const { values } = form;
+  const result = parseWatering(values, delivery);
+  const hasError = form.submitCount > 0 && !result;
+  const timedMm = (result?.durationMinutes ?? 0) * (delivery?.netMmPerMinute ?? 0);
+  const canEnterTime = delivery?.netMmPerMinute || watering.durationMinutes;
+
+  function bindInput(name: "hours" | "minutes" | "mm") {
+    return {
+      label: t(`watering.${name}`),
+      value: values[name],
+      onChangeText: form.handleChange(name),
+      keyboardType: "decimal-pad",
+      selectTextOnFocus: true,
+      maxLength: 6,
+    } as const;
+  }
+
+  return (
+    <LogEntrySheet
+      {...sheetProps}
+      title={t(sheetProps.onDelete ? "watering.correctTitle" : "watering.title")}
+      date={values.date}
+      onDateChange={form.handleChange("date")}
+      onSubmit={form.handleSubmit}
+    >
+      <SegmentedControl
+        options={UNITS.filter((unit) => unit !== "time" || canEnterTime).map((unit) => ({
+          value: unit,
+          label: t(`watering.units.${unit}`),
+        }))}
+        value={values.unit}
+        onChange={form.handleChange("unit")}
+      />
+      {values.unit === "time" && (
+        <>
+          <View style={styles.timeInputs}>
+            {(["hours", "minutes"] as const).map((name) => (
+              <View key={name} style={styles.timeInput}>
+                <TextField {...bindInput(name)} />
+              </View>
+            ))}
+          </View>
+          {hasError && <Notice tone="danger" message={t("watering.invalidTime")} />}
+          {timedMm > 0 && (
+            <Notice tone="water" message={t("watering.timeHint", { depth: formatMm(timedMm) })} />
+          )}
+        </>
+      )}
+      {values.unit === "mm" && (
+        <TextField
+          {...bindInput("mm")}
+          hint={t("watering.mmHint")}
+          error={hasError ? t("invalidRange", { min: 1, max: MAX_WATERING_MM }) : undefined}
+        />
+      )}
+      {values.unit === "unknown" && <Notice tone="water" message={t("watering.unknownHint")} />}
+    </LogEntrySheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeInputs: { flexDirection: "row", gap: 12 },
+  timeInput: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import { playHaptic, useToast } from "@neerbhoomi/ui";
+import { randomUUID } from "expo-crypto";
+import { useTranslation } from "react-i18next";
+import type { LogEntry } from "../../services/irrigation/logEntries";
+import type { Rain, Watering } from "../../services/irrigation/types";
+import { useQueue } from "../queue/useQueue";
+
+/** Returns the changes to a field's log. Each goes through the offline queue. */
+export function useLogActions(fieldId: string) {
+  const { t } = useTranslation("irrigation");
+  const queue = useQueue();
+  const showToast = useToast();
+
+  function confirmChange(message: string, onUndo?: () => void) {
+    playHaptic("success");
+    showToast({ message, onUndo });
+  }
+
+  function deleteWatering(eventId: string) {
+    queue.enqueue("DELETE /fields/{fieldId}/irrigation-events/{eventId}", {
+      path: { fieldId, eventId },
+    });
+  }
+
+  function addWatering(watering: Watering, id: string = randomUUID()) {
+    queue.enqueue("POST /fields/{fieldId}/irrigation-events", {
+      path: { fieldId },
+      body: { ...watering, id },
+    });
+    confirmChange(t("toasts.wateringSaved"), () => deleteWatering(id));
+  }
+
+  function correctWatering({ id, request }: LogEntry, watering: Watering) {
+    const isCreation = request?.route === "POST /fields/{fieldId}/irrigation-events";
+    if (isCreation && request.status === "rejected") return addWatering(watering, id);
+    queue.enqueue("PUT /fields/{fieldId}/irrigation-events/{eventId}", {
+      path: { fieldId, eventId: id },
+      body: watering,
+    });
+    confirmChange(t("toasts.saved"));
+  }
+
+  function saveRain({ date, rainMm }: Rain) {
+    queue.enqueue("PUT /fields/{fieldId}/rain-corrections/{date}", {
+      path: { fieldId, date },
+      body: { rainMm },
+    });
+    confirmChange(t("toasts.saved"));
+  }
+
+  function deleteEntry({ id, kind, record }: LogEntry) {
+    if (kind === "watering") deleteWatering(id);
+    else
+      queue.enqueue("DELETE /fields/{fieldId}/rain-corrections/{date}", {
+        path: { fieldId, date: id },
+      });
+    confirmChange(t("toasts.deleted"), () =>
+      kind === "watering" ? addWatering(record) : saveRain(record),
+    );
+  }
+
+  function confirmNoWatering(isSinceSowing: boolean) {
+    queue.enqueue("PUT /fields/{fieldId}/log-confirmation", {
+      path: { fieldId },
+      body: { isSinceSowing },
+    });
+    confirmChange(t("toasts.saved"));
+  }
+
+  return { addWatering, correctWatering, saveRain, deleteEntry, confirmNoWatering };
+}

@@ -1,0 +1,122 @@
+import { EmptyState, Screen, Skeleton, TitleHeader } from "@neerbhoomi/ui";
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { FieldPicker } from "../../components/fields/FieldPicker";
+import { FieldSyncNotice } from "../../components/fields/FieldSyncNotice";
+import { PlanContent } from "../../components/irrigation/PlanContent";
+import { RejectionNotice } from "../../components/irrigation/RejectionNotice";
+import { IrrigationPicture } from "../../components/pictures/IrrigationPicture";
+import { QueryView } from "../../components/query/QueryView";
+import { useCropName } from "../../hooks/crops/useCropName";
+import { useSelectedField } from "../../hooks/fields/useSelectedField";
+import { usePlanQuery } from "../../hooks/irrigation/usePlanQuery";
+import { useWaterRequests } from "../../hooks/irrigation/useWaterRequests";
+import { useToday } from "../../hooks/useToday";
+import { countDaysBetween } from "../../services/calendarDates";
+import type { Field } from "../../services/fields/fieldOverlay";
+import { selectPlanView, type PlanView } from "../../services/irrigation/planView";
+
+export function IrrigationScreen() {
+  const { t } = useTranslation(["irrigation", "common"]);
+  const router = useRouter();
+  const { query, field } = useSelectedField();
+  if (field) return <FieldIrrigation field={field} refetchFields={query.refetch} />;
+
+  return (
+    <Screen header={<TitleHeader title={t("common:tabs.index")} />} onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<PlanSkeleton />}>
+        {() => (
+          <EmptyState
+            picture={<IrrigationPicture irrigationType="sprinkler" size={132} />}
+            title={t("empty.title")}
+            message={t("empty.message")}
+            action={{
+              label: t("empty.action"),
+              icon: "add",
+              onPress: () => router.push("/field/new"),
+            }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields: () => unknown }) {
+  const { t } = useTranslation(["irrigation", "common"]);
+  const today = useToday(field.timeZone);
+  const query = usePlanQuery(field);
+  const requests = useWaterRequests(field.id, query.dataUpdatedAt);
+  const plan = query.data;
+  const isOtherSeason = plan !== undefined && plan.seasonId !== field.activeSeason.id;
+  const view =
+    plan?.advice && !isOtherSeason
+      ? selectPlanView(plan.advice, plan.delivery, today, requests)
+      : null;
+  const isUnsynced = !field.isOnServer || (isOtherSeason && field.syncStatus === "pending");
+  const waitReason = plan?.advice ? "outdated" : "weather";
+
+  return (
+    <Screen
+      header={
+        <TitleHeader
+          title={t("common:tabs.index")}
+          subtitle={useSubtitle(field, view)}
+          trailing={<FieldPicker />}
+        />
+      }
+      onRefresh={() => Promise.all([refetchFields(), field.isOnServer && query.refetch()])}
+    >
+      <FieldSyncNotice field={field} />
+      <RejectionNotice fieldId={field.id} />
+      {isUnsynced ? (
+        <EmptyState
+          icon="cloud-upload"
+          tone="water"
+          title={t("waiting.sync.title")}
+          message={t("waiting.sync.message")}
+        />
+      ) : (
+        <QueryView query={query} skeleton={<PlanSkeleton />}>
+          {({ zones }) => {
+            if (view)
+              return <PlanContent key={field.id} field={field} view={view} depths={zones} />;
+            if (waitReason === "outdated" && query.isFetching) return <PlanSkeleton />;
+            return (
+              <EmptyState
+                icon={waitReason === "weather" ? "partly-sunny" : "time"}
+                tone="water"
+                title={t(`waiting.${waitReason}.title`)}
+                message={t(`waiting.${waitReason}.message`)}
+              />
+            );
+          }}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
+
+/** Returns "Wheat · day 58 · Full growth". A perennial has no day number. */
+function useSubtitle({ activeSeason }: Field, view: PlanView | null): string {
+  const { t } = useTranslation(["irrigation", "crops"]);
+  const cropName = useCropName()(activeSeason.cropCode);
+  if (!view) return cropName;
+  const dayNumber = countDaysBetween(activeSeason.sowingDate, view.day.date);
+  const hasDayNumber = dayNumber > 0 && view.advice.harvestDate !== null;
+  return [
+    cropName,
+    ...(hasDayNumber ? [t("dayNumber", { dayNumber })] : []),
+    t(`crops:stages.${view.day.stage}`),
+  ].join(" · ");
+}
+
+function PlanSkeleton() {
+  return (
+    <>
+      <Skeleton height={290} radius={24} />
+      <Skeleton width="70%" height={28} radius={14} />
+      <Skeleton height={280} radius={24} />
+    </>
+  );
+}

@@ -1,0 +1,140 @@
+import {
+  BackHeader,
+  Button,
+  Card,
+  playHaptic,
+  Screen,
+  SectionTitle,
+  SegmentedControl,
+  Skeleton,
+  Text,
+  TextField,
+  useToast,
+} from "@neerbhoomi/ui";
+import { useFormik } from "formik";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
+import { FieldRoute } from "../../components/fields/FieldRoute";
+import { DrumTimer } from "../../components/irrigation/DrumTimer";
+import { WeekdayPicker } from "../../components/irrigation/WeekdayPicker";
+import { QueryView } from "../../components/query/QueryView";
+import { usePlanQuery } from "../../hooks/irrigation/usePlanQuery";
+import { useWaterRequests } from "../../hooks/irrigation/useWaterRequests";
+import { useQueue } from "../../hooks/queue/useQueue";
+import { useGoBack } from "../../hooks/useGoBack";
+import type { Field } from "../../services/fields/fieldOverlay";
+import {
+  createSetupValues,
+  INPUT_RULES,
+  INPUTS_BY_METHOD,
+  listFlowMethods,
+  listInvalidInputs,
+  parseSetup,
+  type SetupInput,
+} from "../../services/irrigation/setupForm";
+import type { Setup } from "../../services/irrigation/types";
+
+const SETUP_ROUTE = "PUT /fields/{fieldId}/irrigation-setup";
+
+export function PumpSetupScreen() {
+  const { t } = useTranslation("irrigation");
+  return <FieldRoute title={t("setup.title")}>{(field) => <PumpSetup field={field} />}</FieldRoute>;
+}
+
+function SetupHeader({ field }: { field: Field }) {
+  const { t } = useTranslation("irrigation");
+  return <BackHeader title={t("setup.title")} subtitle={field.name} onBack={useGoBack()} />;
+}
+
+function PumpSetup({ field }: { field: Field }) {
+  const query = usePlanQuery(field);
+  const queuedSetup = useWaterRequests(field.id, query.dataUpdatedAt)
+    .filter((request) => request.route === SETUP_ROUTE)
+    .at(-1)?.body;
+  const setup = queuedSetup ?? query.data?.setup;
+  if (setup) return <SetupForm field={field} setup={setup} />;
+  return (
+    <Screen header={<SetupHeader field={field} />}>
+      <QueryView query={query} skeleton={<Skeleton height={360} radius={24} />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
+  const { t } = useTranslation(["irrigation", "common"]);
+  const queue = useQueue();
+  const showToast = useToast();
+  const goBack = useGoBack();
+  const isDrip = field.irrigationType === "drip";
+  const form = useFormik({
+    initialValues: createSetupValues(setup, isDrip),
+    validate: (values) =>
+      Object.fromEntries(
+        listInvalidInputs(values).map((name) => [name, t("invalidRange", INPUT_RULES[name])]),
+      ),
+    onSubmit: (values) => {
+      queue.enqueue(SETUP_ROUTE, { path: { fieldId: field.id }, body: parseSetup(values) });
+      playHaptic("success");
+      showToast({ message: t("toasts.saved") });
+      goBack();
+    },
+  });
+  const { method, canalWeekdays } = form.values;
+
+  function renderInput(name: SetupInput, hint?: string) {
+    return (
+      <TextField
+        key={name}
+        label={t(`setup.inputs.${name}`)}
+        hint={hint}
+        error={form.submitCount > 0 ? form.errors[name] : undefined}
+        value={form.values[name]}
+        onChangeText={form.handleChange(name)}
+        keyboardType="decimal-pad"
+        maxLength={7}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<SetupHeader field={field} />}
+      footer={<Button label={t("common:actions.save")} onPress={form.handleSubmit} />}
+    >
+      <SectionTitle>{t("setup.flowTitle")}</SectionTitle>
+      <Card style={styles.card}>
+        <SegmentedControl
+          options={listFlowMethods(isDrip).map((value) => ({
+            value,
+            label: t(`setup.methods.${value}.label`),
+          }))}
+          value={method}
+          onChange={form.handleChange("method")}
+        />
+        <Text variant="callout" color="textSecondary">
+          {t(`setup.methods.${method}.hint`)}
+        </Text>
+        {INPUTS_BY_METHOD[method].map((name) => renderInput(name))}
+        {method === "drum" && (
+          <DrumTimer onMeasure={(seconds) => form.setFieldValue("drumFillSeconds", `${seconds}`)} />
+        )}
+      </Card>
+      <SectionTitle>{t("setup.supplyTitle")}</SectionTitle>
+      <Card style={styles.card}>
+        {renderInput("powerHoursPerDay", t("setup.powerHint"))}
+        <WeekdayPicker
+          label={t("setup.canal")}
+          hint={t("setup.canalHint")}
+          value={canalWeekdays}
+          onChange={(weekdays) => form.setFieldValue("canalWeekdays", weekdays)}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: { gap: theme.spacing.gap },
+}));

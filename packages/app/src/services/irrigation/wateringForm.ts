@@ -1,0 +1,49 @@
+import { parseNumber } from "../../i18n/parseNumber";
+import type { AdviceDay, Delivery, Watering } from "./types";
+
+export const MAX_WATERING_MM = 500;
+const MAX_WATERING_MINUTES = 14 * 24 * 60;
+
+export interface WateringValues {
+  date: string;
+  unit: "time" | "mm" | "unknown";
+  hours: string;
+  minutes: string;
+  mm: string;
+}
+
+/** Returns what the farmer will most likely log on `day`: the advised amount, if there is one. */
+export function suggestWatering({ date, watering }: AdviceDay): Watering {
+  if (!watering) return { date };
+  return { date, durationMinutes: watering.dailyMinutes, mm: Math.ceil(watering.netMm) };
+}
+
+export function createWateringValues(watering: Watering, delivery?: Delivery): WateringValues {
+  const { date, mm, durationMinutes, fillsSoil } = watering;
+  const isTimed = durationMinutes || (!mm && delivery?.netMmPerMinute);
+  const measuredUnit = isTimed ? "time" : "mm";
+  return {
+    date,
+    unit: fillsSoil ? "unknown" : measuredUnit,
+    hours: durationMinutes ? String(Math.floor(durationMinutes / 60)) : "",
+    minutes: durationMinutes ? String(durationMinutes % 60) : "",
+    mm: mm ? String(mm) : "",
+  };
+}
+
+/** Returns null unless the amount is one that the server accepts. */
+export function parseWatering(values: WateringValues, delivery?: Delivery): Watering | null {
+  const { date, unit } = values;
+  if (unit === "unknown") return { date, fillsSoil: true };
+  if (unit === "mm") {
+    const mm = parseNumber(values.mm) ?? 0;
+    return mm >= 0.01 && mm <= MAX_WATERING_MM ? { date, mm } : null;
+  }
+  const hours = parseNumber(values.hours || "0");
+  const minutes = parseNumber(values.minutes || "0");
+  if (hours === null || minutes === null) return null;
+  const durationMinutes = Math.round(60 * hours + minutes);
+  const isTooDeep = durationMinutes * (delivery?.netMmPerMinute ?? 0) > MAX_WATERING_MM;
+  if (durationMinutes < 1 || durationMinutes > MAX_WATERING_MINUTES || isTooDeep) return null;
+  return { date, durationMinutes };
+}
