@@ -1,13 +1,13 @@
 """A sensor's readings beside the rain and waterings that should explain them."""
 
-from collections import Counter, defaultdict
+from collections import Counter
 from dataclasses import dataclass
 from datetime import date, timedelta
 
-from neerbhoomi.advice.balance_inputs import compute_fallen_rain
 from neerbhoomi.advice.field_state import FieldState, compute_first_date
 from neerbhoomi.advice.plan_types import Plan
 from neerbhoomi.advice.sensor_verdict import Wetness, get_full_moisture_pct, judge_sensor
+from neerbhoomi.advice.water_inputs import WaterInput, list_water_inputs
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.sensors.history import MoistureJump, SensorHistory
 from neerbhoomi.sensors.models import SensorDay, SensorReading, SetAsideReason
@@ -15,15 +15,6 @@ from neerbhoomi.sensors.readings import list_hourly_readings, list_measured_days
 
 RECENT_PERIOD = timedelta(days=7)
 MIN_CHART_PERIOD = timedelta(days=30)
-# The weather model can miss most of a local shower, so even a little rain explains a jump.
-MIN_EXPLAINING_RAIN_MM = 2
-
-
-@dataclass(frozen=True)
-class WaterInput:
-    date: date
-    rain_mm: float
-    irrigation_mm: float
 
 
 @dataclass(frozen=True)
@@ -41,24 +32,6 @@ class SensorReport:
     water_inputs: list[WaterInput]
     set_aside: list[SetAsideCount]
     unexplained_jump: MoistureJump | None
-
-
-def list_water_inputs(state: FieldState) -> list[WaterInput]:
-    """Return the dates up to now on which rain fell or a watering was logged, in order."""
-    rain_mm_by_date = (
-        {day.date: day.rain_mm or 0 for day in state.weather.days.values()}
-        | dict(state.log.rain_mm_by_date)
-        | {state.today: compute_fallen_rain(state)}
-    )
-    irrigation_mm_by_date: dict[date, float] = defaultdict(float)
-    for watering in state.log.waterings:
-        irrigation_mm_by_date[watering.date] += watering.mm
-    inputs = [
-        WaterInput(day, rain_mm_by_date.get(day, 0), irrigation_mm_by_date[day])
-        for day in sorted(rain_mm_by_date.keys() | irrigation_mm_by_date.keys())
-        if day <= state.today
-    ]
-    return [item for item in inputs if item.rain_mm >= MIN_EXPLAINING_RAIN_MM or item.irrigation_mm]
 
 
 def count_recent_set_aside(sensor: SensorHistory, today: date) -> list[SetAsideCount]:

@@ -1,0 +1,196 @@
+"""A diagnosis as typed data. Each enum value names a message of catalogs/insight_*.yaml."""
+
+import datetime as dt
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+from enum import StrEnum
+from typing import NamedTuple
+
+from neerbhoomi.knowledge_base.models.problems import IndexSignal
+from neerbhoomi.satellite.indices import IndexName
+from neerbhoomi.satellite.regions import FieldRegion
+
+
+class Diagnosis(StrEnum):
+    """Most urgent first."""
+
+    WATER_STRESS = "water_stress"
+    WATERLOGGING = "waterlogging"
+    UNEVEN_WATERING = "uneven_watering"
+    NEEDS_SCOUTING = "needs_scouting"
+    NITROGEN_SHORTAGE = "nitrogen_shortage"
+    POOR_EMERGENCE = "poor_emergence"
+    WEAK_EVERY_SEASON = "weak_every_season"
+    HARVEST = "harvest"
+    RIPENING = "ripening"
+    EARLY_GROWTH = "early_growth"
+    HEALTHY = "healthy"
+    NOT_SOWN = "not_sown"
+    NOT_ENOUGH_EVIDENCE = "not_enough_evidence"
+
+
+class InsightConfidence(StrEnum):
+    HIGH = "high"
+    MEDIUM = "medium"
+    LOW = "low"
+
+
+class EvidenceSource(StrEnum):
+    SATELLITE = "satellite"
+    EARLIER_IMAGES = "earlier_images"
+    SENSOR = "sensor"
+    # The weather and the irrigation log.
+    BALANCE = "balance"
+    CALENDAR = "calendar"
+
+
+class EvidenceKind(StrEnum):
+    """A value starts with its EvidenceSource."""
+
+    THIN_PATCH = "satellite.thin_patch"
+    THIN_FIELD = "satellite.thin_field"
+    DRY_PATCH = "satellite.dry_patch"
+    DRY_FIELD = "satellite.dry_field"
+    WET_PATCH = "satellite.wet_patch"
+    PALE_LEAVES = "satellite.pale_leaves"
+    NORMAL_LEAF_WATER = "satellite.normal_leaf_water"
+    NORMAL_NITROGEN = "satellite.normal_nitrogen"
+    EVEN_CANOPY = "satellite.even_canopy"
+    YOUNG_CANOPY = "satellite.young_canopy"
+    FADING_CANOPY = "satellite.fading_canopy"
+    GREEN_CANOPY = "satellite.green_canopy"
+    PARTLY_CLOUDED = "satellite.partly_clouded"
+    OLD_IMAGE = "satellite.old_image"
+    NO_IMAGE = "satellite.no_image"
+    UNCONFIRMED_DROP = "satellite.unconfirmed_drop"
+    DECLINE = "earlier_images.decline"
+    REPEATED = "earlier_images.repeated"
+    WEAK_LAST_SEASON = "earlier_images.weak_last_season"
+    WEAK_PAST_SEASONS = "earlier_images.weak_past_seasons"
+    SENSOR_DRY = "sensor.dry"
+    SENSOR_MOIST = "sensor.moist"
+    SENSOR_SATURATED = "sensor.saturated"
+    SENSOR_SET_ASIDE = "sensor.set_aside"
+    SOIL_LOW = "balance.soil_low"
+    SOIL_WAS_LOW = "balance.soil_was_low"
+    SOIL_MOIST = "balance.soil_moist"
+    SOIL_WAS_MOIST = "balance.soil_was_moist"
+    PADDY_DRAINED = "balance.paddy_drained"
+    WATERED_BEFORE = "balance.watered_before"
+    WATERED_SINCE = "balance.watered_since"
+    EXCESS_WATER = "balance.excess_water"
+    CROP_AGE = "calendar.crop_age"
+    SOWING_DATE = "calendar.sowing_date"
+    HARVEST_DATE = "calendar.harvest_date"
+
+    @property
+    def source(self) -> EvidenceSource:
+        return EvidenceSource(self.partition(".")[0])
+
+
+class EvidenceStance(StrEnum):
+    SUPPORTS = "supports"
+    DISAGREES = "disagrees"
+    CONTEXT = "context"
+
+
+class Amount(StrEnum):
+    """The placeholders that a number can fill."""
+
+    DEPTH_MM = "depth"
+    PERCENTAGE = "percentage"
+    MINUTES = "duration"
+    LITRES = "litres"
+    KILOGRAMS = "weight"
+    HECTARES = "area"
+    DAYS = "days"
+    COUNT = "count"
+
+
+class IndexFigure(NamedTuple):
+    name: IndexName
+    value: float
+    # In the rest of the field. None where value describes the whole field.
+    reference: float | None
+
+
+@dataclass(frozen=True)
+class Evidence:
+    kind: EvidenceKind
+    date: dt.date | None = None
+    amounts: Mapping[Amount, float] = field(default_factory=dict)
+    figures: tuple[IndexFigure, ...] = ()
+    stance: EvidenceStance = EvidenceStance.SUPPORTS
+
+
+class ActionKind(StrEnum):
+    """Only the values that start with "plan" say when or how much to water."""
+
+    GIVE_WATER = "plan.give_water"
+    RUN_PUMP = "plan.run_pump"
+    START_AT_PATCH = "plan.start_at_patch"
+    WAIT = "plan.wait"
+    WAIT_UNTIL = "plan.wait_until"
+    WAIT_FOR_RAIN = "plan.wait_for_rain"
+    WAIT_FOR_CANAL = "plan.wait_for_canal"
+    FEEL_SOIL_FIRST = "plan.feel_soil_first"
+    TELL_LAST_WATERING = "plan.tell_last_watering"
+    SAVE_MOISTURE = "plan.save_moisture"
+    STOP_WATERING = "plan.stop_watering"
+    LOG_WATERING = "check.log_watering"
+    FEEL_SOIL = "check.feel_soil"
+    CHECK_RECOVERY = "check.recovery"
+    CHECK_CHANNEL = "check.channel"
+    CHECK_DRIPPERS = "check.drippers"
+    CHECK_SPRINKLERS = "check.sprinklers"
+    CHECK_ROOTS = "check.roots"
+    CHECK_OLD_LEAVES = "check.old_leaves"
+    CHECK_NODULES = "check.nodules"
+    CHECK_GROUND = "check.ground"
+    CHECK_SEASON = "check.season"
+    CHECK_RIPENESS = "check.ripeness"
+    CHECK_SENSOR = "check.sensor"
+    COUNT_PLANTS = "check.count_plants"
+    SCOUT = "check.scout"
+    LOOK_FOR_PROBLEMS = "check.problems"
+    WALK = "check.walk"
+    DRAIN = "remedy.drain"
+    CLEAR_DRAINS = "remedy.clear_drains"
+    HOLD_FERTILIZER = "remedy.hold_fertilizer"
+    HOLD_SPRAY = "remedy.hold_spray"
+    APPLY_UREA = "remedy.apply_urea"
+    DELAY_UREA = "remedy.delay_urea"
+    SKIP_UREA = "remedy.skip_urea"
+    TEST_SOIL = "remedy.test_soil"
+    FILL_GAPS = "remedy.fill_gaps"
+    WEED = "remedy.weed"
+    EXTEND_SEASON = "remedy.extend_season"
+    START_SEASON = "remedy.start_season"
+    PREPARE_FIELD = "remedy.prepare_field"
+
+
+@dataclass(frozen=True)
+class Action:
+    kind: ActionKind
+    date: dt.date | None = None
+    amounts: Mapping[Amount, float] = field(default_factory=dict)
+    # Of the knowledge base.
+    problem_codes: tuple[str, ...] = ()
+
+
+@dataclass(frozen=True)
+class Finding:
+    diagnosis: Diagnosis
+    confidence: InsightConfidence
+    region: FieldRegion
+    # Empty for the whole field.
+    zone_ids: tuple[int, ...]
+    area_ha: float
+    evidence: tuple[Evidence, ...]
+    # False for water stress or waterlogging that today's soil does not confirm.
+    is_current: bool = True
+    index_signals: frozenset[IndexSignal] = frozenset()
+    actions: tuple[Action, ...] = ()
+
+    def list_evidence(self, stance: EvidenceStance) -> list[Evidence]:
+        return [item for item in self.evidence if item.stance is stance]

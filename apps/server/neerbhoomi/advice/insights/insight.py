@@ -1,0 +1,50 @@
+"""A field's plain-language reading. It is computed on each read, so it never lags its evidence."""
+
+from dataclasses import dataclass
+from uuid import UUID, uuid5
+
+from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.advice.insights.diagnosis import diagnose_field
+from neerbhoomi.advice.insights.findings import Diagnosis, InsightConfidence
+from neerbhoomi.advice.insights.past_seasons import load_past_peaks
+from neerbhoomi.advice.insights.wording import WordedFinding, word_finding
+from neerbhoomi.advice.plan_types import Plan
+from neerbhoomi.localization import Language, Preferences, translate
+
+
+@dataclass(frozen=True)
+class Insight:
+    """diagnosis, confidence, title, summary and actions are those of the first finding."""
+
+    # Changes whenever title or summary does.
+    id: UUID
+    scene_id: UUID | None
+    language: Language
+    diagnosis: Diagnosis
+    confidence: InsightConfidence
+    title: str
+    summary: str
+    actions: list[str]
+    findings: list[WordedFinding]
+    disclaimer: str
+
+
+def build_insight(state: FieldState, plan: Plan | None, preferences: Preferences) -> Insight:
+    findings = [
+        word_finding(preferences, finding)
+        for finding in diagnose_field(state, plan, load_past_peaks(state.season))
+    ]
+    first = findings[0]
+    scene = state.scenes.latest_trusted_scene
+    return Insight(
+        id=uuid5(state.season.id, f"{first.title}\n{first.summary}"),
+        scene_id=scene.id if scene else None,
+        language=preferences.language,
+        diagnosis=first.finding.diagnosis,
+        confidence=first.finding.confidence,
+        title=first.title,
+        summary=first.summary,
+        actions=first.actions,
+        findings=findings,
+        disclaimer=translate(preferences.language, "dialogue.disclaimer"),
+    )

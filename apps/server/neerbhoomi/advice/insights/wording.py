@@ -1,0 +1,151 @@
+"""Findings as text from the catalogs, in the farmer's language and units."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from datetime import date
+
+from neerbhoomi.advice.insights.findings import (
+    Action,
+    Amount,
+    Diagnosis,
+    Evidence,
+    EvidenceSource,
+    EvidenceStance,
+    Finding,
+    IndexFigure,
+)
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.localization import Language, Preferences, translate
+from neerbhoomi.localization.formatting import (
+    format_area,
+    format_date,
+    format_duration,
+    format_list,
+    format_number,
+    format_quantity,
+)
+from neerbhoomi.satellite.regions import format_region, format_region_locative
+
+SUMMARY_SENTENCE_COUNT = 3
+# The app shows smaller amounts with one decimal.
+MIN_WHOLE_AMOUNT = 10
+
+
+@dataclass(frozen=True)
+class WordedEvidence:
+    source: EvidenceSource
+    stance: EvidenceStance
+    date: date | None
+    text: str
+    # The index values behind text.
+    figures: list[str]
+
+
+@dataclass(frozen=True)
+class WordedFinding:
+    finding: Finding
+    title: str
+    location: str
+    summary: str
+    evidence: list[WordedEvidence]
+    actions: list[str]
+
+
+def capitalize_first(text: str) -> str:
+    return text[:1].upper() + text[1:]
+
+
+def format_amount(preferences: Preferences, amount: Amount, value: float) -> str:
+    language = preferences.language
+    fraction_digits = 1 if value < MIN_WHOLE_AMOUNT else 0
+    match amount:
+        case Amount.DEPTH_MM:
+            return format_quantity(language, value, "millimetre", fraction_digits)
+        case Amount.KILOGRAMS:
+            return format_quantity(language, value, "kilogram", fraction_digits)
+        case Amount.PERCENTAGE:
+            return format_quantity(language, value, "percent")
+        case Amount.LITRES:
+            return format_quantity(language, float(f"{value:.3g}"), "litre")
+        case Amount.DAYS:
+            return format_quantity(language, value, "day")
+        case Amount.MINUTES:
+            return format_duration(language, value)
+        case Amount.HECTARES:
+            return format_area(preferences, value)
+        case Amount.COUNT:
+            return format_number(value)
+
+
+def format_parameters(
+    preferences: Preferences, day: date | None, amounts: Mapping[Amount, float]
+) -> dict[str, str]:
+    parameters = {
+        amount.value: format_amount(preferences, amount, value) for amount, value in amounts.items()
+    }
+    return parameters | ({"date": format_date(preferences.language, day)} if day else {})
+
+
+def word_sentence(language: Language, key: str, parameters: Mapping[str, str]) -> str:
+    return capitalize_first(translate(language, key, plural_count=0, **parameters))
+
+
+def word_figure(language: Language, figure: IndexFigure) -> str:
+    text = f"{figure.name.upper()} {figure.value:.2f}"
+    if figure.reference is None:
+        return text
+    reference = f"{figure.reference:.2f}"
+    return translate(language, "insight_evidence.comparison", figure=text, reference=reference)
+
+
+def word_evidence(preferences: Preferences, evidence: Evidence) -> WordedEvidence:
+    language, source = preferences.language, evidence.kind.source
+    parameters = format_parameters(preferences, evidence.date, evidence.amounts)
+    return WordedEvidence(
+        source=source,
+        stance=evidence.stance,
+        date=evidence.date if source in (EvidenceSource.SATELLITE, EvidenceSource.SENSOR) else None,
+        text=word_sentence(language, f"insight_evidence.{evidence.kind}", parameters),
+        figures=[word_figure(language, figure) for figure in evidence.figures],
+    )
+
+
+def word_action(preferences: Preferences, action: Action, where: str) -> str:
+    language = preferences.language
+    parameters = format_parameters(preferences, action.date, action.amounts) | {"where": where}
+    if action.problem_codes:
+        problems = load_knowledge_base().problems
+        names = [problems[code].name.get_text(language) for code in action.problem_codes]
+        parameters["problems"] = format_list(language, names)
+    return word_sentence(language, f"insight_actions.{action.kind}", parameters)
+
+
+def select_summary_evidence(finding: Finding) -> list[Evidence]:
+    """Return the main reasons, and always what speaks against them or limits them."""
+    supporting = finding.list_evidence(EvidenceStance.SUPPORTS)
+    disagreeing = finding.list_evidence(EvidenceStance.DISAGREES)
+    context = finding.list_evidence(EvidenceStance.CONTEXT)
+    if finding.diagnosis is Diagnosis.NOT_ENOUGH_EVIDENCE:
+        return [*context[: SUMMARY_SENTENCE_COUNT - len(disagreeing)], *disagreeing]
+    reservations = disagreeing or context[:1]
+    return [*supporting[: SUMMARY_SENTENCE_COUNT - len(reservations)], *reservations]
+
+
+def word_finding(preferences: Preferences, finding: Finding) -> WordedFinding:
+    language = preferences.language
+    names = {
+        "region": format_region(language, finding.region),
+        "where": format_region_locative(language, finding.region),
+        "area": format_area(preferences, finding.area_ha),
+    }
+    tense = "current" if finding.is_current else "past"
+    return WordedFinding(
+        finding=finding,
+        title=word_sentence(language, f"insight_titles.{tense}.{finding.diagnosis}", names),
+        location=word_sentence(language, "insight_titles.location", names),
+        summary=" ".join(
+            word_evidence(preferences, item).text for item in select_summary_evidence(finding)
+        ),
+        evidence=[word_evidence(preferences, item) for item in finding.evidence],
+        actions=[word_action(preferences, action, names["where"]) for action in finding.actions],
+    )

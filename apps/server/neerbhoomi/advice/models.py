@@ -1,0 +1,24 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from neerbhoomi.database import Base
+from neerbhoomi.localization import Language
+
+
+class InsightRewording(Base):
+    """The language model's version of a field's current summary, and the state of that job."""
+
+    __tablename__ = "insight_rewordings"
+
+    field_id: Mapped[UUID] = mapped_column(
+        ForeignKey("fields.id", ondelete="CASCADE"), primary_key=True
+    )
+    insight_id: Mapped[UUID]
+    language: Mapped[Language]
+    catalog_summary: Mapped[str]
+    # None until the model has answered, and when its answer was rejected.
+    summary: Mapped[str | None]
+    requested_at: Mapped[datetime]

@@ -1,0 +1,167 @@
+plan:
+  give_water:
+    en: "Give {depth} of water today. Pump about {litres}."
+    hi: "आज {depth} पानी दें। लगभग {litres} पंप करना होगा।"
+    ta: "இன்று {depth} நீர் பாய்ச்சுங்கள். சுமார் {litres} இறைக்க வேண்டும்."
+  run_pump:
+    en: "Run the pump for {duration} today."
+    hi: "आज पंप {duration} चलाएँ।"
+    ta: "இன்று மோட்டாரை {duration} ஓட்டுங்கள்."
+  start_at_patch:
+    en: "Start watering {where}."
+    hi: "सबसे पहले {where} पानी दें।"
+    ta: "முதலில் {where} நீர் பாய்ச்சுங்கள்."
+  wait:
+    en: "The field needs no more water today."
+    hi: "आज खेत को और पानी नहीं चाहिए।"
+    ta: "இன்று வயலுக்கு மேலும் நீர் தேவையில்லை."
+  wait_until:
+    en: "Wait until {date} for the next watering."
+    hi: "अगली सिंचाई के लिए {date} तक रुकें।"
+    ta: "அடுத்த பாசனத்துக்கு {date} வரை காத்திருங்கள்."
+  wait_for_rain:
+    en: "Wait for the rain: {depth} is expected on {date}."
+    hi: "बारिश का इंतज़ार करें: {date} को {depth} का अनुमान है।"
+    ta: "மழைக்குக் காத்திருங்கள்: {date} அன்று {depth} பெய்யலாம்."
+  wait_for_canal:
+    en: "Water on your next canal turn."
+    hi: "नहर की अगली बारी पर पानी दें।"
+    ta: "அடுத்த வாய்க்கால் முறையில் நீர் பாய்ச்சுங்கள்."
+  feel_soil_first:
+    en: "Feel the soil one hand deep before you skip this watering. Heavy soil can read wet while the crop is thirsty."
+    hi: "सिंचाई टालने से पहले एक बित्ता गहरी मिट्टी हाथ से जाँचें। भारी मिट्टी गीली दिखकर भी फसल को प्यासा रख सकती है।"
+    ta: "பாசனத்தைத் தவிர்க்கும் முன் ஒரு சாண் ஆழ மண்ணைக் கையால் சோதியுங்கள். களிமண் ஈரம் காட்டினாலும் பயிருக்கு நீர் போதாமல் இருக்கலாம்."
+  tell_last_watering:
+    en: "Enter your last watering on the Irrigation tab."
+    hi: "सिंचाई टैब में बताएँ कि पिछली बार पानी कब दिया।"
+    ta: "கடைசியாக நீர் பாய்ச்சிய நாளைப் பாசனம் பக்கத்தில் பதிவு செய்யுங்கள்."
+  save_moisture:
+    en: "Save the moisture that is left: remove weeds and cover the soil with straw."
+    hi: "बची नमी बचाएँ: खरपतवार निकालें और मिट्टी को पुआल से ढकें।"
+    ta: "மீதமுள்ள ஈரத்தைக் காக்கக் களை எடுத்து, மண்ணை வைக்கோலால் மூடுங்கள்."
+  stop_watering:
+    en: "Stop watering, so that the crop can dry for harvest."
+    hi: "पानी देना बंद करें, ताकि फसल कटाई के लिए सूख सके।"
+    ta: "அறுவடைக்குப் பயிர் காய, பாசனத்தை நிறுத்துங்கள்."
+check:
+  log_watering:
+    en: "If you have watered already, log it on the Irrigation tab."
+    hi: "अगर पानी दे चुके हैं, तो सिंचाई टैब में दर्ज करें।"
+    ta: "ஏற்கனவே நீர் பாய்ச்சியிருந்தால், பாசனம் பக்கத்தில் பதிவு செய்யுங்கள்."
+  feel_soil:
+    en: "Dig one hand deep {where} and squeeze the soil, to see whether it is really dry."
+    hi: "{where} एक बित्ता खोदें और मिट्टी मुट्ठी में दबाकर देखें कि वह सच में सूखी है या नहीं।"
+    ta: "{where} ஒரு சாண் தோண்டி, மண்ணைப் பிடித்துப் பார்த்து உண்மையில் காய்ந்துள்ளதா என்று அறியுங்கள்."
+  recovery:
+    en: "See whether the plants {where} have recovered."
+    hi: "देखें कि {where} पौधे संभल गए हैं या नहीं।"
+    ta: "{where} செடிகள் தேறிவிட்டனவா என்று பாருங்கள்."
+  channel:
+    en: "Check the channel to that part for a blockage or leak, and see whether the ground is higher there."
+    hi: "उस हिस्से की नाली में रुकावट या रिसाव देखें, और यह भी कि वहाँ ज़मीन ऊँची तो नहीं।"
+    ta: "அந்தப் பகுதி வாய்க்காலில் அடைப்போ கசிவோ உள்ளதா, நிலம் மேடாக உள்ளதா என்று பாருங்கள்."
+  drippers:
+    en: "Look for blocked drippers {where}. Flush those lines and clean the filter."
+    hi: "{where} बंद ड्रिपर देखें। उन लाइनों और फ़िल्टर को साफ़ करें।"
+    ta: "{where} சொட்டுவான் அடைப்பைப் பாருங்கள். அந்தக் குழாய்களையும் வடிகட்டியையும் சுத்தம் செய்யுங்கள்."
+  sprinklers:
+    en: "Check the sprinklers {where} for blocked nozzles or low pressure."
+    hi: "{where} फव्वारों के नोज़ल और दबाव जाँचें।"
+    ta: "{where} தெளிப்பான்களில் அடைப்போ அழுத்தக் குறைவோ உள்ளதா என்று பாருங்கள்."
+  roots:
+    en: "Dig beside a few plants {where}. Look for rotten roots, grubs or termites."
+    hi: "{where} कुछ पौधों के पास खोदें। सड़ी जड़, सफ़ेद लट या दीमक देखें।"
+    ta: "{where} சில செடிகளின் அருகே தோண்டி, வேர் அழுகல், வேர்ப்புழு, கரையான் உள்ளதா என்று பாருங்கள்."
+  old_leaves:
+    en: "Look at the oldest leaves {where}. Even yellowing points to nitrogen; spots or stripes do not."
+    hi: "{where} सबसे पुरानी पत्तियाँ देखें। एक-सा पीलापन नाइट्रोजन की कमी है; धब्बे या धारियाँ नहीं।"
+    ta: "{where} அடி இலைகளைப் பாருங்கள். சீரான மஞ்சள் நிறம் தழைச்சத்துக் குறைவைக் காட்டும்; புள்ளிகளும் கோடுகளும் அல்ல."
+  nodules:
+    en: "Do not add urea: this crop makes its own nitrogen. Dig up a plant {where} and see whether its root nodules are pink inside."
+    hi: "यूरिया न डालें: यह फसल अपनी नाइट्रोजन खुद बनाती है। {where} एक पौधा उखाड़कर देखें कि जड़ की गाँठें अंदर से गुलाबी हैं या नहीं।"
+    ta: "யூரியா இட வேண்டாம்: இந்தப் பயிர் தானே தழைச்சத்தை உருவாக்கும். {where} ஒரு செடியைப் பிடுங்கி, வேர் முடிச்சின் உள்ளே இளஞ்சிவப்பாக உள்ளதா என்று பாருங்கள்."
+  ground:
+    en: "Look {where} for a white salt crust, hard or stony soil, or shade from trees."
+    hi: "{where} सफ़ेद नमक की परत, कड़ी या पथरीली मिट्टी, या पेड़ों की छाया देखें।"
+    ta: "{where} உப்புப் படிவு, இறுகிய அல்லது கல் மண், மர நிழல் உள்ளதா என்று பாருங்கள்."
+  season:
+    en: "Check the crop and sowing date in the app. If you have harvested, start a new season."
+    hi: "ऐप में फसल और बुवाई की तारीख जाँचें। कटाई हो चुकी हो तो नया सीज़न शुरू करें।"
+    ta: "செயலியில் பயிரையும் விதைத்த தேதியையும் சரிபாருங்கள். அறுவடை முடிந்திருந்தால் புதிய பருவம் தொடங்குங்கள்."
+  ripeness:
+    en: "Check a few plants for ripeness, and plan the harvest for dry days."
+    hi: "कुछ पौधे देखकर जाँचें कि फसल कितनी पकी है, और कटाई सूखे दिनों में रखें।"
+    ta: "சில செடிகளில் முதிர்ச்சியைப் பார்த்து, மழையில்லாத நாட்களில் அறுவடையைத் திட்டமிடுங்கள்."
+  sensor:
+    en: "Check that your sensor is clean and firmly in the soil."
+    hi: "देखें कि सेंसर साफ़ है और मिट्टी में ठीक से गड़ा है।"
+    ta: "சென்சார் சுத்தமாகவும் மண்ணில் உறுதியாகவும் உள்ளதா என்று பாருங்கள்."
+  count_plants:
+    en: "Walk a few rows {where}. In the gaps, look for a hard crust, rotten seed or cut seedlings."
+    hi: "{where} कुछ कतारें देखें। खाली जगहों में कड़ी पपड़ी, सड़ा बीज या कटे पौधे ढूँढें।"
+    ta: "{where} சில வரிசைகளைப் பாருங்கள். காலி இடங்களில் மண் இறுக்கம், அழுகிய விதை, வெட்டுண்ட நாற்று உள்ளதா என்று கவனியுங்கள்."
+  scout:
+    en: "Look at 10 plants {where}, also under the leaves and at the stem base."
+    hi: "{where} 10 पौधे देखें, पत्तियों के नीचे और तने की जड़ के पास भी।"
+    ta: "{where} 10 செடிகளை, இலையின் அடியிலும் தண்டின் அடியிலும் பாருங்கள்."
+  problems:
+    en: "Look at 10 plants {where}, also under the leaves. Check first for {problems}."
+    hi: "{where} 10 पौधे देखें, पत्तियों के नीचे भी। पहले इन्हें ढूँढें: {problems}।"
+    ta: "{where} 10 செடிகளை, இலையின் அடியிலும் பாருங்கள். முதலில் கவனிக்க வேண்டியவை: {problems}."
+  walk:
+    en: "Walk the field this week and look for wilting, yellowing or pests."
+    hi: "इस हफ़्ते खेत में घूमकर मुरझाना, पीलापन या कीट देखें।"
+    ta: "இந்த வாரம் வயலைச் சுற்றி வாடல், மஞ்சள் நிறம், பூச்சி உள்ளதா என்று பாருங்கள்."
+remedy:
+  drain:
+    en: "If water stands {where}, cut a drain and let it out today."
+    hi: "{where} पानी खड़ा हो तो आज ही नाली काटकर निकाल दें।"
+    ta: "{where} நீர் தேங்கியிருந்தால், இன்றே வடிகால் வெட்டி வெளியேற்றுங்கள்."
+  clear_drains:
+    en: "Clear the drains {where} before the next heavy rain."
+    hi: "अगली तेज़ बारिश से पहले {where} निकास नालियाँ साफ़ करें।"
+    ta: "அடுத்த கனமழைக்கு முன் {where} வடிகால்களைச் சுத்தம் செய்யுங்கள்."
+  hold_fertilizer:
+    en: "Add no fertilizer until the soil has drained."
+    hi: "पानी निकलने तक खाद न डालें।"
+    ta: "நீர் வடியும் வரை உரம் இட வேண்டாம்."
+  hold_spray:
+    en: "Do not spray until you know the cause. Tell the assistant what you see."
+    hi: "वजह जाने बिना छिड़काव न करें। जो दिखे, सहायक को बताएँ।"
+    ta: "காரணம் தெரியாமல் மருந்து தெளிக்க வேண்டாம். பார்த்ததை உதவியிடம் சொல்லுங்கள்."
+  apply_urea:
+    en: "Only if they are evenly yellow, spread {weight} of urea over that area ({area}), on moist soil."
+    hi: "एक-सा पीलापन हो तभी उस {area} में {weight} यूरिया नम मिट्टी पर डालें।"
+    ta: "சீராக மஞ்சளாக இருந்தால் மட்டும், அந்த {area} பரப்பில் {weight} யூரியாவை ஈர மண்ணில் இடுங்கள்."
+  delay_urea:
+    en: "Add no urea before the heavy rain of {date}, which would wash it away."
+    hi: "{date} की तेज़ बारिश से पहले यूरिया न डालें, वह बह जाएगा।"
+    ta: "{date} கனமழைக்கு முன் யூரியா இட வேண்டாம், அது அடித்துச் செல்லப்படும்."
+  skip_urea:
+    en: "It is too late in the season for more urea to pay."
+    hi: "अब इस सीज़न में और यूरिया डालने से फ़ायदा नहीं होगा।"
+    ta: "இந்தப் பருவத்தில் இனி யூரியா இடுவதால் பலன் இல்லை."
+  test_soil:
+    en: "Take a soil sample {where} and have it tested before you next buy fertilizer."
+    hi: "अगली बार खाद खरीदने से पहले {where} मिट्टी का नमूना लेकर जाँच कराएँ।"
+    ta: "அடுத்து உரம் வாங்கும் முன் {where} மண் மாதிரி எடுத்துப் பரிசோதியுங்கள்."
+  fill_gaps:
+    en: "Fill the gaps with seed or seedlings this week."
+    hi: "इसी हफ़्ते खाली जगहों में बीज या पौध लगाएँ।"
+    ta: "இந்த வாரமே காலி இடங்களில் விதையோ நாற்றோ நடுங்கள்."
+  weed:
+    en: "Keep weeds down until the crop covers the soil."
+    hi: "जब तक फसल ज़मीन न ढक ले, खरपतवार निकालते रहें।"
+    ta: "பயிர் மண்ணை மூடும் வரை களை எடுத்து வாருங்கள்."
+  extend_season:
+    en: "If it is far from ripe, edit the field and lengthen the crop duration, so that water advice goes on."
+    hi: "पकने में अभी देर हो तो खेत की जानकारी में फसल की अवधि बढ़ाएँ, ताकि सिंचाई की सलाह मिलती रहे।"
+    ta: "முற்ற இன்னும் நாளாகும் என்றால், பாசன ஆலோசனை தொடர வயல் விவரத்தில் பயிர்க் காலத்தை நீட்டுங்கள்."
+  start_season:
+    en: "After the harvest, tap Change crop to start the next season."
+    hi: "कटाई के बाद ‘फसल बदलें’ दबाकर अगला सीज़न शुरू करें।"
+    ta: "அறுவடைக்குப் பின் ‘பயிரை மாற்று’ தொட்டு அடுத்த பருவத்தைத் தொடங்குங்கள்."
+  prepare_field:
+    en: "Level the field and repair its bunds before sowing."
+    hi: "बुवाई से पहले खेत समतल करें और मेड़ें ठीक करें।"
+    ta: "விதைக்கும் முன் வயலைச் சமப்படுத்தி வரப்புகளைச் சீராக்குங்கள்."

@@ -1,0 +1,35 @@
+from uuid import UUID
+
+from neerbhoomi.advice.insights import Insight
+from neerbhoomi.advice.insights.rewording import (
+    complete_rewording,
+    find_reworded_summary,
+    register_rewording,
+)
+from neerbhoomi.database import db
+from neerbhoomi.runtime import get_providers
+from neerbhoomi.task_queue import celery_app
+
+# When the model cannot keep up, its jobs are dropped, so that weather and alerts do not wait.
+EXPIRY_SECONDS = 60
+
+
+@celery_app.task(expires=EXPIRY_SECONDS)
+def reword_insight(field_id: UUID) -> None:
+    if model := get_providers().language_model:
+        complete_rewording(field_id, model)
+        db.session.commit()
+
+
+def request_reworded_summary(field_id: UUID, insight: Insight) -> str | None:
+    """Return the model's summary of insight if it is ready; otherwise commit and enqueue it."""
+    if get_providers().language_model is None:
+        return None
+    summary = find_reworded_summary(field_id, insight)
+    if summary is None and register_rewording(field_id, insight):
+        db.session.commit()
+        reword_insight.delay(field_id)
+    return summary
+
+
+SCHEDULE: dict[str, object] = {}
