@@ -1,0 +1,69 @@
+import type { Schemas } from "@neerbhoomi/api";
+import { Badge, Icon, Text, Touchable, type IconName } from "@neerbhoomi/ui";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { ActionList } from "./ActionList";
+import { EvidenceSheet } from "./EvidenceSheet";
+
+const CONFIDENCE_ICONS: Record<Schemas["InsightConfidence"], IconName> = {
+  high: "checkmark-done",
+  medium: "checkmark",
+  low: "help",
+};
+/** These claim nothing about the crop, so they have no confidence to show. */
+const UNRATED_DIAGNOSES: readonly Schemas["Diagnosis"][] = ["not_sown", "not_enough_evidence"];
+
+interface FindingDetailsProps {
+  finding: Schemas["InsightFinding"];
+  /** Shown between the summary and the actions. */
+  children?: ReactNode;
+}
+
+export function FindingDetails({ finding, children }: FindingDetailsProps) {
+  const { t } = useTranslation("insights");
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { confidence, diagnosis, evidence } = finding;
+  return (
+    <>
+      {evidence.some(({ stance }) => stance === "disagrees") && (
+        <Badge label={t("disagreement")} icon="warning" tone="warning" />
+      )}
+      <Text color="textSecondary">{finding.summary}</Text>
+      {children}
+      <ActionList actions={finding.actions} />
+      {!UNRATED_DIAGNOSES.includes(diagnosis) && (
+        <Touchable onPress={() => setIsSheetOpen(true)} style={styles.evidenceRow}>
+          <View>
+            <Badge
+              label={t(`confidence.${confidence}`)}
+              icon={CONFIDENCE_ICONS[confidence]}
+              tone={confidence === "high" ? "primary" : "neutral"}
+            />
+          </View>
+          <View style={styles.link}>
+            <Text weight="semibold" color="primary">
+              {t("evidence")}
+            </Text>
+            <Icon name="chevron-forward" size={18} color="primary" />
+          </View>
+        </Touchable>
+      )}
+      <EvidenceSheet finding={finding} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  evidenceRow: {
+    minHeight: theme.sizes.touchTarget,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: 8,
+  },
+  link: { flexDirection: "row", alignItems: "center", gap: 2 },
+}));

@@ -1,0 +1,126 @@
+import type { Schemas } from "@neerbhoomi/api";
+import { Card, Chip, Icon, Notice, Skeleton, Text, Touchable } from "@neerbhoomi/ui";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useApiQuery } from "../../hooks/api/useApiQuery";
+import { useField } from "../../hooks/fields/useFields";
+import { useFormatters } from "../../hooks/useFormatters";
+import { useToday } from "../../hooks/useToday";
+import { QueryView } from "../query/QueryView";
+import { ReadAloudButton } from "../ReadAloudButton";
+import { FindingDetails } from "./FindingDetails";
+
+type Finding = Schemas["InsightFinding"];
+
+interface ZoneSelection {
+  selectedZoneIds?: readonly number[];
+  /** An empty list clears the selection. */
+  onSelectZones: (zoneIds: number[]) => void;
+}
+
+/** The plain-language reading of a field, with what to do about it. */
+export function InsightCard({ fieldId, ...selection }: ZoneSelection & { fieldId: string }) {
+  const { t } = useTranslation("insights");
+  const { formatDate } = useFormatters();
+  const today = useToday(useField(fieldId).data?.timeZone);
+  const query = useApiQuery("GET /fields/{fieldId}/insight", { path: { fieldId } });
+  return (
+    <QueryView query={query} hasOfflineNotice={false} skeleton={<Skeleton height={280} />}>
+      {(insight) => (
+        <Card style={styles.card}>
+          {insight.date < today && (
+            <Notice icon="time" message={t("outdated", { date: formatDate(insight.date) })} />
+          )}
+          <View style={styles.titleRow}>
+            <Text role="heading" variant="subheading" style={styles.title}>
+              {insight.title}
+            </Text>
+            <ReadAloudButton
+              text={[
+                `${insight.title}.`,
+                insight.summary,
+                ...insight.actions,
+                insight.disclaimer,
+              ].join(" ")}
+              language={insight.language}
+            />
+          </View>
+          <FindingDetails finding={insight}>
+            <LocationChip finding={insight} {...selection} />
+          </FindingDetails>
+          {insight.otherFindings.map((finding) => (
+            <OtherFinding
+              key={`${finding.title} ${finding.zoneIds[0]}`}
+              finding={finding}
+              {...selection}
+            />
+          ))}
+          <Text variant="caption" color="textSecondary">
+            {insight.isReworded ? `${t("reworded")} ${insight.disclaimer}` : insight.disclaimer}
+          </Text>
+        </Card>
+      )}
+    </QueryView>
+  );
+}
+
+function LocationChip({
+  finding,
+  selectedZoneIds,
+  onSelectZones,
+}: ZoneSelection & { finding: Finding }) {
+  if (finding.zoneIds.length === 0) return null;
+  const isSelected = finding.zoneIds.join() === selectedZoneIds?.join();
+  return (
+    <View style={styles.location}>
+      <Chip
+        label={finding.location}
+        icon="location"
+        isSelected={isSelected}
+        onPress={() => onSelectZones(isSelected ? [] : finding.zoneIds)}
+      />
+    </View>
+  );
+}
+
+function OtherFinding({ finding, ...selection }: ZoneSelection & { finding: Finding }) {
+  const { t } = useTranslation("insights");
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={[styles.titleRow, styles.otherFinding]}
+      >
+        <View style={styles.title}>
+          <Text variant="caption" color="textSecondary">
+            {t("otherFindings")}
+          </Text>
+          <Text weight="semibold">{finding.title}</Text>
+        </View>
+        <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} color="textSecondary" />
+      </Touchable>
+      {isExpanded && (
+        <FindingDetails finding={finding}>
+          <LocationChip finding={finding} {...selection} />
+        </FindingDetails>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: { gap: 10 },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: 8 },
+  title: { flex: 1 },
+  location: { alignItems: "flex-start" },
+  otherFinding: {
+    minHeight: theme.sizes.touchTarget,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.border,
+  },
+}));
