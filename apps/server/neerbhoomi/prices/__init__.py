@@ -1,0 +1,1 @@
+"""Mandi prices, from the export files that the operator imports."""
