@@ -5,18 +5,87 @@ from uuid import UUID
 from pydantic import JsonValue
 
 from neerbhoomi.accounts.models import User
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.open_questions import answer_open_question, resolve_intent
+from neerbhoomi.assistant.queries import choose_field
 from neerbhoomi.assistant.replies import Intent, Reply
-from neerbhoomi.knowledge_base.loader import load_knowledge_base
-from neerbhoomi.localization import Language, translate
+from neerbhoomi.assistant.state import DialogueState, Query, restore_state
+from neerbhoomi.assistant.turns import answer_turn, interpret_turn
+from neerbhoomi.assistant.understanding.field_names import mark_field_name
+from neerbhoomi.assistant.understanding.interpreter import load_interpreter
+from neerbhoomi.assistant.understanding.sentences import Sentence
+from neerbhoomi.assistant.understanding.slots import extract_slots
+from neerbhoomi.assistant.understanding.utterances import DialogueAct, Label
+from neerbhoomi.clock import get_current_time
+from neerbhoomi.fields.records import list_owned_fields
+from neerbhoomi.localization import Language
+from neerbhoomi.localization.sentences import capitalize_first
 from neerbhoomi.providers.language_model import LanguageModel
+
+MIN_CONFIRMATION_PROBABILITY = 0.8
 
 
 def prepare_assistant() -> None:
-    load_knowledge_base()
+    """Load the knowledge base and train the classifiers, unless this process has done so."""
+    load_interpreter()
 
 
 def is_complete_question(text: str, state: dict[str, JsonValue] | None) -> bool:
-    return text.endswith("?")
+    """Return whether text can be answered before the farmer's pause has ended the turn.
+
+    Such an answer is dropped if the farmer goes on, so it must be one that stores nothing.
+    """
+    interpreter, previous = load_interpreter(), restore_state(state)
+    sentence = interpreter.parser.parse_text(text)
+    label = interpreter.predict_label(sentence).confident_label
+    if previous.watering or label in (None, DialogueAct.LOG_WATERING, DialogueAct.HELLO):
+        return False
+    if label in (DialogueAct.AFFIRM, DialogueAct.DENY, DialogueAct.UNSURE):
+        return previous.diagnosis is not None
+    # A bare crop or day is also how a Hindi or Tamil question begins.
+    return label is not DialogueAct.FOLLOW_UP and interpreter.has_usual_ending(sentence)
+
+
+def choose_label(
+    text: str, sentence: Sentence, previous: DialogueState, language_model: LanguageModel | None
+) -> Label | None:
+    """Return None when neither the classifier nor language_model can tell."""
+    prediction = load_interpreter().predict_label(sentence)
+    is_confirmation = previous.watering and prediction.label is DialogueAct.AFFIRM
+    if is_confirmation and prediction.probability < MIN_CONFIRMATION_PROBABILITY:
+        return DialogueAct.REPEAT
+    if prediction.confident_label is None and language_model and sentence.words:
+        return resolve_intent(language_model, text)
+    return prediction.confident_label
+
+
+def build_reply(context: Context, label: Label | None, answer: Answer) -> Reply:
+    text, query = answer.join_sentences(), answer.query or context.query
+    if query.crop_code and context.crop_field:
+        # Later questions stay with the field that was named by its crop.
+        query = query.merge_slots(Query(field_id=context.crop_field.id))
+    state = DialogueState(
+        updated_at=get_current_time(),
+        query=query,
+        diagnosis=answer.diagnosis,
+        watering=answer.watering,
+        last_text=text,
+        last_language=answer.language or context.language,
+        was_answered=answer.is_answered,
+    )
+    subject = answer.subject if isinstance(label, Intent) or answer.watering else None
+    return Reply(
+        text=text,
+        language=answer.language or context.language,
+        intent=answer.intent or context.query.intent or Intent.OUT_OF_SCOPE,
+        is_answered=answer.is_answered,
+        subject=capitalize_first(subject) if subject else None,
+        field_id=context.crop_field.id if context.crop_field else None,
+        cards=tuple(answer.cards),
+        suggestions=tuple(context.translate(f"suggestions.{name}") for name in answer.suggestions),
+        state=state.model_dump(mode="json", exclude_defaults=True),
+    )
 
 
 def answer_question(
@@ -29,5 +98,24 @@ def answer_question(
     conversation_id: UUID | None = None,
     language_model: LanguageModel | None = None,
 ) -> Reply:
-    answer = translate(language, "dialogue.unknown")
-    return Reply(answer, language, Intent.OUT_OF_SCOPE, False, None, None, (), (), {})
+    """Return the reply to one turn. A confirmed watering is flushed; the caller commits."""
+    parser, previous = load_interpreter().parser, restore_state(state)
+    fields = list_owned_fields(user)
+    today = Context(user, language, Query(), choose_field(Query(), fields, field_id)).today
+    names_by_id = {field.id: field.name for field in fields}
+    sentence = mark_field_name(parser.parse_text(text), names_by_id, parser)
+
+    label = choose_label(text, sentence, previous, language_model)
+    is_past = (
+        label in (DialogueAct.LOG_WATERING, DialogueAct.RECALL)
+        or (previous.watering is not None and not isinstance(label, Intent))
+        or (label is Intent.WEATHER and sentence.find_code("past") is not None)
+    )
+    slots = extract_slots(sentence, today, is_past=is_past, bighas_per_acre=user.bighas_per_acre)
+    label, query = interpret_turn(label, slots, previous)
+    context = Context(user, language, query, choose_field(query, fields, field_id))
+
+    answer = answer_turn(context, label, previous, conversation_id)
+    if answer.is_unknown and language_model:
+        answer = answer_open_question(language_model, context, text, sentence) or answer
+    return build_reply(context, label, answer)

@@ -1,14 +1,28 @@
-"""The language of typed or transcribed text."""
+"""The language of typed text."""
 
 import re
 
+from neerbhoomi.assistant.understanding.interpreter import load_interpreter
 from neerbhoomi.localization import Language
+
+SCRIPT_PATTERNS = {
+    Language.HINDI: re.compile("[\u0900-\u097f]"),
+    Language.TAMIL: re.compile("[\u0b80-\u0bff]"),
+}
+# "OK", "urea" and "PM Kisan" belong to all three languages.
+MIN_WORD_COUNT = 3
+MIN_PROBABILITY = 0.7
+MIN_SHORT_TEXT_PROBABILITY = 0.97
 
 
 def detect_language(text: str, previous_language: Language) -> Language:
     """Return the language of text, or previous_language where text does not show it."""
-    if re.search("[\u0900-\u097f]", text):
-        return Language.HINDI
-    if re.search("[\u0b80-\u0bff]", text):
-        return Language.TAMIL
-    return previous_language
+    letter_counts = {key: len(pattern.findall(text)) for key, pattern in SCRIPT_PATTERNS.items()}
+    if any(letter_counts.values()):
+        return max(letter_counts, key=lambda language: letter_counts[language])
+    language, probability = load_interpreter().predict_language(text)
+    if len(text.split()) >= MIN_WORD_COUNT:
+        is_clear = probability >= MIN_PROBABILITY
+    else:
+        is_clear = probability >= MIN_SHORT_TEXT_PROBABILITY and language is not Language.ENGLISH
+    return language if is_clear else previous_language

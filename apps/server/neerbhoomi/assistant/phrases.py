@@ -2,6 +2,8 @@
 
 from neerbhoomi.localization import Language, translate
 
+OPENING_SUGGESTIONS = ("irrigation", "weather", "crop_health", "fertilizer")
+
 
 def get_greeting(language: Language) -> str:
     return translate(language, "dialogue.greeting")
@@ -13,6 +15,5 @@ def get_disclaimer(language: Language) -> str:
 
 def list_opening_suggestions(language: Language) -> tuple[str, ...]:
     return tuple(
-        translate(language, f"dialogue.suggestions.{name}")
-        for name in ("irrigation", "weather", "crop_health", "fertilizer")
+        translate(language, f"assistant/suggestions.{name}") for name in OPENING_SUGGESTIONS
     )

@@ -6,7 +6,10 @@ import pytest
 from neerbhoomi.localization import Language, translate
 from neerbhoomi.localization.catalog import CATALOG_DIRECTORY, load_catalog
 
-DOMAINS = sorted(path.stem for path in CATALOG_DIRECTORY.glob("*.yaml"))
+DOMAINS = sorted(
+    path.relative_to(CATALOG_DIRECTORY).with_suffix("").as_posix()
+    for path in CATALOG_DIRECTORY.rglob("*.yaml")
+)
 FOREIGN_SCRIPT_PATTERNS = {
     "en": "[\u0900-\u097f\u0b80-\u0bff]",
     "hi": "[\u0b80-\u0bff]",

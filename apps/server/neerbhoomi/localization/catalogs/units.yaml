@@ -58,3 +58,31 @@ percent:
   en: "{value} percent"
   hi: "{value} प्रतिशत"
   ta: "{value} சதவீதம்"
+millilitre:
+  en: { one: "{value} millilitre", other: "{value} millilitres" }
+  hi: "{value} मिलीलीटर"
+  ta: "{value} மில்லிலிட்டர்"
+centimetre:
+  en: { one: "{value} centimetre", other: "{value} centimetres" }
+  hi: "{value} सेंटीमीटर"
+  ta: "{value} சென்டிமீட்டர்"
+metre:
+  en: { one: "{value} metre", other: "{value} metres" }
+  hi: "{value} मीटर"
+  ta: "{value} மீட்டர்"
+kilometre:
+  en: { one: "{value} kilometre", other: "{value} kilometres" }
+  hi: "{value} किलोमीटर"
+  ta: "{value} கிலோமீட்டர்"
+bag:
+  en: { one: "{value} bag", other: "{value} bags" }
+  hi: "{value} बोरी"
+  ta: "{value} மூட்டை"
+sett:
+  en: "{value} setts"
+  hi: "{value} टुकड़े"
+  ta: "{value} கரணைகள்"
+plant:
+  en: "{value} plants"
+  hi: "{value} पौधे"
+  ta: "{value} கன்றுகள்"

@@ -1,0 +1,1 @@
+"""One module per kind of question. Every figure comes from data."""

@@ -1,0 +1,98 @@
+"""How a field is doing, from the insight and cloud guidance that its screen shows."""
+
+from neerbhoomi.advice.cloud_guidance import CloudSituation, build_cloud_guidance
+from neerbhoomi.advice.cloud_wording import WordedGuidance, word_cloud_guidance
+from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.advice.insights import build_insight
+from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.fallbacks import answer_without_guide, ask_for_field
+from neerbhoomi.assistant.answers.irrigation import word_sensor
+from neerbhoomi.assistant.answers.wording import format_sources
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget
+from neerbhoomi.knowledge_base.models.crops import CropGuide
+from neerbhoomi.localization.formatting import format_date
+from neerbhoomi.localization.sentences import split_sentences
+
+
+def answer_growth(context: Context, guide: CropGuide) -> Answer:
+    advice = context.get_text(guide.growth_advice.text)
+    card = AnswerCard(
+        kind="health",
+        title=context.translate("cultivation.growth.title"),
+        rows=(context.build_row("action", advice),),
+        source=format_sources(context, guide.sources),
+    )
+    return Answer(
+        [f"{card.title}: {advice}"],
+        cards=[card],
+        subject=card.title,
+        suggestions=("fertilizer", "crop_health") if context.crop_field else (),
+    )
+
+
+def list_image_rows(
+    context: Context, state: FieldState, clouds: WordedGuidance
+) -> list[AnswerCardRow]:
+    title = context.translate("general.sentence", text=clouds.title)
+    rows = [context.build_row("satellite", f"{title} {clouds.message}".strip())]
+    if scene := state.scenes.latest_scene:
+        means = " · ".join(f"{name.upper()} {mean:.2f}" for name, mean in scene.means.items())
+        rows.append(AnswerCardRow(label=format_date(context.language, scene.date), text=means))
+    return rows
+
+
+def answer_field_status(context: Context, state: FieldState) -> Answer:
+    plan = compute_plan(state)
+    insight = build_insight(state, plan, context.preferences)
+    guidance = build_cloud_guidance(state)
+    clouds = word_cloud_guidance(guidance, context.language)
+    sensor = word_sensor(context, state, plan)
+    card = AnswerCard(
+        kind="health",
+        title=insight.title,
+        subtitle=state.field.name,
+        rows=(
+            AnswerCardRow(text=insight.summary),
+            *(context.build_row("action", action) for action in insight.actions),
+            *list_image_rows(context, state, clouds),
+            *([context.build_row("sensor", sensor)] if sensor else []),
+            context.build_row(
+                "sown", format_date(context.language, state.season.sowing_date, has_year=True)
+            ),
+        ),
+        source="Copernicus Sentinel-2" if state.scenes.latest_scene else None,
+        target=AnswerCardTarget(screen="field", field_id=state.field.id),
+    )
+
+    def word_heading(title: str) -> str:
+        return context.translate("general.sentence", text=f"{state.field.name}: {title}")
+
+    if context.has_aspect("image"):
+        message = split_sentences(clouds.message)
+        steps = [step.text for step in clouds.steps]
+        sentences = [word_heading(clouds.title), message[0], *steps[:1], *message[1:]]
+    else:
+        evidence = split_sentences(insight.summary)[0]
+        is_current = guidance.situation in (CloudSituation.CLEAR, CloudSituation.PARTLY_CLOUDED)
+        if not is_current and (scene := state.scenes.latest_trusted_scene):
+            image_date = format_date(context.language, scene.date)
+            evidence = context.translate("cultivation.growth.old_image", date=image_date)
+        sentences = [word_heading(insight.title), evidence, *insight.actions]
+    return Answer(
+        sentences,
+        cards=[card],
+        subject=context.translate("cultivation.growth.subject"),
+        reasons=[insight.summary],
+        suggestions=("why", "irrigation"),
+    )
+
+
+def answer_crop_health(context: Context) -> Answer:
+    is_about_status = "satellite" in context.query.concepts or context.has_aspect("status")
+    if (is_about_status or not context.has_aspect("growth")) and context.field_state:
+        return answer_field_status(context, context.field_state)
+    if is_about_status or context.crop_code is None:
+        return ask_for_field(context)
+    return answer_growth(context, context.guide) if context.guide else answer_without_guide(context)

@@ -1,0 +1,116 @@
+"""From a symptom or a vague name to the likely cause, through at most two questions."""
+
+from dataclasses import replace
+
+from neerbhoomi.advice.insights import build_insight
+from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.advice.weather_conditions import list_weather_conditions
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.fallbacks import answer_unknown
+from neerbhoomi.assistant.answers.remedies import (
+    answer_problem,
+    build_problem_card,
+    word_problem_title,
+)
+from neerbhoomi.assistant.answers.wording import format_alternatives
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.state import PendingDiagnosis
+from neerbhoomi.knowledge_base.diagnosis import Candidate, rank_problems
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.localization.sentences import split_sentences
+
+MAX_QUESTION_COUNT = 2
+QUESTION_SUGGESTIONS = ("yes", "no", "unsure")
+
+
+def rank_candidates(context: Context) -> list[Candidate]:
+    state = context.field_state
+    findings = (
+        build_insight(state, compute_plan(state), context.preferences).findings if state else []
+    )
+    return rank_problems(
+        context.crop_code,
+        context.query.symptom_codes,
+        group_code=context.query.group_code,
+        weather=list_weather_conditions(state) if state else (),
+        index_signals={signal for item in findings for signal in item.finding.index_signals},
+    )
+
+
+def list_evidence(context: Context, candidate: Candidate) -> list[str]:
+    is_present_by_name = {
+        "weather": candidate.matches_weather,
+        candidate.problem.index_signal: candidate.matches_indices,
+    }
+    return [
+        context.translate(f"problems.evidence.{name}")
+        for name, is_present in is_present_by_name.items()
+        if is_present
+    ]
+
+
+def word_subject(context: Context) -> str:
+    knowledge, query = load_knowledge_base(), context.query
+    if query.symptom_codes:
+        name = context.get_text(knowledge.symptoms[query.symptom_codes[0]].name)
+    elif query.group_code:
+        name = context.get_text(knowledge.problem_groups[query.group_code].name)
+    else:
+        name = context.translate("problems.any_problem")
+    return word_problem_title(context, name)
+
+
+def start_diagnosis(context: Context, candidates: list[Candidate]) -> Answer:
+    """Name the likely causes, give a step that does no harm, and ask about the first cause."""
+    likely_candidates = candidates[:MAX_QUESTION_COUNT]
+    problem = candidates[0].problem
+    names = [context.get_text(candidate.problem.name) for candidate in likely_candidates]
+    subject = word_subject(context)
+    causes = context.translate(
+        "problems.causes", subject=subject, causes=format_alternatives(context, names)
+    )
+    group = load_knowledge_base().problem_groups.get(context.query.group_code or "")
+    if group:
+        first_step = split_sentences(context.get_text(group.advice))[0]
+    else:
+        practice = context.get_text(problem.practices[0].text)
+        first_step = context.translate("problems.if_cause", cause=names[0], practice=practice)
+    return Answer(
+        [causes, first_step, context.get_text(problem.question)],
+        cards=[
+            build_problem_card(context, item.problem, list_evidence(context, item)).model_copy(
+                update={"subtitle": context.translate("problems.unconfirmed")}
+            )
+            for item in likely_candidates
+        ],
+        subject=subject,
+        reasons=[causes, *list_evidence(context, candidates[0])],
+        suggestions=QUESTION_SUGGESTIONS,
+        diagnosis=PendingDiagnosis(asked_codes=(problem.code,)),
+    )
+
+
+def conclude_diagnosis(context: Context, candidate: Candidate) -> Answer:
+    if candidate.matches_indices:
+        basis = "both" if candidate.matches_weather else "image"
+    else:
+        basis = "weather" if candidate.matches_weather else "signs"
+    cause = context.get_text(candidate.problem.name)
+    opening = context.translate(f"problems.conclusion.{basis}", cause=cause)
+    return answer_problem(context, candidate.problem, opening, list_evidence(context, candidate))
+
+
+def continue_diagnosis(context: Context, pending: PendingDiagnosis, is_confirmed: bool) -> Answer:
+    candidates = {candidate.problem.code: candidate for candidate in rank_candidates(context)}
+    if is_confirmed and (candidate := candidates.get(pending.asked_codes[-1])):
+        return conclude_diagnosis(context, candidate)
+    next_code = next((code for code in candidates if code not in pending.asked_codes), None)
+    if next_code is None or len(pending.asked_codes) >= MAX_QUESTION_COUNT:
+        # A bare "no" is nothing that a language model could answer.
+        return replace(answer_unknown(context, "problems.undiagnosed"), is_unknown=False)
+    return Answer(
+        [context.get_text(candidates[next_code].problem.question)],
+        is_answered=False,
+        suggestions=QUESTION_SUGGESTIONS,
+        diagnosis=PendingDiagnosis(asked_codes=(*pending.asked_codes, next_code)),
+    )

@@ -1,0 +1,63 @@
+"""Replies that answer nothing: a question back, or a referral to the Kisan Call Centre."""
+
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.phrases import OPENING_SUGGESTIONS
+from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget
+
+CALL_CENTRE_PHONE = "1800-180-1551"
+
+
+def build_call_centre_card(context: Context) -> AnswerCard:
+    return AnswerCard(
+        kind="phone",
+        title=context.translate("general.call_centre"),
+        subtitle=context.translate("general.free_call", phone=CALL_CENTRE_PHONE),
+        target=AnswerCardTarget(screen="phone", phone=CALL_CENTRE_PHONE),
+    )
+
+
+def word_referral(context: Context) -> str:
+    return context.translate("general.referral", phone=CALL_CENTRE_PHONE)
+
+
+def answer_unknown(context: Context, key: str = "general.unknown") -> Answer:
+    return Answer(
+        [context.translate(key), word_referral(context)],
+        cards=[build_call_centre_card(context)],
+        is_answered=False,
+        is_unknown=True,
+    )
+
+
+def answer_out_of_scope(context: Context) -> Answer:
+    return Answer(
+        [context.translate("general.out_of_scope"), word_referral(context)],
+        cards=[build_call_centre_card(context)],
+        is_answered=False,
+        suggestions=OPENING_SUGGESTIONS,
+    )
+
+
+def ask_for_crop(context: Context) -> Answer:
+    return Answer(
+        [context.translate("general.which_crop")],
+        is_answered=False,
+        suggestions=("rice", "wheat", "cotton", "maize"),
+    )
+
+
+def answer_without_guide(context: Context) -> Answer:
+    return (
+        answer_unknown(context, "general.no_guide") if context.crop_code else ask_for_crop(context)
+    )
+
+
+def ask_for_field(context: Context) -> Answer:
+    card = AnswerCard(
+        kind="health",
+        title=context.translate("general.add_field"),
+        target=AnswerCardTarget(screen="new_field"),
+    )
+    key = "general.no_field_with_crop" if context.field else "general.no_field"
+    return Answer([context.translate(key)], cards=[card], is_answered=False)

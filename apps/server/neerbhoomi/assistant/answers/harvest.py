@@ -1,0 +1,59 @@
+"""When a crop is ready, how to tell, and how to store it."""
+
+from datetime import timedelta
+
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.fallbacks import answer_without_guide
+from neerbhoomi.assistant.answers.topics import answer_topic
+from neerbhoomi.assistant.answers.weather import OUTLOOK_DAY_COUNT, list_days, word_rain_outlook
+from neerbhoomi.assistant.answers.wording import format_range, format_sources
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.replies import AnswerCard
+from neerbhoomi.knowledge_base.models.crops import CropGuide
+from neerbhoomi.localization.formatting import format_date, format_quantity
+
+HARVEST_SOON = timedelta(days=14)
+
+
+def word_timing(context: Context, guide: CropGuide) -> tuple[str | None, str | None]:
+    """Return when the crop is ready and, if that is soon, the rain to plan around."""
+    state = context.field_state
+    if state is None or (harvest_date := state.calendar.harvest_date) is None:
+        if guide.duration_days is None:
+            return None, None
+        duration = format_range(context, guide.duration_days, "day")
+        return context.translate("cultivation.harvest.duration", duration=duration), None
+    remaining = harvest_date - context.today
+    timing = context.translate(
+        "cultivation.harvest.expected" if remaining.days > 0 else "cultivation.harvest.due",
+        date=format_date(context.language, harvest_date),
+        days=format_quantity(context.language, remaining.days, "day"),
+    )
+    week = list_days(context, state.weather, OUTLOOK_DAY_COUNT)
+    return timing, word_rain_outlook(context, week) if remaining <= HARVEST_SOON else None
+
+
+def answer_harvest(context: Context) -> Answer:
+    guide, topic_answer = context.guide, answer_topic(context, "harvest")
+    if guide is None:
+        return topic_answer or answer_without_guide(context)
+    is_about_storage = context.has_aspect("storage")
+    if topic_answer and not (is_about_storage and context.query.crop_code):
+        return topic_answer
+
+    timing, rain = word_timing(context, guide)
+    signs, storage = context.get_text(guide.harvest_signs), context.get_text(guide.storage.text)
+    texts = {"timing": timing, "signs": signs, "storage": storage}
+    card = AnswerCard(
+        kind="harvest",
+        title=context.translate("cultivation.harvest.title"),
+        rows=tuple(context.build_row(name, text) for name, text in texts.items() if text),
+        source=format_sources(context, guide.sources),
+    )
+    if is_about_storage:
+        sentences: list[str | None] = [
+            context.translate("cultivation.harvest.storage", advice=storage)
+        ]
+    else:
+        sentences = [timing, rain, signs if timing else f"{card.title}: {signs}"]
+    return Answer(sentences, cards=[card], subject=card.title, suggestions=("price",))

@@ -1,0 +1,153 @@
+"""Questions about water, answered from the plan that the Irrigation tab shows."""
+
+from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.advice.plan_types import DailyAdvice, Plan
+from neerbhoomi.advice.sensor_verdict import judge_sensor
+from neerbhoomi.advice.zone_depths import find_dry_region
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.fallbacks import answer_unknown, ask_for_field
+from neerbhoomi.assistant.answers.topics import answer_topic
+from neerbhoomi.assistant.answers.water_advice import word_decision, word_water_left
+from neerbhoomi.assistant.answers.weather import word_staleness
+from neerbhoomi.assistant.answers.wording import (
+    format_day,
+    format_day_label,
+    format_depth,
+    format_sources,
+    format_stage,
+)
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget
+from neerbhoomi.knowledge_base.models.crops import CropGuide
+from neerbhoomi.localization.formatting import format_date, format_list, format_quantity
+from neerbhoomi.localization.sentences import capitalize_first
+from neerbhoomi.satellite.regions import FieldRegion, format_region_locative
+
+MIN_SPOKEN_EFFECT_MM = 1
+
+
+def answer_stages(context: Context, guide: CropGuide) -> Answer:
+    stages = [format_stage(context, item.stage, item.day) for item in guide.irrigation_stages]
+    card = AnswerCard(
+        kind="water",
+        title=context.translate("irrigation.stages_title"),
+        rows=tuple(AnswerCardRow(text=capitalize_first(stage)) for stage in stages),
+        source=format_sources(context, guide.sources),
+    )
+    return Answer(
+        [
+            context.translate("irrigation.stages", stages=format_list(context.language, stages)),
+            context.translate("irrigation.add_field"),
+        ],
+        cards=[card],
+        subject=context.translate("irrigation.subject"),
+    )
+
+
+def word_sensor(context: Context, state: FieldState, plan: Plan | None) -> str | None:
+    verdict = judge_sensor(state.sensor, plan, state.today)
+    if verdict is None:
+        return None
+    return context.translate(
+        "irrigation.sensor",
+        day=format_day(context, verdict.date),
+        moisture=format_quantity(context.language, verdict.moisture_pct, "percent"),
+    )
+
+
+def word_dry_region(context: Context, state: FieldState, plan: Plan) -> str | None:
+    region = find_dry_region(state, plan.zones)
+    if region is None or region in (FieldRegion.SCATTERED, FieldRegion.MOST, FieldRegion.WHOLE):
+        return None
+    where = format_region_locative(context.language, region)
+    return context.translate("irrigation.dry_region", where=where)
+
+
+def list_reasons(context: Context, plan: Plan, day: DailyAdvice) -> list[str]:
+    reasons = [
+        context.translate(
+            "irrigation.reason.balance"
+            if day.water_level_mm is None
+            else "irrigation.reason.paddy",
+            use=format_depth(context, day.etc_mm),
+            depletion=format_depth(context, day.depletion_mm),
+            trigger=format_depth(context, plan.trigger_mm),
+            level=format_quantity(context.language, day.water_level_mm or 0, "millimetre"),
+        )
+    ]
+    if plan.last_watering_date:
+        last_day = format_day(context, plan.last_watering_date)
+        reasons.append(context.translate("irrigation.reason.last_watering", day=last_day))
+    return reasons + [
+        context.translate(
+            f"irrigation.reason.{'raised' if effect.change_mm > 0 else 'lowered'}",
+            source=context.translate(f"irrigation.source.{effect.source}"),
+            change=format_depth(context, abs(effect.change_mm)),
+        )
+        for effect in plan.effects
+        if abs(effect.change_mm) >= MIN_SPOKEN_EFFECT_MM
+    ]
+
+
+def build_plan_card(
+    context: Context, state: FieldState, plan: Plan, day: DailyAdvice
+) -> AnswerCard:
+    title = context.translate(f"irrigation.title.{day.decision}")
+    if day.watering:
+        title = f"{title} · {format_depth(context, day.watering.net_mm)}"
+    sources = ["Open-Meteo"] + [
+        f"{capitalize_first(context.translate(f'irrigation.source.{effect.source}'))}, "
+        f"{format_date(context.language, effect.date)}"
+        for effect in plan.effects
+    ]
+    return AnswerCard(
+        kind="water",
+        title=title,
+        subtitle=f"{state.field.name} · {format_day_label(context, day.date)}",
+        source=" · ".join(sources),
+        target=AnswerCardTarget(screen="irrigation", field_id=state.field.id),
+    )
+
+
+def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
+    day = next((item for item in plan.coming_days if item.date == context.asked_date), plan.today)
+    headline, *details = word_decision(context, state, plan, day)
+    sensor, dry_region = word_sensor(context, state, plan), word_dry_region(context, state, plan)
+    cards = [build_plan_card(context, state, plan, day)]
+
+    opening = None
+    if context.asked_date > day.date:
+        opening = context.translate("irrigation.too_far")
+    elif context.has_aspect("soil_moisture"):
+        opening = sensor or word_water_left(context, day)
+    elif context.has_aspect("location"):
+        opening, dry_region = dry_region or context.translate("irrigation.uniform"), None
+    elif context.has_aspect("schedule") and context.guide:
+        stages = answer_stages(context, context.guide)
+        opening, cards = stages.sentences[0], [*cards, *stages.cards]
+
+    sentences = [opening, headline, word_staleness(context, state.weather), *details]
+    follows_balance = day.net_mm > 0 or day.depletion_mm == 0
+    return Answer(
+        list(dict.fromkeys([*sentences, dry_region if day.watering else None])),
+        cards=cards,
+        subject=context.translate("irrigation.subject"),
+        reasons=list_reasons(context, plan, day) if follows_balance else [sensor, headline],
+        suggestions=("why", "tomorrow", "watered" if day.watering else "weather"),
+    )
+
+
+def answer_irrigation(context: Context) -> Answer:
+    if topic_answer := answer_topic(context, "irrigation", "weather"):
+        return topic_answer
+    state = context.field_state
+    if state is None:
+        if context.guide:
+            return answer_stages(context, context.guide)
+        if context.crop_code:
+            return answer_unknown(context, "general.no_guide")
+        return ask_for_field(context)
+    if plan := compute_plan(state):
+        return answer_plan(context, state, plan)
+    return Answer([context.translate("weather.pending")], is_answered=False)

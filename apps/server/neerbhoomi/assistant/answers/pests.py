@@ -1,0 +1,109 @@
+"""Questions that name a pest, a disease, a pesticide or a symptom."""
+
+from dataclasses import replace
+
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.diagnosis import rank_candidates, start_diagnosis
+from neerbhoomi.assistant.answers.fallbacks import (
+    CALL_CENTRE_PHONE,
+    answer_unknown,
+    ask_for_crop,
+    build_call_centre_card,
+)
+from neerbhoomi.assistant.answers.remedies import answer_problem, word_ban, word_problem_title
+from neerbhoomi.assistant.answers.topics import answer_topic
+from neerbhoomi.assistant.answers.wording import format_sources
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.replies import AnswerCard, Intent
+from neerbhoomi.assistant.state import Query
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.knowledge_base.lookup import list_problems
+from neerbhoomi.knowledge_base.models.base import LocalizedText
+from neerbhoomi.knowledge_base.models.problems import ProblemGroup
+from neerbhoomi.localization.sentences import capitalize_first
+
+
+def answer_group(context: Context, group: ProblemGroup, name: LocalizedText) -> Answer:
+    """Give the advice that holds on any crop, and say that the product is not known."""
+    advice = context.get_text(group.advice)
+    title = capitalize_first(word_problem_title(context, context.get_text(name)))
+    card = AnswerCard(
+        kind="pest",
+        title=title,
+        rows=(context.build_row("first", advice),),
+        source=format_sources(context, group.sources),
+    )
+    return Answer(
+        [f"{title}: {advice}", context.translate("problems.no_product", phone=CALL_CENTRE_PHONE)],
+        cards=[card, build_call_centre_card(context)],
+        subject=title,
+    )
+
+
+def answer_named_problem(context: Context) -> Answer | None:
+    query = context.query
+    if not query.problem_codes:
+        return None
+    crop_problems = list_problems(context.crop_code) if context.crop_code else []
+    if problem := next((item for item in crop_problems if item.code in query.problem_codes), None):
+        return answer_problem(context, problem)
+    problems = [item for item in list_problems(None) if item.code in query.problem_codes]
+    crop_codes = {code for problem in problems for code in problem.crop_codes}
+    if query.crop_code is None and len(crop_codes) == 1 and not query.symptom_codes:
+        # Pink bollworm is about cotton, whatever the selected field grows.
+        query = query.merge_slots(Query(crop_code=crop_codes.pop()))
+        return answer_problem(replace(context, query=query), problems[0])
+    if context.crop_code and query.symptom_codes and rank_candidates(context):
+        return None
+    if query.crop_code is None:
+        return ask_for_crop(context)
+    # The problem with the most crops has the most general name.
+    problem = max(problems, key=lambda item: len(item.crop_codes))
+    name = problem.name if len(problem.crop_codes) > 1 else problem.group.name
+    return answer_group(context, problem.group, name)
+
+
+def answer_named_ingredient(context: Context) -> Answer:
+    for problem in list_problems(context.crop_code):
+        remedies = problem.list_remedies(context.crop_code)
+        if any(remedy.ingredient.code == context.query.ingredient_code for remedy in remedies):
+            return answer_problem(context, problem)
+    return replace(answer_unknown(context, "problems.unknown_product"), is_unknown=False)
+
+
+def answer_described_problem(context: Context) -> Answer:
+    query = context.query
+    if context.crop_code is None:
+        return ask_for_crop(context)
+    if not (query.symptom_codes or query.group_code):
+        if query.ingredient_code:
+            return answer_named_ingredient(context)
+        if query.intent is Intent.SYMPTOM_DIAGNOSIS or not query.concepts:
+            suggestions = ("yellow_leaves", "leaf_spots", "wilting", "insects")
+            text = context.translate("problems.describe")
+            return Answer([text], is_answered=False, suggestions=suggestions)
+    # Farmers often blame a fungus or an insect for a symptom that has another cause.
+    for omitted_slots in ({}, {"group_code": None}, {"symptom_codes": ()}):
+        attempt = replace(context, query=query.model_copy(update=omitted_slots))
+        is_specific = not omitted_slots or attempt.query.symptom_codes or attempt.query.group_code
+        if is_specific and (candidates := rank_candidates(attempt)):
+            return start_diagnosis(attempt, candidates)
+    if query.group_code:
+        group = load_knowledge_base().problem_groups[query.group_code]
+        return answer_group(context, group, group.name)
+    return answer_unknown(context, "problems.undiagnosed")
+
+
+def answer_crop_problem(context: Context) -> Answer:
+    if ban := word_ban(context):
+        alternative = answer_named_problem(context)
+        if alternative and alternative.is_answered:
+            return replace(alternative, sentences=[ban, *alternative.sentences])
+        return Answer(
+            [ban, context.translate("problems.name_pest")], cards=[build_call_centre_card(context)]
+        )
+    return (
+        answer_named_problem(context)
+        or answer_topic(context, "pest", "harvest")
+        or answer_described_problem(context)
+    )

@@ -1,0 +1,141 @@
+"""Imported mandi prices and the support price. No price is ever estimated."""
+
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.fallbacks import answer_unknown, ask_for_crop
+from neerbhoomi.assistant.answers.wording import format_sources
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
+from neerbhoomi.assistant.understanding.words import list_base_forms
+from neerbhoomi.knowledge_base.lookup import list_support_prices
+from neerbhoomi.knowledge_base.models.general import SupportPrice
+from neerbhoomi.localization.formatting import format_date, format_number, format_quantity
+from neerbhoomi.localization.sentences import capitalize_first
+from neerbhoomi.prices.markets import find_named_markets
+from neerbhoomi.prices.quotes import Quote, list_quotes
+
+STEADY_CHANGE_SHARE = 0.01
+LISTED_SUPPORT_PRICE_COUNT = 3
+UNNAMED_VARIETIES = ("", "other", "faq", "f.a.q.")
+
+
+def format_price(context: Context, rupees: float) -> str:
+    return format_quantity(context.language, rupees, "rupee")
+
+
+def format_quote_date(context: Context, quote: Quote) -> str:
+    return format_date(context.language, quote.price.date, has_year=quote.is_old(context.today))
+
+
+def find_quotes(context: Context, crop_code: str) -> tuple[list[Quote], bool]:
+    """Return the quotes, and whether they are of a market that the question names."""
+    field, query = context.field, context.query
+    position = (field.centroid_lat, field.centroid_lon) if field else None
+    # Only Tamil attaches case endings to a town's name.
+    names = {
+        form
+        for name in query.place_names
+        for form in ([name] if name.isascii() else list_base_forms(name))
+    }
+    named_ids = [market.id for market in find_named_markets(names)]
+    for market_ids in [named_ids, []] if named_ids else [[]]:
+        for form in (*query.form_codes[:1], None):
+            quotes = list_quotes(
+                crop_code, context.today, position=position, market_ids=market_ids, form=form
+            )
+            if quotes:
+                return quotes, bool(market_ids)
+    return [], False
+
+
+def word_produce(context: Context, quote: Quote) -> str:
+    return context.translate(f"prices.form.{quote.price.form or 'usual'}")
+
+
+def word_quote(context: Context, quote: Quote, is_named: bool) -> str:
+    market = context.translate(
+        "prices.named_market" if is_named else "prices.nearby_market",
+        market=quote.market.name,
+        distance=format_quantity(context.language, max(1, quote.distance_km or 0), "kilometre"),
+    )
+    return context.translate(
+        "prices.old" if quote.is_old(context.today) else "prices.current",
+        produce=word_produce(context, quote),
+        market=market,
+        price=format_price(context, quote.price.modal_price),
+        date=format_quote_date(context, quote),
+    )
+
+
+def word_trend(context: Context, quote: Quote) -> str | None:
+    earlier = quote.earlier_price
+    if earlier is None:
+        return None
+    change = quote.price.modal_price - earlier.modal_price
+    is_steady = abs(change) < STEADY_CHANGE_SHARE * earlier.modal_price
+    return context.translate(
+        f"prices.trend.{'steady' if is_steady else 'up' if change > 0 else 'down'}",
+        change=format_price(context, abs(change)),
+        date=format_date(context.language, earlier.date),
+    )
+
+
+def word_support_price(context: Context, price: SupportPrice) -> str:
+    return context.translate(
+        "prices.cane_price" if price.season == "sugar" else "prices.support_price",
+        grade=f" ({context.get_text(price.grade)})" if price.grade else "",
+        season=context.translate(f"prices.season.{price.season}", year=price.marketing_year),
+        price=format_price(context, price.rupees_per_quintal),
+    )
+
+
+def build_quote_row(context: Context, quote: Quote) -> AnswerCardRow:
+    price = quote.price
+    parts = [f"₹{format_number(price.modal_price)}", format_quote_date(context, quote)]
+    if price.min_price and price.max_price and price.min_price < price.max_price:
+        parts[0] += f" (₹{format_number(price.min_price)}–{format_number(price.max_price)})"
+    if quote.is_old(context.today):
+        parts.append(context.translate("prices.old_label"))
+    if price.form:
+        parts.append(word_produce(context, quote))
+    elif price.variety.lower() not in UNNAMED_VARIETIES:
+        parts.append(price.variety)
+    if quote.distance_km is not None:
+        parts.append(format_quantity(context.language, max(1, quote.distance_km), "kilometre"))
+    label = ", ".join(dict.fromkeys(filter(None, (quote.market.name, quote.market.district))))
+    return AnswerCardRow(label=label, text=" · ".join(parts))
+
+
+def answer_market_price(context: Context) -> Answer:
+    if context.crop_code is None:
+        return ask_for_crop(context)
+    quotes, is_named = find_quotes(context, context.crop_code)
+    support_prices = list_support_prices(context.crop_code)[:LISTED_SUPPORT_PRICE_COUNT]
+    if not quotes and not support_prices:
+        return answer_unknown(context, "prices.unknown")
+
+    support_texts = [word_support_price(context, price) for price in support_prices]
+    support_sources = format_sources(context, (s for item in support_prices for s in item.sources))
+    card = AnswerCard(
+        kind="price",
+        title=capitalize_first(context.translate("prices.title")),
+        subtitle=context.translate("prices.unit"),
+        rows=(
+            *(build_quote_row(context, quote) for quote in quotes),
+            *(context.build_row("support_price", text) for text in support_texts),
+        ),
+        source=" · ".join(filter(None, ("Agmarknet" if quotes else "", support_sources))),
+    )
+    market_texts = (
+        [word_quote(context, quotes[0], is_named), word_trend(context, quotes[0])]
+        if quotes
+        else [context.translate("prices.none")]
+    )
+    if context.has_aspect("support_price"):
+        sentences = [
+            *(support_texts[:2] or [context.translate("prices.no_support")]),
+            *market_texts,
+        ]
+    else:
+        sentences = [*market_texts, *support_texts]
+    subject = f"{card.title}, {quotes[0].market.town}" if is_named else card.title
+    return Answer(sentences, cards=[card], subject=subject)

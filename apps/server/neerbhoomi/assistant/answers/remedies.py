@@ -1,0 +1,126 @@
+"""The control of one problem: non-chemical practices first, then a product and its dose."""
+
+from collections.abc import Sequence
+
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.wording import (
+    format_range,
+    format_reference_area,
+    format_sources,
+    get_reference_area_ha,
+)
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.replies import AnswerCard
+from neerbhoomi.assistant.state import Query
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.knowledge_base.models.base import Range
+from neerbhoomi.knowledge_base.models.problems import Problem
+from neerbhoomi.knowledge_base.models.remedies import Dose, Remedy
+from neerbhoomi.localization.formatting import format_quantity
+from neerbhoomi.localization.sentences import capitalize_first
+
+UNIT_BY_SYMBOL = {"ml": "millilitre", "g": "gram", "kg": "kilogram"}
+
+
+def word_dose(context: Context, dose: Dose | None) -> str:
+    if dose is None:
+        return context.translate("problems.dose.label")
+    symbol, basis = dose.unit.split("_per_")
+    if basis == "litre":
+        amount = format_range(context, dose.amount, UNIT_BY_SYMBOL[symbol])
+        return context.translate("problems.dose.per_litre", amount=amount)
+    area_ha, area = get_reference_area_ha(context), format_reference_area(context)
+    amount = format_range(context, dose.amount, UNIT_BY_SYMBOL[symbol], area_ha)
+    if (litres := dose.water_litres_per_hectare) is None:
+        return context.translate("problems.dose.per_area", amount=amount, area=area)
+    water = format_range(context, Range(minimum=litres, maximum=litres), "litre", area_ha)
+    return context.translate("problems.dose.in_water", amount=amount, area=area, water=water)
+
+
+def word_remedy(context: Context, remedy: Remedy) -> str:
+    """Return one sentence, in lower case so that a condition can precede it."""
+    dose = remedy.dose
+    names = (context.get_text(remedy.ingredient.name), dose.formulation if dose else None)
+    instruction = context.translate(
+        f"problems.method.{remedy.method}",
+        product=" ".join(filter(None, names)),
+        dose=word_dose(context, dose),
+    )
+    if dose is None or dose.waiting_days is None:
+        return context.translate("general.sentence", text=instruction)
+    days = format_quantity(context.language, dose.waiting_days, "day")
+    return context.translate("problems.waiting", instruction=instruction, days=days)
+
+
+def word_ban(context: Context) -> str | None:
+    """Return a warning if the question names a pesticide that is not legal on the crop."""
+    code = context.query.banned_pesticide_code
+    if code is None:
+        return None
+    pesticide = load_knowledge_base().banned_pesticides[code]
+    if pesticide.crop_codes and context.crop_code not in pesticide.crop_codes:
+        return None
+    is_restricted = pesticide.status == "restricted"
+    name = "on_crop" if pesticide.crop_codes else "restricted" if is_restricted else "everywhere"
+    return context.translate(f"problems.ban.{name}", pesticide=context.get_text(pesticide.name))
+
+
+def list_legal_remedies(context: Context, problem: Problem) -> list[Remedy]:
+    """Return the remedies, the one named first. A product is registered for named crops only."""
+    if context.crop_code not in problem.crop_codes:
+        return []
+    remedies = problem.list_remedies(context.crop_code)
+    return sorted(remedies, key=lambda item: item.ingredient.code != context.query.ingredient_code)
+
+
+def word_problem_title(context: Context, name: str) -> str:
+    return context.translate("problems.title", problem=name) if context.crop_code else name
+
+
+def build_problem_card(
+    context: Context, problem: Problem, evidence: Sequence[str] = ()
+) -> AnswerCard:
+    remedies = list_legal_remedies(context, problem)
+    rows = [
+        context.build_row("check", context.get_text(problem.question)),
+        *(context.build_row("your_field", text) for text in evidence),
+        *(context.build_row("first", context.get_text(item.text)) for item in problem.practices),
+        *(
+            context.build_row("alternative" if index else "product", word_remedy(context, remedy))
+            for index, remedy in enumerate(remedies)
+        ),
+    ]
+    if any(remedy.ingredient.kind != "nutrient" for remedy in remedies):
+        rows.append(context.build_row("safety", context.translate("problems.safety")))
+    dose_sources = [
+        item.source for remedy in remedies if remedy.dose for item in remedy.dose.evidence
+    ]
+    return AnswerCard(
+        kind="fertilizer" if problem.group.kind == "deficiency" else "pest",
+        title=capitalize_first(word_problem_title(context, context.get_text(problem.name))),
+        rows=tuple(rows),
+        source=format_sources(context, [*problem.sources, *dose_sources]),
+    )
+
+
+def answer_problem(
+    context: Context, problem: Problem, opening: str | None = None, evidence: Sequence[str] = ()
+) -> Answer:
+    card = build_problem_card(context, problem, evidence)
+    first_practice, *other_practices = (context.get_text(item.text) for item in problem.practices)
+    remedies = [
+        context.translate("problems.if_needed", remedy=word_remedy(context, remedy))
+        for remedy in list_legal_remedies(context, problem)
+    ]
+    if opening:
+        sentences = [opening, first_practice, *remedies[:1], *other_practices]
+    else:
+        sentences = [f"{card.title}: {first_practice}", *other_practices[:1], *remedies[:1]]
+    return Answer(
+        sentences,
+        cards=[card],
+        subject=card.title,
+        reasons=evidence,
+        suggestions=("spray",) if remedies else (),
+        query=context.query.merge_slots(Query(problem_codes=(problem.code,))),
+    )

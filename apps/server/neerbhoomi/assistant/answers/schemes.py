@@ -1,0 +1,97 @@
+"""Government schemes: what they give, who qualifies, how to apply and whom to call."""
+
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.fallbacks import build_call_centre_card, word_referral
+from neerbhoomi.assistant.answers.wording import format_sources
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget
+from neerbhoomi.assistant.state import Query
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.knowledge_base.models.general import Scheme, SchemeQuestion
+from neerbhoomi.localization.formatting import format_list
+from neerbhoomi.localization.sentences import capitalize_first, split_sentences
+
+SPOKEN_SCHEME_COUNT = 5
+LISTED_SCHEME_COUNT = 10
+
+
+def find_scheme(query: Query) -> tuple[Scheme | None, SchemeQuestion | None]:
+    """Return the scheme named, or else the first that has the question, such as "instalment"."""
+    schemes = load_knowledge_base().schemes
+    for code in query.scheme_question_codes:
+        scheme_code, question_code = code.split(".")
+        if query.scheme_code in (None, scheme_code):
+            scheme = schemes[scheme_code]
+            return scheme, next(item for item in scheme.questions if item.code == question_code)
+    return schemes.get(query.scheme_code or ""), None
+
+
+def list_schemes(context: Context) -> Answer:
+    schemes = list(load_knowledge_base().schemes.values())[:LISTED_SCHEME_COUNT]
+    names = [context.get_text(scheme.name) for scheme in schemes]
+    card = AnswerCard(
+        kind="scheme",
+        title=context.translate("general.schemes.title"),
+        rows=tuple(
+            AnswerCardRow(label=capitalize_first(name), text=context.get_text(scheme.benefit))
+            for name, scheme in zip(names, schemes, strict=True)
+        ),
+        source=format_sources(context, (source for item in schemes for source in item.sources)),
+    )
+    overview = context.translate(
+        "general.schemes.overview",
+        schemes=format_list(context.language, names[:SPOKEN_SCHEME_COUNT]),
+    )
+    if context.query.place_names:
+        # The unexplained words probably name a scheme that the knowledge base lacks.
+        return Answer(
+            [context.translate("general.schemes.unknown"), word_referral(context), overview],
+            cards=[build_call_centre_card(context), card],
+            is_answered=False,
+        )
+    return Answer(
+        [overview, context.translate("general.schemes.offer")],
+        cards=[card],
+        subject=card.title,
+        suggestions=("pm_kisan", "insurance", "credit_card"),
+    )
+
+
+def answer_government_scheme(context: Context) -> Answer:
+    scheme, question = find_scheme(context.query)
+    if scheme is None:
+        return list_schemes(context)
+    name = capitalize_first(context.get_text(scheme.name))
+    texts = {
+        "benefit": context.get_text(scheme.benefit),
+        "eligibility": context.get_text(scheme.eligibility),
+        "application": context.get_text(scheme.application),
+        "contact": context.get_text(scheme.contact),
+    }
+    rows = [context.build_row(label, text) for label, text in texts.items()]
+    if scheme.website:
+        rows.append(AnswerCardRow(label=context.translate("labels.website"), text=scheme.website))
+    if question:
+        sentences = [context.get_text(question.answer)]
+    else:
+        sentences = [text for aspect, text in texts.items() if context.has_aspect(aspect)] or [
+            split_sentences(texts[aspect])[0] for aspect in ("benefit", "application")
+        ]
+    sentences[0] = f"{name}: {sentences[0]}"
+    source = format_sources(context, scheme.sources)
+    return Answer(
+        [*sentences, context.translate("general.schemes.helpline", phone=scheme.phone)],
+        cards=[
+            AnswerCard(kind="scheme", title=name, rows=tuple(rows), source=source),
+            AnswerCard(
+                kind="phone",
+                title=context.translate("labels.helpline"),
+                subtitle=scheme.phone,
+                target=AnswerCardTarget(screen="phone", phone=scheme.phone),
+            ),
+        ],
+        subject=name,
+        reasons=[texts["benefit"], texts["eligibility"]],
+        suggestions=("eligibility", "application"),
+        query=context.query.merge_slots(Query(scheme_code=scheme.code)),
+    )

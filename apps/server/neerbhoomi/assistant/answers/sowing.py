@@ -1,0 +1,116 @@
+"""When, what and how far apart to sow."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.fallbacks import answer_without_guide, ask_for_crop
+from neerbhoomi.assistant.answers.seed import word_seed_rate, word_spacing
+from neerbhoomi.assistant.answers.topics import answer_topic
+from neerbhoomi.assistant.answers.wording import format_sources
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.knowledge_base.lookup import SowingPeriod, list_sowing_periods
+from neerbhoomi.knowledge_base.models.base import Term
+from neerbhoomi.localization.formatting import format_date, format_list
+from neerbhoomi.localization.sentences import capitalize_first
+
+OPENING_SOON = timedelta(days=30)
+SPOKEN_CROP_COUNT = 5
+LISTED_CROP_COUNT = 12
+SPOKEN_OTHER_PERIOD_COUNT = 2
+
+
+def word_dates(context: Context, period: SowingPeriod) -> str:
+    start, end = (
+        format_date(context.language, day) for day in (period.start_date, period.end_date)
+    )
+    return context.translate("general.range", lower=start, upper=end)
+
+
+def build_period_row(context: Context, term: Term, period: SowingPeriod) -> AnswerCardRow:
+    label = capitalize_first(context.get_text(term.name))
+    return AnswerCardRow(label=label, text=word_dates(context, period))
+
+
+def answer_crop_choice(context: Context) -> Answer:
+    """List the crops whose sowing period is open or opens soon."""
+    choices = [
+        (crop, period)
+        for crop in load_knowledge_base().crops.values()
+        if crop.duration_days
+        for period in list_sowing_periods(crop, context.state_name, context.today)[:1]
+        if period.start_date <= context.today + OPENING_SOON
+    ]
+    if not choices:
+        return ask_for_crop(context)
+    # A period of the farmer's own region shows that the crop is grown there.
+    choices.sort(key=lambda choice: (not choice[1].window.regions, not choice[1].is_open))
+    choices = choices[:LISTED_CROP_COUNT]
+    names = [context.get_text(crop.name) for crop, _ in choices[:SPOKEN_CROP_COUNT]]
+    card = AnswerCard(
+        kind="seed",
+        title=context.translate("cultivation.sowing.choice_title"),
+        subtitle=context.state_name,
+        rows=tuple(build_period_row(context, crop, period) for crop, period in choices),
+        source=format_sources(context, (item for crop, _ in choices for item in crop.sources)),
+    )
+    text = context.translate(
+        "cultivation.sowing.choice", crops=format_list(context.language, names)
+    )
+    return Answer([text], cards=[card], subject=card.title)
+
+
+def word_periods(context: Context, periods: Sequence[SowingPeriod]) -> list[str]:
+    """Word the season named, or else the next one, and then the others."""
+    season_code = context.query.season_code
+    period, *others = sorted(periods, key=lambda item: item.window.season.code != season_code)
+    sentences = [
+        context.translate(
+            "cultivation.sowing.open" if period.is_open else "cultivation.sowing.closed",
+            season=context.get_text(period.window.season.name),
+            dates=word_dates(context, period),
+        )
+    ]
+    if others:
+        texts = [
+            f"{word_dates(context, item)} ({context.get_text(item.window.season.name)})"
+            for item in others[:SPOKEN_OTHER_PERIOD_COUNT]
+        ]
+        listed = format_list(context.language, texts)
+        sentences.append(context.translate("cultivation.sowing.others", periods=listed))
+    return sentences
+
+
+def answer_sowing_date(context: Context) -> Answer:
+    if context.has_aspect("any_crop"):
+        return answer_crop_choice(context)
+    guide, topic_answer = context.guide, answer_topic(context, "sowing")
+    is_about_time = "time" in context.query.concepts
+    if topic_answer and not is_about_time:
+        return topic_answer
+    if guide is None:
+        return answer_without_guide(context)
+
+    periods = list_sowing_periods(guide, context.state_name, context.today)
+    seed_rate, spacing = word_seed_rate(context, guide), word_spacing(context, guide)
+    card = AnswerCard(
+        kind="seed",
+        title=context.translate("cultivation.sowing.title"),
+        subtitle=context.state_name if periods[0].window.regions else None,
+        rows=(
+            *(build_period_row(context, period.window.season, period) for period in periods),
+            context.build_row("seed_rate", seed_rate),
+            context.build_row("spacing", spacing),
+        ),
+        source=format_sources(context, guide.sources),
+    )
+    dates = word_periods(context, periods)
+    is_about_spacing = context.has_aspect("spacing") and not is_about_time
+    return Answer(
+        [spacing, seed_rate, *dates] if is_about_spacing else [*dates, seed_rate],
+        cards=[card],
+        subject=card.title,
+        suggestions=("variety", "seed_treatment"),
+    )

@@ -1,0 +1,98 @@
+"""Logs a watering that the farmer reports, after reading it back."""
+
+from datetime import date
+from uuid import uuid4
+
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.fallbacks import ask_for_field
+from neerbhoomi.assistant.answers.wording import format_day, format_depth
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget, Intent
+from neerbhoomi.assistant.state import PendingWatering, Query
+from neerbhoomi.errors import InvalidInputError
+from neerbhoomi.fields.models import Field
+from neerbhoomi.irrigation_events.setups import load_delivery
+from neerbhoomi.irrigation_events.waterings import (
+    WateringAmount,
+    build_amount_columns,
+    check_log_date,
+    log_watering,
+)
+from neerbhoomi.localization.formatting import format_date, format_duration
+
+MAX_DURATION_MINUTES = 7 * 24 * 60
+
+
+def choose_amount(field: Field, query: Query) -> WateringAmount:
+    """Without a pump set-up, hours give no depth, and the watering counts as a full one."""
+    if query.depth_mm:
+        return WateringAmount(mm=query.depth_mm)
+    has_flow = load_delivery(field).net_mm_per_minute is not None
+    return WateringAmount(duration_minutes=query.duration_minutes if has_flow else None)
+
+
+def word_amount(context: Context, amount: WateringAmount) -> str:
+    if amount.mm:
+        return context.translate("watering_log.depth", depth=format_depth(context, amount.mm))
+    if amount.duration_minutes:
+        duration = format_duration(context.language, amount.duration_minutes)
+        return context.translate("watering_log.duration", duration=duration)
+    return context.translate("watering_log.full")
+
+
+def word_watering(context: Context, name: str, amount: WateringAmount, day: date) -> str:
+    return context.translate(
+        f"watering_log.{name}", amount=word_amount(context, amount), day=format_day(context, day)
+    )
+
+
+def refuse_watering(context: Context, error_code: str) -> Answer:
+    name = error_code if error_code in ("date_in_future", "watering_too_deep") else "refused"
+    return Answer([context.translate(f"watering_log.{name}")], is_answered=False)
+
+
+def propose_watering(context: Context) -> Answer:
+    field, minutes = context.crop_field, context.query.duration_minutes
+    if field is None:
+        return ask_for_field(context)
+    if minutes and minutes > MAX_DURATION_MINUTES:
+        return refuse_watering(context, "watering_too_deep")
+    amount = choose_amount(field, context.query)
+    try:
+        check_log_date(field, context.asked_date)
+        build_amount_columns(field, amount)
+    except InvalidInputError as error:
+        return refuse_watering(context, error.code)
+
+    note = None
+    if minutes and amount == WateringAmount():
+        duration = format_duration(context.language, minutes)
+        note = context.translate("watering_log.no_pump", duration=duration)
+    query = context.query.merge_slots(Query(field_id=field.id))
+    return Answer(
+        [note, word_watering(context, "question", amount, context.asked_date)],
+        subject=context.translate("irrigation.subject"),
+        is_answered=False,
+        suggestions=("yes", "no"),
+        watering=PendingWatering(event_id=uuid4(), date=context.asked_date, query=query),
+        query=Query(intent=Intent.IRRIGATION, field_id=field.id),
+    )
+
+
+def confirm_watering(context: Context, pending: PendingWatering) -> Answer:
+    field = context.field
+    if field is None or field.id != pending.query.field_id:
+        return refuse_watering(context, "field_not_found")
+    amount = choose_amount(field, pending.query)
+    try:
+        log_watering(field, pending.event_id, pending.date, amount)
+    except InvalidInputError as error:
+        return refuse_watering(context, error.code)
+    card = AnswerCard(
+        kind="water",
+        title=context.translate("watering_log.title"),
+        subtitle=f"{field.name} · {format_date(context.language, pending.date)}",
+        target=AnswerCardTarget(screen="irrigation", field_id=field.id),
+    )
+    text = word_watering(context, "logged", amount, pending.date)
+    return Answer([text], cards=[card], suggestions=("next_watering",))

@@ -1,0 +1,82 @@
+"""Weeding first, then a herbicide."""
+
+from dataclasses import replace
+
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.fallbacks import CALL_CENTRE_PHONE
+from neerbhoomi.assistant.answers.remedies import word_ban, word_remedy
+from neerbhoomi.assistant.answers.topics import build_topic_answer, list_topics
+from neerbhoomi.assistant.answers.wording import format_range, format_sources
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.replies import AnswerCard
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.knowledge_base.models.crops import Herbicide
+
+GENERAL_TOPIC_CODE = "weed_control"
+# A pre-emergence herbicide acts on germinating weeds only.
+PRE_EMERGENCE_DAY_COUNT = 3
+
+
+def word_herbicide(context: Context, herbicide: Herbicide) -> str:
+    days = herbicide.days_after_sowing
+    return context.translate(
+        "cultivation.weeds.timed_herbicide" if days else "cultivation.weeds.herbicide",
+        target=context.translate(f"cultivation.weeds.target.{herbicide.target}"),
+        days=format_range(context, days, "day") if days else "",
+        remedy=word_remedy(context, herbicide),
+    )
+
+
+def is_too_late(context: Context, herbicide: Herbicide) -> bool:
+    if context.crop_field is None:
+        return False
+    age_days = (context.today - context.crop_field.active_season.sowing_date).days
+    if herbicide.days_after_sowing:
+        return age_days > herbicide.days_after_sowing.maximum
+    return herbicide.method == "pre_emergence" and age_days > PRE_EMERGENCE_DAY_COUNT
+
+
+def choose_herbicides(context: Context, herbicides: tuple[Herbicide, ...]) -> list[Herbicide]:
+    """Return the herbicide named, or those for the kind of weed named, timely ones first."""
+    named = [item for item in herbicides if item.ingredient.code == context.query.ingredient_code]
+    targets = [target for target in ("grasses", "broadleaf") if context.has_aspect(target)]
+    suitable = [item for item in herbicides if not targets or item.target in (*targets, "mixed")]
+    return named or sorted(
+        suitable, key=lambda item: (is_too_late(context, item), item.target not in targets)
+    )
+
+
+def answer_weed_control(context: Context) -> Answer:
+    guide, ban = context.guide, word_ban(context)
+    topics = [topic for topic in list_topics(context, "weed") if topic.code != GENERAL_TOPIC_CODE]
+    if guide is None:
+        topic = topics[0] if topics else load_knowledge_base().topics[GENERAL_TOPIC_CODE]
+        answer = build_topic_answer(context, topic)
+        no_product = context.translate("problems.no_product", phone=CALL_CENTRE_PHONE)
+        return replace(answer, sentences=[ban, *answer.sentences, no_product])
+
+    practice = context.get_text(guide.weed_control.practice.text)
+    herbicides = guide.weed_control.herbicides
+    rows = [context.build_row("product", word_herbicide(context, item)) for item in herbicides]
+    if rows:
+        rows.append(context.build_row("safety", context.translate("problems.safety")))
+    card = AnswerCard(
+        kind="weed",
+        title=context.translate("cultivation.weeds.title"),
+        rows=(context.build_row("first", practice), *rows),
+        source=format_sources(context, guide.sources),
+    )
+    if topics:
+        answer = build_topic_answer(context, topics[0])
+        return replace(answer, sentences=[ban, *answer.sentences], cards=[*answer.cards, card])
+
+    chosen = choose_herbicides(context, herbicides)
+    advice = [word_herbicide(context, herbicide) for herbicide in chosen[:1]]
+    if chosen and is_too_late(context, chosen[0]):
+        advice.append(context.translate("cultivation.weeds.too_late"))
+    return Answer(
+        [ban, f"{card.title}: {practice}", *advice],
+        cards=[card],
+        subject=card.title,
+        suggestions=("spray",) if chosen else (),
+    )

@@ -1,0 +1,97 @@
+"""Phrases that several answers share."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import replace
+from datetime import date
+
+from babel import lists
+
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.knowledge_base.models.base import MODEL_WRITTEN_SOURCE_CODE, Range, Source, Term
+from neerbhoomi.localization import AreaUnit
+from neerbhoomi.localization.catalog import LOCALES
+from neerbhoomi.localization.formatting import (
+    format_area,
+    format_date,
+    format_number,
+    format_quantity,
+    format_weekday,
+)
+from neerbhoomi.localization.preferences import ACRES_PER_HECTARE
+
+DAY_NAMES = {-1: "yesterday", 0: "today", 1: "tomorrow"}
+MAX_WEEKDAY_OFFSET = 6
+
+
+def format_day(context: Context, day: date) -> str:
+    """Return day as an adverb: "tomorrow", "on Friday" or "on 20 January"."""
+    offset = (day - context.today).days
+    if offset in DAY_NAMES:
+        return context.translate(f"general.day.{DAY_NAMES[offset]}")
+    format_name = format_weekday if 0 < offset <= MAX_WEEKDAY_OFFSET else format_date
+    return context.translate("general.day.other", day=format_name(context.language, day))
+
+
+def format_day_label(context: Context, day: date) -> str:
+    """Return day for a card, which is also read on later days."""
+    return f"{format_weekday(context.language, day)}, {format_date(context.language, day)}"
+
+
+def format_depth(context: Context, depth_mm: float) -> str:
+    return format_quantity(context.language, depth_mm, "millimetre", 1 if depth_mm < 10 else 0)
+
+
+def format_stage(context: Context, stage: Term, days_after_sowing: int | None) -> str:
+    name = context.get_text(stage.name)
+    if not days_after_sowing:
+        return name
+    return context.translate("general.stage_day", stage=name, day=days_after_sowing)
+
+
+def format_alternatives(context: Context, items: Sequence[str]) -> str:
+    return lists.format_list(items, "or", LOCALES[context.language])
+
+
+def format_range(context: Context, amount: Range, unit: str, factor: float = 1) -> str:
+    """Return amount times factor, as "40 to 50 kilograms".
+
+    A converted amount keeps two significant digits, so that 500 ml a hectare is 200 ml an acre.
+    """
+    minimum, maximum = (
+        value if factor == 1 else float(f"{value * factor:.2g}")
+        for value in (amount.minimum, amount.maximum)
+    )
+    upper = format_quantity(context.language, maximum, unit, 2)
+    if minimum == maximum:
+        return upper
+    return context.translate("general.range", lower=format_number(minimum, 2), upper=upper)
+
+
+def get_reference_area_ha(context: Context) -> float:
+    """Return the area for which rates are given: an acre, unless the farmer uses hectares."""
+    return 1 if context.user.area_unit is AreaUnit.HECTARE else 1 / ACRES_PER_HECTARE
+
+
+def format_reference_area(context: Context) -> str:
+    unit = AreaUnit.HECTARE if get_reference_area_ha(context) == 1 else AreaUnit.ACRE
+    return format_area(replace(context.preferences, area_unit=unit), get_reference_area_ha(context))
+
+
+def choose_area(context: Context) -> tuple[float, str]:
+    """Return the area named, or the field's, or the reference area: in hectares and in words."""
+    area_ha = context.query.area_ha or (context.crop_field.area_ha if context.crop_field else None)
+    if area_ha is None:
+        return get_reference_area_ha(context), format_reference_area(context)
+    return area_ha, format_area(context.preferences, area_ha)
+
+
+def format_source(context: Context, source: Source) -> str:
+    if source.code == MODEL_WRITTEN_SOURCE_CODE:
+        return context.translate("general.model_written")
+    if source.is_second_hand:
+        return context.translate("general.second_hand", publisher=source.publisher)
+    return source.publisher
+
+
+def format_sources(context: Context, sources: Iterable[Source]) -> str:
+    return " · ".join(dict.fromkeys(format_source(context, source) for source in sources))

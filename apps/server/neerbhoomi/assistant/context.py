@@ -1,0 +1,90 @@
+"""The farmer, field and crop that one answer is about. Records are read only when needed."""
+
+from dataclasses import dataclass
+from datetime import date, timedelta
+from functools import cached_property
+
+from neerbhoomi.accounts.models import User
+from neerbhoomi.advice.field_state import FieldState, load_field_state
+from neerbhoomi.assistant.replies import AnswerCardRow
+from neerbhoomi.assistant.state import Query
+from neerbhoomi.assistant.understanding.vocabulary import load_crop_terms
+from neerbhoomi.clock import get_local_time
+from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.time_zones import INDIA_TIME_ZONE
+from neerbhoomi.gazetteer.regions import find_region
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.knowledge_base.models.base import LocalizedText
+from neerbhoomi.knowledge_base.models.crops import CropGuide
+from neerbhoomi.localization import Language, Preferences, translate
+from neerbhoomi.localization.sentences import capitalize_first
+
+
+@dataclass(frozen=True)
+class Context:
+    user: User
+    language: Language
+    query: Query
+    # Gives the location even when the question is about a crop that it does not grow.
+    field: Field | None
+
+    @property
+    def time_zone(self) -> str:
+        return self.field.time_zone if self.field else INDIA_TIME_ZONE
+
+    @cached_property
+    def today(self) -> date:
+        return get_local_time(self.time_zone).date()
+
+    @property
+    def preferences(self) -> Preferences:
+        return Preferences(self.language, self.user.area_unit, self.user.bighas_per_acre)
+
+    @property
+    def crop_code(self) -> str | None:
+        return self.query.crop_code or (self.field.active_season.crop_code if self.field else None)
+
+    @property
+    def crop_field(self) -> Field | None:
+        """The field, if it grows the crop in question."""
+        field = self.field
+        return field if field and field.active_season.crop_code == self.crop_code else None
+
+    @cached_property
+    def field_state(self) -> FieldState | None:
+        return load_field_state(self.crop_field) if self.crop_field else None
+
+    @property
+    def guide(self) -> CropGuide | None:
+        return load_knowledge_base().crops.get(self.crop_code or "")
+
+    @property
+    def asked_date(self) -> date:
+        return self.today + timedelta(days=self.query.day_offset or 0)
+
+    @cached_property
+    def state_name(self) -> str | None:
+        """The Indian state of the field."""
+        field = self.field
+        region = find_region(field.centroid_lat, field.centroid_lon) if field else None
+        return region.state if region else None
+
+    def has_aspect(self, aspect: str) -> bool:
+        return aspect in self.query.aspects
+
+    def get_text(self, text: LocalizedText) -> str:
+        return text.get_text(self.language)
+
+    def translate(self, key: str, /, *, plural_count: float = 0, **parameters: object) -> str:
+        """Return a message of catalogs/assistant. `crop` and `field` are filled in by default."""
+        names = {
+            "crop": self.get_text(load_crop_terms()[self.crop_code].name) if self.crop_code else "",
+            "field": self.field.name if self.field else "",
+        }
+        return translate(
+            self.language, f"assistant/{key}", plural_count=plural_count, **(names | parameters)
+        )
+
+    def build_row(self, label_name: str, text: str) -> AnswerCardRow:
+        label = self.translate(f"labels.{label_name}")
+        return AnswerCardRow(label=label, text=capitalize_first(text))

@@ -1,0 +1,86 @@
+"""What a question asks for, and what a conversation remembers between turns."""
+
+from datetime import date, datetime, timedelta
+from typing import Self
+from uuid import UUID
+
+from pydantic import BaseModel, ConfigDict, JsonValue
+
+from neerbhoomi.assistant.replies import Intent
+from neerbhoomi.clock import get_current_time
+from neerbhoomi.localization import Language
+
+# A conversation can be continued days later, when a "yes" no longer answers its last question.
+MAX_STATE_AGE = timedelta(minutes=30)
+
+
+class StateModel(BaseModel):
+    model_config = ConfigDict(frozen=True)
+
+
+class Query(StateModel):
+    """An intent and its slots. A slot at its default was not mentioned."""
+
+    intent: Intent | None = None
+    field_id: UUID | None = None
+    crop_code: str | None = None
+    form_codes: tuple[str, ...] = ()
+    problem_codes: tuple[str, ...] = ()
+    group_code: str | None = None
+    symptom_codes: tuple[str, ...] = ()
+    ingredient_code: str | None = None
+    banned_pesticide_code: str | None = None
+    scheme_code: str | None = None
+    scheme_question_codes: tuple[str, ...] = ()
+    topic_codes: tuple[str, ...] = ()
+    season_code: str | None = None
+    aspects: tuple[str, ...] = ()
+    concepts: tuple[str, ...] = ()
+    # The first day asked about, counted from today.
+    day_offset: int | None = None
+    day_count: int | None = None
+    area_ha: float | None = None
+    duration_minutes: float | None = None
+    depth_mm: float | None = None
+    # Words that nothing else explains, and that can therefore name a market.
+    place_names: tuple[str, ...] = ()
+
+    def merge_slots(self, other: Self) -> Self:
+        """Return this query with the slots that other mentions replaced."""
+        return self.model_copy(update=other.model_dump(exclude_defaults=True))
+
+
+class PendingDiagnosis(StateModel):
+    """The problems whose question was asked. The last one awaits its answer."""
+
+    asked_codes: tuple[str, ...]
+
+
+class PendingWatering(StateModel):
+    """A watering that was read back and awaits a yes."""
+
+    # Fixed here, so that a yes that is processed twice logs one watering.
+    event_id: UUID
+    date: date
+    query: Query
+
+
+class DialogueState(StateModel):
+    updated_at: datetime | None = None
+    query: Query = Query()
+    diagnosis: PendingDiagnosis | None = None
+    watering: PendingWatering | None = None
+    last_text: str | None = None
+    last_language: Language | None = None
+    was_answered: bool = False
+
+
+def restore_state(stored_state: dict[str, JsonValue] | None) -> DialogueState:
+    """Return stored_state, or only its topic if it is older than MAX_STATE_AGE."""
+    state = DialogueState.model_validate(stored_state or {})
+    if state.updated_at is None or get_current_time() - state.updated_at <= MAX_STATE_AGE:
+        return state
+    query = state.query
+    return DialogueState(
+        query=Query(intent=query.intent, field_id=query.field_id, crop_code=query.crop_code)
+    )

@@ -1,0 +1,56 @@
+"""Every name that the assistant can recognize."""
+
+from collections.abc import Iterator, Mapping
+from functools import cache
+from pathlib import Path
+from typing import Any
+
+import yaml
+
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.knowledge_base.models.base import Term
+
+DATA_DIRECTORY = Path(__file__).parent.parent / "data"
+
+
+def read_data_file(path: Path) -> Any:  # noqa: ANN401
+    """Return the content of path with every scalar as a string, "no" and "0.5" included."""
+    return yaml.load(path.read_bytes(), yaml.CBaseLoader)
+
+
+@cache
+def load_crop_terms() -> dict[str, Term]:
+    """Return the crops with a guide and those without.
+
+    The latter are recognized so that a question on garlic is not answered for the field's wheat.
+    """
+    other_crops = map(Term.model_validate, read_data_file(DATA_DIRECTORY / "other_crops.yaml"))
+    return {crop.code: crop for crop in other_crops} | dict(load_knowledge_base().crops)
+
+
+def list_names() -> Iterator[tuple[str, str, str]]:
+    """Yield (kind, code, text) for each name."""
+    knowledge = load_knowledge_base()
+    terms_by_kind: dict[str, Mapping[str, Term]] = {
+        "crop": load_crop_terms(),
+        "problem": knowledge.problems,
+        "group": knowledge.problem_groups,
+        "symptom": knowledge.symptoms,
+        "scheme": knowledge.schemes,
+        "scheme_question": {
+            f"{scheme.code}.{question.code}": question
+            for scheme in knowledge.schemes.values()
+            for question in scheme.questions
+        },
+        "topic": knowledge.topics,
+        "season": knowledge.seasons,
+        "ingredient": knowledge.ingredients,
+        "banned_pesticide": knowledge.banned_pesticides,
+    }
+    for kind, terms in terms_by_kind.items():
+        for code, term in terms.items():
+            yield from ((kind, code, name) for name in term.all_names)
+    for file_name in ("vocabulary.yaml", "concepts.yaml"):
+        for kind, names_by_code in read_data_file(DATA_DIRECTORY / file_name).items():
+            for code, names in names_by_code.items():
+                yield from ((kind, code, name) for name in names.split(","))

@@ -1,0 +1,76 @@
+"""Words of three scripts, and the uninflected forms that each can stand for.
+
+Names are matched in their own script, because romanization makes different words equal:
+களை (weed) and காலை (morning) both become "kalai".
+"""
+
+import re
+import unicodedata
+from functools import lru_cache
+
+WORD_CACHE_SIZE = 50_000
+MAX_WORD_LENGTH = 40
+MIN_STEM_LENGTH = 2
+# \w leaves out the vowel signs of Devanagari and Tamil.
+WORD_PATTERN = re.compile(r"\d+(?:\.\d+)?|[a-z]+|[\u0900-\u0963]+|[\u0b82-\u0bd7]+")
+# Letters that writers and speech recognizers confuse, and marks that they leave out.
+FOLDED_LETTERS = str.maketrans("ँीूईऊशषணநறளழ", "ंिुइउससனனரலல", "\u093c\u200c\u200d'’")
+# Tamil repeats the next word's first consonant at the end of a word.
+SANDHI_PATTERN = re.compile("(?<=...)[கசதப]்$")
+
+
+def fold_letters(text: str) -> str:
+    return unicodedata.normalize("NFKC", text).lower().translate(FOLDED_LETTERS)
+
+
+TAMIL_NOUN_SUFFIX = (
+    "(்ல|்ன|்ட|ய|வ|த்த|்)?((ங்|ுக்|க்|ு)?கள)?"
+    "(ு?க்கு|ு?க்கான|ிற்கு|ில்|ிலே?|ுல|்?ல|ை|ின்|ால்|ோடு?|ுடன்|ு|ா|ாக|ான|ாகி|்)(ம்)?"
+)
+TAMIL_VERB_SUFFIX = (
+    "(ாக)?(ு|்)?(க்)?(கிறது|கின்றன|கிறதா|குது|து|தல்|வது|ந்து|ஞ்சு|ச்சு|டுச்சு|த்து|ப்பு)"
+    "|ி(விட்டது|டுச்சு|ருச்சு|யிருக்கு|யுள்ளது|ப்போ.*)?|ல்"
+)
+# Each suffix, and the endings that can replace it.
+INFLECTIONS = [
+    (re.compile(fold_letters(suffix)), [fold_letters(ending) for ending in endings])
+    for suffix, endings in (
+        ("(?<=...)e?s", [""]),
+        ("ies|ied", ["y"]),
+        ("ves", ["f"]),
+        ("(?<=...)([pt]?(ing|ed)|ish|ness)", ["", "e"]),
+        ("(?<=...)(e|i|on?|iy[ao]n?|apan)", ["a"]),
+        ("iy[ao]n?", ["i"]),
+        ("(?<=...)(yen?|n[ae]|t[aei]|kar)", [""]),
+        ("(?<=...)(l|th|y)?(u?k?ku|[ui]?la|il)", ["", "u", "m"]),
+        ("े|ी|ापन", ["ा"]),
+        ("ियां|ियों", ["ी", "ा"]),
+        ("ों|ें|ओं|एं", ["", "ा"]),
+        ("(?<=..)(ना|ने|ता|ते|ती|कर|ऊं|यें)", [""]),
+        (TAMIL_NOUN_SUFFIX, ["", "்", "ு", "ம்"]),
+        (f"(?<=...)({TAMIL_VERB_SUFFIX})", ["", "்", "ு"]),
+    )
+]
+ANY_SUFFIX_PATTERN = re.compile(
+    "(?=(?:" + "|".join(pattern.pattern for pattern, _ in INFLECTIONS) + ")$)"
+)
+
+
+def split_words(text: str) -> tuple[str, ...]:
+    words = WORD_PATTERN.findall(fold_letters(text))
+    return tuple(SANDHI_PATTERN.sub("", word[:MAX_WORD_LENGTH]) for word in words)
+
+
+@lru_cache(maxsize=WORD_CACHE_SIZE)
+def list_base_forms(word: str) -> frozenset[str]:
+    """Return word and what it may be an inflection of. Most forms are no real words."""
+    forms = {word}
+    for match in ANY_SUFFIX_PATTERN.finditer(word, MIN_STEM_LENGTH):
+        for pattern, endings in INFLECTIONS:
+            if pattern.fullmatch(word, match.start()):
+                forms.update(word[: match.start()] + ending for ending in endings)
+    return frozenset(forms)
+
+
+def is_numeral(word: str) -> bool:
+    return word[0].isdigit()

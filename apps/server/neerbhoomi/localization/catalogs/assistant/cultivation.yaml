@@ -1,0 +1,118 @@
+growth:
+  title:
+    en: Better growth of {crop}
+    hi: '{crop} की अच्छी बढ़वार'
+    ta: '{crop} நன்கு வளர'
+  subject:
+    en: Health of the {crop}
+    hi: '{crop} की फसल का हाल'
+    ta: '{crop} பயிர் நிலவரம்'
+  old_image:
+    en: The last reliable image is of {date}, and the crop may have changed since.
+    hi: आखिरी भरोसेमंद तस्वीर {date} की है, तब से फसल बदल सकती है।
+    ta: கடைசியாகக் கிடைத்த நம்பகமான படம் {date} அன்று எடுத்தது; அதன் பிறகு பயிர் மாறியிருக்கலாம்.
+weeds:
+  title:
+    en: Weeds in {crop}
+    hi: '{crop} की फसल में खरपतवार'
+    ta: '{crop} பயிரில் களை'
+  target:
+    grasses:
+      en: grassy weeds
+      hi: संकरी पत्ती के खरपतवार
+      ta: புல் வகைக் களைகளுக்கு
+    broadleaf:
+      en: broad-leaved weeds
+      hi: चौड़ी पत्ती के खरपतवार
+      ta: அகன்ற இலைக் களைகளுக்கு
+    mixed:
+      en: mixed weeds
+      hi: मिले-जुले खरपतवार
+      ta: எல்லா வகைக் களைகளுக்கும்
+  herbicide:
+    en: For {target}, {remedy}
+    hi: '{target} के लिए {remedy}'
+    ta: '{target} {remedy}'
+  timed_herbicide:
+    en: For {target}, {days} after sowing or planting, {remedy}
+    hi: '{target} के लिए बुवाई या रोपाई के {days} बाद {remedy}'
+    ta: '{target}, விதைப்பு அல்லது நடவுக்கு {days} கழித்து {remedy}'
+  too_late:
+    en: The crop at {field} is already too old for this spray, so weed it by hand.
+    hi: '{field} की फसल इस छिड़काव की उम्र पार कर चुकी है, वहाँ हाथ से निराई करें।'
+    ta: '{field} பயிர் இந்த மருந்துக்கான வயதைக் கடந்துவிட்டது, அங்கு கைக்களை எடுங்கள்.'
+sowing:
+  title:
+    en: Sowing {crop}
+    hi: '{crop} की बुवाई'
+    ta: '{crop} விதைப்பு'
+  open:
+    en: You can sow or plant {crop} now, as its {season} window is {dates}.
+    hi: '{crop} की बुवाई या रोपाई अभी कर सकते हैं, {season} का समय {dates} तक है।'
+    ta: '{crop} இப்போது விதைக்கலாம் அல்லது நடலாம்; {season} காலம் {dates} வரை.'
+  closed:
+    en: The next time to sow or plant {crop} for {season} is {dates}.
+    hi: '{season} में {crop} की बुवाई या रोपाई का अगला समय {dates} तक है।'
+    ta: '{crop} விதைக்க அல்லது நட அடுத்த {season} காலம் {dates} வரை.'
+  others:
+    en: It can also be sown {periods}.
+    hi: 'दूसरा समय: {periods}।'
+    ta: 'மற்ற காலம்: {periods}.'
+  choice_title:
+    en: What to sow now
+    hi: अभी क्या बोएँ
+    ta: இப்போது என்ன விதைக்கலாம்
+  choice:
+    en: Now or within a month, it is the time to sow {crops}. Choose by your water and your market.
+    hi: 'अभी या महीने भर में इनकी बुवाई का समय है: {crops}। अपना पानी और मंडी देखकर चुनें।'
+    ta: 'இப்போது அல்லது ஒரு மாதத்துக்குள் விதைக்கக்கூடியவை: {crops}. உங்கள் தண்ணீர் வசதியையும் சந்தையையும் பார்த்துத் தேர்ந்தெடுங்கள்.'
+seed:
+  title:
+    en: '{crop} seed and varieties'
+    hi: '{crop}: बीज और किस्में'
+    ta: '{crop} விதையும் ரகங்களும்'
+  varieties:
+    en: Good varieties of {crop} are {varieties}.
+    hi: '{crop} की अच्छी किस्में हैं: {varieties}।'
+    ta: 'நல்ல {crop} ரகங்கள்: {varieties}.'
+  supplier:
+    en: Buy certified stock, and ask your Krishi Vigyan Kendra which one suits your season and soil.
+    hi: प्रमाणित बीज या पौधे ही लें, और अपने मौसम और मिट्टी के लिए सही किस्म कृषि विज्ञान केंद्र से पूछ लें।
+    ta: சான்று பெற்றதையே வாங்குங்கள்; உங்கள் பட்டத்துக்கும் மண்ணுக்கும் ஏற்றதை வேளாண் அறிவியல் நிலையத்தில் கேளுங்கள்.
+  weight:
+    en: For {area} of {crop}, you need {amount} of seed.
+    hi: '{area} {crop} के लिए {amount} बीज लगेगा।'
+    ta: '{area} {crop} பயிரிட {amount} விதை தேவை.'
+  count:
+    en: For {area} of {crop}, you need {amount}.
+    hi: '{area} {crop} के लिए {amount} लगेंगे।'
+    ta: '{area} {crop} பயிரிட {amount} தேவை.'
+  spacing:
+    en: For {crop}, keep {row} between rows and {plant} between plants.
+    hi: '{crop} की कतारों के बीच {row} और पौधों के बीच {plant} दूरी रखें।'
+    ta: '{crop} வரிசைகளுக்கு இடையே {row}, செடிகளுக்கு இடையே {plant} இடைவெளி விடுங்கள்.'
+  row_spacing:
+    en: Sow {crop} in rows {row} apart.
+    hi: '{crop} की कतारों के बीच {row} दूरी रखें।'
+    ta: '{crop} வரிசைகளுக்கு இடையே {row} இடைவெளி விடுங்கள்.'
+harvest:
+  title:
+    en: Harvesting {crop}
+    hi: '{crop} की कटाई'
+    ta: '{crop} அறுவடை'
+  duration:
+    en: '{crop} takes {duration} from sowing or planting.'
+    hi: '{crop} की फसल बुवाई या रोपाई से {duration} लेती है।'
+    ta: '{crop} பயிரின் வயது விதைப்பு அல்லது நடவிலிருந்து {duration}.'
+  expected:
+    en: The {crop} at {field} should finish its season around {date}, in {days}.
+    hi: '{field} में {crop} की फसल {days} बाद, {date} के आसपास पूरी होनी चाहिए।'
+    ta: '{field}: {crop} பயிர் இன்னும் {days} கழித்து, {date} வாக்கில் முற்றும்.'
+  due:
+    en: By its age, the {crop} at {field} has been ready since {date}.
+    hi: उम्र के हिसाब से {field} में {crop} की फसल {date} से तैयार है।
+    ta: '{field}: வயதுப்படி {crop} பயிர் {date} முதல் அறுவடைக்குத் தயார்.'
+  storage:
+    en: 'After harvesting {crop}: {advice}'
+    hi: '{crop} की कटाई के बाद: {advice}'
+    ta: '{crop} அறுவடைக்குப் பின்: {advice}'

@@ -1,0 +1,149 @@
+title:
+  en: '{problem} in {crop}'
+  hi: '{crop} की फसल में {problem}'
+  ta: '{crop} பயிரில் {problem}'
+any_problem:
+  en: pests and diseases
+  hi: कीट और रोग
+  ta: பூச்சி நோய்
+causes:
+  en: For {subject}, first suspect {causes}.
+  hi: '{subject} हो तो पहला शक {causes} का है।'
+  ta: '{subject} என்றால் {causes} காரணமாக இருக்கலாம்.'
+if_cause:
+  en: 'If it is {cause}: {practice}'
+  hi: '{cause} हो तो: {practice}'
+  ta: '{cause} என்றால்: {practice}'
+unconfirmed:
+  en: Possible cause
+  hi: संभावित कारण
+  ta: சாத்தியமான காரணம்
+conclusion:
+  signs:
+    en: Then it is probably {cause}.
+    hi: तो संभावित कारण {cause} है।
+    ta: அப்படியானால் இது பெரும்பாலும் {cause}.
+  weather:
+    en: Then it is probably {cause}, which the recent weather at your field favours.
+    hi: तो संभावित कारण {cause} है, और आपके खेत का हाल का मौसम भी इसे बढ़ाने वाला है।
+    ta: அப்படியானால் இது பெரும்பாலும் {cause}; உங்கள் வயலின் சமீபத்திய வானிலையும் அதற்குச் சாதகம்.
+  image:
+    en: Then it is probably {cause}, which also fits your field's satellite image.
+    hi: तो संभावित कारण {cause} है, और खेत की सैटेलाइट तस्वीर भी इससे मेल खाती है।
+    ta: அப்படியானால் இது பெரும்பாலும் {cause}; வயலின் செயற்கைக்கோள் படமும் அதற்குப் பொருந்துகிறது.
+  both:
+    en: Then it is probably {cause}, which also fits your field's weather and satellite image.
+    hi: तो संभावित कारण {cause} है, और खेत का मौसम और सैटेलाइट तस्वीर भी इससे मेल खाते हैं।
+    ta: அப்படியானால் இது பெரும்பாலும் {cause}; வயலின் வானிலையும் செயற்கைக்கோள் படமும் அதற்குப் பொருந்துகின்றன.
+evidence:
+  weather:
+    en: The recent weather favours it.
+    hi: हाल का मौसम इसे बढ़ाने वाला है।
+    ta: சமீபத்திய வானிலை இதற்குச் சாதகமாக உள்ளது.
+  ndvi_patches:
+    en: The satellite shows weak patches.
+    hi: सैटेलाइट में कमज़ोर हिस्से दिख रहे हैं।
+    ta: செயற்கைக்கோள் படத்தில் பலவீனமான திட்டுகள் தெரிகின்றன.
+  ndvi_decline:
+    en: The satellite shows the crop losing greenness.
+    hi: सैटेलाइट में हरियाली घटती दिख रही है।
+    ta: செயற்கைக்கோள் படத்தில் பசுமை குறைகிறது.
+  ndre_low:
+    en: The satellite shows pale leaves.
+    hi: सैटेलाइट में पत्तियाँ फीकी दिख रही हैं।
+    ta: செயற்கைக்கோள் படத்தில் இலைகள் வெளிறித் தெரிகின்றன.
+  ndwi_low:
+    en: The satellite shows little water in the leaves.
+    hi: सैटेलाइट में पत्तियों में पानी कम दिख रहा है।
+    ta: செயற்கைக்கோள் படத்தில் இலைகளில் நீர் குறைவாகத் தெரிகிறது.
+describe:
+  en: What do you see on the {crop} plants?
+  hi: '{crop} के पौधों पर आपको क्या दिख रहा है?'
+  ta: '{crop} செடிகளில் என்ன தெரிகிறது?'
+undiagnosed:
+  en: I cannot tell what this is, so show a plant to your agriculture officer before you spray.
+  hi: मैं इसकी पहचान नहीं कर पा रही, छिड़काव से पहले एक पौधा कृषि अधिकारी को दिखाएँ।
+  ta: இது என்ன என்று என்னால் சொல்ல முடியவில்லை; மருந்து தெளிக்கும் முன் ஒரு செடியை வேளாண் அலுவலரிடம் காட்டுங்கள்.
+no_product:
+  en: I know no product for this crop, so ask the Kisan Call Centre on {phone} before you spray.
+  hi: इस फसल के लिए दवा मुझे नहीं पता, छिड़काव से पहले किसान कॉल सेंटर {phone} पर पूछ लें।
+  ta: இந்தப் பயிருக்கான மருந்து எனக்குத் தெரியாது; தெளிக்கும் முன் கிசான் அழைப்பு மையம் {phone} எண்ணில் கேளுங்கள்.
+unknown_product:
+  en: I have no checked dose of that product for {crop}, so use it only as its label says.
+  hi: '{crop} के लिए इस दवा की जाँची हुई मात्रा मेरे पास नहीं है, इसे लेबल के अनुसार ही इस्तेमाल करें।'
+  ta: '{crop} பயிருக்கு அந்த மருந்தின் சரிபார்த்த அளவு என்னிடம் இல்லை; லேபிளில் உள்ளபடி மட்டும் பயன்படுத்துங்கள்.'
+if_needed:
+  en: If it spreads, {remedy}
+  hi: समस्या बढ़े तो {remedy}
+  ta: பாதிப்பு அதிகமானால் {remedy}
+waiting:
+  en: '{instruction}, and wait {days} before harvest.'
+  hi: '{instruction}, और {days} तक कटाई या तुड़ाई न करें।'
+  ta: '{instruction}; பிறகு {days} அறுவடை செய்யக் கூடாது.'
+method:
+  spray:
+    en: spray {product} {dose}
+    hi: '{product} {dose} छिड़कें'
+    ta: '{product} {dose} தெளியுங்கள்'
+  post_emergence:
+    en: spray {product} {dose}
+    hi: '{product} {dose} छिड़कें'
+    ta: '{product} {dose} தெளியுங்கள்'
+  pre_emergence:
+    en: spray moist soil with {product} {dose} before the weeds come up
+    hi: खरपतवार उगने से पहले नम मिट्टी पर {product} {dose} छिड़कें
+    ta: களை முளைக்கும் முன் ஈர மண்ணில் {product} {dose} தெளியுங்கள்
+  seed_treatment:
+    en: treat the next sowing's seed with {product} {dose}
+    hi: अगली बुवाई में {product} से {dose} बीज उपचार करें
+    ta: அடுத்த விதைப்பில் {product} கொண்டு {dose} விதை நேர்த்தி செய்யுங்கள்
+  drench:
+    en: drench the roots with {product} {dose}
+    hi: '{product} {dose} जड़ों के पास डालें'
+    ta: '{product} {dose} வேர்ப் பகுதியில் ஊற்றுங்கள்'
+  soil:
+    en: apply {product} to the soil {dose}
+    hi: '{product} {dose} मिट्टी में डालें'
+    ta: '{product} {dose} மண்ணில் இடுங்கள்'
+  bait:
+    en: put out {product} bait {dose}
+    hi: '{product} का चारा {dose} रखें'
+    ta: '{product} கலந்த இரையை {dose} வையுங்கள்'
+dose:
+  label:
+    en: at the dose on its label
+    hi: लेबल पर लिखी मात्रा में
+    ta: லேபிளில் உள்ள அளவில்
+  per_litre:
+    en: at {amount} in each litre of water
+    hi: '{amount} प्रति लीटर पानी में मिलाकर'
+    ta: ஒரு லிட்டர் தண்ணீருக்கு {amount} கலந்து
+  per_area:
+    en: at {amount} for {area}
+    hi: '{area} में {amount} के हिसाब से'
+    ta: '{area} பரப்புக்கு {amount} வீதம்'
+  in_water:
+    en: at {amount} in {water} of water for {area}
+    hi: '{area} के लिए {amount}, {water} पानी में मिलाकर'
+    ta: '{area} பரப்புக்கு {amount}, {water} தண்ணீரில் கலந்து'
+safety:
+  en: Wear gloves and a mask, and follow the label.
+  hi: दस्ताने और मास्क पहनें, और लेबल के निर्देश मानें।
+  ta: கையுறையும் முகக்கவசமும் அணிந்து, லேபிளில் உள்ளபடி செய்யுங்கள்.
+ban:
+  everywhere:
+    en: Do not use {pesticide}, as it is not allowed in India.
+    hi: '{pesticide} इस्तेमाल न करें, भारत में इस पर रोक है।'
+    ta: '{pesticide} பயன்படுத்த வேண்டாம், இந்தியாவில் அதற்கு அனுமதி இல்லை.'
+  restricted:
+    en: The law restricts {pesticide}, and I do not recommend it.
+    hi: '{pesticide} पर कानूनी पाबंदियाँ हैं, मैं इसकी सलाह नहीं देती।'
+    ta: '{pesticide} மருந்துக்குச் சட்டக் கட்டுப்பாடு உள்ளது, அதை நான் பரிந்துரைக்கவில்லை.'
+  on_crop:
+    en: Do not use {pesticide} on {crop}, as it is not allowed on this crop.
+    hi: '{crop} की फसल पर {pesticide} इस्तेमाल न करें, इस फसल पर इसकी अनुमति नहीं है।'
+    ta: '{crop} பயிரில் {pesticide} பயன்படுத்த வேண்டாம், இந்தப் பயிருக்கு அதற்கு அனுமதி இல்லை.'
+name_pest:
+  en: Tell me the pest or what you see, and I will suggest another way.
+  hi: कीट का नाम या लक्षण बताइए, मैं दूसरा उपाय बताऊँगी।
+  ta: பூச்சியின் பெயரையோ அறிகுறியையோ சொல்லுங்கள், வேறு வழி சொல்கிறேன்.

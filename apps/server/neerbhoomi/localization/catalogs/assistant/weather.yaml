@@ -1,0 +1,96 @@
+title:
+  en: Weather forecast
+  hi: मौसम का अनुमान
+  ta: வானிலை முன்னறிவிப்பு
+coming:
+  day:
+    en: '{day} at {field}, expect {conditions}.'
+    hi: '{field} में {day} का अनुमान: {conditions}।'
+    ta: '{field} பகுதியில் {day}: {conditions}.'
+  wet:
+    en: About {total} of rain is expected at {field} {period}, most of it {day}.
+    hi: '{field} में {period} करीब {total} बारिश का अनुमान है, सबसे ज़्यादा {day}।'
+    ta: '{field} பகுதியில் {period} சுமார் {total} மழை எதிர்பார்க்கப்படுகிறது, அதிகபட்சம் {day}.'
+  dry:
+    en: No rain is expected at {field} {period}.
+    hi: '{field} में {period} बारिश का अनुमान नहीं है।'
+    ta: '{field} பகுதியில் {period} மழைக்கு வாய்ப்பில்லை.'
+past:
+  day:
+    en: '{day} the area of {field} had {conditions}.'
+    hi: '{field} के इलाके में {day} का मौसम: {conditions}।'
+    ta: '{field} பகுதியில் {day} இருந்த வானிலை: {conditions}.'
+  wet:
+    en: The area of {field} had about {total} of rain {period}, most of it {day}.
+    hi: '{field} के इलाके में {period} करीब {total} बारिश हुई, सबसे ज़्यादा {day}।'
+    ta: '{field} பகுதியில் {period} சுமார் {total} மழை பெய்தது, அதிகபட்சம் {day}.'
+  dry:
+    en: The area of {field} had no rain {period}.
+    hi: '{field} के इलाके में {period} बारिश नहीं हुई।'
+    ta: '{field} பகுதியில் {period} மழை பெய்யவில்லை.'
+period:
+  next:
+    en: in the next {count} days
+    hi: अगले {count} दिन में
+    ta: அடுத்த {count} நாட்களில்
+  dated:
+    en: in the {count} days from {date}
+    hi: '{date} से {count} दिन में'
+    ta: '{date} முதல் {count} நாட்களில்'
+rain:
+  en: '{depth} of rain'
+  hi: '{depth} बारिश'
+  ta: '{depth} மழை'
+no_rain:
+  en: no rain
+  hi: बारिश नहीं
+  ta: மழை இல்லை
+rain_unknown:
+  en: an unknown amount of rain
+  hi: बारिश की जानकारी नहीं
+  ta: மழை விவரம் இல்லை
+temperatures:
+  en: '{lower} to {upper} degrees'
+  hi: तापमान {lower} से {upper} डिग्री
+  ta: வெப்பநிலை {lower} முதல் {upper} டிகிரி
+range:
+  en: The temperature ranges from {temperatures}.
+  hi: इन दिनों {temperatures} के बीच है।
+  ta: இந்த நாட்களில் {temperatures}.
+wind:
+  en: The wind is {wind} kilometres an hour, and the humidity {humidity} percent.
+  hi: हवा {wind} किलोमीटर प्रति घंटा और हवा में नमी {humidity} प्रतिशत है।
+  ta: காற்று மணிக்கு {wind} கிலோமீட்டர், ஈரப்பதம் {humidity} சதவீதம்.
+warning:
+  rain:
+    en: Heavy rain is likely {day}, so open the drains and hold back fertilizer.
+    hi: '{day} भारी बारिश हो सकती है, नालियाँ खोल दें और खाद रोक लें।'
+    ta: '{day} கனமழைக்கு வாய்ப்பு உள்ளது, வடிகால்களைத் திறந்து வையுங்கள், உரம் இட வேண்டாம்.'
+  wind:
+    en: Gusts may reach {value} kilometres an hour {day}, so prop tall crops.
+    hi: '{day} हवा के झोंके {value} किलोमीटर प्रति घंटा तक जा सकते हैं, ऊँची फसल को सहारा दें।'
+    ta: '{day} காற்று மணிக்கு {value} கிலோமீட்டர் வரை வீசலாம், உயரமான பயிருக்கு முட்டுக் கொடுங்கள்.'
+  frost:
+    en: There is a risk of frost {day}, at {value} degrees.
+    hi: '{day} तापमान {value} डिग्री तक गिरने से पाले का खतरा है।'
+    ta: '{day} வெப்பநிலை {value} டிகிரிக்குக் குறைவதால் உறைபனி அபாயம் உள்ளது.'
+  heat:
+    en: It may reach {value} degrees {day}, so keep the soil moist.
+    hi: '{day} तापमान {value} डिग्री तक जा सकता है, खेत में नमी बनाए रखें।'
+    ta: '{day} வெப்பம் {value} டிகிரி வரை போகலாம், மண்ணை ஈரமாக வையுங்கள்.'
+reason:
+  en: This is a computer forecast for the area around your field, and it is less sure after the third day.
+  hi: यह आपके खेत के इलाके का कंप्यूटर से बना अनुमान है, और तीन दिन के बाद यह कम पक्का होता है।
+  ta: இது உங்கள் வயல் பகுதிக்கான கணினி முன்னறிவிப்பு; மூன்று நாட்களுக்குப் பிறகு உறுதி குறையும்.
+stale:
+  en: This rests on a forecast that is over a day old.
+  hi: यह एक दिन से ज़्यादा पुराने मौसम अनुमान पर आधारित है।
+  ta: இது ஒரு நாளுக்கு மேல் பழைய வானிலை முன்னறிவிப்பை வைத்துச் சொன்னது.
+pending:
+  en: The weather for {field} has not arrived yet. Please ask again in a few minutes.
+  hi: '{field} का मौसम अभी नहीं मिला है। कुछ मिनट बाद फिर पूछिए।'
+  ta: '{field} பகுதியின் வானிலை இன்னும் வரவில்லை. சில நிமிடம் கழித்துக் கேளுங்கள்.'
+no_such_day:
+  en: I have no weather for that day.
+  hi: उस दिन के मौसम की जानकारी मेरे पास नहीं है।
+  ta: அந்த நாளுக்கான வானிலை என்னிடம் இல்லை.
