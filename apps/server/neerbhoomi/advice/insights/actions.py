@@ -89,8 +89,8 @@ def choose_kinds(state: FieldState, plan: Plan | None, finding: Finding) -> list
         case Diagnosis.WATERLOGGING:
             return [ActionKind.CHECK_ROOTS, ActionKind.CLEAR_DRAINS]
         case Diagnosis.UNEVEN_WATERING:
-            check = DELIVERY_CHECKS.get(state.field.irrigation_type)
-            return [check, ActionKind.FEEL_SOIL] if check else [ActionKind.FEEL_SOIL]
+            check = DELIVERY_CHECKS.get(state.field.irrigation_type, ActionKind.FEEL_SOIL)
+            return [check, ActionKind.REACH_PATCH]
         case Diagnosis.POOR_EMERGENCE if not finding.zone_ids:
             return [ActionKind.COUNT_PLANTS, ActionKind.CHECK_SEASON]
         case Diagnosis.POOR_EMERGENCE:

@@ -7,13 +7,7 @@ from statistics import median
 
 from neerbhoomi.advice.cloud_guidance import ImageConfidence, rate_confidence
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.advice.insights.patches import (
-    NDWI_PER_NDVI,
-    IndexValues,
-    SceneZones,
-    Signs,
-    compare_values,
-)
+from neerbhoomi.advice.insights.patches import IndexValues, SceneZones, Signs, compare_values
 from neerbhoomi.agronomy.growth import CropCalendar, GrowthStage
 from neerbhoomi.satellite.canopy import CanopyPhase, get_canopy_phase
 from neerbhoomi.satellite.history import ClearScene
@@ -99,7 +93,7 @@ def is_below_expectation(calendar: CropCalendar, day: date, ndvi: float) -> bool
 
 def has_lost_leaf_water(values: IndexValues, earlier_values: Sequence[IndexValues]) -> bool:
     losses = [
-        earlier.leaf_water - values.leaf_water - NDWI_PER_NDVI * max(0, earlier.ndvi - values.ndvi)
+        earlier.leaf_water_anomaly - values.leaf_water_anomaly
         for earlier in earlier_values
         if earlier.ndvi >= MIN_CLOSED_NDVI
     ]

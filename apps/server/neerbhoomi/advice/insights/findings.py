@@ -156,6 +156,7 @@ class ActionKind(StrEnum):
     WALK = "check.walk"
     DRAIN = "remedy.drain"
     CLEAR_DRAINS = "remedy.clear_drains"
+    REACH_PATCH = "remedy.reach_patch"
     HOLD_FERTILIZER = "remedy.hold_fertilizer"
     HOLD_SPRAY = "remedy.hold_spray"
     APPLY_UREA = "remedy.apply_urea"

@@ -9,7 +9,7 @@ from neerbhoomi.knowledge_base.fertilizer import compute_applications
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 
 LEGUME_CODES = frozenset({"groundnut", "pea", "soybean"})
-# About 25 kg an acre. A correction on top of the schedule is no larger than a scheduled dose either.
+# About 25 kg an acre. A correction never exceeds a scheduled dose either.
 MAX_UREA_KG_PER_HECTARE = 60
 # Later than this after the last scheduled dose, nitrogen delays ripening more than it adds yield.
 MAX_DELAY_DAYS = 30

@@ -13,13 +13,10 @@ import shapely
 
 from neerbhoomi.fields.models import Zone
 from neerbhoomi.satellite.history import ClearScene
-from neerbhoomi.satellite.indices import IndexName
+from neerbhoomi.satellite.indices import IndexName, estimate_index
 
 # Unlike the median, this still describes good crop when over half of the field is weak.
 REFERENCE_PERCENTILE = 75
-# Per unit of NDVI, between bare soil and a full canopy.
-NDWI_PER_NDVI = 0.85
-NDRE_PER_NDVI = 0.75
 
 MIN_NDVI_DEFICIT = 0.10
 # Bright soil lowers NDVI too, but hardly SAVI.
@@ -51,6 +48,15 @@ class IndexValues(NamedTuple):
         """NDWI and MSI as one value on the scale of NDWI, since they use the same two bands."""
         return (self.ndwi + (1 - self.msi) / (1 + self.msi)) / 2
 
+    @property
+    def leaf_water_anomaly(self) -> float:
+        """The difference from a healthy canopy of this NDVI."""
+        return self.leaf_water - estimate_index(IndexName.NDWI, self.ndvi)
+
+    @property
+    def ndre_anomaly(self) -> float:
+        return self.ndre - estimate_index(IndexName.NDRE, self.ndvi)
+
 
 class Signs(NamedTuple):
     is_thin: bool = False
@@ -61,17 +67,18 @@ class Signs(NamedTuple):
 
 
 def compare_values(values: IndexValues, reference: IndexValues, *, is_grown: bool) -> Signs:
-    ndvi_deficit = max(0, reference.ndvi - values.ndvi)
+    ndvi_deficit = reference.ndvi - values.ndvi
     is_thin = ndvi_deficit >= MIN_NDVI_DEFICIT and reference.savi - values.savi >= MIN_SAVI_DEFICIT
     if not is_grown:
         # Between small plants, NDWI and NDRE describe the soil.
         return Signs(is_thin)
-    water_deficit = reference.leaf_water - values.leaf_water - NDWI_PER_NDVI * ndvi_deficit
-    ndre_deficit = reference.ndre - values.ndre - NDRE_PER_NDVI * ndvi_deficit
+    water_deficit = reference.leaf_water_anomaly - values.leaf_water_anomaly
+    ndre_deficit = reference.ndre_anomaly - values.ndre_anomaly
     return Signs(
         is_thin=is_thin,
-        is_dry=water_deficit >= MIN_LEAF_WATER_DEFICIT,
-        is_pale=ndre_deficit >= MIN_NDRE_DEFICIT,
+        is_dry=min(water_deficit, reference.leaf_water - values.leaf_water)
+        >= MIN_LEAF_WATER_DEFICIT,
+        is_pale=min(ndre_deficit, reference.ndre - values.ndre) >= MIN_NDRE_DEFICIT,
         is_wet=is_thin and water_deficit <= -MIN_LEAF_WATER_DEFICIT,
     )
 

@@ -49,9 +49,9 @@ check:
     hi: "अगर पानी दे चुके हैं, तो सिंचाई टैब में दर्ज करें।"
     ta: "ஏற்கனவே நீர் பாய்ச்சியிருந்தால், பாசனம் பக்கத்தில் பதிவு செய்யுங்கள்."
   feel_soil:
-    en: "Dig one hand deep {where} and squeeze the soil, to see whether it is really dry."
-    hi: "{where} एक बित्ता खोदें और मिट्टी मुट्ठी में दबाकर देखें कि वह सच में सूखी है या नहीं।"
-    ta: "{where} ஒரு சாண் தோண்டி, மண்ணைப் பிடித்துப் பார்த்து உண்மையில் காய்ந்துள்ளதா என்று அறியுங்கள்."
+    en: "Feel the soil one hand deep at a few spots {where}. If it differs from the app, trust your hand."
+    hi: "{where} कुछ जगह एक बित्ता गहरी मिट्टी हाथ से जाँचें। ऐप से अलग लगे तो अपने हाथ पर भरोसा करें।"
+    ta: "{where} சில இடங்களில் ஒரு சாண் ஆழ மண்ணைக் கையால் சோதியுங்கள். செயலியோடு மாறுபட்டால், உங்கள் கையையே நம்புங்கள்."
   recovery:
     en: "See whether the plants {where} have recovered."
     hi: "देखें कि {where} पौधे संभल गए हैं या नहीं।"
@@ -73,9 +73,9 @@ check:
     hi: "{where} कुछ पौधों के पास खोदें। सड़ी जड़, सफ़ेद लट या दीमक देखें।"
     ta: "{where} சில செடிகளின் அருகே தோண்டி, வேர் அழுகல், வேர்ப்புழு, கரையான் உள்ளதா என்று பாருங்கள்."
   old_leaves:
-    en: "Look at the oldest leaves {where}. Even yellowing points to nitrogen; spots or stripes do not."
-    hi: "{where} सबसे पुरानी पत्तियाँ देखें। एक-सा पीलापन नाइट्रोजन की कमी है; धब्बे या धारियाँ नहीं।"
-    ta: "{where} அடி இலைகளைப் பாருங்கள். சீரான மஞ்சள் நிறம் தழைச்சத்துக் குறைவைக் காட்டும்; புள்ளிகளும் கோடுகளும் அல்ல."
+    en: "Look at the oldest leaves {where}. Yellow all over points to nitrogen; spots or stripes point to disease."
+    hi: "{where} सबसे पुरानी पत्तियाँ देखें। पूरी पत्ती पीली हो तो नाइट्रोजन की कमी समझें; धब्बे या धारियाँ हों तो रोग।"
+    ta: "{where} அடி இலைகளைப் பாருங்கள். இலை முழுதும் மஞ்சள் என்றால் தழைச்சத்துக் குறைவு; புள்ளியோ கோடோ இருந்தால் நோய்."
   nodules:
     en: "Do not add urea: this crop makes its own nitrogen. Dig up a plant {where} and see whether its root nodules are pink inside."
     hi: "यूरिया न डालें: यह फसल अपनी नाइट्रोजन खुद बनाती है। {where} एक पौधा उखाड़कर देखें कि जड़ की गाँठें अंदर से गुलाबी हैं या नहीं।"
@@ -102,7 +102,7 @@ check:
     ta: "{where} சில வரிசைகளைப் பாருங்கள். காலி இடங்களில் மண் இறுக்கம், அழுகிய விதை, வெட்டுண்ட நாற்று உள்ளதா என்று கவனியுங்கள்."
   scout:
     en: "Look at 10 plants {where}, also under the leaves and at the stem base."
-    hi: "{where} 10 पौधे देखें, पत्तियों के नीचे और तने की जड़ के पास भी।"
+    hi: "{where} 10 पौधे देखें, पत्तियों के नीचे और तने के निचले हिस्से पर भी।"
     ta: "{where} 10 செடிகளை, இலையின் அடியிலும் தண்டின் அடியிலும் பாருங்கள்."
   problems:
     en: "Look at 10 plants {where}, also under the leaves. Check first for {problems}."
@@ -121,6 +121,10 @@ remedy:
     en: "Clear the drains {where} before the next heavy rain."
     hi: "अगली तेज़ बारिश से पहले {where} निकास नालियाँ साफ़ करें।"
     ta: "அடுத்த கனமழைக்கு முன் {where} வடிகால்களைச் சுத்தம் செய்யுங்கள்."
+  reach_patch:
+    en: "At the next watering, see that the water soaks in {where}."
+    hi: "अगली सिंचाई में ध्यान रखें कि {where} पानी ठीक से पहुँचे।"
+    ta: "அடுத்த பாசனத்தில் {where} நீர் நன்கு இறங்குவதை உறுதி செய்யுங்கள்."
   hold_fertilizer:
     en: "Add no fertilizer until the soil has drained."
     hi: "पानी निकलने तक खाद न डालें।"
@@ -128,11 +132,11 @@ remedy:
   hold_spray:
     en: "Do not spray until you know the cause. Tell the assistant what you see."
     hi: "वजह जाने बिना छिड़काव न करें। जो दिखे, सहायक को बताएँ।"
-    ta: "காரணம் தெரியாமல் மருந்து தெளிக்க வேண்டாம். பார்த்ததை உதவியிடம் சொல்லுங்கள்."
+    ta: "காரணம் தெரியாமல் மருந்து தெளிக்க வேண்டாம். பார்த்ததை ‘உதவி’ பக்கத்தில் சொல்லுங்கள்."
   apply_urea:
-    en: "Only if they are evenly yellow, spread {weight} of urea over that area ({area}), on moist soil."
-    hi: "एक-सा पीलापन हो तभी उस {area} में {weight} यूरिया नम मिट्टी पर डालें।"
-    ta: "சீராக மஞ்சளாக இருந்தால் மட்டும், அந்த {area} பரப்பில் {weight} யூரியாவை ஈர மண்ணில் இடுங்கள்."
+    en: "Only if they are yellow all over, spread {weight} of urea over that area ({area}), on moist soil."
+    hi: "पूरी पत्ती पीली हो तभी उस {area} में {weight} यूरिया नम मिट्टी पर डालें।"
+    ta: "இலை முழுதும் மஞ்சளாக இருந்தால் மட்டும், அந்த {area} பரப்பில் {weight} யூரியாவை ஈர மண்ணில் இடுங்கள்."
   delay_urea:
     en: "Add no urea before the heavy rain of {date}, which would wash it away."
     hi: "{date} की तेज़ बारिश से पहले यूरिया न डालें, वह बह जाएगा।"

@@ -124,7 +124,7 @@ balance:
     hi: "मौसम के हिसाब से खेत का खड़ा पानी खत्म हो गया है।"
     ta: "வானிலைக் கணக்குப்படி வயலில் நின்ற நீர் வற்றிவிட்டது."
   watered_before:
-    en: "You had watered on {date}, so it should have been moist."
+    en: "You had watered on {date}, so that soil should have been moist."
     hi: "आपने {date} को पानी दिया था, इसलिए वहाँ नमी होनी चाहिए थी।"
     ta: "{date} அன்று நீர் பாய்ச்சியதால், அங்கே ஈரம் இருந்திருக்க வேண்டும்."
   watered_since:

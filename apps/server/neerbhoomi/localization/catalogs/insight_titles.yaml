@@ -12,9 +12,9 @@ current:
     hi: "{where} पानी भरा हो सकता है"
     ta: "{where} நீர் தேங்கியிருக்கலாம்"
   uneven_watering:
-    en: "Too little water reaches {region}"
-    hi: "{region} कम पानी पा रहा है"
-    ta: "{region} போதிய நீர் பெறவில்லை"
+    en: "Watering falls short {where}"
+    hi: "{where} पानी कम पहुँचता है"
+    ta: "{where} நீர் சரியாகப் பாயவில்லை"
   needs_scouting:
     en: "Check for pests or disease {where}"
     hi: "{where} कीट या रोग देखें"
@@ -42,7 +42,7 @@ current:
   early_growth:
     en: "The crop is still small"
     hi: "फसल अभी छोटी है"
-    ta: "பயிர் இன்னும் இளமையாக உள்ளது"
+    ta: "பயிர் இன்னும் சிறியது"
   healthy:
     en: "The crop looks healthy"
     hi: "फसल स्वस्थ दिख रही है"
