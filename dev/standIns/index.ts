@@ -1,5 +1,6 @@
 import type { PlatformServices } from "@neerbhoomi/app/src/services/platform/platformServices";
 import { bluetooth } from "./bluetooth";
+import { callAudio } from "./callAudio";
 import { config } from "./config";
 import { keyValueStore } from "./keyValueStore";
 import { location } from "./location";
@@ -11,6 +12,7 @@ import { speech } from "./speech";
 
 export const standInServices: PlatformServices = {
   bluetooth,
+  callAudio,
   config,
   keyValueStore,
   location,

@@ -1,4 +1,5 @@
 import type { BluetoothService } from "./bluetooth";
+import type { CallAudioService } from "./callAudio";
 import type { ConfigService } from "./config";
 import type { KeyValueStoreService } from "./keyValueStore";
 import type { LocationService } from "./location";
@@ -11,6 +12,7 @@ import type { SpeechService } from "./speech";
 /** Everything that needs a native module. An entry point hands these in. */
 export interface PlatformServices {
   bluetooth: BluetoothService;
+  callAudio: CallAudioService;
   config: ConfigService;
   keyValueStore: KeyValueStoreService;
   location: LocationService;

@@ -1,5 +1,7 @@
 import account from "./account.json";
+import call from "./call.json";
 import common from "./common.json";
+import conversations from "./conversations.json";
 import crops from "./crops.json";
 import drawing from "./drawing.json";
 import fields from "./fields.json";
@@ -11,7 +13,9 @@ import sensor from "./sensor.json";
 
 export const en = {
   account,
+  call,
   common,
+  conversations,
   crops,
   drawing,
   fields,
