@@ -15,8 +15,8 @@ import numpy as np
 import websocket
 from socketio.packet import CONNECT, EVENT, Packet
 
-from neerbhoomi.calls.spoken_text import split_sentences
 from neerbhoomi.localization import Language
+from neerbhoomi.localization.sentences import split_sentences
 from neerbhoomi.providers.speech.pcm import (
     SAMPLE_RATE_HZ,
     Samples,

@@ -18,10 +18,11 @@ from neerbhoomi.calls.payloads import (
     CallSentencePlayed,
     CallState,
 )
-from neerbhoomi.calls.spoken_text import convert_to_spoken_text, split_sentences
+from neerbhoomi.calls.spoken_text import convert_to_spoken_text
 from neerbhoomi.clock import get_current_time
 from neerbhoomi.errors import UnavailableError
 from neerbhoomi.localization import Language
+from neerbhoomi.localization.sentences import split_sentences
 from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.providers.speech.engines import SpeechSynthesizer
 from neerbhoomi.providers.speech.pcm import SAMPLE_RATE_HZ, Samples, encode_pcm

@@ -1,4 +1,4 @@
-"""Written answers as a synthesizer needs them: in sentences, with no digits or signs."""
+"""Written answers as a synthesizer needs them: with no digits or signs."""
 
 import re
 from functools import cache
@@ -7,15 +7,14 @@ import icu
 
 from neerbhoomi.localization import Language, translate
 
-SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[.?!।])(?<!\bRs\.)\s+")
 NUMBER = r"[0-9]+(?:,[0-9]{2,3})*(?:\.[0-9]+)?"
 UNIT_KEYS = {
     "%": "units.percent",
     "°C": "calls.spoken.celsius",
     "°": "calls.spoken.celsius",
     "km/h": "calls.spoken.speed",
-    "cm": "calls.spoken.centimetre",
-    "ml": "calls.spoken.millilitre",
+    "cm": "units.centimetre",
+    "ml": "units.millilitre",
     "mm": "units.millimetre",
     "मिमी": "units.millimetre",
     "மிமீ": "units.millimetre",
@@ -44,10 +43,6 @@ TAMIL_COMBINING_RULES = [
         (r"கோடி(?= (?!புள்ளி))", "கோடியே"),
     )
 ]
-
-
-def split_sentences(text: str) -> list[str]:
-    return SENTENCE_BOUNDARY_PATTERN.split(text.strip())
 
 
 @cache

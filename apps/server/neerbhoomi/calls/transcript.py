@@ -11,7 +11,6 @@ from neerbhoomi.accounts.models import User
 from neerbhoomi.assistant.phrases import get_disclaimer, get_greeting, list_opening_suggestions
 from neerbhoomi.assistant.replies import Intent, Reply
 from neerbhoomi.calls.payloads import CallCaption, CallStart
-from neerbhoomi.calls.spoken_text import split_sentences
 from neerbhoomi.clock import get_current_time
 from neerbhoomi.conversations.history import get_owned_conversation
 from neerbhoomi.conversations.models import CallEndReason, Conversation, Turn, TurnRole
@@ -20,6 +19,7 @@ from neerbhoomi.database import db
 from neerbhoomi.errors import ConflictError
 from neerbhoomi.fields.records import get_owned_field
 from neerbhoomi.localization import Language
+from neerbhoomi.localization.sentences import split_sentences
 from neerbhoomi.rate_limits import RateLimit, consume_rate_limit
 
 CALL_RATE_LIMIT = RateLimit("calls", 500, timedelta(days=1))

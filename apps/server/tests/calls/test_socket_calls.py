@@ -9,10 +9,11 @@ import pytest
 import time_machine
 
 from neerbhoomi.assistant.phrases import get_disclaimer
-from neerbhoomi.calls.spoken_text import convert_to_spoken_text, split_sentences
+from neerbhoomi.calls.spoken_text import convert_to_spoken_text
 from neerbhoomi.calls.websocket import CallSocket
 from neerbhoomi.clock import get_current_time
 from neerbhoomi.localization import Language
+from neerbhoomi.localization.sentences import split_sentences
 from neerbhoomi.providers.speech.espeak import EspeakSynthesizer
 from neerbhoomi.tasks.conversations import close_abandoned_calls
 from neerbhoomi_dev.builders import seed_weather

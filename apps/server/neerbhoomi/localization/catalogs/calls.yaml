@@ -21,14 +21,6 @@ spoken:
     en: "{value} kilometres an hour"
     hi: "{value} किलोमीटर प्रति घंटा"
     ta: "மணிக்கு {value} கிலோமீட்டர்"
-  centimetre:
-    en: { one: "{value} centimetre", other: "{value} centimetres" }
-    hi: "{value} सेंटीमीटर"
-    ta: "{value} சென்டிமீட்டர்"
-  millilitre:
-    en: { one: "{value} millilitre", other: "{value} millilitres" }
-    hi: "{value} मिलीलीटर"
-    ta: "{value} மில்லிலிட்டர்"
   # The names of the letters A to Z.
   letters:
     en: "eigh bee see dee ee eff jee aitch eye jay kay el em en oh pee cue ar ess tee you vee double-you ex why zed"

@@ -1,0 +1,1 @@
+export { TranscriptScreen as default } from "@neerbhoomi/app/src/screens/conversations/TranscriptScreen";

@@ -1,0 +1,47 @@
+import type {
+  CallAudioSession,
+  CaptureListener,
+} from "@neerbhoomi/app/src/services/platform/callAudio";
+
+const CHUNKS_PER_SECOND = 10;
+
+let captureListener: CaptureListener | undefined;
+let finishPlayback: (() => void) | undefined;
+let playedSampleCount = 0;
+
+export const callAudioControls = {
+  /** Says `samples` into the microphone, with a second of silence before and after. */
+  speakSamples(samples: number[], sampleRateHz: number): void {
+    const audio = new Int16Array(samples.length + 2 * sampleRateHz);
+    audio.set(samples, sampleRateHz);
+    const chunkLength = sampleRateHz / CHUNKS_PER_SECOND;
+    for (let start = 0; start < audio.length; start += chunkLength) {
+      captureListener?.(audio.slice(start, start + chunkLength), sampleRateHz);
+    }
+  },
+  finishSentence: () => finishPlayback?.(),
+  isCapturing: () => captureListener !== undefined,
+  getPlayedSampleCount: () => playedSampleCount,
+};
+
+/** Audio that a test drives: the microphone is silent, and a sentence plays until it is ended. */
+export function openScriptedSession(): CallAudioSession {
+  function stopCapture(): void {
+    captureListener = undefined;
+  }
+
+  return {
+    async startCapture(listener) {
+      captureListener = listener;
+    },
+    stopCapture,
+    playAudio: (samples) =>
+      new Promise((resolve) => {
+        playedSampleCount += samples.length;
+        finishPlayback = resolve;
+      }),
+    stopPlayback: callAudioControls.finishSentence,
+    setSpeakerOn() {},
+    close: stopCapture,
+  };
+}

@@ -1,0 +1,52 @@
+import { useValue } from "@legendapp/state/react";
+import { Notice } from "@neerbhoomi/ui";
+import { useTranslation } from "react-i18next";
+import { Linking, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+import type { Call } from "../../services/call/call";
+
+/** What the farmer must see wherever the captions are scrolled to. */
+export function CallNotices({ call: { state$ } }: { call: Call }) {
+  const { t } = useTranslation("call");
+  const getErrorMessage = useErrorMessage("call");
+  const phase = useValue(state$.phase);
+  const error = useValue(state$.error);
+  const isLastMinute = useValue(state$.isLastMinute);
+  const isTextChat = useValue(() => state$.textChatReason.get() !== null);
+  return (
+    <View style={styles.notices}>
+      {isTextChat && (phase === "connecting" || phase === "reconnecting") && (
+        <Notice icon="sync" message={t(`status.${phase}.title`)} />
+      )}
+      {isLastMinute && <Notice tone="warning" icon="timer" message={t("lastMinute")} />}
+      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+    </View>
+  );
+}
+
+/** Says why the call is a text chat, unless the farmer chose that. */
+export function TextChatNotice({ call }: { call: Call }) {
+  const { t } = useTranslation(["call", "common"]);
+  const reason = useValue(call.state$.textChatReason);
+  if (!reason || reason === "chosen") return null;
+  const actions = {
+    denied: { label: t("textChat.allow"), onPress: call.requestVoice },
+    blocked: { label: t("common:actions.openSettings"), onPress: () => Linking.openSettings() },
+    busy: { label: t("common:actions.retry"), onPress: call.requestVoice },
+    disabled: undefined,
+  };
+  return (
+    <Notice
+      tone={reason === "disabled" ? "neutral" : "warning"}
+      icon="mic-off"
+      title={t(`textChat.${reason}.title`)}
+      message={t(`textChat.${reason}.message`)}
+      action={actions[reason]}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  notices: { gap: 8, paddingHorizontal: theme.spacing.screen },
+}));

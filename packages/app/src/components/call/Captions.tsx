@@ -1,0 +1,93 @@
+import { useValue } from "@legendapp/state/react";
+import { Text, useReducedMotion } from "@neerbhoomi/ui";
+import { memo, useRef, useState } from "react";
+import { ScrollView, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import type { Call } from "../../services/call/call";
+import { groupExchanges } from "../../services/call/captions";
+import type { Caption } from "../../state/call/callState";
+import { Answer } from "../conversations/Answer";
+import { QuestionBubble } from "../conversations/QuestionBubble";
+import { TextChatNotice } from "./CallNotices";
+
+/** Earlier ones are in the transcript. */
+const MAX_EXCHANGES = 20;
+
+/** The latest exchange fills the view from its top, so that an answer is read from its start. */
+export function Captions({ call }: { call: Call }) {
+  const captions = useValue(call.state$.captions);
+  const pendingQuestion = useValue(call.state$.pendingQuestion);
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [viewHeight, setViewHeight] = useState(0);
+
+  const exchanges = groupExchanges(captions).map((exchange) => ({
+    key: exchange[0]?.id,
+    content: exchange.map((caption) => (
+      <CaptionView key={caption.id} call={call} caption={caption} />
+    )),
+  }));
+  if (pendingQuestion) {
+    exchanges.push({
+      key: "pending",
+      content: [<QuestionBubble key="pending" text={pendingQuestion} />],
+    });
+  }
+  const latest = exchanges.at(-1);
+  const isGreeting = !pendingQuestion && captions.at(-1)?.intent === "greeting";
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+    >
+      {exchanges.slice(-MAX_EXCHANGES).map((exchange) => (
+        <View
+          key={exchange.key}
+          style={styles.exchange(exchange === latest ? viewHeight : 0)}
+          onLayout={({ nativeEvent }) => {
+            if (exchange !== latest) return;
+            scrollViewRef.current?.scrollTo({
+              y: nativeEvent.layout.y,
+              animated: !isMotionReduced,
+            });
+          }}
+        >
+          {exchange === latest && isGreeting && <TextChatNotice call={call} />}
+          {exchange.content}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const CaptionView = memo(function CaptionView({ call, caption }: { call: Call; caption: Caption }) {
+  const { id, role, text } = caption;
+  const spokenLength = useValue(() => {
+    const sentence = call.state$.playingSentence.get();
+    return sentence?.turnId === id
+      ? text.indexOf(sentence.text) + sentence.text.length
+      : text.length;
+  });
+  if (role === "user") return <QuestionBubble text={text} />;
+  return (
+    <Answer turn={caption}>
+      <Text variant="heading" weight="regular" style={styles.answer}>
+        {text.slice(0, spokenLength)}
+        <Text color="textSecondary">{text.slice(spokenLength)}</Text>
+      </Text>
+    </Answer>
+  );
+});
+
+const styles = StyleSheet.create((theme) => ({
+  exchange: (minHeight: number) => ({
+    minHeight,
+    gap: theme.spacing.gap,
+    paddingVertical: 8,
+    paddingHorizontal: theme.spacing.screen,
+  }),
+  answer: { paddingHorizontal: 4 },
+}));

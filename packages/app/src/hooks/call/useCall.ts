@@ -1,0 +1,28 @@
+import { createCallSocket } from "@neerbhoomi/api";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { startCall, type Call, type CallOptions } from "../../services/call/call";
+import { refreshQueries } from "../../services/session/queryCache";
+import { useSession } from "../session/useSession";
+import { usePlatform } from "../usePlatform";
+
+/** Runs a call while the component is mounted. Another `options` object starts another call. */
+export function useCall(options: CallOptions): Call | null {
+  const { config, callAudio, location } = usePlatform();
+  const { token } = useSession();
+  const queryClient = useQueryClient();
+  const [call, setCall] = useState<Call | null>(null);
+
+  useEffect(() => {
+    const socket = createCallSocket(config.apiUrl, token);
+    const newCall = startCall(socket, callAudio, options);
+    const releaseScreen = location.keepScreenAwake();
+    newCall.state$.endedAt.onChange(releaseScreen);
+    // The call has added to the history, and may have logged a watering.
+    socket.io.on("close", () => void refreshQueries(queryClient));
+    setCall(newCall);
+    return newCall.dispose;
+  }, [config, callAudio, location, token, queryClient, options]);
+
+  return call;
+}

@@ -1,0 +1,54 @@
+import { useValue } from "@legendapp/state/react";
+import { useToast } from "@neerbhoomi/ui";
+import { useIsFocused, useNavigation } from "expo-router";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { EndedCall } from "../../components/call/EndedCall";
+import { LiveCall } from "../../components/call/LiveCall";
+import { useCall } from "../../hooks/call/useCall";
+import { useCallRoute } from "../../hooks/call/useCallRoute";
+import { isCallHidden$ } from "../../state/call/callState";
+
+export function CallScreen() {
+  const { t } = useTranslation(["call", "common"]);
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const isFocused = useIsFocused();
+  const { options, fieldName, callAgain } = useCallRoute();
+  const call = useCall(options);
+  const endReason = useValue(() => call?.state$.endReason.get());
+  const title = fieldName ?? t("common:tabs.assistant");
+
+  useEffect(() => {
+    isCallHidden$.set(!isFocused && !endReason);
+    return () => isCallHidden$.set(false);
+  }, [isFocused, endReason]);
+
+  // Going back hangs up, and the disclaimer must not be lost with the screen.
+  useEffect(() => {
+    if (endReason) return;
+    return navigation.addListener("beforeRemove", () =>
+      showToast({ message: t("ended.disclaimer") }),
+    );
+  }, [navigation, endReason, showToast, t]);
+
+  if (!call) return null;
+  if (!endReason) return <LiveCall call={call} title={title} />;
+  return (
+    <EndedCall
+      call={call}
+      title={title}
+      reason={endReason}
+      conversationId={options.conversationId}
+      onCallAgain={() => {
+        const { language, pendingQuestion, textChatReason, draft } = call.state$.peek();
+        callAgain({
+          language,
+          draft,
+          question: pendingQuestion ?? undefined,
+          isTextChat: textChatReason === "chosen",
+        });
+      }}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { observable, type Observable } from "@legendapp/state";
+import type { ErrorDescription, Schemas } from "@neerbhoomi/api";
+import type { Language } from "../../i18n/languages";
+
+export type Caption = Schemas["CallCaption"];
+
+/** Why the call is a text chat. */
+export type TextChatReason = "chosen" | "denied" | "blocked" | "busy" | "disabled";
+
+/** "failed" is a call that never started. */
+export type CallEndReason = Schemas["CallEndReason"] | "failed";
+
+/** Components subscribe to single properties, so that a change re-renders only its own. */
+export interface CallState {
+  phase: "connecting" | "active" | "reconnecting" | "ended";
+  endReason: CallEndReason | null;
+  textChatReason: TextChatReason | null;
+  language: Language;
+  isMuted: boolean;
+  isSpeakerOn: boolean;
+  isHalfDuplex: boolean;
+  isLastMinute: boolean;
+  /** Epoch milliseconds on the phone's clock. */
+  startedAt: number | null;
+  endedAt: number | null;
+  error: ErrorDescription | null;
+  captions: Caption[];
+  /** A typed question that the server has not stored yet. */
+  pendingQuestion: string | null;
+  draft: string;
+  playingSentence: { turnId: string; text: string } | null;
+  /** The loudness of whoever is speaking, from 0 to 1. */
+  level: number;
+}
+
+export function createCallState(language: Language): Observable<CallState> {
+  return observable<CallState>({
+    phase: "connecting",
+    endReason: null,
+    textChatReason: null,
+    language,
+    isMuted: false,
+    isSpeakerOn: true,
+    isHalfDuplex: false,
+    isLastMinute: false,
+    startedAt: null,
+    endedAt: null,
+    error: null,
+    captions: [],
+    pendingQuestion: null,
+    draft: "",
+    playingSentence: null,
+    level: 0,
+  });
+}
+
+/** True while a call goes on behind a screen that one of its cards has opened. */
+export const isCallHidden$ = observable(false);
