@@ -34,7 +34,7 @@ export function CodeInput({ label, isInvalid, isDisabled, onComplete }: CodeInpu
   function preventSkippedCells() {
     const [firstEmptyCell, ...laterCells] =
       inputRef.current?.inputs.slice(codeRef.current.length) ?? [];
-    if (laterCells.some((cell) => cell.isFocused())) queueMicrotask(() => firstEmptyCell?.focus());
+    if (laterCells.some((cell) => cell.isFocused())) firstEmptyCell?.focus();
   }
 
   // A plain object, because the library's inputs are not bound to Unistyles.
@@ -75,7 +75,7 @@ export function CodeInput({ label, isInvalid, isDisabled, onComplete }: CodeInpu
       textInputStyle={cellStyle}
       handleTextChange={handleCodeChange}
       handleCellTextChange={distributeDigits}
-      onFocus={preventSkippedCells}
+      onFocus={() => queueMicrotask(preventSkippedCells)}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useEffect, useRef } from "react";
 import { useUnistyles } from "react-native-unistyles";
 import { useAuthentication } from "../../hooks/session/useSession";
 import { getAccessLevel, ROUTES_BY_ACCESS_LEVEL } from "../../services/session/routeAccess";
+import { AccountTasks } from "./AccountTasks";
 
 export function RootNavigator() {
   const router = useRouter();
@@ -24,6 +25,7 @@ export function RootNavigator() {
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: theme.colors.background } }}
     >
       <StatusBar style={theme.isDark ? "light" : "dark"} />
+      {accessLevel !== "anonymous" && <AccountTasks />}
       <Stack screenOptions={{ headerShown: false }}>
         {Object.entries(ROUTES_BY_ACCESS_LEVEL).map(([level, routeNames]) => (
           <Stack.Protected key={level} guard={level === accessLevel}>

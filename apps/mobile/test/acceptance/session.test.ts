@@ -1,0 +1,98 @@
+import { saveCredentials } from "@neerbhoomi/app/src/services/session/credentials";
+import { createSessionManager } from "@neerbhoomi/app/src/services/session/sessionManager";
+import { revokePendingTokens } from "@neerbhoomi/app/src/services/session/tokenRevocation";
+import { createAccount, getApiUrl } from "@neerbhoomi/dev/testing/accounts";
+import { createMemoryStore } from "@neerbhoomi/dev/testing/memoryStore";
+import { setNetworkState } from "../support/network";
+
+const DEFAULT_LANGUAGE = { language: "en", isExplicit: false } as const;
+const QUERY_KEY = ["GET /fields"];
+
+let stopManager = () => {};
+
+function startManager(platform) {
+  stopManager();
+  const manager = createSessionManager(platform);
+  stopManager = manager.start();
+  return manager;
+}
+
+/** Starts a session offline, with one cached query and one queued change. */
+async function startOfflineSession({ isExpired = false } = {}) {
+  const account = await createAccount("no_fields");
+  const platform = {
+    config: { apiUrl: getApiUrl() },
+    keyValueStore: createMemoryStore(),
+    secureStore: createMemoryStore(),
+  };
+  saveCredentials(platform, isExpired ? { ...account, token: "expired" } : account);
+  setNetworkState(false);
+  const manager = startManager(platform);
+  const { queue } = manager.getState().session;
+  manager.queryClient.setQueryData(QUERY_KEY, ["Canal plot"]);
+  queue.enqueue("PATCH /users/me", { body: { name: "Queued name" } });
+  await queue.flush();
+  return { account, platform, manager, queue };
+}
+
+async function startExpiredSession() {
+  const context = await startOfflineSession({ isExpired: true });
+  setNetworkState(true);
+  await context.queue.flush();
+  return context;
+}
+
+beforeEach(() => setNetworkState(true));
+afterEach(() => stopManager());
+
+test("a restart without a network restores the cache and the queue", async () => {
+  const { platform } = await startOfflineSession();
+
+  const manager = startManager(platform);
+
+  expect(manager.queryClient.getQueryData(QUERY_KEY)).toEqual(["Canal plot"]);
+  expect(manager.getState().session.queue.getItems()).toHaveLength(1);
+});
+
+test("a refused token ends the session", async () => {
+  const { manager } = await startExpiredSession();
+
+  expect(manager.getState()).toEqual({ session: null, hasExpired: true });
+});
+
+test("the queue of an expired session is delivered after the next sign-in", async () => {
+  const { manager, account } = await startExpiredSession();
+
+  await manager.signIn(account.token, DEFAULT_LANGUAGE);
+  await manager.getState().session.queue.flush();
+
+  expect(await account.api.request("GET /users/me")).toMatchObject({ name: "Queued name" });
+});
+
+test("the next account gets neither the cache nor the queue of an expired session", async () => {
+  const { manager } = await startExpiredSession();
+
+  await manager.signIn((await createAccount("no_fields")).token, DEFAULT_LANGUAGE);
+
+  expect(manager.queryClient.getQueryData(QUERY_KEY)).toBeUndefined();
+  expect(manager.getState().session.queue.getItems()).toEqual([]);
+});
+
+test("sign-out erases the account's data from the phone", async () => {
+  const { manager, platform } = await startOfflineSession();
+
+  manager.signOut();
+
+  expect(platform.keyValueStore.getAllKeys()).toEqual([]);
+});
+
+test("the token of an offline sign-out is revoked when the network returns", async () => {
+  const { manager, platform, account } = await startOfflineSession();
+  manager.signOut();
+  await revokePendingTokens(platform);
+
+  setNetworkState(true);
+  await revokePendingTokens(platform);
+
+  await expect(account.api.request("GET /users/me")).rejects.toMatchObject({ status: 401 });
+});

@@ -1,0 +1,20 @@
+import { expect, test } from "../support/test";
+
+test("a swipe moves from Irrigation to Fields", async ({ app, page }) => {
+  await app.open({ scenario: "no_fields" });
+  await expect(page.getByRole("tab", { name: "Irrigation", selected: true })).toBeVisible();
+
+  // The pager ignores a swipe until it has measured its width.
+  await expect(async () => {
+    await app.swipe({ x: 360, y: 200 }, { x: 30, y: 200 });
+    await expect(page.getByRole("tab", { name: "Fields", selected: true })).toBeVisible();
+  }).toPass();
+});
+
+test("an unknown link leads back to the tabs", async ({ app, page }) => {
+  await app.open({ scenario: "no_fields", route: "/unknown" });
+
+  await app.getButton("common:notFound.action").tap();
+
+  await expect(page.getByRole("tab", { name: "Irrigation", selected: true })).toBeVisible();
+});
