@@ -15,10 +15,12 @@ from neerbhoomi.providers.code_sender import SmtpCodeSender
 from neerbhoomi.providers.container import Providers
 from neerbhoomi.providers.language_model import create_language_model
 from neerbhoomi.providers.open_meteo import OpenMeteoClient
+from neerbhoomi.providers.push import ExpoPushSender
 from neerbhoomi.settings import Settings
 from neerbhoomi_dev import routes
 from neerbhoomi_dev.databases import create_temporary_database
 from neerbhoomi_dev.stand_ins.code_sender import StandInCodeSender
+from neerbhoomi_dev.stand_ins.push import StandInPushSender
 from neerbhoomi_dev.stand_ins.satellite import choose_satellite_provider
 from neerbhoomi_dev.stand_ins.speech import choose_speech_engines
 from neerbhoomi_dev.stand_ins.weather import StandInWeatherProvider
@@ -36,8 +38,10 @@ def load_development_settings(database_url: str) -> Settings:
 
 def choose_providers(settings: Settings) -> Providers:
     is_weather_live = "open_meteo_forecast_url" in settings.model_fields_set
+    is_push_live = "expo_push_url" in settings.model_fields_set
     return Providers(
         code_sender=SmtpCodeSender(settings) if settings.smtp_url else StandInCodeSender(),
+        push_sender=ExpoPushSender(settings) if is_push_live else StandInPushSender(),
         weather_provider=OpenMeteoClient(settings) if is_weather_live else StandInWeatherProvider(),
         satellite_provider=choose_satellite_provider(settings),
         speech_engines=choose_speech_engines(settings),

@@ -6,6 +6,7 @@ from neerbhoomi.providers.code_sender import CodeSender, SmtpCodeSender
 from neerbhoomi.providers.copernicus import SatelliteProvider, create_satellite_provider
 from neerbhoomi.providers.language_model import LanguageModel, create_language_model
 from neerbhoomi.providers.open_meteo import OpenMeteoClient
+from neerbhoomi.providers.push import ExpoPushSender, PushSender
 from neerbhoomi.providers.speech import SpeechEngines, create_speech_engines
 from neerbhoomi.providers.weather import WeatherProvider
 from neerbhoomi.settings import Settings
@@ -14,6 +15,7 @@ from neerbhoomi.settings import Settings
 @dataclass(frozen=True)
 class Providers:
     code_sender: CodeSender
+    push_sender: PushSender
     weather_provider: WeatherProvider
     satellite_provider: SatelliteProvider
     speech_engines: SpeechEngines
@@ -24,6 +26,7 @@ def create_providers(settings: Settings) -> Providers:
     """Build the real client of every service."""
     return Providers(
         code_sender=SmtpCodeSender(settings),
+        push_sender=ExpoPushSender(settings),
         weather_provider=OpenMeteoClient(settings),
         satellite_provider=create_satellite_provider(settings),
         speech_engines=create_speech_engines(settings),

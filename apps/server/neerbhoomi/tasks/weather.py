@@ -4,24 +4,23 @@ from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
 from neerbhoomi.runtime import get_providers, get_settings
 from neerbhoomi.task_queue import celery_app
+from neerbhoomi.tasks.alerts import check_cell_alerts
 from neerbhoomi.weather.cells import VIEWED_MAX_AGE, record_view, register_field
 from neerbhoomi.weather.field_weather import FieldWeather
-from neerbhoomi.weather.refresh import list_due_cell_ids, refresh_cell
-
-CELLS_PER_MINUTE = 60
+from neerbhoomi.weather.refresh import refresh_cell, refresh_due_cells
 
 
 @celery_app.task
 def refresh_cell_weather(cell_id: int) -> None:
+    """Refresh the cell if it is due, and alert its fields without waiting for the schedule."""
     daily_call_limit = get_settings().open_meteo_daily_call_limit
     refresh_cell(cell_id, get_providers().weather_provider, daily_call_limit)
+    check_cell_alerts(cell_id)
 
 
 @celery_app.task
 def refresh_due_weather() -> None:
-    """Refresh due cells one after another, since Open-Meteo limits concurrent requests."""
-    for cell_id in list_due_cell_ids(CELLS_PER_MINUTE):
-        refresh_cell_weather(cell_id)
+    refresh_due_cells(get_providers().weather_provider, get_settings().open_meteo_daily_call_limit)
 
 
 def request_field_weather(field: Field, first_date: date) -> None:

@@ -21,6 +21,8 @@ class WeatherCell(Base):
     time_zone: Mapped[str]
     first_needed_date: Mapped[dt.date]
     next_refresh_at: Mapped[dt.datetime] = mapped_column(index=True)
+    # The end of a worker's lease or of a retry delay. Unlike next_refresh_at, no view moves it.
+    locked_until: Mapped[dt.datetime | None]
     failure_count: Mapped[int] = mapped_column(default=0)
     fetched_at: Mapped[dt.datetime | None]
     viewed_at: Mapped[dt.datetime]
@@ -48,6 +50,8 @@ class WeatherDay(Base):
         ForeignKey("weather_cells.id", ondelete="CASCADE"), primary_key=True
     )
     date: Mapped[dt.date] = mapped_column(primary_key=True)
+    # True until the day's rain has been fetched after its end.
+    is_forecast: Mapped[bool] = mapped_column(default=False)
     t_min_c: Mapped[float | None]
     t_max_c: Mapped[float | None]
     humidity_pct: Mapped[float | None]

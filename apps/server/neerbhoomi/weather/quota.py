@@ -3,7 +3,6 @@
 from datetime import timedelta
 
 from neerbhoomi.database import db
-from neerbhoomi.errors import RateLimitError
 from neerbhoomi.providers.open_meteo import compute_forecast_weight
 from neerbhoomi.rate_limits import GLOBAL_SUBJECT, RateLimit, consume_rate_limit
 
@@ -15,22 +14,18 @@ MINUTE_SHARE = 0.06
 MIN_REFRESH_INTERVAL = timedelta(hours=6)
 
 
-def reserve_calls(share_name: str, call_weight: float, daily_call_limit: int) -> bool:
-    """Count call_weight against the quota and commit. Return False if it does not fit."""
+def reserve_calls(share_name: str, call_weight: float, daily_call_limit: int) -> None:
+    """Count call_weight against the quota and commit, or raise RateLimitError."""
     shares = (
         (share_name, QUOTA_SHARES[share_name], timedelta(days=1)),
         ("hourly", HOURLY_SHARE, timedelta(hours=1)),
         ("per_minute", MINUTE_SHARE, timedelta(minutes=1)),
     )
-    try:
-        with db.session.begin_nested():
-            for name, share, window in shares:
-                limit = RateLimit(f"open_meteo_{name}", share * daily_call_limit, window)
-                consume_rate_limit(limit, GLOBAL_SUBJECT, call_weight)
-    except RateLimitError:
-        return False
+    with db.session.begin_nested():
+        for name, share, window in shares:
+            limit = RateLimit(f"open_meteo_{name}", share * daily_call_limit, window)
+            consume_rate_limit(limit, GLOBAL_SUBJECT, call_weight)
     db.session.commit()
-    return True
 
 
 def compute_refresh_interval(cell_count: int, daily_call_limit: int) -> timedelta:

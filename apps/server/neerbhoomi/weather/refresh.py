@@ -3,44 +3,42 @@
 import logging
 from datetime import date, timedelta
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, func, or_, select, update
 
 from neerbhoomi.clock import get_current_time, get_local_time
 from neerbhoomi.database import db
+from neerbhoomi.errors import RateLimitError
 from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
 from neerbhoomi.providers.open_meteo import compute_forecast_weight, compute_history_weight
 from neerbhoomi.providers.weather import WeatherProvider
+from neerbhoomi.weather.cells import VIEWED_MAX_AGE
 from neerbhoomi.weather.models import WeatherCell, WeatherDay
 from neerbhoomi.weather.quota import compute_refresh_interval, reserve_calls
 from neerbhoomi.weather.storage import store_series
 
-# A cell whose worker died becomes due again after this time.
+# The cell of a worker that died can be claimed again after this time.
 LEASE_DURATION = timedelta(minutes=5)
 RECENT_VIEW_AGE = timedelta(days=1)
-FIRST_RETRY_DELAY = timedelta(minutes=1)
-MAX_RETRY_DOUBLINGS = 6
-QUOTA_RETRY_SECONDS = 900
+FIRST_RETRY_DELAY_SECONDS = 60
+MAX_RETRY_DELAY_SECONDS = 3_600
+# A round ends before the next one starts, also when the provider is slow.
+MAX_ROUND_DURATION = timedelta(seconds=20)
+MAX_CELLS_PER_ROUND = 300
 
 logger = logging.getLogger(__name__)
 
 
-def list_due_cell_ids(max_count: int) -> list[int]:
-    return list(
-        db.session.scalars(
-            select(WeatherCell.id)
-            .where(WeatherCell.next_refresh_at <= get_current_time())
-            .order_by(WeatherCell.next_refresh_at)
-            .limit(max_count)
-        )
-    )
+def build_due_condition() -> ColumnElement[bool]:
+    now = get_current_time()
+    is_unlocked = or_(WeatherCell.locked_until.is_(None), WeatherCell.locked_until <= now)
+    return (WeatherCell.next_refresh_at <= now) & is_unlocked
 
 
 def claim_due_cell(cell_id: int) -> WeatherCell | None:
-    now = get_current_time()
     cell = db.session.scalar(
         update(WeatherCell)
-        .where(WeatherCell.id == cell_id, WeatherCell.next_refresh_at <= now)
-        .values(next_refresh_at=now + LEASE_DURATION)
+        .where(WeatherCell.id == cell_id, build_due_condition())
+        .values(locked_until=get_current_time() + LEASE_DURATION)
         .returning(WeatherCell),
         execution_options={"populate_existing": True},
     )
@@ -49,13 +47,14 @@ def claim_due_cell(cell_id: int) -> WeatherCell | None:
 
 
 def list_missing_dates(cell: WeatherCell) -> list[date]:
-    """Return the past dates for which the water balance lacks ET0 or rain."""
+    """Return the past dates whose ET0 or rain is unknown, or known only as a forecast."""
     complete_dates = set(
         db.session.scalars(
             select(WeatherDay.date).where(
                 WeatherDay.cell_id == cell.id,
                 WeatherDay.et0_mm.isnot(None),
                 WeatherDay.rain_mm.isnot(None),
+                ~WeatherDay.is_forecast,
             )
         )
     )
@@ -64,20 +63,34 @@ def list_missing_dates(cell: WeatherCell) -> list[date]:
     return [day for day in needed_dates if day not in complete_dates]
 
 
-def require_quota(share_name: str, call_weight: float, daily_call_limit: int) -> None:
-    if not reserve_calls(share_name, call_weight, daily_call_limit):
-        raise ProviderRateLimitError(
-            f"the {share_name} share of OPEN_METEO_DAILY_CALL_LIMIT is used up", QUOTA_RETRY_SECONDS
-        )
+def has_forecast_within(cell: WeatherCell, age: timedelta) -> bool:
+    return cell.fetched_at is not None and get_current_time() - cell.fetched_at < age
 
 
-def fetch_forecast(cell: WeatherCell, provider: WeatherProvider, daily_call_limit: int) -> None:
-    is_viewed = get_current_time() - cell.viewed_at < RECENT_VIEW_AGE
-    has_hours = is_viewed and reserve_calls(
-        "viewed", compute_forecast_weight(has_hours=True), daily_call_limit
-    )
+def needs_hours(cell: WeatherCell) -> bool:
+    if get_current_time() - cell.viewed_at >= RECENT_VIEW_AGE:
+        return False
+    today = db.session.get(WeatherDay, (cell.id, get_local_time(cell.time_zone).date()))
+    return not (today and today.hours and has_forecast_within(cell, VIEWED_MAX_AGE))
+
+
+def reserve_hourly_forecast(daily_call_limit: int) -> bool:
+    try:
+        reserve_calls("viewed", compute_forecast_weight(has_hours=True), daily_call_limit)
+    except RateLimitError:
+        return False
+    return True
+
+
+def fetch_outdated_forecast(
+    cell: WeatherCell, provider: WeatherProvider, daily_call_limit: int, interval: timedelta
+) -> None:
+    has_hours = needs_hours(cell) and reserve_hourly_forecast(daily_call_limit)
     if not has_hours:
-        require_quota("scheduled", compute_forecast_weight(has_hours=False), daily_call_limit)
+        # Views and back-fill retries must not spend the share of the scheduled forecasts.
+        if has_forecast_within(cell, interval):
+            return
+        reserve_calls("scheduled", compute_forecast_weight(has_hours=False), daily_call_limit)
     store_series(cell, provider.fetch_forecast(cell.location, has_hours=has_hours))
     cell.fetched_at = get_current_time()
     db.session.commit()
@@ -89,33 +102,60 @@ def fetch_missing_history(
     if missing_dates := list_missing_dates(cell):
         first_date, last_date = missing_dates[0], missing_dates[-1]
         call_weight = compute_history_weight((last_date - first_date).days + 1)
-        require_quota("history", call_weight, daily_call_limit)
+        reserve_calls("history", call_weight, daily_call_limit)
         store_series(cell, provider.fetch_history(cell.location, first_date, last_date))
 
 
-def refresh_cell(cell_id: int, provider: WeatherProvider, daily_call_limit: int) -> None:
-    """Refresh the cell if it is due and no other worker has claimed it."""
-    cell = claim_due_cell(cell_id)
-    if cell is None:
-        return
-    lease_end = cell.next_refresh_at
-    try:
-        fetch_forecast(cell, provider, daily_call_limit)
-        fetch_missing_history(cell, provider, daily_call_limit)
-    except ProviderError as error:
-        logger.warning("weather refresh of cell %s failed: %s", cell_id, error)
-        delay = FIRST_RETRY_DELAY * 2 ** min(cell.failure_count, MAX_RETRY_DOUBLINGS)
-        if isinstance(error, ProviderRateLimitError):
-            delay = timedelta(seconds=error.retry_after_seconds)
-        cell.failure_count += 1
+def record_failure(cell: WeatherCell, error: ProviderError | RateLimitError) -> None:
+    logger.warning("weather refresh of cell %s failed: %s", cell.id, error)
+    if isinstance(error, ProviderRateLimitError | RateLimitError):
+        delay_seconds = error.retry_after_seconds
     else:
-        cell_count = db.session.scalars(select(func.count()).select_from(WeatherCell)).one()
-        delay = compute_refresh_interval(cell_count, daily_call_limit)
-        cell.failure_count = 0
+        delay_seconds = FIRST_RETRY_DELAY_SECONDS * 2**cell.failure_count
+    delay = timedelta(seconds=min(delay_seconds, MAX_RETRY_DELAY_SECONDS))
+    cell.locked_until = get_current_time() + delay
+    cell.failure_count += 1
+    db.session.commit()
+
+
+def record_success(cell: WeatherCell, interval: timedelta) -> None:
+    cell.locked_until = None
+    cell.failure_count = 0
     # A field that was added meanwhile has made the cell due again, which must stand.
     db.session.execute(
         update(WeatherCell)
-        .where(WeatherCell.id == cell_id, WeatherCell.next_refresh_at == lease_end)
-        .values(next_refresh_at=get_current_time() + delay)
+        .where(WeatherCell.id == cell.id, WeatherCell.next_refresh_at == cell.next_refresh_at)
+        .values(next_refresh_at=WeatherCell.fetched_at + interval)
     )
     db.session.commit()
+
+
+def refresh_cell(cell_id: int, provider: WeatherProvider, daily_call_limit: int) -> bool:
+    """Refresh the cell if it is due and unclaimed. Return False if provider asks for a delay."""
+    cell = claim_due_cell(cell_id)
+    if cell is None:
+        return True
+    cell_count = db.session.scalars(select(func.count()).select_from(WeatherCell)).one()
+    interval = compute_refresh_interval(cell_count, daily_call_limit)
+    try:
+        fetch_outdated_forecast(cell, provider, daily_call_limit, interval)
+        fetch_missing_history(cell, provider, daily_call_limit)
+    except (ProviderError, RateLimitError) as error:
+        record_failure(cell, error)
+        return not isinstance(error, ProviderRateLimitError)
+    record_success(cell, interval)
+    return True
+
+
+def refresh_due_cells(provider: WeatherProvider, daily_call_limit: int) -> None:
+    """Refresh due cells one after another, since Open-Meteo limits concurrent requests."""
+    deadline = get_current_time() + MAX_ROUND_DURATION
+    cell_ids = db.session.scalars(
+        select(WeatherCell.id)
+        .where(build_due_condition())
+        .order_by(WeatherCell.failure_count, WeatherCell.next_refresh_at)
+        .limit(MAX_CELLS_PER_ROUND)
+    ).all()
+    for cell_id in cell_ids:
+        if get_current_time() >= deadline or not refresh_cell(cell_id, provider, daily_call_limit):
+            return

@@ -12,6 +12,8 @@ from neerbhoomi.weather.et0 import fill_missing_et0
 from neerbhoomi.weather.models import WeatherCell, WeatherDay
 
 HOURLY_DAY_COUNT = 3
+# The hourly values of an older forecast could contradict the new daily ones.
+ALWAYS_REPLACED_COLUMNS = ("is_forecast", "hours", "pass_cloud_pct")
 
 
 def store_series(cell: WeatherCell, series: WeatherSeries) -> None:
@@ -22,6 +24,7 @@ def store_series(cell: WeatherCell, series: WeatherSeries) -> None:
         {
             **fill_missing_et0(day, cell.lat, series.elevation_m)._asdict(),
             "cell_id": cell.id,
+            "is_forecast": day.date >= today or day.rain_mm is None,
             "hours": day.hours if day.hours and today <= day.date < hourly_end else None,
         }
         for day in series.days
@@ -31,8 +34,7 @@ def store_series(cell: WeatherCell, series: WeatherSeries) -> None:
         name: func.coalesce(statement.excluded[name], WeatherDay.__table__.c[name])
         for name in DayWeather._fields
     }
-    # The hours of an older forecast could contradict the new daily sums.
-    merged_values["hours"] = statement.excluded.hours
+    merged_values |= {name: statement.excluded[name] for name in ALWAYS_REPLACED_COLUMNS}
     db.session.connection().execute(
         statement.on_conflict_do_update(index_elements=["cell_id", "date"], set_=merged_values),
         rows,

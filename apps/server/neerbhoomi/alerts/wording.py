@@ -1,0 +1,89 @@
+"""The text of alerts. It is worded at delivery, from the forecast and the plan of that moment."""
+
+from collections.abc import Sequence
+from datetime import date
+from typing import NamedTuple
+
+from neerbhoomi.advice.field_state import FieldState, load_field_states
+from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.fields.models import Field
+from neerbhoomi.localization import Language, translate
+from neerbhoomi.localization.formatting import (
+    format_date,
+    format_duration,
+    format_number,
+    format_weekday,
+)
+from neerbhoomi.weather.field_weather import FieldWeather, load_weather_by_field
+from neerbhoomi.weather.warnings import list_day_warnings
+
+RELATIVE_DAY_KEYS = {0: "alerts.days.today", 1: "alerts.days.tomorrow"}
+# The app shows smaller depths with one decimal.
+MIN_WHOLE_DEPTH_MM = 10
+
+
+class AlertSubject(NamedTuple):
+    field: Field
+    date: date
+    language: Language
+
+
+class AlertText(NamedTuple):
+    title: str
+    body: str
+
+
+def word_weather_alert(subject: AlertSubject, weather: FieldWeather) -> AlertText | None:
+    field, day, language = subject
+    days_ahead = (day - field.get_local_date()).days
+    warnings = list_day_warnings(weather.days[day]) if day in weather.days else []
+    if days_ahead < 0 or not warnings:
+        return None
+    weekday = format_weekday(language, day)
+    day_key = RELATIVE_DAY_KEYS.get(days_ahead, "alerts.days.weekday")
+    day_text = translate(language, day_key, weekday=weekday)
+    title, *other_titles = (
+        translate(
+            language, f"alerts.{item.type}.title", day=day_text, value=format_number(item.value)
+        )
+        for item in warnings
+    )
+    lines = [
+        # The date stays true when the notification is read a day later.
+        f"{field.name} · {weekday}, {format_date(language, day)}",
+        *other_titles,
+        *(translate(language, f"alerts.{item.type}.advice") for item in warnings),
+    ]
+    return AlertText(title, "\n".join(lines))
+
+
+def word_watering_reminder(subject: AlertSubject, state: FieldState) -> AlertText | None:
+    field, day, language = subject
+    plan = compute_plan(state) if day == state.today else None
+    if plan is None or (watering := plan.today.watering) is None:
+        return None
+    if watering.daily_minutes:
+        duration = format_duration(language, watering.daily_minutes)
+        action = translate(language, "alerts.watering.run_pump", duration=duration)
+    else:
+        depth = format_number(watering.net_mm, 1 if watering.net_mm < MIN_WHOLE_DEPTH_MM else 0)
+        action = translate(language, "alerts.watering.give_depth", depth=depth)
+    note_key = "alerts.watering.estimate" if plan.is_estimate else "alerts.watering.log"
+    return AlertText(
+        translate(language, "alerts.watering.title", field=field.name),
+        f"{action} {translate(language, note_key)}",
+    )
+
+
+def word_weather_alerts(subjects: Sequence[AlertSubject]) -> list[AlertText | None]:
+    """Return each subject's text, or None where the warning no longer holds."""
+    weather = load_weather_by_field(
+        [subject.field for subject in subjects], min(subject.date for subject in subjects)
+    )
+    return [word_weather_alert(subject, weather[subject.field.id]) for subject in subjects]
+
+
+def word_watering_reminders(subjects: Sequence[AlertSubject]) -> list[AlertText | None]:
+    """Return each subject's text, or None where no watering is advised."""
+    states = load_field_states([subject.field for subject in subjects])
+    return [word_watering_reminder(subject, states[subject.field.id]) for subject in subjects]
