@@ -6,6 +6,7 @@ import { keyValueStore } from "./keyValueStore";
 import { location } from "./location";
 import { map } from "./map";
 import { network } from "./network";
+import { notifications } from "./notifications";
 import { secureStore } from "./secureStore";
 import { simNumber } from "./simNumber";
 import { speech } from "./speech";
@@ -18,6 +19,7 @@ export const standInServices: PlatformServices = {
   location,
   map,
   network,
+  notifications,
   secureStore,
   simNumber,
   speech,

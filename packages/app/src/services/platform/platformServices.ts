@@ -5,6 +5,7 @@ import type { KeyValueStoreService } from "./keyValueStore";
 import type { LocationService } from "./location";
 import type { MapService } from "./map";
 import type { NetworkService } from "./network";
+import type { NotificationsService } from "./notifications";
 import type { SecureStoreService } from "./secureStore";
 import type { SimNumberService } from "./simNumber";
 import type { SpeechService } from "./speech";
@@ -18,6 +19,7 @@ export interface PlatformServices {
   location: LocationService;
   map: MapService;
   network: NetworkService;
+  notifications: NotificationsService;
   secureStore: SecureStoreService;
   simNumber: SimNumberService;
   speech: SpeechService;

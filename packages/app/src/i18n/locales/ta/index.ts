@@ -7,9 +7,11 @@ import drawing from "./drawing.json";
 import fields from "./fields.json";
 import insights from "./insights.json";
 import irrigation from "./irrigation.json";
+import notifications from "./notifications.json";
 import satellite from "./satellite.json";
 import seasons from "./seasons.json";
 import sensor from "./sensor.json";
+import weather from "./weather.json";
 
 export const ta = {
   account,
@@ -21,7 +23,9 @@ export const ta = {
   fields,
   insights,
   irrigation,
+  notifications,
   satellite,
   seasons,
   sensor,
+  weather,
 };
