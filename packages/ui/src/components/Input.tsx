@@ -2,7 +2,8 @@ import type { Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useFontStyle } from "../typography/fontScale";
-import type { FontStyle, TextVariant } from "../typography/typeScale";
+import { detectScript } from "../typography/scripts";
+import { getBaselineShift, type FontStyle, type TextVariant } from "../typography/typeScale";
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -12,11 +13,9 @@ export interface InputProps extends TextInputProps {
 /** A TextInput without a frame, in the theme's colours and the font of the typed script. */
 export function Input({ textVariant = "body", style, ...inputProps }: InputProps) {
   const { theme } = useUnistyles();
-  const font = useFontStyle(
-    inputProps.value || inputProps.placeholder || "",
-    textVariant,
-    "regular",
-  );
+  const text = inputProps.value || inputProps.placeholder || "";
+  const font = useFontStyle(text, textVariant, "regular");
+  const baselineShift = getBaselineShift(detectScript(text), font.fontSize);
   return (
     <TextInput
       allowFontScaling={false}
@@ -24,17 +23,19 @@ export function Input({ textVariant = "body", style, ...inputProps }: InputProps
       cursorColor={theme.colors.primary}
       keyboardAppearance={theme.isDark ? "dark" : "light"}
       {...inputProps}
-      style={[styles.input(font), style]}
+      style={[styles.input(font, baselineShift), style]}
     />
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  input: (font: FontStyle) => ({
+  input: (font: FontStyle, baselineShift: number) => ({
     flex: 1,
     minWidth: 0,
     minHeight: theme.sizes.touchTarget,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingTop: 2 * baselineShift,
+    paddingBottom: 0,
     fontFamily: font.fontFamily,
     fontSize: font.fontSize,
     color: theme.colors.text,

@@ -63,6 +63,7 @@ export function ListRow({
       {!isValueBelow && valueText}
       {trailing ? <View>{trailing}</View> : null}
       {isSelected && <Icon name="checkmark-circle" size={24} color="primary" />}
+      {isSelected === false && <Icon name="ellipse-outline" size={24} color="outline" />}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   );

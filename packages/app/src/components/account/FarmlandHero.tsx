@@ -36,7 +36,7 @@ export function FarmlandHero() {
   const { map, scales } = useUnistyles().theme;
   const clipId = useId();
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 390 400" preserveAspectRatio="xMidYMid slice">
+    <Svg width="100%" height="100%" viewBox="0 12 390 400" preserveAspectRatio="xMidYMid slice">
       <G transform="rotate(-5 195 200)">
         {PLOT_EDGES.flatMap((edges, rowIndex) =>
           edges.map((x, columnIndex) => (

@@ -72,7 +72,7 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
-  hero: { flexGrow: 1, minHeight: 220 },
+  hero: { flexGrow: 1, minHeight: 240 },
   // Extends below the panel, behind its rounded corners.
   drawing: { position: "absolute", top: 0, right: 0, bottom: -theme.radii.card, left: 0 },
   panel: {
