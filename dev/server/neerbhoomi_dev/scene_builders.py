@@ -14,6 +14,7 @@ from neerbhoomi.providers.copernicus.products import Bounds
 from neerbhoomi.satellite.canopy import build_calendar
 from neerbhoomi.satellite.coverage import Floats, build_coverage_matrix
 from neerbhoomi.satellite.measurement import measure_fields
+from neerbhoomi.satellite.models import SatelliteScene, SceneStatus
 from neerbhoomi.satellite.outlines import ZoneOutlines, project_zones
 from neerbhoomi.satellite.regions import COMPASS_REGIONS, FieldRegion
 from neerbhoomi.satellite.storage import store_scenes
@@ -126,4 +127,11 @@ def seed_scenes(
         )
         (measurement,) = measure_fields(reader, product, [season.zones])
         store_scenes(product, day, {season.id: measurement})
+    db.session.commit()
+
+
+def seed_unread_scene(field: Field, days_ago: int, status: SceneStatus) -> None:
+    """Store a pending or failed scene."""
+    day = field.get_local_date() - timedelta(days=days_ago)
+    db.session.add(SatelliteScene(season_id=field.active_season.id, date=day, status=status))
     db.session.commit()

@@ -14,6 +14,10 @@ class DropStatus(StrEnum):
     CONFIRMED = "confirmed"
     REVERSED = "reversed"
 
+    @property
+    def is_trusted(self) -> bool:
+        return self in (DropStatus.NONE, DropStatus.CONFIRMED)
+
 
 def classify_drop(previous_ndvi: float, ndvi: float, next_ndvi: float | None) -> DropStatus:
     drop = round(previous_ndvi - ndvi, 3)

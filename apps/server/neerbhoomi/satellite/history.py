@@ -64,7 +64,7 @@ class ClearScene:
     @property
     def is_trusted(self) -> bool:
         """False for a drop that is or may be haze, which must not lower Kc or raise an alarm."""
-        return self.drop_status in (DropStatus.NONE, DropStatus.CONFIRMED)
+        return self.drop_status.is_trusted
 
     @cached_property
     def zone_values(self) -> dict[IndexName, list[float | None]]:

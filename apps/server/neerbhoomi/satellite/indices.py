@@ -81,9 +81,9 @@ def estimate_index(index_name: IndexName, ndvi: float) -> float:
 
 def convert_to_reflectance(values: NDArray[np.uint16], file: BandFile) -> Raster:
     """Return reflectance of 0 or more, with NaN for nodata and saturated values."""
-    reflectance = np.maximum(values * np.float32(file.scale) + np.float32(file.offset), 0)
+    reflectance: Raster = np.maximum(values * np.float32(file.scale) + np.float32(file.offset), 0)
     reflectance[(values == NODATA_VALUE) | (values == SATURATED_VALUE)] = np.nan
-    return reflectance.astype(np.float32, copy=False)
+    return reflectance
 
 
 def upsample_to_10m[T: np.generic](raster: NDArray[T]) -> NDArray[T]:

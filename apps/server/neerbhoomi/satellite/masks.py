@@ -35,8 +35,14 @@ CLOUD_CLASSES = (
     PixelClass.CLOUD,
     PixelClass.CIRRUS,
 )
-# Water is kept for flooded paddy.
-GROUND_CLASSES = (PixelClass.VEGETATION, PixelClass.BARE, PixelClass.WATER, PixelClass.UNCLASSIFIED)
+# Flooded paddy can be classed as water, and wet black soil as dark.
+GROUND_CLASSES = (
+    PixelClass.DARK,
+    PixelClass.VEGETATION,
+    PixelClass.BARE,
+    PixelClass.WATER,
+    PixelClass.UNCLASSIFIED,
+)
 
 
 class PixelMasks(NamedTuple):

@@ -32,7 +32,7 @@ class SatelliteScene(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
     season_id: Mapped[UUID] = mapped_column(ForeignKey("seasons.id", ondelete="CASCADE"))
     date: Mapped[dt.date]
-    status: Mapped[SceneStatus] = mapped_column(default=SceneStatus.PENDING)
+    status: Mapped[SceneStatus] = mapped_column(server_default=SceneStatus.PENDING.value)
     cloud_pct: Mapped[float | None]
     # In the format of satellite.encoding.
     index_values: Mapped[bytes | None]

@@ -74,7 +74,7 @@ class Jp2Band:
     def decode_block(self, row_index: int, column_index: int) -> NDArray[np.uint16]:
         with self._raise_read_faults():
             window = self._dataset.block_window(1, row_index, column_index)
-            block: NDArray[np.uint16] = self._dataset.read(1, window=window, out_dtype=np.uint16)
+            block: NDArray[np.uint16] = self._dataset.read(window=window, out_dtype=np.uint16)[0]
         is_negative = (block != NODATA_VALUE) & (block < round(self._zero_reflectance_value))
         if np.count_nonzero(is_negative) > MAX_NEGATIVE_SHARE * block.size:
             logger.warning("%s has much negative reflectance; check raster:offset", self._name)

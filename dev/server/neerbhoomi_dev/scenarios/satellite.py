@@ -1,0 +1,84 @@
+from collections.abc import Sequence
+from datetime import timedelta
+from functools import partial
+from uuid import uuid4
+
+from neerbhoomi.accounts.models import User
+from neerbhoomi.database import db
+from neerbhoomi.fields.models import Field, Season, SeasonStatus
+from neerbhoomi.satellite.models import SceneStatus
+from neerbhoomi_dev.builders import build_boundary, create_field, seed_weather
+from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes, seed_unread_scene
+from neerbhoomi_dev.water_builders import seed_watering
+
+DRY_CORNER = [Patch(share=0.25, canopy=-0.25, moisture=-0.12), Patch(share=0.1, canopy=-0.25)]
+DRYING_CORNER = [Patch(share=0.2, canopy=-0.2, moisture=-0.1)]
+READY_PASSES = [Pass(12), Pass(7, patches=DRYING_CORNER), Pass(2, patches=DRY_CORNER)]
+CLOUDED_PASSES = [Pass(12, patches=DRY_CORNER), Pass(7, cloud_share=0.88), Pass(2, cloud_share=0.6)]
+
+
+def list_ordinary_passes(first_days_ago: int, last_days_ago: int, canopy: float = 0) -> list[Pass]:
+    """Return a pass every five days, with a little scatter and every fifth one clouded."""
+    return [
+        Pass(days_ago, cloud_share=index % 5 == 3, canopy=canopy + (index * 2 % 5 - 2) / 80)
+        for index, days_ago in enumerate(range(last_days_ago, first_days_ago + 1, 5))
+    ]
+
+
+def create_observed_field(
+    user: User, passes: Sequence[Pass], days_since_sowing: int = 85, area_ha: float = 0.8
+) -> Field:
+    """Create wheat that has ordinary passes from its sowing up to the first of passes."""
+    boundary = build_boundary(area_ha=area_ha)
+    field = create_field(user, days_since_sowing=days_since_sowing, boundary=boundary)
+    seed_weather(field, pass_cloud_pct=15)
+    for days_ago in range(9, days_since_sowing, 15):
+        seed_watering(field, days_ago, mm=60)
+    earlier = list_ordinary_passes(days_since_sowing, passes[0].days_ago + 5) if passes else []
+    seed_scenes(field, [*earlier, *passes], variation=0.14)
+    return field
+
+
+def create_failed_field(user: User) -> None:
+    seed_unread_scene(create_observed_field(user, []), days_ago=2, status=SceneStatus.FAILED)
+
+
+def create_field_with_seasons(user: User) -> None:
+    field = create_observed_field(user, READY_PASSES)
+    today = field.get_local_date()
+    for crop_code, days_ago, duration_days in (("rice", 215, 120), ("wheat", 445, 150)):
+        season = Season(
+            id=uuid4(),
+            field_id=field.id,
+            crop_code=crop_code,
+            sowing_date=today - timedelta(days_ago),
+            duration_days=duration_days,
+            end_date=today - timedelta(days_ago - duration_days),
+            status=SeasonStatus.CLOSED,
+            zones=field.active_season.zones,
+        )
+        db.session.add(season)
+        db.session.flush()
+        passes = list_ordinary_passes(days_ago, days_ago - duration_days, canopy=-0.07)
+        seed_scenes(field, passes, season=season)
+
+
+SCENARIOS = {
+    "satellite_pending": partial(create_observed_field, passes=[]),
+    "satellite_ready": partial(create_observed_field, passes=READY_PASSES),
+    "satellite_partly_clouded": partial(create_observed_field, passes=[Pass(2, cloud_share=0.1)]),
+    "satellite_clouded": partial(create_observed_field, passes=CLOUDED_PASSES),
+    "satellite_never_clear": partial(
+        create_observed_field,
+        passes=[Pass(days_ago, cloud_share=1 - days_ago % 4 / 10) for days_ago in range(27, 0, -5)],
+        days_since_sowing=30,
+    ),
+    "satellite_unconfirmed_drop": partial(create_observed_field, passes=[Pass(2, canopy=-0.28)]),
+    "satellite_failed": create_failed_field,
+    "satellite_small_crop": partial(
+        create_observed_field, passes=[Pass(2, ndvi=0.29)], days_since_sowing=26
+    ),
+    "satellite_ripening": partial(create_observed_field, passes=[Pass(2)], days_since_sowing=144),
+    "satellite_tiny_field": partial(create_observed_field, passes=[Pass(2)], area_ha=0.1),
+    "satellite_seasons": create_field_with_seasons,
+}
