@@ -30,6 +30,7 @@ export function SceneSection(props: SceneSectionProps) {
   const { t } = useTranslation("satellite");
   const { formatDate } = useFormatters();
   const getErrorMessage = useErrorMessage();
+  const hasFinishedPass = list.passes.some((pass) => pass.status !== "pending");
 
   function selectDate(date: string | null) {
     zoneSelection.onSelectZones([]);
@@ -60,7 +61,7 @@ export function SceneSection(props: SceneSectionProps) {
         <CloudGuidanceCard fieldId={field.id} onSelectZones={zoneSelection.onSelectZones} />
       )}
       {scene && list.areZonesApproximate && <Notice icon="grid" message={t("approximateZones")} />}
-      {!earlierDate && scene && <InsightCard fieldId={field.id} {...zoneSelection} />}
+      {!earlierDate && hasFinishedPass && <InsightCard fieldId={field.id} {...zoneSelection} />}
       {scene && (
         <ChangeCard zones={field.zones} scene={scene} indexName={indexName} {...zoneSelection} />
       )}

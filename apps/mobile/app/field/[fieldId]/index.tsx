@@ -1,0 +1,1 @@
+export { FieldDetailScreen as default } from "@neerbhoomi/app/src/screens/satellite/FieldDetailScreen";
