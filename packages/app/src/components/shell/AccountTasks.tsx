@@ -1,9 +1,15 @@
 import { useCrops } from "../../hooks/seasons/useCrops";
+import { NotificationTasks } from "../notifications/NotificationTasks";
 import { SensorSync } from "../sensor/SensorSync";
 
 /** The work that goes on while an account is signed in, whichever screen is open. */
 export function AccountTasks() {
   // Cached in advance, so that a field can be added without a network.
   useCrops();
-  return <SensorSync />;
+  return (
+    <>
+      <SensorSync />
+      <NotificationTasks />
+    </>
+  );
 }
