@@ -4,6 +4,7 @@ import { useEffect, useRef } from "react";
 import { useUnistyles } from "react-native-unistyles";
 import { useAuthentication } from "../../hooks/session/useSession";
 import { getAccessLevel, ROUTES_BY_ACCESS_LEVEL } from "../../services/session/routeAccess";
+import { CallBarLayout } from "../call/CallBarLayout";
 import { AccountTasks } from "./AccountTasks";
 
 export function RootNavigator() {
@@ -26,15 +27,17 @@ export function RootNavigator() {
     >
       <StatusBar style={theme.isDark ? "light" : "dark"} />
       {accessLevel !== "anonymous" && <AccountTasks />}
-      <Stack screenOptions={{ headerShown: false }}>
-        {Object.entries(ROUTES_BY_ACCESS_LEVEL).map(([level, routeNames]) => (
-          <Stack.Protected key={level} guard={level === accessLevel}>
-            {routeNames.map((name) => (
-              <Stack.Screen key={name} name={name} />
-            ))}
-          </Stack.Protected>
-        ))}
-      </Stack>
+      <CallBarLayout>
+        <Stack screenOptions={{ headerShown: false }}>
+          {Object.entries(ROUTES_BY_ACCESS_LEVEL).map(([level, routeNames]) => (
+            <Stack.Protected key={level} guard={level === accessLevel}>
+              {routeNames.map((name) => (
+                <Stack.Screen key={name} name={name} />
+              ))}
+            </Stack.Protected>
+          ))}
+        </Stack>
+      </CallBarLayout>
     </ThemeProvider>
   );
 }
