@@ -30,7 +30,7 @@ def build_readings(now: datetime, moisture_pct_by_days_ago: Mapping[int, float])
     knots: list[tuple[float, float]] = []
     for days_ago, moisture_pct in sorted(moisture_pct_by_days_ago.items(), reverse=True):
         day_start = datetime.combine(now - timedelta(days=days_ago), time.min, now.tzinfo)
-        day_length = min(now - day_start, timedelta(hours=23))
+        day_length = timedelta(hours=23) if days_ago else now - day_start
         if knots and moisture_pct > knots[-1][1]:
             knots.append(((day_start + 0.4 * day_length).timestamp(), knots[-1][1]))
             knots.append(((day_start + 0.5 * day_length).timestamp(), moisture_pct + 1))

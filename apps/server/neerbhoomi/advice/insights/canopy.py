@@ -7,7 +7,8 @@ from statistics import median
 
 from neerbhoomi.advice.cloud_guidance import ImageConfidence, rate_confidence
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.advice.insights.patches import IndexValues, SceneZones, Signs, compare_values
+from neerbhoomi.advice.insights.patches import MIN_CLOSED_NDVI, IndexValues, SceneZones, Signs
+from neerbhoomi.advice.insights.zone_grid import ZoneGrid
 from neerbhoomi.agronomy.growth import CropCalendar, GrowthStage
 from neerbhoomi.satellite.canopy import CanopyPhase, get_canopy_phase
 from neerbhoomi.satellite.history import ClearScene
@@ -19,8 +20,6 @@ MIN_FIELD_DECLINE = 0.12
 # Yellow flowers lower NDVI and NDRE of a healthy crop.
 YELLOW_FLOWERING_CROPS = frozenset({"mustard", "safflower", "sunflower"})
 MIN_FLOWERING_FIELD_DECLINE = 0.25
-# Below this, soil shows between the plants and lowers NDWI and NDRE.
-MIN_CLOSED_NDVI = 0.6
 MIN_FIELD_LEAF_WATER_LOSS = 0.1
 MAX_PALE_NDRE_PER_NDVI = 0.5
 
@@ -52,6 +51,10 @@ class Canopy:
     whole_field: Stand
 
 
+def is_grown(calendar: CropCalendar, day: date) -> bool:
+    return get_canopy_phase(calendar, day) is CanopyPhase.GROWN
+
+
 def find_greener_date(
     zone_ids: Sequence[int], min_ndvi: float, earlier_scenes: Sequence[SceneZones]
 ) -> date | None:
@@ -61,13 +64,10 @@ def find_greener_date(
     return None
 
 
-def find_first_seen_date(
-    calendar: CropCalendar, zone_ids: Sequence[int], scenes: Sequence[SceneZones]
-) -> date:
+def find_first_seen_date(zone_ids: Sequence[int], scenes: Sequence[SceneZones]) -> date:
     first_seen_date = scenes[-1].date
     for scene in reversed(scenes[:-1]):
-        is_grown = get_canopy_phase(calendar, scene.date) is CanopyPhase.GROWN
-        signs = scene.find_signs(zone_ids, is_grown=is_grown)
+        signs = scene.find_signs(zone_ids)
         if signs is None:
             continue
         if not any(signs):
@@ -77,7 +77,7 @@ def find_first_seen_date(
 
 
 def count_weak_seasons(zone_ids: Sequence[int], peak_scenes: Sequence[SceneZones]) -> int:
-    all_signs = [scene.find_signs(zone_ids, is_grown=True) for scene in peak_scenes]
+    all_signs = [scene.find_signs(zone_ids) for scene in peak_scenes]
     known_signs = [signs for signs in all_signs if signs is not None]
     return len(known_signs) if all(signs.is_thin for signs in known_signs) else 0
 
@@ -93,7 +93,10 @@ def is_below_expectation(calendar: CropCalendar, day: date, ndvi: float) -> bool
 
 def has_lost_leaf_water(values: IndexValues, earlier_values: Sequence[IndexValues]) -> bool:
     losses = [
-        earlier.leaf_water_anomaly - values.leaf_water_anomaly
+        min(
+            earlier.leaf_water - values.leaf_water,
+            earlier.leaf_water_anomaly - values.leaf_water_anomaly,
+        )
         for earlier in earlier_values
         if earlier.ndvi >= MIN_CLOSED_NDVI
     ]
@@ -108,7 +111,7 @@ def assess_whole_field(
     values = scene.compute_mean(zone_ids) or scene.reference
     is_late = calendar.get_crop_day(scene.date).stage is GrowthStage.LATE
     is_ageing = is_late and not calendar.crop.is_perennial
-    if is_ageing or get_canopy_phase(calendar, scene.date) is not CanopyPhase.GROWN:
+    if is_ageing or not is_grown(calendar, scene.date):
         return Stand((), values, None, Signs(), scene.date, None)
 
     can_flower = calendar.crop.code in YELLOW_FLOWERING_CROPS
@@ -130,27 +133,25 @@ def assess_patches(
 ) -> list[Stand]:
     *earlier_scenes, scene = scenes
     phase = get_canopy_phase(calendar, scene.date)
-    is_grown = phase is CanopyPhase.GROWN
     is_emerging = phase is CanopyPhase.SMALL and not calendar.crop.is_perennial
     is_bare = classify_value(IndexName.NDVI, scene.reference.ndvi) is ZoneClass.STRESSED
-    if is_bare or not (is_grown or is_emerging):
+    if is_bare or not (phase is CanopyPhase.GROWN or is_emerging):
         return []
-    patches = [
+    return [
         Stand(
-            zone_ids=tuple(zone_ids),
+            zone_ids=zone_ids,
             values=values,
             reference=scene.reference,
-            signs=compare_values(values, scene.reference, is_grown=is_grown),
-            first_seen_date=find_first_seen_date(calendar, zone_ids, scenes),
+            signs=signs,
+            first_seen_date=find_first_seen_date(zone_ids, scenes),
             greener_date=find_greener_date(
                 zone_ids, values.ndvi + MIN_PATCH_DECLINE, earlier_scenes
             ),
             weak_season_count=count_weak_seasons(zone_ids, peak_scenes),
         )
-        for zone_ids in scene.find_patches(is_grown=is_grown)
+        for zone_ids, signs in scene.find_patches().items()
         if (values := scene.compute_mean(zone_ids))
     ]
-    return [patch for patch in patches if any(patch.signs)]
 
 
 def assess_canopy(state: FieldState, past_peaks: Sequence[ClearScene]) -> Canopy | None:
@@ -159,15 +160,14 @@ def assess_canopy(state: FieldState, past_peaks: Sequence[ClearScene]) -> Canopy
     confidence = rate_confidence(scene, state.today)
     if scene is None or confidence is ImageConfidence.NONE:
         return None
-    zones = state.season.zones
+    grid = ZoneGrid(state.field.boundary, state.season.zones)
     scenes = [
-        SceneZones(item, zones)
+        SceneZones(item, grid, is_grown=is_grown(state.calendar, item.date))
         for item in state.scenes.trusted_scenes
         if scene.date - item.date <= TREND_PERIOD
     ]
-    patches = assess_patches(
-        state.calendar, scenes, [SceneZones(item, zones) for item in past_peaks]
-    )
+    peak_scenes = [SceneZones(item, grid) for item in past_peaks]
+    patches = assess_patches(state.calendar, scenes, peak_scenes)
     other_zone_ids = scenes[-1].visible_ids.difference(*(patch.zone_ids for patch in patches))
     return Canopy(
         scene=scene,

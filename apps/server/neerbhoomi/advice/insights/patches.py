@@ -4,20 +4,21 @@ A thinner stand of healthy leaves lowers every index. Leaves therefore count as 
 where NDWI or NDRE has fallen by more than the fall of NDVI explains.
 """
 
-from collections.abc import Collection, Sequence
-from itertools import compress
+import operator
+from collections.abc import Collection
 from typing import NamedTuple
 
 import numpy as np
-import shapely
 
-from neerbhoomi.fields.models import Zone
+from neerbhoomi.advice.insights.zone_grid import ZoneGrid
 from neerbhoomi.satellite.history import ClearScene
 from neerbhoomi.satellite.indices import IndexName, estimate_index
 
 # Unlike the median, this still describes good crop when over half of the field is weak.
 REFERENCE_PERCENTILE = 75
 
+# Below this, soil shows between the plants and lowers NDWI and NDRE.
+MIN_CLOSED_NDVI = 0.6
 MIN_NDVI_DEFICIT = 0.10
 # Bright soil lowers NDVI too, but hardly SAVI.
 MIN_SAVI_DEFICIT = 0.04
@@ -30,8 +31,6 @@ MIN_PATCH_AREA_HA = 0.03
 # A severe loss is reported from one pixel on.
 SEVERE_NDVI_DEFICIT = 0.3
 MIN_SEVERE_AREA_HA = 0.01
-# About 10 cm, above the rounding of zone corners.
-ADJACENCY_TOLERANCE_DEGREES = 1e-6
 
 
 class IndexValues(NamedTuple):
@@ -66,30 +65,30 @@ class Signs(NamedTuple):
     is_wet: bool = False
 
 
-def compare_values(values: IndexValues, reference: IndexValues, *, is_grown: bool) -> Signs:
-    ndvi_deficit = reference.ndvi - values.ndvi
-    is_thin = ndvi_deficit >= MIN_NDVI_DEFICIT and reference.savi - values.savi >= MIN_SAVI_DEFICIT
-    if not is_grown:
-        # Between small plants, NDWI and NDRE describe the soil.
-        return Signs(is_thin)
-    water_deficit = reference.leaf_water_anomaly - values.leaf_water_anomaly
-    ndre_deficit = reference.ndre_anomaly - values.ndre_anomaly
+def compare_values(values: IndexValues, reference: IndexValues, factor: float = 1) -> Signs:
+    """Return the signs of values against reference, with each threshold multiplied by factor."""
+    water_deficit = reference.leaf_water - values.leaf_water
+    unexplained_water_deficit = reference.leaf_water_anomaly - values.leaf_water_anomaly
+    ndre_deficit = min(reference.ndre - values.ndre, reference.ndre_anomaly - values.ndre_anomaly)
+    is_thin = (
+        reference.ndvi - values.ndvi >= factor * MIN_NDVI_DEFICIT
+        and reference.savi - values.savi >= factor * MIN_SAVI_DEFICIT
+    )
     return Signs(
         is_thin=is_thin,
-        is_dry=min(water_deficit, reference.leaf_water - values.leaf_water)
-        >= MIN_LEAF_WATER_DEFICIT,
-        is_pale=min(ndre_deficit, reference.ndre - values.ndre) >= MIN_NDRE_DEFICIT,
-        is_wet=is_thin and water_deficit <= -MIN_LEAF_WATER_DEFICIT,
+        is_dry=min(water_deficit, unexplained_water_deficit) >= factor * MIN_LEAF_WATER_DEFICIT,
+        is_pale=reference.ndvi >= MIN_CLOSED_NDVI and ndre_deficit >= factor * MIN_NDRE_DEFICIT,
+        is_wet=is_thin and unexplained_water_deficit <= -factor * MIN_LEAF_WATER_DEFICIT,
     )
 
 
 class SceneZones:
     """The zones of one scene that cloud does not cover."""
 
-    def __init__(self, scene: ClearScene, zones: Sequence[Zone]) -> None:
+    def __init__(self, scene: ClearScene, grid: ZoneGrid, *, is_grown: bool = True) -> None:
         self.date = scene.date
-        self._zones = zones
-        self._areas_ha = np.array([zone["area_ha"] for zone in zones])
+        self._grid = grid
+        self._is_grown = is_grown
         self._values = np.array([scene.zone_values[name] for name in IndexName], dtype=float).T
         self.visible_ids: set[int] = set(np.flatnonzero(~np.isnan(self._values).any(1)).tolist())
         visible_values = self._values[sorted(self.visible_ids)]
@@ -98,46 +97,51 @@ class SceneZones:
         ).tolist()
         self.reference = IndexValues(*high)._replace(msi=IndexValues(*low).msi)
 
-    def measure_area(self, zone_ids: Collection[int]) -> float:
-        return float(self._areas_ha[list(zone_ids)].sum())
-
     def compute_mean(self, zone_ids: Collection[int]) -> IndexValues | None:
         """Return the mean by area of zone_ids, or None if cloud covers all of them."""
         visible_ids = sorted(self.visible_ids.intersection(zone_ids))
         if not visible_ids:
             return None
-        mean = np.average(self._values[visible_ids], axis=0, weights=self._areas_ha[visible_ids])
-        return IndexValues(*mean.tolist())
+        weights = self._grid.areas_ha[visible_ids]
+        return IndexValues(*np.average(self._values[visible_ids], 0, weights).tolist())
 
-    def find_signs(self, zone_ids: Collection[int], *, is_grown: bool) -> Signs | None:
+    def find_signs(self, zone_ids: Collection[int]) -> Signs | None:
+        """Return None if cloud covers all of zone_ids."""
         mean = self.compute_mean(zone_ids)
-        return None if mean is None else compare_values(mean, self.reference, is_grown=is_grown)
+        if mean is None:
+            return None
+        # A bund or road imitates every sign, so a strip along the edge needs twice the deficit.
+        factor = 1 + self._grid.measure_edge_share(zone_ids)
+        signs = compare_values(mean, self.reference, factor)
+        if signs.is_thin:
+            # The patch is real, so do not rule out the cause that is cheapest to check.
+            signs = signs._replace(is_dry=compare_values(mean, self.reference).is_dry)
+        return self._limit_to_phase(signs)
 
-    def find_patches(self, *, is_grown: bool) -> list[list[int]]:
-        """Return the ids of each group of touching zones that shows a sign and is worth a walk."""
+    def find_patches(self) -> dict[tuple[int, ...], Signs]:
+        """Return the signs of each group of touching zones that has any and is worth a walk."""
         rows = self._values.tolist()
         zone_ids = [
             zone_id
             for zone_id in sorted(self.visible_ids)
-            if any(compare_values(IndexValues(*rows[zone_id]), self.reference, is_grown=is_grown))
+            if any(
+                self._limit_to_phase(compare_values(IndexValues(*rows[zone_id]), self.reference))
+            )
         ]
-        return [group for group in group_zones(self._zones, zone_ids) if self._is_notable(group)]
+        return {
+            tuple(group): signs
+            for group in self._grid.group_zones(zone_ids)
+            if self._is_large_enough(group) and (signs := self.find_signs(group)) and any(signs)
+        }
 
-    def _is_notable(self, zone_ids: Collection[int]) -> bool:
+    def _limit_to_phase(self, signs: Signs) -> Signs:
+        """Between small plants, NDWI and NDRE describe the soil."""
+        return signs if self._is_grown else Signs(signs.is_thin)
+
+    def _is_large_enough(self, zone_ids: Collection[int]) -> bool:
+        area_ha = self._grid.measure_area(zone_ids)
         mean = self.compute_mean(zone_ids)
         if mean and self.reference.ndvi - mean.ndvi >= SEVERE_NDVI_DEFICIT:
-            return self.measure_area(zone_ids) >= MIN_SEVERE_AREA_HA
-        min_area_ha = max(MIN_PATCH_AREA_HA, MIN_PATCH_SHARE * self.measure_area(self.visible_ids))
-        return self.measure_area(zone_ids) >= min_area_ha
-
-
-def group_zones(zones: Sequence[Zone], zone_ids: Sequence[int]) -> list[list[int]]:
-    """Split zone_ids into groups whose zones touch."""
-    polygons = [
-        shapely.Polygon(zones[zone_id]["polygon"]["coordinates"][0]) for zone_id in zone_ids
-    ]
-    outlines = shapely.buffer(polygons, ADJACENCY_TOLERANCE_DEGREES, join_style="mitre")
-    return [
-        list(compress(zone_ids, shapely.intersects(part, polygons)))
-        for part in shapely.get_parts(shapely.union_all(outlines))
-    ]
+            return area_ha >= MIN_SEVERE_AREA_HA
+        visible_area_ha = self._grid.measure_area(self.visible_ids)
+        return area_ha >= max(MIN_PATCH_AREA_HA, MIN_PATCH_SHARE * visible_area_ha)

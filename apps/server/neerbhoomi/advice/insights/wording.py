@@ -24,6 +24,7 @@ from neerbhoomi.localization.formatting import (
     format_number,
     format_quantity,
 )
+from neerbhoomi.localization.sentences import capitalize_first
 from neerbhoomi.satellite.regions import format_region, format_region_locative
 
 SUMMARY_SENTENCE_COUNT = 3
@@ -49,10 +50,6 @@ class WordedFinding:
     summary: str
     evidence: list[WordedEvidence]
     actions: list[str]
-
-
-def capitalize_first(text: str) -> str:
-    return text[:1].upper() + text[1:]
 
 
 def format_amount(preferences: Preferences, amount: Amount, value: float) -> str:
