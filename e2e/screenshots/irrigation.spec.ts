@@ -45,11 +45,11 @@ test("irrigation: water today, then offline", async ({ app }) => {
   await app.capture("irrigation-offline");
 
   await app.getButton("irrigation:actions.markIrrigated").tap();
-  await expect(app.getText("irrigation:watering.title")).toBeVisible();
+  await expect(app.getText("irrigation:watering.hours")).toBeVisible();
   await app.capture("irrigation-mark-irrigated");
 
   await app.getButton("common:actions.save").tap();
-  await expect(app.getText("irrigation:watering.title")).toBeHidden();
+  await expect(app.getText("irrigation:watering.hours")).toBeHidden();
   await app.capture("irrigation-queued-watering");
 });
 

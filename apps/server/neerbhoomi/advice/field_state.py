@@ -6,13 +6,14 @@ from datetime import date, datetime, timedelta
 from functools import cached_property
 from uuid import UUID
 
-from neerbhoomi.agronomy.crops import CROPS, MAX_DURATION_DAYS
+from neerbhoomi.agronomy.crops import MAX_DURATION_DAYS
 from neerbhoomi.agronomy.delivery import Delivery
 from neerbhoomi.agronomy.growth import CropCalendar
 from neerbhoomi.clock import get_local_time
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.irrigation_events.setups import build_delivery
 from neerbhoomi.irrigation_events.water_log import WaterLog, load_water_logs
+from neerbhoomi.satellite.canopy import build_calendar
 from neerbhoomi.satellite.history import SceneHistory, load_scene_histories
 from neerbhoomi.sensors.history import SensorHistory, load_sensor_histories
 from neerbhoomi.weather.field_weather import FieldWeather, load_weather_by_field
@@ -39,8 +40,7 @@ class FieldState:
 
     @cached_property
     def calendar(self) -> CropCalendar:
-        season = self.season
-        return CropCalendar(CROPS[season.crop_code], season.sowing_date, season.duration_days)
+        return build_calendar(self.season)
 
     @cached_property
     def delivery(self) -> Delivery:

@@ -6,6 +6,7 @@ from itertools import pairwise
 
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan_types import AdviceSource, Question, QuestionKind, SourceEffect
+from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.scheduling import Scheduler
 from neerbhoomi.agronomy.water_balance import (
     PADDY_REFILL_LEVEL_MM,
@@ -19,6 +20,7 @@ RECENT_RAIN_DAYS = 7
 RAIN_QUESTION_DAYS = 3
 # A farmer whose crop has been due for this long has probably watered it.
 UNLOGGED_DUE_DAYS = 7
+DRIP_UNLOGGED_DUE_DAYS = 3
 
 
 def rerun_balance(
@@ -94,12 +96,13 @@ def has_rain_filled_soil(history: Sequence[BalanceDay]) -> bool:
 def find_unlogged_question(
     state: FieldState, history: Sequence[BalanceDay], scheduler: Scheduler
 ) -> Question | None:
-    due_day_count = scheduler.count_due_days(history)
-    if due_day_count < UNLOGGED_DUE_DAYS:
+    is_drip = state.field.irrigation_type is IrrigationType.DRIP
+    min_day_count = DRIP_UNLOGGED_DUE_DAYS if is_drip else UNLOGGED_DUE_DAYS
+    if scheduler.count_due_days(history) < min_day_count:
         return None
-    known_dates = (state.log.confirmed_date, find_last_watering_date(history))
-    since_date = max([history[-due_day_count].date, *filter(None, known_dates)])
-    if (state.today - since_date).days + 1 < UNLOGGED_DUE_DAYS:
+    known_dates = (history[0].date, state.log.confirmed_date, find_last_watering_date(history))
+    since_date = max(filter(None, known_dates))
+    if (state.today - since_date).days < min_day_count:
         return None
     return Question(QuestionKind.UNLOGGED_WATERING, since_date)
 

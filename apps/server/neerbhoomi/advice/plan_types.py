@@ -67,7 +67,7 @@ class QuestionKind(StrEnum):
 @dataclass(frozen=True)
 class Question:
     kind: QuestionKind
-    # The start of the balance, the day on which water fell due, or the day of the rain.
+    # The day of the rain, or else the last day up to which the log is taken to be complete.
     date: dt.date
     rain_mm: float | None = None
 

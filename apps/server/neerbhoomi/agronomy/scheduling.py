@@ -25,6 +25,8 @@ MIN_DEFERRING_RAIN_SHARE = 0.25
 FULL_DAY_SHARE = 0.8
 # A run over several days ends once less than this share of the trigger is left.
 RUN_END_SHARE = 0.15
+# A canal turn is skipped when the field has no room for this depth.
+MIN_TURN_DEPTH_MM = 5
 
 
 class Decision(StrEnum):
@@ -188,7 +190,7 @@ class Scheduler:
 
     def _is_last_turn(self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> bool:
         """Return whether a watering falls due before the next canal turn."""
-        if not self.delivery.canal_weekdays:
+        if not self.delivery.canal_weekdays or self.compute_depth(history[-1]) < MIN_TURN_DEPTH_MM:
             return False
         dry_days = takewhile(
             lambda day: not self.delivery.has_water_on(day.date.isoweekday()), forecast[1:]

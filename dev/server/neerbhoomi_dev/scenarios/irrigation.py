@@ -17,7 +17,11 @@ from neerbhoomi_dev.builders import THANJAVUR, build_boundary, create_field, see
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes
 from neerbhoomi_dev.water_builders import BANANA_DRIP, TUBE_WELL, seed_setup, seed_watering
 
-DRY_CORNER = (Patch(share=0.35, moisture=-0.1), Patch(share=0.12, moisture=-0.25))
+DRY_CORNER = (
+    Patch(share=0.7, moisture=-0.08),
+    Patch(share=0.3, moisture=-0.1),
+    Patch(share=0.12, moisture=-0.2),
+)
 # At ET0 of 3.6 mm, wheat in full growth is due this many days after a watering.
 DUE_DAYS = 19
 
@@ -43,12 +47,14 @@ def create_wheat(
     moistures_pct: Sequence[float] = (),
     passes: Sequence[Pass] = (Pass(7), Pass(2, canopy=0.05, patches=DRY_CORNER)),
     soil_type: SoilType = SoilType.ALLUVIAL,
+    et0_mm: float = 3.6,
     weather_age: timedelta = timedelta(hours=1),
 ) -> Field:
     field = create_field(user, days_since_sowing=85, soil_type=soil_type)
     rain = {offset: {"rain_mm": depth} for offset, depth in (rain_mm_by_offset or {}).items()}
-    seed_weather(field, rain, age=weather_age, et0_mm=3.6)
-    seed_watering(field, watered_days_ago)
+    seed_weather(field, rain, age=weather_age, et0_mm=et0_mm)
+    for days_ago in range(watered_days_ago, 75, 14):
+        seed_watering(field, days_ago)
     seed_scenes(field, passes)
     if setup:
         seed_setup(field, **setup)
@@ -118,7 +124,9 @@ def create_logged_field(user: User) -> None:
 
 
 SCENARIOS = {
-    "irrigation_water_today": partial(create_wheat, moistures_pct=(23, 22, 21, 20, 19)),
+    "irrigation_water_today": partial(
+        create_wheat, watered_days_ago=13, et0_mm=5, moistures_pct=(23, 22, 21, 20, 19)
+    ),
     "irrigation_no_pump": partial(create_wheat, setup=None, passes=()),
     "irrigation_limited_power": partial(
         create_wheat, setup={"horsepower": 5, "lift_m": 6, "power_hours_per_day": 6}

@@ -39,7 +39,12 @@ export function AdviceActions(props: AdviceActionsProps) {
         onClose={closeSheet}
         onSave={addWatering}
       />
-      <LastWateringSheet field={field} isOpen={sheetName === "lastWatering"} onClose={closeSheet} />
+      <LastWateringSheet
+        field={field}
+        canAnswerNever={view.advice.lastWateringDate === null}
+        isOpen={sheetName === "lastWatering"}
+        onClose={closeSheet}
+      />
       {view.day.decision === "ready_to_harvest" && (
         <ChangeCropSheet field={field} isOpen={sheetName === "changeCrop"} onClose={closeSheet} />
       )}
@@ -87,7 +92,7 @@ function ActionButtons({
     return (
       <View style={styles.question}>
         <Text variant="subheading" color="onGradient">
-          {t("questions.unlogged_watering", { date: formatDate(question.date, "long") })}
+          {t("questions.unlogged_watering", { date: formatDate(question.date) })}
         </Text>
         <View style={styles.answers}>
           <Button

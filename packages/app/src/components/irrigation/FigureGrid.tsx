@@ -1,7 +1,7 @@
 import { SectionTitle, StatGrid, StatTile } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../hooks/useFormatters";
-import { formatNeed } from "../../services/irrigation/adviceText";
+import { formatNeed, roundLitres } from "../../services/irrigation/adviceText";
 import type { PlanView } from "../../services/irrigation/planView";
 
 export function FigureGrid({ view: { advice, day, delivery } }: { view: PlanView }) {
@@ -16,7 +16,7 @@ export function FigureGrid({ view: { advice, day, delivery } }: { view: PlanView
   if (day.watering)
     figures.push(
       { label: t("figures.efficiency"), value: formatPercent(100 * delivery.efficiency) },
-      { label: t("figures.gross"), value: formatLitres(day.watering.grossLitres) },
+      { label: t("figures.gross"), value: formatLitres(roundLitres(day.watering.grossLitres)) },
     );
   if (day.waterLevelMm !== null && advice.percolationMm !== null)
     figures.push(

@@ -6,11 +6,17 @@ import type { Field } from "../../services/fields/fieldOverlay";
 
 interface LastWateringSheetProps {
   field: Field;
+  canAnswerNever: boolean;
   isOpen: boolean;
   onClose: () => void;
 }
 
-export function LastWateringSheet({ field, isOpen, onClose }: LastWateringSheetProps) {
+export function LastWateringSheet({
+  field,
+  canAnswerNever,
+  isOpen,
+  onClose,
+}: LastWateringSheetProps) {
   const { t } = useTranslation("irrigation");
   const { addWatering, confirmNoWatering } = useLogActions(field.id);
   const dates = useLogDates(field);
@@ -27,11 +33,13 @@ export function LastWateringSheet({ field, isOpen, onClose }: LastWateringSheetP
       onClose={onClose}
       title={t("questions.last_watering")}
       footer={
-        <Button
-          label={t("lastWatering.never")}
-          variant="secondary"
-          onPress={() => saveAnswer(null)}
-        />
+        canAnswerNever && (
+          <Button
+            label={t("lastWatering.never")}
+            variant="secondary"
+            onPress={() => saveAnswer(null)}
+          />
+        )
       }
     >
       <Text color="textSecondary">{t("lastWatering.hint")}</Text>

@@ -4,6 +4,7 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../hooks/useFormatters";
 import type { Field } from "../../services/fields/fieldOverlay";
+import { roundLitres } from "../../services/irrigation/adviceText";
 import { isInSeason, type PlanView } from "../../services/irrigation/planView";
 import { CloudGuidanceCard } from "../satellite/CloudGuidanceCard";
 import { WateringQuestion } from "../sensor/WateringQuestion";
@@ -39,7 +40,7 @@ export function PlanContent({ field, view, depths }: PlanContentProps) {
       icon="flash"
       tone="warning"
       title={t("setup.title")}
-      subtitle={flow ? t(flowKey, { litres: formatLitres(flow) }) : t("links.noPump")}
+      subtitle={flow ? t(flowKey, { litres: formatLitres(roundLitres(flow)) }) : t("links.noPump")}
       onPress={() => router.push(`/field/${field.id}/pump`)}
     />
   );
@@ -60,7 +61,7 @@ export function PlanContent({ field, view, depths }: PlanContentProps) {
           {isIrrigated && <ZoneDepthCard field={field} view={view} depths={depths} />}
           {advice.hasCloudGuidance && <CloudGuidanceCard fieldId={field.id} />}
           {isWateringDay && <WeekCard view={view} />}
-          <SoilWaterCard view={view} />
+          {day.decision !== "last_watering_unknown" && <SoilWaterCard view={view} />}
           <ReasonList view={view} />
           <FigureGrid view={view} />
         </>

@@ -1,10 +1,10 @@
-import { Chip, TextField } from "@neerbhoomi/ui";
+import { TextField } from "@neerbhoomi/ui";
 import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
 import { parseNumber } from "../../i18n/parseNumber";
 import type { Rain } from "../../services/irrigation/types";
+import { ChipGroup } from "../fields/ChipGroup";
 import { LogEntrySheet, type LogSheetProps } from "./LogEntrySheet";
-import { WrappingRow } from "./WrappingRow";
 
 const MAX_RAIN_MM = 1000;
 /** For a farmer without a rain gauge. */
@@ -45,16 +45,14 @@ export function RainSheet({ rain, onSave, ...sheetProps }: RainSheetProps) {
       onDateChange={form.handleChange("date")}
       onSubmit={form.handleSubmit}
     >
-      <WrappingRow>
-        {TYPICAL_RAINS.map(({ name, rainMm }) => (
-          <Chip
-            key={name}
-            label={t(`rain.amounts.${name}`)}
-            isSelected={form.values.rainMm === rainMm}
-            onPress={() => setRainMm(rainMm)}
-          />
-        ))}
-      </WrappingRow>
+      <ChipGroup
+        options={TYPICAL_RAINS.map(({ name, rainMm }) => ({
+          value: rainMm,
+          label: t(`rain.amounts.${name}`),
+        }))}
+        value={form.values.rainMm}
+        onChange={setRainMm}
+      />
       <TextField
         label={t("rain.mm")}
         hint={t("rain.hint")}

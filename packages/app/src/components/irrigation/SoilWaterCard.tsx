@@ -71,6 +71,7 @@ export function SoilWaterCard({ view }: { view: PlanView }) {
             ])}
             fill={colors.waterContainer}
           />
+          <Rect y={TOP_MARGIN} width={width} height={1} fill={colors.border} />
           <Rect
             y={thresholdY}
             width={width}

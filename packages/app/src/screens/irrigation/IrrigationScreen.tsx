@@ -2,10 +2,10 @@ import { EmptyState, Screen, Skeleton, TitleHeader } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { FieldPicker } from "../../components/fields/FieldPicker";
+import { FieldPicture } from "../../components/fields/FieldPicture";
 import { FieldSyncNotice } from "../../components/fields/FieldSyncNotice";
 import { PlanContent } from "../../components/irrigation/PlanContent";
 import { RejectionNotice } from "../../components/irrigation/RejectionNotice";
-import { IrrigationPicture } from "../../components/pictures/IrrigationPicture";
 import { QueryView } from "../../components/query/QueryView";
 import { useCropName } from "../../hooks/crops/useCropName";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
@@ -27,7 +27,7 @@ export function IrrigationScreen() {
       <QueryView query={query} skeleton={<PlanSkeleton />}>
         {() => (
           <EmptyState
-            picture={<IrrigationPicture irrigationType="sprinkler" size={132} />}
+            picture={<FieldPicture />}
             title={t("empty.title")}
             message={t("empty.message")}
             action={{

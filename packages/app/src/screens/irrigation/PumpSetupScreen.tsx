@@ -2,6 +2,7 @@ import {
   BackHeader,
   Button,
   Card,
+  ConfirmSheet,
   playHaptic,
   Screen,
   SectionTitle,
@@ -12,12 +13,14 @@ import {
   useToast,
 } from "@neerbhoomi/ui";
 import { useFormik } from "formik";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { FieldRoute } from "../../components/fields/FieldRoute";
 import { DrumTimer } from "../../components/irrigation/DrumTimer";
 import { WeekdayPicker } from "../../components/irrigation/WeekdayPicker";
 import { QueryView } from "../../components/query/QueryView";
+import { useExitGuard } from "../../hooks/fields/useExitGuard";
 import { usePlanQuery } from "../../hooks/irrigation/usePlanQuery";
 import { useWaterRequests } from "../../hooks/irrigation/useWaterRequests";
 import { useQueue } from "../../hooks/queue/useQueue";
@@ -63,7 +66,7 @@ function PumpSetup({ field }: { field: Field }) {
 }
 
 function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
-  const { t } = useTranslation(["irrigation", "common"]);
+  const { t } = useTranslation(["irrigation", "common", "fields"]);
   const queue = useQueue();
   const showToast = useToast();
   const goBack = useGoBack();
@@ -78,10 +81,18 @@ function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
       queue.enqueue(SETUP_ROUTE, { path: { fieldId: field.id }, body: parseSetup(values) });
       playHaptic("success");
       showToast({ message: t("toasts.saved") });
-      goBack();
+      leaveScreen();
     },
   });
   const { method, canalWeekdays } = form.values;
+  const [isLeaving, setIsLeaving] = useState(false);
+  const allowExit = useExitGuard(form.dirty, () => setIsLeaving(true));
+
+  function leaveScreen(): void {
+    setIsLeaving(false);
+    allowExit();
+    goBack();
+  }
 
   function renderInput(name: SetupInput, hint?: string) {
     return (
@@ -131,6 +142,15 @@ function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
           onChange={(weekdays) => form.setFieldValue("canalWeekdays", weekdays)}
         />
       </Card>
+      <ConfirmSheet
+        isOpen={isLeaving}
+        onClose={() => setIsLeaving(false)}
+        title={t("fields:discard.changesTitle")}
+        message={t("setup.unsaved")}
+        confirmLabel={t("common:actions.discard")}
+        onConfirm={leaveScreen}
+        isDestructive
+      />
     </Screen>
   );
 }

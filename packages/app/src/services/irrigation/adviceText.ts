@@ -27,6 +27,11 @@ export function formatNeed(format: Formatters, netMm: number): string {
   return format.formatMm(netMm, netMm < 10 ? 2 : 0);
 }
 
+/** An amount to apply is not known to the litre. */
+export function roundLitres(litres: number): number {
+  return Number(litres.toPrecision(3));
+}
+
 function createNeedStat({ t, format, day, advice }: TextContext): Stat {
   const label = t(advice.isEstimate ? "stats.estimatedNeed" : "stats.need");
   return { value: formatNeed(format, day.netMm), label };
@@ -67,7 +72,7 @@ function describeWatering(
   const isDrip = field.irrigationType === "drip";
   const depth = format.formatMm(watering.netMm);
 
-  const stats = [createLitresStat(context, watering.netLitres)];
+  const stats = [createLitresStat(context, roundLitres(watering.netLitres))];
   if (litresPerPlant)
     stats[0] = {
       value: t("stats.plantLitres", { value: format.formatNumber(litresPerPlant, 1) }),
@@ -77,7 +82,10 @@ function describeWatering(
     const isWholeNeed = Math.abs(watering.netMm - day.netMm) < 0.5;
     stats.unshift({ value: depth, label: t(isWholeNeed ? "stats.need" : "stats.thisWatering") });
   } else {
-    stats.push({ value: format.formatLitres(watering.grossLitres), label: t("stats.toPump") });
+    stats.push({
+      value: format.formatLitres(roundLitres(watering.grossLitres)),
+      label: t("stats.toPump"),
+    });
   }
   if (dayIndex === 0 && advice.followingIrrigationDate)
     stats.push(createNextStat(context, advice.followingIrrigationDate));
@@ -102,16 +110,16 @@ function describeWatering(
 }
 
 function describeWetSensor(context: TextContext): AdviceText {
-  const { t, format, advice } = context;
+  const { t, format, advice, day } = context;
   const moisture = format.formatPercent(advice.sensorReading?.moisturePct ?? 0);
   return {
     status: t("statuses.sensorWet"),
     headline: t(advice.needsHandCheck ? "headlines.handCheck" : "headlines.noWater"),
     stats: [
-      { value: formatNeed(format, context.day.netMm), label: t("stats.need") },
+      { value: formatNeed(format, day.netMm), label: t("stats.need") },
       { value: moisture, label: t("stats.sensor") },
     ],
-    notes: advice.needsHandCheck ? [t("notes.handCheck")] : [],
+    notes: day.isDue ? [t(advice.needsHandCheck ? "notes.handCheck" : "notes.wetButDue")] : [],
   };
 }
 
@@ -180,7 +188,7 @@ export function describeAdvice(context: TextContext): AdviceText {
       );
     }
     case "not_sown": {
-      const date = format.formatDate(field.activeSeason.sowingDate, "long");
+      const date = format.formatDate(field.activeSeason.sowingDate);
       return createText(
         t("statuses.notSown"),
         t("headlines.notSown", { date }),
@@ -215,7 +223,7 @@ function createSpokenFormatters({ t, format }: TextContext): Formatters {
     formatDay: (date, today) =>
       format.formatDay(date, today).replace(format.formatDate(date), formatLongDate(date)),
     formatMm: (depthMm) => t("speech.mm", { value: Math.round(depthMm) }),
-    formatLitres: (litres) => t("speech.litres", { value: Number(litres.toPrecision(3)) }),
+    formatLitres: (litres) => t("speech.litres", { value: roundLitres(litres) }),
   };
 }
 

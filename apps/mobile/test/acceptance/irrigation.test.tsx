@@ -1,0 +1,137 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { getPathname, pressButton, renderApp, setOnline, t } from "../support/renderApp";
+
+const DAY_MS = 86_400_000;
+const WATER_TODAY = t("irrigation:statuses.waterToday");
+
+afterEach(() => jest.restoreAllMocks());
+
+async function markIrrigated() {
+  await pressButton(t("irrigation:actions.markIrrigated"));
+  await pressButton(t("common:actions.save"));
+}
+
+function advanceClock(dayCount: number) {
+  const getRealTime = Date.now;
+  jest.spyOn(Date, "now").mockImplementation(() => getRealTime() + dayCount * DAY_MS);
+}
+
+test("acceptance check 3: without fields, Irrigation offers to add one", async () => {
+  await renderApp({ scenario: "no_fields" });
+  expect(await screen.findByText("Add a field to get irrigation advice")).toBeOnTheScreen();
+
+  await pressButton("Add field");
+
+  await waitFor(() => expect(getPathname()).toBe("/field/new"));
+});
+
+test("acceptance check 7: ET0 5 mm and Kc 1.15 give a need of 5.75 mm and its litres", async () => {
+  const { api } = await renderApp({ scenario: "irrigation_unknown_watering" });
+  const { items } = await api.request("GET /fields");
+  const expectedLitres = Math.round(5.75 * Number(items[0]?.areaHa) * 10_000);
+
+  expect(await screen.findAllByText("5.75 mm")).toHaveLength(2);
+  expect(screen.getAllByText(`${expectedLitres.toLocaleString("en-IN")} L`)).toHaveLength(2);
+  expect(screen.getByText("5 mm")).toBeOnTheScreen();
+  expect(screen.getByText("1.15")).toBeOnTheScreen();
+});
+
+test("the answer about the last watering turns the question into advice", async () => {
+  await renderApp({ scenario: "irrigation_unknown_watering" });
+
+  await pressButton(t("irrigation:actions.pickDay"));
+  await pressButton(t("irrigation:lastWatering.never"));
+
+  expect(await screen.findByText(WATER_TODAY)).toBeOnTheScreen();
+});
+
+test("Mark irrigated logs the advised pump time", async () => {
+  const { api, fieldIds } = await renderApp({ scenario: "irrigation_water_today" });
+
+  await markIrrigated();
+
+  await screen.findByText(t("irrigation:headlines.watered"));
+  const { items } = await api.request("GET /fields/{fieldId}/irrigation-events", {
+    path: { fieldId: String(fieldIds[0]) },
+  });
+  expect(items[0]).toMatchObject({ durationMinutes: 625, flowLitresPerHour: 72_000 });
+});
+
+test("a watering logged offline stops the card from saying water today", async () => {
+  const { restart } = await renderApp({ scenario: "irrigation_water_today" });
+  await screen.findByText(WATER_TODAY);
+  setOnline(false);
+
+  await markIrrigated();
+  await screen.findByText(t("irrigation:headlines.queued.watering"));
+  await restart();
+
+  expect(await screen.findByText(t("irrigation:headlines.queued.watering"))).toBeOnTheScreen();
+  expect(screen.queryByText(WATER_TODAY)).toBeNull();
+});
+
+test("a later day offline shows that day's projection", async () => {
+  const { restart } = await renderApp({ scenario: "irrigation_not_yet" });
+  await screen.findByText(t("irrigation:headlines.noWater"));
+  setOnline(false);
+
+  advanceClock(5);
+  await restart();
+
+  expect(await screen.findByText(WATER_TODAY)).toBeOnTheScreen();
+  expect(screen.getByText(t("irrigation:notices.projection"))).toBeOnTheScreen();
+});
+
+test("the advice is read aloud offline, with its units as words", async () => {
+  const { services } = await renderApp({ scenario: "irrigation_water_today" });
+  await screen.findByText(WATER_TODAY);
+  setOnline(false);
+
+  await pressButton(t("common:readAloud.start"));
+
+  expect(services.speech.speak).toHaveBeenCalledWith(
+    expect.stringContaining("Water today. Run the pump 10 hours 25 minutes."),
+    "en",
+  );
+});
+
+test("denying the modelled rain brings the watering back", async () => {
+  await renderApp({ scenario: "irrigation_rain_question" });
+
+  await pressButton(t("irrigation:actions.no"));
+
+  expect(await screen.findByText(WATER_TODAY)).toBeOnTheScreen();
+});
+
+test("a timed drum turns the depth into pump hours", async () => {
+  await renderApp({ scenario: "irrigation_no_pump" });
+  fireEvent.press(await screen.findByText(t("irrigation:links.noPump")));
+
+  fireEvent.changeText(
+    await screen.findByLabelText(t("irrigation:setup.inputs.drumLitres")),
+    "200",
+  );
+  fireEvent.changeText(screen.getByLabelText(t("irrigation:setup.inputs.drumFillSeconds")), "20");
+  await screen.findByDisplayValue("20");
+  await pressButton(t("common:actions.save"));
+
+  expect(await screen.findByText("Run the pump 20 h 50 min")).toBeOnTheScreen();
+});
+
+test("a watering can be corrected in the log", async () => {
+  const { api, fieldIds } = await renderApp({
+    scenario: "irrigation_log",
+    route: "/field/{fieldId}/log",
+  });
+  fireEvent.press(await screen.findByText("Watered 60 mm"));
+
+  fireEvent.changeText(await screen.findByDisplayValue("60"), "45");
+  await screen.findByDisplayValue("45");
+  await pressButton(t("common:actions.save"));
+
+  const path = { fieldId: String(fieldIds[0]) };
+  await waitFor(async () => {
+    const { items } = await api.request("GET /fields/{fieldId}/irrigation-events", { path });
+    expect(items.map(({ mm }) => mm)).toContain(45);
+  });
+});

@@ -1,0 +1,108 @@
+import pytest
+
+from neerbhoomi.database import db
+from neerbhoomi.irrigation_events.waterings import record_last_watering
+from neerbhoomi_dev.builders import create_field, seed_weather
+from neerbhoomi_dev.water_builders import seed_watering
+
+
+@pytest.fixture
+def new_field(user):
+    field = create_field(user, days_since_creation=0)
+    seed_weather(field, et0_mm=5)
+    return field
+
+
+def confirm_log(client, field, is_since_sowing):
+    client.put(f"/fields/{field.id}/log-confirmation", json={"isSinceSowing": is_since_sowing})
+
+
+def test_assumed_full_soil_never_gives_no_water_needed(new_field, get_advice):
+    assert {day["decision"] for day in get_advice(new_field)["days"]} == {"last_watering_unknown"}
+
+
+def test_unknown_last_watering_is_asked_for(new_field, get_advice):
+    advice = get_advice(new_field)
+
+    assert (advice["question"]["kind"], advice["isEstimate"]) == ("last_watering", True)
+
+
+def test_balance_starts_at_an_earlier_logged_watering(new_field, get_plan):
+    seed_watering(new_field, 4)
+
+    plan = get_plan(new_field)
+
+    assert (plan["netMm"], plan["advice"]["question"]) == (23, None)
+
+
+def test_not_watered_since_sowing_starts_the_balance_at_sowing(new_field, get_advice):
+    record_last_watering(new_field, None)
+    db.session.commit()
+
+    advice = get_advice(new_field)
+
+    assert (advice["days"][0]["decision"], advice["question"]) == ("water_today", None)
+
+
+def test_later_confirmation_keeps_the_start_at_sowing(client, new_field, get_today):
+    confirm_log(client, new_field, is_since_sowing=True)
+    confirm_log(client, new_field, is_since_sowing=False)
+
+    assert get_today(new_field)["decision"] == "water_today"
+
+
+def test_field_added_at_sowing_is_not_asked(user, get_advice):
+    field = create_field(user, days_since_sowing=2, days_since_creation=0)
+    seed_weather(field, et0_mm=5)
+
+    assert get_advice(field)["question"] is None
+
+
+def test_soaking_rain_settles_an_unknown_start(user, get_today):
+    field = create_field(user, days_since_creation=6)
+    seed_weather(field, {-4: {"rain_mm": 130}}, et0_mm=5)
+
+    assert get_today(field)["decision"] == "not_yet"
+
+
+def test_long_overdue_field_asks_about_an_unlogged_watering(field, get_advice):
+    seed_weather(field, et0_mm=5)
+    seed_watering(field, 22)
+
+    question = get_advice(field)["question"]
+
+    assert (question["kind"], question["date"]) == ("unlogged_watering", "2026-12-18")
+
+
+def test_confirmed_log_is_not_questioned_again(client, field, get_advice):
+    seed_weather(field, et0_mm=5)
+    confirm_log(client, field, is_since_sowing=False)
+
+    advice = get_advice(field)
+
+    assert (advice["question"], advice["isEstimate"]) == (None, False)
+
+
+def test_rain_that_cancels_a_watering_is_questioned(field, get_advice):
+    seed_weather(field, {-1: {"rain_mm": 30}}, et0_mm=5)
+    seed_watering(field, 14)
+
+    assert get_advice(field)["question"] == {"kind": "rain", "date": "2027-01-08", "rainMm": 30}
+
+
+def test_rain_that_cancels_nothing_is_not_questioned(field, get_advice):
+    seed_weather(field, {-1: {"rain_mm": 30}}, et0_mm=5)
+    seed_watering(field, 5)
+
+    assert get_advice(field)["question"] is None
+
+
+@pytest.mark.parametrize(("rain_mm", "decision"), [(0, "water_today"), (30, "not_yet")])
+def test_answer_replaces_the_modelled_rain(client, field, get_advice, rain_mm, decision):
+    seed_weather(field, {-1: {"rain_mm": 30}}, et0_mm=5)
+    seed_watering(field, 14)
+
+    client.put(f"/fields/{field.id}/rain-corrections/2027-01-08", json={"rainMm": rain_mm})
+
+    advice = get_advice(field)
+    assert (advice["days"][0]["decision"], advice["question"]) == (decision, None)

@@ -1,0 +1,18 @@
+import { expect, test } from "../support/test";
+
+test("a logged watering ends the advice, and deleting it brings the advice back", async ({
+  app,
+}) => {
+  await app.open({ scenario: "irrigation_water_today" });
+
+  await app.getButton("irrigation:actions.markIrrigated").tap();
+  await app.getButton("common:actions.save").tap();
+  await expect(app.getText("irrigation:headlines.watered")).toBeVisible();
+
+  await app.getText("irrigation:log.title").tap();
+  await app.getText("irrigation:log.watering", { amount: "10 h 25 min" }).tap();
+  await app.getButton("common:actions.delete").tap();
+  await app.getButton("common:actions.back").tap();
+
+  await expect(app.getText("irrigation:statuses.waterToday")).toBeVisible();
+});

@@ -1,0 +1,28 @@
+import { expect, test } from "vitest";
+import { parseWatering, type WateringValues } from "./wateringForm";
+
+const VALUES: WateringValues = { date: "2027-01-09", unit: "time", hours: "", minutes: "", mm: "" };
+const DELIVERY = {
+  efficiency: 0.6,
+  flowLitresPerHour: 72_000,
+  isFlowEstimated: false,
+  netMmPerMinute: 0.12,
+};
+
+test.each([
+  ["2", "30", 150],
+  ["२.५", "", 150],
+  ["", "90", 90],
+])("%j hours and %j minutes are %d minutes", (hours, minutes, expectedMinutes) => {
+  expect(parseWatering({ ...VALUES, hours, minutes })?.durationMinutes).toBe(expectedMinutes);
+});
+
+test.each<Partial<WateringValues>>([
+  {},
+  { hours: "two" },
+  { hours: "100" },
+  { unit: "mm", mm: "0" },
+  { unit: "mm", mm: "501" },
+])("%j is not a watering", (changes) => {
+  expect(parseWatering({ ...VALUES, ...changes }, DELIVERY)).toBeNull();
+});
