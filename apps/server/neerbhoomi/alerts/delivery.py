@@ -7,6 +7,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, bindparam, func, select, update
+from sqlalchemy.orm import defer, lazyload
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.alerts.models import Alert, AlertTopic
@@ -86,12 +87,16 @@ def build_message(
 
 def build_messages(topic: AlertTopic, alert_ids: Sequence[UUID]) -> dict[UUID, PushMessage]:
     """Return the message of each alert that still has a subscriber and something to say."""
-    rows = db.session.execute(
+    query = (
         select(Alert.id, Alert.date, User.language, User.push_token, Field)
         .join_from(Alert, Field)
         .join(User)
         .where(Alert.id.in_(alert_ids), build_subscriber_condition(topic))
-    ).all()
+    )
+    if topic is AlertTopic.WEATHER:
+        # The boundary and the zones are most of a field's bytes, and a warning needs neither.
+        query = query.options(defer(Field.boundary), lazyload(Field.active_season))
+    rows = db.session.execute(query).all()
     if not rows:
         return {}
     subjects = [AlertSubject(row.Field, row.date, row.language) for row in rows]

@@ -26,7 +26,7 @@ class AlertOutcome(NamedTuple):
 def build_retry_time() -> ColumnElement[datetime]:
     """Return the time of an alert's next attempt, which is further away after each one."""
     step_count = func.least(Alert.attempt_count + 1, MAX_RETRY_DELAY_STEPS)
-    return literal(get_current_time()) + literal(RETRY_DELAY_STEP) * step_count
+    return literal(get_current_time()) + literal(RETRY_DELAY_STEP).op("*")(step_count)
 
 
 def update_alerts(alert_ids: Sequence[UUID], **values: object) -> None:

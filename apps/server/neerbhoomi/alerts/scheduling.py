@@ -60,8 +60,8 @@ def insert_alerts(
             ~exists().where(Alert.field_id == Field.id, Alert.topic == topic, Alert.date == day),
             *conditions,
         )
-        # Concurrent workers insert in the same order, so that they cannot deadlock.
-        .order_by(Field.id)
+        # A fixed order keeps two workers from deadlocking; this one lets a batch share a forecast.
+        .order_by(WeatherCell.id, Field.id)
     )
     statement = (
         insert(Alert)

@@ -1,11 +1,11 @@
-from datetime import date, timedelta
+from datetime import timedelta
 
 from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
 from neerbhoomi.runtime import get_providers, get_settings
 from neerbhoomi.task_queue import celery_app
 from neerbhoomi.tasks.alerts import check_cell_alerts
-from neerbhoomi.weather.cells import VIEWED_MAX_AGE, record_view, register_field
+from neerbhoomi.weather.cells import VIEWED_MAX_AGE, record_view
 from neerbhoomi.weather.field_weather import FieldWeather
 from neerbhoomi.weather.refresh import refresh_cell, refresh_due_cells
 
@@ -21,13 +21,6 @@ def refresh_cell_weather(cell_id: int) -> None:
 @celery_app.task
 def refresh_due_weather() -> None:
     refresh_due_cells(get_providers().weather_provider, get_settings().open_meteo_daily_call_limit)
-
-
-def request_field_weather(field: Field, first_date: date) -> None:
-    """Commit, and fetch a new or changed field's weather from first_date in the background."""
-    cell = register_field(field, first_date)
-    db.session.commit()
-    refresh_cell_weather.delay(cell.id)
 
 
 def request_viewed_weather(field: Field, weather: FieldWeather) -> None:

@@ -8,16 +8,16 @@ from neerbhoomi.database import db
 from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
 from neerbhoomi.tasks.maintenance import delete_expired_rows
 from neerbhoomi.tasks.weather import (
+    refresh_cell_weather,
     refresh_due_weather,
-    request_field_weather,
     request_viewed_weather,
 )
 from neerbhoomi.weather.cells import register_field
 from neerbhoomi.weather.field_weather import compute_elapsed_rain, load_field_weather
 from neerbhoomi.weather.models import WeatherDay
-from neerbhoomi.weather.quota import compute_refresh_interval
+from neerbhoomi.weather.quota import QUOTA_SHARES, compute_refresh_interval
 from neerbhoomi.weather.refresh import claim_due_cell
-from neerbhoomi_dev.builders import build_boundary, create_field
+from neerbhoomi_dev.builders import THANJAVUR, build_boundary, create_field
 from neerbhoomi_dev.stand_ins.weather import StandInWeatherProvider
 
 TODAY = date(2027, 1, 8)
@@ -42,7 +42,7 @@ def weather_provider(stand_in):
 @pytest.fixture
 def fetch_weather(run_queued_tasks):
     def request_and_load(field):
-        request_field_weather(field, SOWING_DATE)
+        refresh_cell_weather.delay(register_field(field, SOWING_DATE).id)
         run_queued_tasks()
         return load_field_weather(field, SOWING_DATE)
 
@@ -133,6 +133,91 @@ def test_cell_of_dead_worker_is_refreshed_after_its_lease(field, run_schedule_af
     run_schedule_after(minutes=5)
 
     assert not load_field_weather(field, TODAY).is_stale
+
+
+def test_new_field_does_not_break_lease(user, field, fetch_weather, weather_provider):
+    claim_due_cell(register_field(field, SOWING_DATE).id)
+
+    fetch_weather(create_field(user))
+
+    assert weather_provider.fetch_forecast.call_count == 0
+
+
+def test_new_field_does_not_shorten_retry_delay(user, field, fetch_weather, weather_provider):
+    weather_provider.fetch_forecast.side_effect = ProviderRateLimitError("429", 600)
+    fetch_weather(field)
+
+    fetch_weather(create_field(user))
+
+    assert weather_provider.fetch_forecast.call_count == 1
+
+
+def test_retry_delay_is_capped(field, fetch_weather, weather_provider, run_schedule_after):
+    weather_provider.fetch_forecast.side_effect = ProviderRateLimitError("429", 10**20)
+    fetch_weather(field)
+
+    run_schedule_after(hours=1)
+
+    assert weather_provider.fetch_forecast.call_count == 2
+
+
+def test_history_retry_reuses_forecast(field, fetch_weather, weather_provider, run_schedule_after):
+    weather_provider.fetch_history.side_effect = ProviderError("Open-Meteo answered 503")
+    fetch_weather(field)
+
+    run_schedule_after(minutes=1)
+
+    assert weather_provider.fetch_history.call_count == 2
+    assert weather_provider.fetch_forecast.call_count == 1
+
+
+def test_days_of_outage_are_back_filled(field, fetch_weather, stand_in, run_schedule_after):
+    fetch_weather(field)
+    stand_in.daily_values["rain_mm"] = 0
+
+    run_schedule_after(days=5)
+
+    assert load_field_weather(field, TODAY).days[TODAY].rain_mm == 0
+
+
+@pytest.fixture
+def two_due_cells(user, field):
+    register_field(field, TODAY)
+    register_field(create_field(user, boundary=build_boundary(THANJAVUR)), TODAY)
+    db.session.commit()
+
+
+def test_rate_limit_ends_round(two_due_cells, weather_provider):
+    weather_provider.fetch_forecast.side_effect = ProviderRateLimitError("429", 600)
+
+    refresh_due_weather()
+
+    assert weather_provider.fetch_forecast.call_count == 1
+
+
+def test_timeout_ends_round(two_due_cells, weather_provider, time_machine):
+    def raise_timeout(*_args, **_kwargs):
+        time_machine.shift(timedelta(seconds=20))
+        raise ProviderError("Open-Meteo request failed: ReadTimeout")
+
+    weather_provider.fetch_forecast.side_effect = raise_timeout
+
+    refresh_due_weather()
+
+    assert weather_provider.fetch_forecast.call_count == 1
+
+
+def test_views_do_not_spend_scheduled_share(
+    field, fetch_weather, weather_provider, run_queued_tasks, time_machine, monkeypatch
+):
+    monkeypatch.setitem(QUOTA_SHARES, "viewed", 0)
+    weather = fetch_weather(field)
+    time_machine.shift(timedelta(hours=1))
+
+    request_viewed_weather(field, weather)
+    run_queued_tasks()
+
+    assert weather_provider.fetch_forecast.call_count == 1
 
 
 def test_used_up_quota_sends_no_request(settings, field, fetch_weather, weather_provider):

@@ -1,0 +1,33 @@
+from datetime import timedelta
+
+import pytest
+
+from neerbhoomi.database import db
+from neerbhoomi.tasks.alerts import check_alerts
+
+
+@pytest.fixture(autouse=True)
+def stop_clock(time_machine):
+    """Friday, 07:30 in India."""
+    time_machine.move_to("2027-01-08T02:00:00+00:00", tick=False)
+
+
+@pytest.fixture
+def user(user):
+    user.push_token = "ExponentPushToken[first]"
+    db.session.commit()
+    return user
+
+
+@pytest.fixture
+def run_alert_job(run_queued_tasks, push_sender, time_machine):
+    """Runs the scheduled check after a delay, and returns every message sent so far."""
+
+    def run_job(**delay):
+        db.session.commit()
+        time_machine.shift(timedelta(**delay))
+        check_alerts()
+        run_queued_tasks()
+        return push_sender.messages
+
+    return run_job

@@ -1,0 +1,76 @@
+import pytest
+
+from neerbhoomi.localization import Language
+from neerbhoomi.localization.formatting import format_duration
+from neerbhoomi_dev.builders import build_boundary, create_field, seed_weather
+from neerbhoomi_dev.scenarios.irrigation import create_wheat
+from neerbhoomi_dev.water_builders import seed_watering
+
+
+@pytest.fixture(autouse=True)
+def enable_reminder(stop_clock, user):
+    user.watering_reminder_enabled = True
+
+
+def fetch_advised_watering(client, field):
+    return client.get(f"/fields/{field.id}/irrigation").json["advice"]["days"][0]["watering"]
+
+
+def test_reminder_opens_field_with_water_due(user, run_alert_job):
+    field = create_wheat(user)
+
+    (message,) = run_alert_job()
+
+    assert message.title == "Water today · Canal plot"
+    assert message.data == {"topic": "watering", "fieldId": str(field.id)}
+
+
+def test_reminder_gives_pump_time_of_plan(client, user, run_alert_job):
+    watering = fetch_advised_watering(client, create_wheat(user))
+    duration = format_duration(Language.ENGLISH, watering["dailyMinutes"])
+
+    assert run_alert_job()[0].body.startswith(f"Run the pump for {duration}.")
+
+
+def test_reminder_without_pump_gives_depth_of_plan(client, user, run_alert_job):
+    watering = fetch_advised_watering(client, create_wheat(user, setup=None))
+
+    assert run_alert_job()[0].body.startswith(f"Give {watering['netMm']:.0f} mm of water.")
+
+
+def test_estimated_advice_says_so(user, run_alert_job):
+    create_wheat(user, watered_days_ago=60)
+
+    assert "This is an estimate." in run_alert_job()[0].body
+
+
+def test_reminder_is_sent_once_each_morning(user, run_alert_job):
+    create_wheat(user)
+
+    assert [len(run_alert_job(hours=hours)) for hours in (0, 1, 23)] == [1, 1, 2]
+
+
+@pytest.mark.parametrize(
+    "field_options",
+    [{"watered_days_ago": 3}, {"moistures_pct": [40]}, {"rain_mm_by_offset": {1: 40}}],
+    ids=["recent_watering", "wet_sensor", "coming_rain"],
+)
+def test_no_reminder_unless_plan_advises_watering(user, run_alert_job, field_options):
+    create_wheat(user, **field_options)
+
+    assert run_alert_job() == []
+
+
+def test_disabled_reminder_is_not_sent(user, run_alert_job):
+    user.watering_reminder_enabled = False
+    create_wheat(user)
+
+    assert run_alert_job() == []
+
+
+def test_reminder_waits_for_morning_in_field_time_zone(user, run_alert_job):
+    field = create_field(user, boundary=build_boundary((-1.1, 36.9)), time_zone="Africa/Nairobi")
+    seed_weather(field, et0_mm=5)
+    seed_watering(field, days_ago=20)
+
+    assert [len(run_alert_job(minutes=minutes)) for minutes in (59, 1)] == [0, 1]
