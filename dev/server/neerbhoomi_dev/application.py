@@ -17,7 +17,7 @@ from neerbhoomi.providers.language_model import create_language_model
 from neerbhoomi.providers.open_meteo import OpenMeteoClient
 from neerbhoomi.providers.push import ExpoPushSender
 from neerbhoomi.settings import Settings
-from neerbhoomi_dev import routes
+from neerbhoomi_dev import push_routes, routes
 from neerbhoomi_dev.databases import create_temporary_database
 from neerbhoomi_dev.stand_ins.code_sender import StandInCodeSender
 from neerbhoomi_dev.stand_ins.push import StandInPushSender
@@ -52,6 +52,7 @@ def choose_providers(settings: Settings) -> Providers:
 def create_development_app(settings: Settings) -> Flask:
     app = create_app(settings, choose_providers(settings))
     app.register_blueprint(routes.blueprint)
+    app.register_blueprint(push_routes.blueprint)
     # The browser preview is served from another port.
     CORS(app, origins=[LOOPBACK_ORIGIN_PATTERN], expose_headers=["Date", "ETag"], max_age=600)
     return app

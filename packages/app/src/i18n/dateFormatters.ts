@@ -29,7 +29,7 @@ export interface DateFormatters {
 const NEARBY_DAYS = ["yesterday", "today", "tomorrow"] as const;
 
 /** Hindi and Tamil name the part of the day where English says am or pm. */
-function getDayPeriod(hour: number) {
+export function getDayPeriod(hour: number) {
   if (hour < 4) return "afterMidnight";
   if (hour < 12) return "morning";
   if (hour < 16) return "afternoon";

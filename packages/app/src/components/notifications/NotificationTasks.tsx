@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useRouter } from "expo-router";
+import { usePathname, useRouter } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useFields } from "../../hooks/fields/useFields";
@@ -9,6 +9,7 @@ import { usePushRegistration } from "../../hooks/notifications/usePushRegistrati
 import { useUser } from "../../hooks/session/useUser";
 import { usePlatform } from "../../hooks/usePlatform";
 import { findTapTarget } from "../../services/notifications/tapTarget";
+import { isCallHidden$ } from "../../state/call/callState";
 
 /** Keeps notifications working for the signed-in account, whichever screen is open. */
 export function NotificationTasks() {
@@ -51,6 +52,7 @@ function useTapNavigation(): void {
   const { selectField } = useSelectedField();
   const queryClient = useQueryClient();
   const router = useRouter();
+  const pathname = usePathname();
 
   const openTarget = useEffectEvent((data: Record<string, unknown>) => {
     const target = findTapTarget(data);
@@ -58,7 +60,9 @@ function useTapNavigation(): void {
     selectField(target.fieldId);
     // The notification is newer than anything in the cache.
     void queryClient.invalidateQueries();
-    if (router.canDismiss()) router.dismissTo(target.route);
+    // Dismissing the call screen would end the call.
+    if (pathname === "/call" || isCallHidden$.peek()) router.push(target.route);
+    else if (router.canDismiss()) router.dismissTo(target.route);
     else router.navigate(target.route);
   });
   useEffect(() => notifications.subscribeToTaps((data) => openTarget(data)), [notifications]);

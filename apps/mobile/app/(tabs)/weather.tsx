@@ -1,0 +1,1 @@
+export { WeatherScreen as default } from "@neerbhoomi/app/src/screens/weather/WeatherScreen";

@@ -1,0 +1,50 @@
+"""The states of the Weather tab. The first days are fixed, so that each state holds on any date."""
+
+from collections.abc import Mapping
+from datetime import timedelta
+from functools import partial
+
+from neerbhoomi.accounts.models import User
+from neerbhoomi_dev.builders import THANJAVUR, build_boundary, create_field, seed_weather
+
+type DayChanges = Mapping[str, float | None]
+
+# The wind is too strong for spraying from late morning on.
+BREEZY_DAY: DayChanges = {"wind_km_h": 11, "humidity_pct": 74, "weather_code": 2}
+CALM_DAY: DayChanges = {"wind_km_h": 9.5, "humidity_pct": 62, "weather_code": 0}
+HEAVY_RAIN_DAY: DayChanges = {"rain_mm": 70, "gust_km_h": 48, "weather_code": 95}
+STORM_DAY: DayChanges = {"rain_mm": 56, "wind_km_h": 38, "gust_km_h": 74, "weather_code": 95}
+MIXED_DAYS: dict[int, DayChanges] = {
+    0: BREEZY_DAY,
+    1: CALM_DAY,
+    2: BREEZY_DAY,
+    3: {"rain_mm": 12},
+    4: {"humidity_pct": 89, "weather_code": 3},
+    6: {"wind_km_h": 19},
+    13: {"rain_mm": None, "t_min_c": None, "wind_km_h": None, "weather_code": None},
+}
+
+
+def create_forecast_field(
+    user: User, changes_by_offset: Mapping[int, DayChanges], age: timedelta = timedelta(hours=1)
+) -> None:
+    field = create_field(user, crop_code="banana", boundary=build_boundary(THANJAVUR))
+    seed_weather(field, {**MIXED_DAYS, **changes_by_offset}, age=age)
+
+
+def create_dry_and_rainy_fields(user: User) -> None:
+    seed_weather(create_field(user, name="Well side", days_since_sowing=80))
+    create_forecast_field(user, {1: HEAVY_RAIN_DAY})
+
+
+SCENARIOS = {
+    "weather_fair": partial(create_forecast_field, changes_by_offset={}),
+    "weather_heavy_rain": partial(create_forecast_field, changes_by_offset={1: HEAVY_RAIN_DAY}),
+    "weather_storm": partial(
+        create_forecast_field,
+        changes_by_offset={0: {"rain_mm": 9}, 1: STORM_DAY, 2: HEAVY_RAIN_DAY},
+    ),
+    "weather_stale": partial(create_forecast_field, changes_by_offset={}, age=timedelta(days=2)),
+    "weather_pending": create_field,
+    "weather_two_fields": create_dry_and_rainy_fields,
+}

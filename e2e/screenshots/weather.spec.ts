@@ -1,0 +1,85 @@
+import type { AppDriver } from "../support/appDriver";
+import { expect, test } from "../support/test";
+
+function openWeather(app: AppDriver, scenario: string, phoneState: object = {}) {
+  const notifications = { permission: "granted", ...phoneState };
+  return app.open({ scenario, route: "/weather", standIns: { notifications } });
+}
+
+async function waitForDays(app: AppDriver): Promise<void> {
+  await expect(app.getText("weather:credit")).toBeVisible();
+}
+
+async function captureDay(app: AppDriver, dayIndex: number, name: string): Promise<void> {
+  await app.page.getByRole("button", { name: /°/ }).nth(dayIndex).tap();
+  await expect(app.getText("weather:detail.gusts")).toBeVisible();
+  await app.capture(name, { isFullHeight: true });
+  await app.getButton("common:actions.close").tap();
+  await expect(app.getText("weather:detail.gusts")).toBeHidden();
+}
+
+test("weather: 14 days, day detail and offline", async ({ app }) => {
+  await openWeather(app, "weather_fair");
+  await waitForDays(app);
+  await app.capture("weather-days", { isFullHeight: true });
+  await app.setOnline(false);
+  await app.capture("weather-offline");
+  await captureDay(app, 2, "weather-day");
+  await captureDay(app, -1, "weather-day-incomplete");
+});
+
+test("weather: heavy rain", async ({ app }) => {
+  await openWeather(app, "weather_heavy_rain");
+  await waitForDays(app);
+  await app.capture("weather-alert");
+  await captureDay(app, 1, "weather-day-alert");
+});
+
+test("weather: storm with days of rain", async ({ app }) => {
+  await openWeather(app, "weather_storm");
+  await waitForDays(app);
+  await app.capture("weather-storm");
+});
+
+test("weather: notifications offered, then refused", async ({ app, page }) => {
+  await openWeather(app, "weather_fair", { permission: "requestable", answer: "blocked" });
+  await expect(app.getText("notifications:invitation")).toBeVisible();
+  await app.capture("weather-notifications-offered");
+  await app.getText("notifications:invitation").tap();
+  await expect(app.getText("notifications:refused.title")).toBeVisible();
+  await page.getByRole("switch").last().scrollIntoViewIfNeeded();
+  await app.capture("weather-notifications-refused");
+});
+
+test("weather: old forecast, on a phone without a push service", async ({ app, page }) => {
+  await openWeather(app, "weather_stale", { pushToken: null });
+  await expect(app.getText("weather:stale.title")).toBeVisible();
+  await app.capture("weather-stale");
+  await expect(app.getText("notifications:failed.title")).toBeVisible();
+  await page.getByRole("switch").last().scrollIntoViewIfNeeded();
+  await app.capture("weather-notifications-failed");
+});
+
+test("weather: no field", async ({ app }) => {
+  await openWeather(app, "no_fields");
+  await expect(app.getText("weather:empty.noField.title")).toBeVisible();
+  await app.capture("weather-no-field");
+});
+
+test("weather: pending", async ({ app }) => {
+  await openWeather(app, "weather_pending");
+  await expect(app.getText("weather:empty.pending.title")).toBeVisible();
+  await app.capture("weather-pending");
+});
+
+test("weather: loading, then an error", async ({ app, page }) => {
+  await app.stallRequests("/fields/*/weather");
+  const request = page.waitForRequest("**/fields/*/weather");
+  await openWeather(app, "weather_fair");
+  await request;
+  await app.capture("weather-loading");
+  await app.failRequests("/fields/*/weather");
+  await page.reload();
+  await expect(app.getText("common:query.errorTitle")).toBeVisible();
+  await app.capture("weather-error");
+});

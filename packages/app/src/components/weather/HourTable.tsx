@@ -1,0 +1,113 @@
+import { Card, Icon, Text } from "@neerbhoomi/ui";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useFormatters } from "../../hooks/useFormatters";
+import { useWeatherFormatters } from "../../hooks/weather/useWeatherFormatters";
+import type { WeatherHour } from "../../services/weather/forecast";
+import { isSprayHour, type SprayOutlook } from "../../services/weather/sprayOutlook";
+
+/** Each column is named after the spray verdict that its value causes. */
+const COLUMNS = ["heat", "rain", "wind", "humidity"] as const;
+const MAX_FONT_SCALE = 1.15;
+
+export function HourTable({ hours, outlook }: { hours: WeatherHour[]; outlook: SprayOutlook }) {
+  const { t } = useTranslation("weather");
+  return (
+    <Card isPadded={false} style={styles.table}>
+      <View aria-hidden style={[styles.row, styles.header]}>
+        <View style={styles.time} />
+        {COLUMNS.map((column) => (
+          <Text
+            key={column}
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1}
+            style={styles[column]}
+          >
+            {`${t(`hours.columns.${column}`)}\n${t(`units.${column}`)}`}
+          </Text>
+        ))}
+      </View>
+      {hours.map((hour) => (
+        <HourRow key={hour.hour} hour={hour} canSpray={isSprayHour(outlook, hour.hour)} />
+      ))}
+    </Card>
+  );
+}
+
+function HourRow({ hour, canSpray }: { hour: WeatherHour; canSpray: boolean }) {
+  const { t } = useTranslation("weather");
+  const { formatNumber } = useFormatters();
+  const { formatHour, formatValue } = useWeatherFormatters();
+  const values = {
+    heat: formatValue(hour.temperatureC),
+    rain: hour.rainMm ? formatNumber(hour.rainMm, 1) : formatValue(hour.rainMm),
+    wind: formatValue(hour.windKmH),
+    humidity: formatValue(hour.humidityPct),
+  };
+  const label = [
+    formatHour(hour.hour),
+    ...COLUMNS.map(
+      (column) => `${t(`hours.columns.${column}`)} ${values[column]} ${t(`units.${column}`)}`,
+    ),
+    ...(canSpray ? [t("verdicts.suitable")] : []),
+  ];
+
+  return (
+    <View
+      accessible
+      aria-label={label.join(", ")}
+      style={[styles.row, canSpray && styles.sprayRow]}
+    >
+      <View style={styles.time}>
+        <Text
+          variant="callout"
+          weight="medium"
+          color={canSpray ? "primary" : "text"}
+          maxFontSizeMultiplier={1}
+        >
+          {formatHour(hour.hour)}
+        </Text>
+        {canSpray && <Icon name="checkmark" size={15} color="primary" />}
+      </View>
+      {COLUMNS.map((column) => {
+        // An hour before rain has the verdict "rain" too, but its own 0 mm is not the obstacle.
+        const isObstacle = column === "rain" ? Boolean(hour.rainMm) : hour.sprayVerdict === column;
+        const obstacleColor = column === "rain" ? "water" : "warning";
+        return (
+          <Text
+            key={column}
+            variant="callout"
+            weight={isObstacle ? "semibold" : "regular"}
+            color={isObstacle ? obstacleColor : "text"}
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles[column]}
+          >
+            {values[column]}
+          </Text>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  table: { paddingBottom: 8 },
+  row: {
+    minHeight: 34,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: 14,
+    paddingRight: 4,
+  },
+  header: { paddingVertical: 8, borderBottomWidth: 1, borderBottomColor: theme.colors.border },
+  sprayRow: { backgroundColor: theme.colors.primaryContainer },
+  time: { flex: 8.5, flexDirection: "row", alignItems: "center", gap: 4 },
+  heat: { flex: 6 },
+  rain: { flex: 5 },
+  wind: { flex: 7 },
+  humidity: { flex: 5.5 },
+}));

@@ -1,0 +1,23 @@
+import type { Field } from "../../services/fields/fieldOverlay";
+import { useApiQuery } from "../api/useApiQuery";
+import { useIsOnline } from "../useIsOnline";
+
+const REFRESH_POLL_INTERVAL_MS = 5_000;
+const OUTAGE_POLL_INTERVAL_MS = 60_000;
+
+/** Polls while the server is fetching the forecast, and slowly while it fails to. */
+export function useForecastQuery(field: Field, isVisible: boolean) {
+  const isOnline = useIsOnline();
+  return useApiQuery(
+    "GET /fields/{fieldId}/weather",
+    { path: { fieldId: field.id } },
+    {
+      enabled: field.isOnServer,
+      refetchInterval({ state: { data } }) {
+        if (!data || !isOnline || !isVisible) return false;
+        if (data.isRefreshing) return REFRESH_POLL_INTERVAL_MS;
+        return data.isStale && OUTAGE_POLL_INTERVAL_MS;
+      },
+    },
+  );
+}

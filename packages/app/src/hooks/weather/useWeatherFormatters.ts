@@ -1,0 +1,67 @@
+import { useTranslation } from "react-i18next";
+import { getDayPeriod } from "../../i18n/dateFormatters";
+import { countDaysBetween } from "../../services/calendarDates";
+import type { SprayOutlook, SprayWindow } from "../../services/weather/sprayOutlook";
+import { useFormatters } from "../useFormatters";
+
+/** An unknown value must not look like 0. */
+const UNKNOWN_VALUE = "–";
+const DAYS_PER_WEEK = 7;
+
+function allowUnknown(format: (value: number) => string) {
+  return (value: number | null) => (value === null ? UNKNOWN_VALUE : format(value));
+}
+
+function getClockHour(hour: number): number {
+  return hour % 12 || 12;
+}
+
+export function useWeatherFormatters() {
+  const { t } = useTranslation(["weather", "common"]);
+  const { formatDate, formatDay, formatMm, formatNumber, formatPercent } = useFormatters();
+
+  function formatHour(hour: number): string {
+    return t(`common:times.${getDayPeriod(hour)}`, { time: getClockHour(hour) });
+  }
+
+  /** "7 – 10 am" or "9 am – 1 pm" */
+  function formatWindow({ startHour, endHour }: SprayWindow): string {
+    const period = getDayPeriod(startHour);
+    if (period !== getDayPeriod(endHour))
+      return `${formatHour(startHour)} – ${formatHour(endHour)}`;
+    const time = `${getClockHour(startHour)} – ${getClockHour(endHour)}`;
+    return t(`common:times.${period}`, { time });
+  }
+
+  function formatOutlook(outlook: SprayOutlook): string {
+    if (outlook.kind === "windows") return formatWindow(outlook.longestWindow);
+    const isUnknown = outlook.kind === "unsuitable" && outlook.obstacle === "unknown";
+    return t(isUnknown ? "verdicts.unknown" : `spray.outlooks.${outlook.kind}`);
+  }
+
+  /** "Tomorrow", "Monday", or "18 Jan" once a weekday would be ambiguous. */
+  function formatDayName(date: string, today: string): string {
+    const daysAhead = countDaysBetween(today, date);
+    const isLaterThisWeek = daysAhead > 1 && daysAhead < DAYS_PER_WEEK;
+    return isLaterThisWeek ? formatDate(date, "weekdayLong") : formatDay(date, today);
+  }
+
+  /** "tomorrow" or "on Monday", for use inside a sentence. */
+  function formatDayPhrase(date: string, today: string): string {
+    const key = (["today", "tomorrow"] as const)[countDaysBetween(today, date)] ?? "later";
+    return t(`dayPhrases.${key}`, { day: formatDayName(date, today) });
+  }
+
+  return {
+    formatHour,
+    formatWindow,
+    formatOutlook,
+    formatDayName,
+    formatDayPhrase,
+    formatValue: allowUnknown((value) => formatNumber(value)),
+    formatTemperature: allowUnknown((value) => `${formatNumber(value)}°`),
+    formatRain: allowUnknown((value) => formatMm(value)),
+    formatWind: allowUnknown((value) => `${formatNumber(value)}\u00A0${t("units.wind")}`),
+    formatPercentage: allowUnknown(formatPercent),
+  };
+}

@@ -1,0 +1,92 @@
+import { EmptyState, Screen, SectionTitle, Skeleton, TitleHeader } from "@neerbhoomi/ui";
+import { useIsFocused, useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { FieldPicker } from "../../components/fields/FieldPicker";
+import { FieldPicture } from "../../components/fields/FieldPicture";
+import { FieldSyncNotice } from "../../components/fields/FieldSyncNotice";
+import { NotificationSettings } from "../../components/notifications/NotificationSettings";
+import { QueryView } from "../../components/query/QueryView";
+import { ForecastContent } from "../../components/weather/ForecastContent";
+import { useSelectedField } from "../../hooks/fields/useSelectedField";
+import { useFormatters } from "../../hooks/useFormatters";
+import { useForecastQuery } from "../../hooks/weather/useForecastQuery";
+import type { Field } from "../../services/fields/fieldOverlay";
+
+export function WeatherScreen() {
+  const { t } = useTranslation(["weather", "common"]);
+  const router = useRouter();
+  const { query, field } = useSelectedField();
+  if (field) return <FieldWeather field={field} />;
+
+  return (
+    <Screen header={<TitleHeader title={t("common:tabs.weather")} />} onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<ForecastSkeleton />}>
+        {() => (
+          <EmptyState
+            picture={<FieldPicture />}
+            title={t("empty.noField.title")}
+            message={t("empty.noField.message")}
+            action={{
+              label: t("empty.noField.action"),
+              icon: "add",
+              onPress: () => router.push("/field/new"),
+            }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function FieldWeather({ field }: { field: Field }) {
+  const { t } = useTranslation(["weather", "common"]);
+  const { formatAge } = useFormatters();
+  const query = useForecastQuery(field, useIsFocused());
+  const { placeName, fetchedAt } = query.data ?? {};
+  const subtitle = [placeName, fetchedAt && t("fetched", { age: formatAge(fetchedAt) })];
+
+  return (
+    <Screen
+      header={
+        <TitleHeader
+          title={t("common:tabs.weather")}
+          subtitle={subtitle.filter(Boolean).join(" · ")}
+          trailing={<FieldPicker />}
+        />
+      }
+      onRefresh={field.isOnServer ? query.refetch : undefined}
+    >
+      {field.isOnServer ? (
+        <QueryView query={query} skeleton={<ForecastSkeleton />}>
+          {(forecast) => (
+            <>
+              <ForecastContent key={field.id} forecast={forecast} />
+              <SectionTitle>{t("alertsTitle")}</SectionTitle>
+              <NotificationSettings />
+            </>
+          )}
+        </QueryView>
+      ) : (
+        <>
+          <FieldSyncNotice field={field} />
+          <EmptyState
+            icon="cloud-upload"
+            tone="water"
+            title={t("empty.unsynced.title")}
+            message={t("empty.unsynced.message")}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function ForecastSkeleton() {
+  return (
+    <>
+      <Skeleton height={208} radius={24} />
+      <Skeleton width="60%" height={20} radius={10} />
+      <Skeleton height={380} radius={24} />
+    </>
+  );
+}
