@@ -1,14 +1,125 @@
 """The test login's fields, dated relative to today."""
 
+from datetime import timedelta
+
+from sqlalchemy import select
+
 from neerbhoomi.accounts.models import User
-from neerbhoomi_dev.builders import create_field, seed_weather
+from neerbhoomi.accounts.users import delete_user
+from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
+from neerbhoomi.clock import get_current_time
+from neerbhoomi.database import db
+from neerbhoomi.fields.models import Field
+from neerbhoomi_dev.builders import (
+    THANJAVUR,
+    build_boundary,
+    create_field,
+    create_user,
+    seed_weather,
+)
+from neerbhoomi_dev.scenarios.conversations import create_history
+from neerbhoomi_dev.scenarios.fields import create_plot
+from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes
+from neerbhoomi_dev.sensor_builders import seed_sensor
+from neerbhoomi_dev.water_builders import BANANA_DRIP, TUBE_WELL, seed_setup, seed_watering
 
 TEST_LOGIN_PHONE = "+919876543210"
+MAX_SAMPLE_AGE = timedelta(days=1)
+THIRUVARUR = (10.7921, 79.5812)
+VIDISHA = (23.5814, 77.8623)
+
+
+def create_wheat_farm(user: User) -> Field:
+    """Due for water, with a dry corner and a sensor."""
+    field = create_field(user, days_since_sowing=85)
+    seed_weather(field, et0_mm=3.6)
+    seed_setup(field, **TUBE_WELL)
+    for days_ago in (62, 40, 19):
+        seed_watering(field, days_ago)
+    dry_corner = [
+        Patch(share=0.3, canopy=-0.3, moisture=-0.1),
+        Patch(share=0.1, canopy=-0.25, moisture=-0.1),
+    ]
+    earlier_passes = [
+        Pass(days_ago, cloud_share=days_ago in (27, 52)) for days_ago in range(12, 85, 5)
+    ]
+    seed_scenes(field, [*earlier_passes, Pass(7, patches=dry_corner), Pass(2, patches=dry_corner)])
+    seed_sensor(field, {20: 25, 19: 32, 1: 24})
+    return field
+
+
+def create_banana_farm(user: User) -> Field:
+    field = create_field(
+        user,
+        name="Banana garden",
+        crop_code="banana",
+        days_since_sowing=210,
+        days_since_creation=20,
+        soil_type=SoilType.RED,
+        irrigation_type=IrrigationType.DRIP,
+        boundary=build_boundary(THANJAVUR, 0.4),
+    )
+    seed_weather(field, et0_mm=4.2)
+    seed_setup(field, **BANANA_DRIP)
+    seed_scenes(field, [Pass(days_ago) for days_ago in range(3, 210, 5)])
+    for days_ago in range(2, 21, 2):
+        seed_watering(field, days_ago, duration_minutes=155)
+    return field
+
+
+def create_paddy_farm(user: User) -> None:
+    """Heavy rain is forecast."""
+    field = create_field(
+        user,
+        name="Delta paddy",
+        crop_code="rice",
+        days_since_sowing=55,
+        soil_type=SoilType.CLAY,
+        boundary=build_boundary(THIRUVARUR, 0.8),
+    )
+    seed_weather(field, {1: {"rain_mm": 70}, 2: {"rain_mm": 12}}, et0_mm=4)
+    seed_setup(field, horsepower=5, lift_m=12)
+    seed_scenes(field, [Pass(days_ago) for days_ago in range(3, 55, 5)])
+    for days_ago in range(6, 55, 6):
+        seed_watering(field, days_ago)
+
+
+def create_rainfed_farm(user: User) -> None:
+    field = create_field(
+        user,
+        name="Upland plot",
+        crop_code="chickpea",
+        days_since_sowing=60,
+        soil_type=SoilType.BLACK,
+        irrigation_type=IrrigationType.RAINFED,
+        boundary=build_boundary(VIDISHA, 1.2),
+    )
+    seed_weather(field, {-24: {"rain_mm": 34}, -8: {"rain_mm": 28}})
+    seed_scenes(field, [Pass(days_ago) for days_ago in range(4, 60, 5)])
+
+
+def create_clouded_farm(user: User) -> None:
+    field = create_plot(user, "low", crop_code="potato", days_since_sowing=65)
+    seed_weather(field, {-7: {"rain_mm": 14}})
+    for days_ago in range(3, 65, 12):
+        seed_watering(field, days_ago)
+    clear_passes = [Pass(days_ago) for days_ago in range(12, 65, 5)]
+    seed_scenes(field, [*clear_passes, Pass(7, cloud_share=0.9), Pass(2, cloud_share=0.6)])
 
 
 def create_sample_farms(user: User) -> None:
-    seed_weather(create_field(user))
+    discussed_fields = [create_wheat_farm(user), create_banana_farm(user)]
+    create_paddy_farm(user)
+    create_rainfed_farm(user)
+    create_clouded_farm(user)
+    create_history(user, discussed_fields)
 
 
 def seed_test_login() -> None:
-    pass
+    """Create the test login, replacing one that is older than MAX_SAMPLE_AGE."""
+    if user := db.session.scalar(select(User).where(User.phone == TEST_LOGIN_PHONE)):
+        if get_current_time() - user.created_at < MAX_SAMPLE_AGE:
+            return
+        delete_user(user)
+    create_sample_farms(create_user(TEST_LOGIN_PHONE))
+    db.session.commit()

@@ -21,6 +21,7 @@ from neerbhoomi_dev.databases import (
     create_temporary_database,
 )
 from neerbhoomi_dev.sample_farms import TEST_LOGIN_PHONE, seed_test_login
+from neerbhoomi_dev.stand_ins.speech import describe_recognizer
 
 SERVER_DIRECTORY = MIGRATIONS_DIRECTORY.parent
 # Where the scenarios are. Loading only these shortens the start of a test run.
@@ -85,6 +86,7 @@ def serve_until_interrupted(port: int, *, is_temporary: bool) -> None:
             beat = start_celery(database_url, "beat", f"--schedule={directory}/schedule")
             stack.callback(stop_process, beat)
             print(f"Test login: {TEST_LOGIN_PHONE}. Its code is printed here.", flush=True)
+            print(describe_recognizer(load_development_settings(database_url)), flush=True)
 
         # A repeated signal must not interrupt the clean-up.
         for signal_number in (signal.SIGINT, signal.SIGTERM):
