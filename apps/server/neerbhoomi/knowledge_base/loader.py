@@ -8,7 +8,7 @@ from pathlib import Path
 import yaml
 
 from neerbhoomi.knowledge_base.models.base import Entry, KnowledgeModel, Practice, Source, Term
-from neerbhoomi.knowledge_base.models.crops import CropGuide, Region
+from neerbhoomi.knowledge_base.models.crops import CropGuide, MinorCrop, Region
 from neerbhoomi.knowledge_base.models.general import Scheme, SupportPrice, Topic
 from neerbhoomi.knowledge_base.models.problems import Problem, ProblemGroup, Symptom
 from neerbhoomi.knowledge_base.models.remedies import BannedPesticide, Ingredient
@@ -30,6 +30,7 @@ class KnowledgeBase:
     symptoms: Mapping[str, Symptom]
     problem_groups: Mapping[str, ProblemGroup]
     crops: Mapping[str, CropGuide]
+    minor_crops: Mapping[str, MinorCrop]
     problems: Mapping[str, Problem]
     schemes: Mapping[str, Scheme]
     topics: Mapping[str, Topic]
@@ -79,6 +80,7 @@ def load_knowledge_base() -> KnowledgeBase:
         symptoms=reader.read_table("symptoms", Symptom),
         problem_groups=reader.read_table("problem_groups", ProblemGroup),
         crops=reader.read_table("crops", CropGuide),
+        minor_crops=reader.read_table("minor_crops", MinorCrop),
         problems=reader.read_table("problems", Problem),
         schemes=reader.read_table("schemes", Scheme),
         topics=reader.read_table("topics", Topic),

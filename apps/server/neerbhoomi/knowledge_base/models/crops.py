@@ -158,3 +158,19 @@ class CropGuide(Term):
     harvest_signs: LocalizedText
     storage: PracticeReference
     sources: SourceReferences
+
+
+class MinorCrop(Term):
+    """A short guide, for the plains, to a crop that cannot be selected. It has no doses.
+
+    The crop is taken to share those problems of `similar_crop` that affect several crops.
+    `sowing_months` holds first and last months, and `duration_days` runs to the first harvest.
+    """
+
+    similar_crop: Annotated[CropGuide, build_reference_validator("crops")]
+    sowing_months: Annotated[tuple[tuple[Month, Month], ...], Field(min_length=1)]
+    varieties: Annotated[tuple[NonEmptyString, ...], Field(min_length=1)]
+    growth_advice: PracticeReference | None = None
+    duration_days: Range | None = None
+    harvest_advice: PracticeReference
+    sources: SourceReferences
