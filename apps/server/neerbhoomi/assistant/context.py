@@ -1,5 +1,6 @@
 """The farmer, field and crop that one answer is about. Records are read only when needed."""
 
+import re
 from dataclasses import dataclass
 from datetime import date, timedelta
 from functools import cached_property
@@ -15,9 +16,16 @@ from neerbhoomi.fields.time_zones import INDIA_TIME_ZONE
 from neerbhoomi.gazetteer.regions import find_region
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.base import LocalizedText
-from neerbhoomi.knowledge_base.models.crops import CropGuide
+from neerbhoomi.knowledge_base.models.crops import CropGuide, MinorCrop
 from neerbhoomi.localization import Language, Preferences, translate
 from neerbhoomi.localization.sentences import capitalize_first
+
+
+def inflect_hindi_noun(text: str, noun: str) -> str:
+    """Put noun in the oblique case where a postposition follows it: गन्ने की, not गन्ना की."""
+    if not noun.endswith("ा"):
+        return text
+    return re.sub(f"{re.escape(noun)}(?= (का|की|के|को|में) )", f"{noun[:-1]}े", text)
 
 
 @dataclass(frozen=True)
@@ -59,6 +67,10 @@ class Context:
         return load_knowledge_base().crops.get(self.crop_code or "")
 
     @property
+    def minor_crop(self) -> MinorCrop | None:
+        return load_knowledge_base().minor_crops.get(self.crop_code or "")
+
+    @property
     def asked_date(self) -> date:
         return self.today + timedelta(days=self.query.day_offset or 0)
 
@@ -77,13 +89,12 @@ class Context:
 
     def translate(self, key: str, /, *, plural_count: float = 0, **parameters: object) -> str:
         """Return a message of catalogs/assistant. `crop` and `field` are filled in by default."""
-        names = {
-            "crop": self.get_text(load_crop_terms()[self.crop_code].name) if self.crop_code else "",
-            "field": self.field.name if self.field else "",
-        }
-        return translate(
+        crop = self.get_text(load_crop_terms()[self.crop_code].name) if self.crop_code else ""
+        names = {"crop": crop, "field": self.field.name if self.field else ""}
+        text = translate(
             self.language, f"assistant/{key}", plural_count=plural_count, **(names | parameters)
         )
+        return inflect_hindi_noun(text, crop)
 
     def build_row(self, label_name: str, text: str) -> AnswerCardRow:
         label = self.translate(f"labels.{label_name}")

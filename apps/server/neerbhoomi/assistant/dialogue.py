@@ -23,7 +23,7 @@ from neerbhoomi.localization import Language
 from neerbhoomi.localization.sentences import capitalize_first
 from neerbhoomi.providers.language_model import LanguageModel
 
-MIN_CONFIRMATION_PROBABILITY = 0.8
+CERTAIN_PROBABILITY = 0.8
 
 
 def prepare_assistant() -> None:
@@ -52,10 +52,18 @@ def choose_label(
 ) -> Label | None:
     """Return None when neither the classifier nor language_model can tell."""
     prediction = load_interpreter().predict_label(sentence)
-    is_confirmation = previous.watering and prediction.label is DialogueAct.AFFIRM
-    if is_confirmation and prediction.probability < MIN_CONFIRMATION_PROBABILITY:
-        return DialogueAct.REPEAT
-    if prediction.confident_label is None and language_model and sentence.words:
+    is_certain = prediction.probability >= CERTAIN_PROBABILITY
+    if previous.watering and prediction.label is DialogueAct.AFFIRM:
+        # Anything but a plain yes gets the question again.
+        is_plain = is_certain and sentence.find_code("negation") is None
+        return prediction.label if is_plain else DialogueAct.REPEAT
+    if previous.awaits_watering_date and prediction.label is DialogueAct.FOLLOW_UP:
+        is_about_other_field = sentence.collect_word_indices("crop", "field")
+        return prediction.label if is_about_other_field else DialogueAct.LOG_WATERING
+    # A farming question in unfamiliar words can look like one that is out of scope.
+    is_doubtful_refusal = prediction.label is Intent.OUT_OF_SCOPE and not is_certain
+    is_unsure = prediction.confident_label is None or is_doubtful_refusal
+    if is_unsure and language_model and sentence.words:
         return resolve_intent(language_model, text)
     return prediction.confident_label
 
@@ -70,6 +78,7 @@ def build_reply(context: Context, label: Label | None, answer: Answer) -> Reply:
         query=query,
         diagnosis=answer.diagnosis,
         watering=answer.watering,
+        awaits_watering_date=answer.awaits_watering_date,
         last_text=text,
         last_language=answer.language or context.language,
         was_answered=answer.is_answered,

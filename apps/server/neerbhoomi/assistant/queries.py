@@ -29,7 +29,11 @@ def list_inherited_slots(intent: Intent, slots: Query, previous: Query) -> set[s
     ):
         names.add("crop_code")
     is_about_new_problem = slots.group_code or slots.symptom_codes or slots.topic_codes
-    if intent is Intent.PEST_CONTROL and not is_about_new_problem and not slots.place_names:
+    if (
+        intent is Intent.PEST_CONTROL
+        and not is_about_new_problem
+        and "attack" not in slots.concepts
+    ):
         names.add("problem_codes")
     if intent is previous.intent and (slots.aspects or slots.scheme_question_codes):
         names.add("scheme_code")

@@ -42,6 +42,9 @@ class Query(StateModel):
     area_ha: float | None = None
     duration_minutes: float | None = None
     depth_mm: float | None = None
+    has_unknown_name: bool = False
+    # A growing condition is named, such as rainfed land or salty soil.
+    has_condition: bool = False
     # Words that nothing else explains, and that can therefore name a market.
     place_names: tuple[str, ...] = ()
 
@@ -70,6 +73,7 @@ class DialogueState(StateModel):
     query: Query = Query()
     diagnosis: PendingDiagnosis | None = None
     watering: PendingWatering | None = None
+    awaits_watering_date: bool = False
     last_text: str | None = None
     last_language: Language | None = None
     was_answered: bool = False

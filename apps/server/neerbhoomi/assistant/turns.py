@@ -49,6 +49,7 @@ CORRECTING_ACTS = (
     DialogueAct.DENY,
     DialogueAct.FOLLOW_UP,
     DialogueAct.LOG_WATERING,
+    DialogueAct.REPEAT,
 )
 
 

@@ -21,19 +21,16 @@ MIN_SPELLING_SIMILARITY = 0.6
 
 
 def remove_matches(pattern: re.Pattern[str], name: str) -> str:
-    return " ".join(pattern.sub("", name).split()).strip(",-. ") or name
+    return " ".join(pattern.sub("", name).split()).replace(" ,", ",").strip(",-. ") or name
 
 
 def locate_town(town: str, district: str, state: str) -> Place | None:
     """Return town if the gazetteer has it in district, and otherwise the district's seat."""
-    for place in search_by_name(f"{town},{district},{state}"):
-        if score_region(town, place.name) and score_region(district, place.district):
-            return place
-    for place in search_by_name(f"{district or town},{district},{state}"):
-        if score_region(district or town, place.name) and (
-            not state or score_region(state, place.state)
-        ):
-            return place
+    for name, required_district in ((town, district), (district, "")):
+        for place in search_by_name(f"{name},{district},{state}") if name else ():
+            pairs = ((name, place.name), (required_district, place.district), (state, place.state))
+            if all(not expected or score_region(expected, actual) for expected, actual in pairs):
+                return place
     return None
 
 
@@ -62,7 +59,9 @@ def register_markets(market_names: Collection[MarketName]) -> dict[MarketName, M
         new_market = build_market(market_name)
         market = markets[market_name] = markets_by_key.setdefault(new_market.key, new_market)
         if market.lat is None and (
-            place := locate_town(market.town, market.district, market_name.state)
+            place := locate_town(
+                market.town, market.district, market_name.state.removeprefix("NCT of ")
+            )
         ):
             market.lat, market.lon = place.lat, place.lon
     db.session.add_all(markets.values())

@@ -12,6 +12,8 @@ from neerbhoomi.database import db
 from neerbhoomi.prices.models import Market, MarketPrice
 
 KM_PER_DEGREE = 111.2
+# A price from further away says nothing about what the farmer would be paid.
+MAX_DISTANCE_KM = 500
 CANDIDATE_MARKET_COUNT = 30
 QUOTE_COUNT = 3
 # Ranks a market 35 km further away equal to a price that is a week older.
@@ -84,7 +86,7 @@ def list_quotes(
     candidates = db.session.execute(
         select(Market, distance_km.label("distance_km"), latest.c.date)
         .join(latest, true())
-        .where(Market.id.in_(market_ids) if market_ids else distance_km.is_not(None))
+        .where(Market.id.in_(market_ids) if market_ids else distance_km <= MAX_DISTANCE_KM)
         .order_by(distance_km, latest.c.date.desc(), Market.id)
         .limit(CANDIDATE_MARKET_COUNT)
     ).all()

@@ -6,8 +6,9 @@ from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.insights import build_insight
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.fallbacks import answer_without_guide, ask_for_field
+from neerbhoomi.assistant.answers.fallbacks import ask_for_field
 from neerbhoomi.assistant.answers.irrigation import word_sensor
+from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget

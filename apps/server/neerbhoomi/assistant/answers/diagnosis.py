@@ -28,13 +28,15 @@ def rank_candidates(context: Context) -> list[Candidate]:
     findings = (
         build_insight(state, compute_plan(state), context.preferences).findings if state else []
     )
-    return rank_problems(
-        context.crop_code,
+    minor_crop = context.minor_crop
+    candidates = rank_problems(
+        minor_crop.similar_crop.code if minor_crop else context.crop_code,
         context.query.symptom_codes,
         group_code=context.query.group_code,
         weather=list_weather_conditions(state) if state else (),
         index_signals={signal for item in findings for signal in item.finding.index_signals},
     )
+    return [item for item in candidates if not minor_crop or len(item.problem.crop_codes) > 1]
 
 
 def list_evidence(context: Context, candidate: Candidate) -> list[str]:

@@ -47,10 +47,8 @@ def ask_for_crop(context: Context) -> Answer:
     )
 
 
-def answer_without_guide(context: Context) -> Answer:
-    return (
-        answer_unknown(context, "general.no_guide") if context.crop_code else ask_for_crop(context)
-    )
+def word_missing_product(context: Context) -> str:
+    return context.translate("problems.no_product", phone=CALL_CENTRE_PHONE)
 
 
 def ask_for_field(context: Context) -> Answer:

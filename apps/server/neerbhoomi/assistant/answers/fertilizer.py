@@ -4,17 +4,16 @@ from collections.abc import Sequence
 from dataclasses import replace
 from datetime import timedelta
 
-from babel import dates
-
 from neerbhoomi.advice.insights.nitrogen_actions import LEACHING_DAY_COUNT, MIN_LEACHING_RAIN_MM
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.fallbacks import answer_without_guide
+from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.remedies import answer_problem
-from neerbhoomi.assistant.answers.topics import answer_topic
+from neerbhoomi.assistant.answers.topics import answer_topic, build_topic_answer
 from neerbhoomi.assistant.answers.wording import (
     choose_area,
     format_day,
     format_depth,
+    format_month,
     format_sources,
     format_stage,
 )
@@ -31,15 +30,18 @@ from neerbhoomi.knowledge_base.fertilizer import (
     find_next_application,
     sum_applications,
 )
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.lookup import get_nutrient_schedule, list_problems
 from neerbhoomi.knowledge_base.models.crops import CropGuide, NutrientSplit
-from neerbhoomi.localization.catalog import LOCALES
 from neerbhoomi.localization.formatting import format_list, format_quantity
 from neerbhoomi.localization.sentences import capitalize_first
 from neerbhoomi.weather.field_weather import load_field_weather
 
+PRODUCT_NAMES = ("urea", "dap", "potash")
 DUE_SOON = timedelta(days=3)
 MIN_SPOKEN_BAG_COUNT = 0.1
+# A smaller number of days is a period, as in "this week", and not the crop's age.
+MIN_CROP_AGE_DAYS = 10
 
 
 class FertilizerPlan:
@@ -64,10 +66,10 @@ class FertilizerPlan:
         stage = format_stage(context, split.stage, split.day)
         if split.month is None:
             return stage
-        return f"{stage} ({dates.get_month_names(locale=LOCALES[context.language])[split.month]})"
+        return f"{stage} ({format_month(context, split.month)})"
 
     def word_products(self, applications: Sequence[FertilizerApplication]) -> str:
-        """Return the sum of applications in kilograms and bags, and in grams a plant if it applies."""
+        """Return the sum of applications in kilograms and bags, and if known in grams a plant."""
         products = self._word_amounts(sum_applications(applications), is_per_plant=False)
         splits = [application.split for application in applications]
         if plant_applications := [
@@ -151,13 +153,18 @@ def word_rain_hold(context: Context, field: Field) -> str | None:
 
 def word_doses(context: Context, plan: FertilizerPlan) -> list[str]:
     first, *later = plan.applications
-    field = context.crop_field
+    field, query = context.crop_field, context.query
+    if query.day_offset == 0 and (age_days := query.day_count or 0) >= MIN_CROP_AGE_DAYS:
+        nearest = min(plan.applications, key=lambda item: abs((item.split.day or 0) - age_days))
+        return [plan.word_application("at_stage", nearest)]
     if context.has_aspect("basal"):
         return [plan.word_application("at_stage", first), plan.word_total()]
     if field is None and context.has_aspect("top_dressing") and later:
         return [plan.word_application("at_stage", application) for application in later]
-    if field is None or context.has_aspect("season_total"):
-        return [plan.word_total(), *([plan.word_application("first", first)] if later else [])]
+    if field is None or query.area_ha or context.has_aspect("season_total"):
+        # With grams a plant, two lists of amounts are too long to listen to.
+        has_first = later and plan.schedule.unit != "g_per_plant"
+        return [plan.word_total(), *([plan.word_application("first", first)] if has_first else [])]
     due = find_next_application(plan.applications, field.active_season.sowing_date, context.today)
     if due is None:
         return [plan.word_application("finished", plan.applications[-1]), plan.word_total()]
@@ -169,12 +176,26 @@ def word_doses(context: Context, plan: FertilizerPlan) -> list[str]:
     return [dose, plan.word_total()] if lacks_named_product else [dose]
 
 
+def answer_fertilizer_topic(context: Context) -> Answer | None:
+    topics = load_knowledge_base().topics
+    if answer := answer_topic(context, "fertilizer"):
+        return answer
+    # An amount that is meant for the soil would scorch the crop as a spray.
+    if "spray" in context.query.concepts:
+        return build_topic_answer(context, topics["foliar_feeding"])
+    if context.has_aspect("dap") and context.has_aspect("substitute"):
+        return build_topic_answer(context, topics["dap_substitute"])
+    if context.has_aspect("micronutrient") and not any(map(context.has_aspect, PRODUCT_NAMES)):
+        return build_topic_answer(context, topics["micronutrients"])
+    return None
+
+
 def answer_fertilizer_dose(context: Context) -> Answer:
     guide = context.guide
     for problem in list_problems(context.crop_code) if guide else ():
         if problem.code in context.query.problem_codes and problem.group.kind == "deficiency":
             return answer_problem(context, problem)
-    topic_answer = answer_topic(context, "fertilizer")
+    topic_answer = answer_fertilizer_topic(context)
     if guide is None:
         return topic_answer or answer_without_guide(context)
 

@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.fallbacks import answer_without_guide
+from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.topics import answer_topic
 from neerbhoomi.assistant.answers.weather import OUTLOOK_DAY_COUNT, list_days, word_rain_outlook
 from neerbhoomi.assistant.answers.wording import format_range, format_sources

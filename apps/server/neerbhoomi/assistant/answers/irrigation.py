@@ -5,6 +5,7 @@ from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.plan_types import DailyAdvice, Plan
 from neerbhoomi.advice.sensor_verdict import judge_sensor
 from neerbhoomi.advice.zone_depths import find_dry_region
+from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import answer_unknown, ask_for_field
 from neerbhoomi.assistant.answers.topics import answer_topic
@@ -128,13 +129,16 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
         opening, cards = stages.sentences[0], [*cards, *stages.cards]
 
     sentences = [opening, headline, word_staleness(context, state.weather), *details]
+    is_start_unknown = day.decision is Decision.LAST_WATERING_UNKNOWN
+    last_suggestion = "watered" if day.watering else "weather"
     follows_balance = day.net_mm > 0 or day.depletion_mm == 0
     return Answer(
         list(dict.fromkeys([*sentences, dry_region if day.watering else None])),
         cards=cards,
         subject=context.translate("irrigation.subject"),
         reasons=list_reasons(context, plan, day) if follows_balance else [sensor, headline],
-        suggestions=("why", "tomorrow", "watered" if day.watering else "weather"),
+        suggestions=("watered",) if is_start_unknown else ("why", "tomorrow", last_suggestion),
+        awaits_watering_date=is_start_unknown,
     )
 
 

@@ -5,10 +5,10 @@ from dataclasses import replace
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.diagnosis import rank_candidates, start_diagnosis
 from neerbhoomi.assistant.answers.fallbacks import (
-    CALL_CENTRE_PHONE,
     answer_unknown,
     ask_for_crop,
     build_call_centre_card,
+    word_missing_product,
 )
 from neerbhoomi.assistant.answers.remedies import answer_problem, word_ban, word_problem_title
 from neerbhoomi.assistant.answers.topics import answer_topic
@@ -18,15 +18,17 @@ from neerbhoomi.assistant.replies import AnswerCard, Intent
 from neerbhoomi.assistant.state import Query
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.lookup import list_problems
-from neerbhoomi.knowledge_base.models.base import LocalizedText
 from neerbhoomi.knowledge_base.models.problems import ProblemGroup
 from neerbhoomi.localization.sentences import capitalize_first
 
+# The practices against a problem of this many crops do not depend on the crop.
+MIN_GENERAL_PROBLEM_CROP_COUNT = 3
 
-def answer_group(context: Context, group: ProblemGroup, name: LocalizedText) -> Answer:
+
+def answer_group(context: Context, group: ProblemGroup) -> Answer:
     """Give the advice that holds on any crop, and say that the product is not known."""
     advice = context.get_text(group.advice)
-    title = capitalize_first(word_problem_title(context, context.get_text(name)))
+    title = capitalize_first(word_problem_title(context, context.get_text(group.name)))
     card = AnswerCard(
         kind="pest",
         title=title,
@@ -34,7 +36,7 @@ def answer_group(context: Context, group: ProblemGroup, name: LocalizedText) -> 
         source=format_sources(context, group.sources),
     )
     return Answer(
-        [f"{title}: {advice}", context.translate("problems.no_product", phone=CALL_CENTRE_PHONE)],
+        [f"{title}: {advice}", word_missing_product(context)],
         cards=[card, build_call_centre_card(context)],
         subject=title,
     )
@@ -57,10 +59,10 @@ def answer_named_problem(context: Context) -> Answer | None:
         return None
     if query.crop_code is None:
         return ask_for_crop(context)
-    # The problem with the most crops has the most general name.
     problem = max(problems, key=lambda item: len(item.crop_codes))
-    name = problem.name if len(problem.crop_codes) > 1 else problem.group.name
-    return answer_group(context, problem.group, name)
+    if len(problem.crop_codes) >= MIN_GENERAL_PROBLEM_CROP_COUNT:
+        return answer_problem(context, problem)
+    return answer_group(context, problem.group)
 
 
 def answer_named_ingredient(context: Context) -> Answer:
@@ -78,10 +80,11 @@ def answer_described_problem(context: Context) -> Answer:
     if not (query.symptom_codes or query.group_code):
         if query.ingredient_code:
             return answer_named_ingredient(context)
-        if query.intent is Intent.SYMPTOM_DIAGNOSIS or not query.concepts:
+        if query.intent is Intent.SYMPTOM_DIAGNOSIS or query.has_unknown_name or not query.concepts:
             suggestions = ("yellow_leaves", "leaf_spots", "wilting", "insects")
             text = context.translate("problems.describe")
-            return Answer([text], is_answered=False, suggestions=suggestions)
+            unknown = context.translate("problems.unknown_name") if query.has_unknown_name else None
+            return Answer([unknown, text], is_answered=False, suggestions=suggestions)
     # Farmers often blame a fungus or an insect for a symptom that has another cause.
     for omitted_slots in ({}, {"group_code": None}, {"symptom_codes": ()}):
         attempt = replace(context, query=query.model_copy(update=omitted_slots))
@@ -90,7 +93,7 @@ def answer_described_problem(context: Context) -> Answer:
             return start_diagnosis(attempt, candidates)
     if query.group_code:
         group = load_knowledge_base().problem_groups[query.group_code]
-        return answer_group(context, group, group.name)
+        return answer_group(context, group)
     return answer_unknown(context, "problems.undiagnosed")
 
 

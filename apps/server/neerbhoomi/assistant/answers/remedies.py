@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.fallbacks import word_missing_product
 from neerbhoomi.assistant.answers.wording import (
     format_range,
     format_reference_area,
@@ -19,6 +20,8 @@ from neerbhoomi.knowledge_base.models.remedies import Dose, Remedy
 from neerbhoomi.localization.formatting import format_quantity
 from neerbhoomi.localization.sentences import capitalize_first
 
+# A knapsack sprayer.
+TANK_LITRES = 15
 UNIT_BY_SYMBOL = {"ml": "millilitre", "g": "gram", "kg": "kilogram"}
 
 
@@ -28,7 +31,10 @@ def word_dose(context: Context, dose: Dose | None) -> str:
     symbol, basis = dose.unit.split("_per_")
     if basis == "litre":
         amount = format_range(context, dose.amount, UNIT_BY_SYMBOL[symbol])
-        return context.translate("problems.dose.per_litre", amount=amount)
+        tank = format_range(context, dose.amount, UNIT_BY_SYMBOL[symbol], TANK_LITRES)
+        return context.translate(
+            "problems.dose.per_litre", amount=amount, tank=tank, litres=TANK_LITRES
+        )
     area_ha, area = get_reference_area_ha(context), format_reference_area(context)
     amount = format_range(context, dose.amount, UNIT_BY_SYMBOL[symbol], area_ha)
     if (litres := dose.water_litres_per_hectare) is None:
@@ -103,24 +109,29 @@ def build_problem_card(
     )
 
 
+def word_first_remedy(context: Context, problem: Problem) -> str | None:
+    if remedies := list_legal_remedies(context, problem):
+        text = word_remedy(context, remedies[0])
+        is_nutrient = remedies[0].ingredient.kind == "nutrient"
+        return text if is_nutrient else context.translate("problems.if_needed", remedy=text)
+    return word_missing_product(context) if problem.remedies else None
+
+
 def answer_problem(
     context: Context, problem: Problem, opening: str | None = None, evidence: Sequence[str] = ()
 ) -> Answer:
     card = build_problem_card(context, problem, evidence)
     first_practice, *other_practices = (context.get_text(item.text) for item in problem.practices)
-    remedies = [
-        context.translate("problems.if_needed", remedy=word_remedy(context, remedy))
-        for remedy in list_legal_remedies(context, problem)
-    ]
+    remedy = word_first_remedy(context, problem)
     if opening:
-        sentences = [opening, first_practice, *remedies[:1], *other_practices]
+        sentences = [opening, first_practice, remedy, *other_practices]
     else:
-        sentences = [f"{card.title}: {first_practice}", *other_practices[:1], *remedies[:1]]
+        sentences = [f"{card.title}: {first_practice}", *other_practices[:1], remedy]
     return Answer(
         sentences,
         cards=[card],
         subject=card.title,
         reasons=evidence,
-        suggestions=("spray",) if remedies else (),
+        suggestions=("spray",) if list_legal_remedies(context, problem) else (),
         query=context.query.merge_slots(Query(problem_codes=(problem.code,))),
     )

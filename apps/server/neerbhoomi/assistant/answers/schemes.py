@@ -42,8 +42,7 @@ def list_schemes(context: Context) -> Answer:
         "general.schemes.overview",
         schemes=format_list(context.language, names[:SPOKEN_SCHEME_COUNT]),
     )
-    if context.query.place_names:
-        # The unexplained words probably name a scheme that the knowledge base lacks.
+    if context.query.has_unknown_name:
         return Answer(
             [context.translate("general.schemes.unknown"), word_referral(context), overview],
             cards=[build_call_centre_card(context), card],

@@ -1,11 +1,12 @@
 """Varieties, seed rate, seed treatment and spacing."""
 
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.fallbacks import answer_without_guide
+from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.topics import answer_topic
 from neerbhoomi.assistant.answers.wording import choose_area, format_range, format_sources
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.lookup import list_varieties
 from neerbhoomi.knowledge_base.models.crops import CropGuide
 from neerbhoomi.localization.formatting import format_list, format_quantity
@@ -24,6 +25,10 @@ def word_seed_rate(context: Context, guide: CropGuide) -> str:
         area=area,
         amount=format_range(context, rate.per_hectare, unit, area_ha),
     )
+
+
+def word_rate_note(context: Context, guide: CropGuide) -> str | None:
+    return context.get_text(guide.seed_rate.note) if guide.seed_rate.note else None
 
 
 def format_length(context: Context, length_cm: float) -> str:
@@ -48,7 +53,7 @@ def answer_seed_variety(context: Context) -> Answer:
 
     varieties = list_varieties(guide, context.state_name)
     seed_rate = word_seed_rate(context, guide)
-    rate_note = context.get_text(guide.seed_rate.note) if guide.seed_rate.note else None
+    rate_note = word_rate_note(context, guide)
     treatment = context.get_text(guide.seed_treatment.text)
     supplier = context.translate("cultivation.seed.supplier")
     card = AnswerCard(
@@ -71,6 +76,11 @@ def answer_seed_variety(context: Context) -> Answer:
     elif context.has_aspect("seed_rate"):
         is_about_variety = "variety" in context.query.concepts
         sentences = [seed_rate, recommendation if is_about_variety else rate_note, treatment]
+    elif context.query.has_condition or context.query.season_code:
+        sentences = [recommendation, context.translate("cultivation.seed.unknown_fit")]
+    elif "buying_seed" in context.query.topic_codes or context.has_aspect("location"):
+        summary = load_knowledge_base().topics["buying_seed"].summary
+        sentences = [context.get_text(summary), recommendation]
     else:
         sentences = [recommendation, supplier]
     return Answer(sentences, cards=[card], subject=card.title, suggestions=("seed_rate", "sowing"))

@@ -4,15 +4,17 @@ from collections.abc import Sequence
 from datetime import timedelta
 
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.fallbacks import answer_without_guide, ask_for_crop
-from neerbhoomi.assistant.answers.seed import word_seed_rate, word_spacing
+from neerbhoomi.assistant.answers.fallbacks import ask_for_crop
+from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
+from neerbhoomi.assistant.answers.seed import word_rate_note, word_seed_rate, word_spacing
 from neerbhoomi.assistant.answers.topics import answer_topic
-from neerbhoomi.assistant.answers.wording import format_sources
+from neerbhoomi.assistant.answers.wording import format_alternatives, format_sources
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.lookup import SowingPeriod, list_sowing_periods
 from neerbhoomi.knowledge_base.models.base import Term
+from neerbhoomi.knowledge_base.models.crops import CropGuide
 from neerbhoomi.localization.formatting import format_date, format_list
 from neerbhoomi.localization.sentences import capitalize_first
 
@@ -62,13 +64,14 @@ def answer_crop_choice(context: Context) -> Answer:
     return Answer([text], cards=[card], subject=card.title)
 
 
-def word_periods(context: Context, periods: Sequence[SowingPeriod]) -> list[str]:
+def word_periods(context: Context, guide: CropGuide, periods: Sequence[SowingPeriod]) -> list[str]:
     """Word the season named, or else the next one, and then the others."""
     season_code = context.query.season_code
+    method = "sowing" if guide.seed_rate.unit in ("kg", "g") else "planting"
     period, *others = sorted(periods, key=lambda item: item.window.season.code != season_code)
     sentences = [
         context.translate(
-            "cultivation.sowing.open" if period.is_open else "cultivation.sowing.closed",
+            f"cultivation.{method}.{'open' if period.is_open else 'closed'}",
             season=context.get_text(period.window.season.name),
             dates=word_dates(context, period),
         )
@@ -78,7 +81,7 @@ def word_periods(context: Context, periods: Sequence[SowingPeriod]) -> list[str]
             f"{word_dates(context, item)} ({context.get_text(item.window.season.name)})"
             for item in others[:SPOKEN_OTHER_PERIOD_COUNT]
         ]
-        listed = format_list(context.language, texts)
+        listed = format_alternatives(context, texts)
         sentences.append(context.translate("cultivation.sowing.others", periods=listed))
     return sentences
 
@@ -95,6 +98,8 @@ def answer_sowing_date(context: Context) -> Answer:
 
     periods = list_sowing_periods(guide, context.state_name, context.today)
     seed_rate, spacing = word_seed_rate(context, guide), word_spacing(context, guide)
+    # It says when the dates are those of the nursery, so it must not be cut off.
+    note = word_rate_note(context, guide)
     card = AnswerCard(
         kind="seed",
         title=context.translate("cultivation.sowing.title"),
@@ -103,13 +108,14 @@ def answer_sowing_date(context: Context) -> Answer:
             *(build_period_row(context, period.window.season, period) for period in periods),
             context.build_row("seed_rate", seed_rate),
             context.build_row("spacing", spacing),
+            *([context.build_row("note", note)] if note else []),
         ),
         source=format_sources(context, guide.sources),
     )
-    dates = word_periods(context, periods)
+    dates = word_periods(context, guide, periods)
     is_about_spacing = context.has_aspect("spacing") and not is_about_time
     return Answer(
-        [spacing, seed_rate, *dates] if is_about_spacing else [*dates, seed_rate],
+        [spacing, seed_rate, *dates] if is_about_spacing else [*[*dates, seed_rate][:2], note],
         cards=[card],
         subject=card.title,
         suggestions=("variety", "seed_treatment"),

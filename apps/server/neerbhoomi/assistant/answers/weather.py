@@ -14,10 +14,9 @@ from neerbhoomi.fields.models import Field
 from neerbhoomi.localization.formatting import format_number
 from neerbhoomi.providers.weather import DayWeather
 from neerbhoomi.weather.field_weather import FieldWeather, load_field_weather
+from neerbhoomi.weather.warnings import list_day_warnings
 
 OUTLOOK_DAY_COUNT = 7
-HEAVY_RAIN_MM = 50
-STRONG_GUST_KM_H = 60
 HEAT_RISK_C = 42
 
 
@@ -96,10 +95,8 @@ def word_rain_outlook(context: Context, days: Sequence[DayWeather]) -> str | Non
 
 
 def find_hazard(day: DayWeather) -> tuple[str, float] | None:
-    if day.rain_mm is not None and day.rain_mm >= HEAVY_RAIN_MM:
-        return "rain", day.rain_mm
-    if day.gust_km_h is not None and day.gust_km_h >= STRONG_GUST_KM_H:
-        return "wind", day.gust_km_h
+    if warnings := list_day_warnings(day):
+        return warnings[0].type.name.lower(), warnings[0].value
     if day.t_min_c is not None and day.t_min_c <= MAX_FROST_C:
         return "frost", day.t_min_c
     if day.t_max_c is not None and day.t_max_c >= HEAT_RISK_C:
@@ -155,10 +152,12 @@ def answer_weather(context: Context) -> Answer:
         return answer_without_weather(context, weather)
 
     week = list_days(context, weather, OUTLOOK_DAY_COUNT)
+    names_place = context.has_aspect("place") and context.query.place_names
+    own_fields_only = context.translate("weather.own_fields_only") if names_place else None
     title = context.translate("weather.title")
     texts = {day: word_conditions(context, day).capitalize() for day in week}
     return Answer(
-        [sentences[0], word_staleness(context, weather), *sentences[1:]],
+        [own_fields_only, sentences[0], word_staleness(context, weather), *sentences[1:]],
         cards=[
             build_forecast_card(context, field, "weather", title, texts),
             *(protection.cards if protection else ()),

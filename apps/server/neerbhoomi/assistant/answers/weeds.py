@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.fallbacks import CALL_CENTRE_PHONE
+from neerbhoomi.assistant.answers.fallbacks import ask_for_crop, word_missing_product
 from neerbhoomi.assistant.answers.remedies import word_ban, word_remedy
 from neerbhoomi.assistant.answers.topics import build_topic_answer, list_topics
 from neerbhoomi.assistant.answers.wording import format_range, format_sources
@@ -49,11 +49,12 @@ def choose_herbicides(context: Context, herbicides: tuple[Herbicide, ...]) -> li
 def answer_weed_control(context: Context) -> Answer:
     guide, ban = context.guide, word_ban(context)
     topics = [topic for topic in list_topics(context, "weed") if topic.code != GENERAL_TOPIC_CODE]
+    if context.crop_code is None and not topics:
+        return ask_for_crop(context)
     if guide is None:
         topic = topics[0] if topics else load_knowledge_base().topics[GENERAL_TOPIC_CODE]
         answer = build_topic_answer(context, topic)
-        no_product = context.translate("problems.no_product", phone=CALL_CENTRE_PHONE)
-        return replace(answer, sentences=[ban, *answer.sentences, no_product])
+        return replace(answer, sentences=[ban, *answer.sentences, word_missing_product(context)])
 
     practice = context.get_text(guide.weed_control.practice.text)
     herbicides = guide.weed_control.herbicides

@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import replace
 from datetime import date
 
-from babel import lists
+from babel import dates, lists
 
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.knowledge_base.models.base import MODEL_WRITTEN_SOURCE_CODE, Range, Source, Term
@@ -35,6 +35,10 @@ def format_day(context: Context, day: date) -> str:
 def format_day_label(context: Context, day: date) -> str:
     """Return day for a card, which is also read on later days."""
     return f"{format_weekday(context.language, day)}, {format_date(context.language, day)}"
+
+
+def format_month(context: Context, month: int) -> str:
+    return str(dates.get_month_names(locale=LOCALES[context.language])[month])
 
 
 def format_depth(context: Context, depth_mm: float) -> str:

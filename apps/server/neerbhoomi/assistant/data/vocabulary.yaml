@@ -26,6 +26,9 @@ weekday:
 past:
   past: ago, did, was, last, past, pichle, pehle, tha, thi, hui, hua, पिछले, पहले, था, थी, हुई, हुआ, முன்பு, முன், கடந்த, பெய்தது, munnadi
 
+negation:
+  negation: no, not, dont, wait, but, nahi, nahin, mat, ruko, lekin, नहीं, मत, रुको, रुकिए, लेकिन, இல்லை, இல்ல, வேண்டாம், ஆனால், illa, illai, vendam
+
 # A number word counts only before a unit.
 number:
   "-0.25": paune, pauna, पौने, पौना, पौन
@@ -91,6 +94,9 @@ aspect:
   season_total: total, whole season, schedule, kul, कुल, पूरी फसल, மொத்தம், மொத்த, motham
   basal: basal, sowing, planting, transplanting, buvai, buwai, ropai, बुवाई, बुआई, रोपाई, அடியுரம், அடி உரம், adi uram, adiyuram
   top_dressing: top dressing, top dress, topdressing, second dose, dusri khad, टॉप ड्रेसिंग, दूसरी खाद, மேலுரம், மேல் உரம், mel uram
+  substitute: instead, in place of, substitute, alternative, not available, jagah, badle, nahi mil, जगह, बदले, नहीं मिल, பதிலாக, கிடைக்கவில்லை, badhila
+  micronutrient: zinc, boron, borax, iron, ferrous, manganese, jink, जिंक, बोरॉन, துத்தநாகம், ஜிங்க், போரான்
+  place: district, dist, block, tehsil, taluka, taluk, city, jila, zila, जिला, तहसील, शहर, மாவட்டம், mavattam
   urea: urea, yuriya, uria, यूरिया, யூரியா
   dap: dap, डीएपी, டிஏபி
   potash: potash, mop, पोटाश, பொட்டாஷ்
@@ -109,6 +115,14 @@ aspect:
   application: apply, application, register, registration, document, how do i get, how can i get, how to get, avedan, aavedan, panjikaran, kaise, आवेदन, पंजीकरण, कैसे, விண்ணப்பிப்பது, விண்ணப்பம், பதிவு, எப்படி, eppadi
   contact: helpline, contact, toll free, phone, complaint, shikayat, हेल्पलाइन, शिकायत, संपर्क, தொடர்பு, புகார்
 
+condition:
+  condition: irrigated crop, irrigated area, irrigated land, irrigated condition, for irrigated, in irrigated, unirrigated, rainfed, rain fed, dryland, direct seeded, direct sown, late sown, timely sown, early sown, saline, alkaline, usar, hill, hilly, resistant, tolerant, short duration, asinchit, barani, kam pani, असिंचित, बारानी, ऊसर, कम पानी, कम दिन, रोधी, மானாவாரி, இறவை, குறுகிய கால, manavari
+
+# Further ways to ask a question of the knowledge base. Their words can come in any order.
+scheme_question:
+  pm_kisan.next_instalment: when instalment, when installment, when money, kist kab, किस्त कब, தவணை எப்போது
+  crop_insurance.report_loss: damage, destroyed, ruined, flood, hail, kharab, nuksan, barbad, खराब, नुकसान, बर्बाद, சேதம், நஷ்டம், அழிந்து
+
 # The form in which a crop is sold, as in prices/commodities.py.
 form:
   green: green, raw, hara, hari, हरा, कच्चा, பச்சை, pachai, வாழைக்காய்
@@ -124,8 +138,9 @@ form:
 # In a question about schemes, these point to the scheme that pays for them.
 subsidized_item:
   micro_irrigation: drip, sprinkler, rain gun, irrigation, fawara, favvara, ड्रिप, स्प्रिंकलर, फव्वारा, टपक, சொட்டு நீர், தெளிப்பு நீர், sottu neer
-  water_source_subsidy: borewell, tubewell, boring, pond, pipe, pipeline, pump set, diggi, talab, nalkoop, बोरिंग, नलकूप, ट्यूबवेल, तालाब, कुआँ, पाइप, கிணறு, ஆழ்துளை, குட்டை
-  machinery_subsidy: machine, equipment, implement, sprayer, harvester, seed drill, cultivator, yantra, यंत्र, मशीन, இயந்திரம், கருவி
+  water_source_subsidy: borewell, tubewell, well, kuan, boring, pond, pump, pipe, pipeline, pump set, diggi, talab, nalkoop, बोरिंग, नलकूप, ट्यूबवेल, तालाब, कुआँ, पाइप, கிணறு, ஆழ்துளை, குட்டை
+  machinery_subsidy: machine, equipment, implement, sprayer, harvester, reaper, plough, weeder, baler, seeder, leveller, chaff cutter, drone, seed drill, cultivator, yantra, यंत्र, मशीन, இயந்திரம், கருவி
+  soil_health_card: soil
   seed_subsidy: seed, beej, बीज, விதை, vithai, vidhai
   horticulture_subsidy: horticulture, orchard, greenhouse, vegetable, bagwani, बागवानी, தோட்டக்கலை
   crop_insurance: insure, premium, इंश्योरेंस, இன்சூரன்ஸ்

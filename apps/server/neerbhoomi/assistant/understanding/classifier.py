@@ -21,7 +21,7 @@ from neerbhoomi.assistant.understanding.sentences import Sentence
 WEIGHT_BY_ANALYZER = {
     list_character_features: 1.0,
     list_word_features: 0.7,
-    list_name_features: 0.7,
+    list_name_features: 0.5,
 }
 CALIBRATION_FOLD_COUNT = 3
 SCORE_SCALE_BOUNDS = (1, 20)

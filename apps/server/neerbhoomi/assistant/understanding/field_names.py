@@ -1,4 +1,4 @@
-"""Finds the farmer's own field names, which can be spoken in another script than they were typed."""
+"""Finds the farmer's own field names, also in another script than they were typed in."""
 
 from collections.abc import Mapping
 from dataclasses import replace
@@ -6,18 +6,19 @@ from uuid import UUID
 
 from neerbhoomi.assistant.understanding.lexicon import FUNCTION_WORDS, Mention
 from neerbhoomi.assistant.understanding.sentences import Sentence, SentenceParser
-from neerbhoomi.assistant.understanding.spelling import get_word_keys
+from neerbhoomi.assistant.understanding.spelling import get_consonants
 from neerbhoomi.assistant.understanding.words import list_base_forms, split_words
 
 LINKING_WORDS = FUNCTION_WORDS - {"a"} | set(split_words("wala wale wali वाला वाले वाली"))
 MIN_CONSONANT_COUNT = 3
-VOWEL_REMOVAL = str.maketrans("", "", "aiu")
+# A shorter name, such as "A" or "2", counts only after a word for "field".
+MIN_BARE_NAME_LENGTH = 3
 
 
 def collect_keys(sentence: Sentence, index: int) -> set[str]:
     """Return the forms of a word, their consonants, and the digits of a number word."""
     forms = list_base_forms(sentence.original_words[index])
-    consonants = {get_word_keys(form).phonetic.translate(VOWEL_REMOVAL) for form in forms}
+    consonants = {get_consonants(form) for form in forms}
     digits = {
         mention.code
         for mention in sentence.mentions
@@ -52,6 +53,10 @@ def match_name(name: Sentence, sentence: Sentence) -> frozenset[int]:
     return frozenset()
 
 
+def complete_name(name: str) -> str:
+    return name if len(name) >= MIN_BARE_NAME_LENGTH else f"field {name}"
+
+
 def mark_field_name(
     sentence: Sentence, names_by_id: Mapping[UUID, str], parser: SentenceParser
 ) -> Sentence:
@@ -59,9 +64,10 @@ def mark_field_name(
     matches = [
         Mention("field", str(field_id), indices, is_exact=True)
         for field_id, name in names_by_id.items()
-        if (indices := match_name(parser.parse_text(name), sentence))
+        if (indices := match_name(parser.parse_text(complete_name(name)), sentence))
         # Any field is "my field", even if one of them has that name.
         and not indices <= sentence.collect_word_indices("field_word")
+        and indices.isdisjoint(sentence.collect_word_indices("quantity"))
     ]
     if not matches:
         return sentence

@@ -59,7 +59,8 @@ class Interpreter:
 
     def predict_label(self, sentence: Sentence) -> Prediction:
         name, probability = self._label_classifier.predict(self._vectorizer.transform(sentence))
-        return Prediction(parse_label(name), probability if sentence.words else 0)
+        has_known_word = len(sentence.unknown_word_indices) < len(sentence.words)
+        return Prediction(parse_label(name), probability if has_known_word else 0)
 
     def predict_language(self, text: str) -> tuple[Language, float]:
         features = self._vectorizer.transform(self.parser.parse_text(text))

@@ -4,11 +4,16 @@ from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from typing import NamedTuple
 
+from rapidfuzz.distance import Indel
+
+from neerbhoomi.assistant.understanding.spelling import get_consonants
 from neerbhoomi.assistant.understanding.words import list_base_forms, split_words
 
 # "Yellow leaves" is also said as "the leaves are turning yellow".
 FREE_ORDER_KINDS = frozenset({"symptom", "scheme_question"})
 MAX_FREE_ORDER_DISTANCE = 5
+MIN_SOUND_ALIKE_CONSONANT_COUNT = 5
+MIN_SOUND_ALIKE_SIMILARITY = 0.75
 FUNCTION_WORDS = frozenset(
     split_words(
         "a an the of on in at to is are and or for with from my "
@@ -22,6 +27,15 @@ COMPETING_KINDS = (
     frozenset({"problem", "group", "symptom"}),
     frozenset({"day", "two_way_day", "unit"}),
 )
+# "Green gram" is no green form of gram, மஞ்சள் is both turmeric and yellow, "cut worm" is not about
+# cutting, and "irrigated crop" is not about irrigating.
+HIDDEN_KIND_PAIRS = {
+    ("form", "crop"),
+    ("crop", "symptom"),
+    ("concept", "crop"),
+    ("concept", "problem"),
+    ("concept", "condition"),
+}
 
 
 class Phrase(NamedTuple):
@@ -70,8 +84,7 @@ def is_hidden(mention: Mention, other: Mention) -> bool:
     return is_weaker and (
         mention.kind == other.kind
         or any({mention.kind, other.kind} <= kinds for kinds in COMPETING_KINDS)
-        # "Green gram" is no green form of gram, and மஞ்சள் is both turmeric and yellow.
-        or (mention.kind, other.kind) in (("form", "crop"), ("crop", "symptom"))
+        or (mention.kind, other.kind) in HIDDEN_KIND_PAIRS
     )
 
 
@@ -79,6 +92,7 @@ class Lexicon:
     def __init__(self, names: Iterable[tuple[str, str, str]]) -> None:
         """Index names, given as (kind, code, text)."""
         self._phrases_by_first_word: dict[str, dict[Phrase, None]] = defaultdict(dict)
+        self._problems_by_consonants: dict[str, list[Phrase]] = defaultdict(list)
         self.words: dict[str, None] = {}
         for kind, code, text in names:
             words = split_words(text)
@@ -91,6 +105,8 @@ class Lexicon:
 
     def _add_phrase(self, phrase: Phrase) -> None:
         self.words.update(dict.fromkeys(phrase.words))
+        if phrase.kind == "problem":
+            self._problems_by_consonants["".join(map(get_consonants, phrase.words))].append(phrase)
         first_word = phrase.words[0]
         for form in (
             list_base_forms(first_word) if phrase.kind in FREE_ORDER_KINDS else [first_word]
@@ -115,10 +131,24 @@ class Lexicon:
                     if len(phrase.words) == 1:
                         yield Mention(phrase.kind, phrase.code, frozenset({start, start + 1}), True)
 
+    def _match_misheard_problems(self, words: Sequence[str], start: int) -> Iterator[Mention]:
+        """Find a pest's name with wrong vowels, which can make real words: "boll warm"."""
+        pair = words[start : start + 2]
+        consonants = "".join(map(get_consonants, pair))
+        if len(pair) < 2 or len(consonants) < MIN_SOUND_ALIKE_CONSONANT_COUNT:
+            return
+        for phrase in self._problems_by_consonants.get(consonants, ()):
+            similarity = Indel.normalized_similarity("".join(pair), "".join(phrase.words))
+            if similarity >= MIN_SOUND_ALIKE_SIMILARITY:
+                yield Mention(phrase.kind, phrase.code, frozenset({start, start + 1}), False)
+
     def find_mentions(self, words: Sequence[str]) -> list[Mention]:
         """Return the names in words, in the order of the sentence."""
         mentions = dict.fromkeys(
-            mention for start in range(len(words)) for mention in self._match_phrases(words, start)
+            mention
+            for start in range(len(words))
+            for match in (self._match_phrases, self._match_misheard_problems)
+            for mention in match(words, start)
         )
         return [
             mention

@@ -9,7 +9,8 @@ from neerbhoomi.assistant.understanding.vocabulary import list_names
 from neerbhoomi.assistant.understanding.words import is_numeral, split_words
 
 MAX_WORD_COUNT = 80
-NUMBER_JOINERS = ("and", "a", "an")
+# Without a number, all but "and" mean one: "an hour", "per acre".
+NUMBER_JOINERS = split_words("and a an per prati प्रति")
 QUARTER = 0.25
 
 
@@ -20,6 +21,7 @@ class Sentence:
     words: tuple[str, ...]
     mentions: tuple[Mention, ...]
     quantity_by_unit: dict[str, float]
+    unknown_word_indices: frozenset[int]
 
     def list_codes(self, kind: str) -> list[str]:
         """Return the codes of kind that are named: the longest name first, then the earliest."""
@@ -65,9 +67,10 @@ def read_quantity(
     return (1, indices) if indices and words[unit_index - 1] != "and" else None
 
 
-def build_sentence(
-    original_words: tuple[str, ...], words: tuple[str, ...], mentions: list[Mention]
-) -> Sentence:
+def extract_quantities(
+    words: tuple[str, ...], mentions: list[Mention]
+) -> tuple[list[Mention], dict[str, float]]:
+    """Return mentions with each number and its unit joined, and the quantities by unit."""
     number_by_index = {
         min(mention.word_indices): float(mention.code)
         for mention in mentions
@@ -83,7 +86,7 @@ def build_sentence(
             # "50 gram" names no crop.
             mentions = [mention for mention in mentions if not mention.word_indices <= indices]
             mentions.append(Mention("quantity", unit.code, indices, is_exact=True))
-    return Sentence(original_words, words, tuple(mentions), quantity_by_unit)
+    return mentions, quantity_by_unit
 
 
 class SentenceParser:
@@ -98,4 +101,10 @@ class SentenceParser:
             word if is_numeral(word) else self._corrector.correct_word(word)
             for word in original_words
         )
-        return build_sentence(original_words, words, self._lexicon.find_mentions(words))
+        mentions, quantity_by_unit = extract_quantities(words, self._lexicon.find_mentions(words))
+        unknown_indices = frozenset(
+            index
+            for index, word in enumerate(words)
+            if not is_numeral(word) and not self._corrector.is_known(word)
+        )
+        return Sentence(original_words, words, tuple(mentions), quantity_by_unit, unknown_indices)

@@ -17,6 +17,7 @@ MAX_AREA_HA = 1000
 MINUTES_BY_UNIT = {"hour": 60.0, "minute": 1.0}
 MILLIMETRES_BY_UNIT = {"millimetre": 1.0, "centimetre": 10.0, "inch": 25.4}
 MIN_PLACE_NAME_LENGTH = 3
+MAX_NAME_DISTANCE = 2
 
 
 def sum_quantities(sentence: Sentence, factor_by_unit: dict[str, float]) -> float | None:
@@ -71,6 +72,17 @@ def list_place_names(sentence: Sentence) -> tuple[str, ...]:
     return (*words_by_index.values(), *pairs)
 
 
+def has_unknown_name(sentence: Sentence) -> bool:
+    """Return whether an unknown word stands beside "disease", "scheme" or the like."""
+    return any(
+        abs(index - unknown_index) <= MAX_NAME_DISTANCE
+        for mention in sentence.mentions
+        if mention.kind == "concept" and mention.code in ("attack", "scheme")
+        for index in mention.word_indices
+        for unknown_index in sentence.unknown_word_indices
+    )
+
+
 def find_crop_code(sentence: Sentence) -> str | None:
     """Prefer a crop that is not part of a pest's name, as in "tobacco caterpillar on soybean"."""
     problem_indices = sentence.collect_word_indices("problem", "symptom", "topic")
@@ -104,5 +116,7 @@ def extract_slots(
         area_ha=read_area_ha(sentence, bighas_per_acre),
         duration_minutes=sum_quantities(sentence, MINUTES_BY_UNIT),
         depth_mm=sum_quantities(sentence, MILLIMETRES_BY_UNIT),
+        has_unknown_name=has_unknown_name(sentence),
+        has_condition=sentence.find_code("condition") is not None,
         place_names=list_place_names(sentence),
     )

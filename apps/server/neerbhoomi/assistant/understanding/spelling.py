@@ -1,5 +1,6 @@
 """Correction of misspelt, misrecognized and transliterated words."""
 
+import re
 from collections import defaultdict
 from collections.abc import Iterable
 from functools import lru_cache
@@ -9,30 +10,54 @@ from rapidfuzz.distance import OSA, Indel
 
 from neerbhoomi.assistant.understanding.words import WORD_CACHE_SIZE, list_base_forms
 from neerbhoomi.gazetteer.places import build_name_keys
+from neerbhoomi.localization.transliteration import REPEATED_LETTER_PATTERN
 
+# Romanized Hindi and Tamil have no standard spelling: phool, fool and ful are one word.
+EQUIVALENT_SPELLINGS = {"ee": "i", "oo": "u", "ph": "f", "sh": "s", "w": "v", "zh": "l", "z": "j"}
+EQUIVALENT_SPELLING_PATTERN = re.compile("|".join(EQUIVALENT_SPELLINGS))
+MIN_RESPELT_LENGTH = 3
 # A shorter word is one edit away from too many others.
 MIN_CORRECTED_LENGTH = 5
 MIN_SOUND_ALIKE_SIMILARITY = 0.82
 MIN_LENGTH_FOR_TWO_EDITS = 9
+VOWEL_REMOVAL = str.maketrans("", "", "aiuy")
 
 get_word_keys = lru_cache(maxsize=WORD_CACHE_SIZE)(build_name_keys)
+
+
+@lru_cache(maxsize=WORD_CACHE_SIZE)
+def get_consonants(word: str) -> str:
+    return get_word_keys(word).phonetic.translate(VOWEL_REMOVAL)
+
+
+def simplify_spelling(word: str) -> str:
+    word = EQUIVALENT_SPELLING_PATTERN.sub(lambda match: EQUIVALENT_SPELLINGS[match[0]], word)
+    return REPEATED_LETTER_PATTERN.sub(r"\1", word)
 
 
 class SpellingCorrector:
     def __init__(self, known_words: Iterable[str]) -> None:
         """Of two equally close known_words, the earlier one is preferred."""
         self._known_words = dict.fromkeys(known_words)
+        self._word_by_simple_spelling: dict[str, str] = {}
         self._spellings_by_sound: dict[str, dict[str, str]] = defaultdict(dict)
         self._spellings_by_initial: dict[str, dict[str, str]] = defaultdict(dict)
         for word in self._known_words:
             spelling, phonetic_key = get_word_keys(word)
+            self._word_by_simple_spelling.setdefault(simplify_spelling(word), word)
             self._spellings_by_sound[phonetic_key][word] = spelling
             self._spellings_by_initial[word[0]][word] = spelling
 
+    def is_known(self, word: str) -> bool:
+        return not self._known_words.keys().isdisjoint(list_base_forms(word))
+
     def correct_word(self, word: str) -> str:
         """Return the known word that word most likely is, or word itself."""
-        is_known = not self._known_words.keys().isdisjoint(list_base_forms(word))
-        if is_known or len(word) < MIN_CORRECTED_LENGTH:
+        if len(word) < MIN_RESPELT_LENGTH or self.is_known(word):
+            return word
+        if respelt_word := self._word_by_simple_spelling.get(simplify_spelling(word)):
+            return respelt_word
+        if len(word) < MIN_CORRECTED_LENGTH:
             return word
         return self._find_sound_alike(word) or self._find_look_alike(word) or word
 
@@ -52,6 +77,6 @@ class SpellingCorrector:
             spelling,
             self._spellings_by_initial.get(word[0], {}),
             scorer=OSA.distance,
-            score_cutoff=2 if len(spelling) >= MIN_LENGTH_FOR_TWO_EDITS else 1,
+            score_cutoff=2 if word.isascii() and len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1,
         )
         return match[2] if match else None

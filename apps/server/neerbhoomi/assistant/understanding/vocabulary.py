@@ -22,10 +22,11 @@ def read_data_file(path: Path) -> Any:  # noqa: ANN401
 def load_crop_terms() -> dict[str, Term]:
     """Return the crops with a guide and those without.
 
-    The latter are recognized so that a question on garlic is not answered for the field's wheat.
+    The latter are recognized so that a question on coffee is not answered for the field's wheat.
     """
     other_crops = map(Term.model_validate, read_data_file(DATA_DIRECTORY / "other_crops.yaml"))
-    return {crop.code: crop for crop in other_crops} | dict(load_knowledge_base().crops)
+    knowledge = load_knowledge_base()
+    return {**{crop.code: crop for crop in other_crops}, **knowledge.minor_crops, **knowledge.crops}
 
 
 def list_names() -> Iterator[tuple[str, str, str]]:

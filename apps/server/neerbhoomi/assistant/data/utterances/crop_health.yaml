@@ -59,6 +59,12 @@ en: |
   tips for higher yield
   for root development in paddy
   gibberellic acid for growth
+  the plants are not gaining height
+  very few tillers are coming
+  the nursery is not developing well
+  weak crop how to make it vigorous
+  crop is not picking up after transplanting
+  less branching in the crop
 hi_latn: |
   meri fasal kaisi hai
   khet ka haal batao
@@ -83,6 +89,11 @@ hi_latn: |
   tonic kaun sa dale
   utpadan badhane ka upay
   fasal pehle se behtar hai kya
+  futav bahut kam hai
+  paudhe badh nahi rahe
+  fasal kamjor hai kya kare
+  badhwar ruk gayi hai
+  lambai nahi badh rahi
 hi: |
   मेरी फसल कैसी है?
   मेरे खेत का क्या हाल है
@@ -108,6 +119,8 @@ hi: |
   बढ़वार के लिए कौन सा टॉनिक डालें
   खेत में सब ठीक है ना
   फसल अच्छी बढ़ रही है क्या
+  फसल की हालत सुधर रही है या बिगड़ रही है
+  फुटाव कम हो रहा है
 ta: |
   என் பயிர் எப்படி இருக்கிறது?
   வயல் நிலவரம் எப்படி இருக்கு
@@ -129,6 +142,8 @@ ta: |
   முன்பை விட பயிர் தேறியிருக்கா
   அதிகப் பூ பிடிக்க என்ன தெளிக்கலாம்
   என் நெல் எப்படி உள்ளது
+  பயிர் சரியாக வளரவில்லை
+  தூர் குறைவாக இருக்கு
 ta_latn: |
   en payir eppadi irukku
   vayal nilamai epdi iruku

@@ -54,6 +54,13 @@ en: |
   can urea and zinc be applied together
   manuring for coconut palms
   potash at flowering stage
+  fertilization schedule
+  fertilizer for irrigated maize
+  dose for rainfed groundnut
+  which fertilizer gives better growth
+  fertilizer for more tillering
+  nutrient spray for flowering
+  fertilizer dose for hybrid variety
 hi_latn: |
   gehu me urea kitna dale
   dhan me khad ki matra bataye
@@ -75,6 +82,8 @@ hi_latn: |
   super phosphate kitna dale
   jaivik khad kaise banaye
   zinc ki kami hai kya dale
+  badhwar ke liye kaun si khad de
+  pani ke sath kitna urea dale
 hi: |
   यूरिया कितना डालूँ?
   गेहूँ में कितनी बोरी यूरिया लगेगी

@@ -55,6 +55,12 @@ en: |
   how to get free seed minikit
   crop damage relief fund
   bank account seeding for DBT
+  is there a subsidy on zinc sulphate
+  where do I get subsidised seed
+  subsidy on pesticides
+  subsidy for vermicompost unit
+  subsidy for banana plantation
+  can a tenant farmer get any scheme
 hi_latn: |
   pm kisan ki kist kab aayegi
   samman nidhi ka paisa nahi aaya
@@ -75,6 +81,11 @@ hi_latn: |
   avedan kaise kare
   subsidy kab milegi
   kcc par byaj kitna hai
+  anudan par dawa kaise milegi
+  beej par kitni chhut hai
+  khad par subsidy milti hai kya
+  machine par chhut kaise milegi
+  anudan wala beej kab aayega
 hi: |
   कौन सी योजनाएँ मिल सकती हैं?
   पीएम किसान की किस्त कब आएगी
@@ -95,6 +106,8 @@ hi: |
   आवेदन कैसे करें?
   सरकार से क्या मदद मिलेगी
   कौन से कागज़ लगेंगे
+  क्या बीज पर अनुदान मिलेगा
+  किसानों को किन योजनाओं का लाभ मिलता है
 ta: |
   என்னென்ன திட்டங்கள் கிடைக்கும்?
   பிஎம் கிசான் பணம் எப்போது வரும்
@@ -114,6 +127,7 @@ ta: |
   எப்படி விண்ணப்பிப்பது?
   என்ன ஆவணங்கள் தேவை
   வறட்சி நிவாரணம் எப்போது கிடைக்கும்
+  விதைக்கு மானியம் உண்டா
 ta_latn: |
   pm kisan panam eppo varum
   payir kaapeedu eppadi apply pannanum

@@ -65,6 +65,14 @@ en: |
   is three hours of pumping enough
   do I need to water
   asked whether to give water to wheat at grain filling
+  the soil is cracking should I give water
+  it drizzled in the night do I still have to irrigate
+  irrigation after applying urea
+  water management in zero till sown wheat
+  when to water after weedicide spray
+  should I water before the harvest
+  irrigation at flowering and seed setting
+  the top soil looks dry is it time to run the motor
 hi_latn: |
   aaj pani du kya
   gehu me pani kab lagaye
@@ -95,6 +103,9 @@ hi_latn: |
   palewa kab kare
   jeere me sinchai kitne din baad
   ped ko kitna pani de
+  barish ho gayi thi ab sinchai kab kare
+  khad dalne ke baad pani kab de
+  buvai ke kitne din baad pani lagana hai
 hi: |
   क्या आज पानी दूँ?
   क्या आज पानी देना चाहिए
@@ -124,6 +135,8 @@ hi: |
   पिछली बार पानी कब दिया था
   क्या तीन घंटे पानी देना काफी है
   खेत सूखा लग रहा है सिंचाई करूँ
+  बारिश हो चुकी है फिर भी पानी देना पड़ेगा क्या
+  ठंड में सिंचाई करनी चाहिए या नहीं
 ta: |
   இன்று தண்ணீர் பாய்ச்சலாமா?
   இன்னைக்கு தண்ணி விடணுமா
@@ -148,6 +161,8 @@ ta: |
   எத்தனை நாள் இடைவெளியில் நீர் பாய்ச்சுவது
   தென்னைக்குத் தினமும் எவ்வளவு தண்ணீர்
   மூன்று மணி நேரம் பாய்ச்சினால் போதுமா
+  மழை பெய்த பிறகும் தண்ணீர் விட வேண்டுமா
+  வெயில் அதிகம் மோட்டார் ஓட்டணுமா
 ta_latn: |
   innaiku thanni vidanuma
   vayalukku eppo thanni paichanum

@@ -71,6 +71,11 @@ en: |
   irrelevant call
   my dog is sick
   land record copy
+  my goat has become weak
+  price of silver
+  what is the price of a new motorcycle
+  where can I buy spare parts
+  my buffalo is pregnant what care is needed
 hi_latn: |
   bhains doodh kam de rahi hai
   gaay ko bukhar hai
@@ -94,6 +99,9 @@ hi_latn: |
   naukri chahiye
   kahani sunao
   aadhar card kaise banega
+  bhains chara nahi kha rahi kamjor hai
+  bachde ko dast lage hai
+  tractor ki dukan kaha hai
 hi: |
   मेरी गाय दूध नहीं दे रही
   भैंस बीमार है कौन सी दवा दूँ
@@ -117,6 +125,8 @@ hi: |
   गाय का दूध कैसे बढ़ाएँ
   मेरी शादी कब होगी
   भारत की राजधानी क्या है
+  चाँदी का रेट क्या है
+  सोना कितने का हो गया
 ta: |
   என் மாடு பால் கறக்கவில்லை
   ஆட்டுக்குக் காய்ச்சல் என்ன மருந்து

@@ -88,6 +88,14 @@ en: |
   weevils in stored grain
   brown spot disease in rice
   fruit rot disease in chilli
+  how to prevent wilt at planting time
+  seed treatment against termite
+  control of smut by treating the seed
+  pest attack at the time of harvest
+  soil treatment before sowing for grubs
+  disease control in the nursery
+  borer control with irrigation water
+  preventive spray for blight in cloudy weather
 hi_latn: |
   dhan me tana chedak ki dawa bataye
   sarso me mahu laga hai
@@ -119,6 +127,8 @@ hi_latn: |
   makdi ka prakop
   kandua rog ka upchar
   fungus lag gaya hai
+  buvai ke samay deemak se bachav
+  katai se pehle keet lag gaya
 hi: |
   धान में तना छेदक की दवा बताइए
   सरसों में माहू लग गया है क्या करूँ

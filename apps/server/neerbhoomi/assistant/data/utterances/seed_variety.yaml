@@ -39,6 +39,12 @@ en: |
   seed treatment with fungicide before sowing
   where to buy seedlings
   recommended varieties for kharif sowing
+  variety for irrigated condition
+  varieties that need less irrigation
+  early maturing variety
+  which variety is ready for harvest soonest
+  which is better Sharbati or Lokwan
+  variety with a good market price
 hi_latn: |
   gehu ki acchi kism bataye
   dhan ki unnat kisme
@@ -56,6 +62,8 @@ hi_latn: |
   beej ki matra bataye
   der se bone wali kism
   veraity ke bare me jankari
+  jaldi pakne wali kism
+  kam pani wali variety
 hi: |
   कौन सी किस्म अच्छी है?
   गेहूँ की उन्नत किस्में बताइए
@@ -70,6 +78,9 @@ hi: |
   बीज कितना लगेगा?
   कौन सा बीज बोना चाहिए
   रोग रोधी किस्म बताइए
+  जल्दी तैयार होने वाला गेहूँ कौन सा है
+  जल्दी पकने वाली किस्म बताओ
+  कौन सा चना बोऊँ
 ta: |
   எந்த ரகம் நல்லது?
   சம்பாவுக்கு ஏற்ற நெல் ரகங்கள் எவை
@@ -84,6 +95,8 @@ ta: |
   எவ்வளவு விதை வேண்டும்?
   குறுவைக்கு எந்த ரகம் நடலாம்
   வறட்சி தாங்கும் ரகம் எது
+  சீக்கிரம் அறுவடைக்கு வரும் ரகம் எது
+  பொன்னி நல்லதா ஐஆர் 20 நல்லதா
 ta_latn: |
   endha nel ragam nalladhu
   acre ku evlo vidhai venum

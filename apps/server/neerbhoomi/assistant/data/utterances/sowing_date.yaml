@@ -38,6 +38,11 @@ en: |
   suitable crop for this season
   time of sowing of okra
   which intercrop can I grow in sugarcane
+  sowing time of early varieties
+  when to sow the hybrid
+  last date of sowing for late variety
+  sowing time in irrigated condition
+  can I sow after this rain
 hi_latn: |
   gehu ki buvai kab kare
   sarso bone ka sahi samay
@@ -72,6 +77,7 @@ hi: |
   इसे कब बोना चाहिए
   क्या दिसंबर में गेहूँ बो सकते हैं
   पौधे कब लगाएँ
+  बारिश के बाद बुवाई कर दूँ क्या
 ta: |
   எப்போது விதைக்கலாம்?
   நிலக்கடலை விதைக்க ஏற்ற பட்டம் எது
@@ -87,6 +93,8 @@ ta: |
   எந்த மாதம் விதைக்க வேண்டும்
   ஆடிப் பட்டத்தில் என்ன விதைக்கலாம்
   எப்போது பயிரிடலாம்
+  தை மாதத்தில் எள் போடலாமா
+  இனி சோளம் போட்டால் தாமதமா
 ta_latn: |
   nel eppo vidhaikkanum
   ulundhu ippo vithaikkalama

@@ -34,6 +34,11 @@ en: |
   can I spray urea on the leaves today or is it too windy
   will the medicine work if it rains after two hours
   spray can be done or not in present weather
+  aphids have come but it is windy can I spray now
+  is it fine to spray the herbicide in this cold
+  can weedicide be applied when rain is expected
+  disease has appeared can I spray in the drizzle
+  can spray be done at noon
 hi_latn: |
   aaj spray kar sakte hai kya
   kal chidkav karna theek rahega
@@ -50,6 +55,10 @@ hi_latn: |
   kya dhoop me dawa chidak sakte hai
   spray kab karna chahiye
   badal me spray kare ki nahi
+  kharpatwar ki dawa badal me daal sakte hai kya
+  rog laga hai abhi barish me spray kare ya ruke
+  dopahar me chidkav kar sakte hai
+  thand me keetnashak spray kar sakte hain ya nahi
 hi: |
   क्या आज छिड़काव करूँ?
   कल दवा छिड़कना ठीक रहेगा क्या
@@ -65,6 +74,8 @@ hi: |
   क्या आज छिड़काव कर सकते हैं
   आज शाम को दवा डालना सही रहेगा
   छिड़काव किस समय करना चाहिए
+  कीड़े लगे हैं पर बादल हैं क्या छिड़काव कर सकता हूँ
+  खरपतवार की दवा आज छिड़क सकते हैं क्या
 ta: |
   இன்று மருந்து தெளிக்கலாமா?
   நாளைக்கு மருந்து அடிக்கலாமா
@@ -79,6 +90,8 @@ ta: |
   மாலையில் மருந்து அடித்தால் நல்லதா
   மழை வரும் முன் தெளிக்கலாமா
   எந்த நேரத்தில் மருந்து அடிக்க வேண்டும்
+  பூச்சி இருக்கு ஆனால் மேகமாக இருக்கு இன்று தெளிக்கலாமா
+  களைக்கொல்லி நாளை அடிக்கலாமா
 ta_latn: |
   innaiku marundhu adikkalama
   naalaikku spray pannalama

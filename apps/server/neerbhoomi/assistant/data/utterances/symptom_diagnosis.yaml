@@ -64,6 +64,11 @@ en: |
   upper leaves are burning
   roots are rotting
   fruit cracking in pomegranate
+  leaves are yellow and the growth has stopped
+  how to control curling of leaves
+  plants are yellowish and weak
+  control of drying and poor growth
+  curled leaves problem
 hi_latn: |
   gehu peela pad raha hai
   dhan ki patti pili ho rahi hai kya kare
@@ -89,6 +94,7 @@ hi_latn: |
   phool girne ki samasya
   dane nahi bhar rahe
   paudhe mar rahe hai
+  patte peele hai aur badhwar ruki hai
 hi: |
   पत्तियाँ पीली हो रही हैं
   गेहूँ की पत्तियों पर पीली धारियाँ हैं

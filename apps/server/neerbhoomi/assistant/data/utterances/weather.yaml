@@ -48,6 +48,10 @@ en: |
   how much rain fell last week
   crop protection from frost in pea
   flood water is standing after heavy rain what to do
+  I plan to thresh on Monday will the weather stay dry
+  rain forecast before I start sowing
+  weather for the coming week as I need to apply fertilizer
+  is the weather clear for drying the produce
 hi_latn: |
   mausam ki jankari
   mosam kaisa rahega
@@ -71,6 +75,9 @@ hi_latn: |
   barsat kab hogi
   badal rahenge kya
   sardi kitni padegi
+  katai karni hai mausam kaisa rahega
+  buvai karni hai barish kab hogi
+  pani lagana hai mausam saaf rahega kya
 hi: |
   क्या बारिश होगी?
   आज मौसम कैसा रहेगा
@@ -92,6 +99,7 @@ hi: |
   मौसम
   आज पानी गिरेगा क्या
   तूफान की कोई चेतावनी है
+  फसल काटनी है अगले दिनों मौसम साफ रहेगा क्या
 ta: |
   மழை வருமா?
   இன்று வானிலை எப்படி இருக்கும்
@@ -111,6 +119,8 @@ ta: |
   வானிலை
   குளிர் அதிகமாகுமா
   மேகமூட்டமாக இருக்குமா
+  அறுவடை செய்யணும் மழை வருமா
+  விதைக்கணும் வானிலை எப்படி
 ta_latn: |
   naalaikku mazhai varuma
   innaiku weather eppadi

@@ -47,15 +47,15 @@ sowing:
     hi: '{crop} की बुवाई'
     ta: '{crop} விதைப்பு'
   open:
-    en: You can sow or plant {crop} now, as its {season} window is {dates}.
-    hi: '{crop} की बुवाई या रोपाई अभी कर सकते हैं, {season} का समय {dates} तक है।'
-    ta: '{crop} இப்போது விதைக்கலாம் அல்லது நடலாம்; {season} காலம் {dates} வரை.'
+    en: You can sow {crop} now, as its {season} window is {dates}.
+    hi: '{crop} की बुवाई अभी कर सकते हैं, {season} का समय {dates} तक है।'
+    ta: '{crop} இப்போது விதைக்கலாம்; {season} காலம் {dates} வரை.'
   closed:
-    en: The next time to sow or plant {crop} for {season} is {dates}.
-    hi: '{season} में {crop} की बुवाई या रोपाई का अगला समय {dates} तक है।'
-    ta: '{crop} விதைக்க அல்லது நட அடுத்த {season} காலம் {dates} வரை.'
+    en: The next time to sow {crop} for {season} is {dates}.
+    hi: '{season} में {crop} की बुवाई का अगला समय {dates} तक है।'
+    ta: '{crop} விதைக்க அடுத்த {season} காலம் {dates} வரை.'
   others:
-    en: It can also be sown {periods}.
+    en: Another time is {periods}.
     hi: 'दूसरा समय: {periods}।'
     ta: 'மற்ற காலம்: {periods}.'
   choice_title:
@@ -66,6 +66,10 @@ sowing:
     en: Now or within a month, it is the time to sow {crops}. Choose by your water and your market.
     hi: 'अभी या महीने भर में इनकी बुवाई का समय है: {crops}। अपना पानी और मंडी देखकर चुनें।'
     ta: 'இப்போது அல்லது ஒரு மாதத்துக்குள் விதைக்கக்கூடியவை: {crops}. உங்கள் தண்ணீர் வசதியையும் சந்தையையும் பார்த்துத் தேர்ந்தெடுங்கள்.'
+  months:
+    en: In the plains, {crop} is usually sown or planted from {periods}.
+    hi: मैदानी इलाकों में {crop} की बुवाई या रोपाई आम तौर पर {periods} तक होती है।
+    ta: சமவெளியில் {crop} பொதுவாக {periods} வரை விதைக்கப்படும் அல்லது நடப்படும்.
 seed:
   title:
     en: '{crop} seed and varieties'
@@ -95,6 +99,10 @@ seed:
     en: Sow {crop} in rows {row} apart.
     hi: '{crop} की कतारों के बीच {row} दूरी रखें।'
     ta: '{crop} வரிசைகளுக்கு இடையே {row} இடைவெளி விடுங்கள்.'
+  unknown_fit:
+    en: I do not know which of them suits that season or condition, so ask your Krishi Vigyan Kendra before you buy.
+    hi: इनमें से कौन सी उस मौसम या हालात के लिए ठीक है, यह मुझे नहीं पता, इसलिए खरीदने से पहले कृषि विज्ञान केंद्र से पूछ लें।
+    ta: இவற்றில் எது அந்தப் பட்டத்துக்கோ சூழலுக்கோ ஏற்றது என்று எனக்குத் தெரியாது; வாங்கும் முன் வேளாண் அறிவியல் நிலையத்தில் கேளுங்கள்.
 harvest:
   title:
     en: Harvesting {crop}
@@ -116,3 +124,12 @@ harvest:
     en: 'After harvesting {crop}: {advice}'
     hi: '{crop} की कटाई के बाद: {advice}'
     ta: '{crop} அறுவடைக்குப் பின்: {advice}'
+planting:
+  open:
+    en: You can plant {crop} now, as its {season} window is {dates}.
+    hi: '{crop} अभी लगा सकते हैं, {season} का समय {dates} तक है।'
+    ta: '{crop} இப்போது நடலாம்; {season} காலம் {dates} வரை.'
+  closed:
+    en: The next time to plant {crop} for {season} is {dates}.
+    hi: '{season} में {crop} लगाने का अगला समय {dates} तक है।'
+    ta: '{crop} நட அடுத்த {season} காலம் {dates} வரை.'

@@ -33,8 +33,8 @@ nothing:
   ta: கூடுதலாக எதுவும் இல்லை
 due_now:
   en: 'For {area} of {crop} at {field}, the dose at {timing} is due now: {products}.'
-  hi: '{field} में {area} {crop} के लिए {timing} की खाद का समय अभी है: {products}।'
-  ta: '{field}: {area} {crop} பயிருக்கு {timing} உரம் இப்போது இட வேண்டியது: {products}.'
+  hi: '{field} में {area} {crop} के लिए खाद का समय अभी है, अवस्था {timing}: {products}।'
+  ta: '{field}: {area} {crop} பயிருக்கு இப்போது, {timing} நிலையில் இட வேண்டிய உரம்: {products}.'
 due_later:
   en: 'For {area} of {crop} at {field}, the next dose is due {day}: {products}.'
   hi: '{field} में {area} {crop} के लिए अगली खाद {day} देनी है: {products}।'
@@ -45,8 +45,8 @@ finished:
   ta: '{field}: {crop} பயிரின் கடைசி உர நேரம், {timing}, கடந்துவிட்டது; இப்போது மேலும் உரம் வேண்டாம்.'
 at_stage:
   en: For {area} of {crop}, give {products} at {timing}.
-  hi: '{area} {crop} के लिए {timing} की खाद: {products}।'
-  ta: '{area} {crop} பயிருக்கு {timing} உரம்: {products}.'
+  hi: '{area} {crop} के लिए, अवस्था {timing}: {products}।'
+  ta: '{area} {crop} பயிருக்கு {timing} நிலையில்: {products}.'
 first:
   en: Of that, give {products} at {timing}.
   hi: 'इसमें से {timing} की खाद: {products}।'

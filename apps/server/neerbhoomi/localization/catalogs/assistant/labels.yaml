@@ -102,3 +102,15 @@ sown:
   en: Sown
   hi: बुवाई
   ta: விதைப்பு
+sowing:
+  en: Sowing
+  hi: बुवाई
+  ta: விதைப்பு
+harvest:
+  en: Harvest
+  hi: कटाई
+  ta: அறுவடை
+growth:
+  en: Growth
+  hi: बढ़वार
+  ta: வளர்ச்சி

@@ -57,7 +57,7 @@ support_price:
   ta: '{season}: {crop}{grade} குறைந்தபட்ச ஆதரவு விலை குவிண்டாலுக்கு {price}.'
 cane_price:
   en: The fair and remunerative price of {crop}{grade} for {season} is {price} a quintal.
-  hi: '{season} के लिए गन्ने{grade} का उचित और लाभकारी मूल्य {price} प्रति क्विंटल है।'
+  hi: '{season} के लिए {crop} का{grade} उचित और लाभकारी मूल्य {price} प्रति क्विंटल है।'
   ta: '{season}: {crop}{grade} நியாயமான ஆதாய விலை குவிண்டாலுக்கு {price}.'
 season:
   kharif:

@@ -115,9 +115,9 @@ dose:
     hi: लेबल पर लिखी मात्रा में
     ta: லேபிளில் உள்ள அளவில்
   per_litre:
-    en: at {amount} in each litre of water
-    hi: '{amount} प्रति लीटर पानी में मिलाकर'
-    ta: ஒரு லிட்டர் தண்ணீருக்கு {amount} கலந்து
+    en: at {amount} in each litre of water ({tank} in a {litres} litre tank)
+    hi: '{amount} प्रति लीटर पानी ({litres} लीटर की टंकी में {tank}) मिलाकर'
+    ta: ஒரு லிட்டர் தண்ணீருக்கு {amount} ({litres} லிட்டர் டேங்குக்கு {tank}) கலந்து
   per_area:
     en: at {amount} for {area}
     hi: '{area} में {amount} के हिसाब से'
@@ -147,3 +147,7 @@ name_pest:
   en: Tell me the pest or what you see, and I will suggest another way.
   hi: कीट का नाम या लक्षण बताइए, मैं दूसरा उपाय बताऊँगी।
   ta: பூச்சியின் பெயரையோ அறிகுறியையோ சொல்லுங்கள், வேறு வழி சொல்கிறேன்.
+unknown_name:
+  en: I do not know a pest or disease by that name.
+  hi: इस नाम का कीट या रोग मैं नहीं पहचानती।
+  ta: அந்தப் பெயரில் பூச்சியோ நோயோ எனக்குத் தெரியாது.

@@ -62,11 +62,11 @@ wind:
   hi: हवा {wind} किलोमीटर प्रति घंटा और हवा में नमी {humidity} प्रतिशत है।
   ta: காற்று மணிக்கு {wind} கிலோமீட்டர், ஈரப்பதம் {humidity} சதவீதம்.
 warning:
-  rain:
+  heavy_rain:
     en: Heavy rain is likely {day}, so open the drains and hold back fertilizer.
     hi: '{day} भारी बारिश हो सकती है, नालियाँ खोल दें और खाद रोक लें।'
     ta: '{day} கனமழைக்கு வாய்ப்பு உள்ளது, வடிகால்களைத் திறந்து வையுங்கள், உரம் இட வேண்டாம்.'
-  wind:
+  storm:
     en: Gusts may reach {value} kilometres an hour {day}, so prop tall crops.
     hi: '{day} हवा के झोंके {value} किलोमीटर प्रति घंटा तक जा सकते हैं, ऊँची फसल को सहारा दें।'
     ta: '{day} காற்று மணிக்கு {value} கிலோமீட்டர் வரை வீசலாம், உயரமான பயிருக்கு முட்டுக் கொடுங்கள்.'
@@ -94,3 +94,7 @@ no_such_day:
   en: I have no weather for that day.
   hi: उस दिन के मौसम की जानकारी मेरे पास नहीं है।
   ta: அந்த நாளுக்கான வானிலை என்னிடம் இல்லை.
+own_fields_only:
+  en: I have forecasts only for your own fields.
+  hi: मेरे पास सिर्फ़ आपके खेतों का मौसम है।
+  ta: உங்கள் வயல்களுக்கான வானிலை மட்டுமே என்னிடம் உள்ளது.

@@ -1,0 +1,160 @@
+import pytest
+
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.replies import Intent
+from neerbhoomi.assistant.state import Query
+from neerbhoomi.assistant.turns import ANSWER_FUNCTIONS
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.localization import Language
+from neerbhoomi_dev.builders import create_field, seed_weather
+
+CALL_CENTRE_PHONE = "1800-180-1551"
+SHORT_GUIDE_INTENTS = [Intent.SOWING_DATE, Intent.SEED_VARIETY, Intent.HARVEST, Intent.WEED_CONTROL]
+GUIDE_INTENTS = [
+    *SHORT_GUIDE_INTENTS,
+    Intent.IRRIGATION,
+    Intent.CROP_HEALTH,
+    Intent.FERTILIZER_DOSE,
+]
+
+
+def list_content_queries():
+    knowledge = load_knowledge_base()
+    for crops, intents in (
+        (knowledge.crops, GUIDE_INTENTS),
+        (knowledge.minor_crops, SHORT_GUIDE_INTENTS),
+    ):
+        yield from (Query(intent=intent, crop_code=code) for code in crops for intent in intents)
+    for code, problem in knowledge.problems.items():
+        query = Query(intent=Intent.PEST_CONTROL, crop_code=problem.crop_codes[0])
+        yield query.merge_slots(Query(problem_codes=(code,)))
+        yield query.merge_slots(Query(symptom_codes=problem.symptom_codes))
+    for code in knowledge.schemes:
+        yield Query(intent=Intent.GOVERNMENT_SCHEME, scheme_code=code)
+
+
+@pytest.mark.parametrize("language", Language)
+def test_every_entry_of_the_knowledge_base_has_an_answer(user, language):
+    unanswered_queries = [
+        query
+        for query in list_content_queries()
+        if not ANSWER_FUNCTIONS[query.intent](Context(user, language, query, None)).is_answered
+    ]
+
+    assert unanswered_queries == []
+
+
+def test_urea_is_for_the_area_and_stage_of_the_field(dialogue, user):
+    create_field(user, days_since_sowing=44)
+
+    # 30 kg of nitrogen a hectare on 0.6 ha, at 46 % and 45 kg a bag.
+    assert "due now: 39 kilograms of urea (0.9 bags)" in dialogue.ask("How much urea?").text
+
+
+def test_nitrogen_of_dap_is_credited(dialogue):
+    text = dialogue.ask("How much fertilizer for 1 hectare of wheat?").text
+
+    # 120 kg of nitrogen, less the 23.5 kg in 130 kg of DAP.
+    assert "210 kilograms of urea (4.7 bags), 130 kilograms of DAP (2.6 bags)" in text
+
+
+def test_fertilizer_is_held_back_before_heavy_rain(dialogue, user):
+    seed_weather(create_field(user, days_since_sowing=44), {1: {"rain_mm": 60}})
+
+    assert dialogue.ask("How much urea?").text.startswith("Spread no fertilizer until")
+
+
+def test_soil_dose_is_not_given_for_a_spray(dialogue, field):
+    assert "bags" not in dialogue.ask("How much urea do I spray on the leaves?").text
+
+
+def test_missing_crop_is_asked_for_once(dialogue):
+    assert dialogue.ask("Which variety is best?").text == "Which crop is it?"
+    assert dialogue.ask("Mustard").text.startswith("Good varieties of mustard")
+
+
+def test_crop_carries_over_to_the_next_question(dialogue, field):
+    dialogue.ask("When do I sow mustard?")
+
+    assert "varieties of mustard" in dialogue.ask("Which variety is best?").text
+
+
+def test_dates_of_a_transplanted_crop_are_called_nursery_dates(dialogue):
+    assert "for the nursery" in dialogue.ask("When do I transplant paddy?").text
+
+
+def test_crop_without_guide_is_not_answered_for_the_field(dialogue, field):
+    reply = dialogue.ask("How much fertilizer does coffee need?")
+
+    assert not reply.is_answered
+    assert CALL_CENTRE_PHONE in reply.text
+
+
+def test_confirmed_symptom_gives_practice_before_product(dialogue, field):
+    assert dialogue.ask("There is yellow powder on the wheat leaves").text.endswith("?")
+
+    reply = dialogue.ask("Yes")
+
+    cause, practice, product = reply.text.split(". ")
+    assert cause.startswith("Then it is probably yellow rust")
+    assert "spray" not in practice
+    assert product.startswith("If it spreads, spray")
+
+
+def test_cause_is_checked_against_the_weather(dialogue, field):
+    seed_weather(field, humidity_pct=90, t_min_c=8, t_max_c=18)
+    dialogue.ask("There is yellow powder on the wheat leaves")
+
+    assert "weather at your field favours" in dialogue.ask("Yes").text
+
+
+def test_diagnosis_ends_after_two_questions(dialogue, field):
+    dialogue.ask("The leaves are turning yellow")
+    assert dialogue.ask("No").text.endswith("?")
+
+    reply = dialogue.ask("No")
+
+    assert not reply.is_answered
+    assert CALL_CENTRE_PHONE in reply.text
+
+
+def test_dose_per_hectare_is_given_per_acre(dialogue):
+    text = dialogue.ask("How do I control planthopper in paddy?").text
+
+    # 300 g in 500 litres a hectare.
+    assert "120 grams in 200 litres of water for 1 acre" in text
+
+
+def test_no_product_is_named_for_a_crop_it_is_not_listed_for(dialogue):
+    reply = dialogue.ask("How do I control whitefly in okra?")
+
+    assert "I know no product for this crop" in reply.text
+    assert "If needed" not in [row.label for row in reply.cards[0].rows]
+
+
+def test_banned_pesticide_is_warned_against(dialogue):
+    reply = dialogue.ask("How much endosulfan for pod borer in gram?")
+
+    assert reply.text.startswith("Do not use endosulfan")
+
+
+def test_poisoning_gets_first_aid_whatever_else_is_asked(dialogue, field):
+    assert "Call 108" in dialogue.ask("I am dizzy, can I go on spraying today?").text
+
+
+def test_herbicide_is_called_too_late_for_an_old_crop(dialogue, field):
+    assert "already too old for this spray" in dialogue.ask("How do I control weeds?").text
+
+
+def test_scheme_carries_over_to_the_next_question(dialogue):
+    eligibility = load_knowledge_base().schemes["solar_pump"].eligibility.en
+    dialogue.ask("Is there a subsidy for a solar pump?")
+
+    assert eligibility in dialogue.ask("Who is eligible?").text
+
+
+def test_question_out_of_scope_is_referred(dialogue):
+    reply = dialogue.ask("My buffalo has stopped eating")
+
+    assert (reply.intent, reply.is_answered) == ("out_of_scope", False)
+    assert reply.cards[0].target.phone == CALL_CENTRE_PHONE

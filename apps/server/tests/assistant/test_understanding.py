@@ -1,0 +1,173 @@
+from datetime import date
+from uuid import uuid4
+
+import pytest
+
+from neerbhoomi.assistant.dialogue import is_complete_question
+from neerbhoomi.assistant.languages import detect_language
+from neerbhoomi.assistant.understanding.field_names import mark_field_name
+from neerbhoomi.assistant.understanding.interpreter import load_interpreter
+from neerbhoomi.assistant.understanding.slots import extract_slots
+from neerbhoomi.localization import Language
+from neerbhoomi.localization.catalog import load_catalog
+
+FRIDAY = date(2027, 1, 8)
+
+
+def parse_text(text):
+    return load_interpreter().parser.parse_text(text)
+
+
+def predict_label(text):
+    return load_interpreter().predict_label(parse_text(text)).confident_label
+
+
+def read_slots(text, is_past=False, bighas_per_acre=None):
+    return extract_slots(parse_text(text), FRIDAY, is_past=is_past, bighas_per_acre=bighas_per_acre)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_label"),
+    [
+        ("wen to irigate my barly", "irrigation"),
+        ("बाजरे में कितनी खाद डालनी है", "fertilizer_dose"),
+        ("jau ka rate kya hai mandi me", "market_price"),
+        ("சோளத்தில் களை அதிகம் என்ன செய்வது", "weed_control"),
+        ("kambu eppo aruvadai seiyalam", "harvest"),
+        ("who won the football match", "out_of_scope"),
+    ],
+)
+def test_unseen_question_is_classified(text, expected_label):
+    assert predict_label(text) == expected_label
+
+
+@pytest.mark.parametrize("text", ["", "?!", "xqzv plmk wrtg"])
+def test_classifier_abstains_on_nonsense(text):
+    assert predict_label(text) is None
+
+
+def test_every_suggestion_means_the_same_in_three_languages():
+    labels_by_key = {
+        key: {predict_label(text) for text in message.values()}
+        for key, message in load_catalog("assistant/suggestions").items()
+    }
+
+    assert [key for key, labels in labels_by_key.items() if len(labels) > 1 or None in labels] == []
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_code"),
+    [
+        ("black gram varieties", "black_gram"),
+        ("suger cane borer", "sugarcane"),
+        ("चने में पानी", "chickpea"),
+        ("கரும்புக்கு உரம்", "sugarcane"),
+        ("மக்காச்சோளத்துல புழு", "maize"),
+        ("மஞ்சள் விலை என்ன", "turmeric"),
+        ("tobacco caterpillar on soybean", "soybean"),
+        ("இலை மஞ்சளாக இருக்கு", None),
+        ("what is the price", None),
+        ("is 50 gram enough", None),
+    ],
+)
+def test_crop_is_extracted(text, expected_code):
+    assert read_slots(text).crop_code == expected_code
+
+
+def test_misheard_pest_name_is_recognized():
+    expected_codes = read_slots("pink bollworm").problem_codes
+
+    assert expected_codes
+    assert read_slots("pink bolwarm").problem_codes == expected_codes
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_minutes"),
+    [
+        ("2 hours 20 minutes", 140),
+        ("two and a half hours", 150),
+        ("an hour and a half", 90),
+        ("half an hour", 30),
+        ("forty five minutes", 45),
+        ("साढ़े तीन घंटे", 210),
+        ("सवा घंटा", 75),
+        ("३ घंटे", 180),
+        ("ஒன்றரை மணி நேரம்", 90),
+        ("how many hours do I pump", None),
+    ],
+)
+def test_duration_is_extracted(text, expected_minutes):
+    assert read_slots(text).duration_minutes == expected_minutes
+
+
+@pytest.mark.parametrize(
+    ("text", "is_past", "expected_offset"),
+    [
+        ("कल", False, 1),
+        ("कल", True, -1),
+        ("the day after tomorrow", False, 2),
+        ("on Monday", False, 3),
+        ("on Monday", True, -4),
+        ("ten days ago", True, -10),
+        ("நாளைக்கு", False, 1),
+    ],
+)
+def test_day_is_extracted(text, is_past, expected_offset):
+    assert read_slots(text, is_past).day_offset == expected_offset
+
+
+def test_bigha_counts_only_with_its_confirmed_size():
+    assert read_slots("5 bigha").area_ha is None
+    assert read_slots("5 bigha", bighas_per_acre=5).area_ha == pytest.approx(0.4047, abs=1e-4)
+
+
+@pytest.mark.parametrize(
+    ("name", "text", "is_expected"),
+    [
+        ("Canal plot", "should I water the canal field", True),
+        ("नहर वाला खेत", "नहर वाले खेत में पानी दूँ", True),
+        ("नहर वाला खेत", "nahar wale khet me pani", True),
+        ("வாய்க்கால் வயல்", "வாய்க்கால் வயலுக்கு தண்ணீர்", True),
+        ("Field 2", "how is field two", True),
+        ("A", "how is plot A", True),
+        ("A", "is a storm coming", False),
+        ("Field 2", "I watered the field 2 hours", False),
+        ("Canal plot", "the canal is dry", False),
+    ],
+)
+def test_field_name_is_found(name, text, is_expected):
+    sentence = mark_field_name(parse_text(text), {uuid4(): name}, load_interpreter().parser)
+
+    assert (sentence.find_code("field") is not None) == is_expected
+
+
+@pytest.mark.parametrize(
+    ("text", "previous", "expected"),
+    [
+        ("wheat में urea कितना", "en", "hi"),
+        ("இன்று spray பண்ணலாமா", "hi", "ta"),
+        ("sarso me khad kab dalni hai", "en", "hi"),
+        ("nellukku eppo uram podanum", "en", "ta"),
+        ("is it going to rain", "hi", "en"),
+        ("ok", "hi", "hi"),
+        ("123", "ta", "ta"),
+    ],
+)
+def test_language_is_detected(text, previous, expected):
+    assert detect_language(text, Language(previous)) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "is_expected"),
+    [
+        ("Should I water today?", True),
+        ("क्या आज पानी देना चाहिए", True),
+        ("நாளை மழை வருமா", True),
+        ("How much water should I give to the", False),
+        ("मेरे गेहूँ के खेत में", False),
+        ("நெல் வயலுக்கு", False),
+        ("I watered for three hours", False),
+    ],
+)
+def test_complete_question_is_recognized(text, is_expected):
+    assert is_complete_question(text, None) == is_expected

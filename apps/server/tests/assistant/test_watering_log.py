@@ -1,0 +1,105 @@
+from datetime import date, timedelta
+
+import pytest
+
+from neerbhoomi.assistant.dialogue import is_complete_question
+from neerbhoomi.irrigation_events.waterings import list_waterings
+from neerbhoomi_dev.builders import create_field, seed_weather
+
+
+@pytest.fixture
+def pumped_field(dialogue, client, field):
+    response = client.put(
+        f"/fields/{field.id}/irrigation-setup", json={"drumLitres": 200, "drumFillSeconds": 18}
+    )
+    assert response.status_code < 300
+    return field
+
+
+def list_logged(field):
+    return [(event.date, event.duration_minutes) for event in list_waterings(field, 10)]
+
+
+def test_watering_is_read_back_before_it_is_logged(dialogue, pumped_field):
+    reply = dialogue.ask("I watered for three hours")
+
+    assert reply.text == "Shall I log a watering of 3 hours at Canal plot today?"
+    assert list_logged(pumped_field) == []
+
+
+@pytest.mark.parametrize(
+    ("language", "report", "confirmation"),
+    [
+        ("en", "Yesterday I ran the pump for three hours", "Yes"),
+        ("hi", "मैंने कल तीन घंटे पानी दिया", "हाँ"),
+        ("ta", "நேற்று மூன்று மணி நேரம் தண்ணீர் விட்டேன்", "ஆமாம்"),
+    ],
+)
+def test_confirmed_watering_is_logged(dialogue, pumped_field, language, report, confirmation):
+    dialogue.ask(report, language)
+
+    dialogue.ask(confirmation, language)
+
+    assert list_logged(pumped_field) == [(date(2027, 1, 7), 180)]
+
+
+@pytest.mark.parametrize("text", ["No", "Will it rain?", "yes, no, wait", "that is not right"])
+def test_anything_but_yes_logs_nothing(dialogue, pumped_field, text):
+    dialogue.ask("I watered for three hours")
+
+    dialogue.ask(text)
+
+    assert list_logged(pumped_field) == []
+
+
+def test_correction_replaces_the_amount(dialogue, pumped_field):
+    dialogue.ask("I watered for three hours")
+    dialogue.ask("No, four hours")
+
+    dialogue.ask("Yes")
+
+    assert list_logged(pumped_field) == [(date(2027, 1, 8), 240)]
+
+
+def test_repeated_confirmation_logs_one_watering(dialogue, pumped_field):
+    pending_state = dialogue.ask("I watered for three hours").state
+    dialogue.ask("Yes")
+    dialogue.state = pending_state
+
+    dialogue.ask("Yes")
+
+    assert len(list_logged(pumped_field)) == 1
+
+
+def test_yes_on_a_later_day_logs_nothing(dialogue, pumped_field, friday_morning):
+    dialogue.ask("I watered for three hours")
+    friday_morning.shift(timedelta(days=1))
+
+    dialogue.ask("Yes")
+
+    assert list_logged(pumped_field) == []
+
+
+def test_confirmation_is_never_answered_early(dialogue, pumped_field):
+    assert not is_complete_question("Yes", dialogue.ask("I watered for three hours").state)
+
+
+def test_hours_without_pump_are_logged_as_full_watering(dialogue, field):
+    dialogue.ask("I watered for three hours")
+
+    dialogue.ask("Yes")
+
+    assert [event.fills_soil for event in list_waterings(field, 10)] == [True]
+
+
+def test_impossible_depth_is_refused(dialogue, field):
+    assert "I have not logged it" in dialogue.ask("I gave 900 mm of water").text
+
+
+def test_bare_day_answers_the_question_about_the_last_watering(dialogue, user):
+    seed_weather(create_field(user, days_since_creation=0), et0_mm=2)
+    assert "when you last watered" in dialogue.ask("Should I water today?").text
+
+    reply = dialogue.ask("five days ago")
+
+    assert reply.text == "Shall I log a full watering at Canal plot on 3 January?"
