@@ -6,11 +6,11 @@ from collections.abc import Container, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from itertools import pairwise
+from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import and_, select
-from sqlalchemy.orm import aliased
+from sqlalchemy import bindparam, select, true
 
 from neerbhoomi.database import db
 from neerbhoomi.fields.geometry import LocalPlane
@@ -21,6 +21,44 @@ from neerbhoomi.sensors.models import Sensor, SensorDay, SensorReading, SetAside
 MIN_JUMP_PCT = 4.0
 # A farmer cannot be expected to recall an older watering by its weekday.
 MAX_JUMP_AGE_DAYS = 6
+
+LATEST_READING = (
+    select(
+        SensorReading.at,
+        SensorReading.moisture_pct,
+        SensorReading.temp_c,
+        SensorReading.set_aside_reason,
+    )
+    .where(
+        SensorReading.field_id == Sensor.field_id,
+        SensorReading.set_aside_reason.is_distinct_from(SetAsideReason.FUTURE_DATED),
+    )
+    .order_by(SensorReading.at.desc())
+    .limit(1)
+    .lateral()
+)
+SENSORS_QUERY = (
+    select(Sensor.field_id, Sensor.lat, Sensor.lon, Sensor.dismissed_jump_date, LATEST_READING)
+    .select_from(Sensor)
+    .outerjoin(LATEST_READING, true())
+    .where(Sensor.field_id.in_(bindparam("field_ids")))
+)
+DAYS_QUERY = (
+    select(
+        SensorDay.field_id,
+        SensorDay.date,
+        SensorDay.moisture_pct,
+        SensorDay.set_aside_reason,
+        SensorDay.set_aside_count,
+    )
+    .join(Season, Season.field_id == SensorDay.field_id)
+    .where(
+        SensorDay.field_id.in_(bindparam("field_ids")),
+        Season.status == SeasonStatus.ACTIVE,
+        SensorDay.date >= Season.sowing_date,
+    )
+    .order_by(SensorDay.date)
+)
 
 
 @dataclass(frozen=True)
@@ -88,11 +126,8 @@ class SensorHistory:
         return None
 
 
-def find_sensor_zone_id(field: Field, sensor: Sensor) -> int | None:
-    """Return the zone whose centre is nearest to the sensor."""
-    if sensor.lat is None or sensor.lon is None:
-        return None
-    plane = LocalPlane.from_origin(sensor.lat, sensor.lon)
+def find_nearest_zone_id(field: Field, lat: float, lon: float) -> int:
+    plane = LocalPlane.from_origin(lat, lon)
     nearest_zone = min(
         field.active_season.zones,
         key=lambda zone: math.hypot(*plane.project_point(zone["lon"], zone["lat"])),
@@ -100,72 +135,43 @@ def find_sensor_zone_id(field: Field, sensor: Sensor) -> int | None:
     return nearest_zone["zone_id"]
 
 
-def build_history(
-    field: Field, sensor: Sensor, reading: SensorReading | None, days: Sequence[SensorDay]
-) -> SensorHistory:
+def build_history(field: Field, row: Any, day_rows: Sequence[Any]) -> SensorHistory:
+    """Build the history from a row of SENSORS_QUERY and the field's rows of DAYS_QUERY."""
     latest_reading = None
-    if reading is not None:
+    if row.at is not None:
+        local_date = row.at.astimezone(ZoneInfo(field.time_zone)).date()
         latest_reading = LatestReading(
-            at=reading.at,
-            local_date=reading.at.astimezone(ZoneInfo(field.time_zone)).date(),
-            moisture_pct=reading.moisture_pct,
-            temp_c=reading.temp_c,
-            set_aside_reason=reading.set_aside_reason,
+            row.at, local_date, row.moisture_pct, row.temp_c, row.set_aside_reason
         )
     return SensorHistory(
-        zone_id=find_sensor_zone_id(field, sensor),
+        zone_id=None if row.lat is None else find_nearest_zone_id(field, row.lat, row.lon),
         latest_reading=latest_reading,
         moisture_pct_by_date={
-            day.date: day.moisture_pct for day in days if day.moisture_pct is not None
+            day.date: day.moisture_pct for day in day_rows if day.moisture_pct is not None
         },
         set_aside=tuple(
             SetAsideReadings(day.date, day.set_aside_reason, day.set_aside_count)
-            for day in days
+            for day in day_rows
             if day.set_aside_reason is not None
         ),
-        dismissed_jump_date=sensor.dismissed_jump_date,
+        dismissed_jump_date=row.dismissed_jump_date,
     )
 
 
 def load_sensor_histories(fields: Sequence[Field]) -> dict[UUID, SensorHistory]:
     """Return the history of each of fields that has a sensor, by field id, in two queries."""
     fields_by_id = {field.id: field for field in fields}
-    candidate = aliased(SensorReading)
-    latest_time = (
-        select(candidate.at)
-        .where(
-            candidate.field_id == Sensor.field_id,
-            candidate.set_aside_reason.is_distinct_from(SetAsideReason.FUTURE_DATED),
-        )
-        .order_by(candidate.at.desc())
-        .limit(1)
-        .correlate(Sensor)
-        .scalar_subquery()
-    )
-    is_latest = and_(SensorReading.field_id == Sensor.field_id, SensorReading.at == latest_time)
-    rows = db.session.execute(
-        select(Sensor, SensorReading)
-        .outerjoin(SensorReading, is_latest)
-        .where(Sensor.field_id.in_(fields_by_id))
-    ).all()
+    parameters = {"field_ids": list(fields_by_id)}
+    rows = db.session.execute(SENSORS_QUERY, parameters).all()
     if not rows:
         return {}
 
-    days_by_field_id = defaultdict(list)
-    for day in db.session.scalars(
-        select(SensorDay)
-        .join(Season, Season.field_id == SensorDay.field_id)
-        .where(
-            SensorDay.field_id.in_(fields_by_id),
-            Season.status == SeasonStatus.ACTIVE,
-            SensorDay.date >= Season.sowing_date,
-        )
-        .order_by(SensorDay.date)
-    ):
-        days_by_field_id[day.field_id].append(day)
+    day_rows_by_field_id = defaultdict(list)
+    for day_row in db.session.execute(DAYS_QUERY, parameters).all():
+        day_rows_by_field_id[day_row.field_id].append(day_row)
     return {
-        sensor.field_id: build_history(
-            fields_by_id[sensor.field_id], sensor, reading, days_by_field_id[sensor.field_id]
+        row.field_id: build_history(
+            fields_by_id[row.field_id], row, day_rows_by_field_id[row.field_id]
         )
-        for sensor, reading in rows
+        for row in rows
     }

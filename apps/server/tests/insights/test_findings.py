@@ -63,6 +63,20 @@ def test_same_difference_in_interior_is_patch(create_insight):
     assert create_insight(passes).diagnosis is Diagnosis.UNEVEN_WATERING
 
 
+def test_leaves_are_not_called_normal_where_water_map_shows_stress(create_insight):
+    insight = create_insight([Pass(2, patches=[Patch(share=0.35, ndvi=0.1)])])
+
+    assert "do not look dry" not in insight.summary
+
+
+def test_waterlogging_of_two_weeks_ago_is_described_as_past(create_insight):
+    passes = [Pass(9, patches=[Patch(canopy=-0.3)])]
+
+    insight = create_insight(passes, watered_days_ago=[18], rain_mm_by_offset={-14: 140})
+
+    assert insight.title == "Standing water may have hurt the crop in the north-east corner"
+
+
 def test_separate_patches_are_listed_by_urgency(create_insight):
     patches = [Patch(FieldRegion.WEST, nitrogen=-0.14), Patch(moisture=-0.2)]
 

@@ -1,6 +1,7 @@
 """An insight never contradicts the Irrigation screen, whatever the sources say."""
 
 from datetime import timedelta
+from random import Random
 from uuid import uuid4
 
 import numpy as np
@@ -123,9 +124,7 @@ def build_state(random):
 
 
 def given_random_states(test):
-    return settings(max_examples=400)(
-        given(st.randoms(use_true_random=True).map(build_state))(test)
-    )
+    return settings(max_examples=400)(given(st.integers(0).map(Random).map(build_state))(test))
 
 
 def list_actions(state, plan):

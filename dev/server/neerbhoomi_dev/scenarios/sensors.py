@@ -40,6 +40,7 @@ SCENARIOS = {
     "sensor_unsynced": partial(create_sensor_field, last_readings={}),
     "sensor_low_battery": partial(create_sensor_field, last_readings={0: 28}, battery_pct=9),
     "sensor_out_of_soil": create_pulled_out_sensor,
+    "sensor_wet_yesterday": partial(create_observed_field, watered_days_ago=[19], readings={1: 40}),
     "sensor_unlogged_watering": partial(
         create_observed_field, watered_days_ago=[19], readings={19: 30, 4: 21, 3: 31, 0: 28}
     ),

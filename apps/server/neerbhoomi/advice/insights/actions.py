@@ -69,10 +69,8 @@ def list_scouting_actions(state: FieldState, finding: Finding) -> list[Action]:
     )[:NAMED_PROBLEM_COUNT]
     if "ndwi_low" in finding.index_signals:
         actions = [Action(ActionKind.CHECK_ROOTS)]
-    elif problem_codes:
-        actions = [Action(ActionKind.LOOK_FOR_PROBLEMS, problem_codes=problem_codes)]
     else:
-        actions = [Action(ActionKind.SCOUT)]
+        actions = [Action(ActionKind.LOOK_FOR_PROBLEMS, problem_codes=problem_codes)]
     if not finding.zone_ids and has_evidence(finding, EvidenceKind.THIN_FIELD):
         actions.append(Action(ActionKind.CHECK_SEASON))
     return [*actions, Action(ActionKind.HOLD_SPRAY)]
@@ -92,12 +90,12 @@ def choose_kinds(state: FieldState, plan: Plan | None, finding: Finding) -> list
             check = DELIVERY_CHECKS.get(state.field.irrigation_type, ActionKind.FEEL_SOIL)
             return [check, ActionKind.REACH_PATCH]
         case Diagnosis.POOR_EMERGENCE if not finding.zone_ids:
-            return [ActionKind.COUNT_PLANTS, ActionKind.CHECK_SEASON]
+            return [ActionKind.CHECK_GAPS, ActionKind.CHECK_SEASON]
         case Diagnosis.POOR_EMERGENCE:
             age_days = (state.today - state.season.sowing_date).days
             is_in_time = age_days <= MAX_GAP_FILLING_SHARE * state.season.duration_days
             return [
-                ActionKind.COUNT_PLANTS,
+                ActionKind.CHECK_GAPS,
                 ActionKind.FILL_GAPS if is_in_time else ActionKind.WEED,
             ]
         case Diagnosis.RIPENING | Diagnosis.HARVEST if is_disputed:
@@ -106,8 +104,7 @@ def choose_kinds(state: FieldState, plan: Plan | None, finding: Finding) -> list
             return [ActionKind.CHECK_RIPENESS]
         case Diagnosis.HARVEST:
             return [ActionKind.CHECK_RIPENESS, ActionKind.START_SEASON]
-    needs_hand_check = is_disputed and not (plan and plan.needs_hand_check)
-    return [ActionKind.FEEL_SOIL] if needs_hand_check else ROUTINE_ACTIONS[finding.diagnosis]
+    return [ActionKind.FEEL_SOIL] if is_disputed else ROUTINE_ACTIONS[finding.diagnosis]
 
 
 def list_own_actions(state: FieldState, plan: Plan | None, finding: Finding) -> list[Action]:
@@ -128,5 +125,7 @@ def list_main_actions(state: FieldState, plan: Plan | None, finding: Finding) ->
     plan_action = describe_plan(plan) if plan else None
     if plan_action is None:
         return tuple(actions[:MAX_ACTION_COUNT])
+    if plan_action.kind is ActionKind.FEEL_SOIL_FIRST:
+        actions = [action for action in actions if action.kind is not ActionKind.FEEL_SOIL]
     actions = actions[: MAX_ACTION_COUNT - 1]
     return (*actions, plan_action) if plan_action.kind in WAITING_KINDS else (plan_action, *actions)

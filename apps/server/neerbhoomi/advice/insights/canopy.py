@@ -38,6 +38,8 @@ class Stand:
     first_seen_date: date
     # The last scene in which the stand was clearly greener.
     greener_date: date | None
+    # Whether dry or pale leaves would have shown, so that their absence is evidence.
+    has_readable_leaves: bool = False
     # The number of past seasons with an image, if the patch was thin in all of them.
     weak_season_count: int = 0
 
@@ -125,7 +127,7 @@ def assess_whole_field(
         is_dry=(is_closed and has_low_water) or has_lost_leaf_water(values, earlier_values),
         is_pale=is_closed and not can_flower and values.ndre < MAX_PALE_NDRE_PER_NDVI * values.ndvi,
     )
-    return Stand((), values, None, signs, scene.date, greener_date)
+    return Stand((), values, None, signs, scene.date, greener_date, is_closed and not can_flower)
 
 
 def assess_patches(
@@ -147,6 +149,7 @@ def assess_patches(
             greener_date=find_greener_date(
                 zone_ids, values.ndvi + MIN_PATCH_DECLINE, earlier_scenes
             ),
+            has_readable_leaves=not is_emerging and scene.reference.ndvi >= MIN_CLOSED_NDVI,
             weak_season_count=count_weak_seasons(zone_ids, peak_scenes),
         )
         for zone_ids, signs in scene.find_patches().items()

@@ -22,7 +22,7 @@ from neerbhoomi.advice.insights.soil import WetSpell
 from neerbhoomi.advice.sensor_verdict import SensorVerdict, Wetness
 from neerbhoomi.agronomy.water_balance import BalanceDay
 from neerbhoomi.knowledge_base.models.problems import IndexSignal
-from neerbhoomi.satellite.indices import IndexName
+from neerbhoomi.satellite.indices import IndexName, ZoneClass, classify_value
 from neerbhoomi.satellite.regions import FieldRegion, locate_zones
 
 WATER_INDICES = (IndexName.NDWI, IndexName.MSI)
@@ -60,6 +60,16 @@ def cite_image(kind: EvidenceKind, canopy: Canopy, stand: Stand | None = None) -
         for name in INDICES_BY_KIND.get(kind, COVER_INDICES)
     )
     return Evidence(kind, canopy.scene.date, figures=figures)
+
+
+def cite_normal_leaves(kind: EvidenceKind, canopy: Canopy, stand: Stand) -> Evidence | None:
+    """Return kind, unless its index cannot tell or the map shows that index as stressed."""
+    index_name = INDICES_BY_KIND[kind][0]
+    zone_class = classify_value(index_name, getattr(stand.values, index_name))
+    if not stand.has_readable_leaves or zone_class is ZoneClass.STRESSED:
+        return None
+    # The value is normal for the stand's own density, whatever the rest of the field has.
+    return cite_image(kind, canopy, replace(stand, reference=None))
 
 
 def cite_sensor(kind: EvidenceKind, verdict: SensorVerdict | None) -> Evidence | None:

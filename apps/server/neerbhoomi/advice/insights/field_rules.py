@@ -5,6 +5,7 @@ from neerbhoomi.advice.insights.evidence import (
     Conclusion,
     cite_crop_age,
     cite_image,
+    cite_normal_leaves,
     cite_sensor,
     cite_shortage,
     cite_wet_spell,
@@ -12,7 +13,6 @@ from neerbhoomi.advice.insights.evidence import (
 from neerbhoomi.advice.insights.findings import Diagnosis, Evidence, EvidenceKind
 from neerbhoomi.advice.insights.observations import FieldObservations
 from neerbhoomi.advice.insights.soil import WET_SPELL_DURATION
-from neerbhoomi.advice.insights.stand_rules import MAX_WILTING_KS
 from neerbhoomi.agronomy.canopy import RIPENING_STAGES
 from neerbhoomi.agronomy.growth import GrowthStage
 from neerbhoomi.satellite.canopy import CanopyPhase, get_canopy_phase
@@ -38,8 +38,9 @@ def conclude_ripening(observations: FieldObservations) -> Conclusion:
     if not is_green(observations):
         return Conclusion(diagnosis, [cite_image(EvidenceKind.FADING_CANOPY, canopy), harvest])
     green_canopy = cite_image(EvidenceKind.GREEN_CANOPY, canopy)
+    is_fresh = canopy.confidence is not ImageConfidence.LOW
     # Water advice has stopped by now, which harms a variety that needs longer.
-    if is_past_watering(observations) and not state.calendar.crop.is_picked_green:
+    if is_fresh and is_past_watering(observations) and not state.calendar.crop.is_picked_green:
         return Conclusion(diagnosis, [harvest], disagreeing=[green_canopy])
     return Conclusion(diagnosis, [harvest], context=[green_canopy])
 
@@ -61,12 +62,11 @@ def diagnose_off_season(observations: FieldObservations) -> Conclusion | None:
 def cite_unharmed_leaves(observations: FieldObservations) -> Evidence | None:
     """Return the image, if it shows no sign although the balance was deeply short by then."""
     canopy = observations.canopy
-    if canopy is None or canopy.phase is not CanopyPhase.GROWN or any(canopy.whole_field.signs):
+    if canopy is None or canopy.confidence is ImageConfidence.LOW or any(canopy.whole_field.signs):
         return None
-    balance = observations.assess_past_soil(canopy.scene.date).balance
-    if canopy.confidence is ImageConfidence.LOW or balance is None or balance.ks > MAX_WILTING_KS:
+    if not observations.assess_past_soil(canopy.scene.date).is_wilting:
         return None
-    return cite_image(EvidenceKind.NORMAL_LEAF_WATER, canopy)
+    return cite_normal_leaves(EvidenceKind.NORMAL_LEAF_WATER, canopy, canopy.whole_field)
 
 
 def diagnose_dry_soil(observations: FieldObservations) -> Conclusion | None:
@@ -123,14 +123,12 @@ def conclude_without_problem(observations: FieldObservations) -> Conclusion:
         moist_soil = []
     if canopy is None or canopy.scene is not state.scenes.latest_scene:
         return Conclusion(Diagnosis.NOT_ENOUGH_EVIDENCE, [], disagreeing, moist_soil)
-    if canopy.phase is CanopyPhase.SMALL or (is_annual and not is_green(observations)):
+    if not is_green(observations) and (is_annual or canopy.phase is CanopyPhase.SMALL):
         supporting = [cite_crop_age(state), cite_image(EvidenceKind.YOUNG_CANOPY, canopy)]
         return Conclusion(Diagnosis.EARLY_GROWTH, supporting, disagreeing, moist_soil)
     even_canopy = cite_image(EvidenceKind.EVEN_CANOPY, canopy)
     leaves = [
-        cite_image(EvidenceKind.NORMAL_LEAF_WATER, canopy),
-        cite_image(EvidenceKind.NORMAL_NITROGEN, canopy),
+        cite_normal_leaves(kind, canopy, canopy.whole_field)
+        for kind in (EvidenceKind.NORMAL_NITROGEN, EvidenceKind.NORMAL_LEAF_WATER)
     ]
-    return Conclusion(
-        Diagnosis.HEALTHY, [even_canopy, *moist_soil], disagreeing, () if is_late else leaves
-    )
+    return Conclusion(Diagnosis.HEALTHY, [even_canopy, *moist_soil], disagreeing, leaves)

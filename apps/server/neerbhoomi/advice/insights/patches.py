@@ -4,7 +4,6 @@ A thinner stand of healthy leaves lowers every index. Leaves therefore count as 
 where NDWI or NDRE has fallen by more than the fall of NDVI explains.
 """
 
-import operator
 from collections.abc import Collection
 from typing import NamedTuple
 

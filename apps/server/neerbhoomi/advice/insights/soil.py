@@ -18,6 +18,8 @@ from neerbhoomi.agronomy.water_balance import BalanceDay
 # before the field's average does.
 MIN_LOW_SHARE = 0.7
 MAX_MOIST_SHARE = 0.5
+# A crop sheds leaves only under a shortage this deep.
+MAX_WILTING_KS = 0.8
 RECENT_PERIOD = timedelta(days=10)
 WET_SPELL_DURATION = timedelta(days=3)
 # Water beyond field capacity that takes the soil more than two days to drain.
@@ -40,6 +42,10 @@ class SoilWater:
     # These two look back RECENT_PERIOD.
     watering_date: date | None
     wet_spell: WetSpell | None
+
+    @property
+    def is_wilting(self) -> bool:
+        return self.is_low and self.balance is not None and self.balance.ks <= MAX_WILTING_KS
 
 
 def find_balance_day(plan: Plan | None, day: date) -> BalanceDay | None:

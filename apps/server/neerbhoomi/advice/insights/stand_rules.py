@@ -8,6 +8,7 @@ from neerbhoomi.advice.insights.evidence import (
     Conclusion,
     cite_crop_age,
     cite_image,
+    cite_normal_leaves,
     cite_sensor,
     cite_shortage,
     cite_wet_spell,
@@ -17,9 +18,6 @@ from neerbhoomi.advice.insights.observations import FieldObservations
 from neerbhoomi.advice.insights.soil import SoilWater
 from neerbhoomi.agronomy.growth import EARLY_STAGES
 from neerbhoomi.agronomy.kinds import IrrigationType
-
-# A crop sheds leaves only under a shortage this deep.
-MAX_WILTING_KS = 0.8
 
 
 @dataclass(frozen=True)
@@ -41,6 +39,9 @@ class StandContext:
 
     def cite_indices(self, kind: EvidenceKind) -> Evidence:
         return cite_image(kind, self.canopy, self.stand)
+
+    def cite_normality(self, kind: EvidenceKind) -> Evidence | None:
+        return cite_normal_leaves(kind, self.canopy, self.stand)
 
     def cite_thinness(self) -> Evidence | None:
         kind = EvidenceKind.THIN_PATCH if self.is_patch else EvidenceKind.THIN_FIELD
@@ -91,6 +92,8 @@ def diagnose_waterlogging(context: StandContext) -> Conclusion | None:
     if not any(causes):
         return None
     wet_ground = context.cite_indices(EvidenceKind.WET_PATCH) if stand.signs.is_wet else None
+    today = observations.soil
+    is_recent = bool(today.wet_spell or cite_sensor(EvidenceKind.SENSOR_SATURATED, today.sensor))
     return Conclusion(
         Diagnosis.WATERLOGGING,
         [
@@ -99,7 +102,7 @@ def diagnose_waterlogging(context: StandContext) -> Conclusion | None:
             wet_ground,
             context.cite_trend(),
         ],
-        is_current=observations.can_be_waterlogged,
+        is_current=is_recent and observations.can_be_waterlogged,
     )
 
 
@@ -156,8 +159,7 @@ def diagnose_uneven_watering(context: StandContext) -> Conclusion | None:
 def diagnose_water_stress(context: StandContext) -> Conclusion | None:
     """Dry leaves, or a stand that thinned during a deep shortage."""
     observations, stand, soil = context.observations, context.stand, context.soil
-    has_wilted = stand.greener_date and soil.balance and soil.balance.ks <= MAX_WILTING_KS
-    if not stand.signs.is_dry and not has_wilted:
+    if not stand.signs.is_dry and not (stand.greener_date and soil.is_wilting):
         return None
     # The patch is the driest part of the field, so a dry reading from anywhere supports it.
     sensor = observations.soil.sensor if observations.lacks_water else soil.sensor
@@ -171,11 +173,11 @@ def diagnose_water_stress(context: StandContext) -> Conclusion | None:
         ],
         disagreeing=[
             context.cite_local_sensor(EvidenceKind.SENSOR_MOIST),
-            context.cite_moist_soil(),
+            None if observations.lacks_water else context.cite_moist_soil(),
         ],
         context=[
             context.cite_later_water(),
-            context.cite_paleness() or context.cite_indices(EvidenceKind.NORMAL_NITROGEN),
+            context.cite_paleness() or context.cite_normality(EvidenceKind.NORMAL_NITROGEN),
         ],
         is_current=observations.lacks_water,
     )
@@ -187,7 +189,7 @@ def diagnose_nitrogen_shortage(context: StandContext) -> Conclusion | None:
         return None
     supporting = [
         context.cite_paleness(),
-        context.cite_indices(EvidenceKind.NORMAL_LEAF_WATER),
+        context.cite_normality(EvidenceKind.NORMAL_LEAF_WATER),
         context.cite_trend(),
         context.cite_local_sensor(EvidenceKind.SENSOR_MOIST) or context.cite_moist_soil(),
     ]
@@ -199,7 +201,7 @@ def conclude_unknown_cause(context: StandContext) -> Conclusion:
         context.cite_thinness(),
         context.cite_trend(),
         context.cite_paleness(),
-        context.cite_indices(EvidenceKind.NORMAL_LEAF_WATER),
+        context.cite_normality(EvidenceKind.NORMAL_LEAF_WATER),
         context.cite_local_sensor(EvidenceKind.SENSOR_MOIST) or context.cite_moist_soil(),
     ]
     return Conclusion(Diagnosis.NEEDS_SCOUTING, supporting)

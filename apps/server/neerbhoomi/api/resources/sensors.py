@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from neerbhoomi.accounts.models import User
 from neerbhoomi.advice.field_state import load_field_state
 from neerbhoomi.advice.plan import compute_plan
@@ -17,6 +19,7 @@ from neerbhoomi.api.schemas.sensors import (
 from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.records import list_owned_fields
+from neerbhoomi.rate_limits import RateLimit, consume_rate_limit
 from neerbhoomi.sensors.history import SensorHistory, load_sensor_histories
 from neerbhoomi.sensors.models import Sensor
 from neerbhoomi.sensors.pairing import (
@@ -29,6 +32,8 @@ from neerbhoomi.sensors.pairing import (
 )
 from neerbhoomi.sensors.readings import store_readings
 from neerbhoomi.sensors.screening import Reading
+
+READINGS_PER_USER = RateLimit("sensor_readings", 100_000, timedelta(days=1))
 
 router = Router("sensors")
 
@@ -87,6 +92,7 @@ def unpair_field_sensor(field: Field) -> None:
 
 @router.route("POST", "/fields/{fieldId}/sensor/readings", 201)
 def create_sensor_readings(field: Field, body: SensorReadingBatch) -> SensorBatchReceipt:
+    consume_rate_limit(READINGS_PER_USER, str(field.user_id), cost=len(body.readings))
     readings = [Reading(item.at, item.moisture_pct, item.temp_c) for item in body.readings]
     stored_count = store_readings(field, readings, body.battery_pct)
     db.session.commit()

@@ -96,14 +96,10 @@ check:
     en: "Check that your sensor is clean and firmly in the soil."
     hi: "देखें कि सेंसर साफ़ है और मिट्टी में ठीक से गड़ा है।"
     ta: "சென்சார் சுத்தமாகவும் மண்ணில் உறுதியாகவும் உள்ளதா என்று பாருங்கள்."
-  count_plants:
+  gaps:
     en: "Walk a few rows {where}. In the gaps, look for a hard crust, rotten seed or cut seedlings."
     hi: "{where} कुछ कतारें देखें। खाली जगहों में कड़ी पपड़ी, सड़ा बीज या कटे पौधे ढूँढें।"
     ta: "{where} சில வரிசைகளைப் பாருங்கள். காலி இடங்களில் மண் இறுக்கம், அழுகிய விதை, வெட்டுண்ட நாற்று உள்ளதா என்று கவனியுங்கள்."
-  scout:
-    en: "Look at 10 plants {where}, also under the leaves and at the stem base."
-    hi: "{where} 10 पौधे देखें, पत्तियों के नीचे और तने के निचले हिस्से पर भी।"
-    ta: "{where} 10 செடிகளை, இலையின் அடியிலும் தண்டின் அடியிலும் பாருங்கள்."
   problems:
     en: "Look at 10 plants {where}, also under the leaves. Check first for {problems}."
     hi: "{where} 10 पौधे देखें, पत्तियों के नीचे भी। पहले इन्हें ढूँढें: {problems}।"
