@@ -1,11 +1,12 @@
 import type { Schemas } from "@neerbhoomi/api";
 import { Badge, Icon, Text, Touchable, type IconName } from "@neerbhoomi/ui";
-import { useState, type ReactNode } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ActionList } from "./ActionList";
 import { EvidenceSheet } from "./EvidenceSheet";
+import { FindingLocation, type ZoneSelection } from "./FindingLocation";
 
 const CONFIDENCE_ICONS: Record<Schemas["InsightConfidence"], IconName> = {
   high: "checkmark-done",
@@ -15,13 +16,11 @@ const CONFIDENCE_ICONS: Record<Schemas["InsightConfidence"], IconName> = {
 /** These claim nothing about the crop, so they have no confidence to show. */
 const UNRATED_DIAGNOSES: readonly Schemas["Diagnosis"][] = ["not_sown", "not_enough_evidence"];
 
-interface FindingDetailsProps {
+interface FindingDetailsProps extends ZoneSelection {
   finding: Schemas["InsightFinding"];
-  /** Shown between the summary and the actions. */
-  children?: ReactNode;
 }
 
-export function FindingDetails({ finding, children }: FindingDetailsProps) {
+export function FindingDetails({ finding, ...selection }: FindingDetailsProps) {
   const { t } = useTranslation("insights");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { confidence, diagnosis, evidence } = finding;
@@ -31,7 +30,7 @@ export function FindingDetails({ finding, children }: FindingDetailsProps) {
         <Badge label={t("disagreement")} icon="warning" tone="warning" />
       )}
       <Text color="textSecondary">{finding.summary}</Text>
-      {children}
+      {finding.zoneIds.length > 0 && <FindingLocation finding={finding} {...selection} />}
       <ActionList actions={finding.actions} />
       {!UNRATED_DIAGNOSES.includes(diagnosis) && (
         <Touchable onPress={() => setIsSheetOpen(true)} style={styles.evidenceRow}>

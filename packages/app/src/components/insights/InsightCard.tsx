@@ -1,5 +1,5 @@
 import type { Schemas } from "@neerbhoomi/api";
-import { Card, Chip, Icon, Notice, Skeleton, Text, Touchable } from "@neerbhoomi/ui";
+import { Card, Icon, Notice, Skeleton, Text, Touchable } from "@neerbhoomi/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,14 +11,9 @@ import { useToday } from "../../hooks/useToday";
 import { QueryView } from "../query/QueryView";
 import { ReadAloudButton } from "../ReadAloudButton";
 import { FindingDetails } from "./FindingDetails";
+import type { ZoneSelection } from "./FindingLocation";
 
 type Finding = Schemas["InsightFinding"];
-
-interface ZoneSelection {
-  selectedZoneIds?: readonly number[];
-  /** An empty list clears the selection. */
-  onSelectZones: (zoneIds: number[]) => void;
-}
 
 /** The plain-language reading of a field, with what to do about it. */
 export function InsightCard({ fieldId, ...selection }: ZoneSelection & { fieldId: string }) {
@@ -47,9 +42,7 @@ export function InsightCard({ fieldId, ...selection }: ZoneSelection & { fieldId
               language={insight.language}
             />
           </View>
-          <FindingDetails finding={insight}>
-            <LocationChip finding={insight} {...selection} />
-          </FindingDetails>
+          <FindingDetails finding={insight} {...selection} />
           {insight.otherFindings.map((finding) => (
             <OtherFinding
               key={`${finding.title} ${finding.zoneIds[0]}`}
@@ -63,25 +56,6 @@ export function InsightCard({ fieldId, ...selection }: ZoneSelection & { fieldId
         </Card>
       )}
     </QueryView>
-  );
-}
-
-function LocationChip({
-  finding,
-  selectedZoneIds,
-  onSelectZones,
-}: ZoneSelection & { finding: Finding }) {
-  if (finding.zoneIds.length === 0) return null;
-  const isSelected = finding.zoneIds.join() === selectedZoneIds?.join();
-  return (
-    <View style={styles.location}>
-      <Chip
-        label={finding.location}
-        icon="location"
-        isSelected={isSelected}
-        onPress={() => onSelectZones(isSelected ? [] : finding.zoneIds)}
-      />
-    </View>
   );
 }
 
@@ -103,11 +77,7 @@ function OtherFinding({ finding, ...selection }: ZoneSelection & { finding: Find
         </View>
         <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} color="textSecondary" />
       </Touchable>
-      {isExpanded && (
-        <FindingDetails finding={finding}>
-          <LocationChip finding={finding} {...selection} />
-        </FindingDetails>
-      )}
+      {isExpanded && <FindingDetails finding={finding} {...selection} />}
     </>
   );
 }
@@ -116,7 +86,6 @@ const styles = StyleSheet.create((theme) => ({
   card: { gap: 10 },
   titleRow: { flexDirection: "row", alignItems: "center", gap: 8 },
   title: { flex: 1 },
-  location: { alignItems: "flex-start" },
   otherFinding: {
     minHeight: theme.sizes.touchTarget,
     paddingTop: 12,

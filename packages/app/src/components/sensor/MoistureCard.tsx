@@ -35,7 +35,8 @@ export function MoistureCard({ sensor, report }: MoistureCardProps) {
   const { latestReading, batteryPct, lastSync } = sensor;
   const moisture = latestReading ? formatPercent(latestReading.moisturePct) : NO_VALUE;
   const tempC = latestReading?.tempC ?? null;
-  const meaning = t(`meaning.${selectMeaning({ sensor, report })}`);
+  const meaningKey = selectMeaning({ sensor, report });
+  const meaning = t(`meaning.${meaningKey}`);
   const figures = [
     [t("temperature"), tempC === null ? NO_VALUE : `${formatNumber(tempC)}°C`],
     [t("battery"), batteryPct === null ? NO_VALUE : formatPercent(batteryPct)],
@@ -48,9 +49,9 @@ export function MoistureCard({ sensor, report }: MoistureCardProps) {
   }
 
   return (
-    <GradientCard gradient="crop">
+    <GradientCard gradient={meaningKey === "dry" ? "water" : "crop"}>
       <View style={styles.heading}>
-        <Icon name="water" size={20} color="onGradient" />
+        <Icon name={meaningKey === "setAside" ? "warning" : "water"} size={20} color="onGradient" />
         <Text weight="medium" color="onGradient" style={styles.title}>
           {t("moisture")}
         </Text>

@@ -54,7 +54,7 @@ export function NearbySensors({ fieldId, scan }: { fieldId: string; scan: Sensor
   const heading = scan.sensors.length > 0 ? "found" : "searching";
   return (
     <>
-      <View aria-live="polite" style={styles.heading}>
+      <View aria-live="polite" style={[styles.heading, heading === "searching" && styles.centered]}>
         <ScanIndicator isScanning={scan.status === "scanning"} />
         <Text role="heading" variant="heading" align="center">
           {t(`scan.${heading}.title`)}
@@ -97,4 +97,5 @@ export function NearbySensors({ fieldId, scan }: { fieldId: string; scan: Sensor
 
 const styles = StyleSheet.create({
   heading: { gap: 8, paddingVertical: 12, paddingHorizontal: 12 },
+  centered: { flexGrow: 1, justifyContent: "center", paddingBottom: 96 },
 });

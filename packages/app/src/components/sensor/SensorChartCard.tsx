@@ -8,12 +8,12 @@ import { useToday } from "../../hooks/useToday";
 import { addCalendarDays, countDaysBetween } from "../../services/calendarDates";
 import type { Field } from "../../services/fields/fieldOverlay";
 import type { ChartData } from "../../services/sensor/sensorChart";
-import { AXIS_WIDTH, BAR_COLORS, SensorPlot } from "./SensorPlot";
+import { AXIS_WIDTH, BAR_STYLES, SensorPlot } from "./SensorPlot";
 
 const RANGES = ["week", "month", "season"] as const;
 const LEGEND = [
-  { kind: "watering", icon: "water", property: "irrigationMm" },
-  { kind: "rain", icon: "rainy", property: "rainMm" },
+  { kind: "watering", property: "irrigationMm" },
+  { kind: "rain", property: "rainMm" },
 ] as const;
 
 export function SensorChartCard({ field, report }: { field: Field; report: ChartData }) {
@@ -59,9 +59,9 @@ export function SensorChartCard({ field, report }: { field: Field; report: Chart
             ))}
           </View>
           <View style={styles.legend}>
-            {LEGEND.map(({ kind, icon, property }) => (
+            {LEGEND.map(({ kind, property }) => (
               <View key={kind} style={styles.legendItem}>
-                <Icon name={icon} size={16} color={BAR_COLORS[kind]} />
+                <Icon name={BAR_STYLES[kind].icon} size={16} color={BAR_STYLES[kind].color} />
                 <Text variant="callout" color="textSecondary">
                   {t(`chart.${kind}`, {
                     depth: formatMm(waterInputs.reduce((sum, input) => sum + input[property], 0)),

@@ -1,4 +1,4 @@
-import { Text, useFontScale, type ColorRole } from "@neerbhoomi/ui";
+import { Icon, Text, useFontScale } from "@neerbhoomi/ui";
 import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Line, Path, Rect } from "react-native-svg";
@@ -10,18 +10,19 @@ import {
   createAreaPath,
   type ChartData,
   type ChartQuantity,
-  type WaterBar,
 } from "../../services/sensor/sensorChart";
 
 export const AXIS_WIDTH = 36;
-export const BAR_COLORS: Record<WaterBar["kind"], ColorRole> = {
-  rain: "cloud",
-  watering: "primary",
-};
+export const BAR_STYLES = {
+  rain: { color: "cloud", icon: "rainy" },
+  watering: { color: "primary", icon: "water" },
+} as const;
 
 /** Room for the dots and the axis labels at the edges of the plot. */
 const INSET = 8;
 const MAX_DOT_COUNT = 12;
+const MAX_ICON_COUNT = 8;
+const ICON_SIZE = 16;
 
 interface SensorPlotProps {
   data: ChartData;
@@ -45,6 +46,7 @@ export function SensorPlot({ data, quantity, period, height, formatValue }: Sens
   const points = series.segments.flat();
   const dots = points.length <= MAX_DOT_COUNT ? points : points.slice(-1);
   const bars = isMoisture ? computeWaterBars(data, frame) : [];
+  const topBars = bars.filter(({ x }, index) => bars[index + 1]?.x !== x);
 
   return (
     <View style={styles.row}>
@@ -72,13 +74,13 @@ export function SensorPlot({ data, quantity, period, height, formatValue }: Sens
             ))}
             {bars.map((bar) => (
               <Rect
-                key={`${bar.kind} ${bar.date}`}
+                key={`${bar.kind} ${bar.x}`}
                 x={bar.x}
                 y={bar.y}
                 width={bar.width}
                 height={bar.height}
                 rx={2}
-                fill={colors[BAR_COLORS[bar.kind]]}
+                fill={colors[BAR_STYLES[bar.kind].color]}
               />
             ))}
             <Path
@@ -102,6 +104,22 @@ export function SensorPlot({ data, quantity, period, height, formatValue }: Sens
             ))}
           </G>
         </Svg>
+        {topBars.length <= MAX_ICON_COUNT &&
+          topBars.map((bar) => (
+            <View
+              key={bar.x}
+              style={[
+                styles.icon,
+                { left: bar.x + (bar.width - ICON_SIZE) / 2, bottom: height - INSET - bar.y },
+              ]}
+            >
+              <Icon
+                name={BAR_STYLES[bar.kind].icon}
+                size={ICON_SIZE}
+                color={BAR_STYLES[bar.kind].color}
+              />
+            </View>
+          ))}
       </View>
     </View>
   );
@@ -111,4 +129,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   axis: { flexDirection: "column-reverse", justifyContent: "space-between" },
   plot: { flex: 1 },
+  icon: { position: "absolute", marginBottom: 2 },
 });

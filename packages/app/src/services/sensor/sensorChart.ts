@@ -11,9 +11,9 @@ const HOURLY_DAY_COUNT = 7;
 const MAX_JOINED_GAP_MS = 4 * DAY_MS;
 /** Even, so that the middle of the axis is a whole number. */
 const TICK_STEP = 4;
-const MIN_VALUE_RANGE = 8;
+const AXIS_MARGIN = 1;
 const MAX_BAR_WIDTH = 14;
-const MIN_BAR_SIZE = 3;
+const MIN_BAR_WIDTH = 3;
 const MAX_BAR_HEIGHT_SHARE = 0.35;
 const MIN_FULL_BAR_MM = 40;
 
@@ -37,8 +37,6 @@ export interface SeriesGeometry {
 
 export interface WaterBar extends Point {
   kind: "rain" | "watering";
-  date: string;
-  depthMm: number;
   width: number;
   height: number;
 }
@@ -66,11 +64,8 @@ export function computeSeries(
   if (samples.length === 0) return null;
 
   const values = samples.map(({ value }) => value);
-  const min = TICK_STEP * Math.floor(Math.min(...values) / TICK_STEP);
-  const max = Math.max(
-    min + MIN_VALUE_RANGE,
-    TICK_STEP * Math.ceil(Math.max(...values) / TICK_STEP),
-  );
+  const min = TICK_STEP * Math.floor((Math.min(...values) - AXIS_MARGIN) / TICK_STEP);
+  const max = TICK_STEP * Math.ceil((Math.max(...values) + AXIS_MARGIN) / TICK_STEP);
   const scaleValue = (value: number) => (frame.height * (max - value)) / (max - min);
 
   const segments: Point[][] = [];
@@ -90,21 +85,22 @@ export function createAreaPath(points: readonly Point[], baselineY: number): str
   return `${createLinePath(points)}V${baselineY}H${points[0]?.x.toFixed(1)}Z`;
 }
 
-/** Returns bars on one scale: rain hangs from the top, and waterings stand on the bottom. */
+/** Returns a bar for each watering and each rain, on one scale. Those of one day are stacked. */
 export function computeWaterBars(data: ChartData, frame: ChartFrame): WaterBar[] {
-  const inputs = data.waterInputs
-    .filter(({ date }) => date >= frame.firstDate)
-    .flatMap(({ date, rainMm, irrigationMm }) => [
-      { kind: "rain" as const, date, depthMm: rainMm },
-      { kind: "watering" as const, date, depthMm: irrigationMm },
-    ])
-    .filter(({ depthMm }) => depthMm > 0);
-  const fullBarMm = Math.max(MIN_FULL_BAR_MM, ...inputs.map(({ depthMm }) => depthMm));
-  const width = Math.max(MIN_BAR_SIZE, Math.min(MAX_BAR_WIDTH, frame.width / frame.dayCount - 1));
-  return inputs.map((input) => {
-    const heightShare = (MAX_BAR_HEIGHT_SHARE * input.depthMm) / fullBarMm;
-    const height = Math.max(MIN_BAR_SIZE, heightShare * frame.height);
-    const x = scaleTime(frame, getNoon(input.date)) - width / 2;
-    return { ...input, x, y: input.kind === "rain" ? 0 : frame.height - height, width, height };
+  const inputs = data.waterInputs.filter(({ date }) => date >= frame.firstDate);
+  const totalsMm = inputs.map(({ rainMm, irrigationMm }) => rainMm + irrigationMm);
+  const heightPerMm =
+    (MAX_BAR_HEIGHT_SHARE * frame.height) / Math.max(MIN_FULL_BAR_MM, ...totalsMm);
+  const width = Math.max(MIN_BAR_WIDTH, Math.min(MAX_BAR_WIDTH, frame.width / frame.dayCount - 1));
+  return inputs.flatMap(({ date, rainMm, irrigationMm }) => {
+    const createBar = (kind: WaterBar["kind"], baseMm: number, depthMm: number) => ({
+      kind,
+      x: scaleTime(frame, getNoon(date)) - width / 2,
+      y: frame.height - heightPerMm * (baseMm + depthMm),
+      width,
+      height: heightPerMm * depthMm,
+    });
+    const bars = [createBar("watering", 0, irrigationMm), createBar("rain", irrigationMm, rainMm)];
+    return bars.filter(({ height }) => height > 0);
   });
 }
