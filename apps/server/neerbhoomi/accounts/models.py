@@ -33,6 +33,8 @@ class User(Base):
     area_unit: Mapped[AreaUnit] = mapped_column(default=AreaUnit.ACRE)
     bighas_per_acre: Mapped[float | None]
     push_token: Mapped[str | None] = mapped_column(index=True)
+    # The UserSession that registered push_token.
+    push_session_id: Mapped[UUID | None]
     weather_alerts_enabled: Mapped[bool] = mapped_column(default=True)
     watering_reminder_enabled: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

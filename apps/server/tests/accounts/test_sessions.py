@@ -40,3 +40,30 @@ def test_sign_out_detaches_push_token(client, create_client, user):
     client.post("/auth/sign-out")
 
     assert create_client(user).get("/users/me").json["pushToken"] is None
+
+
+@pytest.mark.parametrize(
+    "later_token",
+    [
+        pytest.param("ExponentPushToken[a]", id="same phone"),
+        pytest.param("ExponentPushToken[b]", id="other phone"),
+    ],
+)
+def test_sign_out_keeps_push_token_of_later_session(client, create_client, user, later_token):
+    client.patch("/users/me", json={"pushToken": "ExponentPushToken[a]"})
+    later_client = create_client(user)
+    later_client.patch("/users/me", json={"pushToken": later_token})
+
+    client.post("/auth/sign-out")
+
+    assert later_client.get("/users/me").json["pushToken"] == later_token
+
+
+def test_profile_change_does_not_take_over_push_token(client, create_client, user):
+    client.patch("/users/me", json={"pushToken": "ExponentPushToken[a]"})
+    other_client = create_client(user)
+    other_client.patch("/users/me", json={"theme": "dark"})
+
+    other_client.post("/auth/sign-out")
+
+    assert client.get("/users/me").json["pushToken"] == "ExponentPushToken[a]"

@@ -51,7 +51,6 @@ def verify_sign_in_code(body: CodeVerification) -> SessionResponse:
 
 @router.route("POST", "/auth/sign-out")
 def sign_out(user: User) -> None:
-    """Revoke the bearer token and detach the push token."""
-    revoke_session(get_jwt_identity())
-    user.push_token = None
+    """Revoke the bearer token and detach the push token that was registered with it."""
+    revoke_session(user, get_jwt_identity())
     db.session.commit()

@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
+from flask_jwt_extended import get_jwt_identity
 from pydantic import Field, StringConstraints
 
 from neerbhoomi.accounts.codes import consume_code, send_code
@@ -57,6 +58,8 @@ def get_user(user: User) -> UserResponse:
 @router.route("PATCH", "/users/me")
 def update_user(user: User, body: UserUpdate) -> UserResponse:
     update_profile(user, body.model_dump(exclude_unset=True, by_alias=False))
+    if "push_token" in body.model_fields_set:
+        user.push_session_id = UUID(get_jwt_identity())
     db.session.commit()
     return UserResponse.model_validate(user)
 
