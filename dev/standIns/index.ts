@@ -2,6 +2,7 @@ import type { PlatformServices } from "@neerbhoomi/app/src/services/platform/pla
 import { bluetooth } from "./bluetooth";
 import { callAudio } from "./callAudio";
 import { config } from "./config";
+import { crashReports } from "./crashReports";
 import { keyValueStore } from "./keyValueStore";
 import { location } from "./location";
 import { map } from "./map";
@@ -10,11 +11,13 @@ import { notifications } from "./notifications";
 import { secureStore } from "./secureStore";
 import { simNumber } from "./simNumber";
 import { speech } from "./speech";
+import { updates } from "./updates";
 
 export const standInServices: PlatformServices = {
   bluetooth,
   callAudio,
   config,
+  crashReports,
   keyValueStore,
   location,
   map,
@@ -23,4 +26,5 @@ export const standInServices: PlatformServices = {
   secureStore,
   simNumber,
   speech,
+  updates,
 };

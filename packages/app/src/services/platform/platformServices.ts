@@ -1,6 +1,7 @@
 import type { BluetoothService } from "./bluetooth";
 import type { CallAudioService } from "./callAudio";
 import type { ConfigService } from "./config";
+import type { CrashReportsService } from "./crashReports";
 import type { KeyValueStoreService } from "./keyValueStore";
 import type { LocationService } from "./location";
 import type { MapService } from "./map";
@@ -9,12 +10,14 @@ import type { NotificationsService } from "./notifications";
 import type { SecureStoreService } from "./secureStore";
 import type { SimNumberService } from "./simNumber";
 import type { SpeechService } from "./speech";
+import type { UpdatesService } from "./updates";
 
 /** Everything that needs a native module. An entry point hands these in. */
 export interface PlatformServices {
   bluetooth: BluetoothService;
   callAudio: CallAudioService;
   config: ConfigService;
+  crashReports: CrashReportsService;
   keyValueStore: KeyValueStoreService;
   location: LocationService;
   map: MapService;
@@ -23,4 +26,5 @@ export interface PlatformServices {
   secureStore: SecureStoreService;
   simNumber: SimNumberService;
   speech: SpeechService;
+  updates: UpdatesService;
 }

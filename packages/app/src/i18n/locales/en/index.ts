@@ -11,6 +11,7 @@ import notifications from "./notifications.json";
 import satellite from "./satellite.json";
 import seasons from "./seasons.json";
 import sensor from "./sensor.json";
+import settings from "./settings.json";
 import weather from "./weather.json";
 
 export const en = {
@@ -27,5 +28,6 @@ export const en = {
   satellite,
   seasons,
   sensor,
+  settings,
   weather,
 };
