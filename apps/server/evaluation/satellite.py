@@ -14,7 +14,7 @@ from typing import NamedTuple
 
 import numpy as np
 
-from evaluation.satellite_product import evaluate_product
+from evaluation.satellite_product import evaluate_product, parse_recorded_items
 from evaluation.satellite_series import MeasuredSeries, get_pass_date, measure_series
 from neerbhoomi.satellite.confirmation import classify_drops
 from neerbhoomi.satellite.indices import IndexName, estimate_index
@@ -136,6 +136,7 @@ def evaluate(data_directory: Path) -> list[Measurement]:
     directory = data_directory / "sentinel2" / "time_series"
     series = measure_series(directory, CLOUD_MARGIN_PIXELS)
     return [
+        parse_recorded_items(data_directory),
         *evaluate_product(data_directory),
         *compare_indices(directory, series),
         *compare_alarms(measure_series(directory, margin_pixels=0), series),

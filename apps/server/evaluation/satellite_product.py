@@ -1,5 +1,6 @@
 """The main job on the real Irish product: production client, local HTTP, indices, zone depths."""
 
+import json
 from collections.abc import Mapping
 from datetime import timedelta
 from pathlib import Path
@@ -16,6 +17,7 @@ from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.database import db
 from neerbhoomi.fields.geometry import GeoJsonPolygon
 from neerbhoomi.providers.copernicus.products import Band
+from neerbhoomi.providers.copernicus.stac import convert_item
 from neerbhoomi.runtime import get_settings
 from neerbhoomi.satellite.area_search import search_area
 from neerbhoomi.satellite.indices import IndexName
@@ -65,6 +67,14 @@ def compute_reference_means(
         IndexName.SAVI: np.mean(1.5 * (nir - red) / (nir + red + 0.5)),
         IndexName.MSI: np.mean(swir / narrow_nir),
     }
+
+
+def parse_recorded_items(data_directory: Path) -> Measurement:
+    paths = (data_directory / "providers").glob("cdse_stac_*_l2a_*.json")
+    replies = [json.loads(path.read_text()) for path in paths]
+    products = [convert_item(item) for reply in replies for item in reply.get("features", [reply])]
+    count = sum(product.files[Band.RED].offset == -0.1 for product in products)
+    return Measurement("Recorded STAC items read with their offset", count, minimum=len(replies))
 
 
 def evaluate_product(data_directory: Path) -> list[Measurement]:

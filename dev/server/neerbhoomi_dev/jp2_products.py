@@ -32,6 +32,7 @@ def write_band_file(
         dtype="uint8" if band is Band.CLASSIFICATION else "uint16",
         crs=f"EPSG:{grid.epsg_code}",
         transform=rasterio.Affine(size, 0, grid.west, 0, -size, grid.north),
+        tiled=True,
         BLOCKXSIZE=block_size,
         BLOCKYSIZE=block_size,
         QUALITY=100,

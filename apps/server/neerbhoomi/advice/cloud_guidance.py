@@ -7,7 +7,6 @@ from enum import StrEnum
 
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.agronomy.canopy import FULL_WEIGHT_DAYS, ZERO_WEIGHT_DAYS
-from neerbhoomi.agronomy.growth import GrowthStage
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
 from neerbhoomi.satellite.canopy import CanopyPhase, get_canopy_phase
 from neerbhoomi.satellite.changes import compare_scenes
@@ -162,13 +161,13 @@ def has_recent_reading(state: FieldState) -> bool:
 
 
 def list_steps(state: FieldState, situation: CloudSituation) -> tuple[GuidanceStep, ...]:
-    is_mature = state.calendar.get_crop_day(state.today).stage is GrowthStage.MATURE
-    needs_no_step = (CloudSituation.CLEAR, CloudSituation.NOT_SOWN, CloudSituation.PENDING)
-    if is_mature or situation in needs_no_step:
-        return ()
     is_drying = state.today >= (state.calendar.irrigation_end_date or date.max)
-    if is_drying or situation in (CloudSituation.PARTLY_CLOUDED, CloudSituation.UNCONFIRMED_DROP):
-        return (GuidanceStep.WALK,)
+    needs_no_step = (CloudSituation.CLEAR, CloudSituation.NOT_SOWN, CloudSituation.PENDING)
+    if is_drying or situation in needs_no_step:
+        return ()
+    if situation in (CloudSituation.PARTLY_CLOUDED, CloudSituation.UNCONFIRMED_DROP):
+        is_ripening = get_canopy_phase(state.calendar, state.today) is CanopyPhase.RIPENING
+        return () if is_ripening else (GuidanceStep.WALK,)
     if state.calendar.crop.is_paddy and state.field.irrigation_type is IrrigationType.FLOOD:
         return (GuidanceStep.WALK, GuidanceStep.CHECK_WATER_LEVEL)
     if has_recent_reading(state):

@@ -111,6 +111,12 @@ def test_steps_depend_on_the_sensor(field, sensor, expected):
     assert build_guidance(field, CLOUDED_PASSES, sensor=sensor).steps == expected
 
 
+def test_ripe_crop_gets_no_steps(user):
+    field = create_field(user, days_since_sowing=145, duration_days=150)
+
+    assert build_guidance(field, CLOUDED_PASSES).steps == ()
+
+
 def test_flooded_paddy_gets_no_hand_test(user):
     field = create_field(user, crop_code="rice")
 

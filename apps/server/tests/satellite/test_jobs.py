@@ -12,8 +12,9 @@ from neerbhoomi.providers.copernicus.products import Band
 from neerbhoomi.satellite import area_search, product_job, subscriptions
 from neerbhoomi.satellite.history import load_scene_history
 from neerbhoomi.satellite.quota import BACK_FILL_LIMIT, IMMEDIATE_SEARCH_LIMIT
-from neerbhoomi_dev.builders import create_user
-from tests.fixtures.satellite import list_ndvi_means, list_statuses
+from neerbhoomi_dev.builders import build_boundary, create_user
+from neerbhoomi_dev.jp2_products import unproject_pixel
+from tests.fixtures.satellite import TILE_GRID, list_ndvi_means, list_statuses
 
 ONE_DAY = timedelta(days=1)
 
@@ -47,6 +48,22 @@ def test_newest_clear_scene_comes_before_the_back_fill(pipeline):
     pipeline.process_product()
 
     assert list_statuses(field) == ["pending", "ready", "cloudy"]
+
+
+def test_first_scene_of_a_new_field_comes_before_other_back_fills(pipeline):
+    for days_ago in (0, 5):
+        pipeline.publish_product(days_ago)["geometry"] = build_boundary(
+            unproject_pixel(TILE_GRID, 30, 30)
+        )
+    pipeline.publish_product(10)
+    other_field, waiting_field = pipeline.add_field(30, 30), pipeline.add_field(90, 90)
+    pipeline.search_areas()
+
+    pipeline.process_product()
+    pipeline.process_product()
+
+    assert list_statuses(waiting_field) == ["ready"]
+    assert list_statuses(other_field) == ["ready", "pending", "ready"]
 
 
 def test_field_stays_pending_while_an_older_pass_may_be_clear(pipeline):

@@ -11,7 +11,7 @@ from neerbhoomi_dev.builders import build_boundary, create_field, seed_weather
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes, seed_unread_scene
 from neerbhoomi_dev.water_builders import seed_watering
 
-DRY_CORNER = [Patch(share=0.25, canopy=-0.25, moisture=-0.12), Patch(share=0.1, canopy=-0.25)]
+DRY_CORNER = [Patch(share=0.25, canopy=-0.25, moisture=-0.2), Patch(share=0.1, canopy=-0.25)]
 DRYING_CORNER = [Patch(share=0.2, canopy=-0.2, moisture=-0.1)]
 READY_PASSES = [Pass(12), Pass(7, patches=DRYING_CORNER), Pass(2, patches=DRY_CORNER)]
 CLOUDED_PASSES = [Pass(12, patches=DRY_CORNER), Pass(7, cloud_share=0.88), Pass(2, cloud_share=0.6)]
@@ -26,7 +26,7 @@ def list_ordinary_passes(first_days_ago: int, last_days_ago: int, canopy: float 
 
 
 def create_observed_field(
-    user: User, passes: Sequence[Pass], days_since_sowing: int = 85, area_ha: float = 0.8
+    user: User, passes: Sequence[Pass], days_since_sowing: int = 85, area_ha: float = 0.86
 ) -> Field:
     """Create wheat that has ordinary passes from its sowing up to the first of passes."""
     boundary = build_boundary(area_ha=area_ha)

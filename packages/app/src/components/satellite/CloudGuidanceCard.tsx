@@ -1,13 +1,11 @@
 import type { Schemas } from "@neerbhoomi/api";
-import { Button, Notice, useToast, type IconName, type Tone } from "@neerbhoomi/ui";
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { Button, Notice, type IconName, type Tone } from "@neerbhoomi/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useApi } from "../../hooks/api/useApi";
 import { useCloudGuidance } from "../../hooks/satellite/useCloudGuidance";
-import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { useSceneRetry } from "../../hooks/satellite/useSceneRetry";
 import { ReadAloudButton } from "../ReadAloudButton";
 import { GuidanceSteps } from "./GuidanceSteps";
 import { ImageConfidence } from "./ImageConfidence";
@@ -33,8 +31,9 @@ interface CloudGuidanceCardProps {
 
 /** Says what is known without a current image, and what to do. With one, it renders nothing. */
 export function CloudGuidanceCard({ fieldId, onSelectZones }: CloudGuidanceCardProps) {
-  const { t } = useTranslation("satellite");
+  const { t } = useTranslation(["satellite", "common"]);
   const guidance = useCloudGuidance(fieldId).data;
+  const { retryScenes, isRetrying } = useSceneRetry(fieldId);
   const [isExpanded, setIsExpanded] = useState(false);
   if (!guidance || guidance.situation === "clear") return null;
 
@@ -49,7 +48,16 @@ export function CloudGuidanceCard({ fieldId, onSelectZones }: CloudGuidanceCardP
       {imageAgeDays !== null && (
         <ImageConfidence ageDays={imageAgeDays} confidence={guidance.confidence} />
       )}
-      {situation === "failed" && <RetryButton fieldId={fieldId} />}
+      {situation === "failed" && (
+        <Button
+          label={t("common:actions.retry")}
+          icon="refresh"
+          size="compact"
+          isLoading={isRetrying}
+          onPress={retryScenes}
+          style={styles.retryButton}
+        />
+      )}
       {steps.length > 0 && (
         <View style={styles.actions}>
           <Button
@@ -68,29 +76,6 @@ export function CloudGuidanceCard({ fieldId, onSelectZones }: CloudGuidanceCardP
       )}
       {isExpanded && <GuidanceSteps fieldId={fieldId} steps={steps} />}
     </Notice>
-  );
-}
-
-function RetryButton({ fieldId }: { fieldId: string }) {
-  const { t } = useTranslation();
-  const api = useApi();
-  const queryClient = useQueryClient();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
-  const retry = useMutation({
-    mutationFn: () => api.request("POST /fields/{fieldId}/scenes/retry", { path: { fieldId } }),
-    onSuccess: () => queryClient.invalidateQueries(),
-    onError: (error) => showToast({ tone: "warning", message: getErrorMessage(error) }),
-  });
-  return (
-    <Button
-      label={t("actions.retry")}
-      icon="refresh"
-      size="compact"
-      isLoading={retry.isPending}
-      onPress={() => retry.mutate()}
-      style={styles.retryButton}
-    />
   );
 }
 

@@ -32,7 +32,7 @@ export function HeatmapLegend({ zones, scene, indexName }: HeatmapLegendProps) {
           <View key={name} style={styles.label}>
             <Icon {...ZONE_CLASS_APPEARANCES[name]} size={15} />
             <Text variant="callout" color="textSecondary" style={styles.labelText}>
-              {`${t(`classes.${name}`)} ${formatPercent(areaPct)}`}
+              {t(`classes.${name}`) + (classes.length > 1 ? ` ${formatPercent(areaPct)}` : "")}
             </Text>
           </View>
         ))}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useCloudGuidance } from "../../hooks/satellite/useCloudGuidance";
+import { useSceneRetry } from "../../hooks/satellite/useSceneRetry";
 import { useFormatters } from "../../hooks/useFormatters";
 import { ScrollingRow } from "./ScrollingRow";
 
@@ -31,9 +32,10 @@ interface PassStripProps {
 
 /** Every pass of the season, and the next one. A pass without an image explains itself on a tap. */
 export function PassStrip({ fieldId, passes, selectedDate, onSelect }: PassStripProps) {
-  const { t } = useTranslation("satellite");
+  const { t } = useTranslation(["satellite", "common"]);
   const { formatDate, formatPercent } = useFormatters();
   const nextPass = useCloudGuidance(fieldId).data?.nextPass;
+  const { retryScenes } = useSceneRetry(fieldId);
 
   return (
     <ScrollingRow startsAtEnd>
@@ -46,8 +48,14 @@ export function PassStrip({ fieldId, passes, selectedDate, onSelect }: PassStrip
             icon={getPassIcon(pass)}
             caption={cloud}
             description={t(`passes.${pass.status}`, { date: formatDate(pass.date, "long"), cloud })}
-            isSelected={pass.date === selectedDate}
-            onPress={pass.status === "ready" ? () => onSelect(pass.date) : undefined}
+            {...(pass.status === "ready" && {
+              isSelected: pass.date === selectedDate,
+              onPress: () => onSelect(pass.date),
+            })}
+            {...(pass.status === "failed" && {
+              caption: t("common:actions.retry"),
+              onPress: retryScenes,
+            })}
           />
         );
       })}
@@ -71,27 +79,21 @@ interface PassTileProps {
   icon: IconName;
   caption: string;
   description: string;
+  /** Makes the tile one of a set of radio buttons. */
   isSelected?: boolean;
   onPress?: () => void;
 }
 
-function PassTile({
-  date,
-  icon,
-  caption,
-  description,
-  isSelected = false,
-  onPress,
-}: PassTileProps) {
+function PassTile({ date, icon, caption, description, isSelected, onPress }: PassTileProps) {
   const { formatDate } = useFormatters();
   const showToast = useToast();
   return (
     <Touchable
-      role={onPress ? "radio" : "button"}
-      aria-checked={onPress && isSelected}
+      role={isSelected === undefined ? "button" : "radio"}
+      aria-checked={isSelected}
       aria-label={description}
       onPress={onPress ?? (() => showToast({ message: description }))}
-      style={styles.tile(isSelected)}
+      style={styles.tile(isSelected === true)}
     >
       <Text variant="callout" weight="semibold" color={onPress ? "text" : "textSecondary"}>
         {formatDate(date, "short")}
@@ -110,7 +112,7 @@ function PassTile({
 
 const styles = StyleSheet.create((theme) => ({
   tile: (isSelected: boolean) => ({
-    minWidth: 66,
+    minWidth: 62,
     minHeight: theme.sizes.touchTarget,
     alignItems: "center",
     paddingVertical: 3,

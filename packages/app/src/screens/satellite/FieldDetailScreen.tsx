@@ -12,6 +12,7 @@ import { ZoneSheet } from "../../components/satellite/ZoneSheet";
 import { useSceneSelection } from "../../hooks/satellite/useSceneSelection";
 import type { Field } from "../../services/fields/fieldOverlay";
 import { colorZones } from "../../services/satellite/heatmap";
+import { colorOverviewZones } from "../../services/satellite/overviewZones";
 import type { IndexName } from "../../services/satellite/scenes";
 
 export function FieldDetailScreen() {
@@ -28,7 +29,11 @@ function FieldDetail({ field }: { field: Field }) {
   const [isZoneSheetOpen, setIsZoneSheetOpen] = useState(false);
 
   const selectedZone = field.zones.find((zone) => selectedZoneIds.includes(zone.zoneId));
-  const coloredZones = scene ? colorZones(field.zones, scene, indexName, theme.scales.health) : [];
+  // The list of fields has a heatmap before the scenes load, and also offline.
+  const overviewZones = selection.earlierDate ? [] : colorOverviewZones(field, theme.scales.health);
+  const coloredZones = scene
+    ? colorZones(field.zones, scene, indexName, theme.scales.health)
+    : overviewZones;
   const mapZones = coloredZones.map((zone) => ({
     ...zone,
     isHighlighted: selectedZoneIds.includes(zone.zoneId),
