@@ -6,7 +6,7 @@ test("voice call", async ({ app, page }) => {
   test.skip(!isRecognizerInstalled, "pocketsphinx is not installed");
   const link = await interceptCallSocket(page);
   link.mode = "stalled";
-  await app.open({
+  const { api } = await app.open({
     scenario: "no_conversations",
     route: "/assistant",
     standIns: { callAudio: { access: "granted" } },
@@ -16,8 +16,11 @@ test("voice call", async ({ app, page }) => {
   await expect(app.getText("call:status.connecting.title")).toBeVisible();
   await app.capture("call-connecting");
 
+  await expect(app.getText("call:ended.titles.failed")).toBeVisible();
+  await app.capture("call-failed");
+
   link.mode = "open";
-  await link.dropConnection();
+  await app.getButton("call:ended.callAgain").tap();
   await expect(app.getText("call:status.speaking.hint")).toBeVisible();
   await app.capture("call-speaking");
 
@@ -26,6 +29,12 @@ test("voice call", async ({ app, page }) => {
     await expect(app.getText("call:status.listening.title")).toBeVisible({ timeout: 500 });
   }).toPass();
   await app.capture("call-listening");
+
+  const [field] = (await api.request("GET /fields")).items;
+  await page.getByRole("button", { name: field?.name }).last().tap();
+  await expect(app.getButton("common:readAloud.start").first()).toBeVisible();
+  await app.capture("call-behind-irrigation");
+  await app.getButton("call:returnToCall").tap();
 
   await app.getButton("call:controls.mute").tap();
   await app.capture("call-muted");
@@ -69,8 +78,4 @@ test("text chat", async ({ app, page }) => {
   await link.dropConnection();
   await expect(app.getText("call:ended.titles.connection_lost")).toBeVisible();
   await app.capture("call-cut-off");
-
-  await app.getButton("call:ended.callAgain").tap();
-  await expect(app.getText("call:ended.titles.failed")).toBeVisible();
-  await app.capture("call-failed");
 });

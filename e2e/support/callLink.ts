@@ -16,10 +16,11 @@ export async function interceptCallSocket(page: Page): Promise<CallLink> {
     dropConnection: async () => latestSocket?.close(),
     injectEvent: (name, payload) => latestSocket?.send(`42${JSON.stringify([name, payload])}`),
   };
-  await page.routeWebSocket(/socket\.io/, async (socket) => {
+  await page.routeWebSocket(/socket\.io/, (socket) => {
     latestSocket = socket;
     if (link.mode === "open") socket.connectToServer();
-    if (link.mode === "refused") await socket.close();
+    // An invalid packet fails the attempt at once, where a closed socket would time out.
+    if (link.mode === "refused") socket.send("refused");
   });
   return link;
 }

@@ -26,7 +26,7 @@ from neerbhoomi.providers.speech.pcm import (
 )
 
 CHUNK_SAMPLE_COUNT = SAMPLE_RATE_HZ // 10
-TIMEOUT_SECONDS = 15
+TIMEOUT_SECONDS = 180
 MIN_SPEECH_AMPLITUDE = 0.01
 # Packet types of Engine.IO.
 ENGINE_PING, ENGINE_PONG, ENGINE_MESSAGE = "2", "3", "4"

@@ -19,9 +19,10 @@ from neerbhoomi.providers.speech.pcm import Samples, encode_pcm
 PROGRAM = "pocketsphinx_continuous"
 MODEL_DIRECTORY = Path("/usr/share/pocketsphinx/model/en-us")
 # The beams are wide, since the acoustic model fits these voices and languages poorly.
+# The insertion bonuses keep the shortest question from winning.
 OPTIONS = (
     "-infile /dev/stdin -dict words.dict -jsgf questions.gram -remove_silence no -bestpath no "
-    "-beam 1e-120 -pbeam 1e-120 -wbeam 1e-100"
+    "-beam 1e-120 -pbeam 1e-120 -wbeam 1e-100 -wip 100 -pip 10"
 )
 QUESTIONS = {
     Language.ENGLISH: [
@@ -37,7 +38,6 @@ QUESTIONS = {
         "இன்று தண்ணீர் பாய்ச்சலாமா?",
         "நாளை மழை வருமா?",
         "என் பயிர் எப்படி இருக்கிறது?",
-        "யூரியா எவ்வளவு போட வேண்டும்?",
     ],
 }
 TRANSCRIPTS_BY_WORDS = {

@@ -29,7 +29,8 @@ export function CallNotices({ call: { state$ } }: { call: Call }) {
 export function TextChatNotice({ call }: { call: Call }) {
   const { t } = useTranslation(["call", "common"]);
   const reason = useValue(call.state$.textChatReason);
-  if (!reason || reason === "chosen") return null;
+  const isShown = useValue(call.state$.hasTextChatNotice);
+  if (!isShown || !reason || reason === "chosen") return null;
   const actions = {
     denied: { label: t("textChat.allow"), onPress: call.requestVoice },
     blocked: { label: t("common:actions.openSettings"), onPress: () => Linking.openSettings() },

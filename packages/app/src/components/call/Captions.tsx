@@ -34,7 +34,6 @@ export function Captions({ call }: { call: Call }) {
     });
   }
   const latest = exchanges.at(-1);
-  const isGreeting = !pendingQuestion && captions.at(-1)?.intent === "greeting";
 
   return (
     <ScrollView
@@ -55,7 +54,7 @@ export function Captions({ call }: { call: Call }) {
             });
           }}
         >
-          {exchange === latest && isGreeting && <TextChatNotice call={call} />}
+          {exchange === latest && <TextChatNotice call={call} />}
           {exchange.content}
         </View>
       ))}

@@ -20,16 +20,23 @@ export function AnswerCard({ card }: { card: Schemas["AnswerCard"] }) {
         openCardTarget(target);
       }
     : undefined;
-  const details = rows.length > 0 ? [subtitle] : [subtitle, source];
+  const sourceLine = source ? (
+    <Text variant="caption" color="textSecondary" style={styles.source}>
+      {source}
+    </Text>
+  ) : null;
 
   return (
-    <Card isPadded={false}>
-      <ListRow
-        {...CARD_APPEARANCES[kind]}
-        title={title}
-        subtitle={details.filter(Boolean).join(" · ")}
-        onPress={rows.length > 0 ? () => setIsOpen(true) : openTarget}
-      />
+    <View style={styles.card}>
+      <Card isPadded={false}>
+        <ListRow
+          {...CARD_APPEARANCES[kind]}
+          title={title}
+          subtitle={subtitle ?? undefined}
+          onPress={rows.length > 0 ? () => setIsOpen(true) : openTarget}
+        />
+      </Card>
+      {rows.length === 0 && sourceLine}
       <Sheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
@@ -57,16 +64,14 @@ export function AnswerCard({ card }: { card: Schemas["AnswerCard"] }) {
             </View>
           ))}
         </ListGroup>
-        {source ? (
-          <Text variant="caption" color="textSecondary">
-            {source}
-          </Text>
-        ) : null}
+        {sourceLine}
       </Sheet>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 6 },
+  source: { paddingHorizontal: 4 },
   row: { paddingVertical: 12, paddingHorizontal: 16 },
 });

@@ -1,6 +1,8 @@
+import { ObservableHint, type OpaqueObject } from "@legendapp/state";
+import { useObservable, useValue } from "@legendapp/state/react";
 import { createCallSocket } from "@neerbhoomi/api";
 import { useQueryClient } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { startCall, type Call, type CallOptions } from "../../services/call/call";
 import { refreshQueries } from "../../services/session/queryCache";
 import { useSession } from "../session/useSession";
@@ -11,7 +13,7 @@ export function useCall(options: CallOptions): Call | null {
   const { config, callAudio, location } = usePlatform();
   const { token } = useSession();
   const queryClient = useQueryClient();
-  const [call, setCall] = useState<Call | null>(null);
+  const call$ = useObservable<OpaqueObject<Call> | null>(null);
 
   useEffect(() => {
     const socket = createCallSocket(config.apiUrl, token);
@@ -20,9 +22,9 @@ export function useCall(options: CallOptions): Call | null {
     newCall.state$.endedAt.onChange(releaseScreen);
     // The call has added to the history, and may have logged a watering.
     socket.io.on("close", () => void refreshQueries(queryClient));
-    setCall(newCall);
+    call$.set(ObservableHint.opaque(newCall));
     return newCall.dispose;
-  }, [config, callAudio, location, token, queryClient, options]);
+  }, [config, callAudio, location, token, queryClient, options, call$]);
 
-  return call;
+  return useValue(call$);
 }

@@ -8,7 +8,7 @@ import {
   type Caption,
 } from "../../state/call/callState";
 import type { CallAudioService } from "../platform/callAudio";
-import { addCaption, markInterrupted, markResumed } from "./captions";
+import { addCaption, markInterrupted, markResumed, restoreCaptions } from "./captions";
 import { createMicrophone } from "./microphone";
 import { createReplyPlayer } from "./replyPlayer";
 
@@ -97,7 +97,7 @@ export function startCall(
     state$.assign({
       phase: "active",
       startedAt: Date.now() - elapsedSeconds * 1_000,
-      captions: turns.map((turn) => ({ ...turn, isFinal: true, suggestions: [] })),
+      captions: restoreCaptions(captions, turns),
     });
     if (wasQuestionStored) state$.pendingQuestion.set(null);
     else if (pendingQuestion) sendQuestion(pendingQuestion);
@@ -150,10 +150,12 @@ export function startCall(
   });
   // The socket is active for as long as it will try to connect again.
   socket.on("disconnect", () => {
-    if (socket.active && !isEnded()) state$.phase.set("reconnecting");
+    if (socket.active && hasStarted() && !isEnded()) state$.phase.set("reconnecting");
     else abandonCall();
   });
-  socket.on("connect_error", () => socket.active || abandonCall());
+  socket.on("connect_error", () => {
+    if (!socket.active || !hasStarted()) abandonCall();
+  });
   socket.io.on("reconnect_failed", () => abandonCall());
 
   state$.assign({ pendingQuestion: options.question ?? null, draft: options.draft ?? "" });
@@ -163,7 +165,10 @@ export function startCall(
 
   return {
     state$,
-    sendQuestion,
+    sendQuestion(text) {
+      state$.hasTextChatNotice.set(false);
+      sendQuestion(text);
+    },
     hangUp,
     requestVoice: microphone.requestVoice,
     interruptReply() {

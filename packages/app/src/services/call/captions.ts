@@ -1,3 +1,4 @@
+import type { Schemas } from "@neerbhoomi/api";
 import type { Caption } from "../../state/call/callState";
 
 /** Adds `caption` or replaces its earlier version. A new question voids a provisional exchange. */
@@ -6,6 +7,14 @@ export function addCaption(captions: Caption[], caption: Caption): Caption[] {
     return captions.map((earlier) => (earlier.id === caption.id ? caption : earlier));
   }
   return [...captions.filter(({ isFinal }) => isFinal || caption.role !== "user"), caption];
+}
+
+/** Replaces `captions` with the stored `turns`, which lack only the suggestions. */
+export function restoreCaptions(captions: Caption[], turns: Schemas["CallTurn"][]): Caption[] {
+  return turns.map((turn) => {
+    const suggestions = captions.find(({ id }) => id === turn.id)?.suggestions ?? [];
+    return { ...turn, isFinal: true, suggestions };
+  });
 }
 
 /** An interrupted answer that was provisional is void, together with its question. */

@@ -35,7 +35,9 @@ export function createMicrophone(
     if (shouldCapture === isCapturing) return;
     isCapturing = shouldCapture;
     if (shouldCapture) {
-      audio.startCapture(handleSamples).catch(() => state$.textChatReason.set("busy"));
+      audio
+        .startCapture(handleSamples)
+        .catch(() => state$.assign({ textChatReason: "busy", hasTextChatNotice: true }));
       return;
     }
     audio.stopCapture();
@@ -56,7 +58,10 @@ export function createMicrophone(
     async requestVoice() {
       const access = await service.requestMicrophone();
       if (state$.textChatReason.peek() === "disabled") return;
-      state$.textChatReason.set(access === "granted" ? null : access);
+      state$.assign({
+        textChatReason: access === "granted" ? null : access,
+        hasTextChatNotice: true,
+      });
       device$.hasAccess.set(access === "granted");
     },
     dispose: () => stopFunctions.forEach((stop) => stop()),

@@ -15,6 +15,8 @@ export interface CallState {
   phase: "connecting" | "active" | "reconnecting" | "ended";
   endReason: CallEndReason | null;
   textChatReason: TextChatReason | null;
+  /** Whether the reason is shown. It is not, once the farmer has sent a question. */
+  hasTextChatNotice: boolean;
   language: Language;
   isMuted: boolean;
   isSpeakerOn: boolean;
@@ -38,6 +40,7 @@ export function createCallState(language: Language): Observable<CallState> {
     phase: "connecting",
     endReason: null,
     textChatReason: null,
+    hasTextChatNotice: true,
     language,
     isMuted: false,
     isSpeakerOn: true,

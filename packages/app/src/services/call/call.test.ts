@@ -1,0 +1,244 @@
+import type { CallSocket, Schemas } from "@neerbhoomi/api";
+import { focusManager } from "@tanstack/react-query";
+import { EventEmitter } from "node:events";
+import { setImmediate as waitForMicrotasks } from "node:timers/promises";
+import { expect, onTestFinished, test, vi } from "vitest";
+import type { Caption } from "../../state/call/callState";
+import type { CaptureListener, MicrophoneAccess } from "../platform/callAudio";
+import { startCall } from "./call";
+
+function buildCaption(id: string, changes: Partial<Caption> = {}): Caption {
+  return {
+    id,
+    role: id.startsWith("question") ? "user" : "assistant",
+    text: id,
+    language: "en",
+    intent: null,
+    isAnswered: true,
+    isInterrupted: false,
+    isFinal: true,
+    cards: [],
+    suggestions: [],
+    ...changes,
+  };
+}
+
+function buildSentence(turnId: string, sentenceIndex = 0) {
+  return { turnId, sentenceIndex, text: turnId, audio: new ArrayBuffer(320) };
+}
+
+function buildStart(changes: Partial<Schemas["CallStarted"]> = {}): Schemas["CallStarted"] {
+  return {
+    conversationId: "c1",
+    elapsedSeconds: 0,
+    isVoiceInputEnabled: true,
+    turns: [],
+    ...changes,
+  };
+}
+
+async function createCall({ access = "granted" as MicrophoneAccess, isStarted = true } = {}) {
+  const server = new EventEmitter();
+  const socket = {
+    active: true,
+    connected: true,
+    io: server,
+    on: server.on.bind(server),
+    off: vi.fn().mockReturnThis(),
+    emit: vi.fn(),
+    connect: vi.fn(),
+    disconnect: vi.fn(),
+  };
+  let finishPlayback = () => {};
+  const audio = {
+    startCapture: vi.fn(async (_listener: CaptureListener) => {}),
+    stopCapture: vi.fn(),
+    playAudio: vi.fn(() => new Promise<void>((resolve) => (finishPlayback = resolve))),
+    stopPlayback: () => finishPlayback(),
+    setSpeakerOn: vi.fn(),
+    close: vi.fn(),
+  };
+  const call = startCall(
+    socket as unknown as CallSocket,
+    { requestMicrophone: async () => access, openSession: () => audio },
+    { conversationId: "c1", language: "en" },
+  );
+  onTestFinished(call.dispose);
+  await waitForMicrotasks();
+  if (isStarted) server.emit("call:started", buildStart());
+
+  return {
+    call,
+    server,
+    audio,
+    getState: () => call.state$.peek(),
+    listSent: (name: string) =>
+      socket.emit.mock.calls.filter(([event]) => event === name).map(([, payload]) => payload),
+    async finishSentence() {
+      finishPlayback();
+      await waitForMicrotasks();
+    },
+  };
+}
+
+test("the microphone is streamed at 16 kHz while the assistant speaks", async () => {
+  const { server, audio, listSent } = await createCall();
+  server.emit("audio:out", buildSentence("answer"));
+
+  audio.startCapture.mock.lastCall?.[0](new Int16Array(4_800), 48_000);
+
+  expect(listSent("audio:chunk")).toEqual([new Uint8Array(3_200)]);
+});
+
+test("muting closes the microphone and ends the turn with silence", async () => {
+  const { call, audio, listSent } = await createCall();
+
+  call.state$.isMuted.set(true);
+  audio.startCapture.mock.lastCall?.[0](new Int16Array(1_600).fill(900), 16_000);
+
+  expect(audio.stopCapture).toHaveBeenCalled();
+  expect(listSent("audio:chunk")).toEqual([new Uint8Array(32_000)]);
+});
+
+test("the microphone is closed while the app is in the background", async () => {
+  const { audio } = await createCall();
+
+  focusManager.setFocused(false);
+  expect(audio.stopCapture).toHaveBeenCalledOnce();
+  focusManager.setFocused(true);
+  expect(audio.startCapture).toHaveBeenCalledTimes(2);
+});
+
+test("a refused microphone makes the call a text chat", async () => {
+  const { audio, getState } = await createCall({ access: "denied" });
+
+  expect(getState().textChatReason).toBe("denied");
+  expect(audio.startCapture).not.toHaveBeenCalled();
+});
+
+test("a server without a recognizer makes the call a text chat", async () => {
+  const { server, getState } = await createCall({ isStarted: false });
+
+  server.emit("call:started", buildStart({ isVoiceInputEnabled: false }));
+
+  expect(getState().textChatReason).toBe("disabled");
+});
+
+test("sentences play one after another and are reported", async () => {
+  const { server, audio, listSent, finishSentence } = await createCall();
+  server.emit("audio:out", buildSentence("answer", 0));
+  server.emit("audio:out", buildSentence("answer", 1));
+  expect(audio.playAudio).toHaveBeenCalledOnce();
+
+  await finishSentence();
+
+  expect(audio.playAudio).toHaveBeenCalledTimes(2);
+  expect(listSent("audio:played")).toEqual([{ turnId: "answer", sentenceIndex: 0 }]);
+});
+
+test("a barge-in drops the rest of the reply and marks it", async () => {
+  const { server, audio, getState } = await createCall();
+  server.emit("caption", buildCaption("answer"));
+  server.emit("audio:out", buildSentence("answer", 0));
+  server.emit("audio:out", buildSentence("answer", 1));
+
+  server.emit("state", { state: "listening", interruptedTurnId: "answer" });
+  await waitForMicrotasks();
+
+  expect(audio.playAudio).toHaveBeenCalledOnce();
+  expect(getState()).toMatchObject({ playingSentence: null, captions: [{ isInterrupted: true }] });
+});
+
+test("a sentence that arrives after a tap is not played", async () => {
+  const { call, server, audio } = await createCall();
+  server.emit("audio:out", buildSentence("answer", 0));
+
+  call.interruptReply();
+  server.emit("audio:out", buildSentence("answer", 1));
+
+  expect(audio.playAudio).toHaveBeenCalledOnce();
+});
+
+test("a provisional exchange disappears when the farmer goes on", async () => {
+  const { server, getState } = await createCall();
+  server.emit("caption", buildCaption("question", { isFinal: false }));
+  server.emit("caption", buildCaption("answer", { isFinal: false }));
+
+  server.emit("state", { state: "listening", interruptedTurnId: "answer" });
+
+  expect(getState().captions).toEqual([]);
+});
+
+test("final captions replace their provisional versions", async () => {
+  const { server, getState } = await createCall();
+  const captions = [buildCaption("question"), buildCaption("answer")];
+
+  captions.forEach((caption) => server.emit("caption", { ...caption, isFinal: false }));
+  captions.forEach((caption) => server.emit("caption", caption));
+
+  expect(getState().captions).toEqual(captions);
+});
+
+test("a reconnection resumes the conversation in the language last spoken", async () => {
+  const { server, getState, listSent } = await createCall();
+  server.emit("caption", buildCaption("answer", { language: "ta" }));
+
+  server.emit("disconnect");
+  expect(getState().phase).toBe("reconnecting");
+  server.emit("connect");
+
+  expect(listSent("call:start")).toEqual([
+    { conversationId: "c1", language: "ta", isResumed: true },
+  ]);
+});
+
+test.each([
+  { outcome: "lost", turns: [], sendCount: 2 },
+  { outcome: "stored", turns: [buildCaption("question")], sendCount: 1 },
+])("a question $outcome in a drop is sent $sendCount times", async ({ turns, sendCount }) => {
+  const { call, server, listSent } = await createCall();
+  call.sendQuestion("question");
+
+  server.emit("disconnect");
+  server.emit("call:started", buildStart({ turns }));
+
+  expect(listSent("chat:text")).toHaveLength(sendCount);
+});
+
+test("the call ends with its captions when reconnection fails", async () => {
+  const { server, audio, getState } = await createCall();
+  server.emit("caption", buildCaption("answer"));
+
+  server.emit("disconnect");
+  server.emit("reconnect_failed");
+
+  expect(getState()).toMatchObject({ endReason: "connection_lost", captions: [{ id: "answer" }] });
+  expect(audio.stopCapture).toHaveBeenCalled();
+});
+
+test("a question that fails returns to the composer", async () => {
+  const { call, server, getState } = await createCall();
+  call.sendQuestion("Will it rain?");
+
+  server.emit("call:error", { code: "service_unavailable", details: {} });
+
+  expect(getState()).toMatchObject({ phase: "active", draft: "Will it rain?" });
+});
+
+test("a refused start ends the call with the reason", async () => {
+  const { server, getState } = await createCall({ isStarted: false });
+
+  server.emit("call:error", { code: "too_many_calls", details: {} });
+
+  expect(getState()).toMatchObject({ endReason: "failed", error: { code: "too_many_calls" } });
+});
+
+test("the disclaimer is played after hanging up", async () => {
+  const { call, server, audio, listSent } = await createCall();
+
+  call.hangUp();
+  server.emit("audio:out", buildSentence("disclaimer"));
+
+  expect(listSent("call:end")).toHaveLength(1);
+  expect(audio.playAudio).toHaveBeenCalledOnce();
+});

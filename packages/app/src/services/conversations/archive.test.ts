@@ -1,0 +1,119 @@
+import type { Schemas } from "@neerbhoomi/api";
+import { expect, test } from "vitest";
+import { applyChanges, type Conversation } from "./archive";
+import { searchArchive, type HistoryFilter } from "./archiveSearch";
+import { buildHistoryRows } from "./historyRows";
+import { buildSharedText } from "./sharedText";
+import { shortenAroundMatch, splitAtMatches } from "./words";
+
+const TIME = "2027-01-08T06:00:00Z";
+
+function buildTurn(text: string, changes: Partial<Schemas["ConversationTurn"]> = {}) {
+  const turn = { id: text, text, role: "assistant", at: TIME, isSearchable: true, cards: [] };
+  return { ...turn, ...changes } as Schemas["ConversationTurn"];
+}
+
+function buildConversation(id: string, turns = [buildTurn(id)], lastTurnAt = TIME) {
+  return { id, title: "Title", turns, lastTurnAt } as Conversation;
+}
+
+function listIds(conversations: Conversation[], filter: HistoryFilter): string[] {
+  return searchArchive(conversations, filter).map(({ id }) => id);
+}
+
+test("changes replace, add and remove conversations in the server's order", () => {
+  const [kept, changed, deleted] = [
+    buildConversation("a"),
+    buildConversation("b"),
+    buildConversation("c"),
+  ];
+  const items = [{ ...changed, title: "Changed" }, buildConversation("d")];
+
+  const archive = applyChanges(
+    { conversations: [kept, changed, deleted], cursor: "1" },
+    { items, retainedIds: ["b", "d", "a"], nextCursor: "2", hasMore: false },
+  );
+
+  expect(archive).toEqual({ conversations: [...items, kept], cursor: "2" });
+});
+
+test.each([
+  ["Mustard price?", "price MUST"],
+  ["Mustard price?", "musterd"],
+  ["Water today.", "wtaer"],
+  ["गेहूँ में पानी?", "गेहूं"],
+  ["सिंचाई कब करें?", "सिचाई"],
+  ["தண்ணீரை விடலாமா?", "தண்ணீர்"],
+  ["தண்ணீர் எப்போது?", "தன்ணீர்"],
+])("%s is found by %s", (text, q) => {
+  const conversations = [buildConversation(text), buildConversation("Unrelated, कुछ और, வேறு")];
+
+  expect(listIds(conversations, { q })).toEqual([text]);
+});
+
+test("a correctly spelled word finds no similar word", () => {
+  expect(listIds([buildConversation("price"), buildConversation("rice")], { q: "price" })).toEqual([
+    "price",
+  ]);
+});
+
+test("the disclaimer is not searched", () => {
+  const conversation = buildConversation("a", [buildTurn("Advice only", { isSearchable: false })]);
+
+  expect(listIds([conversation], { q: "advice" })).toEqual([]);
+});
+
+test("a match names the turn with the most words, as they are written", () => {
+  const conversation = buildConversation("a", [
+    buildTurn("Mustard?"),
+    buildTurn("Mustard at Karnal."),
+  ]);
+
+  const [item] = searchArchive([conversation], { q: "musterd karnal" });
+
+  expect(item?.excerpts).toMatchObject([
+    { turnId: "Mustard at Karnal.", matchedWords: ["Mustard", "Karnal"] },
+  ]);
+});
+
+test("field and topic must hold for the same answer", () => {
+  const weather = buildTurn("Rain", { intent: "weather", fieldId: "canal" });
+  const harvest = buildTurn("Ripe", { intent: "harvest", fieldId: "well" });
+  const conversations = [buildConversation("a", [weather, harvest])];
+
+  expect(listIds(conversations, { topic: "weather", fieldId: "canal" })).toEqual(["a"]);
+  expect(listIds(conversations, { topic: "weather", fieldId: "well" })).toEqual([]);
+});
+
+test("rows are grouped by the phone's calendar day", () => {
+  const times = ["2027-01-08T19:00:00Z", "2027-01-08T18:00:00Z", "2027-01-08T01:00:00Z"];
+  const conversations = times.map((time) => buildConversation(time, undefined, time));
+
+  expect(buildHistoryRows(searchArchive(conversations, {}))).toMatchObject([
+    { date: "2027-01-09", isFirstOfDay: true, isLastOfDay: true },
+    { date: "2027-01-08", isFirstOfDay: true, isLastOfDay: false },
+    { date: "2027-01-08", isFirstOfDay: false, isLastOfDay: true },
+  ]);
+});
+
+test("only whole words are highlighted", () => {
+  expect(splitAtMatches("The price of rice.", ["rice"])).toEqual(["The price of ", "rice", "."]);
+});
+
+test("an excerpt keeps a match that is far into the text", () => {
+  const text = `${"before ".repeat(30)}urea${" after".repeat(30)}`;
+
+  expect(shortenAroundMatch(text, ["urea"])).toMatch(/^…(before ){4}urea( after){9}…$/);
+});
+
+test("shared text has the date, the speakers and the cards' details", () => {
+  const card = { title: "Dose", rows: [{ label: "Sowing", text: "48 kg" }] };
+  const conversation = buildConversation("a", [
+    buildTurn("Urea?", { role: "user" }),
+    buildTurn("One bag.", { cards: [card as Schemas["AnswerCard"]] }),
+  ]);
+
+  expect(buildSharedText(conversation, { user: "Farmer", assistant: "App" }, String)).toBe(
+    "Title\n\n2027-01-08\nFarmer: Urea?\n\nApp: One bag.\nDose\n• Sowing: 48 kg",
+  );
+});
