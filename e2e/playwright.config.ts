@@ -1,16 +1,6 @@
 import { defineConfig } from "@playwright/test";
-import { existsSync } from "node:fs";
-import path from "node:path";
 import type { DisplayOptions } from "./support/appDriver";
-
-function findChromium(): string {
-  const directories = (process.env.PATH ?? "").split(path.delimiter);
-  const executablePath = ["chromium", "chromium-browser", "google-chrome"]
-    .flatMap((name) => directories.map((directory) => path.join(directory, name)))
-    .find((candidate) => existsSync(candidate));
-  if (!executablePath) throw new Error("Chromium was not found on PATH");
-  return executablePath;
-}
+import { findChromium } from "./support/findChromium";
 
 export default defineConfig<DisplayOptions>({
   globalSetup: "./support/globalSetup.ts",
