@@ -1,6 +1,7 @@
 import { useId } from "react";
 import Svg, { Circle, ClipPath, Defs, G, Polygon, Rect } from "react-native-svg";
 import { useUnistyles } from "react-native-unistyles";
+import { CloudHatch } from "../map/CloudHatch";
 
 const PLOT_HEIGHT = 84;
 /** The x coordinates of the tracks between plots, row by row. */
@@ -23,18 +24,45 @@ const TREES = [
 
 const FIELD_OUTLINE = "58,128 308,128 334,222 318,284 74,280";
 const ZONE_SIZE = 40;
-/** Indices into the health scale: the north-east corner is stressed. */
-const ZONE_LEVELS = [
-  [5, 5, 5, 4, 2, 0, 1],
-  [4, 5, 5, 4, 3, 2, 2],
-  [5, 5, 5, 4, 4, 3, 3],
-  [5, 5, 4, 4, 4, 4, 5],
-];
+/** A level is an index into the scale, or null under cloud. The north-east corner is stressed. */
+const EXAMPLE_MAPS = {
+  health: {
+    scale: "health",
+    levels: [
+      [5, 5, 5, 4, 2, 0, 1],
+      [4, 5, 5, 4, 3, 2, 2],
+      [5, 5, 5, 4, 4, 3, 3],
+      [5, 5, 4, 4, 4, 4, 5],
+    ],
+  },
+  water: {
+    scale: "depth",
+    levels: [
+      [0, 0, 1, 1, 2, 3, 3],
+      [0, 0, 0, 1, 2, 2, 2],
+      [0, 0, 0, 1, 1, 1, 2],
+      [0, 0, 1, 1, 1, 1, 0],
+    ],
+  },
+  cloud: {
+    scale: "health",
+    levels: [
+      [5, 5, 5, null, null, null, null],
+      [4, 5, 5, null, null, null, null],
+      [5, 5, 5, 4, 4, null, null],
+      [5, 5, 4, 4, 4, 4, 5],
+    ],
+  },
+} as const;
 
-/** A drawing of farmland from above, with the health zones of one field. It fills its parent. */
-export function FarmlandHero() {
+export type ExampleMap = keyof typeof EXAMPLE_MAPS;
+
+/** A drawing of farmland from above, with the zones of one field. It fills its parent. */
+export function FarmlandHero({ example = "health" }: { example?: ExampleMap }) {
   const { map, scales } = useUnistyles().theme;
+  const { scale, levels } = EXAMPLE_MAPS[example];
   const clipId = useId();
+  const hatchId = useId();
   return (
     <Svg width="100%" height="100%" viewBox="0 12 390 400" preserveAspectRatio="xMidYMid slice">
       <G transform="rotate(-5 195 200)">
@@ -62,17 +90,18 @@ export function FarmlandHero() {
           <ClipPath id={clipId}>
             <Polygon points={FIELD_OUTLINE} />
           </ClipPath>
+          <CloudHatch id={hatchId} />
         </Defs>
         <G clipPath={`url(#${clipId})`}>
-          {ZONE_LEVELS.flatMap((levels, rowIndex) =>
-            levels.map((level, columnIndex) => (
+          {levels.flatMap((rowLevels, rowIndex) =>
+            rowLevels.map((level, columnIndex) => (
               <Rect
                 key={`${rowIndex}-${columnIndex}`}
                 x={55 + columnIndex * ZONE_SIZE}
                 y={126 + rowIndex * ZONE_SIZE}
                 width={ZONE_SIZE}
                 height={ZONE_SIZE}
-                fill={scales.health[level]}
+                fill={level === null ? `url(#${hatchId})` : scales[scale][level]}
                 stroke={map.outline}
                 strokeOpacity={0.25}
                 strokeWidth={0.75}

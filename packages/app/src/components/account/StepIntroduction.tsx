@@ -1,17 +1,23 @@
-import { IconTile, Text, type IconName } from "@neerbhoomi/ui";
+import { IconTile, Text, type IconName, type Tone } from "@neerbhoomi/ui";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 interface StepIntroductionProps {
   icon: IconName;
+  tone?: Tone;
   title: string;
   message: string;
 }
 
-export function StepIntroduction({ icon, title, message }: StepIntroductionProps) {
+export function StepIntroduction({
+  icon,
+  tone = "primary",
+  title,
+  message,
+}: StepIntroductionProps) {
   return (
     <View style={styles.introduction}>
-      <IconTile icon={icon} tone="primary" size={64} />
+      <IconTile icon={icon} tone={tone} size={64} />
       <View style={styles.texts}>
         <Text role="heading" variant="title" align="center">
           {title}

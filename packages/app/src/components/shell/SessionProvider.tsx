@@ -10,14 +10,13 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   const [manager] = useState(() => createSessionManager(platform));
   const state = useSyncExternalStore(manager.subscribe, manager.getState);
   const user = useCurrentProfile(state.session, manager.queryClient);
+  const { signIn, signOut, deleteAccount } = manager;
 
   useEffect(() => manager.start(), [manager]);
 
   return (
     <QueryClientProvider client={manager.queryClient}>
-      <AuthenticationContext
-        value={{ ...state, user, signIn: manager.signIn, signOut: manager.signOut }}
-      >
+      <AuthenticationContext value={{ ...state, user, signIn, signOut, deleteAccount }}>
         {children}
       </AuthenticationContext>
     </QueryClientProvider>

@@ -3,7 +3,8 @@ import type { User } from "../../services/session/credentials";
 import type { Session } from "../../services/session/session";
 import type { SessionManager, SessionState } from "../../services/session/sessionManager";
 
-interface Authentication extends SessionState, Pick<SessionManager, "signIn" | "signOut"> {
+interface Authentication
+  extends SessionState, Pick<SessionManager, "signIn" | "signOut" | "deleteAccount"> {
   user: User | null;
 }
 

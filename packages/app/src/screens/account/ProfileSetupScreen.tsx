@@ -1,4 +1,4 @@
-import { BackHeader, Button, FormField, playHaptic, Screen, TextField } from "@neerbhoomi/ui";
+import { BackHeader, Button, FormField, playHaptic, Screen } from "@neerbhoomi/ui";
 import { useFormik } from "formik";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,13 +6,12 @@ import { View, type TextInput } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { AreaUnitChooser } from "../../components/account/AreaUnitChooser";
 import { LanguageChooser } from "../../components/account/LanguageChooser";
+import { NameField } from "../../components/account/NameField";
 import { StepIntroduction } from "../../components/account/StepIntroduction";
 import { useAuthentication } from "../../hooks/session/useSession";
 import { useUpdateUser } from "../../hooks/session/useUpdateUser";
 import { useUser } from "../../hooks/session/useUser";
 import { isAreaPreferenceComplete } from "../../services/areaUnits";
-
-const MAX_NAME_LENGTH = 60;
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation("account");
@@ -43,17 +42,11 @@ export function ProfileSetupScreen() {
     >
       <StepIntroduction icon="person" title={t("profile.title")} message={t("profile.subtitle")} />
       <View style={styles.form}>
-        <TextField
+        <NameField
           ref={nameInputRef}
-          label={t("profile.name")}
-          error={isSubmitted && form.values.name.trim() === "" ? t("profile.nameRequired") : null}
-          autoComplete="name"
-          autoCapitalize="words"
-          autoCorrect={false}
-          enterKeyHint="done"
-          maxLength={MAX_NAME_LENGTH}
           value={form.values.name}
-          onChangeText={form.handleChange("name")}
+          onChange={form.handleChange("name")}
+          isSubmitted={isSubmitted}
         />
         <FormField label={t("profile.language")}>
           <LanguageChooser

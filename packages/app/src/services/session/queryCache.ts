@@ -62,6 +62,10 @@ export function restoreQueryCache(queryClient: QueryClient, storage: KeyValueSto
   if (persisted?.version === CACHE_VERSION) hydrate(queryClient, persisted.state);
 }
 
+export function eraseQueryCache(storage: KeyValueStoreService): void {
+  storage.removeItem(STORAGE_KEY);
+}
+
 /** Keeps `storage` up to date with `queryClient`. The returned function writes once more and stops. */
 export function persistQueryCache(
   queryClient: QueryClient,

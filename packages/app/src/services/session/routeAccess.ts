@@ -16,6 +16,10 @@ export const ROUTES_BY_ACCESS_LEVEL = {
     "field/[fieldId]/pump",
     "field/[fieldId]/seasons",
     "field/[fieldId]/sensor",
+    "settings/about",
+    "settings/delete-account",
+    "settings/help",
+    "settings/privacy",
   ],
 };
 

@@ -1,4 +1,4 @@
-import { createApiClient } from "@neerbhoomi/api";
+import { ApiError, createApiClient } from "@neerbhoomi/api";
 import { onlineManager, type QueryClient } from "@tanstack/react-query";
 import type { Language } from "../../i18n/languages";
 import { createListeners } from "../listeners";
@@ -7,6 +7,8 @@ import { clearCredentials, loadCredentials, saveCredentials } from "./credential
 import { createQueryClient } from "./queryCache";
 import { openSession, type Session } from "./session";
 import { revokePendingTokens, revokeToken } from "./tokenRevocation";
+
+const DELETION_KEY = "isDeletionRequested";
 
 export interface SessionState {
   session: Session | null;
@@ -29,6 +31,8 @@ export interface SessionManager {
   signIn(token: string, languageChoice: LanguageChoice): Promise<void>;
   /** Revokes the token and erases the account's data, unsynced changes included, from the phone. */
   signOut(): void;
+  /** Deletes the account on the server, and then erases its data from the phone. */
+  deleteAccount(code: string): Promise<void>;
 }
 
 export function createSessionManager(platform: PlatformServices): SessionManager {
@@ -44,7 +48,8 @@ export function createSessionManager(platform: PlatformServices): SessionManager
   function setState(newState: SessionState): void {
     stopSession?.();
     state = newState;
-    stopSession = state.session?.start(() => closeSession({ hasExpired: true }));
+    const { session } = state;
+    stopSession = session?.start(() => handleRefusedToken(session));
     listeners.notify();
   }
 
@@ -52,6 +57,17 @@ export function createSessionManager(platform: PlatformServices): SessionManager
     clearCredentials(platform.secureStore);
     setState({ session: null, hasExpired });
     queryClient.clear();
+  }
+
+  function eraseSession(session: Session): void {
+    closeSession({ hasExpired: false });
+    session.storage.getAllKeys().forEach((key) => session.storage.removeItem(key));
+  }
+
+  function handleRefusedToken(session: Session): void {
+    // When the reply to a deletion is lost, a refused token is the only sign of its success.
+    if (session.storage.getItem(DELETION_KEY)) eraseSession(session);
+    else closeSession({ hasExpired: true });
   }
 
   return {
@@ -84,8 +100,20 @@ export function createSessionManager(platform: PlatformServices): SessionManager
       const { session } = state;
       if (!session) return;
       void revokeToken(platform, session.token);
-      closeSession({ hasExpired: false });
-      session.storage.getAllKeys().forEach((key) => session.storage.removeItem(key));
+      eraseSession(session);
+    },
+    async deleteAccount(code) {
+      const { session } = state;
+      if (!session) return;
+      session.storage.setItem(DELETION_KEY, "true");
+      try {
+        await session.api.request("POST /users/me/deletion", { body: { code } });
+      } catch (error) {
+        if (error instanceof ApiError && !error.isRetryable)
+          session.storage.removeItem(DELETION_KEY);
+        throw error;
+      }
+      eraseSession(session);
     },
   };
 }

@@ -1,0 +1,1 @@
+export { SettingsScreen as default } from "@neerbhoomi/app/src/screens/settings/SettingsScreen";

@@ -1,0 +1,1 @@
+export { AboutScreen as default } from "@neerbhoomi/app/src/screens/settings/AboutScreen";

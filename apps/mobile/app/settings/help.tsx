@@ -1,0 +1,1 @@
+export { HelpScreen as default } from "@neerbhoomi/app/src/screens/settings/HelpScreen";

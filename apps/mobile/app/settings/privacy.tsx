@@ -1,0 +1,1 @@
+export { PrivacyScreen as default } from "@neerbhoomi/app/src/screens/settings/PrivacyScreen";

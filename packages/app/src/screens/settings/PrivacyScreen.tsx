@@ -1,0 +1,61 @@
+import { BackHeader, ListGroup, ListRow, Notice, Screen, SectionTitle } from "@neerbhoomi/ui";
+import { Fragment } from "react";
+import { useTranslation } from "react-i18next";
+import { useGoBack } from "../../hooks/useGoBack";
+
+const SECTIONS = [
+  {
+    name: "stored",
+    tone: "primary",
+    items: [
+      { name: "profile", icon: "person" },
+      { name: "fields", icon: "leaf" },
+      { name: "conversations", icon: "chatbubbles" },
+      { name: "phone", icon: "phone-portrait" },
+    ],
+  },
+  {
+    name: "neverStored",
+    tone: "neutral",
+    items: [
+      { name: "voice", icon: "mic-off" },
+      { name: "camera", icon: "videocam-off" },
+    ],
+  },
+  {
+    name: "shared",
+    tone: "neutral",
+    items: [
+      { name: "area", icon: "partly-sunny" },
+      { name: "map", icon: "map" },
+      { name: "messages", icon: "notifications" },
+      { name: "crashes", icon: "construct" },
+    ],
+  },
+] as const;
+
+export function PrivacyScreen() {
+  const { t } = useTranslation("settings");
+  const goBack = useGoBack();
+  return (
+    <Screen header={<BackHeader title={t("privacy.title")} onBack={goBack} />}>
+      {SECTIONS.map((section) => (
+        <Fragment key={section.name}>
+          <SectionTitle>{t(`privacy.sections.${section.name}`)}</SectionTitle>
+          <ListGroup>
+            {section.items.map(({ name, icon }) => (
+              <ListRow
+                key={name}
+                icon={icon}
+                tone={section.tone}
+                title={t(`privacy.items.${name}.title`)}
+                subtitle={t(`privacy.items.${name}.description`)}
+              />
+            ))}
+          </ListGroup>
+        </Fragment>
+      ))}
+      <Notice tone="primary" icon="shield-checkmark" message={t("privacy.control")} />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { ListGroup, ListRow, Notice, Screen, SectionTitle, TitleHeader } from "@neerbhoomi/ui";
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { NotificationSettings } from "../../components/notifications/NotificationSettings";
+import { AccountRows } from "../../components/settings/AccountRows";
+import { PreferenceRows } from "../../components/settings/PreferenceRows";
+import { ProfileCard } from "../../components/settings/ProfileCard";
+import { useUnsyncedCount } from "../../hooks/queue/useQueuedRequests";
+import { useIsOnline } from "../../hooks/useIsOnline";
+
+const PAGES = [
+  { name: "help", icon: "map" },
+  { name: "privacy", icon: "shield-checkmark" },
+  { name: "about", icon: "information-circle" },
+] as const;
+
+export function SettingsScreen() {
+  const { t } = useTranslation(["settings", "common"]);
+  const router = useRouter();
+  const isOnline = useIsOnline();
+  const unsyncedCount = useUnsyncedCount();
+
+  return (
+    <Screen header={<TitleHeader title={t("common:tabs.settings")} />}>
+      {!isOnline && (
+        <Notice
+          icon="cloud-offline-outline"
+          title={
+            unsyncedCount > 0
+              ? t("unsynced", { count: unsyncedCount })
+              : t("common:query.offlineTitle")
+          }
+          message={t("offline")}
+        />
+      )}
+      <ProfileCard />
+      <PreferenceRows />
+      <SectionTitle>{t("sections.notifications")}</SectionTitle>
+      <NotificationSettings />
+      <SectionTitle>{t("sections.help")}</SectionTitle>
+      <ListGroup>
+        {PAGES.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            tone="primary"
+            title={t(`${name}.title`)}
+            onPress={() => router.push(`/settings/${name}`)}
+          />
+        ))}
+      </ListGroup>
+      <SectionTitle>{t("sections.account")}</SectionTitle>
+      <AccountRows />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export interface CrashReportsService {
+  /** Reports the type and the stack frames of `error`, and never its message. */
+  reportError(error: unknown): void;
+}
