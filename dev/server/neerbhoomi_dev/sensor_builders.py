@@ -40,7 +40,8 @@ def build_readings(now: datetime, moisture_pct_by_days_ago: Mapping[int, float])
     readings = []
     for timestamp in np.arange(timestamps[-1], timestamps[0] - 1, -3600):
         at = datetime.fromtimestamp(timestamp, now.tzinfo)
-        temp_c = 17 - 4 * math.cos((at.hour - 4) * math.pi / 12)
+        daily_mean_c = 17 + 2 * math.sin((now - at) / timedelta(days=3))
+        temp_c = daily_mean_c - 4 * math.cos((at.hour - 4) * math.pi / 12)
         moisture_pct = float(np.interp(timestamp, timestamps, moistures_pct))
         readings.append(Reading(at, round(moisture_pct, 2), round(temp_c, 1)))
     return readings

@@ -19,6 +19,7 @@ export { DateField } from "./components/DateField";
 export { EmptyState } from "./components/EmptyState";
 export { FormField } from "./components/FormField";
 export { GradientCard } from "./components/GradientCard";
+export { GradientStats } from "./components/GradientStats";
 export { Icon, type IconName } from "./components/Icon";
 export { IconButton, type IconButtonVariant } from "./components/IconButton";
 export { IconTile } from "./components/IconTile";

@@ -10,7 +10,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import bindparam, select, true
+from sqlalchemy import Row, bindparam, select, true
 
 from neerbhoomi.database import db
 from neerbhoomi.fields.geometry import LocalPlane
@@ -135,7 +135,9 @@ def find_nearest_zone_id(field: Field, lat: float, lon: float) -> int:
     return nearest_zone["zone_id"]
 
 
-def build_history(field: Field, row: Any, day_rows: Sequence[Any]) -> SensorHistory:
+def build_history(
+    field: Field, row: Row[*tuple[Any, ...]], day_rows: Sequence[Any]
+) -> SensorHistory:
     """Build the history from a row of SENSORS_QUERY and the field's rows of DAYS_QUERY."""
     latest_reading = None
     if row.at is not None:

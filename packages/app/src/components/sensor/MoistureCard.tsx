@@ -1,6 +1,6 @@
 import { useValue } from "@legendapp/state/react";
 import type { Schemas } from "@neerbhoomi/api";
-import { Button, GradientCard, Icon, Text } from "@neerbhoomi/ui";
+import { Button, GradientCard, GradientStats, Icon, Text } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -37,10 +37,10 @@ export function MoistureCard({ sensor, report }: MoistureCardProps) {
   const tempC = latestReading?.tempC ?? null;
   const meaningKey = selectMeaning({ sensor, report });
   const meaning = t(`meaning.${meaningKey}`);
-  const figures = [
-    [t("temperature"), tempC === null ? NO_VALUE : `${formatNumber(tempC)}°C`],
-    [t("battery"), batteryPct === null ? NO_VALUE : formatPercent(batteryPct)],
-    [t("lastSync"), lastSync ? formatAge(lastSync) : NO_VALUE],
+  const stats = [
+    { label: t("temperature"), value: tempC === null ? NO_VALUE : `${formatNumber(tempC)}°C` },
+    { label: t("battery"), value: batteryPct === null ? NO_VALUE : formatPercent(batteryPct) },
+    { label: t("lastSync"), value: lastSync ? formatAge(lastSync) : NO_VALUE },
   ];
 
   async function startSync() {
@@ -65,18 +65,7 @@ export function MoistureCard({ sensor, report }: MoistureCardProps) {
           {meaning}
         </Text>
       </View>
-      <View style={styles.figures}>
-        {figures.map(([label, value]) => (
-          <View key={label} accessible>
-            <Text variant="subheading" color="onGradient">
-              {value}
-            </Text>
-            <Text variant="callout" color="onGradientSecondary">
-              {label}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <GradientStats stats={stats} />
       <Button
         label={t(isSyncing ? "sync.running" : "sync.start")}
         icon="sync"
@@ -91,5 +80,4 @@ export function MoistureCard({ sensor, report }: MoistureCardProps) {
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", gap: 8, marginBottom: -8 },
   title: { flex: 1 },
-  figures: { flexDirection: "row", flexWrap: "wrap", columnGap: 28, rowGap: 8 },
 });

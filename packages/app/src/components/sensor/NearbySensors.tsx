@@ -34,7 +34,7 @@ export function NearbySensors({ fieldId, scan }: { fieldId: string; scan: Sensor
 
   async function startPairing(sensor: NearbySensor) {
     // Many Android phones fail to connect during a scan.
-    scan.stop();
+    scan.stopScan();
     setAttempt({ sensor, status: "pairing" });
     try {
       await pairSensor(services, fieldId, sensor);

@@ -17,7 +17,7 @@ export function SensorPairing({ fieldId, header }: { fieldId: string; header: Re
       label={t(isFirstScan ? "scan.start" : "scan.restart")}
       icon={isFirstScan ? "bluetooth" : "refresh"}
       variant={isFirstScan ? "primary" : "secondary"}
-      onPress={scan.start}
+      onPress={scan.startScan}
     />
   );
   return (

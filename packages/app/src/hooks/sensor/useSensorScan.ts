@@ -11,8 +11,8 @@ export interface SensorScan {
   status: ScanStatus;
   /** In the order of discovery, so that a row never moves under the finger. */
   sensors: NearbySensor[];
-  start(): Promise<void>;
-  stop(): void;
+  startScan(): Promise<void>;
+  stopScan(): void;
 }
 
 export function useSensorScan(): SensorScan {
@@ -29,12 +29,12 @@ export function useSensorScan(): SensorScan {
     );
   }
 
-  function stop() {
+  function stopScan() {
     controllerRef.current?.abort();
   }
 
   async function scanIfReady() {
-    stop();
+    stopScan();
     const controller = new AbortController();
     controllerRef.current = controller;
     const state = await bluetooth.getState();
@@ -48,7 +48,7 @@ export function useSensorScan(): SensorScan {
     setStatus(finalState === "ready" ? "finished" : finalState);
   }
 
-  async function start() {
+  async function startScan() {
     await bluetooth.requestPermission();
     await scanIfReady();
   }
@@ -59,5 +59,5 @@ export function useSensorScan(): SensorScan {
   useEffect(() => focusManager.subscribe((isFocused) => resumeAfterSettings(isFocused)), []);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  return { status, sensors, start, stop };
+  return { status, sensors, startScan, stopScan };
 }

@@ -21,21 +21,21 @@ export type ChartData = Pick<Schemas["SensorReportResponse"], "readings" | "days
 export type ChartQuantity = "moisturePct" | "tempC";
 
 /** A plot of `dayCount` whole days from `firstDate`, with its origin at the top left. */
-export interface ChartFrame {
+interface ChartFrame {
   firstDate: string;
   dayCount: number;
   width: number;
   height: number;
 }
 
-export interface SeriesGeometry {
+interface SeriesGeometry {
   /** Runs of points without a gap. */
   segments: Point[][];
   /** Lowest first. */
   ticks: { value: number; y: number }[];
 }
 
-export interface WaterBar extends Point {
+interface WaterBar extends Point {
   kind: "rain" | "watering";
   width: number;
   height: number;
