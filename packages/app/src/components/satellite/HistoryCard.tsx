@@ -1,4 +1,4 @@
-import { Card, Chip, Skeleton, Text } from "@neerbhoomi/ui";
+import { Card, Chip, OptionSheet, Skeleton, Text } from "@neerbhoomi/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,7 +10,6 @@ import type { SeasonHistory } from "../../services/satellite/historyChart";
 import type { IndexName } from "../../services/satellite/scenes";
 import { QueryView } from "../query/QueryView";
 import { HistoryChart } from "./HistoryChart";
-import { ScrollingRow } from "./ScrollingRow";
 
 interface HistoryCardProps {
   fieldId: string;
@@ -41,10 +40,13 @@ function SeasonComparison({ seasons, indexName }: SeasonComparisonProps) {
   const { formatDate } = useFormatters();
   const getCropName = useCropName();
   const [seasonId, setSeasonId] = useState<string>();
+  const [isChoosing, setIsChoosing] = useState(false);
   const season = seasons.find((item) => item.seasonId === seasonId) ?? seasons[0];
   if (!season || seasons.every((item) => item.observed.length === 0)) return null;
 
   const otherSeasons = seasons.filter((item) => item !== season);
+  const formatSeason = ({ cropCode, sowingDate }: SeasonHistory) =>
+    `${getCropName(cropCode)} · ${formatDate(sowingDate, "monthAndYear")}`;
   const title = t("history.title", { index: t(`indices.${indexName}.name`) });
   const keyEntries = [
     { name: "observed", isShown: true },
@@ -65,16 +67,22 @@ function SeasonComparison({ seasons, indexName }: SeasonComparisonProps) {
         </Text>
       </View>
       {otherSeasons.length > 0 && (
-        <ScrollingRow>
-          {seasons.map((item) => (
-            <Chip
-              key={item.seasonId}
-              label={`${getCropName(item.cropCode)} · ${formatDate(item.sowingDate, "monthAndYear")}`}
-              isSelected={item === season}
-              onPress={() => setSeasonId(item.seasonId)}
-            />
-          ))}
-        </ScrollingRow>
+        <>
+          <Chip
+            label={formatSeason(season)}
+            trailingIcon="chevron-down"
+            onPress={() => setIsChoosing(true)}
+            style={styles.seasonChip}
+          />
+          <OptionSheet
+            isOpen={isChoosing}
+            onClose={() => setIsChoosing(false)}
+            title={t("history.chooseSeason")}
+            options={seasons.map((item) => ({ value: item.seasonId, label: formatSeason(item) }))}
+            value={season.seasonId}
+            onSelect={setSeasonId}
+          />
+        </>
       )}
       <View>
         <HistoryChart
@@ -106,6 +114,7 @@ function SeasonComparison({ seasons, indexName }: SeasonComparisonProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  seasonChip: { alignSelf: "flex-start" },
   key: { flexDirection: "row", flexWrap: "wrap", columnGap: 14, rowGap: 2 },
   keyEntry: { flexDirection: "row", alignItems: "center", gap: 6 },
   observed: { width: 16, height: 3, borderRadius: 2, backgroundColor: theme.colors.primary },
