@@ -54,8 +54,8 @@ test("tap mode", async ({ app }) => {
     [66, 240],
     [276, 214],
     [298, 300],
-    [286, 366],
-    [80, 388],
+    [286, 396],
+    [80, 418],
   ]);
   await app.capture("add-field-tap");
 
@@ -66,7 +66,7 @@ test("tap mode", async ({ app }) => {
   await expect(app.getButton("drawing:removeCorner")).toBeVisible();
   await app.capture("add-field-corner-selected");
 
-  await app.swipe({ x: 80, y: 388 }, { x: 170, y: 165 });
+  await app.swipe({ x: 80, y: 418 }, { x: 170, y: 165 });
   await expect(app.getText("drawing:invalid.boundary_crosses_itself.title")).toBeVisible();
   await app.capture("add-field-crosses-itself");
 

@@ -5,7 +5,7 @@ import {
 } from "@neerbhoomi/app/src/services/geometry/mercator";
 import type { BaseMapProps, MapService } from "@neerbhoomi/app/src/services/platform/map";
 import { useEffect, useEffectEvent, useState } from "react";
-import { View } from "react-native";
+import { View, type GestureResponderEvent } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Farmland } from "./Farmland";
 
@@ -45,13 +45,15 @@ function InteractiveMap({ camera: requestedCamera, size, onCameraChange, onPress
     // A loaded test machine can take seconds between the touch's start and end.
     .maxDuration(60_000)
     .onStart((point) => onPress?.(createProjection(state.camera, size).unproject(point)));
-  const wheelProps = {
+  const browserHandlers = {
+    // Otherwise the browser sends a click to the corner that the tap has just created.
+    onTouchEnd: (event: GestureResponderEvent) => event.cancelable && event.preventDefault(),
     onWheel: (event: WheelEvent) => moveCamera(0, 0, -event.deltaY / WHEEL_DISTANCE_PER_ZOOM_LEVEL),
   };
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pan, pinch, tap)}>
-      <View style={size} {...wheelProps}>
+      <View style={size} {...browserHandlers}>
         <Farmland camera={state.camera} size={size} />
       </View>
     </GestureDetector>

@@ -3,8 +3,8 @@ import { Button, IconButton, Notice, SegmentedControl } from "@neerbhoomi/ui";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useCurrentPosition } from "../../hooks/drawing/useCurrentPosition";
 import { useDrawingCamera } from "../../hooks/drawing/useDrawingCamera";
@@ -28,7 +28,8 @@ import { WalkPanel } from "./WalkPanel";
 /** The map keeps its size when the panel grows, so that the drawing stays under the finger. */
 const MAP_BOTTOM_OFFSET = 120;
 const TOP_CONTROLS_HEIGHT = 124;
-const SHAPE_MARGIN = 56;
+const BUTTON_SIDE_MARGIN = 80;
+const SHAPE_MARGIN = 48;
 
 interface BoundaryEditorProps {
   drawing: DrawingStore;
@@ -48,7 +49,7 @@ export function BoundaryEditor({
   onDone,
 }: BoundaryEditorProps) {
   const { t } = useTranslation(["drawing", "common"]);
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const [coveredHeight, setCoveredHeight] = useState(0);
@@ -61,7 +62,7 @@ export function BoundaryEditor({
       top: insets.top + TOP_CONTROLS_HEIGHT + SHAPE_MARGIN,
       bottom: Math.max(coveredHeight, MAP_BOTTOM_OFFSET) + SHAPE_MARGIN,
       left: SHAPE_MARGIN,
-      right: SHAPE_MARGIN,
+      right: BUTTON_SIDE_MARGIN,
     },
   );
   const { isLocating, failure, locatePhone, clearFailure } = useCurrentPosition((fix) => {
@@ -112,7 +113,7 @@ export function BoundaryEditor({
         onCameraRequest={requestCamera}
         coveredHeight={coveredHeight}
       />
-      <View style={[styles.topControls, { paddingTop: insets.top + 8 }]}>
+      <View pointerEvents="box-none" style={[styles.topControls, { paddingTop: insets.top + 8 }]}>
         <View style={styles.searchRow}>
           <IconButton
             icon="close"
@@ -139,8 +140,8 @@ export function BoundaryEditor({
           style={styles.modes}
         />
       </View>
-      <View style={styles.bottomControls}>
-        <View style={styles.shapeAction}>
+      <View pointerEvents="box-none" style={styles.bottomControls}>
+        <View pointerEvents="box-none" style={styles.shapeAction}>
           <ShapeAction drawing={drawing} />
         </View>
         <MapButtons drawing={drawing} isLocating={isLocating} onLocate={locatePhone} />
@@ -159,7 +160,7 @@ export function BoundaryEditor({
 
 const styles = StyleSheet.create((theme) => ({
   screen: { flex: 1, backgroundColor: theme.map.ground[0] },
-  topControls: { gap: 10, paddingHorizontal: theme.spacing.screen, pointerEvents: "box-none" },
+  topControls: { gap: 10, paddingHorizontal: theme.spacing.screen },
   searchRow: { flexDirection: "row", gap: 8 },
   modes: { alignSelf: "center", minWidth: 210 },
   bottomControls: {
@@ -170,9 +171,8 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.spacing.screen,
     // Clears the map provider's logo.
     paddingBottom: 32,
-    pointerEvents: "box-none",
   },
-  shapeAction: { flex: 1, alignItems: "flex-start", pointerEvents: "box-none" },
+  shapeAction: { flex: 1, alignItems: "flex-start" },
   panel: {
     gap: 10,
     padding: theme.spacing.screen,

@@ -18,7 +18,7 @@ export function MapButtons({ drawing, isLocating, onLocate }: MapButtonsProps) {
   const canUndo = useValue(drawing.canUndo);
   const canClear = useValue(drawing.canClear);
   return (
-    <View style={styles.buttons}>
+    <View pointerEvents="box-none" style={styles.buttons}>
       {canClear && (
         <IconButton
           icon="trash-outline"
@@ -52,6 +52,7 @@ export function ShapeAction({ drawing }: { drawing: DrawingStore }) {
   const isTapMode = useValue(state$.mode) === "tap";
   const hasSelection = useValue(state$.selectedIndex) !== null;
   const isClosed = useValue(state$.isClosed);
+  const isValid = useValue(() => drawing.check$.get().error === null);
   const isRing = useValue(() => state$.corners.get().length >= MIN_CORNER_COUNT);
 
   if (hasSelection) {
@@ -62,8 +63,9 @@ export function ShapeAction({ drawing }: { drawing: DrawingStore }) {
   if (!isTapMode || !isRing) return null;
   if (!isClosed)
     return <Chip icon="checkmark" label={t("closeShape")} onPress={drawing.closeShape} />;
+  if (!isValid) return null;
   return (
-    <View style={styles.hint}>
+    <View pointerEvents="none" style={styles.hint}>
       <Text variant="caption" weight="medium" color="onMap" maxFontSizeMultiplier={1.15}>
         {t("tap.adjust")}
       </Text>
@@ -72,12 +74,11 @@ export function ShapeAction({ drawing }: { drawing: DrawingStore }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  buttons: { gap: 10, pointerEvents: "box-none" },
+  buttons: { gap: 10 },
   hint: {
     paddingVertical: 6,
     paddingHorizontal: 12,
     borderRadius: theme.radii.tile,
     backgroundColor: theme.map.scrim,
-    pointerEvents: "none",
   },
 }));

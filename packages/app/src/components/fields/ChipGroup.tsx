@@ -22,6 +22,7 @@ export function ChipGroup<Value extends string>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          style={styles.chip}
         />
       ))}
     </View>
@@ -30,4 +31,5 @@ export function ChipGroup<Value extends string>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  chip: { flexGrow: 1, paddingHorizontal: 10 },
 });

@@ -1,4 +1,13 @@
-import { Badge, Card, Icon, Text, useFontScale, type IconName, type Tone } from "@neerbhoomi/ui";
+import {
+  Badge,
+  Card,
+  Icon,
+  Skeleton,
+  Text,
+  useFontScale,
+  type IconName,
+  type Tone,
+} from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
@@ -8,8 +17,7 @@ import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
 import type { Field } from "../../services/fields/fieldOverlay";
 import { listFieldStatuses, type FieldStatus } from "../../services/fields/fieldStatus";
-import { getLevelColor } from "../../services/satellite/indexColors";
-import type { MapZone } from "../map/ZoneLayer";
+import { colorOverviewZones } from "../../services/satellite/overviewZones";
 import { FieldShape } from "./FieldShape";
 
 const BADGES: Record<FieldStatus, { icon: IconName; tone: Tone }> = {
@@ -46,13 +54,7 @@ export function FieldCard({ field, hasNewWatering, onPress }: FieldCardProps) {
   const today = useToday(field.timeZone);
   const hasLargeText = useFontScale() > 1.15;
   const { image, sceneStatus, cloudSituation, nextPassDate } = field.overview;
-
-  const zones = field.zones.flatMap((zone): MapZone[] => {
-    const level = image?.zoneLevels[zone.zoneId];
-    if (!image) return sceneStatus === "cloudy" ? [{ ...zone, isCovered: true }] : [];
-    if (level == null) return [{ ...zone, isCovered: true }];
-    return [{ ...zone, color: getLevelColor(theme.scales.health, level, image.canopyPhase) }];
-  });
+  const zones = colorOverviewZones(field, theme.scales.health);
 
   function describeImage(): string {
     if (field.rejectedRequest) return getErrorMessage(field.rejectedRequest.error);
@@ -96,8 +98,10 @@ export function FieldCard({ field, hasNewWatering, onPress }: FieldCardProps) {
             </Text>
             <Icon name="chevron-forward" size={18} />
           </View>
-          <Text variant="callout" color="textSecondary">
-            {`${getCropName(field.activeSeason.cropCode)} · ${formatArea(field.areaHa)}`}
+          <Text variant="callout" color="textSecondary" maxFontSizeMultiplier={1.15}>
+            {[getCropName(field.activeSeason.cropCode), formatArea(field.areaHa)].join(
+              hasLargeText ? "\n" : " · ",
+            )}
           </Text>
           {!hasLargeText && status}
         </View>
@@ -107,10 +111,25 @@ export function FieldCard({ field, hasNewWatering, onPress }: FieldCardProps) {
   );
 }
 
+export function FieldCardSkeleton() {
+  return (
+    <Card isPadded={false} style={[styles.card, styles.row]}>
+      <Skeleton width={84} height={84} radius={18} />
+      <View style={styles.skeletonLines}>
+        <Skeleton width="50%" height={18} />
+        <Skeleton width="80%" height={14} />
+        <Skeleton width="40%" height={28} />
+        <Skeleton width="55%" height={14} />
+      </View>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { padding: 14 },
   row: { flexDirection: "row", alignItems: "center", gap: 14 },
   fill: { flex: 1 },
+  skeletonLines: { flex: 1, gap: 10 },
   titleRow: { flexDirection: "row", alignItems: "center", gap: 4 },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginVertical: 6 },
 });

@@ -47,6 +47,19 @@ export function FieldDetailsForm({
 }: FieldDetailsFormProps) {
   const { t } = useTranslation("fields");
   const { formatArea } = useFormatters();
+  // A new field has a name already, and its crop and date must show without scrolling.
+  const nameInput = (
+    <TextField
+      label={t("form.name")}
+      error={errors.name}
+      autoCapitalize="sentences"
+      enterKeyHint="done"
+      selectTextOnFocus={isNewField}
+      maxLength={MAX_NAME_LENGTH}
+      value={values.name}
+      onChangeText={(name) => onChange({ name })}
+    />
+  );
   return (
     <View style={styles.form}>
       <Card isPadded={false}>
@@ -63,16 +76,7 @@ export function FieldDetailsForm({
           onPress={onEditBoundary}
         />
       </Card>
-      <TextField
-        label={t("form.name")}
-        error={errors.name}
-        autoCapitalize="sentences"
-        enterKeyHint="done"
-        selectTextOnFocus={isNewField}
-        maxLength={MAX_NAME_LENGTH}
-        value={values.name}
-        onChangeText={(name) => onChange({ name })}
-      />
+      {!isNewField && nameInput}
       <PlantingFields
         value={values.planting}
         onChange={(planting) => onChange({ planting })}
@@ -107,6 +111,7 @@ export function FieldDetailsForm({
           today={today}
         />
       )}
+      {isNewField && nameInput}
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import type { Schemas } from "@neerbhoomi/api";
 import { useId } from "react";
-import { Defs, G, Path, Pattern, Rect } from "react-native-svg";
+import { Defs, G, Path } from "react-native-svg";
 import { useUnistyles } from "react-native-unistyles";
 import { listCorners, type Projection } from "../../services/geometry/plane";
 import { listEdges } from "../../services/geometry/polygon";
 import { createLinePath, createPolygonPath } from "../../services/geometry/svgPath";
+import { CloudHatch } from "./CloudHatch";
 
 export type MapZone = Omit<Schemas["FieldZone"], "areaHa"> & {
   /** Without it, the imagery shows through a tint. */
@@ -26,10 +27,7 @@ export function ZoneLayer({ zones, projection }: ZoneLayerProps) {
   return (
     <G>
       <Defs>
-        <Pattern id={hatchId} width={8} height={8} patternUnits="userSpaceOnUse">
-          <Rect width={8} height={8} fill={map.cloud} />
-          <Path d="M-2 2L2 -2M0 8L8 0M6 10L10 6" stroke={map.cloudHatch} strokeWidth={1.5} />
-        </Pattern>
+        <CloudHatch id={hatchId} />
       </Defs>
       {zones.map((zone) => (
         <Path

@@ -11,6 +11,7 @@ import {
 import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCropName } from "../../hooks/crops/useCropName";
+import { useLanguage } from "../../hooks/useLanguage";
 import { LANGUAGES } from "../../i18n/languages";
 import type { Crop } from "../../services/seasons/planting";
 import { CropPicture } from "../pictures/CropPicture";
@@ -30,6 +31,8 @@ interface CropChooserProps {
 export function CropChooser({ crops, value, onChange, error, hint }: CropChooserProps) {
   const { t } = useTranslation(["seasons", "crops"]);
   const getCropName = useCropName();
+  // Tamil crop names are single words that are wider than a third of the screen.
+  const columnCount = useLanguage() === "ta" ? 2 : 3;
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState("");
   const commonCrops = crops.slice(0, SHORTLIST_LENGTH);
@@ -66,7 +69,7 @@ export function CropChooser({ crops, value, onChange, error, hint }: CropChooser
 
   return (
     <FormField label={t("crop.label")} error={error} hint={hint}>
-      <ChoiceGrid>
+      <ChoiceGrid columnCount={columnCount}>
         {shortlist.map(renderTile)}
         <ChoiceTile
           label={t("crop.more")}
@@ -94,7 +97,7 @@ export function CropChooser({ crops, value, onChange, error, hint }: CropChooser
         {groups.map((group) => (
           <Fragment key={group}>
             <SectionTitle>{t(`crops:groups.${group}`)}</SectionTitle>
-            <ChoiceGrid>
+            <ChoiceGrid columnCount={columnCount}>
               {matches.filter((crop) => crop.group === group).map(renderTile)}
             </ChoiceGrid>
           </Fragment>

@@ -1,11 +1,11 @@
 import { LegendList } from "@legendapp/list/react-native";
-import { Button, EmptyState, Screen, Skeleton, TitleHeader } from "@neerbhoomi/ui";
+import { Button, EmptyState, Screen, TitleHeader } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { FieldCard } from "../../components/fields/FieldCard";
+import { FieldCard, FieldCardSkeleton } from "../../components/fields/FieldCard";
 import { FieldPicture } from "../../components/fields/FieldPicture";
 import { OfflineNotice } from "../../components/query/OfflineNotice";
 import { QueryView } from "../../components/query/QueryView";
@@ -46,7 +46,7 @@ export function FieldsScreen() {
         <QueryView
           query={query}
           skeleton={[0, 1, 2].map((key) => (
-            <Skeleton key={key} height={CARD_HEIGHT} />
+            <FieldCardSkeleton key={key} />
           ))}
         >
           {() => (

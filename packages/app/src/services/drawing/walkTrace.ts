@@ -115,19 +115,23 @@ function findFurthestPoint(ring: Point[], kept: Point[]): { point?: Point; dista
   return furthest;
 }
 
+function hasSameArea(ring: Point[], originalRing: Point[]): boolean {
+  const area = measureArea(originalRing);
+  return Math.abs(measureArea(ring) - area) <= MAX_AREA_CHANGE * area;
+}
+
 /** Douglas-Peucker in order of deviation, so that it can stop on the area and the corner limit. */
 function simplifyRing(ring: Point[]): Point[] {
-  const area = measureArea(ring);
   const keptPoints = new Set<Point>();
   let kept: Point[] = [];
   while (kept.length < MAX_CORNER_COUNT) {
     const { point, distanceM } = findFurthestPoint(ring, kept);
-    const hasSameArea = Math.abs(measureArea(kept) - area) <= MAX_AREA_CHANGE * area;
-    if (!point || (distanceM <= MAX_DEVIATION_M && hasSameArea)) break;
+    if (!point || (distanceM <= MAX_DEVIATION_M && hasSameArea(removeLoops(kept), ring))) break;
     keptPoints.add(point);
     kept = ring.filter((candidate) => keptPoints.has(candidate));
   }
-  return kept;
+  // A straightened edge can cross a narrow part of the ring.
+  return removeLoops(kept);
 }
 
 function transformOnPlane(positions: Position[], transform: (points: Point[]) => Point[]) {
@@ -143,5 +147,5 @@ export function closeTrace(trace: Position[]): Position[] {
 
 /** Returns the corners of a closed trace: at most 200, with its area within 1 % if they suffice. */
 export function simplifyTrace(ring: Position[]): Position[] {
-  return transformOnPlane(ring, (points) => removeLoops(simplifyRing(points)));
+  return transformOnPlane(ring, simplifyRing);
 }

@@ -70,5 +70,7 @@ export function buildUpdate(field: Field, values: FieldFormValues): Schemas["Fie
   const changes = Object.entries(buildAttributes(values, field.soilType)).filter(
     ([name, value]) => JSON.stringify(value) !== JSON.stringify(previous[name]),
   );
-  return Object.fromEntries(changes);
+  const update: Schemas["FieldUpdate"] = Object.fromEntries(changes);
+  // Without a duration, the server gives a changed crop its usual one.
+  return update.cropCode ? { ...update, durationDays: values.planting.durationDays } : update;
 }

@@ -1,0 +1,92 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { location } from "./location";
+
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+jest.mock("expo-location", () => ({
+  Accuracy: {},
+  enableNetworkProviderAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  watchHeadingAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
+}));
+
+const expoLocation = jest.requireMock("expo-location");
+const subscription = { remove: jest.fn() };
+
+beforeEach(() => {
+  jest.useFakeTimers().resetAllMocks();
+  expoLocation.hasServicesEnabledAsync.mockResolvedValue(true);
+  expoLocation.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  expoLocation.watchHeadingAsync.mockResolvedValue(subscription);
+  expoLocation.watchPositionAsync.mockResolvedValue(subscription);
+});
+
+test.each([
+  [{ granted: true, android: { accuracy: "fine" } }, "granted"],
+  [{ granted: true, android: { accuracy: "coarse" } }, "blocked"],
+  [{ granted: true, ios: { accuracy: "reduced" } }, "blocked"],
+  [{ granted: false, canAskAgain: true }, "denied"],
+  [{ granted: false, canAskAgain: false }, "blocked"],
+])("the permission %j is %s", async (permission, expected) => {
+  expoLocation.requestForegroundPermissionsAsync.mockResolvedValue(permission);
+
+  expect(await location.requestAccess()).toBe(expected);
+});
+
+test("access is disabled when the user declines to switch location on", async () => {
+  expoLocation.hasServicesEnabledAsync.mockResolvedValue(false);
+  expoLocation.enableNetworkProviderAsync.mockRejectedValue(new Error("declined"));
+
+  expect(await location.requestAccess()).toBe("disabled");
+});
+
+test.each([null, 0, -1])("a reported accuracy of %s is unknown", async (accuracy) => {
+  expoLocation.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 11, longitude: 79, accuracy },
+  });
+
+  expect(await location.getCurrentFix()).toEqual({ lat: 11, lon: 79, accuracyM: Infinity });
+});
+
+test("a watch that is stopped before it has started is removed", async () => {
+  location.watchFixes(jest.fn())();
+  await jest.runAllTimersAsync();
+
+  expect(subscription.remove).toHaveBeenCalledTimes(1);
+});
+
+test("releasing one wake lock leaves another one active", async () => {
+  const activate = jest.mocked(activateKeepAwakeAsync).mockResolvedValue();
+  const releaseFirstLock = location.keepScreenAwake();
+  location.keepScreenAwake();
+
+  releaseFirstLock();
+  await jest.runAllTimersAsync();
+
+  const [firstCall, secondCall] = activate.mock.calls;
+  expect(jest.mocked(deactivateKeepAwake).mock.calls).toEqual([firstCall]);
+  expect(firstCall).not.toEqual(secondCall);
+});
+
+test("the declination comes from the first known true heading, also across north", async () => {
+  const declination = location.getMagneticDeclination();
+  const [reportHeading] = expoLocation.watchHeadingAsync.mock.lastCall;
+
+  reportHeading({ trueHeading: -1, magHeading: 359 });
+  reportHeading({ trueHeading: 1, magHeading: 359 });
+
+  expect(await declination).toBe(2);
+});
+
+test("without a compass, the declination times out and the watch ends", async () => {
+  const declination = location.getMagneticDeclination();
+  await jest.runAllTimersAsync();
+
+  expect(await declination).toBeNull();
+  expect(subscription.remove).toHaveBeenCalled();
+});

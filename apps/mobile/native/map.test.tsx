@@ -1,0 +1,86 @@
+import type { BaseMapProps } from "@neerbhoomi/app/src/services/platform/map";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { map } from "./map";
+
+const mockSetCamera = jest.fn();
+
+jest.mock("react-native-maps", () => {
+  const { Component } = require("react");
+  const { View } = require("react-native");
+  class MapView extends Component {
+    setCamera = mockSetCamera;
+    render() {
+      return <View testID="map" {...this.props} />;
+    }
+  }
+  return { __esModule: true, default: MapView, PROVIDER_GOOGLE: "google" };
+});
+
+const CAMERA = { lat: 30.83, lon: 75.64, zoom: 17 };
+
+function renderMap(props: Partial<BaseMapProps> = {}) {
+  mockSetCamera.mockClear();
+  render(
+    <map.BaseMap
+      camera={CAMERA}
+      size={{ width: 256, height: 400 }}
+      coveredHeight={24}
+      {...props}
+    />,
+  );
+  return screen.getByTestId("map");
+}
+
+test("the camera and padding wait until the map is ready", () => {
+  const mapView = renderMap();
+  expect(mapView.props.mapPadding).toBeUndefined();
+  expect(mockSetCamera).not.toHaveBeenCalled();
+
+  fireEvent(mapView, "mapReady");
+
+  expect(mapView.props.mapPadding).toMatchObject({ top: 24, bottom: 24 });
+  expect(mockSetCamera).toHaveBeenCalledWith({
+    center: { latitude: 30.83, longitude: 75.64 },
+    zoom: 17,
+    heading: 0,
+    pitch: 0,
+  });
+});
+
+test("a map without onCameraChange cannot be moved", () => {
+  expect(renderMap().props).toMatchObject({ scrollEnabled: false, zoomEnabled: false });
+});
+
+test("a region is reported as a camera", () => {
+  const onCameraChange = jest.fn();
+
+  fireEvent(renderMap({ onCameraChange }), "regionChange", {
+    latitude: 11,
+    longitude: 79,
+    longitudeDelta: 360 / 2 ** 16,
+  });
+
+  expect(onCameraChange).toHaveBeenCalledWith({ lat: 11, lon: 79, zoom: 16 });
+});
+
+test("an empty region is not reported", () => {
+  const onCameraChange = jest.fn();
+
+  fireEvent(renderMap({ onCameraChange }), "regionChange", {
+    latitude: 0,
+    longitude: 0,
+    longitudeDelta: 0,
+  });
+
+  expect(onCameraChange).not.toHaveBeenCalled();
+});
+
+test.each(["press", "poiClick"])("a %s event is a tap on its position", (eventName) => {
+  const onPress = jest.fn();
+
+  fireEvent(renderMap({ onPress }), eventName, {
+    nativeEvent: { coordinate: { latitude: 11, longitude: 79 } },
+  });
+
+  expect(onPress).toHaveBeenCalledWith({ lat: 11, lon: 79 });
+});

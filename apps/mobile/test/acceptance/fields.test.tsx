@@ -1,0 +1,152 @@
+import { createRequestQueue } from "@neerbhoomi/app/src/services/queue/requestQueue";
+import { createAccountStorage } from "@neerbhoomi/app/src/services/session/credentials";
+import { buildSquare } from "@neerbhoomi/app/src/services/fields/testBuilders";
+import { themes } from "@neerbhoomi/ui";
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
+import { Path } from "react-native-svg";
+import { chooseOption, fakeMap, RECTANGLE, tapMap } from "../support/drawing";
+import { pressButton, renderApp, setOnline, t } from "../support/renderApp";
+
+async function renderField(scenario: string, screenName = "") {
+  const app = await renderApp({
+    scenario,
+    route: `/field/{fieldId}/${screenName}`,
+    services: { map: fakeMap },
+  });
+  const path = { fieldId: app.fieldIds[0]! };
+  return { ...app, path, fetchField: () => app.api.request("GET /fields/{fieldId}", { path }) };
+}
+
+async function chooseMenuAction(key: string) {
+  await pressButton(t("fields:menu.label"));
+  fireEvent.press(screen.getAllByText(t(key))[0]!);
+}
+
+async function listHeatmapColors(): Promise<string[]> {
+  const map = await screen.findByLabelText(t("satellite:mapLabel"));
+  const colors = within(map)
+    .UNSAFE_getAllByType(Path)
+    .map((path) => path.props.fill);
+  return colors.filter((color) => themes.light.scales.health.includes(color));
+}
+
+test("acceptance check 10: changing Wheat to Mustard closes the old season and history keeps both", async () => {
+  const { api, path } = await renderField("field_list");
+  fireEvent.press(await screen.findByText("Change crop"));
+  await chooseOption("Mustard");
+
+  await pressButton(t("seasons:change.confirm"));
+
+  await chooseMenuAction("fields:menu.seasons");
+  await screen.findByText(t("seasons:history.closed"));
+  expect(screen.getByRole("heading", { name: "Mustard" })).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: "Wheat" })).toBeOnTheScreen();
+  expect((await api.request("GET /fields/{fieldId}/seasons", { path })).items).toMatchObject([
+    { cropCode: "mustard", status: "active", endDate: null },
+    { cropCode: "wheat", status: "closed", endDate: expect.any(String) },
+  ]);
+});
+
+test("acceptance check 11: in airplane mode, fields and the last heatmap are visible and the call button is disabled", async () => {
+  const { api, restart } = await renderApp({ scenario: "field_list", route: "/fields" });
+  const [firstField] = (await api.request("GET /fields")).items;
+  await screen.findByText("Well side");
+
+  setOnline(false);
+  await restart("/fields");
+
+  expect(await screen.findByText("Well side")).toBeOnTheScreen();
+  fireEvent.press(screen.getByText(/^Wheat · 0.60/));
+  expect(await listHeatmapColors()).toHaveLength(firstField!.zones.length);
+  await restart("/assistant");
+  expect(await screen.findByRole("button", { name: "No connection" })).toBeDisabled();
+});
+
+test("one tap starts a new season of a ripe crop", async () => {
+  const { fetchField } = await renderField("compared_seasons", "seasons");
+
+  await pressButton("New season: Wheat");
+
+  await waitFor(() => expect(screen.getAllByText(t("seasons:history.closed"))).toHaveLength(2));
+  expect((await fetchField()).activeSeason.cropCode).toBe("wheat");
+});
+
+test("an edited name reaches the server", async () => {
+  const { fetchField } = await renderField("field_list");
+  await chooseMenuAction("fields:menu.edit");
+  fireEvent.changeText(await screen.findByLabelText(t("fields:form.name")), "North plot");
+
+  await pressButton(t("fields:form.save"));
+
+  expect(await screen.findByRole("heading", { name: "North plot" })).toBeOnTheScreen();
+  await waitFor(async () => expect((await fetchField()).name).toBe("North plot"));
+});
+
+test("a redrawn boundary reaches the server", async () => {
+  const { fetchField } = await renderField("field_list", "edit");
+  fireEvent.press(await screen.findByText(t("fields:form.editBoundary")));
+  await pressButton(t("drawing:startOver"));
+  tapMap(RECTANGLE.slice(0, 3));
+  await pressButton(t("drawing:useBoundary"));
+
+  await pressButton(t("fields:form.save"));
+
+  await waitFor(async () => expect((await fetchField()).areaHa).toBeCloseTo(0.3));
+});
+
+test("closing the map on an invalid shape keeps the field's boundary", async () => {
+  await renderField("field_list", "edit");
+  fireEvent.press(await screen.findByText(t("fields:form.editBoundary")));
+  await pressButton(t("drawing:startOver"));
+  tapMap(RECTANGLE.slice(0, 1));
+
+  await pressButton(t("common:actions.close"));
+
+  expect(screen.getByText("0.60 ha (1.5 acres)")).toBeOnTheScreen();
+});
+
+test("a field with unsaved edits is deleted after a confirmation", async () => {
+  const { fetchField } = await renderField("field_list", "edit");
+  fireEvent.changeText(await screen.findByLabelText(t("fields:form.name")), "North plot");
+  await pressButton(t("fields:menu.delete"));
+  await screen.findByText(t("fields:delete.message"));
+
+  fireEvent.press(screen.getAllByRole("button", { name: t("fields:menu.delete") }).at(-1)!);
+
+  expect(await screen.findByText(/^4 fields/)).toBeOnTheScreen();
+  await waitFor(() => expect(fetchField()).rejects.toMatchObject({ status: 404 }));
+});
+
+test("a field that the server rejected can be corrected", async () => {
+  const { api, services, user, restart } = await renderApp({ scenario: "no_fields" });
+  const storage = createAccountStorage(services.keyValueStore, user.id);
+  const queue = createRequestQueue({
+    storage,
+    send: api.send,
+    createId: randomUUID,
+    onDelivered: jest.fn(),
+  });
+  queue.enqueue("POST /fields", {
+    body: {
+      id: randomUUID(),
+      name: "Well side",
+      boundary: buildSquare(80),
+      soilType: "red",
+      irrigationType: "drip",
+      cropCode: "wheat",
+      sowingDate: "2001-01-01",
+      durationDays: 150,
+    },
+  });
+  await restart("/fields");
+  fireEvent.press(await screen.findByText(t("fields:statuses.rejected")));
+  await pressButton(t("fields:sync.correct"));
+  await chooseOption("1 month ago");
+
+  await pressButton(t("fields:form.save"));
+
+  await waitFor(async () =>
+    expect((await api.request("GET /fields")).items).toMatchObject([{ name: "Well side" }]),
+  );
+});

@@ -1,0 +1,45 @@
+import type { MapCamera } from "@neerbhoomi/app/src/services/geometry/mercator";
+import { createLocalPlane, type Point } from "@neerbhoomi/app/src/services/geometry/plane";
+import type { BaseMapProps, MapService } from "@neerbhoomi/app/src/services/platform/map";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { useEffect, useEffectEvent } from "react";
+import { View } from "react-native";
+import { pressButton, t } from "./renderApp";
+
+/** 0.60 ha, in metres from the centre of the map. */
+export const RECTANGLE: Point[] = [
+  { x: -50, y: 30 },
+  { x: 50, y: 30 },
+  { x: 50, y: -30 },
+  { x: -50, y: -30 },
+];
+
+function BaseMap({ onCameraChange, ...props }: BaseMapProps) {
+  const reportCamera = useEffectEvent((camera: MapCamera) => onCameraChange?.(camera));
+  useEffect(() => reportCamera(props.camera), [props.camera]);
+  return onCameraChange ? <View testID="drawingMap" {...props} /> : null;
+}
+
+/** A map that goes where the app sends it, and that `tapMap` can tap. */
+export const fakeMap: MapService = { BaseMap };
+
+export function getMapCamera(): MapCamera {
+  return screen.getByTestId("drawingMap").props.camera;
+}
+
+export function tapMap(points: Point[]): void {
+  const plane = createLocalPlane(getMapCamera());
+  points.forEach((point) =>
+    fireEvent(screen.getByTestId("drawingMap"), "press", plane.unproject(point)),
+  );
+}
+
+export async function drawAtLocation(points: Point[]): Promise<void> {
+  await pressButton(t("drawing:find.locate"));
+  await screen.findByText(t("drawing:tap.first"));
+  tapMap(points);
+}
+
+export async function chooseOption(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole("radio", { name }));
+}

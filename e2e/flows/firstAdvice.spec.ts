@@ -1,0 +1,46 @@
+import { createPhoneNumber, fetchLastCode } from "@neerbhoomi/dev/testing/accounts";
+import { chooseOption, tapCorners } from "../support/drawing";
+import { expect, test } from "../support/test";
+
+const MAX_TAP_COUNT = 15;
+/** A phone also shows its location permission dialog. */
+const SYSTEM_DIALOG_TAP_COUNT = 1;
+
+test("a new farmer gets from the code screen to the first advice in at most 15 taps", async ({
+  app,
+  page,
+}) => {
+  const phone = createPhoneNumber();
+  await app.openSignedOut();
+  await page.getByLabel(app.t("account:signIn.phone")).fill(phone);
+  await app.getButton("account:signIn.sendCode").tap();
+  await expect(page.getByTestId("otp_input_0")).toBeFocused();
+  const taps = await page.evaluateHandle(() => {
+    const counter = { count: 0 };
+    addEventListener("touchstart", () => (counter.count += 1), { capture: true });
+    return counter;
+  });
+
+  await page.keyboard.type(await fetchLastCode(phone));
+  await page.getByLabel(app.t("account:profile.name")).tap();
+  await page.keyboard.type("Gurpreet");
+  await app.getButton("account:profile.save").tap();
+  await app.getButton("drawing:find.locate").tap();
+  await expect(app.getText("drawing:tap.first")).toBeVisible();
+  await tapCorners(app, [
+    [66, 240],
+    [276, 214],
+    [286, 366],
+    [80, 388],
+  ]);
+  await app.getButton("drawing:next").tap();
+  await chooseOption(app, "crops:names.wheat");
+  await chooseOption(app, "seasons:ages.twoMonths");
+  await chooseOption(app, "common:ages.days", { count: 7 });
+  await app.getButton("fields:form.save").tap();
+  await app.getText("satellite:actions.irrigation").tap();
+
+  await expect(app.getText("irrigation:figures.need")).toBeVisible();
+  const { count } = await taps.jsonValue();
+  expect(count + SYSTEM_DIALOG_TAP_COUNT).toBeLessThanOrEqual(MAX_TAP_COUNT);
+});

@@ -1,0 +1,44 @@
+import { expect, test } from "vitest";
+import { listFieldStatuses } from "./fieldStatus";
+import { buildField, buildImage } from "./testBuilders";
+
+const TODAY = "2027-01-08";
+
+test.each([
+  ["2027-01-06", ["healthy", "waterToday"]],
+  ["2027-01-08", ["healthy", "waterToday"]],
+  ["2027-01-09", ["healthy", "waterTomorrow"]],
+  ["2027-01-10", ["healthy"]],
+])("water due on %s gives %o", (nextIrrigationDate, expected) => {
+  expect(listFieldStatuses(buildField({ nextIrrigationDate }), TODAY, false)).toEqual(expected);
+});
+
+test("a watering in the queue removes the water badge", () => {
+  expect(listFieldStatuses(buildField({ nextIrrigationDate: TODAY }), TODAY, true)).toEqual([
+    "healthy",
+  ]);
+});
+
+test("a clouded field is not called healthy", () => {
+  expect(listFieldStatuses(buildField({ sceneStatus: "cloudy" }), TODAY, false)).toEqual([
+    "cloudy",
+  ]);
+});
+
+test("a field with an old image is not called healthy", () => {
+  expect(listFieldStatuses(buildField({ cloudSituation: "outdated" }), TODAY, false)).toEqual([
+    "outdated",
+  ]);
+});
+
+test("stress stays visible under cloud", () => {
+  const field = buildField({ sceneStatus: "cloudy", image: buildImage("stressed") });
+
+  expect(listFieldStatuses(field, TODAY, false)).toEqual(["stressed", "cloudy"]);
+});
+
+test("from the harvest date on, the only status is harvest", () => {
+  const field = buildField({ harvestDate: TODAY, nextIrrigationDate: TODAY });
+
+  expect(listFieldStatuses(field, TODAY, false)).toEqual(["harvest"]);
+});
