@@ -61,6 +61,8 @@ def interpret_turn(
         # First aid for a poisoned person comes before whatever else the sentence asks.
         query = Query(intent=Intent.PEST_CONTROL, topic_codes=(EMERGENCY_TOPIC_CODE,))
         return query.intent, query
+    if slots.banned_pesticide_code and label in (None, Intent.OUT_OF_SCOPE, Intent.SPRAY_WINDOW):
+        label = Intent.PEST_CONTROL
     has_amount = slots.duration_minutes or slots.depth_mm
     has_details = has_amount or slots.day_count or slots.field_id or slots.crop_code
     if state.watering and has_details and label in (*CORRECTING_ACTS, None):

@@ -142,3 +142,9 @@ def test_crop_health_under_cloud_names_the_image_date(dialogue, dry_field):
     seed_scenes(dry_field, [Pass(days_ago=12), Pass(days_ago=2, cloud_share=1)])
 
     assert "27 December" in dialogue.ask("How is my crop?").text
+
+
+def test_question_about_all_fields_sorts_them(dialogue, mustard_field):
+    text = dialogue.ask("Which of my fields needs water?").text
+
+    assert text == "Water Canal plot today. No watering is advised today for Well side."

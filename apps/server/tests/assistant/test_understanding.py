@@ -65,6 +65,7 @@ def test_every_suggestion_means_the_same_in_three_languages():
         ("மக்காச்சோளத்துல புழு", "maize"),
         ("மஞ்சள் விலை என்ன", "turmeric"),
         ("tobacco caterpillar on soybean", "soybean"),
+        ("urea for PBW-826", "wheat"),
         ("இலை மஞ்சளாக இருக்கு", None),
         ("what is the price", None),
         ("is 50 gram enough", None),

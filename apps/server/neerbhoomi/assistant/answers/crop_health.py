@@ -13,8 +13,9 @@ from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget
 from neerbhoomi.knowledge_base.models.crops import CropGuide
-from neerbhoomi.localization.formatting import format_date
+from neerbhoomi.localization.formatting import format_date, format_quantity
 from neerbhoomi.localization.sentences import split_sentences
+from neerbhoomi.satellite.indices import IndexName
 
 
 def answer_growth(context: Context, guide: CropGuide) -> Answer:
@@ -42,6 +43,20 @@ def list_image_rows(
         means = " · ".join(f"{name.upper()} {mean:.2f}" for name, mean in scene.means.items())
         rows.append(AnswerCardRow(label=format_date(context.language, scene.date), text=means))
     return rows
+
+
+def word_asked_figure(context: Context, state: FieldState) -> str | None:
+    age_days = (state.today - state.season.sowing_date).days
+    if context.has_aspect("age") and age_days > 0:
+        age = format_quantity(context.language, age_days, "day")
+        return context.translate("cultivation.growth.age", age=age)
+    if context.has_aspect("ndvi") and (scene := state.scenes.latest_scene):
+        return context.translate(
+            "cultivation.growth.ndvi",
+            value=f"{scene.means[IndexName.NDVI]:.2f}",
+            date=format_date(context.language, scene.date),
+        )
+    return None
 
 
 def answer_field_status(context: Context, state: FieldState) -> Answer:
@@ -82,7 +97,7 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
             evidence = context.translate("cultivation.growth.old_image", date=image_date)
         sentences = [word_heading(insight.title), evidence, *insight.actions]
     return Answer(
-        sentences,
+        [word_asked_figure(context, state), *sentences],
         cards=[card],
         subject=context.translate("cultivation.growth.subject"),
         reasons=[insight.summary],

@@ -20,6 +20,8 @@ from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.localization.sentences import split_sentences
 
 MAX_QUESTION_COUNT = 2
+# A similar crop's problem is suggested only for a symptom that is its own, not a related one.
+MIN_MINOR_CROP_SCORE = 0.55
 QUESTION_SUGGESTIONS = ("yes", "no", "unsure")
 
 
@@ -36,7 +38,16 @@ def rank_candidates(context: Context) -> list[Candidate]:
         weather=list_weather_conditions(state) if state else (),
         index_signals={signal for item in findings for signal in item.finding.index_signals},
     )
-    return [item for item in candidates if not minor_crop or len(item.problem.crop_codes) > 1]
+    if minor_crop:
+        candidates = [
+            item
+            for item in candidates
+            if len(item.problem.crop_codes) > 1 and item.score >= MIN_MINOR_CROP_SCORE
+        ]
+    if context.query.symptom_codes:
+        return candidates
+    # "An insect" or "a disease" is then all that is known.
+    return sorted(candidates, key=lambda item: not context.has_aspect(item.problem.group.kind))
 
 
 def list_evidence(context: Context, candidate: Candidate) -> list[str]:
@@ -66,6 +77,9 @@ def start_diagnosis(context: Context, candidates: list[Candidate]) -> Answer:
     """Name the likely causes, give a step that does no harm, and ask about the first cause."""
     likely_candidates = candidates[:MAX_QUESTION_COUNT]
     problem = candidates[0].problem
+    if problem.code in context.query.symptom_codes:
+        # Flower drop and the like are both the symptom and the problem.
+        return answer_problem(context, problem)
     names = [context.get_text(candidate.problem.name) for candidate in likely_candidates]
     subject = word_subject(context)
     causes = context.translate(

@@ -1,6 +1,6 @@
 """Questions about water, answered from the plan that the Irrigation tab shows."""
 
-from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.advice.field_state import FieldState, load_field_states
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.plan_types import DailyAdvice, Plan
 from neerbhoomi.advice.sensor_verdict import judge_sensor
@@ -20,12 +20,14 @@ from neerbhoomi.assistant.answers.wording import (
 )
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget
+from neerbhoomi.fields.records import list_owned_fields
 from neerbhoomi.knowledge_base.models.crops import CropGuide
 from neerbhoomi.localization.formatting import format_date, format_list, format_quantity
 from neerbhoomi.localization.sentences import capitalize_first
 from neerbhoomi.satellite.regions import FieldRegion, format_region_locative
 
 MIN_SPOKEN_EFFECT_MM = 1
+MAX_FIELD_CARD_COUNT = 3
 
 
 def answer_stages(context: Context, guide: CropGuide) -> Answer:
@@ -65,6 +67,13 @@ def word_dry_region(context: Context, state: FieldState, plan: Plan) -> str | No
     return context.translate("irrigation.dry_region", where=where)
 
 
+def word_last_watering(context: Context, plan: Plan) -> str | None:
+    if plan.last_watering_date is None:
+        return None
+    day = format_day(context, plan.last_watering_date)
+    return context.translate("irrigation.reason.last_watering", day=day)
+
+
 def list_reasons(context: Context, plan: Plan, day: DailyAdvice) -> list[str]:
     reasons = [
         context.translate(
@@ -77,9 +86,8 @@ def list_reasons(context: Context, plan: Plan, day: DailyAdvice) -> list[str]:
             level=format_quantity(context.language, day.water_level_mm or 0, "millimetre"),
         )
     ]
-    if plan.last_watering_date:
-        last_day = format_day(context, plan.last_watering_date)
-        reasons.append(context.translate("irrigation.reason.last_watering", day=last_day))
+    if last_watering := word_last_watering(context, plan):
+        reasons.append(last_watering)
     return reasons + [
         context.translate(
             f"irrigation.reason.{'raised' if effect.change_mm > 0 else 'lowered'}",
@@ -120,6 +128,8 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
     opening = None
     if context.asked_date > day.date:
         opening = context.translate("irrigation.too_far")
+    elif context.has_aspect("last_watering"):
+        opening = word_last_watering(context, plan) or context.translate("irrigation.none_logged")
     elif context.has_aspect("soil_moisture"):
         opening = sensor or word_water_left(context, day)
     elif context.has_aspect("location"):
@@ -142,7 +152,30 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
     )
 
 
+def answer_all_fields(context: Context) -> Answer:
+    cards = []
+    names_by_key: dict[str, list[str]] = {"due": [], "unknown": [], "not_due": []}
+    for state in load_field_states(list_owned_fields(context.user)).values():
+        plan = compute_plan(state)
+        if plan is None or plan.today.decision is Decision.LAST_WATERING_UNKNOWN:
+            key = "unknown"
+        elif plan.today.watering:
+            key = "due"
+            cards.append(build_plan_card(context, state, plan, plan.today))
+        else:
+            key = "not_due"
+        names_by_key[key].append(state.field.name)
+    sentences = [
+        context.translate(f"irrigation.fields.{key}", names=format_list(context.language, names))
+        for key, names in names_by_key.items()
+        if names
+    ]
+    return Answer(sentences, cards=cards[:MAX_FIELD_CARD_COUNT])
+
+
 def answer_irrigation(context: Context) -> Answer:
+    if context.has_aspect("all_fields") and context.field:
+        return answer_all_fields(context)
     if topic_answer := answer_topic(context, "irrigation", "weather"):
         return topic_answer
     state = context.field_state

@@ -136,6 +136,8 @@ def word_forecast(context: Context, weather: FieldWeather) -> list[str | None]:
     )
     is_general = context.query.day_count is None and not context.has_aspect("wind")
     detail = word_rain_outlook(context, week) if is_general else word_wind(context, day)
+    if context.query.depth_mm:
+        detail = context.translate("weather.correct_rain")
     return [summary, word_warning(context, week), detail]
 
 

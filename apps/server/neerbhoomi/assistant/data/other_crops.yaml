@@ -60,3 +60,18 @@
 - code: lablab
   name: {en: lablab, hi: सेम, ta: அவரை}
   aliases: [sem, dolichos, avarai]
+- code: sponge_gourd
+  name: {en: sponge gourd, hi: गिलकी, ta: நுரைப்பீர்க்கு}
+  aliases: [gilki, nenua, नेनुआ]
+- code: ash_gourd
+  name: {en: ash gourd, hi: पेठा, ta: சாம்பல் பூசணி}
+  aliases: [petha]
+- code: turnip
+  name: {en: turnip, hi: शलजम, ta: டர்னிப்}
+  aliases: [shalgam]
+- code: yam
+  name: {en: yam, hi: जिमीकंद, ta: சேனைக்கிழங்கு}
+  aliases: [suran, सूरन]
+- code: napier
+  name: {en: napier grass, hi: नेपियर घास, ta: கம்பு நேப்பியர்}
+  aliases: [napier]

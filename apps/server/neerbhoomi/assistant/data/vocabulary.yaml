@@ -88,6 +88,12 @@ aspect:
   rain: rain, rainfall, shower, monsoon, barish, baarish, barsat, varsha, barsega, बारिश, बरसात, वर्षा, बरसेगा, बूंदाबांदी, मानसून, மழை, பருவமழை, mazhai, mazha, malai
   wind: wind, windy, storm, cyclone, humidity, hawa, aandhi, toofan, हवा, आँधी, तूफान, காற்று, காத்து, புயல், ஈரப்பதம், kaathu, kaatru, puyal
   protection: protect, protection, save, prevent, control, management, measure, injury, damage, bachav, bachao, bachaye, bachane, upay, बचाव, बचाएँ, बचाऊँ, बचाने, उपाय, காப்பது, பாதுகாப்பது, பாதுகாக்க, காப்பாற்ற, kaapatha
+  last_watering: last water, last irrigate, पिछली बार, पिछली सिंचाई, pichli baar, pichli sinchai, கடைசியாக
+  all_fields: which field, which plot, my fields, all fields, every field, kis khet, kaun se khet, sab khet, किस खेत, कौन से खेत, सभी खेत, सब खेत, எந்த வயல், எல்லா வயல், endha vayal
+  ndvi: ndvi, एनडीवीआई
+  age: how old, what stage, which stage, kitne din ki, कितने दिन की, किस अवस्था, வயது, எந்த நிலை
+  pest: insect, pest, bug, keeda, kida, keet, कीड़ा, कीट, பூச்சி, poochi
+  disease: disease, rog, bimari, रोग, बीमारी, நோய், noi
   soil_moisture: sensor, moisture, nami, सेंसर, नमी, சென்சார், ஈரம், eeram
   location: where, which part, which zone, which side, which corner, kahan, hissa, कहाँ, हिस्सा, किधर, எங்கே, எங்கு, பகுதி, pakkam, enga
   schedule: schedule, stage, critical, interval, how often, how many times, how many waterings, how many irrigations, number of irrigations, first, second, third, management, pehla, pahla, dusra, kitni baar, पहला, दूसरा, तीसरा, कितनी बार, முதல், எத்தனை முறை, மேலாண்மை

@@ -69,7 +69,7 @@ def categorize_mention(mention: Mention) -> str | None:
             return f"topic:{knowledge.topics[mention.code].category}"
         case "aspect" | "concept":
             return f"{mention.kind}:{mention.code}"
-        case "symptom" | "scheme" | "banned_pesticide":
+        case "crop" | "symptom" | "scheme" | "banned_pesticide":
             return mention.kind
     return None
 

@@ -3,7 +3,6 @@
 from collections import Counter
 from collections.abc import Sequence
 from functools import cache
-from itertools import pairwise
 from typing import NamedTuple
 
 from neerbhoomi.assistant.understanding.sentences import Sentence, SentenceParser
@@ -16,10 +15,10 @@ from neerbhoomi.assistant.understanding.utterances import (
 from neerbhoomi.assistant.understanding.words import split_words
 from neerbhoomi.localization import Language
 
-# Below this probability, a label is more often wrong than right.
-MIN_LABEL_PROBABILITY = 0.4
-# A word or word pair can end a question if it does so in this share of its uses.
-MIN_ENDING_SHARE = 0.4
+# Below this probability, the classifier abstains.
+MIN_LABEL_PROBABILITY = 0.35
+# Words can end a question if they do so in this share of their uses.
+MIN_ENDING_SHARE = 0.33
 # The towns in the examples occur less often than this.
 MIN_COMMON_WORD_COUNT = 3
 
@@ -33,6 +32,11 @@ class Prediction(NamedTuple):
         return self.label if self.probability >= MIN_LABEL_PROBABILITY else None
 
 
+def list_endings(words: tuple[str, ...]) -> list[tuple[str, ...]]:
+    """Return the last three words, the last two and the last one."""
+    return [words[-length:] for length in (3, 2, 1) if length <= len(words)]
+
+
 class Interpreter:
     def __init__(self, utterances: Sequence[Utterance]) -> None:
         # Importing scikit-learn takes a second, which workers and commands should not spend.
@@ -43,9 +47,13 @@ class Interpreter:
 
         word_lists = [split_words(utterance.text) for utterance in utterances]
         self._word_counts = Counter(word for words in word_lists for word in words)
-        self._pair_counts = Counter(pair for words in word_lists for pair in pairwise(("", *words)))
-        self._last_word_counts = Counter(words[-1] for words in word_lists)
-        self._last_pair_counts = Counter(("", *words)[-2:] for words in word_lists)
+        self._final_counts = Counter(item for words in word_lists for item in list_endings(words))
+        self._ending_counts = Counter(
+            ending
+            for words in word_lists
+            for length in range(1, len(words) + 1)
+            for ending in list_endings(words[:length])
+        )
 
         self.parser = SentenceParser(self._word_counts)
         self._vectorizer = SentenceVectorizer()
@@ -72,10 +80,10 @@ class Interpreter:
 
     def has_usual_ending(self, sentence: Sentence) -> bool:
         """Return whether the examples often end as sentence does, unlike "how much water for"."""
-        previous_word, last_word = ("", "", *sentence.words)[-2:]
-        if pair_count := self._pair_counts[previous_word, last_word]:
-            return self._last_pair_counts[previous_word, last_word] >= MIN_ENDING_SHARE * pair_count
-        return self._last_word_counts[last_word] > MIN_ENDING_SHARE * self._word_counts[last_word]
+        for ending in list_endings(sentence.words):
+            if count := self._ending_counts[ending]:
+                return self._final_counts[ending] >= MIN_ENDING_SHARE * count
+        return False
 
 
 @cache

@@ -142,13 +142,15 @@ class Lexicon:
             if similarity >= MIN_SOUND_ALIKE_SIMILARITY:
                 yield Mention(phrase.kind, phrase.code, frozenset({start, start + 1}), False)
 
-    def find_mentions(self, words: Sequence[str]) -> list[Mention]:
-        """Return the names in words, in the order of the sentence."""
+    def find_mentions(self, words: Sequence[str], original_words: Sequence[str]) -> list[Mention]:
+        """Return the names in words, which are original_words after spelling correction."""
         mentions = dict.fromkeys(
             mention
             for start in range(len(words))
-            for match in (self._match_phrases, self._match_misheard_problems)
-            for mention in match(words, start)
+            for mention in (
+                *self._match_phrases(words, start),
+                *self._match_misheard_problems(original_words, start),
+            )
         )
         return [
             mention

@@ -101,7 +101,9 @@ class SentenceParser:
             word if is_numeral(word) else self._corrector.correct_word(word)
             for word in original_words
         )
-        mentions, quantity_by_unit = extract_quantities(words, self._lexicon.find_mentions(words))
+        mentions, quantity_by_unit = extract_quantities(
+            words, self._lexicon.find_mentions(words, original_words)
+        )
         unknown_indices = frozenset(
             index
             for index, word in enumerate(words)

@@ -53,11 +53,11 @@ class SpellingCorrector:
 
     def correct_word(self, word: str) -> str:
         """Return the known word that word most likely is, or word itself."""
-        if len(word) < MIN_RESPELT_LENGTH or self.is_known(word):
+        if len(word) < MIN_RESPELT_LENGTH or word in self._known_words:
             return word
         if respelt_word := self._word_by_simple_spelling.get(simplify_spelling(word)):
             return respelt_word
-        if len(word) < MIN_CORRECTED_LENGTH:
+        if len(word) < MIN_CORRECTED_LENGTH or self.is_known(word):
             return word
         return self._find_sound_alike(word) or self._find_look_alike(word) or word
 

@@ -1,5 +1,7 @@
 """Every name that the assistant can recognize."""
 
+import re
+from collections import defaultdict
 from collections.abc import Iterator, Mapping
 from functools import cache
 from pathlib import Path
@@ -11,6 +13,7 @@ from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.base import Term
 
 DATA_DIRECTORY = Path(__file__).parent.parent / "data"
+NUMBERED_VARIETY_PATTERN = re.compile(r"[A-Za-z ]{2,} \d{2,}")
 
 
 def read_data_file(path: Path) -> Any:  # noqa: ANN401
@@ -27,6 +30,17 @@ def load_crop_terms() -> dict[str, Term]:
     other_crops = map(Term.model_validate, read_data_file(DATA_DIRECTORY / "other_crops.yaml"))
     knowledge = load_knowledge_base()
     return {**{crop.code: crop for crop in other_crops}, **knowledge.minor_crops, **knowledge.crops}
+
+
+def list_variety_names() -> Iterator[tuple[str, str, str]]:
+    """Yield each numbered variety of only one crop, such as PBW 826, as a name of that crop."""
+    codes_by_name = defaultdict(set)
+    for code, crop in load_knowledge_base().crops.items():
+        for name in (name for entry in crop.varieties for name in entry.names):
+            codes_by_name[name].add(code)
+    for name, codes in codes_by_name.items():
+        if len(codes) == 1 and NUMBERED_VARIETY_PATTERN.fullmatch(name):
+            yield "crop", codes.pop(), name
 
 
 def list_names() -> Iterator[tuple[str, str, str]]:
@@ -51,6 +65,7 @@ def list_names() -> Iterator[tuple[str, str, str]]:
     for kind, terms in terms_by_kind.items():
         for code, term in terms.items():
             yield from ((kind, code, name) for name in term.all_names)
+    yield from list_variety_names()
     for file_name in ("vocabulary.yaml", "concepts.yaml"):
         for kind, names_by_code in read_data_file(DATA_DIRECTORY / file_name).items():
             for code, names in names_by_code.items():

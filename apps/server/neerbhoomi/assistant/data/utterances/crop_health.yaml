@@ -60,11 +60,15 @@ en: |
   for root development in paddy
   gibberellic acid for growth
   the plants are not gaining height
-  very few tillers are coming
   the nursery is not developing well
   weak crop how to make it vigorous
   crop is not picking up after transplanting
   less branching in the crop
+  wheat growth
+  field report
+  any stress in the paddy
+  which corner is doing badly
+  is the image clear this time
 hi_latn: |
   meri fasal kaisi hai
   khet ka haal batao
@@ -94,6 +98,10 @@ hi_latn: |
   fasal kamjor hai kya kare
   badhwar ruk gayi hai
   lambai nahi badh rahi
+  khet me koi dikkat to nahi
+  fasal hari bhari hai kya
+  upar se photo me kya dikha
+  kalle kaise badhaye
 hi: |
   मेरी फसल कैसी है?
   मेरे खेत का क्या हाल है
@@ -119,8 +127,14 @@ hi: |
   बढ़वार के लिए कौन सा टॉनिक डालें
   खेत में सब ठीक है ना
   फसल अच्छी बढ़ रही है क्या
-  फसल की हालत सुधर रही है या बिगड़ रही है
   फुटाव कम हो रहा है
+  खेत का कौन सा कोना पिछड़ रहा है
+  आसमान से ली फोटो में फसल कैसी है
+  फसल में कोई दिक्कत तो नहीं दिख रही
+  बढ़वार रुक गई है क्या करूँ
+  पिछली तस्वीर के मुकाबले फसल कैसी है
+  मेरे खेत की फोटो पुरानी क्यों है
+  पौधे बढ़ नहीं रहे
 ta: |
   என் பயிர் எப்படி இருக்கிறது?
   வயல் நிலவரம் எப்படி இருக்கு
@@ -144,6 +158,13 @@ ta: |
   என் நெல் எப்படி உள்ளது
   பயிர் சரியாக வளரவில்லை
   தூர் குறைவாக இருக்கு
+  வயலின் எந்த மூலை சரியில்லை
+  மேலிருந்து எடுத்த போட்டோவில் பயிர் எப்படி
+  பயிர் செழிப்பா இருக்கா
+  வளர்ச்சி குறைவா இருக்கு என்ன செய்ய
+  போன படத்தை விட முன்னேற்றம் இருக்கா
+  புது படம் ஏன் வரல
+  பயிர் பச்சையா இருக்கா
 ta_latn: |
   en payir eppadi irukku
   vayal nilamai epdi iruku
@@ -155,3 +176,6 @@ ta_latn: |
   payir arokiyama irukka
   en vayal eppadi irukku
   payir condition sollunga
+  valarchi kammiya irukku
+  vayal photo eppo varum
+  crop health eppadi

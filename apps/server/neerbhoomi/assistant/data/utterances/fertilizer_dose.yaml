@@ -57,10 +57,13 @@ en: |
   fertilization schedule
   fertilizer for irrigated maize
   dose for rainfed groundnut
-  which fertilizer gives better growth
   fertilizer for more tillering
   nutrient spray for flowering
   fertilizer dose for hybrid variety
+  urea for wheat
+  what should I apply at tillering
+  which fertilizer before irrigation in mustard
+  nitrogen to apply at each watering
 hi_latn: |
   gehu me urea kitna dale
   dhan me khad ki matra bataye
@@ -84,6 +87,8 @@ hi_latn: |
   zinc ki kami hai kya dale
   badhwar ke liye kaun si khad de
   pani ke sath kitna urea dale
+  gehu ki khad
+  kitne katte urea
 hi: |
   यूरिया कितना डालूँ?
   गेहूँ में कितनी बोरी यूरिया लगेगी
@@ -103,6 +108,12 @@ hi: |
   खाद कितनी डालूँ
   जिंक की कमी कैसे दूर करें
   केंचुआ खाद कैसे बनाएँ
+  गेहूँ की खाद
+  एक बीघे में कितने कट्टे यूरिया
+  पहले पानी पर क्या डालूँ
+  कल्ले निकलते समय क्या देना है
+  सुपर फास्फेट कितना लगेगा
+  बारिश से पहले यूरिया छिटक दूँ क्या
 ta: |
   யூரியா எவ்வளவு போட வேண்டும்?
   நெல்லுக்கு எத்தனை மூட்டை யூரியா
@@ -121,6 +132,12 @@ ta: |
   என்ன உரம் போடணும்
   துத்தநாகக் குறைபாட்டுக்கு என்ன இடுவது
   மண்புழு உரம் எப்படித் தயாரிப்பது
+  நெல் உரம்
+  தூர் கட்டும் போது என்ன போடணும்
+  ஒரு மரத்துக்கு எத்தனை கிராம் பொட்டாஷ்
+  காம்ப்ளக்ஸ் எத்தனை மூட்டை
+  மழைக்கு முன் யூரியா போடலாமா
+  ஜிங்க் சல்பேட் எவ்வளவு
 ta_latn: |
   nellukku urea evlo podanum
   vazhaikku enna uram vaikkanum
@@ -130,3 +147,5 @@ ta_latn: |
   thennaikku potash alavu sollunga
   gypsum eppo podanum
   uram evvalavu thevai
+  complex uram evlo
+  urea eppo podanum

@@ -56,11 +56,9 @@ en: |
   crop damage relief fund
   bank account seeding for DBT
   is there a subsidy on zinc sulphate
-  where do I get subsidised seed
   subsidy on pesticides
   subsidy for vermicompost unit
   subsidy for banana plantation
-  can a tenant farmer get any scheme
 hi_latn: |
   pm kisan ki kist kab aayegi
   samman nidhi ka paisa nahi aaya
@@ -82,9 +80,7 @@ hi_latn: |
   subsidy kab milegi
   kcc par byaj kitna hai
   anudan par dawa kaise milegi
-  beej par kitni chhut hai
   khad par subsidy milti hai kya
-  machine par chhut kaise milegi
   anudan wala beej kab aayega
 hi: |
   कौन सी योजनाएँ मिल सकती हैं?
@@ -108,6 +104,10 @@ hi: |
   कौन से कागज़ लगेंगे
   क्या बीज पर अनुदान मिलेगा
   किसानों को किन योजनाओं का लाभ मिलता है
+  दो हज़ार रुपये कब आएँगे
+  केसीसी पर ब्याज कितना है
+  सरकारी मदद कैसे मिलेगी
+  तारबंदी पर अनुदान
 ta: |
   என்னென்ன திட்டங்கள் கிடைக்கும்?
   பிஎம் கிசான் பணம் எப்போது வரும்
@@ -128,6 +128,9 @@ ta: |
   என்ன ஆவணங்கள் தேவை
   வறட்சி நிவாரணம் எப்போது கிடைக்கும்
   விதைக்கு மானியம் உண்டா
+  இரண்டாயிரம் ரூபாய் எப்போ வரும்
+  இலவச மின் இணைப்புக்கு எப்படி பதிவது
+  நகை இல்லாமல் கடன் கிடைக்குமா
 ta_latn: |
   pm kisan panam eppo varum
   payir kaapeedu eppadi apply pannanum

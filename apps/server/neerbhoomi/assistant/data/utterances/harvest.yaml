@@ -32,6 +32,10 @@ en: |
   moisture content at harvest
   when to lift the bulbs
   safe storage of pulses
+  wheat harvest
+  paddy cutting time
+  is the banana bunch mature
+  the tops have dried can I dig it now
 hi_latn: |
   gehu ki katai kab kare
   fasal kab tak pak jayegi
@@ -46,6 +50,8 @@ hi_latn: |
   katai kab hogi
   fasal kab kate
   parali ka kya kare
+  fasal kab kategi
+  ganna kab katega
 hi: |
   कटाई कब करूँ?
   मेरा गेहूँ कब तक पक जाएगा
@@ -62,6 +68,12 @@ hi: |
   पराली का क्या करें
   लहसुन कब निकालना चाहिए
   मूंगफली कब खोदें
+  गेहूँ की कटाई
+  कंबाइन कब चलवाऊँ
+  दाने में कितनी नमी पर काटें
+  गन्ना कब कटेगा
+  कटाई में कितने दिन बचे हैं
+  तरबूज पका या नहीं कैसे जानें
 ta: |
   எப்போது அறுவடை செய்யலாம்?
   நெல் அறுவடைக்கு இன்னும் எத்தனை நாள்
@@ -75,6 +87,11 @@ ta: |
   மஞ்சள் அறுவடைக்குத் தயாரா
   பயிர் எப்போது தயாராகும்
   எத்தனை நாளில் அறுவடைக்கு வரும்
+  நெல் அறுவடை
+  அறுப்பு மிஷின் எப்போ விடலாம்
+  கதிர் முத்திடுச்சா
+  தேங்காய் எத்தனை நாளுக்கு ஒரு முறை வெட்டணும்
+  கிழங்கு எப்போ தோண்டலாம்
 ta_latn: |
   aruvadai eppo pannalam
   nel arukka innum ethana naal

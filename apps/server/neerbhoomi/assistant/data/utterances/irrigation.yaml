@@ -73,6 +73,11 @@ en: |
   should I water before the harvest
   irrigation at flowering and seed setting
   the top soil looks dry is it time to run the motor
+  which field needs water
+  wheat watering
+  how many minutes of drip
+  is my field too dry
+  can it wait two more days without water
 hi_latn: |
   aaj pani du kya
   gehu me pani kab lagaye
@@ -106,6 +111,11 @@ hi_latn: |
   barish ho gayi thi ab sinchai kab kare
   khad dalne ke baad pani kab de
   buvai ke kitne din baad pani lagana hai
+  gehu ki sinchai
+  kis khet me pani dena hai
+  nahar ka pani aaya hai laga du
+  paani kitna chahiye
+  khet me abhi geela hai pani ruk sakta hai kya
 hi: |
   क्या आज पानी दूँ?
   क्या आज पानी देना चाहिए
@@ -137,6 +147,16 @@ hi: |
   खेत सूखा लग रहा है सिंचाई करूँ
   बारिश हो चुकी है फिर भी पानी देना पड़ेगा क्या
   ठंड में सिंचाई करनी चाहिए या नहीं
+  किस खेत में पानी देना है
+  गेहूँ की सिंचाई
+  कितने इंच पानी भरूँ
+  दो दिन और बिना पानी के चल जाएगा क्या
+  इंजन कितनी देर चलाना होगा
+  खेत में अभी गीलापन है पानी रोकूँ
+  फव्वारा कितने घंटे चलाएँ
+  धान का खेत सूख गया है पानी भर दूँ
+  गन्ने को गर्मी में कितने दिन पर पानी चाहिए
+  दूसरा पानी कितने दिन पर लगेगा
 ta: |
   இன்று தண்ணீர் பாய்ச்சலாமா?
   இன்னைக்கு தண்ணி விடணுமா
@@ -161,8 +181,16 @@ ta: |
   எத்தனை நாள் இடைவெளியில் நீர் பாய்ச்சுவது
   தென்னைக்குத் தினமும் எவ்வளவு தண்ணீர்
   மூன்று மணி நேரம் பாய்ச்சினால் போதுமா
-  மழை பெய்த பிறகும் தண்ணீர் விட வேண்டுமா
   வெயில் அதிகம் மோட்டார் ஓட்டணுமா
+  எந்த வயலுக்குத் தண்ணீர் தேவை
+  நெல் பாசனம்
+  வயல் காய்ஞ்சு போச்சு தண்ணி விடவா
+  இன்னும் ரெண்டு நாள் தண்ணி இல்லாம தாங்குமா
+  வாய்க்காலில் தண்ணி வருது பாய்ச்சவா
+  எத்தனை அங்குலம் தண்ணி நிக்கணும்
+  ட்ரிப் எத்தனை நிமிஷம் ஓடணும்
+  காய்ச்சலும் பாய்ச்சலும் எப்படி செய்வது
+  மண் ஈரப்பதம் எவ்வளவு
 ta_latn: |
   innaiku thanni vidanuma
   vayalukku eppo thanni paichanum
@@ -176,3 +204,6 @@ ta_latn: |
   karumbukku ethana naalukku oru thanni
   thanni vidalama venama
   water eppo vidanum
+  drip ethana nimisham odanum
+  vayal kaanju pochu thanni vidava
+  nel ku thanni thevaiya

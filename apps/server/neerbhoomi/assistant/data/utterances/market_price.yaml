@@ -32,6 +32,10 @@ en: |
   price forecast for onion
   mandi bhav of lentil
   government purchase rate of wheat
+  onion price
+  wheat rate
+  cotton MSP
+  maize rate today
 hi_latn: |
   gehu ka bhav kya hai
   aaj sarso ka mandi bhav
@@ -48,6 +52,10 @@ hi_latn: |
   mandi bhav
   kitne rupaye quintal hai
   bhav kya chal raha hai
+  makka ka rate
+  dhan ka dam
+  sarso ka kya rate hai
+  gehu kitne me bik raha hai
 hi: |
   मंडी भाव क्या है?
   आज गेहूँ का भाव क्या चल रहा है
@@ -61,6 +69,12 @@ hi: |
   पास के बाज़ार में टमाटर का क्या भाव है
   भाव बताओ
   कितने में बिकेगा
+  मक्का का रेट
+  धान का दाम
+  सरसों का रेट क्या है
+  गेहूँ का भाव
+  चना कितने का बिक रहा है
+  सोयाबीन कहाँ बेचूँ
 ta: |
   சந்தை விலை என்ன?
   இன்று தக்காளி விலை எவ்வளவு
@@ -75,6 +89,12 @@ ta: |
   என்ன விலை போகுது
   கிலோ எவ்வளவுக்கு விற்குது
   விலை நிலவரம் சொல்லுங்கள்
+  நெல் விலை
+  தக்காளி ரேட்
+  பருத்தி விலை என்ன
+  மூட்டை என்ன விலைக்கு எடுக்கிறாங்க
+  உளுந்து எங்கே விற்கலாம்
+  கொப்பரை குவிண்டால் எவ்வளவு
 ta_latn: |
   thakkali vilai enna
   innaiku vengayam rate evlo
@@ -82,3 +102,5 @@ ta_latn: |
   nel kolmudhal vilai evvalavu
   paruthi ippo vikkalama
   market la enna velai pogudhu
+  nel vilai
+  vazhaikkai rate enna

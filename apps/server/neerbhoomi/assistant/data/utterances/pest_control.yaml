@@ -96,6 +96,12 @@ en: |
   disease control in the nursery
   borer control with irrigation water
   preventive spray for blight in cloudy weather
+  is carbofuran allowed in paddy
+  is mancozeb safe for potato
+  can I use chlorpyrifos
+  the dealer gave me thiamethoxam is it right
+  wheat disease
+  pests in cotton
 hi_latn: |
   dhan me tana chedak ki dawa bataye
   sarso me mahu laga hai
@@ -129,11 +135,14 @@ hi_latn: |
   fungus lag gaya hai
   buvai ke samay deemak se bachav
   katai se pehle keet lag gaya
+  dhan me rog
+  gehu me keeda
+  bimari ki dawa batao
+  sundi lag gayi
 hi: |
   धान में तना छेदक की दवा बताइए
   सरसों में माहू लग गया है क्या करूँ
   गेहूँ में पीला रतुआ का इलाज
-  कपास में गुलाबी सुंडी कैसे रोकें
   चने में इल्ली लगी है
   आलू में झुलसा रोग के लिए क्या छिड़कें
   दीमक से कैसे छुटकारा पाएँ
@@ -152,6 +161,13 @@ hi: |
   कीड़े लग गए हैं
   धान में भूरा फुदका लगा है
   जड़ गलन रोग का उपचार
+  धान में रोग
+  टमाटर में कीड़ा लगा है
+  एक टंकी में कितनी दवा मिलाऊँ
+  सुंडी फल खा रही है
+  रतुआ से बचाव कैसे करें
+  मोयला लग गया
+  तोते और आवारा पशु फसल खा रहे हैं
 ta: |
   நெல்லில் குருத்துப்பூச்சியை எப்படிக் கட்டுப்படுத்துவது
   பருத்தியில் வெள்ளை ஈ தாக்குதல்
@@ -175,6 +191,12 @@ ta: |
   பூச்சி இருக்கு
   காட்டுப்பன்றி பயிரை அழிக்குது
   இலைப்புள்ளி நோய்க்குத் தீர்வு
+  நெல்லில் நோய்
+  தக்காளியில் புழு
+  சாறு உறிஞ்சும் பூச்சிக்கு என்ன செய்ய
+  சாம்பல் நோய் வந்திருக்கு
+  கூன் வண்டு மரத்தைத் துளைக்குது
+  மயில் தொல்லை
 ta_latn: |
   nellula kuruthu poochi ku enna marundhu
   paruthila vellai ee thakkuthal
@@ -188,3 +210,6 @@ ta_latn: |
   enna marundhu adikkanum
   ilai surutu puzhu irukku
   eli thollai
+  nel la noi vandhirukku
+  vellai poochi ku marundhu
+  vandu thakkudhu

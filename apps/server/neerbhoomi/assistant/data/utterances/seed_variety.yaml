@@ -45,6 +45,9 @@ en: |
   which variety is ready for harvest soonest
   which is better Sharbati or Lokwan
   variety with a good market price
+  wheat variety
+  paddy seed
+  best seed for mustard
 hi_latn: |
   gehu ki acchi kism bataye
   dhan ki unnat kisme
@@ -64,6 +67,8 @@ hi_latn: |
   veraity ke bare me jankari
   jaldi pakne wali kism
   kam pani wali variety
+  kaun sa gehu lagaye
+  dhan ka beej
 hi: |
   कौन सी किस्म अच्छी है?
   गेहूँ की उन्नत किस्में बताइए
@@ -78,9 +83,12 @@ hi: |
   बीज कितना लगेगा?
   कौन सा बीज बोना चाहिए
   रोग रोधी किस्म बताइए
-  जल्दी तैयार होने वाला गेहूँ कौन सा है
   जल्दी पकने वाली किस्म बताओ
   कौन सा चना बोऊँ
+  गेहूँ की किस्म
+  कौन सा धान लगाऊँ
+  कम पानी में होने वाली सरसों कौन सी है
+  एक बीघे में कितने किलो बीज
 ta: |
   எந்த ரகம் நல்லது?
   சம்பாவுக்கு ஏற்ற நெல் ரகங்கள் எவை
@@ -97,6 +105,11 @@ ta: |
   வறட்சி தாங்கும் ரகம் எது
   சீக்கிரம் அறுவடைக்கு வரும் ரகம் எது
   பொன்னி நல்லதா ஐஆர் 20 நல்லதா
+  நெல் ரகம்
+  எந்த நெல் போடலாம்
+  கம்மி நாள் நெல் எது
+  ஏக்கருக்கு எத்தனை கன்று வேணும்
+  எத்தனை கிலோ விதை நெல் தேவை
 ta_latn: |
   endha nel ragam nalladhu
   acre ku evlo vidhai venum
@@ -104,3 +117,5 @@ ta_latn: |
   vithai nerthi eppadi pannanum
   adhiga magasool tharum rakam edhu
   vidhai alavu enna
+  endha vidhai vaangalam
+  kuraintha naal ragam

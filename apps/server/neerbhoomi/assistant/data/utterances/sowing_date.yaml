@@ -43,6 +43,8 @@ en: |
   last date of sowing for late variety
   sowing time in irrigated condition
   can I sow after this rain
+  wheat sowing
+  am I late for sowing
 hi_latn: |
   gehu ki buvai kab kare
   sarso bone ka sahi samay
@@ -61,6 +63,8 @@ hi_latn: |
   abhi buvai kar sakte hai kya
   bone ka time kya hai
   paudh kab lagaye
+  chana kab boya jata hai
+  ropai ka samay
 hi: |
   बुवाई कब करूँ?
   गेहूँ बोने का सही समय क्या है
@@ -78,6 +82,10 @@ hi: |
   क्या दिसंबर में गेहूँ बो सकते हैं
   पौधे कब लगाएँ
   बारिश के बाद बुवाई कर दूँ क्या
+  गेहूँ की बुवाई
+  सरसों कब तक बो सकते हैं
+  अगेती आलू कब लगता है
+  पौध कितने दिन की होने पर रोपें
 ta: |
   எப்போது விதைக்கலாம்?
   நிலக்கடலை விதைக்க ஏற்ற பட்டம் எது
@@ -95,6 +103,11 @@ ta: |
   எப்போது பயிரிடலாம்
   தை மாதத்தில் எள் போடலாமா
   இனி சோளம் போட்டால் தாமதமா
+  நெல் விதைப்பு
+  எள்ளுக்கு எந்தப் பட்டம்
+  எத்தனை நாள் நாற்றை நடணும்
+  தாளடி நடவு எப்போ ஆரம்பிக்கணும்
+  இந்த சீசனில் பருத்தி போடலாமா
 ta_latn: |
   nel eppo vidhaikkanum
   ulundhu ippo vithaikkalama
@@ -103,3 +116,5 @@ ta_latn: |
   samba nadavu eppo pannanum
   naathu eppo vidanum
   indha maasam enna payir podalam
+  endha pattam la podanum
+  ippo nadalama

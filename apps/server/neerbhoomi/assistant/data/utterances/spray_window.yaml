@@ -39,6 +39,10 @@ en: |
   can weedicide be applied when rain is expected
   disease has appeared can I spray in the drizzle
   can spray be done at noon
+  spray today?
+  can I spray tomorrow morning
+  is it calm enough to spray
+  best hours for spraying
 hi_latn: |
   aaj spray kar sakte hai kya
   kal chidkav karna theek rahega
@@ -55,10 +59,12 @@ hi_latn: |
   kya dhoop me dawa chidak sakte hai
   spray kab karna chahiye
   badal me spray kare ki nahi
-  kharpatwar ki dawa badal me daal sakte hai kya
   rog laga hai abhi barish me spray kare ya ruke
   dopahar me chidkav kar sakte hai
   thand me keetnashak spray kar sakte hain ya nahi
+  aaj dawa dal du ya barish aayegi
+  tej hawa me chhidkav ho sakta hai
+  spray ke liye mausam thik hai
 hi: |
   क्या आज छिड़काव करूँ?
   कल दवा छिड़कना ठीक रहेगा क्या
@@ -75,7 +81,11 @@ hi: |
   आज शाम को दवा डालना सही रहेगा
   छिड़काव किस समय करना चाहिए
   कीड़े लगे हैं पर बादल हैं क्या छिड़काव कर सकता हूँ
-  खरपतवार की दवा आज छिड़क सकते हैं क्या
+  कल सुबह दवा छिड़क दूँ क्या
+  ओस में स्प्रे करना ठीक है
+  दवा छिड़कने के कितने घंटे बाद तक बारिश नहीं होनी चाहिए
+  तेज धूप में दवा मारना सही है क्या
+  छिड़काव के लिए मौसम ठीक है
 ta: |
   இன்று மருந்து தெளிக்கலாமா?
   நாளைக்கு மருந்து அடிக்கலாமா
@@ -92,6 +102,10 @@ ta: |
   எந்த நேரத்தில் மருந்து அடிக்க வேண்டும்
   பூச்சி இருக்கு ஆனால் மேகமாக இருக்கு இன்று தெளிக்கலாமா
   களைக்கொல்லி நாளை அடிக்கலாமா
+  பனியில் மருந்து தெளிக்கலாமா
+  மருந்து அடிச்சா மழையில் கழுவிடுமா
+  வெயிலில் மருந்து அடிக்கலாமா
+  ஸ்ப்ரேக்கு காத்து சரியா இருக்கா
 ta_latn: |
   innaiku marundhu adikkalama
   naalaikku spray pannalama
@@ -102,3 +116,5 @@ ta_latn: |
   kaalaila adikkava saayangalam adikkava
   spray panna weather ok va
   marundhu eppo adikkanum
+  saayangalam marundhu adikkalaama
+  adicha marundhu mazhaila poiduma

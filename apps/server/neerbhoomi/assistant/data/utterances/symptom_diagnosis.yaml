@@ -64,11 +64,14 @@ en: |
   upper leaves are burning
   roots are rotting
   fruit cracking in pomegranate
-  leaves are yellow and the growth has stopped
-  how to control curling of leaves
   plants are yellowish and weak
   control of drying and poor growth
   curled leaves problem
+  yellow leaves
+  spots on paddy
+  tomato plants dying
+  the leaves look scorched
+  stems are breaking
 hi_latn: |
   gehu peela pad raha hai
   dhan ki patti pili ho rahi hai kya kare
@@ -95,6 +98,11 @@ hi_latn: |
   dane nahi bhar rahe
   paudhe mar rahe hai
   patte peele hai aur badhwar ruki hai
+  patti par daag
+  bali sukh gayi
+  paudhe gal rahe hai
+  patta kukda ho gaya
+  fasal jal si gayi hai
 hi: |
   पत्तियाँ पीली हो रही हैं
   गेहूँ की पत्तियों पर पीली धारियाँ हैं
@@ -118,6 +126,15 @@ hi: |
   तना नीचे से गल रहा है
   पत्तियाँ चिपचिपी हो गई हैं
   पत्ते पीले पड़ रहे हैं कौन सी बीमारी है
+  पत्तों पर जंग जैसा चूरा हाथ में लगता है
+  बीच की गोभ सूख कर निकल आती है
+  पत्ते ऊपर की ओर कटोरी जैसे हो गए
+  फलों पर दाग पड़ रहे हैं
+  पत्तियों पर जाले हैं
+  दाना काला पड़ गया
+  खेत में गोल घेरे में फसल बैठ गई
+  टिंडे गिर रहे हैं
+  पत्ते सिकुड़ गए हैं
 ta: |
   இலைகள் மஞ்சளாக மாறுகின்றன
   நெல் இலையில் பழுப்புப் புள்ளிகள் இருக்கு
@@ -140,6 +157,15 @@ ta: |
   பிஞ்சு உதிர்ந்து போகுது
   இலை நுனி கருகுகிறது இது என்ன நோய்
   காய் பிடிக்கவில்லை
+  இலையில் கண் வடிவப் புள்ளி
+  தண்டில் இருந்து சாறு வடியுது
+  இலை எல்லாம் சிவப்பா மாறுது
+  காயில் ஓட்டை இருக்கு
+  மரம் திடீர்னு சாஞ்சு போகுது
+  நாற்று அழுகி விழுது
+  இலை பிசுபிசுன்னு கருப்பா இருக்கு
+  மணி பிடிக்காமல் பதரா போச்சு
+  ஓலை மஞ்சளாகி தொங்குது
 ta_latn: |
   ilai manjala maarudhu
   nel ilaila pulli pulliya irukku
@@ -153,3 +179,6 @@ ta_latn: |
   ilai ellam yellow aagudhu
   payir karugudhu
   kurumbai kottudhu
+  ilai nuni kaayudhu
+  kaai la ottai
+  chedi sethu pogudhu

@@ -52,6 +52,13 @@ en: |
   rain forecast before I start sowing
   weather for the coming week as I need to apply fertilizer
   is the weather clear for drying the produce
+  is it going to be hot this week
+  will it get colder
+  is it going to rain
+  rain tomorrow
+  any weather warning
+  will the sky clear up
+  how long will the dry spell last
 hi_latn: |
   mausam ki jankari
   mosam kaisa rahega
@@ -78,6 +85,10 @@ hi_latn: |
   katai karni hai mausam kaisa rahega
   buvai karni hai barish kab hogi
   pani lagana hai mausam saaf rahega kya
+  garmi kitni rahegi
+  aage mausam kaisa hai
+  barish ka alert hai kya
+  mausam kharab hoga kya
 hi: |
   क्या बारिश होगी?
   आज मौसम कैसा रहेगा
@@ -100,6 +111,12 @@ hi: |
   आज पानी गिरेगा क्या
   तूफान की कोई चेतावनी है
   फसल काटनी है अगले दिनों मौसम साफ रहेगा क्या
+  आगे मौसम खराब तो नहीं होगा
+  बारिश कब रुकेगी
+  क्या आज रात ओस या पाला गिरेगा
+  इस हफ्ते झड़ी लगेगी क्या
+  मावठ होगी क्या
+  दिन में कितनी गर्मी रहेगी
 ta: |
   மழை வருமா?
   இன்று வானிலை எப்படி இருக்கும்
@@ -121,6 +138,13 @@ ta: |
   மேகமூட்டமாக இருக்குமா
   அறுவடை செய்யணும் மழை வருமா
   விதைக்கணும் வானிலை எப்படி
+  இன்னைக்கு தூறல் இருக்குமா
+  வெயில் எத்தனை டிகிரி
+  இடி மின்னல் வருமா
+  காற்றழுத்தத் தாழ்வு இருக்கா
+  அடுத்த வாரம் மழை உண்டா
+  வானம் வெளுக்குமா
+  சூறைக் காத்து அடிக்குமா வாழை சாயுமா
 ta_latn: |
   naalaikku mazhai varuma
   innaiku weather eppadi
@@ -131,3 +155,6 @@ ta_latn: |
   kaathu balama adikkuma
   mazhai eppo varum
   climate epdi irukkum
+  mazha varuma
+  temperature evlo
+  innaiku veyil eppadi

@@ -32,6 +32,8 @@ en: |
   atrazine dose in maize
   wild plants in the field
   control of algae and sedges in rice
+  wheat weedicide
+  herbicide after first irrigation
 hi_latn: |
   gehu me kharpatwar ki dawa
   dhan me kharpatvar niyantran kaise kare
@@ -48,6 +50,7 @@ hi_latn: |
   kharpatwar nashak dawa ki matra
   mandusi ki dawai
   nindai kaise kare
+  pehle pani ke baad ghas ki dawa
 hi: |
   खरपतवार कैसे रोकूँ?
   गेहूँ में गुल्ली डंडा की दवा बताओ
@@ -61,6 +64,10 @@ hi: |
   बथुआ और जंगली जई का उपाय
   खेत में खरपतवार बहुत हो गया है
   घास मारने की दवा कौन सी है
+  गेहूँ में घास
+  खेत में जंगली पौधे उग आए
+  सांवा घास कैसे मारें
+  घास की दवा बुवाई के कितने दिन बाद डालें
 ta: |
   களையை எப்படிக் கட்டுப்படுத்துவது?
   நெல் வயலில் களை அதிகமாக இருக்கு
@@ -74,6 +81,8 @@ ta: |
   உளுந்துக்கு களை மருந்து சொல்லுங்கள்
   களை எடுக்க என்ன செய்யலாம்
   அருகம்புல்லை எப்படி அழிப்பது
+  நெல்லில் களை
+  வயலில் புல் பூண்டு அதிகம்
 ta_latn: |
   nellula kalai adhigama irukku
   enna kalaikolli adikkalam

@@ -11,6 +11,14 @@ growth:
     en: The last reliable image is of {date}, and the crop may have changed since.
     hi: आखिरी भरोसेमंद तस्वीर {date} की है, तब से फसल बदल सकती है।
     ta: கடைசியாகக் கிடைத்த நம்பகமான படம் {date} அன்று எடுத்தது; அதன் பிறகு பயிர் மாறியிருக்கலாம்.
+  age:
+    en: The {crop} was sown or planted {age} ago.
+    hi: '{crop} की बुवाई या रोपाई को {age} हो गए हैं।'
+    ta: '{crop} விதைத்து அல்லது நட்டு {age} ஆகிறது.'
+  ndvi:
+    en: NDVI, which measures greenness from 0 to 1, was {value} on {date}.
+    hi: हरियाली को 0 से 1 तक नापने वाला एनडीवीआई {date} को {value} था।
+    ta: பசுமையை 0 முதல் 1 வரை அளக்கும் NDVI, {date} அன்று {value}.
 weeds:
   title:
     en: Weeds in {crop}

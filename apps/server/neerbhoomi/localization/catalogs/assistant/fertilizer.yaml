@@ -32,9 +32,9 @@ nothing:
   hi: कुछ और नहीं
   ta: கூடுதலாக எதுவும் இல்லை
 due_now:
-  en: 'For {area} of {crop} at {field}, the dose at {timing} is due now: {products}.'
-  hi: '{field} में {area} {crop} के लिए खाद का समय अभी है, अवस्था {timing}: {products}।'
-  ta: '{field}: {area} {crop} பயிருக்கு இப்போது, {timing} நிலையில் இட வேண்டிய உரம்: {products}.'
+  en: 'For {area} of {crop} at {field}, the dose at {timing} is due now: {products}, unless you have already given it.'
+  hi: '{field} में {area} {crop} के लिए खाद का समय अभी है, अवस्था {timing}: {products}, अगर पहले न दे चुके हों।'
+  ta: '{field}: {area} {crop} பயிருக்கு இப்போது, {timing} நிலையில், ஏற்கெனவே இடாவிட்டால் இட வேண்டிய உரம்: {products}.'
 due_later:
   en: 'For {area} of {crop} at {field}, the next dose is due {day}: {products}.'
   hi: '{field} में {area} {crop} के लिए अगली खाद {day} देनी है: {products}।'

@@ -220,3 +220,20 @@ add_field:
   en: Add that field in the app, and I can tell you the day and the amount.
   hi: वह खेत ऐप में जोड़ें, तो मैं दिन और मात्रा भी बता दूँगी।
   ta: அந்த வயலைச் செயலியில் சேர்த்தால் நாளையும் அளவையும் சொல்கிறேன்.
+none_logged:
+  en: No watering is logged for this crop.
+  hi: इस फसल की कोई सिंचाई दर्ज नहीं है।
+  ta: இந்தப் பயிருக்குப் பாசனம் எதுவும் பதிவாகவில்லை.
+fields:
+  due:
+    en: Water {names} today.
+    hi: 'आज इनमें पानी दें: {names}।'
+    ta: 'இன்று தண்ணீர் பாய்ச்ச வேண்டியவை: {names}.'
+  unknown:
+    en: I cannot tell yet for {names}.
+    hi: 'इनके बारे में अभी नहीं कह सकती: {names}।'
+    ta: 'இவற்றைப் பற்றி இப்போது சொல்ல முடியாது: {names}.'
+  not_due:
+    en: No watering is advised today for {names}.
+    hi: 'इनमें आज सिंचाई की सलाह नहीं है: {names}।'
+    ta: 'இன்று பாசனம் வேண்டாதவை: {names}.'

@@ -98,3 +98,7 @@ own_fields_only:
   en: I have forecasts only for your own fields.
   hi: मेरे पास सिर्फ़ आपके खेतों का मौसम है।
   ta: உங்கள் வயல்களுக்கான வானிலை மட்டுமே என்னிடம் உள்ளது.
+correct_rain:
+  en: If your field had another amount, correct the rain in the watering log.
+  hi: आपके खेत में बारिश इससे अलग हुई हो तो सिंचाई के रिकॉर्ड में उसे ठीक कर दें।
+  ta: உங்கள் வயலில் வேறு அளவு பெய்திருந்தால் பாசனப் பதிவில் மழையைத் திருத்துங்கள்.
