@@ -1,6 +1,8 @@
 import type { AppDriver } from "../support/appDriver";
 import { expect, test } from "../support/test";
 
+const DAY_MS = 86_400_000;
+
 function openWeather(app: AppDriver, scenario: string, phoneState: object = {}) {
   const notifications = { permission: "granted", ...phoneState };
   return app.open({ scenario, route: "/weather", standIns: { notifications } });
@@ -26,6 +28,25 @@ test("weather: 14 days, day detail and offline", async ({ app }) => {
   await app.capture("weather-offline");
   await captureDay(app, 2, "weather-day");
   await captureDay(app, -1, "weather-day-incomplete");
+});
+
+test("weather: a cached forecast, read on later days", async ({ app, page }) => {
+  const { api, fieldIds } = await openWeather(app, "weather_fair");
+  const path = { fieldId: fieldIds[0] ?? "" };
+  const { items } = await api.request("GET /fields/{fieldId}/weather", { path });
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes("sprayWindows"));
+  await app.setOnline(false);
+
+  for (const [dayCount, textKey, name] of [
+    [2, "spray.outlooks.over", "afternoon"],
+    [5, "spray.outlooks.wholeDay", "without-hours"],
+    [14, "empty.expired.title", "expired"],
+  ] as const) {
+    await page.clock.setFixedTime(Date.parse(`${items[0]?.date}T15:00+05:30`) + dayCount * DAY_MS);
+    await page.reload();
+    await expect(app.getText(`weather:${textKey}`)).toBeVisible();
+    await app.capture(`weather-${name}`);
+  }
 });
 
 test("weather: heavy rain", async ({ app }) => {

@@ -7,7 +7,7 @@ from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from neerbhoomi.clock import get_current_time
 from neerbhoomi.database import db
@@ -18,6 +18,19 @@ from neerbhoomi.weather.models import FieldWeatherCell, WeatherCell, WeatherDay
 # Every cell is refreshed at least daily, so an older forecast means that refreshes fail.
 STALE_AGE = timedelta(hours=30)
 DAY_COLUMNS = [WeatherDay.__table__.c[name] for name in DayWeather._fields]
+# Built once, since building a statement takes longer than running it.
+LINKS_QUERY = (
+    select(FieldWeatherCell.field_id, WeatherCell.id, WeatherCell.fetched_at)
+    .join(WeatherCell)
+    .where(FieldWeatherCell.field_id.in_(bindparam("field_ids")))
+)
+DAYS_QUERY = (
+    select(WeatherDay.cell_id, *DAY_COLUMNS)
+    .where(
+        WeatherDay.cell_id.in_(bindparam("cell_ids")), WeatherDay.date >= bindparam("first_date")
+    )
+    .order_by(WeatherDay.date)
+)
 
 
 @dataclass(frozen=True)
@@ -38,15 +51,9 @@ class FieldWeather:
 
 def load_weather_by_field(fields: Sequence[Field], first_date: date) -> dict[UUID, FieldWeather]:
     """Return each field's cached days from first_date on, in two queries."""
-    links = db.session.execute(
-        select(FieldWeatherCell.field_id, WeatherCell.id, WeatherCell.fetched_at)
-        .join(WeatherCell)
-        .where(FieldWeatherCell.field_id.in_([field.id for field in fields]))
-    ).all()
+    links = db.session.execute(LINKS_QUERY, {"field_ids": [field.id for field in fields]}).all()
     rows: Sequence[Any] = db.session.execute(
-        select(WeatherDay.cell_id, *DAY_COLUMNS)
-        .where(WeatherDay.cell_id.in_({link.id for link in links}), WeatherDay.date >= first_date)
-        .order_by(WeatherDay.date)
+        DAYS_QUERY, {"cell_ids": list({link.id for link in links}), "first_date": first_date}
     ).all()
 
     days_by_cell: dict[int, dict[date, DayWeather]] = defaultdict(dict)

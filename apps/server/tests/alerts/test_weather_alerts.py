@@ -157,6 +157,7 @@ def test_disabled_alerts_are_not_sent(user, field, run_alert_job):
 
 def test_signed_out_phone_gets_no_alert(client, field, run_alert_job):
     seed_weather(field, {1: HEAVY_RAIN})
+    client.patch("/users/me", json={"pushToken": "ExponentPushToken[first]"})
 
     client.post("/auth/sign-out")
 

@@ -20,6 +20,7 @@ MIXED_DAYS: dict[int, DayChanges] = {
     2: BREEZY_DAY,
     3: {"rain_mm": 12},
     4: {"humidity_pct": 89, "weather_code": 3},
+    5: CALM_DAY,
     6: {"wind_km_h": 19},
     13: {"rain_mm": None, "t_min_c": None, "wind_km_h": None, "weather_code": None},
 }

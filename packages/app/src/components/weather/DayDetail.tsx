@@ -82,7 +82,7 @@ function SprayNotice({ outlook }: { outlook: SprayOutlook }) {
     case "unsuitable":
       return (
         <Notice
-          icon="close-circle"
+          icon={outlook.obstacle === "unknown" ? "help-circle" : "close-circle"}
           title={title}
           message={t(`spray.reasons.${outlook.obstacle}`)}
         />

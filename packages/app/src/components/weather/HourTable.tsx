@@ -31,16 +31,19 @@ export function HourTable({ hours, outlook }: { hours: WeatherHour[]; outlook: S
         ))}
       </View>
       {hours.map((hour) => (
-        <HourRow key={hour.hour} hour={hour} canSpray={isSprayHour(outlook, hour.hour)} />
+        <HourRow key={hour.hour} hour={hour} outlook={outlook} />
       ))}
     </Card>
   );
 }
 
-function HourRow({ hour, canSpray }: { hour: WeatherHour; canSpray: boolean }) {
+function HourRow({ hour, outlook }: { hour: WeatherHour; outlook: SprayOutlook }) {
   const { t } = useTranslation("weather");
   const { formatNumber } = useFormatters();
   const { formatHour, formatValue } = useWeatherFormatters();
+  const canSpray = isSprayHour(outlook, hour.hour);
+  // On a rainy day, marking wind or humidity would suggest that the other hours are suitable.
+  const isRainyDay = outlook.kind === "unsuitable" && outlook.obstacle === "rain";
   const values = {
     heat: formatValue(hour.temperatureC),
     rain: hour.rainMm ? formatNumber(hour.rainMm, 1) : formatValue(hour.rainMm),
@@ -73,8 +76,8 @@ function HourRow({ hour, canSpray }: { hour: WeatherHour; canSpray: boolean }) {
         {canSpray && <Icon name="checkmark" size={15} color="primary" />}
       </View>
       {COLUMNS.map((column) => {
-        // An hour before rain has the verdict "rain" too, but its own 0 mm is not the obstacle.
-        const isObstacle = column === "rain" ? Boolean(hour.rainMm) : hour.sprayVerdict === column;
+        const isObstacle =
+          column === "rain" ? Boolean(hour.rainMm) : !isRainyDay && hour.sprayVerdict === column;
         const obstacleColor = column === "rain" ? "water" : "warning";
         return (
           <Text
@@ -105,9 +108,9 @@ const styles = StyleSheet.create((theme) => ({
   },
   header: { paddingVertical: 8, borderBottomWidth: 1, borderBottomColor: theme.colors.border },
   sprayRow: { backgroundColor: theme.colors.primaryContainer },
-  time: { flex: 8.5, flexDirection: "row", alignItems: "center", gap: 4 },
+  time: { flex: 9.5, flexDirection: "row", alignItems: "center", gap: 2 },
   heat: { flex: 6 },
-  rain: { flex: 5 },
+  rain: { flex: 4.5 },
   wind: { flex: 7 },
   humidity: { flex: 5.5 },
 }));

@@ -22,9 +22,8 @@ export function usePushRegistration(): { hasFailed: boolean; retry: () => void }
     queryKey: ["pushRegistration", registeredToken],
     async queryFn({ signal }) {
       const pushToken = await notifications.fetchPushToken();
-      if (pushToken !== registeredToken) {
-        await api.request("PATCH /users/me", { body: { pushToken } }, { signal });
-      }
+      // Also sent when unchanged, because the server ties the token to the session that sent it.
+      await api.request("PATCH /users/me", { body: { pushToken } }, { signal });
       return pushToken;
     },
     enabled: isEnabled,

@@ -8,8 +8,8 @@ import { useFormatters } from "../useFormatters";
 const UNKNOWN_VALUE = "–";
 const DAYS_PER_WEEK = 7;
 
-function allowUnknown(format: (value: number) => string) {
-  return (value: number | null) => (value === null ? UNKNOWN_VALUE : format(value));
+function allowUnknown(format: (value: number) => string, unknownText = UNKNOWN_VALUE) {
+  return (value: number | null) => (value === null ? unknownText : format(value));
 }
 
 function getClockHour(hour: number): number {
@@ -19,6 +19,7 @@ function getClockHour(hour: number): number {
 export function useWeatherFormatters() {
   const { t } = useTranslation(["weather", "common"]);
   const { formatDate, formatDay, formatMm, formatNumber, formatPercent } = useFormatters();
+  const formatValue = allowUnknown(formatNumber);
 
   function formatHour(hour: number): string {
     return t(`common:times.${getDayPeriod(hour)}`, { time: getClockHour(hour) });
@@ -58,10 +59,10 @@ export function useWeatherFormatters() {
     formatOutlook,
     formatDayName,
     formatDayPhrase,
-    formatValue: allowUnknown((value) => formatNumber(value)),
+    formatValue,
     formatTemperature: allowUnknown((value) => `${formatNumber(value)}°`),
-    formatRain: allowUnknown((value) => formatMm(value)),
-    formatWind: allowUnknown((value) => `${formatNumber(value)}\u00A0${t("units.wind")}`),
+    formatRain: allowUnknown(formatMm, t("common:units.mm", { value: UNKNOWN_VALUE })),
+    formatWind: (value: number | null) => `${formatValue(value)}\u00A0${t("units.wind")}`,
     formatPercentage: allowUnknown(formatPercent),
   };
 }
