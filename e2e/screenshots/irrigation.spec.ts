@@ -35,6 +35,16 @@ test("irrigation: no fields", async ({ app }) => {
   await app.capture("irrigation-no-fields");
 });
 
+test("irrigation: field picker", async ({ app, page }) => {
+  const { api } = await app.open({ scenario: "field_list" });
+  const { items } = await api.request("GET /fields");
+
+  await page.getByRole("button", { name: items[0]?.name }).first().tap();
+
+  await expect(page.getByRole("radio")).toHaveCount(items.length);
+  await app.capture("irrigation-field-picker");
+});
+
 test("irrigation: water today, then offline", async ({ app }) => {
   await app.open({ scenario: "irrigation_water_today" });
   await expect(app.getText("irrigation:statuses.waterToday")).toBeVisible();
@@ -51,6 +61,18 @@ test("irrigation: water today, then offline", async ({ app }) => {
   await app.getButton("common:actions.save").tap();
   await expect(app.getText("irrigation:watering.hours")).toBeHidden();
   await app.capture("irrigation-queued-watering");
+});
+
+test("irrigation: rejected watering", async ({ app }) => {
+  await app.open({ scenario: "irrigation_no_pump" });
+  await app.failRequests("/fields/*/irrigation-events", { status: 422, code: "date_in_future" });
+
+  await app.getButton("irrigation:actions.markIrrigated").tap();
+  await app.getButton("common:actions.save").tap();
+
+  await expect(app.getText("irrigation:notices.rejected")).toBeVisible();
+  await expect(app.getButton("common:actions.save")).toBeHidden();
+  await app.capture("irrigation-rejected");
 });
 
 test("irrigation: later days without a network", async ({ app, page }) => {

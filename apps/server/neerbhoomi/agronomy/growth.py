@@ -13,6 +13,7 @@ from neerbhoomi.agronomy.durations import DAYS_PER_YEAR
 INITIAL_ROOT_DEPTH_M = 0.3
 DRYING_DAYS = 10
 PADDY_DRYING_DAYS = 14
+YOUNG_ORCHARD_AGE = timedelta(days=4 * DAYS_PER_YEAR)
 BARE_SOIL_NDVI = 0.18
 # Kc = 1.25 NDVI + 0.2, the generic relation of NASA's SIMS.
 KC_PER_NDVI = 1.25
@@ -117,6 +118,10 @@ class CropCalendar:
             return self.harvest_date
         drying_days = PADDY_DRYING_DAYS if self.crop.is_paddy else DRYING_DAYS
         return self.harvest_date - timedelta(days=drying_days)
+
+    def is_young_orchard(self, day: date) -> bool:
+        """Return whether a perennial is still far smaller than its table values assume."""
+        return self.crop.is_perennial and day - self.sowing_date < YOUNG_ORCHARD_AGE
 
     def get_crop_day(self, day: date) -> CropDay:
         day_index = (day - self.sowing_date).days

@@ -103,7 +103,7 @@ def advance_balance(previous: BalanceDay | None, day: DayInput, root_zone: RootZ
     effective_rain_mm = compute_effective_rain(day.rain_mm)
     # ETc is added before the floor, because the depth advised for a day includes that day's ETc.
     depletion_mm += etc_mm - effective_rain_mm - day.irrigation_mm
-    if depletion_mm < 0 or day.is_refilled:
+    if depletion_mm < 0 or day.is_refilled or day.stage is GrowthStage.NOT_SOWN:
         depletion_mm = 0.0
 
     if level_mm is not None:

@@ -1,13 +1,12 @@
 """Everything that the farmer has told us about a field's water, as immutable values."""
 
-from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select, true
 
 from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field, Season
@@ -18,28 +17,43 @@ from neerbhoomi.irrigation_events.models import (
     RainCorrection,
 )
 
-WATERINGS_QUERY = (
+WATERING_ARRAYS = (
     select(
-        IrrigationEvent.field_id,
-        IrrigationEvent.date,
-        IrrigationEvent.mm,
-        IrrigationEvent.fills_soil,
+        func.array_agg(IrrigationEvent.date).label("watering_dates"),
+        func.array_agg(IrrigationEvent.mm).label("watering_depths"),
+        func.array_agg(IrrigationEvent.fills_soil).label("watering_fills"),
     )
     .where(
-        IrrigationEvent.field_id.in_(bindparam("field_ids")),
-        IrrigationEvent.date >= bindparam("first_date"),
+        IrrigationEvent.field_id == Season.field_id, IrrigationEvent.date >= bindparam("first_date")
     )
-    .order_by(IrrigationEvent.date)
+    .lateral()
 )
-RAIN_QUERY = select(RainCorrection.field_id, RainCorrection.date, RainCorrection.rain_mm).where(
-    RainCorrection.field_id.in_(bindparam("field_ids")),
-    RainCorrection.date >= bindparam("first_date"),
+RAIN_ARRAYS = (
+    select(
+        func.array_agg(RainCorrection.date).label("rain_dates"),
+        func.array_agg(RainCorrection.rain_mm).label("rain_depths"),
+    )
+    .where(
+        RainCorrection.field_id == Season.field_id, RainCorrection.date >= bindparam("first_date")
+    )
+    .lateral()
 )
-ANSWERS_QUERY = (
-    select(Season.field_id, IrrigationSetup, LogConfirmation.date, LogConfirmation.is_since_sowing)
+# One row for each field, since a round trip costs more than these few records. An array is NULL
+# where there are no records.
+LOG_QUERY = (
+    select(
+        Season.field_id,
+        IrrigationSetup,
+        LogConfirmation.date.label("confirmed_date"),
+        LogConfirmation.is_since_sowing,
+        WATERING_ARRAYS,
+        RAIN_ARRAYS,
+    )
     .select_from(Season)
     .outerjoin(IrrigationSetup, IrrigationSetup.field_id == Season.field_id)
     .outerjoin(LogConfirmation)
+    .join(WATERING_ARRAYS, true())
+    .join(RAIN_ARRAYS, true())
     .where(Season.id.in_(bindparam("season_ids")))
 )
 
@@ -62,20 +76,16 @@ class WaterLog:
 
 
 def load_water_logs(fields: Sequence[Field], first_date: date) -> dict[UUID, WaterLog]:
-    """Return each field's log from first_date on, in three queries."""
-    parameters = {"field_ids": [field.id for field in fields], "first_date": first_date}
-    waterings = defaultdict(list)
-    for field_id, *values in db.session.execute(WATERINGS_QUERY, parameters):
-        waterings[field_id].append(LoggedWatering._make(values))
-    rain: dict[UUID, dict[date, float]] = defaultdict(dict)
-    for field_id, day, rain_mm in db.session.execute(RAIN_QUERY, parameters):
-        rain[field_id][day] = rain_mm
-
+    """Return each field's log from first_date on, in one query."""
     season_ids = [field.active_season.id for field in fields]
-    rows = db.session.execute(ANSWERS_QUERY, {"season_ids": season_ids})
-    return {
-        field_id: WaterLog(
-            waterings[field_id], rain[field_id], confirmed_date, bool(is_since_sowing), setup
+    logs = {}
+    for row in db.session.execute(LOG_QUERY, {"season_ids": season_ids, "first_date": first_date}):
+        columns = (row.watering_dates, row.watering_depths, row.watering_fills)
+        logs[row.field_id] = WaterLog(
+            waterings=sorted(map(LoggedWatering, *columns)) if row.watering_dates else [],
+            rain_mm_by_date=dict(zip(row.rain_dates or [], row.rain_depths or [], strict=True)),
+            confirmed_date=row.confirmed_date,
+            is_confirmed_since_sowing=bool(row.is_since_sowing),
+            setup=row.IrrigationSetup,
         )
-        for field_id, setup, confirmed_date, is_since_sowing in rows
-    }
+    return logs

@@ -230,6 +230,21 @@ def test_no_need_outside_the_watering_season(user, get_today, days_since_sowing,
     assert (today["decision"], today["netMm"]) == (decision, 0)
 
 
+def test_coming_sowing_starts_from_a_full_soil(user, get_advice):
+    field = create_field(user, days_since_sowing=-3)
+    seed_weather(field, et0_mm=5)
+
+    assert get_advice(field)["days"][3]["netMm"] == 1.5
+
+
+@pytest.mark.parametrize(("age_years", "is_young"), [(1, True), (10, False)])
+def test_young_orchard_is_marked(user, get_advice, age_years, is_young):
+    field = create_field(user, crop_code="mango", days_since_sowing=365 * age_years)
+    seed_weather(field)
+
+    assert get_advice(field)["isYoungOrchard"] is is_young
+
+
 def test_day_without_et0_repeats_the_last_one_as_an_estimate(field, get_plan):
     seed_dry_spell(field, 4, {-1: {"et0_mm": None, "t_max_c": None}})
 

@@ -5,7 +5,7 @@ from neerbhoomi.advice.cloud_guidance import CloudSituation, classify_situation
 from neerbhoomi.advice.field_state import FieldState, load_field_state
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.plan_types import Plan
-from neerbhoomi.advice.sensor_report import list_water_inputs
+from neerbhoomi.advice.water_inputs import list_water_inputs
 from neerbhoomi.advice.zone_depths import find_dry_region
 from neerbhoomi.agronomy.soils import SOILS
 from neerbhoomi.agronomy.water_balance import BalanceDay
@@ -44,6 +44,7 @@ def build_advice(state: FieldState, plan: Plan) -> IrrigationAdvice:
             "following_irrigation_date": plan.following_irrigation_date,
             "last_watering_date": plan.last_watering_date,
             "harvest_date": state.calendar.harvest_date,
+            "is_young_orchard": state.calendar.is_young_orchard(state.today),
             "is_estimate": plan.is_estimate,
             "missing_weather_day_count": plan.missing_weather_day_count,
             "needs_hand_check": plan.needs_hand_check,

@@ -10,6 +10,7 @@ from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.api.schemas.water_log import IrrigationSetupResponse, Rounded
 from neerbhoomi.satellite.regions import FieldRegion
 from neerbhoomi.schema import CamelModel
+from neerbhoomi.sensors.models import SetAsideReason
 
 
 class AdvisedWatering(CamelModel):
@@ -82,6 +83,7 @@ class IrrigationZone(CamelModel):
 class IrrigationSensorReading(CamelModel):
     at: dt.datetime
     moisture_pct: float
+    set_aside_reason: SetAsideReason | None
 
 
 class IrrigationDelivery(CamelModel):
@@ -103,6 +105,7 @@ class IrrigationAdvice(CamelModel):
     following_irrigation_date: dt.date | None
     last_watering_date: dt.date | None
     harvest_date: dt.date | None
+    is_young_orchard: bool
     is_estimate: bool
     missing_weather_day_count: int
     needs_hand_check: bool

@@ -1,4 +1,4 @@
-import { GradientCard, Icon, Text, type IconName } from "@neerbhoomi/ui";
+import { GradientCard, GradientStats, Icon, Text, type IconName } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -49,20 +49,7 @@ export function AdviceCard({ field, view }: { field: Field; view: PlanView }) {
           {headline}
         </Text>
       </View>
-      {stats.length > 0 && (
-        <View style={styles.stats}>
-          {stats.map(({ value, label }) => (
-            <View key={label} accessible style={styles.stat}>
-              <Text variant="heading" color="onGradient">
-                {value}
-              </Text>
-              <Text variant="callout" color="onGradientSecondary">
-                {label}
-              </Text>
-            </View>
-          ))}
-        </View>
-      )}
+      {stats.length > 0 && <GradientStats stats={stats} />}
       {notes.length > 0 && (
         <Text variant="callout" color="onGradientSecondary">
           {notes.join(" ")}
@@ -76,6 +63,4 @@ export function AdviceCard({ field, view }: { field: Field; view: PlanView }) {
 const styles = StyleSheet.create({
   statusRow: { flexDirection: "row", alignItems: "center", gap: 8 },
   status: { flex: 1 },
-  stats: { flexDirection: "row", flexWrap: "wrap", columnGap: 14, rowGap: 8 },
-  stat: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -7,6 +7,7 @@ import type { Field } from "../../services/fields/fieldOverlay";
 import { roundLitres } from "../../services/irrigation/adviceText";
 import { isInSeason, type PlanView } from "../../services/irrigation/planView";
 import { CloudGuidanceCard } from "../satellite/CloudGuidanceCard";
+import { SuspectReadingNotice } from "../sensor/SuspectReadingNotice";
 import { WateringQuestion } from "../sensor/WateringQuestion";
 import { AdviceCard } from "./AdviceCard";
 import { FigureGrid } from "./FigureGrid";
@@ -53,6 +54,7 @@ export function PlanContent({ field, view, depths }: PlanContentProps) {
       {question?.kind === "rain" && (
         <RainQuestion field={field} rain={{ date: question.date, rainMm: question.rainMm ?? 0 }} />
       )}
+      {advice.sensorReading?.setAsideReason && <SuspectReadingNotice fieldId={field.id} />}
       {advice.hasSensorJump && <WateringQuestion field={field} />}
       {isPumpPrompted && <ListGroup>{pumpRow}</ListGroup>}
       {!isWateringDay && <WeekCard view={view} />}

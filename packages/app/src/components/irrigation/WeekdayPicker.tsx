@@ -33,13 +33,12 @@ export function WeekdayPicker({ value, onChange, ...texts }: WeekdayPickerProps)
               key={weekday}
               role="checkbox"
               aria-checked={isChecked}
-              aria-label={formatDate(date, "weekdayLong")}
               onPress={() => toggleWeekday(weekday)}
               style={styles.weekday(isChecked)}
             >
               {isChecked && <Icon name="checkmark" size={16} color="onPrimary" />}
               <Text weight="medium" color={isChecked ? "onPrimary" : "text"}>
-                {formatDate(date, "weekday")}
+                {formatDate(date, "weekdayLong")}
               </Text>
             </Touchable>
           );
@@ -57,7 +56,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    paddingHorizontal: 8,
+    paddingHorizontal: 12,
     borderRadius: theme.radii.full,
     borderWidth: 1,
     borderColor: isChecked ? theme.colors.primary : theme.colors.border,

@@ -32,6 +32,11 @@ export function roundLitres(litres: number): number {
   return Number(litres.toPrecision(3));
 }
 
+/** Whole hours are spelt out: in Tamil, the short form reads as a time of day. */
+function formatRunTime({ t, format }: TextContext, minutes: number): string {
+  return minutes % 60 ? format.formatDuration(minutes) : t("speech.hours", { count: minutes / 60 });
+}
+
 function createNeedStat({ t, format, day, advice }: TextContext): Stat {
   const label = t(advice.isEstimate ? "stats.estimatedNeed" : "stats.need");
   return { value: formatNeed(format, day.netMm), label };
@@ -94,6 +99,7 @@ function describeWatering(
   if (durationMinutes && dayCount > 1)
     notes.push(t("notes.spread", { duration: format.formatDuration(durationMinutes), dayCount }));
   if (isPonded && dailyMinutes) notes.push(t("notes.paddy"));
+  if (advice.isYoungOrchard) notes.push(t("notes.youngOrchard"));
   if (watering.isLight && !isDrip) notes.push(t("notes.light"));
   if (dailyMinutes && delivery.isFlowEstimated) notes.push(t("notes.estimatedFlow"));
 
@@ -102,7 +108,7 @@ function describeWatering(
   return {
     status: t(advice.isEstimate ? "statuses.waterTodayEstimate" : "statuses.waterToday"),
     headline: dailyMinutes
-      ? t(timedKey, { duration: format.formatDuration(dailyMinutes) })
+      ? t(timedKey, { duration: formatRunTime(context, dailyMinutes) })
       : untimedHeadline,
     stats,
     notes,
