@@ -26,7 +26,7 @@ test("settings: profile, theme and land unit", async ({ app, page }) => {
   await app.capture("settings", { isFullHeight: true });
 
   await app.getButton("settings:editName").tap();
-  await page.getByLabel(app.t("account:profile.name"), { exact: true }).fill("");
+  await page.getByRole("dialog").getByRole("textbox").fill("");
   await app.getButton("common:actions.save").tap();
   await expect(app.getText("account:profile.nameRequired")).toBeVisible();
   await app.capture("settings-name-missing");
@@ -77,8 +77,12 @@ test("settings: update ready", async ({ app }) => {
 });
 
 test("account deletion", async ({ app, page }) => {
-  const { user } = await app.open({ scenario: "weather_fair", route: "/settings/delete-account" });
-  await expect(page.getByText("Canal plot")).toBeVisible();
+  const { api, user } = await app.open({
+    scenario: "weather_fair",
+    route: "/settings/delete-account",
+  });
+  const { items: fields } = await api.request("GET /fields");
+  await expect(page.getByText(fields[0].name)).toBeVisible();
   await app.capture("deletion", { isFullHeight: true });
   await app.setOnline(false);
   await app.capture("deletion-offline");
