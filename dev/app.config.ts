@@ -6,6 +6,8 @@ import productionConfig from "../apps/mobile/app.config";
 const config: ExpoConfig = {
   ...productionConfig,
   platforms: ["android", "ios", "web"],
+  // A development build loads its code from Metro.
+  updates: { enabled: false },
   web: { output: "single" },
   extra: {
     ...productionConfig.extra,

@@ -1,51 +1,118 @@
-/** Exports the Android and iOS bundles, and fails if one holds development code or is too large. */
+/**
+ * Exports the Android and iOS bundles, and fails if one holds development code or an unused font,
+ * is too large, or cannot be published and downloaded as a signed update.
+ */
 import { execFileSync } from "node:child_process";
-import { mkdtempSync, readFileSync, rmSync, statSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { generateSigningKeys, runExpo } from "./expoCommands";
 
+const PROJECT_DIRECTORY = "apps/mobile";
 const MAX_BYTECODE_MEGABYTES = 6.5;
 const DEVELOPMENT_SOURCE_PATTERN =
   /^[./]*(dev|e2e)\/|node_modules\/(react-native-web|react-dom|@neerbhoomi\/dev)\//;
-const APP_SOURCE_PATTERN = /^[./]*packages\/app\/src\//;
+const APP_SOURCE_PATTERN = /^[./]*packages\/\w+\/src\//;
+// expo-router imports it for native tabs. Its only switch makes Metro substitute a module.
+const UNAVOIDABLE_FONT_NAMES = ["MaterialSymbols_400Regular"];
 
 interface ExportMetadata {
-  fileMetadata: Record<string, { bundle: string }>;
+  fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }>;
 }
 
-function readJson<Content>(filePath: string): Content {
-  return JSON.parse(readFileSync(filePath, "utf8"));
+interface SourceMap {
+  sources: string[];
+  sourcesContent: string[];
 }
 
-function checkBundle(platform: string, bundlePath: string): void {
-  const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
-  const megabytes = statSync(bundlePath).size / 1e6;
+interface Asset {
+  name: string;
+  type: string;
+  fileHashes: string[];
+}
+
+const workDirectory = mkdtempSync(path.join(tmpdir(), "neerbhoomi-export-"));
+const exportDirectory = path.join(workDirectory, "export");
+
+function readExportedJson<Content>(relativePath: string): Content {
+  return JSON.parse(readFileSync(path.join(exportDirectory, relativePath), "utf8"));
+}
+
+function countExportedBytes(relativePath: string): number {
+  return statSync(path.join(exportDirectory, relativePath)).size;
+}
+
+function reportProblem(platform: string, problem: string): void {
+  console.error(`The ${platform} bundle ${problem}`);
+  process.exitCode = 1;
+}
+
+function checkCode(platform: string, bundlePath: string, { sources }: SourceMap): void {
+  const megabytes = countExportedBytes(bundlePath) / 1e6;
   console.log(`${platform}: ${megabytes.toFixed(2)} MB of bytecode, ${sources.length} modules`);
 
-  const problems = sources
-    .filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source))
-    .map((source) => `holds ${source}`);
-  if (!sources.some((source) => APP_SOURCE_PATTERN.test(source))) {
-    problems.push("has source paths of an unexpected form, so nothing was checked");
+  for (const source of sources) {
+    if (DEVELOPMENT_SOURCE_PATTERN.test(source)) reportProblem(platform, `holds ${source}`);
   }
-  if (megabytes > MAX_BYTECODE_MEGABYTES) problems.push(`exceeds ${MAX_BYTECODE_MEGABYTES} MB`);
-  for (const problem of problems) {
-    console.error(`The ${platform} bundle ${problem}`);
-    process.exitCode = 1;
+  if (!sources.some((source) => APP_SOURCE_PATTERN.test(source))) {
+    reportProblem(platform, "has source paths of an unexpected form, so nothing was checked");
+  }
+  if (megabytes > MAX_BYTECODE_MEGABYTES) {
+    reportProblem(platform, `exceeds ${MAX_BYTECODE_MEGABYTES} MB`);
   }
 }
 
-const outputDirectory = mkdtempSync(path.join(tmpdir(), "neerbhoomi-export-"));
-try {
-  execFileSync("expo", ["export", "--source-maps", "--output-dir", outputDirectory], {
-    cwd: "apps/mobile",
-    stdio: "inherit",
-    env: { EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1", ...process.env },
-  });
-  const { fileMetadata } = readJson<ExportMetadata>(path.join(outputDirectory, "metadata.json"));
-  for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
-    checkBundle(platform, path.join(outputDirectory, bundle));
+/** A font or icon set counts as used when the app's own source names it. */
+function checkAssets(platform: string, assetPaths: string[], sourceMap: SourceMap): void {
+  const appSource = sourceMap.sources
+    .map((source, index) =>
+      APP_SOURCE_PATTERN.test(source) ? sourceMap.sourcesContent[index] : "",
+    )
+    .join("\n");
+  const assets = Object.values(readExportedJson<Record<string, Asset>>("assetmap.json"));
+
+  for (const assetPath of new Set(assetPaths)) {
+    const asset = assets.find(({ fileHashes }) => fileHashes.includes(path.basename(assetPath)));
+    if (!asset) throw new Error(`assetmap.json does not describe ${assetPath}`);
+    const { name, type } = asset;
+    const kilobytes = (countExportedBytes(assetPath) / 1e3).toFixed(1);
+    console.log(`${kilobytes.padStart(9)} kB  ${name}.${type}`);
+
+    const isUnusedFont = ["ttf", "otf"].includes(type) && !appSource.includes(name);
+    if (isUnusedFont && !UNAVOIDABLE_FONT_NAMES.includes(name)) {
+      reportProblem(platform, `holds the unused font ${name}`);
+    }
   }
+}
+
+function exportApp(certificatePath: string): void {
+  const settings = {
+    EXPO_PUBLIC_API_URL: "https://localhost",
+    UPDATES_CERTIFICATE: certificatePath,
+  };
+  const options = ["--source-maps", "--dump-assetmap", "--output-dir", exportDirectory];
+  runExpo(PROJECT_DIRECTORY, ["export", ...options], settings);
+  const config = runExpo(PROJECT_DIRECTORY, ["config", "--type", "public", "--json"], settings);
+  writeFileSync(path.join(exportDirectory, "expoConfig.json"), config);
+}
+
+try {
+  const { privateKeyPath, certificatePath } = generateSigningKeys(workDirectory);
+  console.log("Exporting both bundles. With an empty cache, this takes several minutes.");
+  exportApp(certificatePath);
+
+  const { fileMetadata } = readExportedJson<ExportMetadata>("metadata.json");
+  for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
+    const sourceMap = readExportedJson<SourceMap>(`${bundle}.map`);
+    const assetPaths = assets.map((asset) => asset.path);
+    checkCode(platform, bundle, sourceMap);
+    checkAssets(platform, assetPaths, sourceMap);
+  }
+  execFileSync(
+    "scripts/python",
+    ["-m", "neerbhoomi_dev.check_export", exportDirectory, privateKeyPath, certificatePath],
+    { stdio: "inherit" },
+  );
 } finally {
-  rmSync(outputDirectory, { recursive: true, force: true });
+  rmSync(workDirectory, { recursive: true, force: true });
 }

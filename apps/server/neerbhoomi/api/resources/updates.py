@@ -67,7 +67,7 @@ def build_multipart_response(update: AppUpdate) -> Response:
 def get_update_manifest() -> Response:
     """The signed update for the phone that the expo-* headers describe, or 204 if it has it."""
     headers = parse_request_headers()
-    if "multipart/mixed" not in request.accept_mimetypes:
+    if not request.accept_mimetypes["multipart/mixed"]:
         abort(HTTPStatus.NOT_ACCEPTABLE, "accept must include multipart/mixed")
     update = find_latest_update(headers.platform, headers.runtime_version)
     if update is None or is_update_running(
