@@ -2,16 +2,23 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Text } from "./Text";
 
+/** Above this, two Tamil figures no longer fit in a row. */
+const MAX_FONT_SCALE = 1.1;
+
 /** The row of figures on a GradientCard. */
 export function GradientStats({ stats }: { stats: readonly { value: string; label: string }[] }) {
   return (
     <View style={styles.stats}>
       {stats.map(({ value, label }) => (
         <View key={label} accessible style={styles.stat}>
-          <Text variant="heading" color="onGradient">
+          <Text variant="heading" color="onGradient" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {value}
           </Text>
-          <Text variant="callout" color="onGradientSecondary">
+          <Text
+            variant="callout"
+            color="onGradientSecondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {label}
           </Text>
         </View>
@@ -22,5 +29,5 @@ export function GradientStats({ stats }: { stats: readonly { value: string; labe
 
 const styles = StyleSheet.create({
   stats: { flexDirection: "row", flexWrap: "wrap", columnGap: 14, rowGap: 8 },
-  stat: { flexGrow: 1, maxWidth: "100%" },
+  stat: { flexGrow: 1, maxWidth: "100%", justifyContent: "flex-end" },
 });
