@@ -1,5 +1,5 @@
 import { createPhoneNumber, fetchLastCode } from "@neerbhoomi/dev/testing/accounts";
-import { chooseOption, tapCorners } from "../support/drawing";
+import { chooseOption, drawBoundary } from "../support/drawing";
 import { expect, test } from "../support/test";
 
 const MAX_TAP_COUNT = 15;
@@ -25,15 +25,7 @@ test("a new farmer gets from the code screen to the first advice in at most 15 t
   await page.getByLabel(app.t("account:profile.name")).tap();
   await page.keyboard.type("Gurpreet");
   await app.getButton("account:profile.save").tap();
-  await app.getButton("drawing:find.locate").tap();
-  await expect(app.getText("drawing:tap.first")).toBeVisible();
-  await tapCorners(app, [
-    [66, 240],
-    [276, 214],
-    [286, 366],
-    [80, 388],
-  ]);
-  await app.getButton("drawing:next").tap();
+  await drawBoundary(app);
   await chooseOption(app, "crops:names.wheat");
   await chooseOption(app, "seasons:ages.twoMonths");
   await chooseOption(app, "common:ages.days", { count: 7 });

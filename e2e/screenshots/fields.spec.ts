@@ -1,4 +1,4 @@
-import { chooseOption, tapCorners } from "../support/drawing";
+import { chooseOption, drawBoundary } from "../support/drawing";
 import { expect, test } from "../support/test";
 
 test("fields list", async ({ app }) => {
@@ -31,15 +31,7 @@ test("fields list without data", async ({ app, page }) => {
 test("a new field, from its details to a rejection", async ({ app, page }) => {
   await app.open({ scenario: "no_fields", route: "/fields" });
   await app.getButton("fields:addField").tap();
-  await app.getButton("drawing:find.locate").tap();
-  await expect(app.getText("drawing:tap.first")).toBeVisible();
-  await tapCorners(app, [
-    [66, 240],
-    [276, 214],
-    [286, 366],
-    [80, 388],
-  ]);
-  await app.getButton("drawing:next").tap();
+  await drawBoundary(app);
   await expect(app.getText("fields:soils.alluvial.name")).toBeVisible();
   await app.getButton("fields:form.save").tap();
   await app.capture("add-field-details-incomplete");

@@ -25,3 +25,16 @@ export function chooseOption(
     .last()
     .tap();
 }
+
+/** Completes the first step of Add field with four corners at the phone's location. */
+export async function drawBoundary(app: AppDriver): Promise<void> {
+  await app.getButton("drawing:find.locate").tap();
+  await expect(app.getText("drawing:tap.first")).toBeVisible();
+  await tapCorners(app, [
+    [66, 240],
+    [276, 214],
+    [286, 366],
+    [80, 388],
+  ]);
+  await app.getButton("drawing:next").tap();
+}

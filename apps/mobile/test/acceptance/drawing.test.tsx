@@ -119,6 +119,16 @@ describe("walk mode", () => {
     expect(screen.getByText("0 m")).toBeOnTheScreen();
   });
 
+  test("a position from before the walk is not recorded", async () => {
+    const { startWalk, reportFixes } = await renderEditor();
+    await drawAtLocation([]);
+    await startWalk();
+
+    reportFixes(RECTANGLE.slice(0, 2));
+
+    expect(screen.getByText("100 m")).toBeOnTheScreen();
+  });
+
   test("the screen stays awake until the walk is paused", async () => {
     const { phone, startWalk, reportFixes } = await renderEditor();
     await startWalk();

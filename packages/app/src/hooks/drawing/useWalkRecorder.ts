@@ -25,6 +25,8 @@ export function useWalkRecorder(
   });
 
   useEffect(() => {
+    // A position from before the walk must not become its first point.
+    fix$.set(null);
     if (!isEnabled) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const stopWatching = location.watchFixes((fix) => {
