@@ -1,13 +1,16 @@
 import type { PlatformServices } from "@neerbhoomi/app/src/services/platform/platformServices";
 import { bluetooth } from "./bluetooth";
 import { callAudio } from "./callAudio";
+import { camera } from "./camera";
 import { config } from "./config";
 import { crashReports } from "./crashReports";
 import { keyValueStore } from "./keyValueStore";
 import { location } from "./location";
 import { map } from "./map";
+import { motion } from "./motion";
 import { network } from "./network";
 import { notifications } from "./notifications";
+import { print } from "./print";
 import { secureStore } from "./secureStore";
 import { simNumber } from "./simNumber";
 import { speech } from "./speech";
@@ -16,13 +19,16 @@ import { updates } from "./updates";
 export const standInServices: PlatformServices = {
   bluetooth,
   callAudio,
+  camera,
   config,
   crashReports,
   keyValueStore,
   location,
   map,
+  motion,
   network,
   notifications,
+  print,
   secureStore,
   simNumber,
   speech,

@@ -1,4 +1,5 @@
 import account from "./account.json";
+import ar from "./ar.json";
 import call from "./call.json";
 import common from "./common.json";
 import conversations from "./conversations.json";
@@ -8,6 +9,7 @@ import fields from "./fields.json";
 import insights from "./insights.json";
 import irrigation from "./irrigation.json";
 import notifications from "./notifications.json";
+import report from "./report.json";
 import satellite from "./satellite.json";
 import seasons from "./seasons.json";
 import sensor from "./sensor.json";
@@ -16,6 +18,7 @@ import weather from "./weather.json";
 
 export const hi = {
   account,
+  ar,
   call,
   common,
   conversations,
@@ -25,6 +28,7 @@ export const hi = {
   insights,
   irrigation,
   notifications,
+  report,
   satellite,
   seasons,
   sensor,
