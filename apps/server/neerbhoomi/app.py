@@ -8,13 +8,18 @@ from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from neerbhoomi import cli, tasks
+from neerbhoomi.api import monitoring
 from neerbhoomi.api.authentication import register_authentication
 from neerbhoomi.api.errors import register_error_handlers
+from neerbhoomi.api.request_log import register_request_log
 from neerbhoomi.api.routers import ROUTERS
 from neerbhoomi.calls.server import register_call_server
+from neerbhoomi.counters import store_pending_counts
 from neerbhoomi.database import build_engine_url, db
+from neerbhoomi.database_connections import build_engine_options
 from neerbhoomi.discovery import import_submodules
 from neerbhoomi.providers.container import Providers
+from neerbhoomi.request_limits import register_request_limits
 from neerbhoomi.runtime import register_runtime
 from neerbhoomi.settings import Settings
 from neerbhoomi.task_queue import configure_celery
@@ -29,14 +34,11 @@ def create_app(settings: Settings, providers: Providers) -> Flask:
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
         SECRET_KEY=settings.secret_key.get_secret_value(),
         SQLALCHEMY_DATABASE_URI=build_engine_url(settings.database_url),
-        SQLALCHEMY_ENGINE_OPTIONS={
-            "connect_args": {"options": "-c timezone=UTC"},
-            # Parameters can be phone numbers or transcripts, which must not reach the logs.
-            "hide_parameters": True,
-            "pool_pre_ping": True,
-        },
+        SQLALCHEMY_ENGINE_OPTIONS=build_engine_options(settings),
     )
     register_runtime(app, settings, providers)
+    # Teardown functions run in reverse order, so the session has returned its connection by then.
+    app.teardown_appcontext(lambda _error: store_pending_counts())
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)
@@ -44,10 +46,13 @@ def create_app(settings: Settings, providers: Providers) -> Flask:
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
     )
 
+    register_request_log(app)
+    register_request_limits(app, settings)
     register_authentication(app)
     register_error_handlers(app)
     for router in ROUTERS:
         app.register_blueprint(router.blueprint)
+    app.register_blueprint(monitoring.blueprint)
     register_call_server(app)
     for module in import_submodules(cli):
         app.cli.add_command(module.commands)

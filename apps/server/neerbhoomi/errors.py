@@ -31,6 +31,10 @@ class InvalidInputError(DomainError):
         return cls("invalid_request", message, {"properties": reasons})
 
 
+class UnauthorizedError(DomainError):
+    """The request has no valid token."""
+
+
 class NotFoundError(DomainError):
     """The record does not exist or belongs to another user."""
 

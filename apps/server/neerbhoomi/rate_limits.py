@@ -3,8 +3,9 @@
 import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from uuid import UUID
 
-from sqlalchemy import case, delete
+from sqlalchemy import case, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -34,8 +35,8 @@ class RateLimitCounter(Base):
 def consume_rate_limit(limit: RateLimit, subject: str, cost: float = 1) -> None:
     """Count cost against limit for subject, or raise RateLimitError.
 
-    subject is a user id, a phone number, a network address or GLOBAL_SUBJECT. The counter is
-    locked until the transaction ends, and a rollback undoes the count.
+    subject is a user id, the hash of a phone number, a network address or GLOBAL_SUBJECT. The
+    counter is locked until the transaction ends, and a rollback undoes the count.
     """
     now = get_current_time()
     window_end = now + limit.window
@@ -60,8 +61,23 @@ def consume_rate_limit(limit: RateLimit, subject: str, cost: float = 1) -> None:
         )
 
 
-def delete_subject_counters(*subjects: str) -> None:
-    db.session.execute(delete(RateLimitCounter).where(RateLimitCounter.subject.in_(subjects)))
+def reserve_quota(limit: RateLimit, user_id: UUID, cost: float = 1) -> bool:
+    """Count cost against limit. Return False, and count nothing, if it does not fit."""
+    try:
+        with db.session.begin_nested():
+            consume_rate_limit(limit, str(user_id), cost)
+    except RateLimitError:
+        return False
+    return True
+
+
+def get_used_count(limit: RateLimit, subject: str) -> float:
+    query = select(RateLimitCounter.used_count).filter_by(subject=subject, name=limit.name)
+    return db.session.scalar(query.where(RateLimitCounter.expires_at > get_current_time())) or 0
+
+
+def delete_subject_counters(subject: str) -> None:
+    db.session.execute(delete(RateLimitCounter).where(RateLimitCounter.subject == subject))
 
 
 def delete_expired_counters() -> None:

@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import SecretStr, field_validator
+from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -28,7 +28,16 @@ class Settings(BaseSettings):
     database_url: str
     secret_key: SecretStr
     broker_url: str | None = None
-    trusted_proxy_count: int = 0
+    trusted_proxy_count: NonNegativeInt = 0
+    metrics_token: SecretStr | None = None
+    user_requests_per_minute: PositiveInt = 600
+    address_requests_per_minute: PositiveInt = 1_200
+
+    # A satellite job holds a connection each for its rows, the token and its download slot.
+    database_pool_size: Annotated[int, Field(ge=4)] = 20
+    database_timeout_seconds: PositiveInt = 5
+    # 0 is no limit, as migrations and jobs need. gunicorn.conf.py sets the API's default.
+    database_statement_timeout_seconds: NonNegativeInt = 0
 
     smtp_url: SecretStr | None = None
     sms_sender_address: str | None = None

@@ -4,6 +4,7 @@ import dataclasses
 from collections import deque
 from pathlib import Path
 
+import celery
 import flask_migrate
 import hypothesis
 import pytest
@@ -13,10 +14,10 @@ from sqlalchemy import text
 
 from neerbhoomi.accounts.sessions import create_session_token
 from neerbhoomi.app import create_app
+from neerbhoomi.counters import pop_pending_rows
 from neerbhoomi.database import Base, db
 from neerbhoomi.providers.container import Providers
 from neerbhoomi.settings import Settings
-from neerbhoomi.task_queue import AppContextTask
 from neerbhoomi_dev.builders import create_field, create_user
 from neerbhoomi_dev.databases import create_temporary_database
 
@@ -52,7 +53,12 @@ def database_url():
 
 @pytest.fixture
 def settings(database_url):
-    return Settings(database_url=database_url, secret_key="test-" * 8, broker_url="memory://")
+    return Settings(
+        database_url=database_url,
+        secret_key="test-" * 8,
+        broker_url="memory://",
+        database_timeout_seconds=120,
+    )
 
 
 @pytest.fixture
@@ -70,7 +76,7 @@ def queued_tasks(monkeypatch):
     def enqueue_task(task, args=None, kwargs=None, **_options):
         queue.append((task, *json.loads(json.dumps([args or [], kwargs or {}]))))
 
-    monkeypatch.setattr(AppContextTask, "apply_async", enqueue_task)
+    monkeypatch.setattr(celery.Task, "apply_async", enqueue_task)
     return queue
 
 
@@ -91,6 +97,8 @@ def run_queued_tasks(app, queued_tasks):
 @pytest.fixture
 def app(settings, providers, queued_tasks):
     """The application on an empty database, with its context entered."""
+    # Discards the counts of provider tests that ran without an application.
+    pop_pending_rows()
     app = create_app(settings, providers)
     app.test_client_class = IsolatedClient
     with app.app_context():

@@ -33,7 +33,14 @@ IN_MEMORY_BROKER_URL = "memory://"
 
 def load_development_settings(database_url: str) -> Settings:
     secret_key = os.environ.get("SECRET_KEY") or DEVELOPMENT_SECRET_KEY
-    return Settings(database_url=database_url, secret_key=SecretStr(secret_key))
+    return Settings(
+        database_url=database_url,
+        secret_key=SecretStr(secret_key),
+        # Benchmarks send thousands of requests from one account, and test machines stall.
+        user_requests_per_minute=1_000_000,
+        address_requests_per_minute=1_000_000,
+        database_timeout_seconds=120,
+    )
 
 
 def choose_providers(settings: Settings) -> Providers:

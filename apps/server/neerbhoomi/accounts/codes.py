@@ -32,10 +32,18 @@ ADDRESS_LIMITS = (
 )
 
 
-def hash_code(settings: Settings, phone: str, purpose: CodePurpose, code: str) -> str:
-    """Return a hash keyed by SECRET_KEY, so that a database copy cannot be searched for codes."""
+def build_daily_code_limit(settings: Settings) -> RateLimit:
+    return RateLimit("codes_daily", settings.sms_daily_limit, timedelta(days=1))
+
+
+def hash_text(settings: Settings, text: str) -> str:
+    """Return a hash keyed by SECRET_KEY, so that a database copy cannot be searched for text."""
     key = settings.secret_key.get_secret_value().encode()
-    return hmac.new(key, f"{purpose}:{phone}:{code}".encode(), "sha256").hexdigest()
+    return hmac.new(key, text.encode(), "sha256").hexdigest()
+
+
+def hash_code(settings: Settings, phone: str, purpose: CodePurpose, code: str) -> str:
+    return hash_text(settings, f"{purpose}:{phone}:{code}")
 
 
 def store_code_hash(phone: str, purpose: CodePurpose, code_hash: str) -> None:
@@ -67,13 +75,12 @@ def send_code(
     code = f"{secrets.randbelow(1_000_000):06d}"
     code_hash = hash_code(settings, phone, purpose, code)
     store_code_hash(phone, purpose, code_hash)
+    # These counters hold no number, so they can outlive an account: deletion must not reset them.
     for limit in PHONE_LIMITS:
-        consume_rate_limit(limit, phone)
+        consume_rate_limit(limit, hash_text(settings, phone))
     for limit in ADDRESS_LIMITS:
         consume_rate_limit(limit, client_address)
-    consume_rate_limit(
-        RateLimit("codes_daily", settings.sms_daily_limit, timedelta(days=1)), GLOBAL_SUBJECT
-    )
+    consume_rate_limit(build_daily_code_limit(settings), GLOBAL_SUBJECT)
     # The counters must not stay locked while the gateway answers.
     db.session.commit()
 

@@ -38,5 +38,5 @@ def update_profile(user: User, changes: Mapping[str, object]) -> None:
 def delete_user(user: User) -> None:
     """Delete user with the rows keyed by phone or id. Foreign keys cascade to all others."""
     db.session.execute(delete(OneTimeCode).where(OneTimeCode.phone == user.phone))
-    delete_subject_counters(user.phone, str(user.id))
+    delete_subject_counters(str(user.id))
     db.session.execute(delete(User).where(User.id == user.id))

@@ -3,26 +3,40 @@
 from http import HTTPStatus
 
 from flask import Flask, Response
+from psycopg.errors import ForeignKeyViolation
 from pydantic import JsonValue
-from sqlalchemy.exc import OperationalError
-from werkzeug.exceptions import HTTPException
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm.exc import ObjectDeletedError, StaleDataError
+from werkzeug.exceptions import HTTPException, MethodNotAllowed
 
+from neerbhoomi.database_connections import DATABASE_OUTAGE_ERRORS, report_database_outage
 from neerbhoomi.errors import (
     ConflictError,
     DomainError,
     InvalidInputError,
     NotFoundError,
     RateLimitError,
+    UnauthorizedError,
     UnavailableError,
 )
 from neerbhoomi.schema import CamelModel
 
 STATUS_BY_ERROR_TYPE: dict[type[DomainError], HTTPStatus] = {
+    UnauthorizedError: HTTPStatus.UNAUTHORIZED,
     NotFoundError: HTTPStatus.NOT_FOUND,
     ConflictError: HTTPStatus.CONFLICT,
     InvalidInputError: HTTPStatus.UNPROCESSABLE_ENTITY,
     RateLimitError: HTTPStatus.TOO_MANY_REQUESTS,
     UnavailableError: HTTPStatus.SERVICE_UNAVAILABLE,
+}
+# Spelled out, because the names in HTTPStatus change between Python versions.
+CODE_BY_STATUS = {
+    400: "bad_request",
+    404: "not_found",
+    405: "method_not_allowed",
+    406: "not_acceptable",
+    413: "request_too_large",
+    500: "internal_server_error",
 }
 
 
@@ -56,17 +70,29 @@ def handle_domain_error(error: DomainError) -> Response:
 
 
 def handle_http_error(error: HTTPException) -> Response:
-    status = HTTPStatus(error.code or HTTPStatus.INTERNAL_SERVER_ERROR)
-    return build_error_response(status, status.name.lower(), error.description or status.phrase)
+    status = error.code or HTTPStatus.INTERNAL_SERVER_ERROR
+    code = CODE_BY_STATUS.get(status, "invalid_request")
+    response = build_error_response(status, code, error.description or error.name)
+    if isinstance(error, MethodNotAllowed):
+        response.allow.update(error.valid_methods or [])
+    return response
+
+
+def handle_database_outage(error: Exception) -> Response:
+    return handle_domain_error(report_database_outage(error))
+
+
+def handle_concurrent_deletion(error: Exception) -> Response:
+    """Answer a write whose record another request deleted after it had been loaded."""
+    if isinstance(error, IntegrityError) and not isinstance(error.orig, ForeignKeyViolation):
+        raise error
+    return handle_domain_error(NotFoundError("not_found", "the record was deleted meanwhile"))
 
 
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(DomainError, handle_domain_error)
     app.register_error_handler(HTTPException, handle_http_error)
-
-    @app.errorhandler(OperationalError)
-    def handle_database_error(error: OperationalError) -> Response:
-        app.logger.error("database request failed: %s", type(error.orig).__name__)
-        return handle_domain_error(
-            UnavailableError("service_unavailable", "the database does not answer")
-        )
+    for outage_error in DATABASE_OUTAGE_ERRORS:
+        app.register_error_handler(outage_error, handle_database_outage)
+    for deletion_error in (IntegrityError, ObjectDeletedError, StaleDataError):
+        app.register_error_handler(deletion_error, handle_concurrent_deletion)

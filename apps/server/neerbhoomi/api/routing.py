@@ -20,8 +20,10 @@ from flask import Blueprint, Response, request
 from pydantic import BaseModel, TypeAdapter, ValidationError
 
 from neerbhoomi.api.authentication import authenticate_request
+from neerbhoomi.api.client_address import get_client_address
 from neerbhoomi.errors import InvalidInputError, NotFoundError
 from neerbhoomi.fields.records import get_owned_field
+from neerbhoomi.request_limits import count_anonymous_request
 
 PATH_PARAMETER_PATTERN = re.compile(r"\{(\w+)\}")
 UUID_ADAPTER = TypeAdapter(UUID)
@@ -62,6 +64,8 @@ class Router:
 
 
 def handle_request(route: Route, path_values: dict[str, str]) -> Response:
+    # Read before the first query, so that a slow upload holds no database connection.
+    request.get_data()
     result = route.view(**build_view_arguments(route, path_values))
     if result is None:
         return Response(status=HTTPStatus.NO_CONTENT)
@@ -79,7 +83,9 @@ def handle_request(route: Route, path_values: dict[str, str]) -> Response:
 def build_view_arguments(route: Route, path_values: dict[str, str]) -> dict[str, object]:
     annotations = route.annotations
     arguments: dict[str, object] = {}
-    if not route.is_public:
+    if route.is_public:
+        count_anonymous_request(get_client_address())
+    else:
         user = authenticate_request()
         if "user" in annotations:
             arguments["user"] = user
@@ -110,5 +116,7 @@ def parse_path[T](validate: Callable[[object], T], value: object) -> T:
 def reject_null_characters() -> None:
     """Raise InvalidInputError for U+0000, which PostgreSQL cannot store or compare."""
     texts = [request.path, *request.args.values()]
-    if b"\\u0000" in request.get_data() or any("\0" in text for text in texts):
+    # An escaped backslash starts no escape sequence.
+    body = request.get_data().replace(rb"\\", b"")
+    if rb"\u0000" in body or any("\0" in text for text in texts):
         raise InvalidInputError("invalid_request", "text must not contain U+0000")

@@ -1,11 +1,11 @@
 """The two jobs of the optional language model. Its failure leaves the assistant's own answer."""
 
 import json
+import logging
 from dataclasses import replace
 from itertools import pairwise
 from typing import Literal
 
-import structlog
 from pydantic import BaseModel, ConfigDict, Field, ValidationError
 
 from neerbhoomi.assistant.answers.answer import Answer
@@ -26,7 +26,7 @@ from neerbhoomi.localization.generated_text import is_grounded
 from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.providers.language_model import LanguageModel
 
-logger = structlog.get_logger()
+logger = logging.getLogger(__name__)
 
 INTENT_TIMEOUT_SECONDS = 3
 ANSWER_TIMEOUT_SECONDS = 8
@@ -81,7 +81,7 @@ def request_reply[ReplyType: ModelReply](
         )
         return reply_type.model_validate_json(reply)
     except (ProviderError, ValidationError) as error:
-        logger.warning("assistant_model_failed", error_type=type(error).__name__)
+        logger.warning("language model request failed with %s", type(error).__name__)
         return None
 
 

@@ -6,9 +6,9 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
 
 from neerbhoomi.calls.channel import CallChannel
+from neerbhoomi.database_connections import DATABASE_OUTAGE_ERRORS, report_database_outage
 from neerbhoomi.errors import DomainError, InvalidInputError, UnavailableError
 from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.schema import CamelModel
@@ -33,9 +33,8 @@ def report_failures(channel: CallChannel) -> Iterator[None]:
     except ProviderError as error:
         logger.error("%s", error)
         channel.send_error(UnavailableError("recognition_failed", str(error)))
-    except OperationalError as error:
-        logger.error("database request failed: %s", type(error.orig).__name__)
-        channel.send_error(UnavailableError("service_unavailable", "the database does not answer"))
+    except DATABASE_OUTAGE_ERRORS as error:
+        channel.send_error(report_database_outage(error))
     except Exception as error:
         # Without the error's message, which can quote a transcript.
         stack = "".join(traceback.format_tb(error.__traceback__))

@@ -7,14 +7,15 @@ from gevent.event import AsyncResult
 
 from neerbhoomi.calls.payloads import CallCaption
 from neerbhoomi.calls.speaker import Speaker
-from neerbhoomi.calls.token_bucket import TokenBucket
 from neerbhoomi.calls.turn_detector import SpeechEvent, TurnDetector
+from neerbhoomi.calls.vad_batcher import get_vad_batcher
 from neerbhoomi.errors import InvalidInputError, RateLimitError
 from neerbhoomi.localization import Language
 from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.providers.speech.engines import SpeechRecognizer, Transcript, VoiceInput
 from neerbhoomi.providers.speech.pcm import BYTES_PER_SAMPLE, BYTES_PER_SECOND, Samples, decode_pcm
 from neerbhoomi.providers.speech.silero import FRAME_SAMPLE_COUNT, SileroStream
+from neerbhoomi.token_bucket import TokenBucket
 
 FRAME_BYTES = FRAME_SAMPLE_COUNT * BYTES_PER_SAMPLE
 MAX_CHUNK_BYTES = BYTES_PER_SECOND
@@ -78,7 +79,8 @@ class Listener:
     def __init__(self, voice_input: VoiceInput, speaker: Speaker) -> None:
         self._recognizer = voice_input.recognizer
         self._speaker = speaker
-        self._vad = SileroStream(voice_input.vad_model)
+        self._vad = get_vad_batcher(voice_input.vad_model)
+        self._vad_stream = SileroStream()
         self._detector = TurnDetector(speaker.is_echo)
         self._audio_limit = TokenBucket(MAX_AUDIO_BURST_SECONDS, MAX_AUDIO_SPEED)
         self._partial_frame = b""
@@ -87,9 +89,11 @@ class Listener:
 
     def process_chunk(self, chunk: object, language: Language) -> Iterator[SpeechEvent | Utterance]:
         """Yield SpeechEvent.STARTED at each onset in chunk, and an Utterance at each pause."""
-        for frame in self._split_frames(chunk):
+        frames = self._split_frames(chunk)
+        probabilities = self._vad.compute_probabilities(self._vad_stream, frames)
+        for frame, probability in zip(frames, probabilities, strict=True):
             self._speaker.advance_time(len(frame))
-            match self._detector.process_frame(frame, self._vad.compute_speech_probability(frame)):
+            match self._detector.process_frame(frame, probability):
                 case SpeechEvent.STARTED:
                     if self._utterance and self._utterance.is_paused:
                         self._utterance.cancel_turn()

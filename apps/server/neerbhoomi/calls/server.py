@@ -16,7 +16,8 @@ from neerbhoomi.calls.payloads import CallSentencePlayed, CallStart, ChatText
 from neerbhoomi.calls.store import CallStore
 from neerbhoomi.calls.websocket import WebSocketMiddleware
 from neerbhoomi.conversations.models import CallEndReason
-from neerbhoomi.errors import ConflictError
+from neerbhoomi.errors import ConflictError, RateLimitError
+from neerbhoomi.request_limits import count_user_request
 from neerbhoomi.runtime import get_providers
 
 PING_INTERVAL_SECONDS = 5
@@ -31,6 +32,7 @@ class Connection:
     def __init__(self, app: Flask, server: SocketIO, session_id: str, connection_id: str) -> None:
         self.channel = CallChannel(server, connection_id)
         self._create_store = partial(CallStore, app, session_id, connection_id)
+        self._engines = get_providers().speech_engines
         self._call: Call | None = None
         self._is_closed = False
         self._idle_monitor = gevent.spawn(self._close_when_idle)
@@ -44,7 +46,7 @@ class Connection:
         if self._call and self._call.is_open:
             raise ConflictError("call_already_started", "this connection already has a call")
         store = self._create_store(parse_payload(CallStart, payload))
-        call = Call(store, self.channel, get_providers().speech_engines)
+        call = Call(store, self.channel, self._engines)
         call.start_call()
         self._call = call
         # The socket can close while the start waits for the database.
@@ -100,8 +102,12 @@ def authenticate_handshake(auth: object) -> str:
     """Return the session id of the handshake's token, or refuse the connection."""
     token = auth.get("token") if isinstance(auth, dict) else None
     session_id = decode_session_id(token) if isinstance(token, str) and token.isascii() else None
-    if session_id is None or find_session_user(session_id) is None:
+    if session_id is None or (user := find_session_user(session_id)) is None:
         raise flask_socketio.ConnectionRefusedError("unauthorized")
+    try:
+        count_user_request(user.id)
+    except RateLimitError as error:
+        raise flask_socketio.ConnectionRefusedError(error.code) from None
     return session_id
 
 
@@ -131,10 +137,11 @@ def register_call_server(app: Flask) -> None:
         if connection := connections.pop(get_connection_id(), None):
             connection.handle_disconnection()
 
-    def dispatch_event(name: str, payload: object = None, *_extra_arguments: object) -> None:
-        if connection := connections.get(get_connection_id()):
+    def dispatch_event(name: str, connection_id: str, payload: object = None, *_: object) -> None:
+        if connection := connections.get(connection_id):
             with report_failures(connection.channel):
                 EVENT_HANDLERS[name](connection, payload)
 
+    # On the underlying server, since Flask's request context would be built for every chunk.
     for name in EVENT_HANDLERS:
-        server.on_event(name, partial(dispatch_event, name))
+        server.server.on(name, partial(dispatch_event, name))

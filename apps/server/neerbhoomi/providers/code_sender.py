@@ -10,7 +10,8 @@ from urllib.parse import unquote, urlsplit
 
 import phonenumbers
 
-from neerbhoomi.providers.errors import ProviderError
+from neerbhoomi.counters import ProviderName
+from neerbhoomi.providers.errors import ProviderError, count_provider_errors
 from neerbhoomi.settings import Settings, SettingsError, require_setting
 
 DEFAULT_PORT_BY_SCHEME = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
@@ -40,6 +41,7 @@ class SmtpCodeSender:
         )
         self._validate_templates()
 
+    @count_provider_errors(ProviderName.SMTP)
     def send_code(self, phone: str, code: str) -> None:
         message = self._build_message(phone, code)
         try:

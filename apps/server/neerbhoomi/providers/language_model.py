@@ -6,7 +6,8 @@ from typing import Literal, Protocol, TypedDict
 import requests
 from pydantic import BaseModel, Field, ValidationError
 
-from neerbhoomi.providers.errors import ProviderError
+from neerbhoomi.counters import ProviderName
+from neerbhoomi.providers.errors import ProviderError, count_provider_errors
 from neerbhoomi.settings import Settings
 
 # Hindi and Tamil take several tokens a word.
@@ -50,6 +51,7 @@ class ChatCompletionsClient:
     def __init__(self, base_url: str) -> None:
         self._url = f"{base_url.rstrip('/').removesuffix('/v1')}/v1/chat/completions"
 
+    @count_provider_errors(ProviderName.LANGUAGE_MODEL)
     def complete_chat(
         self,
         messages: Sequence[ChatMessage],

@@ -8,7 +8,8 @@ from typing import Annotated
 import requests
 from pydantic import BaseModel, Field, ValidationError
 
-from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
+from neerbhoomi.counters import ProviderName
+from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError, count_provider_errors
 from neerbhoomi.providers.weather import (
     FORECAST_DAY_COUNT,
     PAST_DAY_COUNT,
@@ -151,6 +152,7 @@ class OpenMeteoClient:
         }
         return self._fetch_series(self._settings.open_meteo_archive_url, location, parameters)
 
+    @count_provider_errors(ProviderName.OPEN_METEO)
     def _fetch_series(
         self, url: str, location: WeatherLocation, parameters: dict[str, str]
     ) -> WeatherSeries:

@@ -10,7 +10,8 @@ from typing import Annotated, Literal, NamedTuple, Protocol
 import requests
 from pydantic import BaseModel, Field, ValidationError
 
-from neerbhoomi.providers.errors import ProviderError
+from neerbhoomi.counters import ProviderName
+from neerbhoomi.providers.errors import ProviderError, count_provider_errors
 from neerbhoomi.settings import Settings
 
 MAX_BATCH_SIZE = 100
@@ -126,6 +127,7 @@ class ExpoPushSender(PushSender):
         if access_token := settings.expo_access_token:
             self._session.headers["Authorization"] = f"Bearer {access_token.get_secret_value()}"
 
+    @count_provider_errors(ProviderName.EXPO_PUSH)
     def send_batch(self, messages: Sequence[PushMessage]) -> list[PushTicket]:
         response = self._post_json("send", [build_payload(message) for message in messages])
         if response.status_code == HTTPStatus.BAD_REQUEST:
@@ -135,6 +137,7 @@ class ExpoPushSender(PushSender):
             raise ProviderError(f"Expo sent {len(results)} tickets for {len(messages)} messages")
         return [PushTicket(convert_result(result), result.id) for result in results]
 
+    @count_provider_errors(ProviderName.EXPO_PUSH)
     def fetch_receipts(self, ticket_ids: Sequence[str]) -> dict[str, PushOutcome]:
         reply = parse_reply(self._post_json("getReceipts", {"ids": ticket_ids}), ExpoReceipts)
         return {ticket_id: convert_result(result) for ticket_id, result in reply.data.items()}

@@ -10,6 +10,7 @@ from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.providers.copernicus.products import SatelliteProvider
 from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
+from neerbhoomi.rate_limits import reserve_quota
 from neerbhoomi.satellite.catalogue import delete_withdrawn_products, get_area_bounds, store_product
 from neerbhoomi.satellite.models import (
     AreaProduct,
@@ -19,7 +20,7 @@ from neerbhoomi.satellite.models import (
     SceneSubscription,
     SearchStatus,
 )
-from neerbhoomi.satellite.quota import BACK_FILL_LIMIT, reserve_quota
+from neerbhoomi.satellite.quota import BACK_FILL_LIMIT
 from neerbhoomi.satellite.retries import LEASE_DURATION, MAX_ATTEMPT_COUNT, compute_retry_delay
 from neerbhoomi.satellite.scene_requests import (
     count_matches,

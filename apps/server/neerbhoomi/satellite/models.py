@@ -120,3 +120,4 @@ class SceneRequest(Base):
     )
     # The subscription's latitude, so that an index returns the requests from north to south.
     lat: Mapped[float]
+    requested_at: Mapped[dt.datetime] = mapped_column(server_default=func.now())

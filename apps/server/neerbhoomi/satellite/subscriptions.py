@@ -9,8 +9,9 @@ from sqlalchemy.dialects.postgresql import insert
 from neerbhoomi.clock import get_current_time
 from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field, Season
+from neerbhoomi.rate_limits import reserve_quota
 from neerbhoomi.satellite.models import SatelliteArea, SatelliteScene, SceneSubscription
-from neerbhoomi.satellite.quota import IMMEDIATE_SEARCH_LIMIT, reserve_quota
+from neerbhoomi.satellite.quota import IMMEDIATE_SEARCH_LIMIT
 
 SEARCH_INTERVAL = timedelta(days=1)
 # An orchard's planting date can be decades ago.

@@ -2,9 +2,11 @@ from datetime import timedelta
 
 from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.rate_limits import reserve_quota
 from neerbhoomi.runtime import get_providers, get_settings
 from neerbhoomi.task_queue import celery_app
 from neerbhoomi.tasks.alerts import check_cell_alerts
+from neerbhoomi.weather.account_limits import VIEW_REFRESH_LIMIT, resume_deferred_back_fills
 from neerbhoomi.weather.cells import VIEWED_MAX_AGE, record_view
 from neerbhoomi.weather.field_weather import FieldWeather
 from neerbhoomi.weather.refresh import refresh_cell, refresh_due_cells
@@ -23,13 +25,22 @@ def refresh_due_weather() -> None:
     refresh_due_cells(get_providers().weather_provider, get_settings().open_meteo_daily_call_limit)
 
 
+@celery_app.task
+def resume_weather_back_fills() -> None:
+    resume_deferred_back_fills()
+
+
 def request_viewed_weather(field: Field, weather: FieldWeather) -> None:
     """Refresh weather that a farmer is looking at in the background, if it is old or coarse."""
     today = weather.days.get(field.get_local_date())
     is_current = today is not None and today.hours and not weather.is_older_than(VIEWED_MAX_AGE)
-    if weather.cell_id is not None and not is_current and record_view(weather.cell_id):
+    if weather.cell_id is None or is_current or not record_view(weather.cell_id):
+        return
+    if reserve_quota(VIEW_REFRESH_LIMIT, field.user_id):
         db.session.commit()
         refresh_cell_weather.delay(weather.cell_id)
+    else:
+        db.session.rollback()
 
 
 SCHEDULE = {
@@ -37,5 +48,9 @@ SCHEDULE = {
         "task": refresh_due_weather.name,
         "schedule": timedelta(minutes=1),
         "options": {"expires": 60},
-    }
+    },
+    "resume-weather-back-fills": {
+        "task": resume_weather_back_fills.name,
+        "schedule": timedelta(hours=1),
+    },
 }

@@ -39,6 +39,8 @@ class FieldWeatherCell(Base):
         ForeignKey("fields.id", ondelete="CASCADE"), primary_key=True
     )
     cell_id: Mapped[int] = mapped_column(ForeignKey("weather_cells.id"), index=True)
+    # The start of a back-fill that waits because the field's account is over its daily limit.
+    deferred_first_date: Mapped[dt.date | None]
 
 
 class WeatherDay(Base):

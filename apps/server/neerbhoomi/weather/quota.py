@@ -14,16 +14,20 @@ MINUTE_SHARE = 0.06
 MIN_REFRESH_INTERVAL = timedelta(hours=6)
 
 
+def build_share_limit(share_name: str, daily_call_limit: int) -> RateLimit:
+    max_count = QUOTA_SHARES[share_name] * daily_call_limit
+    return RateLimit(f"open_meteo_{share_name}", max_count, timedelta(days=1))
+
+
 def reserve_calls(share_name: str, call_weight: float, daily_call_limit: int) -> None:
     """Count call_weight against the quota and commit, or raise RateLimitError."""
-    shares = (
-        (share_name, QUOTA_SHARES[share_name], timedelta(days=1)),
-        ("hourly", HOURLY_SHARE, timedelta(hours=1)),
-        ("per_minute", MINUTE_SHARE, timedelta(minutes=1)),
+    limits = (
+        build_share_limit(share_name, daily_call_limit),
+        RateLimit("open_meteo_hourly", HOURLY_SHARE * daily_call_limit, timedelta(hours=1)),
+        RateLimit("open_meteo_per_minute", MINUTE_SHARE * daily_call_limit, timedelta(minutes=1)),
     )
     with db.session.begin_nested():
-        for name, share, window in shares:
-            limit = RateLimit(f"open_meteo_{name}", share * daily_call_limit, window)
+        for limit in limits:
             consume_rate_limit(limit, GLOBAL_SUBJECT, call_weight)
     db.session.commit()
 

@@ -3,7 +3,7 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import func, inspect, select, table
+from sqlalchemy import func, inspect, or_, select, table
 
 from neerbhoomi.advice.models import InsightRewording
 from neerbhoomi.alerts.models import Alert, AlertTopic
@@ -26,6 +26,7 @@ SHARED_TABLE_NAMES = {
     "copernicus_tokens",
     "market_prices",
     "markets",
+    "metric_counters",
     "place_names",
     "satellite_area_products",
     "satellite_areas",
@@ -34,8 +35,10 @@ SHARED_TABLE_NAMES = {
     "weather_cells",
     "weather_days",
 }
-# The whole service, and the test client's network address.
-SHARED_COUNTER_SUBJECTS = (GLOBAL_SUBJECT, "127.0.0.1")
+# Codes are counted by address and by a keyed hash of the number, with or without an account.
+IS_SHARED_COUNTER = or_(
+    RateLimitCounter.subject == GLOBAL_SUBJECT, RateLimitCounter.name.startswith("codes_per_")
+)
 
 
 def count_rows(table_name):
@@ -46,7 +49,7 @@ def count_owned_rows():
     table_names = set(inspect(db.engine).get_table_names()) - SHARED_TABLE_NAMES
     row_counts = {name: count_rows(name) for name in table_names}
     row_counts["rate_limit_counters"] -= db.session.scalar(
-        select(func.count()).where(RateLimitCounter.subject.in_(SHARED_COUNTER_SUBJECTS))
+        select(func.count()).where(IS_SHARED_COUNTER)
     )
     return row_counts
 

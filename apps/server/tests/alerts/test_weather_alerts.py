@@ -2,14 +2,15 @@ from datetime import date, timedelta
 from unittest.mock import Mock
 from uuid import uuid4
 
+import celery
 import pytest
+from kombu.exceptions import OperationalError
 from sqlalchemy import select
 
 from neerbhoomi.alerts.models import Alert
 from neerbhoomi.clock import get_current_time
 from neerbhoomi.database import db
 from neerbhoomi.localization import Language
-from neerbhoomi.task_queue import AppContextTask
 from neerbhoomi.tasks.weather import refresh_due_weather
 from neerbhoomi_dev.builders import build_boundary, create_field, seed_weather
 
@@ -58,7 +59,7 @@ def test_new_field_with_cached_forecast_is_alerted_at_once(add_field, push_sende
 
 def test_new_field_is_alerted_after_broker_outage(add_field, run_alert_job, monkeypatch):
     with monkeypatch.context() as outage:
-        outage.setattr(AppContextTask, "apply_async", Mock(side_effect=ConnectionError))
+        outage.setattr(celery.Task, "apply_async", Mock(side_effect=OperationalError))
         add_field()
 
     refresh_due_weather()

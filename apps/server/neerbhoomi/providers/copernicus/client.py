@@ -4,13 +4,14 @@ from collections.abc import Iterator
 from contextlib import closing, contextmanager
 from datetime import date
 
+from neerbhoomi.counters import ProviderName
 from neerbhoomi.providers.copernicus.downloads import Downloader
 from neerbhoomi.providers.copernicus.jp2_reader import Jp2ProductReader
 from neerbhoomi.providers.copernicus.products import Band, BandReader, Bounds, Product
 from neerbhoomi.providers.copernicus.remote_file import RemoteFile
 from neerbhoomi.providers.copernicus.stac import search_catalogue
 from neerbhoomi.providers.copernicus.tokens import TokenSource
-from neerbhoomi.providers.errors import ProviderRateLimitError
+from neerbhoomi.providers.errors import ProviderRateLimitError, count_provider_errors
 from neerbhoomi.settings import Settings, require_setting
 
 # A quarter of a tile. From here on, one request for the file costs less than one per block.
@@ -30,6 +31,7 @@ class CopernicusClient:
         self._stac_url = settings.copernicus_stac_url.rstrip("/")
         self._consecutive_rate_limit_count = 0
 
+    @count_provider_errors(ProviderName.COPERNICUS)
     def search_products(self, bounds: Bounds, first_date: date) -> list[Product]:
         return search_catalogue(self._stac_url, bounds, first_date)
 
@@ -44,7 +46,10 @@ class CopernicusClient:
             return RemoteFile(self._downloader, product.files[band], uses_ranges=uses_ranges)
 
         try:
-            with closing(Jp2ProductReader(product, open_file)) as reader:
+            with (
+                count_provider_errors(ProviderName.COPERNICUS),
+                closing(Jp2ProductReader(product, open_file)) as reader,
+            ):
                 yield reader
         except ProviderRateLimitError:
             self._consecutive_rate_limit_count += 1

@@ -12,6 +12,7 @@ import requests
 from pydantic import BaseModel, ValidationError
 from sqlalchemy import func, select
 
+from neerbhoomi.counters import CounterName, ProviderName, increment_counter
 from neerbhoomi.database import db
 from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
 
@@ -84,6 +85,7 @@ def iterate_body(response: requests.Response, max_byte_count: int) -> Iterator[b
     byte_count = 0
     for content in response.iter_content(READ_BYTE_COUNT):
         byte_count += len(content)
+        increment_counter(CounterName.RECEIVED_BYTES, ProviderName.COPERNICUS, len(content))
         if byte_count > max_byte_count:
             raise ProviderError(f"Copernicus sent more than {max_byte_count} bytes")
         if time.monotonic() > deadline:

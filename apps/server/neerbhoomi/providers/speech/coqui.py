@@ -5,6 +5,7 @@ from collections.abc import Mapping
 
 import requests
 
+from neerbhoomi.counters import CounterName, ProviderName, increment_counter
 from neerbhoomi.localization import Language
 from neerbhoomi.providers.speech.engines import SpeechSynthesizer
 from neerbhoomi.providers.speech.pcm import Samples, decode_wav
@@ -29,6 +30,7 @@ class CoquiSynthesizer:
             try:
                 return request_speech(base_url, text)
             except (requests.RequestException, ValueError) as error:
+                increment_counter(CounterName.ERRORS, ProviderName.TTS)
                 logger.warning("tts-server for %s failed: %s", language, type(error).__name__)
         return self._fallback.synthesize_speech(text, language)
 

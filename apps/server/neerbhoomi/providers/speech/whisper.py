@@ -5,8 +5,9 @@ import re
 import requests
 from pydantic import BaseModel, ValidationError
 
+from neerbhoomi.counters import ProviderName
 from neerbhoomi.localization import Language
-from neerbhoomi.providers.errors import ProviderError
+from neerbhoomi.providers.errors import ProviderError, count_provider_errors
 from neerbhoomi.providers.speech.engines import Transcript
 from neerbhoomi.providers.speech.pcm import SAMPLE_RATE_HZ, Samples, encode_wav
 
@@ -60,6 +61,7 @@ class WhisperClient:
             reply = self._request_inference(wav, language.value)
         return Transcript(" ".join(NON_SPEECH_PATTERN.sub(" ", reply.text).split()), language)
 
+    @count_provider_errors(ProviderName.WHISPER)
     def _request_inference(self, wav: bytes, language_code: str) -> InferenceReply:
         try:
             response = requests.post(

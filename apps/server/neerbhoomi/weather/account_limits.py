@@ -1,0 +1,57 @@
+"""One account's part of the Open-Meteo quota."""
+
+from datetime import date, timedelta
+
+from sqlalchemy import select, update
+
+from neerbhoomi.database import db
+from neerbhoomi.fields.models import Field
+from neerbhoomi.providers.open_meteo import compute_history_weight
+from neerbhoomi.rate_limits import RateLimit, consume_rate_limit, reserve_quota
+from neerbhoomi.weather.cells import build_cell_key, build_field_location, register_field
+from neerbhoomi.weather.models import FieldWeatherCell, WeatherCell
+
+# Above the number of fields per account, so only repeated moves or deletions reach it.
+NEW_CELL_LIMIT = RateLimit("new_weather_cells", 150, timedelta(days=1))
+# A tenth of the free tier's history share: 120 days for each of 42 cells.
+BACK_FILL_LIMIT = RateLimit("weather_back_fill_calls", 144, timedelta(days=1))
+VIEW_REFRESH_LIMIT = RateLimit("weather_view_refreshes", 100, timedelta(days=1))
+
+
+def request_back_fill(field: Field, cell: WeatherCell, first_date: date) -> None:
+    """Extend cell's history to first_date, or defer that while the account is over its limit."""
+    day_count = (cell.first_needed_date - first_date).days
+    is_granted = day_count <= 0 or reserve_quota(
+        BACK_FILL_LIMIT, field.user_id, compute_history_weight(day_count)
+    )
+    if is_granted:
+        register_field(field, first_date)
+    db.session.execute(
+        update(FieldWeatherCell)
+        .where(FieldWeatherCell.field_id == field.id)
+        .values(deferred_first_date=None if is_granted else first_date)
+    )
+
+
+def request_field_weather(field: Field, first_date: date) -> WeatherCell:
+    """Return field's cell, which is to be filled from first_date on, or raise RateLimitError."""
+    cell_key = build_cell_key(build_field_location(field))
+    if db.session.scalar(select(WeatherCell.id).filter_by(key=cell_key)) is None:
+        consume_rate_limit(NEW_CELL_LIMIT, str(field.user_id))
+    cell = register_field(field, field.get_local_date())
+    request_back_fill(field, cell, first_date)
+    return cell
+
+
+def resume_deferred_back_fills() -> None:
+    """Request each deferred back-fill again. This commits as it goes."""
+    rows = db.session.execute(
+        select(Field, WeatherCell, FieldWeatherCell.deferred_first_date)
+        .join_from(FieldWeatherCell, Field)
+        .join(WeatherCell)
+        .where(FieldWeatherCell.deferred_first_date.is_not(None))
+        .order_by(Field.created_at)
+    ).all()
+    for row in rows:
+        request_back_fill(row.Field, row.WeatherCell, row.deferred_first_date)
+        db.session.commit()
