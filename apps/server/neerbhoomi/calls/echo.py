@@ -1,6 +1,7 @@
 """Recognition of the assistant's own voice, where the phone's echo canceller lets it through."""
 
 import numpy as np
+from numpy.lib.stride_tricks import sliding_window_view
 from rapidfuzz import fuzz
 
 from neerbhoomi.calls.payloads import CallCaption
@@ -14,16 +15,18 @@ MIN_ECHO_CORRELATION = 0.5
 MIN_ECHO_TEXT_SIMILARITY = 85
 # Keeps rounding errors in silent audio from looking like a match.
 MIN_WINDOW_ENERGY = 1e-4
+FFT_LENGTH = 16_384
 
 
 def compute_max_correlation(window: Samples, reference: Samples) -> float:
     """Return the largest normalized cross-correlation of window with any part of reference."""
-    padded = np.pad(reference, len(window))
-    fft_length = 1 << len(padded).bit_length()
-    spectrum = np.fft.rfft(padded, fft_length) * np.fft.rfft(window, fft_length).conj()
-    products = np.fft.irfft(spectrum)[1 : len(padded) - len(window) + 1]
-    cumulative_energy = np.cumsum(np.square(padded), dtype=np.float64)
-    energies = cumulative_energy[len(window) :] - cumulative_energy[: -len(window)]
+    # Short overlapping blocks are transformed several times faster than one long signal.
+    step = FFT_LENGTH - len(window)
+    blocks = sliding_window_view(np.pad(reference, (len(window), FFT_LENGTH)), FFT_LENGTH)[::step]
+    spectra = np.fft.rfft(blocks) * np.fft.rfft(window, FFT_LENGTH).conj()
+    products = np.fft.irfft(spectra)[:, 1 : step + 1]
+    cumulative_energy = np.cumsum(np.square(blocks), axis=1, dtype=np.float64)
+    energies = cumulative_energy[:, len(window) :] - cumulative_energy[:, :step]
     squared = np.square(products) / (energies + MIN_WINDOW_ENERGY)
     return float(np.sqrt(squared.max() / (np.square(window).sum() + MIN_WINDOW_ENERGY)))
 

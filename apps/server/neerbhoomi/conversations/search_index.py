@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select
-from sqlalchemy.dialects.postgresql import array, insert
+from sqlalchemy import Text, delete, exists, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY, array, insert
 
 from neerbhoomi.conversations.models import Conversation, VocabularyWord
 from neerbhoomi.conversations.words import Vocabulary, split_normalized_words
@@ -17,22 +17,25 @@ def index_text(conversation: Conversation, text: str) -> None:
     if not new_words:
         return
     conversation.search_words = conversation.search_words + new_words
-    rows = [
-        {"user_id": conversation.user_id, "word": word, "phonetic_key": build_phonetic_key(word)}
-        for word in new_words
-    ]
-    db.session.execute(insert(VocabularyWord).on_conflict_do_nothing(), rows)
+    phonetic_keys = [build_phonetic_key(word) for word in new_words]
+    rows = select(
+        literal(conversation.user_id),
+        func.unnest(literal(new_words, ARRAY(Text))),
+        func.unnest(literal(phonetic_keys, ARRAY(Text))),
+    )
+    statement = insert(VocabularyWord).from_select(["user_id", "word", "phonetic_key"], rows)
+    db.session.execute(statement.on_conflict_do_nothing())
 
 
 def load_vocabulary(user_id: UUID) -> Vocabulary:
     # Two strings are transferred several times faster than thousands of rows.
     words, phonetic_keys = db.session.execute(
         select(
-            func.aggregate_strings(VocabularyWord.word, " "),
-            func.aggregate_strings(VocabularyWord.phonetic_key, " "),
+            func.aggregate_strings(VocabularyWord.word, ","),
+            func.aggregate_strings(VocabularyWord.phonetic_key, ","),
         ).where(VocabularyWord.user_id == user_id)
     ).one()
-    return Vocabulary(words.split(" "), phonetic_keys.split(" ")) if words else Vocabulary([], [])
+    return Vocabulary(words.split(","), phonetic_keys.split(",")) if words else Vocabulary([], [])
 
 
 def delete_unused_words(user_id: UUID, words: set[str]) -> None:

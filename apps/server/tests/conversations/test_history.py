@@ -107,6 +107,12 @@ def test_search_tolerates_spelling_and_script(client, user, question, search_tex
     assert list_titles(client, q=search_text) == [question]
 
 
+def test_word_of_several_phonetic_parts_does_not_disturb_search(client, user):
+    create_conversation(user, "plot_no_two में पानी?")
+
+    assert list_titles(client, q="paani") == ["plot_no_two में पानी?"]
+
+
 def test_correctly_spelled_word_finds_no_similar_word(client, user):
     create_conversation(user, "Mustard price?")
     create_conversation(user, "Sow rice?")

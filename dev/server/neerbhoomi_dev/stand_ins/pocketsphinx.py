@@ -12,16 +12,16 @@ from functools import cache
 from pathlib import Path
 
 from neerbhoomi.localization import Language
-from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.providers.speech.engines import Transcript
 from neerbhoomi.providers.speech.pcm import Samples, encode_pcm
+from neerbhoomi.providers.speech.programs import run_program
 
 PROGRAM = "pocketsphinx_continuous"
 MODEL_DIRECTORY = Path("/usr/share/pocketsphinx/model/en-us")
 # The beams are wide, since the acoustic model fits these voices and languages poorly.
 # The insertion bonuses keep the shortest question from winning.
 OPTIONS = (
-    "-infile /dev/stdin -dict words.dict -jsgf questions.gram -remove_silence no -bestpath no "
+    "-infile /dev/stdin -remove_silence no -bestpath no "
     "-beam 1e-120 -pbeam 1e-120 -wbeam 1e-100 -wip 100 -pip 10"
 )
 QUESTIONS = {
@@ -84,15 +84,8 @@ def write_grammar() -> tempfile.TemporaryDirectory[str]:
 
 class PocketsphinxRecognizer:
     def recognize_speech(self, samples: Samples, previous_language: Language) -> Transcript:
-        try:
-            result = subprocess.run(
-                [PROGRAM, "-hmm", str(MODEL_DIRECTORY / "en-us"), *OPTIONS.split()],
-                cwd=write_grammar().name,
-                input=encode_pcm(samples),
-                capture_output=True,
-                check=True,
-            )
-        except (OSError, subprocess.SubprocessError) as error:
-            raise ProviderError(f"{PROGRAM} failed: {error}") from error
-        words = result.stdout.decode().strip()
+        directory = write_grammar().name
+        command = [PROGRAM, "-hmm", f"{MODEL_DIRECTORY}/en-us", *OPTIONS.split()]
+        command += ["-dict", f"{directory}/words.dict", "-jsgf", f"{directory}/questions.gram"]
+        words = run_program(command, encode_pcm(samples)).decode().strip()
         return TRANSCRIPTS_BY_WORDS.get(words, Transcript("", previous_language))
