@@ -2,7 +2,7 @@ import { expect, test } from "../support/test";
 
 /** A conversation's summary is one line by design. */
 const LIST_OPTIONS = { ignore: /^clipped or overflowing text ".*[.।?]"$/ };
-const MISSPELLED_WORDS = { en: "aphyds", hi: "बतईए", ta: "அசுவனிக்கு" };
+const MISSPELLED_WORDS = { en: "aphyds", hi: "बताईए", ta: "அசுவனிக்கு" };
 const COMMON_WORDS = { en: "wheat", hi: "गेहूं", ta: "கோதுமை" };
 
 test("history, filters and search", async ({ app, page }) => {

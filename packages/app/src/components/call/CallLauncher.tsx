@@ -51,6 +51,6 @@ export function CallLauncher() {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  launcher: { gap: theme.spacing.gap, paddingBottom: theme.spacing.gap },
+  launcher: { gap: 4, paddingBottom: theme.spacing.gap },
   hero: { alignItems: "center", gap: 4, paddingHorizontal: theme.spacing.screen },
 }));

@@ -1,6 +1,6 @@
 import { useValue } from "@legendapp/state/react";
 import { Text, useReducedMotion } from "@neerbhoomi/ui";
-import { memo, useRef, useState } from "react";
+import { memo, useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { Call } from "../../services/call/call";
@@ -19,7 +19,26 @@ export function Captions({ call }: { call: Call }) {
   const pendingQuestion = useValue(call.state$.pendingQuestion);
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
+  const latestLayout = useRef({ y: 0, height: 0 });
   const [viewHeight, setViewHeight] = useState(0);
+
+  // An answer that is taller than the view moves up as it is spoken.
+  useEffect(
+    () =>
+      call.state$.playingSentence.onChange(({ value: sentence }) => {
+        const answer = call.state$.captions.peek().at(-1);
+        if (!answer || sentence?.turnId !== answer.id) return;
+        const sentenceOffset = answer.text.indexOf(sentence.text);
+        if (sentenceOffset <= 0) return;
+        const progress = sentenceOffset / (answer.text.length - sentence.text.length);
+        const { y, height } = latestLayout.current;
+        scrollViewRef.current?.scrollTo({
+          y: y + (height - viewHeight) * progress,
+          animated: !isMotionReduced,
+        });
+      }),
+    [call, viewHeight, isMotionReduced],
+  );
 
   const exchanges = groupExchanges(captions).map((exchange) => ({
     key: exchange[0]?.id,
@@ -48,6 +67,7 @@ export function Captions({ call }: { call: Call }) {
           style={styles.exchange(exchange === latest ? viewHeight : 0)}
           onLayout={({ nativeEvent }) => {
             if (exchange !== latest) return;
+            latestLayout.current = nativeEvent.layout;
             scrollViewRef.current?.scrollTo({
               y: nativeEvent.layout.y,
               animated: !isMotionReduced,
@@ -73,7 +93,7 @@ const CaptionView = memo(function CaptionView({ call, caption }: { call: Call; c
   if (role === "user") return <QuestionBubble text={text} />;
   return (
     <Answer turn={caption}>
-      <Text variant="heading" weight="regular" style={styles.answer}>
+      <Text variant="heading" maxFontSizeMultiplier={1.15} weight="regular" style={styles.answer}>
         {text.slice(0, spokenLength)}
         <Text color="textSecondary">{text.slice(spokenLength)}</Text>
       </Text>

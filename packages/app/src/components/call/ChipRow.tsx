@@ -18,5 +18,5 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  chips: { flexDirection: "row", gap: 8, paddingHorizontal: theme.spacing.screen },
+  chips: { flexDirection: "row", gap: 8, paddingTop: 8, paddingHorizontal: theme.spacing.screen },
 }));

@@ -3,7 +3,7 @@ const WORD = /([\w\u0900-\u0963\u0B80-\u0BFF]{2,})/;
 const CHARACTERS_PER_EDIT = 4;
 const MAX_EDIT_COUNT = 2;
 const WORDS_BEFORE_MATCH = 4;
-const EXCERPT_WORD_COUNT = 14;
+const EXCERPT_WORD_COUNT = 11;
 
 export function splitWords(text: string): string[] {
   return text.split(WORD).filter((_, index) => index % 2 === 1);
