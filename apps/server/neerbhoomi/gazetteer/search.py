@@ -12,7 +12,7 @@ from string import ascii_lowercase
 from typing import NamedTuple
 
 from rapidfuzz.distance import OSA
-from sqlalchemy import ColumnElement, and_, any_, func, select
+from sqlalchemy import ARRAY, ColumnElement, Executable, Text, any_, bindparam, func, select
 
 from neerbhoomi.database import db
 from neerbhoomi.gazetteer.coordinates import parse_coordinates
@@ -44,6 +44,30 @@ class Candidate(NamedTuple):
     place: Place
 
 
+def build_candidate_query(*conditions: ColumnElement[bool]) -> Executable:
+    return (
+        select(PlaceName.spelling_key, PlaceName.phonetic_key, *PLACE_COLUMNS)
+        .where(*conditions)
+        .order_by(PlaceName.population.desc(), PlaceName.is_precise.desc(), PlaceName.id)
+        .limit(bindparam("max_count"))
+    )
+
+
+# One string is sent several times faster than an array of hundreds. The subquery hides the edits
+# from the planner, which would take longer to estimate their rows than to read them.
+ANY_EDIT = any_(
+    select(func.string_to_array(bindparam("edits"), ",")).scalar_subquery().cast(ARRAY(Text))
+)
+SIMILAR_SPELLING_QUERY = build_candidate_query(
+    (PlaceName.spelling_key == ANY_EDIT) | (PlaceName.phonetic_key == bindparam("phonetic_key"))
+)
+SIMILAR_SOUND_QUERY = build_candidate_query(PlaceName.phonetic_key == ANY_EDIT)
+PREFIX_QUERY = build_candidate_query(
+    PlaceName.spelling_key > bindparam("prefix"), PlaceName.spelling_key < bindparam("upper_bound")
+)
+PIN_CODE_QUERY = build_candidate_query(PlaceName.pin_code == bindparam("pin_code"))
+
+
 def list_single_edits(key: str) -> set[str]:
     """Return key with one letter inserted, replaced, deleted or swapped with the next."""
     edits = set()
@@ -54,38 +78,32 @@ def list_single_edits(key: str) -> set[str]:
     return edits
 
 
-def build_edit_array(key: str) -> ColumnElement[bool]:
-    keys = (
-        list_single_edits(key) if MIN_PREFIX_LENGTH < len(key) <= MAX_EDITED_NAME_LENGTH else {key}
-    )
-    # One string is sent several times faster than an array of hundreds.
-    return any_(func.string_to_array(",".join(keys), ","))
+def format_edits(key: str) -> str:
+    is_editable = MIN_PREFIX_LENGTH < len(key) <= MAX_EDITED_NAME_LENGTH
+    return ",".join(list_single_edits(key)) if is_editable else key
 
 
-def select_candidates(condition: ColumnElement[bool], max_count: int) -> list[Candidate]:
-    rows = db.session.execute(
-        select(PlaceName.spelling_key, PlaceName.phonetic_key, *PLACE_COLUMNS)
-        .where(condition)
-        .order_by(PlaceName.population.desc(), PlaceName.is_precise.desc(), PlaceName.id)
-        .limit(max_count)
-    )
+def select_candidates(query: Executable, max_count: int, **parameters: str) -> list[Candidate]:
+    rows = db.session.execute(query, {"max_count": max_count, **parameters}).all()
     return [Candidate(NameKeys._make(row[:2]), Place._make((*row[2:], ()))) for row in rows]
 
 
 def find_candidates(name: NameKeys) -> list[Candidate]:
+    spelling, phonetic_key = name
     candidates = select_candidates(
-        (PlaceName.spelling_key == build_edit_array(name.spelling))
-        | (PlaceName.phonetic_key == name.phonetic),
+        SIMILAR_SPELLING_QUERY,
         MAX_CANDIDATE_COUNT,
+        edits=format_edits(spelling),
+        phonetic_key=phonetic_key,
     )
-    if len(name.spelling) >= MIN_PREFIX_LENGTH:
-        is_prefixed = and_(
-            PlaceName.spelling_key > name.spelling, PlaceName.spelling_key < f"{name.spelling}~"
+    if len(spelling) >= MIN_PREFIX_LENGTH:
+        candidates += select_candidates(
+            PREFIX_QUERY, MAX_CANDIDATE_COUNT // 4, prefix=spelling, upper_bound=f"{spelling}~"
         )
-        candidates += select_candidates(is_prefixed, MAX_CANDIDATE_COUNT // 4)
     if len(candidates) < MAX_RESULT_COUNT:
-        sounds_similar = PlaceName.phonetic_key == build_edit_array(name.phonetic)
-        candidates += select_candidates(sounds_similar, MAX_CANDIDATE_COUNT // 4)
+        candidates += select_candidates(
+            SIMILAR_SOUND_QUERY, MAX_CANDIDATE_COUNT // 4, edits=format_edits(phonetic_key)
+        )
     return candidates
 
 
@@ -138,7 +156,7 @@ def search_by_name(query: str) -> list[Place]:
 def search_by_pin_code(pin_code: str, typed_name: str) -> list[Place]:
     """Return every place of the postal area, the one most like typed_name first."""
     typed = build_name_keys(typed_name)
-    candidates = select_candidates(PlaceName.pin_code == pin_code, MAX_CANDIDATE_COUNT)
+    candidates = select_candidates(PIN_CODE_QUERY, MAX_CANDIDATE_COUNT, pin_code=pin_code)
     candidates.sort(key=lambda candidate: score_name(typed, candidate.keys), reverse=True)
     return list(dict.fromkeys(candidate.place for candidate in candidates))
 
