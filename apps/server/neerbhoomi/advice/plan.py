@@ -195,9 +195,9 @@ def compute_plan(state: FieldState) -> Plan | None:
         and today.is_due
         and state.field.soil_type in HEAVY_SOILS,
         question=question,
-        effects=list_source_effects(state, history, root_zone, today.net_mm)
-        if is_in_season
-        else (),
+        compute_effects=lambda: (
+            list_source_effects(state, history, root_zone, today.net_mm) if is_in_season else ()
+        ),
         zones=compute_zone_depths(state, today.net_mm),
         uniform_reason=find_uniform_reason(state),
     )

@@ -1,8 +1,10 @@
 """The result of compute_plan."""
 
 import datetime as dt
-from dataclasses import dataclass
+from collections.abc import Callable
+from dataclasses import dataclass, field
 from enum import StrEnum
+from functools import cached_property
 
 from neerbhoomi.agronomy.growth import GrowthStage
 from neerbhoomi.agronomy.scheduling import Decision
@@ -127,6 +129,11 @@ class Plan:
     # The sensor reads wet on black or clay soil, while the balance says that water is due.
     needs_hand_check: bool
     question: Question | None
-    effects: tuple[SourceEffect, ...]
+    # Deferred: it reruns the balance for each source, and lists and reminders show no effects.
+    compute_effects: Callable[[], tuple[SourceEffect, ...]] = field(compare=False)
     zones: tuple[ZoneDepth, ...]
     uniform_reason: UniformReason | None
+
+    @cached_property
+    def effects(self) -> tuple[SourceEffect, ...]:
+        return self.compute_effects()

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
@@ -18,6 +18,7 @@ from neerbhoomi.fields.time_zones import select_time_zone
 from neerbhoomi.fields.zones import build_zones
 
 MAX_FIELDS_PER_USER = 100
+OWNED_FIELD_QUERY = select(Field).filter_by(id=bindparam("id"), user_id=bindparam("user_id"))
 
 
 @dataclass(frozen=True)
@@ -49,7 +50,7 @@ class FieldChanges:
 
 
 def get_owned_field(user: User, field_id: UUID) -> Field:
-    field = db.session.scalar(select(Field).where(Field.id == field_id, Field.user_id == user.id))
+    field = db.session.scalar(OWNED_FIELD_QUERY, {"id": field_id, "user_id": user.id})
     if field is None:
         raise NotFoundError("field_not_found", f"field {field_id} does not exist")
     return field

@@ -1,7 +1,6 @@
 """What a field's sensor has measured in the active season, as immutable values."""
 
 import math
-from collections import defaultdict
 from collections.abc import Container, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
@@ -10,7 +9,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Row, bindparam, select, true
+from sqlalchemy import Row, bindparam, func, select, true
 
 from neerbhoomi.database import db
 from neerbhoomi.fields.geometry import LocalPlane
@@ -37,27 +36,27 @@ LATEST_READING = (
     .limit(1)
     .lateral()
 )
-SENSORS_QUERY = (
-    select(Sensor.field_id, Sensor.lat, Sensor.lon, Sensor.dismissed_jump_date, LATEST_READING)
-    .select_from(Sensor)
-    .outerjoin(LATEST_READING, true())
-    .where(Sensor.field_id.in_(bindparam("field_ids")))
-)
-DAYS_QUERY = (
+HAS_MOISTURE = SensorDay.moisture_pct.is_not(None)
+HAS_SET_ASIDE = SensorDay.set_aside_reason.is_not(None)
+# A season of days is read several times faster as arrays than as rows. An empty array is NULL.
+DAY_ARRAYS = (
     select(
-        SensorDay.field_id,
-        SensorDay.date,
-        SensorDay.moisture_pct,
-        SensorDay.set_aside_reason,
-        SensorDay.set_aside_count,
+        func.array_agg(SensorDay.date).filter(HAS_MOISTURE).label("moisture_dates"),
+        func.array_agg(SensorDay.moisture_pct).filter(HAS_MOISTURE).label("moistures_pct"),
+        func.array_agg(SensorDay.date).filter(HAS_SET_ASIDE).label("set_aside_dates"),
+        func.array_agg(SensorDay.set_aside_reason).filter(HAS_SET_ASIDE).label("set_aside_reasons"),
+        func.array_agg(SensorDay.set_aside_count).filter(HAS_SET_ASIDE).label("set_aside_counts"),
     )
-    .join(Season, Season.field_id == SensorDay.field_id)
-    .where(
-        SensorDay.field_id.in_(bindparam("field_ids")),
-        Season.status == SeasonStatus.ACTIVE,
-        SensorDay.date >= Season.sowing_date,
-    )
-    .order_by(SensorDay.date)
+    .where(SensorDay.field_id == Season.field_id, SensorDay.date >= Season.sowing_date)
+    .lateral()
+)
+SENSORS_QUERY = (
+    select(Sensor.field_id, Sensor.lat, Sensor.lon, Sensor.dismissed_jump_date)
+    .add_columns(LATEST_READING, DAY_ARRAYS)
+    .join_from(Sensor, Season, Season.field_id == Sensor.field_id)
+    .outerjoin(LATEST_READING, true())
+    .join(DAY_ARRAYS, true())
+    .where(Sensor.field_id.in_(bindparam("field_ids")), Season.status == SeasonStatus.ACTIVE)
 )
 
 
@@ -135,45 +134,28 @@ def find_nearest_zone_id(field: Field, lat: float, lon: float) -> int:
     return nearest_zone["zone_id"]
 
 
-def build_history(
-    field: Field, row: Row[*tuple[Any, ...]], day_rows: Sequence[Any]
-) -> SensorHistory:
-    """Build the history from a row of SENSORS_QUERY and the field's rows of DAYS_QUERY."""
+def build_history(field: Field, row: Row[*tuple[Any, ...]]) -> SensorHistory:
+    """Build the history from a row of SENSORS_QUERY."""
     latest_reading = None
     if row.at is not None:
         local_date = row.at.astimezone(ZoneInfo(field.time_zone)).date()
         latest_reading = LatestReading(
             row.at, local_date, row.moisture_pct, row.temp_c, row.set_aside_reason
         )
+    moistures = zip(row.moisture_dates or [], row.moistures_pct or [], strict=True)
+    columns = (row.set_aside_dates, row.set_aside_reasons, row.set_aside_counts)
+    set_aside_days = sorted(zip(*columns, strict=True)) if row.set_aside_dates else []
     return SensorHistory(
         zone_id=None if row.lat is None else find_nearest_zone_id(field, row.lat, row.lon),
         latest_reading=latest_reading,
-        moisture_pct_by_date={
-            day.date: day.moisture_pct for day in day_rows if day.moisture_pct is not None
-        },
-        set_aside=tuple(
-            SetAsideReadings(day.date, day.set_aside_reason, day.set_aside_count)
-            for day in day_rows
-            if day.set_aside_reason is not None
-        ),
+        moisture_pct_by_date=dict(sorted(moistures)),
+        set_aside=tuple(SetAsideReadings(*values) for values in set_aside_days),
         dismissed_jump_date=row.dismissed_jump_date,
     )
 
 
 def load_sensor_histories(fields: Sequence[Field]) -> dict[UUID, SensorHistory]:
-    """Return the history of each of fields that has a sensor, by field id, in two queries."""
+    """Return the history of each of fields that has a sensor, by field id, in one query."""
     fields_by_id = {field.id: field for field in fields}
-    parameters = {"field_ids": list(fields_by_id)}
-    rows = db.session.execute(SENSORS_QUERY, parameters).all()
-    if not rows:
-        return {}
-
-    day_rows_by_field_id = defaultdict(list)
-    for day_row in db.session.execute(DAYS_QUERY, parameters).all():
-        day_rows_by_field_id[day_row.field_id].append(day_row)
-    return {
-        row.field_id: build_history(
-            fields_by_id[row.field_id], row, day_rows_by_field_id[row.field_id]
-        )
-        for row in rows
-    }
+    rows = db.session.execute(SENSORS_QUERY, {"field_ids": list(fields_by_id)})
+    return {row.field_id: build_history(fields_by_id[row.field_id], row) for row in rows}
