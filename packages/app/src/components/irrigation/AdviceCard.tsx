@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
 import type { Field } from "../../services/fields/fieldOverlay";
 import { createSpokenAdvice, describeAdvice } from "../../services/irrigation/adviceText";
+import { isWaterDue } from "../../services/irrigation/planDetails";
 import type { PlanView } from "../../services/irrigation/planView";
 import type { AdviceDay } from "../../services/irrigation/types";
 import { ReadAloudButton } from "../ReadAloudButton";
@@ -29,7 +30,7 @@ export function AdviceCard({ field, view }: { field: Field; view: PlanView }) {
   const context = { ...view, field, t, format: useFormatters() };
   const { status, headline, stats, notes } = describeAdvice(context);
   const { decision } = view.day;
-  const isDue = !view.queuedChange && ["water_today", "wait_for_canal"].includes(decision);
+  const isDue = isWaterDue(view);
 
   return (
     <GradientCard gradient={isDue ? "water" : "crop"}>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormatters } from "../../hooks/useFormatters";
 import type { LogEntry } from "../../services/irrigation/logEntries";
+import { describeLogEntry } from "../../services/irrigation/logText";
 
 const KIND_ICONS = {
   watering: { icon: "water", tone: "water" },
@@ -12,21 +13,13 @@ const REJECTED_ICON = { icon: "alert-circle", tone: "danger" } as const;
 
 export function LogRow({ entry, onPress }: { entry: LogEntry; onPress: () => void }) {
   const { t } = useTranslation("irrigation");
-  const { formatDate, formatDuration, formatMm } = useFormatters();
+  const format = useFormatters();
   const getErrorMessage = useErrorMessage("irrigation");
   const { kind, record, request } = entry;
   const isRejected = request?.status === "rejected";
 
-  function getTitle(): string {
-    if (kind === "rain")
-      return record.rainMm ? t("week.rain", { depth: formatMm(record.rainMm) }) : t("week.noRain");
-    if (record.durationMinutes)
-      return t("log.watering", { amount: formatDuration(record.durationMinutes) });
-    return record.mm ? t("log.watering", { amount: formatMm(record.mm) }) : t("log.fullWatering");
-  }
-
   const details = [
-    formatDate(record.date, "withYear"),
+    format.formatDate(record.date, "withYear"),
     request?.status === "pending" && t("log.waiting"),
     isRejected && getErrorMessage(request.error),
   ];
@@ -34,7 +27,7 @@ export function LogRow({ entry, onPress }: { entry: LogEntry; onPress: () => voi
     <Card isPadded={false}>
       <ListRow
         {...(isRejected ? REJECTED_ICON : KIND_ICONS[kind])}
-        title={getTitle()}
+        title={describeLogEntry({ t, format }, entry)}
         subtitle={details.filter(Boolean).join(" · ")}
         onPress={onPress}
       />

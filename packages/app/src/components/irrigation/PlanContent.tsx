@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../hooks/useFormatters";
 import type { Field } from "../../services/fields/fieldOverlay";
 import { roundLitres } from "../../services/irrigation/adviceText";
+import { describeUncertainty } from "../../services/irrigation/planDetails";
 import { isInSeason, type PlanView } from "../../services/irrigation/planView";
 import { CloudGuidanceCard } from "../satellite/CloudGuidanceCard";
 import { SuspectReadingNotice } from "../sensor/SuspectReadingNotice";
@@ -22,9 +23,10 @@ interface PlanContentProps {
   field: Field;
   view: PlanView;
   depths: readonly Schemas["IrrigationZone"][];
+  dataUpdatedAt: number;
 }
 
-export function PlanContent({ field, view, depths }: PlanContentProps) {
+export function PlanContent({ field, view, depths, dataUpdatedAt }: PlanContentProps) {
   const { t } = useTranslation("irrigation");
   const { formatDay, formatLitres } = useFormatters();
   const router = useRouter();
@@ -55,13 +57,13 @@ export function PlanContent({ field, view, depths }: PlanContentProps) {
         <RainQuestion field={field} rain={{ date: question.date, rainMm: question.rainMm ?? 0 }} />
       )}
       {advice.sensorReading?.setAsideReason && <SuspectReadingNotice fieldId={field.id} />}
-      {advice.hasSensorJump && <WateringQuestion field={field} />}
+      <WateringQuestion field={field} jump={advice.sensorJump} dataUpdatedAt={dataUpdatedAt} />
       {isPumpPrompted && <ListGroup>{pumpRow}</ListGroup>}
       {!isWateringDay && <WeekCard view={view} />}
       {hasFigures && (
         <>
           {isIrrigated && <ZoneDepthCard field={field} view={view} depths={depths} />}
-          {advice.hasCloudGuidance && <CloudGuidanceCard fieldId={field.id} />}
+          <CloudGuidanceCard fieldId={field.id} guidance={advice.cloudGuidance} />
           {isWateringDay && <WeekCard view={view} />}
           {day.decision !== "last_watering_unknown" && <SoilWaterCard view={view} />}
           <ReasonList view={view} />
@@ -89,16 +91,8 @@ export function PlanContent({ field, view, depths }: PlanContentProps) {
   );
 }
 
-/** Says why the figures are less certain than usual. */
-function DataNotice({ view: { advice, dayIndex } }: { view: PlanView }) {
+function DataNotice({ view }: { view: PlanView }) {
   const { t } = useTranslation("irrigation");
-  const { formatAge } = useFormatters();
-  if (dayIndex > 0) return <Notice tone="warning" icon="time" message={t("notices.projection")} />;
-  if (advice.isWeatherStale && advice.weatherFetchedAt) {
-    const age = formatAge(advice.weatherFetchedAt);
-    return <Notice tone="warning" icon="time" message={t("notices.staleWeather", { age })} />;
-  }
-  if (advice.missingWeatherDayCount > 0)
-    return <Notice tone="warning" message={t("notices.missingWeather")} />;
-  return null;
+  const message = describeUncertainty({ ...view, t, format: useFormatters() });
+  return message ? <Notice tone="warning" icon="time" message={message} /> : null;
 }

@@ -6,11 +6,7 @@ import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
 import type { Field } from "../../services/fields/fieldOverlay";
-import {
-  createDepthScale,
-  getColorIndex,
-  selectLabelledZones,
-} from "../../services/irrigation/depthScale";
+import { buildDepthMap } from "../../services/irrigation/depthMap";
 import type { PlanView } from "../../services/irrigation/planView";
 import { ZoneMap } from "../map/ZoneMap";
 
@@ -22,54 +18,24 @@ interface ZoneDepthCardProps {
   depths: readonly Schemas["IrrigationZone"][];
 }
 
-export function ZoneDepthCard({ field, view: { advice, day }, depths }: ZoneDepthCardProps) {
+export function ZoneDepthCard({ field, view, depths }: ZoneDepthCardProps) {
   const { t } = useTranslation("irrigation");
-  const { formatMm } = useFormatters();
   const router = useRouter();
   const colors = useUnistyles().theme.scales.depth;
-  const { dryRegion, uniformReason } = advice;
-
-  const fieldMm = day.watering?.netMm ?? day.netMm;
-  const zones = field.zones.map((zone) => ({
-    ...zone,
-    factor: depths[zone.zoneId]?.factor ?? 1,
-    isCovered: depths[zone.zoneId]?.isCovered ?? false,
-  }));
-  const scale = createDepthScale(zones);
-  const labelledZones = fieldMm > 0 ? selectLabelledZones(zones) : [];
-  const mapZones = zones.map((zone) => ({
-    ...zone,
-    color: colors[fieldMm > 0 ? getColorIndex(scale, zone.factor, colors.length) : 0],
-    label: labelledZones.includes(zone) ? formatMm(fieldMm * zone.factor) : undefined,
-  }));
-
-  function getTitle(): string {
-    if (fieldMm === 0) return t("zones.noNeed");
-    if (uniformReason) return t("zones.uniform");
-    if (!dryRegion) return t("zones.even");
-    if (dryRegion === "scattered" || dryRegion === "most" || dryRegion === "whole")
-      return t("zones.scattered");
-    return t(day.watering ? "zones.giveMore" : "zones.drier", {
-      region: t(`regions.${dryRegion}`),
-    });
-  }
+  const context = { ...view, field, t, format: useFormatters() };
+  const { zones, title, scaleLabels, notes } = buildDepthMap(context, depths, colors);
 
   return (
     <Card isPadded={false} onPress={() => router.push(`/field/${field.id}`)}>
       <ZoneMap
         boundary={field.boundary}
-        zones={mapZones}
+        zones={zones}
         label={t("zones.mapLabel")}
         height={MAP_HEIGHT}
       />
       <View style={styles.caption}>
-        <Text weight="semibold">{getTitle()}</Text>
-        {uniformReason && (
-          <Text variant="callout" color="textSecondary">
-            {t(`zones.reasons.${uniformReason}`)}
-          </Text>
-        )}
-        {!uniformReason && fieldMm > 0 && (
+        <Text weight="semibold">{title}</Text>
+        {scaleLabels.length > 0 && (
           <>
             <View style={styles.scale}>
               {colors.map((color) => (
@@ -77,19 +43,19 @@ export function ZoneDepthCard({ field, view: { advice, day }, depths }: ZoneDept
               ))}
             </View>
             <View style={styles.scaleLabels}>
-              {[scale.lowFactor, scale.highFactor].map((factor) => (
-                <Text key={factor} variant="callout" color="textSecondary">
-                  {formatMm(fieldMm * factor)}
+              {scaleLabels.map((label) => (
+                <Text key={label} variant="callout" color="textSecondary">
+                  {label}
                 </Text>
               ))}
             </View>
           </>
         )}
-        {zones.some((zone) => zone.isCovered) && (
-          <Text variant="callout" color="textSecondary">
-            {t("zones.covered")}
+        {notes.map((note) => (
+          <Text key={note} variant="callout" color="textSecondary">
+            {note}
           </Text>
-        )}
+        ))}
       </View>
     </Card>
   );
