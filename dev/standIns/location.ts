@@ -14,6 +14,7 @@ import { getStandInOptions, registerStandInControls } from "../standInControls";
 interface LocationOptions {
   access: LocationAccess;
   fix: LocationFix;
+  hasSignal: boolean;
 }
 
 /** The sample wheat field in Punjab. */
@@ -67,6 +68,7 @@ export const location: LocationService = {
   requestAccess: async () => getStandInOptions<LocationOptions>("location").access ?? "granted",
   getCurrentFix: async () => getFix(),
   watchFixes(listener) {
+    if (getStandInOptions<LocationOptions>("location").hasSignal === false) return () => {};
     const timer = setInterval(() => listener(getFix()), FIX_INTERVAL_MS);
     listeners.add(listener);
     listener(getFix());

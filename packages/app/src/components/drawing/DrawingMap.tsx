@@ -98,7 +98,7 @@ function DrawingLayers({ drawing, view, size, otherFields }: DrawingLayersProps)
         </MapLayer>
       )}
       {mode === "walk" && <TraceLayer drawing={drawing} projection={projection} size={size} />}
-      <PositionLayer view={view} projection={projection} size={size} />
+      <PositionLayer fix$={view.fix$} projection={projection} size={size} />
       {mode === "tap" && <ShapeLayer drawing={drawing} projection={projection} size={size} />}
     </>
   );

@@ -1,9 +1,7 @@
 import { Button } from "@neerbhoomi/ui";
-import { focusManager } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import type { LocationFailure } from "../../hooks/drawing/useCurrentPosition";
+import { useOpenSettings } from "../../hooks/useOpenSettings";
 import { PanelHeading } from "./PanelHeading";
 
 interface LocationFailurePanelProps {
@@ -15,20 +13,7 @@ interface LocationFailurePanelProps {
 
 export function LocationFailurePanel({ failure, onRetry, alternative }: LocationFailurePanelProps) {
   const { t } = useTranslation(["drawing", "common"]);
-  // A permission request also takes the focus, so retrying on every return would loop.
-  const hasOpenedSettings = useRef(false);
-
-  const retryAfterSettings = useEffectEvent((isFocused: boolean) => {
-    if (!isFocused || !hasOpenedSettings.current) return;
-    hasOpenedSettings.current = false;
-    onRetry();
-  });
-  useEffect(() => focusManager.subscribe((isFocused) => retryAfterSettings(isFocused)), []);
-
-  function openSettings() {
-    hasOpenedSettings.current = true;
-    void Linking.openSettings();
-  }
+  const openSettings = useOpenSettings(onRetry);
 
   return (
     <>

@@ -1,10 +1,10 @@
 import { useValue } from "@legendapp/state/react";
-import { Badge, Button, IconButton, Notice, playHaptic } from "@neerbhoomi/ui";
+import { Button, IconButton, Notice, playHaptic } from "@neerbhoomi/ui";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useWalkRecorder, type GpsSignal } from "../../hooks/drawing/useWalkRecorder";
+import { useWalkRecorder } from "../../hooks/drawing/useWalkRecorder";
 import { useFormatters } from "../../hooks/useFormatters";
 import { usePlatform } from "../../hooks/usePlatform";
 import { measureTraceLength } from "../../services/drawing/walkTrace";
@@ -12,6 +12,7 @@ import { measureAreaHa, MIN_CORNER_COUNT } from "../../services/fields/boundaryR
 import type { LocationAccess } from "../../services/platform/location";
 import type { DrawingStore } from "../../state/drawing/drawingStore";
 import type { MapViewStore } from "../../state/drawing/mapViewStore";
+import { GpsBadge } from "../map/GpsBadge";
 import { LocationFailurePanel } from "./LocationFailurePanel";
 import { PanelHeading } from "./PanelHeading";
 
@@ -69,7 +70,7 @@ export function WalkPanel({ drawing, view }: WalkPanelProps) {
 
   return (
     <>
-      <WalkProgress drawing={drawing} view={view} signal={signal} />
+      <WalkProgress drawing={drawing} view={view} />
       {isRecording ? (
         <>
           {signalNotice}
@@ -116,25 +117,16 @@ export function WalkPanel({ drawing, view }: WalkPanelProps) {
   );
 }
 
-function WalkProgress({ drawing, view, signal }: WalkPanelProps & { signal: GpsSignal }) {
+function WalkProgress({ drawing, view }: WalkPanelProps) {
   const { t } = useTranslation("drawing");
   const { formatNumber, formatArea } = useFormatters();
   const trace = useValue(drawing.state$.trace);
-  const accuracyM = useValue(() => Math.ceil(view.fix$.get()?.accuracyM ?? Infinity));
   return (
     <PanelHeading
       isFigure
       title={t("metres", { value: formatNumber(measureTraceLength(trace)) })}
       message={t("walk.progress", { area: formatArea(measureAreaHa(trace)) })}
-      badge={
-        Number.isFinite(accuracyM) && (
-          <Badge
-            icon={signal === "good" ? "checkmark-circle" : "warning"}
-            tone={signal === "good" ? "primary" : "warning"}
-            label={t("walk.accuracy", { value: accuracyM })}
-          />
-        )
-      }
+      badge={<GpsBadge fix$={view.fix$} />}
     />
   );
 }

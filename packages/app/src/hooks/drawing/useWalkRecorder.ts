@@ -1,14 +1,10 @@
 import { useValue } from "@legendapp/state/react";
 import { playHaptic } from "@neerbhoomi/ui";
 import { useEffect } from "react";
-import { MAX_ACCURACY_M } from "../../services/drawing/walkTrace";
+import { classifySignal, watchSignal, type GpsSignal } from "../../services/location/gpsSignal";
 import type { DrawingStore } from "../../state/drawing/drawingStore";
 import type { MapViewStore } from "../../state/drawing/mapViewStore";
 import { usePlatform } from "../usePlatform";
-
-const FIX_TIMEOUT_MS = 15_000;
-
-export type GpsSignal = "searching" | "weak" | "good";
 
 /** Feeds GPS fixes to the map and the trace while `isEnabled`, and returns their quality. */
 export function useWalkRecorder(
@@ -18,28 +14,16 @@ export function useWalkRecorder(
 ): GpsSignal {
   const { location } = usePlatform();
   const isRecording = useValue(drawing.state$.walkStatus) === "recording";
-  const signal = useValue((): GpsSignal => {
-    const fix = fix$.get();
-    if (!fix) return "searching";
-    return fix.accuracyM > MAX_ACCURACY_M ? "weak" : "good";
-  });
+  const signal = useValue(() => classifySignal(fix$.get()));
 
   useEffect(() => {
     // A position from before the walk must not become its first point.
     fix$.set(null);
     if (!isEnabled) return;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const stopWatching = location.watchFixes((fix) => {
-      clearTimeout(timer);
-      timer = setTimeout(() => fix$.set(null), FIX_TIMEOUT_MS);
+    return watchSignal(location, (fix) => {
       fix$.set(fix);
-      drawing.recordFix(fix);
+      if (fix) drawing.recordFix(fix);
     });
-    return () => {
-      clearTimeout(timer);
-      stopWatching();
-      fix$.set(null);
-    };
   }, [drawing, fix$, isEnabled, location]);
 
   useEffect(() => (isRecording ? location.keepScreenAwake() : undefined), [isRecording, location]);
