@@ -6,8 +6,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { useApiQuery } from "../../hooks/api/useApiQuery";
 import { useCropName } from "../../hooks/crops/useCropName";
 import { useFormatters } from "../../hooks/useFormatters";
-import type { SeasonHistory } from "../../services/satellite/historyChart";
+import { listChartKeys, type SeasonHistory } from "../../services/satellite/historyChart";
 import type { IndexName } from "../../services/satellite/scenes";
+import { describeDayAxis } from "../../services/satellite/sceneText";
 import { QueryView } from "../query/QueryView";
 import { HistoryChart } from "./HistoryChart";
 
@@ -48,13 +49,6 @@ function SeasonComparison({ seasons, indexName }: SeasonComparisonProps) {
   const formatSeason = ({ cropCode, sowingDate }: SeasonHistory) =>
     `${getCropName(cropCode)} · ${formatDate(sowingDate, "monthAndYear")}`;
   const title = t("history.title", { index: t(`indices.${indexName}.name`) });
-  const keyEntries = [
-    { name: "observed", isShown: true },
-    { name: "expected", isShown: true },
-    { name: "otherSeasons", isShown: otherSeasons.length > 0 },
-    { name: "cloudy", isShown: season.cloudyDays.length > 0 },
-    { name: "untrusted", isShown: season.observed.some((point) => !point.isTrusted) },
-  ] as const;
 
   return (
     <Card>
@@ -92,22 +86,18 @@ function SeasonComparison({ seasons, indexName }: SeasonComparisonProps) {
           label={title}
         />
         <Text variant="caption" color="textSecondary" align="center">
-          {season.startDate === season.sowingDate
-            ? t("history.daysSinceSowing")
-            : t("history.daysSinceDate", { date: formatDate(season.startDate, "withYear") })}
+          {describeDayAxis(t, formatDate, season)}
         </Text>
       </View>
       <View style={styles.key}>
-        {keyEntries
-          .filter((entry) => entry.isShown)
-          .map(({ name }) => (
-            <View key={name} style={styles.keyEntry}>
-              <View style={styles[name]} />
-              <Text variant="caption" color="textSecondary">
-                {t(`history.key.${name}`)}
-              </Text>
-            </View>
-          ))}
+        {listChartKeys(season, otherSeasons).map((name) => (
+          <View key={name} style={styles.keyEntry}>
+            <View style={styles[name]} />
+            <Text variant="caption" color="textSecondary">
+              {t(`history.key.${name}`)}
+            </Text>
+          </View>
+        ))}
       </View>
     </Card>
   );

@@ -3,6 +3,7 @@ import { Text } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { describeImageConfidence } from "../../services/satellite/sceneText";
 
 const FILLED_BAR_COUNTS = { none: 0, low: 1, medium: 2, high: 3 };
 const BAR_HEIGHTS = [6, 10, 14];
@@ -14,7 +15,6 @@ interface ImageConfidenceProps {
 
 export function ImageConfidence({ ageDays, confidence }: ImageConfidenceProps) {
   const { t } = useTranslation("satellite");
-  const age = ageDays === 0 ? t("guidance.fromToday") : t("guidance.age", { count: ageDays });
   return (
     <View style={styles.row}>
       <View style={styles.bars}>
@@ -23,7 +23,7 @@ export function ImageConfidence({ ageDays, confidence }: ImageConfidenceProps) {
         ))}
       </View>
       <Text variant="callout" weight="medium" color="textSecondary" style={styles.text}>
-        {`${age} · ${t(`guidance.confidence.${confidence}`)}`}
+        {describeImageConfidence(t, ageDays, confidence)}
       </Text>
     </View>
   );

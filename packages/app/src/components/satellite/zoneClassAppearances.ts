@@ -7,5 +7,6 @@ export const ZONE_CLASS_APPEARANCES: Record<ShownClass, { name: IconName; color:
   healthy: { name: "checkmark-circle", color: "primary" },
   small: { name: "leaf", color: "primary" },
   ripening: { name: "sunny", color: "warning" },
+  unconfirmed: { name: "help-circle", color: "textSecondary" },
   covered: { name: "cloud", color: "textSecondary" },
 };

@@ -52,3 +52,12 @@ test.each(["small", "ripening"] as const)("a %s crop has no stress class or colo
   expect(getClassShares([1], scene)).toEqual({ [phase]: 100 });
   expect(colorZones(createZones(1), scene, "ndvi", SCALE)[0]?.color).toMatch(/yellow|lime/);
 });
+
+test.each(["unconfirmed", "reversed"] as const)(
+  "a drop that is %s has no stress class",
+  (dropStatus) => {
+    const scene = { ...createScene(["stressed", "watch", "healthy"]), dropStatus };
+
+    expect(getClassShares([1, 1, 2], scene)).toEqual({ unconfirmed: 50, healthy: 50 });
+  },
+);

@@ -7,7 +7,7 @@ type Zone = Pick<Schemas["FieldZone"], "zoneId" | "areaHa">;
 const LEVELS = [0, 1, 2, 3, 4, 5];
 const STRESS_CLASSES = ["stressed", "watch", "healthy"] as const;
 
-export type ShownClass = Schemas["ZoneClass"] | "small" | "ripening" | "covered";
+export type ShownClass = Schemas["CropCondition"] | "covered";
 
 interface Legend {
   /** The colours of the clear zones, worst first, with their share of the area from 0 to 1. */
@@ -16,11 +16,16 @@ interface Legend {
   classes: { name: ShownClass; areaPct: number }[];
 }
 
-/** A low value on a seedling or a ripe crop is not stress, so those show their phase instead. */
+/** A low value is not stress on a seedling or a ripe crop, or in a drop that may be haze. */
+function convertZoneClass(scene: ClearScene, zoneClass: Schemas["ZoneClass"]): ShownClass {
+  if (scene.canopyPhase !== "grown") return scene.canopyPhase;
+  const mayBeHaze = scene.dropStatus === "unconfirmed" || scene.dropStatus === "reversed";
+  return mayBeHaze && zoneClass !== "healthy" ? "unconfirmed" : zoneClass;
+}
+
 export function getShownClass(scene: ClearScene, indexName: IndexName, zoneId: number): ShownClass {
   const zoneValue = findZoneValue(scene, indexName, zoneId);
-  if (!zoneValue) return "covered";
-  return scene.canopyPhase === "grown" ? zoneValue.class : scene.canopyPhase;
+  return zoneValue ? convertZoneClass(scene, zoneValue.class) : "covered";
 }
 
 export function colorZones<Z extends Zone>(
@@ -57,8 +62,7 @@ export function buildLegend(
     share: measureAreaShare(zones, (id) => findZoneValue(scene, indexName, id)?.level === level),
   })).filter((segment) => segment.share > 0);
 
-  const names: ShownClass[] =
-    scene.canopyPhase === "grown" ? [...STRESS_CLASSES] : [scene.canopyPhase];
+  const names = [...new Set(STRESS_CLASSES.map((name) => convertZoneClass(scene, name)))];
   if (scene.indices[indexName].zones.length < zones.length) names.push("covered");
   // Rounding the running total, not each share, keeps the sum at 100.
   let totalPct = 0;

@@ -101,3 +101,15 @@ export function buildHistoryChart(
     otherLines: otherSeasons.map((item) => buildSeasonLine(item, project)),
   };
 }
+
+/** Returns the kinds of mark that the chart of `season` contains. */
+export function listChartKeys(season: SeasonHistory, otherSeasons: readonly SeasonHistory[]) {
+  const entries = [
+    { name: "observed", isShown: true },
+    { name: "expected", isShown: true },
+    { name: "otherSeasons", isShown: otherSeasons.length > 0 },
+    { name: "cloudy", isShown: season.cloudyDays.length > 0 },
+    { name: "untrusted", isShown: season.observed.some((point) => !point.isTrusted) },
+  ] as const;
+  return entries.filter((entry) => entry.isShown).map((entry) => entry.name);
+}
