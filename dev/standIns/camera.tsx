@@ -14,6 +14,8 @@ import { getPose, setPose, subscribeToPose } from "./motion";
 interface CameraOptions {
   access: CameraAccess;
   isBroken: boolean;
+  /** Leaves the request for access unanswered. */
+  isDialogOpen: boolean;
 }
 
 const MAX_PITCH_DEG = 30;
@@ -84,6 +86,9 @@ function Preview({ size, onError }: CameraPreviewProps) {
 }
 
 export const camera: CameraService = {
-  requestAccess: async () => getStandInOptions<CameraOptions>("camera").access ?? "granted",
+  async requestAccess() {
+    const { access = "granted", isDialogOpen } = getStandInOptions<CameraOptions>("camera");
+    return isDialogOpen ? new Promise<never>(() => {}) : access;
+  },
   Preview,
 };

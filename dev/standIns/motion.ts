@@ -16,7 +16,7 @@ interface MotionOptions {
   pose: Partial<Pose>;
 }
 
-const DEFAULT_POSE: Pose = { headingDeg: 40, pitchDeg: -9, fieldMicrotesla: 49 };
+const DEFAULT_POSE: Pose = { headingDeg: 48, pitchDeg: -12, fieldMicrotesla: 49 };
 const PUNJAB_INCLINATION = 48 * RADIANS_PER_DEGREE;
 const SAMPLE_INTERVAL_MS = 50;
 

@@ -2,7 +2,7 @@ import { expect, type Page } from "@playwright/test";
 import path from "node:path";
 import { findDefects } from "./findDefects";
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
+export const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
 const MAX_VIEWPORT_HEIGHT = 4_000;
 
 export interface CaptureOptions {

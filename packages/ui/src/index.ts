@@ -3,8 +3,9 @@ export { themes, toneColors, type ColorRole, type Theme, type Tone } from "./the
 export { useReducedMotion } from "react-native-reanimated";
 export { playHaptic } from "./haptics";
 export { UiLocalizationContext } from "./localization";
-export { useBundledFonts } from "./typography/fonts";
+export { textFonts, useBundledFonts } from "./typography/fonts";
 export { FontScaleContext, useFontScale, useFontStyle } from "./typography/fontScale";
+export { detectScript } from "./typography/scripts";
 export type { TextVariant } from "./typography/typeScale";
 
 export { BackHeader } from "./components/BackHeader";

@@ -24,6 +24,7 @@ async function startOfflineSession({ isExpired = false } = {}) {
     config: { apiUrl: getApiUrl() },
     keyValueStore: createMemoryStore(),
     secureStore: createMemoryStore(),
+    print: { deletePdfs: jest.fn() },
   };
   saveCredentials(platform, isExpired ? { ...account, token: "expired" } : account);
   setNetworkState(false);
@@ -84,6 +85,14 @@ test("sign-out erases the account's data from the phone", async () => {
   manager.signOut();
 
   expect(platform.keyValueStore.getAllKeys()).toEqual([]);
+});
+
+test("signing out deletes the account's reports", async () => {
+  const { manager, platform } = await startOfflineSession();
+
+  manager.signOut();
+
+  expect(platform.print.deletePdfs).toHaveBeenCalledTimes(1);
 });
 
 test("the token of an offline sign-out is revoked when the network returns", async () => {

@@ -11,7 +11,7 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import type { FontStyle } from "./typeScale";
 
-const textFonts: Record<FontStyle["fontFamily"], number> = {
+export const textFonts: Record<FontStyle["fontFamily"], number> = {
   "anek-latin-regular": AnekLatin_400Regular,
   "anek-latin-medium": AnekLatin_500Medium,
   "anek-latin-semibold": AnekLatin_600SemiBold,

@@ -4,13 +4,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
 import type { Field } from "../../services/fields/fieldOverlay";
+import { ReportSheet } from "../report/ReportSheet";
 import { ChangeCropSheet } from "../seasons/ChangeCropSheet";
 
 export function FieldActions({ field }: { field: Field }) {
-  const { t } = useTranslation("satellite");
+  const { t } = useTranslation(["satellite", "ar", "report"]);
   const router = useRouter();
   const { selectField } = useSelectedField();
   const [isChangingCrop, setIsChangingCrop] = useState(false);
+  const [isReportOpen, setIsReportOpen] = useState(false);
 
   function openIrrigation() {
     selectField(field.id);
@@ -33,12 +35,27 @@ export function FieldActions({ field }: { field: Field }) {
           onPress={() => router.push(`/field/${field.id}/sensor`)}
         />
         <ListRow
+          title={t("ar:title")}
+          subtitle={t("ar:description")}
+          icon="camera"
+          tone="primary"
+          onPress={() => router.push(`/field/${field.id}/ar`)}
+        />
+        <ListRow
+          title={t("report:title")}
+          subtitle={t("report:description")}
+          icon="document-text"
+          tone="primary"
+          onPress={() => setIsReportOpen(true)}
+        />
+        <ListRow
           title={t("actions.changeCrop")}
           icon="leaf"
           tone="primary"
           onPress={() => setIsChangingCrop(true)}
         />
       </ListGroup>
+      <ReportSheet field={field} isOpen={isReportOpen} onClose={() => setIsReportOpen(false)} />
       <ChangeCropSheet
         field={field}
         isOpen={isChangingCrop}

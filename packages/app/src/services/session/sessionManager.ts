@@ -57,6 +57,7 @@ export function createSessionManager(platform: PlatformServices): SessionManager
     clearCredentials(platform.secureStore);
     setState({ session: null, hasExpired });
     queryClient.clear();
+    platform.print.deletePdfs();
   }
 
   function eraseSession(session: Session): void {
@@ -89,6 +90,8 @@ export function createSessionManager(platform: PlatformServices): SessionManager
       const user = await createApiClient({ baseUrl: platform.config.apiUrl, token }).request(
         "GET /users/me",
       );
+      // The previous account's report can have finished after its sign-out.
+      platform.print.deletePdfs();
       saveCredentials(platform, { token, user });
       const session = openSession({ token, user }, platform, queryClient);
       if (user.language !== language && (isExplicit || !user.name)) {

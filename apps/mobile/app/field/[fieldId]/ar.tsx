@@ -1,0 +1,1 @@
+export { ArScreen as default } from "@neerbhoomi/app/src/screens/ar/ArScreen";

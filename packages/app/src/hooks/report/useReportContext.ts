@@ -1,0 +1,36 @@
+import type { Field } from "../../services/fields/fieldOverlay";
+import { getCalendarDate } from "../../services/calendarDates";
+import { useCropName } from "../crops/useCropName";
+import { useCrops } from "../seasons/useCrops";
+import { useSeasonMetrics } from "../seasons/useSeasonMetrics";
+import { useUser } from "../session/useUser";
+import { useFormatters } from "../useFormatters";
+import { useLanguage } from "../useLanguage";
+import { useToday } from "../useToday";
+import { useWeatherFormatters } from "../weather/useWeatherFormatters";
+
+/** Returns what every section of the report needs besides its own data. */
+export function useReportContext(field: Field) {
+  const formatters = useFormatters();
+  const { formatDate, formatTime } = formatters;
+  const { cropCode } = field.activeSeason;
+  return {
+    field,
+    language: useLanguage(),
+    today: useToday(field.timeZone),
+    farmerName: useUser().name,
+    crop: useCrops().data?.find(({ code }) => code === cropCode),
+    cropName: useCropName()(cropCode),
+    seasonMetrics: useSeasonMetrics(),
+    format: {
+      ...formatters,
+      ...useWeatherFormatters(),
+      // A report is read on later days, when "Tomorrow" would be wrong.
+      formatDay: (date: string) => formatDate(date),
+      formatInstant: (instant: string | number) =>
+        `${formatDate(getCalendarDate(instant))}, ${formatTime(instant)}`,
+    },
+  };
+}
+
+export type ReportContext = ReturnType<typeof useReportContext>;

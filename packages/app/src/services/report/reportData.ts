@@ -1,0 +1,174 @@
+import type { RequestInput, ResponseBody, Route } from "@neerbhoomi/api";
+import type { QueryClient } from "@tanstack/react-query";
+import { createApiQuery } from "../../hooks/api/useApiQuery";
+import type { Language } from "../../i18n/languages";
+import { convertToServerTime } from "../clock";
+import type { Field } from "../fields/fieldOverlay";
+import { listLogEntries } from "../irrigation/logEntries";
+import { selectPlanView } from "../irrigation/planView";
+import { WATER_ROUTES } from "../irrigation/types";
+import { selectUnreflected } from "../queue/queuedRequests";
+import { overlaySensorRequests, SENSOR_ROUTES } from "../sensor/sensorOverlay";
+import type { Session } from "../session/session";
+
+interface LoadOptions {
+  queryClient: QueryClient;
+  session: Session;
+  field: Field;
+  language: Language;
+  today: string;
+}
+
+interface Reply<Data> {
+  data: Data;
+  dataUpdatedAt: number;
+  isFromCache: boolean;
+}
+
+/** The data of one section of the report. */
+interface Source<Data> {
+  data: Data;
+  /** Epoch milliseconds on the server's clock if the data is from the cache; otherwise null. */
+  savedAt: number | null;
+}
+
+/** Requests `route`, and falls back on the offline cache that the screens fill. */
+async function fetchReply<R extends Extract<Route, `GET ${string}`>>(
+  { queryClient, session }: LoadOptions,
+  route: R,
+  input?: RequestInput<R>,
+): Promise<Reply<ResponseBody<R>> | null> {
+  const query = createApiQuery(session.api, route, input);
+  await queryClient.prefetchQuery({ ...query, staleTime: 0 });
+  const state = queryClient.getQueryState<ResponseBody<R>>(query.queryKey);
+  if (state?.data === undefined) return null;
+  return {
+    data: state.data,
+    dataUpdatedAt: state.dataUpdatedAt,
+    isFromCache: state.error !== null,
+  };
+}
+
+function createSource<Data>(data: Data, ...replies: Reply<unknown>[]): Source<Data> {
+  const times = replies.filter((reply) => reply.isFromCache).map((reply) => reply.dataUpdatedAt);
+  return { data, savedAt: times.length > 0 ? convertToServerTime(Math.min(...times)) : null };
+}
+
+function convertReply<Data>(reply: Reply<Data> | null): Source<Data> | null {
+  return reply && createSource(reply.data, reply);
+}
+
+function listWaterRequests({ session, field }: LoadOptions, dataUpdatedAt: number) {
+  return selectUnreflected(session.queue.getItems(), WATER_ROUTES, dataUpdatedAt).filter(
+    ({ path, status }) => path.fieldId === field.id && status !== "rejected",
+  );
+}
+
+/** Loads what is valid only for the field's current season and boundary. */
+async function loadAdvice(options: LoadOptions) {
+  const { field, language, today } = options;
+  const path = { fieldId: field.id };
+  const [plan, insight, scenes, guidance] = await Promise.all([
+    fetchReply(options, "GET /fields/{fieldId}/irrigation", { path }),
+    fetchReply(options, "GET /fields/{fieldId}/insight", { path }),
+    fetchReply(options, "GET /fields/{fieldId}/scenes", { path }),
+    fetchReply(options, "GET /fields/{fieldId}/cloud-guidance", { path, query: { language } }),
+  ]);
+  const isOtherSeason = [plan, scenes].some(
+    (reply) => reply && reply.data.seasonId !== field.activeSeason.id,
+  );
+  // A field has no zones while its boundary waits in the queue.
+  if (isOtherSeason || field.zones.length === 0)
+    return { prescription: null, insight: null, heatmaps: null, guidance: null };
+
+  const requests = listWaterRequests(options, plan?.dataUpdatedAt ?? 0);
+  const view =
+    plan?.data.advice && selectPlanView(plan.data.advice, plan.data.delivery, today, requests);
+  return {
+    prescription: view ? createSource({ view, depths: plan.data.zones }, plan) : null,
+    insight:
+      insight &&
+      createSource(
+        {
+          insight: insight.data,
+          isOutdated:
+            insight.data.date < today ||
+            listWaterRequests(options, insight.dataUpdatedAt).length > 0,
+        },
+        insight,
+      ),
+    heatmaps: convertReply(scenes),
+    guidance: convertReply(guidance),
+  };
+}
+
+async function loadSeasons(options: LoadOptions) {
+  const { id: fieldId, activeSeason } = options.field;
+  const [histories, seasons] = await Promise.all([
+    fetchReply(options, "GET /fields/{fieldId}/index-history", { path: { fieldId } }),
+    fetchReply(options, "GET /fields/{fieldId}/seasons", { path: { fieldId } }),
+  ]);
+  const season = histories?.data.items.find(({ seasonId }) => seasonId === activeSeason.id);
+  const otherSeasons = histories?.data.items.filter((item) => item !== season) ?? [];
+  const summary = seasons?.data.items.find(({ id }) => id === activeSeason.id)?.summary;
+  return {
+    history: histories && season ? createSource({ season, otherSeasons }, histories) : null,
+    season: summary ? createSource(summary, seasons) : null,
+  };
+}
+
+async function loadWaterLog(options: LoadOptions) {
+  const { id: fieldId, activeSeason } = options.field;
+  const [events, rains] = await Promise.all([
+    fetchReply(options, "GET /fields/{fieldId}/irrigation-events", { path: { fieldId } }),
+    fetchReply(options, "GET /fields/{fieldId}/rain-corrections", { path: { fieldId } }),
+  ]);
+  if (!events || !rains) return null;
+  const requests = listWaterRequests(options, Math.min(events.dataUpdatedAt, rains.dataUpdatedAt));
+  const entries = listLogEntries(events.data.items, rains.data.items, requests).filter(
+    ({ record }) => record.date >= activeSeason.sowingDate,
+  );
+  return createSource(entries, events, rains);
+}
+
+/** The source's data is null for a field without a sensor. */
+async function loadSensor(options: LoadOptions) {
+  const fieldId = options.field.id;
+  const sensors = await fetchReply(options, "GET /sensors");
+  if (!sensors) return null;
+  const queueItems = options.session.queue.getItems();
+  const requests = selectUnreflected(queueItems, SENSOR_ROUTES, sensors.dataUpdatedAt);
+  const sensor = overlaySensorRequests(sensors.data.items, requests).find(
+    (item) => item.fieldId === fieldId,
+  );
+  if (!sensor) return createSource(null, sensors);
+  if (!sensor.isOnServer) return null;
+  const report = await fetchReply(options, "GET /fields/{fieldId}/sensor/report", {
+    path: { fieldId },
+  });
+  return report && createSource({ sensor, report: report.data }, sensors, report);
+}
+
+async function loadWeather(options: LoadOptions) {
+  const path = { fieldId: options.field.id };
+  const forecast = await fetchReply(options, "GET /fields/{fieldId}/weather", { path });
+  const days = forecast?.data.items.filter(({ date }) => date >= options.today) ?? [];
+  if (!forecast || days.length === 0) return null;
+  return createSource({ days, fetchedAt: forecast.data.fetchedAt }, forecast);
+}
+
+/** Returns the source of each section, or null where neither server nor cache has a valid one. */
+export async function loadReportData(options: LoadOptions) {
+  const [advice, seasons, waterLog, sensor, weather] = await Promise.all([
+    loadAdvice(options),
+    loadSeasons(options),
+    loadWaterLog(options),
+    loadSensor(options),
+    loadWeather(options),
+  ]);
+  return { ...advice, ...seasons, waterLog, sensor, weather };
+}
+
+export type ReportData = Awaited<ReturnType<typeof loadReportData>>;
+export type SectionName = keyof ReportData;
+export type SectionData<Name extends SectionName> = NonNullable<ReportData[Name]>["data"];

@@ -1,0 +1,103 @@
+import { themes } from "@neerbhoomi/ui";
+import type { ReportContext } from "../../../hooks/report/useReportContext";
+import { i18n } from "../../../i18n";
+import { countDaysBetween } from "../../calendarDates";
+import { buildLegend, colorZones, getShownClass } from "../../satellite/heatmap";
+import { colorOverviewZones } from "../../satellite/overviewZones";
+import {
+  formatIndexValue,
+  INDEX_NAMES,
+  isClearScene,
+  type ClearScene,
+  type IndexName,
+} from "../../satellite/scenes";
+import { describeImageConfidence } from "../../satellite/sceneText";
+import { renderCaption, renderColorScale, renderFigures, renderSteps } from "../elements";
+import { renderFieldMap } from "../fieldMap";
+import { html, type Content } from "../html";
+import type { SectionData } from "../reportData";
+
+const { scales, map } = themes.light;
+const MAP_SIZE = { width: 200, height: 136 };
+
+function renderHeatmap(context: ReportContext, scene: ClearScene, indexName: IndexName) {
+  const { language, format, field } = context;
+  const t = i18n.getFixedT(language, "satellite");
+  const { segments, classes } = buildLegend(field.zones, scene, indexName, scales.health);
+  const zones = colorZones(field.zones, scene, indexName, scales.health).map((zone) => {
+    const shownClass = getShownClass(scene, indexName, zone.zoneId);
+    // Red and dark green print as the same grey.
+    return { ...zone, shownClass, label: shownClass === "stressed" ? "!" : undefined };
+  });
+  const bar = segments.map(
+    ({ share, color }) => html`<i style="width: ${100 * share}%; background: ${color}"></i>`,
+  );
+  const legend = classes.map(({ name, areaPct }) => {
+    const classZones = zones.filter((zone) => zone.shownClass === name);
+    const swatches = [...scales.health, map.cloud]
+      .filter((color) => classZones.some((zone) => (zone.color ?? map.cloud) === color))
+      .map((color) => html`<i style="background: ${color}">${classZones[0]?.label}</i>`);
+    return html`<p class="legend">
+      <span class="swatch">${swatches}</span>${t(`classes.${name}`)}
+      <b>${format.formatPercent(areaPct)}</b>
+    </p>`;
+  });
+
+  return html`<figure class="heatmap">
+    <figcaption>
+      <p class="spread">
+        <b>${t(`indices.${indexName}.name`)}</b>
+        <span class="badge"
+          >${indexName.toUpperCase()} ${formatIndexValue(scene.indices[indexName].mean)}</span
+        >
+      </p>
+      ${renderCaption(t(`indices.${indexName}.meaning`))}
+    </figcaption>
+    ${renderFieldMap(context, zones, MAP_SIZE)}
+    <div class="bar">${bar}</div>
+    ${legend}
+  </figure>`;
+}
+
+export function renderHeatmaps(context: ReportContext, list: SectionData<"heatmaps">): Content {
+  const { language, format, field } = context;
+  const t = i18n.getFixedT(language, ["report", "satellite"]);
+  const scene = list.items.find(isClearScene);
+  if (!scene) {
+    return html`<div class="outline">
+      ${renderFieldMap(context, colorOverviewZones(field, scales.health), MAP_SIZE)}
+      <p class="secondary">${t("maps.none")}</p>
+    </div>`;
+  }
+
+  const { canopyPhase } = scene;
+  const imageFacts = [
+    { label: t("maps.date"), value: format.formatDate(scene.date, "withYear") },
+    { label: t("maps.cloud"), value: format.formatPercentage(scene.cloudPct) },
+  ];
+  const colorKey =
+    canopyPhase === "grown"
+      ? renderColorScale(scales.health, [t("maps.worse"), t("maps.better")])
+      : renderCaption(t(`satellite:phaseNotes.${canopyPhase}`));
+  return html`<div class="heatmaps">
+    ${INDEX_NAMES.map((indexName) => renderHeatmap(context, scene, indexName))}
+    <aside>
+      ${renderFigures(imageFacts, "image")} ${renderCaption(t("maps.key"))} ${colorKey}
+      ${list.areZonesApproximate && renderCaption(t("satellite:approximateZones"))}
+    </aside>
+  </div>`;
+}
+
+export function renderGuidance(
+  { language, today }: ReportContext,
+  guidance: SectionData<"guidance">,
+): Content {
+  const t = i18n.getFixedT(language, "satellite");
+  const { title, message, steps, imageDate, imageAgeDays, confidence } = guidance;
+  // Cached guidance rates the image at the age that it had then.
+  const isRatingCurrent = imageDate !== null && countDaysBetween(imageDate, today) === imageAgeDays;
+  return html`<h3>${title}</h3>
+    ${isRatingCurrent && renderCaption(describeImageConfidence(t, imageAgeDays, confidence))}
+    <p>${message}</p>
+    ${renderSteps(steps.map((step) => step.text))}`;
+}
