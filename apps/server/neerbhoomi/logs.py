@@ -12,10 +12,11 @@ import psycopg
 import structlog
 from structlog.typing import EventDict, ExcInfo
 
+from neerbhoomi.token_bucket import TokenBucket
+
 # Other `extra` keys are dropped: Celery puts the text of an exception in one.
 EXTRA_KEYS = ("method", "route", "status", "duration_ms")
 MAX_CAUSE_COUNT = 5
-# Without a level, these loggers add a plain-text handler of their own.
 SOCKET_LOGGER_NAMES = ("engineio.server", "socketio.server")
 
 
@@ -71,5 +72,9 @@ def configure_logging() -> None:
     logging.captureWarnings(True)
     logging.getLogger("neerbhoomi").setLevel(logging.INFO)
     logging.getLogger("gunicorn.error").handlers = [handler]
-    for name in SOCKET_LOGGER_NAMES:
-        logging.getLogger(name).setLevel(logging.ERROR)
+    # Each malformed frame is logged, so a client could otherwise fill the disk.
+    record_limit = TokenBucket(capacity=100, refill_per_second=1)
+    for socket_logger in map(logging.getLogger, SOCKET_LOGGER_NAMES):
+        # Without a level, the library adds a plain-text handler of its own.
+        socket_logger.setLevel(logging.ERROR)
+        socket_logger.addFilter(lambda _record: record_limit.consume_tokens(1))

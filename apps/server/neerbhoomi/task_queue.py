@@ -44,9 +44,11 @@ class AppContextTask(Task):
 
         A broker failure is only logged: the job's row is committed, and beat enqueues it again.
         """
-        headers = {"request_id": get_contextvars().get("request_id")}
+        options["headers"] = {"request_id": get_contextvars().get("request_id")}
         try:
-            super().apply_async(args, kwargs, **{**options, "headers": headers})
+            # A producer that is reused, as beat's is, stays broken after an outage of PostgreSQL.
+            with self.app.connection_for_write() as connection:
+                super().apply_async(args, kwargs, connection=connection, **options)
         except (KombuError, SQLAlchemyError) as error:
             logger.error("%s was not enqueued: %s", self.name, type(error).__name__)
 
@@ -83,7 +85,7 @@ def configure_celery(app: Flask, settings: Settings, schedule: Mapping[str, obje
         task_acks_late=True,
         task_default_queue=DEFAULT_QUEUE,
         task_ignore_result=True,
-        task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
+        task_publish_retry=False,
         task_queues=[Queue(name, routing_key=name) for name in (DEFAULT_QUEUE, SATELLITE_QUEUE)],
         task_reject_on_worker_lost=True,
         task_time_limit=TASK_TIME_LIMIT.total_seconds(),

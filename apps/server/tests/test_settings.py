@@ -1,6 +1,8 @@
+from pathlib import Path
+
 import pytest
 
-from neerbhoomi.settings import SettingsError, load_production_settings
+from neerbhoomi.settings import Settings, SettingsError, load_production_settings
 from neerbhoomi_dev.application import DEVELOPMENT_SECRET_KEY
 
 PRODUCTION_ENVIRONMENT = {
@@ -50,3 +52,9 @@ def test_download_origins_are_split_at_commas(monkeypatch):
     origins = load_production_settings().copernicus_download_origins
 
     assert origins == ("https://a.example", "https://b.example")
+
+
+def test_deployment_page_names_every_setting():
+    page = (Path(__file__).parents[3] / "docs/deployment.md").read_text(encoding="utf-8")
+
+    assert [name for name in Settings.model_fields if f"`{name.upper()}`" not in page] == []

@@ -5,7 +5,7 @@ from datetime import datetime
 
 from prometheus_client.core import CounterMetricFamily, GaugeMetricFamily, Metric
 from prometheus_client.registry import Collector
-from sqlalchemy import Select, func, select
+from sqlalchemy import ColumnElement, Select, func, select
 
 from neerbhoomi.accounts.codes import build_daily_code_limit
 from neerbhoomi.alerts.models import Alert
@@ -38,7 +38,7 @@ def collect_job_metrics() -> list[Metric]:
     )
     now = get_current_time()
     for kind, query in DUE_TIME_QUERIES.items():
-        due_at = query.subquery().c[0]
+        due_at: ColumnElement[datetime] = query.subquery().c[0]
         due_count, oldest_due_at = db.session.execute(
             select(func.count(), func.min(due_at)).where(due_at <= now)
         ).one()

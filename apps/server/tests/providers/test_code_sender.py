@@ -94,3 +94,23 @@ def test_starttls_does_not_fall_back_to_plain_text(gateway):
 def test_invalid_setting_is_refused_at_start(options):
     with pytest.raises(SettingsError):
         create_sender(**options)
+
+
+@pytest.mark.parametrize("reply", ["451 Too many messages", "<html>"], ids=["limit", "nonsense"])
+def test_unusable_reply_raises_provider_error(gateway, reply):
+    gateway.reply = reply
+
+    with pytest.raises(ProviderError):
+        create_sender(gateway.port).send_code(PHONE, "123456")
+
+
+@pytest.mark.parametrize("is_listening", [False, True], ids=["down", "silent"])
+def test_missing_reply_raises_provider_error(monkeypatch, is_listening):
+    monkeypatch.setattr("neerbhoomi.providers.code_sender.TIMEOUT_SECONDS", 0.01)
+    with socket.socket() as listener:
+        listener.bind(("127.0.0.1", 0))
+        if is_listening:
+            listener.listen()
+
+        with pytest.raises(ProviderError):
+            create_sender(listener.getsockname()[1]).send_code(PHONE, "123456")

@@ -12,9 +12,10 @@ from neerbhoomi.providers.speech.coqui import CoquiSynthesizer
 from neerbhoomi.providers.speech.engines import Transcript
 from neerbhoomi.providers.speech.espeak import EspeakSynthesizer
 from neerbhoomi.providers.speech.pcm import SAMPLE_RATE_HZ, encode_wav, resample_audio
+from neerbhoomi.providers.speech.silero import FRAME_SAMPLE_COUNT, SileroStream
 from neerbhoomi.providers.speech.whisper import WhisperClient
 from neerbhoomi.settings import SettingsError
-from neerbhoomi_dev.callers import build_silence
+from neerbhoomi_dev.callers import build_silence, synthesize_farmer_speech
 
 COQUI_URL = "http://tts.test"
 
@@ -43,6 +44,18 @@ def test_resampling_keeps_pitch_and_level():
 
 def test_resampling_removes_frequencies_above_8_khz():
     assert resample_audio(build_tone(10_000, 48_000), 48_000).std() < 0.01
+
+
+def test_stream_has_the_same_probabilities_alone_and_in_a_batch(speech_engines):
+    model = speech_engines.voice_input.vad_model
+    speech = synthesize_farmer_speech("Should I water today?", Language.ENGLISH)
+    frames = speech[: 20 * FRAME_SAMPLE_COUNT].reshape(20, -1)
+    alone, batched = SileroStream(), SileroStream()
+
+    expected = model.compute_probabilities({alone: frames})[alone]
+    actual = model.compute_probabilities({SileroStream(): frames[9:14], batched: frames})[batched]
+
+    assert actual == pytest.approx(expected, abs=0.001)
 
 
 def test_identified_language_needs_one_request(whisper_server):
@@ -75,6 +88,17 @@ def test_short_utterance_needs_more_certainty_to_change_language(whisper_server,
 @pytest.mark.parametrize("reply", [("busy", 503), "<html>", {"error": "failed to process audio"}])
 def test_unusable_whisper_reply_is_a_provider_error(whisper_server, reply):
     whisper_server.reply = reply
+
+    with pytest.raises(ProviderError):
+        recognize_speech(whisper_server)
+
+
+@responses.activate
+@pytest.mark.parametrize(
+    "reply", [{"body": requests.Timeout()}, {"body": requests.ConnectionError()}, {"status": 429}]
+)
+def test_unavailable_whisper_server_is_a_provider_error(whisper_server, reply):
+    responses.post(f"{whisper_server.url}/inference", **reply)
 
     with pytest.raises(ProviderError):
         recognize_speech(whisper_server)
