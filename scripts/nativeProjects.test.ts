@@ -102,6 +102,13 @@ describe("Android manifest", () => {
     ]);
   });
 
+  test("removes the Bluetooth libraries' second declaration of each location permission", () => {
+    expect(androidManifest.manifest["uses-permission-sdk-23"].map(({ $ }) => $)).toEqual([
+      { "android:name": "android.permission.ACCESS_COARSE_LOCATION", "tools:node": "remove" },
+      { "android:name": "android.permission.ACCESS_FINE_LOCATION", "tools:node": "remove" },
+    ]);
+  });
+
   test("disables backups", () => {
     expect(getAndroidApplication().$["android:allowBackup"]).toBe("false");
   });

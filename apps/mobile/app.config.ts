@@ -121,6 +121,7 @@ const config: ExpoConfig = {
         bluetoothAlwaysPermission: en.ios.NSBluetoothAlwaysUsageDescription,
       },
     ],
+    resolvePath("plugins/withoutDuplicateLocationPermissions.js"),
     [
       "react-native-maps",
       {
