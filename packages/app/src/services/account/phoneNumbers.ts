@@ -5,8 +5,7 @@ import {
   type PhoneNumber,
 } from "libphonenumber-js";
 import { normalizeDigits } from "../../i18n/parseNumber";
-
-const INDIAN_TIME_ZONES = ["Asia/Kolkata", "Asia/Calcutta"];
+import { INDIAN_TIME_ZONES } from "../calendarDates";
 
 /** Parses a number as people type it. A leading "+" and calling code override `country`. */
 export function parsePhone(text: string, country: CountryCode): PhoneNumber | null {
