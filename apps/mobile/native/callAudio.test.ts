@@ -3,7 +3,7 @@ import { callAudio } from "./callAudio";
 
 const mockStream = {
   addListener: jest.fn(),
-  start: jest.fn(),
+  start: jest.fn(async () => {}),
   stop: jest.fn(),
   release: jest.fn(),
 };
@@ -32,6 +32,7 @@ function waitForOperations(): Promise<void> {
 }
 
 beforeEach(() => jest.useFakeTimers().clearAllMocks());
+afterEach(() => jest.clearAllTimers());
 
 test.each([
   [{ granted: true }, "granted"],
@@ -63,6 +64,33 @@ test("a capture that is stopped while it starts is released", async () => {
   await waitForOperations();
 
   expect(mockStream.release).toHaveBeenCalled();
+});
+
+test("a capture that delivers no samples is restarted", async () => {
+  await callAudio.openSession().startCapture(jest.fn());
+
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(mockStream.start).toHaveBeenCalledTimes(2);
+});
+
+test("a capture that delivers samples is not restarted", async () => {
+  await callAudio.openSession().startCapture(jest.fn());
+
+  mockStream.addListener.mock.lastCall[1]({ data: ONE_SECOND.buffer, sampleRate: 16_000 });
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(mockStream.start).toHaveBeenCalledTimes(1);
+});
+
+test("a capture that was stopped is not restarted", async () => {
+  const session = callAudio.openSession();
+  await session.startCapture(jest.fn());
+
+  session.stopCapture();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(mockStream.start).toHaveBeenCalledTimes(1);
 });
 
 test("a sentence plays from a WAV file, which is deleted at its end", async () => {

@@ -15,6 +15,8 @@ import { File, Paths } from "expo-file-system";
 
 /** A player that the system has paused, as for an incoming call, reports no end. */
 const PLAYBACK_TIMEOUT_MARGIN_MS = 2_000;
+/** After an interruption or a change of headset, iOS stops the capture without an event. */
+const CAPTURE_CHECK_INTERVAL_MS = 1_500;
 
 /** The audio mode is global, so its changes run in order, also from one call to the next. */
 let lastOperation: Promise<unknown> = Promise.resolve();
@@ -65,8 +67,25 @@ async function playSamples(samples: Int16Array, signal: AbortSignal): Promise<vo
 function openSession(): CallAudioSession {
   let stream: AudioStream | undefined;
   let playback = new AbortController();
+  let captureTimer: ReturnType<typeof setTimeout> | undefined;
+  let hasNewSamples = false;
+
+  function scheduleCaptureCheck(): void {
+    hasNewSamples = false;
+    clearTimeout(captureTimer);
+    captureTimer = setTimeout(() => enqueueOperation(checkCapture), CAPTURE_CHECK_INTERVAL_MS);
+  }
+
+  /** Restarts a stream that has stalled. During a telephone call that fails, and is tried again. */
+  async function checkCapture(): Promise<void> {
+    if (!stream) return;
+    if (hasNewSamples) return scheduleCaptureCheck();
+    stream.stop();
+    await stream.start().finally(scheduleCaptureCheck);
+  }
 
   function releaseStream(): void {
+    clearTimeout(captureTimer);
     stream?.stop();
     stream?.release();
     stream = undefined;
@@ -85,10 +104,12 @@ function openSession(): CallAudioSession {
           channels: 1,
           encoding: "int16",
         });
-        stream.addListener("audioStreamBuffer", ({ data, sampleRate }) =>
-          listener(new Int16Array(data), sampleRate),
-        );
+        stream.addListener("audioStreamBuffer", ({ data, sampleRate }) => {
+          hasNewSamples = true;
+          listener(new Int16Array(data), sampleRate);
+        });
         await stream.start();
+        scheduleCaptureCheck();
       }),
     stopCapture: () => void enqueueOperation(releaseStream),
     playAudio(samples) {
