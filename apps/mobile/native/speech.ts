@@ -15,8 +15,15 @@ export const speech: SpeechService = {
     }
     if (requestId !== latestRequestId) return;
     await new Promise<void>((resolve, reject) => {
-      // Android passes `language` to Locale(String), which does not parse a region such as "hi-IN".
-      Speech.speak(text, { language, onDone: resolve, onStopped: resolve, onError: reject });
+      Speech.speak(text, {
+        // Android passes this to Locale(String), which does not parse a region such as "hi-IN".
+        language,
+        // On iOS, the silent switch mutes the app's own session.
+        useApplicationAudioSession: false,
+        onDone: resolve,
+        onStopped: resolve,
+        onError: reject,
+      });
     });
   },
   stop() {
