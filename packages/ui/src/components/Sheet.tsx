@@ -1,6 +1,13 @@
 import { TrueSheet } from "@lodev09/react-native-true-sheet";
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from "react";
+import { Platform, ScrollView, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useUiLocalization } from "../localization";
@@ -56,10 +63,10 @@ function PresentedSheet({
   const isAnimated = !useReducedMotion();
   const sheetRef = useRef<TrueSheet>(null);
   const scrollViewRef = useRef<ScrollView>(null);
-  const isClosingByProp = useRef(false);
+  const isClosing = useRef(false);
 
   const dismissSheet = useEffectEvent(async () => {
-    isClosingByProp.current = true;
+    isClosing.current = true;
     await sheetRef.current?.dismiss(isAnimated);
     onDismissed();
   });
@@ -67,8 +74,19 @@ function PresentedSheet({
     if (!isOpen) void dismissSheet();
   }, [isOpen]);
 
+  // On iOS, a sheet that is unmounted while open would stay on the screen as a snapshot.
+  useLayoutEffect(() => {
+    if (Platform.OS !== "ios") return;
+    const sheet = sheetRef.current;
+    return () => {
+      // It rejects when the native view has been released, which dismisses the sheet too.
+      if (!isClosing.current) sheet?.dismiss().catch(() => {});
+    };
+  }, []);
+
   function handleDidDismiss() {
-    if (isClosingByProp.current) return;
+    if (isClosing.current) return;
+    isClosing.current = true;
     onClose();
     onDismissed();
   }
@@ -97,6 +115,9 @@ function PresentedSheet({
         </View>
       }
       footer={footer ? <View style={styles.footer}>{footer}</View> : undefined}
+      // Only an absolute footer rises above the keyboard.
+      footerOptions={{ position: "absolute" }}
+      footerStyle={{ backgroundColor: theme.colors.background }}
     >
       <ScrollView ref={scrollViewRef} nestedScrollEnabled keyboardShouldPersistTaps="handled">
         <View style={styles.content}>{children}</View>
@@ -120,6 +141,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingTop: 8,
     paddingBottom: 16,
     paddingHorizontal: theme.spacing.screen,
-    backgroundColor: theme.colors.background,
   },
 }));

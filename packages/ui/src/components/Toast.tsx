@@ -83,7 +83,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
   position: {
     position: "absolute",
     right: theme.spacing.screen,
-    bottom: runtime.insets.bottom + BOTTOM_OFFSET,
+    bottom: Math.max(runtime.insets.bottom, runtime.insets.ime) + BOTTOM_OFFSET,
     left: theme.spacing.screen,
   },
   toast: {
