@@ -29,7 +29,7 @@ def test_watering_has_the_figures_of_the_plan(dialogue, dry_field):
     text = dialogue.ask("Should I water today?").text
 
     assert f"{format_number(watering.net_mm)} millimetres" in text
-    assert f"{format_number(watering.net_litres)} litres" in text
+    assert f"{format_number(round(watering.net_litres, -3))} litres" in text
 
 
 @pytest.mark.parametrize("text", ["Should I water Well side?", "Does my mustard need water?"])

@@ -42,7 +42,8 @@ def word_amount(context: Context, day: DailyAdvice, watering: Watering) -> str:
         f"irrigation.amount.{name}",
         day=format_day(context, day.date),
         depth=format_depth(context, watering.net_mm),
-        litres=format_quantity(context.language, watering.net_litres, "litre"),
+        # Three significant digits, as on the Irrigation tab.
+        litres=format_quantity(context.language, float(f"{watering.net_litres:.3g}"), "litre"),
         each=format_quantity(context.language, watering.litres_per_plant or 0, "litre", 1),
     )
 
