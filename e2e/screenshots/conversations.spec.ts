@@ -21,10 +21,12 @@ test("history, filters and search", async ({ app, page }) => {
   await expect(app.getText("conversations:topics.harvest")).toBeVisible();
   await app.capture("assistant-topic-picker");
   await app.getButton("common:actions.close").tap();
+  await expect(page.getByRole("dialog")).toBeHidden();
   await app.getButton("conversations:filters.deleteAll").tap();
   await expect(app.getText("conversations:filters.deleteAllMessage")).toBeVisible();
   await app.capture("assistant-delete-all");
   await app.getButton("common:actions.cancel").tap();
+  await expect(page.getByRole("dialog")).toBeHidden();
   await app.getButton("conversations:showAll").tap();
 
   const search = page.getByPlaceholder(app.t("conversations:search"));
@@ -81,6 +83,7 @@ test("transcript", async ({ app, page }) => {
   await expect(app.getText("conversations:transcript.deleteMessage")).toBeVisible();
   await app.capture("transcript-delete");
   await app.getButton("common:actions.delete").tap();
+  await expect(page.getByRole("dialog")).toBeHidden();
 
   const conversationId = items.find((item) => item.endReason === "connection_lost")?.id ?? "";
   const cutOff = await api.request("GET /conversations/{conversationId}", {
