@@ -96,6 +96,10 @@ test("sensor: suspect readings", async ({ app }) => {
   await expect(app.getText("sensor:chart.month")).toBeVisible();
   await expect(app.getText("sensor:meaning.setAside")).toBeVisible();
   await app.capture("sensor-suspect-readings");
+
+  await app.getButton("common:actions.back").tap();
+  await expect(app.getText("sensor:suspect.title")).toBeVisible();
+  await app.capture("sensor-suspect-on-irrigation");
 });
 
 test("sensor: unlogged watering", async ({ app }) => {

@@ -61,6 +61,13 @@ test("acceptance check 12: yesterday's 40 % does not zero today's need", async (
   expect(await screen.findByText("Give 75 mm of water")).toBeOnTheScreen();
 });
 
+test("an implausible reading that zeroes the need comes with a warning", async () => {
+  await renderApp({ scenario: "sensor_unsynced", standIns: { bluetooth: { moisturePct: 95 } } });
+
+  expect(await screen.findByText(t("irrigation:statuses.sensorWet"))).toBeOnTheScreen();
+  expect(await screen.findByText(t("sensor:suspect.title"))).toBeOnTheScreen();
+});
+
 test("opening the app within range reads the sensor and its stored history", async () => {
   const app = await renderApp({ scenario: "sensor_unsynced" });
   await screen.findByText(t("irrigation:headlines.noWater"));
