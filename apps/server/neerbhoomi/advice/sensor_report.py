@@ -42,19 +42,25 @@ def count_recent_set_aside(sensor: SensorHistory, today: date) -> list[SetAsideC
     return [SetAsideCount(*item) for item in counts.most_common()]
 
 
+def find_sensor_jump(state: FieldState) -> MoistureJump | None:
+    """Return the recent rise in moisture that can be an unlogged watering."""
+    if state.sensor is None or state.field.irrigation_type is IrrigationType.RAINFED:
+        return None
+    wet_dates = {item.date for item in list_water_inputs(state)}
+    return state.sensor.find_unexplained_jump(state.today, wet_dates)
+
+
 def build_sensor_report(
     state: FieldState, plan: Plan | None, sensor: SensorHistory
 ) -> SensorReport:
     verdict = judge_sensor(sensor, plan, state.today)
-    water_inputs = list_water_inputs(state)
-    jump = sensor.find_unexplained_jump(state.today, {item.date for item in water_inputs})
     first_date = min(compute_first_date(state.field), state.today - MIN_CHART_PERIOD)
     return SensorReport(
         wetness=verdict.wetness if verdict else None,
         full_moisture_pct=get_full_moisture_pct(plan),
         readings=list_hourly_readings(state.field, state.now - RECENT_PERIOD),
         days=list_measured_days(state.field, first_date),
-        water_inputs=water_inputs,
+        water_inputs=list_water_inputs(state),
         set_aside=count_recent_set_aside(sensor, state.today),
-        unexplained_jump=None if state.field.irrigation_type is IrrigationType.RAINFED else jump,
+        unexplained_jump=find_sensor_jump(state),
     )
