@@ -17,6 +17,7 @@ DEFAULT_SERVER_URL = "postgresql:///postgres" + (
     f"?host={LINUX_SOCKET_DIRECTORY}" if LINUX_SOCKET_DIRECTORY.is_dir() else ""
 )
 DEVELOPMENT_DATABASE_NAME = "neerbhoomi_dev"
+EMPTY_TEMPLATE_NAME = "template0"
 
 
 def build_database_url(database_name: str | None = None) -> str:
@@ -39,21 +40,22 @@ def connect_to_server() -> Iterator[psycopg.Connection]:
         ) from None
 
 
-def create_database(database_name: str) -> str:
+def create_database(database_name: str, template_name: str = EMPTY_TEMPLATE_NAME) -> str:
     """Create database_name unless it exists, and return its address."""
     with connect_to_server() as connection:
         query = "SELECT 1 FROM pg_database WHERE datname = %s"
         if connection.execute(query, [database_name]).fetchone() is None:
-            statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
-            connection.execute(statement.format(sql.Identifier(database_name)))
+            statement = sql.SQL("CREATE DATABASE {} TEMPLATE {} ENCODING 'UTF8'")
+            names = map(sql.Identifier, (database_name, template_name))
+            connection.execute(statement.format(*names))
     return build_database_url(database_name)
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the address of an empty database, and drop it afterwards."""
+def create_temporary_database(template_name: str = EMPTY_TEMPLATE_NAME) -> Iterator[str]:
+    """Yield the address of a copy of the database template_name, and drop it afterwards."""
     database_name = f"neerbhoomi_temporary_{secrets.token_hex(6)}"
-    database_url = create_database(database_name)
+    database_url = create_database(database_name, template_name)
     try:
         yield database_url
     finally:

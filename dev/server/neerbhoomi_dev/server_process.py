@@ -30,7 +30,9 @@ class ServerProcess:
 
 
 @contextmanager
-def run_api_process(database_url: str, settings: Mapping[str, str]) -> Iterator[ServerProcess]:
+def run_api_process(
+    database_url: str, settings: Mapping[str, str], *, is_quiet: bool = False
+) -> Iterator[ServerProcess]:
     """Run the development API under gunicorn on a free port, with settings as its environment."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         options = [f"--bind=fd://{listener.fileno()}", "--timeout=0", "--log-level=warning"]
@@ -43,6 +45,7 @@ def run_api_process(database_url: str, settings: Mapping[str, str]) -> Iterator[
                 "DATABASE_URL": database_url,
                 "PYTHONPATH": str(Path(__file__).resolve().parent.parent),
             },
+            stdout=subprocess.DEVNULL if is_quiet else None,
             pass_fds=[listener.fileno()],
             start_new_session=True,
         )
