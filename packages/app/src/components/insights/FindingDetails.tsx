@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { isRatedFinding } from "../../services/insights/findings";
 import { ActionList } from "./ActionList";
 import { EvidenceSheet } from "./EvidenceSheet";
 import { FindingLocation, type ZoneSelection } from "./FindingLocation";
@@ -13,8 +14,6 @@ const CONFIDENCE_ICONS: Record<Schemas["InsightConfidence"], IconName> = {
   medium: "checkmark",
   low: "help",
 };
-/** These claim nothing about the crop, so they have no confidence to show. */
-const UNRATED_DIAGNOSES: readonly Schemas["Diagnosis"][] = ["not_sown", "not_enough_evidence"];
 
 interface FindingDetailsProps extends ZoneSelection {
   finding: Schemas["InsightFinding"];
@@ -23,7 +22,7 @@ interface FindingDetailsProps extends ZoneSelection {
 export function FindingDetails({ finding, ...selection }: FindingDetailsProps) {
   const { t } = useTranslation("insights");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { confidence, diagnosis, evidence } = finding;
+  const { confidence, evidence } = finding;
   return (
     <>
       {evidence.some(({ stance }) => stance === "disagrees") && (
@@ -32,7 +31,7 @@ export function FindingDetails({ finding, ...selection }: FindingDetailsProps) {
       <Text color="textSecondary">{finding.summary}</Text>
       {finding.zoneIds.length > 0 && <FindingLocation finding={finding} {...selection} />}
       <ActionList actions={finding.actions} />
-      {!UNRATED_DIAGNOSES.includes(diagnosis) && (
+      {isRatedFinding(finding) && (
         <Touchable onPress={() => setIsSheetOpen(true)} style={styles.evidenceRow}>
           <View>
             <Badge

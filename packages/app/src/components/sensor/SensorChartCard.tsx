@@ -5,35 +5,31 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
-import { addCalendarDays, countDaysBetween } from "../../services/calendarDates";
 import type { Field } from "../../services/fields/fieldOverlay";
+import {
+  CHART_RANGES,
+  getChartPeriod,
+  sumWaterInputs,
+  type ChartRange,
+} from "../../services/sensor/chartPeriod";
 import type { ChartData } from "../../services/sensor/sensorChart";
 import { AXIS_WIDTH, BAR_STYLES, SensorPlot } from "./SensorPlot";
-
-const RANGES = ["week", "month", "season"] as const;
-const LEGEND = [
-  { kind: "watering", property: "irrigationMm" },
-  { kind: "rain", property: "rainMm" },
-] as const;
 
 export function SensorChartCard({ field, report }: { field: Field; report: ChartData }) {
   const { t } = useTranslation("sensor");
   const { formatDate, formatDay, formatMm, formatNumber, formatPercent } = useFormatters();
   const fontScale = useFontScale();
   const today = useToday(field.timeZone);
-  const [range, setRange] = useState<(typeof RANGES)[number]>("week");
+  const [range, setRange] = useState<ChartRange>("week");
 
-  const measuredDayCount = countDaysBetween(report.days[0]?.date ?? today, today) + 1;
-  const dayCount = { week: 7, month: 30, season: Math.max(30, measuredDayCount) }[range];
-  const firstDate = addCalendarDays(today, 1 - dayCount);
-  const period = { firstDate, dayCount };
+  const period = getChartPeriod(report, range, today);
+  const { firstDate } = period;
   const days = report.days.filter(({ date }) => date >= firstDate);
-  const waterInputs = report.waterInputs.filter(({ date }) => date >= firstDate);
 
   return (
     <Card style={styles.card}>
       <SegmentedControl
-        options={RANGES.map((value) => ({ value, label: t(`chart.${value}`) }))}
+        options={CHART_RANGES.map((value) => ({ value, label: t(`chart.${value}`) }))}
         value={range}
         onChange={setRange}
       />
@@ -59,13 +55,11 @@ export function SensorChartCard({ field, report }: { field: Field; report: Chart
             ))}
           </View>
           <View style={styles.legend}>
-            {LEGEND.map(({ kind, property }) => (
+            {sumWaterInputs(report, firstDate).map(({ kind, depthMm }) => (
               <View key={kind} style={styles.legendItem}>
                 <Icon name={BAR_STYLES[kind].icon} size={16} color={BAR_STYLES[kind].color} />
                 <Text variant="callout" color="textSecondary">
-                  {t(`chart.${kind}`, {
-                    depth: formatMm(waterInputs.reduce((sum, input) => sum + input[property], 0)),
-                  })}
+                  {t(`chart.${kind}`, { depth: formatMm(depthMm) })}
                 </Text>
               </View>
             ))}
