@@ -4,7 +4,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useCloudGuidance } from "../../hooks/satellite/useCloudGuidance";
 import { useSceneRetry } from "../../hooks/satellite/useSceneRetry";
 import { ReadAloudButton } from "../ReadAloudButton";
 import { GuidanceSteps } from "./GuidanceSteps";
@@ -25,14 +24,14 @@ const APPEARANCES: Record<NotableSituation, { icon: IconName; tone: Tone }> = {
 
 interface CloudGuidanceCardProps {
   fieldId: string;
+  guidance: Schemas["CloudGuidanceResponse"] | null | undefined;
   /** Highlights the zones to walk on the screen's map. */
   onSelectZones?: (zoneIds: number[]) => void;
 }
 
 /** Says what is known without a current image, and what to do. With one, it renders nothing. */
-export function CloudGuidanceCard({ fieldId, onSelectZones }: CloudGuidanceCardProps) {
+export function CloudGuidanceCard({ fieldId, guidance, onSelectZones }: CloudGuidanceCardProps) {
   const { t } = useTranslation(["satellite", "common"]);
-  const guidance = useCloudGuidance(fieldId).data;
   const { retryScenes, isRetrying } = useSceneRetry(fieldId);
   const [isExpanded, setIsExpanded] = useState(false);
   if (!guidance || guidance.situation === "clear") return null;
@@ -70,6 +69,7 @@ export function CloudGuidanceCard({ fieldId, onSelectZones }: CloudGuidanceCardP
           />
           <ReadAloudButton
             text={[`${title}.`, message, ...steps.map((step) => step.text)].join(" ")}
+            language={guidance.language}
             variant="surface"
           />
         </View>

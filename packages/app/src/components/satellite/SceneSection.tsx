@@ -1,6 +1,7 @@
 import type { Schemas } from "@neerbhoomi/api";
 import { Notice, Skeleton } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
+import { useCloudGuidance } from "../../hooks/satellite/useCloudGuidance";
 import type { SceneSelection } from "../../hooks/satellite/useSceneSelection";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormatters } from "../../hooks/useFormatters";
@@ -30,6 +31,7 @@ export function SceneSection(props: SceneSectionProps) {
   const { t } = useTranslation("satellite");
   const { formatDate } = useFormatters();
   const getErrorMessage = useErrorMessage();
+  const guidance = useCloudGuidance(field.id).data;
   const hasFinishedPass = list.passes.some((pass) => pass.status !== "pending");
 
   function selectDate(date: string | null) {
@@ -58,7 +60,11 @@ export function SceneSection(props: SceneSectionProps) {
           action={{ label: t("earlier.showLatest"), onPress: () => selectDate(null) }}
         />
       ) : (
-        <CloudGuidanceCard fieldId={field.id} onSelectZones={zoneSelection.onSelectZones} />
+        <CloudGuidanceCard
+          fieldId={field.id}
+          guidance={guidance}
+          onSelectZones={zoneSelection.onSelectZones}
+        />
       )}
       {scene && list.areZonesApproximate && <Notice icon="grid" message={t("approximateZones")} />}
       {!earlierDate && hasFinishedPass && <InsightCard fieldId={field.id} {...zoneSelection} />}

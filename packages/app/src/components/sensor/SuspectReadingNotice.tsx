@@ -1,14 +1,11 @@
 import { Notice } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useSensor } from "../../hooks/sensor/useSensors";
 
 /** For the Irrigation screen, where a sensor that is stuck on wet would zero the need every day. */
 export function SuspectReadingNotice({ fieldId }: { fieldId: string }) {
   const { t } = useTranslation("sensor");
   const router = useRouter();
-  const reading = useSensor(fieldId).data?.latestReading;
-  if (!reading?.setAsideReason) return null;
   return (
     <Notice
       tone="warning"

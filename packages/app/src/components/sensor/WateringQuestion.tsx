@@ -1,3 +1,4 @@
+import type { Schemas } from "@neerbhoomi/api";
 import { Button, Notice, playHaptic, useToast } from "@neerbhoomi/ui";
 import { randomUUID } from "expo-crypto";
 import { useTranslation } from "react-i18next";
@@ -5,7 +6,6 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useQueue } from "../../hooks/queue/useQueue";
 import { useQueuedRequests } from "../../hooks/queue/useQueuedRequests";
-import { useSensorReport } from "../../hooks/sensor/useSensorReport";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
 import { countDaysBetween } from "../../services/calendarDates";
@@ -17,16 +17,21 @@ const ANSWER_ROUTES = [
 ] as const;
 const RECENT_DAYS = ["today", "yesterday"] as const;
 
+interface WateringQuestionProps {
+  field: Field;
+  jump: Schemas["SensorMoistureJump"] | null | undefined;
+  /** When `jump` was fetched, in epoch milliseconds. */
+  dataUpdatedAt: number;
+}
+
 /** Asks about a rise in soil moisture that no rain or logged watering explains. */
-export function WateringQuestion({ field }: { field: Field }) {
+export function WateringQuestion({ field, jump, dataUpdatedAt }: WateringQuestionProps) {
   const { t } = useTranslation("sensor");
   const { formatDate, formatPercent } = useFormatters();
   const queue = useQueue();
   const showToast = useToast();
   const today = useToday(field.timeZone);
-  const report = useSensorReport(field.id);
-  const answers = useQueuedRequests(ANSWER_ROUTES, report.dataUpdatedAt);
-  const jump = report.data?.unexplainedJump;
+  const answers = useQueuedRequests(ANSWER_ROUTES, dataUpdatedAt);
   if (!jump || answers.some(({ path }) => path.fieldId === field.id)) return null;
 
   const path = { fieldId: field.id };

@@ -80,7 +80,15 @@ function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields
         <QueryView query={query} skeleton={<PlanSkeleton />}>
           {({ zones }) => {
             if (view)
-              return <PlanContent key={field.id} field={field} view={view} depths={zones} />;
+              return (
+                <PlanContent
+                  key={field.id}
+                  field={field}
+                  view={view}
+                  depths={zones}
+                  dataUpdatedAt={query.dataUpdatedAt}
+                />
+              );
             if (waitReason === "outdated" && query.isFetching) return <PlanSkeleton />;
             return (
               <EmptyState

@@ -1,0 +1,50 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import axios from "axios";
+import { RefreshControl } from "react-native";
+import { renderApp, t } from "../support/renderApp";
+
+const WATER_TODAY = t("irrigation:statuses.waterToday");
+const sendToServer = axios.getAdapter(axios.defaults.adapter);
+const sendRequest = jest.fn(sendToServer);
+axios.defaults.adapter = sendRequest;
+
+beforeEach(() => {
+  sendRequest.mockReset().mockImplementation(sendToServer);
+});
+
+/** Leaves out what the app requests once when it starts, whichever screen is open. */
+function listRequestedUrls() {
+  const startUrls = ["/users/me", "/crops", "/sensors"];
+  const urls = sendRequest.mock.calls.map(([{ url }]) => String(url));
+  return urls.filter((url) => !startUrls.includes(url) && !url.includes("/dev/"));
+}
+
+function getRefreshControl() {
+  return screen.UNSAFE_getByType(RefreshControl).props;
+}
+
+test("Irrigation draws from its cache while no request has been answered", async () => {
+  const { restart } = await renderApp({ scenario: "irrigation_water_today" });
+  await screen.findByText(WATER_TODAY);
+  sendRequest.mockImplementation(() => new Promise(() => {}));
+
+  await restart();
+
+  expect(await screen.findByText(WATER_TODAY)).toBeOnTheScreen();
+});
+
+test.each([
+  ["irrigation_water_today", WATER_TODAY],
+  ["irrigation_clouded", t("satellite:guidance.steps")],
+  ["irrigation_sensor_jump", t("sensor:question.yes")],
+  ["sensor_out_of_soil", t("sensor:suspect.title")],
+])("opening and refreshing %s take two requests each", async (scenario, text) => {
+  const { fieldIds } = await renderApp({ scenario });
+  await screen.findByText(text);
+
+  act(() => getRefreshControl().onRefresh());
+  await waitFor(() => expect(getRefreshControl().refreshing).toBe(false));
+
+  const expectedUrls = ["/fields", `/fields/${fieldIds[0]}/irrigation`];
+  expect(listRequestedUrls()).toEqual([...expectedUrls, ...expectedUrls]);
+});
