@@ -1,5 +1,5 @@
 import { Children, createContext, isValidElement, use, type ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { ColorRole } from "../theme/tokens";
 import { useFontScale } from "../typography/fontScale";
@@ -7,6 +7,7 @@ import { detectScript, splitByFont } from "../typography/scripts";
 import {
   getBaselineShift,
   getFontStyle,
+  getLineOverflow,
   type FontStyle,
   type FontWeight,
   type TextVariant,
@@ -43,7 +44,10 @@ export function Text(props: TextProps) {
   const fontScale = Math.min(useFontScale(), maxFontSizeMultiplier ?? Infinity);
   const script = detectScript(collectText(children));
   const font = getFontStyle({ ...appearance, script, fontScale });
-  const baselineShift = getBaselineShift(script, font.fontSize);
+  // iOS does not centre a font in a shorter line: all of the overflow is at the top.
+  const baselineShift =
+    getBaselineShift(script, font.fontSize) +
+    (Platform.OS === "ios" ? getLineOverflow(script, font) : 0);
 
   function renderRun(run: string, index: number) {
     const { fontFamily } = getFontStyle({ ...appearance, script: detectScript(run), fontScale });
@@ -59,6 +63,8 @@ export function Text(props: TextProps) {
     <NativeText
       {...nativeProps}
       allowFontScaling={false}
+      // React Native converts aria-live on a View, but not on a Text.
+      accessibilityLiveRegion={props["aria-live"] === "off" ? "none" : props["aria-live"]}
       style={[styles.text(font, baselineShift, appearance.color, align), style]}
     >
       {Children.map(children, (child) =>
@@ -73,7 +79,7 @@ export function Text(props: TextProps) {
 const styles = StyleSheet.create((theme) => ({
   text: (font: FontStyle, baselineShift: number, color: ColorRole, align: TextProps["align"]) => ({
     ...font,
-    // Padding, because Android clips the vowel signs that rise above a text's bounds.
+    // Padding, because phones clip the vowel signs that rise above a text's bounds.
     ...(baselineShift > 0 && { paddingTop: baselineShift, marginBottom: -baselineShift }),
     color: theme.colors[color],
     textAlign: align,

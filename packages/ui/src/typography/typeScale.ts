@@ -58,3 +58,11 @@ const baselineOffsets: Record<Script, number> = { latin: 0, devanagari: 0.19, ta
 export function getBaselineShift(script: Script, fontSize: number): number {
   return Math.round(baselineOffsets[script] * fontSize);
 }
+
+/** Ascent plus descent of each font, in em. */
+const fontHeights: Record<Script, number> = { latin: 1.1, devanagari: 1.706, tamil: 1.408 };
+
+/** Returns the points by which `font` extends beyond each edge of a line that it is centred in. */
+export function getLineOverflow(script: Script, { fontSize, lineHeight }: FontStyle): number {
+  return Math.max(0, Math.round((fontHeights[script] * fontSize - lineHeight) / 2));
+}
