@@ -47,6 +47,14 @@ test("the camera and padding wait until the map is ready", () => {
   });
 });
 
+test("the padding leaves a part of a map that is mostly covered", () => {
+  const mapView = renderMap({ coveredHeight: 220 });
+
+  fireEvent(mapView, "mapReady");
+
+  expect(mapView.props.mapPadding).toMatchObject({ top: 180, bottom: 180 });
+});
+
 test("a map without onCameraChange cannot be moved", () => {
   expect(renderMap().props).toMatchObject({ scrollEnabled: false, zoomEnabled: false });
 });
@@ -63,6 +71,14 @@ test("a region is reported as a camera", () => {
   expect(onCameraChange).toHaveBeenCalledWith({ lat: 11, lon: 79, zoom: 16 });
 });
 
+test("a map that is not ready reports the requested camera", () => {
+  const onCameraChange = jest.fn();
+
+  renderMap({ onCameraChange });
+
+  expect(onCameraChange).toHaveBeenCalledWith(CAMERA);
+});
+
 test("an empty region is not reported", () => {
   const onCameraChange = jest.fn();
 
@@ -72,7 +88,7 @@ test("an empty region is not reported", () => {
     longitudeDelta: 0,
   });
 
-  expect(onCameraChange).not.toHaveBeenCalled();
+  expect(onCameraChange.mock.calls).toEqual([[CAMERA]]);
 });
 
 test.each(["press", "poiClick"])("a %s event is a tap on its position", (eventName) => {

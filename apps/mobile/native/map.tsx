@@ -4,8 +4,11 @@ import {
   type MapCamera,
 } from "@neerbhoomi/app/src/services/geometry/mercator";
 import type { BaseMapProps, MapService } from "@neerbhoomi/app/src/services/platform/map";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import MapView, { PROVIDER_GOOGLE, type Camera, type LatLng, type Region } from "react-native-maps";
+
+/** The top and bottom padding together must leave a part of the map. */
+const MAX_PADDING_SHARE = 0.45;
 
 function convertCamera({ lat, lon, zoom }: MapCamera): Camera {
   return { center: { latitude: lat, longitude: lon }, zoom, heading: 0, pitch: 0 };
@@ -17,8 +20,11 @@ function BaseMap({ camera, size, coveredHeight, onCameraChange, onPress }: BaseM
   const [isReady, setIsReady] = useState(false);
   const isInteractive = onCameraChange !== undefined;
 
+  // Without Play services the map is never ready, and a drawing on it must still follow a walker.
+  const reportCamera = useEffectEvent(() => onCameraChange?.(camera));
   useEffect(() => {
     if (isReady) mapRef.current?.setCamera(convertCamera(camera));
+    else reportCamera();
   }, [camera, isReady]);
 
   function reportRegion({ latitude, longitude, longitudeDelta }: Region) {
@@ -32,8 +38,9 @@ function BaseMap({ camera, size, coveredHeight, onCameraChange, onPress }: BaseM
     onPress?.({ lat: nativeEvent.coordinate.latitude, lon: nativeEvent.coordinate.longitude });
   }
 
+  const paddingHeight = Math.min(coveredHeight, MAX_PADDING_SHARE * size.height);
   // Equal padding at the top keeps the camera's target in the middle of the view.
-  const padding = { top: coveredHeight, bottom: coveredHeight, left: 0, right: 0 };
+  const padding = { top: paddingHeight, bottom: paddingHeight, left: 0, right: 0 };
   return (
     <MapView
       ref={mapRef}

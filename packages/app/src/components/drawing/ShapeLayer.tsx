@@ -59,6 +59,8 @@ export function ShapeLayer({ drawing, projection, size }: LayerProps & { drawing
         >
           <Path d={createLinePath(points)} />
           <Path
+            // On iOS, a path keeps its dashes when strokeDasharray is removed.
+            key={String(isClosed)}
             d={createLinePath(edges.at(-1) ?? [])}
             strokeDasharray={isClosed ? undefined : "2 8"}
           />

@@ -28,7 +28,8 @@ export function RootNavigator() {
       <StatusBar style={theme.isDark ? "light" : "dark"} />
       {accessLevel !== "anonymous" && <AccountTasks />}
       <CallBarLayout>
-        <Stack screenOptions={{ headerShown: false }}>
+        {/* From iOS 26, a swipe anywhere goes back by default, which competes with a map. */}
+        <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
           {Object.entries(ROUTES_BY_ACCESS_LEVEL).map(([level, routeNames]) => (
             <Stack.Protected key={level} guard={level === accessLevel}>
               {routeNames.map((name) => (
