@@ -116,11 +116,13 @@ def build_observations(state: FieldState) -> Observations:
 
 
 def build_balance_inputs(state: FieldState) -> BalanceInputs | None:
-    """Return None while there is no weather."""
+    """Return None while there is no weather, or its history is being fetched."""
     et0_mm = find_latest_et0(state)
     if et0_mm is None:
         return None
     start_date, is_start_assumed = find_start(state)
+    if state.weather.is_refreshing and start_date not in state.weather.days:
+        return None
     water_days, missing_dates = list_water_days(state, start_date, et0_mm)
     days = list_day_inputs(state.calendar, water_days, build_observations(state))
     today_index = (state.today - start_date).days

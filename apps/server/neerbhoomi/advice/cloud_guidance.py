@@ -21,6 +21,7 @@ LIKELY_CLOUDY_PCT = 35
 # Depletion moves by about 17 mm in 3 to 8 days, so an older reading says little.
 MAX_SENSOR_AGE_DAYS = 2
 DRIEST_ZONE_SHARE = 0.2
+MAX_CONFIDENT_COVERED_SHARE = 1 / 3
 
 
 class CloudSituation(StrEnum):
@@ -87,12 +88,16 @@ class CloudGuidance:
 
 
 def rate_confidence(scene: ClearScene | None, today: date) -> ImageConfidence:
-    """Rate scene by its age, in step with the weight that it has in Kc."""
+    """Rate scene by its age, in step with its weight in Kc, and by its covered zones."""
     if scene is None or (age_days := (today - scene.date).days) >= ZERO_WEIGHT_DAYS:
         return ImageConfidence.NONE
     if age_days > FULL_WEIGHT_DAYS or not scene.is_trusted:
         return ImageConfidence.LOW
-    return ImageConfidence.MEDIUM if age_days > REVISIT_DAYS else ImageConfidence.HIGH
+    ndvi_values = scene.zone_values[IndexName.NDVI]
+    covered_share = ndvi_values.count(None) / len(ndvi_values)
+    if age_days > REVISIT_DAYS or covered_share > MAX_CONFIDENT_COVERED_SHARE:
+        return ImageConfidence.MEDIUM
+    return ImageConfidence.HIGH
 
 
 def classify_situation(state: FieldState) -> CloudSituation:

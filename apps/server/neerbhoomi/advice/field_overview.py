@@ -7,6 +7,7 @@ from enum import StrEnum
 from neerbhoomi.advice.cloud_guidance import CloudSituation, classify_situation, forecast_next_pass
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.advice.plan_types import Plan
 from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.satellite.canopy import CanopyPhase, get_canopy_phase
 from neerbhoomi.satellite.history import ClearScene
@@ -43,6 +44,8 @@ class FieldOverview:
     next_pass_date: date | None
     image: ImageOverview | None
     next_irrigation_date: date | None
+    # A rainfed crop lacks water, which an image can take weeks to show.
+    needs_rain: bool
     harvest_date: date | None
 
 
@@ -75,20 +78,20 @@ def build_image_overview(state: FieldState) -> ImageOverview | None:
     )
 
 
-def find_next_irrigation_date(state: FieldState) -> date | None:
-    plan = compute_plan(state)
+def find_next_irrigation_date(plan: Plan | None) -> date | None:
     if plan is None or plan.today.decision in (Decision.RAINFED, Decision.LAST_WATERING_UNKNOWN):
         return None
     return plan.today.next_irrigation_date
 
 
 def build_field_overview(state: FieldState) -> FieldOverview:
-    next_pass = forecast_next_pass(state)
+    next_pass, plan = forecast_next_pass(state), compute_plan(state)
     return FieldOverview(
         scene_status=state.scenes.status,
         cloud_situation=classify_situation(state),
         next_pass_date=next_pass.date if next_pass else None,
         image=build_image_overview(state),
-        next_irrigation_date=find_next_irrigation_date(state),
+        next_irrigation_date=find_next_irrigation_date(plan),
+        needs_rain=bool(plan and plan.today.decision is Decision.RAINFED and plan.today.is_due),
         harvest_date=state.calendar.harvest_date,
     )

@@ -44,7 +44,7 @@ class FieldState:
 
     @cached_property
     def delivery(self) -> Delivery:
-        return build_delivery(self.field, self.log.setup)
+        return build_delivery(self.field, self.season, self.today, self.log.setup)
 
 
 def compute_first_date(field: Field) -> date:

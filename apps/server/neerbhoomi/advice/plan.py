@@ -13,6 +13,7 @@ from neerbhoomi.advice.plan_evidence import (
     find_unlogged_question,
     has_rain_filled_soil,
     list_source_effects,
+    remove_watering,
 )
 from neerbhoomi.advice.plan_types import (
     DailyAdvice,
@@ -23,8 +24,9 @@ from neerbhoomi.advice.plan_types import (
     Watering,
 )
 from neerbhoomi.advice.zone_depths import compute_zone_depths, find_uniform_reason
-from neerbhoomi.agronomy.delivery import MINUTES_PER_HOUR, compute_litres
+from neerbhoomi.agronomy.delivery import MINUTES_PER_HOUR
 from neerbhoomi.agronomy.kinds import SoilType
+from neerbhoomi.agronomy.named_stages import get_shown_stage
 from neerbhoomi.agronomy.scheduling import Decision, Scheduler
 from neerbhoomi.agronomy.water_balance import (
     BalanceDay,
@@ -47,9 +49,12 @@ def round_minutes(minutes: float) -> int:
     return max(1, step * round(minutes / step))
 
 
-def build_watering(day: BalanceDay, scheduler: Scheduler) -> Watering:
-    delivery = scheduler.delivery
-    net_mm, daily_mm = scheduler.compute_depth(day), scheduler.compute_daily_depth(day)
+def build_watering(history: Sequence[BalanceDay], scheduler: Scheduler) -> Watering:
+    """Return the watering of history's last day."""
+    day, delivery = history[-1], scheduler.delivery
+    daily_mm = scheduler.compute_daily_depth(day)
+    net_mm = scheduler.compute_depth(day) if scheduler.needs_further_day(day) else daily_mm
+    is_continued = day.inputs.irrigation_mm > 0 or scheduler.is_run_open(history)
     gross_mm = net_mm / delivery.efficiency
     duration_minutes = daily_minutes = None
     day_count = 1
@@ -61,13 +66,14 @@ def build_watering(day: BalanceDay, scheduler: Scheduler) -> Watering:
             day_count += math.ceil(later_minutes / (power_hours * MINUTES_PER_HOUR))
     return Watering(
         net_mm=net_mm,
-        net_litres=compute_litres(net_mm, delivery.area_ha),
-        gross_litres=compute_litres(gross_mm, delivery.area_ha),
-        is_light=net_mm < scheduler.limits.min_mm,
+        net_litres=delivery.compute_litres(net_mm),
+        gross_litres=delivery.compute_litres(gross_mm),
+        is_light=net_mm < scheduler.limits.min_mm and not is_continued,
+        is_continued=is_continued,
         duration_minutes=duration_minutes,
         daily_minutes=daily_minutes,
         day_count=day_count,
-        litres_per_plant=gross_mm * delivery.plant_area_m2 if delivery.plant_area_m2 else None,
+        litres_per_plant=delivery.compute_litres_per_plant(gross_mm),
     )
 
 
@@ -121,18 +127,19 @@ def list_daily_advice(
             DailyAdvice(
                 date=day.date,
                 decision=decision,
-                stage=day.inputs.stage,
+                stage=get_shown_stage(state.calendar, day.date),
                 et0_mm=day.inputs.et0_mm,
                 kc=day.inputs.kc,
+                ks=day.ks,
                 etc_mm=day.etc_mm,
                 effective_rain_mm=day.effective_rain_mm,
                 net_mm=net_mm,
-                net_litres=compute_litres(net_mm, state.field.area_ha),
+                net_litres=state.delivery.compute_litres(net_mm),
                 depletion_mm=day.depletion_mm,
                 water_left_pct=day.water_left_pct,
                 is_due=scheduler.is_due(day),
                 water_level_mm=day.standing_water_mm,
-                watering=build_watering(day, scheduler) if is_watering_day else None,
+                watering=build_watering(histories[index], scheduler) if is_watering_day else None,
                 next_irrigation_date=next((d for d in watering_dates if d >= day.date), None),
                 next_rain=DatedRain(rain.date, rain.rain_mm) if rain else None,
             )
@@ -175,6 +182,9 @@ def compute_plan(state: FieldState) -> Plan | None:
         question = None
     elif is_start_unknown:
         question = Question(QuestionKind.LAST_WATERING, history[0].date)
+    elif today.decision is Decision.WAIT_FOR_RAIN:
+        # The log is empty because the farmer is following the advice.
+        question = None
     else:
         question = find_unlogged_question(state, history, scheduler)
         question = question or find_rain_question(state, history, scheduler)
@@ -201,3 +211,14 @@ def compute_plan(state: FieldState) -> Plan | None:
         zones=compute_zone_depths(state, today.net_mm),
         uniform_reason=find_uniform_reason(state),
     )
+
+
+def estimate_next_watering(state: FieldState, plan: Plan) -> Watering | None:
+    """Return the watering of plan's next irrigation date, if that is after today."""
+    next_date = plan.today.next_irrigation_date
+    if next_date is None or next_date == state.today:
+        return None
+    scheduler = Scheduler(state.calendar, build_root_zone(state), state.delivery)
+    today, *later_days = (day.inputs for day in plan.projection if day.date <= next_date)
+    days = scheduler.project_unwatered(plan.history, [today, *map(remove_watering, later_days)])
+    return build_watering([*plan.history[:-1], *days], scheduler)

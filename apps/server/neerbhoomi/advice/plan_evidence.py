@@ -73,7 +73,9 @@ def list_source_effects(
     if rain_dates := [day.date for day in history[-RECENT_RAIN_DAYS:] if day.effective_rain_mm]:
         change_mm = compute_change(rain_dates[0], remove_rain)
         effects.append(SourceEffect(AdviceSource.RAIN, rain_dates[-1], change_mm))
-    if watering_date := find_last_watering_date(history):
+    watering_date = find_last_watering_date(history)
+    # The balance starts from a full soil, so a watering on its first day has no measurable effect.
+    if watering_date and watering_date > history[0].date:
         change_mm = compute_change(watering_date, remove_watering)
         effects.append(SourceEffect(AdviceSource.WATERING, watering_date, change_mm))
     return tuple(effects)

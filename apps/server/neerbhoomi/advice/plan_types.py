@@ -7,6 +7,7 @@ from enum import StrEnum
 from functools import cached_property
 
 from neerbhoomi.agronomy.growth import GrowthStage
+from neerbhoomi.agronomy.named_stages import NamedStage
 from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.agronomy.water_balance import BalanceDay
 
@@ -21,6 +22,8 @@ class Watering:
     gross_litres: float
     # Shallower than the irrigation type's usual minimum.
     is_light: bool
+    # The rest of a watering of which a part is logged.
+    is_continued: bool
     duration_minutes: int | None
     # With limited power: the first day's share, and the number of days that the run takes.
     daily_minutes: int | None
@@ -38,9 +41,10 @@ class DatedRain:
 class DailyAdvice:
     date: dt.date
     decision: Decision
-    stage: GrowthStage
+    stage: GrowthStage | NamedStage
     et0_mm: float
     kc: float
+    ks: float
     etc_mm: float
     effective_rain_mm: float
     # The need that is shown. Unlike depletion_mm, it is 0 on a day when the sensor reads wet.

@@ -23,6 +23,13 @@ class CropGroup(StrEnum):
 
 
 @dataclass(frozen=True)
+class CrownGrowth:
+    # The crown's width at planting, as a share of a grown plant's.
+    planting_share: float
+    full_size_years: float
+
+
+@dataclass(frozen=True)
 class Crop:
     code: str
     group: CropGroup
@@ -41,6 +48,8 @@ class Crop:
     can_ratoon: bool = False
     # The month in which a perennial's annual curve starts, in the northern hemisphere.
     cycle_start_month: int | None = None
+    # Set for every perennial.
+    crown_growth: CrownGrowth | None = None
 
     @property
     def is_perennial(self) -> bool:

@@ -24,10 +24,6 @@ PIPE_HEAD_M = 6
 PRESSURE_HEADS_M = {IrrigationType.SPRINKLER: 25, IrrigationType.DRIP: 15}
 
 
-def compute_litres(depth_mm: float, area_ha: float) -> float:
-    return depth_mm * area_ha * LITRES_PER_MM_HECTARE
-
-
 def estimate_pump_flow(horsepower: float, lift_m: float, irrigation_type: IrrigationType) -> float:
     """Return a pump's flow in L/h from its hydraulic power."""
     head_m = lift_m + PIPE_HEAD_M + PRESSURE_HEADS_M.get(irrigation_type, 0)
@@ -47,6 +43,8 @@ class Delivery:
     power_hours_per_day: float | None = None
     # ISO weekdays, 1 for Monday. Empty where water is available on any day.
     canal_weekdays: frozenset[int] = frozenset()
+    # The part of area_ha to which depths apply. Below 1 in the basins of a young orchard.
+    watered_share: float = 1
 
     @property
     def efficiency(self) -> float:
@@ -56,7 +54,7 @@ class Delivery:
     def net_mm_per_minute(self) -> float | None:
         if self.flow_litres_per_hour is None:
             return None
-        gross_mm_per_hour = self.flow_litres_per_hour / compute_litres(1, self.area_ha)
+        gross_mm_per_hour = self.flow_litres_per_hour / self.compute_litres(1)
         return self.efficiency * gross_mm_per_hour / MINUTES_PER_HOUR
 
     @property
@@ -65,6 +63,14 @@ class Delivery:
         if self.net_mm_per_minute is None or self.power_hours_per_day is None:
             return None
         return self.net_mm_per_minute * MINUTES_PER_HOUR * self.power_hours_per_day
+
+    def compute_litres(self, depth_mm: float) -> float:
+        return depth_mm * self.area_ha * self.watered_share * LITRES_PER_MM_HECTARE
+
+    def compute_litres_per_plant(self, depth_mm: float) -> float | None:
+        if self.plant_area_m2 is None:
+            return None
+        return depth_mm * self.plant_area_m2 * self.watered_share
 
     def has_water_on(self, iso_weekday: int) -> bool:
         return not self.canal_weekdays or iso_weekday in self.canal_weekdays

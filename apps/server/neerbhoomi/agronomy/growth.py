@@ -9,11 +9,13 @@ from typing import NamedTuple
 
 from neerbhoomi.agronomy.crops import Crop
 from neerbhoomi.agronomy.durations import DAYS_PER_YEAR
+from neerbhoomi.agronomy.orchards import MIN_TABLE_CROWN_SHARE, compute_crown_share
 
 INITIAL_ROOT_DEPTH_M = 0.3
 DRYING_DAYS = 10
 PADDY_DRYING_DAYS = 14
-YOUNG_ORCHARD_AGE = timedelta(days=4 * DAYS_PER_YEAR)
+# Kc min of FAO-56.
+BARE_SOIL_KC = 0.15
 BARE_SOIL_NDVI = 0.18
 # Kc = 1.25 NDVI + 0.2, the generic relation of NASA's SIMS.
 KC_PER_NDVI = 1.25
@@ -85,6 +87,21 @@ def compute_crop_day(crop: Crop, duration_days: int, day_number: int) -> CropDay
     return CropDay(GrowthStage.MATURE, kc_end, root_depth_m, ndvi_end)
 
 
+def scale_to_crown(grown_day: CropDay, crown_share: float) -> CropDay:
+    """Return grown_day for smaller plants. Kc and root depth are those of the watered ground.
+
+    Scaling by the crown's width reproduces the citrus rows of FAO-56 Tables 12 and 22.
+    """
+    if crown_share == 1:
+        return grown_day
+    table_share = max(MIN_TABLE_CROWN_SHARE, crown_share)
+    return grown_day._replace(
+        kc=interpolate_value(BARE_SOIL_KC, grown_day.kc, table_share),
+        root_depth_m=interpolate_value(INITIAL_ROOT_DEPTH_M, grown_day.root_depth_m, table_share),
+        expected_ndvi=interpolate_value(BARE_SOIL_NDVI, grown_day.expected_ndvi, crown_share**2),
+    )
+
+
 @lru_cache(maxsize=256)
 def list_crop_days(crop: Crop, duration_days: int) -> tuple[CropDay, ...]:
     """Return every day of the season, followed by one mature day."""
@@ -94,7 +111,7 @@ def list_crop_days(crop: Crop, duration_days: int) -> tuple[CropDay, ...]:
 
 @dataclass(frozen=True)
 class CropCalendar:
-    """A crop on calendar dates. A perennial repeats an annual curve, whenever it was planted."""
+    """A crop on calendar dates. A perennial repeats an annual curve, scaled to its size."""
 
     crop: Crop
     sowing_date: date
@@ -119,14 +136,11 @@ class CropCalendar:
         drying_days = PADDY_DRYING_DAYS if self.crop.is_paddy else DRYING_DAYS
         return self.harvest_date - timedelta(days=drying_days)
 
-    def is_young_orchard(self, day: date) -> bool:
-        """Return whether a perennial is still far smaller than its table values assume."""
-        return self.crop.is_perennial and day - self.sowing_date < YOUNG_ORCHARD_AGE
-
     def get_crop_day(self, day: date) -> CropDay:
-        day_index = (day - self.sowing_date).days
-        if day_index < 0:
+        age = day - self.sowing_date
+        if age.days < 0:
             return self._crop_days[0]._replace(stage=GrowthStage.NOT_SOWN)
         if month := self.crop.cycle_start_month:
-            return self._crop_days[(day - date(day.year, month, 1)).days % DAYS_PER_YEAR]
-        return self._crop_days[min(day_index, self.duration_days)]
+            grown_day = self._crop_days[(day - date(day.year, month, 1)).days % DAYS_PER_YEAR]
+            return scale_to_crown(grown_day, compute_crown_share(self.crop, age))
+        return self._crop_days[min(age.days, self.duration_days)]

@@ -2,13 +2,16 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import date, timedelta
 from enum import StrEnum
-from itertools import takewhile
+from functools import cached_property
+from itertools import islice, takewhile
 from typing import NamedTuple
 
 from neerbhoomi.agronomy.delivery import Delivery
 from neerbhoomi.agronomy.growth import EARLY_STAGES, CropCalendar, GrowthStage
 from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi.agronomy.named_stages import NamedStage, find_stage_start
 from neerbhoomi.agronomy.water_balance import (
     PADDY_REFILL_LEVEL_MM,
     BalanceDay,
@@ -25,6 +28,12 @@ MIN_DEFERRING_RAIN_SHARE = 0.25
 FULL_DAY_SHARE = 0.8
 # A run over several days ends once less than this share of the trigger is left.
 RUN_END_SHARE = 0.15
+# A run continues after this many days without water, as after a power cut or a late log.
+MAX_RUN_PAUSE_DAYS = 3
+# Wheat's crown roots form in the topsoil, which dries long before the root zone is due. Water that
+# came at most CROWN_ROOT_LEAD before that stage still serves it.
+CROWN_ROOT_TRIGGER_MM = 15
+CROWN_ROOT_LEAD = timedelta(days=7)
 # A canal turn is skipped when the field has no room for this depth.
 MIN_TURN_DEPTH_MM = 5
 
@@ -63,6 +72,11 @@ DEPTH_LIMITS = {
 }
 
 
+def add_water(day: BalanceDay, depth_mm: float) -> BalanceDay:
+    level_mm = None if day.water_level_mm is None else day.water_level_mm + depth_mm
+    return day._replace(depletion_mm=day.depletion_mm - depth_mm, water_level_mm=level_mm)
+
+
 @dataclass(frozen=True)
 class Scheduler:
     """In each method, history ends with the day to decide and forecast starts with that day.
@@ -78,9 +92,15 @@ class Scheduler:
     def limits(self) -> DepthLimits:
         return DEPTH_LIMITS[self.delivery.irrigation_type]
 
+    @cached_property
+    def _crown_root_date(self) -> date | None:
+        return find_stage_start(self.calendar, NamedStage.CROWN_ROOT)
+
     def compute_trigger(self, day: BalanceDay) -> float:
         """Return the depletion in mm at which a watering is due."""
         trigger_mm = min(day.raw_mm, self.limits.due_mm)
+        if self._has_dry_crown_roots(day):
+            trigger_mm = min(trigger_mm, CROWN_ROOT_TRIGGER_MM)
         return min(trigger_mm, day.taw_mm / 2) if day.inputs.stage in EARLY_STAGES else trigger_mm
 
     def is_due(self, day: BalanceDay) -> bool:
@@ -95,7 +115,7 @@ class Scheduler:
         """Return the net depth in mm of a watering that starts on day."""
         if day.water_level_mm is not None:
             return PADDY_REFILL_LEVEL_MM - day.water_level_mm
-        return min(day.depletion_mm, self.limits.max_mm - day.inputs.irrigation_mm)
+        return min(self._compute_useful_depth(day), self.limits.max_mm - day.inputs.irrigation_mm)
 
     def compute_daily_depth(self, day: BalanceDay) -> float:
         """Return the part of compute_depth that day's remaining power can pump."""
@@ -125,7 +145,7 @@ class Scheduler:
             return Decision.WAIT_FOR_RAIN if is_deferred else Decision.WATER_TODAY
         if day.inputs.irrigation_mm > 0:
             return Decision.WATERED
-        if has_water and (self._is_run_open(history) or self._is_last_turn(history, forecast)):
+        if has_water and (self.is_run_open(history) or self._is_last_turn(history, forecast)):
             return Decision.WATER_TODAY
         return Decision.NOT_YET
 
@@ -136,7 +156,8 @@ class Scheduler:
         if self.delivery.canal_weekdays:
             # If the rain failed, the crop would have to wait for the next turn.
             return None
-        day_count = max(0, MAX_RAIN_DEFERRAL_DAYS + 2 - self.count_due_days(history))
+        max_day_count = MAX_RAIN_DEFERRAL_DAYS + 2
+        day_count = max_day_count - self.count_due_days(history[-max_day_count:])
         missing_rain_mm = MIN_DEFERRING_RAIN_SHARE * self.compute_depth(history[-1])
         for day in self.project_unwatered(history, forecast[:day_count]):
             missing_rain_mm -= day.effective_rain_mm
@@ -166,6 +187,43 @@ class Scheduler:
                 days[-1] = advance_balance(previous, watered, self.root_zone)
         return days[len(history) - 1 :]
 
+    def is_run_open(self, history: Sequence[BalanceDay]) -> bool:
+        """Return whether the power ran out before a recent watering was complete."""
+        if self.delivery.daily_capacity_mm is None or not self._has_remaining_need(history[-1]):
+            return False
+        pause_day_count = 0
+        for day in takewhile(self._has_remaining_need, islice(reversed(history), 1, None)):
+            applied_mm = day.inputs.irrigation_mm
+            if applied_mm and (self._has_full_watering(day) or self._was_due(day)):
+                return True
+            pause_day_count = 0 if applied_mm else pause_day_count + 1
+            if pause_day_count > MAX_RUN_PAUSE_DAYS:
+                break
+        return False
+
+    def needs_further_day(self, day: BalanceDay) -> bool:
+        """Return whether a run would continue after day's power has been used."""
+        return self._has_remaining_need(add_water(day, self.compute_daily_depth(day)))
+
+    def _was_due(self, day: BalanceDay) -> bool:
+        return self.is_due(add_water(day, -day.inputs.irrigation_mm))
+
+    def _has_dry_crown_roots(self, day: BalanceDay) -> bool:
+        start_date = self._crown_root_date
+        return start_date is not None and day.soaked_date + CROWN_ROOT_LEAD < start_date <= day.date
+
+    def _compute_useful_depth(self, day: BalanceDay) -> float:
+        """Return the depletion, or less if that takes a ripening crop to its harvest."""
+        harvest_date = self.calendar.harvest_date
+        is_ripening = (
+            day.inputs.stage is GrowthStage.LATE and not self.calendar.crop.is_picked_green
+        )
+        if harvest_date is None or not is_ripening:
+            return day.depletion_mm
+        # Today's Kc is above that of the later days, which leaves a margin for warmer weather.
+        remaining_use_mm = (harvest_date - day.date).days * day.inputs.kc * day.inputs.et0_mm
+        return day.depletion_mm - max(0, self.compute_trigger(day) - remaining_use_mm)
+
     def _is_in_season(self, day: DayInput) -> bool:
         end_date = self.calendar.irrigation_end_date
         return end_date is None or day.date < end_date
@@ -174,19 +232,10 @@ class Scheduler:
         limit_mm = min(self.limits.max_mm, self.delivery.daily_capacity_mm or self.limits.max_mm)
         return day.inputs.is_refilled or day.inputs.irrigation_mm >= FULL_DAY_SHARE * limit_mm
 
-    def _is_run_open(self, history: Sequence[BalanceDay]) -> bool:
-        """Return whether yesterday's power ran out before the watering was complete."""
-        capacity_mm = self.delivery.daily_capacity_mm
-        if capacity_mm is None or len(history) == 1:
-            return False
-        return history[-2].inputs.irrigation_mm >= FULL_DAY_SHARE * capacity_mm and all(
-            self._has_remaining_need(day) for day in history[-2:]
-        )
-
     def _has_remaining_need(self, day: BalanceDay) -> bool:
         if day.water_level_mm is not None:
             return day.water_level_mm < PADDY_REFILL_LEVEL_MM / 2
-        return day.depletion_mm > RUN_END_SHARE * self.compute_trigger(day)
+        return self._compute_useful_depth(day) > RUN_END_SHARE * self.compute_trigger(day)
 
     def _is_last_turn(self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> bool:
         """Return whether a watering falls due before the next canal turn."""

@@ -11,6 +11,8 @@ from neerbhoomi.agronomy.soils import Soil
 
 EFFECTIVE_RAIN_THRESHOLD_MM = 5
 EFFECTIVE_RAIN_FRACTION = 0.8
+# One day's water that wets the topsoil through.
+MIN_SOAKING_MM = 10
 PADDY_REFILL_LEVEL_MM = 50.0
 PADDY_MAX_LEVEL_MM = 100.0
 
@@ -49,6 +51,8 @@ class BalanceDay(NamedTuple):
     # Ponded paddy only. A negative level is the depletion of the drained soil.
     water_level_mm: float | None
     calibration: SensorCalibration | None
+    # The latest day that wetted the topsoil, or else the start of the balance.
+    soaked_date: date
 
     @property
     def date(self) -> date:
@@ -116,8 +120,19 @@ def advance_balance(previous: BalanceDay | None, day: DayInput, root_zone: RootZ
         depletion_mm = max(depletion_mm, fused_mm) if day.stage in EARLY_STAGES else fused_mm
 
     depletion_mm = min(depletion_mm, taw_mm)
+    is_soaked = day.is_refilled or effective_rain_mm + day.irrigation_mm >= MIN_SOAKING_MM
+    soaked_date = day.date if is_soaked or previous is None else previous.soaked_date
     return BalanceDay(
-        day, ks, etc_mm, effective_rain_mm, depletion_mm, taw_mm, raw_mm, level_mm, calibration
+        day,
+        ks,
+        etc_mm,
+        effective_rain_mm,
+        depletion_mm,
+        taw_mm,
+        raw_mm,
+        level_mm,
+        calibration,
+        soaked_date,
     )
 
 

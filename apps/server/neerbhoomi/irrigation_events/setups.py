@@ -1,21 +1,34 @@
 """A field's pump, drip lines, power and canal."""
 
 from collections.abc import Mapping
+from datetime import date
 
 from sqlalchemy.dialects.postgresql import insert
 
+from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.agronomy.delivery import SECONDS_PER_HOUR, Delivery, estimate_pump_flow
 from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi.agronomy.orchards import compute_basin_share
 from neerbhoomi.database import db
 from neerbhoomi.fields.geometry import SQUARE_METRES_PER_HECTARE
-from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.irrigation_events.models import IrrigationSetup
 
 
-def build_delivery(field: Field, setup: IrrigationSetup | None) -> Delivery:
+def compute_watered_share(field: Field, season: Season, today: date) -> float:
+    if field.irrigation_type is IrrigationType.SPRINKLER:
+        # A sprinkler cannot leave out the ground between the plants.
+        return 1
+    return compute_basin_share(CROPS[season.crop_code], today - season.sowing_date)
+
+
+def build_delivery(
+    field: Field, season: Season, today: date, setup: IrrigationSetup | None
+) -> Delivery:
     """Return field's delivery. Its flow is that of the emitters, else the drum, else the power."""
+    watered_share = compute_watered_share(field, season, today)
     if setup is None:
-        return Delivery(field.irrigation_type, field.area_ha)
+        return Delivery(field.irrigation_type, field.area_ha, watered_share=watered_share)
 
     plant_area_m2 = None
     is_drip = field.irrigation_type is IrrigationType.DRIP
@@ -40,6 +53,7 @@ def build_delivery(field: Field, setup: IrrigationSetup | None) -> Delivery:
         plant_area_m2=plant_area_m2,
         power_hours_per_day=setup.power_hours_per_day,
         canal_weekdays=frozenset(setup.canal_weekdays),
+        watered_share=watered_share,
     )
 
 
@@ -48,7 +62,7 @@ def find_setup(field: Field) -> IrrigationSetup | None:
 
 
 def load_delivery(field: Field) -> Delivery:
-    return build_delivery(field, find_setup(field))
+    return build_delivery(field, field.active_season, field.get_local_date(), find_setup(field))
 
 
 def save_setup(field: Field, values: Mapping[str, object]) -> None:

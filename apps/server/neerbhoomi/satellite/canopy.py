@@ -1,16 +1,18 @@
 """Whether a low index value means stress at a crop's age."""
 
-from datetime import date, timedelta
+from datetime import date
 from enum import StrEnum
 
 from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.agronomy.growth import EARLY_STAGES, CropCalendar, GrowthStage
+from neerbhoomi.agronomy.orchards import compute_crown_share
 from neerbhoomi.fields.models import Season
 from neerbhoomi.satellite.indices import INDEX_SCALES, IndexName
 
 # A healthy stand varies by about 0.1 around its expected NDVI.
 MIN_GROWN_NDVI = INDEX_SCALES[IndexName.NDVI].healthy + 0.1
-YOUNG_ORCHARD_AGE = timedelta(days=2 * 365)
+# Narrower crowns leave so much bare ground that a healthy orchard has a low index.
+MIN_GROWN_CROWN_SHARE = 0.75
 
 
 class CanopyPhase(StrEnum):
@@ -29,7 +31,8 @@ def get_canopy_phase(calendar: CropCalendar, day: date) -> CanopyPhase:
     crop_day = calendar.get_crop_day(day)
     if calendar.crop.is_perennial:
         is_leafless = crop_day.expected_ndvi < INDEX_SCALES[IndexName.NDVI].stressed
-        is_young = day - calendar.sowing_date < YOUNG_ORCHARD_AGE
+        crown_share = compute_crown_share(calendar.crop, day - calendar.sowing_date)
+        is_young = crown_share < MIN_GROWN_CROWN_SHARE
         return CanopyPhase.SMALL if is_leafless or is_young else CanopyPhase.GROWN
     if crop_day.stage is GrowthStage.MATURE:
         return CanopyPhase.RIPENING

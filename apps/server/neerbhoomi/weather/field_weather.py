@@ -17,10 +17,18 @@ from neerbhoomi.weather.models import FieldWeatherCell, WeatherCell, WeatherDay
 
 # Every cell is refreshed at least daily, so an older forecast means that refreshes fail.
 STALE_AGE = timedelta(hours=30)
+# A refresh that has been due for longer is no longer expected soon.
+MAX_REFRESH_DELAY = timedelta(minutes=5)
 DAY_COLUMNS = [WeatherDay.__table__.c[name] for name in DayWeather._fields]
 # Built once, since building a statement takes longer than running it.
 LINKS_QUERY = (
-    select(FieldWeatherCell.field_id, WeatherCell.id, WeatherCell.fetched_at)
+    select(
+        FieldWeatherCell.field_id,
+        WeatherCell.id,
+        WeatherCell.fetched_at,
+        WeatherCell.next_refresh_at,
+        WeatherCell.failure_count,
+    )
     .join(WeatherCell)
     .where(FieldWeatherCell.field_id.in_(bindparam("field_ids")))
 )
@@ -40,6 +48,8 @@ class FieldWeather:
     fetched_at: datetime | None
     # In date order. A date can be missing.
     days: dict[date, DayWeather]
+    # Days that are missing can be expected within seconds.
+    is_refreshing: bool = False
 
     def is_older_than(self, age: timedelta) -> bool:
         return self.fetched_at is None or get_current_time() - self.fetched_at > age
@@ -62,8 +72,12 @@ def load_weather_by_field(fields: Sequence[Field], first_date: date) -> dict[UUI
         days_by_cell[cell_id][day.date] = day
 
     weather_by_field = {field.id: FieldWeather(None, None, {}) for field in fields}
-    for field_id, cell_id, fetched_at in links:
-        weather_by_field[field_id] = FieldWeather(cell_id, fetched_at, days_by_cell[cell_id])
+    now = get_current_time()
+    for field_id, cell_id, fetched_at, next_refresh_at, failure_count in links:
+        is_refreshing = failure_count == 0 and now - MAX_REFRESH_DELAY < next_refresh_at <= now
+        weather_by_field[field_id] = FieldWeather(
+            cell_id, fetched_at, days_by_cell[cell_id], is_refreshing
+        )
     return weather_by_field
 
 

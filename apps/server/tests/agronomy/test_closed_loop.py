@@ -21,6 +21,14 @@ IRRIGATED_TYPES = [item for item in IrrigationType if item is not IrrigationType
 UPLAND_CROP_CODES = [code for code, crop in CROPS.items() if not crop.is_paddy]
 
 
+def run_season(calendar, weather, soil_type, delivery):
+    days = list_day_inputs(calendar, weather, Observations())
+    root_zone = RootZone(SOILS[soil_type], calendar.crop.depletion_fraction, calendar.crop.is_paddy)
+    scheduler = Scheduler(calendar, root_zone, delivery)
+    first_day = compute_balance(days[:1], root_zone)
+    return scheduler.project_watered(first_day, days, skips_first_day=False)
+
+
 def follow_advice(
     crop_code, soil_type=SoilType.ALLUVIAL, irrigation_type=IrrigationType.FLOOD, **delivery
 ):
@@ -32,11 +40,7 @@ def follow_advice(
         WaterDay(SOWING_DATE + timedelta(days=index), et0_mm=5 + 2 * math.sin(index / 5))
         for index in range((end_date - SOWING_DATE).days)
     ]
-    days = list_day_inputs(calendar, weather, Observations())
-    root_zone = RootZone(SOILS[soil_type], crop.depletion_fraction, crop.is_paddy)
-    scheduler = Scheduler(calendar, root_zone, Delivery(irrigation_type, area_ha=1, **delivery))
-    first_day = compute_balance(days[:1], root_zone)
-    return scheduler.project_watered(first_day, days, skips_first_day=False)
+    return run_season(calendar, weather, soil_type, Delivery(irrigation_type, 1, **delivery))
 
 
 def sum_irrigation(season):
@@ -93,3 +97,30 @@ def test_limited_power_causes_no_stress_when_the_pump_can_keep_up():
     season = follow_advice("wheat", flow_litres_per_hour=50_000, power_hours_per_day=6)
 
     assert min(day.ks for day in season) == 1
+
+
+def list_winter_wheat_waterings(rain_mm_by_age=None):
+    """Return (age_days, depth_mm) of each watering of Punjab wheat at an ET0 of 2.5 mm."""
+    calendar = CropCalendar(CROPS["wheat"], SOWING_DATE, 150)
+    weather = [
+        WaterDay(SOWING_DATE + timedelta(days=age), 2.5, (rain_mm_by_age or {}).get(age, 0))
+        for age in range(150)
+    ]
+    season = run_season(calendar, weather, SoilType.ALLUVIAL, Delivery(IrrigationType.FLOOD, 1))
+    return [
+        (age, day.inputs.irrigation_mm)
+        for age, day in enumerate(season)
+        if day.inputs.irrigation_mm
+    ]
+
+
+def test_wheat_is_first_watered_at_crown_root_initiation():
+    age_days, _ = list_winter_wheat_waterings()[0]
+
+    assert age_days == 21
+
+
+def test_rain_replaces_the_crown_root_watering():
+    age_days, _ = list_winter_wheat_waterings({18: 15})[0]
+
+    assert age_days > 40

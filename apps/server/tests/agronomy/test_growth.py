@@ -65,7 +65,7 @@ def test_irrigation_ends_before_the_harvest(code, drying_days):
 def test_perennial_repeats_its_curve_with_full_roots():
     grapes = CropCalendar(CROPS["grapes"], date(2015, 2, 3), 365)
 
-    days = {grapes.get_crop_day(date(year, 10, 1)) for year in (2016, 2027)}
+    days = {grapes.get_crop_day(date(year, 10, 1)) for year in (2018, 2027)}
 
     assert [(day.stage, day.root_depth_m) for day in days] == [(GrowthStage.MID, 1)]
 

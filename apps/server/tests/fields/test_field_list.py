@@ -96,6 +96,14 @@ def test_rainfed_field_is_never_due(client, user):
     assert get_overview(client)["nextIrrigationDate"] is None
 
 
+@pytest.mark.parametrize(("rain_mm", "needs_rain"), [(0, True), (10, False)])
+def test_rainfed_field_needs_rain_when_dry(client, user, rain_mm, needs_rain):
+    field = create_field(user, irrigation_type=IrrigationType.RAINFED)
+    seed_weather(field, et0_mm=5, rain_mm=rain_mm)
+
+    assert get_overview(client)["needsRain"] is needs_rain
+
+
 def test_query_count_does_not_grow_with_fields(client, user, field):
     seed_weather(field)
     single_field_count = count_list_queries(client)

@@ -237,14 +237,6 @@ def test_coming_sowing_starts_from_a_full_soil(user, get_advice):
     assert get_advice(field)["days"][3]["netMm"] == 1.5
 
 
-@pytest.mark.parametrize(("age_years", "is_young"), [(1, True), (10, False)])
-def test_young_orchard_is_marked(user, get_advice, age_years, is_young):
-    field = create_field(user, crop_code="mango", days_since_sowing=365 * age_years)
-    seed_weather(field)
-
-    assert get_advice(field)["isYoungOrchard"] is is_young
-
-
 def test_day_without_et0_repeats_the_last_one_as_an_estimate(field, get_plan):
     seed_dry_spell(field, 4, {-1: {"et0_mm": None, "t_max_c": None}})
 
@@ -291,3 +283,15 @@ def test_crop_list_starts_with_the_most_asked_crops(client):
     items = client.get("/crops").json["items"]
 
     assert (len(items), items[0]["code"], items[0]["isTransplanted"]) == (39, "rice", True)
+
+
+def test_last_watering_is_only_what_lasts_until_the_harvest(user, get_today):
+    field = create_field(user, days_since_sowing=136)
+    seed_weather(field, et0_mm=4)
+    seed_watering(field, 23)
+
+    today = get_today(field)
+
+    remaining_use_mm = 14 * today["kc"] * 4
+    final_depletion_mm = today["netMm"] - today["watering"]["netMm"] + remaining_use_mm
+    assert final_depletion_mm == approx(75, abs=0.5)

@@ -1,5 +1,6 @@
 import pytest
 
+from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.database import db
 from neerbhoomi.irrigation_events.waterings import record_last_watering
 from neerbhoomi_dev.builders import create_field, seed_weather
@@ -106,3 +107,19 @@ def test_answer_replaces_the_modelled_rain(client, field, get_advice, rain_mm, d
 
     advice = get_advice(field)
     assert (advice["days"][0]["decision"], advice["question"]) == (decision, None)
+
+
+def test_farmer_who_waits_for_rain_is_not_asked_about_a_watering(user, get_advice):
+    field = create_field(user, irrigation_type=IrrigationType.DRIP)
+    seed_weather(field, {0: {"rain_mm": 40}}, et0_mm=5)
+    seed_watering(field, 4)
+
+    advice = get_advice(field)
+
+    assert (advice["days"][0]["decision"], advice["question"]) == ("wait_for_rain", None)
+
+
+def test_watering_that_starts_the_balance_has_no_effect_figure(new_field, get_advice):
+    seed_watering(new_field, 7)
+
+    assert get_advice(new_field)["effects"] == []

@@ -179,3 +179,7 @@ def test_drop_lowers_kc_only_once_the_next_pass_confirms_it(user):
 
     assert compute_kc_after(Pass(3, ndvi=0.3)) == kc_before
     assert compute_kc_after(Pass(1, ndvi=0.3)) < kc_before
+
+
+def test_image_with_many_covered_zones_has_medium_confidence(field):
+    assert build_guidance(field, [Pass(1, cloud_share=0.35)]).confidence == "medium"

@@ -9,6 +9,8 @@
 #   fao56_abroad  a row of Table 11 from another country
 #   borrowed      the Table 11 row of a similar crop
 #   evergreen     one constant stage, assumed
+#
+# crown_growth is model-written, for orchards at the usual spacing.
 
 - code: rice
   group: cereal
@@ -131,6 +133,7 @@
   depletion_fraction: 0.5
   coefficients_borrowed_from: avocado, with the roots of citrus
   cycle_start_month: 11
+  crown_growth: {planting_share: 0.1, full_size_years: 8}
 
 - code: black_gram
   group: pulse
@@ -323,6 +326,7 @@
   root_depth_m: 1.0
   depletion_fraction: 0.35
   cycle_start_month: 4
+  crown_growth: {planting_share: 0.3, full_size_years: 2}
 
 - code: citrus
   group: fruit
@@ -332,6 +336,7 @@
   root_depth_m: 1.2
   depletion_fraction: 0.5
   cycle_start_month: 1
+  crown_growth: {planting_share: 0.15, full_size_years: 6}
 
 - code: coconut
   group: fruit
@@ -341,6 +346,7 @@
   root_depth_m: 0.7
   depletion_fraction: 0.65
   cycle_start_month: 1
+  crown_growth: {planting_share: 0.2, full_size_years: 5}
 
 - code: tea
   group: commercial
@@ -350,3 +356,4 @@
   root_depth_m: 0.9
   depletion_fraction: 0.4
   cycle_start_month: 1
+  crown_growth: {planting_share: 0.4, full_size_years: 4}

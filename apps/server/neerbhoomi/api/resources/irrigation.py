@@ -1,17 +1,20 @@
 from collections.abc import Sequence
 from uuid import uuid5
 
+from neerbhoomi.accounts.models import User
 from neerbhoomi.advice.cloud_guidance import CloudSituation, classify_situation
 from neerbhoomi.advice.field_state import FieldState, load_field_state
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.plan_types import Plan
-from neerbhoomi.advice.water_inputs import list_water_inputs
+from neerbhoomi.advice.sensor_report import find_sensor_jump
 from neerbhoomi.advice.zone_depths import find_dry_region
 from neerbhoomi.agronomy.soils import SOILS
 from neerbhoomi.agronomy.water_balance import BalanceDay
 from neerbhoomi.api.routing import Router
+from neerbhoomi.api.schemas.cloud_guidance import CloudGuidanceResponse
 from neerbhoomi.api.schemas.irrigation import IrrigationAdvice, IrrigationPlanResponse
 from neerbhoomi.fields.models import Field
+from neerbhoomi.localization import Language
 from neerbhoomi.tasks.weather import request_viewed_weather
 
 CHART_DAY_COUNT = 14
@@ -28,14 +31,10 @@ def list_soil_water(days: Sequence[BalanceDay]) -> list[int]:
     ]
 
 
-def has_sensor_jump(state: FieldState) -> bool:
-    if state.sensor is None:
-        return False
-    wet_dates = {item.date for item in list_water_inputs(state)}
-    return state.sensor.find_unexplained_jump(state.today, wet_dates) is not None
-
-
-def build_advice(state: FieldState, plan: Plan) -> IrrigationAdvice:
+def build_advice(state: FieldState, plan: Plan, language: Language) -> IrrigationAdvice:
+    cloud_guidance = None
+    if classify_situation(state) not in QUIET_SITUATIONS:
+        cloud_guidance = CloudGuidanceResponse.from_state(state, language)
     is_ponded = plan.today.water_level_mm is not None
     return IrrigationAdvice.model_validate(
         {
@@ -44,7 +43,7 @@ def build_advice(state: FieldState, plan: Plan) -> IrrigationAdvice:
             "following_irrigation_date": plan.following_irrigation_date,
             "last_watering_date": plan.last_watering_date,
             "harvest_date": state.calendar.harvest_date,
-            "is_young_orchard": state.calendar.is_young_orchard(state.today),
+            "is_young_orchard": state.delivery.watered_share < 1,
             "is_estimate": plan.is_estimate,
             "missing_weather_day_count": plan.missing_weather_day_count,
             "needs_hand_check": plan.needs_hand_check,
@@ -59,14 +58,14 @@ def build_advice(state: FieldState, plan: Plan) -> IrrigationAdvice:
             "weather_fetched_at": state.weather.fetched_at,
             "is_weather_stale": state.weather.is_stale,
             "sensor_reading": state.sensor and state.sensor.latest_reading,
-            "has_cloud_guidance": classify_situation(state) not in QUIET_SITUATIONS,
-            "has_sensor_jump": has_sensor_jump(state),
+            "cloud_guidance": cloud_guidance,
+            "sensor_jump": find_sensor_jump(state),
         }
     )
 
 
 @router.route("GET", "/fields/{fieldId}/irrigation")
-def get_irrigation_plan(field: Field) -> IrrigationPlanResponse:
+def get_irrigation_plan(user: User, field: Field) -> IrrigationPlanResponse:
     state = load_field_state(field)
     request_viewed_weather(field, state.weather)
     plan = compute_plan(state)
@@ -88,6 +87,6 @@ def get_irrigation_plan(field: Field) -> IrrigationPlanResponse:
             "zones": plan.zones if plan else [],
             "delivery": state.delivery,
             "setup": state.log.setup or {},
-            "advice": plan and build_advice(state, plan),
+            "advice": plan and build_advice(state, plan, user.language),
         }
     )

@@ -111,6 +111,7 @@ class FieldOverviewResponse(CamelModel):
     next_pass_date: date | None
     image: FieldImage | None
     next_irrigation_date: date | None
+    needs_rain: bool
     harvest_date: date | None
 
 

@@ -6,7 +6,10 @@ from uuid import UUID
 
 from neerbhoomi.advice.plan_types import AdviceSource, QuestionKind, UniformReason
 from neerbhoomi.agronomy.growth import GrowthStage
+from neerbhoomi.agronomy.named_stages import NamedStage
 from neerbhoomi.agronomy.scheduling import Decision
+from neerbhoomi.api.schemas.cloud_guidance import CloudGuidanceResponse
+from neerbhoomi.api.schemas.sensors import SensorMoistureJump
 from neerbhoomi.api.schemas.water_log import IrrigationSetupResponse, Rounded
 from neerbhoomi.satellite.regions import FieldRegion
 from neerbhoomi.schema import CamelModel
@@ -20,6 +23,7 @@ class AdvisedWatering(CamelModel):
     net_litres: Rounded
     gross_litres: Rounded
     is_light: bool
+    is_continued: bool
     duration_minutes: int | None
     daily_minutes: int | None
     day_count: int
@@ -36,9 +40,10 @@ class IrrigationDay(CamelModel):
 
     date: dt.date
     decision: Decision
-    stage: GrowthStage
+    stage: GrowthStage | NamedStage
     et0_mm: Rounded
     kc: Rounded
+    ks: Rounded
     etc_mm: Rounded
     effective_rain_mm: Rounded
     net_mm: float
@@ -105,6 +110,7 @@ class IrrigationAdvice(CamelModel):
     following_irrigation_date: dt.date | None
     last_watering_date: dt.date | None
     harvest_date: dt.date | None
+    # Depths and litres are for a basin around each plant, not for the ground between them.
     is_young_orchard: bool
     is_estimate: bool
     missing_weather_day_count: int
@@ -120,9 +126,8 @@ class IrrigationAdvice(CamelModel):
     weather_fetched_at: dt.datetime | None
     is_weather_stale: bool
     sensor_reading: IrrigationSensorReading | None
-    # The app requests the cloud guidance and the sensor report only when these are true.
-    has_cloud_guidance: bool
-    has_sensor_jump: bool
+    cloud_guidance: CloudGuidanceResponse | None
+    sensor_jump: SensorMoistureJump | None
 
 
 class IrrigationPlanResponse(CamelModel):

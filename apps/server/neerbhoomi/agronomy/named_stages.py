@@ -1,0 +1,69 @@
+"""The growth stages by which farmers describe the most asked crops."""
+
+from datetime import date, timedelta
+from enum import StrEnum
+from importlib.resources import files
+
+import yaml
+from pydantic import TypeAdapter
+
+from neerbhoomi.agronomy.growth import TABLE_STAGES, CropCalendar, GrowthStage
+
+
+class NamedStage(StrEnum):
+    """The values are stage codes of the knowledge base."""
+
+    CROWN_ROOT = "crown_root"
+    TILLERING = "tillering"
+    JOINTING = "jointing"
+    PANICLE_INITIATION = "panicle_initiation"
+    HEADING = "heading"
+    KNEE_HIGH = "knee_high"
+    TASSELLING = "tasselling"
+    BRANCHING = "branching"
+    GRAND_GROWTH = "grand_growth"
+    BUDDING = "budding"
+    FLOWERING = "flowering"
+    PEGGING = "pegging"
+    BUNCH_EMERGENCE = "bunch_emergence"
+    GRAIN_FILLING = "grain_filling"
+    POD_FILLING = "pod_filling"
+    BOLL_DEVELOPMENT = "boll_development"
+    FRUIT_DEVELOPMENT = "fruit_development"
+    TUBER_INITIATION = "tuber_initiation"
+    TUBER_BULKING = "tuber_bulking"
+    BULB_FORMATION = "bulb_formation"
+    BULB_ENLARGEMENT = "bulb_enlargement"
+
+
+def load_stage_starts() -> dict[str, dict[GrowthStage | NamedStage, int]]:
+    text = files("neerbhoomi.agronomy").joinpath("data/stages.yaml").read_text(encoding="utf-8")
+    adapter = TypeAdapter(dict[str, dict[GrowthStage | NamedStage, int]])
+    return adapter.validate_python(yaml.safe_load(text))
+
+
+STAGE_START_PCT_BY_CROP = load_stage_starts()
+
+
+def compute_stage_start(calendar: CropCalendar, start_pct: int) -> date:
+    return calendar.sowing_date + timedelta(days=round(calendar.duration_days * start_pct / 100))
+
+
+def find_stage_start(calendar: CropCalendar, stage: NamedStage) -> date | None:
+    """Return None for a crop without stage."""
+    start_pct = STAGE_START_PCT_BY_CROP.get(calendar.crop.code, {}).get(stage)
+    return None if start_pct is None else compute_stage_start(calendar, start_pct)
+
+
+def get_shown_stage(calendar: CropCalendar, day: date) -> GrowthStage | NamedStage:
+    """Return the crop's own stage on day, or the FAO-56 stage for a crop without such a list."""
+    table_stage = calendar.get_crop_day(day).stage
+    start_pct_by_stage = STAGE_START_PCT_BY_CROP.get(calendar.crop.code)
+    if start_pct_by_stage is None or table_stage not in TABLE_STAGES:
+        return table_stage
+    started_stages = [
+        stage
+        for stage, pct in start_pct_by_stage.items()
+        if compute_stage_start(calendar, pct) <= day
+    ]
+    return started_stages[-1] if started_stages else GrowthStage.INITIAL
