@@ -15,7 +15,11 @@ from neerbhoomi.assistant.turns import answer_turn, interpret_turn
 from neerbhoomi.assistant.understanding.field_names import mark_field_name
 from neerbhoomi.assistant.understanding.interpreter import load_interpreter
 from neerbhoomi.assistant.understanding.sentences import Sentence
-from neerbhoomi.assistant.understanding.slots import extract_slots
+from neerbhoomi.assistant.understanding.slots import (
+    MILLIMETRES_BY_UNIT,
+    MINUTES_BY_UNIT,
+    extract_slots,
+)
 from neerbhoomi.assistant.understanding.utterances import DialogueAct, Label
 from neerbhoomi.clock import get_current_time
 from neerbhoomi.fields.records import list_owned_fields
@@ -68,6 +72,15 @@ def choose_label(
     return prediction.confident_label
 
 
+def reopen_logged_watering(previous: DialogueState, sentence: Sentence) -> DialogueState:
+    """Make the watering that was just logged pending again after "No, it was six hours"."""
+    has_amount = sentence.quantity_by_unit.keys() & (MINUTES_BY_UNIT | MILLIMETRES_BY_UNIT).keys()
+    is_correction = sentence.find_code("negation") or "mistake" in sentence.list_codes("aspect")
+    if previous.logged_watering and has_amount and is_correction:
+        return previous.model_copy(update={"watering": previous.logged_watering})
+    return previous
+
+
 def build_reply(context: Context, label: Label | None, answer: Answer) -> Reply:
     text, query = answer.join_sentences(), answer.query or context.query
     if query.crop_code and context.crop_field:
@@ -78,6 +91,7 @@ def build_reply(context: Context, label: Label | None, answer: Answer) -> Reply:
         query=query,
         diagnosis=answer.diagnosis,
         watering=answer.watering,
+        logged_watering=answer.logged_watering,
         awaits_watering_date=answer.awaits_watering_date,
         last_text=text,
         last_language=answer.language or context.language,
@@ -113,6 +127,7 @@ def answer_question(
     today = Context(user, language, Query(), choose_field(Query(), fields, field_id)).today
     names_by_id = {field.id: field.name for field in fields}
     sentence = mark_field_name(parser.parse_text(text), names_by_id, parser)
+    previous = reopen_logged_watering(previous, sentence)
 
     label = choose_label(text, sentence, previous, language_model)
     is_past = (

@@ -66,6 +66,8 @@ class PendingWatering(StateModel):
     event_id: UUID
     date: date
     query: Query
+    # event_id is in the log already, so a yes corrects it.
+    is_logged: bool = False
 
 
 class DialogueState(StateModel):
@@ -73,6 +75,8 @@ class DialogueState(StateModel):
     query: Query = Query()
     diagnosis: PendingDiagnosis | None = None
     watering: PendingWatering | None = None
+    # What the last turn logged, which the next turn can correct.
+    logged_watering: PendingWatering | None = None
     awaits_watering_date: bool = False
     last_text: str | None = None
     last_language: Language | None = None

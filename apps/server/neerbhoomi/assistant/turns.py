@@ -124,7 +124,7 @@ def answer_turn(
         case DialogueAct.RECALL:
             return recall_answer(context, conversation_id)
         case DialogueAct.LOG_WATERING:
-            return propose_watering(context)
+            return propose_watering(context, state.watering)
         case DialogueAct.AFFIRM if state.watering:
             return confirm_watering(context, state.watering)
         case DialogueAct.DENY | DialogueAct.UNSURE | DialogueAct.THANKS if state.watering:

@@ -103,3 +103,32 @@ def test_bare_day_answers_the_question_about_the_last_watering(dialogue, user):
     reply = dialogue.ask("five days ago")
 
     assert reply.text == "Shall I log a full watering at Canal plot on 3 January?"
+
+
+@pytest.mark.parametrize(
+    ("language", "correction"),
+    [
+        ("en", "No, I watered for six hours"),
+        ("en", "Sorry, it was six hours"),
+        ("hi", "नहीं गलती हो गई छह घंटे चलाई थी"),
+        ("ta", "இல்லை, ஆறு மணி நேரம்"),
+    ],
+)
+def test_correction_after_logging_changes_the_entry(dialogue, pumped_field, language, correction):
+    dialogue.ask("Yesterday I watered for three hours")
+    dialogue.ask("Yes")
+
+    dialogue.ask(correction, language)
+    dialogue.ask("Yes")
+
+    assert list_logged(pumped_field) == [(date(2027, 1, 7), 360)]
+
+
+def test_further_report_after_logging_is_a_new_entry(dialogue, pumped_field):
+    dialogue.ask("Yesterday I watered for three hours")
+    dialogue.ask("Yes")
+
+    dialogue.ask("Today I watered for two hours")
+    dialogue.ask("Yes")
+
+    assert len(list_logged(pumped_field)) == 2

@@ -27,6 +27,7 @@ class Answer:
     suggestions: Sequence[str] = ()
     diagnosis: PendingDiagnosis | None = None
     watering: PendingWatering | None = None
+    logged_watering: PendingWatering | None = None
     awaits_watering_date: bool = False
     # These three replace the context's.
     intent: Intent | None = None

@@ -5,13 +5,15 @@ from neerbhoomi.advice.cloud_wording import WordedGuidance, word_cloud_guidance
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.insights import build_insight
 from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.agronomy.named_stages import NamedStage, get_shown_stage
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
 from neerbhoomi.assistant.answers.irrigation import word_sensor
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
-from neerbhoomi.assistant.answers.wording import format_sources
+from neerbhoomi.assistant.answers.wording import WEATHER_SOURCE, format_sources
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.crops import CropGuide
 from neerbhoomi.localization.formatting import format_date, format_quantity
 from neerbhoomi.localization.sentences import split_sentences
@@ -49,6 +51,10 @@ def word_asked_figure(context: Context, state: FieldState) -> str | None:
     age_days = (state.today - state.season.sowing_date).days
     if context.has_aspect("age") and age_days > 0:
         age = format_quantity(context.language, age_days, "day")
+        stage = get_shown_stage(state.calendar, state.today)
+        if isinstance(stage, NamedStage):
+            name = context.get_text(load_knowledge_base().stages[stage].name)
+            return context.translate("cultivation.growth.stage", age=age, stage=name)
         return context.translate("cultivation.growth.age", age=age)
     if context.has_aspect("ndvi") and (scene := state.scenes.latest_scene):
         return context.translate(
@@ -65,6 +71,7 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
     guidance = build_cloud_guidance(state)
     clouds = word_cloud_guidance(guidance, context.language)
     sensor = word_sensor(context, state, plan)
+    image_sources = ["Copernicus Sentinel-2"] if state.scenes.latest_scene else []
     card = AnswerCard(
         kind="health",
         title=insight.title,
@@ -78,7 +85,7 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
                 "sown", format_date(context.language, state.season.sowing_date, has_year=True)
             ),
         ),
-        source="Copernicus Sentinel-2" if state.scenes.latest_scene else None,
+        source=" · ".join([*image_sources, WEATHER_SOURCE]),
         target=AnswerCardTarget(screen="field", field_id=state.field.id),
     )
 
@@ -88,7 +95,12 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
     if context.has_aspect("image"):
         message = split_sentences(clouds.message)
         steps = [step.text for step in clouds.steps]
-        sentences = [word_heading(clouds.title), message[0], *steps[:1], *message[1:]]
+        heading = word_heading(clouds.title)
+        if guidance.situation is CloudSituation.CLOUDED and guidance.image_date:
+            # The title refers to the map, which a caller does not see.
+            image_date = format_date(context.language, guidance.image_date)
+            heading = context.translate("cultivation.growth.clouded", date=image_date)
+        sentences = [heading, message[0], *steps[:1], *message[1:]]
     else:
         evidence = split_sentences(insight.summary)[0]
         is_current = guidance.situation in (CloudSituation.CLEAR, CloudSituation.PARTLY_CLOUDED)

@@ -121,7 +121,9 @@ class FertilizerPlan:
         )
 
 
-def build_card(context: Context, guide: CropGuide, plan: FertilizerPlan) -> AnswerCard:
+def build_card(
+    context: Context, guide: CropGuide, plan: FertilizerPlan, *, has_weather: bool = False
+) -> AnswerCard:
     rows = [
         AnswerCardRow(
             label=capitalize_first(plan.word_timing(item.split)), text=plan.word_products([item])
@@ -138,7 +140,7 @@ def build_card(context: Context, guide: CropGuide, plan: FertilizerPlan) -> Answ
             context.build_row("note", context.get_text(plan.schedule.advice)),
             context.build_row("note", context.translate("fertilizer.basis")),
         ),
-        source=format_sources(context, guide.sources),
+        source=format_sources(context, guide.sources, has_weather=has_weather),
     )
 
 
@@ -200,10 +202,10 @@ def answer_fertilizer_dose(context: Context) -> Answer:
         return topic_answer or answer_without_guide(context)
 
     plan = FertilizerPlan(context, guide)
-    card = build_card(context, guide, plan)
     if topic_answer:
-        return replace(topic_answer, cards=[*topic_answer.cards, card])
+        return replace(topic_answer, cards=[*topic_answer.cards, build_card(context, guide, plan)])
     hold = word_rain_hold(context, context.crop_field) if context.crop_field else None
+    card = build_card(context, guide, plan, has_weather=hold is not None)
     return Answer(
         [hold, *word_doses(context, plan), context.get_text(plan.schedule.advice)],
         cards=[card],

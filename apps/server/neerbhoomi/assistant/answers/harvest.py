@@ -48,7 +48,7 @@ def answer_harvest(context: Context) -> Answer:
         kind="harvest",
         title=context.translate("cultivation.harvest.title"),
         rows=tuple(context.build_row(name, text) for name, text in texts.items() if text),
-        source=format_sources(context, guide.sources),
+        source=format_sources(context, guide.sources, has_weather=rain is not None),
     )
     if is_about_storage:
         sentences: list[str | None] = [

@@ -12,6 +12,7 @@ from neerbhoomi.assistant.answers.topics import answer_topic
 from neerbhoomi.assistant.answers.water_advice import word_decision, word_water_left
 from neerbhoomi.assistant.answers.weather import word_staleness
 from neerbhoomi.assistant.answers.wording import (
+    WEATHER_SOURCE,
     format_day,
     format_day_label,
     format_depth,
@@ -74,6 +75,17 @@ def word_last_watering(context: Context, plan: Plan) -> str | None:
     return context.translate("irrigation.reason.last_watering", day=day)
 
 
+def word_irrigation_end(context: Context, state: FieldState) -> str | None:
+    end_date, harvest_date = state.calendar.irrigation_end_date, state.calendar.harvest_date
+    if end_date is None or harvest_date is None or end_date <= state.today:
+        return None
+    return context.translate(
+        f"irrigation.end.{'dried' if end_date < harvest_date else 'picked_green'}",
+        end_date=format_date(context.language, end_date),
+        harvest_date=format_date(context.language, harvest_date),
+    )
+
+
 def list_reasons(context: Context, plan: Plan, day: DailyAdvice) -> list[str]:
     reasons = [
         context.translate(
@@ -105,7 +117,7 @@ def build_plan_card(
     title = context.translate(f"irrigation.title.{day.decision}")
     if day.watering:
         title = f"{title} · {format_depth(context, day.watering.net_mm)}"
-    sources = ["Open-Meteo"] + [
+    sources = [WEATHER_SOURCE] + [
         f"{capitalize_first(context.translate(f'irrigation.source.{effect.source}'))}, "
         f"{format_date(context.language, effect.date)}"
         for effect in plan.effects
@@ -130,6 +142,8 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
         opening = context.translate("irrigation.too_far")
     elif context.has_aspect("last_watering"):
         opening = word_last_watering(context, plan) or context.translate("irrigation.none_logged")
+    elif context.has_aspect("irrigation_end"):
+        opening = word_irrigation_end(context, state)
     elif context.has_aspect("soil_moisture"):
         opening = sensor or word_water_left(context, day)
     elif context.has_aspect("location"):

@@ -76,7 +76,8 @@ def answer_government_scheme(context: Context) -> Answer:
         sentences = [text for aspect, text in texts.items() if context.has_aspect(aspect)] or [
             split_sentences(texts[aspect])[0] for aspect in ("benefit", "application")
         ]
-    sentences[0] = f"{name}: {sentences[0]}"
+    if not sentences[0].startswith(name):
+        sentences[0] = f"{name}: {sentences[0]}"
     source = format_sources(context, scheme.sources)
     return Answer(
         [*sentences, context.translate("general.schemes.helpline", phone=scheme.phone)],

@@ -1,6 +1,7 @@
 """One day's irrigation decision in words."""
 
 from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.advice.plan import estimate_next_watering
 from neerbhoomi.advice.plan_types import DailyAdvice, Plan, Watering
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.scheduling import Decision
@@ -60,6 +61,18 @@ def word_run_time(context: Context, state: FieldState, watering: Watering) -> st
     )
 
 
+def word_next_amount(context: Context, state: FieldState, plan: Plan) -> str | None:
+    """Return the size of the next watering, if the farmer asked how much or how long."""
+    watering = estimate_next_watering(state, plan) if context.has_aspect("water_amount") else None
+    if watering is None:
+        return None
+    return context.translate(
+        f"irrigation.next_amount.{'timed' if watering.duration_minutes else 'depth'}",
+        depth=format_depth(context, watering.net_mm),
+        duration=format_duration(context.language, watering.duration_minutes or 0),
+    )
+
+
 def word_decision(
     context: Context, state: FieldState, plan: Plan, day: DailyAdvice
 ) -> list[str | None]:
@@ -67,13 +80,20 @@ def word_decision(
     estimate = context.translate("irrigation.estimate") if plan.is_estimate else None
     if watering := day.watering:
         run_time = word_run_time(context, state, watering)
-        return [word_amount(context, day, watering), run_time, estimate]
+        has_basins = state.delivery.watered_share < 1
+        basins = context.translate("irrigation.basins") if has_basins else None
+        return [word_amount(context, day, watering), run_time, basins, estimate]
 
     name: str = day.decision
     details: list[str | None] = []
     match day.decision:
         case Decision.NOT_YET | Decision.WATERED:
-            details = [word_next_watering(context, day), estimate, word_water_left(context, day)]
+            details = [
+                word_next_watering(context, day),
+                word_next_amount(context, state, plan),
+                estimate,
+                word_water_left(context, day),
+            ]
         case Decision.WAIT_FOR_RAIN:
             details = [word_next_rain(context, day), context.translate("irrigation.if_no_rain")]
         case Decision.WAIT_FOR_CANAL:

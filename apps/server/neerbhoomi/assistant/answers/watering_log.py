@@ -9,13 +9,14 @@ from neerbhoomi.assistant.answers.wording import format_day, format_depth
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget, Intent
 from neerbhoomi.assistant.state import PendingWatering, Query
-from neerbhoomi.errors import InvalidInputError
+from neerbhoomi.errors import InvalidInputError, NotFoundError
 from neerbhoomi.fields.models import Field
 from neerbhoomi.irrigation_events.setups import load_delivery
 from neerbhoomi.irrigation_events.waterings import (
     WateringAmount,
     build_amount_columns,
     check_log_date,
+    correct_watering,
     log_watering,
 )
 from neerbhoomi.localization.formatting import format_date, format_duration
@@ -51,7 +52,7 @@ def refuse_watering(context: Context, error_code: str) -> Answer:
     return Answer([context.translate(f"watering_log.{name}")], is_answered=False)
 
 
-def propose_watering(context: Context) -> Answer:
+def propose_watering(context: Context, previous: PendingWatering | None) -> Answer:
     field, minutes = context.crop_field, context.query.duration_minutes
     if field is None:
         return ask_for_field(context)
@@ -69,12 +70,16 @@ def propose_watering(context: Context) -> Answer:
         duration = format_duration(context.language, minutes)
         note = context.translate("watering_log.no_pump", duration=duration)
     query = context.query.merge_slots(Query(field_id=field.id))
+    pending = PendingWatering(event_id=uuid4(), date=context.asked_date, query=query)
+    if previous and previous.is_logged and previous.query.field_id == field.id:
+        pending = pending.model_copy(update={"event_id": previous.event_id, "is_logged": True})
+    question_name = "correction" if pending.is_logged else "question"
     return Answer(
-        [note, word_watering(context, "question", amount, context.asked_date)],
+        [note, word_watering(context, question_name, amount, context.asked_date)],
         subject=context.translate("irrigation.subject"),
         is_answered=False,
         suggestions=("yes", "no"),
-        watering=PendingWatering(event_id=uuid4(), date=context.asked_date, query=query),
+        watering=pending,
         query=Query(intent=Intent.IRRIGATION, field_id=field.id),
     )
 
@@ -84,9 +89,10 @@ def confirm_watering(context: Context, pending: PendingWatering) -> Answer:
     if field is None or field.id != pending.query.field_id:
         return refuse_watering(context, "field_not_found")
     amount = choose_amount(field, pending.query)
+    store_watering = correct_watering if pending.is_logged else log_watering
     try:
-        log_watering(field, pending.event_id, pending.date, amount)
-    except InvalidInputError as error:
+        store_watering(field, pending.event_id, pending.date, amount)
+    except (InvalidInputError, NotFoundError) as error:
         return refuse_watering(context, error.code)
     card = AnswerCard(
         kind="water",
@@ -95,4 +101,9 @@ def confirm_watering(context: Context, pending: PendingWatering) -> Answer:
         target=AnswerCardTarget(screen="irrigation", field_id=field.id),
     )
     text = word_watering(context, "logged", amount, pending.date)
-    return Answer([text], cards=[card], suggestions=("next_watering",))
+    return Answer(
+        [text],
+        cards=[card],
+        suggestions=("next_watering",),
+        logged_watering=pending.model_copy(update={"is_logged": True}),
+    )

@@ -7,7 +7,12 @@ from neerbhoomi.advice.weather_conditions import MAX_FROST_C
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
 from neerbhoomi.assistant.answers.topics import answer_topic
-from neerbhoomi.assistant.answers.wording import format_day, format_day_label, format_depth
+from neerbhoomi.assistant.answers.wording import (
+    WEATHER_SOURCE,
+    format_day,
+    format_day_label,
+    format_depth,
+)
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget, CardKind
 from neerbhoomi.fields.models import Field
@@ -46,7 +51,7 @@ def build_forecast_card(
             AnswerCardRow(label=format_day_label(context, day.date), text=text)
             for day, text in texts.items()
         ),
-        source="Open-Meteo",
+        source=WEATHER_SOURCE,
         target=AnswerCardTarget(screen="weather", field_id=field.id),
     )
 
@@ -115,7 +120,26 @@ def word_warning(context: Context, days: Sequence[DayWeather]) -> str | None:
     return None
 
 
+def word_frost(context: Context, weather: FieldWeather) -> str | None:
+    """Return the risk of frost in the week from the day asked about."""
+    minimums = [
+        (day.t_min_c, day.date)
+        for day in list_days(context, weather, OUTLOOK_DAY_COUNT)
+        if day.t_min_c is not None
+    ]
+    if not minimums:
+        return None
+    lowest_c, day = min(minimums)
+    return context.translate(
+        "weather.warning.frost" if lowest_c <= MAX_FROST_C else "weather.no_frost",
+        day=format_day(context, day),
+        value=format_number(lowest_c),
+    )
+
+
 def word_forecast(context: Context, weather: FieldWeather) -> list[str | None]:
+    if context.has_aspect("frost") and context.asked_date >= context.today:
+        return [word_frost(context, weather)]
     is_open_ended = context.has_aspect("rain") and context.query.day_count is None
     day_count = OUTLOOK_DAY_COUNT if is_open_ended else context.query.day_count or 1
     days = list_days(context, weather, day_count)
@@ -136,7 +160,7 @@ def word_forecast(context: Context, weather: FieldWeather) -> list[str | None]:
     )
     is_general = context.query.day_count is None and not context.has_aspect("wind")
     detail = word_rain_outlook(context, week) if is_general else word_wind(context, day)
-    if context.query.depth_mm:
+    if context.query.depth_mm or (context.has_aspect("rain") and day.date < context.today):
         detail = context.translate("weather.correct_rain")
     return [summary, word_warning(context, week), detail]
 

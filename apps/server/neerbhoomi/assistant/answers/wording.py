@@ -21,6 +21,7 @@ from neerbhoomi.localization.preferences import ACRES_PER_HECTARE
 
 DAY_NAMES = {-1: "yesterday", 0: "today", 1: "tomorrow"}
 MAX_WEEKDAY_OFFSET = 6
+WEATHER_SOURCE = "Open-Meteo"
 
 
 def format_day(context: Context, day: date) -> str:
@@ -97,5 +98,8 @@ def format_source(context: Context, source: Source) -> str:
     return source.publisher
 
 
-def format_sources(context: Context, sources: Iterable[Source]) -> str:
-    return " · ".join(dict.fromkeys(format_source(context, source) for source in sources))
+def format_sources(
+    context: Context, sources: Iterable[Source], *, has_weather: bool = False
+) -> str:
+    names = list(dict.fromkeys(format_source(context, source) for source in sources))
+    return " · ".join([*names, WEATHER_SOURCE] if has_weather else names)

@@ -89,9 +89,13 @@ aspect:
   wind: wind, windy, storm, cyclone, humidity, hawa, aandhi, toofan, हवा, आँधी, तूफान, காற்று, காத்து, புயல், ஈரப்பதம், kaathu, kaatru, puyal
   protection: protect, protection, save, prevent, control, management, measure, injury, damage, bachav, bachao, bachaye, bachane, upay, बचाव, बचाएँ, बचाऊँ, बचाने, उपाय, காப்பது, பாதுகாப்பது, பாதுகாக்க, காப்பாற்ற, kaapatha
   last_watering: last water, last irrigate, पिछली बार, पिछली सिंचाई, pichli baar, pichli sinchai, கடைசியாக
+  water_amount: how much, how long, how many hours, how many litres, kitna, kitne ghante, kitni der, कितना, कितने घंटे, कितनी देर, எவ்வளவு, எத்தனை லிட்டர், எத்தனை மணி, evlo, evvalavu
+  irrigation_end: stop water, stop watering, stop irrigation, stop irrigating, kab band, kab tak, कब बंद, कब तक, நிறுத்த, நிறுத்தணும், நிறுத்துவது, niruthanum
+  mistake: mistake, sorry, actually, wrong, galti, galat, गलती, गलत, தப்பு, தவறு, thappu
+  frost: frost, pala, paala, पाला, உறைபனி
   all_fields: which field, which plot, my fields, all fields, every field, kis khet, kaun se khet, sab khet, किस खेत, कौन से खेत, सभी खेत, सब खेत, எந்த வயல், எல்லா வயல், endha vayal
   ndvi: ndvi, एनडीवीआई
-  age: how old, what stage, which stage, kitne din ki, कितने दिन की, किस अवस्था, வயது, எந்த நிலை
+  age: how old, what stage, which stage, kitne din ki, कितने दिन की, किस अवस्था, कौन सी अवस्था, வயது, எந்த நிலை
   pest: insect, pest, bug, keeda, kida, keet, कीड़ा, कीट, பூச்சி, poochi
   disease: disease, rog, bimari, रोग, बीमारी, நோய், noi
   soil_moisture: sensor, moisture, nami, सेंसर, नमी, சென்சார், ஈரம், eeram
@@ -113,7 +117,7 @@ aspect:
   spacing: spacing, distance, far apart, method, duri, doori, vidhi, दूरी, विधि, இடைவெளி, idaiveli
   any_crop: which crop, what crop, what can i sow, what to sow, what should i sow, what to grow, what to plant, crops, kaun si fasal, konsi fasal, kya boye, कौन सी फसल, कौनसी फसल, क्या बोएँ, क्या बोऊँ, என்ன பயிர், எந்த பயிர், enna payir
   storage: store, storage, storing, post harvest, spoil, bhandaran, भंडारण, சேமிப்பு, சேமிப்பது, சேமிக்க, semikkanum
-  growth: growth, grow better, increase, improve, boost, more, tonic, promoter, yield, size, badhwar, badwar, badhane, badhaye, vridhi, vikas, futav, paidawar, बढ़वार, बढ़ाएँ, बढ़ाने, फुटाव, पैदावार, வளர்ச்சி, அதிகரிக்க, மகசூல், தூர், valarchi, magasool
+  growth: growth, grow better, increase, improve, boost, more, tonic, promoter, yield, size, badhwar, badwar, badhane, badhaye, vridhi, vikas, futav, paidawar, बढ़वार, बढ़ाएँ, बढ़ाने, फुटाव, कल्ले कम, kalle kam, पैदावार, வளர்ச்சி, அதிகரிக்க, மகசூல், தூர், valarchi, magasool
   status: how is, how are, how does, is my, is the, condition, status, health, healthy, report, kaisi, kaisa, haal, theek, कैसा, हाल, हालत, ठीक, सेहत, எப்படி இருக்கு, எப்படி இருக்கிறது, எப்படி உள்ளது, இருக்கிறதா, இருக்கா, நிலவரம், eppadi irukku, irukka
   image: next image, new image, new picture, next picture, next satellite, cloud, nayi photo, badal, नई तस्वीर, अगली तस्वीर, बादल, மேகம், அடுத்த படம், அடுத்த சாட்டிலைட், megam
   support_price: msp, support price, procurement, frp, samarthan, sarkari, एमएसपी, समर्थन, सरकारी, ஆதரவு, ஆதார, கொள்முதல், kolmudhal

@@ -15,6 +15,14 @@ growth:
     en: The {crop} was sown or planted {age} ago.
     hi: '{crop} की बुवाई या रोपाई को {age} हो गए हैं।'
     ta: '{crop} விதைத்து அல்லது நட்டு {age} ஆகிறது.'
+  stage:
+    en: The {crop} was sown or planted {age} ago, so its stage should be {stage}.
+    hi: '{crop} की फसल {age} की है, इसलिए अभी यह अवस्था होनी चाहिए: {stage}।'
+    ta: '{crop} பயிரின் வயது {age}; இப்போது இருக்க வேண்டிய நிலை: {stage}.'
+  clouded:
+    en: Clouds have hidden {field} from the satellite since its image of {date}.
+    hi: '{date} की तस्वीर के बाद से बादलों के कारण {field} सैटेलाइट को नहीं दिखा।'
+    ta: '{field}: {date} படத்துக்குப் பிறகு மேகத்தால் செயற்கைக்கோளுக்கு வயல் தெரியவில்லை.'
   ndvi:
     en: NDVI, which measures greenness from 0 to 1, was {value} on {date}.
     hi: हरियाली को 0 से 1 तक नापने वाला एनडीवीआई {date} को {value} था।

@@ -126,6 +126,28 @@ next:
   en: The next watering is due {day}.
   hi: अगली सिंचाई {day} करनी होगी।
   ta: அடுத்த பாசனம் {day} தேவைப்படும்.
+next_amount:
+  depth:
+    en: It will take about {depth}.
+    hi: तब करीब {depth} पानी लगेगा।
+    ta: அப்போது சுமார் {depth} தண்ணீர் தேவைப்படும்.
+  timed:
+    en: It will take about {depth}, or {duration} of pumping in all.
+    hi: तब करीब {depth} पानी लगेगा, यानी पंप कुल {duration} चलेगा।
+    ta: அப்போது சுமார் {depth} தேவைப்படும், அதாவது மோட்டார் மொத்தம் {duration} ஓட வேண்டும்.
+basins:
+  en: The plants are young, so water only a circle around each, twice as wide as the plant.
+  hi: पौधे छोटे हैं, इसलिए सिर्फ़ थाले में पानी दें, जो पौधे के फैलाव से दोगुना चौड़ा हो।
+  ta: கன்றுகள் சிறியவை, அதனால் கன்றைப் போல இரு மடங்கு அகல வட்டப் பாத்தியில் மட்டும் தண்ணீர் விடுங்கள்.
+end:
+  dried:
+    en: Stop watering {field} on {end_date}, for a harvest around {harvest_date}.
+    hi: '{field} में कटाई {harvest_date} के आसपास होगी, इसलिए {end_date} से पानी बंद कर दें।'
+    ta: '{field}: அறுவடை சுமார் {harvest_date}; அதனால் {end_date} முதல் தண்ணீரை நிறுத்துங்கள்.'
+  picked_green:
+    en: Keep watering {field} until the harvest, around {harvest_date}.
+    hi: '{field} में फसल पूरी होने तक, यानी करीब {harvest_date} तक पानी देते रहें।'
+    ta: '{field}: அறுவடை வரை, அதாவது சுமார் {harvest_date} வரை தண்ணீர் விடுங்கள்.'
 no_next:
   en: No watering is due in the days that the forecast covers.
   hi: जितने दिन का मौसम पता है, उनमें सिंचाई की ज़रूरत नहीं दिखती।

@@ -14,6 +14,10 @@ question:
   en: Shall I log {amount} at {field} {day}?
   hi: '{field} में {day} {amount} दर्ज कर दूँ?'
   ta: '{field}: {day} {amount} என்று பதிவு செய்யட்டுமா?'
+correction:
+  en: Shall I change that entry to {amount} at {field} {day}?
+  hi: 'उसे सुधारकर {field} में {day} {amount} कर दूँ?'
+  ta: '{field}: அந்தப் பதிவை {day} {amount} என்று திருத்தட்டுமா?'
 logged:
   en: I have logged {amount} at {field} {day}.
   hi: '{field} में {day} {amount} दर्ज कर दी है।'

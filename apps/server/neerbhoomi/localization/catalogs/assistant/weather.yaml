@@ -102,3 +102,7 @@ correct_rain:
   en: If your field had another amount, correct the rain in the watering log.
   hi: आपके खेत में बारिश इससे अलग हुई हो तो सिंचाई के रिकॉर्ड में उसे ठीक कर दें।
   ta: உங்கள் வயலில் வேறு அளவு பெய்திருந்தால் பாசனப் பதிவில் மழையைத் திருத்துங்கள்.
+no_frost:
+  en: No frost is expected at {field} for a week. The lowest temperature is {value} degrees, {day}.
+  hi: '{field} में हफ़्ते भर पाले का अनुमान नहीं है। सबसे कम तापमान {day} {value} डिग्री रहेगा।'
+  ta: '{field}: ஒரு வாரத்துக்கு உறைபனி வாய்ப்பில்லை. குறைந்த வெப்பநிலை {day} {value} டிகிரி.'
