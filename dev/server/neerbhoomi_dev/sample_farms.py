@@ -27,14 +27,16 @@ TEST_LOGIN_PHONE = "+919876543210"
 MAX_SAMPLE_AGE = timedelta(days=1)
 THIRUVARUR = (10.7921, 79.5812)
 VIDISHA = (23.5814, 77.8623)
+# The wheat and the potato are neighbours, so they have the same weather.
+PUNJAB_ET0_MM = 3.6
 
 
 def create_wheat_farm(user: User) -> Field:
     """Due for water, with a dry corner and a sensor."""
     field = create_field(user, days_since_sowing=85)
-    seed_weather(field, et0_mm=3.6)
+    seed_weather(field, et0_mm=PUNJAB_ET0_MM)
     seed_setup(field, **TUBE_WELL)
-    for days_ago in (62, 40, 19):
+    for days_ago in (62, 38, 18):
         seed_watering(field, days_ago)
     dry_corner = [
         Patch(share=0.3, canopy=-0.3, moisture=-0.1),
@@ -44,7 +46,7 @@ def create_wheat_farm(user: User) -> Field:
         Pass(days_ago, cloud_share=days_ago in (27, 52)) for days_ago in range(12, 85, 5)
     ]
     seed_scenes(field, [*earlier_passes, Pass(7, patches=dry_corner), Pass(2, patches=dry_corner)])
-    seed_sensor(field, {20: 25, 19: 32, 1: 24})
+    seed_sensor(field, {19: 25, 18: 32, 1: 24})
     return field
 
 
@@ -57,7 +59,7 @@ def create_banana_farm(user: User) -> Field:
         days_since_creation=20,
         soil_type=SoilType.RED,
         irrigation_type=IrrigationType.DRIP,
-        boundary=build_boundary(THANJAVUR, 0.4),
+        boundary=build_boundary(THANJAVUR, 0.405),
     )
     seed_weather(field, et0_mm=4.2)
     seed_setup(field, **BANANA_DRIP)
@@ -71,7 +73,7 @@ def create_paddy_farm(user: User) -> None:
     """Heavy rain is forecast."""
     field = create_field(
         user,
-        name="Delta paddy",
+        name="River field",
         crop_code="rice",
         days_since_sowing=55,
         soil_type=SoilType.CLAY,
@@ -94,14 +96,18 @@ def create_rainfed_farm(user: User) -> None:
         irrigation_type=IrrigationType.RAINFED,
         boundary=build_boundary(VIDISHA, 1.2),
     )
-    seed_weather(field, {-24: {"rain_mm": 34}, -8: {"rain_mm": 28}})
+    seed_weather(
+        field,
+        {-24: {"rain_mm": 34}, -12: {"rain_mm": 41}, -5: {"rain_mm": 46}, 4: {"rain_mm": 18}},
+        et0_mm=3.2,
+    )
     seed_scenes(field, [Pass(days_ago) for days_ago in range(4, 60, 5)])
 
 
 def create_clouded_farm(user: User) -> None:
     field = create_plot(user, "low", crop_code="potato", days_since_sowing=65)
-    seed_weather(field, {-7: {"rain_mm": 14}})
-    for days_ago in range(3, 65, 12):
+    seed_weather(field, et0_mm=PUNJAB_ET0_MM)
+    for days_ago in range(2, 65, 5):
         seed_watering(field, days_ago)
     clear_passes = [Pass(days_ago) for days_ago in range(12, 65, 5)]
     seed_scenes(field, [*clear_passes, Pass(7, cloud_share=0.9), Pass(2, cloud_share=0.6)])
@@ -112,7 +118,7 @@ def create_sample_farms(user: User) -> None:
     create_paddy_farm(user)
     create_rainfed_farm(user)
     create_clouded_farm(user)
-    create_history(user, discussed_fields)
+    create_history(user, discussed_fields, newest_age=timedelta(minutes=10))
 
 
 def seed_test_login() -> None:
@@ -121,5 +127,8 @@ def seed_test_login() -> None:
         if get_current_time() - user.created_at < MAX_SAMPLE_AGE:
             return
         delete_user(user)
-    create_sample_farms(create_user(TEST_LOGIN_PHONE))
+    user = create_user()
+    create_sample_farms(user)
+    # Set last, so that an interrupted start leaves no test login with half of its fields.
+    user.phone = TEST_LOGIN_PHONE
     db.session.commit()

@@ -33,11 +33,12 @@ QUESTIONS = {
         ["How do I apply for PM-KISAN?"],
     ],
 }
+# How long before the newest call each one ended, and why.
 ENDINGS = [
-    (timedelta(days=1), CallEndReason.HANG_UP),
-    (timedelta(days=1, minutes=50), CallEndReason.HANG_UP),
-    (timedelta(days=4), CallEndReason.CONNECTION_LOST),
-    (timedelta(days=9), CallEndReason.HANG_UP),
+    (timedelta(0), CallEndReason.HANG_UP),
+    (timedelta(minutes=50), CallEndReason.HANG_UP),
+    (timedelta(days=3), CallEndReason.CONNECTION_LOST),
+    (timedelta(days=8), CallEndReason.HANG_UP),
 ]
 SECOND_FIELD_NAMES = {
     Language.ENGLISH: "Well side",
@@ -46,13 +47,17 @@ SECOND_FIELD_NAMES = {
 }
 
 
-def create_history(user: User, fields: Sequence[Field]) -> None:
+def create_history(
+    user: User, fields: Sequence[Field], newest_age: timedelta = timedelta(days=1)
+) -> None:
     """Store calls about fields in turn. They are dated back, but have today's figures."""
-    for questions, (age, end_reason), field in zip(
+    for questions, (offset, end_reason), field in zip(
         QUESTIONS[user.language], ENDINGS, cycle(fields), strict=False
     ):
         exchanges = ask_questions(user, field, questions)
-        store_conversation(user, exchanges, field=field, age=age, end_reason=end_reason)
+        store_conversation(
+            user, exchanges, field=field, age=newest_age + offset, end_reason=end_reason
+        )
 
 
 def create_two_fields_with_history(user: User) -> None:
