@@ -135,3 +135,9 @@ test("a watering can be corrected in the log", async () => {
     expect(items.map(({ mm }) => mm)).toContain(45);
   });
 });
+
+test("Irrigation credits the weather's provider", async () => {
+  await renderApp({ scenario: "irrigation_not_yet" });
+
+  expect(await screen.findByRole("link", { name: t("weather:credit") })).toBeOnTheScreen();
+});

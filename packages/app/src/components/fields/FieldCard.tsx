@@ -36,6 +36,7 @@ const BADGES: Record<FieldStatus, { icon: IconName; tone: Tone }> = {
   rejected: { icon: "close-circle", tone: "danger" },
   waterToday: { icon: "water", tone: "water" },
   waterTomorrow: { icon: "water-outline", tone: "water" },
+  needsRain: { icon: "rainy", tone: "warning" },
   harvest: { icon: "basket", tone: "primary" },
 };
 

@@ -10,6 +10,7 @@ import { isInSeason, type PlanView } from "../../services/irrigation/planView";
 import { CloudGuidanceCard } from "../satellite/CloudGuidanceCard";
 import { SuspectReadingNotice } from "../sensor/SuspectReadingNotice";
 import { WateringQuestion } from "../sensor/WateringQuestion";
+import { WeatherCredit } from "../weather/WeatherCredit";
 import { AdviceCard } from "./AdviceCard";
 import { FigureGrid } from "./FigureGrid";
 import { RainQuestion } from "./RainQuestion";
@@ -87,6 +88,7 @@ export function PlanContent({ field, view, depths, dataUpdatedAt }: PlanContentP
       <Text variant="caption" color="textSecondary" align="center">
         {t("disclaimer")}
       </Text>
+      <WeatherCredit />
     </>
   );
 }

@@ -18,7 +18,8 @@ export function SourceBadges({ view: { advice, day } }: { view: PlanView }) {
   const isSensorCurrent = sensorDate === day.date;
 
   function formatShortAge(instant: string): string {
-    const hourCount = Math.max(1, differenceInHours(nowMs, instant));
+    const hourCount = differenceInHours(nowMs, instant);
+    if (hourCount < 1) return formatAge(instant);
     if (hourCount < 24) return formatDuration(60 * hourCount);
     return t("sources.days", { count: Math.round(hourCount / 24) });
   }

@@ -10,6 +10,7 @@ import type { Sensor } from "../../services/sensor/sensorOverlay";
 import { syncSensor, unpairSensor } from "../../services/sensor/sensorSync";
 import { OfflineNotice } from "../query/OfflineNotice";
 import { QueryView } from "../query/QueryView";
+import { WeatherCredit } from "../weather/WeatherCredit";
 import { MoistureCard } from "./MoistureCard";
 import { SensorChartCard } from "./SensorChartCard";
 import { SensorNotices } from "./SensorNotices";
@@ -42,7 +43,11 @@ export function PairedSensor({ field, sensor, header }: PairedSensorProps) {
       <OfflineNotice query={sensorsQuery} />
       <MoistureCard sensor={sensor} report={reportQuery.data} />
       <SensorNotices sensor={sensor} setAside={reportQuery.data?.setAside} />
-      <WateringQuestion field={field} />
+      <WateringQuestion
+        field={field}
+        jump={reportQuery.data?.unexplainedJump}
+        dataUpdatedAt={reportQuery.dataUpdatedAt}
+      />
       {!sensor.position && <SensorPositionCard field={field} position={null} />}
       {sensor.isOnServer && (
         <QueryView
@@ -50,7 +55,12 @@ export function PairedSensor({ field, sensor, header }: PairedSensorProps) {
           hasOfflineNotice={false}
           skeleton={<Skeleton height={360} />}
         >
-          {(report) => <SensorChartCard field={field} report={report} />}
+          {(report) => (
+            <>
+              <SensorChartCard field={field} report={report} />
+              <WeatherCredit />
+            </>
+          )}
         </QueryView>
       )}
       {sensor.position && <SensorPositionCard field={field} position={sensor.position} />}

@@ -1,7 +1,5 @@
-import { EmptyState, Icon, Notice, Text, Touchable } from "@neerbhoomi/ui";
+import { EmptyState, Notice } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useNow } from "../../hooks/useNow";
 import { getLocalTime, type Forecast } from "../../services/weather/forecast";
@@ -9,8 +7,7 @@ import { AlertInvitation } from "../notifications/AlertInvitation";
 import { DayList } from "./DayList";
 import { SprayCard } from "./SprayCard";
 import { WarningNotices } from "./WarningNotices";
-
-const PROVIDER_URL = "https://open-meteo.com/";
+import { WeatherCredit } from "./WeatherCredit";
 
 export function ForecastContent({ forecast }: { forecast: Forecast }) {
   const { t } = useTranslation("weather");
@@ -44,29 +41,7 @@ export function ForecastContent({ forecast }: { forecast: Forecast }) {
       <SprayCard days={days} now={now} />
       <AlertInvitation />
       <DayList days={days} now={now} />
-      <Touchable
-        role="link"
-        onPress={() => void Linking.openURL(PROVIDER_URL)}
-        style={styles.credit}
-      >
-        <Text variant="caption" color="textSecondary" style={styles.creditText}>
-          {t("credit")}
-        </Text>
-        <Icon name="open-outline" size={14} color="textSecondary" />
-      </Touchable>
+      <WeatherCredit />
     </>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  credit: {
-    minHeight: theme.sizes.touchTarget,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6,
-    marginTop: -12,
-    marginBottom: -8,
-    paddingHorizontal: 4,
-  },
-  creditText: { flexShrink: 1 },
-}));

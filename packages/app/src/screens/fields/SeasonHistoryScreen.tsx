@@ -7,6 +7,7 @@ import { QueryView } from "../../components/query/QueryView";
 import { ChangeCropSheet } from "../../components/seasons/ChangeCropSheet";
 import { NewSeasonButton } from "../../components/seasons/NewSeasonButton";
 import { SeasonCard } from "../../components/seasons/SeasonCard";
+import { WeatherCredit } from "../../components/weather/WeatherCredit";
 import { useApiQuery } from "../../hooks/api/useApiQuery";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useToday } from "../../hooks/useToday";
@@ -63,6 +64,7 @@ function SeasonHistory({ field }: { field: Field }) {
               {items.length === 1 && (
                 <Notice icon="stats-chart" message={t("history.firstSeason")} />
               )}
+              <WeatherCredit />
             </>
           )}
         </QueryView>

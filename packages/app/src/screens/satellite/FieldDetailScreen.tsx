@@ -9,6 +9,7 @@ import { FieldActions } from "../../components/satellite/FieldActions";
 import { FieldDetailLayout } from "../../components/satellite/FieldDetailLayout";
 import { SceneSection, SceneSectionSkeleton } from "../../components/satellite/SceneSection";
 import { ZoneSheet } from "../../components/satellite/ZoneSheet";
+import { WeatherCredit } from "../../components/weather/WeatherCredit";
 import { useSceneSelection } from "../../hooks/satellite/useSceneSelection";
 import type { Field } from "../../services/fields/fieldOverlay";
 import { colorZones } from "../../services/satellite/heatmap";
@@ -67,6 +68,7 @@ function FieldDetail({ field }: { field: Field }) {
           </QueryView>
         )}
         <FieldActions field={field} />
+        {field.isOnServer && <WeatherCredit />}
       </FieldDetailLayout>
       {scene && selectedZone && (
         <ZoneSheet

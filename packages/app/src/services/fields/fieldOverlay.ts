@@ -26,6 +26,7 @@ const PENDING_OVERVIEW: Field["overview"] = {
   nextPassDate: null,
   image: null,
   nextIrrigationDate: null,
+  needsRain: false,
   harvestDate: null,
 };
 

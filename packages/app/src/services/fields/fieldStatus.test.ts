@@ -19,6 +19,10 @@ test("a watering in the queue removes the water badge", () => {
   ]);
 });
 
+test("a rainfed field that lacks water is not called healthy", () => {
+  expect(listFieldStatuses(buildField({ needsRain: true }), TODAY, false)).toEqual(["needsRain"]);
+});
+
 test("a clouded field is not called healthy", () => {
   expect(listFieldStatuses(buildField({ sceneStatus: "cloudy" }), TODAY, false)).toEqual([
     "cloudy",

@@ -11,6 +11,7 @@ export type FieldStatus =
   | "rejected"
   | "waterToday"
   | "waterTomorrow"
+  | "needsRain"
   | "harvest";
 
 export function isReadyToHarvest({ overview }: Field, today: string): boolean {
@@ -40,7 +41,8 @@ export function listFieldStatuses(
   if (isReadyToHarvest(field, today)) return [...statuses, "harvest"];
 
   statuses.push(...listImageStatuses(field));
-  const { nextIrrigationDate } = field.overview;
+  const { nextIrrigationDate, needsRain } = field.overview;
+  if (needsRain) return [...statuses.filter((status) => status !== "healthy"), "needsRain"];
   if (nextIrrigationDate && !hasNewWatering) {
     const dayCount = countDaysBetween(today, nextIrrigationDate);
     if (dayCount <= 1) statuses.push(dayCount === 1 ? "waterTomorrow" : "waterToday");

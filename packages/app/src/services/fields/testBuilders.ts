@@ -54,6 +54,7 @@ export function buildField(overview: Partial<Field["overview"]> = {}): Field {
       nextPassDate: null,
       image: buildImage("healthy"),
       nextIrrigationDate: null,
+      needsRain: false,
       harvestDate: "2027-03-31",
       ...overview,
     },

@@ -33,7 +33,10 @@ export function roundLitres(litres: number): number {
 }
 
 /** Whole hours are spelt out: in Tamil, the short form reads as a time of day. */
-function formatRunTime({ t, format }: TextContext, minutes: number): string {
+export function formatRunTime(
+  { t, format }: Pick<TextContext, "t" | "format">,
+  minutes: number,
+): string {
   return minutes % 60 ? format.formatDuration(minutes) : t("speech.hours", { count: minutes / 60 });
 }
 
@@ -96,8 +99,10 @@ function describeWatering(
     stats.push(createNextStat(context, advice.followingIrrigationDate));
 
   const notes: string[] = [];
+  if (watering.isContinued) notes.push(t("notes.continued"));
   if (durationMinutes && dayCount > 1)
     notes.push(t("notes.spread", { duration: format.formatDuration(durationMinutes), dayCount }));
+  if (dayCount > 1 && !isDrip && !isPonded) notes.push(t("notes.partByPart"));
   if (isPonded && dailyMinutes) notes.push(t("notes.paddy"));
   if (advice.isYoungOrchard) notes.push(t("notes.youngOrchard"));
   if (watering.isLight && !isDrip) notes.push(t("notes.light"));

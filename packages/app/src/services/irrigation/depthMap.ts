@@ -1,6 +1,7 @@
 import type { Schemas } from "@neerbhoomi/api";
 import type { TextContext } from "./adviceText";
 import { createDepthScale, getColorIndex, selectLabelledZones } from "./depthScale";
+import { getKnownWaterLevel } from "./planDetails";
 
 function describeDepths({ t, day, advice }: TextContext, fieldMm: number): string {
   const { dryRegion, uniformReason } = advice;
@@ -20,7 +21,8 @@ export function buildDepthMap(
 ) {
   const { t, format, field, day } = context;
   const { uniformReason } = context.advice;
-  const fieldMm = day.watering?.netMm ?? day.netMm;
+  // A paddy is refilled only once its standing water is gone, whatever the crop has used.
+  const fieldMm = day.watering?.netMm ?? (getKnownWaterLevel(day) ? 0 : day.netMm);
   const formatDepth = (factor: number) => format.formatMm(fieldMm * factor);
   const zones = field.zones.map((zone) => ({
     ...zone,

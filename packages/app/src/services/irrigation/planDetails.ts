@@ -1,10 +1,16 @@
 import { formatNeed, roundLitres, type TextContext } from "./adviceText";
 import type { PlanView } from "./planView";
+import type { AdviceDay } from "./types";
 
 type DetailContext = Omit<TextContext, "field">;
 
 export function isWaterDue({ day, queuedChange }: PlanView): boolean {
   return !queuedChange && ["water_today", "wait_for_canal"].includes(day.decision);
+}
+
+/** Returns a paddy's standing water in mm, or null if that rests on an assumed start. */
+export function getKnownWaterLevel(day: AdviceDay): number | null {
+  return day.decision === "last_watering_unknown" ? null : day.waterLevelMm;
 }
 
 /** Returns the figures behind the advice, each with a plain name. */
@@ -19,14 +25,16 @@ export function listFigures({ t, format, advice, day, delivery }: DetailContext)
       { label: t("figures.efficiency"), value: formatPercent(100 * delivery.efficiency) },
       { label: t("figures.gross"), value: formatLitres(roundLitres(day.watering.grossLitres)) },
     );
-  if (day.waterLevelMm !== null && advice.percolationMm !== null)
+  const waterLevelMm = getKnownWaterLevel(day);
+  if (waterLevelMm !== null && advice.percolationMm !== null)
     figures.push(
-      { label: t("figures.waterLevel"), value: formatMm(day.waterLevelMm, 0) },
+      { label: t("figures.waterLevel"), value: formatMm(waterLevelMm, 0) },
       { label: t("figures.percolation"), value: formatMm(advice.percolationMm) },
     );
   figures.push(
     { label: t("figures.et0"), value: formatMm(day.et0Mm) },
     { label: t("figures.kc"), value: formatNumber(day.kc, 2) },
+    ...(day.ks < 1 ? [{ label: t("figures.ks"), value: formatNumber(day.ks, 2) }] : []),
     { label: t("figures.etc"), value: formatMm(day.etcMm) },
     { label: t("figures.rain"), value: formatMm(day.effectiveRainMm) },
   );

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { parseWatering, type WateringValues } from "./wateringForm";
+import { createWateringValues, parseWatering, type WateringValues } from "./wateringForm";
 
 const VALUES: WateringValues = { date: "2027-01-09", unit: "time", hours: "", minutes: "", mm: "" };
 const DELIVERY = {
@@ -25,4 +25,10 @@ test.each<Partial<WateringValues>>([
   { unit: "mm", mm: "501" },
 ])("%j is not a watering", (changes) => {
   expect(parseWatering({ ...VALUES, ...changes }, DELIVERY)).toBeNull();
+});
+
+test("an empty entry without a pump is a full watering", () => {
+  const { date } = VALUES;
+
+  expect(parseWatering(createWateringValues({ date }))).toEqual({ date, fillsSoil: true });
 });

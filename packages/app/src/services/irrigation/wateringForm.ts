@@ -21,7 +21,9 @@ export function suggestWatering({ date, watering }: AdviceDay): Watering {
 export function createWateringValues(watering: Watering, delivery?: Delivery): WateringValues {
   const { date, mm, durationMinutes, fillsSoil } = watering;
   const isTimed = durationMinutes || (!mm && delivery?.netMmPerMinute);
-  const measuredUnit = isTimed ? "time" : "mm";
+  // Few farmers know a depth in mm, so an empty entry does not ask for one.
+  const untimedUnit = mm ? "mm" : "unknown";
+  const measuredUnit = isTimed ? "time" : untimedUnit;
   return {
     date,
     unit: fillsSoil ? "unknown" : measuredUnit,
