@@ -39,13 +39,14 @@ async function fetchReply<R extends Extract<Route, `GET ${string}`>>(
   input?: RequestInput<R>,
 ): Promise<Reply<ResponseBody<R>> | null> {
   const query = createApiQuery(session.api, route, input);
+  const requestedAt = Date.now();
   await queryClient.prefetchQuery({ ...query, staleTime: 0 });
   const state = queryClient.getQueryState<ResponseBody<R>>(query.queryKey);
   if (state?.data === undefined) return null;
   return {
     data: state.data,
     dataUpdatedAt: state.dataUpdatedAt,
-    isFromCache: state.error !== null,
+    isFromCache: state.dataUpdatedAt < requestedAt,
   };
 }
 

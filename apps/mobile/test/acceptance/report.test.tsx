@@ -1,0 +1,114 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { pressButton, renderApp, setOnline, t } from "../support/renderApp";
+
+const route = "/field/{fieldId}";
+
+function createPrintService() {
+  return {
+    readFont: jest.fn(async () => "AAEAAA=="),
+    createPdf: jest.fn(async (_html: string, fileName: string) => `file:///${fileName}`),
+    sharePdf: jest.fn(async () => {}),
+    deletePdfs: jest.fn(),
+  };
+}
+
+async function openApp(scenario: string, options: Partial<Parameters<typeof renderApp>[0]> = {}) {
+  const print = createPrintService();
+  const app = await renderApp({ scenario, route, services: { print }, ...options });
+
+  async function createReport() {
+    await pressButton(new RegExp(t("report:title")));
+    await screen.findByText(t("report:sheet.success.title"));
+    return print.createPdf.mock.lastCall?.[0] ?? "";
+  }
+  return { ...app, print, createReport, fieldId: app.fieldIds[0] ?? "" };
+}
+
+function getSectionText(document: string, name: string) {
+  const [, content = ""] =
+    document.match(new RegExp(`<section id="${name}">(.*?)</section>`, "s")) ?? [];
+  return content.replace(/<[^>]*>/g, " ").replace(/\s+/g, " ");
+}
+
+test("the report holds the field's advice, maps, log, sensor and weather", async () => {
+  const { api, fieldId, createReport } = await openApp("sample_farms");
+  const insight = await api.request("GET /fields/{fieldId}/insight", { path: { fieldId } });
+
+  const document = await createReport();
+
+  expect(getSectionText(document, "prescription")).toContain("Run the pump");
+  expect(getSectionText(document, "insight")).toContain(insight.title);
+  expect(getSectionText(document, "heatmaps")).toMatch(/NDVI.*NDWI.*NDRE.*SAVI.*MSI/);
+  expect(getSectionText(document, "waterLog").match(/Full watering/g)).toHaveLength(3);
+  expect(getSectionText(document, "sensor")).toContain(t("sensor:moisture"));
+  expect(getSectionText(document, "weather").match(/km\/h/g)).toHaveLength(14);
+  expect(document).toMatch(/modified Copernicus Sentinel data \d{4}/);
+  expect(document).not.toContain(t("report:gaps.sectionMissing"));
+});
+
+test("the report is shared under the field's name", async () => {
+  const { print, createReport } = await openApp("satellite_ready");
+  await createReport();
+
+  await pressButton(t("report:sheet.share"));
+
+  await waitFor(() =>
+    expect(print.sharePdf).toHaveBeenCalledWith(
+      expect.stringMatching(/NeerBhoomi-Canal-plot-[\d-]+\.pdf$/),
+    ),
+  );
+});
+
+test("areas are in the farmer's unit", async () => {
+  const { createReport } = await openApp("satellite_ready", { profile: { areaUnit: "kanal" } });
+
+  expect(await createReport()).toMatch(/0\.86\sha\s\(17\skanals\)/);
+});
+
+test("a drop that may be haze is not called stressed", async () => {
+  const { createReport } = await openApp("satellite_unconfirmed_drop");
+
+  const text = getSectionText(await createReport(), "heatmaps");
+
+  expect(text).toContain(t("satellite:classes.unconfirmed"));
+  expect(text).not.toContain(t("satellite:classes.stressed"));
+});
+
+test("offline, the report dates the cached sections and names the missing ones", async () => {
+  const { fieldId, createReport, restart } = await openApp("satellite_ready");
+  await screen.findByText(t("satellite:indices.ndwi.name"));
+  setOnline(false);
+  await restart(`/field/${fieldId}`);
+
+  const document = await createReport();
+
+  expect(getSectionText(document, "heatmaps")).toMatch(/Saved on .*NDVI/);
+  expect(getSectionText(document, "waterLog")).toContain(t("report:gaps.sectionMissing"));
+  expect(screen.getByText(/Missing: .*Water log/)).toBeOnTheScreen();
+});
+
+test("a watering that waits in the queue replaces the advice to water", async () => {
+  const { fieldId, createReport, restart } = await openApp("sample_farms", { route: "/" });
+  await screen.findByText(t("irrigation:actions.markIrrigated"));
+  setOnline(false);
+  await pressButton(t("irrigation:actions.markIrrigated"));
+  await pressButton(t("common:actions.save"));
+  await screen.findByText(t("irrigation:headlines.queued.watering"));
+  await restart(`/field/${fieldId}`);
+
+  const text = getSectionText(await createReport(), "prescription");
+
+  expect(text).toContain(t("irrigation:headlines.queued.watering"));
+});
+
+test("a report that failed can be made again", async () => {
+  const { print } = await openApp("satellite_pending");
+  jest.spyOn(console, "info").mockImplementation(() => {});
+  print.createPdf.mockRejectedValueOnce(new Error("ENOSPC"));
+  await pressButton(new RegExp(t("report:title")));
+  await screen.findByText(t("report:sheet.error.title"));
+
+  await pressButton(t("common:actions.retry"));
+
+  expect(await screen.findByText(t("report:sheet.success.title"))).toBeOnTheScreen();
+});
