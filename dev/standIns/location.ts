@@ -52,14 +52,20 @@ function setFix(changes: Partial<LocationFix>): void {
   listeners.forEach((listener) => listener(getFix()));
 }
 
-/** Reports the fixes between two fractions of a lap around a plot, with some GPS drift. */
-function walkLap(startFraction = 0, endFraction = 1): void {
+/** Returns one lap around a plot, with some GPS drift. */
+export function listLapFixes(): LocationFix[] {
   const plane = createLocalPlane(getStartFix());
-  WALK_STEPS.map(({ x, y }, index) =>
-    plane.unproject({ x: x + Math.sin(index / 2) * 0.5, y: y + Math.cos(index / 3) * 0.5 }),
-  )
+  return WALK_STEPS.map(({ x, y }, index) => ({
+    ...getFix(),
+    ...plane.unproject({ x: x + Math.sin(index / 2) * 0.5, y: y + Math.cos(index / 3) * 0.5 }),
+  }));
+}
+
+/** Reports the fixes between two fractions of the lap. */
+function walkLap(startFraction = 0, endFraction = 1): void {
+  listLapFixes()
     .slice(startFraction * WALK_STEPS.length, endFraction * WALK_STEPS.length)
-    .forEach((position) => setFix(position));
+    .forEach((fix) => setFix(fix));
 }
 
 registerStandInControls("location", { setFix, walkLap });
