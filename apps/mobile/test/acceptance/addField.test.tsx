@@ -1,7 +1,7 @@
 import type { ApiClient } from "@neerbhoomi/api";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { chooseOption, drawAtLocation, fakeMap, RECTANGLE } from "../support/drawing";
-import { pressButton, renderApp, setOnline, t } from "../support/renderApp";
+import { drawAtLocation, fakeMap, RECTANGLE } from "../support/drawing";
+import { chooseOption, pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
 async function renderFields() {
   const app = await renderApp({

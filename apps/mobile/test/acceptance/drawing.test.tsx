@@ -3,15 +3,8 @@ import type { LocationAccess, LocationFix } from "@neerbhoomi/app/src/services/p
 import { standInServices } from "@neerbhoomi/dev/standIns";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
-import {
-  chooseOption,
-  drawAtLocation,
-  fakeMap,
-  getMapCamera,
-  RECTANGLE,
-  tapMap,
-} from "../support/drawing";
-import { getPathname, pressButton, renderApp, t } from "../support/renderApp";
+import { drawAtLocation, fakeMap, getMapCamera, RECTANGLE, tapMap } from "../support/drawing";
+import { chooseOption, getPathname, pressButton, renderApp, t } from "../support/renderApp";
 
 const plane = createLocalPlane({ lat: 30.83, lon: 75.64 });
 

@@ -5,8 +5,8 @@ import { themes } from "@neerbhoomi/ui";
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { Path } from "react-native-svg";
-import { chooseOption, fakeMap, RECTANGLE, tapMap } from "../support/drawing";
-import { pressButton, renderApp, setOnline, t } from "../support/renderApp";
+import { fakeMap, RECTANGLE, tapMap } from "../support/drawing";
+import { chooseOption, pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
 async function renderField(scenario: string, screenName = "") {
   const app = await renderApp({

@@ -1,5 +1,13 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { getPathname, pressButton, renderApp, setOnline, t } from "../support/renderApp";
+import { shiftPhoneClock } from "../support/clock";
+import {
+  chooseOption,
+  getPathname,
+  pressButton,
+  renderApp,
+  setOnline,
+  t,
+} from "../support/renderApp";
 
 const DAY_MS = 86_400_000;
 const WATER_TODAY = t("irrigation:statuses.waterToday");
@@ -9,11 +17,6 @@ afterEach(() => jest.restoreAllMocks());
 async function markIrrigated() {
   await pressButton(t("irrigation:actions.markIrrigated"));
   await pressButton(t("common:actions.save"));
-}
-
-function advanceClock(dayCount: number) {
-  const getRealTime = Date.now;
-  jest.spyOn(Date, "now").mockImplementation(() => getRealTime() + dayCount * DAY_MS);
 }
 
 test("acceptance check 3: without fields, Irrigation offers to add one", async () => {
@@ -70,12 +73,25 @@ test("a watering logged offline stops the card from saying water today", async (
   expect(screen.queryByText(WATER_TODAY)).toBeNull();
 });
 
+test("a field edited offline does not show the advice for its previous inputs", async () => {
+  const { fieldIds, restart } = await renderApp({ scenario: "irrigation_water_today" });
+  await screen.findByText(WATER_TODAY);
+  setOnline(false);
+  await restart(`/field/${fieldIds[0]}/edit`);
+
+  await chooseOption(t("fields:irrigationTypes.drip"));
+  await pressButton(t("fields:form.save"));
+
+  expect(await screen.findByText(t("irrigation:waiting.sync.title"))).toBeOnTheScreen();
+  expect(screen.queryByText(WATER_TODAY)).toBeNull();
+});
+
 test("a later day offline shows that day's projection", async () => {
   const { restart } = await renderApp({ scenario: "irrigation_not_yet" });
   await screen.findByText(t("irrigation:headlines.noWater"));
   setOnline(false);
 
-  advanceClock(5);
+  shiftPhoneClock(5 * DAY_MS);
   await restart();
 
   expect(await screen.findByText(WATER_TODAY)).toBeOnTheScreen();

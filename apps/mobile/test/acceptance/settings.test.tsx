@@ -11,6 +11,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import axios from "axios";
 import { waitForProfile } from "../support/profile";
 import {
+  chooseOption,
   getPathname,
   pressButton,
   renderApp,
@@ -22,10 +23,6 @@ import { enterCode, signIn } from "../support/signIn";
 
 function renderSettings() {
   return renderApp({ scenario: "no_fields", route: "/settings" });
-}
-
-async function chooseOption(name: string) {
-  fireEvent.press(await screen.findByRole("radio", { name }));
 }
 
 async function chooseDarkTheme() {

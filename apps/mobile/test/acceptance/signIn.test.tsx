@@ -6,6 +6,8 @@ import {
 } from "@neerbhoomi/dev/testing/accounts";
 import { createTranslate } from "@neerbhoomi/dev/testing/translations";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { shiftPhoneClock } from "../support/clock";
+import { waitForProfile } from "../support/profile";
 import {
   getPathname,
   pressButton,
@@ -52,8 +54,7 @@ test("acceptance check 2: a locked entry offers a new code after the countdown",
   await sendCode(phone);
   await lockCodeEntry(phone);
 
-  const getRealTime = Date.now;
-  jest.spyOn(Date, "now").mockImplementation(() => getRealTime() + 60_000);
+  shiftPhoneClock(60_000);
   await pressButton(t("account:code.resend"));
 
   await waitFor(() => expect(screen.getByTestId("otp_input_0")).toBeEnabled());
@@ -125,13 +126,7 @@ test("Profile setup saves the name and unit, and opens Add field", async () => {
   await pressButton(t("account:profile.save"));
 
   await waitFor(() => expect(getPathname()).toBe("/field/new"));
-  await waitFor(async () =>
-    expect(await api.request("GET /users/me")).toMatchObject({
-      name: "Gurpreet",
-      areaUnit: "bigha",
-      bighasPerAcre: 2.5,
-    }),
-  );
+  await waitForProfile(api, { name: "Gurpreet", areaUnit: "bigha", bighasPerAcre: 2.5 });
 });
 
 test("Profile setup requires a name", async () => {

@@ -4,9 +4,16 @@ import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { randomUUID } from "node:crypto";
-import { chooseOption, drawAtLocation, fakeMap, RECTANGLE } from "../support/drawing";
+import { drawAtLocation, fakeMap, RECTANGLE } from "../support/drawing";
 import { waitForProfile } from "../support/profile";
-import { getPathname, pressButton, renderApp, setOnline, t } from "../support/renderApp";
+import {
+  chooseOption,
+  getPathname,
+  pressButton,
+  renderApp,
+  setOnline,
+  t,
+} from "../support/renderApp";
 
 const PUSH_TOKEN = `ExponentPushToken[${randomUUID()}]`;
 const RAIN_WARNING = /^Heavy rain \w+ · 70\smm$/;

@@ -39,7 +39,3 @@ export async function drawAtLocation(points: Point[]): Promise<void> {
   await screen.findByText(t("drawing:tap.first"));
   tapMap(points);
 }
-
-export async function chooseOption(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole("radio", { name }));
-}

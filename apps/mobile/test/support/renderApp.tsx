@@ -127,3 +127,7 @@ export function setOnline(isOnline: boolean): void {
 export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
 }
+
+export async function chooseOption(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole("radio", { name }));
+}

@@ -1,9 +1,10 @@
 import { useValue } from "@legendapp/state/react";
 import { Notice } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
-import { Linking, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { useOpenSettings } from "../../hooks/useOpenSettings";
 import type { Call } from "../../services/call/call";
 
 /** What the farmer must see wherever the captions are scrolled to. */
@@ -30,10 +31,11 @@ export function TextChatNotice({ call }: { call: Call }) {
   const { t } = useTranslation(["call", "common"]);
   const reason = useValue(call.state$.textChatReason);
   const isShown = useValue(call.state$.hasTextChatNotice);
+  const openSettings = useOpenSettings(call.requestVoice);
   if (!isShown || !reason || reason === "chosen") return null;
   const actions = {
     denied: { label: t("textChat.allow"), onPress: call.requestVoice },
-    blocked: { label: t("common:actions.openSettings"), onPress: () => Linking.openSettings() },
+    blocked: { label: t("common:actions.openSettings"), onPress: openSettings },
     busy: { label: t("common:actions.retry"), onPress: call.requestVoice },
     disabled: undefined,
   };

@@ -30,6 +30,8 @@ export function RainSheet({ rain, onSave, ...sheetProps }: RainSheetProps) {
         ? { rainMm: t("invalidRange", { min: 0, max: MAX_RAIN_MM }) }
         : {},
     onSubmit: ({ date, rainMm }, { resetForm }) => {
+      // A second tap while the sheet is closing would save the reset values over the new ones.
+      if (!sheetProps.isOpen) return;
       sheetProps.onClose();
       onSave({ date, rainMm: Number(parseNumber(rainMm)) });
       resetForm();

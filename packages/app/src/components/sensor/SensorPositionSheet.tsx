@@ -10,8 +10,8 @@ import {
 } from "@neerbhoomi/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useCurrentPosition } from "../../hooks/drawing/useCurrentPosition";
 import { useQueue } from "../../hooks/queue/useQueue";
-import { usePlatform } from "../../hooks/usePlatform";
 import type { Field } from "../../services/fields/fieldOverlay";
 import {
   createLocalPlane,
@@ -47,31 +47,25 @@ export function SensorPositionSheet({
   onClose,
 }: SensorPositionSheetProps) {
   const { t } = useTranslation(["sensor", "common"]);
-  const { location } = usePlatform();
   const queue = useQueue();
   const [draft, setDraft] = useState<Position | null>(null);
-  const [problem, setProblem] = useState<"outside" | "noLocation" | null>(null);
-  const [isLocating, setIsLocating] = useState(false);
+  const [isOutside, setIsOutside] = useState(false);
+  const { isLocating, failure, locatePhone, clearFailure } = useCurrentPosition(proposePosition);
+  const hintKey = isOutside ? "outside" : "hint";
   const position = draft ?? savedPosition;
 
-  function proposePosition(proposal: Position | null) {
-    if (!proposal) return setProblem("noLocation");
-    if (!isInField(field, proposal)) return setProblem("outside");
+  function proposePosition(proposal: Position) {
+    const isInside = isInField(field, proposal);
+    setIsOutside(!isInside);
+    if (!isInside) return;
     playHaptic("selection");
-    setProblem(null);
     setDraft(roundPosition(proposal));
-  }
-
-  async function locateFarmer() {
-    setIsLocating(true);
-    const hasAccess = (await location.requestAccess()) === "granted";
-    proposePosition(hasAccess ? await location.getCurrentFix().catch(() => null) : null);
-    setIsLocating(false);
   }
 
   function closeSheet() {
     setDraft(null);
-    setProblem(null);
+    setIsOutside(false);
+    clearFailure();
     onClose();
   }
 
@@ -101,16 +95,22 @@ export function SensorPositionSheet({
           label={t("position.hint")}
           height={210}
           marker={position ? { ...position, icon: "bluetooth" } : undefined}
-          onPress={(tap) => proposePosition(tap.position)}
+          onPress={(tap) => {
+            clearFailure();
+            proposePosition(tap.position);
+          }}
         />
       </Card>
-      <Notice tone={problem ? "warning" : "neutral"} message={t(`position.${problem ?? "hint"}`)} />
+      <Notice
+        tone={failure || isOutside ? "warning" : "neutral"}
+        message={t(`position.${failure ? "noLocation" : hintKey}`)}
+      />
       <Button
         label={t("position.useLocation")}
         icon="navigate"
         variant="tonal"
         isLoading={isLocating}
-        onPress={locateFarmer}
+        onPress={locatePhone}
       />
       <SectionTitle>{t("placement.title")}</SectionTitle>
       <ListGroup>

@@ -72,3 +72,13 @@ test.each([
 test("a queued deletion hides the field", () => {
   expect(overlayRequests([buildField()], [buildRequest("DELETE /fields/{fieldId}")])).toEqual([]);
 });
+
+test.each([
+  [{ name: "Low field" }, false],
+  [{ cropCode: "mustard" }, true],
+  [{ irrigationType: "drip" }, true],
+])("the queued edit %j invalidates the advice: %s", (body, expected) => {
+  const [field] = overlayRequests([buildField()], [buildRequest("PATCH /fields/{fieldId}", body)]);
+
+  expect(field?.hasPendingInputs).toBe(expected);
+});

@@ -18,6 +18,8 @@ export type Field = Schemas["FieldResponse"] & {
   isOnServer: boolean;
   syncStatus: "synced" | "pending" | "rejected";
   rejectedRequest?: FieldRequest;
+  /** True while the queue holds an edit that invalidates the cached advice. */
+  hasPendingInputs?: boolean;
 };
 
 const PENDING_OVERVIEW: Field["overview"] = {
@@ -103,12 +105,21 @@ function applyRequest(fields: Field[], request: FieldRequest): Field[] {
   return fields.map((field) => (field === target ? changed : field));
 }
 
+function changesAdviceInputs({ route, body }: FieldRequest): boolean {
+  return route === "PATCH /fields/{fieldId}" && Object.keys(body).some((name) => name !== "name");
+}
+
 function addSyncStatus(field: Field, requests: readonly FieldRequest[]): Field {
   const ownRequests = requests.filter((request) => getFieldId(request) === field.id);
   const rejectedRequest = ownRequests.find((request) => request.status === "rejected");
   if (rejectedRequest) return { ...field, syncStatus: "rejected", rejectedRequest };
-  const isPending = ownRequests.some((request) => request.status === "pending");
-  return isPending ? { ...field, syncStatus: "pending" } : field;
+  const pendingRequests = ownRequests.filter((request) => request.status === "pending");
+  if (pendingRequests.length === 0) return field;
+  return {
+    ...field,
+    syncStatus: "pending",
+    hasPendingInputs: pendingRequests.some(changesAdviceInputs),
+  };
 }
 
 export function overlayRequests(

@@ -46,3 +46,9 @@ test("from the harvest date on, the only status is harvest", () => {
 
   expect(listFieldStatuses(field, TODAY, false)).toEqual(["harvest"]);
 });
+
+test("a queued edit of the advice's inputs removes the water badge", () => {
+  const field = { ...buildField({ nextIrrigationDate: TODAY }), hasPendingInputs: true };
+
+  expect(listFieldStatuses(field, TODAY, false)).toEqual([]);
+});

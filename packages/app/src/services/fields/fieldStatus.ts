@@ -37,7 +37,7 @@ export function listFieldStatuses(
   const statuses: FieldStatus[] = [];
   if (field.syncStatus === "rejected") statuses.push("rejected");
   if (field.syncStatus === "pending") statuses.push("waitingToSync");
-  if (!field.isOnServer) return statuses;
+  if (!field.isOnServer || field.hasPendingInputs) return statuses;
   if (isReadyToHarvest(field, today)) return [...statuses, "harvest"];
 
   statuses.push(...listImageStatuses(field));

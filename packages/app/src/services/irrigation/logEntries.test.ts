@@ -35,14 +35,18 @@ test("a rejected creation stays visible", () => {
   expect(entry?.request?.status).toBe("rejected");
 });
 
-test("a queued deletion hides its watering", () => {
+test.each([
+  ["pending", 0],
+  ["rejected", 1],
+] as const)("a %s deletion leaves %i waterings", (status, expectedCount) => {
   const deletion: WaterRequest = {
     ...QUEUED,
+    status,
     route: "DELETE /fields/{fieldId}/irrigation-events/{eventId}",
     path: { fieldId: "field", eventId: "event" },
   };
 
-  expect(listLogEntries([EVENT], [], [deletion])).toEqual([]);
+  expect(listLogEntries([EVENT], [], [deletion])).toHaveLength(expectedCount);
 });
 
 test("rain and waterings are merged newest first", () => {

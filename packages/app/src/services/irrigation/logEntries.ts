@@ -19,6 +19,8 @@ function convertEvent(event: Schemas["IrrigationEventResponse"]): Watering {
 }
 
 function applyRequest(entries: Map<string, LogEntry>, request: WaterRequest): void {
+  // The server still counts an entry whose deletion it rejected.
+  if (request.status === "rejected" && request.route.startsWith("DELETE ")) return;
   switch (request.route) {
     case "POST /fields/{fieldId}/irrigation-events": {
       const { id, ...record } = request.body;

@@ -79,7 +79,7 @@ async function loadAdvice(options: LoadOptions) {
     (reply) => reply && reply.data.seasonId !== field.activeSeason.id,
   );
   // A field has no zones while its boundary waits in the queue.
-  if (isOtherSeason || field.zones.length === 0)
+  if (isOtherSeason || field.hasPendingInputs || field.zones.length === 0)
     return { prescription: null, insight: null, heatmaps: null, guidance: null };
 
   const requests = listWaterRequests(options, plan?.dataUpdatedAt ?? 0);
