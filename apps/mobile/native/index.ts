@@ -15,6 +15,7 @@ import { secureStore } from "./secureStore";
 import { simNumber } from "./simNumber";
 import { speech } from "./speech";
 import { updates } from "./updates";
+import { wakeLock } from "./wakeLock";
 
 export const nativeServices: PlatformServices = {
   bluetooth,
@@ -33,4 +34,5 @@ export const nativeServices: PlatformServices = {
   simNumber,
   speech,
   updates,
+  wakeLock,
 };

@@ -14,6 +14,7 @@ import type { SecureStoreService } from "./secureStore";
 import type { SimNumberService } from "./simNumber";
 import type { SpeechService } from "./speech";
 import type { UpdatesService } from "./updates";
+import type { WakeLockService } from "./wakeLock";
 
 /** Everything that needs a native module. An entry point hands these in. */
 export interface PlatformServices {
@@ -33,4 +34,5 @@ export interface PlatformServices {
   simNumber: SimNumberService;
   speech: SpeechService;
   updates: UpdatesService;
+  wakeLock: WakeLockService;
 }
