@@ -78,7 +78,15 @@ class WaterLog:
 def load_water_logs(fields: Sequence[Field], first_date: date) -> dict[UUID, WaterLog]:
     """Return each field's log from first_date on, in one query."""
     season_ids = [field.active_season.id for field in fields]
-    logs = {}
+    empty_log = WaterLog(
+        waterings=[],
+        rain_mm_by_date={},
+        confirmed_date=None,
+        is_confirmed_since_sowing=False,
+        setup=None,
+    )
+    # A field that has been deleted since it was loaded has no row, and must not fail the others.
+    logs = {field.id: empty_log for field in fields}
     for row in db.session.execute(LOG_QUERY, {"season_ids": season_ids, "first_date": first_date}):
         columns = (row.watering_dates, row.watering_depths, row.watering_fills)
         logs[row.field_id] = WaterLog(

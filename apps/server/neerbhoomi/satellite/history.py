@@ -141,7 +141,8 @@ def build_history(rows: Sequence[Any]) -> SceneHistory:
 def load_scene_histories(season_ids: Sequence[UUID]) -> dict[UUID, SceneHistory]:
     """Return the history of each season, in one query."""
     rows = db.session.execute(HISTORY_QUERY, {"season_ids": list(season_ids)})
-    return {
+    # A season that has been deleted since it was loaded has no row.
+    return dict.fromkeys(season_ids, SceneHistory()) | {
         season_id: build_history(list(season_rows))
         for season_id, season_rows in groupby(rows, lambda row: row.season_id)
     }

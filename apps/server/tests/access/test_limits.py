@@ -1,4 +1,3 @@
-from datetime import timedelta
 from types import SimpleNamespace
 from uuid import uuid4
 

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import create_engine, delete, event
 
+from neerbhoomi.advice.field_state import load_field_state
 from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
 from tests.access.operations import post_field
@@ -87,3 +88,10 @@ def test_write_to_concurrently_deleted_field_is_not_found(client, field):
     response = client.put(f"/fields/{field.id}/log-confirmation", json={"isSinceSowing": True})
 
     assert response.status_code == 404
+
+
+def test_state_of_concurrently_deleted_field_is_empty(field):
+    with db.engine.begin() as connection:
+        connection.execute(delete(Field))
+
+    assert load_field_state(field).log.waterings == []

@@ -19,12 +19,14 @@ def log_lines(caplog):
     formatter, lines = create_log_formatter(), []
     handler = logging.Handler()
     handler.emit = lambda record: lines.append(json.loads(formatter.format(record)))
-    # Servers of other fixtures log from their threads.
-    handler.addFilter(lambda record: record.name != "werkzeug")
     caplog.set_level(logging.INFO, logger="neerbhoomi")
     logging.root.addHandler(handler)
     yield lines
     logging.root.removeHandler(handler)
+
+
+def find_line(log_lines, logger_name):
+    return next(line for line in log_lines if line["logger"] == logger_name)
 
 
 def raise_error_with_transcript(*_arguments):
@@ -34,7 +36,7 @@ def raise_error_with_transcript(*_arguments):
 def test_request_is_logged_with_its_id_and_route_template(client, field, log_lines):
     response = client.get(f"/fields/{field.id}")
 
-    [line] = log_lines
+    line = find_line(log_lines, "neerbhoomi.api.request_log")
     assert line["request_id"] == response.headers["X-Request-Id"]
     assert (line["method"], line["route"], line["status"]) == ("GET", "/fields/<fieldId>", 200)
 
@@ -65,7 +67,7 @@ def test_unhandled_exception_is_logged_without_its_message(client, log_lines, mo
 
     response = client.patch("/users/me", json={})
 
-    types = [cause["type"] for cause in log_lines[0]["exception"]]
+    types = [cause["type"] for cause in find_line(log_lines, "neerbhoomi")["exception"]]
     assert types == ["builtins.RuntimeError", "builtins.ValueError"]
     assert TRANSCRIPT not in json.dumps(log_lines) + response.text
 
@@ -80,7 +82,7 @@ def test_database_error_is_logged_without_the_row_that_it_quotes(
 
     response = client.patch("/users/me", json={})
 
-    assert log_lines[0]["exception"][1]["constraint"] == "uq_users_phone"
+    assert find_line(log_lines, "neerbhoomi")["exception"][1]["constraint"] == "uq_users_phone"
     assert user.phone not in json.dumps(log_lines) + response.text
 
 
@@ -91,6 +93,6 @@ def test_failed_task_is_logged_without_its_message(app, log_lines, monkeypatch):
 
     delete_expired_rows.apply()
 
-    [line] = log_lines
+    line = find_line(log_lines, "celery.app.trace")
     assert (line["task"], line["level"]) == (delete_expired_rows.name, "error")
     assert TRANSCRIPT not in json.dumps(line)
