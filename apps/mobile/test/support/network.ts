@@ -3,10 +3,13 @@ import axios, { AxiosError, getAdapter } from "axios";
 
 const listeners = new Set<(isOnline: boolean) => void>();
 let isOnline = true;
+let isServerReachable = true;
 
 const httpAdapter = getAdapter("http");
 axios.defaults.adapter = async (config) => {
-  if (!isOnline) throw new AxiosError("The test is offline", AxiosError.ERR_NETWORK, config);
+  if (!isOnline || !isServerReachable) {
+    throw new AxiosError("The test is offline", AxiosError.ERR_NETWORK, config);
+  }
   // Without keep-alive, the server cannot close an idle connection just as a request reuses it.
   config.headers.set("Connection", "close");
   // A loaded machine can block the event loop for longer than the app's timeout.
@@ -25,4 +28,9 @@ export const network: NetworkService = {
 export function setNetworkState(newIsOnline: boolean): void {
   isOnline = newIsOnline;
   listeners.forEach((listener) => listener(isOnline));
+}
+
+/** While the server is unreachable, every request fails although the phone has a network. */
+export function setServerReachable(isReachable: boolean): void {
+  isServerReachable = isReachable;
 }

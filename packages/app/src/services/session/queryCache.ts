@@ -23,6 +23,7 @@ const STORAGE_KEY = "queryCache";
 const CACHE_VERSION = 1;
 const SAVE_DELAY_MS = 500;
 const STALE_TIME_MS = 60_000;
+export const RECOVERY_INTERVAL_MS = 30_000;
 const MAX_PERSISTED_AGE_MS = 90 * 24 * 60 * 60_000;
 
 function shouldRetry(failureCount: number, error: Error): boolean {
@@ -60,6 +61,10 @@ export function restoreQueryCache(queryClient: QueryClient, storage: KeyValueSto
   queryClient.getQueryCache().clear();
   const persisted = readJson<{ version: number; state: DehydratedState }>(storage, STORAGE_KEY);
   if (persisted?.version === CACHE_VERSION) hydrate(queryClient, persisted.state);
+  // After the phone's clock has been set back, data from its future would never become stale.
+  void queryClient.invalidateQueries({
+    predicate: ({ state }) => state.dataUpdatedAt > Date.now(),
+  });
 }
 
 export function eraseQueryCache(storage: KeyValueStoreService): void {
@@ -99,4 +104,21 @@ export function persistQueryCache(
 export async function refreshQueries(queryClient: QueryClient): Promise<void> {
   await queryClient.cancelQueries({ type: "active", predicate: (query) => !query.isStatic() });
   await queryClient.invalidateQueries();
+}
+
+function hasOutdatedData({ state: { data, error } }: Query): boolean {
+  return data !== undefined && error instanceof ApiError && error.isRetryable;
+}
+
+/** Keeps refetching outdated data, since no event on the phone signals the server's recovery. */
+export function startQueryRecovery(queryClient: QueryClient): () => void {
+  const timer = setInterval(() => {
+    if (!focusManager.isFocused() || !onlineManager.isOnline()) return;
+    void queryClient.refetchQueries({
+      type: "active",
+      fetchStatus: "idle",
+      predicate: hasOutdatedData,
+    });
+  }, RECOVERY_INTERVAL_MS);
+  return () => clearInterval(timer);
 }

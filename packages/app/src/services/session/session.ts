@@ -6,7 +6,12 @@ import type { KeyValueStoreService } from "../platform/keyValueStore";
 import type { PlatformServices } from "../platform/platformServices";
 import { createRequestQueue, type RequestQueue } from "../queue/requestQueue";
 import { createAccountStorage, type Credentials, type User } from "./credentials";
-import { persistQueryCache, refreshQueries, restoreQueryCache } from "./queryCache";
+import {
+  persistQueryCache,
+  refreshQueries,
+  restoreQueryCache,
+  startQueryRecovery,
+} from "./queryCache";
 
 /** Everything that belongs to the signed-in account. */
 export interface Session {
@@ -47,6 +52,7 @@ export function openSession(
     const stopFunctions = [
       queue.start(),
       persistQueryCache(queryClient, storage),
+      startQueryRecovery(queryClient),
       onlineManager.subscribe((isOnline) => isOnline && void queue.flush()),
       focusManager.subscribe((isFocused) => isFocused && void queue.flush()),
     ];
