@@ -83,6 +83,5 @@ export const location: LocationService = {
       listeners.delete(listener);
     };
   },
-  keepScreenAwake: () => () => {},
   getMagneticDeclination: async () => PUNJAB_DECLINATION_DEGREES,
 };

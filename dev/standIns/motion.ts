@@ -8,7 +8,7 @@ interface Pose {
   headingDeg: number;
   /** Negative below the horizon. */
   pitchDeg: number;
-  fieldMicrotesla: number;
+  strengthMicrotesla: number;
 }
 
 interface MotionOptions {
@@ -16,7 +16,7 @@ interface MotionOptions {
   pose: Partial<Pose>;
 }
 
-const DEFAULT_POSE: Pose = { headingDeg: 48, pitchDeg: -12, fieldMicrotesla: 49 };
+const DEFAULT_POSE: Pose = { headingDeg: 48, pitchDeg: -12, strengthMicrotesla: 49 };
 const PUNJAB_INCLINATION = 48 * RADIANS_PER_DEGREE;
 const SAMPLE_INTERVAL_MS = 50;
 
@@ -39,8 +39,8 @@ function createSample(): MotionSample {
   const { sin, cos } = Math;
   const heading = pose.headingDeg * RADIANS_PER_DEGREE;
   const pitch = pose.pitchDeg * RADIANS_PER_DEGREE;
-  const northward = pose.fieldMicrotesla * cos(PUNJAB_INCLINATION);
-  const downward = pose.fieldMicrotesla * sin(PUNJAB_INCLINATION);
+  const northward = pose.strengthMicrotesla * cos(PUNJAB_INCLINATION);
+  const downward = pose.strengthMicrotesla * sin(PUNJAB_INCLINATION);
   return {
     platform: "android",
     acceleration: { x: 0, y: cos(pitch), z: -sin(pitch) },

@@ -33,7 +33,7 @@ test("walk to a stressed zone", async ({ app }) => {
   await captureState(app, "far", "ar:targets.field");
 
   await moveSouthWest(0.0002);
-  await app.callStandIn("motion", "setPose", { headingDeg: 320, fieldMicrotesla: 110 });
+  await app.callStandIn("motion", "setPose", { headingDeg: 320, strengthMicrotesla: 110 });
   await captureState(app, "calibrate", "ar:calibration.title");
 });
 

@@ -1,17 +1,13 @@
 import { expect } from "@playwright/test";
 import type { AppDriver } from "./appDriver";
 
-export type ViewportPoint = readonly [x: number, y: number];
+type ViewportPoint = readonly [x: number, y: number];
 
 /** Taps each of `points` on the drawing map, and waits for its corner to appear. */
-export async function tapCorners(
-  app: AppDriver,
-  points: readonly ViewportPoint[],
-  firstNumber = 1,
-): Promise<void> {
+export async function tapCorners(app: AppDriver, points: readonly ViewportPoint[]): Promise<void> {
   for (const [index, [x, y]] of points.entries()) {
     await app.page.touchscreen.tap(x, y);
-    await expect(app.getButton("drawing:corner", { number: firstNumber + index })).toBeVisible();
+    await expect(app.getButton("drawing:corner", { number: index + 1 })).toBeVisible();
   }
 }
 

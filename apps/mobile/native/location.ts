@@ -1,5 +1,4 @@
 import type { LocationFix, LocationService } from "@neerbhoomi/app/src/services/platform/location";
-import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import {
   Accuracy,
   enableNetworkProviderAsync,
@@ -12,8 +11,6 @@ import {
 } from "expo-location";
 
 const HEADING_TIMEOUT_MS = 5_000;
-
-let wakeLockCount = 0;
 
 /** For calls whose failure the screen shows as a missing result, such as no fix. */
 function ignoreError(): undefined {
@@ -48,14 +45,6 @@ export const location: LocationService = {
       (position) => listener(convertFix(position)),
     ).catch(ignoreError);
     return () => void subscription.then((watcher) => watcher?.remove());
-  },
-
-  keepScreenAwake() {
-    wakeLockCount += 1;
-    const tag = `location-${wakeLockCount}`;
-    // Both calls reject on Android while the app has no activity.
-    const activation = activateKeepAwakeAsync(tag).catch(ignoreError);
-    return () => void activation.then(() => deactivateKeepAwake(tag)).catch(ignoreError);
   },
 
   // getHeadingAsync is not used: without a compass it neither settles nor stops listening.

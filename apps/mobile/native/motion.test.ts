@@ -1,4 +1,5 @@
 import { Accelerometer, DeviceMotion, Magnetometer } from "expo-sensors";
+import { setImmediate as flushPromises } from "node:timers/promises";
 import { motion } from "./motion";
 
 const mockListeners = new Map<unknown, (measurement: object) => void>();
@@ -22,10 +23,6 @@ jest.mock("expo-sensors", () => {
 const magneticField = { x: 0, y: -40, z: -30 };
 const rotation = { alpha: 1, beta: 1.5, gamma: 0 };
 const acceleration = { x: 0, y: 1, z: 0 };
-
-function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve));
-}
 
 async function startWatching() {
   const listener = jest.fn();

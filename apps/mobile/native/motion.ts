@@ -13,7 +13,7 @@ async function subscribeToSensors(listener: (sample: MotionSample) => void) {
 
   for (const sensor of [Magnetometer, hasGyroscope ? DeviceMotion : Accelerometer])
     sensor.setUpdateInterval(UPDATE_INTERVAL_MS);
-  const fieldSubscription = Magnetometer.addListener((measurement) => {
+  const magnetometerSubscription = Magnetometer.addListener((measurement) => {
     magneticField = measurement;
   });
   const tiltSubscription = hasGyroscope
@@ -24,7 +24,7 @@ async function subscribeToSensors(listener: (sample: MotionSample) => void) {
     : Accelerometer.addListener((acceleration) => {
         if (magneticField) listener({ platform, magneticField, acceleration });
       });
-  return [fieldSubscription, tiltSubscription];
+  return [magnetometerSubscription, tiltSubscription];
 }
 
 export const motion: MotionService = {

@@ -16,7 +16,7 @@ export interface SimulatedValues {
 }
 
 /** Frames are encoded here from the devices' documentation, with no code of the app's decoders. */
-export interface SimulatedDevice {
+interface SimulatedDevice {
   advertisement: Advertisement;
   connect(): GattConnection;
 }

@@ -1,7 +1,7 @@
 import { createContext, use } from "react";
 
 /** The words and date formats of the primitives, in the interface language. */
-export interface UiLocalization {
+interface UiLocalization {
   labels: Record<
     | "back"
     | "close"

@@ -57,7 +57,8 @@ test("leaving the view stops GPS, the compass and the wake lock", async () => {
   const stop = jest.fn();
   const start = jest.fn(() => stop);
   const services = {
-    location: { ...standInServices.location, watchFixes: start, keepScreenAwake: start },
+    location: { ...standInServices.location, watchFixes: start },
+    wakeLock: { keepScreenAwake: start },
     motion: { ...standInServices.motion, watchSamples: start },
   };
   await renderApp({ scenario, route: "/field/{fieldId}", services });

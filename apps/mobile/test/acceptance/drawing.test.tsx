@@ -19,6 +19,8 @@ async function renderEditor(access: LocationAccess = "granted") {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+  };
+  const wakeLock = {
     keepScreenAwake() {
       phone.isScreenAwake = true;
       return () => void (phone.isScreenAwake = false);
@@ -42,7 +44,7 @@ async function renderEditor(access: LocationAccess = "granted") {
   const app = await renderApp({
     scenario: "no_fields",
     route: "/fields",
-    services: { map: { BaseMap }, location },
+    services: { map: { BaseMap }, location, wakeLock },
   });
   await screen.findByText(t("fields:empty.title"));
   await pressButton(t("fields:addField"));

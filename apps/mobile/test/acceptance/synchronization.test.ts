@@ -1,6 +1,9 @@
 import type { ApiClient } from "@neerbhoomi/api";
 import { addCalendarDays, getCalendarDate } from "@neerbhoomi/app/src/services/calendarDates";
-import { FIELD_ROUTES, overlayRequests } from "@neerbhoomi/app/src/services/fields/fieldOverlay";
+import {
+  FIELD_ROUTES,
+  overlayFieldRequests,
+} from "@neerbhoomi/app/src/services/fields/fieldOverlay";
 import { selectUnreflected } from "@neerbhoomi/app/src/services/queue/queuedRequests";
 import type { RequestQueue } from "@neerbhoomi/app/src/services/queue/requestQueue";
 import { createAccount } from "@neerbhoomi/dev/testing/accounts";
@@ -134,7 +137,7 @@ test("phone and server are equal after random drops, duplicate deliveries and re
       await phone.drain();
 
       const queueItems = phone.getQueue().getItems();
-      const phoneFields = overlayRequests([], selectUnreflected(queueItems, FIELD_ROUTES, 0));
+      const phoneFields = overlayFieldRequests([], selectUnreflected(queueItems, FIELD_ROUTES, 0));
       const { items: serverFields } = await api.request("GET /fields");
       expect(queueItems.filter((item) => item.status !== "delivered")).toEqual([]);
       expect(serverFields).toMatchObject(

@@ -2,7 +2,7 @@ import { parseISO } from "date-fns/parseISO";
 import type { TFunction } from "i18next";
 import { countDaysBetween } from "../services/calendarDates";
 
-export type DateStyle =
+type DateStyle =
   | "short"
   | "long"
   | "withYear"

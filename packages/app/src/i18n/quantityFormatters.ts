@@ -1,6 +1,9 @@
 import type { TFunction } from "i18next";
 import { convertArea, type AreaPreference } from "../services/areaUnits";
 
+/** Stands for a value that is unknown, which must not look like 0. */
+export const UNKNOWN_VALUE = "–";
+
 export interface QuantityFormatters {
   /** "2,52,000" */
   formatNumber(value: number, maxDecimals?: number): string;
@@ -9,6 +12,8 @@ export interface QuantityFormatters {
   formatLitres(litres: number): string;
   /** "45 %" for 45. */
   formatPercent(percentage: number): string;
+  /** "18°C" */
+  formatCelsius(tempC: number): string;
   /** "9 h 20 min" */
   formatDuration(minutes: number): string;
   /** "0.60 ha" */
@@ -63,6 +68,7 @@ export function createQuantityFormatters(
       t("units.mm", { value: formatNumber(depthMm, maxDecimals) }),
     formatLitres: (litres) => t("units.litres", { value: formatNumber(litres) }),
     formatPercent: (percentage) => `${formatNumber(percentage)}\u00A0%`,
+    formatCelsius: (tempC) => `${formatNumber(tempC)}°C`,
     formatArea: (areaHa) =>
       areaPreference.areaUnit === "hectare"
         ? formatHectares(areaHa)

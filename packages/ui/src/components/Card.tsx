@@ -6,22 +6,15 @@ import { Touchable } from "./Touchable";
 interface CardProps {
   children: ReactNode;
   onPress?: () => void;
-  /** What a screen reader says in place of the content. */
-  label?: string;
   isPadded?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, label, isPadded = true, style }: CardProps) {
+export function Card({ children, onPress, isPadded = true, style }: CardProps) {
   const cardStyle = [styles.card, isPadded && styles.padded, style];
-  if (!onPress)
-    return (
-      <View aria-label={label} style={cardStyle}>
-        {children}
-      </View>
-    );
+  if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={cardStyle}>
+    <Touchable onPress={() => onPress()} style={cardStyle}>
       {children}
     </Touchable>
   );

@@ -11,7 +11,6 @@ interface ChipProps {
   trailingIcon?: IconName;
   /** Makes the chip one of a set of radio buttons. */
   isSelected?: boolean;
-  isDisabled?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -22,7 +21,6 @@ export function Chip({
   icon,
   trailingIcon,
   isSelected,
-  isDisabled,
   accessibilityLabel,
   style,
 }: ChipProps) {
@@ -32,7 +30,6 @@ export function Chip({
       role={isSelected === undefined ? "button" : "radio"}
       aria-checked={isSelected}
       aria-label={accessibilityLabel ?? label}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected, style]}
     >

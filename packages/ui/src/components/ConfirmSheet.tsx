@@ -9,10 +9,9 @@ interface ConfirmSheetProps extends SheetControlProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  /** The caller closes the sheet, so that it can stay open while the action runs or fails. */
+  /** The caller closes the sheet. */
   onConfirm: () => void;
   isDestructive?: boolean;
-  isLoading?: boolean;
   children?: ReactNode;
 }
 
@@ -22,7 +21,6 @@ export function ConfirmSheet({
   cancelLabel,
   onConfirm,
   isDestructive,
-  isLoading,
   children,
   ...sheetProps
 }: ConfirmSheetProps) {
@@ -38,7 +36,6 @@ export function ConfirmSheet({
       <Button
         label={confirmLabel}
         variant={isDestructive ? "danger" : "primary"}
-        isLoading={isLoading}
         onPress={confirmAction}
       />
       <Button

@@ -15,7 +15,6 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonAction;
-  children?: ReactNode;
 }
 
 export function EmptyState({
@@ -25,7 +24,6 @@ export function EmptyState({
   title,
   message,
   action,
-  children,
 }: EmptyStateProps) {
   return (
     <View style={styles.container}>
@@ -41,7 +39,6 @@ export function EmptyState({
         ) : null}
       </View>
       {action && <Button {...action} style={styles.action} />}
-      {children}
     </View>
   );
 }

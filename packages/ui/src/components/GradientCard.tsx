@@ -1,5 +1,5 @@
 import { useId, type ReactNode } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import type { Theme } from "../theme/tokens";
@@ -9,15 +9,14 @@ type GradientName = keyof Theme["gradients"];
 interface GradientCardProps {
   gradient: GradientName;
   children: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function GradientCard({ gradient, children, style }: GradientCardProps) {
+export function GradientCard({ gradient, children }: GradientCardProps) {
   const { theme } = useUnistyles();
   const gradientId = useId();
   const [startColor, endColor] = theme.gradients[gradient];
   return (
-    <View style={[styles.card(gradient), style]}>
+    <View style={styles.card(gradient)}>
       <View aria-hidden style={styles.backdrop}>
         <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
           <Defs>

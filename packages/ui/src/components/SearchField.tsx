@@ -9,13 +9,12 @@ interface SearchFieldProps extends InputProps {
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;
-  variant?: "muted" | "surface";
 }
 
-export function SearchField({ variant = "muted", ...inputProps }: SearchFieldProps) {
+export function SearchField(inputProps: SearchFieldProps) {
   const { labels } = useUiLocalization();
   return (
-    <View style={[styles.field, variant === "surface" && styles.surface]}>
+    <View style={styles.field}>
       <Icon name="search" size={20} color="textSecondary" />
       <Input
         aria-label={inputProps.placeholder}
@@ -45,5 +44,4 @@ const styles = StyleSheet.create((theme) => ({
     borderCurve: "continuous",
     backgroundColor: theme.colors.surfaceMuted,
   },
-  surface: { borderRadius: theme.radii.full, backgroundColor: theme.colors.surface },
 }));

@@ -3,36 +3,16 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Text } from "./Text";
 
-interface SectionTitleProps {
-  children: ReactNode;
-  trailing?: ReactNode;
-}
-
-export function SectionTitle({ children, trailing }: SectionTitleProps) {
+export function SectionTitle({ children }: { children: ReactNode }) {
   return (
     <View style={styles.row}>
-      <Text
-        role="heading"
-        variant="callout"
-        weight="medium"
-        color="textSecondary"
-        style={styles.title}
-      >
+      <Text role="heading" variant="callout" weight="medium" color="textSecondary">
         {children}
       </Text>
-      {trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 8,
-    marginTop: 4,
-    marginBottom: -4,
-    paddingHorizontal: 4,
-  },
-  title: { flex: 1 },
+  row: { marginTop: 4, marginBottom: -4, paddingHorizontal: 4 },
 });

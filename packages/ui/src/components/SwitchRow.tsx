@@ -8,11 +8,10 @@ import { Touchable } from "./Touchable";
 interface SwitchRowProps extends Pick<ListRowProps, "title" | "subtitle" | "icon" | "tone"> {
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the switch, because the platform's control is smaller than a touch target. */
-export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   function toggleValue() {
     playHaptic("selection");
     onChange(!value);
@@ -31,7 +30,6 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       aria-checked={value}
       aria-label={rowProps.title}
       accessibilityHint={rowProps.subtitle}
-      disabled={isDisabled}
       onPress={toggleValue}
     >
       <ListRow {...rowProps} trailing={indicator} />

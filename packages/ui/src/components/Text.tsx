@@ -19,7 +19,7 @@ interface Appearance {
   color?: ColorRole;
 }
 
-export interface TextProps extends NativeTextProps, Appearance {
+interface TextProps extends NativeTextProps, Appearance {
   align?: "left" | "center" | "right";
 }
 

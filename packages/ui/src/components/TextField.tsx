@@ -1,12 +1,9 @@
 import { useState, type ReactNode } from "react";
 import { FormField, InputFrame, type FormFieldTexts } from "./FormField";
 import { Input, type InputProps } from "./Input";
-import { Text } from "./Text";
 
 interface TextFieldProps extends InputProps, FormFieldTexts {
   leading?: ReactNode;
-  /** A unit after the value. */
-  suffix?: string;
 }
 
 export function TextField({
@@ -14,7 +11,6 @@ export function TextField({
   error,
   hint,
   leading,
-  suffix,
   onFocus,
   onBlur,
   ...inputProps
@@ -37,7 +33,6 @@ export function TextField({
             onBlur?.(event);
           }}
         />
-        {suffix ? <Text color="textSecondary">{suffix}</Text> : null}
       </InputFrame>
     </FormField>
   );

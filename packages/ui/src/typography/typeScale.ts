@@ -25,7 +25,7 @@ const MIN_DISPLAY_SIZE = 26;
 /** Display sizes are legible already, so they take only part of the increase, as on Android 14. */
 const DISPLAY_SCALE_FRACTION = 0.25;
 
-export interface FontRequest {
+interface FontRequest {
   script: Script;
   variant: TextVariant;
   weight?: FontWeight;

@@ -18,6 +18,7 @@ import { useToday } from "../../hooks/useToday";
 import type { Field } from "../../services/fields/fieldOverlay";
 import { listFieldStatuses, type FieldStatus } from "../../services/fields/fieldStatus";
 import { colorOverviewZones } from "../../services/satellite/overviewZones";
+import { formatIndexValue } from "../../services/satellite/scenes";
 import { FieldShape } from "./FieldShape";
 
 const BADGES: Record<FieldStatus, { icon: IconName; tone: Tone }> = {
@@ -66,7 +67,7 @@ export function FieldCard({ field, hasNewWatering, onPress }: FieldCardProps) {
       return t("card.nextPass", { date: formatDate(nextPassDate, "short") });
     if (!image) return t(`card.noImage.${sceneStatus === "ready" ? "pending" : sceneStatus}`);
     return t("card.image", {
-      ndvi: image.ndviMean.toFixed(2),
+      ndvi: formatIndexValue(image.ndviMean),
       date: formatDate(image.date, "short"),
     });
   }

@@ -1,6 +1,6 @@
 import type { IconName } from "@neerbhoomi/ui";
 import { useState } from "react";
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { usePlatform } from "../../hooks/usePlatform";
@@ -37,7 +37,6 @@ interface ZoneMapProps {
   padding?: Partial<Padding>;
   marker?: Position & { icon?: IconName };
   onPress?: (tap: { position: Position; zoneId: number | null }) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A field's zones on fixed imagery. Swipes pass through to the surrounding tabs or list. */
@@ -49,7 +48,6 @@ export function ZoneMap({
   padding,
   marker,
   onPress,
-  style,
 }: ZoneMapProps) {
   const { BaseMap } = usePlatform().map;
   const { map } = useUnistyles().theme;
@@ -80,7 +78,7 @@ export function ZoneMap({
       onResponderRelease={({ nativeEvent }) =>
         reportTap({ x: nativeEvent.locationX, y: nativeEvent.locationY })
       }
-      style={[styles.map, { height }, style]}
+      style={[styles.map, { height }]}
     >
       <View style={styles.layers}>
         <BaseMap

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
+import { UNKNOWN_VALUE } from "../../i18n/quantityFormatters";
 import { getShownClass } from "../../services/satellite/heatmap";
 import {
   findZoneValue,
@@ -80,7 +81,9 @@ function IndexRow({
       </View>
       <Sparkline values={trendValues} color={appearance.color} />
       <View style={styles.value}>
-        <Text weight="semibold">{value === undefined ? "–" : formatIndexValue(value)}</Text>
+        <Text weight="semibold">
+          {value === undefined ? UNKNOWN_VALUE : formatIndexValue(value)}
+        </Text>
         <Text variant="caption" color="textSecondary">
           {t("zone.fieldMean", { value: formatIndexValue(scene.indices[indexName].mean) })}
         </Text>

@@ -6,12 +6,11 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useSyncServices } from "../../hooks/sensor/useSyncServices";
 import { useFormatters } from "../../hooks/useFormatters";
+import { UNKNOWN_VALUE } from "../../i18n/quantityFormatters";
 import type { Sensor } from "../../services/sensor/sensorOverlay";
 import { syncSensor } from "../../services/sensor/sensorSync";
 import { syncStatuses$ } from "../../state/sensor/syncStatus";
 import { ReadAloudButton } from "../ReadAloudButton";
-
-const NO_VALUE = "–";
 
 interface MoistureCardProps {
   sensor: Sensor;
@@ -28,19 +27,19 @@ function selectMeaning({ sensor, report }: MoistureCardProps) {
 
 export function MoistureCard({ sensor, report }: MoistureCardProps) {
   const { t } = useTranslation("sensor");
-  const { formatAge, formatNumber, formatPercent } = useFormatters();
+  const { formatAge, formatCelsius, formatPercent } = useFormatters();
   const services = useSyncServices();
   const isSyncing = useValue(() => syncStatuses$.get()[sensor.fieldId] === "syncing");
 
   const { latestReading, batteryPct, lastSync } = sensor;
-  const moisture = latestReading ? formatPercent(latestReading.moisturePct) : NO_VALUE;
+  const moisture = latestReading ? formatPercent(latestReading.moisturePct) : UNKNOWN_VALUE;
   const tempC = latestReading?.tempC ?? null;
   const meaningKey = selectMeaning({ sensor, report });
   const meaning = t(`meaning.${meaningKey}`);
   const stats = [
-    { label: t("temperature"), value: tempC === null ? NO_VALUE : `${formatNumber(tempC)}°C` },
-    { label: t("battery"), value: batteryPct === null ? NO_VALUE : formatPercent(batteryPct) },
-    { label: t("lastSync"), value: lastSync ? formatAge(lastSync) : NO_VALUE },
+    { label: t("temperature"), value: tempC === null ? UNKNOWN_VALUE : formatCelsius(tempC) },
+    { label: t("battery"), value: batteryPct === null ? UNKNOWN_VALUE : formatPercent(batteryPct) },
+    { label: t("lastSync"), value: lastSync ? formatAge(lastSync) : UNKNOWN_VALUE },
   ];
 
   async function startSync() {

@@ -17,7 +17,7 @@ import { AXIS_WIDTH, BAR_STYLES, SensorPlot } from "./SensorPlot";
 
 export function SensorChartCard({ field, report }: { field: Field; report: ChartData }) {
   const { t } = useTranslation("sensor");
-  const { formatDate, formatDay, formatMm, formatNumber, formatPercent } = useFormatters();
+  const { formatDate, formatDay, formatMm, formatCelsius, formatPercent } = useFormatters();
   const fontScale = useFontScale();
   const today = useToday(field.timeZone);
   const [range, setRange] = useState<ChartRange>("week");
@@ -72,7 +72,7 @@ export function SensorChartCard({ field, report }: { field: Field; report: Chart
                 quantity="tempC"
                 period={period}
                 height={80}
-                formatValue={(tempC) => `${formatNumber(tempC)}°C`}
+                formatValue={formatCelsius}
               />
             </>
           )}

@@ -1,9 +1,9 @@
 import type { Schemas } from "@neerbhoomi/api";
-import { Button, Notice, playHaptic, useToast } from "@neerbhoomi/ui";
-import { randomUUID } from "expo-crypto";
+import { Button, Notice } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useLogActions } from "../../hooks/irrigation/useLogActions";
 import { useQueue } from "../../hooks/queue/useQueue";
 import { useQueuedRequests } from "../../hooks/queue/useQueuedRequests";
 import { useFormatters } from "../../hooks/useFormatters";
@@ -29,7 +29,7 @@ export function WateringQuestion({ field, jump, dataUpdatedAt }: WateringQuestio
   const { t } = useTranslation("sensor");
   const { formatDate, formatPercent } = useFormatters();
   const queue = useQueue();
-  const showToast = useToast();
+  const { addWatering } = useLogActions(field.id);
   const today = useToday(field.timeZone);
   const answers = useQueuedRequests(ANSWER_ROUTES, dataUpdatedAt);
   if (!jump || answers.some(({ path }) => path.fieldId === field.id)) return null;
@@ -40,17 +40,8 @@ export function WateringQuestion({ field, jump, dataUpdatedAt }: WateringQuestio
   const dayName = RECENT_DAYS[countDaysBetween(wateringDate, today)] ?? "weekday";
 
   function logWatering() {
-    const id = randomUUID();
-    const body = { id, date: wateringDate, fillsSoil: true };
-    queue.enqueue("POST /fields/{fieldId}/irrigation-events", { path, body });
-    playHaptic("success");
-    showToast({
-      message: t("question.logged", { date: formatDate(wateringDate) }),
-      onUndo: () =>
-        queue.enqueue("DELETE /fields/{fieldId}/irrigation-events/{eventId}", {
-          path: { ...path, eventId: id },
-        }),
-    });
+    const message = t("question.logged", { date: formatDate(wateringDate) });
+    addWatering({ date: wateringDate, fillsSoil: true }, { message });
   }
 
   function dismissJump() {

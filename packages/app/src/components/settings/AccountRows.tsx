@@ -3,7 +3,7 @@ import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useQueue } from "../../hooks/queue/useQueue";
-import { useUnsyncedCount } from "../../hooks/queue/useQueuedRequests";
+import { useUnsyncedCount } from "../../hooks/queue/useUnsyncedCount";
 import { useAuthentication } from "../../hooks/session/useSession";
 
 export function AccountRows() {

@@ -10,7 +10,7 @@ import { usePlatform } from "../usePlatform";
 
 /** Runs a call while the component is mounted. Another `options` object starts another call. */
 export function useCall(options: CallOptions): Call | null {
-  const { config, callAudio, location } = usePlatform();
+  const { config, callAudio, wakeLock } = usePlatform();
   const { token } = useSession();
   const queryClient = useQueryClient();
   const call$ = useObservable<OpaqueObject<Call> | null>(null);
@@ -18,13 +18,13 @@ export function useCall(options: CallOptions): Call | null {
   useEffect(() => {
     const socket = createCallSocket(config.apiUrl, token);
     const newCall = startCall(socket, callAudio, options);
-    const releaseScreen = location.keepScreenAwake();
+    const releaseScreen = wakeLock.keepScreenAwake();
     newCall.state$.endedAt.onChange(releaseScreen);
     // The call has added to the history, and may have logged a watering.
     socket.io.on("close", () => void refreshQueries(queryClient));
     call$.set(ObservableHint.opaque(newCall));
     return newCall.dispose;
-  }, [config, callAudio, location, token, queryClient, options, call$]);
+  }, [config, callAudio, wakeLock, token, queryClient, options, call$]);
 
   return useValue(call$);
 }

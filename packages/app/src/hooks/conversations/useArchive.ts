@@ -9,7 +9,7 @@ import {
 } from "../../services/conversations/archive";
 import {
   CONVERSATION_ROUTES,
-  overlayRequests,
+  overlayConversationRequests,
 } from "../../services/conversations/conversationOverlay";
 import { useQueuedRequests } from "../queue/useQueuedRequests";
 import { useSession } from "../session/useSession";
@@ -27,6 +27,6 @@ export function useArchive(): QueryState<Conversation[]> {
     meta: { isPersisted: false },
   });
   const requests = useQueuedRequests(CONVERSATION_ROUTES, dataUpdatedAt);
-  const conversations = data && overlayRequests(data.conversations, requests);
+  const conversations = data && overlayConversationRequests(data.conversations, requests);
   return { data: conversations, dataUpdatedAt, error, refetch };
 }

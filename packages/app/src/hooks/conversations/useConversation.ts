@@ -3,7 +3,7 @@ import type { QueryState } from "../../components/query/QueryView";
 import type { Conversation } from "../../services/conversations/archive";
 import {
   CONVERSATION_ROUTES,
-  overlayRequests,
+  overlayConversationRequests,
 } from "../../services/conversations/conversationOverlay";
 import { useApiQuery } from "../api/useApiQuery";
 import { useQueuedRequests } from "../queue/useQueuedRequests";
@@ -23,7 +23,12 @@ export function useConversation(conversationId: string): QueryState<Conversation
     return { data: null, dataUpdatedAt: 0, error: null, refetch };
   }
   if (data) {
-    return { data: overlayRequests([data], requests)[0] ?? null, dataUpdatedAt, error, refetch };
+    return {
+      data: overlayConversationRequests([data], requests)[0] ?? null,
+      dataUpdatedAt,
+      error,
+      refetch,
+    };
   }
   const archived = archive.data?.find(({ id }) => id === conversationId);
   return { data: archived, dataUpdatedAt: archive.dataUpdatedAt, error, refetch };

@@ -12,7 +12,7 @@ export function useWalkRecorder(
   { fix$ }: MapViewStore,
   isEnabled: boolean,
 ): GpsSignal {
-  const { location } = usePlatform();
+  const { location, wakeLock } = usePlatform();
   const isRecording = useValue(drawing.state$.walkStatus) === "recording";
   const signal = useValue(() => classifySignal(fix$.get()));
 
@@ -26,13 +26,13 @@ export function useWalkRecorder(
     });
   }, [drawing, fix$, isEnabled, location]);
 
-  useEffect(() => (isRecording ? location.keepScreenAwake() : undefined), [isRecording, location]);
+  useEffect(() => (isRecording ? wakeLock.keepScreenAwake() : undefined), [isRecording, wakeLock]);
 
   // A walking farmer watches the path, not the screen.
-  const isLosingPoints = isRecording && signal !== "good";
+  const isDroppingFixes = isRecording && signal !== "good";
   useEffect(() => {
-    if (isLosingPoints) playHaptic("warning");
-  }, [isLosingPoints]);
+    if (isDroppingFixes) playHaptic("warning");
+  }, [isDroppingFixes]);
 
   return signal;
 }

@@ -1,7 +1,7 @@
 import type { Schemas } from "@neerbhoomi/api";
 import type { QueryState } from "../../components/query/QueryView";
 import { getCurrentTime } from "../../services/clock";
-import { FIELD_ROUTES, overlayRequests, type Field } from "../../services/fields/fieldOverlay";
+import { FIELD_ROUTES, overlayFieldRequests, type Field } from "../../services/fields/fieldOverlay";
 import { useApiQuery } from "../api/useApiQuery";
 import { useQueuedRequests } from "../queue/useQueuedRequests";
 
@@ -21,7 +21,7 @@ export function useFields(): QueryState<Field[]> {
   });
   // Any positive time keeps a delivered field listed until the first list arrives.
   const requests = useQueuedRequests(FIELD_ROUTES, Math.max(dataUpdatedAt, 1));
-  const fields = overlayRequests(data?.items ?? [], requests);
+  const fields = overlayFieldRequests(data?.items ?? [], requests);
   return { data: data || fields.length > 0 ? fields : undefined, dataUpdatedAt, error, refetch };
 }
 

@@ -22,17 +22,20 @@ export function useLogActions(fieldId: string) {
     });
   }
 
-  function addWatering(watering: Watering, id: string = randomUUID()) {
+  function addWatering(
+    watering: Watering,
+    { id = randomUUID(), message }: { id?: string; message?: string } = {},
+  ) {
     queue.enqueue("POST /fields/{fieldId}/irrigation-events", {
       path: { fieldId },
       body: { ...watering, id },
     });
-    confirmChange(t("toasts.wateringSaved"), () => deleteWatering(id));
+    confirmChange(message ?? t("toasts.wateringSaved"), () => deleteWatering(id));
   }
 
   function correctWatering({ id, request }: LogEntry, watering: Watering) {
     const isCreation = request?.route === "POST /fields/{fieldId}/irrigation-events";
-    if (isCreation && request.status === "rejected") return addWatering(watering, id);
+    if (isCreation && request.status === "rejected") return addWatering(watering, { id });
     queue.enqueue("PUT /fields/{fieldId}/irrigation-events/{eventId}", {
       path: { fieldId, eventId: id },
       body: watering,

@@ -17,8 +17,3 @@ export function useQueuedRequests<R extends WriteRoute>(
 ): QueuedRequest<R>[] {
   return selectUnreflected(useQueueItems(useQueue()), routes, dataUpdatedAt || Infinity);
 }
-
-/** Returns how many changes a sign-out would lose. */
-export function useUnsyncedCount(): number {
-  return useQueueItems(useQueue()).filter((item) => item.status !== "delivered").length;
-}

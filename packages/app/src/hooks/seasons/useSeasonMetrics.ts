@@ -1,11 +1,12 @@
 import type { Schemas } from "@neerbhoomi/api";
 import type { IconName, Tone } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
+import { formatIndexValue } from "../../services/satellite/scenes";
 import { useFormatters } from "../useFormatters";
 
 export type Season = Schemas["SummarizedSeason"];
 
-export interface SeasonMetric {
+interface SeasonMetric {
   key: Exclude<keyof Season["summary"], "imageCount">;
   icon: IconName;
   tone: Tone;
@@ -21,7 +22,7 @@ export function useSeasonMetrics(): SeasonMetric[] {
   const ndvi = {
     tone: "primary",
     fullScale: 1,
-    formatValue: (value: number) => value.toFixed(2),
+    formatValue: formatIndexValue,
   } as const;
   const depth = {
     tone: "water",

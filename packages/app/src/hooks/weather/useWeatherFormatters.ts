@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { getDayPeriod } from "../../i18n/dateFormatters";
+import { UNKNOWN_VALUE } from "../../i18n/quantityFormatters";
 import { countDaysBetween } from "../../services/calendarDates";
 import type { SprayOutlook, SprayWindow } from "../../services/weather/sprayOutlook";
 import { useFormatters } from "../useFormatters";
 
-/** An unknown value must not look like 0. */
-const UNKNOWN_VALUE = "–";
 const DAYS_PER_WEEK = 7;
 
 function allowUnknown(format: (value: number) => string, unknownText = UNKNOWN_VALUE) {

@@ -24,26 +24,26 @@ function createUprightOrientation(headingDeg: number) {
 }
 
 // The camera faces east, 45° down, in a field of 30 µT northward and 40 µT downward.
-const tiltedField = { x: -30, y: -40 * Math.SQRT1_2, z: -40 * Math.SQRT1_2 };
+const tiltedMagneticField = { x: -30, y: -40 * Math.SQRT1_2, z: -40 * Math.SQRT1_2 };
 const TILTED_SAMPLES: Record<string, MotionSample> = {
   "Android with a gyroscope": {
     platform: "android",
-    magneticField: tiltedField,
+    magneticField: tiltedMagneticField,
     rotation: { alpha: -QUARTER_TURN, beta: Math.PI / 4, gamma: 0 },
   },
   "iOS with a gyroscope": {
     platform: "ios",
-    magneticField: tiltedField,
+    magneticField: tiltedMagneticField,
     rotation: { alpha: Math.PI, beta: Math.PI / 4, gamma: 0 },
   },
   "Android without a gyroscope": {
     platform: "android",
-    magneticField: tiltedField,
+    magneticField: tiltedMagneticField,
     acceleration: { x: 0, y: Math.SQRT1_2, z: Math.SQRT1_2 },
   },
   "iOS without a gyroscope": {
     platform: "ios",
-    magneticField: tiltedField,
+    magneticField: tiltedMagneticField,
     acceleration: { x: 0, y: -Math.SQRT1_2, z: -Math.SQRT1_2 },
   },
 };

@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE } from "../geometry/plane";
 import type { MotionSample, Rotation } from "../platform/motion";
 import {
   addVectors,
-  computeVectorProduct,
+  computeCrossProduct,
   interpolateVector,
   measureVector,
   scaleVector,
@@ -23,11 +23,11 @@ export interface Orientation {
 
 /** `northward` need not be horizontal. Returns null when it is zero or parallel to `upward`. */
 function createOrientation(upward: Vector, northward: Vector): Orientation | null {
-  const eastward = computeVectorProduct(northward, upward);
+  const eastward = computeCrossProduct(northward, upward);
   if (measureVector(eastward) < MIN_AXIS_LENGTH) return null;
   const east = scaleVector(eastward, 1 / measureVector(eastward));
   const up = scaleVector(upward, 1 / measureVector(upward));
-  return { east, north: computeVectorProduct(up, east), up };
+  return { east, north: computeCrossProduct(up, east), up };
 }
 
 /** At alpha 0, the y axis of a level phone points north. */
@@ -63,7 +63,7 @@ export function applyDeclination(
     scaleVector(north, Math.cos(angle)),
     scaleVector(east, -Math.sin(angle)),
   );
-  return { east: computeVectorProduct(trueNorth, up), north: trueNorth, up };
+  return { east: computeCrossProduct(trueNorth, up), north: trueNorth, up };
 }
 
 /** A low-pass filter on the axes, which unlike angles have no discontinuity at north. */
@@ -84,7 +84,7 @@ export function computeHeading({ east, north, up }: Orientation): number {
 }
 
 /** A strength that the Earth's field has nowhere means iron nearby or a lost calibration. */
-export function isFieldDisturbed(strengthMicrotesla: number): boolean {
+export function isMagneticFieldDisturbed(strengthMicrotesla: number): boolean {
   const { min, max } = EARTH_FIELD_MICROTESLA;
   return strengthMicrotesla < min || strengthMicrotesla > max;
 }

@@ -13,7 +13,7 @@ const MIN_DEPTH_M = 0.1;
 const CLIP_MARGIN = 30;
 
 /** Its inputs are metres east (x) and north (y) of the phone, and above the ground (z). */
-export interface Perspective {
+interface Perspective {
   /** Returns null for a point that is out of view. */
   projectPoint: (point: Vector) => Point | null;
   /** Returns the visible part of a polygon, which can be empty. */

@@ -24,6 +24,6 @@ export function computeDotProduct(a: Vector, b: Vector): number {
   return a.x * b.x + a.y * b.y + a.z * b.z;
 }
 
-export function computeVectorProduct(a: Vector, b: Vector): Vector {
+export function computeCrossProduct(a: Vector, b: Vector): Vector {
   return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
 }

@@ -233,12 +233,19 @@ test("a refused start ends the call with the reason", async () => {
   expect(getState()).toMatchObject({ endReason: "failed", error: { code: "too_many_calls" } });
 });
 
+test("hanging up is sent to the server", async () => {
+  const { call, listSent } = await createCall();
+
+  call.hangUp();
+
+  expect(listSent("call:end")).toHaveLength(1);
+});
+
 test("the disclaimer is played after hanging up", async () => {
-  const { call, server, audio, listSent } = await createCall();
+  const { call, server, audio } = await createCall();
 
   call.hangUp();
   server.emit("audio:out", buildSentence("disclaimer"));
 
-  expect(listSent("call:end")).toHaveLength(1);
   expect(audio.playAudio).toHaveBeenCalledOnce();
 });

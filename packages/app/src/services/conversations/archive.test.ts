@@ -4,7 +4,6 @@ import { applyChanges, type Conversation } from "./archive";
 import { searchArchive, type HistoryFilter } from "./archiveSearch";
 import { buildHistoryRows } from "./historyRows";
 import { buildSharedText } from "./sharedText";
-import { shortenAroundMatch, splitAtMatches } from "./words";
 
 const TIME = "2027-01-08T06:00:00Z";
 
@@ -94,16 +93,6 @@ test("rows are grouped by the phone's calendar day", () => {
     { date: "2027-01-08", isFirstOfDay: true, isLastOfDay: false },
     { date: "2027-01-08", isFirstOfDay: false, isLastOfDay: true },
   ]);
-});
-
-test("only whole words are highlighted", () => {
-  expect(splitAtMatches("The price of rice.", ["rice"])).toEqual(["The price of ", "rice", "."]);
-});
-
-test("an excerpt keeps a match that is far into the text", () => {
-  const text = `${"before ".repeat(30)}urea${" after".repeat(30)}`;
-
-  expect(shortenAroundMatch(text, ["urea"])).toMatch(/^…(before ){4}urea( after){6}…$/);
 });
 
 test("shared text has the date, the speakers and the cards' details", () => {

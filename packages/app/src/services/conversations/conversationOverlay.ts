@@ -7,7 +7,7 @@ export const CONVERSATION_ROUTES = [
   "PATCH /conversations/{conversationId}/turns/{turnId}",
 ] as const;
 
-export type ConversationRequest = QueuedRequest<(typeof CONVERSATION_ROUTES)[number]>;
+type ConversationRequest = QueuedRequest<(typeof CONVERSATION_ROUTES)[number]>;
 
 export function isDeleted(
   { id, lastTurnAt }: Pick<Conversation, "id" | "lastTurnAt">,
@@ -37,7 +37,7 @@ function overlaySavedAnswers(conversation: Conversation, requests: ConversationR
 }
 
 /** Returns `conversations` as they will be once `requests` have been delivered. */
-export function overlayRequests(
+export function overlayConversationRequests(
   conversations: Conversation[],
   requests: ConversationRequest[],
 ): Conversation[] {

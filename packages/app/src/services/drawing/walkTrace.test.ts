@@ -75,5 +75,5 @@ test("a winding walk of 3,000 points keeps its area within 2 % in at most 200 co
 }, 120_000);
 
 test("a walk along one line gives an invalid boundary", () => {
-  expect(checkBoundary(finishTrace(walkRoute("0,0 80,0"))).error).not.toBeNull();
+  expect(checkBoundary(finishTrace(walkRoute("0,0 80,0"))).error).toBe("boundary_too_few_corners");
 });

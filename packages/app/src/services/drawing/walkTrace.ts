@@ -21,8 +21,8 @@ import type { LocationFix } from "../platform/location";
 
 export const MAX_ACCURACY_M = 10;
 const POINT_SPACING_M = 2;
-/** Two points of a trace that are this close count as the same spot. */
-const SAME_SPOT_DISTANCE_M = 8;
+/** Two points of a trace that are this close can be the ends of a lap. */
+const MAX_CLOSING_GAP_M = 8;
 /** The area that a metre of trace must enclose to count as boundary, not as a path to it. */
 const MIN_AREA_PER_METRE_M2 = 2;
 /** A smaller loop is a detour. The share is below 1/2 because two laps count the area twice. */
@@ -62,7 +62,7 @@ function selectLap(points: Point[]): Point[] {
     for (const end of totals.slice(start.index + 1)) {
       const closingEdge = [end.point, start.point] as const;
       const gapM = measureLength(closingEdge);
-      if (gapM > SAME_SPOT_DISTANCE_M) continue;
+      if (gapM > MAX_CLOSING_GAP_M) continue;
       const area = Math.abs(
         end.sweptArea - start.sweptArea + computeCrossProduct(closingEdge, origin) / 2,
       );

@@ -22,7 +22,7 @@ export const MAX_AREA_HA = 500;
 const MAX_SPAN_M = 10_000;
 const SQUARE_METRES_PER_HECTARE = 10_000;
 
-export type BoundaryError =
+type BoundaryError =
   | "boundary_too_few_corners"
   | "boundary_too_many_corners"
   | "boundary_crosses_itself"
@@ -46,7 +46,7 @@ export function measureAreaHa(corners: readonly Position[]): number {
 }
 
 /** Consecutive edges share a corner, so they conflict only if the second runs back on the first. */
-function isFoldedBack(first: Edge, second: Edge): boolean {
+function isOverlappingPrevious(first: Edge, second: Edge): boolean {
   return isOnEdge(first, second[1]) || isOnEdge(second, first[0]);
 }
 
@@ -54,8 +54,8 @@ function listCrossingEdges(edges: readonly Edge[]): Edge[] {
   return edges.filter((edge, index) =>
     edges.some((other, otherIndex) => {
       if (otherIndex === index) return false;
-      if (otherIndex === (index + 1) % edges.length) return isFoldedBack(edge, other);
-      if (index === (otherIndex + 1) % edges.length) return isFoldedBack(other, edge);
+      if (otherIndex === (index + 1) % edges.length) return isOverlappingPrevious(edge, other);
+      if (index === (otherIndex + 1) % edges.length) return isOverlappingPrevious(other, edge);
       return findIntersection(edge, other) !== undefined;
     }),
   );

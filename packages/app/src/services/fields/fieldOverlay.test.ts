@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { overlayRequests, type FieldRequest } from "./fieldOverlay";
+import { overlayFieldRequests, type FieldRequest } from "./fieldOverlay";
 import { buildField, buildSquare } from "./testBuilders";
 
 const SEASON = { id: "next", cropCode: "mustard", sowingDate: "2027-01-08", durationDays: 145 };
@@ -24,19 +24,21 @@ function buildRequest(route: FieldRequest["route"], body?: object, status = "pen
 }
 
 test("a queued field is listed with its area", () => {
-  expect(overlayRequests([], [buildRequest("POST /fields", CREATION)])).toMatchObject([
+  expect(overlayFieldRequests([], [buildRequest("POST /fields", CREATION)])).toMatchObject([
     { name: "Well side", areaHa: expect.closeTo(0.25), isOnServer: false, syncStatus: "pending" },
   ]);
 });
 
 test("a field whose reply was lost is listed once", () => {
-  expect(overlayRequests([buildField()], [buildRequest("POST /fields", CREATION)])).toHaveLength(1);
+  expect(
+    overlayFieldRequests([buildField()], [buildRequest("POST /fields", CREATION)]),
+  ).toHaveLength(1);
 });
 
 test("a rejected field stays listed with its request", () => {
   const request = buildRequest("POST /fields", CREATION, "rejected");
 
-  expect(overlayRequests([], [request])).toMatchObject([
+  expect(overlayFieldRequests([], [request])).toMatchObject([
     { syncStatus: "rejected", rejectedRequest: request },
   ]);
 });
@@ -47,13 +49,15 @@ test("a queued edit applies to a queued field", () => {
     buildRequest("PATCH /fields/{fieldId}", { name: "Low field" }),
   ];
 
-  expect(overlayRequests([], requests)).toMatchObject([{ name: "Low field", soilType: "red" }]);
+  expect(overlayFieldRequests([], requests)).toMatchObject([
+    { name: "Low field", soilType: "red" },
+  ]);
 });
 
 test("a queued boundary hides the zones and image of the old one", () => {
   const request = buildRequest("PATCH /fields/{fieldId}", { boundary: buildSquare(50) });
 
-  expect(overlayRequests([buildField()], [request])).toMatchObject([
+  expect(overlayFieldRequests([buildField()], [request])).toMatchObject([
     { zones: [], overview: { image: null } },
   ]);
 });
@@ -64,13 +68,15 @@ test.each([
 ])("with a %s season, the crop is %s", (status, expectedCropCode) => {
   const request = buildRequest("POST /fields/{fieldId}/seasons", SEASON, status);
 
-  expect(overlayRequests([buildField()], [request])[0]?.activeSeason.cropCode).toBe(
+  expect(overlayFieldRequests([buildField()], [request])[0]?.activeSeason.cropCode).toBe(
     expectedCropCode,
   );
 });
 
 test("a queued deletion hides the field", () => {
-  expect(overlayRequests([buildField()], [buildRequest("DELETE /fields/{fieldId}")])).toEqual([]);
+  expect(overlayFieldRequests([buildField()], [buildRequest("DELETE /fields/{fieldId}")])).toEqual(
+    [],
+  );
 });
 
 test.each([
@@ -78,7 +84,10 @@ test.each([
   [{ cropCode: "mustard" }, true],
   [{ irrigationType: "drip" }, true],
 ])("the queued edit %j invalidates the advice: %s", (body, expected) => {
-  const [field] = overlayRequests([buildField()], [buildRequest("PATCH /fields/{fieldId}", body)]);
+  const [field] = overlayFieldRequests(
+    [buildField()],
+    [buildRequest("PATCH /fields/{fieldId}", body)],
+  );
 
   expect(field?.hasPendingInputs).toBe(expected);
 });

@@ -122,7 +122,7 @@ function addSyncStatus(field: Field, requests: readonly FieldRequest[]): Field {
   };
 }
 
-export function overlayRequests(
+export function overlayFieldRequests(
   serverFields: readonly Schemas["FieldResponse"][],
   requests: readonly FieldRequest[],
 ): Field[] {

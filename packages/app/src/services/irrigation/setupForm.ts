@@ -24,9 +24,9 @@ export const INPUTS_BY_METHOD = {
   horsepower: ["horsepower", "liftM"],
 } satisfies Record<string, SetupInput[]>;
 
-export type FlowMethod = keyof typeof INPUTS_BY_METHOD;
+type FlowMethod = keyof typeof INPUTS_BY_METHOD;
 
-export type SetupValues = Record<SetupInput, string> & {
+type SetupValues = Record<SetupInput, string> & {
   method: FlowMethod;
   canalWeekdays: number[];
 };

@@ -16,10 +16,8 @@ export interface LocationService {
   requestAccess(): Promise<LocationAccess>;
   /** Rejects when the phone finds no position. */
   getCurrentFix(): Promise<LocationFix>;
-  /** Reports about one fix a second. Returns the function that stops it. */
+  /** Reports about one fix a second while the screen is on. Returns the function that stops it. */
   watchFixes(listener: (fix: LocationFix) => void): () => void;
-  /** Fixes stop when the screen locks. Returns the function that lets it lock again. */
-  keepScreenAwake(): () => void;
   /** Returns the degrees to add to a magnetic heading to get the true one, or null if unknown. */
   getMagneticDeclination(): Promise<number | null>;
 }

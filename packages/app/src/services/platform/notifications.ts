@@ -1,5 +1,5 @@
 /** The server's alert topics, which are also the ids of the Android channels. */
-export type NotificationTopic = "weather" | "watering";
+type NotificationTopic = "weather" | "watering";
 
 /** "blocked" means that only the phone's settings can allow notifications. */
 export type NotificationPermission = "granted" | "requestable" | "blocked";

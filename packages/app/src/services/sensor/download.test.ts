@@ -13,35 +13,38 @@ const VALUES = { moisturePct: 40, tempC: 18.4, batteryPct: 86 };
 beforeEach(() => void vi.setSystemTime(NOW));
 afterEach(() => void vi.useRealTimers());
 
-function createRadio(protocol: NearbySensor["protocol"]): BluetoothService {
+function createBluetoothService(protocol: NearbySensor["protocol"]): BluetoothService {
   return createBluetooth(() => ({ ...VALUES, devices: [protocol], scanDurationMs: 0 }));
 }
 
 /** `createRead` is called for each connection, with that connection's own `read`. */
 function interceptReads(
-  radio: BluetoothService,
+  bluetooth: BluetoothService,
   createRead: (read: GattConnection["read"]) => GattConnection["read"],
 ): BluetoothService {
   return {
-    ...radio,
+    ...bluetooth,
     async connect(deviceId) {
-      const connection = await radio.connect(deviceId);
+      const connection = await bluetooth.connect(deviceId);
       return { ...connection, read: createRead(connection.read) };
     },
   };
 }
 
-async function scanAndDownload(radio: BluetoothService, historyHours?: number) {
+async function scanAndDownload(bluetooth: BluetoothService, historyHours?: number) {
   const sensors: (NearbySensor | null)[] = [];
-  await radio.scan((frame) => sensors.push(identifySensor(frame)), new AbortController().signal);
+  await bluetooth.scan(
+    (frame) => sensors.push(identifySensor(frame)),
+    new AbortController().signal,
+  );
   const sinceMs = historyHours === undefined ? null : Date.now() - historyHours * HOUR_MS;
-  return downloadReadings(radio, sensors[0]!, sinceMs);
+  return downloadReadings(bluetooth, sensors[0]!, sinceMs);
 }
 
 test.each(["flowerCare", "bthome", "environmentalSensing"] as const)(
   "reads the current values of a %s sensor",
   async (protocol) => {
-    expect(await scanAndDownload(createRadio(protocol))).toEqual({
+    expect(await scanAndDownload(createBluetoothService(protocol))).toEqual({
       readings: [{ at: NOW, moisturePct: 40, tempC: 18.4 }],
       batteryPct: 86,
     });
@@ -49,58 +52,61 @@ test.each(["flowerCare", "bthome", "environmentalSensing"] as const)(
 );
 
 test("dates Flower Care history from the sensor's uptime, back to the last sync", async () => {
-  const { readings } = await scanAndDownload(createRadio("flowerCare"), 3);
+  const { readings } = await scanAndDownload(createBluetoothService("flowerCare"), 3);
   expect(readings.map(({ at }) => at.slice(11, 16))).toEqual(["06:00", "05:40", "04:40", "03:40"]);
 });
 
 test("samples a long history, and stops after 30 days", async () => {
-  const { readings } = await scanAndDownload(createRadio("flowerCare"), 24 * 90);
+  const { readings } = await scanAndDownload(createBluetoothService("flowerCare"), 24 * 90);
   expect(readings).toHaveLength(1 + 72 + 27 * 6);
 });
 
 test("resumes the history when the sensor ends each connection early", async () => {
-  const radio = interceptReads(createRadio("flowerCare"), (read) => {
+  const bluetooth = interceptReads(createBluetoothService("flowerCare"), (read) => {
     let readCount = 0;
     return (address) =>
       ++readCount > 6 ? Promise.reject(new Error("Disconnected")) : read(address);
   });
-  const expected = await scanAndDownload(createRadio("flowerCare"), 24);
-  expect(await scanAndDownload(radio, 24)).toEqual(expected);
+  const expected = await scanAndDownload(createBluetoothService("flowerCare"), 24);
+  expect(await scanAndDownload(bluetooth, 24)).toEqual(expected);
 });
 
 test("keeps the current values when the history cannot be read", async () => {
-  const radio = interceptReads(
-    createRadio("flowerCare"),
+  const bluetooth = interceptReads(
+    createBluetoothService("flowerCare"),
     (read) => (address) =>
       address === FLOWER_CARE.uptime ? Promise.reject(new Error("Disconnected")) : read(address),
   );
-  expect((await scanAndDownload(radio, 24)).readings).toHaveLength(1);
+  expect((await scanAndDownload(bluetooth, 24)).readings).toHaveLength(1);
 });
 
 test("leaves out history from before a battery change, whose time is unknown", async () => {
-  const radio = interceptReads(
-    createRadio("flowerCare"),
+  const bluetooth = interceptReads(
+    createBluetoothService("flowerCare"),
     (read) => async (address) =>
       address === FLOWER_CARE.uptime ? Uint8Array.of(60, 0, 0, 0) : read(address),
   );
-  expect((await scanAndDownload(radio, 24)).readings).toHaveLength(1);
+  expect((await scanAndDownload(bluetooth, 24)).readings).toHaveLength(1);
 });
 
 test("reads a probe that has no temperature and no battery service", async () => {
-  const radio = interceptReads(
-    createRadio("environmentalSensing"),
+  const bluetooth = interceptReads(
+    createBluetoothService("environmentalSensing"),
     (read) => (address) =>
       address === ENVIRONMENTAL_SENSING.humidity
         ? read(address)
         : Promise.reject(new Error("Not found")),
   );
-  expect(await scanAndDownload(radio)).toEqual({
+  expect(await scanAndDownload(bluetooth)).toEqual({
     readings: [{ at: NOW, moisturePct: 40, tempC: null }],
     batteryPct: null,
   });
 });
 
 test("rejects a malformed live frame", async () => {
-  const radio = interceptReads(createRadio("flowerCare"), () => async () => new Uint8Array(16));
-  await expect(scanAndDownload(radio)).rejects.toThrow("malformed frame");
+  const bluetooth = interceptReads(
+    createBluetoothService("flowerCare"),
+    () => async () => new Uint8Array(16),
+  );
+  await expect(scanAndDownload(bluetooth)).rejects.toThrow("malformed frame");
 });

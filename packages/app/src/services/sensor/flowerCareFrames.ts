@@ -25,7 +25,7 @@ const BATTERY_FRAME_LENGTH = 7;
 /** The start of a data frame that was read before its mode was set. */
 const MODE_NOT_SET_PREFIX = 0xaabbccdd;
 
-export interface HistoryEntry extends Measurement {
+interface HistoryEntry extends Measurement {
   uptimeSeconds: number;
 }
 

@@ -2,7 +2,7 @@ import type { Schemas } from "@neerbhoomi/api";
 import type { LocalTime, WeatherDay } from "./forecast";
 
 export type SprayWindow = Schemas["SprayWindowResponse"];
-export type SprayObstacle = Exclude<WeatherDay["sprayVerdict"], "suitable">;
+type SprayObstacle = Exclude<WeatherDay["sprayVerdict"], "suitable">;
 type SprayDay = Pick<WeatherDay, "date" | "sprayVerdict" | "sprayWindows" | "hours">;
 
 /** What is left of the server's verdict on a day, given the hours that have passed. */

@@ -10,7 +10,7 @@ export const WEATHER_ICONS = {
   unknown: { name: "remove", color: "cloud" },
 } satisfies Record<string, { name: IconName; color: ColorRole }>;
 
-export type WeatherKind = keyof typeof WEATHER_ICONS;
+type WeatherKind = keyof typeof WEATHER_ICONS;
 
 /** The last WMO weather code of each kind. */
 const KINDS_BY_MAX_CODE: [number, WeatherKind][] = [

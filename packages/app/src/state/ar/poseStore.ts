@@ -4,7 +4,7 @@ import {
   applyDeclination,
   computeHeading,
   computeOrientation,
-  isFieldDisturbed,
+  isMagneticFieldDisturbed,
   smoothOrientation,
   type Orientation,
 } from "../../services/ar/orientation";
@@ -26,12 +26,12 @@ export function createPoseStore() {
   const headingDeg$ = observable<number | null>(null);
   const needsCalibration$ = observable(false);
   let declinationDeg = 0;
-  let fieldMicrotesla = TYPICAL_FIELD_MICROTESLA;
+  let strengthMicrotesla = TYPICAL_FIELD_MICROTESLA;
 
   function recordSample(sample: MotionSample): void {
-    fieldMicrotesla +=
-      FIELD_STRENGTH_WEIGHT * (measureVector(sample.magneticField) - fieldMicrotesla);
-    needsCalibration$.set(isFieldDisturbed(fieldMicrotesla));
+    strengthMicrotesla +=
+      FIELD_STRENGTH_WEIGHT * (measureVector(sample.magneticField) - strengthMicrotesla);
+    needsCalibration$.set(isMagneticFieldDisturbed(strengthMicrotesla));
 
     const magneticOrientation = computeOrientation(sample);
     if (!magneticOrientation) return;

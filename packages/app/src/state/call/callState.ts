@@ -5,7 +5,7 @@ import type { Language } from "../../i18n/languages";
 export type Caption = Schemas["CallCaption"];
 
 /** Why the call is a text chat. */
-export type TextChatReason = "chosen" | "denied" | "blocked" | "busy" | "disabled";
+type TextChatReason = "chosen" | "denied" | "blocked" | "busy" | "disabled";
 
 /** "failed" is a call that never started. */
 export type CallEndReason = Schemas["CallEndReason"] | "failed";

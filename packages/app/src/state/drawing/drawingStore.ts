@@ -13,7 +13,7 @@ import { readJson } from "../../services/storedJson";
 /** About 10 m of a walk. */
 const UNDONE_POINT_COUNT = 5;
 
-export type DrawingMode = "tap" | "walk";
+type DrawingMode = "tap" | "walk";
 
 /** What is stored after every change, so that it survives the app being killed. */
 interface Draft {

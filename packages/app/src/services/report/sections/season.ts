@@ -1,5 +1,6 @@
 import type { ReportContext } from "../../../hooks/report/useReportContext";
 import { i18n } from "../../../i18n";
+import { UNKNOWN_VALUE } from "../../../i18n/quantityFormatters";
 import { buildHistoryChart, listChartKeys } from "../../satellite/historyChart";
 import { describeDayAxis } from "../../satellite/sceneText";
 import { renderCaption, renderChartKey, renderFigures, renderNotice } from "../elements";
@@ -60,7 +61,7 @@ export function renderSeasonSummary(
   const t = i18n.getFixedT(language, "seasons");
   const figures = seasonMetrics.map(({ key, formatValue }) => ({
     label: t(`metrics.${key}`),
-    value: summary[key] === null ? "–" : formatValue(summary[key]),
+    value: summary[key] === null ? UNKNOWN_VALUE : formatValue(summary[key]),
   }));
   return renderFigures(figures, "tiles");
 }

@@ -70,7 +70,7 @@ export function renderSensor(context: ReportContext, data: SectionData<"sensor">
   if (!reading) return renderNotice(t("sensor:meaning.missing"));
 
   const details = [
-    reading.tempC !== null && `${format.formatNumber(reading.tempC)}°C`,
+    reading.tempC !== null && format.formatCelsius(reading.tempC),
     format.formatInstant(reading.at),
     reading.setAsideReason && t("sensor:meaning.setAside"),
   ];

@@ -1,0 +1,3 @@
+import type { WakeLockService } from "@neerbhoomi/app/src/services/platform/wakeLock";
+
+export const wakeLock: WakeLockService = { keepScreenAwake: () => () => {} };

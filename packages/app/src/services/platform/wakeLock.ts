@@ -1,0 +1,4 @@
+export interface WakeLockService {
+  /** Returns the function that lets the screen lock again. */
+  keepScreenAwake(): () => void;
+}
