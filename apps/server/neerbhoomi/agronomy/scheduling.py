@@ -115,7 +115,11 @@ class Scheduler:
         """Return the net depth in mm of a watering that starts on day."""
         if day.water_level_mm is not None:
             return PADDY_REFILL_LEVEL_MM - day.water_level_mm
-        return min(self._compute_useful_depth(day), self.limits.max_mm - day.inputs.irrigation_mm)
+        depth_mm = self._compute_useful_depth(day)
+        if depth_mm < day.depletion_mm and self.is_due(day):
+            # A shortened watering must still be deep enough to spread over the field.
+            depth_mm = min(day.depletion_mm, max(depth_mm, self.limits.min_mm))
+        return min(depth_mm, self.limits.max_mm - day.inputs.irrigation_mm)
 
     def compute_daily_depth(self, day: BalanceDay) -> float:
         """Return the part of compute_depth that day's remaining power can pump."""
