@@ -1,5 +1,6 @@
 import { RECOVERY_INTERVAL_MS } from "@neerbhoomi/app/src/services/session/queryCache";
 import { screen, waitFor } from "@testing-library/react-native";
+import { getRealTime, shiftPhoneClock } from "../support/clock";
 import { setServerReachable } from "../support/network";
 import { pressButton, renderApp, t } from "../support/renderApp";
 
@@ -7,16 +8,11 @@ const HOUR_MS = 3_600_000;
 const YEAR_MS = 365 * 24 * HOUR_MS;
 const WATER_TODAY = t("irrigation:statuses.waterToday");
 const OUTDATED_NOTICE = new RegExp(t("common:query.outdated", { age: "" }).trim());
-const getRealTime = Date.now;
 
 afterEach(() => {
   jest.restoreAllMocks();
   setServerReachable(true);
 });
-
-function shiftPhoneClock(offsetMs: number) {
-  jest.spyOn(Date, "now").mockImplementation(() => getRealTime() + offsetMs);
-}
 
 function shortenRecoveryInterval() {
   const startInterval = setInterval;

@@ -87,6 +87,15 @@ test("sign-out erases the account's data from the phone", async () => {
   expect(platform.keyValueStore.getAllKeys()).toEqual([]);
 });
 
+test("a change that is queued after sign-out stores nothing", async () => {
+  const { manager, platform, queue } = await startOfflineSession();
+  manager.signOut();
+
+  queue.enqueue("PATCH /users/me", { body: { theme: "dark" } });
+
+  expect(platform.keyValueStore.getAllKeys()).toEqual([]);
+});
+
 test("signing out deletes the account's reports", async () => {
   const { manager, platform } = await startOfflineSession();
 

@@ -13,7 +13,10 @@ axios.defaults.adapter = async (config) => {
   // Without keep-alive, the server cannot close an idle connection just as a request reuses it.
   config.headers.set("Connection", "close");
   // A loaded machine can block the event loop for longer than the app's timeout.
-  return httpAdapter({ ...config, timeout: 0, proxy: false });
+  const response = await httpAdapter({ ...config, timeout: 0, proxy: false });
+  // A slow reply that arrives during an outage must not correct a clock that the test has shifted.
+  if (!isOnline || !isServerReachable) delete response.headers.date;
+  return response;
 };
 
 export const network: NetworkService = {

@@ -13,7 +13,7 @@ export const FIELD_ROUTES = [
 export type FieldRequest = QueuedRequest<(typeof FIELD_ROUTES)[number]>;
 
 /** A field as the server has it, with the changes that are still in the queue. */
-export type Field = Schemas["FieldResponse"] & {
+export type Field = Omit<Schemas["FieldResponse"], "userId"> & {
   /** False while only the queue has the field. It then has no zones, and its routes answer 404. */
   isOnServer: boolean;
   syncStatus: "synced" | "pending" | "rejected";

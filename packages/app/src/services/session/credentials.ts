@@ -18,22 +18,32 @@ interface Stores {
   keyValueStore: KeyValueStoreService;
 }
 
+export interface AccountStorage extends KeyValueStoreService {
+  /** Removes every item, and ignores the writes of work that finishes after the sign-out. */
+  eraseItems(): void;
+}
+
 /** Returns the part of `store` that belongs to one account. */
-export function createAccountStorage(
-  store: KeyValueStoreService,
-  userId: string,
-): KeyValueStoreService {
+export function createAccountStorage(store: KeyValueStoreService, userId: string): AccountStorage {
   const prefix = `account/${userId}/`;
-  return {
+  let isErased = false;
+  const storage: AccountStorage = {
     getItem: (key) => store.getItem(prefix + key),
-    setItem: (key, value) => store.setItem(prefix + key, value),
+    setItem(key, value) {
+      if (!isErased) store.setItem(prefix + key, value);
+    },
     removeItem: (key) => store.removeItem(prefix + key),
     getAllKeys: () =>
       store
         .getAllKeys()
         .filter((key) => key.startsWith(prefix))
         .map((key) => key.slice(prefix.length)),
+    eraseItems() {
+      isErased = true;
+      storage.getAllKeys().forEach((key) => storage.removeItem(key));
+    },
   };
+  return storage;
 }
 
 export function loadCredentials({ secureStore, keyValueStore }: Stores): Credentials | null {

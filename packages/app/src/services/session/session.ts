@@ -2,10 +2,14 @@ import { createApiClient, type ApiClient } from "@neerbhoomi/api";
 import { focusManager, onlineManager, type QueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { synchronizeClock } from "../clock";
-import type { KeyValueStoreService } from "../platform/keyValueStore";
 import type { PlatformServices } from "../platform/platformServices";
 import { createRequestQueue, type RequestQueue } from "../queue/requestQueue";
-import { createAccountStorage, type Credentials, type User } from "./credentials";
+import {
+  createAccountStorage,
+  type AccountStorage,
+  type Credentials,
+  type User,
+} from "./credentials";
 import {
   persistQueryCache,
   refreshQueries,
@@ -19,7 +23,7 @@ export interface Session {
   userId: string;
   /** The profile as it was stored when the session opened. `useUser` has the current one. */
   storedUser: User;
-  storage: KeyValueStoreService;
+  storage: AccountStorage;
   api: ApiClient;
   queue: RequestQueue;
   /** Starts delivery and persistence. Returns the function that stops them. */

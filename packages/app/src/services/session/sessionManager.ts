@@ -62,7 +62,7 @@ export function createSessionManager(platform: PlatformServices): SessionManager
 
   function eraseSession(session: Session): void {
     closeSession({ hasExpired: false });
-    session.storage.getAllKeys().forEach((key) => session.storage.removeItem(key));
+    session.storage.eraseItems();
   }
 
   function handleRefusedToken(session: Session): void {
