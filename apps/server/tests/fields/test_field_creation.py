@@ -9,7 +9,7 @@ from neerbhoomi_dev.builders import THANJAVUR, build_boundary, create_user
 
 
 @pytest.fixture(autouse=True)
-def freeze_clock(time_machine):
+def set_clock(time_machine):
     time_machine.move_to(datetime(2027, 1, 8, 6, tzinfo=UTC))
 
 
@@ -35,6 +35,19 @@ def test_new_field_has_its_area(client):
 
     assert response.status_code == 201
     assert response.json["areaHa"] == pytest.approx(0.6, abs=1e-3)
+
+
+def test_new_field_names_its_owner(client, user):
+    assert post_field(client).json["userId"] == str(user.id)
+
+
+def test_altitude_of_a_position_is_ignored(client):
+    [ring] = build_boundary()["coordinates"]
+    boundary = {"type": "Polygon", "coordinates": [[[lon, lat, 244.5] for lon, lat in ring]]}
+
+    stored_boundary = post_field(client, boundary=boundary).json["boundary"]
+
+    assert stored_boundary["coordinates"] == [[[lon, lat] for lon, lat in ring]]
 
 
 def test_new_field_is_pending(client):

@@ -11,7 +11,7 @@ from neerbhoomi_dev.water_builders import seed_watering
 
 
 @pytest.fixture(autouse=True)
-def freeze_clock(time_machine):
+def set_clock(time_machine):
     time_machine.move_to(datetime(2027, 1, 8, 6, tzinfo=UTC))
 
 

@@ -12,7 +12,7 @@ from neerbhoomi_dev.water_builders import seed_watering
 
 
 @pytest.fixture(autouse=True)
-def freeze_clock(time_machine):
+def set_clock(time_machine):
     """It is 8 January in India, and still 7 January in UTC."""
     time_machine.move_to(datetime(2027, 1, 7, 19, tzinfo=UTC))
 
@@ -127,3 +127,10 @@ def test_summary_without_data_is_null_not_zero(client, field):
     assert {summary[name] for name in ("peakNdvi", "meanNdvi", "rainMm", "stressDayCount")} == {
         None
     }
+
+
+@pytest.mark.parametrize(("rain_mm", "has_stress"), [(0, True), (10, False)])
+def test_only_dry_season_has_stress_days(client, field, rain_mm, has_stress):
+    seed_weather(field, et0_mm=5, rain_mm=rain_mm)
+
+    assert (get_first_summary(client, field)["stressDayCount"] > 0) is has_stress

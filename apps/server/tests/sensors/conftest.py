@@ -10,7 +10,7 @@ LOCAL_NOON = datetime(2027, 1, 9, 12, tzinfo=ZoneInfo("Asia/Kolkata"))
 
 
 @pytest.fixture(autouse=True)
-def freeze_time(time_machine):
+def stop_clock(time_machine):
     time_machine.move_to(LOCAL_NOON.timestamp(), tick=False)
 
 

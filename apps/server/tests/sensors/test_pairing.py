@@ -31,6 +31,12 @@ def test_repeated_pairing_keeps_readings(client, sensor_url, post_readings):
     assert client.put(sensor_url, json=PAIRING).json["latestReading"]["moisturePct"] == 24
 
 
+def test_latest_reading_names_its_sensor(client, sensor_url, post_readings):
+    post_readings({0: 24})
+
+    assert client.get(sensor_url).json["latestReading"]["sensorId"] == PAIRING["id"]
+
+
 def test_new_device_starts_without_readings(client, sensor_url, post_readings):
     post_readings({0: 24})
 

@@ -35,6 +35,7 @@ def build_field_response(state: FieldState) -> FieldResponse:
     field = state.field
     return FieldResponse(
         id=field.id,
+        user_id=field.user_id,
         name=field.name,
         boundary=GeoPolygon.model_validate(field.boundary),
         area_ha=field.area_ha,

@@ -20,7 +20,7 @@ from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.records import list_owned_fields
 from neerbhoomi.rate_limits import RateLimit, consume_rate_limit
-from neerbhoomi.sensors.history import SensorHistory, load_sensor_histories
+from neerbhoomi.sensors.history import LatestReading, SensorHistory, load_sensor_histories
 from neerbhoomi.sensors.models import Sensor
 from neerbhoomi.sensors.pairing import (
     SensorNotFoundError,
@@ -38,6 +38,16 @@ READINGS_PER_USER = RateLimit("sensor_readings", 100_000, timedelta(days=1))
 router = Router("sensors")
 
 
+def build_reading_response(sensor: Sensor, reading: LatestReading) -> LatestSensorReading:
+    return LatestSensorReading(
+        sensor_id=sensor.device_id,
+        at=reading.at,
+        moisture_pct=reading.moisture_pct,
+        temp_c=reading.temp_c,
+        set_aside_reason=reading.set_aside_reason,
+    )
+
+
 def build_sensor_response(sensor: Sensor, history: SensorHistory | None) -> SensorResponse:
     reading = history.latest_reading if history else None
     lat, lon = sensor.lat, sensor.lon
@@ -48,7 +58,7 @@ def build_sensor_response(sensor: Sensor, history: SensorHistory | None) -> Sens
         position=None if lat is None or lon is None else SensorPosition(lat=lat, lon=lon),
         battery_pct=sensor.battery_pct,
         last_sync=sensor.last_sync,
-        latest_reading=LatestSensorReading.model_validate(reading) if reading else None,
+        latest_reading=build_reading_response(sensor, reading) if reading else None,
     )
 
 

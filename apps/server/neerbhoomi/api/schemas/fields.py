@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import BeforeValidator, Field, StringConstraints
 
 from neerbhoomi.advice.cloud_guidance import CloudSituation
 from neerbhoomi.advice.field_overview import CropCondition
@@ -22,7 +22,18 @@ DurationDays = Annotated[int, Field(ge=MIN_DURATION_DAYS, le=MAX_DURATION_DAYS)]
 # Sentinel-2 takes no images nearer to the poles.
 Latitude = Annotated[float, Field(ge=-83, le=83)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
-Ring = Annotated[list[tuple[Longitude, Latitude]], Field(max_length=MAX_RING_LENGTH)]
+
+
+def remove_altitude(position: object) -> object:
+    """Return a GeoJSON position without its optional third number."""
+    match position:
+        case [lon, lat, int() | float()]:
+            return lon, lat
+    return position
+
+
+Position = Annotated[tuple[Longitude, Latitude], BeforeValidator(remove_altitude)]
+Ring = Annotated[list[Position], Field(max_length=MAX_RING_LENGTH)]
 
 
 class GeoPolygon(CamelModel):
@@ -117,6 +128,7 @@ class FieldOverviewResponse(CamelModel):
 
 class FieldResponse(CamelModel):
     id: UUID
+    user_id: UUID
     name: str
     boundary: GeoPolygon
     area_ha: float

@@ -60,6 +60,7 @@ class SensorReadingResponse(CamelModel):
 
 
 class LatestSensorReading(SensorReadingResponse):
+    sensor_id: str
     set_aside_reason: SetAsideReason | None
 
 

@@ -44,7 +44,7 @@ function applyReadings(sensor: Sensor, batch: Schemas["SensorReadingBatch"]): Se
     ...sensor,
     batteryPct: batch.batteryPct ?? sensor.batteryPct,
     lastSync: newestReading.at,
-    latestReading: { tempC: null, ...newestReading, setAsideReason: null },
+    latestReading: { sensorId: sensor.id, tempC: null, ...newestReading, setAsideReason: null },
     queuedReadingCount: sensor.queuedReadingCount + batch.readings.length,
   };
 }
