@@ -9,12 +9,12 @@ question, and is about the labelled crop. assistant_questions.csv is the develop
 the classifier is tuned but not trained.
 """
 
-import csv
 from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
 from statistics import fmean
 
+from evaluation.csv_rows import Row, read_rows
 from neerbhoomi.accounts.models import User
 from neerbhoomi.assistant.dialogue import answer_question
 from neerbhoomi.assistant.languages import detect_language
@@ -38,7 +38,7 @@ GAZETTEER_STATES = ("Punjab", "Haryana", "Rajasthan", "Madhya Pradesh", "Tamil N
 
 @dataclass(frozen=True)
 class Result:
-    row: dict[str, str]
+    row: Row
     reply: Reply
     prediction: Prediction
 
@@ -47,11 +47,11 @@ class Result:
         return "model-written" if self.row["source"] == "model-written" else "real"
 
     @property
-    def has_right_intent(self) -> bool:
+    def has_expected_intent(self) -> bool:
         return self.reply.intent == self.row["intent"]
 
     @property
-    def has_right_crop(self) -> bool:
+    def has_expected_crop(self) -> bool:
         if not self.row.get("crop") or self.reply.intent in CROP_INDEPENDENT_INTENTS:
             return True
         expected_code = load_interpreter().parser.parse_text(self.row["crop"]).find_code("crop")
@@ -60,7 +60,7 @@ class Result:
 
     @property
     def is_answered(self) -> bool:
-        return self.has_right_intent and self.reply.is_answered and self.has_right_crop
+        return self.has_expected_intent and self.reply.is_answered and self.has_expected_crop
 
 
 def create_farmer(crop_code: str, location: tuple[float, float]) -> User:
@@ -77,19 +77,18 @@ def create_farmer(crop_code: str, location: tuple[float, float]) -> User:
 def ask_questions(path: Path, farmers: dict[Language, User]) -> list[Result]:
     interpreter = load_interpreter()
     results = []
-    with path.open(encoding="utf-8-sig", newline="") as file:
-        for row in csv.DictReader(file):
-            # The call starts in English, so romanized Hindi and Tamil have to be detected.
-            language = detect_language(row["text"], Language.ENGLISH)
-            reply = answer_question(
-                user=farmers[language],
-                field_id=None,
-                text=row["text"],
-                language=language,
-                state=None,
-            )
-            prediction = interpreter.predict_label(interpreter.parser.parse_text(row["text"]))
-            results.append(Result(row, reply, prediction))
+    for row in read_rows(path):
+        # The call starts in English, so romanized Hindi and Tamil have to be detected.
+        language = detect_language(row["text"], Language.ENGLISH)
+        reply = answer_question(
+            user=farmers[language],
+            field_id=None,
+            text=row["text"],
+            language=language,
+            state=None,
+        )
+        prediction = interpreter.predict_label(interpreter.parser.parse_text(row["text"]))
+        results.append(Result(row, reply, prediction))
     return results
 
 
@@ -110,7 +109,7 @@ def measure_share(name: str, values: Sequence[float], minimum: float | None = No
 def measure_group(name: str, results: Sequence[Result]) -> list[Measurement]:
     in_scope = [item for item in results if item.row["intent"] != Intent.OUT_OF_SCOPE]
     outcomes = {
-        "intent accuracy": [item.has_right_intent for item in results],
+        "intent accuracy": [item.has_expected_intent for item in results],
         "in-scope questions answered": [item.is_answered for item in in_scope],
     }
     return [
@@ -135,7 +134,9 @@ def evaluate(data_directory: Path) -> list[Measurement]:
             [item.row["language"].startswith(item.reply.language) for item in results],
         ),
         measure_share("abstained", [item.prediction.confident_label is None for item in results]),
-        measure_share("calibration: mean probability", [i.prediction.probability for i in results]),
+        measure_share(
+            "calibration: mean probability", [item.prediction.probability for item in results]
+        ),
         measure_share(
             "calibration: accuracy before abstention",
             [item.prediction.label == item.row["intent"] for item in results],

@@ -6,7 +6,6 @@ cover or leaf area stands in for NDVI, and the 25 cm layer of every second profi
 The other profiles are scored.
 """
 
-import csv
 import json
 import math
 from collections import defaultdict
@@ -16,6 +15,7 @@ from datetime import date
 from pathlib import Path
 from statistics import fmean
 
+from evaluation.csv_rows import Row, read_rows
 from neerbhoomi.agronomy.canopy import CanopyObservation
 from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.agronomy.daily_inputs import Observations, WaterDay, list_day_inputs
@@ -45,8 +45,6 @@ MAX_RMSE_MM = {
     ("maricopa", "+ canopy + sensor"): 36.8,
 }
 
-type Row = dict[str, str]
-
 
 @dataclass(frozen=True)
 class Plot:
@@ -56,11 +54,6 @@ class Plot:
     days: list[WaterDay]
     observations: Observations
     measured_mm_by_date: dict[date, float]
-
-
-def read_rows(path: Path) -> list[Row]:
-    with path.open(encoding="utf-8") as file:
-        return list(csv.DictReader(file))
 
 
 def read_rows_by_plot(path: Path) -> dict[str, list[tuple[date, Row]]]:

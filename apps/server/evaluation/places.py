@@ -1,11 +1,11 @@
 """Place search against geo-tagged villages, and soil suggestions against surveyed profiles."""
 
-import csv
 import random
 from pathlib import Path
 from statistics import mean, median
 from string import ascii_lowercase
 
+from evaluation.csv_rows import Row, read_rows
 from neerbhoomi.gazetteer.places import Place, build_name_keys
 from neerbhoomi.gazetteer.regions import find_region
 from neerbhoomi.gazetteer.search import search_places
@@ -14,13 +14,6 @@ from neerbhoomi_dev.application import open_temporary_app
 from neerbhoomi_dev.builders import load_gazetteer
 from neerbhoomi_dev.gazetteer.post_offices import compute_distance_km, get_position
 from neerbhoomi_dev.measurements import Measurement
-
-type Row = dict[str, str]
-
-
-def read_rows(path: Path) -> list[Row]:
-    with path.open(encoding="utf-8-sig", newline="") as file:
-        return list(csv.DictReader(file))
 
 
 def read_position(row: Row) -> tuple[float, float]:

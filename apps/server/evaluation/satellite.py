@@ -5,7 +5,6 @@ pass regains at least half of the fall, and lasting otherwise. The bare rule tak
 40 % cloud or less at face value, and masks cloud without a margin.
 """
 
-import csv
 from collections.abc import Iterator, Mapping
 from datetime import date, timedelta
 from itertools import pairwise
@@ -14,6 +13,7 @@ from typing import NamedTuple
 
 import numpy as np
 
+from evaluation.csv_rows import read_rows
 from evaluation.satellite_product import evaluate_product, parse_recorded_items
 from evaluation.satellite_series import MeasuredSeries, get_pass_date, measure_series
 from neerbhoomi.satellite.confirmation import classify_drops
@@ -36,8 +36,8 @@ class Alarm(NamedTuple):
 
 
 def compare_indices(directory: Path, series: MeasuredSeries) -> Iterator[Measurement]:
-    with (directory / "expected_indices.csv").open() as file:
-        rows = [row for row in csv.DictReader(file) if float(row["cloud_pct"]) == 0 and row["ndvi"]]
+    all_rows = read_rows(directory / "expected_indices.csv")
+    rows = [row for row in all_rows if float(row["cloud_pct"]) == 0 and row["ndvi"]]
     errors = [
         np.abs(values.means - [float(row[column]) for column in EXPECTED_COLUMNS])
         for row in rows

@@ -40,7 +40,7 @@ EXPECTED_STATUSES = {
 }
 
 
-def place_boundary(files: Mapping[Band, Path], pixel_class: PixelClass) -> GeoJsonPolygon:
+def build_interior_boundary(files: Mapping[Band, Path], pixel_class: PixelClass) -> GeoJsonPolygon:
     """Return a boundary at the point that lies deepest inside pixel_class."""
     with rasterio.open(files[Band.CLASSIFICATION]) as dataset:
         is_in_class = np.pad(dataset.read(1) == pixel_class, 1)
@@ -85,7 +85,7 @@ def evaluate_product(data_directory: Path) -> list[Measurement]:
         client = server.create_client(get_settings())
         states = {}
         for pixel_class in EXPECTED_STATUSES:
-            boundary = place_boundary(files, pixel_class)
+            boundary = build_interior_boundary(files, pixel_class)
             field = create_field(create_user(), boundary=boundary, time_zone="Europe/Dublin")
             seed_weather(field, et0_mm=2)
             area_id = subscribe_field(field, has_new_zones=False).area_id

@@ -13,8 +13,9 @@ from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
 from neerbhoomi.clock import get_current_time, get_local_time
 from neerbhoomi.database import db
 from neerbhoomi.fields.geometry import SQUARE_METRES_PER_HECTARE, GeoJsonPolygon, LocalPlane
-from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.models import Field, Season, SeasonStatus
 from neerbhoomi.fields.records import NewField, add_field
+from neerbhoomi.fields.time_zones import INDIA_TIME_ZONE
 from neerbhoomi.gazetteer.bundle import BUNDLE_SOURCE, read_bundled_places
 from neerbhoomi.gazetteer.models import PlaceName
 from neerbhoomi.gazetteer.storage import replace_places
@@ -61,7 +62,7 @@ def create_field(
     soil_type: SoilType = SoilType.ALLUVIAL,
     irrigation_type: IrrigationType = IrrigationType.FLOOD,
     boundary: GeoJsonPolygon | None = None,
-    time_zone: str = "Asia/Kolkata",
+    time_zone: str = INDIA_TIME_ZONE,
 ) -> Field:
     """Store a field without weather or scenes. By default it was added on its sowing date."""
     field = add_field(
@@ -84,6 +85,25 @@ def create_field(
     field.created_at = field.active_season.created_at = created_at
     db.session.commit()
     return field
+
+
+def create_closed_season(
+    field: Field, crop_code: str, days_since_sowing: int, duration_days: int
+) -> Season:
+    sowing_date = field.get_local_date() - timedelta(days=days_since_sowing)
+    season = Season(
+        id=uuid4(),
+        field_id=field.id,
+        crop_code=crop_code,
+        sowing_date=sowing_date,
+        duration_days=duration_days,
+        end_date=sowing_date + timedelta(days=duration_days),
+        status=SeasonStatus.CLOSED,
+        zones=field.active_season.zones,
+    )
+    db.session.add(season)
+    db.session.commit()
+    return season
 
 
 def seed_weather(

@@ -9,6 +9,7 @@ import numpy as np
 import shapely
 from numpy.typing import NDArray
 
+from neerbhoomi.fields.time_zones import DEGREES_PER_HOUR
 from neerbhoomi.providers.copernicus.products import (
     PIXEL_SIZE_M,
     Band,
@@ -18,7 +19,6 @@ from neerbhoomi.providers.copernicus.products import (
     Product,
     TileGrid,
 )
-from neerbhoomi.satellite.catalogue import DEGREES_PER_HOUR
 from neerbhoomi.satellite.coverage import Floats
 from neerbhoomi.satellite.masks import PixelClass
 from neerbhoomi.satellite.outlines import get_transformer

@@ -13,13 +13,12 @@ from neerbhoomi.localization.formatting import (
     format_duration,
     format_number,
     format_weekday,
+    get_fraction_digits,
 )
 from neerbhoomi.weather.field_weather import FieldWeather, load_weather_by_field
 from neerbhoomi.weather.warnings import list_day_warnings
 
 RELATIVE_DAY_KEYS = {0: "alerts.days.today", 1: "alerts.days.tomorrow"}
-# The app shows smaller depths with one decimal.
-MIN_WHOLE_DEPTH_MM = 10
 
 
 class AlertSubject(NamedTuple):
@@ -66,7 +65,7 @@ def word_watering_reminder(subject: AlertSubject, state: FieldState) -> AlertTex
         duration = format_duration(language, watering.daily_minutes)
         action = translate(language, "alerts.watering.run_pump", duration=duration)
     else:
-        depth = format_number(watering.net_mm, 1 if watering.net_mm < MIN_WHOLE_DEPTH_MM else 0)
+        depth = format_number(watering.net_mm, get_fraction_digits(watering.net_mm))
         action = translate(language, "alerts.watering.give_depth", depth=depth)
     note_key = "alerts.watering.estimate" if plan.is_estimate else "alerts.watering.log"
     return AlertText(

@@ -9,6 +9,8 @@ from babel import dates, lists, numbers
 from neerbhoomi.localization.catalog import LOCALES, translate
 from neerbhoomi.localization.preferences import Language, Preferences
 
+MIN_WHOLE_AMOUNT = 10
+
 
 def format_number(value: float, max_fraction_digits: int = 0) -> str:
     """Return value with Indian digit grouping: 2,52,000."""
@@ -28,6 +30,20 @@ def format_quantity(
         plural_count=round(value, max_fraction_digits),
         value=format_number(value, max_fraction_digits),
     )
+
+
+def get_fraction_digits(amount: float) -> int:
+    """Return the number of decimals with which the app shows a depth or weight of amount."""
+    return 1 if amount < MIN_WHOLE_AMOUNT else 0
+
+
+def format_millimetres(language: Language, depth_mm: float) -> str:
+    return format_quantity(language, depth_mm, "millimetre", get_fraction_digits(depth_mm))
+
+
+def format_litres(language: Language, litres: float) -> str:
+    """Return litres with three significant digits, as the app shows them."""
+    return format_quantity(language, float(f"{litres:.3g}"), "litre")
 
 
 def format_area(preferences: Preferences, area_ha: float) -> str:

@@ -1,5 +1,6 @@
 """The operator's self-hosted chat-completions server, such as llama.cpp's llama-server."""
 
+import logging
 from collections.abc import Mapping, Sequence
 from typing import Literal, Protocol, TypedDict
 
@@ -11,7 +12,9 @@ from neerbhoomi.providers.errors import ProviderError, count_provider_errors
 from neerbhoomi.settings import Settings
 
 # Hindi and Tamil take several tokens a word.
-DEFAULT_MAX_TOKENS = 512
+MAX_TOKEN_COUNT = 512
+
+logger = logging.getLogger(__name__)
 
 
 class ChatMessage(TypedDict):
@@ -26,11 +29,10 @@ class LanguageModel(Protocol):
         *,
         timeout_seconds: float,
         json_schema: Mapping[str, object] | None = None,
-        max_tokens: int = DEFAULT_MAX_TOKENS,
     ) -> str:
         """Return the reply to messages, as JSON text when json_schema is given.
 
-        Raises ProviderError on a timeout, a refusal or a reply that max_tokens cut off.
+        Raises ProviderError on a timeout, a refusal or a reply that MAX_TOKEN_COUNT cut off.
         """
 
 
@@ -58,9 +60,12 @@ class ChatCompletionsClient:
         *,
         timeout_seconds: float,
         json_schema: Mapping[str, object] | None = None,
-        max_tokens: int = DEFAULT_MAX_TOKENS,
     ) -> str:
-        body: dict[str, object] = {"messages": messages, "max_tokens": max_tokens, "temperature": 0}
+        body: dict[str, object] = {
+            "messages": messages,
+            "max_tokens": MAX_TOKEN_COUNT,
+            "temperature": 0,
+        }
         if json_schema is not None:
             body["response_format"] = {
                 "type": "json_schema",
@@ -74,8 +79,28 @@ class ChatCompletionsClient:
             # The error's own text can quote the farmer's question.
             raise ProviderError(f"chat completion failed with {type(error).__name__}") from None
         if choice.finish_reason == "length":
-            raise ProviderError(f"chat completion was cut off at max_tokens {max_tokens}")
+            raise ProviderError(f"chat completion was cut off at max_tokens {MAX_TOKEN_COUNT}")
         return choice.message.content.strip()
+
+
+def request_structured_reply[Reply: BaseModel](
+    model: LanguageModel,
+    reply_type: type[Reply],
+    instructions: str,
+    content: str,
+    timeout_seconds: float,
+) -> Reply | None:
+    """Return model's reply to content, or None if the request fails or the reply is invalid."""
+    try:
+        reply = model.complete_chat(
+            [{"role": "system", "content": instructions}, {"role": "user", "content": content}],
+            timeout_seconds=timeout_seconds,
+            json_schema=reply_type.model_json_schema(),
+        )
+        return reply_type.model_validate_json(reply)
+    except (ProviderError, ValidationError) as error:
+        logger.warning("%s request failed with %s", reply_type.__name__, type(error).__name__)
+        return None
 
 
 def create_language_model(settings: Settings) -> LanguageModel | None:

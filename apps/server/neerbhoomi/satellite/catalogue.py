@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from neerbhoomi.clock import get_current_time
 from neerbhoomi.database import db
+from neerbhoomi.fields.time_zones import DEGREES_PER_HOUR
 from neerbhoomi.providers.copernicus.products import Bounds, Product
 from neerbhoomi.satellite.models import (
     AreaProduct,
@@ -19,7 +20,6 @@ from neerbhoomi.satellite.models import (
 from neerbhoomi.satellite.scene_requests import delete_unrequested_scenes
 from neerbhoomi.satellite.subscriptions import MAX_BACK_FILL
 
-DEGREES_PER_HOUR = 15
 PRODUCT_RETENTION = MAX_BACK_FILL + timedelta(days=30)
 
 

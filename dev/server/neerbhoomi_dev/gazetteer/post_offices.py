@@ -10,11 +10,11 @@ from pathlib import Path
 from statistics import median
 
 from neerbhoomi.gazetteer.places import Place, build_name_keys
+from neerbhoomi.prices.quotes import KM_PER_DEGREE
 
 OFFICE_SUFFIX_PATTERN = re.compile(
     r"\b(?:N\.?D\.?)?(?:[BSH]\.? ?O|G\.?P\.?O)\b\.?|\(.*?(?:\)|$)", re.I
 )
-KM_PER_DEGREE = 111.2
 VILLAGE_ACCURACY = "4"
 # A position that more rows share is that of a postal area, not of a village.
 MAX_GEONAMES_SHARE_COUNT = 4

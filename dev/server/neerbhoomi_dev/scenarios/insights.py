@@ -1,17 +1,14 @@
 """One field for each diagnosis. ET0 is fixed, so that each diagnosis holds on any date."""
 
 from collections.abc import Callable, Mapping, Sequence
-from datetime import timedelta
 from functools import partial
-from uuid import uuid4
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.advice.insights.findings import Diagnosis
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
-from neerbhoomi.database import db
-from neerbhoomi.fields.models import Field, Season, SeasonStatus
+from neerbhoomi.fields.models import Field
 from neerbhoomi.satellite.regions import FieldRegion
-from neerbhoomi_dev.builders import create_field, seed_weather
+from neerbhoomi_dev.builders import create_closed_season, create_field, seed_weather
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes
 from neerbhoomi_dev.sensor_builders import seed_sensor
 from neerbhoomi_dev.water_builders import seed_watering
@@ -28,19 +25,7 @@ def build_passes(patch: Patch, *, is_repeated: bool = False) -> list[Pass]:
 
 
 def seed_past_season(field: Field, years_ago: int, patches: Sequence[Patch]) -> None:
-    sowing_date = field.get_local_date() - timedelta(days=365 * years_ago + 70)
-    season = Season(
-        id=uuid4(),
-        field_id=field.id,
-        crop_code="wheat",
-        sowing_date=sowing_date,
-        duration_days=150,
-        end_date=sowing_date + timedelta(days=150),
-        status=SeasonStatus.CLOSED,
-        zones=field.active_season.zones,
-    )
-    db.session.add(season)
-    db.session.flush()
+    season = create_closed_season(field, "wheat", 365 * years_ago + 70, duration_days=150)
     seed_scenes(field, [Pass(365 * years_ago, patches=patches)], season=season)
 
 

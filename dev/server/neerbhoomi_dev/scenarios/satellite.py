@@ -1,13 +1,10 @@
 from collections.abc import Sequence
-from datetime import timedelta
 from functools import partial
-from uuid import uuid4
 
 from neerbhoomi.accounts.models import User
-from neerbhoomi.database import db
-from neerbhoomi.fields.models import Field, Season, SeasonStatus
+from neerbhoomi.fields.models import Field
 from neerbhoomi.satellite.models import SceneStatus
-from neerbhoomi_dev.builders import build_boundary, create_field, seed_weather
+from neerbhoomi_dev.builders import build_boundary, create_closed_season, create_field, seed_weather
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes, seed_unread_scene
 from neerbhoomi_dev.water_builders import seed_watering
 
@@ -45,20 +42,8 @@ def create_failed_field(user: User) -> None:
 
 def create_field_with_seasons(user: User) -> None:
     field = create_observed_field(user, READY_PASSES)
-    today = field.get_local_date()
     for crop_code, days_ago, duration_days in (("rice", 215, 120), ("wheat", 445, 150)):
-        season = Season(
-            id=uuid4(),
-            field_id=field.id,
-            crop_code=crop_code,
-            sowing_date=today - timedelta(days_ago),
-            duration_days=duration_days,
-            end_date=today - timedelta(days_ago - duration_days),
-            status=SeasonStatus.CLOSED,
-            zones=field.active_season.zones,
-        )
-        db.session.add(season)
-        db.session.flush()
+        season = create_closed_season(field, crop_code, days_ago, duration_days)
         passes = list_ordinary_passes(days_ago, days_ago - duration_days, canopy=-0.07)
         seed_scenes(field, passes, season=season)
 

@@ -1,10 +1,9 @@
 """Optional rewording of a summary by the operator's language model, outside any request."""
 
-import logging
 from datetime import timedelta
 from uuid import UUID
 
-from pydantic import BaseModel, ConfigDict, ValidationError
+from pydantic import BaseModel, ConfigDict
 from sqlalchemy import or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
@@ -14,8 +13,7 @@ from neerbhoomi.clock import get_current_time
 from neerbhoomi.database import db
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.generated_text import is_grounded
-from neerbhoomi.providers.errors import ProviderError
-from neerbhoomi.providers.language_model import LanguageModel
+from neerbhoomi.providers.language_model import LanguageModel, request_structured_reply
 
 TIMEOUT_SECONDS = 20
 RETRY_INTERVAL = timedelta(hours=6)
@@ -26,8 +24,6 @@ INSTRUCTIONS = (
     "as the same digits. Add no fact, cause, number or advice."
 )
 
-logger = logging.getLogger(__name__)
-
 
 class RewordingReply(BaseModel):
     model_config = ConfigDict(extra="forbid", str_strip_whitespace=True)
@@ -37,19 +33,13 @@ class RewordingReply(BaseModel):
 
 def reword_summary(model: LanguageModel, language: Language, catalog_summary: str) -> str | None:
     """Return the model's version of catalog_summary, or None if it fails or is not grounded."""
-    try:
-        reply = model.complete_chat(
-            [
-                {"role": "system", "content": INSTRUCTIONS.format(language=language.name.title())},
-                {"role": "user", "content": catalog_summary},
-            ],
-            timeout_seconds=TIMEOUT_SECONDS,
-            json_schema=RewordingReply.model_json_schema(),
-        )
-        summary = RewordingReply.model_validate_json(reply).summary
-    except (ProviderError, ValidationError) as error:
-        logger.warning("rewording failed with %s", type(error).__name__)
+    instructions = INSTRUCTIONS.format(language=language.name.title())
+    reply = request_structured_reply(
+        model, RewordingReply, instructions, catalog_summary, TIMEOUT_SECONDS
+    )
+    if reply is None:
         return None
+    summary = reply.summary
     is_concise = len(summary) <= MAX_LENGTH_RATIO * len(catalog_summary)
     return summary if is_concise and is_grounded(summary, language, catalog_summary) else None
 

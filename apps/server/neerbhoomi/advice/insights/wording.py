@@ -21,15 +21,16 @@ from neerbhoomi.localization.formatting import (
     format_date,
     format_duration,
     format_list,
+    format_litres,
+    format_millimetres,
     format_number,
     format_quantity,
+    get_fraction_digits,
 )
 from neerbhoomi.localization.sentences import capitalize_first
 from neerbhoomi.satellite.regions import format_region, format_region_locative
 
 SUMMARY_SENTENCE_COUNT = 3
-# The app shows smaller amounts with one decimal.
-MIN_WHOLE_AMOUNT = 10
 
 
 @dataclass(frozen=True)
@@ -54,16 +55,15 @@ class WordedFinding:
 
 def format_amount(preferences: Preferences, amount: Amount, value: float) -> str:
     language = preferences.language
-    fraction_digits = 1 if value < MIN_WHOLE_AMOUNT else 0
     match amount:
         case Amount.DEPTH_MM:
-            return format_quantity(language, value, "millimetre", fraction_digits)
+            return format_millimetres(language, value)
         case Amount.KILOGRAMS:
-            return format_quantity(language, value, "kilogram", fraction_digits)
+            return format_quantity(language, value, "kilogram", get_fraction_digits(value))
         case Amount.PERCENTAGE:
             return format_quantity(language, value, "percent")
         case Amount.LITRES:
-            return format_quantity(language, float(f"{value:.3g}"), "litre")
+            return format_litres(language, value)
         case Amount.DAYS:
             return format_quantity(language, value, "day")
         case Amount.MINUTES:
