@@ -98,8 +98,11 @@ def list_daily_advice(
 ) -> list[DailyAdvice]:
     """Return the advice of today and the coming days, if nothing is logged meanwhile."""
     unwatered_days = [*history[:-1], *scheduler.project_unwatered(history, forecast)]
-    histories = [history, *(unwatered_days[: len(history) + n] for n in range(1, len(forecast)))]
-    decisions = [scheduler.decide_day(days, forecast[n:]) for n, days in enumerate(histories)]
+    later_lengths = range(len(history) + 1, len(history) + len(forecast))
+    histories = [history, *(unwatered_days[:length] for length in later_lengths)]
+    decisions = [
+        scheduler.decide_day(days, forecast[index:]) for index, days in enumerate(histories)
+    ]
     if is_start_unknown:
         unknown = Decision.LAST_WATERING_UNKNOWN
         decisions = [unknown if item is Decision.NOT_YET else item for item in decisions]
@@ -122,6 +125,7 @@ def list_daily_advice(
             rain = scheduler.find_deferring_rain(histories[index], forecast[index:])
         else:
             rain = find_next_rain(day, forecast[index:])
+        next_date = next((item for item in watering_dates if item >= day.date), None)
         is_watering_day = decision is Decision.WATER_TODAY
         advice.append(
             DailyAdvice(
@@ -140,7 +144,7 @@ def list_daily_advice(
                 is_due=scheduler.is_due(day),
                 water_level_mm=day.standing_water_mm,
                 watering=build_watering(histories[index], scheduler) if is_watering_day else None,
-                next_irrigation_date=next((d for d in watering_dates if d >= day.date), None),
+                next_irrigation_date=next_date,
                 next_rain=DatedRain(rain.date, rain.rain_mm) if rain else None,
             )
         )

@@ -57,26 +57,26 @@ class DueApplication:
 
 def compute_applications(
     crop: CropGuide,
-    area_hectares: float,
+    area_ha: float,
     plant_count: float | None = None,
     state: str | None = None,
     age_days: int | None = None,
 ) -> list[FertilizerApplication]:
-    """Return the products for each split of crop on area_hectares in state.
+    """Return the products for each split of crop on area_ha in state.
 
     DAP supplies all P2O5. Its nitrogen is subtracted from the urea of the same split, and any
     surplus from later splits. plant_count applies to per-plant schedules only, and defaults to
     the crop's lowest recommended density. age_days since planting reduces the amounts for a young
     perennial; None means full-grown.
     """
-    if area_hectares <= 0:
-        raise ValueError(f"area_hectares must be positive, got {area_hectares}")
+    if area_ha <= 0:
+        raise ValueError(f"area_ha must be positive, got {area_ha}")
     if plant_count is not None and plant_count <= 0:
         raise ValueError(f"plant_count must be positive, got {plant_count}")
     schedule = get_nutrient_schedule(crop, state)
-    scale = area_hectares
+    scale = area_ha
     if schedule.unit == "g_per_plant":
-        scale = (plant_count or crop.seed_rate.per_hectare.minimum * area_hectares) / GRAMS_PER_KG
+        scale = (plant_count or crop.seed_rate.per_hectare.minimum * area_ha) / GRAMS_PER_KG
 
     if age_days is not None:
         scale *= _get_age_fraction(crop, age_days)

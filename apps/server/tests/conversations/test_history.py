@@ -148,16 +148,30 @@ def test_saved_filter_lists_the_saved_answers(client, user):
     assert [excerpt["text"] for excerpt in item["excerpts"]] == ["Keep this."]
 
 
-def test_another_user_can_neither_see_nor_change_a_conversation(create_client, client, user):
-    conversation = create_conversation(user, "Mustard price?")
-    other_client = create_client(create_user())
+@pytest.fixture
+def other_conversation(app):
+    return create_conversation(create_user(), "Mustard price?")
 
-    assert list_items(other_client) == list_items(other_client, q="mustard") == []
-    assert other_client.get("/conversations/changes").json["items"] == []
-    assert other_client.get(f"/conversations/{conversation.id}").status_code == 404
-    assert other_client.delete(f"/conversations/{conversation.id}").status_code == 404
-    assert save_answer(other_client, conversation).status_code == 404
-    other_client.delete("/conversations")
+
+@pytest.mark.parametrize("suffix", ["", "?q=mustard", "/changes"])
+def test_another_users_conversation_is_not_listed(client, other_conversation, suffix):
+    assert client.get(f"/conversations{suffix}").json["items"] == []
+
+
+@pytest.mark.parametrize("method", ["GET", "DELETE"])
+def test_another_users_conversation_answers_404(client, other_conversation, method):
+    assert client.open(f"/conversations/{other_conversation.id}", method=method).status_code == 404
+
+
+def test_another_users_answer_cannot_be_saved(client, other_conversation):
+    assert save_answer(client, other_conversation).status_code == 404
+
+
+def test_deletion_of_all_spares_other_users(create_client, client, user):
+    create_conversation(user, "Mustard price?")
+
+    create_client(create_user()).delete("/conversations")
+
     assert list_titles(client, q="mustard") == ["Mustard price?"]
 
 

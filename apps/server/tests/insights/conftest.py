@@ -7,7 +7,7 @@ from neerbhoomi_dev.scenarios.insights import create_observed_field
 
 
 @pytest.fixture(autouse=True)
-def freeze_time(time_machine):
+def stop_clock(time_machine):
     time_machine.move_to("2027-01-09T06:30:00Z", tick=False)
 
 

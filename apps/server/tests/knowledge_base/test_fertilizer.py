@@ -14,8 +14,8 @@ CROPS = KNOWLEDGE_BASE.crops
 SOWING_DATE = date(2026, 11, 10)
 
 
-def compute_total(crop_code, area_hectares=1.0, **options):
-    return sum_applications(compute_applications(CROPS[crop_code], area_hectares, **options))
+def compute_total(crop_code, area_ha=1.0, **options):
+    return sum_applications(compute_applications(CROPS[crop_code], area_ha, **options))
 
 
 def find_due_date(crop_code, today):
@@ -32,7 +32,7 @@ def test_120_60_40_converts_to_urea_dap_and_potash():
 
 
 def test_punjab_paddy_matches_the_published_amounts_per_acre():
-    total = compute_total("rice", area_hectares=0.4047, state="Punjab")
+    total = compute_total("rice", area_ha=0.4047, state="Punjab")
 
     assert (total.dap_kg, total.potash_kg) == pytest.approx((27, 20), abs=1)
 
@@ -68,7 +68,7 @@ def test_per_plant_schedule_scales_with_plant_count():
 
 
 def test_plant_count_defaults_to_the_recommended_density():
-    assert compute_total("coconut", area_hectares=2.0).potash_kg == pytest.approx(700)
+    assert compute_total("coconut", area_ha=2.0).potash_kg == pytest.approx(700)
 
 
 @pytest.mark.parametrize(
@@ -84,7 +84,7 @@ def test_age_does_not_change_the_dose_of_an_annual_crop():
     assert compute_total("wheat", age_days=10) == compute_total("wheat")
 
 
-@pytest.mark.parametrize("parameter", ["area_hectares", "plant_count"])
+@pytest.mark.parametrize("parameter", ["area_ha", "plant_count"])
 def test_zero_size_is_rejected(parameter):
     with pytest.raises(ValueError, match=f"{parameter} must be positive"):
         compute_total("coconut", **{parameter: 0})

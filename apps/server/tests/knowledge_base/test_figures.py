@@ -13,8 +13,8 @@ SCHEDULES = [
     (crop, schedule) for crop in CROPS for schedule in (crop.nutrients, *crop.regional_nutrients)
 ]
 SQUARE_CM_PER_HECTARE = 10**8
-MAXIMUM_NUTRIENT_TOTALS = {"kg_per_hectare": 300, "g_per_plant": 1500}
-MAXIMUM_DOSES = {
+MAX_NUTRIENT_TOTALS = {"kg_per_hectare": 300, "g_per_plant": 1500}
+MAX_DOSES = {
     "ml_per_litre": 5,
     "g_per_litre": 20,
     "ml_per_hectare": 3500,
@@ -46,7 +46,7 @@ def test_nutrient_totals_are_plausible():
     for crop, schedule in SCHEDULES:
         largest_total = max(total for _, total in schedule.total)
 
-        assert 0 < largest_total <= MAXIMUM_NUTRIENT_TOTALS[schedule.unit], crop.code
+        assert 0 < largest_total <= MAX_NUTRIENT_TOTALS[schedule.unit], crop.code
 
 
 def test_nutrient_splits_are_in_chronological_order():
@@ -82,7 +82,7 @@ def test_per_plant_schedule_has_a_plant_count_that_matches_the_spacing():
 def test_doses_are_plausible_for_their_unit():
     doses = find_instances(TABLES, Dose)
 
-    assert [dose for dose in doses if dose.amount.maximum > MAXIMUM_DOSES[dose.unit]] == []
+    assert [dose for dose in doses if dose.amount.maximum > MAX_DOSES[dose.unit]] == []
 
 
 def test_support_prices_of_one_crop_differ_by_under_15_percent():

@@ -16,7 +16,7 @@ from neerbhoomi.knowledge_base.models.base import (
     build_reference_validator,
 )
 
-MINIMUM_DOSE_PUBLISHER_COUNT = 2
+MIN_DOSE_PUBLISHER_COUNT = 2
 
 IngredientKind = Literal[
     "insecticide", "fungicide", "herbicide", "rodenticide", "biological", "hormone", "nutrient"
@@ -92,10 +92,10 @@ class Remedy(KnowledgeModel):
             for item in self.dose.evidence
             if item.source.code != MODEL_WRITTEN_SOURCE_CODE
         }
-        if len(publishers) < MINIMUM_DOSE_PUBLISHER_COUNT:
+        if len(publishers) < MIN_DOSE_PUBLISHER_COUNT:
             raise ValueError(
                 f"dose of {self.ingredient.code} has evidence from {len(publishers)} publishers, "
-                f"expected at least {MINIMUM_DOSE_PUBLISHER_COUNT}"
+                f"expected at least {MIN_DOSE_PUBLISHER_COUNT}"
             )
         if self.dose.formulation is None:
             raise ValueError(f"dose of {self.ingredient.code} has no formulation")
