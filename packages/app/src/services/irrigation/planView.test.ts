@@ -57,3 +57,19 @@ test.each([
 
   expect(selectView([answer])).toMatchObject({ question: null, queuedChange });
 });
+
+test.each<WaterRequest>([
+  {
+    ...QUEUED,
+    route: "DELETE /fields/{fieldId}/irrigation-events/{eventId}",
+    path: { fieldId: "field", eventId: "stored" },
+  },
+  {
+    ...QUEUED,
+    route: "PUT /fields/{fieldId}/rain-corrections/{date}",
+    path: { fieldId: "field", date: "2027-01-09" },
+    body: { rainMm: 50 },
+  },
+])("a queued $route replaces the advice", (request) => {
+  expect(selectView([request])?.queuedChange).toBe("correction");
+});

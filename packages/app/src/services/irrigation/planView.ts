@@ -9,7 +9,7 @@ export interface PlanView {
   dayIndex: number;
   question: Advice["question"];
   /** A queued change that makes `day` unreliable until the server has recomputed it. */
-  queuedChange: "watering" | "answer" | null;
+  queuedChange: "watering" | "correction" | "answer" | null;
 }
 
 function hasQueuedWatering(requests: readonly WaterRequest[]): boolean {
@@ -20,6 +20,16 @@ function hasQueuedWatering(requests: readonly WaterRequest[]): boolean {
       eventIds.delete(request.path.eventId);
   }
   return eventIds.size > 0;
+}
+
+/** Returns whether `requests` change the rain, or a watering that the server has. */
+function hasQueuedCorrection(requests: readonly WaterRequest[]): boolean {
+  const queuedEventIds = requests.flatMap(({ route, body }) =>
+    route === "POST /fields/{fieldId}/irrigation-events" ? body.id : [],
+  );
+  return requests.some(({ path }) =>
+    "eventId" in path ? !queuedEventIds.includes(path.eventId) : "date" in path,
+  );
 }
 
 function findAnswer(question: Advice["question"], requests: readonly WaterRequest[]) {
@@ -55,6 +65,8 @@ export function selectPlanView(
   const requests = queuedRequests.filter(({ status }) => status !== "rejected");
   if (hasQueuedWatering(requests)) return { ...view, queuedChange: "watering" };
   const answer = findAnswer(advice.question, requests);
+  if (hasQueuedCorrection(requests.filter((request) => request !== answer)))
+    return { ...view, queuedChange: "correction" };
   if (!answer) return { ...view, question: advice.question };
   return changesBalance(advice.question, answer) ? { ...view, queuedChange: "answer" } : view;
 }
