@@ -30,17 +30,18 @@ def resume_weather_back_fills() -> None:
     resume_deferred_back_fills()
 
 
-def request_viewed_weather(field: Field, weather: FieldWeather) -> None:
-    """Refresh weather that a farmer is looking at in the background, if it is old or coarse."""
+def request_viewed_weather(field: Field, weather: FieldWeather) -> bool:
+    """Enqueue a refresh of weather if it is old or lacks hours. Return whether it did so."""
     today = weather.days.get(field.get_local_date())
     is_current = today is not None and today.hours and not weather.is_older_than(VIEWED_MAX_AGE)
     if weather.cell_id is None or is_current or not record_view(weather.cell_id):
-        return
-    if reserve_quota(VIEW_REFRESH_LIMIT, field.user_id):
-        db.session.commit()
-        refresh_cell_weather.delay(weather.cell_id)
-    else:
+        return False
+    if not reserve_quota(VIEW_REFRESH_LIMIT, field.user_id):
         db.session.rollback()
+        return False
+    db.session.commit()
+    refresh_cell_weather.delay(weather.cell_id)
+    return True
 
 
 SCHEDULE = {

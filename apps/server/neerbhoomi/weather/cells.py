@@ -103,12 +103,6 @@ def record_view(cell_id: int) -> bool:
     return updated_id is not None
 
 
-def is_refresh_pending(field: Field) -> bool:
-    """Return whether newer weather for field can be expected within seconds."""
-    cell = find_field_cell(field)
-    return bool(cell and cell.failure_count == 0 and cell.next_refresh_at <= get_current_time())
-
-
 def delete_unused_cells() -> None:
     # A locked cell is skipped, because a new field is being linked to it.
     unused_ids = (

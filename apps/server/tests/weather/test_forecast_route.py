@@ -109,6 +109,16 @@ def test_old_forecast_is_served_then_refreshed(
     assert (len(new["items"]), new["isStale"], new["isRefreshing"]) == (14, False, False)
 
 
+def test_refresh_is_not_awaited_from_a_stopped_worker(field, fetch_forecast, time_machine):
+    seed_weather(field)
+    time_machine.shift(timedelta(days=2))
+    fetch_forecast()
+
+    time_machine.shift(timedelta(minutes=6))
+
+    assert fetch_forecast()["isRefreshing"] is False
+
+
 @pytest.mark.parametrize(("village_lat", "expected_name"), [(30.84, "Mandiani"), (31.2, None)])
 def test_place_name_is_of_nearby_village(fetch_forecast, village_lat, expected_name):
     replace_places("test", [Place("Mandiani", "Ludhiana", "Punjab", village_lat, 75.64, True)])

@@ -13,7 +13,6 @@ from neerbhoomi.fields.models import Field
 from neerbhoomi.gazetteer.nearest import find_nearest_place_name
 from neerbhoomi.providers.weather import FORECAST_DAY_COUNT, DayWeather
 from neerbhoomi.tasks.weather import request_viewed_weather
-from neerbhoomi.weather.cells import is_refresh_pending
 from neerbhoomi.weather.field_weather import load_field_weather
 from neerbhoomi.weather.spray import (
     SprayVerdict,
@@ -64,7 +63,7 @@ def get_weather_forecast(field: Field) -> WeatherForecast:
     """The cached forecast from the field's today. An old one is refreshed in the background."""
     now = get_local_time(field.time_zone)
     weather = load_field_weather(field, now.date())
-    request_viewed_weather(field, weather)
+    is_refresh_requested = request_viewed_weather(field, weather)
     days = list(weather.days.values())[:FORECAST_DAY_COUNT]
     warning_dates = list_warning_dates(now.date())
     return WeatherForecast(
@@ -77,7 +76,7 @@ def get_weather_forecast(field: Field) -> WeatherForecast:
         ],
         fetched_at=weather.fetched_at,
         is_stale=weather.is_stale,
-        is_refreshing=is_refresh_pending(field),
+        is_refreshing=is_refresh_requested or weather.is_refreshing,
         place_name=find_nearest_place_name(field.centroid_lat, field.centroid_lon),
         utc_offset_minutes=(now.utcoffset() or timedelta(0)) // timedelta(minutes=1),
     )
