@@ -42,4 +42,5 @@ export { Text } from "./components/Text";
 export { TextField } from "./components/TextField";
 export { TitleHeader } from "./components/TitleHeader";
 export { ToastProvider, useToast } from "./components/Toast";
+export { useTitleCollapse } from "./components/useTitleCollapse";
 export { Touchable } from "./components/Touchable";

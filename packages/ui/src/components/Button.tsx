@@ -11,7 +11,8 @@ type ButtonVariant =
   | "tonal"
   | "danger"
   | "text"
-  | "onGradient"
+  | "onWaterGradient"
+  | "onCropGradient"
   | "onGradientMuted";
 
 const variantColors: Record<ButtonVariant, { label: ColorRole; fill?: ColorRole }> = {
@@ -20,7 +21,8 @@ const variantColors: Record<ButtonVariant, { label: ColorRole; fill?: ColorRole 
   tonal: { label: "primary", fill: "primaryContainer" },
   danger: { label: "onDangerSolid", fill: "dangerSolid" },
   text: { label: "primary" },
-  onGradient: { label: "gradientAction", fill: "onGradient" },
+  onWaterGradient: { label: "waterGradientAction", fill: "onGradient" },
+  onCropGradient: { label: "cropGradientAction", fill: "onGradient" },
   onGradientMuted: { label: "onGradient", fill: "gradientOverlay" },
 };
 

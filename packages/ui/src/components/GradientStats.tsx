@@ -11,9 +11,11 @@ export function GradientStats({ stats }: { stats: readonly { value: string; labe
     <View style={styles.stats}>
       {stats.map(({ value, label }) => (
         <View key={label} accessible style={styles.stat}>
-          <Text variant="heading" color="onGradient" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {value}
-          </Text>
+          <View style={styles.value}>
+            <Text variant="heading" color="onGradient" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {value}
+            </Text>
+          </View>
           <Text
             variant="callout"
             color="onGradientSecondary"
@@ -29,5 +31,7 @@ export function GradientStats({ stats }: { stats: readonly { value: string; labe
 
 const styles = StyleSheet.create({
   stats: { flexDirection: "row", flexWrap: "wrap", columnGap: 14, rowGap: 8 },
-  stat: { flexGrow: 1, maxWidth: "100%", justifyContent: "flex-end" },
+  stat: { flexGrow: 1, maxWidth: "100%" },
+  // Centring aligns the baselines of values whose scripts differ in line height.
+  value: { flexGrow: 1, justifyContent: "center" },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { RefreshControl, View } from "react-native";
+import { RefreshControl, View, type ScrollViewProps } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -18,11 +18,19 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Enables pull to refresh. The indicator shows until the returned promise settles. */
   onRefresh?: () => unknown;
+  onScroll?: ScrollViewProps["onScroll"];
   /** False gives an unpadded body that fills the screen, for content that scrolls by itself. */
   isScrollable?: boolean;
 }
 
-export function Screen({ children, header, footer, onRefresh, isScrollable = true }: ScreenProps) {
+export function Screen({
+  children,
+  header,
+  footer,
+  onRefresh,
+  onScroll,
+  isScrollable = true,
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const footerElement = footer ? (
@@ -39,7 +47,11 @@ export function Screen({ children, header, footer, onRefresh, isScrollable = tru
       {header}
       {isScrollable ? (
         <>
-          <ScrollingBody footerHeight={footer ? footerHeight : 0} onRefresh={onRefresh}>
+          <ScrollingBody
+            footerHeight={footer ? footerHeight : 0}
+            onRefresh={onRefresh}
+            onScroll={onScroll}
+          >
             {children}
           </ScrollingBody>
           {footerElement && (
@@ -58,11 +70,11 @@ export function Screen({ children, header, footer, onRefresh, isScrollable = tru
   );
 }
 
-interface ScrollingBodyProps extends Pick<ScreenProps, "children" | "onRefresh"> {
+interface ScrollingBodyProps extends Pick<ScreenProps, "children" | "onRefresh" | "onScroll"> {
   footerHeight: number;
 }
 
-function ScrollingBody({ children, footerHeight, onRefresh }: ScrollingBodyProps) {
+function ScrollingBody({ children, footerHeight, onRefresh, onScroll }: ScrollingBodyProps) {
   const { theme } = useUnistyles();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -77,6 +89,7 @@ function ScrollingBody({ children, footerHeight, onRefresh }: ScrollingBodyProps
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ flexGrow: 1 }}
+      onScroll={onScroll}
       refreshControl={
         onRefresh && (
           <RefreshControl

@@ -127,7 +127,17 @@ function PresentedSheet({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { gap: 8, paddingTop: 20, paddingBottom: 8, paddingHorizontal: theme.spacing.screen },
+  header: {
+    gap: 8,
+    paddingTop: 20,
+    paddingBottom: 8,
+    paddingHorizontal: theme.spacing.screen,
+    // In the dark theme, only this line separates the sheet from the dimmed screen.
+    borderTopWidth: 2,
+    borderColor: theme.colors.border,
+    borderTopLeftRadius: theme.radii.card,
+    borderTopRightRadius: theme.radii.card,
+  },
   titleRow: { flexDirection: "row", alignItems: "center", gap: 12 },
   title: { flex: 1 },
   content: {

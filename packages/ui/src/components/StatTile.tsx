@@ -7,8 +7,12 @@ import { Text } from "./Text";
 export function StatTile({ value, label }: { value: string; label: string }) {
   return (
     <View accessible style={styles.tile}>
-      <Text variant="heading">{value}</Text>
-      <Text variant="callout" color="textSecondary">
+      <View style={styles.value}>
+        <Text variant="heading" maxFontSizeMultiplier={1}>
+          {value}
+        </Text>
+      </View>
+      <Text variant="callout" color="textSecondary" maxFontSizeMultiplier={1.15}>
         {label}
       </Text>
     </View>
@@ -22,7 +26,8 @@ export function StatGrid({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create((theme) => ({
   tile: {
     flexGrow: 1,
-    paddingVertical: 12,
+    paddingTop: 10,
+    paddingBottom: 12,
     paddingHorizontal: 14,
     borderRadius: theme.radii.tile,
     borderCurve: "continuous",
@@ -30,4 +35,6 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.surface,
   },
+  // The line height of Devanagari, so that values in any script share a baseline.
+  value: { minHeight: 33, justifyContent: "center" },
 }));

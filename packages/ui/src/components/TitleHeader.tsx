@@ -1,45 +1,67 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { Text } from "./Text";
+
+const COLLAPSED_TITLE_SCALE = 0.7;
+const TIMING = { duration: 180 };
 
 interface TitleHeaderProps {
   title: string;
   subtitle?: string;
   /** Moves below the title when both do not fit on one line. */
   trailing?: ReactNode;
+  /** Shrinks the title and hides the subtitle. See `useTitleCollapse`. */
+  isCollapsed?: boolean;
 }
 
 /** The large title of a top-level screen. */
-export function TitleHeader({ title, subtitle, trailing }: TitleHeaderProps) {
+export function TitleHeader({ title, subtitle, trailing, isCollapsed }: TitleHeaderProps) {
+  const [subtitleHeight, setSubtitleHeight] = useState(0);
+  const titleStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(isCollapsed ? COLLAPSED_TITLE_SCALE : 1, TIMING) }],
+  }));
+  const subtitleStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isCollapsed ? 0 : 1, TIMING),
+    marginBottom: withTiming(isCollapsed ? -subtitleHeight : 0, TIMING),
+  }));
+
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <Text role="heading" variant="title" style={styles.title}>
-          {title}
-        </Text>
+        <Animated.View style={[{ maxWidth: "100%", transformOrigin: "left" }, titleStyle]}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+        </Animated.View>
         {trailing}
       </View>
       {subtitle ? (
-        <Text color="textSecondary" maxFontSizeMultiplier={1.15}>
-          {subtitle}
-        </Text>
+        <Animated.View
+          aria-hidden={isCollapsed}
+          onLayout={(event) => setSubtitleHeight(event.nativeEvent.layout.height)}
+          style={subtitleStyle}
+        >
+          <Text color="textSecondary" maxFontSizeMultiplier={1.15}>
+            {subtitle}
+          </Text>
+        </Animated.View>
       ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { paddingVertical: 8, paddingHorizontal: theme.spacing.screen },
+  header: { paddingTop: 12, paddingBottom: 8, paddingHorizontal: theme.spacing.screen },
   titleRow: {
     minHeight: theme.sizes.touchTarget,
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "flex-end",
-    alignContent: "flex-end",
+    alignItems: "center",
+    alignContent: "center",
     justifyContent: "space-between",
     columnGap: 12,
     rowGap: 4,
   },
-  title: { maxWidth: "100%" },
 }));

@@ -18,6 +18,8 @@ interface Toast {
   message: string;
   tone?: Tone;
   onUndo?: () => void;
+  /** For a screen whose main button lies where the toast would appear. */
+  isAtTop?: boolean;
 }
 
 const ToastContext = createContext<((toast: Toast) => void) | null>(null);
@@ -52,7 +54,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View style={styles.position}>
+        <View style={styles.position(toast.isAtTop)}>
           <Animated.View entering={FadeInDown.duration(180)}>
             <View role="status" style={styles.toast}>
               <Icon name={toneIcons[toast.tone ?? "primary"]} color="onInverseSurface" />
@@ -80,12 +82,15 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
-  position: {
+  position: (isAtTop?: boolean) => ({
     position: "absolute",
+    top: isAtTop ? runtime.insets.top + theme.spacing.screen : undefined,
     right: theme.spacing.screen,
-    bottom: Math.max(runtime.insets.bottom, runtime.insets.ime) + BOTTOM_OFFSET,
+    bottom: isAtTop
+      ? undefined
+      : Math.max(runtime.insets.bottom, runtime.insets.ime) + BOTTOM_OFFSET,
     left: theme.spacing.screen,
-  },
+  }),
   toast: {
     minHeight: 52,
     flexDirection: "row",

@@ -26,7 +26,8 @@ const textPairs: [ColorRole, ColorRole][] = [
   ]),
   ["onPrimary", "primary"],
   ["onDangerSolid", "dangerSolid"],
-  ["gradientAction", "onGradient"],
+  ["waterGradientAction", "onGradient"],
+  ["cropGradientAction", "onGradient"],
   ["onInverseSurface", "inverseSurface"],
   ["inversePrimary", "inverseSurface"],
 ];

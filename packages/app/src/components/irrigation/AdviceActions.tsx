@@ -78,7 +78,7 @@ function ActionButtons({
     case "ready_to_harvest":
       return (
         <>
-          <NewSeasonButton field={field} variant="onGradient" />
+          <NewSeasonButton field={field} variant="onCropGradient" />
           <Button
             label={t("actions.changeCrop")}
             variant="onGradientMuted"
@@ -97,7 +97,7 @@ function ActionButtons({
         <View style={styles.answers}>
           <Button
             label={t("actions.yesWatered")}
-            variant="onGradient"
+            variant="onWaterGradient"
             onPress={() => openSheet("lastWatering")}
             style={styles.answer}
           />
@@ -119,7 +119,7 @@ function ActionButtons({
         <Button
           label={t("actions.markIrrigated")}
           icon={isDue ? "checkmark-circle" : undefined}
-          variant={isDue ? "onGradient" : "onGradientMuted"}
+          variant={isDue ? "onWaterGradient" : "onGradientMuted"}
           onPress={() => openSheet("watering")}
         />
       )}
@@ -127,7 +127,7 @@ function ActionButtons({
         <Button
           label={t(isDue ? "questions.last_watering" : "actions.pickDay")}
           icon="calendar"
-          variant={isDue ? "onGradientMuted" : "onGradient"}
+          variant={isDue ? "onGradientMuted" : "onCropGradient"}
           onPress={() => openSheet("lastWatering")}
         />
       )}

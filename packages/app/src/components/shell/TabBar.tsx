@@ -19,10 +19,9 @@ export interface TabBarProps {
 
 export function TabBar({ state, navigation, bottomInset }: TabBarProps) {
   const { t } = useTranslation();
-  const tabs = TABS.filter((tab) => state.routes.some((route) => route.name === tab.name));
   return (
     <View role="tablist" style={styles.bar(bottomInset)}>
-      {tabs.map(({ name, icon }) => {
+      {TABS.map(({ name, icon }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? "primary" : "textSecondary";
         return (
@@ -55,15 +54,15 @@ export function TabBar({ state, navigation, bottomInset }: TabBarProps) {
 const styles = StyleSheet.create((theme) => ({
   bar: (bottomInset: number) => ({
     flexDirection: "row",
-    paddingHorizontal: 4,
     paddingBottom: bottomInset,
     borderTopWidth: 1,
     borderTopColor: theme.colors.border,
     backgroundColor: theme.colors.surface,
   }),
-  tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: 8 },
+  // The tabs share the free width, so that long Tamil labels stay apart.
+  tab: { flexGrow: 1, alignItems: "center", gap: 2, paddingVertical: 8 },
   indicator: (isSelected: boolean) => ({
-    width: 56,
+    width: 54,
     height: 32,
     alignItems: "center",
     justifyContent: "center",

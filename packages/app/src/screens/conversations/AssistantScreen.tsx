@@ -1,4 +1,11 @@
-import { IconButton, Screen, SearchField, Skeleton, TitleHeader } from "@neerbhoomi/ui";
+import {
+  IconButton,
+  Screen,
+  SearchField,
+  Skeleton,
+  TitleHeader,
+  useTitleCollapse,
+} from "@neerbhoomi/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
@@ -21,6 +28,7 @@ const SPOKEN_LANGUAGES = [LANGUAGE_NAMES.hi, LANGUAGE_NAMES.en, LANGUAGE_NAMES.t
 
 export function AssistantScreen() {
   const { t } = useTranslation(["conversations", "common"]);
+  const { isCollapsed, handleScroll } = useTitleCollapse();
   const [searchText, setSearchText] = useState("");
   /** Null while the filters are closed. */
   const [choices, setChoices] = useState<HistoryFilter | null>(null);
@@ -92,6 +100,7 @@ export function AssistantScreen() {
           title={t("common:tabs.assistant")}
           subtitle={SPOKEN_LANGUAGES}
           trailing={<FieldPicker />}
+          isCollapsed={isCollapsed}
         />
       }
     >
@@ -105,6 +114,7 @@ export function AssistantScreen() {
         removeClippedSubviews={false}
         refreshing={isRefreshing}
         onRefresh={refreshHistory}
+        onScroll={handleScroll}
         onEndReached={loadMore}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={

@@ -1,5 +1,5 @@
 import { LegendList } from "@legendapp/list/react-native";
-import { Button, EmptyState, Screen, TitleHeader } from "@neerbhoomi/ui";
+import { Button, EmptyState, Screen, TitleHeader, useTitleCollapse } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,6 +24,7 @@ export function FieldsScreen() {
     ["POST /fields/{fieldId}/irrigation-events"],
     query.dataUpdatedAt,
   );
+  const { isCollapsed, handleScroll } = useTitleCollapse();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const fields = query.data ?? [];
   const title = t("common:tabs.fields");
@@ -71,6 +72,7 @@ export function FieldsScreen() {
           title={title}
           subtitle={t("summary", { count: fields.length, area: formatArea(totalAreaHa) })}
           trailing={<Button label={t("add")} icon="add" size="compact" onPress={openNewField} />}
+          isCollapsed={isCollapsed}
         />
       }
     >
@@ -86,6 +88,7 @@ export function FieldsScreen() {
         recycleItems
         refreshing={isRefreshing}
         onRefresh={refreshFields}
+        onScroll={handleScroll}
         showsVerticalScrollIndicator={false}
         style={{ flex: 1 }}
         contentContainerStyle={{ paddingBottom: 14 }}

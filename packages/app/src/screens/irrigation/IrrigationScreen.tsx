@@ -1,4 +1,4 @@
-import { EmptyState, Screen, Skeleton, TitleHeader } from "@neerbhoomi/ui";
+import { EmptyState, Screen, Skeleton, TitleHeader, useTitleCollapse } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { FieldPicker } from "../../components/fields/FieldPicker";
@@ -44,6 +44,7 @@ export function IrrigationScreen() {
 
 function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields: () => unknown }) {
   const { t } = useTranslation(["irrigation", "common"]);
+  const { isCollapsed, handleScroll } = useTitleCollapse();
   const today = useToday(field.timeZone);
   const query = usePlanQuery(field);
   const requests = useWaterRequests(field.id, query.dataUpdatedAt);
@@ -53,7 +54,10 @@ function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields
     plan?.advice && !isOtherSeason
       ? selectPlanView(plan.advice, plan.delivery, today, requests)
       : null;
-  const isUnsynced = !field.isOnServer || (isOtherSeason && field.syncStatus === "pending");
+  const isUnsynced =
+    !field.isOnServer ||
+    field.hasPendingInputs ||
+    (isOtherSeason && field.syncStatus === "pending");
   const waitReason = plan?.advice ? "outdated" : "weather";
 
   return (
@@ -63,8 +67,10 @@ function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields
           title={t("common:tabs.index")}
           subtitle={useSubtitle(field, view)}
           trailing={<FieldPicker />}
+          isCollapsed={isCollapsed}
         />
       }
+      onScroll={handleScroll}
       onRefresh={() => Promise.all([refetchFields(), field.isOnServer && query.refetch()])}
     >
       <FieldSyncNotice field={field} />

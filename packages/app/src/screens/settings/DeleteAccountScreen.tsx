@@ -28,7 +28,7 @@ export function DeleteAccountScreen() {
 
   async function confirmDeletion(code: string) {
     await deleteAccount(code);
-    showToast({ message: t("deletion.done") });
+    showToast({ message: t("deletion.done"), isAtTop: true });
   }
 
   if (codeRequest.isSuccess) {

@@ -1,11 +1,19 @@
-import { ListGroup, ListRow, Notice, Screen, SectionTitle, TitleHeader } from "@neerbhoomi/ui";
+import {
+  ListGroup,
+  ListRow,
+  Notice,
+  Screen,
+  SectionTitle,
+  TitleHeader,
+  useTitleCollapse,
+} from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { NotificationSettings } from "../../components/notifications/NotificationSettings";
 import { AccountRows } from "../../components/settings/AccountRows";
 import { PreferenceRows } from "../../components/settings/PreferenceRows";
 import { ProfileCard } from "../../components/settings/ProfileCard";
-import { useUnsyncedCount } from "../../hooks/queue/useQueuedRequests";
+import { useUnsyncedCount } from "../../hooks/queue/useUnsyncedCount";
 import { useIsOnline } from "../../hooks/useIsOnline";
 
 const PAGES = [
@@ -17,11 +25,15 @@ const PAGES = [
 export function SettingsScreen() {
   const { t } = useTranslation(["settings", "common"]);
   const router = useRouter();
+  const { isCollapsed, handleScroll } = useTitleCollapse();
   const isOnline = useIsOnline();
   const unsyncedCount = useUnsyncedCount();
 
   return (
-    <Screen header={<TitleHeader title={t("common:tabs.settings")} />}>
+    <Screen
+      header={<TitleHeader title={t("common:tabs.settings")} isCollapsed={isCollapsed} />}
+      onScroll={handleScroll}
+    >
       {!isOnline && (
         <Notice
           icon="cloud-offline-outline"

@@ -1,4 +1,11 @@
-import { EmptyState, Screen, SectionTitle, Skeleton, TitleHeader } from "@neerbhoomi/ui";
+import {
+  EmptyState,
+  Screen,
+  SectionTitle,
+  Skeleton,
+  TitleHeader,
+  useTitleCollapse,
+} from "@neerbhoomi/ui";
 import { useIsFocused, useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { FieldPicker } from "../../components/fields/FieldPicker";
@@ -41,6 +48,7 @@ export function WeatherScreen() {
 function FieldWeather({ field }: { field: Field }) {
   const { t } = useTranslation(["weather", "common"]);
   const { formatAge } = useFormatters();
+  const { isCollapsed, handleScroll } = useTitleCollapse();
   const query = useForecastQuery(field, useIsFocused());
   const { placeName, fetchedAt } = query.data ?? {};
   const subtitle = [placeName, fetchedAt && t("fetched", { age: formatAge(fetchedAt) })];
@@ -52,8 +60,10 @@ function FieldWeather({ field }: { field: Field }) {
           title={t("common:tabs.weather")}
           subtitle={subtitle.filter(Boolean).join(" · ")}
           trailing={<FieldPicker />}
+          isCollapsed={isCollapsed}
         />
       }
+      onScroll={handleScroll}
       onRefresh={field.isOnServer ? query.refetch : undefined}
     >
       {field.isOnServer ? (
