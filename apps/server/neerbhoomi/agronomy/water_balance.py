@@ -11,8 +11,8 @@ from neerbhoomi.agronomy.soils import Soil
 
 EFFECTIVE_RAIN_THRESHOLD_MM = 5
 EFFECTIVE_RAIN_FRACTION = 0.8
-# One day's water that wets the topsoil through.
-MIN_SOAKING_MM = 10
+# One day's effective rain that wets the topsoil through.
+MIN_SOAKING_RAIN_MM = 10
 PADDY_REFILL_LEVEL_MM = 50.0
 PADDY_MAX_LEVEL_MM = 100.0
 
@@ -120,7 +120,7 @@ def advance_balance(previous: BalanceDay | None, day: DayInput, root_zone: RootZ
         depletion_mm = max(depletion_mm, fused_mm) if day.stage in EARLY_STAGES else fused_mm
 
     depletion_mm = min(depletion_mm, taw_mm)
-    is_soaked = day.is_refilled or effective_rain_mm + day.irrigation_mm >= MIN_SOAKING_MM
+    is_soaked = day.irrigation_mm > 0 or effective_rain_mm >= MIN_SOAKING_RAIN_MM
     soaked_date = day.date if is_soaked or previous is None else previous.soaked_date
     return BalanceDay(
         day,

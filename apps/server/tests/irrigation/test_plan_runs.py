@@ -54,3 +54,12 @@ def test_second_day_is_not_promised_for_a_remainder_that_will_not_be_advised(use
     watering = get_today(paddy)["watering"]
 
     assert (watering["durationMinutes"], watering["dayCount"]) == (360, 1)
+
+
+def test_crown_root_watering_in_small_daily_parts_is_not_repeated(user, get_today):
+    wheat = create_field(user, days_since_sowing=33)
+    seed_weather(wheat, et0_mm=3)
+    for days_ago in (12, 11):
+        seed_watering(wheat, days_ago, mm=8)
+
+    assert get_today(wheat)["decision"] == "not_yet"
