@@ -79,11 +79,7 @@ export function renderFieldMap(
   );
   return html`<svg class="map" viewBox="0 0 ${size.width} ${size.height}">
     ${cells}
-    <path
-      class="boundary"
-      d="${createPolygonPath(boundary, projection)}"
-      fill="${zones.length > 0 ? "none" : colors.primaryContainer}"
-    />
+    <path class="boundary" d="${createPolygonPath(boundary, projection)}" fill="none" />
     ${labels} ${renderScaleBar(context, projection, size)}
   </svg>`;
 }

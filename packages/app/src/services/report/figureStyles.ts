@@ -42,15 +42,10 @@ export const FIGURE_STYLES = html`<style>
   .depths {
     width: 44%;
   }
-  .heatmaps,
-  .outline {
+  .heatmaps {
     display: grid;
     grid-template-columns: repeat(3, minmax(0, 1fr));
     gap: 10px;
-  }
-  .outline p {
-    grid-column: span 2;
-    align-self: center;
   }
   .heatmap {
     display: flex;

@@ -127,6 +127,7 @@ export const SECTION_STYLES = html`<style>
     padding-left: 28px;
   }
   .number {
+    padding-left: 14px;
     text-align: right;
     white-space: nowrap;
   }

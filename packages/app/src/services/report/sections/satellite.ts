@@ -3,7 +3,6 @@ import type { ReportContext } from "../../../hooks/report/useReportContext";
 import { i18n } from "../../../i18n";
 import { countDaysBetween } from "../../calendarDates";
 import { buildLegend, colorZones, getShownClass } from "../../satellite/heatmap";
-import { colorOverviewZones } from "../../satellite/overviewZones";
 import {
   formatIndexValue,
   INDEX_NAMES,
@@ -12,7 +11,13 @@ import {
   type IndexName,
 } from "../../satellite/scenes";
 import { describeImageConfidence } from "../../satellite/sceneText";
-import { renderCaption, renderColorScale, renderFigures, renderSteps } from "../elements";
+import {
+  renderCaption,
+  renderColorScale,
+  renderFigures,
+  renderNotice,
+  renderSteps,
+} from "../elements";
 import { renderFieldMap } from "../fieldMap";
 import { html, type Content } from "../html";
 import type { SectionData } from "../reportData";
@@ -63,12 +68,7 @@ export function renderHeatmaps(context: ReportContext, list: SectionData<"heatma
   const { language, format, field } = context;
   const t = i18n.getFixedT(language, ["report", "satellite"]);
   const scene = list.items.find(isClearScene);
-  if (!scene) {
-    return html`<div class="outline">
-      ${renderFieldMap(context, colorOverviewZones(field, scales.health), MAP_SIZE)}
-      <p class="secondary">${t("maps.none")}</p>
-    </div>`;
-  }
+  if (!scene) return renderNotice(t("maps.none"));
 
   const { canopyPhase } = scene;
   const imageFacts = [
