@@ -65,7 +65,7 @@ function renderHeatmap(context: ReportContext, scene: ClearScene, indexName: Ind
 }
 
 export function renderHeatmaps(context: ReportContext, list: SectionData<"heatmaps">): Content {
-  const { language, format, field } = context;
+  const { language, format } = context;
   const t = i18n.getFixedT(language, ["report", "satellite"]);
   const scene = list.items.find(isClearScene);
   if (!scene) return renderNotice(t("maps.none"));
