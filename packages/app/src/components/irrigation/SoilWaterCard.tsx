@@ -113,8 +113,16 @@ export function SoilWaterCard({ view }: { view: PlanView }) {
   );
 }
 
-const styles = StyleSheet.create({
-  bandLabel: { position: "absolute", left: 8, bottom: 4 },
+const styles = StyleSheet.create((theme) => ({
+  // The background keeps the label legible where the line of a very dry soil passes it.
+  bandLabel: {
+    position: "absolute",
+    left: 4,
+    bottom: 4,
+    paddingHorizontal: 4,
+    borderRadius: 6,
+    backgroundColor: theme.colors.warningContainer,
+  },
   axis: { flexDirection: "row", marginTop: -4 },
   axisEnd: { flex: 1 },
-});
+}));

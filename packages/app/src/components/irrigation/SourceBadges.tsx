@@ -44,7 +44,10 @@ export function SourceBadges({ view: { advice, day } }: { view: PlanView }) {
           label={t("sources.weather", { age: formatShortAge(weatherFetchedAt) })}
         />
       )}
-      {sensorReading && (
+      {sensorReading?.setAsideReason && (
+        <Badge icon="bluetooth" tone="warning" label={t("sources.sensorNotUsed")} />
+      )}
+      {sensorReading && !sensorReading.setAsideReason && (
         <Badge
           icon="bluetooth"
           tone={isSensorCurrent ? "primary" : "neutral"}

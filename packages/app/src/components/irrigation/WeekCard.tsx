@@ -68,6 +68,13 @@ export function WeekCard({ view: { advice, day: today, queuedChange } }: { view:
 
 const styles = StyleSheet.create((theme) => ({
   days: { flexDirection: "row", marginHorizontal: -8, marginBottom: -4 },
-  day: { flex: 1, alignItems: "center", gap: 4, paddingVertical: 8, borderRadius: 14 },
+  day: {
+    flexGrow: 1,
+    minWidth: 32,
+    alignItems: "center",
+    gap: 4,
+    paddingVertical: 8,
+    borderRadius: 14,
+  },
   wateringDay: { backgroundColor: theme.colors.waterContainer },
 }));

@@ -42,7 +42,7 @@ type Picture = [Drawing: ComponentType, backdrop: string];
 
 const PICTURES: Record<string, Picture> = {
   banana: [Banana, palette.backdropGreen],
-  barley: [Barley, palette.backdropStraw],
+  barley: [Barley, palette.backdropViolet],
   black_gram: [BlackGram, palette.backdropViolet],
   brinjal: [Brinjal, palette.backdropViolet],
   cabbage: [Cabbage, palette.backdropStraw],

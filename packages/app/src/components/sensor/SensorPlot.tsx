@@ -15,7 +15,7 @@ import {
 export const AXIS_WIDTH = 36;
 export const BAR_STYLES = {
   rain: { color: "cloud", icon: "rainy" },
-  watering: { color: "primary", icon: "water" },
+  watering: { color: "water", icon: "water" },
 } as const;
 
 /** Room for the dots and the axis labels at the edges of the plot. */

@@ -1,14 +1,14 @@
 import type { Schemas } from "@neerbhoomi/api";
 import type { TextContext } from "./adviceText";
-import { createDepthScale, getColorIndex, selectLabelledZones } from "./depthScale";
+import { createDepthScale, getColorIndex, hasWetZone, selectLabelledZones } from "./depthScale";
 import { getKnownWaterLevel } from "./planDetails";
 
-function describeDepths({ t, day, advice }: TextContext, fieldMm: number): string {
+function describeDepths({ t, day, advice }: TextContext, fieldMm: number, isEven: boolean): string {
   const { dryRegion, uniformReason } = advice;
   if (fieldMm === 0) return t("zones.noNeed");
   if (uniformReason) return t("zones.uniform");
-  if (!dryRegion) return t("zones.even");
-  if (dryRegion === "scattered" || dryRegion === "most" || dryRegion === "whole")
+  if (isEven) return t("zones.even");
+  if (!dryRegion || dryRegion === "scattered" || dryRegion === "most" || dryRegion === "whole")
     return t("zones.scattered");
   return t(day.watering ? "zones.giveMore" : "zones.drier", { region: t(`regions.${dryRegion}`) });
 }
@@ -20,13 +20,15 @@ export function buildDepthMap(
   colors: readonly string[],
 ) {
   const { t, format, field, day } = context;
-  const { uniformReason } = context.advice;
+  const { dryRegion, uniformReason } = context.advice;
+  // Differences within the noise of the image are not drawn.
+  const isEven = !dryRegion && !hasWetZone(depths);
   // A paddy is refilled only once its standing water is gone, whatever the crop has used.
   const fieldMm = day.watering?.netMm ?? (getKnownWaterLevel(day) ? 0 : day.netMm);
   const formatDepth = (factor: number) => format.formatMm(fieldMm * factor);
   const zones = field.zones.map((zone) => ({
     ...zone,
-    factor: depths[zone.zoneId]?.factor ?? 1,
+    factor: isEven ? 1 : (depths[zone.zoneId]?.factor ?? 1),
     isCovered: depths[zone.zoneId]?.isCovered ?? false,
   }));
   const scale = createDepthScale(zones);
@@ -38,10 +40,9 @@ export function buildDepthMap(
       color: colors[fieldMm > 0 ? getColorIndex(scale, zone.factor, colors.length) : 0],
       label: labelledZones.includes(zone) ? formatDepth(zone.factor) : undefined,
     })),
-    title: describeDepths(context, fieldMm),
+    title: describeDepths(context, fieldMm, isEven),
     /** The depths at the ends of the colour scale; empty when all zones get the same. */
-    scaleLabels:
-      !uniformReason && fieldMm > 0 ? [scale.lowFactor, scale.highFactor].map(formatDepth) : [],
+    scaleLabels: !isEven && fieldMm > 0 ? [scale.lowFactor, scale.highFactor].map(formatDepth) : [],
     notes: [
       ...(uniformReason ? [t(`zones.reasons.${uniformReason}`)] : []),
       ...(zones.some((zone) => zone.isCovered) ? [t("zones.covered")] : []),
