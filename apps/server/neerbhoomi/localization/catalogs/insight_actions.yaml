@@ -118,7 +118,7 @@ remedy:
     hi: "अगली तेज़ बारिश से पहले {where} निकास नालियाँ साफ़ करें।"
     ta: "அடுத்த கனமழைக்கு முன் {where} வடிகால்களைச் சுத்தம் செய்யுங்கள்."
   reach_patch:
-    en: "At the next watering, see that the water soaks in {where}."
+    en: "At the next watering, see that the soil gets soaked {where}."
     hi: "अगली सिंचाई में ध्यान रखें कि {where} पानी ठीक से पहुँचे।"
     ta: "அடுத்த பாசனத்தில் {where} நீர் நன்கு இறங்குவதை உறுதி செய்யுங்கள்."
   hold_fertilizer:
