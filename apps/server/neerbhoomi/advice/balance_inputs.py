@@ -1,6 +1,5 @@
 """A field's records as the daily inputs of the water balance."""
 
-from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, timedelta
 from zoneinfo import ZoneInfo
@@ -84,9 +83,7 @@ def list_water_days(
 
     A day without ET0 repeats the last known one, which is et0_mm at first.
     """
-    irrigation_mm_by_date: dict[date, float] = defaultdict(float)
-    for watering in state.log.waterings:
-        irrigation_mm_by_date[watering.date] += watering.mm
+    irrigation_mm_by_date = state.log.sum_depths_by_date()
     refill_dates = {watering.date for watering in state.log.waterings if watering.fills_soil}
 
     days, missing_dates = [], []

@@ -5,9 +5,11 @@ from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
 
+from neerbhoomi.advice.balance_inputs import build_root_zone
 from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.advice.sensor_verdict import MAX_READING_AGE_DAYS
 from neerbhoomi.agronomy.canopy import FULL_WEIGHT_DAYS, ZERO_WEIGHT_DAYS
-from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
+from neerbhoomi.agronomy.kinds import SoilType
 from neerbhoomi.satellite.canopy import CanopyPhase, get_canopy_phase
 from neerbhoomi.satellite.changes import compare_scenes
 from neerbhoomi.satellite.history import ClearScene
@@ -18,8 +20,6 @@ from neerbhoomi.satellite.regions import FieldRegion, locate_zones
 
 LIKELY_CLEAR_PCT = 65
 LIKELY_CLOUDY_PCT = 35
-# Depletion moves by about 17 mm in 3 to 8 days, so an older reading says little.
-MAX_SENSOR_AGE_DAYS = 2
 DRIEST_ZONE_SHARE = 0.2
 MAX_CONFIDENT_COVERED_SHARE = 1 / 3
 
@@ -162,7 +162,7 @@ def choose_walk_zones(state: FieldState, situation: CloudSituation) -> list[int]
 
 def has_recent_reading(state: FieldState) -> bool:
     reading_dates = state.sensor.moisture_pct_by_date if state.sensor else ()
-    return any((state.today - day).days <= MAX_SENSOR_AGE_DAYS for day in reading_dates)
+    return any((state.today - day).days <= MAX_READING_AGE_DAYS for day in reading_dates)
 
 
 def list_steps(state: FieldState, situation: CloudSituation) -> tuple[GuidanceStep, ...]:
@@ -173,7 +173,7 @@ def list_steps(state: FieldState, situation: CloudSituation) -> tuple[GuidanceSt
     if situation in (CloudSituation.PARTLY_CLOUDED, CloudSituation.UNCONFIRMED_DROP):
         is_ripening = get_canopy_phase(state.calendar, state.today) is CanopyPhase.RIPENING
         return () if is_ripening else (GuidanceStep.WALK,)
-    if state.calendar.crop.is_paddy and state.field.irrigation_type is IrrigationType.FLOOD:
+    if build_root_zone(state).is_ponded:
         return (GuidanceStep.WALK, GuidanceStep.CHECK_WATER_LEVEL)
     if has_recent_reading(state):
         return (GuidanceStep.WALK, GuidanceStep.HAND_TEST)
@@ -198,7 +198,7 @@ def build_cloud_guidance(state: FieldState) -> CloudGuidance:
         ),
         next_pass=forecast_next_pass(state),
         uses_image=trusted_confidence is not ImageConfidence.NONE,
-        uses_sensor=has_recent_reading(state),
+        uses_sensor=has_recent_reading(state) and not build_root_zone(state).is_ponded,
         steps=steps,
         walk_zone_ids=walk_zone_ids,
         walk_region=locate_zones(state.season.zones, walk_zone_ids) if walk_zone_ids else None,

@@ -33,27 +33,27 @@ WALK_REASONS = {CloudSituation.PARTLY_CLOUDED: "covered", CloudSituation.UNCONFI
 
 
 @dataclass(frozen=True)
-class WordedStep:
+class RenderedStep:
     kind: GuidanceStep
     text: str
 
 
 @dataclass(frozen=True)
-class WordedGuidance:
+class RenderedGuidance:
     # Has no final full stop.
     title: str
     message: str
-    steps: list[WordedStep]
+    steps: list[RenderedStep]
 
 
-def word_title(guidance: CloudGuidance, language: Language) -> str:
+def render_title(guidance: CloudGuidance, language: Language) -> str:
     if guidance.image_date is None:
         return translate(language, f"cloud.title.{guidance.situation}")
     image_date = format_date(language, guidance.image_date)
     return translate(language, f"cloud.dated_title.{guidance.situation}", date=image_date)
 
 
-def word_message(guidance: CloudGuidance, language: Language) -> str:
+def render_message(guidance: CloudGuidance, language: Language) -> str:
     sentences = []
     if guidance.situation in EXPLAINED_SITUATIONS:
         count = guidance.cloudy_pass_count
@@ -68,7 +68,7 @@ def word_message(guidance: CloudGuidance, language: Language) -> str:
     return " ".join(sentences)
 
 
-def word_step(guidance: CloudGuidance, step: GuidanceStep, language: Language) -> str:
+def render_step(guidance: CloudGuidance, step: GuidanceStep, language: Language) -> str:
     if step is GuidanceStep.WALK and guidance.walk_region:
         key = f"cloud.walk.{WALK_REASONS.get(guidance.situation, 'weakest')}"
         return translate(
@@ -78,9 +78,11 @@ def word_step(guidance: CloudGuidance, step: GuidanceStep, language: Language) -
     return translate(language, f"cloud.step.{step}", dry_sign=dry_sign)
 
 
-def word_cloud_guidance(guidance: CloudGuidance, language: Language) -> WordedGuidance:
-    return WordedGuidance(
-        title=word_title(guidance, language),
-        message=word_message(guidance, language),
-        steps=[WordedStep(step, word_step(guidance, step, language)) for step in guidance.steps],
+def render_cloud_guidance(guidance: CloudGuidance, language: Language) -> RenderedGuidance:
+    return RenderedGuidance(
+        title=render_title(guidance, language),
+        message=render_message(guidance, language),
+        steps=[
+            RenderedStep(step, render_step(guidance, step, language)) for step in guidance.steps
+        ],
     )

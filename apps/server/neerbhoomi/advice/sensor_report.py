@@ -6,7 +6,7 @@ from datetime import date, timedelta
 
 from neerbhoomi.advice.field_state import FieldState, compute_first_date
 from neerbhoomi.advice.plan_types import Plan
-from neerbhoomi.advice.sensor_verdict import Wetness, get_full_moisture_pct, judge_sensor
+from neerbhoomi.advice.sensor_verdict import Wetness, assess_sensor, get_full_moisture_pct
 from neerbhoomi.advice.water_inputs import WaterInput, list_water_inputs
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.sensors.history import MoistureJump, SensorHistory
@@ -53,7 +53,7 @@ def find_sensor_jump(state: FieldState) -> MoistureJump | None:
 def build_sensor_report(
     state: FieldState, plan: Plan | None, sensor: SensorHistory
 ) -> SensorReport:
-    verdict = judge_sensor(sensor, plan, state.today)
+    verdict = assess_sensor(sensor, plan, state.today)
     first_date = min(compute_first_date(state.field), state.today - MIN_CHART_PERIOD)
     return SensorReport(
         wetness=verdict.wetness if verdict else None,

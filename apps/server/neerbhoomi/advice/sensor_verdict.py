@@ -11,6 +11,7 @@ from neerbhoomi.sensors.history import SensorHistory
 
 # With fewer days of readings, the calibration only repeats what the balance says.
 MIN_CALIBRATION_DAY_COUNT = 5
+# Depletion moves by about 17 mm in 3 to 8 days, so an older reading says little.
 MAX_READING_AGE_DAYS = 2
 # Shares of the readily available water that are used up.
 MAX_MOIST_SHARE = 0.4
@@ -74,7 +75,7 @@ def classify_wetness(sensor: SensorHistory, plan: Plan | None, day: date) -> Wet
     return Wetness.DRY if depletion_mm >= MIN_DRY_SHARE * balance.raw_mm else Wetness.DRYING
 
 
-def judge_sensor(
+def assess_sensor(
     sensor: SensorHistory | None, plan: Plan | None, day: date
 ) -> SensorVerdict | None:
     """Return the verdict of the accepted reading of day or shortly before it, if there is one."""

@@ -1,6 +1,5 @@
 """The rain and waterings that a field has received, also from before its balance starts."""
 
-from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date
 
@@ -25,11 +24,9 @@ def list_water_inputs(state: FieldState) -> list[WaterInput]:
         | dict(state.log.rain_mm_by_date)
         | {state.today: compute_fallen_rain(state)}
     )
-    irrigation_mm_by_date: dict[date, float] = defaultdict(float)
-    for watering in state.log.waterings:
-        irrigation_mm_by_date[watering.date] += watering.mm
+    irrigation_mm_by_date = state.log.sum_depths_by_date()
     inputs = [
-        WaterInput(day, rain_mm_by_date.get(day, 0), irrigation_mm_by_date[day])
+        WaterInput(day, rain_mm_by_date.get(day, 0), irrigation_mm_by_date.get(day, 0))
         for day in sorted(rain_mm_by_date.keys() | irrigation_mm_by_date.keys())
         if day <= state.today
     ]

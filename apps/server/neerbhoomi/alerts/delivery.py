@@ -22,8 +22,8 @@ from neerbhoomi.alerts.subscribers import build_subscriber_condition
 from neerbhoomi.alerts.wording import (
     AlertSubject,
     AlertText,
-    word_watering_reminders,
-    word_weather_alerts,
+    render_watering_reminders,
+    render_weather_alerts,
 )
 from neerbhoomi.clock import get_current_time
 from neerbhoomi.database import db
@@ -38,8 +38,8 @@ from neerbhoomi.providers.push import (
 )
 
 WORDING_BY_TOPIC = {
-    AlertTopic.WEATHER: word_weather_alerts,
-    AlertTopic.WATERING: word_watering_reminders,
+    AlertTopic.WEATHER: render_weather_alerts,
+    AlertTopic.WATERING: render_watering_reminders,
 }
 
 logger = logging.getLogger(__name__)

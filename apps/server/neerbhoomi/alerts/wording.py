@@ -32,7 +32,7 @@ class AlertText(NamedTuple):
     body: str
 
 
-def word_weather_alert(subject: AlertSubject, weather: FieldWeather) -> AlertText | None:
+def render_weather_alert(subject: AlertSubject, weather: FieldWeather) -> AlertText | None:
     field, day, language = subject
     days_ahead = (day - field.get_local_date()).days
     warnings = list_day_warnings(weather.days[day]) if day in weather.days else []
@@ -56,7 +56,7 @@ def word_weather_alert(subject: AlertSubject, weather: FieldWeather) -> AlertTex
     return AlertText(title, "\n".join(lines))
 
 
-def word_watering_reminder(subject: AlertSubject, state: FieldState) -> AlertText | None:
+def render_watering_reminder(subject: AlertSubject, state: FieldState) -> AlertText | None:
     field, day, language = subject
     plan = compute_plan(state) if day == state.today else None
     if plan is None or (watering := plan.today.watering) is None:
@@ -74,15 +74,15 @@ def word_watering_reminder(subject: AlertSubject, state: FieldState) -> AlertTex
     )
 
 
-def word_weather_alerts(subjects: Sequence[AlertSubject]) -> list[AlertText | None]:
+def render_weather_alerts(subjects: Sequence[AlertSubject]) -> list[AlertText | None]:
     """Return each subject's text, or None where the warning no longer holds."""
     weather = load_weather_by_field(
         [subject.field for subject in subjects], min(subject.date for subject in subjects)
     )
-    return [word_weather_alert(subject, weather[subject.field.id]) for subject in subjects]
+    return [render_weather_alert(subject, weather[subject.field.id]) for subject in subjects]
 
 
-def word_watering_reminders(subjects: Sequence[AlertSubject]) -> list[AlertText | None]:
+def render_watering_reminders(subjects: Sequence[AlertSubject]) -> list[AlertText | None]:
     """Return each subject's text, or None where no watering is advised."""
     states = load_field_states([subject.field for subject in subjects])
-    return [word_watering_reminder(subject, states[subject.field.id]) for subject in subjects]
+    return [render_watering_reminder(subject, states[subject.field.id]) for subject in subjects]

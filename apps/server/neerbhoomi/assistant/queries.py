@@ -54,7 +54,7 @@ def build_follow_up(previous: Query, slots: Query) -> Query:
     """Return previous with the new slots. A new field or crop replaces both old ones."""
     if slots.field_id or slots.crop_code:
         previous = previous.model_copy(
-            update={"field_id": None, "crop_code": None, "form_codes": ()}
+            update={"field_id": None, "crop_code": None, "form_codes": (), "plant_age_days": None}
         )
     return previous.merge_slots(slots)
 

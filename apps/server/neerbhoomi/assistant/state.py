@@ -40,6 +40,7 @@ class Query(StateModel):
     day_offset: int | None = None
     day_count: int | None = None
     area_ha: float | None = None
+    plant_age_days: float | None = None
     duration_minutes: float | None = None
     depth_mm: float | None = None
     has_unknown_name: bool = False

@@ -1,5 +1,6 @@
 """Everything that the farmer has told us about a field's water, as immutable values."""
 
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -73,6 +74,13 @@ class WaterLog:
     confirmed_date: date | None = None
     is_confirmed_since_sowing: bool = False
     setup: IrrigationSetup | None = None
+
+    def sum_depths_by_date(self) -> dict[date, float]:
+        """Return the net depth in mm of each date that has a watering."""
+        depths_mm: dict[date, float] = defaultdict(float)
+        for watering in self.waterings:
+            depths_mm[watering.date] += watering.mm
+        return dict(depths_mm)
 
 
 def load_water_logs(fields: Sequence[Field], first_date: date) -> dict[UUID, WaterLog]:

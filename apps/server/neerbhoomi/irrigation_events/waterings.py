@@ -15,6 +15,7 @@ from neerbhoomi.irrigation_events.models import IrrigationEvent, LogConfirmation
 from neerbhoomi.irrigation_events.setups import load_delivery
 
 MAX_DEPTH_MM = 500
+MAX_DURATION_MINUTES = 14 * 24 * 60
 MAX_LOG_AGE = timedelta(days=550)
 MAX_WATERINGS_PER_DAY = 12
 TYPICAL_DEPTHS_MM = {

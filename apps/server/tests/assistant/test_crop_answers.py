@@ -58,6 +58,29 @@ def test_nitrogen_of_dap_is_credited(dialogue):
     assert "210 kilograms of urea (4.7 bags), 130 kilograms of DAP (2.6 bags)" in text
 
 
+def test_young_orchard_gets_the_dose_of_its_age(dialogue, user):
+    create_field(user, crop_code="coconut", days_since_sowing=400)
+
+    # A quarter of a grown palm's 2,000 g.
+    assert "500 grams of potash" in dialogue.ask("How much fertilizer for 1 acre?").text
+
+
+@pytest.mark.parametrize(
+    ("language", "question", "expected_potash"),
+    [
+        ("en", "How much fertilizer for my 2 year old coconut trees?", "1,000 grams of potash"),
+        ("en", "Fertilizer dose for six months old coconut", "200 grams of potash"),
+        ("en", "How much fertilizer does coconut need per year?", "2,000 grams of potash"),
+        ("hi", "दो साल के नारियल में कितनी खाद डालें", "1,000 ग्राम"),
+        ("ta", "இரண்டு வயது தென்னைக்கு எவ்வளவு உரம்", "1,000 கிராம்"),
+    ],
+)
+def test_dose_follows_the_age_that_the_question_names(
+    dialogue, language, question, expected_potash
+):
+    assert expected_potash in dialogue.ask(question, language).text
+
+
 def test_fertilizer_is_held_back_before_heavy_rain(dialogue, user):
     seed_weather(create_field(user, days_since_sowing=44), {1: {"rain_mm": 60}})
 

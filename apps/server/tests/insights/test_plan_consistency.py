@@ -11,7 +11,7 @@ from hypothesis import strategies as st
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.insights.diagnosis import diagnose_field
 from neerbhoomi.advice.insights.findings import ActionKind, Amount, Diagnosis
-from neerbhoomi.advice.insights.wording import word_finding
+from neerbhoomi.advice.insights.wording import render_finding
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
@@ -174,6 +174,6 @@ def test_main_finding_has_one_to_three_actions(state):
 def test_every_finding_has_text_in_every_language(state):
     for finding in diagnose_field(state, compute_plan(state), []):
         for language in Language:
-            worded = word_finding(Preferences(language), finding)
-            texts = [worded.title, worded.summary, *worded.actions]
+            rendered = render_finding(Preferences(language), finding)
+            texts = [rendered.title, rendered.summary, *rendered.actions]
             assert all(has_expected_script(text, language) for text in texts)

@@ -5,7 +5,7 @@ import pytest
 
 
 @pytest.fixture(autouse=True)
-def fixed_time(time_machine):
+def set_clock(time_machine):
     """Saturday 9 January 2027, 9 am in India."""
     time_machine.move_to(datetime(2027, 1, 9, 9, tzinfo=ZoneInfo("Asia/Kolkata")).timestamp())
 

@@ -4,10 +4,10 @@ from datetime import date, timedelta
 import pytest
 
 from neerbhoomi.advice.cloud_guidance import CloudSituation, build_cloud_guidance
-from neerbhoomi.advice.cloud_wording import word_cloud_guidance
+from neerbhoomi.advice.cloud_wording import render_cloud_guidance
 from neerbhoomi.advice.field_state import load_field_state
 from neerbhoomi.advice.plan import compute_plan
-from neerbhoomi.agronomy.kinds import SoilType
+from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
 from neerbhoomi.localization import Language
 from neerbhoomi.satellite.regions import FieldRegion
 from neerbhoomi.sensors.history import SensorHistory
@@ -117,8 +117,17 @@ def test_ripe_crop_gets_no_steps(user):
     assert build_guidance(field, CLOUDED_PASSES).steps == ()
 
 
-def test_flooded_paddy_gets_no_hand_test(user):
+def test_sensor_is_not_named_as_a_basis_for_ponded_paddy(user):
     field = create_field(user, crop_code="rice")
+
+    guidance = build_guidance(field, CLOUDED_PASSES, sensor=build_sensor(reading_age_days=0))
+
+    assert not guidance.uses_sensor
+
+
+@pytest.mark.parametrize("irrigation_type", [IrrigationType.FLOOD, IrrigationType.RAINFED])
+def test_ponded_paddy_gets_no_hand_test(user, irrigation_type):
+    field = create_field(user, crop_code="rice", irrigation_type=irrigation_type)
 
     assert build_guidance(field, CLOUDED_PASSES).steps == ("walk", "check_water_level")
 
@@ -129,14 +138,14 @@ def test_flooded_paddy_gets_no_hand_test(user):
 def test_hand_test_fits_the_soil(user, soil_type, expected):
     guidance = build_guidance(create_field(user, soil_type=soil_type), CLOUDED_PASSES)
 
-    assert expected in word_cloud_guidance(guidance, Language.ENGLISH).steps[1].text
+    assert expected in render_cloud_guidance(guidance, Language.ENGLISH).steps[1].text
 
 
 def test_clouded_note_names_the_image_the_next_pass_and_the_basis(field):
     seed_weather(field, pass_cloud_pct=10)
     guidance = build_guidance(field, CLOUDED_PASSES, sensor=build_sensor(reading_age_days=0))
 
-    wording = word_cloud_guidance(guidance, Language.ENGLISH)
+    wording = render_cloud_guidance(guidance, Language.ENGLISH)
 
     assert wording.title == "Clouded. Showing 27 December"
     assert wording.message == (
@@ -148,7 +157,7 @@ def test_clouded_note_names_the_image_the_next_pass_and_the_basis(field):
 def test_image_that_advice_no_longer_uses_is_not_named_as_a_basis(field):
     guidance = build_guidance(field, [Pass(22), Pass(2, cloud_share=1)])
 
-    assert word_cloud_guidance(guidance, Language.ENGLISH).message.endswith("the crop's age.")
+    assert render_cloud_guidance(guidance, Language.ENGLISH).message.endswith("the crop's age.")
 
 
 @pytest.mark.parametrize("language", Language)
@@ -162,7 +171,7 @@ def test_every_situation_has_its_own_title(field, language):
         for item in CloudSituation
     ]
 
-    titles = {word_cloud_guidance(variant, language).title for variant in variants}
+    titles = {render_cloud_guidance(variant, language).title for variant in variants}
 
     assert len(titles) == len(CloudSituation)
 

@@ -7,7 +7,7 @@ from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.insights.diagnosis import diagnose_field
 from neerbhoomi.advice.insights.findings import Diagnosis, InsightConfidence
 from neerbhoomi.advice.insights.past_seasons import load_past_peaks
-from neerbhoomi.advice.insights.wording import WordedFinding, word_finding
+from neerbhoomi.advice.insights.wording import RenderedFinding, render_finding
 from neerbhoomi.advice.plan_types import Plan
 from neerbhoomi.localization import Language, Preferences, translate
 
@@ -25,13 +25,13 @@ class Insight:
     title: str
     summary: str
     actions: list[str]
-    findings: list[WordedFinding]
+    findings: list[RenderedFinding]
     disclaimer: str
 
 
 def build_insight(state: FieldState, plan: Plan | None, preferences: Preferences) -> Insight:
     findings = [
-        word_finding(preferences, finding)
+        render_finding(preferences, finding)
         for finding in diagnose_field(state, plan, load_past_peaks(state.season))
     ]
     first = findings[0]

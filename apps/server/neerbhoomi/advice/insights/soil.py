@@ -8,7 +8,7 @@ from typing import NamedTuple
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import HEAVY_SOILS
 from neerbhoomi.advice.plan_types import Plan, QuestionKind
-from neerbhoomi.advice.sensor_verdict import SensorVerdict, judge_sensor
+from neerbhoomi.advice.sensor_verdict import SensorVerdict, assess_sensor
 from neerbhoomi.advice.water_inputs import WaterInput
 from neerbhoomi.agronomy.daily_inputs import WET_DAY_MM
 from neerbhoomi.agronomy.kinds import SoilType
@@ -89,7 +89,7 @@ def assess_soil(
     # A balance that had to assume a full soil is a lower bound, which cannot show moisture.
     is_lower_bound = plan and plan.question and plan.question.kind is QuestionKind.LAST_WATERING
     recent_inputs = [item for item in inputs if day - RECENT_PERIOD <= item.date <= day]
-    sensor = judge_sensor(state.sensor, plan, day)
+    sensor = assess_sensor(state.sensor, plan, day)
     has_later_water = sensor and any(
         item.date >= sensor.date and item.rain_mm + item.irrigation_mm > WET_DAY_MM
         for item in recent_inputs

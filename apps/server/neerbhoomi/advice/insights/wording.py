@@ -34,7 +34,7 @@ SUMMARY_SENTENCE_COUNT = 3
 
 
 @dataclass(frozen=True)
-class WordedEvidence:
+class RenderedEvidence:
     source: EvidenceSource
     stance: EvidenceStance
     date: date | None
@@ -44,12 +44,12 @@ class WordedEvidence:
 
 
 @dataclass(frozen=True)
-class WordedFinding:
+class RenderedFinding:
     finding: Finding
     title: str
     location: str
     summary: str
-    evidence: list[WordedEvidence]
+    evidence: list[RenderedEvidence]
     actions: list[str]
 
 
@@ -83,11 +83,11 @@ def format_parameters(
     return parameters | ({"date": format_date(preferences.language, day)} if day else {})
 
 
-def word_sentence(language: Language, key: str, parameters: Mapping[str, str]) -> str:
+def render_sentence(language: Language, key: str, parameters: Mapping[str, str]) -> str:
     return capitalize_first(translate(language, key, plural_count=0, **parameters))
 
 
-def word_figure(language: Language, figure: IndexFigure) -> str:
+def render_figure(language: Language, figure: IndexFigure) -> str:
     text = f"{figure.name.upper()} {figure.value:.2f}"
     if figure.reference is None:
         return text
@@ -95,26 +95,26 @@ def word_figure(language: Language, figure: IndexFigure) -> str:
     return translate(language, "insight_evidence.comparison", figure=text, reference=reference)
 
 
-def word_evidence(preferences: Preferences, evidence: Evidence) -> WordedEvidence:
+def render_evidence(preferences: Preferences, evidence: Evidence) -> RenderedEvidence:
     language, source = preferences.language, evidence.kind.source
     parameters = format_parameters(preferences, evidence.date, evidence.amounts)
-    return WordedEvidence(
+    return RenderedEvidence(
         source=source,
         stance=evidence.stance,
         date=evidence.date if source in (EvidenceSource.SATELLITE, EvidenceSource.SENSOR) else None,
-        text=word_sentence(language, f"insight_evidence.{evidence.kind}", parameters),
-        figures=[word_figure(language, figure) for figure in evidence.figures],
+        text=render_sentence(language, f"insight_evidence.{evidence.kind}", parameters),
+        figures=[render_figure(language, figure) for figure in evidence.figures],
     )
 
 
-def word_action(preferences: Preferences, action: Action, where: str) -> str:
+def render_action(preferences: Preferences, action: Action, where: str) -> str:
     language = preferences.language
     parameters = format_parameters(preferences, action.date, action.amounts) | {"where": where}
     if action.problem_codes:
         problems = load_knowledge_base().problems
         names = [problems[code].name.get_text(language) for code in action.problem_codes]
         parameters["problems"] = format_list(language, names)
-    return word_sentence(language, f"insight_actions.{action.kind}", parameters)
+    return render_sentence(language, f"insight_actions.{action.kind}", parameters)
 
 
 def select_summary_evidence(finding: Finding) -> list[Evidence]:
@@ -128,7 +128,7 @@ def select_summary_evidence(finding: Finding) -> list[Evidence]:
     return [*supporting[: SUMMARY_SENTENCE_COUNT - len(reservations)], *reservations]
 
 
-def word_finding(preferences: Preferences, finding: Finding) -> WordedFinding:
+def render_finding(preferences: Preferences, finding: Finding) -> RenderedFinding:
     language = preferences.language
     names = {
         "region": format_region(language, finding.region),
@@ -136,13 +136,13 @@ def word_finding(preferences: Preferences, finding: Finding) -> WordedFinding:
         "area": format_area(preferences, finding.area_ha),
     }
     tense = "current" if finding.is_current else "past"
-    return WordedFinding(
+    return RenderedFinding(
         finding=finding,
-        title=word_sentence(language, f"insight_titles.{tense}.{finding.diagnosis}", names),
-        location=word_sentence(language, "insight_titles.location", names),
+        title=render_sentence(language, f"insight_titles.{tense}.{finding.diagnosis}", names),
+        location=render_sentence(language, "insight_titles.location", names),
         summary=" ".join(
-            word_evidence(preferences, item).text for item in select_summary_evidence(finding)
+            render_evidence(preferences, item).text for item in select_summary_evidence(finding)
         ),
-        evidence=[word_evidence(preferences, item) for item in finding.evidence],
-        actions=[word_action(preferences, action, names["where"]) for action in finding.actions],
+        evidence=[render_evidence(preferences, item) for item in finding.evidence],
+        actions=[render_action(preferences, action, names["where"]) for action in finding.actions],
     )

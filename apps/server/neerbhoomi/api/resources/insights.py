@@ -10,7 +10,7 @@ from neerbhoomi.advice.insights.findings import (
     EvidenceStance,
     InsightConfidence,
 )
-from neerbhoomi.advice.insights.wording import WordedFinding
+from neerbhoomi.advice.insights.wording import RenderedFinding
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.api.routing import Router
 from neerbhoomi.fields.models import Field
@@ -54,16 +54,16 @@ class InsightResponse(InsightFinding):
     disclaimer: str
 
 
-def build_finding_response(worded: WordedFinding) -> InsightFinding:
+def build_finding_response(rendered: RenderedFinding) -> InsightFinding:
     return InsightFinding(
-        diagnosis=worded.finding.diagnosis,
-        confidence=worded.finding.confidence,
-        title=worded.title,
-        location=worded.location,
-        zone_ids=list(worded.finding.zone_ids),
-        summary=worded.summary,
-        evidence=[InsightEvidence.model_validate(item) for item in worded.evidence],
-        actions=worded.actions,
+        diagnosis=rendered.finding.diagnosis,
+        confidence=rendered.finding.confidence,
+        title=rendered.title,
+        location=rendered.location,
+        zone_ids=list(rendered.finding.zone_ids),
+        summary=rendered.summary,
+        evidence=[InsightEvidence.model_validate(item) for item in rendered.evidence],
+        actions=rendered.actions,
     )
 
 

@@ -8,7 +8,7 @@ from neerbhoomi.advice.cloud_guidance import (
     PassOutlook,
     build_cloud_guidance,
 )
-from neerbhoomi.advice.cloud_wording import word_cloud_guidance
+from neerbhoomi.advice.cloud_wording import render_cloud_guidance
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.localization import Language
 from neerbhoomi.schema import CamelModel
@@ -46,5 +46,5 @@ class CloudGuidanceResponse(CamelModel):
     @classmethod
     def from_state(cls, state: FieldState, language: Language) -> Self:
         guidance = build_cloud_guidance(state)
-        values = vars(guidance) | vars(word_cloud_guidance(guidance, language))
+        values = vars(guidance) | vars(render_cloud_guidance(guidance, language))
         return cls.model_validate({**values, "language": language}, extra="ignore")

@@ -6,10 +6,13 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, model_validator
 
-from neerbhoomi.irrigation_events.waterings import MAX_DEPTH_MM, WateringAmount
+from neerbhoomi.irrigation_events.waterings import (
+    MAX_DEPTH_MM,
+    MAX_DURATION_MINUTES,
+    WateringAmount,
+)
 from neerbhoomi.schema import CamelModel, Page
 
-MAX_DURATION_MINUTES = 14 * 24 * 60
 MAX_RAIN_MM = 1000
 
 Rounded = Annotated[float, AfterValidator(lambda value: round(value, 2))]

@@ -1,14 +1,14 @@
 """How a field is doing, from the insight and cloud guidance that its screen shows."""
 
 from neerbhoomi.advice.cloud_guidance import CloudSituation, build_cloud_guidance
-from neerbhoomi.advice.cloud_wording import WordedGuidance, word_cloud_guidance
+from neerbhoomi.advice.cloud_wording import RenderedGuidance, render_cloud_guidance
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.insights import build_insight
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.agronomy.named_stages import NamedStage, get_shown_stage
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
-from neerbhoomi.assistant.answers.irrigation import word_sensor
+from neerbhoomi.assistant.answers.irrigation import render_sensor
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.wording import WEATHER_SOURCE, format_sources
 from neerbhoomi.assistant.context import Context
@@ -37,7 +37,7 @@ def answer_growth(context: Context, guide: CropGuide) -> Answer:
 
 
 def list_image_rows(
-    context: Context, state: FieldState, clouds: WordedGuidance
+    context: Context, state: FieldState, clouds: RenderedGuidance
 ) -> list[AnswerCardRow]:
     title = context.translate("general.sentence", text=clouds.title)
     rows = [context.build_row("satellite", f"{title} {clouds.message}".strip())]
@@ -47,7 +47,7 @@ def list_image_rows(
     return rows
 
 
-def word_asked_figure(context: Context, state: FieldState) -> str | None:
+def render_asked_figure(context: Context, state: FieldState) -> str | None:
     age_days = (state.today - state.season.sowing_date).days
     if context.has_aspect("age") and age_days > 0:
         age = format_quantity(context.language, age_days, "day")
@@ -69,8 +69,8 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
     plan = compute_plan(state)
     insight = build_insight(state, plan, context.preferences)
     guidance = build_cloud_guidance(state)
-    clouds = word_cloud_guidance(guidance, context.language)
-    sensor = word_sensor(context, state, plan)
+    clouds = render_cloud_guidance(guidance, context.language)
+    sensor = render_sensor(context, state, plan)
     image_sources = ["Copernicus Sentinel-2"] if state.scenes.latest_scene else []
     card = AnswerCard(
         kind="health",
@@ -89,13 +89,13 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
         target=AnswerCardTarget(screen="field", field_id=state.field.id),
     )
 
-    def word_heading(title: str) -> str:
+    def render_heading(title: str) -> str:
         return context.translate("general.sentence", text=f"{state.field.name}: {title}")
 
     if context.has_aspect("image"):
         message = split_sentences(clouds.message)
         steps = [step.text for step in clouds.steps]
-        heading = word_heading(clouds.title)
+        heading = render_heading(clouds.title)
         if guidance.situation is CloudSituation.CLOUDED and guidance.image_date:
             # The title refers to the map, which a caller does not see.
             image_date = format_date(context.language, guidance.image_date)
@@ -107,9 +107,9 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
         if not is_current and (scene := state.scenes.latest_trusted_scene):
             image_date = format_date(context.language, scene.date)
             evidence = context.translate("cultivation.growth.old_image", date=image_date)
-        sentences = [word_heading(insight.title), evidence, *insight.actions]
+        sentences = [render_heading(insight.title), evidence, *insight.actions]
     return Answer(
-        [word_asked_figure(context, state), *sentences],
+        [render_asked_figure(context, state), *sentences],
         cards=[card],
         subject=context.translate("cultivation.growth.subject"),
         reasons=[insight.summary],

@@ -10,7 +10,7 @@ from neerbhoomi.assistant.answers.fallbacks import answer_unknown
 from neerbhoomi.assistant.answers.remedies import (
     answer_problem,
     build_problem_card,
-    word_problem_title,
+    render_problem_title,
 )
 from neerbhoomi.assistant.answers.wording import format_alternatives
 from neerbhoomi.assistant.context import Context
@@ -62,7 +62,7 @@ def list_evidence(context: Context, candidate: Candidate) -> list[str]:
     ]
 
 
-def word_subject(context: Context) -> str:
+def render_subject(context: Context) -> str:
     knowledge, query = load_knowledge_base(), context.query
     if query.symptom_codes:
         name = context.get_text(knowledge.symptoms[query.symptom_codes[0]].name)
@@ -70,7 +70,7 @@ def word_subject(context: Context) -> str:
         name = context.get_text(knowledge.problem_groups[query.group_code].name)
     else:
         name = context.translate("problems.any_problem")
-    return word_problem_title(context, name)
+    return render_problem_title(context, name)
 
 
 def start_diagnosis(context: Context, candidates: list[Candidate]) -> Answer:
@@ -81,7 +81,7 @@ def start_diagnosis(context: Context, candidates: list[Candidate]) -> Answer:
         # Flower drop and the like are both the symptom and the problem.
         return answer_problem(context, problem)
     names = [context.get_text(candidate.problem.name) for candidate in likely_candidates]
-    subject = word_subject(context)
+    subject = render_subject(context)
     causes = context.translate(
         "problems.causes", subject=subject, causes=format_alternatives(context, names)
     )

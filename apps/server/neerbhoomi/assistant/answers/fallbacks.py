@@ -17,13 +17,13 @@ def build_call_centre_card(context: Context) -> AnswerCard:
     )
 
 
-def word_referral(context: Context) -> str:
+def render_referral(context: Context) -> str:
     return context.translate("general.referral", phone=CALL_CENTRE_PHONE)
 
 
 def answer_unknown(context: Context, key: str = "general.unknown") -> Answer:
     return Answer(
-        [context.translate(key), word_referral(context)],
+        [context.translate(key), render_referral(context)],
         cards=[build_call_centre_card(context)],
         is_answered=False,
         is_unknown=True,
@@ -32,7 +32,7 @@ def answer_unknown(context: Context, key: str = "general.unknown") -> Answer:
 
 def answer_out_of_scope(context: Context) -> Answer:
     return Answer(
-        [context.translate("general.out_of_scope"), word_referral(context)],
+        [context.translate("general.out_of_scope"), render_referral(context)],
         cards=[build_call_centre_card(context)],
         is_answered=False,
         suggestions=OPENING_SUGGESTIONS,
@@ -47,7 +47,7 @@ def ask_for_crop(context: Context) -> Answer:
     )
 
 
-def word_missing_product(context: Context) -> str:
+def render_missing_product(context: Context) -> str:
     return context.translate("problems.no_product", phone=CALL_CENTRE_PHONE)
 
 

@@ -44,6 +44,14 @@ MIN_SPOKEN_BAG_COUNT = 0.1
 MIN_CROP_AGE_DAYS = 10
 
 
+def choose_age_days(context: Context) -> int | None:
+    """Return the age that the question names, or else that of the field's crop."""
+    if named_age_days := context.query.plant_age_days:
+        return round(named_age_days)
+    field = context.crop_field
+    return (context.today - field.active_season.sowing_date).days if field else None
+
+
 class FertilizerPlan:
     """A crop's applications on the area in question, and their wording."""
 
@@ -55,31 +63,33 @@ class FertilizerPlan:
         is_per_plant = self.schedule.unit == "g_per_plant"
         plant_area_m2 = load_delivery(field).plant_area_m2 if field and is_per_plant else None
         plant_count = area_ha * SQUARE_METRES_PER_HECTARE / plant_area_m2 if plant_area_m2 else None
-        age_days = max(0, (context.today - field.active_season.sowing_date).days) if field else None
+        age_days = choose_age_days(context)
         self.applications = compute_applications(guide, area_ha, plant_count, state_name, age_days)
         self._plant_applications = (
             compute_applications(guide, area_ha, 1, state_name, age_days) if is_per_plant else []
         )
 
-    def word_timing(self, split: NutrientSplit) -> str:
+    def render_timing(self, split: NutrientSplit) -> str:
         context = self.context
         stage = format_stage(context, split.stage, split.day)
         if split.month is None:
             return stage
         return f"{stage} ({format_month(context, split.month)})"
 
-    def word_products(self, applications: Sequence[FertilizerApplication]) -> str:
+    def render_products(self, applications: Sequence[FertilizerApplication]) -> str:
         """Return the sum of applications in kilograms and bags, and if known in grams a plant."""
-        products = self._word_amounts(sum_applications(applications), is_per_plant=False)
+        products = self._render_amounts(sum_applications(applications), is_per_plant=False)
         splits = [application.split for application in applications]
         if plant_applications := [
             item for item in self._plant_applications if item.split in splits
         ]:
-            per_plant = self._word_amounts(sum_applications(plant_applications), is_per_plant=True)
+            per_plant = self._render_amounts(
+                sum_applications(plant_applications), is_per_plant=True
+            )
             return self.context.translate("fertilizer.per_plant", products=products, each=per_plant)
         return products
 
-    def _word_amounts(self, amounts: FertilizerAmounts, *, is_per_plant: bool) -> str:
+    def _render_amounts(self, amounts: FertilizerAmounts, *, is_per_plant: bool) -> str:
         context, language = self.context, self.context.language
         texts = []
         for name, kilograms, bags in (
@@ -104,18 +114,20 @@ class FertilizerPlan:
             )
         return format_list(language, texts) or context.translate("fertilizer.nothing")
 
-    def word_application(self, name: str, application: FertilizerApplication, day: str = "") -> str:
+    def render_application(
+        self, name: str, application: FertilizerApplication, day: str = ""
+    ) -> str:
         return self.context.translate(
             f"fertilizer.{name}",
             area=self.area,
-            timing=self.word_timing(application.split),
-            products=self.word_products([application]),
+            timing=self.render_timing(application.split),
+            products=self.render_products([application]),
             day=day,
         )
 
-    def word_total(self) -> str:
+    def render_total(self) -> str:
         count = len(self.applications)
-        products = self.word_products(self.applications)
+        products = self.render_products(self.applications)
         return self.context.translate(
             "fertilizer.total", plural_count=count, count=count, area=self.area, products=products
         )
@@ -126,7 +138,8 @@ def build_card(
 ) -> AnswerCard:
     rows = [
         AnswerCardRow(
-            label=capitalize_first(plan.word_timing(item.split)), text=plan.word_products([item])
+            label=capitalize_first(plan.render_timing(item.split)),
+            text=plan.render_products([item]),
         )
         for item in plan.applications
     ]
@@ -136,7 +149,7 @@ def build_card(
         subtitle=plan.area,
         rows=(
             *rows,
-            context.build_row("total", plan.word_products(plan.applications)),
+            context.build_row("total", plan.render_products(plan.applications)),
             context.build_row("note", context.get_text(plan.schedule.advice)),
             context.build_row("note", context.translate("fertilizer.basis")),
         ),
@@ -144,7 +157,7 @@ def build_card(
     )
 
 
-def word_rain_hold(context: Context, field: Field) -> str | None:
+def render_rain_hold(context: Context, field: Field) -> str | None:
     for day in load_field_weather(field, context.today).days.values():
         is_soon = (day.date - context.today).days < LEACHING_DAY_COUNT
         if is_soon and (rain_mm := day.rain_mm or 0) >= MIN_LEACHING_RAIN_MM:
@@ -153,29 +166,32 @@ def word_rain_hold(context: Context, field: Field) -> str | None:
     return None
 
 
-def word_doses(context: Context, plan: FertilizerPlan) -> list[str]:
+def render_doses(context: Context, plan: FertilizerPlan) -> list[str]:
     first, *later = plan.applications
     field, query = context.crop_field, context.query
     if query.day_offset == 0 and (age_days := query.day_count or 0) >= MIN_CROP_AGE_DAYS:
         nearest = min(plan.applications, key=lambda item: abs((item.split.day or 0) - age_days))
-        return [plan.word_application("at_stage", nearest)]
+        return [plan.render_application("at_stage", nearest)]
     if context.has_aspect("basal"):
-        return [plan.word_application("at_stage", first), plan.word_total()]
+        return [plan.render_application("at_stage", first), plan.render_total()]
     if field is None and context.has_aspect("top_dressing") and later:
-        return [plan.word_application("at_stage", application) for application in later]
+        return [plan.render_application("at_stage", application) for application in later]
     if field is None or query.area_ha or context.has_aspect("season_total"):
         # With grams a plant, two lists of amounts are too long to listen to.
         has_first = later and plan.schedule.unit != "g_per_plant"
-        return [plan.word_total(), *([plan.word_application("first", first)] if has_first else [])]
+        return [
+            plan.render_total(),
+            *([plan.render_application("first", first)] if has_first else []),
+        ]
     due = find_next_application(plan.applications, field.active_season.sowing_date, context.today)
     if due is None:
-        return [plan.word_application("finished", plan.applications[-1]), plan.word_total()]
+        return [plan.render_application("finished", plan.applications[-1]), plan.render_total()]
     name = "due_now" if due.due_date <= context.today + DUE_SOON else "due_later"
-    dose = plan.word_application(name, due.application, format_day(context, due.due_date))
+    dose = plan.render_application(name, due.application, format_day(context, due.due_date))
     amounts = due.application.amounts
     kilograms = {"urea": amounts.urea_kg, "dap": amounts.dap_kg, "potash": amounts.potash_kg}
     lacks_named_product = any(context.has_aspect(key) and not kilograms[key] for key in kilograms)
-    return [dose, plan.word_total()] if lacks_named_product else [dose]
+    return [dose, plan.render_total()] if lacks_named_product else [dose]
 
 
 def answer_fertilizer_topic(context: Context) -> Answer | None:
@@ -204,12 +220,12 @@ def answer_fertilizer_dose(context: Context) -> Answer:
     plan = FertilizerPlan(context, guide)
     if topic_answer:
         return replace(topic_answer, cards=[*topic_answer.cards, build_card(context, guide, plan)])
-    hold = word_rain_hold(context, context.crop_field) if context.crop_field else None
+    hold = render_rain_hold(context, context.crop_field) if context.crop_field else None
     card = build_card(context, guide, plan, has_weather=hold is not None)
     return Answer(
-        [hold, *word_doses(context, plan), context.get_text(plan.schedule.advice)],
+        [hold, *render_doses(context, plan), context.get_text(plan.schedule.advice)],
         cards=[card],
         subject=card.title,
-        reasons=[hold, plan.word_total(), context.translate("fertilizer.basis")],
+        reasons=[hold, plan.render_total(), context.translate("fertilizer.basis")],
         suggestions=("why", "weather"),
     )

@@ -5,7 +5,7 @@ from datetime import timedelta
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.topics import answer_topic
-from neerbhoomi.assistant.answers.weather import OUTLOOK_DAY_COUNT, list_days, word_rain_outlook
+from neerbhoomi.assistant.answers.weather import OUTLOOK_DAY_COUNT, list_days, render_rain_outlook
 from neerbhoomi.assistant.answers.wording import format_range, format_sources
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard
@@ -15,7 +15,7 @@ from neerbhoomi.localization.formatting import format_date, format_quantity
 HARVEST_SOON = timedelta(days=14)
 
 
-def word_timing(context: Context, guide: CropGuide) -> tuple[str | None, str | None]:
+def render_timing(context: Context, guide: CropGuide) -> tuple[str | None, str | None]:
     """Return when the crop is ready and, if that is soon, the rain to plan around."""
     state = context.field_state
     if state is None or (harvest_date := state.calendar.harvest_date) is None:
@@ -30,7 +30,7 @@ def word_timing(context: Context, guide: CropGuide) -> tuple[str | None, str | N
         days=format_quantity(context.language, remaining.days, "day"),
     )
     week = list_days(context, state.weather, OUTLOOK_DAY_COUNT)
-    return timing, word_rain_outlook(context, week) if remaining <= HARVEST_SOON else None
+    return timing, render_rain_outlook(context, week) if remaining <= HARVEST_SOON else None
 
 
 def answer_harvest(context: Context) -> Answer:
@@ -41,7 +41,7 @@ def answer_harvest(context: Context) -> Answer:
     if topic_answer and not (is_about_storage and context.query.crop_code):
         return topic_answer
 
-    timing, rain = word_timing(context, guide)
+    timing, rain = render_timing(context, guide)
     signs, storage = context.get_text(guide.harvest_signs), context.get_text(guide.storage.text)
     texts = {"timing": timing, "signs": signs, "storage": storage}
     card = AnswerCard(

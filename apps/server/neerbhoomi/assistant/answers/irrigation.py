@@ -3,14 +3,14 @@
 from neerbhoomi.advice.field_state import FieldState, load_field_states
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.plan_types import DailyAdvice, Plan
-from neerbhoomi.advice.sensor_verdict import judge_sensor
+from neerbhoomi.advice.sensor_verdict import assess_sensor
 from neerbhoomi.advice.zone_depths import find_dry_region
 from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import answer_unknown, ask_for_field
 from neerbhoomi.assistant.answers.topics import answer_topic
-from neerbhoomi.assistant.answers.water_advice import word_decision, word_water_left
-from neerbhoomi.assistant.answers.weather import word_staleness
+from neerbhoomi.assistant.answers.water_advice import render_decision, render_water_left
+from neerbhoomi.assistant.answers.weather import render_staleness
 from neerbhoomi.assistant.answers.wording import (
     WEATHER_SOURCE,
     format_day,
@@ -49,8 +49,8 @@ def answer_stages(context: Context, guide: CropGuide) -> Answer:
     )
 
 
-def word_sensor(context: Context, state: FieldState, plan: Plan | None) -> str | None:
-    verdict = judge_sensor(state.sensor, plan, state.today)
+def render_sensor(context: Context, state: FieldState, plan: Plan | None) -> str | None:
+    verdict = assess_sensor(state.sensor, plan, state.today)
     if verdict is None:
         return None
     return context.translate(
@@ -60,7 +60,7 @@ def word_sensor(context: Context, state: FieldState, plan: Plan | None) -> str |
     )
 
 
-def word_dry_region(context: Context, state: FieldState, plan: Plan) -> str | None:
+def render_dry_region(context: Context, state: FieldState, plan: Plan) -> str | None:
     region = find_dry_region(state, plan.zones)
     if region is None or region in (FieldRegion.SCATTERED, FieldRegion.MOST, FieldRegion.WHOLE):
         return None
@@ -68,14 +68,14 @@ def word_dry_region(context: Context, state: FieldState, plan: Plan) -> str | No
     return context.translate("irrigation.dry_region", where=where)
 
 
-def word_last_watering(context: Context, plan: Plan) -> str | None:
+def render_last_watering(context: Context, plan: Plan) -> str | None:
     if plan.last_watering_date is None:
         return None
     day = format_day(context, plan.last_watering_date)
     return context.translate("irrigation.reason.last_watering", day=day)
 
 
-def word_irrigation_end(context: Context, state: FieldState) -> str | None:
+def render_irrigation_end(context: Context, state: FieldState) -> str | None:
     end_date, harvest_date = state.calendar.irrigation_end_date, state.calendar.harvest_date
     if end_date is None or harvest_date is None or end_date <= state.today:
         return None
@@ -98,7 +98,7 @@ def list_reasons(context: Context, plan: Plan, day: DailyAdvice) -> list[str]:
             level=format_quantity(context.language, day.water_level_mm or 0, "millimetre"),
         )
     ]
-    if last_watering := word_last_watering(context, plan):
+    if last_watering := render_last_watering(context, plan):
         reasons.append(last_watering)
     return reasons + [
         context.translate(
@@ -133,26 +133,29 @@ def build_plan_card(
 
 def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
     day = next((item for item in plan.coming_days if item.date == context.asked_date), plan.today)
-    headline, *details = word_decision(context, state, plan, day)
-    sensor, dry_region = word_sensor(context, state, plan), word_dry_region(context, state, plan)
+    headline, *details = render_decision(context, state, plan, day)
+    sensor, dry_region = (
+        render_sensor(context, state, plan),
+        render_dry_region(context, state, plan),
+    )
     cards = [build_plan_card(context, state, plan, day)]
 
     opening = None
     if context.asked_date > day.date:
         opening = context.translate("irrigation.too_far")
     elif context.has_aspect("last_watering"):
-        opening = word_last_watering(context, plan) or context.translate("irrigation.none_logged")
+        opening = render_last_watering(context, plan) or context.translate("irrigation.none_logged")
     elif context.has_aspect("irrigation_end"):
-        opening = word_irrigation_end(context, state)
+        opening = render_irrigation_end(context, state)
     elif context.has_aspect("soil_moisture"):
-        opening = sensor or word_water_left(context, day)
+        opening = sensor or render_water_left(context, day)
     elif context.has_aspect("location"):
         opening, dry_region = dry_region or context.translate("irrigation.uniform"), None
     elif context.has_aspect("schedule") and context.guide:
         stages = answer_stages(context, context.guide)
         opening, cards = stages.sentences[0], [*cards, *stages.cards]
 
-    sentences = [opening, headline, word_staleness(context, state.weather), *details]
+    sentences = [opening, headline, render_staleness(context, state.weather), *details]
     is_start_unknown = day.decision is Decision.LAST_WATERING_UNKNOWN
     last_suggestion = "watered" if day.watering else "weather"
     follows_balance = day.net_mm > 0 or day.depletion_mm == 0

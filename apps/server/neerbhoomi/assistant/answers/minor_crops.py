@@ -23,7 +23,7 @@ ROW_LABELS = {
 }
 
 
-def word_sections(context: Context, crop: MinorCrop) -> dict[Intent, str]:
+def render_sections(context: Context, crop: MinorCrop) -> dict[Intent, str]:
     periods = [
         context.translate(
             "general.range", lower=format_month(context, first), upper=format_month(context, last)
@@ -53,7 +53,7 @@ def answer_without_guide(context: Context) -> Answer:
     if context.crop_code is None:
         return ask_for_crop(context)
     crop, intent = context.minor_crop, context.query.intent
-    sections = word_sections(context, crop) if crop else {}
+    sections = render_sections(context, crop) if crop else {}
     if not (crop and intent in sections) or UNCOVERED_ASPECTS[intent] & set(context.query.aspects):
         return answer_unknown(context, "general.no_guide")
     card = AnswerCard(

@@ -8,9 +8,9 @@ from neerbhoomi.assistant.answers.fallbacks import (
     answer_unknown,
     ask_for_crop,
     build_call_centre_card,
-    word_missing_product,
+    render_missing_product,
 )
-from neerbhoomi.assistant.answers.remedies import answer_problem, word_ban, word_problem_title
+from neerbhoomi.assistant.answers.remedies import answer_problem, render_ban, render_problem_title
 from neerbhoomi.assistant.answers.topics import answer_topic
 from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
@@ -28,7 +28,7 @@ MIN_GENERAL_PROBLEM_CROP_COUNT = 3
 def answer_group(context: Context, group: ProblemGroup) -> Answer:
     """Give the advice that holds on any crop, and say that the product is not known."""
     advice = context.get_text(group.advice)
-    title = capitalize_first(word_problem_title(context, context.get_text(group.name)))
+    title = capitalize_first(render_problem_title(context, context.get_text(group.name)))
     card = AnswerCard(
         kind="pest",
         title=title,
@@ -36,7 +36,7 @@ def answer_group(context: Context, group: ProblemGroup) -> Answer:
         source=format_sources(context, group.sources),
     )
     return Answer(
-        [f"{title}: {advice}", word_missing_product(context)],
+        [f"{title}: {advice}", render_missing_product(context)],
         cards=[card, build_call_centre_card(context)],
         subject=title,
     )
@@ -98,7 +98,7 @@ def answer_described_problem(context: Context) -> Answer:
 
 
 def answer_crop_problem(context: Context) -> Answer:
-    if ban := word_ban(context):
+    if ban := render_ban(context):
         alternative = answer_named_problem(context)
         if alternative and alternative.is_answered:
             return replace(alternative, sentences=[ban, *alternative.sentences])

@@ -47,11 +47,11 @@ def find_quotes(context: Context, crop_code: str) -> tuple[list[Quote], bool]:
     return [], False
 
 
-def word_produce(context: Context, quote: Quote) -> str:
+def render_produce(context: Context, quote: Quote) -> str:
     return context.translate(f"prices.form.{quote.price.form or 'usual'}")
 
 
-def word_quote(context: Context, quote: Quote, is_named: bool) -> str:
+def render_quote(context: Context, quote: Quote, is_named: bool) -> str:
     market = context.translate(
         "prices.named_market" if is_named else "prices.nearby_market",
         market=quote.market.name,
@@ -59,14 +59,14 @@ def word_quote(context: Context, quote: Quote, is_named: bool) -> str:
     )
     return context.translate(
         "prices.old" if quote.is_old(context.today) else "prices.current",
-        produce=word_produce(context, quote),
+        produce=render_produce(context, quote),
         market=market,
         price=format_price(context, quote.price.modal_price),
         date=format_quote_date(context, quote),
     )
 
 
-def word_trend(context: Context, quote: Quote) -> str | None:
+def render_trend(context: Context, quote: Quote) -> str | None:
     earlier = quote.earlier_price
     if earlier is None:
         return None
@@ -79,7 +79,7 @@ def word_trend(context: Context, quote: Quote) -> str | None:
     )
 
 
-def word_support_price(context: Context, price: SupportPrice) -> str:
+def render_support_price(context: Context, price: SupportPrice) -> str:
     return context.translate(
         "prices.cane_price" if price.season == "sugar" else "prices.support_price",
         grade=f" ({context.get_text(price.grade)})" if price.grade else "",
@@ -96,7 +96,7 @@ def build_quote_row(context: Context, quote: Quote) -> AnswerCardRow:
     if quote.is_old(context.today):
         parts.append(context.translate("prices.old_label"))
     if price.form:
-        parts.append(word_produce(context, quote))
+        parts.append(render_produce(context, quote))
     elif price.variety.lower() not in UNNAMED_VARIETIES:
         parts.append(price.variety)
     if quote.distance_km is not None:
@@ -113,8 +113,10 @@ def answer_market_price(context: Context) -> Answer:
     if not quotes and not support_prices:
         return answer_unknown(context, "prices.unknown")
 
-    support_texts = [word_support_price(context, price) for price in support_prices]
-    support_sources = format_sources(context, (s for item in support_prices for s in item.sources))
+    support_texts = [render_support_price(context, price) for price in support_prices]
+    support_sources = format_sources(
+        context, (source for price in support_prices for source in price.sources)
+    )
     card = AnswerCard(
         kind="price",
         title=capitalize_first(context.translate("prices.title")),
@@ -126,7 +128,7 @@ def answer_market_price(context: Context) -> Answer:
         source=" · ".join(filter(None, ("Agmarknet" if quotes else "", support_sources))),
     )
     market_texts = (
-        [word_quote(context, quotes[0], is_named), word_trend(context, quotes[0])]
+        [render_quote(context, quotes[0], is_named), render_trend(context, quotes[0])]
         if quotes
         else [context.translate("prices.none")]
     )

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.fallbacks import word_missing_product
+from neerbhoomi.assistant.answers.fallbacks import render_missing_product
 from neerbhoomi.assistant.answers.wording import (
     format_range,
     format_reference_area,
@@ -25,7 +25,7 @@ TANK_LITRES = 15
 UNIT_BY_SYMBOL = {"ml": "millilitre", "g": "gram", "kg": "kilogram"}
 
 
-def word_dose(context: Context, dose: Dose | None) -> str:
+def render_dose(context: Context, dose: Dose | None) -> str:
     if dose is None:
         return context.translate("problems.dose.label")
     symbol, basis = dose.unit.split("_per_")
@@ -43,14 +43,14 @@ def word_dose(context: Context, dose: Dose | None) -> str:
     return context.translate("problems.dose.in_water", amount=amount, area=area, water=water)
 
 
-def word_remedy(context: Context, remedy: Remedy) -> str:
+def render_remedy(context: Context, remedy: Remedy) -> str:
     """Return one sentence, in lower case so that a condition can precede it."""
     dose = remedy.dose
     names = (context.get_text(remedy.ingredient.name), dose.formulation if dose else None)
     instruction = context.translate(
         f"problems.method.{remedy.method}",
         product=" ".join(filter(None, names)),
-        dose=word_dose(context, dose),
+        dose=render_dose(context, dose),
     )
     if dose is None or dose.waiting_days is None:
         return context.translate("general.sentence", text=instruction)
@@ -58,7 +58,7 @@ def word_remedy(context: Context, remedy: Remedy) -> str:
     return context.translate("problems.waiting", instruction=instruction, days=days)
 
 
-def word_ban(context: Context) -> str | None:
+def render_ban(context: Context) -> str | None:
     """Return a warning if the question names a pesticide that is not legal on the crop."""
     code = context.query.banned_pesticide_code
     if code is None:
@@ -79,7 +79,7 @@ def list_legal_remedies(context: Context, problem: Problem) -> list[Remedy]:
     return sorted(remedies, key=lambda item: item.ingredient.code != context.query.ingredient_code)
 
 
-def word_problem_title(context: Context, name: str) -> str:
+def render_problem_title(context: Context, name: str) -> str:
     return context.translate("problems.title", problem=name) if context.crop_code else name
 
 
@@ -92,7 +92,7 @@ def build_problem_card(
         *(context.build_row("your_field", text) for text in evidence),
         *(context.build_row("first", context.get_text(item.text)) for item in problem.practices),
         *(
-            context.build_row("alternative" if index else "product", word_remedy(context, remedy))
+            context.build_row("alternative" if index else "product", render_remedy(context, remedy))
             for index, remedy in enumerate(remedies)
         ),
     ]
@@ -103,18 +103,18 @@ def build_problem_card(
     ]
     return AnswerCard(
         kind="fertilizer" if problem.group.kind == "deficiency" else "pest",
-        title=capitalize_first(word_problem_title(context, context.get_text(problem.name))),
+        title=capitalize_first(render_problem_title(context, context.get_text(problem.name))),
         rows=tuple(rows),
         source=format_sources(context, [*problem.sources, *dose_sources]),
     )
 
 
-def word_first_remedy(context: Context, problem: Problem) -> str | None:
+def render_first_remedy(context: Context, problem: Problem) -> str | None:
     if remedies := list_legal_remedies(context, problem):
-        text = word_remedy(context, remedies[0])
+        text = render_remedy(context, remedies[0])
         is_nutrient = remedies[0].ingredient.kind == "nutrient"
         return text if is_nutrient else context.translate("problems.if_needed", remedy=text)
-    return word_missing_product(context) if problem.remedies else None
+    return render_missing_product(context) if problem.remedies else None
 
 
 def answer_problem(
@@ -122,7 +122,7 @@ def answer_problem(
 ) -> Answer:
     card = build_problem_card(context, problem, evidence)
     first_practice, *other_practices = (context.get_text(item.text) for item in problem.practices)
-    remedy = word_first_remedy(context, problem)
+    remedy = render_first_remedy(context, problem)
     if opening:
         sentences = [opening, first_practice, remedy, *other_practices]
     else:

@@ -1,7 +1,7 @@
 """Government schemes: what they give, who qualifies, how to apply and whom to call."""
 
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.fallbacks import build_call_centre_card, word_referral
+from neerbhoomi.assistant.answers.fallbacks import build_call_centre_card, render_referral
 from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget
@@ -44,7 +44,7 @@ def list_schemes(context: Context) -> Answer:
     )
     if context.query.has_unknown_name:
         return Answer(
-            [context.translate("general.schemes.unknown"), word_referral(context), overview],
+            [context.translate("general.schemes.unknown"), render_referral(context), overview],
             cards=[build_call_centre_card(context), card],
             is_answered=False,
         )

@@ -16,7 +16,7 @@ SPOKEN_VARIETY_COUNT = 4
 CENTIMETRES_PER_METRE = 100
 
 
-def word_seed_rate(context: Context, guide: CropGuide) -> str:
+def render_seed_rate(context: Context, guide: CropGuide) -> str:
     area_ha, area = choose_area(context)
     rate = guide.seed_rate
     unit = {"kg": "kilogram", "g": "gram", "setts": "sett", "plants": "plant"}[rate.unit]
@@ -27,7 +27,7 @@ def word_seed_rate(context: Context, guide: CropGuide) -> str:
     )
 
 
-def word_rate_note(context: Context, guide: CropGuide) -> str | None:
+def render_rate_note(context: Context, guide: CropGuide) -> str | None:
     return context.get_text(guide.seed_rate.note) if guide.seed_rate.note else None
 
 
@@ -37,7 +37,7 @@ def format_length(context: Context, length_cm: float) -> str:
     return format_quantity(context.language, length_cm, "centimetre", 1)
 
 
-def word_spacing(context: Context, guide: CropGuide) -> str:
+def render_spacing(context: Context, guide: CropGuide) -> str:
     spacing = guide.spacing
     return context.translate(
         "cultivation.seed.spacing" if spacing.plant_cm else "cultivation.seed.row_spacing",
@@ -52,8 +52,8 @@ def answer_seed_variety(context: Context) -> Answer:
         return answer_topic(context, "sowing") or answer_without_guide(context)
 
     varieties = list_varieties(guide, context.state_name)
-    seed_rate = word_seed_rate(context, guide)
-    rate_note = word_rate_note(context, guide)
+    seed_rate = render_seed_rate(context, guide)
+    rate_note = render_rate_note(context, guide)
     treatment = context.get_text(guide.seed_treatment.text)
     supplier = context.translate("cultivation.seed.supplier")
     card = AnswerCard(
@@ -63,7 +63,7 @@ def answer_seed_variety(context: Context) -> Answer:
             context.build_row("varieties", ", ".join(varieties)),
             context.build_row("seed_rate", " ".join(filter(None, (seed_rate, rate_note)))),
             context.build_row("seed_treatment", treatment),
-            context.build_row("spacing", word_spacing(context, guide)),
+            context.build_row("spacing", render_spacing(context, guide)),
             context.build_row("note", supplier),
         ),
         source=format_sources(context, guide.sources),

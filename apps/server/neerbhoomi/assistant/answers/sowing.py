@@ -6,7 +6,7 @@ from datetime import timedelta
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_crop
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
-from neerbhoomi.assistant.answers.seed import word_rate_note, word_seed_rate, word_spacing
+from neerbhoomi.assistant.answers.seed import render_rate_note, render_seed_rate, render_spacing
 from neerbhoomi.assistant.answers.topics import answer_topic
 from neerbhoomi.assistant.answers.wording import format_alternatives, format_sources
 from neerbhoomi.assistant.context import Context
@@ -24,7 +24,7 @@ LISTED_CROP_COUNT = 12
 SPOKEN_OTHER_PERIOD_COUNT = 2
 
 
-def word_dates(context: Context, period: SowingPeriod) -> str:
+def render_dates(context: Context, period: SowingPeriod) -> str:
     start, end = (
         format_date(context.language, day) for day in (period.start_date, period.end_date)
     )
@@ -33,7 +33,7 @@ def word_dates(context: Context, period: SowingPeriod) -> str:
 
 def build_period_row(context: Context, term: Term, period: SowingPeriod) -> AnswerCardRow:
     label = capitalize_first(context.get_text(term.name))
-    return AnswerCardRow(label=label, text=word_dates(context, period))
+    return AnswerCardRow(label=label, text=render_dates(context, period))
 
 
 def answer_crop_choice(context: Context) -> Answer:
@@ -64,7 +64,9 @@ def answer_crop_choice(context: Context) -> Answer:
     return Answer([text], cards=[card], subject=card.title)
 
 
-def word_periods(context: Context, guide: CropGuide, periods: Sequence[SowingPeriod]) -> list[str]:
+def render_periods(
+    context: Context, guide: CropGuide, periods: Sequence[SowingPeriod]
+) -> list[str]:
     """Word the season named, or else the next one, and then the others."""
     season_code = context.query.season_code
     method = "sowing" if guide.seed_rate.unit in ("kg", "g") else "planting"
@@ -73,12 +75,12 @@ def word_periods(context: Context, guide: CropGuide, periods: Sequence[SowingPer
         context.translate(
             f"cultivation.{method}.{'open' if period.is_open else 'closed'}",
             season=context.get_text(period.window.season.name),
-            dates=word_dates(context, period),
+            dates=render_dates(context, period),
         )
     ]
     if others:
         texts = [
-            f"{word_dates(context, item)} ({context.get_text(item.window.season.name)})"
+            f"{render_dates(context, item)} ({context.get_text(item.window.season.name)})"
             for item in others[:SPOKEN_OTHER_PERIOD_COUNT]
         ]
         listed = format_alternatives(context, texts)
@@ -97,9 +99,9 @@ def answer_sowing_date(context: Context) -> Answer:
         return answer_without_guide(context)
 
     periods = list_sowing_periods(guide, context.state_name, context.today)
-    seed_rate, spacing = word_seed_rate(context, guide), word_spacing(context, guide)
+    seed_rate, spacing = render_seed_rate(context, guide), render_spacing(context, guide)
     # It says when the dates are those of the nursery, so it must not be cut off.
-    note = word_rate_note(context, guide)
+    note = render_rate_note(context, guide)
     card = AnswerCard(
         kind="seed",
         title=context.translate("cultivation.sowing.title"),
@@ -112,7 +114,7 @@ def answer_sowing_date(context: Context) -> Answer:
         ),
         source=format_sources(context, guide.sources),
     )
-    dates = word_periods(context, guide, periods)
+    dates = render_periods(context, guide, periods)
     is_about_spacing = context.has_aspect("spacing") and not is_about_time
     return Answer(
         [spacing, seed_rate, *dates] if is_about_spacing else [*[*dates, seed_rate][:2], note],

@@ -7,8 +7,8 @@ from neerbhoomi.assistant.answers.weather import (
     answer_without_weather,
     build_forecast_card,
     list_days,
-    word_staleness,
-    word_wind,
+    render_staleness,
+    render_wind,
 )
 from neerbhoomi.assistant.answers.wording import format_day, format_depth
 from neerbhoomi.assistant.context import Context
@@ -56,7 +56,7 @@ def format_hour(context: Context, hour: int) -> str:
     return context.translate(f"spray.hour.{period}", hour=(hour - 1) % NOON_HOUR + 1)
 
 
-def word_time(context: Context, field: Field, day: DayWeather) -> str:
+def render_time(context: Context, field: Field, day: DayWeather) -> str:
     """Return "tomorrow", with "from 7 am to 10 am" where the hours are forecast."""
     when = format_day(context, day.date)
     if window := find_window(field, day):
@@ -65,7 +65,7 @@ def word_time(context: Context, field: Field, day: DayWeather) -> str:
     return when
 
 
-def word_refusal(context: Context, day: DayWeather) -> str:
+def render_refusal(context: Context, day: DayWeather) -> str:
     verdict = assess_conditions(day)
     return context.translate(
         f"spray.refusal.{'no_window' if verdict is SprayVerdict.SUITABLE else verdict}",
@@ -90,18 +90,20 @@ def answer_spray_window(context: Context) -> Answer:
     )
     good_day = next((day for day in days if can_spray(field, day)), None)
     if good_day is None:
-        sentences = [word_refusal(context, days[0]), context.translate("spray.no_day")]
+        sentences = [render_refusal(context, days[0]), context.translate("spray.no_day")]
     elif good_day is days[0]:
-        sentences = [context.translate("spray.suitable", time=word_time(context, field, good_day))]
+        sentences = [
+            context.translate("spray.suitable", time=render_time(context, field, good_day))
+        ]
     else:
-        later = context.translate("spray.later", time=word_time(context, field, good_day))
-        sentences = [word_refusal(context, days[0]), later]
+        later = context.translate("spray.later", time=render_time(context, field, good_day))
+        sentences = [render_refusal(context, days[0]), later]
     title = context.translate("spray.title")
     texts = {day: context.translate(f"spray.verdict.{assess_conditions(day)}") for day in days}
     return Answer(
-        [*sentences, word_staleness(context, weather), rule],
+        [*sentences, render_staleness(context, weather), rule],
         cards=[build_forecast_card(context, field, "spray", title, texts)],
         subject=title,
-        reasons=[rule, word_wind(context, days[0]) if good_day is days[0] else sentences[0]],
+        reasons=[rule, render_wind(context, days[0]) if good_day is days[0] else sentences[0]],
         suggestions=("tomorrow", "weather"),
     )

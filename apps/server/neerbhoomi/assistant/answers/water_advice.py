@@ -7,10 +7,15 @@ from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.assistant.answers.wording import format_day, format_depth
 from neerbhoomi.assistant.context import Context
-from neerbhoomi.localization.formatting import format_date, format_duration, format_quantity
+from neerbhoomi.localization.formatting import (
+    format_date,
+    format_duration,
+    format_litres,
+    format_quantity,
+)
 
 
-def word_water_left(context: Context, day: DailyAdvice) -> str:
+def render_water_left(context: Context, day: DailyAdvice) -> str:
     if day.water_level_mm is not None:
         level = format_quantity(context.language, day.water_level_mm, "millimetre")
         return context.translate("irrigation.standing_water", level=level)
@@ -18,13 +23,13 @@ def word_water_left(context: Context, day: DailyAdvice) -> str:
     return context.translate("irrigation.water_left", share=share)
 
 
-def word_next_watering(context: Context, day: DailyAdvice) -> str:
+def render_next_watering(context: Context, day: DailyAdvice) -> str:
     if day.next_irrigation_date is None:
         return context.translate("irrigation.no_next")
     return context.translate("irrigation.next", day=format_day(context, day.next_irrigation_date))
 
 
-def word_next_rain(context: Context, day: DailyAdvice) -> str:
+def render_next_rain(context: Context, day: DailyAdvice) -> str:
     if day.next_rain is None:
         return context.translate("irrigation.no_rain")
     return context.translate(
@@ -34,7 +39,7 @@ def word_next_rain(context: Context, day: DailyAdvice) -> str:
     )
 
 
-def word_amount(context: Context, day: DailyAdvice, watering: Watering) -> str:
+def render_amount(context: Context, day: DailyAdvice, watering: Watering) -> str:
     if day.water_level_mm is not None:
         name = "paddy"
     else:
@@ -43,13 +48,12 @@ def word_amount(context: Context, day: DailyAdvice, watering: Watering) -> str:
         f"irrigation.amount.{name}",
         day=format_day(context, day.date),
         depth=format_depth(context, watering.net_mm),
-        # Three significant digits, as on the Irrigation tab.
-        litres=format_quantity(context.language, float(f"{watering.net_litres:.3g}"), "litre"),
+        litres=format_litres(context.language, watering.net_litres),
         each=format_quantity(context.language, watering.litres_per_plant or 0, "litre", 1),
     )
 
 
-def word_run_time(context: Context, state: FieldState, watering: Watering) -> str | None:
+def render_run_time(context: Context, state: FieldState, watering: Watering) -> str | None:
     if not watering.daily_minutes or not watering.duration_minutes:
         return None
     is_drip = state.field.irrigation_type is IrrigationType.DRIP
@@ -61,7 +65,7 @@ def word_run_time(context: Context, state: FieldState, watering: Watering) -> st
     )
 
 
-def word_next_amount(context: Context, state: FieldState, plan: Plan) -> str | None:
+def render_next_amount(context: Context, state: FieldState, plan: Plan) -> str | None:
     """Return the size of the next watering, if the farmer asked how much or how long."""
     watering = estimate_next_watering(state, plan) if context.has_aspect("water_amount") else None
     if watering is None:
@@ -73,36 +77,36 @@ def word_next_amount(context: Context, state: FieldState, plan: Plan) -> str | N
     )
 
 
-def word_decision(
+def render_decision(
     context: Context, state: FieldState, plan: Plan, day: DailyAdvice
 ) -> list[str | None]:
     """Return the advice, and then its details in order of importance."""
     estimate = context.translate("irrigation.estimate") if plan.is_estimate else None
     if watering := day.watering:
-        run_time = word_run_time(context, state, watering)
+        run_time = render_run_time(context, state, watering)
         has_basins = state.delivery.watered_share < 1
         basins = context.translate("irrigation.basins") if has_basins else None
-        return [word_amount(context, day, watering), run_time, basins, estimate]
+        return [render_amount(context, day, watering), run_time, basins, estimate]
 
     name: str = day.decision
     details: list[str | None] = []
     match day.decision:
         case Decision.NOT_YET | Decision.WATERED:
             details = [
-                word_next_watering(context, day),
-                word_next_amount(context, state, plan),
+                render_next_watering(context, day),
+                render_next_amount(context, state, plan),
                 estimate,
-                word_water_left(context, day),
+                render_water_left(context, day),
             ]
         case Decision.WAIT_FOR_RAIN:
-            details = [word_next_rain(context, day), context.translate("irrigation.if_no_rain")]
+            details = [render_next_rain(context, day), context.translate("irrigation.if_no_rain")]
         case Decision.WAIT_FOR_CANAL:
-            details = [word_next_watering(context, day)] if day.next_irrigation_date else []
+            details = [render_next_watering(context, day)] if day.next_irrigation_date else []
         case Decision.SENSOR_WET if plan.needs_hand_check:
             name = "hand_check"
         case Decision.RAINFED:
             name = "rainfed_dry" if day.is_due else "rainfed_moist"
-            details = [word_next_rain(context, day), word_water_left(context, day)]
+            details = [render_next_rain(context, day), render_water_left(context, day)]
     headline = context.translate(
         f"irrigation.decision.{name}",
         day=format_day(context, day.date),

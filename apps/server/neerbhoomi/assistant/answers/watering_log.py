@@ -13,6 +13,7 @@ from neerbhoomi.errors import InvalidInputError, NotFoundError
 from neerbhoomi.fields.models import Field
 from neerbhoomi.irrigation_events.setups import load_delivery
 from neerbhoomi.irrigation_events.waterings import (
+    MAX_DURATION_MINUTES,
     WateringAmount,
     build_amount_columns,
     check_log_date,
@@ -20,8 +21,6 @@ from neerbhoomi.irrigation_events.waterings import (
     log_watering,
 )
 from neerbhoomi.localization.formatting import format_date, format_duration
-
-MAX_DURATION_MINUTES = 7 * 24 * 60
 
 
 def choose_amount(field: Field, query: Query) -> WateringAmount:
@@ -32,7 +31,7 @@ def choose_amount(field: Field, query: Query) -> WateringAmount:
     return WateringAmount(duration_minutes=query.duration_minutes if has_flow else None)
 
 
-def word_amount(context: Context, amount: WateringAmount) -> str:
+def render_amount(context: Context, amount: WateringAmount) -> str:
     if amount.mm:
         return context.translate("watering_log.depth", depth=format_depth(context, amount.mm))
     if amount.duration_minutes:
@@ -41,9 +40,9 @@ def word_amount(context: Context, amount: WateringAmount) -> str:
     return context.translate("watering_log.full")
 
 
-def word_watering(context: Context, name: str, amount: WateringAmount, day: date) -> str:
+def render_watering(context: Context, name: str, amount: WateringAmount, day: date) -> str:
     return context.translate(
-        f"watering_log.{name}", amount=word_amount(context, amount), day=format_day(context, day)
+        f"watering_log.{name}", amount=render_amount(context, amount), day=format_day(context, day)
     )
 
 
@@ -75,7 +74,7 @@ def propose_watering(context: Context, previous: PendingWatering | None) -> Answ
         pending = pending.model_copy(update={"event_id": previous.event_id, "is_logged": True})
     question_name = "correction" if pending.is_logged else "question"
     return Answer(
-        [note, word_watering(context, question_name, amount, context.asked_date)],
+        [note, render_watering(context, question_name, amount, context.asked_date)],
         subject=context.translate("irrigation.subject"),
         is_answered=False,
         suggestions=("yes", "no"),
@@ -100,7 +99,7 @@ def confirm_watering(context: Context, pending: PendingWatering) -> Answer:
         subtitle=f"{field.name} · {format_date(context.language, pending.date)}",
         target=AnswerCardTarget(screen="irrigation", field_id=field.id),
     )
-    text = word_watering(context, "logged", amount, pending.date)
+    text = render_watering(context, "logged", amount, pending.date)
     return Answer(
         [text],
         cards=[card],

@@ -31,7 +31,7 @@ def list_days(context: Context, weather: FieldWeather, day_count: int) -> list[D
     return [weather.days[day] for day in dates if day in weather.days]
 
 
-def word_staleness(context: Context, weather: FieldWeather) -> str | None:
+def render_staleness(context: Context, weather: FieldWeather) -> str | None:
     return context.translate("weather.stale") if weather.is_stale else None
 
 
@@ -56,7 +56,7 @@ def build_forecast_card(
     )
 
 
-def word_temperatures(context: Context, days: Sequence[DayWeather]) -> str | None:
+def render_temperatures(context: Context, days: Sequence[DayWeather]) -> str | None:
     minimums = [day.t_min_c for day in days if day.t_min_c is not None]
     maximums = [day.t_max_c for day in days if day.t_max_c is not None]
     if not minimums or not maximums:
@@ -65,24 +65,24 @@ def word_temperatures(context: Context, days: Sequence[DayWeather]) -> str | Non
     return context.translate("weather.temperatures", lower=lower, upper=upper)
 
 
-def word_conditions(context: Context, day: DayWeather) -> str:
+def render_conditions(context: Context, day: DayWeather) -> str:
     if day.rain_mm is None:
         rain = context.translate("weather.rain_unknown")
     elif day.rain_mm:
         rain = context.translate("weather.rain", depth=format_depth(context, day.rain_mm))
     else:
         rain = context.translate("weather.no_rain")
-    return ", ".join(filter(None, (rain, word_temperatures(context, [day]))))
+    return ", ".join(filter(None, (rain, render_temperatures(context, [day]))))
 
 
-def word_wind(context: Context, day: DayWeather) -> str | None:
+def render_wind(context: Context, day: DayWeather) -> str | None:
     if day.wind_km_h is None or day.humidity_pct is None:
         return None
     wind, humidity = format_number(day.wind_km_h), format_number(day.humidity_pct)
     return context.translate("weather.wind", wind=wind, humidity=humidity)
 
 
-def word_rain_outlook(context: Context, days: Sequence[DayWeather]) -> str | None:
+def render_rain_outlook(context: Context, days: Sequence[DayWeather]) -> str | None:
     days = [day for day in days if day.rain_mm is not None]
     if len(days) <= 1:
         return None
@@ -109,7 +109,7 @@ def find_hazard(day: DayWeather) -> tuple[str, float] | None:
     return None
 
 
-def word_warning(context: Context, days: Sequence[DayWeather]) -> str | None:
+def render_warning(context: Context, days: Sequence[DayWeather]) -> str | None:
     for day in days:
         if day.date >= context.today and (hazard := find_hazard(day)):
             name, value = hazard
@@ -120,7 +120,7 @@ def word_warning(context: Context, days: Sequence[DayWeather]) -> str | None:
     return None
 
 
-def word_frost(context: Context, weather: FieldWeather) -> str | None:
+def render_frost(context: Context, weather: FieldWeather) -> str | None:
     """Return the risk of frost in the week from the day asked about."""
     minimums = [
         (day.t_min_c, day.date)
@@ -137,17 +137,17 @@ def word_frost(context: Context, weather: FieldWeather) -> str | None:
     )
 
 
-def word_forecast(context: Context, weather: FieldWeather) -> list[str | None]:
+def render_forecast(context: Context, weather: FieldWeather) -> list[str | None]:
     if context.has_aspect("frost") and context.asked_date >= context.today:
-        return [word_frost(context, weather)]
+        return [render_frost(context, weather)]
     is_open_ended = context.has_aspect("rain") and context.query.day_count is None
     day_count = OUTLOOK_DAY_COUNT if is_open_ended else context.query.day_count or 1
     days = list_days(context, weather, day_count)
     if len(days) > 1:
-        temperatures = word_temperatures(context, days)
+        temperatures = render_temperatures(context, days)
         return [
-            word_rain_outlook(context, days),
-            word_warning(context, days),
+            render_rain_outlook(context, days),
+            render_warning(context, days),
             temperatures and context.translate("weather.range", temperatures=temperatures),
         ]
     if not days:
@@ -156,13 +156,13 @@ def word_forecast(context: Context, weather: FieldWeather) -> list[str | None]:
     summary = context.translate(
         "weather.past.day" if day.date < context.today else "weather.coming.day",
         day=format_day(context, day.date),
-        conditions=word_conditions(context, day),
+        conditions=render_conditions(context, day),
     )
     is_general = context.query.day_count is None and not context.has_aspect("wind")
-    detail = word_rain_outlook(context, week) if is_general else word_wind(context, day)
+    detail = render_rain_outlook(context, week) if is_general else render_wind(context, day)
     if context.query.depth_mm or (context.has_aspect("rain") and day.date < context.today):
         detail = context.translate("weather.correct_rain")
-    return [summary, word_warning(context, week), detail]
+    return [summary, render_warning(context, week), detail]
 
 
 def answer_weather(context: Context) -> Answer:
@@ -173,7 +173,7 @@ def answer_weather(context: Context) -> Answer:
     if field is None:
         return protection or ask_for_field(context)
     weather = load_field_weather(field, context.asked_date)
-    sentences = word_forecast(context, weather)
+    sentences = render_forecast(context, weather)
     if not any(sentences):
         return answer_without_weather(context, weather)
 
@@ -181,9 +181,9 @@ def answer_weather(context: Context) -> Answer:
     names_place = context.has_aspect("place") and context.query.place_names
     own_fields_only = context.translate("weather.own_fields_only") if names_place else None
     title = context.translate("weather.title")
-    texts = {day: word_conditions(context, day).capitalize() for day in week}
+    texts = {day: render_conditions(context, day).capitalize() for day in week}
     return Answer(
-        [own_fields_only, sentences[0], word_staleness(context, weather), *sentences[1:]],
+        [own_fields_only, sentences[0], render_staleness(context, weather), *sentences[1:]],
         cards=[
             build_forecast_card(context, field, "weather", title, texts),
             *(protection.cards if protection else ()),

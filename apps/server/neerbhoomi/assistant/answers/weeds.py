@@ -3,8 +3,8 @@
 from dataclasses import replace
 
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.fallbacks import ask_for_crop, word_missing_product
-from neerbhoomi.assistant.answers.remedies import word_ban, word_remedy
+from neerbhoomi.assistant.answers.fallbacks import ask_for_crop, render_missing_product
+from neerbhoomi.assistant.answers.remedies import render_ban, render_remedy
 from neerbhoomi.assistant.answers.topics import build_topic_answer, list_topics
 from neerbhoomi.assistant.answers.wording import format_range, format_sources
 from neerbhoomi.assistant.context import Context
@@ -17,13 +17,13 @@ GENERAL_TOPIC_CODE = "weed_control"
 PRE_EMERGENCE_DAY_COUNT = 3
 
 
-def word_herbicide(context: Context, herbicide: Herbicide) -> str:
+def render_herbicide(context: Context, herbicide: Herbicide) -> str:
     days = herbicide.days_after_sowing
     return context.translate(
         "cultivation.weeds.timed_herbicide" if days else "cultivation.weeds.herbicide",
         target=context.translate(f"cultivation.weeds.target.{herbicide.target}"),
         days=format_range(context, days, "day") if days else "",
-        remedy=word_remedy(context, herbicide),
+        remedy=render_remedy(context, herbicide),
     )
 
 
@@ -47,18 +47,18 @@ def choose_herbicides(context: Context, herbicides: tuple[Herbicide, ...]) -> li
 
 
 def answer_weed_control(context: Context) -> Answer:
-    guide, ban = context.guide, word_ban(context)
+    guide, ban = context.guide, render_ban(context)
     topics = [topic for topic in list_topics(context, "weed") if topic.code != GENERAL_TOPIC_CODE]
     if context.crop_code is None and not topics:
         return ask_for_crop(context)
     if guide is None:
         topic = topics[0] if topics else load_knowledge_base().topics[GENERAL_TOPIC_CODE]
         answer = build_topic_answer(context, topic)
-        return replace(answer, sentences=[ban, *answer.sentences, word_missing_product(context)])
+        return replace(answer, sentences=[ban, *answer.sentences, render_missing_product(context)])
 
     practice = context.get_text(guide.weed_control.practice.text)
     herbicides = guide.weed_control.herbicides
-    rows = [context.build_row("product", word_herbicide(context, item)) for item in herbicides]
+    rows = [context.build_row("product", render_herbicide(context, item)) for item in herbicides]
     if rows:
         rows.append(context.build_row("safety", context.translate("problems.safety")))
     card = AnswerCard(
@@ -72,7 +72,7 @@ def answer_weed_control(context: Context) -> Answer:
         return replace(answer, sentences=[ban, *answer.sentences], cards=[*answer.cards, card])
 
     chosen = choose_herbicides(context, herbicides)
-    advice = [word_herbicide(context, herbicide) for herbicide in chosen[:1]]
+    advice = [render_herbicide(context, herbicide) for herbicide in chosen[:1]]
     if chosen and is_too_late(context, chosen[0]):
         advice.append(context.translate("cultivation.weeds.too_late"))
     return Answer(

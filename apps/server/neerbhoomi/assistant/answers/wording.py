@@ -13,6 +13,7 @@ from neerbhoomi.localization.catalog import LOCALES
 from neerbhoomi.localization.formatting import (
     format_area,
     format_date,
+    format_millimetres,
     format_number,
     format_quantity,
     format_weekday,
@@ -43,7 +44,7 @@ def format_month(context: Context, month: int) -> str:
 
 
 def format_depth(context: Context, depth_mm: float) -> str:
-    return format_quantity(context.language, depth_mm, "millimetre", 1 if depth_mm < 10 else 0)
+    return format_millimetres(context.language, depth_mm)
 
 
 def format_stage(context: Context, stage: Term, days_after_sowing: int | None) -> str:

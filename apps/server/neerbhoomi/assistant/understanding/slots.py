@@ -4,6 +4,7 @@ from datetime import date
 from itertools import pairwise
 from uuid import UUID
 
+from neerbhoomi.agronomy.durations import DAYS_PER_YEAR
 from neerbhoomi.assistant.state import Query
 from neerbhoomi.assistant.understanding.interpreter import load_interpreter
 from neerbhoomi.assistant.understanding.sentences import Sentence
@@ -16,6 +17,7 @@ MAX_DAY_COUNT = 366
 MAX_AREA_HA = 1000
 MINUTES_BY_UNIT = {"hour": 60.0, "minute": 1.0}
 MILLIMETRES_BY_UNIT = {"millimetre": 1.0, "centimetre": 10.0, "inch": 25.4}
+DAYS_BY_AGE_UNIT = {"year_of_age": DAYS_PER_YEAR, "month_of_age": DAYS_PER_YEAR / 12}
 MIN_PLACE_NAME_LENGTH = 3
 MAX_NAME_DISTANCE = 2
 
@@ -114,6 +116,7 @@ def extract_slots(
         day_offset=day_offset,
         day_count=day_count,
         area_ha=read_area_ha(sentence, bighas_per_acre),
+        plant_age_days=sum_quantities(sentence, DAYS_BY_AGE_UNIT),
         duration_minutes=sum_quantities(sentence, MINUTES_BY_UNIT),
         depth_mm=sum_quantities(sentence, MILLIMETRES_BY_UNIT),
         has_unknown_name=has_unknown_name(sentence),
