@@ -38,7 +38,7 @@ test("a new field, from its details to a rejection", async ({ app, page }) => {
 
   await chooseOption(app, "seasons:crop.more");
   await expect(app.getText("crops:groups.cereal")).toBeVisible();
-  await app.capture("add-field-crop-picker");
+  await app.capture("add-field-crop-picker", { isFullHeight: true });
 
   await chooseOption(app, "crops:names.wheat");
   await expect(page.getByRole("dialog")).toBeHidden();
@@ -58,6 +58,16 @@ test("a new field, from its details to a rejection", async ({ app, page }) => {
   await app.getButton("common:actions.back").tap();
   await expect(app.getText("fields:statuses.waitingToSync")).toBeVisible();
   await app.capture("fields-waiting-to-sync");
+
+  const openTab = (name: string) =>
+    page.getByRole("tab", { name: app.t(`common:tabs.${name}`) }).tap();
+  await openTab("index");
+  await expect(app.getText("irrigation:waiting.sync.message")).toBeInViewport({ ratio: 1 });
+  await app.capture("irrigation-waiting-to-sync");
+  await openTab("weather");
+  await expect(app.getText("weather:empty.unsynced.message")).toBeInViewport({ ratio: 1 });
+  await app.capture("weather-waiting-to-sync");
+  await openTab("fields");
 
   await app.failRequests("/fields", {
     status: 409,
