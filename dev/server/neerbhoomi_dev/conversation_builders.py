@@ -6,10 +6,12 @@ from datetime import timedelta
 from neerbhoomi.accounts.models import User
 from neerbhoomi.assistant.dialogue import answer_question
 from neerbhoomi.assistant.languages import detect_language
+from neerbhoomi.assistant.phrases import build_disclaimer_turn
 from neerbhoomi.calls import transcript
 from neerbhoomi.calls.payloads import CallStart
 from neerbhoomi.calls.transcript import Exchange
 from neerbhoomi.clock import get_current_time
+from neerbhoomi.conversations.lifecycle import close_conversation
 from neerbhoomi.conversations.models import CallEndReason, Conversation
 from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
@@ -44,7 +46,7 @@ def store_conversation(
     transcript.append_greeting(conversation, language)
     for exchange in exchanges:
         transcript.append_exchange(conversation, exchange)
-    transcript.close_conversation(conversation, end_reason, transcript.build_disclaimer(language))
+    close_conversation(conversation, end_reason, build_disclaimer_turn(language))
     db.session.flush()
 
     duration = (conversation.turn_count - 1) * TURN_DURATION

@@ -15,6 +15,7 @@ from gevent.queue import Queue
 
 from neerbhoomi.assistant.dialogue import is_complete_question, prepare_assistant
 from neerbhoomi.assistant.languages import detect_language
+from neerbhoomi.assistant.phrases import build_disclaimer_turn
 from neerbhoomi.calls.channel import CallChannel
 from neerbhoomi.calls.echo import is_echo_transcript
 from neerbhoomi.calls.failures import report_failures
@@ -29,7 +30,7 @@ from neerbhoomi.calls.payloads import (
 )
 from neerbhoomi.calls.speaker import Speaker
 from neerbhoomi.calls.store import CallRevokedError, CallStore
-from neerbhoomi.calls.transcript import Exchange, build_disclaimer
+from neerbhoomi.calls.transcript import Exchange
 from neerbhoomi.conversations.models import CallEndReason, TurnRole
 from neerbhoomi.errors import InvalidInputError, RateLimitError
 from neerbhoomi.localization import translate
@@ -213,9 +214,10 @@ class Call:
 
     def _close_call(self, reason: CallEndReason) -> None:
         self.speaker.stop_reply()
-        disclaimer = build_disclaimer(self._language)
+        disclaimer_turn = build_disclaimer_turn(self._language)
+        disclaimer = CallCaption.model_validate(disclaimer_turn)
         with report_failures(self._channel), suppress(CallRevokedError):
-            self._store.close_conversation(reason, disclaimer)
+            self._store.close_conversation(reason, disclaimer_turn)
         if reason == CallEndReason.CONNECTION_LOST:
             return
         self._channel.send_event("caption", disclaimer)

@@ -17,6 +17,7 @@ from neerbhoomi.calls import transcript
 from neerbhoomi.calls.payloads import CallCaption, CallStart, CallTurn
 from neerbhoomi.calls.transcript import Exchange
 from neerbhoomi.clock import get_current_time
+from neerbhoomi.conversations import lifecycle
 from neerbhoomi.conversations.models import CallEndReason, Conversation, Turn
 from neerbhoomi.database import db
 from neerbhoomi.errors import ConflictError, DomainError
@@ -24,7 +25,6 @@ from neerbhoomi.localization import Language
 from neerbhoomi.runtime import get_providers
 
 MAX_TURNS_PER_CONVERSATION = 1_000
-DIALOGUE_STATE_LIFETIME = timedelta(hours=1)
 
 
 class CallRevokedError(DomainError):
@@ -55,9 +55,7 @@ class CallStore:
                 self._load_user(), self.start, self._connection_id
             )
             turns = [CallTurn.model_validate(turn) for turn in conversation.turns]
-            # A follow-up must not refer to a question or a confirmation of another day.
-            if conversation.last_turn_at > get_current_time() - DIALOGUE_STATE_LIFETIME:
-                self.dialogue_state = conversation.dialogue_state or None
+            self.dialogue_state = conversation.dialogue_state or None
             self._started_at = conversation.call_started_at
             self._turn_count = conversation.turn_count
             if self.start.is_resumed:
@@ -87,7 +85,7 @@ class CallStore:
         with self._open_transaction():
             conversation = self._lock_conversation()
             transcript.append_exchange(conversation, exchange)
-            transcript.record_heartbeat(conversation)
+            lifecycle.record_heartbeat(conversation)
         self.dialogue_state = exchange.reply.state
         self._turn_count = conversation.turn_count
 
@@ -101,13 +99,13 @@ class CallStore:
     def record_heartbeat(self) -> None:
         with self._open_transaction():
             self._load_user()
-            transcript.record_heartbeat(self._lock_conversation())
+            lifecycle.record_heartbeat(self._lock_conversation())
 
-    def close_conversation(self, reason: CallEndReason, disclaimer: CallCaption) -> None:
+    def close_conversation(self, reason: CallEndReason, disclaimer: Turn) -> None:
         with self._open_transaction():
             conversation = self._lock_conversation()
-            transcript.record_heartbeat(conversation)
-            transcript.close_conversation(conversation, reason, disclaimer)
+            lifecycle.record_heartbeat(conversation)
+            lifecycle.close_conversation(conversation, reason, disclaimer)
 
     @contextmanager
     def _open_transaction(self) -> Iterator[None]:

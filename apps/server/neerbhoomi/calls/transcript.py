@@ -8,11 +8,12 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 
 from neerbhoomi.accounts.models import User
-from neerbhoomi.assistant.phrases import get_disclaimer, get_greeting, list_opening_suggestions
+from neerbhoomi.assistant.phrases import get_greeting, list_opening_suggestions
 from neerbhoomi.assistant.replies import Intent, Reply
 from neerbhoomi.calls.payloads import CallCaption, CallStart
 from neerbhoomi.clock import get_current_time
 from neerbhoomi.conversations.history import get_owned_conversation
+from neerbhoomi.conversations.lifecycle import HEARTBEAT_TIMEOUT, append_turn
 from neerbhoomi.conversations.models import CallEndReason, Conversation, Turn, TurnRole
 from neerbhoomi.conversations.search_index import index_text
 from neerbhoomi.database import db
@@ -24,8 +25,6 @@ from neerbhoomi.rate_limits import RateLimit, consume_rate_limit
 
 CALL_RATE_LIMIT = RateLimit("calls", 500, timedelta(days=1))
 MAX_CONCURRENT_CALLS = 3
-# A call without a heartbeat for this long has lost its server process.
-HEARTBEAT_TIMEOUT = timedelta(seconds=30)
 MAX_TITLE_LENGTH = 60
 
 
@@ -47,11 +46,6 @@ def build_exchange(text: str, language: Language, reply: Reply) -> Exchange:
         suggestions=reply.suggestions,
     )
     return Exchange(CallCaption(role=TurnRole.USER, text=text, language=language), answer, reply)
-
-
-def build_disclaimer(language: Language) -> CallCaption:
-    text = get_disclaimer(language)
-    return CallCaption(role=TurnRole.ASSISTANT, text=text, language=language, intent="disclaimer")
 
 
 def check_call_limits(user: User, conversation_id: UUID) -> None:
@@ -105,27 +99,18 @@ def remove_disclaimer(conversation: Conversation) -> None:
     )
 
 
-def append_turn(
-    conversation: Conversation, caption: CallCaption, field_id: UUID | None, *, is_searchable: bool
-) -> None:
-    db.session.add(
-        Turn(
-            id=caption.id,
-            conversation_id=conversation.id,
-            user_id=conversation.user_id,
-            field_id=field_id,
-            position=conversation.turn_count,
-            role=caption.role,
-            text=caption.text,
-            language=caption.language,
-            is_searchable=is_searchable,
-            intent=caption.intent,
-            is_answered=caption.is_answered,
-            cards=[card.model_dump(mode="json") for card in caption.cards],
-        )
+def build_turn(caption: CallCaption, field_id: UUID | None, *, is_searchable: bool) -> Turn:
+    return Turn(
+        id=caption.id,
+        field_id=field_id,
+        role=caption.role,
+        text=caption.text,
+        language=caption.language,
+        is_searchable=is_searchable,
+        intent=caption.intent,
+        is_answered=caption.is_answered,
+        cards=[card.model_dump(mode="json") for card in caption.cards],
     )
-    conversation.turn_count += 1
-    conversation.updated_at = get_current_time()
 
 
 def append_greeting(conversation: Conversation, language: Language) -> CallCaption:
@@ -136,7 +121,7 @@ def append_greeting(conversation: Conversation, language: Language) -> CallCapti
         intent=Intent.GREETING,
         suggestions=list_opening_suggestions(language),
     )
-    append_turn(conversation, greeting, None, is_searchable=False)
+    append_turn(conversation, build_turn(greeting, None, is_searchable=False))
     return greeting
 
 
@@ -145,7 +130,7 @@ def append_exchange(conversation: Conversation, exchange: Exchange) -> None:
     field_id = reply.field_id or conversation.field_id
     index_text(conversation, f"{reply.subject or ''} {exchange.question.text} {reply.text}")
     for caption in (exchange.question, exchange.answer):
-        append_turn(conversation, caption, field_id, is_searchable=True)
+        append_turn(conversation, build_turn(caption, field_id, is_searchable=True))
     conversation.last_turn_at = get_current_time()
     conversation.dialogue_state = reply.state
 
@@ -158,33 +143,3 @@ def append_exchange(conversation: Conversation, exchange: Exchange) -> None:
         conversation.topic = reply.intent if reply.is_answered and not is_small_talk else None
         conversation.language = reply.language
         conversation.field_id = field_id
-
-
-def record_heartbeat(conversation: Conversation) -> None:
-    now = get_current_time()
-    conversation.duration_seconds += (now - conversation.heartbeat_at).total_seconds()
-    conversation.heartbeat_at = now
-
-
-def close_conversation(
-    conversation: Conversation, reason: CallEndReason, disclaimer: CallCaption
-) -> None:
-    """End conversation at its last heartbeat, or delete it if no question was asked."""
-    if not conversation.title:
-        db.session.delete(conversation)
-        return
-    append_turn(conversation, disclaimer, None, is_searchable=False)
-    conversation.ended_at = conversation.heartbeat_at
-    conversation.end_reason = reason
-    conversation.connection_id = None
-
-
-def close_abandoned_conversations() -> None:
-    """Close the conversations whose server process ended in mid-call."""
-    statement = select(Conversation).where(
-        Conversation.ended_at.is_(None),
-        Conversation.heartbeat_at <= get_current_time() - HEARTBEAT_TIMEOUT,
-    )
-    for conversation in db.session.scalars(statement.with_for_update(skip_locked=True)).all():
-        disclaimer = build_disclaimer(conversation.language)
-        close_conversation(conversation, CallEndReason.CONNECTION_LOST, disclaimer)

@@ -1,13 +1,17 @@
 from datetime import timedelta
 
-from neerbhoomi.calls.transcript import close_abandoned_conversations
+from neerbhoomi.assistant.phrases import build_disclaimer_turn
+from neerbhoomi.conversations.lifecycle import close_conversation, lock_abandoned_conversations
+from neerbhoomi.conversations.models import CallEndReason
 from neerbhoomi.database import db
 from neerbhoomi.task_queue import celery_app
 
 
 @celery_app.task
 def close_abandoned_calls() -> None:
-    close_abandoned_conversations()
+    for conversation in lock_abandoned_conversations():
+        disclaimer = build_disclaimer_turn(conversation.language)
+        close_conversation(conversation, CallEndReason.CONNECTION_LOST, disclaimer)
     db.session.commit()
 
 
