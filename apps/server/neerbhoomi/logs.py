@@ -7,9 +7,11 @@ transcript. It holds the exception's type and stack, and those of its causes.
 import logging
 import sys
 from traceback import extract_tb
+from types import TracebackType
 
 import psycopg
 import structlog
+from gevent.hub import Hub
 from structlog.typing import EventDict, ExcInfo
 
 from neerbhoomi.token_bucket import TokenBucket
@@ -64,12 +66,24 @@ def create_log_formatter() -> logging.Formatter:
     )
 
 
+def log_greenlet_exception(
+    _hub: Hub,
+    _context: object,
+    error_type: type[BaseException],
+    error: BaseException,
+    traceback: TracebackType | None,
+) -> None:
+    """Replaces Hub.print_exception, which prints the message and the greenlet's arguments."""
+    logging.getLogger("gevent").error("greenlet failed", exc_info=(error_type, error, traceback))
+
+
 def configure_logging() -> None:
     handler = logging.StreamHandler(sys.stderr)
     handler.setFormatter(create_log_formatter())
     # Below WARNING, libraries log URLs with keys, SQL parameters and socket payloads.
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.captureWarnings(True)
+    Hub.print_exception = log_greenlet_exception
     logging.getLogger("neerbhoomi").setLevel(logging.INFO)
     logging.getLogger("gunicorn.error").handlers = [handler]
     # Each malformed frame is logged, so a client could otherwise fill the disk.

@@ -71,7 +71,7 @@ class Utterance:
         try:
             return recognizer.recognize_speech(samples, language)
         except ProviderError as error:
-            # gevent would print an error that ends a greenlet.
+            # An error that ends a greenlet is logged as unexpected.
             return error
 
 

@@ -1,5 +1,7 @@
 import json
 import logging
+import subprocess
+import sys
 
 import pytest
 from sqlalchemy import insert
@@ -96,3 +98,16 @@ def test_failed_task_is_logged_without_its_message(app, log_lines, monkeypatch):
     line = find_line(log_lines, "celery.app.trace")
     assert (line["task"], line["level"]) == (delete_expired_rows.name, "error")
     assert TRANSCRIPT not in json.dumps(line)
+
+
+def test_failed_greenlet_is_logged_without_its_message_or_arguments():
+    # In another process, since configure_logging replaces pytest's handlers.
+    program = (
+        "import gevent; from neerbhoomi.logs import configure_logging; "
+        f"configure_logging(); gevent.spawn(int, {TRANSCRIPT!r}).join()"
+    )
+
+    log = subprocess.check_output([sys.executable, "-c", program], stderr=subprocess.STDOUT)
+
+    assert json.loads(log)["exception"][0]["type"] == "builtins.ValueError"
+    assert TRANSCRIPT not in log.decode()
