@@ -35,6 +35,11 @@ class Base(DeclarativeBase):
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 
+def release_connection() -> None:
+    """Commit, so that the session's connection is back in the pool during a slow request."""
+    db.session.commit()
+
+
 def build_engine_url(database_url: str) -> str:
     """Return an ordinary postgresql:// database_url with the psycopg driver selected."""
     url = make_url(database_url).set(drivername="postgresql+psycopg")

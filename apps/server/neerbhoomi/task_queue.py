@@ -18,8 +18,10 @@ from neerbhoomi.database_connections import build_connect_arguments
 from neerbhoomi.settings import Settings
 
 DEFAULT_QUEUE = "default"
-# Downloads take minutes, and weather and alerts must not wait behind them.
+# Weather and alerts must wait neither for downloads nor for the language model.
 SATELLITE_QUEUE = "satellite"
+REWORDING_QUEUE = "rewording"
+QUEUE_NAMES = (DEFAULT_QUEUE, SATELLITE_QUEUE, REWORDING_QUEUE)
 TASK_TIME_LIMIT = timedelta(hours=1)
 REDIS_TIMEOUT_SECONDS = 2
 
@@ -86,7 +88,7 @@ def configure_celery(app: Flask, settings: Settings, schedule: Mapping[str, obje
         task_default_queue=DEFAULT_QUEUE,
         task_ignore_result=True,
         task_publish_retry=False,
-        task_queues=[Queue(name, routing_key=name) for name in (DEFAULT_QUEUE, SATELLITE_QUEUE)],
+        task_queues=[Queue(name, routing_key=name) for name in QUEUE_NAMES],
         task_reject_on_worker_lost=True,
         task_time_limit=TASK_TIME_LIMIT.total_seconds(),
         worker_prefetch_multiplier=1,

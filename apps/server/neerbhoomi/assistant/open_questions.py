@@ -1,12 +1,11 @@
 """The two jobs of the optional language model. Its failure leaves the assistant's own answer."""
 
 import json
-import logging
 from dataclasses import replace
 from itertools import pairwise
 from typing import Literal
 
-from pydantic import BaseModel, ConfigDict, Field, ValidationError
+from pydantic import BaseModel, ConfigDict, Field
 
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.crop_health import answer_crop_health
@@ -20,13 +19,11 @@ from neerbhoomi.assistant.state import Query
 from neerbhoomi.assistant.understanding.interpreter import load_interpreter
 from neerbhoomi.assistant.understanding.sentences import Sentence
 from neerbhoomi.assistant.understanding.words import is_numeral, split_words
+from neerbhoomi.database import release_connection
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.generated_text import is_grounded
-from neerbhoomi.providers.errors import ProviderError
-from neerbhoomi.providers.language_model import LanguageModel
-
-logger = logging.getLogger(__name__)
+from neerbhoomi.providers.language_model import LanguageModel, request_structured_reply
 
 INTENT_TIMEOUT_SECONDS = 3
 ANSWER_TIMEOUT_SECONDS = 8
@@ -66,27 +63,11 @@ class OpenAnswer(ModelReply):
     answer: str = Field(max_length=MAX_ANSWER_LENGTH)
 
 
-def request_reply[ReplyType: ModelReply](
-    model: LanguageModel,
-    reply_type: type[ReplyType],
-    instructions: str,
-    content: str,
-    timeout_seconds: float,
-) -> ReplyType | None:
-    try:
-        reply = model.complete_chat(
-            [{"role": "system", "content": instructions}, {"role": "user", "content": content}],
-            timeout_seconds=timeout_seconds,
-            json_schema=reply_type.model_json_schema(),
-        )
-        return reply_type.model_validate_json(reply)
-    except (ProviderError, ValidationError) as error:
-        logger.warning("language model request failed with %s", type(error).__name__)
-        return None
-
-
 def resolve_intent(model: LanguageModel, text: str) -> Intent | None:
-    choice = request_reply(model, IntentChoice, INTENT_INSTRUCTIONS, text, INTENT_TIMEOUT_SECONDS)
+    release_connection()
+    choice = request_structured_reply(
+        model, IntentChoice, INTENT_INSTRUCTIONS, text, INTENT_TIMEOUT_SECONDS
+    )
     return choice.intent if choice and isinstance(choice.intent, Intent) else None
 
 
@@ -131,7 +112,8 @@ def answer_open_question(
     if context.query.intent in DATA_ONLY_INTENTS or not sentence.words:
         return None
     facts, farm = retrieve_passages(text, context.language), describe_farm(context)
-    reply = request_reply(
+    release_connection()
+    reply = request_structured_reply(
         model,
         OpenAnswer,
         ANSWER_INSTRUCTIONS.format(language=context.language.name.title()),

@@ -8,13 +8,13 @@ from neerbhoomi.advice.insights.rewording import (
 )
 from neerbhoomi.database import db
 from neerbhoomi.runtime import get_providers
-from neerbhoomi.task_queue import celery_app
+from neerbhoomi.task_queue import REWORDING_QUEUE, celery_app
 
-# When the model cannot keep up, its jobs are dropped, so that weather and alerts do not wait.
+# When the model cannot keep up, its jobs are dropped, and the catalog's summary stays.
 EXPIRY_SECONDS = 60
 
 
-@celery_app.task(expires=EXPIRY_SECONDS)
+@celery_app.task(queue=REWORDING_QUEUE, expires=EXPIRY_SECONDS)
 def reword_insight(field_id: UUID) -> None:
     if model := get_providers().language_model:
         complete_rewording(field_id, model)

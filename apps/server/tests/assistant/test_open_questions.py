@@ -3,6 +3,7 @@ import json
 import pytest
 
 from neerbhoomi.assistant.facts import retrieve_passages
+from neerbhoomi.database import db
 from neerbhoomi.localization import Language
 from neerbhoomi_dev.builders import seed_weather
 from neerbhoomi_dev.scene_builders import Pass, seed_scenes
@@ -47,6 +48,20 @@ def test_grounded_answer_is_used_and_marked(ask_open_question):
 
     assert reply.text == "Wait, as 37 millimetres of rain is coming."
     assert reply.cards[0].source.startswith("Worded by AI")
+
+
+def test_no_transaction_is_open_while_the_model_answers(ask_open_question, language_model):
+    complete_chat, transaction_states = language_model.complete_chat, []
+
+    def record_transaction_state(*arguments, **options):
+        transaction_states.append(db.session().in_transaction())
+        return complete_chat(*arguments, **options)
+
+    language_model.complete_chat = record_transaction_state
+
+    ask_open_question("Wait.")
+
+    assert transaction_states == [False, False]
 
 
 def test_model_sees_the_farm_context(ask_open_question, field, language_model):

@@ -3,6 +3,7 @@ import json
 import pytest
 
 from neerbhoomi.advice.insights.findings import Diagnosis
+from neerbhoomi.task_queue import REWORDING_QUEUE
 from neerbhoomi_dev.scenarios.insights import FIELD_BUILDERS
 from neerbhoomi_dev.water_builders import seed_watering
 from tests.fixtures.language_model import FakeLanguageModel
@@ -40,6 +41,12 @@ def reword_insight(language_model, get_insight, run_queued_tasks):
 
 def encode_reply(summary):
     return json.dumps({"summary": summary})
+
+
+def test_job_has_a_queue_of_its_own(get_insight, queued_tasks):
+    get_insight()
+
+    assert [task.queue for task, *_ in queued_tasks] == [REWORDING_QUEUE]
 
 
 def test_reads_enqueue_one_job_and_never_call_model(get_insight, language_model, queued_tasks):

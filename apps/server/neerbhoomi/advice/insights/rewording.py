@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from neerbhoomi.advice.insights.insight import Insight
 from neerbhoomi.advice.models import InsightRewording
 from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
+from neerbhoomi.database import db, release_connection
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.generated_text import is_grounded
 from neerbhoomi.providers.language_model import LanguageModel, request_structured_reply
@@ -77,6 +77,7 @@ def complete_rewording(field_id: UUID, model: LanguageModel) -> None:
     rewording = db.session.get(InsightRewording, field_id)
     if rewording is None or rewording.summary is not None:
         return
+    release_connection()
     summary = reword_summary(model, rewording.language, rewording.catalog_summary)
     # The evidence can have changed while the model ran.
     db.session.execute(
