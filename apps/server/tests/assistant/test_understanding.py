@@ -163,6 +163,8 @@ def test_language_is_detected(text, previous, expected):
     [
         ("Should I water today?", True),
         ("क्या आज पानी देना चाहिए", True),
+        ("क्या कल बारिश होगी", True),
+        ("कल बारिश होगी क्या", True),
         ("நாளை மழை வருமா", True),
         ("How much water should I give to the", False),
         ("मेरे गेहूँ के खेत में", False),

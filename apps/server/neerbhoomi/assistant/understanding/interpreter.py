@@ -19,6 +19,8 @@ from neerbhoomi.localization import Language
 MIN_LABEL_PROBABILITY = 0.35
 # Words can end a question if they do so in this share of their uses.
 MIN_ENDING_SHARE = 0.33
+# A Hindi question is complete with or without one of these at its end.
+QUESTION_PARTICLES = ("क्या", "kya")
 # The towns in the examples occur less often than this.
 MIN_COMMON_WORD_COUNT = 3
 
@@ -47,6 +49,7 @@ class Interpreter:
 
         word_lists = [split_words(utterance.text) for utterance in utterances]
         self._word_counts = Counter(word for words in word_lists for word in words)
+        word_lists += [words[:-1] for words in word_lists if words[-1] in QUESTION_PARTICLES]
         self._final_counts = Counter(item for words in word_lists for item in list_endings(words))
         self._ending_counts = Counter(
             ending
