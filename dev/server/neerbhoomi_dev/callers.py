@@ -114,18 +114,22 @@ class Caller(ABC):
         self.send_audio(build_silence(0.6), speech, build_silence(1))
         return self.wait_for_answer()
 
+    def receive_sentence_pcm(self, turn_id: str, sentence_index: int) -> bytes:
+        properties = {"turnId": turn_id, "sentenceIndex": sentence_index}
+        received = self.list_payloads("audio:out", **properties)
+        sentence = received[0] if received else self.wait_for_event("audio:out", **properties)
+        return bytes(sentence["audio"])
+
     def receive_reply_audio(self, caption: Mapping[str, Any]) -> Samples:
-        sentence_count = len(split_sentences(caption["text"]))
-        while (
-            len(sentences := self.list_payloads("audio:out", turnId=caption["id"])) < sentence_count
-        ):
-            self.wait_for_event("audio:out", turnId=caption["id"])
-        return decode_pcm(b"".join(sentence["audio"] for sentence in sentences))
+        indices = range(len(split_sentences(caption["text"])))
+        return decode_pcm(
+            b"".join(self.receive_sentence_pcm(caption["id"], index) for index in indices)
+        )
 
     def play_reply(self, caption: Mapping[str, Any]) -> None:
-        self.receive_reply_audio(caption)
-        last_index = len(split_sentences(caption["text"])) - 1
-        self.send_event("audio:played", {"turnId": caption["id"], "sentenceIndex": last_index})
+        for index in range(len(split_sentences(caption["text"]))):
+            self.receive_sentence_pcm(caption["id"], index)
+            self.send_event("audio:played", {"turnId": caption["id"], "sentenceIndex": index})
 
 
 class SocketCaller(Caller):

@@ -3,41 +3,63 @@
 import numpy as np
 from numpy.lib.stride_tricks import sliding_window_view
 from rapidfuzz import fuzz
+from scipy import fft
 
 from neerbhoomi.calls.payloads import CallCaption
 from neerbhoomi.calls.spoken_text import convert_to_spoken_text
 from neerbhoomi.conversations.words import split_normalized_words
 from neerbhoomi.providers.speech.pcm import Samples
+from neerbhoomi.providers.speech.silero import FRAME_SAMPLE_COUNT
 
 # -40 dBFS: above a canceller's residue, and below a voice at arm's length.
 MIN_BARGE_IN_RMS = 0.01
-MIN_ECHO_CORRELATION = 0.5
+MIN_ECHO_CORRELATION = 0.45
+MIN_ECHO_FRAME_CORRELATION = 0.3
 MIN_ECHO_TEXT_SIMILARITY = 85
 # Keeps rounding errors in silent audio from looking like a match.
 MIN_WINDOW_ENERGY = 1e-4
 FFT_LENGTH = 16_384
 
 
-def compute_max_correlation(window: Samples, reference: Samples) -> float:
-    """Return the largest normalized cross-correlation of window with any part of reference."""
+def emphasize_treble(samples: Samples) -> Samples:
+    """Weaken the lowest harmonics, in which any two vowels of one pitch correlate."""
+    return np.pad(np.diff(samples, 2), 1)
+
+
+def find_best_match(window: Samples, reference: Samples) -> Samples:
+    """Return the part of reference that correlates most with window, in either polarity."""
     # Short overlapping blocks are transformed several times faster than one long signal.
     step = FFT_LENGTH - len(window)
-    blocks = sliding_window_view(np.pad(reference, (len(window), FFT_LENGTH)), FFT_LENGTH)[::step]
-    spectra = np.fft.rfft(blocks) * np.fft.rfft(window, FFT_LENGTH).conj()
-    products = np.fft.irfft(spectra)[:, 1 : step + 1]
+    padded = np.pad(reference, (len(window), FFT_LENGTH))
+    blocks = sliding_window_view(padded, FFT_LENGTH)[::step]
+    products = fft.irfft(fft.rfft(blocks) * fft.rfft(window, FFT_LENGTH).conj())[:, 1 : step + 1]
     cumulative_energy = np.cumsum(np.square(blocks), axis=1, dtype=np.float64)
     energies = cumulative_energy[:, len(window) :] - cumulative_energy[:, :step]
-    squared = np.square(products) / (energies + MIN_WINDOW_ENERGY)
-    return float(np.sqrt(squared.max() / (np.square(window).sum() + MIN_WINDOW_ENERGY)))
+    start = 1 + np.argmax(np.square(products) / (energies + MIN_WINDOW_ENERGY))
+    return padded[start : start + len(window)]
+
+
+def compute_correlations(first: Samples, second: Samples, segment_length: int) -> Samples:
+    """Return the normalized correlation of first and second in each segment."""
+    first, second = first.reshape(-1, segment_length), second.reshape(-1, segment_length)
+    energies = [np.square(segments).sum(axis=1) + MIN_WINDOW_ENERGY for segments in (first, second)]
+    correlations = (first * second).sum(axis=1) / np.sqrt(energies[0] * energies[1])
+    return np.asarray(correlations, np.float32)
 
 
 def is_echo_audio(window: Samples, played_audio: Samples) -> bool:
-    """Return whether the microphone's window is too faint for a voice, or repeats played_audio."""
-    if np.sqrt(np.square(window).mean()) < MIN_BARGE_IN_RMS:
+    """Return whether window, in whole frames, is too faint for a voice or repeats played_audio."""
+    frame_powers = np.square(window).reshape(-1, FRAME_SAMPLE_COUNT).mean(axis=1)
+    if np.sqrt(frame_powers.mean()) < MIN_BARGE_IN_RMS:
         return True
-    # Differencing weakens the lowest harmonics, in which any two vowels of one pitch correlate.
-    correlation = compute_max_correlation(np.diff(window, 2), np.diff(played_audio, 2))
-    return correlation >= MIN_ECHO_CORRELATION
+    window = emphasize_treble(window)
+    match = find_best_match(window, emphasize_treble(played_audio))
+    if abs(compute_correlations(window, match, len(window)).item()) < MIN_ECHO_CORRELATION:
+        return False
+    # After the emphasis, one matching "s" outweighs the rest. An echo's vowels match as well.
+    frame_correlations = compute_correlations(window, match, FRAME_SAMPLE_COUNT)
+    mean_correlation = float(np.average(frame_correlations, weights=frame_powers))
+    return abs(mean_correlation) >= MIN_ECHO_FRAME_CORRELATION
 
 
 def is_part_of_text(phrase: str, text: str) -> bool:

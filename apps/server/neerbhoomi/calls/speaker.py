@@ -1,6 +1,7 @@
 """The assistant's voice: synthesis by sentence, and what the phone is playing."""
 
 import logging
+import time
 from dataclasses import dataclass, field
 from functools import lru_cache
 from typing import Literal
@@ -8,6 +9,7 @@ from uuid import UUID
 
 import gevent
 import numpy as np
+from gevent.event import Event
 
 from neerbhoomi.calls.channel import CallChannel
 from neerbhoomi.calls.echo import is_echo_audio
@@ -29,6 +31,9 @@ from neerbhoomi.providers.speech.pcm import SAMPLE_RATE_HZ, Samples, encode_pcm
 
 # How long after its expected end a reply counts as played, when the client does not report it.
 PLAYBACK_REPORT_TIMEOUT_SECONDS = 3
+# A sentence is synthesized this long before it is due, which covers a timeout of the synthesizer
+# and a slow download. The rest of an interrupted reply then costs neither CPU time nor data.
+SYNTHESIS_LEAD_SECONDS = 6
 ECHO_TAIL_SAMPLE_COUNT = SAMPLE_RATE_HZ // 2
 ECHO_COUNT_FOR_HALF_DUPLEX = 2
 
@@ -52,6 +57,31 @@ class Playback:
     audio: list[Samples] = field(default_factory=list)
     played_count: int = 0
     status: Literal["playing", "interrupted", "finished"] = "playing"
+    started_at: float = field(default_factory=time.monotonic)
+    microphone_sample_count: int = 0
+    # When the audio that has been sent will have played, by time.monotonic. 0 if there is none.
+    ends_at: float = 0
+    # Set while the client has reported every synthesized sentence as played.
+    is_drained: Event = field(default_factory=Event)
+
+    def get_buffered_seconds(self) -> float:
+        return max(self.ends_at - time.monotonic(), 0)
+
+    def record_sent_audio(self, samples: Samples) -> None:
+        self.ends_at = max(self.ends_at, time.monotonic()) + len(samples) / SAMPLE_RATE_HZ
+        self.is_drained.clear()
+
+    def wait_until_sentence_is_due(self) -> None:
+        delay_seconds = self.get_buffered_seconds() - SYNTHESIS_LEAD_SECONDS
+        if self.played_count < len(self.audio) and delay_seconds > 0:
+            self.is_drained.wait(delay_seconds)
+
+    def get_audible_audio(self) -> Samples:
+        """Return the audio from the previous sentence on, without what cannot have played yet."""
+        # A muted microphone sends no samples, so the clock counts too.
+        clock_sample_count = round((time.monotonic() - self.started_at) * SAMPLE_RATE_HZ)
+        recent_audio = np.concatenate(self.audio[max(self.played_count - 1, 0) :])
+        return recent_audio[: max(self.microphone_sample_count, clock_sample_count)]
 
 
 class Speaker:
@@ -116,6 +146,8 @@ class Speaker:
         if playback.played_count == len(playback.sentences):
             self._sender.kill(block=False)
             self._end_playback(playback, "finished")
+        elif playback.played_count == len(playback.audio):
+            playback.is_drained.set()
 
     def count_echo(self) -> None:
         self._echo_count += 1
@@ -123,6 +155,8 @@ class Speaker:
     def advance_time(self, sample_count: int) -> None:
         """Account for sample_count samples of microphone audio."""
         self._remaining_tail_sample_count -= sample_count
+        if self._playback:
+            self._playback.microphone_sample_count += sample_count
 
     def is_echo(self, window: Samples) -> bool:
         """Return whether the microphone's window must not count as the farmer's speech."""
@@ -131,8 +165,7 @@ class Speaker:
             return False
         if self.is_half_duplex and self.is_speaking:
             return True
-        recent_audio = playback.audio[max(playback.played_count - 1, 0) :]
-        return is_echo_audio(window, np.concatenate(recent_audio))
+        return is_echo_audio(window, playback.get_audible_audio())
 
     def send_state(self, activity: CallActivity, interrupted_turn_id: UUID | None = None) -> None:
         state = CallState(
@@ -145,6 +178,7 @@ class Speaker:
     def _start_playback(self, playback: Playback) -> None:
         self.stop_reply()
         playback.status = "playing"
+        playback.ends_at = 0
         self._playback = playback
         self._sender = gevent.spawn(self._play_reply, playback)
 
@@ -155,14 +189,14 @@ class Speaker:
         self.send_state(CallActivity.LISTENING, interrupted_turn_id)
 
     def _play_reply(self, playback: Playback) -> None:
-        if sample_count := self._send_sentences(playback):
-            gevent.sleep(sample_count / SAMPLE_RATE_HZ + PLAYBACK_REPORT_TIMEOUT_SECONDS)
+        self._send_sentences(playback)
+        if playback.ends_at:
+            gevent.sleep(playback.get_buffered_seconds() + PLAYBACK_REPORT_TIMEOUT_SECONDS)
         if playback.status == "playing":
             self._end_playback(playback, "finished")
 
-    def _send_sentences(self, playback: Playback) -> int:
-        """Send the sentences that have not been played, and return their number of samples."""
-        sample_count = 0
+    def _send_sentences(self, playback: Playback) -> None:
+        """Send the sentences that have not been played."""
         for index in range(playback.played_count, len(playback.sentences)):
             text = playback.sentences[index]
             if index == len(playback.audio):
@@ -175,12 +209,11 @@ class Speaker:
             # A greenlet that is being killed can still run once.
             if playback.status != "playing":
                 break
-            if sample_count == 0:
+            if not playback.ends_at:
                 self.send_state(CallActivity.SPEAKING)
             sentence = CallSentence(turn_id=playback.reply.id, sentence_index=index, text=text)
+            playback.record_sent_audio(playback.audio[index])
             self._channel.send_audio(sentence, encode_pcm(playback.audio[index]))
-            sample_count += len(playback.audio[index])
-        return sample_count
 
     def _synthesize_sentence(self, playback: Playback, sentence: str) -> Samples:
         language = playback.reply.language
@@ -189,4 +222,5 @@ class Speaker:
             return synthesize_fixed_phrase(
                 self._synthesizer, text, language, get_current_time().hour
             )
+        playback.wait_until_sentence_is_due()
         return self._synthesizer.synthesize_speech(text, language)

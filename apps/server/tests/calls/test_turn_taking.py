@@ -2,6 +2,7 @@ import numpy as np
 import pytest
 
 from neerbhoomi.localization import Language, translate
+from neerbhoomi.localization.sentences import split_sentences
 from neerbhoomi.providers.speech.pcm import SAMPLE_RATE_HZ
 from neerbhoomi_dev.callers import build_silence, synthesize_farmer_speech
 
@@ -114,6 +115,27 @@ def test_interrupted_reply_is_marked_in_the_transcript(
 
     turns = fetch_conversation(call)["turns"]
     assert [turn["id"] for turn in turns if turn["isInterrupted"]] == [playing_answer["id"]]
+
+
+def test_sentence_is_not_synthesized_before_it_is_due(caller, monkeypatch):
+    monkeypatch.setattr("neerbhoomi.calls.speaker.SYNTHESIS_LEAD_SECONDS", -3_600)
+    answer = caller.type_question(QUESTION)
+
+    caller.receive_sentence_pcm(answer["id"], 0)
+    caller.end_call()
+
+    sent_count = len(caller.list_payloads("audio:out", turnId=answer["id"]))
+    assert sent_count == 1 < len(split_sentences(answer["text"]))
+
+
+def test_sentence_is_due_when_the_phone_has_played_the_previous_one(caller, monkeypatch):
+    monkeypatch.setattr("neerbhoomi.calls.speaker.SYNTHESIS_LEAD_SECONDS", -3_600)
+    answer = caller.type_question(QUESTION)
+    caller.receive_sentence_pcm(answer["id"], 0)
+
+    caller.send_event("audio:played", {"turnId": answer["id"], "sentenceIndex": 0})
+
+    assert caller.wait_for_event("audio:out")["sentenceIndex"] == 1
 
 
 def test_tap_interrupts_the_reply(caller, playing_answer):

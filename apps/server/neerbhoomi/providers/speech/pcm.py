@@ -6,6 +6,7 @@ import wave
 
 import numpy as np
 from numpy.typing import NDArray
+from scipy import fft
 
 SAMPLE_RATE_HZ = 16_000
 BYTES_PER_SAMPLE = 2
@@ -31,9 +32,9 @@ def resample_audio(samples: Samples, source_rate_hz: int) -> Samples:
     block_rate_hz = math.gcd(source_rate_hz, SAMPLE_RATE_HZ) / FFT_BLOCK_FACTOR
     duration_seconds = len(samples) / source_rate_hz
     padded_seconds = (math.floor(duration_seconds * block_rate_hz) + 1) / block_rate_hz
-    spectrum = np.fft.rfft(samples, round(padded_seconds * source_rate_hz), norm="forward")
-    resampled = np.fft.irfft(spectrum, round(padded_seconds * SAMPLE_RATE_HZ), norm="forward")
-    return resampled[: round(duration_seconds * SAMPLE_RATE_HZ)].astype(np.float32)
+    spectrum = fft.rfft(samples, round(padded_seconds * source_rate_hz), norm="forward")
+    resampled: Samples = fft.irfft(spectrum, round(padded_seconds * SAMPLE_RATE_HZ), norm="forward")
+    return resampled[: round(duration_seconds * SAMPLE_RATE_HZ)]
 
 
 def encode_wav(samples: Samples) -> bytes:
