@@ -86,7 +86,7 @@ test("saving a field asks for permission and registers the phone", async () => {
     services: { map: fakeMap },
     standIns: { notifications: { pushToken: PUSH_TOKEN } },
   });
-  await pressButton(t("weather:empty.noField.action"));
+  await pressButton(t("fields:addField"));
   await drawAtLocation(RECTANGLE);
   await pressButton(t("drawing:next"));
   await chooseOption("Wheat");

@@ -4,7 +4,7 @@ import { ListGroup } from "./ListGroup";
 import { ListRow, type ListRowProps } from "./ListRow";
 import { Sheet, type SheetControlProps } from "./Sheet";
 
-export interface SheetOption<Value> extends Pick<ListRowProps, "icon" | "tone" | "leading"> {
+interface SheetOption<Value> extends Pick<ListRowProps, "icon" | "tone" | "leading"> {
   value: Value;
   label: string;
   description?: string;

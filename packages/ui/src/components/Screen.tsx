@@ -7,6 +7,7 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { usePullToRefresh } from "./usePullToRefresh";
 
 /** Keeps the error below a focused input visible above the keyboard. */
 const KEYBOARD_CLEARANCE = 64;
@@ -76,12 +77,7 @@ interface ScrollingBodyProps extends Pick<ScreenProps, "children" | "onRefresh" 
 
 function ScrollingBody({ children, footerHeight, onRefresh, onScroll }: ScrollingBodyProps) {
   const { theme } = useUnistyles();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refreshContent() {
-    setIsRefreshing(true);
-    void Promise.resolve(onRefresh?.()).finally(() => setIsRefreshing(false));
-  }
+  const refreshProps = usePullToRefresh(onRefresh);
 
   return (
     <KeyboardAwareScrollView
@@ -93,8 +89,7 @@ function ScrollingBody({ children, footerHeight, onRefresh, onScroll }: Scrollin
       refreshControl={
         onRefresh && (
           <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshContent}
+            {...refreshProps}
             colors={[theme.colors.primary]}
             tintColor={theme.colors.primary}
             progressBackgroundColor={theme.colors.surface}

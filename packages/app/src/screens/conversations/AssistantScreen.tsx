@@ -4,6 +4,7 @@ import {
   SearchField,
   Skeleton,
   TitleHeader,
+  usePullToRefresh,
   useTitleCollapse,
 } from "@neerbhoomi/ui";
 import { useState } from "react";
@@ -32,21 +33,15 @@ export function AssistantScreen() {
   const [searchText, setSearchText] = useState("");
   /** Null while the filters are closed. */
   const [choices, setChoices] = useState<HistoryFilter | null>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const filter = { ...choices, q: useDebouncedValue(searchText.trim()) || undefined };
   const { query, isLoadingMore, loadMore, deleteAll } = useHistory(filter);
+  const refreshProps = usePullToRefresh(query.refetch);
   const isBrowsing = searchText !== "" || choices !== null;
   const hasNoHistory = !isBrowsing && !filter.q && query.data?.length === 0;
 
   function clearFilter() {
     setSearchText("");
     setChoices(null);
-  }
-
-  async function refreshHistory() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
   }
 
   const listHeader = (
@@ -112,8 +107,7 @@ export function AssistantScreen() {
         showsVerticalScrollIndicator={false}
         // On Android, clipping makes an input in the header lose its focus.
         removeClippedSubviews={false}
-        refreshing={isRefreshing}
-        onRefresh={refreshHistory}
+        {...refreshProps}
         onScroll={handleScroll}
         onEndReached={loadMore}
         ListHeaderComponent={listHeader}

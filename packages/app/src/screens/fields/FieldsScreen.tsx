@@ -1,12 +1,11 @@
 import { LegendList } from "@legendapp/list/react-native";
-import { Button, EmptyState, Screen, TitleHeader, useTitleCollapse } from "@neerbhoomi/ui";
+import { Button, Screen, TitleHeader, usePullToRefresh, useTitleCollapse } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { FieldCard, FieldCardSkeleton } from "../../components/fields/FieldCard";
-import { FieldPicture } from "../../components/fields/FieldPicture";
+import { NoFieldState } from "../../components/fields/NoFieldState";
 import { OfflineNotice } from "../../components/query/OfflineNotice";
 import { QueryView } from "../../components/query/QueryView";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
@@ -25,7 +24,7 @@ export function FieldsScreen() {
     query.dataUpdatedAt,
   );
   const { isCollapsed, handleScroll } = useTitleCollapse();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(query.refetch);
   const fields = query.data ?? [];
   const title = t("common:tabs.fields");
   const openNewField = () => router.push("/field/new");
@@ -33,12 +32,6 @@ export function FieldsScreen() {
   function openField(fieldId: string) {
     selectField(fieldId);
     router.push(`/field/${fieldId}`);
-  }
-
-  async function refreshFields() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
   }
 
   if (fields.length === 0) {
@@ -50,14 +43,7 @@ export function FieldsScreen() {
             <FieldCardSkeleton key={key} />
           ))}
         >
-          {() => (
-            <EmptyState
-              picture={<FieldPicture />}
-              title={t("empty.title")}
-              message={t("empty.message")}
-              action={{ label: t("addField"), icon: "add", onPress: openNewField }}
-            />
-          )}
+          {() => <NoFieldState title={t("empty.title")} message={t("empty.message")} />}
         </QueryView>
       </Screen>
     );
@@ -86,8 +72,7 @@ export function FieldsScreen() {
         keyExtractor={({ field }) => field.id}
         estimatedItemSize={CARD_HEIGHT}
         recycleItems
-        refreshing={isRefreshing}
-        onRefresh={refreshFields}
+        {...refreshProps}
         onScroll={handleScroll}
         showsVerticalScrollIndicator={false}
         style={{ flex: 1 }}

@@ -1,9 +1,8 @@
 import { EmptyState, Screen, Skeleton, TitleHeader, useTitleCollapse } from "@neerbhoomi/ui";
-import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { FieldPicker } from "../../components/fields/FieldPicker";
-import { FieldPicture } from "../../components/fields/FieldPicture";
 import { FieldSyncNotice } from "../../components/fields/FieldSyncNotice";
+import { NoFieldState } from "../../components/fields/NoFieldState";
 import { PlanContent } from "../../components/irrigation/PlanContent";
 import { RejectionNotice } from "../../components/irrigation/RejectionNotice";
 import { QueryView } from "../../components/query/QueryView";
@@ -18,25 +17,13 @@ import { selectPlanView, type PlanView } from "../../services/irrigation/planVie
 
 export function IrrigationScreen() {
   const { t } = useTranslation(["irrigation", "common"]);
-  const router = useRouter();
   const { query, field } = useSelectedField();
   if (field) return <FieldIrrigation field={field} refetchFields={query.refetch} />;
 
   return (
     <Screen header={<TitleHeader title={t("common:tabs.index")} />} onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<PlanSkeleton />}>
-        {() => (
-          <EmptyState
-            picture={<FieldPicture />}
-            title={t("empty.title")}
-            message={t("empty.message")}
-            action={{
-              label: t("empty.action"),
-              icon: "add",
-              onPress: () => router.push("/field/new"),
-            }}
-          />
-        )}
+        {() => <NoFieldState title={t("empty.title")} message={t("empty.message")} />}
       </QueryView>
     </Screen>
   );

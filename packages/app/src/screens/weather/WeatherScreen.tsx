@@ -6,11 +6,11 @@ import {
   TitleHeader,
   useTitleCollapse,
 } from "@neerbhoomi/ui";
-import { useIsFocused, useRouter } from "expo-router";
+import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { FieldPicker } from "../../components/fields/FieldPicker";
-import { FieldPicture } from "../../components/fields/FieldPicture";
 import { FieldSyncNotice } from "../../components/fields/FieldSyncNotice";
+import { NoFieldState } from "../../components/fields/NoFieldState";
 import { NotificationSettings } from "../../components/notifications/NotificationSettings";
 import { QueryView } from "../../components/query/QueryView";
 import { ForecastContent } from "../../components/weather/ForecastContent";
@@ -21,7 +21,6 @@ import type { Field } from "../../services/fields/fieldOverlay";
 
 export function WeatherScreen() {
   const { t } = useTranslation(["weather", "common"]);
-  const router = useRouter();
   const { query, field } = useSelectedField();
   if (field) return <FieldWeather field={field} />;
 
@@ -29,16 +28,7 @@ export function WeatherScreen() {
     <Screen header={<TitleHeader title={t("common:tabs.weather")} />} onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<ForecastSkeleton />}>
         {() => (
-          <EmptyState
-            picture={<FieldPicture />}
-            title={t("empty.noField.title")}
-            message={t("empty.noField.message")}
-            action={{
-              label: t("empty.noField.action"),
-              icon: "add",
-              onPress: () => router.push("/field/new"),
-            }}
-          />
+          <NoFieldState title={t("empty.noField.title")} message={t("empty.noField.message")} />
         )}
       </QueryView>
     </Screen>

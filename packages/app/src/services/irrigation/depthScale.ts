@@ -7,9 +7,9 @@ const MIN_HIGH_FACTOR = 1.1;
 /** Labels are at least this share of the field's radius apart. */
 const MIN_LABEL_DISTANCE_SHARE = 0.6;
 
-export type DepthZone = Schemas["FieldZone"] & { factor: number; isCovered: boolean };
+type DepthZone = Schemas["FieldZone"] & { factor: number; isCovered: boolean };
 
-export interface DepthScale {
+interface DepthScale {
   lowFactor: number;
   highFactor: number;
 }
