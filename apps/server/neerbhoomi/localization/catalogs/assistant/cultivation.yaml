@@ -130,7 +130,7 @@ harvest:
     ta: '{crop} பயிரின் வயது விதைப்பு அல்லது நடவிலிருந்து {duration}.'
   expected:
     en: The {crop} at {field} should finish its season around {date}, in {days}.
-    hi: '{field} में {crop} की फसल {days} बाद, {date} के आसपास पूरी होनी चाहिए।'
+    hi: '{field}: {crop} की फसल {days} बाद, {date} के आसपास पूरी होनी चाहिए।'
     ta: '{field}: {crop} பயிர் இன்னும் {days} கழித்து, {date} வாக்கில் முற்றும்.'
   due:
     en: By its age, the {crop} at {field} has been ready since {date}.

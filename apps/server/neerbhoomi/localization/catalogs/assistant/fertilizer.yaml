@@ -33,15 +33,15 @@ nothing:
   ta: கூடுதலாக எதுவும் இல்லை
 due_now:
   en: 'For {area} of {crop} at {field}, the dose at {timing} is due now: {products}, unless you have already given it.'
-  hi: '{field} में {area} {crop} के लिए खाद का समय अभी है, अवस्था {timing}: {products}, अगर पहले न दे चुके हों।'
+  hi: '{field}: {area} {crop} के लिए खाद का समय अभी है, अवस्था {timing}: {products}, अगर पहले न दे चुके हों।'
   ta: '{field}: {area} {crop} பயிருக்கு இப்போது, {timing} நிலையில், ஏற்கெனவே இடாவிட்டால் இட வேண்டிய உரம்: {products}.'
 due_later:
   en: 'For {area} of {crop} at {field}, the next dose is due {day}: {products}.'
-  hi: '{field} में {area} {crop} के लिए अगली खाद {day} देनी है: {products}।'
+  hi: '{field}: {area} {crop} के लिए अगली खाद {day} देनी है: {products}।'
   ta: '{field}: {area} {crop} பயிருக்கு அடுத்த உரம் {day} இட வேண்டும்: {products}.'
 finished:
   en: The {crop} at {field} is past its last dose, at {timing}, so it needs no more now.
-  hi: '{field} में {crop} की आखिरी खाद का समय, {timing}, निकल चुका है, इसलिए अब और खाद नहीं चाहिए।'
+  hi: '{field}: {crop} की आखिरी खाद का समय, {timing}, निकल चुका है, इसलिए अब और खाद नहीं चाहिए।'
   ta: '{field}: {crop} பயிரின் கடைசி உர நேரம், {timing}, கடந்துவிட்டது; இப்போது மேலும் உரம் வேண்டாம்.'
 at_stage:
   en: For {area} of {crop}, give {products} at {timing}.

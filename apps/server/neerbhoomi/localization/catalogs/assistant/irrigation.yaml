@@ -5,15 +5,15 @@ subject:
 amount:
   field:
     en: 'Water {field} {day}: give the {crop} {depth}, which is {litres}.'
-    hi: '{field} में {crop} की फसल को {day} पानी दें: {depth}, यानी {litres}।'
+    hi: '{field}: {crop} की फसल को {day} पानी दें: {depth}, यानी {litres}।'
     ta: '{field}: {crop} பயிருக்கு {day} {depth}, அதாவது {litres} தண்ணீர் பாய்ச்சுங்கள்.'
   per_plant:
     en: 'Water {field} {day}: give {depth}, which is {each} for each plant.'
-    hi: '{field} में {day} पानी दें: {depth}, यानी हर पौधे को {each}।'
+    hi: '{field}: {day} पानी दें: {depth}, यानी हर पौधे को {each}।'
     ta: '{field}: {day} {depth}, அதாவது ஒரு செடிக்கு {each} தண்ணீர் பாய்ச்சுங்கள்.'
   paddy:
     en: Water {field} {day}, until the water stands 5 centimetres deep.
-    hi: '{field} में {day} पानी दें, जब तक 5 सेंटीमीटर पानी खड़ा न हो जाए।'
+    hi: '{field}: {day} पानी दें, जब तक 5 सेंटीमीटर पानी खड़ा न हो जाए।'
     ta: '{field}: {day} 5 சென்டிமீட்டர் தண்ணீர் நிற்கும் வரை பாய்ச்சுங்கள்.'
 run:
   pump:
@@ -31,31 +31,31 @@ run:
 decision:
   not_yet:
     en: The {crop} at {field} needs no water {day}.
-    hi: '{field} में {crop} की फसल को {day} पानी की ज़रूरत नहीं है।'
+    hi: '{field}: {crop} की फसल को {day} पानी की ज़रूरत नहीं है।'
     ta: '{field}: {crop} பயிருக்கு {day} தண்ணீர் தேவையில்லை.'
   watered:
     en: '{field} has had its water {day}, and needs no more.'
-    hi: '{field} में {day} की सिंचाई हो चुकी है, और पानी नहीं चाहिए।'
+    hi: '{field}: {day} की सिंचाई हो चुकी है, और पानी नहीं चाहिए।'
     ta: '{field}: {day} பாசனம் முடிந்தது, மேலும் தண்ணீர் வேண்டாம்.'
   wait_for_rain:
     en: Do not water {field} {day}, but wait for the rain.
-    hi: '{field} में {day} पानी न दें, बारिश का इंतज़ार करें।'
+    hi: '{field}: {day} पानी न दें, बारिश का इंतज़ार करें।'
     ta: '{field}: {day} தண்ணீர் பாய்ச்ச வேண்டாம், மழைக்குக் காத்திருங்கள்.'
   wait_for_canal:
     en: '{field} needs {need}, so water at your next canal turn. If you have other water, do not wait.'
-    hi: '{field} में {need} पानी चाहिए, नहर की अगली बारी पर दें। दूसरा साधन हो तो इंतज़ार न करें।'
+    hi: '{field}: {need} पानी चाहिए, नहर की अगली बारी पर दें। दूसरा साधन हो तो इंतज़ार न करें।'
     ta: '{field}: {need} தண்ணீர் தேவை, அடுத்த வாய்க்கால் முறையில் பாய்ச்சுங்கள். வேறு தண்ணீர் இருந்தால் காத்திருக்க வேண்டாம்.'
   last_watering_unknown:
     en: '{field} is short of at least {need}, but I do not know when you last watered. Tell me, for example, "I watered 10 days ago".'
-    hi: '{field} में कम से कम {need} पानी की कमी है, पर पिछली सिंचाई की तारीख मुझे नहीं पता। मुझे बताइए, जैसे "मैंने 10 दिन पहले पानी दिया"।'
+    hi: '{field}: कम से कम {need} पानी की कमी है, पर पिछली सिंचाई की तारीख मुझे नहीं पता। मुझे बताइए, जैसे "मैंने 10 दिन पहले पानी दिया"।'
     ta: '{field}: குறைந்தது {need} தண்ணீர் குறைவு, ஆனால் கடைசிப் பாசனம் எப்போது என்று தெரியவில்லை. "10 நாள் முன்பு தண்ணீர் பாய்ச்சினேன்" என்பது போலச் சொல்லுங்கள்.'
   sensor_wet:
     en: Your sensor at {field} reads wet, so give no water today.
-    hi: '{field} में सेंसर मिट्टी गीली बता रहा है, इसलिए आज पानी न दें।'
+    hi: '{field}: सेंसर मिट्टी गीली बता रहा है, इसलिए आज पानी न दें।'
     ta: '{field}: மண் ஈரமாக இருப்பதாக சென்சார் காட்டுகிறது, இன்று தண்ணீர் வேண்டாம்.'
   hand_check:
     en: Your sensor at {field} reads wet, but heavy soil can do so while the crop is thirsty. Dig a hand deep and squeeze the soil, and water today if the ball crumbles.
-    hi: '{field} में सेंसर मिट्टी गीली बता रहा है, पर भारी मिट्टी में फसल तब भी प्यासी हो सकती है। एक बालिश्त खोदकर मिट्टी मुट्ठी में दबाएँ, लड्डू बिखर जाए तो आज पानी दें।'
+    hi: '{field}: सेंसर मिट्टी गीली बता रहा है, पर भारी मिट्टी में फसल तब भी प्यासी हो सकती है। एक बालिश्त खोदकर मिट्टी मुट्ठी में दबाएँ, लड्डू बिखर जाए तो आज पानी दें।'
     ta: '{field}: சென்சார் ஈரம் காட்டுகிறது, ஆனால் களிமண்ணில் அப்போதும் பயிருக்குத் தண்ணீர் தேவைப்படலாம். ஒரு சாண் தோண்டி மண்ணைப் பிடித்துப் பாருங்கள், உருண்டை உதிர்ந்தால் இன்று பாய்ச்சுங்கள்.'
   rainfed_moist:
     en: '{field} is rainfed, and its soil has enough water {day}.'
@@ -67,15 +67,15 @@ decision:
     ta: '{field} மானாவாரி நிலம்; ஈரம் குறைவாக இருப்பதால் களை எடுத்து மூடாக்கு இடுங்கள்.'
   not_sown:
     en: '{field} needs no water before sowing on {sowing_date}. Sow into moist soil.'
-    hi: '{field} में {sowing_date} की बुवाई से पहले फसल को पानी नहीं चाहिए। बुवाई नम मिट्टी में करें।'
+    hi: '{field}: {sowing_date} की बुवाई से पहले फसल को पानी नहीं चाहिए। बुवाई नम मिट्टी में करें।'
     ta: '{field}: {sowing_date} விதைப்புக்கு முன் பயிருக்குத் தண்ணீர் தேவையில்லை. ஈரமான மண்ணில் விதையுங்கள்.'
   drying:
     en: The {crop} at {field} is almost ripe, so stop watering and let the field dry.
-    hi: '{field} में {crop} की फसल पकने वाली है, इसलिए पानी बंद करके खेत सूखने दें।'
+    hi: '{field}: {crop} की फसल पकने वाली है, इसलिए पानी बंद करके खेत सूखने दें।'
     ta: '{field}: {crop} பயிர் முற்றும் நிலையில் உள்ளது, தண்ணீரை நிறுத்தி வயலைக் காய விடுங்கள்.'
   ready_to_harvest:
     en: The {crop} at {field} is ready to harvest, and needs no more water.
-    hi: '{field} में {crop} की फसल कटाई के लिए तैयार है, अब पानी नहीं चाहिए।'
+    hi: '{field}: {crop} की फसल कटाई के लिए तैयार है, अब पानी नहीं चाहिए।'
     ta: '{field}: {crop} பயிர் அறுவடைக்குத் தயார், இனி தண்ணீர் வேண்டாம்.'
 title:
   water_today:
@@ -142,11 +142,11 @@ basins:
 end:
   dried:
     en: Stop watering {field} on {end_date}, for a harvest around {harvest_date}.
-    hi: '{field} में कटाई {harvest_date} के आसपास होगी, इसलिए {end_date} से पानी बंद कर दें।'
+    hi: '{field}: कटाई {harvest_date} के आसपास होगी, इसलिए {end_date} से पानी बंद कर दें।'
     ta: '{field}: அறுவடை சுமார் {harvest_date}; அதனால் {end_date} முதல் தண்ணீரை நிறுத்துங்கள்.'
   picked_green:
     en: Keep watering {field} until the harvest, around {harvest_date}.
-    hi: '{field} में फसल पूरी होने तक, यानी करीब {harvest_date} तक पानी देते रहें।'
+    hi: '{field}: फसल पूरी होने तक, यानी करीब {harvest_date} तक पानी देते रहें।'
     ta: '{field}: அறுவடை வரை, அதாவது சுமார் {harvest_date} வரை தண்ணீர் விடுங்கள்.'
 no_next:
   en: No watering is due in the days that the forecast covers.

@@ -4,7 +4,7 @@ title:
   ta: மருந்து தெளிக்க ஏற்ற நேரம்
 suitable:
   en: The weather at {field} suits spraying {time}.
-  hi: '{field} में {time} मौसम छिड़काव के लिए ठीक है।'
+  hi: '{field}: {time} मौसम छिड़काव के लिए ठीक है।'
   ta: '{field} பகுதியில் {time} மருந்து தெளிக்க வானிலை ஏற்றது.'
 later:
   en: The next good time is {time}.
@@ -34,15 +34,15 @@ hour:
 refusal:
   rain:
     en: Do not spray at {field} {day}, as {rain} of rain is expected.
-    hi: '{field} में {day} छिड़काव न करें, {rain} बारिश का अनुमान है।'
+    hi: '{field}: {day} छिड़काव न करें, {rain} बारिश का अनुमान है।'
     ta: '{field} பகுதியில் {day} தெளிக்க வேண்டாம், {rain} மழை எதிர்பார்க்கப்படுகிறது.'
   wind:
     en: Do not spray at {field} {day}, as the wind is {wind} kilometres an hour.
-    hi: '{field} में {day} छिड़काव न करें, हवा {wind} किलोमीटर प्रति घंटा है।'
+    hi: '{field}: {day} छिड़काव न करें, हवा {wind} किलोमीटर प्रति घंटा है।'
     ta: '{field} பகுதியில் {day} தெளிக்க வேண்டாம், காற்று மணிக்கு {wind} கிலோமீட்டர்.'
   humidity:
     en: Do not spray at {field} {day}, as the humidity is {humidity} percent.
-    hi: '{field} में {day} छिड़काव न करें, हवा में नमी {humidity} प्रतिशत है।'
+    hi: '{field}: {day} छिड़काव न करें, हवा में नमी {humidity} प्रतिशत है।'
     ta: '{field} பகுதியில் {day} தெளிக்க வேண்டாம், ஈரப்பதம் {humidity} சதவீதம்.'
   unknown:
     en: The forecast is incomplete, so I cannot say that spraying is safe {day}.
@@ -50,7 +50,7 @@ refusal:
     ta: வானிலை விவரம் முழுமையாக இல்லை, அதனால் {day} தெளிக்கலாம் என்று சொல்ல முடியாது.
   no_window:
     en: No good daylight hours for spraying remain at {field} {day}.
-    hi: '{field} में {day} दिन में छिड़काव लायक समय नहीं बचा है।'
+    hi: '{field}: {day} दिन में छिड़काव लायक समय नहीं बचा है।'
     ta: '{field} பகுதியில் {day} பகலில் தெளிக்க ஏற்ற நேரம் இல்லை.'
 rule:
   en: Spray only with wind under {wind} kilometres an hour, humidity under {humidity} percent and {hours} dry hours after it.

@@ -12,7 +12,7 @@ full:
   ta: முழுப் பாசனம்
 question:
   en: Shall I log {amount} at {field} {day}?
-  hi: '{field} में {day} {amount} दर्ज कर दूँ?'
+  hi: '{field}: {day} {amount} दर्ज कर दूँ?'
   ta: '{field}: {day} {amount} என்று பதிவு செய்யட்டுமா?'
 correction:
   en: Shall I change that entry to {amount} at {field} {day}?
@@ -20,7 +20,7 @@ correction:
   ta: '{field}: அந்தப் பதிவை {day} {amount} என்று திருத்தட்டுமா?'
 logged:
   en: I have logged {amount} at {field} {day}.
-  hi: '{field} में {day} {amount} दर्ज कर दी है।'
+  hi: '{field}: {day} {amount} दर्ज कर दी है।'
   ta: '{field}: {day} {amount} பதிவு செய்துவிட்டேன்.'
 title:
   en: Watering logged
