@@ -63,6 +63,16 @@ test("irrigation: water today, then offline", async ({ app }) => {
   await app.capture("irrigation-queued-watering");
 });
 
+test("irrigation: scrolled to the evidence", async ({ app, page }) => {
+  await app.open({ scenario: "irrigation_water_today" });
+  const subtitle = page.getByText(`${app.t("crops:names.wheat")} · `).first();
+
+  await app.getText("irrigation:chart.title").evaluate((title) => title.scrollIntoView());
+
+  await expect(subtitle.locator("..")).toHaveCSS("opacity", "0");
+  await app.capture("irrigation-scrolled");
+});
+
 test("irrigation: rejected watering", async ({ app }) => {
   await app.open({ scenario: "irrigation_no_pump" });
   await app.failRequests("/fields/*/irrigation-events", { status: 422, code: "date_in_future" });
@@ -78,6 +88,8 @@ test("irrigation: rejected watering", async ({ app }) => {
 test("irrigation: later days without a network", async ({ app, page }) => {
   await app.open({ scenario: "irrigation_not_yet" });
   await expect(app.getText("irrigation:statuses.enough")).toBeVisible();
+  // A reply that arrives after the clock has moved would correct it.
+  await app.waitForPrefetch();
   await app.setOnline(false);
 
   await page.clock.setSystemTime(Date.now() + 2 * DAY_MS);

@@ -35,6 +35,8 @@ test("weather: a cached forecast, read on later days", async ({ app, page }) => 
   const path = { fieldId: fieldIds[0] ?? "" };
   const { items } = await api.request("GET /fields/{fieldId}/weather", { path });
   await page.waitForFunction(() => JSON.stringify(localStorage).includes("sprayWindows"));
+  // A reply that arrives after the clock has moved would correct it.
+  await app.waitForPrefetch();
   await app.setOnline(false);
 
   for (const [dayCount, textKey, name] of [

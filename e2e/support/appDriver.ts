@@ -101,6 +101,13 @@ export class AppDriver {
     return this.page.getByText(this.t(key, values), { exact: true }).filter({ visible: true });
   }
 
+  /** Waits for the last step of the prefetch. The Assistant tab performs that step by itself. */
+  async waitForPrefetch(): Promise<void> {
+    await this.page.waitForFunction(() =>
+      Object.keys(localStorage).some((key) => key.endsWith("conversationArchive")),
+    );
+  }
+
   /** Cuts off only the API, so that `page.reload()` still gives a cold start. */
   async setOnline(isOnline: boolean): Promise<void> {
     const pattern = `${getApiUrl()}/**`;

@@ -2,8 +2,7 @@ import { callAudioControls } from "@neerbhoomi/dev/standIns/callAudio/scriptedSe
 import { isRecognizerInstalled, synthesizeSpeech } from "@neerbhoomi/dev/testing/farmerSpeech";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Share } from "react-native";
-import { readArchive } from "@neerbhoomi/app/src/services/conversations/archive";
-import { createAccountStorage } from "@neerbhoomi/app/src/services/session/credentials";
+import { waitForArchive } from "../support/archive";
 import { getPathname, pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
 const testWithRecognizer = isRecognizerInstalled ? test : test.skip;
@@ -31,8 +30,7 @@ async function openHistory() {
     route: "/assistant",
     standIns: { callAudio: { access: "denied" } },
   });
-  const storage = createAccountStorage(app.services.keyValueStore, app.user.id);
-  await waitFor(() => expect(readArchive(storage)).toBeDefined());
+  await waitForArchive(app);
   const listConversations = async (query = {}) =>
     (await app.api.request("GET /conversations", { query })).items;
   return { ...app, listConversations };

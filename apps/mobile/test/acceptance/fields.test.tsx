@@ -8,6 +8,9 @@ import { Path } from "react-native-svg";
 import { fakeMap, RECTANGLE, tapMap } from "../support/drawing";
 import { chooseOption, pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
+// The offline heatmap must come from the field list alone, as it does before any prefetch.
+jest.mock("@neerbhoomi/app/src/hooks/session/usePrefetch", () => ({ usePrefetch() {} }));
+
 async function renderField(scenario: string, screenName = "") {
   const app = await renderApp({
     scenario,

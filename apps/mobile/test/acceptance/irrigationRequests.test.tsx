@@ -3,6 +3,9 @@ import axios from "axios";
 import { RefreshControl } from "react-native";
 import { renderApp, t } from "../support/renderApp";
 
+// These tests count the screen's own requests; prefetch.test.tsx counts those that follow them.
+jest.mock("@neerbhoomi/app/src/hooks/session/usePrefetch", () => ({ usePrefetch() {} }));
+
 const WATER_TODAY = t("irrigation:statuses.waterToday");
 const sendToServer = axios.getAdapter(axios.defaults.adapter);
 const sendRequest = jest.fn(sendToServer);

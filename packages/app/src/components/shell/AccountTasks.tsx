@@ -1,4 +1,5 @@
 import { useCrops } from "../../hooks/seasons/useCrops";
+import { usePrefetch } from "../../hooks/session/usePrefetch";
 import { NotificationTasks } from "../notifications/NotificationTasks";
 import { SensorSync } from "../sensor/SensorSync";
 
@@ -6,6 +7,7 @@ import { SensorSync } from "../sensor/SensorSync";
 export function AccountTasks() {
   // Cached in advance, so that a field can be added without a network.
   useCrops();
+  usePrefetch();
   return (
     <>
       <SensorSync />

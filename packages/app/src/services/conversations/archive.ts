@@ -1,4 +1,5 @@
 import type { ApiClient, Schemas } from "@neerbhoomi/api";
+import type { QueryFunctionContext } from "@tanstack/react-query";
 import type { KeyValueStoreService } from "../platform/keyValueStore";
 import { readJson } from "../storedJson";
 
@@ -19,7 +20,7 @@ export function readArchive(storage: KeyValueStoreService): Archive | undefined 
   return readJson<Archive>(storage, ARCHIVE_KEY) ?? undefined;
 }
 
-export function readSyncTime(storage: KeyValueStoreService): number {
+function readSyncTime(storage: KeyValueStoreService): number {
   return Number(storage.getItem(SYNCED_AT_KEY));
 }
 
@@ -34,7 +35,7 @@ export function applyChanges(archive: Archive, changes: Schemas["ConversationCha
 }
 
 /** Fetches what has changed since `previous`, and stores and returns the result. */
-export async function synchronizeArchive(
+async function synchronizeArchive(
   api: ApiClient,
   storage: KeyValueStoreService,
   previous: Archive | undefined,
@@ -51,4 +52,16 @@ export async function synchronizeArchive(
   if (archive !== previous) storage.setItem(ARCHIVE_KEY, JSON.stringify(archive));
   storage.setItem(SYNCED_AT_KEY, String(Date.now()));
   return archive;
+}
+
+export function createArchiveQuery(api: ApiClient, storage: KeyValueStoreService) {
+  return {
+    queryKey: ["conversationArchive"],
+    queryFn: ({ client, queryKey, signal }: QueryFunctionContext) =>
+      synchronizeArchive(api, storage, client.getQueryData<Archive>(queryKey), signal),
+    initialData: () => readArchive(storage),
+    initialDataUpdatedAt: () => readSyncTime(storage),
+    structuralSharing: false,
+    meta: { isPersisted: false },
+  };
 }

@@ -102,7 +102,7 @@ export function persistQueryCache(
 
 /** Refetches after a write. A reply that is in flight may predate the write, so it is dropped. */
 export async function refreshQueries(queryClient: QueryClient): Promise<void> {
-  await queryClient.cancelQueries({ type: "active", predicate: (query) => !query.isStatic() });
+  await queryClient.cancelQueries({ predicate: (query) => !query.isStatic() });
   await queryClient.invalidateQueries();
 }
 

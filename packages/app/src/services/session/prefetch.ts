@@ -1,0 +1,100 @@
+import { ApiError, type ResponseBody } from "@neerbhoomi/api";
+import {
+  CancelledError,
+  hashKey,
+  type Query,
+  type QueryClient,
+  type QueryFunction,
+  type QueryKey,
+} from "@tanstack/react-query";
+import { createApiQuery } from "../../hooks/api/useApiQuery";
+import type { Language } from "../../i18n/languages";
+import { createArchiveQuery } from "../conversations/archive";
+import type { Session } from "./session";
+
+const MAX_FIELD_COUNT = 10;
+const MAX_AGE_MS = 3 * 60 * 60_000;
+const IDLE_CHECK_INTERVAL_MS = 1_000;
+/** These can concern a single field, which must not keep the others out of the cache. */
+const SKIPPED_STATUSES: (number | null)[] = [404, 500];
+
+interface PrefetchOptions {
+  queryClient: QueryClient;
+  session: Pick<Session, "api" | "storage">;
+  selectedFieldId: string | undefined;
+  language: Language;
+  signal: AbortSignal;
+}
+
+interface PrefetchQuery {
+  queryKey: QueryKey;
+  queryFn: QueryFunction;
+}
+
+function listFieldQueries({ session: { api }, language }: PrefetchOptions, fieldId: string) {
+  const path = { fieldId };
+  return [
+    createApiQuery(api, "GET /fields/{fieldId}/irrigation", { path }),
+    createApiQuery(api, "GET /fields/{fieldId}/weather", { path }),
+    createApiQuery(api, "GET /fields/{fieldId}/scenes", { path }),
+    createApiQuery(api, "GET /fields/{fieldId}/cloud-guidance", { path, query: { language } }),
+    createApiQuery(api, "GET /fields/{fieldId}/insight", { path }),
+  ];
+}
+
+function listQueries(options: PrefetchOptions): PrefetchQuery[] {
+  const { queryClient, session, selectedFieldId } = options;
+  const { queryKey } = createApiQuery(session.api, "GET /fields");
+  const fields = queryClient.getQueryData<ResponseBody<"GET /fields">>(queryKey)?.items;
+  // Sign-out clears the cache before React aborts the signal.
+  if (!fields) return [];
+  const orderedFields = [
+    ...fields.filter(({ id }) => id === selectedFieldId),
+    ...fields.filter(({ id }) => id !== selectedFieldId),
+  ];
+  return [
+    ...orderedFields.slice(0, MAX_FIELD_COUNT).flatMap(({ id }) => listFieldQueries(options, id)),
+    createArchiveQuery(session.api, session.storage),
+  ];
+}
+
+/** An active query is left to its screen, where a refetch would replace an error by a skeleton. */
+function needsPrefetch(queryClient: QueryClient, queryKey: QueryKey): boolean {
+  const query = queryClient.getQueryCache().get(hashKey(queryKey));
+  return !query || (!query.isActive() && query.isStaleByTime(MAX_AGE_MS));
+}
+
+function isApiQuery({ queryKey: [route] }: Query): boolean {
+  return String(route).startsWith("GET ");
+}
+
+function waitForIdleCheck(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, IDLE_CHECK_INTERVAL_MS));
+}
+
+/** Caches what unopened screens need offline, one request at a time while no other is in flight. */
+export async function prefetchOfflineData(options: PrefetchOptions): Promise<void> {
+  const { queryClient, signal } = options;
+  const skippedKeys = new Set<string>();
+  // The visible screen has not started its requests yet.
+  await waitForIdleCheck();
+
+  while (!signal.aborted) {
+    if (queryClient.isFetching({ predicate: isApiQuery }) > 0) {
+      await waitForIdleCheck();
+      continue;
+    }
+    // Searched from the start each time: a delivered write cancels and invalidates queries.
+    const nextQuery = listQueries(options).find(
+      ({ queryKey }) => !skippedKeys.has(hashKey(queryKey)) && needsPrefetch(queryClient, queryKey),
+    );
+    if (!nextQuery) return;
+    try {
+      await queryClient.query({ ...nextQuery, staleTime: MAX_AGE_MS });
+    } catch (error) {
+      if (error instanceof CancelledError) continue;
+      if (!(error instanceof ApiError && SKIPPED_STATUSES.includes(error.status))) return;
+      skippedKeys.add(hashKey(nextQuery.queryKey));
+    }
+  }
+}
