@@ -39,7 +39,7 @@ class UpdateClient:
         }
 
     def fetch_parts(self) -> dict[str, Any]:
-        """Return the reply's parts by name. Raise InvalidSignature unless public_key signed each."""
+        """Return the reply's parts by name. Raise InvalidSignature if one does not verify."""
         response = self.http_client.get(self.manifest_url, headers=self.build_headers())
         if response.headers.get("expo-protocol-version") != "1":
             raise ValueError(f"the reply is not of protocol version 1: {response.text}")
