@@ -1,8 +1,8 @@
 plan:
   give_water:
-    en: "Give {depth} of water today. Pump about {litres}."
-    hi: "आज {depth} पानी दें। लगभग {litres} पंप करना होगा।"
-    ta: "இன்று {depth} நீர் பாய்ச்சுங்கள். சுமார் {litres} இறைக்க வேண்டும்."
+    en: "Give {depth} of water today. Pump about {litres}, since some is lost on the way."
+    hi: "आज {depth} पानी दें। कुछ पानी रास्ते में रिस जाता है, इसलिए लगभग {litres} पंप करें।"
+    ta: "இன்று {depth} நீர் பாய்ச்சுங்கள். வழியில் வீணாவதையும் சேர்த்து சுமார் {litres} இறைக்க வேண்டும்."
   run_pump:
     en: "Run the pump for {duration} today."
     hi: "आज पंप {duration} चलाएँ।"
