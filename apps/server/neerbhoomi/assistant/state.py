@@ -44,6 +44,7 @@ class Query(StateModel):
     duration_minutes: float | None = None
     depth_mm: float | None = None
     has_unknown_name: bool = False
+    has_unknown_crop: bool = False
     # A growing condition is named, such as rainfed land or salty soil.
     has_condition: bool = False
     # Words that nothing else explains, and that can therefore name a market.

@@ -7,7 +7,7 @@ from uuid import UUID
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.crop_health import answer_crop_health
 from neerbhoomi.assistant.answers.diagnosis import continue_diagnosis
-from neerbhoomi.assistant.answers.fallbacks import answer_out_of_scope, answer_unknown
+from neerbhoomi.assistant.answers.fallbacks import answer_out_of_scope, answer_unknown, ask_for_crop
 from neerbhoomi.assistant.answers.fertilizer import answer_fertilizer_dose
 from neerbhoomi.assistant.answers.harvest import answer_harvest
 from neerbhoomi.assistant.answers.irrigation import answer_irrigation
@@ -23,7 +23,7 @@ from neerbhoomi.assistant.answers.weather import answer_weather
 from neerbhoomi.assistant.answers.weeds import answer_weed_control
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.phrases import OPENING_SUGGESTIONS
-from neerbhoomi.assistant.queries import build_follow_up, build_query
+from neerbhoomi.assistant.queries import build_follow_up, build_query, needs_crop_name
 from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.assistant.state import DialogueState, Query
 from neerbhoomi.assistant.understanding.utterances import DialogueAct, Label
@@ -115,6 +115,8 @@ def answer_turn(
             return answer_unknown(context)
         case Intent.OUT_OF_SCOPE:
             return answer_out_of_scope(context)
+        case Intent() if needs_crop_name(context.query):
+            return ask_for_crop(context)
         case Intent() | DialogueAct.FOLLOW_UP if answer_query:
             return answer_query(context)
         case DialogueAct.WHY if answer_query:

@@ -9,10 +9,15 @@ from neerbhoomi.localization import Language
 from neerbhoomi_dev.builders import create_field, seed_weather
 
 CALL_CENTRE_PHONE = "1800-180-1551"
-SHORT_GUIDE_INTENTS = [Intent.SOWING_DATE, Intent.SEED_VARIETY, Intent.HARVEST, Intent.WEED_CONTROL]
+SHORT_GUIDE_INTENTS = [
+    Intent.SOWING_DATE,
+    Intent.SEED_VARIETY,
+    Intent.HARVEST,
+    Intent.WEED_CONTROL,
+    Intent.IRRIGATION,
+]
 GUIDE_INTENTS = [
     *SHORT_GUIDE_INTENTS,
-    Intent.IRRIGATION,
     Intent.CROP_HEALTH,
     Intent.FERTILIZER_DOSE,
 ]

@@ -119,7 +119,8 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
 
 def answer_crop_health(context: Context) -> Answer:
     is_about_status = "satellite" in context.query.concepts or context.has_aspect("status")
-    if (is_about_status or not context.has_aspect("growth")) and context.field_state:
+    is_about_growth = context.has_aspect("growth") and not context.has_aspect("location")
+    if (is_about_status or not is_about_growth) and context.field_state:
         return answer_field_status(context, context.field_state)
     if is_about_status or context.crop_code is None:
         return ask_for_field(context)

@@ -7,7 +7,8 @@ from neerbhoomi.advice.sensor_verdict import assess_sensor
 from neerbhoomi.advice.zone_depths import find_dry_region
 from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.fallbacks import answer_unknown, ask_for_field
+from neerbhoomi.assistant.answers.fallbacks import ask_for_field
+from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.topics import answer_topic
 from neerbhoomi.assistant.answers.water_advice import render_decision, render_water_left
 from neerbhoomi.assistant.answers.weather import render_staleness
@@ -200,7 +201,7 @@ def answer_irrigation(context: Context) -> Answer:
         if context.guide:
             return answer_stages(context, context.guide)
         if context.crop_code:
-            return answer_unknown(context, "general.no_guide")
+            return answer_without_guide(context)
         return ask_for_field(context)
     if plan := compute_plan(state):
         return answer_plan(context, state, plan)

@@ -14,12 +14,14 @@ UNCOVERED_ASPECTS = {
     Intent.SEED_VARIETY: {"seed_rate", "seed_treatment"},
     Intent.HARVEST: {"storage"},
     Intent.CROP_HEALTH: set(),
+    Intent.IRRIGATION: {"irrigation_end"},
 }
 ROW_LABELS = {
     Intent.SOWING_DATE: "sowing",
     Intent.SEED_VARIETY: "varieties",
     Intent.HARVEST: "harvest",
     Intent.CROP_HEALTH: "growth",
+    Intent.IRRIGATION: "irrigation",
 }
 
 
@@ -41,6 +43,9 @@ def render_sections(context: Context, crop: MinorCrop) -> dict[Intent, str]:
         ),
         Intent.SEED_VARIETY: context.translate("cultivation.seed.varieties", varieties=varieties)
         + f" {context.translate('cultivation.seed.supplier')}",
+        Intent.IRRIGATION: context.translate(
+            "cultivation.irrigation", advice=context.get_text(crop.irrigation_advice.text)
+        ),
         Intent.HARVEST: " ".join(harvest),
     }
     if crop.growth_advice:

@@ -18,7 +18,7 @@ from neerbhoomi.assistant.replies import AnswerCard, Intent
 from neerbhoomi.assistant.state import Query
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.lookup import list_problems
-from neerbhoomi.knowledge_base.models.problems import ProblemGroup
+from neerbhoomi.knowledge_base.models.problems import Problem, ProblemGroup
 from neerbhoomi.localization.sentences import capitalize_first
 
 # The practices against a problem of this many crops do not depend on the crop.
@@ -42,6 +42,15 @@ def answer_group(context: Context, group: ProblemGroup) -> Answer:
     )
 
 
+def choose_group(problem: Problem, named_group_code: str | None) -> ProblemGroup:
+    """Return the group that problem's name stands for on a crop that problem is not listed for.
+
+    Scab is bacterial on potato and fungal on fruit trees, so it is also an alias of the fungi.
+    """
+    group = load_knowledge_base().problem_groups.get(named_group_code or "")
+    return group if group and set(group.aliases) & set(problem.aliases) else problem.group
+
+
 def answer_named_problem(context: Context) -> Answer | None:
     query = context.query
     if not query.problem_codes:
@@ -62,7 +71,7 @@ def answer_named_problem(context: Context) -> Answer | None:
     problem = max(problems, key=lambda item: len(item.crop_codes))
     if len(problem.crop_codes) >= MIN_GENERAL_PROBLEM_CROP_COUNT:
         return answer_problem(context, problem)
-    return answer_group(context, problem.group)
+    return answer_group(context, choose_group(problem, query.group_code))
 
 
 def answer_named_ingredient(context: Context) -> Answer:

@@ -75,3 +75,52 @@
 - code: napier
   name: {en: napier grass, hi: नेपियर घास, ta: கம்பு நேப்பியர்}
   aliases: [napier]
+- code: taramira
+  name: {en: taramira, hi: तारामीरा, ta: தாராமீரா}
+- code: ajwain
+  name: {en: ajwain, hi: अजवाइन, ta: ஓமம்}
+  aliases: [carom, ajwayan]
+- code: poppy
+  name: {en: opium poppy, hi: अफीम, ta: கசகசா}
+  aliases: [opium, poppy, afeem]
+- code: makhana
+  name: {en: makhana, hi: मखाना, ta: மக்கானா}
+  aliases: [fox nut]
+- code: water_chestnut
+  name: {en: water chestnut, hi: सिंघाड़ा, ta: சிங்காரா}
+  aliases: [singhada]
+- code: ivy_gourd
+  name: {en: ivy gourd, hi: कुंदरू, ta: கோவைக்காய்}
+  aliases: [kundru, coccinia, kovakkai]
+- code: small_millets
+  name: {en: small millets, hi: कोदो, ta: சிறுதானியம்}
+  aliases: [kodo, kutki, foxtail millet, little millet, thinai, varagu, தினை, வரகு, குதிரைவாலி]
+- code: grass_pea
+  name: {en: grass pea, hi: खेसारी, ta: கேசரிப் பருப்பு}
+  aliases: [khesari, lathyrus]
+- code: jamun
+  name: {en: jamun, hi: जामुन, ta: நாவல்}
+- code: fig
+  name: {en: fig, hi: अंजीर, ta: அத்தி}
+  aliases: [anjeer]
+- code: walnut
+  name: {en: walnut, hi: अखरोट, ta: வால்நட்}
+  aliases: [akhrot]
+- code: plum
+  name: {en: plum, hi: आलूबुखारा, ta: பிளம்ஸ்}
+  aliases: [aloo bukhara]
+- code: date_palm
+  name: {en: date palm, hi: खजूर, ta: பேரீச்சை}
+  aliases: [khajur]
+- code: tamarind
+  name: {en: tamarind, hi: इमली, ta: புளியமரம்}
+  aliases: [imli]
+- code: cocoa
+  name: {en: cocoa, hi: कोको, ta: கோகோ}
+- code: chrysanthemum
+  name: {en: chrysanthemum, hi: गुलदाउदी, ta: சாமந்தி}
+  aliases: [guldaudi, samanthi]
+- code: broccoli
+  name: {en: broccoli, hi: ब्रोकली, ta: ப்ரோக்கோலி}
+- code: eucalyptus
+  name: {en: eucalyptus, hi: यूकेलिप्टस, ta: யூகலிப்டஸ்}

@@ -88,7 +88,7 @@ unit:
 
 # Which part of an intent's content to speak. The card holds all of it.
 aspect:
-  rain: rain, rainfall, shower, monsoon, barish, baarish, barsat, varsha, barsega, बारिश, बरसात, वर्षा, बरसेगा, बूंदाबांदी, मानसून, மழை, பருவமழை, mazhai, mazha, malai
+  rain: rain, rainfall, shower, monsoon, barish, baarish, barsat, varsha, barsega, बारिश, बरसात, वर्षा, बरसेगा, बूंदाबांदी, मानसून, மழை, பருவமழை, mazhai, mazha, malai, mavath, mawath, मावठ
   wind: wind, windy, storm, cyclone, humidity, hawa, aandhi, toofan, हवा, आँधी, तूफान, காற்று, காத்து, புயல், ஈரப்பதம், kaathu, kaatru, puyal
   protection: protect, protection, save, prevent, control, management, measure, injury, damage, bachav, bachao, bachaye, bachane, upay, बचाव, बचाएँ, बचाऊँ, बचाने, उपाय, காப்பது, பாதுகாப்பது, பாதுகாக்க, காப்பாற்ற, kaapatha
   last_watering: last water, last irrigate, पिछली बार, पिछली सिंचाई, pichli baar, pichli sinchai, கடைசியாக
@@ -102,7 +102,7 @@ aspect:
   pest: insect, pest, bug, keeda, kida, keet, कीड़ा, कीट, பூச்சி, poochi
   disease: disease, rog, bimari, रोग, बीमारी, நோய், noi
   soil_moisture: sensor, moisture, nami, सेंसर, नमी, சென்சார், ஈரம், eeram
-  location: where, which part, which zone, which side, which corner, kahan, hissa, कहाँ, हिस्सा, किधर, எங்கே, எங்கு, பகுதி, pakkam, enga
+  location: where, which part, which zone, which side, which corner, kahan, hissa, कहाँ, हिस्सा, किधर, எங்கே, எங்கு, பகுதி, pakkam, enga, எந்த பக்கம், entha pakkam, kis taraf
   schedule: schedule, stage, critical, interval, how often, how many times, how many waterings, how many irrigations, number of irrigations, first, second, third, management, pehla, pahla, dusra, kitni baar, पहला, दूसरा, तीसरा, कितनी बार, முதல், எத்தனை முறை, மேலாண்மை
   season_total: total, whole season, schedule, kul, कुल, पूरी फसल, மொத்தம், மொத்த, motham
   basal: basal, sowing, planting, transplanting, buvai, buwai, ropai, बुवाई, बुआई, रोपाई, அடியுரம், அடி உரம், adi uram, adiyuram

@@ -8,7 +8,7 @@ from neerbhoomi.agronomy.durations import DAYS_PER_YEAR
 from neerbhoomi.assistant.state import Query
 from neerbhoomi.assistant.understanding.interpreter import load_interpreter
 from neerbhoomi.assistant.understanding.sentences import Sentence
-from neerbhoomi.assistant.understanding.words import is_numeral
+from neerbhoomi.assistant.understanding.words import is_numeral, split_words
 from neerbhoomi.localization import AreaUnit
 from neerbhoomi.localization.preferences import ACRES_PER_HECTARE, UNITS_PER_ACRE
 
@@ -20,6 +20,9 @@ MILLIMETRES_BY_UNIT = {"millimetre": 1.0, "centimetre": 10.0, "inch": 25.4}
 DAYS_BY_AGE_UNIT = {"year_of_age": DAYS_PER_YEAR, "month_of_age": DAYS_PER_YEAR / 12}
 MIN_PLACE_NAME_LENGTH = 3
 MAX_NAME_DISTANCE = 2
+CROP_POSTPOSITIONS = tuple(
+    map(split_words, ("me", "mein", "ki fasal", "ki kheti", "में", "की फसल", "की खेती", "la"))
+)
 
 
 def sum_quantities(sentence: Sentence, factor_by_unit: dict[str, float]) -> float | None:
@@ -85,6 +88,18 @@ def has_unknown_name(sentence: Sentence) -> bool:
     )
 
 
+def has_unknown_crop(sentence: Sentence) -> bool:
+    """Return whether an unknown word has the crop's position: "kangni me ...", "... in quinoa"."""
+    if sentence.collect_word_indices("crop", "field"):
+        return False
+    words, unknown_indices = sentence.words, sentence.unknown_word_indices
+    is_first_word = 0 in unknown_indices and any(
+        words[1 : 1 + len(postposition)] == postposition for postposition in CROP_POSTPOSITIONS
+    )
+    is_last_word = len(words) - 1 in unknown_indices and words[-2:-1] == ("in",)
+    return is_first_word or is_last_word
+
+
 def find_crop_code(sentence: Sentence) -> str | None:
     """Prefer a crop that is not part of a pest's name, as in "tobacco caterpillar on soybean"."""
     problem_indices = sentence.collect_word_indices("problem", "symptom", "topic")
@@ -120,6 +135,7 @@ def extract_slots(
         duration_minutes=sum_quantities(sentence, MINUTES_BY_UNIT),
         depth_mm=sum_quantities(sentence, MILLIMETRES_BY_UNIT),
         has_unknown_name=has_unknown_name(sentence),
+        has_unknown_crop=has_unknown_crop(sentence),
         has_condition=sentence.find_code("condition") is not None,
         place_names=list_place_names(sentence),
     )

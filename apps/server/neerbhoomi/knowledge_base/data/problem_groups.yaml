@@ -1,7 +1,7 @@
 - code: fungus
   kind: disease
   name: {en: fungal disease, hi: फफूंद रोग, ta: பூஞ்சை நோய்}
-  aliases: [fungus, fungal, fungal attack, fungal infection, fungicide, mould, फफूंद, फफूंदी, फंगस, फफूंदनाशक, कवक, fafund, fafundi, phaphund, fangas, பூஞ்சை, பூஞ்சாணம், பூஞ்சாண நோய், பூசணம், poonjai, poonjanam]
+  aliases: [fungus, fungal, fungal attack, fungal infection, fungicide, mould, फफूंद, फफूंदी, फंगस, फफूंदनाशक, कवक, fafund, fafundi, phaphund, fangas, பூஞ்சை, பூஞ்சாணம், பூஞ்சாண நோய், பூசணம், poonjai, poonjanam, scab, स्कैब, koleroga, mahali, phytophthora, pythium, rhizoctonia]
   advice:
     en: Remove the diseased leaves, drain standing water and hold back urea. Use a fungicide only if it keeps spreading, and choose one whose label names your crop.
     hi: रोगी पत्तियां हटाएं, खड़ा पानी निकालें और यूरिया रोक दें। रोग फैलता रहे तभी फफूंदनाशक डालें, और वही लें जिसके लेबल पर आपकी फसल लिखी हो।
@@ -41,7 +41,7 @@
 - code: caterpillar
   kind: pest
   name: {en: caterpillars, hi: इल्ली, ta: புழுக்கள்}
-  aliases: [caterpillar, catterpillar, caterpiller, larva, larvae, worm, worms, इल्लियां, सुंडी, सूंडी, लट, illi, elli, illiyan, sundi, soondi, புழு, puzhu, pulu]
+  aliases: [caterpillar, catterpillar, caterpiller, larva, larvae, worm, worms, इल्लियां, सुंडी, सूंडी, लट, illi, elli, illiyan, sundi, soondi, புழு, puzhu, pulu, lat, hari lat, gidar]
   advice:
     en: Pick off egg masses and caterpillars, and set up pheromone traps and bird perches. Spray neem or Bacillus thuringiensis in the evening while they are small.
     hi: अंडों के गुच्छे और इल्लियां चुनकर नष्ट करें, और फेरोमोन ट्रैप व चिड़ियों के बैठने की खूंटियां लगाएं। इल्ली छोटी हो तभी शाम को नीम या बैसिलस थुरिंजिएंसिस छिड़कें।

@@ -170,6 +170,7 @@ class MinorCrop(Term):
     similar_crop: Annotated[CropGuide, build_reference_validator("crops")]
     sowing_months: Annotated[tuple[tuple[Month, Month], ...], Field(min_length=1)]
     varieties: Annotated[tuple[NonEmptyString, ...], Field(min_length=1)]
+    irrigation_advice: PracticeReference
     growth_advice: PracticeReference | None = None
     duration_days: Range | None = None
     harvest_advice: PracticeReference

@@ -102,6 +102,7 @@ hi_latn: |
   fasal hari bhari hai kya
   upar se photo me kya dikha
   kalle kaise badhaye
+  kis taraf fasal halki hai
 hi: |
   मेरी फसल कैसी है?
   मेरे खेत का क्या हाल है
@@ -165,6 +166,8 @@ ta: |
   போன படத்தை விட முன்னேற்றம் இருக்கா
   புது படம் ஏன் வரல
   பயிர் பச்சையா இருக்கா
+  எந்த பக்கம் பயிர் சோர்ந்து தெரியுது
+  வயலின் எந்த பக்கம் பசுமை குறைவு
 ta_latn: |
   en payir eppadi irukku
   vayal nilamai epdi iruku

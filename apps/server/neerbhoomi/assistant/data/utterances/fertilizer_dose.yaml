@@ -89,6 +89,9 @@ hi_latn: |
   pani ke sath kitna urea dale
   gehu ki khad
   kitne katte urea
+  mungfali me gypsum kab dale
+  pyaj me gandhak ki matra
+  ganne me mitti chadhate samay kya khad de
 hi: |
   यूरिया कितना डालूँ?
   गेहूँ में कितनी बोरी यूरिया लगेगी
@@ -114,6 +117,7 @@ hi: |
   कल्ले निकलते समय क्या देना है
   सुपर फास्फेट कितना लगेगा
   बारिश से पहले यूरिया छिटक दूँ क्या
+  लहसुन में गंधक कब डालें
 ta: |
   யூரியா எவ்வளவு போட வேண்டும்?
   நெல்லுக்கு எத்தனை மூட்டை யூரியா
@@ -138,6 +142,7 @@ ta: |
   காம்ப்ளக்ஸ் எத்தனை மூட்டை
   மழைக்கு முன் யூரியா போடலாமா
   ஜிங்க் சல்பேட் எவ்வளவு
+  எள்ளுக்கு ஜிப்சம் போடணுமா
 ta_latn: |
   nellukku urea evlo podanum
   vazhaikku enna uram vaikkanum

@@ -82,6 +82,11 @@ hi_latn: |
   anudan par dawa kaise milegi
   khad par subsidy milti hai kya
   anudan wala beej kab aayega
+  diggi nirman yojana
+  pipeline anudan yojna me avedan
+  kisan karj mafi yojna
+  mandhan yojna me panjiyan
+  bhavantar yojana ki jankari
 hi: |
   कौन सी योजनाएँ मिल सकती हैं?
   पीएम किसान की किस्त कब आएगी

@@ -52,6 +52,8 @@ hi_latn: |
   parali ka kya kare
   fasal kab kategi
   ganna kab katega
+  dhan ki katni kab shuru kare
+  chane ki gahai kab kare
 hi: |
   कटाई कब करूँ?
   मेरा गेहूँ कब तक पक जाएगा

@@ -116,6 +116,10 @@ hi_latn: |
   nahar ka pani aaya hai laga du
   paani kitna chahiye
   khet me abhi geela hai pani ruk sakta hai kya
+  gehu me patwan kab kare
+  pyaj me kitne din ke antar par pani de
+  dhaniya me sinchai prabandhan
+  palewa kab karna chahiye
 hi: |
   क्या आज पानी दूँ?
   क्या आज पानी देना चाहिए
@@ -191,6 +195,7 @@ ta: |
   ட்ரிப் எத்தனை நிமிஷம் ஓடணும்
   காய்ச்சலும் பாய்ச்சலும் எப்படி செய்வது
   மண் ஈரப்பதம் எவ்வளவு
+  எந்த பக்கம் தண்ணி அதிகமா தேவைப்படுது
 ta_latn: |
   innaiku thanni vidanuma
   vayalukku eppo thanni paichanum

@@ -65,6 +65,12 @@ hi_latn: |
   paudh kab lagaye
   chana kab boya jata hai
   ropai ka samay
+  bichda dalne ka samay kya hai
+  jhone ki paniri kab lagaye
+  soyabean ki boni kab karni chahiye
+  dhan ki ropni kab tak ho jani chahiye
+  pyaj ki nursery kis mahine me dali jati hai
+  is samay lauki lagai ja sakti hai kya
 hi: |
   बुवाई कब करूँ?
   गेहूँ बोने का सही समय क्या है

@@ -103,6 +103,12 @@ hi_latn: |
   paudhe gal rahe hai
   patta kukda ho gaya
   fasal jal si gayi hai
+  makka ki badhwar ruk gayi hai aur paudhe kamjor hai
+  dhan badh nahi raha hai chota reh gaya
+  litchi ka manjar gir raha hai
+  baingan ke fal tedhe ho rahe hai
+  sarso ke paudhe jagah jagah mar rahe hai
+  papite ke patte jhad rahe hai
 hi: |
   पत्तियाँ पीली हो रही हैं
   गेहूँ की पत्तियों पर पीली धारियाँ हैं
@@ -135,6 +141,8 @@ hi: |
   खेत में गोल घेरे में फसल बैठ गई
   टिंडे गिर रहे हैं
   पत्ते सिकुड़ गए हैं
+  भिंडी के पौधे बौने रह गए हैं
+  लीची का मंजर झड़ रहा है
 ta: |
   இலைகள் மஞ்சளாக மாறுகின்றன
   நெல் இலையில் பழுப்புப் புள்ளிகள் இருக்கு

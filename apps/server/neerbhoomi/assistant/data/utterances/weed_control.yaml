@@ -51,6 +51,12 @@ hi_latn: |
   mandusi ki dawai
   nindai kaise kare
   pehle pani ke baad ghas ki dawa
+  khet me kachra bahut ho gaya koi dawai
+  mungfali me ninda nashak bataye
+  kanak vich nadin marne ki spray
+  pyaj me ghas marne wali dawa
+  aalu me faltu paudhe ug aaye hai
+  ganne ki gudai kitni baar kare
 hi: |
   खरपतवार कैसे रोकूँ?
   गेहूँ में गुल्ली डंडा की दवा बताओ

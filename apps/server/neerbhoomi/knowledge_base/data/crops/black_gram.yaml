@@ -1,6 +1,6 @@
 - code: black_gram
   name: {en: black gram, hi: उड़द, ta: உளுந்து}
-  aliases: [blackgram, urad, urd, udad, udid, urdbean, urd bean, उडद, उरद, उर्द, ulundu, ulunthu, ulundhu, உளுந்தில், உளுந்துக்கு]
+  aliases: [blackgram, urad, urd, udad, udid, urdbean, urd bean, उडद, उरद, उर्द, ulundu, ulunthu, ulundhu, உளுந்தில், உளுந்துக்கு, urid, mash]
   sowing_windows:
     - {season: kharif, start: 06-25, end: 07-25}
     - {season: zaid, start: 03-10, end: 04-10}

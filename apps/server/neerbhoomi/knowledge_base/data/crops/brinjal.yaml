@@ -1,6 +1,6 @@
 - code: brinjal
   name: {en: brinjal, hi: बैंगन, ta: கத்தரி}
-  aliases: [eggplant, egg plant, aubergine, bringal, baingan, baigan, bengan, बैगन, भटा, kathari, kathiri, katharikai, kathirikai, கத்திரி, கத்தரிக்காய், கத்திரிக்காய், கத்தரியில்]
+  aliases: [eggplant, egg plant, aubergine, bringal, baingan, baigan, bengan, बैगन, भटा, kathari, kathiri, katharikai, kathirikai, கத்திரி, கத்தரிக்காய், கத்திரிக்காய், கத்தரியில், bhanta, vangi, भंटा]
   sowing_windows:
     - {season: kharif, start: 06-01, end: 07-15}
     - {season: rabi, start: 10-01, end: 11-30}

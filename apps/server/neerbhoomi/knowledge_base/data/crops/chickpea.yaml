@@ -1,6 +1,6 @@
 - code: chickpea
   name: {en: chickpea, hi: चना, ta: கொண்டைக்கடலை}
-  aliases: [chick pea, bengal gram, bengalgram, gram crop, gram, kabuli, chana, channa, chane, harbhara, चने, kondakadalai, kondai kadalai, கொண்டைக் கடலை, கொண்டக்கடலை]
+  aliases: [chick pea, bengal gram, bengalgram, gram crop, gram, kabuli, chana, channa, chane, harbhara, चने, kondakadalai, kondai kadalai, கொண்டைக் கடலை, கொண்டக்கடலை, chhola, chhole, harbara, छोले]
   sowing_windows:
     - {season: rabi, start: 10-10, end: 11-15}
   seed_rate:

@@ -1,6 +1,6 @@
 - code: citrus
   name: {en: citrus, hi: नींबू वर्गीय फल, ta: எலுமிச்சை வகை}
-  aliases: [lemon, acid lime, orange, oranges, mandarin, kinnow, sweet lime, mosambi, mausambi, nimbu, neembu, santra, नींबू, नीबू, निम्बू, संतरा, संतरे, किन्नू, मौसमी, मौसंबी, elumichai, sathukudi, எலுமிச்சை, சாத்துக்குடி, ஆரஞ்சு]
+  aliases: [lemon, acid lime, orange, oranges, mandarin, kinnow, sweet lime, mosambi, mausambi, nimbu, neembu, santra, नींबू, नीबू, निम्बू, संतरा, संतरे, किन्नू, मौसमी, मौसंबी, elumichai, sathukudi, எலுமிச்சை, சாத்துக்குடி, ஆரஞ்சு, kinnu, malta, mausami, माल्टा]
   sowing_windows:
     - {season: kharif, start: 07-01, end: 09-30}
     - {season: spring, start: 02-15, end: 03-31}

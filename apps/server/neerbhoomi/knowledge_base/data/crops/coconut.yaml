@@ -1,6 +1,6 @@
 - code: coconut
   name: {en: coconut, hi: नारियल, ta: தென்னை}
-  aliases: [coconuts, coconut palm, cocnut, nariyal, narial, thennai, tennai, thengai, தேங்காய், தென்னையில், தென்னைக்கு, தென்னைமரம், தென்னந்தோப்பு, copra, खोपरा, கொப்பரை]
+  aliases: [coconuts, coconut palm, cocnut, nariyal, narial, thennai, tennai, thengai, தேங்காய், தென்னையில், தென்னைக்கு, தென்னைமரம், தென்னந்தோப்பு, copra, खोपरा, கொப்பரை, kopparai, khopra]
   sowing_windows:
     - {season: kharif, start: 05-15, end: 07-31}
     - {season: adi, start: 06-01, end: 07-31, regions: [tamil_nadu]}

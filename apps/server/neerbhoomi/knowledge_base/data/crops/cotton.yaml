@@ -1,6 +1,6 @@
 - code: cotton
   name: {en: cotton, hi: कपास, ta: பருத்தி}
-  aliases: [kapas, kapaas, narma, bt cotton, coton, नरमा, नरमे, paruthi, paruthy, parutti, பருத்தியில், பருத்திக்கு]
+  aliases: [kapas, kapaas, narma, bt cotton, coton, नरमा, नरमे, paruthi, paruthy, parutti, பருத்தியில், பருத்திக்கு, kapus, kapasiya]
   sowing_windows:
     - {season: kharif, start: 06-10, end: 07-15}
     - {season: kharif, start: 04-01, end: 05-15, regions: [north_west]}

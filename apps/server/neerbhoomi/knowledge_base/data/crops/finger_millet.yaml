@@ -1,6 +1,6 @@
 - code: finger_millet
   name: {en: finger millet, hi: रागी, ta: கேழ்வரகு}
-  aliases: [ragi, raagi, mandua, madua, nachni, मंडुआ, मड़ुआ, नाचनी, kezhvaragu, kelvaragu, keppai, ராகி, கேப்பை, கேழ்வரகில்]
+  aliases: [ragi, raagi, mandua, madua, nachni, मंडुआ, मड़ुआ, नाचनी, kezhvaragu, kelvaragu, keppai, ராகி, கேப்பை, கேழ்வரகில், marua]
   sowing_windows:
     - {season: kharif, start: 06-10, end: 07-31}
     - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}

@@ -1,6 +1,6 @@
 - code: groundnut
   name: {en: groundnut, hi: मूंगफली, ta: நிலக்கடலை}
-  aliases: [ground nut, peanut, peanuts, moongfali, mungfali, moongphali, mungphali, मूँगफली, मुंगफली, nilakadalai, verkadalai, kadalai, வேர்க்கடலை, கடலை, மணிலா, நிலக்கடலையில், கடலையில்]
+  aliases: [ground nut, peanut, peanuts, moongfali, mungfali, moongphali, mungphali, मूँगफली, मुंगफली, nilakadalai, verkadalai, kadalai, வேர்க்கடலை, கடலை, மணிலா, நிலக்கடலையில், கடலையில், singdana, bhuimug, manila, mallatai, மல்லாட்டை]
   sowing_windows:
     - {season: kharif, start: 06-10, end: 07-15}
     - {season: zaid, start: 01-15, end: 02-28}

@@ -1,6 +1,6 @@
 - code: lentil
   name: {en: lentil, hi: मसूर, ta: மசூர் பருப்பு}
-  aliases: [lentils, masoor, masur, मसूरी, மசூர், மைசூர் பருப்பு, mysore paruppu]
+  aliases: [lentils, masoor, masur, मसूरी, மசூர், மைசூர் பருப்பு, mysore paruppu, masri, masuri dal, मसरी]
   sowing_windows:
     - {season: rabi, start: 10-15, end: 11-15}
   seed_rate:

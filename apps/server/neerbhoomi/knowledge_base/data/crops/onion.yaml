@@ -1,6 +1,6 @@
 - code: onion
   name: {en: onion, hi: प्याज़, ta: வெங்காயம்}
-  aliases: [onions, shallot, pyaj, pyaz, pyaaz, piyaj, kanda, प्याज, कांदा, vengayam, vengaayam, வெங்காய, வெங்காயத்தில், வெங்காயத்துக்கு, சின்ன வெங்காயம்]
+  aliases: [onions, shallot, pyaj, pyaz, pyaaz, piyaj, kanda, प्याज, कांदा, vengayam, vengaayam, வெங்காய, வெங்காயத்தில், வெங்காயத்துக்கு, சின்ன வெங்காயம், dungli]
   sowing_windows:
     - {season: kharif, start: 05-20, end: 06-30}
     - {season: rabi, start: 10-15, end: 11-20}

@@ -1,6 +1,6 @@
 - code: pea
   name: {en: pea, hi: मटर, ta: பட்டாணி}
-  aliases: [peas, green pea, green peas, field pea, matar, mattar, mutter, pattani, பச்சைப் பட்டாணி]
+  aliases: [peas, green pea, green peas, field pea, matar, mattar, mutter, pattani, பச்சைப் பட்டாணி, batla, vatana, बटला]
   sowing_windows:
     - {season: rabi, start: 10-15, end: 11-15}
   seed_rate:

@@ -1,6 +1,6 @@
 - code: pigeon_pea
   name: {en: pigeon pea, hi: अरहर, ta: துவரை}
-  aliases: [pigeonpea, red gram, redgram, arhar, tur, toor, tuar, tuvar, तुअर, तूर, तुवर, thuvarai, tuvarai, துவரையில்]
+  aliases: [pigeonpea, red gram, redgram, arhar, tur, toor, tuar, tuvar, तुअर, तूर, तुवर, thuvarai, tuvarai, துவரையில், rahar, rahad, arahar, tuwar, रहर]
   sowing_windows:
     - {season: kharif, start: 06-10, end: 07-15}
     - {season: kharif, start: 05-15, end: 06-15, regions: [north_west]}

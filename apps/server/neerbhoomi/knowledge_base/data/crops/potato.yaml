@@ -1,6 +1,6 @@
 - code: potato
   name: {en: potato, hi: आलू, ta: உருளைக்கிழங்கு}
-  aliases: [potatoes, patato, aloo, alu, aalu, aaloo, आलु, urulai, urulaikilangu, urulai kizhangu, உருளை, உருளைக் கிழங்கு, உருளைக்கிழங்கில்]
+  aliases: [potatoes, patato, aloo, alu, aalu, aaloo, आलु, urulai, urulaikilangu, urulai kizhangu, உருளை, உருளைக் கிழங்கு, உருளைக்கிழங்கில், batata, बटाटा]
   sowing_windows:
     - {season: rabi, start: 10-10, end: 11-15}
     - {season: rabi, start: 09-25, end: 10-25, regions: [north_west]}

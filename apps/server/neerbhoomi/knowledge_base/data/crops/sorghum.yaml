@@ -1,6 +1,6 @@
 - code: sorghum
   name: {en: sorghum, hi: ज्वार, ta: சோளம்}
-  aliases: [jowar, jwar, juar, jawar, great millet, जुआर, cholam, solam, சோளத்தில், சோளத்துக்கு]
+  aliases: [jowar, jwar, juar, jawar, great millet, जुआर, cholam, solam, சோளத்தில், சோளத்துக்கு, jowari, jundi]
   sowing_windows:
     - {season: kharif, start: 06-15, end: 07-10}
     - {season: rabi, start: 09-15, end: 10-15}

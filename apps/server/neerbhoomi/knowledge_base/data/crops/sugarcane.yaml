@@ -1,6 +1,6 @@
 - code: sugarcane
   name: {en: sugarcane, hi: गन्ना, ta: கரும்பு}
-  aliases: [sugar cane, cane, s/c, ganna, ganne, ikh, गन्ने, ईख, karumbu, karumpu, கரும்பில், கரும்புக்கு]
+  aliases: [sugar cane, cane, s/c, ganna, ganne, ikh, गन्ने, ईख, karumbu, karumpu, கரும்பில், கரும்புக்கு, ookh, kamad, ऊख, कमाद]
   sowing_windows:
     - {season: spring, start: 02-15, end: 03-31}
     - {season: autumn, start: 09-20, end: 10-31}

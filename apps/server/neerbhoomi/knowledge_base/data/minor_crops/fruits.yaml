@@ -4,6 +4,7 @@
   similar_crop: tomato
   sowing_months: [[2, 3], [6, 10]]
   varieties: [Red Lady, Pusa Nanha, CO 8]
+  irrigation_advice: water_vegetable
   growth_advice: grow_vegetable
   duration_days: [270, 330]
   harvest_advice: harvest_colour
@@ -15,6 +16,7 @@
   similar_crop: citrus
   sowing_months: [[7, 9]]
   varieties: [Allahabad Safeda, Lucknow 49, Lalit]
+  irrigation_advice: water_orchard
   growth_advice: grow_orchard
   harvest_advice: harvest_colour
   sources: [model_written]
@@ -25,6 +27,7 @@
   similar_crop: citrus
   sowing_months: [[2, 3], [7, 8]]
   varieties: [Bhagwa, Ganesh, Mridula]
+  irrigation_advice: water_orchard
   growth_advice: grow_orchard
   harvest_advice: harvest_ripe
   sources: [model_written]
@@ -35,6 +38,7 @@
   similar_crop: mango
   sowing_months: [[7, 9]]
   varieties: [Shahi, China]
+  irrigation_advice: water_orchard
   growth_advice: grow_orchard
   harvest_advice: harvest_ripe
   sources: [model_written]
@@ -45,6 +49,7 @@
   similar_crop: mango
   sowing_months: [[6, 9]]
   varieties: [Kalipatti, Cricket Ball, PKM 1]
+  irrigation_advice: water_orchard
   growth_advice: grow_orchard
   harvest_advice: harvest_colour
   sources: [model_written]
@@ -55,6 +60,7 @@
   similar_crop: citrus
   sowing_months: [[7, 9]]
   varieties: [NA 7, Chakaiya, Krishna]
+  irrigation_advice: water_orchard
   growth_advice: grow_orchard
   harvest_advice: harvest_colour
   sources: [model_written]
@@ -65,6 +71,7 @@
   similar_crop: citrus
   sowing_months: [[7, 9]]
   varieties: [Gola, Umran, Seb]
+  irrigation_advice: water_orchard
   growth_advice: grow_orchard
   harvest_advice: harvest_colour
   sources: [model_written]

@@ -4,6 +4,7 @@
   similar_crop: turmeric
   sowing_months: [[4, 6]]
   varieties: [IISR Varada, Suprabha, Nadia]
+  irrigation_advice: water_root
   growth_advice: grow_tuber
   duration_days: [210, 250]
   harvest_advice: harvest_tops
@@ -15,6 +16,7 @@
   similar_crop: mustard
   sowing_months: [[10, 11]]
   varieties: [RCr 436, Gujarat Coriander 2, Pant Haritama]
+  irrigation_advice: water_seed_spice
   growth_advice: grow_vegetable
   duration_days: [90, 130]
   harvest_advice: harvest_seed
@@ -26,6 +28,7 @@
   similar_crop: mustard
   sowing_months: [[11, 12]]
   varieties: [Gujarat Cumin 4, RZ 19, RZ 209]
+  irrigation_advice: water_seed_spice
   duration_days: [100, 120]
   harvest_advice: harvest_seed
   sources: [model_written]
@@ -36,6 +39,7 @@
   similar_crop: pea
   sowing_months: [[10, 11]]
   varieties: [RMt 1, Pusa Early Bunching, Hisar Sonali]
+  irrigation_advice: water_seed_spice
   growth_advice: grow_pulse
   duration_days: [120, 145]
   harvest_advice: harvest_seed
@@ -43,10 +47,11 @@
 
 - code: fennel
   name: {en: fennel, hi: सौंफ, ta: சோம்பு}
-  aliases: [saunf]
+  aliases: [saunf, sonf, sounf]
   similar_crop: mustard
   sowing_months: [[9, 10]]
   varieties: [Gujarat Fennel 11, RF 101, RF 125]
+  irrigation_advice: water_seed_spice
   growth_advice: grow_vegetable
   duration_days: [150, 180]
   harvest_advice: harvest_umbel
@@ -54,10 +59,11 @@
 
 - code: mint
   name: {en: mint, hi: पुदीना, ta: புதினா}
-  aliases: [mentha, pudina, मेंथा]
+  aliases: [mentha, pudina, मेंथा, peppermint, pipermint]
   similar_crop: brinjal
   sowing_months: [[1, 3]]
   varieties: [Kosi, CIM Kranti, CIM Unnati]
+  irrigation_advice: water_leafy
   growth_advice: grow_vegetable
   duration_days: [100, 120]
   harvest_advice: harvest_herb
@@ -69,6 +75,7 @@
   similar_crop: tomato
   sowing_months: [[1, 2], [6, 7], [9, 10]]
   varieties: [Pusa Narangi Gainda, Pusa Basanti Gainda]
+  irrigation_advice: water_vegetable
   growth_advice: grow_vegetable
   duration_days: [85, 130]
   harvest_advice: harvest_flower
@@ -76,10 +83,11 @@
 
 - code: jasmine
   name: {en: jasmine, hi: चमेली, ta: மல்லிகை}
-  aliases: [mogra, malligai]
+  aliases: [mogra, malligai, malli poo, gundumalli, mullai]
   similar_crop: citrus
   sowing_months: [[6, 11]]
   varieties: [Gundumalli, Parimullai]
+  irrigation_advice: water_vegetable
   growth_advice: grow_orchard
   harvest_advice: harvest_flower
   sources: [model_written]
@@ -90,6 +98,7 @@
   similar_crop: citrus
   sowing_months: [[9, 11]]
   varieties: [Edward, Arka Savi]
+  irrigation_advice: water_vegetable
   growth_advice: grow_orchard
   harvest_advice: harvest_flower
   sources: [model_written]

@@ -4,6 +4,7 @@
   similar_crop: brinjal
   sowing_months: [[2, 3], [6, 7]]
   varieties: [Arka Anamika, Parbhani Kranti, Kashi Pragati]
+  irrigation_advice: water_vegetable
   growth_advice: grow_vegetable
   duration_days: [45, 55]
   harvest_advice: harvest_tender
@@ -11,10 +12,11 @@
 
 - code: garlic
   name: {en: garlic, hi: लहसुन, ta: பூண்டு}
-  aliases: [lahsun, lehsun, lasun, poondu]
+  aliases: [lahsun, lehsun, lasun, poondu, lahsan, lehsan, lassan]
   similar_crop: onion
   sowing_months: [[10, 11]]
   varieties: [Yamuna Safed, Yamuna Safed 3, Bhima Omkar]
+  irrigation_advice: water_root
   growth_advice: grow_tuber
   duration_days: [130, 160]
   harvest_advice: harvest_tops
@@ -26,6 +28,7 @@
   similar_crop: chilli
   sowing_months: [[8, 11]]
   varieties: [California Wonder, Arka Mohini, Indra]
+  irrigation_advice: water_vegetable
   growth_advice: grow_vegetable
   duration_days: [90, 110]
   harvest_advice: harvest_firm
@@ -33,10 +36,11 @@
 
 - code: bottle_gourd
   name: {en: bottle gourd, hi: लौकी, ta: சுரைக்காய்}
-  aliases: [lauki, louki, ghiya, घीया, suraikkai]
+  aliases: [lauki, louki, ghiya, घीया, suraikkai, dudhi, loki, दूधी]
   similar_crop: cucumber
   sowing_months: [[2, 3], [6, 7]]
   varieties: [Pusa Naveen, Kashi Ganga, Arka Bahar]
+  irrigation_advice: water_vegetable
   growth_advice: grow_vegetable
   duration_days: [55, 70]
   harvest_advice: harvest_tender
@@ -48,6 +52,7 @@
   similar_crop: cucumber
   sowing_months: [[2, 3], [6, 7]]
   varieties: [Pusa Do Mausami, Pusa Vishesh, Arka Harit]
+  irrigation_advice: water_vegetable
   growth_advice: grow_vegetable
   duration_days: [55, 70]
   harvest_advice: harvest_tender
@@ -55,10 +60,11 @@
 
 - code: ridge_gourd
   name: {en: ridge gourd, hi: तोरई, ta: பீர்க்கங்காய்}
-  aliases: [torai, turai, peerkangai]
+  aliases: [torai, turai, peerkangai, tori, toroi, तोरी]
   similar_crop: cucumber
   sowing_months: [[2, 3], [6, 7]]
   varieties: [Pusa Nasdar, Pusa Nutan, Arka Sumeet]
+  irrigation_advice: water_vegetable
   growth_advice: grow_vegetable
   duration_days: [55, 70]
   harvest_advice: harvest_tender
@@ -70,6 +76,7 @@
   similar_crop: cucumber
   sowing_months: [[1, 2], [6, 7]]
   varieties: [CO 2, PKM 1, MDU 1]
+  irrigation_advice: water_vegetable
   growth_advice: grow_vegetable
   duration_days: [60, 80]
   harvest_advice: harvest_tender
@@ -77,10 +84,11 @@
 
 - code: pumpkin
   name: {en: pumpkin, hi: कद्दू, ta: பரங்கிக்காய்}
-  aliases: [kaddu, பூசணி, poosani]
+  aliases: [kaddu, பூசணி, poosani, kohda, kashifal, kumhda, parangikai, कोहड़ा, काशीफल]
   similar_crop: cucumber
   sowing_months: [[1, 3], [6, 7]]
   varieties: [Pusa Vishwas, Arka Chandan, Kashi Harit]
+  irrigation_advice: water_vegetable
   growth_advice: grow_vegetable
   duration_days: [90, 130]
   harvest_advice: harvest_colour
@@ -92,6 +100,7 @@
   similar_crop: watermelon
   sowing_months: [[1, 3]]
   varieties: [Hara Madhu, Pusa Madhuras, Punjab Sunehri]
+  irrigation_advice: water_vegetable
   growth_advice: grow_vegetable
   duration_days: [75, 100]
   harvest_advice: harvest_ripe
@@ -103,6 +112,7 @@
   similar_crop: potato
   sowing_months: [[8, 11]]
   varieties: [Pusa Rudhira, Pusa Kesar, Pusa Vrishti]
+  irrigation_advice: water_root
   growth_advice: grow_tuber
   duration_days: [90, 110]
   harvest_advice: harvest_root
@@ -114,6 +124,7 @@
   similar_crop: cabbage
   sowing_months: [[9, 11]]
   varieties: [Pusa Chetki, Japanese White, Arka Nishant]
+  irrigation_advice: water_root
   growth_advice: grow_tuber
   duration_days: [40, 55]
   harvest_advice: harvest_root
@@ -125,6 +136,7 @@
   similar_crop: potato
   sowing_months: [[9, 11]]
   varieties: [Detroit Dark Red, Crimson Globe]
+  irrigation_advice: water_root
   growth_advice: grow_tuber
   duration_days: [60, 90]
   harvest_advice: harvest_root
@@ -136,6 +148,7 @@
   similar_crop: potato
   sowing_months: [[6, 7], [10, 11]]
   varieties: [Sree Bhadra, Bhu Sona, Pusa Safed]
+  irrigation_advice: water_root
   growth_advice: grow_tuber
   duration_days: [105, 135]
   harvest_advice: harvest_tops
@@ -143,10 +156,11 @@
 
 - code: colocasia
   name: {en: colocasia, hi: अरबी, ta: சேப்பங்கிழங்கு}
-  aliases: [arbi, taro]
+  aliases: [arbi, taro, ghuiya, arvi, seppankilangu, घुइयां]
   similar_crop: turmeric
   sowing_months: [[2, 3], [6, 7]]
   varieties: [Muktakeshi, Sree Rashmi, Sree Pallavi]
+  irrigation_advice: water_root
   growth_advice: grow_tuber
   duration_days: [150, 190]
   harvest_advice: harvest_tops
@@ -158,6 +172,7 @@
   similar_crop: cabbage
   sowing_months: [[9, 11]]
   varieties: [All Green, Pusa Bharati, Pusa Jyoti]
+  irrigation_advice: water_leafy
   growth_advice: grow_vegetable
   duration_days: [25, 35]
   harvest_advice: harvest_leaf
@@ -169,6 +184,7 @@
   similar_crop: pea
   sowing_months: [[1, 2], [8, 10]]
   varieties: [Arka Komal, Contender, Pusa Parvati]
+  irrigation_advice: water_vegetable
   growth_advice: grow_pulse
   duration_days: [50, 70]
   harvest_advice: harvest_tender
@@ -176,10 +192,11 @@
 
 - code: drumstick
   name: {en: drumstick, hi: सहजन, ta: முருங்கை}
-  aliases: [moringa, sahjan, murungai]
+  aliases: [moringa, sahjan, murungai, sahajan, मुनगा]
   similar_crop: mango
   sowing_months: [[7, 10]]
   varieties: [PKM 1, PKM 2, Bhagya]
+  irrigation_advice: water_orchard
   growth_advice: grow_orchard
   duration_days: [170, 240]
   harvest_advice: harvest_firm

@@ -1,6 +1,6 @@
 - code: wheat_yellow_rust
   name: {en: yellow rust, hi: पीला रतुआ, ta: மஞ்சள் துரு நோய்}
-  aliases: [stripe rust, rust, रतुआ, पीली रोली, गेरुआ, पीली कुंगी, peela ratua, pila ratua, ratua, gerua, துரு நோய், thuru noi]
+  aliases: [stripe rust, rust, रतुआ, पीली रोली, गेरुआ, पीली कुंगी, peela ratua, pila ratua, ratua, gerua, துரு நோய், thuru noi, gerui, kungi, tambera, गेरुई]
   group: fungus
   crop_codes: [wheat, barley]
   prevalence: 3
@@ -66,7 +66,7 @@
 
 - code: wheat_aphid
   name: {en: aphid, hi: माहू, ta: அசுவினி}
-  aliases: [aphids, afid, माहो, मोयला, चेपा, एफिड, mahu, mahoo, maho, moyla, chepa, அசுவிணி, அஸ்வினி, asuvini, aswini]
+  aliases: [aphids, afid, माहो, मोयला, चेपा, एफिड, mahu, mahoo, maho, moyla, chepa, அசுவிணி, அஸ்வினி, asuvini, aswini, moila, mowa, mahun]
   group: sucking_pest
   crop_codes: [wheat, barley]
   prevalence: 3
@@ -136,7 +136,7 @@
 
 - code: wheat_leaf_blight
   name: {en: leaf blight, hi: पत्ती झुलसा, ta: இலைக் கருகல்}
-  aliases: [spot blotch, leaf spot, blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, கருகல் நோய், karugal noi]
+  aliases: [spot blotch, leaf spot, blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, கருகல் நோய், karugal noi, angmari, अंगमारी]
   group: fungus
   crop_codes: [wheat, barley]
   prevalence: 1
@@ -172,7 +172,7 @@
 
 - code: pink_stem_borer
   name: {en: pink stem borer, hi: गुलाबी तना छेदक, ta: இளஞ்சிவப்புத் தண்டு துளைப்பான்}
-  aliases: [गुलाबी सुंडी, gulabi sundi, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan]
+  aliases: [गुलाबी सुंडी, gulabi sundi, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi]
   group: borer
   secondary_group: caterpillar
   crop_codes: [wheat, finger_millet]
@@ -250,7 +250,7 @@
 
 - code: maize_stem_borer
   name: {en: stem borer, hi: तना छेदक, ta: தண்டு துளைப்பான்}
-  aliases: [stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan]
+  aliases: [stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi]
   group: borer
   secondary_group: caterpillar
   crop_codes: [maize, sorghum, pearl_millet]
@@ -289,7 +289,7 @@
 
 - code: maize_leaf_blight
   name: {en: leaf blight, hi: पत्ती झुलसा, ta: இலைக் கருகல்}
-  aliases: [turcicum blight, maydis blight, leaf spot, blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, கருகல் நோய், karugal noi]
+  aliases: [turcicum blight, maydis blight, leaf spot, blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, கருகல் நோய், karugal noi, angmari, अंगमारी]
   group: fungus
   crop_codes: [maize, sorghum]
   prevalence: 2

@@ -38,7 +38,7 @@
 
 - code: fusarium_wilt
   name: {en: Fusarium wilt, hi: उकठा रोग, ta: வாடல் நோய்}
-  aliases: [wilt, wilt disease, उकठा, उखटा, उखेड़ा, विल्ट, uktha, ukhta, ukta, வாடல், vadal noi, vaadal]
+  aliases: [wilt, wilt disease, उकठा, उखटा, उखेड़ा, विल्ट, uktha, ukhta, ukta, வாடல், vadal noi, vaadal, ukatha, ukhtha, ukheda, ugra rog]
   group: fungus
   crop_codes: [tomato, brinjal, chilli, cucumber, watermelon, cotton, castor, safflower, sugarcane, green_gram, black_gram, sesame]
   prevalence: 2
@@ -74,7 +74,7 @@
 
 - code: powdery_mildew
   name: {en: powdery mildew, hi: चूर्णिल आसिता, ta: சாம்பல் நோய்}
-  aliases: [powdery, powder mildew, छाछिया, भभूतिया, पाउडरी मिल्ड्यू, chhachiya, bhabhutiya, sambal noi]
+  aliases: [powdery, powder mildew, छाछिया, भभूतिया, पाउडरी मिल्ड्यू, chhachiya, bhabhutiya, sambal noi, chachya, chhachya, छाछ्या]
   group: fungus
   crop_codes: [pea, green_gram, black_gram, chilli, tomato, cucumber, watermelon, grapes, mustard, wheat, sesame, sunflower]
   prevalence: 2

@@ -1,6 +1,6 @@
 - code: aphid
   name: {en: aphid, hi: माहू, ta: அசுவினி}
-  aliases: [aphids, afid, माहो, मोयला, चेपा, एफिड, mahu, mahoo, maho, moyla, chepa, அசுவிணி, அஸ்வினி, asuvini, aswini]
+  aliases: [aphids, afid, माहो, मोयला, चेपा, एफिड, mahu, mahoo, maho, moyla, chepa, அசுவிணி, அஸ்வினி, asuvini, aswini, moila, mowa, mahun]
   group: sucking_pest
   crop_codes: [chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, tomato, brinjal, chilli, cabbage, cauliflower, cucumber, watermelon, sorghum, pearl_millet, finger_millet, cotton, groundnut, safflower, potato, maize, citrus, banana, sugarcane, soybean, sesame]
   prevalence: 2
@@ -216,7 +216,7 @@
 
 - code: termite
   name: {en: termites, hi: दीमक, ta: கரையான்}
-  aliases: [termite, white ants, उदई, deemak, dimak, dimag keet, karaiyan, karayan]
+  aliases: [termite, white ants, उदई, deemak, dimak, dimag keet, karaiyan, karayan, udai, udhai, siyonk]
   group: soil_pest
   crop_codes: [wheat, barley, maize, sorghum, pearl_millet, finger_millet, sugarcane, groundnut, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, cotton, chilli, mustard, mango, citrus, coconut, tea, rice, potato]
   prevalence: 2

@@ -1,6 +1,6 @@
 - code: cotton_pink_bollworm
   name: {en: pink bollworm, hi: गुलाबी सुंडी, ta: இளஞ்சிவப்புக் காய்ப்புழு}
-  aliases: [pink boll worm, pink ball worm, bollworm, boll worm, गुलाबी इल्ली, gulabi sundi, gulabi illi, காய்ப்புழு, kai puzhu]
+  aliases: [pink boll worm, pink ball worm, bollworm, boll worm, गुलाबी इल्ली, gulabi sundi, gulabi illi, காய்ப்புழு, kai puzhu, kaai puzhu]
   group: caterpillar
   secondary_group: borer
   crop_codes: [cotton]
@@ -185,7 +185,7 @@
 
 - code: cotton_bacterial_blight
   name: {en: bacterial blight, hi: जीवाणु झुलसा, ta: பாக்டீரியா கருகல்}
-  aliases: [angular leaf spot, black arm, कोणीय धब्बा, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi]
+  aliases: [angular leaf spot, black arm, कोणीय धब्बा, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, angmari, अंगमारी]
   group: bacteria
   crop_codes: [cotton]
   prevalence: 2
@@ -231,7 +231,7 @@
 
 - code: cotton_boll_rot
   name: {en: boll rot, hi: टिंडा सड़न, ta: காய் அழுகல்}
-  aliases: [tinda sadan, टिंडा गलन, kai azhugal]
+  aliases: [tinda sadan, टिंडा गलन, kai azhugal, kaai azhugal]
   group: fungus
   crop_codes: [cotton]
   prevalence: 1

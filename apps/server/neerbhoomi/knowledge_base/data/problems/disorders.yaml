@@ -58,7 +58,7 @@
 
 - code: fruit_cracking
   name: {en: fruit cracking, hi: फल फटना, ta: காய் வெடிப்பு}
-  aliases: [fruit crack, fruit splitting, फलों का फटना, fal fatna, phal phatna, பழ வெடிப்பு, kai vedippu]
+  aliases: [fruit crack, fruit splitting, फलों का फटना, fal fatna, phal phatna, பழ வெடிப்பு, kai vedippu, kaai vedippu]
   group: disorder
   crop_codes: [tomato, watermelon, citrus, mango, grapes, banana, potato]
   prevalence: 2

@@ -35,7 +35,7 @@
 
 - code: mango_powdery_mildew
   name: {en: powdery mildew, hi: खर्रा रोग, ta: சாம்பல் நோய்}
-  aliases: [खर्रा, दहिया, kharra, powdery, powder mildew, छाछिया, भभूतिया, पाउडरी मिल्ड्यू, chhachiya, bhabhutiya, sambal noi]
+  aliases: [खर्रा, दहिया, kharra, powdery, powder mildew, छाछिया, भभूतिया, पाउडरी मिल्ड्यू, chhachiya, bhabhutiya, sambal noi, chachya, chhachya, छाछ्या]
   group: fungus
   crop_codes: [mango]
   prevalence: 3
@@ -61,7 +61,7 @@
 
 - code: fruit_anthracnose
   name: {en: anthracnose, hi: एन्थ्रेक्नोज़, ta: ஆந்த்ராக்னோஸ் நோய்}
-  aliases: [blossom blight, fruit rot, leaf spot, श्याम वर्ण, பறவைக்கண் நோய், blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi]
+  aliases: [blossom blight, fruit rot, leaf spot, श्याम वर्ण, பறவைக்கண் நோய், blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
   crop_codes: [mango, grapes]
   prevalence: 2
@@ -130,7 +130,7 @@
 
 - code: trunk_borer
   name: {en: trunk borer, hi: तना छेदक, ta: தண்டு துளைப்பான்}
-  aliases: [bark eating caterpillar, छाल खाने वाली इल्ली, stem borer, stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan]
+  aliases: [bark eating caterpillar, छाल खाने वाली इल्ली, stem borer, stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi]
   group: borer
   crop_codes: [mango, citrus, grapes]
   prevalence: 2

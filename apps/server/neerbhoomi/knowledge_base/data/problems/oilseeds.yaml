@@ -1,6 +1,6 @@
 - code: mustard_aphid
   name: {en: aphid, hi: माहू, ta: அசுவினி}
-  aliases: [लाही कीट, aphids, afid, माहो, मोयला, चेपा, एफिड, mahu, mahoo, maho, moyla, chepa, அசுவிணி, அஸ்வினி, asuvini, aswini]
+  aliases: [लाही कीट, aphids, afid, माहो, मोयला, चेपा, एफिड, mahu, mahoo, maho, moyla, chepa, அசுவிணி, அஸ்வினி, asuvini, aswini, moila, mowa, mahun]
   group: sucking_pest
   crop_codes: [mustard]
   prevalence: 3
@@ -47,7 +47,7 @@
 
 - code: alternaria_blight
   name: {en: Alternaria blight, hi: अल्टरनेरिया झुलसा, ta: ஆல்டர்னேரியா கருகல்}
-  aliases: [alternaria, leaf spot, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi]
+  aliases: [alternaria, leaf spot, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
   crop_codes: [mustard, sunflower, safflower, sesame, cabbage, cauliflower]
   prevalence: 3
@@ -163,7 +163,7 @@
 
 - code: groundnut_rust
   name: {en: rust, hi: रतुआ, ta: துரு நோய்}
-  aliases: [गेरुआ, रोली, रस्ट, ratua, gerua, thuru noi]
+  aliases: [गेरुआ, रोली, रस्ट, ratua, gerua, thuru noi, gerui, kungi, tambera, गेरुई]
   group: fungus
   crop_codes: [groundnut]
   prevalence: 2
@@ -243,7 +243,7 @@
 
 - code: capsule_borer
   name: {en: capsule borer, hi: फली छेदक, ta: காய்த் துளைப்பான்}
-  aliases: [head borer, leaf webber, shoot webber, pod borer, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan]
+  aliases: [head borer, leaf webber, shoot webber, pod borer, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan]
   group: caterpillar
   secondary_group: borer
   crop_codes: [sesame, castor, sunflower, safflower]

@@ -1,6 +1,6 @@
 - code: banana_sigatoka
   name: {en: Sigatoka leaf spot, hi: सिगाटोका रोग, ta: சிகடோகா இலைப்புள்ளி நோய்}
-  aliases: [sigatoka, leaf spot, सिगाटोका, சிகடோகா, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi]
+  aliases: [sigatoka, leaf spot, सिगाटोका, சிகடோகா, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
   crop_codes: [banana]
   prevalence: 3
@@ -19,7 +19,7 @@
 
 - code: banana_panama_wilt
   name: {en: Panama wilt, hi: पनामा उकठा, ta: பனாமா வாடல் நோய்}
-  aliases: [panama, wilt, வாடல் நோய், fusarium wilt, wilt disease, उकठा, उखटा, उखेड़ा, विल्ट, uktha, ukhta, ukta, வாடல், vadal noi, vaadal]
+  aliases: [panama, wilt, வாடல் நோய், fusarium wilt, wilt disease, उकठा, उखटा, उखेड़ा, विल्ट, uktha, ukhta, ukta, வாடல், vadal noi, vaadal, ukatha, ukhtha, ukheda, ugra rog]
   group: fungus
   crop_codes: [banana]
   prevalence: 3
@@ -37,7 +37,7 @@
 
 - code: banana_weevil
   name: {en: banana weevil, hi: तना घुन, ta: கூன் வண்டு}
-  aliases: [pseudostem weevil, stem weevil, rhizome weevil, corm weevil, weevil, தண்டுக் கூன்வண்டு, கிழங்குக் கூன்வண்டு, koon vandu, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan]
+  aliases: [pseudostem weevil, stem weevil, rhizome weevil, corm weevil, weevil, தண்டுக் கூன்வண்டு, கிழங்குக் கூன்வண்டு, koon vandu, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi]
   group: beetle
   secondary_group: borer
   crop_codes: [banana]
@@ -242,7 +242,7 @@
 
 - code: tea_blister_blight
   name: {en: blister blight, hi: फफोला झुलसा, ta: கொப்புள நோய்}
-  aliases: [koppula noi, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi]
+  aliases: [koppula noi, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, angmari, अंगमारी]
   group: fungus
   crop_codes: [tea]
   prevalence: 3

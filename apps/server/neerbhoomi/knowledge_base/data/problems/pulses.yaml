@@ -1,6 +1,6 @@
 - code: gram_pod_borer
   name: {en: pod borer, hi: फली छेदक, ta: காய்த் துளைப்பான்}
-  aliases: [gram pod borer, helicoverpa, heliothis, घेंटी छेदक, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan]
+  aliases: [gram pod borer, helicoverpa, heliothis, घेंटी छेदक, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan]
   group: caterpillar
   secondary_group: borer
   crop_codes: [chickpea, pigeon_pea, pea, lentil]
@@ -51,7 +51,7 @@
 
 - code: spotted_pod_borer
   name: {en: spotted pod borer, hi: चित्तीदार फली छेदक, ta: புள்ளிக் காய்ப்புழு}
-  aliases: [maruca, pod borer, फली छेदक, காய்த் துளைப்பான், பூப் புழு, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan]
+  aliases: [maruca, pod borer, फली छेदक, காய்த் துளைப்பான், பூப் புழு, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan]
   group: caterpillar
   secondary_group: borer
   crop_codes: [green_gram, black_gram, pigeon_pea]
@@ -86,7 +86,7 @@
 
 - code: pulse_wilt
   name: {en: wilt, hi: उकठा रोग, ta: வாடல் நோய்}
-  aliases: [fusarium wilt, wilt disease, उकठा, उखटा, उखेड़ा, विल्ट, uktha, ukhta, ukta, வாடல், vadal noi, vaadal]
+  aliases: [fusarium wilt, wilt disease, उकठा, उखटा, उखेड़ा, विल्ट, uktha, ukhta, ukta, வாடல், vadal noi, vaadal, ukatha, ukhtha, ukheda, ugra rog]
   group: fungus
   crop_codes: [chickpea, pigeon_pea, lentil, pea]
   prevalence: 3
@@ -105,7 +105,7 @@
 
 - code: chickpea_blight
   name: {en: Ascochyta blight, hi: चने का झुलसा, ta: அஸ்கோகைட்டா கருகல்}
-  aliases: [grey mould, botrytis, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi]
+  aliases: [grey mould, botrytis, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, angmari, अंगमारी]
   group: fungus
   crop_codes: [chickpea]
   prevalence: 1
@@ -174,7 +174,7 @@
 
 - code: pulse_leaf_spot
   name: {en: leaf spot, hi: पत्ती धब्बा रोग, ta: இலைப்புள்ளி நோய்}
-  aliases: [cercospora, anthracnose, pod blight, web blight, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi]
+  aliases: [cercospora, anthracnose, pod blight, web blight, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
   crop_codes: [green_gram, black_gram, soybean]
   prevalence: 2
@@ -194,7 +194,7 @@
 
 - code: pulse_rust
   name: {en: rust, hi: रतुआ, ta: துரு நோய்}
-  aliases: [गेरुआ, रोली, रस्ट, ratua, gerua, thuru noi]
+  aliases: [गेरुआ, रोली, रस्ट, ratua, gerua, thuru noi, gerui, kungi, tambera, गेरुई]
   group: fungus
   crop_codes: [soybean, pea, lentil]
   prevalence: 2

@@ -1,6 +1,6 @@
 - code: rice_stem_borer
   name: {en: stem borer, hi: तना छेदक, ta: தண்டு துளைப்பான்}
-  aliases: [yellow stem borer, stemborer, steam borer, तना बेधक, गोभ की सुंडी, tana chedak, tana chhedak, குருத்துப்பூச்சி, குருத்துப் பூச்சி, குருத்துப் புழு, தண்டுத் துளைப்பான், kuruthu poochi, thandu thulaippan]
+  aliases: [yellow stem borer, stemborer, steam borer, तना बेधक, गोभ की सुंडी, tana chedak, tana chhedak, குருத்துப்பூச்சி, குருத்துப் பூச்சி, குருத்துப் புழு, தண்டுத் துளைப்பான், kuruthu poochi, thandu thulaippan, tana sundi, gobh ki sundi]
   group: borer
   secondary_group: caterpillar
   crop_codes: [rice]
@@ -134,7 +134,7 @@
 
 - code: rice_bacterial_blight
   name: {en: bacterial leaf blight, hi: जीवाणु झुलसा, ta: பாக்டீரியா இலைக் கருகல்}
-  aliases: [bacterial blight, leaf blight, blight, blb, bacterial leaf streak, झुलसा, पत्ती झुलसा, jhulsa, இலைக் கருகல், இலை கருகல், ilai karugal]
+  aliases: [bacterial blight, leaf blight, blight, blb, bacterial leaf streak, झुलसा, पत्ती झुलसा, jhulsa, இலைக் கருகல், இலை கருகல், ilai karugal, angmari, अंगमारी]
   group: bacteria
   crop_codes: [rice]
   prevalence: 3

@@ -1,6 +1,6 @@
 - code: late_blight
   name: {en: late blight, hi: पछेती झुलसा, ta: பின்பருவக் கருகல்}
-  aliases: [पिछेती झुलसा, लेट ब्लाइट, pacheti jhulsa, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi]
+  aliases: [पिछेती झुलसा, लेट ब्लाइट, pacheti jhulsa, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, angmari, अंगमारी]
   group: fungus
   crop_codes: [potato, tomato]
   prevalence: 3
@@ -114,7 +114,7 @@
 
 - code: leaf_curl_virus
   name: {en: leaf curl virus, hi: पत्ती मरोड़ रोग, ta: இலைச் சுருள் நோய்}
-  aliases: [कुकड़ा, चुर्रा मुर्रा, माथा बंधना, kukda, churda murda, leaf curl, leafcurl, पत्ती मरोड़, पत्ता मरोड़, मरोड़िया, पर्ण कुंचन, लीफ कर्ल, patti marod, patta marod, marodiya, இலை சுருட்டல், இலைச்சுருள், ilai suruttal]
+  aliases: [कुकड़ा, चुर्रा मुर्रा, माथा बंधना, kukda, churda murda, leaf curl, leafcurl, पत्ती मरोड़, पत्ता मरोड़, मरोड़िया, पर्ण कुंचन, लीफ कर्ल, patti marod, patta marod, marodiya, இலை சுருட்டல், இலைச்சுருள், ilai suruttal, kukra, gurcha, kokda, matha bandhna]
   group: virus
   crop_codes: [chilli, tomato, potato]
   prevalence: 3
@@ -188,7 +188,7 @@
 
 - code: chilli_anthracnose
   name: {en: dieback and fruit rot, hi: डाईबैक और फल सड़न, ta: நுனிக் கருகல் மற்றும் பழ அழுகல்}
-  aliases: [anthracnose, dieback, die back, fruit rot, डाईबैक, फल सड़न, फल गलन, fal sadan, பழ அழுகல், pazha azhugal, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi]
+  aliases: [anthracnose, dieback, die back, fruit rot, डाईबैक, फल सड़न, फल गलन, fal sadan, பழ அழுகல், pazha azhugal, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, angmari, अंगमारी]
   group: fungus
   crop_codes: [chilli]
   prevalence: 3
@@ -207,7 +207,7 @@
 
 - code: fruit_borer
   name: {en: fruit borer, hi: फल छेदक, ta: காய்ப்புழு}
-  aliases: [helicoverpa, pod borer, fruitborer, फल बेधक, fal chedak, phal chhedak, காய்த் துளைப்பான், காய் புழு, kai puzhu, kai thulaippan]
+  aliases: [helicoverpa, pod borer, fruitborer, फल बेधक, fal chedak, phal chhedak, காய்த் துளைப்பான், காய் புழு, kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan]
   group: caterpillar
   secondary_group: borer
   crop_codes: [tomato, chilli]
@@ -303,7 +303,7 @@
 
 - code: brinjal_shoot_borer
   name: {en: shoot and fruit borer, hi: तना और फल छेदक, ta: தண்டு மற்றும் காய்த் துளைப்பான்}
-  aliases: [fruit and shoot borer, shoot borer, fruit borer, फल छेदक, காய்ப்புழு, fruitborer, फल बेधक, fal chedak, phal chhedak, காய்த் துளைப்பான், காய் புழு, kai puzhu, kai thulaippan, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan]
+  aliases: [fruit and shoot borer, shoot borer, fruit borer, फल छेदक, காய்ப்புழு, fruitborer, फल बेधक, fal chedak, phal chhedak, காய்த் துளைப்பான், காய் புழு, kai puzhu, kai thulaippan, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan, kaai puzhu, kaai thulaippan, tana sundi, gobh ki sundi]
   group: borer
   secondary_group: caterpillar
   crop_codes: [brinjal]
@@ -356,7 +356,7 @@
 
 - code: vegetable_leaf_spot
   name: {en: leaf spot, hi: पत्ती धब्बा रोग, ta: இலைப்புள்ளி நோய்}
-  aliases: [cercospora, frog eye spot, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi]
+  aliases: [cercospora, frog eye spot, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
   crop_codes: [chilli, brinjal, cucumber, watermelon]
   prevalence: 2
@@ -375,7 +375,7 @@
 
 - code: vegetable_fruit_rot
   name: {en: fruit rot, hi: फल सड़न, ta: காய் அழுகல்}
-  aliases: [buckeye rot, phomopsis, फल गलन, fal sadan, பழ அழுகல், kai azhugal]
+  aliases: [buckeye rot, phomopsis, फल गलन, fal sadan, பழ அழுகல், kai azhugal, kaai azhugal]
   group: fungus
   crop_codes: [tomato, brinjal, cucumber, watermelon]
   prevalence: 2

@@ -28,7 +28,7 @@
 
 - code: onion_purple_blotch
   name: {en: purple blotch, hi: बैंगनी धब्बा रोग, ta: ஊதாக் கருகல் நோய்}
-  aliases: [stemphylium blight, leaf spot, पर्पल ब्लॉच, baingani dhabba, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi]
+  aliases: [stemphylium blight, leaf spot, पर्पल ब्लॉच, baingani dhabba, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
   crop_codes: [onion]
   prevalence: 3
@@ -204,7 +204,7 @@
 
 - code: turmeric_leaf_spot
   name: {en: leaf spot, hi: पत्ती धब्बा रोग, ta: இலைப்புள்ளி நோய்}
-  aliases: [leaf blotch, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi]
+  aliases: [leaf blotch, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
   crop_codes: [turmeric]
   prevalence: 3
@@ -222,7 +222,7 @@
 
 - code: turmeric_shoot_borer
   name: {en: shoot borer, hi: तना छेदक, ta: தண்டு துளைப்பான்}
-  aliases: [stem borer, stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan]
+  aliases: [stem borer, stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi]
   group: borer
   secondary_group: caterpillar
   crop_codes: [turmeric]

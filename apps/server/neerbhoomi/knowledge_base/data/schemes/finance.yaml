@@ -1,6 +1,6 @@
 - code: pm_kisan
   name: {en: PM-KISAN, hi: पीएम किसान, ta: பிஎம் கிசான்}
-  aliases: [pm kisan, pmkisan, pm kishan, kisan samman nidhi, samman nidhi, kisan nidhi, pradhan mantri kisan samman, किसान सम्मान निधि, सम्मान निधि, किसान निधि, प्रधानमंत्री किसान, पी एम किसान, பி எம் கிசான், பிரதமர் கிசான், கிசான் சம்மான் நிதி, கிசான் பணம், கௌரவ நிதி, kisan panam]
+  aliases: [pm kisan, pmkisan, pm kishan, kisan samman nidhi, samman nidhi, kisan nidhi, pradhan mantri kisan samman, किसान सम्मान निधि, सम्मान निधि, किसान निधि, प्रधानमंत्री किसान, पी एम किसान, பி எம் கிசான், பிரதமர் கிசான், கிசான் சம்மான் நிதி, கிசான் பணம், கௌரவ நிதி, kisan panam, land seeding, aadhaar seeding, aadhar seeding, लैंड सीडिंग]
   benefit:
     en: PM-KISAN pays 6,000 rupees a year into your Aadhaar-linked bank account, in three instalments of 2,000.
     hi: पीएम किसान में हर साल 6,000 रुपये, 2,000 की तीन किस्तों में, आधार से जुड़े बैंक खाते में आते हैं।

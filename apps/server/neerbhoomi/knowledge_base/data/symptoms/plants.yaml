@@ -41,7 +41,7 @@
   aliases:
     en: [stunted, stunting, not growing, poor growth, slow growth, weak plants, growth stopped]
     hi: [बढ़ नहीं, नहीं बढ़, बढ़वार रुक, बढ़वार कम, बौने, कमजोर, ग्रोथ नहीं]
-    hi_latn: [badh nahi, nahi badh, badhwar ruk, growth nahi, kamjor, kamzor]
+    hi_latn: [badh nahi, nahi badh, badhwar ruk, growth nahi, kamjor, kamzor, badwar ruk, growth ruk]
     ta: [வளரவில்லை, வளரல, வளர்ச்சி இல்லை, வளர்ச்சி குறைவு, குட்டையாக]
     ta_latn: [valarala, valarchi illai, valarchi illa, kuttaiya]
 

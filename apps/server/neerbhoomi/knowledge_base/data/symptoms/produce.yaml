@@ -30,7 +30,7 @@
   aliases:
     en: [flowers falling, flowers are falling, flowers dropping, flowers are dropping, buds falling]
     hi: [फूल झड़, फूल गिर, बौर झड़, बौर गिर, मंजर झड़]
-    hi_latn: [phool jhad, phool gir, ful jhad, ful gir, fool gir]
+    hi_latn: [phool jhad, phool gir, ful jhad, ful gir, fool gir, bor jhad, baur jhad, baur gir, manjar jhad, manjar gir]
     ta: [பூ உதிருது, பூ கொட்டுது, பூக்கள் உதிர்கின்றன, பூ உதிர்கிறது]
     ta_latn: [poo uthiruthu, poo kottuthu]
 

@@ -119,3 +119,17 @@
       hi: एक एकड़ के जीवामृत के लिए 10 किलो गोबर, 10 लीटर गोमूत्र और 2 किलो गुड़ व उतना ही बेसन 200 लीटर पानी में तीन दिन सड़ाएं।
       ta: ஒரு ஏக்கர் ஜீவாமிர்தத்துக்கு 10 கிலோ சாணம், 10 லிட்டர் கோமியம், தலா 2 கிலோ வெல்லம், பயறு மாவை 200 லிட்டர் நீரில் மூன்று நாள் நொதிக்க விடுங்கள்.
   sources: [model_written]
+
+- code: sulphur_nutrition
+  category: fertilizer
+  name: {en: sulphur and gypsum, hi: गंधक और जिप्सम, ta: கந்தகமும் ஜிப்சமும்}
+  aliases: [sulphur, sulfur, gypsum, bentonite, सल्फर, गंधक, जिप्सम, gandhak, jipsam, salfar, கந்தகம், ஜிப்சம்]
+  summary:
+    en: Oilseeds, pulses, onion and garlic need sulphur most, and about 100 kg of gypsum an acre at sowing supplies it. For groundnut, put 100 to 160 kg an acre beside the plants at flowering and hoe it in.
+    hi: तिलहन, दलहन, प्याज़ और लहसुन को गंधक सबसे ज़्यादा चाहिए, जो बुवाई पर प्रति एकड़ करीब 100 किलो जिप्सम से मिल जाता है। मूंगफली में फूल आने पर प्रति एकड़ 100 से 160 किलो जिप्सम पौधों के पास डालकर गुड़ाई करें।
+    ta: எண்ணெய் வித்து, பயறு, வெங்காயம், பூண்டுக்குக் கந்தகம் அதிகம் தேவை; விதைக்கும்போது ஏக்கருக்குச் சுமார் 100 கிலோ ஜிப்சம் இட்டால் போதும். நிலக்கடலைக்குப் பூக்கும்போது ஏக்கருக்கு 100 முதல் 160 கிலோ ஜிப்சம் இட்டு மண் அணையுங்கள்.
+  details:
+    - en: Single superphosphate also holds sulphur, so a field that got it needs less. The gypsum for reclaiming sodic soil is far more, and is set by a soil test.
+      hi: सिंगल सुपर फॉस्फेट में भी गंधक होता है, इसलिए वह डाला हो तो ज़रूरत कम रहती है। ऊसर सुधार में जिप्सम कहीं ज़्यादा लगता है और उसकी मात्रा मिट्टी की जांच से तय होती है।
+      ta: சூப்பர் பாஸ்பேட்டிலும் கந்தகம் உண்டு; அதை இட்ட வயலுக்குக் குறைவாகவே தேவை. களர் நிலத்தைச் சீராக்க மிக அதிக ஜிப்சம் தேவை; அளவை மண் பரிசோதனையே முடிவு செய்யும்.
+  sources: [model_written]

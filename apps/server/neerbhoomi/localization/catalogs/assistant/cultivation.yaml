@@ -149,3 +149,7 @@ planting:
     en: The next time to plant {crop} for {season} is {dates}.
     hi: '{season} में {crop} लगाने का अगला समय {dates} तक है।'
     ta: '{crop} நட அடுத்த {season} காலம் {dates} வரை.'
+irrigation:
+  en: 'Watering {crop}: {advice}'
+  hi: '{crop} की सिंचाई: {advice}'
+  ta: '{crop} பாசனம்: {advice}'

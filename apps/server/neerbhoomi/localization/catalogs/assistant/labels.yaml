@@ -110,6 +110,10 @@ harvest:
   en: Harvest
   hi: कटाई
   ta: அறுவடை
+irrigation:
+  en: Irrigation
+  hi: सिंचाई
+  ta: பாசனம்
 growth:
   en: Growth
   hi: बढ़वार

@@ -5,7 +5,7 @@ title:
 coming:
   day:
     en: '{day} at {field}, expect {conditions}.'
-    hi: '{field}: {day} का अनुमान: {conditions}।'
+    hi: '{field}: अनुमान के मुताबिक {day} {conditions}।'
     ta: '{field} பகுதியில் {day}: {conditions}.'
   wet:
     en: About {total} of rain is expected at {field} {period}, most of it {day}.
@@ -18,7 +18,7 @@ coming:
 past:
   day:
     en: '{day} the area of {field} had {conditions}.'
-    hi: '{field} के इलाके में {day} का मौसम: {conditions}।'
+    hi: '{field} के इलाके में {day} मौसम ऐसा रहा: {conditions}।'
     ta: '{field} பகுதியில் {day} இருந்த வானிலை: {conditions}.'
   wet:
     en: The area of {field} had about {total} of rain {period}, most of it {day}.
