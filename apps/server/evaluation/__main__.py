@@ -7,7 +7,7 @@ import evaluation
 from neerbhoomi_dev.measurements import run_measurements
 
 parser = argparse.ArgumentParser(prog="npm run evaluate --", description="Accuracy on real data.")
-parser.add_argument("directory", type=Path, help="the evaluation data; see docs/development.md")
+parser.add_argument("directory", type=Path, help="the evaluation data; see docs/data-credits.md")
 parser.add_argument("--only", action="append", metavar="AREA", help="run only this module")
 arguments = parser.parse_args()
 if not arguments.directory.is_dir():
