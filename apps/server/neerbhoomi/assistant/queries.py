@@ -62,8 +62,7 @@ def build_follow_up(previous: Query, slots: Query) -> Query:
 def needs_crop_name(query: Query) -> bool:
     """Return whether the answer depends on a crop whose name was not recognized."""
     is_general = query.topic_codes or query.banned_pesticide_code
-    depends_on_crop = query.intent in (*CULTIVATION_INTENTS, Intent.IRRIGATION) and not is_general
-    return query.has_unknown_crop and depends_on_crop
+    return query.has_unknown_crop and query.intent in CULTIVATION_INTENTS and not is_general
 
 
 def choose_field(query: Query, fields: Sequence[Field], selected_id: UUID | None) -> Field | None:

@@ -119,6 +119,9 @@ def answer_turn(
             return ask_for_crop(context)
         case Intent() | DialogueAct.FOLLOW_UP if answer_query:
             return answer_query(context)
+        case DialogueAct.FOLLOW_UP if context.query.crop_code and context.query.place_names:
+            # With no question to follow, a crop and unexplained words are a question of their own.
+            return answer_unknown(context)
         case DialogueAct.WHY if answer_query:
             return explain_answer(context, answer_query(context))
         case DialogueAct.REPEAT if state.last_text:

@@ -38,3 +38,14 @@ def test_gypsum_question_gets_no_urea_dose(dialogue):
 
 def test_land_seeding_is_about_pm_kisan(dialogue):
     assert dialogue.ask("ekyc and land seeding problem").text.startswith("PM-KISAN")
+
+
+def test_crop_with_an_unknown_word_gets_a_referral(dialogue):
+    reply = dialogue.ask("arecanut anabe")
+
+    assert not reply.is_answered
+    assert "1800-180-1551" in reply.text
+
+
+def test_maho_on_paddy_is_the_planthopper(dialogue):
+    assert dialogue.ask("dhan me bhura maho").text.startswith("Planthopper")

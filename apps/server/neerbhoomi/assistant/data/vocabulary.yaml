@@ -113,14 +113,14 @@ aspect:
   urea: urea, yuriya, uria, यूरिया, யூரியா
   dap: dap, डीएपी, டிஏபி
   potash: potash, mop, पोटाश, பொட்டாஷ்
-  grasses: grass, grassy, narrow leaf, narrow leaved, phalaris, wild oat, gulli danda, mandusi, sakri patti, jangli jai, गुल्ली डंडा, मंडूसी, संकरी पत्ती, जंगली जई, புல், pul
+  grasses: grass, grassy, narrow leaf, narrow leaved, phalaris, wild oat, gulli danda, mandusi, sakri patti, jangli jai, गुल्ली डंडा, मंडूसी, संकरी पत्ती, जंगली जई, புல், pul, gehu ka mama, gehusa, sawa
   broadleaf: broad leaf, broad leaved, bathua, chenopodium, chaudi patti, chodi patti, बथुआ, चौड़ी पत्ती, அகன்ற இலை
-  seed_rate: seed rate, rate, how much, how many, quantity, requirement, kitna, dar, matra, कितना, दर, मात्रा, எவ்வளவு, எத்தனை, அளவு, விதையளவு, evlo, evvalavu, alavu
+  seed_rate: seed rate, rate, how much, how many, quantity, requirement, kitna, dar, matra, कितना, दर, मात्रा, எவ்வளவு, எத்தனை, அளவு, விதையளவு, evlo, evvalavu, alavu, prati ekad, prati acre, per acre, प्रति एकड़
   seed_treatment: treatment, treat, upchar, upchaar, shodhan, bijopchar, उपचार, बीजोपचार, शोधन, நேர்த்தி, nerthi
   spacing: spacing, distance, far apart, method, duri, doori, vidhi, दूरी, विधि, இடைவெளி, idaiveli
-  any_crop: which crop, what crop, what can i sow, what to sow, what should i sow, what to grow, what to plant, crops, kaun si fasal, konsi fasal, kya boye, कौन सी फसल, कौनसी फसल, क्या बोएँ, क्या बोऊँ, என்ன பயிர், எந்த பயிர், enna payir
+  any_crop: which crop, what crop, what can i sow, what to sow, what should i sow, what to grow, what to plant, crops, kaun si fasal, konsi fasal, kya boye, कौन सी फसल, कौनसी फसल, क्या बोएँ, क्या बोऊँ, என்ன பயிர், எந்த பயிர், enna payir, kon si fasal
   storage: store, storage, storing, post harvest, spoil, bhandaran, भंडारण, சேமிப்பு, சேமிப்பது, சேமிக்க, semikkanum
-  growth: growth, grow better, increase, improve, boost, more, tonic, promoter, yield, size, badhwar, badwar, badhane, badhaye, vridhi, vikas, futav, paidawar, बढ़वार, बढ़ाएँ, बढ़ाने, फुटाव, कल्ले कम, kalle kam, पैदावार, வளர்ச்சி, அதிகரிக்க, மகசூல், தூர், valarchi, magasool
+  growth: growth, grow better, increase, improve, boost, more, tonic, promoter, yield, size, badhwar, badwar, badhane, badhaye, vridhi, vikas, futav, paidawar, बढ़वार, बढ़ाएँ, बढ़ाने, फुटाव, कल्ले कम, kalle kam, पैदावार, வளர்ச்சி, அதிகரிக்க, மகசூல், தூர், valarchi, magasool, zyme, humic, sagarika, seaweed
   status: how is, how are, how does, is my, is the, condition, status, health, healthy, report, kaisi, kaisa, haal, theek, कैसा, हाल, हालत, ठीक, सेहत, எப்படி இருக்கு, எப்படி இருக்கிறது, எப்படி உள்ளது, இருக்கிறதா, இருக்கா, நிலவரம், eppadi irukku, irukka
   image: next image, new image, new picture, next picture, next satellite, cloud, nayi photo, badal, नई तस्वीर, अगली तस्वीर, बादल, மேகம், அடுத்த படம், அடுத்த சாட்டிலைட், megam
   support_price: msp, support price, procurement, frp, samarthan, sarkari, एमएसपी, समर्थन, सरकारी, ஆதரவு, ஆதார, கொள்முதல், kolmudhal
@@ -129,7 +129,7 @@ aspect:
   contact: helpline, contact, toll free, phone, complaint, shikayat, हेल्पलाइन, शिकायत, संपर्क, தொடர்பு, புகார்
 
 condition:
-  condition: irrigated crop, irrigated area, irrigated land, irrigated condition, for irrigated, in irrigated, unirrigated, rainfed, rain fed, dryland, direct seeded, direct sown, late sown, timely sown, early sown, saline, alkaline, usar, hill, hilly, resistant, tolerant, short duration, asinchit, barani, kam pani, असिंचित, बारानी, ऊसर, कम पानी, कम दिन, रोधी, மானாவாரி, இறவை, குறுகிய கால, manavari
+  condition: irrigated crop, irrigated area, irrigated land, irrigated condition, for irrigated, in irrigated, unirrigated, rainfed, rain fed, dryland, direct seeded, direct sown, late sown, timely sown, early sown, saline, alkaline, usar, hill, hilly, resistant, tolerant, short duration, asinchit, barani, kam pani, असिंचित, बारानी, ऊसर, कम पानी, कम दिन, रोधी, மானாவாரி, இறவை, குறுகிய கால, manavari, kam din, sugandhit, सुगंधित
 
 # Further ways to ask a question of the knowledge base. Their words can come in any order.
 scheme_question:

@@ -41,7 +41,7 @@
 - code: caterpillar
   kind: pest
   name: {en: caterpillars, hi: इल्ली, ta: புழுக்கள்}
-  aliases: [caterpillar, catterpillar, caterpiller, larva, larvae, worm, worms, इल्लियां, सुंडी, सूंडी, लट, illi, elli, illiyan, sundi, soondi, புழு, puzhu, pulu, lat, hari lat, gidar]
+  aliases: [caterpillar, catterpillar, caterpiller, larva, larvae, worm, worms, इल्लियां, सुंडी, सूंडी, लट, illi, elli, illiyan, sundi, soondi, புழு, puzhu, pulu, lat, hari lat, gidar, pillu, पिल्लू]
   advice:
     en: Pick off egg masses and caterpillars, and set up pheromone traps and bird perches. Spray neem or Bacillus thuringiensis in the evening while they are small.
     hi: अंडों के गुच्छे और इल्लियां चुनकर नष्ट करें, और फेरोमोन ट्रैप व चिड़ियों के बैठने की खूंटियां लगाएं। इल्ली छोटी हो तभी शाम को नीम या बैसिलस थुरिंजिएंसिस छिड़कें।

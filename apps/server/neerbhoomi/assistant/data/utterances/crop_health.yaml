@@ -103,6 +103,8 @@ hi_latn: |
   upar se photo me kya dikha
   kalle kaise badhaye
   kis taraf fasal halki hai
+  ganne me zyme dalne se fayda hoga kya
+  mirch me humic acid ka prayog
 hi: |
   मेरी फसल कैसी है?
   मेरे खेत का क्या हाल है

@@ -92,6 +92,10 @@ hi_latn: |
   mungfali me gypsum kab dale
   pyaj me gandhak ki matra
   ganne me mitti chadhate samay kya khad de
+  dusre pani ke sath kya dalna chahiye
+  sarso me sinchai ke bad kya de
+  aalu me pahli sinchai par kya dale
+  dhan me is samay kya dal sakte hai
 hi: |
   यूरिया कितना डालूँ?
   गेहूँ में कितनी बोरी यूरिया लगेगी

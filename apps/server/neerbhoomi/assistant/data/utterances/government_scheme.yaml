@@ -87,6 +87,10 @@ hi_latn: |
   kisan karj mafi yojna
   mandhan yojna me panjiyan
   bhavantar yojana ki jankari
+  6000 wala paisa kab milega
+  mera 2000 rupya ruk gaya
+  dhan kharid panjiyan kaise hoga
+  mitti card kahan banta hai
 hi: |
   कौन सी योजनाएँ मिल सकती हैं?
   पीएम किसान की किस्त कब आएगी

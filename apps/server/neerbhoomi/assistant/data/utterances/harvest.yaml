@@ -54,6 +54,8 @@ hi_latn: |
   ganna kab katega
   dhan ki katni kab shuru kare
   chane ki gahai kab kare
+  rakhe hue chane ko ghun se bachane ka upay
+  anaj ko bhandaran me kaise bachaye
 hi: |
   कटाई कब करूँ?
   मेरा गेहूँ कब तक पक जाएगा

@@ -56,6 +56,8 @@ hi_latn: |
   dhan ka dam
   sarso ka kya rate hai
   gehu kitne me bik raha hai
+  sarso me teji rahegi ya mandi
+  lahsun ka bajar kab uthega
 hi: |
   मंडी भाव क्या है?
   आज गेहूँ का भाव क्या चल रहा है

@@ -102,6 +102,8 @@ en: |
   the dealer gave me thiamethoxam is it right
   wheat disease
   pests in cotton
+  wettable sulphur against mites
+  can sulphur be sprayed for mildew on mango
 hi_latn: |
   dhan me tana chedak ki dawa bataye
   sarso me mahu laga hai
@@ -139,6 +141,13 @@ hi_latn: |
   gehu me keeda
   bimari ki dawa batao
   sundi lag gayi
+  chane me paudh sanrakshan ki jankari
+  sarso me fasal suraksha ke upay
+  kapas me safed makkhi
+  tamatar me jhulsa
+  ganne me pyrilla
+  rojda se bachav ka tarika
+  chhachiya rog me gandhak ka bhurkav
 hi: |
   धान में तना छेदक की दवा बताइए
   सरसों में माहू लग गया है क्या करूँ

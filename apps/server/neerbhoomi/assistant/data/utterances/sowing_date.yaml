@@ -71,6 +71,9 @@ hi_latn: |
   dhan ki ropni kab tak ho jani chahiye
   pyaj ki nursery kis mahine me dali jati hai
   is samay lauki lagai ja sakti hai kya
+  garmi me makka kab lagate hai
+  barsat me bhindi kab lagti hai
+  sardi me kaun si sabji boye
 hi: |
   बुवाई कब करूँ?
   गेहूँ बोने का सही समय क्या है

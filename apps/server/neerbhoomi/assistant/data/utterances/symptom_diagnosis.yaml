@@ -109,6 +109,8 @@ hi_latn: |
   baingan ke fal tedhe ho rahe hai
   sarso ke paudhe jagah jagah mar rahe hai
   papite ke patte jhad rahe hai
+  karela tedha aur pila ho raha hai
+  mirch ka paudha gal raha hai
 hi: |
   पत्तियाँ पीली हो रही हैं
   गेहूँ की पत्तियों पर पीली धारियाँ हैं

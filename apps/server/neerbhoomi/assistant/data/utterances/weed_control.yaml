@@ -57,6 +57,12 @@ hi_latn: |
   pyaj me ghas marne wali dawa
   aalu me faltu paudhe ug aaye hai
   ganne ki gudai kitni baar kare
+  makka me chara bahut jam gaya hai
+  urad me chara mar dawa
+  rijka me amarbel ka ilaj
+  ganne me 2 4 d ka prayog
+  pendimethalin kab dalni chahiye
+  dhan me sawa aur motha
 hi: |
   खरपतवार कैसे रोकूँ?
   गेहूँ में गुल्ली डंडा की दवा बताओ

@@ -1,6 +1,6 @@
 - code: mustard
   name: {en: mustard, hi: सरसों, ta: கடுகு}
-  aliases: [rapeseed, raya, toria, sarson, sarso, musterd, सरसो, राई, रायड़ा, तोरिया, लाही, kadugu, கடுகில், raida, rayda, rayada, rai, sarsav, sarisha, mohari]
+  aliases: [rapeseed, raya, toria, sarson, sarso, musterd, सरसो, राई, रायड़ा, तोरिया, लाही, kadugu, கடுகில், raida, rayda, rayada, sarsav, sarisha, mohari, laha, लाहा]
   sowing_windows:
     - {season: rabi, start: 10-01, end: 10-31}
   seed_rate:

@@ -1,6 +1,6 @@
 - code: wheat_yellow_rust
   name: {en: yellow rust, hi: पीला रतुआ, ta: மஞ்சள் துரு நோய்}
-  aliases: [stripe rust, rust, रतुआ, पीली रोली, गेरुआ, पीली कुंगी, peela ratua, pila ratua, ratua, gerua, துரு நோய், thuru noi, gerui, kungi, tambera, गेरुई]
+  aliases: [stripe rust, rust, रतुआ, पीली रोली, गेरुआ, पीली कुंगी, peela ratua, pila ratua, ratua, gerua, துரு நோய், thuru noi, gerui, kungi, tambera, गेरुई, pili kungi, pili roli, roli]
   group: fungus
   crop_codes: [wheat, barley]
   prevalence: 3
@@ -172,7 +172,7 @@
 
 - code: pink_stem_borer
   name: {en: pink stem borer, hi: गुलाबी तना छेदक, ta: இளஞ்சிவப்புத் தண்டு துளைப்பான்}
-  aliases: [गुलाबी सुंडी, gulabi sundi, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi]
+  aliases: [गुलाबी सुंडी, gulabi sundi, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi, tana bedhak, tana bhedak]
   group: borer
   secondary_group: caterpillar
   crop_codes: [wheat, finger_millet]
@@ -250,7 +250,7 @@
 
 - code: maize_stem_borer
   name: {en: stem borer, hi: तना छेदक, ta: தண்டு துளைப்பான்}
-  aliases: [stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi]
+  aliases: [stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi, tana bedhak, tana bhedak]
   group: borer
   secondary_group: caterpillar
   crop_codes: [maize, sorghum, pearl_millet]

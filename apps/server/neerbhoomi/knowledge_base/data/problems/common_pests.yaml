@@ -319,7 +319,7 @@
 
 - code: wild_animals
   name: {en: wild animals, hi: जंगली जानवर, ta: காட்டு விலங்குகள்}
-  aliases: [wild boar, wild pig, nilgai, blue bull, monkey, monkeys, stray cattle, नीलगाय, जंगली सूअर, बंदर, आवारा पशु, neelgai, jangli suar, awara pashu, காட்டுப்பன்றி, காட்டுப் பன்றி, குரங்கு, kattu panri]
+  aliases: [wild boar, wild pig, nilgai, blue bull, monkey, monkeys, stray cattle, नीलगाय, जंगली सूअर, बंदर, आवारा पशु, neelgai, jangli suar, awara pashu, காட்டுப்பன்றி, காட்டுப் பன்றி, குரங்கு, kattu panri, ghodparas, rojda, rojada, suar, bandar, घोड़परास, रोजड़ा]
   group: animal
   crop_codes: [wheat, barley, rice, maize, sorghum, pearl_millet, finger_millet, cotton, sugarcane, soybean, groundnut, mustard, sunflower, sesame, castor, safflower, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, potato, onion, tomato, brinjal, chilli, cauliflower, cabbage, cucumber, watermelon, turmeric, cassava, banana, grapes, citrus, coconut, tea, mango]
   prevalence: 1

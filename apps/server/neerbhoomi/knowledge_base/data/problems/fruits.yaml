@@ -95,7 +95,7 @@
 
 - code: mango_mealybug
   name: {en: mealybug, hi: गुजिया कीट, ta: மாவுப்பூச்சி}
-  aliases: [गुजिया, gujiya, मिलीबग, mealy bug, mealybugs, milibug, मिली बग, மாவுப் பூச்சி, maavu poochi, mavu poochi]
+  aliases: [गुजिया, gujiya, मिलीबग, mealy bug, mealybugs, milibug, मिली बग, மாவுப் பூச்சி, maavu poochi, mavu poochi, dahiya kit, dahiya keet, दहिया कीट]
   group: sucking_pest
   crop_codes: [mango]
   prevalence: 2
@@ -130,7 +130,7 @@
 
 - code: trunk_borer
   name: {en: trunk borer, hi: तना छेदक, ta: தண்டு துளைப்பான்}
-  aliases: [bark eating caterpillar, छाल खाने वाली इल्ली, stem borer, stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi]
+  aliases: [bark eating caterpillar, छाल खाने वाली इल्ली, stem borer, stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi, tana bedhak, tana bhedak]
   group: borer
   crop_codes: [mango, citrus, grapes]
   prevalence: 2
@@ -198,7 +198,7 @@
 
 - code: citrus_canker
   name: {en: canker, hi: कैंकर रोग, ta: சொறி நோய்}
-  aliases: [citrus canker, कैंकर, திட்டு நோய், sori noi]
+  aliases: [citrus canker, कैंकर, திட்டு நோய், sori noi, kenkar, kankar rog]
   group: bacteria
   crop_codes: [citrus]
   prevalence: 3

@@ -1,6 +1,6 @@
 - code: mustard_aphid
   name: {en: aphid, hi: माहू, ta: அசுவினி}
-  aliases: [लाही कीट, aphids, afid, माहो, मोयला, चेपा, एफिड, mahu, mahoo, maho, moyla, chepa, அசுவிணி, அஸ்வினி, asuvini, aswini, moila, mowa, mahun]
+  aliases: [लाही कीट, aphids, afid, माहो, मोयला, चेपा, एफिड, mahu, mahoo, maho, moyla, chepa, அசுவிணி, அஸ்வினி, asuvini, aswini, moila, mowa, mahun, lahi ka prakop, lahi keet, lahi kit]
   group: sucking_pest
   crop_codes: [mustard]
   prevalence: 3
@@ -47,7 +47,7 @@
 
 - code: alternaria_blight
   name: {en: Alternaria blight, hi: अल्टरनेरिया झुलसा, ta: ஆல்டர்னேரியா கருகல்}
-  aliases: [alternaria, leaf spot, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
+  aliases: [alternaria, leaf spot, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी, kaliya rog, कालिया रोग]
   group: fungus
   crop_codes: [mustard, sunflower, safflower, sesame, cabbage, cauliflower]
   prevalence: 3

@@ -37,7 +37,7 @@
 
 - code: banana_weevil
   name: {en: banana weevil, hi: तना घुन, ta: கூன் வண்டு}
-  aliases: [pseudostem weevil, stem weevil, rhizome weevil, corm weevil, weevil, தண்டுக் கூன்வண்டு, கிழங்குக் கூன்வண்டு, koon vandu, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi]
+  aliases: [pseudostem weevil, stem weevil, rhizome weevil, corm weevil, weevil, தண்டுக் கூன்வண்டு, கிழங்குக் கூன்வண்டு, koon vandu, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi, tana bedhak, tana bhedak]
   group: beetle
   secondary_group: borer
   crop_codes: [banana]

@@ -1,6 +1,6 @@
 - code: gram_pod_borer
   name: {en: pod borer, hi: फली छेदक, ta: காய்த் துளைப்பான்}
-  aliases: [gram pod borer, helicoverpa, heliothis, घेंटी छेदक, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan]
+  aliases: [gram pod borer, helicoverpa, heliothis, घेंटी छेदक, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan, ghenti illi, fali bhedak, fali bedhak]
   group: caterpillar
   secondary_group: borer
   crop_codes: [chickpea, pigeon_pea, pea, lentil]

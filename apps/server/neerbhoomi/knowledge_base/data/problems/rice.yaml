@@ -1,6 +1,6 @@
 - code: rice_stem_borer
   name: {en: stem borer, hi: तना छेदक, ta: தண்டு துளைப்பான்}
-  aliases: [yellow stem borer, stemborer, steam borer, तना बेधक, गोभ की सुंडी, tana chedak, tana chhedak, குருத்துப்பூச்சி, குருத்துப் பூச்சி, குருத்துப் புழு, தண்டுத் துளைப்பான், kuruthu poochi, thandu thulaippan, tana sundi, gobh ki sundi]
+  aliases: [yellow stem borer, stemborer, steam borer, तना बेधक, गोभ की सुंडी, tana chedak, tana chhedak, குருத்துப்பூச்சி, குருத்துப் பூச்சி, குருத்துப் புழு, தண்டுத் துளைப்பான், kuruthu poochi, thandu thulaippan, tana sundi, gobh ki sundi, tana bedhak, tana bhedak]
   group: borer
   secondary_group: caterpillar
   crop_codes: [rice]
@@ -76,7 +76,7 @@
 
 - code: rice_planthopper
   name: {en: planthopper, hi: भूरा फुदका, ta: புகையான்}
-  aliases: [brown planthopper, brown plant hopper, plant hopper, hopper, hopper burn, bph, wbph, फुदका, भूरा माहू, माहू, तेला, bhura fudka, fudka, bhura mahu, mahu, tela, pugaiyan, pugayan]
+  aliases: [brown planthopper, brown plant hopper, plant hopper, hopper, hopper burn, bph, wbph, फुदका, भूरा माहू, माहू, तेला, bhura fudka, fudka, bhura mahu, mahu, tela, pugaiyan, pugayan, bhura maho, maho, madhua, भूरा माहो]
   group: sucking_pest
   crop_codes: [rice]
   prevalence: 3
@@ -104,7 +104,7 @@
 
 - code: rice_blast
   name: {en: blast, hi: झोंका रोग, ta: குலை நோய்}
-  aliases: [leaf blast, neck blast, ब्लास्ट, झोंका, गर्दन तोड़, jhonka, gardan tod, குலைநோய், kulai noi, kulainoi]
+  aliases: [leaf blast, neck blast, ब्लास्ट, झोंका, गर्दन तोड़, jhonka, gardan tod, குலைநோய், kulai noi, kulainoi, gardan marod, गर्दन मरोड़]
   group: fungus
   crop_codes: [rice, finger_millet]
   prevalence: 3
@@ -180,7 +180,7 @@
 
 - code: rice_false_smut
   name: {en: false smut, hi: हल्दी रोग, ta: நெல் பழ நோய்}
-  aliases: [smut, कंडुआ, झूठा कंडुआ, हल्दिया, haldi rog, kandua, லட்சுமி நோய், மஞ்சள் கரிப்பூட்டை, nel pazham]
+  aliases: [smut, कंडुआ, झूठा कंडुआ, हल्दिया, haldi rog, kandua, லட்சுமி நோய், மஞ்சள் கரிப்பூட்டை, nel pazham, ledha, lendha, लेढ़ा]
   group: fungus
   crop_codes: [rice]
   prevalence: 2
@@ -300,7 +300,7 @@
 
 - code: rice_earhead_bug
   name: {en: earhead bug, hi: गंधी कीट, ta: கதிர் நாவாய்ப் பூச்சி}
-  aliases: [gundhi bug, gandhi bug, ear head bug, stink bug, गंधी बग, गंधी, gandhi keet, நாவாய்ப் பூச்சி, navai poochi]
+  aliases: [gundhi bug, gandhi bug, ear head bug, stink bug, गंधी बग, गंधी, gandhi keet, நாவாய்ப் பூச்சி, navai poochi, gandhi kit, gandhi kida]
   group: sucking_pest
   crop_codes: [rice]
   prevalence: 2

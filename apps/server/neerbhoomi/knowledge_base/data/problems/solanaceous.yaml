@@ -114,7 +114,7 @@
 
 - code: leaf_curl_virus
   name: {en: leaf curl virus, hi: पत्ती मरोड़ रोग, ta: இலைச் சுருள் நோய்}
-  aliases: [कुकड़ा, चुर्रा मुर्रा, माथा बंधना, kukda, churda murda, leaf curl, leafcurl, पत्ती मरोड़, पत्ता मरोड़, मरोड़िया, पर्ण कुंचन, लीफ कर्ल, patti marod, patta marod, marodiya, இலை சுருட்டல், இலைச்சுருள், ilai suruttal, kukra, gurcha, kokda, matha bandhna]
+  aliases: [कुकड़ा, चुर्रा मुर्रा, माथा बंधना, kukda, churda murda, leaf curl, leafcurl, पत्ती मरोड़, पत्ता मरोड़, मरोड़िया, पर्ण कुंचन, लीफ कर्ल, patti marod, patta marod, marodiya, இலை சுருட்டல், இலைச்சுருள், ilai suruttal, kukra, gurcha, kokda, matha bandhna, murda, murda rog, मुर्रा रोग]
   group: virus
   crop_codes: [chilli, tomato, potato]
   prevalence: 3
@@ -303,7 +303,7 @@
 
 - code: brinjal_shoot_borer
   name: {en: shoot and fruit borer, hi: तना और फल छेदक, ta: தண்டு மற்றும் காய்த் துளைப்பான்}
-  aliases: [fruit and shoot borer, shoot borer, fruit borer, फल छेदक, காய்ப்புழு, fruitborer, फल बेधक, fal chedak, phal chhedak, காய்த் துளைப்பான், காய் புழு, kai puzhu, kai thulaippan, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan, kaai puzhu, kaai thulaippan, tana sundi, gobh ki sundi]
+  aliases: [fruit and shoot borer, shoot borer, fruit borer, फल छेदक, காய்ப்புழு, fruitborer, फल बेधक, fal chedak, phal chhedak, காய்த் துளைப்பான், காய் புழு, kai puzhu, kai thulaippan, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan, kaai puzhu, kaai thulaippan, tana sundi, gobh ki sundi, tana bedhak, tana bhedak]
   group: borer
   secondary_group: caterpillar
   crop_codes: [brinjal]

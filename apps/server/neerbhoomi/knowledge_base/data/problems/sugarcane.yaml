@@ -56,7 +56,7 @@
 
 - code: sugarcane_internode_borer
   name: {en: internode borer, hi: पोरी बेधक, ta: இடைக்கணுப் புழு}
-  aliases: [stalk borer, idaikanu puzhu, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi]
+  aliases: [stalk borer, idaikanu puzhu, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi, tana bedhak, tana bhedak]
   group: borer
   crop_codes: [sugarcane]
   prevalence: 2

@@ -84,7 +84,7 @@
 
 - code: diamondback_moth
   name: {en: diamondback moth, hi: हीरक पीठ पतंगा, ta: வைர முதுகு அந்துப்பூச்சி}
-  aliases: [diamond back moth, dbm, डायमंड बैक मोथ, வைரமுதுகுப் புழு]
+  aliases: [diamond back moth, dbm, डायमंड बैक मोथ, வைரமுதுகுப் புழு, hirak prishth, hirak keet]
   group: caterpillar
   crop_codes: [cabbage, cauliflower]
   prevalence: 3
@@ -222,7 +222,7 @@
 
 - code: turmeric_shoot_borer
   name: {en: shoot borer, hi: तना छेदक, ta: தண்டு துளைப்பான்}
-  aliases: [stem borer, stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi]
+  aliases: [stem borer, stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi, tana bedhak, tana bhedak]
   group: borer
   secondary_group: caterpillar
   crop_codes: [turmeric]

@@ -1,6 +1,6 @@
 - code: soil_health_card
   name: {en: Soil Health Card, hi: मृदा स्वास्थ्य कार्ड, ta: மண்வள அட்டை}
-  aliases: [soil card, soil health, सॉइल हेल्थ कार्ड, सॉयल हेल्थ कार्ड, मिट्टी कार्ड, mrida swasthya card, மண் வள அட்டை, mann vala attai]
+  aliases: [soil card, soil health, सॉइल हेल्थ कार्ड, सॉयल हेल्थ कार्ड, मिट्टी कार्ड, mrida swasthya card, மண் வள அட்டை, mann vala attai, mrida card, mitti card]
   benefit:
     en: The Soil Health Card is a free report of your soil's nutrients, with the fertilizer that each crop needs.
     hi: मृदा स्वास्थ्य कार्ड आपकी मिट्टी के पोषक तत्वों की मुफ्त रिपोर्ट है, जिसमें हर फसल के लिए खाद की मात्रा लिखी होती है।
@@ -46,7 +46,7 @@
 
 - code: procurement
   name: {en: government procurement, hi: सरकारी खरीद, ta: அரசு கொள்முதல்}
-  aliases: [procurement, procurement centre, purchase centre, e uparjan, meri fasal mera byora, sarkari kharid, खरीद केंद्र, क्रय केंद्र, उपार्जन, मेरी फसल मेरा ब्यौरा, கொள்முதல் நிலையம், kolmuthal nilaiyam]
+  aliases: [procurement, procurement centre, purchase centre, e uparjan, meri fasal mera byora, sarkari kharid, खरीद केंद्र, क्रय केंद्र, उपार्जन, मेरी फसल मेरा ब्यौरा, கொள்முதல் நிலையம், kolmuthal nilaiyam, bechne ka panjiyan, bechne ka panjikaran, kharid panjiyan, kharid kendra]
   benefit:
     en: Government centres buy notified crops at the minimum support price and pay into your bank account.
     hi: सरकारी केंद्र अधिसूचित फसलें न्यूनतम समर्थन मूल्य पर खरीदते हैं और पैसा बैंक खाते में देते हैं।

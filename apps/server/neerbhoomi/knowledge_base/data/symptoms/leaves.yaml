@@ -110,7 +110,7 @@
   aliases:
     en: [tip burn, tip drying, tips drying, leaf tips, leaf edges, leaf margins, from the tip]
     hi: [नोक सूख, किनारे सूख, किनारे जल, ऊपर से सूख, नोक से]
-    hi_latn: [nok sukh, kinare sukh, kinare jal, upar se sukh]
+    hi_latn: [nok sukh, kinare sukh, kinare jal, upar se sukh, nok jal]
     ta: [நுனி கருகல், நுனி காய்ந்து, ஓரம் கருகி, இலை நுனி, இலை ஓரம்]
     ta_latn: [nuni karugal, ilai nuni, ilai oram]
 

@@ -69,7 +69,7 @@
   aliases:
     en: [stem rotting, stem is rotting, rotting at the base, black stem]
     hi: [तना सड़, तना गल, तना काला, नीचे से गल]
-    hi_latn: [tana sad, tana gal, niche se gal]
+    hi_latn: [tana sad, tana gal, niche se gal, paudha gal]
     ta: [தண்டு அழுகி, தண்டு அழுகுது, அடி அழுகி]
     ta_latn: [thandu azhugi, thandu aluguthu]
 
@@ -105,7 +105,7 @@
   aliases:
     en: [roots rotting, roots are rotting, black roots, rotten roots]
     hi: [जड़ सड़, जड़ें सड़, जड़ गल, जड़ें काली]
-    hi_latn: [jad sad, jad gal, jade kali]
+    hi_latn: [jad sad, jad gal, jade kali, jad kali]
     ta: [வேர் அழுகி, வேர் அழுகுது, வேர் கருப்பாக]
     ta_latn: [ver azhugi, ver aluguthu]
 

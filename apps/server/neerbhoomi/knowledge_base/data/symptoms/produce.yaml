@@ -30,7 +30,7 @@
   aliases:
     en: [flowers falling, flowers are falling, flowers dropping, flowers are dropping, buds falling]
     hi: [फूल झड़, फूल गिर, बौर झड़, बौर गिर, मंजर झड़]
-    hi_latn: [phool jhad, phool gir, ful jhad, ful gir, fool gir, bor jhad, baur jhad, baur gir, manjar jhad, manjar gir]
+    hi_latn: [phool jhad, phool gir, ful jhad, ful gir, fool gir, bor jhad, baur jhad, baur gir, manjar jhad, manjar gir, phool nahi tik]
     ta: [பூ உதிருது, பூ கொட்டுது, பூக்கள் உதிர்கின்றன, பூ உதிர்கிறது]
     ta_latn: [poo uthiruthu, poo kottuthu]
 
@@ -57,7 +57,7 @@
   aliases:
     en: [fruits falling, fruit falling, fruits are falling, fruits dropping, bolls falling, nuts falling]
     hi: [फल गिर, फल झड़, टिंडे गिर, टिकोले गिर]
-    hi_latn: [fal gir, phal gir, fal jhad, phal jhad, tinde gir]
+    hi_latn: [fal gir, phal gir, fal jhad, phal jhad, tinde gir, batiya sukh, batiya gir]
     ta: [காய் உதிருது, காய் கொட்டுது, பிஞ்சு கொட்டுது, பிஞ்சு உதிருது, குரும்பை கொட்டுது]
     ta_latn: [kai kottuthu, pinju kottuthu, pinju uthiruthu, kurumbai kottuthu]
 

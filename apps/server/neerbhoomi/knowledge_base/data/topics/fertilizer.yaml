@@ -79,7 +79,7 @@
 - code: micronutrients
   category: fertilizer
   name: {en: micronutrients, hi: सूक्ष्म पोषक तत्व, ta: நுண்ணூட்டச் சத்து}
-  aliases: [micronutrient, micro nutrient, micro nutrients, सूक्ष्म तत्व, माइक्रोन्यूट्रिएंट, நுண்ணூட்டம், நுண்ணூட்டக் கலவை, nunnoottam]
+  aliases: [micronutrient, micro nutrient, micro nutrients, सूक्ष्म तत्व, माइक्रोन्यूट्रिएंट, நுண்ணூட்டம், நுண்ணூட்டக் கலவை, nunnoottam, sukshm poshak, suksham poshak]
   summary:
     en: 'Zinc is the one most often short: add 10 kg of 21 percent zinc sulphate an acre at sowing, apart from DAP. Add boron or iron only when a soil test or the leaves show a need.'
     hi: 'सबसे ज़्यादा कमी जिंक की होती है: बुवाई पर प्रति एकड़ 10 किलो 21 प्रतिशत वाला जिंक सल्फेट, डीएपी से अलग डालें। बोरॉन या लोहा तभी दें जब जांच या पत्तियों में कमी दिखे।'
