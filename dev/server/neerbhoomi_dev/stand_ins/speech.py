@@ -40,6 +40,6 @@ def describe_recognizer(settings: Settings) -> str:
             lines = ("\n  " + "  ".join(questions) for questions in QUESTIONS.values())
             return "Speech recognition is a limited stand-in. It knows only:" + "".join(lines)
         case None:
-            return "Speech recognition is off, so calls are text chats. See docs/voice.md."
+            return "Speech recognition is off, so calls are text chats. See docs/development.md."
         case _:
             return f"Speech recognition: {settings.whisper_url}"
