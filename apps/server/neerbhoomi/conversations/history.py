@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, exists, select, tuple_
+from sqlalchemy import ColumnElement, Select, delete, exists, func, select, tuple_
 from sqlalchemy.orm import selectinload
 
 from neerbhoomi.clock import get_current_time
@@ -101,20 +101,21 @@ def load_excerpts(
 ) -> dict[UUID, list[Excerpt]]:
     """Return each conversation's saved turns, or else its turn that matches the most groups."""
     statement = select(Turn.conversation_id, Turn.id, Turn.text).order_by(Turn.position)
-    statement = statement.where(Turn.conversation_id.in_(conversation_ids))
+    statement = statement.where(Turn.conversation_id == func.any(conversation_ids))
     statement = statement.where(Turn.is_saved if is_saved else Turn.is_searchable)
     search_words = {word for words in word_groups for word in words}
 
     excerpts: dict[UUID, list[Excerpt]] = defaultdict(list)
     best_match_counts: dict[UUID, int] = defaultdict(int)
-    for conversation_id, turn_id, text in db.session.execute(statement):
-        turn_words = set(split_normalized_words(text))
-        match_count = sum(bool(words & turn_words) for words in word_groups)
+    for conversation_id, turn_id, text in db.session.connection().execute(statement).all():
         if is_saved:
             excerpts[conversation_id].append(build_excerpt(turn_id, text, search_words))
-        elif match_count > best_match_counts[conversation_id]:
-            best_match_counts[conversation_id] = match_count
-            excerpts[conversation_id] = [build_excerpt(turn_id, text, search_words)]
+        elif best_match_counts[conversation_id] < len(word_groups):
+            turn_words = set(split_normalized_words(text))
+            match_count = sum(bool(words & turn_words) for words in word_groups)
+            if match_count > best_match_counts[conversation_id]:
+                best_match_counts[conversation_id] = match_count
+                excerpts[conversation_id] = [build_excerpt(turn_id, text, search_words)]
     return excerpts
 
 
