@@ -8,7 +8,7 @@ from functools import cached_property
 from itertools import islice, takewhile
 from typing import NamedTuple
 
-from neerbhoomi.agronomy.delivery import Delivery
+from neerbhoomi.agronomy.delivery import MINUTES_PER_HOUR, Delivery
 from neerbhoomi.agronomy.growth import EARLY_STAGES, CropCalendar, GrowthStage
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.named_stages import NamedStage, find_stage_start
@@ -70,6 +70,16 @@ DEPTH_LIMITS = {
     IrrigationType.DRIP: DepthLimits(8, 8, 20),
     IrrigationType.RAINFED: DepthLimits(0, float("inf"), 50),
 }
+
+
+def find_partial_run_minutes(delivery: Delivery, root_zone: RootZone) -> int | None:
+    """Return one day's power in minutes, if a full watering can take longer than that."""
+    capacity_mm, power_hours = delivery.daily_capacity_mm, delivery.power_hours_per_day
+    max_mm = DEPTH_LIMITS[delivery.irrigation_type].max_mm
+    full_mm = PADDY_REFILL_LEVEL_MM if root_zone.is_ponded else max_mm
+    if capacity_mm is None or power_hours is None or capacity_mm >= full_mm:
+        return None
+    return round(power_hours * MINUTES_PER_HOUR)
 
 
 def add_water(day: BalanceDay, depth_mm: float) -> BalanceDay:

@@ -70,6 +70,8 @@ class PendingWatering(StateModel):
     query: Query
     # event_id is in the log already, so a yes corrects it.
     is_logged: bool = False
+    # The answer to "When did you last water?", which is a whole run and not one day of it.
+    is_complete: bool = False
 
 
 class DialogueState(StateModel):

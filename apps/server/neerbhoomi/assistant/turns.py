@@ -129,7 +129,7 @@ def answer_turn(
         case DialogueAct.RECALL:
             return recall_answer(context, conversation_id)
         case DialogueAct.LOG_WATERING:
-            return propose_watering(context, state.watering)
+            return propose_watering(context, state)
         case DialogueAct.AFFIRM if state.watering:
             return confirm_watering(context, state.watering)
         case DialogueAct.DENY | DialogueAct.UNSURE | DialogueAct.THANKS if state.watering:

@@ -5,6 +5,7 @@ import pytest
 from neerbhoomi.assistant.dialogue import is_complete_question
 from neerbhoomi.irrigation_events.waterings import list_waterings
 from neerbhoomi_dev.builders import create_field, seed_weather
+from neerbhoomi_dev.water_builders import TUBE_WELL, seed_setup
 
 
 @pytest.fixture
@@ -132,3 +133,24 @@ def test_further_report_after_logging_is_a_new_entry(dialogue, pumped_field):
     dialogue.ask("Yes")
 
     assert len(list_logged(pumped_field)) == 2
+
+
+def test_report_without_amount_is_one_day_of_limited_power(dialogue, field):
+    seed_setup(field, **TUBE_WELL, power_hours_per_day=3)
+    dialogue.ask("I watered today")
+
+    dialogue.ask("Yes")
+
+    assert list_logged(field) == [(date(2027, 1, 8), 180)]
+
+
+def test_last_watering_is_complete_despite_limited_power(dialogue, user):
+    field = create_field(user, days_since_creation=0)
+    seed_weather(field, et0_mm=2)
+    seed_setup(field, **TUBE_WELL, power_hours_per_day=3)
+    dialogue.ask("Should I water today?")
+    dialogue.ask("five days ago")
+
+    dialogue.ask("Yes")
+
+    assert [event.fills_soil for event in list_waterings(field, 10)] == [True]

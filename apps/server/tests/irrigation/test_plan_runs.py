@@ -63,3 +63,16 @@ def test_crown_root_watering_in_small_daily_parts_is_not_repeated(user, get_toda
         seed_watering(wheat, days_ago, mm=8)
 
     assert get_today(wheat)["decision"] == "not_yet"
+
+
+@pytest.mark.parametrize(
+    ("crop_code", "power_hours", "expected_minutes"),
+    [("wheat", 8, 480), ("wheat", 12, None), ("wheat", None, None), ("rice", 8, None)],
+)
+def test_days_power_is_a_partial_run_only_below_a_full_watering(
+    user, get_plan, crop_code, power_hours, expected_minutes
+):
+    field = create_field(user, crop_code=crop_code)
+    seed_setup(field, **TUBE_WELL, power_hours_per_day=power_hours)
+
+    assert get_plan(field)["delivery"]["partialRunMinutes"] == expected_minutes

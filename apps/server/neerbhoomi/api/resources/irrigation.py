@@ -2,17 +2,23 @@ from collections.abc import Sequence
 from uuid import uuid5
 
 from neerbhoomi.accounts.models import User
+from neerbhoomi.advice.balance_inputs import build_root_zone
 from neerbhoomi.advice.cloud_guidance import CloudSituation, classify_situation
 from neerbhoomi.advice.field_state import FieldState, load_field_state
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.plan_types import Plan
 from neerbhoomi.advice.sensor_report import find_sensor_jump
 from neerbhoomi.advice.zone_depths import find_dry_region
+from neerbhoomi.agronomy.scheduling import find_partial_run_minutes
 from neerbhoomi.agronomy.soils import SOILS
 from neerbhoomi.agronomy.water_balance import BalanceDay
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.cloud_guidance import CloudGuidanceResponse
-from neerbhoomi.api.schemas.irrigation import IrrigationAdvice, IrrigationPlanResponse
+from neerbhoomi.api.schemas.irrigation import (
+    IrrigationAdvice,
+    IrrigationDelivery,
+    IrrigationPlanResponse,
+)
 from neerbhoomi.fields.models import Field
 from neerbhoomi.localization import Language
 from neerbhoomi.tasks.weather import request_viewed_weather
@@ -64,6 +70,17 @@ def build_advice(state: FieldState, plan: Plan, language: Language) -> Irrigatio
     )
 
 
+def build_delivery_response(state: FieldState) -> IrrigationDelivery:
+    delivery = state.delivery
+    return IrrigationDelivery(
+        efficiency=delivery.efficiency,
+        flow_litres_per_hour=delivery.flow_litres_per_hour,
+        is_flow_estimated=delivery.is_flow_estimated,
+        net_mm_per_minute=delivery.net_mm_per_minute,
+        partial_run_minutes=find_partial_run_minutes(delivery, build_root_zone(state)),
+    )
+
+
 @router.route("GET", "/fields/{fieldId}/irrigation")
 def get_irrigation_plan(user: User, field: Field) -> IrrigationPlanResponse:
     state = load_field_state(field)
@@ -85,7 +102,7 @@ def get_irrigation_plan(user: User, field: Field) -> IrrigationPlanResponse:
             "depletion_mm": today and today.depletion_mm,
             "next_irrigation_date": today and today.next_irrigation_date,
             "zones": plan.zones if plan else [],
-            "delivery": state.delivery,
+            "delivery": build_delivery_response(state),
             "setup": state.log.setup or {},
             "advice": plan and build_advice(state, plan, user.language),
         }

@@ -92,10 +92,13 @@ class IrrigationSensorReading(CamelModel):
 
 
 class IrrigationDelivery(CamelModel):
+    """partialRunMinutes is one day's power, where a full watering can take longer than that."""
+
     efficiency: float
     flow_litres_per_hour: Rounded | None
     is_flow_estimated: bool
     net_mm_per_minute: float | None
+    partial_run_minutes: int | None
 
 
 class IrrigationAdvice(CamelModel):

@@ -3,15 +3,17 @@
 from datetime import date
 from uuid import uuid4
 
+from neerbhoomi.advice.balance_inputs import build_root_zone
+from neerbhoomi.advice.field_state import load_field_state
+from neerbhoomi.agronomy.scheduling import find_partial_run_minutes
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
 from neerbhoomi.assistant.answers.wording import format_day, format_depth
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget, Intent
-from neerbhoomi.assistant.state import PendingWatering, Query
+from neerbhoomi.assistant.state import DialogueState, PendingWatering, Query
 from neerbhoomi.errors import InvalidInputError, NotFoundError
 from neerbhoomi.fields.models import Field
-from neerbhoomi.irrigation_events.setups import load_delivery
 from neerbhoomi.irrigation_events.waterings import (
     MAX_DURATION_MINUTES,
     WateringAmount,
@@ -23,12 +25,16 @@ from neerbhoomi.irrigation_events.waterings import (
 from neerbhoomi.localization.formatting import format_date, format_duration
 
 
-def choose_amount(field: Field, query: Query) -> WateringAmount:
+def choose_amount(field: Field, query: Query, *, is_complete: bool) -> WateringAmount:
     """Without a pump set-up, hours give no depth, and the watering counts as a full one."""
     if query.depth_mm:
         return WateringAmount(mm=query.depth_mm)
-    has_flow = load_delivery(field).net_mm_per_minute is not None
-    return WateringAmount(duration_minutes=query.duration_minutes if has_flow else None)
+    state = load_field_state(field)
+    minutes = query.duration_minutes
+    if minutes is None and not is_complete:
+        minutes = find_partial_run_minutes(state.delivery, build_root_zone(state))
+    has_flow = state.delivery.net_mm_per_minute is not None
+    return WateringAmount(duration_minutes=minutes if has_flow else None)
 
 
 def render_amount(context: Context, amount: WateringAmount) -> str:
@@ -51,13 +57,15 @@ def refuse_watering(context: Context, error_code: str) -> Answer:
     return Answer([context.translate(f"watering_log.{name}")], is_answered=False)
 
 
-def propose_watering(context: Context, previous: PendingWatering | None) -> Answer:
+def propose_watering(context: Context, state: DialogueState) -> Answer:
     field, minutes = context.crop_field, context.query.duration_minutes
     if field is None:
         return ask_for_field(context)
     if minutes and minutes > MAX_DURATION_MINUTES:
         return refuse_watering(context, "watering_too_deep")
-    amount = choose_amount(field, context.query)
+    previous = state.watering
+    is_complete = state.awaits_watering_date or (previous is not None and previous.is_complete)
+    amount = choose_amount(field, context.query, is_complete=is_complete)
     try:
         check_log_date(field, context.asked_date)
         build_amount_columns(field, amount)
@@ -69,7 +77,9 @@ def propose_watering(context: Context, previous: PendingWatering | None) -> Answ
         duration = format_duration(context.language, minutes)
         note = context.translate("watering_log.no_pump", duration=duration)
     query = context.query.merge_slots(Query(field_id=field.id))
-    pending = PendingWatering(event_id=uuid4(), date=context.asked_date, query=query)
+    pending = PendingWatering(
+        event_id=uuid4(), date=context.asked_date, query=query, is_complete=is_complete
+    )
     if previous and previous.is_logged and previous.query.field_id == field.id:
         pending = pending.model_copy(update={"event_id": previous.event_id, "is_logged": True})
     question_name = "correction" if pending.is_logged else "question"
@@ -87,7 +97,7 @@ def confirm_watering(context: Context, pending: PendingWatering) -> Answer:
     field = context.field
     if field is None or field.id != pending.query.field_id:
         return refuse_watering(context, "field_not_found")
-    amount = choose_amount(field, pending.query)
+    amount = choose_amount(field, pending.query, is_complete=pending.is_complete)
     store_watering = correct_watering if pending.is_logged else log_watering
     try:
         store_watering(field, pending.event_id, pending.date, amount)

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
+import { formatRunTime } from "../../services/irrigation/adviceText";
 import type { Delivery, Watering } from "../../services/irrigation/types";
 import {
   createWateringValues,
@@ -22,7 +23,7 @@ interface WateringSheetProps extends LogSheetProps {
 
 export function WateringSheet({ delivery, watering, onSave, ...sheetProps }: WateringSheetProps) {
   const { t } = useTranslation("irrigation");
-  const { formatMm } = useFormatters();
+  const format = useFormatters();
   const form = useFormik({
     initialValues: createWateringValues(watering, delivery),
     enableReinitialize: true,
@@ -40,6 +41,11 @@ export function WateringSheet({ delivery, watering, onSave, ...sheetProps }: Wat
   const hasError = form.submitCount > 0 && !result;
   const timedMm = (result?.durationMinutes ?? 0) * (delivery?.netMmPerMinute ?? 0);
   const canEnterTime = delivery?.netMmPerMinute || watering.durationMinutes;
+  const unknownHint = values.assumedMinutes
+    ? t("watering.partialRunHint", {
+        duration: formatRunTime({ t, format }, values.assumedMinutes),
+      })
+    : t("watering.unknownHint");
 
   function bindInput(name: "hours" | "minutes" | "mm") {
     return {
@@ -79,7 +85,10 @@ export function WateringSheet({ delivery, watering, onSave, ...sheetProps }: Wat
           </View>
           {hasError && <Notice tone="danger" message={t("watering.invalidTime")} />}
           {timedMm > 0 && (
-            <Notice tone="water" message={t("watering.timeHint", { depth: formatMm(timedMm) })} />
+            <Notice
+              tone="water"
+              message={t("watering.timeHint", { depth: format.formatMm(timedMm) })}
+            />
           )}
         </>
       )}
@@ -90,7 +99,7 @@ export function WateringSheet({ delivery, watering, onSave, ...sheetProps }: Wat
           error={hasError ? t("invalidRange", { min: 1, max: MAX_WATERING_MM }) : undefined}
         />
       )}
-      {values.unit === "unknown" && <Notice tone="water" message={t("watering.unknownHint")} />}
+      {values.unit === "unknown" && <Notice tone="water" message={unknownHint} />}
     </LogEntrySheet>
   );
 }

@@ -7,6 +7,7 @@ const DELIVERY = {
   flowLitresPerHour: 72_000,
   isFlowEstimated: false,
   netMmPerMinute: 0.12,
+  partialRunMinutes: 180,
 };
 
 test.each([
@@ -31,4 +32,20 @@ test("an empty entry without a pump is a full watering", () => {
   const { date } = VALUES;
 
   expect(parseWatering(createWateringValues({ date }))).toEqual({ date, fillsSoil: true });
+});
+
+test("an unknown amount is one day's power where a full watering takes longer", () => {
+  const { date } = VALUES;
+  const values = createWateringValues({ date }, DELIVERY);
+
+  expect(parseWatering({ ...values, unit: "unknown" }, DELIVERY)).toEqual({
+    date,
+    durationMinutes: 180,
+  });
+});
+
+test("a corrected full watering stays full despite limited power", () => {
+  const watering = { date: VALUES.date, fillsSoil: true };
+
+  expect(parseWatering(createWateringValues(watering, DELIVERY), DELIVERY)).toEqual(watering);
 });

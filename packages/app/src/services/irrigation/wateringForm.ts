@@ -10,6 +10,8 @@ export interface WateringValues {
   hours: string;
   minutes: string;
   mm: string;
+  /** What the unit "unknown" stands for. Without it, that is a full watering. */
+  assumedMinutes?: number | null;
 }
 
 /** Returns what the farmer will most likely log on `day`: the advised amount, if there is one. */
@@ -30,13 +32,16 @@ export function createWateringValues(watering: Watering, delivery?: Delivery): W
     hours: durationMinutes ? String(Math.floor(durationMinutes / 60)) : "",
     minutes: durationMinutes ? String(durationMinutes % 60) : "",
     mm: mm ? String(mm) : "",
+    // A stored full watering stays one when its date is corrected.
+    assumedMinutes: fillsSoil ? null : delivery?.partialRunMinutes,
   };
 }
 
 /** Returns null unless the amount is one that the server accepts. */
 export function parseWatering(values: WateringValues, delivery?: Delivery): Watering | null {
-  const { date, unit } = values;
-  if (unit === "unknown") return { date, fillsSoil: true };
+  const { date, unit, assumedMinutes } = values;
+  if (unit === "unknown")
+    return assumedMinutes ? { date, durationMinutes: assumedMinutes } : { date, fillsSoil: true };
   if (unit === "mm") {
     const mm = parseNumber(values.mm) ?? 0;
     return mm >= 0.01 && mm <= MAX_WATERING_MM ? { date, mm } : null;
