@@ -5,10 +5,12 @@ import { Transcript } from "../../components/conversations/Transcript";
 import { TranscriptActions } from "../../components/conversations/TranscriptActions";
 import { OfflineNotice } from "../../components/query/OfflineNotice";
 import { QueryView } from "../../components/query/QueryView";
+import { RejectedChangeNotice } from "../../components/query/RejectedChangeNotice";
 import { useOpenCall } from "../../hooks/call/useCallRoute";
 import { useConversation } from "../../hooks/conversations/useConversation";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useIsOnline } from "../../hooks/useIsOnline";
+import { CONVERSATION_ROUTES } from "../../services/conversations/conversationOverlay";
 
 type TranscriptParams = {
   conversationId: string;
@@ -55,6 +57,7 @@ export function TranscriptScreen() {
       }
       footer={
         <>
+          <RejectedChangeNotice routes={CONVERSATION_ROUTES} />
           <OfflineNotice query={query} />
           <Button
             label={t("transcript.continue")}

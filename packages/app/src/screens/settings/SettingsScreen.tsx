@@ -10,6 +10,7 @@ import {
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { NotificationSettings } from "../../components/notifications/NotificationSettings";
+import { RejectedChangeNotice } from "../../components/query/RejectedChangeNotice";
 import { AccountRows } from "../../components/settings/AccountRows";
 import { PreferenceRows } from "../../components/settings/PreferenceRows";
 import { ProfileCard } from "../../components/settings/ProfileCard";
@@ -45,6 +46,7 @@ export function SettingsScreen() {
           message={t("offline")}
         />
       )}
+      <RejectedChangeNotice routes={["PATCH /users/me"]} />
       <ProfileCard />
       <PreferenceRows />
       <SectionTitle>{t("sections.notifications")}</SectionTitle>
