@@ -1,4 +1,4 @@
-import { ApiError } from "@neerbhoomi/api";
+import { ApiError, type AnyRequestInput, type ResponseBody } from "@neerbhoomi/api";
 import {
   dehydrate,
   focusManager,
@@ -56,6 +56,14 @@ function shouldPersistQuery({ state, meta }: Query): boolean {
   );
 }
 
+/** The field list also shows a deletion that another phone has made. */
+function belongsToDeletedField(queryClient: QueryClient, { queryKey }: Query): boolean {
+  const fieldId = (queryKey[1] as AnyRequestInput | undefined)?.path?.fieldId;
+  const fields = queryClient.getQueryData<ResponseBody<"GET /fields">>(["GET /fields", {}])?.items;
+  if (!fieldId || !fields) return false;
+  return !fields.some(({ id }) => id === fieldId);
+}
+
 /** Replaces the content of `queryClient` with the cache in `storage`. */
 export function restoreQueryCache(queryClient: QueryClient, storage: KeyValueStoreService): void {
   queryClient.getQueryCache().clear();
@@ -82,7 +90,10 @@ export function persistQueryCache(
     if (saveTimer === undefined) return;
     clearTimeout(saveTimer);
     saveTimer = undefined;
-    const state = dehydrate(queryClient, { shouldDehydrateQuery: shouldPersistQuery });
+    const state = dehydrate(queryClient, {
+      shouldDehydrateQuery: (query) =>
+        shouldPersistQuery(query) && !belongsToDeletedField(queryClient, query),
+    });
     storage.setItem(STORAGE_KEY, JSON.stringify({ version: CACHE_VERSION, state }));
   }
 
