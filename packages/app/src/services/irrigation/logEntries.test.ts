@@ -19,10 +19,14 @@ const CREATION: WaterRequest = {
   body: { id: "event", date: "2027-01-05", durationMinutes: 300 },
 };
 
-test("a watering keeps the unit in which it was entered", () => {
+test("a timed watering keeps its minutes and the flow that converted them", () => {
   const [entry] = listLogEntries([EVENT], [], []);
 
-  expect(entry?.record).toEqual({ date: "2027-01-05", durationMinutes: 300 });
+  expect(entry?.record).toEqual({
+    date: "2027-01-05",
+    durationMinutes: 300,
+    flowLitresPerHour: 72_000,
+  });
 });
 
 test("a creation whose reply was lost is listed once", () => {
