@@ -40,6 +40,13 @@ def test_old_image_lowers_confidence(create_insight):
     assert (fresh.confidence, old.confidence) == (InsightConfidence.HIGH, InsightConfidence.MEDIUM)
 
 
+def test_routine_drip_watering_keeps_confidence_of_healthy_field(create_insight):
+    insight = create_insight(irrigation_type=IrrigationType.DRIP, watered_days_ago=[3])
+
+    assert (insight.diagnosis, insight.confidence) == (Diagnosis.HEALTHY, InsightConfidence.MEDIUM)
+    assert "has not run short of water" in insight.summary
+
+
 def test_summary_states_age_of_old_image(create_insight):
     assert "The last clear image is 14 days old." in create_insight([Pass(14)]).summary
 

@@ -119,8 +119,11 @@ def conclude_without_problem(observations: FieldObservations) -> Conclusion:
         cite_sensor(EvidenceKind.SENSOR_MOIST, soil.sensor),
         Evidence(EvidenceKind.SOIL_MOIST, state.today) if soil.is_moist else None,
     ]
-    if disagreeing or observations.needs_water:
+    if disagreeing:
         moist_soil = []
+    elif observations.needs_water:
+        # Drip falls due while the soil is moist, where SOIL_MOIST would contradict the plan.
+        moist_soil = [Evidence(EvidenceKind.NO_SHORTAGE, state.today) if soil.is_moist else None]
     if canopy is None or canopy.scene is not state.scenes.latest_scene:
         return Conclusion(Diagnosis.NOT_ENOUGH_EVIDENCE, [], disagreeing, moist_soil)
     if not is_green(observations) and (is_annual or canopy.phase is CanopyPhase.SMALL):

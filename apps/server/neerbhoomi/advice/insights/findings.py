@@ -73,6 +73,7 @@ class EvidenceKind(StrEnum):
     SENSOR_SET_ASIDE = "sensor.set_aside"
     SOIL_LOW = "balance.soil_low"
     SOIL_WAS_LOW = "balance.soil_was_low"
+    NO_SHORTAGE = "balance.no_shortage"
     SOIL_MOIST = "balance.soil_moist"
     SOIL_WAS_MOIST = "balance.soil_was_moist"
     PADDY_DRAINED = "balance.paddy_drained"

@@ -111,6 +111,10 @@ balance:
     en: "Going by the weather, the soil was running dry on {date}."
     hi: "मौसम के हिसाब से {date} को मिट्टी सूख रही थी।"
     ta: "வானிலைக் கணக்குப்படி {date} அன்று மண் காய்ந்து வந்தது."
+  no_shortage:
+    en: "Going by the weather, the crop has not run short of water yet."
+    hi: "मौसम के हिसाब से फसल को अभी तक पानी की कमी नहीं हुई है।"
+    ta: "வானிலைக் கணக்குப்படி பயிருக்கு இதுவரை தண்ணீர்ப் பற்றாக்குறை இல்லை."
   soil_moist:
     en: "Going by the weather, the soil has enough water."
     hi: "मौसम के हिसाब से मिट्टी में काफ़ी नमी है।"
