@@ -7,7 +7,9 @@ from neerbhoomi.advice.insights import build_insight
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.localization.formatting import format_number
 from neerbhoomi_dev.builders import create_field, seed_weather
+from neerbhoomi_dev.scenarios.irrigation import seed_daily_readings
 from neerbhoomi_dev.scene_builders import Pass, seed_scenes
+from neerbhoomi_dev.water_builders import seed_watering
 
 
 @pytest.fixture
@@ -148,3 +150,14 @@ def test_question_about_all_fields_sorts_them(dialogue, mustard_field):
     text = dialogue.ask("Which of my fields needs water?").text
 
     assert text == "Water Canal plot today. No watering is advised today for Well side."
+
+
+@pytest.mark.parametrize("question", ["Should I water today?", "Which field needs water?"])
+@pytest.mark.parametrize(("watered_days_ago", "has_warning"), [(15, True), (3, False)])
+def test_wet_sensor_gets_a_warning_while_water_is_due(
+    dialogue, dry_field, question, watered_days_ago, has_warning
+):
+    seed_watering(dry_field, watered_days_ago)
+    seed_daily_readings(dry_field, [40])
+
+    assert ("water was due" in dialogue.ask(question).text) is has_warning

@@ -172,7 +172,12 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
 
 def answer_all_fields(context: Context) -> Answer:
     cards = []
-    names_by_key: dict[str, list[str]] = {"due": [], "unknown": [], "not_due": []}
+    names_by_key: dict[str, list[str]] = {
+        "due": [],
+        "wet_but_due": [],
+        "unknown": [],
+        "not_due": [],
+    }
     for state in load_field_states(list_owned_fields(context.user)).values():
         plan = compute_plan(state)
         if plan is None or plan.today.decision is Decision.LAST_WATERING_UNKNOWN:
@@ -180,6 +185,8 @@ def answer_all_fields(context: Context) -> Answer:
         elif plan.today.watering:
             key = "due"
             cards.append(build_plan_card(context, state, plan, plan.today))
+        elif plan.today.decision is Decision.SENSOR_WET and plan.today.is_due:
+            key = "wet_but_due"
         else:
             key = "not_due"
         names_by_key[key].append(state.field.name)

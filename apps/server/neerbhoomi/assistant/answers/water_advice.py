@@ -104,6 +104,8 @@ def render_decision(
             details = [render_next_watering(context, day)] if day.next_irrigation_date else []
         case Decision.SENSOR_WET if plan.needs_hand_check:
             name = "hand_check"
+        case Decision.SENSOR_WET if day.is_due:
+            details = [context.translate("irrigation.wet_but_due")]
         case Decision.RAINFED:
             name = "rainfed_dry" if day.is_due else "rainfed_moist"
             details = [render_next_rain(context, day), render_water_left(context, day)]

@@ -176,6 +176,10 @@ sensor:
   en: Your sensor read {moisture} moisture {day}.
   hi: सेंसर ने {day} {moisture} नमी बताई।
   ta: சென்சார் {day} {moisture} ஈரம் காட்டியது.
+wet_but_due:
+  en: By my count, water was due. If you watered or it rained, add it to the log.
+  hi: मेरे हिसाब से पानी का समय हो गया था। पानी दिया हो या बारिश हुई हो तो दर्ज करें।
+  ta: என் கணக்கில் நீர் தேவை. நீர் விட்டிருந்தாலோ மழை பெய்திருந்தாலோ பதிவு செய்யுங்கள்.
 dry_region:
   en: The crop is driest {where}, so start there.
   hi: फसल {where} सबसे सूखी है, वहीं से शुरू करें।
@@ -255,6 +259,10 @@ fields:
     en: I cannot tell yet for {names}.
     hi: 'इनके बारे में अभी नहीं कह सकती: {names}।'
     ta: 'இவற்றைப் பற்றி இப்போது சொல்ல முடியாது: {names}.'
+  wet_but_due:
+    en: At {names}, the sensor reads wet although water was due, so check the soil by hand.
+    hi: '{names}: पानी का समय हो गया था, पर सेंसर मिट्टी गीली बता रहा है, इसलिए मिट्टी हाथ से जाँचें।'
+    ta: '{names}: பாசன நேரம் வந்தும் சென்சார் ஈரம் காட்டுகிறது, அதனால் மண்ணைக் கையால் சோதியுங்கள்.'
   not_due:
     en: No watering is advised today for {names}.
     hi: 'इनमें आज सिंचाई की सलाह नहीं है: {names}।'
