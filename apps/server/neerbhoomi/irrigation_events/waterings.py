@@ -1,6 +1,6 @@
 """The log of waterings."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from uuid import UUID, uuid5
 
@@ -29,11 +29,13 @@ TYPICAL_DEPTHS_MM = {
 
 @dataclass(frozen=True)
 class WateringAmount:
-    """At most one attribute is set. With none, the watering is taken to have filled the soil."""
+    """At most one depth or duration. With none, the watering is taken to have filled the soil."""
 
     mm: float | None = None
     gross_mm: float | None = None
     duration_minutes: float | None = None
+    # Converts duration_minutes in place of the current pump's flow.
+    flow_litres_per_hour: float | None = None
 
 
 def check_log_date(field: Field, day: date) -> None:
@@ -46,6 +48,8 @@ def check_log_date(field: Field, day: date) -> None:
 
 def build_amount_columns(field: Field, amount: WateringAmount) -> dict[str, object]:
     delivery = load_delivery(field)
+    if amount.flow_litres_per_hour:
+        delivery = replace(delivery, flow_litres_per_hour=amount.flow_litres_per_hour)
     if amount.mm is not None:
         net_mm = amount.mm
     elif amount.gross_mm is not None:

@@ -46,6 +46,7 @@ def test_repeated_id_creates_one_event(client, events_url, post_event):
     [
         ({}, "invalid_request"),
         ({"mm": 10, "grossMm": 10}, "invalid_request"),
+        ({"fillsSoil": True, "flowLitresPerHour": 1000}, "invalid_request"),
         ({"mm": -1}, "invalid_request"),
         ({"mm": 501}, "invalid_request"),
         ({"mm": 10, "date": "2027-01-10"}, "date_in_future"),
@@ -89,6 +90,14 @@ def test_corrected_date_keeps_the_flow_of_the_old_pump(client, field, events_url
     corrected = client.put(f"{events_url}/{event['id']}", json=body).json
 
     assert corrected == {**event, "date": "2027-01-08"}
+
+
+def test_given_flow_replaces_that_of_the_current_pump(field, post_event):
+    seed_setup(field, **TUBE_WELL)
+
+    event = post_event(durationMinutes=300, flowLitresPerHour=36_000).json
+
+    assert (event["mm"], event["flowLitresPerHour"]) == approx((18, 36_000), rel=0.001)
 
 
 def test_deleted_event_leaves_the_log(client, events_url, post_event):

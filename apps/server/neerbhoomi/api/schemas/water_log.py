@@ -14,29 +14,40 @@ from neerbhoomi.irrigation_events.waterings import (
 from neerbhoomi.schema import CamelModel, Page
 
 MAX_RAIN_MM = 1000
+MAX_FLOW_LITRES_PER_HOUR = 1_000_000_000
 
 Rounded = Annotated[float, AfterValidator(lambda value: round(value, 2))]
 Depth = Annotated[float, Field(ge=0.01, le=MAX_DEPTH_MM)]
 
 
 class IrrigationEventUpdate(CamelModel):
-    """Has exactly one of mm (net), grossMm, durationMinutes and fillsSoil (amount unknown)."""
+    """Has exactly one of mm (net), grossMm, durationMinutes and fillsSoil (amount unknown).
+
+    flowLitresPerHour converts durationMinutes, and defaults to the flow of the current pump.
+    """
 
     date: dt.date
     mm: Depth | None = None
     gross_mm: Depth | None = None
     duration_minutes: Annotated[float, Field(ge=1, le=MAX_DURATION_MINUTES)] | None = None
+    flow_litres_per_hour: Annotated[float, Field(ge=0.01, le=MAX_FLOW_LITRES_PER_HOUR)] | None = (
+        None
+    )
     fills_soil: bool = False
 
     @model_validator(mode="after")
     def check_amount_count(self) -> Self:
         if sum(map(bool, (self.mm, self.gross_mm, self.duration_minutes, self.fills_soil))) != 1:
             raise ValueError("exactly one of mm, grossMm, durationMinutes and fillsSoil is needed")
+        if self.flow_litres_per_hour and not self.duration_minutes:
+            raise ValueError("flowLitresPerHour needs durationMinutes")
         return self
 
     @property
     def amount(self) -> WateringAmount:
-        return WateringAmount(self.mm, self.gross_mm, self.duration_minutes)
+        return WateringAmount(
+            self.mm, self.gross_mm, self.duration_minutes, self.flow_litres_per_hour
+        )
 
 
 class IrrigationEventCreation(IrrigationEventUpdate):

@@ -13,9 +13,10 @@ export type LogEntry = EntryBase &
 
 /** Returns `event` in the unit in which the farmer entered it. */
 function convertEvent(event: Schemas["IrrigationEventResponse"]): Watering {
-  const { date, mm, durationMinutes, fillsSoil } = event;
+  const { date, mm, durationMinutes, flowLitresPerHour, fillsSoil } = event;
   if (fillsSoil) return { date, fillsSoil };
-  return durationMinutes ? { date, durationMinutes } : { date, mm };
+  // With its flow, an undone deletion keeps its depth after a change of pump.
+  return durationMinutes ? { date, durationMinutes, flowLitresPerHour } : { date, mm };
 }
 
 function applyRequest(entries: Map<string, LogEntry>, request: WaterRequest): void {
