@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
+import { useValueAtOpening } from "../../hooks/useValueAtOpening";
 import { formatRunTime } from "../../services/irrigation/adviceText";
 import type { Delivery, Watering } from "../../services/irrigation/types";
 import {
@@ -25,7 +26,7 @@ export function WateringSheet({ delivery, watering, onSave, ...sheetProps }: Wat
   const { t } = useTranslation("irrigation");
   const format = useFormatters();
   const form = useFormik({
-    initialValues: createWateringValues(watering, delivery),
+    initialValues: useValueAtOpening(createWateringValues(watering, delivery), sheetProps.isOpen),
     enableReinitialize: true,
     onSubmit: (values, { resetForm }) => {
       const result = parseWatering(values, delivery);
