@@ -6,7 +6,7 @@ test("the AR view turns a farmer towards the stressed zone", async ({ app, page 
     route: "/field/{fieldId}",
     standIns: { motion: { pose: { headingDeg: 330 } } },
   });
-  await page.getByRole("button", { name: app.t("ar:title") }).tap();
+  await app.scrollAndTap(page.getByRole("button", { name: app.t("ar:title") }));
   const pin = app.getText("satellite:classes.stressed");
   await expect(app.getText("ar:instructions.right")).toBeVisible();
   await expect(pin).toBeHidden();

@@ -9,7 +9,7 @@ test("a clouded field leads from its card to what to do, and on to the sensor", 
   await expect(page.getByLabel(app.t("satellite:mapLabel"))).toBeVisible();
 
   await app.getButton("satellite:guidance.steps").tap();
-  await page.getByRole("button", { name: /soil sensor, pair it/ }).tap();
+  await app.scrollAndTap(page.getByRole("button", { name: /soil sensor, pair it/ }));
 
   await expect(page).toHaveURL(/\/sensor$/);
 });

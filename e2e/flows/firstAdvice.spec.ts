@@ -31,7 +31,7 @@ test("a new farmer gets from the code screen to the first advice in at most 15 t
   await chooseOption(app, "common:ages.days", { count: 7 });
   await app.getButton("fields:form.save").tap();
   await expect(page.getByText("Getting the first satellite image")).toBeVisible();
-  await app.getText("satellite:actions.irrigation").tap();
+  await app.scrollAndTap(app.getText("satellite:actions.irrigation"));
 
   await expect(app.getText("irrigation:figures.need")).toBeVisible();
   const { count } = await taps.jsonValue();

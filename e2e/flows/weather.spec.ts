@@ -13,6 +13,6 @@ test("a tapped alert opens that field's warning, and its day has the detail", as
   });
 
   await expect(page.getByRole("alert").getByText(/Heavy rain \w+ · 70\smm/)).toBeInViewport();
-  await page.getByRole("button", { name: /rain 70\smm/ }).tap();
+  await app.scrollAndTap(page.getByRole("button", { name: /rain 70\smm/ }));
   await expect(page.getByRole("dialog")).toContainText(app.t("weather:spray.reasons.rain"));
 });

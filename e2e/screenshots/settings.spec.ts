@@ -11,7 +11,7 @@ function openSettings(app: AppDriver, standIns: Record<string, object> = {}) {
 }
 
 async function openSheet(app: AppDriver, rowKey: string): Promise<void> {
-  await app.getText(rowKey).tap();
+  await app.scrollAndTap(app.getText(rowKey));
   await expect(app.page.getByRole("dialog")).toBeVisible();
 }
 
@@ -60,7 +60,7 @@ test("settings: signing out, offline with unsynced work", async ({ app, page }) 
 test("settings: help, stored data and sources", async ({ app }) => {
   await openSettings(app);
   for (const name of ["help", "privacy", "about"]) {
-    await app.getText(`settings:${name}.title`).tap();
+    await app.scrollAndTap(app.getText(`settings:${name}.title`));
     await expect(app.getButton("common:actions.back")).toBeVisible();
     await app.capture(`settings-${name}`, { isFullHeight: true });
     await app.getButton("common:actions.back").tap();

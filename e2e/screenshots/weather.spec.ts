@@ -13,7 +13,7 @@ async function waitForDays(app: AppDriver): Promise<void> {
 }
 
 async function captureDay(app: AppDriver, dayIndex: number, name: string): Promise<void> {
-  await app.page.getByRole("button", { name: /°/ }).nth(dayIndex).tap();
+  await app.scrollAndTap(app.page.getByRole("button", { name: /°/ }).nth(dayIndex));
   await expect(app.getText("weather:detail.gusts")).toBeVisible();
   await app.capture(name, { isFullHeight: true });
   await app.getButton("common:actions.close").tap();

@@ -12,6 +12,8 @@ import { createTranslate, type Translate } from "@neerbhoomi/dev/testing/transla
 import { expect, type Locator, type Page } from "@playwright/test";
 import { captureScreen, type CaptureOptions } from "./capture";
 
+const SCROLL_END_DELAY_MS = 500;
+
 export interface DisplayOptions {
   language: Language;
   fontScale: number;
@@ -99,6 +101,13 @@ export class AppDriver {
 
   getText(key: string, values?: Record<string, unknown>): Locator {
     return this.page.getByText(this.t(key, values), { exact: true }).filter({ visible: true });
+  }
+
+  /** The app ignores a tap while its content scrolls, and Playwright taps right after scrolling. */
+  async scrollAndTap(target: Locator): Promise<void> {
+    await target.scrollIntoViewIfNeeded();
+    await this.page.waitForTimeout(SCROLL_END_DELAY_MS);
+    await target.tap();
   }
 
   /** Waits for the last step of the prefetch. The Assistant tab performs that step by itself. */

@@ -87,7 +87,7 @@ test("a rejected profile change shows a notice until it is discarded", async () 
   const request = {
     id: "request",
     route: "PATCH /users/me",
-    body: { theme: "invalid" },
+    body: { bighasPerAcre: 99 },
     status: "pending",
     createdAt: 0,
   };
