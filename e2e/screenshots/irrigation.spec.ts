@@ -129,7 +129,7 @@ test("irrigation: rain question", async ({ app }) => {
   await expect(app.getButton("irrigation:rain.otherAmount")).toBeVisible();
   await app.capture("irrigation-rain-question", { isFullHeight: true });
 
-  await app.getButton("irrigation:rain.otherAmount").tap();
+  await app.scrollAndTap(app.getButton("irrigation:rain.otherAmount"));
   await app.getButton("common:actions.save").tap();
   await expect(app.getText("irrigation:invalidRange", { min: 0, max: 1000 })).toBeVisible();
   await app.capture("irrigation-rain-amount");
