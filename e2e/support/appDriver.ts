@@ -103,7 +103,7 @@ export class AppDriver {
     return this.page.getByText(this.t(key, values), { exact: true }).filter({ visible: true });
   }
 
-  /** The app ignores a tap while its content scrolls, and Playwright taps right after scrolling. */
+  /** Scrolling collapses the title, which moves the target just as Playwright would tap it. */
   async scrollAndTap(target: Locator): Promise<void> {
     await target.scrollIntoViewIfNeeded();
     await this.page.waitForTimeout(SCROLL_END_DELAY_MS);

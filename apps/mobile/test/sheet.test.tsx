@@ -39,3 +39,13 @@ test("on iOS, a sheet that isOpen closes is dismissed only once", async () => {
 
   expect(sheet.dismiss).toHaveBeenCalledTimes(1);
 });
+
+test("a sheet opens again while its dismissal is unfinished", async () => {
+  const firstSheet = renderOpenSheet();
+  jest.mocked(firstSheet.dismiss).mockReturnValue(new Promise(() => {}));
+  await act(async () => screen.rerender(createSheet({ isOpen: false })));
+
+  await act(async () => screen.rerender(createSheet({ isOpen: true })));
+
+  expect(screen.UNSAFE_getByType(TrueSheet).instance).not.toBe(firstSheet);
+});

@@ -34,16 +34,18 @@ interface SheetProps extends SheetControlProps {
 
 /** The platform's bottom sheet. Its content scrolls, and is mounted only while it is shown. */
 export function Sheet(props: SheetProps) {
-  const [presentation, setPresentation] = useState({ index: 0, isMounted: props.isOpen });
-  if (props.isOpen && !presentation.isMounted) {
-    setPresentation({ index: presentation.index + 1, isMounted: true });
+  // Each opening has its own native sheet, so it does not depend on the end of a dismissal.
+  const [opening, setOpening] = useState({ count: props.isOpen ? 1 : 0, isOpen: props.isOpen });
+  const [dismissedCount, setDismissedCount] = useState(0);
+  if (opening.isOpen !== props.isOpen) {
+    setOpening({ count: opening.count + (props.isOpen ? 1 : 0), isOpen: props.isOpen });
   }
-  if (!presentation.isMounted) return null;
+  if (dismissedCount === opening.count) return null;
   return (
     <PresentedSheet
-      key={presentation.index}
+      key={opening.count}
       {...props}
-      onDismissed={() => setPresentation({ ...presentation, isMounted: false })}
+      onDismissed={() => setDismissedCount((count) => Math.max(count, opening.count))}
     />
   );
 }
