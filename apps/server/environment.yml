@@ -15,6 +15,7 @@ dependencies:
   - gevent
   - gunicorn
   - apispec
+  - limits
   - pydantic>=2
   - pydantic-settings
   # Database and jobs
@@ -32,15 +33,21 @@ dependencies:
   - sqlite>=3.45 # The solver otherwise selects a version with which rasterio fails to import.
   - shapely
   - pyproj
+  - timezonefinder
   # Language and speech
   - anyascii
   - babel
   - onnxruntime=*=*cpu*
   - pyicu
+  - pysoundfile
   - rapidfuzz
   - scikit-learn
+  - snowballstemmer
+  - wordfreq
   # Other
   - cryptography
+  - lxml
+  - openpyxl
   - phonenumbers
   - prometheus_client
   - python-dateutil
@@ -50,6 +57,7 @@ dependencies:
   - tenacity
   # Tests and checks
   - aiosmtpd
+  - hatchling
   - hypothesis
   - mypy
   - pytest
