@@ -33,7 +33,6 @@ dependencies:
   - sqlite>=3.45 # The solver otherwise selects a version with which rasterio fails to import.
   - shapely
   - pyproj
-  - timezonefinder
   # Language and speech
   - anyascii
   - babel

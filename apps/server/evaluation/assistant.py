@@ -21,7 +21,7 @@ from neerbhoomi.assistant.languages import detect_language
 from neerbhoomi.assistant.replies import Intent, Reply
 from neerbhoomi.assistant.state import restore_state
 from neerbhoomi.assistant.understanding.interpreter import Prediction, load_interpreter
-from neerbhoomi.clock import get_current_time
+from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.localization import Language
 from neerbhoomi.prices.exports import read_export
 from neerbhoomi.prices.storage import store_export

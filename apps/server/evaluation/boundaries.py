@@ -18,9 +18,9 @@ from numpy.typing import NDArray
 from pyproj import Geod
 from scipy.signal import lfilter
 
-from neerbhoomi.errors import InvalidInputError
 from neerbhoomi.fields.boundaries import parse_boundary
 from neerbhoomi.fields.geometry import SQUARE_METRES_PER_HECTARE, GeoJsonPolygon, LocalPlane
+from neerbhoomi.infrastructure.errors import InvalidInputError
 from neerbhoomi_dev.builders import PUNJAB
 from neerbhoomi_dev.measurements import Measurement
 

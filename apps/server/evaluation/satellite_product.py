@@ -14,8 +14,8 @@ from scipy import ndimage
 
 from neerbhoomi.advice.field_state import load_field_state
 from neerbhoomi.advice.plan import compute_plan
-from neerbhoomi.database import db
 from neerbhoomi.fields.geometry import GeoJsonPolygon
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.copernicus.products import Band
 from neerbhoomi.providers.copernicus.stac import convert_item
 from neerbhoomi.runtime import get_settings

@@ -6,9 +6,9 @@ from pathlib import Path
 from alembic import context
 
 import neerbhoomi
-from neerbhoomi.database import Base, db
+from neerbhoomi.infrastructure.database import Base, db
+from neerbhoomi.infrastructure.task_queue import declare_queues
 from neerbhoomi.runtime import get_settings
-from neerbhoomi.task_queue import declare_queues
 
 
 def is_own_object(name: str | None, _type: str, _parent_names: object) -> bool:

@@ -14,15 +14,15 @@ from neerbhoomi.api.errors import register_error_handlers
 from neerbhoomi.api.request_log import register_request_log
 from neerbhoomi.api.routers import ROUTERS
 from neerbhoomi.calls.server import register_call_server
-from neerbhoomi.counters import store_pending_counts
-from neerbhoomi.database import build_engine_url, db
-from neerbhoomi.database_connections import build_engine_options
-from neerbhoomi.discovery import import_submodules
+from neerbhoomi.infrastructure.counters import store_pending_counts
+from neerbhoomi.infrastructure.database import build_engine_url, db
+from neerbhoomi.infrastructure.database_connections import build_engine_options
+from neerbhoomi.infrastructure.discovery import import_submodules
+from neerbhoomi.infrastructure.request_limits import register_request_limits
+from neerbhoomi.infrastructure.settings import Settings
+from neerbhoomi.infrastructure.task_queue import configure_celery
 from neerbhoomi.providers.container import Providers
-from neerbhoomi.request_limits import register_request_limits
 from neerbhoomi.runtime import register_runtime
-from neerbhoomi.settings import Settings
-from neerbhoomi.task_queue import configure_celery
 
 MAX_BODY_BYTES = 256 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"

@@ -2,8 +2,8 @@
 
 from flask import Flask, current_app
 
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.container import Providers
-from neerbhoomi.settings import Settings
 
 
 def register_runtime(app: Flask, settings: Settings, providers: Providers) -> None:

@@ -3,7 +3,7 @@
 from celery.signals import setup_logging
 
 import neerbhoomi.wsgi  # noqa: F401  Creating the Flask application configures Celery.
-from neerbhoomi.task_queue import celery_app
+from neerbhoomi.infrastructure.task_queue import celery_app
 
 # Celery leaves logging alone, as neerbhoomi.wsgi has set it up, if this signal has a receiver.
 setup_logging.connect(lambda **_options: None, weak=False)

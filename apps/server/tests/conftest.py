@@ -14,10 +14,10 @@ from sqlalchemy import text
 
 from neerbhoomi.accounts.sessions import create_session_token
 from neerbhoomi.app import create_app
-from neerbhoomi.counters import pop_pending_rows
-from neerbhoomi.database import Base, db
+from neerbhoomi.infrastructure.counters import pop_pending_rows
+from neerbhoomi.infrastructure.database import Base, db
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.container import Providers
-from neerbhoomi.settings import Settings
 from neerbhoomi_dev.builders import create_field, create_user
 from neerbhoomi_dev.databases import create_temporary_database
 

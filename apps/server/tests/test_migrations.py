@@ -3,7 +3,7 @@ from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from sqlalchemy import inspect
 
-from neerbhoomi.database import Base, db
+from neerbhoomi.infrastructure.database import Base, db
 from neerbhoomi_dev.application import open_temporary_app
 
 

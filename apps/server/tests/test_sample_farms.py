@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from neerbhoomi.accounts.models import User
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi_dev import sample_farms
 
 

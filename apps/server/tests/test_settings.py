@@ -2,7 +2,7 @@ from pathlib import Path
 
 import pytest
 
-from neerbhoomi.settings import Settings, SettingsError, load_production_settings
+from neerbhoomi.infrastructure.settings import Settings, SettingsError, load_production_settings
 from neerbhoomi_dev.application import DEVELOPMENT_SECRET_KEY
 
 PRODUCTION_ENVIRONMENT = {

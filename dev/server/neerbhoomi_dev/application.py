@@ -10,13 +10,13 @@ from flask_cors import CORS
 from pydantic import SecretStr
 
 from neerbhoomi.app import create_app
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.code_sender import SmtpCodeSender
 from neerbhoomi.providers.container import Providers
 from neerbhoomi.providers.language_model import create_language_model
 from neerbhoomi.providers.open_meteo import OpenMeteoClient
 from neerbhoomi.providers.push import ExpoPushSender
-from neerbhoomi.settings import Settings
 from neerbhoomi_dev import push_routes, routes
 from neerbhoomi_dev.databases import create_temporary_database
 from neerbhoomi_dev.stand_ins.code_sender import StandInCodeSender

@@ -10,8 +10,6 @@ from sqlalchemy import select
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
-from neerbhoomi.clock import get_current_time, get_local_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.geometry import SQUARE_METRES_PER_HECTARE, GeoJsonPolygon, LocalPlane
 from neerbhoomi.fields.models import Field, Season, SeasonStatus
 from neerbhoomi.fields.records import NewField, add_field
@@ -19,6 +17,8 @@ from neerbhoomi.fields.time_zones import INDIA_TIME_ZONE
 from neerbhoomi.gazetteer.bundle import BUNDLE_SOURCE, read_bundled_places
 from neerbhoomi.gazetteer.models import PlaceName
 from neerbhoomi.gazetteer.storage import replace_places
+from neerbhoomi.infrastructure.clock import get_current_time, get_local_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.localization import Language
 from neerbhoomi.weather.cells import link_field_to_cell, register_field
 from neerbhoomi.weather.storage import store_series

@@ -15,20 +15,19 @@ LAYERS = (
     "api cli",
     "calls",
     "tasks",
-    "runtime request_limits task_queue",
+    "runtime",
     "assistant alerts",
     "advice",
     "weather satellite sensors irrigation_events conversations prices",
     "fields",
     "accounts gazetteer updates",
     "providers",
-    "counters database_connections logs rate_limits",
-    "clock database discovery errors schema settings token_bucket",
+    "infrastructure",
     # Pure functions and data, without a database or a clock.
     "agronomy knowledge_base localization",
 )
 DEPTH_BY_PACKAGE = {name: depth for depth, names in enumerate(LAYERS) for name in names.split()}
-# The packages below this depth know nothing of HTTP or Celery.
+# Below this depth, only infrastructure knows of HTTP or Celery.
 MAX_FRAMEWORK_DEPTH = DEPTH_BY_PACKAGE["runtime"]
 FRAMEWORK_NAMES = ("celery", "flask", "flask_socketio", "werkzeug")
 
@@ -52,7 +51,7 @@ def is_import_allowed(package: str, imported_name: str) -> bool:
         case ["" | "neerbhoomi_dev" | "tests" | "benchmarks" | "evaluation", *_]:
             return False
         case [library, *_] if library in FRAMEWORK_NAMES:
-            return depth <= MAX_FRAMEWORK_DEPTH
+            return depth <= MAX_FRAMEWORK_DEPTH or package == "infrastructure"
     return True
 
 

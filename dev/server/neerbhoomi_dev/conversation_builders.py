@@ -10,11 +10,11 @@ from neerbhoomi.assistant.phrases import build_disclaimer_turn
 from neerbhoomi.calls import transcript
 from neerbhoomi.calls.payloads import CallStart
 from neerbhoomi.calls.transcript import Exchange
-from neerbhoomi.clock import get_current_time
 from neerbhoomi.conversations.lifecycle import close_conversation
 from neerbhoomi.conversations.models import CallEndReason, Conversation
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 
 TURN_DURATION = timedelta(seconds=20)
 

@@ -18,9 +18,9 @@ from pydantic import SecretStr
 from shapely.geometry import shape
 from werkzeug.serving import make_server
 
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.copernicus.client import CopernicusClient
 from neerbhoomi.providers.copernicus.products import Band
-from neerbhoomi.settings import Settings
 from neerbhoomi_dev.jp2_products import build_stac_item
 
 

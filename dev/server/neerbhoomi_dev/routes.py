@@ -9,9 +9,9 @@ from neerbhoomi.accounts.phone_numbers import normalize_phone
 from neerbhoomi.accounts.sessions import create_session_token
 from neerbhoomi.accounts.users import update_profile
 from neerbhoomi.api.resources.users import UserUpdate
-from neerbhoomi.database import db
-from neerbhoomi.discovery import import_submodules
 from neerbhoomi.fields.records import list_owned_fields
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.discovery import import_submodules
 from neerbhoomi.runtime import get_providers
 from neerbhoomi_dev import scenarios
 from neerbhoomi_dev.builders import create_user

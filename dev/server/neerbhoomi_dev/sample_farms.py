@@ -7,9 +7,9 @@ from sqlalchemy import select
 from neerbhoomi.accounts.models import User
 from neerbhoomi.accounts.users import delete_user
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi_dev.builders import (
     THANJAVUR,
     build_boundary,

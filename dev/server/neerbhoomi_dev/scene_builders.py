@@ -8,8 +8,8 @@ from functools import partial
 import numpy as np
 from numpy.typing import NDArray
 
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field, Season
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.copernicus.products import Bounds
 from neerbhoomi.satellite.canopy import build_calendar
 from neerbhoomi.satellite.coverage import Floats, build_coverage_matrix

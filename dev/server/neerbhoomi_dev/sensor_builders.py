@@ -6,9 +6,9 @@ from datetime import datetime, time, timedelta
 
 import numpy as np
 
-from neerbhoomi.clock import get_local_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field, Zone
+from neerbhoomi.infrastructure.clock import get_local_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.satellite.regions import COMPASS_REGIONS, FieldRegion
 from neerbhoomi.sensors.pairing import pair_sensor, set_sensor_position
 from neerbhoomi.sensors.readings import store_readings

@@ -12,7 +12,7 @@ from pathlib import Path
 import flask_migrate
 
 from neerbhoomi.app import MIGRATIONS_DIRECTORY
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi_dev.application import create_development_app, load_development_settings
 from neerbhoomi_dev.builders import load_gazetteer
 from neerbhoomi_dev.databases import (

@@ -3,8 +3,8 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.setups import save_setup
 from neerbhoomi.irrigation_events.waterings import WateringAmount, log_watering
 

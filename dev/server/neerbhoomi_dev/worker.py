@@ -1,6 +1,6 @@
 """The development entry point of jobs."""
 
 import neerbhoomi_dev.wsgi  # noqa: F401  Creating the Flask application configures Celery.
-from neerbhoomi.task_queue import celery_app
+from neerbhoomi.infrastructure.task_queue import celery_app
 
 app = celery_app

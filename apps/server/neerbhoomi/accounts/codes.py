@@ -9,13 +9,13 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from neerbhoomi.accounts.models import CodePurpose, OneTimeCode
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
-from neerbhoomi.errors import InvalidInputError, RateLimitError, UnavailableError
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.errors import InvalidInputError, RateLimitError, UnavailableError
+from neerbhoomi.infrastructure.rate_limits import GLOBAL_SUBJECT, RateLimit, consume_rate_limit
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.code_sender import CodeSender
 from neerbhoomi.providers.errors import ProviderError
-from neerbhoomi.rate_limits import GLOBAL_SUBJECT, RateLimit, consume_rate_limit
-from neerbhoomi.settings import Settings
 
 CODE_LIFETIME = timedelta(minutes=10)
 RESEND_INTERVAL = timedelta(seconds=60)

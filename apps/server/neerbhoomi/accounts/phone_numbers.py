@@ -2,7 +2,7 @@
 
 import phonenumbers
 
-from neerbhoomi.errors import InvalidInputError
+from neerbhoomi.infrastructure.errors import InvalidInputError
 
 DEFAULT_REGION = "IN"
 

@@ -9,8 +9,8 @@ from jwt import PyJWTError
 from sqlalchemy import delete, select, update
 
 from neerbhoomi.accounts.models import User, UserSession
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 
 # Longer than a crop season, since each sign-in costs a message.
 SESSION_LIFETIME = timedelta(days=180)

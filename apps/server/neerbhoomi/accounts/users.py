@@ -5,10 +5,10 @@ from collections.abc import Mapping
 from sqlalchemy import delete, select, update
 
 from neerbhoomi.accounts.models import OneTimeCode, User
-from neerbhoomi.database import db
-from neerbhoomi.errors import InvalidInputError
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.errors import InvalidInputError
+from neerbhoomi.infrastructure.rate_limits import delete_subject_counters
 from neerbhoomi.localization import AreaUnit
-from neerbhoomi.rate_limits import delete_subject_counters
 
 
 def get_or_create_user(phone: str) -> User:

@@ -9,8 +9,8 @@ from uuid import UUID
 from neerbhoomi.agronomy.crops import MAX_DURATION_DAYS
 from neerbhoomi.agronomy.delivery import Delivery
 from neerbhoomi.agronomy.growth import CropCalendar
-from neerbhoomi.clock import get_local_time
 from neerbhoomi.fields.models import Field, Season
+from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.irrigation_events.setups import build_delivery
 from neerbhoomi.irrigation_events.water_log import WaterLog, load_water_logs
 from neerbhoomi.satellite.canopy import build_calendar

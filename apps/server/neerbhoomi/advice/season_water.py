@@ -8,8 +8,8 @@ from uuid import UUID
 from neerbhoomi.advice.balance_inputs import ONE_DAY, build_balance_inputs, build_root_zone
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.agronomy.water_balance import compute_balance
-from neerbhoomi.clock import get_local_time
 from neerbhoomi.fields.models import Field, Season
+from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.irrigation_events.water_log import load_water_logs
 from neerbhoomi.satellite.history import load_scene_histories
 from neerbhoomi.weather.field_weather import load_field_weather

@@ -25,9 +25,9 @@ from neerbhoomi.alerts.wording import (
     render_watering_reminders,
     render_weather_alerts,
 )
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.providers.push import (
     MAX_BATCH_SIZE,

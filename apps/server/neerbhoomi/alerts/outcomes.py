@@ -9,8 +9,8 @@ from sqlalchemy import ColumnElement, delete, func, literal, update
 
 from neerbhoomi.alerts.models import Alert
 from neerbhoomi.alerts.subscribers import remove_push_tokens
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.push import PushOutcome
 
 RETRY_DELAY_STEP = timedelta(minutes=5)

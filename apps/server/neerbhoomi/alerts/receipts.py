@@ -8,8 +8,8 @@ from sqlalchemy import select
 
 from neerbhoomi.alerts.models import Alert
 from neerbhoomi.alerts.outcomes import AlertOutcome, record_failures, update_alerts
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.providers.push import PushSender
 

@@ -9,9 +9,9 @@ from neerbhoomi.accounts.models import User
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.alerts.models import Alert, AlertTopic
 from neerbhoomi.alerts.subscribers import build_subscriber_condition
-from neerbhoomi.clock import get_current_time, get_local_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.clock import get_current_time, get_local_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.weather.models import FieldWeatherCell, WeatherCell, WeatherDay
 from neerbhoomi.weather.warnings import (
     HEAVY_RAIN_MM,

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, update
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.alerts.models import AlertTopic
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 
 PREFERENCE_COLUMNS = {
     AlertTopic.WEATHER: User.weather_alerts_enabled,

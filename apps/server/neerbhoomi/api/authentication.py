@@ -8,8 +8,8 @@ from jwt import PyJWTError
 from neerbhoomi.accounts.models import User
 from neerbhoomi.accounts.sessions import find_session_user
 from neerbhoomi.api.client_address import get_client_address
-from neerbhoomi.errors import UnauthorizedError
-from neerbhoomi.request_limits import count_anonymous_request, count_user_request
+from neerbhoomi.infrastructure.errors import UnauthorizedError
+from neerbhoomi.infrastructure.request_limits import count_anonymous_request, count_user_request
 
 # A host whose clock is behind would refuse a token that another host has just issued.
 MAX_CLOCK_SKEW_SECONDS = 60

@@ -9,8 +9,11 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm.exc import ObjectDeletedError, StaleDataError
 from werkzeug.exceptions import HTTPException, MethodNotAllowed
 
-from neerbhoomi.database_connections import DATABASE_OUTAGE_ERRORS, report_database_outage
-from neerbhoomi.errors import (
+from neerbhoomi.infrastructure.database_connections import (
+    DATABASE_OUTAGE_ERRORS,
+    report_database_outage,
+)
+from neerbhoomi.infrastructure.errors import (
     ConflictError,
     DomainError,
     InvalidInputError,
@@ -19,7 +22,7 @@ from neerbhoomi.errors import (
     UnauthorizedError,
     UnavailableError,
 )
-from neerbhoomi.schema import CamelModel
+from neerbhoomi.infrastructure.schema import CamelModel
 
 STATUS_BY_ERROR_TYPE: dict[type[DomainError], HTTPStatus] = {
     UnauthorizedError: HTTPStatus.UNAUTHORIZED,

@@ -9,10 +9,10 @@ from sqlalchemy import ColumnElement, Select, func, select
 
 from neerbhoomi.accounts.codes import build_daily_code_limit
 from neerbhoomi.alerts.models import Alert
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.counters import CounterName, MetricCounter, ProviderName
-from neerbhoomi.database import db
-from neerbhoomi.rate_limits import GLOBAL_SUBJECT, get_used_count
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.counters import CounterName, MetricCounter, ProviderName
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.rate_limits import GLOBAL_SUBJECT, get_used_count
 from neerbhoomi.runtime import get_settings
 from neerbhoomi.satellite.models import SatelliteArea, SatelliteProduct, SceneRequest
 from neerbhoomi.weather.models import WeatherCell

@@ -10,8 +10,8 @@ from flask import Blueprint, Response, abort, current_app, request
 from prometheus_client import CONTENT_TYPE_PLAIN_0_0_4, generate_latest
 
 from neerbhoomi.api.metrics import DatabaseCollector
-from neerbhoomi.database import db
-from neerbhoomi.errors import UnavailableError
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.errors import UnavailableError
 from neerbhoomi.runtime import get_settings
 
 blueprint = Blueprint("monitoring", __name__)

@@ -2,6 +2,6 @@
 
 from neerbhoomi.api import resources
 from neerbhoomi.api.routing import Router
-from neerbhoomi.discovery import import_submodules
+from neerbhoomi.infrastructure.discovery import import_submodules
 
 ROUTERS: list[Router] = [module.router for module in import_submodules(resources)]

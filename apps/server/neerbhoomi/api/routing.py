@@ -21,9 +21,9 @@ from pydantic import BaseModel, TypeAdapter, ValidationError
 
 from neerbhoomi.api.authentication import authenticate_request
 from neerbhoomi.api.client_address import get_client_address
-from neerbhoomi.errors import InvalidInputError, NotFoundError
 from neerbhoomi.fields.records import get_owned_field
-from neerbhoomi.request_limits import count_anonymous_request
+from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
+from neerbhoomi.infrastructure.request_limits import count_anonymous_request
 
 PATH_PARAMETER_PATTERN = re.compile(r"\{(\w+)\}")
 UUID_ADAPTER = TypeAdapter(UUID)

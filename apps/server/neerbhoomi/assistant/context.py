@@ -10,10 +10,10 @@ from neerbhoomi.advice.field_state import FieldState, load_field_state
 from neerbhoomi.assistant.replies import AnswerCardRow
 from neerbhoomi.assistant.state import Query
 from neerbhoomi.assistant.understanding.vocabulary import load_crop_terms
-from neerbhoomi.clock import get_local_time
 from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.time_zones import INDIA_TIME_ZONE
 from neerbhoomi.gazetteer.regions import find_region
+from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.base import LocalizedText
 from neerbhoomi.knowledge_base.models.crops import CropGuide, MinorCrop

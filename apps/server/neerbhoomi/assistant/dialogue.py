@@ -21,8 +21,8 @@ from neerbhoomi.assistant.understanding.slots import (
     extract_slots,
 )
 from neerbhoomi.assistant.understanding.utterances import DialogueAct, Label
-from neerbhoomi.clock import get_current_time
 from neerbhoomi.fields.records import list_owned_fields
+from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.sentences import capitalize_first
 from neerbhoomi.providers.language_model import LanguageModel

@@ -19,7 +19,7 @@ from neerbhoomi.assistant.state import Query
 from neerbhoomi.assistant.understanding.interpreter import load_interpreter
 from neerbhoomi.assistant.understanding.sentences import Sentence
 from neerbhoomi.assistant.understanding.words import is_numeral, split_words
-from neerbhoomi.database import release_connection
+from neerbhoomi.infrastructure.database import release_connection
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.generated_text import is_grounded

@@ -7,8 +7,8 @@ from uuid import UUID
 
 from pydantic import JsonValue
 
+from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.localization import Language
-from neerbhoomi.schema import CamelModel
 
 
 class Intent(StrEnum):

@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import BaseModel, ConfigDict, JsonValue
 
 from neerbhoomi.assistant.replies import Intent
-from neerbhoomi.clock import get_current_time
+from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.localization import Language
 
 # A conversation can be continued days later, when a "yes" no longer answers its last question.

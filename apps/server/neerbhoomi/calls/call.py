@@ -32,7 +32,7 @@ from neerbhoomi.calls.speaker import Speaker
 from neerbhoomi.calls.store import CallRevokedError, CallStore
 from neerbhoomi.calls.transcript import Exchange
 from neerbhoomi.conversations.models import CallEndReason, TurnRole
-from neerbhoomi.errors import InvalidInputError, RateLimitError
+from neerbhoomi.infrastructure.errors import InvalidInputError, RateLimitError
 from neerbhoomi.localization import translate
 from neerbhoomi.providers.speech import SpeechEngines
 

@@ -3,8 +3,8 @@
 from flask_socketio import SocketIO
 
 from neerbhoomi.calls.payloads import CallSentence
-from neerbhoomi.errors import DomainError
-from neerbhoomi.schema import CamelModel
+from neerbhoomi.infrastructure.errors import DomainError
+from neerbhoomi.infrastructure.schema import CamelModel
 
 
 class CallChannel:

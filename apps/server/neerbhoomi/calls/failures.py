@@ -8,10 +8,13 @@ from contextlib import contextmanager
 from pydantic import ValidationError
 
 from neerbhoomi.calls.channel import CallChannel
-from neerbhoomi.database_connections import DATABASE_OUTAGE_ERRORS, report_database_outage
-from neerbhoomi.errors import DomainError, InvalidInputError, UnavailableError
+from neerbhoomi.infrastructure.database_connections import (
+    DATABASE_OUTAGE_ERRORS,
+    report_database_outage,
+)
+from neerbhoomi.infrastructure.errors import DomainError, InvalidInputError, UnavailableError
+from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.providers.errors import ProviderError
-from neerbhoomi.schema import CamelModel
 
 logger = logging.getLogger(__name__)
 

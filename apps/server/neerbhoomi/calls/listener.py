@@ -9,13 +9,13 @@ from neerbhoomi.calls.payloads import CallCaption
 from neerbhoomi.calls.speaker import Speaker
 from neerbhoomi.calls.turn_detector import SpeechEvent, TurnDetector
 from neerbhoomi.calls.vad_batcher import get_vad_batcher
-from neerbhoomi.errors import InvalidInputError, RateLimitError
+from neerbhoomi.infrastructure.errors import InvalidInputError, RateLimitError
+from neerbhoomi.infrastructure.token_bucket import TokenBucket
 from neerbhoomi.localization import Language
 from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.providers.speech.engines import SpeechRecognizer, Transcript, VoiceInput
 from neerbhoomi.providers.speech.pcm import BYTES_PER_SAMPLE, BYTES_PER_SECOND, Samples, decode_pcm
 from neerbhoomi.providers.speech.silero import FRAME_SAMPLE_COUNT, SileroStream
-from neerbhoomi.token_bucket import TokenBucket
 
 FRAME_BYTES = FRAME_SAMPLE_COUNT * BYTES_PER_SAMPLE
 MAX_CHUNK_BYTES = BYTES_PER_SECOND

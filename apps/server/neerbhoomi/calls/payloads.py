@@ -8,8 +8,8 @@ from pydantic import Field, StringConstraints
 
 from neerbhoomi.assistant.replies import AnswerCard, Intent
 from neerbhoomi.conversations.models import CallEndReason, TurnRole
+from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.localization import Language
-from neerbhoomi.schema import CamelModel
 
 MAX_QUESTION_LENGTH = 500
 

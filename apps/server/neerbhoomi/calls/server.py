@@ -16,8 +16,8 @@ from neerbhoomi.calls.payloads import CallSentencePlayed, CallStart, ChatText
 from neerbhoomi.calls.store import CallStore
 from neerbhoomi.calls.websocket import WebSocketMiddleware
 from neerbhoomi.conversations.models import CallEndReason
-from neerbhoomi.errors import ConflictError, RateLimitError
-from neerbhoomi.request_limits import count_user_request
+from neerbhoomi.infrastructure.errors import ConflictError, RateLimitError
+from neerbhoomi.infrastructure.request_limits import count_user_request
 from neerbhoomi.runtime import get_providers
 
 PING_INTERVAL_SECONDS = 5

@@ -21,8 +21,8 @@ from neerbhoomi.calls.payloads import (
     CallState,
 )
 from neerbhoomi.calls.spoken_text import convert_to_spoken_text
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.errors import UnavailableError
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.errors import UnavailableError
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.sentences import split_sentences
 from neerbhoomi.providers.errors import ProviderError

@@ -16,11 +16,11 @@ from neerbhoomi.assistant.dialogue import answer_question
 from neerbhoomi.calls import transcript
 from neerbhoomi.calls.payloads import CallCaption, CallStart, CallTurn
 from neerbhoomi.calls.transcript import Exchange
-from neerbhoomi.clock import get_current_time
 from neerbhoomi.conversations import lifecycle
 from neerbhoomi.conversations.models import CallEndReason, Conversation, Turn
-from neerbhoomi.database import db
-from neerbhoomi.errors import ConflictError, DomainError
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.errors import ConflictError, DomainError
 from neerbhoomi.localization import Language
 from neerbhoomi.runtime import get_providers
 

@@ -11,17 +11,17 @@ from neerbhoomi.accounts.models import User
 from neerbhoomi.assistant.phrases import get_greeting, list_opening_suggestions
 from neerbhoomi.assistant.replies import Intent, Reply
 from neerbhoomi.calls.payloads import CallCaption, CallStart
-from neerbhoomi.clock import get_current_time
 from neerbhoomi.conversations.history import get_owned_conversation
 from neerbhoomi.conversations.lifecycle import HEARTBEAT_TIMEOUT, append_turn
 from neerbhoomi.conversations.models import CallEndReason, Conversation, Turn, TurnRole
 from neerbhoomi.conversations.search_index import index_text
-from neerbhoomi.database import db
-from neerbhoomi.errors import ConflictError
 from neerbhoomi.fields.records import get_owned_field
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.errors import ConflictError
+from neerbhoomi.infrastructure.rate_limits import RateLimit, consume_rate_limit
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.sentences import split_sentences
-from neerbhoomi.rate_limits import RateLimit, consume_rate_limit
 
 CALL_RATE_LIMIT = RateLimit("calls", 500, timedelta(days=1))
 MAX_CONCURRENT_CALLS = 3

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from socket import socket
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
-from neerbhoomi.token_bucket import TokenBucket
+from neerbhoomi.infrastructure.token_bucket import TokenBucket
 
 MAX_BURST_BYTES = 4_000_000
 MAX_BYTES_PER_SECOND = 64_000

@@ -3,10 +3,10 @@ from pathlib import Path
 import click
 from flask.cli import AppGroup
 
-from neerbhoomi.database import db
 from neerbhoomi.gazetteer.bundle import BUNDLE_SOURCE, read_bundled_places
 from neerbhoomi.gazetteer.geonames import read_geonames_places
 from neerbhoomi.gazetteer.storage import replace_places
+from neerbhoomi.infrastructure.database import db
 
 commands = AppGroup("gazetteer", help="Load the places that farmers can search for.")
 

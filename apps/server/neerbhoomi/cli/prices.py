@@ -3,9 +3,9 @@ from pathlib import Path
 import click
 from flask.cli import AppGroup
 
-from neerbhoomi.clock import get_local_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.time_zones import INDIA_TIME_ZONE
+from neerbhoomi.infrastructure.clock import get_local_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.prices.exports import ExportError, read_export
 from neerbhoomi.prices.storage import ImportReport, store_export
 

@@ -3,7 +3,7 @@ from pathlib import Path
 import click
 from flask.cli import AppGroup
 
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.updates.errors import UpdateError
 from neerbhoomi.updates.exports import read_export
 from neerbhoomi.updates.models import AppUpdate, UpdateKind

@@ -9,7 +9,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, delete, exists, func, select, tuple_
 from sqlalchemy.orm import selectinload
 
-from neerbhoomi.clock import get_current_time
 from neerbhoomi.conversations.models import Conversation, Turn, TurnRole
 from neerbhoomi.conversations.search_index import delete_unused_words, load_vocabulary
 from neerbhoomi.conversations.words import (
@@ -18,8 +17,9 @@ from neerbhoomi.conversations.words import (
     normalize_text,
     split_normalized_words,
 )
-from neerbhoomi.database import db
-from neerbhoomi.errors import NotFoundError
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.errors import NotFoundError
 
 NEWEST_FIRST = (Conversation.last_turn_at.desc(), Conversation.id.desc())
 

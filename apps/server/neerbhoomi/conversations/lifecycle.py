@@ -5,9 +5,9 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from neerbhoomi.clock import get_current_time
 from neerbhoomi.conversations.models import CallEndReason, Conversation, Turn
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 
 # A call without a heartbeat for this long has lost its server process.
 HEARTBEAT_TIMEOUT = timedelta(seconds=30)

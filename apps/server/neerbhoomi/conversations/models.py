@@ -7,8 +7,8 @@ from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import Base
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import Base
 from neerbhoomi.localization import Language
 
 

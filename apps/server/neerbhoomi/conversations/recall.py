@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from neerbhoomi.conversations.models import Turn
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 
 
 def list_past_answers(

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, array, insert
 
 from neerbhoomi.conversations.models import Conversation, VocabularyWord
 from neerbhoomi.conversations.words import Vocabulary, split_normalized_words
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.localization.transliteration import build_phonetic_key
 
 

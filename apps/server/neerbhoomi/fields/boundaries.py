@@ -7,13 +7,13 @@ from dataclasses import dataclass
 
 from shapely import Polygon
 
-from neerbhoomi.errors import InvalidInputError
 from neerbhoomi.fields.geometry import (
     COORDINATE_DIGITS,
     SQUARE_METRES_PER_HECTARE,
     GeoJsonPolygon,
     LocalPlane,
 )
+from neerbhoomi.infrastructure.errors import InvalidInputError
 
 MIN_VERTEX_COUNT = 3
 MAX_VERTEX_COUNT = 200

@@ -8,9 +8,9 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
-from neerbhoomi.clock import get_current_time, get_local_time
-from neerbhoomi.database import Base
 from neerbhoomi.fields.geometry import GeoJsonPolygon
+from neerbhoomi.infrastructure.clock import get_current_time, get_local_time
+from neerbhoomi.infrastructure.database import Base
 
 
 class SeasonStatus(StrEnum):

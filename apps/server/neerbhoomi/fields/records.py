@@ -8,14 +8,14 @@ from sqlalchemy import bindparam, delete, func, select
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
-from neerbhoomi.database import db
-from neerbhoomi.errors import ConflictError, NotFoundError
 from neerbhoomi.fields.boundaries import list_vertices, parse_boundary
 from neerbhoomi.fields.geometry import GeoJsonPolygon
 from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.seasons import Planting, add_season, apply_planting
 from neerbhoomi.fields.time_zones import select_time_zone
 from neerbhoomi.fields.zones import build_zones
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.errors import ConflictError, NotFoundError
 
 MAX_FIELDS_PER_USER = 100
 OWNED_FIELD_QUERY = select(Field).filter_by(id=bindparam("id"), user_id=bindparam("user_id"))

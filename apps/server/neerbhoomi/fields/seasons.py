@@ -8,9 +8,9 @@ from sqlalchemy import select
 
 from neerbhoomi.agronomy.crops import CROPS, MAX_DURATION_DAYS, Crop
 from neerbhoomi.agronomy.durations import get_default_duration
-from neerbhoomi.database import db
-from neerbhoomi.errors import ConflictError, InvalidInputError, NotFoundError
 from neerbhoomi.fields.models import Field, Season, SeasonStatus, Zone
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.errors import ConflictError, InvalidInputError, NotFoundError
 
 MAX_DAYS_UNTIL_SOWING = 365
 MAX_PERENNIAL_AGE_DAYS = 100 * 365

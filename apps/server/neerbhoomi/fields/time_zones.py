@@ -4,7 +4,7 @@ from datetime import timedelta
 from functools import cache
 from zoneinfo import available_timezones
 
-from neerbhoomi.clock import get_local_time
+from neerbhoomi.infrastructure.clock import get_local_time
 
 INDIA_TIME_ZONE = "Asia/Kolkata"
 # (south, north, west, east) of boxes that together cover India, and parts of its neighbours.

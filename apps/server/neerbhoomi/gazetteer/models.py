@@ -1,7 +1,7 @@
 from sqlalchemy import Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from neerbhoomi.database import Base
+from neerbhoomi.infrastructure.database import Base
 
 # Byte order, in which a B-tree index serves prefix searches.
 KEY_TYPE = Text(collation="C")

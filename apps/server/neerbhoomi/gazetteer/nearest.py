@@ -4,8 +4,8 @@ import math
 
 from sqlalchemy import func, select
 
-from neerbhoomi.database import db
 from neerbhoomi.gazetteer.models import PlaceName
+from neerbhoomi.infrastructure.database import db
 
 # About 10 km. A farmer would not name the field after a place that is further away.
 MAX_DISTANCE_DEGREES = 0.1

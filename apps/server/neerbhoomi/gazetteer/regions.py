@@ -7,8 +7,8 @@ from typing import NamedTuple
 from shapely import MultiPoint, Point
 from sqlalchemy import func, select
 
-from neerbhoomi.database import db
 from neerbhoomi.gazetteer.models import PlaceName
+from neerbhoomi.infrastructure.database import db
 
 VOTER_COUNT = 7
 NEIGHBOUR_COUNT = 60

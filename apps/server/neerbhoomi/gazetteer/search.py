@@ -14,11 +14,11 @@ from typing import NamedTuple
 from rapidfuzz.distance import OSA
 from sqlalchemy import ARRAY, ColumnElement, Executable, Text, any_, bindparam, func, select
 
-from neerbhoomi.database import db
 from neerbhoomi.gazetteer.coordinates import parse_coordinates
 from neerbhoomi.gazetteer.models import PlaceName
 from neerbhoomi.gazetteer.places import NameKeys, Place, build_name_keys
 from neerbhoomi.gazetteer.regions import Region, find_region
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.localization.transliteration import romanize_text
 
 MAX_RESULT_COUNT = 10

@@ -6,9 +6,9 @@ from typing import cast
 import psycopg
 from sqlalchemy import delete, text
 
-from neerbhoomi.database import db
 from neerbhoomi.gazetteer.models import PlaceName
 from neerbhoomi.gazetteer.places import Place, build_name_keys
+from neerbhoomi.infrastructure.database import db
 
 COPY_STATEMENT = """
     COPY place_names (spelling_key, phonetic_key, is_primary, source,

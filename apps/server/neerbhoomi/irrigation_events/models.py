@@ -5,8 +5,8 @@ from sqlalchemy import ForeignKey, Index, SmallInteger
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import Base
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import Base
 
 
 class IrrigationEvent(Base):

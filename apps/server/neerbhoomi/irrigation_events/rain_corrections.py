@@ -5,8 +5,8 @@ from datetime import date
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.models import RainCorrection
 from neerbhoomi.irrigation_events.waterings import check_log_date
 

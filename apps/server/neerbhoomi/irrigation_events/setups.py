@@ -9,9 +9,9 @@ from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.agronomy.delivery import SECONDS_PER_HOUR, Delivery, estimate_pump_flow
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.orchards import compute_basin_share
-from neerbhoomi.database import db
 from neerbhoomi.fields.geometry import SQUARE_METRES_PER_HECTARE
 from neerbhoomi.fields.models import Field, Season
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.models import IrrigationSetup
 
 

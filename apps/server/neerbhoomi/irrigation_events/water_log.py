@@ -9,8 +9,8 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select, true
 
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field, Season
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.models import (
     IrrigationEvent,
     IrrigationSetup,

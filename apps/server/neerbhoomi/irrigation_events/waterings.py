@@ -8,9 +8,9 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from neerbhoomi.agronomy.kinds import IrrigationType
-from neerbhoomi.database import db
-from neerbhoomi.errors import InvalidInputError, NotFoundError
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
 from neerbhoomi.irrigation_events.models import IrrigationEvent, LogConfirmation
 from neerbhoomi.irrigation_events.setups import load_delivery
 

@@ -6,9 +6,9 @@ from collections.abc import Collection
 from rapidfuzz.distance import Indel
 from sqlalchemy import select
 
-from neerbhoomi.database import db
 from neerbhoomi.gazetteer.places import Place, build_name_keys
 from neerbhoomi.gazetteer.search import score_region, search_by_name
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.prices.exports import MarketName
 from neerbhoomi.prices.models import Market
 

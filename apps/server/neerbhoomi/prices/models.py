@@ -3,7 +3,7 @@ import datetime as dt
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from neerbhoomi.database import Base
+from neerbhoomi.infrastructure.database import Base
 
 
 class Market(Base):

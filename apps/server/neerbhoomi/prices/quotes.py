@@ -8,7 +8,7 @@ from typing import NamedTuple
 
 from sqlalchemy import ColumnElement, Float, and_, cast, func, null, or_, select, true
 
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.prices.models import Market, MarketPrice
 
 KM_PER_DEGREE = 111.2

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from sqlalchemy import tuple_
 from sqlalchemy.dialects.postgresql import insert
 
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.prices.exports import Export, PriceRow, SkippedRow
 from neerbhoomi.prices.markets import register_markets
 from neerbhoomi.prices.models import MarketPrice

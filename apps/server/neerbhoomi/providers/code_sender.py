@@ -10,9 +10,9 @@ from urllib.parse import unquote, urlsplit
 
 import phonenumbers
 
-from neerbhoomi.counters import ProviderName
+from neerbhoomi.infrastructure.counters import ProviderName
+from neerbhoomi.infrastructure.settings import Settings, SettingsError, require_setting
 from neerbhoomi.providers.errors import ProviderError, count_provider_errors
-from neerbhoomi.settings import Settings, SettingsError, require_setting
 
 DEFAULT_PORT_BY_SCHEME = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
 # Below the app's 10-second timeout, so that the farmer gets our error.

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.code_sender import CodeSender, SmtpCodeSender
 from neerbhoomi.providers.copernicus import SatelliteProvider, create_satellite_provider
 from neerbhoomi.providers.language_model import LanguageModel, create_language_model
@@ -9,7 +10,6 @@ from neerbhoomi.providers.open_meteo import OpenMeteoClient
 from neerbhoomi.providers.push import ExpoPushSender, PushSender
 from neerbhoomi.providers.speech import SpeechEngines, create_speech_engines
 from neerbhoomi.providers.weather import WeatherProvider
-from neerbhoomi.settings import Settings
 
 
 @dataclass(frozen=True)

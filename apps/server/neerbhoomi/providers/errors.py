@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from neerbhoomi.counters import CounterName, ProviderName, increment_counter
+from neerbhoomi.infrastructure.counters import CounterName, ProviderName, increment_counter
 
 
 class ProviderError(Exception):

@@ -7,9 +7,9 @@ from typing import Literal, Protocol, TypedDict
 import requests
 from pydantic import BaseModel, Field, ValidationError
 
-from neerbhoomi.counters import ProviderName
+from neerbhoomi.infrastructure.counters import ProviderName
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.errors import ProviderError, count_provider_errors
-from neerbhoomi.settings import Settings
 
 # Hindi and Tamil take several tokens a word.
 MAX_TOKEN_COUNT = 512

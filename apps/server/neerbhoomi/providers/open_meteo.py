@@ -8,7 +8,8 @@ from typing import Annotated
 import requests
 from pydantic import BaseModel, Field, ValidationError
 
-from neerbhoomi.counters import ProviderName
+from neerbhoomi.infrastructure.counters import ProviderName
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError, count_provider_errors
 from neerbhoomi.providers.weather import (
     FORECAST_DAY_COUNT,
@@ -18,7 +19,6 @@ from neerbhoomi.providers.weather import (
     WeatherLocation,
     WeatherSeries,
 )
-from neerbhoomi.settings import Settings
 
 TIMEOUT_SECONDS = 20
 DEFAULT_RETRY_AFTER_SECONDS = 900

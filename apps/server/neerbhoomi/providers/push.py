@@ -10,9 +10,9 @@ from typing import Annotated, Literal, NamedTuple, Protocol
 import requests
 from pydantic import BaseModel, Field, ValidationError
 
-from neerbhoomi.counters import ProviderName
+from neerbhoomi.infrastructure.counters import ProviderName
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.errors import ProviderError, count_provider_errors
-from neerbhoomi.settings import Settings
 
 MAX_BATCH_SIZE = 100
 TIMEOUT_SECONDS = 15

@@ -5,12 +5,12 @@ from datetime import UTC, date, datetime, time, timedelta
 
 from sqlalchemy import ColumnElement, func, select, update
 
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field, Season
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.rate_limits import reserve_quota
 from neerbhoomi.providers.copernicus.products import SatelliteProvider
 from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
-from neerbhoomi.rate_limits import reserve_quota
 from neerbhoomi.satellite.catalogue import delete_withdrawn_products, get_area_bounds, store_product
 from neerbhoomi.satellite.models import (
     AreaProduct,

@@ -7,9 +7,9 @@ import shapely
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.time_zones import DEGREES_PER_HOUR
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.copernicus.products import Bounds, Product
 from neerbhoomi.satellite.models import (
     AreaProduct,

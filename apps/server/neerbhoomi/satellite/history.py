@@ -10,8 +10,8 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Season
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.satellite.confirmation import DropStatus, classify_drops
 from neerbhoomi.satellite.encoding import decode_means, decode_zone_values
 from neerbhoomi.satellite.indices import IndexName, ZoneClass, classify_value, compute_level

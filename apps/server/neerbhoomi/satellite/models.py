@@ -7,7 +7,7 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint, func, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from neerbhoomi.database import Base
+from neerbhoomi.infrastructure.database import Base
 
 
 class SceneStatus(StrEnum):

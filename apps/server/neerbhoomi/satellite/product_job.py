@@ -11,9 +11,9 @@ from uuid import UUID
 
 from sqlalchemy import Select, delete, func, select, tuple_, update
 
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Season, Zone
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.copernicus.products import (
     Product,
     ProductNotFoundError,

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from neerbhoomi.rate_limits import RateLimit
+from neerbhoomi.infrastructure.rate_limits import RateLimit
 
 IMMEDIATE_SEARCH_LIMIT = RateLimit("immediate_scene_searches", 100, timedelta(days=1))
 # A whole season of 50 fields. At about 8 MB a product, it is 4 % of a day's transfer quota.

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import or_, tuple_
 from sqlalchemy.dialects.postgresql import insert
 
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.copernicus.products import Product
 from neerbhoomi.satellite.encoding import encode_values
 from neerbhoomi.satellite.measurement import FieldMeasurement

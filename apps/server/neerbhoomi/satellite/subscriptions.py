@@ -6,10 +6,10 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field, Season
-from neerbhoomi.rate_limits import reserve_quota
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.rate_limits import reserve_quota
 from neerbhoomi.satellite.models import SatelliteArea, SatelliteScene, SceneSubscription
 from neerbhoomi.satellite.quota import IMMEDIATE_SEARCH_LIMIT
 

@@ -11,9 +11,9 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import Row, bindparam, func, select, true
 
-from neerbhoomi.database import db
 from neerbhoomi.fields.geometry import LocalPlane
 from neerbhoomi.fields.models import Field, Season, SeasonStatus
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.sensors.models import Sensor, SensorDay, SensorReading, SetAsideReason
 
 # Above the daily temperature drift of a capacitive probe, which is about 2 points.

@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import Base
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import Base
 
 
 class SetAsideReason(StrEnum):

@@ -6,10 +6,10 @@ from shapely import Point
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
-from neerbhoomi.database import db
-from neerbhoomi.errors import InvalidInputError, NotFoundError
 from neerbhoomi.fields.geometry import LocalPlane
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
 from neerbhoomi.sensors.models import Sensor
 
 # The error of a phone's GPS, for a sensor that stands near the boundary.

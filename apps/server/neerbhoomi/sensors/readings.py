@@ -11,9 +11,9 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from neerbhoomi.agronomy.crops import CROPS
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.sensors.models import SensorDay, SensorReading, SetAsideReason
 from neerbhoomi.sensors.pairing import get_sensor
 from neerbhoomi.sensors.screening import Reading, screen_readings

@@ -10,10 +10,10 @@ from neerbhoomi.alerts.scheduling import (
     schedule_watering_reminders,
     schedule_weather_alerts,
 )
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.task_queue import celery_app
 from neerbhoomi.providers.push import MAX_BATCH_SIZE
 from neerbhoomi.runtime import get_providers
-from neerbhoomi.task_queue import celery_app
 
 BATCHES_PER_TASK = 5
 MAX_NEW_DELIVERY_TASKS = 4

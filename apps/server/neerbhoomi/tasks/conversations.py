@@ -3,8 +3,8 @@ from datetime import timedelta
 from neerbhoomi.assistant.phrases import build_disclaimer_turn
 from neerbhoomi.conversations.lifecycle import close_conversation, lock_abandoned_conversations
 from neerbhoomi.conversations.models import CallEndReason
-from neerbhoomi.database import db
-from neerbhoomi.task_queue import celery_app
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.task_queue import celery_app
 
 
 @celery_app.task

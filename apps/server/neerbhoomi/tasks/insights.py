@@ -6,9 +6,9 @@ from neerbhoomi.advice.insights.rewording import (
     find_reworded_summary,
     register_rewording,
 )
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.task_queue import REWORDING_QUEUE, celery_app
 from neerbhoomi.runtime import get_providers
-from neerbhoomi.task_queue import REWORDING_QUEUE, celery_app
 
 # When the model cannot keep up, its jobs are dropped, and the catalog's summary stays.
 EXPIRY_SECONDS = 60

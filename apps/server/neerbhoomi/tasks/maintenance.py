@@ -6,9 +6,9 @@ from sqlalchemy import inspect, text
 
 from neerbhoomi.accounts.codes import delete_expired_codes
 from neerbhoomi.accounts.sessions import delete_expired_sessions
-from neerbhoomi.database import db
-from neerbhoomi.rate_limits import delete_expired_counters
-from neerbhoomi.task_queue import celery_app
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.rate_limits import delete_expired_counters
+from neerbhoomi.infrastructure.task_queue import celery_app
 from neerbhoomi.weather.cells import delete_unused_cells
 
 

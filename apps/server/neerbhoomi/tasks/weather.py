@@ -1,10 +1,10 @@
 from datetime import timedelta
 
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
-from neerbhoomi.rate_limits import reserve_quota
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.rate_limits import reserve_quota
+from neerbhoomi.infrastructure.task_queue import celery_app
 from neerbhoomi.runtime import get_providers, get_settings
-from neerbhoomi.task_queue import celery_app
 from neerbhoomi.tasks.alerts import check_cell_alerts
 from neerbhoomi.weather.account_limits import VIEW_REFRESH_LIMIT, resume_deferred_back_fills
 from neerbhoomi.weather.cells import VIEWED_MAX_AGE, record_view

@@ -8,8 +8,8 @@ from urllib.parse import urljoin
 from pydantic import JsonValue
 from sqlalchemy.dialects.postgresql import insert
 
-from neerbhoomi.database import db
-from neerbhoomi.errors import NotFoundError
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.errors import NotFoundError
 from neerbhoomi.updates.exports import ExportedFile
 from neerbhoomi.updates.models import UpdateAsset
 

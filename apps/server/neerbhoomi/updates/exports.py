@@ -6,7 +6,7 @@ from pathlib import Path
 
 from pydantic import AliasPath, BaseModel, Field, HttpUrl, JsonValue, RootModel, ValidationError
 
-from neerbhoomi.errors import InvalidInputError
+from neerbhoomi.infrastructure.errors import InvalidInputError
 from neerbhoomi.updates.errors import UpdateError
 from neerbhoomi.updates.models import Platform
 

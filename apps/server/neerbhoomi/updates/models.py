@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from neerbhoomi.database import Base
+from neerbhoomi.infrastructure.database import Base
 
 
 class Platform(StrEnum):

@@ -8,8 +8,8 @@ from cryptography.hazmat.primitives.asymmetric.rsa import RSAPrivateKey
 from pydantic import JsonValue
 from sqlalchemy import select
 
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.updates.assets import store_asset
 from neerbhoomi.updates.errors import UpdateError
 from neerbhoomi.updates.exports import PlatformExport

@@ -4,10 +4,10 @@ from datetime import date, timedelta
 
 from sqlalchemy import select, update
 
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.rate_limits import RateLimit, consume_rate_limit, reserve_quota
 from neerbhoomi.providers.open_meteo import compute_history_weight
-from neerbhoomi.rate_limits import RateLimit, consume_rate_limit, reserve_quota
 from neerbhoomi.weather.cells import build_cell_key, build_field_location, register_field
 from neerbhoomi.weather.models import FieldWeatherCell, WeatherCell
 

@@ -6,9 +6,9 @@ from datetime import date, timedelta
 from sqlalchemy import delete, exists, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.weather import WeatherLocation
 from neerbhoomi.weather.models import FieldWeatherCell, WeatherCell
 

@@ -9,9 +9,9 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.weather import DayWeather, HourWeather
 from neerbhoomi.weather.models import FieldWeatherCell, WeatherCell, WeatherDay
 

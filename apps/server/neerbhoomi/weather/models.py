@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from neerbhoomi.database import Base
+from neerbhoomi.infrastructure.database import Base
 from neerbhoomi.providers.weather import WeatherLocation
 
 

@@ -2,9 +2,9 @@
 
 from datetime import timedelta
 
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.rate_limits import GLOBAL_SUBJECT, RateLimit, consume_rate_limit
 from neerbhoomi.providers.open_meteo import compute_forecast_weight
-from neerbhoomi.rate_limits import GLOBAL_SUBJECT, RateLimit, consume_rate_limit
 
 # Separate shares, so that a busy day of views or new fields cannot stop the daily forecasts.
 QUOTA_SHARES = {"scheduled": 0.6, "viewed": 0.25, "history": 0.15}

@@ -5,9 +5,9 @@ from datetime import date, timedelta
 
 from sqlalchemy import ColumnElement, func, or_, select, update
 
-from neerbhoomi.clock import get_current_time, get_local_time
-from neerbhoomi.database import db
-from neerbhoomi.errors import RateLimitError
+from neerbhoomi.infrastructure.clock import get_current_time, get_local_time
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.errors import RateLimitError
 from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
 from neerbhoomi.providers.open_meteo import compute_forecast_weight, compute_history_weight
 from neerbhoomi.providers.weather import WeatherProvider

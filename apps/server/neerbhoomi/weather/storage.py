@@ -5,8 +5,8 @@ from datetime import timedelta
 from sqlalchemy import func, update
 from sqlalchemy.dialects.postgresql import insert
 
-from neerbhoomi.clock import get_local_time
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.clock import get_local_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.weather import DayWeather, WeatherSeries
 from neerbhoomi.weather.et0 import fill_missing_et0
 from neerbhoomi.weather.models import WeatherCell, WeatherDay

@@ -11,7 +11,7 @@ import random
 from datetime import timedelta
 
 from neerbhoomi.agronomy.crops import CROPS
-from neerbhoomi.clock import get_current_time
+from neerbhoomi.infrastructure.clock import get_current_time
 from tests.access.operations import build_example, resolve_schema
 
 CASE_COUNT = int(os.environ.get("FUZZ_CASE_COUNT", "32"))

@@ -7,7 +7,7 @@ from pathlib import Path
 from urllib.parse import quote
 from uuid import uuid4
 
-from neerbhoomi.clock import get_current_time
+from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi_dev.builders import PUNJAB, build_boundary
 
 DOCUMENT = json.loads((Path(__file__).parents[2] / "openapi.json").read_bytes())

@@ -5,8 +5,8 @@ import pytest
 from sqlalchemy import event
 
 from neerbhoomi.app import MAX_BODY_BYTES
-from neerbhoomi.database import db
-from neerbhoomi.request_limits import BURST_MINUTES
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.request_limits import BURST_MINUTES
 
 
 @pytest.fixture
@@ -18,7 +18,7 @@ def settings(settings):
 @pytest.fixture(autouse=True)
 def bucket_clock(monkeypatch):
     clock = SimpleNamespace(seconds=0, monotonic=lambda: clock.seconds)
-    monkeypatch.setattr("neerbhoomi.token_bucket.time", clock)
+    monkeypatch.setattr("neerbhoomi.infrastructure.token_bucket.time", clock)
     return clock
 
 

@@ -6,8 +6,8 @@ from datetime import timedelta
 import pytest
 
 from neerbhoomi.accounts.codes import PHONE_LIMITS
+from neerbhoomi.infrastructure.rate_limits import GLOBAL_SUBJECT, get_used_count
 from neerbhoomi.providers.open_meteo import compute_history_weight
-from neerbhoomi.rate_limits import GLOBAL_SUBJECT, get_used_count
 from neerbhoomi.tasks.weather import refresh_due_weather, resume_weather_back_fills
 from neerbhoomi.weather import account_limits
 from neerbhoomi.weather.quota import build_share_limit

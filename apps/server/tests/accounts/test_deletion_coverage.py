@@ -7,10 +7,10 @@ from sqlalchemy import func, inspect, or_, select, table
 
 from neerbhoomi.advice.models import InsightRewording
 from neerbhoomi.alerts.models import Alert, AlertTopic
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.rate_limits import GLOBAL_SUBJECT, RateLimitCounter
 from neerbhoomi.irrigation_events.models import LogConfirmation, RainCorrection
-from neerbhoomi.rate_limits import GLOBAL_SUBJECT, RateLimitCounter
 from neerbhoomi.satellite.models import SatelliteProduct, SceneRequest, SceneSubscription
 from neerbhoomi.tasks.maintenance import delete_expired_rows
 from neerbhoomi_dev.builders import create_field, create_user, seed_weather

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from neerbhoomi.clock import get_current_time
+from neerbhoomi.infrastructure.clock import get_current_time
 
 
 @pytest.mark.parametrize("header", [None, "Bearer", "Bearer not.a.token", "Basic dXNlcg=="])

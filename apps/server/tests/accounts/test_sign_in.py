@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import select
 
 from neerbhoomi.accounts.models import OneTimeCode
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.errors import ProviderError
 
 PHONE = "+919876543210"

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.tasks.alerts import check_alerts
 
 

@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from neerbhoomi.alerts import delivery, receipts
 from neerbhoomi.alerts.models import Alert, AlertTopic
 from neerbhoomi.alerts.scheduling import schedule_weather_alerts
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.providers.push import PushOutcome
 from neerbhoomi.tasks.alerts import check_alerts, deliver_alerts, purge_alerts, read_push_receipts

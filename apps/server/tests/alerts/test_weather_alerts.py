@@ -8,8 +8,8 @@ from kombu.exceptions import OperationalError
 from sqlalchemy import select
 
 from neerbhoomi.alerts.models import Alert
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.localization import Language
 from neerbhoomi.tasks.weather import refresh_due_weather
 from neerbhoomi_dev.builders import build_boundary, create_field, seed_weather

@@ -3,7 +3,7 @@ import json
 import pytest
 
 from neerbhoomi.assistant.facts import retrieve_passages
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.localization import Language
 from neerbhoomi_dev.builders import seed_weather
 from neerbhoomi_dev.scene_builders import Pass, seed_scenes

@@ -5,9 +5,9 @@ import time_machine
 
 from neerbhoomi.accounts.users import delete_user
 from neerbhoomi.assistant.phrases import get_disclaimer, get_greeting
-from neerbhoomi.clock import get_current_time
 from neerbhoomi.conversations.models import Conversation
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.localization import Language
 from neerbhoomi.tasks.conversations import close_abandoned_calls
 from neerbhoomi_dev.builders import seed_weather

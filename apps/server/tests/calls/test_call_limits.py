@@ -7,8 +7,8 @@ from neerbhoomi.calls.call import MAX_QUEUED_JOBS
 from neerbhoomi.calls.listener import MAX_CHUNK_BYTES
 from neerbhoomi.calls.payloads import MAX_QUESTION_LENGTH
 from neerbhoomi.calls.transcript import MAX_CONCURRENT_CALLS
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.rate_limits import RateLimit
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.rate_limits import RateLimit
 from neerbhoomi_dev.builders import create_field, create_user
 
 

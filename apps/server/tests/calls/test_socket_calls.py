@@ -11,7 +11,7 @@ import time_machine
 from neerbhoomi.assistant.phrases import get_disclaimer
 from neerbhoomi.calls.spoken_text import convert_to_spoken_text
 from neerbhoomi.calls.websocket import CallSocket
-from neerbhoomi.clock import get_current_time
+from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.sentences import split_sentences
 from neerbhoomi.providers.speech.espeak import EspeakSynthesizer

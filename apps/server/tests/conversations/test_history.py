@@ -4,9 +4,9 @@ import pytest
 
 from neerbhoomi.assistant.replies import Intent, Reply
 from neerbhoomi.calls.transcript import build_exchange
-from neerbhoomi.clock import get_current_time
 from neerbhoomi.conversations.recall import list_past_answers
 from neerbhoomi.conversations.search_index import load_vocabulary
+from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.localization import Language
 from neerbhoomi_dev.builders import create_field, create_user
 from neerbhoomi_dev.conversation_builders import store_conversation

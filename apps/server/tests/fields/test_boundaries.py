@@ -4,10 +4,10 @@ from pathlib import Path
 import pytest
 from shapely import Polygon
 
-from neerbhoomi.errors import InvalidInputError
 from neerbhoomi.fields.boundaries import parse_boundary
 from neerbhoomi.fields.geometry import LocalPlane
 from neerbhoomi.fields.zones import MAX_ZONE_COUNT, build_zones
+from neerbhoomi.infrastructure.errors import InvalidInputError
 from neerbhoomi_dev.builders import PUNJAB, build_boundary
 
 CASES = json.loads(Path(__file__).with_name("boundary_cases.json").read_text())["cases"]

@@ -1,8 +1,8 @@
 import pytest
 from sqlalchemy import func, select
 
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field, Season
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.models import IrrigationEvent
 from neerbhoomi.satellite.models import SatelliteScene
 from neerbhoomi.sensors.models import Sensor

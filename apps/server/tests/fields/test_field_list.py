@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import event
 
 from neerbhoomi.agronomy.kinds import IrrigationType
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi_dev.builders import create_field, create_user, seed_weather
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes
 from neerbhoomi_dev.water_builders import seed_watering

@@ -1,8 +1,8 @@
 import pytest
 
-from neerbhoomi.database import db
 from neerbhoomi.gazetteer.places import Place
 from neerbhoomi.gazetteer.storage import replace_places
+from neerbhoomi.infrastructure.database import db
 
 PLACES = [
     Place("Rampur", "Rampur", "Uttar Pradesh", 28.81, 79.02, population=300_000),

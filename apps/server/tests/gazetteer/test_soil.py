@@ -1,8 +1,8 @@
 import pytest
 
-from neerbhoomi.database import db
 from neerbhoomi.gazetteer.places import Place
 from neerbhoomi.gazetteer.storage import replace_places
+from neerbhoomi.infrastructure.database import db
 
 
 @pytest.fixture

@@ -16,9 +16,9 @@ from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
 from neerbhoomi.agronomy.scheduling import Decision
-from neerbhoomi.clock import get_local_time
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.fields.zones import build_zones
+from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.irrigation_events.models import IrrigationSetup
 from neerbhoomi.irrigation_events.water_log import LoggedWatering, WaterLog
 from neerbhoomi.localization import Language, Preferences

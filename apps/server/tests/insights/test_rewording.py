@@ -3,7 +3,7 @@ import json
 import pytest
 
 from neerbhoomi.advice.insights.findings import Diagnosis
-from neerbhoomi.task_queue import REWORDING_QUEUE
+from neerbhoomi.infrastructure.task_queue import REWORDING_QUEUE
 from neerbhoomi_dev.scenarios.insights import FIELD_BUILDERS
 from neerbhoomi_dev.water_builders import seed_watering
 from tests.fixtures.language_model import FakeLanguageModel

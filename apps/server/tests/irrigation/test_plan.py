@@ -8,7 +8,7 @@ from sqlalchemy import event
 
 from neerbhoomi.advice.field_state import load_field_states
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi_dev.builders import create_field, seed_weather
 from neerbhoomi_dev.water_builders import BANANA_DRIP, TUBE_WELL, seed_setup, seed_watering
 

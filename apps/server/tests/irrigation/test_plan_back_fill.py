@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import pytest
 
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.weather.cells import register_field
 from neerbhoomi.weather.storage import store_series
 

@@ -1,7 +1,7 @@
 import pytest
 
 from neerbhoomi.agronomy.kinds import IrrigationType
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.waterings import record_last_watering
 from neerbhoomi_dev.builders import create_field, seed_weather
 from neerbhoomi_dev.water_builders import seed_watering

@@ -5,8 +5,8 @@ import pytest
 from sqlalchemy import create_engine, delete, event
 
 from neerbhoomi.advice.field_state import load_field_state
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.database import db
 from tests.access.operations import post_field
 
 

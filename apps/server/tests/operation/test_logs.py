@@ -7,8 +7,8 @@ import pytest
 from sqlalchemy import insert
 
 from neerbhoomi.accounts.models import User
-from neerbhoomi.database import db
-from neerbhoomi.logs import create_log_formatter
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.logs import create_log_formatter
 from neerbhoomi.tasks.maintenance import delete_expired_rows
 
 PHONE = "+919876543210"
@@ -103,7 +103,7 @@ def test_failed_task_is_logged_without_its_message(app, log_lines, monkeypatch):
 def test_failed_greenlet_is_logged_without_its_message_or_arguments():
     # In another process, since configure_logging replaces pytest's handlers.
     program = (
-        "import gevent; from neerbhoomi.logs import configure_logging; "
+        "import gevent; from neerbhoomi.infrastructure.logs import configure_logging; "
         f"configure_logging(); gevent.spawn(int, {TRANSCRIPT!r}).join()"
     )
 

@@ -7,10 +7,10 @@ from werkzeug import Response
 
 from neerbhoomi.alerts.models import Alert, AlertTopic
 from neerbhoomi.api.monitoring import get_readiness
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.counters import store_pending_counts
-from neerbhoomi.database import db
-from neerbhoomi.errors import UnavailableError
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.counters import store_pending_counts
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.errors import UnavailableError
 from neerbhoomi.satellite.models import SceneRequest
 from tests.access.operations import post_field
 

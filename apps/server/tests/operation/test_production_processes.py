@@ -14,7 +14,7 @@ import pytest
 import requests
 from tenacity import Retrying, retry_if_not_result, stop_after_delay, wait_fixed
 
-from neerbhoomi.settings import Settings
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi_dev.databases import create_temporary_database
 from tests.access.operations import post_field
 from tests.test_settings import PRODUCTION_ENVIRONMENT

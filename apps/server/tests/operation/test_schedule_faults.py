@@ -2,8 +2,8 @@ import pytest
 from celery import Celery
 from celery.beat import Scheduler
 
-from neerbhoomi.database import build_engine_url
-from neerbhoomi.task_queue import AppContextTask, build_transport_options
+from neerbhoomi.infrastructure.database import build_engine_url
+from neerbhoomi.infrastructure.task_queue import AppContextTask, build_transport_options
 from neerbhoomi_dev.databases import create_temporary_database
 
 

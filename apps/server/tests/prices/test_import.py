@@ -1,8 +1,8 @@
 from sqlalchemy import select
 
-from neerbhoomi.database import db
 from neerbhoomi.gazetteer.places import Place
 from neerbhoomi.gazetteer.storage import replace_places
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.prices.models import Market, MarketPrice
 
 ROW = "Punjab,Ludhiana,Khanna APMC,Wheat,Other,FAQ,05/01/2027,2500,2700,2640"

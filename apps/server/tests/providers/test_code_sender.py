@@ -4,9 +4,9 @@ from email import message_from_bytes, policy
 import pytest
 from aiosmtpd.controller import Controller
 
+from neerbhoomi.infrastructure.settings import Settings, SettingsError
 from neerbhoomi.providers.code_sender import SmtpCodeSender
 from neerbhoomi.providers.errors import ProviderError
-from neerbhoomi.settings import Settings, SettingsError
 
 PHONE = "+919876543210"
 

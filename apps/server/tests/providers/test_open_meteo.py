@@ -4,10 +4,10 @@ import pytest
 import requests
 import responses
 
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
 from neerbhoomi.providers.open_meteo import OpenMeteoClient, compute_call_weight
 from neerbhoomi.providers.weather import WeatherLocation
-from neerbhoomi.settings import Settings
 
 FORECAST_URL = "http://127.0.0.1/v1/forecast"
 ARCHIVE_URL = "http://127.0.0.1/v1/archive"

@@ -4,9 +4,9 @@ import pytest
 import requests
 import responses
 
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.providers.push import ExpoPushSender, PushMessage, PushOutcome
-from neerbhoomi.settings import Settings
 
 PUSH_URL = "http://127.0.0.1/push"
 TOKEN = "ExponentPushToken[first]"

@@ -5,6 +5,7 @@ import pytest
 import requests
 import responses
 
+from neerbhoomi.infrastructure.settings import SettingsError
 from neerbhoomi.localization import Language
 from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.providers.speech import create_speech_engines
@@ -14,7 +15,6 @@ from neerbhoomi.providers.speech.espeak import EspeakSynthesizer
 from neerbhoomi.providers.speech.pcm import SAMPLE_RATE_HZ, encode_wav, resample_audio
 from neerbhoomi.providers.speech.silero import FRAME_SAMPLE_COUNT, SileroStream
 from neerbhoomi.providers.speech.whisper import WhisperClient
-from neerbhoomi.settings import SettingsError
 from neerbhoomi_dev.callers import build_silence, synthesize_farmer_speech
 
 COQUI_URL = "http://tts.test"

@@ -10,7 +10,7 @@ from flask import Response, redirect
 from sqlalchemy import text
 from tenacity import Retrying, stop_after_attempt, wait_fixed
 
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.copernicus import remote_file, transport
 from neerbhoomi.providers.copernicus.products import Band, PixelWindow, ProductNotFoundError
 from neerbhoomi.providers.copernicus.stac import convert_item

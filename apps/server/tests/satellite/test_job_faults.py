@@ -7,8 +7,8 @@ import pytest
 from flask import Response
 from sqlalchemy import delete
 
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.satellite import product_job
 from neerbhoomi.satellite.history import load_scene_history
 from neerbhoomi.satellite.retries import LEASE_DURATION

@@ -5,8 +5,8 @@ from uuid import uuid4
 
 import pytest
 
-from neerbhoomi.database import db
 from neerbhoomi.fields.seasons import Planting, start_season
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.copernicus.jp2_reader import Jp2Band
 from neerbhoomi.providers.copernicus.products import Band
 from neerbhoomi.satellite import area_search, product_job, subscriptions

@@ -3,8 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from neerbhoomi.database import db
 from neerbhoomi.fields.seasons import Planting, start_season
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.tasks.satellite import dispatch_satellite_jobs, request_field_scenes
 from neerbhoomi_dev.builders import build_boundary, create_field, seed_weather
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes, seed_unread_scene

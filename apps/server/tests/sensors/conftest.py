@@ -3,7 +3,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from neerbhoomi.clock import get_current_time
+from neerbhoomi.infrastructure.clock import get_current_time
 
 # A Saturday.
 LOCAL_NOON = datetime(2027, 1, 9, 12, tzinfo=ZoneInfo("Asia/Kolkata"))

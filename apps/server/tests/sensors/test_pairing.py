@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import select
 
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.sensors.models import SensorReading
 from neerbhoomi_dev.builders import create_field, create_user
 

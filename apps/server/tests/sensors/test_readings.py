@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from neerbhoomi.clock import get_current_time
+from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi_dev.builders import seed_weather
 from neerbhoomi_dev.water_builders import seed_watering
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 
 import pytest
 
-from neerbhoomi.clock import get_current_time
+from neerbhoomi.infrastructure.clock import get_current_time
 
 
 def test_latest_publication_is_served(publish_update, download_bundle):

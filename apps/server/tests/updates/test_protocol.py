@@ -4,7 +4,7 @@ import pytest
 from cryptography.exceptions import InvalidSignature
 from sqlalchemy import func, update
 
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.updates.models import AppUpdate
 
 

@@ -2,9 +2,9 @@ from datetime import timedelta
 
 import pytest
 
-from neerbhoomi.database import db
 from neerbhoomi.gazetteer.places import Place
 from neerbhoomi.gazetteer.storage import replace_places
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi_dev.builders import seed_weather
 
 CALM_DAY = {"t_min_c": 8, "t_max_c": 21, "humidity_pct": 60, "wind_km_h": 8, "et0_mm": 2}

@@ -4,7 +4,7 @@ from unittest.mock import Mock
 import pytest
 from sqlalchemy import func, select
 
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
 from neerbhoomi.tasks.maintenance import delete_expired_rows
 from neerbhoomi.tasks.weather import (

@@ -6,9 +6,9 @@ from functools import partial
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.rain_corrections import correct_rain
 from neerbhoomi.sensors.pairing import pair_sensor
 from neerbhoomi.sensors.readings import store_readings

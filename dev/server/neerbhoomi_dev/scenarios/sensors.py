@@ -5,8 +5,8 @@ from datetime import timedelta
 from functools import partial
 
 from neerbhoomi.accounts.models import User
-from neerbhoomi.clock import get_current_time
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.sensors.readings import store_readings
 from neerbhoomi.sensors.screening import Reading
 from neerbhoomi_dev.scenarios.insights import create_observed_field

@@ -10,9 +10,10 @@ from scipy.spatial import KDTree
 from sqlalchemy import make_url, select
 from sqlalchemy.orm import defer
 
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Season
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.copernicus import SatelliteProvider, create_satellite_provider
 from neerbhoomi.providers.copernicus.products import BandReader, Bounds, Product
 from neerbhoomi.satellite.canopy import build_calendar
@@ -20,7 +21,6 @@ from neerbhoomi.satellite.coverage import Floats
 from neerbhoomi.satellite.models import SceneRequest, SceneSubscription
 from neerbhoomi.satellite.next_pass import REVISIT_DAYS
 from neerbhoomi.satellite.outlines import project_to_pixels
-from neerbhoomi.settings import Settings
 from neerbhoomi_dev.databases import DEVELOPMENT_DATABASE_NAME
 from neerbhoomi_dev.synthetic_bands import (
     Ground,

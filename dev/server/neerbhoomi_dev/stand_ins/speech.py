@@ -2,11 +2,11 @@
 
 from pathlib import Path
 
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.speech import SpeechEngines, create_synthesizer
 from neerbhoomi.providers.speech.engines import SpeechRecognizer, VoiceInput
 from neerbhoomi.providers.speech.silero import SileroModel
 from neerbhoomi.providers.speech.whisper import WhisperClient
-from neerbhoomi.settings import Settings
 from neerbhoomi_dev.stand_ins.pocketsphinx import (
     QUESTIONS,
     PocketsphinxRecognizer,

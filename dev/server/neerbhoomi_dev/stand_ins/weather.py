@@ -6,7 +6,7 @@ from collections.abc import Mapping
 from datetime import date, timedelta
 from typing import Any
 
-from neerbhoomi.clock import get_local_time
+from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.providers.weather import (
     FORECAST_DAY_COUNT,
     PAST_DAY_COUNT,

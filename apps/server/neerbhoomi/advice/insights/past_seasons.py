@@ -3,8 +3,8 @@
 from sqlalchemy import select
 from sqlalchemy.orm import aliased
 
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Season, SeasonStatus
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.satellite.history import ClearScene, load_scene_histories
 from neerbhoomi.satellite.indices import IndexName, ZoneClass, classify_value
 

@@ -9,8 +9,8 @@ from sqlalchemy.dialects.postgresql import insert
 
 from neerbhoomi.advice.insights.insight import Insight
 from neerbhoomi.advice.models import InsightRewording
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db, release_connection
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db, release_connection
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.generated_text import is_grounded
 from neerbhoomi.providers.language_model import LanguageModel, request_structured_reply

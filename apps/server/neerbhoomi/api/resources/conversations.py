@@ -15,10 +15,10 @@ from neerbhoomi.api.schemas.conversations import (
     format_cursor,
     parse_cursor,
 )
-from neerbhoomi.clock import get_current_time
 from neerbhoomi.conversations import history
 from neerbhoomi.conversations.models import Conversation
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 
 PAGE_SIZE = 20
 MAX_OFFLINE_CONVERSATIONS = 200

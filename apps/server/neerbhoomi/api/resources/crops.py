@@ -10,7 +10,7 @@ from neerbhoomi.agronomy.crops import (
 from neerbhoomi.agronomy.durations import list_regional_durations
 from neerbhoomi.agronomy.growth import TABLE_STAGES, GrowthStage
 from neerbhoomi.api.routing import Router
-from neerbhoomi.schema import CamelModel, Page
+from neerbhoomi.infrastructure.schema import CamelModel, Page
 
 router = Router("crops")
 

@@ -14,7 +14,6 @@ from neerbhoomi.api.schemas.fields import (
     GeoPolygon,
     SeasonResponse,
 )
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.records import (
     FieldChanges,
@@ -26,6 +25,7 @@ from neerbhoomi.fields.records import (
     remove_field,
 )
 from neerbhoomi.fields.seasons import lock_field
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.waterings import record_last_watering
 
 router = Router("fields")

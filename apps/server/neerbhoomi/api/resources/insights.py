@@ -14,8 +14,8 @@ from neerbhoomi.advice.insights.wording import RenderedFinding
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.api.routing import Router
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.localization import Language
-from neerbhoomi.schema import CamelModel
 from neerbhoomi.tasks.insights import request_reworded_summary
 
 router = Router("insights")

@@ -7,7 +7,7 @@ from neerbhoomi.api.routing import Router
 from neerbhoomi.gazetteer.regions import find_region
 from neerbhoomi.gazetteer.search import search_places
 from neerbhoomi.gazetteer.soil import suggest_soil
-from neerbhoomi.schema import CamelModel, Page
+from neerbhoomi.infrastructure.schema import CamelModel, Page
 
 router = Router("places")
 

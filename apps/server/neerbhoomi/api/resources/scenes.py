@@ -15,7 +15,7 @@ from neerbhoomi.api.schemas.scenes import (
 )
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.fields.seasons import get_season
-from neerbhoomi.rate_limits import RateLimit, consume_rate_limit
+from neerbhoomi.infrastructure.rate_limits import RateLimit, consume_rate_limit
 from neerbhoomi.satellite.canopy import build_calendar, get_canopy_phase
 from neerbhoomi.satellite.changes import compare_scenes
 from neerbhoomi.satellite.history import ClearScene, SceneHistory, ScenePass, load_scene_history

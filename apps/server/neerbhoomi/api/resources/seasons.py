@@ -6,7 +6,7 @@ from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.fields import FieldZone, FieldZoneList, SeasonCreation, SeasonResponse
 from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.seasons import Planting, get_season, list_seasons, start_season
-from neerbhoomi.schema import CamelModel, Page
+from neerbhoomi.infrastructure.schema import CamelModel, Page
 
 router = Router("seasons")
 

@@ -16,10 +16,10 @@ from neerbhoomi.api.schemas.sensors import (
     SensorResponse,
     SensorUpdate,
 )
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.records import list_owned_fields
-from neerbhoomi.rate_limits import RateLimit, consume_rate_limit
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.rate_limits import RateLimit, consume_rate_limit
 from neerbhoomi.sensors.history import LatestReading, SensorHistory, load_sensor_histories
 from neerbhoomi.sensors.models import Sensor
 from neerbhoomi.sensors.pairing import (

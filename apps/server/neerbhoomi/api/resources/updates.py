@@ -9,8 +9,8 @@ from flask import Response, abort, request
 from pydantic import BaseModel, ConfigDict, StringConstraints, ValidationError
 
 from neerbhoomi.api.routing import Router
-from neerbhoomi.errors import InvalidInputError
-from neerbhoomi.schema import CamelModel
+from neerbhoomi.infrastructure.errors import InvalidInputError
+from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.updates.assets import get_asset
 from neerbhoomi.updates.models import AppUpdate, Platform
 from neerbhoomi.updates.releases import find_latest_update, is_update_running

@@ -11,10 +11,10 @@ from neerbhoomi.accounts.users import delete_user, update_profile
 from neerbhoomi.api.client_address import get_client_address
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.codes import SixDigitCode
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.localization import AreaUnit, Language
 from neerbhoomi.runtime import get_providers, get_settings
-from neerbhoomi.schema import CamelModel
 
 router = Router("users")
 

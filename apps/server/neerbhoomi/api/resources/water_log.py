@@ -11,8 +11,8 @@ from neerbhoomi.api.schemas.water_log import (
     RainCorrectionPath,
     RainCorrectionUpdate,
 )
-from neerbhoomi.database import db
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events import rain_corrections, waterings
 from neerbhoomi.irrigation_events.setups import save_setup
 

@@ -8,9 +8,9 @@ from neerbhoomi.api.schemas.weather import (
     WeatherHourResponse,
     WeatherWarningResponse,
 )
-from neerbhoomi.clock import get_local_time
 from neerbhoomi.fields.models import Field
 from neerbhoomi.gazetteer.nearest import find_nearest_place_name
+from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.providers.weather import FORECAST_DAY_COUNT, DayWeather
 from neerbhoomi.tasks.weather import request_viewed_weather
 from neerbhoomi.weather.field_weather import load_field_weather

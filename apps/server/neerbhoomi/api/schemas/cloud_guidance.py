@@ -10,8 +10,8 @@ from neerbhoomi.advice.cloud_guidance import (
 )
 from neerbhoomi.advice.cloud_wording import render_cloud_guidance
 from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.localization import Language
-from neerbhoomi.schema import CamelModel
 
 
 class CloudGuidanceQuery(CamelModel):

@@ -8,8 +8,8 @@ from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.calls.payloads import CallTurn
 from neerbhoomi.conversations.history import Cursor
 from neerbhoomi.conversations.models import CallEndReason
+from neerbhoomi.infrastructure.schema import CamelModel, Page
 from neerbhoomi.localization import Language
-from neerbhoomi.schema import CamelModel, Page
 
 EPOCH = datetime.fromtimestamp(0, UTC)
 MICROSECOND = timedelta(microseconds=1)

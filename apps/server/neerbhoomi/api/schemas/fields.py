@@ -9,9 +9,9 @@ from neerbhoomi.advice.field_overview import CropCondition
 from neerbhoomi.agronomy.crops import MAX_DURATION_DAYS, MIN_DURATION_DAYS
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
 from neerbhoomi.fields.models import SeasonStatus
+from neerbhoomi.infrastructure.schema import CamelModel, Page
 from neerbhoomi.satellite.canopy import CanopyPhase
 from neerbhoomi.satellite.models import SceneStatus
-from neerbhoomi.schema import CamelModel, Page
 
 # Above the vertex limit, so that a ring with too many vertices gets its own error code.
 MAX_RING_LENGTH = 2_000

@@ -11,8 +11,8 @@ from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.api.schemas.cloud_guidance import CloudGuidanceResponse
 from neerbhoomi.api.schemas.sensors import SensorMoistureJump
 from neerbhoomi.api.schemas.water_log import IrrigationSetupResponse, Rounded
+from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.satellite.regions import FieldRegion
-from neerbhoomi.schema import CamelModel
 from neerbhoomi.sensors.models import SetAsideReason
 
 

@@ -3,12 +3,12 @@ from uuid import UUID
 
 from pydantic import Field
 
+from neerbhoomi.infrastructure.schema import CamelModel, Page
 from neerbhoomi.satellite.canopy import CanopyPhase
 from neerbhoomi.satellite.changes import ChangeDirection
 from neerbhoomi.satellite.confirmation import DropStatus
 from neerbhoomi.satellite.indices import ZoneClass
 from neerbhoomi.satellite.models import SceneStatus
-from neerbhoomi.schema import CamelModel, Page
 
 
 class ZoneValueResponse(CamelModel):

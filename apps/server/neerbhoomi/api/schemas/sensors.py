@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field, StringConstraints, field_validator
 
 from neerbhoomi.advice.sensor_verdict import Wetness
-from neerbhoomi.schema import CamelModel, Page
+from neerbhoomi.infrastructure.schema import CamelModel, Page
 from neerbhoomi.sensors.models import SetAsideReason
 
 MAX_BATCH_SIZE = 2000

@@ -6,12 +6,12 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, model_validator
 
+from neerbhoomi.infrastructure.schema import CamelModel, Page
 from neerbhoomi.irrigation_events.waterings import (
     MAX_DEPTH_MM,
     MAX_DURATION_MINUTES,
     WateringAmount,
 )
-from neerbhoomi.schema import CamelModel, Page
 
 MAX_RAIN_MM = 1000
 MAX_FLOW_LITRES_PER_HOUR = 1_000_000_000

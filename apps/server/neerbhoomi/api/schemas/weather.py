@@ -1,7 +1,7 @@
 import datetime as dt
 from uuid import UUID
 
-from neerbhoomi.schema import CamelModel, Page
+from neerbhoomi.infrastructure.schema import CamelModel, Page
 from neerbhoomi.weather.spray import SprayVerdict
 from neerbhoomi.weather.warnings import WarningType
 

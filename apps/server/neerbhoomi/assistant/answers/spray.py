@@ -12,8 +12,8 @@ from neerbhoomi.assistant.answers.weather import (
 )
 from neerbhoomi.assistant.answers.wording import format_day, format_depth
 from neerbhoomi.assistant.context import Context
-from neerbhoomi.clock import get_local_time
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.localization.formatting import format_number
 from neerbhoomi.providers.weather import DayWeather
 from neerbhoomi.weather.field_weather import load_field_weather

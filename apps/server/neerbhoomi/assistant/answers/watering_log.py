@@ -12,8 +12,8 @@ from neerbhoomi.assistant.answers.wording import format_day, format_depth
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget, Intent
 from neerbhoomi.assistant.state import DialogueState, PendingWatering, Query
-from neerbhoomi.errors import InvalidInputError, NotFoundError
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
 from neerbhoomi.irrigation_events.waterings import (
     MAX_DURATION_MINUTES,
     WateringAmount,

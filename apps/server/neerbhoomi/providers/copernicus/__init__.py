@@ -1,6 +1,6 @@
+from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.copernicus.client import CopernicusClient
 from neerbhoomi.providers.copernicus.products import SatelliteProvider
-from neerbhoomi.settings import Settings
 
 __all__ = ["SatelliteProvider", "create_satellite_provider"]
 

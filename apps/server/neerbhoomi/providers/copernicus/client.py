@@ -4,7 +4,8 @@ from collections.abc import Iterator
 from contextlib import closing, contextmanager
 from datetime import date
 
-from neerbhoomi.counters import ProviderName
+from neerbhoomi.infrastructure.counters import ProviderName
+from neerbhoomi.infrastructure.settings import Settings, require_setting
 from neerbhoomi.providers.copernicus.downloads import Downloader
 from neerbhoomi.providers.copernicus.jp2_reader import Jp2ProductReader
 from neerbhoomi.providers.copernicus.products import Band, BandReader, Bounds, Product
@@ -12,7 +13,6 @@ from neerbhoomi.providers.copernicus.remote_file import RemoteFile
 from neerbhoomi.providers.copernicus.stac import search_catalogue
 from neerbhoomi.providers.copernicus.tokens import TokenSource
 from neerbhoomi.providers.errors import ProviderRateLimitError, count_provider_errors
-from neerbhoomi.settings import Settings, require_setting
 
 # A quarter of a tile. From here on, one request for the file costs less than one per block.
 FULL_DOWNLOAD_BLOCK_COUNT = 30

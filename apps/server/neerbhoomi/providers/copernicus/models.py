@@ -2,7 +2,7 @@ from datetime import datetime
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from neerbhoomi.database import Base
+from neerbhoomi.infrastructure.database import Base
 
 
 class CopernicusToken(Base):

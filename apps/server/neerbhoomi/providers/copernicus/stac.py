@@ -10,7 +10,7 @@ from pydantic import AliasPath, AwareDatetime, BaseModel, Field, FiniteFloat
 from shapely.errors import ShapelyError
 from shapely.geometry import shape
 
-from neerbhoomi.clock import get_current_time
+from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.providers.copernicus.products import Band, BandFile, Bounds, Product, TileGrid
 from neerbhoomi.providers.copernicus.transport import fetch_json, get_origin
 from neerbhoomi.providers.errors import ProviderError

@@ -9,8 +9,8 @@ from pydantic import BaseModel, Field, SecretStr
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.copernicus.models import CopernicusToken
 from neerbhoomi.providers.copernicus.transport import fetch_json
 from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError

@@ -12,8 +12,8 @@ import requests
 from pydantic import BaseModel, ValidationError
 from sqlalchemy import func, select
 
-from neerbhoomi.counters import CounterName, ProviderName, increment_counter
-from neerbhoomi.database import db
+from neerbhoomi.infrastructure.counters import CounterName, ProviderName, increment_counter
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
 
 MAX_CONNECTION_COUNT = 4

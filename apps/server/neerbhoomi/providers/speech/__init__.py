@@ -1,12 +1,12 @@
 """Self-hosted speech engines."""
 
+from neerbhoomi.infrastructure.settings import Settings, require_setting
 from neerbhoomi.localization import Language
 from neerbhoomi.providers.speech.coqui import CoquiSynthesizer
 from neerbhoomi.providers.speech.engines import SpeechEngines, SpeechSynthesizer, VoiceInput
 from neerbhoomi.providers.speech.espeak import EspeakSynthesizer
 from neerbhoomi.providers.speech.silero import SileroModel
 from neerbhoomi.providers.speech.whisper import WhisperClient
-from neerbhoomi.settings import Settings, require_setting
 
 __all__ = ["SpeechEngines", "create_speech_engines", "create_synthesizer"]
 

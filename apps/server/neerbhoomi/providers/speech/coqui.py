@@ -5,7 +5,7 @@ from collections.abc import Mapping
 
 import requests
 
-from neerbhoomi.counters import CounterName, ProviderName, increment_counter
+from neerbhoomi.infrastructure.counters import CounterName, ProviderName, increment_counter
 from neerbhoomi.localization import Language
 from neerbhoomi.providers.speech.engines import SpeechSynthesizer
 from neerbhoomi.providers.speech.pcm import Samples, decode_wav

@@ -7,8 +7,8 @@ from typing import TYPE_CHECKING
 
 import numpy as np
 
+from neerbhoomi.infrastructure.settings import SettingsError
 from neerbhoomi.providers.speech.pcm import SAMPLE_RATE_HZ, Samples
-from neerbhoomi.settings import SettingsError
 
 if TYPE_CHECKING:
     from onnxruntime import InferenceSession

@@ -5,7 +5,7 @@ import re
 import requests
 from pydantic import BaseModel, ValidationError
 
-from neerbhoomi.counters import ProviderName
+from neerbhoomi.infrastructure.counters import ProviderName
 from neerbhoomi.localization import Language
 from neerbhoomi.providers.errors import ProviderError, count_provider_errors
 from neerbhoomi.providers.speech.engines import Transcript

@@ -14,7 +14,7 @@ import structlog
 from gevent.hub import Hub
 from structlog.typing import EventDict, ExcInfo
 
-from neerbhoomi.token_bucket import TokenBucket
+from neerbhoomi.infrastructure.token_bucket import TokenBucket
 
 # Other `extra` keys are dropped: Celery puts the text of an exception in one.
 EXTRA_KEYS = ("method", "route", "status", "duration_ms")

@@ -6,9 +6,9 @@ from uuid import UUID
 
 from flask import Flask, current_app
 
-from neerbhoomi.errors import RateLimitError
-from neerbhoomi.settings import Settings
-from neerbhoomi.token_bucket import TokenBucket
+from neerbhoomi.infrastructure.errors import RateLimitError
+from neerbhoomi.infrastructure.settings import Settings
+from neerbhoomi.infrastructure.token_bucket import TokenBucket
 
 # A phone that comes back online sends its whole queue at once.
 BURST_MINUTES = 5

@@ -4,8 +4,8 @@ import logging
 
 from sqlalchemy import exc
 
-from neerbhoomi.errors import UnavailableError
-from neerbhoomi.settings import Settings
+from neerbhoomi.infrastructure.errors import UnavailableError
+from neerbhoomi.infrastructure.settings import Settings
 
 # The database is unreachable or overloaded, so the same request can succeed later.
 DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.TimeoutError)

@@ -14,7 +14,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Mapped, mapped_column
 
-from neerbhoomi.database import Base, db
+from neerbhoomi.infrastructure.database import Base, db
 
 logger = logging.getLogger(__name__)
 

@@ -9,9 +9,9 @@ from sqlalchemy import case, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
-from neerbhoomi.clock import get_current_time
-from neerbhoomi.database import Base, db
-from neerbhoomi.errors import RateLimitError
+from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.database import Base, db
+from neerbhoomi.infrastructure.errors import RateLimitError
 
 GLOBAL_SUBJECT = "global"
 

@@ -13,9 +13,9 @@ from sqlalchemy import NullPool
 from sqlalchemy.exc import SQLAlchemyError
 from structlog.contextvars import bind_contextvars, clear_contextvars, get_contextvars
 
-from neerbhoomi.database import build_engine_url
-from neerbhoomi.database_connections import build_connect_arguments
-from neerbhoomi.settings import Settings
+from neerbhoomi.infrastructure.database import build_engine_url
+from neerbhoomi.infrastructure.database_connections import build_connect_arguments
+from neerbhoomi.infrastructure.settings import Settings
 
 DEFAULT_QUEUE = "default"
 # Weather and alerts must wait neither for downloads nor for the language model.
