@@ -7,8 +7,8 @@ from functools import cached_property
 from uuid import UUID
 
 from neerbhoomi.agronomy.crops import MAX_DURATION_DAYS
-from neerbhoomi.agronomy.delivery import Delivery
 from neerbhoomi.agronomy.growth import CropCalendar
+from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.irrigation_events.setups import build_delivery
@@ -43,7 +43,7 @@ class FieldState:
         return build_calendar(self.season)
 
     @cached_property
-    def delivery(self) -> Delivery:
+    def delivery(self) -> IrrigationSystem:
         return build_delivery(self.field, self.season, self.today, self.log.setup)
 
 

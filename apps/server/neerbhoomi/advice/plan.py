@@ -24,7 +24,7 @@ from neerbhoomi.advice.plan_types import (
     Watering,
 )
 from neerbhoomi.advice.zone_depths import compute_zone_depths, find_uniform_reason
-from neerbhoomi.agronomy.delivery import MINUTES_PER_HOUR
+from neerbhoomi.agronomy.irrigation_system import MINUTES_PER_HOUR
 from neerbhoomi.agronomy.kinds import SoilType
 from neerbhoomi.agronomy.named_stages import get_shown_stage
 from neerbhoomi.agronomy.scheduling import Decision, Scheduler

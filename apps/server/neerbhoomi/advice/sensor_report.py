@@ -6,11 +6,11 @@ from datetime import date, timedelta
 
 from neerbhoomi.advice.field_state import FieldState, compute_first_date
 from neerbhoomi.advice.plan_types import Plan
-from neerbhoomi.advice.sensor_verdict import Wetness, assess_sensor, get_full_moisture_pct
+from neerbhoomi.advice.sensor_verdict import MoistureClass, assess_sensor, get_full_moisture_pct
 from neerbhoomi.advice.water_inputs import WaterInput, list_water_inputs
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.sensors.history import MoistureJump, SensorHistory
-from neerbhoomi.sensors.models import SensorDay, SensorReading, SetAsideReason
+from neerbhoomi.sensors.models import ExclusionReason, SensorDay, SensorReading
 from neerbhoomi.sensors.readings import list_hourly_readings, list_measured_days
 
 RECENT_PERIOD = timedelta(days=7)
@@ -19,13 +19,13 @@ MIN_CHART_PERIOD = timedelta(days=30)
 
 @dataclass(frozen=True)
 class SetAsideCount:
-    reason: SetAsideReason
+    reason: ExclusionReason
     reading_count: int
 
 
 @dataclass(frozen=True)
 class SensorReport:
-    wetness: Wetness | None
+    wetness: MoistureClass | None
     full_moisture_pct: float | None
     readings: list[SensorReading]
     days: list[SensorDay]
@@ -35,7 +35,7 @@ class SensorReport:
 
 
 def count_recent_set_aside(sensor: SensorHistory, today: date) -> list[SetAsideCount]:
-    counts: Counter[SetAsideReason] = Counter()
+    counts: Counter[ExclusionReason] = Counter()
     for item in sensor.set_aside:
         if item.local_date > today - RECENT_PERIOD:
             counts[item.reason] += item.reading_count

@@ -22,7 +22,7 @@ MIN_SATURATED_EXCESS_PCT = 5
 MAX_SATURATED_RANGE_PCT = 2
 
 
-class Wetness(StrEnum):
+class MoistureClass(StrEnum):
     SATURATED = "saturated"
     WET = "wet"
     MOIST = "moist"
@@ -32,14 +32,14 @@ class Wetness(StrEnum):
 
 
 @dataclass(frozen=True)
-class SensorVerdict:
+class SensorAssessment:
     date: date
     moisture_pct: float
-    wetness: Wetness
+    wetness: MoistureClass
 
     @property
     def has_enough_water(self) -> bool:
-        return self.wetness in (Wetness.SATURATED, Wetness.WET, Wetness.MOIST)
+        return self.wetness in (MoistureClass.SATURATED, MoistureClass.WET, MoistureClass.MOIST)
 
 
 def get_full_moisture_pct(plan: Plan | None) -> float | None:
@@ -59,25 +59,29 @@ def is_saturated(sensor: SensorHistory, day: date, full_pct: float) -> bool:
     return is_steady and min(moistures_pct) >= full_pct + MIN_SATURATED_EXCESS_PCT
 
 
-def classify_wetness(sensor: SensorHistory, plan: Plan | None, day: date) -> Wetness:
+def classify_wetness(sensor: SensorHistory, plan: Plan | None, day: date) -> MoistureClass:
     moisture_pct = sensor.moisture_pct_by_date[day]
     full_pct = get_full_moisture_pct(plan)
     if full_pct is not None and is_saturated(sensor, day, full_pct):
-        return Wetness.SATURATED
+        return MoistureClass.SATURATED
     if moisture_pct > WET_SENSOR_PCT:
-        return Wetness.WET
+        return MoistureClass.WET
     if plan is None or full_pct is None:
-        return Wetness.UNCALIBRATED
+        return MoistureClass.UNCALIBRATED
     balance = plan.history[-1]
     depletion_mm = (full_pct - moisture_pct) / 100 * MM_PER_M * balance.inputs.root_depth_m
     if depletion_mm <= MAX_MOIST_SHARE * balance.raw_mm:
-        return Wetness.MOIST
-    return Wetness.DRY if depletion_mm >= MIN_DRY_SHARE * balance.raw_mm else Wetness.DRYING
+        return MoistureClass.MOIST
+    return (
+        MoistureClass.DRY
+        if depletion_mm >= MIN_DRY_SHARE * balance.raw_mm
+        else MoistureClass.DRYING
+    )
 
 
 def assess_sensor(
     sensor: SensorHistory | None, plan: Plan | None, day: date
-) -> SensorVerdict | None:
+) -> SensorAssessment | None:
     """Return the verdict of the accepted reading of day or shortly before it, if there is one."""
     if sensor is None:
         return None
@@ -85,5 +89,5 @@ def assess_sensor(
         reading_date = day - timedelta(days=age)
         if (moisture_pct := sensor.moisture_pct_by_date.get(reading_date)) is not None:
             wetness = classify_wetness(sensor, plan, reading_date)
-            return SensorVerdict(reading_date, moisture_pct, wetness)
+            return SensorAssessment(reading_date, moisture_pct, wetness)
     return None

@@ -8,8 +8,8 @@ from functools import cached_property
 from itertools import islice, takewhile
 from typing import NamedTuple
 
-from neerbhoomi.agronomy.delivery import MINUTES_PER_HOUR, Delivery
 from neerbhoomi.agronomy.growth import EARLY_STAGES, CropCalendar, GrowthStage
+from neerbhoomi.agronomy.irrigation_system import MINUTES_PER_HOUR, IrrigationSystem
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.named_stages import NamedStage, find_stage_start
 from neerbhoomi.agronomy.water_balance import (
@@ -27,7 +27,7 @@ MIN_DEFERRING_RAIN_SHARE = 0.25
 # A day's watering counts as done at this share of what one day allows.
 FULL_DAY_SHARE = 0.8
 # A run over several days ends once less than this share of the trigger is left.
-RUN_END_SHARE = 0.15
+RUN_END_FRACTION = 0.15
 # A run continues after this many days without water, as after a power cut or a late log.
 MAX_RUN_PAUSE_DAYS = 3
 # Wheat's crown roots form in the topsoil, which dries long before the root zone is due. Water that
@@ -72,7 +72,7 @@ DEPTH_LIMITS = {
 }
 
 
-def find_partial_run_minutes(delivery: Delivery, root_zone: RootZone) -> int | None:
+def find_partial_run_minutes(delivery: IrrigationSystem, root_zone: RootZone) -> int | None:
     """Return one day's power in minutes, if a full watering can take longer than that."""
     capacity_mm, power_hours = delivery.daily_capacity_mm, delivery.power_hours_per_day
     max_mm = DEPTH_LIMITS[delivery.irrigation_type].max_mm
@@ -96,7 +96,7 @@ class Scheduler:
 
     calendar: CropCalendar
     root_zone: RootZone
-    delivery: Delivery
+    delivery: IrrigationSystem
 
     @property
     def limits(self) -> DepthLimits:
@@ -159,7 +159,9 @@ class Scheduler:
             return Decision.WAIT_FOR_RAIN if is_deferred else Decision.WATER_TODAY
         if day.inputs.irrigation_mm > 0:
             return Decision.WATERED
-        if has_water and (self.is_run_open(history) or self._is_last_turn(history, forecast)):
+        if has_water and (
+            self.is_run_open(history) or self._is_due_before_next_canal_day(history, forecast)
+        ):
             return Decision.WATER_TODAY
         return Decision.NOT_YET
 
@@ -224,7 +226,10 @@ class Scheduler:
 
     def _has_dry_crown_roots(self, day: BalanceDay) -> bool:
         start_date = self._crown_root_date
-        return start_date is not None and day.soaked_date + CROWN_ROOT_LEAD < start_date <= day.date
+        return (
+            start_date is not None
+            and day.last_wetting_date + CROWN_ROOT_LEAD < start_date <= day.date
+        )
 
     def _compute_useful_depth(self, day: BalanceDay) -> float:
         """Return the depletion, or less if that takes a ripening crop to its harvest."""
@@ -249,9 +254,11 @@ class Scheduler:
     def _has_remaining_need(self, day: BalanceDay) -> bool:
         if day.water_level_mm is not None:
             return day.water_level_mm < PADDY_REFILL_LEVEL_MM / 2
-        return self._compute_useful_depth(day) > RUN_END_SHARE * self.compute_trigger(day)
+        return self._compute_useful_depth(day) > RUN_END_FRACTION * self.compute_trigger(day)
 
-    def _is_last_turn(self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> bool:
+    def _is_due_before_next_canal_day(
+        self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
+    ) -> bool:
         """Return whether a watering falls due before the next canal turn."""
         if not self.delivery.canal_weekdays or self.compute_depth(history[-1]) < MIN_TURN_DEPTH_MM:
             return False

@@ -52,7 +52,7 @@ class BalanceDay(NamedTuple):
     water_level_mm: float | None
     calibration: SensorCalibration | None
     # The latest day that wetted the topsoil, or else the start of the balance.
-    soaked_date: date
+    last_wetting_date: date
 
     @property
     def date(self) -> date:
@@ -121,7 +121,7 @@ def advance_balance(previous: BalanceDay | None, day: DayInput, root_zone: RootZ
 
     depletion_mm = min(depletion_mm, taw_mm)
     is_soaked = day.irrigation_mm > 0 or effective_rain_mm >= MIN_SOAKING_RAIN_MM
-    soaked_date = day.date if is_soaked or previous is None else previous.soaked_date
+    last_wetting_date = day.date if is_soaked or previous is None else previous.last_wetting_date
     return BalanceDay(
         day,
         ks,
@@ -132,7 +132,7 @@ def advance_balance(previous: BalanceDay | None, day: DayInput, root_zone: RootZ
         raw_mm,
         level_mm,
         calibration,
-        soaked_date,
+        last_wetting_date,
     )
 
 

@@ -82,7 +82,7 @@ def interpret_turn(
     return label, state.query
 
 
-def build_remark(context: Context, name: str) -> Answer:
+def build_fixed_answer(context: Context, name: str) -> Answer:
     text = context.translate(f"general.{name}")
     return Answer([text], intent=Intent.GREETING, suggestions=OPENING_SUGGESTIONS)
 
@@ -133,11 +133,11 @@ def answer_turn(
         case DialogueAct.AFFIRM if state.watering:
             return confirm_watering(context, state.watering)
         case DialogueAct.DENY | DialogueAct.UNSURE | DialogueAct.THANKS if state.watering:
-            return build_remark(context, "not_logged")
+            return build_fixed_answer(context, "not_logged")
         case DialogueAct.AFFIRM | DialogueAct.DENY | DialogueAct.UNSURE if state.diagnosis:
             return continue_diagnosis(context, state.diagnosis, label is DialogueAct.AFFIRM)
         case DialogueAct.THANKS:
-            return build_remark(context, "welcome")
+            return build_fixed_answer(context, "welcome")
         case DialogueAct.AFFIRM | DialogueAct.DENY | DialogueAct.UNSURE:
-            return build_remark(context, "anything_else")
-    return build_remark(context, "introduction")
+            return build_fixed_answer(context, "anything_else")
+    return build_fixed_answer(context, "introduction")

@@ -21,7 +21,7 @@ MIN_WINDOW_ENERGY = 1e-4
 FFT_LENGTH = 16_384
 
 
-def emphasize_treble(samples: Samples) -> Samples:
+def apply_pre_emphasis(samples: Samples) -> Samples:
     """Weaken the lowest harmonics, in which any two vowels of one pitch correlate."""
     return np.pad(np.diff(samples, 2), 1)
 
@@ -52,8 +52,8 @@ def is_echo_audio(window: Samples, played_audio: Samples) -> bool:
     frame_powers = np.square(window).reshape(-1, FRAME_SAMPLE_COUNT).mean(axis=1)
     if np.sqrt(frame_powers.mean()) < MIN_BARGE_IN_RMS:
         return True
-    window = emphasize_treble(window)
-    match = find_best_match(window, emphasize_treble(played_audio))
+    window = apply_pre_emphasis(window)
+    match = find_best_match(window, apply_pre_emphasis(played_audio))
     if abs(compute_correlations(window, match, len(window)).item()) < MIN_ECHO_CORRELATION:
         return False
     # After the emphasis, one matching "s" outweighs the rest. An echo's vowels match as well.

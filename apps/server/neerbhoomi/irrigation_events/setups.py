@@ -6,7 +6,11 @@ from datetime import date
 from sqlalchemy.dialects.postgresql import insert
 
 from neerbhoomi.agronomy.crops import CROPS
-from neerbhoomi.agronomy.delivery import SECONDS_PER_HOUR, Delivery, estimate_pump_flow
+from neerbhoomi.agronomy.irrigation_system import (
+    SECONDS_PER_HOUR,
+    IrrigationSystem,
+    estimate_pump_flow,
+)
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.orchards import compute_basin_share
 from neerbhoomi.fields.geometry import SQUARE_METRES_PER_HECTARE
@@ -24,11 +28,11 @@ def compute_watered_share(field: Field, season: Season, today: date) -> float:
 
 def build_delivery(
     field: Field, season: Season, today: date, setup: IrrigationSetup | None
-) -> Delivery:
+) -> IrrigationSystem:
     """Return field's delivery. Its flow is that of the emitters, else the drum, else the power."""
     watered_share = compute_watered_share(field, season, today)
     if setup is None:
-        return Delivery(field.irrigation_type, field.area_ha, watered_share=watered_share)
+        return IrrigationSystem(field.irrigation_type, field.area_ha, watered_share=watered_share)
 
     plant_area_m2 = None
     is_drip = field.irrigation_type is IrrigationType.DRIP
@@ -45,7 +49,7 @@ def build_delivery(
         flow = estimate_pump_flow(setup.horsepower, setup.lift_m, field.irrigation_type)
         is_flow_estimated = True
 
-    return Delivery(
+    return IrrigationSystem(
         irrigation_type=field.irrigation_type,
         area_ha=field.area_ha,
         flow_litres_per_hour=flow,
@@ -61,7 +65,7 @@ def find_setup(field: Field) -> IrrigationSetup | None:
     return db.session.get(IrrigationSetup, field.id, populate_existing=True)
 
 
-def load_delivery(field: Field) -> Delivery:
+def load_delivery(field: Field) -> IrrigationSystem:
     return build_delivery(field, field.active_season, field.get_local_date(), find_setup(field))
 
 

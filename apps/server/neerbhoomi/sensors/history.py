@@ -14,7 +14,7 @@ from sqlalchemy import Row, bindparam, func, select, true
 from neerbhoomi.fields.geometry import LocalPlane
 from neerbhoomi.fields.models import Field, Season, SeasonStatus
 from neerbhoomi.infrastructure.database import db
-from neerbhoomi.sensors.models import Sensor, SensorDay, SensorReading, SetAsideReason
+from neerbhoomi.sensors.models import ExclusionReason, Sensor, SensorDay, SensorReading
 
 # Above the daily temperature drift of a capacitive probe, which is about 2 points.
 MIN_JUMP_PCT = 4.0
@@ -30,7 +30,7 @@ LATEST_READING = (
     )
     .where(
         SensorReading.field_id == Sensor.field_id,
-        SensorReading.set_aside_reason.is_distinct_from(SetAsideReason.FUTURE_DATED),
+        SensorReading.set_aside_reason.is_distinct_from(ExclusionReason.FUTURE_DATED),
     )
     .order_by(SensorReading.at.desc())
     .limit(1)
@@ -66,13 +66,13 @@ class LatestReading:
     local_date: date
     moisture_pct: float
     temp_c: float | None
-    set_aside_reason: SetAsideReason | None
+    set_aside_reason: ExclusionReason | None
 
 
 @dataclass(frozen=True)
 class SetAsideReadings:
     local_date: date
-    reason: SetAsideReason
+    reason: ExclusionReason
     reading_count: int
 
 

@@ -9,7 +9,7 @@ from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import Base
 
 
-class SetAsideReason(StrEnum):
+class ExclusionReason(StrEnum):
     FUTURE_DATED = "future_dated"
     OUT_OF_SOIL = "out_of_soil"
     IMPLAUSIBLE = "implausible"
@@ -45,7 +45,7 @@ class SensorReading(Base):
     at: Mapped[dt.datetime] = mapped_column(primary_key=True)
     moisture_pct: Mapped[float]
     temp_c: Mapped[float | None]
-    set_aside_reason: Mapped[SetAsideReason | None]
+    set_aside_reason: Mapped[ExclusionReason | None]
 
 
 class SensorDay(Base):
@@ -62,4 +62,4 @@ class SensorDay(Base):
     temp_c: Mapped[float | None]
     set_aside_count: Mapped[int]
     # The most frequent reason of the date.
-    set_aside_reason: Mapped[SetAsideReason | None]
+    set_aside_reason: Mapped[ExclusionReason | None]

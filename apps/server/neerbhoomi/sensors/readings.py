@@ -14,7 +14,7 @@ from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
-from neerbhoomi.sensors.models import SensorDay, SensorReading, SetAsideReason
+from neerbhoomi.sensors.models import ExclusionReason, SensorDay, SensorReading
 from neerbhoomi.sensors.pairing import get_sensor
 from neerbhoomi.sensors.screening import Reading, screen_readings
 
@@ -36,7 +36,7 @@ def store_readings(
             **asdict(reading),
             "field_id": field.id,
             "set_aside_reason": (
-                SetAsideReason.FUTURE_DATED if reading.at > now + MAX_CLOCK_SKEW else None
+                ExclusionReason.FUTURE_DATED if reading.at > now + MAX_CLOCK_SKEW else None
             ),
         }
         for reading in readings
@@ -99,7 +99,7 @@ def rescreen_period(field: Field, start: datetime, end: datetime) -> None:
     end = datetime.combine(end.astimezone(time_zone), time.max, time_zone)
     context = list_readings(field, start - SCREENING_CONTEXT, end + SCREENING_CONTEXT)
     # A future-dated reading stays set aside once its time has passed: its real time is unknown.
-    dated_rows = [row for row in context if row.set_aside_reason != SetAsideReason.FUTURE_DATED]
+    dated_rows = [row for row in context if row.set_aside_reason != ExclusionReason.FUTURE_DATED]
     reasons = screen_readings(
         [Reading(row.at, row.moisture_pct, row.temp_c) for row in dated_rows],
         field.soil_type,

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from itertools import groupby
 
 from neerbhoomi.agronomy.kinds import SoilType
-from neerbhoomi.sensors.models import SetAsideReason
+from neerbhoomi.sensors.models import ExclusionReason
 
 # A probe in air reads about 0. Sand can dry almost that far, and other soils cannot.
 MIN_SAND_MOISTURE_PCT = 1
@@ -78,16 +78,16 @@ def find_stuck_readings(readings: Sequence[Reading], *, is_paddy: bool) -> Itera
 
 def screen_readings(
     readings: Sequence[Reading], soil_type: SoilType, *, is_paddy: bool = False
-) -> dict[datetime, SetAsideReason]:
+) -> dict[datetime, ExclusionReason]:
     """Return the reason, by time, for each of readings that is set aside.
 
     readings are in time order. Where several reasons apply, the last one below is reported,
     because it tells the farmer best what to do.
     """
     readings_by_reason = {
-        SetAsideReason.STUCK: list(find_stuck_readings(readings, is_paddy=is_paddy)),
-        SetAsideReason.IMPLAUSIBLE: [*find_spikes(readings), *filter(is_out_of_range, readings)],
-        SetAsideReason.OUT_OF_SOIL: [
+        ExclusionReason.STUCK: list(find_stuck_readings(readings, is_paddy=is_paddy)),
+        ExclusionReason.IMPLAUSIBLE: [*find_spikes(readings), *filter(is_out_of_range, readings)],
+        ExclusionReason.OUT_OF_SOIL: [
             reading for reading in readings if is_out_of_soil(reading, soil_type)
         ],
     }

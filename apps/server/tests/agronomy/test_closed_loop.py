@@ -8,9 +8,9 @@ import pytest
 
 from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.agronomy.daily_inputs import Observations, WaterDay, list_day_inputs
-from neerbhoomi.agronomy.delivery import Delivery
 from neerbhoomi.agronomy.durations import get_default_duration
 from neerbhoomi.agronomy.growth import CropCalendar
+from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
 from neerbhoomi.agronomy.scheduling import Scheduler
 from neerbhoomi.agronomy.soils import SOILS
@@ -40,7 +40,9 @@ def follow_advice(
         WaterDay(SOWING_DATE + timedelta(days=index), et0_mm=5 + 2 * math.sin(index / 5))
         for index in range((end_date - SOWING_DATE).days)
     ]
-    return run_season(calendar, weather, soil_type, Delivery(irrigation_type, 1, **delivery))
+    return run_season(
+        calendar, weather, soil_type, IrrigationSystem(irrigation_type, 1, **delivery)
+    )
 
 
 def sum_irrigation(season):
@@ -106,7 +108,9 @@ def list_winter_wheat_waterings(rain_mm_by_age=None):
         WaterDay(SOWING_DATE + timedelta(days=age), 2.5, (rain_mm_by_age or {}).get(age, 0))
         for age in range(150)
     ]
-    season = run_season(calendar, weather, SoilType.ALLUVIAL, Delivery(IrrigationType.FLOOD, 1))
+    season = run_season(
+        calendar, weather, SoilType.ALLUVIAL, IrrigationSystem(IrrigationType.FLOOD, 1)
+    )
     return [
         (age, day.inputs.irrigation_mm)
         for age, day in enumerate(season)

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from neerbhoomi.agronomy.kinds import SoilType
-from neerbhoomi.sensors.models import SetAsideReason
+from neerbhoomi.sensors.models import ExclusionReason
 from neerbhoomi.sensors.screening import Reading, screen_readings
 
 START = datetime(2027, 1, 1, tzinfo=UTC)
@@ -24,7 +24,7 @@ def test_rise_after_watering_is_accepted():
 
 
 def test_reading_of_air_is_out_of_soil():
-    assert screen_hourly([24, 2]) == [None, SetAsideReason.OUT_OF_SOIL]
+    assert screen_hourly([24, 2]) == [None, ExclusionReason.OUT_OF_SOIL]
 
 
 def test_dry_sand_is_not_out_of_soil():
@@ -32,16 +32,16 @@ def test_dry_sand_is_not_out_of_soil():
 
 
 def test_moisture_above_any_soil_porosity_is_implausible():
-    assert screen_hourly([70, 71]) == [None, SetAsideReason.IMPLAUSIBLE]
+    assert screen_hourly([70, 71]) == [None, ExclusionReason.IMPLAUSIBLE]
 
 
 def test_reading_at_65_degrees_is_implausible():
-    assert screen_hourly([24], temp_c=65) == [SetAsideReason.IMPLAUSIBLE]
+    assert screen_hourly([24], temp_c=65) == [ExclusionReason.IMPLAUSIBLE]
 
 
 @pytest.mark.parametrize("spike_pct", [10, 45])
 def test_spike_between_two_readings_is_implausible(spike_pct):
-    assert screen_hourly([24, spike_pct, 24]) == [None, SetAsideReason.IMPLAUSIBLE, None]
+    assert screen_hourly([24, spike_pct, 24]) == [None, ExclusionReason.IMPLAUSIBLE, None]
 
 
 def test_peak_between_readings_of_other_weeks_is_accepted():
@@ -54,7 +54,7 @@ def test_peak_between_readings_of_other_weeks_is_accepted():
 
 
 def test_day_of_identical_moisture_and_temperature_is_stuck():
-    assert set(screen_hourly([24] * 25, temp_c=18)) == {SetAsideReason.STUCK}
+    assert set(screen_hourly([24] * 25, temp_c=18)) == {ExclusionReason.STUCK}
 
 
 def test_three_days_of_one_moisture_are_accepted():
@@ -62,7 +62,7 @@ def test_three_days_of_one_moisture_are_accepted():
 
 
 def test_week_of_one_moisture_is_stuck():
-    assert set(screen_hourly([45] * 170)) == {SetAsideReason.STUCK}
+    assert set(screen_hourly([45] * 170)) == {ExclusionReason.STUCK}
 
 
 def test_week_of_saturation_under_paddy_is_accepted():
@@ -70,4 +70,4 @@ def test_week_of_saturation_under_paddy_is_accepted():
 
 
 def test_week_in_air_is_reported_as_out_of_soil_rather_than_stuck():
-    assert set(screen_hourly([0] * 170)) == {SetAsideReason.OUT_OF_SOIL}
+    assert set(screen_hourly([0] * 170)) == {ExclusionReason.OUT_OF_SOIL}

@@ -19,7 +19,7 @@ from neerbhoomi.advice.insights.findings import (
 )
 from neerbhoomi.advice.insights.observations import FieldObservations
 from neerbhoomi.advice.insights.soil import WetSpell
-from neerbhoomi.advice.sensor_verdict import SensorVerdict, Wetness
+from neerbhoomi.advice.sensor_verdict import MoistureClass, SensorAssessment
 from neerbhoomi.agronomy.water_balance import BalanceDay
 from neerbhoomi.knowledge_base.models.problems import IndexSignal
 from neerbhoomi.satellite.indices import IndexName, ZoneClass, classify_value
@@ -72,14 +72,14 @@ def cite_normal_leaves(kind: EvidenceKind, canopy: Canopy, stand: Stand) -> Evid
     return cite_image(kind, canopy, replace(stand, reference=None))
 
 
-def cite_sensor(kind: EvidenceKind, verdict: SensorVerdict | None) -> Evidence | None:
+def cite_sensor(kind: EvidenceKind, verdict: SensorAssessment | None) -> Evidence | None:
     """Return kind with the reading, if verdict says what kind says."""
     if verdict is None:
         return None
     is_matching = {
-        EvidenceKind.SENSOR_DRY: verdict.wetness is Wetness.DRY,
+        EvidenceKind.SENSOR_DRY: verdict.wetness is MoistureClass.DRY,
         EvidenceKind.SENSOR_MOIST: verdict.has_enough_water,
-        EvidenceKind.SENSOR_SATURATED: verdict.wetness is Wetness.SATURATED,
+        EvidenceKind.SENSOR_SATURATED: verdict.wetness is MoistureClass.SATURATED,
     }[kind]
     amounts = {Amount.PERCENTAGE: verdict.moisture_pct}
     return Evidence(kind, verdict.date, amounts) if is_matching else None

@@ -59,7 +59,7 @@ def diagnose_off_season(observations: FieldObservations) -> Conclusion | None:
     return conclude_ripening(observations) if is_past_watering(observations) else None
 
 
-def cite_unharmed_leaves(observations: FieldObservations) -> Evidence | None:
+def build_normal_canopy_evidence(observations: FieldObservations) -> Evidence | None:
     """Return the image, if it shows no sign although the balance was deeply short by then."""
     canopy = observations.canopy
     if canopy is None or canopy.confidence is ImageConfidence.LOW or any(canopy.whole_field.signs):
@@ -76,7 +76,10 @@ def diagnose_dry_soil(observations: FieldObservations) -> Conclusion | None:
     return Conclusion(
         Diagnosis.WATER_STRESS,
         [cite_shortage(soil.balance), cite_sensor(EvidenceKind.SENSOR_DRY, soil.sensor)],
-        [cite_sensor(EvidenceKind.SENSOR_MOIST, soil.sensor), cite_unharmed_leaves(observations)],
+        [
+            cite_sensor(EvidenceKind.SENSOR_MOIST, soil.sensor),
+            build_normal_canopy_evidence(observations),
+        ],
     )
 
 

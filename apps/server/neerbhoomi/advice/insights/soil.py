@@ -8,7 +8,7 @@ from typing import NamedTuple
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import HEAVY_SOILS
 from neerbhoomi.advice.plan_types import Plan, QuestionKind
-from neerbhoomi.advice.sensor_verdict import SensorVerdict, assess_sensor
+from neerbhoomi.advice.sensor_verdict import SensorAssessment, assess_sensor
 from neerbhoomi.advice.water_inputs import WaterInput
 from neerbhoomi.agronomy.daily_inputs import WET_DAY_MM
 from neerbhoomi.agronomy.kinds import SoilType
@@ -38,7 +38,7 @@ class SoilWater:
     is_low: bool
     is_moist: bool
     # None too where rain or a watering has made a dry reading obsolete.
-    sensor: SensorVerdict | None
+    sensor: SensorAssessment | None
     # These two look back RECENT_PERIOD.
     watering_date: date | None
     wet_spell: WetSpell | None

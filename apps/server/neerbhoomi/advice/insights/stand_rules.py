@@ -51,7 +51,7 @@ class StandContext:
         kind = EvidenceKind.DRY_PATCH if self.is_patch else EvidenceKind.DRY_FIELD
         return self.cite_indices(kind) if self.stand.signs.is_dry else None
 
-    def cite_paleness(self) -> Evidence | None:
+    def build_low_ndre_evidence(self) -> Evidence | None:
         return self.cite_indices(EvidenceKind.PALE_LEAVES) if self.stand.signs.is_pale else None
 
     def cite_trend(self) -> Evidence | None:
@@ -97,7 +97,7 @@ def diagnose_waterlogging(context: StandContext) -> Conclusion | None:
     return Conclusion(
         Diagnosis.WATERLOGGING,
         [
-            context.cite_thinness() or context.cite_paleness(),
+            context.cite_thinness() or context.build_low_ndre_evidence(),
             *causes,
             wet_ground,
             context.cite_trend(),
@@ -177,7 +177,8 @@ def diagnose_water_stress(context: StandContext) -> Conclusion | None:
         ],
         context=[
             context.cite_later_water(),
-            context.cite_paleness() or context.cite_normality(EvidenceKind.NORMAL_NITROGEN),
+            context.build_low_ndre_evidence()
+            or context.cite_normality(EvidenceKind.NORMAL_NITROGEN),
         ],
         is_current=observations.lacks_water,
     )
@@ -188,7 +189,7 @@ def diagnose_nitrogen_shortage(context: StandContext) -> Conclusion | None:
     if not context.stand.signs.is_pale or context.stand.greener_date:
         return None
     supporting = [
-        context.cite_paleness(),
+        context.build_low_ndre_evidence(),
         context.cite_normality(EvidenceKind.NORMAL_LEAF_WATER),
         context.cite_trend(),
         context.cite_local_sensor(EvidenceKind.SENSOR_MOIST) or context.cite_moist_soil(),
@@ -200,7 +201,7 @@ def conclude_unknown_cause(context: StandContext) -> Conclusion:
     supporting = [
         context.cite_thinness(),
         context.cite_trend(),
-        context.cite_paleness(),
+        context.build_low_ndre_evidence(),
         context.cite_normality(EvidenceKind.NORMAL_LEAF_WATER),
         context.cite_local_sensor(EvidenceKind.SENSOR_MOIST) or context.cite_moist_soil(),
     ]

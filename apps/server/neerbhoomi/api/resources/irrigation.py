@@ -25,7 +25,7 @@ from neerbhoomi.tasks.weather import request_viewed_weather
 
 CHART_DAY_COUNT = 14
 # The zone map already says that the first image is pending.
-QUIET_SITUATIONS = frozenset({CloudSituation.CLEAR, CloudSituation.PENDING})
+STATUSES_WITHOUT_GUIDANCE = frozenset({CloudSituation.CLEAR, CloudSituation.PENDING})
 
 router = Router("irrigation")
 
@@ -39,7 +39,7 @@ def list_soil_water(days: Sequence[BalanceDay]) -> list[int]:
 
 def build_advice(state: FieldState, plan: Plan, language: Language) -> IrrigationAdvice:
     cloud_guidance = None
-    if classify_situation(state) not in QUIET_SITUATIONS:
+    if classify_situation(state) not in STATUSES_WITHOUT_GUIDANCE:
         cloud_guidance = CloudGuidanceResponse.from_state(state, language)
     is_ponded = plan.today.water_level_mm is not None
     return IrrigationAdvice.model_validate(

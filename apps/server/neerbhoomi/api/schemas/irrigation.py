@@ -13,7 +13,7 @@ from neerbhoomi.api.schemas.sensors import SensorMoistureJump
 from neerbhoomi.api.schemas.water_log import IrrigationSetupResponse, Rounded
 from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.satellite.regions import FieldRegion
-from neerbhoomi.sensors.models import SetAsideReason
+from neerbhoomi.sensors.models import ExclusionReason
 
 
 class AdvisedWatering(CamelModel):
@@ -88,7 +88,7 @@ class IrrigationZone(CamelModel):
 class IrrigationSensorReading(CamelModel):
     at: dt.datetime
     moisture_pct: float
-    set_aside_reason: SetAsideReason | None
+    set_aside_reason: ExclusionReason | None
 
 
 class IrrigationDelivery(CamelModel):

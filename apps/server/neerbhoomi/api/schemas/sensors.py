@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, StringConstraints, field_validator
 
-from neerbhoomi.advice.sensor_verdict import Wetness
+from neerbhoomi.advice.sensor_verdict import MoistureClass
 from neerbhoomi.infrastructure.schema import CamelModel, Page
-from neerbhoomi.sensors.models import SetAsideReason
+from neerbhoomi.sensors.models import ExclusionReason
 
 MAX_BATCH_SIZE = 2000
 READING_YEARS = range(2000, 2200)
@@ -61,7 +61,7 @@ class SensorReadingResponse(CamelModel):
 
 class LatestSensorReading(SensorReadingResponse):
     sensor_id: str
-    set_aside_reason: SetAsideReason | None
+    set_aside_reason: ExclusionReason | None
 
 
 class SensorResponse(CamelModel):
@@ -91,7 +91,7 @@ class SensorWaterInput(CamelModel):
 
 
 class SensorSetAsideCount(CamelModel):
-    reason: SetAsideReason
+    reason: ExclusionReason
     reading_count: int
 
 
@@ -106,7 +106,7 @@ class SensorMoistureJump(CamelModel):
 class SensorReportResponse(CamelModel):
     """readings and setAside cover the last 7 days; days and waterInputs cover the season."""
 
-    wetness: Wetness | None
+    wetness: MoistureClass | None
     full_moisture_pct: float | None
     readings: list[SensorReadingResponse]
     days: list[SensorDayResponse]

@@ -59,7 +59,7 @@ class SpellingCorrector:
             return respelt_word
         if len(word) < MIN_CORRECTED_LENGTH or self.is_known(word):
             return word
-        return self._find_sound_alike(word) or self._find_look_alike(word) or word
+        return self._find_sound_alike(word) or self._find_edit_distance_match(word) or word
 
     def _find_sound_alike(self, word: str) -> str | None:
         spelling, phonetic_key = get_word_keys(word)
@@ -71,7 +71,7 @@ class SpellingCorrector:
         )
         return match[2] if match else None
 
-    def _find_look_alike(self, word: str) -> str | None:
+    def _find_edit_distance_match(self, word: str) -> str | None:
         spelling = get_word_keys(word).spelling
         match = process.extractOne(
             spelling,

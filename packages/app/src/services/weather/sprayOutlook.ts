@@ -2,7 +2,7 @@ import type { Schemas } from "@neerbhoomi/api";
 import type { LocalTime, WeatherDay } from "./forecast";
 
 export type SprayWindow = Schemas["SprayWindowResponse"];
-type SprayObstacle = Exclude<WeatherDay["sprayVerdict"], "suitable">;
+type UnsuitabilityReason = Exclude<WeatherDay["sprayVerdict"], "suitable">;
 type SprayDay = Pick<WeatherDay, "date" | "sprayVerdict" | "sprayWindows" | "hours">;
 
 /** What is left of the server's verdict on a day, given the hours that have passed. */
@@ -10,7 +10,7 @@ export type SprayOutlook =
   | { kind: "windows"; windows: SprayWindow[]; longestWindow: SprayWindow }
   | { kind: "wholeDay" }
   | { kind: "over" }
-  | { kind: "unsuitable"; obstacle: SprayObstacle };
+  | { kind: "unsuitable"; obstacle: UnsuitabilityReason };
 
 /** From this hour on, the spray card starts with tomorrow. */
 const EVENING_HOUR = 17;
@@ -20,9 +20,9 @@ function countHours({ startHour, endHour }: SprayWindow): number {
   return endHour - startHour;
 }
 
-function findMostFrequentObstacle({ hours }: SprayDay): SprayObstacle {
+function findMostFrequentObstacle({ hours }: SprayDay): UnsuitabilityReason {
   const obstacles = hours.map((hour) => hour.sprayVerdict).filter((item) => item !== "suitable");
-  const countOccurrences = (obstacle: SprayObstacle) =>
+  const countOccurrences = (obstacle: UnsuitabilityReason) =>
     hours.filter((hour) => hour.sprayVerdict === obstacle).length;
   obstacles.sort((first, second) => countOccurrences(second) - countOccurrences(first));
   return obstacles[0] ?? "unknown";

@@ -32,7 +32,7 @@ def estimate_pump_flow(horsepower: float, lift_m: float, irrigation_type: Irriga
 
 
 @dataclass(frozen=True)
-class Delivery:
+class IrrigationSystem:
     """How water reaches a field. An attribute is None where the farmer has not given it."""
 
     irrigation_type: IrrigationType
