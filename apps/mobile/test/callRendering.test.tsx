@@ -2,7 +2,7 @@ import { LiveCall } from "@neerbhoomi/app/src/components/call/LiveCall";
 import { i18n } from "@neerbhoomi/app/src/i18n";
 import type { Call } from "@neerbhoomi/app/src/services/call/call";
 import { addCaption } from "@neerbhoomi/app/src/services/call/captions";
-import { createCallState, type Caption } from "@neerbhoomi/app/src/state/call/callState";
+import { createCallState, type Caption } from "@neerbhoomi/app/src/services/call/callState";
 import { act, render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 import { I18nextProvider } from "react-i18next";

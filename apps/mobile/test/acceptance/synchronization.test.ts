@@ -1,9 +1,6 @@
 import type { ApiClient } from "@neerbhoomi/api";
 import { addCalendarDays, getCalendarDate } from "@neerbhoomi/app/src/services/calendarDates";
-import {
-  FIELD_ROUTES,
-  overlayFieldRequests,
-} from "@neerbhoomi/app/src/services/fields/fieldOverlay";
+import { FIELD_ROUTES, overlayFieldRequests } from "@neerbhoomi/app/src/services/fields/field";
 import { selectUnreflected } from "@neerbhoomi/app/src/services/queue/queuedRequests";
 import type { RequestQueue } from "@neerbhoomi/app/src/services/queue/requestQueue";
 import { createAccount } from "@neerbhoomi/dev/testing/accounts";

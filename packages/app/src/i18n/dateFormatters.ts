@@ -1,6 +1,6 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
 import type { TFunction } from "i18next";
-import { countDaysBetween } from "../services/calendarDates";
 
 type DateStyle =
   | "short"
@@ -65,7 +65,7 @@ export function createDateFormatters(t: TFunction, nowMs: number): DateFormatter
   }
 
   function formatDay(date: string, today: string): string {
-    const nearbyDay = NEARBY_DAYS[countDaysBetween(today, date) + 1];
+    const nearbyDay = NEARBY_DAYS[differenceInCalendarDays(parseISO(date), parseISO(today)) + 1];
     return nearbyDay ? t(`dates.${nearbyDay}`) : formatDate(date);
   }
 

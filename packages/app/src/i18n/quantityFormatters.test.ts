@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { i18n } from ".";
-import type { AreaUnit } from "../services/areaUnits";
+import type { AreaUnit } from "./areaUnits";
 import { createQuantityFormatters } from "./quantityFormatters";
 
 function createFormatters(areaUnit: AreaUnit = "acre", bighasPerAcre: number | null = null) {

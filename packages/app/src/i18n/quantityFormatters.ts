@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { convertArea, type AreaPreference } from "../services/areaUnits";
+import { convertArea, type AreaPreference } from "./areaUnits";
 
 /** Stands for a value that is unknown, which must not look like 0. */
 export const UNKNOWN_VALUE = "–";

@@ -9,7 +9,7 @@ import {
   UNITS_PER_ACRE,
   type AreaPreference,
   type AreaUnit,
-} from "../../services/areaUnits";
+} from "../../i18n/areaUnits";
 import { BighaSizeField } from "./BighaSizeField";
 
 interface AreaUnitChooserProps {

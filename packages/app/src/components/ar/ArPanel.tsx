@@ -2,7 +2,7 @@ import { ListGroup, ListRow } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import type { ArAccess } from "../../hooks/ar/useArAccess";
 import { useGoBack } from "../../hooks/useGoBack";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import type { PoseStore } from "../../state/ar/poseStore";
 import { LocationFailurePanel } from "../drawing/LocationFailurePanel";
 import { PanelHeading } from "../drawing/PanelHeading";

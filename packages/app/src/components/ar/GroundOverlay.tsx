@@ -5,14 +5,14 @@ import { useUnistyles } from "react-native-unistyles";
 import { computeGuidance, type Guidance } from "../../services/ar/guidance";
 import { createPerspective } from "../../services/ar/perspective";
 import type { Vector } from "../../services/ar/vector";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import type { Size } from "../../services/geometry/mercator";
 import { createLocalPlane, listCorners, type Position } from "../../services/geometry/plane";
 import { createRingPath } from "../../services/geometry/svgPath";
 import type { PoseStore } from "../../state/ar/poseStore";
 import { MapLayer } from "../drawing/MapLayer";
 import { CloudHatch } from "../map/CloudHatch";
-import type { MapZone } from "../map/ZoneLayer";
+import type { MapZone } from "../../services/geometry/mapZone";
 import { DestinationPin } from "./DestinationPin";
 
 /** What lies on the ground, in metres from the phone. */

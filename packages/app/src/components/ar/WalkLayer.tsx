@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { computeGuidance } from "../../services/ar/guidance";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import type { Point } from "../../services/geometry/plane";
 import { createLinePath } from "../../services/geometry/svgPath";
 import type { PoseStore } from "../../state/ar/poseStore";

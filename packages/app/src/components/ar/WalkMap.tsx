@@ -4,7 +4,7 @@ import { Path } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useMapExtent } from "../../hooks/ar/useMapExtent";
 import { usePlatform } from "../../hooks/usePlatform";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import {
   createPadding,
   createProjection,
@@ -14,7 +14,8 @@ import {
 import { createPolygonPath } from "../../services/geometry/svgPath";
 import type { PoseStore } from "../../state/ar/poseStore";
 import { MapLayer } from "../drawing/MapLayer";
-import { ZoneLayer, type MapZone } from "../map/ZoneLayer";
+import type { MapZone } from "../../services/geometry/mapZone";
+import { ZoneLayer } from "../map/ZoneLayer";
 import { WalkLayer } from "./WalkLayer";
 
 const COMPACT_PADDING = 12;

@@ -6,7 +6,7 @@ import { useFormatters } from "../../hooks/useFormatters";
 import { useOpenSettings } from "../../hooks/useOpenSettings";
 import { useToday } from "../../hooks/useToday";
 import { countDaysBetween } from "../../services/calendarDates";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { classifySignal } from "../../services/location/gpsSignal";
 import type { PoseStore } from "../../state/ar/poseStore";
 

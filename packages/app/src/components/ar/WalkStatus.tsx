@@ -3,7 +3,7 @@ import { playHaptic } from "@neerbhoomi/ui";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { computeGuidance } from "../../services/ar/guidance";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import type { PoseStore } from "../../state/ar/poseStore";
 import { PanelHeading } from "../drawing/PanelHeading";
 import { ZONE_CLASS_APPEARANCES } from "../satellite/zoneClassAppearances";

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
-import { isCallHidden$ } from "../../state/call/callState";
+import { isCallHidden$ } from "../../state/call/callVisibility";
 
 /** Shows above every screen that a call, and so the microphone, is still open behind it. */
 export function CallBarLayout({ children }: { children: ReactNode }) {

@@ -5,7 +5,7 @@ import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { Call } from "../../services/call/call";
 import { groupExchanges } from "../../services/call/captions";
-import type { Caption } from "../../state/call/callState";
+import type { Caption } from "../../services/call/callState";
 import { Answer } from "../conversations/Answer";
 import { QuestionBubble } from "../conversations/QuestionBubble";
 import { TextChatNotice } from "./CallNotices";

@@ -7,7 +7,7 @@ import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useGoBack } from "../../hooks/useGoBack";
 import type { Call } from "../../services/call/call";
 import { groupExchanges } from "../../services/call/captions";
-import type { CallEndReason } from "../../state/call/callState";
+import type { CallEndReason } from "../../services/call/callState";
 import { Answer } from "../conversations/Answer";
 import { CallHeader } from "./CallHeader";
 

@@ -9,7 +9,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useCurrentPosition } from "../../hooks/drawing/useCurrentPosition";
 import { useDrawingCamera } from "../../hooks/drawing/useDrawingCamera";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import type { DrawingStore } from "../../state/drawing/drawingStore";
 import {
   DISTRICT_ZOOM,

@@ -6,7 +6,7 @@ import { Path } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { usePlatform } from "../../hooks/usePlatform";
 import { findTappedEdgeIndex, isInView } from "../../services/drawing/handleLayout";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { createProjection, type MapCamera, type Size } from "../../services/geometry/mercator";
 import type { Position } from "../../services/geometry/plane";
 import { createPolygonPath } from "../../services/geometry/svgPath";

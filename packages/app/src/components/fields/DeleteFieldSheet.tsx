@@ -2,7 +2,7 @@ import { ConfirmSheet, useToast } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useQueue } from "../../hooks/queue/useQueue";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 
 interface DeleteFieldSheetProps {
   field: Field;

@@ -15,7 +15,7 @@ import { useCropName } from "../../hooks/crops/useCropName";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { listFieldStatuses, type FieldStatus } from "../../services/fields/fieldStatus";
 import { colorOverviewZones } from "../../services/satellite/overviewZones";
 import { formatIndexValue } from "../../services/satellite/scenes";

@@ -11,7 +11,7 @@ import { useSession } from "../../hooks/session/useSession";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useToday } from "../../hooks/useToday";
 import type { FieldFormValues } from "../../services/fields/fieldForm";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { createDrawingStore } from "../../state/drawing/drawingStore";
 import { BoundaryEditor } from "../drawing/BoundaryEditor";
 import { DeleteFieldSheet } from "./DeleteFieldSheet";

@@ -2,7 +2,7 @@ import { IconButton, OptionSheet } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { DeleteFieldSheet } from "./DeleteFieldSheet";
 
 /** The button on a field's map that opens its less frequent actions. */

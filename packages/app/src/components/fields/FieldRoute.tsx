@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useField } from "../../hooks/fields/useFields";
 import { useGoBack } from "../../hooks/useGoBack";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { QueryView } from "../query/QueryView";
 
 interface FieldRouteProps {

@@ -4,7 +4,8 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { createPadding, createProjection, fitCamera } from "../../services/geometry/mercator";
 import { listCorners, type GeoPolygon } from "../../services/geometry/plane";
 import { createPolygonPath } from "../../services/geometry/svgPath";
-import { ZoneLayer, type MapZone } from "../map/ZoneLayer";
+import type { MapZone } from "../../services/geometry/mapZone";
+import { ZoneLayer } from "../map/ZoneLayer";
 
 interface FieldShapeProps {
   boundary: GeoPolygon;

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useQueue } from "../../hooks/queue/useQueue";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
-import type { Field, FieldRequest } from "../../services/fields/fieldOverlay";
+import type { Field, FieldRequest } from "../../services/fields/field";
 import { DeleteFieldSheet } from "./DeleteFieldSheet";
 
 /** Says that a field's changes wait in the queue or were rejected. Otherwise it renders nothing. */

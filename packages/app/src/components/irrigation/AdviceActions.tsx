@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useLogActions } from "../../hooks/irrigation/useLogActions";
 import { useFormatters } from "../../hooks/useFormatters";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import type { PlanView } from "../../services/irrigation/planView";
 import { suggestWatering } from "../../services/irrigation/wateringForm";
 import { ChangeCropSheet } from "../seasons/ChangeCropSheet";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { describeAdvice } from "../../services/irrigation/adviceText";
 import { isWaterDue } from "../../services/irrigation/planDetails";
 import type { PlanView } from "../../services/irrigation/planView";

@@ -2,7 +2,7 @@ import { Button, Calendar, Sheet, Text } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { useLogActions } from "../../hooks/irrigation/useLogActions";
 import { useLogDates } from "../../hooks/irrigation/useLogDates";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 
 interface LastWateringSheetProps {
   field: Field;

@@ -2,7 +2,7 @@ import { Button, DateField, Sheet } from "@neerbhoomi/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useLogDates } from "../../hooks/irrigation/useLogDates";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 
 export interface LogSheetProps {
   field: Field;

@@ -3,7 +3,7 @@ import { ListGroup, ListRow, Notice, Text } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../hooks/useFormatters";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { roundLitres } from "../../services/irrigation/adviceText";
 import { describeUncertainty } from "../../services/irrigation/planDetails";
 import { isInSeason, type PlanView } from "../../services/irrigation/planView";

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useLogActions } from "../../hooks/irrigation/useLogActions";
 import { useFormatters } from "../../hooks/useFormatters";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import type { Rain } from "../../services/irrigation/types";
 import { RainSheet } from "./RainSheet";
 import { WrappingRow } from "./WrappingRow";

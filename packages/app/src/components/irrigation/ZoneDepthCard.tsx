@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { buildDepthMap } from "../../services/irrigation/depthMap";
 import type { PlanView } from "../../services/irrigation/planView";
 import { ZoneMap } from "../map/ZoneMap";

@@ -1,20 +1,11 @@
-import type { Schemas } from "@neerbhoomi/api";
 import { useId } from "react";
 import { Defs, G, Path } from "react-native-svg";
 import { useUnistyles } from "react-native-unistyles";
+import type { MapZone } from "../../services/geometry/mapZone";
 import { listCorners, type Projection } from "../../services/geometry/plane";
 import { listEdges } from "../../services/geometry/polygon";
 import { createLinePath, createPolygonPath } from "../../services/geometry/svgPath";
 import { CloudHatch } from "./CloudHatch";
-
-export type MapZone = Omit<Schemas["FieldZone"], "areaHa"> & {
-  /** Without it, the imagery shows through a tint. */
-  color?: string;
-  /** Under cloud: hatched. */
-  isCovered?: boolean;
-  isHighlighted?: boolean;
-  label?: string;
-};
 
 interface ZoneLayerProps {
   zones: readonly MapZone[];

@@ -21,7 +21,8 @@ import { containsPoint } from "../../services/geometry/polygon";
 import { createPolygonPath } from "../../services/geometry/svgPath";
 import { MapLabel } from "./MapLabel";
 import { MapMarker } from "./MapMarker";
-import { ZoneHighlight, ZoneLayer, type MapZone } from "./ZoneLayer";
+import type { MapZone } from "../../services/geometry/mapZone";
+import { ZoneHighlight, ZoneLayer } from "./ZoneLayer";
 
 export type { MapZone };
 

@@ -9,7 +9,7 @@ import { usePushRegistration } from "../../hooks/notifications/usePushRegistrati
 import { useUser } from "../../hooks/session/useUser";
 import { usePlatform } from "../../hooks/usePlatform";
 import { findTapTarget } from "../../services/notifications/tapTarget";
-import { isCallHidden$ } from "../../state/call/callState";
+import { isCallHidden$ } from "../../state/call/callVisibility";
 
 /** Keeps notifications working for the signed-in account, whichever screen is open. */
 export function NotificationTasks() {

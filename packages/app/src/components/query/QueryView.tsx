@@ -3,17 +3,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import type { QueryState } from "../../hooks/api/queryState";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { OfflineNotice } from "./OfflineNotice";
-
-/** The part of a query's result that decides what is shown. */
-export interface QueryState<Data> {
-  data: Data | undefined;
-  dataUpdatedAt: number;
-  error: unknown;
-  refetch: () => unknown;
-}
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;

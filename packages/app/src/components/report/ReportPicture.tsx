@@ -2,7 +2,7 @@ import { Icon } from "@neerbhoomi/ui";
 import type { QueryStatus } from "@tanstack/react-query";
 import { ActivityIndicator, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { colorOverviewZones } from "../../services/satellite/overviewZones";
 import { FieldShape } from "../fields/FieldShape";
 

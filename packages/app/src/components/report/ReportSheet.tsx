@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useReport } from "../../hooks/report/useReport";
 import { usePlatform } from "../../hooks/usePlatform";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { ReportPicture } from "./ReportPicture";
 
 interface ReportSheetProps {

@@ -3,7 +3,7 @@ import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { ReportSheet } from "../report/ReportSheet";
 import { ChangeCropSheet } from "../seasons/ChangeCropSheet";
 

@@ -11,7 +11,7 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useCropName } from "../../hooks/crops/useCropName";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useGoBack } from "../../hooks/useGoBack";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { FieldMenu } from "../fields/FieldMenu";
 import { ZoneMap, type MapZone } from "../map/ZoneMap";
 

@@ -5,7 +5,7 @@ import { useCloudGuidance } from "../../hooks/satellite/useCloudGuidance";
 import type { SceneSelection } from "../../hooks/satellite/useSceneSelection";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormatters } from "../../hooks/useFormatters";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import type { IndexName } from "../../services/satellite/scenes";
 import { InsightCard } from "../insights/InsightCard";
 import { ChangeCard } from "./ChangeCard";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useCropName } from "../../hooks/crops/useCropName";
 import { useStartSeason } from "../../hooks/seasons/useStartSeason";
 import { useToday } from "../../hooks/useToday";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 
 interface NewSeasonButtonProps extends Pick<ComponentProps<typeof Button>, "variant"> {
   field: Field;

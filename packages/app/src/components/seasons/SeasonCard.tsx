@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useCropName } from "../../hooks/crops/useCropName";
-import { useSeasonMetrics, type Season } from "../../hooks/seasons/useSeasonMetrics";
+import type { Season } from "../../services/seasons/season";
+import { useSeasonMetrics } from "../../hooks/seasons/useSeasonMetrics";
 import { useFormatters } from "../../hooks/useFormatters";
 import { CropPicture } from "../pictures/CropPicture";
 

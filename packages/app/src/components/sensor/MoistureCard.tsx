@@ -7,8 +7,8 @@ import { StyleSheet } from "react-native-unistyles";
 import { useSyncServices } from "../../hooks/sensor/useSyncServices";
 import { useFormatters } from "../../hooks/useFormatters";
 import { UNKNOWN_VALUE } from "../../i18n/quantityFormatters";
-import type { Sensor } from "../../services/sensor/sensorOverlay";
-import { syncSensor } from "../../services/sensor/sensorSync";
+import type { Sensor } from "../../services/sensor/sensor";
+import { syncSensor } from "../../state/sensor/sensorSync";
 import { syncStatuses$ } from "../../state/sensor/syncStatus";
 import { ReadAloudButton } from "../ReadAloudButton";
 

@@ -8,7 +8,7 @@ import { useSensors } from "../../hooks/sensor/useSensors";
 import type { SensorScan } from "../../hooks/sensor/useSensorScan";
 import { useSyncServices } from "../../hooks/sensor/useSyncServices";
 import type { NearbySensor } from "../../services/sensor/discovery";
-import { pairSensor } from "../../services/sensor/sensorSync";
+import { pairSensor } from "../../state/sensor/sensorSync";
 import { NearbySensorRow } from "./NearbySensorRow";
 import { ScanIndicator } from "./ScanIndicator";
 

@@ -1,4 +1,4 @@
-import { SENSOR_ROUTES } from "../../services/sensor/sensorOverlay";
+import { SENSOR_ROUTES } from "../../services/sensor/sensor";
 import { RejectedChangeNotice } from "../query/RejectedChangeNotice";
 
 export function RejectedRequestNotice({ fieldId }: { fieldId: string }) {

@@ -4,7 +4,7 @@ import { Notice } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { useBluetoothProblem } from "../../hooks/sensor/useBluetoothProblem";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import type { Sensor } from "../../services/sensor/sensorOverlay";
+import type { Sensor } from "../../services/sensor/sensor";
 import { syncStatuses$ } from "../../state/sensor/syncStatus";
 import { RejectedRequestNotice } from "./RejectedRequestNotice";
 

@@ -1,7 +1,7 @@
 import { Card, Icon, ListRow } from "@neerbhoomi/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import type { Position } from "../../services/geometry/plane";
 import { ZoneMap } from "../map/ZoneMap";
 import { SensorPositionSheet } from "./SensorPositionSheet";

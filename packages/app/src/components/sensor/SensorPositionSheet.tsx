@@ -12,7 +12,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCurrentPosition } from "../../hooks/drawing/useCurrentPosition";
 import { useQueue } from "../../hooks/queue/useQueue";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import {
   createLocalPlane,
   listCorners,

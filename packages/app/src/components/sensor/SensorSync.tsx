@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useSensors } from "../../hooks/sensor/useSensors";
 import { useSyncServices } from "../../hooks/sensor/useSyncServices";
 import { getCurrentTime } from "../../services/clock";
-import { cancelAllSyncs, syncSensor } from "../../services/sensor/sensorSync";
+import { cancelAllSyncs, syncSensor } from "../../state/sensor/sensorSync";
 
 /** Soil changes slowly, and each connection drains the sensor's coin cell. */
 const MIN_SYNC_INTERVAL_MS = 15 * 60_000;

@@ -9,7 +9,7 @@ import { useQueuedRequests } from "../../hooks/queue/useQueuedRequests";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
 import { countDaysBetween } from "../../services/calendarDates";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 
 const ANSWER_ROUTES = [
   "POST /fields/{fieldId}/irrigation-events",

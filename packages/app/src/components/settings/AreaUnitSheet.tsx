@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 import { useUpdateUser } from "../../hooks/session/useUpdateUser";
 import { useUser } from "../../hooks/session/useUser";
-import { isAreaPreferenceComplete } from "../../services/areaUnits";
+import { isAreaPreferenceComplete } from "../../i18n/areaUnits";
 import { AreaUnitChooser } from "../account/AreaUnitChooser";
 
 export function AreaUnitSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { findLanguage, type Language } from "../../i18n/languages";
 import type { CallOptions } from "../../services/call/call";
-import { isCallHidden$ } from "../../state/call/callState";
+import { isCallHidden$ } from "../../state/call/callVisibility";
 import { useSelectedField } from "../fields/useSelectedField";
 import { useLanguage } from "../useLanguage";
 

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import type { QueryState } from "../../components/query/QueryView";
+import type { QueryState } from "../api/queryState";
 import { createArchiveQuery, type Conversation } from "../../services/conversations/archive";
 import {
   CONVERSATION_ROUTES,

@@ -1,5 +1,5 @@
 import { ApiError } from "@neerbhoomi/api";
-import type { QueryState } from "../../components/query/QueryView";
+import type { QueryState } from "../api/queryState";
 import type { Conversation } from "../../services/conversations/archive";
 import {
   CONVERSATION_ROUTES,

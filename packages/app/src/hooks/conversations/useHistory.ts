@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import type { QueryState } from "../../components/query/QueryView";
+import type { QueryState } from "../api/queryState";
 import {
   searchArchive,
   type HistoryFilter,

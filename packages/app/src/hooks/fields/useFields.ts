@@ -1,7 +1,7 @@
 import type { Schemas } from "@neerbhoomi/api";
-import type { QueryState } from "../../components/query/QueryView";
+import type { QueryState } from "../api/queryState";
 import { getCurrentTime } from "../../services/clock";
-import { FIELD_ROUTES, overlayFieldRequests, type Field } from "../../services/fields/fieldOverlay";
+import { FIELD_ROUTES, overlayFieldRequests, type Field } from "../../services/fields/field";
 import { useApiQuery } from "../api/useApiQuery";
 import { useQueuedRequests } from "../queue/useQueuedRequests";
 

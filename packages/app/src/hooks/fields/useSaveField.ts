@@ -7,7 +7,7 @@ import {
   buildUpdate,
   type FieldFormValues,
 } from "../../services/fields/fieldForm";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { useQueue } from "../queue/useQueue";
 import type { SoilSuggestion } from "./useSoilSuggestion";
 

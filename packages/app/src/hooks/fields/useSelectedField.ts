@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from "react";
-import type { QueryState } from "../../components/query/QueryView";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { QueryState } from "../api/queryState";
+import type { Field } from "../../services/fields/field";
 import { createListeners } from "../../services/listeners";
 import { useSession } from "../session/useSession";
 import { useFields } from "./useFields";

@@ -1,5 +1,5 @@
 import { addCalendarDays } from "../../services/calendarDates";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { useToday } from "../useToday";
 
 const MAX_AGE_DAYS = 365;

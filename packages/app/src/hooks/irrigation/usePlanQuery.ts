@@ -1,4 +1,4 @@
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { useApiQuery } from "../api/useApiQuery";
 import { useIsOnline } from "../useIsOnline";
 import { useToday } from "../useToday";

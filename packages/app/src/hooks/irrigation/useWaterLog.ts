@@ -1,5 +1,5 @@
-import type { QueryState } from "../../components/query/QueryView";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { QueryState } from "../api/queryState";
+import type { Field } from "../../services/fields/field";
 import { listLogEntries, type LogEntry } from "../../services/irrigation/logEntries";
 import { useApiQuery } from "../api/useApiQuery";
 import { useIsOnline } from "../useIsOnline";

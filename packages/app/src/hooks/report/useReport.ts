@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useId } from "react";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { renderDocument } from "../../services/report/document";
 import { createFileName } from "../../services/report/fileName";
 import { describeGaps } from "../../services/report/gaps";

@@ -1,5 +1,6 @@
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { getCalendarDate } from "../../services/calendarDates";
+import type { ReportContext } from "../../services/report/reportContext";
 import { useCropName } from "../crops/useCropName";
 import { useCrops } from "../seasons/useCrops";
 import { useSeasonMetrics } from "../seasons/useSeasonMetrics";
@@ -9,8 +10,7 @@ import { useLanguage } from "../useLanguage";
 import { useToday } from "../useToday";
 import { useWeatherFormatters } from "../weather/useWeatherFormatters";
 
-/** Returns what every section of the report needs besides its own data. */
-export function useReportContext(field: Field) {
+export function useReportContext(field: Field): ReportContext {
   const formatters = useFormatters();
   const { formatDate, formatTime } = formatters;
   const { cropCode } = field.activeSeason;
@@ -32,5 +32,3 @@ export function useReportContext(field: Field) {
     },
   };
 }
-
-export type ReportContext = ReturnType<typeof useReportContext>;

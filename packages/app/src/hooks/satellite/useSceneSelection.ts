@@ -1,7 +1,7 @@
 import type { Schemas } from "@neerbhoomi/api";
 import { useState } from "react";
-import type { QueryState } from "../../components/query/QueryView";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { QueryState } from "../api/queryState";
+import type { Field } from "../../services/fields/field";
 import { isClearScene, type ClearScene } from "../../services/satellite/scenes";
 import { useApiQuery } from "../api/useApiQuery";
 import { useScenes } from "./useScenes";

@@ -2,7 +2,7 @@ import type { Schemas } from "@neerbhoomi/api";
 import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useRef } from "react";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { useApiQuery } from "../api/useApiQuery";
 
 type SceneList = Schemas["SatelliteSceneList"];

@@ -1,4 +1,4 @@
-import type { QueryState } from "../../components/query/QueryView";
+import type { QueryState } from "../api/queryState";
 import type { Crop } from "../../services/seasons/planting";
 import { useApiQuery } from "../api/useApiQuery";
 

@@ -1,19 +1,7 @@
-import type { Schemas } from "@neerbhoomi/api";
-import type { IconName, Tone } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { formatIndexValue } from "../../services/satellite/scenes";
+import type { SeasonMetric } from "../../services/seasons/season";
 import { useFormatters } from "../useFormatters";
-
-export type Season = Schemas["SummarizedSeason"];
-
-interface SeasonMetric {
-  key: Exclude<keyof Season["summary"], "imageCount">;
-  icon: IconName;
-  tone: Tone;
-  /** The smallest value that fills a bar, so that a small figure does not look large. */
-  fullScale: number;
-  formatValue: (value: number) => string;
-}
 
 /** Returns the figures by which seasons are compared. */
 export function useSeasonMetrics(): SeasonMetric[] {

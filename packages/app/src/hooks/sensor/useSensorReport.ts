@@ -1,5 +1,5 @@
 import type { Schemas } from "@neerbhoomi/api";
-import type { QueryState } from "../../components/query/QueryView";
+import type { QueryState } from "../api/queryState";
 import { useApiQuery } from "../api/useApiQuery";
 import { useSensor } from "./useSensors";
 

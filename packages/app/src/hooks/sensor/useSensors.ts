@@ -1,9 +1,5 @@
-import type { QueryState } from "../../components/query/QueryView";
-import {
-  overlaySensorRequests,
-  SENSOR_ROUTES,
-  type Sensor,
-} from "../../services/sensor/sensorOverlay";
+import type { QueryState } from "../api/queryState";
+import { overlaySensorRequests, SENSOR_ROUTES, type Sensor } from "../../services/sensor/sensor";
 import { useApiQuery } from "../api/useApiQuery";
 import { useQueuedRequests } from "../queue/useQueuedRequests";
 

@@ -1,4 +1,4 @@
-import type { SyncServices } from "../../services/sensor/sensorSync";
+import type { SyncServices } from "../../state/sensor/sensorSync";
 import { useQueue } from "../queue/useQueue";
 import { usePlatform } from "../usePlatform";
 

@@ -11,7 +11,7 @@ import { StepIntroduction } from "../../components/account/StepIntroduction";
 import { useAuthentication } from "../../hooks/session/useSession";
 import { useUpdateUser } from "../../hooks/session/useUpdateUser";
 import { useUser } from "../../hooks/session/useUser";
-import { isAreaPreferenceComplete } from "../../services/areaUnits";
+import { isAreaPreferenceComplete } from "../../i18n/areaUnits";
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation("account");

@@ -16,7 +16,7 @@ import { useArAccess } from "../../hooks/ar/useArAccess";
 import { usePoseTracking } from "../../hooks/ar/usePoseTracking";
 import { useGoBack } from "../../hooks/useGoBack";
 import { usePlatform } from "../../hooks/usePlatform";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { colorOverviewZones } from "../../services/satellite/overviewZones";
 
 const HEADER_HEIGHT = 64;

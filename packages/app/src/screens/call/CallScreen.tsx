@@ -7,7 +7,7 @@ import { EndedCall } from "../../components/call/EndedCall";
 import { LiveCall } from "../../components/call/LiveCall";
 import { useCall } from "../../hooks/call/useCall";
 import { useCallRoute } from "../../hooks/call/useCallRoute";
-import { isCallHidden$ } from "../../state/call/callState";
+import { isCallHidden$ } from "../../state/call/callVisibility";
 
 export function CallScreen() {
   const { t } = useTranslation(["call", "common"]);

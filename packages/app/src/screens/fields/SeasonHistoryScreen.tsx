@@ -11,7 +11,7 @@ import { WeatherCredit } from "../../components/weather/WeatherCredit";
 import { useApiQuery } from "../../hooks/api/useApiQuery";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useToday } from "../../hooks/useToday";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { isReadyToHarvest } from "../../services/fields/fieldStatus";
 
 export function SeasonHistoryScreen() {

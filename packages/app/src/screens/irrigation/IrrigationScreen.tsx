@@ -12,7 +12,7 @@ import { usePlanQuery } from "../../hooks/irrigation/usePlanQuery";
 import { useWaterRequests } from "../../hooks/irrigation/useWaterRequests";
 import { useToday } from "../../hooks/useToday";
 import { countDaysBetween } from "../../services/calendarDates";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { selectPlanView, type PlanView } from "../../services/irrigation/planView";
 
 export function IrrigationScreen() {

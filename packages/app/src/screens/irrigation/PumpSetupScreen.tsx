@@ -25,7 +25,7 @@ import { usePlanQuery } from "../../hooks/irrigation/usePlanQuery";
 import { useWaterRequests } from "../../hooks/irrigation/useWaterRequests";
 import { useQueue } from "../../hooks/queue/useQueue";
 import { useGoBack } from "../../hooks/useGoBack";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import {
   createSetupValues,
   INPUT_RULES,

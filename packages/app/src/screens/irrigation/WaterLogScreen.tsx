@@ -15,7 +15,7 @@ import { usePlanQuery } from "../../hooks/irrigation/usePlanQuery";
 import { useWaterLog } from "../../hooks/irrigation/useWaterLog";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useToday } from "../../hooks/useToday";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import type { LogEntry } from "../../services/irrigation/logEntries";
 import type { Rain } from "../../services/irrigation/types";
 

@@ -11,7 +11,7 @@ import { SceneSection, SceneSectionSkeleton } from "../../components/satellite/S
 import { ZoneSheet } from "../../components/satellite/ZoneSheet";
 import { WeatherCredit } from "../../components/weather/WeatherCredit";
 import { useSceneSelection } from "../../hooks/satellite/useSceneSelection";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 import { colorZones } from "../../services/satellite/heatmap";
 import { colorOverviewZones } from "../../services/satellite/overviewZones";
 import type { IndexName } from "../../services/satellite/scenes";

@@ -6,7 +6,7 @@ import { PairedSensor } from "../../components/sensor/PairedSensor";
 import { SensorPairing } from "../../components/sensor/SensorPairing";
 import { useSensor } from "../../hooks/sensor/useSensors";
 import { useGoBack } from "../../hooks/useGoBack";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 
 export function SensorScreen() {
   const { t } = useTranslation("sensor");

@@ -17,7 +17,7 @@ import { ForecastContent } from "../../components/weather/ForecastContent";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useForecastQuery } from "../../hooks/weather/useForecastQuery";
-import type { Field } from "../../services/fields/fieldOverlay";
+import type { Field } from "../../services/fields/field";
 
 export function WeatherScreen() {
   const { t } = useTranslation(["weather", "common"]);

@@ -1,5 +1,5 @@
 import type { Schemas } from "@neerbhoomi/api";
-import type { Field } from "../fields/fieldOverlay";
+import type { Field } from "../fields/field";
 import {
   createLocalPlane,
   listCorners,

@@ -3,7 +3,7 @@ import { focusManager } from "@tanstack/react-query";
 import { EventEmitter } from "node:events";
 import { setImmediate as waitForMicrotasks } from "node:timers/promises";
 import { expect, onTestFinished, test, vi } from "vitest";
-import type { Caption } from "../../state/call/callState";
+import type { Caption } from "./callState";
 import type { CaptureListener, MicrophoneAccess } from "../platform/callAudio";
 import { startCall } from "./call";
 

@@ -1,12 +1,7 @@
 import type { Observable } from "@legendapp/state";
 import type { CallSocket, ErrorDescription, Schemas, SpokenSentence } from "@neerbhoomi/api";
 import type { Language } from "../../i18n/languages";
-import {
-  createCallState,
-  type CallEndReason,
-  type CallState,
-  type Caption,
-} from "../../state/call/callState";
+import { createCallState, type CallEndReason, type CallState, type Caption } from "./callState";
 import type { CallAudioService } from "../platform/callAudio";
 import { addCaption, markInterrupted, markResumed, restoreCaptions } from "./captions";
 import { createMicrophone } from "./microphone";

@@ -1,5 +1,5 @@
 import type { Schemas } from "@neerbhoomi/api";
-import type { Caption } from "../../state/call/callState";
+import type { Caption } from "./callState";
 
 /** Adds `caption` or replaces its earlier version. A new question voids a provisional exchange. */
 export function addCaption(captions: Caption[], caption: Caption): Caption[] {

@@ -1,6 +1,6 @@
 import { observable, type Observable } from "@legendapp/state";
 import { focusManager } from "@tanstack/react-query";
-import type { CallState } from "../../state/call/callState";
+import type { CallState } from "./callState";
 import type { CallAudioService, CallAudioSession } from "../platform/callAudio";
 import { getBytes, measureLevel, resampleAudio, SAMPLE_RATE_HZ } from "./pcm";
 

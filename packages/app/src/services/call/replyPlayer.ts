@@ -1,6 +1,6 @@
 import type { Observable } from "@legendapp/state";
 import type { SpokenSentence } from "@neerbhoomi/api";
-import type { CallState } from "../../state/call/callState";
+import type { CallState } from "./callState";
 import type { CallAudioSession } from "../platform/callAudio";
 import { measureLevel, SAMPLE_RATE_HZ } from "./pcm";
 

@@ -1,7 +1,7 @@
 import type { Schemas } from "@neerbhoomi/api";
 import { createPolygon, listCorners, type Position } from "../geometry/plane";
 import type { Planting } from "../seasons/planting";
-import type { Field } from "./fieldOverlay";
+import type { Field } from "./field";
 
 export const MAX_NAME_LENGTH = 40;
 

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { overlayFieldRequests, type FieldRequest } from "./fieldOverlay";
+import { overlayFieldRequests, type FieldRequest } from "./field";
 import { buildField, buildSquare } from "./testBuilders";
 
 const SEASON = { id: "next", cropCode: "mustard", sowingDate: "2027-01-08", durationDays: 145 };

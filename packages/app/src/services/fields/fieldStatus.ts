@@ -1,6 +1,6 @@
 import type { Schemas } from "@neerbhoomi/api";
 import { countDaysBetween } from "../calendarDates";
-import type { Field } from "./fieldOverlay";
+import type { Field } from "./field";
 
 export type FieldStatus =
   | Schemas["CropCondition"]

@@ -1,6 +1,6 @@
 import type { Schemas } from "@neerbhoomi/api";
 import { createLocalPlane, createPolygon, type GeoPolygon } from "../geometry/plane";
-import type { Field } from "./fieldOverlay";
+import type { Field } from "./field";
 
 export function buildSquare(sideM: number): GeoPolygon {
   const points = [

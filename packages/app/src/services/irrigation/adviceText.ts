@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
-import type { Formatters } from "../../hooks/useFormatters";
-import type { Field } from "../fields/fieldOverlay";
+import type { Formatters } from "../../i18n/formatters";
+import type { Field } from "../fields/field";
 import type { PlanView } from "./planView";
 import type { AdviceDay } from "./types";
 

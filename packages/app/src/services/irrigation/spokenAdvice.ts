@@ -1,4 +1,4 @@
-import type { Formatters } from "../../hooks/useFormatters";
+import type { Formatters } from "../../i18n/formatters";
 import { describeAdvice, roundLitres, type TextContext } from "./adviceText";
 
 /** Speech engines spell out abbreviations and pause at digit groups, so these avoid both. */

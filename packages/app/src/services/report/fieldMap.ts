@@ -1,6 +1,6 @@
 import { themes } from "@neerbhoomi/ui";
-import type { MapZone } from "../../components/map/ZoneLayer";
-import type { ReportContext } from "../../hooks/report/useReportContext";
+import type { MapZone } from "../geometry/mapZone";
+import type { ReportContext } from "./reportContext";
 import { i18n } from "../../i18n";
 import { createProjection, fitCamera, type Size } from "../geometry/mercator";
 import { listCorners, measureDistance, type Point, type Projection } from "../geometry/plane";

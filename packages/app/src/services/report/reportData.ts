@@ -1,14 +1,14 @@
 import type { RequestInput, ResponseBody, Route } from "@neerbhoomi/api";
 import type { QueryClient } from "@tanstack/react-query";
-import { createApiQuery } from "../../hooks/api/useApiQuery";
+import { createApiQuery } from "../api/apiQuery";
 import type { Language } from "../../i18n/languages";
 import { convertToServerTime } from "../clock";
-import type { Field } from "../fields/fieldOverlay";
+import type { Field } from "../fields/field";
 import { listLogEntries } from "../irrigation/logEntries";
 import { selectPlanView } from "../irrigation/planView";
 import { WATER_ROUTES } from "../irrigation/types";
 import { selectUnreflected } from "../queue/queuedRequests";
-import { overlaySensorRequests, SENSOR_ROUTES } from "../sensor/sensorOverlay";
+import { overlaySensorRequests, SENSOR_ROUTES } from "../sensor/sensor";
 import type { Session } from "../session/session";
 
 interface LoadOptions {

@@ -1,5 +1,5 @@
-import type { MapZone } from "../../components/map/ZoneLayer";
-import type { Field } from "../fields/fieldOverlay";
+import type { MapZone } from "../geometry/mapZone";
+import type { Field } from "../fields/field";
 import { getLevelColor } from "./indexColors";
 
 /** Returns the NDVI heatmap that comes with the list of fields; hatched if it was never clear. */

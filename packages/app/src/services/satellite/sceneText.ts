@@ -1,6 +1,6 @@
 import type { Schemas } from "@neerbhoomi/api";
 import type { TFunction } from "i18next";
-import type { Formatters } from "../../hooks/useFormatters";
+import type { Formatters } from "../../i18n/formatters";
 import type { SeasonHistory } from "./historyChart";
 
 /** "2 days old · high confidence" */

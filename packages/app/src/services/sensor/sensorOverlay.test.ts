@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { overlaySensorRequests, type SensorRequest } from "./sensorOverlay";
+import { overlaySensorRequests, type SensorRequest } from "./sensor";
 
 const SENSOR = {
   id: "C4:7C",

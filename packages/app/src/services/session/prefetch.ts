@@ -7,7 +7,7 @@ import {
   type QueryFunction,
   type QueryKey,
 } from "@tanstack/react-query";
-import { createApiQuery } from "../../hooks/api/useApiQuery";
+import { createApiQuery } from "../api/apiQuery";
 import type { Language } from "../../i18n/languages";
 import { createArchiveQuery } from "../conversations/archive";
 import type { Session } from "./session";

@@ -1,4 +1,4 @@
-import type { ReportContext } from "../../../hooks/report/useReportContext";
+import type { ReportContext } from "../reportContext";
 import { i18n } from "../../../i18n";
 import { renderCaption, renderNotice } from "../elements";
 import { html, type Markup } from "../html";

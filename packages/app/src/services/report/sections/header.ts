@@ -1,5 +1,5 @@
 import { themes } from "@neerbhoomi/ui";
-import type { ReportContext } from "../../../hooks/report/useReportContext";
+import type { ReportContext } from "../reportContext";
 import { i18n } from "../../../i18n";
 import { getCurrentTime } from "../../clock";
 import type { PlanView } from "../../irrigation/planView";

@@ -1,5 +1,5 @@
 import type { Schemas } from "@neerbhoomi/api";
-import type { ReportContext } from "../../../hooks/report/useReportContext";
+import type { ReportContext } from "../reportContext";
 import { i18n } from "../../../i18n";
 import { isRatedFinding } from "../../insights/findings";
 import { renderCaption, renderNotice, renderSteps } from "../elements";

@@ -1,4 +1,4 @@
-import type { ReportContext } from "../../../hooks/report/useReportContext";
+import type { ReportContext } from "../reportContext";
 import { i18n } from "../../../i18n";
 import { addCalendarDays } from "../../calendarDates";
 import { createLinePath } from "../../geometry/svgPath";

@@ -1,4 +1,4 @@
-import type { ReportContext } from "../../../hooks/report/useReportContext";
+import type { ReportContext } from "../reportContext";
 import { i18n } from "../../../i18n";
 import { describeLogEntry } from "../../irrigation/logText";
 import { renderCaption, renderNotice } from "../elements";

@@ -1,4 +1,4 @@
-import type { ReportContext } from "../../../hooks/report/useReportContext";
+import type { ReportContext } from "../reportContext";
 import { i18n } from "../../../i18n";
 import type { WeatherDay } from "../../weather/forecast";
 import { getWeatherKind } from "../../weather/weatherKinds";

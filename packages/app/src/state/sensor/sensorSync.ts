@@ -1,9 +1,9 @@
-import { syncStatuses$, type SyncStatus } from "../../state/sensor/syncStatus";
-import type { BluetoothService } from "../platform/bluetooth";
-import type { RequestQueue } from "../queue/requestQueue";
-import { findSensor, type NearbySensor } from "./discovery";
-import { downloadReadings } from "./download";
-import type { Sensor } from "./sensorOverlay";
+import type { BluetoothService } from "../../services/platform/bluetooth";
+import type { RequestQueue } from "../../services/queue/requestQueue";
+import { findSensor, type NearbySensor } from "../../services/sensor/discovery";
+import { downloadReadings } from "../../services/sensor/download";
+import type { Sensor } from "../../services/sensor/sensor";
+import { syncStatuses$, type SyncStatus } from "./syncStatus";
 
 export interface SyncServices {
   bluetooth: BluetoothService;

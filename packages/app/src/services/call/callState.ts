@@ -56,6 +56,3 @@ export function createCallState(language: Language): Observable<CallState> {
     level: 0,
   });
 }
-
-/** True while a call goes on behind a screen that one of its cards has opened. */
-export const isCallHidden$ = observable(false);

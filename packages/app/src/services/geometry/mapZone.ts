@@ -1,0 +1,10 @@
+import type { Schemas } from "@neerbhoomi/api";
+
+export type MapZone = Omit<Schemas["FieldZone"], "areaHa"> & {
+  /** Without it, the imagery shows through a tint. */
+  color?: string;
+  /** Under cloud: hatched. */
+  isCovered?: boolean;
+  isHighlighted?: boolean;
+  label?: string;
+};
