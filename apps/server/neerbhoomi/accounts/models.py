@@ -32,9 +32,6 @@ class User(Base):
     theme: Mapped[Theme] = mapped_column(default=Theme.SYSTEM)
     area_unit: Mapped[AreaUnit] = mapped_column(default=AreaUnit.ACRE)
     bighas_per_acre: Mapped[float | None]
-    push_token: Mapped[str | None] = mapped_column(index=True)
-    # The UserSession that registered push_token.
-    push_session_id: Mapped[UUID | None]
     weather_alerts_enabled: Mapped[bool] = mapped_column(default=True)
     watering_reminder_enabled: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
@@ -52,6 +49,7 @@ class UserSession(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime] = mapped_column(index=True)
+    push_token: Mapped[str | None] = mapped_column(index=True)
 
 
 class OneTimeCode(Base):

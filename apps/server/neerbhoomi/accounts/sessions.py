@@ -6,7 +6,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select
 
 from neerbhoomi.accounts.models import User, UserSession
 from neerbhoomi.infrastructure.clock import get_current_time
@@ -39,13 +39,7 @@ def find_session_user(session_id: str) -> User | None:
     )
 
 
-def revoke_session(user: User, session_id: str) -> None:
-    """End a session of user, and detach the push token if that session registered it."""
-    db.session.execute(
-        update(User)
-        .where(User.id == user.id, User.push_session_id == UUID(session_id))
-        .values(push_token=None, push_session_id=None)
-    )
+def revoke_session(session_id: str) -> None:
     db.session.execute(delete(UserSession).where(UserSession.id == UUID(session_id)))
 
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select
 
 from neerbhoomi.accounts.models import OneTimeCode, User
 from neerbhoomi.infrastructure.database import db
@@ -22,13 +22,6 @@ def get_or_create_user(phone: str) -> User:
 
 def update_profile(user: User, changes: Mapping[str, object]) -> None:
     """Apply changes, whose keys are attribute names of User."""
-    if push_token := changes.get("push_token"):
-        # On a shared phone, the previous account's alerts must stop.
-        db.session.execute(
-            update(User)
-            .where(User.push_token == push_token, User.id != user.id)
-            .values(push_token=None)
-        )
     for name, value in changes.items():
         setattr(user, name, value)
     if user.area_unit is AreaUnit.BIGHA and user.bighas_per_acre is None:

@@ -9,7 +9,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, bindparam, func, select, update
 from sqlalchemy.orm import defer, lazyload
 
-from neerbhoomi.accounts.models import User
+from neerbhoomi.accounts.models import User, UserSession
 from neerbhoomi.alerts.models import Alert, AlertTopic
 from neerbhoomi.alerts.outcomes import (
     AlertOutcome,
@@ -88,9 +88,10 @@ def build_message(
 def build_messages(topic: AlertTopic, alert_ids: Sequence[UUID]) -> dict[UUID, PushMessage]:
     """Return the message of each alert that still has a subscriber and something to say."""
     query = (
-        select(Alert.id, Alert.date, User.language, User.push_token, Field)
+        select(Alert.id, Alert.date, User.language, UserSession.push_token, Field)
         .join_from(Alert, Field)
         .join(User)
+        .join(UserSession, UserSession.id == Alert.session_id)
         .where(Alert.id.in_(alert_ids), build_subscriber_condition(topic))
     )
     if topic is AlertTopic.WEATHER:

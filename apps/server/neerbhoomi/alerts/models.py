@@ -17,11 +17,11 @@ class AlertTopic(StrEnum):
 
 
 class Alert(Base):
-    """One field's notification for one date, and the state of its delivery."""
+    """One field's notification for one date and phone, and the state of its delivery."""
 
     __tablename__ = "alerts"
     __table_args__ = (
-        UniqueConstraint("field_id", "topic", "date"),
+        UniqueConstraint("field_id", "topic", "date", "session_id"),
         Index(
             "ix_alerts_unsent",
             "topic",
@@ -33,6 +33,10 @@ class Alert(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
     field_id: Mapped[UUID] = mapped_column(ForeignKey("fields.id", ondelete="CASCADE"))
+    # None after the phone has signed out.
+    session_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("user_sessions.id", ondelete="SET NULL"), index=True
+    )
     topic: Mapped[AlertTopic]
     # None for a watering reminder.
     type: Mapped[WarningType | None]

@@ -7,8 +7,8 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, func, literal, update
 
+from neerbhoomi.accounts.push_tokens import remove_push_tokens
 from neerbhoomi.alerts.models import Alert
-from neerbhoomi.alerts.subscribers import remove_push_tokens
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.push import PushOutcome

@@ -5,7 +5,7 @@ from datetime import date, datetime, time, timedelta
 from sqlalchemy import ColumnElement, case, delete, exists, literal, null, select, true
 from sqlalchemy.dialects.postgresql import insert
 
-from neerbhoomi.accounts.models import User
+from neerbhoomi.accounts.models import User, UserSession
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.alerts.models import Alert, AlertTopic
 from neerbhoomi.alerts.subscribers import build_subscriber_condition
@@ -45,19 +45,26 @@ def insert_alerts(
     rows = (
         select(
             Field.id,
+            UserSession.id,
             literal(topic.value),
             WARNING_TYPE if topic is AlertTopic.WEATHER else null(),
             WeatherDay.date,
             literal(send_at),
         )
         .join_from(Field, User)
+        .join(UserSession)
         .join(FieldWeatherCell)
         .join(WeatherCell)
         .join(WeatherDay)
         .where(
             WeatherDay.date == day,
             build_subscriber_condition(topic),
-            ~exists().where(Alert.field_id == Field.id, Alert.topic == topic, Alert.date == day),
+            ~exists().where(
+                Alert.field_id == Field.id,
+                Alert.topic == topic,
+                Alert.date == day,
+                Alert.session_id == UserSession.id,
+            ),
             *conditions,
         )
         # A fixed order keeps two workers from deadlocking; this one lets a batch share a forecast.
@@ -65,7 +72,7 @@ def insert_alerts(
     )
     statement = (
         insert(Alert)
-        .from_select(["field_id", "topic", "type", "date", "next_attempt_at"], rows)
+        .from_select(["field_id", "session_id", "topic", "type", "date", "next_attempt_at"], rows)
         .on_conflict_do_nothing()
         .execution_options(preserve_rowcount=True)
     )

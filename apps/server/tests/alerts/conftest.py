@@ -12,11 +12,9 @@ def stop_clock(time_machine):
     time_machine.move_to("2027-01-08T02:00:00+00:00", tick=False)
 
 
-@pytest.fixture
-def user(user):
-    user.push_token = "ExponentPushToken[first]"
-    db.session.commit()
-    return user
+@pytest.fixture(autouse=True)
+def register_push_token(stop_clock, client):
+    client.patch("/users/me", json={"pushToken": "ExponentPushToken[first]"})
 
 
 @pytest.fixture

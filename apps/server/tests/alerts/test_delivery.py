@@ -116,29 +116,31 @@ def test_only_temporary_ticket_failure_is_retried(
     assert len(run_alert_job(hours=1)) == expected_count
 
 
-def test_unregistered_token_in_ticket_is_removed(user, push_sender, run_alert_job):
+def test_unregistered_token_in_ticket_is_removed(client, push_sender, run_alert_job):
     push_sender.ticket_outcome = PushOutcome.UNREGISTERED_TOKEN
 
     run_alert_job()
 
-    assert user.push_token is None
+    assert client.get("/users/me").json["pushToken"] is None
 
 
-def test_unregistered_token_in_receipt_is_removed(user, push_sender, run_alert_job, read_receipts):
+def test_unregistered_token_in_receipt_is_removed(
+    client, push_sender, run_alert_job, read_receipts
+):
     push_sender.receipt_outcome = PushOutcome.UNREGISTERED_TOKEN
     run_alert_job()
 
     read_receipts()
 
-    assert user.push_token is None
+    assert client.get("/users/me").json["pushToken"] is None
 
 
 def test_alert_to_unregistered_token_reaches_new_phone(
-    user, push_sender, run_alert_job, read_receipts
+    client, push_sender, run_alert_job, read_receipts
 ):
     push_sender.receipt_outcome = PushOutcome.UNREGISTERED_TOKEN
     run_alert_job()
-    user.push_token = "ExponentPushToken[second]"
+    client.patch("/users/me", json={"pushToken": "ExponentPushToken[second]"})
 
     read_receipts()
 

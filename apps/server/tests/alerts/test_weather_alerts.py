@@ -15,6 +15,13 @@ from neerbhoomi.tasks.weather import refresh_due_weather
 from neerbhoomi_dev.builders import build_boundary, create_field, seed_weather
 
 HEAVY_RAIN = {"rain_mm": 70, "gust_km_h": 30}
+FIRST_TOKEN = "ExponentPushToken[first]"
+SECOND_TOKEN = "ExponentPushToken[second]"
+
+
+@pytest.fixture
+def second_client(create_client, user):
+    return create_client(user)
 
 
 @pytest.fixture
@@ -158,18 +165,25 @@ def test_disabled_alerts_are_not_sent(user, field, run_alert_job):
 
 def test_signed_out_phone_gets_no_alert(client, field, run_alert_job):
     seed_weather(field, {1: HEAVY_RAIN})
-    client.patch("/users/me", json={"pushToken": "ExponentPushToken[first]"})
 
     client.post("/auth/sign-out")
 
     assert run_alert_job() == []
 
 
-def test_phone_that_registers_later_gets_active_alert(user, field, run_alert_job):
-    user.push_token = None
+def test_phone_that_registers_later_gets_active_alert(second_client, field, run_alert_job):
     seed_weather(field, {1: HEAVY_RAIN})
     run_alert_job()
 
-    user.push_token = "ExponentPushToken[second]"
+    second_client.patch("/users/me", json={"pushToken": SECOND_TOKEN})
 
-    assert [message.token for message in run_alert_job()] == ["ExponentPushToken[second]"]
+    assert [message.token for message in run_alert_job()] == [FIRST_TOKEN, SECOND_TOKEN]
+
+
+def test_sign_out_of_second_phone_keeps_alerts_of_first(second_client, field, run_alert_job):
+    seed_weather(field, {1: HEAVY_RAIN})
+    second_client.patch("/users/me", json={"pushToken": SECOND_TOKEN})
+
+    second_client.post("/auth/sign-out")
+
+    assert [message.token for message in run_alert_job()] == [FIRST_TOKEN]

@@ -4,7 +4,7 @@ from flask_jwt_extended import get_jwt_identity
 from pydantic import StringConstraints
 
 from neerbhoomi.accounts.codes import consume_code, send_code
-from neerbhoomi.accounts.models import CodePurpose, User
+from neerbhoomi.accounts.models import CodePurpose
 from neerbhoomi.accounts.phone_numbers import normalize_phone
 from neerbhoomi.accounts.sessions import create_session_token, revoke_session
 from neerbhoomi.accounts.users import get_or_create_user
@@ -50,7 +50,7 @@ def verify_sign_in_code(body: CodeVerification) -> SessionResponse:
 
 
 @router.route("POST", "/auth/sign-out")
-def sign_out(user: User) -> None:
+def sign_out() -> None:
     """Revoke the bearer token and detach the push token that was registered with it."""
-    revoke_session(user, get_jwt_identity())
+    revoke_session(get_jwt_identity())
     db.session.commit()

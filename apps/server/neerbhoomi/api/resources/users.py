@@ -7,6 +7,7 @@ from pydantic import Field, StringConstraints
 
 from neerbhoomi.accounts.codes import consume_code, send_code
 from neerbhoomi.accounts.models import CodePurpose, Theme, User
+from neerbhoomi.accounts.push_tokens import get_push_token, set_push_token
 from neerbhoomi.accounts.users import delete_user, update_profile
 from neerbhoomi.api.client_address import get_client_address
 from neerbhoomi.api.routing import Router
@@ -50,18 +51,29 @@ class DeletionConfirmation(CamelModel):
     code: SixDigitCode
 
 
+def build_user_response(user: User) -> UserResponse:
+    """pushToken is that of the requesting session."""
+    attributes = UserResponse.model_fields.keys() - {"push_token"}
+    return UserResponse(
+        **{name: getattr(user, name) for name in attributes},
+        push_token=get_push_token(UUID(get_jwt_identity())),
+    )
+
+
 @router.route("GET", "/users/me")
 def get_user(user: User) -> UserResponse:
-    return UserResponse.model_validate(user)
+    return build_user_response(user)
 
 
 @router.route("PATCH", "/users/me")
 def update_user(user: User, body: UserUpdate) -> UserResponse:
-    update_profile(user, body.model_dump(exclude_unset=True, by_alias=False))
+    update_profile(
+        user, body.model_dump(exclude={"push_token"}, exclude_unset=True, by_alias=False)
+    )
     if "push_token" in body.model_fields_set:
-        user.push_session_id = UUID(get_jwt_identity())
+        set_push_token(UUID(get_jwt_identity()), body.push_token)
     db.session.commit()
-    return UserResponse.model_validate(user)
+    return build_user_response(user)
 
 
 @router.route("POST", "/users/me/deletion-code")
