@@ -19,12 +19,11 @@ from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.copernicus.products import Band
 from neerbhoomi.providers.copernicus.stac import convert_item
 from neerbhoomi.runtime import get_settings
-from neerbhoomi.satellite.area_search import search_area
 from neerbhoomi.satellite.indices import IndexName
 from neerbhoomi.satellite.masks import PixelClass
 from neerbhoomi.satellite.models import SceneStatus
-from neerbhoomi.satellite.product_job import process_next_product
 from neerbhoomi.satellite.subscriptions import subscribe_field
+from neerbhoomi.tasks.satellite_jobs import process_next_product, search_area
 from neerbhoomi_dev.application import open_temporary_app
 from neerbhoomi_dev.builders import build_boundary, create_field, create_user, seed_weather
 from neerbhoomi_dev.copernicus_server import run_copernicus_server

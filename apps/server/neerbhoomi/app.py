@@ -59,6 +59,6 @@ def create_app(settings: Settings, providers: Providers) -> Flask:
 
     schedule: dict[str, object] = {}
     for module in import_submodules(tasks):
-        schedule.update(module.SCHEDULE)
+        schedule.update(getattr(module, "SCHEDULE", {}))
     configure_celery(app, settings, schedule)
     return app

@@ -1,4 +1,4 @@
-"""Checks that each package of the server imports only from the layers below its own."""
+"""Checks that the server's imports point down, and that only its upper layers commit."""
 
 import ast
 import sys
@@ -29,6 +29,16 @@ LAYERS = (
 DEPTH_BY_PACKAGE = {name: depth for depth, names in enumerate(LAYERS) for name in names.split()}
 # Below this depth, only infrastructure knows of HTTP or Celery.
 MAX_FRAMEWORK_DEPTH = DEPTH_BY_PACKAGE["runtime"]
+COMMITTING_PACKAGES = (
+    "accounts",
+    "api",
+    "calls",
+    "cli",
+    "infrastructure",
+    "tasks",
+    "alerts",
+    "weather",
+)
 FRAMEWORK_NAMES = ("celery", "flask", "flask_socketio", "werkzeug")
 
 
@@ -40,6 +50,13 @@ def list_imports(source: str) -> Iterator[tuple[int, str]]:
         elif isinstance(node, ast.ImportFrom):
             module = "." * node.level + (node.module or "")
             yield from ((node.lineno, f"{module}.{alias.name}") for alias in node.names)
+
+
+def list_transaction_ends(source: str) -> Iterator[tuple[int, str]]:
+    """Yield the line number and the method's name of each commit and rollback."""
+    for node in ast.walk(ast.parse(source)):
+        if isinstance(node, ast.Attribute) and node.attr in ("commit", "rollback"):
+            yield node.lineno, node.attr
 
 
 def is_import_allowed(package: str, imported_name: str) -> bool:
@@ -62,9 +79,13 @@ def list_violations(root: Path) -> Iterator[str]:
         if package not in DEPTH_BY_PACKAGE:
             yield f"{relative_path}: {package} is missing from check_layers.LAYERS"
             continue
-        for line_number, name in list_imports(path.read_text(encoding="utf-8")):
+        source = path.read_text(encoding="utf-8")
+        for line_number, name in list_imports(source):
             if not is_import_allowed(package, name):
                 yield f"{relative_path}:{line_number}: {package} must not import {name}"
+        if package not in COMMITTING_PACKAGES:
+            for line_number, name in list_transaction_ends(source):
+                yield f"{relative_path}:{line_number}: {package} must not call {name}"
 
 
 if __name__ == "__main__":

@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import ClassVar
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import DateTime, Enum, MetaData, Text, func, make_url, select
 from sqlalchemy.orm import DeclarativeBase
 
 
@@ -36,8 +36,12 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 
 def release_connection() -> None:
-    """Commit, so that the session's connection is back in the pool during a slow request."""
-    db.session.commit()
+    """Return the session's connection to the pool before a slow request, if it has only read.
+
+    A transaction that has written stays open, since its view, task or handler decides its end.
+    """
+    if db.session.scalar(select(func.pg_current_xact_id_if_assigned())) is None:
+        db.session.commit()
 
 
 def build_engine_url(database_url: str) -> str:

@@ -1,13 +1,15 @@
-"""The job that searches an area's catalogue and requests its fields' scenes. It commits."""
+"""The steps of the job that searches an area's catalogue and requests its fields' scenes."""
 
 import logging
 from datetime import UTC, date, datetime, time, timedelta
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select, update
 
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.leases import compute_retry_delay, lease_due_rows
 from neerbhoomi.infrastructure.rate_limits import reserve_quota
 from neerbhoomi.providers.copernicus.products import SatelliteProvider
 from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
@@ -21,7 +23,6 @@ from neerbhoomi.satellite.models import (
     SearchStatus,
 )
 from neerbhoomi.satellite.quota import BACK_FILL_LIMIT
-from neerbhoomi.satellite.retries import LEASE_DURATION, MAX_ATTEMPT_COUNT, compute_retry_delay
 from neerbhoomi.satellite.scene_requests import (
     count_matches,
     create_requests,
@@ -32,6 +33,10 @@ from neerbhoomi.satellite.subscriptions import SEARCH_INTERVAL
 
 # A product can be published days after its pass.
 SEARCH_OVERLAP = timedelta(days=7)
+# Longer than the deadline of a download.
+LEASE_DURATION = timedelta(minutes=15)
+# A search or a scene is reported as failed after three retries.
+MAX_ATTEMPT_COUNT = 4
 
 logger = logging.getLogger(__name__)
 
@@ -47,17 +52,10 @@ def list_due_area_ids(max_count: int) -> list[int]:
     )
 
 
-def claim_due_area(area_id: int) -> SatelliteArea | None:
-    now = get_current_time()
-    area = db.session.scalar(
-        update(SatelliteArea)
-        .where(SatelliteArea.id == area_id, SatelliteArea.next_search_at <= now)
-        .values(next_search_at=now + LEASE_DURATION)
-        .returning(SatelliteArea),
-        execution_options={"populate_existing": True},
-    )
-    db.session.commit()
-    return area
+def lease_area(area_id: int) -> SatelliteArea | None:
+    query = select(SatelliteArea).filter_by(id=area_id)
+    areas = lease_due_rows(query, SatelliteArea.next_search_at, LEASE_DURATION)
+    return areas[0] if areas else None
 
 
 def schedule_repeat_search(product: SatelliteProduct) -> None:
@@ -108,12 +106,11 @@ def update_catalogue(area: SatelliteArea, provider: SatelliteProvider, first_dat
     delete_withdrawn_products(area, first_date, products)
     area.first_searched_date = min(first_date, area.first_searched_date or date.max)
     area.searched_at = get_current_time()
-    db.session.commit()
 
 
-def request_back_fills(area: SatelliteArea) -> None:
-    """Request every missing scene of the area's new subscriptions, within each account's limit."""
-    subscriptions = db.session.execute(
+def list_new_subscriptions(area: SatelliteArea) -> list[tuple[int, UUID]]:
+    """Return the id and user id of each subscription whose back-fill the catalogue now covers."""
+    rows = db.session.execute(
         select(SceneSubscription.id, Field.user_id)
         .select_from(SceneSubscription)
         .join(Season)
@@ -124,14 +121,17 @@ def request_back_fills(area: SatelliteArea) -> None:
             SceneSubscription.first_date >= SatelliteArea.first_searched_date,
         )
         .order_by(SceneSubscription.id)
-    ).all()
-    for subscription_id, user_id in subscriptions:
-        is_subscription = SceneSubscription.id == subscription_id
-        matches = select_matches(is_subscription, ~has_scene(SceneStatus.READY, SceneStatus.CLOUDY))
-        if reserve_quota(BACK_FILL_LIMIT, user_id, count_matches(matches)):
-            create_requests(matches)
-            set_search_status(is_subscription, SearchStatus.DONE)
-        db.session.commit()
+    )
+    return [(row.id, row.user_id) for row in rows]
+
+
+def request_back_fill(subscription_id: int, user_id: UUID) -> None:
+    """Request every missing scene of the subscription, if that fits in the account's limit."""
+    is_subscription = SceneSubscription.id == subscription_id
+    matches = select_matches(is_subscription, ~has_scene(SceneStatus.READY, SceneStatus.CLOUDY))
+    if reserve_quota(BACK_FILL_LIMIT, user_id, count_matches(matches)):
+        create_requests(matches)
+        set_search_status(is_subscription, SearchStatus.DONE)
 
 
 def set_search_status(condition: ColumnElement[bool], status: SearchStatus) -> None:
@@ -150,26 +150,17 @@ def record_search_failure(area: SatelliteArea, error: ProviderError) -> timedelt
     return compute_retry_delay(failure_count)
 
 
-def search_area(area_id: int, provider: SatelliteProvider) -> None:
-    """Search the area if it is due and no other worker has claimed it."""
-    area = claim_due_area(area_id)
-    if area is None:
-        return
-    lease_end = area.next_search_at
-    try:
-        if first_date := find_search_start(area):
-            update_catalogue(area, provider, first_date)
-    except ProviderError as error:
-        delay = record_search_failure(area, error)
-    else:
-        request_back_fills(area)
-        area.failure_count = 0
-        search_age = get_current_time() - area.searched_at if area.searched_at else timedelta(0)
-        delay = SEARCH_INTERVAL - search_age % SEARCH_INTERVAL
-    # A field that was added meanwhile has made the area due again, which must stand.
+def record_search_success(area: SatelliteArea) -> timedelta:
+    """Return the delay before the next search."""
+    area.failure_count = 0
+    search_age = get_current_time() - area.searched_at if area.searched_at else timedelta(0)
+    return SEARCH_INTERVAL - search_age % SEARCH_INTERVAL
+
+
+def schedule_next_search(area_id: int, lease_end: datetime, delay: timedelta) -> None:
+    # A field that was added during the lease has made the area due again, which must stand.
     db.session.execute(
         update(SatelliteArea)
         .where(SatelliteArea.id == area_id, SatelliteArea.next_search_at == lease_end)
         .values(next_search_at=get_current_time() + delay)
     )
-    db.session.commit()

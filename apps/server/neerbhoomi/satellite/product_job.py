@@ -1,10 +1,5 @@
-"""The job that measures every requested field in one product.
+"""The steps of the job that measures every requested field in one product."""
 
-It works in pages from north to south. One transaction stores a page's scenes and deletes its
-requests, so a worker that dies loses and repeats nothing that was stored.
-"""
-
-import logging
 from collections.abc import Mapping
 from datetime import timedelta
 from uuid import UUID
@@ -14,14 +9,12 @@ from sqlalchemy import Select, delete, func, select, tuple_, update
 from neerbhoomi.fields.models import Season, Zone
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.leases import lease_due_rows
 from neerbhoomi.providers.copernicus.products import (
     Product,
-    ProductNotFoundError,
-    SatelliteProvider,
 )
-from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
-from neerbhoomi.satellite.area_search import schedule_repeat_search
-from neerbhoomi.satellite.measurement import FieldMeasurement, measure_fields
+from neerbhoomi.satellite.area_search import LEASE_DURATION
+from neerbhoomi.satellite.measurement import FieldMeasurement
 from neerbhoomi.satellite.models import (
     SatelliteProduct,
     SatelliteScene,
@@ -29,7 +22,6 @@ from neerbhoomi.satellite.models import (
     SceneStatus,
     SceneSubscription,
 )
-from neerbhoomi.satellite.retries import LEASE_DURATION, MAX_ATTEMPT_COUNT, compute_retry_delay
 from neerbhoomi.satellite.scene_requests import delete_unrequested_scenes
 from neerbhoomi.satellite.storage import store_scenes
 from neerbhoomi.satellite.subscriptions import lock_seasons
@@ -38,40 +30,36 @@ PAGE_SIZE = 1_000
 # A JP2 block is 10 to 13 km wide.
 BLOCKS_PER_DEGREE = 10
 
-logger = logging.getLogger(__name__)
-
-
-def select_due_products(product_ids: Select[str]) -> Select[SatelliteProduct]:
-    return select(SatelliteProduct).where(
-        SatelliteProduct.id.in_(product_ids), SatelliteProduct.next_attempt_at <= get_current_time()
-    )
-
 
 def count_due_products(max_count: int) -> int:
-    products = select_due_products(select(SceneRequest.product_id)).limit(max_count)
-    return db.session.scalars(select(func.count()).select_from(products.subquery())).one()
+    products = select(SatelliteProduct.id).where(
+        SatelliteProduct.id.in_(select(SceneRequest.product_id)),
+        SatelliteProduct.next_attempt_at <= get_current_time(),
+    )
+    return db.session.scalars(
+        select(func.count()).select_from(products.limit(max_count).subquery())
+    ).one()
 
 
-def lock_newest_product(product_ids: Select[str]) -> SatelliteProduct | None:
-    return db.session.scalar(
-        select_due_products(product_ids)
+def lease_newest_product(product_ids: Select[str]) -> SatelliteProduct | None:
+    query = (
+        select(SatelliteProduct)
+        .where(SatelliteProduct.id.in_(product_ids))
         .order_by(SatelliteProduct.date.desc(), SatelliteProduct.id)
         .limit(1)
-        .with_for_update(key_share=True, skip_locked=True),
-        execution_options={"populate_existing": True},
     )
+    products = lease_due_rows(query, SatelliteProduct.next_attempt_at, LEASE_DURATION)
+    return products[0] if products else None
 
 
-def claim_next_product() -> SatelliteProduct | None:
+def lease_next_product() -> SatelliteProduct | None:
     """Lease the newest product that a new field waits for, or else the newest with any request."""
     requested_ids = select(SceneRequest.product_id)
     urgent_ids = requested_ids.join(SceneSubscription).where(SceneSubscription.is_urgent)
-    job = lock_newest_product(urgent_ids) or lock_newest_product(requested_ids)
+    job = lease_newest_product(urgent_ids) or lease_newest_product(requested_ids)
     if job is not None:
-        job.next_attempt_at = get_current_time() + LEASE_DURATION
         # Counted in advance, so that a product that kills its worker also runs out of attempts.
         job.attempt_count += 1
-    db.session.commit()
     return job
 
 
@@ -133,18 +121,6 @@ def store_page(
     )
 
 
-def serve_requests(job: SatelliteProduct, provider: SatelliteProvider) -> None:
-    product = Product.model_validate(job.description)
-    with provider.open_product(product, estimate_block_count(job)) as reader:
-        while page := load_next_page(job):
-            # A download can take minutes, which is too long to keep a transaction open.
-            db.session.commit()
-            measurements = measure_fields(reader, product, list(page.values()))
-            store_page(job, product, dict(zip(page, measurements, strict=True)))
-            db.session.commit()
-            schedule_attempt(job, LEASE_DURATION, job.attempt_count)
-
-
 def fail_requests(job: SatelliteProduct) -> None:
     is_job_request = SceneRequest.product_id == job.id
     season_ids = select(SceneSubscription.season_id).join(SceneRequest).where(is_job_request)
@@ -161,36 +137,9 @@ def fail_requests(job: SatelliteProduct) -> None:
     db.session.execute(delete(SceneRequest).where(is_job_request))
 
 
-def schedule_attempt(job: SatelliteProduct, delay: timedelta, attempt_count: int) -> None:
+def schedule_attempt(product_id: str, delay: timedelta, attempt_count: int) -> None:
     db.session.execute(
         update(SatelliteProduct)
-        .where(SatelliteProduct.id == job.id)
+        .where(SatelliteProduct.id == product_id)
         .values(next_attempt_at=get_current_time() + delay, attempt_count=attempt_count)
     )
-    db.session.commit()
-
-
-def process_next_product(provider: SatelliteProvider) -> bool:
-    """Run one product's job. Return False when none is due or the provider asks for a pause."""
-    job = claim_next_product()
-    if job is None:
-        return False
-    try:
-        if job.attempt_count > MAX_ATTEMPT_COUNT:
-            raise ProviderError(f"attempt {MAX_ATTEMPT_COUNT} ended without a result")
-        serve_requests(job, provider)
-    except ProviderRateLimitError as error:
-        # A 429 says nothing about the product, so the attempt is not counted.
-        schedule_attempt(job, timedelta(seconds=error.retry_after_seconds), job.attempt_count - 1)
-        return False
-    except ProviderError as error:
-        logger.warning("attempt %s at product %s failed: %s", job.attempt_count, job.id, error)
-        if isinstance(error, ProductNotFoundError):
-            schedule_repeat_search(job)
-            db.session.commit()
-        if job.attempt_count < MAX_ATTEMPT_COUNT:
-            schedule_attempt(job, compute_retry_delay(job.attempt_count), job.attempt_count)
-            return True
-        fail_requests(job)
-    schedule_attempt(job, timedelta(0), attempt_count=0)
-    return True

@@ -5,10 +5,11 @@ from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.task_queue import SATELLITE_QUEUE, celery_app
 from neerbhoomi.runtime import get_providers
-from neerbhoomi.satellite.area_search import list_due_area_ids, search_area
+from neerbhoomi.satellite.area_search import list_due_area_ids
 from neerbhoomi.satellite.catalogue import delete_old_products
-from neerbhoomi.satellite.product_job import count_due_products, process_next_product
+from neerbhoomi.satellite.product_job import count_due_products
 from neerbhoomi.satellite.subscriptions import subscribe_field
+from neerbhoomi.tasks.satellite_jobs import process_next_product, search_area
 
 DISPATCH_INTERVAL = timedelta(minutes=1)
 AREAS_PER_DISPATCH = 20

@@ -24,3 +24,10 @@ def test_package_without_layer_is_reported(tmp_path):
     (tmp_path / "billing.py").touch()
 
     assert "billing is missing" in next(list_violations(tmp_path))
+
+
+@pytest.mark.parametrize(("package", "expected_count"), [("satellite", 1), ("tasks", 0)])
+def test_only_upper_layers_commit(tmp_path, package, expected_count):
+    (tmp_path / f"{package}.py").write_text("db.session.commit()")
+
+    assert len(list(list_violations(tmp_path))) == expected_count

@@ -5,6 +5,7 @@ from itertools import count
 import time_machine
 
 from neerbhoomi.satellite import product_job
+from neerbhoomi.tasks.satellite_jobs import process_next_product
 from neerbhoomi_dev.application import create_development_app
 from tests.fixtures.satellite import START_TIME
 
@@ -25,4 +26,4 @@ def run_killed_worker(settings, provider):
         time_machine.travel(START_TIME, tick=False),
         create_development_app(settings).app_context(),
     ):
-        product_job.process_next_product(provider)
+        process_next_product(provider)

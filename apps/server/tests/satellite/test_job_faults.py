@@ -10,8 +10,9 @@ from sqlalchemy import delete
 from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.satellite import product_job
+from neerbhoomi.satellite.area_search import LEASE_DURATION
 from neerbhoomi.satellite.history import load_scene_history
-from neerbhoomi.satellite.retries import LEASE_DURATION
+from neerbhoomi.tasks import satellite_jobs
 from tests.fixtures.satellite import list_ndvi_means, list_statuses
 from tests.satellite.killed_worker import run_killed_worker
 
@@ -23,16 +24,15 @@ def run_attempts(pipeline, attempt_count):
         pipeline.run_jobs(after=ONE_HOUR)
 
 
-def run_after(monkeypatch, function_name, action):
-    """Run action after each call of the job's function_name."""
-    function = getattr(product_job, function_name)
+def run_after_measurement(monkeypatch, action):
+    measure_fields = satellite_jobs.measure_fields
 
     def call_and_act(*arguments):
-        result = function(*arguments)
+        result = measure_fields(*arguments)
         action()
         return result
 
-    monkeypatch.setattr(product_job, function_name, call_and_act)
+    monkeypatch.setattr(satellite_jobs, "measure_fields", call_and_act)
 
 
 @pytest.fixture
@@ -51,7 +51,7 @@ def test_scene_fails_after_three_retries(pipeline, unreadable_field, attempt_cou
 
 def test_retry_is_delayed(pipeline, unreadable_field):
     pipeline.run_jobs()
-    pipeline.run_jobs(after=timedelta(minutes=1))
+    pipeline.run_jobs(after=timedelta(seconds=59))
 
     assert len(pipeline.server.list_requests("/files")) == 1
 
@@ -142,12 +142,12 @@ def test_leased_product_is_not_given_to_a_second_worker(pipeline):
     pipeline.add_field()
     pipeline.search_areas()
 
-    assert product_job.claim_next_product() is not None
-    assert product_job.claim_next_product() is None
+    assert product_job.lease_next_product() is not None
+    assert product_job.lease_next_product() is None
 
 
 def test_product_that_always_kills_its_worker_fails(pipeline, monkeypatch):
-    run_after(monkeypatch, "measure_fields", sys.exit)
+    run_after_measurement(monkeypatch, sys.exit)
     pipeline.publish_product()
     field = pipeline.add_field()
     for _ in range(4):
@@ -162,9 +162,7 @@ def test_product_that_always_kills_its_worker_fails(pipeline, monkeypatch):
 def test_measurement_of_replaced_zones_is_discarded(pipeline, monkeypatch):
     pipeline.publish_product()
     field = pipeline.add_field()
-    run_after(
-        monkeypatch, "measure_fields", lambda: pipeline.subscribe_field(field, has_new_zones=True)
-    )
+    run_after_measurement(monkeypatch, lambda: pipeline.subscribe_field(field, has_new_zones=True))
 
     pipeline.run_jobs()
 
@@ -175,7 +173,7 @@ def test_field_deleted_in_mid_product_does_not_stop_the_job(pipeline, monkeypatc
     pipeline.publish_product()
     deleted_field, kept_field = pipeline.add_field(), pipeline.add_field()
     deletion = delete(Field).filter_by(id=deleted_field.id)
-    run_after(monkeypatch, "measure_fields", lambda: db.session.execute(deletion))
+    run_after_measurement(monkeypatch, lambda: db.session.execute(deletion))
 
     pipeline.run_jobs()
 
