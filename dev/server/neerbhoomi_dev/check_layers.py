@@ -24,7 +24,8 @@ LAYERS = (
     "providers",
     "infrastructure",
     # Pure functions and data, without a database or a clock.
-    "agronomy knowledge_base localization",
+    "knowledge_base",
+    "agronomy localization",
 )
 DEPTH_BY_PACKAGE = {name: depth for depth, names in enumerate(LAYERS) for name in names.split()}
 # Below this depth, only infrastructure knows of HTTP or Celery.

@@ -6,7 +6,7 @@ from uuid import uuid4
 from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.setups import save_setup
-from neerbhoomi.irrigation_events.waterings import WateringAmount, log_watering
+from neerbhoomi.irrigation_events.waterings import WateringAmount, create_irrigation_event
 
 # 72,000 L/h.
 TUBE_WELL = {"drum_litres": 200, "drum_fill_seconds": 10}
@@ -23,7 +23,9 @@ def seed_watering(
 ) -> None:
     """Log a watering. Without an amount, it fills the soil."""
     day = field.get_local_date() - timedelta(days=days_ago)
-    log_watering(field, uuid4(), day, WateringAmount(mm=mm, duration_minutes=duration_minutes))
+    create_irrigation_event(
+        field, uuid4(), day, WateringAmount(mm=mm, duration_minutes=duration_minutes)
+    )
     db.session.commit()
 
 

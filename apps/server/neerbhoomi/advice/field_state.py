@@ -11,7 +11,7 @@ from neerbhoomi.agronomy.growth import CropCalendar
 from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.clock import get_local_time
-from neerbhoomi.irrigation_events.setups import build_delivery
+from neerbhoomi.irrigation_events.setups import build_irrigation_system
 from neerbhoomi.irrigation_events.water_log import WaterLog, load_water_logs
 from neerbhoomi.satellite.canopy import build_calendar
 from neerbhoomi.satellite.history import SceneHistory, load_scene_histories
@@ -43,8 +43,8 @@ class FieldState:
         return build_calendar(self.season)
 
     @cached_property
-    def delivery(self) -> IrrigationSystem:
-        return build_delivery(self.field, self.season, self.today, self.log.setup)
+    def system(self) -> IrrigationSystem:
+        return build_irrigation_system(self.field, self.season, self.today, self.log.setup)
 
 
 def compute_first_date(field: Field) -> date:

@@ -12,7 +12,6 @@ from neerbhoomi.advice.plan_evidence import (
     find_rain_question,
     find_unlogged_question,
     has_rain_filled_soil,
-    list_source_effects,
     remove_watering,
 )
 from neerbhoomi.advice.plan_types import (
@@ -24,21 +23,20 @@ from neerbhoomi.advice.plan_types import (
     Watering,
 )
 from neerbhoomi.advice.zone_depths import compute_zone_depths, find_uniform_reason
+from neerbhoomi.agronomy.balance_equations import compute_effective_rain
 from neerbhoomi.agronomy.irrigation_system import MINUTES_PER_HOUR
 from neerbhoomi.agronomy.kinds import SoilType
 from neerbhoomi.agronomy.named_stages import get_shown_stage
-from neerbhoomi.agronomy.scheduling import Decision, Scheduler
+from neerbhoomi.agronomy.scheduling import OUT_OF_SEASON_DECISIONS, Decision, Scheduler
 from neerbhoomi.agronomy.water_balance import (
     BalanceDay,
     DayInput,
     compute_balance,
-    compute_effective_rain,
 )
 
 WET_SENSOR_PCT = 35
 # These soils can hold over WET_SENSOR_PCT of water while the crop already lacks it.
 HEAVY_SOILS = frozenset({SoilType.BLACK, SoilType.CLAY})
-OUT_OF_SEASON_DECISIONS = frozenset({Decision.NOT_SOWN, Decision.DRYING, Decision.READY_TO_HARVEST})
 COMING_DAY_COUNT = 6
 RECENT_WEATHER_DAYS = 30
 MINUTE_STEP = 5
@@ -51,29 +49,29 @@ def round_minutes(minutes: float) -> int:
 
 def build_watering(history: Sequence[BalanceDay], scheduler: Scheduler) -> Watering:
     """Return the watering of history's last day."""
-    day, delivery = history[-1], scheduler.delivery
+    day, system = history[-1], scheduler.system
     daily_mm = scheduler.compute_daily_depth(day)
     net_mm = scheduler.compute_depth(day) if scheduler.needs_further_day(day) else daily_mm
     is_continued = day.inputs.irrigation_mm > 0 or scheduler.is_run_open(history)
-    gross_mm = net_mm / delivery.efficiency
+    gross_mm = net_mm / system.efficiency
     duration_minutes = daily_minutes = None
     day_count = 1
-    if mm_per_minute := delivery.net_mm_per_minute:
+    if mm_per_minute := system.net_mm_per_minute:
         duration_minutes = round_minutes(net_mm / mm_per_minute)
         daily_minutes = round_minutes(daily_mm / mm_per_minute)
-        if power_hours := delivery.power_hours_per_day:
+        if power_hours := system.power_hours_per_day:
             later_minutes = duration_minutes - daily_minutes
             day_count += math.ceil(later_minutes / (power_hours * MINUTES_PER_HOUR))
     return Watering(
         net_mm=net_mm,
-        net_litres=delivery.compute_litres(net_mm),
-        gross_litres=delivery.compute_litres(gross_mm),
+        net_litres=system.compute_litres(net_mm),
+        gross_litres=system.compute_litres(gross_mm),
         is_light=net_mm < scheduler.limits.min_mm and not is_continued,
         is_continued=is_continued,
         duration_minutes=duration_minutes,
         daily_minutes=daily_minutes,
         day_count=day_count,
-        litres_per_plant=delivery.compute_litres_per_plant(gross_mm),
+        litres_per_plant=system.compute_litres_per_plant(gross_mm),
     )
 
 
@@ -138,7 +136,7 @@ def list_daily_advice(
                 etc_mm=day.etc_mm,
                 effective_rain_mm=day.effective_rain_mm,
                 net_mm=net_mm,
-                net_litres=state.delivery.compute_litres(net_mm),
+                net_litres=state.system.compute_litres(net_mm),
                 depletion_mm=day.depletion_mm,
                 water_left_pct=day.water_left_pct,
                 is_due=scheduler.is_due(day),
@@ -170,7 +168,7 @@ def compute_plan(state: FieldState) -> Plan | None:
     if inputs is None:
         return None
     root_zone = build_root_zone(state)
-    scheduler = Scheduler(state.calendar, root_zone, state.delivery)
+    scheduler = Scheduler(state.calendar, root_zone, state.system)
     history = compute_balance(inputs.past, root_zone)
     is_start_unknown = inputs.is_start_assumed and not has_rain_filled_soil(history)
     today, *coming_days = list_daily_advice(
@@ -209,9 +207,6 @@ def compute_plan(state: FieldState) -> Plan | None:
         and today.is_due
         and state.field.soil_type in HEAVY_SOILS,
         question=question,
-        compute_effects=lambda: (
-            list_source_effects(state, history, root_zone, today.net_mm) if is_in_season else ()
-        ),
         zones=compute_zone_depths(state, today.net_mm),
         uniform_reason=find_uniform_reason(state),
     )
@@ -222,7 +217,7 @@ def estimate_next_watering(state: FieldState, plan: Plan) -> Watering | None:
     next_date = plan.today.next_irrigation_date
     if next_date is None or next_date == state.today:
         return None
-    scheduler = Scheduler(state.calendar, build_root_zone(state), state.delivery)
+    scheduler = Scheduler(state.calendar, build_root_zone(state), state.system)
     today, *later_days = (day.inputs for day in plan.projection if day.date <= next_date)
     days = scheduler.project_unwatered(plan.history, [today, *map(remove_watering, later_days)])
     return build_watering([*plan.history[:-1], *days], scheduler)

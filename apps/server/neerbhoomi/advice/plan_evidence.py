@@ -4,10 +4,11 @@ from collections.abc import Callable, Sequence
 from datetime import date
 from itertools import pairwise
 
+from neerbhoomi.advice.balance_inputs import build_root_zone
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.advice.plan_types import AdviceSource, Question, QuestionKind, SourceEffect
+from neerbhoomi.advice.plan_types import AdviceSource, Plan, Question, QuestionKind, SourceEffect
 from neerbhoomi.agronomy.kinds import IrrigationType
-from neerbhoomi.agronomy.scheduling import Scheduler
+from neerbhoomi.agronomy.scheduling import OUT_OF_SEASON_DECISIONS, Scheduler
 from neerbhoomi.agronomy.water_balance import (
     PADDY_REFILL_LEVEL_MM,
     BalanceDay,
@@ -47,10 +48,11 @@ def remove_sensor(day: DayInput) -> DayInput:
     return day._replace(sensor=None) if day.sensor else day
 
 
-def list_source_effects(
-    state: FieldState, history: Sequence[BalanceDay], root_zone: RootZone, net_mm: float
-) -> tuple[SourceEffect, ...]:
-    """Return the effect of each source that the field has. net_mm is the need that is shown."""
+def list_source_effects(state: FieldState, plan: Plan) -> tuple[SourceEffect, ...]:
+    """Return the effect of each source that the field has. It reruns the balance for each."""
+    if plan.today.decision in OUT_OF_SEASON_DECISIONS:
+        return ()
+    history, root_zone, net_mm = plan.history, build_root_zone(state), plan.today.net_mm
     depletion_mm = history[-1].depletion_mm
 
     def compute_change(first_date: date, change_inputs: Callable[[DayInput], DayInput]) -> float:

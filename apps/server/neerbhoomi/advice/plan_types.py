@@ -1,10 +1,8 @@
 """The result of compute_plan."""
 
 import datetime as dt
-from collections.abc import Callable
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from enum import StrEnum
-from functools import cached_property
 
 from neerbhoomi.agronomy.growth import GrowthStage
 from neerbhoomi.agronomy.named_stages import NamedStage
@@ -133,11 +131,5 @@ class Plan:
     # The sensor reads wet on black or clay soil, while the balance says that water is due.
     needs_hand_check: bool
     question: Question | None
-    # Deferred: it reruns the balance for each source, and lists and reminders show no effects.
-    compute_effects: Callable[[], tuple[SourceEffect, ...]] = field(compare=False)
     zones: tuple[ZoneDepth, ...]
     uniform_reason: UniformReason | None
-
-    @cached_property
-    def effects(self) -> tuple[SourceEffect, ...]:
-        return self.compute_effects()

@@ -1,14 +1,18 @@
-"""The crop table. Its sources are named in data/crops.yaml."""
+"""The crop records: data/crops/<code>.yaml holds everything that advice knows of one crop.
+
+A figure whose attribute names no source is model-written.
+"""
 
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from enum import StrEnum
-from importlib.resources import files
+from pathlib import Path
 from typing import Literal
 
 import yaml
-from pydantic import TypeAdapter
+from pydantic import ConfigDict, TypeAdapter, with_config
 
+RECORD_DIRECTORY = Path(__file__).parent / "data/crops"
 MIN_DURATION_DAYS = 40
 MAX_DURATION_DAYS = 540
 
@@ -23,48 +27,110 @@ class CropGroup(StrEnum):
 
 
 @dataclass(frozen=True)
+class CropName:
+    en: str
+    hi: str
+    ta: str
+
+
+@dataclass(frozen=True)
+class SowingWindow:
+    """start and end are MM-DD. season and regions are codes of the knowledge base."""
+
+    season: str
+    start: str
+    end: str
+    # Empty for the states that no other window covers.
+    regions: tuple[str, ...] = ()
+
+
+@dataclass(frozen=True)
+class RegionalDuration:
+    """duration_days applies at min_latitude_deg or further from the equator."""
+
+    min_latitude_deg: float
+    duration_days: int
+
+
+@dataclass(frozen=True)
+class SeasonalDuration:
+    """A crop sown from start to end (MM-DD) takes duration_pct of its regional duration."""
+
+    start: str
+    end: str
+    duration_pct: int
+
+
+@dataclass(frozen=True)
+class CriticalStage:
+    """A stage at which a water deficit costs most yield. stage is a code of the knowledge base."""
+
+    stage: str
+    # From sowing, in a season of the reference duration. None for a perennial.
+    day: int | None = None
+
+
+@dataclass(frozen=True)
 class CrownGrowth:
     # The crown's width at planting, as a share of a grown plant's.
     planting_share: float
     full_size_years: float
 
 
-@dataclass(frozen=True)
+@with_config(ConfigDict(extra="forbid"))
+@dataclass(frozen=True, eq=False)
 class Crop:
     code: str
+    # 1 for the crop that farmers ask about most.
+    rank: int
+    name: CropName
+    # Other names and spellings, in any script.
+    aliases: tuple[str, ...]
     group: CropGroup
+    sowing_windows: tuple[SowingWindow, ...]
+    # Initial, development, mid-season and late.
     stage_days: tuple[int, int, int, int]
-    stage_source: Literal["fao56_india", "iit_bombay", "fao56_abroad", "borrowed", "evergreen"]
-    # Initial, mid-season and end of the late stage.
+    # FAO-56 Table 11 (an Indian row, a foreign row or that of a similar crop), IIT Bombay's water
+    # balance model for Maharashtra, or one constant stage.
+    stage_source: Literal["fao56_india", "fao56_abroad", "borrowed", "iit_bombay", "evergreen"]
+    critical_stages: tuple[CriticalStage, ...]
+    # Initial, mid-season and end of the late stage (FAO-56 Table 12).
     kc: tuple[float, float, float]
+    # The lower value of FAO-56 Table 22.
     root_depth_m: float
-    # The share of the available water that the crop takes without stress (p in FAO-56).
+    # The fraction of the available water that the crop takes without stress (p in Table 22).
     depletion_fraction: float
+    # Set for a crop that FAO-56 lacks.
     coefficients_borrowed_from: str | None = None
+    # Furthest from the equator first. Where none applies, the duration is the sum of stage_days.
+    regional_durations: tuple[RegionalDuration, ...] = ()
+    seasonal_durations: tuple[SeasonalDuration, ...] = ()
+    # The start of each stage that farmers name, in % of the duration.
+    stage_starts_pct: Mapping[str, int] = field(default_factory=dict)
     is_transplanted: bool = False
     is_paddy: bool = False
+    is_legume: bool = False
+    has_yellow_flowers: bool = False
     # Needs water until the last harvest, so it has no drying period.
     is_picked_green: bool = False
     can_ratoon: bool = False
     # The month in which a perennial's annual curve starts, in the northern hemisphere.
     cycle_start_month: int | None = None
-    # Set for every perennial.
+    # Set for every perennial, for orchards at the usual spacing.
     crown_growth: CrownGrowth | None = None
 
     @property
     def is_perennial(self) -> bool:
         return self.cycle_start_month is not None
 
-    @property
-    def name(self) -> str:
-        """The English name."""
-        return self.code.replace("_", " ").capitalize()
-
 
 def load_crops() -> Mapping[str, Crop]:
-    text = files("neerbhoomi.agronomy").joinpath("data/crops.yaml").read_text(encoding="utf-8")
-    crops = TypeAdapter(list[Crop]).validate_python(yaml.safe_load(text))
-    return {crop.code: crop for crop in crops}
+    records = [
+        {"code": path.stem, **yaml.load(path.read_bytes(), yaml.CSafeLoader)}
+        for path in RECORD_DIRECTORY.glob("*.yaml")
+    ]
+    crops = TypeAdapter(list[Crop]).validate_python(records)
+    return {crop.code: crop for crop in sorted(crops, key=lambda crop: crop.rank)}
 
 
 CROPS = load_crops()

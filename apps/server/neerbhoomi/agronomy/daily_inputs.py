@@ -31,22 +31,32 @@ class Observations:
     sensor_zone_factor: float = 1
 
 
+def find_sensor_observation(day: WaterDay, observations: Observations) -> SensorObservation | None:
+    moisture_pct = observations.moisture_pct_by_date.get(day.date)
+    if moisture_pct is None or day.irrigation_mm + day.rain_mm > WET_DAY_MM:
+        return None
+    return SensorObservation(day.date, moisture_pct / 100, observations.sensor_zone_factor)
+
+
 def list_day_inputs(
     calendar: CropCalendar, days: Iterable[WaterDay], observations: Observations
 ) -> list[DayInput]:
     kc_offsets = compute_kc_offsets(calendar, observations.canopy)
     inputs = []
-    for day, et0_mm, rain_mm, irrigation_mm, is_refilled in days:
-        stage, kc, root_depth_m, _ = calendar.get_crop_day(day)
-        if offset := kc_offsets.get(day):
-            kc = apply_kc_offset(kc, offset)
-        sensor = None
-        moisture_pct = observations.moisture_pct_by_date.get(day)
-        if moisture_pct is not None and irrigation_mm + rain_mm <= WET_DAY_MM:
-            sensor = SensorObservation(day, moisture_pct / 100, observations.sensor_zone_factor)
+    for day in days:
+        crop_day = calendar.get_crop_day(day.date)
+        kc_offset = kc_offsets.get(day.date)
         inputs.append(
             DayInput(
-                day, stage, kc, root_depth_m, et0_mm, rain_mm, irrigation_mm, is_refilled, sensor
+                date=day.date,
+                stage=crop_day.stage,
+                kc=apply_kc_offset(crop_day.kc, kc_offset) if kc_offset else crop_day.kc,
+                root_depth_m=crop_day.root_depth_m,
+                et0_mm=day.et0_mm,
+                rain_mm=day.rain_mm,
+                irrigation_mm=day.irrigation_mm,
+                is_refilled=day.is_refilled,
+                sensor=find_sensor_observation(day, observations),
             )
         )
     return inputs

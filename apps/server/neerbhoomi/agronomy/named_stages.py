@@ -2,10 +2,6 @@
 
 from datetime import date, timedelta
 from enum import StrEnum
-from importlib.resources import files
-
-import yaml
-from pydantic import TypeAdapter
 
 from neerbhoomi.agronomy.growth import TABLE_STAGES, CropCalendar, GrowthStage
 
@@ -36,13 +32,10 @@ class NamedStage(StrEnum):
     BULB_ENLARGEMENT = "bulb_enlargement"
 
 
-def load_stage_starts() -> dict[str, dict[GrowthStage | NamedStage, int]]:
-    text = files("neerbhoomi.agronomy").joinpath("data/stages.yaml").read_text(encoding="utf-8")
-    adapter = TypeAdapter(dict[str, dict[GrowthStage | NamedStage, int]])
-    return adapter.validate_python(yaml.safe_load(text))
-
-
-STAGE_START_PCT_BY_CROP = load_stage_starts()
+STAGE_BY_CODE: dict[str, GrowthStage | NamedStage] = {
+    **{stage.value: stage for stage in GrowthStage},
+    **{stage.value: stage for stage in NamedStage},
+}
 
 
 def compute_stage_start(calendar: CropCalendar, start_pct: int) -> date:
@@ -51,19 +44,19 @@ def compute_stage_start(calendar: CropCalendar, start_pct: int) -> date:
 
 def find_stage_start(calendar: CropCalendar, stage: NamedStage) -> date | None:
     """Return None for a crop without stage."""
-    start_pct = STAGE_START_PCT_BY_CROP.get(calendar.crop.code, {}).get(stage)
+    start_pct = calendar.crop.stage_starts_pct.get(stage)
     return None if start_pct is None else compute_stage_start(calendar, start_pct)
 
 
 def get_shown_stage(calendar: CropCalendar, day: date) -> GrowthStage | NamedStage:
     """Return the crop's own stage on day, or the FAO-56 stage for a crop without such a list."""
     table_stage = calendar.get_crop_day(day).stage
-    start_pct_by_stage = STAGE_START_PCT_BY_CROP.get(calendar.crop.code)
-    if start_pct_by_stage is None or table_stage not in TABLE_STAGES:
+    start_pct_by_stage = calendar.crop.stage_starts_pct
+    if not start_pct_by_stage or table_stage not in TABLE_STAGES:
         return table_stage
     started_stages = [
-        stage
-        for stage, pct in start_pct_by_stage.items()
+        STAGE_BY_CODE[code]
+        for code, pct in start_pct_by_stage.items()
         if compute_stage_start(calendar, pct) <= day
     ]
     return started_stages[-1] if started_stages else GrowthStage.INITIAL

@@ -55,6 +55,9 @@ class Decision(StrEnum):
     READY_TO_HARVEST = "ready_to_harvest"
 
 
+OUT_OF_SEASON_DECISIONS = frozenset({Decision.NOT_SOWN, Decision.DRYING, Decision.READY_TO_HARVEST})
+
+
 class DepthLimits(NamedTuple):
     """Net depths of one watering. It is due at due_mm even if the soil holds more."""
 
@@ -72,10 +75,10 @@ DEPTH_LIMITS = {
 }
 
 
-def find_partial_run_minutes(delivery: IrrigationSystem, root_zone: RootZone) -> int | None:
+def find_partial_run_minutes(system: IrrigationSystem, root_zone: RootZone) -> int | None:
     """Return one day's power in minutes, if a full watering can take longer than that."""
-    capacity_mm, power_hours = delivery.daily_capacity_mm, delivery.power_hours_per_day
-    max_mm = DEPTH_LIMITS[delivery.irrigation_type].max_mm
+    capacity_mm, power_hours = system.daily_capacity_mm, system.power_hours_per_day
+    max_mm = DEPTH_LIMITS[system.irrigation_type].max_mm
     full_mm = PADDY_REFILL_LEVEL_MM if root_zone.is_ponded else max_mm
     if capacity_mm is None or power_hours is None or capacity_mm >= full_mm:
         return None
@@ -96,11 +99,11 @@ class Scheduler:
 
     calendar: CropCalendar
     root_zone: RootZone
-    delivery: IrrigationSystem
+    system: IrrigationSystem
 
     @property
     def limits(self) -> DepthLimits:
-        return DEPTH_LIMITS[self.delivery.irrigation_type]
+        return DEPTH_LIMITS[self.system.irrigation_type]
 
     @cached_property
     def _crown_root_date(self) -> date | None:
@@ -133,7 +136,7 @@ class Scheduler:
 
     def compute_daily_depth(self, day: BalanceDay) -> float:
         """Return the part of compute_depth that day's remaining power can pump."""
-        capacity_mm = self.delivery.daily_capacity_mm
+        capacity_mm = self.system.daily_capacity_mm
         if capacity_mm is None:
             return self.compute_depth(day)
         return min(self.compute_depth(day), capacity_mm - day.inputs.irrigation_mm)
@@ -146,12 +149,12 @@ class Scheduler:
             return Decision.READY_TO_HARVEST
         if not self._is_in_season(day.inputs):
             return Decision.DRYING
-        if self.delivery.irrigation_type is IrrigationType.RAINFED:
+        if self.system.irrigation_type is IrrigationType.RAINFED:
             return Decision.RAINFED
         if self._has_full_watering(day):
             return Decision.WATERED
 
-        has_water = self.delivery.has_water_on(day.date.isoweekday())
+        has_water = self.system.has_water_on(day.date.isoweekday())
         if self.is_due(day):
             if not has_water:
                 return Decision.WAIT_FOR_CANAL
@@ -169,7 +172,7 @@ class Scheduler:
         self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
     ) -> DayInput | None:
         """Return the day whose rain makes a due watering unnecessary, if it comes in time."""
-        if self.delivery.canal_weekdays:
+        if self.system.canal_weekdays:
             # If the rain failed, the crop would have to wait for the next turn.
             return None
         max_day_count = MAX_RAIN_DEFERRAL_DAYS + 2
@@ -205,7 +208,7 @@ class Scheduler:
 
     def is_run_open(self, history: Sequence[BalanceDay]) -> bool:
         """Return whether the power ran out before a recent watering was complete."""
-        if self.delivery.daily_capacity_mm is None or not self._has_remaining_need(history[-1]):
+        if self.system.daily_capacity_mm is None or not self._has_remaining_need(history[-1]):
             return False
         pause_day_count = 0
         for day in takewhile(self._has_remaining_need, islice(reversed(history), 1, None)):
@@ -248,7 +251,7 @@ class Scheduler:
         return end_date is None or day.date < end_date
 
     def _has_full_watering(self, day: BalanceDay) -> bool:
-        limit_mm = min(self.limits.max_mm, self.delivery.daily_capacity_mm or self.limits.max_mm)
+        limit_mm = min(self.limits.max_mm, self.system.daily_capacity_mm or self.limits.max_mm)
         return day.inputs.is_refilled or day.inputs.irrigation_mm >= FULL_DAY_SHARE * limit_mm
 
     def _has_remaining_need(self, day: BalanceDay) -> bool:
@@ -260,10 +263,10 @@ class Scheduler:
         self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
     ) -> bool:
         """Return whether a watering falls due before the next canal turn."""
-        if not self.delivery.canal_weekdays or self.compute_depth(history[-1]) < MIN_TURN_DEPTH_MM:
+        if not self.system.canal_weekdays or self.compute_depth(history[-1]) < MIN_TURN_DEPTH_MM:
             return False
         dry_days = takewhile(
-            lambda day: not self.delivery.has_water_on(day.date.isoweekday()), forecast[1:]
+            lambda day: not self.system.has_water_on(day.date.isoweekday()), forecast[1:]
         )
         days = [
             day if index <= MAX_RAIN_DEFERRAL_DAYS else day._replace(rain_mm=0)

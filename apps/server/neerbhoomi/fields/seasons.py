@@ -47,7 +47,9 @@ def apply_planting(field: Field, season: Season, planting: Planting) -> None:
     validate_sowing_date(crop, planting.sowing_date, field.get_local_date())
     season.crop_code = crop.code
     season.sowing_date = planting.sowing_date
-    season.duration_days = planting.duration_days or get_default_duration(crop, field.centroid_lat)
+    season.duration_days = planting.duration_days or get_default_duration(
+        crop, field.centroid_lat, planting.sowing_date
+    )
 
 
 def add_season(field: Field, season_id: UUID, planting: Planting, zones: list[Zone]) -> Season:

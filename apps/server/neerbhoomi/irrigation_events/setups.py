@@ -26,10 +26,10 @@ def compute_watered_share(field: Field, season: Season, today: date) -> float:
     return compute_basin_share(CROPS[season.crop_code], today - season.sowing_date)
 
 
-def build_delivery(
+def build_irrigation_system(
     field: Field, season: Season, today: date, setup: IrrigationSetup | None
 ) -> IrrigationSystem:
-    """Return field's delivery. Its flow is that of the emitters, else the drum, else the power."""
+    """The flow is that of the emitters, else the drum test, else the horsepower."""
     watered_share = compute_watered_share(field, season, today)
     if setup is None:
         return IrrigationSystem(field.irrigation_type, field.area_ha, watered_share=watered_share)
@@ -65,8 +65,10 @@ def find_setup(field: Field) -> IrrigationSetup | None:
     return db.session.get(IrrigationSetup, field.id, populate_existing=True)
 
 
-def load_delivery(field: Field) -> IrrigationSystem:
-    return build_delivery(field, field.active_season, field.get_local_date(), find_setup(field))
+def load_irrigation_system(field: Field) -> IrrigationSystem:
+    return build_irrigation_system(
+        field, field.active_season, field.get_local_date(), find_setup(field)
+    )
 
 
 def save_setup(field: Field, values: Mapping[str, object]) -> None:

@@ -12,7 +12,7 @@ from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
 from neerbhoomi.irrigation_events.models import IrrigationEvent, LogConfirmation
-from neerbhoomi.irrigation_events.setups import load_delivery
+from neerbhoomi.irrigation_events.setups import load_irrigation_system
 
 MAX_DEPTH_MM = 500
 MAX_DURATION_MINUTES = 14 * 24 * 60
@@ -47,37 +47,37 @@ def check_log_date(field: Field, day: date) -> None:
 
 
 def build_amount_columns(field: Field, amount: WateringAmount) -> dict[str, object]:
-    delivery = load_delivery(field)
+    system = load_irrigation_system(field)
     if amount.flow_litres_per_hour:
-        delivery = replace(delivery, flow_litres_per_hour=amount.flow_litres_per_hour)
+        system = replace(system, flow_litres_per_hour=amount.flow_litres_per_hour)
     if amount.mm is not None:
         net_mm = amount.mm
     elif amount.gross_mm is not None:
-        net_mm = amount.gross_mm * delivery.efficiency
+        net_mm = amount.gross_mm * system.efficiency
     elif amount.duration_minutes is None:
         net_mm = TYPICAL_DEPTHS_MM[field.irrigation_type]
-    elif delivery.net_mm_per_minute is None:
+    elif system.net_mm_per_minute is None:
         raise InvalidInputError("pump_flow_unknown", "durationMinutes needs a pump set-up")
     else:
-        net_mm = amount.duration_minutes * delivery.net_mm_per_minute
+        net_mm = amount.duration_minutes * system.net_mm_per_minute
     if net_mm > MAX_DEPTH_MM:
         raise InvalidInputError("watering_too_deep", f"{net_mm:.0f} mm exceeds {MAX_DEPTH_MM} mm")
     return {
         "mm": net_mm,
         "duration_minutes": amount.duration_minutes,
-        "flow_litres_per_hour": delivery.flow_litres_per_hour if amount.duration_minutes else None,
+        "flow_litres_per_hour": system.flow_litres_per_hour if amount.duration_minutes else None,
         "fills_soil": amount == WateringAmount(),
     }
 
 
-def get_watering(field: Field, event_id: UUID) -> IrrigationEvent:
+def get_irrigation_event(field: Field, event_id: UUID) -> IrrigationEvent:
     event = db.session.get(IrrigationEvent, event_id)
     if event is None or event.field_id != field.id:
         raise NotFoundError("watering_not_found", f"irrigation event {event_id} does not exist")
     return event
 
 
-def list_waterings(field: Field, max_count: int) -> list[IrrigationEvent]:
+def list_irrigation_events(field: Field, max_count: int) -> list[IrrigationEvent]:
     """Return the newest waterings of every season, newest first."""
     return list(
         db.session.scalars(
@@ -102,7 +102,7 @@ def check_watering_date(field: Field, event_id: UUID, day: date) -> None:
         raise InvalidInputError("too_many_waterings", f"date {day} has {other_count} waterings")
 
 
-def log_watering(
+def create_irrigation_event(
     field: Field, event_id: UUID, day: date, amount: WateringAmount
 ) -> IrrigationEvent:
     """Store a watering. Repeating an event_id returns the stored watering unchanged."""
@@ -113,13 +113,13 @@ def log_watering(
             .values(id=event_id, field_id=field.id, date=day, **build_amount_columns(field, amount))
             .on_conflict_do_nothing()
         )
-    return get_watering(field, event_id)
+    return get_irrigation_event(field, event_id)
 
 
-def correct_watering(
+def update_irrigation_event(
     field: Field, event_id: UUID, day: date, amount: WateringAmount
 ) -> IrrigationEvent:
-    event = get_watering(field, event_id)
+    event = get_irrigation_event(field, event_id)
     check_watering_date(field, event_id, day)
     event.date = day
     # Unchanged hours keep the flow of the pump that ran them.
@@ -130,8 +130,8 @@ def correct_watering(
     return event
 
 
-def delete_watering(field: Field, event_id: UUID) -> None:
-    db.session.delete(get_watering(field, event_id))
+def delete_irrigation_event(field: Field, event_id: UUID) -> None:
+    db.session.delete(get_irrigation_event(field, event_id))
 
 
 def confirm_log(field: Field, *, is_since_sowing: bool) -> None:
@@ -156,4 +156,4 @@ def record_last_watering(field: Field, day: date | None) -> None:
     if day is None or day < season.sowing_date:
         confirm_log(field, is_since_sowing=True)
     else:
-        log_watering(field, uuid5(season.id, day.isoformat()), day, WateringAmount())
+        create_irrigation_event(field, uuid5(season.id, day.isoformat()), day, WateringAmount())

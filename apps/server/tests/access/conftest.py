@@ -4,7 +4,7 @@ import pytest
 from flask.testing import FlaskClient
 
 from neerbhoomi.irrigation_events.rain_corrections import correct_rain
-from neerbhoomi.irrigation_events.waterings import list_waterings
+from neerbhoomi.irrigation_events.waterings import list_irrigation_events
 from neerbhoomi_dev.builders import create_field, create_user, seed_weather
 from neerbhoomi_dev.conversation_builders import ask_questions, store_conversation
 from neerbhoomi_dev.scene_builders import Pass, seed_scenes
@@ -41,7 +41,7 @@ def create_account(stopped_clock, create_client):
             "assetHash": "unknown",
             "conversationId": conversation.id,
             "date": field.get_local_date(),
-            "eventId": list_waterings(field, 1)[0].id,
+            "eventId": list_irrigation_events(field, 1)[0].id,
             "fieldId": field.id,
             "seasonId": field.active_season.id,
             # The greeting and the question precede the answer.

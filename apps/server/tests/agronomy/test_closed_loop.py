@@ -8,7 +8,7 @@ import pytest
 
 from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.agronomy.daily_inputs import Observations, WaterDay, list_day_inputs
-from neerbhoomi.agronomy.durations import get_default_duration
+from neerbhoomi.agronomy.durations import get_regional_duration
 from neerbhoomi.agronomy.growth import CropCalendar
 from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
@@ -34,7 +34,7 @@ def follow_advice(
 ):
     """Return the balance of the days on which advice runs. ET0 swings between 3 and 7 mm."""
     crop = CROPS[crop_code]
-    calendar = CropCalendar(crop, SOWING_DATE, get_default_duration(crop, latitude_deg=20))
+    calendar = CropCalendar(crop, SOWING_DATE, get_regional_duration(crop, latitude_deg=20))
     end_date = calendar.irrigation_end_date or SOWING_DATE + timedelta(days=365)
     weather = [
         WaterDay(SOWING_DATE + timedelta(days=index), et0_mm=5 + 2 * math.sin(index / 5))

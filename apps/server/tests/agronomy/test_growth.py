@@ -7,7 +7,7 @@ from pytest import approx
 from neerbhoomi.agronomy.canopy import CanopyObservation, compute_zone_factor
 from neerbhoomi.agronomy.crops import CROPS, MIN_DURATION_DAYS
 from neerbhoomi.agronomy.daily_inputs import Observations, WaterDay, list_day_inputs
-from neerbhoomi.agronomy.durations import get_default_duration
+from neerbhoomi.agronomy.durations import get_regional_duration
 from neerbhoomi.agronomy.growth import CropCalendar, GrowthStage, compute_crop_day, list_crop_days
 
 SOWING_DATE = date(2026, 11, 1)
@@ -52,7 +52,7 @@ def test_every_crop_has_a_curve_at_the_shortest_duration():
 
 @pytest.mark.parametrize(("latitude_deg", "expected_days"), [(30.8, 150), (26, 130), (21, 120)])
 def test_wheat_takes_longer_in_the_north(latitude_deg, expected_days):
-    assert get_default_duration(CROPS["wheat"], latitude_deg) == expected_days
+    assert get_regional_duration(CROPS["wheat"], latitude_deg) == expected_days
 
 
 @pytest.mark.parametrize(("code", "drying_days"), [("wheat", 10), ("rice", 14), ("tomato", 0)])

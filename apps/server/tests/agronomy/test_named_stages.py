@@ -3,13 +3,16 @@ from datetime import date, timedelta
 import pytest
 
 from neerbhoomi.agronomy.crops import CROPS
-from neerbhoomi.agronomy.durations import get_default_duration
+from neerbhoomi.agronomy.durations import get_regional_duration
 from neerbhoomi.agronomy.growth import CropCalendar
-from neerbhoomi.agronomy.named_stages import STAGE_START_PCT_BY_CROP, get_shown_stage
+from neerbhoomi.agronomy.named_stages import get_shown_stage
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 
 SOWING_DATE = date(2026, 11, 1)
 UTTAR_PRADESH_LATITUDE_DEG = 26
+STAGE_START_PCT_BY_CROP = {
+    code: crop.stage_starts_pct for code, crop in CROPS.items() if crop.stage_starts_pct
+}
 
 
 def get_stage(crop_code, age_days, duration_days):
@@ -44,7 +47,7 @@ def test_stages_are_listed_in_order(crop_code):
 
 @pytest.mark.parametrize("crop_code", STAGE_START_PCT_BY_CROP)
 def test_stages_agree_with_the_days_that_the_assistant_names(crop_code):
-    duration_days = get_default_duration(CROPS[crop_code], UTTAR_PRADESH_LATITUDE_DEG)
+    duration_days = get_regional_duration(CROPS[crop_code], UTTAR_PRADESH_LATITUDE_DEG)
     expected = {
         item.day: item.stage.code
         for item in load_knowledge_base().crops[crop_code].irrigation_stages

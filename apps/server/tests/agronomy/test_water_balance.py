@@ -7,6 +7,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 from pytest import approx
 
+from neerbhoomi.agronomy.balance_equations import compute_effective_rain
 from neerbhoomi.agronomy.growth import GrowthStage
 from neerbhoomi.agronomy.sensor_fusion import SensorObservation
 from neerbhoomi.agronomy.soils import Soil
@@ -15,7 +16,6 @@ from neerbhoomi.agronomy.water_balance import (
     RootZone,
     advance_balance,
     compute_balance,
-    compute_effective_rain,
 )
 
 DAY = DayInput(date(2027, 1, 1), GrowthStage.MID, kc=1, root_depth_m=1, et0_mm=5)

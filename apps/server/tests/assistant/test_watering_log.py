@@ -3,7 +3,7 @@ from datetime import date, timedelta
 import pytest
 
 from neerbhoomi.assistant.dialogue import is_complete_question
-from neerbhoomi.irrigation_events.waterings import list_waterings
+from neerbhoomi.irrigation_events.waterings import list_irrigation_events
 from neerbhoomi_dev.builders import create_field, seed_weather
 from neerbhoomi_dev.water_builders import TUBE_WELL, seed_setup
 
@@ -18,7 +18,7 @@ def pumped_field(dialogue, client, field):
 
 
 def list_logged(field):
-    return [(event.date, event.duration_minutes) for event in list_waterings(field, 10)]
+    return [(event.date, event.duration_minutes) for event in list_irrigation_events(field, 10)]
 
 
 def test_watering_is_read_back_before_it_is_logged(dialogue, pumped_field):
@@ -90,7 +90,7 @@ def test_hours_without_pump_are_logged_as_full_watering(dialogue, field):
 
     dialogue.ask("Yes")
 
-    assert [event.fills_soil for event in list_waterings(field, 10)] == [True]
+    assert [event.fills_soil for event in list_irrigation_events(field, 10)] == [True]
 
 
 def test_impossible_depth_is_refused(dialogue, field):
@@ -153,4 +153,4 @@ def test_last_watering_is_complete_despite_limited_power(dialogue, user):
 
     dialogue.ask("Yes")
 
-    assert [event.fills_soil for event in list_waterings(field, 10)] == [True]
+    assert [event.fills_soil for event in list_irrigation_events(field, 10)] == [True]

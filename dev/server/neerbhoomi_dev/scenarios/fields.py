@@ -9,7 +9,7 @@ from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.seasons import Planting, start_season
 from neerbhoomi.irrigation_events.waterings import (
     WateringAmount,
-    log_watering,
+    create_irrigation_event,
     record_last_watering,
 )
 from neerbhoomi.localization import Language
@@ -80,7 +80,9 @@ def create_season_history(user: User) -> None:
     maize_season.end_date = today - timedelta(days=162)
     seed_scenes(field, [Pass(days_ago) for days_ago in range(2, 150, 10)])
     for days_ago in (200, 130, 106, 84, 66, 44, 26):
-        log_watering(field, uuid4(), today - timedelta(days=days_ago), WateringAmount(mm=60))
+        create_irrigation_event(
+            field, uuid4(), today - timedelta(days=days_ago), WateringAmount(mm=60)
+        )
 
 
 SCENARIOS = {"field_list": create_field_list, "compared_seasons": create_season_history}

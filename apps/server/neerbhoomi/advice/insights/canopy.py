@@ -18,7 +18,6 @@ TREND_PERIOD = timedelta(days=30)
 MIN_PATCH_DECLINE = 0.08
 MIN_FIELD_DECLINE = 0.12
 # Yellow flowers lower NDVI and NDRE of a healthy crop.
-YELLOW_FLOWERING_CROPS = frozenset({"mustard", "safflower", "sunflower"})
 MIN_FLOWERING_FIELD_DECLINE = 0.25
 MIN_FIELD_LEAF_WATER_LOSS = 0.1
 MAX_PALE_NDRE_PER_NDVI = 0.5
@@ -116,7 +115,7 @@ def assess_whole_field(
     if is_ageing or not is_grown(calendar, scene.date):
         return Stand((), values, None, Signs(), scene.date, None)
 
-    can_flower = calendar.crop.code in YELLOW_FLOWERING_CROPS
+    can_flower = calendar.crop.has_yellow_flowers
     min_decline = MIN_FLOWERING_FIELD_DECLINE if can_flower else MIN_FIELD_DECLINE
     greener_date = find_greener_date(zone_ids, values.ndvi + min_decline, earlier_scenes)
     earlier_values = [mean for item in earlier_scenes if (mean := item.compute_mean(zone_ids))]

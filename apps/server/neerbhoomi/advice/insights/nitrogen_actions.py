@@ -4,11 +4,9 @@ from datetime import timedelta
 
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.insights.findings import Action, ActionKind, Amount
-from neerbhoomi.agronomy.crops import CropGroup
 from neerbhoomi.knowledge_base.fertilizer import compute_applications
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 
-LEGUME_CODES = frozenset({"groundnut", "pea", "soybean"})
 # About 25 kg an acre. A correction never exceeds a scheduled dose either.
 MAX_UREA_KG_PER_HECTARE = 60
 # Later than this after the last scheduled dose, nitrogen delays ripening more than it adds yield.
@@ -28,7 +26,7 @@ def list_leaching_warnings(state: FieldState) -> list[Action]:
 
 def list_nitrogen_actions(state: FieldState, area_ha: float) -> list[Action]:
     crop = state.calendar.crop
-    if crop.group is CropGroup.PULSE or crop.code in LEGUME_CODES:
+    if crop.is_legume:
         return [Action(ActionKind.CHECK_NODULES), Action(ActionKind.TEST_SOIL)]
 
     applications = compute_applications(load_knowledge_base().crops[crop.code], area_ha)

@@ -6,6 +6,7 @@ from neerbhoomi.advice.balance_inputs import build_root_zone
 from neerbhoomi.advice.cloud_guidance import CloudSituation, classify_situation
 from neerbhoomi.advice.field_state import FieldState, load_field_state
 from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.advice.plan_evidence import list_source_effects
 from neerbhoomi.advice.plan_types import Plan
 from neerbhoomi.advice.sensor_report import find_sensor_jump
 from neerbhoomi.advice.zone_depths import find_dry_region
@@ -49,12 +50,12 @@ def build_advice(state: FieldState, plan: Plan, language: Language) -> Irrigatio
             "following_irrigation_date": plan.following_irrigation_date,
             "last_watering_date": plan.last_watering_date,
             "harvest_date": state.calendar.harvest_date,
-            "is_young_orchard": state.delivery.watered_share < 1,
+            "is_young_orchard": state.system.watered_share < 1,
             "is_estimate": plan.is_estimate,
             "missing_weather_day_count": plan.missing_weather_day_count,
             "needs_hand_check": plan.needs_hand_check,
             "question": plan.question,
-            "effects": plan.effects,
+            "effects": list_source_effects(state, plan),
             "uniform_reason": plan.uniform_reason,
             "dry_region": find_dry_region(state, plan.zones),
             "past_soil_water": list_soil_water(plan.history[-CHART_DAY_COUNT:-1]),
@@ -71,7 +72,7 @@ def build_advice(state: FieldState, plan: Plan, language: Language) -> Irrigatio
 
 
 def build_delivery_response(state: FieldState) -> IrrigationDelivery:
-    delivery = state.delivery
+    delivery = state.system
     return IrrigationDelivery(
         efficiency=delivery.efficiency,
         flow_litres_per_hour=delivery.flow_litres_per_hour,

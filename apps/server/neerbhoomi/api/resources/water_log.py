@@ -25,13 +25,13 @@ router = Router("water_log")
 @router.route("GET", "/fields/{fieldId}/irrigation-events")
 def list_irrigation_events(field: Field) -> IrrigationEventList:
     """The newest waterings, newest first."""
-    items = waterings.list_waterings(field, MAX_LISTED_COUNT)
+    items = waterings.list_irrigation_events(field, MAX_LISTED_COUNT)
     return IrrigationEventList.model_validate({"items": items})
 
 
 @router.route("POST", "/fields/{fieldId}/irrigation-events", 201)
 def create_irrigation_event(field: Field, body: IrrigationEventCreation) -> IrrigationEventResponse:
-    event = waterings.log_watering(field, body.id, body.date, body.amount)
+    event = waterings.create_irrigation_event(field, body.id, body.date, body.amount)
     db.session.commit()
     return IrrigationEventResponse.model_validate(event)
 
@@ -40,14 +40,14 @@ def create_irrigation_event(field: Field, body: IrrigationEventCreation) -> Irri
 def update_irrigation_event(
     field: Field, path: IrrigationEventPath, body: IrrigationEventUpdate
 ) -> IrrigationEventResponse:
-    event = waterings.correct_watering(field, path.event_id, body.date, body.amount)
+    event = waterings.update_irrigation_event(field, path.event_id, body.date, body.amount)
     db.session.commit()
     return IrrigationEventResponse.model_validate(event)
 
 
 @router.route("DELETE", "/fields/{fieldId}/irrigation-events/{eventId}", 204)
 def delete_irrigation_event(field: Field, path: IrrigationEventPath) -> None:
-    waterings.delete_watering(field, path.event_id)
+    waterings.delete_irrigation_event(field, path.event_id)
     db.session.commit()
 
 

@@ -21,7 +21,7 @@ from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
 from neerbhoomi.fields.geometry import SQUARE_METRES_PER_HECTARE
 from neerbhoomi.fields.models import Field
-from neerbhoomi.irrigation_events.setups import load_delivery
+from neerbhoomi.irrigation_events.setups import load_irrigation_system
 from neerbhoomi.knowledge_base.fertilizer import (
     GRAMS_PER_KG,
     FertilizerAmounts,
@@ -61,7 +61,9 @@ class FertilizerPlan:
         state_name, field = context.state_name, context.crop_field
         self.schedule = get_nutrient_schedule(guide, state_name)
         is_per_plant = self.schedule.unit == "g_per_plant"
-        plant_area_m2 = load_delivery(field).plant_area_m2 if field and is_per_plant else None
+        plant_area_m2 = (
+            load_irrigation_system(field).plant_area_m2 if field and is_per_plant else None
+        )
         plant_count = area_ha * SQUARE_METRES_PER_HECTARE / plant_area_m2 if plant_area_m2 else None
         age_days = choose_age_days(context)
         self.applications = compute_applications(guide, area_ha, plant_count, state_name, age_days)

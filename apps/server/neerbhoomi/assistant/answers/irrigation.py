@@ -2,6 +2,7 @@
 
 from neerbhoomi.advice.field_state import FieldState, load_field_states
 from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.advice.plan_evidence import list_source_effects
 from neerbhoomi.advice.plan_types import DailyAdvice, Plan
 from neerbhoomi.advice.sensor_verdict import assess_sensor
 from neerbhoomi.advice.zone_depths import find_dry_region
@@ -87,7 +88,7 @@ def render_irrigation_end(context: Context, state: FieldState) -> str | None:
     )
 
 
-def list_reasons(context: Context, plan: Plan, day: DailyAdvice) -> list[str]:
+def list_reasons(context: Context, state: FieldState, plan: Plan, day: DailyAdvice) -> list[str]:
     reasons = [
         context.translate(
             "irrigation.reason.balance"
@@ -107,7 +108,7 @@ def list_reasons(context: Context, plan: Plan, day: DailyAdvice) -> list[str]:
             source=context.translate(f"irrigation.source.{effect.source}"),
             change=format_depth(context, abs(effect.change_mm)),
         )
-        for effect in plan.effects
+        for effect in list_source_effects(state, plan)
         if abs(effect.change_mm) >= MIN_SPOKEN_EFFECT_MM
     ]
 
@@ -121,7 +122,7 @@ def build_plan_card(
     sources = [WEATHER_SOURCE] + [
         f"{capitalize_first(context.translate(f'irrigation.source.{effect.source}'))}, "
         f"{format_date(context.language, effect.date)}"
-        for effect in plan.effects
+        for effect in list_source_effects(state, plan)
     ]
     return AnswerCard(
         kind="water",
@@ -164,7 +165,7 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
         list(dict.fromkeys([*sentences, dry_region if day.watering else None])),
         cards=cards,
         subject=context.translate("irrigation.subject"),
-        reasons=list_reasons(context, plan, day) if follows_balance else [sensor, headline],
+        reasons=list_reasons(context, state, plan, day) if follows_balance else [sensor, headline],
         suggestions=("watered",) if is_start_unknown else ("why", "tomorrow", last_suggestion),
         awaits_watering_date=is_start_unknown,
     )

@@ -84,7 +84,7 @@ def render_decision(
     estimate = context.translate("irrigation.estimate") if plan.is_estimate else None
     if watering := day.watering:
         run_time = render_run_time(context, state, watering)
-        has_basins = state.delivery.watered_share < 1
+        has_basins = state.system.watered_share < 1
         basins = context.translate("irrigation.basins") if has_basins else None
         return [render_amount(context, day, watering), run_time, basins, estimate]
 

@@ -19,8 +19,8 @@ from neerbhoomi.irrigation_events.waterings import (
     WateringAmount,
     build_amount_columns,
     check_log_date,
-    correct_watering,
-    log_watering,
+    create_irrigation_event,
+    update_irrigation_event,
 )
 from neerbhoomi.localization.formatting import format_date, format_duration
 
@@ -32,8 +32,8 @@ def choose_amount(field: Field, query: Query, *, is_complete: bool) -> WateringA
     state = load_field_state(field)
     minutes = query.duration_minutes
     if minutes is None and not is_complete:
-        minutes = find_partial_run_minutes(state.delivery, build_root_zone(state))
-    has_flow = state.delivery.net_mm_per_minute is not None
+        minutes = find_partial_run_minutes(state.system, build_root_zone(state))
+    has_flow = state.system.net_mm_per_minute is not None
     return WateringAmount(duration_minutes=minutes if has_flow else None)
 
 
@@ -98,7 +98,7 @@ def confirm_watering(context: Context, pending: PendingWatering) -> Answer:
     if field is None or field.id != pending.query.field_id:
         return refuse_watering(context, "field_not_found")
     amount = choose_amount(field, pending.query, is_complete=pending.is_complete)
-    store_watering = correct_watering if pending.is_logged else log_watering
+    store_watering = update_irrigation_event if pending.is_logged else create_irrigation_event
     try:
         store_watering(field, pending.event_id, pending.date, amount)
     except (InvalidInputError, NotFoundError) as error:

@@ -1,6 +1,7 @@
 """How a crop is sown, fertilized, weeded and harvested."""
 
 import math
+from dataclasses import asdict
 from datetime import date
 from typing import Annotated, Literal, Self
 
@@ -13,6 +14,7 @@ from pydantic import (
     model_validator,
 )
 
+from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.knowledge_base.models.base import (
     KnowledgeModel,
     LocalizedText,
@@ -158,6 +160,18 @@ class CropGuide(Term):
     harvest_signs: LocalizedText
     storage: PracticeReference
     sources: SourceReferences
+
+    @model_validator(mode="before")
+    @classmethod
+    def merge_crop_record(cls, row: dict[str, object]) -> dict[str, object]:
+        """Add the facts that the guide shares with the scheduler and the app."""
+        crop = CROPS[str(row["code"])]
+        return row | {
+            "name": asdict(crop.name),
+            "aliases": crop.aliases,
+            "sowing_windows": [asdict(window) for window in crop.sowing_windows],
+            "irrigation_stages": [asdict(stage) for stage in crop.critical_stages],
+        }
 
 
 class MinorCrop(Term):

@@ -1,12 +1,4 @@
 - code: banana
-  name: {en: banana, hi: केला, ta: வாழை}
-  aliases: [bananas, plantain, bannana, kela, kele, केले, vazhai, vaazhai, valai, vaalai, வாழையில், வாழைக்கு, வாழைமரம்]
-  sowing_windows:
-    - {season: kharif, start: 06-01, end: 07-31}
-    - {season: kharif, start: 06-01, end: 07-31, regions: [west, central, south]}
-    - {season: autumn, start: 10-01, end: 11-15, regions: [west, central, south]}
-    - {season: masi, start: 02-01, end: 04-30, regions: [tamil_nadu]}
-    - {season: karthigai, start: 11-01, end: 01-31, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: 3086
     unit: plants
@@ -16,10 +8,6 @@
     - {names: [Grand Naine, Robusta, Dwarf Cavendish]}
     - {names: [Grand Naine, Poovan, Nendran, Rasthali, Ney Poovan, Karpooravalli], regions: [south, tamil_nadu]}
   duration_days: [330, 420]
-  irrigation_stages:
-    - {stage: establishment, day: 20}
-    - {stage: bunch_emergence, day: 220}
-    - {stage: fruit_development, day: 270}
   nutrients:
     unit: g_per_plant
     total: {n: 200, p2o5: 60, k2o: 300}

@@ -1,8 +1,4 @@
 - code: barley
-  name: {en: barley, hi: जौ, ta: பார்லி}
-  aliases: [jau, jow, barly, जव, வாற்கோதுமை, parli]
-  sowing_windows:
-    - {season: rabi, start: 10-15, end: 11-25}
   seed_rate:
     per_hectare: [85, 100]
     unit: kg
@@ -11,10 +7,6 @@
   varieties:
     - {names: [DWRB 137, RD 2907, BH 946, PL 891, RD 2794]}
   duration_days: [115, 140]
-  irrigation_stages:
-    - {stage: tillering, day: 30}
-    - {stage: heading, day: 70}
-    - {stage: grain_filling, day: 95}
   nutrients:
     unit: kg_per_hectare
     total: {n: 60, p2o5: 30, k2o: 15}

@@ -1,15 +1,4 @@
 - code: black_gram
-  name: {en: black gram, hi: उड़द, ta: உளுந்து}
-  aliases: [blackgram, urad, urd, udad, udid, urdbean, urd bean, उडद, उरद, उर्द, ulundu, ulunthu, ulundhu, உளுந்தில், உளுந்துக்கு, urid, mash]
-  sowing_windows:
-    - {season: kharif, start: 06-25, end: 07-25}
-    - {season: zaid, start: 03-10, end: 04-10}
-    - {season: kharif, start: 06-15, end: 07-15, regions: [south]}
-    - {season: rabi, start: 10-01, end: 12-15, regions: [south]}
-    - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
-    - {season: purattasi, start: 09-15, end: 10-31, regions: [tamil_nadu]}
-    - {season: thai, start: 01-01, end: 02-15, regions: [tamil_nadu]}
-    - {season: chithirai, start: 04-01, end: 04-30, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: 20
     unit: kg
@@ -24,9 +13,6 @@
     - {names: [LBG 752, TBG 104, Pant U 31], regions: [south]}
     - {names: [VBN 8, VBN 6, ADT 5, CO 6, MDU 1], regions: [tamil_nadu]}
   duration_days: [65, 85]
-  irrigation_stages:
-    - {stage: flowering, day: 35}
-    - {stage: pod_filling, day: 50}
   nutrients:
     unit: kg_per_hectare
     total: {n: 20, p2o5: 40, k2o: 20}

@@ -1,12 +1,4 @@
 - code: brinjal
-  name: {en: brinjal, hi: बैंगन, ta: கத்தரி}
-  aliases: [eggplant, egg plant, aubergine, bringal, baingan, baigan, bengan, बैगन, भटा, kathari, kathiri, katharikai, kathirikai, கத்திரி, கத்தரிக்காய், கத்திரிக்காய், கத்தரியில், bhanta, vangi, भंटा]
-  sowing_windows:
-    - {season: kharif, start: 06-01, end: 07-15}
-    - {season: rabi, start: 10-01, end: 11-30}
-    - {season: zaid, start: 02-01, end: 03-15}
-    - {season: kharif, start: 05-01, end: 06-30, regions: [tamil_nadu]}
-    - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [200, 500]
     unit: g
@@ -20,10 +12,6 @@
     - {names: [Pusa Uttam, Pusa Purple Long, Arka Anand, Kashi Sandesh]}
     - {names: [CO 2, PLR 2, VRM 1], regions: [tamil_nadu]}
   duration_days: [60, 160]
-  irrigation_stages:
-    - {stage: establishment, day: 7}
-    - {stage: flowering, day: 45}
-    - {stage: fruit_development, day: 65}
   nutrients:
     unit: kg_per_hectare
     total: {n: 125, p2o5: 62.5, k2o: 30}

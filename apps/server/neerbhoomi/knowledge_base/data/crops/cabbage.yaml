@@ -1,8 +1,4 @@
 - code: cabbage
-  name: {en: cabbage, hi: पत्तागोभी, ta: முட்டைக்கோஸ்}
-  aliases: [patta gobhi, pattagobhi, band gobhi, bandh gobhi, पत्ता गोभी, बंदगोभी, बंद गोभी, muttaikose, muttaikos, முட்டைகோஸ், முட்டைக்கோசு]
-  sowing_windows:
-    - {season: rabi, start: 08-15, end: 10-31}
   seed_rate:
     per_hectare: [500, 625]
     unit: g
@@ -15,9 +11,6 @@
   varieties:
     - {names: [Golden Acre, Pride of India, Pusa Mukta, Pusa Drumhead]}
   duration_days: [65, 110]
-  irrigation_stages:
-    - {stage: establishment, day: 7}
-    - {stage: head_formation, day: 45}
   nutrients:
     unit: kg_per_hectare
     total: {n: 125, p2o5: 62.5, k2o: 62.5}

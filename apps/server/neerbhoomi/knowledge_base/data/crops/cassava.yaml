@@ -1,9 +1,4 @@
 - code: cassava
-  name: {en: cassava, hi: कसावा, ta: மரவள்ளி}
-  aliases: [tapioca, kappa, टैपिओका, maravalli, kuchi kilangu, மரவள்ளிக்கிழங்கு, குச்சிக்கிழங்கு, மரவள்ளியில்]
-  sowing_windows:
-    - {season: kharif, start: 04-15, end: 06-30}
-    - {season: autumn, start: 09-01, end: 10-15}
   seed_rate:
     per_hectare: [12345, 17777]
     unit: setts
@@ -13,10 +8,6 @@
     - {names: [Sree Athulya, Sree Reksha, H 226]}
     - {names: [YTP 1, YTP 2, MVD 1, Sree Athulya], regions: [tamil_nadu]}
   duration_days: [240, 330]
-  irrigation_stages:
-    - {stage: establishment, day: 15}
-    - {stage: tuber_initiation, day: 60}
-    - {stage: tuber_bulking, day: 150}
   nutrients:
     unit: kg_per_hectare
     total: {n: 90, p2o5: 90, k2o: 240}

@@ -1,9 +1,4 @@
 - code: castor
-  name: {en: castor, hi: अरंडी, ta: ஆமணக்கு}
-  aliases: [arandi, arand, erand, divela, अरण्डी, एरंड, amanakku, aamanakku, ஆமணக்கில்]
-  sowing_windows:
-    - {season: kharif, start: 06-15, end: 07-31}
-    - {season: kharif, start: 07-15, end: 08-31, regions: [west, north_west]}
   seed_rate:
     per_hectare: [5, 10]
     unit: kg
@@ -17,9 +12,6 @@
     - {names: [GCH 7, GCH 8, DCH 519, ICH 66]}
     - {names: [YRCH 1, YRCH 2], regions: [tamil_nadu]}
   duration_days: [150, 210]
-  irrigation_stages:
-    - {stage: flowering, day: 50}
-    - {stage: pod_filling, day: 85}
   nutrients:
     unit: kg_per_hectare
     total: {n: 90, p2o5: 45, k2o: 45}

@@ -1,9 +1,4 @@
 - code: cauliflower
-  name: {en: cauliflower, hi: फूलगोभी, ta: காலிஃபிளவர்}
-  aliases: [cauli flower, phool gobhi, phoolgobhi, ful gobhi, gobhi, gobi, फूल गोभी, गोभी, காலிபிளவர், காலிப்ளவர், பூக்கோசு]
-  sowing_windows:
-    - {season: kharif, start: 05-15, end: 06-30}
-    - {season: rabi, start: 07-15, end: 10-15}
   seed_rate:
     per_hectare: [400, 600]
     unit: g
@@ -16,9 +11,6 @@
   varieties:
     - {names: [Pusa Meghna, Pusa Sharad, Pusa Snowball K 1, Pant Shubhra]}
   duration_days: [60, 100]
-  irrigation_stages:
-    - {stage: establishment, day: 7}
-    - {stage: head_formation, day: 50}
   nutrients:
     unit: kg_per_hectare
     total: {n: 125, p2o5: 62.5, k2o: 62.5}

@@ -1,8 +1,4 @@
 - code: chickpea
-  name: {en: chickpea, hi: चना, ta: கொண்டைக்கடலை}
-  aliases: [chick pea, bengal gram, bengalgram, gram crop, gram, kabuli, chana, channa, chane, harbhara, चने, kondakadalai, kondai kadalai, கொண்டைக் கடலை, கொண்டக்கடலை, chhola, chhole, harbara, छोले]
-  sowing_windows:
-    - {season: rabi, start: 10-10, end: 11-15}
   seed_rate:
     per_hectare: [60, 80]
     unit: kg
@@ -18,9 +14,6 @@
     - {names: [JG 11, NBeG 47], regions: [south]}
     - {names: [CO 3, CO 4], regions: [tamil_nadu]}
   duration_days: [100, 140]
-  irrigation_stages:
-    - {stage: branching, day: 40}
-    - {stage: pod_filling, day: 75}
   nutrients:
     unit: kg_per_hectare
     total: {n: 20, p2o5: 40, k2o: 20}

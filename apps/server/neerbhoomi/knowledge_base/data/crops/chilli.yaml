@@ -1,12 +1,4 @@
 - code: chilli
-  name: {en: chilli, hi: मिर्च, ta: மிளகாய்}
-  aliases: [chili, chilly, chillies, chilies, mirch, mirchi, मिर्ची, मिरची, milagai, milakai, molagai, மிளகாயில், மிளகாய்க்கு]
-  sowing_windows:
-    - {season: kharif, start: 06-01, end: 07-31}
-    - {season: rabi, start: 09-15, end: 11-15}
-    - {season: kharif, start: 06-01, end: 07-31, regions: [tamil_nadu]}
-    - {season: purattasi, start: 09-01, end: 10-15, regions: [tamil_nadu]}
-    - {season: thai, start: 01-01, end: 02-28, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [250, 1000]
     unit: g
@@ -21,10 +13,6 @@
     - {names: [LCA 334, Arka Meghana, Byadgi], regions: [south]}
     - {names: [K 2, CO 4, CO 1 hybrid], regions: [tamil_nadu]}
   duration_days: [70, 180]
-  irrigation_stages:
-    - {stage: establishment, day: 7}
-    - {stage: flowering, day: 45}
-    - {stage: fruit_development, day: 75}
   nutrients:
     unit: kg_per_hectare
     total: {n: 120, p2o5: 80, k2o: 80}

@@ -1,11 +1,4 @@
 - code: citrus
-  name: {en: citrus, hi: नींबू वर्गीय फल, ta: எலுமிச்சை வகை}
-  aliases: [lemon, acid lime, orange, oranges, mandarin, kinnow, sweet lime, mosambi, mausambi, nimbu, neembu, santra, नींबू, नीबू, निम्बू, संतरा, संतरे, किन्नू, मौसमी, मौसंबी, elumichai, sathukudi, எலுமிச்சை, சாத்துக்குடி, ஆரஞ்சு, kinnu, malta, mausami, माल्टा]
-  sowing_windows:
-    - {season: kharif, start: 07-01, end: 09-30}
-    - {season: spring, start: 02-15, end: 03-31}
-    - {season: kharif, start: 06-01, end: 09-30, regions: [tamil_nadu]}
-    - {season: margazhi, start: 12-01, end: 02-28, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: 277
     unit: plants
@@ -15,10 +8,6 @@
     - {names: [Kagzi lime, Sai Sharbati, Nagpur mandarin, Mosambi]}
     - {names: [Kinnow, Daisy, Baramasi lemon], regions: [north_west]}
     - {names: [PKM 1, Balaji, Sathgudi], regions: [tamil_nadu, south]}
-  irrigation_stages:
-    - {stage: new_flush}
-    - {stage: fruit_set}
-    - {stage: fruit_development}
   nutrients:
     unit: g_per_plant
     total: {n: 600, p2o5: 200, k2o: 300}

@@ -1,10 +1,4 @@
 - code: coconut
-  name: {en: coconut, hi: नारियल, ta: தென்னை}
-  aliases: [coconuts, coconut palm, cocnut, nariyal, narial, thennai, tennai, thengai, தேங்காய், தென்னையில், தென்னைக்கு, தென்னைமரம், தென்னந்தோப்பு, copra, खोपरा, கொப்பரை, kopparai, khopra]
-  sowing_windows:
-    - {season: kharif, start: 05-15, end: 07-31}
-    - {season: adi, start: 06-01, end: 07-31, regions: [tamil_nadu]}
-    - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: 175
     unit: plants
@@ -13,9 +7,6 @@
   varieties:
     - {names: [West Coast Tall, East Coast Tall, Chandra Sankara, Chowghat Orange Dwarf]}
     - {names: [East Coast Tall, West Coast Tall, VHC 3, ALR 1], regions: [tamil_nadu]}
-  irrigation_stages:
-    - {stage: dry_season}
-    - {stage: fruit_set}
   nutrients:
     unit: g_per_plant
     total: {n: 560, p2o5: 320, k2o: 1200}

@@ -1,11 +1,4 @@
 - code: cotton
-  name: {en: cotton, hi: कपास, ta: பருத்தி}
-  aliases: [kapas, kapaas, narma, bt cotton, coton, नरमा, नरमे, paruthi, paruthy, parutti, பருத்தியில், பருத்திக்கு, kapus, kapasiya]
-  sowing_windows:
-    - {season: kharif, start: 06-10, end: 07-15}
-    - {season: kharif, start: 04-01, end: 05-15, regions: [north_west]}
-    - {season: adi, start: 08-01, end: 09-30, regions: [tamil_nadu]}
-    - {season: masi, start: 02-01, end: 03-15, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [2, 2.5]
     unit: kg
@@ -20,10 +13,6 @@
     - {names: [PAU Bt 2, PAU Bt 3, RCH 773 BG II, F 2228], regions: [north_west]}
     - {names: [MCU 5, MCU 7, SVPR 2, CO 17], regions: [tamil_nadu]}
   duration_days: [150, 180]
-  irrigation_stages:
-    - {stage: budding, day: 45}
-    - {stage: flowering, day: 70}
-    - {stage: boll_development, day: 100}
   nutrients:
     unit: kg_per_hectare
     total: {n: 120, p2o5: 60, k2o: 60}

@@ -1,9 +1,4 @@
 - code: cucumber
-  name: {en: cucumber, hi: खीरा, ta: வெள்ளரி}
-  aliases: [kheera, khira, kheere, kakdi, खीरे, ककड़ी, vellari, vellarikai, வெள்ளரிக்காய்]
-  sowing_windows:
-    - {season: zaid, start: 01-15, end: 03-15}
-    - {season: kharif, start: 06-01, end: 07-15}
   seed_rate:
     per_hectare: 2.5
     unit: kg
@@ -12,10 +7,6 @@
   varieties:
     - {names: [Pusa Uday, Pusa Barkha, Punjab Naveen, Poinsette]}
   duration_days: [45, 90]
-  irrigation_stages:
-    - {stage: vining, day: 20}
-    - {stage: flowering, day: 35}
-    - {stage: fruit_development, day: 50}
   nutrients:
     unit: kg_per_hectare
     total: {n: 100, p2o5: 50, k2o: 50}

@@ -1,11 +1,4 @@
 - code: finger_millet
-  name: {en: finger millet, hi: रागी, ta: கேழ்வரகு}
-  aliases: [ragi, raagi, mandua, madua, nachni, मंडुआ, मड़ुआ, नाचनी, kezhvaragu, kelvaragu, keppai, ராகி, கேப்பை, கேழ்வரகில், marua]
-  sowing_windows:
-    - {season: kharif, start: 06-10, end: 07-31}
-    - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
-    - {season: purattasi, start: 09-01, end: 10-31, regions: [tamil_nadu]}
-    - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [5, 10]
     unit: kg
@@ -19,10 +12,6 @@
     - {names: [GPU 28, GPU 67, ML 365, VL Mandua 352]}
     - {names: [CO 14, CO 15, Paiyur 2], regions: [tamil_nadu]}
   duration_days: [95, 120]
-  irrigation_stages:
-    - {stage: tillering, day: 25}
-    - {stage: flowering, day: 60}
-    - {stage: grain_filling, day: 80}
   nutrients:
     unit: kg_per_hectare
     total: {n: 60, p2o5: 30, k2o: 30}

@@ -1,9 +1,4 @@
 - code: grapes
-  name: {en: grapes, hi: अंगूर, ta: திராட்சை}
-  aliases: [grape, grapevine, vineyard, angoor, angur, draksha, द्राक्ष, thiratchai, dratchai, திராட்சையில்]
-  sowing_windows:
-    - {season: spring, start: 01-01, end: 02-28}
-    - {season: adi, start: 06-01, end: 07-31, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [1250, 1666]
     unit: plants
@@ -13,10 +8,6 @@
     - {names: [Thompson Seedless, Sonaka, Manik Chaman, Sharad Seedless, Red Globe]}
     - {names: [Perlette, Flame Seedless], regions: [north_west]}
     - {names: [Muscat Hamburg, Thompson Seedless, Red Globe], regions: [tamil_nadu]}
-  irrigation_stages:
-    - {stage: new_flush}
-    - {stage: fruit_set}
-    - {stage: fruit_development}
   nutrients:
     unit: g_per_plant
     total: {n: 600, p2o5: 240, k2o: 1200}

@@ -1,12 +1,4 @@
 - code: green_gram
-  name: {en: green gram, hi: मूंग, ta: பாசிப்பயறு}
-  aliases: [greengram, moong, mung, mungbean, mung bean, moong bean, मूँग, मुंग, pasipayaru, pasi payaru, pachai payaru, பச்சைப்பயறு, பச்சை பயறு, பாசி பயறு, பாசிப்பயிறு, பாசிப்பயறில்]
-  sowing_windows:
-    - {season: kharif, start: 06-25, end: 07-25}
-    - {season: zaid, start: 03-10, end: 04-10}
-    - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
-    - {season: purattasi, start: 09-15, end: 10-31, regions: [tamil_nadu]}
-    - {season: thai, start: 01-01, end: 02-15, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: 20
     unit: kg
@@ -20,9 +12,6 @@
     - {names: [Virat, Shikha, MH 421, MH 1142, SML 668]}
     - {names: [CO 8, VBN 4, ADT 3], regions: [tamil_nadu]}
   duration_days: [60, 75]
-  irrigation_stages:
-    - {stage: flowering, day: 30}
-    - {stage: pod_filling, day: 45}
   nutrients:
     unit: kg_per_hectare
     total: {n: 20, p2o5: 40, k2o: 20}

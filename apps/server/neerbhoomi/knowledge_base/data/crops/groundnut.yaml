@@ -1,14 +1,4 @@
 - code: groundnut
-  name: {en: groundnut, hi: मूंगफली, ta: நிலக்கடலை}
-  aliases: [ground nut, peanut, peanuts, moongfali, mungfali, moongphali, mungphali, मूँगफली, मुंगफली, nilakadalai, verkadalai, kadalai, வேர்க்கடலை, கடலை, மணிலா, நிலக்கடலையில், கடலையில், singdana, bhuimug, manila, mallatai, மல்லாட்டை]
-  sowing_windows:
-    - {season: kharif, start: 06-10, end: 07-15}
-    - {season: zaid, start: 01-15, end: 02-28}
-    - {season: kharif, start: 06-15, end: 07-31, regions: [south, east]}
-    - {season: rabi, start: 11-01, end: 12-31, regions: [south, east]}
-    - {season: chithirai, start: 04-01, end: 05-15, regions: [tamil_nadu]}
-    - {season: adi, start: 06-15, end: 08-15, regions: [tamil_nadu]}
-    - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [100, 120]
     unit: kg
@@ -23,10 +13,6 @@
     - {names: [Kadiri 6, Kadiri Lepakshi, Dharani, GPBD 4], regions: [south]}
     - {names: [TMV 14, VRI 8, CO 7, BSR 2], regions: [tamil_nadu]}
   duration_days: [100, 125]
-  irrigation_stages:
-    - {stage: flowering, day: 30}
-    - {stage: pegging, day: 45}
-    - {stage: pod_filling, day: 70}
   nutrients:
     unit: kg_per_hectare
     total: {n: 25, p2o5: 50, k2o: 40}

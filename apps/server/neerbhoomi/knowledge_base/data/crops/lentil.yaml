@@ -1,8 +1,4 @@
 - code: lentil
-  name: {en: lentil, hi: मसूर, ta: மசூர் பருப்பு}
-  aliases: [lentils, masoor, masur, मसूरी, மசூர், மைசூர் பருப்பு, mysore paruppu, masri, masuri dal, मसरी]
-  sowing_windows:
-    - {season: rabi, start: 10-15, end: 11-15}
   seed_rate:
     per_hectare: [30, 45]
     unit: kg
@@ -11,9 +7,6 @@
   varieties:
     - {names: [IPL 316, IPL 220, L 4717, HUL 57, LL 1373]}
   duration_days: [110, 140]
-  irrigation_stages:
-    - {stage: branching, day: 40}
-    - {stage: pod_filling, day: 80}
   nutrients:
     unit: kg_per_hectare
     total: {n: 20, p2o5: 40, k2o: 20}

@@ -1,14 +1,4 @@
 - code: maize
-  name: {en: maize, hi: मक्का, ta: மக்காச்சோளம்}
-  aliases: [corn, sweet corn, maze, makka, makki, makai, makke, bhutta, मक्के, मक्की, मकई, भुट्टा, makkacholam, makka cholam, makkasolam, மக்காச்சோள, மக்கா சோளம், மக்காசோளம், மக்காச்சோளத்தில், மக்காச்சோளத்துக்கு]
-  sowing_windows:
-    - {season: kharif, start: 06-15, end: 07-15}
-    - {season: rabi, start: 10-15, end: 11-15}
-    - {season: kharif, start: 05-20, end: 06-30, regions: [north_west, hills]}
-    - {season: spring, start: 01-20, end: 02-15, regions: [north_west]}
-    - {season: adi, start: 07-01, end: 08-31, regions: [tamil_nadu]}
-    - {season: purattasi, start: 09-01, end: 10-31, regions: [tamil_nadu]}
-    - {season: thai, start: 01-01, end: 02-28, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [20, 25]
     unit: kg
@@ -19,10 +9,6 @@
     - {names: [PMH 1, PMH 13, PMH 14, DKC 9144], regions: [north_west]}
     - {names: [CO 6, COH(M) 8], regions: [tamil_nadu]}
   duration_days: [95, 120]
-  irrigation_stages:
-    - {stage: knee_high, day: 25}
-    - {stage: tasselling, day: 50}
-    - {stage: grain_filling, day: 75}
   nutrients:
     unit: kg_per_hectare
     total: {n: 120, p2o5: 60, k2o: 40}

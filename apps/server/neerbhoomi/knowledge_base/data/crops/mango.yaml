@@ -1,9 +1,4 @@
 - code: mango
-  name: {en: mango, hi: आम, ta: மாமரம்}
-  aliases: [mangoes, mango tree, aam, आम का बाग, mangai, maangai, mambalam, maamaram, மாங்காய், மாம்பழம், மா மரம், மாமரத்தில், மாமரத்துக்கு, மாந்தோப்பு, மாவில்]
-  sowing_windows:
-    - {season: kharif, start: 07-01, end: 09-15}
-    - {season: kharif, start: 07-01, end: 12-31, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: 100
     unit: plants
@@ -13,9 +8,6 @@
     - {names: [Dashehari, Langra, Chausa, Amrapali, Mallika]}
     - {names: [Alphonso, Kesar, Ratna], regions: [west]}
     - {names: [Banganapalli, Totapuri, Neelum, Alphonso, Imam Pasand], regions: [south, tamil_nadu]}
-  irrigation_stages:
-    - {stage: fruit_set}
-    - {stage: fruit_development}
   nutrients:
     unit: g_per_plant
     total: {n: 1000, p2o5: 500, k2o: 1000}

@@ -1,8 +1,4 @@
 - code: mustard
-  name: {en: mustard, hi: सरसों, ta: கடுகு}
-  aliases: [rapeseed, raya, toria, sarson, sarso, musterd, सरसो, राई, रायड़ा, तोरिया, लाही, kadugu, கடுகில், raida, rayda, rayada, sarsav, sarisha, mohari, laha, लाहा]
-  sowing_windows:
-    - {season: rabi, start: 10-01, end: 10-31}
   seed_rate:
     per_hectare: [4, 5]
     unit: kg
@@ -11,9 +7,6 @@
   varieties:
     - {names: [RH 725, RH 749, Giriraj, Pusa Mustard 32, NRCHB 101, Radhika]}
   duration_days: [120, 145]
-  irrigation_stages:
-    - {stage: branching, day: 35}
-    - {stage: pod_filling, day: 70}
   nutrients:
     unit: kg_per_hectare
     total: {n: 80, p2o5: 40, k2o: 20}

@@ -1,9 +1,4 @@
 - code: onion
-  name: {en: onion, hi: प्याज़, ta: வெங்காயம்}
-  aliases: [onions, shallot, pyaj, pyaz, pyaaz, piyaj, kanda, प्याज, कांदा, vengayam, vengaayam, வெங்காய, வெங்காயத்தில், வெங்காயத்துக்கு, சின்ன வெங்காயம், dungli]
-  sowing_windows:
-    - {season: kharif, start: 05-20, end: 06-30}
-    - {season: rabi, start: 10-15, end: 11-20}
   seed_rate:
     per_hectare: [8, 10]
     unit: kg
@@ -17,10 +12,6 @@
     - {names: [Bhima Shakti, Bhima Super, Agrifound Light Red, Agrifound Dark Red, NHRDF Red 3]}
     - {names: [CO (On) 5, CO 4, Arka Kalyan], regions: [tamil_nadu]}
   duration_days: [100, 130]
-  irrigation_stages:
-    - {stage: establishment, day: 7}
-    - {stage: bulb_formation, day: 50}
-    - {stage: bulb_enlargement, day: 75}
   nutrients:
     unit: kg_per_hectare
     total: {n: 100, p2o5: 50, k2o: 50}

@@ -1,8 +1,4 @@
 - code: pea
-  name: {en: pea, hi: मटर, ta: பட்டாணி}
-  aliases: [peas, green pea, green peas, field pea, matar, mattar, mutter, pattani, பச்சைப் பட்டாணி, batla, vatana, बटला]
-  sowing_windows:
-    - {season: rabi, start: 10-15, end: 11-15}
   seed_rate:
     per_hectare: [75, 110]
     unit: kg
@@ -15,9 +11,6 @@
   varieties:
     - {names: [Arkel, Azad P 3, Kashi Nandini, Punjab 89, Pusa Pragati]}
   duration_days: [65, 110]
-  irrigation_stages:
-    - {stage: flowering, day: 40}
-    - {stage: pod_filling, day: 60}
   nutrients:
     unit: kg_per_hectare
     total: {n: 50, p2o5: 62.5, k2o: 0}

@@ -1,12 +1,4 @@
 - code: pearl_millet
-  name: {en: pearl millet, hi: बाजरा, ta: கம்பு}
-  aliases: [bajra, bajara, bajri, bajre, bulrush millet, बाजरे, बाजरी, cumbu, kambu, கம்பில், கம்புக்கு]
-  sowing_windows:
-    - {season: kharif, start: 06-20, end: 07-20}
-    - {season: zaid, start: 02-01, end: 03-15}
-    - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
-    - {season: purattasi, start: 09-01, end: 10-31, regions: [tamil_nadu]}
-    - {season: masi, start: 02-01, end: 03-15, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [4, 5]
     unit: kg
@@ -16,10 +8,6 @@
     - {names: [HHB 67 Improved, HHB 299, RHB 177, MPMH 17, Dhanashakti]}
     - {names: [CO 9, CO 10], regions: [tamil_nadu]}
   duration_days: [75, 95]
-  irrigation_stages:
-    - {stage: tillering, day: 25}
-    - {stage: flowering, day: 50}
-    - {stage: grain_filling, day: 65}
   nutrients:
     unit: kg_per_hectare
     total: {n: 80, p2o5: 40, k2o: 40}

@@ -1,11 +1,4 @@
 - code: pigeon_pea
-  name: {en: pigeon pea, hi: अरहर, ta: துவரை}
-  aliases: [pigeonpea, red gram, redgram, arhar, tur, toor, tuar, tuvar, तुअर, तूर, तुवर, thuvarai, tuvarai, துவரையில், rahar, rahad, arahar, tuwar, रहर]
-  sowing_windows:
-    - {season: kharif, start: 06-10, end: 07-15}
-    - {season: kharif, start: 05-15, end: 06-15, regions: [north_west]}
-    - {season: adi, start: 06-15, end: 08-15, regions: [tamil_nadu]}
-    - {season: purattasi, start: 09-01, end: 10-15, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [10, 15]
     unit: kg
@@ -17,10 +10,6 @@
     - {names: [Narendra Arhar 2, IPA 203, UPAS 120], regions: [gangetic]}
     - {names: [CO 8, CO (Rg) 7, VBN 3], regions: [tamil_nadu]}
   duration_days: [140, 190]
-  irrigation_stages:
-    - {stage: branching, day: 35}
-    - {stage: flowering, day: 90}
-    - {stage: pod_filling, day: 120}
   nutrients:
     unit: kg_per_hectare
     total: {n: 25, p2o5: 50, k2o: 25}

@@ -1,11 +1,4 @@
 - code: potato
-  name: {en: potato, hi: आलू, ta: உருளைக்கிழங்கு}
-  aliases: [potatoes, patato, aloo, alu, aalu, aaloo, आलु, urulai, urulaikilangu, urulai kizhangu, உருளை, உருளைக் கிழங்கு, உருளைக்கிழங்கில், batata, बटाटा]
-  sowing_windows:
-    - {season: rabi, start: 10-10, end: 11-15}
-    - {season: rabi, start: 09-25, end: 10-25, regions: [north_west]}
-    - {season: zaid, start: 03-01, end: 04-30, regions: [hills, tamil_nadu]}
-    - {season: autumn, start: 08-01, end: 09-15, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [3000, 4000]
     unit: kg
@@ -15,10 +8,6 @@
     - {names: [Kufri Pukhraj, Kufri Jyoti, Kufri Bahar, Kufri Mohan, Kufri Chipsona 3]}
     - {names: [Kufri Jyoti, Kufri Girdhari, Kufri Himalini], regions: [hills, tamil_nadu]}
   duration_days: [80, 110]
-  irrigation_stages:
-    - {stage: establishment, day: 12}
-    - {stage: tuber_initiation, day: 35}
-    - {stage: tuber_bulking, day: 60}
   nutrients:
     unit: kg_per_hectare
     total: {n: 180, p2o5: 80, k2o: 100}

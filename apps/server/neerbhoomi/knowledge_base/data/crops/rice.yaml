@@ -1,18 +1,4 @@
 - code: rice
-  name: {en: paddy, hi: धान, ta: நெல்}
-  aliases: [rice, basmati, paady, pady, paddi, dhan, dhaan, chawal, jhona, चावल, बासमती, झोना, nel, nellu, nerpayir, நெல்லு, நெற்பயிர், நெல்லில், நெல்லுக்கு, அரிசி]
-  sowing_windows:
-    - {season: kharif, start: 05-25, end: 06-30}
-    - {season: kharif, start: 05-20, end: 06-20, regions: [north_west]}
-    - {season: kharif, start: 06-01, end: 07-10, regions: [east, north_east]}
-    - {season: boro, start: 11-15, end: 12-15, regions: [east, north_east]}
-    - {season: kharif, start: 06-01, end: 07-20, regions: [south]}
-    - {season: rabi, start: 11-15, end: 12-20, regions: [south]}
-    - {season: sornavari, start: 04-01, end: 05-31, regions: [tamil_nadu]}
-    - {season: kuruvai, start: 06-01, end: 07-15, regions: [tamil_nadu]}
-    - {season: samba, start: 08-01, end: 08-31, regions: [tamil_nadu]}
-    - {season: thaladi, start: 09-01, end: 10-31, regions: [tamil_nadu]}
-    - {season: navarai, start: 12-01, end: 01-31, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [20, 40]
     unit: kg
@@ -30,11 +16,6 @@
     - {names: [BPT 5204, RNR 15048, MTU 1010, MTU 1121, Uma], regions: [south]}
     - {names: [ADT 53, CO 51, ADT 43, CO 52, TKM 13, CR 1009 Sub1], regions: [tamil_nadu]}
   duration_days: [90, 130]
-  irrigation_stages:
-    - {stage: tillering, day: 20}
-    - {stage: panicle_initiation, day: 45}
-    - {stage: flowering, day: 75}
-    - {stage: grain_filling, day: 90}
   nutrients:
     unit: kg_per_hectare
     total: {n: 120, p2o5: 60, k2o: 40}

@@ -1,8 +1,4 @@
 - code: safflower
-  name: {en: safflower, hi: कुसुम, ta: குசும்பா}
-  aliases: [kardi, kardai, करडी, करड़ी, kusumba, செந்தூரகம்]
-  sowing_windows:
-    - {season: rabi, start: 09-25, end: 11-10}
   seed_rate:
     per_hectare: 10
     unit: kg
@@ -11,9 +7,6 @@
   varieties:
     - {names: [PBNS 12, A 1, ISF 764, NARI 6]}
   duration_days: [120, 135]
-  irrigation_stages:
-    - {stage: branching, day: 35}
-    - {stage: flowering, day: 70}
   nutrients:
     unit: kg_per_hectare
     total: {n: 40, p2o5: 25, k2o: 0}

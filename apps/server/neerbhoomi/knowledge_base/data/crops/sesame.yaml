@@ -1,12 +1,4 @@
 - code: sesame
-  name: {en: sesame, hi: तिल, ta: எள்}
-  aliases: [sesamum, gingelly, til, tilli, तिल्ली, ellu, எள்ளு, எள்ளில், எள்ளுக்கு]
-  sowing_windows:
-    - {season: kharif, start: 06-25, end: 07-20}
-    - {season: zaid, start: 02-01, end: 03-10}
-    - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
-    - {season: karthigai, start: 11-01, end: 12-15, regions: [tamil_nadu]}
-    - {season: masi, start: 02-01, end: 03-31, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [4, 5]
     unit: kg
@@ -16,9 +8,6 @@
     - {names: [RT 351, GT 10, TKG 22, GT 3]}
     - {names: [TMV 7, VRI 3, SVPR 1], regions: [tamil_nadu]}
   duration_days: [80, 95]
-  irrigation_stages:
-    - {stage: flowering, day: 35}
-    - {stage: pod_filling, day: 55}
   nutrients:
     unit: kg_per_hectare
     total: {n: 35, p2o5: 23, k2o: 23}

@@ -1,12 +1,4 @@
 - code: sorghum
-  name: {en: sorghum, hi: ज्वार, ta: சோளம்}
-  aliases: [jowar, jwar, juar, jawar, great millet, जुआर, cholam, solam, சோளத்தில், சோளத்துக்கு, jowari, jundi]
-  sowing_windows:
-    - {season: kharif, start: 06-15, end: 07-10}
-    - {season: rabi, start: 09-15, end: 10-15}
-    - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
-    - {season: purattasi, start: 09-01, end: 10-31, regions: [tamil_nadu]}
-    - {season: thai, start: 01-01, end: 02-28, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [8, 12]
     unit: kg
@@ -16,10 +8,6 @@
     - {names: [CSV 20, CSV 27, CSH 25, M 35-1]}
     - {names: [CO 30, CO 32, K 12], regions: [tamil_nadu]}
   duration_days: [100, 120]
-  irrigation_stages:
-    - {stage: panicle_initiation, day: 30}
-    - {stage: flowering, day: 65}
-    - {stage: grain_filling, day: 80}
   nutrients:
     unit: kg_per_hectare
     total: {n: 90, p2o5: 45, k2o: 45}

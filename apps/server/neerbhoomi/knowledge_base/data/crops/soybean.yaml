@@ -1,10 +1,4 @@
 - code: soybean
-  name: {en: soybean, hi: सोयाबीन, ta: சோயா}
-  aliases: [soyabean, soya bean, soya, soy, soyabin, सोया, சோயாபீன், சோயா மொச்சை, சோயாபீன்ஸ்]
-  sowing_windows:
-    - {season: kharif, start: 06-15, end: 07-10}
-    - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
-    - {season: purattasi, start: 09-01, end: 10-31, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [62.5, 75]
     unit: kg
@@ -19,9 +13,6 @@
     - {names: [KDS 726, MAUS 612, MACS 1188, DSb 21], regions: [west, south]}
     - {names: [CO (Soy) 3], regions: [tamil_nadu]}
   duration_days: [90, 110]
-  irrigation_stages:
-    - {stage: flowering, day: 40}
-    - {stage: pod_filling, day: 65}
   nutrients:
     unit: kg_per_hectare
     total: {n: 25, p2o5: 60, k2o: 40}

@@ -1,15 +1,4 @@
 - code: sugarcane
-  name: {en: sugarcane, hi: गन्ना, ta: கரும்பு}
-  aliases: [sugar cane, cane, s/c, ganna, ganne, ikh, गन्ने, ईख, karumbu, karumpu, கரும்பில், கரும்புக்கு, ookh, kamad, ऊख, कमाद]
-  sowing_windows:
-    - {season: spring, start: 02-15, end: 03-31}
-    - {season: autumn, start: 09-20, end: 10-31}
-    - {season: spring, start: 01-01, end: 02-28, regions: [west, south]}
-    - {season: adsali, start: 07-15, end: 08-15, regions: [west, south]}
-    - {season: autumn, start: 10-15, end: 11-15, regions: [west, south]}
-    - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
-    - {season: masi, start: 02-01, end: 03-31, regions: [tamil_nadu]}
-    - {season: chithirai, start: 04-01, end: 05-31, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [50000, 75000]
     unit: setts
@@ -24,10 +13,6 @@
     - {names: [Co 86032, CoM 0265, Co 09004], regions: [west, south, central]}
     - {names: [Co 86032, Co 11015, Co 0212], regions: [tamil_nadu]}
   duration_days: [300, 365]
-  irrigation_stages:
-    - {stage: establishment, day: 20}
-    - {stage: tillering, day: 75}
-    - {stage: grand_growth, day: 180}
   nutrients:
     unit: kg_per_hectare
     total: {n: 150, p2o5: 60, k2o: 50}

@@ -1,12 +1,4 @@
 - code: sunflower
-  name: {en: sunflower, hi: सूरजमुखी, ta: சூரியகாந்தி}
-  aliases: [sun flower, surajmukhi, सूर्यमुखी, suryakanthi, sooriyakanthi]
-  sowing_windows:
-    - {season: kharif, start: 06-20, end: 08-15}
-    - {season: rabi, start: 09-15, end: 11-15}
-    - {season: spring, start: 01-01, end: 02-10, regions: [north_west, gangetic]}
-    - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
-    - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [5, 6]
     unit: kg
@@ -17,10 +9,6 @@
     - {names: [PSH 2080, PSH 1962], regions: [north_west]}
     - {names: [COH 3, CO (SFV) 5], regions: [tamil_nadu]}
   duration_days: [90, 105]
-  irrigation_stages:
-    - {stage: budding, day: 35}
-    - {stage: flowering, day: 55}
-    - {stage: grain_filling, day: 75}
   nutrients:
     unit: kg_per_hectare
     total: {n: 60, p2o5: 60, k2o: 30}

@@ -1,9 +1,4 @@
 - code: tea
-  name: {en: tea, hi: चाय, ta: தேயிலை}
-  aliases: [tea garden, tea plant, chai, chay, चाय बागान, theyilai, தேயிலையில்]
-  sowing_windows:
-    - {season: kharif, start: 05-15, end: 07-15}
-    - {season: autumn, start: 09-01, end: 10-31}
   seed_rate:
     per_hectare: [10800, 13200]
     unit: plants
@@ -12,9 +7,6 @@
   varieties:
     - {names: [TV 1, TV 23, TV 25, TV 26]}
     - {names: [UPASI 3, UPASI 9, TRF 1], regions: [south, tamil_nadu]}
-  irrigation_stages:
-    - {stage: dry_season}
-    - {stage: new_flush}
   nutrients:
     unit: kg_per_hectare
     total: {n: 120, p2o5: 30, k2o: 120}

@@ -1,11 +1,4 @@
 - code: tomato
-  name: {en: tomato, hi: टमाटर, ta: தக்காளி}
-  aliases: [tomatoes, tamato, tamatar, tamater, thakkali, takkali, தக்காளியில், தக்காளிக்கு]
-  sowing_windows:
-    - {season: kharif, start: 06-01, end: 07-31}
-    - {season: rabi, start: 10-01, end: 11-30}
-    - {season: kharif, start: 05-01, end: 06-30, regions: [tamil_nadu]}
-    - {season: rabi, start: 11-01, end: 12-31, regions: [tamil_nadu]}
   seed_rate:
     per_hectare: [150, 400]
     unit: g
@@ -19,10 +12,6 @@
     - {names: [Arka Rakshak, Arka Samrat, Arka Abhed, Kashi Aman, Pusa Ruby]}
     - {names: [PKM 1, COTH 3, Arka Rakshak], regions: [tamil_nadu]}
   duration_days: [70, 140]
-  irrigation_stages:
-    - {stage: establishment, day: 7}
-    - {stage: flowering, day: 35}
-    - {stage: fruit_development, day: 60}
   nutrients:
     unit: kg_per_hectare
     total: {n: 150, p2o5: 62.5, k2o: 62.5}

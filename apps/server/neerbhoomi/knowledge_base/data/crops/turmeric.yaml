@@ -1,8 +1,4 @@
 - code: turmeric
-  name: {en: turmeric, hi: हल्दी, ta: மஞ்சள்}
-  aliases: [termeric, haldi, manjal, manjal payir, மஞ்சள் பயிர், மஞ்சளில், மஞ்சளுக்கு]
-  sowing_windows:
-    - {season: kharif, start: 05-01, end: 06-30}
   seed_rate:
     per_hectare: [1500, 2000]
     unit: kg
@@ -12,10 +8,6 @@
     - {names: [IISR Pragati, IISR Prathibha, Rajendra Sonia, Salem]}
     - {names: [BSR 2, CO 2, Erode Local, Salem], regions: [tamil_nadu]}
   duration_days: [210, 270]
-  irrigation_stages:
-    - {stage: establishment, day: 20}
-    - {stage: tuber_initiation, day: 100}
-    - {stage: tuber_bulking, day: 160}
   nutrients:
     unit: kg_per_hectare
     total: {n: 150, p2o5: 60, k2o: 108}

@@ -1,9 +1,4 @@
 - code: watermelon
-  name: {en: watermelon, hi: तरबूज़, ta: தர்பூசணி}
-  aliases: [water melon, tarbooj, tarbuj, tarbooz, तरबूज, मतीरा, tharpoosani, tharbusani, தர்ப்பூசணி]
-  sowing_windows:
-    - {season: zaid, start: 01-15, end: 03-15}
-    - {season: zaid, start: 11-15, end: 01-31, regions: [south, tamil_nadu, west]}
   seed_rate:
     per_hectare: [3.5, 5]
     unit: kg
@@ -16,10 +11,6 @@
   varieties:
     - {names: [Sugar Baby, Arka Manik, Arka Muthu, Arka Shyama]}
   duration_days: [75, 100]
-  irrigation_stages:
-    - {stage: vining, day: 25}
-    - {stage: flowering, day: 40}
-    - {stage: fruit_development, day: 60}
   nutrients:
     unit: kg_per_hectare
     total: {n: 62.5, p2o5: 40, k2o: 37.5}

@@ -1,12 +1,4 @@
 - code: wheat
-  name: {en: wheat, hi: गेहूं, ta: கோதுமை}
-  aliases: [gehu, gehun, gehoon, genhu, gehoo, gahu, kanak, weat, गेहूँ, गेंहू, गेहू, गेंहूं, कनक, godhumai, kothumai, gothumai]
-  sowing_windows:
-    - {season: rabi, start: 11-01, end: 11-25}
-    - {season: late_rabi, start: 11-26, end: 12-25}
-    - {season: rabi, start: 10-25, end: 11-20, regions: [north_west]}
-    - {season: late_rabi, start: 11-21, end: 12-20, regions: [north_west]}
-    - {season: rabi, start: 10-15, end: 11-15, regions: [hills, south, tamil_nadu]}
   seed_rate:
     per_hectare: 100
     unit: kg
@@ -25,12 +17,6 @@
     - {names: [VL 907, HS 562, HPW 368], regions: [hills]}
     - {names: [COW (W) 1, UAS 304], regions: [south, tamil_nadu]}
   duration_days: [120, 150]
-  irrigation_stages:
-    - {stage: crown_root, day: 21}
-    - {stage: tillering, day: 45}
-    - {stage: jointing, day: 65}
-    - {stage: flowering, day: 85}
-    - {stage: milk, day: 100}
   nutrients:
     unit: kg_per_hectare
     total: {n: 120, p2o5: 60, k2o: 40}

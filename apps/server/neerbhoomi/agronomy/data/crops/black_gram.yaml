@@ -1,0 +1,24 @@
+rank: 15
+name: {en: black gram, hi: उड़द, ta: உளுந்து}
+aliases: [blackgram, urad, urd, udad, udid, urdbean, urd bean, उडद, उरद, उर्द, ulundu, ulunthu, ulundhu, உளுந்தில், உளுந்துக்கு, urid, mash]
+group: pulse
+sowing_windows:
+  - {season: kharif, start: 06-25, end: 07-25}
+  - {season: zaid, start: 03-10, end: 04-10}
+  - {season: kharif, start: 06-15, end: 07-15, regions: [south]}
+  - {season: rabi, start: 10-01, end: 12-15, regions: [south]}
+  - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
+  - {season: purattasi, start: 09-15, end: 10-31, regions: [tamil_nadu]}
+  - {season: thai, start: 01-01, end: 02-15, regions: [tamil_nadu]}
+  - {season: chithirai, start: 04-01, end: 04-30, regions: [tamil_nadu]}
+stage_days: [11, 17, 33, 22]
+stage_source: iit_bombay
+stage_starts_pct: {branching: 22, flowering: 40, pod_filling: 58, late: 85}
+critical_stages:
+  - {stage: flowering, day: 35}
+  - {stage: pod_filling, day: 50}
+kc: [0.4, 1.05, 0.35]
+root_depth_m: 0.6
+depletion_fraction: 0.45
+coefficients_borrowed_from: green gram
+is_legume: true

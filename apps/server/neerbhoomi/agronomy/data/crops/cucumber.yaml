@@ -1,0 +1,17 @@
+rank: 31
+name: {en: cucumber, hi: खीरा, ta: வெள்ளரி}
+aliases: [kheera, khira, kheere, kakdi, खीरे, ककड़ी, vellari, vellarikai, வெள்ளரிக்காய்]
+group: vegetable
+sowing_windows:
+  - {season: zaid, start: 01-15, end: 03-15}
+  - {season: kharif, start: 06-01, end: 07-15}
+stage_days: [20, 30, 40, 15]
+stage_source: fao56_abroad
+critical_stages:
+  - {stage: vining, day: 20}
+  - {stage: flowering, day: 35}
+  - {stage: fruit_development, day: 50}
+kc: [0.6, 1.0, 0.75]
+root_depth_m: 0.7
+depletion_fraction: 0.5
+is_picked_green: true

@@ -1,0 +1,18 @@
+rank: 21
+name: {en: sesame, hi: तिल, ta: எள்}
+aliases: [sesamum, gingelly, til, tilli, तिल्ली, ellu, எள்ளு, எள்ளில், எள்ளுக்கு]
+group: oilseed
+sowing_windows:
+  - {season: kharif, start: 06-25, end: 07-20}
+  - {season: zaid, start: 02-01, end: 03-10}
+  - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
+  - {season: karthigai, start: 11-01, end: 12-15, regions: [tamil_nadu]}
+  - {season: masi, start: 02-01, end: 03-31, regions: [tamil_nadu]}
+stage_days: [20, 30, 40, 20]
+stage_source: fao56_abroad
+critical_stages:
+  - {stage: flowering, day: 35}
+  - {stage: pod_filling, day: 55}
+kc: [0.35, 1.1, 0.25]
+root_depth_m: 1.0
+depletion_fraction: 0.6

@@ -1,0 +1,22 @@
+rank: 20
+name: {en: sunflower, hi: सूरजमुखी, ta: சூரியகாந்தி}
+aliases: [sun flower, surajmukhi, सूर्यमुखी, suryakanthi, sooriyakanthi]
+group: oilseed
+sowing_windows:
+  - {season: kharif, start: 06-20, end: 08-15}
+  - {season: rabi, start: 09-15, end: 11-15}
+  - {season: spring, start: 01-01, end: 02-10, regions: [north_west, gangetic]}
+  - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
+  - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
+seasonal_durations:
+  - {start: 06-15, end: 08-31, duration_pct: 88}
+stage_days: [17, 29, 38, 21]
+stage_source: iit_bombay
+critical_stages:
+  - {stage: budding, day: 35}
+  - {stage: flowering, day: 55}
+  - {stage: grain_filling, day: 75}
+kc: [0.35, 1.1, 0.35]
+root_depth_m: 0.8
+depletion_fraction: 0.45
+has_yellow_flowers: true

@@ -1,0 +1,17 @@
+rank: 39
+name: {en: tea, hi: चाय, ta: தேயிலை}
+aliases: [tea garden, tea plant, chai, chay, चाय बागान, theyilai, தேயிலையில்]
+group: commercial
+sowing_windows:
+  - {season: kharif, start: 05-15, end: 07-15}
+  - {season: autumn, start: 09-01, end: 10-31}
+stage_days: [0, 0, 365, 0]
+stage_source: evergreen
+critical_stages:
+  - {stage: dry_season}
+  - {stage: new_flush}
+kc: [0.95, 1.0, 1.0]
+root_depth_m: 0.9
+depletion_fraction: 0.4
+cycle_start_month: 1
+crown_growth: {planting_share: 0.4, full_size_years: 4}
