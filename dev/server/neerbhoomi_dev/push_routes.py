@@ -6,11 +6,11 @@ from flask import Blueprint, Response, abort, jsonify
 from flask_jwt_extended import get_jwt_identity
 
 from neerbhoomi.accounts.push_tokens import get_push_token
-from neerbhoomi.alerts.delivery import deliver_batch
 from neerbhoomi.alerts.models import AlertTopic
 from neerbhoomi.alerts.scheduling import schedule_weather_alerts
 from neerbhoomi.api.authentication import authenticate_request
 from neerbhoomi.runtime import get_providers
+from neerbhoomi.tasks.alerts import deliver_batch
 from neerbhoomi_dev.stand_ins.push import StandInPushSender
 
 blueprint = Blueprint("dev_push", __name__, url_prefix="/dev")

@@ -1,32 +1,23 @@
 """What the push service's answer, in a ticket or in a receipt, does to an alert."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, literal, update
+from sqlalchemy import delete, func, select, update
 
 from neerbhoomi.accounts.push_tokens import remove_push_tokens
 from neerbhoomi.alerts.models import Alert
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.leases import compute_retry_delay
 from neerbhoomi.providers.push import PushOutcome
-
-RETRY_DELAY_STEP = timedelta(minutes=5)
-MAX_RETRY_DELAY_STEPS = 6
 
 
 class AlertOutcome(NamedTuple):
     alert_id: UUID
     push_token: str
     outcome: PushOutcome
-
-
-def build_retry_time() -> ColumnElement[datetime]:
-    """Return the time of an alert's next attempt, which is further away after each one."""
-    step_count = func.least(Alert.attempt_count + 1, MAX_RETRY_DELAY_STEPS)
-    return literal(get_current_time()) + literal(RETRY_DELAY_STEP).op("*")(step_count)
 
 
 def update_alerts(alert_ids: Sequence[UUID], **values: object) -> None:
@@ -40,6 +31,19 @@ def delete_alerts(alert_ids: Sequence[UUID]) -> None:
         db.session.connection().execute(delete(Alert).where(Alert.id.in_(alert_ids)))
 
 
+def schedule_retries(alert_ids: Sequence[UUID]) -> None:
+    if not alert_ids:
+        return
+    now = get_current_time()
+    rows = db.session.execute(
+        select(Alert.attempt_count, func.array_agg(Alert.id))
+        .where(Alert.id.in_(alert_ids))
+        .group_by(Alert.attempt_count)
+    ).all()
+    for attempt_count, ids in rows:
+        update_alerts(ids, sent_at=None, next_attempt_at=now + compute_retry_delay(attempt_count))
+
+
 def record_failures(outcomes: Sequence[AlertOutcome]) -> None:
     def list_alert_ids(outcome: PushOutcome) -> list[UUID]:
         return [item.alert_id for item in outcomes if item.outcome is outcome]
@@ -49,8 +53,4 @@ def record_failures(outcomes: Sequence[AlertOutcome]) -> None:
         remove_push_tokens(tokens)
     delete_alerts(list_alert_ids(unregistered))
     update_alerts(list_alert_ids(PushOutcome.PERMANENT_FAILURE), sent_at=None, next_attempt_at=None)
-    update_alerts(
-        list_alert_ids(PushOutcome.TEMPORARY_FAILURE),
-        sent_at=None,
-        next_attempt_at=build_retry_time(),
-    )
+    schedule_retries(list_alert_ids(PushOutcome.TEMPORARY_FAILURE))

@@ -1,7 +1,8 @@
-"""The job that reads the receipts of sent alerts. It commits as it goes."""
+"""The steps of the job that reads the receipts of sent alerts."""
 
-import logging
+from collections.abc import Mapping, Sequence
 from datetime import timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -10,19 +11,22 @@ from neerbhoomi.alerts.models import Alert
 from neerbhoomi.alerts.outcomes import AlertOutcome, record_failures, update_alerts
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
-from neerbhoomi.providers.errors import ProviderError
-from neerbhoomi.providers.push import PushSender
+from neerbhoomi.providers.push import PushOutcome
 
 # Expo has a receipt ready within the first age, and deletes it at the second.
 MIN_RECEIPT_AGE = timedelta(minutes=15)
 MAX_RECEIPT_AGE = timedelta(hours=24)
 RECEIPT_BATCH_SIZE = 300
 
-logger = logging.getLogger(__name__)
+
+class SentAlert(NamedTuple):
+    id: UUID
+    ticket_id: str
+    push_token: str
 
 
-def read_receipt_batch(sender: PushSender, previous_id: UUID) -> UUID | None:
-    """Apply the receipts of the alerts after previous_id. Return the id to continue from."""
+def list_alerts_awaiting_receipt(previous_id: UUID) -> list[SentAlert]:
+    """Return one batch of the alerts after previous_id."""
     now = get_current_time()
     rows = db.session.execute(
         select(Alert.id, Alert.ticket_id, Alert.push_token)
@@ -33,22 +37,15 @@ def read_receipt_batch(sender: PushSender, previous_id: UUID) -> UUID | None:
         )
         .order_by(Alert.id)
         .limit(RECEIPT_BATCH_SIZE)
-    ).all()
-    db.session.commit()
-    if not rows:
-        return None
-    try:
-        receipts = sender.fetch_receipts([row.ticket_id for row in rows])
-    except ProviderError as error:
-        logger.warning("push receipts could not be read: %s", error)
-        return None
+    )
+    return list(map(SentAlert._make, rows))
 
+
+def record_receipts(alerts: Sequence[SentAlert], receipts: Mapping[str, PushOutcome]) -> None:
     outcomes = [
-        AlertOutcome(row.id, row.push_token, receipts[row.ticket_id])
-        for row in rows
-        if row.ticket_id in receipts
+        AlertOutcome(alert.id, alert.push_token, receipts[alert.ticket_id])
+        for alert in alerts
+        if alert.ticket_id in receipts
     ]
     record_failures(outcomes)
     update_alerts([item.alert_id for item in outcomes], ticket_id=None, push_token=None)
-    db.session.commit()
-    return rows[-1].id if len(rows) == RECEIPT_BATCH_SIZE else None

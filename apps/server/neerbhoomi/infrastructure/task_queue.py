@@ -18,10 +18,11 @@ from neerbhoomi.infrastructure.database_connections import build_connect_argumen
 from neerbhoomi.infrastructure.settings import Settings
 
 DEFAULT_QUEUE = "default"
-# Weather and alerts must wait neither for downloads nor for the language model.
+# Alerts must not wait for a slow provider, so each has a queue of its own.
+WEATHER_QUEUE = "weather"
 SATELLITE_QUEUE = "satellite"
 REWORDING_QUEUE = "rewording"
-QUEUE_NAMES = (DEFAULT_QUEUE, SATELLITE_QUEUE, REWORDING_QUEUE)
+QUEUE_NAMES = (DEFAULT_QUEUE, WEATHER_QUEUE, SATELLITE_QUEUE, REWORDING_QUEUE)
 TASK_TIME_LIMIT = timedelta(hours=1)
 REDIS_TIMEOUT_SECONDS = 2
 

@@ -10,9 +10,11 @@ from typing import Annotated, Literal, NamedTuple, Protocol
 import requests
 from pydantic import BaseModel, Field, ValidationError
 
-from neerbhoomi.infrastructure.counters import ProviderName
+from neerbhoomi.infrastructure.counters import CounterName, ProviderName, increment_counter
 from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.errors import ProviderError, count_provider_errors
+from neerbhoomi.providers.http import DeadlineSession
+from neerbhoomi.providers.validation import NoneIfInvalid
 
 MAX_BATCH_SIZE = 100
 TIMEOUT_SECONDS = 15
@@ -65,34 +67,48 @@ OUTCOMES_BY_ERROR = {
     "ExpoError": PushOutcome.TEMPORARY_FAILURE,
     "MessageRateExceeded": PushOutcome.TEMPORARY_FAILURE,
     "ProviderError": PushOutcome.TEMPORARY_FAILURE,
+    # These end when the operator has corrected the project's FCM or APNs credentials.
+    "InvalidCredentials": PushOutcome.TEMPORARY_FAILURE,
+    "MismatchSenderId": PushOutcome.TEMPORARY_FAILURE,
 }
 
 
 class ExpoErrorDetails(BaseModel):
-    error: str = "Unknown"
+    error: str
 
 
 class ExpoResult(BaseModel):
     status: Literal["ok", "error"]
-    id: Annotated[str, Field(pattern=r"^[\w-]{1,100}$")] | None = None
-    details: ExpoErrorDetails = ExpoErrorDetails()
+    id: NoneIfInvalid[Annotated[str, Field(pattern=r"^[\w-]{1,100}$")]] = None
+    details: NoneIfInvalid[ExpoErrorDetails] = None
 
 
 class ExpoTickets(BaseModel):
-    data: list[ExpoResult]
+    data: list[NoneIfInvalid[ExpoResult]]
 
 
 class ExpoReceipts(BaseModel):
-    data: dict[str, ExpoResult]
+    data: dict[str, NoneIfInvalid[ExpoResult]]
 
 
-def convert_result(result: ExpoResult) -> PushOutcome:
+def record_refusal(error_code: str) -> None:
+    # Only the code is logged, because Expo's message quotes the token.
+    logger.error("Expo refused a push message: %s", error_code)
+    increment_counter(CounterName.ERRORS, ProviderName.EXPO_PUSH)
+
+
+def convert_result(result: ExpoResult | None) -> PushOutcome:
+    """result is None where Expo's entry for the message is malformed."""
+    if result is None:
+        record_refusal("malformed result")
+        return PushOutcome.TEMPORARY_FAILURE
     if result.status == "ok":
         return PushOutcome.ACCEPTED
-    outcome = OUTCOMES_BY_ERROR.get(result.details.error, PushOutcome.PERMANENT_FAILURE)
-    if outcome is PushOutcome.PERMANENT_FAILURE:
-        # Only the code is logged, because Expo's message quotes the token.
-        logger.error("Expo refused a push message: %s", result.details.error)
+    error_code = result.details.error if result.details else "unknown"
+    outcome = OUTCOMES_BY_ERROR.get(error_code, PushOutcome.PERMANENT_FAILURE)
+    # An uninstalled app is no fault of the service.
+    if outcome is not PushOutcome.UNREGISTERED_TOKEN:
+        record_refusal(error_code)
     return outcome
 
 
@@ -123,9 +139,9 @@ def parse_reply[Reply: BaseModel](response: requests.Response, model: type[Reply
 class ExpoPushSender(PushSender):
     def __init__(self, settings: Settings) -> None:
         self._url = settings.expo_push_url
-        self._session = requests.Session()
+        self._headers = {}
         if access_token := settings.expo_access_token:
-            self._session.headers["Authorization"] = f"Bearer {access_token.get_secret_value()}"
+            self._headers["Authorization"] = f"Bearer {access_token.get_secret_value()}"
 
     @count_provider_errors(ProviderName.EXPO_PUSH)
     def send_batch(self, messages: Sequence[PushMessage]) -> list[PushTicket]:
@@ -135,7 +151,9 @@ class ExpoPushSender(PushSender):
         results = parse_reply(response, ExpoTickets).data
         if len(results) != len(messages):
             raise ProviderError(f"Expo sent {len(results)} tickets for {len(messages)} messages")
-        return [PushTicket(convert_result(result), result.id) for result in results]
+        return [
+            PushTicket(convert_result(result), result.id if result else None) for result in results
+        ]
 
     @count_provider_errors(ProviderName.EXPO_PUSH)
     def fetch_receipts(self, ticket_ids: Sequence[str]) -> dict[str, PushOutcome]:
@@ -145,13 +163,14 @@ class ExpoPushSender(PushSender):
     def _bisect_refused_batch(self, messages: Sequence[PushMessage]) -> list[PushTicket]:
         """Deliver the valid messages. One token of another project fails a whole request."""
         if len(messages) <= 1:
-            logger.error("Expo refused a push message with status 400")
+            record_refusal("status 400")
             return [PushTicket(PushOutcome.PERMANENT_FAILURE) for _ in messages]
         middle_index = len(messages) // 2
         return self.send_batch(messages[:middle_index]) + self.send_batch(messages[middle_index:])
 
     def _post_json(self, path: str, body: object) -> requests.Response:
         try:
-            return self._session.post(f"{self._url}/{path}", json=body, timeout=TIMEOUT_SECONDS)
+            with DeadlineSession(TIMEOUT_SECONDS) as session:
+                return session.post(f"{self._url}/{path}", json=body, headers=self._headers)
         except requests.RequestException as error:
             raise ProviderError(f"Expo request failed: {type(error).__name__}") from None

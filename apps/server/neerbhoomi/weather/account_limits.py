@@ -43,15 +43,13 @@ def request_field_weather(field: Field, first_date: date) -> WeatherCell:
     return cell
 
 
-def resume_deferred_back_fills() -> None:
-    """Request each deferred back-fill again. This commits as it goes."""
+def list_deferred_back_fills() -> list[tuple[Field, WeatherCell, date]]:
+    """Return the arguments of each request_back_fill that was deferred."""
     rows = db.session.execute(
         select(Field, WeatherCell, FieldWeatherCell.deferred_first_date)
         .join_from(FieldWeatherCell, Field)
         .join(WeatherCell)
         .where(FieldWeatherCell.deferred_first_date.is_not(None))
         .order_by(Field.created_at)
-    ).all()
-    for row in rows:
-        request_back_fill(row.Field, row.WeatherCell, row.deferred_first_date)
-        db.session.commit()
+    )
+    return [(row.Field, row.WeatherCell, row.deferred_first_date) for row in rows]

@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import Base
 from neerbhoomi.providers.weather import WeatherLocation
 
@@ -22,7 +23,7 @@ class WeatherCell(Base):
     first_needed_date: Mapped[dt.date]
     next_refresh_at: Mapped[dt.datetime] = mapped_column(index=True)
     # The end of a worker's lease or of a retry delay. Unlike next_refresh_at, no view moves it.
-    locked_until: Mapped[dt.datetime | None]
+    locked_until: Mapped[dt.datetime] = mapped_column(default=get_current_time)
     failure_count: Mapped[int] = mapped_column(default=0)
     fetched_at: Mapped[dt.datetime | None]
     viewed_at: Mapped[dt.datetime]

@@ -20,7 +20,7 @@ def build_share_limit(share_name: str, daily_call_limit: int) -> RateLimit:
 
 
 def reserve_calls(share_name: str, call_weight: float, daily_call_limit: int) -> None:
-    """Count call_weight against the quota and commit, or raise RateLimitError."""
+    """Count call_weight against the quota, or raise RateLimitError."""
     limits = (
         build_share_limit(share_name, daily_call_limit),
         RateLimit("open_meteo_hourly", HOURLY_SHARE * daily_call_limit, timedelta(hours=1)),
@@ -29,7 +29,6 @@ def reserve_calls(share_name: str, call_weight: float, daily_call_limit: int) ->
     with db.session.begin_nested():
         for limit in limits:
             consume_rate_limit(limit, GLOBAL_SUBJECT, call_weight)
-    db.session.commit()
 
 
 def compute_refresh_interval(cell_count: int, daily_call_limit: int) -> timedelta:

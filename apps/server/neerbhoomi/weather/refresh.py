@@ -1,49 +1,53 @@
-"""The job that fetches a cell's forecast and missing history. It commits as it goes."""
+"""The steps of the job that fetches a cell's forecast and missing history."""
 
 import logging
+from collections.abc import Sequence
 from datetime import date, timedelta
+from enum import Enum, auto
 
-from sqlalchemy import ColumnElement, func, or_, select, update
+from sqlalchemy import func, select, update
 
 from neerbhoomi.infrastructure.clock import get_current_time, get_local_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.errors import RateLimitError
+from neerbhoomi.infrastructure.leases import RETRY_DELAYS, compute_retry_delay, lease_due_rows
 from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
 from neerbhoomi.providers.open_meteo import compute_forecast_weight, compute_history_weight
-from neerbhoomi.providers.weather import WeatherProvider
 from neerbhoomi.weather.cells import VIEWED_MAX_AGE
 from neerbhoomi.weather.models import WeatherCell, WeatherDay
-from neerbhoomi.weather.quota import compute_refresh_interval, reserve_calls
-from neerbhoomi.weather.storage import store_series
+from neerbhoomi.weather.quota import reserve_calls
 
-# The cell of a worker that died can be claimed again after this time.
 LEASE_DURATION = timedelta(minutes=5)
 RECENT_VIEW_AGE = timedelta(days=1)
-FIRST_RETRY_DELAY_SECONDS = 60
-MAX_RETRY_DELAY_SECONDS = 3_600
-# A round ends before the next one starts, also when the provider is slow.
-MAX_ROUND_DURATION = timedelta(seconds=20)
-MAX_CELLS_PER_ROUND = 300
 
 logger = logging.getLogger(__name__)
 
 
-def build_due_condition() -> ColumnElement[bool]:
+class ForecastResolution(Enum):
+    DAILY = auto()
+    HOURLY = auto()
+
+
+def count_cells() -> int:
+    return db.session.scalars(select(func.count()).select_from(WeatherCell)).one()
+
+
+def list_due_cell_ids(max_count: int) -> Sequence[int]:
     now = get_current_time()
-    is_unlocked = or_(WeatherCell.locked_until.is_(None), WeatherCell.locked_until <= now)
-    return (WeatherCell.next_refresh_at <= now) & is_unlocked
+    return db.session.scalars(
+        select(WeatherCell.id)
+        .where(WeatherCell.next_refresh_at <= now, WeatherCell.locked_until <= now)
+        .order_by(WeatherCell.failure_count, WeatherCell.next_refresh_at)
+        .limit(max_count)
+    ).all()
 
 
-def claim_due_cell(cell_id: int) -> WeatherCell | None:
-    cell = db.session.scalar(
-        update(WeatherCell)
-        .where(WeatherCell.id == cell_id, build_due_condition())
-        .values(locked_until=get_current_time() + LEASE_DURATION)
-        .returning(WeatherCell),
-        execution_options={"populate_existing": True},
+def lease_due_cell(cell_id: int) -> WeatherCell | None:
+    query = select(WeatherCell).where(
+        WeatherCell.id == cell_id, WeatherCell.next_refresh_at <= get_current_time()
     )
-    db.session.commit()
-    return cell
+    cells = lease_due_rows(query, WeatherCell.locked_until, LEASE_DURATION)
+    return cells[0] if cells else None
 
 
 def list_missing_dates(cell: WeatherCell) -> list[date]:
@@ -82,44 +86,42 @@ def reserve_hourly_forecast(daily_call_limit: int) -> bool:
     return True
 
 
-def fetch_outdated_forecast(
-    cell: WeatherCell, provider: WeatherProvider, daily_call_limit: int, interval: timedelta
-) -> None:
-    has_hours = needs_hours(cell) and reserve_hourly_forecast(daily_call_limit)
-    if not has_hours:
-        # Views and back-fill retries must not spend the share of the scheduled forecasts.
-        if has_forecast_within(cell, interval):
-            return
-        reserve_calls("scheduled", compute_forecast_weight(has_hours=False), daily_call_limit)
-    store_series(cell, provider.fetch_forecast(cell.location, has_hours=has_hours))
-    cell.fetched_at = get_current_time()
-    db.session.commit()
+def reserve_forecast_request(
+    cell: WeatherCell, interval: timedelta, daily_call_limit: int
+) -> ForecastResolution | None:
+    """Return the forecast that cell needs, or None if it is current. Can raise RateLimitError."""
+    if needs_hours(cell) and reserve_hourly_forecast(daily_call_limit):
+        return ForecastResolution.HOURLY
+    # Views and back-fill retries must not spend the share of the scheduled forecasts.
+    if has_forecast_within(cell, interval):
+        return None
+    reserve_calls("scheduled", compute_forecast_weight(has_hours=False), daily_call_limit)
+    return ForecastResolution.DAILY
 
 
-def fetch_missing_history(
-    cell: WeatherCell, provider: WeatherProvider, daily_call_limit: int
-) -> None:
-    if missing_dates := list_missing_dates(cell):
-        first_date, last_date = missing_dates[0], missing_dates[-1]
-        call_weight = compute_history_weight((last_date - first_date).days + 1)
-        reserve_calls("history", call_weight, daily_call_limit)
-        store_series(cell, provider.fetch_history(cell.location, first_date, last_date))
+def reserve_history_request(cell: WeatherCell, daily_call_limit: int) -> tuple[date, date] | None:
+    """Return the first and last date that cell lacks, if any. Can raise RateLimitError."""
+    missing_dates = list_missing_dates(cell)
+    if not missing_dates:
+        return None
+    first_date, last_date = missing_dates[0], missing_dates[-1]
+    call_weight = compute_history_weight((last_date - first_date).days + 1)
+    reserve_calls("history", call_weight, daily_call_limit)
+    return first_date, last_date
 
 
 def record_failure(cell: WeatherCell, error: ProviderError | RateLimitError) -> None:
     logger.warning("weather refresh of cell %s failed: %s", cell.id, error)
-    if isinstance(error, ProviderRateLimitError | RateLimitError):
-        delay_seconds = error.retry_after_seconds
-    else:
-        delay_seconds = FIRST_RETRY_DELAY_SECONDS * 2**cell.failure_count
-    delay = timedelta(seconds=min(delay_seconds, MAX_RETRY_DELAY_SECONDS))
-    cell.locked_until = get_current_time() + delay
     cell.failure_count += 1
-    db.session.commit()
+    if isinstance(error, ProviderRateLimitError | RateLimitError):
+        delay = timedelta(seconds=min(error.retry_after_seconds, RETRY_DELAYS[-1].total_seconds()))
+    else:
+        delay = compute_retry_delay(cell.failure_count)
+    cell.locked_until = get_current_time() + delay
 
 
 def record_success(cell: WeatherCell, interval: timedelta) -> None:
-    cell.locked_until = None
+    cell.locked_until = get_current_time()
     cell.failure_count = 0
     # A field that was added meanwhile has made the cell due again, which must stand.
     db.session.execute(
@@ -127,35 +129,3 @@ def record_success(cell: WeatherCell, interval: timedelta) -> None:
         .where(WeatherCell.id == cell.id, WeatherCell.next_refresh_at == cell.next_refresh_at)
         .values(next_refresh_at=WeatherCell.fetched_at + interval)
     )
-    db.session.commit()
-
-
-def refresh_cell(cell_id: int, provider: WeatherProvider, daily_call_limit: int) -> bool:
-    """Refresh the cell if it is due and unclaimed. Return False if provider asks for a delay."""
-    cell = claim_due_cell(cell_id)
-    if cell is None:
-        return True
-    cell_count = db.session.scalars(select(func.count()).select_from(WeatherCell)).one()
-    interval = compute_refresh_interval(cell_count, daily_call_limit)
-    try:
-        fetch_outdated_forecast(cell, provider, daily_call_limit, interval)
-        fetch_missing_history(cell, provider, daily_call_limit)
-    except (ProviderError, RateLimitError) as error:
-        record_failure(cell, error)
-        return not isinstance(error, ProviderRateLimitError)
-    record_success(cell, interval)
-    return True
-
-
-def refresh_due_cells(provider: WeatherProvider, daily_call_limit: int) -> None:
-    """Refresh due cells one after another, since Open-Meteo limits concurrent requests."""
-    deadline = get_current_time() + MAX_ROUND_DURATION
-    cell_ids = db.session.scalars(
-        select(WeatherCell.id)
-        .where(build_due_condition())
-        .order_by(WeatherCell.failure_count, WeatherCell.next_refresh_at)
-        .limit(MAX_CELLS_PER_ROUND)
-    ).all()
-    for cell_id in cell_ids:
-        if get_current_time() >= deadline or not refresh_cell(cell_id, provider, daily_call_limit):
-            return

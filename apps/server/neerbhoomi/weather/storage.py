@@ -18,6 +18,8 @@ ALWAYS_REPLACED_COLUMNS = ("is_forecast", "hours", "pass_cloud_pct")
 
 def store_series(cell: WeatherCell, series: WeatherSeries) -> None:
     """Store series. An unknown value leaves the stored one in place."""
+    if not series.days:
+        return
     today = get_local_time(cell.time_zone).date()
     hourly_end = today + timedelta(days=HOURLY_DAY_COUNT)
     rows = [

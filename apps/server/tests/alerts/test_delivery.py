@@ -9,9 +9,11 @@ from neerbhoomi.alerts import delivery, receipts
 from neerbhoomi.alerts.models import Alert, AlertTopic
 from neerbhoomi.alerts.scheduling import schedule_weather_alerts
 from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.task_queue import DEFAULT_QUEUE
 from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.providers.push import PushOutcome
 from neerbhoomi.tasks.alerts import check_alerts, deliver_alerts, purge_alerts, read_push_receipts
+from neerbhoomi.tasks.weather import refresh_cell_weather, refresh_due_weather
 from neerbhoomi_dev.builders import create_field, seed_weather
 
 RAIN_TOMORROW = {1: {"rain_mm": 70, "gust_km_h": 30}}
@@ -24,11 +26,11 @@ def seed_heavy_rain(stop_clock, field):
 
 @pytest.fixture
 def field_ids(user, field, monkeypatch):
-    """Seven alerted fields, which take more batches than one task sends."""
+    """Seven fields with different forecasts, which take more batches than one task sends."""
     monkeypatch.setattr(delivery, "MAX_BATCH_SIZE", 1)
     other_fields = [create_field(user, days_since_sowing=1) for _ in range(6)]
-    for other_field in other_fields:
-        seed_weather(other_field, RAIN_TOMORROW)
+    for index, other_field in enumerate(other_fields):
+        seed_weather(other_field, {1: {"rain_mm": 80 + index, "gust_km_h": 30}})
     return sorted(str(item.id) for item in (field, *other_fields))
 
 
@@ -72,9 +74,41 @@ def test_two_workers_send_each_alert_once(field_ids, push_sender):
     assert list_alerted_ids(push_sender.messages) == field_ids
 
 
+def test_fields_with_one_forecast_share_a_message_across_batches(
+    user, field, run_alert_job, monkeypatch
+):
+    monkeypatch.setattr(delivery, "MAX_BATCH_SIZE", 2)
+    for name in "ABCDE":
+        seed_weather(create_field(user, name=name, days_since_sowing=1), RAIN_TOMORROW)
+
+    (message,) = run_alert_job()
+
+    assert message.body.startswith("Canal plot, A, B, C, D, E · Saturday")
+
+
+def test_workers_together_send_at_most_600_messages_a_second(app):
+    def wait_for_slot(_index):
+        with app.app_context():
+            delivery.wait_for_send_slot(100)
+            slot_time = db.session.scalar(select(func.clock_timestamp()))
+            db.session.commit()
+            return slot_time
+
+    with ThreadPoolExecutor(4) as executor:
+        slot_times = list(executor.map(wait_for_slot, range(7)))
+
+    assert max(slot_times) - min(slot_times) > timedelta(seconds=1)
+
+
+@pytest.mark.parametrize("weather_task", [refresh_cell_weather, refresh_due_weather])
+@pytest.mark.parametrize("alert_task", [check_alerts, deliver_alerts])
+def test_alerts_do_not_share_a_queue_with_weather_requests(alert_task, weather_task):
+    assert getattr(alert_task, "queue", DEFAULT_QUEUE) != weather_task.queue
+
+
 def test_alert_of_dead_worker_is_sent_after_its_lease(run_alert_job):
     schedule_weather_alerts()
-    delivery.claim_due_alerts(AlertTopic.WEATHER)
+    delivery.lease_due_alerts(AlertTopic.WEATHER)
 
     assert [len(run_alert_job(minutes=minutes)) for minutes in (4, 1)] == [0, 1]
 

@@ -4,6 +4,7 @@ import pytest
 import requests
 import responses
 
+from neerbhoomi.infrastructure.counters import pop_pending_rows
 from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.providers.push import ExpoPushSender, PushMessage, PushOutcome
@@ -63,6 +64,8 @@ def test_request_carries_access_token(service, sender):
         (ACCEPTED, (PushOutcome.ACCEPTED, "ticket-1")),
         (build_error("DeviceNotRegistered"), (PushOutcome.UNREGISTERED_TOKEN, None)),
         (build_error("MessageRateExceeded"), (PushOutcome.TEMPORARY_FAILURE, None)),
+        (build_error("InvalidCredentials"), (PushOutcome.TEMPORARY_FAILURE, None)),
+        ({"status": "ok", "id": "\0"}, (PushOutcome.ACCEPTED, None)),
         (build_error("MessageTooBig"), (PushOutcome.PERMANENT_FAILURE, None)),
         ({"status": "error"}, (PushOutcome.PERMANENT_FAILURE, None)),
     ],
@@ -71,6 +74,26 @@ def test_ticket_outcome(service, sender, result, expected_ticket):
     service.post(f"{PUSH_URL}/send", json={"data": [result]})
 
     assert sender.send(TOKEN, "Title", "Body") == expected_ticket
+
+
+def test_malformed_ticket_costs_only_its_message(service, sender):
+    service.post(f"{PUSH_URL}/send", json={"data": [{"status": 1}, ACCEPTED]})
+
+    tickets = sender.send_batch([PushMessage(token, "T", "B") for token in ("a", "b")])
+
+    assert [ticket.outcome for ticket in tickets] == ["temporary_failure", "accepted"]
+
+
+@pytest.mark.parametrize(
+    ("error_code", "expected_counts"), [("InvalidCredentials", [1]), ("DeviceNotRegistered", [])]
+)
+def test_refusal_is_counted_as_provider_error(service, sender, error_code, expected_counts):
+    service.post(f"{PUSH_URL}/send", json={"data": [build_error(error_code)]})
+    pop_pending_rows()
+
+    sender.send(TOKEN, "Title", "Body")
+
+    assert [row["value"] for row in pop_pending_rows()] == expected_counts
 
 
 def test_refusal_is_logged_without_token(service, sender, caplog):
@@ -111,7 +134,6 @@ def test_receipts_omit_unknown_ids(service, sender):
         {"body": requests.ReadTimeout()},
         {"body": "<html>Bad gateway</html>"},
         {"json": {"data": []}},
-        {"json": {"data": [{"status": "ok", "id": "\0"}]}},
     ],
 )
 def test_fault_raises_provider_error(service, sender, reply):

@@ -16,7 +16,7 @@ from neerbhoomi.weather.cells import register_field
 from neerbhoomi.weather.field_weather import compute_elapsed_rain, load_field_weather
 from neerbhoomi.weather.models import WeatherDay
 from neerbhoomi.weather.quota import QUOTA_SHARES, compute_refresh_interval
-from neerbhoomi.weather.refresh import claim_due_cell
+from neerbhoomi.weather.refresh import lease_due_cell
 from neerbhoomi_dev.builders import THANJAVUR, build_boundary, create_field
 from neerbhoomi_dev.stand_ins.weather import StandInWeatherProvider
 
@@ -128,7 +128,8 @@ def test_retry_waits_for_rate_limit(field, fetch_weather, weather_provider, run_
 
 
 def test_cell_of_dead_worker_is_refreshed_after_its_lease(field, run_schedule_after):
-    claim_due_cell(register_field(field, SOWING_DATE).id)
+    lease_due_cell(register_field(field, SOWING_DATE).id)
+    db.session.commit()
 
     run_schedule_after(minutes=5)
 
@@ -136,7 +137,7 @@ def test_cell_of_dead_worker_is_refreshed_after_its_lease(field, run_schedule_af
 
 
 def test_new_field_does_not_break_lease(user, field, fetch_weather, weather_provider):
-    claim_due_cell(register_field(field, SOWING_DATE).id)
+    lease_due_cell(register_field(field, SOWING_DATE).id)
 
     fetch_weather(create_field(user))
 
