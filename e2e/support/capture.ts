@@ -12,7 +12,7 @@ export interface CaptureOptions {
   ignore?: RegExp;
 }
 
-async function waitForStableFrame(): Promise<void> {
+export async function waitForStableFrame(): Promise<void> {
   await document.fonts.ready;
   for (let frameIndex = 0; frameIndex < 6; frameIndex += 1) {
     await new Promise(requestAnimationFrame);

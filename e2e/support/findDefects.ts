@@ -95,6 +95,12 @@ export function findDefects(): string[] {
     return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
   }
 
+  function* checkContrast(element: Element, text: string): Generator<string> {
+    const contrast = computeContrast(element);
+    if (contrast !== null && contrast < MIN_CONTRAST)
+      yield `contrast ${contrast.toFixed(2)} of ${text}`;
+  }
+
   function* checkText(element: Element, node: Text): Generator<string> {
     const text = JSON.stringify(element.textContent);
     if (/\{\{|\b(undefined|null|NaN)\b|\[object /.test(node.data))
@@ -102,9 +108,7 @@ export function findDefects(): string[] {
     if (isClipped(element)) yield `clipped or overflowing text ${text}`;
     const brokenWord = findBrokenWord(node);
     if (brokenWord) yield `line break inside the word "${brokenWord}" of ${text}`;
-    const contrast = computeContrast(element);
-    if (contrast !== null && contrast < MIN_CONTRAST)
-      yield `contrast ${contrast.toFixed(2)} of ${text}`;
+    yield* checkContrast(element, text);
   }
 
   function* checkControl(element: Element): Generator<string> {
@@ -112,6 +116,8 @@ export function findDefects(): string[] {
     const name = element.ariaLabel ?? element.textContent.replace(/[\uE000-\uF8FF]/g, "").trim();
     const { x, y, width, height } = element.getBoundingClientRect();
     if (!name) yield `unlabelled control at ${Math.round(x)}, ${Math.round(y)}`;
+    if (element.matches("textarea, input:not([type=checkbox])"))
+      yield* checkContrast(element, `the input "${name}"`);
     if (Math.min(width, height) < MIN_TARGET_SIZE - TOLERANCE) {
       yield `touch target ${Math.round(width)}x${Math.round(height)} of "${name}"`;
     }

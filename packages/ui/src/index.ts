@@ -1,4 +1,4 @@
-export { applyThemePreference } from "./theme";
+export { useThemePreference } from "./theme";
 export { themes, toneColors, type ColorRole, type Theme, type Tone } from "./theme/tokens";
 export { useReducedMotion } from "react-native-reanimated";
 export { playHaptic } from "./haptics";
@@ -39,6 +39,7 @@ export { Stepper } from "./components/Stepper";
 export { SwitchRow } from "./components/SwitchRow";
 export { Text } from "./components/Text";
 export { TextField } from "./components/TextField";
+export { ThemeBoundary } from "./components/ThemeBoundary";
 export { TitleHeader } from "./components/TitleHeader";
 export { ToastProvider, useToast } from "./components/Toast";
 export { useTitleCollapse } from "./components/useTitleCollapse";

@@ -45,7 +45,7 @@ export function Screen({
 
   return (
     <View style={styles.screen(insets.top, insets.bottom)}>
-      {header}
+      {header ? <View style={styles.header}>{header}</View> : null}
       {isScrollable ? (
         <>
           <ScrollingBody
@@ -109,6 +109,8 @@ const styles = StyleSheet.create((theme) => ({
     paddingBottom: bottomInset,
     backgroundColor: theme.colors.background,
   }),
+  // A shadow in the background's colour fades the content that scrolls under the header.
+  header: { zIndex: 1, boxShadow: `0px 4px 8px 0px ${theme.colors.background}` },
   fixedBody: { flex: 1 },
   scrollingContent: {
     flexGrow: 1,

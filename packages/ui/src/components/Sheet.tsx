@@ -15,6 +15,8 @@ import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
 const TALL_DETENT = 0.92;
+/** The strip of the dimmed screen that stays visible below the status bar. */
+const TOP_CLEARANCE = 32;
 
 export interface SheetControlProps {
   isOpen: boolean;
@@ -60,7 +62,7 @@ function PresentedSheet({
   isTall,
   children,
 }: SheetProps & { onDismissed: () => void }) {
-  const { theme } = useUnistyles();
+  const { theme, rt: runtime } = useUnistyles();
   const { labels } = useUiLocalization();
   const isAnimated = !useReducedMotion();
   const sheetRef = useRef<TrueSheet>(null);
@@ -99,6 +101,7 @@ function PresentedSheet({
       initialDetentIndex={0}
       initialDetentAnimated={isAnimated}
       detents={[isTall ? TALL_DETENT : "auto"]}
+      maxContentHeight={runtime.screen.height - runtime.insets.top - TOP_CLEARANCE}
       cornerRadius={theme.radii.card}
       backgroundColor={theme.colors.background}
       accessibilityOptions={{ paneTitle: title }}

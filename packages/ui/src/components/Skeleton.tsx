@@ -35,5 +35,5 @@ export function Skeleton({ width = "100%", height, radius }: SkeletonProps) {
     borderRadius: radius ?? theme.radii.card,
     backgroundColor: theme.colors.surfaceMuted,
   };
-  return <Animated.View aria-hidden style={[blockStyle, pulseStyle]} />;
+  return <Animated.View aria-hidden testID="skeleton" style={[blockStyle, pulseStyle]} />;
 }

@@ -89,6 +89,7 @@ const sharedTokens = {
     tree: "#1C2B1A",
     outline: "#FFFFFF",
     fill: "rgba(95, 211, 154, 0.3)",
+    savedField: "rgba(255, 255, 255, 0.28)",
     label: "#FFFFFF",
     onLabel: "#14201A",
     accent: "#17694A",

@@ -1,4 +1,4 @@
-import { applyThemePreference, UiLocalizationContext } from "@neerbhoomi/ui";
+import { UiLocalizationContext, useThemePreference } from "@neerbhoomi/ui";
 import { getLocales } from "expo-localization";
 import { useLayoutEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,9 +17,8 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
   const { formatDate } = useFormatters();
   const { user } = useAuthentication();
   const userLanguage = user?.language ?? null;
-  const theme = user?.theme ?? "system";
 
-  useLayoutEffect(() => applyThemePreference(theme), [theme]);
+  useThemePreference(user?.theme ?? "system");
   useLayoutEffect(() => {
     const saveLanguage = (language: string) => keyValueStore.setItem(LANGUAGE_KEY, language);
     const phoneLanguages = getLocales().map((locale) => locale.languageCode);

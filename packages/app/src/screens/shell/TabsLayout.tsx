@@ -1,5 +1,6 @@
-import { useReducedMotion } from "@neerbhoomi/ui";
+import { ThemeBoundary, useReducedMotion } from "@neerbhoomi/ui";
 import { TopTabs } from "expo-router/js-top-tabs";
+import type { PropsWithChildren } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { TabBar, TABS, type TabBarProps } from "../../components/shell/TabBar";
 import { UpdateBanner } from "../../components/updates/UpdateBanner";
@@ -19,6 +20,9 @@ export function TabsLayout() {
             <UpdateBanner isRestartSafe={isRestartSafe} />
             <TabBar state={state} navigation={navigation} bottomInset={insets.bottom} />
           </>
+        )}
+        screenLayout={({ children }: PropsWithChildren) => (
+          <ThemeBoundary>{children}</ThemeBoundary>
         )}
         screenOptions={{ lazy: true, animationEnabled: !isMotionReduced }}
       >
