@@ -112,6 +112,10 @@ test("walk mode", async ({ app, page }) => {
 
   await app.getButton("drawing:walk.resume").tap();
   await expect(app.getButton("drawing:walk.pause")).toBeVisible();
+  await app.callStandIn("location", "walkLap", 0.89, 0.9);
+  await expect(app.getText("drawing:walk.gap.title")).toBeVisible();
+  await app.capture("add-field-walk-gap");
+
   await app.callStandIn("location", "walkLap", 0.7, 1);
   await app.getButton("drawing:walk.finish").tap();
   await expect(app.getButton("drawing:next")).toBeEnabled();

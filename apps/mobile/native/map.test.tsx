@@ -1,5 +1,6 @@
-import type { BaseMapProps } from "@neerbhoomi/app/src/services/platform/map";
+import type { BaseMapProps, MapShape } from "@neerbhoomi/app/src/services/platform/map";
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Path } from "react-native-svg";
 import { map } from "./map";
 
 const mockSetCamera = jest.fn();
@@ -13,10 +14,21 @@ jest.mock("react-native-maps", () => {
       return <View testID="map" {...this.props} />;
     }
   }
-  return { __esModule: true, default: MapView, PROVIDER_GOOGLE: "google" };
+  return {
+    __esModule: true,
+    default: MapView,
+    Polygon: (props: object) => <View testID="polygon" {...props} />,
+    PROVIDER_GOOGLE: "google",
+  };
 });
 
 const CAMERA = { lat: 30.83, lon: 75.64, zoom: 17 };
+const AREA: MapShape = {
+  id: "fill",
+  kind: "area",
+  color: "green",
+  positions: [CAMERA, { lat: 30.831, lon: 75.64 }, { lat: 30.83, lon: 75.641 }],
+};
 
 function renderMap(props: Partial<BaseMapProps> = {}) {
   mockSetCamera.mockClear();
@@ -25,6 +37,7 @@ function renderMap(props: Partial<BaseMapProps> = {}) {
       camera={CAMERA}
       size={{ width: 256, height: 400 }}
       coveredHeight={24}
+      onCameraChange={() => {}}
       {...props}
     />,
   );
@@ -55,7 +68,7 @@ test("the padding leaves a part of a map that is mostly covered", () => {
   expect(mapView.props.mapPadding).toMatchObject({ top: 180, bottom: 180 });
 });
 
-test("a map without onCameraChange cannot be moved", () => {
+test("a map without onPress cannot be moved", () => {
   expect(renderMap().props).toMatchObject({ scrollEnabled: false, zoomEnabled: false });
 });
 
@@ -99,4 +112,19 @@ test.each(["press", "poiClick"])("a %s event is a tap on its position", (eventNa
   });
 
   expect(onPress).toHaveBeenCalledWith({ lat: 11, lon: 79 });
+});
+
+test("a ready map draws an area as a native polygon that passes taps on", () => {
+  fireEvent(renderMap({ shapes: [AREA] }), "mapReady");
+
+  expect(screen.getByTestId("polygon").props).toMatchObject({
+    tappable: false,
+    coordinates: expect.arrayContaining([{ latitude: 30.831, longitude: 75.64 }]),
+  });
+});
+
+test("a map that is not ready draws its shapes as SVG", () => {
+  renderMap({ shapes: [AREA] });
+
+  expect(screen.UNSAFE_getByType(Path).props.d).toMatch(/^M128.0 200.0L/);
 });

@@ -1,3 +1,4 @@
+import { MapShapeLayer } from "@neerbhoomi/app/src/components/drawing/MapShapeLayer";
 import {
   createProjection,
   MAX_ZOOM,
@@ -7,6 +8,7 @@ import type { BaseMapProps, MapService } from "@neerbhoomi/app/src/services/plat
 import { useEffect, useEffectEvent, useState } from "react";
 import { View, type GestureResponderEvent } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { getStandInOptions } from "../../standInControls";
 import { Farmland } from "./Farmland";
 
 const MIN_ZOOM = 3;
@@ -14,12 +16,18 @@ const TAP_DISTANCE = 8;
 const WHEEL_DISTANCE_PER_ZOOM_LEVEL = 200;
 
 /** Pans by dragging, and zooms by pinching or with the mouse wheel. */
-function InteractiveMap({ camera: requestedCamera, size, onCameraChange, onPress }: BaseMapProps) {
+function InteractiveMap({
+  camera: requestedCamera,
+  size,
+  shapes,
+  onCameraChange,
+  onPress,
+}: BaseMapProps) {
   const [state, setState] = useState({ requestedCamera, camera: requestedCamera });
   if (state.requestedCamera !== requestedCamera) {
     setState({ requestedCamera, camera: requestedCamera });
   }
-  const reportCamera = useEffectEvent((camera: MapCamera) => onCameraChange?.(camera));
+  const reportCamera = useEffectEvent((camera: MapCamera) => onCameraChange(camera));
   useEffect(() => reportCamera(state.camera), [state.camera]);
 
   function moveCamera(offsetX: number, offsetY: number, zoomChange: number) {
@@ -55,13 +63,27 @@ function InteractiveMap({ camera: requestedCamera, size, onCameraChange, onPress
     <GestureDetector gesture={Gesture.Simultaneous(pan, pinch, tap)}>
       <View style={size} {...browserHandlers}>
         <Farmland camera={state.camera} size={size} />
+        <MapShapeLayer shapes={shapes} camera={state.camera} size={size} />
       </View>
     </GestureDetector>
   );
 }
 
+/** Stops at the option `maxZoom`, as a real map does where its imagery is coarse. */
+function FixedMap({
+  camera: { lat, lon, zoom: requestedZoom },
+  size,
+  onCameraChange,
+}: BaseMapProps) {
+  const { maxZoom = MAX_ZOOM } = getStandInOptions<{ maxZoom: number }>("map");
+  const zoom = Math.min(requestedZoom, maxZoom);
+  const reportCamera = useEffectEvent(onCameraChange);
+  useEffect(() => reportCamera({ lat, lon, zoom }), [lat, lon, zoom]);
+  return <Farmland camera={{ lat, lon, zoom }} size={size} />;
+}
+
 function BaseMap(props: BaseMapProps) {
-  return props.onCameraChange ? <InteractiveMap {...props} /> : <Farmland {...props} />;
+  return props.onPress ? <InteractiveMap {...props} /> : <FixedMap {...props} />;
 }
 
 export const map: MapService = { BaseMap };

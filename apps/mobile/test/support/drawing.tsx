@@ -1,5 +1,10 @@
 import type { MapCamera } from "@neerbhoomi/app/src/services/geometry/mercator";
 import { createLocalPlane, type Point } from "@neerbhoomi/app/src/services/geometry/plane";
+import {
+  interpolatePoint,
+  listEdges,
+  measureLength,
+} from "@neerbhoomi/app/src/services/geometry/polygon";
 import type { BaseMapProps, MapService } from "@neerbhoomi/app/src/services/platform/map";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { useEffect, useEffectEvent } from "react";
@@ -15,9 +20,9 @@ export const RECTANGLE: Point[] = [
 ];
 
 function BaseMap({ onCameraChange, ...props }: BaseMapProps) {
-  const reportCamera = useEffectEvent((camera: MapCamera) => onCameraChange?.(camera));
+  const reportCamera = useEffectEvent((camera: MapCamera) => onCameraChange(camera));
   useEffect(() => reportCamera(props.camera), [props.camera]);
-  return onCameraChange ? <View testID="drawingMap" {...props} /> : null;
+  return props.onPress ? <View testID="drawingMap" {...props} /> : null;
 }
 
 /** A map that goes where the app sends it, and that `tapMap` can tap. */
@@ -32,6 +37,17 @@ export function tapMap(points: Point[]): void {
   points.forEach((point) =>
     fireEvent(screen.getByTestId("drawingMap"), "press", plane.unproject(point)),
   );
+}
+
+/** Returns `waypoints` with a point every 10 m between them. */
+export function listSteps(waypoints: Point[]): Point[] {
+  const steps = listEdges(waypoints)
+    .slice(0, -1)
+    .flatMap((edge) => {
+      const length = Math.ceil(measureLength(edge) / 10);
+      return Array.from({ length }, (_, index) => interpolatePoint(edge, index / length));
+    });
+  return [...steps, ...waypoints.slice(-1)];
 }
 
 export async function drawAtLocation(points: Point[]): Promise<void> {

@@ -1,20 +1,22 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Path } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useMapExtent } from "../../hooks/ar/useMapExtent";
-import { usePlatform } from "../../hooks/usePlatform";
 import type { Field } from "../../services/fields/field";
 import {
   createPadding,
   createProjection,
   fitCamera,
+  type MapCamera,
   type Size,
 } from "../../services/geometry/mercator";
 import { createPolygonPath } from "../../services/geometry/svgPath";
 import type { PoseStore } from "../../state/ar/poseStore";
 import { MapLayer } from "../drawing/MapLayer";
 import type { MapZone } from "../../services/geometry/mapZone";
+import { FixedImagery } from "../map/FixedImagery";
 import { ZoneLayer } from "../map/ZoneLayer";
 import { WalkLayer } from "./WalkLayer";
 
@@ -34,17 +36,24 @@ interface WalkMapProps {
 /** A north-up map of the field that follows the phone. */
 export function WalkMap({ field, zones, pose, size, covered }: WalkMapProps) {
   const { t } = useTranslation("ar");
-  const { BaseMap } = usePlatform().map;
   const { map } = useUnistyles().theme;
   const padding = covered
     ? { ...PADDING, top: covered.top + PADDING.top, bottom: covered.bottom + PADDING.bottom }
     : createPadding(COMPACT_PADDING);
   const camera = fitCamera(useMapExtent(field.boundary, pose), size, padding);
-  const projection = createProjection(camera, size);
+  const [reportedCamera, setReportedCamera] = useState<MapCamera>();
+  const projection = createProjection((covered && reportedCamera) ?? camera, size);
 
   return (
     <View accessible role="img" aria-label={t("mapLabel")} style={[styles.map, size]}>
-      {covered && <BaseMap camera={camera} size={size} coveredHeight={covered.bottom} />}
+      {covered && (
+        <FixedImagery
+          {...camera}
+          size={size}
+          coveredHeight={covered.bottom}
+          onCameraChange={setReportedCamera}
+        />
+      )}
       <MapLayer size={size}>
         <ZoneLayer zones={zones} projection={projection} />
         <Path

@@ -1,36 +1,30 @@
 import { useValue } from "@legendapp/state/react";
 import { playHaptic } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
-import { G, Path } from "react-native-svg";
-import { useUnistyles } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
 import { isInView, listHandleIndices } from "../../services/drawing/handleLayout";
 import { MIN_CORNER_COUNT } from "../../services/fields/boundaryRules";
 import { measureDistance, type Point } from "../../services/geometry/plane";
 import { interpolatePoint, listEdges, measureLength } from "../../services/geometry/polygon";
-import { createLinePath, createRingPath } from "../../services/geometry/svgPath";
 import type { DrawingStore } from "../../state/drawing/drawingStore";
 import { MapLabel } from "../map/MapLabel";
 import { CornerHandle } from "./CornerHandle";
-import { MapLayer, type LayerProps } from "./MapLayer";
+import type { LayerProps } from "./MapLayer";
 
 /** A shorter edge has no room for its label between the handles. */
 const MIN_LABELLED_EDGE_LENGTH = 92;
 const LABEL_MARGIN = 36;
 
-/** The tapped boundary with its edge lengths, crossing edges and draggable corners. */
-export function ShapeLayer({ drawing, projection, size }: LayerProps & { drawing: DrawingStore }) {
+/** The edge lengths and draggable corners of the tapped boundary. */
+export function CornerLayer({ drawing, projection, size }: LayerProps & { drawing: DrawingStore }) {
   const { t } = useTranslation("drawing");
   const { formatNumber } = useFormatters();
-  const { map } = useUnistyles().theme;
   const corners = useValue(drawing.state$.corners);
   const isClosed = useValue(drawing.state$.isClosed);
   const selectedIndex = useValue(drawing.state$.selectedIndex);
   const { crossingEdgeIndices } = useValue(drawing.check$);
   const points = corners.map(projection.project);
-  const edges = listEdges(points);
   const isRing = corners.length >= MIN_CORNER_COUNT;
-  const crossingEdges = edges.filter((_edge, index) => crossingEdgeIndices.includes(index));
   const handleIndices = listHandleIndices(points, size, selectedIndex);
 
   function pressCorner(index: number) {
@@ -48,29 +42,6 @@ export function ShapeLayer({ drawing, projection, size }: LayerProps & { drawing
 
   return (
     <>
-      <MapLayer size={size}>
-        <Path d={createRingPath(points)} fill={map.fill} />
-        <G
-          fill="none"
-          stroke={map.outline}
-          strokeWidth={3}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        >
-          <Path d={createLinePath(points)} />
-          <Path
-            // On iOS, a path keeps its dashes when strokeDasharray is removed.
-            key={String(isClosed)}
-            d={createLinePath(edges.at(-1) ?? [])}
-            strokeDasharray={isClosed ? undefined : "2 8"}
-          />
-          <Path
-            d={crossingEdges.map(createLinePath).join("")}
-            stroke={map.invalid}
-            strokeWidth={5}
-          />
-        </G>
-      </MapLayer>
       {listEdges(corners)
         .slice(0, isRing ? undefined : 1)
         .map(([start, end], index) => {

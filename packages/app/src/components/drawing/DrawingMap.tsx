@@ -2,20 +2,19 @@ import { useValue } from "@legendapp/state/react";
 import { playHaptic } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Path } from "react-native-svg";
-import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { StyleSheet } from "react-native-unistyles";
+import { useDrawingShapes } from "../../hooks/drawing/useDrawingShapes";
+import { useSettledCamera } from "../../hooks/drawing/useSettledCamera";
 import { usePlatform } from "../../hooks/usePlatform";
-import { findTappedEdgeIndex, isInView } from "../../services/drawing/handleLayout";
+import { findTappedEdgeIndex } from "../../services/drawing/handleLayout";
 import type { Field } from "../../services/fields/field";
 import { createProjection, type MapCamera, type Size } from "../../services/geometry/mercator";
 import type { Position } from "../../services/geometry/plane";
-import { createPolygonPath } from "../../services/geometry/svgPath";
 import type { DrawingStore } from "../../state/drawing/drawingStore";
 import { MIN_DRAWING_ZOOM, type MapViewStore } from "../../state/drawing/mapViewStore";
-import { MapLayer } from "./MapLayer";
+import { CornerLayer } from "./CornerLayer";
 import { PositionLayer } from "./PositionLayer";
-import { ShapeLayer } from "./ShapeLayer";
-import { TraceLayer } from "./TraceLayer";
+import { TraceMarkers } from "./TraceMarkers";
 
 const TAP_ZOOM_STEP = 3;
 
@@ -23,17 +22,18 @@ interface DrawingLayersProps {
   drawing: DrawingStore;
   view: MapViewStore;
   size: Size;
-  /** Shaded, so that the same land is not drawn twice. */
-  otherFields: readonly Field[];
 }
 
 interface DrawingMapProps extends DrawingLayersProps {
+  /** Shaded, so that the same land is not drawn twice. */
+  otherFields: readonly Field[];
   requestedCamera: MapCamera;
   onCameraRequest: (camera: MapCamera) => void;
   coveredHeight: number;
 }
 
 export function DrawingMap({
+  otherFields,
   requestedCamera,
   onCameraRequest,
   coveredHeight,
@@ -42,6 +42,7 @@ export function DrawingMap({
   const { t } = useTranslation("drawing");
   const { BaseMap } = usePlatform().map;
   const { drawing, view, size } = layerProps;
+  const shapes = useDrawingShapes(drawing, otherFields);
 
   function addCorner(position: Position) {
     const { corners, isClosed } = drawing.state$.peek();
@@ -68,6 +69,7 @@ export function DrawingMap({
         camera={requestedCamera}
         size={size}
         coveredHeight={coveredHeight}
+        shapes={shapes}
         onCameraChange={(camera) => view.camera$.set(camera)}
         onPress={handlePress}
       />
@@ -76,30 +78,17 @@ export function DrawingMap({
   );
 }
 
-function DrawingLayers({ drawing, view, size, otherFields }: DrawingLayersProps) {
-  const { map } = useUnistyles().theme;
+/** Views above a moving map would trail it, so they are shown only while it rests. */
+function DrawingLayers({ drawing, view, size }: DrawingLayersProps) {
   const mode = useValue(drawing.state$.mode);
-  const projection = createProjection(useValue(view.camera$), size);
-  const nearbyFields = otherFields.filter(({ centroid }) =>
-    isInView(projection.project(centroid), size, -2 * size.height),
-  );
+  const camera = useSettledCamera(view.camera$);
+  if (!camera) return null;
+  const projection = createProjection(camera, size);
   return (
     <>
-      {nearbyFields.length > 0 && (
-        <MapLayer size={size}>
-          <Path
-            d={nearbyFields.map(({ boundary }) => createPolygonPath(boundary, projection)).join("")}
-            fill={map.outline}
-            fillOpacity={0.18}
-            stroke={map.outline}
-            strokeOpacity={0.6}
-            strokeWidth={1.5}
-          />
-        </MapLayer>
-      )}
-      {mode === "walk" && <TraceLayer drawing={drawing} projection={projection} size={size} />}
+      {mode === "walk" && <TraceMarkers drawing={drawing} projection={projection} />}
       <PositionLayer fix$={view.fix$} projection={projection} size={size} />
-      {mode === "tap" && <ShapeLayer drawing={drawing} projection={projection} size={size} />}
+      {mode === "tap" && <CornerLayer drawing={drawing} projection={projection} size={size} />}
     </>
   );
 }

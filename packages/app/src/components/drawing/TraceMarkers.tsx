@@ -1,35 +1,25 @@
 import { useValue } from "@legendapp/state/react";
-import { Circle, G, Path } from "react-native-svg";
-import { useUnistyles } from "react-native-unistyles";
-import { createLinePath, createRingPath } from "../../services/geometry/svgPath";
+import type { Projection } from "../../services/geometry/plane";
 import type { DrawingStore } from "../../state/drawing/drawingStore";
-import { MapLayer, type LayerProps } from "./MapLayer";
+import { MapMarker } from "../map/MapMarker";
 
-/** The walked line, with a dotted edge back to where it started. */
-export function TraceLayer({ drawing, projection, size }: LayerProps & { drawing: DrawingStore }) {
-  const { map } = useUnistyles().theme;
-  const points = useValue(drawing.state$.trace).map(projection.project);
-  const [start] = points;
-  if (!start) return null;
+interface TraceMarkersProps {
+  drawing: DrawingStore;
+  projection: Projection;
+}
+
+/** Marks where the walk began, and the end of the line when the walker has to return to it. */
+export function TraceMarkers({ drawing: { state$ }, projection }: TraceMarkersProps) {
+  const trace = useValue(state$.trace);
+  const isExtending = useValue(
+    () => state$.walkStatus.get() === "recording" && !state$.isDetached.get(),
+  );
+  const start = trace[0];
+  const end = trace.at(-1);
   return (
-    <MapLayer size={size}>
-      <Path d={createRingPath(points)} fill={map.fill} />
-      <G fill="none" stroke={map.outline} strokeLinecap="round" strokeLinejoin="round">
-        <Path d={createLinePath(points)} strokeWidth={4} />
-        <Path
-          d={createLinePath([start, ...points.slice(-1)])}
-          strokeWidth={3}
-          strokeDasharray="2 8"
-        />
-      </G>
-      <Circle
-        cx={start.x}
-        cy={start.y}
-        r={10}
-        fill={map.outline}
-        stroke={map.accent}
-        strokeWidth={4}
-      />
-    </MapLayer>
+    <>
+      {start && <MapMarker point={projection.project(start)} icon="flag" />}
+      {end && !isExtending && <MapMarker point={projection.project(end)} icon="walk" />}
+    </>
   );
 }

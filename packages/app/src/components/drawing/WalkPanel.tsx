@@ -7,8 +7,10 @@ import { StyleSheet } from "react-native-unistyles";
 import { useWalkRecorder } from "../../hooks/drawing/useWalkRecorder";
 import { useFormatters } from "../../hooks/useFormatters";
 import { usePlatform } from "../../hooks/usePlatform";
-import { measureTraceLength } from "../../services/drawing/walkTrace";
+import { measureTraceLength } from "../../services/drawing/walkRecording";
 import { measureAreaHa, MIN_CORNER_COUNT } from "../../services/fields/boundaryRules";
+import { measureDistance } from "../../services/geometry/plane";
+import { classifySignal } from "../../services/location/gpsSignal";
 import type { LocationAccess } from "../../services/platform/location";
 import type { DrawingStore } from "../../state/drawing/drawingStore";
 import type { MapViewStore } from "../../state/drawing/mapViewStore";
@@ -27,6 +29,7 @@ export function WalkPanel({ drawing, view }: WalkPanelProps) {
   const [access, setAccess] = useState<LocationAccess | null>(null);
   const signal = useWalkRecorder(drawing, view, access === "granted");
   const walkStatus = useValue(drawing.state$.walkStatus);
+  const isDetached = useValue(drawing.state$.isDetached);
   const hasTrace = useValue(() => drawing.state$.trace.get().length > 0);
   const canFinish = useValue(() => drawing.state$.trace.get().length >= MIN_CORNER_COUNT);
 
@@ -70,7 +73,11 @@ export function WalkPanel({ drawing, view }: WalkPanelProps) {
 
   return (
     <>
-      <WalkProgress drawing={drawing} view={view} />
+      {isRecording && isDetached ? (
+        <GapNotice drawing={drawing} view={view} />
+      ) : (
+        <WalkProgress drawing={drawing} view={view} />
+      )}
       {isRecording ? (
         <>
           {signalNotice}
@@ -84,6 +91,7 @@ export function WalkPanel({ drawing, view }: WalkPanelProps) {
             <Button
               label={t("walk.finish")}
               icon="flag"
+              variant={isDetached ? "secondary" : "primary"}
               isDisabled={!canFinish}
               onPress={finishWalk}
               style={styles.action}
@@ -128,6 +136,32 @@ function WalkProgress({ drawing, view }: WalkPanelProps) {
       message={t("walk.progress", { area: formatArea(measureAreaHa(trace)) })}
       badge={<GpsBadge fix$={view.fix$} />}
     />
+  );
+}
+
+/** Sends the walker back. A straight edge remains possible, for a side that cannot be walked. */
+function GapNotice({ drawing, view }: WalkPanelProps) {
+  const { t } = useTranslation("drawing");
+  const { formatNumber } = useFormatters();
+  const fix = useValue(view.fix$);
+  const end = useValue(drawing.state$.trace).at(-1);
+  if (!fix || !end) return null;
+  return (
+    <>
+      <PanelHeading
+        icon="walk"
+        color="warning"
+        title={t("walk.gap.title")}
+        message={t("walk.gap.message", { value: formatNumber(measureDistance(end, fix)) })}
+      />
+      <Button
+        label={t("walk.gap.bridge")}
+        variant="secondary"
+        size="compact"
+        isDisabled={classifySignal(fix) !== "good"}
+        onPress={() => drawing.bridgeGap(fix)}
+      />
+    </>
   );
 }
 

@@ -3,11 +3,11 @@ import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
-import { usePlatform } from "../../hooks/usePlatform";
 import {
   createPadding,
   createProjection,
   fitCamera,
+  type MapCamera,
   type Padding,
 } from "../../services/geometry/mercator";
 import {
@@ -19,6 +19,7 @@ import {
 } from "../../services/geometry/plane";
 import { containsPoint } from "../../services/geometry/polygon";
 import { createPolygonPath } from "../../services/geometry/svgPath";
+import { FixedImagery } from "./FixedImagery";
 import { MapLabel } from "./MapLabel";
 import { MapMarker } from "./MapMarker";
 import type { MapZone } from "../../services/geometry/mapZone";
@@ -50,14 +51,15 @@ export function ZoneMap({
   marker,
   onPress,
 }: ZoneMapProps) {
-  const { BaseMap } = usePlatform().map;
   const { map } = useUnistyles().theme;
   const [width, setWidth] = useState(useWindowDimensions().width);
   const size = { width, height };
   const corners = listCorners(boundary);
   const fullPadding = { ...createPadding(DEFAULT_PADDING), ...padding };
   const camera = fitCamera(corners, size, fullPadding);
-  const projection = createProjection(camera, size);
+  // Rural imagery often ends before the zoom that a small plot needs.
+  const [reportedCamera, setReportedCamera] = useState<MapCamera>();
+  const projection = createProjection(reportedCamera ?? camera, size);
 
   function reportTap(point: Point) {
     const tappedZone = zones.find((zone) =>
@@ -82,10 +84,11 @@ export function ZoneMap({
       style={[styles.map, { height }]}
     >
       <View style={styles.layers}>
-        <BaseMap
-          camera={camera}
+        <FixedImagery
+          {...camera}
           size={size}
           coveredHeight={Math.max(0, fullPadding.bottom - DEFAULT_PADDING)}
+          onCameraChange={setReportedCamera}
         />
       </View>
       <View style={styles.layers}>

@@ -14,6 +14,7 @@ export function useWalkRecorder(
 ): GpsSignal {
   const { location, wakeLock } = usePlatform();
   const isRecording = useValue(drawing.state$.walkStatus) === "recording";
+  const isDetached = useValue(drawing.state$.isDetached);
   const signal = useValue(() => classifySignal(fix$.get()));
 
   useEffect(() => {
@@ -29,7 +30,7 @@ export function useWalkRecorder(
   useEffect(() => (isRecording ? wakeLock.keepScreenAwake() : undefined), [isRecording, wakeLock]);
 
   // A walking farmer watches the path, not the screen.
-  const isDroppingFixes = isRecording && signal !== "good";
+  const isDroppingFixes = isRecording && (signal !== "good" || isDetached);
   useEffect(() => {
     if (isDroppingFixes) playHaptic("warning");
   }, [isDroppingFixes]);

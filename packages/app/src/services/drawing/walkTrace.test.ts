@@ -2,10 +2,11 @@ import { expect, test } from "vitest";
 import { checkBoundary, measureAreaHa } from "../fields/boundaryRules";
 import { createLocalPlane, type Position } from "../geometry/plane";
 import { interpolatePoint, listEdges, measureLength } from "../geometry/polygon";
-import { closeTrace, extendTrace, simplifyTrace } from "./walkTrace";
+import { closeTrace, simplifyTrace } from "./walkTrace";
 
 const { unproject } = createLocalPlane({ lat: 30.83, lon: 75.64 });
 const HECTARE_LAP = "0,0 100,0 100,100 0,100 0,0";
+const PLOT_LAP = "0,0 50,0 50,40 0,40 0,0";
 
 /** Returns a point about every 2 m along `route`, which lists "x,y" waypoints in metres. */
 function walkRoute(route: string): Position[] {
@@ -27,19 +28,6 @@ function finishTrace(trace: Position[]): Position[] {
   return simplifyTrace(closeTrace(trace));
 }
 
-test.each([
-  { distanceM: 2.1, accuracyM: 10, isRecorded: true },
-  { distanceM: 2.1, accuracyM: 10.1, isRecorded: false },
-  { distanceM: 1.9, accuracyM: 3, isRecorded: false },
-])(
-  "a fix $distanceM m on with accuracy $accuracyM m is recorded: $isRecorded",
-  ({ distanceM, accuracyM, isRecorded }) => {
-    const fix = { ...unproject({ x: distanceM, y: 0 }), accuracyM };
-
-    expect(extendTrace([unproject({ x: 0, y: 0 })], fix)).toHaveLength(isRecorded ? 2 : 1);
-  },
-);
-
 test("a lap around a square is thinned to its four corners", () => {
   expect(finishTrace(walkRoute(HECTARE_LAP))).toHaveLength(4);
 });
@@ -55,6 +43,27 @@ test.each([
 
   expect(error).toBeNull();
   expect(Math.abs(areaHa - 1)).toBeLessThan(0.02);
+});
+
+test.each([
+  ["starts 150 m away", `-110,100 -110,0 ${PLOT_LAP}`],
+  ["ends at home", `${PLOT_LAP} 0,-120 -150,-120`],
+  ["comes and leaves by one path", `-110,100 -110,0 ${PLOT_LAP} 0,-3 -113,-3 -113,100`],
+  ["comes and leaves by different paths", `-110,100 -110,0 ${PLOT_LAP} 0,-120 150,-120`],
+])("a walk that %s gives the lap of 0.20 ha alone", (_description, route) => {
+  expect(measureAreaHa(finishTrace(walkRoute(route)))).toBeCloseTo(0.2, 2);
+});
+
+test.each([
+  ["stops 10 m short", "100,0 200,0 200,7 0,7 0,0 90,0"],
+  ["stops 25 m short", "100,0 200,0 200,7 0,7 0,0 75,0"],
+  ["has sides that cross", "0,0 200,0 200,7 105,7 101,-1 99,-1 95,7 0,7 0,0"],
+])("a walk around a strip of 7 by 200 m that %s gives its area", (_description, route) => {
+  expect(Math.abs(measureAreaHa(finishTrace(walkRoute(route))) - 0.14)).toBeLessThan(0.007);
+});
+
+test("a walk along three sides is closed with the fourth", () => {
+  expect(measureAreaHa(finishTrace(walkRoute("0,0 100,0 100,100 0,100")))).toBeCloseTo(1, 1);
 });
 
 test("a strip 6 m wide keeps its whole length", () => {

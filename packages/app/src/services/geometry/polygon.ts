@@ -68,3 +68,9 @@ export function findIntersection(first: Edge, second: Edge): Point | undefined {
     second.find((point) => isOnEdge(first, point)) ?? first.find((point) => isOnEdge(second, point))
   );
 }
+
+/** Returns twice the area divided by the perimeter, which is the width of a long strip. */
+export function measureMeanWidth(ring: readonly Point[]): number {
+  const perimeter = listEdges(ring).reduce((total, edge) => total + measureLength(edge), 0);
+  return perimeter > 0 ? (2 * measureArea(ring)) / perimeter : 0;
+}

@@ -1,6 +1,6 @@
-import { MAX_ACCURACY_M } from "../drawing/walkTrace";
 import type { LocationFix, LocationService } from "../platform/location";
 
+const MAX_ACCURACY_M = 10;
 const FIX_TIMEOUT_MS = 15_000;
 
 export type GpsSignal = "searching" | "weak" | "good";

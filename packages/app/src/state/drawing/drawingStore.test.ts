@@ -37,7 +37,7 @@ function walkShape(points: Coordinates[], storage = createMemoryStore()) {
   const drawing = createDrawingStore(storage, "drawing", []);
   drawing.setMode("walk");
   drawing.startWalk();
-  recordFixes(drawing, points);
+  points.map(createPosition).forEach(drawing.bridgeGap);
   return drawing;
 }
 
@@ -117,7 +117,7 @@ describe("walk mode", () => {
     const drawing = walkShape(SQUARE);
     drawing.pauseWalk();
 
-    recordFixes(drawing, [[50, 150]]);
+    recordFixes(drawing, [[0, 95]]);
 
     expect(drawing.state$.trace.get()).toHaveLength(4);
   });
@@ -150,7 +150,10 @@ describe("walk mode", () => {
     const drawing = tapShape([[0, 0]]);
     drawing.setMode("walk");
     drawing.startWalk();
-    recordFixes(drawing, SQUARE);
+    recordFixes(
+      drawing,
+      [0, 3, 6, 9].map((x) => [x, 0]),
+    );
     drawing.setMode("tap");
 
     drawing.undoChange();

@@ -1,5 +1,6 @@
 import { observable, type Observable } from "@legendapp/state";
-import { closeTrace, extendTrace, simplifyTrace } from "../../services/drawing/walkTrace";
+import { applyFix, type WalkRecording } from "../../services/drawing/walkRecording";
+import { closeTrace, simplifyTrace } from "../../services/drawing/walkTrace";
 import {
   checkBoundary,
   MIN_CORNER_COUNT,
@@ -23,7 +24,7 @@ interface Draft {
   trace: Position[];
 }
 
-interface DrawingState extends Draft {
+interface DrawingState extends Draft, WalkRecording {
   selectedIndex: number | null;
   /** "interrupted" is a walk from before the app's last start. */
   walkStatus: "idle" | "recording" | "interrupted";
@@ -51,6 +52,8 @@ export interface DrawingStore {
   startWalk(): void;
   pauseWalk(): void;
   recordFix(fix: LocationFix): void;
+  /** Continues a detached walk at `position`, with a straight edge from the end of the line. */
+  bridgeGap(position: Position): void;
   finishWalk(): void;
   canUndo(): boolean;
   undoChange(): void;
@@ -71,6 +74,7 @@ export function createDrawingStore(
   const state$ = observable<DrawingState>({
     ...initialDraft,
     selectedIndex: null,
+    isDetached: false,
     walkStatus: initialDraft.trace.length > 0 ? "interrupted" : "idle",
   });
   const history$ = observable<Draft[]>([]);
@@ -146,10 +150,14 @@ export function createDrawingStore(
     startWalk: () => state$.walkStatus.set("recording"),
     pauseWalk: () => state$.walkStatus.set("idle"),
     recordFix(fix) {
-      const { trace, walkStatus } = state$.peek();
-      const newTrace = walkStatus === "recording" ? extendTrace(trace, fix) : trace;
-      if (newTrace !== trace) saveChanges({ trace: newTrace });
+      const { trace, isDetached, walkStatus } = state$.peek();
+      if (walkStatus !== "recording") return;
+      const recording = applyFix({ trace, isDetached }, fix);
+      if (recording.trace === trace) state$.isDetached.set(recording.isDetached);
+      else saveChanges(recording);
     },
+    bridgeGap: (position) =>
+      saveChanges({ trace: [...getDraft().trace, roundPosition(position)], isDetached: false }),
     finishWalk() {
       const corners = simplifyTrace(closeTrace(getDraft().trace));
       const isClosed = corners.length >= MIN_CORNER_COUNT;
