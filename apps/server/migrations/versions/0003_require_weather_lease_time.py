@@ -7,7 +7,7 @@ down_revision = "0002"
 
 
 def upgrade() -> None:
-    op.execute("UPDATE weather_cells SET locked_until = viewed_at WHERE locked_until IS NULL")
+    op.execute("UPDATE weather_cells SET locked_until = 'epoch' WHERE locked_until IS NULL")
     op.alter_column("weather_cells", "locked_until", nullable=False)
 
 

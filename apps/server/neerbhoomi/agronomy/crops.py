@@ -71,6 +71,17 @@ class CriticalStage:
 
 
 @dataclass(frozen=True)
+class TemperatureLimit:
+    """An air temperature at 2 m that harms the crop in stages, or in every stage if it is empty.
+
+    stages are keys of stage_starts_pct, or FAO-56 stages for a crop that has none.
+    """
+
+    limit_c: float
+    stages: tuple[str, ...] = ()
+
+
+@dataclass(frozen=True)
 class CrownGrowth:
     # The crown's width at planting, as a share of a grown plant's.
     planting_share: float
@@ -107,6 +118,13 @@ class Crop:
     seasonal_durations: tuple[SeasonalDuration, ...] = ()
     # The start of each stage that farmers name, in % of the duration.
     stage_starts_pct: Mapping[str, int] = field(default_factory=dict)
+    # On a clear night the canopy is up to 4 °C colder than the air. The limit is therefore 3 °C
+    # for tissue that is damaged at -1 °C (barley, maize, potato) and 2 °C for -2 °C (pea, lentil,
+    # sunflower): FAO's Frost Protection, Table 4.5, as quoted second-hand.
+    frost: TemperatureLimit | None = None
+    # Where pollination starts to fail in AquaCrop: wheat, barley, maize, sorghum, soybean,
+    # sunflower, tomato and cotton.
+    heat: TemperatureLimit | None = None
     is_transplanted: bool = False
     is_paddy: bool = False
     is_legume: bool = False

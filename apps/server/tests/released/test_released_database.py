@@ -30,6 +30,11 @@ OPENAPI_PATHS = json.loads((DIRECTORY.parents[1] / "openapi.json").read_bytes())
 # A migration that moves, renames or converts released data adds the query that gives the released
 # table back. If no query can, the migration loses data.
 QUERY_BY_RELEASED_TABLE = {
+    "weather_cells": """
+        SELECT id, key, lat, lon, time_zone, first_needed_date, next_refresh_at, failure_count,
+            fetched_at, viewed_at, nullif(locked_until, 'epoch') AS locked_until
+        FROM weather_cells
+    """,
     "users": """
         SELECT users.*, push_token, user_sessions.id AS push_session_id
         FROM users LEFT JOIN user_sessions ON user_id = users.id AND push_token IS NOT NULL

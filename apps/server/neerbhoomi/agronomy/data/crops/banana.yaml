@@ -15,6 +15,8 @@ critical_stages:
   - {stage: establishment, day: 20}
   - {stage: bunch_emergence, day: 220}
   - {stage: fruit_development, day: 270}
+frost: {limit_c: 3}
+heat: {limit_c: 42}
 kc: [0.5, 1.1, 1.0]
 root_depth_m: 0.5
 depletion_fraction: 0.35

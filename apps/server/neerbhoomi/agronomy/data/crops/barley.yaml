@@ -17,6 +17,8 @@ critical_stages:
   - {stage: tillering, day: 30}
   - {stage: heading, day: 70}
   - {stage: grain_filling, day: 95}
+frost: {limit_c: 3, stages: [mid]}
+heat: {limit_c: 35, stages: [mid]}
 kc: [0.3, 1.15, 0.25]
 root_depth_m: 1.0
 depletion_fraction: 0.55

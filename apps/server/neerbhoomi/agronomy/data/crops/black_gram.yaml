@@ -17,6 +17,8 @@ stage_starts_pct: {branching: 22, flowering: 40, pod_filling: 58, late: 85}
 critical_stages:
   - {stage: flowering, day: 35}
   - {stage: pod_filling, day: 50}
+frost: {limit_c: 3}
+heat: {limit_c: 40, stages: [flowering, pod_filling]}
 kc: [0.4, 1.05, 0.35]
 root_depth_m: 0.6
 depletion_fraction: 0.45

@@ -14,6 +14,8 @@ critical_stages:
   - {stage: establishment, day: 7}
   - {stage: flowering, day: 45}
   - {stage: fruit_development, day: 65}
+frost: {limit_c: 3}
+heat: {limit_c: 40, stages: [mid, late]}
 kc: [0.6, 1.05, 0.9]
 root_depth_m: 0.7
 depletion_fraction: 0.45

@@ -9,6 +9,7 @@ stage_source: fao56_abroad
 critical_stages:
   - {stage: establishment, day: 7}
   - {stage: head_formation, day: 45}
+heat: {limit_c: 35, stages: [mid, late]}
 kc: [0.7, 1.05, 0.95]
 root_depth_m: 0.5
 depletion_fraction: 0.45

@@ -11,6 +11,7 @@ critical_stages:
   - {stage: establishment, day: 15}
   - {stage: tuber_initiation, day: 60}
   - {stage: tuber_bulking, day: 150}
+frost: {limit_c: 3}
 kc: [0.3, 0.8, 0.3]
 root_depth_m: 0.5
 depletion_fraction: 0.35

@@ -10,6 +10,8 @@ stage_source: fao56_abroad
 critical_stages:
   - {stage: flowering, day: 50}
   - {stage: pod_filling, day: 85}
+frost: {limit_c: 3}
+heat: {limit_c: 41, stages: [mid]}
 kc: [0.35, 1.15, 0.55]
 root_depth_m: 1.0
 depletion_fraction: 0.5

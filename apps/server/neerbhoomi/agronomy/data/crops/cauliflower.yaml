@@ -10,6 +10,8 @@ stage_source: iit_bombay
 critical_stages:
   - {stage: establishment, day: 7}
   - {stage: head_formation, day: 50}
+frost: {limit_c: 1, stages: [mid, late]}
+heat: {limit_c: 35, stages: [mid, late]}
 kc: [0.7, 1.05, 0.95]
 root_depth_m: 0.4
 depletion_fraction: 0.45

@@ -17,6 +17,8 @@ stage_starts_pct: {branching: 20, flowering: 42, pod_filling: 59, late: 85}
 critical_stages:
   - {stage: branching, day: 40}
   - {stage: pod_filling, day: 75}
+frost: {limit_c: 3, stages: [flowering, pod_filling]}
+heat: {limit_c: 35, stages: [flowering, pod_filling]}
 kc: [0.4, 1.0, 0.35]
 root_depth_m: 0.6
 depletion_fraction: 0.5

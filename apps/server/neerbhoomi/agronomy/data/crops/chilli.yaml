@@ -15,6 +15,8 @@ critical_stages:
   - {stage: establishment, day: 7}
   - {stage: flowering, day: 45}
   - {stage: fruit_development, day: 75}
+frost: {limit_c: 3}
+heat: {limit_c: 38, stages: [flowering, fruit_development]}
 kc: [0.6, 1.05, 0.9]
 root_depth_m: 0.5
 depletion_fraction: 0.3

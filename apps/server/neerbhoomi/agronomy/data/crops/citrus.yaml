@@ -13,6 +13,8 @@ critical_stages:
   - {stage: new_flush}
   - {stage: fruit_set}
   - {stage: fruit_development}
+frost: {limit_c: 1}
+heat: {limit_c: 42, stages: [development, mid]}
 kc: [0.7, 0.65, 0.7]
 root_depth_m: 1.2
 depletion_fraction: 0.5

@@ -11,6 +11,8 @@ stage_source: evergreen
 critical_stages:
   - {stage: dry_season}
   - {stage: fruit_set}
+frost: {limit_c: 3}
+heat: {limit_c: 42}
 kc: [0.95, 1.0, 1.0]
 root_depth_m: 0.7
 depletion_fraction: 0.65

@@ -14,6 +14,8 @@ critical_stages:
   - {stage: budding, day: 45}
   - {stage: flowering, day: 70}
   - {stage: boll_development, day: 100}
+frost: {limit_c: 3, stages: [initial, development, budding, flowering, boll_development]}
+heat: {limit_c: 43, stages: [initial, budding, flowering, boll_development]}
 kc: [0.35, 1.17, 0.6]
 root_depth_m: 1.0
 depletion_fraction: 0.65

@@ -11,6 +11,8 @@ critical_stages:
   - {stage: vining, day: 20}
   - {stage: flowering, day: 35}
   - {stage: fruit_development, day: 50}
+frost: {limit_c: 3}
+heat: {limit_c: 40, stages: [mid, late]}
 kc: [0.6, 1.0, 0.75]
 root_depth_m: 0.7
 depletion_fraction: 0.5

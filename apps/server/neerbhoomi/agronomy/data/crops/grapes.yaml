@@ -11,6 +11,8 @@ critical_stages:
   - {stage: new_flush}
   - {stage: fruit_set}
   - {stage: fruit_development}
+frost: {limit_c: 3, stages: [initial, development]}
+heat: {limit_c: 42, stages: [development, mid]}
 kc: [0.3, 0.85, 0.45]
 root_depth_m: 1.0
 depletion_fraction: 0.35

@@ -14,6 +14,8 @@ stage_starts_pct: {branching: 25, flowering: 48, pod_filling: 66, late: 85}
 critical_stages:
   - {stage: flowering, day: 30}
   - {stage: pod_filling, day: 45}
+frost: {limit_c: 3}
+heat: {limit_c: 42, stages: [flowering, pod_filling]}
 kc: [0.4, 1.05, 0.35]
 root_depth_m: 0.6
 depletion_fraction: 0.45

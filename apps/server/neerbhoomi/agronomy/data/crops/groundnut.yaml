@@ -17,6 +17,8 @@ critical_stages:
   - {stage: flowering, day: 30}
   - {stage: pegging, day: 45}
   - {stage: pod_filling, day: 70}
+frost: {limit_c: 3}
+heat: {limit_c: 40, stages: [flowering, pegging]}
 kc: [0.4, 1.15, 0.6]
 root_depth_m: 0.5
 depletion_fraction: 0.5

@@ -16,6 +16,8 @@ stage_source: fao56_abroad
 critical_stages:
   - {stage: branching, day: 40}
   - {stage: pod_filling, day: 80}
+frost: {limit_c: 2, stages: [mid]}
+heat: {limit_c: 33, stages: [mid]}
 kc: [0.4, 1.1, 0.3]
 root_depth_m: 0.6
 depletion_fraction: 0.5

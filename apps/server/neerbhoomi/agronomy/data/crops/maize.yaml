@@ -19,6 +19,8 @@ critical_stages:
   - {stage: knee_high, day: 25}
   - {stage: tasselling, day: 50}
   - {stage: grain_filling, day: 75}
+frost: {limit_c: 3, stages: [initial, knee_high, development, tasselling, grain_filling]}
+heat: {limit_c: 40, stages: [tasselling, grain_filling]}
 kc: [0.3, 1.2, 0.35]
 root_depth_m: 1.0
 depletion_fraction: 0.55

@@ -10,6 +10,8 @@ stage_source: borrowed
 critical_stages:
   - {stage: fruit_set}
   - {stage: fruit_development}
+frost: {limit_c: 2}
+heat: {limit_c: 42, stages: [development, mid]}
 kc: [0.6, 0.85, 0.75]
 root_depth_m: 1.2
 depletion_fraction: 0.5

@@ -17,6 +17,8 @@ stage_starts_pct: {branching: 20, flowering: 34, pod_filling: 53, late: 84}
 critical_stages:
   - {stage: branching, day: 35}
   - {stage: pod_filling, day: 70}
+frost: {limit_c: 3, stages: [flowering, pod_filling]}
+heat: {limit_c: 35, stages: [flowering, pod_filling]}
 kc: [0.35, 1.1, 0.35]
 root_depth_m: 1.0
 depletion_fraction: 0.6

@@ -14,6 +14,7 @@ critical_stages:
   - {stage: establishment, day: 7}
   - {stage: bulb_formation, day: 50}
   - {stage: bulb_enlargement, day: 75}
+heat: {limit_c: 40, stages: [bulb_formation, bulb_enlargement]}
 kc: [0.7, 1.05, 0.75]
 root_depth_m: 0.3
 depletion_fraction: 0.3

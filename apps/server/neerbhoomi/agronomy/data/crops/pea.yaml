@@ -9,6 +9,8 @@ stage_source: fao56_abroad
 critical_stages:
   - {stage: flowering, day: 40}
   - {stage: pod_filling, day: 60}
+frost: {limit_c: 2, stages: [mid, late]}
+heat: {limit_c: 32, stages: [mid, late]}
 kc: [0.5, 1.15, 1.1]
 root_depth_m: 0.6
 depletion_fraction: 0.35

@@ -14,6 +14,8 @@ critical_stages:
   - {stage: tillering, day: 25}
   - {stage: flowering, day: 50}
   - {stage: grain_filling, day: 65}
+frost: {limit_c: 3}
+heat: {limit_c: 42, stages: [mid]}
 kc: [0.3, 1.0, 0.3]
 root_depth_m: 1.0
 depletion_fraction: 0.55

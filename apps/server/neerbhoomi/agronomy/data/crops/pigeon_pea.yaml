@@ -13,6 +13,8 @@ critical_stages:
   - {stage: branching, day: 35}
   - {stage: flowering, day: 90}
   - {stage: pod_filling, day: 120}
+frost: {limit_c: 3}
+heat: {limit_c: 40, stages: [mid]}
 kc: [0.4, 1.15, 0.35]
 root_depth_m: 0.6
 depletion_fraction: 0.45

@@ -14,6 +14,8 @@ critical_stages:
   - {stage: establishment, day: 12}
   - {stage: tuber_initiation, day: 35}
   - {stage: tuber_bulking, day: 60}
+frost: {limit_c: 3, stages: [development, tuber_initiation, tuber_bulking]}
+heat: {limit_c: 35, stages: [tuber_initiation, tuber_bulking]}
 kc: [0.5, 1.15, 0.75]
 root_depth_m: 0.4
 depletion_fraction: 0.35

@@ -26,6 +26,8 @@ critical_stages:
   - {stage: panicle_initiation, day: 45}
   - {stage: flowering, day: 75}
   - {stage: grain_filling, day: 90}
+frost: {limit_c: 3}
+heat: {limit_c: 37, stages: [flowering]}
 kc: [1.05, 1.2, 0.75]
 root_depth_m: 0.5
 depletion_fraction: 0.2

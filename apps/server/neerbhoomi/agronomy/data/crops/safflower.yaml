@@ -13,6 +13,8 @@ stage_source: fao56_abroad
 critical_stages:
   - {stage: branching, day: 35}
   - {stage: flowering, day: 70}
+frost: {limit_c: 3, stages: [mid]}
+heat: {limit_c: 40, stages: [mid]}
 kc: [0.35, 1.1, 0.25]
 root_depth_m: 1.0
 depletion_fraction: 0.6

@@ -14,6 +14,8 @@ critical_stages:
   - {stage: panicle_initiation, day: 30}
   - {stage: flowering, day: 65}
   - {stage: grain_filling, day: 80}
+frost: {limit_c: 3}
+heat: {limit_c: 40, stages: [mid]}
 kc: [0.3, 1.05, 0.55]
 root_depth_m: 1.0
 depletion_fraction: 0.55

@@ -12,6 +12,8 @@ stage_starts_pct: {branching: 18, flowering: 36, pod_filling: 54, late: 84}
 critical_stages:
   - {stage: flowering, day: 40}
   - {stage: pod_filling, day: 65}
+frost: {limit_c: 2}
+heat: {limit_c: 40, stages: [flowering, pod_filling]}
 kc: [0.5, 1.15, 0.5]
 root_depth_m: 0.6
 depletion_fraction: 0.5

@@ -21,6 +21,8 @@ critical_stages:
   - {stage: establishment, day: 20}
   - {stage: tillering, day: 75}
   - {stage: grand_growth, day: 180}
+frost: {limit_c: 2}
+heat: {limit_c: 43, stages: [initial, tillering]}
 kc: [0.4, 1.25, 0.75]
 root_depth_m: 1.2
 depletion_fraction: 0.65

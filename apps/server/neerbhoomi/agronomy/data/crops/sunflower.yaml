@@ -16,6 +16,8 @@ critical_stages:
   - {stage: budding, day: 35}
   - {stage: flowering, day: 55}
   - {stage: grain_filling, day: 75}
+frost: {limit_c: 2, stages: [mid]}
+heat: {limit_c: 40, stages: [mid]}
 kc: [0.35, 1.1, 0.35]
 root_depth_m: 0.8
 depletion_fraction: 0.45

@@ -10,6 +10,8 @@ stage_source: evergreen
 critical_stages:
   - {stage: dry_season}
   - {stage: new_flush}
+frost: {limit_c: 3}
+heat: {limit_c: 36}
 kc: [0.95, 1.0, 1.0]
 root_depth_m: 0.9
 depletion_fraction: 0.4

@@ -14,6 +14,8 @@ critical_stages:
   - {stage: establishment, day: 7}
   - {stage: flowering, day: 35}
   - {stage: fruit_development, day: 60}
+frost: {limit_c: 3}
+heat: {limit_c: 40, stages: [flowering, fruit_development]}
 kc: [0.6, 1.15, 0.8]
 root_depth_m: 0.7
 depletion_fraction: 0.4

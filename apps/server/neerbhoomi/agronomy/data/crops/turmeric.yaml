@@ -10,6 +10,8 @@ critical_stages:
   - {stage: establishment, day: 20}
   - {stage: tuber_initiation, day: 100}
   - {stage: tuber_bulking, day: 160}
+frost: {limit_c: 3, stages: [initial, development, mid]}
+heat: {limit_c: 42, stages: [initial, development]}
 kc: [0.5, 1.1, 0.95]
 root_depth_m: 0.4
 depletion_fraction: 0.35

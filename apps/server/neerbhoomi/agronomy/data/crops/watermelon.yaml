@@ -11,6 +11,8 @@ critical_stages:
   - {stage: vining, day: 25}
   - {stage: flowering, day: 40}
   - {stage: fruit_development, day: 60}
+frost: {limit_c: 3}
+heat: {limit_c: 42, stages: [mid, late]}
 kc: [0.4, 1.0, 0.75]
 root_depth_m: 0.8
 depletion_fraction: 0.4

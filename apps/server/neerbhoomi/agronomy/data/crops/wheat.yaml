@@ -24,6 +24,8 @@ critical_stages:
   - {stage: jointing, day: 65}
   - {stage: flowering, day: 85}
   - {stage: milk, day: 100}
+frost: {limit_c: 3, stages: [heading, flowering, grain_filling]}
+heat: {limit_c: 35, stages: [heading, flowering, grain_filling]}
 kc: [0.3, 1.15, 0.25]
 root_depth_m: 1.0
 depletion_fraction: 0.55
