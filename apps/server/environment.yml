@@ -33,6 +33,7 @@ dependencies:
   - sqlite>=3.45 # The solver otherwise selects a version with which rasterio fails to import.
   - shapely
   - pyproj
+  - timezonefinder
   # Language and speech
   - anyascii
   - babel
@@ -44,6 +45,7 @@ dependencies:
   - snowballstemmer
   - wordfreq
   # Other
+  - cachetools
   - cryptography
   - lxml
   - openpyxl
@@ -64,6 +66,7 @@ dependencies:
   - responses
   - ruff
   - time-machine
+  - types-cachetools
   - types-python-dateutil
   - types-pyyaml
   - types-requests

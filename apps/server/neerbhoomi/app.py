@@ -47,7 +47,7 @@ def create_app(settings: Settings, providers: Providers) -> Flask:
     )
 
     register_request_log(app)
-    register_request_limits(app, settings)
+    register_request_limits(app)
     register_authentication(app)
     register_error_handlers(app)
     for router in ROUTERS:

@@ -3,12 +3,12 @@
 import logging
 import time
 from dataclasses import dataclass, field
-from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
 import gevent
 import numpy as np
+from cachetools.func import ttl_cache
 from gevent.event import Event
 
 from neerbhoomi.calls.channel import CallChannel
@@ -21,7 +21,6 @@ from neerbhoomi.calls.payloads import (
     CallState,
 )
 from neerbhoomi.calls.spoken_text import convert_to_spoken_text
-from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.errors import UnavailableError
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.sentences import split_sentences
@@ -40,11 +39,11 @@ ECHO_COUNT_FOR_HALF_DUPLEX = 2
 logger = logging.getLogger(__name__)
 
 
-@lru_cache(maxsize=32)
+# Entries expire, so that a fallback voice does not outlast an outage for long.
+@ttl_cache(maxsize=32, ttl=600)
 def synthesize_fixed_phrase(
-    synthesizer: SpeechSynthesizer, text: str, language: Language, _hour: int
+    synthesizer: SpeechSynthesizer, text: str, language: Language
 ) -> Samples:
-    """_hour expires the entry, so that a fallback voice does not outlast an outage for long."""
     return synthesizer.synthesize_speech(text, language)
 
 
@@ -219,8 +218,6 @@ class Speaker:
         language = playback.reply.language
         text = convert_to_spoken_text(sentence, language)
         if playback.is_fixed_phrase:
-            return synthesize_fixed_phrase(
-                self._synthesizer, text, language, get_current_time().hour
-            )
+            return synthesize_fixed_phrase(self._synthesizer, text, language)
         playback.wait_until_sentence_is_due()
         return self._synthesizer.synthesize_speech(text, language)

@@ -1,50 +1,38 @@
 """The time zone of a field, which decides its calendar dates."""
 
-from datetime import timedelta
-from functools import cache
-from zoneinfo import available_timezones
-
-from neerbhoomi.infrastructure.clock import get_local_time
+from shapely import MultiPolygon, Point, Polygon, box
+from timezonefinder import timezone_at
 
 INDIA_TIME_ZONE = "Asia/Kolkata"
-# (south, north, west, east) of boxes that together cover India, and parts of its neighbours.
-INDIA_BOXES = (
-    (8.0, 10.0, 71.5, 79.6),
-    (10.0, 20.0, 71.5, 86.6),
-    (20.0, 28.2, 68.0, 88.95),
-    (28.2, 32.5, 71.9, 81.2),
-    (32.5, 37.2, 72.4, 80.5),
-    (21.4, 29.5, 88.0, 97.5),
-    (6.5, 14.0, 92.0, 94.5),
-)
 DEGREES_PER_HOUR = 15
-# Civil time is at most this far from solar time, as in western China.
-MAX_SOLAR_DIFFERENCE_HOURS = 3.5
-
-
-@cache
-def list_time_zones() -> set[str]:
-    return available_timezones()
-
-
-def is_plausible_time_zone(time_zone: str, lon: float) -> bool:
-    if time_zone not in list_time_zones():
-        return False
-    offset_hours = (get_local_time(time_zone).utcoffset() or timedelta()) / timedelta(hours=1)
-    difference_hours = (offset_hours - lon / DEGREES_PER_HOUR + 12) % 24 - 12
-    return abs(difference_hours) <= MAX_SOLAR_DIFFERENCE_HOURS
+# Rough outlines, in (lon, lat), of what India's map includes and timezonefinder's data assigns to
+# a neighbour: all of Jammu, Kashmir and Ladakh, and the valley of Kalapani.
+KASHMIR = Polygon(
+    [
+        (74.6, 32.5),
+        (73.5, 33.0),
+        (73.3, 34.6),
+        (72.4, 36.0),
+        (73.6, 37.2),
+        (80.5, 36.2),
+        (79.6, 32.3),
+    ]
+)
+KALAPANI = box(80.5, 30.1, 81.05, 30.5)
+CLAIMED_TERRITORY = MultiPolygon([KASHMIR, KALAPANI])
+# About 2 km. A border that follows a river is not mapped more exactly than this.
+BORDER_TOLERANCE_DEGREES = 0.02
 
 
 def select_time_zone(lat: float, lon: float, phone_time_zone: str | None) -> str:
-    """Return India's zone in India, else the phone's if it fits lon, else the solar zone.
+    """Return the zone at the position. Just across a border, phone_time_zone decides.
 
-    The phone can be far from the field, or on a network from across the border.
+    It never does in India, where a phone can be on a network from across the border.
     """
-    if any(
-        south <= lat <= north and west <= lon <= east for south, north, west, east in INDIA_BOXES
-    ):
+    position = Point(lon, lat)
+    time_zone = timezone_at(lat=lat, lng=lon) or "UTC"
+    if time_zone == INDIA_TIME_ZONE or CLAIMED_TERRITORY.contains(position):
         return INDIA_TIME_ZONE
-    if phone_time_zone and is_plausible_time_zone(phone_time_zone, lon):
-        return phone_time_zone
-    # The sign of an Etc zone is the opposite of its UTC offset.
-    return f"Etc/GMT{-round(lon / DEGREES_PER_HOUR):+d}"
+    surroundings = position.buffer(BORDER_TOLERANCE_DEGREES, quad_segs=2) & box(-180, -90, 180, 90)
+    nearby_zones = {timezone_at(lat=y, lng=x) for x, y in surroundings.exterior.coords}
+    return phone_time_zone if phone_time_zone and phone_time_zone in nearby_zones else time_zone

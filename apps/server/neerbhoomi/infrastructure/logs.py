@@ -73,7 +73,10 @@ def log_greenlet_exception(
     error: BaseException,
     traceback: TracebackType | None,
 ) -> None:
-    """Replaces Hub.print_exception, which prints the message and the greenlet's arguments."""
+    """Replace Hub.print_exception, since gevent has no logging hook.
+
+    It prints the error's message and the greenlet's arguments, which in a call hold a transcript.
+    """
     logging.getLogger("gevent").error("greenlet failed", exc_info=(error_type, error, traceback))
 
 

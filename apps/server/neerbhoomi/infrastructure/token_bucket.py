@@ -1,4 +1,7 @@
-"""A rate limit in memory, for what arrives too often to be counted in the database."""
+"""A rate limit for the frames of a call's socket.
+
+The limits package takes over a tenth of a core for the 4,000 checks a second of 200 calls.
+"""
 
 import time
 

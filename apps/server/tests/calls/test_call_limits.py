@@ -80,6 +80,7 @@ def test_invalid_chunk_is_refused(caller, call, chunk):
     assert get_error_code(caller, "audio:chunk", chunk) == "invalid_audio"
 
 
+@pytest.mark.usefixtures("vad_model")
 def test_audio_beyond_the_rate_limit_is_refused(caller, monkeypatch):
     monkeypatch.setattr("neerbhoomi.calls.listener.MAX_AUDIO_BURST_SECONDS", 1)
     monkeypatch.setattr("neerbhoomi.calls.listener.MAX_AUDIO_SPEED", 0)

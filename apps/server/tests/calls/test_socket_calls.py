@@ -42,6 +42,7 @@ def synthesize_reply(text, language):
     return np.concatenate([synthesizer.synthesize_speech(text, language) for text in sentences])
 
 
+@pytest.mark.usefixtures("vad_model")
 @pytest.mark.parametrize("language", QUESTIONS)
 def test_acceptance_check_9_speech_is_answered_in_its_language_and_kept_in_history(
     run_server, whisper_server, client, field, fetch_conversation, language

@@ -46,14 +46,15 @@ def test_resampling_removes_frequencies_above_8_khz():
     assert resample_audio(build_tone(10_000, 48_000), 48_000).std() < 0.01
 
 
-def test_stream_has_the_same_probabilities_alone_and_in_a_batch(speech_engines):
-    model = speech_engines.voice_input.vad_model
+def test_stream_has_the_same_probabilities_alone_and_in_a_batch(vad_model):
     speech = synthesize_farmer_speech("Should I water today?", Language.ENGLISH)
     frames = speech[: 20 * FRAME_SAMPLE_COUNT].reshape(20, -1)
     alone, batched = SileroStream(), SileroStream()
 
-    expected = model.compute_probabilities({alone: frames})[alone]
-    actual = model.compute_probabilities({SileroStream(): frames[9:14], batched: frames})[batched]
+    expected = vad_model.compute_probabilities({alone: frames})[alone]
+    actual = vad_model.compute_probabilities({SileroStream(): frames[9:14], batched: frames})[
+        batched
+    ]
 
     assert actual == pytest.approx(expected, abs=0.001)
 

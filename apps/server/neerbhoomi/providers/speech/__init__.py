@@ -1,6 +1,6 @@
 """Self-hosted speech engines."""
 
-from neerbhoomi.infrastructure.settings import Settings, require_setting
+from neerbhoomi.infrastructure.settings import Settings, SettingsError, require_setting
 from neerbhoomi.localization import Language
 from neerbhoomi.providers.speech.coqui import CoquiSynthesizer
 from neerbhoomi.providers.speech.engines import SpeechEngines, SpeechSynthesizer, VoiceInput
@@ -23,8 +23,11 @@ def create_synthesizer(settings: Settings) -> SpeechSynthesizer:
 def create_speech_engines(settings: Settings) -> SpeechEngines:
     voice_input = None
     if settings.voice_input_enabled:
+        model_path = require_setting(settings.vad_model_path, "VAD_MODEL_PATH")
+        if not model_path.is_file():
+            raise SettingsError(f"VAD_MODEL_PATH {model_path} is not a file")
         voice_input = VoiceInput(
-            SileroModel(require_setting(settings.vad_model_path, "VAD_MODEL_PATH")),
+            SileroModel(model_path),
             WhisperClient(require_setting(settings.whisper_url, "WHISPER_URL")),
         )
     return SpeechEngines(create_synthesizer(settings), voice_input)

@@ -7,7 +7,6 @@ from typing import TYPE_CHECKING
 
 import numpy as np
 
-from neerbhoomi.infrastructure.settings import SettingsError
 from neerbhoomi.providers.speech.pcm import SAMPLE_RATE_HZ, Samples
 
 if TYPE_CHECKING:
@@ -29,8 +28,6 @@ class SileroStream:
 
 class SileroModel:
     def __init__(self, model_path: Path) -> None:
-        if not model_path.is_file():
-            raise SettingsError(f"VAD_MODEL_PATH {model_path} is not a file")
         self._model_path = model_path
 
     @cached_property
