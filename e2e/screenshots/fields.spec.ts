@@ -54,7 +54,7 @@ test("a new field, from its details to a rejection", async ({ app, page }) => {
 
   await app.setOnline(false);
   await app.getButton("fields:form.save").tap();
-  await expect(app.getText("fields:sync.pendingMessage")).toBeVisible();
+  await expect(app.getText("sync:notice.pending")).toBeVisible();
   await app.getButton("common:actions.back").tap();
   await expect(app.getText("fields:statuses.waitingToSync")).toBeVisible();
   await app.capture("fields-waiting-to-sync");
@@ -79,7 +79,7 @@ test("a new field, from its details to a rejection", async ({ app, page }) => {
   await app.capture("fields-rejected");
 
   await app.getText("fields:statuses.rejected").tap();
-  await expect(app.getButton("fields:sync.correct")).toBeVisible();
+  await expect(app.getButton("sync:notice.review")).toBeVisible();
   await app.capture("field-detail-rejected");
 });
 

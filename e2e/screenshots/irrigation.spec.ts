@@ -80,7 +80,7 @@ test("irrigation: rejected watering", async ({ app }) => {
   await app.getButton("irrigation:actions.markIrrigated").tap();
   await app.getButton("common:actions.save").tap();
 
-  await expect(app.getText("irrigation:notices.rejected")).toBeVisible();
+  await expect(app.getText("sync:notice.rejected")).toBeVisible();
   await expect(app.getButton("common:actions.save")).toBeHidden();
   await app.capture("irrigation-rejected");
 });

@@ -1,4 +1,4 @@
-import { RECOVERY_INTERVAL_MS } from "@neerbhoomi/app/src/services/session/queryCache";
+import { RECOVERY_INTERVAL_MS } from "@neerbhoomi/app/src/services/session/queryClient";
 import { screen, waitFor } from "@testing-library/react-native";
 import { getRealTime, shiftPhoneClock } from "../support/clock";
 import { setServerReachable } from "../support/network";

@@ -144,7 +144,8 @@ test("a field that the server rejected can be corrected", async () => {
   });
   await restart("/fields");
   fireEvent.press(await screen.findByText(t("fields:statuses.rejected")));
-  await pressButton(t("fields:sync.correct"));
+  await pressButton(t("sync:notice.review"));
+  await pressButton(t("sync:correct"));
   await chooseOption("1 month ago");
 
   await pressButton(t("fields:form.save"));

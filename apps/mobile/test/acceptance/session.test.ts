@@ -3,10 +3,12 @@ import { createSessionManager } from "@neerbhoomi/app/src/services/session/sessi
 import { revokePendingTokens } from "@neerbhoomi/app/src/services/session/tokenRevocation";
 import { createAccount, getApiUrl } from "@neerbhoomi/dev/testing/accounts";
 import { createMemoryStore } from "@neerbhoomi/dev/testing/memoryStore";
+import { QueryObserver } from "@tanstack/react-query";
+import { setTimeout } from "node:timers/promises";
 import { setNetworkState } from "../support/network";
 
 const DEFAULT_LANGUAGE = { language: "en", isExplicit: false } as const;
-const QUERY_KEY = ["GET /fields"];
+const QUERY_KEY = ["GET /sensors"];
 
 let stopManager = () => {};
 
@@ -15,6 +17,10 @@ function startManager(platform) {
   const manager = createSessionManager(platform);
   stopManager = manager.start();
   return manager;
+}
+
+function readCachedData({ queryClient }) {
+  return new QueryObserver(queryClient, { queryKey: QUERY_KEY }).getCurrentResult().data;
 }
 
 /** Starts a session offline, with one cached query and one queued change. */
@@ -30,7 +36,9 @@ async function startOfflineSession({ isExpired = false } = {}) {
   setNetworkState(false);
   const manager = startManager(platform);
   const { queue } = manager.getState().session;
-  manager.queryClient.setQueryData(QUERY_KEY, ["Canal plot"]);
+  await manager.queryClient.query({ queryKey: QUERY_KEY, queryFn: () => ["Canal plot"] });
+  // The persister writes in the next task.
+  await setTimeout(1);
   queue.enqueue("PATCH /users/me", { body: { name: "Queued name" } });
   await queue.flush();
   return { account, platform, manager, queue };
@@ -51,7 +59,7 @@ test("a restart without a network restores the cache and the queue", async () =>
 
   const manager = startManager(platform);
 
-  expect(manager.queryClient.getQueryData(QUERY_KEY)).toEqual(["Canal plot"]);
+  expect(readCachedData(manager)).toEqual(["Canal plot"]);
   expect(manager.getState().session.queue.getItems()).toHaveLength(1);
 });
 
@@ -75,7 +83,7 @@ test("the next account gets neither the cache nor the queue of an expired sessio
 
   await manager.signIn((await createAccount("no_fields")).token, DEFAULT_LANGUAGE);
 
-  expect(manager.queryClient.getQueryData(QUERY_KEY)).toBeUndefined();
+  expect(readCachedData(manager)).toBeUndefined();
   expect(manager.getState().session.queue.getItems()).toEqual([]);
 });
 

@@ -1,7 +1,7 @@
 import type { ApiClient } from "@neerbhoomi/api";
 import { addCalendarDays, getCalendarDate } from "@neerbhoomi/app/src/services/calendarDates";
-import { FIELD_ROUTES, overlayFieldRequests } from "@neerbhoomi/app/src/services/fields/field";
-import { selectUnreflected } from "@neerbhoomi/app/src/services/queue/queuedRequests";
+import { EMPTY_PAGE } from "@neerbhoomi/app/src/services/queue/listUpdates";
+import { applyPendingChanges } from "@neerbhoomi/app/src/services/queue/pendingChanges";
 import type { RequestQueue } from "@neerbhoomi/app/src/services/queue/requestQueue";
 import { createAccount } from "@neerbhoomi/dev/testing/accounts";
 import { FAULTS, startFaultyQueue } from "@neerbhoomi/dev/testing/faultyQueue";
@@ -134,7 +134,7 @@ test("phone and server are equal after random drops, duplicate deliveries and re
       await phone.drain();
 
       const queueItems = phone.getQueue().getItems();
-      const phoneFields = overlayFieldRequests([], selectUnreflected(queueItems, FIELD_ROUTES, 0));
+      const phoneFields = applyPendingChanges(queueItems, ["GET /fields"], EMPTY_PAGE, 0).items;
       const { items: serverFields } = await api.request("GET /fields");
       expect(queueItems.filter((item) => item.status !== "delivered")).toEqual([]);
       expect(serverFields).toMatchObject(

@@ -1,13 +1,13 @@
 import { useEffect, useState } from "react";
 
-const DELAY_MS = 250;
+const TYPING_DELAY_MS = 250;
 
 /** Returns `value` once it has stopped changing, so that typing sends one request. */
-export function useDebouncedValue<Value>(value: Value): Value {
+export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_DELAY_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DELAY_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, delayMs]);
   return debouncedValue;
 }

@@ -1,5 +1,6 @@
 import { createListeners } from "./listeners";
 import type { KeyValueStoreService } from "./platform/keyValueStore";
+import { trySetItem } from "./storedJson";
 
 const MINUTE_MS = 60_000;
 const OFFSET_KEY = "clockOffsetMs";
@@ -42,7 +43,7 @@ export function startClock(
   const timer = setInterval(listeners.notify, MINUTE_MS / 4);
   const unsubscribeFromFocus = subscribeToFocus(listeners.notify);
   const stopPersisting = listeners.subscribe(() => {
-    if (offsetMs !== storedOffsetMs) store.setItem(OFFSET_KEY, String(offsetMs));
+    if (offsetMs !== storedOffsetMs) trySetItem(store, OFFSET_KEY, String(offsetMs));
     storedOffsetMs = offsetMs;
   });
   return () => {

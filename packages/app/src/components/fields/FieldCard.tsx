@@ -12,6 +12,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useCropName } from "../../hooks/crops/useCropName";
+import { useFields } from "../../hooks/fields/useFields";
+import { useAdviceStatus } from "../../hooks/irrigation/useAdviceStatus";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
@@ -43,17 +45,17 @@ const BADGES: Record<FieldStatus, { icon: IconName; tone: Tone }> = {
 
 interface FieldCardProps {
   field: Field;
-  hasNewWatering: boolean;
   onPress: () => void;
 }
 
-export function FieldCard({ field, hasNewWatering, onPress }: FieldCardProps) {
+export function FieldCard({ field, onPress }: FieldCardProps) {
   const { t } = useTranslation("fields");
   const { theme } = useUnistyles();
   const { formatArea, formatDate } = useFormatters();
   const getCropName = useCropName();
   const getErrorMessage = useErrorMessage("fields");
   const today = useToday(field.timeZone);
+  const adviceStatus = useAdviceStatus(field.id, useFields().dataUpdatedAt);
   const hasLargeText = useFontScale() > 1.15;
   const { image, sceneStatus, cloudSituation, nextPassDate } = field.overview;
   const zones = colorOverviewZones(field, theme.scales.health);
@@ -75,7 +77,7 @@ export function FieldCard({ field, hasNewWatering, onPress }: FieldCardProps) {
   const status = (
     <>
       <View style={styles.badges}>
-        {listFieldStatuses(field, today, hasNewWatering).map((key) => (
+        {listFieldStatuses(field, today, adviceStatus).map((key) => (
           <Badge
             key={key}
             label={t(`statuses.${key}`, { count: image?.affectedZoneCount ?? 0 })}

@@ -6,8 +6,10 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useApiQuery } from "../../hooks/api/useApiQuery";
 import { useField } from "../../hooks/fields/useFields";
+import { useAdviceStatus } from "../../hooks/irrigation/useAdviceStatus";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
+import { AdviceStatusNotice } from "../irrigation/AdviceStatusNotice";
 import { QueryView } from "../query/QueryView";
 import { ReadAloudButton } from "../ReadAloudButton";
 import { FindingDetails } from "./FindingDetails";
@@ -21,6 +23,8 @@ export function InsightCard({ fieldId, ...selection }: ZoneSelection & { fieldId
   const { formatDate } = useFormatters();
   const today = useToday(useField(fieldId).data?.timeZone);
   const query = useApiQuery("GET /fields/{fieldId}/insight", { path: { fieldId } });
+  const status = useAdviceStatus(fieldId, query.dataUpdatedAt);
+  if (status !== "current") return <AdviceStatusNotice status={status} />;
   return (
     <QueryView query={query} hasOfflineNotice={false} skeleton={<Skeleton height={280} />}>
       {(insight) => (

@@ -24,10 +24,9 @@ interface PlanContentProps {
   field: Field;
   view: PlanView;
   depths: readonly Schemas["IrrigationZone"][];
-  dataUpdatedAt: number;
 }
 
-export function PlanContent({ field, view, depths, dataUpdatedAt }: PlanContentProps) {
+export function PlanContent({ field, view, depths }: PlanContentProps) {
   const { t } = useTranslation("irrigation");
   const { formatDay, formatLitres } = useFormatters();
   const router = useRouter();
@@ -58,7 +57,7 @@ export function PlanContent({ field, view, depths, dataUpdatedAt }: PlanContentP
         <RainQuestion field={field} rain={{ date: question.date, rainMm: question.rainMm ?? 0 }} />
       )}
       {advice.sensorReading?.setAsideReason && <SuspectReadingNotice fieldId={field.id} />}
-      <WateringQuestion field={field} jump={advice.sensorJump} dataUpdatedAt={dataUpdatedAt} />
+      <WateringQuestion field={field} jump={advice.sensorJump} />
       {isPumpPrompted && <ListGroup>{pumpRow}</ListGroup>}
       {!isWateringDay && <WeekCard view={view} />}
       {hasFigures && (

@@ -43,11 +43,7 @@ export function PairedSensor({ field, sensor, header }: PairedSensorProps) {
       <OfflineNotice query={sensorsQuery} />
       <MoistureCard sensor={sensor} report={reportQuery.data} />
       <SensorNotices sensor={sensor} setAside={reportQuery.data?.setAside} />
-      <WateringQuestion
-        field={field}
-        jump={reportQuery.data?.unexplainedJump}
-        dataUpdatedAt={reportQuery.dataUpdatedAt}
-      />
+      <WateringQuestion field={field} jump={reportQuery.data?.unexplainedJump} />
       {!sensor.position && <SensorPositionCard field={field} position={null} />}
       {sensor.isOnServer && (
         <QueryView

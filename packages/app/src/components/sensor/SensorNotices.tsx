@@ -6,7 +6,7 @@ import { useBluetoothProblem } from "../../hooks/sensor/useBluetoothProblem";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import type { Sensor } from "../../services/sensor/sensor";
 import { syncStatuses$ } from "../../state/sensor/syncStatus";
-import { RejectedRequestNotice } from "./RejectedRequestNotice";
+import { SyncNotice } from "../sync/SyncNotice";
 
 const LOW_BATTERY_PCT = 15;
 
@@ -21,7 +21,7 @@ export function SensorNotices({ sensor, setAside = [] }: SensorNoticesProps) {
   const isOnline = useIsOnline();
   return (
     <>
-      <RejectedRequestNotice fieldId={sensor.fieldId} />
+      <SyncNotice recordKey={["fields", sensor.fieldId, "sensor"]} />
       <SyncProblemNotice fieldId={sensor.fieldId} />
       {!isOnline && sensor.queuedReadingCount > 0 && (
         <Notice

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useBluetoothProblem } from "../../hooks/sensor/useBluetoothProblem";
 import { useSensorScan, type SensorScan } from "../../hooks/sensor/useSensorScan";
+import { SyncNotice } from "../sync/SyncNotice";
 import { NearbySensors } from "./NearbySensors";
-import { RejectedRequestNotice } from "./RejectedRequestNotice";
 import { SensorIntroduction } from "./SensorIntroduction";
 
 /** The Sensor screen of a field that has no sensor. */
@@ -22,7 +22,7 @@ export function SensorPairing({ fieldId, header }: { fieldId: string; header: Re
   );
   return (
     <Screen header={header} footer={footer}>
-      <RejectedRequestNotice fieldId={fieldId} />
+      <SyncNotice recordKey={["fields", fieldId, "sensor"]} />
       <ScanContent fieldId={fieldId} scan={scan} />
     </Screen>
   );

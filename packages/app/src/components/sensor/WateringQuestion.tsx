@@ -5,34 +5,26 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useLogActions } from "../../hooks/irrigation/useLogActions";
 import { useQueue } from "../../hooks/queue/useQueue";
-import { useQueuedRequests } from "../../hooks/queue/useQueuedRequests";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
 import { countDaysBetween } from "../../services/calendarDates";
 import type { Field } from "../../services/fields/field";
 
-const ANSWER_ROUTES = [
-  "POST /fields/{fieldId}/irrigation-events",
-  "PATCH /fields/{fieldId}/sensor",
-] as const;
 const RECENT_DAYS = ["today", "yesterday"] as const;
 
 interface WateringQuestionProps {
   field: Field;
   jump: Schemas["SensorMoistureJump"] | null | undefined;
-  /** When `jump` was fetched, in epoch milliseconds. */
-  dataUpdatedAt: number;
 }
 
 /** Asks about a rise in soil moisture that no rain or logged watering explains. */
-export function WateringQuestion({ field, jump, dataUpdatedAt }: WateringQuestionProps) {
+export function WateringQuestion({ field, jump }: WateringQuestionProps) {
   const { t } = useTranslation("sensor");
   const { formatDate, formatPercent } = useFormatters();
   const queue = useQueue();
   const { addWatering } = useLogActions(field.id);
   const today = useToday(field.timeZone);
-  const answers = useQueuedRequests(ANSWER_ROUTES, dataUpdatedAt);
-  if (!jump || answers.some(({ path }) => path.fieldId === field.id)) return null;
+  if (!jump) return null;
 
   const path = { fieldId: field.id };
   const { localDate, wateringDate } = jump;

@@ -3,15 +3,15 @@ import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useQueue } from "../../hooks/queue/useQueue";
-import { useUnsyncedCount } from "../../hooks/queue/useUnsyncedCount";
+import { useUnsentItems } from "../../hooks/queue/useUnsentItems";
 import { useAuthentication } from "../../hooks/session/useSession";
 
 export function AccountRows() {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation(["settings", "sync"]);
   const router = useRouter();
   const queue = useQueue();
   const { signOut } = useAuthentication();
-  const unsyncedCount = useUnsyncedCount();
+  const unsyncedCount = useUnsentItems().length;
   const [isConfirming, setIsConfirming] = useState(false);
   const hasUnsyncedWork = unsyncedCount > 0;
 
@@ -23,6 +23,15 @@ export function AccountRows() {
   return (
     <>
       <ListGroup>
+        {hasUnsyncedWork && (
+          <ListRow
+            icon="cloud-upload"
+            tone="water"
+            title={t("sync:title")}
+            subtitle={t("unsynced", { count: unsyncedCount })}
+            onPress={() => router.push("/changes")}
+          />
+        )}
         <ListRow icon="log-out" title={t("signOut.action")} onPress={askToSignOut} />
         <ListRow
           icon="trash"

@@ -2,6 +2,7 @@ import { useCrops } from "../../hooks/seasons/useCrops";
 import { usePrefetch } from "../../hooks/session/usePrefetch";
 import { NotificationTasks } from "../notifications/NotificationTasks";
 import { SensorSync } from "../sensor/SensorSync";
+import { StorageFullSheet } from "../sync/StorageFullSheet";
 
 /** The work that goes on while an account is signed in, whichever screen is open. */
 export function AccountTasks() {
@@ -11,6 +12,7 @@ export function AccountTasks() {
   return (
     <>
       <SensorSync />
+      <StorageFullSheet />
       <NotificationTasks />
     </>
   );

@@ -4,7 +4,7 @@ import { createCallSocket } from "@neerbhoomi/api";
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { startCall, type Call, type CallOptions } from "../../services/call/call";
-import { refreshQueries } from "../../services/session/queryCache";
+import { refreshQueries } from "../../services/session/queryClient";
 import { useSession } from "../session/useSession";
 import { usePlatform } from "../usePlatform";
 

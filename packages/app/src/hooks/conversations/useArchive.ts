@@ -1,18 +1,16 @@
 import { useQuery } from "@tanstack/react-query";
+import { applyPendingChanges } from "../../services/queue/pendingChanges";
 import type { QueryState } from "../api/queryState";
 import { createArchiveQuery, type Conversation } from "../../services/conversations/archive";
-import {
-  CONVERSATION_ROUTES,
-  overlayConversationRequests,
-} from "../../services/conversations/conversationOverlay";
-import { useQueuedRequests } from "../queue/useQueuedRequests";
+import { useQueueItems } from "../queue/useQueueItems";
 import { useSession } from "../session/useSession";
 
 /** Returns the transcripts on the phone, including changes that wait in the queue. */
 export function useArchive(): QueryState<Conversation[]> {
-  const { api, storage } = useSession();
+  const { api, storage, queue } = useSession();
   const { data, dataUpdatedAt, error, refetch } = useQuery(createArchiveQuery(api, storage));
-  const requests = useQueuedRequests(CONVERSATION_ROUTES, dataUpdatedAt);
-  const conversations = data && overlayConversationRequests(data.conversations, requests);
+  const items = useQueueItems(queue);
+  const conversations =
+    data && applyPendingChanges(items, ["conversationArchive"], data.conversations, dataUpdatedAt);
   return { data: conversations, dataUpdatedAt, error, refetch };
 }

@@ -1,12 +1,10 @@
 import { ApiError } from "@neerbhoomi/api";
+import { applyPendingChanges } from "../../services/queue/pendingChanges";
 import type { QueryState } from "../api/queryState";
 import type { Conversation } from "../../services/conversations/archive";
-import {
-  CONVERSATION_ROUTES,
-  overlayConversationRequests,
-} from "../../services/conversations/conversationOverlay";
 import { useApiQuery } from "../api/useApiQuery";
-import { useQueuedRequests } from "../queue/useQueuedRequests";
+import { useQueue } from "../queue/useQueue";
+import { useQueueItems } from "../queue/useQueueItems";
 import { useArchive } from "./useArchive";
 
 /** Returns the server's transcript, or until then the phone's. The data is null once deleted. */
@@ -17,18 +15,19 @@ export function useConversation(conversationId: string): QueryState<Conversation
     { path: { conversationId } },
     { gcTime: 0, meta: { isPersisted: false } },
   );
-  const requests = useQueuedRequests(CONVERSATION_ROUTES, dataUpdatedAt);
+  const items = useQueueItems(useQueue());
 
   if (error instanceof ApiError && error.status === 404) {
     return { data: null, dataUpdatedAt: 0, error: null, refetch };
   }
   if (data) {
-    return {
-      data: overlayConversationRequests([data], requests)[0] ?? null,
+    const [conversation] = applyPendingChanges(
+      items,
+      ["conversationArchive"],
+      [data],
       dataUpdatedAt,
-      error,
-      refetch,
-    };
+    );
+    return { data: conversation ?? null, dataUpdatedAt, error, refetch };
   }
   const archived = archive.data?.find(({ id }) => id === conversationId);
   return { data: archived, dataUpdatedAt: archive.dataUpdatedAt, error, refetch };

@@ -1,14 +1,14 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
+import { applyPendingChanges } from "../../services/queue/pendingChanges";
 import type { QueryState } from "../api/queryState";
 import {
   searchArchive,
   type HistoryFilter,
   type HistoryItem,
 } from "../../services/conversations/archiveSearch";
-import { CONVERSATION_ROUTES, isDeleted } from "../../services/conversations/conversationOverlay";
 import { useApi } from "../api/useApi";
 import { useQueue } from "../queue/useQueue";
-import { useQueuedRequests } from "../queue/useQueuedRequests";
+import { useQueueItems } from "../queue/useQueueItems";
 import { useIsOnline } from "../useIsOnline";
 import { useArchive } from "./useArchive";
 
@@ -34,12 +34,14 @@ export function useHistory(filter: HistoryFilter): History {
     gcTime: 0,
     meta: { isPersisted: false },
   });
-  const requests = useQueuedRequests(CONVERSATION_ROUTES, pages.dataUpdatedAt);
+  const queueItems = useQueueItems(queue);
 
   function selectItems(): HistoryItem[] | undefined {
     if (pages.data) {
-      const items = pages.data.pages.flatMap((page) => page.items);
-      return items.filter((item) => !isDeleted(item, requests));
+      return pages.data.pages.flatMap(
+        (page) =>
+          applyPendingChanges(queueItems, ["GET /conversations"], page, pages.dataUpdatedAt).items,
+      );
     }
     const items = archive.data && searchArchive(archive.data, filter);
     // The server searches more, so it is too early to say that nothing matches.

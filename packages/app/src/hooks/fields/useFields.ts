@@ -1,9 +1,11 @@
 import type { Schemas } from "@neerbhoomi/api";
+import { EMPTY_PAGE } from "../../services/queue/listUpdates";
 import type { QueryState } from "../api/queryState";
 import { getCurrentTime } from "../../services/clock";
-import { FIELD_ROUTES, overlayFieldRequests, type Field } from "../../services/fields/field";
+import { addSyncState, type Field } from "../../services/fields/field";
 import { useApiQuery } from "../api/useApiQuery";
-import { useQueuedRequests } from "../queue/useQueuedRequests";
+import { useQueue } from "../queue/useQueue";
+import { useQueueItems } from "../queue/useQueueItems";
 
 const POLL_INTERVAL_MS = 15_000;
 const MAX_POLLED_AGE_MS = 15 * 60_000;
@@ -16,13 +18,18 @@ function isAwaitingFirstImage({ overview, createdAt }: Schemas["FieldResponse"])
 /** Returns the account's fields, oldest first, including changes that wait in the queue. */
 export function useFields(): QueryState<Field[]> {
   const { data, dataUpdatedAt, error, refetch } = useApiQuery("GET /fields", undefined, {
+    fallbackData: EMPTY_PAGE,
     refetchInterval: ({ state }) =>
       state.data?.items.some(isAwaitingFirstImage) ? POLL_INTERVAL_MS : false,
   });
-  // Any positive time keeps a delivered field listed until the first list arrives.
-  const requests = useQueuedRequests(FIELD_ROUTES, Math.max(dataUpdatedAt, 1));
-  const fields = overlayFieldRequests(data?.items ?? [], requests);
-  return { data: data || fields.length > 0 ? fields : undefined, dataUpdatedAt, error, refetch };
+  const items = useQueueItems(useQueue());
+  const fields = data?.items.map((field) => addSyncState(field, items));
+  return {
+    data: dataUpdatedAt || fields?.length ? fields : undefined,
+    dataUpdatedAt,
+    error,
+    refetch,
+  };
 }
 
 /** The data is null when the account has no field with `fieldId`. */

@@ -1,4 +1,6 @@
 import { useSyncExternalStore } from "react";
+import type { AccountStorage } from "../../services/session/credentials";
+import { trySetItem } from "../../services/storedJson";
 import type { QueryState } from "../api/queryState";
 import type { Field } from "../../services/fields/field";
 import { createListeners } from "../../services/listeners";
@@ -7,6 +9,8 @@ import { useFields } from "./useFields";
 
 const STORAGE_KEY = "selectedFieldId";
 const listeners = createListeners();
+/** Keeps a choice that a full storage cannot. */
+const selectedIds = new WeakMap<AccountStorage, string>();
 
 interface FieldSelection {
   query: QueryState<Field[]>;
@@ -18,10 +22,14 @@ interface FieldSelection {
 export function useSelectedField(): FieldSelection {
   const { storage } = useSession();
   const query = useFields();
-  const selectedId = useSyncExternalStore(listeners.subscribe, () => storage.getItem(STORAGE_KEY));
+  const selectedId = useSyncExternalStore(
+    listeners.subscribe,
+    () => selectedIds.get(storage) ?? storage.getItem(STORAGE_KEY),
+  );
 
   function selectField(fieldId: string) {
-    storage.setItem(STORAGE_KEY, fieldId);
+    selectedIds.set(storage, fieldId);
+    trySetItem(storage, STORAGE_KEY, fieldId);
     listeners.notify();
   }
 

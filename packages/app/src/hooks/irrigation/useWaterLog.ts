@@ -1,9 +1,11 @@
+import { EMPTY_PAGE } from "../../services/queue/listUpdates";
+import { isForRecord } from "../../services/queue/writes";
 import type { QueryState } from "../api/queryState";
 import type { Field } from "../../services/fields/field";
 import { listLogEntries, type LogEntry } from "../../services/irrigation/logEntries";
 import { useApiQuery } from "../api/useApiQuery";
+import { useUnsentItems } from "../queue/useUnsentItems";
 import { useIsOnline } from "../useIsOnline";
-import { useWaterRequests } from "./useWaterRequests";
 
 interface WaterLogQuery extends QueryState<LogEntry[]> {
   /** Offline without a cached log: the data holds only the queued entries. */
@@ -12,13 +14,21 @@ interface WaterLogQuery extends QueryState<LogEntry[]> {
 
 export function useWaterLog(field: Field): WaterLogQuery {
   const input = { path: { fieldId: field.id } };
-  const events = useApiQuery("GET /fields/{fieldId}/irrigation-events", input);
-  const rains = useApiQuery("GET /fields/{fieldId}/rain-corrections", input);
+  const options = { fallbackData: EMPTY_PAGE };
+  const events = useApiQuery("GET /fields/{fieldId}/irrigation-events", input, options);
+  const rains = useApiQuery("GET /fields/{fieldId}/rain-corrections", input, options);
   const dataUpdatedAt = Math.min(events.dataUpdatedAt, rains.dataUpdatedAt);
-  const requests = useWaterRequests(field.id, dataUpdatedAt);
+  const unsentItems = useUnsentItems();
   const isLoaded = dataUpdatedAt > 0;
   const isPartial = !useIsOnline() && !isLoaded;
-  const entries = listLogEntries(events.data?.items ?? [], rains.data?.items ?? [], requests);
+  const entries = listLogEntries(events.data?.items ?? [], rains.data?.items ?? []).map(
+    (entry) => ({
+      ...entry,
+      request: unsentItems
+        .filter((item) => isForRecord(item, ["fields", field.id, entry.kind, entry.id]))
+        .at(-1),
+    }),
+  );
   return {
     data: isLoaded || isPartial ? entries : undefined,
     isPartial,

@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { trySetItem } from "../../services/storedJson";
 import { useSession } from "../session/useSession";
 import { usePlatform } from "../usePlatform";
 
@@ -28,7 +29,7 @@ export function useNotificationAccess(): NotificationAccessState {
 
   async function requestAccess() {
     await notifications.requestPermission();
-    storage.setItem(REQUESTED_KEY, "true");
+    trySetItem(storage, REQUESTED_KEY, "true");
     await queryClient.invalidateQueries({ queryKey: QUERY_KEY });
   }
 

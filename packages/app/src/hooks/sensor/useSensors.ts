@@ -1,14 +1,15 @@
+import { addSensorSyncState, type Sensor } from "../../services/sensor/sensor";
 import type { QueryState } from "../api/queryState";
-import { overlaySensorRequests, SENSOR_ROUTES, type Sensor } from "../../services/sensor/sensor";
 import { useApiQuery } from "../api/useApiQuery";
-import { useQueuedRequests } from "../queue/useQueuedRequests";
+import { useQueue } from "../queue/useQueue";
+import { useQueueItems } from "../queue/useQueueItems";
 
 /** Returns the account's sensors, including changes that wait in the queue. */
 export function useSensors(): QueryState<Sensor[]> {
   const { data, dataUpdatedAt, error, refetch } = useApiQuery("GET /sensors");
-  const requests = useQueuedRequests(SENSOR_ROUTES, dataUpdatedAt);
+  const items = useQueueItems(useQueue());
   return {
-    data: data && overlaySensorRequests(data.items, requests),
+    data: data?.items.map((sensor) => addSensorSyncState(sensor, items, dataUpdatedAt)),
     dataUpdatedAt,
     error,
     refetch,

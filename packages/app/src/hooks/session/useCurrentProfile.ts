@@ -1,6 +1,6 @@
 import { skipToken, useQuery, type QueryClient } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
-import { selectUnreflected } from "../../services/queue/queuedRequests";
+import { applyPendingChanges } from "../../services/queue/pendingChanges";
 import { saveUser, type User } from "../../services/session/credentials";
 import type { Session } from "../../services/session/session";
 import { useQueueItems } from "../queue/useQueueItems";
@@ -26,11 +26,7 @@ export function useCurrentProfile(session: Session | null, queryClient: QueryCli
 
   return useMemo(() => {
     if (!session) return null;
-    return selectUnreflected(items, ["PATCH /users/me"], dataUpdatedAt)
-      .filter((request) => request.status !== "rejected")
-      .reduce<User>(
-        (user, request) => Object.assign({}, user, request.body),
-        fetchedUser ?? session.storedUser,
-      );
+    const user = fetchedUser ?? session.storedUser;
+    return applyPendingChanges(items, ["GET /users/me"], user, dataUpdatedAt);
   }, [session, items, fetchedUser, dataUpdatedAt]);
 }

@@ -2,11 +2,15 @@ import { focusManager, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useSyncExternalStore } from "react";
 import { prefetchOfflineData } from "../../services/session/prefetch";
 import { useSelectedField } from "../fields/useSelectedField";
+import { useQueueItems } from "../queue/useQueueItems";
 import { useIsOnline } from "../useIsOnline";
 import { useLanguage } from "../useLanguage";
 import { useSession } from "./useSession";
 
-/** Fills the offline cache when the app starts, comes to the foreground or regains its network. */
+/**
+ * Fills the offline cache when the app starts, comes to the foreground or regains its network,
+ * and after a change of language or a delivered write.
+ */
 export function usePrefetch(): void {
   const queryClient = useQueryClient();
   const session = useSession();
@@ -15,6 +19,9 @@ export function usePrefetch(): void {
   const isOnline = useIsOnline();
   const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const canPrefetch = isOnline && isForeground && query.dataUpdatedAt > 0;
+  const lastDeliveredItem = useQueueItems(session.queue)
+    .filter(({ status }) => status === "delivered")
+    .at(-1);
 
   const startPrefetch = useEffectEvent((signal: AbortSignal) =>
     prefetchOfflineData({ queryClient, session, selectedFieldId: field?.id, language, signal }),
@@ -24,5 +31,5 @@ export function usePrefetch(): void {
     const controller = new AbortController();
     void startPrefetch(controller.signal);
     return () => controller.abort();
-  }, [canPrefetch]);
+  }, [canPrefetch, language, lastDeliveredItem]);
 }

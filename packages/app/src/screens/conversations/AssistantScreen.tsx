@@ -18,12 +18,11 @@ import { HistoryFilters } from "../../components/conversations/HistoryFilters";
 import { FieldPicker } from "../../components/fields/FieldPicker";
 import { OfflineNotice } from "../../components/query/OfflineNotice";
 import { QueryView } from "../../components/query/QueryView";
-import { RejectedChangeNotice } from "../../components/query/RejectedChangeNotice";
+import { SyncNotice } from "../../components/sync/SyncNotice";
 import { useHistory } from "../../hooks/conversations/useHistory";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { LANGUAGE_NAMES } from "../../i18n/languages";
 import type { HistoryFilter } from "../../services/conversations/archiveSearch";
-import { CONVERSATION_ROUTES } from "../../services/conversations/conversationOverlay";
 import { buildHistoryRows } from "../../services/conversations/historyRows";
 
 const MAX_SEARCH_LENGTH = 100;
@@ -78,7 +77,7 @@ export function AssistantScreen() {
             }}
           />
         )}
-        <RejectedChangeNotice routes={CONVERSATION_ROUTES} />
+        <SyncNotice recordKey={["conversations"]} />
         <OfflineNotice query={query} />
       </View>
     </View>

@@ -5,12 +5,11 @@ import { Transcript } from "../../components/conversations/Transcript";
 import { TranscriptActions } from "../../components/conversations/TranscriptActions";
 import { OfflineNotice } from "../../components/query/OfflineNotice";
 import { QueryView } from "../../components/query/QueryView";
-import { RejectedChangeNotice } from "../../components/query/RejectedChangeNotice";
+import { SyncNotice } from "../../components/sync/SyncNotice";
 import { useOpenCall } from "../../hooks/call/useCallRoute";
 import { useConversation } from "../../hooks/conversations/useConversation";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useIsOnline } from "../../hooks/useIsOnline";
-import { CONVERSATION_ROUTES } from "../../services/conversations/conversationOverlay";
 
 type TranscriptParams = {
   conversationId: string;
@@ -57,7 +56,7 @@ export function TranscriptScreen() {
       }
       footer={
         <>
-          <RejectedChangeNotice routes={CONVERSATION_ROUTES} />
+          <SyncNotice recordKey={["conversations"]} />
           <OfflineNotice query={query} />
           <Button
             label={t("transcript.continue")}

@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next";
 import { FieldEditor } from "../../components/fields/FieldEditor";
 import { FieldRoute } from "../../components/fields/FieldRoute";
 import { readFormValues } from "../../services/fields/fieldForm";
-import { applyFieldUpdate, type Field } from "../../services/fields/field";
+import { applyFieldUpdate } from "../../services/fields/fieldWrites";
+import type { Field } from "../../services/fields/field";
 
 /** The farmer corrects a rejected edit, and does not have to repeat it. */
 function restoreRejectedEdit(field: Field): Field {

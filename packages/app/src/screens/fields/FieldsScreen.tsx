@@ -9,7 +9,6 @@ import { NoFieldState } from "../../components/fields/NoFieldState";
 import { OfflineNotice } from "../../components/query/OfflineNotice";
 import { QueryView } from "../../components/query/QueryView";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
-import { useQueuedRequests } from "../../hooks/queue/useQueuedRequests";
 import { useFormatters } from "../../hooks/useFormatters";
 
 const CARD_HEIGHT = 134;
@@ -19,10 +18,6 @@ export function FieldsScreen() {
   const router = useRouter();
   const { formatArea } = useFormatters();
   const { query, selectField } = useSelectedField();
-  const newWaterings = useQueuedRequests(
-    ["POST /fields/{fieldId}/irrigation-events"],
-    query.dataUpdatedAt,
-  );
   const { isCollapsed, handleScroll } = useTitleCollapse();
   const refreshProps = usePullToRefresh(query.refetch);
   const fields = query.data ?? [];
@@ -63,13 +58,8 @@ export function FieldsScreen() {
       }
     >
       <LegendList
-        data={fields.map((field) => ({
-          field,
-          hasNewWatering: newWaterings.some(
-            ({ path, status }) => path.fieldId === field.id && status !== "rejected",
-          ),
-        }))}
-        keyExtractor={({ field }) => field.id}
+        data={fields}
+        keyExtractor={({ id }) => id}
         estimatedItemSize={CARD_HEIGHT}
         recycleItems
         {...refreshProps}
@@ -84,7 +74,7 @@ export function FieldsScreen() {
         }
         renderItem={({ item }) => (
           <View style={styles.row}>
-            <FieldCard {...item} onPress={() => openField(item.field.id)} />
+            <FieldCard field={item} onPress={() => openField(item.id)} />
           </View>
         )}
       />

@@ -2,11 +2,11 @@ import { BackHeader, Button, Notice, Screen, Skeleton } from "@neerbhoomi/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FieldRoute } from "../../components/fields/FieldRoute";
-import { FieldSyncNotice } from "../../components/fields/FieldSyncNotice";
 import { QueryView } from "../../components/query/QueryView";
 import { ChangeCropSheet } from "../../components/seasons/ChangeCropSheet";
 import { NewSeasonButton } from "../../components/seasons/NewSeasonButton";
 import { SeasonCard } from "../../components/seasons/SeasonCard";
+import { SyncNotice } from "../../components/sync/SyncNotice";
 import { WeatherCredit } from "../../components/weather/WeatherCredit";
 import { useApiQuery } from "../../hooks/api/useApiQuery";
 import { useGoBack } from "../../hooks/useGoBack";
@@ -48,7 +48,7 @@ function SeasonHistory({ field }: { field: Field }) {
         </>
       }
     >
-      <FieldSyncNotice field={field} />
+      <SyncNotice recordKey={["fields", field.id]} hasPendingNotice />
       {field.isOnServer && (
         <QueryView
           query={query}

@@ -1,15 +1,14 @@
 import { EmptyState, Screen, Skeleton, TitleHeader, useTitleCollapse } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { FieldPicker } from "../../components/fields/FieldPicker";
-import { FieldSyncNotice } from "../../components/fields/FieldSyncNotice";
 import { NoFieldState } from "../../components/fields/NoFieldState";
 import { PlanContent } from "../../components/irrigation/PlanContent";
-import { RejectionNotice } from "../../components/irrigation/RejectionNotice";
 import { QueryView } from "../../components/query/QueryView";
+import { SyncNotice } from "../../components/sync/SyncNotice";
 import { useCropName } from "../../hooks/crops/useCropName";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
+import { useAdviceStatus } from "../../hooks/irrigation/useAdviceStatus";
 import { usePlanQuery } from "../../hooks/irrigation/usePlanQuery";
-import { useWaterRequests } from "../../hooks/irrigation/useWaterRequests";
 import { useToday } from "../../hooks/useToday";
 import { countDaysBetween } from "../../services/calendarDates";
 import type { Field } from "../../services/fields/field";
@@ -34,17 +33,9 @@ function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields
   const { isCollapsed, handleScroll } = useTitleCollapse();
   const today = useToday(field.timeZone);
   const query = usePlanQuery(field);
-  const requests = useWaterRequests(field.id, query.dataUpdatedAt);
+  const status = useAdviceStatus(field.id);
   const plan = query.data;
-  const isOtherSeason = plan !== undefined && plan.seasonId !== field.activeSeason.id;
-  const view =
-    plan?.advice && !isOtherSeason
-      ? selectPlanView(plan.advice, plan.delivery, today, requests)
-      : null;
-  const isUnsynced =
-    !field.isOnServer ||
-    field.hasPendingInputs ||
-    (isOtherSeason && field.syncStatus === "pending");
+  const view = plan ? selectPlanView(plan, field, today, status) : null;
   const waitReason = plan?.advice ? "outdated" : "weather";
 
   return (
@@ -60,9 +51,8 @@ function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields
       onScroll={handleScroll}
       onRefresh={() => Promise.all([refetchFields(), field.isOnServer && query.refetch()])}
     >
-      <FieldSyncNotice field={field} />
-      <RejectionNotice fieldId={field.id} />
-      {isUnsynced ? (
+      <SyncNotice recordKey={["fields", field.id]} />
+      {status === "invalid" || !field.isOnServer ? (
         <EmptyState
           icon="cloud-upload"
           tone="water"
@@ -73,15 +63,7 @@ function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields
         <QueryView query={query} skeleton={<PlanSkeleton />}>
           {({ zones }) => {
             if (view)
-              return (
-                <PlanContent
-                  key={field.id}
-                  field={field}
-                  view={view}
-                  depths={zones}
-                  dataUpdatedAt={query.dataUpdatedAt}
-                />
-              );
+              return <PlanContent key={field.id} field={field} view={view} depths={zones} />;
             if (waitReason === "outdated" && query.isFetching) return <PlanSkeleton />;
             return (
               <EmptyState

@@ -22,7 +22,6 @@ import { WeekdayPicker } from "../../components/irrigation/WeekdayPicker";
 import { QueryView } from "../../components/query/QueryView";
 import { useExitGuard } from "../../hooks/fields/useExitGuard";
 import { usePlanQuery } from "../../hooks/irrigation/usePlanQuery";
-import { useWaterRequests } from "../../hooks/irrigation/useWaterRequests";
 import { useQueue } from "../../hooks/queue/useQueue";
 import { useGoBack } from "../../hooks/useGoBack";
 import type { Field } from "../../services/fields/field";
@@ -37,8 +36,6 @@ import {
 } from "../../services/irrigation/setupForm";
 import type { Setup } from "../../services/irrigation/types";
 
-const SETUP_ROUTE = "PUT /fields/{fieldId}/irrigation-setup";
-
 export function PumpSetupScreen() {
   const { t } = useTranslation("irrigation");
   return <FieldRoute title={t("setup.title")}>{(field) => <PumpSetup field={field} />}</FieldRoute>;
@@ -51,11 +48,7 @@ function SetupHeader({ field }: { field: Field }) {
 
 function PumpSetup({ field }: { field: Field }) {
   const query = usePlanQuery(field);
-  const queuedSetup = useWaterRequests(field.id, query.dataUpdatedAt)
-    .filter((request) => request.route === SETUP_ROUTE)
-    .at(-1)?.body;
-  const setup = queuedSetup ?? query.data?.setup;
-  if (setup) return <SetupForm field={field} setup={setup} />;
+  if (query.data) return <SetupForm field={field} setup={query.data.setup} />;
   return (
     <Screen header={<SetupHeader field={field} />}>
       <QueryView query={query} skeleton={<Skeleton height={360} radius={24} />}>
@@ -78,7 +71,10 @@ function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
         listInvalidInputs(values).map((name) => [name, t("invalidRange", INPUT_RULES[name])]),
       ),
     onSubmit: (values) => {
-      queue.enqueue(SETUP_ROUTE, { path: { fieldId: field.id }, body: parseSetup(values) });
+      queue.enqueue("PUT /fields/{fieldId}/irrigation-setup", {
+        path: { fieldId: field.id },
+        body: parseSetup(values),
+      });
       playHaptic("success");
       showToast({ message: t("toasts.saved") });
       leaveScreen();

@@ -3,12 +3,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useUnistyles } from "react-native-unistyles";
 import { FieldRoute } from "../../components/fields/FieldRoute";
-import { FieldSyncNotice } from "../../components/fields/FieldSyncNotice";
 import { QueryView } from "../../components/query/QueryView";
 import { FieldActions } from "../../components/satellite/FieldActions";
 import { FieldDetailLayout } from "../../components/satellite/FieldDetailLayout";
 import { SceneSection, SceneSectionSkeleton } from "../../components/satellite/SceneSection";
 import { ZoneSheet } from "../../components/satellite/ZoneSheet";
+import { SyncNotice } from "../../components/sync/SyncNotice";
 import { WeatherCredit } from "../../components/weather/WeatherCredit";
 import { useSceneSelection } from "../../hooks/satellite/useSceneSelection";
 import type { Field } from "../../services/fields/field";
@@ -49,7 +49,7 @@ function FieldDetail({ field }: { field: Field }) {
   return (
     <>
       <FieldDetailLayout field={field} zones={mapZones} onPressZone={scene && selectZone}>
-        <FieldSyncNotice field={field} />
+        <SyncNotice recordKey={["fields", field.id]} hasPendingNotice />
         {selection.isAwaitingSync ? (
           <Notice icon="planet" title={t("unsynced.title")} message={t("unsynced.message")} />
         ) : (

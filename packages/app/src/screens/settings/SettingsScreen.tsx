@@ -10,11 +10,11 @@ import {
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { NotificationSettings } from "../../components/notifications/NotificationSettings";
-import { RejectedChangeNotice } from "../../components/query/RejectedChangeNotice";
 import { AccountRows } from "../../components/settings/AccountRows";
 import { PreferenceRows } from "../../components/settings/PreferenceRows";
 import { ProfileCard } from "../../components/settings/ProfileCard";
-import { useUnsyncedCount } from "../../hooks/queue/useUnsyncedCount";
+import { SyncNotice } from "../../components/sync/SyncNotice";
+import { useUnsentItems } from "../../hooks/queue/useUnsentItems";
 import { useIsOnline } from "../../hooks/useIsOnline";
 
 const PAGES = [
@@ -28,7 +28,7 @@ export function SettingsScreen() {
   const router = useRouter();
   const { isCollapsed, handleScroll } = useTitleCollapse();
   const isOnline = useIsOnline();
-  const unsyncedCount = useUnsyncedCount();
+  const unsyncedCount = useUnsentItems().length;
 
   return (
     <Screen
@@ -46,7 +46,7 @@ export function SettingsScreen() {
           message={t("offline")}
         />
       )}
-      <RejectedChangeNotice routes={["PATCH /users/me"]} />
+      <SyncNotice />
       <ProfileCard />
       <PreferenceRows />
       <SectionTitle>{t("sections.notifications")}</SectionTitle>

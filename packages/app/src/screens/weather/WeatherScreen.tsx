@@ -9,10 +9,10 @@ import {
 import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { FieldPicker } from "../../components/fields/FieldPicker";
-import { FieldSyncNotice } from "../../components/fields/FieldSyncNotice";
 import { NoFieldState } from "../../components/fields/NoFieldState";
 import { NotificationSettings } from "../../components/notifications/NotificationSettings";
 import { QueryView } from "../../components/query/QueryView";
+import { SyncNotice } from "../../components/sync/SyncNotice";
 import { ForecastContent } from "../../components/weather/ForecastContent";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
 import { useFormatters } from "../../hooks/useFormatters";
@@ -68,7 +68,7 @@ function FieldWeather({ field }: { field: Field }) {
         </QueryView>
       ) : (
         <>
-          <FieldSyncNotice field={field} />
+          <SyncNotice recordKey={["fields", field.id]} />
           <EmptyState
             icon="cloud-upload"
             tone="water"

@@ -1,7 +1,7 @@
 import type { ApiClient, Schemas } from "@neerbhoomi/api";
 import type { QueryFunctionContext } from "@tanstack/react-query";
 import type { KeyValueStoreService } from "../platform/keyValueStore";
-import { readJson } from "../storedJson";
+import { readJson, trySetItem } from "../storedJson";
 
 export type Conversation = Schemas["ConversationResponse"];
 
@@ -12,7 +12,7 @@ export interface Archive {
   cursor: string | null;
 }
 
-/** Not in the query cache, which is written as a whole whenever any query changes. */
+/** Not in the query cache, which rewrites a row after each fetch and lets it expire. */
 const ARCHIVE_KEY = "conversationArchive";
 const SYNCED_AT_KEY = "conversationArchiveSyncedAt";
 
@@ -49,8 +49,9 @@ async function synchronizeArchive(
     archive = applyChanges(archive, changes);
     hasMore = changes.hasMore;
   }
-  if (archive !== previous) storage.setItem(ARCHIVE_KEY, JSON.stringify(archive));
-  storage.setItem(SYNCED_AT_KEY, String(Date.now()));
+  const isStored =
+    archive === previous || trySetItem(storage, ARCHIVE_KEY, JSON.stringify(archive));
+  if (isStored) trySetItem(storage, SYNCED_AT_KEY, String(Date.now()));
   return archive;
 }
 

@@ -10,27 +10,29 @@ test.each([
   ["2027-01-09", ["healthy", "waterTomorrow"]],
   ["2027-01-10", ["healthy"]],
 ])("water due on %s gives %o", (nextIrrigationDate, expected) => {
-  expect(listFieldStatuses(buildField({ nextIrrigationDate }), TODAY, false)).toEqual(expected);
+  expect(listFieldStatuses(buildField({ nextIrrigationDate }), TODAY, "current")).toEqual(expected);
 });
 
 test("a watering in the queue removes the water badge", () => {
-  expect(listFieldStatuses(buildField({ nextIrrigationDate: TODAY }), TODAY, true)).toEqual([
+  expect(listFieldStatuses(buildField({ nextIrrigationDate: TODAY }), TODAY, "watered")).toEqual([
     "healthy",
   ]);
 });
 
 test("a rainfed field that lacks water is not called healthy", () => {
-  expect(listFieldStatuses(buildField({ needsRain: true }), TODAY, false)).toEqual(["needsRain"]);
+  expect(listFieldStatuses(buildField({ needsRain: true }), TODAY, "current")).toEqual([
+    "needsRain",
+  ]);
 });
 
 test("a clouded field is not called healthy", () => {
-  expect(listFieldStatuses(buildField({ sceneStatus: "cloudy" }), TODAY, false)).toEqual([
+  expect(listFieldStatuses(buildField({ sceneStatus: "cloudy" }), TODAY, "current")).toEqual([
     "cloudy",
   ]);
 });
 
 test("a field with an old image is not called healthy", () => {
-  expect(listFieldStatuses(buildField({ cloudSituation: "outdated" }), TODAY, false)).toEqual([
+  expect(listFieldStatuses(buildField({ cloudSituation: "outdated" }), TODAY, "current")).toEqual([
     "outdated",
   ]);
 });
@@ -38,17 +40,17 @@ test("a field with an old image is not called healthy", () => {
 test("stress stays visible under cloud", () => {
   const field = buildField({ sceneStatus: "cloudy", image: buildImage("stressed") });
 
-  expect(listFieldStatuses(field, TODAY, false)).toEqual(["stressed", "cloudy"]);
+  expect(listFieldStatuses(field, TODAY, "current")).toEqual(["stressed", "cloudy"]);
 });
 
 test("from the harvest date on, the only status is harvest", () => {
   const field = buildField({ harvestDate: TODAY, nextIrrigationDate: TODAY });
 
-  expect(listFieldStatuses(field, TODAY, false)).toEqual(["harvest"]);
+  expect(listFieldStatuses(field, TODAY, "current")).toEqual(["harvest"]);
 });
 
 test("a queued edit of the advice's inputs removes the water badge", () => {
-  const field = { ...buildField({ nextIrrigationDate: TODAY }), hasPendingInputs: true };
+  const field = buildField({ nextIrrigationDate: TODAY });
 
-  expect(listFieldStatuses(field, TODAY, false)).toEqual([]);
+  expect(listFieldStatuses(field, TODAY, "invalid")).toEqual([]);
 });

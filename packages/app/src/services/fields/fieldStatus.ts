@@ -1,5 +1,6 @@
 import type { Schemas } from "@neerbhoomi/api";
 import { countDaysBetween } from "../calendarDates";
+import type { AdviceStatus } from "../queue/writeDeclaration";
 import type { Field } from "./field";
 
 export type FieldStatus =
@@ -28,22 +29,23 @@ function listImageStatuses({
   return image?.condition === "stressed" ? ["stressed", status] : [status];
 }
 
-/** Returns the badges of a field's card. `hasNewWatering` is a watering that the overview lacks. */
+/** Returns the badges of a field's card. */
 export function listFieldStatuses(
   field: Field,
   today: string,
-  hasNewWatering: boolean,
+  adviceStatus: AdviceStatus,
 ): FieldStatus[] {
   const statuses: FieldStatus[] = [];
   if (field.syncStatus === "rejected") statuses.push("rejected");
   if (field.syncStatus === "pending") statuses.push("waitingToSync");
-  if (!field.isOnServer || field.hasPendingInputs) return statuses;
+  if (!field.isOnServer || adviceStatus === "invalid") return statuses;
   if (isReadyToHarvest(field, today)) return [...statuses, "harvest"];
 
   statuses.push(...listImageStatuses(field));
+  if (adviceStatus !== "current") return statuses;
   const { nextIrrigationDate, needsRain } = field.overview;
   if (needsRain) return [...statuses.filter((status) => status !== "healthy"), "needsRain"];
-  if (nextIrrigationDate && !hasNewWatering) {
+  if (nextIrrigationDate) {
     const dayCount = countDaysBetween(today, nextIrrigationDate);
     if (dayCount <= 1) statuses.push(dayCount === 1 ? "waterTomorrow" : "waterToday");
   }

@@ -1,10 +1,4 @@
-import {
-  resolveRoute,
-  type AnyRequestInput,
-  type ErrorDescription,
-  type RequestInput,
-  type Route,
-} from "@neerbhoomi/api";
+import type { AnyRequestInput, ErrorDescription, RequestInput, Route } from "@neerbhoomi/api";
 
 export type WriteRoute = Exclude<Route, `GET ${string}`>;
 
@@ -28,75 +22,12 @@ export type QueuedRequest<R extends WriteRoute = WriteRoute> = R extends unknown
   : never;
 
 export function getMethod(item: QueueItem): string {
-  return resolveRoute(item.route, item.path).method;
+  return item.route.slice(0, item.route.indexOf(" "));
 }
 
-/** Returns the URL of the record that `item` creates, changes or deletes. */
-function getRecordUrl(item: QueueItem): string {
-  const { method, url } = resolveRoute(item.route, item.path);
-  if (method !== "POST") return url;
-  return `${url}/${item.body && "id" in item.body ? String(item.body.id) : item.id}`;
-}
-
-function isWithinRecord(item: QueueItem, parent: QueueItem): boolean {
-  return `${getRecordUrl(item)}/`.startsWith(`${getRecordUrl(parent)}/`);
-}
-
-/** Returns the later, undelivered items that need the record that `item` creates. */
-export function listDependents(items: readonly QueueItem[], item: QueueItem): QueueItem[] {
-  if (!["POST", "PUT"].includes(getMethod(item))) return [];
-  return items
-    .slice(items.indexOf(item) + 1)
-    .filter((later) => later.status !== "delivered" && isWithinRecord(later, item));
-}
-
-/** Returns the rejected items and the items that they hold back. */
-function listBlocked(items: readonly QueueItem[]): QueueItem[] {
-  return items
-    .filter((item) => item.status === "rejected")
-    .flatMap((item) => [item, ...listDependents(items, item)]);
-}
-
-export function findNextDeliverable(items: readonly QueueItem[]): QueueItem | undefined {
-  const blocked = listBlocked(items);
-  return items.find((item) => item.status === "pending" && !blocked.includes(item));
-}
-
-/** Drops the blocked items whose record a later item deletes: nothing is left to correct. */
-export function dropObsoleteItems(items: readonly QueueItem[]): QueueItem[] {
-  const obsolete = listBlocked(items).filter((item) =>
-    items
-      .slice(items.indexOf(item) + 1)
-      .some((later) => getMethod(later) === "DELETE" && isWithinRecord(item, later)),
-  );
-  return items.filter((item) => !obsolete.includes(item));
-}
-
-/** Appends `newItem`. If it corrects a rejected item, that item is removed. */
-export function addItem(items: readonly QueueItem[], newItem: QueueItem): QueueItem[] {
-  const corrected = items.find(
-    (item) =>
-      item.status === "rejected" &&
-      item.route === newItem.route &&
-      getRecordUrl(item) === getRecordUrl(newItem),
-  );
-  // A corrected creation must stay ahead of the items that it held back.
-  if (corrected && listDependents(items, corrected).length > 0) {
-    return items.map((item) => (item === corrected ? newItem : item));
-  }
-  return [...items.filter((item) => item !== corrected), newItem];
-}
-
-/** Returns the items of `routes` whose effect is missing from data fetched at `dataUpdatedAt`. */
-export function selectUnreflected<R extends WriteRoute>(
-  items: readonly QueueItem[],
-  routes: readonly R[],
-  dataUpdatedAt: number,
-): QueuedRequest<R>[] {
-  const selected: unknown[] = items.filter(
-    (item) =>
-      routes.some((route) => route === item.route) &&
-      (item.deliveredAt ?? Infinity) >= dataUpdatedAt,
-  );
-  return selected as QueuedRequest<R>[];
+export function hasRoute<R extends WriteRoute>(
+  item: QueueItem,
+  route: R,
+): item is QueueItem & QueuedRequest<R> {
+  return item.route === route;
 }

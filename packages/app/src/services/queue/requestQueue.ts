@@ -1,16 +1,10 @@
 import { ApiError, type AnyRequestInput, type ApiClient, type RequestInput } from "@neerbhoomi/api";
 import { createListeners } from "../listeners";
 import type { KeyValueStoreService } from "../platform/keyValueStore";
-import { readJson } from "../storedJson";
-import {
-  addItem,
-  dropObsoleteItems,
-  findNextDeliverable,
-  getMethod,
-  listDependents,
-  type QueueItem,
-  type WriteRoute,
-} from "./queuedRequests";
+import { readJson, trySetItem } from "../storedJson";
+import { dropObsoleteItems, findNextDeliverable, listDependents } from "./deliveryOrder";
+import { getMethod, type QueueItem } from "./queuedRequests";
+import type { DeclaredRoute } from "./writes";
 
 const STORAGE_KEY = "requestQueue";
 const MIN_RETRY_DELAY_MS = 2_000;
@@ -23,9 +17,9 @@ const MAX_DELIVERED_ITEMS = 50;
 export interface RequestQueue {
   /**
    * Stores a request, starts its delivery and returns the item's id. The request must be
-   * idempotent. It replaces a rejected request with the same route and record.
+   * idempotent. It corrects a rejected request with the same route and record.
    */
-  enqueue<R extends WriteRoute>(route: R, input: RequestInput<R>): string;
+  enqueue<R extends DeclaredRoute>(route: R, input: RequestInput<R>): string;
   /** Removes an item and the items that depend on it. To undo a write, enqueue its inverse. */
   discard(itemId: string): void;
   /** Sends a rejected item again, unchanged. */
@@ -35,6 +29,8 @@ export interface RequestQueue {
   /** Enables delivery. Returns the function that disables it. */
   start(): () => void;
   getItems(): readonly QueueItem[];
+  /** Returns the newest pending item that only memory holds, because the storage is full. */
+  findUnstoredItem(): QueueItem | undefined;
   subscribe(listener: () => void): () => void;
 }
 
@@ -42,7 +38,7 @@ interface RequestQueueOptions {
   storage: Pick<KeyValueStoreService, "getItem" | "setItem">;
   send: ApiClient["send"];
   createId: () => string;
-  onDelivered: () => void;
+  onDelivered: (item: QueueItem) => void;
 }
 
 /** Creates the durable, ordered queue through which an account's changes reach the server. */
@@ -53,7 +49,11 @@ export function createRequestQueue({
   onDelivered,
 }: RequestQueueOptions): RequestQueue {
   const listeners = createListeners();
-  let items = readJson<QueueItem[]>(storage, STORAGE_KEY) ?? [];
+  // After the phone's clock has been set back, no fetch would be newer than such a delivery.
+  let items = (readJson<QueueItem[]>(storage, STORAGE_KEY) ?? []).filter(
+    ({ deliveredAt = 0 }) => deliveredAt <= Date.now(),
+  );
+  let storedItems = items;
   let isStarted = false;
   let delivery: Promise<void> = Promise.resolve();
   let isFlushWaiting = false;
@@ -65,10 +65,8 @@ export function createRequestQueue({
     const expired = newItems
       .filter((item) => item.status === "delivered")
       .slice(0, -MAX_DELIVERED_ITEMS);
-    const keptItems = dropObsoleteItems(newItems).filter((item) => !expired.includes(item));
-    // Written first: when the write throws, the change must not appear saved.
-    storage.setItem(STORAGE_KEY, JSON.stringify(keptItems));
-    items = keptItems;
+    items = dropObsoleteItems(newItems).filter((item) => !expired.includes(item));
+    if (trySetItem(storage, STORAGE_KEY, JSON.stringify(items))) storedItems = items;
     listeners.notify();
   }
 
@@ -96,6 +94,7 @@ export function createRequestQueue({
   async function deliverItems(): Promise<void> {
     isFlushWaiting = false;
     clearTimeout(retryTimer);
+    if (isStarted && items !== storedItems) saveItems(items);
     for (
       let item = findNextDeliverable(items);
       item && isStarted;
@@ -115,7 +114,7 @@ export function createRequestQueue({
       failureCount = 0;
       internalErrorCount = 0;
       updateItem(item.id, changes);
-      if (changes.status === "delivered") onDelivered();
+      if (changes.status === "delivered") onDelivered(item);
     }
   }
 
@@ -129,15 +128,8 @@ export function createRequestQueue({
   return {
     enqueue(route, input) {
       const id = createId();
-      saveItems(
-        addItem(items, {
-          ...(input as AnyRequestInput),
-          id,
-          route,
-          status: "pending",
-          createdAt: Date.now(),
-        }),
-      );
+      const request = input as AnyRequestInput;
+      saveItems([...items, { ...request, id, route, status: "pending", createdAt: Date.now() }]);
       void flush();
       return id;
     },
@@ -161,6 +153,12 @@ export function createRequestQueue({
     },
     flush,
     getItems: () => items,
+    findUnstoredItem: () =>
+      items
+        .filter(
+          ({ id, status }) => status === "pending" && !storedItems.some((item) => item.id === id),
+        )
+        .at(-1),
     subscribe: listeners.subscribe,
   };
 }

@@ -1,14 +1,14 @@
-import type { RequestInput, ResponseBody, Route } from "@neerbhoomi/api";
 import type { QueryClient } from "@tanstack/react-query";
-import { createApiQuery } from "../api/apiQuery";
+import { createApiQuery, type QueryInput, type ReadRoute } from "../api/apiQuery";
 import type { Language } from "../../i18n/languages";
 import { convertToServerTime } from "../clock";
 import type { Field } from "../fields/field";
+import { selectAdviceStatus } from "../irrigation/adviceStatus";
 import { listLogEntries } from "../irrigation/logEntries";
 import { selectPlanView } from "../irrigation/planView";
-import { WATER_ROUTES } from "../irrigation/types";
-import { selectUnreflected } from "../queue/queuedRequests";
-import { overlaySensorRequests, SENSOR_ROUTES } from "../sensor/sensor";
+import { applyPendingChanges } from "../queue/pendingChanges";
+import type { CachedData } from "../queue/writeDeclaration";
+import { addSensorSyncState } from "../sensor/sensor";
 import type { Session } from "../session/session";
 
 interface LoadOptions {
@@ -21,6 +21,8 @@ interface LoadOptions {
 
 interface Reply<Data> {
   data: Data;
+  /** `data` without the pending changes. */
+  serverData: Data;
   dataUpdatedAt: number;
   isFromCache: boolean;
 }
@@ -33,18 +35,20 @@ interface Source<Data> {
 }
 
 /** Requests `route`, and falls back on the offline cache that the screens fill. */
-async function fetchReply<R extends Extract<Route, `GET ${string}`>>(
+async function fetchReply<R extends ReadRoute>(
   { queryClient, session }: LoadOptions,
   route: R,
-  input?: RequestInput<R>,
-): Promise<Reply<ResponseBody<R>> | null> {
+  input?: QueryInput<R>,
+): Promise<Reply<CachedData[R]> | null> {
   const query = createApiQuery(session.api, route, input);
   const requestedAt = Date.now();
   await queryClient.prefetchQuery({ ...query, staleTime: 0 });
-  const state = queryClient.getQueryState<ResponseBody<R>>(query.queryKey);
+  const state = queryClient.getQueryState<CachedData[R]>(query.queryKey);
   if (state?.data === undefined) return null;
+  const items = session.queue.getItems().filter(({ status }) => status !== "rejected");
   return {
-    data: state.data,
+    data: applyPendingChanges<R>(items, [route, input], state.data, state.dataUpdatedAt),
+    serverData: state.data,
     dataUpdatedAt: state.dataUpdatedAt,
     isFromCache: state.dataUpdatedAt < requestedAt,
   };
@@ -59,15 +63,9 @@ function convertReply<Data>(reply: Reply<Data> | null): Source<Data> | null {
   return reply && createSource(reply.data, reply);
 }
 
-function listWaterRequests({ session, field }: LoadOptions, dataUpdatedAt: number) {
-  return selectUnreflected(session.queue.getItems(), WATER_ROUTES, dataUpdatedAt).filter(
-    ({ path, status }) => path.fieldId === field.id && status !== "rejected",
-  );
-}
-
 /** Loads what is valid only for the field's current season and boundary. */
 async function loadAdvice(options: LoadOptions) {
-  const { field, language, today } = options;
+  const { session, field, language, today } = options;
   const path = { fieldId: field.id };
   const [plan, insight, scenes, guidance] = await Promise.all([
     fetchReply(options, "GET /fields/{fieldId}/irrigation", { path }),
@@ -78,13 +76,17 @@ async function loadAdvice(options: LoadOptions) {
   const isOtherSeason = [plan, scenes].some(
     (reply) => reply && reply.data.seasonId !== field.activeSeason.id,
   );
-  // A field has no zones while its boundary waits in the queue.
-  if (isOtherSeason || field.hasPendingInputs || field.zones.length === 0)
+  const getStatus = (reply: Reply<unknown> | null) =>
+    selectAdviceStatus(session.queue.getItems(), {
+      fieldId: field.id,
+      today,
+      plan: plan?.serverData,
+      dataUpdatedAt: reply?.dataUpdatedAt ?? Infinity,
+    });
+  if (isOtherSeason || getStatus(plan) === "invalid")
     return { prescription: null, insight: null, heatmaps: null, guidance: null };
 
-  const requests = listWaterRequests(options, plan?.dataUpdatedAt ?? 0);
-  const view =
-    plan?.data.advice && selectPlanView(plan.data.advice, plan.data.delivery, today, requests);
+  const view = plan && selectPlanView(plan.data, field, today, getStatus(plan));
   return {
     prescription: view ? createSource({ view, depths: plan.data.zones }, plan) : null,
     insight:
@@ -92,9 +94,8 @@ async function loadAdvice(options: LoadOptions) {
       createSource(
         {
           insight: insight.data,
-          isOutdated:
-            insight.data.date < today ||
-            listWaterRequests(options, insight.dataUpdatedAt).length > 0,
+          isOutdated: insight.data.date < today,
+          status: getStatus(insight),
         },
         insight,
       ),
@@ -125,8 +126,7 @@ async function loadWaterLog(options: LoadOptions) {
     fetchReply(options, "GET /fields/{fieldId}/rain-corrections", { path: { fieldId } }),
   ]);
   if (!events || !rains) return null;
-  const requests = listWaterRequests(options, Math.min(events.dataUpdatedAt, rains.dataUpdatedAt));
-  const entries = listLogEntries(events.data.items, rains.data.items, requests).filter(
+  const entries = listLogEntries(events.data.items, rains.data.items).filter(
     ({ record }) => record.date >= activeSeason.sowingDate,
   );
   return createSource(entries, events, rains);
@@ -137,13 +137,12 @@ async function loadSensor(options: LoadOptions) {
   const fieldId = options.field.id;
   const sensors = await fetchReply(options, "GET /sensors");
   if (!sensors) return null;
-  const queueItems = options.session.queue.getItems();
-  const requests = selectUnreflected(queueItems, SENSOR_ROUTES, sensors.dataUpdatedAt);
-  const sensor = overlaySensorRequests(sensors.data.items, requests).find(
-    (item) => item.fieldId === fieldId,
-  );
+  const sensor = sensors.data.items.find((item) => item.fieldId === fieldId);
   if (!sensor) return createSource(null, sensors);
-  if (!sensor.isOnServer) return null;
+  if (
+    !addSensorSyncState(sensor, options.session.queue.getItems(), sensors.dataUpdatedAt).isOnServer
+  )
+    return null;
   const report = await fetchReply(options, "GET /fields/{fieldId}/sensor/report", {
     path: { fieldId },
   });

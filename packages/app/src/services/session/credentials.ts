@@ -1,7 +1,7 @@
 import type { Schemas } from "@neerbhoomi/api";
 import type { KeyValueStoreService } from "../platform/keyValueStore";
 import type { SecureStoreService } from "../platform/secureStore";
-import { readJson } from "../storedJson";
+import { readJson, trySetItem } from "../storedJson";
 
 const SESSION_KEY = "session";
 const USER_KEY = "user";
@@ -55,7 +55,7 @@ export function loadCredentials({ secureStore, keyValueStore }: Stores): Credent
 }
 
 export function saveUser(store: KeyValueStoreService, user: User): void {
-  createAccountStorage(store, user.id).setItem(USER_KEY, JSON.stringify(user));
+  trySetItem(createAccountStorage(store, user.id), USER_KEY, JSON.stringify(user));
 }
 
 export function saveCredentials(

@@ -1,8 +1,9 @@
 import { ApiError } from "@neerbhoomi/api";
 import { QueryObserver } from "@tanstack/react-query";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { buildItem } from "../queue/testBuilders";
 import { prefetchOfflineData } from "./prefetch";
-import { createQueryClient, refreshQueries } from "./queryCache";
+import { createQueryClient, refreshQueries } from "./queryClient";
 import type { Session } from "./session";
 
 const HOUR_MS = 3_600_000;
@@ -19,7 +20,7 @@ function listExpectedRequests(...fieldIds: string[]) {
 function createApp(fieldIds: string[], errors: Record<string, ApiError> = {}) {
   const requests: string[] = [];
   const controller = new AbortController();
-  const queryClient = createQueryClient();
+  const queryClient = createQueryClient(() => undefined);
   queryClient.setQueryData(["GET /fields", {}], { items: fieldIds.map((id) => ({ id })) });
 
   async function sendRequest(route: string, { path }: { path?: { fieldId: string } }) {
@@ -113,7 +114,7 @@ test("a network failure ends the prefetch", async () => {
   expect(await runPrefetch()).toEqual(["a/irrigation", "a/weather"]);
 });
 
-test("a deleted field does not hold back the others", async () => {
+test("a deleted field does not block the others", async () => {
   const error = new ApiError("not_found", "", 404);
   const { runPrefetch } = createApp(["a", "b"], { "a/irrigation": error });
 
@@ -144,7 +145,10 @@ test("advice that was in flight during a write is requested again", async () => 
   const { requests, queryClient, startPrefetch } = createApp(["a"]);
   await startPrefetch();
 
-  await refreshQueries(queryClient);
+  await refreshQueries(
+    queryClient,
+    buildItem("PATCH /fields/{fieldId}", { path: { fieldId: "a" } }),
+  );
   await vi.runAllTimersAsync();
 
   expect(requests).toEqual(["a/irrigation", ...listExpectedRequests("a")]);

@@ -59,9 +59,10 @@ function listQueries(options: PrefetchOptions): PrefetchQuery[] {
 }
 
 /** An active query is left to its screen, where a refetch would replace an error by a skeleton. */
-function needsPrefetch(queryClient: QueryClient, queryKey: QueryKey): boolean {
-  const query = queryClient.getQueryCache().get(hashKey(queryKey));
-  return !query || (!query.isActive() && query.isStaleByTime(MAX_AGE_MS));
+function needsPrefetch(queryClient: QueryClient, options: PrefetchQuery): boolean {
+  // Building the query restores its stored reply.
+  const query = queryClient.getQueryCache().build(queryClient, options);
+  return !query.isActive() && query.isStaleByTime(MAX_AGE_MS);
 }
 
 function isApiQuery({ queryKey: [route] }: Query): boolean {
@@ -86,7 +87,7 @@ export async function prefetchOfflineData(options: PrefetchOptions): Promise<voi
     }
     // Searched from the start each time: a delivered write cancels and invalidates queries.
     const nextQuery = listQueries(options).find(
-      ({ queryKey }) => !skippedKeys.has(hashKey(queryKey)) && needsPrefetch(queryClient, queryKey),
+      (query) => !skippedKeys.has(hashKey(query.queryKey)) && needsPrefetch(queryClient, query),
     );
     if (!nextQuery) return;
     try {

@@ -1,135 +1,125 @@
-import { ApiError, type AnyRequestInput, type ResponseBody } from "@neerbhoomi/api";
+import type { ResponseBody } from "@neerbhoomi/api";
 import {
-  dehydrate,
-  focusManager,
-  hydrate,
-  onlineManager,
-  QueryClient,
-  type DehydratedState,
+  experimental_createQueryPersister,
+  type PersistedQuery,
+} from "@tanstack/query-persist-client-core";
+import {
+  hashKey,
   type Query,
+  type QueryFunctionContext,
+  type QueryKey,
 } from "@tanstack/react-query";
+import { LANGUAGES } from "../../i18n/languages";
+import { getQueryInput } from "../api/apiQuery";
 import type { KeyValueStoreService } from "../platform/keyValueStore";
-import { readJson } from "../storedJson";
+import { invalidatesQuery, listItemsSince } from "../queue/pendingChanges";
+import type { RequestQueue } from "../queue/requestQueue";
+import { readJson, trySetItem } from "../storedJson";
+import { extractVersion1Queries } from "./cacheUpgrade";
 
-declare module "@tanstack/react-query" {
-  interface Register {
-    /** `isPersisted: false` keeps short-lived results, such as a search, out of the offline cache. */
-    queryMeta: { isPersisted?: boolean };
-  }
+const PREFIX = "query";
+/**
+ * Increment when the app can no longer display the replies that an earlier version cached, and
+ * carry the farmer's records over in cacheUpgrade.ts.
+ */
+const CACHE_VERSION = "2";
+const MAX_AGE_MS = 90 * 24 * 60 * 60_000;
+
+/** An account's replies on disk, one row per query. A row is parsed when its query is first used. */
+export interface StoredCache {
+  restoreQuery(query: Query): void;
+  fetchAndStore(
+    queryFn: (context: QueryFunctionContext) => unknown,
+    context: QueryFunctionContext,
+    query: Query,
+  ): Promise<unknown>;
 }
 
-const STORAGE_KEY = "queryCache";
-/** Increment when the app can no longer display the replies that an earlier version cached. */
-const CACHE_VERSION = 1;
-const SAVE_DELAY_MS = 500;
-const STALE_TIME_MS = 60_000;
-export const RECOVERY_INTERVAL_MS = 30_000;
-const MAX_PERSISTED_AGE_MS = 90 * 24 * 60 * 60_000;
-
-function shouldRetry(failureCount: number, error: Error): boolean {
-  const isRetryable = error instanceof ApiError && error.isRetryable && error.code !== "timeout";
-  return isRetryable && failureCount < 1 && onlineManager.isOnline();
+function getRowKey(queryKey: QueryKey): string {
+  return `${PREFIX}-${hashKey(queryKey)}`;
 }
 
-export function createQueryClient(): QueryClient {
-  // "always": without a network a request fails at once; paused, it would leave a spinner running.
-  return new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: "always",
-        refetchOnReconnect: true,
-        staleTime: STALE_TIME_MS,
-        gcTime: Infinity,
-        retry: shouldRetry,
-      },
-      mutations: { networkMode: "always", gcTime: 0 },
-    },
-  });
-}
-
-/** Data is kept after a failed refetch too: that is when it is needed. */
-function shouldPersistQuery({ state, meta }: Query): boolean {
-  return (
-    meta?.isPersisted !== false &&
-    state.data !== undefined &&
-    Date.now() - state.dataUpdatedAt < MAX_PERSISTED_AGE_MS
-  );
-}
-
-/** The field list also shows a deletion that another phone has made. */
-function belongsToDeletedField(queryClient: QueryClient, { queryKey }: Query): boolean {
-  const fieldId = (queryKey[1] as AnyRequestInput | undefined)?.path?.fieldId;
-  const fields = queryClient.getQueryData<ResponseBody<"GET /fields">>(["GET /fields", {}])?.items;
-  if (!fieldId || !fields) return false;
-  return !fields.some(({ id }) => id === fieldId);
-}
-
-/** Replaces the content of `queryClient` with the cache in `storage`. */
-export function restoreQueryCache(queryClient: QueryClient, storage: KeyValueStoreService): void {
-  queryClient.getQueryCache().clear();
-  const persisted = readJson<{ version: number; state: DehydratedState }>(storage, STORAGE_KEY);
-  if (persisted?.version === CACHE_VERSION) hydrate(queryClient, persisted.state);
-  // After the phone's clock has been set back, data from its future would never become stale.
-  void queryClient.invalidateQueries({
-    predicate: ({ state }) => state.dataUpdatedAt > Date.now(),
-  });
+function listStoredQueryKeys(storage: KeyValueStoreService): QueryKey[] {
+  const rowKeys = storage.getAllKeys().filter((key) => key.startsWith(`${PREFIX}-`));
+  return rowKeys.map((key) => JSON.parse(key.slice(PREFIX.length + 1)) as QueryKey);
 }
 
 export function eraseQueryCache(storage: KeyValueStoreService): void {
-  storage.removeItem(STORAGE_KEY);
+  listStoredQueryKeys(storage).forEach((queryKey) => storage.removeItem(getRowKey(queryKey)));
 }
 
-/** Keeps `storage` up to date with `queryClient`. The returned function writes once more and stops. */
-export function persistQueryCache(
-  queryClient: QueryClient,
+/** The field list also shows a deletion that another phone has made. */
+function eraseDeletedFields(
   storage: KeyValueStoreService,
-): () => void {
-  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  fields: ResponseBody<"GET /fields">,
+): void {
+  for (const queryKey of listStoredQueryKeys(storage)) {
+    const fieldId = getQueryInput(queryKey).path?.fieldId;
+    if (fieldId && !fields.items.some(({ id }) => id === fieldId))
+      storage.removeItem(getRowKey(queryKey));
+  }
+}
 
-  function savePendingChanges(): void {
-    if (saveTimer === undefined) return;
-    clearTimeout(saveTimer);
-    saveTimer = undefined;
-    const state = dehydrate(queryClient, {
-      shouldDehydrateQuery: (query) =>
-        shouldPersistQuery(query) && !belongsToDeletedField(queryClient, query),
-    });
-    storage.setItem(STORAGE_KEY, JSON.stringify({ version: CACHE_VERSION, state }));
+function listKeysInEachLanguage(queryKey: QueryKey): QueryKey[] {
+  const { query, ...input } = getQueryInput(queryKey);
+  if (!query || !("language" in query)) return [];
+  return LANGUAGES.map((language) => [queryKey[0], { ...input, query: { ...query, language } }]);
+}
+
+/** After a change of language without a network, advice in the old one is better than none. */
+function findRow(storage: KeyValueStoreService, queryKey: QueryKey): PersistedQuery | undefined {
+  for (const key of [queryKey, ...listKeysInEachLanguage(queryKey)]) {
+    const row = readJson<PersistedQuery>(storage, getRowKey(key));
+    if (row?.buster === CACHE_VERSION && Date.now() - row.state.dataUpdatedAt <= MAX_AGE_MS)
+      return row;
+  }
+  return undefined;
+}
+
+export function openStoredCache(
+  storage: KeyValueStoreService,
+  queue: Pick<RequestQueue, "getItems">,
+): StoredCache {
+  for (const query of extractVersion1Queries(storage))
+    trySetItem(
+      storage,
+      getRowKey(query.queryKey),
+      JSON.stringify({ ...query, buster: CACHE_VERSION }),
+    );
+
+  const { persisterFn } = experimental_createQueryPersister({
+    storage: { ...storage, setItem: (key, value) => trySetItem(storage, key, value) },
+    prefix: PREFIX,
+    buster: CACHE_VERSION,
+    maxAge: MAX_AGE_MS,
+  });
+
+  function isOutdated({
+    queryKey,
+    state: { dataUpdatedAt, isInvalidated },
+  }: PersistedQuery): boolean {
+    const hasLaterWrite = listItemsSince(queue.getItems(), dataUpdatedAt).some(
+      (item) => item.status === "delivered" && invalidatesQuery(item, queryKey),
+    );
+    // After the phone's clock has been set back, data from its future would never become stale.
+    return isInvalidated || hasLaterWrite || dataUpdatedAt > Date.now();
   }
 
-  const unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
-    if (event.type === "updated" || event.type === "removed") {
-      saveTimer ??= setTimeout(savePendingChanges, SAVE_DELAY_MS);
-    }
-  });
-  // Timers do not run in the background, where the system can end the app.
-  const unsubscribeFromFocus = focusManager.subscribe(savePendingChanges);
-  return () => {
-    unsubscribeFromCache();
-    unsubscribeFromFocus();
-    savePendingChanges();
+  return {
+    // The persister would restore a row asynchronously and first date it now, which would hide
+    // delivered changes and pass an old reply off as the result of a fetch.
+    restoreQuery(query) {
+      const row = findRow(storage, query.queryKey);
+      if (!row) return;
+      const { data, dataUpdatedAt } = row.state;
+      const isInvalidated = row.queryHash !== query.queryHash || isOutdated(row);
+      query.setState({ status: "success", data, dataUpdatedAt, isInvalidated });
+    },
+    async fetchAndStore(queryFn, context, query) {
+      const data = await persisterFn(queryFn, context, query);
+      if (query.queryKey[0] === "GET /fields")
+        eraseDeletedFields(storage, data as ResponseBody<"GET /fields">);
+      return data;
+    },
   };
-}
-
-/** Refetches after a write. A reply that is in flight may predate the write, so it is dropped. */
-export async function refreshQueries(queryClient: QueryClient): Promise<void> {
-  await queryClient.cancelQueries({ predicate: (query) => !query.isStatic() });
-  await queryClient.invalidateQueries();
-}
-
-function hasOutdatedData({ state: { data, error } }: Query): boolean {
-  return data !== undefined && error instanceof ApiError && error.isRetryable;
-}
-
-/** Keeps refetching outdated data, since no event on the phone signals the server's recovery. */
-export function startQueryRecovery(queryClient: QueryClient): () => void {
-  const timer = setInterval(() => {
-    if (!focusManager.isFocused() || !onlineManager.isOnline()) return;
-    void queryClient.refetchQueries({
-      type: "active",
-      fetchStatus: "idle",
-      predicate: hasOutdatedData,
-    });
-  }, RECOVERY_INTERVAL_MS);
-  return () => clearInterval(timer);
 }

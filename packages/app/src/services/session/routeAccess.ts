@@ -7,6 +7,7 @@ export const ROUTES_BY_ACCESS_LEVEL = {
   user: [
     "(tabs)",
     "call",
+    "changes",
     "conversation/[conversationId]",
     "field/new",
     "field/[fieldId]/index",

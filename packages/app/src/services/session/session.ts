@@ -10,12 +10,8 @@ import {
   type Credentials,
   type User,
 } from "./credentials";
-import {
-  persistQueryCache,
-  refreshQueries,
-  restoreQueryCache,
-  startQueryRecovery,
-} from "./queryCache";
+import { openStoredCache, type StoredCache } from "./queryCache";
+import { refreshQueries, startQueryRecovery } from "./queryClient";
 
 /** Everything that belongs to the signed-in account. */
 export interface Session {
@@ -26,7 +22,8 @@ export interface Session {
   storage: AccountStorage;
   api: ApiClient;
   queue: RequestQueue;
-  /** Starts delivery and persistence. Returns the function that stops them. */
+  cache: StoredCache;
+  /** Starts delivery and query recovery. Returns the function that stops them. */
   start(onUnauthorized: () => void): () => void;
 }
 
@@ -47,15 +44,15 @@ export function openSession(
     storage,
     send: api.send,
     createId: randomUUID,
-    onDelivered: () => void refreshQueries(queryClient),
+    onDelivered: (item) => void refreshQueries(queryClient, item),
   });
-  restoreQueryCache(queryClient, storage);
+  const cache = openStoredCache(storage, queue);
+  queryClient.getQueryCache().clear();
 
   function start(onUnauthorized: () => void): () => void {
     handleUnauthorized = onUnauthorized;
     const stopFunctions = [
       queue.start(),
-      persistQueryCache(queryClient, storage),
       startQueryRecovery(queryClient),
       onlineManager.subscribe((isOnline) => isOnline && void queue.flush()),
       focusManager.subscribe((isFocused) => isFocused && void queue.flush()),
@@ -66,5 +63,5 @@ export function openSession(
     };
   }
 
-  return { token, userId: user.id, storedUser: user, storage, api, queue, start };
+  return { token, userId: user.id, storedUser: user, storage, api, queue, cache, start };
 }

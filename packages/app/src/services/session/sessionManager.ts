@@ -3,8 +3,9 @@ import { onlineManager, type QueryClient } from "@tanstack/react-query";
 import type { Language } from "../../i18n/languages";
 import { createListeners } from "../listeners";
 import type { PlatformServices } from "../platform/platformServices";
+import { trySetItem } from "../storedJson";
 import { clearCredentials, loadCredentials, saveCredentials } from "./credentials";
-import { createQueryClient } from "./queryCache";
+import { createQueryClient } from "./queryClient";
 import { openSession, type Session } from "./session";
 import { revokePendingTokens, revokeToken } from "./tokenRevocation";
 
@@ -37,7 +38,7 @@ export interface SessionManager {
 
 export function createSessionManager(platform: PlatformServices): SessionManager {
   const listeners = createListeners();
-  const queryClient = createQueryClient();
+  const queryClient: QueryClient = createQueryClient(() => state.session?.cache);
   const credentials = loadCredentials(platform);
   let state: SessionState = {
     session: credentials && openSession(credentials, platform, queryClient),
@@ -108,7 +109,7 @@ export function createSessionManager(platform: PlatformServices): SessionManager
     async deleteAccount(code) {
       const { session } = state;
       if (!session) return;
-      session.storage.setItem(DELETION_KEY, "true");
+      trySetItem(session.storage, DELETION_KEY, "true");
       try {
         await session.api.request("POST /users/me/deletion", { body: { code } });
       } catch (error) {

@@ -14,6 +14,7 @@ import satellite from "./satellite.json";
 import seasons from "./seasons.json";
 import sensor from "./sensor.json";
 import settings from "./settings.json";
+import sync from "./sync.json";
 import weather from "./weather.json";
 
 export const ta = {
@@ -33,5 +34,6 @@ export const ta = {
   seasons,
   sensor,
   settings,
+  sync,
   weather,
 };

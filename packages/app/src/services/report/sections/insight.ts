@@ -38,9 +38,10 @@ function renderFinding(context: ReportContext, finding: Schemas["InsightFinding"
 
 export function renderInsight(
   context: ReportContext,
-  { insight, isOutdated }: SectionData<"insight">,
+  { insight, isOutdated, status }: SectionData<"insight">,
 ): Content {
-  const t = i18n.getFixedT(context.language, ["insights", "report"]);
+  const t = i18n.getFixedT(context.language, ["insights", "report", "irrigation"]);
+  if (status !== "current") return renderNotice(t("irrigation:notes.queued"), "warning");
   const date = context.format.formatDate(insight.date);
   return [
     isOutdated && renderNotice(t("report:insight.outdated", { date }), "warning"),

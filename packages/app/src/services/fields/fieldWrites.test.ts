@@ -1,5 +1,7 @@
 import { expect, test } from "vitest";
-import { overlayFieldRequests, type FieldRequest } from "./field";
+import { applyPendingChanges } from "../queue/pendingChanges";
+import { buildItem } from "../queue/testBuilders";
+import { addSyncState } from "./field";
 import { buildField, buildSquare } from "./testBuilders";
 
 const SEASON = { id: "next", cropCode: "mustard", sowingDate: "2027-01-08", durationDays: 145 };
@@ -12,33 +14,29 @@ const CREATION = {
   irrigationType: "drip",
 };
 
-function buildRequest(route: FieldRequest["route"], body?: object, status = "pending") {
-  return {
-    id: route,
-    route,
-    path: { fieldId: "field" },
-    body,
-    status,
-    createdAt: 0,
-  } as FieldRequest;
+function buildRequest(route, body?: object, status = "pending") {
+  return buildItem(route, { body, status });
+}
+
+function listFields(serverFields, requests) {
+  const page = applyPendingChanges(requests, ["GET /fields"], { items: serverFields }, 0);
+  return page.items.map((field) => addSyncState(field, requests));
 }
 
 test("a queued field is listed with its area", () => {
-  expect(overlayFieldRequests([], [buildRequest("POST /fields", CREATION)])).toMatchObject([
+  expect(listFields([], [buildRequest("POST /fields", CREATION)])).toMatchObject([
     { name: "Well side", areaHa: expect.closeTo(0.25), isOnServer: false, syncStatus: "pending" },
   ]);
 });
 
 test("a field whose reply was lost is listed once", () => {
-  expect(
-    overlayFieldRequests([buildField()], [buildRequest("POST /fields", CREATION)]),
-  ).toHaveLength(1);
+  expect(listFields([buildField()], [buildRequest("POST /fields", CREATION)])).toHaveLength(1);
 });
 
 test("a rejected field stays listed with its request", () => {
   const request = buildRequest("POST /fields", CREATION, "rejected");
 
-  expect(overlayFieldRequests([], [request])).toMatchObject([
+  expect(listFields([], [request])).toMatchObject([
     { syncStatus: "rejected", rejectedRequest: request },
   ]);
 });
@@ -49,15 +47,13 @@ test("a queued edit applies to a queued field", () => {
     buildRequest("PATCH /fields/{fieldId}", { name: "Low field" }),
   ];
 
-  expect(overlayFieldRequests([], requests)).toMatchObject([
-    { name: "Low field", soilType: "red" },
-  ]);
+  expect(listFields([], requests)).toMatchObject([{ name: "Low field", soilType: "red" }]);
 });
 
 test("a queued boundary hides the zones and image of the old one", () => {
   const request = buildRequest("PATCH /fields/{fieldId}", { boundary: buildSquare(50) });
 
-  expect(overlayFieldRequests([buildField()], [request])).toMatchObject([
+  expect(listFields([buildField()], [request])).toMatchObject([
     { zones: [], overview: { image: null } },
   ]);
 });
@@ -68,26 +64,9 @@ test.each([
 ])("with a %s season, the crop is %s", (status, expectedCropCode) => {
   const request = buildRequest("POST /fields/{fieldId}/seasons", SEASON, status);
 
-  expect(overlayFieldRequests([buildField()], [request])[0]?.activeSeason.cropCode).toBe(
-    expectedCropCode,
-  );
+  expect(listFields([buildField()], [request])[0]?.activeSeason.cropCode).toBe(expectedCropCode);
 });
 
 test("a queued deletion hides the field", () => {
-  expect(overlayFieldRequests([buildField()], [buildRequest("DELETE /fields/{fieldId}")])).toEqual(
-    [],
-  );
-});
-
-test.each([
-  [{ name: "Low field" }, false],
-  [{ cropCode: "mustard" }, true],
-  [{ irrigationType: "drip" }, true],
-])("the queued edit %j invalidates the advice: %s", (body, expected) => {
-  const [field] = overlayFieldRequests(
-    [buildField()],
-    [buildRequest("PATCH /fields/{fieldId}", body)],
-  );
-
-  expect(field?.hasPendingInputs).toBe(expected);
+  expect(listFields([buildField()], [buildRequest("DELETE /fields/{fieldId}")])).toEqual([]);
 });

@@ -1,0 +1,1 @@
+export { UnsentChangesScreen as default } from "@neerbhoomi/app/src/screens/sync/UnsentChangesScreen";
