@@ -18,7 +18,7 @@ LAYERS = (
     "runtime",
     "assistant alerts",
     "advice",
-    "weather satellite sensors irrigation_events conversations prices",
+    "weather satellite sensors field_checks irrigation_events conversations prices",
     "fields",
     "accounts gazetteer updates",
     "providers",

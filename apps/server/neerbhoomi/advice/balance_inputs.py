@@ -5,6 +5,7 @@ from datetime import date, timedelta
 from zoneinfo import ZoneInfo
 
 from neerbhoomi.advice.field_state import MAX_HISTORY, FieldState
+from neerbhoomi.advice.soil_observations import weigh_soil_checks
 from neerbhoomi.advice.zone_depths import compute_sensor_zone_factor
 from neerbhoomi.agronomy.canopy import CanopyObservation
 from neerbhoomi.agronomy.daily_inputs import Observations, WaterDay, list_day_inputs
@@ -109,6 +110,7 @@ def build_observations(state: FieldState) -> Observations:
         ],
         moisture_pct_by_date=state.sensor.moisture_pct_by_date if state.sensor else {},
         sensor_zone_factor=compute_sensor_zone_factor(state),
+        soil_check_by_date=weigh_soil_checks(state),
     )
 
 

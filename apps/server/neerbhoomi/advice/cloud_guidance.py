@@ -1,27 +1,25 @@
 """What is known from the satellite, how old it is, and what to do until the next clear image."""
 
-import math
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, timedelta
 from enum import StrEnum
 
 from neerbhoomi.advice.balance_inputs import build_root_zone
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.advice.sensor_verdict import MAX_READING_AGE_DAYS
+from neerbhoomi.advice.soil_moisture import MAX_READING_AGE_DAYS
 from neerbhoomi.agronomy.canopy import FULL_WEIGHT_DAYS, ZERO_WEIGHT_DAYS
 from neerbhoomi.agronomy.kinds import SoilType
 from neerbhoomi.satellite.canopy import CanopyPhase, get_canopy_phase
 from neerbhoomi.satellite.changes import compare_scenes
 from neerbhoomi.satellite.history import ClearScene
-from neerbhoomi.satellite.indices import IndexName, ZoneClass
+from neerbhoomi.satellite.indices import IndexName
 from neerbhoomi.satellite.models import SceneStatus
 from neerbhoomi.satellite.next_pass import REVISIT_DAYS, predict_next_pass
 from neerbhoomi.satellite.regions import FieldRegion, locate_zones
 
 LIKELY_CLEAR_PCT = 65
 LIKELY_CLOUDY_PCT = 35
-DRIEST_ZONE_SHARE = 0.2
-MAX_CONFIDENT_COVERED_SHARE = 1 / 3
+MAX_CONFIDENT_COVERED_FRACTION = 1 / 3
 
 
 class CloudSituation(StrEnum):
@@ -68,12 +66,21 @@ class NextPass:
 
 
 @dataclass(frozen=True)
+class ConfidencePeriod:
+    start_date: date
+    confidence: ImageConfidence
+
+
+@dataclass(frozen=True)
 class CloudGuidance:
     situation: CloudSituation
     # Of the scene that is shown.
     image_date: date | None
     image_age_days: int | None
     confidence: ImageConfidence
+    confidence_periods: list[ConfidencePeriod]
+    # Of a later scene whose drop may be haze.
+    drop_date: date | None
     # Since that scene.
     cloudy_pass_count: int
     next_pass: NextPass | None
@@ -91,13 +98,20 @@ def rate_confidence(scene: ClearScene | None, today: date) -> ImageConfidence:
     """Rate scene by its age, in step with its weight in Kc, and by its covered zones."""
     if scene is None or (age_days := (today - scene.date).days) >= ZERO_WEIGHT_DAYS:
         return ImageConfidence.NONE
-    if age_days > FULL_WEIGHT_DAYS or not scene.is_trusted:
+    if age_days > FULL_WEIGHT_DAYS:
         return ImageConfidence.LOW
     ndvi_values = scene.zone_values[IndexName.NDVI]
-    covered_share = ndvi_values.count(None) / len(ndvi_values)
-    if age_days > REVISIT_DAYS or covered_share > MAX_CONFIDENT_COVERED_SHARE:
+    covered_fraction = ndvi_values.count(None) / len(ndvi_values)
+    if age_days > REVISIT_DAYS or covered_fraction > MAX_CONFIDENT_COVERED_FRACTION:
         return ImageConfidence.MEDIUM
     return ImageConfidence.HIGH
+
+
+def list_confidence_periods(scene: ClearScene) -> list[ConfidencePeriod]:
+    """Return how scene ages, so that an offline phone can rate it on any later date."""
+    ages = (0, REVISIT_DAYS + 1, FULL_WEIGHT_DAYS + 1, ZERO_WEIGHT_DAYS)
+    dates = (scene.date + timedelta(days=age) for age in ages)
+    return [ConfidencePeriod(day, rate_confidence(scene, day)) for day in dates]
 
 
 def classify_situation(state: FieldState) -> CloudSituation:
@@ -126,7 +140,7 @@ def forecast_next_pass(state: FieldState) -> NextPass | None:
     weather = state.weather.days.get(pass_date)
     if weather is None or weather.pass_cloud_pct is None:
         return NextPass(pass_date, None, PassOutlook.UNKNOWN)
-    # A field is far smaller than a cloud, so the clear share of the sky is its chance to be seen.
+    # A field is far smaller than a cloud, so its chance to be seen is the clear sky fraction.
     # No forecast justifies 0 or 100.
     chance_pct = min(90, max(10, int(round(100 - weather.pass_cloud_pct, -1))))
     if chance_pct >= LIKELY_CLEAR_PCT:
@@ -136,28 +150,16 @@ def forecast_next_pass(state: FieldState) -> NextPass | None:
     return NextPass(pass_date, chance_pct, PassOutlook.UNCERTAIN)
 
 
-def find_weakest_zones(scene: ClearScene) -> list[int]:
-    """Return the zones in the worst class by NDVI or MSI; in a healthy field, the driest ones."""
-    classes = list(zip(scene.classify_zones(), scene.classify_zones(IndexName.MSI), strict=True))
-    for zone_class in (ZoneClass.STRESSED, ZoneClass.WATCH):
-        if zone_ids := [zone_id for zone_id, pair in enumerate(classes) if zone_class in pair]:
-            return zone_ids
-    ndwi_values = scene.zone_values[IndexName.NDWI]
-    ranked = sorted((ndwi, zone_id) for zone_id, ndwi in enumerate(ndwi_values) if ndwi is not None)
-    return sorted(zone_id for _, zone_id in ranked[: math.ceil(DRIEST_ZONE_SHARE * len(ranked))])
-
-
 def choose_walk_zones(state: FieldState, situation: CloudSituation) -> list[int]:
-    scene, trusted_scene = state.scenes.latest_scene, state.scenes.latest_trusted_scene
-    if scene is None or trusted_scene is None:
+    scene, image = state.scenes.latest_scene, state.imagery.latest
+    if scene is None or image is None:
         return []
     if situation is CloudSituation.PARTLY_CLOUDED:
-        ndvi_values = scene.zone_values[IndexName.NDVI]
-        return [zone_id for zone_id, ndvi in enumerate(ndvi_values) if ndvi is None]
+        return sorted(image.zones.covered_ids)
     if not scene.is_trusted:
-        return compare_scenes(IndexName.NDVI, trusted_scene, scene).fallen_zone_ids
-    is_grown = get_canopy_phase(state.calendar, scene.date) is CanopyPhase.GROWN
-    return find_weakest_zones(scene) if is_grown else []
+        return compare_scenes(IndexName.NDVI, image.scene, scene).fallen_zone_ids
+    patches = [patch for patch in image.patches if not patch.is_dismissed]
+    return list(max(patches, key=lambda patch: patch.is_stressed).zone_ids) if patches else []
 
 
 def has_recent_reading(state: FieldState) -> bool:
@@ -182,22 +184,25 @@ def list_steps(state: FieldState, situation: CloudSituation) -> tuple[GuidanceSt
 
 
 def build_cloud_guidance(state: FieldState) -> CloudGuidance:
-    scene = state.scenes.latest_scene
+    scene = state.scenes.latest_trusted_scene
+    latest_scene = state.scenes.latest_scene
     situation = classify_situation(state)
     steps = list_steps(state, situation)
     walk_zone_ids = choose_walk_zones(state, situation) if steps else []
-    trusted_confidence = rate_confidence(state.scenes.latest_trusted_scene, state.today)
+    confidence = rate_confidence(scene, state.today)
     return CloudGuidance(
         situation=situation,
         image_date=scene.date if scene else None,
         image_age_days=(state.today - scene.date).days if scene else None,
-        confidence=rate_confidence(scene, state.today),
+        confidence=confidence,
+        confidence_periods=list_confidence_periods(scene) if scene else [],
+        drop_date=latest_scene.date if latest_scene and latest_scene is not scene else None,
         cloudy_pass_count=sum(
             item.status is SceneStatus.CLOUDY and (scene is None or item.date > scene.date)
             for item in state.scenes.passes
         ),
         next_pass=forecast_next_pass(state),
-        uses_image=trusted_confidence is not ImageConfidence.NONE,
+        uses_image=confidence is not ImageConfidence.NONE,
         uses_sensor=has_recent_reading(state) and not build_root_zone(state).is_ponded,
         steps=steps,
         walk_zone_ids=walk_zone_ids,

@@ -1,6 +1,6 @@
 """Cloud guidance in the farmer's language, for the screens, the assistant and the report."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from neerbhoomi.advice.cloud_guidance import CloudGuidance, CloudSituation, GuidanceStep
 from neerbhoomi.agronomy.kinds import SoilType
@@ -29,7 +29,6 @@ IMAGELESS_SITUATIONS = frozenset(
         CloudSituation.FAILED,
     }
 )
-WALK_REASONS = {CloudSituation.PARTLY_CLOUDED: "covered", CloudSituation.UNCONFIRMED_DROP: "drop"}
 
 
 @dataclass(frozen=True)
@@ -43,13 +42,16 @@ class RenderedGuidance:
     # Has no final full stop.
     title: str
     message: str
+    # The message without the next pass, which an offline phone works out from dates.
+    explanation: str
     steps: list[RenderedStep]
 
 
 def render_title(guidance: CloudGuidance, language: Language) -> str:
     if guidance.image_date is None:
         return translate(language, f"cloud.title.{guidance.situation}")
-    image_date = format_date(language, guidance.image_date)
+    is_drop = guidance.situation is CloudSituation.UNCONFIRMED_DROP
+    image_date = format_date(language, (is_drop and guidance.drop_date) or guidance.image_date)
     return translate(language, f"cloud.dated_title.{guidance.situation}", date=image_date)
 
 
@@ -68,9 +70,15 @@ def render_message(guidance: CloudGuidance, language: Language) -> str:
     return " ".join(sentences)
 
 
+def select_walk_reason(guidance: CloudGuidance) -> str:
+    if guidance.drop_date:
+        return "drop"
+    return "covered" if guidance.situation is CloudSituation.PARTLY_CLOUDED else "weakest"
+
+
 def render_step(guidance: CloudGuidance, step: GuidanceStep, language: Language) -> str:
     if step is GuidanceStep.WALK and guidance.walk_region:
-        key = f"cloud.walk.{WALK_REASONS.get(guidance.situation, 'weakest')}"
+        key = f"cloud.walk.{select_walk_reason(guidance)}"
         return translate(
             language, key, where=format_region_locative(language, guidance.walk_region)
         )
@@ -82,6 +90,7 @@ def render_cloud_guidance(guidance: CloudGuidance, language: Language) -> Render
     return RenderedGuidance(
         title=render_title(guidance, language),
         message=render_message(guidance, language),
+        explanation=render_message(replace(guidance, next_pass=None), language),
         steps=[
             RenderedStep(step, render_step(guidance, step, language)) for step in guidance.steps
         ],

@@ -6,9 +6,11 @@ from datetime import date, datetime, timedelta
 from functools import cached_property
 from uuid import UUID
 
+from neerbhoomi.advice.imagery.scenes import SeasonImagery
 from neerbhoomi.agronomy.crops import MAX_DURATION_DAYS
 from neerbhoomi.agronomy.growth import CropCalendar
 from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
+from neerbhoomi.field_checks.history import NO_CHECKS, FieldChecks, load_field_checks
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.irrigation_events.setups import build_irrigation_system
@@ -33,6 +35,7 @@ class FieldState:
     log: WaterLog
     scenes: SceneHistory
     sensor: SensorHistory | None
+    checks: FieldChecks = NO_CHECKS
 
     @cached_property
     def today(self) -> date:
@@ -45,6 +48,10 @@ class FieldState:
     @cached_property
     def system(self) -> IrrigationSystem:
         return build_irrigation_system(self.field, self.season, self.today, self.log.setup)
+
+    @cached_property
+    def imagery(self) -> SeasonImagery:
+        return SeasonImagery(self.calendar, self.season.zones, self.scenes, self.checks.inspections)
 
 
 def compute_first_date(field: Field) -> date:
@@ -61,6 +68,7 @@ def load_field_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:
     logs = load_water_logs(fields, first_date)
     scenes = load_scene_histories([field.active_season.id for field in fields])
     sensors = load_sensor_histories(fields)
+    checks = load_field_checks([field.id for field in fields], first_date)
     return {
         field.id: FieldState(
             field=field,
@@ -70,6 +78,7 @@ def load_field_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:
             log=logs[field.id],
             scenes=scenes[field.active_season.id],
             sensor=sensors.get(field.id),
+            checks=checks[field.id],
         )
         for field in fields
     }

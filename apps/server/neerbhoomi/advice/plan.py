@@ -8,6 +8,7 @@ from itertools import dropwhile
 from neerbhoomi.advice.balance_inputs import BalanceInputs, build_balance_inputs, build_root_zone
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan_evidence import (
+    find_applied_check_date,
     find_last_watering_date,
     find_rain_question,
     find_unlogged_question,
@@ -22,6 +23,7 @@ from neerbhoomi.advice.plan_types import (
     QuestionKind,
     Watering,
 )
+from neerbhoomi.advice.soil_observations import is_sensor_wet
 from neerbhoomi.advice.zone_depths import compute_zone_depths, find_uniform_reason
 from neerbhoomi.agronomy.balance_equations import compute_effective_rain
 from neerbhoomi.agronomy.irrigation_system import MINUTES_PER_HOUR
@@ -34,7 +36,6 @@ from neerbhoomi.agronomy.water_balance import (
     compute_balance,
 )
 
-WET_SENSOR_PCT = 35
 # These soils can hold over WET_SENSOR_PCT of water while the crop already lacks it.
 HEAVY_SOILS = frozenset({SoilType.BLACK, SoilType.CLAY})
 COMING_DAY_COUNT = 6
@@ -79,11 +80,6 @@ def find_next_rain(day: BalanceDay, forecast: Sequence[DayInput]) -> DayInput | 
     """Return the first useful rain of forecast that day's balance has not counted yet."""
     coming_days = forecast if forecast[0].rain_mm > day.inputs.rain_mm + 1 else forecast[1:]
     return next((item for item in coming_days if compute_effective_rain(item.rain_mm)), None)
-
-
-def is_sensor_wet(state: FieldState) -> bool:
-    moisture_pct = state.sensor.get_raw_moisture_pct(state.today) if state.sensor else None
-    return moisture_pct is not None and moisture_pct > WET_SENSOR_PCT
 
 
 def list_daily_advice(
@@ -170,7 +166,8 @@ def compute_plan(state: FieldState) -> Plan | None:
     root_zone = build_root_zone(state)
     scheduler = Scheduler(state.calendar, root_zone, state.system)
     history = compute_balance(inputs.past, root_zone)
-    is_start_unknown = inputs.is_start_assumed and not has_rain_filled_soil(history)
+    is_observed = has_rain_filled_soil(history) or find_applied_check_date(history) is not None
+    is_start_unknown = inputs.is_start_assumed and not is_observed
     today, *coming_days = list_daily_advice(
         state, scheduler, history, inputs.forecast, is_start_unknown=is_start_unknown
     )

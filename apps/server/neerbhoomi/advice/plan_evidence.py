@@ -48,6 +48,10 @@ def remove_sensor(day: DayInput) -> DayInput:
     return day._replace(sensor=None) if day.sensor else day
 
 
+def remove_soil_check(day: DayInput) -> DayInput:
+    return day._replace(soil_check=None)
+
+
 def list_source_effects(state: FieldState, plan: Plan) -> tuple[SourceEffect, ...]:
     """Return the effect of each source that the field has. It reruns the balance for each."""
     if plan.today.decision in OUT_OF_SEASON_DECISIONS:
@@ -72,6 +76,9 @@ def list_source_effects(state: FieldState, plan: Plan) -> tuple[SourceEffect, ..
         first_date = min(state.sensor.moisture_pct_by_date, default=state.today)
         change_mm = compute_change(first_date, remove_sensor) + net_mm - depletion_mm
         effects.append(SourceEffect(AdviceSource.SENSOR, reading.local_date, change_mm))
+    if check_date := find_applied_check_date(history):
+        change_mm = compute_change(check_date, remove_soil_check)
+        effects.append(SourceEffect(AdviceSource.SOIL_CHECK, check_date, change_mm))
     if rain_dates := [day.date for day in history[-RECENT_RAIN_DAYS:] if day.effective_rain_mm]:
         change_mm = compute_change(rain_dates[0], remove_rain)
         effects.append(SourceEffect(AdviceSource.RAIN, rain_dates[-1], change_mm))
@@ -85,6 +92,12 @@ def list_source_effects(state: FieldState, plan: Plan) -> tuple[SourceEffect, ..
 
 def find_last_watering_date(history: Sequence[BalanceDay]) -> date | None:
     return next((day.date for day in reversed(history) if day.inputs.irrigation_mm), None)
+
+
+def find_applied_check_date(history: Sequence[BalanceDay]) -> date | None:
+    """Return the date of the latest soil check that corrected the balance."""
+    days = (day for day in reversed(history) if day.water_level_mm is None)
+    return next((day.date for day in days if day.inputs.soil_check), None)
 
 
 def has_rain_filled_soil(history: Sequence[BalanceDay]) -> bool:
@@ -104,7 +117,12 @@ def find_unlogged_question(
     min_day_count = DRIP_UNLOGGED_DUE_DAYS if is_drip else UNLOGGED_DUE_DAYS
     if scheduler.count_due_days(history) < min_day_count:
         return None
-    known_dates = (history[0].date, state.log.confirmed_date, find_last_watering_date(history))
+    known_dates = (
+        history[0].date,
+        state.log.confirmed_date,
+        find_last_watering_date(history),
+        find_applied_check_date(history),
+    )
     since_date = max(filter(None, known_dates))
     if (state.today - since_date).days < min_day_count:
         return None

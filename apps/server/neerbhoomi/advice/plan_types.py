@@ -79,6 +79,7 @@ class Question:
 class AdviceSource(StrEnum):
     SATELLITE = "satellite"
     SENSOR = "sensor"
+    SOIL_CHECK = "soil_check"
     RAIN = "rain"
     WATERING = "watering"
 
@@ -99,6 +100,8 @@ class UniformReason(StrEnum):
     OLD_IMAGE = "old_image"
     SPARSE_CANOPY = "sparse_canopy"
     PADDY = "paddy"
+    SMALL_FIELD = "small_field"
+    NO_DRY_PATCH = "no_dry_patch"
 
 
 @dataclass(frozen=True)

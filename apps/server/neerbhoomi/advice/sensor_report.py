@@ -6,7 +6,12 @@ from datetime import date, timedelta
 
 from neerbhoomi.advice.field_state import FieldState, compute_first_date
 from neerbhoomi.advice.plan_types import Plan
-from neerbhoomi.advice.sensor_verdict import MoistureClass, assess_sensor, get_full_moisture_pct
+from neerbhoomi.advice.soil_moisture import (
+    MoistureClass,
+    assess_sensor,
+    classify_soil_moisture,
+    get_full_moisture_pct,
+)
 from neerbhoomi.advice.water_inputs import WaterInput, list_water_inputs
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.sensors.history import MoistureJump, SensorHistory
@@ -18,7 +23,7 @@ MIN_CHART_PERIOD = timedelta(days=30)
 
 
 @dataclass(frozen=True)
-class SetAsideCount:
+class ExclusionCount:
     reason: ExclusionReason
     reading_count: int
 
@@ -30,16 +35,16 @@ class SensorReport:
     readings: list[SensorReading]
     days: list[SensorDay]
     water_inputs: list[WaterInput]
-    set_aside: list[SetAsideCount]
+    set_aside: list[ExclusionCount]
     unexplained_jump: MoistureJump | None
 
 
-def count_recent_set_aside(sensor: SensorHistory, today: date) -> list[SetAsideCount]:
+def count_recent_exclusions(sensor: SensorHistory, today: date) -> list[ExclusionCount]:
     counts: Counter[ExclusionReason] = Counter()
-    for item in sensor.set_aside:
+    for item in sensor.exclusions:
         if item.local_date > today - RECENT_PERIOD:
             counts[item.reason] += item.reading_count
-    return [SetAsideCount(*item) for item in counts.most_common()]
+    return [ExclusionCount(*item) for item in counts.most_common()]
 
 
 def find_sensor_jump(state: FieldState) -> MoistureJump | None:
@@ -53,14 +58,14 @@ def find_sensor_jump(state: FieldState) -> MoistureJump | None:
 def build_sensor_report(
     state: FieldState, plan: Plan | None, sensor: SensorHistory
 ) -> SensorReport:
-    verdict = assess_sensor(sensor, plan, state.today)
+    moisture_class = classify_soil_moisture(state, plan) or MoistureClass.UNCALIBRATED
     first_date = min(compute_first_date(state.field), state.today - MIN_CHART_PERIOD)
     return SensorReport(
-        wetness=verdict.wetness if verdict else None,
+        wetness=moisture_class if assess_sensor(state, plan, state.today) else None,
         full_moisture_pct=get_full_moisture_pct(plan),
         readings=list_hourly_readings(state.field, state.now - RECENT_PERIOD),
         days=list_measured_days(state.field, first_date),
         water_inputs=list_water_inputs(state),
-        set_aside=count_recent_set_aside(sensor, state.today),
+        set_aside=count_recent_exclusions(sensor, state.today),
         unexplained_jump=find_sensor_jump(state),
     )

@@ -8,11 +8,15 @@ from typing import NamedTuple
 from neerbhoomi.agronomy.canopy import CanopyObservation, apply_kc_offset, compute_kc_offsets
 from neerbhoomi.agronomy.growth import CropCalendar
 from neerbhoomi.agronomy.sensor_fusion import SensorObservation
+from neerbhoomi.agronomy.soil_feel import SoilCheckObservation
 from neerbhoomi.agronomy.water_balance import DayInput
 
 # A reading on a wetter day is not used, since it may have been taken before the water arrived.
 # A day of drip stays below this.
 WET_DAY_MM = 10
+# This much reaches a sensor one hand deep, which then stays near field capacity for two days.
+SENSOR_WETTING_MM = 25
+WETTED_DAY_COUNT = 2
 
 
 class WaterDay(NamedTuple):
@@ -29,21 +33,29 @@ class Observations:
     canopy: Sequence[CanopyObservation] = ()
     moisture_pct_by_date: Mapping[date, float] = field(default_factory=dict)
     sensor_zone_factor: float = 1
+    soil_check_by_date: Mapping[date, SoilCheckObservation] = field(default_factory=dict)
 
 
-def find_sensor_observation(day: WaterDay, observations: Observations) -> SensorObservation | None:
+def find_sensor_observation(
+    day: WaterDay, observations: Observations, wetting_date: date
+) -> SensorObservation | None:
     moisture_pct = observations.moisture_pct_by_date.get(day.date)
     if moisture_pct is None or day.irrigation_mm + day.rain_mm > WET_DAY_MM:
         return None
-    return SensorObservation(day.date, moisture_pct / 100, observations.sensor_zone_factor)
+    is_after_wetting = (day.date - wetting_date).days <= WETTED_DAY_COUNT
+    return SensorObservation(
+        day.date, moisture_pct / 100, observations.sensor_zone_factor, is_after_wetting
+    )
 
 
 def list_day_inputs(
     calendar: CropCalendar, days: Iterable[WaterDay], observations: Observations
 ) -> list[DayInput]:
     kc_offsets = compute_kc_offsets(calendar, observations.canopy)
-    inputs = []
+    inputs, wetting_date = [], date.min
     for day in days:
+        if day.irrigation_mm + day.rain_mm >= SENSOR_WETTING_MM:
+            wetting_date = day.date
         crop_day = calendar.get_crop_day(day.date)
         kc_offset = kc_offsets.get(day.date)
         inputs.append(
@@ -56,7 +68,8 @@ def list_day_inputs(
                 rain_mm=day.rain_mm,
                 irrigation_mm=day.irrigation_mm,
                 is_refilled=day.is_refilled,
-                sensor=find_sensor_observation(day, observations),
+                sensor=find_sensor_observation(day, observations, wetting_date),
+                soil_check=observations.soil_check_by_date.get(day.date),
             )
         )
     return inputs

@@ -3,11 +3,17 @@
 from datetime import date
 from typing import NamedTuple
 
-from neerbhoomi.agronomy.soils import MM_PER_M
+from neerbhoomi.agronomy.soils import MM_PER_M, Soil
 
 # Daily readings repeat each other's error, so each counts for less than a sparse one.
 GAIN_PER_DAY = 0.1
 MAX_GAIN = 0.5
+# Fields of one soil type differ by about 0.1 m³/m³ in field capacity, but none is full at the
+# type's wilting point. This is the lowest field capacity, as a fraction of the way up from there.
+MIN_CAPACITY_FRACTION = 0.3
+# In m³/m³: half of the available water of sand. Once a reading has fallen further, it may have
+# levelled off because the roots can draw no more, so it no longer shows that water is left.
+MAX_TRUSTED_DRAWDOWN = 0.035
 
 
 class SensorObservation(NamedTuple):
@@ -16,33 +22,59 @@ class SensorObservation(NamedTuple):
     water_content: float
     # The depletion of the sensor's zone as a multiple of the field's.
     zone_factor: float = 1
+    is_after_wetting: bool = False
 
 
 class SensorCalibration(NamedTuple):
-    # What this sensor would read at field capacity, in m³/m³.
+    """Water contents are in m³/m³."""
+
+    # What this sensor would read at field capacity.
     full_water_content: float
     reading_count: int
     last_date: date
+    # The highest reading just after heavy rain or a watering, once there has been one.
+    wetted_water_content: float | None
+
+
+def compute_min_field_capacity(soil: Soil) -> float:
+    return soil.wilting_point + MIN_CAPACITY_FRACTION * (soil.field_capacity - soil.wilting_point)
+
+
+def update_calibration(
+    calibration: SensorCalibration | None,
+    reading: SensorObservation,
+    implied_full_content: float,
+    soil: Soil,
+) -> SensorCalibration:
+    """Add implied_full_content to the running mean, which stays within what soil allows.
+
+    A reading of freshly wetted soil lowers that limit. Otherwise a wrong soil type would keep a
+    full field due for ever.
+    """
+    full_content, count, _, wetted_content = calibration or SensorCalibration(
+        0, 0, reading.date, None
+    )
+    if reading.is_after_wetting:
+        wetted_content = max(wetted_content or 0, reading.water_content)
+    min_full_content = min(compute_min_field_capacity(soil), wetted_content or 1)
+    full_content += (max(min_full_content, implied_full_content) - full_content) / (count + 1)
+    return SensorCalibration(full_content, count + 1, reading.date, wetted_content)
 
 
 def fuse_reading(
     depletion_mm: float,
     root_depth_m: float,
+    soil: Soil,
     reading: SensorObservation,
     calibration: SensorCalibration | None,
 ) -> tuple[float, SensorCalibration]:
     """Return depletion_mm moved towards the sensor's estimate, and the updated calibration."""
     mm_per_water_content = MM_PER_M * root_depth_m / reading.zone_factor
     implied_full_content = reading.water_content + depletion_mm / mm_per_water_content
-    if calibration is None:
-        return depletion_mm, SensorCalibration(implied_full_content, 1, reading.date)
-
-    reading_count = calibration.reading_count + 1
-    full_content = calibration.full_water_content
-    full_content += (implied_full_content - full_content) / reading_count
-    sensor_depletion_mm = max(0.0, (full_content - reading.water_content) * mm_per_water_content)
-    gain = min(MAX_GAIN, GAIN_PER_DAY * (reading.date - calibration.last_date).days)
-    return (
-        depletion_mm + gain * (sensor_depletion_mm - depletion_mm),
-        SensorCalibration(full_content, reading_count, reading.date),
-    )
+    updated = update_calibration(calibration, reading, implied_full_content, soil)
+    drawdown = max(0.0, updated.full_water_content - reading.water_content)
+    correction_mm = drawdown * mm_per_water_content - depletion_mm
+    if drawdown > MAX_TRUSTED_DRAWDOWN:
+        correction_mm = max(0.0, correction_mm)
+    day_count = (reading.date - calibration.last_date).days if calibration else float("inf")
+    return depletion_mm + min(MAX_GAIN, GAIN_PER_DAY * day_count) * correction_mm, updated

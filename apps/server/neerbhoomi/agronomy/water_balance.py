@@ -15,6 +15,7 @@ from neerbhoomi.agronomy.balance_equations import (
 )
 from neerbhoomi.agronomy.growth import EARLY_STAGES, GrowthStage
 from neerbhoomi.agronomy.sensor_fusion import SensorCalibration, SensorObservation, fuse_reading
+from neerbhoomi.agronomy.soil_feel import SoilCheckObservation, fuse_soil_check
 from neerbhoomi.agronomy.soils import Soil
 
 # One day's effective rain that wets the topsoil through.
@@ -42,6 +43,7 @@ class DayInput(NamedTuple):
     # A watering of unknown depth, which is taken to have filled the soil.
     is_refilled: bool = False
     sensor: SensorObservation | None = None
+    soil_check: SoilCheckObservation | None = None
 
 
 class BalanceDay(NamedTuple):
@@ -95,12 +97,14 @@ def get_initial_level(previous: BalanceDay | None, day: DayInput) -> float:
 
 
 def apply_sensor_reading(
-    depletion_mm: float, day: DayInput, calibration: SensorCalibration | None
+    depletion_mm: float, day: DayInput, soil: Soil, calibration: SensorCalibration | None
 ) -> tuple[float, SensorCalibration | None]:
     """Return depletion_mm corrected by day's reading, and the sensor's updated calibration."""
     if day.sensor is None:
         return depletion_mm, calibration
-    fused_mm, calibration = fuse_reading(depletion_mm, day.root_depth_m, day.sensor, calibration)
+    fused_mm, calibration = fuse_reading(
+        depletion_mm, day.root_depth_m, soil, day.sensor, calibration
+    )
     # Young roots draw on the soil above the sensor, which dries before the sensor shows it.
     return max(depletion_mm, fused_mm) if day.stage in EARLY_STAGES else fused_mm, calibration
 
@@ -127,8 +131,16 @@ def advance_balance(previous: BalanceDay | None, day: DayInput, root_zone: RootZ
     level_mm = None
     if root_zone.is_ponded:
         level_mm = compute_water_level(previous, day, etc_mm, root_zone.soil)
+    elif day.soil_check:
+        # The farmer's hand outranks the sensor, which only calibrates itself against the result.
+        depletion_mm = fuse_soil_check(
+            depletion_mm, raw_mm, taw_mm if is_full else inflow_mm, day.soil_check
+        )
+        _, calibration = apply_sensor_reading(depletion_mm, day, root_zone.soil, calibration)
     else:
-        depletion_mm, calibration = apply_sensor_reading(depletion_mm, day, calibration)
+        depletion_mm, calibration = apply_sensor_reading(
+            depletion_mm, day, root_zone.soil, calibration
+        )
     return BalanceDay(
         inputs=day,
         ks=ks,

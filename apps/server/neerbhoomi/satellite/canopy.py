@@ -13,6 +13,9 @@ from neerbhoomi.satellite.indices import INDEX_SCALES, IndexName
 MIN_GROWN_NDVI = INDEX_SCALES[IndexName.NDVI].healthy + 0.1
 # Narrower crowns leave so much bare ground that a healthy orchard has a low index.
 MIN_GROWN_CROWN_SHARE = 0.75
+# An early variety or a hot spring brings ripening forward by up to about a month.
+MAX_EARLY_RIPENING_DAYS = 30
+MIN_COLLAPSE_NDVI_DEFICIT = 0.25
 
 
 class CanopyPhase(StrEnum):
@@ -39,3 +42,25 @@ def get_canopy_phase(calendar: CropCalendar, day: date) -> CanopyPhase:
     if crop_day.stage is GrowthStage.MID or crop_day.expected_ndvi >= MIN_GROWN_NDVI:
         return CanopyPhase.GROWN
     return CanopyPhase.SMALL if crop_day.stage in EARLY_STAGES else CanopyPhase.RIPENING
+
+
+def has_collapsed_early(calendar: CropCalendar, day: date, ndvi: float) -> bool:
+    """Return whether ndvi is far too low for ripening to explain it so long before the harvest."""
+    harvest_date = calendar.harvest_date
+    if harvest_date is None or (harvest_date - day).days <= MAX_EARLY_RIPENING_DAYS:
+        return False
+    return ndvi <= calendar.get_crop_day(day).expected_ndvi - MIN_COLLAPSE_NDVI_DEFICIT
+
+
+def classify_observed_phase(calendar: CropCalendar, day: date, ndvi: float) -> CanopyPhase:
+    """Return the calendar's phase, corrected for a crop whose ndvi is ahead of it."""
+    phase, stage = get_canopy_phase(calendar, day), calendar.get_crop_day(day).stage
+    if calendar.crop.is_perennial:
+        return phase
+    if stage is GrowthStage.DEVELOPMENT and ndvi >= MIN_GROWN_NDVI:
+        return CanopyPhase.GROWN
+    if stage is GrowthStage.LATE and ndvi <= INDEX_SCALES[IndexName.NDVI].healthy:
+        return (
+            CanopyPhase.GROWN if has_collapsed_early(calendar, day, ndvi) else CanopyPhase.RIPENING
+        )
+    return phase

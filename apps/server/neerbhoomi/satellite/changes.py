@@ -7,7 +7,7 @@ from neerbhoomi.satellite.history import ClearScene
 from neerbhoomi.satellite.indices import INDEX_SCALES, IndexName
 
 # Of an index's range; 0.05 of NDVI. Viewing angle and atmosphere cause smaller differences.
-NOTABLE_CHANGE_SHARE = 1 / 15
+NOTABLE_CHANGE_FRACTION = 1 / 15
 
 
 class ChangeDirection(StrEnum):
@@ -28,7 +28,7 @@ def classify_change(
     index_name: IndexName, previous_value: float | None, value: float | None
 ) -> ChangeDirection:
     scale = INDEX_SCALES[index_name]
-    min_change = NOTABLE_CHANGE_SHARE * abs(scale.dense - scale.bare)
+    min_change = NOTABLE_CHANGE_FRACTION * abs(scale.dense - scale.bare)
     if previous_value is None or value is None or abs(value - previous_value) < min_change:
         return ChangeDirection.STEADY
     return ChangeDirection.ROSE if value > previous_value else ChangeDirection.FELL

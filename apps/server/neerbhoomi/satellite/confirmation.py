@@ -4,8 +4,8 @@ from collections.abc import Sequence
 from enum import StrEnum
 
 ABRUPT_NDVI_DROP = 0.15
-# A crop does not regain this share of a real loss from one pass to the next.
-REVERSAL_SHARE = 0.5
+# A crop does not regain this fraction of a real loss from one pass to the next.
+REVERSAL_FRACTION = 0.5
 
 
 class DropStatus(StrEnum):
@@ -25,7 +25,7 @@ def classify_drop(previous_ndvi: float, ndvi: float, next_ndvi: float | None) ->
         return DropStatus.NONE
     if next_ndvi is None:
         return DropStatus.UNCONFIRMED
-    is_reversed = next_ndvi - ndvi >= REVERSAL_SHARE * drop
+    is_reversed = next_ndvi - ndvi >= REVERSAL_FRACTION * drop
     return DropStatus.REVERSED if is_reversed else DropStatus.CONFIRMED
 
 

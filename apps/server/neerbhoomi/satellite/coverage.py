@@ -1,4 +1,4 @@
-"""The exact share of each pixel that each zone covers, for thousands of zones at once.
+"""The exact fraction of each pixel that each zone covers, for thousands of zones at once.
 
 A zone can be as small as one pixel, so a mask by pixel centre could be empty. This is the
 signed-area method of font rasterizers: cut every edge at the pixel borders, and let each piece add
@@ -87,12 +87,12 @@ def build_coverage_matrix(
     area_on_left = pixel_height * (pixel_left + pixel_right) / 2
 
     position = (box_origin[ring] + row * box_width[ring])[piece] + column
-    shares = np.cumsum(np.bincount(position, pixel_height, box_offsets[-1]))
-    shares -= np.bincount(position, area_on_left, box_offsets[-1])
+    fractions = np.cumsum(np.bincount(position, pixel_height, box_offsets[-1]))
+    fractions -= np.bincount(position, area_on_left, box_offsets[-1])
 
     box, box_row = expand_ranges(box_top, box_height)
     _, pixel_indices = expand_ranges(box_row * window.width + box_left[box], box_width[box])
     return sparse.csr_array(
-        (np.abs(shares).astype(np.float32), pixel_indices, box_offsets),
+        (np.abs(fractions).astype(np.float32), pixel_indices, box_offsets),
         shape=(len(vertex_counts), window.width * window.height),
     )

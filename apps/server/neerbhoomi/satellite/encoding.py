@@ -3,6 +3,7 @@
 import struct
 
 import numpy as np
+from numpy.typing import NDArray
 
 from neerbhoomi.satellite.indices import IndexName
 from neerbhoomi.satellite.measurement import IndexValues
@@ -21,6 +22,12 @@ def encode_values(values: IndexValues) -> bytes:
 def decode_means(encoded_values: bytes) -> dict[IndexName, float]:
     row = ROW_FORMAT.unpack_from(encoded_values)
     return {name: value / VALUE_SCALE for name, value in zip(INDEX_NAMES, row, strict=True)}
+
+
+def decode_zone_matrix(encoded_values: bytes) -> NDArray[np.float64]:
+    """Return a row per zone. The row of a covered zone is NaN."""
+    rows = np.frombuffer(encoded_values, "<i2").reshape(-1, len(INDEX_NAMES))[1:]
+    return np.where(rows == COVERED_VALUE, np.nan, rows / VALUE_SCALE)
 
 
 def decode_zone_values(encoded_values: bytes) -> dict[IndexName, list[float | None]]:

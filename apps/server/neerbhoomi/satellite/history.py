@@ -104,7 +104,6 @@ class SceneHistory:
 
     @property
     def latest_scene(self) -> ClearScene | None:
-        """The scene to show."""
         return self.clear_scenes[-1] if self.clear_scenes else None
 
     @cached_property
@@ -113,7 +112,7 @@ class SceneHistory:
 
     @property
     def latest_trusted_scene(self) -> ClearScene | None:
-        """The scene to base advice on."""
+        """The scene to show and to base advice on."""
         return self.trusted_scenes[-1] if self.trusted_scenes else None
 
     def find_previous_scene(self, scene: ClearScene) -> ClearScene | None:

@@ -74,9 +74,15 @@ def classify_value(index_name: IndexName, value: float) -> ZoneClass:
     return CLASS_BY_LEVEL[compute_level(index_name, value)]
 
 
+def estimate_indices(
+    index_name: IndexName, ndvi: float | NDArray[np.float64]
+) -> NDArray[np.float64]:
+    """Return about what index_name is on a healthy canopy of each value of ndvi."""
+    return np.asarray(np.interp(ndvi, INDEX_SCALES[IndexName.NDVI], INDEX_SCALES[index_name]))
+
+
 def estimate_index(index_name: IndexName, ndvi: float) -> float:
-    """Return about what index_name is on a healthy canopy of ndvi."""
-    return float(np.interp(ndvi, INDEX_SCALES[IndexName.NDVI], INDEX_SCALES[index_name]))
+    return float(estimate_indices(index_name, ndvi))
 
 
 def convert_to_reflectance(values: NDArray[np.uint16], file: BandFile) -> Raster:

@@ -7,11 +7,12 @@ from functools import cache
 from itertools import chain
 
 import numpy as np
+from numpy.typing import NDArray
 from pyproj import Transformer
 
 from neerbhoomi.fields.models import Zone
 from neerbhoomi.providers.copernicus.products import PIXEL_SIZE_M, PixelWindow, TileGrid
-from neerbhoomi.satellite.coverage import Floats, Integers
+from neerbhoomi.satellite.coverage import Floats, Integers, compute_offsets
 
 WGS84_EPSG_CODE = 4326
 # Together they bound the memory of a batch: the first its window, the second its coverage matrix.
@@ -26,6 +27,12 @@ class ZoneOutlines:
     x: Floats
     y: Floats
     vertex_counts: Integers
+
+    def compute_centres(self) -> NDArray[np.complex128]:
+        """Return the mean of each ring's distinct vertices as x + iy."""
+        points, offsets = self.x + 1j * self.y, compute_offsets(self.vertex_counts)
+        sums = np.add.reduceat(points, offsets) - points[offsets]
+        return np.asarray(sums / (self.vertex_counts - 1), np.complex128)
 
     def get_window(self, padding_pixels: int) -> PixelWindow:
         """Return a window with more than padding_pixels of 20 m around every ring."""

@@ -9,8 +9,8 @@ import numpy as np
 from neerbhoomi.fields.models import Zone
 from neerbhoomi.localization import Language, translate
 
-WHOLE_FIELD_SHARE = 0.9
-MOST_OF_FIELD_SHARE = 0.6
+WHOLE_FIELD_FRACTION = 0.9
+MOST_OF_FIELD_FRACTION = 0.6
 # Distances are in units of half the field's extent.
 MAX_CENTRE_OFFSET = 0.3
 MAX_CENTRE_SPREAD = 0.6
@@ -43,10 +43,10 @@ def locate_zones(zones: Sequence[Zone], zone_ids: Collection[int]) -> FieldRegio
         raise ValueError("zone_ids is empty")
     selection = list(zone_ids)
     areas = np.array([zone["area_ha"] for zone in zones])
-    share = areas[selection].sum() / areas.sum()
-    if share >= WHOLE_FIELD_SHARE:
+    fraction = areas[selection].sum() / areas.sum()
+    if fraction >= WHOLE_FIELD_FRACTION:
         return FieldRegion.WHOLE
-    if share >= MOST_OF_FIELD_SHARE:
+    if fraction >= MOST_OF_FIELD_FRACTION:
         return FieldRegion.MOST
 
     vertices = np.concatenate([zone["polygon"]["coordinates"][0] for zone in zones])

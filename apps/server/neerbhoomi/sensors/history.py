@@ -37,15 +37,17 @@ LATEST_READING = (
     .lateral()
 )
 HAS_MOISTURE = SensorDay.moisture_pct.is_not(None)
-HAS_SET_ASIDE = SensorDay.set_aside_reason.is_not(None)
+HAS_EXCLUSIONS = SensorDay.set_aside_reason.is_not(None)
 # A season of days is read several times faster as arrays than as rows. An empty array is NULL.
 DAY_ARRAYS = (
     select(
         func.array_agg(SensorDay.date).filter(HAS_MOISTURE).label("moisture_dates"),
         func.array_agg(SensorDay.moisture_pct).filter(HAS_MOISTURE).label("moistures_pct"),
-        func.array_agg(SensorDay.date).filter(HAS_SET_ASIDE).label("set_aside_dates"),
-        func.array_agg(SensorDay.set_aside_reason).filter(HAS_SET_ASIDE).label("set_aside_reasons"),
-        func.array_agg(SensorDay.set_aside_count).filter(HAS_SET_ASIDE).label("set_aside_counts"),
+        func.array_agg(SensorDay.date).filter(HAS_EXCLUSIONS).label("exclusion_dates"),
+        func.array_agg(SensorDay.set_aside_reason)
+        .filter(HAS_EXCLUSIONS)
+        .label("exclusion_reasons"),
+        func.array_agg(SensorDay.set_aside_count).filter(HAS_EXCLUSIONS).label("exclusion_counts"),
     )
     .where(SensorDay.field_id == Season.field_id, SensorDay.date >= Season.sowing_date)
     .lateral()
@@ -70,7 +72,7 @@ class LatestReading:
 
 
 @dataclass(frozen=True)
-class SetAsideReadings:
+class ExcludedReadings:
     local_date: date
     reason: ExclusionReason
     reading_count: int
@@ -95,17 +97,12 @@ class MoistureJump:
 class SensorHistory:
     # The zone that holds the sensor; None until the farmer marks its position.
     zone_id: int | None
-    # The newest reading that is not future-dated, whether or not it was set aside.
+    # The newest reading that is not future-dated, whether or not it was excluded.
     latest_reading: LatestReading | None
-    # In date order: the median of each date's last hours of accepted readings.
+    # In date order: each date's last accepted reading.
     moisture_pct_by_date: Mapping[date, float]
-    set_aside: tuple[SetAsideReadings, ...] = ()
+    exclusions: tuple[ExcludedReadings, ...] = ()
     dismissed_jump_date: date | None = None
-
-    def get_raw_moisture_pct(self, today: date) -> float | None:
-        """Return today's latest reading before screening, which the 35 % rule uses."""
-        reading = self.latest_reading
-        return reading.moisture_pct if reading and reading.local_date == today else None
 
     def find_unexplained_jump(self, today: date, wet_dates: Container[date]) -> MoistureJump | None:
         """Return the newest recent jump, unless rain or a watering on wet_dates explains it."""
@@ -143,13 +140,13 @@ def build_history(field: Field, row: Row[*tuple[Any, ...]]) -> SensorHistory:
             row.at, local_date, row.moisture_pct, row.temp_c, row.set_aside_reason
         )
     moistures = zip(row.moisture_dates or [], row.moistures_pct or [], strict=True)
-    columns = (row.set_aside_dates, row.set_aside_reasons, row.set_aside_counts)
-    set_aside_days = sorted(zip(*columns, strict=True)) if row.set_aside_dates else []
+    columns = (row.exclusion_dates, row.exclusion_reasons, row.exclusion_counts)
+    exclusion_days = sorted(zip(*columns, strict=True)) if row.exclusion_dates else []
     return SensorHistory(
         zone_id=None if row.lat is None else find_nearest_zone_id(field, row.lat, row.lon),
         latest_reading=latest_reading,
         moisture_pct_by_date=dict(sorted(moistures)),
-        set_aside=tuple(SetAsideReadings(*values) for values in set_aside_days),
+        exclusions=tuple(ExcludedReadings(*values) for values in exclusion_days),
         dismissed_jump_date=row.dismissed_jump_date,
     )
 

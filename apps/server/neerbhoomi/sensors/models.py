@@ -16,6 +16,13 @@ class ExclusionReason(StrEnum):
     STUCK = "stuck"
 
 
+class SensorScale(StrEnum):
+    # The percentage of the soil's volume that is water.
+    VOLUMETRIC = "volumetric"
+    # 0 in air and 100 in water.
+    RELATIVE = "relative"
+
+
 class Sensor(Base):
     """A field has at most one sensor, and its calibration holds for that field alone."""
 
@@ -27,6 +34,8 @@ class Sensor(Base):
     # A MAC address on Android and a UUID on iOS.
     device_id: Mapped[str]
     name: Mapped[str]
+    # While it is unknown, readings count as volumetric.
+    scale: Mapped[SensorScale | None]
     lat: Mapped[float | None]
     lon: Mapped[float | None]
     battery_pct: Mapped[int | None]
@@ -43,7 +52,10 @@ class SensorReading(Base):
         ForeignKey("sensors.field_id", ondelete="CASCADE"), primary_key=True
     )
     at: Mapped[dt.datetime] = mapped_column(primary_key=True)
+    # Volumetric.
     moisture_pct: Mapped[float]
+    # What a relative probe reported.
+    relative_pct: Mapped[float | None]
     temp_c: Mapped[float | None]
     set_aside_reason: Mapped[ExclusionReason | None]
 
@@ -57,7 +69,7 @@ class SensorDay(Base):
         ForeignKey("sensors.field_id", ondelete="CASCADE"), primary_key=True
     )
     date: Mapped[dt.date] = mapped_column(primary_key=True)
-    # None where every reading of the date was set aside.
+    # None where every reading of the date was excluded.
     moisture_pct: Mapped[float | None]
     temp_c: Mapped[float | None]
     set_aside_count: Mapped[int]

@@ -11,6 +11,7 @@ from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
 from neerbhoomi.sensors.models import Sensor
+from neerbhoomi.sensors.scales import detect_scale_by_name
 
 # The error of a phone's GPS, for a sensor that stands near the boundary.
 MAX_DISTANCE_OUTSIDE_M = 10
@@ -47,7 +48,7 @@ def pair_sensor(field: Field, device_id: str, name: str) -> Sensor:
     )
     statement = (
         insert(Sensor)
-        .values(field_id=field.id, device_id=device_id, name=name)
+        .values(field_id=field.id, device_id=device_id, name=name, scale=detect_scale_by_name(name))
         .on_conflict_do_update(index_elements=[Sensor.field_id], set_={"name": name})
         .returning(Sensor)
     )

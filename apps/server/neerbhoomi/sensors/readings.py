@@ -1,10 +1,9 @@
 """Storage of readings, with their screening and daily aggregates."""
 
 from collections.abc import Sequence
-from dataclasses import asdict
 from datetime import date, datetime, time, timedelta
 from itertools import groupby
-from statistics import fmean, median, mode
+from statistics import fmean, mode
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import delete, select
@@ -14,15 +13,18 @@ from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
-from neerbhoomi.sensors.models import ExclusionReason, SensorDay, SensorReading
+from neerbhoomi.sensors.models import ExclusionReason, Sensor, SensorDay, SensorReading, SensorScale
 from neerbhoomi.sensors.pairing import get_sensor
+from neerbhoomi.sensors.scales import (
+    convert_to_volumetric,
+    detect_scale_by_name,
+    detect_scale_by_readings,
+)
 from neerbhoomi.sensors.screening import Reading, screen_readings
 
 MAX_CLOCK_SKEW = timedelta(minutes=10)
 # A new reading can complete a stuck run that started this long before it.
 SCREENING_CONTEXT = timedelta(days=14)
-# The balance describes the end of a day, so a date's value comes from its last readings.
-DAY_VALUE_WINDOW = timedelta(hours=2)
 
 
 def store_readings(
@@ -33,8 +35,11 @@ def store_readings(
     now = get_current_time()
     rows = [
         {
-            **asdict(reading),
             "field_id": field.id,
+            "at": reading.at,
+            "moisture_pct": convert_to_volumetric(reading.moisture_pct, sensor.scale),
+            "relative_pct": reading.moisture_pct if sensor.scale is SensorScale.RELATIVE else None,
+            "temp_c": reading.temp_c,
             "set_aside_reason": (
                 ExclusionReason.FUTURE_DATED if reading.at > now + MAX_CLOCK_SKEW else None
             ),
@@ -52,8 +57,37 @@ def store_readings(
         sensor.last_sync = sync_time
         if battery_pct is not None:
             sensor.battery_pct = battery_pct
-    rescreen_period(field, min(new_times) - SCREENING_CONTEXT, max(new_times) + SCREENING_CONTEXT)
+    start, end = min(new_times) - SCREENING_CONTEXT, max(new_times) + SCREENING_CONTEXT
+    if sensor.scale is None and (scale := detect_scale(field, sensor, start, end)):
+        set_sensor_scale(field, sensor, scale)
+    else:
+        rescreen_period(field, start, end)
     return len(new_times)
+
+
+def convert_row(row: SensorReading) -> Reading:
+    return Reading(row.at, row.moisture_pct, row.temp_c, row.relative_pct)
+
+
+def detect_scale(
+    field: Field, sensor: Sensor, start: datetime, end: datetime
+) -> SensorScale | None:
+    return detect_scale_by_name(sensor.name) or detect_scale_by_readings(
+        [convert_row(row) for row in list_readings(field, start, end)]
+    )
+
+
+def set_sensor_scale(field: Field, sensor: Sensor, scale: SensorScale) -> None:
+    """Store scale, and convert and screen every stored reading again."""
+    sensor.scale = scale
+    query = select(SensorReading).filter_by(field_id=field.id).order_by(SensorReading.at)
+    rows = db.session.scalars(query).all()
+    for row in rows:
+        reported_pct = row.moisture_pct if row.relative_pct is None else row.relative_pct
+        row.moisture_pct = convert_to_volumetric(reported_pct, scale)
+        row.relative_pct = reported_pct if scale is SensorScale.RELATIVE else None
+    if rows:
+        rescreen_period(field, rows[0].at, rows[-1].at)
 
 
 def list_readings(field: Field, start: datetime, end: datetime) -> list[SensorReading]:
@@ -98,10 +132,10 @@ def rescreen_period(field: Field, start: datetime, end: datetime) -> None:
     start = datetime.combine(start.astimezone(time_zone), time.min, time_zone)
     end = datetime.combine(end.astimezone(time_zone), time.max, time_zone)
     context = list_readings(field, start - SCREENING_CONTEXT, end + SCREENING_CONTEXT)
-    # A future-dated reading stays set aside once its time has passed: its real time is unknown.
+    # A future-dated reading stays excluded once its time has passed: its real time is unknown.
     dated_rows = [row for row in context if row.set_aside_reason != ExclusionReason.FUTURE_DATED]
     reasons = screen_readings(
-        [Reading(row.at, row.moisture_pct, row.temp_c) for row in dated_rows],
+        [convert_row(row) for row in dated_rows],
         field.soil_type,
         is_paddy=CROPS[field.active_season.crop_code].is_paddy,
     )
@@ -122,17 +156,13 @@ def rescreen_period(field: Field, start: datetime, end: datetime) -> None:
 
 def summarize_day(local_date: date, rows: Sequence[SensorReading]) -> SensorDay:
     accepted_rows = [row for row in rows if row.set_aside_reason is None]
-    last_moistures_pct = [
-        row.moisture_pct
-        for row in accepted_rows
-        if accepted_rows[-1].at - row.at <= DAY_VALUE_WINDOW
-    ]
     temperatures_c = [row.temp_c for row in accepted_rows if row.temp_c is not None]
     reasons = [row.set_aside_reason for row in rows if row.set_aside_reason is not None]
     return SensorDay(
         field_id=rows[0].field_id,
         date=local_date,
-        moisture_pct=median(last_moistures_pct) if last_moistures_pct else None,
+        # The balance describes the end of a day, and the app shows this same reading.
+        moisture_pct=accepted_rows[-1].moisture_pct if accepted_rows else None,
         temp_c=round(fmean(temperatures_c), 1) if temperatures_c else None,
         set_aside_count=len(reasons),
         set_aside_reason=mode(reasons) if reasons else None,

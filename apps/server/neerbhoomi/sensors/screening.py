@@ -13,6 +13,8 @@ MIN_SAND_MOISTURE_PCT = 1
 MIN_SOIL_MOISTURE_PCT = 4
 # Above the porosity of any mineral soil.
 MAX_MOISTURE_PCT = 70
+# A relative probe that is clipped at its maximum is short-circuited or lies in open water.
+MAX_RELATIVE_PCT = 100
 MIN_TEMP_C = -10
 MAX_TEMP_C = 60
 
@@ -33,6 +35,8 @@ class Reading:
     at: datetime
     moisture_pct: float
     temp_c: float | None = None
+    # The value before conversion, if the probe is relative.
+    relative_pct: float | None = None
 
 
 def is_out_of_soil(reading: Reading, soil_type: SoilType) -> bool:
@@ -42,7 +46,8 @@ def is_out_of_soil(reading: Reading, soil_type: SoilType) -> bool:
 
 def is_out_of_range(reading: Reading) -> bool:
     has_valid_temperature = reading.temp_c is None or MIN_TEMP_C <= reading.temp_c <= MAX_TEMP_C
-    return reading.moisture_pct > MAX_MOISTURE_PCT or not has_valid_temperature
+    is_clipped = reading.relative_pct == MAX_RELATIVE_PCT
+    return reading.moisture_pct > MAX_MOISTURE_PCT or is_clipped or not has_valid_temperature
 
 
 def find_spikes(readings: Sequence[Reading]) -> Iterator[Reading]:
@@ -79,7 +84,7 @@ def find_stuck_readings(readings: Sequence[Reading], *, is_paddy: bool) -> Itera
 def screen_readings(
     readings: Sequence[Reading], soil_type: SoilType, *, is_paddy: bool = False
 ) -> dict[datetime, ExclusionReason]:
-    """Return the reason, by time, for each of readings that is set aside.
+    """Return the reason, by time, for each of readings that is excluded.
 
     readings are in time order. Where several reasons apply, the last one below is reported,
     because it tells the farmer best what to do.

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from neerbhoomi.advice.insights import Insight
+from neerbhoomi.advice.insights.insight import Insight
 from neerbhoomi.advice.insights.rewording import (
     complete_rewording,
     find_reworded_summary,

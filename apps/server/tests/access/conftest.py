@@ -6,6 +6,7 @@ from flask.testing import FlaskClient
 from neerbhoomi.irrigation_events.rain_corrections import correct_rain
 from neerbhoomi.irrigation_events.waterings import list_irrigation_events
 from neerbhoomi_dev.builders import create_field, create_user, seed_weather
+from neerbhoomi_dev.check_builders import seed_inspection
 from neerbhoomi_dev.conversation_builders import ask_questions, store_conversation
 from neerbhoomi_dev.scene_builders import Pass, seed_scenes
 from neerbhoomi_dev.sensor_builders import seed_sensor
@@ -43,6 +44,7 @@ def create_account(stopped_clock, create_client):
             "date": field.get_local_date(),
             "eventId": list_irrigation_events(field, 1)[0].id,
             "fieldId": field.id,
+            "inspectionId": seed_inspection(field, [0]).id,
             "seasonId": field.active_season.id,
             # The greeting and the question precede the answer.
             "turnId": conversation.turns[2].id,

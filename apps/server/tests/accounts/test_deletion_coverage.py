@@ -14,6 +14,7 @@ from neerbhoomi.irrigation_events.models import LogConfirmation, RainCorrection
 from neerbhoomi.satellite.models import SatelliteProduct, SceneRequest, SceneSubscription
 from neerbhoomi.tasks.maintenance import delete_expired_rows
 from neerbhoomi_dev.builders import create_field, create_user, seed_weather
+from neerbhoomi_dev.check_builders import seed_inspection, seed_soil_check
 from neerbhoomi_dev.scenarios.conversations import create_history
 from neerbhoomi_dev.scene_builders import Pass, seed_scenes
 from neerbhoomi_dev.sensor_builders import seed_sensor
@@ -85,6 +86,8 @@ def fill_account(user, client):
     seed_watering(field, days_ago=5)
     seed_scenes(field, [Pass(2)])
     seed_sensor(field, {2: 25, 1: 24})
+    seed_soil_check(field)
+    seed_inspection(field, [0])
     create_history(user, [field, field])
     db.session.merge(RainCorrection(field_id=field.id, date=today, rain_mm=12))
     db.session.merge(

@@ -8,8 +8,8 @@ import numpy as np
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from neerbhoomi.advice.assessment import assess_field
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.advice.insights.diagnosis import diagnose_field
 from neerbhoomi.advice.insights.findings import ActionKind, Amount, Diagnosis
 from neerbhoomi.advice.insights.wording import render_finding
 from neerbhoomi.advice.plan import compute_plan
@@ -105,6 +105,7 @@ def build_state(random):
             irrigation_type=random.choice(list(IrrigationType)),
         ),
         season=Season(
+            id=uuid4(),
             crop_code=random.choice(list(CROPS)),
             sowing_date=sowing_date,
             duration_days=150,
@@ -128,7 +129,7 @@ def given_random_states(test):
 
 
 def list_actions(state, plan):
-    return [action for finding in diagnose_field(state, plan, []) for action in finding.actions]
+    return [action for finding in assess_field(state, plan).findings for action in finding.actions]
 
 
 @given_random_states
@@ -159,7 +160,7 @@ def test_present_shortage_is_claimed_only_when_plan_shows_one(state):
 
     claims_shortage = any(
         finding.diagnosis is Diagnosis.WATER_STRESS and finding.is_current
-        for finding in diagnose_field(state, plan, [])
+        for finding in assess_field(state, plan).findings
     )
 
     assert not claims_shortage or (plan.today.is_due and plan.today.decision in SHORTAGE)
@@ -167,12 +168,12 @@ def test_present_shortage_is_claimed_only_when_plan_shows_one(state):
 
 @given_random_states
 def test_main_finding_has_one_to_three_actions(state):
-    assert 1 <= len(diagnose_field(state, compute_plan(state), [])[0].actions) <= 3
+    assert 1 <= len(assess_field(state, compute_plan(state)).findings[0].actions) <= 3
 
 
 @given_random_states
 def test_every_finding_has_text_in_every_language(state):
-    for finding in diagnose_field(state, compute_plan(state), []):
+    for finding in assess_field(state, compute_plan(state)).findings:
         for language in Language:
             rendered = render_finding(Preferences(language), finding)
             texts = [rendered.title, rendered.summary, *rendered.actions]

@@ -32,6 +32,7 @@ def test_ready_scene_has_five_indices_for_every_zone(client, field):
         "zoneId": 0,
         "value": 0.7,
         "class": "healthy",
+        "condition": "healthy",
         "level": 4,
     }
     zone_counts = [len(index["zones"]) for index in indices.values()]

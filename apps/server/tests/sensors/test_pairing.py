@@ -17,6 +17,7 @@ def test_paired_sensor_is_listed(client, field, sensor_url):
         {
             **PAIRING,
             "fieldId": str(field.id),
+            "scale": "volumetric",
             "position": None,
             "batteryPct": None,
             "lastSync": None,

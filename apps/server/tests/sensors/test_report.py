@@ -72,7 +72,7 @@ def test_water_inputs_leave_out_forecast(field, get_report):
 @pytest.mark.parametrize(
     ("readings", "expected"),
     [
-        ({2: 22, 0: 21}, "uncalibrated"),
+        ({2: 22, 0: 21}, "moist"),
         ({6: 22, 0: 20}, "moist"),
         ({11: 25, 0: 20.5}, "drying"),
         ({18: 28, 0: 20}, "dry"),

@@ -103,6 +103,7 @@ FIELD_BUILDERS: dict[Diagnosis, Callable[[User], Field]] = {
     Diagnosis.RIPENING: partial(create_observed_field, days_since_sowing=135),
     Diagnosis.EARLY_GROWTH: partial(create_observed_field, days_since_sowing=22),
     Diagnosis.HEALTHY: partial(create_observed_field, readings=MOIST_READINGS),
+    Diagnosis.MOSTLY_CLOUDED: partial(create_observed_field, passes=[Pass(2, cloud_share=0.3)]),
     Diagnosis.NOT_SOWN: partial(
         create_observed_field, passes=(), days_since_sowing=-5, watered_days_ago=()
     ),

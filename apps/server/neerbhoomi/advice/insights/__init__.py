@@ -1,5 +1,1 @@
-"""One diagnosis from the satellite, the sensor, the weather and the irrigation log."""
-
-from neerbhoomi.advice.insights.insight import Insight, build_insight
-
-__all__ = ["Insight", "build_insight"]
+"""The rules that turn the sources into findings, and their wording."""

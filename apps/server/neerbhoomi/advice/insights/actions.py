@@ -18,9 +18,9 @@ from neerbhoomi.knowledge_base.diagnosis import rank_problems
 
 MAX_ACTION_COUNT = 3
 NAMED_PROBLEM_COUNT = 2
-# Plants that are sown later than this share of the season do not catch up.
-MAX_GAP_FILLING_SHARE = 0.2
-DELIVERY_CHECKS = {
+# Plants that are sown later than this fraction of the season do not catch up.
+MAX_GAP_FILLING_FRACTION = 0.2
+EQUIPMENT_CHECKS = {
     IrrigationType.FLOOD: ActionKind.CHECK_CHANNEL,
     IrrigationType.DRIP: ActionKind.CHECK_DRIPPERS,
     IrrigationType.SPRINKLER: ActionKind.CHECK_SPRINKLERS,
@@ -30,28 +30,25 @@ ROUTINE_ACTIONS = {
     Diagnosis.EARLY_GROWTH: [ActionKind.WEED],
     Diagnosis.HEALTHY: [ActionKind.WALK],
     Diagnosis.NOT_ENOUGH_EVIDENCE: [ActionKind.WALK],
+    Diagnosis.MOSTLY_CLOUDED: [ActionKind.WALK],
     Diagnosis.NOT_SOWN: [ActionKind.PREPARE_FIELD],
 }
 WAITING_KINDS = frozenset({ActionKind.WAIT, ActionKind.WAIT_UNTIL})
-
-
-def has_evidence(finding: Finding, kind: EvidenceKind) -> bool:
-    return any(item.kind is kind for item in finding.evidence)
 
 
 def choose_water_stress_kinds(
     state: FieldState, plan: Plan | None, finding: Finding
 ) -> list[ActionKind]:
     if not finding.is_current:
-        has_had_water = has_evidence(finding, EvidenceKind.WATERED_SINCE)
+        has_had_water = finding.has_evidence(EvidenceKind.WATERED_SINCE)
         return [ActionKind.CHECK_RECOVERY if has_had_water else ActionKind.FEEL_SOIL]
     kinds = [ActionKind.FEEL_SOIL] if finding.list_evidence(EvidenceStance.DISAGREES) else []
     irrigation_type = state.field.irrigation_type
     if finding.zone_ids and plan and plan.today.watering:
         if irrigation_type is not IrrigationType.DRIP:
             kinds.append(ActionKind.START_AT_PATCH)
-        if irrigation_type in DELIVERY_CHECKS:
-            kinds.append(DELIVERY_CHECKS[irrigation_type])
+        if irrigation_type in EQUIPMENT_CHECKS:
+            kinds.append(EQUIPMENT_CHECKS[irrigation_type])
     if plan and plan.question and plan.question.kind is QuestionKind.UNLOGGED_WATERING:
         kinds.append(ActionKind.LOG_WATERING)
     return kinds
@@ -71,7 +68,7 @@ def list_scouting_actions(state: FieldState, finding: Finding) -> list[Action]:
         actions = [Action(ActionKind.CHECK_ROOTS)]
     else:
         actions = [Action(ActionKind.LOOK_FOR_PROBLEMS, problem_codes=problem_codes)]
-    if not finding.zone_ids and has_evidence(finding, EvidenceKind.THIN_FIELD):
+    if not finding.zone_ids and finding.has_evidence(EvidenceKind.THIN_FIELD):
         actions.append(Action(ActionKind.CHECK_SEASON))
     return [*actions, Action(ActionKind.HOLD_SPRAY)]
 
@@ -87,13 +84,13 @@ def choose_kinds(state: FieldState, plan: Plan | None, finding: Finding) -> list
         case Diagnosis.WATERLOGGING:
             return [ActionKind.CHECK_ROOTS, ActionKind.CLEAR_DRAINS]
         case Diagnosis.UNEVEN_WATERING:
-            check = DELIVERY_CHECKS.get(state.field.irrigation_type, ActionKind.FEEL_SOIL)
+            check = EQUIPMENT_CHECKS.get(state.field.irrigation_type, ActionKind.FEEL_SOIL)
             return [check, ActionKind.REACH_PATCH]
         case Diagnosis.POOR_EMERGENCE if not finding.zone_ids:
             return [ActionKind.CHECK_GAPS, ActionKind.CHECK_SEASON]
         case Diagnosis.POOR_EMERGENCE:
             age_days = (state.today - state.season.sowing_date).days
-            is_in_time = age_days <= MAX_GAP_FILLING_SHARE * state.season.duration_days
+            is_in_time = age_days <= MAX_GAP_FILLING_FRACTION * state.season.duration_days
             return [
                 ActionKind.CHECK_GAPS,
                 ActionKind.FILL_GAPS if is_in_time else ActionKind.WEED,
@@ -104,7 +101,7 @@ def choose_kinds(state: FieldState, plan: Plan | None, finding: Finding) -> list
             return [ActionKind.CHECK_RIPENESS]
         case Diagnosis.HARVEST:
             return [ActionKind.CHECK_RIPENESS, ActionKind.START_SEASON]
-    return [ActionKind.FEEL_SOIL] if is_disputed else ROUTINE_ACTIONS[finding.diagnosis]
+    return [ActionKind.FEEL_SOIL] if is_disputed else ROUTINE_ACTIONS.get(finding.diagnosis, [])
 
 
 def list_own_actions(state: FieldState, plan: Plan | None, finding: Finding) -> list[Action]:
@@ -119,7 +116,11 @@ def list_own_actions(state: FieldState, plan: Plan | None, finding: Finding) -> 
 def list_main_actions(state: FieldState, plan: Plan | None, finding: Finding) -> tuple[Action, ...]:
     """Return the actions of the most urgent finding, which include the plan's advice."""
     actions = list_own_actions(state, plan, finding)
-    if has_evidence(finding, EvidenceKind.SENSOR_SET_ASIDE):
+    disagreeing_kinds = {item.kind for item in finding.list_evidence(EvidenceStance.DISAGREES)}
+    if (
+        finding.has_evidence(EvidenceKind.SENSOR_EXCLUDED)
+        or EvidenceKind.SENSOR_DRY in disagreeing_kinds
+    ):
         actions.append(Action(ActionKind.CHECK_SENSOR))
 
     plan_action = describe_plan(plan) if plan else None

@@ -1,58 +1,69 @@
 """The findings of a field, as a pure function of its records and its plan."""
 
-from collections.abc import Sequence
 from dataclasses import replace
 
-from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.advice.imagery.conditions import CropCondition
 from neerbhoomi.advice.insights.actions import list_main_actions, list_own_actions
-from neerbhoomi.advice.insights.evidence import build_finding
+from neerbhoomi.advice.insights.evidence import Conclusion, build_finding, cite_image
 from neerbhoomi.advice.insights.field_rules import (
     conclude_without_problem,
     diagnose_dry_soil,
     diagnose_off_season,
     diagnose_saturated_soil,
 )
-from neerbhoomi.advice.insights.findings import Diagnosis, Finding
-from neerbhoomi.advice.insights.observations import FieldObservations, observe_field
+from neerbhoomi.advice.insights.findings import Diagnosis, EvidenceKind, Finding
+from neerbhoomi.advice.insights.observations import FieldObservations
+from neerbhoomi.advice.insights.sources import summarize_sources
 from neerbhoomi.advice.insights.stand_rules import diagnose_stand
-from neerbhoomi.advice.plan_types import Plan
-from neerbhoomi.satellite.history import ClearScene
-
-MAX_FINDING_COUNT = 3
 
 
-def list_problems(observations: FieldObservations) -> list[Finding]:
-    findings = []
-    if canopy := observations.canopy:
-        findings = [
-            build_finding(observations, diagnose_stand(observations, canopy, stand), stand)
-            for stand in (*canopy.patches, canopy.whole_field)
-            if any(stand.signs)
-        ]
+def list_anomaly_findings(observations: FieldObservations) -> list[Finding]:
+    if (image := observations.image) is None:
+        return []
+    return [
+        build_finding(observations, diagnose_stand(observations, image, stand), stand)
+        for stand in image.anomalous_stands
+    ]
+
+
+def list_recovery_findings(observations: FieldObservations) -> list[Finding]:
+    if (image := observations.image) is None:
+        return []
+    conclusion = Conclusion(Diagnosis.RECOVERED, [cite_image(EvidenceKind.RECOVERED_PATCH, image)])
+    return [
+        build_finding(observations, conclusion, patch)
+        for patch in observations.state.imagery.list_recovered_patches(image)
+    ]
+
+
+def rank_finding(finding: Finding) -> tuple[bool, bool, int, float]:
+    is_mild = finding.condition is not CropCondition.STRESSED
+    urgency_rank = list(Diagnosis).index(finding.diagnosis)
+    return is_mild, not finding.is_current, urgency_rank, -finding.area_ha
+
+
+def list_findings(observations: FieldObservations) -> list[Finding]:
+    findings = list_anomaly_findings(observations)
+    if off_season := diagnose_off_season(observations):
+        return [build_finding(observations, off_season), *sorted(findings, key=rank_finding)]
     # A finding in the image says the same as the soil, and also says where.
     located_diagnoses = {finding.diagnosis for finding in findings if finding.is_current}
     for conclusion in (diagnose_dry_soil(observations), diagnose_saturated_soil(observations)):
         if conclusion and conclusion.diagnosis not in located_diagnoses:
             findings.append(build_finding(observations, conclusion))
-    urgency_order = list(Diagnosis)
-    return sorted(
-        findings,
-        key=lambda item: (not item.is_current, urgency_order.index(item.diagnosis), -item.area_ha),
+    findings.sort(key=lambda finding: (not finding.is_problem, rank_finding(finding)))
+    if not any(finding.is_problem for finding in findings):
+        findings.insert(0, build_finding(observations, conclude_without_problem(observations)))
+    return [*findings, *list_recovery_findings(observations)]
+
+
+def diagnose_field(observations: FieldObservations) -> list[Finding]:
+    """Return at least one finding, the worst first."""
+    state, plan = observations.state, observations.plan
+    first, *others = (
+        replace(finding, sources=summarize_sources(observations, finding))
+        for finding in list_findings(observations)
     )
-
-
-def diagnose_field(
-    state: FieldState, plan: Plan | None, past_peaks: Sequence[ClearScene]
-) -> list[Finding]:
-    """Return at least one finding, most urgent first. past_peaks are of load_past_peaks."""
-    observations = observe_field(state, plan, past_peaks)
-    if conclusion := diagnose_off_season(observations):
-        findings = [build_finding(observations, conclusion)]
-    else:
-        findings = list_problems(observations) or [
-            build_finding(observations, conclude_without_problem(observations))
-        ]
-    first, *others = findings[:MAX_FINDING_COUNT]
     return [
         replace(first, actions=list_main_actions(state, plan, first)),
         *(replace(item, actions=tuple(list_own_actions(state, None, item))) for item in others),

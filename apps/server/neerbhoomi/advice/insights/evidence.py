@@ -2,10 +2,11 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
+from uuid import uuid5
 
-from neerbhoomi.advice.cloud_guidance import ImageConfidence
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.advice.insights.canopy import Canopy, Stand
+from neerbhoomi.advice.imagery.scenes import AssessedScene
+from neerbhoomi.advice.imagery.stands import Stand
 from neerbhoomi.advice.insights.findings import (
     Amount,
     Diagnosis,
@@ -18,11 +19,13 @@ from neerbhoomi.advice.insights.findings import (
     InsightConfidence,
 )
 from neerbhoomi.advice.insights.observations import FieldObservations
-from neerbhoomi.advice.insights.soil import WetSpell
-from neerbhoomi.advice.sensor_verdict import MoistureClass, SensorAssessment
+from neerbhoomi.advice.insights.soil import DatedCheck, WetSpell
+from neerbhoomi.advice.soil_moisture import MoistureClass, SensorAssessment
+from neerbhoomi.agronomy.soil_feel import SoilFeel
 from neerbhoomi.agronomy.water_balance import BalanceDay
 from neerbhoomi.knowledge_base.models.problems import IndexSignal
 from neerbhoomi.satellite.indices import IndexName, ZoneClass, classify_value
+from neerbhoomi.satellite.models import SceneStatus
 from neerbhoomi.satellite.regions import FieldRegion, locate_zones
 
 WATER_INDICES = (IndexName.NDWI, IndexName.MSI)
@@ -37,6 +40,7 @@ INDICES_BY_KIND = {
 }
 # No source can see the cause of these; only the farmer can.
 UNCONFIRMABLE_DIAGNOSES = frozenset({Diagnosis.NITROGEN_SHORTAGE, Diagnosis.NEEDS_SCOUTING})
+MAX_JUDGED_COVERED_FRACTION = 0.5
 MIN_MEDIUM_CONFIDENCE_SCORE = 2
 MIN_HIGH_CONFIDENCE_SCORE = 3
 
@@ -52,37 +56,57 @@ class Conclusion:
     is_current: bool = True
 
 
-def cite_image(kind: EvidenceKind, canopy: Canopy, stand: Stand | None = None) -> Evidence:
+def cite_image(kind: EvidenceKind, image: AssessedScene, stand: Stand | None = None) -> Evidence:
     """Return kind with the index values of stand, by default the whole field."""
-    stand = stand or canopy.whole_field
+    stand = stand or image.whole_field
     figures = tuple(
         IndexFigure(name, getattr(stand.values, name), getattr(stand.reference, name, None))
         for name in INDICES_BY_KIND.get(kind, COVER_INDICES)
     )
-    return Evidence(kind, canopy.scene.date, figures=figures)
+    return Evidence(kind, image.scene.date, figures=figures)
 
 
-def cite_normal_leaves(kind: EvidenceKind, canopy: Canopy, stand: Stand) -> Evidence | None:
+def cite_normal_leaves(kind: EvidenceKind, image: AssessedScene, stand: Stand) -> Evidence | None:
     """Return kind, unless its index cannot tell or the map shows that index as stressed."""
     index_name = INDICES_BY_KIND[kind][0]
     zone_class = classify_value(index_name, getattr(stand.values, index_name))
     if not stand.has_readable_leaves or zone_class is ZoneClass.STRESSED:
         return None
     # The value is normal for the stand's own density, whatever the rest of the field has.
-    return cite_image(kind, canopy, replace(stand, reference=None))
+    return cite_image(kind, image, replace(stand, reference=None))
 
 
-def cite_sensor(kind: EvidenceKind, verdict: SensorAssessment | None) -> Evidence | None:
-    """Return kind with the reading, if verdict says what kind says."""
-    if verdict is None:
+def cite_sensor(kind: EvidenceKind, sensor: SensorAssessment | None) -> Evidence | None:
+    """Return kind with the reading, if sensor says what kind says."""
+    if sensor is None:
         return None
     is_matching = {
-        EvidenceKind.SENSOR_DRY: verdict.wetness is MoistureClass.DRY,
-        EvidenceKind.SENSOR_MOIST: verdict.has_enough_water,
-        EvidenceKind.SENSOR_SATURATED: verdict.wetness is MoistureClass.SATURATED,
+        EvidenceKind.SENSOR_DRY: sensor.moisture_class is MoistureClass.DRY,
+        EvidenceKind.SENSOR_MOIST: sensor.moisture_class.has_enough_water,
+        EvidenceKind.SENSOR_SATURATED: sensor.moisture_class is MoistureClass.SATURATED,
     }[kind]
-    amounts = {Amount.PERCENTAGE: verdict.moisture_pct}
-    return Evidence(kind, verdict.date, amounts) if is_matching else None
+    amounts = {Amount.PERCENTAGE: sensor.moisture_pct}
+    return Evidence(kind, sensor.date, amounts) if is_matching else None
+
+
+def cite_dry_check(check: DatedCheck | None) -> Evidence | None:
+    return (
+        Evidence(EvidenceKind.FELT_DRY, check.date)
+        if check and check.feel is SoilFeel.DRY
+        else None
+    )
+
+
+def cite_moist_check(check: DatedCheck | None) -> Evidence | None:
+    return (
+        Evidence(EvidenceKind.FELT_MOIST, check.date)
+        if check and check.feel.has_enough_water
+        else None
+    )
+
+
+def is_mostly_clouded(image: AssessedScene) -> bool:
+    return image.zones.covered_fraction > MAX_JUDGED_COVERED_FRACTION
 
 
 def cite_shortage(day: BalanceDay) -> Evidence:
@@ -102,20 +126,23 @@ def cite_crop_age(state: FieldState) -> Evidence:
 
 def list_caveats(observations: FieldObservations) -> list[Evidence]:
     """Return what limits the sources, whatever the diagnosis."""
-    state, canopy = observations.state, observations.canopy
+    state, image = observations.state, observations.image
     caveats = []
     if (scene := state.scenes.latest_scene) and not scene.is_trusted:
         caveats.append(Evidence(EvidenceKind.UNCONFIRMED_DROP, scene.date))
+    if image and is_mostly_clouded(image):
+        caveats.append(Evidence(EvidenceKind.MOSTLY_CLOUDED, image.scene.date))
+    elif image and image.zones.covered_ids:
+        caveats.append(Evidence(EvidenceKind.PARTLY_CLOUDED, image.scene.date))
     if (scene := state.scenes.latest_trusted_scene) is None:
         caveats.append(Evidence(EvidenceKind.NO_IMAGE))
-    elif canopy is None or canopy.confidence is ImageConfidence.LOW:
-        age_days = (state.today - scene.date).days
-        caveats.append(Evidence(EvidenceKind.OLD_IMAGE, scene.date, {Amount.DAYS: age_days}))
-    elif None in scene.zone_values[IndexName.NDVI]:
-        caveats.append(Evidence(EvidenceKind.PARTLY_CLOUDED, scene.date))
+    elif state.scenes.status is SceneStatus.CLOUDY:
+        caveats.insert(0, Evidence(EvidenceKind.CLOUDED, scene.date))
+    elif image is None or observations.is_image_old:
+        caveats.insert(0, Evidence(EvidenceKind.OLD_IMAGE, scene.date))
     reading = state.sensor.latest_reading if state.sensor else None
     if reading and reading.set_aside_reason:
-        caveats.append(Evidence(EvidenceKind.SENSOR_SET_ASIDE, reading.local_date))
+        caveats.append(Evidence(EvidenceKind.SENSOR_EXCLUDED, reading.local_date))
     return caveats
 
 
@@ -123,10 +150,9 @@ def assign_stance(items: Iterable[Evidence | None], stance: EvidenceStance) -> l
     return [replace(item, stance=stance) for item in items if item]
 
 
-def rate_conclusion(conclusion: Conclusion, canopy: Canopy | None) -> InsightConfidence:
+def rate_conclusion(conclusion: Conclusion, *, is_image_old: bool) -> InsightConfidence:
     """Count the independent sources that agree. All indices of one image are one source."""
     sources = {item.kind.source for item in conclusion.supporting if item}
-    is_image_old = canopy is not None and canopy.confidence is ImageConfidence.LOW
     score = len(sources)
     if any(conclusion.disagreeing):
         score -= 1
@@ -141,10 +167,10 @@ def rate_conclusion(conclusion: Conclusion, canopy: Canopy | None) -> InsightCon
 
 def list_index_signals(stand: Stand) -> frozenset[IndexSignal]:
     signals: dict[IndexSignal, bool] = {
-        "ndvi_patches": stand.signs.is_thin and bool(stand.zone_ids),
+        "ndvi_patches": stand.anomalies.is_thin and stand.is_patch,
         "ndvi_decline": stand.greener_date is not None,
-        "ndre_low": stand.signs.is_pale,
-        "ndwi_low": stand.signs.is_dry,
+        "ndre_low": stand.anomalies.is_pale,
+        "ndwi_low": stand.anomalies.is_dry,
     }
     return frozenset(signal for signal, is_present in signals.items() if is_present)
 
@@ -155,14 +181,17 @@ def build_finding(
     """Locate and rate conclusion, which is about stand or else the whole field."""
     state = observations.state
     zones = state.season.zones
-    zone_ids = stand.zone_ids if stand else ()
+    zone_ids = stand.zone_ids if stand and stand.is_patch else ()
+    key = (stand.first_seen_date, stand.first_zone_id) if stand else (conclusion.diagnosis,)
+    confidence = rate_conclusion(conclusion, is_image_old=observations.is_image_old)
     is_sown = conclusion.diagnosis is not Diagnosis.NOT_SOWN
     context = [*(list_caveats(observations) if is_sown else ()), *conclusion.context]
     return Finding(
+        id=uuid5(state.season.id, " ".join(map(str, key))),
         diagnosis=conclusion.diagnosis,
-        confidence=rate_conclusion(conclusion, observations.canopy),
+        confidence=InsightConfidence.HIGH if stand and stand.inspection else confidence,
         region=locate_zones(zones, zone_ids) if zone_ids else FieldRegion.WHOLE,
-        zone_ids=zone_ids,
+        stand=stand,
         area_ha=sum(zones[zone_id]["area_ha"] for zone_id in zone_ids) or state.field.area_ha,
         evidence=(
             *assign_stance(conclusion.supporting, EvidenceStance.SUPPORTS),

@@ -1,44 +1,47 @@
-"""Rules about the whole field that need no sign in the image."""
+"""Rules about the whole field that need no anomaly in the image."""
 
-from neerbhoomi.advice.cloud_guidance import ImageConfidence
+from neerbhoomi.advice.imagery.scenes import AssessedScene
 from neerbhoomi.advice.insights.evidence import (
     Conclusion,
     cite_crop_age,
+    cite_dry_check,
     cite_image,
+    cite_moist_check,
     cite_normal_leaves,
     cite_sensor,
     cite_shortage,
     cite_wet_spell,
+    is_mostly_clouded,
 )
 from neerbhoomi.advice.insights.findings import Diagnosis, Evidence, EvidenceKind
 from neerbhoomi.advice.insights.observations import FieldObservations
 from neerbhoomi.advice.insights.soil import WET_SPELL_DURATION
-from neerbhoomi.agronomy.canopy import RIPENING_STAGES
 from neerbhoomi.agronomy.growth import GrowthStage
 from neerbhoomi.satellite.canopy import CanopyPhase, get_canopy_phase
 from neerbhoomi.satellite.indices import IndexName, ZoneClass, classify_value
+from neerbhoomi.satellite.models import SceneStatus
 
 # A watering that has just fallen due is routine, and no finding.
 MAX_STRESSED_KS = 0.95
 
 
 def is_green(observations: FieldObservations) -> bool:
-    canopy = observations.canopy
-    ndvi = canopy.whole_field.values.ndvi if canopy else 0
+    image = observations.image
+    ndvi = image.whole_field.values.ndvi if image else 0
     return classify_value(IndexName.NDVI, ndvi) is ZoneClass.HEALTHY
 
 
 def conclude_ripening(observations: FieldObservations) -> Conclusion:
-    state, canopy = observations.state, observations.canopy
+    state, image = observations.state, observations.image
     is_mature = state.calendar.get_crop_day(state.today).stage is GrowthStage.MATURE
     diagnosis = Diagnosis.HARVEST if is_mature else Diagnosis.RIPENING
     harvest = Evidence(EvidenceKind.HARVEST_DATE, state.calendar.harvest_date)
-    if canopy is None:
+    if image is None:
         return Conclusion(diagnosis, [harvest])
     if not is_green(observations):
-        return Conclusion(diagnosis, [cite_image(EvidenceKind.FADING_CANOPY, canopy), harvest])
-    green_canopy = cite_image(EvidenceKind.GREEN_CANOPY, canopy)
-    is_fresh = canopy.confidence is not ImageConfidence.LOW
+        return Conclusion(diagnosis, [cite_image(EvidenceKind.FADING_CANOPY, image), harvest])
+    green_canopy = cite_image(EvidenceKind.GREEN_CANOPY, image)
+    is_fresh = not observations.is_image_old
     # Water advice has stopped by now, which harms a variety that needs longer.
     if is_fresh and is_past_watering(observations) and not state.calendar.crop.is_picked_green:
         return Conclusion(diagnosis, [harvest], disagreeing=[green_canopy])
@@ -51,7 +54,7 @@ def is_past_watering(observations: FieldObservations) -> bool:
 
 
 def diagnose_off_season(observations: FieldObservations) -> Conclusion | None:
-    """Before sowing and after the last watering, no sign of stress calls for action."""
+    """Before sowing and after the last watering, no stress calls for action."""
     state = observations.state
     if state.today < state.season.sowing_date:
         sowing = Evidence(EvidenceKind.SOWING_DATE, state.season.sowing_date)
@@ -60,13 +63,21 @@ def diagnose_off_season(observations: FieldObservations) -> Conclusion | None:
 
 
 def build_normal_canopy_evidence(observations: FieldObservations) -> Evidence | None:
-    """Return the image, if it shows no sign although the balance was deeply short by then."""
-    canopy = observations.canopy
-    if canopy is None or canopy.confidence is ImageConfidence.LOW or any(canopy.whole_field.signs):
+    """Return the image, if it shows no anomaly although the balance was deeply short by then."""
+    image = observations.image
+    if image is None or observations.is_image_old or any(image.whole_field.anomalies):
         return None
-    if not observations.assess_past_soil(canopy.scene.date).is_wilting:
+    if not observations.assess_past_soil(image.scene.date).is_wilting:
         return None
-    return cite_normal_leaves(EvidenceKind.NORMAL_LEAF_WATER, canopy, canopy.whole_field)
+    return cite_normal_leaves(EvidenceKind.NORMAL_LEAF_WATER, image, image.whole_field)
+
+
+def cite_undamaged_canopy(observations: FieldObservations) -> Evidence | None:
+    """Return why the map marks nothing beside a finding about the soil."""
+    image = observations.image
+    return (
+        cite_image(EvidenceKind.NO_DAMAGE, image) if image and not image.anomalous_stands else None
+    )
 
 
 def diagnose_dry_soil(observations: FieldObservations) -> Conclusion | None:
@@ -75,11 +86,17 @@ def diagnose_dry_soil(observations: FieldObservations) -> Conclusion | None:
         return None
     return Conclusion(
         Diagnosis.WATER_STRESS,
-        [cite_shortage(soil.balance), cite_sensor(EvidenceKind.SENSOR_DRY, soil.sensor)],
+        [
+            cite_shortage(soil.balance),
+            cite_dry_check(soil.check),
+            cite_sensor(EvidenceKind.SENSOR_DRY, soil.sensor),
+        ],
         [
             cite_sensor(EvidenceKind.SENSOR_MOIST, soil.sensor),
+            cite_moist_check(soil.check),
             build_normal_canopy_evidence(observations),
         ],
+        [cite_undamaged_canopy(observations)],
     )
 
 
@@ -91,7 +108,10 @@ def diagnose_saturated_soil(observations: FieldObservations) -> Conclusion | Non
     if not observations.can_be_waterlogged or not any(causes):
         return None
     return Conclusion(
-        Diagnosis.WATERLOGGING, causes, [cite_sensor(EvidenceKind.SENSOR_DRY, soil.sensor)]
+        Diagnosis.WATERLOGGING,
+        causes,
+        [cite_sensor(EvidenceKind.SENSOR_DRY, soil.sensor), cite_dry_check(soil.check)],
+        [cite_undamaged_canopy(observations)],
     )
 
 
@@ -108,17 +128,21 @@ def list_soil_disagreement(observations: FieldObservations) -> list[Evidence]:
     return [dry, Evidence(EvidenceKind.SOIL_MOIST, observations.state.today)]
 
 
+def is_even(image: AssessedScene) -> bool:
+    """Return whether every map shows each visible zone as healthy."""
+    return not image.anomalous_stands and not image.zones.has_watch_class
+
+
 def conclude_without_problem(observations: FieldObservations) -> Conclusion:
     """Describe a field in which no other rule has found anything."""
-    state, canopy, soil = observations.state, observations.canopy, observations.soil
-    is_annual = not state.calendar.crop.is_perennial
-    is_late = is_annual and state.calendar.get_crop_day(state.today).stage in RIPENING_STAGES
-    phase = get_canopy_phase(state.calendar, state.today)
-    if phase is CanopyPhase.RIPENING or (is_late and canopy and not is_green(observations)):
+    state, image, soil = observations.state, observations.image, observations.soil
+    phase = image.phase if image else get_canopy_phase(state.calendar, state.today)
+    if phase is CanopyPhase.RIPENING:
         return conclude_ripening(observations)
 
     disagreeing = list_soil_disagreement(observations)
     moist_soil = [
+        cite_moist_check(soil.check),
         cite_sensor(EvidenceKind.SENSOR_MOIST, soil.sensor),
         Evidence(EvidenceKind.SOIL_MOIST, state.today) if soil.is_moist else None,
     ]
@@ -127,14 +151,18 @@ def conclude_without_problem(observations: FieldObservations) -> Conclusion:
     elif observations.needs_water:
         # Drip falls due while the soil is moist, where SOIL_MOIST would contradict the plan.
         moist_soil = [Evidence(EvidenceKind.NO_SHORTAGE, state.today) if soil.is_moist else None]
-    if canopy is None or canopy.scene is not state.scenes.latest_scene:
+    if image is None or image.scene is not state.scenes.latest_scene:
         return Conclusion(Diagnosis.NOT_ENOUGH_EVIDENCE, [], disagreeing, moist_soil)
-    if not is_green(observations) and (is_annual or canopy.phase is CanopyPhase.SMALL):
-        supporting = [cite_crop_age(state), cite_image(EvidenceKind.YOUNG_CANOPY, canopy)]
+    if phase is CanopyPhase.SMALL:
+        supporting = [cite_crop_age(state), cite_image(EvidenceKind.YOUNG_CANOPY, image)]
         return Conclusion(Diagnosis.EARLY_GROWTH, supporting, disagreeing, moist_soil)
-    even_canopy = cite_image(EvidenceKind.EVEN_CANOPY, canopy)
+    if is_mostly_clouded(image):
+        return Conclusion(Diagnosis.MOSTLY_CLOUDED, [], disagreeing, moist_soil)
+    canopy_kind = EvidenceKind.EVEN_CANOPY if is_even(image) else EvidenceKind.ADEQUATE_CANOPY
     leaves = [
-        cite_normal_leaves(kind, canopy, canopy.whole_field)
+        cite_normal_leaves(kind, image, image.whole_field)
         for kind in (EvidenceKind.NORMAL_NITROGEN, EvidenceKind.NORMAL_LEAF_WATER)
     ]
-    return Conclusion(Diagnosis.HEALTHY, [even_canopy, *moist_soil], disagreeing, leaves)
+    reasons = [cite_image(canopy_kind, image), *moist_soil]
+    is_current = state.scenes.status is not SceneStatus.CLOUDY and not observations.is_image_old
+    return Conclusion(Diagnosis.HEALTHY, reasons, disagreeing, leaves, is_current)

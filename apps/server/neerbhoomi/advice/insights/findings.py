@@ -5,7 +5,11 @@ from collections.abc import Mapping
 from dataclasses import dataclass, field
 from enum import StrEnum
 from typing import NamedTuple
+from uuid import UUID
 
+from neerbhoomi.advice.imagery.conditions import CropCondition
+from neerbhoomi.advice.imagery.stands import Stand
+from neerbhoomi.field_checks.models import InspectionOutcome
 from neerbhoomi.knowledge_base.models.problems import IndexSignal
 from neerbhoomi.satellite.indices import IndexName
 from neerbhoomi.satellite.regions import FieldRegion
@@ -27,6 +31,24 @@ class Diagnosis(StrEnum):
     HEALTHY = "healthy"
     NOT_SOWN = "not_sown"
     NOT_ENOUGH_EVIDENCE = "not_enough_evidence"
+    MOSTLY_CLOUDED = "mostly_clouded"
+    # These two close a patch, and never come first.
+    NOTHING_FOUND = "nothing_found"
+    RECOVERED = "recovered"
+
+
+# Every other diagnosis is a problem.
+CONDITIONS_BY_DIAGNOSIS = {
+    Diagnosis.HARVEST: CropCondition.RIPENING,
+    Diagnosis.RIPENING: CropCondition.RIPENING,
+    Diagnosis.EARLY_GROWTH: CropCondition.SMALL,
+    Diagnosis.HEALTHY: CropCondition.HEALTHY,
+    Diagnosis.NOT_SOWN: CropCondition.UNCONFIRMED,
+    Diagnosis.NOT_ENOUGH_EVIDENCE: CropCondition.UNCONFIRMED,
+    Diagnosis.MOSTLY_CLOUDED: CropCondition.UNCONFIRMED,
+    Diagnosis.NOTHING_FOUND: CropCondition.CHECKED,
+    Diagnosis.RECOVERED: CropCondition.HEALTHY,
+}
 
 
 class InsightConfidence(StrEnum):
@@ -42,6 +64,7 @@ class EvidenceSource(StrEnum):
     # The weather and the irrigation log.
     BALANCE = "balance"
     CALENDAR = "calendar"
+    FARMER = "farmer"
 
 
 class EvidenceKind(StrEnum):
@@ -56,10 +79,15 @@ class EvidenceKind(StrEnum):
     NORMAL_LEAF_WATER = "satellite.normal_leaf_water"
     NORMAL_NITROGEN = "satellite.normal_nitrogen"
     EVEN_CANOPY = "satellite.even_canopy"
+    ADEQUATE_CANOPY = "satellite.adequate_canopy"
+    NO_DAMAGE = "satellite.no_damage"
+    RECOVERED_PATCH = "satellite.recovered_patch"
     YOUNG_CANOPY = "satellite.young_canopy"
     FADING_CANOPY = "satellite.fading_canopy"
     GREEN_CANOPY = "satellite.green_canopy"
     PARTLY_CLOUDED = "satellite.partly_clouded"
+    MOSTLY_CLOUDED = "satellite.mostly_clouded"
+    CLOUDED = "satellite.clouded"
     OLD_IMAGE = "satellite.old_image"
     NO_IMAGE = "satellite.no_image"
     UNCONFIRMED_DROP = "satellite.unconfirmed_drop"
@@ -70,7 +98,7 @@ class EvidenceKind(StrEnum):
     SENSOR_DRY = "sensor.dry"
     SENSOR_MOIST = "sensor.moist"
     SENSOR_SATURATED = "sensor.saturated"
-    SENSOR_SET_ASIDE = "sensor.set_aside"
+    SENSOR_EXCLUDED = "sensor.excluded"
     SOIL_LOW = "balance.soil_low"
     SOIL_WAS_LOW = "balance.soil_was_low"
     NO_SHORTAGE = "balance.no_shortage"
@@ -83,6 +111,13 @@ class EvidenceKind(StrEnum):
     CROP_AGE = "calendar.crop_age"
     SOWING_DATE = "calendar.sowing_date"
     HARVEST_DATE = "calendar.harvest_date"
+    FELT_DRY = "farmer.felt_dry"
+    FELT_MOIST = "farmer.felt_moist"
+    SAW_DRY = "farmer.saw_dry"
+    SAW_WATERLOGGED = "farmer.saw_waterlogged"
+    SAW_PESTS = "farmer.saw_pests"
+    SAW_YELLOW = "farmer.saw_yellow"
+    SAW_NOTHING_WRONG = "farmer.saw_nothing_wrong"
 
     @property
     def source(self) -> EvidenceSource:
@@ -122,6 +157,21 @@ class Evidence:
     amounts: Mapping[Amount, float] = field(default_factory=dict)
     figures: tuple[IndexFigure, ...] = ()
     stance: EvidenceStance = EvidenceStance.SUPPORTS
+
+
+class SourceTone(StrEnum):
+    GOOD = "good"
+    WARNING = "warning"
+    NEUTRAL = "neutral"
+
+
+@dataclass(frozen=True)
+class SourceSummary:
+    source: EvidenceSource
+    # Names a message of source in catalogs/insight_sources.yaml.
+    status: str
+    tone: SourceTone
+    amounts: Mapping[Amount, float] = field(default_factory=dict)
 
 
 class ActionKind(StrEnum):
@@ -181,17 +231,48 @@ class Action:
 
 @dataclass(frozen=True)
 class Finding:
+    # The same from pass to pass while the stand stays anomalous.
+    id: UUID
     diagnosis: Diagnosis
     confidence: InsightConfidence
     region: FieldRegion
-    # Empty for the whole field.
-    zone_ids: tuple[int, ...]
     area_ha: float
     evidence: tuple[Evidence, ...]
-    # False for water stress or waterlogging that today's soil does not confirm.
+    # None for a finding that no anomaly of the image led to.
+    stand: Stand | None
+    # False for what an image showed but today's sources do not confirm.
     is_current: bool = True
     index_signals: frozenset[IndexSignal] = frozenset()
+    sources: tuple[SourceSummary, ...] = ()
     actions: tuple[Action, ...] = ()
+
+    @property
+    def zone_ids(self) -> tuple[int, ...]:
+        """Empty for the whole field."""
+        return self.stand.zone_ids if self.stand and self.stand.is_patch else ()
+
+    @property
+    def outcome(self) -> InspectionOutcome | None:
+        return self.stand.inspection.outcome if self.stand and self.stand.inspection else None
+
+    @property
+    def index_name(self) -> IndexName | None:
+        """The index whose map shows the finding best."""
+        return self.stand.anomalies.list_index_names()[0] if self.stand else None
+
+    @property
+    def is_problem(self) -> bool:
+        return self.diagnosis not in CONDITIONS_BY_DIAGNOSIS
+
+    @property
+    def condition(self) -> CropCondition:
+        if not self.is_problem:
+            return CONDITIONS_BY_DIAGNOSIS[self.diagnosis]
+        is_stressed = self.stand and self.stand.is_stressed
+        return CropCondition.STRESSED if is_stressed else CropCondition.WATCH
 
     def list_evidence(self, stance: EvidenceStance) -> list[Evidence]:
         return [item for item in self.evidence if item.stance is stance]
+
+    def has_evidence(self, kind: EvidenceKind) -> bool:
+        return any(item.kind is kind for item in self.evidence)

@@ -3,10 +3,9 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid5
 
+from neerbhoomi.advice.assessment import load_assessment
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.advice.insights.diagnosis import diagnose_field
 from neerbhoomi.advice.insights.findings import Diagnosis, InsightConfidence
-from neerbhoomi.advice.insights.past_seasons import load_past_peaks
 from neerbhoomi.advice.insights.wording import RenderedFinding, render_finding
 from neerbhoomi.advice.plan_types import Plan
 from neerbhoomi.localization import Language, Preferences, translate
@@ -31,8 +30,7 @@ class Insight:
 
 def build_insight(state: FieldState, plan: Plan | None, preferences: Preferences) -> Insight:
     findings = [
-        render_finding(preferences, finding)
-        for finding in diagnose_field(state, plan, load_past_peaks(state.season))
+        render_finding(preferences, finding) for finding in load_assessment(state, plan).findings
     ]
     first = findings[0]
     scene = state.scenes.latest_trusted_scene

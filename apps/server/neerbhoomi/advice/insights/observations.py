@@ -4,8 +4,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
+from neerbhoomi.advice.cloud_guidance import ImageConfidence, rate_confidence
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.advice.insights.canopy import Canopy, assess_canopy
+from neerbhoomi.advice.imagery.anomalies import SceneZones
+from neerbhoomi.advice.imagery.scenes import AssessedScene
 from neerbhoomi.advice.insights.soil import SoilWater, assess_soil
 from neerbhoomi.advice.plan_types import Plan
 from neerbhoomi.advice.water_inputs import WaterInput, list_water_inputs
@@ -22,7 +24,11 @@ SHORTAGE_DECISIONS = frozenset(
 class FieldObservations:
     state: FieldState
     plan: Plan | None
-    canopy: Canopy | None
+    # None without a trusted image that is recent enough for advice.
+    image: AssessedScene | None
+    is_image_old: bool
+    # The greenest scene of each earlier season.
+    past_peaks: Sequence[SceneZones]
     water_inputs: Sequence[WaterInput]
     # Today.
     soil: SoilWater
@@ -51,5 +57,13 @@ def observe_field(
     state: FieldState, plan: Plan | None, past_peaks: Sequence[ClearScene]
 ) -> FieldObservations:
     water_inputs = list_water_inputs(state)
-    soil = assess_soil(state, plan, water_inputs, state.today)
-    return FieldObservations(state, plan, assess_canopy(state, past_peaks), water_inputs, soil)
+    confidence = rate_confidence(state.scenes.latest_trusted_scene, state.today)
+    return FieldObservations(
+        state=state,
+        plan=plan,
+        image=None if confidence is ImageConfidence.NONE else state.imagery.latest,
+        is_image_old=confidence is ImageConfidence.LOW,
+        past_peaks=[SceneZones(scene, state.imagery.grid) for scene in past_peaks],
+        water_inputs=water_inputs,
+        soil=assess_soil(state, plan, water_inputs, state.today),
+    )

@@ -1,4 +1,4 @@
-"""What the balance, the log, the rain and the sensor say about the root zone on one date."""
+"""What the balance, the sensor and the farmer say about the root zone on one date."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -6,18 +6,22 @@ from datetime import date, timedelta
 from typing import NamedTuple
 
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.advice.plan import HEAVY_SOILS
-from neerbhoomi.advice.plan_types import Plan, QuestionKind
-from neerbhoomi.advice.sensor_verdict import SensorAssessment, assess_sensor
+from neerbhoomi.advice.plan_types import Plan
+from neerbhoomi.advice.soil_moisture import (
+    MAX_MOIST_FRACTION,
+    MIN_DRY_FRACTION,
+    SensorAssessment,
+    assess_sensor,
+    compute_used_fraction,
+    has_water_since,
+    is_start_unknown,
+    list_recent_dates,
+)
 from neerbhoomi.advice.water_inputs import WaterInput
-from neerbhoomi.agronomy.daily_inputs import WET_DAY_MM
 from neerbhoomi.agronomy.kinds import SoilType
+from neerbhoomi.agronomy.soil_feel import SoilFeel
 from neerbhoomi.agronomy.water_balance import BalanceDay
 
-# Shares of the readily available water that are used up. The lightest soil of a field runs short
-# before the field's average does.
-MIN_LOW_SHARE = 0.7
-MAX_MOIST_SHARE = 0.5
 # A crop sheds leaves only under a shortage this deep.
 MAX_WILTING_KS = 0.8
 RECENT_PERIOD = timedelta(days=10)
@@ -25,6 +29,7 @@ WET_SPELL_DURATION = timedelta(days=3)
 # Water beyond field capacity that takes the soil more than two days to drain.
 MIN_EXCESS_MM = 90
 MIN_HEAVY_SOIL_EXCESS_MM = 60
+HEAVY_SOILS = frozenset({SoilType.BLACK, SoilType.CLAY})
 
 
 class WetSpell(NamedTuple):
@@ -32,13 +37,19 @@ class WetSpell(NamedTuple):
     depth_mm: float
 
 
+class DatedCheck(NamedTuple):
+    date: date
+    feel: SoilFeel
+
+
 @dataclass(frozen=True)
 class SoilWater:
     balance: BalanceDay | None
     is_low: bool
     is_moist: bool
-    # None too where rain or a watering has made a dry reading obsolete.
+    # Both are None too where rain or a watering has made a dry result obsolete.
     sensor: SensorAssessment | None
+    check: DatedCheck | None
     # These two look back RECENT_PERIOD.
     watering_date: date | None
     wet_spell: WetSpell | None
@@ -54,9 +65,12 @@ def find_balance_day(plan: Plan | None, day: date) -> BalanceDay | None:
     return plan.history[(day - plan.history[0].date).days]
 
 
-def compute_used_share(day: BalanceDay) -> float:
-    depletion_mm = day.depletion_mm if day.water_level_mm is None else -day.water_level_mm
-    return depletion_mm / day.raw_mm
+def find_recent_check(state: FieldState, day: date) -> DatedCheck | None:
+    for check_date in list_recent_dates(day):
+        if feel := state.checks.feel_by_date.get(check_date):
+            is_obsolete = not feel.has_enough_water and has_water_since(state, check_date, day)
+            return None if is_obsolete else DatedCheck(check_date, feel)
+    return None
 
 
 def find_wet_spell(
@@ -85,22 +99,17 @@ def assess_soil(
     state: FieldState, plan: Plan | None, inputs: Sequence[WaterInput], day: date
 ) -> SoilWater:
     balance = find_balance_day(plan, day)
-    used_share = compute_used_share(balance) if balance else None
-    # A balance that had to assume a full soil is a lower bound, which cannot show moisture.
-    is_lower_bound = plan and plan.question and plan.question.kind is QuestionKind.LAST_WATERING
+    used_fraction = compute_used_fraction(balance) if balance else None
+    is_lower_bound = plan is not None and is_start_unknown(plan)
     recent_inputs = [item for item in inputs if day - RECENT_PERIOD <= item.date <= day]
-    sensor = assess_sensor(state.sensor, plan, day)
-    has_later_water = sensor and any(
-        item.date >= sensor.date and item.rain_mm + item.irrigation_mm > WET_DAY_MM
-        for item in recent_inputs
-    )
-    if sensor and has_later_water and not sensor.has_enough_water:
-        sensor = None
     return SoilWater(
         balance=balance,
-        is_low=used_share is not None and used_share >= MIN_LOW_SHARE,
-        is_moist=used_share is not None and used_share <= MAX_MOIST_SHARE and not is_lower_bound,
-        sensor=sensor,
+        is_low=used_fraction is not None and used_fraction >= MIN_DRY_FRACTION,
+        is_moist=used_fraction is not None
+        and used_fraction <= MAX_MOIST_FRACTION
+        and not is_lower_bound,
+        sensor=assess_sensor(state, plan, day),
+        check=find_recent_check(state, day),
         watering_date=max(
             (item.date for item in recent_inputs if item.irrigation_mm), default=None
         ),

@@ -1,13 +1,16 @@
-"""Rules that explain a sign in the image by the other sources. The first that applies wins."""
+"""Rules that explain an anomaly in the image by the other sources. The first that applies wins."""
 
 from dataclasses import dataclass
 from datetime import timedelta
 
-from neerbhoomi.advice.insights.canopy import Canopy, Stand
+from neerbhoomi.advice.imagery.scenes import AssessedScene
+from neerbhoomi.advice.imagery.stands import Stand
 from neerbhoomi.advice.insights.evidence import (
     Conclusion,
     cite_crop_age,
+    cite_dry_check,
     cite_image,
+    cite_moist_check,
     cite_normal_leaves,
     cite_sensor,
     cite_shortage,
@@ -15,22 +18,31 @@ from neerbhoomi.advice.insights.evidence import (
 )
 from neerbhoomi.advice.insights.findings import Amount, Diagnosis, Evidence, EvidenceKind
 from neerbhoomi.advice.insights.observations import FieldObservations
-from neerbhoomi.advice.insights.soil import SoilWater
+from neerbhoomi.advice.insights.soil import RECENT_PERIOD, SoilWater
 from neerbhoomi.agronomy.growth import EARLY_STAGES
 from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi.field_checks.models import InspectionOutcome
+
+DIAGNOSES_BY_OUTCOME = {
+    InspectionOutcome.DRY: Diagnosis.WATER_STRESS,
+    InspectionOutcome.WATERLOGGED: Diagnosis.WATERLOGGING,
+    InspectionOutcome.PESTS: Diagnosis.NEEDS_SCOUTING,
+    InspectionOutcome.YELLOW: Diagnosis.NITROGEN_SHORTAGE,
+    InspectionOutcome.NOTHING_WRONG: Diagnosis.NOTHING_FOUND,
+}
 
 
 @dataclass(frozen=True)
 class StandContext:
     observations: FieldObservations
-    canopy: Canopy
+    image: AssessedScene
     stand: Stand
     # On the eve of the image, which is taken in the morning.
     soil: SoilWater
 
     @property
     def is_patch(self) -> bool:
-        return bool(self.stand.zone_ids)
+        return self.stand.is_patch
 
     @property
     def has_sensor(self) -> bool:
@@ -38,66 +50,90 @@ class StandContext:
         return sensor is not None and (not self.is_patch or sensor.zone_id in self.stand.zone_ids)
 
     def cite_indices(self, kind: EvidenceKind) -> Evidence:
-        return cite_image(kind, self.canopy, self.stand)
+        return cite_image(kind, self.image, self.stand)
 
-    def cite_normality(self, kind: EvidenceKind) -> Evidence | None:
-        return cite_normal_leaves(kind, self.canopy, self.stand)
+    def cite_normal_index(self, kind: EvidenceKind) -> Evidence | None:
+        return cite_normal_leaves(kind, self.image, self.stand)
 
-    def cite_thinness(self) -> Evidence | None:
+    def build_low_ndvi_evidence(self) -> Evidence | None:
         kind = EvidenceKind.THIN_PATCH if self.is_patch else EvidenceKind.THIN_FIELD
-        return self.cite_indices(kind) if self.stand.signs.is_thin else None
+        return self.cite_indices(kind) if self.stand.anomalies.is_thin else None
 
-    def cite_dryness(self) -> Evidence | None:
+    def build_low_ndwi_evidence(self) -> Evidence | None:
         kind = EvidenceKind.DRY_PATCH if self.is_patch else EvidenceKind.DRY_FIELD
-        return self.cite_indices(kind) if self.stand.signs.is_dry else None
+        return self.cite_indices(kind) if self.stand.anomalies.is_dry else None
 
     def build_low_ndre_evidence(self) -> Evidence | None:
-        return self.cite_indices(EvidenceKind.PALE_LEAVES) if self.stand.signs.is_pale else None
+        return self.cite_indices(EvidenceKind.PALE_LEAVES) if self.stand.anomalies.is_pale else None
 
     def cite_trend(self) -> Evidence | None:
         if self.stand.greener_date:
             return Evidence(EvidenceKind.DECLINE, self.stand.greener_date)
-        is_repeated = self.stand.first_seen_date < self.canopy.scene.date
+        is_repeated = self.stand.first_seen_date < self.image.scene.date
         return Evidence(EvidenceKind.REPEATED, self.stand.first_seen_date) if is_repeated else None
 
     def cite_local_sensor(self, kind: EvidenceKind) -> Evidence | None:
         return cite_sensor(kind, self.soil.sensor) if self.has_sensor else None
 
     def cite_moist_soil(self) -> Evidence | None:
-        evidence = Evidence(EvidenceKind.SOIL_WAS_MOIST, self.canopy.scene.date)
+        evidence = Evidence(EvidenceKind.SOIL_WAS_MOIST, self.image.scene.date)
         return evidence if self.soil.is_moist else None
 
     def cite_low_soil(self) -> Evidence | None:
         today = self.observations.soil.balance
         if today and self.observations.lacks_water:
             return cite_shortage(today)
-        evidence = Evidence(EvidenceKind.SOIL_WAS_LOW, self.canopy.scene.date)
+        evidence = Evidence(EvidenceKind.SOIL_WAS_LOW, self.image.scene.date)
         return evidence if self.soil.is_low else None
 
     def cite_later_water(self) -> Evidence | None:
         inputs = self.observations.water_inputs
-        if self.observations.soil.is_moist and inputs and inputs[-1].date >= self.canopy.scene.date:
+        if self.observations.soil.is_moist and inputs and inputs[-1].date >= self.image.scene.date:
             return Evidence(EvidenceKind.WATERED_SINCE, inputs[-1].date)
         return None
+
+
+def diagnose_inspected_stand(context: StandContext) -> Conclusion | None:
+    """What the farmer saw outranks every other source."""
+    observations, inspection = context.observations, context.stand.inspection
+    if inspection is None:
+        return None
+    diagnosis, is_current = DIAGNOSES_BY_OUTCOME[inspection.outcome], True
+    if diagnosis is Diagnosis.WATERLOGGING:
+        is_recent = observations.state.today - inspection.date <= RECENT_PERIOD
+        is_current = is_recent and observations.can_be_waterlogged
+    elif diagnosis is Diagnosis.WATER_STRESS and not observations.lacks_water:
+        is_rainfed = observations.state.field.irrigation_type is IrrigationType.RAINFED
+        is_watered = any(item.date >= inspection.date for item in observations.water_inputs)
+        # A patch that is dry while the field has water does not get its part of a watering.
+        is_current = context.is_patch and not is_rainfed and not is_watered
+        diagnosis = Diagnosis.UNEVEN_WATERING if is_current else diagnosis
+    supporting = [
+        Evidence(EvidenceKind(f"farmer.saw_{inspection.outcome}"), inspection.date),
+        context.build_low_ndwi_evidence()
+        or context.build_low_ndre_evidence()
+        or context.build_low_ndvi_evidence(),
+    ]
+    return Conclusion(diagnosis, supporting, is_current=is_current)
 
 
 def diagnose_waterlogging(context: StandContext) -> Conclusion | None:
     """A stand that thinned or paled after too much water, and whose leaves are not dry."""
     observations, stand, soil = context.observations, context.stand, context.soil
-    if observations.state.calendar.crop.is_paddy or stand.signs.is_dry:
+    if observations.state.calendar.crop.is_paddy or stand.anomalies.is_dry:
         return None
     causes = [context.cite_local_sensor(EvidenceKind.SENSOR_SATURATED)]
     if (spell := soil.wet_spell) and spell.end_date < stand.first_seen_date:
         causes.append(cite_wet_spell(spell))
     if not any(causes):
         return None
-    wet_ground = context.cite_indices(EvidenceKind.WET_PATCH) if stand.signs.is_wet else None
+    wet_ground = context.cite_indices(EvidenceKind.WET_PATCH) if stand.has_wet_ground else None
     today = observations.soil
     is_recent = bool(today.wet_spell or cite_sensor(EvidenceKind.SENSOR_SATURATED, today.sensor))
     return Conclusion(
         Diagnosis.WATERLOGGING,
         [
-            context.cite_thinness() or context.build_low_ndre_evidence(),
+            context.build_low_ndvi_evidence() or context.build_low_ndre_evidence(),
             *causes,
             wet_ground,
             context.cite_trend(),
@@ -109,23 +145,36 @@ def diagnose_waterlogging(context: StandContext) -> Conclusion | None:
 def diagnose_weak_every_season(context: StandContext) -> Conclusion | None:
     """A thin patch that was thin under earlier crops too, and has not got worse."""
     stand = context.stand
-    if not stand.signs.is_thin or not stand.weak_season_count or stand.greener_date:
+    thin_scores = [
+        peak.scores[zone_ids, 0].mean()
+        for peak in context.observations.past_peaks
+        if (zone_ids := sorted(peak.visible_ids.intersection(stand.zone_ids)))
+    ]
+    is_always_thin = stand.anomalies.is_thin and min(thin_scores, default=0) >= 1
+    if not context.is_patch or not is_always_thin or stand.greener_date:
         return None
-    is_one_season = stand.weak_season_count == 1
+    is_one_season = len(thin_scores) == 1
     kind = EvidenceKind.WEAK_LAST_SEASON if is_one_season else EvidenceKind.WEAK_PAST_SEASONS
-    past_seasons = Evidence(kind, amounts={Amount.COUNT: stand.weak_season_count})
-    return Conclusion(Diagnosis.WEAK_EVERY_SEASON, [context.cite_thinness(), past_seasons])
+    past_seasons = Evidence(kind, amounts={Amount.COUNT: len(thin_scores)})
+    return Conclusion(
+        Diagnosis.WEAK_EVERY_SEASON, [context.build_low_ndvi_evidence(), past_seasons]
+    )
 
 
 def diagnose_poor_emergence(context: StandContext) -> Conclusion | None:
-    """A young stand that is thin and has never been greener."""
+    """A stand that has been thin since it was young, and has never been greener."""
     calendar, stand = context.observations.state.calendar, context.stand
-    is_young = calendar.get_crop_day(context.canopy.scene.date).stage in EARLY_STAGES
-    if calendar.crop.is_perennial or not is_young or not stand.signs.is_thin or stand.greener_date:
+    is_young = calendar.get_crop_day(stand.first_seen_date).stage in EARLY_STAGES
+    if (
+        calendar.crop.is_perennial
+        or not is_young
+        or not stand.anomalies.is_thin
+        or stand.greener_date
+    ):
         return None
     return Conclusion(
         Diagnosis.POOR_EMERGENCE,
-        [context.cite_thinness(), context.cite_trend()],
+        [context.build_low_ndvi_evidence(), context.cite_trend()],
         context=[cite_crop_age(context.observations.state)],
     )
 
@@ -133,10 +182,12 @@ def diagnose_poor_emergence(context: StandContext) -> Conclusion | None:
 def diagnose_root_damage(context: StandContext) -> Conclusion | None:
     """Dry leaves over soil that the sensor found moist: more water would not help."""
     moist_soil = context.cite_local_sensor(EvidenceKind.SENSOR_MOIST)
-    if not context.stand.signs.is_dry or moist_soil is None or context.soil.is_low:
+    if not context.stand.anomalies.is_dry or moist_soil is None or context.soil.is_low:
         return None
     return Conclusion(
-        Diagnosis.NEEDS_SCOUTING, [context.cite_dryness(), context.cite_trend()], [moist_soil]
+        Diagnosis.NEEDS_SCOUTING,
+        [context.build_low_ndwi_evidence(), context.cite_trend()],
+        [moist_soil],
     )
 
 
@@ -144,11 +195,11 @@ def diagnose_uneven_watering(context: StandContext) -> Conclusion | None:
     """A patch that was dry soon after a watering that left the rest of the field moist."""
     soil = context.soil
     is_rainfed = context.observations.state.field.irrigation_type is IrrigationType.RAINFED
-    is_dry_patch = context.is_patch and context.stand.signs.is_dry
+    is_dry_patch = context.is_patch and context.stand.anomalies.is_dry
     if is_rainfed or not is_dry_patch or soil.watering_date is None or not soil.is_moist:
         return None
     supporting = [
-        context.cite_dryness(),
+        context.build_low_ndwi_evidence(),
         Evidence(EvidenceKind.WATERED_BEFORE, soil.watering_date),
         context.cite_local_sensor(EvidenceKind.SENSOR_DRY),
         context.cite_trend(),
@@ -159,26 +210,28 @@ def diagnose_uneven_watering(context: StandContext) -> Conclusion | None:
 def diagnose_water_stress(context: StandContext) -> Conclusion | None:
     """Dry leaves, or a stand that thinned during a deep shortage."""
     observations, stand, soil = context.observations, context.stand, context.soil
-    if not stand.signs.is_dry and not (stand.greener_date and soil.is_wilting):
+    if not stand.anomalies.is_dry and not (stand.greener_date and soil.is_wilting):
         return None
     # The patch is the driest part of the field, so a dry reading from anywhere supports it.
     sensor = observations.soil.sensor if observations.lacks_water else soil.sensor
     return Conclusion(
         Diagnosis.WATER_STRESS,
         supporting=[
-            context.cite_dryness() or context.cite_thinness(),
+            context.build_low_ndwi_evidence() or context.build_low_ndvi_evidence(),
+            cite_dry_check(observations.soil.check),
             cite_sensor(EvidenceKind.SENSOR_DRY, sensor),
             context.cite_low_soil(),
             context.cite_trend(),
         ],
         disagreeing=[
+            None if context.is_patch else cite_moist_check(observations.soil.check),
             context.cite_local_sensor(EvidenceKind.SENSOR_MOIST),
             None if observations.lacks_water else context.cite_moist_soil(),
         ],
         context=[
             context.cite_later_water(),
             context.build_low_ndre_evidence()
-            or context.cite_normality(EvidenceKind.NORMAL_NITROGEN),
+            or context.cite_normal_index(EvidenceKind.NORMAL_NITROGEN),
         ],
         is_current=observations.lacks_water,
     )
@@ -186,11 +239,11 @@ def diagnose_water_stress(context: StandContext) -> Conclusion | None:
 
 def diagnose_nitrogen_shortage(context: StandContext) -> Conclusion | None:
     """Pale leaves with their water. A pale stand that also collapses suggests a disease."""
-    if not context.stand.signs.is_pale or context.stand.greener_date:
+    if not context.stand.anomalies.is_pale or context.stand.greener_date:
         return None
     supporting = [
         context.build_low_ndre_evidence(),
-        context.cite_normality(EvidenceKind.NORMAL_LEAF_WATER),
+        context.cite_normal_index(EvidenceKind.NORMAL_LEAF_WATER),
         context.cite_trend(),
         context.cite_local_sensor(EvidenceKind.SENSOR_MOIST) or context.cite_moist_soil(),
     ]
@@ -199,16 +252,17 @@ def diagnose_nitrogen_shortage(context: StandContext) -> Conclusion | None:
 
 def conclude_unknown_cause(context: StandContext) -> Conclusion:
     supporting = [
-        context.cite_thinness(),
+        context.build_low_ndvi_evidence(),
         context.cite_trend(),
         context.build_low_ndre_evidence(),
-        context.cite_normality(EvidenceKind.NORMAL_LEAF_WATER),
+        context.cite_normal_index(EvidenceKind.NORMAL_LEAF_WATER),
         context.cite_local_sensor(EvidenceKind.SENSOR_MOIST) or context.cite_moist_soil(),
     ]
     return Conclusion(Diagnosis.NEEDS_SCOUTING, supporting)
 
 
 STAND_RULES = (
+    diagnose_inspected_stand,
     diagnose_waterlogging,
     diagnose_weak_every_season,
     diagnose_root_damage,
@@ -219,8 +273,10 @@ STAND_RULES = (
 )
 
 
-def diagnose_stand(observations: FieldObservations, canopy: Canopy, stand: Stand) -> Conclusion:
-    soil = observations.assess_past_soil(canopy.scene.date - timedelta(days=1))
-    context = StandContext(observations, canopy, stand, soil)
+def diagnose_stand(
+    observations: FieldObservations, image: AssessedScene, stand: Stand
+) -> Conclusion:
+    soil = observations.assess_past_soil(image.scene.date - timedelta(days=1))
+    context = StandContext(observations, image, stand, soil)
     conclusions = (apply_rule(context) for apply_rule in STAND_RULES)
     return next(filter(None, conclusions), None) or conclude_unknown_cause(context)

@@ -9,10 +9,13 @@ from neerbhoomi.advice.insights.findings import (
     Amount,
     Diagnosis,
     Evidence,
+    EvidenceKind,
     EvidenceSource,
     EvidenceStance,
     Finding,
     IndexFigure,
+    SourceSummary,
+    SourceTone,
 )
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.localization import Language, Preferences, translate
@@ -31,6 +34,20 @@ from neerbhoomi.localization.sentences import capitalize_first
 from neerbhoomi.satellite.regions import format_region, format_region_locative
 
 SUMMARY_SENTENCE_COUNT = 3
+CLOUD_KINDS = (EvidenceKind.CLOUDED, EvidenceKind.MOSTLY_CLOUDED)
+# The titles of these are guesses until the farmer has looked.
+CONFIRMABLE_DIAGNOSES = (
+    Diagnosis.WATERLOGGING,
+    Diagnosis.NEEDS_SCOUTING,
+    Diagnosis.NITROGEN_SHORTAGE,
+)
+
+
+@dataclass(frozen=True)
+class RenderedSource:
+    source: EvidenceSource
+    tone: SourceTone
+    text: str
 
 
 @dataclass(frozen=True)
@@ -49,6 +66,7 @@ class RenderedFinding:
     title: str
     location: str
     summary: str
+    sources: list[RenderedSource]
     evidence: list[RenderedEvidence]
     actions: list[str]
 
@@ -107,6 +125,14 @@ def render_evidence(preferences: Preferences, evidence: Evidence) -> RenderedEvi
     )
 
 
+def render_source(preferences: Preferences, summary: SourceSummary) -> RenderedSource:
+    key = f"insight_sources.{summary.source}.{summary.status}"
+    parameters = format_parameters(preferences, None, summary.amounts)
+    return RenderedSource(
+        summary.source, summary.tone, render_sentence(preferences.language, key, parameters)
+    )
+
+
 def render_action(preferences: Preferences, action: Action, where: str) -> str:
     language = preferences.language
     parameters = format_parameters(preferences, action.date, action.amounts) | {"where": where}
@@ -122,10 +148,20 @@ def select_summary_evidence(finding: Finding) -> list[Evidence]:
     supporting = finding.list_evidence(EvidenceStance.SUPPORTS)
     disagreeing = finding.list_evidence(EvidenceStance.DISAGREES)
     context = finding.list_evidence(EvidenceStance.CONTEXT)
-    if finding.diagnosis is Diagnosis.NOT_ENOUGH_EVIDENCE:
+    if not supporting:
         return [*context[: SUMMARY_SENTENCE_COUNT - len(disagreeing)], *disagreeing]
-    reservations = disagreeing or context[:1]
-    return [*supporting[: SUMMARY_SENTENCE_COUNT - len(reservations)], *reservations]
+    clouds = [item for item in context if item.kind in CLOUD_KINDS][:1]
+    reservations = disagreeing or ([] if clouds else context[:1])
+    reason_count = max(1, SUMMARY_SENTENCE_COUNT - len(clouds) - len(reservations))
+    return [*clouds, *supporting[:reason_count], *reservations]
+
+
+def select_title_group(finding: Finding) -> str:
+    if not finding.is_current:
+        return "past"
+    return (
+        "confirmed" if finding.outcome and finding.diagnosis in CONFIRMABLE_DIAGNOSES else "current"
+    )
 
 
 def render_finding(preferences: Preferences, finding: Finding) -> RenderedFinding:
@@ -135,14 +171,15 @@ def render_finding(preferences: Preferences, finding: Finding) -> RenderedFindin
         "where": format_region_locative(language, finding.region),
         "area": format_area(preferences, finding.area_ha),
     }
-    tense = "current" if finding.is_current else "past"
+    group = select_title_group(finding)
     return RenderedFinding(
         finding=finding,
-        title=render_sentence(language, f"insight_titles.{tense}.{finding.diagnosis}", names),
+        title=render_sentence(language, f"insight_titles.{group}.{finding.diagnosis}", names),
         location=render_sentence(language, "insight_titles.location", names),
         summary=" ".join(
             render_evidence(preferences, item).text for item in select_summary_evidence(finding)
         ),
+        sources=[render_source(preferences, summary) for summary in finding.sources],
         evidence=[render_evidence(preferences, item) for item in finding.evidence],
         actions=[render_action(preferences, action, names["where"]) for action in finding.actions],
     )

@@ -57,7 +57,7 @@ def build_advice(state: FieldState, plan: Plan, language: Language) -> Irrigatio
             "question": plan.question,
             "effects": list_source_effects(state, plan),
             "uniform_reason": plan.uniform_reason,
-            "dry_region": find_dry_region(state, plan.zones),
+            "dry_region": find_dry_region(state),
             "past_soil_water": list_soil_water(plan.history[-CHART_DAY_COUNT:-1]),
             "projected_soil_water": list_soil_water(plan.projection[1:]),
             "stress_threshold_pct": round(100 * (1 - state.calendar.crop.depletion_fraction)),

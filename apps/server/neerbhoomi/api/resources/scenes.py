@@ -1,5 +1,7 @@
 from datetime import date, timedelta
 
+from neerbhoomi.advice.imagery.conditions import list_zone_conditions
+from neerbhoomi.advice.imagery.scenes import AssessedScene, SeasonImagery
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.scenes import (
     IndexChangeResponse,
@@ -13,13 +15,14 @@ from neerbhoomi.api.schemas.scenes import (
     SeasonIndexHistoryResponse,
     ZoneValueResponse,
 )
+from neerbhoomi.field_checks.history import load_field_checks
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.fields.seasons import get_season
 from neerbhoomi.infrastructure.rate_limits import RateLimit, consume_rate_limit
 from neerbhoomi.satellite.canopy import build_calendar, get_canopy_phase
 from neerbhoomi.satellite.changes import compare_scenes
 from neerbhoomi.satellite.history import ClearScene, SceneHistory, ScenePass, load_scene_history
-from neerbhoomi.satellite.indices import CLASS_BY_LEVEL, IndexName
+from neerbhoomi.satellite.indices import IndexName, classify_value
 from neerbhoomi.satellite.measurement import are_zones_approximate
 from neerbhoomi.satellite.season_curves import load_season_curves
 from neerbhoomi.tasks.satellite import request_field_scenes
@@ -32,15 +35,20 @@ router = Router("scenes")
 
 
 def build_index_response(
-    index_name: IndexName, scene: ClearScene, previous: ClearScene | None
+    index_name: IndexName, image: AssessedScene, previous: ClearScene | None
 ) -> SceneIndexResponse:
-    values = zip(scene.zone_values[index_name], scene.list_zone_levels(index_name), strict=True)
+    scene = image.scene
+    rows = zip(scene.zone_values[index_name], list_zone_conditions(image, index_name), strict=True)
     zones = [
         ZoneValueResponse(
-            zone_id=zone_id, value=value, zone_class=CLASS_BY_LEVEL[level], level=level
+            zone_id=zone_id,
+            value=value,
+            zone_class=classify_value(index_name, value),
+            condition=zone.condition,
+            level=zone.level,
         )
-        for zone_id, (value, level) in enumerate(values)
-        if value is not None and level is not None
+        for zone_id, (value, zone) in enumerate(rows)
+        if value is not None and zone is not None
     ]
     change = None
     if previous is not None:
@@ -49,39 +57,55 @@ def build_index_response(
 
 
 def build_scene_response(
-    season: Season, history: SceneHistory, scene_pass: ScenePass
+    season: Season, history: SceneHistory, scene_pass: ScenePass, image: AssessedScene | None
 ) -> SatelliteSceneResponse:
+    phase = image.phase if image else get_canopy_phase(build_calendar(season), scene_pass.date)
     response = SatelliteSceneResponse(
-        **scene_pass._asdict(),
-        field_id=season.field_id,
-        canopy_phase=get_canopy_phase(build_calendar(season), scene_pass.date),
+        **scene_pass._asdict(), field_id=season.field_id, canopy_phase=phase
     )
-    if scene := next((item for item in history.clear_scenes if item.id == scene_pass.id), None):
-        previous = history.find_previous_scene(scene)
-        response.drop_status = scene.drop_status
+    if image:
+        previous = history.find_previous_scene(image.scene)
+        response.drop_status = image.scene.drop_status
         response.previous_date = previous.date if previous else None
         response.indices = SceneIndicesResponse.model_validate(
-            {name: build_index_response(name, scene, previous) for name in IndexName}
+            {name: build_index_response(name, image, previous) for name in IndexName}
         )
     return response
+
+
+def build_pass_response(scene_pass: ScenePass, image: AssessedScene | None) -> ScenePassResponse:
+    zones = list_zone_conditions(image) if image else []
+    return ScenePassResponse(
+        date=scene_pass.date,
+        status=scene_pass.status,
+        cloud_pct=scene_pass.cloud_pct,
+        thumbnail_levels=[zone.level if zone and zone.is_coloured else None for zone in zones],
+    )
+
+
+def assess_scenes(season: Season, history: SceneHistory) -> dict[date, AssessedScene]:
+    checks = load_field_checks([season.field_id], season.sowing_date)[season.field_id]
+    imagery = SeasonImagery(build_calendar(season), season.zones, history, checks.inspections)
+    return {scene.date: imagery.assess_scene(scene) for scene in history.clear_scenes}
 
 
 @router.route("GET", "/fields/{fieldId}/scenes")
 def list_scenes(field: Field, query: SceneQuery) -> SatelliteSceneList:
     season = get_season(field, query.season_id) if query.season_id else field.active_season
     history = load_scene_history(season)
+    images = assess_scenes(season, history)
     last_date = query.cursor or date.max
     clear_dates = [scene.date for scene in history.clear_scenes if scene.date <= last_date]
     next_date = max(clear_dates[:-CLEAR_SCENES_PER_PAGE], default=None)
     return SatelliteSceneList(
         items=[
-            build_scene_response(season, history, scene_pass)
+            build_scene_response(season, history, scene_pass, images.get(scene_pass.date))
             for scene_pass in reversed(history.passes)
             if (next_date or date.min) < scene_pass.date <= last_date
         ],
         next_cursor=next_date.isoformat() if next_date else None,
         season_id=season.id,
-        passes=[ScenePassResponse.model_validate(scene_pass) for scene_pass in history.passes],
+        passes=[build_pass_response(item, images.get(item.date)) for item in history.passes],
         are_zones_approximate=are_zones_approximate(season.zones),
     )
 

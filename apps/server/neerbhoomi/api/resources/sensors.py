@@ -30,7 +30,7 @@ from neerbhoomi.sensors.pairing import (
     set_sensor_position,
     unpair_sensor,
 )
-from neerbhoomi.sensors.readings import store_readings
+from neerbhoomi.sensors.readings import set_sensor_scale, store_readings
 from neerbhoomi.sensors.screening import Reading
 
 READINGS_PER_USER = RateLimit("sensor_readings", 100_000, timedelta(days=1))
@@ -55,6 +55,7 @@ def build_sensor_response(sensor: Sensor, history: SensorHistory | None) -> Sens
         id=sensor.device_id,
         field_id=sensor.field_id,
         name=sensor.name,
+        scale=sensor.scale,
         position=None if lat is None or lon is None else SensorPosition(lat=lat, lon=lon),
         battery_pct=sensor.battery_pct,
         last_sync=sensor.last_sync,
@@ -85,9 +86,11 @@ def pair_field_sensor(field: Field, body: SensorPairing) -> SensorResponse:
 
 @router.route("PATCH", "/fields/{fieldId}/sensor")
 def update_field_sensor(field: Field, body: SensorUpdate) -> SensorResponse:
-    sensor = get_sensor(field)
+    sensor = get_sensor(field, is_locked=True)
     if body.position:
         set_sensor_position(field, sensor, body.position.lat, body.position.lon)
+    if body.scale:
+        set_sensor_scale(field, sensor, body.scale)
     if body.dismissed_jump_date:
         sensor.dismissed_jump_date = body.dismissed_jump_date
     db.session.commit()

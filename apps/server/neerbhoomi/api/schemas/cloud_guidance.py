@@ -36,6 +36,7 @@ class CloudGuidanceResponse(CamelModel):
     situation: CloudSituation
     title: str
     message: str
+    explanation: str
     image_date: dt.date | None
     image_age_days: int | None
     confidence: ImageConfidence

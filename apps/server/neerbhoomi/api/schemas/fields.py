@@ -5,12 +5,11 @@ from uuid import UUID
 from pydantic import BeforeValidator, Field, StringConstraints
 
 from neerbhoomi.advice.cloud_guidance import CloudSituation
-from neerbhoomi.advice.field_overview import CropCondition
 from neerbhoomi.agronomy.crops import MAX_DURATION_DAYS, MIN_DURATION_DAYS
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
+from neerbhoomi.api.schemas.assessment import FieldFinding, FieldImage
 from neerbhoomi.fields.models import SeasonStatus
 from neerbhoomi.infrastructure.schema import CamelModel, Page
-from neerbhoomi.satellite.canopy import CanopyPhase
 from neerbhoomi.satellite.models import SceneStatus
 
 # Above the vertex limit, so that a ring with too many vertices gets its own error code.
@@ -105,22 +104,12 @@ class FieldUpdate(CamelModel):
     duration_days: DurationDays | None = None
 
 
-class FieldImage(CamelModel):
-    """The latest clear image. zoneLevels (of NDVI) is indexed by zoneId, and null under cloud."""
-
-    date: date
-    ndvi_mean: float
-    zone_levels: list[int | None]
-    canopy_phase: CanopyPhase
-    condition: CropCondition
-    affected_zone_count: int
-
-
 class FieldOverviewResponse(CamelModel):
     scene_status: SceneStatus
     cloud_situation: CloudSituation
     next_pass_date: date | None
     image: FieldImage | None
+    findings: list[FieldFinding]
     next_irrigation_date: date | None
     needs_rain: bool
     harvest_date: date | None

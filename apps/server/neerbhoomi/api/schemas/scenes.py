@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from neerbhoomi.advice.imagery.conditions import CropCondition
 from neerbhoomi.infrastructure.schema import CamelModel, Page
 from neerbhoomi.satellite.canopy import CanopyPhase
 from neerbhoomi.satellite.changes import ChangeDirection
@@ -15,6 +16,7 @@ class ZoneValueResponse(CamelModel):
     zone_id: int
     value: float
     zone_class: ZoneClass = Field(serialization_alias="class")
+    condition: CropCondition = Field(description="What the zone is shown as.")
     level: int = Field(description="The step of the heatmap, from 0 (worst) to 5.")
 
 
@@ -39,13 +41,19 @@ class SceneIndicesResponse(CamelModel):
     msi: SceneIndexResponse
 
 
-class ScenePassResponse(CamelModel):
+class ScenePassValues(CamelModel):
     date: dt.date
     status: SceneStatus
     cloud_pct: float | None
 
 
-class SatelliteSceneResponse(ScenePassResponse):
+class ScenePassResponse(ScenePassValues):
+    thumbnail_levels: list[int | None] = Field(
+        description="The NDVI map by zoneId; null for an uncoloured zone. Empty unless ready."
+    )
+
+
+class SatelliteSceneResponse(ScenePassValues):
     id: UUID
     field_id: UUID
     canopy_phase: CanopyPhase

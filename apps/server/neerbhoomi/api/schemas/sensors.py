@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, StringConstraints, field_validator
 
-from neerbhoomi.advice.sensor_verdict import MoistureClass
+from neerbhoomi.advice.soil_moisture import MoistureClass
 from neerbhoomi.infrastructure.schema import CamelModel, Page
-from neerbhoomi.sensors.models import ExclusionReason
+from neerbhoomi.sensors.models import ExclusionReason, SensorScale
 
 MAX_BATCH_SIZE = 2000
 READING_YEARS = range(2000, 2200)
@@ -26,6 +26,7 @@ class SensorUpdate(CamelModel):
     """An omitted or null property keeps its stored value."""
 
     position: SensorPosition | None = None
+    scale: SensorScale | None = None
     dismissed_jump_date: dt.date | None = None
 
 
@@ -54,6 +55,8 @@ class SensorBatchReceipt(CamelModel):
 
 
 class SensorReadingResponse(CamelModel):
+    """moisturePct is volumetric, also where the probe is relative."""
+
     at: dt.datetime
     moisture_pct: float
     temp_c: float | None
@@ -68,6 +71,7 @@ class SensorResponse(CamelModel):
     id: str
     field_id: UUID
     name: str
+    scale: SensorScale | None
     position: SensorPosition | None
     battery_pct: int | None
     last_sync: dt.datetime | None

@@ -3,7 +3,7 @@
 from neerbhoomi.advice.cloud_guidance import CloudSituation, build_cloud_guidance
 from neerbhoomi.advice.cloud_wording import RenderedGuidance, render_cloud_guidance
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.advice.insights import build_insight
+from neerbhoomi.advice.insights.insight import build_insight
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.agronomy.named_stages import NamedStage, get_shown_stage
 from neerbhoomi.assistant.answers.answer import Answer

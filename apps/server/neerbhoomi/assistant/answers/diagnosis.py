@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from neerbhoomi.advice.insights import build_insight
+from neerbhoomi.advice.insights.insight import build_insight
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.weather_conditions import list_weather_conditions
 from neerbhoomi.assistant.answers.answer import Answer

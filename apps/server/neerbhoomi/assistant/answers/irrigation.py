@@ -4,7 +4,7 @@ from neerbhoomi.advice.field_state import FieldState, load_field_states
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.plan_evidence import list_source_effects
 from neerbhoomi.advice.plan_types import DailyAdvice, Plan
-from neerbhoomi.advice.sensor_verdict import assess_sensor
+from neerbhoomi.advice.soil_moisture import assess_sensor
 from neerbhoomi.advice.zone_depths import find_dry_region
 from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.assistant.answers.answer import Answer
@@ -52,7 +52,7 @@ def answer_stages(context: Context, guide: CropGuide) -> Answer:
 
 
 def render_sensor(context: Context, state: FieldState, plan: Plan | None) -> str | None:
-    verdict = assess_sensor(state.sensor, plan, state.today)
+    verdict = assess_sensor(state, plan, state.today)
     if verdict is None:
         return None
     return context.translate(
@@ -63,7 +63,7 @@ def render_sensor(context: Context, state: FieldState, plan: Plan | None) -> str
 
 
 def render_dry_region(context: Context, state: FieldState, plan: Plan) -> str | None:
-    region = find_dry_region(state, plan.zones)
+    region = find_dry_region(state)
     if region is None or region in (FieldRegion.SCATTERED, FieldRegion.MOST, FieldRegion.WHOLE):
         return None
     where = format_region_locative(context.language, region)

@@ -40,6 +40,18 @@ satellite:
     en: "The crop is green enough for its age, with no weak patch."
     hi: "फसल उम्र के हिसाब से हरी है और कोई हिस्सा कमज़ोर नहीं है।"
     ta: "பயிர் வயதுக்கேற்ற பசுமையுடன் உள்ளது, பின்தங்கிய பகுதி இல்லை."
+  adequate_canopy:
+    en: "Some values are low, but nothing in the image calls for action."
+    hi: "कुछ आँकड़े कम हैं, पर तस्वीर में चिंता की कोई बात नहीं है।"
+    ta: "சில அளவுகள் குறைவு, ஆனால் படத்தில் கவலைப்பட எதுவும் இல்லை."
+  no_damage:
+    en: "The image of {date} shows no harm to the crop, so the map marks nothing."
+    hi: "{date} की तस्वीर में फसल को नुकसान नहीं दिखा, इसलिए नक्शे पर कोई निशान नहीं है।"
+    ta: "{date} படத்தில் பயிருக்குப் பாதிப்பு தெரியாததால், வரைபடத்தில் குறி இல்லை."
+  recovered_patch:
+    en: "On {date}, it looked like the rest of the field again."
+    hi: "{date} को वह हिस्सा फिर बाकी खेत जैसा दिखा।"
+    ta: "{date} அன்று அது மீண்டும் மற்ற இடங்களைப் போலவே தெரிந்தது."
   young_canopy:
     en: "Soil still shows between the plants, so low values are normal."
     hi: "पौधों के बीच अभी मिट्टी दिखती है, इसलिए कम हरियाली सामान्य है।"
@@ -56,10 +68,18 @@ satellite:
     en: "Cloud hid part of the field."
     hi: "खेत का कुछ हिस्सा बादल से ढका था।"
     ta: "வயலின் ஒரு பகுதியை மேகம் மறைத்தது."
+  mostly_clouded:
+    en: "On {date}, the satellite saw less than half of the field."
+    hi: "{date} को सैटेलाइट को आधे से भी कम खेत दिखा।"
+    ta: "{date} அன்று வயலில் பாதிக்கும் குறைவாகவே செயற்கைக்கோளுக்குத் தெரிந்தது."
+  clouded:
+    en: "Cloud has hidden the field since the image of {date}."
+    hi: "{date} की तस्वीर के बाद से खेत बादलों में छिपा है।"
+    ta: "{date} படத்துக்குப் பிறகு வயலை மேகம் மறைத்துள்ளது."
   old_image:
-    en: "The last clear image is {days} old."
-    hi: "आखिरी साफ़ तस्वीर {days} पुरानी है।"
-    ta: "தெளிவான படம் கிடைத்து {days} ஆகின்றன."
+    en: "The last clear image is from {date}."
+    hi: "आखिरी साफ़ तस्वीर {date} की है।"
+    ta: "கடைசித் தெளிவான படம் {date} அன்று எடுத்தது."
   no_image:
     en: "There is no clear satellite image of this crop yet."
     hi: "इस फसल की कोई साफ़ सैटेलाइट तस्वीर अभी नहीं मिली।"
@@ -98,7 +118,7 @@ sensor:
     en: "Your sensor stayed near {percentage} for 3 days, so the soil was not draining."
     hi: "आपका सेंसर 3 दिन {percentage} के पास रहा, यानी पानी निकल नहीं रहा था।"
     ta: "உங்கள் சென்சார் 3 நாட்களாகச் சுமார் {percentage} காட்டியது, நீர் வடியவில்லை."
-  set_aside:
+  excluded:
     en: "Your sensor's latest reading looks wrong."
     hi: "आपके सेंसर की आखिरी रीडिंग गलत लगती है।"
     ta: "உங்கள் சென்சாரின் கடைசி அளவு தவறாகத் தெரிகிறது."
@@ -152,3 +172,32 @@ calendar:
     en: "By the crop's age, harvest is due around {date}."
     hi: "फसल की उम्र के हिसाब से कटाई {date} के आस-पास बनती है।"
     ta: "பயிரின் வயதுப்படி அறுவடைக் காலம் சுமார் {date}."
+farmer:
+  felt_dry:
+    en: "The soil felt dry in your hand on {date}."
+    hi: "{date} को आपको मिट्टी हाथ में सूखी लगी।"
+    ta: "{date} அன்று உங்கள் கைச்சோதனையில் மண் காய்ந்திருந்தது."
+  felt_moist:
+    en: "The soil felt moist in your hand on {date}."
+    hi: "{date} को आपको मिट्टी हाथ में नम लगी।"
+    ta: "{date} அன்று உங்கள் கைச்சோதனையில் மண் ஈரமாக இருந்தது."
+  saw_dry:
+    en: "You found it dry on {date}."
+    hi: "{date} को आपने वहाँ सूखा पाया।"
+    ta: "{date} அன்று அங்கே காய்ந்திருப்பதைப் பார்த்தீர்கள்."
+  saw_waterlogged:
+    en: "You found water standing on {date}."
+    hi: "{date} को आपने वहाँ पानी भरा पाया।"
+    ta: "{date} அன்று நீர் தேங்கியிருப்பதைப் பார்த்தீர்கள்."
+  saw_pests:
+    en: "You found pests or disease on {date}."
+    hi: "{date} को आपने वहाँ कीट या रोग देखा।"
+    ta: "{date} அன்று பூச்சி அல்லது நோயைப் பார்த்தீர்கள்."
+  saw_yellow:
+    en: "You found yellow leaves on {date}."
+    hi: "{date} को आपने वहाँ पीली पत्तियाँ देखीं।"
+    ta: "{date} அன்று மஞ்சள் இலைகளைப் பார்த்தீர்கள்."
+  saw_nothing_wrong:
+    en: "You looked on {date} and found nothing wrong."
+    hi: "{date} को आपने देखा, सब ठीक मिला।"
+    ta: "{date} அன்று பார்த்தபோது குறை எதுவும் இல்லை."

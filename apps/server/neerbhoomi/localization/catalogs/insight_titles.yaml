@@ -55,7 +55,36 @@ current:
     en: "We cannot judge the crop yet"
     hi: "अभी फसल का हाल नहीं बता सकते"
     ta: "பயிரின் நிலையை இப்போது சொல்ல முடியாது"
+  mostly_clouded:
+    en: "Cloud hid most of the field"
+    hi: "खेत का ज़्यादातर हिस्सा बादल में छिपा था"
+    ta: "வயலின் பெரும்பகுதியை மேகம் மறைத்தது"
+  nothing_found:
+    en: "You found nothing wrong {where}"
+    hi: "{where} आपको सब ठीक मिला"
+    ta: "{where} குறை எதுவும் இல்லை"
+  recovered:
+    en: "{region} has recovered"
+    hi: "{region} सुधर गया है"
+    ta: "{region} தேறிவிட்டது"
+confirmed:
+  waterlogging:
+    en: "Water is standing {where}"
+    hi: "{where} पानी भरा है"
+    ta: "{where} நீர் தேங்கியுள்ளது"
+  needs_scouting:
+    en: "There are pests or disease {where}"
+    hi: "{where} कीट या रोग है"
+    ta: "{where} பூச்சி அல்லது நோய் உள்ளது"
+  nitrogen_shortage:
+    en: "The leaves are yellow {where}"
+    hi: "{where} पत्तियाँ पीली हैं"
+    ta: "{where} இலைகள் மஞ்சளாக உள்ளன"
 past:
+  healthy:
+    en: "The crop looked healthy in the last clear image"
+    hi: "पिछली साफ़ तस्वीर में फसल स्वस्थ दिखी"
+    ta: "கடைசித் தெளிவான படத்தில் பயிர் நன்றாக இருந்தது"
   water_stress:
     en: "{region} looked dry in the last image"
     hi: "पिछली तस्वीर में {region} सूखा दिखा"

@@ -11,6 +11,7 @@ const SOURCE_ICONS: Record<Schemas["EvidenceSource"], IconName> = {
   sensor: "bluetooth",
   balance: "partly-sunny",
   calendar: "calendar",
+  farmer: "hand-left",
 };
 const STANCE_TONES: Record<Schemas["EvidenceStance"], Tone> = {
   supports: "primary",

@@ -8,6 +8,7 @@ import { useApiQuery } from "../../hooks/api/useApiQuery";
 import { useField } from "../../hooks/fields/useFields";
 import { useAdviceStatus } from "../../hooks/irrigation/useAdviceStatus";
 import { useFormatters } from "../../hooks/useFormatters";
+import { useLanguage } from "../../hooks/useLanguage";
 import { useToday } from "../../hooks/useToday";
 import { AdviceStatusNotice } from "../irrigation/AdviceStatusNotice";
 import { QueryView } from "../query/QueryView";
@@ -22,7 +23,10 @@ export function InsightCard({ fieldId, ...selection }: ZoneSelection & { fieldId
   const { t } = useTranslation("insights");
   const { formatDate } = useFormatters();
   const today = useToday(useField(fieldId).data?.timeZone);
-  const query = useApiQuery("GET /fields/{fieldId}/insight", { path: { fieldId } });
+  const query = useApiQuery("GET /fields/{fieldId}/insight", {
+    path: { fieldId },
+    query: { language: useLanguage() },
+  });
   const status = useAdviceStatus(fieldId, query.dataUpdatedAt);
   if (status !== "current") return <AdviceStatusNotice status={status} />;
   return (

@@ -11,6 +11,7 @@ const MIN_EFFECT_MM = 0.5;
 const SOURCE_ICONS = {
   satellite: { icon: "planet", tone: "primary" },
   sensor: { icon: "bluetooth", tone: "water" },
+  soil_check: { icon: "hand-left", tone: "warning" },
   rain: { icon: "rainy", tone: "water" },
   watering: { icon: "water", tone: "water" },
 } as const;

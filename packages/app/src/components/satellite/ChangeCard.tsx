@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
-import { measureAreaShare } from "../../services/satellite/heatmap";
+import { measureAreaFraction } from "../../services/satellite/heatmap";
 import { formatIndexValue, type ClearScene, type IndexName } from "../../services/satellite/scenes";
 
 type Direction = Schemas["ChangeDirection"];
@@ -69,7 +69,7 @@ export function ChangeCard(props: ChangeCardProps) {
         )}
       </View>
       {changedParts.map(({ direction, zoneIds }) => {
-        const share = formatPercent(100 * measureAreaShare(zones, (id) => zoneIds.includes(id)));
+        const share = formatPercent(100 * measureAreaFraction(zones, (id) => zoneIds.includes(id)));
         const isSelected = selectedZoneIds === zoneIds;
         return (
           <Chip

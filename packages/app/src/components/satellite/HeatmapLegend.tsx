@@ -18,21 +18,21 @@ export function HeatmapLegend({ zones, scene, indexName }: HeatmapLegendProps) {
   const { t } = useTranslation("satellite");
   const { formatPercent } = useFormatters();
   const { theme } = useUnistyles();
-  const { segments, classes } = buildLegend(zones, scene, indexName, theme.scales.health);
+  const { segments, conditions } = buildLegend(zones, scene, indexName, theme.scales.health);
 
   return (
     <View style={styles.legend}>
       <View style={styles.bar}>
-        {segments.map(({ level, color, share }) => (
-          <View key={level} style={{ width: `${100 * share}%`, backgroundColor: color }} />
+        {segments.map(({ level, color, fraction }) => (
+          <View key={level} style={{ width: `${100 * fraction}%`, backgroundColor: color }} />
         ))}
       </View>
       <View style={styles.labels}>
-        {classes.map(({ name, areaPct }) => (
+        {conditions.map(({ name, areaPct }) => (
           <View key={name} style={styles.label}>
             <Icon {...ZONE_CLASS_APPEARANCES[name]} size={15} />
             <Text variant="callout" color="textSecondary" style={styles.labelText}>
-              {t(`classes.${name}`) + (classes.length > 1 ? ` ${formatPercent(areaPct)}` : "")}
+              {t(`classes.${name}`) + (conditions.length > 1 ? ` ${formatPercent(areaPct)}` : "")}
             </Text>
           </View>
         ))}

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
 import { UNKNOWN_VALUE } from "../../i18n/quantityFormatters";
-import { getShownClass } from "../../services/satellite/heatmap";
+import { getZoneCondition } from "../../services/satellite/heatmap";
 import {
   findZoneValue,
   formatIndexValue,
@@ -62,8 +62,8 @@ function IndexRow({
   const { t } = useTranslation("satellite");
   const findValue = (item: ClearScene) => findZoneValue(item, indexName, zone.zoneId)?.value;
   const value = findValue(scene);
-  const shownClass = getShownClass(scene, indexName, zone.zoneId);
-  const appearance = ZONE_CLASS_APPEARANCES[shownClass];
+  const condition = getZoneCondition(scene, indexName, zone.zoneId);
+  const appearance = ZONE_CLASS_APPEARANCES[condition];
   const trendValues = trendScenes
     .filter((item) => item === scene || item.dropStatus !== "reversed")
     .flatMap((item) => findValue(item) ?? []);
@@ -75,7 +75,7 @@ function IndexRow({
         <View style={styles.zoneClass}>
           <Icon {...appearance} size={14} />
           <Text variant="caption" color={appearance.color} style={styles.texts}>
-            {t(`classes.${shownClass}`)}
+            {t(`classes.${condition}`)}
           </Text>
         </View>
       </View>

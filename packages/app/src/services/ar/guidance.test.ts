@@ -18,7 +18,7 @@ function createFix(x: number, y: number) {
 
 /** Returns a square of 100 m, cut from west to east into strips of 25 m. */
 function buildStrips(
-  condition: Schemas["CropCondition"],
+  condition: Schemas["FieldImage"]["condition"],
   zoneLevels: (number | null)[],
   affectedZoneCount: number,
 ) {

@@ -4,7 +4,7 @@ import type { AdviceStatus } from "../queue/writeDeclaration";
 import type { Field } from "./field";
 
 export type FieldStatus =
-  | Schemas["CropCondition"]
+  | Schemas["FieldImage"]["condition"]
   | Exclude<Schemas["SceneStatus"], "ready">
   | "notSown"
   | "outdated"

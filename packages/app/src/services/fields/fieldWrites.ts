@@ -13,6 +13,7 @@ export const PENDING_OVERVIEW: FieldResponse["overview"] = {
   nextPassDate: null,
   image: null,
   nextIrrigationDate: null,
+  findings: [],
   needsRain: false,
   harvestDate: null,
 };

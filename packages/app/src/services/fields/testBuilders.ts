@@ -12,11 +12,17 @@ export function buildSquare(sideM: number): GeoPolygon {
   return createPolygon(points.map(createLocalPlane({ lat: 30.83, lon: 75.64 }).unproject));
 }
 
-export function buildImage(condition: Schemas["CropCondition"]): Schemas["FieldImage"] {
+export function buildImage(condition: Schemas["FieldImage"]["condition"]): Schemas["FieldImage"] {
   return {
     date: "2027-01-06",
     ndviMean: 0.7,
     zoneLevels: [5],
+    zoneConditions: [condition],
+    confidencePeriods: [
+      { startDate: "2027-01-06", confidence: "high" },
+      { startDate: "2027-01-17", confidence: "low" },
+      { startDate: "2027-01-26", confidence: "none" },
+    ],
     canopyPhase: "grown",
     condition,
     affectedZoneCount: 0,
@@ -53,6 +59,7 @@ export function buildField(overview: Partial<Field["overview"]> = {}): Field {
       cloudSituation: "clear",
       nextPassDate: null,
       image: buildImage("healthy"),
+      findings: [],
       nextIrrigationDate: null,
       needsRain: false,
       harvestDate: "2027-03-31",

@@ -1,5 +1,6 @@
 import type { Namespace } from "../../i18n";
 import { profileWrites } from "../account/profileWrites";
+import { checkWrites } from "../checks/checkWrites";
 import { conversationWrites } from "../conversations/conversationWrites";
 import { fieldWrites } from "../fields/fieldWrites";
 import { irrigationWrites } from "../irrigation/irrigationWrites";
@@ -9,6 +10,7 @@ import type { QueueItem, WriteRoute } from "./queuedRequests";
 import type { RecordKey, WriteDeclaration } from "./writeDeclaration";
 
 const FEATURES = [
+  checkWrites,
   conversationWrites,
   fieldWrites,
   irrigationWrites,

@@ -69,7 +69,7 @@ async function loadAdvice(options: LoadOptions) {
   const path = { fieldId: field.id };
   const [plan, insight, scenes, guidance] = await Promise.all([
     fetchReply(options, "GET /fields/{fieldId}/irrigation", { path }),
-    fetchReply(options, "GET /fields/{fieldId}/insight", { path }),
+    fetchReply(options, "GET /fields/{fieldId}/insight", { path, query: { language } }),
     fetchReply(options, "GET /fields/{fieldId}/scenes", { path }),
     fetchReply(options, "GET /fields/{fieldId}/cloud-guidance", { path, query: { language } }),
   ]);

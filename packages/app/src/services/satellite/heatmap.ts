@@ -1,31 +1,57 @@
 import type { Schemas } from "@neerbhoomi/api";
-import { getLevelColor } from "./indexColors";
 import { findZoneValue, type ClearScene, type IndexName } from "./scenes";
 
 type Zone = Pick<Schemas["FieldZone"], "zoneId" | "areaHa">;
 
 const LEVELS = [0, 1, 2, 3, 4, 5];
-const STRESS_CLASSES = ["stressed", "watch", "healthy"] as const;
+const STRESS_CONDITIONS: readonly ZoneCondition[] = ["stressed", "watch", "healthy"];
+const UNCOLORED_CONDITIONS: readonly ZoneCondition[] = ["unconfirmed", "not_crop", "covered"];
+const LEGEND_ORDER: readonly ZoneCondition[] = [
+  ...STRESS_CONDITIONS,
+  "small",
+  "ripening",
+  "checked",
+  ...UNCOLORED_CONDITIONS,
+];
 
-export type ShownClass = Schemas["CropCondition"] | "covered";
+export type ZoneCondition = Schemas["CropCondition"] | "covered";
 
 interface Legend {
-  /** The colours of the clear zones, worst first, with their share of the area from 0 to 1. */
-  segments: { level: number; color: string | undefined; share: number }[];
+  /** The colours of the zones, worst first, with their fraction of the area. */
+  segments: { level: number; color: string | undefined; fraction: number }[];
   /** Whole percentages that add up to 100. */
-  classes: { name: ShownClass; areaPct: number }[];
+  conditions: { name: ZoneCondition; areaPct: number }[];
 }
 
-/** A low value is not stress on a seedling or a ripe crop, or in a drop that may be haze. */
-function convertZoneClass(scene: ClearScene, zoneClass: Schemas["ZoneClass"]): ShownClass {
-  if (scene.canopyPhase !== "grown") return scene.canopyPhase;
-  const mayBeHaze = scene.dropStatus === "unconfirmed" || scene.dropStatus === "reversed";
-  return mayBeHaze && zoneClass !== "healthy" ? "unconfirmed" : zoneClass;
+/** A zone whose value says nothing about the crop is hatched instead. */
+export function isColored(condition: ZoneCondition): boolean {
+  return !UNCOLORED_CONDITIONS.includes(condition);
 }
 
-export function getShownClass(scene: ClearScene, indexName: IndexName, zoneId: number): ShownClass {
+export function getZoneCondition(
+  scene: ClearScene,
+  indexName: IndexName,
+  zoneId: number,
+): ZoneCondition {
+  return findZoneValue(scene, indexName, zoneId)?.condition ?? "covered";
+}
+
+function getZoneLevel(scene: ClearScene, indexName: IndexName, zoneId: number): number | null {
   const zoneValue = findZoneValue(scene, indexName, zoneId);
-  return zoneValue ? convertZoneClass(scene, zoneValue.class) : "covered";
+  return zoneValue && isColored(zoneValue.condition) ? zoneValue.level : null;
+}
+
+/** `levels` is indexed by zoneId. */
+export function colorZonesByLevel<Z extends Zone>(
+  zones: readonly Z[],
+  levels: readonly (number | null)[],
+  healthScale: readonly string[],
+): (Z & { color: string | undefined; isCovered: boolean })[] {
+  return zones.map((zone) => {
+    const level = levels[zone.zoneId] ?? null;
+    const color = level === null ? undefined : healthScale[level];
+    return { ...zone, color, isCovered: level === null };
+  });
 }
 
 export function colorZones<Z extends Zone>(
@@ -33,16 +59,13 @@ export function colorZones<Z extends Zone>(
   scene: ClearScene,
   indexName: IndexName,
   healthScale: readonly string[],
-): (Z & { color: string | undefined; isCovered: boolean })[] {
-  return zones.map((zone) => {
-    const zoneValue = findZoneValue(scene, indexName, zone.zoneId);
-    const color = zoneValue && getLevelColor(healthScale, zoneValue.level, scene.canopyPhase);
-    return { ...zone, color, isCovered: !zoneValue };
-  });
+) {
+  const levels = zones.map((zone) => getZoneLevel(scene, indexName, zone.zoneId));
+  return colorZonesByLevel(zones, levels, healthScale);
 }
 
-/** Returns the share of the area, from 0 to 1, of the zones whose id `isIncluded` accepts. */
-export function measureAreaShare(
+/** Returns the fraction of the area of the zones whose id `isIncluded` accepts. */
+export function measureAreaFraction(
   zones: readonly Zone[],
   isIncluded: (zoneId: number) => boolean,
 ): number {
@@ -58,18 +81,21 @@ export function buildLegend(
 ): Legend {
   const segments = LEVELS.map((level) => ({
     level,
-    color: getLevelColor(healthScale, level, scene.canopyPhase),
-    share: measureAreaShare(zones, (id) => findZoneValue(scene, indexName, id)?.level === level),
-  })).filter((segment) => segment.share > 0);
+    color: healthScale[level],
+    fraction: measureAreaFraction(zones, (id) => getZoneLevel(scene, indexName, id) === level),
+  })).filter((segment) => segment.fraction > 0);
 
-  const names = [...new Set(STRESS_CLASSES.map((name) => convertZoneClass(scene, name)))];
-  if (scene.indices[indexName].zones.length < zones.length) names.push("covered");
-  // Rounding the running total, not each share, keeps the sum at 100.
+  const zoneConditions = zones.map((zone) => getZoneCondition(scene, indexName, zone.zoneId));
+  const isJudged = scene.canopyPhase === "grown" && !zoneConditions.includes("unconfirmed");
+  const names = LEGEND_ORDER.filter(
+    (name) => zoneConditions.includes(name) || (isJudged && STRESS_CONDITIONS.includes(name)),
+  );
+  // Rounding the running total, not each fraction, keeps the sum at 100.
   let totalPct = 0;
-  const classes = names.map((name) => {
+  const conditions = names.map((name) => {
     const previousPct = totalPct;
-    totalPct += 100 * measureAreaShare(zones, (id) => getShownClass(scene, indexName, id) === name);
+    totalPct += 100 * measureAreaFraction(zones, (id) => zoneConditions[id] === name);
     return { name, areaPct: Math.round(totalPct) - Math.round(previousPct) };
   });
-  return { segments, classes };
+  return { segments, conditions };
 }

@@ -30,6 +30,7 @@ function applyPairing(
   return appendItem(removeItems(removeItems(page, { fieldId }), { id: body.id }), {
     ...body,
     fieldId,
+    scale: null,
     position: null,
     batteryPct: null,
     lastSync: null,
@@ -83,6 +84,7 @@ export const sensorWrites = {
         "GET /sensors": (page, { path: { fieldId }, body }) =>
           updateItems(page, { fieldId }, (sensor) => ({
             ...sensor,
+            scale: body.scale ?? sensor.scale,
             position: body.position ?? sensor.position,
           })),
       },

@@ -88,10 +88,21 @@ function upgradeCrop(crop: CropV1): Schemas["CropResponse"] {
   };
 }
 
+/** Zones keep their stored levels, and take the field's condition until the next fetch. */
+function upgradeField({ overview, ...field }: FieldV1): Schemas["FieldResponse"] {
+  const { image: storedImage } = overview;
+  const image = storedImage && {
+    ...storedImage,
+    zoneConditions: storedImage.zoneLevels.map(() => storedImage.condition),
+    confidencePeriods: [],
+  };
+  return { ...field, overview: { ...overview, image, findings: [] } };
+}
+
 /** The lists that are carried over. The server's conclusions are dropped and fetched again. */
 const ITEM_UPGRADES: Record<string, (item: never) => unknown> = {
   "GET /crops": upgradeCrop,
-  "GET /fields": (field: FieldV1): Schemas["FieldResponse"] => field,
+  "GET /fields": upgradeField,
   "GET /fields/{fieldId}/irrigation-events": (event: EventV1): Schemas["IrrigationEventResponse"] =>
     event,
   "GET /fields/{fieldId}/rain-corrections": (rain: {
@@ -100,7 +111,7 @@ const ITEM_UPGRADES: Record<string, (item: never) => unknown> = {
   }): Schemas["RainCorrectionResponse"] => rain,
   "GET /fields/{fieldId}/seasons": (season: SummarizedSeasonV1): Schemas["SummarizedSeason"] =>
     season,
-  "GET /sensors": (sensor: SensorV1): Schemas["SensorResponse"] => sensor,
+  "GET /sensors": (sensor: SensorV1): Schemas["SensorResponse"] => ({ ...sensor, scale: null }),
 };
 
 /** Removes the cache of version 1 from `storage`, and returns its queries in today's format. */

@@ -38,7 +38,7 @@ function listFieldQueries({ session: { api }, language }: PrefetchOptions, field
     createApiQuery(api, "GET /fields/{fieldId}/weather", { path }),
     createApiQuery(api, "GET /fields/{fieldId}/scenes", { path }),
     createApiQuery(api, "GET /fields/{fieldId}/cloud-guidance", { path, query: { language } }),
-    createApiQuery(api, "GET /fields/{fieldId}/insight", { path }),
+    createApiQuery(api, "GET /fields/{fieldId}/insight", { path, query: { language } }),
   ];
 }
 

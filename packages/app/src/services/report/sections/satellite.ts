@@ -2,7 +2,7 @@ import { themes } from "@neerbhoomi/ui";
 import type { ReportContext } from "../reportContext";
 import { i18n } from "../../../i18n";
 import { countDaysBetween } from "../../calendarDates";
-import { buildLegend, colorZones, getShownClass } from "../../satellite/heatmap";
+import { buildLegend, colorZones, getZoneCondition } from "../../satellite/heatmap";
 import {
   formatIndexValue,
   INDEX_NAMES,
@@ -28,17 +28,17 @@ const MAP_SIZE = { width: 200, height: 136 };
 function renderHeatmap(context: ReportContext, scene: ClearScene, indexName: IndexName) {
   const { language, format, field } = context;
   const t = i18n.getFixedT(language, "satellite");
-  const { segments, classes } = buildLegend(field.zones, scene, indexName, scales.health);
+  const { segments, conditions } = buildLegend(field.zones, scene, indexName, scales.health);
   const zones = colorZones(field.zones, scene, indexName, scales.health).map((zone) => {
-    const shownClass = getShownClass(scene, indexName, zone.zoneId);
+    const condition = getZoneCondition(scene, indexName, zone.zoneId);
     // Red and dark green print as the same grey.
-    return { ...zone, shownClass, label: shownClass === "stressed" ? "!" : undefined };
+    return { ...zone, condition, label: condition === "stressed" ? "!" : undefined };
   });
   const bar = segments.map(
-    ({ share, color }) => html`<i style="width: ${100 * share}%; background: ${color}"></i>`,
+    ({ fraction, color }) => html`<i style="width: ${100 * fraction}%; background: ${color}"></i>`,
   );
-  const legend = classes.map(({ name, areaPct }) => {
-    const classZones = zones.filter((zone) => zone.shownClass === name);
+  const legend = conditions.map(({ name, areaPct }) => {
+    const classZones = zones.filter((zone) => zone.condition === name);
     const swatches = [...scales.health, map.cloud]
       .filter((color) => classZones.some((zone) => (zone.color ?? map.cloud) === color))
       .map((color) => html`<i style="background: ${color}">${classZones[0]?.label}</i>`);

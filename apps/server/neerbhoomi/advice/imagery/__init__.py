@@ -1,0 +1,1 @@
+"""What the satellite images say, before any other source is weighed."""

@@ -1,0 +1,35 @@
+"""What the sensor and the farmer's hand have found, as the plan uses it."""
+
+from datetime import date
+
+from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.agronomy.soil_feel import SoilCheckObservation, SoilFeel, compute_check_weight
+
+WET_SENSOR_PCT = 35
+
+
+def is_sensor_wet(state: FieldState) -> bool:
+    """Return whether a believable reading zeroes today's need. Today's hand test outranks it."""
+    reading = state.sensor.latest_reading if state.sensor else None
+    if reading is None or reading.local_date != state.today or reading.set_aside_reason:
+        return False
+    feel = state.checks.feel_by_date.get(state.today, SoilFeel.WET)
+    return reading.moisture_pct > WET_SENSOR_PCT and feel is SoilFeel.WET
+
+
+def find_last_check_date(state: FieldState) -> date | None:
+    """Return the date of the active season's latest soil check."""
+    dates = (day for day in state.checks.feel_by_date if day >= state.season.sowing_date)
+    return max(dates, default=None)
+
+
+def weigh_soil_checks(state: FieldState) -> dict[date, SoilCheckObservation]:
+    """Weigh each check by how long the balance had run without word from the farmer."""
+    record_dates = {*state.checks.feel_by_date, *(item.date for item in state.log.waterings)}
+    checks = {}
+    for day, feel in state.checks.feel_by_date.items():
+        ages = (
+            (day - item).days for item in record_dates if state.season.sowing_date <= item < day
+        )
+        checks[day] = SoilCheckObservation(feel, compute_check_weight(min(ages, default=None)))
+    return checks
