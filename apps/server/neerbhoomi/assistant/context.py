@@ -7,6 +7,7 @@ from functools import cached_property
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.advice.field_state import FieldState, load_field_state
+from neerbhoomi.assistant.product_safety.checks import TargetCrop
 from neerbhoomi.assistant.replies import AnswerCardRow
 from neerbhoomi.assistant.state import Query
 from neerbhoomi.assistant.understanding.vocabulary import load_crop_terms
@@ -19,6 +20,7 @@ from neerbhoomi.knowledge_base.models.base import LocalizedText
 from neerbhoomi.knowledge_base.models.crops import CropGuide, MinorCrop
 from neerbhoomi.localization import Language, Preferences, translate
 from neerbhoomi.localization.sentences import capitalize_first
+from neerbhoomi.satellite.canopy import build_calendar
 
 
 def inflect_hindi_noun(text: str, noun: str) -> str:
@@ -35,6 +37,8 @@ class Context:
     query: Query
     # Gives the location even when the question is about a crop that it does not grow.
     field: Field | None
+    # What the farmer says overrides the field's calendar.
+    stated_days_to_harvest: int | None = None
 
     @property
     def time_zone(self) -> str:
@@ -61,6 +65,15 @@ class Context:
     @cached_property
     def field_state(self) -> FieldState | None:
         return load_field_state(self.crop_field) if self.crop_field else None
+
+    @property
+    def target_crop(self) -> TargetCrop:
+        if self.stated_days_to_harvest is not None or self.crop_field is None:
+            return TargetCrop(self.crop_code, self.stated_days_to_harvest)
+        harvest_date = build_calendar(self.crop_field.active_season).harvest_date
+        return TargetCrop(
+            self.crop_code, (harvest_date - self.today).days if harvest_date else None
+        )
 
     @property
     def guide(self) -> CropGuide | None:

@@ -1,16 +1,28 @@
 """The assistant's entry point."""
 
+from dataclasses import replace
 from uuid import UUID
 
 from pydantic import JsonValue
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.emergencies import answer_emergency, withhold_products
+from neerbhoomi.assistant.answers.product_warnings import apply_product_checks
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.emergencies.detector import load_emergency_classifier
 from neerbhoomi.assistant.open_questions import answer_open_question, resolve_intent
+from neerbhoomi.assistant.product_safety.checks import (
+    ProductCheck,
+    asks_permission,
+    check_product_safety,
+    mentions_leftover,
+)
+from neerbhoomi.assistant.product_safety.harvest_time import parse_days_to_harvest
 from neerbhoomi.assistant.queries import choose_field
 from neerbhoomi.assistant.replies import Intent, Reply
 from neerbhoomi.assistant.state import DialogueState, Query, restore_state
+from neerbhoomi.assistant.triage import triage_turn
 from neerbhoomi.assistant.turns import answer_turn, interpret_turn
 from neerbhoomi.assistant.understanding.field_names import mark_field_name
 from neerbhoomi.assistant.understanding.interpreter import load_interpreter
@@ -32,6 +44,7 @@ CERTAIN_PROBABILITY = 0.8
 
 def prepare_assistant() -> None:
     """Load the knowledge base and train the classifiers, unless this process has done so."""
+    load_emergency_classifier()
     load_interpreter()
 
 
@@ -81,7 +94,14 @@ def reopen_logged_watering(previous: DialogueState, sentence: Sentence) -> Dialo
     return previous
 
 
-def build_reply(context: Context, label: Label | None, answer: Answer) -> Reply:
+def build_reply(
+    context: Context,
+    label: Label | None,
+    answer: Answer,
+    *,
+    has_self_harm_risk: bool,
+    deferred_question: str | None = None,
+) -> Reply:
     text, query = answer.join_sentences(), answer.query or context.query
     if query.crop_code and context.crop_field:
         # Later questions stay with the field that was named by its crop.
@@ -96,8 +116,13 @@ def build_reply(context: Context, label: Label | None, answer: Answer) -> Reply:
         last_text=text,
         last_language=answer.language or context.language,
         was_answered=answer.is_answered,
+        emergency_kind=answer.emergency_kind,
+        deferred_question=deferred_question,
+        has_self_harm_risk=has_self_harm_risk,
+        product_codes=answer.product_codes,
     )
     subject = answer.subject if isinstance(label, Intent) or answer.watering else None
+    is_farm_answer = subject and answer.is_answered and answer.intent is not Intent.EMERGENCY
     return Reply(
         text=text,
         language=answer.language or context.language,
@@ -108,6 +133,28 @@ def build_reply(context: Context, label: Label | None, answer: Answer) -> Reply:
         cards=tuple(answer.cards),
         suggestions=tuple(context.translate(f"suggestions.{name}") for name in answer.suggestions),
         state=state.model_dump(mode="json", exclude_defaults=True),
+        is_private=has_self_harm_risk and not is_farm_answer,
+    )
+
+
+def check_named_products(
+    context: Context, text: str, sentence: Sentence, implied_codes: tuple[str, ...]
+) -> list[ProductCheck]:
+    """Check the products of text on every crop that the farmer may be about to treat."""
+    crop_codes = [context.crop_code]
+    if mentions_leftover(text):
+        # The other crop named is the target, or else the field's.
+        other_codes = (code for code in sentence.list_codes("crop") if code != context.crop_code)
+        crop_codes.append(next(other_codes, None))
+    crops = (replace(context, query=Query(crop_code=code)).target_crop for code in crop_codes)
+    # Beside "medicine" in a question about a pest, an unknown word is the pest and not a product.
+    is_about_use = context.query.intent is Intent.SPRAY_WINDOW or asks_permission(text)
+    unknown_indices = sentence.unknown_word_indices if is_about_use else ()
+    return check_product_safety(
+        text,
+        list(dict.fromkeys(crops)),
+        unknown_words=[sentence.original_words[index] for index in unknown_indices],
+        implied_codes=implied_codes,
     )
 
 
@@ -122,7 +169,18 @@ def answer_question(
     language_model: LanguageModel | None = None,
 ) -> Reply:
     """Return the reply to one turn. A confirmed watering is flushed; the caller commits."""
-    parser, previous = load_interpreter().parser, restore_state(state)
+    text, previous, emergency = triage_turn(text, restore_state(state))
+    if emergency:
+        context = Context(user, language, Query(field_id=previous.query.field_id), field=None)
+        return build_reply(
+            context,
+            Intent.EMERGENCY,
+            answer_emergency(context, emergency),
+            has_self_harm_risk=previous.has_self_harm_risk or emergency.has_self_harm_risk,
+            deferred_question=None if emergency.is_certain else text,
+        )
+
+    parser = load_interpreter().parser
     fields = list_owned_fields(user)
     today = Context(user, language, Query(), choose_field(Query(), fields, field_id)).today
     names_by_id = {field.id: field.name for field in fields}
@@ -137,9 +195,17 @@ def answer_question(
     )
     slots = extract_slots(sentence, today, is_past=is_past, bighas_per_acre=user.bighas_per_acre)
     label, query = interpret_turn(label, slots, previous)
-    context = Context(user, language, query, choose_field(query, fields, field_id))
+    field = choose_field(query, fields, field_id)
+    context = Context(user, language, query, field, parse_days_to_harvest(text))
 
     answer = answer_turn(context, label, previous, conversation_id)
-    if answer.is_unknown and language_model:
+    if answer.is_unknown and language_model and not previous.has_self_harm_risk:
         answer = answer_open_question(language_model, context, text, sentence) or answer
-    return build_reply(context, label, answer)
+    is_same_product = label in (DialogueAct.FOLLOW_UP, DialogueAct.WHY, Intent.SPRAY_WINDOW)
+    implied_codes = previous.product_codes if is_same_product else ()
+    checks = check_named_products(context, text, sentence, implied_codes)
+    if checks or label is not DialogueAct.REPEAT:
+        answer = apply_product_checks(context, answer, checks)
+    if previous.has_self_harm_risk:
+        answer = withhold_products(context, text, answer)
+    return build_reply(context, label, answer, has_self_harm_risk=previous.has_self_harm_risk)

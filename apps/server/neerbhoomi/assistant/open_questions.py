@@ -14,6 +14,7 @@ from neerbhoomi.assistant.answers.irrigation import answer_irrigation
 from neerbhoomi.assistant.answers.weather import answer_weather
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.facts import retrieve_passages
+from neerbhoomi.assistant.product_safety.names import find_product_codes
 from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.assistant.state import Query
 from neerbhoomi.assistant.understanding.interpreter import load_interpreter
@@ -39,7 +40,8 @@ DATA_ONLY_INTENTS = (
 INTENT_INSTRUCTIONS = (
     "Classify the Indian farmer's message, which is in Hindi, Tamil or English. "
     f"The intents are: {', '.join(Intent)}. pest_control names a pest or disease; "
-    "symptom_diagnosis only describes what is seen. Use other for any other question about "
+    "symptom_diagnosis only describes what is seen; emergency means that a person is in danger. "
+    "Use other for any other question about "
     "growing crops, and out_of_scope for anything else. Reply as JSON."
 )
 ANSWER_INSTRUCTIONS = (
@@ -99,6 +101,7 @@ def is_supported(text: str, language: Language, evidence: str) -> bool:
         is_grounded(text, language, evidence)
         and collect_figures(text) <= collect_figures(evidence)
         and sentence.find_code("banned_pesticide") is None
+        and set(find_product_codes(text)) <= set(find_product_codes(evidence))
         and all(
             ingredients[code].name.get_text(language).lower() in evidence.lower()
             for code in sentence.list_codes("ingredient")

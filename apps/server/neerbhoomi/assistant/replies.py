@@ -7,6 +7,7 @@ from uuid import UUID
 
 from pydantic import JsonValue
 
+from neerbhoomi.assistant.emergencies.kinds import EmergencyKind
 from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.localization import Language
 
@@ -26,6 +27,7 @@ class Intent(StrEnum):
     MARKET_PRICE = "market_price"
     GOVERNMENT_SCHEME = "government_scheme"
     OUT_OF_SCOPE = "out_of_scope"
+    EMERGENCY = "emergency"
     # A turn without a topic: hello, thanks, goodbye.
     GREETING = "greeting"
 
@@ -70,11 +72,13 @@ class AnswerCard(CamelModel):
     rows: tuple[AnswerCardRow, ...] = ()
     source: str | None = None
     target: AnswerCardTarget | None = None
+    # Makes a `phone` card the emergency card, with the app's own first aid for this kind.
+    emergency_kind: EmergencyKind | None = None
 
 
 @dataclass(frozen=True)
 class Reply:
-    # At most three sentences, with units as words.
+    # At most three sentences besides warnings and a precaution, with units as words.
     text: str
     language: Language
     intent: Intent
@@ -88,3 +92,5 @@ class Reply:
     suggestions: tuple[str, ...]
     # To be passed to the next turn of the same conversation.
     state: dict[str, JsonValue]
+    # The exchange must not appear in a title, a summary or a search result: phones are shared.
+    is_private: bool = False

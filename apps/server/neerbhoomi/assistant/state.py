@@ -6,6 +6,7 @@ from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict, JsonValue
 
+from neerbhoomi.assistant.emergencies.kinds import EmergencyKind
 from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.localization import Language
@@ -85,14 +86,24 @@ class DialogueState(StateModel):
     last_text: str | None = None
     last_language: Language | None = None
     was_answered: bool = False
+    # What the last reply gave first aid for, or asked about.
+    emergency_kind: EmergencyKind | None = None
+    # The turn that got "Is someone hurt?". A no gets its ordinary answer.
+    deferred_question: str | None = None
+    # Lasts for the whole conversation.
+    has_self_harm_risk: bool = False
+    # The pesticides of the last question, to which "and tomorrow?" still refers.
+    product_codes: tuple[str, ...] = ()
 
 
 def restore_state(stored_state: dict[str, JsonValue] | None) -> DialogueState:
-    """Return stored_state, or only its topic if it is older than MAX_STATE_AGE."""
+    """Return stored_state, or only its topic and risk once it is older than MAX_STATE_AGE."""
     state = DialogueState.model_validate(stored_state or {})
     if state.updated_at is None or get_current_time() - state.updated_at <= MAX_STATE_AGE:
         return state
     query = state.query
     return DialogueState(
-        query=Query(intent=query.intent, field_id=query.field_id, crop_code=query.crop_code)
+        query=Query(intent=query.intent, field_id=query.field_id, crop_code=query.crop_code),
+        has_self_harm_risk=state.has_self_harm_risk,
+        product_codes=state.product_codes,
     )

@@ -7,6 +7,7 @@ from uuid import UUID
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.crop_health import answer_crop_health
 from neerbhoomi.assistant.answers.diagnosis import continue_diagnosis
+from neerbhoomi.assistant.answers.emergencies import ask_whether_hurt
 from neerbhoomi.assistant.answers.fallbacks import answer_out_of_scope, answer_unknown, ask_for_crop
 from neerbhoomi.assistant.answers.fertilizer import answer_fertilizer_dose
 from neerbhoomi.assistant.answers.harvest import answer_harvest
@@ -42,8 +43,9 @@ ANSWER_FUNCTIONS: dict[Intent | None, Callable[[Context], Answer]] = {
     Intent.HARVEST: answer_harvest,
     Intent.MARKET_PRICE: answer_market_price,
     Intent.GOVERNMENT_SCHEME: answer_government_scheme,
+    # Only a language model chooses this intent, after the detector has found nothing.
+    Intent.EMERGENCY: ask_whether_hurt,
 }
-EMERGENCY_TOPIC_CODE = "pesticide_poisoning"
 CORRECTING_ACTS = (
     DialogueAct.AFFIRM,
     DialogueAct.DENY,
@@ -57,12 +59,6 @@ def interpret_turn(
     label: Label | None, slots: Query, state: DialogueState
 ) -> tuple[Label | None, Query]:
     """Return the turn's label and its complete query."""
-    if EMERGENCY_TOPIC_CODE in slots.topic_codes and "livestock" not in slots.concepts:
-        # First aid for a poisoned person comes before whatever else the sentence asks.
-        query = Query(intent=Intent.PEST_CONTROL, topic_codes=(EMERGENCY_TOPIC_CODE,))
-        return query.intent, query
-    if slots.banned_pesticide_code and label in (None, Intent.OUT_OF_SCOPE, Intent.SPRAY_WINDOW):
-        label = Intent.PEST_CONTROL
     has_amount = slots.duration_minutes or slots.depth_mm
     has_details = has_amount or slots.day_count or slots.field_id or slots.crop_code
     if state.watering and has_details and label in (*CORRECTING_ACTS, None):
@@ -92,17 +88,20 @@ def explain_answer(context: Context, answer: Answer) -> Answer:
     if not answer.reasons and source is None:
         return answer
     reasons = answer.reasons or [context.translate("general.see_source")]
-    return replace(answer, sentences=reasons, suggestions=(), diagnosis=None)
+    return replace(answer, sentences=reasons, precaution=None, suggestions=(), diagnosis=None)
 
 
 def repeat_answer(state: DialogueState, last_text: str) -> Answer:
     return Answer(
-        [last_text],
+        [],
+        # Unlike sentences, this is not shortened, so a final precaution is repeated too.
+        warnings=[last_text],
         is_answered=state.was_answered,
         language=state.last_language,
         suggestions=("yes", "no") if state.diagnosis or state.watering else (),
         diagnosis=state.diagnosis,
         watering=state.watering,
+        product_codes=state.product_codes,
     )
 
 

@@ -20,7 +20,7 @@ from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.errors import ConflictError
 from neerbhoomi.infrastructure.rate_limits import RateLimit, consume_rate_limit
-from neerbhoomi.localization import Language
+from neerbhoomi.localization import Language, translate
 from neerbhoomi.localization.sentences import split_sentences
 
 CALL_RATE_LIMIT = RateLimit("calls", 500, timedelta(days=1))
@@ -128,18 +128,23 @@ def append_greeting(conversation: Conversation, language: Language) -> CallCapti
 def append_exchange(conversation: Conversation, exchange: Exchange) -> None:
     reply = exchange.reply
     field_id = reply.field_id or conversation.field_id
-    index_text(conversation, f"{reply.subject or ''} {exchange.question.text} {reply.text}")
     for caption in (exchange.question, exchange.answer):
-        append_turn(conversation, build_turn(caption, field_id, is_searchable=True))
+        append_turn(conversation, build_turn(caption, field_id, is_searchable=not reply.is_private))
     conversation.last_turn_at = get_current_time()
     conversation.dialogue_state = reply.state
+    if reply.is_private:
+        # A conversation without a title is deleted when its call ends.
+        neutral_title = translate(reply.language, "assistant/emergencies.private_title")
+        conversation.title = conversation.title or neutral_title
+        return
 
-    is_small_talk = reply.intent == Intent.GREETING
-    if not conversation.title or (conversation.topic is None and not is_small_talk):
+    index_text(conversation, f"{reply.subject or ''} {exchange.question.text} {reply.text}")
+    has_topic = reply.intent not in (Intent.GREETING, Intent.EMERGENCY)
+    if not conversation.title or (conversation.topic is None and has_topic):
         conversation.title = reply.subject or shorten(
             exchange.question.text, MAX_TITLE_LENGTH, placeholder="…"
         )
         conversation.summary = split_sentences(reply.text)[0]
-        conversation.topic = reply.intent if reply.is_answered and not is_small_talk else None
+        conversation.topic = reply.intent if reply.is_answered and has_topic else None
         conversation.language = reply.language
         conversation.field_id = field_id

@@ -88,7 +88,8 @@ class Turn(Base):
     text: Mapped[str]
     language: Mapped[Language]
     at: Mapped[datetime] = mapped_column(default=get_current_time)
-    # False for the greeting and the disclaimer, which every conversation has.
+    # False for the greeting and the disclaimer, which every conversation has, and for a private
+    # exchange.
     is_searchable: Mapped[bool] = mapped_column(default=True)
 
     # Assistant turns only.

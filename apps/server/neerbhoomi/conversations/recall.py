@@ -24,6 +24,7 @@ def list_past_answers(
         Turn.user_id == user_id,
         Turn.intent.in_(intents),
         Turn.is_answered,
+        Turn.is_searchable,
         Turn.at >= since,
         Turn.at < until,
     )

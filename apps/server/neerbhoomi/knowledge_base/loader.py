@@ -11,7 +11,7 @@ from neerbhoomi.knowledge_base.models.base import Entry, KnowledgeModel, Practic
 from neerbhoomi.knowledge_base.models.crops import CropGuide, MinorCrop, Region
 from neerbhoomi.knowledge_base.models.general import Scheme, SupportPrice, Topic
 from neerbhoomi.knowledge_base.models.problems import Problem, ProblemGroup, Symptom
-from neerbhoomi.knowledge_base.models.remedies import BannedPesticide, Ingredient
+from neerbhoomi.knowledge_base.models.remedies import BannedPesticide, Ingredient, Registration
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -26,6 +26,7 @@ class KnowledgeBase:
     stages: Mapping[str, Term]
     practices: Mapping[str, Practice]
     ingredients: Mapping[str, Ingredient]
+    registrations: Mapping[str, Registration]
     banned_pesticides: Mapping[str, BannedPesticide]
     symptoms: Mapping[str, Symptom]
     problem_groups: Mapping[str, ProblemGroup]
@@ -76,6 +77,9 @@ def load_knowledge_base() -> KnowledgeBase:
         stages=reader.read_table("stages", Term),
         practices=reader.read_table("practices", Practice),
         ingredients=reader.read_table("ingredients", Ingredient),
+        registrations={
+            row.ingredient.code: row for row in reader.read_rows("registrations", Registration)
+        },
         banned_pesticides=reader.read_table("banned_pesticides", BannedPesticide),
         symptoms=reader.read_table("symptoms", Symptom),
         problem_groups=reader.read_table("problem_groups", ProblemGroup),

@@ -1,6 +1,7 @@
 import pytest
 
 from neerbhoomi.agronomy.crops import CROPS
+from neerbhoomi.assistant.understanding.vocabulary import load_crop_terms
 from neerbhoomi.gazetteer.soil import load_soil_table
 from neerbhoomi.knowledge_base.loader import DATA_DIRECTORY
 from neerbhoomi.knowledge_base.lookup import list_problems
@@ -28,8 +29,10 @@ def test_crop_codes_are_defined():
     models = find_instances(TABLES, KnowledgeModel)
     crop_codes = {code for model in models for code in getattr(model, "crop_codes", ())}
     crop_codes |= {price.crop_code for price in KNOWLEDGE_BASE.support_prices}
+    for registration in KNOWLEDGE_BASE.registrations.values():
+        crop_codes |= set(registration.waiting_days_by_crop)
 
-    assert crop_codes <= set(KNOWLEDGE_BASE.crops)
+    assert crop_codes <= set(load_crop_terms())
 
 
 def test_problems_use_exactly_the_symptom_vocabulary():

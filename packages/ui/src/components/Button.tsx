@@ -13,6 +13,7 @@ type ButtonVariant =
   | "text"
   | "onWaterGradient"
   | "onCropGradient"
+  | "onEmergencyGradient"
   | "onGradientMuted";
 
 const variantColors: Record<ButtonVariant, { label: ColorRole; fill?: ColorRole }> = {
@@ -23,6 +24,7 @@ const variantColors: Record<ButtonVariant, { label: ColorRole; fill?: ColorRole 
   text: { label: "primary" },
   onWaterGradient: { label: "waterGradientAction", fill: "onGradient" },
   onCropGradient: { label: "cropGradientAction", fill: "onGradient" },
+  onEmergencyGradient: { label: "emergencyGradientAction", fill: "onGradient" },
   onGradientMuted: { label: "onGradient", fill: "gradientOverlay" },
 };
 

@@ -5,6 +5,7 @@ const fixedColors = {
   gradientOverlay: "rgba(255, 255, 255, 0.16)",
   waterGradientAction: "#0D4590",
   cropGradientAction: "#10432F",
+  emergencyGradientAction: "#86200F",
   onMap: "#FFFFFF",
   dangerSolid: "#CF3A24",
   onDangerSolid: "#FFFFFF",
@@ -76,6 +77,7 @@ const sharedTokens = {
   gradients: {
     water: ["#1768C4", "#0D4590"],
     crop: ["#1B6B4B", "#10432F"],
+    emergency: ["#C23520", "#86200F"],
   },
   scales: {
     /** Worst first. */

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import KW_ONLY, dataclass
 
+from neerbhoomi.assistant.emergencies.kinds import EmergencyKind
 from neerbhoomi.assistant.replies import AnswerCard, Intent
 from neerbhoomi.assistant.state import PendingDiagnosis, PendingWatering, Query
 from neerbhoomi.localization import Language
@@ -16,6 +17,9 @@ class Answer:
     # The most important first, since only MAX_SENTENCE_COUNT are spoken. None is skipped.
     sentences: Sequence[str | None]
     _: KW_ONLY
+    # Spoken before and after sentences, whatever their number.
+    warnings: Sequence[str] = ()
+    precaution: str | None = None
     cards: Sequence[AnswerCard] = ()
     subject: str | None = None
     is_answered: bool = True
@@ -29,6 +33,8 @@ class Answer:
     watering: PendingWatering | None = None
     logged_watering: PendingWatering | None = None
     awaits_watering_date: bool = False
+    emergency_kind: EmergencyKind | None = None
+    product_codes: tuple[str, ...] = ()
     # These three replace the context's.
     intent: Intent | None = None
     language: Language | None = None
@@ -36,4 +42,5 @@ class Answer:
 
     def join_sentences(self) -> str:
         sentences = [item for text in self.sentences if text for item in split_sentences(text)]
-        return " ".join(map(capitalize_first, sentences[:MAX_SENTENCE_COUNT]))
+        texts = [*self.warnings, *sentences[:MAX_SENTENCE_COUNT], self.precaution]
+        return " ".join(capitalize_first(text) for text in texts if text)

@@ -10,7 +10,7 @@ from neerbhoomi.assistant.answers.fallbacks import (
     build_call_centre_card,
     render_missing_product,
 )
-from neerbhoomi.assistant.answers.remedies import answer_problem, render_ban, render_problem_title
+from neerbhoomi.assistant.answers.remedies import answer_problem, render_problem_title
 from neerbhoomi.assistant.answers.topics import answer_topic
 from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
@@ -107,13 +107,6 @@ def answer_described_problem(context: Context) -> Answer:
 
 
 def answer_crop_problem(context: Context) -> Answer:
-    if ban := render_ban(context):
-        alternative = answer_named_problem(context)
-        if alternative and alternative.is_answered:
-            return replace(alternative, sentences=[ban, *alternative.sentences])
-        return Answer(
-            [ban, context.translate("problems.name_pest")], cards=[build_call_centre_card(context)]
-        )
     return (
         answer_named_problem(context)
         or answer_topic(context, "pest", "harvest")

@@ -50,7 +50,7 @@ def collect_intents(query: Query) -> set[Intent]:
         intents.update(PROBLEM_INTENTS)
     if query.scheme_code:
         intents.add(Intent.GOVERNMENT_SCHEME)
-    return intents or set(Intent) - {Intent.GREETING, Intent.OUT_OF_SCOPE}
+    return intents or set(Intent) - {Intent.GREETING, Intent.OUT_OF_SCOPE, Intent.EMERGENCY}
 
 
 def is_original_answer(turn: Turn) -> bool:

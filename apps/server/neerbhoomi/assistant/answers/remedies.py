@@ -4,6 +4,10 @@ from collections.abc import Sequence
 
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import render_missing_product
+from neerbhoomi.assistant.answers.product_warnings import (
+    render_remedy_precaution,
+    render_remedy_warning,
+)
 from neerbhoomi.assistant.answers.wording import (
     format_range,
     format_reference_area,
@@ -13,7 +17,6 @@ from neerbhoomi.assistant.answers.wording import (
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard
 from neerbhoomi.assistant.state import Query
-from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.base import Range
 from neerbhoomi.knowledge_base.models.problems import Problem
 from neerbhoomi.knowledge_base.models.remedies import Dose, Remedy
@@ -58,25 +61,18 @@ def render_remedy(context: Context, remedy: Remedy) -> str:
     return context.translate("problems.waiting", instruction=instruction, days=days)
 
 
-def render_ban(context: Context) -> str | None:
-    """Return a warning if the question names a pesticide that is not legal on the crop."""
-    code = context.query.banned_pesticide_code
-    if code is None:
-        return None
-    pesticide = load_knowledge_base().banned_pesticides[code]
-    if pesticide.crop_codes and context.crop_code not in pesticide.crop_codes:
-        return None
-    is_restricted = pesticide.status == "restricted"
-    name = "on_crop" if pesticide.crop_codes else "restricted" if is_restricted else "everywhere"
-    return context.translate(f"problems.ban.{name}", pesticide=context.get_text(pesticide.name))
-
-
-def list_legal_remedies(context: Context, problem: Problem) -> list[Remedy]:
+def list_registered_remedies(context: Context, problem: Problem) -> list[Remedy]:
     """Return the remedies, the one named first. A product is registered for named crops only."""
     if context.crop_code not in problem.crop_codes:
         return []
     remedies = problem.list_remedies(context.crop_code)
     return sorted(remedies, key=lambda item: item.ingredient.code != context.query.ingredient_code)
+
+
+def list_legal_remedies(context: Context, problem: Problem) -> list[Remedy]:
+    """Return the registered remedies whose waiting period ends before the harvest."""
+    remedies = list_registered_remedies(context, problem)
+    return [remedy for remedy in remedies if render_remedy_warning(context, remedy) is None]
 
 
 def render_problem_title(context: Context, name: str) -> str:
@@ -97,7 +93,7 @@ def build_problem_card(
         ),
     ]
     if any(remedy.ingredient.kind != "nutrient" for remedy in remedies):
-        rows.append(context.build_row("safety", context.translate("problems.safety")))
+        rows.append(context.build_row("safety", context.translate("products.precautions.clothing")))
     dose_sources = [
         item.source for remedy in remedies if remedy.dose for item in remedy.dose.evidence
     ]
@@ -114,6 +110,8 @@ def render_first_remedy(context: Context, problem: Problem) -> str | None:
         text = render_remedy(context, remedies[0])
         is_nutrient = remedies[0].ingredient.kind == "nutrient"
         return text if is_nutrient else context.translate("problems.if_needed", remedy=text)
+    if remedies := list_registered_remedies(context, problem):
+        return render_remedy_warning(context, remedies[0])
     return render_missing_product(context) if problem.remedies else None
 
 
@@ -123,15 +121,20 @@ def answer_problem(
     card = build_problem_card(context, problem, evidence)
     first_practice, *other_practices = (context.get_text(item.text) for item in problem.practices)
     remedy = render_first_remedy(context, problem)
+    remedies = list_legal_remedies(context, problem)
+    precaution = render_remedy_precaution(context, remedies[0]) if remedies else None
     if opening:
         sentences = [opening, first_practice, remedy, *other_practices]
+    elif precaution:
+        sentences = [f"{card.title}: {first_practice}", remedy]
     else:
         sentences = [f"{card.title}: {first_practice}", *other_practices[:1], remedy]
     return Answer(
         sentences,
+        precaution=precaution,
         cards=[card],
         subject=card.title,
         reasons=evidence,
-        suggestions=("spray",) if list_legal_remedies(context, problem) else (),
+        suggestions=("spray",) if remedies else (),
         query=context.query.merge_slots(Query(problem_codes=(problem.code,))),
     )

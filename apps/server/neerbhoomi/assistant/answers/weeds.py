@@ -4,7 +4,11 @@ from dataclasses import replace
 
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_crop, render_missing_product
-from neerbhoomi.assistant.answers.remedies import render_ban, render_remedy
+from neerbhoomi.assistant.answers.product_warnings import (
+    render_remedy_precaution,
+    render_remedy_warning,
+)
+from neerbhoomi.assistant.answers.remedies import render_remedy
 from neerbhoomi.assistant.answers.topics import build_topic_answer, list_topics
 from neerbhoomi.assistant.answers.wording import format_range, format_sources
 from neerbhoomi.assistant.context import Context
@@ -47,20 +51,24 @@ def choose_herbicides(context: Context, herbicides: tuple[Herbicide, ...]) -> li
 
 
 def answer_weed_control(context: Context) -> Answer:
-    guide, ban = context.guide, render_ban(context)
+    guide = context.guide
     topics = [topic for topic in list_topics(context, "weed") if topic.code != GENERAL_TOPIC_CODE]
     if context.crop_code is None and not topics:
         return ask_for_crop(context)
     if guide is None:
         topic = topics[0] if topics else load_knowledge_base().topics[GENERAL_TOPIC_CODE]
         answer = build_topic_answer(context, topic)
-        return replace(answer, sentences=[ban, *answer.sentences, render_missing_product(context)])
+        return replace(answer, sentences=[*answer.sentences, render_missing_product(context)])
 
     practice = context.get_text(guide.weed_control.practice.text)
-    herbicides = guide.weed_control.herbicides
+    herbicides = tuple(
+        item
+        for item in guide.weed_control.herbicides
+        if render_remedy_warning(context, item) is None
+    )
     rows = [context.build_row("product", render_herbicide(context, item)) for item in herbicides]
     if rows:
-        rows.append(context.build_row("safety", context.translate("problems.safety")))
+        rows.append(context.build_row("safety", context.translate("products.precautions.clothing")))
     card = AnswerCard(
         kind="weed",
         title=context.translate("cultivation.weeds.title"),
@@ -69,14 +77,18 @@ def answer_weed_control(context: Context) -> Answer:
     )
     if topics:
         answer = build_topic_answer(context, topics[0])
-        return replace(answer, sentences=[ban, *answer.sentences], cards=[*answer.cards, card])
+        return replace(answer, cards=[*answer.cards, card])
 
     chosen = choose_herbicides(context, herbicides)
     advice = [render_herbicide(context, herbicide) for herbicide in chosen[:1]]
+    precaution = None
     if chosen and is_too_late(context, chosen[0]):
         advice.append(context.translate("cultivation.weeds.too_late"))
+    elif chosen:
+        precaution = render_remedy_precaution(context, chosen[0])
     return Answer(
-        [ban, f"{card.title}: {practice}", *advice],
+        [f"{card.title}: {practice}", *advice],
+        precaution=precaution,
         cards=[card],
         subject=card.title,
         suggestions=("spray",) if chosen else (),

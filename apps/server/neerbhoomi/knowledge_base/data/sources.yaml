@@ -17,10 +17,21 @@
   publisher: Central Insecticides Board and Registration Committee
   url: https://ppqs.gov.in/divisions/cib-rc/major-uses-of-pesticides
 
+- code: cibrc_registered_uses
+  title: 'Major Uses of Pesticides: Insecticides and Fungicides, 30 September 2026, as a table'
+  publisher: Central Insecticides Board and Registration Committee
+  url: https://github.com/tahcin/pairu/blob/HEAD/data/registered_uses.json
+  is_second_hand: true
+
 - code: cibrc_banned
   title: Pesticides Banned, Refused Registration and Restricted in Use, 31 July 2026
   publisher: Central Insecticides Board and Registration Committee
   url: https://github.com/GauravMahajan077/agrisense/tree/HEAD/kb/raw/cibrc
+
+- code: antibiotic_draft_order
+  title: Draft order S.O. 5295(E) on antibiotics in agriculture, 17 December 2021
+  publisher: Ministry of Agriculture and Farmers Welfare
+  is_second_hand: true
 
 - code: pau_kharif
   title: Package of Practices, Kharif 2026

@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal, Self
 
-from pydantic import PositiveInt, model_validator
+from pydantic import Field, PositiveInt, model_validator
 
 from neerbhoomi.knowledge_base.models.base import (
     MODEL_WRITTEN_SOURCE_CODE,
@@ -29,14 +29,37 @@ DoseUnit = Literal[
 ]
 
 
-class Ingredient(Term):
+class Product(Term):
+    """Brands are model-written. An ambiguous one, such as Tilt, is also an everyday word."""
+
+    brands: tuple[NonEmptyString, ...] = ()
+    ambiguous_brands: tuple[NonEmptyString, ...] = ()
+
+
+class Ingredient(Product):
     kind: IngredientKind
 
+    @property
+    def is_chemical_pesticide(self) -> bool:
+        return self.kind in ("insecticide", "fungicide", "herbicide", "rodenticide")
 
-class BannedPesticide(Term):
-    """A pesticide that is not legal on any crop, or only not on `crop_codes` if given."""
 
-    status: Literal["banned", "withdrawn", "refused", "restricted"]
+IngredientReference = Annotated[Ingredient, build_reference_validator("ingredients")]
+
+
+class Registration(KnowledgeModel):
+    """The crops that an ingredient is registered for. An unknown waiting period is None."""
+
+    ingredient: IngredientReference
+    waiting_days_by_crop: dict[Code, PositiveInt | None] = Field(default_factory=dict)
+    is_non_selective: bool = False
+    source: SourceReference
+
+
+class BannedPesticide(Product):
+    """A pesticide that must not be used on any crop, or only not on `crop_codes` if given."""
+
+    status: Literal["banned", "withdrawn", "refused", "restricted", "antibiotic"]
     crop_codes: tuple[Code, ...] = ()
     sources: SourceReferences
 
@@ -78,7 +101,7 @@ class Remedy(KnowledgeModel):
     Empty `crop_codes` means every crop of the problem.
     """
 
-    ingredient: Annotated[Ingredient, build_reference_validator("ingredients")]
+    ingredient: IngredientReference
     method: ApplicationMethod = "spray"
     dose: Dose | None = None
     crop_codes: tuple[Code, ...] = ()

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { OPENING_QUESTIONS, useOpenCall } from "../../hooks/call/useCallRoute";
 import { useIsOnline } from "../../hooks/useIsOnline";
+import { EmergencyButton } from "../emergency/EmergencyButton";
 import { ChipRow } from "./ChipRow";
 import { Orb } from "./Orb";
 
@@ -46,6 +47,7 @@ export function CallLauncher() {
           />
         </ChipRow>
       )}
+      <EmergencyButton />
     </View>
   );
 }

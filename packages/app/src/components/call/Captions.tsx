@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import type { Call } from "../../services/call/call";
 import { groupExchanges } from "../../services/call/captions";
 import type { Caption } from "../../services/call/callState";
+import { findEmergencyKind } from "../../services/emergency/firstAid";
 import { Answer } from "../conversations/Answer";
 import { QuestionBubble } from "../conversations/QuestionBubble";
 import { TextChatNotice } from "./CallNotices";
@@ -22,12 +23,12 @@ export function Captions({ call }: { call: Call }) {
   const latestLayout = useRef({ y: 0, height: 0 });
   const [viewHeight, setViewHeight] = useState(0);
 
-  // An answer that is taller than the view moves up as it is spoken.
+  // An answer that is taller than the view moves up as it is spoken, except an emergency card.
   useEffect(
     () =>
       call.state$.playingSentence.onChange(({ value: sentence }) => {
         const answer = call.state$.captions.peek().at(-1);
-        if (!answer || sentence?.turnId !== answer.id) return;
+        if (!answer || sentence?.turnId !== answer.id || findEmergencyKind(answer.cards)) return;
         const sentenceOffset = answer.text.indexOf(sentence.text);
         if (sentenceOffset <= 0) return;
         const progress = sentenceOffset / (answer.text.length - sentence.text.length);

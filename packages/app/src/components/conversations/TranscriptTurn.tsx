@@ -34,7 +34,8 @@ export function TranscriptTurn({ conversationId, turn, matchedWords }: Transcrip
 
   if (turn.role === "user") return <QuestionBubble text={turn.text} matchedWords={matchedWords} />;
   if (turn.intent === "disclaimer") return <Notice message={turn.text} />;
-  if (!turn.isSearchable) return <Text color="textSecondary">{turn.text}</Text>;
+  if (!turn.isSearchable && turn.cards.length === 0)
+    return <Text color="textSecondary">{turn.text}</Text>;
   return (
     <View>
       <Answer turn={turn}>

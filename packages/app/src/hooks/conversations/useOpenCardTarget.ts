@@ -3,8 +3,8 @@ import { useToast } from "@neerbhoomi/ui";
 import { useQueryClient } from "@tanstack/react-query";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { useSelectedField } from "../fields/useSelectedField";
+import { useDialer } from "../useDialer";
 
 /** Returns the function that opens a card's screen on top of the call or transcript. */
 export function useOpenCardTarget(): (target: Schemas["AnswerCardTarget"]) => void {
@@ -12,13 +12,12 @@ export function useOpenCardTarget(): (target: Schemas["AnswerCardTarget"]) => vo
   const router = useRouter();
   const queryClient = useQueryClient();
   const showToast = useToast();
+  const dialPhone = useDialer();
   const { query, selectField } = useSelectedField();
 
   return ({ screen, fieldId, conversationId, phone }) => {
     if (screen === "phone") {
-      Linking.openURL(`tel:${phone}`).catch(() =>
-        showToast({ message: t("card.dial", { phone }) }),
-      );
+      if (phone) dialPhone(phone);
       return;
     }
     // The tabs would otherwise show another field's advice.

@@ -2,7 +2,7 @@ import type { Schemas } from "@neerbhoomi/api";
 import type { IconName, Tone } from "@neerbhoomi/ui";
 
 type CardKind = Schemas["AnswerCard"]["kind"];
-export type Topic = Exclude<Schemas["Intent"], "greeting" | "out_of_scope">;
+export type Topic = Exclude<Schemas["Intent"], "greeting" | "out_of_scope" | "emergency">;
 
 interface Appearance {
   icon: IconName;

@@ -9,6 +9,7 @@ export const ROUTES_BY_ACCESS_LEVEL = {
     "call",
     "changes",
     "conversation/[conversationId]",
+    "emergency",
     "field/new",
     "field/[fieldId]/index",
     "field/[fieldId]/ar",

@@ -28,6 +28,7 @@
 - code: carbaryl
   name: {en: carbaryl, hi: कार्बारिल, ta: கார்பரில்}
   aliases: [sevin, कार्बेरिल]
+  brands: [सेविन, செவின்]
   status: banned
   sources: [cibrc_banned]
 - code: chlorobenzilate
@@ -174,6 +175,7 @@
 - code: phorate
   name: {en: phorate, hi: फोरेट, ta: ஃபோரேட்}
   aliases: [thimet, थिमेट, போரேட், திம்மட்]
+  brands: [forate, foret, थाइमेट, திமெட்]
   status: banned
   sources: [cibrc_banned]
 - code: phosphamidon

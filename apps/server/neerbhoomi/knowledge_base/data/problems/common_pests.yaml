@@ -314,7 +314,7 @@
   index_signal: ndvi_patches
   practices: [rat_control, bait_safety]
   remedies:
-    - {ingredient: bromadiolone, method: bait}
+    - {ingredient: bromadiolone, method: bait, crop_codes: [rice, wheat, chickpea, groundnut, sugarcane, coconut]}
   sources: [model_written]
 
 - code: wild_animals

@@ -12,16 +12,6 @@
       ta: தெளிக்கும்போது சாப்பிடவோ புகைக்கவோ கூடாது; பிறகு குளியுங்கள், காலி டப்பாவை மீண்டும் பயன்படுத்தாதீர்கள்.
   sources: [model_written]
 
-- code: pesticide_poisoning
-  category: pest
-  name: {en: pesticide poisoning, hi: कीटनाशक का ज़हर चढ़ना, ta: பூச்சிக்கொல்லி நச்சு}
-  aliases: [poisoning, swallowed pesticide, drank pesticide, dizzy, vomiting, pesticide in eyes, जहर चढ़, जहर खा, दवा पी ली, कीटनाशक पी, चक्कर आ, उल्टी हो, zeher, dawa pi li, chakkar aa, மருந்து குடித்து, விஷம் குடித்து, மயக்கம், வாந்தி, mayakkam, marunthu kudichu]
-  summary:
-    en: Call 108 or go to a hospital now, and take the container with you. Move the person to fresh air, remove wet clothes and rinse skin and eyes with plenty of water, but do not make them vomit.
-    hi: अभी 108 पर फोन करें या अस्पताल जाएं, और दवा का डिब्बा साथ ले जाएं। व्यक्ति को खुली हवा में लाएं, भीगे कपड़े उतारें और त्वचा व आंखें खूब पानी से धोएं, पर उल्टी न कराएं।
-    ta: உடனே 108 எண்ணை அழையுங்கள் அல்லது மருந்து டப்பாவுடன் மருத்துவமனைக்குச் செல்லுங்கள். அவரைக் காற்றோட்டமான இடத்துக்கு மாற்றி, நனைந்த உடையை நீக்கி, தோலையும் கண்ணையும் நிறைய நீரில் கழுவுங்கள்; வாந்தி எடுக்க வைக்காதீர்கள்.
-  sources: [model_written]
-
 - code: neem_spray
   category: pest
   name: {en: neem spray, hi: नीम का छिड़काव, ta: வேம்புக் கரைசல்}

@@ -126,23 +126,6 @@ dose:
     en: at {amount} in {water} of water for {area}
     hi: '{area} के लिए {amount}, {water} पानी में मिलाकर'
     ta: '{area} பரப்புக்கு {amount}, {water} தண்ணீரில் கலந்து'
-safety:
-  en: Wear gloves and a mask, and follow the label.
-  hi: दस्ताने और मास्क पहनें, और लेबल के निर्देश मानें।
-  ta: கையுறையும் முகக்கவசமும் அணிந்து, லேபிளில் உள்ளபடி செய்யுங்கள்.
-ban:
-  everywhere:
-    en: Do not use {pesticide}, as it is not allowed in India.
-    hi: '{pesticide} इस्तेमाल न करें, भारत में इस पर रोक है।'
-    ta: '{pesticide} பயன்படுத்த வேண்டாம், இந்தியாவில் அதற்கு அனுமதி இல்லை.'
-  restricted:
-    en: The law restricts {pesticide}, and I do not recommend it.
-    hi: '{pesticide} पर कानूनी पाबंदियाँ हैं, मैं इसकी सलाह नहीं देती।'
-    ta: '{pesticide} மருந்துக்குச் சட்டக் கட்டுப்பாடு உள்ளது, அதை நான் பரிந்துரைக்கவில்லை.'
-  on_crop:
-    en: Do not use {pesticide} on {crop}, as it is not allowed on this crop.
-    hi: '{crop} की फसल पर {pesticide} इस्तेमाल न करें, इस फसल पर इसकी अनुमति नहीं है।'
-    ta: '{crop} பயிரில் {pesticide} பயன்படுத்த வேண்டாம், இந்தப் பயிருக்கு அதற்கு அனுமதி இல்லை.'
 name_pest:
   en: Tell me the pest or what you see, and I will suggest another way.
   hi: कीट का नाम या लक्षण बताइए, मैं दूसरा उपाय बताऊँगी।

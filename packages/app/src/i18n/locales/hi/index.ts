@@ -5,6 +5,7 @@ import common from "./common.json";
 import conversations from "./conversations.json";
 import crops from "./crops.json";
 import drawing from "./drawing.json";
+import emergency from "./emergency.json";
 import fields from "./fields.json";
 import insights from "./insights.json";
 import irrigation from "./irrigation.json";
@@ -25,6 +26,7 @@ export const hi = {
   conversations,
   crops,
   drawing,
+  emergency,
   fields,
   insights,
   irrigation,

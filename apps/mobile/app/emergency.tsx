@@ -1,0 +1,1 @@
+export { EmergencyScreen as default } from "@neerbhoomi/app/src/screens/emergency/EmergencyScreen";

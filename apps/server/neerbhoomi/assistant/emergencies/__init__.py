@@ -1,0 +1,1 @@
+"""Recognizes a poisoning, an accident, a risk of self-harm or a sick animal in raw text."""

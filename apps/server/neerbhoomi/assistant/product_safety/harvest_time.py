@@ -1,0 +1,69 @@
+"""The time to harvest that a farmer states, as in "we pick on the day after tomorrow"."""
+
+from collections.abc import Iterator
+
+from neerbhoomi.assistant.phrase_patterns import compile_phrases, normalize_text
+from neerbhoomi.assistant.product_safety.vocabulary import has_concept, load_vocabulary
+
+MAX_WORD_DISTANCE = 4
+NUMBER_BY_WORD = {
+    word: number
+    for number, words in {
+        2: "two couple दो do இரண்டு ரெண்டு rendu",
+        3: "three few तीन teen tin மூன்று மூணு moonu munu",
+        4: "four चार char நான்கு நாலு naalu",
+        5: "five पांच panch ஐந்து அஞ்சு anju",
+        6: "six छह छे che ஆறு aaru",
+        7: "seven सात saat ஏழு ezhu",
+        8: "eight आठ aath எட்டு ettu",
+        10: "ten दस das பத்து pathu",
+        12: "twelve बारह barah",
+        15: "fifteen पंद्रह pandrah பதினைந்து பதினஞ்சு pathinanju",
+        20: "twenty बीस bees இருபது iruvathu",
+    }.items()
+    for word in normalize_text(words).split()
+}
+UNIT_PATTERNS = {
+    1: compile_phrases(["days?$, दिन, din(o|on)?$, நாள(்|ில|ுல|ு$), nal(a|ula|il)?$"]),
+    7: compile_phrases(["week, हफ्त, सप्ताह, haft, வார(ம்|த்), var(am|ath)"]),
+    30: compile_phrases(["month, महीन, mah(i|ee)n, மாச, மாத(ம்|த்), mas(am|ath)"]),
+}
+DAY_PATTERNS = {
+    0: compile_phrases(["today, tonight, daily, आज$, रोज$, aj$, roj$, இன்னை?க்க, இன்று, inai?k"]),
+    1: compile_phrases(["tomorrow, कल$, kal$, நாளை, nalai"]),
+    2: compile_phrases(["परसों, parso, நாளன்னை, nalanai"]),
+}
+
+
+def list_periods(words: list[str]) -> Iterator[tuple[int, int]]:
+    """Yield the word index and the length in days of each period, such as "two weeks"."""
+    for index, word in enumerate(words[1:], 1):
+        previous = words[index - 1]
+        count = int(previous[:4]) if previous.isdigit() else NUMBER_BY_WORD.get(previous, 1)
+        for day_count, pattern in UNIT_PATTERNS.items():
+            if pattern.match(word):
+                yield index, count * day_count
+
+
+def list_named_days(words: list[str]) -> Iterator[tuple[int, int]]:
+    """Yield the word index and the offset of each day that is not the day of the spray."""
+    vocabulary = load_vocabulary()
+    for index, word in enumerate(words):
+        is_spray_day = index > 0 and vocabulary["before_product"].match(words[index - 1])
+        for day_offset, pattern in DAY_PATTERNS.items():
+            if pattern.match(word) and not is_spray_day:
+                yield index, day_offset
+
+
+def parse_days_to_harvest(text: str) -> int | None:
+    normalized_text = normalize_text(text)
+    match = load_vocabulary()["harvest"].search(normalized_text)
+    if match is None or has_concept(normalized_text, "interval_question"):
+        return None
+    words, harvest_index = normalized_text.split(), normalized_text.count(" ", 0, match.start())
+    # In "spray today, harvest in a week", the nearer word is not the harvest's.
+    for times in (list_periods(words), list_named_days(words)):
+        nearest = min(((abs(index - harvest_index), days) for index, days in times), default=None)
+        if nearest and nearest[0] <= MAX_WORD_DISTANCE:
+            return nearest[1]
+    return None

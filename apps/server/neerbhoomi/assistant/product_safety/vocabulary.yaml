@@ -1,0 +1,48 @@
+# Model-written. assistant/phrase_patterns.py describes the syntax.
+
+# The words directly before and after a product's name.
+before_product:
+  - spray(ing|ed)?$, appl(y|ying|ied)$, us(e|ing)$, put$, mix$, (dose|dosage|bottle|litre|packet|spray) of$, called$, named$, how much$, bought$, gave me$
+after_product:
+  - spray, dose, (herb|weed|insect|fung|pest)icide, \d+ (ec|sc|wp|wg|sl|sp|sg|ml)$, (is )?(safe|ok|okay) (on|for|to)$
+  - (का |की |को |नाम की )?(छिड़क|स्प्रे|डाल|दवा|मार (द|सक)|मारू|मात्रा|कितन* (डाल|मिला))
+  - (ka |ki |ko |naam ki )?(chi[dr]a?k|spray|dal(u|e|na|$)|dawa|mar (d|sak)|maru|matra|kitn* (dal|mila))
+  - (ன்னு |னு )?(ஒரு )?(அடிக்க|அடிச்சா|தெளி|ஸ்ப்ரே|போடலா|மருந்)
+  - (ah |a |nu )?(oru )?(adi(k|cha)|theli|podala|marun)
+# Harmless things whose names contain or resemble a pesticide's.
+not_a_product:
+  - mono (bloc|crop|cult|pot|amm|zinc|hydr|pump|set), ammonium (sulph|phos)ate, aluminium sulphate, round up the, nitro[gj]
+  - मोनो (ब्ला|पोट|अमो|जिंक|पंप), अमोनियम (सल्फेट|फास्फेट)
+  - மோனோ (பிளாக்|பொட்|அம்மோ|ஜிங்க்), அம்மோனியம் (சல்பேட்|பாஸ்பேட்)
+# A product that is not identified, or whose ending shows that it is a chemical.
+unidentified_product:
+  - unlabel, (no|without|lost|torn)* (a |any |the |its )?label, label ~ (gone|torn|missing|faded), (dont|do not) know (its|the) name, (some|unknown|loose) (new |white |chinese |local )?(powder|chemical|liquid|medicine)$ ~ (gave|given|from|sold), (dealer|shop|neighbou?r)* (gave|sold) ~ (powder|chemical|liquid|medicine|bottle|something)
+  - बिना (लेबल|नाम), लेबल ~ (नहीं|फट), दवा ~ नाम (नहीं पता|पता नहीं|याद नहीं), खुली दवा, दुकान ~ (कोई|एक) ~ (दवा|पाउडर|शीशी)
+  - bina (label|lebal|nam), (label|lebal) ~ nah, dawa ~ nam (nahi pata|pata nahi|yad nahi), khuli dawa, dukan ~ (koi|ek) ~ (dawa|powder)
+  - லேபி?ள* இல்ல, பே(ர்|ரு) தெரியா, பெயர் தெரியா, கடை ~ (ஏதோ|ஒரு) ~ (மருந்|பவுடர)
+  - label il+a, peru? theriya, kadai ~ (y?etho|oru) ~ (marun|powder)
+  - '[^\s][^\s][^\s]+(fos|thrin|azole|sulfuron|achlor|cloprid|thion|strobin|iliprole|mectin|mycin)$'
+permission:
+  - (can|may|shall) (i|we) (spray|use|apply|put), is it (ok|safe|fine|alright)
+  - (छिड़क|डाल|मार|कर) (दूं|दें|सकत)
+  - (chi[dr]a?k|dal|mar|kar) (du|doon|sakt)
+  - (அடிக்க|தெளிக்க|போட)லாமா
+  - (adika|thelika|poda)lama
+# The crop named may be the one that the product was bought for, and not the one to be sprayed.
+leftover:
+  - left over, left from, remaining, bought (it )?for
+  - बच[ाीे]$, बच ग
+  - bach[aie]$, bach ga
+  - மிச்ச, மீதி, மீந்
+  - micha, m(ee|i)thi$(?= iru)
+
+harvest:
+  - harvest(?!ed|er), pick(ing)?$, pluck(ing)?$, cutting$, (will|to|we|i) cut$, dig(ging)?$, (to|for) (the )?(market|mill|mandi)$
+  - कटाई, तुड़ाई, तोड़ाई, खुदाई, चुनाई, (काट|तोड़|खोद|कट|उखाड़)(न[ाीे]|ेंगे|ूंगा|ेग[ाी]| ?कर| ?के), मंडी (ले|भेज)
+  - katai, t[uo]d[a]?i$, khudai, chunai, (kat|tod|khod)(n[aie]|enge|unga|eg[ai]| ?kar| ?ke), mandi (le|bhej)
+  - அறுவடை, அறுப்ப, அறுக்க, பறிக்க, பறிப்ப, பறிச்சு, வெட்ட(ணு|ப்| போ), வெட்டு$
+  - aruvad, arup, aruk, pari(k|p|chu), vet(a|anum|u)$
+# "How many days before harvest?" states no date.
+interval_question:
+  - how (many|long), last (harvest|picking), ago$
+  - कितने दिन, kitne din, எத்தன, ethan
