@@ -1,11 +1,12 @@
 /** Generates the native projects from a copy of apps/mobile. That needs no platform SDK. */
 import plist from "@expo/plist";
+import { getFontFamily } from "@neerbhoomi/ui/src/typography/typeScale";
 import { AndroidConfig } from "expo/config-plugins";
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { readFileSync, rmSync } from "node:fs";
 import path from "node:path";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { generateSigningKeys, runExpo } from "./expoCommands";
+import { copyProjects, writeFirebaseFiles } from "./projectCopies";
 
 const MANIFEST_URL = "https://api.example.org/updates/manifest";
 const IOS_PERMISSION_KEYS = [
@@ -15,8 +16,12 @@ const IOS_PERMISSION_KEYS = [
   "NSMicrophoneUsageDescription",
   "NSMotionUsageDescription",
 ];
+const FONT_FAMILIES = (["latin", "devanagari", "tamil"] as const).flatMap((script) =>
+  (["regular", "medium", "semibold"] as const).map((weight) => getFontFamily(script, weight)),
+);
 
-const projectDirectory = mkdtempSync(path.join(tmpdir(), "neerbhoomi-prebuild-"));
+const rootDirectory = copyProjects();
+const projectDirectory = path.join(rootDirectory, "apps/mobile");
 let androidManifest: AndroidConfig.Manifest.AndroidManifest;
 
 function resolvePath(relativePath: string) {
@@ -51,27 +56,20 @@ function getAndroidMetadata() {
 }
 
 beforeAll(async () => {
-  for (const name of ["app.config.ts", "package.json", "assets", "locales", "plugins"]) {
-    cpSync(path.join("apps/mobile", name), resolvePath(name), { recursive: true });
-  }
-  symlinkSync(path.resolve("node_modules"), resolvePath("node_modules"));
-  writeFileSync(resolvePath("firebase-android.json"), "{}");
-  writeFileSync(resolvePath("firebase-ios.plist"), plist.build({}));
-
   runExpo(projectDirectory, ["prebuild", "--no-install"], {
+    ...writeFirebaseFiles(rootDirectory),
+    APPLICATION_ID: "org.example.farm",
     EXPO_PUBLIC_API_URL: "https://api.example.org/",
     GOOGLE_MAPS_ANDROID_API_KEY: "android-map-key",
     GOOGLE_MAPS_IOS_API_KEY: "ios-map-key",
-    GOOGLE_SERVICES_JSON: resolvePath("firebase-android.json"),
-    GOOGLE_SERVICE_INFO_PLIST: resolvePath("firebase-ios.plist"),
-    UPDATES_CERTIFICATE: generateSigningKeys(projectDirectory).certificatePath,
+    UPDATES_CERTIFICATE: generateSigningKeys(rootDirectory).certificatePath,
   });
   androidManifest = await AndroidConfig.Manifest.readAndroidManifestAsync(
     resolvePath("android/app/src/main/AndroidManifest.xml"),
   );
 }, 600_000);
 
-afterAll(() => rmSync(projectDirectory, { recursive: true }));
+afterAll(() => rmSync(rootDirectory, { recursive: true }));
 
 describe("Android manifest", () => {
   test("requests only the permissions that a feature needs", () => {
@@ -88,6 +86,7 @@ describe("Android manifest", () => {
       "MODIFY_AUDIO_SETTINGS",
       "RECORD_AUDIO",
       "VIBRATE",
+      "WAKE_LOCK",
     ]);
   });
 
@@ -141,6 +140,22 @@ describe("Android manifest", () => {
   });
 });
 
+describe("Android build", () => {
+  test("has the application id of the environment", () => {
+    expect(readText("android/app/build.gradle")).toContain("applicationId 'org.example.farm'");
+  });
+
+  test("minifies a release", () => {
+    expect(readText("android/gradle.properties")).toContain("enableMinifyInReleaseBuilds=true");
+  });
+
+  test.each([...FONT_FAMILIES, "ionicons"])("embeds the font %s", (family) => {
+    expect(readText("android/app/src/main/java/org/example/farm/MainApplication.kt")).toContain(
+      `addCustomFont(this, "${family}"`,
+    );
+  });
+});
+
 describe("Android resources", () => {
   test("the launcher icon has a monochrome layer", () => {
     expect(readText("android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml")).toContain(
@@ -176,6 +191,32 @@ describe("iOS project", () => {
     const strings = readText(`ios/NeerBhoomi/Supporting/${language}.lproj/InfoPlist.strings`);
 
     for (const key of IOS_PERMISSION_KEYS) expect(strings).toMatch(new RegExp(`${key}.*${name}`));
+  });
+
+  test("declares Expo's scene delegate", () => {
+    const { UISceneConfigurations } = readPropertyList("Info.plist").UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+    ]);
+  });
+
+  test("leaves the start of React Native to the scene delegate", () => {
+    const appDelegate = readText("ios/NeerBhoomi/AppDelegate.swift");
+
+    expect(appDelegate).toContain("ExpoReactNativeFactoryProvider");
+    expect(appDelegate).not.toContain("startReactNative");
+  });
+
+  test.each(FONT_FAMILIES)("embeds a font whose PostScript name is %s", (family) => {
+    const project = readText("ios/NeerBhoomi.xcodeproj/project.pbxproj");
+    const fonts = [...project.matchAll(/path = "?([^";]+\.ttf)/g)].map(([, fontPath]) =>
+      readFileSync(resolvePath(`ios/${fontPath}`)),
+    );
+
+    // A font's name table is in UTF-16BE.
+    const name = Buffer.from(family, "utf16le").swap16();
+    expect(fonts.some((font) => font.includes(name))).toBe(true);
   });
 
   test("declares no background mode", () => {

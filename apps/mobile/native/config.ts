@@ -1,7 +1,8 @@
 import type { ConfigService } from "@neerbhoomi/app/src/services/platform/config";
 import Constants from "expo-constants";
 
-const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
-if (typeof apiUrl !== "string") throw new Error("EXPO_PUBLIC_API_URL was not set for this build");
-
-export const config: ConfigService = { apiUrl: apiUrl.replace(/\/+$/, "") };
+/**
+ * app.config.ts has validated the address. It is read from the manifest and not from process.env,
+ * whose value Metro would inline and keep in its cache for the next export.
+ */
+export const config: ConfigService = { apiUrl: Constants.expoConfig?.extra?.apiUrl };

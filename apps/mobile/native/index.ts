@@ -13,6 +13,7 @@ import { notifications } from "./notifications";
 import { print } from "./print";
 import { secureStore } from "./secureStore";
 import { simNumber } from "./simNumber";
+import { smsCode } from "./smsCode";
 import { speech } from "./speech";
 import { updates } from "./updates";
 import { wakeLock } from "./wakeLock";
@@ -32,6 +33,7 @@ export const nativeServices: PlatformServices = {
   print,
   secureStore,
   simNumber,
+  smsCode,
   speech,
   updates,
   wakeLock,

@@ -48,6 +48,35 @@ test.each([null, 0, -1])("a reported accuracy of %s is unknown", async (accuracy
   expect(await location.getCurrentFix()).toEqual({ lat: 11, lon: 79, accuracyM: Infinity });
 });
 
+describe("when the user would decline Google's location accuracy dialog", () => {
+  const position = { coords: { latitude: 11, longitude: 79, accuracy: 4 } };
+  const expectedFix = { lat: 11, lon: 79, accuracyM: 4 };
+
+  /** As LocationModule.kt while the network provider is disabled. */
+  async function requestPosition({ mayShowUserSettingsDialog = true }) {
+    if (mayShowUserSettingsDialog) throw new Error("unsatisfied device settings");
+    return position;
+  }
+
+  test("the current fix comes from GPS", async () => {
+    expoLocation.getCurrentPositionAsync.mockImplementation(requestPosition);
+
+    expect(await location.getCurrentFix()).toEqual(expectedFix);
+  });
+
+  test("a watch receives fixes from GPS", async () => {
+    expoLocation.watchPositionAsync.mockImplementation((options: object, onPosition: () => void) =>
+      requestPosition(options).then(onPosition),
+    );
+    const listener = jest.fn();
+
+    location.watchFixes(listener);
+    await jest.runAllTimersAsync();
+
+    expect(listener).toHaveBeenCalledWith(expectedFix);
+  });
+});
+
 test("a watch that is stopped before it has started is removed", async () => {
   location.watchFixes(jest.fn())();
   await jest.runAllTimersAsync();

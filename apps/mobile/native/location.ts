@@ -11,6 +11,8 @@ import {
 } from "expo-location";
 
 const HEADING_TIMEOUT_MS = 5_000;
+/** GPS works without Google's location accuracy, but a request fails if its dialog is declined. */
+const WITHOUT_DIALOG = { mayShowUserSettingsDialog: false };
 
 /** For calls whose failure the screen shows as a missing result, such as no fix. */
 function ignoreError(): undefined {
@@ -37,11 +39,11 @@ export const location: LocationService = {
     return (await hasServicesEnabledAsync()) ? "granted" : "disabled";
   },
 
-  getCurrentFix: async () => convertFix(await getCurrentPositionAsync({ accuracy: Accuracy.High })),
+  getCurrentFix: async () => convertFix(await getCurrentPositionAsync({ ...WITHOUT_DIALOG, accuracy: Accuracy.High })),
 
   watchFixes(listener) {
     const subscription = watchPositionAsync(
-      { accuracy: Accuracy.BestForNavigation, timeInterval: 1_000, distanceInterval: 0 },
+      { ...WITHOUT_DIALOG, accuracy: Accuracy.BestForNavigation, timeInterval: 1_000, distanceInterval: 0 },
       (position) => listener(convertFix(position)),
     ).catch(ignoreError);
     return () => void subscription.then((watcher) => watcher?.remove());

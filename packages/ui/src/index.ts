@@ -4,6 +4,7 @@ export { useReducedMotion } from "react-native-reanimated";
 export { playHaptic } from "./haptics";
 export { UiLocalizationContext } from "./localization";
 export { textFonts, useBundledFonts } from "./typography/fonts";
+export { getFontFamily } from "./typography/typeScale";
 export { FontScaleContext, useFontScale, useFontStyle } from "./typography/fontScale";
 export { detectScript } from "./typography/scripts";
 

@@ -12,18 +12,21 @@ import { useFonts } from "expo-font";
 import type { FontStyle } from "./typeScale";
 
 export const textFonts: Record<FontStyle["fontFamily"], number> = {
-  "anek-latin-regular": AnekLatin_400Regular,
-  "anek-latin-medium": AnekLatin_500Medium,
-  "anek-latin-semibold": AnekLatin_600SemiBold,
-  "anek-devanagari-regular": AnekDevanagari_400Regular,
-  "anek-devanagari-medium": AnekDevanagari_500Medium,
-  "anek-devanagari-semibold": AnekDevanagari_600SemiBold,
-  "anek-tamil-regular": AnekTamil_400Regular,
-  "anek-tamil-medium": AnekTamil_500Medium,
-  "anek-tamil-semibold": AnekTamil_600SemiBold,
+  "AnekLatin-Regular": AnekLatin_400Regular,
+  "AnekLatin-Medium": AnekLatin_500Medium,
+  "AnekLatin-SemiBold": AnekLatin_600SemiBold,
+  "AnekDevanagari-Regular": AnekDevanagari_400Regular,
+  "AnekDevanagari-Medium": AnekDevanagari_500Medium,
+  "AnekDevanagari-SemiBold": AnekDevanagari_600SemiBold,
+  "AnekTamil-Regular": AnekTamil_400Regular,
+  "AnekTamil-Medium": AnekTamil_500Medium,
+  "AnekTamil-SemiBold": AnekTamil_600SemiBold,
 };
 
-/** Returns true once text can be drawn. After a failed load, the system font is used. */
+/**
+ * Returns true once text can be drawn, which is in the first render if the build embeds every
+ * font. After a failed load, the system font is used.
+ */
 export function useBundledFonts(): boolean {
   const [isLoaded, error] = useFonts({ ...textFonts, ...Ionicons.font });
   return isLoaded || error !== null;

@@ -25,6 +25,14 @@ const MIN_DISPLAY_SIZE = 26;
 /** Display sizes are legible already, so they take only part of the increase, as on Android 14. */
 const DISPLAY_SCALE_FRACTION = 0.25;
 
+const SCRIPT_NAMES = { latin: "Latin", devanagari: "Devanagari", tamil: "Tamil" } as const;
+const WEIGHT_NAMES = { regular: "Regular", medium: "Medium", semibold: "SemiBold" } as const;
+
+/** Returns the font's PostScript name, under which the native projects embed it. */
+export function getFontFamily(script: Script, weight: FontWeight) {
+  return `Anek${SCRIPT_NAMES[script]}-${WEIGHT_NAMES[weight]}` as const;
+}
+
 interface FontRequest {
   script: Script;
   variant: TextVariant;
@@ -33,7 +41,7 @@ interface FontRequest {
 }
 
 export interface FontStyle {
-  fontFamily: `anek-${Script}-${FontWeight}`;
+  fontFamily: ReturnType<typeof getFontFamily>;
   fontSize: number;
   lineHeight: number;
 }
@@ -45,7 +53,7 @@ export function getFontStyle({ script, variant, weight, fontScale }: FontRequest
   const fontSize =
     baseSize * (isDisplay ? 1 + (fontScale - 1) * DISPLAY_SCALE_FRACTION : fontScale);
   return {
-    fontFamily: `anek-${script}-${weight ?? definition.weight}`,
+    fontFamily: getFontFamily(script, weight ?? definition.weight),
     fontSize,
     lineHeight: Math.round(fontSize * lineHeightRatios[script][isDisplay ? "display" : "text"]),
   };

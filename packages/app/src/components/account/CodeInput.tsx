@@ -1,22 +1,27 @@
 import { useFontStyle } from "@neerbhoomi/ui";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import OtpTextInput from "react-native-otp-textinput";
 import { useUnistyles } from "react-native-unistyles";
 import { CODE_LENGTH } from "../../services/account/oneTimeCodes";
+import type { SmsCodeService } from "../../services/platform/smsCode";
 
 interface CodeInputProps {
   label: string;
   isInvalid: boolean;
   isDisabled: boolean;
+  /** Fills in the code when its message arrives. */
+  smsCode?: SmsCodeService;
   onComplete: (code: string) => void;
 }
 
 /** One cell for each digit of a one-time code. A new `key` clears it. */
-export function CodeInput({ label, isInvalid, isDisabled, onComplete }: CodeInputProps) {
+export function CodeInput({ label, isInvalid, isDisabled, smsCode, onComplete }: CodeInputProps) {
   const { theme } = useUnistyles();
   const { fontFamily, fontSize } = useFontStyle("0", "heading");
   const inputRef = useRef<OtpTextInput>(null);
   const codeRef = useRef("");
+
+  useEffect(() => smsCode?.watchCodes((code) => inputRef.current?.setValue(code)), [smsCode]);
 
   function handleCodeChange(code: string) {
     if (code !== codeRef.current && code.length === CODE_LENGTH) onComplete(code);

@@ -12,6 +12,7 @@ import type { NotificationsService } from "./notifications";
 import type { PrintService } from "./print";
 import type { SecureStoreService } from "./secureStore";
 import type { SimNumberService } from "./simNumber";
+import type { SmsCodeService } from "./smsCode";
 import type { SpeechService } from "./speech";
 import type { UpdatesService } from "./updates";
 import type { WakeLockService } from "./wakeLock";
@@ -32,6 +33,7 @@ export interface PlatformServices {
   print: PrintService;
   secureStore: SecureStoreService;
   simNumber: SimNumberService;
+  smsCode: SmsCodeService;
   speech: SpeechService;
   updates: UpdatesService;
   wakeLock: WakeLockService;

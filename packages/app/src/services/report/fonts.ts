@@ -1,4 +1,4 @@
-import { detectScript, textFonts } from "@neerbhoomi/ui";
+import { detectScript, getFontFamily, textFonts } from "@neerbhoomi/ui";
 import type { PrintService } from "../platform/print";
 import { html, type Markup } from "./html";
 
@@ -12,7 +12,7 @@ export function renderFontFaces(body: Markup, print: PrintService): Promise<Mark
   const scripts = new Set([...new Set(body.toString())].map(detectScript));
   const faces = [...scripts].flatMap((script) =>
     WEIGHTS.map(async ({ name, value }) => {
-      const base64 = await print.readFont(textFonts[`anek-${script}-${name}`]);
+      const base64 = await print.readFont(textFonts[getFontFamily(script, name)]);
       return html`<style>
         @font-face {
           font-family: "${`anek-${script}`}";
