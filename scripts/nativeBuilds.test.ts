@@ -54,15 +54,19 @@ describe("Xcode's build phase of expo-constants", { timeout: TIMEOUT_MS }, () =>
   });
 });
 
-test("a development build replaces the project of a failed prebuild", { timeout: TIMEOUT_MS }, () => {
-  const prepareBuild = (settings: object) =>
-    runWithoutShellVariables(["npm", "run", "preandroid"], "dev", settings);
-  expect(() => prepareBuild({})).toThrow("google-services.json");
+test(
+  "a development build replaces the project of a failed prebuild",
+  { timeout: TIMEOUT_MS },
+  () => {
+    const prepareBuild = (settings: object) =>
+      runWithoutShellVariables(["npm", "run", "preandroid"], "dev", settings);
+    expect(() => prepareBuild({})).toThrow("google-services.json");
 
-  prepareBuild(writeFirebaseFiles(rootDirectory));
+    prepareBuild(writeFirebaseFiles(rootDirectory));
 
-  expect(existsSync(path.join(rootDirectory, "dev/android/app/google-services.json"))).toBe(true);
-});
+    expect(existsSync(path.join(rootDirectory, "dev/android/app/google-services.json"))).toBe(true);
+  },
+);
 
 describe("patches", () => {
   // Expo ships its modules precompiled, in which case a patch has no effect.

@@ -39,11 +39,17 @@ export const location: LocationService = {
     return (await hasServicesEnabledAsync()) ? "granted" : "disabled";
   },
 
-  getCurrentFix: async () => convertFix(await getCurrentPositionAsync({ ...WITHOUT_DIALOG, accuracy: Accuracy.High })),
+  getCurrentFix: async () =>
+    convertFix(await getCurrentPositionAsync({ ...WITHOUT_DIALOG, accuracy: Accuracy.High })),
 
   watchFixes(listener) {
     const subscription = watchPositionAsync(
-      { ...WITHOUT_DIALOG, accuracy: Accuracy.BestForNavigation, timeInterval: 1_000, distanceInterval: 0 },
+      {
+        ...WITHOUT_DIALOG,
+        accuracy: Accuracy.BestForNavigation,
+        timeInterval: 1_000,
+        distanceInterval: 0,
+      },
       (position) => listener(convertFix(position)),
     ).catch(ignoreError);
     return () => void subscription.then((watcher) => watcher?.remove());

@@ -114,7 +114,7 @@ class Caller(ABC):
         self.send_audio(build_silence(0.6), speech, build_silence(1))
         return self.wait_for_answer()
 
-    def receive_sentence_pcm(self, turn_id: str, sentence_index: int) -> bytes:
+    def receive_sentence_audio(self, turn_id: str, sentence_index: int) -> bytes:
         properties = {"turnId": turn_id, "sentenceIndex": sentence_index}
         received = self.list_payloads("audio:out", **properties)
         sentence = received[0] if received else self.wait_for_event("audio:out", **properties)
@@ -123,12 +123,12 @@ class Caller(ABC):
     def receive_reply_audio(self, caption: Mapping[str, Any]) -> Samples:
         indices = range(len(split_sentences(caption["text"])))
         return decode_pcm(
-            b"".join(self.receive_sentence_pcm(caption["id"], index) for index in indices)
+            b"".join(self.receive_sentence_audio(caption["id"], index) for index in indices)
         )
 
     def play_reply(self, caption: Mapping[str, Any]) -> None:
         for index in range(len(split_sentences(caption["text"]))):
-            self.receive_sentence_pcm(caption["id"], index)
+            self.receive_sentence_audio(caption["id"], index)
             self.send_event("audio:played", {"turnId": caption["id"], "sentenceIndex": index})
 
 

@@ -1,4 +1,4 @@
-import { FULL_SCALE, SAMPLE_RATE_HZ } from "@neerbhoomi/app/src/services/call/pcm";
+import { FULL_SCALE } from "@neerbhoomi/app/src/services/call/pcm";
 import type {
   CallAudioSession,
   CaptureListener,
@@ -33,11 +33,22 @@ async function captureAudio(context: AudioContext, listener: CaptureListener): P
   };
 }
 
+async function playMp3(context: AudioContext, mp3: Uint8Array, signal: AbortSignal): Promise<void> {
+  const buffer = await context.decodeAudioData(mp3.slice().buffer);
+  if (signal.aborted) return;
+  const source = new AudioBufferSourceNode(context, { buffer });
+  signal.addEventListener("abort", () => source.stop());
+  source.connect(context.destination);
+  source.start();
+  await new Promise((resolve) => source.addEventListener("ended", resolve));
+}
+
 /** The browser's own microphone and speakers. */
 export function openBrowserSession(): CallAudioSession {
   const context = new AudioContext();
   let capture: Promise<(() => void) | undefined> | undefined;
-  let source: AudioBufferSourceNode | undefined;
+  let playback = new AbortController();
+  let lastSentence = Promise.resolve();
   const stopCapture = () => void capture?.then((stop) => stop?.());
 
   return {
@@ -47,21 +58,20 @@ export function openBrowserSession(): CallAudioSession {
       await start;
     },
     stopCapture,
-    playAudio: (samples) =>
-      new Promise((resolve) => {
-        const buffer = context.createBuffer(1, Math.max(1, samples.length), SAMPLE_RATE_HZ);
-        buffer.getChannelData(0).set(Float32Array.from(samples, (sample) => sample / FULL_SCALE));
-        source = new AudioBufferSourceNode(context, { buffer });
-        source.addEventListener("ended", () => resolve());
-        source.connect(context.destination);
-        source.start();
-      }),
-    stopPlayback: () => source?.stop(),
+    enqueueAudio(mp3) {
+      const { signal } = playback;
+      lastSentence = lastSentence.then(() => playMp3(context, mp3, signal)).catch(console.warn);
+      return lastSentence;
+    },
+    stopPlayback() {
+      playback.abort();
+      playback = new AbortController();
+    },
     // A browser has no earpiece.
     setSpeakerOn() {},
     close() {
       stopCapture();
-      void context.close();
+      if (context.state !== "closed") context.close().catch(console.warn);
     },
   };
 }

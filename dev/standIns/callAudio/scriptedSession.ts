@@ -6,8 +6,8 @@ import type {
 const CHUNKS_PER_SECOND = 10;
 
 let captureListener: CaptureListener | undefined;
-let finishPlayback: (() => void) | undefined;
-let playedSampleCount = 0;
+const sentenceResolvers: (() => void)[] = [];
+let playedByteCount = 0;
 
 export const callAudioControls = {
   /** Says `samples` into the microphone, with a second of silence before and after. */
@@ -19,9 +19,9 @@ export const callAudioControls = {
       captureListener?.(audio.slice(start, start + chunkLength), sampleRateHz);
     }
   },
-  finishSentence: () => finishPlayback?.(),
+  finishSentence: () => sentenceResolvers.shift()?.(),
   isCapturing: () => captureListener !== undefined,
-  getPlayedSampleCount: () => playedSampleCount,
+  getPlayedByteCount: () => playedByteCount,
 };
 
 /** Audio that a test drives: the microphone is silent, and a sentence plays until it is ended. */
@@ -35,12 +35,12 @@ export function openScriptedSession(): CallAudioSession {
       captureListener = listener;
     },
     stopCapture,
-    playAudio: (samples) =>
+    enqueueAudio: (mp3) =>
       new Promise((resolve) => {
-        playedSampleCount += samples.length;
-        finishPlayback = resolve;
+        playedByteCount += mp3.length;
+        sentenceResolvers.push(resolve);
       }),
-    stopPlayback: callAudioControls.finishSentence,
+    stopPlayback: () => sentenceResolvers.splice(0).forEach((resolve) => resolve()),
     setSpeakerOn() {},
     close: stopCapture,
   };

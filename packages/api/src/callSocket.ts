@@ -7,11 +7,12 @@ const RECONNECTION_DELAY_MS = 2_000;
 const MAX_RECONNECTION_DELAY_MS = 8_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-/** `audio` is mono 16-bit PCM at 16 kHz, like `audio:chunk`. */
+/** `audio` is in the `replyFormat` of `call:start`. */
 export type SpokenSentence = Schemas["CallSentence"] & { audio: ArrayBuffer };
 
 interface ServerEvents {
   "call:started": (payload: Schemas["CallStarted"]) => void;
+  "call:saved": (payload: Schemas["CallSaved"]) => void;
   state: (payload: Schemas["CallState"]) => void;
   caption: (payload: Schemas["CallCaption"]) => void;
   "audio:out": (payload: SpokenSentence) => void;
@@ -22,9 +23,10 @@ interface ServerEvents {
 
 interface ClientEvents {
   "call:start": (payload: Schemas["CallStart"]) => void;
-  "audio:chunk": (pcm: Uint8Array) => void;
+  "audio:chunk": (pcm: Uint8Array, acknowledge: () => void) => void;
+  "audio:silence": (payload: Schemas["CallSilence"], acknowledge: () => void) => void;
   "audio:played": (payload: Schemas["CallSentencePlayed"]) => void;
-  "chat:text": (payload: Schemas["ChatText"]) => void;
+  "chat:text": (payload: Schemas["ChatText"], acknowledge: () => void) => void;
   "call:interrupt": () => void;
   "call:end": () => void;
 }

@@ -40,7 +40,7 @@ testWithRecognizer(
   "acceptance check 9: Hindi speech gets Hindi audio and captions, and then a transcript",
   async () => {
     const { api } = await startCall("granted");
-    const greetingSampleCount = callAudioControls.getPlayedSampleCount();
+    const greetingByteCount = callAudioControls.getPlayedByteCount();
 
     callAudioControls.speakSamples(...synthesizeSpeech("क्या आज पानी दूँ?", "hi"));
 
@@ -48,7 +48,7 @@ testWithRecognizer(
     await screen.findByText(/पंप/);
     expect(screen.getByText("हिन्दी")).toBeOnTheScreen();
     await waitFor(() =>
-      expect(callAudioControls.getPlayedSampleCount()).toBeGreaterThan(greetingSampleCount),
+      expect(callAudioControls.getPlayedByteCount()).toBeGreaterThan(greetingByteCount),
     );
 
     await pressButton(t("call:controls.end"));

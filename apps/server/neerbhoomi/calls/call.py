@@ -19,6 +19,7 @@ from neerbhoomi.assistant.phrases import build_disclaimer_turn
 from neerbhoomi.calls.channel import CallChannel
 from neerbhoomi.calls.echo import is_echo_transcript
 from neerbhoomi.calls.failures import report_failures
+from neerbhoomi.calls.hallucinations import is_hallucination
 from neerbhoomi.calls.listener import Listener, Utterance
 from neerbhoomi.calls.payloads import (
     MAX_QUESTION_LENGTH,
@@ -50,7 +51,7 @@ def start_assistant_preparation() -> AsyncResult:
 
 class Call:
     def __init__(self, store: CallStore, channel: CallChannel, engines: SpeechEngines) -> None:
-        self.speaker = Speaker(channel, engines.synthesizer)
+        self.speaker = Speaker(channel, engines.synthesizer, store.start.reply_format)
         self.is_open = True
         self._store = store
         self._channel = channel
@@ -76,6 +77,8 @@ class Call:
         if greeting:
             self._channel.send_event("caption", greeting)
             self.speaker.speak_reply(greeting, is_fixed_phrase=True)
+        elif self._store.start.has_lost_audio:
+            self._speak_notice("calls.connection_restored")
         self._jobs.put(start_assistant_preparation().get)
         gevent.spawn(self._run_jobs)
         gevent.spawn(self._supervise_call)
@@ -170,9 +173,9 @@ class Call:
         text = transcript.text[:MAX_QUESTION_LENGTH]
         reply = utterance.overlapped_reply
         is_echo = reply is not None and is_echo_transcript(text, reply)
-        if is_echo or not text:
+        if is_echo or not text or is_hallucination(text):
             if utterance.wait_for_turn_end():
-                self._discard_speech(is_echo=is_echo)
+                self._discard_speech(text, is_echo=is_echo)
             return
 
         is_early = utterance.is_paused and is_complete_question(text, self._store.dialogue_state)
@@ -195,18 +198,18 @@ class Call:
         else:
             self.speaker.stop_reply()
 
-    def _discard_speech(self, *, is_echo: bool) -> None:
+    def _discard_speech(self, text: str, *, is_echo: bool) -> None:
         if is_echo:
             self.speaker.count_echo()
         if turn_id := self.speaker.resume_reply():
             self._store.set_interrupted(turn_id, is_interrupted=False)
-        elif not is_echo and not self._has_asked_to_repeat and not self.speaker.is_speaking:
-            # Only once, or the noise of a pump would be asked to repeat itself throughout.
+        elif not text and not self._has_asked_to_repeat and not self.speaker.is_speaking:
+            # Limit to one repeat prompt between recognized turns, since the cause can be noise.
             self._has_asked_to_repeat = True
             self._speak_notice("calls.not_understood")
 
     def _commit_exchange(self, exchange: Exchange) -> None:
-        self._store.append_exchange(exchange)
+        self._channel.send_event("call:saved", self._store.append_exchange(exchange))
         self._language = exchange.answer.language
         self._has_asked_to_repeat = False
         for caption in (exchange.question, exchange.answer):

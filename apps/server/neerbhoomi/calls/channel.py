@@ -15,8 +15,8 @@ class CallChannel:
     def send_event(self, name: str, payload: CamelModel) -> None:
         self._server.emit(name, payload.model_dump(mode="json"), to=self._connection_id)
 
-    def send_audio(self, sentence: CallSentence, pcm: bytes) -> None:
-        payload = {**sentence.model_dump(mode="json"), "audio": pcm}
+    def send_audio(self, sentence: CallSentence, audio: bytes) -> None:
+        payload = {**sentence.model_dump(mode="json"), "audio": audio}
         self._server.emit("audio:out", payload, to=self._connection_id)
 
     def send_error(self, error: DomainError) -> None:

@@ -1,10 +1,11 @@
 """Socket.IO payloads. They are components of openapi.json."""
 
+from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
-from pydantic import Field, StringConstraints
+from pydantic import Field, JsonValue, StringConstraints
 
 from neerbhoomi.assistant.replies import AnswerCard, Intent
 from neerbhoomi.conversations.models import CallEndReason, TurnRole
@@ -12,6 +13,13 @@ from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.localization import Language
 
 MAX_QUESTION_LENGTH = 500
+LEVEL_INTERVAL_MS = 100
+
+
+class AudioFormat(StrEnum):
+    PCM = "pcm"
+    # Opus would be smaller, but libsndfile writes it only in Ogg, which older iPhones cannot play.
+    MP3 = "mp3"
 
 
 class CallStart(CamelModel):
@@ -22,6 +30,15 @@ class CallStart(CamelModel):
     conversation_id: UUID = Field(default_factory=uuid4)
     # True after a dropped connection: the call keeps its start time and has no second greeting.
     is_resumed: bool = False
+    # True if the microphone was open when the connection dropped. The farmer is asked to repeat.
+    has_lost_audio: bool = False
+    reply_format: AudioFormat = AudioFormat.PCM
+
+
+class CallSilence(CamelModel):
+    """`audio:silence`, in place of an `audio:chunk` in which nobody speaks."""
+
+    duration_ms: Annotated[int, Field(ge=0, le=1_000)]
 
 
 class ChatText(CamelModel):
@@ -56,6 +73,45 @@ class CallTurn(CamelModel):
     cards: tuple[AnswerCard, ...] = ()
 
 
+class ConversationTurn(CallTurn):
+    at: datetime
+    field_id: UUID | None
+    is_searchable: bool
+    is_saved: bool
+
+
+class ConversationSummary(CamelModel):
+    id: UUID
+    user_id: UUID
+    field_id: UUID | None
+    language: Language
+    title: str
+    summary: str
+    topic: Intent | None
+    duration_seconds: float
+    started_at: datetime
+    last_turn_at: datetime
+    ended_at: datetime | None
+    end_reason: CallEndReason | None
+
+
+class CallWrite(CamelModel):
+    """The HTTP request that would have stored what an answer has stored."""
+
+    route: str
+    path: dict[str, str]
+    body: dict[str, JsonValue] | None = None
+
+
+class CallSaved(CamelModel):
+    """`call:saved`. It precedes the final captions, so the phone has what the farmer has seen."""
+
+    conversation: ConversationSummary
+    # The question and its answer.
+    turns: list[ConversationTurn]
+    writes: list[CallWrite]
+
+
 class CallStarted(CamelModel):
     """`call:started`."""
 
@@ -63,7 +119,7 @@ class CallStarted(CamelModel):
     elapsed_seconds: float
     is_voice_input_enabled: bool
     # The turns that the conversation already has.
-    turns: list[CallTurn]
+    turns: list[ConversationTurn]
 
 
 class CallCaption(CallTurn):
@@ -90,11 +146,13 @@ class CallState(CamelModel):
 
 
 class CallSentence(CamelModel):
-    """`audio:out`, whose further property `audio` is the sentence's PCM."""
+    """`audio:out`, whose further property `audio` is the sentence in the call's reply_format."""
 
     turn_id: UUID
     sentence_index: int
     text: str
+    # The level of each LEVEL_INTERVAL_MS, in dBFS.
+    levels_db: list[int]
 
 
 class CallWarning(CamelModel):
@@ -110,9 +168,11 @@ class CallEnd(CamelModel):
     reason: CallEndReason
 
 
-CLIENT_PAYLOADS: list[type[CamelModel]] = [CallStart, ChatText, CallSentencePlayed]
+CLIENT_PAYLOADS: list[type[CamelModel]] = [CallStart, CallSilence, ChatText, CallSentencePlayed]
 SERVER_PAYLOADS: list[type[CamelModel]] = [
+    CallTurn,
     CallStarted,
+    CallSaved,
     CallCaption,
     CallState,
     CallSentence,

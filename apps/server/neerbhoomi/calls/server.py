@@ -12,12 +12,13 @@ from neerbhoomi.accounts.sessions import decode_session_id, find_session_user
 from neerbhoomi.calls.call import Call
 from neerbhoomi.calls.channel import CallChannel
 from neerbhoomi.calls.failures import parse_payload, report_failures
-from neerbhoomi.calls.payloads import CallSentencePlayed, CallStart, ChatText
+from neerbhoomi.calls.payloads import CallSentencePlayed, CallSilence, CallStart, ChatText
 from neerbhoomi.calls.store import CallStore
 from neerbhoomi.calls.websocket import WebSocketMiddleware
 from neerbhoomi.conversations.models import CallEndReason
 from neerbhoomi.infrastructure.errors import ConflictError, RateLimitError
 from neerbhoomi.infrastructure.request_limits import count_user_request
+from neerbhoomi.providers.speech.pcm import BYTES_PER_SECOND
 from neerbhoomi.runtime import get_providers
 
 PING_INTERVAL_SECONDS = 5
@@ -56,6 +57,10 @@ class Connection:
     def receive_audio(self, payload: object) -> None:
         self.get_open_call().receive_audio(payload)
 
+    def receive_silence(self, payload: object) -> None:
+        duration_ms = parse_payload(CallSilence, payload).duration_ms
+        self.get_open_call().receive_audio(bytes(duration_ms * BYTES_PER_SECOND // 1_000))
+
     def receive_text(self, payload: object) -> None:
         self.get_open_call().receive_text(parse_payload(ChatText, payload).text)
 
@@ -87,6 +92,7 @@ class Connection:
 EVENT_HANDLERS: dict[str, Callable[[Connection, object], None]] = {
     "call:start": Connection.start_call,
     "audio:chunk": Connection.receive_audio,
+    "audio:silence": Connection.receive_silence,
     "audio:played": Connection.confirm_sentence,
     "chat:text": Connection.receive_text,
     "call:interrupt": Connection.dismiss_reply,

@@ -14,19 +14,21 @@ from gevent.event import Event
 from neerbhoomi.calls.channel import CallChannel
 from neerbhoomi.calls.echo import is_echo_audio
 from neerbhoomi.calls.payloads import (
+    AudioFormat,
     CallActivity,
     CallCaption,
     CallSentence,
     CallSentencePlayed,
     CallState,
 )
+from neerbhoomi.calls.reply_audio import encode_sentence, measure_levels_db
 from neerbhoomi.calls.spoken_text import convert_to_spoken_text
 from neerbhoomi.infrastructure.errors import UnavailableError
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.sentences import split_sentences
 from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.providers.speech.engines import SpeechSynthesizer
-from neerbhoomi.providers.speech.pcm import SAMPLE_RATE_HZ, Samples, encode_pcm
+from neerbhoomi.providers.speech.pcm import SAMPLE_RATE_HZ, Samples
 
 # How long after its expected end a reply counts as played, when the client does not report it.
 PLAYBACK_REPORT_TIMEOUT_SECONDS = 3
@@ -84,9 +86,12 @@ class Playback:
 
 
 class Speaker:
-    def __init__(self, channel: CallChannel, synthesizer: SpeechSynthesizer) -> None:
+    def __init__(
+        self, channel: CallChannel, synthesizer: SpeechSynthesizer, audio_format: AudioFormat
+    ) -> None:
         self._channel = channel
         self._synthesizer = synthesizer
+        self._audio_format = audio_format
         self._playback: Playback | None = None
         self._sender = gevent.Greenlet()
         self._echo_count = 0
@@ -205,14 +210,21 @@ class Speaker:
                     logger.error("%s", error)
                     self._channel.send_error(UnavailableError("synthesis_failed", str(error)))
                     break
+            samples = playback.audio[index]
+            audio = encode_sentence(samples, self._audio_format)
             # A greenlet that is being killed can still run once.
             if playback.status != "playing":
                 break
             if not playback.ends_at:
                 self.send_state(CallActivity.SPEAKING)
-            sentence = CallSentence(turn_id=playback.reply.id, sentence_index=index, text=text)
-            playback.record_sent_audio(playback.audio[index])
-            self._channel.send_audio(sentence, encode_pcm(playback.audio[index]))
+            sentence = CallSentence(
+                turn_id=playback.reply.id,
+                sentence_index=index,
+                text=text,
+                levels_db=measure_levels_db(samples),
+            )
+            playback.record_sent_audio(samples)
+            self._channel.send_audio(sentence, audio)
 
     def _synthesize_sentence(self, playback: Playback, sentence: str) -> Samples:
         language = playback.reply.language

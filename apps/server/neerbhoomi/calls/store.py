@@ -14,8 +14,15 @@ from neerbhoomi.accounts.models import User
 from neerbhoomi.accounts.sessions import find_session_user
 from neerbhoomi.assistant.dialogue import answer_question
 from neerbhoomi.calls import transcript
-from neerbhoomi.calls.payloads import CallCaption, CallStart, CallTurn
+from neerbhoomi.calls.payloads import (
+    CallCaption,
+    CallSaved,
+    CallStart,
+    ConversationSummary,
+    ConversationTurn,
+)
 from neerbhoomi.calls.transcript import Exchange
+from neerbhoomi.calls.writes import list_writes
 from neerbhoomi.conversations import lifecycle
 from neerbhoomi.conversations.models import CallEndReason, Conversation, Turn
 from neerbhoomi.infrastructure.clock import get_current_time
@@ -43,18 +50,19 @@ class CallStore:
         self._session_id = session_id
         self._connection_id = connection_id
         self._started_at = get_current_time()
+        self._last_question_at = self._started_at
         self._turn_count = 0
 
     def get_elapsed_time(self) -> timedelta:
         return get_current_time() - self._started_at
 
-    def open_conversation(self) -> tuple[list[CallTurn], CallCaption | None]:
+    def open_conversation(self) -> tuple[list[ConversationTurn], CallCaption | None]:
         """Return the conversation's earlier turns, and the greeting unless the call is resumed."""
         with self._open_transaction():
             conversation = transcript.open_conversation(
                 self._load_user(), self.start, self._connection_id
             )
-            turns = [CallTurn.model_validate(turn) for turn in conversation.turns]
+            turns = [ConversationTurn.model_validate(turn) for turn in conversation.turns]
             self.dialogue_state = conversation.dialogue_state or None
             self._started_at = conversation.call_started_at
             self._turn_count = conversation.turn_count
@@ -69,9 +77,13 @@ class CallStore:
                 "conversation_full",
                 f"a conversation has at most {MAX_TURNS_PER_CONVERSATION} turns",
             )
+        self._last_question_at = get_current_time()
         with self._open_transaction():
+            user = self._load_user()
+            # A stalled connection can deliver a yes that the phone has since sent on another.
+            self._check_ownership()
             reply = answer_question(
-                user=self._load_user(),
+                user=user,
                 field_id=self.start.field_id,
                 text=text,
                 language=language,
@@ -81,13 +93,24 @@ class CallStore:
             )
         return transcript.build_exchange(text, language, reply)
 
-    def append_exchange(self, exchange: Exchange) -> None:
+    def append_exchange(self, exchange: Exchange) -> CallSaved:
         with self._open_transaction():
             conversation = self._lock_conversation()
             transcript.append_exchange(conversation, exchange)
             lifecycle.record_heartbeat(conversation)
+            turns = db.session.scalars(
+                select(Turn)
+                .where(Turn.id.in_([exchange.question.id, exchange.answer.id]))
+                .order_by(Turn.position)
+            )
+            saved = CallSaved(
+                conversation=ConversationSummary.model_validate(conversation),
+                turns=[ConversationTurn.model_validate(turn) for turn in turns],
+                writes=list_writes(exchange.reply.field_id, self._last_question_at),
+            )
         self.dialogue_state = exchange.reply.state
         self._turn_count = conversation.turn_count
+        return saved
 
     def set_interrupted(self, turn_id: UUID, *, is_interrupted: bool) -> None:
         with self._open_transaction():
@@ -118,6 +141,14 @@ class CallStore:
         if user is None:
             raise CallRevokedError(CallEndReason.SIGNED_OUT)
         return user
+
+    def _check_ownership(self) -> None:
+        """Take no lock, which would be held for as long as a language model answers."""
+        connection_id = db.session.scalar(
+            select(Conversation.connection_id).where(Conversation.id == self.start.conversation_id)
+        )
+        if connection_id != self._connection_id:
+            raise CallRevokedError(CallEndReason.SUPERSEDED)
 
     def _lock_conversation(self) -> Conversation:
         conversation = db.session.scalar(

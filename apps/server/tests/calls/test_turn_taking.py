@@ -121,7 +121,7 @@ def test_sentence_is_not_synthesized_before_it_is_due(caller, monkeypatch):
     monkeypatch.setattr("neerbhoomi.calls.speaker.SYNTHESIS_LEAD_SECONDS", -3_600)
     answer = caller.type_question(QUESTION)
 
-    caller.receive_sentence_pcm(answer["id"], 0)
+    caller.receive_sentence_audio(answer["id"], 0)
     caller.end_call()
 
     sent_count = len(caller.list_payloads("audio:out", turnId=answer["id"]))
@@ -131,7 +131,7 @@ def test_sentence_is_not_synthesized_before_it_is_due(caller, monkeypatch):
 def test_sentence_is_due_when_the_phone_has_played_the_previous_one(caller, monkeypatch):
     monkeypatch.setattr("neerbhoomi.calls.speaker.SYNTHESIS_LEAD_SECONDS", -3_600)
     answer = caller.type_question(QUESTION)
-    caller.receive_sentence_pcm(answer["id"], 0)
+    caller.receive_sentence_audio(answer["id"], 0)
 
     caller.send_event("audio:played", {"turnId": answer["id"], "sentenceIndex": 0})
 

@@ -5,11 +5,9 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field, StringConstraints
 
 from neerbhoomi.assistant.replies import Intent
-from neerbhoomi.calls.payloads import CallTurn
+from neerbhoomi.calls.payloads import ConversationSummary, ConversationTurn
 from neerbhoomi.conversations.history import Cursor
-from neerbhoomi.conversations.models import CallEndReason
 from neerbhoomi.infrastructure.schema import CamelModel, Page
-from neerbhoomi.localization import Language
 
 EPOCH = datetime.fromtimestamp(0, UTC)
 MICROSECOND = timedelta(microseconds=1)
@@ -56,21 +54,6 @@ class ConversationTurnUpdate(CamelModel):
     is_saved: bool
 
 
-class ConversationSummary(CamelModel):
-    id: UUID
-    user_id: UUID
-    field_id: UUID | None
-    language: Language
-    title: str
-    summary: str
-    topic: Intent | None
-    duration_seconds: float
-    started_at: datetime
-    last_turn_at: datetime
-    ended_at: datetime | None
-    end_reason: CallEndReason | None
-
-
 class ConversationExcerpt(CamelModel):
     turn_id: UUID
     text: str
@@ -83,13 +66,6 @@ class ConversationListItem(ConversationSummary):
 
 class ConversationPage(Page[ConversationListItem]):
     pass
-
-
-class ConversationTurn(CallTurn):
-    at: datetime
-    field_id: UUID | None
-    is_searchable: bool
-    is_saved: bool
 
 
 class ConversationResponse(ConversationSummary):

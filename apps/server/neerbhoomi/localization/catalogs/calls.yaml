@@ -2,6 +2,10 @@ not_understood:
   en: "I did not catch that. Please say it again."
   hi: "मैं सुन नहीं पाई। फिर से बोलिए।"
   ta: "சரியாகக் கேட்கவில்லை. மீண்டும் சொல்லுங்கள்."
+connection_restored:
+  en: "The line broke. If you asked something, please say it again."
+  hi: "लाइन कट गई थी। कुछ पूछा हो तो फिर से बोलिए।"
+  ta: "இணைப்பு தடைபட்டது. ஏதாவது கேட்டிருந்தால் மீண்டும் சொல்லுங்கள்."
 last_minute:
   en: "This call ends in less than a minute."
   hi: "यह कॉल एक मिनट के अंदर खत्म हो जाएगी।"

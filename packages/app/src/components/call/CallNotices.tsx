@@ -15,10 +15,14 @@ export function CallNotices({ call: { state$ } }: { call: Call }) {
   const error = useValue(state$.error);
   const isLastMinute = useValue(state$.isLastMinute);
   const isTextChat = useValue(() => state$.textChatReason.get() !== null);
+  const hasLostAudio = useValue(state$.hasLostAudio);
   return (
     <View style={styles.notices}>
       {isTextChat && (phase === "connecting" || phase === "reconnecting") && (
         <Notice icon="sync" message={t(`status.${phase}.title`)} />
+      )}
+      {hasLostAudio && phase === "active" && !isTextChat && (
+        <Notice tone="warning" icon="cellular" message={t("lostAudio")} />
       )}
       {isLastMinute && <Notice tone="warning" icon="timer" message={t("lastMinute")} />}
       {error && <Notice tone="danger" message={getErrorMessage(error)} />}
@@ -37,12 +41,13 @@ export function TextChatNotice({ call }: { call: Call }) {
     denied: { label: t("textChat.allow"), onPress: call.requestVoice },
     blocked: { label: t("common:actions.openSettings"), onPress: openSettings },
     busy: { label: t("common:actions.retry"), onPress: call.requestVoice },
+    weakNetwork: { label: t("common:actions.retry"), onPress: call.requestVoice },
     disabled: undefined,
   };
   return (
     <Notice
       tone={reason === "disabled" ? "neutral" : "warning"}
-      icon="mic-off"
+      icon={reason === "weakNetwork" ? "cellular" : "mic-off"}
       title={t(`textChat.${reason}.title`)}
       message={t(`textChat.${reason}.message`)}
       action={actions[reason]}

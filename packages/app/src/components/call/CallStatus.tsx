@@ -8,12 +8,13 @@ import { LevelBars } from "./LevelBars";
 import { Orb } from "./Orb";
 
 const MIN_WINDOW_HEIGHT_FOR_LARGE_ORB = 800;
-const BARS_HEIGHT_SHARE = 0.35;
+const BARS_HEIGHT_FRACTION = 0.35;
 
 type Status =
   | "connecting"
   | "reconnecting"
   | "listening"
+  | "sending"
   | "thinking"
   | "speaking"
   | "speakingHalfDuplex"
@@ -22,6 +23,7 @@ type Status =
 const INACTIVE_ICONS: Partial<Record<Status, IconName>> = {
   connecting: "call",
   reconnecting: "sync",
+  sending: "cellular",
   muted: "mic-off",
 };
 
@@ -32,12 +34,22 @@ function getStatus(state$: Call["state$"]): Status {
     return state$.isHalfDuplex.get() || state$.isMuted.get() ? "speakingHalfDuplex" : "speaking";
   }
   if (state$.pendingQuestion.get()) return "thinking";
+  if (state$.isUplinkSlow.get()) return "sending";
   return state$.isMuted.get() ? "muted" : "listening";
+}
+
+/** Returns the playing sentence if it has no caption, as when speech was not understood. */
+function getSpokenNotice(state$: Call["state$"]): string | undefined {
+  const sentence = state$.playingSentence.get();
+  return state$.captions.peek().some(({ id }) => id === sentence?.turnId)
+    ? undefined
+    : sentence?.text;
 }
 
 export function CallStatus({ call }: { call: Call }) {
   const { t } = useTranslation("call");
   const status = useValue(() => getStatus(call.state$));
+  const spokenNotice = useValue(() => getSpokenNotice(call.state$));
   const size = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_LARGE_ORB ? 104 : 156;
   const icon = INACTIVE_ICONS[status];
 
@@ -46,7 +58,7 @@ export function CallStatus({ call }: { call: Call }) {
       {icon ? (
         <Icon name={icon} size={size * 0.28} color="onPrimary" />
       ) : (
-        <LevelBars level$={call.state$.level} height={size * BARS_HEIGHT_SHARE} />
+        <LevelBars level$={call.state$.level} height={size * BARS_HEIGHT_FRACTION} />
       )}
     </Orb>
   );
@@ -63,7 +75,7 @@ export function CallStatus({ call }: { call: Call }) {
         {t(`status.${status}.title`)}
       </Text>
       <Text variant="callout" color="textSecondary" align="center" maxFontSizeMultiplier={1.15}>
-        {t(`status.${status}.hint`)}
+        {spokenNotice ?? t(`status.${status}.hint`)}
       </Text>
     </View>
   );

@@ -15,6 +15,7 @@ const APPEARANCES = {
   ended: { icon: "checkmark-circle", tone: "primary" },
   time_limit: { icon: "timer", tone: "primary" },
   connection_lost: { icon: "cloud-offline", tone: "warning" },
+  unsent: { icon: "cloud-offline", tone: "warning" },
   failed: { icon: "alert-circle", tone: "warning" },
 } as const;
 
@@ -42,13 +43,23 @@ export function EndedCall({ call, title, reason, conversationId, onCallAgain }: 
   const getErrorMessage = useErrorMessage("call");
   const error = useValue(call.state$.error);
   const captions = useValue(call.state$.captions);
+  const unsentQuestion = useValue(() =>
+    call.state$.isQuestionDelivered.get() || reason === "failed"
+      ? null
+      : call.state$.pendingQuestion.get(),
+  );
   const lastAnswer = groupExchanges(captions)
     .flatMap((exchange) => exchange.slice(1))
     .at(-1);
   const disclaimer = captions.find(({ intent }) => intent === "disclaimer");
-  const outcome = OUTCOMES[reason];
+  const outcome = unsentQuestion ? "unsent" : OUTCOMES[reason];
   const hasFailed = outcome === "failed";
-  const failure = getErrorMessage(error ?? { code: "network_error" });
+
+  function getMessage() {
+    if (hasFailed) return getErrorMessage(error ?? { code: "network_error" });
+    if (unsentQuestion) return t("ended.unsent", { question: unsentQuestion });
+    return lastAnswer && t("ended.saved");
+  }
 
   const footer = (
     <>
@@ -71,7 +82,7 @@ export function EndedCall({ call, title, reason, conversationId, onCallAgain }: 
         <EmptyState
           {...APPEARANCES[outcome]}
           title={t(`ended.titles.${outcome}`)}
-          message={hasFailed ? failure : lastAnswer && t("ended.saved")}
+          message={getMessage()}
         />
       </View>
       {!hasFailed && <Notice message={disclaimer?.text ?? t("ended.disclaimer")} />}

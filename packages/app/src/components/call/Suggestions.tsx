@@ -14,11 +14,7 @@ export function Suggestions({ call, isVoiceCall }: { call: Call; isVoiceCall: bo
   return (
     <ChipRow key={caption?.id}>
       {isVoiceCall && (
-        <IconButton
-          icon="create-outline"
-          label={t("typeQuestion")}
-          onPress={() => state$.textChatReason.set("chosen")}
-        />
+        <IconButton icon="create-outline" label={t("typeQuestion")} onPress={call.switchToText} />
       )}
       {caption?.suggestions.map((text) => (
         <Chip key={text} label={text} onPress={() => call.sendQuestion(text)} />

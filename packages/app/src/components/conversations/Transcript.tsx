@@ -4,11 +4,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useConversationDetails } from "../../hooks/conversations/useConversationDetails";
-import { useFormatters } from "../../hooks/useFormatters";
-import { useToday } from "../../hooks/useToday";
 import { getCalendarDate } from "../../services/calendarDates";
 import type { Conversation } from "../../services/conversations/archive";
 import { getTopicAppearance } from "../../services/conversations/topics";
+import { PastAdviceNotice } from "./PastAdviceNotice";
 import { TranscriptTurn } from "./TranscriptTurn";
 
 /** The greeting and the first exchange are visible without scrolling. */
@@ -19,6 +18,10 @@ interface TranscriptProps {
   /** The turn to open at. */
   turnId: string | undefined;
   matchedWords: readonly string[];
+}
+
+function isFirstOfDay(turn: { at: string }, previousTurn: { at: string } | undefined): boolean {
+  return !previousTurn || getCalendarDate(previousTurn.at) !== getCalendarDate(turn.at);
 }
 
 export function Transcript({ conversation, turnId, matchedWords }: TranscriptProps) {
@@ -33,8 +36,9 @@ export function Transcript({ conversation, turnId, matchedWords }: TranscriptPro
       showsVerticalScrollIndicator={false}
       style={{ flex: 1 }}
       ListHeaderComponent={<TranscriptHeading conversation={conversation} />}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <View style={styles.turn}>
+          {isFirstOfDay(item, conversation.turns[index - 1]) && <PastAdviceNotice at={item.at} />}
           <TranscriptTurn
             conversationId={conversation.id}
             turn={item}
@@ -48,10 +52,7 @@ export function Transcript({ conversation, turnId, matchedWords }: TranscriptPro
 
 function TranscriptHeading({ conversation }: Pick<TranscriptProps, "conversation">) {
   const { t } = useTranslation("conversations");
-  const { formatDate } = useFormatters();
   const details = useConversationDetails(conversation);
-  const today = useToday();
-  const date = getCalendarDate(conversation.lastTurnAt);
   return (
     <View style={styles.heading}>
       <View style={styles.titleRow}>
@@ -65,12 +66,6 @@ function TranscriptHeading({ conversation }: Pick<TranscriptProps, "conversation
           </Text>
         </View>
       </View>
-      {date !== today && (
-        <Notice
-          icon="time"
-          message={t("transcript.pastAdvice", { date: formatDate(date, "withYear") })}
-        />
-      )}
       {conversation.endReason === "connection_lost" && (
         <Notice tone="warning" icon="cloud-offline" message={t("transcript.cutOff")} />
       )}
@@ -82,5 +77,5 @@ const styles = StyleSheet.create((theme) => ({
   heading: { gap: 8, paddingTop: 4, paddingBottom: 8, paddingHorizontal: theme.spacing.screen },
   titleRow: { flexDirection: "row", alignItems: "center", gap: 12, marginBottom: 4 },
   titles: { flex: 1 },
-  turn: { paddingVertical: 6, paddingHorizontal: theme.spacing.screen },
+  turn: { gap: 12, paddingVertical: 6, paddingHorizontal: theme.spacing.screen },
 }));

@@ -27,8 +27,12 @@ export function useHistory(filter: HistoryFilter): History {
   const archive = useArchive();
   const pages = useInfiniteQuery({
     queryKey: ["GET /conversations", "pages", filter],
-    queryFn: ({ pageParam, signal }) =>
-      api.request("GET /conversations", { query: { ...filter, cursor: pageParam } }, { signal }),
+    queryFn: async ({ pageParam, signal }) => {
+      // Each page has its own time: a further page renews dataUpdatedAt, but not the earlier pages.
+      const requestedAt = Date.now();
+      const query = { ...filter, cursor: pageParam };
+      return { ...(await api.request("GET /conversations", { query }, { signal })), requestedAt };
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     gcTime: 0,
@@ -40,7 +44,7 @@ export function useHistory(filter: HistoryFilter): History {
     if (pages.data) {
       return pages.data.pages.flatMap(
         (page) =>
-          applyPendingChanges(queueItems, ["GET /conversations"], page, pages.dataUpdatedAt).items,
+          applyPendingChanges(queueItems, ["GET /conversations"], page, page.requestedAt).items,
       );
     }
     const items = archive.data && searchArchive(archive.data, filter);
@@ -50,7 +54,9 @@ export function useHistory(filter: HistoryFilter): History {
   const items = selectItems();
 
   function deleteAll() {
-    const times = [...(archive.data ?? []), ...(items ?? [])].map((item) => item.lastTurnAt);
+    // A filter can hide conversations that the archive lacks, and the phone's clock can be slow.
+    const knownTimes = [...(archive.data ?? []), ...(items ?? [])].map((item) => item.lastTurnAt);
+    const times = [new Date().toISOString(), ...knownTimes];
     const until = times.sort((first, second) => Date.parse(first) - Date.parse(second)).at(-1);
     queue.enqueue("DELETE /conversations", { query: { until } });
   }

@@ -2,10 +2,11 @@ import { observable, type Observable } from "@legendapp/state";
 import type { ErrorDescription, Schemas } from "@neerbhoomi/api";
 import type { Language } from "../../i18n/languages";
 
-export type Caption = Schemas["CallCaption"];
+/** A caption that was restored from the stored conversation has the time `at`. */
+export type Caption = Schemas["CallCaption"] & { at?: string };
 
 /** Why the call is a text chat. */
-type TextChatReason = "chosen" | "denied" | "blocked" | "busy" | "disabled";
+type TextChatReason = "chosen" | "denied" | "blocked" | "busy" | "disabled" | "weakNetwork";
 
 /** "failed" is a call that never started. */
 export type CallEndReason = Schemas["CallEndReason"] | "failed";
@@ -22,6 +23,10 @@ export interface CallState {
   isSpeakerOn: boolean;
   isHalfDuplex: boolean;
   isLastMinute: boolean;
+  /** The farmer's speech reaches the server more slowly than it was spoken. */
+  isUplinkSlow: boolean;
+  /** The connection dropped while the microphone was open, and nothing was asked since. */
+  hasLostAudio: boolean;
   /** Epoch milliseconds on the phone's clock. */
   startedAt: number | null;
   endedAt: number | null;
@@ -29,6 +34,8 @@ export interface CallState {
   captions: Caption[];
   /** A typed question that the server has not stored yet. */
   pendingQuestion: string | null;
+  /** The server has acknowledged `pendingQuestion`, and answers it even if the call ends. */
+  isQuestionDelivered: boolean;
   draft: string;
   playingSentence: { turnId: string; text: string } | null;
   /** The loudness of whoever is speaking, from 0 to 1. */
@@ -46,11 +53,14 @@ export function createCallState(language: Language): Observable<CallState> {
     isSpeakerOn: true,
     isHalfDuplex: false,
     isLastMinute: false,
+    isUplinkSlow: false,
+    hasLostAudio: false,
     startedAt: null,
     endedAt: null,
     error: null,
     captions: [],
     pendingQuestion: null,
+    isQuestionDelivered: false,
     draft: "",
     playingSentence: null,
     level: 0,

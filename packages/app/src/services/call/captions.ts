@@ -10,7 +10,10 @@ export function addCaption(captions: Caption[], caption: Caption): Caption[] {
 }
 
 /** Replaces `captions` with the stored `turns`, which lack only the suggestions. */
-export function restoreCaptions(captions: Caption[], turns: Schemas["CallTurn"][]): Caption[] {
+export function restoreCaptions(
+  captions: Caption[],
+  turns: Schemas["ConversationTurn"][],
+): Caption[] {
   return turns.map((turn) => {
     const suggestions = captions.find(({ id }) => id === turn.id)?.suggestions ?? [];
     return { ...turn, isFinal: true, suggestions };

@@ -2,7 +2,8 @@ import { observable, type Observable } from "@legendapp/state";
 import { focusManager } from "@tanstack/react-query";
 import type { CallState } from "./callState";
 import type { CallAudioService, CallAudioSession } from "../platform/callAudio";
-import { getBytes, measureLevel, resampleAudio, SAMPLE_RATE_HZ } from "./pcm";
+import { measureLevelDb, normalizeLevel, resampleAudio } from "./pcm";
+import { createSpeechGate, MAX_SILENCE_MS, type Segment } from "./speechGate";
 
 interface Microphone {
   /** Asks for access, and makes the call a voice call if it is granted. */
@@ -15,16 +16,18 @@ export function createMicrophone(
   service: CallAudioService,
   audio: CallAudioSession,
   state$: Observable<CallState>,
-  sendChunk: (pcm: Uint8Array) => void,
+  sendSegment: (segment: Segment) => void,
 ): Microphone {
   const device$ = observable({ hasAccess: false, isInForeground: true });
   let isCapturing = false;
+  let gateChunk = createSpeechGate();
 
   function handleSamples(deviceSamples: Int16Array, sampleRateHz: number): void {
     if (!isCapturing) return;
     const samples = resampleAudio(deviceSamples, sampleRateHz);
-    if (!state$.playingSentence.peek()) state$.level.set(measureLevel(samples));
-    sendChunk(getBytes(samples));
+    const isReplyPlaying = state$.playingSentence.peek() !== null;
+    if (!isReplyPlaying) state$.level.set(normalizeLevel(measureLevelDb(samples)));
+    gateChunk(samples, isReplyPlaying).forEach(sendSegment);
   }
 
   function updateCapture(): void {
@@ -35,6 +38,7 @@ export function createMicrophone(
     if (shouldCapture === isCapturing) return;
     isCapturing = shouldCapture;
     if (shouldCapture) {
+      gateChunk = createSpeechGate();
       audio
         .startCapture(handleSamples)
         .catch(() => state$.assign({ textChatReason: "busy", hasTextChatNotice: true }));
@@ -43,7 +47,7 @@ export function createMicrophone(
     audio.stopCapture();
     state$.level.set(0);
     // The server measures a pause in samples, so only silence can end a question in progress.
-    sendChunk(getBytes(new Int16Array(SAMPLE_RATE_HZ)));
+    sendSegment({ silenceMs: MAX_SILENCE_MS });
   }
 
   const stopFunctions = [

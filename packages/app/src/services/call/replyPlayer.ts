@@ -2,10 +2,10 @@ import type { Observable } from "@legendapp/state";
 import type { SpokenSentence } from "@neerbhoomi/api";
 import type { CallState } from "./callState";
 import type { CallAudioSession } from "../platform/callAudio";
-import { measureLevel, SAMPLE_RATE_HZ } from "./pcm";
+import { normalizeLevel } from "./pcm";
 
+/** The interval of a sentence's `levelsDb`. */
 const LEVEL_INTERVAL_MS = 100;
-const LEVEL_SAMPLE_COUNT = (SAMPLE_RATE_HZ * LEVEL_INTERVAL_MS) / 1_000;
 
 interface ReplyPlayer {
   /** A sentence of another reply replaces the reply that is playing. */
@@ -20,40 +20,38 @@ export function createReplyPlayer(
 ): ReplyPlayer {
   /** The first is playing. */
   let sentences: SpokenSentence[] = [];
+  let levelTimer: ReturnType<typeof setInterval> | undefined;
 
-  function startLevelUpdates(samples: Int16Array): () => void {
-    let offset = 0;
-    const timer = setInterval(() => {
-      offset += LEVEL_SAMPLE_COUNT;
-      state$.level.set(measureLevel(samples.subarray(offset, offset + LEVEL_SAMPLE_COUNT)));
-    }, LEVEL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }
-
-  async function playSentences(): Promise<void> {
-    for (let sentence = sentences[0]; sentence; sentence = sentences[0]) {
-      const samples = new Int16Array(new Uint8Array(sentence.audio).buffer);
-      state$.playingSentence.set({ turnId: sentence.turnId, text: sentence.text });
-      const stopLevelUpdates = startLevelUpdates(samples);
-      await audio.playAudio(samples);
-      stopLevelUpdates();
-      if (sentences[0] !== sentence) return;
-      sentences.shift();
-      onPlayed(sentence);
+  function showFirstSentence(): void {
+    clearInterval(levelTimer);
+    const [sentence] = sentences;
+    if (!sentence) {
+      state$.assign({ playingSentence: null, level: 0 });
+      return;
     }
-    state$.assign({ playingSentence: null, level: 0 });
+    state$.playingSentence.set({ turnId: sentence.turnId, text: sentence.text });
+    const levels = sentence.levelsDb.map(normalizeLevel);
+    levelTimer = setInterval(() => state$.level.set(levels.shift() ?? 0), LEVEL_INTERVAL_MS);
   }
 
   function stopReply(): void {
     sentences = [];
     audio.stopPlayback();
-    state$.assign({ playingSentence: null, level: 0 });
+    showFirstSentence();
   }
 
-  function enqueueSentence(sentence: SpokenSentence): void {
+  async function enqueueSentence(sentence: SpokenSentence): Promise<void> {
     if (sentences[0] && sentences[0].turnId !== sentence.turnId) stopReply();
     sentences.push(sentence);
-    if (sentences.length === 1) void playSentences();
+    if (sentences.length === 1) showFirstSentence();
+
+    const durationMs = sentence.levelsDb.length * LEVEL_INTERVAL_MS;
+    await audio.enqueueAudio(new Uint8Array(sentence.audio), durationMs);
+    const index = sentences.indexOf(sentence);
+    if (index < 0) return;
+    sentences.splice(index, 1);
+    if (index === 0) showFirstSentence();
+    onPlayed(sentence);
   }
 
   return { enqueueSentence, stopReply };

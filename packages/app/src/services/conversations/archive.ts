@@ -1,5 +1,5 @@
 import type { ApiClient, Schemas } from "@neerbhoomi/api";
-import type { QueryFunctionContext } from "@tanstack/react-query";
+import type { QueryClient, QueryFunctionContext } from "@tanstack/react-query";
 import type { KeyValueStoreService } from "../platform/keyValueStore";
 import { readJson, trySetItem } from "../storedJson";
 
@@ -15,6 +15,8 @@ export interface Archive {
 /** Not in the query cache, which rewrites a row after each fetch and lets it expire. */
 const ARCHIVE_KEY = "conversationArchive";
 const SYNCED_AT_KEY = "conversationArchiveSyncedAt";
+const QUERY_KEY = ["conversationArchive"];
+const EMPTY_ARCHIVE: Archive = { conversations: [], cursor: null };
 
 export function readArchive(storage: KeyValueStoreService): Archive | undefined {
   return readJson<Archive>(storage, ARCHIVE_KEY) ?? undefined;
@@ -41,7 +43,7 @@ async function synchronizeArchive(
   previous: Archive | undefined,
   signal: AbortSignal,
 ): Promise<Archive> {
-  let archive = previous ?? { conversations: [], cursor: null };
+  let archive = previous ?? EMPTY_ARCHIVE;
   let hasMore = true;
   while (hasMore) {
     const query = { cursor: archive.cursor };
@@ -55,9 +57,30 @@ async function synchronizeArchive(
   return archive;
 }
 
+/** Adds an exchange of a call. The cursor stays, so the next synchronization replaces it. */
+export function archiveExchange(
+  queryClient: QueryClient,
+  storage: KeyValueStoreService,
+  { conversation, turns }: Schemas["CallSaved"],
+): void {
+  const { conversations, cursor } =
+    queryClient.getQueryData<Archive>(QUERY_KEY) ?? readArchive(storage) ?? EMPTY_ARCHIVE;
+  const earlierTurns = conversations.find(({ id }) => id === conversation.id)?.turns ?? [];
+  const laterTurns = turns.filter((turn) => !earlierTurns.some(({ id }) => id === turn.id));
+  const archive: Archive = {
+    conversations: [
+      { ...conversation, turns: [...earlierTurns, ...laterTurns] },
+      ...conversations.filter(({ id }) => id !== conversation.id),
+    ],
+    cursor,
+  };
+  trySetItem(storage, ARCHIVE_KEY, JSON.stringify(archive));
+  queryClient.setQueryData(QUERY_KEY, archive, { updatedAt: readSyncTime(storage) });
+}
+
 export function createArchiveQuery(api: ApiClient, storage: KeyValueStoreService) {
   return {
-    queryKey: ["conversationArchive"],
+    queryKey: QUERY_KEY,
     queryFn: ({ client, queryKey, signal }: QueryFunctionContext) =>
       synchronizeArchive(api, storage, client.getQueryData<Archive>(queryKey), signal),
     initialData: () => readArchive(storage),

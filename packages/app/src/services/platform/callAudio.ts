@@ -8,15 +8,18 @@ export interface CallAudioSession {
   /** Rejects when the microphone cannot be opened, as during a telephone call. */
   startCapture(listener: CaptureListener): Promise<void>;
   stopCapture(): void;
-  /** Plays mono audio at 16 kHz, and resolves when it has ended, failed or been stopped. */
-  playAudio(samples: Int16Array): Promise<void>;
+  /** Plays `mp3` after the audio before it, and resolves when it has ended, failed or been stopped. */
+  enqueueAudio(mp3: Uint8Array, durationMs: number): Promise<void>;
+  /** Also drops the audio that is enqueued. */
   stopPlayback(): void;
   /** False selects the earpiece. A session opens with the loudspeaker. */
   setSpeakerOn(isOn: boolean): void;
+  /** Has no effect on a session that is closed. */
   close(): void;
 }
 
 export interface CallAudioService {
   requestMicrophone(): Promise<MicrophoneAccess>;
-  openSession(): CallAudioSession;
+  /** `onInterruption` reports when another app, such as the dialer, takes or returns the audio. */
+  openSession(onInterruption: (isInterrupted: boolean) => void): CallAudioSession;
 }

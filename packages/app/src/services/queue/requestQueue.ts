@@ -20,6 +20,8 @@ export interface RequestQueue {
    * idempotent. It corrects a rejected request with the same route and record.
    */
   enqueue<R extends DeclaredRoute>(route: R, input: RequestInput<R>): string;
+  /** Adds a write that the server has made in a call, so that cached data shows it too. */
+  addDelivered(route: string, input: AnyRequestInput): void;
   /** Removes an item and the items that depend on it. To undo a write, enqueue its inverse. */
   discard(itemId: string): void;
   /** Sends a rejected item again, unchanged. */
@@ -132,6 +134,12 @@ export function createRequestQueue({
       saveItems([...items, { ...request, id, route, status: "pending", createdAt: Date.now() }]);
       void flush();
       return id;
+    },
+    addDelivered(route, input) {
+      const times = { createdAt: Date.now(), deliveredAt: Date.now() };
+      const item: QueueItem = { ...input, ...times, id: createId(), route, status: "delivered" };
+      saveItems([...items, item]);
+      onDelivered(item);
     },
     discard(itemId) {
       const discarded = items
