@@ -9,6 +9,7 @@ from pathlib import Path
 import numpy as np
 from numpy.typing import NDArray
 
+from neerbhoomi.fields.geometry import GeoJsonPolygon
 from neerbhoomi.fields.zones import build_zones
 from neerbhoomi.providers.copernicus.products import Band, BandFile, PixelWindow, Product, TileGrid
 from neerbhoomi.satellite.measurement import FieldMeasurement, measure_fields
@@ -48,9 +49,13 @@ def iterate_acquisitions(path: Path) -> Iterator[tuple[ArrayBandReader, Product]
         yield ArrayBandReader(bands), product
 
 
-def measure_series(directory: Path, margin_pixels: int) -> MeasuredSeries:
+def read_boundaries(directory: Path) -> dict[str, GeoJsonPolygon]:
     features = json.loads((directory / "fields.geojson").read_text())["features"]
-    zones = {item["properties"]["field_id"]: build_zones(item["geometry"]) for item in features}
+    return {item["properties"]["field_id"]: item["geometry"] for item in features}
+
+
+def measure_series(directory: Path, margin_pixels: int) -> MeasuredSeries:
+    zones = {key: build_zones(boundary) for key, boundary in read_boundaries(directory).items()}
     series: MeasuredSeries = {field_id: {} for field_id in zones}
     for site_name in SITE_NAMES:
         site_zones = {key: value for key, value in zones.items() if key.startswith(site_name)}

@@ -1,9 +1,10 @@
 """Committed scenes for tests, scenarios and sample farms, measured from synthetic raw bands."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import date, timedelta
 from functools import partial
+from uuid import uuid4
 
 import numpy as np
 from numpy.typing import NDArray
@@ -12,7 +13,11 @@ from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.copernicus.products import Bounds
 from neerbhoomi.satellite.canopy import build_calendar
+from neerbhoomi.satellite.confirmation import classify_drops
 from neerbhoomi.satellite.coverage import Floats, build_coverage_matrix
+from neerbhoomi.satellite.encoding import decode_means
+from neerbhoomi.satellite.history import ClearScene, SceneHistory, ScenePass
+from neerbhoomi.satellite.indices import IndexName
 from neerbhoomi.satellite.measurement import measure_fields
 from neerbhoomi.satellite.models import SatelliteScene, SceneStatus
 from neerbhoomi.satellite.outlines import ZoneOutlines, project_zones
@@ -135,3 +140,21 @@ def seed_unread_scene(field: Field, days_ago: int, status: SceneStatus) -> None:
     day = field.get_local_date() - timedelta(days=days_ago)
     db.session.add(SatelliteScene(season_id=field.active_season.id, date=day, status=status))
     db.session.commit()
+
+
+def build_scene_history(values_by_date: Mapping[date, bytes | None]) -> SceneHistory:
+    """Return an unstored history of encoded index values in date order. None is a cloudy pass."""
+    clear_values = {day: values for day, values in values_by_date.items() if values}
+    ndvi_means = [decode_means(values)[IndexName.NDVI] for values in clear_values.values()]
+    return SceneHistory(
+        passes=[
+            ScenePass(uuid4(), day, SceneStatus.READY if values else SceneStatus.CLOUDY, 0)
+            for day, values in values_by_date.items()
+        ],
+        clear_scenes=[
+            ClearScene(uuid4(), day, 0, decode_means(values), status, values)
+            for (day, values), status in zip(
+                clear_values.items(), classify_drops(ndvi_means), strict=True
+            )
+        ],
+    )

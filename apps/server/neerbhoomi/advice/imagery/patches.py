@@ -47,15 +47,18 @@ def build_patch(
     scenes: Sequence[SceneZones], zone_ids: list[int], flags: NDArray[np.bool_], *, is_grown: bool
 ) -> Stand:
     *earlier_scenes, scene = scenes
-    areas_ha = scene.grid.areas_ha[zone_ids]
-    flagged_areas_ha = areas_ha @ flags[zone_ids]
+    # The zones around the rim of a patch mix it with good crop, so its core weighs most.
+    weights = scene.grid.areas_ha[zone_ids] * scene.scores[zone_ids].max(
+        axis=1, initial=MIN_CONTINUED_SCORE
+    )
+    flagged_weights = weights @ flags[zone_ids]
     values = scene.compute_mean(zone_ids) or scene.reference
     return Stand(
         zone_ids=tuple(zone_ids),
         values=values,
         reference=scene.reference,
-        anomalies=IndexAnomalies(*(flagged_areas_ha >= flagged_areas_ha.max() / 2).tolist()),
-        magnitude=float(areas_ha @ scene.scores[zone_ids].max(axis=1)),
+        anomalies=IndexAnomalies(*(flagged_weights >= flagged_weights.max() / 2).tolist()),
+        magnitude=float(weights.sum()),
         is_stressed=is_grown and bool(scene.stress_flags[zone_ids].any()),
         greener_date=find_greener_date(zone_ids, values.ndvi + MIN_PATCH_DECLINE, earlier_scenes),
         has_readable_leaves=is_grown and scene.reference.ndvi >= MIN_CLOSED_NDVI,

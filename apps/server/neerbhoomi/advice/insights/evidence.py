@@ -24,7 +24,7 @@ from neerbhoomi.advice.soil_moisture import MoistureClass, SensorAssessment
 from neerbhoomi.agronomy.soil_feel import SoilFeel
 from neerbhoomi.agronomy.water_balance import BalanceDay
 from neerbhoomi.knowledge_base.models.problems import IndexSignal
-from neerbhoomi.satellite.indices import IndexName, ZoneClass, classify_value
+from neerbhoomi.satellite.indices import IndexName, ZoneClass
 from neerbhoomi.satellite.models import SceneStatus
 from neerbhoomi.satellite.regions import FieldRegion, locate_zones
 
@@ -69,8 +69,9 @@ def cite_image(kind: EvidenceKind, image: AssessedScene, stand: Stand | None = N
 def cite_normal_leaves(kind: EvidenceKind, image: AssessedScene, stand: Stand) -> Evidence | None:
     """Return kind, unless its index cannot tell or the map shows that index as stressed."""
     index_name = INDICES_BY_KIND[kind][0]
-    zone_class = classify_value(index_name, getattr(stand.values, index_name))
-    if not stand.has_readable_leaves or zone_class is ZoneClass.STRESSED:
+    zone_classes = image.scene.classify_zones(index_name)
+    is_stressed = any(zone_classes[zone_id] is ZoneClass.STRESSED for zone_id in stand.zone_ids)
+    if not stand.has_readable_leaves or is_stressed:
         return None
     # The value is normal for the stand's own density, whatever the rest of the field has.
     return cite_image(kind, image, replace(stand, reference=None))
