@@ -12,6 +12,7 @@ import {
   tapMap,
 } from "../support/drawing";
 import { chooseOption, getPathname, pressButton, renderApp, t } from "../support/renderApp";
+import { stallRequests } from "../support/stallRequests";
 
 const plane = createLocalPlane({ lat: 30.83, lon: 75.64 });
 
@@ -194,6 +195,26 @@ describe("place search", () => {
     fireEvent.press((await screen.findAllByText(/rough position/))[0]!);
 
     expect(getMapCamera().zoom).toBe(12);
+  });
+
+  test("a short link is answered with what to paste instead", async () => {
+    await renderEditor();
+
+    await searchPlaces("https://maps.example/Xy12AbC");
+
+    expect(await screen.findByText(t("drawing:search.linkMessage"))).toBeOnTheScreen();
+  });
+
+  test("an unanswered search replaces the previous results with a loading state", async () => {
+    await renderEditor();
+    await searchPlaces("Jagraon");
+    await screen.findAllByText("Jagraon");
+    stallRequests("/places");
+
+    fireEvent.changeText(screen.getByPlaceholderText(t("drawing:search.placeholder")), "Nagpur");
+
+    await screen.findByLabelText(t("drawing:search.loading"));
+    expect(screen.queryByText("Jagraon")).toBeNull();
   });
 
   test("without results, the location and PIN search are offered", async () => {

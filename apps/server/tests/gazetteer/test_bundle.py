@@ -3,6 +3,7 @@ import pytest
 from neerbhoomi.gazetteer.bundle import read_bundled_places
 from neerbhoomi.gazetteer.search import search_places
 from neerbhoomi.gazetteer.soil import load_soil_table
+from neerbhoomi.gazetteer.storage import replace_places
 
 GEONAMES_ROW = "\t".join(
     [
@@ -62,3 +63,19 @@ def test_geonames_import_names_the_postal_format(app, tmp_path):
     result = app.test_cli_runner().invoke(args=["gazetteer", "import", str(path)])
 
     assert "line 1 has 12 tab-separated columns, not 19" in result.output
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("Kanpur, UP", ("Kanpur", "Kanpur Nagar")),
+        ("Gurugram", ("Gurugram", "Gurugram")),
+        ("Rampur, Ludhiana", ("Rampur", "Ludhiana")),
+        ("Agartala", ("Agartala", "West Tripura")),
+        ("Gorakhpur", ("Gorakhpur", "Gorakhpur")),
+    ],
+)
+def test_place_is_first_and_in_its_district(app, places, query, expected):
+    replace_places("test", (place for place in places if place.name.startswith(query[:3])))
+
+    assert search_places(query)[0][:2] == expected

@@ -11,9 +11,9 @@ import {
   Text,
   Touchable,
 } from "@neerbhoomi/ui";
-import { keepPreviousData } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useApiQuery } from "../../hooks/api/useApiQuery";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
@@ -23,6 +23,7 @@ import { useIsOnline } from "../../hooks/useIsOnline";
 const MIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 500;
 const INCOMPLETE_PIN_CODE = /^\d{1,5}$/;
+const LINK_OR_PLUS_CODE = /https?:\/\/|\b\w{4,8}\+\w{2}/;
 
 type Place = Schemas["PlaceResponse"];
 
@@ -125,7 +126,7 @@ function PlaceResults({ query, onSelect }: { query: string; onSelect: (place: Pl
   const { data, error, refetch } = useApiQuery(
     "GET /places",
     { query: { q: query } },
-    { placeholderData: keepPreviousData, staleTime: "static", meta: { isPersisted: false } },
+    { staleTime: "static", meta: { isPersisted: false } },
   );
 
   if (!data && !isOnline)
@@ -134,7 +135,16 @@ function PlaceResults({ query, onSelect }: { query: string; onSelect: (place: Pl
     const action = { label: t("common:actions.retry"), onPress: () => void refetch() };
     return <Notice tone="warning" message={getErrorMessage(error)} action={action} />;
   }
-  if (!data) return <Skeleton height={200} />;
+  if (!data) {
+    return (
+      <View accessible aria-busy aria-label={t("search.loading")}>
+        <Skeleton height={200} />
+      </View>
+    );
+  }
+  if (data.items.length === 0 && LINK_OR_PLUS_CODE.test(query)) {
+    return <Notice icon="link" title={t("search.linkTitle")} message={t("search.linkMessage")} />;
+  }
   if (data.items.length === 0) {
     return <Notice icon="search" title={t("search.noneTitle")} message={t("search.noneMessage")} />;
   }
