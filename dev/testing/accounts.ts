@@ -46,3 +46,8 @@ export async function fetchLastCode(phone: string): Promise<string> {
 export async function createWrongCode(phone: string): Promise<string> {
   return (await fetchLastCode(phone)) === "111111" ? "222222" : "111111";
 }
+
+/** Makes the account look unused for long enough that a new phone has to answer a question. */
+export async function makeAccountDormant({ user }: TestAccount): Promise<void> {
+  await sendDevelopmentRequest(`POST /dev/users/${user.id}/dormancy`);
+}

@@ -1,13 +1,14 @@
 """Routes that only the development server has, for the app's tests and screenshots."""
 
 from collections.abc import Callable
+from uuid import UUID
 
 from flask import Blueprint, Response, abort, jsonify, request
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.accounts.phone_numbers import normalize_phone
 from neerbhoomi.accounts.sessions import create_session_token
-from neerbhoomi.accounts.users import update_profile
+from neerbhoomi.accounts.users import DORMANCY_PERIOD, update_profile
 from neerbhoomi.api.resources.users import UserUpdate
 from neerbhoomi.fields.records import list_owned_fields
 from neerbhoomi.infrastructure.database import db
@@ -39,6 +40,13 @@ def get_last_code(phone: str) -> Response:
     codes = sender.last_code_by_phone if isinstance(sender, StandInCodeSender) else {}
     code = codes.get(normalize_phone(phone)) or abort(404, "no code was sent to phone")
     return jsonify(code=code)
+
+
+@blueprint.post("/users/<uuid:user_id>/dormancy")
+def make_user_dormant(user_id: UUID) -> Response:
+    db.get_or_404(User, user_id).last_active_at -= DORMANCY_PERIOD
+    db.session.commit()
+    return Response(status=204)
 
 
 @blueprint.post("/scenarios/<name>")

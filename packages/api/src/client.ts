@@ -1,5 +1,5 @@
 import axios, { isAxiosError } from "axios";
-import { convertAxiosError } from "./apiError";
+import { convertAxiosError, type ApiError } from "./apiError";
 import {
   resolveRoute,
   type AnyRequestInput,
@@ -17,7 +17,7 @@ interface ApiClientOptions {
   /** Receives the Date header of each reply, in epoch milliseconds. */
   onServerTime?: (timeMs: number) => void;
   /** Called when the server refuses `token`. */
-  onUnauthorized?: () => void;
+  onUnauthorized?: (error: ApiError) => void;
 }
 
 interface RequestOptions {
@@ -50,7 +50,7 @@ export function createApiClient({
   http.interceptors.response.use(undefined, (error: unknown) => {
     if (!isAxiosError(error)) throw error;
     const apiError = convertAxiosError(error);
-    if (apiError.status === 401) onUnauthorized?.();
+    if (apiError.status === 401) onUnauthorized?.(apiError);
     throw apiError;
   });
 

@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import Base
@@ -21,11 +21,24 @@ class CodePurpose(StrEnum):
     DELETION = "deletion"
 
 
+class RevocationReason(StrEnum):
+    SIGNED_OUT = "signed_out"
+    ACCOUNT_DELETED = "account_deleted"
+
+
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(
+            "uq_users_attached_phone",
+            "phone",
+            unique=True,
+            postgresql_where=text("detached_at IS NULL"),
+        ),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    phone: Mapped[str] = mapped_column(unique=True)
+    phone: Mapped[str]
     # Empty until the profile has been set up.
     name: Mapped[str] = mapped_column(default="")
     language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
@@ -35,6 +48,9 @@ class User(Base):
     weather_alerts_enabled: Mapped[bool] = mapped_column(default=True)
     watering_reminder_enabled: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    last_active_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # When the holder of the number started a new account in place of this one.
+    detached_at: Mapped[datetime | None] = mapped_column(index=True)
 
     @property
     def preferences(self) -> Preferences:
@@ -50,6 +66,20 @@ class UserSession(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime] = mapped_column(index=True)
     push_token: Mapped[str | None] = mapped_column(index=True)
+    device_name: Mapped[str | None]
+    last_seen_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    user: Mapped[User] = relationship(viewonly=True)
+
+
+class RevokedSession(Base):
+    """A session that another phone ended. It tells its own phone to erase the account's data."""
+
+    __tablename__ = "revoked_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    reason: Mapped[RevocationReason]
+    revoked_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
 
 
 class OneTimeCode(Base):

@@ -56,6 +56,17 @@ class Field(Base):
         return get_local_time(self.time_zone).date()
 
 
+class DeletedField(Base):
+    """Keeps a creation request that arrives again from restoring a deleted field."""
+
+    __tablename__ = "deleted_fields"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
 class Season(Base):
     __tablename__ = "seasons"
     __table_args__ = (

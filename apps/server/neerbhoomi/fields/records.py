@@ -10,7 +10,7 @@ from neerbhoomi.accounts.models import User
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
 from neerbhoomi.fields.boundaries import list_vertices, parse_boundary
 from neerbhoomi.fields.geometry import GeoJsonPolygon
-from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.models import DeletedField, Field
 from neerbhoomi.fields.seasons import Planting, add_season, apply_planting
 from neerbhoomi.fields.time_zones import select_time_zone
 from neerbhoomi.fields.zones import build_zones
@@ -71,6 +71,8 @@ def find_created_field(user: User, field_id: UUID) -> Field | None:
     """
     db.session.execute(select(User.id).where(User.id == user.id).with_for_update(key_share=True))
     field = db.session.get(Field, field_id)
+    if field is None and db.session.get(DeletedField, (user.id, field_id)) is not None:
+        raise NotFoundError("field_not_found", f"field {field_id} was deleted")
     if field and field.user_id != user.id:
         raise ConflictError("id_in_use", f"field id {field_id} is in use")
     return field
@@ -142,4 +144,5 @@ def change_field(field: Field, changes: FieldChanges) -> None:
 
 def remove_field(field: Field) -> None:
     """Delete field. Foreign keys delete its seasons, scenes, waterings and sensor."""
-    db.session.execute(delete(Field).where(Field.id == field.id))
+    if db.session.scalar(delete(Field).where(Field.id == field.id).returning(Field.id)):
+        db.session.add(DeletedField(user_id=field.user_id, id=field.id))

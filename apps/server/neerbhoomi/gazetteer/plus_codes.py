@@ -21,7 +21,7 @@ def decode_axis(digits: str) -> float:
 
 
 def decode_plus_code(digits: str, reference: Position | None) -> Position | None:
-    """Return the position of digits. A short code repeats, so the one nearest reference is taken."""
+    """Return the position of digits. A short code repeats, so take the one nearest reference."""
     lat, lon = decode_axis(digits[0::2]) - 90, decode_axis(digits[1::2]) - 180
     if omitted_pair_count := len(PAIR_RESOLUTIONS) - len(digits) // 2:
         if reference is None:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import case, delete, select
+from sqlalchemy import case, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -59,6 +59,15 @@ def consume_rate_limit(limit: RateLimit, subject: str, cost: float = 1) -> None:
             f"{limit.name} is limited to {limit.max_count:g} per {limit.window}",
             retry_after_seconds=math.ceil((expires_at - now).total_seconds()),
         )
+
+
+def refund_rate_limit(limit: RateLimit, subject: str) -> None:
+    """Take back one count that an earlier transaction committed."""
+    db.session.execute(
+        update(RateLimitCounter)
+        .filter_by(subject=subject, name=limit.name)
+        .values(used_count=func.greatest(0, RateLimitCounter.used_count - 1))
+    )
 
 
 def reserve_quota(limit: RateLimit, user_id: UUID, cost: float = 1) -> bool:

@@ -3,6 +3,9 @@
 import logging
 import smtplib
 import ssl
+import time
+from concurrent.futures import ThreadPoolExecutor, wait
+from contextlib import ExitStack
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 from typing import Protocol
@@ -17,6 +20,7 @@ from neerbhoomi.providers.errors import ProviderError, count_provider_errors
 DEFAULT_PORT_BY_SCHEME = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
 # Below the app's 10-second timeout, so that the farmer gets our error.
 TIMEOUT_SECONDS = 8
+SOCKET_TIMEOUT_SECONDS = 30
 
 logger = logging.getLogger(__name__)
 
@@ -24,6 +28,16 @@ logger = logging.getLogger(__name__)
 class CodeSender(Protocol):
     def send_code(self, phone: str, code: str) -> None:
         """Send code to the E.164 number phone, or raise ProviderError."""
+
+
+def describe_failure(error: OSError) -> str:
+    """Name the error and its reply code. The gateway's own text can quote the recipient."""
+    reason = f"SMTP delivery failed with {type(error).__name__}"
+    if isinstance(error, smtplib.SMTPResponseException):
+        return f"{reason} {error.smtp_code}"
+    if isinstance(error, smtplib.SMTPRecipientsRefused):
+        return " ".join([reason, *(str(code) for code, _ in error.recipients.values())])
+    return reason
 
 
 class SmtpCodeSender:
@@ -44,26 +58,43 @@ class SmtpCodeSender:
     @count_provider_errors(ProviderName.SMTP)
     def send_code(self, phone: str, code: str) -> None:
         message = self._build_message(phone, code)
+        deadline = time.monotonic() + TIMEOUT_SECONDS
+        # A socket's timeout applies to each read, so only a second thread can keep a deadline.
+        executor = ThreadPoolExecutor(max_workers=1)
+        connections = ExitStack()
         try:
-            with self._connect() as connection:
-                if self._url.scheme == "smtp+starttls":
-                    connection.starttls(context=ssl.create_default_context())
-                if self._url.username:
-                    connection.login(unquote(self._url.username), unquote(self._url.password or ""))
-                connection.send_message(message)
+            connection = executor.submit(self._open_session, connections).result(TIMEOUT_SECONDS)
+            submission = executor.submit(connection.send_message, message)
+            # A gateway that has not answered by now usually delivers, so its code must stay valid.
+            if wait([submission], deadline - time.monotonic()).done:
+                submission.result()
+            else:
+                logger.warning("SMTP delivery is unconfirmed after %s seconds", TIMEOUT_SECONDS)
         except OSError as error:
-            # The gateway's own text can quote the recipient.
-            reason = f"SMTP delivery failed with {type(error).__name__}"
+            reason = describe_failure(error)
             logger.error(reason)
             raise ProviderError(reason) from None
+        finally:
+            # QUIT follows the submission, and its outcome says nothing about the message.
+            executor.submit(connections.close)
+            executor.shutdown(wait=False)
+
+    def _open_session(self, connections: ExitStack) -> smtplib.SMTP:
+        connection = connections.enter_context(self._connect())
+        if self._url.scheme == "smtp+starttls":
+            connection.starttls(context=ssl.create_default_context())
+        connection.ehlo_or_helo_if_needed()
+        if self._url.username:
+            connection.login(unquote(self._url.username), unquote(self._url.password or ""))
+        return connection
 
     def _connect(self) -> smtplib.SMTP:
         if self._url.scheme == "smtps":
             context = ssl.create_default_context()
             return smtplib.SMTP_SSL(
-                self._host, self._port, timeout=TIMEOUT_SECONDS, context=context
+                self._host, self._port, timeout=SOCKET_TIMEOUT_SECONDS, context=context
             )
-        return smtplib.SMTP(self._host, self._port, timeout=TIMEOUT_SECONDS)
+        return smtplib.SMTP(self._host, self._port, timeout=SOCKET_TIMEOUT_SECONDS)
 
     def _build_message(self, phone: str, code: str) -> EmailMessage:
         placeholders = {

@@ -6,6 +6,7 @@ from sqlalchemy import inspect, text
 
 from neerbhoomi.accounts.codes import delete_expired_codes
 from neerbhoomi.accounts.sessions import delete_expired_sessions
+from neerbhoomi.accounts.users import delete_detached_users
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.rate_limits import delete_expired_counters
 from neerbhoomi.infrastructure.task_queue import celery_app
@@ -16,6 +17,7 @@ from neerbhoomi.weather.cells import delete_unused_cells
 def delete_expired_rows() -> None:
     delete_expired_codes()
     delete_expired_sessions()
+    delete_detached_users()
     delete_expired_counters()
     delete_unused_cells()
     # The PostgreSQL broker keeps consumed messages.

@@ -3,6 +3,7 @@ from dataclasses import dataclass
 import pytest
 from flask.testing import FlaskClient
 
+from neerbhoomi.accounts.sessions import create_session_token, decode_session_id
 from neerbhoomi.irrigation_events.rain_corrections import correct_rain
 from neerbhoomi.irrigation_events.waterings import list_irrigation_events
 from neerbhoomi_dev.builders import create_field, create_user, seed_weather
@@ -46,6 +47,7 @@ def create_account(stopped_clock, create_client):
             "fieldId": field.id,
             "inspectionId": seed_inspection(field, [0]).id,
             "seasonId": field.active_season.id,
+            "sessionId": decode_session_id(create_session_token(user)),
             # The greeting and the question precede the answer.
             "turnId": conversation.turns[2].id,
         }

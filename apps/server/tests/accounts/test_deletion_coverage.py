@@ -7,6 +7,7 @@ from sqlalchemy import func, inspect, or_, select, table
 
 from neerbhoomi.advice.models import InsightRewording
 from neerbhoomi.alerts.models import Alert, AlertTopic
+from neerbhoomi.fields.models import DeletedField
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.rate_limits import GLOBAL_SUBJECT, RateLimitCounter
@@ -29,6 +30,7 @@ SHARED_TABLE_NAMES = {
     "markets",
     "metric_counters",
     "place_names",
+    "revoked_sessions",
     "satellite_area_products",
     "satellite_areas",
     "satellite_products",
@@ -88,6 +90,7 @@ def fill_account(user, client):
     seed_sensor(field, {2: 25, 1: 24})
     seed_soil_check(field)
     seed_inspection(field, [0])
+    db.session.add(DeletedField(user_id=user.id, id=uuid4()))
     create_history(user, [field, field])
     db.session.merge(RainCorrection(field_id=field.id, date=today, rain_mm=12))
     db.session.merge(

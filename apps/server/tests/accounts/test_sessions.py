@@ -2,7 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from neerbhoomi.accounts.sessions import decode_session_id
 from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.tasks.maintenance import delete_expired_rows
 
 
 @pytest.mark.parametrize("header", [None, "Bearer", "Bearer not.a.token", "Basic dXNlcg=="])
@@ -67,3 +69,39 @@ def test_profile_change_does_not_take_over_push_token(client, create_client, use
     other_client.post("/auth/sign-out")
 
     assert client.get("/users/me").json["pushToken"] == "ExponentPushToken[a]"
+
+
+def get_error_details(client):
+    return client.get("/users/me").json["error"]["details"]
+
+
+def test_list_marks_requesting_session(client, create_client, user, time_machine):
+    time_machine.move_to(get_current_time() + timedelta(minutes=5))
+    create_client(user)
+
+    items = client.get("/users/me/sessions").json["items"]
+
+    assert [item["isCurrent"] for item in items] == [False, True]
+
+
+def test_revoked_phone_learns_reason(client, create_client, user):
+    lost_client = create_client(user)
+
+    client.delete(f"/users/me/sessions/{decode_session_id(lost_client.token)}")
+
+    assert get_error_details(lost_client) == {"revocationReason": "signed_out"}
+
+
+def test_revocation_outlasts_token(client, time_machine):
+    client.delete(f"/users/me/sessions/{decode_session_id(client.token)}")
+    time_machine.move_to(get_current_time() + timedelta(days=365))
+    delete_expired_rows()
+
+    assert get_error_details(client) == {"revocationReason": "signed_out"}
+
+
+def test_expired_session_has_no_revocation_reason(client, time_machine):
+    time_machine.move_to(get_current_time() + timedelta(days=181))
+    delete_expired_rows()
+
+    assert get_error_details(client) == {}

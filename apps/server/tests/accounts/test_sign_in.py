@@ -8,6 +8,7 @@ from sqlalchemy import select
 from neerbhoomi.accounts.models import OneTimeCode
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.errors import ProviderError
+from neerbhoomi_dev.builders import create_user
 
 PHONE = "+919876543210"
 
@@ -180,12 +181,74 @@ def test_daily_message_budget_is_enforced(settings, request_code):
     assert get_error_code(request_code("+919876500002")) == "too_many_requests"
 
 
-def test_gateway_failure_allows_immediate_retry(request_code, code_sender, monkeypatch):
-    def fail_delivery(phone, code):
-        raise ProviderError("SMTP delivery failed")
+def refuse_message(phone, code):
+    raise ProviderError("SMTP delivery failed")
 
+
+def test_gateway_refusal_is_reported(request_code, code_sender, monkeypatch):
+    monkeypatch.setattr(code_sender, "send_code", refuse_message)
+
+    assert get_error_code(request_code()) == "code_not_sent"
+
+
+def test_refused_messages_count_against_no_limit(settings, request_code, code_sender, monkeypatch):
+    settings.sms_daily_limit = 1
     with monkeypatch.context() as patch:
-        patch.setattr(code_sender, "send_code", fail_delivery)
-        failed_response = request_code()
+        patch.setattr(code_sender, "send_code", refuse_message)
+        for _ in range(5):
+            request_code()
 
-    assert (get_error_code(failed_response), request_code().status_code) == ("code_not_sent", 204)
+    assert request_code().status_code == 204
+
+
+def test_refused_message_counts_after_a_guess(request_code, verify_code, code_sender, monkeypatch):
+    def guess_and_refuse(phone, code):
+        verify_code(f"{(int(code) + 1) % 1_000_000:06d}")
+        refuse_message(phone, code)
+
+    monkeypatch.setattr(code_sender, "send_code", guess_and_refuse)
+    for _ in range(5):
+        request_code()
+
+    assert get_error_code(request_code()) == "too_many_requests"
+
+
+@pytest.mark.parametrize(
+    "phone",
+    [
+        pytest.param("+44 909 879 0123", id="premium"),
+        pytest.param("+881 612 345 678", id="satellite"),
+        pytest.param("1800 123 4567", id="toll-free"),
+        pytest.param("011 2345 6789", id="landline"),
+    ],
+)
+def test_non_mobile_number_is_rejected(request_code, phone):
+    response = request_code(phone)
+
+    assert (response.status_code, get_error_code(response)) == (422, "phone_not_mobile")
+
+
+@pytest.mark.parametrize("phone", [PHONE, "+254712123456"])
+def test_new_numbers_cannot_exhaust_budget_of_accounts(settings, request_code, phone):
+    create_user(phone)
+    settings.sms_daily_limit = 20
+    for index in range(20):
+        request_code(f"+9198765{index:05d}")
+        request_code(f"+2547120{index:05d}")
+
+    assert request_code(phone).status_code == 204
+
+
+def test_foreign_numbers_cannot_exhaust_budget_of_new_indian_numbers(settings, request_code):
+    settings.sms_daily_limit = 20
+    for index in range(20):
+        request_code(f"+2547120{index:05d}")
+
+    assert request_code().status_code == 204
+
+
+def test_early_resend_after_lock_reports_lock(request_code, verify_code, wrong_code):
+    for _ in range(5):
+        verify_code(wrong_code)
+
+    assert get_error_code(request_code()) == "code_locked"

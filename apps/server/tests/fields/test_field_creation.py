@@ -146,3 +146,12 @@ def test_advice_is_an_estimate_without_a_last_watering(
     run_queued_tasks()
 
     assert client.get(f"/fields/{field_id}/irrigation").json["advice"]["isEstimate"] is is_estimate
+
+
+def test_repeated_creation_does_not_restore_deleted_field(client):
+    field_id = post_field(client).json["id"]
+    client.delete(f"/fields/{field_id}")
+
+    response = post_field(client, id=field_id)
+
+    assert (response.status_code, list_fields(client)) == (404, [])

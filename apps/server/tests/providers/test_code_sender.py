@@ -1,4 +1,6 @@
+import asyncio
 import socket
+import threading
 from email import message_from_bytes, policy
 
 import pytest
@@ -15,11 +17,18 @@ class Gateway:
     def __init__(self, port):
         self.port = port
         self.reply = "250 OK"
+        self.quit_reply = "221 Bye"
         self.messages = []
+        self.may_reply = threading.Event()
+        self.may_reply.set()
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802  aiosmtpd's hook name.
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        await asyncio.to_thread(self.may_reply.wait)
         return self.reply
+
+    async def handle_QUIT(self, server, session, envelope):  # noqa: N802
+        return self.quit_reply
 
 
 @pytest.fixture
@@ -29,6 +38,7 @@ def gateway():
     controller = Controller(gateway, hostname="127.0.0.1", port=gateway.port, ready_timeout=30)
     controller.start()
     yield gateway
+    gateway.may_reply.set()
     controller.stop()
 
 
@@ -73,8 +83,25 @@ def test_long_ascii_line_is_sent_unchanged(gateway):
 def test_refusal_does_not_quote_the_recipient(gateway):
     gateway.reply = "550 919876543210 is unknown"
 
-    with pytest.raises(ProviderError, match=r"^SMTP delivery failed with SMTPDataError$"):
+    with pytest.raises(ProviderError, match=r"^SMTP delivery failed with SMTPDataError 550$"):
         create_sender(gateway.port).send_code(PHONE, "012345")
+
+
+def test_failure_on_quit_is_ignored(gateway):
+    gateway.quit_reply = "500 Error"
+
+    create_sender(gateway.port).send_code(PHONE, "012345")
+
+    assert len(gateway.messages) == 1
+
+
+def test_unacknowledged_message_counts_as_sent_at_deadline(gateway, monkeypatch):
+    monkeypatch.setattr("neerbhoomi.providers.code_sender.TIMEOUT_SECONDS", 2)
+    gateway.may_reply.clear()
+
+    create_sender(gateway.port).send_code(PHONE, "012345")
+
+    assert len(gateway.messages) == 1
 
 
 def test_starttls_does_not_fall_back_to_plain_text(gateway):

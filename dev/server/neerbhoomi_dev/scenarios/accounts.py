@@ -1,4 +1,5 @@
 from neerbhoomi.accounts.models import User
+from neerbhoomi.accounts.sessions import create_session_token
 from neerbhoomi_dev.sample_farms import create_sample_farms
 
 
@@ -10,7 +11,12 @@ def clear_profile(user: User) -> None:
     user.name = ""
 
 
+def create_lost_phone(user: User) -> None:
+    create_session_token(user, "Redmi 9A")
+
+
 SCENARIOS = {
+    "lost_phone": create_lost_phone,
     "no_fields": leave_without_fields,
     "no_profile": clear_profile,
     "sample_farms": create_sample_farms,

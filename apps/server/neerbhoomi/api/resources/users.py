@@ -5,17 +5,17 @@ from uuid import UUID
 from flask_jwt_extended import get_jwt_identity
 from pydantic import Field, StringConstraints
 
-from neerbhoomi.accounts.codes import consume_code, send_code
-from neerbhoomi.accounts.models import CodePurpose, Theme, User
+from neerbhoomi.accounts.models import CodePurpose, RevocationReason, Theme, User
 from neerbhoomi.accounts.push_tokens import get_push_token, set_push_token
+from neerbhoomi.accounts.sessions import list_user_sessions, revoke_sessions
 from neerbhoomi.accounts.users import delete_user, update_profile
-from neerbhoomi.api.client_address import get_client_address
+from neerbhoomi.api.one_time_codes import require_code, send_code
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.codes import SixDigitCode
 from neerbhoomi.infrastructure.database import db
-from neerbhoomi.infrastructure.schema import CamelModel
+from neerbhoomi.infrastructure.errors import NotFoundError
+from neerbhoomi.infrastructure.schema import CamelModel, Page
 from neerbhoomi.localization import AreaUnit, Language
-from neerbhoomi.runtime import get_providers, get_settings
 
 router = Router("users")
 
@@ -51,6 +51,21 @@ class DeletionConfirmation(CamelModel):
     code: SixDigitCode
 
 
+class UserSessionResponse(CamelModel):
+    id: UUID
+    device_name: str | None
+    last_seen_at: datetime
+    is_current: bool
+
+
+class UserSessionList(Page[UserSessionResponse]):
+    pass
+
+
+class UserSessionPath(CamelModel):
+    session_id: UUID
+
+
 def build_user_response(user: User) -> UserResponse:
     """pushToken is that of the requesting session."""
     attributes = UserResponse.model_fields.keys() - {"push_token"}
@@ -76,14 +91,36 @@ def update_user(user: User, body: UserUpdate) -> UserResponse:
     return build_user_response(user)
 
 
+@router.route("GET", "/users/me/sessions")
+def list_sessions(user: User) -> UserSessionList:
+    """The signed-in phones. lastSeenAt is accurate to an hour."""
+    items = [
+        UserSessionResponse(
+            id=session.id,
+            device_name=session.device_name,
+            last_seen_at=session.last_seen_at,
+            is_current=str(session.id) == get_jwt_identity(),
+        )
+        for session in list_user_sessions(user)
+    ]
+    return UserSessionList(items=items)
+
+
+@router.route("DELETE", "/users/me/sessions/{sessionId}")
+def revoke_session(user: User, path: UserSessionPath) -> None:
+    """The phone's next request gets a 401 with details.revocationReason, and erases its data."""
+    if not revoke_sessions(RevocationReason.SIGNED_OUT, id=path.session_id, user_id=user.id):
+        raise NotFoundError("not_found", f"session {path.session_id} does not exist")
+    db.session.commit()
+
+
 @router.route("POST", "/users/me/deletion-code")
 def send_deletion_code(user: User) -> None:
-    sender = get_providers().code_sender
-    send_code(get_settings(), sender, user.phone, CodePurpose.DELETION, get_client_address())
+    send_code(user.phone, CodePurpose.DELETION)
 
 
 @router.route("POST", "/users/me/deletion")
 def delete_account(user: User, body: DeletionConfirmation) -> None:
-    consume_code(get_settings(), user.phone, CodePurpose.DELETION, body.code)
+    require_code(user.phone, CodePurpose.DELETION, body.code)
     delete_user(user)
     db.session.commit()

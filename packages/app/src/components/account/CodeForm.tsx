@@ -1,25 +1,26 @@
+import { ApiError } from "@neerbhoomi/api";
 import { Button, FormField, Notice, playHaptic, useToast } from "@neerbhoomi/ui";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCodeErrorMessage } from "../../hooks/account/useCodeErrorMessage";
-import { hasErrorCode, requestCode } from "../../services/account/oneTimeCodes";
+import { hasErrorCode, requestCode, type CodeStatus } from "../../services/account/oneTimeCodes";
 import { CodeInput } from "./CodeInput";
 import { ResendButton } from "./ResendButton";
 
 interface CodeFormProps {
   /** What `requestCode` returned for the first code. */
-  initialResendAt: number;
+  initialStatus: CodeStatus;
   sendCode: () => Promise<unknown>;
   verifyCode: (code: string) => Promise<unknown>;
 }
 
 /** Takes a one-time code, checks it as soon as it is complete, and offers a new one. */
-export function CodeForm({ initialResendAt, sendCode, verifyCode }: CodeFormProps) {
+export function CodeForm({ initialStatus, sendCode, verifyCode }: CodeFormProps) {
   const { t } = useTranslation(["account", "common"]);
   const showToast = useToast();
   const getErrorMessage = useCodeErrorMessage();
-  const [resendAt, setResendAt] = useState(initialResendAt);
+  const [{ resendAt, isLocked }, setStatus] = useState(initialStatus);
   const [refusalCount, setRefusalCount] = useState(0);
 
   const verification = useMutation({
@@ -32,21 +33,21 @@ export function CodeForm({ initialResendAt, sendCode, verifyCode }: CodeFormProp
   });
   const resending = useMutation({
     mutationFn: () => requestCode(sendCode),
-    onSuccess: (newResendAt) => {
-      setResendAt(newResendAt);
+    onSuccess: (status) => {
+      setStatus(status);
       verification.reset();
-      showToast({ message: t("code.resent") });
+      if (!status.isLocked) showToast({ message: t("code.resent") });
     },
   });
 
-  const isRefused = isRefusal(verification.error);
-  const needsNewCode = hasErrorCode(verification.error, "code_locked", "code_expired");
+  const error = isLocked
+    ? new ApiError("code_locked", "the previous code is locked")
+    : verification.error;
+  const isRefused = isRefusal(error);
+  const needsNewCode = hasErrorCode(error, "code_locked", "code_expired");
   return (
     <>
-      <FormField
-        label={t("code.label")}
-        error={isRefused ? getErrorMessage(verification.error) : null}
-      >
+      <FormField label={t("code.label")} error={isRefused ? getErrorMessage(error) : null}>
         <CodeInput
           key={`${resendAt}-${refusalCount}`}
           label={t("code.label")}

@@ -8,12 +8,12 @@ import { useCodeErrorMessage } from "../../hooks/account/useCodeErrorMessage";
 import { usePublicApi } from "../../hooks/account/usePublicApi";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { usePlatform } from "../../hooks/usePlatform";
-import { hasErrorCode, requestCode } from "../../services/account/oneTimeCodes";
+import { hasErrorCode, requestCode, type CodeStatus } from "../../services/account/oneTimeCodes";
 import { detectCountry, parsePhone } from "../../services/account/phoneNumbers";
 import { CountryPicker } from "./CountryPicker";
 
 interface PhoneFormProps {
-  onCodeSent: (phone: string, resendAt: number) => void;
+  onCodeSent: (phone: string, status: CodeStatus) => void;
 }
 
 export function PhoneForm({ onCodeSent }: PhoneFormProps) {
@@ -25,7 +25,7 @@ export function PhoneForm({ onCodeSent }: PhoneFormProps) {
   const sending = useMutation({
     mutationFn: (phone: string) =>
       requestCode(() => api.request("POST /auth/code", { body: { phone } })),
-    onSuccess: (resendAt, phone) => onCodeSent(phone, resendAt),
+    onSuccess: (status, phone) => onCodeSent(phone, status),
   });
   const form = useFormik({
     initialValues: {
@@ -57,18 +57,18 @@ export function PhoneForm({ onCodeSent }: PhoneFormProps) {
     void simNumber.requestNumber().then((simPhone) => prefillNumber(simPhone));
   }, [simNumber]);
 
-  const isInvalid =
-    (form.submitCount > 0 && !parsePhone(text, country)) ||
-    hasErrorCode(sending.error, "invalid_phone");
+  const isRefused = hasErrorCode(sending.error, "invalid_phone", "phone_not_mobile");
+  const isInvalid = isRefused || (form.submitCount > 0 && !parsePhone(text, country));
+  const invalidMessage = isRefused ? getErrorMessage(sending.error) : t("errors.invalid_phone");
   const canRetry =
-    sending.isError && !hasErrorCode(sending.error, "invalid_phone", "too_many_requests");
+    sending.isError && !isRefused && !hasErrorCode(sending.error, "too_many_requests");
   const idleLabel = t(canRetry ? "common:actions.retry" : "signIn.sendCode");
   return (
     <>
       <TextField
         label={t("signIn.phone")}
         placeholder={country === "IN" ? t("signIn.indianPlaceholder") : undefined}
-        error={isInvalid ? t("errors.invalid_phone") : null}
+        error={isInvalid ? invalidMessage : null}
         leading={
           <CountryPicker
             value={country}

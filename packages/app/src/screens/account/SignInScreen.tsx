@@ -12,13 +12,14 @@ import { PhoneForm } from "../../components/account/PhoneForm";
 import { useAuthentication } from "../../hooks/session/useSession";
 import { useLanguage } from "../../hooks/useLanguage";
 import type { Language } from "../../i18n/languages";
+import type { CodeStatus } from "../../services/account/oneTimeCodes";
 
 /** Keeps the error and the Send button below the phone field above the keyboard. */
 const KEYBOARD_CLEARANCE = 140;
 
 export function SignInScreen() {
   const { t, i18n } = useTranslation(["account", "common"]);
-  const { hasExpired } = useAuthentication();
+  const { endReason } = useAuthentication();
   const router = useRouter();
   const language = useLanguage();
   const isFocused = useIsFocused();
@@ -29,10 +30,15 @@ export function SignInScreen() {
     void i18n.changeLanguage(newLanguage);
   }
 
-  function openCodeScreen(phone: string, resendAt: number) {
+  function openCodeScreen(phone: string, { resendAt, isLocked }: CodeStatus) {
     router.push({
       pathname: "/code",
-      params: { digits: phone.slice(1), resendAt, isLanguageChosen: String(isLanguageChosen) },
+      params: {
+        digits: phone.slice(1),
+        resendAt,
+        isLocked: String(isLocked),
+        isLanguageChosen: String(isLanguageChosen),
+      },
     });
   }
 
@@ -60,7 +66,7 @@ export function SignInScreen() {
         <Text role="heading" variant="title">
           {t("signIn.title")}
         </Text>
-        {hasExpired && <Notice tone="water" icon="lock-closed" message={t("signIn.expired")} />}
+        {endReason && <Notice tone="water" icon="lock-closed" message={t(`signIn.${endReason}`)} />}
         <LanguageChooser value={language} onChange={chooseLanguage} />
         <PhoneForm onCodeSent={openCodeScreen} />
         <Text variant="callout" color="textSecondary" align="center">

@@ -41,7 +41,7 @@ export function DeleteAccountScreen() {
           message={t("deletion.codeMessage", { phone })}
         />
         <CodeForm
-          initialResendAt={codeRequest.data}
+          initialStatus={codeRequest.data}
           sendCode={sendCode}
           verifyCode={confirmDeletion}
         />

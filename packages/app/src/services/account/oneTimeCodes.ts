@@ -7,15 +7,23 @@ export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiEr
   return error instanceof ApiError && codes.includes(error.code);
 }
 
-/** Asks for a code, and returns the time on the phone's clock from which another can be sent. */
-export async function requestCode(sendCode: () => Promise<unknown>): Promise<number> {
-  let waitSeconds = RESEND_INTERVAL_SECONDS;
+export interface CodeStatus {
+  /** The time on the phone's clock from which another code can be sent. */
+  resendAt: number;
+  /** No message was sent, and the previous code has had too many wrong tries. */
+  isLocked: boolean;
+}
+
+export async function requestCode(sendCode: () => Promise<unknown>): Promise<CodeStatus> {
   try {
     await sendCode();
+    return { resendAt: Date.now() + RESEND_INTERVAL_SECONDS * 1000, isLocked: false };
   } catch (error) {
-    // The earlier code is still valid, as after a lost reply or a step back to the number.
-    if (!hasErrorCode(error, "code_recently_sent")) throw error;
-    waitSeconds = Number(error.details.retryAfterSeconds);
+    // The earlier code still applies, as after a lost reply or a step back to the number.
+    if (!hasErrorCode(error, "code_recently_sent", "code_locked")) throw error;
+    return {
+      resendAt: Date.now() + Number(error.details.retryAfterSeconds) * 1000,
+      isLocked: error.code === "code_locked",
+    };
   }
-  return Date.now() + waitSeconds * 1000;
 }

@@ -21,6 +21,7 @@ const FEATURES = [
 
 /** These are never queued, because their caller needs the reply. */
 export const ONLINE_ONLY_ROUTES: WriteRoute[] = [
+  "DELETE /users/me/sessions/{sessionId}",
   "POST /auth/code",
   "POST /auth/sign-out",
   "POST /auth/verify",

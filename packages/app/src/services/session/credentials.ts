@@ -46,6 +46,12 @@ export function createAccountStorage(store: KeyValueStoreService, userId: string
   return storage;
 }
 
+/** Returns the ids of the accounts that have data on this phone, as after an expired session. */
+export function listStoredAccountIds(store: KeyValueStoreService): string[] {
+  const ids = store.getAllKeys().flatMap((key) => /^account\/([^/]+)\//.exec(key)?.[1] ?? []);
+  return [...new Set(ids)];
+}
+
 export function loadCredentials({ secureStore, keyValueStore }: Stores): Credentials | null {
   const session = readJson<{ token: string; userId: string }>(secureStore, SESSION_KEY);
   if (!session) return null;

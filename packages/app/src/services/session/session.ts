@@ -1,4 +1,4 @@
-import { createApiClient, type ApiClient } from "@neerbhoomi/api";
+import { createApiClient, type ApiClient, type ApiError } from "@neerbhoomi/api";
 import { focusManager, onlineManager, type QueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { synchronizeClock } from "../clock";
@@ -24,7 +24,7 @@ export interface Session {
   queue: RequestQueue;
   cache: StoredCache;
   /** Starts delivery and query recovery. Returns the function that stops them. */
-  start(onUnauthorized: () => void): () => void;
+  start(onUnauthorized: (error: ApiError) => void): () => void;
 }
 
 export function openSession(
@@ -32,13 +32,13 @@ export function openSession(
   platform: PlatformServices,
   queryClient: QueryClient,
 ): Session {
-  let handleUnauthorized: (() => void) | undefined;
+  let handleUnauthorized: ((error: ApiError) => void) | undefined;
   const storage = createAccountStorage(platform.keyValueStore, user.id);
   const api = createApiClient({
     baseUrl: platform.config.apiUrl,
     token,
     onServerTime: synchronizeClock,
-    onUnauthorized: () => handleUnauthorized?.(),
+    onUnauthorized: (error) => handleUnauthorized?.(error),
   });
   const queue = createRequestQueue({
     storage,
@@ -49,7 +49,7 @@ export function openSession(
   const cache = openStoredCache(storage, queue);
   queryClient.getQueryCache().clear();
 
-  function start(onUnauthorized: () => void): () => void {
+  function start(onUnauthorized: (error: ApiError) => void): () => void {
     handleUnauthorized = onUnauthorized;
     const stopFunctions = [
       queue.start(),

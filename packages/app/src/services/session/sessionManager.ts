@@ -1,20 +1,19 @@
-import { ApiError, createApiClient } from "@neerbhoomi/api";
+import { createApiClient, type ApiError } from "@neerbhoomi/api";
 import { onlineManager, type QueryClient } from "@tanstack/react-query";
 import type { Language } from "../../i18n/languages";
 import { createListeners } from "../listeners";
 import type { PlatformServices } from "../platform/platformServices";
-import { trySetItem } from "../storedJson";
 import { clearCredentials, loadCredentials, saveCredentials } from "./credentials";
 import { createQueryClient } from "./queryClient";
 import { openSession, type Session } from "./session";
 import { revokePendingTokens, revokeToken } from "./tokenRevocation";
 
-const DELETION_KEY = "isDeletionRequested";
+type EndReason = "expired" | "signed_out" | "account_deleted";
 
 export interface SessionState {
   session: Session | null;
-  /** True after the server has refused the token. The account's queue and cache are kept. */
-  hasExpired: boolean;
+  /** Why the server refused the last token. Only "expired" keeps the account's queue and cache. */
+  endReason?: EndReason;
 }
 
 interface LanguageChoice {
@@ -42,7 +41,6 @@ export function createSessionManager(platform: PlatformServices): SessionManager
   const credentials = loadCredentials(platform);
   let state: SessionState = {
     session: credentials && openSession(credentials, platform, queryClient),
-    hasExpired: false,
   };
   let stopSession: (() => void) | undefined;
 
@@ -50,26 +48,26 @@ export function createSessionManager(platform: PlatformServices): SessionManager
     stopSession?.();
     state = newState;
     const { session } = state;
-    stopSession = session?.start(() => handleRefusedToken(session));
+    stopSession = session?.start((error) => handleRefusedToken(session, error));
     listeners.notify();
   }
 
-  function closeSession({ hasExpired }: { hasExpired: boolean }): void {
+  function closeSession(endReason?: EndReason): void {
     clearCredentials(platform.secureStore);
-    setState({ session: null, hasExpired });
+    setState({ session: null, endReason });
     queryClient.clear();
     platform.print.deletePdfs();
   }
 
-  function eraseSession(session: Session): void {
-    closeSession({ hasExpired: false });
+  function eraseSession(session: Session, endReason?: EndReason): void {
+    closeSession(endReason);
     session.storage.eraseItems();
   }
 
-  function handleRefusedToken(session: Session): void {
-    // When the reply to a deletion is lost, a refused token is the only sign of its success.
-    if (session.storage.getItem(DELETION_KEY)) eraseSession(session);
-    else closeSession({ hasExpired: true });
+  function handleRefusedToken(session: Session, { details }: ApiError): void {
+    const reason = details.revocationReason;
+    if (reason === "signed_out" || reason === "account_deleted") eraseSession(session, reason);
+    else closeSession("expired");
   }
 
   return {
@@ -98,7 +96,7 @@ export function createSessionManager(platform: PlatformServices): SessionManager
       if (user.language !== language && (isExplicit || !user.name)) {
         session.queue.enqueue("PATCH /users/me", { body: { language } });
       }
-      setState({ session, hasExpired: false });
+      setState({ session });
     },
     signOut() {
       const { session } = state;
@@ -109,14 +107,7 @@ export function createSessionManager(platform: PlatformServices): SessionManager
     async deleteAccount(code) {
       const { session } = state;
       if (!session) return;
-      trySetItem(session.storage, DELETION_KEY, "true");
-      try {
-        await session.api.request("POST /users/me/deletion", { body: { code } });
-      } catch (error) {
-        if (error instanceof ApiError && !error.isRetryable)
-          session.storage.removeItem(DELETION_KEY);
-        throw error;
-      }
+      await session.api.request("POST /users/me/deletion", { body: { code } });
       eraseSession(session);
     },
   };
