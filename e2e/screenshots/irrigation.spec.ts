@@ -18,7 +18,6 @@ const STATES = {
   drying: "headlines.drying",
   harvest: "headlines.harvest",
   stale_weather: "statuses.enough",
-  pending: "waiting.weather.title",
 };
 
 for (const [name, textKey] of Object.entries(STATES)) {
@@ -28,6 +27,12 @@ for (const [name, textKey] of Object.entries(STATES)) {
     await app.capture(`irrigation-${name.replaceAll("_", "-")}`, { isFullHeight: true });
   });
 }
+
+test("irrigation: pending", async ({ app }) => {
+  await app.open({ scenario: "irrigation_pending" });
+  await expect(app.getText("weather:empty.pending.title")).toBeVisible();
+  await app.capture("irrigation-pending");
+});
 
 test("irrigation: no fields", async ({ app }) => {
   await app.open({ scenario: "no_fields" });

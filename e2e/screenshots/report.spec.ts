@@ -43,7 +43,7 @@ test("offline report", async ({ app }) => {
 test("preparing the report", async ({ app }) => {
   await app.open({ scenario: "satellite_ready", route });
   await app.waitForPrefetch();
-  await app.stallRequests("/fields/*/weather");
+  await app.stallRequests("/fields/*/weather*");
   await requestReport(app);
   await expect(app.getText("report:sheet.pending.title")).toBeVisible();
   await app.capture("report-preparing");

@@ -40,11 +40,11 @@ test("weather: a cached forecast, read on later days", async ({ app, page }) => 
   await app.setOnline(false);
 
   for (const [dayCount, textKey, name] of [
-    [2, "spray.outlooks.over", "afternoon"],
-    [5, "spray.outlooks.wholeDay", "without-hours"],
+    [0, "flags.over", "evening"],
+    [6, "stale.title", "six-days-offline"],
     [14, "empty.expired.title", "expired"],
   ] as const) {
-    await page.clock.setFixedTime(Date.parse(`${items[0]?.date}T15:00+05:30`) + dayCount * DAY_MS);
+    await page.clock.setFixedTime(Date.parse(`${items[0]?.date}T23:59+05:30`) + dayCount * DAY_MS);
     await page.reload();
     await expect(app.getText(`weather:${textKey}`)).toBeVisible();
     await app.capture(`weather-${name}`);
@@ -62,6 +62,23 @@ test("weather: storm with days of rain", async ({ app }) => {
   await openWeather(app, "weather_storm");
   await waitForDays(app);
   await app.capture("weather-storm");
+});
+
+for (const name of ["frost", "heat"]) {
+  test(`weather: ${name}, also on Irrigation`, async ({ app, page }) => {
+    await openWeather(app, `weather_${name}`);
+    await waitForDays(app);
+    await app.capture(`weather-${name}`);
+    await page.goto("/");
+    await expect(page.getByText(/ · \d+°/)).toBeVisible();
+    await app.capture(`irrigation-${name}`);
+  });
+}
+
+test("weather: service down", async ({ app }) => {
+  await openWeather(app, "weather_service_down");
+  await expect(app.getText("weather:empty.serviceDown.title")).toBeVisible();
+  await app.capture("weather-service-down");
 });
 
 test("weather: notifications offered, then refused", async ({ app, page }) => {
@@ -96,12 +113,12 @@ test("weather: pending", async ({ app }) => {
 });
 
 test("weather: loading, then an error", async ({ app, page }) => {
-  await app.stallRequests("/fields/*/weather");
-  const request = page.waitForRequest("**/fields/*/weather");
+  await app.stallRequests("/fields/*/weather*");
+  const request = page.waitForRequest("**/fields/*/weather*");
   await openWeather(app, "weather_fair");
   await request;
   await app.capture("weather-loading");
-  await app.failRequests("/fields/*/weather");
+  await app.failRequests("/fields/*/weather*");
   await page.reload();
   await expect(app.getText("common:query.errorTitle")).toBeVisible();
   await app.capture("weather-error");

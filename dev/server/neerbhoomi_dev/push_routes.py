@@ -7,7 +7,7 @@ from flask_jwt_extended import get_jwt_identity
 
 from neerbhoomi.accounts.push_tokens import get_push_token
 from neerbhoomi.alerts.models import AlertTopic
-from neerbhoomi.alerts.scheduling import schedule_weather_alerts
+from neerbhoomi.alerts.weather_scheduling import schedule_weather_alerts
 from neerbhoomi.api.authentication import authenticate_request
 from neerbhoomi.runtime import get_providers
 from neerbhoomi.tasks.alerts import deliver_batch

@@ -102,6 +102,12 @@ test("turning on the reminder asks for permission and registers the phone", asyn
   await waitForProfile(api, { wateringReminderEnabled: true, pushToken: PUSH_TOKEN });
 });
 
+test("turning on only the reminder leaves weather alerts off", async () => {
+  const { api } = await renderWithPhone("weather_fair", "/weather", {});
+  fireEvent.press(await screen.findByRole("switch", { name: t("notifications:watering.title") }));
+  await waitForProfile(api, { wateringReminderEnabled: true, weatherAlertsEnabled: false });
+});
+
 test("turning off alerts is saved", async () => {
   const { api } = await renderWithPhone("weather_fair", "/weather", { permission: "granted" });
   fireEvent.press(await screen.findByRole("switch", { name: t("notifications:weather.title") }));
@@ -139,4 +145,33 @@ test("the forecast and its warning are readable after an offline start", async (
 
   expect(await screen.findByText(RAIN_WARNING)).toBeOnTheScreen();
   expect(screen.getByText(/^No connection · updated/)).toBeOnTheScreen();
+});
+
+test.each(["/weather", "/"])("%s warns of frost with its action", async (route) => {
+  await renderWithPhone("weather_frost", route, {});
+  expect(await screen.findByText(/^Water the potato lightly on \w+ evening/)).toBeOnTheScreen();
+});
+
+test.each(["/weather", "/"])("%s reports an outage of the weather service", async (route) => {
+  await renderWithPhone("weather_service_down", route, {});
+  expect(await screen.findByText(t("weather:empty.serviceDown.title"))).toBeOnTheScreen();
+});
+
+test("the rain card counts the days since the last rain", async () => {
+  await renderWithPhone("weather_fair", "/weather", {});
+  expect(await screen.findByText("12 days without rain")).toBeOnTheScreen();
+});
+
+test("wind and humidity just under their limits are not shown as the limits", async () => {
+  await renderWithPhone("weather_near_limits", "/weather", {});
+  expect(await screen.findByText(/^14\skm\/h · 84\s%$/)).toBeOnTheScreen();
+});
+
+test("a storm day's row and sheet give the same verdict", async () => {
+  await renderWithPhone("weather_storm", "/weather", {});
+  const verdict = "Do not spray tomorrow: storm";
+
+  fireEvent.press(await screen.findByRole("button", { name: new RegExp(verdict) }));
+
+  expect(await screen.findByText(verdict)).toBeOnTheScreen();
 });

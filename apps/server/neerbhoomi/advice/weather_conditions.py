@@ -5,6 +5,7 @@ from statistics import fmean
 
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.knowledge_base.models.problems import WeatherCondition
+from neerbhoomi.weather.spray import MAX_FROST_C
 
 RECENT_DAY_COUNT = 5
 MIN_HUMID_PCT = 75
@@ -12,8 +13,6 @@ MAX_DRY_HUMIDITY_PCT = 55
 MIN_RAINY_MM = 15
 MAX_COOL_C = 20
 MIN_HOT_C = 29
-# A crop can freeze while the air at 2 m is still above 0.
-MAX_FROST_C = 3
 
 
 def list_known(values: Iterable[float | None]) -> list[float]:

@@ -16,8 +16,8 @@ from neerbhoomi.alerts.receipts import (
 from neerbhoomi.alerts.scheduling import (
     delete_old_alerts,
     schedule_watering_reminders,
-    schedule_weather_alerts,
 )
+from neerbhoomi.alerts.weather_scheduling import schedule_weather_alerts
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.task_queue import celery_app
 from neerbhoomi.providers.errors import ProviderError

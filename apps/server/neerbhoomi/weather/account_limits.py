@@ -10,6 +10,7 @@ from neerbhoomi.infrastructure.rate_limits import RateLimit, consume_rate_limit,
 from neerbhoomi.providers.open_meteo import compute_history_weight
 from neerbhoomi.weather.cells import build_cell_key, build_field_location, register_field
 from neerbhoomi.weather.models import FieldWeatherCell, WeatherCell
+from neerbhoomi.weather.rain import PAST_RAIN_PERIOD
 
 # Above the number of fields per account, so only repeated moves or deletions reach it.
 NEW_CELL_LIMIT = RateLimit("new_weather_cells", 150, timedelta(days=1))
@@ -38,8 +39,9 @@ def request_field_weather(field: Field, first_date: date) -> WeatherCell:
     cell_key = build_cell_key(build_field_location(field))
     if db.session.scalar(select(WeatherCell.id).filter_by(key=cell_key)) is None:
         consume_rate_limit(NEW_CELL_LIMIT, str(field.user_id))
-    cell = register_field(field, field.get_local_date())
-    request_back_fill(field, cell, first_date)
+    today = field.get_local_date()
+    cell = register_field(field, today)
+    request_back_fill(field, cell, min(first_date, today - PAST_RAIN_PERIOD))
     return cell
 
 

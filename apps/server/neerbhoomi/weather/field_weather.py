@@ -7,7 +7,7 @@ from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, case, select
 
 from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.clock import get_current_time
@@ -19,7 +19,8 @@ from neerbhoomi.weather.models import FieldWeatherCell, WeatherCell, WeatherDay
 STALE_AGE = timedelta(hours=30)
 # A refresh that has been due for longer is no longer expected soon.
 MAX_REFRESH_DELAY = timedelta(minutes=5)
-DAY_COLUMNS = [WeatherDay.__table__.c[name] for name in DayWeather._fields]
+DAY_COLUMNS = [WeatherDay.__table__.c[name] for name in DayWeather._fields if name != "hours"]
+HOURS_COLUMN = case((WeatherDay.date <= bindparam("last_hourly_date"), WeatherDay.hours))
 # Built once, since building a statement takes longer than running it.
 LINKS_QUERY = (
     select(
@@ -33,7 +34,7 @@ LINKS_QUERY = (
     .where(FieldWeatherCell.field_id.in_(bindparam("field_ids")))
 )
 DAYS_QUERY = (
-    select(WeatherDay.cell_id, *DAY_COLUMNS)
+    select(WeatherDay.cell_id, *DAY_COLUMNS, HOURS_COLUMN)
     .where(
         WeatherDay.cell_id.in_(bindparam("cell_ids")), WeatherDay.date >= bindparam("first_date")
     )
@@ -58,12 +59,29 @@ class FieldWeather:
     def is_stale(self) -> bool:
         return self.is_older_than(STALE_AGE)
 
+    @property
+    def is_service_down(self) -> bool:
+        """Whether the first forecast was requested, and the request failed or is overdue."""
+        return self.cell_id is not None and self.fetched_at is None and not self.is_refreshing
 
-def load_weather_by_field(fields: Sequence[Field], first_date: date) -> dict[UUID, FieldWeather]:
-    """Return each field's cached days from first_date on, in two queries."""
+
+def load_weather_by_field(
+    fields: Sequence[Field], first_date: date, *, has_all_hours: bool = False
+) -> dict[UUID, FieldWeather]:
+    """Return each field's cached days from first_date on, in two queries.
+
+    Hours are most of a forecast's bytes, so by default they are read only for the first days.
+    """
+    now = get_current_time()
+    last_hourly_date = date.max if has_all_hours else now.date() + timedelta(days=2)
     links = db.session.execute(LINKS_QUERY, {"field_ids": [field.id for field in fields]}).all()
     rows: Sequence[Any] = db.session.execute(
-        DAYS_QUERY, {"cell_ids": list({link.id for link in links}), "first_date": first_date}
+        DAYS_QUERY,
+        {
+            "cell_ids": list({link.id for link in links}),
+            "first_date": first_date,
+            "last_hourly_date": last_hourly_date,
+        },
     ).all()
 
     days_by_cell: dict[int, dict[date, DayWeather]] = defaultdict(dict)
@@ -72,7 +90,6 @@ def load_weather_by_field(fields: Sequence[Field], first_date: date) -> dict[UUI
         days_by_cell[cell_id][day.date] = day
 
     weather_by_field = {field.id: FieldWeather(None, None, {}) for field in fields}
-    now = get_current_time()
     for field_id, cell_id, fetched_at, next_refresh_at, failure_count in links:
         is_refreshing = failure_count == 0 and now - MAX_REFRESH_DELAY < next_refresh_at <= now
         weather_by_field[field_id] = FieldWeather(
@@ -82,7 +99,7 @@ def load_weather_by_field(fields: Sequence[Field], first_date: date) -> dict[UUI
 
 
 def load_field_weather(field: Field, first_date: date) -> FieldWeather:
-    return load_weather_by_field([field], first_date)[field.id]
+    return load_weather_by_field([field], first_date, has_all_hours=True)[field.id]
 
 
 def compute_elapsed_rain(day: DayWeather, local_hour: int) -> float:

@@ -1,7 +1,5 @@
 """Writes to the weather cache."""
 
-from datetime import timedelta
-
 from sqlalchemy import func, update
 from sqlalchemy.dialects.postgresql import insert
 
@@ -11,7 +9,6 @@ from neerbhoomi.providers.weather import DayWeather, WeatherSeries
 from neerbhoomi.weather.et0 import fill_missing_et0
 from neerbhoomi.weather.models import WeatherCell, WeatherDay
 
-HOURLY_DAY_COUNT = 3
 # The hourly values of an older forecast could contradict the new daily ones.
 ALWAYS_REPLACED_COLUMNS = ("is_forecast", "hours", "pass_cloud_pct")
 
@@ -21,13 +18,12 @@ def store_series(cell: WeatherCell, series: WeatherSeries) -> None:
     if not series.days:
         return
     today = get_local_time(cell.time_zone).date()
-    hourly_end = today + timedelta(days=HOURLY_DAY_COUNT)
     rows = [
         {
             **fill_missing_et0(day, cell.lat, series.elevation_m)._asdict(),
             "cell_id": cell.id,
             "is_forecast": day.date >= today or day.rain_mm is None,
-            "hours": day.hours if day.hours and today <= day.date < hourly_end else None,
+            "hours": day.hours if day.hours and day.date >= today else None,
         }
         for day in series.days
     ]

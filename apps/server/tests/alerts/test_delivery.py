@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 
 from neerbhoomi.alerts import delivery, receipts
 from neerbhoomi.alerts.models import Alert, AlertTopic
-from neerbhoomi.alerts.scheduling import schedule_weather_alerts
+from neerbhoomi.alerts.weather_scheduling import schedule_weather_alerts
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.task_queue import DEFAULT_QUEUE
 from neerbhoomi.providers.errors import ProviderError

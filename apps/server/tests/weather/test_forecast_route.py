@@ -1,11 +1,18 @@
-from datetime import timedelta
+from datetime import date, timedelta
+from unittest.mock import Mock
 
 import pytest
+from sqlalchemy import update
 
 from neerbhoomi.gazetteer.places import Place
 from neerbhoomi.gazetteer.storage import replace_places
 from neerbhoomi.infrastructure.database import db
-from neerbhoomi_dev.builders import seed_weather
+from neerbhoomi.irrigation_events.models import RainCorrection
+from neerbhoomi.providers.errors import ProviderError
+from neerbhoomi.tasks.weather import refresh_cell_weather
+from neerbhoomi.weather.account_limits import request_field_weather
+from neerbhoomi.weather.models import WeatherDay
+from neerbhoomi_dev.builders import create_field, seed_weather
 
 CALM_DAY = {"t_min_c": 8, "t_max_c": 21, "humidity_pct": 60, "wind_km_h": 8, "et0_mm": 2}
 
@@ -57,8 +64,10 @@ def test_day_has_weather_day_properties(field, fetch_forecast):
         ({"rain_mm": None}, (False, "unknown")),
     ],
 )
-def test_spray_verdict(field, fetch_forecast, changes, expected):
+def test_spray_verdict_of_daily_values(field, fetch_forecast, changes, expected):
     seed_weather(field, {0: changes}, **CALM_DAY)
+    db.session.execute(update(WeatherDay).values(hours=None))
+    db.session.commit()
 
     day = fetch_forecast()["items"][0]
 
@@ -125,3 +134,88 @@ def test_place_name_is_of_nearby_village(fetch_forecast, village_lat, expected_n
     db.session.commit()
 
     assert fetch_forecast()["placeName"] == expected_name
+
+
+@pytest.mark.parametrize("post_office", ["Govt Poly", "Kalpi RS", "Rourkela - 15", "Sugar Mill"])
+def test_place_name_skips_post_office_of_institution(fetch_forecast, post_office):
+    positions = {post_office: 30.83, "Mandiani": 30.86}
+    replace_places("test", [Place(name, "", "", lat, 75.64) for name, lat in positions.items()])
+    db.session.commit()
+
+    assert fetch_forecast()["placeName"] == "Mandiani"
+
+
+@pytest.mark.parametrize(
+    ("name", "language", "expected_name"),
+    [
+        ("Madanpur Kalan", "hi", "मदनपुर कलां"),
+        ("Ramgarh", "hi", "रामगढ़"),
+        ("Perambalur", "ta", "பெரம்பலூர்"),
+        ("Kovilpatti", "ta", "கோவில்பட்டி"),
+    ],
+)
+def test_place_name_is_in_requested_script(client, field, name, language, expected_name):
+    replace_places("test", [Place(name, "", "", 30.84, 75.64)])
+    db.session.commit()
+
+    forecast = client.get(f"/fields/{field.id}/weather?language={language}").json
+
+    assert forecast["placeName"] == expected_name
+
+
+def test_frost_warning_reaches_the_dawn_after_the_third_evening(user, client):
+    field = create_field(user, crop_code="potato", days_since_sowing=50)
+    seed_weather(field, t_min_c=1)
+
+    warnings = client.get(f"/fields/{field.id}/weather").json["warnings"]
+
+    assert [item["date"] for item in warnings] == ["2027-01-10", "2027-01-11", "2027-01-12"]
+
+
+def test_past_rain_covers_14_days(field, fetch_forecast):
+    seed_weather(field, {-13: {"rain_mm": 14}})
+
+    assert [day["rainMm"] for day in fetch_forecast()["pastRain"]] == [0, 14] + [0] * 12
+
+
+def test_past_rain_follows_correction_of_farmer(field, fetch_forecast):
+    seed_weather(field, {-1: {"rain_mm": 14}})
+    db.session.add(RainCorrection(field_id=field.id, date=date(2027, 1, 8), rain_mm=30))
+    db.session.commit()
+
+    assert fetch_forecast()["pastRain"][-1] == {"date": "2027-01-08", "rainMm": 30}
+
+
+@pytest.mark.parametrize(
+    ("rain_mm", "expected_spell"),
+    [
+        (5, {"firstDate": "2027-01-05", "isStartKnown": True}),
+        (0.3, {"firstDate": "2026-12-21", "isStartKnown": True}),
+        (None, {"firstDate": "2027-01-05", "isStartKnown": False}),
+    ],
+)
+def test_dry_spell_starts_after_last_rainy_day(field, fetch_forecast, rain_mm, expected_spell):
+    seed_weather(field, {-20: {"rain_mm": 9}, -5: {"rain_mm": rain_mm}})
+
+    assert fetch_forecast()["drySpell"] == expected_spell
+
+
+def test_field_sown_today_gets_past_rain(user, client, run_queued_tasks):
+    field = create_field(user, days_since_sowing=0)
+    refresh_cell_weather.delay(request_field_weather(field, field.get_local_date()).id)
+    run_queued_tasks()
+
+    assert client.get(f"/fields/{field.id}/weather").json["pastRain"][0]["rainMm"] == 0
+
+
+def test_failed_first_request_is_reported_as_outage(
+    field, fetch_forecast, weather_provider, run_queued_tasks
+):
+    weather_provider.fetch_forecast = Mock(side_effect=ProviderError("Open-Meteo answered 503"))
+    refresh_cell_weather.delay(request_field_weather(field, field.get_local_date()).id)
+    db.session.commit()
+    pending = fetch_forecast()
+
+    run_queued_tasks()
+
+    assert (pending["isServiceDown"], fetch_forecast()["isServiceDown"]) == (False, True)

@@ -1,54 +1,33 @@
 """Whether and when the weather at the field allows spraying."""
 
+from neerbhoomi.advice.weather_outlook import DayOutlook, assess_day
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
 from neerbhoomi.assistant.answers.weather import (
     OUTLOOK_DAY_COUNT,
     answer_without_weather,
     build_forecast_card,
+    format_rounded_down,
     list_days,
     render_staleness,
     render_wind,
 )
 from neerbhoomi.assistant.answers.wording import format_day, format_depth
 from neerbhoomi.assistant.context import Context
-from neerbhoomi.fields.models import Field
-from neerbhoomi.infrastructure.clock import get_local_time
-from neerbhoomi.localization.formatting import format_number
-from neerbhoomi.providers.weather import DayWeather
+from neerbhoomi.localization.formatting import format_list
 from neerbhoomi.weather.field_weather import load_field_weather
 from neerbhoomi.weather.spray import (
-    DAYLIGHT_HOURS,
     MAX_HUMIDITY_PCT,
     MAX_WIND_KM_H,
-    RAINFAST_HOUR_COUNT,
     SprayVerdict,
-    SprayWindow,
     assess_conditions,
-    list_spray_windows,
 )
 
 NOON_HOUR = 12
 EVENING_HOUR = 16
-
-
-def get_first_hour(field: Field, day: DayWeather) -> int:
-    now = get_local_time(field.time_zone)
-    return now.hour if day.date == now.date() else 0
-
-
-def find_window(field: Field, day: DayWeather) -> SprayWindow | None:
-    """Return the longest window of day that is not over yet."""
-    windows = list_spray_windows(day, get_first_hour(field, day))
-    return max(windows, key=lambda window: window.end_hour - window.start_hour, default=None)
-
-
-def can_spray(field: Field, day: DayWeather) -> bool:
-    if assess_conditions(day) is not SprayVerdict.SUITABLE:
-        return False
-    if day.hours:
-        return find_window(field, day) is not None
-    return get_first_hour(field, day) < DAYLIGHT_HOURS[-1]
+# A spray needs this long on the leaf before rain no longer washes it off.
+RAINFAST_HOUR_COUNT = 6
+MEAN_VERDICTS = (SprayVerdict.WIND, SprayVerdict.HUMIDITY)
 
 
 def format_hour(context: Context, hour: int) -> str:
@@ -56,23 +35,27 @@ def format_hour(context: Context, hour: int) -> str:
     return context.translate(f"spray.hour.{period}", hour=(hour - 1) % NOON_HOUR + 1)
 
 
-def render_time(context: Context, field: Field, day: DayWeather) -> str:
-    """Return "tomorrow", with "from 7 am to 10 am" where the hours are forecast."""
-    when = format_day(context, day.date)
-    if window := find_window(field, day):
-        start, end = (format_hour(context, hour) for hour in window)
-        return context.translate("spray.window", day=when, start=start, end=end)
-    return when
+def render_time(context: Context, outlook: DayOutlook) -> str:
+    """Return "tomorrow from 7 to 10 in the morning", with each window of a suitable day."""
+    windows = [
+        context.translate(
+            "spray.window", start=format_hour(context, start), end=format_hour(context, end)
+        )
+        for start, end in outlook.spray.windows
+    ]
+    return f"{format_day(context, outlook.day.date)} {format_list(context.language, windows)}"
 
 
-def render_refusal(context: Context, day: DayWeather) -> str:
-    verdict = assess_conditions(day)
+def render_refusal(context: Context, outlook: DayOutlook) -> str:
+    day, verdict = outlook.day, outlook.spray.verdict
+    # A daily mean that is within its limit would contradict a refusal that rests on the hours.
+    rests_on_hours = verdict in MEAN_VERDICTS and assess_conditions(day) is not verdict
     return context.translate(
-        f"spray.refusal.{'no_window' if verdict is SprayVerdict.SUITABLE else verdict}",
+        f"spray.refusal.{'daylight_' if rests_on_hours else ''}{verdict}",
         day=format_day(context, day.date),
         rain=format_depth(context, day.rain_mm or 0),
-        wind=format_number(day.wind_km_h or 0),
-        humidity=format_number(day.humidity_pct or 0),
+        wind=format_rounded_down(day.wind_km_h or 0),
+        humidity=format_rounded_down(day.humidity_pct or 0),
     )
 
 
@@ -88,22 +71,22 @@ def answer_spray_window(context: Context) -> Answer:
     rule = context.translate(
         "spray.rule", wind=MAX_WIND_KM_H, humidity=MAX_HUMIDITY_PCT, hours=RAINFAST_HOUR_COUNT
     )
-    good_day = next((day for day in days if can_spray(field, day)), None)
-    if good_day is None:
-        sentences = [render_refusal(context, days[0]), context.translate("spray.no_day")]
-    elif good_day is days[0]:
-        sentences = [
-            context.translate("spray.suitable", time=render_time(context, field, good_day))
-        ]
+    outlooks = [assess_day(field, day) for day in days]
+    first = outlooks[0]
+    suitable = next((outlook for outlook in outlooks if outlook.spray.windows), None)
+    if suitable is None:
+        sentences = [render_refusal(context, first), context.translate("spray.no_day")]
+    elif suitable is first:
+        sentences = [context.translate("spray.suitable", time=render_time(context, suitable))]
     else:
-        later = context.translate("spray.later", time=render_time(context, field, good_day))
-        sentences = [render_refusal(context, days[0]), later]
+        later = context.translate("spray.later", time=render_time(context, suitable))
+        sentences = [render_refusal(context, first), later]
     title = context.translate("spray.title")
-    texts = {day: context.translate(f"spray.verdict.{assess_conditions(day)}") for day in days}
+    texts = {day: context.translate(f"spray.verdict.{spray.verdict}") for day, _, spray in outlooks}
     return Answer(
         [*sentences, render_staleness(context, weather), rule],
         cards=[build_forecast_card(context, field, "spray", title, texts)],
         subject=title,
-        reasons=[rule, render_wind(context, days[0]) if good_day is days[0] else sentences[0]],
+        reasons=[rule, render_wind(context, days[0]) if suitable is first else sentences[0]],
         suggestions=("tomorrow", "weather"),
     )

@@ -1,9 +1,10 @@
 """The forecast at the farmer's field."""
 
+import math
 from collections.abc import Sequence
 from datetime import timedelta
 
-from neerbhoomi.advice.weather_conditions import MAX_FROST_C
+from neerbhoomi.advice.weather_outlook import list_field_warnings, render_warning_action
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
 from neerbhoomi.assistant.answers.topics import answer_topic
@@ -19,10 +20,10 @@ from neerbhoomi.fields.models import Field
 from neerbhoomi.localization.formatting import format_number
 from neerbhoomi.providers.weather import DayWeather
 from neerbhoomi.weather.field_weather import FieldWeather, load_field_weather
-from neerbhoomi.weather.warnings import list_day_warnings
+from neerbhoomi.weather.spray import MAX_FROST_C
+from neerbhoomi.weather.warnings import WarningType, WeatherWarning, get_action_date
 
 OUTLOOK_DAY_COUNT = 7
-HEAT_RISK_C = 42
 
 
 def list_days(context: Context, weather: FieldWeather, day_count: int) -> list[DayWeather]:
@@ -36,7 +37,10 @@ def render_staleness(context: Context, weather: FieldWeather) -> str | None:
 
 
 def answer_without_weather(context: Context, weather: FieldWeather) -> Answer:
-    key = "weather.no_such_day" if weather.fetched_at else "weather.pending"
+    if weather.is_service_down:
+        key = "weather.service_down"
+    else:
+        key = "weather.no_such_day" if weather.fetched_at else "weather.pending"
     return Answer([context.translate(key)], is_answered=False)
 
 
@@ -75,10 +79,15 @@ def render_conditions(context: Context, day: DayWeather) -> str:
     return ", ".join(filter(None, (rain, render_temperatures(context, [day]))))
 
 
+def format_rounded_down(value: float) -> str:
+    """A wind of 14.6 km/h allows spraying, so it must not be told as the limit of 15."""
+    return format_number(math.floor(value))
+
+
 def render_wind(context: Context, day: DayWeather) -> str | None:
     if day.wind_km_h is None or day.humidity_pct is None:
         return None
-    wind, humidity = format_number(day.wind_km_h), format_number(day.humidity_pct)
+    wind, humidity = format_rounded_down(day.wind_km_h), format_rounded_down(day.humidity_pct)
     return context.translate("weather.wind", wind=wind, humidity=humidity)
 
 
@@ -99,34 +108,34 @@ def render_rain_outlook(context: Context, days: Sequence[DayWeather]) -> str | N
     )
 
 
-def find_hazard(day: DayWeather) -> tuple[str, float] | None:
-    if warnings := list_day_warnings(day):
-        return warnings[0].type.name.lower(), warnings[0].value
-    if day.t_min_c is not None and day.t_min_c <= MAX_FROST_C:
-        return "frost", day.t_min_c
-    if day.t_max_c is not None and day.t_max_c >= HEAT_RISK_C:
-        return "heat", day.t_max_c
-    return None
+def render_warning(context: Context, field: Field, warning: WeatherWarning) -> str:
+    statement = context.translate(
+        f"weather.warning.{warning.type.name.lower()}",
+        day=format_day(context, warning.date),
+        value=format_number(warning.value),
+    )
+    return f"{statement} {render_warning_action(field, warning, context.language)}"
 
 
-def render_warning(context: Context, days: Sequence[DayWeather]) -> str | None:
-    for day in days:
-        if day.date >= context.today and (hazard := find_hazard(day)):
-            name, value = hazard
-            when = format_day(context, day.date)
-            return context.translate(
-                f"weather.warning.{name}", day=when, value=format_number(value)
-            )
-    return None
+def list_coming_warnings(
+    context: Context, field: Field, days: Sequence[DayWeather]
+) -> list[WeatherWarning]:
+    warnings = (warning for day in days for warning in list_field_warnings(field, day))
+    return [warning for warning in warnings if get_action_date(warning) >= context.today]
 
 
-def render_frost(context: Context, weather: FieldWeather) -> str | None:
+def render_first_warning(context: Context, field: Field, days: Sequence[DayWeather]) -> str | None:
+    warnings = list_coming_warnings(context, field, days)
+    return render_warning(context, field, warnings[0]) if warnings else None
+
+
+def render_frost(context: Context, field: Field, weather: FieldWeather) -> str | None:
     """Return the risk of frost in the week from the day asked about."""
-    minimums = [
-        (day.t_min_c, day.date)
-        for day in list_days(context, weather, OUTLOOK_DAY_COUNT)
-        if day.t_min_c is not None
-    ]
+    days = list_days(context, weather, OUTLOOK_DAY_COUNT)
+    for warning in list_coming_warnings(context, field, days):
+        if warning.type is WarningType.FROST:
+            return render_warning(context, field, warning)
+    minimums = [(day.t_min_c, day.date) for day in days if day.t_min_c is not None]
     if not minimums:
         return None
     lowest_c, day = min(minimums)
@@ -137,9 +146,9 @@ def render_frost(context: Context, weather: FieldWeather) -> str | None:
     )
 
 
-def render_forecast(context: Context, weather: FieldWeather) -> list[str | None]:
+def render_forecast(context: Context, field: Field, weather: FieldWeather) -> list[str | None]:
     if context.has_aspect("frost") and context.asked_date >= context.today:
-        return [render_frost(context, weather)]
+        return [render_frost(context, field, weather)]
     is_open_ended = context.has_aspect("rain") and context.query.day_count is None
     day_count = OUTLOOK_DAY_COUNT if is_open_ended else context.query.day_count or 1
     days = list_days(context, weather, day_count)
@@ -147,7 +156,7 @@ def render_forecast(context: Context, weather: FieldWeather) -> list[str | None]
         temperatures = render_temperatures(context, days)
         return [
             render_rain_outlook(context, days),
-            render_warning(context, days),
+            render_first_warning(context, field, days),
             temperatures and context.translate("weather.range", temperatures=temperatures),
         ]
     if not days:
@@ -162,7 +171,7 @@ def render_forecast(context: Context, weather: FieldWeather) -> list[str | None]
     detail = render_rain_outlook(context, week) if is_general else render_wind(context, day)
     if context.query.depth_mm or (context.has_aspect("rain") and day.date < context.today):
         detail = context.translate("weather.correct_rain")
-    return [summary, render_warning(context, week), detail]
+    return [summary, render_first_warning(context, field, week), detail]
 
 
 def answer_weather(context: Context) -> Answer:
@@ -173,7 +182,7 @@ def answer_weather(context: Context) -> Answer:
     if field is None:
         return protection or ask_for_field(context)
     weather = load_field_weather(field, context.asked_date)
-    sentences = render_forecast(context, weather)
+    sentences = render_forecast(context, field, weather)
     if not any(sentences):
         return answer_without_weather(context, weather)
 

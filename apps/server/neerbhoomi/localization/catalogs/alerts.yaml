@@ -1,25 +1,3 @@
-days:
-  today: { en: "today", hi: "आज", ta: "இன்று" }
-  tomorrow: { en: "tomorrow", hi: "कल", ta: "நாளை" }
-  weekday: { en: "on {weekday}", hi: "{weekday} को", ta: "{weekday} அன்று" }
-heavyRain:
-  title:
-    en: "Heavy rain {day} · {value} mm"
-    hi: "{day} भारी बारिश · {value} मिमी"
-    ta: "{day} கனமழை · {value} மிமீ"
-  advice:
-    en: "Open the drains and cover harvested crop. Do not apply fertilizer until the rain has passed."
-    hi: "पानी निकलने की नालियाँ खोलें और कटी फसल ढकें। बारिश निकल जाने तक खाद न डालें।"
-    ta: "வடிகால்களைத் திறந்து, அறுவடை செய்த பயிரை மூடுங்கள். மழை ஓயும் வரை உரம் இட வேண்டாம்."
-storm:
-  title:
-    en: "Storm {day} · wind {value} km/h"
-    hi: "{day} आँधी · हवा {value} किमी/घंटा"
-    ta: "{day} சூறைக்காற்று · {value} கிமீ/மணி"
-  advice:
-    en: "Prop up tall crops and shelter animals. Stay away from trees and power lines."
-    hi: "ऊँची फसल को सहारा दें और पशुओं को अंदर रखें। पेड़ों और बिजली के तारों से दूर रहें।"
-    ta: "உயரமான பயிர்களுக்கு முட்டுக் கொடுத்து, கால்நடைகளைக் கொட்டகையில் விடுங்கள். மரம், மின்கம்பி அருகே நிற்க வேண்டாம்."
 watering:
   title:
     en: "Water today · {field}"

@@ -10,6 +10,7 @@ import { isInSeason, type PlanView } from "../../services/irrigation/planView";
 import { CloudGuidanceCard } from "../satellite/CloudGuidanceCard";
 import { SuspectReadingNotice } from "../sensor/SuspectReadingNotice";
 import { WateringQuestion } from "../sensor/WateringQuestion";
+import { FieldWarnings } from "../weather/FieldWarnings";
 import { WeatherCredit } from "../weather/WeatherCredit";
 import { AdviceCard } from "./AdviceCard";
 import { FigureGrid } from "./FigureGrid";
@@ -52,6 +53,7 @@ export function PlanContent({ field, view, depths }: PlanContentProps) {
     <>
       <DataNotice view={view} />
       <AdviceCard field={field} view={view} />
+      <FieldWarnings field={field} />
       {hasFigures && <SourceBadges view={view} />}
       {question?.kind === "rain" && (
         <RainQuestion field={field} rain={{ date: question.date, rainMm: question.rainMm ?? 0 }} />

@@ -11,6 +11,8 @@ const SWITCHES = [
   { topic: "watering", preference: "wateringReminderEnabled", icon: "water", tone: "water" },
 ] as const;
 
+const ALL_DISABLED = { weatherAlertsEnabled: false, wateringReminderEnabled: false };
+
 type Preference = (typeof SWITCHES)[number]["preference"];
 
 /** The switches of both notifications, below whatever keeps this phone from showing them. */
@@ -23,7 +25,9 @@ export function NotificationSettings() {
   const isAnyEnabled = SWITCHES.some(({ preference }) => user[preference]);
 
   function changePreference(preference: Preference, isEnabled: boolean) {
-    if (isEnabled !== user[preference]) updateUser({ [preference]: isEnabled });
+    // Until permission is requested both switches show as off, and the other one must stay so.
+    const shownValues = access === "unrequested" ? ALL_DISABLED : {};
+    updateUser({ ...shownValues, [preference]: isEnabled });
     if (isEnabled && access !== "granted") void requestAccess();
   }
 

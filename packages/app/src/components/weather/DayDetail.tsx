@@ -4,19 +4,24 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useWeatherFormatters } from "../../hooks/weather/useWeatherFormatters";
 import { countDaysBetween } from "../../services/calendarDates";
-import type { LocalTime, WeatherDay } from "../../services/weather/forecast";
-import { getSprayOutlook, type SprayOutlook } from "../../services/weather/sprayOutlook";
+import type { WeatherDay } from "../../services/weather/forecast";
 import { getWeatherKind, WEATHER_ICONS } from "../../services/weather/weatherKinds";
 import { HourTable } from "./HourTable";
-import { WARNING_ICONS } from "./WarningNotices";
+import { SpokenMessage } from "./SpokenMessage";
+import { WarningNotices } from "./WarningNotices";
 
 const RELIABLE_DAY_COUNT = 7;
 
-export function DayDetail({ day, now }: { day: WeatherDay; now: LocalTime }) {
+interface DayDetailProps {
+  day: WeatherDay;
+  today: string;
+  isStale: boolean;
+}
+
+export function DayDetail({ day, today, isStale }: DayDetailProps) {
   const { t } = useTranslation("weather");
   const { formatPercentage, formatRain, formatTemperature, formatWind } = useWeatherFormatters();
   const kind = getWeatherKind(day.weatherCode);
-  const outlook = getSprayOutlook(day, now);
 
   return (
     <>
@@ -33,16 +38,9 @@ export function DayDetail({ day, now }: { day: WeatherDay; now: LocalTime }) {
           <Text color="textSecondary">{t(`kinds.${kind}`)}</Text>
         </View>
       </View>
-      {day.warningTypes.map((type) => (
-        <Notice
-          key={type}
-          tone="danger"
-          icon={WARNING_ICONS[type]}
-          title={t(`warnings.${type}.name`)}
-          message={t(`warnings.${type}.advice`)}
-        />
-      ))}
-      <SprayNotice outlook={outlook} />
+      <WarningNotices warnings={day.warnings} today={today} />
+      {isStale && <Notice tone="warning" icon="time" message={t("stale.title")} />}
+      <SprayNotice day={day} today={today} />
       <StatGrid>
         <StatTile value={formatRain(day.rainMm)} label={t("detail.rain")} />
         <StatTile value={formatPercentage(day.rainProbabilityPct)} label={t("detail.rainChance")} />
@@ -54,40 +52,32 @@ export function DayDetail({ day, now }: { day: WeatherDay; now: LocalTime }) {
       {day.hours.length > 0 && (
         <>
           <SectionTitle>{t("hours.title")}</SectionTitle>
-          <HourTable hours={day.hours} outlook={outlook} />
+          <HourTable day={day} />
         </>
       )}
-      {countDaysBetween(now.date, day.date) >= RELIABLE_DAY_COUNT && (
+      {countDaysBetween(today, day.date) >= RELIABLE_DAY_COUNT && (
         <Notice message={t("detail.farAhead")} />
       )}
     </>
   );
 }
 
-function SprayNotice({ outlook }: { outlook: SprayOutlook }) {
+function SprayNotice({ day, today }: { day: WeatherDay; today: string }) {
   const { t } = useTranslation("weather");
-  const { formatOutlook, formatWindow } = useWeatherFormatters();
-  const title = formatOutlook(outlook);
-  switch (outlook.kind) {
-    case "windows": {
-      const times = outlook.windows.map(formatWindow).join(", ");
-      return (
-        <Notice tone="primary" title={t("spray.windows", { times })} message={t("spray.rule")} />
-      );
-    }
-    case "wholeDay":
-      return <Notice tone="primary" title={title} message={t("spray.rule")} />;
-    case "over":
-      return <Notice icon="time" title={title} />;
-    case "unsuitable":
-      return (
-        <Notice
-          icon={outlook.obstacle === "unknown" ? "help-circle" : "close-circle"}
-          title={title}
-          message={t(`spray.reasons.${outlook.obstacle}`)}
-        />
-      );
-  }
+  const { formatSprayVerdict } = useWeatherFormatters();
+  const reason = t(`spray.reasons.${day.sprayVerdict}`);
+  return (
+    <Notice
+      tone={day.spraySuitable ? "primary" : "neutral"}
+      icon={day.spraySuitable ? "checkmark-circle" : "close-circle"}
+      title={formatSprayVerdict(day, today)}
+    >
+      <SpokenMessage
+        message={reason}
+        speech={`${formatSprayVerdict(day, today, { isSpoken: true })}. ${reason}`}
+      />
+    </Notice>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,100 +1,99 @@
-import { Badge, Icon, Text, Touchable, useFontScale } from "@neerbhoomi/ui";
+import { Badge, Icon, Text, Touchable } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useWeatherFormatters } from "../../hooks/weather/useWeatherFormatters";
-import type { TemperatureRange, WeatherDay } from "../../services/weather/forecast";
+import { FLAG_APPEARANCES, getDayFlag } from "../../services/weather/dayFlags";
+import type { WeatherDay } from "../../services/weather/forecast";
 import { getWeatherKind, WEATHER_ICONS } from "../../services/weather/weatherKinds";
-import { TemperatureBar } from "./TemperatureBar";
 
 /** The columns of the first line leave no room for larger text. */
-const MAX_COLUMN_FONT_SCALE = 1.3;
+const MAX_COLUMN_FONT_SCALE = 1.1;
 
 interface DayRowProps {
   day: WeatherDay;
   today: string;
-  range: TemperatureRange;
   onPress: () => void;
 }
 
-export function DayRow({ day, today, range, onPress }: DayRowProps) {
+export function DayRow({ day, today, onPress }: DayRowProps) {
   const { t } = useTranslation("weather");
-  const { formatDayName, formatPercentage, formatRain, formatTemperature, formatWind } =
-    useWeatherFormatters();
-  const fontScale = Math.min(useFontScale(), MAX_COLUMN_FONT_SCALE);
+  const format = useWeatherFormatters();
   const kind = getWeatherKind(day.weatherCode);
-  const name = formatDayName(day.date, today);
+  const name = format.formatDayName(day.date, today);
   const values = {
-    min: formatTemperature(day.tMin),
-    max: formatTemperature(day.tMax),
-    rain: formatRain(day.rainMm),
-    wind: formatWind(day.windAvg),
-    humidity: formatPercentage(day.humidityAvg),
+    min: format.formatTemperature(day.tMin),
+    max: format.formatTemperature(day.tMax),
+    rain: format.formatRain(day.rainMm),
+    wind: format.formatWind(day.windAvg),
+    humidity: format.formatPercentage(day.humidityAvg),
   };
-  const verdict = t(`verdicts.${day.sprayVerdict}`);
-  const warnings = day.warningTypes.map((type) => t(`warnings.${type}.name`));
-  const label = [name, t(`kinds.${kind}`), ...warnings, t("days.summary", values), verdict];
-  const refusalIcon = day.sprayVerdict === "unknown" ? "help" : "close";
+  const label = [
+    name,
+    t(`kinds.${kind}`),
+    ...day.warningTypes.map((type) => t(`flags.${type}`)),
+    t("days.summary", values),
+    format.formatSprayVerdict(day, today),
+  ];
 
   return (
     <Touchable aria-label={label.join(". ")} onPress={onPress} style={styles.row}>
       <View style={styles.overview}>
-        <Text weight="semibold" maxFontSizeMultiplier={fontScale} style={styles.name(fontScale)}>
+        <Text weight="semibold" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} style={styles.name}>
           {name}
         </Text>
         <Icon {...WEATHER_ICONS[kind]} size={24} />
         <Text
-          color="textSecondary"
-          align="right"
-          maxFontSizeMultiplier={fontScale}
-          style={styles.temperature(fontScale)}
+          weight={day.rainMm ? "semibold" : "regular"}
+          color={day.rainMm ? "water" : "textSecondary"}
+          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+          style={styles.rain}
         >
+          {values.rain}
+        </Text>
+        <Text color="textSecondary" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
           {values.min}
         </Text>
-        <TemperatureBar day={day} range={range} />
-        <Text
-          weight="semibold"
-          align="right"
-          maxFontSizeMultiplier={fontScale}
-          style={styles.temperature(fontScale)}
-        >
+        <Text weight="semibold" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
           {values.max}
         </Text>
       </View>
       <View style={styles.details}>
-        <Text variant="caption" color="textSecondary" style={styles.measures}>
-          <Text
-            weight={day.rainMm ? "semibold" : "regular"}
-            color={day.rainMm ? "water" : undefined}
-          >
-            {values.rain}
-          </Text>
-          {` · ${values.wind} · ${values.humidity}`}
+        <Text variant="caption" color="textSecondary">
+          {`${values.wind} · ${values.humidity}`}
         </Text>
-        <Badge
-          label={verdict}
-          icon={day.spraySuitable ? "checkmark" : refusalIcon}
-          tone={day.spraySuitable ? "primary" : "neutral"}
-        />
-        {warnings.map((warning) => (
-          <Badge key={warning} label={warning} icon="warning" tone="danger" />
-        ))}
+        <DayFlag day={day} />
       </View>
     </Touchable>
   );
 }
 
+function DayFlag({ day }: { day: WeatherDay }) {
+  const { t } = useTranslation("weather");
+  const flag = getDayFlag(day);
+  const { icon, tone } = FLAG_APPEARANCES[flag];
+  if (tone !== "neutral") return <Badge label={t(`flags.${flag}`)} icon={icon} tone={tone} />;
+  return (
+    <View style={styles.plainFlag}>
+      <Icon name={icon} size={14} color="textSecondary" />
+      <Text variant="caption" color="textSecondary">
+        {t(`flags.${flag}`)}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { gap: 4, paddingVertical: 10, paddingHorizontal: 16 },
-  overview: { flexDirection: "row", alignItems: "center", gap: 8 },
-  name: (fontScale: number) => ({ minWidth: 88 * fontScale }),
-  temperature: (fontScale: number) => ({ minWidth: 26 * fontScale }),
+  row: { paddingVertical: 8, paddingHorizontal: 16 },
+  overview: { flexDirection: "row", alignItems: "center", gap: 6 },
+  name: { width: "35%" },
+  rain: { flex: 1 },
   details: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    justifyContent: "space-between",
     columnGap: 6,
-    rowGap: 4,
   },
-  measures: { flexGrow: 1, flexShrink: 1 },
+  plainFlag: { flexDirection: "row", alignItems: "center", gap: 4 },
 });

@@ -4,14 +4,13 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useWeatherFormatters } from "../../hooks/weather/useWeatherFormatters";
-import type { WeatherHour } from "../../services/weather/forecast";
-import { isSprayHour, type SprayOutlook } from "../../services/weather/sprayOutlook";
+import { isSprayHour, type WeatherDay, type WeatherHour } from "../../services/weather/forecast";
 
 /** Each column is named after the spray verdict that its value causes. */
 const COLUMNS = ["heat", "rain", "wind", "humidity"] as const;
 const MAX_FONT_SCALE = 1.15;
 
-export function HourTable({ hours, outlook }: { hours: WeatherHour[]; outlook: SprayOutlook }) {
+export function HourTable({ day }: { day: WeatherDay }) {
   const { t } = useTranslation("weather");
   return (
     <Card isPadded={false} style={styles.table}>
@@ -30,32 +29,32 @@ export function HourTable({ hours, outlook }: { hours: WeatherHour[]; outlook: S
           </Text>
         ))}
       </View>
-      {hours.map((hour) => (
-        <HourRow key={hour.hour} hour={hour} outlook={outlook} />
+      {day.hours.map((hour) => (
+        <HourRow key={hour.hour} hour={hour} day={day} />
       ))}
     </Card>
   );
 }
 
-function HourRow({ hour, outlook }: { hour: WeatherHour; outlook: SprayOutlook }) {
+function HourRow({ hour, day }: { hour: WeatherHour; day: WeatherDay }) {
   const { t } = useTranslation("weather");
   const { formatNumber } = useFormatters();
-  const { formatHour, formatValue } = useWeatherFormatters();
-  const canSpray = isSprayHour(outlook, hour.hour);
+  const { formatHour, formatRoundedDown, formatValue } = useWeatherFormatters();
+  const canSpray = isSprayHour(day, hour.hour);
   // On a rainy day, marking wind or humidity would suggest that the other hours are suitable.
-  const isRainyDay = outlook.kind === "unsuitable" && outlook.obstacle === "rain";
+  const isRainyDay = day.sprayVerdict === "rain";
   const values = {
     heat: formatValue(hour.temperatureC),
     rain: hour.rainMm ? formatNumber(hour.rainMm, 1) : formatValue(hour.rainMm),
-    wind: formatValue(hour.windKmH),
-    humidity: formatValue(hour.humidityPct),
+    wind: formatRoundedDown(hour.windKmH),
+    humidity: formatRoundedDown(hour.humidityPct),
   };
   const label = [
     formatHour(hour.hour),
     ...COLUMNS.map(
       (column) => `${t(`hours.columns.${column}`)} ${values[column]} ${t(`units.${column}`)}`,
     ),
-    ...(canSpray ? [t("verdicts.suitable")] : []),
+    ...(canSpray ? [t("flags.suitable")] : []),
   ];
 
   return (
@@ -76,15 +75,15 @@ function HourRow({ hour, outlook }: { hour: WeatherHour; outlook: SprayOutlook }
         {canSpray && <Icon name="checkmark" size={15} color="primary" />}
       </View>
       {COLUMNS.map((column) => {
-        const isObstacle =
+        const exceedsLimit =
           column === "rain" ? Boolean(hour.rainMm) : !isRainyDay && hour.sprayVerdict === column;
-        const obstacleColor = column === "rain" ? "water" : "warning";
+        const limitColor = column === "rain" ? "water" : "warning";
         return (
           <Text
             key={column}
             variant="callout"
-            weight={isObstacle ? "semibold" : "regular"}
-            color={isObstacle ? obstacleColor : "text"}
+            weight={exceedsLimit ? "semibold" : "regular"}
+            color={exceedsLimit ? limitColor : "text"}
             align="center"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles[column]}

@@ -4,6 +4,7 @@ import { FieldPicker } from "../../components/fields/FieldPicker";
 import { NoFieldState } from "../../components/fields/NoFieldState";
 import { PlanContent } from "../../components/irrigation/PlanContent";
 import { QueryView } from "../../components/query/QueryView";
+import { WeatherPendingState } from "../../components/weather/WeatherPendingState";
 import { SyncNotice } from "../../components/sync/SyncNotice";
 import { useCropName } from "../../hooks/crops/useCropName";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
@@ -36,7 +37,6 @@ function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields
   const status = useAdviceStatus(field.id);
   const plan = query.data;
   const view = plan ? selectPlanView(plan, field, today, status) : null;
-  const waitReason = plan?.advice ? "outdated" : "weather";
 
   return (
     <Screen
@@ -64,13 +64,14 @@ function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields
           {({ zones }) => {
             if (view)
               return <PlanContent key={field.id} field={field} view={view} depths={zones} />;
-            if (waitReason === "outdated" && query.isFetching) return <PlanSkeleton />;
+            if (!plan?.advice) return <WeatherPendingState field={field} />;
+            if (query.isFetching) return <PlanSkeleton />;
             return (
               <EmptyState
-                icon={waitReason === "weather" ? "partly-sunny" : "time"}
+                icon="time"
                 tone="water"
-                title={t(`waiting.${waitReason}.title`)}
-                message={t(`waiting.${waitReason}.message`)}
+                title={t("waiting.outdated.title")}
+                message={t("waiting.outdated.message")}
               />
             );
           }}

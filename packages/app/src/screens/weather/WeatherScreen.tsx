@@ -41,7 +41,7 @@ function FieldWeather({ field }: { field: Field }) {
   const { isCollapsed, handleScroll } = useTitleCollapse();
   const query = useForecastQuery(field, useIsFocused());
   const { placeName, fetchedAt } = query.data ?? {};
-  const subtitle = [placeName, fetchedAt && t("fetched", { age: formatAge(fetchedAt) })];
+  const subtitle = [placeName, fetchedAt && formatAge(fetchedAt)];
 
   return (
     <Screen
@@ -60,7 +60,7 @@ function FieldWeather({ field }: { field: Field }) {
         <QueryView query={query} skeleton={<ForecastSkeleton />}>
           {(forecast) => (
             <>
-              <ForecastContent key={field.id} forecast={forecast} />
+              <ForecastContent key={field.id} field={field} forecast={forecast} />
               <SectionTitle>{t("alertsTitle")}</SectionTitle>
               <NotificationSettings />
             </>
@@ -84,7 +84,8 @@ function FieldWeather({ field }: { field: Field }) {
 function ForecastSkeleton() {
   return (
     <>
-      <Skeleton height={208} radius={24} />
+      <Skeleton height={232} radius={24} />
+      <Skeleton height={72} radius={24} />
       <Skeleton width="60%" height={20} radius={10} />
       <Skeleton height={380} radius={24} />
     </>

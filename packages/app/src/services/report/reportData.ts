@@ -1,7 +1,7 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { createApiQuery, type QueryInput, type ReadRoute } from "../api/apiQuery";
 import type { Language } from "../../i18n/languages";
-import { convertToServerTime } from "../clock";
+import { getCurrentMinute, convertToServerTime } from "../clock";
 import type { Field } from "../fields/field";
 import { selectAdviceStatus } from "../irrigation/adviceStatus";
 import { listLogEntries } from "../irrigation/logEntries";
@@ -10,6 +10,7 @@ import { applyPendingChanges } from "../queue/pendingChanges";
 import type { CachedData } from "../queue/writeDeclaration";
 import { addSensorSyncState } from "../sensor/sensor";
 import type { Session } from "../session/session";
+import { selectCurrentForecast } from "../weather/forecast";
 
 interface LoadOptions {
   queryClient: QueryClient;
@@ -151,8 +152,11 @@ async function loadSensor(options: LoadOptions) {
 
 async function loadWeather(options: LoadOptions) {
   const path = { fieldId: options.field.id };
-  const forecast = await fetchReply(options, "GET /fields/{fieldId}/weather", { path });
-  const days = forecast?.data.items.filter(({ date }) => date >= options.today) ?? [];
+  const forecast = await fetchReply(options, "GET /fields/{fieldId}/weather", {
+    path,
+    query: { language: options.language },
+  });
+  const days = forecast ? selectCurrentForecast(forecast.data, getCurrentMinute()).days : [];
   if (!forecast || days.length === 0) return null;
   return createSource({ days, fetchedAt: forecast.data.fetchedAt }, forecast);
 }

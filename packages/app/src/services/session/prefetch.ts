@@ -35,7 +35,7 @@ function listFieldQueries({ session: { api }, language }: PrefetchOptions, field
   const path = { fieldId };
   return [
     createApiQuery(api, "GET /fields/{fieldId}/irrigation", { path }),
-    createApiQuery(api, "GET /fields/{fieldId}/weather", { path }),
+    createApiQuery(api, "GET /fields/{fieldId}/weather", { path, query: { language } }),
     createApiQuery(api, "GET /fields/{fieldId}/scenes", { path }),
     createApiQuery(api, "GET /fields/{fieldId}/cloud-guidance", { path, query: { language } }),
     createApiQuery(api, "GET /fields/{fieldId}/insight", { path, query: { language } }),

@@ -3,7 +3,7 @@ import { getDayPeriod } from "../../i18n/dateFormatters";
 import type { Formatters } from "../../i18n/formatters";
 import { UNKNOWN_VALUE } from "../../i18n/quantityFormatters";
 import { countDaysBetween } from "../calendarDates";
-import type { SprayOutlook, SprayWindow } from "./sprayOutlook";
+import type { SprayWindow, WeatherDay } from "./forecast";
 
 const DAYS_PER_WEEK = 7;
 
@@ -18,6 +18,8 @@ function getClockHour(hour: number): number {
 export function createWeatherFormatters(t: TFunction<["weather", "common"]>, format: Formatters) {
   const { formatDate, formatDay, formatMm, formatNumber, formatPercent } = format;
   const formatValue = allowUnknown(formatNumber);
+  // A wind of 14.6 km/h allows spraying, so it must not be shown as the limit of 15.
+  const formatRoundedDown = allowUnknown((value) => formatNumber(Math.floor(value)));
 
   function formatHour(hour: number): string {
     return t(`common:times.${getDayPeriod(hour)}`, { time: getClockHour(hour) });
@@ -32,10 +34,13 @@ export function createWeatherFormatters(t: TFunction<["weather", "common"]>, for
     return t(`common:times.${period}`, { time });
   }
 
-  function formatOutlook(outlook: SprayOutlook): string {
-    if (outlook.kind === "windows") return formatWindow(outlook.longestWindow);
-    const isUnknown = outlook.kind === "unsuitable" && outlook.obstacle === "unknown";
-    return t(isUnknown ? "verdicts.unknown" : `spray.outlooks.${outlook.kind}`);
+  /** A speech engine reads the dash of a range as a pause or as "minus". */
+  function formatSpokenWindow({ startHour, endHour }: SprayWindow): string {
+    return t("spray.spokenWindow", { start: formatHour(startHour), end: formatHour(endHour) });
+  }
+
+  function formatWindows(windows: readonly SprayWindow[], isSpoken = false): string {
+    return windows.map(isSpoken ? formatSpokenWindow : formatWindow).join(", ");
   }
 
   /** "Tomorrow", "Monday", or "18 Jan" once a weekday would be ambiguous. */
@@ -51,17 +56,29 @@ export function createWeatherFormatters(t: TFunction<["weather", "common"]>, for
     return t(`dayPhrases.${key}`, { day: formatDayName(date, today) });
   }
 
+  /** "Spray today, 8 am – 6 pm" or "Do not spray on Monday: windy" */
+  function formatSprayVerdict(day: WeatherDay, today: string, { isSpoken = false } = {}): string {
+    const { sprayVerdict: verdict } = day;
+    const hasOwnText = verdict === "suitable" || verdict === "over" || verdict === "unknown";
+    return t(`spray.verdicts.${hasOwnText ? verdict : "unsuitable"}`, {
+      day: formatDayPhrase(day.date, today),
+      times: formatWindows(day.sprayWindows, isSpoken),
+      reason: t(`flags.${verdict}`).toLowerCase(),
+    });
+  }
+
   return {
     formatHour,
-    formatWindow,
-    formatOutlook,
+    formatWindows,
+    formatSprayVerdict,
+    formatRoundedDown,
     formatDayName,
     formatDayPhrase,
     formatValue,
     formatTemperature: allowUnknown((value) => `${formatNumber(value)}°`),
     formatRain: allowUnknown(formatMm, t("common:units.mm", { value: UNKNOWN_VALUE })),
-    formatWind: (value: number | null) => `${formatValue(value)}\u00A0${t("units.wind")}`,
-    formatPercentage: allowUnknown(formatPercent),
+    formatWind: (value: number | null) => `${formatRoundedDown(value)}\u00A0${t("units.wind")}`,
+    formatPercentage: allowUnknown((value) => formatPercent(Math.floor(value))),
   };
 }
 

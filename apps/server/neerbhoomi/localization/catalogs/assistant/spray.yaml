@@ -15,9 +15,9 @@ no_day:
   hi: उसके बाद हफ़्ते भर कोई दिन छिड़काव लायक नहीं है।
   ta: அந்த வாரத்தில் தெளிக்க ஏற்ற நாள் இல்லை.
 window:
-  en: '{day} from {start} to {end}'
-  hi: '{day} {start} से {end} तक'
-  ta: '{day} {start} முதல் {end} வரை'
+  en: 'from {start} to {end}'
+  hi: '{start} से {end} तक'
+  ta: '{start} முதல் {end} வரை'
 hour:
   morning:
     en: '{hour} in the morning'
@@ -48,7 +48,27 @@ refusal:
     en: The forecast is incomplete, so I cannot say that spraying is safe {day}.
     hi: मौसम की जानकारी अधूरी है, इसलिए {day} छिड़काव ठीक रहेगा यह नहीं कह सकती।
     ta: வானிலை விவரம் முழுமையாக இல்லை, அதனால் {day} தெளிக்கலாம் என்று சொல்ல முடியாது.
-  no_window:
+  daylight_wind:
+    en: Do not spray at {field} {day}, as the daylight hours are too windy.
+    hi: '{field}: {day} छिड़काव न करें, दिन में हवा तेज़ रहेगी।'
+    ta: '{field} பகுதியில் {day} தெளிக்க வேண்டாம், பகலில் காற்று அதிகம்.'
+  daylight_humidity:
+    en: Do not spray at {field} {day}, as the daylight hours are too humid.
+    hi: '{field}: {day} छिड़काव न करें, दिन में हवा में नमी ज़्यादा रहेगी।'
+    ta: '{field} பகுதியில் {day} தெளிக்க வேண்டாம், பகலில் ஈரப்பதம் அதிகம்.'
+  storm:
+    en: Do not spray at {field} {day}, as a storm is expected.
+    hi: '{field}: {day} छिड़काव न करें, आँधी का अनुमान है।'
+    ta: '{field} பகுதியில் {day} தெளிக்க வேண்டாம், சூறைக்காற்று எதிர்பார்க்கப்படுகிறது.'
+  frost:
+    en: Do not spray at {field} {day}, as a spray can burn leaves after a frost.
+    hi: '{field}: {day} छिड़काव न करें, पाले के बाद दवा से पत्ते झुलस सकते हैं।'
+    ta: '{field} பகுதியில் {day} தெளிக்க வேண்டாம், உறைபனிக்குப் பின் மருந்து இலையைக் கருக்கலாம்.'
+  heat:
+    en: Do not spray at {field} {day}, as a spray can burn leaves in that heat.
+    hi: '{field}: {day} छिड़काव न करें, इतनी गर्मी में दवा से पत्ते झुलस सकते हैं।'
+    ta: '{field} பகுதியில் {day} தெளிக்க வேண்டாம், கடும் வெயிலில் மருந்து இலையைக் கருக்கலாம்.'
+  over:
     en: No good daylight hours for spraying remain at {field} {day}.
     hi: '{field}: {day} दिन में छिड़काव लायक समय नहीं बचा है।'
     ta: '{field} பகுதியில் {day} பகலில் தெளிக்க ஏற்ற நேரம் இல்லை.'
@@ -73,6 +93,22 @@ verdict:
     en: 'No: too humid'
     hi: 'नहीं: ज़्यादा नमी'
     ta: 'வேண்டாம்: அதிக ஈரப்பதம்'
+  storm:
+    en: 'No: storm'
+    hi: 'नहीं: आँधी'
+    ta: 'வேண்டாம்: சூறைக்காற்று'
+  frost:
+    en: 'No: frost'
+    hi: 'नहीं: पाला'
+    ta: 'வேண்டாம்: உறைபனி'
+  heat:
+    en: 'No: too hot'
+    hi: 'नहीं: तेज़ गर्मी'
+    ta: 'வேண்டாம்: கடும் வெயில்'
+  over:
+    en: 'No: too late'
+    hi: 'नहीं: समय निकल गया'
+    ta: 'வேண்டாம்: நேரம் கடந்தது'
   unknown:
     en: Not known
     hi: जानकारी नहीं

@@ -63,21 +63,21 @@ wind:
   ta: காற்று மணிக்கு {wind} கிலோமீட்டர், ஈரப்பதம் {humidity} சதவீதம்.
 warning:
   heavy_rain:
-    en: Heavy rain is likely {day}, so open the drains and hold back fertilizer.
-    hi: '{day} भारी बारिश हो सकती है, नालियाँ खोल दें और खाद रोक लें।'
-    ta: '{day} கனமழைக்கு வாய்ப்பு உள்ளது, வடிகால்களைத் திறந்து வையுங்கள், உரம் இட வேண்டாம்.'
+    en: Heavy rain is likely {day}.
+    hi: '{day} भारी बारिश हो सकती है।'
+    ta: '{day} கனமழைக்கு வாய்ப்பு உள்ளது.'
   storm:
-    en: Gusts may reach {value} kilometres an hour {day}, so prop tall crops.
-    hi: '{day} हवा के झोंके {value} किलोमीटर प्रति घंटा तक जा सकते हैं, ऊँची फसल को सहारा दें।'
-    ta: '{day} காற்று மணிக்கு {value} கிலோமீட்டர் வரை வீசலாம், உயரமான பயிருக்கு முட்டுக் கொடுங்கள்.'
+    en: Gusts may reach {value} kilometres an hour {day}.
+    hi: '{day} हवा के झोंके {value} किलोमीटर प्रति घंटा तक जा सकते हैं।'
+    ta: '{day} காற்று மணிக்கு {value} கிலோமீட்டர் வரை வீசலாம்.'
   frost:
     en: There is a risk of frost {day}, at {value} degrees.
     hi: '{day} तापमान {value} डिग्री तक गिरने से पाले का खतरा है।'
     ta: '{day} வெப்பநிலை {value} டிகிரிக்குக் குறைவதால் உறைபனி அபாயம் உள்ளது.'
   heat:
-    en: It may reach {value} degrees {day}, so keep the soil moist.
-    hi: '{day} तापमान {value} डिग्री तक जा सकता है, खेत में नमी बनाए रखें।'
-    ta: '{day} வெப்பம் {value} டிகிரி வரை போகலாம், மண்ணை ஈரமாக வையுங்கள்.'
+    en: It may reach {value} degrees {day}.
+    hi: '{day} तापमान {value} डिग्री तक जा सकता है।'
+    ta: '{day} வெப்பம் {value} டிகிரி வரை போகலாம்.'
 reason:
   en: This is a computer forecast for the area around your field, and it is less sure after the third day.
   hi: यह आपके खेत के इलाके का कंप्यूटर से बना अनुमान है, और तीन दिन के बाद यह कम पक्का होता है।
@@ -90,6 +90,10 @@ pending:
   en: The weather for {field} has not arrived yet. Please ask again in a few minutes.
   hi: '{field} का मौसम अभी नहीं मिला है। कुछ मिनट बाद फिर पूछिए।'
   ta: '{field} பகுதியின் வானிலை இன்னும் வரவில்லை. சில நிமிடம் கழித்துக் கேளுங்கள்.'
+service_down:
+  en: The weather service is not answering, so I have no weather for {field} yet. Please ask again later.
+  hi: 'मौसम सेवा जवाब नहीं दे रही, इसलिए {field} का मौसम अभी नहीं मिला है। बाद में फिर पूछिए।'
+  ta: 'வானிலைச் சேவை பதிலளிக்காததால் {field} பகுதியின் வானிலை இன்னும் வரவில்லை. பிறகு கேளுங்கள்.'
 no_such_day:
   en: I have no weather for that day.
   hi: उस दिन के मौसम की जानकारी मेरे पास नहीं है।

@@ -1,6 +1,6 @@
 import type { ReportContext } from "../reportContext";
 import { i18n } from "../../../i18n";
-import type { WeatherDay } from "../../weather/forecast";
+import { listFirstWarnings, type WeatherDay } from "../../weather/forecast";
 import { getWeatherKind } from "../../weather/weatherKinds";
 import { renderCaption, renderNotice } from "../elements";
 import { html, type Content } from "../html";
@@ -10,7 +10,7 @@ const MEASURES = ["heat", "rain", "wind", "humidity"] as const;
 
 function renderDay({ language, format }: ReportContext, day: WeatherDay) {
   const t = i18n.getFixedT(language, "weather");
-  const warnings = day.warningTypes.map((type) => t(`warnings.${type}.name`)).join(", ");
+  const warnings = day.warningTypes.map((type) => t(`flags.${type}`)).join(", ");
   return html`<tr>
     <td>${format.formatDate(day.date, "weekdayAndDate")}</td>
     <td class="${warnings && "severe"}">
@@ -23,7 +23,7 @@ function renderDay({ language, format }: ReportContext, day: WeatherDay) {
     <td class="number">${format.formatWind(day.windAvg)}</td>
     <td class="number">${format.formatPercentage(day.humidityAvg)}</td>
     <td class="${day.spraySuitable ? "suitable" : "secondary"}">
-      ${t(`verdicts.${day.sprayVerdict}`)}
+      ${day.spraySuitable ? "" : "× "}${t(`flags.${day.sprayVerdict}`)}
     </td>
   </tr>`;
 }
@@ -33,11 +33,9 @@ export function renderWeather(
   { days, fetchedAt }: SectionData<"weather">,
 ): Content {
   const t = i18n.getFixedT(context.language, ["weather", "report"]);
-  const warnings = [...new Set(days.flatMap((day) => day.warningTypes))].map((type) =>
-    renderNotice(
-      html`<b>${t(`warnings.${type}.name`)}</b> · ${t(`warnings.${type}.advice`)}`,
-      "warning",
-    ),
+  const allWarnings = days.flatMap((day) => day.warnings);
+  const warnings = listFirstWarnings(allWarnings).map(({ type, action }) =>
+    renderNotice(html`<b>${t(`flags.${type}`)}</b> · ${action}`, "warning"),
   );
   const credit = [t("credit"), fetchedAt && context.format.formatInstant(fetchedAt)];
   return html`${warnings}

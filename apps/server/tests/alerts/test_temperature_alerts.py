@@ -1,0 +1,80 @@
+import pytest
+
+from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi_dev.builders import create_field, seed_weather
+
+FROST = {"t_min_c": 1}
+HEAT = {"t_max_c": 37}
+
+
+@pytest.fixture
+def seed_field(user):
+    def create_seeded_field(changes_by_offset, crop_code="potato", days_since_sowing=50, **options):
+        field = create_field(
+            user, crop_code=crop_code, days_since_sowing=days_since_sowing, **options
+        )
+        seed_weather(field, changes_by_offset, t_min_c=9)
+        return field
+
+    return create_seeded_field
+
+
+def test_frost_alert_names_the_evening_before(seed_field, run_alert_job):
+    seed_field({2: FROST})
+
+    (message,) = run_alert_job()
+
+    assert (message.title, message.body.splitlines()[-1]) == (
+        "Frost early on Sunday · 1°",
+        "Water the potato lightly on Saturday evening, unless the soil is wet.",
+    )
+
+
+@pytest.mark.parametrize("weather", [FROST, HEAT], ids=["frost", "heat"])
+@pytest.mark.parametrize(
+    ("days_since_sowing", "expected_count"),
+    [pytest.param(40, 0, id="tillering"), pytest.param(100, 1, id="flowering")],
+)
+def test_wheat_is_alerted_only_in_a_sensitive_stage(
+    seed_field, run_alert_job, weather, days_since_sowing, expected_count
+):
+    seed_field({1: weather}, "wheat", days_since_sowing)
+
+    assert len(run_alert_job()) == expected_count
+
+
+def test_frost_that_has_passed_sends_no_alert(seed_field, run_alert_job):
+    seed_field({0: FROST})
+
+    assert run_alert_job() == []
+
+
+def test_rainfed_field_is_not_told_to_water(seed_field, run_alert_job):
+    seed_field({1: FROST}, irrigation_type=IrrigationType.RAINFED)
+
+    assert "Cover what you can" in run_alert_job()[0].body
+
+
+def test_hot_spell_is_announced_once(seed_field, run_alert_job):
+    seed_field(dict.fromkeys(range(1, 6), HEAT))
+
+    assert [len(run_alert_job(days=days)) for days in (0, 1, 1)] == [1, 1, 1]
+
+
+def test_heat_alert_does_not_suppress_later_storm_alert(seed_field, run_alert_job):
+    field = seed_field({1: HEAT})
+    run_alert_job()
+
+    seed_weather(field, {1: HEAT | {"gust_km_h": 70}})
+    run_alert_job()
+
+    assert [message.title.split()[0] for message in run_alert_job()] == ["Heat", "Storm"]
+
+
+def test_shared_message_has_the_action_for_each_crop(seed_field, run_alert_job):
+    seed_field({1: FROST})
+    seed_field({1: FROST}, "rice", 40)
+
+    (message,) = run_alert_job()
+
+    assert [line.split()[0] for line in message.body.splitlines()[1:]] == ["Water", "Keep"]
