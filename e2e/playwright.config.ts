@@ -24,6 +24,7 @@ export default defineConfig<DisplayOptions>({
   },
   projects: [
     { name: "flows", testDir: "flows" },
+    { name: "benchmarks", testDir: "benchmarks" },
     { name: "screenshots-en", testDir: "screenshots", use: { deviceScaleFactor: 2 } },
     {
       name: "screenshots-hi",

@@ -35,7 +35,7 @@ export function startFaultyQueue(
     return createRequestQueue({
       storage,
       createId: randomUUID,
-      onDelivered: () => {},
+      onSettled: () => {},
       async send(route, input) {
         const fault = remainingFaults.shift();
         if (fault === "restartBeforeRequest") return restart();

@@ -1,11 +1,10 @@
-import { createRequestQueue } from "@neerbhoomi/app/src/services/queue/requestQueue";
-import { createAccountStorage } from "@neerbhoomi/app/src/services/session/credentials";
 import { buildSquare } from "@neerbhoomi/app/src/services/fields/testBuilders";
 import { themes } from "@neerbhoomi/ui";
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { Path } from "react-native-svg";
 import { fakeMap, RECTANGLE, tapMap } from "../support/drawing";
+import { openStoredQueue } from "../support/queue";
 import { chooseOption, pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
 // The offline heatmap must come from the field list alone, as it does before any prefetch.
@@ -122,15 +121,9 @@ test("a field with unsaved edits is deleted after a confirmation", async () => {
 });
 
 test("a field that the server rejected can be corrected", async () => {
-  const { api, services, user, restart } = await renderApp({ scenario: "no_fields" });
-  const storage = createAccountStorage(services.keyValueStore, user.id);
-  const queue = createRequestQueue({
-    storage,
-    send: api.send,
-    createId: randomUUID,
-    onDelivered: jest.fn(),
-  });
-  queue.enqueue("POST /fields", {
+  const app = await renderApp({ scenario: "no_fields" });
+  const { api, restart } = app;
+  openStoredQueue(app).enqueue("POST /fields", {
     body: {
       id: randomUUID(),
       name: "Well side",

@@ -7,6 +7,7 @@ import { useFormatters } from "../../hooks/useFormatters";
 import { usePlatform } from "../../hooks/usePlatform";
 import { i18n } from "../../i18n";
 import { findLanguage } from "../../i18n/languages";
+import { trySetItem } from "../../services/storedJson";
 
 const LANGUAGE_KEY = "language";
 
@@ -20,7 +21,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
 
   useThemePreference(user?.theme ?? "system");
   useLayoutEffect(() => {
-    const saveLanguage = (language: string) => keyValueStore.setItem(LANGUAGE_KEY, language);
+    const saveLanguage = (language: string) => trySetItem(keyValueStore, LANGUAGE_KEY, language);
     const phoneLanguages = getLocales().map((locale) => locale.languageCode);
     i18n.on("languageChanged", saveLanguage);
     void i18n.changeLanguage(

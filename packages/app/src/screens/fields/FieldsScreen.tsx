@@ -8,6 +8,7 @@ import { FieldCard, FieldCardSkeleton } from "../../components/fields/FieldCard"
 import { NoFieldState } from "../../components/fields/NoFieldState";
 import { OfflineNotice } from "../../components/query/OfflineNotice";
 import { QueryView } from "../../components/query/QueryView";
+import { SyncNotice } from "../../components/sync/SyncNotice";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
 import { useFormatters } from "../../hooks/useFormatters";
 
@@ -32,6 +33,7 @@ export function FieldsScreen() {
   if (fields.length === 0) {
     return (
       <Screen header={<TitleHeader title={title} />} onRefresh={query.refetch}>
+        <SyncNotice recordKey={["fields"]} />
         <QueryView
           query={query}
           skeleton={[0, 1, 2].map((key) => (
@@ -70,6 +72,7 @@ export function FieldsScreen() {
         ListHeaderComponent={
           <View style={styles.header}>
             <OfflineNotice query={query} />
+            <SyncNotice recordKey={["fields"]} />
           </View>
         }
         renderItem={({ item }) => (
@@ -83,6 +86,6 @@ export function FieldsScreen() {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { paddingBottom: 2, paddingHorizontal: theme.spacing.screen },
+  header: { gap: theme.spacing.gap, paddingBottom: 2, paddingHorizontal: theme.spacing.screen },
   row: { paddingVertical: theme.spacing.gap / 2, paddingHorizontal: theme.spacing.screen },
 }));

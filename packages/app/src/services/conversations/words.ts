@@ -1,3 +1,5 @@
+import computeDistance from "damerau-levenshtein";
+
 /** The group makes `split` return the words too, at the odd indices. */
 const WORD = /([\w\u0900-\u0963\u0B80-\u0BFF]{2,})/;
 const CHARACTERS_PER_EDIT = 4;
@@ -15,28 +17,19 @@ export function splitNormalizedWords(text: string): string[] {
   return splitWords(normalized.replaceAll("\u0901", "\u0902").replaceAll("\u093C", ""));
 }
 
-/** An edit inserts, deletes or replaces a character, or swaps two neighbours. */
-function isWithinEdits(first: string, second: string, editCount: number): boolean {
-  if (first === second) return true;
-  if (editCount === 0 || Math.abs(first.length - second.length) > editCount) return false;
-  if (first[0] === second[0]) return isWithinEdits(first.slice(1), second.slice(1), editCount);
-  const isSwap = first[0] === second[1] && first[1] === second[0];
-  return (
-    isWithinEdits(first.slice(1), second, editCount - 1) ||
-    isWithinEdits(first, second.slice(1), editCount - 1) ||
-    isWithinEdits(first.slice(1), second.slice(1), editCount - 1) ||
-    (isSwap && isWithinEdits(first.slice(2), second.slice(2), editCount - 1))
-  );
-}
-
 /** Returns the words that begin with `searchWord` or, if none does, those that it misspells. */
 export function findMatchingWords(searchWord: string, vocabulary: string[]): Set<string> {
   // A Tamil suffix replaces the virama that ends its stem.
   const stem = searchWord.replace(/\u0BCD$/, "");
   const completions = vocabulary.filter((word) => word.startsWith(stem));
   if (completions.length > 0 || /^\d+$/.test(searchWord)) return new Set(completions);
-  const editCount = Math.min(Math.floor(searchWord.length / CHARACTERS_PER_EDIT), MAX_EDIT_COUNT);
-  return new Set(vocabulary.filter((word) => isWithinEdits(searchWord, word, editCount)));
+  const maxEditCount = Math.min(
+    Math.floor(searchWord.length / CHARACTERS_PER_EDIT),
+    MAX_EDIT_COUNT,
+  );
+  return new Set(
+    vocabulary.filter((word) => computeDistance(searchWord, word).steps <= maxEditCount),
+  );
 }
 
 /** Returns the runs of `text`, of which those at odd indices are one of `matchedWords`. */

@@ -15,7 +15,7 @@ function startQueue(errors: ApiError[] = [], storage = createMemoryStore()) {
   const queue = createRequestQueue({
     storage,
     createId: randomUUID,
-    onDelivered: () => {},
+    onSettled: () => {},
     async send(route, input) {
       if (errors.length > 0) throw errors.shift();
       const { method, url } = resolveRoute(route, input.path);

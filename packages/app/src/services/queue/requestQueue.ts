@@ -40,7 +40,8 @@ interface RequestQueueOptions {
   storage: Pick<KeyValueStoreService, "getItem" | "setItem">;
   send: ApiClient["send"];
   createId: () => string;
-  onDelivered: (item: QueueItem) => void;
+  /** Follows a rejection too, which often means that another phone has changed the record. */
+  onSettled: (item: QueueItem) => void;
 }
 
 /** Creates the durable, ordered queue through which an account's changes reach the server. */
@@ -48,7 +49,7 @@ export function createRequestQueue({
   storage,
   send,
   createId,
-  onDelivered,
+  onSettled,
 }: RequestQueueOptions): RequestQueue {
   const listeners = createListeners();
   // After the phone's clock has been set back, no fetch would be newer than such a delivery.
@@ -116,7 +117,7 @@ export function createRequestQueue({
       failureCount = 0;
       internalErrorCount = 0;
       updateItem(item.id, changes);
-      if (changes.status === "delivered") onDelivered(item);
+      onSettled(item);
     }
   }
 
@@ -139,7 +140,7 @@ export function createRequestQueue({
       const times = { createdAt: Date.now(), deliveredAt: Date.now() };
       const item: QueueItem = { ...input, ...times, id: createId(), route, status: "delivered" };
       saveItems([...items, item]);
-      onDelivered(item);
+      onSettled(item);
     },
     discard(itemId) {
       const discarded = items

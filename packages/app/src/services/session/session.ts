@@ -44,7 +44,7 @@ export function openSession(
     storage,
     send: api.send,
     createId: randomUUID,
-    onDelivered: (item) => void refreshQueries(queryClient, item),
+    onSettled: (item) => void refreshQueries(queryClient, item),
   });
   const cache = openStoredCache(storage, queue);
   queryClient.getQueryCache().clear();

@@ -9,7 +9,7 @@ import {
 import { roundPosition, type Position } from "../../services/geometry/plane";
 import type { KeyValueStoreService } from "../../services/platform/keyValueStore";
 import type { LocationFix } from "../../services/platform/location";
-import { readJson } from "../../services/storedJson";
+import { readJson, trySetItem } from "../../services/storedJson";
 
 /** About 10 m of a walk. */
 const UNDONE_POINT_COUNT = 5;
@@ -86,7 +86,7 @@ export function createDrawingStore(
 
   function saveChanges(changes: Partial<DrawingState>): void {
     state$.assign({ selectedIndex: null, ...changes });
-    storage.setItem(storageKey, JSON.stringify(getDraft()));
+    trySetItem(storage, storageKey, JSON.stringify(getDraft()));
   }
 
   function saveUndoableChanges(changes: Partial<DrawingState>): void {
