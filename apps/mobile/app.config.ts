@@ -63,7 +63,11 @@ export const buildConfig = (apiUrl: string): ExpoConfig => ({
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   experiments: { reactCompiler: true },
-  extra: { apiUrl, eas: { projectId: process.env.EXPO_PROJECT_ID } },
+  extra: {
+    apiUrl,
+    supportContact: process.env.SUPPORT_CONTACT,
+    eas: { projectId: process.env.EXPO_PROJECT_ID },
+  },
   android: {
     package: APPLICATION_ID,
     versionCode: BUILD_NUMBER,

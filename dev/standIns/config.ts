@@ -5,6 +5,7 @@ import { getStandInOptions } from "../standInControls";
 const API_URL = process.env.EXPO_PUBLIC_API_URL ?? "http://127.0.0.1:5000";
 
 export const config: ConfigService = {
+  supportContact: "support@example.org",
   get apiUrl(): string {
     return getStandInOptions<ConfigService>("config").apiUrl ?? API_URL;
   },

@@ -1,4 +1,4 @@
-import { isRecognizerInstalled } from "@neerbhoomi/dev/testing/farmerSpeech";
+import { isRecognizerInstalled, synthesizeSpeech } from "@neerbhoomi/dev/testing/farmerSpeech";
 import { interceptCallSocket } from "../support/callLink";
 import { expect, test } from "../support/test";
 
@@ -78,4 +78,47 @@ test("text chat", async ({ app, page }) => {
   await link.dropConnection();
   await expect(app.getText("call:ended.titles.connection_lost")).toBeVisible();
   await app.capture("call-cut-off");
+});
+
+test("weak network", async ({ app, page }) => {
+  test.skip(!isRecognizerInstalled, "pocketsphinx is not installed");
+  const link = await interceptCallSocket(page);
+  await app.open({
+    scenario: "no_conversations",
+    route: "/assistant",
+    standIns: { callAudio: { access: "granted" } },
+  });
+  const speech = synthesizeSpeech("When should I give the second watering to my wheat?", "en");
+  const speakQuestion = () => app.callStandIn("callAudio", "speakSamples", ...speech);
+  await expect(app.getText("conversations:empty.title")).toBeVisible();
+  await app.getButton("call:start").tap();
+  await app.getButton("call:controls.interrupt").tap();
+
+  link.uplinkIntervalMs = 500;
+  await speakQuestion();
+  await expect(app.getText("call:status.sending.title")).toBeVisible();
+  await app.capture("call-slow-uplink");
+
+  link.stallConnection();
+  link.uplinkIntervalMs = 0;
+  await expect(app.getText("call:lostAudio")).toBeVisible();
+  await app.getButton("call:controls.interrupt").tap();
+  await app.capture("call-repeat-after-stall");
+
+  link.uplinkIntervalMs = 500;
+  await Promise.all(Array.from({ length: 4 }, speakQuestion));
+  link.uplinkIntervalMs = 0;
+  await expect(app.getText("call:textChat.weakNetwork.title")).toBeVisible();
+  await expect(app.getText("call:status.reconnecting.title")).toBeHidden();
+  await app.capture("call-too-weak-for-voice");
+
+  link.mode = "stalled";
+  link.stallConnection();
+  await page.getByLabel(app.t("call:typeQuestion")).last().fill(app.t("call:questions.rain"));
+  await app.getButton("call:controls.send").tap();
+  await expect(app.getText("call:status.reconnecting.title")).toBeVisible();
+  await app.capture("call-question-sending");
+  await app.getButton("call:controls.end").tap();
+  await expect(app.getText("call:ended.titles.unsent")).toBeVisible();
+  await app.capture("call-question-unsent");
 });

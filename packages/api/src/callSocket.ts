@@ -23,7 +23,7 @@ interface ServerEvents {
 
 interface ClientEvents {
   "call:start": (payload: Schemas["CallStart"]) => void;
-  "audio:chunk": (pcm: Uint8Array, acknowledge: () => void) => void;
+  "audio:chunk": (pcm: Uint8Array, acknowledge?: () => void) => void;
   "audio:silence": (payload: Schemas["CallSilence"], acknowledge: () => void) => void;
   "audio:played": (payload: Schemas["CallSentencePlayed"]) => void;
   "chat:text": (payload: Schemas["ChatText"], acknowledge: () => void) => void;

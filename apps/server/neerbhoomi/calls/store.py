@@ -50,7 +50,6 @@ class CallStore:
         self._session_id = session_id
         self._connection_id = connection_id
         self._started_at = get_current_time()
-        self._last_question_at = self._started_at
         self._turn_count = 0
 
     def get_elapsed_time(self) -> timedelta:
@@ -77,7 +76,6 @@ class CallStore:
                 "conversation_full",
                 f"a conversation has at most {MAX_TURNS_PER_CONVERSATION} turns",
             )
-        self._last_question_at = get_current_time()
         with self._open_transaction():
             user = self._load_user()
             # A stalled connection can deliver a yes that the phone has since sent on another.
@@ -106,7 +104,7 @@ class CallStore:
             saved = CallSaved(
                 conversation=ConversationSummary.model_validate(conversation),
                 turns=[ConversationTurn.model_validate(turn) for turn in turns],
-                writes=list_writes(exchange.reply.field_id, self._last_question_at),
+                writes=list_writes(self.dialogue_state, exchange.reply.state),
             )
         self.dialogue_state = exchange.reply.state
         self._turn_count = conversation.turn_count

@@ -5,6 +5,7 @@ from dataclasses import replace
 import pytest
 
 from neerbhoomi.localization import Language
+from neerbhoomi_dev.callers import build_silence, synthesize_farmer_speech
 from neerbhoomi_dev.stand_ins.pocketsphinx import (
     QUESTIONS,
     PocketsphinxRecognizer,
@@ -27,6 +28,21 @@ class TestPocketsphinxStandIn:
 
         assert caller.list_payloads("caption", role="user")[-1]["text"] == question
         assert (answer["language"], answer["intent"]) == (language, "irrigation")
+
+    @pytest.mark.parametrize(
+        ("text", "language"),
+        [
+            ("What is the price of mustard?", Language.ENGLISH),
+            ("धान में कीड़ा लगा है", Language.HINDI),
+            ("மஞ்சள் விலை என்ன", Language.TAMIL),
+        ],
+    )
+    def test_other_speech_is_not_understood(self, caller, call, text, language):
+        speech = synthesize_farmer_speech(text, language)
+
+        caller.send_audio(build_silence(0.6), speech, build_silence(1))
+
+        assert caller.wait_for_event("audio:out")["text"] == "I did not catch that."
 
 
 class TestWithoutVoiceInput:

@@ -92,6 +92,15 @@ def test_logged_watering_is_reported_as_a_write(caller, call, list_waterings):
     assert write["body"] == {name: watering[name] for name in ("id", "date", "mm")}
 
 
+def test_corrected_watering_is_reported_as_an_update(caller, call, list_waterings):
+    for text in ("I gave 30 mm of water today", "Yes", "No, it was 50 mm", "Yes"):
+        caller.type_question(text)
+
+    [watering] = list_waterings()
+    [write] = caller.list_payloads("call:saved")[-1]["writes"]
+    assert (write["path"]["eventId"], write["body"]["mm"]) == (watering["id"], watering["mm"])
+
+
 def test_late_yes_on_a_superseded_connection_logs_nothing(
     caller, call, connect_caller, client, list_waterings
 ):

@@ -67,7 +67,16 @@ def create_two_fields_with_history(user: User) -> None:
     create_history(user, [wheat, mustard])
 
 
+def create_long_history(user: User) -> None:
+    """Store more calls than one page of the history holds."""
+    field = create_wheat(user)
+    for day_count in range(25):
+        exchanges = ask_questions(user, field, QUESTIONS[user.language][2])
+        store_conversation(user, exchanges, field=field, age=timedelta(days=day_count))
+
+
 SCENARIOS = {
+    "long_conversation_history": create_long_history,
     "conversation_history": create_two_fields_with_history,
     "no_conversations": create_wheat,
 }

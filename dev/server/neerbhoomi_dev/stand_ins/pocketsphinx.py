@@ -1,7 +1,7 @@
 """A recognizer of a few listed questions, which needs no model download.
 
 It uses Debian's English acoustic model, with espeak-ng's pronunciation of Hindi and Tamil words
-mapped to English phones. Other speech is either not recognized or taken for a listed question.
+mapped to English phones. Speech that fits no listed question well gives an empty transcript.
 """
 
 import re
@@ -16,14 +16,20 @@ from neerbhoomi.providers.speech.engines import Transcript
 from neerbhoomi.providers.speech.pcm import Samples, encode_pcm
 from neerbhoomi.providers.speech.programs import run_program
 
-PROGRAM = "pocketsphinx_continuous"
+PROGRAM = "pocketsphinx_batch"
 MODEL_DIRECTORY = Path("/usr/share/pocketsphinx/model/en-us")
 # The beams are wide, since the acoustic model fits these voices and languages poorly.
-# The insertion bonuses keep the shortest question from winning.
 OPTIONS = (
-    "-infile /dev/stdin -remove_silence no -bestpath no "
-    "-beam 1e-120 -pbeam 1e-120 -wbeam 1e-100 -wip 100 -pip 10"
+    "-adcin yes -cepext .raw -ctl /dev/stdin -dither yes -seed 1 "
+    "-remove_silence no -bestpath no "
+    "-beam 1e-120 -pbeam 1e-120 -wbeam 1e-100"
 )
+# The grammar always yields a question. For other speech, its words fit poorly or a segment of
+# silence covers speech. Both limits were set on synthetic voices.
+MIN_FRAME_SCORE = -85
+MIN_SILENCE_SCORE = -900
+# First frame, acoustic score, grammar score and word, followed by the next first frame.
+SEGMENT_PATTERN = re.compile(r" (\d+) (-?\d+) -?\d+ ([^\s\d-][^\s(]*)\S*(?= (\d+))")
 QUESTIONS = {
     Language.ENGLISH: [
         "Should I water today?",
@@ -36,7 +42,7 @@ QUESTIONS = {
     Language.HINDI: ["क्या आज पानी दूँ?", "क्या कल बारिश होगी?", "मेरी फसल कैसी है?", "यूरिया कितना डालूँ?"],
     Language.TAMIL: [
         "இன்று தண்ணீர் பாய்ச்சலாமா?",
-        "நாளை மழை வருமா?",
+        "யூரியா எவ்வளவு போட வேண்டும்?",
         "என் பயிர் எப்படி இருக்கிறது?",
     ],
 }
@@ -82,10 +88,28 @@ def write_grammar() -> tempfile.TemporaryDirectory[str]:
     return directory
 
 
+def read_confident_words(segmentation: str) -> str:
+    """Return the words of a line of -hypseg, or an empty string if they fit the audio poorly."""
+    words, word_score, word_frame_count = [], 0, 0
+    for start, score, word, end in SEGMENT_PATTERN.findall(segmentation):
+        if not word.startswith(("<", "[")):
+            words.append(word)
+            word_score += int(score)
+            word_frame_count += int(end) - int(start)
+        elif int(score) < MIN_SILENCE_SCORE:
+            return ""
+    return " ".join(words) if word_score >= MIN_FRAME_SCORE * word_frame_count else ""
+
+
 class PocketsphinxRecognizer:
     def recognize_speech(self, samples: Samples, previous_language: Language) -> Transcript:
         directory = write_grammar().name
         command = [PROGRAM, "-hmm", f"{MODEL_DIRECTORY}/en-us", *OPTIONS.split()]
         command += ["-dict", f"{directory}/words.dict", "-jsgf", f"{directory}/questions.gram"]
-        words = run_program(command, encode_pcm(samples)).decode().strip()
+        with tempfile.TemporaryDirectory() as audio_directory:
+            Path(audio_directory, "speech.raw").write_bytes(encode_pcm(samples))
+            output_path = Path(audio_directory, "segmentation")
+            command += ["-cepdir", audio_directory, "-hypseg", str(output_path)]
+            run_program(command, b"speech\n")
+            words = read_confident_words(output_path.read_text("utf-8"))
         return TRANSCRIPTS_BY_WORDS.get(words, Transcript("", previous_language))

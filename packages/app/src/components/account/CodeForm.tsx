@@ -5,6 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCodeErrorMessage } from "../../hooks/account/useCodeErrorMessage";
 import { hasErrorCode, requestCode, type CodeStatus } from "../../services/account/oneTimeCodes";
+import type { SmsCodeService } from "../../services/platform/smsCode";
 import { CodeInput } from "./CodeInput";
 import { ResendButton } from "./ResendButton";
 
@@ -13,10 +14,12 @@ interface CodeFormProps {
   initialStatus: CodeStatus;
   sendCode: () => Promise<unknown>;
   verifyCode: (code: string) => Promise<unknown>;
+  /** Omitted where typing the code is the confirmation, as for deleting the account. */
+  smsCode?: SmsCodeService;
 }
 
 /** Takes a one-time code, checks it as soon as it is complete, and offers a new one. */
-export function CodeForm({ initialStatus, sendCode, verifyCode }: CodeFormProps) {
+export function CodeForm({ initialStatus, sendCode, verifyCode, smsCode }: CodeFormProps) {
   const { t } = useTranslation(["account", "common"]);
   const showToast = useToast();
   const getErrorMessage = useCodeErrorMessage();
@@ -53,6 +56,7 @@ export function CodeForm({ initialStatus, sendCode, verifyCode }: CodeFormProps)
           label={t("code.label")}
           isInvalid={isRefused}
           isDisabled={needsNewCode}
+          smsCode={smsCode}
           onComplete={verification.mutate}
         />
       </FormField>

@@ -1,6 +1,7 @@
 import { useValue } from "@legendapp/state/react";
 import { Text, useReducedMotion } from "@neerbhoomi/ui";
 import { memo, useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { Call } from "../../services/call/call";
@@ -8,6 +9,7 @@ import { groupExchanges } from "../../services/call/captions";
 import type { Caption } from "../../services/call/callState";
 import { findEmergencyKind } from "../../services/emergency/firstAid";
 import { Answer } from "../conversations/Answer";
+import { PastAdviceNotice } from "../conversations/PastAdviceNotice";
 import { QuestionBubble } from "../conversations/QuestionBubble";
 import { TextChatNotice } from "./CallNotices";
 
@@ -50,7 +52,7 @@ export function Captions({ call }: { call: Call }) {
   if (pendingQuestion) {
     exchanges.push({
       key: "pending",
-      content: [<QuestionBubble key="pending" text={pendingQuestion} />],
+      content: [<PendingQuestion key="pending" call={call} text={pendingQuestion} />],
     });
   }
   const latest = exchanges.at(-1);
@@ -83,6 +85,21 @@ export function Captions({ call }: { call: Call }) {
   );
 }
 
+function PendingQuestion({ call, text }: { call: Call; text: string }) {
+  const { t } = useTranslation("call");
+  const isDelivered = useValue(call.state$.isQuestionDelivered);
+  return (
+    <View style={styles.pending}>
+      <QuestionBubble text={text} />
+      {!isDelivered && (
+        <Text variant="callout" color="textSecondary">
+          {t("sending")}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 const CaptionView = memo(function CaptionView({ call, caption }: { call: Call; caption: Caption }) {
   const { id, role, text } = caption;
   const spokenLength = useValue(() => {
@@ -91,7 +108,14 @@ const CaptionView = memo(function CaptionView({ call, caption }: { call: Call; c
       ? text.indexOf(sentence.text) + sentence.text.length
       : text.length;
   });
-  if (role === "user") return <QuestionBubble text={text} />;
+  if (role === "user") {
+    return (
+      <>
+        {caption.at && <PastAdviceNotice at={caption.at} />}
+        <QuestionBubble text={text} />
+      </>
+    );
+  }
   return (
     <Answer turn={caption}>
       <Text variant="heading" maxFontSizeMultiplier={1.15} weight="regular" style={styles.answer}>
@@ -109,5 +133,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: 8,
     paddingHorizontal: theme.spacing.screen,
   }),
+  pending: { alignItems: "flex-end", gap: 4 },
   answer: { paddingHorizontal: 4 },
 }));

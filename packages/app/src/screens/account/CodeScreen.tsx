@@ -9,6 +9,7 @@ import { CodeForm } from "../../components/account/CodeForm";
 import { StepIntroduction } from "../../components/account/StepIntroduction";
 import { useCodeVerification } from "../../hooks/account/useCodeVerification";
 import { usePublicApi } from "../../hooks/account/usePublicApi";
+import { usePlatform } from "../../hooks/usePlatform";
 import { hasErrorCode } from "../../services/account/oneTimeCodes";
 import { formatPhone } from "../../services/account/phoneNumbers";
 
@@ -20,6 +21,7 @@ type CodeParameters = Partial<
 export function CodeScreen() {
   const { t } = useTranslation("account");
   const { digits, resendAt, isLocked, isLanguageChosen } = useLocalSearchParams<CodeParameters>();
+  const { smsCode } = usePlatform();
   const router = useRouter();
   const api = usePublicApi();
   const phone = `+${digits}`;
@@ -61,6 +63,7 @@ export function CodeScreen() {
       />
       <View style={styles.form}>
         <CodeForm
+          smsCode={smsCode}
           initialStatus={status}
           sendCode={() => api.request("POST /auth/code", { body: { phone } })}
           verifyCode={verifyCode}

@@ -13,9 +13,11 @@ import { NotificationSettings } from "../../components/notifications/Notificatio
 import { AccountRows } from "../../components/settings/AccountRows";
 import { PreferenceRows } from "../../components/settings/PreferenceRows";
 import { ProfileCard } from "../../components/settings/ProfileCard";
+import { SupportRow } from "../../components/settings/SupportRow";
 import { SyncNotice } from "../../components/sync/SyncNotice";
 import { useUnsentItems } from "../../hooks/queue/useUnsentItems";
 import { useIsOnline } from "../../hooks/useIsOnline";
+import { usePlatform } from "../../hooks/usePlatform";
 
 const PAGES = [
   { name: "help", icon: "map" },
@@ -27,6 +29,7 @@ export function SettingsScreen() {
   const { t } = useTranslation(["settings", "common"]);
   const router = useRouter();
   const { isCollapsed, handleScroll } = useTitleCollapse();
+  const { supportContact } = usePlatform().config;
   const isOnline = useIsOnline();
   const unsyncedCount = useUnsentItems().length;
 
@@ -62,6 +65,7 @@ export function SettingsScreen() {
             onPress={() => router.push(`/settings/${name}`)}
           />
         ))}
+        {supportContact ? <SupportRow contact={supportContact} /> : null}
       </ListGroup>
       <SectionTitle>{t("sections.account")}</SectionTitle>
       <AccountRows />

@@ -225,6 +225,16 @@ test.each([
   expect(listSent("chat:text")).toHaveLength(sendCount);
 });
 
+test("the greeting stays after a drop before the first question", async () => {
+  const { server, getState } = await createCall();
+  server.emit("caption", buildCaption("greeting"));
+
+  server.emit("disconnect");
+  server.emit("call:started", buildStart());
+
+  expect(getState().captions).toMatchObject([{ id: "greeting" }]);
+});
+
 test("the call ends with its captions when reconnection fails", async () => {
   const { server, audio, getState } = await createCall();
   server.emit("caption", buildCaption("answer"));

@@ -14,6 +14,8 @@ export function restoreCaptions(
   captions: Caption[],
   turns: Schemas["ConversationTurn"][],
 ): Caption[] {
+  // The server deletes a conversation that drops before its first question, greeting included.
+  if (turns.length === 0) return captions.slice(0, 1);
   return turns.map((turn) => {
     const suggestions = captions.find(({ id }) => id === turn.id)?.suggestions ?? [];
     return { ...turn, isFinal: true, suggestions };
