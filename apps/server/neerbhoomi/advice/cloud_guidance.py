@@ -14,11 +14,13 @@ from neerbhoomi.satellite.changes import compare_scenes
 from neerbhoomi.satellite.history import ClearScene
 from neerbhoomi.satellite.indices import IndexName
 from neerbhoomi.satellite.models import SceneStatus
-from neerbhoomi.satellite.next_pass import REVISIT_DAYS, predict_next_pass
+from neerbhoomi.satellite.next_pass import REVISIT_DAYS, predict_passes
 from neerbhoomi.satellite.regions import FieldRegion, locate_zones
 
 LIKELY_CLEAR_PCT = 65
 LIKELY_CLOUDY_PCT = 35
+# Enough for a phone that stays offline for two weeks.
+UPCOMING_PASS_COUNT = 6
 MAX_CONFIDENT_COVERED_FRACTION = 1 / 3
 
 
@@ -84,6 +86,7 @@ class CloudGuidance:
     # Since that scene.
     cloudy_pass_count: int
     next_pass: NextPass | None
+    upcoming_passes: list[NextPass]
     # What water advice rests on besides the weather.
     uses_image: bool
     uses_sensor: bool
@@ -133,10 +136,7 @@ def classify_situation(state: FieldState) -> CloudSituation:
     return CloudSituation.CLEAR
 
 
-def forecast_next_pass(state: FieldState) -> NextPass | None:
-    pass_date = predict_next_pass([item.date for item in state.scenes.passes], state.today)
-    if pass_date is None:
-        return None
+def forecast_pass(state: FieldState, pass_date: date) -> NextPass:
     weather = state.weather.days.get(pass_date)
     if weather is None or weather.pass_cloud_pct is None:
         return NextPass(pass_date, None, PassOutlook.UNKNOWN)
@@ -148,6 +148,15 @@ def forecast_next_pass(state: FieldState) -> NextPass | None:
     if chance_pct <= LIKELY_CLOUDY_PCT:
         return NextPass(pass_date, chance_pct, PassOutlook.LIKELY_CLOUDY)
     return NextPass(pass_date, chance_pct, PassOutlook.UNCERTAIN)
+
+
+def forecast_passes(state: FieldState, count: int) -> list[NextPass]:
+    pass_dates = predict_passes([item.date for item in state.scenes.passes], state.today, count)
+    return [forecast_pass(state, pass_date) for pass_date in pass_dates]
+
+
+def forecast_next_pass(state: FieldState) -> NextPass | None:
+    return next(iter(forecast_passes(state, 1)), None)
 
 
 def choose_walk_zones(state: FieldState, situation: CloudSituation) -> list[int]:
@@ -202,6 +211,7 @@ def build_cloud_guidance(state: FieldState) -> CloudGuidance:
             for item in state.scenes.passes
         ),
         next_pass=forecast_next_pass(state),
+        upcoming_passes=forecast_passes(state, UPCOMING_PASS_COUNT),
         uses_image=confidence is not ImageConfidence.NONE,
         uses_sensor=has_recent_reading(state) and not build_root_zone(state).is_ponded,
         steps=steps,

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, replace
 
-from neerbhoomi.advice.cloud_guidance import CloudGuidance, CloudSituation, GuidanceStep
+from neerbhoomi.advice.cloud_guidance import CloudGuidance, CloudSituation, GuidanceStep, NextPass
 from neerbhoomi.agronomy.kinds import SoilType
 from neerbhoomi.localization import Language, translate
 from neerbhoomi.localization.formatting import format_date
@@ -55,6 +55,11 @@ def render_title(guidance: CloudGuidance, language: Language) -> str:
     return translate(language, f"cloud.dated_title.{guidance.situation}", date=image_date)
 
 
+def render_next_pass(next_pass: NextPass, language: Language) -> str:
+    key = f"cloud.next_pass.{next_pass.outlook}"
+    return translate(language, key, date=format_date(language, next_pass.date))
+
+
 def render_message(guidance: CloudGuidance, language: Language) -> str:
     sentences = []
     if guidance.situation in EXPLAINED_SITUATIONS:
@@ -62,8 +67,7 @@ def render_message(guidance: CloudGuidance, language: Language) -> str:
         key = f"cloud.explanation.{guidance.situation}"
         sentences.append(translate(language, key, plural_count=count, count=count))
     if (next_pass := guidance.next_pass) and guidance.situation is not CloudSituation.PENDING:
-        key = f"cloud.next_pass.{next_pass.outlook}"
-        sentences.append(translate(language, key, date=format_date(language, next_pass.date)))
+        sentences.append(render_next_pass(next_pass, language))
     if guidance.situation in IMAGELESS_SITUATIONS:
         basis = "sensor" if guidance.uses_sensor else "image" if guidance.uses_image else "weather"
         sentences.append(translate(language, f"cloud.basis.{basis}"))

@@ -11,9 +11,11 @@ MAX_GAIN = 0.5
 # Fields of one soil type differ by about 0.1 m³/m³ in field capacity, but none is full at the
 # type's wilting point. This is the lowest field capacity, as a fraction of the way up from there.
 MIN_CAPACITY_FRACTION = 0.3
-# In m³/m³: half of the available water of sand. Once a reading has fallen further, it may have
-# levelled off because the roots can draw no more, so it no longer shows that water is left.
+# A reading levels off once the roots can draw no more, however dry the crop is. So it shows that
+# water is left only near field capacity (in m³/m³, half of the available water of sand), or within
+# this fraction of the range over which this sensor has already seen the soil dry.
 MAX_TRUSTED_DRAWDOWN = 0.035
+MAX_TRUSTED_RANGE_FRACTION = 0.7
 
 
 class SensorObservation(NamedTuple):
@@ -32,6 +34,7 @@ class SensorCalibration(NamedTuple):
     full_water_content: float
     reading_count: int
     last_date: date
+    lowest_water_content: float
     # The highest reading just after heavy rain or a watering, once there has been one.
     wetted_water_content: float | None
 
@@ -51,14 +54,14 @@ def update_calibration(
     A reading of freshly wetted soil lowers that limit. Otherwise a wrong soil type would keep a
     full field due for ever.
     """
-    full_content, count, _, wetted_content = calibration or SensorCalibration(
-        0, 0, reading.date, None
-    )
+    previous = calibration or SensorCalibration(0, 0, reading.date, reading.water_content, None)
+    full_content, count, _, lowest_content, wetted_content = previous
     if reading.is_after_wetting:
         wetted_content = max(wetted_content or 0, reading.water_content)
     min_full_content = min(compute_min_field_capacity(soil), wetted_content or 1)
     full_content += (max(min_full_content, implied_full_content) - full_content) / (count + 1)
-    return SensorCalibration(full_content, count + 1, reading.date, wetted_content)
+    lowest_content = min(lowest_content, reading.water_content)
+    return SensorCalibration(full_content, count + 1, reading.date, lowest_content, wetted_content)
 
 
 def fuse_reading(
@@ -74,7 +77,8 @@ def fuse_reading(
     updated = update_calibration(calibration, reading, implied_full_content, soil)
     drawdown = max(0.0, updated.full_water_content - reading.water_content)
     correction_mm = drawdown * mm_per_water_content - depletion_mm
-    if drawdown > MAX_TRUSTED_DRAWDOWN:
+    observed_range = updated.full_water_content - updated.lowest_water_content
+    if drawdown > max(MAX_TRUSTED_DRAWDOWN, MAX_TRUSTED_RANGE_FRACTION * observed_range):
         correction_mm = max(0.0, correction_mm)
     day_count = (reading.date - calibration.last_date).days if calibration else float("inf")
     return depletion_mm + min(MAX_GAIN, GAIN_PER_DAY * day_count) * correction_mm, updated

@@ -15,11 +15,14 @@ from neerbhoomi.satellite.coverage import Floats, Integers, compute_offsets, exp
 from neerbhoomi.satellite.indices import upsample_to_10m
 from neerbhoomi.satellite.outlines import ZoneOutlines
 
-# The field's fraction of a pixel and the 10 m around it. Along a straight boundary, 0.8 puts the
-# centre of a 10 m pixel 9 m inside, which allows for the sensor's blur and a 3 m position error.
-MIN_10M_FRACTION = 0.8
+# A pixel is interior where the field covers this fraction of it and of the 10 m around it. Along a
+# straight boundary, 0.85 puts the centre of a 10 m pixel 10 m inside, which allows for the sensor's
+# blur and a 3 m position error. A large field can spare a wider margin, so each pair is
+# interpolated between these two field sizes, in 10 m pixels.
+FIELD_SIZES_PIXELS = (80, 200)
+MIN_10M_FRACTIONS = (0.85, 0.95)
 # A small field has few whole 20 m pixels. Their NDVI corrects most of what the neighbour adds.
-MIN_20M_FRACTION = 0.7
+MIN_20M_FRACTIONS = (0.7, 0.9)
 # In pixels. Smaller overlaps are rounding errors of the coverage matrix.
 MIN_OVERLAP = 1e-3
 # One 20 m pixel, so that no filter window reaches another field of the mosaic.
@@ -53,6 +56,7 @@ class FieldInteriors:
         self._zone_centres = outlines.compute_centres()
         self._entry_offsets = coverage.indptr[compute_offsets(zone_counts)]
         self._entry_counts = np.diff(self._entry_offsets, append=coverage.nnz)
+        self._field_sizes = np.add.reduceat(coverage.data, self._entry_offsets)
         self._is_usable = is_usable.ravel()[coverage.indices] & (coverage.data > MIN_OVERLAP)
 
         # Neighbouring fields share pixels, so each is drawn in its own rows of one mosaic.
@@ -69,20 +73,20 @@ class FieldInteriors:
     def average_10m_rasters(self, rasters: Sequence[NDArray[np.generic]]) -> Floats:
         """Return a row per zone with the interior mean of each raster."""
         fractions = ndimage.uniform_filter(self._mosaic, 3, mode="constant")
-        return self._average_rasters(rasters, fractions, MIN_10M_FRACTION)
+        return self._average_rasters(rasters, fractions, MIN_10M_FRACTIONS)
 
     def average_20m_rasters(self, rasters: Sequence[NDArray[np.generic]]) -> Floats:
         """Like average_10m_rasters, for rasters that were upsampled from 20 m."""
         fractions = ndimage.uniform_filter(self._mosaic, 4, mode="constant")[1::2, 1::2]
-        return self._average_rasters(rasters, upsample_to_10m(fractions), MIN_20M_FRACTION)
+        return self._average_rasters(rasters, upsample_to_10m(fractions), MIN_20M_FRACTIONS)
 
     def _average_rasters(
-        self, rasters: Sequence[NDArray[np.generic]], mosaic_fractions: Floats, min_fraction: float
+        self, rasters: Sequence[NDArray[np.generic]], mosaic_fractions: Floats, min_fractions: Sequence[float]
     ) -> Floats:
         fractions = mosaic_fractions.ravel()[self._positions] * self._is_usable
         # A field that is too narrow for any interior pixel is measured on its innermost one.
         best_fractions = np.maximum.reduceat(fractions, self._entry_offsets)
-        thresholds = np.clip(best_fractions - MIN_OVERLAP, MIN_OVERLAP**2, min_fraction)
+        thresholds = np.clip(best_fractions - MIN_OVERLAP, MIN_OVERLAP**2, np.interp(self._field_sizes, FIELD_SIZES_PIXELS, min_fractions))
         weights = self._coverage.data * (fractions >= np.repeat(thresholds, self._entry_counts))
         interior = sparse.csr_array(
             (weights, self._coverage.indices, self._coverage.indptr), shape=self._coverage.shape

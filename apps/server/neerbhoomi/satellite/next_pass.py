@@ -30,3 +30,12 @@ def predict_next_pass(acquisition_dates: Sequence[date], today: date) -> date | 
         period = timedelta(math.gcd(*((day - dates[0]).days for day in dates)) or REVISIT_DAYS)
         predictions.append(dates[-1] + math.ceil((earliest_date - dates[-1]) / period) * period)
     return min(predictions)
+
+
+def predict_passes(acquisition_dates: Sequence[date], today: date, count: int) -> list[date]:
+    """Return the next count passes, or none without any acquisition."""
+    pass_dates: list[date] = []
+    while len(pass_dates) < count and (day := predict_next_pass(acquisition_dates, today)):
+        pass_dates.append(day)
+        today = day + timedelta(days=1)
+    return pass_dates

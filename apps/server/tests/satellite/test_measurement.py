@@ -113,3 +113,21 @@ def test_results_keep_the_order_of_fields_across_batches(monkeypatch):
     ndvi_means = [item.values.means[0] for item in measure_fields(reader, PRODUCT, fields)]
 
     assert ndvi_means == pytest.approx([0.8, 0.3, 0.4, 0.35], abs=0.002)
+
+
+@pytest.mark.parametrize("right", [3.4, 6.5, 20.5], ids=["narrow", "small", "large"])
+def test_bare_pixels_on_the_boundary_do_not_lower_any_zone(right):
+    reader = StripedReader(get_ndvi=lambda x: 0.7 if 1 < x < int(right) else 0.15)
+
+    zone_means = measure_field(reader, left=0.5, right=right).values.zone_means
+
+    assert zone_means[:, 0] == pytest.approx(0.7, abs=0.002)
+
+
+def test_touching_fields_of_one_batch_keep_their_own_interiors():
+    reader = StripedReader(get_ndvi=lambda x: 0.7 if x < 6 else 0.15)
+    fields = [build_field(0, 6.5), build_field(6.5, 13)]
+
+    green, _ = measure_fields(reader, PRODUCT, fields)
+
+    assert green.values.zone_means[:, 0] == pytest.approx(0.7, abs=0.002)

@@ -115,3 +115,24 @@ def test_readings_need_paired_sensor(client, field):
     )
 
     assert response.json["error"]["code"] == "sensor_not_found"
+
+
+@pytest.mark.parametrize("scale", ["volumetric", "relative"])
+def test_reading_of_100_percent_leaves_need(client, sensor_url, post_readings, get_need_mm, scale):
+    client.patch(sensor_url, json={"scale": scale})
+
+    post_readings({0: 100})
+
+    assert get_need_mm() == pytest.approx(10 * 4 * 1.15)
+
+
+def test_sensor_that_is_stuck_at_40_percent_leaves_need(post_readings, get_need_mm):
+    post_readings(dict.fromkeys(range(30), 40))
+
+    assert get_need_mm() == pytest.approx(10 * 4 * 1.15)
+
+
+def test_first_reading_below_the_wilting_point_raises_need(post_readings, get_need_mm):
+    post_readings({0: 8})
+
+    assert get_need_mm() > 1.5 * 10 * 4 * 1.15

@@ -88,3 +88,20 @@ def test_wetness_follows_calibration_since_watering(field, get_report, readings,
     seed_sensor(field, readings)
 
     assert get_report()["wetness"] == expected
+
+
+def test_40_percent_just_after_dry_readings_is_wet(field, post_readings, get_report):
+    seed_weather(field, et0_mm=3.6)
+
+    post_readings({1.5: 15, 1: 15, 0.5: 15, 0: 40})
+
+    assert get_report()["wetness"] == "wet"
+
+
+def test_six_days_below_the_wilting_point_are_never_moist(field, get_report):
+    seed_weather(field, et0_mm=3.6)
+    seed_watering(field, days_ago=6)
+
+    seed_sensor(field, {6: 10, 0: 7.5})
+
+    assert get_report()["wetness"] == "disputed"

@@ -8,7 +8,7 @@ from neerbhoomi.advice.insights.findings import Diagnosis
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
 from neerbhoomi.fields.models import Field
 from neerbhoomi.satellite.regions import FieldRegion
-from neerbhoomi_dev.builders import create_closed_season, create_field, seed_weather
+from neerbhoomi_dev.builders import build_boundary, create_closed_season, create_field, seed_weather
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes
 from neerbhoomi_dev.sensor_builders import seed_sensor
 from neerbhoomi_dev.water_builders import seed_watering
@@ -35,6 +35,8 @@ def create_observed_field(
     *,
     crop_code: str = "wheat",
     days_since_sowing: int = 70,
+    duration_days: int = 150,
+    area_ha: float = 0.6,
     soil_type: SoilType = SoilType.ALLUVIAL,
     irrigation_type: IrrigationType = IrrigationType.FLOOD,
     watered_days_ago: Sequence[int] = (5,),
@@ -43,13 +45,14 @@ def create_observed_field(
     sensor_region: FieldRegion = FieldRegion.CENTRE,
     past_patches: Sequence[Sequence[Patch]] = (),
 ) -> Field:
-    """Store a 150-day crop with every source. past_patches has one entry per earlier season."""
+    """Store a crop with every source. past_patches has one entry per earlier season."""
     field = create_field(
         user,
         crop_code=crop_code,
         days_since_sowing=days_since_sowing,
         days_since_creation=0,
-        duration_days=150,
+        duration_days=duration_days,
+        boundary=build_boundary(area_ha=area_ha),
         soil_type=soil_type,
         irrigation_type=irrigation_type,
     )
@@ -114,6 +117,7 @@ FIELD_BUILDERS: dict[Diagnosis, Callable[[User], Field]] = {
 
 SCENARIOS = {
     **{f"insight_{diagnosis}": build_field for diagnosis, build_field in FIELD_BUILDERS.items()},
+    "insight_soil_check": partial(create_observed_field, watered_days_ago=()),
     "insight_disagreement": partial(
         create_observed_field,
         passes=[Pass(2, patches=[Patch(moisture=-0.2), Patch(FieldRegion.WEST, nitrogen=-0.14)])],

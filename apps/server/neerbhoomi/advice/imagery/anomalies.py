@@ -160,8 +160,11 @@ class SceneZones:
         pale_scores = np.minimum(
             reference.ndre - ndre, reference.ndre_residual - ndre_residuals
         ) / self._compute_threshold(ndre_residuals, MIN_NDRE_DEFICIT)
-        is_closed = reference.ndvi >= MIN_CLOSED_NDVI
-        return np.stack([thin_scores, dry_scores, is_closed * pale_scores], axis=1)
+        # NDVI saturates in a dense canopy, where NDWI and NDRE go on rising with leaf area.
+        can_be_dry = ndwi < INDEX_SCALES[IndexName.NDWI].very_good
+        can_be_pale = ndre < INDEX_SCALES[IndexName.NDRE].very_good
+        can_be_pale &= reference.ndvi >= MIN_CLOSED_NDVI
+        return np.stack([thin_scores, can_be_dry * dry_scores, can_be_pale * pale_scores], axis=1)
 
     @cached_property
     def stress_flags(self) -> NDArray[np.bool_]:

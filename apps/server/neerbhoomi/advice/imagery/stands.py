@@ -70,13 +70,28 @@ def classify_trend(previous: Stand, stand: Stand) -> Trend:
     return Trend.RECOVERING if is_smaller else Trend.STEADY
 
 
+def inherit_cause(previous: Stand, stand: Stand) -> Stand:
+    """Keep the anomalies of a patch that was thin before its leaves looked dry or pale.
+
+    A lack of water or nitrogen shows in the leaves before it thins a stand. In a patch that was
+    thin first, a low NDWI or NDRE comes from the ground between the plants.
+    """
+    if not stand.is_patch or previous.anomalies != IndexAnomalies(is_thin=True):
+        return replace(stand, greener_date=previous.greener_date or stand.greener_date)
+    return replace(
+        stand,
+        anomalies=previous.anomalies,
+        greener_date=previous.greener_date,
+        has_readable_leaves=stand.has_readable_leaves and stand.anomalies == previous.anomalies,
+    )
+
+
 def inherit_identity(previous: Stand, stand: Stand) -> Stand:
     is_escalated = stand.is_stressed and not previous.is_stressed
     return replace(
-        stand,
+        inherit_cause(previous, stand),
         first_seen_date=previous.first_seen_date,
         first_zone_id=previous.first_zone_id,
         escalation_date=stand.escalation_date if is_escalated else previous.escalation_date,
-        greener_date=previous.greener_date or stand.greener_date,
         trend=classify_trend(previous, stand),
     )

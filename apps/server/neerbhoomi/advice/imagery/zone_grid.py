@@ -26,7 +26,7 @@ class ZoneGrid:
         return np.array([complex(*self._plane.project_point(*position)) for position in positions])
 
     @cached_property
-    def is_adjacent(self) -> NDArray[np.bool_]:
+    def _is_adjacent(self) -> NDArray[np.bool_]:
         """A matrix of the zones that share an edge or a corner."""
         distances_m = np.abs(self._centres - self._centres[:, np.newaxis])
         return np.asarray((distances_m > 0) & (distances_m <= 2 * self._cell_radius_m))
@@ -42,7 +42,7 @@ class ZoneGrid:
 
     def group_zones(self, flags: NDArray[np.bool_]) -> list[list[int]]:
         """Group the zones that touch and share a column of flags. The largest group is first."""
-        is_linked = self.is_adjacent & (flags @ flags.T)
+        is_linked = self._is_adjacent & (flags @ flags.T)
         remaining = set(np.flatnonzero(flags.any(axis=1)).tolist())
         groups = []
         while remaining:
