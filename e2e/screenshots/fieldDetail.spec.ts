@@ -10,6 +10,8 @@ const STATES = [
   "small_crop",
   "ripening",
   "tiny_field",
+  "old_image",
+  "long_name",
 ];
 
 async function openField(app: AppDriver, state: string): Promise<void> {
@@ -33,7 +35,7 @@ test("field detail: ready, zone selected and Change crop", async ({ app, page })
 
   const map = page.getByLabel(app.t("satellite:mapLabel"));
   const { width, height } = (await map.boundingBox())!;
-  await map.tap({ position: { x: width / 2 + 60, y: height * 0.42 } });
+  await map.tap({ position: { x: width / 2 + 50, y: height * 0.32 } });
   await expect(page.getByRole("dialog")).toBeVisible();
   await app.capture("field-detail-zone");
 
@@ -57,10 +59,10 @@ test("field detail: clouded, earlier image and offline", async ({ app, page }) =
   await app.capture("field-detail-clouded-steps", { isFullHeight: true });
 
   await page.getByRole("radiogroup").nth(1).getByRole("radio").nth(-2).tap();
-  await expect(app.getButton("satellite:earlier.showLatest")).toBeVisible();
+  await expect(app.getButton("satellite:otherImage.showCurrent")).toBeVisible();
   await app.capture("field-detail-earlier-image");
 
-  await app.getButton("satellite:earlier.showLatest").tap();
+  await app.getButton("satellite:otherImage.showCurrent").tap();
   await app.setOnline(false);
   await app.capture("field-detail-offline");
 });

@@ -73,7 +73,7 @@ def read_outlines(data_directory: Path) -> list[Polygon]:
 def select_patch(field: Mask, patch_shape: PatchShape, random: np.random.Generator) -> Mask:
     rows, columns = np.indices(field.shape)
     if patch_shape is PatchShape.COMPACT:
-        row, column = random.choice(np.argwhere(field))
+        row, column = np.argwhere(field)[random.integers(field.sum())]
         distances = np.hypot(rows - row, columns - column)
     else:
         angle = random.uniform(0, 2 * np.pi)

@@ -1,5 +1,5 @@
 import { standInServices } from "@neerbhoomi/dev/standIns";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
 const scenario = "satellite_ready";
@@ -13,6 +13,21 @@ test("the AR view leads to a stressed zone after a start without a network", asy
   await restart(`/field/${fieldIds[0]}/ar`);
 
   expect(await screen.findByText(t("ar:targets.stressed"))).toBeOnTheScreen();
+});
+
+test("on arrival, the farmer's answer ends the guidance to that part", async () => {
+  const { api, fieldIds, restart } = await renderApp({ scenario, route: "/fields" });
+  const fieldId = fieldIds[0]!;
+  const { zones, overview } = await api.request("GET /fields/{fieldId}", { path: { fieldId } });
+  const { lat, lon } = zones[overview.image!.zoneConditions.indexOf("stressed")]!;
+  await restart(`/field/${fieldId}/ar`);
+  await screen.findByText(t("ar:targets.stressed"));
+  act(() => Reflect.get(globalThis, "standInControls").location.setFix({ lat, lon, accuracyM: 3 }));
+
+  await pressButton(t("insights:inspection.action"));
+  fireEvent.press(await screen.findByLabelText(t("insights:inspection.outcomes.nothing_wrong")));
+
+  expect(await screen.findByText(t("ar:conditions.healthy.title"))).toBeOnTheScreen();
 });
 
 test.each([

@@ -89,3 +89,13 @@ test("trying a failed scene again makes it pending", async () => {
 
   expect(await screen.findByText("Getting the first satellite image")).toBeOnTheScreen();
 });
+
+test("a tap on a dot of the chart opens its image", async () => {
+  const { passes } = await renderFieldDetail("ready");
+  const chart = await screen.findByLabelText("Health through the season");
+
+  fireEvent(chart, "responderRelease", { nativeEvent: { locationX: 32 } });
+
+  const { date } = passes.find((pass) => pass.status === "ready")!;
+  expect(await findImageTile(date, { checked: true })).toBeOnTheScreen();
+});

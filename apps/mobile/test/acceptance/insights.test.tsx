@@ -1,14 +1,48 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { pressButton, renderApp, t } from "../support/renderApp";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
 const route = "/field/{fieldId}";
 
-test("tapping a finding's location outlines its zones", async () => {
-  await renderApp({ scenario: "insight_water_stress", route });
+test("tapping a finding's location opens the map of its index", async () => {
+  await renderApp({ scenario: "insight_nitrogen_shortage", route });
 
-  fireEvent.press(await screen.findByText(/^The north-east corner, about [\d.]+ acres$/));
+  fireEvent.press(await screen.findByText(/, about [\d.]+ acres$/));
 
-  expect(await screen.findByText(t("insights:map.hide"))).toBeOnTheScreen();
+  expect(await screen.findByRole("radio", { name: /NDRE/, checked: true })).toBeOnTheScreen();
+});
+
+test("what the farmer saw settles the finding", async () => {
+  await renderApp({ scenario: "insight_needs_scouting", route });
+  await pressButton(t("insights:inspection.action"));
+
+  fireEvent.press(await screen.findByLabelText(t("insights:inspection.outcomes.not_crop")));
+
+  expect(await screen.findByText("The crop looks healthy")).toBeOnTheScreen();
+});
+
+test("a soil check that is saved offline reaches the server later", async () => {
+  const { api, fieldIds } = await renderApp({ scenario: "insight_soil_check", route });
+  fireEvent.press(await screen.findByText(t("insights:soilCheck.reasons.unknown_watering")));
+  setOnline(false);
+  fireEvent.press(await screen.findByLabelText(t("insights:soilCheck.feels.dry.name")));
+  await pressButton(t("common:actions.save"));
+
+  setOnline(true);
+
+  const path = { fieldId: fieldIds[0]! };
+  await waitFor(async () => {
+    const { items } = await api.request("GET /fields/{fieldId}/soil-checks", { path });
+    expect(items).toMatchObject([{ feel: "dry" }]);
+  });
+});
+
+test("the soil check says what the answer changes before it is saved", async () => {
+  await renderApp({ scenario: "insight_soil_check", route });
+  fireEvent.press(await screen.findByText(t("insights:soilCheck.reasons.unknown_watering")));
+
+  fireEvent.press(await screen.findByLabelText(t("insights:soilCheck.feels.dry.name")));
+
+  expect(await screen.findByText(t("insights:soilCheck.effects.today"))).toBeOnTheScreen();
 });
 
 test("the insight is read aloud, and ends with the disclaimer", async () => {

@@ -81,12 +81,19 @@ class FieldInteriors:
         return self._average_rasters(rasters, upsample_to_10m(fractions), MIN_20M_FRACTIONS)
 
     def _average_rasters(
-        self, rasters: Sequence[NDArray[np.generic]], mosaic_fractions: Floats, min_fractions: Sequence[float]
+        self,
+        rasters: Sequence[NDArray[np.generic]],
+        mosaic_fractions: Floats,
+        min_fractions: Sequence[float],
     ) -> Floats:
         fractions = mosaic_fractions.ravel()[self._positions] * self._is_usable
         # A field that is too narrow for any interior pixel is measured on its innermost one.
         best_fractions = np.maximum.reduceat(fractions, self._entry_offsets)
-        thresholds = np.clip(best_fractions - MIN_OVERLAP, MIN_OVERLAP**2, np.interp(self._field_sizes, FIELD_SIZES_PIXELS, min_fractions))
+        thresholds = np.clip(
+            best_fractions - MIN_OVERLAP,
+            MIN_OVERLAP**2,
+            np.interp(self._field_sizes, FIELD_SIZES_PIXELS, min_fractions),
+        )
         weights = self._coverage.data * (fractions >= np.repeat(thresholds, self._entry_counts))
         interior = sparse.csr_array(
             (weights, self._coverage.indices, self._coverage.indptr), shape=self._coverage.shape

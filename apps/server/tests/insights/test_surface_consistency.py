@@ -12,7 +12,7 @@ import pytest
 from neerbhoomi.advice.cloud_guidance import build_cloud_guidance
 from neerbhoomi.advice.field_overview import build_field_overview
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.advice.insights.findings import Diagnosis, EvidenceKind, EvidenceSource
+from neerbhoomi.advice.insights.findings import EvidenceKind, EvidenceSource
 from neerbhoomi.advice.insights.insight import build_insight
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.soil_moisture import classify_soil_moisture

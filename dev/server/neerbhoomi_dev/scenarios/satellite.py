@@ -3,6 +3,7 @@ from functools import partial
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.satellite.models import SceneStatus
 from neerbhoomi_dev.builders import build_boundary, create_closed_season, create_field, seed_weather
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes, seed_unread_scene
@@ -40,6 +41,11 @@ def create_failed_field(user: User) -> None:
     seed_unread_scene(create_observed_field(user, []), days_ago=2, status=SceneStatus.FAILED)
 
 
+def create_field_with_long_name(user: User) -> None:
+    create_observed_field(user, READY_PASSES).name = "மேற்குக் கால்வாய் ஓரத்துப் பெரிய வயல்"
+    db.session.commit()
+
+
 def create_field_with_seasons(user: User) -> None:
     field = create_observed_field(user, READY_PASSES)
     for crop_code, days_ago, duration_days in (("rice", 215, 120), ("wheat", 445, 150)):
@@ -65,5 +71,13 @@ SCENARIOS = {
     ),
     "satellite_ripening": partial(create_observed_field, passes=[Pass(2)], days_since_sowing=144),
     "satellite_tiny_field": partial(create_observed_field, passes=[Pass(2)], area_ha=0.1),
+    "satellite_old_image": partial(
+        create_observed_field,
+        passes=[
+            Pass(22, patches=DRY_CORNER),
+            *(Pass(age, cloud_share=1) for age in (17, 12, 7, 2)),
+        ],
+    ),
+    "satellite_long_name": create_field_with_long_name,
     "satellite_seasons": create_field_with_seasons,
 }

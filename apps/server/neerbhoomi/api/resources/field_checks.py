@@ -27,6 +27,7 @@ def get_soil_check_advice(field: Field) -> SoilCheckAdviceResponse:
     return SoilCheckAdviceResponse(
         date=state.today,
         reason=find_soil_check_reason(state, plan),
+        is_ponded=plan is not None and plan.today.water_level_mm is not None,
         next_irrigation_date=plan.today.next_irrigation_date if plan else None,
         effects=list(map(SoilCheckEffectResponse.model_validate, list_check_effects(state, plan))),
     )

@@ -107,6 +107,9 @@ def unpair_field_sensor(field: Field) -> None:
 def create_sensor_readings(field: Field, body: SensorReadingBatch) -> SensorBatchReceipt:
     consume_rate_limit(READINGS_PER_USER, str(field.user_id), cost=len(body.readings))
     readings = [Reading(item.at, item.moisture_pct, item.temp_c) for item in body.readings]
+    sensor = get_sensor(field, is_locked=True)
+    if body.scale and sensor.scale is None:
+        set_sensor_scale(field, sensor, body.scale)
     stored_count = store_readings(field, readings, body.battery_pct)
     db.session.commit()
     return SensorBatchReceipt(stored_count=stored_count)

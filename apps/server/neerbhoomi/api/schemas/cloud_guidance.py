@@ -1,7 +1,6 @@
 import datetime as dt
 from typing import Self
 
-from neerbhoomi.api.schemas.assessment import ImageConfidencePeriod
 from neerbhoomi.advice.cloud_guidance import (
     CloudSituation,
     GuidanceStep,
@@ -11,6 +10,7 @@ from neerbhoomi.advice.cloud_guidance import (
 )
 from neerbhoomi.advice.cloud_wording import render_cloud_guidance, render_next_pass
 from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.api.schemas.assessment import ImageConfidencePeriod
 from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.localization import Language
 
@@ -67,7 +67,9 @@ class CloudGuidanceResponse(CamelModel):
             image_date=guidance.image_date,
             image_age_days=guidance.image_age_days,
             confidence=guidance.confidence,
-            confidence_periods=list(map(ImageConfidencePeriod.model_validate, guidance.confidence_periods)),
+            confidence_periods=list(
+                map(ImageConfidencePeriod.model_validate, guidance.confidence_periods)
+            ),
             next_pass=passes[0] if passes else None,
             upcoming_passes=passes,
             steps=list(map(GuidanceStepResponse.model_validate, rendered.steps)),

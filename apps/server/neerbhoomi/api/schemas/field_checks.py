@@ -40,6 +40,7 @@ class SoilCheckAdviceResponse(CamelModel):
 
     date: dt.date
     reason: SoilCheckReason | None
+    is_ponded: bool = Field(description="A hand test does not apply under standing water.")
     next_irrigation_date: dt.date | None
     effects: list[SoilCheckEffectResponse]
 

@@ -46,6 +46,7 @@ class SensorReadingValues(CamelModel):
 class SensorReadingBatch(CamelModel):
     readings: Annotated[list[SensorReadingValues], Field(min_length=1, max_length=MAX_BATCH_SIZE)]
     battery_pct: Annotated[int, Field(ge=0, le=100)] | None = None
+    scale: SensorScale | None = Field(None, description="Applies if the sensor has none yet.")
 
 
 class SensorBatchReceipt(CamelModel):

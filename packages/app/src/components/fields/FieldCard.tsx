@@ -19,6 +19,7 @@ import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
 import type { Field } from "../../services/fields/field";
 import { listFieldStatuses, type FieldStatus } from "../../services/fields/fieldStatus";
+import { describeFinding } from "../../services/insights/findings";
 import { colorOverviewZones } from "../../services/satellite/overviewZones";
 import { formatIndexValue } from "../../services/satellite/scenes";
 import { FieldShape } from "./FieldShape";
@@ -50,6 +51,7 @@ interface FieldCardProps {
 
 export function FieldCard({ field, onPress }: FieldCardProps) {
   const { t } = useTranslation("fields");
+  const translateFinding = useTranslation("insights").t;
   const { theme } = useUnistyles();
   const { formatArea, formatDate } = useFormatters();
   const getCropName = useCropName();
@@ -57,15 +59,20 @@ export function FieldCard({ field, onPress }: FieldCardProps) {
   const today = useToday(field.timeZone);
   const adviceStatus = useAdviceStatus(field.id, useFields().dataUpdatedAt);
   const hasLargeText = useFontScale() > 1.15;
-  const { image, sceneStatus, cloudSituation, nextPassDate } = field.overview;
+  const { image, sceneStatus, cloudSituation, nextPassDate, findings } = field.overview;
   const zones = colorOverviewZones(field, theme.scales.health);
+
+  function describeStatus(key: FieldStatus): string {
+    if (key !== "stressed" && key !== "watch") return t(`statuses.${key}`);
+    return describeFinding(translateFinding, findings[0]);
+  }
 
   function describeImage(): string {
     if (field.rejectedRequest) return getErrorMessage(field.rejectedRequest.error);
     if (!field.isOnServer) return t("card.savedOnPhone");
     if (cloudSituation === "not_sown")
       return t("card.sowing", { date: formatDate(field.activeSeason.sowingDate, "short") });
-    if (!image && nextPassDate && sceneStatus === "cloudy")
+    if (!image && nextPassDate && nextPassDate >= today && sceneStatus === "cloudy")
       return t("card.nextPass", { date: formatDate(nextPassDate, "short") });
     if (!image) return t(`card.noImage.${sceneStatus === "ready" ? "pending" : sceneStatus}`);
     return t("card.image", {
@@ -78,11 +85,7 @@ export function FieldCard({ field, onPress }: FieldCardProps) {
     <>
       <View style={styles.badges}>
         {listFieldStatuses(field, today, adviceStatus).map((key) => (
-          <Badge
-            key={key}
-            label={t(`statuses.${key}`, { count: image?.affectedZoneCount ?? 0 })}
-            {...BADGES[key]}
-          />
+          <Badge key={key} label={describeStatus(key)} {...BADGES[key]} />
         ))}
       </View>
       <Text variant="callout" color="textSecondary">

@@ -1,18 +1,11 @@
 import type { Schemas } from "@neerbhoomi/api";
-import { Badge, IconTile, ListGroup, Sheet, Text, type IconName, type Tone } from "@neerbhoomi/ui";
+import { Badge, IconTile, ListGroup, Sheet, Text, type Tone } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
+import { SOURCE_ICONS } from "./sourceIcons";
 
-const SOURCE_ICONS: Record<Schemas["EvidenceSource"], IconName> = {
-  satellite: "planet",
-  earlier_images: "time",
-  sensor: "bluetooth",
-  balance: "partly-sunny",
-  calendar: "calendar",
-  farmer: "hand-left",
-};
 const STANCE_TONES: Record<Schemas["EvidenceStance"], Tone> = {
   supports: "primary",
   disagrees: "warning",

@@ -4,10 +4,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import type { Field } from "../../services/fields/field";
 import { isRatedFinding } from "../../services/insights/findings";
 import { ActionList } from "./ActionList";
 import { EvidenceSheet } from "./EvidenceSheet";
-import { FindingLocation, type ZoneSelection } from "./FindingLocation";
+import { FindingButtons } from "./FindingButtons";
+import { FindingLocation } from "./FindingLocation";
+import { SourceTiles } from "./SourceTiles";
 
 const CONFIDENCE_ICONS: Record<Schemas["InsightConfidence"], IconName> = {
   high: "checkmark-done",
@@ -15,22 +18,28 @@ const CONFIDENCE_ICONS: Record<Schemas["InsightConfidence"], IconName> = {
   low: "help",
 };
 
-interface FindingDetailsProps extends ZoneSelection {
+export interface FindingProps {
+  field: Field;
   finding: Schemas["InsightFinding"];
+  onShowFinding: (finding: Schemas["InsightFinding"]) => void;
 }
 
-export function FindingDetails({ finding, ...selection }: FindingDetailsProps) {
+export function FindingDetails({ field, finding, onShowFinding }: FindingProps) {
   const { t } = useTranslation("insights");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { confidence, evidence } = finding;
   return (
     <>
+      <SourceTiles sources={finding.sources} />
       {evidence.some(({ stance }) => stance === "disagrees") && (
         <Badge label={t("disagreement")} icon="warning" tone="warning" />
       )}
-      <Text color="textSecondary">{finding.summary}</Text>
-      {finding.zoneIds.length > 0 && <FindingLocation finding={finding} {...selection} />}
+      <Text variant="callout" color="textSecondary">
+        {finding.summary}
+      </Text>
       <ActionList actions={finding.actions} />
+      <FindingButtons field={field} finding={finding} />
+      <FindingLocation finding={finding} onPress={() => onShowFinding(finding)} />
       {isRatedFinding(finding) && (
         <Touchable onPress={() => setIsSheetOpen(true)} style={styles.evidenceRow}>
           <View>

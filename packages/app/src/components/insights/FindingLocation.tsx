@@ -3,32 +3,28 @@ import { Icon, Text, Touchable } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useFormatters } from "../../hooks/useFormatters";
 
-export interface ZoneSelection {
-  selectedZoneIds?: readonly number[];
-  /** An empty list clears the selection. */
-  onSelectZones: (zoneIds: number[]) => void;
-}
-
-interface FindingLocationProps extends ZoneSelection {
+interface FindingLocationProps {
   finding: Schemas["InsightFinding"];
+  onPress: () => void;
 }
 
-export function FindingLocation({ finding, selectedZoneIds, onSelectZones }: FindingLocationProps) {
+/** Where a finding is, and how it has changed since it was first seen. */
+export function FindingLocation({ finding, onPress }: FindingLocationProps) {
   const { t } = useTranslation("insights");
-  const isSelected = finding.zoneIds.join() === selectedZoneIds?.join();
+  const { formatDate } = useFormatters();
+  const { location, trend, firstSeenDate } = finding;
+  if (!trend || !firstSeenDate) return null;
   return (
-    <Touchable
-      onPress={() => onSelectZones(isSelected ? [] : finding.zoneIds)}
-      style={styles.tile(isSelected)}
-    >
-      <Icon name={isSelected ? "location" : "location-outline"} size={22} color="primary" />
+    <Touchable accessibilityHint={t("showOnMap")} onPress={onPress} style={styles.row}>
+      <Icon name="locate" size={22} color="primary" />
       <View style={styles.texts}>
         <Text variant="callout" weight="semibold">
-          {finding.location}
+          {location}
         </Text>
-        <Text variant="caption" weight="medium" color="primary">
-          {t(isSelected ? "map.hide" : "map.show")}
+        <Text variant="caption" color={trend === "growing" ? "warning" : "textSecondary"}>
+          {t(`trends.${trend}`, { date: formatDate(firstSeenDate) })}
         </Text>
       </View>
     </Touchable>
@@ -36,17 +32,12 @@ export function FindingLocation({ finding, selectedZoneIds, onSelectZones }: Fin
 }
 
 const styles = StyleSheet.create((theme) => ({
-  tile: (isSelected: boolean) => ({
+  row: {
     minHeight: theme.sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",
-    gap: 8,
-    marginBottom: 4,
-    paddingVertical: 8,
-    paddingHorizontal: 10,
-    borderRadius: theme.radii.tile,
-    borderCurve: "continuous",
-    backgroundColor: isSelected ? theme.colors.primaryContainer : theme.colors.surfaceMuted,
-  }),
+    gap: 12,
+    paddingLeft: 2,
+  },
   texts: { flex: 1 },
 }));

@@ -1,11 +1,9 @@
-import type { Schemas } from "@neerbhoomi/api";
 import { Card, Icon, Notice, Skeleton, Text, Touchable } from "@neerbhoomi/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useApiQuery } from "../../hooks/api/useApiQuery";
-import { useField } from "../../hooks/fields/useFields";
 import { useAdviceStatus } from "../../hooks/irrigation/useAdviceStatus";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useLanguage } from "../../hooks/useLanguage";
@@ -13,16 +11,14 @@ import { useToday } from "../../hooks/useToday";
 import { AdviceStatusNotice } from "../irrigation/AdviceStatusNotice";
 import { QueryView } from "../query/QueryView";
 import { ReadAloudButton } from "../ReadAloudButton";
-import { FindingDetails } from "./FindingDetails";
-import type { ZoneSelection } from "./FindingLocation";
-
-type Finding = Schemas["InsightFinding"];
+import { FindingDetails, type FindingProps } from "./FindingDetails";
 
 /** The plain-language reading of a field, with what to do about it. */
-export function InsightCard({ fieldId, ...selection }: ZoneSelection & { fieldId: string }) {
+export function InsightCard(props: Omit<FindingProps, "finding">) {
+  const { id: fieldId, timeZone } = props.field;
   const { t } = useTranslation("insights");
   const { formatDate } = useFormatters();
-  const today = useToday(useField(fieldId).data?.timeZone);
+  const today = useToday(timeZone);
   const query = useApiQuery("GET /fields/{fieldId}/insight", {
     path: { fieldId },
     query: { language: useLanguage() },
@@ -50,13 +46,9 @@ export function InsightCard({ fieldId, ...selection }: ZoneSelection & { fieldId
               language={insight.language}
             />
           </View>
-          <FindingDetails finding={insight} {...selection} />
+          <FindingDetails finding={insight} {...props} />
           {insight.otherFindings.map((finding) => (
-            <OtherFinding
-              key={`${finding.title} ${finding.zoneIds[0]}`}
-              finding={finding}
-              {...selection}
-            />
+            <OtherFinding key={finding.id} finding={finding} {...props} />
           ))}
           <Text variant="caption" color="textSecondary">
             {insight.isReworded ? `${t("reworded")} ${insight.disclaimer}` : insight.disclaimer}
@@ -67,7 +59,7 @@ export function InsightCard({ fieldId, ...selection }: ZoneSelection & { fieldId
   );
 }
 
-function OtherFinding({ finding, ...selection }: ZoneSelection & { finding: Finding }) {
+function OtherFinding({ finding, ...props }: FindingProps) {
   const { t } = useTranslation("insights");
   const [isExpanded, setIsExpanded] = useState(false);
   return (
@@ -85,7 +77,7 @@ function OtherFinding({ finding, ...selection }: ZoneSelection & { finding: Find
         </View>
         <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} color="textSecondary" />
       </Touchable>
-      {isExpanded && <FindingDetails finding={finding} {...selection} />}
+      {isExpanded && <FindingDetails finding={finding} {...props} />}
     </>
   );
 }

@@ -15,6 +15,10 @@ interface ZoneLayerProps {
 export function ZoneLayer({ zones, projection }: ZoneLayerProps) {
   const { map } = useUnistyles().theme;
   const hatchId = `hatch${useId()}`;
+  const fadedPath = zones
+    .filter((zone) => zone.isFaded && !zone.isCovered)
+    .map((zone) => createPolygonPath(zone.polygon, projection))
+    .join("");
   return (
     <G>
       <Defs>
@@ -30,6 +34,7 @@ export function ZoneLayer({ zones, projection }: ZoneLayerProps) {
           strokeWidth={0.6}
         />
       ))}
+      {fadedPath !== "" && <Path d={fadedPath} fill={map.cloud} fillOpacity={0.72} />}
     </G>
   );
 }

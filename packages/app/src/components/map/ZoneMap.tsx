@@ -19,6 +19,7 @@ import {
 } from "../../services/geometry/plane";
 import { containsPoint } from "../../services/geometry/polygon";
 import { createPolygonPath } from "../../services/geometry/svgPath";
+import { CrossFade } from "./CrossFade";
 import { FixedImagery } from "./FixedImagery";
 import { MapLabel } from "./MapLabel";
 import { MapMarker } from "./MapMarker";
@@ -32,6 +33,8 @@ const DEFAULT_PADDING = 22;
 interface ZoneMapProps {
   boundary: GeoPolygon;
   zones: readonly MapZone[];
+  /** The zones cross-fade when this changes. */
+  layerKey?: string;
   /** What a screen reader says. */
   label: string;
   height: number;
@@ -45,6 +48,7 @@ interface ZoneMapProps {
 export function ZoneMap({
   boundary,
   zones,
+  layerKey = "",
   label,
   height,
   padding,
@@ -92,8 +96,14 @@ export function ZoneMap({
         />
       </View>
       <View style={styles.layers}>
+        <CrossFade layerKey={layerKey}>
+          <Svg width="100%" height={height}>
+            <ZoneLayer zones={zones} projection={projection} />
+          </Svg>
+        </CrossFade>
+      </View>
+      <View style={styles.layers}>
         <Svg width="100%" height={height}>
-          <ZoneLayer zones={zones} projection={projection} />
           <Path
             d={createPolygonPath(boundary, projection)}
             fill={zones.length > 0 ? "none" : map.fill}

@@ -24,8 +24,8 @@ interface ChangeCardProps {
   zones: readonly Schemas["FieldZone"][];
   scene: ClearScene;
   indexName: IndexName;
-  selectedZoneIds: number[];
-  onSelectZones: (zoneIds: number[]) => void;
+  selectedZoneIds: number[] | null;
+  onSelectZones: (zoneIds: number[] | null) => void;
 }
 
 /** What differs from the previous clear image. For a season's first image it renders nothing. */
@@ -78,7 +78,7 @@ export function ChangeCard(props: ChangeCardProps) {
             icon={DIRECTION_ICONS[direction]}
             trailingIcon="locate"
             isSelected={isSelected}
-            onPress={() => onSelectZones(isSelected ? [] : zoneIds)}
+            onPress={() => onSelectZones(isSelected ? null : zoneIds)}
           />
         );
       })}

@@ -4,14 +4,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useField } from "../../hooks/fields/useFields";
 import { useSceneRetry } from "../../hooks/satellite/useSceneRetry";
+import { useToday } from "../../hooks/useToday";
+import { updateGuidance } from "../../services/satellite/imageAge";
 import { ReadAloudButton } from "../ReadAloudButton";
 import { GuidanceSteps } from "./GuidanceSteps";
 import { ImageConfidence } from "./ImageConfidence";
 
-type NotableSituation = Exclude<Schemas["CloudSituation"], "clear">;
-
-const APPEARANCES: Record<NotableSituation, { icon: IconName; tone: Tone }> = {
+const APPEARANCES: Record<Schemas["CloudSituation"], { icon: IconName; tone: Tone }> = {
+  clear: { icon: "time", tone: "neutral" },
   partly_clouded: { icon: "partly-sunny", tone: "neutral" },
   unconfirmed_drop: { icon: "help-circle", tone: "warning" },
   clouded: { icon: "cloud", tone: "neutral" },
@@ -26,7 +28,7 @@ interface CloudGuidanceCardProps {
   fieldId: string;
   guidance: Schemas["CloudGuidanceResponse"] | null | undefined;
   /** Highlights the zones to walk on the screen's map. */
-  onSelectZones?: (zoneIds: number[]) => void;
+  onSelectZones?: (zoneIds: number[] | null) => void;
 }
 
 /** Says what is known without a current image, and what to do. With one, it renders nothing. */
@@ -34,19 +36,22 @@ export function CloudGuidanceCard({ fieldId, guidance, onSelectZones }: CloudGui
   const { t } = useTranslation(["satellite", "common"]);
   const { retryScenes, isRetrying } = useSceneRetry(fieldId);
   const [isExpanded, setIsExpanded] = useState(false);
-  if (!guidance || guidance.situation === "clear") return null;
+  const today = useToday(useField(fieldId).data?.timeZone);
+  if (!guidance) return null;
 
-  const { situation, title, message, steps, walkZoneIds, imageAgeDays } = guidance;
+  const { situation, title, message, steps, walkZoneIds, imageAgeDays, confidence } =
+    updateGuidance(guidance, today);
+  // An image that was current when it was fetched grows old while the phone is offline.
+  if (situation === "clear" && (confidence === "high" || confidence === "medium")) return null;
+
   function toggleSteps() {
-    onSelectZones?.(isExpanded ? [] : walkZoneIds);
+    if (walkZoneIds.length > 0) onSelectZones?.(isExpanded ? null : walkZoneIds);
     setIsExpanded(!isExpanded);
   }
 
   return (
     <Notice {...APPEARANCES[situation]} title={title} message={message}>
-      {imageAgeDays !== null && (
-        <ImageConfidence ageDays={imageAgeDays} confidence={guidance.confidence} />
-      )}
+      {imageAgeDays !== null && <ImageConfidence ageDays={imageAgeDays} confidence={confidence} />}
       {situation === "failed" && (
         <Button
           label={t("common:actions.retry")}

@@ -2,16 +2,20 @@ import { ListGroup, ListRow } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useSoilCheckAdvice } from "../../hooks/checks/useSoilCheckAdvice";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
 import type { Field } from "../../services/fields/field";
+import { SoilCheckSheet } from "../checks/SoilCheckSheet";
 import { ReportSheet } from "../report/ReportSheet";
 import { ChangeCropSheet } from "../seasons/ChangeCropSheet";
 
 export function FieldActions({ field }: { field: Field }) {
-  const { t } = useTranslation(["satellite", "ar", "report"]);
+  const { t } = useTranslation(["satellite", "ar", "insights", "report"]);
   const router = useRouter();
   const { selectField } = useSelectedField();
   const [isChangingCrop, setIsChangingCrop] = useState(false);
+  const isPonded = useSoilCheckAdvice(field)?.isPonded;
+  const [isChecking, setIsChecking] = useState(false);
   const [isReportOpen, setIsReportOpen] = useState(false);
 
   function openIrrigation() {
@@ -28,6 +32,14 @@ export function FieldActions({ field }: { field: Field }) {
           tone="water"
           onPress={openIrrigation}
         />
+        {!isPonded && (
+          <ListRow
+            title={t("insights:soilCheck.action")}
+            icon="hand-left"
+            tone="warning"
+            onPress={() => setIsChecking(true)}
+          />
+        )}
         <ListRow
           title={t("actions.sensor")}
           icon="bluetooth"
@@ -55,6 +67,7 @@ export function FieldActions({ field }: { field: Field }) {
           onPress={() => setIsChangingCrop(true)}
         />
       </ListGroup>
+      <SoilCheckSheet field={field} isOpen={isChecking} onClose={() => setIsChecking(false)} />
       <ReportSheet field={field} isOpen={isReportOpen} onClose={() => setIsReportOpen(false)} />
       <ChangeCropSheet
         field={field}

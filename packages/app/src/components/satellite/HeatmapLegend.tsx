@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
 import { buildLegend } from "../../services/satellite/heatmap";
-import type { ClearScene, IndexName } from "../../services/satellite/scenes";
+import { formatIndexValue, type ClearScene, type IndexName } from "../../services/satellite/scenes";
 import { ZONE_CLASS_APPEARANCES } from "./zoneClassAppearances";
 
 interface HeatmapLegendProps {
@@ -22,6 +22,9 @@ export function HeatmapLegend({ zones, scene, indexName }: HeatmapLegendProps) {
 
   return (
     <View style={styles.legend}>
+      <Text variant="callout" weight="semibold">
+        {`${t(`indices.${indexName}.name`)} · ${indexName.toUpperCase()} ${formatIndexValue(scene.indices[indexName].mean)}`}
+      </Text>
       <View style={styles.bar}>
         {segments.map(({ level, color, fraction }) => (
           <View key={level} style={{ width: `${100 * fraction}%`, backgroundColor: color }} />

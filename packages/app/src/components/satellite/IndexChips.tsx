@@ -1,5 +1,6 @@
 import { playHaptic, Text, Touchable } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { INDEX_NAMES, type IndexName } from "../../services/satellite/scenes";
 import { ScrollingRow } from "./ScrollingRow";
@@ -27,14 +28,19 @@ export function IndexChips({ value, onChange }: IndexChipsProps) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => selectIndex(indexName)}
-            style={styles.chip(isSelected)}
+            aria-label={`${t(`indices.${indexName}.name`)} ${indexName.toUpperCase()}`}
+            style={styles.target}
           >
-            <Text variant="callout" weight="semibold" color={isSelected ? "onPrimary" : "text"}>
-              {t(`indices.${indexName}.name`)}
-            </Text>
-            <Text variant="caption" color={isSelected ? "onPrimary" : "textSecondary"}>
-              {indexName.toUpperCase()}
-            </Text>
+            <View style={styles.chip(isSelected)}>
+              <Text
+                variant="callout"
+                weight="semibold"
+                color={isSelected ? "cropGradientAction" : "onMap"}
+                maxFontSizeMultiplier={1.15}
+              >
+                {t(`indices.${indexName}.name`)}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -43,18 +49,14 @@ export function IndexChips({ value, onChange }: IndexChipsProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  target: { flexGrow: 1, minHeight: theme.sizes.touchTarget, justifyContent: "center" },
   chip: (isSelected: boolean) => ({
-    flexGrow: 1,
     minWidth: theme.sizes.touchTarget,
-    minHeight: theme.sizes.button,
+    minHeight: 36,
     alignItems: "center",
     justifyContent: "center",
-    paddingVertical: 4,
-    paddingHorizontal: 7,
-    borderRadius: theme.radii.tile,
-    borderCurve: "continuous",
-    borderWidth: 1,
-    borderColor: isSelected ? theme.colors.primary : theme.colors.border,
-    backgroundColor: isSelected ? theme.colors.primary : theme.colors.surface,
+    paddingHorizontal: 8,
+    borderRadius: theme.radii.full,
+    backgroundColor: isSelected ? theme.map.label : theme.map.scrim,
   }),
 }));

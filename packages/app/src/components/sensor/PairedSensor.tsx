@@ -8,6 +8,7 @@ import { useFormatters } from "../../hooks/useFormatters";
 import type { Field } from "../../services/fields/field";
 import type { Sensor } from "../../services/sensor/sensor";
 import { syncSensor, unpairSensor } from "../../state/sensor/sensorSync";
+import { SoilCheckRequest } from "../checks/SoilCheckRequest";
 import { OfflineNotice } from "../query/OfflineNotice";
 import { QueryView } from "../query/QueryView";
 import { WeatherCredit } from "../weather/WeatherCredit";
@@ -15,6 +16,7 @@ import { MoistureCard } from "./MoistureCard";
 import { SensorChartCard } from "./SensorChartCard";
 import { SensorNotices } from "./SensorNotices";
 import { SensorPositionCard } from "./SensorPositionCard";
+import { SensorScale } from "./SensorScale";
 import { WateringQuestion } from "./WateringQuestion";
 
 interface PairedSensorProps {
@@ -43,6 +45,8 @@ export function PairedSensor({ field, sensor, header }: PairedSensorProps) {
       <OfflineNotice query={sensorsQuery} />
       <MoistureCard sensor={sensor} report={reportQuery.data} />
       <SensorNotices sensor={sensor} setAside={reportQuery.data?.setAside} />
+      {!sensor.scale && <SensorScale sensor={sensor} />}
+      <SoilCheckRequest field={field} />
       <WateringQuestion field={field} jump={reportQuery.data?.unexplainedJump} />
       {!sensor.position && <SensorPositionCard field={field} position={null} />}
       {sensor.isOnServer && (
@@ -60,6 +64,7 @@ export function PairedSensor({ field, sensor, header }: PairedSensorProps) {
         </QueryView>
       )}
       {sensor.position && <SensorPositionCard field={field} position={sensor.position} />}
+      {sensor.scale && <SensorScale sensor={sensor} />}
       <ListGroup>
         <ListRow
           icon="bluetooth"

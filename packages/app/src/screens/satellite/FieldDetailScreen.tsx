@@ -1,20 +1,27 @@
-import { Notice, playHaptic } from "@neerbhoomi/ui";
-import { useState } from "react";
+import { Notice, playHaptic, useReducedMotion } from "@neerbhoomi/ui";
+import { useQueryClient } from "@tanstack/react-query";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useUnistyles } from "react-native-unistyles";
+import { useWindowDimensions } from "react-native";
+import type Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FieldRoute } from "../../components/fields/FieldRoute";
+import { ZoneMap } from "../../components/map/ZoneMap";
 import { QueryView } from "../../components/query/QueryView";
+import { SyncNotice } from "../../components/sync/SyncNotice";
 import { FieldActions } from "../../components/satellite/FieldActions";
-import { FieldDetailLayout } from "../../components/satellite/FieldDetailLayout";
+import { IndexChips } from "../../components/satellite/IndexChips";
+import { MapHeader, MIN_HEADER_HEIGHT } from "../../components/satellite/MapHeader";
+import { MapSheetLayout, SHEET_OVERLAP } from "../../components/satellite/MapSheetLayout";
 import { SceneSection, SceneSectionSkeleton } from "../../components/satellite/SceneSection";
 import { ZoneSheet } from "../../components/satellite/ZoneSheet";
-import { SyncNotice } from "../../components/sync/SyncNotice";
 import { WeatherCredit } from "../../components/weather/WeatherCredit";
-import { useSceneSelection } from "../../hooks/satellite/useSceneSelection";
+import { useFieldMap, type MapFocus } from "../../hooks/satellite/useFieldMap";
 import type { Field } from "../../services/fields/field";
-import { colorZones } from "../../services/satellite/heatmap";
-import { colorOverviewZones } from "../../services/satellite/overviewZones";
-import type { IndexName } from "../../services/satellite/scenes";
+
+const FIELD_HEIGHT_FRACTION = 0.22;
+const MAX_FIELD_HEIGHT = 200;
+const CHIP_ROW_HEIGHT = 52;
 
 export function FieldDetailScreen() {
   return <FieldRoute>{(field) => <FieldDetail field={field} />}</FieldRoute>;
@@ -22,54 +29,75 @@ export function FieldDetailScreen() {
 
 function FieldDetail({ field }: { field: Field }) {
   const { t } = useTranslation("satellite");
-  const { theme } = useUnistyles();
-  const selection = useSceneSelection(field);
+  const queryClient = useQueryClient();
+  const isAnimated = !useReducedMotion();
+  const scrollRef = useRef<Animated.ScrollView>(null);
+  const [headerHeight, setHeaderHeight] = useState(useSafeAreaInsets().top + MIN_HEADER_HEIGHT);
+  const windowHeight = useWindowDimensions().height;
+  const coveringOffset =
+    Math.min(MAX_FIELD_HEIGHT, FIELD_HEIGHT_FRACTION * windowHeight) + CHIP_ROW_HEIGHT;
+  const map = useFieldMap(field);
+  const { selection, focus } = map;
   const { scene } = selection;
-  const [indexName, setIndexName] = useState<IndexName>("ndvi");
-  const [selectedZoneIds, setSelectedZoneIds] = useState<number[]>([]);
   const [isZoneSheetOpen, setIsZoneSheetOpen] = useState(false);
+  const selectedZone = field.zones.find((zone) => zone.zoneId === focus.zoneIds?.[0]);
 
-  const selectedZone = field.zones.find((zone) => selectedZoneIds.includes(zone.zoneId));
-  // The list of fields has a heatmap before the scenes load, and also offline.
-  const overviewZones = selection.earlierDate ? [] : colorOverviewZones(field, theme.scales.health);
-  const coloredZones = scene
-    ? colorZones(field.zones, scene, indexName, theme.scales.health)
-    : overviewZones;
-  const mapZones = coloredZones.map((zone) => ({
-    ...zone,
-    isHighlighted: selectedZoneIds.includes(zone.zoneId),
-  }));
-
-  function selectZone(zoneId: number | null) {
+  function selectZone({ zoneId }: { zoneId: number | null }) {
     playHaptic("selection");
-    setSelectedZoneIds(zoneId === null ? [] : [zoneId]);
+    map.changeFocus({ zoneIds: zoneId === null ? null : [zoneId] });
     setIsZoneSheetOpen(zoneId !== null);
   }
 
+  function showOnMap(changes: Partial<MapFocus>) {
+    map.changeFocus(changes);
+    scrollRef.current?.scrollTo({ y: 0, animated: isAnimated });
+  }
+
   return (
-    <>
-      <FieldDetailLayout field={field} zones={mapZones} onPressZone={scene && selectZone}>
-        <SyncNotice recordKey={["fields", field.id]} hasPendingNotice />
-        {selection.isAwaitingSync ? (
-          <Notice icon="planet" title={t("unsynced.title")} message={t("unsynced.message")} />
-        ) : (
-          <QueryView query={selection.query} skeleton={<SceneSectionSkeleton />}>
-            {(list) => (
-              <SceneSection
-                field={field}
-                list={list}
-                selection={selection}
-                indexName={indexName}
-                onChangeIndex={setIndexName}
-                selectedZoneIds={selectedZoneIds}
-                onSelectZones={setSelectedZoneIds}
-              />
-            )}
-          </QueryView>
-        )}
-        <FieldActions field={field} />
-        {field.isOnServer && <WeatherCredit />}
-      </FieldDetailLayout>
+    <MapSheetLayout
+      scrollRef={scrollRef}
+      headerHeight={headerHeight}
+      coveringOffset={coveringOffset}
+      onRefresh={() => queryClient.invalidateQueries()}
+      header={<MapHeader field={field} subtitle={map.caption} onHeightChange={setHeaderHeight} />}
+      map={
+        <ZoneMap
+          boundary={field.boundary}
+          zones={map.zones}
+          layerKey={map.layerKey}
+          label={t("mapLabel")}
+          height={headerHeight + coveringOffset + SHEET_OVERLAP}
+          padding={{ top: headerHeight + 4, bottom: SHEET_OVERLAP + CHIP_ROW_HEIGHT + 4 }}
+          onPress={scene && selectZone}
+        />
+      }
+      mapControls={
+        (scene || selection.otherDate) && (
+          <IndexChips
+            value={focus.indexName}
+            onChange={(indexName) => map.changeFocus({ indexName })}
+          />
+        )
+      }
+    >
+      <SyncNotice recordKey={["fields", field.id]} hasPendingNotice />
+      {selection.isAwaitingSync ? (
+        <Notice icon="planet" title={t("unsynced.title")} message={t("unsynced.message")} />
+      ) : (
+        <QueryView query={selection.query} skeleton={<SceneSectionSkeleton />}>
+          {(list) => (
+            <SceneSection
+              field={field}
+              list={list}
+              selection={selection}
+              focus={focus}
+              onShowOnMap={showOnMap}
+            />
+          )}
+        </QueryView>
+      )}
+      <FieldActions field={field} />
+      {field.isOnServer && <WeatherCredit />}
       {scene && selectedZone && (
         <ZoneSheet
           zone={selectedZone}
@@ -79,6 +107,6 @@ function FieldDetail({ field }: { field: Field }) {
           onClose={() => setIsZoneSheetOpen(false)}
         />
       )}
-    </>
+    </MapSheetLayout>
   );
 }

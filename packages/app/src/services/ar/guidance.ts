@@ -26,9 +26,13 @@ const COMPASS_POINTS = [
   "northWest",
 ] as const;
 
-export interface Guidance {
-  /** From far away it is the field; otherwise the class of the nearest target zone. */
-  target: "field" | "stressed" | "watch";
+interface Target {
+  zone: Schemas["FieldZone"];
+  target: "stressed" | "watch";
+  finding: Schemas["FieldFinding"];
+}
+
+interface Course {
   /** The centre of the field or zone. */
   destination: Position;
   /** To the edge of the field or zone; 0 inside the zone. */
@@ -36,20 +40,23 @@ export interface Guidance {
   bearingDeg: number;
 }
 
-/**
- * Returns the stressed zones, or without any the zones to watch. The server counts neither in a
- * small or ripening crop, or in a drop that may be haze.
- */
-export function listTargetZones({ zones, overview: { image } }: Field): Schemas["FieldZone"][] {
-  if (!image) return [];
-  return zones
-    .flatMap((zone) => {
-      const level = image.zoneLevels[zone.zoneId];
-      return level == null ? [] : [{ zone, level }];
-    })
-    .sort((a, b) => a.level - b.level)
-    .slice(0, image.affectedZoneCount)
-    .map(({ zone }) => zone);
+/** From far away it leads to the field, and otherwise to the nearest target zone. */
+export type Guidance = Course & ({ target: "field" } | Target);
+
+/** Returns the stressed zones of the image's findings, or without any their zones to watch. */
+export function listTargets({ zones, overview: { image, findings } }: Field): Target[] {
+  // A finding without zones covers those that no other one has.
+  const imageFindings = findings.filter((finding) => finding.indexName !== null);
+  const wholeFieldFinding = imageFindings.find(({ zoneIds }) => zoneIds.length === 0);
+  const targets = zones.flatMap((zone) => {
+    const target = image?.zoneConditions[zone.zoneId];
+    const finding =
+      imageFindings.find(({ zoneIds }) => zoneIds.includes(zone.zoneId)) ?? wholeFieldFinding;
+    const isMarked = target === "stressed" || target === "watch";
+    return finding && isMarked ? [{ zone, target, finding }] : [];
+  });
+  const stressedTargets = targets.filter(({ target }) => target === "stressed");
+  return stressedTargets.length > 0 ? stressedTargets : targets;
 }
 
 /** Returns metres, and 0 from inside `polygon`. */
@@ -61,22 +68,22 @@ export function measureDistanceToPolygon(position: Position, polygon: GeoPolygon
 
 /** Returns null at a field that has no target zone. */
 export function computeGuidance(field: Field, position: Position): Guidance | null {
-  function createGuidance(target: Guidance["target"], { lat, lon }: Position, distanceM: number) {
+  function createCourse({ lat, lon }: Position, polygon: GeoPolygon): Course {
     const { x, y } = createLocalPlane(position).project({ lat, lon });
-    const bearingDeg = Math.atan2(x, y) / RADIANS_PER_DEGREE;
-    return { target, destination: { lat, lon }, distanceM, bearingDeg };
+    return {
+      destination: { lat, lon },
+      distanceM: measureDistanceToPolygon(position, polygon),
+      bearingDeg: Math.atan2(x, y) / RADIANS_PER_DEGREE,
+    };
   }
 
-  const fieldDistanceM = measureDistanceToPolygon(position, field.boundary);
-  if (fieldDistanceM > MAX_FIELD_DISTANCE_M)
-    return createGuidance("field", field.centroid, fieldDistanceM);
+  const fieldCourse = createCourse(field.centroid, field.boundary);
+  if (fieldCourse.distanceM > MAX_FIELD_DISTANCE_M) return { ...fieldCourse, target: "field" };
 
-  const [nearest] = listTargetZones(field)
-    .map((zone) => ({ zone, distanceM: measureDistanceToPolygon(position, zone.polygon) }))
+  const [nearest] = listTargets(field)
+    .map((target) => ({ ...target, ...createCourse(target.zone, target.zone.polygon) }))
     .sort((a, b) => a.distanceM - b.distanceM);
-  if (!nearest) return null;
-  const isStressed = field.overview.image?.condition === "stressed";
-  return createGuidance(isStressed ? "stressed" : "watch", nearest.zone, nearest.distanceM);
+  return nearest ?? null;
 }
 
 /** Names the turn from `headingDeg` to `bearingDeg`. */

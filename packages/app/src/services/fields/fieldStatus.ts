@@ -25,8 +25,9 @@ function listImageStatuses({
   if (cloudSituation === "not_sown") return ["notSown"];
   if (image && sceneStatus === "ready" && cloudSituation !== "outdated") return [image.condition];
   const status = sceneStatus === "ready" ? "outdated" : sceneStatus;
-  // Cloud does not cure the stress that the last clear image showed.
-  return image?.condition === "stressed" ? ["stressed", status] : [status];
+  // Cloud does not cure what the last clear image showed.
+  const isProblem = image?.condition === "stressed" || image?.condition === "watch";
+  return isProblem ? [image.condition, status] : [status];
 }
 
 /** Returns the badges of a field's card. */

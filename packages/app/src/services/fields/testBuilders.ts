@@ -29,6 +29,22 @@ export function buildImage(condition: Schemas["FieldImage"]["condition"]): Schem
   };
 }
 
+export function buildFinding(
+  changes: Partial<Schemas["FieldFinding"]> = {},
+): Schemas["FieldFinding"] {
+  return {
+    id: "finding",
+    diagnosis: "water_stress",
+    condition: "stressed",
+    isCurrent: true,
+    region: "west",
+    zoneIds: [0],
+    indexName: "ndwi",
+    outcome: null,
+    ...changes,
+  };
+}
+
 /** Returns a synced hectare of healthy wheat with one zone. */
 export function buildField(overview: Partial<Field["overview"]> = {}): Field {
   const boundary = buildSquare(100);

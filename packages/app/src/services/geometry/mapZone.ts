@@ -5,6 +5,8 @@ export type MapZone = Omit<Schemas["FieldZone"], "areaHa"> & {
   color?: string;
   /** Under cloud: hatched. */
   isCovered?: boolean;
+  /** From an image that is too old to rely on: greyed. */
+  isFaded?: boolean;
   isHighlighted?: boolean;
   label?: string;
 };

@@ -1,4 +1,5 @@
 import type { Schemas } from "@neerbhoomi/api";
+import { addCalendarDays } from "../calendarDates";
 import type { Point } from "../geometry/plane";
 import { createLinePath } from "../geometry/svgPath";
 import type { IndexName } from "./scenes";
@@ -6,22 +7,24 @@ import type { IndexName } from "./scenes";
 export type SeasonHistory = Schemas["SeasonIndexHistoryResponse"];
 
 /** Room for the axis labels. */
-const MARGINS = { left: 32, right: 14, top: 10, bottom: 24 };
-const DAY_STEPS = [10, 20, 30, 60, 90, 180];
+const MARGINS = { left: 32, right: 22, top: 10, bottom: 24 };
+const DAY_STEPS = [10, 20, 30, 45, 60, 90, 120, 180];
 const VALUE_STEPS = [0.1, 0.2, 0.3, 0.5];
-const MAX_INTERVAL_COUNT = 5;
+const MAX_VALUE_INTERVAL_COUNT = 5;
+/** A date is a wider label than a value. */
+const MAX_DATE_INTERVAL_COUNT = 4;
 
 interface SeasonLine {
   seasonId: string;
   solidPath: string;
   /** Bridges the cloudy passes between two images. */
   gapPath: string;
-  dots: (Point & { isTrusted: boolean })[];
+  dots: (Point & { date: string; isTrusted: boolean })[];
 }
 
 interface HistoryChartGeometry {
   plot: { left: number; right: number; top: number; bottom: number };
-  dayTicks: { day: number; x: number }[];
+  dateTicks: { date: string; x: number }[];
   valueTicks: { label: string; y: number }[];
   expectedPath: string;
   cloudBands: { x: number; width: number }[];
@@ -29,8 +32,7 @@ interface HistoryChartGeometry {
   otherLines: SeasonLine[];
 }
 
-function chooseStep(span: number, steps: readonly number[]): number {
-  const minStep = span / MAX_INTERVAL_COUNT;
+function chooseStep(minStep: number, steps: readonly number[]): number {
   return steps.find((step) => step >= minStep) ?? Math.ceil(minStep);
 }
 
@@ -41,7 +43,7 @@ function listMultiples(step: number, firstFactor: number, lastFactor: number): n
 
 function listValueTicks(values: readonly number[]): number[] {
   const [min, max] = [Math.min(0, ...values), Math.max(0.1, ...values)];
-  const step = chooseStep(max - min, VALUE_STEPS);
+  const step = chooseStep((max - min) / MAX_VALUE_INTERVAL_COUNT, VALUE_STEPS);
   return listMultiples(step, Math.floor(min / step), Math.ceil(max / step));
 }
 
@@ -57,11 +59,15 @@ function buildSeasonLine(
     const hasGap = season.cloudyDays.some((day) => day > start.day && day < end.day);
     paths[hasGap ? "gapPath" : "solidPath"] += createLinePath([project(start), project(end)]);
   });
-  const dots = season.observed.map((point) => ({ ...project(point), isTrusted: point.isTrusted }));
+  const dots = season.observed.map((point) => ({
+    ...project(point),
+    date: addCalendarDays(season.startDate, point.day),
+    isTrusted: point.isTrusted,
+  }));
   return { seasonId: season.seasonId, ...paths, dots };
 }
 
-/** Lays out `season` and `otherSeasons` on one axis of days since sowing. */
+/** Lays out `season` and `otherSeasons` by crop age, on an axis with the dates of `season`. */
 export function buildHistoryChart(
   season: SeasonHistory,
   otherSeasons: readonly SeasonHistory[],
@@ -84,13 +90,13 @@ export function buildHistoryChart(
     x: getX(day),
     y: getY(means[indexName]),
   });
-  const dayStep = chooseStep(dayCount, DAY_STEPS);
+  const dayStep = chooseStep(dayCount / MAX_DATE_INTERVAL_COUNT, DAY_STEPS);
   const days = listMultiples(dayStep, 0, Math.floor(dayCount / dayStep));
   const bandWidth = getX(4) - left;
 
   return {
     plot: { left, right, top, bottom },
-    dayTicks: days.map((day) => ({ day, x: getX(day) })),
+    dateTicks: days.map((day) => ({ date: addCalendarDays(season.startDate, day), x: getX(day) })),
     valueTicks: values.map((value) => ({ label: value.toFixed(1), y: getY(value) })),
     expectedPath: createLinePath(season.expected.map(project)),
     cloudBands: season.cloudyDays.map((day) => ({

@@ -1,6 +1,9 @@
+import { getCalendarDate } from "../calendarDates";
+import { getCurrentTime } from "../clock";
 import type { Field } from "../fields/field";
 import type { MapZone } from "../geometry/mapZone";
 import { colorZonesByLevel, isColored } from "./heatmap";
+import { rateImage } from "./imageAge";
 
 /** Returns the NDVI heatmap that comes with the list of fields; hatched if it was never clear. */
 export function colorOverviewZones(field: Field, healthScale: readonly string[]): MapZone[] {
@@ -9,5 +12,10 @@ export function colorOverviewZones(field: Field, healthScale: readonly string[])
   const levels = image?.zoneLevels.map((level, zoneId) =>
     isColored(image.zoneConditions[zoneId] ?? "covered") ? level : null,
   );
-  return colorZonesByLevel(field.zones, levels ?? [], healthScale);
+  const today = getCalendarDate(getCurrentTime(), field.timeZone);
+  const isFaded = rateImage(image?.confidencePeriods ?? [], today) === "none";
+  return colorZonesByLevel(field.zones, levels ?? [], healthScale).map((zone) => ({
+    ...zone,
+    isFaded,
+  }));
 }

@@ -10,6 +10,13 @@ export function isClearScene(scene: Scene): scene is ClearScene {
   return scene.indices !== null;
 }
 
+/** Returns the newest of `scenes` that is not possibly haze: the one that advice rests on. */
+export function findAssessedScene(scenes: readonly Scene[]): ClearScene | undefined {
+  return scenes
+    .filter(isClearScene)
+    .find(({ dropStatus }) => dropStatus === "none" || dropStatus === "confirmed");
+}
+
 /** Returns undefined for a zone under cloud. */
 export function findZoneValue(
   scene: ClearScene,

@@ -8,6 +8,14 @@ type ReadingsRequest = QueuedRequest<"POST /fields/{fieldId}/sensor/readings">;
 
 /** Above this volumetric moisture, the server advises no watering that day. */
 export const WET_SENSOR_PCT = 35;
+/** The server's ratio of a relative reading to the volumetric one. */
+const RELATIVE_GAIN = 2.5;
+
+/** Returns the newest reading of a batch on the volumetric scale, as the server will store it. */
+function getNewestReading({ readings: [reading], scale }: ReadingsRequest["body"]) {
+  const gain = scale === "relative" ? RELATIVE_GAIN : 1;
+  return reading && { ...reading, moisturePct: reading.moisturePct / gain };
+}
 
 /** The updates of any write that answers the question about a rise in soil moisture. */
 export const JUMP_ANSWER_UPDATES = {
@@ -39,7 +47,7 @@ function applyPairing(
 }
 
 function applyReadings(page: SensorPage, { path: { fieldId }, body }: ReadingsRequest): SensorPage {
-  const [newestReading] = body.readings;
+  const newestReading = getNewestReading(body);
   if (!newestReading) return page;
   return updateItems(page, { fieldId }, (sensor) => ({
     ...sensor,
@@ -54,7 +62,7 @@ function applyReadings(page: SensorPage, { path: { fieldId }, body }: ReadingsRe
  * that contradicts today's advice withdraws it.
  */
 function assessReadings({ body }: ReadingsRequest, { day }: AdviceContext): AdviceStatus {
-  const [newestReading] = body.readings;
+  const newestReading = getNewestReading(body);
   if (!newestReading) return "current";
   const isWet = newestReading.moisturePct > WET_SENSOR_PCT;
   if (day?.decision === "sensor_wet") return isWet ? "current" : "outdated";

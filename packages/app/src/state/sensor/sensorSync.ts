@@ -29,7 +29,7 @@ export async function pairSensor(
 
 async function transferReadings(
   { bluetooth, queue }: SyncServices,
-  { id, fieldId, lastSync }: Sensor,
+  { id, fieldId, lastSync, scale }: Sensor,
   signal: AbortSignal,
 ): Promise<SyncStatus> {
   const state = await bluetooth.getState();
@@ -38,7 +38,10 @@ async function transferReadings(
   if (!sensor) return "outOfRange";
   const body = await downloadReadings(bluetooth, sensor, lastSync ? Date.parse(lastSync) : null);
   if (signal.aborted) return "failed";
-  queue.enqueue("POST /fields/{fieldId}/sensor/readings", { path: { fieldId }, body });
+  queue.enqueue("POST /fields/{fieldId}/sensor/readings", {
+    path: { fieldId },
+    body: { ...body, scale },
+  });
   return "synced";
 }
 

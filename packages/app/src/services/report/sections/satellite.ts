@@ -1,12 +1,12 @@
 import { themes } from "@neerbhoomi/ui";
 import type { ReportContext } from "../reportContext";
 import { i18n } from "../../../i18n";
-import { countDaysBetween } from "../../calendarDates";
 import { buildLegend, colorZones, getZoneCondition } from "../../satellite/heatmap";
+import { updateGuidance } from "../../satellite/imageAge";
 import {
+  findAssessedScene,
   formatIndexValue,
   INDEX_NAMES,
-  isClearScene,
   type ClearScene,
   type IndexName,
 } from "../../satellite/scenes";
@@ -67,7 +67,7 @@ function renderHeatmap(context: ReportContext, scene: ClearScene, indexName: Ind
 export function renderHeatmaps(context: ReportContext, list: SectionData<"heatmaps">): Content {
   const { language, format } = context;
   const t = i18n.getFixedT(language, ["report", "satellite"]);
-  const scene = list.items.find(isClearScene);
+  const scene = findAssessedScene(list.items);
   if (!scene) return renderNotice(t("maps.none"));
 
   const { canopyPhase } = scene;
@@ -93,11 +93,9 @@ export function renderGuidance(
   guidance: SectionData<"guidance">,
 ): Content {
   const t = i18n.getFixedT(language, "satellite");
-  const { title, message, steps, imageDate, imageAgeDays, confidence } = guidance;
-  // Cached guidance rates the image at the age that it had then.
-  const isRatingCurrent = imageDate !== null && countDaysBetween(imageDate, today) === imageAgeDays;
+  const { title, message, steps, imageAgeDays, confidence } = updateGuidance(guidance, today);
   return html`<h3>${title}</h3>
-    ${isRatingCurrent && renderCaption(describeImageConfidence(t, imageAgeDays, confidence))}
+    ${imageAgeDays !== null && renderCaption(describeImageConfidence(t, imageAgeDays, confidence))}
     <p>${message}</p>
     ${renderSteps(steps.map((step) => step.text))}`;
 }

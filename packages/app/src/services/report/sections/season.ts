@@ -2,14 +2,13 @@ import type { ReportContext } from "../reportContext";
 import { i18n } from "../../../i18n";
 import { UNKNOWN_VALUE } from "../../../i18n/quantityFormatters";
 import { buildHistoryChart, listChartKeys } from "../../satellite/historyChart";
-import { describeDayAxis } from "../../satellite/sceneText";
 import { renderCaption, renderChartKey, renderFigures, renderNotice } from "../elements";
 import { html, type Content } from "../html";
 import type { SectionData } from "../reportData";
 
 const CHART_SIZE = { width: 690, height: 160 };
 
-function renderChart(chart: ReturnType<typeof buildHistoryChart>) {
+function renderChart(chart: ReturnType<typeof buildHistoryChart>, format: ReportContext["format"]) {
   const { left, right, top, bottom } = chart.plot;
   const bands = chart.cloudBands.map(
     ({ x, width }) => html`<path class="cloudy" d="M${x} ${top}h${width}V${bottom}H${x}Z" />`,
@@ -18,8 +17,11 @@ function renderChart(chart: ReturnType<typeof buildHistoryChart>) {
     html`<path class="grid" d="M${left} ${y}H${right}" />`,
     html`<text x="${left - 8}" y="${y + 3}" text-anchor="end">${label}</text>`,
   ]);
-  const dayAxis = chart.dayTicks.map(
-    ({ day, x }) => html`<text x="${x}" y="${bottom + 15}" text-anchor="middle">${day}</text>`,
+  const dateAxis = chart.dateTicks.map(
+    ({ date, x }) =>
+      html`<text x="${x}" y="${bottom + 15}" text-anchor="middle"
+        >${format.formatDate(date)}</text
+      >`,
   );
   const otherLines = chart.otherLines.map(
     ({ solidPath, gapPath }) => html`<path class="line otherSeasons" d="${solidPath + gapPath}" />`,
@@ -29,7 +31,7 @@ function renderChart(chart: ReturnType<typeof buildHistoryChart>) {
       html`<circle class="${isTrusted ? "observed" : "untrusted"}" cx="${x}" cy="${y}" r="3" />`,
   );
   return html`<svg class="chart" viewBox="0 0 ${CHART_SIZE.width} ${CHART_SIZE.height}">
-    ${bands} ${valueAxis} ${dayAxis} ${otherLines}
+    ${bands} ${valueAxis} ${dateAxis} ${otherLines}
     <path class="line expected" d="${chart.expectedPath}" />
     <path class="line observed" d="${chart.line.gapPath}" stroke-dasharray="1 5" />
     <path class="line observed" d="${chart.line.solidPath}" />
@@ -48,8 +50,8 @@ export function renderHistory(
   const title = t("history.title", { index: `${t("indices.ndvi.name")} (NDVI)` });
   const keyNames = listChartKeys(season, otherSeasons);
   return [
-    renderCaption(`${title} · ${describeDayAxis(t, format.formatDate, season)}`),
-    renderChart(buildHistoryChart(season, otherSeasons, "ndvi", CHART_SIZE)),
+    renderCaption(title),
+    renderChart(buildHistoryChart(season, otherSeasons, "ndvi", CHART_SIZE), format),
     renderChartKey(keyNames.map((name) => ({ name, label: t(`history.key.${name}`) }))),
   ];
 }

@@ -1,0 +1,48 @@
+import type { Schemas } from "@neerbhoomi/api";
+import { playHaptic, useToast } from "@neerbhoomi/ui";
+import { randomUUID } from "expo-crypto";
+import { useTranslation } from "react-i18next";
+import { useQueue } from "../queue/useQueue";
+
+type SoilFeel = Schemas["SoilFeel"];
+
+/** Returns the changes to the farmer's checks of a field. Each is queued, and offers undo. */
+export function useCheckActions(fieldId: string) {
+  const { t } = useTranslation("insights");
+  const queue = useQueue();
+  const showToast = useToast();
+
+  function confirmChange(message: string, onUndo: () => void) {
+    playHaptic("success");
+    showToast({ message, onUndo });
+  }
+
+  function enqueueSoilCheck(date: string, feel: SoilFeel | undefined) {
+    const path = { fieldId, date };
+    if (feel) queue.enqueue("PUT /fields/{fieldId}/soil-checks/{date}", { path, body: { feel } });
+    else queue.enqueue("DELETE /fields/{fieldId}/soil-checks/{date}", { path });
+  }
+
+  /** An undefined `feel` deletes the check of `date`. */
+  function setSoilCheck(date: string, feel: SoilFeel | undefined, previousFeel?: SoilFeel) {
+    enqueueSoilCheck(date, feel);
+    confirmChange(t(feel ? "soilCheck.saved" : "soilCheck.deleted"), () =>
+      enqueueSoilCheck(date, previousFeel),
+    );
+  }
+
+  function addInspection(inspection: Omit<Schemas["InspectionCreation"], "id">) {
+    const id = randomUUID();
+    queue.enqueue("POST /fields/{fieldId}/inspections", {
+      path: { fieldId },
+      body: { ...inspection, id },
+    });
+    confirmChange(t("inspection.saved"), () =>
+      queue.enqueue("DELETE /fields/{fieldId}/inspections/{inspectionId}", {
+        path: { fieldId, inspectionId: id },
+      }),
+    );
+  }
+
+  return { setSoilCheck, addInspection };
+}
