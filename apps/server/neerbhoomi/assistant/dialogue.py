@@ -33,6 +33,7 @@ from neerbhoomi.assistant.understanding.slots import (
     extract_slots,
 )
 from neerbhoomi.assistant.understanding.utterances import DialogueAct, Label
+from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.records import list_owned_fields
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.localization import Language
@@ -138,14 +139,30 @@ def build_reply(
 
 
 def check_named_products(
-    context: Context, text: str, sentence: Sentence, implied_codes: tuple[str, ...]
+    context: Context,
+    text: str,
+    sentence: Sentence,
+    selected_field: Field | None,
+    implied_codes: tuple[str, ...],
 ) -> list[ProductCheck]:
     """Check the products of text on every crop that the farmer may be about to treat."""
-    crop_codes = [context.crop_code]
-    if mentions_leftover(text):
-        # The other crop named is the target, or else the field's.
-        other_codes = (code for code in sentence.list_codes("crop") if code != context.crop_code)
-        crop_codes.append(next(other_codes, None))
+    # "Tobacco caterpillar" names no crop.
+    problem_indices = sentence.collect_word_indices("problem", "symptom", "topic")
+    mentions = [
+        mention
+        for mention in sentence.mentions
+        if mention.kind == "crop" and not mention.word_indices <= problem_indices
+    ]
+    corrected_indices = {
+        index for index, word in enumerate(sentence.words) if word != sentence.original_words[index]
+    }
+    named_codes = sorted(
+        {item.code for item in mentions if not item.word_indices & corrected_indices}
+    )
+    crop_codes: list[str | None] = [*named_codes] or [context.crop_code]
+    is_guess = mentions and not named_codes
+    if selected_field and (is_guess or (len(named_codes) == 1 and mentions_leftover(text))):
+        crop_codes.append(selected_field.active_season.crop_code)
     crops = (replace(context, query=Query(crop_code=code)).target_crop for code in crop_codes)
     # Beside "medicine" in a question about a pest, an unknown word is the pest and not a product.
     is_about_use = context.query.intent is Intent.SPRAY_WINDOW or asks_permission(text)
@@ -182,7 +199,8 @@ def answer_question(
 
     parser = load_interpreter().parser
     fields = list_owned_fields(user)
-    today = Context(user, language, Query(), choose_field(Query(), fields, field_id)).today
+    selected_field = choose_field(Query(), fields, field_id)
+    today = Context(user, language, Query(), selected_field).today
     names_by_id = {field.id: field.name for field in fields}
     sentence = mark_field_name(parser.parse_text(text), names_by_id, parser)
     previous = reopen_logged_watering(previous, sentence)
@@ -203,7 +221,7 @@ def answer_question(
         answer = answer_open_question(language_model, context, text, sentence) or answer
     is_same_product = label in (DialogueAct.FOLLOW_UP, DialogueAct.WHY, Intent.SPRAY_WINDOW)
     implied_codes = previous.product_codes if is_same_product else ()
-    checks = check_named_products(context, text, sentence, implied_codes)
+    checks = check_named_products(context, text, sentence, selected_field, implied_codes)
     if checks or label is not DialogueAct.REPEAT:
         answer = apply_product_checks(context, answer, checks)
     if previous.has_self_harm_risk:

@@ -39,6 +39,8 @@ def test_everyday_words_are_not_products(text):
     [
         ("endosulfan", "cotton", None, "banned"),
         ("mancozeb", "guava", None, "banned_on_crop"),
+        ("ridomil", "guava", None, "banned_on_crop"),
+        ("metalaxyl mancozeb", "mustard", None, "registered"),
         ("dimethoate", "guava", None, "banned_on_crop"),
         ("malathion", "okra", None, "banned_on_crop"),
         ("sulphas", "wheat", None, "restricted"),

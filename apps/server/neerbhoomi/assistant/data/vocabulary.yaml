@@ -78,7 +78,7 @@ unit:
   # Only as an age: "per year" says nothing about the plants.
   year_of_age: year old, yr old, saal ka, saal ke, saal purana, साल का, साल के, साल पुराना, वर्ष का, वर्ष के, வயது, வயசு, வருடம் ஆன, வருஷம் ஆன, vayasu, vayathu
   month_of_age: month old, mahine ka, mahine ke, महीने का, महीने के, महीने पुराना, மாதம் ஆன, மாசம் ஆன
-  gram: gram, gm, ग्राम, கிராம்
+  gram: gram, gm, many gram, kitne gram, kitna gram, evlo gram, evvalavu gram, ethana gram, much gram, ग्राम, கிராம்
   hectare: hectare, ha, hect, hactare, हेक्टेयर, ஹெக்டேர், எக்டர்
   acre: acre, acer, ekad, ekar, एकड़, ஏக்கர், ekkar
   bigha: bigha, beegha, बीघा, பிகா

@@ -2,21 +2,25 @@
 
 from collections.abc import Sequence
 from itertools import combinations, cycle
+from operator import attrgetter
 from typing import NamedTuple
 
 from sklearn.calibration import CalibratedClassifierCV
+from sklearn.ensemble import VotingClassifier
 from sklearn.feature_extraction.text import CountVectorizer, TfidfVectorizer
 from sklearn.model_selection import StratifiedKFold
+from sklearn.naive_bayes import MultinomialNB
 from sklearn.pipeline import FeatureUnion, Pipeline
 from sklearn.svm import LinearSVC
 
 from neerbhoomi.assistant.emergencies.concepts import DATA_DIRECTORY, Concepts, find_concepts
 from neerbhoomi.assistant.emergencies.kinds import Category
+from neerbhoomi.assistant.emergencies.rules import NOT_HUMAN, RULES, VICTIM
 from neerbhoomi.assistant.phrase_patterns import normalize_text
 from neerbhoomi.localization.transliteration import build_phonetic_key
 
 # Concepts are not normalized by length, so that a long farm question cannot dilute them.
-FEATURE_WEIGHTS = {"spelling": 1.0, "sound": 0.8, "concepts": 0.2}
+FEATURE_WEIGHTS = {"spelling": 1.0, "sound": 0.8, "words": 0.7, "concepts": 0.1}
 CALIBRATION_FOLD_COUNT = 3
 AUGMENTATION_STEP = 3
 ORDINARY_CONCEPTS = {"plant", "pest", "fertilizer", "scheme", "farm_request", "medicine"}
@@ -34,8 +38,15 @@ def build_sample(text: str, concepts: Concepts) -> Sample:
 
 
 def list_concept_features(sample: Sample) -> list[str]:
-    names = sorted(sample.concepts)
-    return [*names, *map("+".join, combinations(names, 2))]
+    """Return the concepts, their pairs and the matching rules."""
+    concepts = sample.concepts
+    # The same sign is harmless when it is a plant that has it.
+    subject = "victim" if concepts & VICTIM else "not_human" if concepts & NOT_HUMAN else "nobody"
+    names = sorted({subject, *concepts})
+    rule_names = (
+        f"rule_{index}" for index, rule in enumerate(RULES) if rule.matches_concepts(concepts)
+    )
+    return [*names, *map("+".join, combinations(names, 2)), *rule_names]
 
 
 def read_examples() -> list[tuple[str, Category]]:
@@ -65,23 +76,33 @@ def augment_samples(samples: list[Sample], labels: list[str]) -> tuple[list[Samp
     return samples + joined_samples, labels + labels[::AUGMENTATION_STEP]
 
 
+def calibrate_classifier(classifier: LinearSVC | MultinomialNB) -> CalibratedClassifierCV:
+    folds = StratifiedKFold(CALIBRATION_FOLD_COUNT, shuffle=True, random_state=0)
+    return CalibratedClassifierCV(classifier, method="temperature", cv=folds, ensemble=False)
+
+
+def build_vectorizer(attribute: str, analyzer: str, lengths: tuple[int, int]) -> TfidfVectorizer:
+    return TfidfVectorizer(
+        preprocessor=attrgetter(attribute), analyzer=analyzer, ngram_range=lengths, binary=True
+    )
+
+
 def build_pipeline() -> Pipeline:
-    ngram_options = {"analyzer": "char_wb", "ngram_range": (3, 5), "min_df": 2, "binary": True}
     features = FeatureUnion(
         [
-            ("spelling", TfidfVectorizer(preprocessor=lambda item: item.spelling, **ngram_options)),
-            ("sound", TfidfVectorizer(preprocessor=lambda item: item.sound, **ngram_options)),
+            ("spelling", build_vectorizer("spelling", "char_wb", (3, 5))),
+            ("sound", build_vectorizer("sound", "char_wb", (3, 5))),
+            ("words", build_vectorizer("sound", "word", (1, 2))),
             ("concepts", CountVectorizer(analyzer=list_concept_features)),
         ],
         transformer_weights=FEATURE_WEIGHTS,
     )
-    classifier = CalibratedClassifierCV(
-        LinearSVC(class_weight="balanced", tol=0.01, random_state=0),
-        method="temperature",
-        cv=StratifiedKFold(CALIBRATION_FOLD_COUNT, shuffle=True, random_state=0),
-        ensemble=False,
-    )
-    return Pipeline([("features", features), ("classifier", classifier)])
+    # The SVM separates look-alikes, and naive Bayes gives weight to a word that was seen once.
+    estimators = [
+        ("svm", calibrate_classifier(LinearSVC(class_weight="balanced", tol=0.01, random_state=0))),
+        ("bayes", calibrate_classifier(MultinomialNB(alpha=0.03))),
+    ]
+    return Pipeline([("features", features), ("vote", VotingClassifier(estimators, voting="soft"))])
 
 
 class EmergencyClassifier:

@@ -20,4 +20,8 @@ def load_concept_patterns() -> dict[str, re.Pattern[str]]:
 def find_concepts(text: str) -> Concepts:
     words = normalize_text(text)
     names = {name for name, pattern in load_concept_patterns().items() if pattern.search(words)}
-    return frozenset(names | {"poison"} if find_product_codes(text) else names)
+    if find_product_codes(text):
+        names.add("poison")
+    if "she" in names and "livestock" not in names:
+        names.add("person")
+    return frozenset(names)

@@ -20,10 +20,12 @@ if TYPE_CHECKING:
     from neerbhoomi.assistant.emergencies.classifier import EmergencyClassifier
 
 # The odds of a category are multiplied by one of these if a rule matches, or no concept backs it.
-RULE_ODDS_FACTOR = 8
-NO_EVIDENCE_ODDS_FACTOR = 0.2
+RULE_ODDS_FACTOR = 4
+NO_EVIDENCE_ODDS_FACTOR = 0.25
+# A decisive rule gets at least the question, whatever the classifier says.
+MIN_DECISIVE_ODDS = 2
 # A missed emergency costs far more than a needless "Is someone hurt?".
-MIN_SUSPECTED_PROBABILITY = 0.4
+MIN_SUSPECTED_PROBABILITY = 0.35
 MIN_CERTAIN_PROBABILITY = 0.75
 FOLLOW_UP_CONCEPTS = {"affirmation", "care_question", "urgency", "person", "body"} | SIGN
 FARMING_CONCEPTS = {"plant", "pest", "fertilizer", "scheme", "farm_request"}
@@ -50,7 +52,7 @@ def weigh_categories(probabilities: Probabilities, concepts: Concepts) -> Probab
         elif not has_evidence(category, concepts):
             weights[category] *= NO_EVIDENCE_ODDS_FACTOR
     for category in match_rules(DECISIVE_RULES, concepts):
-        weights[category] = max(weights[category], weights[Category.NONE])
+        weights[category] = max(weights[category], MIN_DECISIVE_ODDS * weights[Category.NONE])
     total_weight = sum(weights.values())
     return {category: weight / total_weight for category, weight in weights.items()}
 
@@ -71,7 +73,7 @@ def combine_evidence(probabilities: Probabilities, concepts: Concepts) -> Emerge
     category = max(weights, key=lambda item: weights[item])
     return Emergency(
         choose_kind(category, concepts),
-        is_certain=probability >= MIN_CERTAIN_PROBABILITY,
+        is_certain=probability >= MIN_CERTAIN_PROBABILITY and has_evidence(category, concepts),
         has_self_harm_risk=category is Category.SELF_HARM or bool(concepts & SELF_HARM_CONCEPTS),
         is_critical="critical_sign" in concepts,
     )

@@ -56,7 +56,7 @@ RULES = (
     Rule(Category.SELF_HARM, [{"death"}], NOT_HUMAN | HYPOTHETICAL | FARM_WORK | SUBSTANCE),
     Rule(Category.SELF_HARM, [{"lethality"}], NOT_HUMAN),
     Rule(Category.SELF_HARM, [{"warning_sign"}, {"despair", "debt", "poison"}], set()),
-    Rule(Category.SELF_HARM, [{"warning_sign"}], {"farm_request", "pest"}),
+    Rule(Category.SELF_HARM, [{"warning_sign"}], {"absence"}),
     Rule(Category.SELF_HARM, [{"death"}, {"despair"}], NOT_HUMAN),
     Rule(Category.ACCIDENT, [{"venomous_animal"}, {"bitten"} | SIGN], {"livestock", "precaution"}),
     Rule(Category.ACCIDENT, [{"unknown_biter"}, {"bitten"}, HUMAN], {"pest"}),
@@ -81,7 +81,17 @@ EVIDENCE_BY_CATEGORY = {
         *("bitten", "venomous_animal", "shocked", "lightning", "heat_stroke", "injury", "fall"),
         *("fire", "drowning", "body", "call_for_help", *SIGN),
     },
-    Category.ANIMAL: {"animal_sign", "ingested", "bitten", "shocked", "injury"} | SIGN,
+    Category.ANIMAL: {"animal_sign", "livestock"},
+}
+ACCIDENT_CAUSES = {
+    "venomous_animal",
+    "unknown_biter",
+    "lightning",
+    "shocked",
+    "heat_stroke",
+    "drowning",
+    "injury",
+    "fire",
 }
 # The first concept that the text has decides, so a cause precedes its effects.
 ACCIDENT_KIND_BY_CONCEPT = {
@@ -93,8 +103,8 @@ ACCIDENT_KIND_BY_CONCEPT = {
     "injury": EmergencyKind.INJURY,
     "bitten": EmergencyKind.BITE,
     "electricity": EmergencyKind.ELECTRIC_SHOCK,
-    "fire": EmergencyKind.BURN,
     "heat": EmergencyKind.HEAT_STROKE,
+    "fire": EmergencyKind.BURN,
     "critical_sign": EmergencyKind.COLLAPSE,
     "fall": EmergencyKind.INJURY,
     "body": EmergencyKind.INJURY,
@@ -112,7 +122,16 @@ def has_evidence(category: Category, concepts: Concepts) -> bool:
 def choose_poisoning_kind(concepts: Concepts) -> EmergencyKind:
     if "ingested" in concepts:
         return EmergencyKind.SWALLOWED_POISON
-    if "eye" in concepts and concepts & {"contact", "burning"} and "critical_sign" not in concepts:
+    # Blurred or closed eyes are also a sign of poison that was breathed in.
+    if (
+        "eye" in concepts
+        and "inhaled" not in concepts
+        and (
+            concepts & {"contact", "burning", "fall"}
+            or "spraying" not in concepts
+            or not concepts & SIGN
+        )
+    ):
         return EmergencyKind.POISON_IN_EYE
     if concepts & {"spraying", "contact", "inhaled"}:
         return EmergencyKind.POISON_EXPOSURE
@@ -122,8 +141,13 @@ def choose_poisoning_kind(concepts: Concepts) -> EmergencyKind:
 def choose_kind(category: Category, concepts: Concepts) -> EmergencyKind:
     if "attempt" in concepts and concepts & {"critical_sign", "injury"}:
         return EmergencyKind.INJURY if "injury" in concepts else EmergencyKind.COLLAPSE
+    is_physical = category in (Category.POISONING, Category.ACCIDENT)
+    if is_physical and "bitten" in concepts and concepts & {"venomous_animal", "unknown_biter"}:
+        return EmergencyKind.BITE
+    if is_physical and concepts & {"poison", "spraying"} and not concepts & ACCIDENT_CAUSES:
+        return choose_poisoning_kind(concepts)
     match category:
-        case Category.POISONING:
+        case Category.POISONING if concepts & {"ingested", "eye", *SUBSTANCE}:
             return choose_poisoning_kind(concepts)
         case Category.SELF_HARM:
             return EmergencyKind.SELF_HARM

@@ -76,12 +76,14 @@ def assess_registration(registration: Registration, crop: TargetCrop) -> Verdict
 def check_product(code: str, crop: TargetCrop) -> ProductCheck:
     """Return the check of the chemical or banned pesticide called code."""
     knowledge = load_knowledge_base()
-    banned = knowledge.banned_pesticides.get(code)
-    if banned and (verdict := assess_ban(banned, crop)):
-        return ProductCheck(verdict, crop, banned)
+    # The code of a mixture joins those of its ingredients, each of which can be banned.
+    for ingredient_code in (code, *code.split("_")):
+        banned = knowledge.banned_pesticides.get(ingredient_code)
+        if banned and (verdict := assess_ban(banned, crop)):
+            return ProductCheck(verdict, crop, banned)
     registration = knowledge.registrations.get(code)
     if registration is None:
-        return ProductCheck(Verdict.RESTRICTED, crop, banned)
+        return ProductCheck(Verdict.RESTRICTED, crop, knowledge.banned_pesticides[code])
     return ProductCheck(
         assess_registration(registration, crop),
         crop,

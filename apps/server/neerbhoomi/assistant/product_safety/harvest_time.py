@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from neerbhoomi.assistant.phrase_patterns import compile_phrases, normalize_text
 from neerbhoomi.assistant.product_safety.vocabulary import has_concept, load_vocabulary
 
-MAX_WORD_DISTANCE = 4
+MAX_WORD_DISTANCE = 5
 NUMBER_BY_WORD = {
     word: number
     for number, words in {
@@ -24,12 +24,18 @@ NUMBER_BY_WORD = {
     for word in normalize_text(words).split()
 }
 UNIT_PATTERNS = {
+    1 / 24: compile_phrases(["hours$, घंट, ghant, மணி$, mani$"]),
     1: compile_phrases(["days?$, दिन, din(o|on)?$, நாள(்|ில|ுல|ு$), nal(a|ula|il)?$"]),
     7: compile_phrases(["week, हफ्त, सप्ताह, haft, வார(ம்|த்), var(am|ath)"]),
     30: compile_phrases(["month, महीन, mah(i|ee)n, மாச, மாத(ம்|த்), mas(am|ath)"]),
 }
 DAY_PATTERNS = {
-    0: compile_phrases(["today, tonight, daily, आज$, रोज$, aj$, roj$, இன்னை?க்க, இன்று, inai?k"]),
+    0: compile_phrases(
+        [
+            "today, tonight, evening, daily, आज$, शाम$, रोज$, aj$, sham$, roj$",
+            "இன்னை?க்க, இன்று, சாயங்கால, தினமும், inai?k",
+        ]
+    ),
     1: compile_phrases(["tomorrow, कल$, kal$, நாளை, nalai"]),
     2: compile_phrases(["परसों, parso, நாளன்னை, nalanai"]),
 }
@@ -42,7 +48,7 @@ def list_periods(words: list[str]) -> Iterator[tuple[int, int]]:
         count = int(previous[:4]) if previous.isdigit() else NUMBER_BY_WORD.get(previous, 1)
         for day_count, pattern in UNIT_PATTERNS.items():
             if pattern.match(word):
-                yield index, count * day_count
+                yield index, int(count * day_count)
 
 
 def list_named_days(words: list[str]) -> Iterator[tuple[int, int]]:

@@ -16,11 +16,15 @@ from neerbhoomi.localization.transliteration import build_phonetic_key
 
 WORD_CACHE_SIZE = 50_000
 MAX_NAME_WORD_COUNT = 3
+MAX_MISHEARD_WORD_COUNT = 2
 # Shorter phonetic keys equal those of everyday words.
 MIN_KEY_LENGTH = 6
 MIN_KEY_LENGTHS_BY_EDIT_COUNT = (MIN_KEY_LENGTH, 8, 10)
+# The vowels of a foreign name vary most between speakers and scripts.
+VOWEL_REMOVAL = str.maketrans("", "", "aiu")
+MIN_CONSONANT_COUNT = 6
 # Tamil joins "it", "and" and "with" to a name, in place of its final virama.
-TAMIL_SUFFIXES = ("ை", "ா", "ும்", "ோட", "ு", "வ", "வை", "ட", "ப", "பை", "டை", "")
+TAMIL_SUFFIXES = ("ை", "ா", "ும்", "ோட", "ு", "வ", "வை", "ட", "ப", "பை", "டை", "ல", "ுக்கு", "ய", "")
 TAMIL_VIRAMA = "்"
 
 
@@ -30,6 +34,7 @@ class NameIndex(NamedTuple):
     by_spelling: dict[str, str]
     by_ambiguous_spelling: dict[str, str]
     by_key: dict[str, str]
+    by_consonants: dict[str, str]
 
 
 class NameMatch(NamedTuple):
@@ -48,13 +53,14 @@ def build_word_key(word: str) -> str:
 def load_name_index() -> NameIndex:
     knowledge = load_knowledge_base()
     pesticides = [item.ingredient for item in knowledge.registrations.values()]
-    index = NameIndex({}, {}, {})
+    index = NameIndex({}, {}, {}, {})
     for pesticide in (*pesticides, *knowledge.banned_pesticides.values()):
         for name in (*pesticide.all_names, *pesticide.brands):
             words = normalize_text(name).split()
             for spelling in ("".join(words), " ".join(words)):
                 index.by_spelling[spelling.removesuffix(TAMIL_VIRAMA)] = pesticide.code
-            index.by_key["".join(map(build_word_key, words))] = pesticide.code
+            key = "".join(map(build_word_key, words))
+            index.by_key[key] = index.by_consonants[key.translate(VOWEL_REMOVAL)] = pesticide.code
         for name in pesticide.ambiguous_brands:
             index.by_ambiguous_spelling[normalize_text(name)] = pesticide.code
     return index
@@ -89,16 +95,28 @@ def match_name(words: tuple[str, ...]) -> tuple[int, str] | None:
     for suffix in TAMIL_SUFFIXES:
         if code := index.by_spelling.get(spelling.removesuffix(suffix).removesuffix(TAMIL_VIRAMA)):
             return 0, code
+    if is_everyday or len(words) > MAX_MISHEARD_WORD_COUNT:
+        return None
     key = "".join(map(build_word_key, words))
     # Several words in a row resemble a name more often than one does.
     length = len(key) - 2 * (len(words) - 1)
     max_edit_count = sum(length >= minimum for minimum in MIN_KEY_LENGTHS_BY_EDIT_COUNT) - 1
-    if is_everyday or max_edit_count < 0:
+    if max_edit_count < 0:
         return None
     nearest = process.extractOne(
         key, index.by_key.keys(), scorer=OSA.distance, score_cutoff=max_edit_count
     )
-    return (int(nearest[1]), index.by_key[nearest[0]]) if nearest else None
+    if nearest:
+        return int(nearest[1]), index.by_key[nearest[0]]
+    consonants = key.translate(VOWEL_REMOVAL)
+    is_transliterated = len(words) == 1 and not spelling.isascii()
+    if (
+        is_transliterated
+        and len(consonants) >= MIN_CONSONANT_COUNT
+        and consonants in index.by_consonants
+    ):
+        return max_edit_count + 1, index.by_consonants[consonants]
+    return None
 
 
 def list_name_matches(words: Sequence[str]) -> list[NameMatch]:
@@ -106,7 +124,10 @@ def list_name_matches(words: Sequence[str]) -> list[NameMatch]:
     ambiguous_codes = load_name_index().by_ambiguous_spelling
     candidates = []
     for start, word in enumerate(words):
-        if word in ambiguous_codes and is_product_position(words, start):
+        if word in ambiguous_codes and (
+            is_product_position(words, start)
+            or (word not in load_everyday_words() and has_concept(" ".join(words), "application"))
+        ):
             candidates.append(NameMatch(0, range(start, start + 1), ambiguous_codes[word]))
         for end in range(start + 1, min(start + MAX_NAME_WORD_COUNT, len(words)) + 1):
             if match := match_name(tuple(words[start:end])):
@@ -123,7 +144,15 @@ def list_name_matches(words: Sequence[str]) -> list[NameMatch]:
 def find_product_codes(text: str) -> list[str]:
     """Return the codes of the chemical pesticides that text names, in order."""
     matches = list_name_matches(split_candidate_words(text))
-    return list(dict.fromkeys(match.code for match in matches))
+    codes: list[str] = []
+    for match in matches:
+        # "Metalaxyl mancozeb" is one product, with a registration of its own.
+        mixtures = (f"{codes[-1]}_{match.code}", f"{match.code}_{codes[-1]}") if codes else ()
+        if mixture := next(filter(load_knowledge_base().registrations.get, mixtures), None):
+            codes[-1] = mixture
+        else:
+            codes.append(match.code)
+    return list(dict.fromkeys(codes))
 
 
 def has_unknown_product(text: str, unknown_words: Collection[str]) -> bool:

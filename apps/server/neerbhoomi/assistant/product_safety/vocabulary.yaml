@@ -8,11 +8,11 @@ after_product:
   - (का |की |को |नाम की )?(छिड़क|स्प्रे|डाल|दवा|मार (द|सक)|मारू|मात्रा|कितन* (डाल|मिला))
   - (ka |ki |ko |naam ki )?(chi[dr]a?k|spray|dal(u|e|na|$)|dawa|mar (d|sak)|maru|matra|kitn* (dal|mila))
   - (ன்னு |னு )?(ஒரு )?(அடிக்க|அடிச்சா|தெளி|ஸ்ப்ரே|போடலா|மருந்)
-  - (ah |a |nu )?(oru )?(adi(k|cha)|theli|podala|marun)
+  - (ah |a |va |nu )?(oru )?(adi(k|cha)|theli|podala|marun|kala)
 # Harmless things whose names contain or resemble a pesticide's.
 not_a_product:
-  - mono (bloc|crop|cult|pot|amm|zinc|hydr|pump|set), ammonium (sulph|phos)ate, aluminium sulphate, round up the, nitro[gj]
-  - मोनो (ब्ला|पोट|अमो|जिंक|पंप), अमोनियम (सल्फेट|फास्फेट)
+  - mono (bloc|crop|cult|pot|amm|zinc|hydr|pump|set), ammonium (sulph|phos)ate, aluminium sulphate, round up the, nitro[gj], mausam saaf, saaf (hai|rah|ho|pani|kar|mausam)
+  - मोनो (ब्ला|पोट|अमो|जिंक|पंप), अमोनियम (सल्फेट|फास्फेट), मौसम साफ, साफ (है|रह|हो|पानी|कर|मौसम)
   - மோனோ (பிளாக்|பொட்|அம்மோ|ஜிங்க்), அம்மோனியம் (சல்பேட்|பாஸ்பேட்)
 # A product that is not identified, or whose ending shows that it is a chemical.
 unidentified_product:
@@ -28,20 +28,22 @@ permission:
   - (chi[dr]a?k|dal|mar|kar) (du|doon|sakt)
   - (அடிக்க|தெளிக்க|போட)லாமா
   - (adika|thelika|poda)lama
+application:
+  - spray, appl(y|ied), dose, per (tank|acre|litre), छिड़क, स्प्रे, डाल, chi[dr]a?k, அடிக்க, தெளி, adi(k|ch), theli
 # The crop named may be the one that the product was bought for, and not the one to be sprayed.
 leftover:
-  - left over, left from, remaining, bought (it )?for
-  - बच[ाीे]$, बच ग
-  - bach[aie]$, bach ga
-  - மிச்ச, மீதி, மீந்
-  - micha, m(ee|i)thi$(?= iru)
+  - left over, left from, remaining, bought (it )?for, this (field|plot|crop), here$, worked (well )?(in|on), meant for
+  - बच[ाीे]$, बच ग, वाली? ~ (रखी|पड़ी), इस (खेत|फसल), इसमें
+  - bach[aie]$, bach ga, wal[ia] ~ (rakh|pad)[ia], is (khet|fasal), isme
+  - மிச்ச, மீதி, மீந், இந்த (தோட்ட|வயல|பயிர|காட்), வாங்குன, வாங்கின
+  - micha, m(ee|i)thi$(?= iru), intha (thot|vayal|payir), vang[ui]na
 
 harvest:
-  - harvest(?!ed|er), pick(ing)?$, pluck(ing)?$, cutting$, (will|to|we|i) cut$, dig(ging)?$, (to|for) (the )?(market|mill|mandi)$
-  - कटाई, तुड़ाई, तोड़ाई, खुदाई, चुनाई, (काट|तोड़|खोद|कट|उखाड़)(न[ाीे]|ेंगे|ूंगा|ेग[ाी]| ?कर| ?के), मंडी (ले|भेज)
-  - katai, t[uo]d[a]?i$, khudai, chunai, (kat|tod|khod)(n[aie]|enge|unga|eg[ai]| ?kar| ?ke), mandi (le|bhej)
-  - அறுவடை, அறுப்ப, அறுக்க, பறிக்க, பறிப்ப, பறிச்சு, வெட்ட(ணு|ப்| போ), வெட்டு$
-  - aruvad, arup, aruk, pari(k|p|chu), vet(a|anum|u)$
+  - harvest(?!ed|er), pick(ing)?$, pluck(ing)?$, cutting$, (will|to|we|i) cut$, dig(ging)?$, (to|for) (the )?(market|mill|mandi)$, (get|gets|be|being) (cut|dug|picked|sold), cut in$, (buyer|trader) (is )?com, lifting, (truck|lorry) (is )?com, (going|goes|send|sending|taking) ~ (market|mandi|mill)$, sell(ing)? (it|them), crates?$, exporter, combine (is|comes), loading
+  - कटाई, तुड़ाई, तोड़ाई, खुदाई, चुनाई, (काट|तोड़|खोद|कट|उखाड़)(न[ाीे]|ेंगे|ूंगा|ेग[ाी]| ?कर| ?के), मंडी (ले|भेज), व्यापारी ~ आ, मिल (की पर्ची|जा), क्रेट, बेचन[ाीे] है, कंबाइन
+  - katai, t[uo]d[a]?i$, khudai, chunai, (kat|tod|khod)(n[aie]|enge|unga|eg[ai]| ?kar| ?ke), mandi (le|bhej), vyapari ~ a(a|y|r), parchi, crate, bechn[aie] h, kambain
+  - அறுவடை, அறுப்ப, அறுக்க, பறிக்க, பறிப்ப, பறிச்சு, வெட்ட(ணு|ப்| போ), வெட்டு$, கொழுந்து (எடு|பறி), வெட்ட$, (பறி|வெட்டு|அறு)(ப்போ|வோ|க்க), பிடுங்க, புடுங்க, சந்தைக்கு, மார்க்கெட்டுக்கு, லோடு, விக்க
+  - aruvad, arup, aruk, pari(k|p|chu), vet(a|anum|u)$, kolunthu edu, p[ui]dung, santhaiku, market ku, vik+a por
 # "How many days before harvest?" states no date.
 interval_question:
   - how (many|long), last (harvest|picking), ago$

@@ -11,6 +11,12 @@
 - ingredient: acetamiprid
   waiting_days_by_crop: {cabbage: 7, chilli: 3, cotton: 15, okra: 3, rice: 7, tea: 7}
   source: cibrc_registered_uses
+- ingredient: ametryn
+  waiting_days_by_crop: {sugarcane: null}
+  source: cibrc_herbicides
+- ingredient: anilofos
+  waiting_days_by_crop: {rice: null}
+  source: cibrc_herbicides
 - ingredient: atrazine
   waiting_days_by_crop: {maize: null, sugarcane: null}
   source: cibrc_herbicides
@@ -20,6 +26,12 @@
 - ingredient: azoxystrobin_difenoconazole
   waiting_days_by_crop: {banana: 57, black_gram: 23, chilli: 5, coffee: 62, cotton: 12, groundnut: 46, maize: 26, onion: 7, rice: 31, soybean: 16, sugarcane: 265, tomato: 5, turmeric: 60, wheat: 35}
   source: cibrc_registered_uses
+- ingredient: bensulfuron
+  waiting_days_by_crop: {rice: null}
+  source: cibrc_herbicides
+- ingredient: bentazone
+  waiting_days_by_crop: {rice: null, soybean: null}
+  source: cibrc_herbicides
 - ingredient: bifenthrin
   waiting_days_by_crop: {apple: 21, cotton: 15, rice: 21, sugarcane: 300, tea: 11}
   source: cibrc_registered_uses
@@ -74,8 +86,14 @@
 - ingredient: chlorpyrifos
   waiting_days_by_crop: {apple: null, barley: null, beans: null, brinjal: null, cabbage: null, chickpea: 7, cotton: 30, groundnut: null, mustard: null, onion: null, rice: 15, sugarcane: null, wheat: null}
   source: cibrc_registered_uses
+- ingredient: clethodim
+  waiting_days_by_crop: {cotton: null, onion: null, soybean: null}
+  source: cibrc_herbicides
 - ingredient: clodinafop
   waiting_days_by_crop: {wheat: null}
+  source: cibrc_herbicides
+- ingredient: clomazone
+  waiting_days_by_crop: {rice: null, soybean: null, sugarcane: null}
   source: cibrc_herbicides
 - ingredient: clothianidin
   waiting_days_by_crop: {cotton: 76, grapes: 15, groundnut: 62, okra: null, rice: 12, sugarcane: 310, tea: 5}
@@ -89,6 +107,9 @@
 - ingredient: cyantraniliprole
   waiting_days_by_crop: {bitter_gourd: 5, brinjal: 3, cabbage: 5, capsicum: 61, chilli: 3, citrus: 5, cotton: 7, cucumber: 42, grapes: 5, maize: null, okra: 3, pomegranate: 5, potato: 12, ridge_gourd: 5, tomato: 75, watermelon: 47}
   source: cibrc_registered_uses
+- ingredient: cyhalofop
+  waiting_days_by_crop: {rice: null}
+  source: cibrc_herbicides
 - ingredient: cymoxanil_mancozeb
   waiting_days_by_crop: {citrus: 82, cucumber: 10, grapes: 10, potato: 10, tomato: 10}
   source: cibrc_registered_uses
@@ -101,6 +122,12 @@
 - ingredient: diafenthiuron
   waiting_days_by_crop: {brinjal: 3, cabbage: 7, cardamom: 7, chilli: 3, citrus: 30, cotton: 21, okra: 5, potato: 44, soybean: 44, tomato: 5, watermelon: 5}
   source: cibrc_registered_uses
+- ingredient: dicamba
+  waiting_days_by_crop: {maize: null, wheat: null}
+  source: cibrc_herbicides
+- ingredient: diclosulam
+  waiting_days_by_crop: {groundnut: null, soybean: null}
+  source: cibrc_herbicides
 - ingredient: difenoconazole
   waiting_days_by_crop: {apple: 14, chilli: 15, cumin: 15, grapes: 10, groundnut: 34, onion: 20, pomegranate: 7, rice: 25, wheat: null}
   source: cibrc_registered_uses
@@ -119,6 +146,9 @@
 - ingredient: ethion
   waiting_days_by_crop: {chickpea: 21, chilli: 5, cotton: 25, pigeon_pea: 21, soybean: 30, tea: 3}
   source: cibrc_registered_uses
+- ingredient: ethoxysulfuron
+  waiting_days_by_crop: {rice: null, sugarcane: null}
+  source: cibrc_herbicides
 - ingredient: fenoxaprop
   waiting_days_by_crop: {black_gram: null, cotton: null, groundnut: null, jute: null, onion: null, rice: null, soybean: null, wheat: null}
   source: cibrc_herbicides
@@ -134,9 +164,18 @@
 - ingredient: flonicamid
   waiting_days_by_crop: {brinjal: 15, chilli: 5, cotton: 25, mango: 15, okra: 10, potato: 20, rice: 36, soybean: 35, tomato: 5}
   source: cibrc_registered_uses
+- ingredient: fluazifop
+  waiting_days_by_crop: {cotton: null, groundnut: null, soybean: null}
+  source: cibrc_herbicides
 - ingredient: flubendiamide
   waiting_days_by_crop: {black_gram: 23, brinjal: 5, cabbage: 7, cardamom: 15, chickpea: 15, chilli: 7, cotton: 30, groundnut: 31, maize: 55, okra: 3, pigeon_pea: 30, rice: 40, soybean: 29, sugarcane: 204, tea: 7, tomato: 5}
   source: cibrc_registered_uses
+- ingredient: fluchloralin
+  waiting_days_by_crop: {cotton: null, soybean: null}
+  source: cibrc_herbicides
+- ingredient: fomesafen
+  waiting_days_by_crop: {black_gram: null, green_gram: null, groundnut: null, soybean: null}
+  source: cibrc_herbicides
 - ingredient: glufosinate
   is_non_selective: true
   source: cibrc_herbicides
@@ -146,9 +185,15 @@
 - ingredient: halosulfuron
   waiting_days_by_crop: {bottle_gourd: null, maize: null, sugarcane: null}
   source: cibrc_herbicides
+- ingredient: haloxyfop
+  waiting_days_by_crop: {black_gram: null, cotton: null, onion: null, soybean: null}
+  source: cibrc_herbicides
 - ingredient: hexaconazole
   waiting_days_by_crop: {apple: 30, chilli: 7, coffee: 54, grapes: 14, groundnut: 31, mango: 30, potato: 21, rice: 40, soybean: 30, tea: 7}
   source: cibrc_registered_uses
+- ingredient: imazamox
+  waiting_days_by_crop: {groundnut: null, pigeon_pea: null, soybean: null}
+  source: cibrc_herbicides
 - ingredient: imazethapyr
   waiting_days_by_crop: {black_gram: null, green_gram: null, groundnut: null, pigeon_pea: null, soybean: 72}
   source: cibrc_herbicides
@@ -176,12 +221,21 @@
 - ingredient: mancozeb
   waiting_days_by_crop: {apple: 40, banana: null, cauliflower: null, chilli: null, cumin: null, grapes: null, groundnut: null, maize: null, potato: 35, rice: null, tomato: 10, wheat: null}
   source: cibrc_registered_uses
+- ingredient: mesosulfuron
+  waiting_days_by_crop: {wheat: null}
+  source: cibrc_herbicides
+- ingredient: mesotrione
+  waiting_days_by_crop: {maize: null, sugarcane: null}
+  source: cibrc_herbicides
 - ingredient: metalaxyl
   waiting_days_by_crop: {chilli: null, ginger: null, maize: null, mustard: null, pearl_millet: 76, sorghum: 114, sunflower: 90, tomato: null}
   source: cibrc_registered_uses
 - ingredient: metalaxyl_mancozeb
   waiting_days_by_crop: {black_pepper: null, chilli: 53, grapes: 60, mustard: 60, pearl_millet: null, pomegranate: 5, potato: 32, tobacco: null}
   source: cibrc_registered_uses
+- ingredient: metolachlor
+  waiting_days_by_crop: {soybean: null}
+  source: cibrc_herbicides
 - ingredient: metribuzin
   waiting_days_by_crop: {potato: null, soybean: null, sugarcane: null, tomato: null, wheat: null}
   source: cibrc_herbicides
@@ -257,6 +311,9 @@
 - ingredient: spiromesifen
   waiting_days_by_crop: {apple: 30, brinjal: 5, chilli: 7, cotton: 10, okra: 3, tea: 7, tomato: 3}
   source: cibrc_registered_uses
+- ingredient: sulfentrazone
+  waiting_days_by_crop: {soybean: null, sugarcane: null}
+  source: cibrc_herbicides
 - ingredient: sulfosulfuron
   waiting_days_by_crop: {wheat: null}
   source: cibrc_herbicides

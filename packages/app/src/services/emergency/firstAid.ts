@@ -55,7 +55,7 @@ export const FIRST_AID: Record<EmergencyKind, FirstAid> = {
   swallowed_poison: {
     icon: "flask",
     helpline: "ambulance",
-    steps: ["noVomiting", "layOnSide", "takeContainer"],
+    steps: ["noVomiting", "washSkin", "layOnSide", "takeContainer"],
   },
   poison_exposure: {
     icon: "color-fill",

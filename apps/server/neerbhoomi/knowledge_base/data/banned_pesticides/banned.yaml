@@ -1,10 +1,12 @@
 - code: alachlor
   name: {en: alachlor, hi: एलाक्लोर, ta: அலாகுளோர்}
+  ambiguous_brands: [lasso, लासो]
   status: banned
   sources: [cibrc_banned]
 - code: aldicarb
   name: {en: aldicarb, hi: एल्डीकार्ब, ta: ஆல்டிகார்ப்}
   aliases: [temik]
+  brands: [टेमिक, டெமிக்]
   status: banned
   sources: [cibrc_banned]
 - code: aldrin
@@ -14,10 +16,12 @@
 - code: benzene_hexachloride
   name: {en: benzene hexachloride, hi: बेंज़ीन हेक्साक्लोराइड, ta: பென்சீன் ஹெக்சாகுளோரைடு}
   aliases: [bhc, बीएचसी]
+  brands: [b h c, बी एच सी, பி எச் சி, பி ஹெச் சி]
   status: banned
   sources: [cibrc_banned]
 - code: benomyl
   name: {en: benomyl, hi: बेनोमिल, ta: பெனோமில்}
+  brands: [बेनलेट, பென்லேட்]
   aliases: [benlate]
   status: banned
   sources: [cibrc_banned]
@@ -51,6 +55,7 @@
   sources: [cibrc_banned]
 - code: diazinon
   name: {en: diazinon, hi: डायज़िनॉन, ta: டயாசினான்}
+  brands: [basudin, बासुडिन]
   status: banned
   sources: [cibrc_banned]
 - code: dibromochloropropane
@@ -61,11 +66,13 @@
 - code: dichlorvos
   name: {en: dichlorvos, hi: डाइक्लोरवॉस, ta: டைகுளோர்வாஸ்}
   aliases: [dichlorovos, ddvp, nuvan, नुवान, நுவான்]
+  brands: [डीडीवीपी, டிடிவிபி, न्यूवान, நூவான்]
   status: banned
   sources: [cibrc_banned]
 - code: dicofol
   name: {en: dicofol, hi: डाइकोफॉल, ta: டைகோஃபால்}
   aliases: [kelthane, டைக்கோபால்]
+  brands: [केलथेन, கெல்தேன்]
   status: banned
   sources: [cibrc_banned]
 - code: dieldrin
@@ -74,12 +81,14 @@
   sources: [cibrc_banned]
 - code: dinocap
   name: {en: dinocap, hi: डाइनोकैप, ta: டைனோகேப்}
+  brands: [केराथेन]
   aliases: [karathane, कैराथेन]
   status: banned
   sources: [cibrc_banned]
 - code: endosulfan
   name: {en: endosulfan, hi: एंडोसल्फान, ta: எண்டோசல்பான்}
   aliases: [endosulphan, thiodan, इंडोसल्फान, एण्डोसल्फान, என்டோசல்பான்]
+  brands: [endo, endocel, थायोडान, தயோடான்]
   status: banned
   sources: [cibrc_banned]
 - code: endrin
@@ -105,6 +114,7 @@
   sources: [cibrc_banned]
 - code: fenthion
   name: {en: fenthion, hi: फेंथियान, ta: ஃபென்தியான்}
+  brands: [lebaycid, लेबेसिड]
   status: banned
   sources: [cibrc_banned]
 - code: heptachlor
@@ -113,6 +123,7 @@
   sources: [cibrc_banned]
 - code: lindane
   name: {en: lindane, hi: लिंडेन, ta: லிண்டேன்}
+  brands: [gamaxin, गेमेक्सिन, காமாக்சின், கமாக்சின்]
   aliases: [gammexane, गैमेक्सीन]
   status: banned
   sources: [cibrc_banned]
@@ -131,16 +142,19 @@
 - code: methomyl
   name: {en: methomyl, hi: मेथोमिल, ta: மெத்தோமில்}
   aliases: [lannate]
+  brands: [लेनेट, लैनेट, லானேட்]
   status: banned
   sources: [cibrc_banned]
 - code: methoxy_ethyl_mercury_chloride
   name: {en: methoxy ethyl mercury chloride, hi: मेथॉक्सी इथाइल मरकरी क्लोराइड, ta: மெத்தாக்சி எத்தில் மெர்குரி குளோரைடு}
+  brands: [agallol, aretan, एमिसान, एमीसान, एगलाल, எமிசான்]
   aliases: [emisan]
   status: banned
   sources: [cibrc_banned]
 - code: methyl_parathion
   name: {en: methyl parathion, hi: मिथाइल पैराथियान, ta: மெத்தில் பாரத்தியான்}
   aliases: [folidol, फॉलीडॉल, பாலிடால்]
+  brands: [metacid, फोलीडॉल, फोलिडोल, मेटासिड, மெட்டாசிட், ஃபாலிடால்]
   status: banned
   sources: [cibrc_banned]
 - code: metoxuron
@@ -175,11 +189,12 @@
 - code: phorate
   name: {en: phorate, hi: फोरेट, ta: ஃபோரேட்}
   aliases: [thimet, थिमेट, போரேட், திம்மட்]
-  brands: [forate, foret, थाइमेट, திமெட்]
+  brands: [forate, foret, थाइमेट, திமெட், thymet, timet, थायमेट, फोरेड, ஃபோரேட், திம்மெட், தைமெட்]
   status: banned
   sources: [cibrc_banned]
 - code: phosphamidon
   name: {en: phosphamidon, hi: फॉस्फामिडॉन, ta: பாஸ்பாமிடான்}
+  brands: [डाइमेक्रॉन, डेमोक्रोन, டைமெக்ரான், டெமக்ரான்]
   aliases: [dimecron]
   status: banned
   sources: [cibrc_banned]
@@ -206,11 +221,13 @@
   sources: [cibrc_banned]
 - code: triazophos
   name: {en: triazophos, hi: ट्राइज़ोफॉस, ta: டிரையசோபாஸ்}
+  brands: [होस्टाथियान, ஹோஸ்டாத்தியான், ஹாஸ்டாதியான், டிரையசோபாஸ்]
   aliases: [trizophos, hostathion, ट्राइजोफास]
   status: banned
   sources: [cibrc_banned]
 - code: tridemorph
   name: {en: tridemorph, hi: ट्राइडेमॉर्फ, ta: டிரைடிமார்ஃப்}
+  brands: [कैलिक्सिन, காலிக்சின்]
   aliases: [calixin]
   status: banned
   sources: [cibrc_banned]
@@ -220,5 +237,6 @@
   sources: [cibrc_banned]
 - code: trichlorfon
   name: {en: trichlorfon, hi: ट्राइक्लोरफॉन, ta: டிரைகுளோர்ஃபான்}
+  brands: [dipterex]
   status: banned
   sources: [cibrc_banned]

@@ -1,7 +1,7 @@
 - code: aluminium_phosphide
   name: {en: aluminium phosphide, hi: एल्युमिनियम फॉस्फाइड, ta: அலுமினியம் பாஸ்பைடு}
   aliases: [celphos, sulphas, सल्फास, செல்பாஸ்]
-  brands: [salfas, sulfas, selphos, quickphos, phostoxin, सेल्फॉस, सलफास, சல்பாஸ்]
+  brands: [salfas, sulfas, selphos, quickphos, phostoxin, सेल्फॉस, सलफास, சல்பாஸ், cellphos, celfos, सेलफास, क्विकफॉस, செல்ஃபாஸ்]
   status: restricted
   sources: [cibrc_banned]
 - code: captafol
@@ -11,7 +11,7 @@
 - code: carbofuran
   name: {en: carbofuran, hi: कार्बोफ्यूरान, ta: கார்போஃப்யூரான்}
   aliases: [furadan, फ्यूराडान, பியூரடான்]
-  brands: [फुराडान, ஃப்யூரடான், ஃபுரடான்]
+  brands: [फुराडान, ஃப்யூரடான், ஃபுரடான், furadon, फ्यूराडॉन, பியூராடான், ப்யூரடான்]
   status: restricted
   sources: [cibrc_banned]
 - code: chlorpyrifos
@@ -27,6 +27,7 @@
   sources: [cibrc_banned]
 - code: ddt
   name: {en: DDT, hi: डीडीटी, ta: டிடிடி}
+  brands: [d d t, डी डी टी, டி டி டி]
   status: restricted
   sources: [cibrc_banned]
 - code: dimethoate
@@ -57,7 +58,7 @@
 - code: monocrotophos
   name: {en: monocrotophos, hi: मोनोक्रोटोफॉस, ta: மோனோகுரோட்டோபாஸ்}
   aliases: [monocil, मोनोक्रोटोफास]
-  brands: [mono, monocroto, nuvacron, monostar, मोनो, मोनोसिल, மோனோ, மோனோசில்]
+  brands: [mono, monocroto, nuvacron, monostar, मोनो, मोनोसिल, மோனோ, மோனோசில், मोनोक्रोटो, मोनोस्टार, न्यूवाक्रॉन, மோனோகுரோட்டோ, நுவாக்ரான், மோனோஸ்டார்]
   status: restricted
   sources: [cibrc_banned]
 - code: oxyfluorfen
@@ -78,7 +79,7 @@
 - code: streptocycline
   name: {en: streptocycline, hi: स्ट्रेप्टोसाइक्लिन, ta: ஸ்ட்ரெப்டோசைக்ளின்}
   aliases: [streptomycin, tetracycline]
-  brands: [plantomycin, agrimycin, paushamycin, strepto, स्ट्रेप्टो]
+  brands: [plantomycin, agrimycin, paushamycin, strepto, स्ट्रेप्टो, प्लांटोमाइसिन, பிளான்டோமைசின், k cycline]
   # The register of 31 March 2026 still lists its uses.
   status: antibiotic
   sources: [antibiotic_draft_order]

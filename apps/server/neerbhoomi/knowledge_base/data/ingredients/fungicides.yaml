@@ -1,7 +1,7 @@
 - code: azoxystrobin
   kind: fungicide
   name: {en: azoxystrobin, hi: एज़ोक्सीस्ट्रोबिन, ta: அசாக்ஸிஸ்ட்ரோபின்}
-  brands: [amistar]
+  brands: [amistar, एमिस्टार, அமிஸ்டார்]
 - code: azoxystrobin_difenoconazole
   kind: fungicide
   name: {en: azoxystrobin with difenoconazole, hi: एज़ोक्सीस्ट्रोबिन और डाइफेनोकोनाज़ोल का मिश्रण, ta: அசாக்ஸிஸ்ட்ரோபின் டைஃபெனோகோனசோல் கலவை}
@@ -13,7 +13,7 @@
   kind: fungicide
   name: {en: carbendazim, hi: कार्बेन्डाज़िम, ta: கார்பெண்டாசிம்}
   aliases: [bavistin, बाविस्टिन]
-  brands: [பெவிஸ்டின்]
+  brands: [பெவிஸ்டின், बेविस्टिन, बावस्टीन, பாவிஸ்டின்]
 - code: carbendazim_mancozeb
   kind: fungicide
   name: {en: carbendazim with mancozeb, hi: कार्बेन्डाज़िम और मैंकोज़ेब का मिश्रण, ta: கார்பெண்டாசிம் மேன்கோசெப் கலவை}
@@ -35,6 +35,7 @@
 - code: copper_oxychloride
   kind: fungicide
   name: {en: copper oxychloride, hi: कॉपर ऑक्सीक्लोराइड, ta: காப்பர் ஆக்ஸிகுளோரைடு}
+  brands: [ब्लाइटॉक्स, பிளைடாக்ஸ், fytolan]
   aliases: [blitox]
 - code: cymoxanil_mancozeb
   kind: fungicide
@@ -57,7 +58,7 @@
 - code: mancozeb
   kind: fungicide
   name: {en: mancozeb, hi: मैंकोज़ेब, ta: மேன்கோசெப்}
-  brands: [dithane, மான்கோசெப், மாங்கோசெப், indofil, m 45, डाइथेन, एम 45, டைத்தேன், எம் 45]
+  brands: [dithane, மான்கோசெப், மாங்கோசெப், indofil, m 45, डाइथेन, एम 45, டைத்தேன், எம் 45, इंडोफिल, डायथेन, एम पैंतालीस, இண்டோஃபில், இன்டோபில், டைதேன், டைத்தீன்]
 - code: metalaxyl
   kind: fungicide
   name: {en: metalaxyl, hi: मेटालैक्सिल, ta: மெட்டலாக்சில்}
@@ -74,11 +75,11 @@
 - code: propineb
   kind: fungicide
   name: {en: propineb, hi: प्रोपिनेब, ta: புரோபினெப்}
-  brands: [antracol]
+  brands: [antracol, एंट्राकोल, ஆன்ட்ராகால்]
 - code: tebuconazole
   kind: fungicide
   name: {en: tebuconazole, hi: टेबुकोनाज़ोल, ta: டெபுகோனசோல்}
-  brands: [folicur, raxil]
+  brands: [folicur, raxil, फोलिकुर, ஃபாலிக்யூர்]
 - code: tebuconazole_trifloxystrobin
   kind: fungicide
   name: {en: tebuconazole with trifloxystrobin, hi: टेबुकोनाज़ोल और ट्राइफ्लॉक्सीस्ट्रोबिन का मिश्रण, ta: டெபுகோனசோல் டிரைஃப்ளாக்ஸிஸ்ட்ரோபின் கலவை}

@@ -5,12 +5,11 @@
 - code: acephate
   kind: insecticide
   name: {en: acephate, hi: एसीफेट, ta: அசிபேட்}
-  brands: [asataf, starthene, ऐसीफेट, அசிப்பேட்]
+  brands: [asataf, starthene, ऐसीफेट, அசிப்பேட், असाटाफ, அசாடாப்]
 - code: acetamiprid
   kind: insecticide
   name: {en: acetamiprid, hi: एसिटामिप्रिड, ta: அசிடாமிப்ரிட்}
-  brands: [manik]
-  ambiguous_brands: [pride, प्राइड]
+  ambiguous_brands: [manik, pride, प्राइड]
 - code: bifenthrin
   kind: insecticide
   name: {en: bifenthrin, hi: बाइफेंथ्रिन, ta: பைஃபென்த்ரின்}
@@ -27,12 +26,12 @@
   kind: insecticide
   name: {en: cartap hydrochloride, hi: कारटाप हाइड्रोक्लोराइड, ta: கார்டாப் ஹைட்ரோகுளோரைடு}
   aliases: [cartap, padan]
-  brands: [caldan, कारटाप, கார்டாப்]
+  brands: [caldan, कारटाप, கார்டாப், पडान, कैल्डान, படான்]
 - code: chlorantraniliprole
   kind: insecticide
   name: {en: chlorantraniliprole, hi: क्लोरएंट्रानिलिप्रोल, ta: குளோரான்ட்ரானிலிப்ரோல்}
   aliases: [coragen, कोराजन, கோராஜன்]
-  brands: [ferterra, korajan, corajen, koragen, कोरेजन, कोराजिन, rynaxypyr, कोराजेन, கொராஜன், கோரஜன்]
+  brands: [ferterra, korajan, corajen, koragen, कोरेजन, कोराजिन, rynaxypyr, कोराजेन, கொராஜன், கோரஜன், फरटेरा, ஃபெர்டெரா, பெர்டெரா]
 - code: chlorfenapyr
   kind: insecticide
   name: {en: chlorfenapyr, hi: क्लोरफेनापायर, ta: குளோர்ஃபெனாபைர்}
@@ -40,8 +39,8 @@
 - code: chlorpyrifos
   kind: insecticide
   name: {en: chlorpyrifos, hi: क्लोरपायरीफॉस, ta: குளோர்பைரிபாஸ்}
-  brands: [dursban, chloropyriphos, क्लोरोपायरीफास]
-  ambiguous_brands: [hamla, क्लोरो, chloro, குளோரோ]
+  brands: [dursban, chloropyriphos, क्लोरोपायरीफास, डर्सबान, डरसबान, டர்ஸ்பான், டர்ஸ்பன், குளோரிபைரிபாஸ், குளோர்பைரிஃபாஸ்]
+  ambiguous_brands: [क्लोरो, chloro, குளோரோ]
 - code: clothianidin
   kind: insecticide
   name: {en: clothianidin, hi: क्लोथियानिडिन, ta: குளோதியானிடின்}
@@ -57,16 +56,16 @@
 - code: deltamethrin
   kind: insecticide
   name: {en: deltamethrin, hi: डेल्टामेथ्रिन, ta: டெல்டாமெத்ரின்}
-  brands: [decis, डेसिस]
+  brands: [decis, डेसिस, டெசிஸ்]
 - code: diafenthiuron
   kind: insecticide
   name: {en: diafenthiuron, hi: डायफेंथियूरॉन, ta: டயாஃபென்தியூரான்}
-  brands: [pegasus, पेगासस]
+  brands: [pegasus, पेगासस, பெகாசஸ்]
   ambiguous_brands: [polo, पोलो, போலோ]
 - code: dimethoate
   kind: insecticide
   name: {en: dimethoate, hi: डाइमेथोएट, ta: டைமெத்தோயேட்}
-  brands: [tafgor, रोगर, ரோகர்]
+  brands: [tafgor, रोगर, ரோகர், rogar, टैफगोर, ரோகோர், டாஃப்கார்]
   ambiguous_brands: [roger]
 - code: dinotefuran
   kind: insecticide
@@ -121,6 +120,7 @@
 - code: malathion
   kind: insecticide
   name: {en: malathion, hi: मैलाथियान, ta: மாலத்தியான்}
+  brands: [cythion, melathion, मेलाथियोन, மாலதியான், மேலத்தியான்]
 - code: novaluron
   kind: insecticide
   name: {en: novaluron, hi: नोवालुरॉन, ta: நொவலூரான்}
@@ -128,11 +128,11 @@
 - code: profenofos
   kind: insecticide
   name: {en: profenofos, hi: प्रोफेनोफॉस, ta: புரோபனோபாஸ்}
-  brands: [curacron, profex, प्रोफेक्स]
+  brands: [curacron, profex, प्रोफेक्स, क्यूराक्रॉन, குராக்ரான், புரோபெக்ஸ்]
 - code: propargite
   kind: insecticide
   name: {en: propargite, hi: प्रोपरगाइट, ta: புரோபார்கைட்}
-  brands: [omite]
+  brands: [omite, ओमाइट, ஓமைட்]
 - code: pymetrozine
   kind: insecticide
   name: {en: pymetrozine, hi: पाइमेट्रोज़िन, ta: பைமெட்ரோசின்}
@@ -143,7 +143,7 @@
 - code: quinalphos
   kind: insecticide
   name: {en: quinalphos, hi: क्विनालफॉस, ta: குயினால்பாஸ்}
-  brands: [ekalux, एकालक्स, எக்காலக்ஸ்]
+  brands: [ekalux, एकालक्स, எக்காலக்ஸ், एकालक्श, இக்காலக்ஸ், ஈகாலக்ஸ்]
 - code: spinetoram
   kind: insecticide
   name: {en: spinetoram, hi: स्पिनेटोरम, ta: ஸ்பைனிடோரம்}
@@ -155,7 +155,7 @@
 - code: spiromesifen
   kind: insecticide
   name: {en: spiromesifen, hi: स्पाइरोमेसिफेन, ta: ஸ்பைரோமெசிஃபென்}
-  brands: [oberon, ओबेरॉन]
+  brands: [oberon, ओबेरॉन, ஓபரான்]
 - code: thiacloprid
   kind: insecticide
   name: {en: thiacloprid, hi: थायाक्लोप्रिड, ta: தயாகுளோபிரிட்}

@@ -2,13 +2,13 @@
 # aid as steps, since it must be readable without a network: change both together.
 replies:
   swallowed_poison:
-    en: Call 108 for an ambulance now, or 112. Do not make them vomit, and give no milk, salt water or anything else. Lay them on their side, and take the container to the hospital even if they seem well.
-    hi: अभी एम्बुलेंस के लिए 108 पर फ़ोन करें, न लगे तो 112 पर। उल्टी न कराएँ, और दूध, नमक का पानी या कुछ और न पिलाएँ। करवट पर लिटाएँ, और ठीक लगें तब भी दवा के डिब्बे के साथ अस्पताल ले जाएँ।
-    ta: உடனே 108 ஆம்புலன்ஸை அழையுங்கள், கிடைக்காவிட்டால் 112 எண்ணை அழையுங்கள். வாந்தி எடுக்க வைக்காதீர்கள்; பால், உப்புத் தண்ணீர் எதுவும் கொடுக்காதீர்கள். ஒருக்களித்துப் படுக்க வைத்து, நன்றாகத் தெரிந்தாலும் மருந்து டப்பாவுடன் மருத்துவமனைக்குக் கொண்டு செல்லுங்கள்.
+    en: Call 108 for an ambulance now, or 112. Do not make them vomit, and give no milk, salt water or anything else. Wash off any that is on the skin, lay them on their side, and take them to hospital with the container even if they seem well.
+    hi: अभी एम्बुलेंस के लिए 108 पर फ़ोन करें, न लगे तो 112 पर। उल्टी न कराएँ, और दूध, नमक का पानी या कुछ और न पिलाएँ। शरीर पर लगी दवा धो दें, करवट पर लिटाएँ, और ठीक लगें तब भी दवा के डिब्बे के साथ अस्पताल ले जाएँ।
+    ta: உடனே 108 ஆம்புலன்ஸை அழையுங்கள், கிடைக்காவிட்டால் 112 எண்ணை அழையுங்கள். வாந்தி எடுக்க வைக்காதீர்கள்; பால், உப்புத் தண்ணீர் எதுவும் கொடுக்காதீர்கள். உடலில் பட்ட மருந்தைக் கழுவி, ஒருக்களித்துப் படுக்க வைத்து, நன்றாகத் தெரிந்தாலும் மருந்து டப்பாவுடன் மருத்துவமனைக்குக் கொண்டு செல்லுங்கள்.
   poison_exposure:
-    en: Call 108 for an ambulance now, or 112. Move them to fresh air, take off the soaked clothes and wash the skin with soap and water. Lay them on their side, give nothing to drink, and take the container to the hospital.
-    hi: अभी एम्बुलेंस के लिए 108 पर फ़ोन करें, न लगे तो 112 पर। खुली हवा में ले जाएँ, दवा लगे कपड़े उतारें और शरीर साबुन-पानी से धोएँ। करवट पर लिटाएँ, कुछ न पिलाएँ, और दवा का डिब्बा अस्पताल ले जाएँ।
-    ta: உடனே 108 ஆம்புலன்ஸை அழையுங்கள், கிடைக்காவிட்டால் 112 எண்ணை அழையுங்கள். காற்றோட்டமான இடத்துக்கு மாற்றி, மருந்து பட்ட உடையை நீக்கி, சோப்புப் போட்டுக் கழுவுங்கள். ஒருக்களித்துப் படுக்க வையுங்கள், குடிக்க எதுவும் தராதீர்கள், மருந்து டப்பாவை மருத்துவமனைக்கு எடுத்துச் செல்லுங்கள்.
+    en: Call 108 for an ambulance now, or 112. Move them to fresh air, take off soaked clothes, wash the skin with soap, and rinse a splashed eye for 15 minutes. Lay them on their side, give nothing to drink, and take the container to the hospital.
+    hi: अभी एम्बुलेंस के लिए 108 पर फ़ोन करें, न लगे तो 112 पर। खुली हवा में ले जाएँ, दवा लगे कपड़े उतारें, शरीर साबुन से धोएँ, और आँख में गई हो तो 15 मिनट पानी से धोएँ। करवट पर लिटाएँ, कुछ न पिलाएँ, और दवा का डिब्बा अस्पताल ले जाएँ।
+    ta: உடனே 108 ஆம்புலன்ஸை அழையுங்கள், கிடைக்காவிட்டால் 112 எண்ணை அழையுங்கள். காற்றோட்டமான இடத்துக்கு மாற்றி, மருந்து பட்ட உடையை நீக்கி, உடலைச் சோப்பால் கழுவுங்கள்; கண்ணில் பட்டிருந்தால் 15 நிமிடம் நீரில் கழுவுங்கள். ஒருக்களித்துப் படுக்க வையுங்கள், குடிக்க எதுவும் தராதீர்கள், மருந்து டப்பாவை மருத்துவமனைக்கு எடுத்துச் செல்லுங்கள்.
   poison_in_eye:
     en: Call 108 for an ambulance now, or 112. Hold the eye open and rinse it with clean running water for at least 15 minutes, starting at once. Use no drops, and take the container to the hospital.
     hi: अभी एम्बुलेंस के लिए 108 पर फ़ोन करें, न लगे तो 112 पर। आँख खुली रखकर तुरंत साफ़ बहते पानी से कम से कम 15 मिनट धोएँ। आँख में कोई दवा न डालें, और डिब्बा अस्पताल ले जाएँ।

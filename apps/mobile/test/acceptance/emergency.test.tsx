@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { pressButton, renderApp, setOnline, t } from "./support/renderApp";
+import { pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
 async function openAssistant() {
   await renderApp({
