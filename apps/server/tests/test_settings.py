@@ -8,6 +8,7 @@ from neerbhoomi_dev.application import DEVELOPMENT_SECRET_KEY
 PRODUCTION_ENVIRONMENT = {
     "DATABASE_URL": "postgresql://127.0.0.1/neerbhoomi",
     "SECRET_KEY": "0123456789abcdef" * 4,
+    "TRUSTED_PROXY_COUNT": "0",
     "SMTP_URL": "smtp://127.0.0.1",
     "SMS_SENDER_ADDRESS": "codes@example.org",
     "SMS_RECIPIENT_TEMPLATE": "{phone_digits}@sms.example.org",
@@ -28,6 +29,13 @@ def test_missing_settings_are_named(monkeypatch):
     monkeypatch.setenv("COPERNICUS_PASSWORD", "")
 
     with pytest.raises(SettingsError, match="SMTP_URL, COPERNICUS_PASSWORD"):
+        load_production_settings()
+
+
+def test_proxy_count_is_required(monkeypatch):
+    monkeypatch.delenv("TRUSTED_PROXY_COUNT")
+
+    with pytest.raises(SettingsError, match="TRUSTED_PROXY_COUNT"):
         load_production_settings()
 
 

@@ -117,6 +117,14 @@ def authenticate_handshake(auth: object) -> str:
     return session_id
 
 
+def close_call_transports(app: Flask) -> None:
+    """Close every socket below the Socket.IO layer, so that the app reconnects and resumes."""
+    engine = app.extensions["socketio"].server.eio
+    for engine_session_id in list(engine.sockets):
+        # Concurrently, since each waits until its client has read the queued audio.
+        gevent.spawn(engine.disconnect, engine_session_id)
+
+
 def register_call_server(app: Flask) -> None:
     """Attach the Socket.IO server and its events to app."""
     server = SocketIO(

@@ -8,6 +8,7 @@ from neerbhoomi.updates.errors import UpdateError
 from neerbhoomi.updates.exports import read_export
 from neerbhoomi.updates.models import AppUpdate, UpdateKind
 from neerbhoomi.updates.releases import publish_export, roll_back_updates
+from neerbhoomi.updates.retention import delete_superseded_updates
 from neerbhoomi.updates.signing import load_private_key
 
 commands = AppGroup("updates", help="Publish and roll back background updates of the app.")
@@ -38,6 +39,7 @@ def publish_directory(directory: Path, private_key_path: Path) -> None:
         updates = [publish_export(export, private_key) for export in read_export(directory)]
     except UpdateError as error:
         raise click.ClickException(str(error)) from None
+    delete_superseded_updates()
     db.session.commit()
     print_updates(updates)
 

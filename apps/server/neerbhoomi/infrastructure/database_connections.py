@@ -2,6 +2,7 @@
 
 import logging
 
+import psycopg
 from sqlalchemy import exc
 
 from neerbhoomi.infrastructure.errors import UnavailableError
@@ -39,7 +40,15 @@ def build_engine_options(settings: Settings) -> dict[str, object]:
     }
 
 
+def describe_error(error: Exception) -> str:
+    """Return the type of error, with its SQLSTATE if PostgreSQL sent one. Its text can quote rows."""
+    cause = error.__cause__ or error
+    if isinstance(cause, psycopg.Error) and cause.sqlstate:
+        return f"{type(cause).__name__} (SQLSTATE {cause.sqlstate})"
+    return type(cause).__name__
+
+
 def report_database_outage(error: Exception) -> UnavailableError:
     """Log error, which is one of DATABASE_OUTAGE_ERRORS, and return what the client is told."""
-    logger.error("database request failed: %s", type(error.__cause__ or error).__name__)
-    return UnavailableError("service_unavailable", "the database does not answer")
+    logger.error("database request failed: %s", describe_error(error))
+    return UnavailableError("service_unavailable", "database connection failed or timed out")

@@ -52,4 +52,4 @@ class RateLimitError(DomainError):
 
 
 class UnavailableError(DomainError):
-    """A service that the request needs does not answer."""
+    """A service that the request needs failed or timed out."""

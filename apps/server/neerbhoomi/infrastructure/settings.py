@@ -9,6 +9,8 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
 PRODUCTION_SETTING_NAMES = (
+    # No default is safe: with too few, all clients share the proxy's address and its limits.
+    "trusted_proxy_count",
     "smtp_url",
     "sms_sender_address",
     "sms_recipient_template",
@@ -96,7 +98,7 @@ def load_production_settings() -> Settings:
     required_names = PRODUCTION_SETTING_NAMES + (
         VOICE_INPUT_SETTING_NAMES if settings.voice_input_enabled else ()
     )
-    missing_names = [name.upper() for name in required_names if getattr(settings, name) is None]
+    missing_names = [name.upper() for name in required_names if name not in settings.model_fields_set]
     if missing_names:
         raise SettingsError(f"required settings are not set: {', '.join(missing_names)}")
 

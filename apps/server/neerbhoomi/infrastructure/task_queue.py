@@ -13,8 +13,8 @@ from sqlalchemy import NullPool
 from sqlalchemy.exc import SQLAlchemyError
 from structlog.contextvars import bind_contextvars, clear_contextvars, get_contextvars
 
-from neerbhoomi.infrastructure.database import build_engine_url
-from neerbhoomi.infrastructure.database_connections import build_connect_arguments
+from neerbhoomi.infrastructure.broker import build_broker_url
+from neerbhoomi.infrastructure.database_connections import build_connect_arguments, describe_error
 from neerbhoomi.infrastructure.settings import Settings
 
 DEFAULT_QUEUE = "default"
@@ -53,7 +53,7 @@ class AppContextTask(Task):
             with self.app.connection_for_write() as connection:
                 super().apply_async(args, kwargs, connection=connection, **options)
         except (KombuError, SQLAlchemyError) as error:
-            logger.error("%s was not enqueued: %s", self.name, type(error).__name__)
+            logger.error("%s was not enqueued: %s", self.name, describe_error(error))
 
 
 celery_app = Celery("neerbhoomi", task_cls=AppContextTask)
@@ -80,7 +80,7 @@ def build_transport_options(settings: Settings) -> dict[str, object]:
 def configure_celery(app: Flask, settings: Settings, schedule: Mapping[str, object]) -> None:
     celery_app.flask_app = app
     celery_app.conf.update(
-        broker_url=settings.broker_url or f"sqla+{build_engine_url(settings.database_url)}",
+        broker_url=settings.broker_url or build_broker_url(settings.database_url),
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
         broker_transport_options=build_transport_options(settings),

@@ -2,7 +2,10 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import tuple_
+from datetime import timedelta
+from sqlalchemy import delete, exists, tuple_
+from sqlalchemy.orm import aliased
+from neerbhoomi.infrastructure.clock import get_current_time
 from sqlalchemy.dialects.postgresql import insert
 
 from neerbhoomi.infrastructure.database import db
@@ -10,6 +13,7 @@ from neerbhoomi.prices.exports import Export, PriceRow, SkippedRow
 from neerbhoomi.prices.markets import register_markets
 from neerbhoomi.prices.models import MarketPrice
 
+PRICE_RETENTION = timedelta(days=365)
 KEY_COLUMNS = ("market_id", "crop_code", "form", "variety", "grade", "date")
 PRICE_COLUMNS = ("modal_price", "min_price", "max_price")
 
@@ -63,4 +67,21 @@ def store_export(export: Export) -> ImportReport:
         unlocated_market_names=sorted(
             {market.name for market in markets.values() if market.lat is None}
         ),
+    )
+
+
+def delete_superseded_prices() -> None:
+    """Delete old prices, except a market's last ones for a crop, which are quoted with their date."""
+    newer = aliased(MarketPrice)
+    db.session.execute(
+        delete(MarketPrice).where(
+            MarketPrice.date < (get_current_time() - PRICE_RETENTION).date(),
+            exists().where(
+                newer.crop_code == MarketPrice.crop_code,
+                newer.market_id == MarketPrice.market_id,
+                newer.form == MarketPrice.form,
+                newer.date > MarketPrice.date,
+            ),
+        ),
+        execution_options={"synchronize_session": False},
     )

@@ -1,4 +1,4 @@
-"""Removal of rows that have served their purpose."""
+"""Removal of expired rows."""
 
 from datetime import timedelta
 
@@ -10,6 +10,8 @@ from neerbhoomi.accounts.users import delete_detached_users
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.rate_limits import delete_expired_counters
 from neerbhoomi.infrastructure.task_queue import celery_app
+from neerbhoomi.prices.storage import delete_superseded_prices
+from neerbhoomi.weather.retention import delete_old_weather_days
 from neerbhoomi.weather.cells import delete_unused_cells
 
 
@@ -26,6 +28,14 @@ def delete_expired_rows() -> None:
     db.session.commit()
 
 
+@celery_app.task
+def delete_old_history() -> None:
+    delete_superseded_prices()
+    delete_old_weather_days()
+    db.session.commit()
+
+
 SCHEDULE = {
+    "delete-old-history": {"task": delete_old_history.name, "schedule": timedelta(days=1)},
     "delete-expired-rows": {"task": delete_expired_rows.name, "schedule": timedelta(minutes=15)}
 }

@@ -37,7 +37,7 @@ class AppUpdate(Base):
 
 
 class UpdateAsset(Base):
-    """A bundle, font or image. The protocol forbids changing or deleting a published one."""
+    """A bundle, font or image. It is kept unchanged for as long as a stored update names it."""
 
     __tablename__ = "update_assets"
 

@@ -4,7 +4,7 @@ import subprocess
 import sys
 
 import pytest
-from sqlalchemy import insert
+from sqlalchemy import insert, text
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.infrastructure.database import db
@@ -86,6 +86,17 @@ def test_database_error_is_logged_without_the_row_that_it_quotes(
 
     assert find_line(log_lines, "neerbhoomi")["exception"][1]["constraint"] == "uq_users_phone"
     assert user.phone not in json.dumps(log_lines) + response.text
+
+
+def test_database_outage_is_logged_with_its_sqlstate(client, log_lines, monkeypatch):
+    def exceed_statement_timeout(*_arguments):
+        db.session.execute(text("SET LOCAL statement_timeout = 1; SELECT pg_sleep(60)"))
+
+    monkeypatch.setattr("neerbhoomi.api.resources.users.update_profile", exceed_statement_timeout)
+
+    client.patch("/users/me", json={})
+
+    assert "QueryCanceled (SQLSTATE 57014)" in json.dumps(log_lines)
 
 
 def test_failed_task_is_logged_without_its_message(app, log_lines, monkeypatch):

@@ -15,6 +15,7 @@ import requests
 from tenacity import Retrying, retry_if_not_result, stop_after_delay, wait_fixed
 
 from neerbhoomi.infrastructure.settings import Settings
+from neerbhoomi_dev.callers import SocketCaller
 from neerbhoomi_dev.databases import create_temporary_database
 from tests.access.operations import post_field
 from tests.test_settings import PRODUCTION_ENVIRONMENT
@@ -32,8 +33,9 @@ def wait_for_result(function):
 
 
 class ApiSession(requests.Session):
-    def __init__(self, base_url, token):
+    def __init__(self, base_url, token, process):
         super().__init__()
+        self.process = process
         self.base_url = base_url
         self.trust_env = False
         self.headers.update(Authorization=f"Bearer {token}", Connection="close")
@@ -100,11 +102,11 @@ def start_process(environment, log_path):
 
 @pytest.fixture
 def start_api(start_process, client):
-    def start_gunicorn():
+    def start_gunicorn(*extra_options):
         with socket.create_server(("127.0.0.1", 0)) as listener:
-            options = [f"--bind=fd://{listener.fileno()}", "neerbhoomi.wsgi:app"]
-            start_process("gunicorn", *options, pass_fds=[listener.fileno()])
-            return ApiSession(f"http://127.0.0.1:{listener.getsockname()[1]}", client.token)
+            options = [f"--bind=fd://{listener.fileno()}", *extra_options, "neerbhoomi.wsgi:app"]
+            process = start_process("gunicorn", *options, pass_fds=[listener.fileno()])
+            return ApiSession(f"http://127.0.0.1:{listener.getsockname()[1]}", client.token, process)
 
     return start_gunicorn
 
@@ -133,6 +135,25 @@ def test_api_starts_without_development_routes(start_api):
 
     assert api.get("/ready").status_code == 200
     assert api.post("/dev/scenarios/no_fields").status_code == 404
+
+
+@pytest.fixture
+def api_stopped_during_call(start_api, client):
+    api = start_api(f"--graceful-timeout={2 * TIMEOUT_SECONDS}")
+    api.get("/ready")
+    SocketCaller(api.base_url, client.token).start_call()
+    api.process.terminate()
+    return api.process
+
+
+def test_open_call_does_not_delay_shutdown(api_stopped_during_call):
+    assert api_stopped_during_call.wait(TIMEOUT_SECONDS) == 0
+
+
+def test_shutdown_logs_no_error(api_stopped_during_call, log_path):
+    api_stopped_during_call.wait(TIMEOUT_SECONDS)
+
+    assert re.findall(r'Traceback|"level": "error"', log_path.read_text()) == []
 
 
 def test_field_is_stored_while_redis_is_down(environment, closed_port, start_api):

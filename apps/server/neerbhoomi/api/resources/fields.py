@@ -1,12 +1,15 @@
 from neerbhoomi.accounts.models import User
 from neerbhoomi.advice.field_overview import build_field_overview
-from neerbhoomi.advice.field_state import FieldState, load_field_state, load_field_states
+from neerbhoomi.advice.field_state import FieldState, load_field_state
+from neerbhoomi.advice.field_cache import list_field_results
+from neerbhoomi.api.field_zones import add_unknown_zones, compute_zones_version
 from neerbhoomi.api.observations import request_field_observations
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.fields import (
     FieldCentroid,
     FieldCreation,
     FieldList,
+    FieldListQuery,
     FieldOverviewResponse,
     FieldResponse,
     FieldUpdate,
@@ -21,7 +24,6 @@ from neerbhoomi.fields.records import (
     add_field,
     change_field,
     find_created_field,
-    list_owned_fields,
     remove_field,
 )
 from neerbhoomi.fields.seasons import lock_field
@@ -47,14 +49,19 @@ def build_field_response(state: FieldState) -> FieldResponse:
         created_at=field.created_at,
         active_season=SeasonResponse.model_validate(state.season),
         zones=[FieldZone.model_validate(zone) for zone in state.season.zones],
+        zones_version=compute_zones_version(state.season.zones),
         overview=FieldOverviewResponse.model_validate(build_field_overview(state)),
     )
 
 
+def build_response_without_zones(state: FieldState) -> FieldResponse:
+    return build_field_response(state).model_copy(update={"zones": []})
+
+
 @router.route("GET", "/fields")
-def list_fields(user: User) -> FieldList:
-    states = load_field_states(list_owned_fields(user))
-    return FieldList(items=[build_field_response(state) for state in states.values()])
+def list_fields(user: User, query: FieldListQuery) -> FieldList:
+    fields = list_field_results(user.id, build_response_without_zones)
+    return FieldList(items=add_unknown_zones(fields, query.known_zones.split(",")))
 
 
 @router.route("POST", "/fields", 201)

@@ -129,7 +129,14 @@ class FieldResponse(CamelModel):
     created_at: datetime
     active_season: SeasonResponse
     zones: list[FieldZone]
+    zones_version: str
     overview: FieldOverviewResponse
+
+
+class FieldListQuery(CamelModel):
+    """A field whose zonesVersion is in the comma-separated knownZones is listed without zones."""
+
+    known_zones: Annotated[str, StringConstraints(max_length=2_000)] = ""
 
 
 class FieldList(Page[FieldResponse]):

@@ -7,6 +7,7 @@ import type {
 } from "@neerbhoomi/api";
 import type { QueryFunction, QueryKey } from "@tanstack/react-query";
 import type { Language } from "../../i18n/languages";
+import { fetchFieldList } from "../fields/fieldList";
 
 export type ReadRoute = Extract<Route, `GET ${string}`>;
 
@@ -26,8 +27,13 @@ export function createApiQuery<R extends ReadRoute>(
 ): { queryKey: QueryKey; queryFn: QueryFunction<ResponseBody<R>> } {
   return {
     queryKey: [route, input ?? {}],
-    queryFn: ({ signal }) =>
-      api.send(route, input as AnyRequestInput, { signal }) as Promise<ResponseBody<R>>,
+    queryFn: ({ client, queryKey, signal }) => {
+      const reply =
+        route === "GET /fields"
+          ? fetchFieldList(api, client.getQueryData(queryKey), signal)
+          : api.send(route, input as AnyRequestInput, { signal });
+      return reply as Promise<ResponseBody<R>>;
+    },
   };
 }
 

@@ -25,6 +25,7 @@ function describeBoundary(boundary: GeoPolygon) {
     areaHa: measureAreaHa(corners),
     centroid: computeCenter(corners),
     zones: [],
+    zonesVersion: "",
     overview: PENDING_OVERVIEW,
   };
 }

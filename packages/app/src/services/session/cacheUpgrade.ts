@@ -96,7 +96,7 @@ function upgradeField({ overview, ...field }: FieldV1): Schemas["FieldResponse"]
     zoneConditions: storedImage.zoneLevels.map(() => storedImage.condition),
     confidencePeriods: [],
   };
-  return { ...field, overview: { ...overview, image, findings: [] } };
+  return { ...field, zonesVersion: "", overview: { ...overview, image, findings: [] } };
 }
 
 /** The lists that are carried over. The server's conclusions are dropped and fetched again. */
