@@ -30,6 +30,17 @@ class RecordedRequest(NamedTuple):
     body: dict[str, Any]
 
 
+def select_fields(item: dict[str, Any], paths: list[str]) -> dict[str, Any]:
+    """Apply the include list of STAC's fields extension, for paths of one or two names."""
+    selection: dict[str, Any] = {}
+    for name, _, child_name in (path.partition(".") for path in paths):
+        if not child_name:
+            selection[name] = item[name]
+        elif child_name in item[name]:
+            selection.setdefault(name, {})[child_name] = item[name][child_name]
+    return selection
+
+
 class CopernicusServer:
     def __init__(self) -> None:
         self.items: dict[str, dict[str, Any]] = {}
@@ -37,6 +48,7 @@ class CopernicusServer:
         self.valid_tokens: set[str] = set()
         self.requests: list[RecordedRequest] = []
         self.page_size = 100
+        self.password = "password"
         # A response from this function replaces the ordinary one.
         self.intercept: Callable[[Request], Response | None] = lambda _request: None
 
@@ -79,7 +91,7 @@ class CopernicusServer:
         search = request.get_json()
         first_time, last_time = map(datetime.fromisoformat, search["datetime"].split("/"))
         items = [
-            item
+            select_fields(item, search["fields"]["include"])
             for item in self.items.values()
             if first_time <= datetime.fromisoformat(item["properties"]["datetime"]) <= last_time
             and shape(item["geometry"]).intersects(shapely.box(*search["bbox"]))
@@ -90,6 +102,8 @@ class CopernicusServer:
         return jsonify(features=items[start:end], links=[next_link] if end < len(items) else [])
 
     def _issue_token(self) -> Response:
+        if request.form["grant_type"] == "password" and request.form["password"] != self.password:
+            return Response(status=HTTPStatus.UNAUTHORIZED)
         token = f"token-{len(self.requests)}"
         self.valid_tokens.add(token)
         return jsonify(access_token=token, refresh_token=f"refresh-{token}", expires_in=600)

@@ -79,3 +79,10 @@ class DeadlineSession(requests.Session):
         adapter = DeadlineAdapter(time.monotonic() + timeout_seconds)
         self.mount("http://", adapter)
         self.mount("https://", adapter)
+
+
+def describe_request_error(error: Exception) -> str:
+    """Return the status or the type of error. Its own text can quote a URL's key or a transcript."""
+    if isinstance(error, requests.HTTPError):
+        return f"status {error.response.status_code}"
+    return type(error).__name__

@@ -10,6 +10,8 @@ from pydantic import BaseModel, Field, ValidationError
 from neerbhoomi.infrastructure.counters import ProviderName
 from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.providers.errors import ProviderError, count_provider_errors
+from neerbhoomi.providers.http import DeadlineSession, describe_request_error
+from neerbhoomi.providers.validation import NoneIfInvalid
 
 # Hindi and Tamil take several tokens a word.
 MAX_TOKEN_COUNT = 512
@@ -42,7 +44,7 @@ class ReplyMessage(BaseModel):
 
 class ReplyChoice(BaseModel):
     message: ReplyMessage
-    finish_reason: str
+    finish_reason: NoneIfInvalid[str] = None
 
 
 class ChatCompletion(BaseModel):
@@ -65,6 +67,8 @@ class ChatCompletionsClient:
             "messages": messages,
             "max_tokens": MAX_TOKEN_COUNT,
             "temperature": 0,
+            # A reasoning model would spend MAX_TOKEN_COUNT before its reply.
+            "chat_template_kwargs": {"enable_thinking": False},
         }
         if json_schema is not None:
             body["response_format"] = {
@@ -72,12 +76,13 @@ class ChatCompletionsClient:
                 "json_schema": {"name": "reply", "strict": True, "schema": json_schema},
             }
         try:
-            response = requests.post(self._url, json=body, timeout=timeout_seconds)
+            with DeadlineSession(timeout_seconds) as session:
+                response = session.post(self._url, json=body)
             response.raise_for_status()
             choice = ChatCompletion.model_validate_json(response.content).choices[0]
         except (requests.RequestException, ValidationError) as error:
-            # The error's own text can quote the farmer's question.
-            raise ProviderError(f"chat completion failed with {type(error).__name__}") from None
+            reason = describe_request_error(error)
+            raise ProviderError(f"chat completion failed with {reason}") from None
         if choice.finish_reason == "length":
             raise ProviderError(f"chat completion was cut off at max_tokens {MAX_TOKEN_COUNT}")
         return choice.message.content.strip()

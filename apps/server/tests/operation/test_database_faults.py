@@ -1,4 +1,6 @@
+import threading
 from contextlib import ExitStack
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -8,6 +10,7 @@ from neerbhoomi.advice.field_state import load_field_state
 from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.database import db
 from tests.access.operations import post_field
+from tests.fixtures.satellite import list_statuses
 
 
 @pytest.fixture
@@ -53,7 +56,7 @@ def test_write_cut_off_at_its_commit_is_stored_once_by_its_retry(client, databas
     assert (interrupted_status, stored_ids) == (503, [field_id])
 
 
-def test_call_goes_on_after_restart(caller, fetch_conversation, database_proxy, monkeypatch):
+def test_call_continues_after_restart(caller, fetch_conversation, database_proxy, monkeypatch):
     monkeypatch.setattr("neerbhoomi.calls.call.HEARTBEAT_INTERVAL_SECONDS", 3_600)
     call = caller.start_call()
     db.session.rollback()
@@ -66,6 +69,26 @@ def test_call_goes_on_after_restart(caller, fetch_conversation, database_proxy, 
 
     texts = [turn["text"] for turn in fetch_conversation(call)["turns"]]
     assert (error_code, texts.count("Hello")) == ("service_unavailable", 1)
+
+
+def test_download_resumes_within_seconds_after_restart(pipeline, database_proxy):
+    def end_outage_after_reconnection():
+        database_proxy.has_refused_connection.wait(60)
+        database_proxy.end_outage()
+
+    def restart_database(_request):
+        pipeline.stop_intercepting()
+        database_proxy.start_outage()
+        threading.Thread(target=end_outage_after_reconnection).start()
+
+    pipeline.publish_product()
+    field = pipeline.add_field()
+    pipeline.intercept_downloads(restart_database)
+    pipeline.run_jobs()
+
+    pipeline.run_jobs(after=timedelta(seconds=1))
+
+    assert list_statuses(field) == ["ready"]
 
 
 def test_exhausted_pool_is_retryable(client, monkeypatch):

@@ -57,3 +57,23 @@ def test_failure_raises_provider_error(response):
 
     with pytest.raises(ProviderError):
         ChatCompletionsClient(BASE_URL).complete_chat(MESSAGES, timeout_seconds=5)
+
+
+@responses.activate
+def test_reasoning_model_replies_within_the_token_budget():
+    def answer_request(request):
+        options = json.loads(request.body).get("chat_template_kwargs", {})
+        is_thinking = options.get("enable_thinking", True)
+        completion = build_completion("", "length") if is_thinking else build_completion("Yes")
+        return 200, {}, json.dumps(completion)
+
+    responses.add_callback("POST", COMPLETIONS_URL, answer_request)
+
+    assert ChatCompletionsClient(BASE_URL).complete_chat(MESSAGES, timeout_seconds=5) == "Yes"
+
+
+@responses.activate
+def test_null_finish_reason_keeps_the_reply():
+    responses.post(COMPLETIONS_URL, json=build_completion("Yes", finish_reason=None))
+
+    assert ChatCompletionsClient(BASE_URL).complete_chat(MESSAGES, timeout_seconds=5) == "Yes"

@@ -14,7 +14,7 @@ from neerbhoomi.providers.speech.engines import Transcript
 from neerbhoomi.providers.speech.espeak import EspeakSynthesizer
 from neerbhoomi.providers.speech.pcm import SAMPLE_RATE_HZ, encode_wav, resample_audio
 from neerbhoomi.providers.speech.silero import FRAME_SAMPLE_COUNT, SileroStream
-from neerbhoomi.providers.speech.whisper import WhisperClient
+from neerbhoomi.providers.speech.whisper import VOCABULARY_PROMPTS, WhisperClient
 from neerbhoomi_dev.callers import build_silence, synthesize_farmer_speech
 
 COQUI_URL = "http://tts.test"
@@ -59,18 +59,46 @@ def test_stream_has_the_same_probabilities_alone_and_in_a_batch(vad_model):
     assert actual == pytest.approx(expected, abs=0.001)
 
 
-def test_identified_language_needs_one_request(whisper_server):
+def count_encoder_passes(form):
+    """As the timings of whisper-server 1.8.3 count them."""
+    is_decoded = not 0 < int(form.get("duration", 0)) < 100
+    has_probabilities = form.get("no_language_probabilities") != "true"
+    return (form["language"] == "auto") + is_decoded + has_probabilities
+
+
+def test_change_of_language_takes_two_encoder_passes(whisper_server):
     whisper_server.set_transcript("पानी कब दूँ?", "hi")
 
+    recognize_speech(whisper_server)
+
+    assert sum(map(count_encoder_passes, whisper_server.requests)) == 2
+
+
+def test_speech_identified_as_urdu_is_decoded_with_hindi_vocabulary(whisper_server):
+    whisper_server.set_transcript("पानी", "ur", {"ur": 0.5, "hi": 0.3, "en": 0.1})
+
+    recognize_speech(whisper_server)
+
+    form = whisper_server.requests[-1]
+    assert (form["language"], form["prompt"]) == ("hi", VOCABULARY_PROMPTS[Language.HINDI])
+
+
+def test_repeated_prompt_is_no_speech(whisper_server):
+    whisper_server.set_transcript(VOCABULARY_PROMPTS[Language.ENGLISH])
+
+    assert recognize_speech(whisper_server).text == ""
+
+
+def test_invalid_probability_keeps_the_transcript(whisper_server):
+    whisper_server.set_transcript("पानी कब दूँ?", "hi", {"hi": 0.9, "en": None})
+
     assert recognize_speech(whisper_server) == Transcript("पानी कब दूँ?", Language.HINDI)
-    assert [request["language"] for request in whisper_server.requests] == ["auto"]
 
 
-def test_speech_identified_as_urdu_is_decoded_again_as_hindi(whisper_server):
-    whisper_server.set_transcript("پانی", "ur", {"ur": 0.5, "hi": 0.3, "en": 0.1})
+def test_truncated_character_keeps_the_transcript(whisper_server):
+    whisper_server.reply = b'{"text": "urea\xe0\xae"}'
 
-    assert recognize_speech(whisper_server).language == Language.HINDI
-    assert [request["language"] for request in whisper_server.requests] == ["auto", "hi"]
+    assert recognize_speech(whisper_server).text == "urea"
 
 
 def test_uncertain_language_keeps_the_previous_one(whisper_server):
@@ -127,6 +155,25 @@ def test_espeak_replaces_a_failed_coqui_server(coqui, reply):
     responses.post(f"{COQUI_URL}/api/tts", **reply)
 
     assert coqui.synthesize_speech("पानी दें।", Language.HINDI).any()
+
+
+@responses.activate
+@pytest.mark.parametrize(
+    ("reply", "elapsed_seconds", "expected_request_count"),
+    [
+        pytest.param({"body": requests.Timeout()}, 59, 1, id="open after a timeout"),
+        pytest.param({"body": requests.Timeout()}, 60, 2, id="closed after a minute"),
+        pytest.param({"status": 500}, 0, 2, id="closed after a refused sentence"),
+    ],
+)
+def test_coqui_circuit_breaker(coqui, stopped_clock, reply, elapsed_seconds, expected_request_count):
+    responses.post(f"{COQUI_URL}/api/tts", **reply)
+    coqui.synthesize_speech("पानी दें।", Language.HINDI)
+    stopped_clock.shift(elapsed_seconds)
+
+    coqui.synthesize_speech("पानी दें।", Language.HINDI)
+
+    assert len(responses.calls) == expected_request_count
 
 
 def test_espeak_speaks_text_that_looks_like_an_option():

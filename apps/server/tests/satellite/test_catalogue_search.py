@@ -55,6 +55,42 @@ def test_offset_comes_from_the_asset_whatever_the_version(pipeline):
     assert (files[Band.RED].offset, files[Band.NIR].offset) == (-0.1, 0)
 
 
+@pytest.mark.parametrize(
+    "statement", [{"bands": [{"raster:offset": -0.1}]}, {"raster:bands": [{"offset": -0.1}]}]
+)
+def test_offset_is_read_from_the_band(pipeline, statement):
+    asset = pipeline.publish_product()["assets"][Band.RED]
+    del asset["raster:offset"]
+    asset.update(statement)
+
+    assert search_products(pipeline)[0].files[Band.RED].offset == -0.1
+
+
+@pytest.mark.parametrize("version", ["04.00", None])
+def test_item_that_omits_a_needed_offset_is_refused(pipeline, version):
+    item = pipeline.publish_product()
+    item["properties"]["processing:version"] = version
+    del item["assets"][Band.RED]["raster:offset"]
+
+    with pytest.raises(ProviderError, match="invalid"):
+        search_products(pipeline)
+
+
+@pytest.mark.parametrize("name", ["processing:version", "processing:datetime"])
+def test_invalid_optional_property_keeps_its_item(pipeline, name):
+    item = pipeline.publish_product()
+    item["properties"][name] = "unknown"
+
+    assert search_products(pipeline)[0].id == item["id"]
+
+
+def test_invalid_feature_and_unused_link_keep_their_page(pipeline):
+    item = pipeline.publish_product()
+    pipeline.server.intercept = lambda request: jsonify(features=[None, item], links=[{"rel": "root"}])
+
+    assert search_products(pipeline)[0].id == item["id"]
+
+
 def test_unknown_platform_is_accepted(pipeline):
     pipeline.publish_product()["properties"]["platform"] = "sentinel-2d"
 

@@ -1,4 +1,5 @@
 import threading
+import time
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack
 from datetime import timedelta
@@ -159,13 +160,26 @@ def test_file_on_another_grid_is_an_error(band):
 
 
 def test_silent_server_times_out(pipeline, band, monkeypatch):
-    monkeypatch.setattr(transport, "TIMEOUT_SECONDS", 0.05)
+    monkeypatch.setattr(transport, "MAX_TRANSFER_SECONDS", 0.05)
     has_timed_out = threading.Event()
     pipeline.server.intercept = lambda request: has_timed_out.wait(60) and None
 
     with pytest.raises(ProviderError, match="Timeout"):
         band.read_pixels()
     has_timed_out.set()
+
+
+def test_trickling_download_ends_at_the_deadline(pipeline, band, monkeypatch):
+    def trickle_bytes():
+        for _ in range(500):
+            time.sleep(0.02)
+            yield b"x"
+
+    monkeypatch.setattr(transport, "MAX_TRANSFER_SECONDS", 0.5)
+    pipeline.intercept_downloads(lambda request: Response(trickle_bytes()))
+
+    with pytest.raises(ProviderError, match="request failed"):
+        band.read_pixels()
 
 
 def test_wrongly_declared_offset_is_logged(band, caplog):

@@ -83,6 +83,30 @@ def test_429_is_not_counted_as_a_retry(pipeline, unreadable_field):
     assert list_statuses(unreadable_field) == ["pending"]
 
 
+def test_wrong_password_causes_one_login_for_all_products(pipeline):
+    for days_ago in (0, 5, 10):
+        pipeline.publish_product(days_ago)
+    pipeline.add_field()
+    pipeline.server.password = "changed"
+
+    for _ in range(3):
+        pipeline.run_jobs(after=timedelta(minutes=1))
+
+    assert len(pipeline.server.list_requests("/token")) == 1
+
+
+def test_failed_logins_use_no_attempt_of_a_scene(pipeline):
+    pipeline.publish_product()
+    field = pipeline.add_field()
+    pipeline.server.password = "changed"
+    run_attempts(pipeline, 6)
+
+    pipeline.server.password = "password"
+    run_attempts(pipeline, 1)
+
+    assert list_statuses(field) == ["ready"]
+
+
 def test_unreadable_duplicate_does_not_replace_a_scene(pipeline):
     pipeline.publish_product()
     del pipeline.server.files[pipeline.publish_product()["id"]]

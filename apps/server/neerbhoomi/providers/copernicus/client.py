@@ -11,7 +11,7 @@ from neerbhoomi.providers.copernicus.jp2_reader import Jp2ProductReader
 from neerbhoomi.providers.copernicus.products import Band, BandReader, Bounds, Product
 from neerbhoomi.providers.copernicus.remote_file import RemoteFile
 from neerbhoomi.providers.copernicus.stac import search_catalogue
-from neerbhoomi.providers.copernicus.tokens import TokenSource
+from neerbhoomi.providers.copernicus.tokens import LoginPausedError, TokenSource
 from neerbhoomi.providers.errors import ProviderRateLimitError, count_provider_errors
 
 # A quarter of a tile. From here on, one request for the file costs less than one per block.
@@ -51,6 +51,8 @@ class CopernicusClient:
                 closing(Jp2ProductReader(product, open_file)) as reader,
             ):
                 yield reader
+        except LoginPausedError:
+            raise
         except ProviderRateLimitError:
             self._consecutive_rate_limit_count += 1
             raise

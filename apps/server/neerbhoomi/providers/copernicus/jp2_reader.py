@@ -24,7 +24,7 @@ GDAL_OPTIONS = {
 }
 # Fields arrive from north to south, and one can reach into the rows above and below its own.
 CACHED_BLOCK_ROW_COUNT = 3
-MAX_NEGATIVE_SHARE = 0.25
+MAX_NEGATIVE_FRACTION = 0.25
 
 logger = logging.getLogger(__name__)
 
@@ -76,7 +76,7 @@ class Jp2Band:
             window = self._dataset.block_window(1, row_index, column_index)
             block: NDArray[np.uint16] = self._dataset.read(window=window, out_dtype=np.uint16)[0]
         is_negative = (block != NODATA_VALUE) & (block < round(self._zero_reflectance_value))
-        if np.count_nonzero(is_negative) > MAX_NEGATIVE_SHARE * block.size:
+        if np.count_nonzero(is_negative) > MAX_NEGATIVE_FRACTION * block.size:
             logger.warning("%s has much negative reflectance; check raster:offset", self._name)
         return block
 

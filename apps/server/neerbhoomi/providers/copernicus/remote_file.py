@@ -9,7 +9,7 @@ import requests
 
 from neerbhoomi.providers.copernicus.downloads import Downloader
 from neerbhoomi.providers.copernicus.products import BandFile
-from neerbhoomi.providers.copernicus.transport import iterate_body
+from neerbhoomi.providers.copernicus.transport import get_origin, iterate_body
 from neerbhoomi.providers.errors import ProviderError
 
 CHUNK_BYTE_COUNT = 256 * 1024
@@ -63,7 +63,8 @@ class RemoteFile:
                 self._missing_chunks.difference_update(chunks)
                 return
             if not self._uses_ranges or response.status_code not in RANGE_REFUSALS:
-                raise ProviderError(f"a band file answered {response.status_code}")
+                origin = get_origin(response.url)
+                raise ProviderError(f"a band file at {origin} answered {response.status_code}")
         self._uses_ranges = False
         self._download_chunks(chunks)
 

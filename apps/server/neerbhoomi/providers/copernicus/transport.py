@@ -15,10 +15,9 @@ from sqlalchemy import func, select
 from neerbhoomi.infrastructure.counters import CounterName, ProviderName, increment_counter
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
+from neerbhoomi.providers.http import DeadlineSession
 
 MAX_CONNECTION_COUNT = 4
-TIMEOUT_SECONDS = 60
-# The timeout applies to each read, so it alone would not end a body that arrives very slowly.
 MAX_TRANSFER_SECONDS = 600
 READ_BYTE_COUNT = 64 * 1024
 MAX_JSON_BYTE_COUNT = 32 * 1024 * 1024
@@ -67,10 +66,10 @@ def parse_retry_delay(response: requests.Response) -> float:
 def open_response(request: requests.Request) -> Iterator[requests.Response]:
     """Yield the reply with its body unread, and close the connection. No redirect is followed."""
     try:
-        with hold_connection_slot(), requests.Session() as session:
+        with hold_connection_slot(), DeadlineSession(MAX_TRANSFER_SECONDS) as session:
             prepared = session.prepare_request(request)
             with session.send(
-                prepared, stream=True, allow_redirects=False, timeout=TIMEOUT_SECONDS
+                prepared, stream=True, allow_redirects=False
             ) as response:
                 if response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
                     delay = parse_retry_delay(response)
@@ -81,15 +80,12 @@ def open_response(request: requests.Request) -> Iterator[requests.Response]:
 
 
 def iterate_body(response: requests.Response, max_byte_count: int) -> Iterator[bytes]:
-    deadline = time.monotonic() + MAX_TRANSFER_SECONDS
     byte_count = 0
     for content in response.iter_content(READ_BYTE_COUNT):
         byte_count += len(content)
         increment_counter(CounterName.RECEIVED_BYTES, ProviderName.COPERNICUS, len(content))
         if byte_count > max_byte_count:
             raise ProviderError(f"Copernicus sent more than {max_byte_count} bytes")
-        if time.monotonic() > deadline:
-            raise ProviderError(f"Copernicus transfer exceeded {MAX_TRANSFER_SECONDS} s")
         yield content
 
 
