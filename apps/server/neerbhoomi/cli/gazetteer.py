@@ -22,7 +22,7 @@ def load_bundle() -> None:
 @commands.command("import")
 @click.argument("file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
 def import_geonames(file: Path) -> None:
-    """Add the places of GeoNames' IN.txt that the bundle lacks, replacing an earlier import."""
+    """Add the places of GeoNames' IN.zip or IN.txt, replacing an earlier import."""
     bundled_places = list(read_bundled_places())
     known_names = {(place.name, place.district) for place in bundled_places if place.is_precise}
     try:
@@ -33,6 +33,8 @@ def import_geonames(file: Path) -> None:
         ]
     except ValueError as error:
         raise click.ClickException(f"{file}: {error}") from None
+    if not new_places:
+        raise click.ClickException(f"{file}: the bundle has all its places, so nothing was changed")
     place_count = replace_places("geonames", new_places)
     db.session.commit()
     click.echo(f"Imported {place_count:,} places.")

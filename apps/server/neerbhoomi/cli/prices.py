@@ -6,7 +6,8 @@ from flask.cli import AppGroup
 from neerbhoomi.fields.time_zones import INDIA_TIME_ZONE
 from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.infrastructure.database import db
-from neerbhoomi.prices.exports import ExportError, read_export
+from neerbhoomi.prices.exports import read_export
+from neerbhoomi.prices.tables import ExportError
 from neerbhoomi.prices.storage import ImportReport, store_export
 
 commands = AppGroup("prices", help="Load the mandi prices that the assistant quotes.")
@@ -29,7 +30,7 @@ def print_report(path: Path, report: ImportReport) -> None:
 )
 @click.option("--month-first", "is_month_first", is_flag=True, help="Read 03/12/2025 as 12 March.")
 def import_prices(files: tuple[Path, ...], is_month_first: bool) -> None:
-    """Import CSV exports of Agmarknet or data.gov.in. An unusable file does not stop the rest."""
+    """Import .csv, .xls or .xlsx exports of Agmarknet or data.gov.in, each file on its own."""
     today = get_local_time(INDIA_TIME_ZONE).date()
     errors = []
     for path in files:

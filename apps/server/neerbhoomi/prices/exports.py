@@ -1,6 +1,6 @@
-"""Reads the CSV exports of Agmarknet and data.gov.in."""
+"""Reads the price exports of Agmarknet and data.gov.in."""
 
-import csv
+from itertools import islice
 import re
 from dataclasses import dataclass, field
 from datetime import date
@@ -8,9 +8,9 @@ from pathlib import Path
 from typing import NamedTuple
 
 from neerbhoomi.prices.commodities import Commodity, identify_commodity
+from neerbhoomi.prices.tables import ExportError, Table, list_tables
 from neerbhoomi.prices.values import DateOrderError, parse_date, parse_price
 
-DELIMITERS = ",;\t|"
 MAX_TITLE_LINE_COUNT = 30
 # Lower values are prices of a bunch or a piece.
 MIN_QUINTAL_PRICE = 50
@@ -38,10 +38,6 @@ COLUMN_BY_HEADER = {
     "reporteddate": "date",
 }
 REQUIRED_COLUMNS = ("market", "commodity", "modal_price", "date")
-
-
-class ExportError(ValueError):
-    """The whole file is unusable."""
 
 
 class MarketName(NamedTuple):
@@ -74,32 +70,21 @@ class Export:
     skipped_rows: list[SkippedRow] = field(default_factory=list)
 
 
-class Header(NamedTuple):
-    line_number: int
-    delimiter: str
-    # None for a column that is not read.
-    columns: list[str | None]
-
-
-def find_header(lines: list[str]) -> Header:
-    for line_number, line in enumerate(lines[:MAX_TITLE_LINE_COUNT], start=1):
-        for delimiter in DELIMITERS:
-            names = next(csv.reader([line.lower()], delimiter=delimiter))
-            columns = [COLUMN_BY_HEADER.get(HEADER_NOISE_PATTERN.sub("", name)) for name in names]
-            if all(column in columns for column in REQUIRED_COLUMNS):
-                return Header(line_number, delimiter, columns)
-    raise ExportError(
-        f"none of the first {MAX_TITLE_LINE_COUNT} lines is a header with Market, Commodity, "
-        "Modal Price, and Arrival Date or Price Date"
-    )
+def read_header(table: Table) -> list[str | None] | None:
+    """Consume table up to its header. Return the columns, with None for one that is not read."""
+    for _, names in islice(table, MAX_TITLE_LINE_COUNT):
+        columns = [COLUMN_BY_HEADER.get(HEADER_NOISE_PATTERN.sub("", name.lower())) for name in names]
+        if all(column in columns for column in REQUIRED_COLUMNS):
+            return columns
+    return None
 
 
 def parse_row(
-    line_number: int, header: Header, values: list[str], today: date, is_month_first: bool
+    line_number: int, columns: list[str | None], values: list[str], today: date, is_month_first: bool
 ) -> PriceRow:
-    if len(values) < len(header.columns) or any(values[len(header.columns) :]):
-        raise ValueError(f"row has {len(values)} values, expected {len(header.columns)}")
-    cells = dict(zip(header.columns, values, strict=False))
+    if len(values) < len(columns) or any(values[len(columns) :]):
+        raise ValueError(f"row has {len(values)} values, expected {len(columns)}")
+    cells = dict(zip(columns, values, strict=False))
     for column in REQUIRED_COLUMNS:
         if not cells[column]:
             raise ValueError(f"{column} is empty")
@@ -128,32 +113,24 @@ def parse_row(
     )
 
 
-def parse_lines(lines: list[str], today: date, is_month_first: bool) -> Export:
-    header = find_header(lines)
-    reader = csv.reader(
-        lines[header.line_number :], delimiter=header.delimiter, skipinitialspace=True
-    )
-    export = Export()
-    for raw_values in reader:
-        line_number = header.line_number + reader.line_num
-        values = [" ".join(value.replace("\0", "").split()) for value in raw_values]
-        if not any(values):
-            continue
-        try:
-            export.rows.append(parse_row(line_number, header, values, today, is_month_first))
-        except DateOrderError as error:
-            raise ExportError(f"line {line_number}: {error}") from None
-        except ValueError as error:
-            export.skipped_rows.append(SkippedRow(line_number, str(error)))
-    return export
-
-
 def read_export(path: Path, today: date, *, is_month_first: bool = False) -> Export:
     """Return the rows of path. Numeric dates are day first, as every Indian export writes them."""
-    try:
-        with path.open(encoding="utf-8-sig") as file:
-            return parse_lines(file.readlines(), today, is_month_first)
-    except UnicodeDecodeError:
-        raise ExportError('the file is not UTF-8 text; save it as "CSV UTF-8"') from None
-    except csv.Error as error:
-        raise ExportError(f"the file is not valid CSV: {error}") from None
+    tables = [(table, columns) for table in list_tables(path) if (columns := read_header(table))]
+    if not tables:
+        raise ExportError(
+            f"none of the first {MAX_TITLE_LINE_COUNT} lines is a header with Market, Commodity, "
+            "Modal Price, and Arrival Date or Price Date"
+        )
+    export = Export()
+    for table, columns in tables:
+        for line_number, cells in table:
+            values = [" ".join(cell.replace("\0", "").split()) for cell in cells]
+            if not any(values):
+                continue
+            try:
+                export.rows.append(parse_row(line_number, columns, values, today, is_month_first))
+            except DateOrderError as error:
+                raise ExportError(f"line {line_number}: {error}") from None
+            except ValueError as error:
+                export.skipped_rows.append(SkippedRow(line_number, str(error)))
+    return export

@@ -3,7 +3,8 @@ from datetime import date
 import pytest
 
 from neerbhoomi.prices.commodities import identify_commodity
-from neerbhoomi.prices.exports import ExportError, read_export
+from neerbhoomi.prices.exports import read_export
+from neerbhoomi.prices.tables import ExportError
 from neerbhoomi.prices.values import parse_date, parse_price
 
 TODAY = date(2027, 1, 8)
