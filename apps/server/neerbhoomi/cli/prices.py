@@ -7,8 +7,8 @@ from neerbhoomi.fields.time_zones import INDIA_TIME_ZONE
 from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.prices.exports import read_export
-from neerbhoomi.prices.tables import ExportError
 from neerbhoomi.prices.storage import ImportReport, store_export
+from neerbhoomi.prices.tables import ExportError
 
 commands = AppGroup("prices", help="Load the mandi prices that the assistant quotes.")
 

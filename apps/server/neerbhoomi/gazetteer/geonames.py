@@ -30,7 +30,7 @@ def find_text_file(path: Path) -> Path | zipfile.Path:
 
 def unquote_cell(cell: str) -> str:
     """Undo a spreadsheet's quoting. GeoNames has none, so a name can start with a lone quote."""
-    cell = cell.strip()
+    cell = cell.replace("\0", "").strip()
     return cell[1:-1].replace('""', '"') if cell.startswith('"') and cell.endswith('"') else cell
 
 
@@ -44,6 +44,8 @@ def parse_place(line: str) -> Place | None:
         )
     if columns[6] != POPULATED_PLACE_CLASS or columns[8] != "IN":
         return None
+    if not columns[1]:
+        raise ValueError("has no name")
     try:
         lat, lon, population = float(columns[4]), float(columns[5]), int(columns[14] or 0)
     except ValueError as error:

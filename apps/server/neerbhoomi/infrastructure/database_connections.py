@@ -41,7 +41,7 @@ def build_engine_options(settings: Settings) -> dict[str, object]:
 
 
 def describe_error(error: Exception) -> str:
-    """Return the type of error, with its SQLSTATE if PostgreSQL sent one. Its text can quote rows."""
+    """Return the type and any SQLSTATE of error. Its own text can quote a row."""
     cause = error.__cause__ or error
     if isinstance(cause, psycopg.Error) and cause.sqlstate:
         return f"{type(cause).__name__} (SQLSTATE {cause.sqlstate})"

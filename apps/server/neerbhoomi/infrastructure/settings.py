@@ -98,7 +98,9 @@ def load_production_settings() -> Settings:
     required_names = PRODUCTION_SETTING_NAMES + (
         VOICE_INPUT_SETTING_NAMES if settings.voice_input_enabled else ()
     )
-    missing_names = [name.upper() for name in required_names if name not in settings.model_fields_set]
+    missing_names = [
+        name.upper() for name in required_names if name not in settings.model_fields_set
+    ]
     if missing_names:
         raise SettingsError(f"required settings are not set: {', '.join(missing_names)}")
 

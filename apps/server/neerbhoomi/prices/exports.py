@@ -1,9 +1,9 @@
 """Reads the price exports of Agmarknet and data.gov.in."""
 
-from itertools import islice
 import re
 from dataclasses import dataclass, field
 from datetime import date
+from itertools import islice
 from pathlib import Path
 from typing import NamedTuple
 
@@ -73,14 +73,20 @@ class Export:
 def read_header(table: Table) -> list[str | None] | None:
     """Consume table up to its header. Return the columns, with None for one that is not read."""
     for _, names in islice(table, MAX_TITLE_LINE_COUNT):
-        columns = [COLUMN_BY_HEADER.get(HEADER_NOISE_PATTERN.sub("", name.lower())) for name in names]
+        columns = [
+            COLUMN_BY_HEADER.get(HEADER_NOISE_PATTERN.sub("", name.lower())) for name in names
+        ]
         if all(column in columns for column in REQUIRED_COLUMNS):
             return columns
     return None
 
 
 def parse_row(
-    line_number: int, columns: list[str | None], values: list[str], today: date, is_month_first: bool
+    line_number: int,
+    columns: list[str | None],
+    values: list[str],
+    today: date,
+    is_month_first: bool,
 ) -> PriceRow:
     if len(values) < len(columns) or any(values[len(columns) :]):
         raise ValueError(f"row has {len(values)} values, expected {len(columns)}")

@@ -1,13 +1,13 @@
 """Stores the rows of an export. Storing the same rows again changes nothing."""
 
 from dataclasses import dataclass
-
 from datetime import timedelta
-from sqlalchemy import delete, exists, tuple_
-from sqlalchemy.orm import aliased
-from neerbhoomi.infrastructure.clock import get_current_time
-from sqlalchemy.dialects.postgresql import insert
 
+from sqlalchemy import delete, exists, tuple_
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
+
+from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.prices.exports import Export, PriceRow, SkippedRow
 from neerbhoomi.prices.markets import register_markets
@@ -71,7 +71,7 @@ def store_export(export: Export) -> ImportReport:
 
 
 def delete_superseded_prices() -> None:
-    """Delete old prices, except a market's last ones for a crop, which are quoted with their date."""
+    """Delete old prices, except a market's last ones for a crop, which are still quoted."""
     newer = aliased(MarketPrice)
     db.session.execute(
         delete(MarketPrice).where(

@@ -29,6 +29,9 @@ class CodeSender(Protocol):
     def send_code(self, phone: str, code: str) -> None:
         """Send code to the E.164 number phone, or raise ProviderError."""
 
+    def verify_login(self) -> None:
+        """Log in to the gateway and send nothing, or raise ProviderError."""
+
 
 def describe_failure(error: OSError) -> str:
     """Name the error and its reply code. The gateway's own text can quote the recipient."""
@@ -78,6 +81,13 @@ class SmtpCodeSender:
             # QUIT follows the submission, and its outcome says nothing about the message.
             executor.submit(connections.close)
             executor.shutdown(wait=False)
+
+    def verify_login(self) -> None:
+        try:
+            with ExitStack() as connections:
+                self._open_session(connections)
+        except OSError as error:
+            raise ProviderError(describe_failure(error)) from None
 
     def _open_session(self, connections: ExitStack) -> smtplib.SMTP:
         connection = connections.enter_context(self._connect())

@@ -82,7 +82,7 @@ class DeadlineSession(requests.Session):
 
 
 def describe_request_error(error: Exception) -> str:
-    """Return the status or the type of error. Its own text can quote a URL's key or a transcript."""
+    """Return the status or the type of error. Its own text can quote a key or a transcript."""
     if isinstance(error, requests.HTTPError):
         return f"status {error.response.status_code}"
     return type(error).__name__

@@ -11,8 +11,8 @@ from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.rate_limits import delete_expired_counters
 from neerbhoomi.infrastructure.task_queue import celery_app
 from neerbhoomi.prices.storage import delete_superseded_prices
-from neerbhoomi.weather.retention import delete_old_weather_days
 from neerbhoomi.weather.cells import delete_unused_cells
+from neerbhoomi.weather.retention import delete_old_weather_days
 
 
 @celery_app.task
@@ -37,5 +37,5 @@ def delete_old_history() -> None:
 
 SCHEDULE = {
     "delete-old-history": {"task": delete_old_history.name, "schedule": timedelta(days=1)},
-    "delete-expired-rows": {"task": delete_expired_rows.name, "schedule": timedelta(minutes=15)}
+    "delete-expired-rows": {"task": delete_expired_rows.name, "schedule": timedelta(minutes=15)},
 }

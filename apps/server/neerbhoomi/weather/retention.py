@@ -17,7 +17,9 @@ def delete_old_weather_days() -> None:
         .join(FieldWeatherCell, FieldWeatherCell.field_id == Season.field_id)
         .where(
             FieldWeatherCell.cell_id == WeatherDay.cell_id,
-            WeatherDay.date.between(Season.sowing_date, func.coalesce(Season.end_date, oldest_date)),
+            WeatherDay.date.between(
+                Season.sowing_date, func.coalesce(Season.end_date, oldest_date)
+            ),
         )
     )
     db.session.execute(

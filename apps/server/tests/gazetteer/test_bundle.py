@@ -3,6 +3,7 @@ import pytest
 from neerbhoomi.gazetteer.bundle import read_bundled_places
 from neerbhoomi.gazetteer.soil import load_soil_table
 
+
 @pytest.fixture(scope="module")
 def places():
     return list(read_bundled_places())
@@ -25,5 +26,3 @@ def test_soil_table_names_only_existing_districts(places):
     }
 
     assert overridden_regions <= {(place.state, place.district) for place in places}
-
-

@@ -57,6 +57,7 @@ UNUSABLE_FILES = {
     "no line has the feature class P": b"",
     "line 1 has 12 tab-separated columns": b"\t".join([b"IN"] * 12),
     "line 2 has an invalid position": ROW + b"\n" + ROW.replace(b"19.0686", b"19,0686"),
+    "line 1 has no name": ROW.replace("Hiware Bāzār".encode(), b"\0"),
     "nor a complete ZIP archive": build_archive()[:-30],
     "the bundle has all its places": ROW.replace("Hiware Bāzār".encode(), b"Parner"),
 }

@@ -106,7 +106,9 @@ def start_api(start_process, client):
         with socket.create_server(("127.0.0.1", 0)) as listener:
             options = [f"--bind=fd://{listener.fileno()}", *extra_options, "neerbhoomi.wsgi:app"]
             process = start_process("gunicorn", *options, pass_fds=[listener.fileno()])
-            return ApiSession(f"http://127.0.0.1:{listener.getsockname()[1]}", client.token, process)
+            return ApiSession(
+                f"http://127.0.0.1:{listener.getsockname()[1]}", client.token, process
+            )
 
     return start_gunicorn
 

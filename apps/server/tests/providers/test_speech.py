@@ -166,7 +166,9 @@ def test_espeak_replaces_a_failed_coqui_server(coqui, reply):
         pytest.param({"status": 500}, 0, 2, id="closed after a refused sentence"),
     ],
 )
-def test_coqui_circuit_breaker(coqui, stopped_clock, reply, elapsed_seconds, expected_request_count):
+def test_coqui_circuit_breaker(
+    coqui, stopped_clock, reply, elapsed_seconds, expected_request_count
+):
     responses.post(f"{COQUI_URL}/api/tts", **reply)
     coqui.synthesize_speech("पानी दें।", Language.HINDI)
     stopped_clock.shift(elapsed_seconds)

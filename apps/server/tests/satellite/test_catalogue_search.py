@@ -86,7 +86,9 @@ def test_invalid_optional_property_keeps_its_item(pipeline, name):
 
 def test_invalid_feature_and_unused_link_keep_their_page(pipeline):
     item = pipeline.publish_product()
-    pipeline.server.intercept = lambda request: jsonify(features=[None, item], links=[{"rel": "root"}])
+    pipeline.server.intercept = lambda request: jsonify(
+        features=[None, item], links=[{"rel": "root"}]
+    )
 
     assert search_products(pipeline)[0].id == item["id"]
 

@@ -8,3 +8,6 @@ class StandInCodeSender:
     def send_code(self, phone: str, code: str) -> None:
         self.last_code_by_phone[phone] = code
         print(f"Code for {phone}: {code}", flush=True)
+
+    def verify_login(self) -> None:
+        """There is no gateway to log in to."""

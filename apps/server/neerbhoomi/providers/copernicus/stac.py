@@ -6,7 +6,15 @@ from datetime import date
 from typing import Annotated, Any, Literal
 
 import requests
-from pydantic import AliasChoices, AliasPath, AwareDatetime, BaseModel, Field, FiniteFloat, OnErrorOmit
+from pydantic import (
+    AliasChoices,
+    AliasPath,
+    AwareDatetime,
+    BaseModel,
+    Field,
+    FiniteFloat,
+    OnErrorOmit,
+)
 from shapely.errors import ShapelyError
 from shapely.geometry import shape
 
@@ -50,7 +58,9 @@ class StacPage(BaseModel):
 def build_raster_alias(name: str) -> AliasChoices:
     """STAC 1.1 states a value on the band or else on the asset, and STAC 1.0 in raster:bands."""
     return AliasChoices(
-        AliasPath("bands", 0, f"raster:{name}"), f"raster:{name}", AliasPath("raster:bands", 0, name)
+        AliasPath("bands", 0, f"raster:{name}"),
+        f"raster:{name}",
+        AliasPath("raster:bands", 0, name),
     )
 
 
@@ -107,10 +117,7 @@ def convert_item(feature: dict[str, Any]) -> Product:
             west=red.transform[2],
             north=red.transform[5],
         ),
-        files={
-            band: convert_asset(band, asset, version)
-            for band, asset in assets.items()
-        },
+        files={band: convert_asset(band, asset, version) for band, asset in assets.items()},
     )
 
 

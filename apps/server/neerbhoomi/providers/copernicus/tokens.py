@@ -56,14 +56,20 @@ class TokenSource:
             session.execute(select(func.pg_advisory_xact_lock(func.hashtext("copernicus_token"))))
             now = get_current_time()
             token = session.get(CopernicusToken, self.username)
-            if token and token.access_token != rejected_token and token.expires_at - RENEWAL_MARGIN > now:
+            if (
+                token
+                and token.access_token != rejected_token
+                and token.expires_at - RENEWAL_MARGIN > now
+            ):
                 return token.access_token
             pause = session.get(RateLimitCounter, FAILED_LOGIN_KEY)
             if pause and pause.expires_at > now:
                 delay_seconds = (pause.expires_at - now).total_seconds()
                 raise LoginPausedError("the last Copernicus login failed", delay_seconds)
             try:
-                return session.merge(self._renew_token(token.refresh_token if token else None)).access_token
+                return session.merge(
+                    self._renew_token(token.refresh_token if token else None)
+                ).access_token
             except ProviderError as error:
                 failure = self._pause_logins(session, error)
         # Raised outside the transaction, so that the pause is committed.
@@ -75,7 +81,9 @@ class TokenSource:
             delay_seconds = error.retry_after_seconds
         expires_at = get_current_time() + timedelta(seconds=delay_seconds)
         session.merge(RateLimitCounter(**FAILED_LOGIN_KEY, used_count=1, expires_at=expires_at))
-        logger.error("Copernicus login failed, pausing downloads for %d s: %s", delay_seconds, error)
+        logger.error(
+            "Copernicus login failed, pausing downloads for %d s: %s", delay_seconds, error
+        )
         return LoginPausedError(f"Copernicus login failed: {error}", delay_seconds)
 
     def _renew_token(self, refresh_token: str | None) -> CopernicusToken:

@@ -68,9 +68,7 @@ def open_response(request: requests.Request) -> Iterator[requests.Response]:
     try:
         with hold_connection_slot(), DeadlineSession(MAX_TRANSFER_SECONDS) as session:
             prepared = session.prepare_request(request)
-            with session.send(
-                prepared, stream=True, allow_redirects=False
-            ) as response:
+            with session.send(prepared, stream=True, allow_redirects=False) as response:
                 if response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
                     delay = parse_retry_delay(response)
                     raise ProviderRateLimitError("Copernicus answered 429", delay)

@@ -6,8 +6,8 @@ from datetime import datetime, timedelta
 
 import requests
 
-from neerbhoomi.infrastructure.counters import CounterName, ProviderName, increment_counter
 from neerbhoomi.infrastructure.clock import get_current_time
+from neerbhoomi.infrastructure.counters import CounterName, ProviderName, increment_counter
 from neerbhoomi.localization import Language
 from neerbhoomi.providers.errors import ProviderError
 from neerbhoomi.providers.http import DeadlineSession, describe_request_error

@@ -49,7 +49,9 @@ def choose_language(
         for language, codes in WHISPER_CODES.items()
     }
     is_short = duration_seconds < SHORT_UTTERANCE_SECONDS
-    min_fraction = MIN_SHORT_UTTERANCE_LANGUAGE_PROBABILITY if is_short else MIN_LANGUAGE_PROBABILITY
+    min_fraction = (
+        MIN_SHORT_UTTERANCE_LANGUAGE_PROBABILITY if is_short else MIN_LANGUAGE_PROBABILITY
+    )
     for language, probability in probabilities.items():
         if probability > min_fraction * sum(probabilities.values()):
             return language

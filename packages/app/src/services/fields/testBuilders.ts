@@ -69,6 +69,7 @@ export function buildField(overview: Partial<Field["overview"]> = {}): Field {
       endDate: null,
       status: "active",
     },
+    zonesVersion: "",
     zones: [{ zoneId: 0, polygon: boundary, areaHa: 1, ...centroid }],
     overview: {
       sceneStatus: "ready",
