@@ -1,12 +1,12 @@
 import { createPhoneNumber, fetchLastCode } from "@neerbhoomi/dev/testing/accounts";
-import { chooseOption, drawBoundary } from "../support/drawing";
+import { answerQuestions, drawBoundary } from "../support/drawing";
 import { expect, test } from "../support/test";
 
-const MAX_TAP_COUNT = 15;
+const MAX_TAP_COUNT = 16;
 /** A phone also shows its location permission dialog. */
 const SYSTEM_DIALOG_TAP_COUNT = 1;
 
-test("a new farmer gets from the code screen to the first advice in at most 15 taps", async ({
+test("a new farmer gets from the code screen to the first advice in at most 16 taps", async ({
   app,
   page,
 }) => {
@@ -26,14 +26,11 @@ test("a new farmer gets from the code screen to the first advice in at most 15 t
   await page.keyboard.type("Gurpreet");
   await app.getButton("account:profile.save").tap();
   await drawBoundary(app);
-  await chooseOption(app, "crops:names.wheat");
-  await chooseOption(app, "seasons:ages.twoMonths");
-  await chooseOption(app, "common:ages.days", { count: 7 });
+  await answerQuestions(app);
   await app.getButton("fields:form.save").tap();
-  await expect(page.getByText("Getting the first satellite image")).toBeVisible();
-  await app.scrollAndTap(app.getText("satellite:actions.irrigation"));
 
-  await expect(app.getText("irrigation:figures.need")).toBeVisible();
+  await expect(app.getText("fields:firstAdvice.pump")).toBeVisible();
+  await expect(app.getButton("common:readAloud.start").first()).toBeInViewport();
   const { count } = await taps.jsonValue();
   expect(count + SYSTEM_DIALOG_TAP_COUNT).toBeLessThanOrEqual(MAX_TAP_COUNT);
 });

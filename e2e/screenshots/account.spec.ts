@@ -1,4 +1,10 @@
-import { createPhoneNumber, createWrongCode } from "@neerbhoomi/dev/testing/accounts";
+import {
+  createAccount,
+  createPhoneNumber,
+  createWrongCode,
+  fetchLastCode,
+  makeAccountDormant,
+} from "@neerbhoomi/dev/testing/accounts";
 import type { AppDriver } from "../support/appDriver";
 import { expect, test } from "../support/test";
 
@@ -76,6 +82,31 @@ test("expired code", async ({ app, page }) => {
   await page.getByTestId("otp_input_0").fill("123456");
   await expect(app.getText("account:errors.code_expired")).toBeVisible();
   await app.capture("code-expired");
+});
+
+test("dormant account", async ({ app, page }) => {
+  const account = await createAccount("no_conversations");
+  await makeAccountDormant(account);
+  await app.openSignedOut();
+  await submitNumber(app, account.user.phone);
+  await expect(app.getText("account:code.title")).toBeVisible();
+  await page.getByTestId("otp_input_0").fill(await fetchLastCode(account.user.phone));
+  await page.getByLabel(app.t("account:check.place")).fill("Patiala");
+  await app.getButton("account:check.open").tap();
+  await expect(
+    app.getText("account:errors.account_answer_wrong", { remainingTries: 4 }),
+  ).toBeVisible();
+  await app.capture("account-check");
+});
+
+test("signed-in phones", async ({ app }) => {
+  await app.open({ scenario: "lost_phone", route: "/settings/phones" });
+  await expect(app.getText("account:phones.current")).toBeVisible();
+  await app.capture("settings-phones");
+
+  await app.getButton("account:phones.signOutLabel", { name: "Redmi 9A" }).tap();
+  await expect(app.getText("account:phones.signOutMessage")).toBeVisible();
+  await app.capture("settings-phones-sign-out");
 });
 
 test("profile setup", async ({ app, page }) => {

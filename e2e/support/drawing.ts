@@ -22,6 +22,26 @@ export function chooseOption(
     .tap();
 }
 
+export async function chooseCrop(app: AppDriver, cropCode: string): Promise<void> {
+  await chooseOption(app, `crops:names.${cropCode}`);
+}
+
+/** Answers the date question, and confirms the date if today's season makes it unusual. */
+export async function chooseSowingDate(app: AppDriver, key: string): Promise<void> {
+  await chooseOption(app, key);
+  await expect(app.getText(key)).toBeHidden();
+  const confirmation = app.getButton("seasons:date.confirm");
+  if (await confirmation.isVisible()) await confirmation.tap();
+}
+
+/** Answers the questions of Add field with flood-irrigated wheat that is two months old. */
+export async function answerQuestions(app: AppDriver): Promise<void> {
+  await chooseCrop(app, "wheat");
+  await chooseSowingDate(app, "seasons:ages.twoMonths");
+  await chooseOption(app, "fields:irrigationTypes.flood");
+  await chooseOption(app, "common:ages.days", { count: 7 });
+}
+
 /** Completes the first step of Add field with four corners at the phone's location. */
 export async function drawBoundary(app: AppDriver): Promise<void> {
   await app.getButton("drawing:find.locate").tap();

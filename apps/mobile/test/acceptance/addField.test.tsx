@@ -1,7 +1,8 @@
 import type { ApiClient } from "@neerbhoomi/api";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { drawAtLocation, fakeMap, RECTANGLE } from "../support/drawing";
+import { chooseSowingDate, drawAtLocation, fakeMap, RECTANGLE } from "../support/drawing";
 import { chooseOption, pressButton, renderApp, setOnline, t } from "../support/renderApp";
+import { stallRequests } from "../support/stallRequests";
 
 async function renderFields() {
   const app = await renderApp({
@@ -17,6 +18,13 @@ async function openDetails() {
   await pressButton(t("fields:addField"));
   await drawAtLocation(RECTANGLE);
   await pressButton(t("drawing:next"));
+}
+
+async function answerQuestions() {
+  await chooseOption("Wheat");
+  await chooseSowingDate("3 months ago");
+  await chooseOption("Flood");
+  await chooseOption("7 days ago");
 }
 
 async function saveAndReturnToList() {
@@ -36,7 +44,7 @@ function waitForServerField(api: ApiClient) {
 test("acceptance check 4: a 4-point boundary saved with Wheat shows its area in ha and status pending", async () => {
   const { api } = await renderFields();
   await openDetails();
-  await chooseOption("Wheat");
+  await answerQuestions();
 
   await saveAndReturnToList();
 
@@ -62,7 +70,7 @@ test("acceptance check 5: a self-crossing boundary cannot be saved and says so",
 test("the detected soil is pre-filled and saved as detected", async () => {
   const { api } = await renderFields();
   await openDetails();
-  await chooseOption("Wheat");
+  await answerQuestions();
   await screen.findByText(t("fields:soil.detected", { district: "Ludhiana" }));
 
   await saveAndReturnToList();
@@ -73,7 +81,7 @@ test("the detected soil is pre-filled and saved as detected", async () => {
 test("the farmer's soil replaces the detected one", async () => {
   const { api } = await renderFields();
   await openDetails();
-  await chooseOption("Wheat");
+  await answerQuestions();
   fireEvent.press(await screen.findByText("Alluvial"));
   await chooseOption(/Sandy/);
 
@@ -82,34 +90,67 @@ test("the farmer's soil replaces the detected one", async () => {
   expect(await waitForServerField(api)).toMatchObject({ soilType: "sandy", soilDetected: false });
 });
 
+test("a save before the soil's look-up has answered stores the soil of the area", async () => {
+  const { api } = await renderFields();
+  const releaseRequests = stallRequests("/soil");
+  await openDetails();
+  await answerQuestions();
+  await pressButton(t("fields:form.save"));
+
+  releaseRequests();
+
+  expect(await waitForServerField(api)).toMatchObject({ soilType: "alluvial" });
+});
+
 test("a transplanted crop asks for its transplanting date", async () => {
   await renderFields();
   await openDetails();
 
   await chooseOption("Paddy");
 
-  expect(screen.getByText("Transplanting date")).toBeOnTheScreen();
+  expect(screen.getByText("When did you transplant?")).toBeOnTheScreen();
 });
 
-test("only a crop that is already growing asks for its last watering", async () => {
+test("a date outside the crop's season is questioned", async () => {
   await renderFields();
   await openDetails();
-  expect(screen.queryByText("When did you last water?")).toBeNull();
+  await chooseOption("Mustard");
+  const isAutumn = [8, 9, 10].includes(new Date().getMonth());
 
-  await chooseOption("1 month ago");
+  await chooseOption(isAutumn ? "3 months ago" : "Today");
+
+  expect(
+    screen.getByText("Mustard is usually sown from 1 October to 31 October."),
+  ).toBeOnTheScreen();
+});
+
+test("moving the sowing date past the last watering asks for the watering again", async () => {
+  await renderFields();
+  await openDetails();
+  await answerQuestions();
+  fireEvent.press(screen.getByText("Last watering"));
+  await chooseOption("Another day");
+  await pressButton(t("common:actions.previousMonth"));
+  fireEvent.press(screen.getByText("1"));
+  fireEvent.press(await screen.findByText("Sowing date"));
+
+  await chooseSowingDate("2 weeks ago");
 
   expect(screen.getByText("When did you last water?")).toBeOnTheScreen();
 });
 
-test("saving without a crop keeps the form and names the mistake", async () => {
-  await renderFields();
+test("after a restart, Fields offers to resume the form with its answers", async () => {
+  const { api, restart } = await renderFields();
   await openDetails();
-  await screen.findByRole("radio", { name: "Wheat" });
+  await chooseOption("Mustard");
+  await chooseSowingDate("Today");
+  await restart("/fields");
 
+  await pressButton(t("fields:draft.resume"));
+  await chooseOption("Drip");
   await pressButton(t("fields:form.save"));
 
-  expect(screen.getAllByText(t("fields:form.cropRequired"))[0]).toBeOnTheScreen();
-  expect(screen.getByText("0.60 ha (1.5 acres)")).toBeOnTheScreen();
+  expect(await waitForServerField(api)).toMatchObject({ activeSeason: { cropCode: "mustard" } });
 });
 
 test("a field added with no network survives a restart and reaches the server later", async () => {
@@ -118,8 +159,8 @@ test("a field added with no network survives a restart and reaches the server la
   await screen.findByRole("radio", { name: "Wheat" });
   setOnline(false);
   await restart("/field/new");
-  await pressButton(t("drawing:next"));
-  await chooseOption("Wheat");
+  await answerQuestions();
+  await chooseOption(/Sandy/);
   await saveAndReturnToList();
   await restart("/fields");
   await screen.findByText("Waiting to sync");

@@ -3,7 +3,7 @@ import { themes } from "@neerbhoomi/ui";
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { Path } from "react-native-svg";
-import { fakeMap, RECTANGLE, tapMap } from "../support/drawing";
+import { chooseSowingDate, fakeMap } from "../support/drawing";
 import { openStoredQueue } from "../support/queue";
 import { chooseOption, pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
@@ -85,29 +85,6 @@ test("an edited name reaches the server", async () => {
   await waitFor(async () => expect((await fetchField()).name).toBe("North plot"));
 });
 
-test("a redrawn boundary reaches the server", async () => {
-  const { fetchField } = await renderField("field_list", "edit");
-  fireEvent.press(await screen.findByText(t("fields:form.editBoundary")));
-  await pressButton(t("drawing:startOver"));
-  tapMap(RECTANGLE.slice(0, 3));
-  await pressButton(t("drawing:useBoundary"));
-
-  await pressButton(t("fields:form.save"));
-
-  await waitFor(async () => expect((await fetchField()).areaHa).toBeCloseTo(0.3));
-});
-
-test("closing the map on an invalid shape keeps the field's boundary", async () => {
-  await renderField("field_list", "edit");
-  fireEvent.press(await screen.findByText(t("fields:form.editBoundary")));
-  await pressButton(t("drawing:startOver"));
-  tapMap(RECTANGLE.slice(0, 1));
-
-  await pressButton(t("common:actions.close"));
-
-  expect(screen.getByText("0.60 ha (1.5 acres)")).toBeOnTheScreen();
-});
-
 test("a field with unsaved edits is deleted after a confirmation", async () => {
   const { fetchField } = await renderField("field_list", "edit");
   fireEvent.changeText(await screen.findByLabelText(t("fields:form.name")), "North plot");
@@ -139,7 +116,8 @@ test("a field that the server rejected can be corrected", async () => {
   fireEvent.press(await screen.findByText(t("fields:statuses.rejected")));
   await pressButton(t("sync:notice.review"));
   await pressButton(t("sync:correct"));
-  await chooseOption("1 month ago");
+  fireEvent.press(await screen.findByText("Sowing date"));
+  await chooseSowingDate("1 month ago");
 
   await pressButton(t("fields:form.save"));
 

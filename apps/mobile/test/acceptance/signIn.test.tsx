@@ -3,6 +3,7 @@ import {
   createPhoneNumber,
   createWrongCode,
   fetchLastCode,
+  makeAccountDormant,
 } from "@neerbhoomi/dev/testing/accounts";
 import { createTranslate } from "@neerbhoomi/dev/testing/translations";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
@@ -55,9 +56,65 @@ test("acceptance check 2: a locked entry offers a new code after the countdown",
   await lockCodeEntry(phone);
 
   shiftPhoneClock(60_000);
+
+  expect(await screen.findByRole("button", { name: t("account:code.resend") })).toBeEnabled();
+});
+
+test("a new code unlocks the entry", async () => {
+  await renderSignedOutApp({ route: `/code?digits=91${createPhoneNumber()}&isLocked=true` });
+
   await pressButton(t("account:code.resend"));
 
   await waitFor(() => expect(screen.getByTestId("otp_input_0")).toBeEnabled());
+});
+
+test("sending to a locked number again within a minute shows the lock", async () => {
+  const phone = createPhoneNumber();
+  await renderSignedOutApp();
+  await sendCode(phone);
+  await lockCodeEntry(phone);
+  await pressButton(t("account:code.changeNumber"));
+
+  await sendCode(phone);
+
+  expect(screen.getByText(t("account:errors.code_locked"))).toBeOnTheScreen();
+  expect(screen.queryByText(/We sent a message/)).toBeNull();
+});
+
+describe("a dormant account on a new phone", () => {
+  beforeEach(async () => {
+    const account = await createAccount("no_conversations");
+    await makeAccountDormant(account);
+    await renderSignedOutApp();
+    await signIn(account.user.phone);
+  });
+
+  test("opens after the name of a town near its field", async () => {
+    fireEvent.changeText(
+      await screen.findByLabelText(t("account:check.place")),
+      "Mullanpur, Ludhiana",
+    );
+    await pressButton(t("account:check.open"));
+
+    expect(await screen.findByRole("tab", { name: "Irrigation" })).toBeSelected();
+  });
+
+  test("can be replaced by a new account", async () => {
+    await pressButton(t("account:check.startNew"));
+    await pressButton(t("account:check.startNewConfirm"));
+
+    expect(await screen.findByText(t("account:profile.title"))).toBeOnTheScreen();
+  });
+});
+
+test("a lost phone is signed out from the list of phones", async () => {
+  const { api } = await renderApp({ scenario: "lost_phone", route: "/settings/phones" });
+
+  await pressButton("Sign out Redmi 9A");
+  await pressButton(t("account:phones.signOut"));
+
+  await screen.findByText(t("account:phones.onlyThis"));
+  expect((await api.request("GET /users/me/sessions")).items).toMatchObject([{ isCurrent: true }]);
 });
 
 test("an invalid number is refused beside the field", async () => {

@@ -9,7 +9,7 @@ import type { BaseMapProps, MapService } from "@neerbhoomi/app/src/services/plat
 import { fireEvent, screen } from "@testing-library/react-native";
 import { useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
-import { pressButton, t } from "./renderApp";
+import { chooseOption, pressButton, t } from "./renderApp";
 
 /** 0.60 ha, in metres from the centre of the map. */
 export const RECTANGLE: Point[] = [
@@ -54,4 +54,11 @@ export async function drawAtLocation(points: Point[]): Promise<void> {
   await pressButton(t("drawing:find.locate"));
   await screen.findByText(t("drawing:tap.first"));
   tapMap(points);
+}
+
+/** Answers the date question, and confirms the date if today's season makes it unusual. */
+export async function chooseSowingDate(name: string): Promise<void> {
+  await chooseOption(name);
+  const confirmation = screen.queryByRole("button", { name: t("seasons:date.confirm") });
+  if (confirmation) fireEvent.press(confirmation);
 }

@@ -30,11 +30,12 @@ def list_fields(client):
     return client.get("/fields").json["items"]
 
 
-def test_new_field_has_its_area(client):
-    response = post_field(client)
+def test_creation_answers_201(client):
+    assert post_field(client).status_code == 201
 
-    assert response.status_code == 201
-    assert response.json["areaHa"] == pytest.approx(0.6, abs=1e-3)
+
+def test_new_field_has_its_area(client):
+    assert post_field(client).json["areaHa"] == pytest.approx(0.6, abs=1e-3)
 
 
 def test_new_field_names_its_owner(client, user):

@@ -38,18 +38,21 @@ class SoilQuery(CamelModel):
 class SoilSuggestion(CamelModel):
     soil_type: SoilType | None
     district: str | None
+    state: str | None
 
 
 @router.route("GET", "/places")
 def list_places(query: PlaceQuery) -> PlacePage:
-    """q is a name with an optional district or state, a PIN code, or coordinates."""
+    """q is an address, a map link, a PIN code, coordinates or a plus code."""
     return PlacePage(items=[PlaceResponse.model_validate(item) for item in search_places(query.q)])
 
 
 @router.route("GET", "/soil")
 def get_soil_suggestion(query: SoilQuery) -> SoilSuggestion:
-    """Both properties are null outside India."""
+    """All properties are null outside India."""
     region = find_region(query.lat, query.lon)
     if region is None:
-        return SoilSuggestion(soil_type=None, district=None)
-    return SoilSuggestion(soil_type=suggest_soil(region), district=region.district)
+        return SoilSuggestion(soil_type=None, district=None, state=None)
+    return SoilSuggestion(
+        soil_type=suggest_soil(region), district=region.district, state=region.state
+    )

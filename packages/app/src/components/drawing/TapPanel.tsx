@@ -1,8 +1,9 @@
 import { useValue } from "@legendapp/state/react";
-import { Badge, Button } from "@neerbhoomi/ui";
+import { Button } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useUser } from "../../hooks/session/useUser";
+import { formatAreaNearLimit } from "../../services/drawing/areaText";
 import { MAX_AREA_HA, MAX_CORNER_COUNT, MIN_AREA_HA } from "../../services/fields/boundaryRules";
 import type { DrawingStore } from "../../state/drawing/drawingStore";
 import { PanelHeading } from "./PanelHeading";
@@ -20,6 +21,7 @@ export function TapPanel({ drawing, isNewField, onDone }: TapPanelProps) {
   const { areaUnit } = useUser();
   const { error, areaHa } = useValue(drawing.check$);
   const cornerCount = useValue(() => drawing.state$.corners.get().length);
+  const limitHa = error === "boundary_too_small" ? MIN_AREA_HA : MAX_AREA_HA;
   const cornerText = t("cornerCount", { count: cornerCount });
 
   function finishShape() {
@@ -36,7 +38,6 @@ export function TapPanel({ drawing, isNewField, onDone }: TapPanelProps) {
           message={
             areaUnit === "hectare" ? cornerText : `${formatLocalArea(areaHa)} · ${cornerText}`
           }
-          badge={isNewField && <Badge label={t("step", { number: 1 })} />}
         />
       )}
       {error === "boundary_too_few_corners" && (
@@ -51,7 +52,7 @@ export function TapPanel({ drawing, isNewField, onDone }: TapPanelProps) {
           color="danger"
           title={t(`invalid.${error}.title`)}
           message={t(`invalid.${error}.message`, {
-            area: formatLocalArea(areaHa),
+            area: formatAreaNearLimit(areaHa, limitHa, formatLocalArea),
             minArea: formatLocalArea(MIN_AREA_HA),
             maxArea: formatLocalArea(MAX_AREA_HA),
             maxCount: MAX_CORNER_COUNT,

@@ -2,9 +2,7 @@ import type { Schemas } from "@neerbhoomi/api";
 import { Seedling } from "./Seedling";
 import { Ellipse, Path } from "react-native-svg";
 import { palette } from "./palette";
-import { Dots, PictureFrame, Positioned, Stroke } from "./shapes";
-
-const GROUND_PATH = "M0 48H64A16 16 0 0 1 48 64H16A16 16 0 0 1 0 48";
+import { Dots, GROUND_PATH, PictureFrame, Positioned, Stroke } from "./shapes";
 
 function Drip() {
   return (

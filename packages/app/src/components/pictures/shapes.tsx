@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 import { palette } from "./palette";
 
+export const GROUND_PATH = "M0 48H64A16 16 0 0 1 48 64H16A16 16 0 0 1 0 48";
+
 interface PictureFrameProps {
   size: number;
   backdrop: string;

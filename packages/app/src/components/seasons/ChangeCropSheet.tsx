@@ -43,7 +43,12 @@ export function ChangeCropSheet({ field, isOpen, onClose }: ChangeCropSheetProps
       }
     >
       <Notice message={t("change.message", { crop: getCropName(field.activeSeason.cropCode) })} />
-      <PlantingFields value={planting} onChange={setDraft} lat={field.centroid.lat} today={today} />
+      <PlantingFields
+        value={planting}
+        onChange={setDraft}
+        position={field.centroid}
+        today={today}
+      />
     </Sheet>
   );
 }

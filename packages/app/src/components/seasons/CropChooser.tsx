@@ -1,7 +1,6 @@
 import {
   ChoiceGrid,
   ChoiceTile,
-  FormField,
   IconTile,
   Notice,
   SearchField,
@@ -12,39 +11,32 @@ import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCropName } from "../../hooks/crops/useCropName";
 import { useLanguage } from "../../hooks/useLanguage";
-import { LANGUAGES } from "../../i18n/languages";
+import { searchCrops } from "../../services/seasons/cropSearch";
 import type { Crop } from "../../services/seasons/planting";
 import { CropPicture } from "../pictures/CropPicture";
 
-const SHORTLIST_LENGTH = 5;
 const PICTURE_SIZE = 56;
 
 interface CropChooserProps {
   crops: readonly Crop[];
   value: Crop | undefined;
   onChange: (crop: Crop) => void;
-  error?: string;
-  hint?: string;
+  shortlistLength: number;
 }
 
 /** The most common crops as pictures, and a sheet with all of them. */
-export function CropChooser({ crops, value, onChange, error, hint }: CropChooserProps) {
+export function CropChooser({ crops, value, onChange, shortlistLength }: CropChooserProps) {
   const { t } = useTranslation(["seasons", "crops"]);
   const getCropName = useCropName();
   // Tamil crop names are single words that are wider than a third of the screen.
   const columnCount = useLanguage() === "ta" ? 2 : 3;
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState("");
-  const commonCrops = crops.slice(0, SHORTLIST_LENGTH);
+  const commonCrops = crops.slice(0, shortlistLength);
   const shortlist =
     !value || commonCrops.includes(value) ? commonCrops : [...commonCrops.slice(0, -1), value];
 
-  // The keyboard's language often differs from the interface's.
-  const matches = crops.filter(({ code, name }) =>
-    [name, ...LANGUAGES.map((lng) => t(`crops:names.${code}`, { lng, defaultValue: name }))].some(
-      (text) => text.toLowerCase().includes(searchText.trim().toLowerCase()),
-    ),
-  );
+  const matches = searchCrops(crops, searchText);
   const groups = [...new Set(matches.map((crop) => crop.group))];
 
   function openList() {
@@ -68,7 +60,7 @@ export function CropChooser({ crops, value, onChange, error, hint }: CropChooser
   }
 
   return (
-    <FormField label={t("crop.label")} error={error} hint={hint}>
+    <>
       <ChoiceGrid columnCount={columnCount}>
         {shortlist.map(renderTile)}
         <ChoiceTile
@@ -103,6 +95,6 @@ export function CropChooser({ crops, value, onChange, error, hint }: CropChooser
           </Fragment>
         ))}
       </Sheet>
-    </FormField>
+    </>
   );
 }

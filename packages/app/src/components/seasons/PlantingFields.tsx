@@ -1,73 +1,73 @@
-import { DateField, Skeleton, Stepper } from "@neerbhoomi/ui";
+import { DateField, FormField, Notice, Skeleton } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useCrops } from "../../hooks/seasons/useCrops";
-import { useFormatters } from "../../hooks/useFormatters";
-import { addCalendarDays } from "../../services/calendarDates";
+import { useSeasonWarning } from "../../hooks/seasons/useSeasonWarning";
+import type { Position } from "../../services/geometry/plane";
 import {
   getDateKind,
   getSowingDateRange,
+  isSowingDateValid,
+  listCropAges,
   selectCrop,
+  selectSowingDate,
+  type Crop,
   type Planting,
 } from "../../services/seasons/planting";
 import { ChipGroup } from "../fields/ChipGroup";
 import { QueryView } from "../query/QueryView";
 import { CropChooser } from "./CropChooser";
+import { DurationStepper } from "./DurationStepper";
 
-const DURATION_STEP_DAYS = 5;
-/** Farmers remember a crop's age more often than its date. */
-const ANNUAL_AGES = [
-  { key: "twoWeeks", dayCount: 14 },
-  { key: "oneMonth", dayCount: 30 },
-  { key: "twoMonths", dayCount: 61 },
-] as const;
-const PERENNIAL_AGES = [
-  { key: "oneYear", dayCount: 365 },
-  { key: "threeYears", dayCount: 1_096 },
-  { key: "tenYears", dayCount: 3_652 },
-] as const;
+/** Two rows, so that the date shows without scrolling. */
+const SHORTLIST_LENGTH = 5;
 
 interface PlantingFieldsProps {
   value: Planting;
   onChange: (planting: Planting) => void;
-  /** The field's latitude, which selects a crop's usual duration. */
-  lat: number;
+  /** The field's position, which selects a crop's usual season and duration. */
+  position: Position;
   today: string;
-  cropError?: string;
-  cropHint?: string;
 }
 
-/** The inputs of a season: crop, sowing date and duration. */
-export function PlantingFields({
-  value,
-  onChange,
-  lat,
-  today,
-  cropError,
-  cropHint,
-}: PlantingFieldsProps) {
+/** The inputs of a new season: crop, sowing date and duration. */
+export function PlantingFields({ value, onChange, position, today }: PlantingFieldsProps) {
   const { t } = useTranslation("seasons");
-  const { formatDate } = useFormatters();
+  const getSeasonWarning = useSeasonWarning(position);
   const query = useCrops();
   const crop = query.data?.find(({ code }) => code === value.cropCode);
-  const setSowingDate = (sowingDate: string) => onChange({ ...value, sowingDate });
-  const harvestDate = addCalendarDays(value.sowingDate, value.durationDays);
+  const warning = crop && getSeasonWarning(crop, value.sowingDate);
+
+  function setCrop(newCrop: Crop) {
+    const sowingDate = isSowingDateValid(value.sowingDate, newCrop, today)
+      ? value.sowingDate
+      : today;
+    onChange(selectCrop({ ...value, sowingDate }, newCrop, position.lat));
+  }
+
+  function setSowingDate(sowingDate: string) {
+    onChange(
+      crop ? selectSowingDate(value, sowingDate, crop, position.lat) : { ...value, sowingDate },
+    );
+  }
 
   return (
     <View style={styles.fields}>
-      <QueryView query={query} hasOfflineNotice={false} skeleton={<Skeleton height={240} />}>
-        {(crops) => (
-          <CropChooser
-            crops={crops}
-            value={crop}
-            error={cropError}
-            hint={cropHint}
-            onChange={(newCrop) => onChange(selectCrop(value, newCrop, lat, today))}
-          />
-        )}
-      </QueryView>
+      <FormField label={t("crop.label")}>
+        <QueryView query={query} hasOfflineNotice={false} skeleton={<Skeleton height={240} />}>
+          {(crops) => (
+            <CropChooser
+              crops={crops}
+              shortlistLength={SHORTLIST_LENGTH}
+              value={crop}
+              onChange={setCrop}
+            />
+          )}
+        </QueryView>
+      </FormField>
       <View style={styles.date}>
+        {warning ? <Notice tone="warning" icon="calendar" message={warning} /> : null}
         <DateField
           label={t(`date.${getDateKind(crop)}`)}
           hint={crop?.canRatoon ? t("date.ratoonHint") : undefined}
@@ -77,28 +77,15 @@ export function PlantingFields({
           {...getSowingDateRange(crop, today)}
         />
         <ChipGroup
-          options={(crop?.isPerennial ? PERENNIAL_AGES : ANNUAL_AGES).map(({ key, dayCount }) => ({
-            value: addCalendarDays(today, -dayCount),
+          options={listCropAges(crop, today).map(({ key, date }) => ({
+            value: date,
             label: t(`ages.${key}`),
           }))}
           value={value.sowingDate}
           onChange={setSowingDate}
         />
       </View>
-      {crop && !crop.isPerennial && (
-        <Stepper
-          label={t("duration.label")}
-          hint={t(crop.hasIndianStages ? "duration.hint" : "duration.borrowedHint", {
-            date: formatDate(harvestDate, "long"),
-          })}
-          value={value.durationDays}
-          onChange={(durationDays) => onChange({ ...value, durationDays })}
-          min={crop.minDurationDays}
-          max={crop.maxDurationDays}
-          step={DURATION_STEP_DAYS}
-          formatValue={(count) => t("dayCount", { count })}
-        />
-      )}
+      {crop && <DurationStepper crop={crop} value={value} onChange={onChange} />}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { useUnsentItems } from "../../hooks/queue/useUnsentItems";
 import { useAuthentication } from "../../hooks/session/useSession";
 
 export function AccountRows() {
-  const { t } = useTranslation(["settings", "sync"]);
+  const { t } = useTranslation(["settings", "sync", "account"]);
   const router = useRouter();
   const queue = useQueue();
   const { signOut } = useAuthentication();
@@ -32,6 +32,11 @@ export function AccountRows() {
             onPress={() => router.push("/changes")}
           />
         )}
+        <ListRow
+          icon="phone-portrait"
+          title={t("account:phones.title")}
+          onPress={() => router.push("/settings/phones")}
+        />
         <ListRow icon="log-out" title={t("signOut.action")} onPress={askToSignOut} />
         <ListRow
           icon="trash"

@@ -1,18 +1,16 @@
 import type { Schemas } from "@neerbhoomi/api";
 import { EMPTY_PAGE } from "../../services/queue/listUpdates";
 import type { QueryState } from "../api/queryState";
-import { getCurrentTime } from "../../services/clock";
 import { addSyncState, type Field } from "../../services/fields/field";
 import { useApiQuery } from "../api/useApiQuery";
 import { useQueue } from "../queue/useQueue";
 import { useQueueItems } from "../queue/useQueueItems";
 
 const POLL_INTERVAL_MS = 15_000;
-const MAX_POLLED_AGE_MS = 15 * 60_000;
 
-function isAwaitingFirstImage({ overview, createdAt }: Schemas["FieldResponse"]): boolean {
-  const ageMs = getCurrentTime() - Date.parse(createdAt);
-  return overview.cloudSituation === "pending" && ageMs < MAX_POLLED_AGE_MS;
+/** True for a new field, and again after a change of its boundary or crop. */
+function isAwaitingFirstImage({ overview }: Schemas["FieldResponse"]): boolean {
+  return overview.cloudSituation === "pending";
 }
 
 /** Returns the account's fields, oldest first, including changes that wait in the queue. */

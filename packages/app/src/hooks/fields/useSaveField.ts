@@ -5,13 +5,13 @@ import {
   buildAttributes,
   buildLastWatering,
   buildUpdate,
-  type FieldFormValues,
+  type CompleteFieldForm,
 } from "../../services/fields/fieldForm";
 import type { Field } from "../../services/fields/field";
 import { useQueue } from "../queue/useQueue";
 import type { SoilSuggestion } from "./useSoilSuggestion";
 
-type SaveField = (values: FieldFormValues, suggestion: SoilSuggestion) => string;
+type SaveField = (values: CompleteFieldForm, suggestion: SoilSuggestion) => string;
 
 /** Returns the function that queues the form of `field`, or of a new one, and returns its id. */
 export function useSaveField(field: Field | undefined, today: string): SaveField {
@@ -19,25 +19,23 @@ export function useSaveField(field: Field | undefined, today: string): SaveField
   // One id per form, so that a double tap creates one field.
   const [newFieldId] = useState(() => randomUUID());
 
-  function createField(values: FieldFormValues, suggestion: SoilSuggestion) {
-    const attributes = buildAttributes(values, suggestion.soilType);
+  function createField(values: CompleteFieldForm, suggestion: SoilSuggestion) {
     queue.enqueue("POST /fields", {
       body: {
         id: newFieldId,
-        ...attributes,
-        soilDetected:
-          suggestion.status === "detected" && attributes.soilType === suggestion.soilType,
+        ...buildAttributes(values),
+        soilDetected: values.soilType === suggestion.soilType,
         timeZone: getCalendars()[0].timeZone,
         lastWatering: buildLastWatering(values, today),
       },
     });
   }
 
-  function updateField(current: Field, values: FieldFormValues) {
+  function updateField(current: Field, values: CompleteFieldForm) {
     const rejected = current.rejectedRequest;
     if (rejected?.route === "POST /fields") {
       queue.enqueue(rejected.route, {
-        body: { ...rejected.body, ...buildAttributes(values, current.soilType) },
+        body: { ...rejected.body, ...buildAttributes(values) },
       });
     }
     if (rejected?.route === "PATCH /fields/{fieldId}") queue.discard(rejected.id);

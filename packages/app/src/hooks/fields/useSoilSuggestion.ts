@@ -1,33 +1,28 @@
 import type { Schemas } from "@neerbhoomi/api";
-import { computeCenter, type Position } from "../../services/geometry/plane";
+import type { Position } from "../../services/geometry/plane";
 import { useApiQuery } from "../api/useApiQuery";
+import { useIsOnline } from "../useIsOnline";
 
 /** About 100 m. A request's URL is logged more widely than its body. */
 const POSITION_DIGITS = 3;
 
-export interface SoilSuggestion {
-  status: "loading" | "detected" | "assumed";
-  soilType: Schemas["SoilType"];
-  district?: string | null;
+/** The properties are null outside India, and absent until the server has answered. */
+export interface SoilSuggestion extends Partial<Schemas["SoilSuggestion"]> {
+  isLoading: boolean;
 }
 
-/** Returns the usual soil around `corners`, or `fallback` offline and outside India. */
-export function useSoilSuggestion(
-  corners: readonly Position[],
-  fallback: Schemas["SoilType"],
-): SoilSuggestion {
-  const { lat, lon } = computeCenter(corners);
+/** Returns the district and state of `position`, and their usual soil. */
+export function useSoilSuggestion(position: Position | undefined): SoilSuggestion {
+  const isOnline = useIsOnline();
+  const { lat, lon } = position ?? { lat: 0, lon: 0 };
+  const query = {
+    lat: Number(lat.toFixed(POSITION_DIGITS)),
+    lon: Number(lon.toFixed(POSITION_DIGITS)),
+  };
   const { data, isLoading } = useApiQuery(
     "GET /soil",
-    {
-      query: {
-        lat: Number(lat.toFixed(POSITION_DIGITS)),
-        lon: Number(lon.toFixed(POSITION_DIGITS)),
-      },
-    },
-    { enabled: corners.length > 0, staleTime: "static", meta: { isPersisted: false } },
+    { query },
+    { enabled: position !== undefined, staleTime: "static", meta: { isPersisted: false } },
   );
-  if (data?.soilType)
-    return { status: "detected", soilType: data.soilType, district: data.district };
-  return { status: isLoading ? "loading" : "assumed", soilType: fallback };
+  return { ...data, isLoading: isLoading && isOnline };
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { FieldEditor } from "../../components/fields/FieldEditor";
+import { FieldEditor } from "../../components/fieldEditor/FieldEditor";
 import { FieldRoute } from "../../components/fields/FieldRoute";
 import { readFormValues } from "../../services/fields/fieldForm";
 import { applyFieldUpdate } from "../../services/fields/fieldWrites";

@@ -4,6 +4,7 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { DraftNotice } from "../../components/fieldEditor/DraftNotice";
 import { FieldCard, FieldCardSkeleton } from "../../components/fields/FieldCard";
 import { NoFieldState } from "../../components/fields/NoFieldState";
 import { OfflineNotice } from "../../components/query/OfflineNotice";
@@ -34,6 +35,7 @@ export function FieldsScreen() {
     return (
       <Screen header={<TitleHeader title={title} />} onRefresh={query.refetch}>
         <SyncNotice recordKey={["fields"]} />
+        <DraftNotice />
         <QueryView
           query={query}
           skeleton={[0, 1, 2].map((key) => (
@@ -72,6 +74,10 @@ export function FieldsScreen() {
         ListHeaderComponent={
           <View style={styles.header}>
             <OfflineNotice query={query} />
+            <DraftNotice />
+            {fields.map((field) => (
+              <DraftNotice key={field.id} field={field} />
+            ))}
             <SyncNotice recordKey={["fields"]} />
           </View>
         }

@@ -7,6 +7,7 @@ import type Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FieldRoute } from "../../components/fields/FieldRoute";
 import { ZoneMap } from "../../components/map/ZoneMap";
+import { FirstAdvice } from "../../components/fields/FirstAdvice";
 import { QueryView } from "../../components/query/QueryView";
 import { SyncNotice } from "../../components/sync/SyncNotice";
 import { FieldActions } from "../../components/satellite/FieldActions";
@@ -81,6 +82,7 @@ function FieldDetail({ field }: { field: Field }) {
       }
     >
       <SyncNotice recordKey={["fields", field.id]} hasPendingNotice />
+      <FirstAdvice field={field} />
       {selection.isAwaitingSync ? (
         <Notice icon="planet" title={t("unsynced.title")} message={t("unsynced.message")} />
       ) : (

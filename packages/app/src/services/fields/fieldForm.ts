@@ -1,6 +1,6 @@
 import type { Schemas } from "@neerbhoomi/api";
 import { createPolygon, listCorners, type Position } from "../geometry/plane";
-import type { Planting } from "../seasons/planting";
+import { createEmptyPlanting, type Planting } from "../seasons/planting";
 import type { Field } from "./field";
 
 export const MAX_NAME_LENGTH = 40;
@@ -9,19 +9,40 @@ export interface FieldFormValues {
   name: string;
   corners: Position[];
   planting: Planting;
-  /** Null until the farmer chooses; the suggested soil applies meanwhile. */
+  /** The farmer gave the sowing date for this crop, and not for one chosen before it. */
+  isDateConfirmed: boolean;
+  /** Null stands for a question that has no answer yet. */
   soilType: Schemas["SoilType"] | null;
-  irrigationType: Schemas["IrrigationType"];
+  irrigationType: Schemas["IrrigationType"] | null;
   /** A date, "never" (not since sowing) or "unknown". */
-  lastWatering: string;
+  lastWatering: string | null;
 }
 
-export function readFormValues(field: Field): FieldFormValues {
+export interface CompleteFieldForm extends FieldFormValues {
+  soilType: Schemas["SoilType"];
+  irrigationType: Schemas["IrrigationType"];
+}
+
+/** Nothing that decides the advice has a default. */
+export function createEmptyForm(name: string): FieldFormValues {
+  return {
+    name,
+    corners: [],
+    planting: createEmptyPlanting(""),
+    isDateConfirmed: false,
+    soilType: null,
+    irrigationType: null,
+    lastWatering: null,
+  };
+}
+
+export function readFormValues(field: Field): CompleteFieldForm {
   const { cropCode, sowingDate, durationDays } = field.activeSeason;
   return {
     name: field.name,
     corners: listCorners(field.boundary),
     planting: { cropCode, sowingDate, durationDays },
+    isDateConfirmed: true,
     soilType: field.soilType,
     irrigationType: field.irrigationType,
     lastWatering: "unknown",
@@ -54,20 +75,20 @@ export function buildLastWatering(
 }
 
 /** Returns the properties that creation and update share. */
-export function buildAttributes(values: FieldFormValues, suggestedSoilType: Schemas["SoilType"]) {
+export function buildAttributes(values: CompleteFieldForm) {
   return {
     name: values.name.trim(),
     boundary: createPolygon(values.corners),
-    soilType: values.soilType ?? suggestedSoilType,
+    soilType: values.soilType,
     irrigationType: values.irrigationType,
     ...values.planting,
   };
 }
 
 /** Returns only the changed properties, so that an edit made on another phone is not undone. */
-export function buildUpdate(field: Field, values: FieldFormValues): Schemas["FieldUpdate"] {
-  const previous: Record<string, unknown> = buildAttributes(readFormValues(field), field.soilType);
-  const changes = Object.entries(buildAttributes(values, field.soilType)).filter(
+export function buildUpdate(field: Field, values: CompleteFieldForm): Schemas["FieldUpdate"] {
+  const previous: Record<string, unknown> = buildAttributes(readFormValues(field));
+  const changes = Object.entries(buildAttributes(values)).filter(
     ([name, value]) => JSON.stringify(value) !== JSON.stringify(previous[name]),
   );
   const update: Schemas["FieldUpdate"] = Object.fromEntries(changes);

@@ -21,6 +21,7 @@ export const ROUTES_BY_ACCESS_LEVEL = {
     "settings/about",
     "settings/delete-account",
     "settings/help",
+    "settings/phones",
     "settings/privacy",
   ],
 };

@@ -34,8 +34,10 @@ export interface DrawingStore {
   state$: Observable<DrawingState>;
   /** Derived from the current corners, so an error never outlives its cause. */
   check$: Observable<BoundaryCheck>;
-  /** False while the boundary is the initial one and no walk has begun. */
-  hasChanges(): boolean;
+  /** False while the boundary is `corners`, by default the initial one, and no walk has begun. */
+  hasChanges(corners?: Position[]): boolean;
+  /** Replaces the drawing and any walk with a finished boundary. */
+  restoreBoundary(corners: Position[]): void;
   setMode(mode: DrawingMode): void;
   insertCorner(index: number, position: Position): void;
   selectCorner(index: number | null): void;
@@ -116,9 +118,11 @@ export function createDrawingStore(
   return {
     state$,
     check$: observable(() => checkBoundary(state$.corners.get())),
-    hasChanges: () =>
+    hasChanges: (corners = initialCorners) =>
       state$.trace.get().length > 0 ||
-      JSON.stringify(state$.corners.get()) !== JSON.stringify(initialCorners),
+      JSON.stringify(state$.corners.get()) !== JSON.stringify(corners),
+    restoreBoundary: (corners) =>
+      saveUndoableChanges({ mode: "tap", corners, isClosed: true, trace: [], walkStatus: "idle" }),
     setMode: (mode) => saveChanges({ mode, walkStatus: "idle" }),
     insertCorner(index, position) {
       const corners = [...getDraft().corners];

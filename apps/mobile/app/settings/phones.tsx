@@ -1,0 +1,1 @@
+export { PhonesScreen as default } from "@neerbhoomi/app/src/screens/settings/PhonesScreen";
