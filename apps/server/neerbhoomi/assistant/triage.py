@@ -44,7 +44,7 @@ def triage_turn(text: str, state: DialogueState) -> Triage:
         return Triage(state.deferred_question or text, state, None)
     if previous_kind and is_emergency_follow_up(text):
         emergency = continue_emergency(emergency or Emergency(previous_kind), previous_kind)
-    if emergency and state.has_self_harm_risk:
+    if emergency and emergency.kind is EmergencyKind.SELF_HARM and state.has_self_harm_risk:
         # A question could be answered with a no, which must not clear a known risk.
         emergency = replace(emergency, is_certain=True)
     return Triage(text, state, emergency)

@@ -34,6 +34,10 @@ def test_emergency_gets_its_kind(text, kind):
         "snake gourd price",
         "current price of mustard",
         "दवा डालने के बाद पत्ती पीली हो गई",
+        "No",
+        "இல்ல",
+        "और सोमवार को",
+        "நான் இரண்டு மணி நேரம் தண்ணீர் விட்டேன்",
         "",
     ],
 )

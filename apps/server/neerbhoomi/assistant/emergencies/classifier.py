@@ -1,7 +1,7 @@
 """The trained half of the detector. Importing this module imports scikit-learn."""
 
 from collections.abc import Sequence
-from itertools import combinations, cycle
+from itertools import combinations
 from operator import attrgetter
 from typing import NamedTuple
 
@@ -20,16 +20,14 @@ from neerbhoomi.assistant.phrase_patterns import normalize_text
 from neerbhoomi.localization.transliteration import build_phonetic_key
 
 # Concepts are not normalized by length, so that a long farm question cannot dilute them.
-FEATURE_WEIGHTS = {"spelling": 1.0, "sound": 0.8, "words": 0.7, "concepts": 0.1}
+FEATURE_WEIGHTS = {"spelling": 1.0, "words": 0.7, "concepts": 0.07}
 CALIBRATION_FOLD_COUNT = 3
-AUGMENTATION_STEP = 3
-ORDINARY_CONCEPTS = {"plant", "pest", "fertilizer", "scheme", "farm_request", "medicine"}
 
 
 class Sample(NamedTuple):
     spelling: str
     # The same for a word in its own script and romanized.
-    sound: str
+    phonetic_key: str
     concepts: Concepts
 
 
@@ -58,24 +56,6 @@ def read_examples() -> list[tuple[str, Category]]:
     ]
 
 
-def augment_samples(samples: list[Sample], labels: list[str]) -> tuple[list[Sample], list[str]]:
-    """Add copies of samples that are joined to a farm question and keep their label."""
-    questions = [
-        sample
-        for sample, label in zip(samples, labels, strict=True)
-        if label == Category.NONE and sample.concepts and sample.concepts <= ORDINARY_CONCEPTS
-    ]
-    joined_samples = [
-        Sample(
-            f"{question.spelling} {sample.spelling}",
-            f"{question.sound} {sample.sound}",
-            question.concepts | sample.concepts,
-        )
-        for sample, question in zip(samples[::AUGMENTATION_STEP], cycle(questions))
-    ]
-    return samples + joined_samples, labels + labels[::AUGMENTATION_STEP]
-
-
 def calibrate_classifier(classifier: LinearSVC | MultinomialNB) -> CalibratedClassifierCV:
     folds = StratifiedKFold(CALIBRATION_FOLD_COUNT, shuffle=True, random_state=0)
     return CalibratedClassifierCV(classifier, method="temperature", cv=folds, ensemble=False)
@@ -91,8 +71,7 @@ def build_pipeline() -> Pipeline:
     features = FeatureUnion(
         [
             ("spelling", build_vectorizer("spelling", "char_wb", (3, 5))),
-            ("sound", build_vectorizer("sound", "char_wb", (3, 5))),
-            ("words", build_vectorizer("sound", "word", (1, 2))),
+            ("words", build_vectorizer("phonetic_key", "word", (1, 2))),
             ("concepts", CountVectorizer(analyzer=list_concept_features)),
         ],
         transformer_weights=FEATURE_WEIGHTS,
@@ -100,7 +79,7 @@ def build_pipeline() -> Pipeline:
     # The SVM separates look-alikes, and naive Bayes gives weight to a word that was seen once.
     estimators = [
         ("svm", calibrate_classifier(LinearSVC(class_weight="balanced", tol=0.01, random_state=0))),
-        ("bayes", calibrate_classifier(MultinomialNB(alpha=0.03))),
+        ("bayes", calibrate_classifier(MultinomialNB(alpha=0.1))),
     ]
     return Pipeline([("features", features), ("vote", VotingClassifier(estimators, voting="soft"))])
 
@@ -109,7 +88,7 @@ class EmergencyClassifier:
     def __init__(self, examples: Sequence[tuple[str, Category]]) -> None:
         samples = [build_sample(text, find_concepts(text)) for text, _ in examples]
         labels = [category.value for _, category in examples]
-        self._pipeline = build_pipeline().fit(*augment_samples(samples, labels))
+        self._pipeline = build_pipeline().fit(samples, labels)
 
     def predict_probabilities(self, text: str, concepts: Concepts) -> dict[Category, float]:
         [probabilities] = self._pipeline.predict_proba([build_sample(text, concepts)])

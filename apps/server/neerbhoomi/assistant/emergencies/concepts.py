@@ -5,7 +5,7 @@ from functools import cache
 from pathlib import Path
 
 from neerbhoomi.assistant.phrase_patterns import normalize_text, read_vocabulary
-from neerbhoomi.assistant.product_safety.names import find_product_codes
+from neerbhoomi.assistant.product_safety.names import has_product_word
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -20,7 +20,7 @@ def load_concept_patterns() -> dict[str, re.Pattern[str]]:
 def find_concepts(text: str) -> Concepts:
     words = normalize_text(text)
     names = {name for name, pattern in load_concept_patterns().items() if pattern.search(words)}
-    if find_product_codes(text):
+    if has_product_word(text):
         names.add("poison")
     if "she" in names and "livestock" not in names:
         names.add("person")

@@ -7,6 +7,7 @@ from neerbhoomi.assistant.emergencies.concepts import Concepts, find_concepts
 from neerbhoomi.assistant.emergencies.kinds import Category, Emergency
 from neerbhoomi.assistant.emergencies.rules import (
     DECISIVE_RULES,
+    EVIDENCE_BY_CATEGORY,
     RULES,
     SIGN,
     SUBSTANCE,
@@ -20,13 +21,17 @@ if TYPE_CHECKING:
     from neerbhoomi.assistant.emergencies.classifier import EmergencyClassifier
 
 # The odds of a category are multiplied by one of these if a rule matches, or no concept backs it.
-RULE_ODDS_FACTOR = 4
-NO_EVIDENCE_ODDS_FACTOR = 0.25
+RULE_ODDS_FACTOR = 2
+NO_EVIDENCE_ODDS_FACTOR = 0.5
 # A decisive rule gets at least the question, whatever the classifier says.
 MIN_DECISIVE_ODDS = 2
-# A missed emergency costs far more than a needless "Is someone hurt?".
-MIN_SUSPECTED_PROBABILITY = 0.35
-MIN_CERTAIN_PROBABILITY = 0.75
+# Chosen by holding out one writer's examples at a time. They favour recall, since a missed
+# emergency costs far more than a needless "Is someone hurt?".
+MIN_SUSPECTED_PROBABILITY = 0.4
+MIN_CERTAIN_PROBABILITY = 0.7
+# An emergency that names no alarming concept takes at least this many characters.
+MIN_INDIRECT_TEXT_LENGTH = 20
+ALARMING_CONCEPTS = {"poison", "urgency"}.union(*EVIDENCE_BY_CATEGORY.values())
 FOLLOW_UP_CONCEPTS = {"affirmation", "care_question", "urgency", "person", "body"} | SIGN
 FARMING_CONCEPTS = {"plant", "pest", "fertilizer", "scheme", "farm_request"}
 SELF_HARM_CONCEPTS = {"suicide", "attempt", "warning_sign", "lethality"}
@@ -82,6 +87,10 @@ def combine_evidence(probabilities: Probabilities, concepts: Concepts) -> Emerge
 def detect_emergency(text: str) -> Emergency | None:
     """Return the emergency that text reports. text must be as typed or recognized."""
     concepts = find_concepts(text)
+    # On a bare "no" or "and Monday?", the classifier returns little more than its prior.
+    is_short = len(text) < MIN_INDIRECT_TEXT_LENGTH
+    if is_short and concepts.isdisjoint(ALARMING_CONCEPTS):
+        return None
     probabilities = load_emergency_classifier().predict_probabilities(text, concepts)
     return combine_evidence(probabilities, concepts)
 

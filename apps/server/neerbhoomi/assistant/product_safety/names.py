@@ -155,6 +155,11 @@ def find_product_codes(text: str) -> list[str]:
     return list(dict.fromkeys(codes))
 
 
+def has_product_word(text: str) -> bool:
+    """Return whether one word of text is a product. This is much faster than find_product_codes."""
+    return any(match_name((word,)) for word in split_candidate_words(text))
+
+
 def has_unknown_product(text: str, unknown_words: Collection[str]) -> bool:
     """Return whether text speaks of a product that is not in the knowledge base."""
     words = split_candidate_words(text)
