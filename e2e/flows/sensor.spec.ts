@@ -9,5 +9,5 @@ test("pairing a sensor in wet soil ends today's watering advice", async ({ app, 
   await expect(app.getText("sensor:meaning.wet")).toBeVisible();
   await app.getButton("common:actions.back").tap();
 
-  await expect(app.getText("irrigation:statuses.sensorWet")).toBeVisible();
+  await app.expectAdvice("sensor_wet");
 });

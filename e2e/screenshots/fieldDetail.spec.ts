@@ -45,7 +45,7 @@ test("field detail: ready, zone selected and Change crop", async ({ app, page })
   await app.capture("field-detail-change-crop");
 
   await app.setOnline(false);
-  await page.getByRole("radio", { name: app.t("crops:names.rice") }).tap();
+  await page.getByRole("radio", { name: await app.fetchCropName("rice") }).tap();
   await app.getButton("seasons:change.confirm").tap();
   await expect(app.getText("satellite:unsynced.title")).toBeVisible();
   await expect(page.getByRole("dialog")).toBeHidden();

@@ -41,6 +41,7 @@ interface ErrorReply {
 export class AppDriver {
   readonly t: Translate;
   readonly consoleErrors: string[] = [];
+  private account?: TestAccount;
 
   constructor(
     readonly page: Page,
@@ -61,6 +62,7 @@ export class AppDriver {
   /** Creates an account in `scenario` and opens the app signed in to it. */
   async open({ scenario, profile, route = "/", standIns }: ScenarioOptions): Promise<TestAccount> {
     const account = await createAccount(scenario, { language: this.display.language, ...profile });
+    this.account = account;
     const entries = new Map<string, string>();
     const store = createMemoryStore(entries);
     saveCredentials({ secureStore: store, keyValueStore: store }, account);
@@ -101,6 +103,24 @@ export class AppDriver {
 
   getText(key: string, values?: Record<string, unknown>): Locator {
     return this.page.getByText(this.t(key, values), { exact: true }).filter({ visible: true });
+  }
+
+  async fetchCropName(cropCode: string): Promise<string> {
+    const { api } = this.account ?? (await createAccount("no_fields"));
+    const { items } = await api.request("GET /crops");
+    return items.find(({ code }) => code === cropCode)?.names[this.display.language] ?? cropCode;
+  }
+
+  /** Waits until the first field's plan has `decision`, and the screen shows its headline. */
+  async expectAdvice(decision: Schemas["Decision"]): Promise<void> {
+    if (!this.account) throw new Error("open() has not created an account");
+    const { api, fieldIds } = this.account;
+    const path = { fieldId: String(fieldIds[0]) };
+    const fetchToday = async () =>
+      (await api.request("GET /fields/{fieldId}/irrigation", { path })).advice?.days[0];
+    await expect.poll(async () => (await fetchToday())?.decision).toBe(decision);
+    const name = (await fetchToday())?.text.headline;
+    await expect(this.page.getByRole("heading", { name, exact: true })).toBeVisible();
   }
 
   /** Scrolling collapses the title, which moves the target just as Playwright would tap it. */

@@ -23,7 +23,8 @@ export function chooseOption(
 }
 
 export async function chooseCrop(app: AppDriver, cropCode: string): Promise<void> {
-  await chooseOption(app, `crops:names.${cropCode}`);
+  const name = await app.fetchCropName(cropCode);
+  await app.page.getByRole("radio", { name, exact: true }).last().tap();
 }
 
 /** Answers the date question, and confirms the date if today's season makes it unusual. */

@@ -28,6 +28,8 @@ type Policy = Callable[[date], float]
 
 @dataclass(frozen=True, eq=False)
 class Scenario:
+    # Shared by the years of one crop, station and soil.
+    site_index: int
     crop_code: str
     soil_type: str
     sowing_date: date
@@ -47,10 +49,12 @@ class SeasonResult:
 
 
 def read_scenarios(data_directory: Path) -> Iterator[Scenario]:
-    for row in read_rows(data_directory / "agronomy/closed_loop_scenarios.csv"):
+    rows = read_rows(data_directory / "agronomy/closed_loop_scenarios.csv")
+    for site_index, row in enumerate(rows):
         for offset in range(int(row["year_count"])):
             year = int(row["first_year"]) + offset
             yield Scenario(
+                site_index=site_index,
                 crop_code=row["crop_code"],
                 soil_type=row["soil_type"],
                 sowing_date=date.fromisoformat(f"{year}-{row['sowing_day']}"),

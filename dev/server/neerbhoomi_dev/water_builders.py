@@ -16,6 +16,12 @@ BANANA_DRIP = {
     "emitters_per_plant": 2,
     "emitter_litres_per_hour": 8,
 }
+COCONUT_DRIP = {
+    **BANANA_DRIP,
+    "row_spacing_m": 7.5,
+    "plant_spacing_m": 7.5,
+    "emitters_per_plant": 4,
+}
 
 
 def seed_watering(

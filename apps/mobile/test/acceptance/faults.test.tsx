@@ -6,7 +6,7 @@ import { pressButton, renderApp, t } from "../support/renderApp";
 
 const HOUR_MS = 3_600_000;
 const YEAR_MS = 365 * 24 * HOUR_MS;
-const WATER_TODAY = t("irrigation:statuses.waterToday");
+const WATER_TODAY = "Water today";
 const OUTDATED_NOTICE = new RegExp(t("common:query.outdated", { age: "" }).trim());
 
 afterEach(() => {

@@ -10,7 +10,7 @@ import {
 } from "../support/renderApp";
 
 const DAY_MS = 86_400_000;
-const WATER_TODAY = t("irrigation:statuses.waterToday");
+const WATER_TODAY = "Water today";
 
 afterEach(() => jest.restoreAllMocks());
 

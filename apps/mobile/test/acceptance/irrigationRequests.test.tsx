@@ -6,7 +6,7 @@ import { renderApp, t } from "../support/renderApp";
 // These tests count the screen's own requests; prefetch.test.tsx counts those that follow them.
 jest.mock("@neerbhoomi/app/src/hooks/session/usePrefetch", () => ({ usePrefetch() {} }));
 
-const WATER_TODAY = t("irrigation:statuses.waterToday");
+const WATER_TODAY = "Water today";
 const sendToServer = axios.getAdapter(axios.defaults.adapter);
 const sendRequest = jest.fn(sendToServer);
 axios.defaults.adapter = sendRequest;

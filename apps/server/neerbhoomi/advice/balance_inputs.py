@@ -1,17 +1,21 @@
 """A field's records as the daily inputs of the water balance."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from zoneinfo import ZoneInfo
 
-from neerbhoomi.advice.field_state import MAX_HISTORY, FieldState
+from neerbhoomi.advice.field_state import FALLOW_HISTORY, MAX_HISTORY, FieldState
 from neerbhoomi.advice.soil_observations import weigh_soil_checks
 from neerbhoomi.advice.zone_depths import compute_sensor_zone_factor
 from neerbhoomi.agronomy.canopy import CanopyObservation
 from neerbhoomi.agronomy.daily_inputs import Observations, WaterDay, list_day_inputs
-from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi.agronomy.kinds import IrrigationType, PaddyMethod
+from neerbhoomi.agronomy.limited_water import WaterLimit
+from neerbhoomi.agronomy.percolation import average_percolation
+from neerbhoomi.agronomy.scheduling import Scheduler
 from neerbhoomi.agronomy.soils import SOILS
 from neerbhoomi.agronomy.water_balance import DayInput, RootZone
+from neerbhoomi.agronomy.watering_rules import WateringRules
 from neerbhoomi.providers.weather import FORECAST_DAY_COUNT, DayWeather
 from neerbhoomi.satellite.indices import IndexName
 from neerbhoomi.weather.field_weather import compute_elapsed_rain
@@ -19,7 +23,8 @@ from neerbhoomi.weather.field_weather import compute_elapsed_rain
 ONE_DAY = timedelta(days=1)
 # The soil is wet at sowing, and a seedling takes next to nothing from it in this time.
 SOWING_GRACE = timedelta(days=3)
-UNPONDED_TYPES = frozenset({IrrigationType.DRIP, IrrigationType.SPRINKLER})
+# With less weather before sowing, the dry start of a fallow would be only an assumption.
+MIN_FALLOW_HISTORY = timedelta(days=14)
 
 
 @dataclass(frozen=True)
@@ -35,22 +40,68 @@ class BalanceInputs:
 
 
 def build_root_zone(state: FieldState) -> RootZone:
-    crop = state.calendar.crop
-    is_ponded = crop.is_paddy and state.field.irrigation_type not in UNPONDED_TYPES
-    return RootZone(SOILS[state.field.soil_type], crop.depletion_fraction, is_ponded)
+    soil, reports = SOILS[state.field.soil_type], state.log.percolation_mm_by_drained_date
+    estimates_mm = [depth_mm for _, depth_mm in sorted(reports.items()) if depth_mm]
+    return RootZone(
+        soil=replace(soil, percolation_mm=average_percolation(soil.percolation_mm, estimates_mm)),
+        depletion_fraction=state.calendar.crop.depletion_fraction,
+        is_ponded=state.system.is_ponded,
+        max_root_depth_m=state.calendar.max_root_depth_m,
+        is_rainfed=state.field.irrigation_type is IrrigationType.RAINFED,
+    )
+
+
+def can_limit_water(state: FieldState) -> bool:
+    """Return whether the season consists of a countable number of waterings."""
+    is_countable = state.field.irrigation_type not in (IrrigationType.DRIP, IrrigationType.RAINFED)
+    return is_countable and not state.calendar.crop.is_perennial
+
+
+def find_water_limit(state: FieldState) -> WaterLimit | None:
+    watering_count, start_date = state.season.watering_limit, state.season.watering_limit_date
+    if watering_count is None or start_date is None or not can_limit_water(state):
+        return None
+    return WaterLimit(watering_count, start_date)
+
+
+def build_scheduler(state: FieldState) -> Scheduler:
+    rules = WateringRules(
+        calendar=state.calendar,
+        root_zone=build_root_zone(state),
+        irrigation_type=state.field.irrigation_type,
+        paddy_method=state.season.paddy_method or PaddyMethod.FLOODED,
+    )
+    routine_dates = frozenset(state.log.routine_mm_by_date)
+    return Scheduler(rules, state.system, find_water_limit(state), routine_dates)
+
+
+def get_creation_date(state: FieldState) -> date:
+    return state.season.created_at.astimezone(ZoneInfo(state.field.time_zone)).date()
+
+
+def find_fallow_start(state: FieldState, end_date: date) -> date:
+    """Return the first date of the unbroken weather that leads up to end_date."""
+    day = end_date
+    while day - ONE_DAY in state.weather.days and end_date - day < FALLOW_HISTORY:
+        day -= ONE_DAY
+    return day
 
 
 def find_start(state: FieldState) -> tuple[date, bool]:
-    """Return the date on which the soil counts as full, and whether that is an assumption."""
+    """Return the first date of the balance, and whether its full soil is only an assumption."""
     sowing_date = state.season.sowing_date
-    first_date = min(state.today, max(sowing_date, state.today - MAX_HISTORY))
-    is_rainfed = state.field.irrigation_type is IrrigationType.RAINFED
-    if is_rainfed or state.log.is_confirmed_since_sowing:
+    if state.today < sowing_date:
+        return find_fallow_start(state, state.today), False
+    first_date = max(sowing_date, state.today - MAX_HISTORY)
+    if state.field.irrigation_type is IrrigationType.RAINFED:
+        fallow_date = max(find_fallow_start(state, first_date), state.today - MAX_HISTORY)
+        return fallow_date if first_date - fallow_date >= MIN_FALLOW_HISTORY else first_date, False
+    if state.log.is_confirmed_since_sowing:
         return first_date, False
-    created_date = state.season.created_at.astimezone(ZoneInfo(state.field.time_zone)).date()
+    creation_date = get_creation_date(state)
     watering_dates = [item.date for item in state.log.waterings if item.date >= sowing_date]
-    start_date = max(first_date, min(state.today, created_date, *watering_dates[:1]))
-    return start_date, not watering_dates and created_date > sowing_date + SOWING_GRACE
+    start_date = min(state.today, creation_date, *watering_dates[:1])
+    return max(first_date, start_date), start_date > sowing_date + SOWING_GRACE
 
 
 def find_last_weather_date(state: FieldState) -> date:
@@ -96,8 +147,17 @@ def list_water_days(
             missing_dates.append(day)
         if weather.et0_mm is not None:
             et0_mm = weather.et0_mm
-        irrigation_mm = irrigation_mm_by_date.get(day, 0)
-        days.append(WaterDay(day, et0_mm, rain_mm or 0, irrigation_mm, day in refill_dates))
+        days.append(
+            WaterDay(
+                date=day,
+                et0_mm=et0_mm,
+                rain_mm=rain_mm or 0,
+                irrigation_mm=irrigation_mm_by_date.get(day, 0),
+                is_refilled=day in refill_dates,
+                is_drained=day in state.log.percolation_mm_by_drained_date,
+                gust_km_h=weather.gust_km_h or 0,
+            )
+        )
     return days, missing_dates
 
 

@@ -10,6 +10,7 @@ from neerbhoomi.advice.imagery.scenes import SeasonImagery
 from neerbhoomi.agronomy.crops import MAX_DURATION_DAYS
 from neerbhoomi.agronomy.growth import CropCalendar
 from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
+from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.field_checks.history import NO_CHECKS, FieldChecks, load_field_checks
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.clock import get_local_time
@@ -22,6 +23,9 @@ from neerbhoomi.weather.field_weather import FieldWeather, load_weather_by_field
 
 # A perennial's balance has forgotten its starting value long before this.
 MAX_HISTORY = timedelta(days=MAX_DURATION_DAYS)
+# The weather that decides how moist an unwatered field is at sowing. For a winter crop it has to
+# reach back into the monsoon.
+FALLOW_HISTORY = timedelta(days=60)
 
 
 @dataclass(frozen=True)
@@ -56,7 +60,10 @@ class FieldState:
 
 def compute_first_date(field: Field) -> date:
     today = field.get_local_date()
-    return max(today - MAX_HISTORY, min(today, field.active_season.sowing_date))
+    first_date = min(today, field.active_season.sowing_date)
+    if field.irrigation_type is IrrigationType.RAINFED or today < field.active_season.sowing_date:
+        first_date -= FALLOW_HISTORY
+    return max(today - MAX_HISTORY, first_date)
 
 
 def load_field_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:

@@ -1,19 +1,18 @@
 """The irrigation plan of a field."""
 
-import math
 from collections.abc import Sequence
 from datetime import date
 from itertools import dropwhile
+from typing import NamedTuple
 
-from neerbhoomi.advice.balance_inputs import BalanceInputs, build_balance_inputs, build_root_zone
+from neerbhoomi.advice.balance_inputs import BalanceInputs, build_balance_inputs, build_scheduler
 from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.advice.plan_amounts import build_watering
 from neerbhoomi.advice.plan_evidence import (
-    find_applied_check_date,
     find_last_watering_date,
     find_rain_question,
-    find_unlogged_question,
-    has_rain_filled_soil,
-    remove_watering,
+    find_unlogged_since_date,
+    is_soil_water_known,
 )
 from neerbhoomi.advice.plan_types import (
     DailyAdvice,
@@ -21,128 +20,136 @@ from neerbhoomi.advice.plan_types import (
     Plan,
     Question,
     QuestionKind,
+    ScheduledWatering,
     Watering,
 )
 from neerbhoomi.advice.soil_observations import is_sensor_wet
 from neerbhoomi.advice.zone_depths import compute_zone_depths, find_uniform_reason
 from neerbhoomi.agronomy.balance_equations import compute_effective_rain
-from neerbhoomi.agronomy.irrigation_system import MINUTES_PER_HOUR
 from neerbhoomi.agronomy.kinds import SoilType
-from neerbhoomi.agronomy.named_stages import get_shown_stage
+from neerbhoomi.agronomy.named_stages import find_critical_stage, get_shown_stage
 from neerbhoomi.agronomy.scheduling import OUT_OF_SEASON_DECISIONS, Decision, Scheduler
-from neerbhoomi.agronomy.water_balance import (
-    BalanceDay,
-    DayInput,
-    compute_balance,
-)
+from neerbhoomi.agronomy.water_balance import BalanceDay, DayInput, advance_balance, compute_balance
 
 # These soils can hold over WET_SENSOR_PCT of water while the crop already lacks it.
 HEAVY_SOILS = frozenset({SoilType.BLACK, SoilType.CLAY})
 COMING_DAY_COUNT = 6
 RECENT_WEATHER_DAYS = 30
-MINUTE_STEP = 5
+SENSOR_INDEPENDENT_DECISIONS = OUT_OF_SEASON_DECISIONS | {Decision.RAINFED, Decision.WATERED}
 
 
-def round_minutes(minutes: float) -> int:
-    step = MINUTE_STEP if minutes >= MINUTES_PER_HOUR else 1
-    return max(1, step * round(minutes / step))
+class DecidedDay(NamedTuple):
+    decision: Decision
+    # Ends with the day.
+    history: Sequence[BalanceDay]
+    # Starts with the day.
+    forecast: Sequence[DayInput]
+
+    @property
+    def date(self) -> date:
+        return self.forecast[0].date
 
 
-def build_watering(history: Sequence[BalanceDay], scheduler: Scheduler) -> Watering:
-    """Return the watering of history's last day."""
-    day, system = history[-1], scheduler.system
-    daily_mm = scheduler.compute_daily_depth(day)
-    net_mm = scheduler.compute_depth(day) if scheduler.needs_further_day(day) else daily_mm
-    is_continued = day.inputs.irrigation_mm > 0 or scheduler.is_run_open(history)
-    gross_mm = net_mm / system.efficiency
-    duration_minutes = daily_minutes = None
-    day_count = 1
-    if mm_per_minute := system.net_mm_per_minute:
-        duration_minutes = round_minutes(net_mm / mm_per_minute)
-        daily_minutes = round_minutes(daily_mm / mm_per_minute)
-        if power_hours := system.power_hours_per_day:
-            later_minutes = duration_minutes - daily_minutes
-            day_count += math.ceil(later_minutes / (power_hours * MINUTES_PER_HOUR))
-    return Watering(
+def decide_days(
+    scheduler: Scheduler, histories: Sequence[Sequence[BalanceDay]], forecast: Sequence[DayInput]
+) -> list[DecidedDay]:
+    return [
+        DecidedDay(scheduler.decide_day(history, forecast[index:]), history, forecast[index:])
+        for index, history in enumerate(histories)
+    ]
+
+
+def decide_unwatered_days(
+    scheduler: Scheduler, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
+) -> list[DecidedDay]:
+    """Decide each day of forecast, as it would be if nothing were logged until then."""
+    days = [*history[:-1], *scheduler.project_unwatered(history, forecast)]
+    later_histories = (days[:length] for length in range(len(history) + 1, len(days) + 1))
+    return decide_days(scheduler, [history, *later_histories], forecast)
+
+
+def apply_unknown_start(day: DecidedDay) -> DecidedDay:
+    """A balance that assumed a full soil cannot say that the soil has enough water."""
+    has_enough = day.decision in (Decision.NOT_YET, Decision.WATERED)
+    return day._replace(decision=Decision.LAST_WATERING_UNKNOWN) if has_enough else day
+
+
+def is_need_cancelled_by_sensor(state: FieldState) -> bool:
+    """Mud reads wet with or without water above it, so a drainage report outranks the sensor."""
+    return is_sensor_wet(state) and state.today not in state.log.percolation_mm_by_drained_date
+
+
+def apply_wet_sensor(state: FieldState, today: DecidedDay) -> DecidedDay:
+    if today.decision in SENSOR_INDEPENDENT_DECISIONS or not is_need_cancelled_by_sensor(state):
+        return today
+    if state.system.is_ponded and today.decision is not Decision.WATER_TODAY:
+        return today
+    return today._replace(decision=Decision.SENSOR_WET)
+
+
+def find_next_rain(scheduler: Scheduler, day: DecidedDay) -> DatedRain | None:
+    """Return the rain that day waits for, or the first useful one that it has not counted yet."""
+    if day.decision is Decision.WAIT_FOR_RAIN:
+        rain = scheduler.find_deferring_rain(day.history, day.forecast)
+    else:
+        has_more_today = day.forecast[0].rain_mm > day.history[-1].inputs.rain_mm + 1
+        coming_days = day.forecast if has_more_today else day.forecast[1:]
+        rain = next((item for item in coming_days if compute_effective_rain(item.rain_mm)), None)
+    return DatedRain(rain.date, rain.rain_mm) if rain else None
+
+
+def find_next_irrigation_date(scheduler: Scheduler, days: Sequence[DecidedDay]) -> date | None:
+    """Return the first of days on which to water, or a later one for which water is saved."""
+    for day in days:
+        if day.decision is Decision.WATER_TODAY:
+            return day.date
+    if any(day.decision is Decision.SAVE_WATER for day in days):
+        return next(scheduler.list_limited_dates(days[-1].history, days[-1].date), None)
+    return None
+
+
+def build_daily_advice(
+    state: FieldState, scheduler: Scheduler, days: Sequence[DecidedDay]
+) -> DailyAdvice:
+    """Return the advice of the first of days."""
+    decision, history, forecast = days[0]
+    day = history[-1]
+    is_wet = day.date == state.today and is_need_cancelled_by_sensor(state)
+    net_mm = 0.0 if is_wet or decision in OUT_OF_SEASON_DECISIONS else round(day.depletion_mm, 2)
+    is_watering_day = decision is Decision.WATER_TODAY
+    lacks_water = is_watering_day or decision is Decision.WAIT_FOR_CANAL
+    return DailyAdvice(
+        date=day.date,
+        decision=decision,
+        stage=get_shown_stage(state.calendar, day.date),
+        et0_mm=day.inputs.et0_mm,
+        kc=day.inputs.kc,
+        ks=day.ks,
+        etc_mm=day.etc_mm,
+        effective_rain_mm=day.effective_rain_mm,
         net_mm=net_mm,
-        net_litres=system.compute_litres(net_mm),
-        gross_litres=system.compute_litres(gross_mm),
-        is_light=net_mm < scheduler.limits.min_mm and not is_continued,
-        is_continued=is_continued,
-        duration_minutes=duration_minutes,
-        daily_minutes=daily_minutes,
-        day_count=day_count,
-        litres_per_plant=system.compute_litres_per_plant(gross_mm),
+        net_litres=state.system.compute_litres(net_mm),
+        depletion_mm=day.depletion_mm,
+        water_left_pct=day.water_left_pct,
+        is_due=scheduler.rules.is_due(day),
+        water_level_mm=day.standing_water_mm,
+        watering=build_watering(scheduler, history, forecast) if is_watering_day else None,
+        next_irrigation_date=find_next_irrigation_date(scheduler, days),
+        next_rain=find_next_rain(scheduler, days[0]),
+        unlogged_since_date=find_unlogged_since_date(state, history, scheduler)
+        if lacks_water
+        else None,
     )
 
 
-def find_next_rain(day: BalanceDay, forecast: Sequence[DayInput]) -> DayInput | None:
-    """Return the first useful rain of forecast that day's balance has not counted yet."""
-    coming_days = forecast if forecast[0].rain_mm > day.inputs.rain_mm + 1 else forecast[1:]
-    return next((item for item in coming_days if compute_effective_rain(item.rain_mm)), None)
-
-
 def list_daily_advice(
-    state: FieldState,
-    scheduler: Scheduler,
-    history: Sequence[BalanceDay],
-    forecast: Sequence[DayInput],
-    *,
-    is_start_unknown: bool,
+    state: FieldState, scheduler: Scheduler, days: Sequence[DecidedDay]
 ) -> list[DailyAdvice]:
-    """Return the advice of today and the coming days, if nothing is logged meanwhile."""
-    unwatered_days = [*history[:-1], *scheduler.project_unwatered(history, forecast)]
-    later_lengths = range(len(history) + 1, len(history) + len(forecast))
-    histories = [history, *(unwatered_days[:length] for length in later_lengths)]
-    decisions = [
-        scheduler.decide_day(days, forecast[index:]) for index, days in enumerate(histories)
+    return [
+        build_daily_advice(state, scheduler, days[index:])
+        for index, day in enumerate(days)
+        if (day.date - state.today).days <= COMING_DAY_COUNT
     ]
-    if is_start_unknown:
-        unknown = Decision.LAST_WATERING_UNKNOWN
-        decisions = [unknown if item is Decision.NOT_YET else item for item in decisions]
-    is_wet = is_sensor_wet(state)
-    keeps_decision = decisions[0] in {*OUT_OF_SEASON_DECISIONS, Decision.RAINFED, Decision.WATERED}
-    if is_wet and not keeps_decision and not scheduler.root_zone.is_ponded:
-        decisions[0] = Decision.SENSOR_WET
-    watering_dates = [
-        day.date
-        for day, decision in zip(forecast, decisions, strict=True)
-        if decision is Decision.WATER_TODAY
-    ]
-
-    advice = []
-    for index, decision in enumerate(decisions[: COMING_DAY_COUNT + 1]):
-        day = histories[index][-1]
-        has_no_need = decision in OUT_OF_SEASON_DECISIONS or (is_wet and index == 0)
-        net_mm = 0.0 if has_no_need else round(day.depletion_mm, 2)
-        if decision is Decision.WAIT_FOR_RAIN:
-            rain = scheduler.find_deferring_rain(histories[index], forecast[index:])
-        else:
-            rain = find_next_rain(day, forecast[index:])
-        next_date = next((item for item in watering_dates if item >= day.date), None)
-        is_watering_day = decision is Decision.WATER_TODAY
-        advice.append(
-            DailyAdvice(
-                date=day.date,
-                decision=decision,
-                stage=get_shown_stage(state.calendar, day.date),
-                et0_mm=day.inputs.et0_mm,
-                kc=day.inputs.kc,
-                ks=day.ks,
-                etc_mm=day.etc_mm,
-                effective_rain_mm=day.effective_rain_mm,
-                net_mm=net_mm,
-                net_litres=state.system.compute_litres(net_mm),
-                depletion_mm=day.depletion_mm,
-                water_left_pct=day.water_left_pct,
-                is_due=scheduler.is_due(day),
-                water_level_mm=day.standing_water_mm,
-                watering=build_watering(histories[index], scheduler) if is_watering_day else None,
-                next_irrigation_date=next_date,
-                next_rain=DatedRain(rain.date, rain.rain_mm) if rain else None,
-            )
-        )
-    return advice
 
 
 def find_following_date(today: DailyAdvice, projection: Sequence[BalanceDay]) -> date | None:
@@ -163,30 +170,27 @@ def compute_plan(state: FieldState) -> Plan | None:
     inputs = build_balance_inputs(state)
     if inputs is None:
         return None
-    root_zone = build_root_zone(state)
-    scheduler = Scheduler(state.calendar, root_zone, state.system)
-    history = compute_balance(inputs.past, root_zone)
-    is_observed = has_rain_filled_soil(history) or find_applied_check_date(history) is not None
-    is_start_unknown = inputs.is_start_assumed and not is_observed
-    today, *coming_days = list_daily_advice(
-        state, scheduler, history, inputs.forecast, is_start_unknown=is_start_unknown
-    )
+    scheduler = build_scheduler(state)
+    history = compute_balance(inputs.past, scheduler.rules.root_zone)
+    is_start_unknown = inputs.is_start_assumed and not is_soil_water_known(history)
+    days = decide_unwatered_days(scheduler, history, inputs.forecast)
+    if is_start_unknown:
+        days = [apply_unknown_start(day) for day in days]
+    days[0] = apply_wet_sensor(state, days[0])
+    today, *coming_days = list_daily_advice(state, scheduler, days)
     projection = scheduler.project_watered(
         history, inputs.forecast, skips_first_day=today.watering is None
     )
 
-    is_in_season = today.decision not in OUT_OF_SEASON_DECISIONS
     question: Question | None
-    if not is_in_season or today.decision in (Decision.RAINFED, Decision.SENSOR_WET):
+    if today.decision in OUT_OF_SEASON_DECISIONS | {Decision.RAINFED, Decision.SENSOR_WET}:
         question = None
-    elif is_start_unknown:
+    elif today.unlogged_since_date:
+        question = Question(QuestionKind.UNLOGGED_WATERING, today.unlogged_since_date)
+    elif is_start_unknown and not scheduler.routine_dates:
         question = Question(QuestionKind.LAST_WATERING, history[0].date)
-    elif today.decision is Decision.WAIT_FOR_RAIN:
-        # The log is empty because the farmer is following the advice.
-        question = None
     else:
-        question = find_unlogged_question(state, history, scheduler)
-        question = question or find_rain_question(state, history, scheduler)
+        question = find_rain_question(state, history, inputs.forecast[0], scheduler)
     lacks_watering = question is not None and question.kind is not QuestionKind.RAIN
     missing_day_count = count_missing_days(state, inputs)
 
@@ -194,27 +198,55 @@ def compute_plan(state: FieldState) -> Plan | None:
         today=today,
         coming_days=tuple(coming_days),
         history=tuple(history),
+        forecast=tuple(inputs.forecast),
         projection=tuple(projection),
-        trigger_mm=scheduler.compute_trigger(history[-1]),
+        trigger_mm=scheduler.rules.compute_trigger(history[-1]),
         following_irrigation_date=find_following_date(today, projection),
         last_watering_date=find_last_watering_date(history),
         is_estimate=lacks_watering or missing_day_count > 0,
         missing_weather_day_count=missing_day_count,
         needs_hand_check=today.decision is Decision.SENSOR_WET
         and today.is_due
-        and state.field.soil_type in HEAVY_SOILS,
+        and state.field.soil_type in HEAVY_SOILS
+        and not state.system.is_ponded,
         question=question,
         zones=compute_zone_depths(state, today.net_mm),
         uniform_reason=find_uniform_reason(state),
     )
 
 
+def list_followed_days(state: FieldState, plan: Plan) -> list[DailyAdvice]:
+    """Return the advice of the coming days, if today's and each later watering is logged."""
+    if plan.today.watering is None:
+        return []
+    scheduler, forecast = build_scheduler(state), plan.forecast[1:]
+    histories = [
+        [
+            *plan.history[:-1],
+            *plan.projection[: index + 1],
+            advance_balance(plan.projection[index], inputs, scheduler.rules.root_zone),
+        ]
+        for index, inputs in enumerate(forecast)
+    ]
+    return list_daily_advice(state, scheduler, decide_days(scheduler, histories, forecast))
+
+
+def list_limited_waterings(state: FieldState, plan: Plan) -> list[ScheduledWatering]:
+    """Return the waterings for which a farmer with limited water has enough."""
+    first_date = plan.today.next_irrigation_date or plan.forecast[-1].date
+    calendar = state.calendar
+    return [
+        ScheduledWatering(day, find_critical_stage(calendar, day) or get_shown_stage(calendar, day))
+        for day in build_scheduler(state).list_limited_dates(plan.history, first_date)
+    ]
+
+
 def estimate_next_watering(state: FieldState, plan: Plan) -> Watering | None:
-    """Return the watering of plan's next irrigation date, if that is after today."""
-    next_date = plan.today.next_irrigation_date
-    if next_date is None or next_date == state.today:
+    """Return the first watering of the forecast, unless one is advised today."""
+    if plan.today.watering:
         return None
-    scheduler = Scheduler(state.calendar, build_root_zone(state), state.system)
-    today, *later_days = (day.inputs for day in plan.projection if day.date <= next_date)
-    days = scheduler.project_unwatered(plan.history, [today, *map(remove_watering, later_days)])
-    return build_watering([*plan.history[:-1], *days], scheduler)
+    scheduler = build_scheduler(state)
+    for day in decide_unwatered_days(scheduler, plan.history, plan.forecast)[1:]:
+        if day.decision is Decision.WATER_TODAY:
+            return build_watering(scheduler, day.history, day.forecast)
+    return None

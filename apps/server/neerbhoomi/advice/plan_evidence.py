@@ -2,13 +2,11 @@
 
 from collections.abc import Callable, Sequence
 from datetime import date
-from itertools import pairwise
 
-from neerbhoomi.advice.balance_inputs import build_root_zone
+from neerbhoomi.advice.balance_inputs import build_root_zone, get_creation_date
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan_types import AdviceSource, Plan, Question, QuestionKind, SourceEffect
-from neerbhoomi.agronomy.kinds import IrrigationType
-from neerbhoomi.agronomy.scheduling import OUT_OF_SEASON_DECISIONS, Scheduler
+from neerbhoomi.agronomy.scheduling import OUT_OF_SEASON_DECISIONS, Decision, Scheduler
 from neerbhoomi.agronomy.water_balance import (
     PADDY_REFILL_LEVEL_MM,
     BalanceDay,
@@ -19,9 +17,11 @@ from neerbhoomi.agronomy.water_balance import (
 
 RECENT_RAIN_DAYS = 7
 RAIN_QUESTION_DAYS = 3
-# A farmer whose crop has been due for this long has probably watered it.
-UNLOGGED_DUE_DAYS = 7
-DRIP_UNLOGGED_DUE_DAYS = 3
+# A farmer who was told to water this long ago has probably done so.
+UNLOGGED_ADVICE_DAYS = 3
+MAX_UNLOGGED_ADVICE_DAYS = 14
+# Logged water below this says nothing of how dry the soil was before it.
+MIN_FILLING_IRRIGATION_MM = 25
 
 
 def rerun_balance(
@@ -100,23 +100,26 @@ def find_applied_check_date(history: Sequence[BalanceDay]) -> date | None:
     return next((day.date for day in days if day.inputs.soil_check), None)
 
 
-def has_rain_filled_soil(history: Sequence[BalanceDay]) -> bool:
-    """Return whether enough rain has drained away to have filled a soil that started due."""
-    drained_mm = sum(
-        max(0, day.effective_rain_mm - day.etc_mm - previous.depletion_mm)
-        for previous, day in pairwise(history)
-    )
+def has_soil_been_filled(history: Sequence[BalanceDay]) -> bool:
+    """Return whether enough water has come for the soil's state at the start not to matter."""
     today = history[-1]
-    return drained_mm >= (today.raw_mm if today.water_level_mm is None else PADDY_REFILL_LEVEL_MM)
+    filling_mm = today.raw_mm if today.water_level_mm is None else PADDY_REFILL_LEVEL_MM
+    return (
+        any(day.inputs.is_refilled for day in history)
+        or sum(day.inputs.irrigation_mm for day in history) >= MIN_FILLING_IRRIGATION_MM
+        or sum(day.deep_percolation_mm for day in history) >= filling_mm
+    )
 
 
-def find_unlogged_question(
+def is_soil_water_known(history: Sequence[BalanceDay]) -> bool:
+    is_observed = find_applied_check_date(history) or any(day.inputs.is_drained for day in history)
+    return bool(is_observed) or has_soil_been_filled(history)
+
+
+def find_unlogged_since_date(
     state: FieldState, history: Sequence[BalanceDay], scheduler: Scheduler
-) -> Question | None:
-    is_drip = state.field.irrigation_type is IrrigationType.DRIP
-    min_day_count = DRIP_UNLOGGED_DUE_DAYS if is_drip else UNLOGGED_DUE_DAYS
-    if scheduler.count_due_days(history) < min_day_count:
-        return None
+) -> date | None:
+    """Return the last day up to which the log is complete, if later advice went unanswered."""
     known_dates = (
         history[0].date,
         state.log.confirmed_date,
@@ -124,13 +127,16 @@ def find_unlogged_question(
         find_applied_check_date(history),
     )
     since_date = max(filter(None, known_dates))
-    if (state.today - since_date).days < min_day_count:
-        return None
-    return Question(QuestionKind.UNLOGGED_WATERING, since_date)
+    max_age = (history[-1].date - max(since_date, get_creation_date(state))).days
+    for age in range(UNLOGGED_ADVICE_DAYS, min(max_age, MAX_UNLOGGED_ADVICE_DAYS) + 1):
+        forecast = [day.inputs for day in history[-age - 1 :]]
+        if scheduler.decide_day(history[:-age], forecast) is Decision.WATER_TODAY:
+            return since_date
+    return None
 
 
 def find_rain_question(
-    state: FieldState, history: Sequence[BalanceDay], scheduler: Scheduler
+    state: FieldState, history: Sequence[BalanceDay], today: DayInput, scheduler: Scheduler
 ) -> Question | None:
     """Ask about recent modelled rain without which a watering would be due."""
     rain_mm_by_date = {
@@ -138,15 +144,18 @@ def find_rain_question(
         for day in history[-RAIN_QUESTION_DAYS:]
         if day.effective_rain_mm and day.date not in state.log.rain_mm_by_date
     }
-    if not rain_mm_by_date or scheduler.is_due(history[-1]):
+    if not rain_mm_by_date or scheduler.rules.is_due(history[-1]):
         return None
     dry_day = rerun_balance(
         history,
-        scheduler.root_zone,
+        scheduler.rules.root_zone,
         len(history) - RAIN_QUESTION_DAYS,
         lambda day: remove_rain(day) if day.date in rain_mm_by_date else day,
     )
-    if not scheduler.is_due(dry_day):
+    if not scheduler.rules.is_due(dry_day):
         return None
     rain_date, rain_mm = max(rain_mm_by_date.items(), key=lambda item: item[1])
-    return Question(QuestionKind.RAIN, rain_date, rain_mm)
+    # The answer replaces the whole day's rain, also that of the hours still to come.
+    return Question(
+        QuestionKind.RAIN, rain_date, today.rain_mm if rain_date == today.date else rain_mm
+    )

@@ -7,26 +7,36 @@ from enum import StrEnum
 from neerbhoomi.agronomy.growth import GrowthStage
 from neerbhoomi.agronomy.named_stages import NamedStage
 from neerbhoomi.agronomy.scheduling import Decision
-from neerbhoomi.agronomy.water_balance import BalanceDay
+from neerbhoomi.agronomy.water_balance import BalanceDay, DayInput
+from neerbhoomi.agronomy.watering_rules import WateringPurpose
 
 
 @dataclass(frozen=True)
 class Watering:
     """An advised watering, in each unit that the field's set-up allows."""
 
+    purpose: WateringPurpose
+    # What the farmer applies, losses included, in the irrigation system's unit and rounded.
+    amount: float
     net_mm: float
+    # The part of net_mm that belongs to the first day.
+    daily_net_mm: float
     net_litres: float
     # What has to be pumped, losses included.
     gross_litres: float
-    # Shallower than the irrigation type's usual minimum.
+    # The shallowest that the irrigation type allows.
     is_light: bool
     # The rest of a watering of which a part is logged.
     is_continued: bool
+    # The canal turn ends before the field has had a whole watering.
+    is_cut_short: bool
     duration_minutes: int | None
     # With limited power: the first day's share, and the number of days that the run takes.
     daily_minutes: int | None
     day_count: int
     litres_per_plant: float | None
+    # Of the coming week's use. Below 1 where pump, power or canal cannot keep up.
+    supply_fraction: float
 
 
 @dataclass(frozen=True)
@@ -60,6 +70,14 @@ class DailyAdvice:
     next_irrigation_date: dt.date | None
     # The rain that WAIT_FOR_RAIN waits for; otherwise the first useful rain of the forecast.
     next_rain: DatedRain | None
+    # Set once advice to water has gone unanswered: the last day up to which the log is complete.
+    unlogged_since_date: dt.date | None
+
+
+@dataclass(frozen=True)
+class ScheduledWatering:
+    date: dt.date
+    stage: GrowthStage | NamedStage
 
 
 class QuestionKind(StrEnum):
@@ -121,6 +139,8 @@ class Plan:
     coming_days: tuple[DailyAdvice, ...]
     # From the start of the balance to today, both included.
     history: tuple[BalanceDay, ...]
+    # From today on, with today's whole rain.
+    forecast: tuple[DayInput, ...]
     # From today on, if the farmer follows the advice.
     projection: tuple[BalanceDay, ...]
     # The depletion at which a watering is due today.
@@ -136,3 +156,8 @@ class Plan:
     question: Question | None
     zones: tuple[ZoneDepth, ...]
     uniform_reason: UniformReason | None
+
+    @property
+    def last_wetting_date(self) -> dt.date:
+        """The latest day that wetted the topsoil, or else the start of the balance."""
+        return self.history[-1].last_wetting_date or self.history[0].date

@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from datetime import datetime, time
 from uuid import UUID
 
-from neerbhoomi.advice.balance_inputs import ONE_DAY, build_balance_inputs, build_root_zone
+from neerbhoomi.advice.balance_inputs import ONE_DAY, build_balance_inputs, build_scheduler
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.agronomy.water_balance import compute_balance
 from neerbhoomi.fields.models import Field, Season
@@ -40,14 +40,14 @@ def sum_rain(state: FieldState) -> float | None:
 
 
 def count_stress_days(state: FieldState) -> int | None:
-    """Count the days of the balance, before the crop is left to dry, with Ks below STRESS_KS."""
+    """Count the days, past the trigger of a growing crop, with Ks below STRESS_KS."""
     inputs = build_balance_inputs(state)
     if inputs is None or len(inputs.missing_dates) > (1 - MIN_WEATHER_SHARE) * len(inputs.past):
         return None
-    end_date = state.calendar.irrigation_end_date
+    rules = build_scheduler(state).rules
     return sum(
-        day.ks < STRESS_KS and (end_date is None or day.date < end_date)
-        for day in compute_balance(inputs.past, build_root_zone(state))
+        day.ks < STRESS_KS and state.calendar.needs_water_on(day.date) and rules.is_due(day)
+        for day in compute_balance(inputs.past, rules.root_zone)
     )
 
 

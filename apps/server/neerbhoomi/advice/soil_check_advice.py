@@ -64,7 +64,7 @@ def find_uncertainty(state: FieldState, plan: Plan) -> SoilCheckReason | None:
         return SoilCheckReason.UNKNOWN_WATERING
     scene = state.scenes.latest_trusted_scene
     image_date = scene.date if scene else state.season.sowing_date
-    observed_date = max(plan.history[-1].last_wetting_date, check_date or date.min)
+    observed_date = max(plan.last_wetting_date, check_date or date.min)
     is_unobserved = (
         state.scenes.status is SceneStatus.CLOUDY
         and (state.today - image_date).days > FULL_WEIGHT_DAYS

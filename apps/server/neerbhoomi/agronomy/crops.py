@@ -88,6 +88,38 @@ class CrownGrowth:
     full_size_years: float
 
 
+@dataclass(frozen=True)
+class Spacing:
+    row_cm: float
+    # None for a crop that is sown in a continuous row.
+    plant_cm: float | None = None
+
+
+@dataclass(frozen=True)
+class RestPeriod:
+    """The weeks without water that make a bearing tree flower. start is MM-DD."""
+
+    start: str
+    day_count: int
+
+
+class PruningKind(StrEnum):
+    FOUNDATION = "foundation"
+    FRUIT = "fruit"
+
+
+@dataclass(frozen=True)
+class Pruning:
+    """A yearly pruning, and the curve that follows it. day and northern_day are MM-DD."""
+
+    kind: PruningKind
+    day: str
+    stage_days: tuple[int, int, int, int]
+    kc: tuple[float, float, float]
+    # None if vines that go dormant in winter do not get this pruning.
+    northern_day: str | None = None
+
+
 @with_config(ConfigDict(extra="forbid"))
 @dataclass(frozen=True, eq=False)
 class Crop:
@@ -99,6 +131,7 @@ class Crop:
     aliases: tuple[str, ...]
     group: CropGroup
     sowing_windows: tuple[SowingWindow, ...]
+    spacing: Spacing
     # Initial, development, mid-season and late.
     stage_days: tuple[int, int, int, int]
     # FAO-56 Table 11 (an Indian row, a foreign row or that of a similar crop), IIT Bombay's water
@@ -107,8 +140,9 @@ class Crop:
     critical_stages: tuple[CriticalStage, ...]
     # Initial, mid-season and end of the late stage (FAO-56 Table 12).
     kc: tuple[float, float, float]
-    # The lower value of FAO-56 Table 22.
+    # The midpoint and the lower value of FAO-56 Table 22.
     root_depth_m: float
+    shallow_root_depth_m: float
     # The fraction of the available water that the crop takes without stress (p in Table 22).
     depletion_fraction: float
     # Set for a crop that FAO-56 lacks.
@@ -132,10 +166,24 @@ class Crop:
     # Needs water until the last harvest, so it has no drying period.
     is_picked_green: bool = False
     can_ratoon: bool = False
+    # Seed sown into moist soil roots deeper when it is left unwatered until this day.
+    first_watering_day: int = 0
+    # The days after planting on which seedlings or setts need wet topsoil to root.
+    establishment_days: tuple[int, ...] = ()
+    # Harvested dry, so a deficit in the late stage costs little yield.
+    ripens_dry: bool = False
+    # Frequent watering adds leaves and disease, not yield.
+    is_drought_tolerant: bool = False
+    # Falls over in strong wind when the soil is wet.
+    can_lodge: bool = False
     # The month in which a perennial's annual curve starts, in the northern hemisphere.
     cycle_start_month: int | None = None
     # Set for every perennial, for orchards at the usual spacing.
     crown_growth: CrownGrowth | None = None
+    # The circle under a grown tree's crown that holds its feeder roots, as in TNAU's coconut basin.
+    basin_diameter_m: float | None = None
+    rest_period: RestPeriod | None = None
+    prunings: tuple[Pruning, ...] = ()
 
     @property
     def is_perennial(self) -> bool:

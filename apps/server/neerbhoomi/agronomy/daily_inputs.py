@@ -25,6 +25,8 @@ class WaterDay(NamedTuple):
     rain_mm: float = 0
     irrigation_mm: float = 0
     is_refilled: bool = False
+    is_drained: bool = False
+    gust_km_h: float = 0
 
 
 @dataclass(frozen=True)
@@ -68,6 +70,8 @@ def list_day_inputs(
                 rain_mm=day.rain_mm,
                 irrigation_mm=day.irrigation_mm,
                 is_refilled=day.is_refilled,
+                is_drained=day.is_drained,
+                gust_km_h=day.gust_km_h,
                 sensor=find_sensor_observation(day, observations, wetting_date),
                 soil_check=observations.soil_check_by_date.get(day.date),
             )

@@ -1,22 +1,33 @@
 """A crop's stage, Kc and root depth on each day, from the tables alone."""
 
-from dataclasses import dataclass
+from collections.abc import Mapping
+from dataclasses import dataclass, field, replace
 from datetime import date, timedelta
 from enum import StrEnum
 from functools import cached_property, lru_cache
 from itertools import accumulate
 from typing import NamedTuple
 
-from neerbhoomi.agronomy.crops import Crop
+from neerbhoomi.agronomy.crops import Crop, Pruning, PruningKind
 from neerbhoomi.agronomy.durations import DAYS_PER_YEAR
-from neerbhoomi.agronomy.orchards import MIN_TABLE_CROWN_SHARE, compute_crown_share
+from neerbhoomi.agronomy.orchards import (
+    MIN_BEARING_CROWN_SHARE,
+    MIN_TABLE_CROWN_SHARE,
+    compute_crown_share,
+)
 
 INITIAL_ROOT_DEPTH_M = 0.3
 DRYING_DAYS = 10
 PADDY_DRYING_DAYS = 14
+# A drought-tolerant crop ripens on stored water. A late watering only delays its harvest.
+TOLERANT_DRYING_FRACTION = 0.2
 # Kc min of FAO-56.
 BARE_SOIL_KC = 0.15
 BARE_SOIL_NDVI = 0.18
+# Kc ini of FAO-56 for infrequent wetting.
+FALLOW_KC = 0.3
+# Further north, vines go dormant in winter and are pruned once.
+MIN_DORMANCY_LATITUDE_DEG = 26
 # Kc = 1.25 NDVI + 0.2, the generic relation of NASA's SIMS.
 KC_PER_NDVI = 1.25
 KC_AT_ZERO_NDVI = 0.2
@@ -103,10 +114,20 @@ def scale_to_crown(grown_day: CropDay, crown_share: float) -> CropDay:
 
 
 @lru_cache(maxsize=256)
-def list_crop_days(crop: Crop, duration_days: int) -> tuple[CropDay, ...]:
-    """Return every day of the season, followed by one mature day."""
+def list_crop_days(
+    crop: Crop, duration_days: int, pruning: Pruning | None = None, *, is_soil_shallow: bool = False
+) -> tuple[CropDay, ...]:
+    """Return every day of the season, or of the cycle after pruning, and then one mature day."""
+    if is_soil_shallow:
+        crop = replace(crop, root_depth_m=crop.shallow_root_depth_m)
+    if pruning:
+        crop = replace(crop, stage_days=pruning.stage_days, kc=pruning.kc)
     day_numbers = range(1, duration_days + 2)
     return tuple(compute_crop_day(crop, duration_days, number) for number in day_numbers)
+
+
+def count_days_since_anniversary(event_date: date, day: date) -> int:
+    return (day - event_date).days % DAYS_PER_YEAR
 
 
 @dataclass(frozen=True)
@@ -116,11 +137,20 @@ class CropCalendar:
     crop: Crop
     sowing_date: date
     duration_days: int
+    latitude_deg: float = 0
+    is_soil_shallow: bool = False
+    # The farmer's dates, which repeat every year and replace the crop's usual ones.
+    pruning_dates: Mapping[PruningKind, date | None] = field(default_factory=dict)
+    rest_start_date: date | None = None
 
     @cached_property
     def _crop_days(self) -> tuple[CropDay, ...]:
         duration_days = DAYS_PER_YEAR if self.crop.is_perennial else self.duration_days
-        return list_crop_days(self.crop, duration_days)
+        return list_crop_days(self.crop, duration_days, is_soil_shallow=self.is_soil_shallow)
+
+    @property
+    def max_root_depth_m(self) -> float:
+        return self._crop_days[-1].root_depth_m
 
     @property
     def harvest_date(self) -> date | None:
@@ -134,13 +164,58 @@ class CropCalendar:
         if self.harvest_date is None or self.crop.is_picked_green:
             return self.harvest_date
         drying_days = PADDY_DRYING_DAYS if self.crop.is_paddy else DRYING_DAYS
+        if self.crop.is_drought_tolerant:
+            drying_days = round(TOLERANT_DRYING_FRACTION * self.duration_days)
         return self.harvest_date - timedelta(days=drying_days)
 
     def get_crop_day(self, day: date) -> CropDay:
         age = day - self.sowing_date
         if age.days < 0:
-            return self._crop_days[0]._replace(stage=GrowthStage.NOT_SOWN)
+            return self._crop_days[0]._replace(stage=GrowthStage.NOT_SOWN, kc=FALLOW_KC)
         if month := self.crop.cycle_start_month:
-            grown_day = self._crop_days[(day - date(day.year, month, 1)).days % DAYS_PER_YEAR]
+            day_index = count_days_since_anniversary(date(day.year, month, 1), day)
+            grown_day = self._find_pruned_day(day) or self._crop_days[day_index]
             return scale_to_crown(grown_day, compute_crown_share(self.crop, age))
         return self._crop_days[min(age.days, self.duration_days)]
+
+    def find_pruning_date(self, pruning: Pruning, year: int) -> date | None:
+        is_northern = self.latitude_deg >= MIN_DORMANCY_LATITUDE_DEG
+        usual_day = pruning.northern_day if is_northern else pruning.day
+        usual_date = date.fromisoformat(f"{year}-{usual_day}") if usual_day else None
+        return self.pruning_dates.get(pruning.kind) or usual_date
+
+    def find_rest_start_date(self, day: date) -> date | None:
+        """Return a start of the yearly rest, or None if the crop needs none at its age on day."""
+        crown_share = compute_crown_share(self.crop, day - self.sowing_date)
+        if self.crop.rest_period is None or crown_share < MIN_BEARING_CROWN_SHARE:
+            return None
+        usual_date = date.fromisoformat(f"{day.year}-{self.crop.rest_period.start}")
+        return self.rest_start_date or usual_date
+
+    def find_rest_end_date(self, day: date) -> date | None:
+        """Return the first date after the rest that includes day, if there is such a rest."""
+        period = self.crop.rest_period
+        if period is None or (start_date := self.find_rest_start_date(day)) is None:
+            return None
+        remaining_days = period.day_count - count_days_since_anniversary(start_date, day)
+        return day + timedelta(days=remaining_days) if remaining_days > 0 else None
+
+    def needs_water_on(self, day: date) -> bool:
+        """Return whether the crop is growing on day, and neither resting nor left to dry."""
+        is_drying = self.irrigation_end_date is not None and day >= self.irrigation_end_date
+        return day >= self.sowing_date and not is_drying and not self.find_rest_end_date(day)
+
+    def _find_pruned_day(self, day: date) -> CropDay | None:
+        """Return day on the curve of the latest pruning, whose last day holds until the next."""
+        pruning_by_age = {
+            count_days_since_anniversary(pruning_date, day): pruning
+            for pruning in self.crop.prunings
+            if (pruning_date := self.find_pruning_date(pruning, day.year))
+        }
+        if not pruning_by_age:
+            return None
+        age_days = min(pruning_by_age)
+        pruning = pruning_by_age[age_days]
+        day_count = sum(pruning.stage_days)
+        days = list_crop_days(self.crop, day_count, pruning, is_soil_shallow=self.is_soil_shallow)
+        return days[min(age_days, day_count - 1)]

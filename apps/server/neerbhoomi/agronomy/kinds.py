@@ -1,4 +1,4 @@
-"""The soil and irrigation types that a farmer chooses from."""
+"""The soil types and irrigation methods that a farmer chooses from."""
 
 from enum import StrEnum
 
@@ -19,3 +19,10 @@ class IrrigationType(StrEnum):
     FLOOD = "flood"
     RAINFED = "rainfed"
     MANUAL = "manual"
+
+
+class PaddyMethod(StrEnum):
+    FLOODED = "flooded"
+    # Alternate wetting and drying.
+    ALTERNATE = "alternate"
+    DIRECT_SEEDED = "direct_seeded"

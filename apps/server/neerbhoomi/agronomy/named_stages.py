@@ -3,7 +3,11 @@
 from datetime import date, timedelta
 from enum import StrEnum
 
+from neerbhoomi.agronomy.durations import get_regional_duration
 from neerbhoomi.agronomy.growth import TABLE_STAGES, CropCalendar, GrowthStage
+
+# The days of the critical stages are those of a timely crop in the Gangetic plain.
+REFERENCE_LATITUDE_DEG = 26
 
 
 class NamedStage(StrEnum):
@@ -46,6 +50,21 @@ def find_stage_start(calendar: CropCalendar, stage: NamedStage) -> date | None:
     """Return None for a crop without stage."""
     start_pct = calendar.crop.stage_starts_pct.get(stage)
     return None if start_pct is None else compute_stage_start(calendar, start_pct)
+
+
+def compute_critical_dates(calendar: CropCalendar) -> dict[str, date]:
+    """Return the date of each critical stage by its code. A perennial has none."""
+    scale = calendar.duration_days / get_regional_duration(calendar.crop, REFERENCE_LATITUDE_DEG)
+    return {
+        item.stage: calendar.sowing_date + timedelta(days=round(scale * item.day))
+        for item in calendar.crop.critical_stages
+        if item.day is not None
+    }
+
+
+def find_critical_stage(calendar: CropCalendar, day: date) -> GrowthStage | NamedStage | None:
+    code_by_date = {item: code for code, item in compute_critical_dates(calendar).items()}
+    return STAGE_BY_CODE.get(code_by_date.get(day, ""))
 
 
 def get_shown_stage(calendar: CropCalendar, day: date) -> GrowthStage | NamedStage:

@@ -8,6 +8,10 @@ from neerbhoomi.agronomy.durations import DAYS_PER_YEAR
 
 # FAO-56 lists citrus from 20 % ground cover up to the grown 70 %. Cover is crown width squared.
 MIN_TABLE_CROWN_SHARE = math.sqrt(20 / 70)
+# Smaller trees do not bear yet.
+MIN_BEARING_CROWN_SHARE = 0.6
+# Farmers count litres for each plant only at wider spacings.
+MIN_COUNTED_PLANT_AREA_M2 = 3
 
 
 def compute_crown_share(crop: Crop, age: timedelta) -> float:
@@ -19,10 +23,23 @@ def compute_crown_share(crop: Crop, age: timedelta) -> float:
     return min(1, growth.planting_share + (1 - growth.planting_share) * grown_fraction)
 
 
-def compute_basin_share(crop: Crop, age: timedelta) -> float:
-    """Return the share of the field that needs water.
+def is_young_orchard(crop: Crop, age: timedelta) -> bool:
+    return compute_crown_share(crop, age) < MIN_TABLE_CROWN_SHARE
 
-    Plants that cover less of the field than FAO-56's sparsest orchard are watered in basins, each
-    of a size that gives it that orchard's cover.
+
+def get_usual_plant_area(crop: Crop) -> float | None:
+    """Return the ground of one plant in m², or None for a closely spaced crop."""
+    area_m2 = crop.spacing.row_cm * (crop.spacing.plant_cm or 0) / 100**2
+    return area_m2 if area_m2 >= MIN_COUNTED_PLANT_AREA_M2 else None
+
+
+def compute_basin_share(crop: Crop, age: timedelta, plant_area_m2: float | None = None) -> float:
+    """Return the share of the field that needs water: the basins under the crowns.
+
+    A plant that covers less ground than those of FAO-56's sparsest orchard has a smaller basin, of
+    the size that gives it that orchard's cover.
     """
-    return min(1, (compute_crown_share(crop, age) / MIN_TABLE_CROWN_SHARE) ** 2)
+    share = min(1, (compute_crown_share(crop, age) / MIN_TABLE_CROWN_SHARE) ** 2)
+    if crop.basin_diameter_m and plant_area_m2:
+        share *= math.pi * (crop.basin_diameter_m / 2) ** 2 / plant_area_m2
+    return min(1, share)

@@ -1,41 +1,42 @@
-"""When to water and how deep, given the balance so far and the forecast."""
+"""What to do on a day, given the balance so far, the forecast and the water supply."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 from enum import StrEnum
-from functools import cached_property
-from itertools import islice, takewhile
-from typing import NamedTuple
+from itertools import count, takewhile
 
-from neerbhoomi.agronomy.growth import EARLY_STAGES, CropCalendar, GrowthStage
-from neerbhoomi.agronomy.irrigation_system import MINUTES_PER_HOUR, IrrigationSystem
+from neerbhoomi.agronomy.drip import (
+    compute_daily_use,
+    compute_routine_depth,
+    is_daily_run_due,
+    is_run_replaced_by_rain,
+)
+from neerbhoomi.agronomy.growth import EARLY_STAGES, GrowthStage
+from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
 from neerbhoomi.agronomy.kinds import IrrigationType
-from neerbhoomi.agronomy.named_stages import NamedStage, find_stage_start
+from neerbhoomi.agronomy.limited_water import WaterLimit, schedule_limited_waterings
+from neerbhoomi.agronomy.runs import COMPLETE_FRACTION, compute_run_remainder
 from neerbhoomi.agronomy.water_balance import (
     PADDY_REFILL_LEVEL_MM,
     BalanceDay,
     DayInput,
-    RootZone,
     advance_balance,
     compute_balance,
 )
+from neerbhoomi.agronomy.watering_rules import DEPTH_LIMITS, WateringPurpose, WateringRules
 
 MAX_RAIN_DEFERRAL_DAYS = 2
-# Rain is worth waiting for when it replaces this share of the watering.
-MIN_DEFERRING_RAIN_SHARE = 0.25
-# A day's watering counts as done at this share of what one day allows.
-FULL_DAY_SHARE = 0.8
-# A run over several days ends once less than this share of the trigger is left.
-RUN_END_FRACTION = 0.15
-# A run continues after this many days without water, as after a power cut or a late log.
-MAX_RUN_PAUSE_DAYS = 3
-# Wheat's crown roots form in the topsoil, which dries long before the root zone is due. Water that
-# came at most CROWN_ROOT_LEAD before that stage still serves it.
-CROWN_ROOT_TRIGGER_MM = 15
-CROWN_ROOT_LEAD = timedelta(days=7)
+# Rain is worth waiting for when it replaces this fraction of the watering.
+MIN_DEFERRING_RAIN_FRACTION = 0.25
 # A canal turn is skipped when the field has no room for this depth.
-MIN_TURN_DEPTH_MM = 5
+MIN_TURN_DEPTH_MM = 10
+# The soil holds the roots loosely on the day of a watering and the next.
+SOFT_SOIL_DAY_COUNT = 2
+LODGING_GUST_KM_H = 45
+# Gusts below those of a storm can last for weeks in the monsoon, and then defer nothing.
+STORM_GUST_KM_H = 60
+MAX_WIND_DEFERRAL_DAYS = 3
 
 
 class Decision(StrEnum):
@@ -43,51 +44,46 @@ class Decision(StrEnum):
     NOT_YET = "not_yet"
     # A watering is logged for the day, and no more is due.
     WATERED = "watered"
+    # The day is covered by a drip routine that the farmer has confirmed.
+    ROUTINE = "routine"
+    SKIP_ROUTINE = "skip_routine"
     WAIT_FOR_RAIN = "wait_for_rain"
+    WAIT_FOR_WIND = "wait_for_wind"
     WAIT_FOR_CANAL = "wait_for_canal"
+    # Due, but the farmer's limited water is used up, or is worth more on a later date.
+    SAVE_WATER = "save_water"
     # Not due by a balance that had to assume a full soil.
     LAST_WATERING_UNKNOWN = "last_watering_unknown"
     SENSOR_WET = "sensor_wet"
     RAINFED = "rainfed"
     NOT_SOWN = "not_sown"
+    # An orchard's weeks without water before flowering.
+    RESTING = "resting"
     # The last days before the harvest.
     DRYING = "drying"
     READY_TO_HARVEST = "ready_to_harvest"
 
 
-OUT_OF_SEASON_DECISIONS = frozenset({Decision.NOT_SOWN, Decision.DRYING, Decision.READY_TO_HARVEST})
+OUT_OF_SEASON_DECISIONS = frozenset(
+    {Decision.NOT_SOWN, Decision.RESTING, Decision.DRYING, Decision.READY_TO_HARVEST}
+)
 
 
-class DepthLimits(NamedTuple):
-    """Net depths of one watering. It is due at due_mm even if the soil holds more."""
-
-    min_mm: float
-    due_mm: float
-    max_mm: float
-
-
-DEPTH_LIMITS = {
-    IrrigationType.FLOOD: DepthLimits(40, 75, 75),
-    IrrigationType.SPRINKLER: DepthLimits(15, 40, 40),
-    IrrigationType.MANUAL: DepthLimits(15, 40, 40),
-    IrrigationType.DRIP: DepthLimits(8, 8, 20),
-    IrrigationType.RAINFED: DepthLimits(0, float("inf"), 50),
-}
-
-
-def find_partial_run_minutes(system: IrrigationSystem, root_zone: RootZone) -> int | None:
+def find_partial_run_minutes(system: IrrigationSystem) -> int | None:
     """Return one day's power in minutes, if a full watering can take longer than that."""
-    capacity_mm, power_hours = system.daily_capacity_mm, system.power_hours_per_day
     max_mm = DEPTH_LIMITS[system.irrigation_type].max_mm
-    full_mm = PADDY_REFILL_LEVEL_MM if root_zone.is_ponded else max_mm
-    if capacity_mm is None or power_hours is None or capacity_mm >= full_mm:
-        return None
-    return round(power_hours * MINUTES_PER_HOUR)
+    full_mm = PADDY_REFILL_LEVEL_MM if system.is_ponded else max_mm
+    is_partial = system.power_hours_per_day is not None and system.daily_capacity_mm < full_mm
+    return system.max_daily_minutes if is_partial else None
 
 
-def add_water(day: BalanceDay, depth_mm: float) -> BalanceDay:
-    level_mm = None if day.water_level_mm is None else day.water_level_mm + depth_mm
-    return day._replace(depletion_mm=day.depletion_mm - depth_mm, water_level_mm=level_mm)
+def get_max_gust(forecast: Sequence[DayInput]) -> float:
+    """Return the strongest gust in km/h while a watering on forecast's first day is fresh."""
+    return max((day.gust_km_h for day in forecast[:SOFT_SOIL_DAY_COUNT]), default=0)
+
+
+def list_watering_dates(history: Sequence[BalanceDay]) -> list[date]:
+    return [day.date for day in history if day.inputs.irrigation_mm]
 
 
 @dataclass(frozen=True)
@@ -97,90 +93,105 @@ class Scheduler:
     The two versions of that day differ in their rain: history has what has fallen so far.
     """
 
-    calendar: CropCalendar
-    root_zone: RootZone
+    rules: WateringRules
     system: IrrigationSystem
+    water_limit: WaterLimit | None = None
+    routine_dates: frozenset[date] = frozenset()
 
     @property
-    def limits(self) -> DepthLimits:
-        return DEPTH_LIMITS[self.system.irrigation_type]
-
-    @cached_property
-    def _crown_root_date(self) -> date | None:
-        return find_stage_start(self.calendar, NamedStage.CROWN_ROOT)
-
-    def compute_trigger(self, day: BalanceDay) -> float:
-        """Return the depletion in mm at which a watering is due."""
-        trigger_mm = min(day.raw_mm, self.limits.due_mm)
-        if self._has_dry_crown_roots(day):
-            trigger_mm = min(trigger_mm, CROWN_ROOT_TRIGGER_MM)
-        return min(trigger_mm, day.taw_mm / 2) if day.inputs.stage in EARLY_STAGES else trigger_mm
-
-    def is_due(self, day: BalanceDay) -> bool:
-        if day.water_level_mm is not None:
-            return day.water_level_mm <= 0
-        return day.depletion_mm >= self.compute_trigger(day)
-
-    def count_due_days(self, history: Sequence[BalanceDay]) -> int:
-        return sum(1 for _ in takewhile(self.is_due, reversed(history)))
-
-    def compute_depth(self, day: BalanceDay) -> float:
-        """Return the net depth in mm of a watering that starts on day."""
-        if day.water_level_mm is not None:
-            return PADDY_REFILL_LEVEL_MM - day.water_level_mm
-        depth_mm = self._compute_useful_depth(day)
-        if depth_mm < day.depletion_mm and self.is_due(day):
-            # A shortened watering must still be deep enough to spread over the field.
-            depth_mm = min(day.depletion_mm, max(depth_mm, self.limits.min_mm))
-        return min(depth_mm, self.limits.max_mm - day.inputs.irrigation_mm)
-
-    def compute_daily_depth(self, day: BalanceDay) -> float:
-        """Return the part of compute_depth that day's remaining power can pump."""
-        capacity_mm = self.system.daily_capacity_mm
-        if capacity_mm is None:
-            return self.compute_depth(day)
-        return min(self.compute_depth(day), capacity_mm - day.inputs.irrigation_mm)
+    def is_drip(self) -> bool:
+        return self.system.irrigation_type is IrrigationType.DRIP
 
     def decide_day(self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> Decision:
         day = history[-1]
-        if day.inputs.stage is GrowthStage.NOT_SOWN:
-            return Decision.NOT_SOWN
-        if day.inputs.stage is GrowthStage.MATURE:
-            return Decision.READY_TO_HARVEST
-        if not self._is_in_season(day.inputs):
-            return Decision.DRYING
-        if self.system.irrigation_type is IrrigationType.RAINFED:
-            return Decision.RAINFED
-        if self._has_full_watering(day):
-            return Decision.WATERED
+        if decision := self._decide_by_calendar(day.inputs):
+            return decision
+        if day.date in self.routine_dates:
+            is_skipped = is_run_replaced_by_rain(history, forecast[0])
+            return Decision.SKIP_ROUTINE if is_skipped else Decision.ROUTINE
+        is_run_open = self.is_run_open(history, forecast)
+        if day.inputs.irrigation_mm:
+            has_power = day.inputs.irrigation_mm < COMPLETE_FRACTION * self.system.daily_capacity_mm
+            if not (is_run_open and has_power):
+                return Decision.WATERED
 
-        has_water = self.system.has_water_on(day.date.isoweekday())
-        if self.is_due(day):
-            if not has_water:
-                return Decision.WAIT_FOR_CANAL
-            is_deferred = self.find_deferring_rain(history, forecast) is not None
-            return Decision.WAIT_FOR_RAIN if is_deferred else Decision.WATER_TODAY
-        if day.inputs.irrigation_mm > 0:
-            return Decision.WATERED
-        if has_water and (
-            self.is_run_open(history) or self._is_due_before_next_canal_day(history, forecast)
+        has_water = self.system.canal_turns.has_water_on(day.date)
+        if not self.rules.is_due(day) and not (
+            has_water and (is_run_open or self._is_due_early(history, forecast))
         ):
-            return Decision.WATER_TODAY
-        return Decision.NOT_YET
+            is_sown = day.inputs.stage is not GrowthStage.NOT_SOWN
+            return Decision.NOT_YET if is_sown else Decision.NOT_SOWN
+        if self.water_limit and not is_run_open and self._is_water_saved(history):
+            return Decision.SAVE_WATER
+        if not has_water:
+            return Decision.WAIT_FOR_CANAL
+        if self.find_deferring_rain(history, forecast):
+            return Decision.WAIT_FOR_RAIN
+        return Decision.WAIT_FOR_WIND if self._has_lodging_risk(forecast) else Decision.WATER_TODAY
+
+    def is_run_open(self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> bool:
+        """Return whether a part of a watering is logged and the rest is still due."""
+        if not self.is_drip:
+            return compute_run_remainder(history, self.rules, self.system.canal_turns) > 0
+        inputs = history[-1].inputs
+        if not inputs.irrigation_mm or inputs.is_refilled:
+            return False
+        return inputs.irrigation_mm < COMPLETE_FRACTION * compute_routine_depth(
+            history[-1], forecast
+        )
+
+    def compute_depth(self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> float:
+        """Return the net depth in mm that a watering still needs, however many days it takes."""
+        day = history[-1]
+        if self.is_drip:
+            depth_mm = min(compute_routine_depth(day, forecast), self.system.daily_capacity_mm)
+            return depth_mm - day.inputs.irrigation_mm
+        remainder_mm = compute_run_remainder(history, self.rules, self.system.canal_turns)
+        return remainder_mm or self.rules.compute_full_depth(day)
+
+    def compute_daily_depth(
+        self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
+    ) -> float:
+        """Return the part of compute_depth that the day's remaining power can pump."""
+        capacity_mm = self.system.daily_capacity_mm - history[-1].inputs.irrigation_mm
+        return min(self.compute_depth(history, forecast), capacity_mm)
+
+    def compute_supply_fraction(self, forecast: Sequence[DayInput]) -> float:
+        """Return the fraction of the coming week's use that pump, power and canal can supply."""
+        turns, root_zone = self.system.canal_turns, self.rules.root_zone
+        supply_mm = (
+            min(self.system.daily_capacity_mm, self.rules.limits.max_mm) * turns.day_fraction
+        )
+        percolation_mm = root_zone.soil.percolation_mm if root_zone.is_ponded else 0
+        return supply_mm / max(supply_mm, compute_daily_use(forecast) + percolation_mm)
+
+    def list_limited_dates(self, history: Sequence[BalanceDay], first_date: date) -> Iterator[date]:
+        """Yield the dates of the waterings that water_limit leaves, from first_date on."""
+        if self.water_limit:
+            calendar, dates = self.rules.calendar, list_watering_dates(history)
+            last_date = max((day for day in dates if day >= calendar.sowing_date), default=None)
+            remaining_count = self.water_limit.count_remaining(dates)
+            yield from schedule_limited_waterings(calendar, remaining_count, last_date, first_date)
 
     def find_deferring_rain(
         self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
     ) -> DayInput | None:
         """Return the day whose rain makes a due watering unnecessary, if it comes in time."""
-        if self.system.canal_weekdays:
+        if self.system.canal_turns.is_restricted:
             # If the rain failed, the crop would have to wait for the next turn.
             return None
         max_day_count = MAX_RAIN_DEFERRAL_DAYS + 2
-        day_count = max_day_count - self.count_due_days(history[-max_day_count:])
-        missing_rain_mm = MIN_DEFERRING_RAIN_SHARE * self.compute_depth(history[-1])
+        due_days = takewhile(self.rules.is_due, reversed(history[-max_day_count:]))
+        day_count = max_day_count - max(1, len(list(due_days)))
+        if self.is_drip or self.rules.get_purpose(history[-1]) is WateringPurpose.ESTABLISHMENT:
+            # A wetted bulb or a seedling's root ball holds water for one day.
+            day_count = 1
+        missing_rain_mm = MIN_DEFERRING_RAIN_FRACTION * self.compute_depth(history, forecast)
         for day in self.project_unwatered(history, forecast[:day_count]):
             missing_rain_mm -= day.effective_rain_mm
-            if missing_rain_mm <= 0 and not self.is_due(day):
+            if day.date == history[-1].date:
+                missing_rain_mm += history[-1].effective_rain_mm
+            if missing_rain_mm <= 0 and not self.rules.is_due(day):
                 return day.inputs
         return None
 
@@ -188,7 +199,8 @@ class Scheduler:
         self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
     ) -> list[BalanceDay]:
         """Return the balance over forecast if the farmer does nothing."""
-        return compute_balance(forecast, self.root_zone, history[-2] if len(history) > 1 else None)
+        previous = history[-2] if len(history) > 1 else None
+        return compute_balance(forecast, self.rules.root_zone, previous)
 
     def project_watered(
         self, history: Sequence[BalanceDay], forecast: Sequence[DayInput], *, skips_first_day: bool
@@ -197,80 +209,77 @@ class Scheduler:
         days = list(history[:-1])
         for index, inputs in enumerate(forecast):
             previous = days[-1] if days else None
-            days.append(advance_balance(previous, inputs, self.root_zone))
+            days.append(advance_balance(previous, inputs, self.rules.root_zone))
             if index == 0 and skips_first_day:
                 continue
             if self.decide_day(days, forecast[index:]) is Decision.WATER_TODAY:
-                depth_mm = inputs.irrigation_mm + self.compute_daily_depth(days[-1])
+                depth_mm = inputs.irrigation_mm + self.compute_daily_depth(days, forecast[index:])
                 watered = inputs._replace(irrigation_mm=depth_mm)
-                days[-1] = advance_balance(previous, watered, self.root_zone)
+                days[-1] = advance_balance(previous, watered, self.rules.root_zone)
         return days[len(history) - 1 :]
 
-    def is_run_open(self, history: Sequence[BalanceDay]) -> bool:
-        """Return whether the power ran out before a recent watering was complete."""
-        if self.system.daily_capacity_mm is None or not self._has_remaining_need(history[-1]):
+    def _decide_by_calendar(self, day: DayInput) -> Decision | None:
+        """Return the decision of a day on which no state of the soil leads to a watering."""
+        calendar = self.rules.calendar
+        is_rainfed = self.system.irrigation_type is IrrigationType.RAINFED
+        if day.stage is GrowthStage.NOT_SOWN:
+            return Decision.NOT_SOWN if is_rainfed else None
+        if day.stage is GrowthStage.MATURE:
+            return Decision.READY_TO_HARVEST
+        if not calendar.needs_water_on(day.date):
+            return Decision.RESTING if calendar.crop.is_perennial else Decision.DRYING
+        return Decision.RAINFED if is_rainfed else None
+
+    def _is_water_saved(self, history: Sequence[BalanceDay]) -> bool:
+        day = history[-1]
+        is_sown = day.inputs.stage is not GrowthStage.NOT_SOWN
+        return is_sown and next(self.list_limited_dates(history, day.date), None) != day.date
+
+    def _has_lodging_risk(self, forecast: Sequence[DayInput]) -> bool:
+        if self.is_drip or not self.rules.calendar.crop.can_lodge:
             return False
-        pause_day_count = 0
-        for day in takewhile(self._has_remaining_need, islice(reversed(history), 1, None)):
-            applied_mm = day.inputs.irrigation_mm
-            if applied_mm and (self._has_full_watering(day) or self._was_due(day)):
-                return True
-            pause_day_count = 0 if applied_mm else pause_day_count + 1
-            if pause_day_count > MAX_RUN_PAUSE_DAYS:
-                break
-        return False
-
-    def needs_further_day(self, day: BalanceDay) -> bool:
-        """Return whether a run would continue after day's power has been used."""
-        return self._has_remaining_need(add_water(day, self.compute_daily_depth(day)))
-
-    def _was_due(self, day: BalanceDay) -> bool:
-        return self.is_due(add_water(day, -day.inputs.irrigation_mm))
-
-    def _has_dry_crown_roots(self, day: BalanceDay) -> bool:
-        start_date = self._crown_root_date
-        return (
-            start_date is not None
-            and day.last_wetting_date + CROWN_ROOT_LEAD < start_date <= day.date
+        gust_km_h = get_max_gust(forecast)
+        if forecast[0].stage in EARLY_STAGES or gust_km_h < LODGING_GUST_KM_H:
+            return False
+        has_calm_turn = any(
+            get_max_gust(forecast[index:]) < LODGING_GUST_KM_H
+            and self.system.canal_turns.has_water_on(day.date)
+            for index, day in enumerate(forecast[: MAX_WIND_DEFERRAL_DAYS + 1])
         )
+        return has_calm_turn or gust_km_h >= STORM_GUST_KM_H
 
-    def _compute_useful_depth(self, day: BalanceDay) -> float:
-        """Return the depletion, or less if that takes a ripening crop to its harvest."""
-        harvest_date = self.calendar.harvest_date
-        is_ripening = (
-            day.inputs.stage is GrowthStage.LATE and not self.calendar.crop.is_picked_green
-        )
-        if harvest_date is None or not is_ripening:
-            return day.depletion_mm
-        # Today's Kc is above that of the later days, which leaves a margin for warmer weather.
-        remaining_use_mm = (harvest_date - day.date).days * day.inputs.kc * day.inputs.et0_mm
-        return day.depletion_mm - max(0, self.compute_trigger(day) - remaining_use_mm)
-
-    def _is_in_season(self, day: DayInput) -> bool:
-        end_date = self.calendar.irrigation_end_date
-        return end_date is None or day.date < end_date
-
-    def _has_full_watering(self, day: BalanceDay) -> bool:
-        limit_mm = min(self.limits.max_mm, self.system.daily_capacity_mm or self.limits.max_mm)
-        return day.inputs.is_refilled or day.inputs.irrigation_mm >= FULL_DAY_SHARE * limit_mm
-
-    def _has_remaining_need(self, day: BalanceDay) -> bool:
-        if day.water_level_mm is not None:
-            return day.water_level_mm < PADDY_REFILL_LEVEL_MM / 2
-        return self._compute_useful_depth(day) > RUN_END_FRACTION * self.compute_trigger(day)
+    def _is_due_early(self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> bool:
+        """Return whether a day that has water must be used before the soil reaches its trigger."""
+        if self.system.canal_turns.is_restricted:
+            return self._is_due_before_next_canal_day(history, forecast)
+        return self.is_drip and is_daily_run_due(history, forecast)
 
     def _is_due_before_next_canal_day(
         self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
     ) -> bool:
-        """Return whether a watering falls due before the next canal turn."""
-        if not self.system.canal_weekdays or self.compute_depth(history[-1]) < MIN_TURN_DEPTH_MM:
+        day = history[-1]
+        level_mm = day.water_level_mm
+        room_mm = day.depletion_mm if level_mm is None else PADDY_REFILL_LEVEL_MM - level_mm
+        if room_mm < min(MIN_TURN_DEPTH_MM, self.rules.limits.min_mm):
             return False
-        dry_days = takewhile(
-            lambda day: not self.system.has_water_on(day.date.isoweekday()), forecast[1:]
+        if room_mm >= self.system.daily_capacity_mm and self.compute_supply_fraction(forecast) < 1:
+            return True
+        days = self.project_unwatered(history, list(self._list_days_to_next_turn(forecast)))
+        return any(
+            self.rules.is_due(item) and self._decide_by_calendar(item.inputs) is None
+            for item in days
         )
-        days = [
-            day if index <= MAX_RAIN_DEFERRAL_DAYS else day._replace(rain_mm=0)
-            for index, day in enumerate([forecast[0], *dry_days])
-            if self._is_in_season(day)
-        ]
-        return any(map(self.is_due, self.project_unwatered(history, days)))
+
+    def _list_days_to_next_turn(self, forecast: Sequence[DayInput]) -> Iterator[DayInput]:
+        """Yield today and the days without water, with only the rain that is near enough to trust.
+
+        The forecast's last day repeats until a later turn.
+        """
+        yield forecast[0]
+        for index in count(1):
+            day = forecast[0].date + timedelta(days=index)
+            if self.system.canal_turns.has_water_on(day):
+                return
+            inputs = forecast[min(index, len(forecast) - 1)]
+            is_rain_trusted = index <= MAX_RAIN_DEFERRAL_DAYS and inputs.date == day
+            yield inputs if is_rain_trusted else inputs._replace(date=day, rain_mm=0)

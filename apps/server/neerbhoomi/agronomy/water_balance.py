@@ -18,8 +18,11 @@ from neerbhoomi.agronomy.sensor_fusion import SensorCalibration, SensorObservati
 from neerbhoomi.agronomy.soil_feel import SoilCheckObservation, fuse_soil_check
 from neerbhoomi.agronomy.soils import Soil
 
-# One day's effective rain that wets the topsoil through.
-MIN_SOAKING_RAIN_MM = 10
+# The water that the topsoil can lose, and the depletion up to which it counts as wetted through.
+TOPSOIL_CAPACITY_MM = 15
+MAX_WETTED_TOPSOIL_DEPLETION_MM = 5
+# The previous crop leaves the soil about this dry, as a fraction of TAW.
+FALLOW_DEPLETION_FRACTION = 0.6
 PADDY_REFILL_LEVEL_MM = 50.0
 PADDY_MAX_LEVEL_MM = 100.0
 
@@ -30,6 +33,9 @@ class RootZone:
     depletion_fraction: float
     # Bunded paddy, which keeps water standing.
     is_ponded: bool = False
+    max_root_depth_m: float = 0
+    # Otherwise the field is taken to have been watered for its sowing.
+    is_rainfed: bool = False
 
 
 class DayInput(NamedTuple):
@@ -42,6 +48,9 @@ class DayInput(NamedTuple):
     irrigation_mm: float = 0
     # A watering of unknown depth, which is taken to have filled the soil.
     is_refilled: bool = False
+    # The farmer saw no standing water before any watering of the day.
+    is_drained: bool = False
+    gust_km_h: float = 0
     sensor: SensorObservation | None = None
     soil_check: SoilCheckObservation | None = None
 
@@ -60,8 +69,11 @@ class BalanceDay(NamedTuple):
     # Ponded paddy only. A negative level is the depletion of the drained soil.
     water_level_mm: float | None
     calibration: SensorCalibration | None
-    # The latest day that wetted the topsoil, or else the start of the balance.
-    last_wetting_date: date
+    topsoil_depletion_mm: float
+    # The latest day that wetted the topsoil through.
+    last_wetting_date: date | None
+    # Of the soil that the roots have yet to reach.
+    subsoil_depletion_mm: float
 
     @property
     def date(self) -> date:
@@ -76,24 +88,55 @@ class BalanceDay(NamedTuple):
         return None if self.water_level_mm is None else max(0, self.water_level_mm)
 
 
-def compute_water_level(
-    previous: BalanceDay | None, day: DayInput, etc_mm: float, soil: Soil
-) -> float:
+class SoilWater(NamedTuple):
+    """The state before a day, at that day's root depth."""
+
+    depletion_mm: float
+    subsoil_depletion_mm: float
+    water_level_mm: float
+
+
+def compute_first_soil_water(day: DayInput, root_zone: RootZone) -> SoilWater:
+    """Return a dry soil for a fallow field, and a full one under a crop."""
+    if day.stage is not GrowthStage.NOT_SOWN:
+        # A watering on the first day is a part of the paddy's first fill.
+        return SoilWater(0, 0, water_level_mm=max(0, PADDY_REFILL_LEVEL_MM - day.irrigation_mm))
+    depletion_mm_per_m = FALLOW_DEPLETION_FRACTION * root_zone.soil.compute_total_available_water(1)
+    depletion_mm = depletion_mm_per_m * day.root_depth_m
+    subsoil_depth_m = max(0, root_zone.max_root_depth_m - day.root_depth_m)
+    return SoilWater(depletion_mm, depletion_mm_per_m * subsoil_depth_m, -depletion_mm)
+
+
+def extend_root_zone(previous: BalanceDay, day: DayInput, root_zone: RootZone) -> SoilWater:
+    """Return previous's soil water after the roots have grown into a part of a dry subsoil."""
+    reached_mm = 0.0
+    growth_m = day.root_depth_m - previous.inputs.root_depth_m
+    if previous.subsoil_depletion_mm and growth_m > 0:
+        subsoil_depth_m = root_zone.max_root_depth_m - previous.inputs.root_depth_m
+        reached_mm = previous.subsoil_depletion_mm * growth_m / max(growth_m, subsoil_depth_m)
+    return SoilWater(
+        previous.depletion_mm + reached_mm,
+        previous.subsoil_depletion_mm - reached_mm,
+        previous.water_level_mm or 0,
+    )
+
+
+def is_moist_sowing(previous: BalanceDay, day: DayInput, root_zone: RootZone) -> bool:
+    """Return whether day restarts the balance: a farmer who has water sows into a full soil."""
+    was_fallow = previous.inputs.stage is GrowthStage.NOT_SOWN
+    return was_fallow and day.stage is not GrowthStage.NOT_SOWN and not root_zone.is_rainfed
+
+
+def compute_water_level(level_mm: float, day: DayInput, etc_mm: float, soil: Soil) -> float:
     """Return a paddy's water level after day. Bunds hold all of the rain until they overflow."""
-    level_mm = get_initial_level(previous, day) + day.rain_mm - etc_mm
+    level_mm += day.rain_mm
+    level_mm = (min(0, level_mm) if day.is_drained else level_mm) - etc_mm
     if day.is_refilled:
         return min(PADDY_MAX_LEVEL_MM, max(PADDY_REFILL_LEVEL_MM, level_mm))
     level_mm += day.irrigation_mm
     if level_mm > 0:
         level_mm = max(0.0, level_mm - soil.percolation_mm)
     return min(PADDY_MAX_LEVEL_MM, level_mm)
-
-
-def get_initial_level(previous: BalanceDay | None, day: DayInput) -> float:
-    """Return a paddy's level before day. A watering on the first day is part of the first fill."""
-    if previous is None or previous.water_level_mm is None:
-        return max(0.0, PADDY_REFILL_LEVEL_MM - day.irrigation_mm)
-    return previous.water_level_mm
 
 
 def apply_sensor_reading(
@@ -109,32 +152,48 @@ def apply_sensor_reading(
     return max(depletion_mm, fused_mm) if day.stage in EARLY_STAGES else fused_mm, calibration
 
 
-def find_last_wetting_date(previous: BalanceDay | None, day: DayInput) -> date:
-    is_wetted = day.irrigation_mm > 0 or compute_effective_rain(day.rain_mm) >= MIN_SOAKING_RAIN_MM
-    return day.date if is_wetted or previous is None else previous.last_wetting_date
+def advance_topsoil(
+    previous: BalanceDay | None, day: DayInput, inflow_mm: float, etc_mm: float
+) -> tuple[float, date | None]:
+    """Return the topsoil's depletion in mm after day, and the last date that wetted it through."""
+    depletion_mm = previous.topsoil_depletion_mm + etc_mm if previous else TOPSOIL_CAPACITY_MM
+    depletion_mm = (
+        0 if day.is_refilled else max(0, min(depletion_mm, TOPSOIL_CAPACITY_MM) - inflow_mm)
+    )
+    if inflow_mm and depletion_mm <= MAX_WETTED_TOPSOIL_DEPLETION_MM:
+        return depletion_mm, day.date
+    return depletion_mm, previous.last_wetting_date if previous else None
 
 
 def advance_balance(previous: BalanceDay | None, day: DayInput, root_zone: RootZone) -> BalanceDay:
-    """Return the balance after day. Without previous the soil starts at field capacity."""
-    initial_mm = previous.depletion_mm if previous else 0.0
+    """Return the balance after day."""
+    if previous is None or is_moist_sowing(previous, day, root_zone):
+        initial = compute_first_soil_water(day, root_zone)
+    else:
+        initial = extend_root_zone(previous, day, root_zone)
     calibration = previous.calibration if previous else None
     taw_mm = root_zone.soil.compute_total_available_water(day.root_depth_m)
     raw_mm = compute_readily_available_water(taw_mm, root_zone.depletion_fraction)
-    deficit_mm = -get_initial_level(previous, day) if root_zone.is_ponded else initial_mm
+    deficit_mm = -initial.water_level_mm if root_zone.is_ponded else initial.depletion_mm
     ks = compute_stress_coefficient(deficit_mm, taw_mm, raw_mm)
     etc_mm = compute_crop_evapotranspiration(day.et0_mm, day.kc, ks)
     effective_rain_mm = compute_effective_rain(day.rain_mm)
     inflow_mm = effective_rain_mm + day.irrigation_mm
-    is_full = day.is_refilled or day.stage is GrowthStage.NOT_SOWN
-    depletion_mm = 0.0 if is_full else compute_depletion(initial_mm, inflow_mm, etc_mm, taw_mm)
+    deep_percolation_mm = compute_deep_percolation(initial.depletion_mm, inflow_mm, etc_mm)
+    topsoil_depletion_mm, last_wetting_date = advance_topsoil(previous, day, inflow_mm, etc_mm)
+    depletion_mm = (
+        0.0
+        if day.is_refilled
+        else compute_depletion(initial.depletion_mm, inflow_mm, etc_mm, taw_mm)
+    )
 
     level_mm = None
     if root_zone.is_ponded:
-        level_mm = compute_water_level(previous, day, etc_mm, root_zone.soil)
+        level_mm = compute_water_level(initial.water_level_mm, day, etc_mm, root_zone.soil)
     elif day.soil_check:
         # The farmer's hand outranks the sensor, which only calibrates itself against the result.
         depletion_mm = fuse_soil_check(
-            depletion_mm, raw_mm, taw_mm if is_full else inflow_mm, day.soil_check
+            depletion_mm, raw_mm, taw_mm if day.is_refilled else inflow_mm, day.soil_check
         )
         _, calibration = apply_sensor_reading(depletion_mm, day, root_zone.soil, calibration)
     else:
@@ -146,13 +205,15 @@ def advance_balance(previous: BalanceDay | None, day: DayInput, root_zone: RootZ
         ks=ks,
         etc_mm=etc_mm,
         effective_rain_mm=effective_rain_mm,
-        deep_percolation_mm=compute_deep_percolation(initial_mm, inflow_mm, etc_mm),
+        deep_percolation_mm=deep_percolation_mm,
         depletion_mm=min(depletion_mm, taw_mm),
         taw_mm=taw_mm,
         raw_mm=raw_mm,
         water_level_mm=level_mm,
         calibration=calibration,
-        last_wetting_date=find_last_wetting_date(previous, day),
+        topsoil_depletion_mm=topsoil_depletion_mm,
+        last_wetting_date=last_wetting_date,
+        subsoil_depletion_mm=max(0, initial.subsoil_depletion_mm - deep_percolation_mm),
     )
 
 

@@ -4,30 +4,17 @@ from collections.abc import Sequence
 
 from neerbhoomi.advice.field_state import FieldState, load_field_states
 from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.advice.plan_wording import render_advice
 from neerbhoomi.alerts.subjects import AlertSubject, AlertText, Notification
-from neerbhoomi.localization import translate
-from neerbhoomi.localization.formatting import (
-    format_duration,
-    format_number,
-    get_fraction_digits,
-)
 
 
 def render_watering_reminder(subject: AlertSubject, state: FieldState) -> AlertText | None:
-    field, day, language = subject.field, subject.date, subject.language
-    plan = compute_plan(state) if day == state.today else None
-    if plan is None or (watering := plan.today.watering) is None:
+    plan = compute_plan(state) if subject.date == state.today else None
+    if plan is None or plan.today.watering is None:
         return None
-    if watering.daily_minutes:
-        duration = format_duration(language, watering.daily_minutes)
-        action = translate(language, "alerts.watering.run_pump", duration=duration)
-    else:
-        depth = format_number(watering.net_mm, get_fraction_digits(watering.net_mm))
-        action = translate(language, "alerts.watering.give_depth", depth=depth)
-    note_key = "alerts.watering.estimate" if plan.is_estimate else "alerts.watering.log"
+    text = render_advice(state, plan, plan.today, subject.language)
     return AlertText(
-        translate(language, "alerts.watering.title", field=field.name),
-        f"{action} {translate(language, note_key)}",
+        f"{text.headline} · {subject.field.name}", f"{text.status}\n{text.detail}".strip()
     )
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
+from neerbhoomi.agronomy.kinds import IrrigationType, PaddyMethod, SoilType
 from neerbhoomi.fields.geometry import GeoJsonPolygon
 from neerbhoomi.infrastructure.clock import get_current_time, get_local_time
 from neerbhoomi.infrastructure.database import Base
@@ -88,4 +88,13 @@ class Season(Base):
     status: Mapped[SeasonStatus] = mapped_column(default=SeasonStatus.ACTIVE)
     # Kept per season, so that a closed season's scenes survive a change of the boundary.
     zones: Mapped[list[Zone]] = mapped_column(JSONB)
+    # The water options. None selects the crop's default.
+    is_soil_shallow: Mapped[bool] = mapped_column(server_default="false")
+    paddy_method: Mapped[PaddyMethod | None]
+    foundation_pruning_date: Mapped[date | None]
+    fruit_pruning_date: Mapped[date | None]
+    rest_start_date: Mapped[date | None]
+    # The number of waterings that the farmer had water for on the morning of the date.
+    watering_limit: Mapped[int | None]
+    watering_limit_date: Mapped[date | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -82,7 +82,9 @@ def start_season(field: Field, season_id: UUID, planting: Planting) -> Season:
     previous_season.status = SeasonStatus.CLOSED
     previous_season.end_date = field.get_local_date()
     db.session.flush()
-    return add_season(field, season_id, planting, previous_season.zones)
+    season = add_season(field, season_id, planting, previous_season.zones)
+    season.is_soil_shallow = previous_season.is_soil_shallow
+    return season
 
 
 def get_season(field: Field, season_id: UUID) -> Season:

@@ -1,5 +1,7 @@
 """The base class of every JSON payload."""
 
+from typing import Self
+
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 
@@ -14,6 +16,10 @@ class CamelModel(BaseModel):
         allow_inf_nan=False,
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def from_optional(cls, source: object | None) -> Self | None:
+        return None if source is None else cls.model_validate(source)
 
 
 class Page[Item](CamelModel):

@@ -23,6 +23,8 @@ class IrrigationEvent(Base):
     flow_litres_per_hour: Mapped[float | None]
     # The farmer gave only the date. mm is then a typical depth.
     fills_soil: Mapped[bool] = mapped_column(default=False)
+    # The amount repeats daily for a week, or until a later routine starts.
+    is_routine: Mapped[bool] = mapped_column(server_default="false")
     created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time)
 
 
@@ -36,6 +38,19 @@ class RainCorrection(Base):
     )
     date: Mapped[dt.date] = mapped_column(primary_key=True)
     rain_mm: Mapped[float]
+
+
+class DrainageReport(Base):
+    """The farmer saw no standing water in a paddy on date."""
+
+    __tablename__ = "drainage_reports"
+
+    field_id: Mapped[UUID] = mapped_column(
+        ForeignKey("fields.id", ondelete="CASCADE"), primary_key=True
+    )
+    date: Mapped[dt.date] = mapped_column(primary_key=True)
+    # The daily loss that explains the report. None where the report says nothing about it.
+    percolation_mm: Mapped[float | None]
 
 
 class LogConfirmation(Base):
@@ -69,3 +84,6 @@ class IrrigationSetup(Base):
     emitter_litres_per_hour: Mapped[float | None]
     power_hours_per_day: Mapped[float | None]
     canal_weekdays: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), default=list)
+    # Together they replace canal_weekdays.
+    canal_interval_days: Mapped[int | None]
+    canal_turn_date: Mapped[dt.date | None]

@@ -5,59 +5,79 @@ from datetime import date
 
 from sqlalchemy.dialects.postgresql import insert
 
-from neerbhoomi.agronomy.crops import CROPS
+from neerbhoomi.agronomy.crops import CROPS, Crop
 from neerbhoomi.agronomy.irrigation_system import (
     SECONDS_PER_HOUR,
+    CanalTurns,
     IrrigationSystem,
     estimate_pump_flow,
 )
-from neerbhoomi.agronomy.kinds import IrrigationType
-from neerbhoomi.agronomy.orchards import compute_basin_share
+from neerbhoomi.agronomy.kinds import IrrigationType, PaddyMethod
+from neerbhoomi.agronomy.orchards import compute_basin_share, get_usual_plant_area
 from neerbhoomi.fields.geometry import SQUARE_METRES_PER_HECTARE
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.models import IrrigationSetup
 
+UNPONDED_TYPES = frozenset({IrrigationType.DRIP, IrrigationType.SPRINKLER})
 
-def compute_watered_share(field: Field, season: Season, today: date) -> float:
-    if field.irrigation_type is IrrigationType.SPRINKLER:
-        # A sprinkler cannot leave out the ground between the plants.
-        return 1
-    return compute_basin_share(CROPS[season.crop_code], today - season.sowing_date)
+
+def can_pond_water(field: Field, crop: Crop) -> bool:
+    return crop.is_paddy and field.irrigation_type not in UNPONDED_TYPES
+
+
+def find_plant_area(field: Field, setup: IrrigationSetup) -> float | None:
+    """Return the ground of one plant in m², by the spacing of the drip set-up."""
+    if (
+        field.irrigation_type is IrrigationType.DRIP
+        and setup.row_spacing_m
+        and setup.plant_spacing_m
+    ):
+        return setup.row_spacing_m * setup.plant_spacing_m
+    return None
+
+
+def find_measured_flow(field: Field, setup: IrrigationSetup) -> float | None:
+    """Return the flow in L/h of the emitters, or else that of the drum test."""
+    plant_area_m2 = find_plant_area(field, setup)
+    if plant_area_m2 and setup.emitters_per_plant and setup.emitter_litres_per_hour:
+        plant_count = field.area_ha * SQUARE_METRES_PER_HECTARE / plant_area_m2
+        return plant_count * setup.emitters_per_plant * setup.emitter_litres_per_hour
+    if setup.drum_litres and setup.drum_fill_seconds:
+        return SECONDS_PER_HOUR * setup.drum_litres / setup.drum_fill_seconds
+    return None
+
+
+def find_estimated_flow(field: Field, setup: IrrigationSetup) -> float | None:
+    if setup.horsepower and setup.lift_m is not None:
+        return estimate_pump_flow(setup.horsepower, setup.lift_m, field.irrigation_type)
+    return None
 
 
 def build_irrigation_system(
     field: Field, season: Season, today: date, setup: IrrigationSetup | None
 ) -> IrrigationSystem:
-    """The flow is that of the emitters, else the drum test, else the horsepower."""
-    watered_share = compute_watered_share(field, season, today)
-    if setup is None:
-        return IrrigationSystem(field.irrigation_type, field.area_ha, watered_share=watered_share)
-
-    plant_area_m2 = None
-    is_drip = field.irrigation_type is IrrigationType.DRIP
-    if is_drip and setup.row_spacing_m and setup.plant_spacing_m:
-        plant_area_m2 = setup.row_spacing_m * setup.plant_spacing_m
-
-    flow, is_flow_estimated = None, False
-    if plant_area_m2 and setup.emitters_per_plant and setup.emitter_litres_per_hour:
-        plant_count = field.area_ha * SQUARE_METRES_PER_HECTARE / plant_area_m2
-        flow = plant_count * setup.emitters_per_plant * setup.emitter_litres_per_hour
-    elif setup.drum_litres and setup.drum_fill_seconds:
-        flow = SECONDS_PER_HOUR * setup.drum_litres / setup.drum_fill_seconds
-    elif setup.horsepower and setup.lift_m is not None:
-        flow = estimate_pump_flow(setup.horsepower, setup.lift_m, field.irrigation_type)
-        is_flow_estimated = True
-
+    crop, setup = CROPS[season.crop_code], setup or IrrigationSetup()
+    plant_area_m2 = find_plant_area(field, setup) or get_usual_plant_area(crop)
+    measured_flow = find_measured_flow(field, setup)
+    flow = measured_flow or find_estimated_flow(field, setup)
+    basin_share = compute_basin_share(crop, today - season.sowing_date, plant_area_m2)
     return IrrigationSystem(
         irrigation_type=field.irrigation_type,
         area_ha=field.area_ha,
         flow_litres_per_hour=flow,
-        is_flow_estimated=is_flow_estimated,
+        is_flow_estimated=flow != measured_flow,
         plant_area_m2=plant_area_m2,
         power_hours_per_day=setup.power_hours_per_day,
-        canal_weekdays=frozenset(setup.canal_weekdays),
-        watered_share=watered_share,
+        canal_turns=CanalTurns(
+            weekdays=frozenset(setup.canal_weekdays or ()),
+            interval_days=setup.canal_interval_days,
+            turn_date=setup.canal_turn_date,
+        ),
+        # A sprinkler cannot leave out the ground between the plants.
+        watered_share=1 if field.irrigation_type is IrrigationType.SPRINKLER else basin_share,
+        is_ponded=can_pond_water(field, crop)
+        and season.paddy_method is not PaddyMethod.DIRECT_SEEDED,
     )
 
 

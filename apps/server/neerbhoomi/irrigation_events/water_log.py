@@ -2,27 +2,42 @@
 
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
-from datetime import date
+from dataclasses import dataclass, field
+from datetime import date, timedelta
+from functools import cached_property
+from itertools import pairwise
 from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select, true
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
+from neerbhoomi.agronomy.drip import ROUTINE_DAY_COUNT
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.models import (
+    DrainageReport,
     IrrigationEvent,
     IrrigationSetup,
     LogConfirmation,
     RainCorrection,
 )
 
+CREATION_ORDER = (IrrigationEvent.created_at, IrrigationEvent.id)
 WATERING_ARRAYS = (
     select(
-        func.array_agg(IrrigationEvent.date).label("watering_dates"),
-        func.array_agg(IrrigationEvent.mm).label("watering_depths"),
-        func.array_agg(IrrigationEvent.fills_soil).label("watering_fills"),
+        func.array_agg(aggregate_order_by(IrrigationEvent.date, *CREATION_ORDER)).label(
+            "watering_dates"
+        ),
+        func.array_agg(aggregate_order_by(IrrigationEvent.mm, *CREATION_ORDER)).label(
+            "watering_depths"
+        ),
+        func.array_agg(aggregate_order_by(IrrigationEvent.fills_soil, *CREATION_ORDER)).label(
+            "watering_fills"
+        ),
+        func.array_agg(aggregate_order_by(IrrigationEvent.is_routine, *CREATION_ORDER)).label(
+            "watering_routines"
+        ),
     )
     .where(
         IrrigationEvent.field_id == Season.field_id, IrrigationEvent.date >= bindparam("first_date")
@@ -39,6 +54,15 @@ RAIN_ARRAYS = (
     )
     .lateral()
 )
+# Of every season, since percolation belongs to the field.
+DRAINAGE_ARRAYS = (
+    select(
+        func.array_agg(DrainageReport.date).label("drained_dates"),
+        func.array_agg(DrainageReport.percolation_mm).label("percolations"),
+    )
+    .where(DrainageReport.field_id == Season.field_id)
+    .lateral()
+)
 # One row for each field, since a round trip costs more than these few records. An array is NULL
 # where there are no records.
 LOG_QUERY = (
@@ -49,12 +73,14 @@ LOG_QUERY = (
         LogConfirmation.is_since_sowing,
         WATERING_ARRAYS,
         RAIN_ARRAYS,
+        DRAINAGE_ARRAYS,
     )
     .select_from(Season)
     .outerjoin(IrrigationSetup, IrrigationSetup.field_id == Season.field_id)
     .outerjoin(LogConfirmation)
     .join(WATERING_ARRAYS, true())
     .join(RAIN_ARRAYS, true())
+    .join(DRAINAGE_ARRAYS, true())
     .where(Season.id.in_(bindparam("season_ids")))
 )
 
@@ -63,17 +89,24 @@ class LoggedWatering(NamedTuple):
     date: date
     mm: float
     fills_soil: bool = False
+    is_routine: bool = False
 
 
 @dataclass(frozen=True)
 class WaterLog:
-    # In date order.
+    # In date order. A routine has an item for each of its days, also after today.
     waterings: Sequence[LoggedWatering]
     rain_mm_by_date: Mapping[date, float]
     # When the farmer last said that no watering of the active season is missing.
     confirmed_date: date | None = None
     is_confirmed_since_sowing: bool = False
     setup: IrrigationSetup | None = None
+    # The days without standing water, each with the percolation that it implies.
+    percolation_mm_by_drained_date: Mapping[date, float | None] = field(default_factory=dict)
+
+    @cached_property
+    def routine_mm_by_date(self) -> dict[date, float]:
+        return {watering.date: watering.mm for watering in self.waterings if watering.is_routine}
 
     def sum_depths_by_date(self) -> dict[date, float]:
         """Return the net depth in mm of each date that has a watering."""
@@ -83,25 +116,44 @@ class WaterLog:
         return dict(depths_mm)
 
 
+def expand_routines(events: Sequence[LoggedWatering]) -> list[LoggedWatering]:
+    """Return events in date order, with each routine repeated for a week or until the next one.
+
+    events are in creation order, so that the newer of two routines of one date applies.
+    """
+    waterings = [event for event in events if not event.is_routine]
+    routines = sorted((event for event in events if event.is_routine), key=lambda event: event.date)
+    for routine, next_routine in pairwise([*routines, LoggedWatering(date.max, 0)]):
+        day_count = min(ROUTINE_DAY_COUNT, (next_routine.date - routine.date).days)
+        waterings += [
+            routine._replace(date=routine.date + timedelta(days=offset))
+            for offset in range(day_count)
+        ]
+    return sorted(waterings)
+
+
 def load_water_logs(fields: Sequence[Field], first_date: date) -> dict[UUID, WaterLog]:
     """Return each field's log from first_date on, in one query."""
     season_ids = [field.active_season.id for field in fields]
-    empty_log = WaterLog(
-        waterings=[],
-        rain_mm_by_date={},
-        confirmed_date=None,
-        is_confirmed_since_sowing=False,
-        setup=None,
-    )
+    empty_log = WaterLog(waterings=[], rain_mm_by_date={})
     # A field that has been deleted since it was loaded has no row, and must not fail the others.
     logs = {field.id: empty_log for field in fields}
     for row in db.session.execute(LOG_QUERY, {"season_ids": season_ids, "first_date": first_date}):
-        columns = (row.watering_dates, row.watering_depths, row.watering_fills)
+        columns = (
+            row.watering_dates,
+            row.watering_depths,
+            row.watering_fills,
+            row.watering_routines,
+        )
+        drainage = zip(row.drained_dates or [], row.percolations or [], strict=True)
         logs[row.field_id] = WaterLog(
-            waterings=sorted(map(LoggedWatering, *columns)) if row.watering_dates else [],
+            waterings=expand_routines(list(map(LoggedWatering, *columns)))
+            if row.watering_dates
+            else [],
             rain_mm_by_date=dict(zip(row.rain_dates or [], row.rain_depths or [], strict=True)),
             confirmed_date=row.confirmed_date,
             is_confirmed_since_sowing=bool(row.is_since_sowing),
             setup=row.IrrigationSetup,
+            percolation_mm_by_drained_date=dict(drainage),
         )
     return logs

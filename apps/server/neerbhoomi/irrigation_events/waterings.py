@@ -7,12 +7,17 @@ from uuid import UUID, uuid5
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
+from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
 from neerbhoomi.irrigation_events.models import IrrigationEvent, LogConfirmation
-from neerbhoomi.irrigation_events.setups import load_irrigation_system
+from neerbhoomi.irrigation_events.setups import (
+    build_irrigation_system,
+    find_setup,
+    load_irrigation_system,
+)
 
 MAX_DEPTH_MM = 500
 MAX_DURATION_MINUTES = 14 * 24 * 60
@@ -36,6 +41,7 @@ class WateringAmount:
     duration_minutes: float | None = None
     # Converts duration_minutes in place of the current pump's flow.
     flow_litres_per_hour: float | None = None
+    is_routine: bool = False
 
 
 def check_log_date(field: Field, day: date) -> None:
@@ -67,6 +73,7 @@ def build_amount_columns(field: Field, amount: WateringAmount) -> dict[str, obje
         "duration_minutes": amount.duration_minutes,
         "flow_litres_per_hour": system.flow_litres_per_hour if amount.duration_minutes else None,
         "fills_soil": amount == WateringAmount(),
+        "is_routine": amount.is_routine,
     }
 
 
@@ -122,12 +129,29 @@ def update_irrigation_event(
     event = get_irrigation_event(field, event_id)
     check_watering_date(field, event_id, day)
     event.date = day
-    # Unchanged hours keep the flow of the pump that ran them.
-    if amount.duration_minutes is None or amount.duration_minutes != event.duration_minutes:
-        for name, value in build_amount_columns(field, amount).items():
-            setattr(event, name, value)
+    if amount.duration_minutes and not amount.flow_litres_per_hour:
+        # Corrected hours keep the flow of the pump that ran them.
+        amount = replace(amount, flow_litres_per_hour=event.flow_litres_per_hour)
+    for name, value in build_amount_columns(field, amount).items():
+        setattr(event, name, value)
     db.session.flush()
     return event
+
+
+def recompute_timed_depths(field: Field, previous_system: IrrigationSystem) -> None:
+    """Spread the active season's logged pump hours over field as it is after a correction."""
+    season, setup = field.active_season, find_setup(field)
+    events = select(IrrigationEvent).where(
+        IrrigationEvent.field_id == field.id, IrrigationEvent.date >= season.sowing_date
+    )
+    for event in db.session.scalars(events):
+        system = build_irrigation_system(field, season, event.date, setup)
+        # The flow of emitters follows the area. An earlier pump keeps its own.
+        if event.flow_litres_per_hour != previous_system.flow_litres_per_hour:
+            system = replace(system, flow_litres_per_hour=event.flow_litres_per_hour)
+        if event.duration_minutes and system.net_mm_per_minute:
+            event.mm = min(MAX_DEPTH_MM, event.duration_minutes * system.net_mm_per_minute)
+            event.flow_litres_per_hour = system.flow_litres_per_hour
 
 
 def delete_irrigation_event(field: Field, event_id: UUID) -> None:

@@ -41,11 +41,6 @@ def format_millimetres(language: Language, depth_mm: float) -> str:
     return format_quantity(language, depth_mm, "millimetre", get_fraction_digits(depth_mm))
 
 
-def format_litres(language: Language, litres: float) -> str:
-    """Return litres with three significant digits, as the app shows them."""
-    return format_quantity(language, float(f"{litres:.3g}"), "litre")
-
-
 def format_area(preferences: Preferences, area_ha: float) -> str:
     """Return area_ha in the farmer's unit: 1.5 acres."""
     area = preferences.convert_area(area_ha)

@@ -3,7 +3,7 @@
 from datetime import date
 from enum import StrEnum
 
-from neerbhoomi.agronomy.crops import CROPS
+from neerbhoomi.agronomy.crops import CROPS, PruningKind
 from neerbhoomi.agronomy.growth import EARLY_STAGES, CropCalendar, GrowthStage
 from neerbhoomi.agronomy.orchards import compute_crown_share
 from neerbhoomi.fields.models import Season
@@ -27,7 +27,18 @@ class CanopyPhase(StrEnum):
 
 
 def build_calendar(season: Season) -> CropCalendar:
-    return CropCalendar(CROPS[season.crop_code], season.sowing_date, season.duration_days)
+    return CropCalendar(
+        crop=CROPS[season.crop_code],
+        sowing_date=season.sowing_date,
+        duration_days=season.duration_days,
+        latitude_deg=season.zones[0]["lat"],
+        is_soil_shallow=season.is_soil_shallow,
+        pruning_dates={
+            PruningKind.FOUNDATION: season.foundation_pruning_date,
+            PruningKind.FRUIT: season.fruit_pruning_date,
+        },
+        rest_start_date=season.rest_start_date,
+    )
 
 
 def get_canopy_phase(calendar: CropCalendar, day: date) -> CanopyPhase:

@@ -11,7 +11,7 @@ from neerbhoomi.fields.models import DeletedField
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.rate_limits import GLOBAL_SUBJECT, RateLimitCounter
-from neerbhoomi.irrigation_events.models import LogConfirmation, RainCorrection
+from neerbhoomi.irrigation_events.models import DrainageReport, LogConfirmation, RainCorrection
 from neerbhoomi.satellite.models import SatelliteProduct, SceneRequest, SceneSubscription
 from neerbhoomi.tasks.maintenance import delete_expired_rows
 from neerbhoomi_dev.builders import create_field, create_user, seed_weather
@@ -93,6 +93,7 @@ def fill_account(user, client):
     db.session.add(DeletedField(user_id=user.id, id=uuid4()))
     create_history(user, [field, field])
     db.session.merge(RainCorrection(field_id=field.id, date=today, rain_mm=12))
+    db.session.merge(DrainageReport(field_id=field.id, date=today))
     db.session.merge(
         LogConfirmation(season_id=field.active_season.id, date=today, is_since_sowing=True)
     )

@@ -42,7 +42,7 @@ def test_stages_scale_with_the_duration():
 def test_roots_grow_until_mid_season():
     depths_m = [WHEAT.get_crop_day(add_days(day)).root_depth_m for day in (0, 20, 40, 80)]
 
-    assert depths_m == approx([0.3, 0.65, 1, 1])
+    assert depths_m == approx([0.3, 0.775, 1.25, 1.25])
 
 
 def test_every_crop_has_a_curve_at_the_shortest_duration():
@@ -65,9 +65,9 @@ def test_irrigation_ends_before_the_harvest(code, drying_days):
 def test_perennial_repeats_its_curve_with_full_roots():
     grapes = CropCalendar(CROPS["grapes"], date(2015, 2, 3), 365)
 
-    days = {grapes.get_crop_day(date(year, 10, 1)) for year in (2018, 2027)}
+    days = {grapes.get_crop_day(date(year, 1, 1)) for year in (2018, 2027)}
 
-    assert [(day.stage, day.root_depth_m) for day in days] == [(GrowthStage.MID, 1)]
+    assert [(day.stage, day.root_depth_m) for day in days] == [(GrowthStage.MID, 1.5)]
 
 
 @pytest.mark.parametrize(

@@ -5,7 +5,7 @@ import pytest
 from pytest import approx
 
 from neerbhoomi.agronomy.crops import CROPS
-from neerbhoomi.agronomy.growth import CropCalendar, compute_crop_day, scale_to_crown
+from neerbhoomi.agronomy.growth import CropCalendar, list_crop_days, scale_to_crown
 from neerbhoomi.agronomy.orchards import compute_basin_share
 
 TODAY = date(2027, 7, 1)
@@ -21,7 +21,7 @@ def compute_field_kc(crop, age):
     ("cover_pct", "expected_kc", "expected_root_depth_m"), [(20, 0.45, 0.8), (50, 0.6, 1.1)]
 )
 def test_scaling_reproduces_the_citrus_rows_of_fao56(cover_pct, expected_kc, expected_root_depth_m):
-    grown_day = compute_crop_day(CROPS["citrus"], duration_days=365, day_number=200)
+    grown_day = list_crop_days(CROPS["citrus"], duration_days=365, is_soil_shallow=True)[200]
 
     day = scale_to_crown(grown_day, math.sqrt(cover_pct / 70))
 

@@ -18,9 +18,9 @@ def watered_field(dialogue, field):
 @pytest.mark.parametrize(
     ("language", "question", "expected"),
     [
-        ("en", "How long should I run the pump?", "10 hours 25 minutes"),
-        ("hi", "मोटर कितने घंटे चलानी पड़ेगी", "10 घंटे 25 मिनट"),
-        ("ta", "மோட்டார் எவ்வளவு நேரம் ஓட்டணும்", "10 மணி நேரம் 25 நிமிடம்"),
+        ("en", "How long should I run the pump?", "10 hours 30 minutes"),
+        ("hi", "मोटर कितने घंटे चलानी पड़ेगी", "10 घंटे 30 मिनट"),
+        ("ta", "மோட்டார் எவ்வளவு நேரம் ஓட்டணும்", "10 மணி நேரம் 30 நிமிடம்"),
     ],
 )
 def test_amount_is_that_of_the_next_watering(dialogue, watered_field, language, question, expected):
@@ -59,7 +59,9 @@ def test_missing_image_is_explained_without_the_map(dialogue, watered_field):
 
 
 def test_young_orchard_is_told_to_water_its_basins(dialogue, user):
-    seed_weather(create_field(user, crop_code="mango", days_since_sowing=60), et0_mm=5)
+    field = create_field(user, crop_code="mango", days_since_sowing=60, days_since_creation=0)
+    seed_weather(field, et0_mm=5)
+    seed_watering(field, 50)
 
     assert "only a circle around each" in dialogue.ask("Should I water today?").text
 

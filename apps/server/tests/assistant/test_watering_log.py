@@ -99,7 +99,7 @@ def test_impossible_depth_is_refused(dialogue, field):
 
 def test_bare_day_answers_the_question_about_the_last_watering(dialogue, user):
     seed_weather(create_field(user, days_since_creation=0), et0_mm=2)
-    assert "when you last watered" in dialogue.ask("Should I water today?").text
+    assert "When did you last water?" in dialogue.ask("Should I water today?").text
 
     reply = dialogue.ask("five days ago")
 

@@ -7,7 +7,7 @@ from neerbhoomi.satellite.regions import FieldRegion
 from neerbhoomi_dev.scenarios.insights import MOIST_READINGS, build_passes
 from neerbhoomi_dev.scene_builders import Pass, Patch
 
-DOWNPOUR = {"rain_mm_by_offset": {-6: 70, -5: 60}}
+DOWNPOUR = {"rain_mm_by_offset": {-6: 90, -5: 70}}
 THIN_CORNER = Patch(canopy=-0.3)
 
 

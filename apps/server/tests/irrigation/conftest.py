@@ -3,6 +3,9 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
+from neerbhoomi_dev.builders import seed_weather
+from neerbhoomi_dev.water_builders import seed_watering
+
 
 @pytest.fixture(autouse=True)
 def set_clock(time_machine):
@@ -28,3 +31,11 @@ def get_advice(get_plan):
 @pytest.fixture
 def get_today(get_advice):
     return lambda field: get_advice(field)["days"][0]
+
+
+@pytest.fixture
+def due_field(field):
+    """Wheat on its first due day."""
+    seed_weather(field, et0_mm=5)
+    seed_watering(field, 15)
+    return field

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from neerbhoomi.agronomy.kinds import IrrigationType
@@ -61,7 +63,7 @@ def test_field_added_at_sowing_is_not_asked(user, get_advice):
 
 def test_soaking_rain_settles_an_unknown_start(user, get_today):
     field = create_field(user, days_since_creation=6)
-    seed_weather(field, {-4: {"rain_mm": 130}}, et0_mm=5)
+    seed_weather(field, {-4: {"rain_mm": 150}}, et0_mm=5)
 
     assert get_today(field)["decision"] == "not_yet"
 
@@ -86,7 +88,7 @@ def test_confirmed_log_is_not_questioned_again(client, field, get_advice):
 
 def test_rain_that_cancels_a_watering_is_questioned(field, get_advice):
     seed_weather(field, {-1: {"rain_mm": 30}}, et0_mm=5)
-    seed_watering(field, 14)
+    seed_watering(field, 15)
 
     assert get_advice(field)["question"] == {"kind": "rain", "date": "2027-01-08", "rainMm": 30}
 
@@ -101,7 +103,7 @@ def test_rain_that_cancels_nothing_is_not_questioned(field, get_advice):
 @pytest.mark.parametrize(("rain_mm", "decision"), [(0, "water_today"), (30, "not_yet")])
 def test_answer_replaces_the_modelled_rain(client, field, get_advice, rain_mm, decision):
     seed_weather(field, {-1: {"rain_mm": 30}}, et0_mm=5)
-    seed_watering(field, 14)
+    seed_watering(field, 15)
 
     client.put(f"/fields/{field.id}/rain-corrections/2027-01-08", json={"rainMm": rain_mm})
 
@@ -123,3 +125,20 @@ def test_watering_that_starts_the_balance_has_no_effect_figure(new_field, get_ad
     seed_watering(new_field, 7)
 
     assert get_advice(new_field)["effects"] == []
+
+
+@pytest.mark.parametrize(("crop_code", "depth_mm"), [("maize", 2), ("rice", 5)])
+def test_small_watering_leaves_an_unknown_start_unknown(user, get_today, crop_code, depth_mm):
+    field = create_field(user, crop_code=crop_code, days_since_sowing=60, days_since_creation=0)
+    seed_weather(field, et0_mm=5)
+    seed_watering(field, 0, mm=depth_mm)
+
+    assert get_today(field)["decision"] == "last_watering_unknown"
+
+
+def test_question_about_todays_rain_has_the_whole_days_depth(field, get_advice, time_machine):
+    seed_weather(field, {0: {"rain_mm": 60}}, et0_mm=5)
+    seed_watering(field, 15)
+    time_machine.shift(timedelta(hours=6))
+
+    assert get_advice(field)["question"]["rainMm"] == 60

@@ -2,7 +2,6 @@
 
 import pytest
 
-from neerbhoomi.agronomy.kinds import SoilType
 from neerbhoomi_dev.builders import create_field, seed_weather
 from neerbhoomi_dev.water_builders import TUBE_WELL, seed_setup, seed_watering
 
@@ -13,7 +12,7 @@ def start_run(field, days_ago, duration_minutes=POWER_MINUTES):
     """Log the first day of a run on a field that had just fallen due."""
     seed_weather(field, et0_mm=2)
     seed_setup(field, **TUBE_WELL, power_hours_per_day=POWER_MINUTES / 60)
-    seed_watering(field, days_ago + 33)
+    seed_watering(field, days_ago + 36)
     seed_watering(field, days_ago, duration_minutes=duration_minutes)
 
 
@@ -45,15 +44,15 @@ def test_rest_of_a_run_is_not_a_light_watering(field, get_today):
 
 
 def test_second_day_is_not_promised_for_a_remainder_that_will_not_be_advised(user, get_today):
-    paddy = create_field(user, crop_code="rice", days_since_sowing=55, soil_type=SoilType.CLAY)
+    paddy = create_field(user, crop_code="rice", days_since_sowing=60)
     seed_weather(paddy, et0_mm=5)
-    # 43 mm a day, of the 50 mm of a refill.
-    seed_setup(paddy, **TUBE_WELL, power_hours_per_day=6)
-    seed_watering(paddy, 6)
+    # 46 mm a day, of the 50 mm of a refill.
+    seed_setup(paddy, **TUBE_WELL, power_hours_per_day=4.5)
+    seed_watering(paddy, 5)
 
     watering = get_today(paddy)["watering"]
 
-    assert (watering["durationMinutes"], watering["dayCount"]) == (360, 1)
+    assert (watering["durationMinutes"], watering["dayCount"]) == (270, 1)
 
 
 def test_crown_root_watering_in_small_daily_parts_is_not_repeated(user, get_today):
@@ -76,3 +75,29 @@ def test_days_power_is_a_partial_run_only_below_a_full_watering(
     seed_setup(field, **TUBE_WELL, power_hours_per_day=power_hours)
 
     assert get_plan(field)["delivery"]["partialRunMinutes"] == expected_minutes
+
+
+@pytest.mark.parametrize("days_ago", [0, 1, 6])
+def test_rest_of_an_interrupted_crown_root_watering_stays_due(user, get_today, days_ago):
+    wheat = create_field(user, days_since_sowing=22 + days_ago, duration_days=150)
+    seed_weather(wheat, et0_mm=3)
+    seed_setup(wheat, **TUBE_WELL)
+    seed_watering(wheat, days_ago, duration_minutes=10)
+
+    assert get_today(wheat)["watering"]["durationMinutes"] == 240
+
+
+def test_run_ends_with_the_canal_turn(due_field, get_today):
+    seed_setup(due_field, **TUBE_WELL, power_hours_per_day=3, canal_weekdays=[6])
+
+    watering = get_today(due_field)["watering"]
+
+    assert (watering["durationMinutes"], watering["dayCount"]) == (180, 1)
+
+
+def test_followed_days_hold_the_later_days_of_a_run(due_field, get_advice):
+    seed_setup(due_field, **TUBE_WELL, power_hours_per_day=4)
+
+    waterings = [day["watering"] for day in get_advice(due_field)["followedDays"][:3]]
+
+    assert [item and item["dailyMinutes"] for item in waterings] == [240, 150, None]

@@ -82,7 +82,7 @@ def test_water_inputs_leave_out_forecast(field, get_report):
     ],
 )
 def test_wetness_follows_calibration_since_watering(field, get_report, readings, expected):
-    seed_weather(field, et0_mm=3.6)
+    seed_weather(field, et0_mm=4.6)
     seed_watering(field, days_ago=max(readings))
 
     seed_sensor(field, readings)

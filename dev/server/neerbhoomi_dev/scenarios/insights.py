@@ -57,7 +57,7 @@ def create_observed_field(
         irrigation_type=irrigation_type,
     )
     rain = {offset: {"rain_mm": depth} for offset, depth in (rain_mm_by_offset or {}).items()}
-    seed_weather(field, rain, et0_mm=3.6)
+    seed_weather(field, rain, et0_mm=4.6)
     for days_ago in watered_days_ago:
         seed_watering(field, days_ago)
     seed_scenes(field, passes)
@@ -108,7 +108,7 @@ FIELD_BUILDERS: dict[Diagnosis, Callable[[User], Field]] = {
     Diagnosis.HEALTHY: partial(create_observed_field, readings=MOIST_READINGS),
     Diagnosis.MOSTLY_CLOUDED: partial(create_observed_field, passes=[Pass(2, cloud_share=0.3)]),
     Diagnosis.NOT_SOWN: partial(
-        create_observed_field, passes=(), days_since_sowing=-5, watered_days_ago=()
+        create_observed_field, passes=(), days_since_sowing=-25, watered_days_ago=()
     ),
     Diagnosis.NOT_ENOUGH_EVIDENCE: partial(
         create_observed_field, passes=[Pass(27), Pass(7, cloud_share=1), Pass(2, cloud_share=1)]

@@ -22,7 +22,7 @@ DRY_CORNER = (
     Patch(share=0.3, moisture=-0.1),
     Patch(share=0.12, moisture=-0.2),
 )
-# At ET0 of 3.6 mm, wheat in full growth is due this many days after a watering.
+# At ET0 of 4.6 mm, wheat in full growth is due this many days after a watering.
 DUE_DAYS = 19
 
 
@@ -47,7 +47,7 @@ def create_wheat(
     moistures_pct: Sequence[float] = (),
     passes: Sequence[Pass] = (Pass(7), Pass(2, canopy=0.05, patches=DRY_CORNER)),
     soil_type: SoilType = SoilType.ALLUVIAL,
-    et0_mm: float = 3.6,
+    et0_mm: float = 4.6,
     weather_age: timedelta = timedelta(hours=1),
 ) -> Field:
     field = create_field(user, days_since_sowing=85, soil_type=soil_type)
@@ -125,7 +125,7 @@ def create_logged_field(user: User) -> None:
 
 SCENARIOS = {
     "irrigation_water_today": partial(
-        create_wheat, watered_days_ago=13, et0_mm=5, moistures_pct=(23, 22, 21, 20, 19)
+        create_wheat, watered_days_ago=17, et0_mm=5, moistures_pct=(23, 22, 21, 20, 19)
     ),
     "irrigation_no_pump": partial(create_wheat, setup=None, passes=()),
     "irrigation_limited_power": partial(
@@ -145,7 +145,7 @@ SCENARIOS = {
     "irrigation_rainfed": create_rainfed_field,
     "irrigation_paddy": create_paddy_field,
     "irrigation_drip": create_drip_field,
-    "irrigation_not_sown": partial(create_field_of_age, days_since_sowing=-5),
+    "irrigation_not_sown": partial(create_field_of_age, days_since_sowing=-25),
     "irrigation_drying": partial(create_field_of_age, days_since_sowing=143),
     "irrigation_harvest": partial(create_field_of_age, days_since_sowing=152),
     "irrigation_clouded": partial(

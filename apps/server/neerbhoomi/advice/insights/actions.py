@@ -10,10 +10,10 @@ from neerbhoomi.advice.insights.findings import (
     Finding,
 )
 from neerbhoomi.advice.insights.nitrogen_actions import list_nitrogen_actions
-from neerbhoomi.advice.insights.plan_actions import describe_plan
-from neerbhoomi.advice.plan_types import Plan, QuestionKind
+from neerbhoomi.advice.plan_types import Plan
 from neerbhoomi.advice.weather_conditions import list_weather_conditions
 from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.knowledge_base.diagnosis import rank_problems
 
 MAX_ACTION_COUNT = 3
@@ -33,7 +33,11 @@ ROUTINE_ACTIONS = {
     Diagnosis.MOSTLY_CLOUDED: [ActionKind.WALK],
     Diagnosis.NOT_SOWN: [ActionKind.PREPARE_FIELD],
 }
-WAITING_KINDS = frozenset({ActionKind.WAIT, ActionKind.WAIT_UNTIL})
+# The plan's advice is the last action after these decisions, and otherwise the first.
+ROUTINE_DECISIONS = frozenset(
+    {Decision.NOT_YET, Decision.WATERED, Decision.ROUTINE, Decision.SENSOR_WET}
+)
+DECISIONS_WITHOUT_ACTION = frozenset({Decision.NOT_SOWN, Decision.READY_TO_HARVEST})
 
 
 def choose_water_stress_kinds(
@@ -49,8 +53,6 @@ def choose_water_stress_kinds(
             kinds.append(ActionKind.START_AT_PATCH)
         if irrigation_type in EQUIPMENT_CHECKS:
             kinds.append(EQUIPMENT_CHECKS[irrigation_type])
-    if plan and plan.question and plan.question.kind is QuestionKind.UNLOGGED_WATERING:
-        kinds.append(ActionKind.LOG_WATERING)
     return kinds
 
 
@@ -113,6 +115,12 @@ def list_own_actions(state: FieldState, plan: Plan | None, finding: Finding) -> 
     return [Action(kind) for kind in choose_kinds(state, plan, finding)]
 
 
+def has_plan_action(plan: Plan) -> bool:
+    if plan.today.decision is Decision.RAINFED:
+        return plan.today.is_due
+    return plan.today.decision not in DECISIONS_WITHOUT_ACTION
+
+
 def list_main_actions(state: FieldState, plan: Plan | None, finding: Finding) -> tuple[Action, ...]:
     """Return the actions of the most urgent finding, which include the plan's advice."""
     actions = list_own_actions(state, plan, finding)
@@ -123,10 +131,10 @@ def list_main_actions(state: FieldState, plan: Plan | None, finding: Finding) ->
     ):
         actions.append(Action(ActionKind.CHECK_SENSOR))
 
-    plan_action = describe_plan(plan) if plan else None
-    if plan_action is None:
+    if plan is None or not has_plan_action(plan):
         return tuple(actions[:MAX_ACTION_COUNT])
-    if plan_action.kind is ActionKind.FEEL_SOIL_FIRST:
+    if plan.needs_hand_check:
         actions = [action for action in actions if action.kind is not ActionKind.FEEL_SOIL]
-    actions = actions[: MAX_ACTION_COUNT - 1]
-    return (*actions, plan_action) if plan_action.kind in WAITING_KINDS else (plan_action, *actions)
+    actions, plan_action = actions[: MAX_ACTION_COUNT - 1], Action(ActionKind.FOLLOW_PLAN)
+    is_routine = plan.today.decision in ROUTINE_DECISIONS and not plan.needs_hand_check
+    return (*actions, plan_action) if is_routine else (plan_action, *actions)

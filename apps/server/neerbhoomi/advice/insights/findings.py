@@ -135,8 +135,6 @@ class Amount(StrEnum):
 
     DEPTH_MM = "depth"
     PERCENTAGE = "percentage"
-    MINUTES = "duration"
-    LITRES = "litres"
     KILOGRAMS = "weight"
     HECTARES = "area"
     DAYS = "days"
@@ -177,18 +175,9 @@ class SourceSummary:
 class ActionKind(StrEnum):
     """Only the values that start with "plan" say when or how much to water."""
 
-    GIVE_WATER = "plan.give_water"
-    RUN_PUMP = "plan.run_pump"
+    # Worded by render_advice.
+    FOLLOW_PLAN = "plan.follow"
     START_AT_PATCH = "plan.start_at_patch"
-    WAIT = "plan.wait"
-    WAIT_UNTIL = "plan.wait_until"
-    WAIT_FOR_RAIN = "plan.wait_for_rain"
-    WAIT_FOR_CANAL = "plan.wait_for_canal"
-    FEEL_SOIL_FIRST = "plan.feel_soil_first"
-    TELL_LAST_WATERING = "plan.tell_last_watering"
-    SAVE_MOISTURE = "plan.save_moisture"
-    STOP_WATERING = "plan.stop_watering"
-    LOG_WATERING = "check.log_watering"
     FEEL_SOIL = "check.feel_soil"
     CHECK_RECOVERY = "check.recovery"
     CHECK_CHANNEL = "check.channel"

@@ -8,7 +8,11 @@ from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.insights.findings import Diagnosis, InsightConfidence
 from neerbhoomi.advice.insights.wording import RenderedFinding, render_finding
 from neerbhoomi.advice.plan_types import Plan
+from neerbhoomi.advice.plan_wording import render_advice
 from neerbhoomi.localization import Language, Preferences, translate
+from neerbhoomi.localization.sentences import split_sentences
+
+ADVICE_SENTENCE_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -29,8 +33,11 @@ class Insight:
 
 
 def build_insight(state: FieldState, plan: Plan | None, preferences: Preferences) -> Insight:
+    spoken = render_advice(state, plan, plan.today, preferences.language).spoken if plan else ""
+    advice = " ".join(split_sentences(spoken)[:ADVICE_SENTENCE_COUNT])
     findings = [
-        render_finding(preferences, finding) for finding in load_assessment(state, plan).findings
+        render_finding(preferences, finding, advice)
+        for finding in load_assessment(state, plan).findings
     ]
     first = findings[0]
     scene = state.scenes.latest_trusted_scene

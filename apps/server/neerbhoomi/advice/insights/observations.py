@@ -16,7 +16,14 @@ from neerbhoomi.satellite.history import ClearScene
 
 # With one of these, a due balance means that the Irrigation screen shows a lack of water.
 SHORTAGE_DECISIONS = frozenset(
-    {Decision.WATER_TODAY, Decision.WAIT_FOR_RAIN, Decision.WAIT_FOR_CANAL, Decision.RAINFED}
+    {
+        Decision.WATER_TODAY,
+        Decision.WAIT_FOR_RAIN,
+        Decision.WAIT_FOR_CANAL,
+        Decision.WAIT_FOR_WIND,
+        Decision.SAVE_WATER,
+        Decision.RAINFED,
+    }
 )
 
 

@@ -67,7 +67,7 @@ def summarize_balance(observations: FieldObservations, finding: Finding) -> Sour
         return SourceSummary(source, "unknown", SourceTone.NEUTRAL)
     if estimate.has_enough_water:
         return SourceSummary(source, "enough", SourceTone.GOOD)
-    day_count = (observations.state.today - plan.history[-1].last_wetting_date).days
+    day_count = (observations.state.today - plan.last_wetting_date).days
     tone = SourceTone.WARNING if observations.needs_water else SourceTone.NEUTRAL
     status = "dry_days" if day_count > 1 else "drying"
     return SourceSummary(source, status, tone, {Amount.COUNT: day_count})

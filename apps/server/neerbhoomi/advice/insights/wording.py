@@ -6,6 +6,7 @@ from datetime import date
 
 from neerbhoomi.advice.insights.findings import (
     Action,
+    ActionKind,
     Amount,
     Diagnosis,
     Evidence,
@@ -22,9 +23,7 @@ from neerbhoomi.localization import Language, Preferences, translate
 from neerbhoomi.localization.formatting import (
     format_area,
     format_date,
-    format_duration,
     format_list,
-    format_litres,
     format_millimetres,
     format_number,
     format_quantity,
@@ -80,12 +79,8 @@ def format_amount(preferences: Preferences, amount: Amount, value: float) -> str
             return format_quantity(language, value, "kilogram", get_fraction_digits(value))
         case Amount.PERCENTAGE:
             return format_quantity(language, value, "percent")
-        case Amount.LITRES:
-            return format_litres(language, value)
         case Amount.DAYS:
             return format_quantity(language, value, "day")
-        case Amount.MINUTES:
-            return format_duration(language, value)
         case Amount.HECTARES:
             return format_area(preferences, value)
         case Amount.COUNT:
@@ -133,7 +128,9 @@ def render_source(preferences: Preferences, summary: SourceSummary) -> RenderedS
     )
 
 
-def render_action(preferences: Preferences, action: Action, where: str) -> str:
+def render_action(preferences: Preferences, action: Action, where: str, advice: str) -> str:
+    if action.kind is ActionKind.FOLLOW_PLAN:
+        return advice
     language = preferences.language
     parameters = format_parameters(preferences, action.date, action.amounts) | {"where": where}
     if action.problem_codes:
@@ -164,7 +161,8 @@ def select_title_group(finding: Finding) -> str:
     )
 
 
-def render_finding(preferences: Preferences, finding: Finding) -> RenderedFinding:
+def render_finding(preferences: Preferences, finding: Finding, advice: str) -> RenderedFinding:
+    """advice is the wording of today's plan."""
     language = preferences.language
     names = {
         "region": format_region(language, finding.region),
@@ -181,5 +179,7 @@ def render_finding(preferences: Preferences, finding: Finding) -> RenderedFindin
         ),
         sources=[render_source(preferences, summary) for summary in finding.sources],
         evidence=[render_evidence(preferences, item) for item in finding.evidence],
-        actions=[render_action(preferences, action, names["where"]) for action in finding.actions],
+        actions=[
+            render_action(preferences, action, names["where"], advice) for action in finding.actions
+        ],
     )

@@ -28,7 +28,8 @@ from neerbhoomi.fields.records import (
 )
 from neerbhoomi.fields.seasons import lock_field
 from neerbhoomi.infrastructure.database import db
-from neerbhoomi.irrigation_events.waterings import record_last_watering
+from neerbhoomi.irrigation_events.setups import load_irrigation_system
+from neerbhoomi.irrigation_events.waterings import recompute_timed_depths, record_last_watering
 
 router = Router("fields")
 
@@ -86,8 +87,9 @@ def get_field(field: Field) -> FieldResponse:
 @router.route("PATCH", "/fields/{fieldId}")
 def update_field(field: Field, body: FieldUpdate) -> FieldResponse:
     lock_field(field)
-    previous_boundary = field.boundary
+    previous_boundary, previous_system = field.boundary, load_irrigation_system(field)
     change_field(field, FieldChanges(**body.model_dump(by_alias=False)))
+    recompute_timed_depths(field, previous_system)
     if body.boundary or body.sowing_date or body.crop_code or body.duration_days:
         request_field_observations(field, has_new_zones=field.boundary != previous_boundary)
     db.session.commit()

@@ -1,3 +1,4 @@
+from neerbhoomi.advice import drainage_reports
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.water_log import (
     IrrigationEventCreation,
@@ -7,8 +8,8 @@ from neerbhoomi.api.schemas.water_log import (
     IrrigationEventUpdate,
     IrrigationSetupUpdate,
     LogConfirmationUpdate,
+    LogDatePath,
     RainCorrectionList,
-    RainCorrectionPath,
     RainCorrectionUpdate,
 )
 from neerbhoomi.fields.models import Field
@@ -65,16 +66,27 @@ def list_rain_corrections(field: Field) -> RainCorrectionList:
 
 
 @router.route("PUT", "/fields/{fieldId}/rain-corrections/{date}", 204)
-def save_rain_correction(
-    field: Field, path: RainCorrectionPath, body: RainCorrectionUpdate
-) -> None:
+def save_rain_correction(field: Field, path: LogDatePath, body: RainCorrectionUpdate) -> None:
     rain_corrections.correct_rain(field, path.date, body.rain_mm)
     db.session.commit()
 
 
 @router.route("DELETE", "/fields/{fieldId}/rain-corrections/{date}", 204)
-def delete_rain_correction(field: Field, path: RainCorrectionPath) -> None:
+def delete_rain_correction(field: Field, path: LogDatePath) -> None:
     rain_corrections.restore_modelled_rain(field, path.date)
+    db.session.commit()
+
+
+@router.route("PUT", "/fields/{fieldId}/drainage-reports/{date}", 204)
+def create_drainage_report(field: Field, path: LogDatePath) -> None:
+    """Record that no water was standing in a paddy."""
+    drainage_reports.create_drainage_report(field, path.date)
+    db.session.commit()
+
+
+@router.route("DELETE", "/fields/{fieldId}/drainage-reports/{date}", 204)
+def delete_drainage_report(field: Field, path: LogDatePath) -> None:
+    drainage_reports.delete_drainage_report(field, path.date)
     db.session.commit()
 
 

@@ -1,59 +1,55 @@
 """The reply of GET /fields/{fieldId}/irrigation."""
 
 import datetime as dt
-from typing import Literal
-from uuid import UUID
+from collections.abc import Sequence
+from typing import Literal, Self
+from uuid import UUID, uuid5
 
-from neerbhoomi.advice.plan_types import AdviceSource, QuestionKind, UniformReason
+from neerbhoomi.advice.balance_inputs import build_scheduler
+from neerbhoomi.advice.cloud_guidance import CloudSituation, classify_situation
+from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.advice.plan import list_followed_days, list_limited_waterings
+from neerbhoomi.advice.plan_evidence import list_source_effects
+from neerbhoomi.advice.plan_types import AdviceSource, Plan, QuestionKind, UniformReason
+from neerbhoomi.advice.sensor_report import find_sensor_jump
+from neerbhoomi.advice.zone_depths import find_dry_region
 from neerbhoomi.agronomy.growth import GrowthStage
+from neerbhoomi.agronomy.irrigation_system import AmountUnit, IrrigationSystem
 from neerbhoomi.agronomy.named_stages import NamedStage
-from neerbhoomi.agronomy.scheduling import Decision
+from neerbhoomi.agronomy.orchards import is_young_orchard
+from neerbhoomi.agronomy.scheduling import find_partial_run_minutes
+from neerbhoomi.agronomy.water_balance import BalanceDay
 from neerbhoomi.api.schemas.cloud_guidance import CloudGuidanceResponse
+from neerbhoomi.api.schemas.irrigation_day import IrrigationDay
 from neerbhoomi.api.schemas.sensors import SensorMoistureJump
 from neerbhoomi.api.schemas.water_log import IrrigationSetupResponse, Rounded
+from neerbhoomi.api.schemas.water_options import WaterOptionsResponse
 from neerbhoomi.infrastructure.schema import CamelModel
+from neerbhoomi.localization import Language
 from neerbhoomi.satellite.regions import FieldRegion
 from neerbhoomi.sensors.models import ExclusionReason
 
-
-class AdvisedWatering(CamelModel):
-    """With limited power, dailyMinutes is the first of dayCount days' share of durationMinutes."""
-
-    net_mm: Rounded
-    net_litres: Rounded
-    gross_litres: Rounded
-    is_light: bool
-    is_continued: bool
-    duration_minutes: int | None
-    daily_minutes: int | None
-    day_count: int
-    litres_per_plant: Rounded | None
+CHART_DAY_COUNT = 14
+# The zone map already says that the first image is pending.
+STATUSES_WITHOUT_GUIDANCE = frozenset({CloudSituation.CLEAR, CloudSituation.PENDING})
 
 
-class ExpectedRain(CamelModel):
+def list_soil_water(days: Sequence[BalanceDay]) -> list[int]:
+    return [
+        round(day.water_left_pct if day.standing_water_mm is None else day.standing_water_mm)
+        for day in days
+    ]
+
+
+class IrrigationQuery(CamelModel):
+    """language defaults to the user's."""
+
+    language: Language | None = None
+
+
+class LimitedWatering(CamelModel):
     date: dt.date
-    rain_mm: Rounded
-
-
-class IrrigationDay(CamelModel):
-    """One day's advice, if nothing is logged until then."""
-
-    date: dt.date
-    decision: Decision
     stage: GrowthStage | NamedStage
-    et0_mm: Rounded
-    kc: Rounded
-    ks: Rounded
-    etc_mm: Rounded
-    effective_rain_mm: Rounded
-    net_mm: float
-    net_litres: Rounded
-    water_left_pct: Rounded
-    water_level_mm: Rounded | None
-    is_due: bool
-    watering: AdvisedWatering | None
-    next_irrigation_date: dt.date | None
-    next_rain: ExpectedRain | None
 
 
 class IrrigationForecastDay(CamelModel):
@@ -99,16 +95,35 @@ class IrrigationDelivery(CamelModel):
     is_flow_estimated: bool
     net_mm_per_minute: float | None
     partial_run_minutes: int | None
+    amount_unit: AmountUnit
+    net_mm_per_unit: float
+
+    @classmethod
+    def from_system(cls, system: IrrigationSystem) -> Self:
+        return cls(
+            efficiency=system.efficiency,
+            flow_litres_per_hour=system.flow_litres_per_hour,
+            is_flow_estimated=system.is_flow_estimated,
+            net_mm_per_minute=system.net_mm_per_minute,
+            partial_run_minutes=find_partial_run_minutes(system),
+            amount_unit=system.amount_unit,
+            net_mm_per_unit=system.net_mm_per_unit,
+        )
 
 
 class IrrigationAdvice(CamelModel):
-    """Everything else that the Irrigation screen shows. days starts with today.
+    """Everything else that the Irrigation screen shows.
+
+    days starts with today, and holds if nothing is logged. followedDays starts tomorrow, and holds
+    if each watering is logged as advised; it is empty unless one is advised today.
 
     The soil water series hold the share of available water in %, or a paddy's water level in mm.
     pastSoilWater ends yesterday. projectedSoilWater starts tomorrow and follows the advice.
     """
 
     days: list[IrrigationDay]
+    followed_days: list[IrrigationDay]
+    limited_waterings: list[LimitedWatering]
     forecast: list[IrrigationForecastDay]
     following_irrigation_date: dt.date | None
     last_watering_date: dt.date | None
@@ -132,6 +147,50 @@ class IrrigationAdvice(CamelModel):
     cloud_guidance: CloudGuidanceResponse | None
     sensor_jump: SensorMoistureJump | None
 
+    @classmethod
+    def from_plan(cls, state: FieldState, plan: Plan, language: Language) -> Self:
+        calendar, rules = state.calendar, build_scheduler(state).rules
+        days, followed_days = (plan.today, *plan.coming_days), list_followed_days(state, plan)
+        forecast = (day for day in state.weather.days.values() if day.date >= state.today)
+        has_guidance = classify_situation(state) not in STATUSES_WITHOUT_GUIDANCE
+        return cls(
+            days=[IrrigationDay.from_advice(state, plan, day, language) for day in days],
+            followed_days=[
+                IrrigationDay.from_advice(state, plan, day, language) for day in followed_days
+            ],
+            limited_waterings=list(
+                map(LimitedWatering.model_validate, list_limited_waterings(state, plan))
+            ),
+            forecast=list(map(IrrigationForecastDay.model_validate, forecast)),
+            following_irrigation_date=plan.following_irrigation_date,
+            last_watering_date=plan.last_watering_date,
+            harvest_date=calendar.harvest_date,
+            is_young_orchard=state.system.watered_share < 1
+            and is_young_orchard(calendar.crop, state.today - calendar.sowing_date),
+            is_estimate=plan.is_estimate,
+            missing_weather_day_count=plan.missing_weather_day_count,
+            needs_hand_check=plan.needs_hand_check,
+            question=IrrigationQuestion.from_optional(plan.question),
+            effects=list(map(IrrigationEffect.model_validate, list_source_effects(state, plan))),
+            uniform_reason=plan.uniform_reason,
+            dry_region=find_dry_region(state),
+            past_soil_water=list_soil_water(plan.history[-CHART_DAY_COUNT:-1]),
+            projected_soil_water=list_soil_water(plan.projection[1:]),
+            stress_threshold_pct=round(
+                100 * (1 - rules.compute_allowed_fraction(plan.history[-1]))
+            ),
+            percolation_mm=rules.root_zone.soil.percolation_mm if state.system.is_ponded else None,
+            weather_fetched_at=state.weather.fetched_at,
+            is_weather_stale=state.weather.is_stale,
+            sensor_reading=IrrigationSensorReading.from_optional(
+                state.sensor and state.sensor.latest_reading
+            ),
+            cloud_guidance=CloudGuidanceResponse.from_state(state, language)
+            if has_guidance
+            else None,
+            sensor_jump=SensorMoistureJump.from_optional(find_sensor_jump(state)),
+        )
+
 
 class IrrigationPlanResponse(CamelModel):
     """While status is pending, the weather has not arrived and every figure is null."""
@@ -151,4 +210,27 @@ class IrrigationPlanResponse(CamelModel):
     zones: list[IrrigationZone]
     delivery: IrrigationDelivery
     setup: IrrigationSetupResponse
+    options: WaterOptionsResponse
     advice: IrrigationAdvice | None
+
+    @classmethod
+    def from_plan(cls, state: FieldState, plan: Plan | None, language: Language) -> Self:
+        return cls(
+            id=uuid5(state.season.id, state.today.isoformat()),
+            season_id=state.season.id,
+            date=state.today,
+            status="ready" if plan else "pending",
+            et0=plan.today.et0_mm if plan else None,
+            kc=plan.today.kc if plan else None,
+            etc=plan.today.etc_mm if plan else None,
+            eff_rain=plan.today.effective_rain_mm if plan else None,
+            net_mm=plan.today.net_mm if plan else None,
+            net_litres=plan.today.net_litres if plan else None,
+            depletion_mm=plan.today.depletion_mm if plan else None,
+            next_irrigation_date=plan.today.next_irrigation_date if plan else None,
+            zones=list(map(IrrigationZone.model_validate, plan.zones if plan else ())),
+            delivery=IrrigationDelivery.from_system(state.system),
+            setup=IrrigationSetupResponse.model_validate(state.log.setup or {}),
+            options=WaterOptionsResponse.from_state(state),
+            advice=IrrigationAdvice.from_plan(state, plan, language) if plan else None,
+        )

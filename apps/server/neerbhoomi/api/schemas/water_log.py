@@ -23,7 +23,8 @@ Depth = Annotated[float, Field(ge=0.01, le=MAX_DEPTH_MM)]
 class IrrigationEventUpdate(CamelModel):
     """Has exactly one of mm (net), grossMm, durationMinutes and fillsSoil (amount unknown).
 
-    flowLitresPerHour converts durationMinutes, and defaults to the flow of the current pump.
+    flowLitresPerHour converts durationMinutes, and defaults to the flow that the watering was
+    logged with, or else to that of the current pump. isRoutine repeats the amount daily for a week.
     """
 
     date: dt.date
@@ -34,6 +35,7 @@ class IrrigationEventUpdate(CamelModel):
         None
     )
     fills_soil: bool = False
+    is_routine: bool = False
 
     @model_validator(mode="after")
     def check_amount_count(self) -> Self:
@@ -41,12 +43,18 @@ class IrrigationEventUpdate(CamelModel):
             raise ValueError("exactly one of mm, grossMm, durationMinutes and fillsSoil is needed")
         if self.flow_litres_per_hour and not self.duration_minutes:
             raise ValueError("flowLitresPerHour needs durationMinutes")
+        if self.is_routine and self.fills_soil:
+            raise ValueError("isRoutine needs mm, grossMm or durationMinutes")
         return self
 
     @property
     def amount(self) -> WateringAmount:
         return WateringAmount(
-            self.mm, self.gross_mm, self.duration_minutes, self.flow_litres_per_hour
+            mm=self.mm,
+            gross_mm=self.gross_mm,
+            duration_minutes=self.duration_minutes,
+            flow_litres_per_hour=self.flow_litres_per_hour,
+            is_routine=self.is_routine,
         )
 
 
@@ -64,6 +72,7 @@ class IrrigationEventResponse(CamelModel):
     duration_minutes: float | None
     flow_litres_per_hour: Rounded | None
     fills_soil: bool
+    is_routine: bool
 
 
 class IrrigationEventList(Page[IrrigationEventResponse]):
@@ -87,7 +96,7 @@ class RainCorrectionList(Page[RainCorrectionResponse]):
     pass
 
 
-class RainCorrectionPath(CamelModel):
+class LogDatePath(CamelModel):
     date: dt.date
 
 
@@ -112,6 +121,14 @@ class IrrigationSetupUpdate(CamelModel):
     canal_weekdays: list[Annotated[int, Field(ge=1, le=7)]] = Field(
         default=[], max_length=7, description="ISO weekdays: 1 is Monday."
     )
+    canal_interval_days: Annotated[int, Field(ge=2, le=45)] | None = None
+    canal_turn_date: dt.date | None = Field(default=None, description="Any one of the turns.")
+
+    @model_validator(mode="after")
+    def check_canal_interval(self) -> Self:
+        if (self.canal_interval_days is None) != (self.canal_turn_date is None):
+            raise ValueError("canalIntervalDays and canalTurnDate are needed together")
+        return self
 
 
 class IrrigationSetupResponse(IrrigationSetupUpdate):

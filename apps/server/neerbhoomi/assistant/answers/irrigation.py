@@ -1,17 +1,18 @@
 """Questions about water, answered from the plan that the Irrigation tab shows."""
 
 from neerbhoomi.advice.field_state import FieldState, load_field_states
-from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.advice.plan import compute_plan, estimate_next_watering
 from neerbhoomi.advice.plan_evidence import list_source_effects
 from neerbhoomi.advice.plan_types import DailyAdvice, Plan
+from neerbhoomi.advice.plan_wording import render_advice, render_next_amount
 from neerbhoomi.advice.soil_moisture import assess_sensor
 from neerbhoomi.advice.zone_depths import find_dry_region
+from neerbhoomi.agronomy.named_stages import compute_critical_dates
 from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.topics import answer_topic
-from neerbhoomi.assistant.answers.water_advice import render_decision, render_water_left
 from neerbhoomi.assistant.answers.weather import render_staleness
 from neerbhoomi.assistant.answers.wording import (
     WEATHER_SOURCE,
@@ -26,7 +27,7 @@ from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTa
 from neerbhoomi.fields.records import list_owned_fields
 from neerbhoomi.knowledge_base.models.crops import CropGuide
 from neerbhoomi.localization.formatting import format_date, format_list, format_quantity
-from neerbhoomi.localization.sentences import capitalize_first
+from neerbhoomi.localization.sentences import capitalize_first, split_sentences
 from neerbhoomi.satellite.regions import FieldRegion, format_region_locative
 
 MIN_SPOKEN_EFFECT_MM = 1
@@ -34,7 +35,14 @@ MAX_FIELD_CARD_COUNT = 3
 
 
 def answer_stages(context: Context, guide: CropGuide) -> Answer:
-    stages = [format_stage(context, item.stage, item.day) for item in guide.irrigation_stages]
+    day_by_stage = {}
+    if state := context.field_state:
+        dates = compute_critical_dates(state.calendar)
+        day_by_stage = {code: (day - state.season.sowing_date).days for code, day in dates.items()}
+    stages = [
+        format_stage(context, item.stage, day_by_stage.get(item.stage.code, item.day))
+        for item in guide.irrigation_stages
+    ]
     card = AnswerCard(
         kind="water",
         title=context.translate("irrigation.stages_title"),
@@ -60,6 +68,14 @@ def render_sensor(context: Context, state: FieldState, plan: Plan | None) -> str
         day=format_day(context, verdict.date),
         moisture=format_quantity(context.language, verdict.moisture_pct, "percent"),
     )
+
+
+def render_water_left(context: Context, day: DailyAdvice) -> str:
+    if day.water_level_mm is not None:
+        level = format_quantity(context.language, day.water_level_mm, "millimetre")
+        return context.translate("irrigation.standing_water", level=level)
+    share = format_quantity(context.language, day.water_left_pct, "percent")
+    return context.translate("irrigation.water_left", share=share)
 
 
 def render_dry_region(context: Context, state: FieldState, plan: Plan) -> str | None:
@@ -116,9 +132,6 @@ def list_reasons(context: Context, state: FieldState, plan: Plan, day: DailyAdvi
 def build_plan_card(
     context: Context, state: FieldState, plan: Plan, day: DailyAdvice
 ) -> AnswerCard:
-    title = context.translate(f"irrigation.title.{day.decision}")
-    if day.watering:
-        title = f"{title} · {format_depth(context, day.watering.net_mm)}"
     sources = [WEATHER_SOURCE] + [
         f"{capitalize_first(context.translate(f'irrigation.source.{effect.source}'))}, "
         f"{format_date(context.language, effect.date)}"
@@ -126,7 +139,7 @@ def build_plan_card(
     ]
     return AnswerCard(
         kind="water",
-        title=title,
+        title=render_advice(state, plan, day, context.language, context.today).headline,
         subtitle=f"{state.field.name} · {format_day_label(context, day.date)}",
         source=" · ".join(sources),
         target=AnswerCardTarget(screen="irrigation", field_id=state.field.id),
@@ -135,7 +148,20 @@ def build_plan_card(
 
 def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
     day = next((item for item in plan.coming_days if item.date == context.asked_date), plan.today)
-    headline, *details = render_decision(context, state, plan, day)
+    text = render_advice(state, plan, day, context.language, context.today)
+    first_sentence, *details = split_sentences(text.spoken)
+    headline = f"{state.field.name}: {first_sentence}"
+    is_start_unknown = day.decision is Decision.LAST_WATERING_UNKNOWN
+    if is_start_unknown:
+        details = [context.translate("irrigation.date_example")]
+    elif day is plan.today and day.unlogged_since_date:
+        details.append(context.translate("irrigation.date_example"))
+    elif (
+        context.has_aspect("water_amount")
+        and not day.watering
+        and (watering := estimate_next_watering(state, plan))
+    ):
+        details.append(render_next_amount(state, plan, watering, context.language))
     sensor, dry_region = (
         render_sensor(context, state, plan),
         render_dry_region(context, state, plan),
@@ -158,7 +184,6 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
         opening, cards = stages.sentences[0], [*cards, *stages.cards]
 
     sentences = [opening, headline, render_staleness(context, state.weather), *details]
-    is_start_unknown = day.decision is Decision.LAST_WATERING_UNKNOWN
     last_suggestion = "watered" if day.watering else "weather"
     follows_balance = day.net_mm > 0 or day.depletion_mm == 0
     return Answer(

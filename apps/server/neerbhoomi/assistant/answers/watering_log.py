@@ -3,7 +3,6 @@
 from datetime import date
 from uuid import uuid4
 
-from neerbhoomi.advice.balance_inputs import build_root_zone
 from neerbhoomi.advice.field_state import load_field_state
 from neerbhoomi.agronomy.scheduling import find_partial_run_minutes
 from neerbhoomi.assistant.answers.answer import Answer
@@ -28,18 +27,18 @@ from neerbhoomi.localization.formatting import format_date, format_duration
 def choose_amount(field: Field, query: Query, *, is_complete: bool) -> WateringAmount:
     """Without a pump set-up, hours give no depth, and the watering counts as a full one."""
     if query.depth_mm:
-        return WateringAmount(mm=query.depth_mm)
+        return WateringAmount(gross_mm=query.depth_mm)
     state = load_field_state(field)
     minutes = query.duration_minutes
     if minutes is None and not is_complete:
-        minutes = find_partial_run_minutes(state.system, build_root_zone(state))
+        minutes = find_partial_run_minutes(state.system)
     has_flow = state.system.net_mm_per_minute is not None
     return WateringAmount(duration_minutes=minutes if has_flow else None)
 
 
 def render_amount(context: Context, amount: WateringAmount) -> str:
-    if amount.mm:
-        return context.translate("watering_log.depth", depth=format_depth(context, amount.mm))
+    if amount.gross_mm:
+        return context.translate("watering_log.depth", depth=format_depth(context, amount.gross_mm))
     if amount.duration_minutes:
         duration = format_duration(context.language, amount.duration_minutes)
         return context.translate("watering_log.duration", duration=duration)

@@ -169,6 +169,7 @@ class CropGuide(Term):
         return row | {
             "name": asdict(crop.name),
             "aliases": crop.aliases,
+            "spacing": asdict(crop.spacing),
             "sowing_windows": [asdict(window) for window in crop.sowing_windows],
             "irrigation_stages": [asdict(stage) for stage in crop.critical_stages],
         }

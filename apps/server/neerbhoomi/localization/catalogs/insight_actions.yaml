@@ -1,53 +1,9 @@
 plan:
-  give_water:
-    en: "Give {depth} of water today. Pump about {litres}, since some is lost on the way."
-    hi: "आज {depth} पानी दें। कुछ पानी रास्ते में रिस जाता है, इसलिए लगभग {litres} पंप करें।"
-    ta: "இன்று {depth} நீர் பாய்ச்சுங்கள். வழியில் வீணாவதையும் சேர்த்து சுமார் {litres} இறைக்க வேண்டும்."
-  run_pump:
-    en: "Run the pump for {duration} today."
-    hi: "आज पंप {duration} चलाएँ।"
-    ta: "இன்று மோட்டாரை {duration} ஓட்டுங்கள்."
   start_at_patch:
     en: "Start watering {where}."
     hi: "सबसे पहले {where} पानी दें।"
     ta: "முதலில் {where} நீர் பாய்ச்சுங்கள்."
-  wait:
-    en: "The field needs no more water today."
-    hi: "आज खेत को और पानी नहीं चाहिए।"
-    ta: "இன்று வயலுக்கு மேலும் நீர் தேவையில்லை."
-  wait_until:
-    en: "Wait until {date} for the next watering."
-    hi: "अगली सिंचाई के लिए {date} तक रुकें।"
-    ta: "அடுத்த பாசனத்துக்கு {date} வரை காத்திருங்கள்."
-  wait_for_rain:
-    en: "Wait for the rain: {depth} is expected on {date}."
-    hi: "बारिश का इंतज़ार करें: {date} को {depth} का अनुमान है।"
-    ta: "மழைக்குக் காத்திருங்கள்: {date} அன்று {depth} பெய்யலாம்."
-  wait_for_canal:
-    en: "Water on your next canal turn."
-    hi: "नहर की अगली बारी पर पानी दें।"
-    ta: "அடுத்த வாய்க்கால் முறையில் நீர் பாய்ச்சுங்கள்."
-  feel_soil_first:
-    en: "Feel the soil one hand deep before you skip this watering. Heavy soil can read wet while the crop is thirsty."
-    hi: "सिंचाई टालने से पहले एक बित्ता गहरी मिट्टी हाथ से जाँचें। भारी मिट्टी गीली दिखकर भी फसल को प्यासा रख सकती है।"
-    ta: "பாசனத்தைத் தவிர்க்கும் முன் ஒரு சாண் ஆழ மண்ணைக் கையால் சோதியுங்கள். களிமண் ஈரம் காட்டினாலும் பயிருக்கு நீர் போதாமல் இருக்கலாம்."
-  tell_last_watering:
-    en: "Enter your last watering on the Irrigation tab."
-    hi: "सिंचाई टैब में बताएँ कि पिछली बार पानी कब दिया।"
-    ta: "கடைசியாக நீர் பாய்ச்சிய நாளைப் பாசனம் பக்கத்தில் பதிவு செய்யுங்கள்."
-  save_moisture:
-    en: "Save the moisture that is left: remove weeds and cover the soil with straw."
-    hi: "बची नमी बचाएँ: खरपतवार निकालें और मिट्टी को पुआल से ढकें।"
-    ta: "மீதமுள்ள ஈரத்தைக் காக்கக் களை எடுத்து, மண்ணை வைக்கோலால் மூடுங்கள்."
-  stop_watering:
-    en: "Stop watering, so that the crop can dry for harvest."
-    hi: "पानी देना बंद करें, ताकि फसल कटाई के लिए सूख सके।"
-    ta: "அறுவடைக்குப் பயிர் காய, பாசனத்தை நிறுத்துங்கள்."
 check:
-  log_watering:
-    en: "If you have watered already, log it on the Irrigation tab."
-    hi: "अगर पानी दे चुके हैं, तो सिंचाई टैब में दर्ज करें।"
-    ta: "ஏற்கனவே நீர் பாய்ச்சியிருந்தால், பாசனம் பக்கத்தில் பதிவு செய்யுங்கள்."
   feel_soil:
     en: "Feel the soil one hand deep at a few spots {where}. If it differs from the app, trust your hand."
     hi: "{where} कुछ जगह एक बित्ता गहरी मिट्टी हाथ से जाँचें। ऐप से अलग लगे तो अपने हाथ पर भरोसा करें।"

@@ -38,6 +38,10 @@ millimetre:
   en: { one: "{value} millimetre", other: "{value} millimetres" }
   hi: "{value} मिलीमीटर"
   ta: "{value} மில்லிமீட்டர்"
+inch:
+  en: { one: "{value} inch", other: "{value} inches" }
+  hi: "{value} इंच"
+  ta: "{value} அங்குலம்"
 litre:
   en: { one: "{value} litre", other: "{value} litres" }
   hi: "{value} लीटर"

@@ -1,18 +1,18 @@
-import { Button, Text } from "@neerbhoomi/ui";
+import { Button } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useLogActions } from "../../hooks/irrigation/useLogActions";
-import { useFormatters } from "../../hooks/useFormatters";
 import type { Field } from "../../services/fields/field";
+import { assumesStandingWater } from "../../services/irrigation/planDetails";
 import type { PlanView } from "../../services/irrigation/planView";
 import { suggestWatering } from "../../services/irrigation/wateringForm";
 import { ChangeCropSheet } from "../seasons/ChangeCropSheet";
 import { NewSeasonButton } from "../seasons/NewSeasonButton";
 import { LastWateringSheet } from "./LastWateringSheet";
 import { WateringSheet } from "./WateringSheet";
+import { WrappingRow } from "./WrappingRow";
 
 type SheetName = "watering" | "lastWatering" | "changeCrop";
 
@@ -34,7 +34,11 @@ export function AdviceActions(props: AdviceActionsProps) {
       <WateringSheet
         field={field}
         delivery={view.delivery}
-        watering={view.queuedChange ? { date: view.day.date } : suggestWatering(view.day)}
+        watering={
+          view.queuedChange
+            ? { date: view.day.date }
+            : suggestWatering(view.day, view.delivery, field.irrigationType === "drip")
+        }
         isOpen={sheetName === "watering"}
         onClose={closeSheet}
         onSave={addWatering}
@@ -54,17 +58,18 @@ export function AdviceActions(props: AdviceActionsProps) {
 
 function ActionButtons({
   field,
-  view: { day, question },
+  view: { day, question, queuedChange },
   isDue,
   openSheet,
 }: AdviceActionsProps & { openSheet: (name: SheetName) => void }) {
   const { t } = useTranslation("irrigation");
-  const { formatDate } = useFormatters();
-  const { confirmNoWatering } = useLogActions(field.id);
+  const { confirmNoWatering, reportNoStandingWater } = useLogActions(field.id);
   const router = useRouter();
 
   switch (day.decision) {
     case "rainfed":
+    case "resting":
+    case "skip_routine":
       return null;
     case "not_sown":
     case "drying":
@@ -88,36 +93,34 @@ function ActionButtons({
       );
   }
 
-  if (question?.kind === "unlogged_watering") {
+  if (day.textIfUnwatered && !queuedChange) {
     return (
-      <View style={styles.question}>
-        <Text variant="subheading" color="onGradient">
-          {t("questions.unlogged_watering", { date: formatDate(question.date) })}
-        </Text>
-        <View style={styles.answers}>
-          <Button
-            label={t("actions.yesWatered")}
-            variant="onWaterGradient"
-            onPress={() => openSheet("lastWatering")}
-            style={styles.answer}
-          />
-          <Button
-            label={t("actions.no")}
-            variant="onGradientMuted"
-            onPress={() => confirmNoWatering(false)}
-            style={styles.answer}
-          />
-        </View>
-      </View>
+      <WrappingRow>
+        <Button
+          label={t("actions.yesWatered")}
+          variant="onWaterGradient"
+          onPress={() => openSheet("lastWatering")}
+          style={styles.answer}
+        />
+        <Button
+          label={t("actions.no")}
+          variant="onGradientMuted"
+          onPress={() => confirmNoWatering(false)}
+          style={styles.answer}
+        />
+      </WrappingRow>
     );
   }
 
   const asksLastWatering = question?.kind === "last_watering";
+  const isRoutineDue =
+    isDue && field.irrigationType === "drip" && day.watering?.isContinued === false;
+  const wateringKey = isRoutineDue ? "actions.confirmRoutine" : "actions.markIrrigated";
   return (
     <>
       {(isDue || !asksLastWatering) && (
         <Button
-          label={t("actions.markIrrigated")}
+          label={t(day.decision === "routine" ? "actions.changeRoutine" : wateringKey)}
           icon={isDue ? "checkmark-circle" : undefined}
           variant={isDue ? "onWaterGradient" : "onGradientMuted"}
           onPress={() => openSheet("watering")}
@@ -131,17 +134,17 @@ function ActionButtons({
           onPress={() => openSheet("lastWatering")}
         />
       )}
+      {!queuedChange && assumesStandingWater(day) && (
+        <Button
+          label={t("actions.noStandingWater")}
+          variant="onGradientMuted"
+          onPress={() => reportNoStandingWater(day.date)}
+        />
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  question: {
-    gap: 12,
-    paddingTop: 12,
-    borderTopWidth: 1,
-    borderTopColor: theme.colors.gradientOverlay,
-  },
-  answers: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+const styles = StyleSheet.create({
   answer: { flexGrow: 1 },
-}));
+});

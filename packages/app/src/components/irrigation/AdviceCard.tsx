@@ -1,13 +1,10 @@
-import { GradientCard, GradientStats, Icon, Text, type IconName } from "@neerbhoomi/ui";
+import { GradientCard, Icon, Text, type IconName } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useFormatters } from "../../hooks/useFormatters";
 import type { Field } from "../../services/fields/field";
-import { describeAdvice } from "../../services/irrigation/adviceText";
-import { isWaterDue } from "../../services/irrigation/planDetails";
+import { getAdviceText, isWaterDue } from "../../services/irrigation/planDetails";
 import type { PlanView } from "../../services/irrigation/planView";
-import { createSpokenAdvice } from "../../services/irrigation/spokenAdvice";
 import type { AdviceDay } from "../../services/irrigation/types";
 import { ReadAloudButton } from "../ReadAloudButton";
 import { AdviceActions } from "./AdviceActions";
@@ -17,6 +14,11 @@ const DECISION_ICONS: Record<AdviceDay["decision"], IconName> = {
   not_yet: "checkmark-circle",
   watered: "checkmark-circle",
   wait_for_rain: "rainy",
+  routine: "repeat",
+  skip_routine: "rainy",
+  wait_for_wind: "warning",
+  save_water: "hourglass",
+  resting: "moon",
   wait_for_canal: "time",
   last_watering_unknown: "help-circle",
   sensor_wet: "bluetooth",
@@ -28,8 +30,7 @@ const DECISION_ICONS: Record<AdviceDay["decision"], IconName> = {
 
 export function AdviceCard({ field, view }: { field: Field; view: PlanView }) {
   const { t } = useTranslation("irrigation");
-  const context = { ...view, field, t, format: useFormatters() };
-  const { status, headline, stats, notes } = describeAdvice(context);
+  const { status, headline, detail, spoken } = getAdviceText({ ...view, t });
   const { decision } = view.day;
   const isDue = isWaterDue(view);
 
@@ -45,18 +46,13 @@ export function AdviceCard({ field, view }: { field: Field; view: PlanView }) {
           <Text weight="semibold" color="onGradient" style={styles.status}>
             {status}
           </Text>
-          <ReadAloudButton text={createSpokenAdvice(context)} variant="onGradient" />
+          <ReadAloudButton text={spoken} variant="onGradient" />
         </View>
         <Text role="heading" aria-live="polite" variant="answer" color="onGradient">
           {headline}
         </Text>
       </View>
-      {stats.length > 0 && <GradientStats stats={stats} />}
-      {notes.length > 0 && (
-        <Text variant="callout" color="onGradientSecondary">
-          {notes.join(" ")}
-        </Text>
-      )}
+      {detail !== "" && <Text color="onGradientSecondary">{detail}</Text>}
       <AdviceActions field={field} view={view} isDue={isDue} />
     </GradientCard>
   );

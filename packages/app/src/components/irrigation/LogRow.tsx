@@ -4,6 +4,7 @@ import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormatters } from "../../hooks/useFormatters";
 import type { LogEntry } from "../../services/irrigation/logEntries";
 import { describeLogEntry } from "../../services/irrigation/logText";
+import type { Delivery } from "../../services/irrigation/types";
 
 const KIND_ICONS = {
   watering: { icon: "water", tone: "water" },
@@ -11,7 +12,13 @@ const KIND_ICONS = {
 } as const;
 const REJECTED_ICON = { icon: "alert-circle", tone: "danger" } as const;
 
-export function LogRow({ entry, onPress }: { entry: LogEntry; onPress: () => void }) {
+interface LogRowProps {
+  entry: LogEntry;
+  delivery: Delivery | undefined;
+  onPress: () => void;
+}
+
+export function LogRow({ entry, delivery, onPress }: LogRowProps) {
   const { t } = useTranslation("irrigation");
   const format = useFormatters();
   const getErrorMessage = useErrorMessage("irrigation");
@@ -27,7 +34,7 @@ export function LogRow({ entry, onPress }: { entry: LogEntry; onPress: () => voi
     <Card isPadded={false}>
       <ListRow
         {...(isRejected ? REJECTED_ICON : KIND_ICONS[kind])}
-        title={describeLogEntry({ t, format }, entry)}
+        title={describeLogEntry({ t, format }, entry, delivery)}
         subtitle={details.filter(Boolean).join(" · ")}
         onPress={onPress}
       />

@@ -4,9 +4,9 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../hooks/useFormatters";
 import type { Field } from "../../services/fields/field";
-import { roundLitres } from "../../services/irrigation/adviceText";
-import { describeUncertainty } from "../../services/irrigation/planDetails";
+import { describeUncertainty, roundLitres } from "../../services/irrigation/planDetails";
 import { isInSeason, type PlanView } from "../../services/irrigation/planView";
+import type { WaterOptions } from "../../services/irrigation/types";
 import { CloudGuidanceCard } from "../satellite/CloudGuidanceCard";
 import { SuspectReadingNotice } from "../sensor/SuspectReadingNotice";
 import { WateringQuestion } from "../sensor/WateringQuestion";
@@ -14,20 +14,23 @@ import { FieldWarnings } from "../weather/FieldWarnings";
 import { WeatherCredit } from "../weather/WeatherCredit";
 import { AdviceCard } from "./AdviceCard";
 import { FigureGrid } from "./FigureGrid";
+import { LimitedWaterList } from "./LimitedWaterList";
 import { RainQuestion } from "./RainQuestion";
 import { ReasonList } from "./ReasonList";
 import { SoilWaterCard } from "./SoilWaterCard";
 import { SourceBadges } from "./SourceBadges";
+import { WaterOptionRows } from "./WaterOptionRows";
 import { WeekCard } from "./WeekCard";
 import { ZoneDepthCard } from "./ZoneDepthCard";
 
 interface PlanContentProps {
   field: Field;
   view: PlanView;
+  options: WaterOptions;
   depths: readonly Schemas["IrrigationZone"][];
 }
 
-export function PlanContent({ field, view, depths }: PlanContentProps) {
+export function PlanContent({ field, view, options, depths }: PlanContentProps) {
   const { t } = useTranslation("irrigation");
   const { formatDay, formatLitres } = useFormatters();
   const router = useRouter();
@@ -60,6 +63,7 @@ export function PlanContent({ field, view, depths }: PlanContentProps) {
       )}
       {advice.sensorReading?.setAsideReason && <SuspectReadingNotice fieldId={field.id} />}
       <WateringQuestion field={field} jump={advice.sensorJump} />
+      {hasFigures && <LimitedWaterList view={view} />}
       {isPumpPrompted && <ListGroup>{pumpRow}</ListGroup>}
       {!isWateringDay && <WeekCard view={view} />}
       {hasFigures && (
@@ -86,6 +90,7 @@ export function PlanContent({ field, view, depths }: PlanContentProps) {
         />
         {isIrrigated && !isPumpPrompted && pumpRow}
       </ListGroup>
+      <WaterOptionRows field={field} options={options} />
       <Text variant="caption" color="textSecondary" align="center">
         {t("disclaimer")}
       </Text>

@@ -1,20 +1,16 @@
-import { Notice, SegmentedControl, TextField } from "@neerbhoomi/ui";
+import { ListGroup, Notice, SegmentedControl, SwitchRow, TextField } from "@neerbhoomi/ui";
 import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useValueAtOpening } from "../../hooks/useValueAtOpening";
-import { formatRunTime } from "../../services/irrigation/adviceText";
+import { getAmountScale } from "../../services/irrigation/amounts";
 import type { Delivery, Watering } from "../../services/irrigation/types";
-import {
-  createWateringValues,
-  MAX_WATERING_MM,
-  parseWatering,
-} from "../../services/irrigation/wateringForm";
+import { createWateringValues, parseWatering } from "../../services/irrigation/wateringForm";
 import { LogEntrySheet, type LogSheetProps } from "./LogEntrySheet";
 
-const UNITS = ["time", "mm", "unknown"] as const;
+const UNITS = ["time", "amount", "unknown"] as const;
 
 interface WateringSheetProps extends LogSheetProps {
   delivery: Delivery | undefined;
@@ -40,22 +36,23 @@ export function WateringSheet({ delivery, watering, onSave, ...sheetProps }: Wat
   const { values } = form;
   const result = parseWatering(values, delivery);
   const hasError = form.submitCount > 0 && !result;
-  const timedMm = (result?.durationMinutes ?? 0) * (delivery?.netMmPerMinute ?? 0);
+  const amountUnit = getAmountScale(delivery).unit;
+  const canRepeat = sheetProps.field.irrigationType === "drip" && values.unit !== "unknown";
   const canEnterTime = delivery?.netMmPerMinute || watering.durationMinutes;
   const unknownHint = values.assumedMinutes
     ? t("watering.partialRunHint", {
-        duration: formatRunTime({ t, format }, values.assumedMinutes),
+        duration: format.formatDuration(values.assumedMinutes),
       })
     : t("watering.unknownHint");
 
-  function bindInput(name: "hours" | "minutes" | "mm") {
+  function bindInput(name: "hours" | "minutes" | "amount") {
     return {
-      label: t(`watering.${name}`),
+      label: t(name === "amount" ? `watering.amounts.${amountUnit}` : `watering.${name}`),
       value: values[name],
       onChangeText: form.handleChange(name),
       keyboardType: "decimal-pad",
       selectTextOnFocus: true,
-      maxLength: 6,
+      maxLength: 7,
     } as const;
   }
 
@@ -70,7 +67,7 @@ export function WateringSheet({ delivery, watering, onSave, ...sheetProps }: Wat
       <SegmentedControl
         options={UNITS.filter((unit) => unit !== "time" || canEnterTime).map((unit) => ({
           value: unit,
-          label: t(`watering.units.${unit}`),
+          label: t(`watering.units.${unit === "amount" ? amountUnit : unit}`),
         }))}
         value={values.unit}
         onChange={form.handleChange("unit")}
@@ -85,22 +82,25 @@ export function WateringSheet({ delivery, watering, onSave, ...sheetProps }: Wat
             ))}
           </View>
           {hasError && <Notice tone="danger" message={t("watering.invalidTime")} />}
-          {timedMm > 0 && (
-            <Notice
-              tone="water"
-              message={t("watering.timeHint", { depth: format.formatMm(timedMm) })}
-            />
-          )}
         </>
       )}
-      {values.unit === "mm" && (
+      {values.unit === "amount" && (
         <TextField
-          {...bindInput("mm")}
-          hint={t("watering.mmHint")}
-          error={hasError ? t("invalidRange", { min: 1, max: MAX_WATERING_MM }) : undefined}
+          {...bindInput("amount")}
+          error={hasError ? t("watering.invalidAmount") : undefined}
         />
       )}
       {values.unit === "unknown" && <Notice tone="water" message={unknownHint} />}
+      {canRepeat && (
+        <ListGroup>
+          <SwitchRow
+            title={t("watering.routine")}
+            subtitle={t("watering.routineHint")}
+            value={values.isRoutine}
+            onChange={(isOn) => form.setFieldValue("isRoutine", isOn)}
+          />
+        </ListGroup>
+      )}
     </LogEntrySheet>
   );
 }

@@ -35,7 +35,7 @@ export function WeekCard({ view: { advice, day: today, queuedChange } }: { view:
           const label = [
             formatDate(date, "weekdayLong"),
             roundedRainMm > 0 && t("week.rain", { depth: formatMm(roundedRainMm) }),
-            isWateringDay && t("stats.nextWatering"),
+            isWateringDay && t("figures.next"),
           ];
           return (
             <View

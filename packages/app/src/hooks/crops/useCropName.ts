@@ -1,7 +1,11 @@
-import { useTranslation } from "react-i18next";
+import { useCrops } from "../seasons/useCrops";
+import { useLanguage } from "../useLanguage";
 
-/** Returns a function that names a crop code. A code from a newer server is shown as it is. */
+/** Returns a function that names a crop code. Until the crops have loaded, it words the code. */
 export function useCropName(): (cropCode: string) => string {
-  const { t } = useTranslation("crops");
-  return (cropCode) => t(`names.${cropCode}`, { defaultValue: cropCode });
+  const crops = useCrops().data;
+  const language = useLanguage();
+  return (cropCode) =>
+    crops?.find(({ code }) => code === cropCode)?.names[language] ??
+    cropCode.charAt(0).toUpperCase() + cropCode.slice(1).replaceAll("_", " ");
 }

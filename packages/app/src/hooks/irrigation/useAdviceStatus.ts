@@ -5,6 +5,7 @@ import type { AdviceStatus } from "../../services/queue/writeDeclaration";
 import { useField } from "../fields/useFields";
 import { useQueueItems } from "../queue/useQueueItems";
 import { useSession } from "../session/useSession";
+import { useLanguage } from "../useLanguage";
 import { useToday } from "../useToday";
 
 /**
@@ -15,7 +16,10 @@ export function useAdviceStatus(fieldId: string, dataUpdatedAt?: number): Advice
   const { api, queue } = useSession();
   const today = useToday(useField(fieldId).data?.timeZone);
   const plan = useQuery({
-    ...createApiQuery(api, "GET /fields/{fieldId}/irrigation", { path: { fieldId } }),
+    ...createApiQuery(api, "GET /fields/{fieldId}/irrigation", {
+      path: { fieldId },
+      query: { language: useLanguage() },
+    }),
     enabled: false,
   });
   return selectAdviceStatus(useQueueItems(queue), {

@@ -70,5 +70,20 @@ export function useLogActions(fieldId: string) {
     confirmChange(t("toasts.saved"));
   }
 
-  return { addWatering, correctWatering, saveRain, deleteEntry, confirmNoWatering };
+  function reportNoStandingWater(date: string) {
+    const input = { path: { fieldId, date } };
+    queue.enqueue("PUT /fields/{fieldId}/drainage-reports/{date}", input);
+    confirmChange(t("toasts.saved"), () =>
+      queue.enqueue("DELETE /fields/{fieldId}/drainage-reports/{date}", input),
+    );
+  }
+
+  return {
+    addWatering,
+    correctWatering,
+    saveRain,
+    deleteEntry,
+    confirmNoWatering,
+    reportNoStandingWater,
+  };
 }

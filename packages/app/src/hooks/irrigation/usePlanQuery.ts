@@ -1,6 +1,7 @@
 import type { Field } from "../../services/fields/field";
 import { useApiQuery } from "../api/useApiQuery";
 import { useIsOnline } from "../useIsOnline";
+import { useLanguage } from "../useLanguage";
 import { useToday } from "../useToday";
 
 const POLL_INTERVAL_MS = 5_000;
@@ -11,7 +12,7 @@ export function usePlanQuery(field: Field) {
   const isOnline = useIsOnline();
   return useApiQuery(
     "GET /fields/{fieldId}/irrigation",
-    { path: { fieldId: field.id } },
+    { path: { fieldId: field.id }, query: { language: useLanguage() } },
     {
       enabled: field.isOnServer,
       refetchInterval: ({ state: { data } }) =>

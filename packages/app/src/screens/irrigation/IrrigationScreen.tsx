@@ -61,9 +61,17 @@ function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields
         />
       ) : (
         <QueryView query={query} skeleton={<PlanSkeleton />}>
-          {({ zones }) => {
+          {({ zones, options }) => {
             if (view)
-              return <PlanContent key={field.id} field={field} view={view} depths={zones} />;
+              return (
+                <PlanContent
+                  key={field.id}
+                  field={field}
+                  view={view}
+                  options={options}
+                  depths={zones}
+                />
+              );
             if (!plan?.advice) return <WeatherPendingState field={field} />;
             if (query.isFetching) return <PlanSkeleton />;
             return (

@@ -17,13 +17,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { FieldRoute } from "../../components/fields/FieldRoute";
+import { CanalTurnFields } from "../../components/irrigation/CanalTurnFields";
 import { DrumTimer } from "../../components/irrigation/DrumTimer";
-import { WeekdayPicker } from "../../components/irrigation/WeekdayPicker";
 import { QueryView } from "../../components/query/QueryView";
 import { useExitGuard } from "../../hooks/fields/useExitGuard";
 import { usePlanQuery } from "../../hooks/irrigation/usePlanQuery";
 import { useQueue } from "../../hooks/queue/useQueue";
 import { useGoBack } from "../../hooks/useGoBack";
+import { useToday } from "../../hooks/useToday";
 import type { Field } from "../../services/fields/field";
 import {
   createSetupValues,
@@ -63,6 +64,7 @@ function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
   const queue = useQueue();
   const showToast = useToast();
   const goBack = useGoBack();
+  const today = useToday(field.timeZone);
   const isDrip = field.irrigationType === "drip";
   const form = useFormik({
     initialValues: createSetupValues(setup, isDrip),
@@ -80,7 +82,7 @@ function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
       leaveScreen();
     },
   });
-  const { method, canalWeekdays } = form.values;
+  const { method, canalTurns } = form.values;
   const [isLeaving, setIsLeaving] = useState(false);
   const allowExit = useExitGuard(form.dirty, () => setIsLeaving(true));
 
@@ -129,13 +131,13 @@ function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
         )}
       </Card>
       <SectionTitle>{t("setup.supplyTitle")}</SectionTitle>
+      <Card style={styles.card}>{renderInput("powerHoursPerDay", t("setup.powerHint"))}</Card>
+      <SectionTitle>{t("setup.canalTitle")}</SectionTitle>
       <Card style={styles.card}>
-        {renderInput("powerHoursPerDay", t("setup.powerHint"))}
-        <WeekdayPicker
-          label={t("setup.canal")}
-          hint={t("setup.canalHint")}
-          value={canalWeekdays}
-          onChange={(weekdays) => form.setFieldValue("canalWeekdays", weekdays)}
+        <CanalTurnFields
+          today={today}
+          value={canalTurns}
+          onChange={(turns) => form.setFieldValue("canalTurns", turns)}
         />
       </Card>
       <ConfirmSheet

@@ -93,13 +93,18 @@ function WaterLog({ field }: { field: Field }) {
             ) : (
               <LegendList
                 data={entries}
+                extraData={delivery}
                 keyExtractor={({ id }) => id}
                 estimatedItemSize={76}
                 recycleItems
                 showsVerticalScrollIndicator={false}
                 renderItem={({ item }) => (
                   <View style={styles.row}>
-                    <LogRow entry={item} onPress={() => openSheet(item.kind, item)} />
+                    <LogRow
+                      entry={item}
+                      delivery={delivery}
+                      onPress={() => openSheet(item.kind, item)}
+                    />
                   </View>
                 )}
               />

@@ -1,5 +1,6 @@
 import type { Schemas } from "@neerbhoomi/api";
-import type { TextContext } from "./adviceText";
+import type { TextContext } from "./planView";
+import { formatAmount } from "./amounts";
 import { createDepthScale, getColorIndex, hasWetZone, selectLabelledZones } from "./depthScale";
 import { getKnownWaterLevel } from "./planDetails";
 
@@ -19,13 +20,16 @@ export function buildDepthMap(
   depths: readonly Schemas["IrrigationZone"][],
   colors: readonly string[],
 ) {
-  const { t, format, field, day } = context;
+  const { t, format, field, day, delivery } = context;
   const { dryRegion, uniformReason } = context.advice;
   // Differences within the noise of the image are not drawn.
   const isEven = !dryRegion && !hasWetZone(depths);
   // A paddy is refilled only once its standing water is gone, whatever the crop has used.
   const fieldMm = day.watering?.netMm ?? (getKnownWaterLevel(day) ? 0 : day.netMm);
-  const formatDepth = (factor: number) => format.formatMm(fieldMm * factor);
+  const formatDepth = (factor: number) =>
+    day.watering && delivery.amountUnit !== "litre"
+      ? formatAmount(context, day.watering.amount * factor, delivery)
+      : format.formatMm(fieldMm * factor);
   const zones = field.zones.map((zone) => ({
     ...zone,
     factor: isEven ? 1 : (depths[zone.zoneId]?.factor ?? 1),

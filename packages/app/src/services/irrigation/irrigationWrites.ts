@@ -19,6 +19,8 @@ const EMPTY_SETUP: Plan["setup"] = {
   emitterLitresPerHour: null,
   powerHoursPerDay: null,
   canalWeekdays: [],
+  canalIntervalDays: null,
+  canalTurnDate: null,
 };
 
 function createEvent(
@@ -35,11 +37,23 @@ function createEvent(
     durationMinutes: watering.durationMinutes ?? null,
     flowLitresPerHour: watering.flowLitresPerHour ?? null,
     fillsSoil: watering.fillsSoil ?? false,
+    isRoutine: watering.isRoutine ?? false,
   };
 }
 
 function removeQuestion(plan: Plan): Plan {
   return { ...plan, advice: plan.advice && { ...plan.advice, question: null } };
+}
+
+function confirmLog(plan: Plan): Plan {
+  if (!plan.advice) return plan;
+  const days = plan.advice.days.map((day) => ({
+    ...day,
+    text: day.textIfUnwatered ?? day.text,
+    textIfUnwatered: null,
+  }));
+  const question = plan.advice.question?.kind === "rain" ? plan.advice.question : null;
+  return { ...plan, advice: { ...plan.advice, days, question } };
 }
 
 function findRainQuestion(plan: Plan | undefined, date: string) {
@@ -117,8 +131,7 @@ export const irrigationWrites = {
     "PUT /fields/{fieldId}/log-confirmation": {
       getRecordKey: ({ path }) => ["fields", path.fieldId, "logConfirmation"],
       updates: {
-        "GET /fields/{fieldId}/irrigation": (plan) =>
-          plan.advice?.question?.kind === "rain" ? plan : removeQuestion(plan),
+        "GET /fields/{fieldId}/irrigation": confirmLog,
       },
       invalidates: "all",
       // The plan assumes a complete log, except before the first known watering.

@@ -14,10 +14,11 @@ export type LogEntry = EntryBase &
 
 /** Returns `event` in the unit in which the farmer entered it. */
 function convertEvent(event: Schemas["IrrigationEventResponse"]): Watering {
-  const { date, mm, durationMinutes, flowLitresPerHour, fillsSoil } = event;
+  const { date, mm, durationMinutes, flowLitresPerHour, fillsSoil, isRoutine } = event;
   if (fillsSoil) return { date, fillsSoil };
   // With its flow, an undone deletion keeps its depth after a change of pump.
-  return durationMinutes ? { date, durationMinutes, flowLitresPerHour } : { date, mm };
+  const amount = durationMinutes ? { durationMinutes, flowLitresPerHour } : { mm };
+  return { date, ...amount, ...(isRoutine && { isRoutine }) };
 }
 
 /** Returns a field's log, newest first. */

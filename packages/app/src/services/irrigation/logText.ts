@@ -1,15 +1,20 @@
-import { formatRunTime, type TextContext } from "./adviceText";
+import { convertToAmount, formatAmount } from "./amounts";
 import type { LogEntry } from "./logEntries";
+import type { TextContext } from "./planView";
+import type { Delivery } from "./types";
 
-/** "Watered 40 mm" or "12 mm of rain" */
+/** "Watered 3 inches" or "12 mm of rain" */
 export function describeLogEntry(
   { t, format }: Pick<TextContext, "t" | "format">,
   { kind, record }: LogEntry,
+  delivery: Delivery | undefined,
 ): string {
-  const { formatMm } = format;
+  const { formatDuration, formatMm } = format;
   if (kind === "rain")
     return record.rainMm ? t("week.rain", { depth: formatMm(record.rainMm) }) : t("week.noRain");
-  if (record.durationMinutes)
-    return t("log.watering", { amount: formatRunTime({ t, format }, record.durationMinutes) });
-  return record.mm ? t("log.watering", { amount: formatMm(record.mm) }) : t("log.fullWatering");
+  if (record.fillsSoil) return t("log.fullWatering");
+  const amount = record.durationMinutes
+    ? formatDuration(record.durationMinutes)
+    : formatAmount({ t, format }, convertToAmount(record.mm ?? 0, delivery), delivery);
+  return t(record.isRoutine ? "log.routine" : "log.watering", { amount });
 }

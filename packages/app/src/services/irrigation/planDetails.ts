@@ -1,5 +1,4 @@
-import { formatNeed, roundLitres, type TextContext } from "./adviceText";
-import type { PlanView } from "./planView";
+import type { PlanView, TextContext } from "./planView";
 import type { AdviceDay } from "./types";
 
 type DetailContext = Omit<TextContext, "field">;
@@ -8,18 +7,46 @@ export function isWaterDue({ day, queuedChange }: PlanView): boolean {
   return !queuedChange && ["water_today", "wait_for_canal"].includes(day.decision);
 }
 
+/** An amount to apply is not known to the litre. */
+export function roundLitres(litres: number): number {
+  return Number(litres.toPrecision(3));
+}
+
+/** Returns the server's wording of the day, unless a queued change has made it unreliable. */
+export function getAdviceText({
+  t,
+  day,
+  queuedChange,
+}: Omit<DetailContext, "format">): AdviceDay["text"] {
+  if (!queuedChange) return day.text;
+  const [headline, detail] = [t(`headlines.queued.${queuedChange}`), t("notes.queued")];
+  return { status: t("statuses.queued"), headline, detail, spoken: `${headline}. ${detail}` };
+}
+
 /** Returns a paddy's standing water in mm, or null if that rests on an assumed start. */
 export function getKnownWaterLevel(day: AdviceDay): number | null {
   return day.decision === "last_watering_unknown" ? null : day.waterLevelMm;
 }
 
+/** Returns whether the advice rests on water in a paddy that the farmer may find gone. */
+export function assumesStandingWater({ decision, waterLevelMm }: AdviceDay): boolean {
+  if (waterLevelMm === null) return false;
+  return (
+    decision === "sensor_wet" ||
+    (waterLevelMm > 0 && ["not_yet", "last_watering_unknown"].includes(decision))
+  );
+}
+
 /** Returns the figures behind the advice, each with a plain name. */
 export function listFigures({ t, format, advice, day, delivery }: DetailContext) {
-  const { formatLitres, formatMm, formatNumber, formatPercent } = format;
+  const { formatDay, formatLitres, formatMm, formatNumber, formatPercent } = format;
   const figures: { label: string; value: string }[] = [
-    { label: t("figures.need"), value: formatNeed(format, day.netMm) },
+    // A small need keeps two decimals, so that it agrees with the litres beside it.
+    { label: t("figures.need"), value: formatMm(day.netMm, day.netMm < 10 ? 2 : 0) },
     { label: t("figures.needLitres"), value: formatLitres(day.netLitres) },
   ];
+  const nextDate = day.decision === "last_watering_unknown" ? null : day.nextIrrigationDate;
+  if (nextDate) figures.push({ label: t("figures.next"), value: formatDay(nextDate, day.date) });
   if (day.watering)
     figures.push(
       { label: t("figures.efficiency"), value: formatPercent(100 * delivery.efficiency) },

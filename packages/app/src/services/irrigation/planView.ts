@@ -1,4 +1,6 @@
 import type { Schemas } from "@neerbhoomi/api";
+import type { TFunction } from "i18next";
+import type { Formatters } from "../../i18n/formatters";
 import type { Field } from "../fields/field";
 import type { AdviceStatus } from "../queue/writeDeclaration";
 import type { Advice, AdviceDay, Delivery } from "./types";
@@ -13,6 +15,12 @@ export interface PlanView {
   question: Advice["question"];
   /** A queued change that makes `day` unreliable until the server has recomputed it. */
   queuedChange: "watering" | "correction" | null;
+}
+
+export interface TextContext extends PlanView {
+  field: Field;
+  t: TFunction<"irrigation">;
+  format: Formatters;
 }
 
 /** Returns null when `plan` has no advice for the field's present crop on `today`. */

@@ -4,7 +4,12 @@ import { createSetupValues, listInvalidInputs, parseSetup } from "./setupForm";
 const EMPTY_VALUES = createSetupValues({}, false);
 
 test("canal days need no pump", () => {
-  expect(listInvalidInputs({ ...EMPTY_VALUES, canalWeekdays: [2] })).toEqual([]);
+  expect(
+    listInvalidInputs({
+      ...EMPTY_VALUES,
+      canalTurns: { ...EMPTY_VALUES.canalTurns, canalWeekdays: [2] },
+    }),
+  ).toEqual([]);
 });
 
 test("a drum size needs its fill time", () => {
@@ -20,7 +25,7 @@ test("only the chosen method is sent, with feet as metres", () => {
     liftM: "100",
   });
 
-  expect(setup).toEqual({ horsepower: 5, liftM: 30.48, canalWeekdays: [] });
+  expect(setup).toEqual({ horsepower: 5, liftM: 30.48, ...EMPTY_VALUES.canalTurns });
 });
 
 test("a stored set-up opens with its method, in feet", () => {

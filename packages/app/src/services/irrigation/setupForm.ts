@@ -3,7 +3,10 @@ import type { Setup } from "./types";
 
 const METRES_PER_FOOT = 0.3048;
 
-export type SetupInput = Exclude<keyof Setup, "canalWeekdays">;
+export type CanalTurns = Required<
+  Pick<Setup, "canalWeekdays" | "canalIntervalDays" | "canalTurnDate">
+>;
+export type SetupInput = Exclude<keyof Setup, keyof CanalTurns>;
 
 /** The range of each input in the unit that farmers type, and its factor to the API's unit. */
 export const INPUT_RULES: Record<SetupInput, { min: number; max: number; factor: number }> = {
@@ -28,7 +31,7 @@ type FlowMethod = keyof typeof INPUTS_BY_METHOD;
 
 type SetupValues = Record<SetupInput, string> & {
   method: FlowMethod;
-  canalWeekdays: number[];
+  canalTurns: CanalTurns;
 };
 
 export function listFlowMethods(isDrip: boolean): FlowMethod[] {
@@ -46,7 +49,11 @@ export function createSetupValues(setup: Setup, isDrip: boolean): SetupValues {
   return {
     ...(Object.fromEntries(texts) as Record<SetupInput, string>),
     method: usedMethod ?? (isDrip ? "emitters" : "drum"),
-    canalWeekdays: setup.canalWeekdays ?? [],
+    canalTurns: {
+      canalWeekdays: setup.canalWeekdays ?? [],
+      canalIntervalDays: setup.canalIntervalDays ?? null,
+      canalTurnDate: setup.canalTurnDate ?? null,
+    },
   };
 }
 
@@ -69,5 +76,5 @@ export function parseSetup(values: SetupValues): Setup {
     name,
     Number(parseNumber(values[name])) * INPUT_RULES[name].factor,
   ]);
-  return { ...Object.fromEntries(numbers), canalWeekdays: values.canalWeekdays };
+  return { ...Object.fromEntries(numbers), ...values.canalTurns };
 }

@@ -6,3 +6,4 @@ export type Delivery = Schemas["IrrigationDelivery"];
 export type Watering = Schemas["IrrigationEventUpdate"];
 export type Rain = Schemas["RainCorrectionResponse"];
 export type Setup = Schemas["IrrigationSetupUpdate"];
+export type WaterOptions = Schemas["WaterOptionsResponse"];

@@ -1,14 +1,23 @@
 import { expect, test } from "vitest";
 import { createWateringValues, parseWatering, type WateringValues } from "./wateringForm";
 
-const VALUES: WateringValues = { date: "2027-01-09", unit: "time", hours: "", minutes: "", mm: "" };
+const VALUES: WateringValues = {
+  date: "2027-01-09",
+  unit: "time",
+  hours: "",
+  minutes: "",
+  amount: "",
+  isRoutine: false,
+};
 const DELIVERY = {
   efficiency: 0.6,
   flowLitresPerHour: 72_000,
   isFlowEstimated: false,
   netMmPerMinute: 0.12,
   partialRunMinutes: 180,
-};
+  amountUnit: "inch",
+  netMmPerUnit: 15.24,
+} as const;
 
 test.each([
   ["2", "30", 150],
@@ -22,10 +31,14 @@ test.each<Partial<WateringValues>>([
   {},
   { hours: "two" },
   { hours: "100" },
-  { unit: "mm", mm: "0" },
-  { unit: "mm", mm: "501" },
+  { unit: "amount", amount: "0" },
+  { unit: "amount", amount: "33" },
 ])("%j is not a watering", (changes) => {
   expect(parseWatering({ ...VALUES, ...changes }, DELIVERY)).toBeNull();
+});
+
+test("applied inches are logged as the depth that reaches the roots", () => {
+  expect(parseWatering({ ...VALUES, unit: "amount", amount: "2" }, DELIVERY)?.mm).toBe(30.48);
 });
 
 test("an empty entry without a pump is a full watering", () => {

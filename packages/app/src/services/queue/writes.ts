@@ -4,6 +4,7 @@ import { checkWrites } from "../checks/checkWrites";
 import { conversationWrites } from "../conversations/conversationWrites";
 import { fieldWrites } from "../fields/fieldWrites";
 import { irrigationWrites } from "../irrigation/irrigationWrites";
+import { waterOptionWrites } from "../irrigation/waterOptionWrites";
 import { seasonWrites } from "../seasons/seasonWrites";
 import { sensorWrites } from "../sensor/sensorWrites";
 import type { QueueItem, WriteRoute } from "./queuedRequests";
@@ -14,6 +15,7 @@ const FEATURES = [
   conversationWrites,
   fieldWrites,
   irrigationWrites,
+  waterOptionWrites,
   profileWrites,
   seasonWrites,
   sensorWrites,

@@ -69,7 +69,7 @@ async function loadAdvice(options: LoadOptions) {
   const { session, field, language, today } = options;
   const path = { fieldId: field.id };
   const [plan, insight, scenes, guidance] = await Promise.all([
-    fetchReply(options, "GET /fields/{fieldId}/irrigation", { path }),
+    fetchReply(options, "GET /fields/{fieldId}/irrigation", { path, query: { language } }),
     fetchReply(options, "GET /fields/{fieldId}/insight", { path, query: { language } }),
     fetchReply(options, "GET /fields/{fieldId}/scenes", { path }),
     fetchReply(options, "GET /fields/{fieldId}/cloud-guidance", { path, query: { language } }),
@@ -122,15 +122,19 @@ async function loadSeasons(options: LoadOptions) {
 
 async function loadWaterLog(options: LoadOptions) {
   const { id: fieldId, activeSeason } = options.field;
-  const [events, rains] = await Promise.all([
+  const [events, rains, plan] = await Promise.all([
     fetchReply(options, "GET /fields/{fieldId}/irrigation-events", { path: { fieldId } }),
     fetchReply(options, "GET /fields/{fieldId}/rain-corrections", { path: { fieldId } }),
+    fetchReply(options, "GET /fields/{fieldId}/irrigation", {
+      path: { fieldId },
+      query: { language: options.language },
+    }),
   ]);
   if (!events || !rains) return null;
   const entries = listLogEntries(events.data.items, rains.data.items).filter(
     ({ record }) => record.date >= activeSeason.sowingDate,
   );
-  return createSource(entries, events, rains);
+  return createSource({ entries, delivery: plan?.data.delivery }, events, rains);
 }
 
 /** The source's data is null for a field without a sensor. */

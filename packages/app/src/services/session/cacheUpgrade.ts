@@ -103,8 +103,9 @@ function upgradeField({ overview, ...field }: FieldV1): Schemas["FieldResponse"]
 const ITEM_UPGRADES: Record<string, (item: never) => unknown> = {
   "GET /crops": upgradeCrop,
   "GET /fields": upgradeField,
-  "GET /fields/{fieldId}/irrigation-events": (event: EventV1): Schemas["IrrigationEventResponse"] =>
-    event,
+  "GET /fields/{fieldId}/irrigation-events": (
+    event: EventV1,
+  ): Schemas["IrrigationEventResponse"] => ({ ...event, isRoutine: false }),
   "GET /fields/{fieldId}/rain-corrections": (rain: {
     date: string;
     rainMm: number;

@@ -89,7 +89,10 @@ test("nothing is requested until the visible screen has its data", async () => {
 test("a query that failed on an open screen is left to that screen", async () => {
   const { queryClient, runPrefetch } = createApp(["a"]);
   new QueryObserver(queryClient, {
-    queryKey: ["GET /fields/{fieldId}/irrigation", { path: { fieldId: "a" } }],
+    queryKey: [
+      "GET /fields/{fieldId}/irrigation",
+      { path: { fieldId: "a" }, query: { language: "en" } },
+    ],
     queryFn: () => Promise.reject(new Error("thrown by a test")),
   }).subscribe(() => {});
 

@@ -34,7 +34,7 @@ interface PrefetchQuery {
 function listFieldQueries({ session: { api }, language }: PrefetchOptions, fieldId: string) {
   const path = { fieldId };
   return [
-    createApiQuery(api, "GET /fields/{fieldId}/irrigation", { path }),
+    createApiQuery(api, "GET /fields/{fieldId}/irrigation", { path, query: { language } }),
     createApiQuery(api, "GET /fields/{fieldId}/weather", { path, query: { language } }),
     createApiQuery(api, "GET /fields/{fieldId}/scenes", { path }),
     createApiQuery(api, "GET /fields/{fieldId}/cloud-guidance", { path, query: { language } }),

@@ -11,6 +11,9 @@ sowing_windows:
   - {season: purattasi, start: 09-15, end: 10-31, regions: [tamil_nadu]}
   - {season: thai, start: 01-01, end: 02-15, regions: [tamil_nadu]}
   - {season: chithirai, start: 04-01, end: 04-30, regions: [tamil_nadu]}
+spacing: {row_cm: 30, plant_cm: 10}
+seasonal_durations:
+  - {start: 02-15, end: 04-30, duration_pct: 85}
 stage_days: [11, 17, 33, 22]
 stage_source: iit_bombay
 stage_starts_pct: {branching: 22, flowering: 40, pod_filling: 58, late: 85}
@@ -20,7 +23,10 @@ critical_stages:
 frost: {limit_c: 3}
 heat: {limit_c: 40, stages: [flowering, pod_filling]}
 kc: [0.4, 1.05, 0.35]
-root_depth_m: 0.6
+root_depth_m: 0.8
+shallow_root_depth_m: 0.6
 depletion_fraction: 0.45
 coefficients_borrowed_from: green gram
 is_legume: true
+first_watering_day: 18
+ripens_dry: true

@@ -8,6 +8,9 @@ sowing_windows:
   - {season: zaid, start: 02-01, end: 03-15}
   - {season: kharif, start: 05-01, end: 06-30, regions: [tamil_nadu]}
   - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
+spacing: {row_cm: 75, plant_cm: 60}
+regional_durations:
+  - {min_latitude_deg: 0, duration_days: 160}
 stage_days: [44, 58, 58, 30]
 stage_source: iit_bombay
 critical_stages:
@@ -17,7 +20,9 @@ critical_stages:
 frost: {limit_c: 3}
 heat: {limit_c: 40, stages: [mid, late]}
 kc: [0.6, 1.05, 0.9]
-root_depth_m: 0.7
+root_depth_m: 0.95
+shallow_root_depth_m: 0.7
 depletion_fraction: 0.45
 is_transplanted: true
 is_picked_green: true
+establishment_days: [0, 5]

@@ -4,6 +4,7 @@ aliases: [patta gobhi, pattagobhi, band gobhi, bandh gobhi, पत्ता ग�
 group: vegetable
 sowing_windows:
   - {season: rabi, start: 08-15, end: 10-31}
+spacing: {row_cm: 45, plant_cm: 45}
 stage_days: [20, 30, 20, 10]
 stage_source: fao56_abroad
 critical_stages:
@@ -11,7 +12,9 @@ critical_stages:
   - {stage: head_formation, day: 45}
 heat: {limit_c: 35, stages: [mid, late]}
 kc: [0.7, 1.05, 0.95]
-root_depth_m: 0.5
+root_depth_m: 0.65
+shallow_root_depth_m: 0.5
 depletion_fraction: 0.45
 is_transplanted: true
 is_picked_green: true
+establishment_days: [0, 5]

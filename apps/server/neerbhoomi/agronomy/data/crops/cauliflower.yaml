@@ -5,6 +5,7 @@ group: vegetable
 sowing_windows:
   - {season: kharif, start: 05-15, end: 06-30}
   - {season: rabi, start: 07-15, end: 10-15}
+spacing: {row_cm: 45, plant_cm: 45}
 stage_days: [14, 18, 43, 10]
 stage_source: iit_bombay
 critical_stages:
@@ -13,7 +14,9 @@ critical_stages:
 frost: {limit_c: 1, stages: [mid, late]}
 heat: {limit_c: 35, stages: [mid, late]}
 kc: [0.7, 1.05, 0.95]
-root_depth_m: 0.4
+root_depth_m: 0.55
+shallow_root_depth_m: 0.4
 depletion_fraction: 0.45
 is_transplanted: true
 is_picked_green: true
+establishment_days: [0, 5]

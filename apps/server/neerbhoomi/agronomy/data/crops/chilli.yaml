@@ -8,6 +8,9 @@ sowing_windows:
   - {season: kharif, start: 06-01, end: 07-31, regions: [tamil_nadu]}
   - {season: purattasi, start: 09-01, end: 10-15, regions: [tamil_nadu]}
   - {season: thai, start: 01-01, end: 02-28, regions: [tamil_nadu]}
+spacing: {row_cm: 60, plant_cm: 45}
+regional_durations:
+  - {min_latitude_deg: 0, duration_days: 180}
 stage_days: [40, 55, 63, 32]
 stage_source: iit_bombay
 stage_starts_pct: {development: 9, flowering: 22, fruit_development: 37}
@@ -18,8 +21,10 @@ critical_stages:
 frost: {limit_c: 3}
 heat: {limit_c: 38, stages: [flowering, fruit_development]}
 kc: [0.6, 1.05, 0.9]
-root_depth_m: 0.5
-depletion_fraction: 0.3
-coefficients_borrowed_from: sweet pepper
+root_depth_m: 0.75
+shallow_root_depth_m: 0.5
+depletion_fraction: 0.45
+coefficients_borrowed_from: sweet pepper, with the depletion fraction of brinjal
 is_transplanted: true
 is_picked_green: true
+establishment_days: [0, 5]

@@ -5,6 +5,7 @@ group: vegetable
 sowing_windows:
   - {season: zaid, start: 01-15, end: 03-15}
   - {season: kharif, start: 06-01, end: 07-15}
+spacing: {row_cm: 150, plant_cm: 60}
 stage_days: [20, 30, 40, 15]
 stage_source: fao56_abroad
 critical_stages:
@@ -14,6 +15,8 @@ critical_stages:
 frost: {limit_c: 3}
 heat: {limit_c: 40, stages: [mid, late]}
 kc: [0.6, 1.0, 0.75]
-root_depth_m: 0.7
+root_depth_m: 0.95
+shallow_root_depth_m: 0.7
 depletion_fraction: 0.5
 is_picked_green: true
+establishment_days: [0]

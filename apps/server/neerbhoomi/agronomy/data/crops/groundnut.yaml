@@ -10,6 +10,7 @@ sowing_windows:
   - {season: chithirai, start: 04-01, end: 05-15, regions: [tamil_nadu]}
   - {season: adi, start: 06-15, end: 08-15, regions: [tamil_nadu]}
   - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
+spacing: {row_cm: 30, plant_cm: 10}
 stage_days: [23, 32, 42, 23]
 stage_source: iit_bombay
 stage_starts_pct: {development: 12, flowering: 23, pegging: 35, pod_filling: 54, late: 84}
@@ -20,6 +21,9 @@ critical_stages:
 frost: {limit_c: 3}
 heat: {limit_c: 40, stages: [flowering, pegging]}
 kc: [0.4, 1.15, 0.6]
-root_depth_m: 0.5
+root_depth_m: 0.75
+shallow_root_depth_m: 0.5
 depletion_fraction: 0.5
 is_legume: true
+first_watering_day: 18
+ripens_dry: true

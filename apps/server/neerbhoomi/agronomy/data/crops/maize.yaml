@@ -12,6 +12,7 @@ sowing_windows:
   - {season: thai, start: 01-01, end: 02-28, regions: [tamil_nadu]}
 seasonal_durations:
   - {start: 05-15, end: 08-15, duration_pct: 84}
+spacing: {row_cm: 60, plant_cm: 20}
 stage_days: [20, 35, 40, 30]
 stage_source: fao56_india
 stage_starts_pct: {knee_high: 18, development: 29, tasselling: 40, grain_filling: 58, late: 84}
@@ -22,5 +23,9 @@ critical_stages:
 frost: {limit_c: 3, stages: [initial, knee_high, development, tasselling, grain_filling]}
 heat: {limit_c: 40, stages: [tasselling, grain_filling]}
 kc: [0.3, 1.2, 0.35]
-root_depth_m: 1.0
+root_depth_m: 1.35
+shallow_root_depth_m: 1.0
 depletion_fraction: 0.55
+first_watering_day: 14
+ripens_dry: true
+can_lodge: true

@@ -5,6 +5,7 @@ group: fruit
 sowing_windows:
   - {season: kharif, start: 07-01, end: 09-15}
   - {season: kharif, start: 07-01, end: 12-31, regions: [tamil_nadu]}
+spacing: {row_cm: 1000, plant_cm: 1000}
 stage_days: [60, 90, 120, 95]
 stage_source: borrowed
 critical_stages:
@@ -13,8 +14,11 @@ critical_stages:
 frost: {limit_c: 2}
 heat: {limit_c: 42, stages: [development, mid]}
 kc: [0.6, 0.85, 0.75]
-root_depth_m: 1.2
+root_depth_m: 1.35
+shallow_root_depth_m: 1.2
 depletion_fraction: 0.5
 coefficients_borrowed_from: avocado, with the roots of citrus
 cycle_start_month: 11
 crown_growth: {planting_share: 0.1, full_size_years: 8}
+basin_diameter_m: 3.6
+rest_period: {start: 10-01, day_count: 92}

@@ -11,6 +11,7 @@ seasonal_durations:
   - {start: 11-01, end: 11-15, duration_pct: 93}
   - {start: 11-16, end: 11-30, duration_pct: 86}
   - {start: 12-01, end: 01-31, duration_pct: 79}
+spacing: {row_cm: 45, plant_cm: 15}
 stage_days: [20, 35, 45, 25]
 stage_source: borrowed
 stage_starts_pct: {branching: 20, flowering: 34, pod_filling: 53, late: 84}
@@ -20,7 +21,12 @@ critical_stages:
 frost: {limit_c: 3, stages: [flowering, pod_filling]}
 heat: {limit_c: 35, stages: [flowering, pod_filling]}
 kc: [0.35, 1.1, 0.35]
-root_depth_m: 1.0
+root_depth_m: 1.25
+shallow_root_depth_m: 1.0
 depletion_fraction: 0.6
 coefficients_borrowed_from: rapeseed
 has_yellow_flowers: true
+first_watering_day: 28
+ripens_dry: true
+is_drought_tolerant: true
+can_lodge: true

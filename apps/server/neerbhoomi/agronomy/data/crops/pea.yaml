@@ -4,6 +4,7 @@ aliases: [peas, green pea, green peas, field pea, matar, mattar, mutter, pattani
 group: pulse
 sowing_windows:
   - {season: rabi, start: 10-15, end: 11-15}
+spacing: {row_cm: 30, plant_cm: 10}
 stage_days: [20, 30, 35, 15]
 stage_source: fao56_abroad
 critical_stages:
@@ -12,7 +13,9 @@ critical_stages:
 frost: {limit_c: 2, stages: [mid, late]}
 heat: {limit_c: 32, stages: [mid, late]}
 kc: [0.5, 1.15, 1.1]
-root_depth_m: 0.6
+root_depth_m: 0.8
+shallow_root_depth_m: 0.6
 depletion_fraction: 0.35
 is_picked_green: true
 is_legume: true
+first_watering_day: 15

@@ -8,6 +8,7 @@ sowing_windows:
   - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
   - {season: purattasi, start: 09-01, end: 10-31, regions: [tamil_nadu]}
   - {season: masi, start: 02-01, end: 03-15, regions: [tamil_nadu]}
+spacing: {row_cm: 45, plant_cm: 15}
 stage_days: [13, 21, 34, 22]
 stage_source: iit_bombay
 critical_stages:
@@ -17,5 +18,10 @@ critical_stages:
 frost: {limit_c: 3}
 heat: {limit_c: 42, stages: [mid]}
 kc: [0.3, 1.0, 0.3]
-root_depth_m: 1.0
+root_depth_m: 1.5
+shallow_root_depth_m: 1.0
 depletion_fraction: 0.55
+first_watering_day: 18
+ripens_dry: true
+is_drought_tolerant: true
+can_lodge: true

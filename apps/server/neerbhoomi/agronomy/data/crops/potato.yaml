@@ -7,6 +7,7 @@ sowing_windows:
   - {season: rabi, start: 09-25, end: 10-25, regions: [north_west]}
   - {season: zaid, start: 03-01, end: 04-30, regions: [hills, tamil_nadu]}
   - {season: autumn, start: 08-01, end: 09-15, regions: [tamil_nadu]}
+spacing: {row_cm: 60, plant_cm: 20}
 stage_days: [25, 30, 30, 20]
 stage_source: iit_bombay
 stage_starts_pct: {development: 19, tuber_initiation: 31, tuber_bulking: 48, late: 86}
@@ -17,5 +18,7 @@ critical_stages:
 frost: {limit_c: 3, stages: [development, tuber_initiation, tuber_bulking]}
 heat: {limit_c: 35, stages: [tuber_initiation, tuber_bulking]}
 kc: [0.5, 1.15, 0.75]
-root_depth_m: 0.4
+root_depth_m: 0.5
+shallow_root_depth_m: 0.4
 depletion_fraction: 0.35
+establishment_days: [0]

@@ -18,6 +18,7 @@ regional_durations:
   - {min_latitude_deg: 0, duration_days: 115}
 seasonal_durations:
   - {start: 12-01, end: 01-31, duration_pct: 108}
+spacing: {row_cm: 20, plant_cm: 15}
 stage_days: [30, 30, 60, 30]
 stage_source: fao56_abroad
 stage_starts_pct: {tillering: 10, panicle_initiation: 37, flowering: 61, grain_filling: 73, late: 87}
@@ -29,7 +30,8 @@ critical_stages:
 frost: {limit_c: 3}
 heat: {limit_c: 37, stages: [flowering]}
 kc: [1.05, 1.2, 0.75]
-root_depth_m: 0.5
+root_depth_m: 0.75
+shallow_root_depth_m: 0.5
 depletion_fraction: 0.2
 is_transplanted: true
 is_paddy: true

@@ -14,6 +14,7 @@ sowing_windows:
 seasonal_durations:
   - {start: 07-01, end: 08-31, duration_pct: 135}
   - {start: 09-01, end: 11-30, duration_pct: 117}
+spacing: {row_cm: 90}
 stage_days: [28, 48, 151, 138]
 stage_source: iit_bombay
 stage_starts_pct: {tillering: 12, grand_growth: 33, late: 74}
@@ -24,6 +25,9 @@ critical_stages:
 frost: {limit_c: 2}
 heat: {limit_c: 43, stages: [initial, tillering]}
 kc: [0.4, 1.25, 0.75]
-root_depth_m: 1.2
+root_depth_m: 1.6
+shallow_root_depth_m: 1.2
 depletion_fraction: 0.65
 can_ratoon: true
+establishment_days: [0]
+can_lodge: true

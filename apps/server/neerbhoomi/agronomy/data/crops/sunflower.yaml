@@ -10,6 +10,7 @@ sowing_windows:
   - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
 seasonal_durations:
   - {start: 06-15, end: 08-31, duration_pct: 88}
+spacing: {row_cm: 60, plant_cm: 30}
 stage_days: [17, 29, 38, 21]
 stage_source: iit_bombay
 critical_stages:
@@ -19,6 +20,10 @@ critical_stages:
 frost: {limit_c: 2, stages: [mid]}
 heat: {limit_c: 40, stages: [mid]}
 kc: [0.35, 1.1, 0.35]
-root_depth_m: 0.8
+root_depth_m: 1.15
+shallow_root_depth_m: 0.8
 depletion_fraction: 0.45
 has_yellow_flowers: true
+first_watering_day: 21
+ripens_dry: true
+can_lodge: true

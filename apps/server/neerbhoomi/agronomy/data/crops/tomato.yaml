@@ -7,6 +7,7 @@ sowing_windows:
   - {season: rabi, start: 10-01, end: 11-30}
   - {season: kharif, start: 05-01, end: 06-30, regions: [tamil_nadu]}
   - {season: rabi, start: 11-01, end: 12-31, regions: [tamil_nadu]}
+spacing: {row_cm: 75, plant_cm: 45}
 stage_days: [30, 41, 41, 25]
 stage_source: iit_bombay
 stage_starts_pct: {development: 11, flowering: 24, fruit_development: 40}
@@ -17,7 +18,9 @@ critical_stages:
 frost: {limit_c: 3}
 heat: {limit_c: 40, stages: [flowering, fruit_development]}
 kc: [0.6, 1.15, 0.8]
-root_depth_m: 0.7
+root_depth_m: 1.1
+shallow_root_depth_m: 0.7
 depletion_fraction: 0.4
 is_transplanted: true
 is_picked_green: true
+establishment_days: [0, 5]

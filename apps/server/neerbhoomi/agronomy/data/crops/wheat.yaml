@@ -15,6 +15,7 @@ seasonal_durations:
   - {start: 11-16, end: 11-30, duration_pct: 93}
   - {start: 12-01, end: 12-15, duration_pct: 86}
   - {start: 12-16, end: 01-31, duration_pct: 79}
+spacing: {row_cm: 20}
 stage_days: [15, 25, 50, 30]
 stage_source: fao56_india
 stage_starts_pct: {crown_root: 14, tillering: 22, jointing: 38, heading: 56, flowering: 63, grain_filling: 70, late: 87}
@@ -27,5 +28,9 @@ critical_stages:
 frost: {limit_c: 3, stages: [heading, flowering, grain_filling]}
 heat: {limit_c: 35, stages: [heading, flowering, grain_filling]}
 kc: [0.3, 1.15, 0.25]
-root_depth_m: 1.0
+root_depth_m: 1.25
+shallow_root_depth_m: 1.0
 depletion_fraction: 0.55
+first_watering_day: 18
+ripens_dry: true
+can_lodge: true

@@ -3,7 +3,6 @@
     per_hectare: 3086
     unit: plants
   seed_treatment: seed_banana
-  spacing: {row_cm: 180, plant_cm: 180}
   varieties:
     - {names: [Grand Naine, Robusta, Dwarf Cavendish]}
     - {names: [Grand Naine, Poovan, Nendran, Rasthali, Ney Poovan, Karpooravalli], regions: [south, tamil_nadu]}

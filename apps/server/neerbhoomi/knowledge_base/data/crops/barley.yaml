@@ -3,7 +3,6 @@
     per_hectare: [85, 100]
     unit: kg
   seed_treatment: seed_cereal
-  spacing: {row_cm: 22.5}
   varieties:
     - {names: [DWRB 137, RD 2907, BH 946, PL 891, RD 2794]}
   duration_days: [115, 140]

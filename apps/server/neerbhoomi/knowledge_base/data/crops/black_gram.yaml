@@ -7,7 +7,6 @@
       hi: गर्मी की या धान के बाद की फसल में डेढ़ गुना बीज लें।
       ta: கோடை அல்லது நெல் தரிசுப் பயிருக்கு ஒன்றரை மடங்கு விதை தேவை.
   seed_treatment: seed_legume
-  spacing: {row_cm: 30, plant_cm: 10}
   varieties:
     - {names: [Pant U 31, IPU 2-43, Pratap Urd 1, Mash 1137]}
     - {names: [LBG 752, TBG 104, Pant U 31], regions: [south]}

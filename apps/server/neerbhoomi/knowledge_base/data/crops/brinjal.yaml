@@ -7,7 +7,6 @@
       hi: तारीख और बीज नर्सरी के लिए हैं; चार से छह हफ्ते की पौध रोपें, और संकर किस्म में कम मात्रा लें।
       ta: இவை நாற்றங்காலுக்கான தேதியும் அளவும்; நான்கு முதல் ஆறு வார நாற்றை நடுங்கள், வீரிய ஒட்டு ரகத்துக்குக் குறைந்த அளவு போதும்.
   seed_treatment: seed_nursery
-  spacing: {row_cm: 75, plant_cm: 60}
   varieties:
     - {names: [Pusa Uttam, Pusa Purple Long, Arka Anand, Kashi Sandesh]}
     - {names: [CO 2, PLR 2, VRM 1], regions: [tamil_nadu]}

@@ -3,7 +3,6 @@
     per_hectare: [12345, 17777]
     unit: setts
   seed_treatment: seed_setts
-  spacing: {row_cm: 90, plant_cm: 90}
   varieties:
     - {names: [Sree Athulya, Sree Reksha, H 226]}
     - {names: [YTP 1, YTP 2, MVD 1, Sree Athulya], regions: [tamil_nadu]}

@@ -7,7 +7,6 @@
       hi: कम मात्रा संकर किस्मों के लिए है।
       ta: குறைந்த அளவு வீரிய ஒட்டு ரகங்களுக்கானது.
   seed_treatment: seed_trichoderma
-  spacing: {row_cm: 120, plant_cm: 90}
   varieties:
     - {names: [GCH 7, GCH 8, DCH 519, ICH 66]}
     - {names: [YRCH 1, YRCH 2], regions: [tamil_nadu]}

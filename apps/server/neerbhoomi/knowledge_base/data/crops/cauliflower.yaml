@@ -7,7 +7,6 @@
       hi: तारीख और बीज नर्सरी के लिए हैं; किस्म मौसम के हिसाब से लें, नहीं तो फूल छोटे रह जाते हैं।
       ta: இவை நாற்றங்காலுக்கான தேதியும் அளவும்; பருவத்துக்கு ஏற்ற ரகம் இல்லையென்றால் பூ சிறுத்துவிடும்.
   seed_treatment: seed_nursery
-  spacing: {row_cm: 45, plant_cm: 45}
   varieties:
     - {names: [Pusa Meghna, Pusa Sharad, Pusa Snowball K 1, Pant Shubhra]}
   duration_days: [60, 100]

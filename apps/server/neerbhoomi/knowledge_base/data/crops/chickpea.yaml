@@ -7,7 +7,6 @@
       hi: मोटे काबुली चने में करीब डेढ़ गुना बीज लगता है।
       ta: பெரிய காபூலி ரகங்களுக்கு ஒன்றரை மடங்கு விதை தேவை.
   seed_treatment: seed_legume
-  spacing: {row_cm: 30, plant_cm: 10}
   varieties:
     - {names: [JG 14, RVG 202, JAKI 9218, JG 36]}
     - {names: [GNG 1581, GNG 2171, PBG 10, Pusa 3043], regions: [north_west, gangetic]}

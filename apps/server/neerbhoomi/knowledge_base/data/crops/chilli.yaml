@@ -7,7 +7,6 @@
       hi: तारीख और बीज नर्सरी के लिए हैं; चार से छह हफ्ते की पौध रोपें, और संकर किस्म में कम मात्रा लें।
       ta: இவை நாற்றங்காலுக்கான தேதியும் அளவும்; நான்கு முதல் ஆறு வார நாற்றை நடுங்கள், வீரிய ஒட்டு ரகத்துக்குக் குறைந்த அளவு போதும்.
   seed_treatment: seed_nursery
-  spacing: {row_cm: 60, plant_cm: 45}
   varieties:
     - {names: [Arka Meghana, Kashi Anmol, Pusa Jwala, CH 27]}
     - {names: [LCA 334, Arka Meghana, Byadgi], regions: [south]}

@@ -3,7 +3,6 @@
     per_hectare: 277
     unit: plants
   seed_treatment: seed_sapling
-  spacing: {row_cm: 600, plant_cm: 600}
   varieties:
     - {names: [Kagzi lime, Sai Sharbati, Nagpur mandarin, Mosambi]}
     - {names: [Kinnow, Daisy, Baramasi lemon], regions: [north_west]}

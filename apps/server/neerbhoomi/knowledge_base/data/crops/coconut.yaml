@@ -3,7 +3,6 @@
     per_hectare: 175
     unit: plants
   seed_treatment: seed_sapling
-  spacing: {row_cm: 750, plant_cm: 750}
   varieties:
     - {names: [West Coast Tall, East Coast Tall, Chandra Sankara, Chowghat Orange Dwarf]}
     - {names: [East Coast Tall, West Coast Tall, VHC 3, ALR 1], regions: [tamil_nadu]}

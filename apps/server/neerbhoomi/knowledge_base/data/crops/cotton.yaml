@@ -7,7 +7,6 @@
       hi: यह बीटी संकर के लिए है; साधारण किस्मों में करीब चार गुना बीज लगता है।
       ta: இது பிடி வீரிய ஒட்டு ரகத்துக்கு; சாதாரண ரகங்களுக்கு நான்கு மடங்கு விதை தேவை.
   seed_treatment: seed_trichoderma
-  spacing: {row_cm: 90, plant_cm: 60}
   varieties:
     - {names: [RCH 659 BG II, Ajeet 155 BG II, Suraj, NH 615]}
     - {names: [PAU Bt 2, PAU Bt 3, RCH 773 BG II, F 2228], regions: [north_west]}

@@ -3,7 +3,6 @@
     per_hectare: 2.5
     unit: kg
   seed_treatment: seed_trichoderma
-  spacing: {row_cm: 150, plant_cm: 60}
   varieties:
     - {names: [Pusa Uday, Pusa Barkha, Punjab Naveen, Poinsette]}
   duration_days: [45, 90]

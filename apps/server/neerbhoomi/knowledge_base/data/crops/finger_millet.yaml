@@ -7,7 +7,6 @@
       hi: कम मात्रा रोपाई वाली फसल के लिए है।
       ta: குறைந்த அளவு நாற்று நடவுக்கானது.
   seed_treatment: seed_cereal
-  spacing: {row_cm: 30, plant_cm: 10}
   varieties:
     - {names: [GPU 28, GPU 67, ML 365, VL Mandua 352]}
     - {names: [CO 14, CO 15, Paiyur 2], regions: [tamil_nadu]}

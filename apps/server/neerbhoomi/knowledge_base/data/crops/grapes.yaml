@@ -3,7 +3,6 @@
     per_hectare: [1250, 1666]
     unit: plants
   seed_treatment: seed_sapling
-  spacing: {row_cm: 400, plant_cm: 200}
   varieties:
     - {names: [Thompson Seedless, Sonaka, Manik Chaman, Sharad Seedless, Red Globe]}
     - {names: [Perlette, Flame Seedless], regions: [north_west]}

@@ -7,7 +7,6 @@
       hi: गर्मी की या धान के बाद की फसल में डेढ़ गुना बीज लें।
       ta: கோடை அல்லது நெல் தரிசுப் பயிருக்கு ஒன்றரை மடங்கு விதை தேவை.
   seed_treatment: seed_legume
-  spacing: {row_cm: 30, plant_cm: 10}
   varieties:
     - {names: [Virat, Shikha, MH 421, MH 1142, SML 668]}
     - {names: [CO 8, VBN 4, ADT 3], regions: [tamil_nadu]}

@@ -7,7 +7,6 @@
       hi: यह गिरी का वज़न है; मोटे दाने वाली किस्मों में ज़्यादा लगेगा।
       ta: இது பருப்பின் எடை; பெரிய பருப்பு ரகங்களுக்குக் கூடுதலாகத் தேவை.
   seed_treatment: seed_legume
-  spacing: {row_cm: 30, plant_cm: 10}
   varieties:
     - {names: [GG 20, GJG 32, TG 37A, TAG 24, Girnar 4]}
     - {names: [Kadiri 6, Kadiri Lepakshi, Dharani, GPBD 4], regions: [south]}

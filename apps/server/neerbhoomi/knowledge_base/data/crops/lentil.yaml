@@ -3,7 +3,6 @@
     per_hectare: [30, 45]
     unit: kg
   seed_treatment: seed_legume
-  spacing: {row_cm: 22.5}
   varieties:
     - {names: [IPL 316, IPL 220, L 4717, HUL 57, LL 1373]}
   duration_days: [110, 140]

@@ -3,7 +3,6 @@
     per_hectare: [20, 25]
     unit: kg
   seed_treatment: seed_trichoderma
-  spacing: {row_cm: 60, plant_cm: 20}
   varieties:
     - {names: [DHM 117, HQPM 1, Bio 9544, DKC 9144]}
     - {names: [PMH 1, PMH 13, PMH 14, DKC 9144], regions: [north_west]}

@@ -3,7 +3,6 @@
     per_hectare: 100
     unit: plants
   seed_treatment: seed_sapling
-  spacing: {row_cm: 1000, plant_cm: 1000}
   varieties:
     - {names: [Dashehari, Langra, Chausa, Amrapali, Mallika]}
     - {names: [Alphonso, Kesar, Ratna], regions: [west]}

@@ -3,7 +3,6 @@
     per_hectare: [4, 5]
     unit: kg
   seed_treatment: seed_trichoderma
-  spacing: {row_cm: 45, plant_cm: 15}
   varieties:
     - {names: [RH 725, RH 749, Giriraj, Pusa Mustard 32, NRCHB 101, Radhika]}
   duration_days: [120, 145]

@@ -7,7 +7,6 @@
       hi: तारीख और बीज नर्सरी के लिए हैं; छह से आठ हफ्ते की पौध रोपें।
       ta: இவை நாற்றங்காலுக்கான தேதியும் அளவும்; ஆறு முதல் எட்டு வார நாற்றை நடுங்கள்.
   seed_treatment: seed_nursery
-  spacing: {row_cm: 15, plant_cm: 10}
   varieties:
     - {names: [Bhima Shakti, Bhima Super, Agrifound Light Red, Agrifound Dark Red, NHRDF Red 3]}
     - {names: [CO (On) 5, CO 4, Arka Kalyan], regions: [tamil_nadu]}

@@ -7,7 +7,6 @@
       hi: ज़्यादा मात्रा अगेती किस्मों के लिए है।
       ta: அதிக அளவு குறுகிய கால ரகங்களுக்கானது.
   seed_treatment: seed_legume
-  spacing: {row_cm: 30, plant_cm: 10}
   varieties:
     - {names: [Arkel, Azad P 3, Kashi Nandini, Punjab 89, Pusa Pragati]}
   duration_days: [65, 110]

@@ -3,7 +3,6 @@
     per_hectare: [4, 5]
     unit: kg
   seed_treatment: seed_cereal
-  spacing: {row_cm: 45, plant_cm: 15}
   varieties:
     - {names: [HHB 67 Improved, HHB 299, RHB 177, MPMH 17, Dhanashakti]}
     - {names: [CO 9, CO 10], regions: [tamil_nadu]}

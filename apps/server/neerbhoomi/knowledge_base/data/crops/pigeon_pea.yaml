@@ -3,7 +3,6 @@
     per_hectare: [10, 15]
     unit: kg
   seed_treatment: seed_legume
-  spacing: {row_cm: 90, plant_cm: 25}
   varieties:
     - {names: [BDN 716, BSMR 736, ICPL 87119, GRG 811]}
     - {names: [PAU 881, AL 882, Pusa 992], regions: [north_west]}

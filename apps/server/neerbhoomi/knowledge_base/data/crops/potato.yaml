@@ -3,7 +3,6 @@
     per_hectare: [3000, 4000]
     unit: kg
   seed_treatment: seed_tuber
-  spacing: {row_cm: 60, plant_cm: 20}
   varieties:
     - {names: [Kufri Pukhraj, Kufri Jyoti, Kufri Bahar, Kufri Mohan, Kufri Chipsona 3]}
     - {names: [Kufri Jyoti, Kufri Girdhari, Kufri Himalini], regions: [hills, tamil_nadu]}

@@ -7,7 +7,6 @@
       hi: तारीख और बीज नर्सरी के लिए हैं; तीन से चार हफ्ते की पौध रोपें, और संकर व बारीक धान में कम मात्रा लें।
       ta: இவை நாற்றங்காலுக்கான தேதியும் அளவும்; மூன்று, நான்கு வார நாற்றை நடுங்கள், வீரிய ஒட்டு, சன்ன ரகங்களுக்குக் குறைந்த அளவு போதும்.
   seed_treatment: seed_rice
-  spacing: {row_cm: 20, plant_cm: 15}
   varieties:
     - {names: [Swarna Sub1, MTU 1010, Sahbhagi Dhan, DRR Dhan 44]}
     - {names: [PR 126, PR 131, Pusa Basmati 1509, Pusa Basmati 1718, Pusa Basmati 1847], regions: [north_west]}

@@ -3,7 +3,6 @@
     per_hectare: 10
     unit: kg
   seed_treatment: seed_trichoderma
-  spacing: {row_cm: 45, plant_cm: 15}
   varieties:
     - {names: [PBNS 12, A 1, ISF 764, NARI 6]}
   duration_days: [120, 135]

@@ -3,7 +3,6 @@
     per_hectare: [4, 5]
     unit: kg
   seed_treatment: seed_trichoderma
-  spacing: {row_cm: 30, plant_cm: 15}
   varieties:
     - {names: [RT 351, GT 10, TKG 22, GT 3]}
     - {names: [TMV 7, VRI 3, SVPR 1], regions: [tamil_nadu]}

@@ -3,7 +3,6 @@
     per_hectare: [8, 12]
     unit: kg
   seed_treatment: seed_cereal
-  spacing: {row_cm: 45, plant_cm: 15}
   varieties:
     - {names: [CSV 20, CSV 27, CSH 25, M 35-1]}
     - {names: [CO 30, CO 32, K 12], regions: [tamil_nadu]}

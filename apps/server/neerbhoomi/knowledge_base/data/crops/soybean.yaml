@@ -7,7 +7,6 @@
       hi: करीब 100 मिमी बारिश हो जाने के बाद ही बोएं।
       ta: சுமார் 100 மிமீ மழை பெய்த பிறகே விதையுங்கள்.
   seed_treatment: seed_legume
-  spacing: {row_cm: 45, plant_cm: 5}
   varieties:
     - {names: [JS 20-34, JS 20-98, JS 20-116, NRC 150, RVS 2001-4]}
     - {names: [KDS 726, MAUS 612, MACS 1188, DSb 21], regions: [west, south]}

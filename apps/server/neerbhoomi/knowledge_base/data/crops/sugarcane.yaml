@@ -7,7 +7,6 @@
       hi: कम संख्या तीन आंख और ज़्यादा संख्या दो आंख वाले टुकड़ों की है।
       ta: குறைந்த எண்ணிக்கை மூன்று பருக் கரணைக்கும், அதிக எண்ணிக்கை இரு பருக் கரணைக்கும் உரியது.
   seed_treatment: seed_setts
-  spacing: {row_cm: 90}
   varieties:
     - {names: [Co 0118, Co 15023, CoLk 14201, CoS 13235]}
     - {names: [Co 86032, CoM 0265, Co 09004], regions: [west, south, central]}

@@ -3,7 +3,6 @@
     per_hectare: [5, 6]
     unit: kg
   seed_treatment: seed_trichoderma
-  spacing: {row_cm: 60, plant_cm: 30}
   varieties:
     - {names: [KBSH 44, KBSH 53, DRSH 1]}
     - {names: [PSH 2080, PSH 1962], regions: [north_west]}

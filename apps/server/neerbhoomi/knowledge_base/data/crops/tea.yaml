@@ -3,7 +3,6 @@
     per_hectare: [10800, 13200]
     unit: plants
   seed_treatment: seed_sapling
-  spacing: {row_cm: 120, plant_cm: 75}
   varieties:
     - {names: [TV 1, TV 23, TV 25, TV 26]}
     - {names: [UPASI 3, UPASI 9, TRF 1], regions: [south, tamil_nadu]}

@@ -3,7 +3,6 @@
     per_hectare: [1500, 2000]
     unit: kg
   seed_treatment: seed_tuber
-  spacing: {row_cm: 45, plant_cm: 15}
   varieties:
     - {names: [IISR Pragati, IISR Prathibha, Rajendra Sonia, Salem]}
     - {names: [BSR 2, CO 2, Erode Local, Salem], regions: [tamil_nadu]}

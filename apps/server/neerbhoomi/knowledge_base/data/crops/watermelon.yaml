@@ -7,7 +7,6 @@
       hi: संकर किस्मों में इसका करीब एक चौथाई बीज लगता है।
       ta: வீரிய ஒட்டு ரகங்களுக்கு இதில் கால் பங்கு போதும்.
   seed_treatment: seed_trichoderma
-  spacing: {row_cm: 250, plant_cm: 60}
   varieties:
     - {names: [Sugar Baby, Arka Manik, Arka Muthu, Arka Shyama]}
   duration_days: [75, 100]

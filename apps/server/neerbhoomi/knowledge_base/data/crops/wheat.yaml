@@ -7,7 +7,6 @@
       hi: पछेती बुवाई में एक चौथाई बीज ज़्यादा लें।
       ta: தாமத விதைப்புக்குக் கால் பங்கு விதை கூடுதலாகத் தேவை.
   seed_treatment: seed_cereal
-  spacing: {row_cm: 20}
   varieties:
     - {names: [DBW 187, DBW 222, HD 3086, HD 2967]}
     - {names: [PBW 826, DBW 187, DBW 222, DBW 303, HD 3086, WH 1270], regions: [north_west]}

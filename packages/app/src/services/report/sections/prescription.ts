@@ -1,9 +1,13 @@
 import { themes } from "@neerbhoomi/ui";
 import type { ReportContext } from "../reportContext";
 import { i18n } from "../../../i18n";
-import { describeAdvice } from "../../irrigation/adviceText";
 import { buildDepthMap } from "../../irrigation/depthMap";
-import { describeUncertainty, isWaterDue, listFigures } from "../../irrigation/planDetails";
+import {
+  describeUncertainty,
+  getAdviceText,
+  isWaterDue,
+  listFigures,
+} from "../../irrigation/planDetails";
 import { isInSeason } from "../../irrigation/planView";
 import { renderCaption, renderColorScale, renderFigures, renderNotice } from "../elements";
 import { renderFieldMap } from "../fieldMap";
@@ -30,7 +34,7 @@ export function renderPrescription(
   const { language, format, field } = context;
   const textContext = { ...view, field, format, t: i18n.getFixedT(language, "irrigation") };
   const t = i18n.getFixedT(language, "sensor");
-  const { status, headline, stats, notes } = describeAdvice(textContext);
+  const { status, headline, detail } = getAdviceText(textContext);
   const uncertainty = describeUncertainty(textContext);
   const hasFigures = isInSeason(view.day) && !view.queuedChange;
   const hasDepthMap = hasFigures && field.irrigationType !== "rainfed";
@@ -40,8 +44,7 @@ export function renderPrescription(
       <div class="advice ${isWaterDue(view) && "due"}">
         <p>${format.formatDate(view.day.date, "long")} · <b>${status}</b></p>
         <h3>${headline}</h3>
-        ${stats.length > 0 && renderFigures(stats, "stats")}
-        ${notes.length > 0 && html`<p>${notes.join(" ")}</p>`}
+        <p>${detail}</p>
       </div>
       ${hasDepthMap && renderDepthMap(context, buildDepthMap(textContext, depths, DEPTH_COLORS))}
     </div>`,

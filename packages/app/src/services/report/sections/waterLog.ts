@@ -10,7 +10,7 @@ const MAX_ENTRY_COUNT = 60;
 
 export function renderWaterLog(
   { language, format }: ReportContext,
-  entries: SectionData<"waterLog">,
+  { entries, delivery }: SectionData<"waterLog">,
 ): Content {
   const t = i18n.getFixedT(language, ["report", "irrigation"]);
   if (entries.length === 0) return renderNotice(t("waterLog.none"));
@@ -23,7 +23,7 @@ export function renderWaterLog(
     ];
     return html`<p class="spread">
       <span>${details.filter(Boolean).join(" · ")}</span>
-      <b>${describeLogEntry(textContext, entry)}</b>
+      <b>${describeLogEntry(textContext, entry, delivery)}</b>
     </p>`;
   });
   return [

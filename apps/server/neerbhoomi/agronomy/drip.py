@@ -1,0 +1,47 @@
+"""Drip replaces the crop's use every day, with one amount for a whole week."""
+
+from collections.abc import Sequence
+
+from neerbhoomi.agronomy.balance_equations import compute_effective_rain
+from neerbhoomi.agronomy.runs import COMPLETE_FRACTION, remove_irrigation
+from neerbhoomi.agronomy.water_balance import BalanceDay, DayInput
+
+ROUTINE_DAY_COUNT = 7
+# A longer run drains below the wetted bulb, so a deficit is made up slowly.
+MAX_CATCH_UP_FRACTION = 0.2
+# This depletion is left as room for the days on which the crop uses less than the routine gives.
+BUFFER_MM = 5
+MAX_RAIN_PAUSE_DAYS = 3
+
+
+def compute_daily_use(forecast: Sequence[DayInput]) -> float:
+    """Return the mean ETc in mm of the coming week, without water stress."""
+    days = forecast[:ROUTINE_DAY_COUNT]
+    return sum(day.kc * day.et0_mm for day in days) / len(days)
+
+
+def compute_routine_depth(day: BalanceDay, forecast: Sequence[DayInput]) -> float:
+    """Return the daily net depth in mm of a routine that starts on day."""
+    use_mm = compute_daily_use(forecast)
+    deficit_mm = max(0, remove_irrigation(day).depletion_mm - day.etc_mm - BUFFER_MM)
+    return use_mm + min(deficit_mm / ROUTINE_DAY_COUNT, MAX_CATCH_UP_FRACTION * use_mm)
+
+
+def is_daily_run_due(history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> bool:
+    """Return whether the drip has run lately, without rain since, and the soil has room again."""
+    days = history[-MAX_RAIN_PAUSE_DAYS:]
+    return (
+        any(day.inputs.irrigation_mm for day in days)
+        and not any(day.effective_rain_mm for day in days)
+        and days[-1].depletion_mm >= COMPLETE_FRACTION * compute_daily_use(forecast)
+    )
+
+
+def is_run_replaced_by_rain(history: Sequence[BalanceDay], today: DayInput) -> bool:
+    """Return whether the rain of today or of the last days equals their routine runs."""
+    rain_mm = compute_effective_rain(today.rain_mm)
+    for day_count, day in enumerate(reversed(history[-MAX_RAIN_PAUSE_DAYS:]), 1):
+        rain_mm += day.effective_rain_mm if day_count > 1 else 0
+        if rain_mm >= day_count * today.irrigation_mm:
+            return True
+    return False

@@ -1,0 +1,15 @@
+from neerbhoomi.api.routing import Router
+from neerbhoomi.api.schemas.water_options import WaterOptionsPath, WaterOptionsUpdate
+from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.seasons import get_season
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.irrigation_events.water_options import save_water_options
+
+router = Router("water_options")
+
+
+@router.route("PUT", "/fields/{fieldId}/seasons/{seasonId}/water-options", 204)
+def update_water_options(field: Field, path: WaterOptionsPath, body: WaterOptionsUpdate) -> None:
+    """Replace the season's options. One that does not apply to its crop has no effect."""
+    save_water_options(field, get_season(field, path.season_id), body.options, body.date)
+    db.session.commit()

@@ -1,0 +1,87 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+from pytest import approx
+
+from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi_dev.builders import create_field, seed_weather
+from neerbhoomi_dev.water_builders import COCONUT_DRIP, seed_setup, seed_watering
+
+
+@pytest.fixture
+def coconut(user):
+    field = create_field(
+        user,
+        crop_code="coconut",
+        days_since_sowing=4000,
+        days_since_creation=0,
+        irrigation_type=IrrigationType.DRIP,
+    )
+    seed_weather(field, {3: {"rain_mm": 30}}, et0_mm=5)
+    seed_setup(field, **COCONUT_DRIP)
+    seed_watering(field, 6)
+    return field
+
+
+@pytest.fixture
+def confirm_routine(client, coconut):
+    def post_routine(duration_minutes):
+        event = {"id": uuid4(), "date": "2027-01-09", "durationMinutes": duration_minutes}
+        client.post(f"/fields/{coconut.id}/irrigation-events", json={**event, "isRoutine": True})
+
+    return post_routine
+
+
+def test_coconut_gets_about_65_litres_a_palm(coconut, get_today):
+    assert get_today(coconut)["watering"]["litresPerPlant"] == approx(65, rel=0.1)
+
+
+def test_drip_is_advised_as_a_daily_run(coconut, get_today):
+    assert get_today(coconut)["text"]["headline"] == "Run the drip 2 hours a day"
+
+
+def test_system_that_cannot_keep_up_is_reported(coconut, get_today):
+    seed_setup(coconut, power_hours_per_day=1)
+
+    assert "cannot keep up: it covers about 60 percent" in get_today(coconut)["text"]["detail"]
+
+
+def test_routine_is_shown_as_confirmed(coconut, confirm_routine, get_advice):
+    confirm_routine(90)
+
+    assert get_advice(coconut)["days"][1]["text"]["headline"] == "Run the drip 1½ hours a day"
+
+
+def test_routine_counts_on_days_without_a_log(coconut, confirm_routine, get_today, time_machine):
+    confirm_routine(106)
+    time_machine.shift(timedelta(days=2))
+
+    assert get_today(coconut)["netMm"] == approx(25, abs=0.1)
+
+
+def test_routine_is_skipped_after_rain(coconut, confirm_routine, get_advice):
+    confirm_routine(120)
+
+    decisions = [day["decision"] for day in get_advice(coconut)["days"]]
+
+    assert decisions == ["routine"] * 3 + ["skip_routine"] * 3 + ["routine"]
+
+
+def test_routine_is_due_again_after_a_week(coconut, confirm_routine, get_today):
+    confirm_routine(120)
+
+    assert get_today(coconut)["nextIrrigationDate"] == "2027-01-16"
+
+
+def test_newer_routine_replaces_the_one_of_the_same_date(coconut, confirm_routine, get_today):
+    confirm_routine(120)
+    confirm_routine(60)
+
+    assert get_today(coconut)["text"]["headline"] == "Run the drip 1 hour a day"
+
+
+def test_routine_without_an_amount_is_rejected(client, coconut):
+    event = {"id": uuid4(), "date": "2027-01-09", "fillsSoil": True, "isRoutine": True}
+
+    assert client.post(f"/fields/{coconut.id}/irrigation-events", json=event).status_code == 422

@@ -1,0 +1,93 @@
+from uuid import uuid4
+
+import pytest
+
+from neerbhoomi_dev.builders import create_field, seed_weather
+from neerbhoomi_dev.water_builders import seed_watering
+
+
+@pytest.fixture
+def save_options(client):
+    def put_options(field, **options):
+        url = f"/fields/{field.id}/seasons/{field.active_season.id}/water-options"
+        return client.put(url, json={"date": "2027-01-09", **options})
+
+    return put_options
+
+
+def test_limited_waterings_have_dates_and_stages(user, save_options, get_advice):
+    field = create_field(user, days_since_sowing=5, duration_days=130)
+    seed_weather(field, et0_mm=4)
+
+    save_options(field, remainingWateringCount=2)
+
+    stages = [watering["stage"] for watering in get_advice(field)["limitedWaterings"]]
+    assert stages == ["crown_root", "jointing"]
+
+
+def test_last_watering_is_saved_for_its_stage(due_field, save_options, get_today):
+    save_options(due_field, remainingWateringCount=1)
+
+    today = get_today(due_field)
+
+    assert (today["decision"], today["nextIrrigationDate"]) == ("save_water", "2027-02-06")
+
+
+def test_field_without_water_needs_rain(due_field, save_options, get_today):
+    save_options(due_field, remainingWateringCount=0)
+
+    assert get_today(due_field)["text"]["headline"] == "The crop needs rain"
+
+
+def test_later_watering_lowers_the_remaining_count(field, save_options, get_plan):
+    save_options(field, remainingWateringCount=2)
+    seed_watering(field, 0)
+
+    assert get_plan(field)["options"]["remainingWateringCount"] == 1
+
+
+def test_earlier_watering_of_the_same_day_keeps_the_count(field, save_options, get_plan):
+    seed_watering(field, 0)
+    save_options(field, remainingWateringCount=2)
+
+    assert get_plan(field)["options"]["remainingWateringCount"] == 2
+
+
+def test_negative_count_is_rejected(field, save_options):
+    assert save_options(field, remainingWateringCount=-1).status_code == 422
+
+
+def test_next_season_keeps_the_soil_depth(client, field, save_options, get_plan):
+    save_options(field, isSoilShallow=True)
+
+    season = {"id": uuid4(), "cropCode": "maize", "sowingDate": "2027-01-09"}
+    client.post(f"/fields/{field.id}/seasons", json=season)
+
+    assert get_plan(field)["options"]["isSoilShallow"] is True
+
+
+def test_direct_seeded_paddy_has_no_water_level(user, save_options, get_today):
+    field = create_field(user, crop_code="rice", days_since_sowing=30)
+    seed_weather(field)
+
+    save_options(field, paddyMethod="direct_seeded")
+
+    assert get_today(field)["waterLevelMm"] is None
+
+
+@pytest.mark.parametrize(
+    ("crop_code", "options", "name", "expected"),
+    [
+        ("grapes", {"fruitPruningDate": "2026-11-01"}, "kc", 0.55),
+        ("citrus", {"restStartDate": "2027-01-01"}, "decision", "resting"),
+    ],
+)
+def test_orchard_follows_the_farmers_date(
+    user, save_options, get_today, crop_code, options, name, expected
+):
+    field = create_field(user, crop_code=crop_code, days_since_sowing=2500, days_since_creation=0)
+    seed_weather(field)
+
+    save_options(field, **options)
+
+    assert get_today(field)[name] == expected
