@@ -1,12 +1,14 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { waitForArchive } from "../support/archive";
+import { shiftPhoneClock } from "../support/clock";
 import { drawAtLocation, fakeMap, RECTANGLE } from "../support/drawing";
 import { waitForProfile } from "../support/profile";
 import { openStoredQueue } from "../support/queue";
 import { chooseOption, pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
-const WATERING_ORDER = /^(Run the pump \d|Give \d+\smm$)/;
+const DAY_MS = 86_400_000;
+const WATERING_ORDER = /^(Run the pump \d|Give .* of water$)/;
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -181,4 +183,21 @@ test("with a full storage and no network, the app says that a change is not save
   await markIrrigated();
 
   expect(await screen.findByText(t("sync:storageFull.message"))).toBeOnTheScreen();
+});
+
+test("after day 1 of a longer run, the next day shows the advice for day 2", async () => {
+  const { api, fieldIds, restart } = await renderApp({ scenario: "irrigation_limited_power" });
+  const { advice } = await api.request("GET /fields/{fieldId}/irrigation", {
+    path: { fieldId: fieldIds[0] },
+  });
+  await screen.findByText(WATERING_ORDER);
+  setOnline(false);
+  await markIrrigated();
+  await screen.findByText(t("irrigation:headlines.queued.watering"));
+
+  shiftPhoneClock(DAY_MS);
+  await restart();
+
+  expect(await screen.findByText(WATERING_ORDER)).toBeOnTheScreen();
+  expect(screen.getByText(advice.followedDays[0].text.detail)).toBeOnTheScreen();
 });

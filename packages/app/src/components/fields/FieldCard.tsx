@@ -13,7 +13,7 @@ import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useCropName } from "../../hooks/crops/useCropName";
 import { useFields } from "../../hooks/fields/useFields";
-import { useAdviceStatus } from "../../hooks/irrigation/useAdviceStatus";
+import { useAdviceStatus, useFollowedDay } from "../../hooks/irrigation/useAdviceStatus";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
@@ -58,6 +58,7 @@ export function FieldCard({ field, onPress }: FieldCardProps) {
   const getErrorMessage = useErrorMessage("fields");
   const today = useToday(field.timeZone);
   const adviceStatus = useAdviceStatus(field.id, useFields().dataUpdatedAt);
+  const followedDay = useFollowedDay(field.id);
   const hasLargeText = useFontScale() > 1.15;
   const { image, sceneStatus, cloudSituation, nextPassDate, findings } = field.overview;
   const zones = colorOverviewZones(field, theme.scales.health);
@@ -84,7 +85,7 @@ export function FieldCard({ field, onPress }: FieldCardProps) {
   const status = (
     <>
       <View style={styles.badges}>
-        {listFieldStatuses(field, today, adviceStatus).map((key) => (
+        {listFieldStatuses(field, today, adviceStatus, followedDay).map((key) => (
           <Badge key={key} label={describeStatus(key)} {...BADGES[key]} />
         ))}
       </View>

@@ -24,7 +24,7 @@ export function InsightCard(props: Omit<FindingProps, "finding">) {
     query: { language: useLanguage() },
   });
   const status = useAdviceStatus(fieldId, query.dataUpdatedAt);
-  if (status !== "current") return <AdviceStatusNotice status={status} />;
+  if (status !== "current") return <AdviceStatusNotice fieldId={fieldId} status={status} />;
   return (
     <QueryView query={query} hasOfflineNotice={false} skeleton={<Skeleton height={280} />}>
       {(insight) => (

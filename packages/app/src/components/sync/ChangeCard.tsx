@@ -51,7 +51,7 @@ export function ChangeCard({ item, onDiscard }: { item: QueueItem; onDiscard: ()
       <View style={styles.row}>
         {editPath && (
           <Button
-            label={t("correct")}
+            label={t(isRejected ? "correct" : "edit")}
             variant={isRejected ? "primary" : "secondary"}
             size="compact"
             onPress={() => router.navigate(editPath)}

@@ -35,6 +35,7 @@ export function listFieldStatuses(
   field: Field,
   today: string,
   adviceStatus: AdviceStatus,
+  followedDay?: Schemas["IrrigationDay"],
 ): FieldStatus[] {
   const statuses: FieldStatus[] = [];
   if (field.syncStatus === "rejected") statuses.push("rejected");
@@ -43,6 +44,8 @@ export function listFieldStatuses(
   if (isReadyToHarvest(field, today)) return [...statuses, "harvest"];
 
   statuses.push(...listImageStatuses(field));
+  if (adviceStatus === "followed")
+    return followedDay?.watering ? [...statuses, "waterToday"] : statuses;
   if (adviceStatus !== "current") return statuses;
   const { nextIrrigationDate, needsRain } = field.overview;
   if (needsRain) return [...statuses.filter((status) => status !== "healthy"), "needsRain"];

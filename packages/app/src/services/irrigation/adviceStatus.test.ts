@@ -84,3 +84,20 @@ test.each([
     expect(getStatus([item], { days: [day] })).toBe(expected);
   },
 );
+
+const [DAY_2, DAY_3] = ["2027-01-10", "2027-01-11"];
+const RUN_DAYS = [TODAY, DAY_2, DAY_3].map((date) => ({ ...DUE_DAY, date }));
+
+test.each([
+  ["day 1, on day 1", [buildWatering()], TODAY, "watered"],
+  ["day 1, on day 2", [buildWatering()], DAY_2, "followed"],
+  ["only day 1, on day 3", [buildWatering()], DAY_3, "watered"],
+  ["days 1 and 2, on day 2", [buildWatering(), buildWatering(DAY_2)], DAY_2, "watered"],
+  ["days 1 and 2, on day 3", [buildWatering(), buildWatering(DAY_2)], DAY_3, "followed"],
+  ["half of day 1, on day 2", [buildWatering(TODAY, { durationMinutes: 240 })], DAY_2, "watered"],
+  ["day 1 and other rain, on day 2", [buildWatering(), buildRain(0)], DAY_2, "watered"],
+])("status of a three-day run with a log of %s", (_name, items, today, expected) => {
+  expect(getStatus(items, { today, days: RUN_DAYS, followedDays: RUN_DAYS.slice(1) })).toBe(
+    expected,
+  );
+});

@@ -1,10 +1,13 @@
 import { concernsField, listItemsSince } from "../queue/pendingChanges";
-import { getMethod, type QueueItem } from "../queue/queuedRequests";
+import { getMethod, hasRoute, type QueueItem } from "../queue/queuedRequests";
 import type { AdviceContext, AdviceStatus } from "../queue/writeDeclaration";
 import { getDeclaration, getRecordKey, isForRecord } from "../queue/writes";
+import type { Advice, AdviceDay, Watering } from "./types";
 
 /** Of several changes, the one whose status comes first here decides. */
 const STATUS_PRECEDENCE = ["invalid", "watered", "outdated"] as const;
+/** A watering this close to the advised amount hardly changes the next day's advice. */
+const AMOUNT_TOLERANCE = 0.1;
 
 interface AdviceStatusOptions {
   fieldId: string;
@@ -26,17 +29,44 @@ function mergeItem(netItems: QueueItem[], item: QueueItem): QueueItem[] {
   return [...otherItems, { ...creation, body: { ...item.body, id: key.at(-1) } }];
 }
 
+/** Returns the plan's days as they are when each advised watering is logged. */
+export function listFollowedDays({ days, followedDays }: Advice): AdviceDay[] {
+  return days.map((day) => followedDays.find(({ date }) => date === day.date) ?? day);
+}
+
+function isAsAdvised({ date, durationMinutes, mm }: Watering, day: AdviceDay): boolean {
+  const [logged, advised] = durationMinutes
+    ? [durationMinutes, day.watering?.dailyMinutes]
+    : [mm, day.watering?.netMm];
+  if (date !== day.date || !logged || !advised) return false;
+  return Math.abs(logged / advised - 1) <= AMOUNT_TOLERANCE;
+}
+
+function followsAdvice(items: QueueItem[], advice: Advice, today: string): boolean {
+  const waterings = items.filter((item) =>
+    hasRoute(item, "POST /fields/{fieldId}/irrigation-events"),
+  );
+  const dueDays = listFollowedDays(advice).filter(({ date, watering }) => date < today && watering);
+  return (
+    advice.followedDays.some(({ date }) => date === today) &&
+    waterings.length === dueDays.length &&
+    dueDays.every((day) => waterings.some(({ body }) => isAsAdvised(body, day)))
+  );
+}
+
 export function selectAdviceStatus(
   items: readonly QueueItem[],
   { fieldId, today, plan, dataUpdatedAt }: AdviceStatusOptions,
 ): AdviceStatus {
   const day = plan?.advice?.days.find(({ date }) => date >= today);
-  const statuses = listItemsSince(items, dataUpdatedAt)
+  const netItems = listItemsSince(items, dataUpdatedAt)
     .filter((item) => item.status !== "rejected" && concernsField(item, fieldId))
-    .reduce(mergeItem, [])
-    .map((item) => {
-      const { adviceStatus } = getDeclaration(item);
-      return typeof adviceStatus === "function" ? adviceStatus(item, { plan, day }) : adviceStatus;
-    });
-  return STATUS_PRECEDENCE.find((status) => statuses.includes(status)) ?? "current";
+    .reduce(mergeItem, []);
+  const statuses = netItems.map((item) => {
+    const { adviceStatus } = getDeclaration(item);
+    return typeof adviceStatus === "function" ? adviceStatus(item, { plan, day }) : adviceStatus;
+  });
+  const status = STATUS_PRECEDENCE.find((candidate) => statuses.includes(candidate)) ?? "current";
+  if (status !== "watered" || statuses.includes("outdated") || !plan?.advice) return status;
+  return followsAdvice(netItems, plan.advice, today) ? "followed" : status;
 }

@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 import type { Formatters } from "../../i18n/formatters";
 import type { Field } from "../fields/field";
 import type { AdviceStatus } from "../queue/writeDeclaration";
+import { listFollowedDays } from "./adviceStatus";
 import type { Advice, AdviceDay, Delivery } from "./types";
 
 /** A plan as it applies on one date, given the changes that the server has not seen yet. */
@@ -32,9 +33,18 @@ export function selectPlanView(
 ): PlanView | null {
   if (!advice || status === "invalid" || seasonId !== field.activeSeason.id) return null;
   const dayIndex = advice.days.findIndex(({ date }) => date >= today);
-  const day = advice.days[dayIndex];
+  const days = status === "followed" ? listFollowedDays(advice) : advice.days;
+  const day = days[dayIndex];
   if (!day) return null;
-  const view = { advice, delivery, day, dayIndex };
+  const view = { advice: { ...advice, days }, delivery, day, dayIndex };
+  if (status === "followed") {
+    view.advice.lastWateringDate =
+      days
+        .slice(0, dayIndex)
+        .filter(({ watering }) => watering)
+        .at(-1)?.date ?? null;
+    return { ...view, question: null, queuedChange: null };
+  }
   if (status === "current") return { ...view, question: advice.question, queuedChange: null };
   return {
     ...view,

@@ -18,7 +18,9 @@ export type RecordKey = readonly string[];
 /** How far advice holds that the server computed without the queued changes. */
 export type AdviceStatus =
   | "current"
-  /** A watering is queued. */
+  /** Exactly the advised waterings of the days before today are queued: `followedDays` apply. */
+  | "followed"
+  /** Any other watering is queued. */
   | "watered"
   /** Another input of the water balance or of the pump time has changed. */
   | "outdated"
