@@ -21,6 +21,7 @@ from neerbhoomi.infrastructure.discovery import import_submodules
 from neerbhoomi.infrastructure.request_limits import register_request_limits
 from neerbhoomi.infrastructure.settings import Settings
 from neerbhoomi.infrastructure.task_queue import configure_celery
+from neerbhoomi.pages import views as pages
 from neerbhoomi.providers.container import Providers
 from neerbhoomi.runtime import register_runtime
 
@@ -53,6 +54,7 @@ def create_app(settings: Settings, providers: Providers) -> Flask:
     for router in ROUTERS:
         app.register_blueprint(router.blueprint)
     app.register_blueprint(monitoring.blueprint)
+    app.register_blueprint(pages.blueprint)
     register_call_server(app)
     for module in import_submodules(cli):
         app.cli.add_command(module.commands)

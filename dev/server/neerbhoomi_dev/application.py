@@ -36,6 +36,7 @@ def load_development_settings(database_url: str) -> Settings:
     return Settings(
         database_url=database_url,
         secret_key=SecretStr(secret_key),
+        support_contact="support@example.org",
         # Benchmarks send thousands of requests from one account, and test machines stall.
         user_requests_per_minute=1_000_000,
         address_requests_per_minute=1_000_000,

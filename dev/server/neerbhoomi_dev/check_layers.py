@@ -12,6 +12,7 @@ LAYERS = (
     "worker",
     "wsgi",
     "app",
+    "pages",
     "api cli",
     "calls",
     "tasks",
@@ -30,7 +31,7 @@ LAYERS = (
 DEPTH_BY_PACKAGE = {name: depth for depth, names in enumerate(LAYERS) for name in names.split()}
 # Below this depth, only infrastructure knows of HTTP or Celery.
 MAX_FRAMEWORK_DEPTH = DEPTH_BY_PACKAGE["runtime"]
-COMMITTING_PACKAGES = ("api", "calls", "cli", "infrastructure", "tasks")
+COMMITTING_PACKAGES = ("api", "calls", "cli", "infrastructure", "pages", "tasks")
 FRAMEWORK_NAMES = ("celery", "flask", "flask_socketio", "werkzeug")
 
 

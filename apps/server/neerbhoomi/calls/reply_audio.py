@@ -1,6 +1,6 @@
 """The encoding of a reply's sentences for the phone."""
 
-import io
+import tempfile
 
 import gevent
 import numpy as np
@@ -15,16 +15,11 @@ LEVEL_SAMPLE_COUNT = SAMPLE_RATE_HZ * LEVEL_INTERVAL_MS // 1_000
 
 
 def encode_mp3(samples: Samples) -> bytes:
-    content = io.BytesIO()
-    soundfile.write(
-        content,
-        samples,
-        SAMPLE_RATE_HZ,
-        format="MP3",
-        bitrate_mode="CONSTANT",
-        compression_level=MP3_COMPRESSION_LEVEL,
-    )
-    return content.getvalue()
+    # With a buffer in memory, each frame would wait for the GIL in a Python callback.
+    with tempfile.TemporaryFile() as output:
+        soundfile.write(output.fileno(), samples, SAMPLE_RATE_HZ, format="MP3", bitrate_mode="CONSTANT", compression_level=MP3_COMPRESSION_LEVEL, closefd=False)
+        output.seek(0)
+        return output.read()
 
 
 def encode_sentence(samples: Samples, audio_format: AudioFormat) -> bytes:

@@ -7,7 +7,7 @@ from neerbhoomi.infrastructure.database import db
 from neerbhoomi.updates.errors import UpdateError
 from neerbhoomi.updates.exports import read_export
 from neerbhoomi.updates.models import AppUpdate, UpdateKind
-from neerbhoomi.updates.releases import publish_export, roll_back_updates
+from neerbhoomi.updates.releases import check_api_url, publish_export, roll_back_updates
 from neerbhoomi.updates.retention import delete_superseded_updates
 from neerbhoomi.updates.signing import load_private_key
 
@@ -32,15 +32,22 @@ def print_updates(updates: list[AppUpdate]) -> None:
 @commands.command("publish")
 @click.argument("directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
 @private_key_option
-def publish_directory(directory: Path, private_key_path: Path) -> None:
+@click.option(
+    "--api-url",
+    help="The API address that the export must have. By default, that of the previous update.",
+)
+def publish_directory(directory: Path, private_key_path: Path, api_url: str | None) -> None:
     """Publish the export in DIRECTORY to every phone with its runtime version."""
     try:
         private_key = load_private_key(private_key_path)
-        updates = [publish_export(export, private_key) for export in read_export(directory)]
+        exports = read_export(directory)
+        check_api_url(exports[0], api_url)
+        updates = [publish_export(export, private_key) for export in exports]
     except UpdateError as error:
         raise click.ClickException(str(error)) from None
     delete_superseded_updates()
     db.session.commit()
+    click.echo(f"The update uses the API at {exports[0].api_url}.")
     print_updates(updates)
 
 

@@ -41,6 +41,10 @@ class Settings(BaseSettings):
     # 0 is no limit, as migrations and jobs need. gunicorn.conf.py sets the API's default.
     database_statement_timeout_seconds: NonNegativeInt = 0
 
+    # Shown on the public pages. support_contact is an email address or a phone number.
+    operator_name: str = "NeerBhoomi"
+    support_contact: str | None = None
+
     smtp_url: SecretStr | None = None
     sms_sender_address: str | None = None
     sms_recipient_template: str | None = None

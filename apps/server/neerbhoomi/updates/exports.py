@@ -33,6 +33,7 @@ class ExportMetadata(BaseModel):
 class UpdatesConfig(BaseModel):
     runtime_version: str = Field(validation_alias="runtimeVersion")
     manifest_url: HttpUrl = Field(validation_alias=AliasPath("updates", "url"))
+    api_url: str = Field(validation_alias=AliasPath("extra", "apiUrl"))
 
 
 @dataclass(frozen=True)
@@ -47,6 +48,7 @@ class PlatformExport:
     platform: Platform
     runtime_version: str
     manifest_url: str
+    api_url: str
     app_config: dict[str, JsonValue]
     bundle: ExportedFile
     assets: list[ExportedFile]
@@ -85,6 +87,7 @@ def read_export(directory: Path) -> list[PlatformExport]:
             platform=platform,
             runtime_version=config.runtime_version,
             manifest_url=str(config.manifest_url),
+            api_url=config.api_url,
             app_config=app_config,
             bundle=ExportedFile(
                 read_file(directory, files.bundle), ".bundle", "application/javascript"

@@ -67,6 +67,27 @@ def store_update(update: AppUpdate, manifest: Manifest | None, private_key: RSAP
     db.session.flush()
 
 
+def check_api_url(export: PlatformExport, expected_api_url: str | None) -> None:
+    """Raise UpdateError if export would move phones to another API than expected_api_url.
+
+    Without expected_api_url, the address of the newest published update is expected.
+    """
+    latest_body = db.session.scalar(
+        select(AppUpdate.body)
+        .filter_by(kind=UpdateKind.MANIFEST)
+        .order_by(AppUpdate.created_at.desc())
+        .limit(1)
+    )
+    if expected_api_url is None and latest_body is not None:
+        app_config = json.loads(latest_body)["extra"]["expoClient"]
+        expected_api_url = app_config.get("extra", {}).get("apiUrl")
+    if expected_api_url and export.api_url.rstrip("/") != expected_api_url.rstrip("/"):
+        raise UpdateError(
+            f"the export is for the API at {export.api_url}, but {expected_api_url} is expected; "
+            "export it again, or confirm its address with --api-url"
+        )
+
+
 def publish_export(export: PlatformExport, private_key: RSAPrivateKey) -> AppUpdate:
     # An export lists equal files once for each of their names.
     distinct_assets = dict.fromkeys(export.assets)

@@ -26,12 +26,12 @@ def test_only_sign_in_and_updates_are_public():
     }
 
 
-def test_only_monitoring_routes_are_undocumented(app):
+def test_only_monitoring_routes_and_web_pages_are_undocumented(app):
     documented_rules = {PATH_PARAMETER_PATTERN.sub(r"<\1>", item.path) for item in OPERATIONS}
 
     rules = {rule.rule for rule in app.url_map.iter_rules()}
 
-    assert rules - documented_rules == {"/health", "/ready", "/metrics"}
+    assert rules - documented_rules == {"/health", "/ready", "/metrics", "/privacy", "/support", "/delete-account"}
 
 
 def test_missing_token_is_refused(account, anonymous_client):

@@ -35,7 +35,7 @@ def write_export(tmp_path_factory):
             (directory / f"{platform}.hbc").write_text(f"{name} on {platform}")
             assets = [{"path": "image", "ext": "png"}]
             file_metadata[platform] = {"bundle": f"{platform}.hbc", "assets": assets}
-        config = {"runtimeVersion": "1.0.0", "updates": {"url": MANIFEST_URL}, **config_changes}
+        config = {"runtimeVersion": "1.0.0", "updates": {"url": MANIFEST_URL}, "extra": {"apiUrl": "http://localhost"}, **config_changes}
         (directory / "metadata.json").write_text(json.dumps({"fileMetadata": file_metadata}))
         (directory / "expoConfig.json").write_text(json.dumps(config))
         return directory
@@ -45,8 +45,8 @@ def write_export(tmp_path_factory):
 
 @pytest.fixture
 def run_command(app, private_key_path):
-    def run_updates_command(name, argument):
-        arguments = ["updates", name, str(argument), f"--private-key={private_key_path}"]
+    def run_updates_command(name, argument, *options):
+        arguments = ["updates", name, str(argument), f"--private-key={private_key_path}", *options]
         with app.app_context():
             return app.test_cli_runner().invoke(args=arguments, catch_exceptions=False)
 

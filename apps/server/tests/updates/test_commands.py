@@ -5,6 +5,8 @@ import pytest
 
 from neerbhoomi.infrastructure.clock import get_current_time
 
+STAGING_URL = "https://staging.example.org"
+
 
 def test_latest_publication_is_served(publish_update, download_bundle):
     publish_update("first")
@@ -39,6 +41,30 @@ def test_export_with_updates_disabled_is_refused(run_command, write_export):
 
     assert result.exit_code == 1
     assert "updates.url: Field required" in result.output
+
+
+def test_export_for_other_api_than_previous_update_is_refused(
+    publish_update, run_command, write_export, download_bundle
+):
+    publish_update("first")
+
+    result = run_command("publish", write_export("second", extra={"apiUrl": STAGING_URL}))
+
+    assert f"{STAGING_URL}, but http://localhost is expected" in result.output
+    assert download_bundle() == "first on android"
+
+
+def test_first_export_for_other_api_than_stated_is_refused(run_command, write_export):
+    assert run_command("publish", write_export(), f"--api-url={STAGING_URL}").exit_code == 1
+
+
+def test_stated_api_url_moves_phones(publish_update, run_command, write_export, download_bundle):
+    publish_update("first")
+    directory = write_export("second", extra={"apiUrl": STAGING_URL})
+
+    run_command("publish", directory, f"--api-url={STAGING_URL}/")
+
+    assert download_bundle() == "second on android"
 
 
 def test_file_outside_export_is_refused(run_command, write_export, private_key_path):

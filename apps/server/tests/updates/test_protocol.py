@@ -44,9 +44,9 @@ def test_creation_time_has_format_that_android_parses(publish_update, fetch_mani
 
 
 def test_manifest_carries_app_config(publish_update, fetch_manifest):
-    publish_update(extra={"eas": {"projectId": "project"}})
+    publish_update(extra={"apiUrl": "http://localhost", "eas": {"projectId": "project"}})
 
-    assert fetch_manifest()["extra"]["expoClient"]["extra"] == {"eas": {"projectId": "project"}}
+    assert fetch_manifest()["extra"]["expoClient"]["extra"]["eas"] == {"projectId": "project"}
 
 
 def test_manifest_omits_map_keys(publish_update, fetch_manifest):

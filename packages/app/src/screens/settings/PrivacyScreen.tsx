@@ -1,7 +1,10 @@
-import { BackHeader, ListGroup, ListRow, Notice, Screen, SectionTitle } from "@neerbhoomi/ui";
+import { BackHeader, Button, ListGroup, ListRow, Notice, Screen, SectionTitle } from "@neerbhoomi/ui";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
 import { useGoBack } from "../../hooks/useGoBack";
+import { useLanguage } from "../../hooks/useLanguage";
+import { usePlatform } from "../../hooks/usePlatform";
 
 const SECTIONS = [
   {
@@ -37,6 +40,8 @@ const SECTIONS = [
 export function PrivacyScreen() {
   const { t } = useTranslation("settings");
   const goBack = useGoBack();
+  const language = useLanguage();
+  const { apiUrl } = usePlatform().config;
   return (
     <Screen header={<BackHeader title={t("privacy.title")} onBack={goBack} />}>
       {SECTIONS.map((section) => (
@@ -56,6 +61,7 @@ export function PrivacyScreen() {
         </Fragment>
       ))}
       <Notice tone="primary" icon="shield-checkmark" message={t("privacy.control")} />
+      <Button label={t("privacy.policy")} icon="open-outline" variant="secondary" onPress={() => void Linking.openURL(`${apiUrl}/privacy?language=${language}`)} />
     </Screen>
   );
 }
