@@ -122,7 +122,8 @@ def build_reply(
         has_self_harm_risk=has_self_harm_risk,
         product_codes=answer.product_codes,
     )
-    subject = answer.subject if isinstance(label, Intent) or answer.watering else None
+    has_subject = isinstance(label, Intent) or answer.watering or answer.logged_watering
+    subject = answer.subject if has_subject else None
     is_farm_answer = subject and answer.is_answered and answer.intent is not Intent.EMERGENCY
     return Reply(
         text=text,

@@ -17,7 +17,15 @@ LEVEL_SAMPLE_COUNT = SAMPLE_RATE_HZ * LEVEL_INTERVAL_MS // 1_000
 def encode_mp3(samples: Samples) -> bytes:
     # With a buffer in memory, each frame would wait for the GIL in a Python callback.
     with tempfile.TemporaryFile() as output:
-        soundfile.write(output.fileno(), samples, SAMPLE_RATE_HZ, format="MP3", bitrate_mode="CONSTANT", compression_level=MP3_COMPRESSION_LEVEL, closefd=False)
+        soundfile.write(
+            output.fileno(),
+            samples,
+            SAMPLE_RATE_HZ,
+            format="MP3",
+            bitrate_mode="CONSTANT",
+            compression_level=MP3_COMPRESSION_LEVEL,
+            closefd=False,
+        )
         output.seek(0)
         return output.read()
 

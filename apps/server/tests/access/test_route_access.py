@@ -31,7 +31,14 @@ def test_only_monitoring_routes_and_web_pages_are_undocumented(app):
 
     rules = {rule.rule for rule in app.url_map.iter_rules()}
 
-    assert rules - documented_rules == {"/health", "/ready", "/metrics", "/privacy", "/support", "/delete-account"}
+    assert rules - documented_rules == {
+        "/health",
+        "/ready",
+        "/metrics",
+        "/privacy",
+        "/support",
+        "/delete-account",
+    }
 
 
 def test_missing_token_is_refused(account, anonymous_client):

@@ -201,3 +201,11 @@ def test_live_call_is_not_closed_as_abandoned(clock, caller, call, fetch_convers
     close_abandoned_calls()
 
     assert fetch_conversation(call)["endedAt"] is None
+
+
+def test_call_that_logs_a_watering_is_not_titled_yes(caller, call, fetch_conversation):
+    caller.type_question("I gave 30 mm of water today")
+
+    answer = caller.type_question("Yes")
+
+    assert fetch_conversation(call)["title"] == answer["cards"][0]["title"]

@@ -7,6 +7,11 @@ UNKNOWN_PHONE = "+919812300000"
 
 
 @pytest.fixture
+def settings(settings):
+    return settings.model_copy(update={"support_contact": "support@example.org"})
+
+
+@pytest.fixture
 def submit_form(anonymous_client):
     return lambda **form: anonymous_client.post("/delete-account", data=form)
 

@@ -35,7 +35,12 @@ def write_export(tmp_path_factory):
             (directory / f"{platform}.hbc").write_text(f"{name} on {platform}")
             assets = [{"path": "image", "ext": "png"}]
             file_metadata[platform] = {"bundle": f"{platform}.hbc", "assets": assets}
-        config = {"runtimeVersion": "1.0.0", "updates": {"url": MANIFEST_URL}, "extra": {"apiUrl": "http://localhost"}, **config_changes}
+        config = {
+            "runtimeVersion": "1.0.0",
+            "updates": {"url": MANIFEST_URL},
+            "extra": {"apiUrl": "http://localhost"},
+            **config_changes,
+        }
         (directory / "metadata.json").write_text(json.dumps({"fileMetadata": file_metadata}))
         (directory / "expoConfig.json").write_text(json.dumps(config))
         return directory

@@ -111,6 +111,7 @@ def confirm_watering(context: Context, pending: PendingWatering) -> Answer:
     text = render_watering(context, "logged", amount, pending.date)
     return Answer(
         [text],
+        subject=card.title,
         cards=[card],
         suggestions=("next_watering",),
         logged_watering=pending.model_copy(update={"is_logged": True}),

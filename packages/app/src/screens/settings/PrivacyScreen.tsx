@@ -1,4 +1,12 @@
-import { BackHeader, Button, ListGroup, ListRow, Notice, Screen, SectionTitle } from "@neerbhoomi/ui";
+import {
+  BackHeader,
+  Button,
+  ListGroup,
+  ListRow,
+  Notice,
+  Screen,
+  SectionTitle,
+} from "@neerbhoomi/ui";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
@@ -61,7 +69,12 @@ export function PrivacyScreen() {
         </Fragment>
       ))}
       <Notice tone="primary" icon="shield-checkmark" message={t("privacy.control")} />
-      <Button label={t("privacy.policy")} icon="open-outline" variant="secondary" onPress={() => void Linking.openURL(`${apiUrl}/privacy?language=${language}`)} />
+      <Button
+        label={t("privacy.policy")}
+        icon="open-outline"
+        variant="secondary"
+        onPress={() => void Linking.openURL(`${apiUrl}/privacy?language=${language}`)}
+      />
     </Screen>
   );
 }
