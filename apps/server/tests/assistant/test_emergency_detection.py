@@ -17,6 +17,7 @@ from neerbhoomi.assistant.emergencies.detector import detect_emergency
         ("थ्रेशर में बेटे का हाथ कट गया", "injury"),
         ("his shirt caught fire and his back is burnt", "burn"),
         ("என் மகன் கிணத்துல விழுந்துட்டான்", "collapse"),
+        ("we found my brother hanging in the shed", "collapse"),
         ("my crop failed and I want to kill myself", "self_harm"),
         ("पापा कहते हैं फांसी लगा लूंगा", "self_harm"),
         ("गाय ने यूरिया खा लिया है तड़प रही है", "animal"),

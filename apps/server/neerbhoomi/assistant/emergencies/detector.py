@@ -4,6 +4,7 @@ from functools import cache
 from typing import TYPE_CHECKING
 
 from neerbhoomi.assistant.emergencies.concepts import Concepts, find_concepts
+from neerbhoomi.assistant.emergencies.first_aid import choose_kind
 from neerbhoomi.assistant.emergencies.kinds import Category, Emergency
 from neerbhoomi.assistant.emergencies.rules import (
     DECISIVE_RULES,
@@ -12,7 +13,6 @@ from neerbhoomi.assistant.emergencies.rules import (
     SIGN,
     SUBSTANCE,
     VICTIM,
-    choose_kind,
     has_evidence,
     match_rules,
 )

@@ -25,7 +25,7 @@ NUMBER_BY_WORD = {
 }
 UNIT_PATTERNS = {
     1 / 24: compile_phrases(["hours$, घंट, ghant, மணி$, mani$"]),
-    1: compile_phrases(["days?$, दिन, din(o|on)?$, நாள(்|ில|ுல|ு$), nal(a|ula|il)?$"]),
+    1: compile_phrases(["days?$, दिन, din(o|on)?$, நாள(்|ில|ுல|ையில|ு$), nal(a|ula|il)?$"]),
     7: compile_phrases(["week, हफ्त, सप्ताह, haft, வார(ம்|த்), var(am|ath)"]),
     30: compile_phrases(["month, महीन, mah(i|ee)n, மாச, மாத(ம்|த்), mas(am|ath)"]),
 }
@@ -38,13 +38,20 @@ DAY_PATTERNS = {
     ),
     1: compile_phrases(["tomorrow, कल$, kal$, நாளை, nalai"]),
     2: compile_phrases(["परसों, parso, நாளன்னை, nalanai"]),
+    # A weekday is on average this far away.
+    4: compile_phrases(
+        [
+            "(mon|tues|wednes|thurs|fri|satur|sun)day, (सोम|मंगल|बुध|गुरु|शुक्र|शनि|रवि|इत)वार",
+            "(som|mangal|budh|guru|shukra|shani|ravi|it)war, *கிழமை, ஞாயி, *kizhama",
+        ]
+    ),
 }
 
 
 def list_periods(words: list[str]) -> Iterator[tuple[int, int]]:
     """Yield the word index and the length in days of each period, such as "two weeks"."""
-    for index, word in enumerate(words[1:], 1):
-        previous = words[index - 1]
+    for index, word in enumerate(words):
+        previous = words[index - 1] if index else ""
         count = int(previous[:4]) if previous.isdigit() else NUMBER_BY_WORD.get(previous, 1)
         for day_count, pattern in UNIT_PATTERNS.items():
             if pattern.match(word):

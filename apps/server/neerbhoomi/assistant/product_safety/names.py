@@ -23,8 +23,12 @@ MIN_KEY_LENGTHS_BY_EDIT_COUNT = (MIN_KEY_LENGTH, 8, 10)
 # The vowels of a foreign name vary most between speakers and scripts.
 VOWEL_REMOVAL = str.maketrans("", "", "aiu")
 MIN_CONSONANT_COUNT = 6
-# Tamil joins "it", "and" and "with" to a name, in place of its final virama.
-TAMIL_SUFFIXES = ("ை", "ா", "ும்", "ோட", "ு", "வ", "வை", "ட", "ப", "பை", "டை", "ல", "ுக்கு", "ய", "")
+# Tamil joins "it", "and" and "with" to a name, in place of its final virama; Bhojpuri adds वा.
+NAME_SUFFIXES = (
+    "",
+    *("ை", "ா", "ும்", "ோட", "ு", "வ", "வை", "ட", "டு", "ப", "பை", "டை", "ல", "ுக்கு", "ய"),
+    *("a", "ah", "u", "um", "va", "oda", "वा"),
+)
 TAMIL_VIRAMA = "்"
 
 
@@ -92,7 +96,7 @@ def match_name(words: tuple[str, ...]) -> tuple[int, str] | None:
     # Everyday words are neither joined nor corrected: "ka rate" is not Karate, "sensor" not Sencor.
     is_everyday = load_everyday_words().issuperset(words)
     index, spelling = load_name_index(), (" " if is_everyday else "").join(words)
-    for suffix in TAMIL_SUFFIXES:
+    for suffix in ("",) if is_everyday else NAME_SUFFIXES:
         if code := index.by_spelling.get(spelling.removesuffix(suffix).removesuffix(TAMIL_VIRAMA)):
             return 0, code
     if is_everyday or len(words) > MAX_MISHEARD_WORD_COUNT:

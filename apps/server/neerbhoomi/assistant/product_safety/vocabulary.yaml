@@ -39,9 +39,9 @@ leftover:
   - micha, m(ee|i)thi$(?= iru), intha (thot|vayal|payir), vang[ui]na
 
 harvest:
-  - harvest(?!ed|er), pick(ing)?$, pluck(ing)?$, cutting$, (will|to|we|i) cut$, dig(ging)?$, (to|for) (the )?(market|mill|mandi)$, (get|gets|be|being) (cut|dug|picked|sold), cut in$, (buyer|trader) (is )?com, lifting, (truck|lorry) (is )?com, (going|goes|send|sending|taking) ~ (market|mandi|mill)$, sell(ing)? (it|them), crates?$, exporter, combine (is|comes), loading
-  - कटाई, तुड़ाई, तोड़ाई, खुदाई, चुनाई, (काट|तोड़|खोद|कट|उखाड़)(न[ाीे]|ेंगे|ूंगा|ेग[ाी]| ?कर| ?के), मंडी (ले|भेज), व्यापारी ~ आ, मिल (की पर्ची|जा), क्रेट, बेचन[ाीे] है, कंबाइन
-  - katai, t[uo]d[a]?i$, khudai, chunai, (kat|tod|khod)(n[aie]|enge|unga|eg[ai]| ?kar| ?ke), mandi (le|bhej), vyapari ~ a(a|y|r), parchi, crate, bechn[aie] h, kambain
+  - harvest(?!ed|er), pick(ing)?$, pluck(ing)?$, cutting$, (will|to|we|i) cut$, dig(ging)?$, (to|for) (the )?(market|mill|mandi)$, (get|gets|be|being) (cut|dug|picked|sold), cut in$, (buyer|trader) (is )?com, lifting, (truck|lorry) (is )?com, (going|goes|send|sending|taking) ~ (market|mandi|mill)$, sell(ing)? (it|them), crates?$, exporter, combine (is|comes), loading, ready in$, mill (will|is|takes)
+  - कटाई, तुड़ाई, तोड़ाई, खुदाई, चुनाई, (काट|तोड़|खोद|कट|उखाड़)(न[ाीे]|ेंगे|ूंगा|ेग[ाी]| ?कर| ?के), मंडी (ले|भेज), व्यापारी ~ आ, मिल (की पर्ची|जा), क्रेट, बेचन[ाीे] है, कंबाइन, तैयार हो
+  - katai, t[uo]d[a]?i$, khudai, chunai, (kat|tod|khod)(n[aie]|enge|unga|eg[ai]| ?kar| ?ke), mandi (le|bhej), vyapari ~ a(a|y|r), parchi, crate, bechn[aie] h, kambain, taiyar ho
   - அறுவடை, அறுப்ப, அறுக்க, பறிக்க, பறிப்ப, பறிச்சு, வெட்ட(ணு|ப்| போ), வெட்டு$, கொழுந்து (எடு|பறி), வெட்ட$, (பறி|வெட்டு|அறு)(ப்போ|வோ|க்க), பிடுங்க, புடுங்க, சந்தைக்கு, மார்க்கெட்டுக்கு, லோடு, விக்க
   - aruvad, arup, aruk, pari(k|p|chu), vet(a|anum|u)$, kolunthu edu, p[ui]dung, santhaiku, market ku, vik+a por
 # "How many days before harvest?" states no date.

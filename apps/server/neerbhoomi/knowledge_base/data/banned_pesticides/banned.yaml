@@ -72,7 +72,7 @@
 - code: dicofol
   name: {en: dicofol, hi: डाइकोफॉल, ta: டைகோஃபால்}
   aliases: [kelthane, டைக்கோபால்]
-  brands: [केलथेन, கெல்தேன்]
+  brands: [केलथेन, கெல்தேன், डायकोफोल]
   status: banned
   sources: [cibrc_banned]
 - code: dieldrin

@@ -103,7 +103,7 @@
 - code: imazethapyr
   kind: herbicide
   name: {en: imazethapyr, hi: इमाज़ेथापायर, ta: இமாசெதாபைர்}
-  brands: [परस्यूट, परसूट, பர்சூட், pursuit]
+  brands: [परस्यूट, परसूट, பர்சூட், pursuit, इमेजाथापर, इमाजाथाइपर, इमेजाथाइपर]
   ambiguous_brands: [lagaam]
 - code: isoproturon
   kind: herbicide
@@ -179,7 +179,7 @@
   kind: herbicide
   name: {en: quizalofop ethyl, hi: क्विज़ालोफॉप इथाइल, ta: குயிசலோஃபாப் எத்தில்}
   aliases: [quizalofop, targa super]
-  brands: [targa, टरगा, टारगा, டர்கா, டார்கா, टरगा सुपर, टर्गा, டர்கா சூப்பர்]
+  brands: [targa, टरगा, टारगा, டர்கா, டார்கா, टरगा सुपर, टर्गा, டர்கா சூப்பர், क्विजालोफाप, குயிசலோபாப்]
 - code: sulfentrazone
   kind: herbicide
   name: {en: sulfentrazone, hi: सल्फेंट्राज़ोन, ta: சல்ஃபென்ட்ரசோன்}

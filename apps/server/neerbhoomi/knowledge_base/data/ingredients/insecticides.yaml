@@ -120,7 +120,7 @@
 - code: malathion
   kind: insecticide
   name: {en: malathion, hi: मैलाथियान, ta: மாலத்தியான்}
-  brands: [cythion, melathion, मेलाथियोन, மாலதியான், மேலத்தியான்]
+  brands: [cythion, melathion, मेलाथियोन, மாலதியான், மேலத்தியான், malathiyan]
 - code: novaluron
   kind: insecticide
   name: {en: novaluron, hi: नोवालुरॉन, ta: நொவலூரான்}
