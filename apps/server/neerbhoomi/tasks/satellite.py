@@ -50,13 +50,9 @@ def enqueue_product_jobs() -> None:
         process_due_products.apply_async(expires=DISPATCH_INTERVAL.total_seconds())
 
 
-def request_field_scenes(field: Field, *, has_new_zones: bool = False) -> None:
-    """Commit, and fetch the missing scenes of the field's active season in the background.
-
-    Call it for a new field, season or sowing date. After a change of boundary, pass has_new_zones
-    in the transaction that stores the zones, so that no reader sees them with the old scenes.
-    """
-    subscription = subscribe_field(field, has_new_zones=has_new_zones)
+def request_field_scenes(field: Field) -> None:
+    """Commit, and fetch the missing scenes of the field's active season in the background."""
+    subscription = subscribe_field(field, has_new_zones=False)
     db.session.commit()
     search_area_products.delay(subscription.area_id)
 

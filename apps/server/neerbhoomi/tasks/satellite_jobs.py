@@ -1,7 +1,7 @@
 """The transactions of the two satellite jobs: an area's search and a product's measurement."""
 
 import logging
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_fixed
 
@@ -17,11 +17,17 @@ from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
 from neerbhoomi.satellite import area_search, product_job
 from neerbhoomi.satellite.area_search import LEASE_DURATION, MAX_ATTEMPT_COUNT
 from neerbhoomi.satellite.measurement import measure_fields
-from neerbhoomi.satellite.models import SatelliteProduct
+from neerbhoomi.satellite.models import SatelliteArea, SatelliteProduct
 
 RECONNECT_INTERVAL = timedelta(seconds=1)
 
 logger = logging.getLogger(__name__)
+retry_during_outage = retry(
+    retry=retry_if_exception_type(DATABASE_OUTAGE_ERRORS),
+    wait=wait_fixed(RECONNECT_INTERVAL),
+    stop=stop_after_delay(LEASE_DURATION),
+    reraise=True,
+)
 
 
 def search_area(area_id: int, provider: SatelliteProvider) -> None:
@@ -32,17 +38,31 @@ def search_area(area_id: int, provider: SatelliteProvider) -> None:
         return
     lease_end = area.next_search_at
     try:
+        area_search.schedule_next_search(area_id, lease_end, attempt_search(area, provider))
+        db.session.commit()
+    except DATABASE_OUTAGE_ERRORS:
+        logger.exception("a database outage interrupted a search")
+        release_area(area_id, lease_end)
+
+
+def attempt_search(area: SatelliteArea, provider: SatelliteProvider) -> timedelta:
+    """Return the delay before the next search."""
+    try:
         if first_date := area_search.find_search_start(area):
             area_search.update_catalogue(area, provider, first_date)
             db.session.commit()
     except ProviderError as error:
-        delay = area_search.record_search_failure(area, error)
-    else:
-        for subscription_id, user_id in area_search.list_new_subscriptions(area):
-            area_search.request_back_fill(subscription_id, user_id)
-            db.session.commit()
-        delay = area_search.record_search_success(area)
-    area_search.schedule_next_search(area_id, lease_end, delay)
+        return area_search.record_search_failure(area, error)
+    for subscription_id, user_id in area_search.list_new_subscriptions(area):
+        area_search.request_back_fill(subscription_id, user_id)
+        db.session.commit()
+    return area_search.record_search_success(area)
+
+
+@retry_during_outage
+def release_area(area_id: int, lease_end: datetime) -> None:
+    db.session.rollback()
+    area_search.schedule_next_search(area_id, lease_end, RECONNECT_INTERVAL)
     db.session.commit()
 
 
@@ -103,12 +123,7 @@ def serve_requests(job: SatelliteProduct, provider: SatelliteProvider) -> None:
             product_job.schedule_attempt(job.id, LEASE_DURATION, job.attempt_count)
 
 
-@retry(
-    retry=retry_if_exception_type(DATABASE_OUTAGE_ERRORS),
-    wait=wait_fixed(RECONNECT_INTERVAL),
-    stop=stop_after_delay(LEASE_DURATION),
-    reraise=True,
-)
+@retry_during_outage
 def release_product(product_id: str, delay: timedelta, attempt_count: int) -> None:
     """End the lease of an unfinished product, as soon as the database answers."""
     db.session.rollback()

@@ -71,19 +71,22 @@ def test_call_continues_after_restart(caller, fetch_conversation, database_proxy
     assert (error_code, texts.count("Hello")) == ("service_unavailable", 1)
 
 
-def test_download_resumes_within_seconds_after_restart(pipeline, database_proxy):
+@pytest.mark.parametrize("path", ["/v1/search", "/files"])
+def test_satellite_job_is_due_again_after_restart(pipeline, database_proxy, path):
     def end_outage_after_reconnection():
         database_proxy.has_refused_connection.wait(60)
         database_proxy.end_outage()
 
-    def restart_database(_request):
+    def restart_database(request):
+        if not request.path.startswith(path):
+            return
         pipeline.stop_intercepting()
         database_proxy.start_outage()
         threading.Thread(target=end_outage_after_reconnection).start()
 
     pipeline.publish_product()
     field = pipeline.add_field()
-    pipeline.intercept_downloads(restart_database)
+    pipeline.server.intercept = restart_database
     pipeline.run_jobs()
 
     pipeline.run_jobs(after=timedelta(seconds=1))

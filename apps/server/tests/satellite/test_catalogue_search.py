@@ -45,7 +45,7 @@ def test_next_link_to_another_origin_is_not_followed(pipeline):
     assert other_server.requests == []
 
 
-def test_offset_comes_from_the_asset_whatever_the_version(pipeline):
+def test_offset_is_optional_before_baseline_4(pipeline):
     item = pipeline.publish_product()
     item["properties"]["processing:version"] = "02.14"
     del item["assets"][Band.NIR]["raster:offset"]
@@ -107,7 +107,7 @@ def test_malformed_item_does_not_withhold_the_others(pipeline):
 
 
 @pytest.mark.parametrize("body", ["<html>", "[]", '{"features": 1}', '{"features": [{"id": 1}]}'])
-def test_nonsense_reply_is_an_error(pipeline, body):
+def test_malformed_reply_is_an_error(pipeline, body):
     pipeline.server.intercept = lambda request: Response(body)
 
     with pytest.raises(ProviderError):
