@@ -69,9 +69,9 @@ for (const name of ["frost", "heat"]) {
     await openWeather(app, `weather_${name}`);
     await waitForDays(app);
     await app.capture(`weather-${name}`);
-    await page.goto("/");
-    await expect(page.getByText(/ · \d+°/)).toBeVisible();
-    await app.capture(`irrigation-${name}`);
+    await page.getByRole("tab", { name: app.t("common:tabs.index") }).tap();
+    await expect(page.getByText(/ · \d+°/).first()).toBeVisible();
+    await app.capture(`irrigation-${name}`, { isFullHeight: true });
   });
 }
 

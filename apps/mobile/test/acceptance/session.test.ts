@@ -1,11 +1,12 @@
 import { saveCredentials } from "@neerbhoomi/app/src/services/session/credentials";
 import { createSessionManager } from "@neerbhoomi/app/src/services/session/sessionManager";
-import { revokePendingTokens } from "@neerbhoomi/app/src/services/session/tokenRevocation";
+import { REVOCATION_RETRY_INTERVAL_MS } from "@neerbhoomi/app/src/services/session/tokenRevocation";
 import { createAccount, fetchLastCode, getApiUrl } from "@neerbhoomi/dev/testing/accounts";
 import { createMemoryStore } from "@neerbhoomi/dev/testing/memoryStore";
-import { QueryObserver } from "@tanstack/react-query";
+import { onlineManager, QueryObserver } from "@tanstack/react-query";
+import { waitFor } from "@testing-library/react-native";
 import { setTimeout } from "node:timers/promises";
-import { setNetworkState } from "../support/network";
+import { setNetworkState, setServerReachable } from "../support/network";
 
 const DEFAULT_LANGUAGE = { language: "en", isExplicit: false } as const;
 const QUERY_KEY = ["GET /sensors"];
@@ -112,15 +113,38 @@ test("signing out deletes the account's reports", async () => {
   expect(platform.print.deletePdfs).toHaveBeenCalledTimes(1);
 });
 
+function waitForRevocation({ api }) {
+  return waitFor(() => expect(api.request("GET /users/me")).rejects.toMatchObject({ status: 401 }));
+}
+
 test("the token of an offline sign-out is revoked when the network returns", async () => {
-  const { manager, platform, account } = await startOfflineSession();
+  const { manager, account } = await startOfflineSession();
+  onlineManager.setOnline(false);
   manager.signOut();
-  await revokePendingTokens(platform);
+  await setTimeout(1);
 
   setNetworkState(true);
-  await revokePendingTokens(platform);
+  onlineManager.setOnline(true);
 
-  await expect(account.api.request("GET /users/me")).rejects.toMatchObject({ status: 401 });
+  await waitForRevocation(account);
+});
+
+test("a sign-out that fails while the phone has a network is retried", async () => {
+  const setIntervalSpy = jest.spyOn(globalThis, "setInterval");
+  const { manager, account } = await startOfflineSession();
+  const [runRetry] = setIntervalSpy.mock.calls.find(
+    ([, ms]) => ms === REVOCATION_RETRY_INTERVAL_MS,
+  );
+  setIntervalSpy.mockRestore();
+  setServerReachable(false);
+  setNetworkState(true);
+  manager.signOut();
+  await setTimeout(1);
+  setServerReachable(true);
+
+  runRetry();
+
+  await waitForRevocation(account);
 });
 
 test("a deletion on another phone erases the account's data from this one", async () => {

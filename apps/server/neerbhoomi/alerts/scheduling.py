@@ -9,7 +9,6 @@ from sqlalchemy import (
     Null,
     Select,
     delete,
-    exists,
     literal,
     null,
     select,
@@ -58,12 +57,15 @@ def select_recipients(topic: AlertTopic, time_zone: str, day: date) -> Recipient
 
 def build_alerted_condition(topic: AlertTopic, *conditions: ColumnElement[bool]) -> Exists:
     """Return whether a recipient has an alert of topic that meets conditions."""
-    return exists().where(
+    alerts = select(Alert.id).where(
         Alert.field_id == Field.id,
         Alert.session_id == UserSession.id,
         Alert.topic == topic,
         *conditions,
     )
+    # OFFSET 0 keeps this one index lookup per recipient. As an anti join it becomes quadratic,
+    # because the planner's statistics hold no alerts of a new date.
+    return alerts.offset(0).exists()
 
 
 def insert_alerts(

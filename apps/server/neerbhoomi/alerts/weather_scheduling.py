@@ -76,6 +76,8 @@ def group_calendar_keys(recipients: Recipients, day: date) -> dict[TemperatureLi
 
 
 def insert_temperature_alerts(recipients: Recipients, day: date, send_at: datetime) -> int:
+    # Unlike a storm, frost and heat are no reason to wake anyone.
+    send_at = max(send_at, datetime.combine(send_at, MORNING_START, send_at.tzinfo))
     is_same_spell = Alert.type.in_(TEMPERATURE_TYPES) & (
         Alert.date > day - TEMPERATURE_ALERT_INTERVAL
     )

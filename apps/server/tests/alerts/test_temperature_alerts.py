@@ -78,3 +78,10 @@ def test_shared_message_has_the_action_for_each_crop(seed_field, run_alert_job):
     (message,) = run_alert_job()
 
     assert [line.split()[0] for line in message.body.splitlines()[1:]] == ["Water", "Keep"]
+
+
+def test_heat_forecast_at_night_is_announced_in_the_morning(seed_field, run_alert_job):
+    run_alert_job(hours=18)
+    seed_field({1: HEAT})
+
+    assert [len(run_alert_job(hours=hours)) for hours in (0, 4.5)] == [0, 1]

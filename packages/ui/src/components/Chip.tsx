@@ -11,6 +11,8 @@ interface ChipProps {
   trailingIcon?: IconName;
   /** Makes the chip one of a set of radio buttons. */
   isSelected?: boolean;
+  /** For a chip that shares a line with a screen's title. Its text keeps one size. */
+  isCompact?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -21,6 +23,7 @@ export function Chip({
   icon,
   trailingIcon,
   isSelected,
+  isCompact,
   accessibilityLabel,
   style,
 }: ChipProps) {
@@ -31,10 +34,16 @@ export function Chip({
       aria-checked={isSelected}
       aria-label={accessibilityLabel ?? label}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text weight="medium" color={color} style={styles.label}>
+      <Text
+        variant={isCompact ? "callout" : "body"}
+        maxFontSizeMultiplier={isCompact ? 1 : undefined}
+        weight="medium"
+        color={color}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
@@ -58,6 +67,7 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.surface,
   },
+  compact: { gap: 4, paddingHorizontal: 12 },
   selected: { borderColor: theme.colors.primary, backgroundColor: theme.colors.primaryContainer },
   label: { flexShrink: 1 },
 }));

@@ -31,7 +31,7 @@ export function TitleHeader({ title, subtitle, trailing, isCollapsed }: TitleHea
     <View style={styles.header}>
       <View style={styles.titleRow}>
         <Animated.View style={[{ maxWidth: "100%", transformOrigin: "left" }, titleStyle]}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={trailing ? 1 : undefined}>
             {title}
           </Text>
         </Animated.View>
@@ -61,7 +61,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     alignContent: "center",
     justifyContent: "space-between",
-    columnGap: 12,
+    columnGap: 8,
     rowGap: 4,
   },
 }));

@@ -29,6 +29,7 @@ export function FieldPicker() {
         label={selectedField.name}
         accessibilityLabel={t("picker.label", { name: selectedField.name })}
         trailingIcon="chevron-down"
+        isCompact
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet

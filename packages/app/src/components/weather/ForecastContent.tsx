@@ -45,7 +45,7 @@ export function ForecastContent({ field, forecast }: { field: Field; forecast: F
         />
       )}
       <WarningNotices warnings={warnings} today={now.date} />
-      <RainCard rain={summarizeRain(forecast, now)} today={now.date} />
+      <RainCard rain={summarizeRain(forecast, now)} today={now.date} isStale={isStale} />
       {!isStale && <SprayCard days={days} today={now.date} onOpenDay={openDay} />}
       <AlertInvitation />
       <DayList days={days} today={now.date} onOpenDay={openDay} />

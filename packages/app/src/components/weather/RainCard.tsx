@@ -7,8 +7,15 @@ import type { RainSummary } from "../../services/weather/rainSummary";
 import { ReadAloudButton } from "../ReadAloudButton";
 import { RainChart } from "./RainChart";
 
+interface RainCardProps {
+  rain: RainSummary;
+  today: string;
+  /** The past days of an old forecast do not tell what has fallen. */
+  isStale: boolean;
+}
+
 /** The next rain, above the rain of the last two weeks and of the forecast. */
-export function RainCard({ rain, today }: { rain: RainSummary; today: string }) {
+export function RainCard({ rain, today, isStale }: RainCardProps) {
   const { t } = useTranslation("weather");
   const { formatDayName, formatRain } = useWeatherFormatters();
   const { nextRain, fallenMm, dryDayCount } = rain;
@@ -17,8 +24,9 @@ export function RainCard({ rain, today }: { rain: RainSummary; today: string }) 
     ? `${formatDayName(nextRain.date, today)}, ${formatRain(nextRain.rainMm)}`
     : t(rain.hasDrizzle ? "rain.drizzle" : "rain.none");
   const facts = [
-    fallenMm !== null && t("rain.fallen", { rain: formatRain(fallenMm) }),
-    dryDayCount > 0 &&
+    !isStale && fallenMm !== null && t("rain.fallen", { rain: formatRain(fallenMm) }),
+    !isStale &&
+      dryDayCount > 0 &&
       t(rain.isDryCountExact ? "rain.dryDays" : "rain.minDryDays", { count: dryDayCount }),
   ].filter((fact) => fact !== false);
   // With every day's rain unknown, "no rain" would be a guess.

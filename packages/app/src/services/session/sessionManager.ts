@@ -1,12 +1,12 @@
 import { createApiClient, type ApiError } from "@neerbhoomi/api";
-import { onlineManager, type QueryClient } from "@tanstack/react-query";
+import type { QueryClient } from "@tanstack/react-query";
 import type { Language } from "../../i18n/languages";
 import { createListeners } from "../listeners";
 import type { PlatformServices } from "../platform/platformServices";
 import { clearCredentials, loadCredentials, saveCredentials } from "./credentials";
 import { createQueryClient } from "./queryClient";
 import { openSession, type Session } from "./session";
-import { revokePendingTokens, revokeToken } from "./tokenRevocation";
+import { revokeToken, startTokenRevocation } from "./tokenRevocation";
 
 type EndReason = "expired" | "signed_out" | "account_deleted";
 
@@ -76,12 +76,9 @@ export function createSessionManager(platform: PlatformServices): SessionManager
     subscribe: listeners.subscribe,
     start() {
       setState(state);
-      void revokePendingTokens(platform);
-      const unsubscribe = onlineManager.subscribe(
-        (isOnline) => isOnline && void revokePendingTokens(platform),
-      );
+      const stopRevocation = startTokenRevocation(platform);
       return () => {
-        unsubscribe();
+        stopRevocation();
         stopSession?.();
       };
     },

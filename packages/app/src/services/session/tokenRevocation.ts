@@ -1,8 +1,10 @@
 import { ApiError, createApiClient } from "@neerbhoomi/api";
+import { onlineManager } from "@tanstack/react-query";
 import type { PlatformServices } from "../platform/platformServices";
 import { readJson } from "../storedJson";
 
 const TOKENS_KEY = "tokensToRevoke";
+export const REVOCATION_RETRY_INTERVAL_MS = 15_000;
 
 type Services = Pick<PlatformServices, "config" | "secureStore">;
 
@@ -11,7 +13,7 @@ function listTokens({ secureStore }: Services): string[] {
 }
 
 /** Revokes the tokens of earlier sign-outs. A token is kept until the server has answered. */
-export async function revokePendingTokens(services: Services): Promise<void> {
+async function revokePendingTokens(services: Services): Promise<void> {
   for (const token of listTokens(services)) {
     try {
       await createApiClient({ baseUrl: services.config.apiUrl, token }).request(
@@ -26,7 +28,25 @@ export async function revokePendingTokens(services: Services): Promise<void> {
   }
 }
 
-/** Revokes `token` now or, without a network, at the next `revokePendingTokens`. */
+/**
+ * Retries pending revocations until the returned function is called. A request can time out while
+ * the phone reports a network throughout, so a change of the network state is not enough.
+ */
+export function startTokenRevocation(services: Services): () => void {
+  function retryRevocation(): void {
+    if (onlineManager.isOnline()) void revokePendingTokens(services);
+  }
+
+  retryRevocation();
+  const timer = setInterval(retryRevocation, REVOCATION_RETRY_INTERVAL_MS);
+  const unsubscribe = onlineManager.subscribe(retryRevocation);
+  return () => {
+    clearInterval(timer);
+    unsubscribe();
+  };
+}
+
+/** Revokes `token` now or, if that fails, at a retry of `startTokenRevocation`. */
 export function revokeToken(services: Services, token: string): Promise<void> {
   services.secureStore.setItem(TOKENS_KEY, JSON.stringify([...listTokens(services), token]));
   return revokePendingTokens(services);

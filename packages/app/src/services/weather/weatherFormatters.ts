@@ -30,7 +30,7 @@ export function createWeatherFormatters(t: TFunction<["weather", "common"]>, for
     const period = getDayPeriod(startHour);
     if (period !== getDayPeriod(endHour))
       return `${formatHour(startHour)} – ${formatHour(endHour)}`;
-    const time = `${getClockHour(startHour)} – ${getClockHour(endHour)}`;
+    const time = `${getClockHour(startHour)}\u00A0–\u00A0${getClockHour(endHour)}`;
     return t(`common:times.${period}`, { time });
   }
 
@@ -75,7 +75,8 @@ export function createWeatherFormatters(t: TFunction<["weather", "common"]>, for
     formatDayName,
     formatDayPhrase,
     formatValue,
-    formatTemperature: allowUnknown((value) => `${formatNumber(value)}°`),
+    // A bare dash before the maximum would read as its minus sign.
+    formatTemperature: (value: number | null) => `${formatValue(value)}°`,
     formatRain: allowUnknown(formatMm, t("common:units.mm", { value: UNKNOWN_VALUE })),
     formatWind: (value: number | null) => `${formatRoundedDown(value)}\u00A0${t("units.wind")}`,
     formatPercentage: allowUnknown((value) => formatPercent(Math.floor(value))),
