@@ -94,7 +94,7 @@ test.each([
   ["a field's crop and area", "/fields", /^Wheat · 0\.60\sha/],
   ["the water badge", "/fields", t("fields:statuses.waterToday")],
   ["a field's detail", FIELD_ROUTE, "Canal plot"],
-  ["a field's form", `${FIELD_ROUTE}/edit`, "Mustard"],
+  ["a field's form", `${FIELD_ROUTE}/edit`, "Time to harvest"],
   ["the water log", `${FIELD_ROUTE}/log`, /11\smm/],
   ["the pump's offline state", `${FIELD_ROUTE}/pump`, NOT_CACHED],
   ["the season history", `${FIELD_ROUTE}/seasons`, t("seasons:history.active")],
