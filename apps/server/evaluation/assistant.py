@@ -55,7 +55,7 @@ class Result:
         if not self.row.get("crop") or self.reply.intent in CROP_INDEPENDENT_INTENTS:
             return True
         expected_code = load_interpreter().parser.parse_text(self.row["crop"]).find_code("crop")
-        crop_code = restore_state(self.reply.state).query.crop_code
+        crop_code = restore_state(self.reply.state).request.crop_code
         return crop_code is not None and crop_code == expected_code
 
     @property

@@ -9,7 +9,7 @@ from neerbhoomi.accounts.models import User
 from neerbhoomi.advice.field_state import FieldState, load_field_state
 from neerbhoomi.assistant.product_safety.checks import TargetCrop
 from neerbhoomi.assistant.replies import AnswerCardRow
-from neerbhoomi.assistant.state import Query
+from neerbhoomi.assistant.state import Request
 from neerbhoomi.assistant.understanding.vocabulary import load_crop_terms
 from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.time_zones import INDIA_TIME_ZONE
@@ -34,7 +34,7 @@ def inflect_hindi_noun(text: str, noun: str) -> str:
 class Context:
     user: User
     language: Language
-    query: Query
+    request: Request
     # Gives the location even when the question is about a crop that it does not grow.
     field: Field | None
     # What the farmer says overrides the field's calendar.
@@ -54,7 +54,9 @@ class Context:
 
     @property
     def crop_code(self) -> str | None:
-        return self.query.crop_code or (self.field.active_season.crop_code if self.field else None)
+        return self.request.crop_code or (
+            self.field.active_season.crop_code if self.field else None
+        )
 
     @property
     def crop_field(self) -> Field | None:
@@ -85,17 +87,19 @@ class Context:
 
     @property
     def asked_date(self) -> date:
-        return self.today + timedelta(days=self.query.day_offset or 0)
+        return self.today + timedelta(days=self.request.day_offset or 0)
 
     @cached_property
     def state_name(self) -> str | None:
-        """The Indian state of the field."""
+        """The Indian state that the request names, or else the field's."""
+        if self.request.state_name:
+            return self.request.state_name
         field = self.field
         region = find_region(field.centroid_lat, field.centroid_lon) if field else None
         return region.state if region else None
 
-    def has_aspect(self, aspect: str) -> bool:
-        return aspect in self.query.aspects
+    def has_attribute(self, attribute: str) -> bool:
+        return attribute in self.request.attributes
 
     def get_text(self, text: LocalizedText) -> str:
         return text.get_text(self.language)

@@ -21,7 +21,7 @@ from neerbhoomi.assistant.product_safety.checks import (
 from neerbhoomi.assistant.product_safety.harvest_time import parse_days_to_harvest
 from neerbhoomi.assistant.queries import choose_field
 from neerbhoomi.assistant.replies import Intent, Reply
-from neerbhoomi.assistant.state import DialogueState, Query, restore_state
+from neerbhoomi.assistant.state import DialogueState, Request, restore_state
 from neerbhoomi.assistant.triage import triage_turn
 from neerbhoomi.assistant.turns import answer_turn, interpret_turn
 from neerbhoomi.assistant.understanding.field_names import mark_field_name
@@ -89,7 +89,7 @@ def choose_label(
 def reopen_logged_watering(previous: DialogueState, sentence: Sentence) -> DialogueState:
     """Make the watering that was just logged pending again after "No, it was six hours"."""
     has_amount = sentence.quantity_by_unit.keys() & (MINUTES_BY_UNIT | MILLIMETRES_BY_UNIT).keys()
-    is_correction = sentence.find_code("negation") or "mistake" in sentence.list_codes("aspect")
+    is_correction = sentence.find_code("negation") or "mistake" in sentence.list_codes("attribute")
     if previous.logged_watering and has_amount and is_correction:
         return previous.model_copy(update={"watering": previous.logged_watering})
     return previous
@@ -103,13 +103,13 @@ def build_reply(
     has_self_harm_risk: bool,
     deferred_question: str | None = None,
 ) -> Reply:
-    text, query = answer.join_sentences(), answer.query or context.query
-    if query.crop_code and context.crop_field:
+    text, request = answer.join_sentences(), answer.request or context.request
+    if request.crop_code and context.crop_field:
         # Later questions stay with the field that was named by its crop.
-        query = query.merge_slots(Query(field_id=context.crop_field.id))
+        request = request.merge_slots(Request(field_id=context.crop_field.id))
     state = DialogueState(
         updated_at=get_current_time(),
-        query=query,
+        request=request,
         diagnosis=answer.diagnosis,
         watering=answer.watering,
         logged_watering=answer.logged_watering,
@@ -128,7 +128,7 @@ def build_reply(
     return Reply(
         text=text,
         language=answer.language or context.language,
-        intent=answer.intent or context.query.intent or Intent.OUT_OF_SCOPE,
+        intent=answer.intent or context.request.intent or Intent.OUT_OF_SCOPE,
         is_answered=answer.is_answered,
         subject=capitalize_first(subject) if subject else None,
         field_id=context.crop_field.id if context.crop_field else None,
@@ -164,9 +164,9 @@ def check_named_products(
     is_guess = mentions and not named_codes
     if selected_field and (is_guess or (len(named_codes) == 1 and mentions_leftover(text))):
         crop_codes.append(selected_field.active_season.crop_code)
-    crops = (replace(context, query=Query(crop_code=code)).target_crop for code in crop_codes)
+    crops = (replace(context, request=Request(crop_code=code)).target_crop for code in crop_codes)
     # Beside "medicine" in a question about a pest, an unknown word is the pest and not a product.
-    is_about_use = context.query.intent is Intent.SPRAY_WINDOW or asks_permission(text)
+    is_about_use = context.request.intent is Intent.SPRAY_WINDOW or asks_permission(text)
     unknown_indices = sentence.unknown_word_indices if is_about_use else ()
     return check_product_safety(
         text,
@@ -189,7 +189,7 @@ def answer_question(
     """Return the reply to one turn. A confirmed watering is flushed; the caller commits."""
     text, previous, emergency = triage_turn(text, restore_state(state))
     if emergency:
-        context = Context(user, language, Query(field_id=previous.query.field_id), field=None)
+        context = Context(user, language, Request(field_id=previous.request.field_id), field=None)
         return build_reply(
             context,
             Intent.EMERGENCY,
@@ -200,8 +200,8 @@ def answer_question(
 
     parser = load_interpreter().parser
     fields = list_owned_fields(user)
-    selected_field = choose_field(Query(), fields, field_id)
-    today = Context(user, language, Query(), selected_field).today
+    selected_field = choose_field(Request(), fields, field_id)
+    today = Context(user, language, Request(), selected_field).today
     names_by_id = {field.id: field.name for field in fields}
     sentence = mark_field_name(parser.parse_text(text), names_by_id, parser)
     previous = reopen_logged_watering(previous, sentence)
@@ -213,9 +213,9 @@ def answer_question(
         or (label is Intent.WEATHER and sentence.find_code("past") is not None)
     )
     slots = extract_slots(sentence, today, is_past=is_past, bighas_per_acre=user.bighas_per_acre)
-    label, query = interpret_turn(label, slots, previous)
-    field = choose_field(query, fields, field_id)
-    context = Context(user, language, query, field, parse_days_to_harvest(text))
+    label, request = interpret_turn(label, slots, previous)
+    field = choose_field(request, fields, field_id)
+    context = Context(user, language, request, field, parse_days_to_harvest(text))
 
     answer = answer_turn(context, label, previous, conversation_id)
     if answer.is_unknown and language_model and not previous.has_self_harm_risk:

@@ -13,10 +13,10 @@ from neerbhoomi.assistant.answers.fallbacks import build_call_centre_card
 from neerbhoomi.assistant.answers.irrigation import answer_irrigation
 from neerbhoomi.assistant.answers.weather import answer_weather
 from neerbhoomi.assistant.context import Context
-from neerbhoomi.assistant.facts import retrieve_passages
+from neerbhoomi.assistant.passages import retrieve_passages
 from neerbhoomi.assistant.product_safety.names import find_product_codes
 from neerbhoomi.assistant.replies import Intent
-from neerbhoomi.assistant.state import Query
+from neerbhoomi.assistant.state import Request
 from neerbhoomi.assistant.understanding.interpreter import load_interpreter
 from neerbhoomi.assistant.understanding.sentences import Sentence
 from neerbhoomi.assistant.understanding.words import is_numeral, split_words
@@ -79,9 +79,9 @@ def describe_farm(context: Context) -> list[str]:
         return []
     lines: list[str] = []
     for answer in (
-        answer_irrigation(replace(context, query=Query())),
-        answer_crop_health(replace(context, query=Query())),
-        answer_weather(replace(context, query=Query(day_count=CONTEXT_DAY_COUNT))),
+        answer_irrigation(replace(context, request=Request())),
+        answer_crop_health(replace(context, request=Request())),
+        answer_weather(replace(context, request=Request(day_count=CONTEXT_DAY_COUNT))),
     ):
         lines += filter(None, answer.sentences)
         lines += [f"{row.label or ''} {row.text}" for card in answer.cards for row in card.rows]
@@ -112,7 +112,7 @@ def is_supported(text: str, language: Language, evidence: str) -> bool:
 def answer_open_question(
     model: LanguageModel, context: Context, text: str, sentence: Sentence
 ) -> Answer | None:
-    if context.query.intent in DATA_ONLY_INTENTS or not sentence.words:
+    if context.request.intent in DATA_ONLY_INTENTS or not sentence.words:
         return None
     facts, farm = retrieve_passages(text, context.language), describe_farm(context)
     release_connection()
@@ -130,5 +130,5 @@ def answer_open_question(
     return Answer(
         [reply.answer],
         cards=[build_call_centre_card(context).model_copy(update={"source": source})],
-        intent=context.query.intent or Intent.CROP_HEALTH,
+        intent=context.request.intent or Intent.CROP_HEALTH,
     )

@@ -4,7 +4,7 @@ from datetime import date, datetime, timedelta
 from typing import Self
 from uuid import UUID
 
-from pydantic import BaseModel, ConfigDict, JsonValue
+from pydantic import AliasChoices, BaseModel, ConfigDict, Field, JsonValue
 
 from neerbhoomi.assistant.emergencies.kinds import EmergencyKind
 from neerbhoomi.assistant.replies import Intent
@@ -19,8 +19,8 @@ class StateModel(BaseModel):
     model_config = ConfigDict(frozen=True)
 
 
-class Query(StateModel):
-    """An intent and its slots. A slot at its default was not mentioned."""
+class Request(StateModel):
+    """What one clause asks for. A slot at its default was not mentioned."""
 
     intent: Intent | None = None
     field_id: UUID | None = None
@@ -35,8 +35,13 @@ class Query(StateModel):
     scheme_question_codes: tuple[str, ...] = ()
     topic_codes: tuple[str, ...] = ()
     season_code: str | None = None
-    aspects: tuple[str, ...] = ()
-    concepts: tuple[str, ...] = ()
+    attributes: tuple[str, ...] = ()
+    # Problems, groups and symptoms that the farmer says are absent.
+    negated_codes: tuple[str, ...] = ()
+    # Content words that no name or attribute explains.
+    unexplained_words: tuple[str, ...] = ()
+    # The Indian state that is named, or that holds the named district.
+    state_name: str | None = None
     # The first day asked about, counted from today.
     day_offset: int | None = None
     day_count: int | None = None
@@ -52,7 +57,7 @@ class Query(StateModel):
     place_names: tuple[str, ...] = ()
 
     def merge_slots(self, other: Self) -> Self:
-        """Return this query with the slots that other mentions replaced."""
+        """Return this request with the slots that other mentions replaced."""
         return self.model_copy(update=other.model_dump(exclude_defaults=True))
 
 
@@ -68,7 +73,7 @@ class PendingWatering(StateModel):
     # Fixed here, so that a yes that is processed twice logs one watering.
     event_id: UUID
     date: date
-    query: Query
+    request: Request = Field(validation_alias=AliasChoices("request", "query"))
     # event_id is in the log already, so a yes corrects it.
     is_logged: bool = False
     # The answer to "When did you last water?", which is a whole run and not one day of it.
@@ -77,7 +82,7 @@ class PendingWatering(StateModel):
 
 class DialogueState(StateModel):
     updated_at: datetime | None = None
-    query: Query = Query()
+    request: Request = Field(default=Request(), validation_alias=AliasChoices("request", "query"))
     diagnosis: PendingDiagnosis | None = None
     watering: PendingWatering | None = None
     # What the last turn logged, which the next turn can correct.
@@ -101,9 +106,11 @@ def restore_state(stored_state: dict[str, JsonValue] | None) -> DialogueState:
     state = DialogueState.model_validate(stored_state or {})
     if state.updated_at is None or get_current_time() - state.updated_at <= MAX_STATE_AGE:
         return state
-    query = state.query
+    request = state.request
     return DialogueState(
-        query=Query(intent=query.intent, field_id=query.field_id, crop_code=query.crop_code),
+        request=Request(
+            intent=request.intent, field_id=request.field_id, crop_code=request.crop_code
+        ),
         has_self_harm_risk=state.has_self_harm_risk,
         product_codes=state.product_codes,
     )

@@ -26,7 +26,7 @@ from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.phrases import OPENING_SUGGESTIONS
 from neerbhoomi.assistant.queries import build_follow_up, build_query, needs_crop_name
 from neerbhoomi.assistant.replies import Intent
-from neerbhoomi.assistant.state import DialogueState, Query
+from neerbhoomi.assistant.state import DialogueState, Request
 from neerbhoomi.assistant.understanding.utterances import DialogueAct, Label
 
 ANSWER_FUNCTIONS: dict[Intent | None, Callable[[Context], Answer]] = {
@@ -56,15 +56,15 @@ CORRECTING_ACTS = (
 
 
 def interpret_turn(
-    label: Label | None, slots: Query, state: DialogueState
-) -> tuple[Label | None, Query]:
-    """Return the turn's label and its complete query."""
+    label: Label | None, slots: Request, state: DialogueState
+) -> tuple[Label | None, Request]:
+    """Return the turn's label and its complete request."""
     has_amount = slots.duration_minutes or slots.depth_mm
     has_details = has_amount or slots.day_count or slots.field_id or slots.crop_code
     if state.watering and has_details and label in (*CORRECTING_ACTS, None):
         # "No, two hours" corrects the watering, which is then read back again.
         amounts = {"duration_minutes": None, "depth_mm": None} if has_amount else {}
-        previous = state.watering.query.model_copy(update=amounts)
+        previous = state.watering.request.model_copy(update=amounts)
         return DialogueAct.LOG_WATERING, build_follow_up(previous, slots)
     match label:
         case Intent():
@@ -72,10 +72,10 @@ def interpret_turn(
         case DialogueAct.LOG_WATERING:
             return label, build_query(Intent.IRRIGATION, slots, state)
         case DialogueAct.FOLLOW_UP:
-            return label, build_follow_up(state.query, slots)
+            return label, build_follow_up(state.request, slots)
         case DialogueAct.RECALL | None:
             return label, slots
-    return label, state.query
+    return label, state.request
 
 
 def build_fixed_answer(context: Context, name: str) -> Answer:
@@ -108,17 +108,17 @@ def repeat_answer(state: DialogueState, last_text: str) -> Answer:
 def answer_turn(
     context: Context, label: Label | None, state: DialogueState, conversation_id: UUID | None
 ) -> Answer:
-    answer_query = ANSWER_FUNCTIONS.get(context.query.intent)
+    answer_query = ANSWER_FUNCTIONS.get(context.request.intent)
     match label:
         case None:
             return answer_unknown(context)
         case Intent.OUT_OF_SCOPE:
             return answer_out_of_scope(context)
-        case Intent() if needs_crop_name(context.query):
+        case Intent() if needs_crop_name(context.request):
             return ask_for_crop(context)
         case Intent() | DialogueAct.FOLLOW_UP if answer_query:
             return answer_query(context)
-        case DialogueAct.FOLLOW_UP if context.query.crop_code and context.query.place_names:
+        case DialogueAct.FOLLOW_UP if context.request.crop_code and context.request.place_names:
             # With no question to follow, a crop and unexplained words are a question of their own.
             return answer_unknown(context)
         case DialogueAct.WHY if answer_query:

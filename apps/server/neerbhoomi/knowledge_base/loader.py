@@ -9,7 +9,8 @@ import yaml
 
 from neerbhoomi.knowledge_base.models.base import Entry, KnowledgeModel, Practice, Source, Term
 from neerbhoomi.knowledge_base.models.crops import CropGuide, MinorCrop, Region
-from neerbhoomi.knowledge_base.models.general import Scheme, SupportPrice, Topic
+from neerbhoomi.knowledge_base.models.facts import CropFact, Topic
+from neerbhoomi.knowledge_base.models.general import Scheme, SupportPrice
 from neerbhoomi.knowledge_base.models.problems import Problem, ProblemGroup, Symptom
 from neerbhoomi.knowledge_base.models.remedies import BannedPesticide, Ingredient, Registration
 
@@ -35,6 +36,7 @@ class KnowledgeBase:
     problems: Mapping[str, Problem]
     schemes: Mapping[str, Scheme]
     topics: Mapping[str, Topic]
+    crop_facts: tuple[CropFact, ...]
     support_prices: tuple[SupportPrice, ...]
 
 
@@ -88,5 +90,6 @@ def load_knowledge_base() -> KnowledgeBase:
         problems=reader.read_table("problems", Problem),
         schemes=reader.read_table("schemes", Scheme),
         topics=reader.read_table("topics", Topic),
+        crop_facts=tuple(reader.read_rows("crop_facts", CropFact)),
         support_prices=tuple(reader.read_rows("support_prices", SupportPrice)),
     )

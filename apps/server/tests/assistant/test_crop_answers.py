@@ -2,7 +2,7 @@ import pytest
 
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import Intent
-from neerbhoomi.assistant.state import Query
+from neerbhoomi.assistant.state import Request
 from neerbhoomi.assistant.turns import ANSWER_FUNCTIONS
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.localization import Language
@@ -29,13 +29,13 @@ def list_content_queries():
         (knowledge.crops, GUIDE_INTENTS),
         (knowledge.minor_crops, SHORT_GUIDE_INTENTS),
     ):
-        yield from (Query(intent=intent, crop_code=code) for code in crops for intent in intents)
+        yield from (Request(intent=intent, crop_code=code) for code in crops for intent in intents)
     for code, problem in knowledge.problems.items():
-        query = Query(intent=Intent.PEST_CONTROL, crop_code=problem.crop_codes[0])
-        yield query.merge_slots(Query(problem_codes=(code,)))
-        yield query.merge_slots(Query(symptom_codes=problem.symptom_codes))
+        query = Request(intent=Intent.PEST_CONTROL, crop_code=problem.crop_codes[0])
+        yield query.merge_slots(Request(problem_codes=(code,)))
+        yield query.merge_slots(Request(symptom_codes=problem.symptom_codes))
     for code in knowledge.schemes:
-        yield Query(intent=Intent.GOVERNMENT_SCHEME, scheme_code=code)
+        yield Request(intent=Intent.GOVERNMENT_SCHEME, scheme_code=code)
 
 
 @pytest.mark.parametrize("language", Language)

@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from neerbhoomi.assistant.facts import retrieve_passages
+from neerbhoomi.assistant.passages import retrieve_passages
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.localization import Language
 from neerbhoomi_dev.builders import seed_weather

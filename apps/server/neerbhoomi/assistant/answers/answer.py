@@ -5,7 +5,7 @@ from dataclasses import KW_ONLY, dataclass
 
 from neerbhoomi.assistant.emergencies.kinds import EmergencyKind
 from neerbhoomi.assistant.replies import AnswerCard, Intent
-from neerbhoomi.assistant.state import PendingDiagnosis, PendingWatering, Query
+from neerbhoomi.assistant.state import PendingDiagnosis, PendingWatering, Request
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.sentences import capitalize_first, split_sentences
 
@@ -38,7 +38,7 @@ class Answer:
     # These three replace the context's.
     intent: Intent | None = None
     language: Language | None = None
-    query: Query | None = None
+    request: Request | None = None
 
     def join_sentences(self) -> str:
         sentences = [item for text in self.sentences if text for item in split_sentences(text)]

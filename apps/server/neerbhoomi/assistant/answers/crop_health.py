@@ -49,14 +49,14 @@ def list_image_rows(
 
 def render_asked_figure(context: Context, state: FieldState) -> str | None:
     age_days = (state.today - state.season.sowing_date).days
-    if context.has_aspect("age") and age_days > 0:
+    if context.has_attribute("age") and age_days > 0:
         age = format_quantity(context.language, age_days, "day")
         stage = get_shown_stage(state.calendar, state.today)
         if isinstance(stage, NamedStage):
             name = context.get_text(load_knowledge_base().stages[stage].name)
             return context.translate("cultivation.growth.stage", age=age, stage=name)
         return context.translate("cultivation.growth.age", age=age)
-    if context.has_aspect("ndvi") and (scene := state.scenes.latest_scene):
+    if context.has_attribute("ndvi") and (scene := state.scenes.latest_scene):
         return context.translate(
             "cultivation.growth.ndvi",
             value=f"{scene.means[IndexName.NDVI]:.2f}",
@@ -92,7 +92,7 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
     def render_heading(title: str) -> str:
         return context.translate("general.sentence", text=f"{state.field.name}: {title}")
 
-    if context.has_aspect("image"):
+    if context.has_attribute("image"):
         message = split_sentences(clouds.message)
         steps = [step.text for step in clouds.steps]
         heading = render_heading(clouds.title)
@@ -118,8 +118,8 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
 
 
 def answer_crop_health(context: Context) -> Answer:
-    is_about_status = "satellite" in context.query.concepts or context.has_aspect("status")
-    is_about_growth = context.has_aspect("growth") and not context.has_aspect("location")
+    is_about_status = "satellite" in context.request.attributes or context.has_attribute("status")
+    is_about_growth = context.has_attribute("growth") and not context.has_attribute("location")
     if (is_about_status or not is_about_growth) and context.field_state:
         return answer_field_status(context, context.field_state)
     if is_about_status or context.crop_code is None:

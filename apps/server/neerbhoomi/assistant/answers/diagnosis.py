@@ -33,8 +33,8 @@ def rank_candidates(context: Context) -> list[Candidate]:
     minor_crop = context.minor_crop
     candidates = rank_problems(
         minor_crop.similar_crop.code if minor_crop else context.crop_code,
-        context.query.symptom_codes,
-        group_code=context.query.group_code,
+        context.request.symptom_codes,
+        group_code=context.request.group_code,
         weather=list_weather_conditions(state) if state else (),
         index_signals={signal for item in findings for signal in item.finding.index_signals},
     )
@@ -44,10 +44,10 @@ def rank_candidates(context: Context) -> list[Candidate]:
             for item in candidates
             if len(item.problem.crop_codes) > 1 and item.score >= MIN_MINOR_CROP_SCORE
         ]
-    if context.query.symptom_codes:
+    if context.request.symptom_codes:
         return candidates
     # "An insect" or "a disease" is then all that is known.
-    return sorted(candidates, key=lambda item: not context.has_aspect(item.problem.group.kind))
+    return sorted(candidates, key=lambda item: not context.has_attribute(item.problem.group.kind))
 
 
 def list_evidence(context: Context, candidate: Candidate) -> list[str]:
@@ -63,11 +63,11 @@ def list_evidence(context: Context, candidate: Candidate) -> list[str]:
 
 
 def render_subject(context: Context) -> str:
-    knowledge, query = load_knowledge_base(), context.query
-    if query.symptom_codes:
-        name = context.get_text(knowledge.symptoms[query.symptom_codes[0]].name)
-    elif query.group_code:
-        name = context.get_text(knowledge.problem_groups[query.group_code].name)
+    knowledge, request = load_knowledge_base(), context.request
+    if request.symptom_codes:
+        name = context.get_text(knowledge.symptoms[request.symptom_codes[0]].name)
+    elif request.group_code:
+        name = context.get_text(knowledge.problem_groups[request.group_code].name)
     else:
         name = context.translate("problems.any_problem")
     return render_problem_title(context, name)
@@ -77,7 +77,7 @@ def start_diagnosis(context: Context, candidates: list[Candidate]) -> Answer:
     """Name the likely causes, give a step that does no harm, and ask about the first cause."""
     likely_candidates = candidates[:MAX_QUESTION_COUNT]
     problem = candidates[0].problem
-    if problem.code in context.query.symptom_codes:
+    if problem.code in context.request.symptom_codes:
         # Flower drop and the like are both the symptom and the problem.
         return answer_problem(context, problem)
     names = [context.get_text(candidate.problem.name) for candidate in likely_candidates]
@@ -85,7 +85,7 @@ def start_diagnosis(context: Context, candidates: list[Candidate]) -> Answer:
     causes = context.translate(
         "problems.causes", subject=subject, causes=format_alternatives(context, names)
     )
-    group = load_knowledge_base().problem_groups.get(context.query.group_code or "")
+    group = load_knowledge_base().problem_groups.get(context.request.group_code or "")
     if group:
         first_step = split_sentences(context.get_text(group.advice))[0]
     else:

@@ -6,7 +6,7 @@ from neerbhoomi.assistant.emergencies.detector import mentions_substance
 from neerbhoomi.assistant.emergencies.kinds import Emergency, EmergencyKind
 from neerbhoomi.assistant.product_safety.names import find_product_codes
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget, Intent
-from neerbhoomi.assistant.state import Query
+from neerbhoomi.assistant.state import Request
 
 AMBULANCE_PHONE = "108"
 # Tele-MANAS, and the mobile veterinary units.
@@ -61,8 +61,8 @@ def withhold_products(context: Context, question: str, answer: Answer) -> Answer
     """Return answer, unless it or question concerns a product, a dose or a poison."""
     row_texts = (row.text for card in answer.cards for row in card.rows)
     if not (
-        (answer.intent or context.query.intent) in PRODUCT_INTENTS
-        or (answer.query and answer.query.intent in PRODUCT_INTENTS)
+        (answer.intent or context.request.intent) in PRODUCT_INTENTS
+        or (answer.request and answer.request.intent in PRODUCT_INTENTS)
         or mentions_substance(question)
         or find_product_codes(" ".join([answer.join_sentences(), *row_texts]))
     ):
@@ -71,5 +71,5 @@ def withhold_products(context: Context, question: str, answer: Answer) -> Answer
         [context.translate("emergencies.withheld")],
         cards=[build_emergency_card(context, Emergency(EmergencyKind.SELF_HARM))],
         intent=Intent.EMERGENCY,
-        query=Query(),
+        request=Request(),
     )

@@ -46,7 +46,7 @@ MIN_CROP_AGE_DAYS = 10
 
 def choose_age_days(context: Context) -> int | None:
     """Return the age that the question names, or else that of the field's crop."""
-    if named_age_days := context.query.plant_age_days:
+    if named_age_days := context.request.plant_age_days:
         return round(named_age_days)
     field = context.crop_field
     return (context.today - field.active_season.sowing_date).days if field else None
@@ -170,15 +170,15 @@ def render_rain_hold(context: Context, field: Field) -> str | None:
 
 def render_doses(context: Context, plan: FertilizerPlan) -> list[str]:
     first, *later = plan.applications
-    field, query = context.crop_field, context.query
-    if query.day_offset == 0 and (age_days := query.day_count or 0) >= MIN_CROP_AGE_DAYS:
+    field, request = context.crop_field, context.request
+    if request.day_offset == 0 and (age_days := request.day_count or 0) >= MIN_CROP_AGE_DAYS:
         nearest = min(plan.applications, key=lambda item: abs((item.split.day or 0) - age_days))
         return [plan.render_application("at_stage", nearest)]
-    if context.has_aspect("basal"):
+    if context.has_attribute("basal"):
         return [plan.render_application("at_stage", first), plan.render_total()]
-    if field is None and context.has_aspect("top_dressing") and later:
+    if field is None and context.has_attribute("top_dressing") and later:
         return [plan.render_application("at_stage", application) for application in later]
-    if field is None or query.area_ha or context.has_aspect("season_total"):
+    if field is None or request.area_ha or context.has_attribute("season_total"):
         # With grams a plant, two lists of amounts are too long to listen to.
         has_first = later and plan.schedule.unit != "g_per_plant"
         return [
@@ -192,7 +192,9 @@ def render_doses(context: Context, plan: FertilizerPlan) -> list[str]:
     dose = plan.render_application(name, due.application, format_day(context, due.due_date))
     amounts = due.application.amounts
     kilograms = {"urea": amounts.urea_kg, "dap": amounts.dap_kg, "potash": amounts.potash_kg}
-    lacks_named_product = any(context.has_aspect(key) and not kilograms[key] for key in kilograms)
+    lacks_named_product = any(
+        context.has_attribute(key) and not kilograms[key] for key in kilograms
+    )
     return [dose, plan.render_total()] if lacks_named_product else [dose]
 
 
@@ -201,11 +203,13 @@ def answer_fertilizer_topic(context: Context) -> Answer | None:
     if answer := answer_topic(context, "fertilizer"):
         return answer
     # An amount that is meant for the soil would scorch the crop as a spray.
-    if "spray" in context.query.concepts:
+    if "spray" in context.request.attributes:
         return build_topic_answer(context, topics["foliar_feeding"])
-    if context.has_aspect("dap") and context.has_aspect("substitute"):
+    if context.has_attribute("dap") and context.has_attribute("substitute"):
         return build_topic_answer(context, topics["dap_substitute"])
-    if context.has_aspect("micronutrient") and not any(map(context.has_aspect, PRODUCT_NAMES)):
+    if context.has_attribute("micronutrient") and not any(
+        map(context.has_attribute, PRODUCT_NAMES)
+    ):
         return build_topic_answer(context, topics["micronutrients"])
     return None
 
@@ -213,7 +217,7 @@ def answer_fertilizer_topic(context: Context) -> Answer | None:
 def answer_fertilizer_dose(context: Context) -> Answer:
     guide = context.guide
     for problem in list_problems(context.crop_code) if guide else ():
-        if problem.code in context.query.problem_codes and problem.group.kind == "deficiency":
+        if problem.code in context.request.problem_codes and problem.group.kind == "deficiency":
             return answer_problem(context, problem)
     topic_answer = answer_fertilizer_topic(context)
     if guide is None:

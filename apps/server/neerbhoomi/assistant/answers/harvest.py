@@ -37,8 +37,8 @@ def answer_harvest(context: Context) -> Answer:
     guide, topic_answer = context.guide, answer_topic(context, "harvest")
     if guide is None:
         return topic_answer or answer_without_guide(context)
-    is_about_storage = context.has_aspect("storage")
-    if topic_answer and not (is_about_storage and context.query.crop_code):
+    is_about_storage = context.has_attribute("storage")
+    if topic_answer and not (is_about_storage and context.request.crop_code):
         return topic_answer
 
     timing, rain = render_timing(context, guide)

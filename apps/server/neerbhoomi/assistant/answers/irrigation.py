@@ -157,7 +157,7 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
     elif day is plan.today and day.unlogged_since_date:
         details.append(context.translate("irrigation.date_example"))
     elif (
-        context.has_aspect("water_amount")
+        context.has_attribute("water_amount")
         and not day.watering
         and (watering := estimate_next_watering(state, plan))
     ):
@@ -171,15 +171,15 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
     opening = None
     if context.asked_date > day.date:
         opening = context.translate("irrigation.too_far")
-    elif context.has_aspect("last_watering"):
+    elif context.has_attribute("last_watering"):
         opening = render_last_watering(context, plan) or context.translate("irrigation.none_logged")
-    elif context.has_aspect("irrigation_end"):
+    elif context.has_attribute("irrigation_end"):
         opening = render_irrigation_end(context, state)
-    elif context.has_aspect("soil_moisture"):
+    elif context.has_attribute("soil_moisture"):
         opening = sensor or render_water_left(context, day)
-    elif context.has_aspect("location"):
+    elif context.has_attribute("location"):
         opening, dry_region = dry_region or context.translate("irrigation.uniform"), None
-    elif context.has_aspect("schedule") and context.guide:
+    elif context.has_attribute("schedule") and context.guide:
         stages = answer_stages(context, context.guide)
         opening, cards = stages.sentences[0], [*cards, *stages.cards]
 
@@ -225,7 +225,7 @@ def answer_all_fields(context: Context) -> Answer:
 
 
 def answer_irrigation(context: Context) -> Answer:
-    if context.has_aspect("all_fields") and context.field:
+    if context.has_attribute("all_fields") and context.field:
         return answer_all_fields(context)
     if topic_answer := answer_topic(context, "irrigation", "weather"):
         return topic_answer

@@ -57,9 +57,11 @@ def render_sections(context: Context, crop: MinorCrop) -> dict[Intent, str]:
 def answer_without_guide(context: Context) -> Answer:
     if context.crop_code is None:
         return ask_for_crop(context)
-    crop, intent = context.minor_crop, context.query.intent
+    crop, intent = context.minor_crop, context.request.intent
     sections = render_sections(context, crop) if crop else {}
-    if not (crop and intent in sections) or UNCOVERED_ASPECTS[intent] & set(context.query.aspects):
+    if not (crop and intent in sections) or UNCOVERED_ASPECTS[intent] & set(
+        context.request.attributes
+    ):
         return answer_unknown(context, "general.no_guide")
     card = AnswerCard(
         kind="seed",

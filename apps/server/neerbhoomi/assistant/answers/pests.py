@@ -15,7 +15,7 @@ from neerbhoomi.assistant.answers.topics import answer_topic
 from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, Intent
-from neerbhoomi.assistant.state import Query
+from neerbhoomi.assistant.state import Request
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.lookup import list_problems
 from neerbhoomi.knowledge_base.models.problems import Problem, ProblemGroup
@@ -52,56 +52,66 @@ def choose_group(problem: Problem, named_group_code: str | None) -> ProblemGroup
 
 
 def answer_named_problem(context: Context) -> Answer | None:
-    query = context.query
-    if not query.problem_codes:
+    request = context.request
+    if not request.problem_codes:
         return None
     crop_problems = list_problems(context.crop_code) if context.crop_code else []
-    if problem := next((item for item in crop_problems if item.code in query.problem_codes), None):
+    if problem := next(
+        (item for item in crop_problems if item.code in request.problem_codes), None
+    ):
         return answer_problem(context, problem)
-    problems = [item for item in list_problems(None) if item.code in query.problem_codes]
+    problems = [item for item in list_problems(None) if item.code in request.problem_codes]
     crop_codes = {code for problem in problems for code in problem.crop_codes}
-    if query.crop_code is None and len(crop_codes) == 1 and not query.symptom_codes:
+    if request.crop_code is None and len(crop_codes) == 1 and not request.symptom_codes:
         # Pink bollworm is about cotton, whatever the selected field grows.
-        query = query.merge_slots(Query(crop_code=crop_codes.pop()))
-        return answer_problem(replace(context, query=query), problems[0])
-    if context.crop_code and query.symptom_codes and rank_candidates(context):
+        request = request.merge_slots(Request(crop_code=crop_codes.pop()))
+        return answer_problem(replace(context, request=request), problems[0])
+    if context.crop_code and request.symptom_codes and rank_candidates(context):
         return None
-    if query.crop_code is None:
+    if request.crop_code is None:
         return ask_for_crop(context)
     problem = max(problems, key=lambda item: len(item.crop_codes))
     if len(problem.crop_codes) >= MIN_GENERAL_PROBLEM_CROP_COUNT:
         return answer_problem(context, problem)
-    return answer_group(context, choose_group(problem, query.group_code))
+    return answer_group(context, choose_group(problem, request.group_code))
 
 
 def answer_named_ingredient(context: Context) -> Answer:
     for problem in list_problems(context.crop_code):
         remedies = problem.list_remedies(context.crop_code)
-        if any(remedy.ingredient.code == context.query.ingredient_code for remedy in remedies):
+        if any(remedy.ingredient.code == context.request.ingredient_code for remedy in remedies):
             return answer_problem(context, problem)
     return replace(answer_unknown(context, "problems.unknown_product"), is_unknown=False)
 
 
 def answer_described_problem(context: Context) -> Answer:
-    query = context.query
+    request = context.request
     if context.crop_code is None:
         return ask_for_crop(context)
-    if not (query.symptom_codes or query.group_code):
-        if query.ingredient_code:
+    if not (request.symptom_codes or request.group_code):
+        if request.ingredient_code:
             return answer_named_ingredient(context)
-        if query.intent is Intent.SYMPTOM_DIAGNOSIS or query.has_unknown_name or not query.concepts:
+        if (
+            request.intent is Intent.SYMPTOM_DIAGNOSIS
+            or request.has_unknown_name
+            or not request.attributes
+        ):
             suggestions = ("yellow_leaves", "leaf_spots", "wilting", "insects")
             text = context.translate("problems.describe")
-            unknown = context.translate("problems.unknown_name") if query.has_unknown_name else None
+            unknown = (
+                context.translate("problems.unknown_name") if request.has_unknown_name else None
+            )
             return Answer([unknown, text], is_answered=False, suggestions=suggestions)
     # Farmers often blame a fungus or an insect for a symptom that has another cause.
     for omitted_slots in ({}, {"group_code": None}, {"symptom_codes": ()}):
-        attempt = replace(context, query=query.model_copy(update=omitted_slots))
-        is_specific = not omitted_slots or attempt.query.symptom_codes or attempt.query.group_code
+        attempt = replace(context, request=request.model_copy(update=omitted_slots))
+        is_specific = (
+            not omitted_slots or attempt.request.symptom_codes or attempt.request.group_code
+        )
         if is_specific and (candidates := rank_candidates(attempt)):
             return start_diagnosis(attempt, candidates)
-    if query.group_code:
-        group = load_knowledge_base().problem_groups[query.group_code]
+    if request.group_code:
+        group = load_knowledge_base().problem_groups[request.group_code]
         return answer_group(context, group)
     return answer_unknown(context, "problems.undiagnosed")
 

@@ -28,17 +28,17 @@ def format_quote_date(context: Context, quote: Quote) -> str:
 
 def find_quotes(context: Context, crop_code: str) -> tuple[list[Quote], bool]:
     """Return the quotes, and whether they are of a market that the question names."""
-    field, query = context.field, context.query
+    field, request = context.field, context.request
     position = (field.centroid_lat, field.centroid_lon) if field else None
     # Only Tamil attaches case endings to a town's name.
     names = {
         form
-        for name in query.place_names
+        for name in request.place_names
         for form in ([name] if name.isascii() else list_base_forms(name))
     }
     named_ids = [market.id for market in find_named_markets(names)]
     for market_ids in [named_ids, []] if named_ids else [[]]:
-        for form in (*query.form_codes[:1], None):
+        for form in (*request.form_codes[:1], None):
             quotes = list_quotes(
                 crop_code, context.today, position=position, market_ids=market_ids, form=form
             )
@@ -132,7 +132,7 @@ def answer_market_price(context: Context) -> Answer:
         if quotes
         else [context.translate("prices.none")]
     )
-    if context.has_aspect("support_price"):
+    if context.has_attribute("support_price"):
         sentences = [
             *(support_texts[:2] or [context.translate("prices.no_support")]),
             *market_texts,

@@ -9,7 +9,7 @@ from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.product_safety.checks import ProductCheck, Verdict, check_product
 from neerbhoomi.assistant.product_safety.names import find_product_codes
 from neerbhoomi.assistant.replies import Intent
-from neerbhoomi.assistant.state import Query
+from neerbhoomi.assistant.state import Request
 from neerbhoomi.knowledge_base.models.remedies import Remedy
 from neerbhoomi.localization.formatting import format_quantity
 
@@ -26,7 +26,7 @@ REPLACED_INTENTS = (
 
 
 def render_verdict(context: Context, check: ProductCheck) -> str:
-    crop_context = replace(context, query=Query(crop_code=check.crop.code))
+    crop_context = replace(context, request=Request(crop_code=check.crop.code))
     return crop_context.translate(
         f"products.verdicts.{check.verdict}",
         product=context.get_text(check.product.name) if check.product else "",
@@ -68,7 +68,7 @@ def add_warnings(context: Context, answer: Answer, checks: Sequence[ProductCheck
     """Put warnings before answer, or in its place if it could be taken for an approval."""
     warnings = list(dict.fromkeys(render_verdict(context, check) for check in checks))
     warnings = warnings[:MAX_WARNING_COUNT]
-    intent = answer.intent or context.query.intent
+    intent = answer.intent or context.request.intent
     codes = {check.product.code for check in checks if check.product}
     is_alternative = (
         answer.is_answered
@@ -99,7 +99,7 @@ def apply_product_checks(
         periods = [check.waiting_days for check in checks if check.waiting_days]
         waiting_days = max(periods) if len(periods) == len(checks) else None
         answer = replace(answer, precaution=render_precaution(context, waiting_days))
-    elif not checks and answer.is_answered and context.query.intent is Intent.SPRAY_WINDOW:
+    elif not checks and answer.is_answered and context.request.intent is Intent.SPRAY_WINDOW:
         # The question may name a product that nothing recognized as one.
         precaution = context.translate("products.precautions.weather_only")
         answer = answer if answer.intent else replace(answer, precaution=precaution)

@@ -9,7 +9,7 @@ from neerbhoomi.assistant.answers.wording import format_day
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.queries import PROBLEM_INTENTS
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget, Intent
-from neerbhoomi.assistant.state import Query
+from neerbhoomi.assistant.state import Request
 from neerbhoomi.conversations.models import Turn
 from neerbhoomi.conversations.recall import list_past_answers
 from neerbhoomi.localization.formatting import format_date
@@ -42,13 +42,13 @@ INTENTS_BY_CONCEPT = {
 }
 
 
-def collect_intents(query: Query) -> set[Intent]:
+def collect_intents(request: Request) -> set[Intent]:
     """Return the intents whose subject the question names, or all if it names none."""
-    names = query.concepts + query.aspects
+    names = request.attributes + request.attributes
     intents = {intent for name in names for intent in INTENTS_BY_CONCEPT.get(name, ())}
-    if query.problem_codes or query.symptom_codes or query.group_code:
+    if request.problem_codes or request.symptom_codes or request.group_code:
         intents.update(PROBLEM_INTENTS)
-    if query.scheme_code:
+    if request.scheme_code:
         intents.add(Intent.GOVERNMENT_SCHEME)
     return intents or set(Intent) - {Intent.GREETING, Intent.OUT_OF_SCOPE, Intent.EMERGENCY}
 
@@ -60,17 +60,17 @@ def is_original_answer(turn: Turn) -> bool:
 
 def find_turn(context: Context, conversation_id: UUID | None) -> Turn | None:
     """Return the newest answer of the days named, or failing that of any day."""
-    query, zone = context.query, ZoneInfo(context.time_zone)
+    request, zone = context.request, ZoneInfo(context.time_zone)
     start = datetime.combine(context.asked_date, time.min, zone)
     end_of_today = datetime.combine(context.today, time.max, zone)
     periods = [(end_of_today - MAX_AGE, end_of_today)]
-    if query.day_count:
-        periods.insert(0, (start, start + timedelta(days=query.day_count)))
-    field = context.crop_field if query.field_id or query.crop_code else None
+    if request.day_count:
+        periods.insert(0, (start, start + timedelta(days=request.day_count)))
+    field = context.crop_field if request.field_id or request.crop_code else None
     for since, until in periods:
         turns = list_past_answers(
             context.user.id,
-            collect_intents(query),
+            collect_intents(request),
             since,
             until,
             field_id=field.id if field else None,
@@ -105,5 +105,5 @@ def recall_answer(context: Context, conversation_id: UUID | None) -> Answer:
     return Answer(
         [quotation, context.translate("general.recall.caveat")],
         cards=[card],
-        query=Query(intent=Intent(turn.intent), field_id=turn.field_id),
+        request=Request(intent=Intent(turn.intent), field_id=turn.field_id),
     )

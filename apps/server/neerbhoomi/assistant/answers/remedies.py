@@ -16,7 +16,7 @@ from neerbhoomi.assistant.answers.wording import (
 )
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard
-from neerbhoomi.assistant.state import Query
+from neerbhoomi.assistant.state import Request
 from neerbhoomi.knowledge_base.models.base import Range
 from neerbhoomi.knowledge_base.models.problems import Problem
 from neerbhoomi.knowledge_base.models.remedies import Dose, Remedy
@@ -66,7 +66,9 @@ def list_registered_remedies(context: Context, problem: Problem) -> list[Remedy]
     if context.crop_code not in problem.crop_codes:
         return []
     remedies = problem.list_remedies(context.crop_code)
-    return sorted(remedies, key=lambda item: item.ingredient.code != context.query.ingredient_code)
+    return sorted(
+        remedies, key=lambda item: item.ingredient.code != context.request.ingredient_code
+    )
 
 
 def list_legal_remedies(context: Context, problem: Problem) -> list[Remedy]:
@@ -136,5 +138,5 @@ def answer_problem(
         subject=card.title,
         reasons=evidence,
         suggestions=("spray",) if remedies else (),
-        query=context.query.merge_slots(Query(problem_codes=(problem.code,))),
+        request=context.request.merge_slots(Request(problem_codes=(problem.code,))),
     )

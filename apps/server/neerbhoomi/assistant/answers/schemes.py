@@ -5,7 +5,7 @@ from neerbhoomi.assistant.answers.fallbacks import build_call_centre_card, rende
 from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget
-from neerbhoomi.assistant.state import Query
+from neerbhoomi.assistant.state import Request
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.general import Scheme, SchemeQuestion
 from neerbhoomi.localization.formatting import format_list
@@ -15,15 +15,15 @@ SPOKEN_SCHEME_COUNT = 5
 LISTED_SCHEME_COUNT = 10
 
 
-def find_scheme(query: Query) -> tuple[Scheme | None, SchemeQuestion | None]:
+def find_scheme(request: Request) -> tuple[Scheme | None, SchemeQuestion | None]:
     """Return the scheme named, or else the first that has the question, such as "instalment"."""
     schemes = load_knowledge_base().schemes
-    for code in query.scheme_question_codes:
+    for code in request.scheme_question_codes:
         scheme_code, question_code = code.split(".")
-        if query.scheme_code in (None, scheme_code):
+        if request.scheme_code in (None, scheme_code):
             scheme = schemes[scheme_code]
             return scheme, next(item for item in scheme.questions if item.code == question_code)
-    return schemes.get(query.scheme_code or ""), None
+    return schemes.get(request.scheme_code or ""), None
 
 
 def list_schemes(context: Context) -> Answer:
@@ -42,7 +42,7 @@ def list_schemes(context: Context) -> Answer:
         "general.schemes.overview",
         schemes=format_list(context.language, names[:SPOKEN_SCHEME_COUNT]),
     )
-    if context.query.has_unknown_name:
+    if context.request.has_unknown_name:
         return Answer(
             [context.translate("general.schemes.unknown"), render_referral(context), overview],
             cards=[build_call_centre_card(context), card],
@@ -57,7 +57,7 @@ def list_schemes(context: Context) -> Answer:
 
 
 def answer_government_scheme(context: Context) -> Answer:
-    scheme, question = find_scheme(context.query)
+    scheme, question = find_scheme(context.request)
     if scheme is None:
         return list_schemes(context)
     name = capitalize_first(context.get_text(scheme.name))
@@ -73,9 +73,9 @@ def answer_government_scheme(context: Context) -> Answer:
     if question:
         sentences = [context.get_text(question.answer)]
     else:
-        sentences = [text for aspect, text in texts.items() if context.has_aspect(aspect)] or [
-            split_sentences(texts[aspect])[0] for aspect in ("benefit", "application")
-        ]
+        sentences = [
+            text for attribute, text in texts.items() if context.has_attribute(attribute)
+        ] or [split_sentences(texts[attribute])[0] for attribute in ("benefit", "application")]
     if not sentences[0].startswith(name):
         sentences[0] = f"{name}: {sentences[0]}"
     source = format_sources(context, scheme.sources)
@@ -93,5 +93,5 @@ def answer_government_scheme(context: Context) -> Answer:
         subject=name,
         reasons=[texts["benefit"], texts["eligibility"]],
         suggestions=("eligibility", "application"),
-        query=context.query.merge_slots(Query(scheme_code=scheme.code)),
+        request=context.request.merge_slots(Request(scheme_code=scheme.code)),
     )

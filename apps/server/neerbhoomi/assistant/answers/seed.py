@@ -71,15 +71,15 @@ def answer_seed_variety(context: Context) -> Answer:
     names = format_list(context.language, varieties[:SPOKEN_VARIETY_COUNT])
     recommendation = context.translate("cultivation.seed.varieties", varieties=names)
     sentences: list[str | None]
-    if context.has_aspect("seed_treatment"):
+    if context.has_attribute("seed_treatment"):
         sentences = [treatment, seed_rate]
-    elif context.has_aspect("seed_rate"):
-        is_about_variety = "variety" in context.query.concepts
+    elif context.has_attribute("seed_rate"):
+        is_about_variety = "variety" in context.request.attributes
         sentences = [seed_rate, recommendation if is_about_variety else rate_note, treatment]
-    elif context.query.has_condition or context.query.season_code:
+    elif context.request.has_condition or context.request.season_code:
         sentences = [recommendation, context.translate("cultivation.seed.unknown_fit")]
-    elif "buying_seed" in context.query.topic_codes or context.has_aspect("location"):
-        summary = load_knowledge_base().topics["buying_seed"].summary
+    elif "buying_seed" in context.request.topic_codes or context.has_attribute("location"):
+        summary = load_knowledge_base().topics["buying_seed"].facts[0].text
         sentences = [context.get_text(summary), recommendation]
     else:
         sentences = [recommendation, supplier]

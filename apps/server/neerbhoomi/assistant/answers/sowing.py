@@ -68,7 +68,7 @@ def render_periods(
     context: Context, guide: CropGuide, periods: Sequence[SowingPeriod]
 ) -> list[str]:
     """Word the season named, or else the next one, and then the others."""
-    season_code = context.query.season_code
+    season_code = context.request.season_code
     method = "sowing" if guide.seed_rate.unit in ("kg", "g") else "planting"
     period, *others = sorted(periods, key=lambda item: item.window.season.code != season_code)
     sentences = [
@@ -89,10 +89,10 @@ def render_periods(
 
 
 def answer_sowing_date(context: Context) -> Answer:
-    if context.has_aspect("any_crop"):
+    if context.has_attribute("any_crop"):
         return answer_crop_choice(context)
     guide, topic_answer = context.guide, answer_topic(context, "sowing")
-    is_about_time = "time" in context.query.concepts
+    is_about_time = "time" in context.request.attributes
     if topic_answer and not is_about_time:
         return topic_answer
     if guide is None:
@@ -115,7 +115,7 @@ def answer_sowing_date(context: Context) -> Answer:
         source=format_sources(context, guide.sources),
     )
     dates = render_periods(context, guide, periods)
-    is_about_spacing = context.has_aspect("spacing") and not is_about_time
+    is_about_spacing = context.has_attribute("spacing") and not is_about_time
     return Answer(
         [spacing, seed_rate, *dates] if is_about_spacing else [*[*dates, seed_rate][:2], note],
         cards=[card],

@@ -10,7 +10,7 @@ from neerbhoomi.assistant.answers.fallbacks import ask_for_field
 from neerbhoomi.assistant.answers.wording import format_day, format_depth
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget, Intent
-from neerbhoomi.assistant.state import DialogueState, PendingWatering, Query
+from neerbhoomi.assistant.state import DialogueState, PendingWatering, Request
 from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
 from neerbhoomi.irrigation_events.waterings import (
@@ -24,12 +24,12 @@ from neerbhoomi.irrigation_events.waterings import (
 from neerbhoomi.localization.formatting import format_date, format_duration
 
 
-def choose_amount(field: Field, query: Query, *, is_complete: bool) -> WateringAmount:
+def choose_amount(field: Field, request: Request, *, is_complete: bool) -> WateringAmount:
     """Without a pump set-up, hours give no depth, and the watering counts as a full one."""
-    if query.depth_mm:
-        return WateringAmount(gross_mm=query.depth_mm)
+    if request.depth_mm:
+        return WateringAmount(gross_mm=request.depth_mm)
     state = load_field_state(field)
-    minutes = query.duration_minutes
+    minutes = request.duration_minutes
     if minutes is None and not is_complete:
         minutes = find_partial_run_minutes(state.system)
     has_flow = state.system.net_mm_per_minute is not None
@@ -57,14 +57,14 @@ def refuse_watering(context: Context, error_code: str) -> Answer:
 
 
 def propose_watering(context: Context, state: DialogueState) -> Answer:
-    field, minutes = context.crop_field, context.query.duration_minutes
+    field, minutes = context.crop_field, context.request.duration_minutes
     if field is None:
         return ask_for_field(context)
     if minutes and minutes > MAX_DURATION_MINUTES:
         return refuse_watering(context, "watering_too_deep")
     previous = state.watering
     is_complete = state.awaits_watering_date or (previous is not None and previous.is_complete)
-    amount = choose_amount(field, context.query, is_complete=is_complete)
+    amount = choose_amount(field, context.request, is_complete=is_complete)
     try:
         check_log_date(field, context.asked_date)
         build_amount_columns(field, amount)
@@ -75,11 +75,11 @@ def propose_watering(context: Context, state: DialogueState) -> Answer:
     if minutes and amount == WateringAmount():
         duration = format_duration(context.language, minutes)
         note = context.translate("watering_log.no_pump", duration=duration)
-    query = context.query.merge_slots(Query(field_id=field.id))
+    request = context.request.merge_slots(Request(field_id=field.id))
     pending = PendingWatering(
-        event_id=uuid4(), date=context.asked_date, query=query, is_complete=is_complete
+        event_id=uuid4(), date=context.asked_date, request=request, is_complete=is_complete
     )
-    if previous and previous.is_logged and previous.query.field_id == field.id:
+    if previous and previous.is_logged and previous.request.field_id == field.id:
         pending = pending.model_copy(update={"event_id": previous.event_id, "is_logged": True})
     question_name = "correction" if pending.is_logged else "question"
     return Answer(
@@ -88,15 +88,15 @@ def propose_watering(context: Context, state: DialogueState) -> Answer:
         is_answered=False,
         suggestions=("yes", "no"),
         watering=pending,
-        query=Query(intent=Intent.IRRIGATION, field_id=field.id),
+        request=Request(intent=Intent.IRRIGATION, field_id=field.id),
     )
 
 
 def confirm_watering(context: Context, pending: PendingWatering) -> Answer:
     field = context.field
-    if field is None or field.id != pending.query.field_id:
+    if field is None or field.id != pending.request.field_id:
         return refuse_watering(context, "field_not_found")
-    amount = choose_amount(field, pending.query, is_complete=pending.is_complete)
+    amount = choose_amount(field, pending.request, is_complete=pending.is_complete)
     store_watering = update_irrigation_event if pending.is_logged else create_irrigation_event
     try:
         store_watering(field, pending.event_id, pending.date, amount)

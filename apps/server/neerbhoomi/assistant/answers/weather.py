@@ -147,10 +147,10 @@ def render_frost(context: Context, field: Field, weather: FieldWeather) -> str |
 
 
 def render_forecast(context: Context, field: Field, weather: FieldWeather) -> list[str | None]:
-    if context.has_aspect("frost") and context.asked_date >= context.today:
+    if context.has_attribute("frost") and context.asked_date >= context.today:
         return [render_frost(context, field, weather)]
-    is_open_ended = context.has_aspect("rain") and context.query.day_count is None
-    day_count = OUTLOOK_DAY_COUNT if is_open_ended else context.query.day_count or 1
+    is_open_ended = context.has_attribute("rain") and context.request.day_count is None
+    day_count = OUTLOOK_DAY_COUNT if is_open_ended else context.request.day_count or 1
     days = list_days(context, weather, day_count)
     if len(days) > 1:
         temperatures = render_temperatures(context, days)
@@ -167,16 +167,16 @@ def render_forecast(context: Context, field: Field, weather: FieldWeather) -> li
         day=format_day(context, day.date),
         conditions=render_conditions(context, day),
     )
-    is_general = context.query.day_count is None and not context.has_aspect("wind")
+    is_general = context.request.day_count is None and not context.has_attribute("wind")
     detail = render_rain_outlook(context, week) if is_general else render_wind(context, day)
-    if context.query.depth_mm or (context.has_aspect("rain") and day.date < context.today):
+    if context.request.depth_mm or (context.has_attribute("rain") and day.date < context.today):
         detail = context.translate("weather.correct_rain")
     return [summary, render_first_warning(context, field, week), detail]
 
 
 def answer_weather(context: Context) -> Answer:
     protection = answer_topic(context, "weather")
-    if protection and context.has_aspect("protection"):
+    if protection and context.has_attribute("protection"):
         return protection
     field = context.field
     if field is None:
@@ -187,7 +187,7 @@ def answer_weather(context: Context) -> Answer:
         return answer_without_weather(context, weather)
 
     week = list_days(context, weather, OUTLOOK_DAY_COUNT)
-    names_place = context.has_aspect("place") and context.query.place_names
+    names_place = context.has_attribute("place") and context.request.place_names
     own_fields_only = context.translate("weather.own_fields_only") if names_place else None
     title = context.translate("weather.title")
     texts = {day: render_conditions(context, day).capitalize() for day in week}

@@ -42,8 +42,8 @@ def is_too_late(context: Context, herbicide: Herbicide) -> bool:
 
 def choose_herbicides(context: Context, herbicides: tuple[Herbicide, ...]) -> list[Herbicide]:
     """Return the herbicide named, or those for the kind of weed named, timely ones first."""
-    named = [item for item in herbicides if item.ingredient.code == context.query.ingredient_code]
-    targets = [target for target in ("grasses", "broadleaf") if context.has_aspect(target)]
+    named = [item for item in herbicides if item.ingredient.code == context.request.ingredient_code]
+    targets = [target for target in ("grasses", "broadleaf") if context.has_attribute(target)]
     suitable = [item for item in herbicides if not targets or item.target in (*targets, "mixed")]
     return named or sorted(
         suitable, key=lambda item: (is_too_late(context, item), item.target not in targets)

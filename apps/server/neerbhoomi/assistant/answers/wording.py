@@ -85,7 +85,9 @@ def format_reference_area(context: Context) -> str:
 
 def choose_area(context: Context) -> tuple[float, str]:
     """Return the area named, or the field's, or the reference area: in hectares and in words."""
-    area_ha = context.query.area_ha or (context.crop_field.area_ha if context.crop_field else None)
+    area_ha = context.request.area_ha or (
+        context.crop_field.area_ha if context.crop_field else None
+    )
     if area_ha is None:
         return get_reference_area_ha(context), format_reference_area(context)
     return area_ha, format_area(context.preferences, area_ha)

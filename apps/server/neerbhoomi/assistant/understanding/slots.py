@@ -1,11 +1,11 @@
-"""Fills a query's slots from a sentence."""
+"""Fills a request's slots from a sentence."""
 
 from datetime import date
 from itertools import pairwise
 from uuid import UUID
 
 from neerbhoomi.agronomy.durations import DAYS_PER_YEAR
-from neerbhoomi.assistant.state import Query
+from neerbhoomi.assistant.state import Request
 from neerbhoomi.assistant.understanding.interpreter import load_interpreter
 from neerbhoomi.assistant.understanding.sentences import Sentence
 from neerbhoomi.assistant.understanding.words import is_numeral, split_words
@@ -110,10 +110,10 @@ def find_crop_code(sentence: Sentence) -> str | None:
 
 def extract_slots(
     sentence: Sentence, today: date, *, is_past: bool, bighas_per_acre: float | None
-) -> Query:
+) -> Request:
     field_code = sentence.find_code("field")
     day_offset, day_count = read_days(sentence, today, is_past) or (None, None)
-    return Query(
+    return Request(
         field_id=UUID(field_code) if field_code else None,
         crop_code=find_crop_code(sentence),
         form_codes=tuple(sentence.list_codes("form")),
@@ -126,8 +126,7 @@ def extract_slots(
         scheme_question_codes=tuple(sentence.list_codes("scheme_question")),
         topic_codes=tuple(sentence.list_codes("topic")),
         season_code=sentence.find_code("season"),
-        aspects=tuple(sentence.list_codes("aspect")),
-        concepts=tuple(sentence.list_codes("concept")),
+        attributes=(*sentence.list_codes("attribute"), *sentence.list_codes("concept")),
         day_offset=day_offset,
         day_count=day_count,
         area_ha=read_area_ha(sentence, bighas_per_acre),

@@ -66,7 +66,7 @@ def list_names() -> Iterator[tuple[str, str, str]]:
         for code, term in terms.items():
             yield from ((kind, code, name) for name in term.all_names)
     yield from list_variety_names()
-    for file_name in ("vocabulary.yaml", "concepts.yaml"):
-        for kind, names_by_code in read_data_file(DATA_DIRECTORY / file_name).items():
+    for path in sorted(DATA_DIRECTORY.glob("vocabulary/*.yaml")):
+        for kind, names_by_code in read_data_file(path).items():
             for code, names in names_by_code.items():
                 yield from ((kind, code, name) for name in names.split(","))

@@ -1,4 +1,4 @@
-"""Schemes, support prices and topics that concern no single crop."""
+"""Schemes and support prices."""
 
 from typing import Annotated, Literal
 
@@ -38,13 +38,4 @@ class SupportPrice(KnowledgeModel):
     marketing_year: Annotated[str, Field(pattern=r"^20\d\d(-\d\d)?$")]
     rupees_per_quintal: PositiveInt
     grade: LocalizedText | None = None
-    sources: SourceReferences
-
-
-class Topic(Term):
-    """`summary` is spoken, in at most two sentences; `details` are the lines of the card."""
-
-    category: Literal["weather", "fertilizer", "pest", "weed", "irrigation", "sowing", "harvest"]
-    summary: LocalizedText
-    details: tuple[LocalizedText, ...] = ()
     sources: SourceReferences

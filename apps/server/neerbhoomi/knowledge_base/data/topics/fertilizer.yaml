@@ -2,134 +2,146 @@
   category: fertilizer
   name: {en: soil testing, hi: मिट्टी की जांच, ta: மண் பரிசோதனை}
   aliases: [soil test, test my soil, soil tested, soil sample, soil sampling, मिट्टी जांच, मिट्टी की जाँच, मिट्टी परीक्षण, मृदा परीक्षण, मिट्टी का नमूना, mitti ki janch, mitti jaanch, mitti parikshan, மண் மாதிரி, மண் ஆய்வு, mann parisothanai]
-  summary:
-    en: Before adding fertilizer, take a slice of soil 15 centimetres deep from about ten spots across the field. Mix them, dry half a kilo in the shade and take it to the agriculture office or a soil laboratory.
-    hi: खाद डालने से पहले खेत में करीब दस जगह से 15 सेंटीमीटर गहराई तक मिट्टी लें। सबको मिलाकर आधा किलो छाया में सुखाएं और कृषि कार्यालय या जांच प्रयोगशाला में दें।
-    ta: உரம் இடும் முன் வயலில் பத்து இடங்களில் 15 சென்டிமீட்டர் ஆழம் வரை மண் எடுங்கள். அவற்றைக் கலந்து அரை கிலோவை நிழலில் உலர்த்தி, வேளாண் அலுவலகத்திலோ பரிசோதனை நிலையத்திலோ கொடுங்கள்.
-  details:
-    - en: Avoid bunds, manure heaps and the shade of trees.
-      hi: मेड़, खाद के ढेर और पेड़ के नीचे से नमूना न लें।
-      ta: வரப்பு, எருக்குவியல், மர நிழலில் மாதிரி எடுக்காதீர்கள்.
-  sources: [model_written]
+  facts:
+    - text:
+        en: Before adding fertilizer, take a slice of soil 15 centimetres deep from about ten spots across the field. Mix them, dry half a kilo in the shade and take it to the agriculture office or a soil laboratory.
+        hi: खाद डालने से पहले खेत में करीब दस जगह से 15 सेंटीमीटर गहराई तक मिट्टी लें। सबको मिलाकर आधा किलो छाया में सुखाएं और कृषि कार्यालय या जांच प्रयोगशाला में दें।
+        ta: உரம் இடும் முன் வயலில் பத்து இடங்களில் 15 சென்டிமீட்டர் ஆழம் வரை மண் எடுங்கள். அவற்றைக் கலந்து அரை கிலோவை நிழலில் உலர்த்தி, வேளாண் அலுவலகத்திலோ பரிசோதனை நிலையத்திலோ கொடுங்கள்.
+      details:
+        - en: Avoid bunds, manure heaps and the shade of trees.
+          hi: मेड़, खाद के ढेर और पेड़ के नीचे से नमूना न लें।
+          ta: வரப்பு, எருக்குவியல், மர நிழலில் மாதிரி எடுக்காதீர்கள்.
+      sources: [model_written]
 
 - code: organic_manure
   category: fertilizer
   name: {en: organic manure, hi: जैविक खाद, ta: இயற்கை உரம்}
   aliases: [organic fertilizer, farmyard manure, farm yard manure, fym, compost, cow dung, गोबर खाद, गोबर की खाद, कम्पोस्ट, देसी खाद, gobar khad, gobar ki khad, jaivik khad, தொழு உரம், மக்கு உரம், iyarkai uram, thozhu uram]
-  summary:
-    en: Mix 4 to 5 tonnes of well-rotted manure an acre into the soil two or three weeks before sowing, and twice that for vegetables. Fresh dung brings termites and weeds.
-    hi: बुवाई से दो-तीन हफ्ते पहले प्रति एकड़ 4 से 5 टन अच्छी सड़ी खाद मिट्टी में मिलाएं, और सब्ज़ियों में इसकी दोगुनी। कच्चे गोबर से दीमक और खरपतवार आते हैं।
-    ta: விதைப்பதற்கு இரண்டு, மூன்று வாரம் முன் ஏக்கருக்கு 4 முதல் 5 டன் மக்கிய எருவை மண்ணில் கலக்குங்கள்; காய்கறிக்கு இரு மடங்கு. பச்சைச் சாணத்தால் கரையானும் களையும் வரும்.
-  details:
-    - en: To make compost, layer crop waste with dung, keep it moist and turn it monthly for three to four months.
-      hi: कम्पोस्ट के लिए फसल के कचरे और गोबर की परतें लगाएं, नम रखें और तीन-चार महीने तक हर महीने पलटें।
-      ta: மக்கு உரத்துக்குப் பயிர்க் கழிவையும் சாணத்தையும் அடுக்கி, ஈரமாக வைத்து, மூன்று நான்கு மாதம் மாதந்தோறும் புரட்டுங்கள்.
-  sources: [model_written]
+  facts:
+    - text:
+        en: Mix 4 to 5 tonnes of well-rotted manure an acre into the soil two or three weeks before sowing, and twice that for vegetables. Fresh dung brings termites and weeds.
+        hi: बुवाई से दो-तीन हफ्ते पहले प्रति एकड़ 4 से 5 टन अच्छी सड़ी खाद मिट्टी में मिलाएं, और सब्ज़ियों में इसकी दोगुनी। कच्चे गोबर से दीमक और खरपतवार आते हैं।
+        ta: விதைப்பதற்கு இரண்டு, மூன்று வாரம் முன் ஏக்கருக்கு 4 முதல் 5 டன் மக்கிய எருவை மண்ணில் கலக்குங்கள்; காய்கறிக்கு இரு மடங்கு. பச்சைச் சாணத்தால் கரையானும் களையும் வரும்.
+      details:
+        - en: To make compost, layer crop waste with dung, keep it moist and turn it monthly for three to four months.
+          hi: कम्पोस्ट के लिए फसल के कचरे और गोबर की परतें लगाएं, नम रखें और तीन-चार महीने तक हर महीने पलटें।
+          ta: மக்கு உரத்துக்குப் பயிர்க் கழிவையும் சாணத்தையும் அடுக்கி, ஈரமாக வைத்து, மூன்று நான்கு மாதம் மாதந்தோறும் புரட்டுங்கள்.
+      sources: [model_written]
 
 - code: vermicompost
   category: fertilizer
   name: {en: vermicompost, hi: केंचुआ खाद, ta: மண்புழு உரம்}
   aliases: [vermi compost, vermicomposting, वर्मी कम्पोस्ट, वर्मीकम्पोस्ट, kenchua khad, மண் புழு உரம், manpuzhu uram]
-  summary:
-    en: Fill a shaded bed with half-rotted dung and crop waste, add earthworms and keep it just moist for two to three months. Use 1 to 2 tonnes an acre.
-    hi: छाया में बनी क्यारी में अधसड़ा गोबर और कचरा भरें, केंचुए छोड़ें और दो-तीन महीने हल्की नमी रखें। प्रति एकड़ 1 से 2 टन डालें।
-    ta: நிழலான தொட்டியில் பாதி மக்கிய சாணமும் கழிவும் இட்டு, மண்புழுக்களை விட்டு, இரண்டு மூன்று மாதம் ஈரம் காத்திடுங்கள். ஏக்கருக்கு 1 முதல் 2 டன் இடுங்கள்.
-  sources: [model_written]
+  facts:
+    - text:
+        en: Fill a shaded bed with half-rotted dung and crop waste, add earthworms and keep it just moist for two to three months. Use 1 to 2 tonnes an acre.
+        hi: छाया में बनी क्यारी में अधसड़ा गोबर और कचरा भरें, केंचुए छोड़ें और दो-तीन महीने हल्की नमी रखें। प्रति एकड़ 1 से 2 टन डालें।
+        ta: நிழலான தொட்டியில் பாதி மக்கிய சாணமும் கழிவும் இட்டு, மண்புழுக்களை விட்டு, இரண்டு மூன்று மாதம் ஈரம் காத்திடுங்கள். ஏக்கருக்கு 1 முதல் 2 டன் இடுங்கள்.
+      sources: [model_written]
 
 - code: green_manure
   category: fertilizer
   name: {en: green manure, hi: हरी खाद, ta: பசுந்தாள் உரம்}
   aliases: [dhaincha, daincha, sunhemp, sunnhemp, ढैंचा, सनई, hari khad, தக்கைப்பூண்டு, சணப்பை, pasunthal uram]
-  summary:
-    en: Sow about 20 kg of dhaincha or sunn hemp an acre, and plough it in at 45 days, before it turns woody. It can replace about a quarter of the next crop's urea.
-    hi: प्रति एकड़ करीब 20 किलो ढैंचा या सनई बोएं और 45 दिन पर, तना कड़ा होने से पहले मिट्टी में पलट दें। इससे अगली फसल का करीब एक चौथाई यूरिया बचता है।
-    ta: ஏக்கருக்கு 20 கிலோ தக்கைப்பூண்டு அல்லது சணப்பை விதைத்து, 45 நாளில் மடக்கி உழுங்கள். அடுத்த பயிருக்கான யூரியாவில் கால் பங்கு மிச்சமாகும்.
-  sources: [model_written]
+  facts:
+    - text:
+        en: Sow about 20 kg of dhaincha or sunn hemp an acre, and plough it in at 45 days, before it turns woody. It can replace about a quarter of the next crop's urea.
+        hi: प्रति एकड़ करीब 20 किलो ढैंचा या सनई बोएं और 45 दिन पर, तना कड़ा होने से पहले मिट्टी में पलट दें। इससे अगली फसल का करीब एक चौथाई यूरिया बचता है।
+        ta: ஏக்கருக்கு 20 கிலோ தக்கைப்பூண்டு அல்லது சணப்பை விதைத்து, 45 நாளில் மடக்கி உழுங்கள். அடுத்த பயிருக்கான யூரியாவில் கால் பங்கு மிச்சமாகும்.
+      sources: [model_written]
 
 - code: biofertilizer
   category: fertilizer
   name: {en: biofertilizers, hi: जैव उर्वरक, ta: உயிர் உரம்}
   aliases: [biofertilizer, bio fertilizer, rhizobium, azospirillum, azotobacter, phosphobacteria, psb, राइजोबियम, एजोटोबैक्टर, அசோஸ்பைரில்லம், ரைசோபியம், பாஸ்போபாக்டீரியா, uyir uram]
-  summary:
-    en: Use Rhizobium for pulses, Azospirillum or Azotobacter for other crops, and phosphate bacteria for all. Coat 10 kg of seed with a 200 gram packet just before sowing, and do not mix it with chemicals.
-    hi: दलहन में राइज़ोबियम, बाकी फसलों में एज़ोस्पिरिलम या एज़ोटोबैक्टर और सभी में पीएसबी लें। बुवाई से ठीक पहले 10 किलो बीज पर 200 ग्राम का पैकेट लगाएं और इसे रसायनों में न मिलाएं।
-    ta: பயறுக்கு ரைசோபியம், மற்ற பயிருக்கு அசோஸ்பைரில்லம், எல்லாவற்றுக்கும் பாஸ்போபாக்டீரியா பயன்படுத்துங்கள். விதைக்கும் முன் 10 கிலோ விதைக்கு 200 கிராம் கலக்குங்கள்; இரசாயனங்களுடன் சேர்க்காதீர்கள்.
-  sources: [model_written]
+  facts:
+    - text:
+        en: Use Rhizobium for pulses, Azospirillum or Azotobacter for other crops, and phosphate bacteria for all. Coat 10 kg of seed with a 200 gram packet just before sowing, and do not mix it with chemicals.
+        hi: दलहन में राइज़ोबियम, बाकी फसलों में एज़ोस्पिरिलम या एज़ोटोबैक्टर और सभी में पीएसबी लें। बुवाई से ठीक पहले 10 किलो बीज पर 200 ग्राम का पैकेट लगाएं और इसे रसायनों में न मिलाएं।
+        ta: பயறுக்கு ரைசோபியம், மற்ற பயிருக்கு அசோஸ்பைரில்லம், எல்லாவற்றுக்கும் பாஸ்போபாக்டீரியா பயன்படுத்துங்கள். விதைக்கும் முன் 10 கிலோ விதைக்கு 200 கிராம் கலக்குங்கள்; இரசாயனங்களுடன் சேர்க்காதீர்கள்.
+      sources: [model_written]
 
 - code: nano_urea
   category: fertilizer
   name: {en: nano urea, hi: नैनो यूरिया, ta: நானோ யூரியா}
   aliases: [nano dap, liquid urea, neno urea, नैनो डीएपी, नेनो यूरिया, நானோ டிஏபி]
-  summary:
-    en: Nano urea is sprayed on the leaves at the rate on the bottle, at tillering or branching and again before flowering. It holds very little nitrogen, so do not cut the fertilizer that you put in the soil because of it.
-    hi: नैनो यूरिया बोतल पर लिखी मात्रा में, कल्ले या शाखाएं निकलते समय और फिर फूल से पहले पत्तियों पर छिड़का जाता है। इसमें नाइट्रोजन बहुत कम होती है, इसलिए इसके भरोसे मिट्टी में दी जाने वाली खाद न घटाएं।
-    ta: நானோ யூரியாவைப் புட்டியில் உள்ள அளவில், தூர் கட்டும்போதும் பூக்கும் முன்பும் இலையில் தெளிக்கலாம். இதில் தழைச்சத்து மிகக் குறைவு, எனவே இதை நம்பி மண்ணில் இடும் உரத்தைக் குறைக்காதீர்கள்.
-  sources: [model_written]
+  facts:
+    - text:
+        en: Nano urea is sprayed on the leaves at the rate on the bottle, at tillering or branching and again before flowering. It holds very little nitrogen, so do not cut the fertilizer that you put in the soil because of it.
+        hi: नैनो यूरिया बोतल पर लिखी मात्रा में, कल्ले या शाखाएं निकलते समय और फिर फूल से पहले पत्तियों पर छिड़का जाता है। इसमें नाइट्रोजन बहुत कम होती है, इसलिए इसके भरोसे मिट्टी में दी जाने वाली खाद न घटाएं।
+        ta: நானோ யூரியாவைப் புட்டியில் உள்ள அளவில், தூர் கட்டும்போதும் பூக்கும் முன்பும் இலையில் தெளிக்கலாம். இதில் தழைச்சத்து மிகக் குறைவு, எனவே இதை நம்பி மண்ணில் இடும் உரத்தைக் குறைக்காதீர்கள்.
+      sources: [model_written]
 
 - code: foliar_feeding
   category: fertilizer
   name: {en: foliar feeding, hi: पत्तियों पर खाद का छिड़काव, ta: இலைவழி உரம்}
   aliases: [foliar spray, water soluble fertilizer, 19 19 19, 0 52 34, 0 0 50, 13 0 45, npk spray, घुलनशील खाद, एनपीके स्प्रे, இலைவழி தெளிப்பு, நீரில் கரையும் உரம்]
-  summary:
-    en: Spray 5 to 10 grams of soluble fertilizer a litre in the evening, in about 150 litres an acre. Use a balanced grade for growth, a phosphate-rich one before flowering and a potash-rich one while grain or fruit fills.
-    hi: शाम को 5 से 10 ग्राम घुलनशील खाद प्रति लीटर, करीब 150 लीटर पानी प्रति एकड़ में छिड़कें। बढ़वार के लिए संतुलित, फूल से पहले फॉस्फोरस वाली और दाना या फल भरते समय पोटाश वाली खाद लें।
-    ta: நீரில் கரையும் உரத்தை லிட்டருக்கு 5 முதல் 10 கிராம், ஏக்கருக்கு 150 லிட்டர் நீரில் மாலையில் தெளியுங்கள். வளர்ச்சிக்குச் சமச்சீர் உரமும், பூக்கும் முன் மணிச்சத்தும், காய் பிடிக்கும்போது சாம்பல் சத்தும் கொடுங்கள்.
-  sources: [model_written]
+  facts:
+    - text:
+        en: Spray 5 to 10 grams of soluble fertilizer a litre in the evening, in about 150 litres an acre. Use a balanced grade for growth, a phosphate-rich one before flowering and a potash-rich one while grain or fruit fills.
+        hi: शाम को 5 से 10 ग्राम घुलनशील खाद प्रति लीटर, करीब 150 लीटर पानी प्रति एकड़ में छिड़कें। बढ़वार के लिए संतुलित, फूल से पहले फॉस्फोरस वाली और दाना या फल भरते समय पोटाश वाली खाद लें।
+        ta: நீரில் கரையும் உரத்தை லிட்டருக்கு 5 முதல் 10 கிராம், ஏக்கருக்கு 150 லிட்டர் நீரில் மாலையில் தெளியுங்கள். வளர்ச்சிக்குச் சமச்சீர் உரமும், பூக்கும் முன் மணிச்சத்தும், காய் பிடிக்கும்போது சாம்பல் சத்தும் கொடுங்கள்.
+      sources: [model_written]
 
 - code: micronutrients
   category: fertilizer
   name: {en: micronutrients, hi: सूक्ष्म पोषक तत्व, ta: நுண்ணூட்டச் சத்து}
   aliases: [micronutrient, micro nutrient, micro nutrients, सूक्ष्म तत्व, माइक्रोन्यूट्रिएंट, நுண்ணூட்டம், நுண்ணூட்டக் கலவை, nunnoottam, sukshm poshak, suksham poshak]
-  summary:
-    en: 'Zinc is the one most often short: add 10 kg of 21 percent zinc sulphate an acre at sowing, apart from DAP. Add boron or iron only when a soil test or the leaves show a need.'
-    hi: 'सबसे ज़्यादा कमी जिंक की होती है: बुवाई पर प्रति एकड़ 10 किलो 21 प्रतिशत वाला जिंक सल्फेट, डीएपी से अलग डालें। बोरॉन या लोहा तभी दें जब जांच या पत्तियों में कमी दिखे।'
-    ta: 'துத்தநாகமே அதிகம் குறைகிறது: விதைக்கும்போது ஏக்கருக்கு 10 கிலோ 21 சதவீத ஜிங்க் சல்பேட்டை டிஏபியுடன் கலக்காமல் இடுங்கள். போரான், இரும்பைப் பற்றாக்குறை தெரிந்தால் மட்டும் இடுங்கள்.'
-  sources: [model_written]
+  facts:
+    - text:
+        en: 'Zinc is the one most often short: add 10 kg of 21 percent zinc sulphate an acre at sowing, apart from DAP. Add boron or iron only when a soil test or the leaves show a need.'
+        hi: 'सबसे ज़्यादा कमी जिंक की होती है: बुवाई पर प्रति एकड़ 10 किलो 21 प्रतिशत वाला जिंक सल्फेट, डीएपी से अलग डालें। बोरॉन या लोहा तभी दें जब जांच या पत्तियों में कमी दिखे।'
+        ta: 'துத்தநாகமே அதிகம் குறைகிறது: விதைக்கும்போது ஏக்கருக்கு 10 கிலோ 21 சதவீத ஜிங்க் சல்பேட்டை டிஏபியுடன் கலக்காமல் இடுங்கள். போரான், இரும்பைப் பற்றாக்குறை தெரிந்தால் மட்டும் இடுங்கள்.'
+      sources: [model_written]
 
 - code: dap_substitute
   category: fertilizer
   name: {en: substitutes for DAP, hi: डीएपी का विकल्प, ta: டிஏபிக்கு மாற்று}
   aliases: [instead of dap, single super phosphate, superphosphate, ssp, डीएपी की जगह, सुपर फास्फेट, एसएसपी, dap ki jagah, சூப்பர் பாஸ்பேட், டிஏபிக்கு பதில்]
-  summary:
-    en: Three bags of single superphosphate with 20 kg of urea replace one bag of DAP. They also supply sulphur, which suits oilseeds and pulses.
-    hi: डीएपी की एक बोरी की जगह सिंगल सुपर फॉस्फेट की तीन बोरी और 20 किलो यूरिया डालें। इससे गंधक भी मिलता है, जो तिलहन और दलहन के लिए अच्छा है।
-    ta: ஒரு மூட்டை டிஏபிக்குப் பதில் மூன்று மூட்டை சூப்பர் பாஸ்பேட்டும் 20 கிலோ யூரியாவும் இடலாம். இதில் கிடைக்கும் கந்தகம் எண்ணெய் வித்துக்கும் பயறுக்கும் நல்லது.
-  sources: [model_written]
+  facts:
+    - text:
+        en: Three bags of single superphosphate with 20 kg of urea replace one bag of DAP. They also supply sulphur, which suits oilseeds and pulses.
+        hi: डीएपी की एक बोरी की जगह सिंगल सुपर फॉस्फेट की तीन बोरी और 20 किलो यूरिया डालें। इससे गंधक भी मिलता है, जो तिलहन और दलहन के लिए अच्छा है।
+        ta: ஒரு மூட்டை டிஏபிக்குப் பதில் மூன்று மூட்டை சூப்பர் பாஸ்பேட்டும் 20 கிலோ யூரியாவும் இடலாம். இதில் கிடைக்கும் கந்தகம் எண்ணெய் வித்துக்கும் பயறுக்கும் நல்லது.
+      sources: [model_written]
 
 - code: problem_soil
   category: fertilizer
   name: {en: 'salty, alkaline and acid soil', hi: 'ऊसर, खारी और अम्लीय मिट्टी', ta: 'களர், உவர், அமில மண்'}
   aliases: [saline soil, alkaline soil, sodic soil, acidic soil, acid soil, soil ph, ऊसर, क्षारीय मिट्टी, खारी मिट्टी, अम्लीय मिट्टी, usar, களர் நிலம், உவர் நிலம், களர் மண், உவர் மண், kalar nilam]
-  summary:
-    en: 'Have the soil tested first: alkaline soil needs gypsum, acid soil needs lime, and salty soil needs flushing with good water and drainage. Green manure and compost help all three.'
-    hi: 'पहले मिट्टी की जांच कराएं: क्षारीय मिट्टी में जिप्सम, अम्लीय में चूना, और खारी मिट्टी में मीठा पानी भरकर निकालना होता है। हरी खाद और कम्पोस्ट तीनों में मदद करते हैं।'
-    ta: 'முதலில் மண் பரிசோதனை செய்யுங்கள்: களருக்கு ஜிப்சம், அமில மண்ணுக்குச் சுண்ணாம்பு, உவருக்கு நல்ல நீரைத் தேக்கி வடித்தல் தேவை. பசுந்தாள் உரமும் எருவும் மூன்றுக்கும் உதவும்.'
-  sources: [model_written]
+  facts:
+    - text:
+        en: 'Have the soil tested first: alkaline soil needs gypsum, acid soil needs lime, and salty soil needs flushing with good water and drainage. Green manure and compost help all three.'
+        hi: 'पहले मिट्टी की जांच कराएं: क्षारीय मिट्टी में जिप्सम, अम्लीय में चूना, और खारी मिट्टी में मीठा पानी भरकर निकालना होता है। हरी खाद और कम्पोस्ट तीनों में मदद करते हैं।'
+        ta: 'முதலில் மண் பரிசோதனை செய்யுங்கள்: களருக்கு ஜிப்சம், அமில மண்ணுக்குச் சுண்ணாம்பு, உவருக்கு நல்ல நீரைத் தேக்கி வடித்தல் தேவை. பசுந்தாள் உரமும் எருவும் மூன்றுக்கும் உதவும்.'
+      sources: [model_written]
 
 - code: natural_farming
   category: fertilizer
   name: {en: organic and natural farming, hi: जैविक और प्राकृतिक खेती, ta: இயற்கை விவசாயம்}
   aliases: [organic farming, natural farming, jeevamrut, jeevamrit, panchagavya, जैविक खेती, प्राकृतिक खेती, जीवामृत, पंचगव्य, jaivik kheti, ஜீவாமிர்தம், பஞ்சகவ்யா, பஞ்சகவ்யம், iyarkai vivasayam]
-  summary:
-    en: Start on a small part of the farm, because yields often dip for two or three years. Feed the soil with compost, green manure and pulses in rotation, and manage pests with traps, neem and Trichoderma.
-    hi: खेत के छोटे हिस्से से शुरू करें, क्योंकि दो-तीन साल उपज अक्सर घटती है। कम्पोस्ट, हरी खाद और दलहन के फसल चक्र से मिट्टी सुधारें और कीट-रोग के लिए ट्रैप, नीम और ट्राइकोडर्मा अपनाएं।
-    ta: முதல் இரண்டு மூன்று ஆண்டு மகசூல் குறையலாம், எனவே சிறு பகுதியில் தொடங்குங்கள். எரு, பசுந்தாள், பயறுச் சுழற்சியால் மண்ணை வளப்படுத்தி, பொறி, வேம்பு, டிரைக்கோடெர்மாவால் பூச்சி நோயைக் கட்டுப்படுத்துங்கள்.
-  details:
-    - en: For an acre of jeevamrit, ferment 10 kg of dung, 10 litres of cow urine and 2 kg each of jaggery and pulse flour in 200 litres of water for three days.
-      hi: एक एकड़ के जीवामृत के लिए 10 किलो गोबर, 10 लीटर गोमूत्र और 2 किलो गुड़ व उतना ही बेसन 200 लीटर पानी में तीन दिन सड़ाएं।
-      ta: ஒரு ஏக்கர் ஜீவாமிர்தத்துக்கு 10 கிலோ சாணம், 10 லிட்டர் கோமியம், தலா 2 கிலோ வெல்லம், பயறு மாவை 200 லிட்டர் நீரில் மூன்று நாள் நொதிக்க விடுங்கள்.
-  sources: [model_written]
+  facts:
+    - text:
+        en: Start on a small part of the farm, because yields often dip for two or three years. Feed the soil with compost, green manure and pulses in rotation, and manage pests with traps, neem and Trichoderma.
+        hi: खेत के छोटे हिस्से से शुरू करें, क्योंकि दो-तीन साल उपज अक्सर घटती है। कम्पोस्ट, हरी खाद और दलहन के फसल चक्र से मिट्टी सुधारें और कीट-रोग के लिए ट्रैप, नीम और ट्राइकोडर्मा अपनाएं।
+        ta: முதல் இரண்டு மூன்று ஆண்டு மகசூல் குறையலாம், எனவே சிறு பகுதியில் தொடங்குங்கள். எரு, பசுந்தாள், பயறுச் சுழற்சியால் மண்ணை வளப்படுத்தி, பொறி, வேம்பு, டிரைக்கோடெர்மாவால் பூச்சி நோயைக் கட்டுப்படுத்துங்கள்.
+      details:
+        - en: For an acre of jeevamrit, ferment 10 kg of dung, 10 litres of cow urine and 2 kg each of jaggery and pulse flour in 200 litres of water for three days.
+          hi: एक एकड़ के जीवामृत के लिए 10 किलो गोबर, 10 लीटर गोमूत्र और 2 किलो गुड़ व उतना ही बेसन 200 लीटर पानी में तीन दिन सड़ाएं।
+          ta: ஒரு ஏக்கர் ஜீவாமிர்தத்துக்கு 10 கிலோ சாணம், 10 லிட்டர் கோமியம், தலா 2 கிலோ வெல்லம், பயறு மாவை 200 லிட்டர் நீரில் மூன்று நாள் நொதிக்க விடுங்கள்.
+      sources: [model_written]
 
 - code: sulphur_nutrition
   category: fertilizer
   name: {en: sulphur and gypsum, hi: गंधक और जिप्सम, ta: கந்தகமும் ஜிப்சமும்}
   aliases: [sulphur, sulfur, gypsum, bentonite, सल्फर, गंधक, जिप्सम, gandhak, jipsam, salfar, கந்தகம், ஜிப்சம்]
-  summary:
-    en: Oilseeds, pulses, onion and garlic need sulphur most, and about 100 kg of gypsum an acre at sowing supplies it. For groundnut, put 100 to 160 kg an acre beside the plants at flowering and hoe it in.
-    hi: तिलहन, दलहन, प्याज़ और लहसुन को गंधक सबसे ज़्यादा चाहिए, जो बुवाई पर प्रति एकड़ करीब 100 किलो जिप्सम से मिल जाता है। मूंगफली में फूल आने पर प्रति एकड़ 100 से 160 किलो जिप्सम पौधों के पास डालकर गुड़ाई करें।
-    ta: எண்ணெய் வித்து, பயறு, வெங்காயம், பூண்டுக்குக் கந்தகம் அதிகம் தேவை; விதைக்கும்போது ஏக்கருக்குச் சுமார் 100 கிலோ ஜிப்சம் இட்டால் போதும். நிலக்கடலைக்குப் பூக்கும்போது ஏக்கருக்கு 100 முதல் 160 கிலோ ஜிப்சம் இட்டு மண் அணையுங்கள்.
-  details:
-    - en: Single superphosphate also holds sulphur, so a field that got it needs less. The gypsum for reclaiming sodic soil is far more, and is set by a soil test.
-      hi: सिंगल सुपर फॉस्फेट में भी गंधक होता है, इसलिए वह डाला हो तो ज़रूरत कम रहती है। ऊसर सुधार में जिप्सम कहीं ज़्यादा लगता है और उसकी मात्रा मिट्टी की जांच से तय होती है।
-      ta: சூப்பர் பாஸ்பேட்டிலும் கந்தகம் உண்டு; அதை இட்ட வயலுக்குக் குறைவாகவே தேவை. களர் நிலத்தைச் சீராக்க மிக அதிக ஜிப்சம் தேவை; அளவை மண் பரிசோதனையே முடிவு செய்யும்.
-  sources: [model_written]
+  facts:
+    - text:
+        en: Oilseeds, pulses, onion and garlic need sulphur most, and about 100 kg of gypsum an acre at sowing supplies it. For groundnut, put 100 to 160 kg an acre beside the plants at flowering and hoe it in.
+        hi: तिलहन, दलहन, प्याज़ और लहसुन को गंधक सबसे ज़्यादा चाहिए, जो बुवाई पर प्रति एकड़ करीब 100 किलो जिप्सम से मिल जाता है। मूंगफली में फूल आने पर प्रति एकड़ 100 से 160 किलो जिप्सम पौधों के पास डालकर गुड़ाई करें।
+        ta: எண்ணெய் வித்து, பயறு, வெங்காயம், பூண்டுக்குக் கந்தகம் அதிகம் தேவை; விதைக்கும்போது ஏக்கருக்குச் சுமார் 100 கிலோ ஜிப்சம் இட்டால் போதும். நிலக்கடலைக்குப் பூக்கும்போது ஏக்கருக்கு 100 முதல் 160 கிலோ ஜிப்சம் இட்டு மண் அணையுங்கள்.
+      details:
+        - en: Single superphosphate also holds sulphur, so a field that got it needs less. The gypsum for reclaiming sodic soil is far more, and is set by a soil test.
+          hi: सिंगल सुपर फॉस्फेट में भी गंधक होता है, इसलिए वह डाला हो तो ज़रूरत कम रहती है। ऊसर सुधार में जिप्सम कहीं ज़्यादा लगता है और उसकी मात्रा मिट्टी की जांच से तय होती है।
+          ta: சூப்பர் பாஸ்பேட்டிலும் கந்தகம் உண்டு; அதை இட்ட வயலுக்குக் குறைவாகவே தேவை. களர் நிலத்தைச் சீராக்க மிக அதிக ஜிப்சம் தேவை; அளவை மண் பரிசோதனையே முடிவு செய்யும்.
+      sources: [model_written]

@@ -87,7 +87,7 @@ unit:
   kanal: kanal, कनाल
 
 # Which part of an intent's content to speak. The card holds all of it.
-aspect:
+attribute:
   rain: rain, rainfall, shower, monsoon, barish, baarish, barsat, varsha, barsega, बारिश, बरसात, वर्षा, बरसेगा, बूंदाबांदी, मानसून, மழை, பருவமழை, mazhai, mazha, malai, mavath, mawath, मावठ
   wind: wind, windy, storm, cyclone, humidity, hawa, aandhi, toofan, हवा, आँधी, तूफान, காற்று, காத்து, புயல், ஈரப்பதம், kaathu, kaatru, puyal
   protection: protect, protection, save, prevent, control, management, measure, injury, damage, bachav, bachao, bachaye, bachane, upay, बचाव, बचाएँ, बचाऊँ, बचाने, उपाय, காப்பது, பாதுகாப்பது, பாதுகாக்க, காப்பாற்ற, kaapatha
