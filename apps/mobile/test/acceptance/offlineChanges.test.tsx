@@ -186,7 +186,13 @@ test("with a full storage and no network, the app says that a change is not save
 });
 
 test("after day 1 of a longer run, the next day shows the advice for day 2", async () => {
-  const { api, fieldIds, restart } = await renderApp({ scenario: "irrigation_limited_power" });
+  const app = await renderApp({ scenario: "irrigation_limited_power" });
+  const { api, fieldIds, restart } = app;
+  await pressButton(t("irrigation:actions.no"));
+  await waitFor(() =>
+    expect(openStoredQueue(app).getItems()).toMatchObject([{ status: "delivered" }]),
+  );
+  await waitForArchive(app);
   const { advice } = await api.request("GET /fields/{fieldId}/irrigation", {
     path: { fieldId: fieldIds[0] },
   });
