@@ -69,6 +69,15 @@ class IndexValues(NamedTuple):
     def ndre_residual(self) -> float:
         return self.ndre - float(estimate_indices(IndexName.NDRE, self.ndvi))
 
+    def measure_deficit(self, reference: "IndexValues") -> float:
+        """Return the summed shortfall of greenness, leaf water and leaf colour."""
+        pairs = (
+            (reference.ndvi, self.ndvi),
+            (reference.leaf_water, self.leaf_water),
+            (reference.ndre, self.ndre),
+        )
+        return sum(max(0, expected - actual) for expected, actual in pairs)
+
 
 class IndexAnomalies(NamedTuple):
     """Also the columns of every matrix of scores or flags."""

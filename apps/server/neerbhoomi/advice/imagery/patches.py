@@ -58,7 +58,7 @@ def build_patch(
         values=values,
         reference=scene.reference,
         anomalies=IndexAnomalies(*(flagged_weights >= flagged_weights.max() / 2).tolist()),
-        magnitude=float(weights.sum()),
+        magnitude=scene.grid.measure_area(zone_ids) * values.measure_deficit(scene.reference),
         is_stressed=is_grown and bool(scene.stress_flags[zone_ids].any()),
         greener_date=find_greener_date(zone_ids, values.ndvi + MIN_PATCH_DECLINE, earlier_scenes),
         has_readable_leaves=is_grown and scene.reference.ndvi >= MIN_CLOSED_NDVI,

@@ -71,17 +71,17 @@ def classify_trend(previous: Stand, stand: Stand) -> Trend:
 
 
 def inherit_cause(previous: Stand, stand: Stand) -> Stand:
-    """Keep the anomalies of a patch that was thin before its leaves looked dry or pale.
+    """Keep the anomalies of a patch that has been thin, and nothing else, from the start.
 
-    A lack of water or nitrogen shows in the leaves before it thins a stand. In a patch that was
-    thin first, a low NDWI or NDRE comes from the ground between the plants.
+    A low NDWI or NDRE there comes from the ground between the plants, and changes with each shower.
     """
-    if not stand.is_patch or previous.anomalies != IndexAnomalies(is_thin=True):
+    is_gap = previous.anomalies == IndexAnomalies(is_thin=True) and not previous.greener_date
+    if not stand.is_patch or not is_gap:
         return replace(stand, greener_date=previous.greener_date or stand.greener_date)
     return replace(
         stand,
         anomalies=previous.anomalies,
-        greener_date=previous.greener_date,
+        greener_date=None,
         has_readable_leaves=stand.has_readable_leaves and stand.anomalies == previous.anomalies,
     )
 
