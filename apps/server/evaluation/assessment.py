@@ -27,7 +27,7 @@ from evaluation.satellite_series import get_pass_date, measure_series, read_boun
 from neerbhoomi.advice.assessment import assess_field
 from neerbhoomi.advice.insights.findings import Finding
 from neerbhoomi.advice.plan import compute_plan
-from neerbhoomi.advice.zone_depths import find_dry_region
+from neerbhoomi.advice.zone_depths import find_dry_region, list_zone_factors
 from neerbhoomi.fields.models import Zone
 from neerbhoomi.fields.zones import build_zones
 from neerbhoomi.irrigation_events.water_log import LoggedWatering
@@ -54,6 +54,7 @@ PLANTINGS = {
     "belgium_5100": Planting("potato", date(2019, 5, 10), 110),
 }
 MIN_GREEN_NDVI = 0.5
+MIN_DRIER_FACTOR = 1.06
 UNIFORM_AREAS_M2 = (2_000, 5_000)
 MIN_PATCHED_AREA_M2 = 4_000
 # Fits the simulated tile.
@@ -64,7 +65,7 @@ PLACEMENT_COUNT = 3
 class SceneResult(NamedTuple):
     ndvi: float
     problems: list[Finding]
-    has_dry_region: bool
+    has_drier_zones: bool
 
 
 def assess_passes(
@@ -87,7 +88,9 @@ def assess_passes(
         state = replace(field.build_state(day), scenes=scenes)
         if (scene := scenes.clear_scenes[-1]).is_trusted:
             problems = assess_field(state, compute_plan(state)).problems
-            yield SceneResult(scene.means[IndexName.NDVI], problems, bool(find_dry_region(state)))
+            max_factor = max(filter(None, list_zone_factors(state)))
+            has_drier_zones = max_factor >= MIN_DRIER_FACTOR or bool(find_dry_region(state))
+            yield SceneResult(scene.means[IndexName.NDVI], problems, has_drier_zones)
 
 
 def assess_simulated_scene(scene: SimulatedScene) -> SceneResult:
@@ -104,7 +107,7 @@ def measure_alarms(
 ) -> Iterator[Measurement]:
     label = f"{label} ({len(results)} scenes)"
     problem_pct = compute_rate_pct(result.problems for result in results)
-    dry_pct = compute_rate_pct(result.has_dry_region for result in results)
+    dry_pct = compute_rate_pct(result.has_drier_zones for result in results)
     yield Measurement(f"{label}: diagnosis", problem_pct, "%", maximum=5 if has_targets else None)
     yield Measurement(f"{label}: drier zones", dry_pct, "%", maximum=10 if has_targets else None)
 
@@ -115,7 +118,7 @@ def evaluate_uniform_crops(
     min_area_m2, max_area_m2 = UNIFORM_AREAS_M2
     outlines = [outline for outline in outlines if min_area_m2 <= outline.area <= max_area_m2]
     for surround in Surround:
-        random = np.random.default_rng(2)
+        random = np.random.default_rng(12)
         results = [
             assess_simulated_scene(simulator.simulate_scene(outline, surround, random))
             for outline in PLACEMENT_COUNT * outlines
@@ -141,7 +144,7 @@ def evaluate_patches(
         if outline.area >= MIN_PATCHED_AREA_M2 and max(outline.bounds) <= MAX_EXTENT_M
     ]
     for patch_shape in PatchShape:
-        random = np.random.default_rng(3)
+        random = np.random.default_rng(13)
         detections = [
             is_patch_found(simulator.simulate_scene(outline, surround, random, patch_shape))
             for outline in PLACEMENT_COUNT * outlines

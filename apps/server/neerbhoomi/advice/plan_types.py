@@ -119,7 +119,6 @@ class UniformReason(StrEnum):
     SPARSE_CANOPY = "sparse_canopy"
     PADDY = "paddy"
     SMALL_FIELD = "small_field"
-    NO_DRY_PATCH = "no_dry_patch"
 
 
 @dataclass(frozen=True)

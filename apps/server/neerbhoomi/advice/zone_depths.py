@@ -37,7 +37,7 @@ def find_uniform_reason(state: FieldState) -> UniformReason | None:
         return UniformReason.OLD_IMAGE
     if image.zones.reference.ndvi < MIN_CANOPY_NDVI or image.phase is CanopyPhase.SMALL:
         return UniformReason.SPARSE_CANOPY
-    return None if find_driest_patch(image) else UniformReason.NO_DRY_PATCH
+    return None
 
 
 def list_zone_factors(state: FieldState) -> list[float | None]:

@@ -27,6 +27,7 @@ MIN_COVERAGE_PCT = 60
 MIN_ZONE_CLEAR_FRACTION = 0.5
 # Eight 20 m pixels. In a smaller field nearly every pixel includes a neighbour's land.
 MIN_RESOLVED_AREA_HA = 0.32
+MAX_ROUNDING_ERROR = 1e-6
 INDICES_OF_20M = (IndexName.NDWI, IndexName.NDRE, IndexName.MSI)
 REFLECTANCE_BANDS = [band for band in Band if band is not Band.CLASSIFICATION]
 
@@ -92,6 +93,9 @@ def measure_batch(
     outlines = project_zones(product.grid, fields)
     window = outlines.get_window(margin_pixels)
     coverage = build_coverage_matrix(outlines.x, outlines.y, outlines.vertex_counts, window)
+    # Many entries are pixels of a zone's bounding box that the zone does not touch.
+    coverage.data[coverage.data < MAX_ROUNDING_ERROR] = 0
+    coverage.eliminate_zeros()
     zone_counts = np.fromiter(map(len, fields), np.int64)
     zone_offsets = compute_offsets(zone_counts)
     zone_areas = coverage.sum(axis=1)[:, np.newaxis]

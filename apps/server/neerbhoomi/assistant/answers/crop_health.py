@@ -41,7 +41,7 @@ def list_image_rows(
 ) -> list[AnswerCardRow]:
     title = context.translate("general.sentence", text=clouds.title)
     rows = [context.build_row("satellite", f"{title} {clouds.message}".strip())]
-    if scene := state.scenes.latest_scene:
+    if scene := state.scenes.latest_trusted_scene:
         means = " · ".join(f"{name.upper()} {mean:.2f}" for name, mean in scene.means.items())
         rows.append(AnswerCardRow(label=format_date(context.language, scene.date), text=means))
     return rows
@@ -56,7 +56,7 @@ def render_asked_figure(context: Context, state: FieldState) -> str | None:
             name = context.get_text(load_knowledge_base().stages[stage].name)
             return context.translate("cultivation.growth.stage", age=age, stage=name)
         return context.translate("cultivation.growth.age", age=age)
-    if context.has_attribute("ndvi") and (scene := state.scenes.latest_scene):
+    if context.has_attribute("ndvi") and (scene := state.scenes.latest_trusted_scene):
         return context.translate(
             "cultivation.growth.ndvi",
             value=f"{scene.means[IndexName.NDVI]:.2f}",
@@ -71,7 +71,7 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
     guidance = build_cloud_guidance(state)
     clouds = render_cloud_guidance(guidance, context.language)
     sensor = render_sensor(context, state, plan)
-    image_sources = ["Copernicus Sentinel-2"] if state.scenes.latest_scene else []
+    image_sources = ["Copernicus Sentinel-2"] if state.scenes.latest_trusted_scene else []
     card = AnswerCard(
         kind="health",
         title=insight.title,

@@ -7,6 +7,7 @@ import type { Field } from "../../services/fields/field";
 import { describeUncertainty, roundLitres } from "../../services/irrigation/planDetails";
 import { isInSeason, type PlanView } from "../../services/irrigation/planView";
 import type { WaterOptions } from "../../services/irrigation/types";
+import { SoilCheckRequest } from "../checks/SoilCheckRequest";
 import { CloudGuidanceCard } from "../satellite/CloudGuidanceCard";
 import { SuspectReadingNotice } from "../sensor/SuspectReadingNotice";
 import { WateringQuestion } from "../sensor/WateringQuestion";
@@ -62,6 +63,7 @@ export function PlanContent({ field, view, options, depths }: PlanContentProps) 
         <RainQuestion field={field} rain={{ date: question.date, rainMm: question.rainMm ?? 0 }} />
       )}
       {advice.sensorReading?.setAsideReason && <SuspectReadingNotice fieldId={field.id} />}
+      <SoilCheckRequest field={field} />
       <WateringQuestion field={field} jump={advice.sensorJump} />
       {hasFigures && <LimitedWaterList view={view} />}
       {isPumpPrompted && <ListGroup>{pumpRow}</ListGroup>}

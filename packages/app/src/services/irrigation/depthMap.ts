@@ -1,7 +1,7 @@
 import type { Schemas } from "@neerbhoomi/api";
 import type { TextContext } from "./planView";
 import { formatAmount } from "./amounts";
-import { createDepthScale, getColorIndex, hasWetZone, selectLabelledZones } from "./depthScale";
+import { createDepthScale, getColorIndex, selectLabelledZones } from "./depthScale";
 import { getKnownWaterLevel } from "./planDetails";
 
 function describeDepths({ t, day, advice }: TextContext, fieldMm: number, isEven: boolean): string {
@@ -23,7 +23,7 @@ export function buildDepthMap(
   const { t, format, field, day, delivery } = context;
   const { dryRegion, uniformReason } = context.advice;
   // Differences within the noise of the image are not drawn.
-  const isEven = !dryRegion && !hasWetZone(depths);
+  const isEven = !dryRegion;
   // A paddy is refilled only once its standing water is gone, whatever the crop has used.
   const fieldMm = day.watering?.netMm ?? (getKnownWaterLevel(day) ? 0 : day.netMm);
   const formatDepth = (factor: number) =>

@@ -22,11 +22,6 @@ export function createDepthScale(zones: readonly Pick<DepthZone, "factor">[]): D
   };
 }
 
-/** Whether a zone needs clearly less than the field. */
-export function hasWetZone(zones: readonly Pick<DepthZone, "factor">[]): boolean {
-  return zones.some(({ factor }) => factor < MAX_LOW_FACTOR);
-}
-
 export function getColorIndex(scale: DepthScale, factor: number, colorCount: number): number {
   const fraction = (factor - scale.lowFactor) / (scale.highFactor - scale.lowFactor);
   return Math.min(colorCount - 1, Math.floor(fraction * colorCount));
