@@ -1,4 +1,4 @@
-import { expect, test } from "../support/test";
+import { test } from "../support/test";
 
 test("a logged watering ends the advice, and deleting it brings the advice back", async ({
   app,
@@ -7,12 +7,12 @@ test("a logged watering ends the advice, and deleting it brings the advice back"
 
   await app.getButton("irrigation:actions.markIrrigated").tap();
   await app.getButton("common:actions.save").tap();
-  await expect(app.getText("irrigation:headlines.watered")).toBeVisible();
+  await app.expectAdvice("watered");
 
   await app.scrollAndTap(app.getText("irrigation:log.title"));
-  await app.getText("irrigation:log.watering", { amount: "10 h 25 min" }).tap();
+  await app.getText("irrigation:log.watering", { amount: "10 h 30 min" }).tap();
   await app.getButton("common:actions.delete").tap();
   await app.getButton("common:actions.back").tap();
 
-  await expect(app.getText("irrigation:statuses.waterToday")).toBeVisible();
+  await app.expectAdvice("water_today");
 });

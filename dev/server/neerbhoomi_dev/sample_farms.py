@@ -36,7 +36,7 @@ def create_wheat_farm(user: User) -> Field:
     field = create_field(user, days_since_sowing=85)
     seed_weather(field, et0_mm=PUNJAB_ET0_MM)
     seed_setup(field, **TUBE_WELL)
-    for days_ago in (62, 42, 24):
+    for days_ago in (62, 42, 21):
         seed_watering(field, days_ago)
     dry_corner = [
         Patch(share=0.3, canopy=-0.3, moisture=-0.1),
@@ -46,7 +46,7 @@ def create_wheat_farm(user: User) -> Field:
         Pass(days_ago, cloud_share=days_ago in (27, 52)) for days_ago in range(12, 85, 5)
     ]
     seed_scenes(field, [*earlier_passes, Pass(7, patches=dry_corner), Pass(2, patches=dry_corner)])
-    seed_sensor(field, {25: 25, 24: 32, 1: 22.5})
+    seed_sensor(field, {22: 25, 21: 32, 1: 23.5})
     return field
 
 

@@ -1,5 +1,6 @@
 """The one wording of what to do about water, for screens, speech, reminders and reports."""
 
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
 from datetime import date
@@ -11,7 +12,7 @@ from neerbhoomi.advice.plan_amounts import compute_amount
 from neerbhoomi.advice.plan_types import DailyAdvice, Plan, Watering
 from neerbhoomi.agronomy.irrigation_system import MINUTES_PER_HOUR, AmountUnit
 from neerbhoomi.agronomy.kinds import IrrigationType
-from neerbhoomi.agronomy.orchards import is_young_orchard
+from neerbhoomi.agronomy.orchards import compute_basin_share
 from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.agronomy.watering_rules import WateringPurpose
 from neerbhoomi.localization import Language, translate
@@ -25,6 +26,7 @@ from neerbhoomi.localization.formatting import (
 DAY_NAMES = {0: "today", 1: "tomorrow"}
 MAX_WEEKDAY_OFFSET = 6
 FRACTION_SIGNS = {0.25: "¼", 0.5: "½", 0.75: "¾"}
+SPACE_AFTER_NUMBER_PATTERN = re.compile(r"(?<=[\d¼½¾]) ")
 FEET_PER_METRE = 3.28
 MAX_WATERING_DETAIL_COUNT = 2
 # A smaller shortfall is within the error of the pump's flow.
@@ -127,7 +129,7 @@ class AdviceRenderer:
     def list_watering_details(self, watering: Watering) -> Iterator[str]:
         """Yield the details in order of importance."""
         system, calendar = self.state.system, self.state.calendar
-        if watering.is_continued:
+        if watering.is_continued and not watering.is_cut_short:
             yield self.translate("detail.continued")
         if watering.is_cut_short:
             yield self.translate("detail.next_turn")
@@ -143,7 +145,8 @@ class AdviceRenderer:
         if watering.purpose in PREPARATION_PURPOSES:
             yield self.translate(f"detail.{watering.purpose}")
         elif system.amount_unit is AmountUnit.INCH and system.watered_share < 1:
-            is_young = is_young_orchard(calendar.crop, self.day.date - calendar.sowing_date)
+            age = self.state.today - calendar.sowing_date
+            is_young = system.watered_share == compute_basin_share(calendar.crop, age)
             feet = round(FEET_PER_METRE * (calendar.crop.basin_diameter_m or 0))
             yield self.translate("detail.young_basin" if is_young else "detail.basin", feet=feet)
         elif system.is_ponded and watering.daily_minutes:
@@ -264,6 +267,10 @@ def render_advice(
     """Return day's advice as it reads on today, which defaults to day's own date."""
     renderer = AdviceRenderer(state, plan, day, language, today or day.date)
     status, headline, details = renderer.render_message()
+    # A line must not break between a number and its unit.
+    status, headline = (
+        SPACE_AFTER_NUMBER_PATTERN.sub("\u00a0", text) for text in (status, headline)
+    )
     return AdviceText(status, headline, " ".join(details), renderer.render_speech())
 
 

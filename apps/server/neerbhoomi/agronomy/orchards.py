@@ -41,5 +41,5 @@ def compute_basin_share(crop: Crop, age: timedelta, plant_area_m2: float | None 
     """
     share = min(1, (compute_crown_share(crop, age) / MIN_TABLE_CROWN_SHARE) ** 2)
     if crop.basin_diameter_m and plant_area_m2:
-        share *= math.pi * (crop.basin_diameter_m / 2) ** 2 / plant_area_m2
-    return min(1, share)
+        return min(share, math.pi * (crop.basin_diameter_m / 2) ** 2 / plant_area_m2)
+    return share

@@ -82,6 +82,12 @@ def get_max_gust(forecast: Sequence[DayInput]) -> float:
     return max((day.gust_km_h for day in forecast[:SOFT_SOIL_DAY_COUNT]), default=0)
 
 
+def compute_room(day: BalanceDay) -> float:
+    """Return the depth in mm that the soil, or a paddy's bunds, can take."""
+    level_mm = day.water_level_mm
+    return day.depletion_mm if level_mm is None else PADDY_REFILL_LEVEL_MM - level_mm
+
+
 def list_watering_dates(history: Sequence[BalanceDay]) -> list[date]:
     return [day.date for day in history if day.inputs.irrigation_mm]
 
@@ -147,7 +153,20 @@ class Scheduler:
             depth_mm = min(compute_routine_depth(day, forecast), self.system.daily_capacity_mm)
             return depth_mm - day.inputs.irrigation_mm
         remainder_mm = compute_run_remainder(history, self.rules, self.system.canal_turns)
-        return remainder_mm or self.rules.compute_full_depth(day)
+        if not remainder_mm:
+            return self.rules.compute_full_depth(day)
+        if self.compute_supply_fraction(forecast) < 1:
+            # A supply that cannot keep up has no power to spare once a run ends.
+            capacity_mm = self.system.daily_capacity_mm - day.inputs.irrigation_mm
+            return max(
+                remainder_mm,
+                min(
+                    capacity_mm,
+                    compute_room(day),
+                    self.rules.limits.max_mm - day.inputs.irrigation_mm,
+                ),
+            )
+        return remainder_mm
 
     def compute_daily_depth(
         self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
@@ -257,9 +276,7 @@ class Scheduler:
     def _is_due_before_next_canal_day(
         self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
     ) -> bool:
-        day = history[-1]
-        level_mm = day.water_level_mm
-        room_mm = day.depletion_mm if level_mm is None else PADDY_REFILL_LEVEL_MM - level_mm
+        room_mm = compute_room(history[-1])
         if room_mm < min(MIN_TURN_DEPTH_MM, self.rules.limits.min_mm):
             return False
         if room_mm >= self.system.daily_capacity_mm and self.compute_supply_fraction(forecast) < 1:

@@ -26,6 +26,8 @@ MAX_FRACTION = 0.8
 # Around a critical stage the trigger keeps a margin for the error of the balance.
 CRITICAL_STAGE_FACTOR = 0.85
 CRITICAL_STAGE_MARGIN_DAYS = 7
+# The margin fades more slowly than the soil dries, so that a due watering stays due.
+CRITICAL_STAGE_FADE_DAYS = 14
 # Wheat's crown roots form in the topsoil, which dries long before the root zone is due.
 CROWN_ROOT_TRIGGER_MM = 15
 CROWN_ROOT_LEAD = timedelta(days=7)
@@ -129,13 +131,11 @@ class WateringRules:
         fraction = (
             DROUGHT_TOLERANT_FRACTION if crop.is_drought_tolerant else crop.depletion_fraction
         )
-        if self._find_critical_stage(day.date):
-            return CRITICAL_STAGE_FACTOR * fraction
         if crop.ripens_dry and day.inputs.stage is GrowthStage.LATE:
             late_days = self.calendar.duration_days * crop.stage_days[-1] / sum(crop.stage_days)
             remaining_fraction = self._count_days_to_harvest(day) / late_days
             fraction = interpolate_value(HARVEST_FRACTION, fraction, remaining_fraction)
-        return fraction
+        return fraction * self._compute_critical_factor(day.date)
 
     def compute_trigger(self, day: BalanceDay) -> float:
         """Return the depletion in mm at which a watering is due."""
@@ -179,11 +179,13 @@ class WateringRules:
     def _count_days_to_harvest(self, day: BalanceDay) -> int:
         return self.calendar.duration_days - self._count_days_since_sowing(day)
 
-    def _find_critical_stage(self, day: date) -> str | None:
-        for stage, stage_date in self._critical_dates.items():
-            if abs((day - stage_date).days) <= CRITICAL_STAGE_MARGIN_DAYS:
-                return stage
-        return None
+    def _compute_critical_factor(self, day: date) -> float:
+        ages = ((day - stage_date).days for stage_date in self._critical_dates.values())
+        age_days = min((age for age in ages if age >= -CRITICAL_STAGE_MARGIN_DAYS), default=None)
+        if age_days is None:
+            return 1
+        faded_fraction = max(0, age_days - CRITICAL_STAGE_MARGIN_DAYS) / CRITICAL_STAGE_FADE_DAYS
+        return interpolate_value(CRITICAL_STAGE_FACTOR, 1, faded_fraction)
 
     def _find_topsoil_watering(self, day: BalanceDay) -> TopsoilWatering | None:
         if self.irrigation_type is IrrigationType.RAINFED:
@@ -221,7 +223,8 @@ class WateringRules:
         can_dry = (
             self.paddy_method is PaddyMethod.ALTERNATE
             and self._count_days_since_sowing(day) >= MIN_ALTERNATE_DRYING_AGE_DAYS
-            and self._find_critical_stage(day.date) != NamedStage.FLOWERING
+            and abs((day.date - self._critical_dates[NamedStage.FLOWERING]).days)
+            > CRITICAL_STAGE_MARGIN_DAYS
         )
         return ALTERNATE_DRYING_LEVEL_MM if can_dry else 0
 

@@ -38,7 +38,7 @@ def test_coconut_gets_about_65_litres_a_palm(coconut, get_today):
 
 
 def test_drip_is_advised_as_a_daily_run(coconut, get_today):
-    assert get_today(coconut)["text"]["headline"] == "Run the drip 2 hours a day"
+    assert get_today(coconut)["text"]["headline"] == "Run the drip 2\u00a0hours a day"
 
 
 def test_system_that_cannot_keep_up_is_reported(coconut, get_today):
@@ -50,7 +50,7 @@ def test_system_that_cannot_keep_up_is_reported(coconut, get_today):
 def test_routine_is_shown_as_confirmed(coconut, confirm_routine, get_advice):
     confirm_routine(90)
 
-    assert get_advice(coconut)["days"][1]["text"]["headline"] == "Run the drip 1½ hours a day"
+    assert get_advice(coconut)["days"][1]["text"]["headline"] == "Run the drip 1½\u00a0hours a day"
 
 
 def test_routine_counts_on_days_without_a_log(coconut, confirm_routine, get_today, time_machine):
@@ -78,7 +78,7 @@ def test_newer_routine_replaces_the_one_of_the_same_date(coconut, confirm_routin
     confirm_routine(120)
     confirm_routine(60)
 
-    assert get_today(coconut)["text"]["headline"] == "Run the drip 1 hour a day"
+    assert get_today(coconut)["text"]["headline"] == "Run the drip 1\u00a0hour a day"
 
 
 def test_routine_without_an_amount_is_rejected(client, coconut):

@@ -18,6 +18,8 @@ from neerbhoomi_dev.simulated_field import SimulatedField, list_dates
 
 IRRIGATED_TYPES = [item for item in IrrigationType if item is not IrrigationType.RAINFED]
 MAX_DRY_DAYS = 30
+# 40 mm applied. A flood is at least 30 mm net, less a remainder too small for a second day.
+MIN_SPREADABLE_NET_MM = 24
 
 
 def create_random_setup(random, today):
@@ -106,7 +108,7 @@ def test_flood_of_a_whole_field_is_deep_enough_to_spread(crop_code):
     for _, _, watering in list_waterings(crop_code, [IrrigationType.FLOOD]):
         is_for_a_part = watering.is_continued or watering.is_cut_short
 
-        assert watering.net_mm >= 30 - 1e-9 or is_for_a_part
+        assert watering.net_mm >= MIN_SPREADABLE_NET_MM or is_for_a_part
 
 
 @pytest.mark.parametrize("crop_code", CROPS)

@@ -7,13 +7,13 @@ from neerbhoomi_dev.water_builders import TUBE_WELL, seed_setup, seed_watering
 
 def test_depth_is_the_one_to_apply(due_field, get_today):
     # 75 mm reach the roots, of 125 mm.
-    assert get_today(due_field)["text"]["headline"] == "Give 5 inches of water"
+    assert get_today(due_field)["text"]["headline"] == "Give 5\u00a0inches of water"
 
 
 def test_pump_time_is_written_in_half_hours(due_field, get_today):
     seed_setup(due_field, **TUBE_WELL)
 
-    assert get_today(due_field)["text"]["headline"] == "Run the pump 10½ hours"
+    assert get_today(due_field)["text"]["headline"] == "Run the pump 10½\u00a0hours"
 
 
 def test_spoken_text_has_the_same_amount_in_words(due_field, get_today):
@@ -25,7 +25,8 @@ def test_spoken_text_has_the_same_amount_in_words(due_field, get_today):
 
 
 @pytest.mark.parametrize(
-    ("power_hours", "expected"), [(4.5, "4½ மணி நேரம்"), (4.17, "4 மணி நேரம் 10 நிமிடம்")]
+    ("power_hours", "expected"),
+    [(4.5, "4½\u00a0மணி நேரம்"), (4.34, "4\u00a0மணி நேரம் 20\u00a0நிமிடம்")],
 )
 def test_tamil_duration_is_not_a_clock_time(client, due_field, power_hours, expected):
     seed_setup(due_field, **TUBE_WELL, power_hours_per_day=power_hours)
@@ -66,4 +67,4 @@ def test_fourth_day_of_unanswered_advice_leads_with_a_question(due_field, get_ad
 def test_question_keeps_the_advice_for_a_no(due_field, get_advice):
     text = get_advice(due_field)["days"][3]["textIfUnwatered"]
 
-    assert text["headline"] == "Give 5 inches of water"
+    assert text["headline"] == "Give 5\u00a0inches of water"

@@ -30,10 +30,10 @@ def test_young_orchard_is_marked(user, get_advice, age_years, is_young):
     assert get_advice(create_orchard(user, 365 * age_years))["isYoungOrchard"] is is_young
 
 
-def test_mango_sapling_gets_under_3_litres_a_day(user, get_today):
+def test_mango_sapling_gets_5_to_12_litres_a_day(user, get_today):
     watering = get_today(create_orchard(user, age_days=30))["watering"]
 
-    assert 0.5 < watering["litresPerPlant"] < 3
+    assert 5 < watering["litresPerPlant"] < 12
 
 
 def test_advised_run_time_gives_the_advised_depth_to_the_basins(user, client, get_today):

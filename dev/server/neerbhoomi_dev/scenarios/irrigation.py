@@ -10,6 +10,7 @@ from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.rain_corrections import correct_rain
+from neerbhoomi.irrigation_events.water_options import WaterOptions, save_water_options
 from neerbhoomi.sensors.pairing import pair_sensor
 from neerbhoomi.sensors.readings import store_readings
 from neerbhoomi.sensors.screening import Reading
@@ -22,7 +23,7 @@ DRY_CORNER = (
     Patch(share=0.3, moisture=-0.1),
     Patch(share=0.12, moisture=-0.2),
 )
-# At ET0 of 4.6 mm, wheat in full growth is due this many days after a watering.
+# At ET0 of 4 mm, wheat in full growth is due this many days after a watering.
 DUE_DAYS = 19
 
 
@@ -47,12 +48,13 @@ def create_wheat(
     moistures_pct: Sequence[float] = (),
     passes: Sequence[Pass] = (Pass(7), Pass(2, canopy=0.05, patches=DRY_CORNER)),
     soil_type: SoilType = SoilType.ALLUVIAL,
-    et0_mm: float = 4.6,
+    et0_mm: float = 4,
+    gust_km_h: float = 20,
     weather_age: timedelta = timedelta(hours=1),
 ) -> Field:
     field = create_field(user, days_since_sowing=85, soil_type=soil_type)
     rain = {offset: {"rain_mm": depth} for offset, depth in (rain_mm_by_offset or {}).items()}
-    seed_weather(field, rain, age=weather_age, et0_mm=et0_mm)
+    seed_weather(field, rain, age=weather_age, et0_mm=et0_mm, gust_km_h=gust_km_h)
     for days_ago in range(watered_days_ago, 75, 14):
         seed_watering(field, days_ago)
     seed_scenes(field, passes)
@@ -79,7 +81,7 @@ def create_rainfed_field(user: User) -> None:
     seed_weather(field, {-9: {"rain_mm": 16}, 4: {"rain_mm": 14}}, et0_mm=3.2)
 
 
-def create_paddy_field(user: User) -> None:
+def create_paddy_field(user: User, watered_days_ago: int = 7) -> None:
     field = create_field(
         user,
         crop_code="rice",
@@ -89,7 +91,7 @@ def create_paddy_field(user: User) -> None:
     )
     seed_weather(field, et0_mm=4.2)
     seed_setup(field, **TUBE_WELL)
-    for days_ago in range(7, 60, 7):
+    for days_ago in range(watered_days_ago, 60, 7):
         seed_watering(field, days_ago)
 
 
@@ -110,6 +112,36 @@ def create_drip_field(user: User) -> None:
         seed_watering(field, days_ago, duration_minutes=155)
 
 
+def create_orchard(user: User, crop_code: str) -> Field:
+    field = create_field(
+        user,
+        crop_code=crop_code,
+        days_since_sowing=4000,
+        days_since_creation=0,
+        soil_type=SoilType.RED,
+        irrigation_type=IrrigationType.DRIP,
+        boundary=build_boundary(THANJAVUR, 0.8),
+    )
+    seed_weather(field, et0_mm=5)
+    seed_watering(field, 6)
+    return field
+
+
+def create_resting_orchard(user: User) -> None:
+    field = create_orchard(user, "mango")
+    field.active_season.rest_start_date = field.get_local_date() - timedelta(days=5)
+    db.session.commit()
+
+
+def create_field_with_limited_water(user: User) -> None:
+    field = create_field(user, crop_code="maize", days_since_sowing=35, duration_days=125)
+    seed_weather(field, et0_mm=6)
+    save_water_options(
+        field, field.active_season, WaterOptions(remaining_watering_count=2), field.get_local_date()
+    )
+    db.session.commit()
+
+
 def create_field_of_age(user: User, days_since_sowing: int) -> None:
     seed_weather(create_field(user, days_since_sowing=days_since_sowing), et0_mm=3.6)
 
@@ -125,7 +157,7 @@ def create_logged_field(user: User) -> None:
 
 SCENARIOS = {
     "irrigation_water_today": partial(
-        create_wheat, watered_days_ago=17, et0_mm=5, moistures_pct=(23, 22, 21, 20, 19)
+        create_wheat, watered_days_ago=15, et0_mm=5, moistures_pct=(23, 22, 21, 20, 19)
     ),
     "irrigation_no_pump": partial(create_wheat, setup=None, passes=()),
     "irrigation_limited_power": partial(
@@ -144,6 +176,13 @@ SCENARIOS = {
     "irrigation_sensor_jump": partial(create_wheat, moistures_pct=(20, 19, 30, 29)),
     "irrigation_rainfed": create_rainfed_field,
     "irrigation_paddy": create_paddy_field,
+    "irrigation_ponded_paddy": partial(create_paddy_field, watered_days_ago=2),
+    "irrigation_wind": partial(create_wheat, gust_km_h=75),
+    "irrigation_limited_water": create_field_with_limited_water,
+    "irrigation_coconut": partial(create_orchard, crop_code="coconut"),
+    "irrigation_grapes": partial(create_orchard, crop_code="grapes"),
+    "irrigation_resting": create_resting_orchard,
+    "irrigation_pre_sowing": partial(create_field_of_age, days_since_sowing=-5),
     "irrigation_drip": create_drip_field,
     "irrigation_not_sown": partial(create_field_of_age, days_since_sowing=-25),
     "irrigation_drying": partial(create_field_of_age, days_since_sowing=143),

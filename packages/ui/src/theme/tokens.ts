@@ -77,6 +77,7 @@ const sharedTokens = {
   gradients: {
     water: ["#1768C4", "#0D4590"],
     crop: ["#1B6B4B", "#10432F"],
+    warning: ["#975708", "#6E3D00"],
     emergency: ["#C23520", "#86200F"],
   },
   scales: {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { Field } from "../../services/fields/field";
-import { getAdviceText, isWaterDue } from "../../services/irrigation/planDetails";
+import { getAdviceText, getAdviceTone, isWaterDue } from "../../services/irrigation/planDetails";
 import type { PlanView } from "../../services/irrigation/planView";
 import type { AdviceDay } from "../../services/irrigation/types";
 import { ReadAloudButton } from "../ReadAloudButton";
@@ -35,7 +35,7 @@ export function AdviceCard({ field, view }: { field: Field; view: PlanView }) {
   const isDue = isWaterDue(view);
 
   return (
-    <GradientCard gradient={isDue ? "water" : "crop"}>
+    <GradientCard gradient={getAdviceTone(view)}>
       <View>
         <View style={styles.statusRow}>
           <Icon

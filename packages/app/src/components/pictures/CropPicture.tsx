@@ -40,7 +40,7 @@ import { PictureFrame } from "./shapes";
 
 type Picture = [Drawing: ComponentType, backdrop: string];
 
-const PICTURES: Record<string, Picture> = {
+export const PICTURES: Record<string, Picture> = {
   banana: [Banana, palette.backdropGreen],
   barley: [Barley, palette.backdropViolet],
   black_gram: [BlackGram, palette.backdropViolet],

@@ -3,8 +3,23 @@ import type { AdviceDay } from "./types";
 
 type DetailContext = Omit<TextContext, "field">;
 
+const WAITING_DECISIONS: AdviceDay["decision"][] = [
+  "wait_for_rain",
+  "wait_for_wind",
+  "save_water",
+  "sensor_wet",
+  "rainfed",
+];
+
 export function isWaterDue({ day, queuedChange }: PlanView): boolean {
   return !queuedChange && ["water_today", "wait_for_canal"].includes(day.decision);
+}
+
+/** "warning" means that the crop lacks water, but the advice is not to water today. */
+export function getAdviceTone(view: PlanView): "water" | "warning" | "crop" {
+  if (isWaterDue(view)) return "water";
+  const { decision, isDue } = view.day;
+  return isDue && !view.queuedChange && WAITING_DECISIONS.includes(decision) ? "warning" : "crop";
 }
 
 /** An amount to apply is not known to the litre. */

@@ -2,7 +2,7 @@ import { html, type Content, type Markup } from "./html";
 
 export function renderFigures(
   figures: readonly { label: string; value: string }[],
-  className: "facts" | "stats" | "figures" | "tiles" | "image",
+  className: "facts" | "figures" | "tiles" | "image",
 ): Markup {
   return html`<dl class="${className}">
     ${figures.map(

@@ -57,23 +57,11 @@ export const SECTION_STYLES = html`<style>
     line-height: 1.2;
     white-space: pre-line;
   }
-  .stats {
-    display: flex;
-    flex-wrap: wrap;
-    gap: 4px 22px;
-    padding-top: 8px;
-    border-top: 1px solid ${colors.gradientOverlay};
-  }
-  .stats div,
   .tiles div {
     display: flex;
     flex-direction: column-reverse;
     justify-content: flex-end;
   }
-  .stats dt {
-    color: ${colors.onGradientSecondary};
-  }
-  .stats dd,
   .tiles dd {
     font-size: 1.3rem;
   }

@@ -30,3 +30,4 @@ coefficients_borrowed_from: green gram
 is_legume: true
 first_watering_day: 18
 ripens_dry: true
+is_drought_tolerant: true

@@ -21,3 +21,4 @@ depletion_fraction: 0.65
 cycle_start_month: 1
 crown_growth: {planting_share: 0.2, full_size_years: 5}
 basin_diameter_m: 3.6
+establishment_days: [0, 5, 12, 19, 26]

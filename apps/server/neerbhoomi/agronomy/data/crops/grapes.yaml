@@ -25,3 +25,4 @@ crown_growth: {planting_share: 0.3, full_size_years: 2}
 prunings:
   - {kind: foundation, day: 04-10, stage_days: [5, 5, 30, 20], kc: [0.5, 0.55, 0.2]}
   - {kind: fruit, day: 10-10, northern_day: 02-01, stage_days: [10, 20, 110, 25], kc: [0.5, 0.55, 0.2]}
+establishment_days: [0, 5, 12, 19, 26]

@@ -24,3 +24,4 @@ depletion_fraction: 0.45
 is_legume: true
 first_watering_day: 18
 ripens_dry: true
+is_drought_tolerant: true
