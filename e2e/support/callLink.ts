@@ -29,10 +29,15 @@ export async function interceptCallSocket(page: Page): Promise<CallLink> {
     if (link.mode === "open") {
       const server = socket.connectToServer();
       let lastUpload = Promise.resolve();
+      let isClosed = false;
+      socket.onClose(() => {
+        isClosed = true;
+        void server.close();
+      });
       socket.onMessage((message) => {
         lastUpload = lastUpload.then(async () => {
           await sleep(link.uplinkIntervalMs);
-          if (socket !== stalledSocket) server.send(message);
+          if (socket !== stalledSocket && !isClosed) server.send(message);
         });
       });
       server.onMessage((message) => socket !== stalledSocket && socket.send(message));

@@ -112,8 +112,9 @@ export function findDefects(): string[] {
   }
 
   function* checkControl(element: Element): Generator<string> {
+    const label = (element instanceof HTMLInputElement && element.labels?.[0]) || element;
     // Icons are glyphs of the Private Use Area, which a screen reader cannot pronounce.
-    const name = element.ariaLabel ?? element.textContent.replace(/[\uE000-\uF8FF]/g, "").trim();
+    const name = element.ariaLabel ?? label.textContent.replace(/[\uE000-\uF8FF]/g, "").trim();
     const { x, y, width, height } = element.getBoundingClientRect();
     if (!name) yield `unlabelled control at ${Math.round(x)}, ${Math.round(y)}`;
     if (element.matches("textarea, input:not([type=checkbox])"))

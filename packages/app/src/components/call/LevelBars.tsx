@@ -10,10 +10,10 @@ import Animated, {
 } from "react-native-reanimated";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
-/** Each bar's height at full level, as a share of the tallest. */
-const BAR_SHARES = [0.36, 0.66, 1, 0.58, 0.8, 0.36];
-const SILENT_HEIGHT_SHARE = 0.4;
-const BAR_WIDTH_SHARE = 0.125;
+/** Each bar's height at full level, as a fraction of the tallest. */
+const BAR_HEIGHT_FRACTIONS = [0.36, 0.66, 1, 0.58, 0.8, 0.36];
+const SILENT_HEIGHT_FRACTION = 0.4;
+const BAR_WIDTH_FRACTION = 0.125;
 const TRANSITION_MS = 100;
 
 interface LevelBarsProps {
@@ -25,7 +25,7 @@ interface LevelBarsProps {
 export function LevelBars({ level$, height }: LevelBarsProps) {
   const isMotionReduced = useReducedMotion();
   const level = useSharedValue(isMotionReduced ? 1 : 0);
-  const barWidth = Math.round(height * BAR_WIDTH_SHARE);
+  const barWidth = Math.round(height * BAR_WIDTH_FRACTION);
 
   useEffect(() => {
     if (isMotionReduced) return;
@@ -36,8 +36,8 @@ export function LevelBars({ level$, height }: LevelBarsProps) {
 
   return (
     <View style={styles.bars(height, barWidth * 0.75)}>
-      {BAR_SHARES.map((share, index) => (
-        <Bar key={index} level={level} width={barWidth} maxHeight={height * share} />
+      {BAR_HEIGHT_FRACTIONS.map((fraction, index) => (
+        <Bar key={index} level={level} width={barWidth} maxHeight={height * fraction} />
       ))}
     </View>
   );
@@ -54,7 +54,7 @@ function Bar({
 }) {
   const { theme } = useUnistyles();
   const heightStyle = useAnimatedStyle(() => ({
-    height: maxHeight * (SILENT_HEIGHT_SHARE + (1 - SILENT_HEIGHT_SHARE) * level.get()),
+    height: maxHeight * (SILENT_HEIGHT_FRACTION + (1 - SILENT_HEIGHT_FRACTION) * level.get()),
   }));
   const barStyle = { width, borderRadius: width, backgroundColor: theme.colors.onPrimary };
   return <Animated.View style={[barStyle, heightStyle]} />;
