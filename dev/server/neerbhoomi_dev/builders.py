@@ -99,6 +99,8 @@ def create_closed_season(
         duration_days=duration_days,
         end_date=sowing_date + timedelta(days=duration_days),
         status=SeasonStatus.CLOSED,
+        is_current=False,
+        created_at=get_current_time() - timedelta(days=days_since_sowing),
         zones=field.active_season.zones,
     )
     db.session.add(season)

@@ -90,7 +90,7 @@ def find_fallow_start(state: FieldState, end_date: date) -> date:
 def find_start(state: FieldState) -> tuple[date, bool]:
     """Return the first date of the balance, and whether its full soil is only an assumption."""
     sowing_date = state.season.sowing_date
-    if state.today < sowing_date:
+    if not state.calendar.has_crop_on(state.today):
         return find_fallow_start(state, state.today), False
     first_date = max(sowing_date, state.today - MAX_HISTORY)
     if state.field.irrigation_type is IrrigationType.RAINFED:

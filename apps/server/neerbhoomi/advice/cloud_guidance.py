@@ -119,7 +119,7 @@ def list_confidence_periods(scene: ClearScene) -> list[ConfidencePeriod]:
 
 def classify_situation(state: FieldState) -> CloudSituation:
     scene, status = state.scenes.latest_scene, state.scenes.status
-    if state.today < state.season.sowing_date:
+    if not state.calendar.has_crop_on(state.today):
         return CloudSituation.NOT_SOWN
     if status is SceneStatus.FAILED:
         return CloudSituation.FAILED

@@ -16,7 +16,7 @@ from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.irrigation_events.setups import build_irrigation_system
 from neerbhoomi.irrigation_events.water_log import WaterLog, load_water_logs
-from neerbhoomi.satellite.canopy import build_calendar
+from neerbhoomi.satellite.canopy import build_field_calendar
 from neerbhoomi.satellite.history import SceneHistory, load_scene_histories
 from neerbhoomi.sensors.history import SensorHistory, load_sensor_histories
 from neerbhoomi.weather.field_weather import FieldWeather, load_weather_by_field
@@ -47,7 +47,7 @@ class FieldState:
 
     @cached_property
     def calendar(self) -> CropCalendar:
-        return build_calendar(self.season)
+        return build_field_calendar(self.season)
 
     @cached_property
     def system(self) -> IrrigationSystem:
@@ -83,7 +83,8 @@ def load_field_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:
             now=get_local_time(field.time_zone),
             weather=weather[field.id],
             log=logs[field.id],
-            scenes=scenes[field.active_season.id],
+            # The images of a harvested crop do not describe the field.
+            scenes=SceneHistory() if field.is_empty else scenes[field.active_season.id],
             sensor=sensors.get(field.id),
             checks=checks[field.id],
         )

@@ -1,75 +1,93 @@
-"""The water that each season of a field received."""
+"""The water that a season received."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
-from datetime import datetime, time
-from uuid import UUID
+from dataclasses import dataclass
+from datetime import date
 
-from neerbhoomi.advice.balance_inputs import ONE_DAY, build_balance_inputs, build_scheduler
+from neerbhoomi.advice.balance_inputs import (
+    ONE_DAY,
+    build_balance_inputs,
+    build_scheduler,
+    compute_fallen_rain,
+)
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.agronomy.water_balance import compute_balance
-from neerbhoomi.fields.models import Field, Season
-from neerbhoomi.infrastructure.clock import get_local_time
-from neerbhoomi.irrigation_events.water_log import load_water_logs
-from neerbhoomi.satellite.history import load_scene_histories
-from neerbhoomi.weather.field_weather import load_field_weather
+from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi.agronomy.water_balance import BalanceDay, compute_balance
+from neerbhoomi.irrigation_events.water_log import LoggedWatering
 
 STRESS_KS = 0.9
 # With less weather than this, a total would be misleadingly low.
-MIN_WEATHER_SHARE = 0.9
+MIN_WEATHER_FRACTION = 0.9
 
 
 @dataclass(frozen=True)
 class SeasonWater:
+    # The first date of each watering, from the preparation of the field on.
+    watering_dates: list[date]
+    # None unless every watering was logged by its running time.
+    pump_minutes: float | None
     # Net depth of the logged waterings.
     applied_mm: float
-    # None where too little of the season's weather is stored.
+    rain_mm_by_date: dict[date, float]
+    # Both are None where too little of the season's weather is known.
     rain_mm: float | None
     stress_day_count: int | None
+    # From sowing, or from the start of the log, to the last date.
+    balance: list[BalanceDay]
+    # False for a field that was added in mid-season.
+    is_logged_since_sowing: bool
+
+    @property
+    def watering_count(self) -> int:
+        return len(self.watering_dates)
 
 
-def sum_rain(state: FieldState) -> float | None:
+def list_watering_dates(state: FieldState, waterings: Sequence[LoggedWatering]) -> list[date]:
+    """Pump runs on consecutive days are one watering, except with drip."""
+    dates = {item.date for item in waterings}
+    if state.field.irrigation_type is not IrrigationType.DRIP:
+        dates -= {item.date + ONE_DAY for item in waterings if item.duration_minutes}
+    return sorted(dates)
+
+
+def collect_rain(state: FieldState, last_date: date) -> dict[date, float]:
+    """Return the rain in mm of each date of the season on which it is known."""
     rain_mm_by_date = {day.date: day.rain_mm for day in state.weather.days.values()}
-    known_depths = [
-        rain_mm
-        for day, rain_mm in {**rain_mm_by_date, **state.log.rain_mm_by_date}.items()
-        if state.season.sowing_date <= day <= state.today and rain_mm is not None
-    ]
-    day_count = (state.today - state.season.sowing_date).days + 1
-    return sum(known_depths) if len(known_depths) >= MIN_WEATHER_SHARE * day_count else None
+    if state.today in rain_mm_by_date:
+        rain_mm_by_date[state.today] = compute_fallen_rain(state)
+    return {
+        day: rain_mm
+        for day, rain_mm in sorted({**rain_mm_by_date, **state.log.rain_mm_by_date}.items())
+        if state.season.sowing_date <= day <= last_date and rain_mm is not None
+    }
 
 
-def count_stress_days(state: FieldState) -> int | None:
+def count_stress_days(state: FieldState, balance: Sequence[BalanceDay]) -> int:
     """Count the days, past the trigger of a growing crop, with Ks below STRESS_KS."""
-    inputs = build_balance_inputs(state)
-    if inputs is None or len(inputs.missing_dates) > (1 - MIN_WEATHER_SHARE) * len(inputs.past):
-        return None
     rules = build_scheduler(state).rules
     return sum(
         day.ks < STRESS_KS and state.calendar.needs_water_on(day.date) and rules.is_due(day)
-        for day in compute_balance(inputs.past, rules.root_zone)
+        for day in balance
     )
 
 
-def compute_season_water(field: Field, seasons: Sequence[Season]) -> dict[UUID, SeasonWater]:
-    """Return the water of each of field's seasons, by season id."""
-    now = get_local_time(field.time_zone)
-    first_date = min(season.sowing_date for season in seasons)
-    weather = load_field_weather(field, first_date)
-    log = load_water_logs([field], first_date)[field.id]
-    scenes = load_scene_histories([season.id for season in seasons])
-
-    water_by_season_id = {}
-    for season in seasons:
-        state = FieldState(field, season, now, weather, log, scenes[season.id], sensor=None)
-        if season.end_date:
-            # The end date is the first day of the next season.
-            end = datetime.combine(season.end_date - ONE_DAY, time.max, now.tzinfo)
-            state = replace(state, now=end, log=replace(log, is_confirmed_since_sowing=False))
-        applied_mm = sum(
-            item.mm for item in log.waterings if season.sowing_date <= item.date <= state.today
-        )
-        water_by_season_id[season.id] = SeasonWater(
-            applied_mm, sum_rain(state), count_stress_days(state)
-        )
-    return water_by_season_id
+def compute_season_water(state: FieldState, last_date: date) -> SeasonWater:
+    sowing_date, inputs = state.season.sowing_date, build_balance_inputs(state)
+    days = compute_balance(inputs.past, build_scheduler(state).rules.root_zone) if inputs else []
+    has_weather = inputs and len(inputs.missing_dates) <= (1 - MIN_WEATHER_FRACTION) * len(days)
+    balance = [day for day in days if has_weather and sowing_date <= day.date <= last_date]
+    waterings = [item for item in state.log.waterings if item.date <= last_date]
+    durations = [item.duration_minutes for item in waterings]
+    rain_mm_by_date = collect_rain(state, last_date)
+    day_count = (last_date - sowing_date).days + 1
+    has_rain_total = len(rain_mm_by_date) >= MIN_WEATHER_FRACTION * day_count
+    return SeasonWater(
+        watering_dates=list_watering_dates(state, waterings),
+        pump_minutes=sum(durations) if durations and all(durations) else None,
+        applied_mm=sum(item.mm for item in waterings),
+        rain_mm_by_date=rain_mm_by_date,
+        rain_mm=sum(rain_mm_by_date.values()) if has_rain_total else None,
+        stress_day_count=count_stress_days(state, balance) if has_weather else None,
+        balance=balance,
+        is_logged_since_sowing=inputs is not None and not inputs.is_start_assumed,
+    )

@@ -10,7 +10,7 @@ from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.localization import Language, translate
 from neerbhoomi.localization.formatting import format_weekday
 from neerbhoomi.providers.weather import DayWeather
-from neerbhoomi.satellite.canopy import build_calendar
+from neerbhoomi.satellite.canopy import build_field_calendar
 from neerbhoomi.weather.spray import SprayAssessment, assess_spraying
 from neerbhoomi.weather.warnings import (
     TEMPERATURE_TYPES,
@@ -27,7 +27,7 @@ class DayOutlook(NamedTuple):
 
 
 def list_field_warnings(field: Field, day: DayWeather) -> list[WeatherWarning]:
-    calendar = build_calendar(field.active_season)
+    calendar = build_field_calendar(field.active_season)
     return list_day_warnings(day, find_temperature_limits(calendar, day.date))
 
 

@@ -145,6 +145,9 @@ class Crop:
     shallow_root_depth_m: float
     # The fraction of the available water that the crop takes without stress (p in Table 22).
     depletion_fraction: float
+    # The crops that commonly follow it, the most common first, and those preferred in the south.
+    next_crops: tuple[str, ...] = ()
+    southern_next_crops: tuple[str, ...] = ()
     # Set for a crop that FAO-56 lacks.
     coefficients_borrowed_from: str | None = None
     # Furthest from the equator first. Where none applies, the duration is the sum of stage_days.

@@ -142,6 +142,8 @@ class CropCalendar:
     # The farmer's dates, which repeat every year and replace the crop's usual ones.
     pruning_dates: Mapping[PruningKind, date | None] = field(default_factory=dict)
     rest_start_date: date | None = None
+    # From this date on the field is bare, as it was before sowing.
+    end_date: date | None = None
 
     @cached_property
     def _crop_days(self) -> tuple[CropDay, ...]:
@@ -154,7 +156,8 @@ class CropCalendar:
 
     @property
     def harvest_date(self) -> date | None:
-        if self.crop.is_perennial:
+        """The expected harvest. None for a perennial and for an ended season."""
+        if self.crop.is_perennial or self.end_date:
             return None
         return self.sowing_date + timedelta(days=self.duration_days)
 
@@ -168,9 +171,15 @@ class CropCalendar:
             drying_days = round(TOLERANT_DRYING_FRACTION * self.duration_days)
         return self.harvest_date - timedelta(days=drying_days)
 
+    def has_ended_by(self, day: date) -> bool:
+        return self.end_date is not None and day >= self.end_date
+
+    def has_crop_on(self, day: date) -> bool:
+        return day >= self.sowing_date and not self.has_ended_by(day)
+
     def get_crop_day(self, day: date) -> CropDay:
         age = day - self.sowing_date
-        if age.days < 0:
+        if not self.has_crop_on(day):
             return self._crop_days[0]._replace(stage=GrowthStage.NOT_SOWN, kc=FALLOW_KC)
         if month := self.crop.cycle_start_month:
             day_index = count_days_since_anniversary(date(day.year, month, 1), day)
@@ -203,7 +212,7 @@ class CropCalendar:
     def needs_water_on(self, day: date) -> bool:
         """Return whether the crop is growing on day, and neither resting nor left to dry."""
         is_drying = self.irrigation_end_date is not None and day >= self.irrigation_end_date
-        return day >= self.sowing_date and not is_drying and not self.find_rest_end_date(day)
+        return self.has_crop_on(day) and not is_drying and not self.find_rest_end_date(day)
 
     def _find_pruned_day(self, day: date) -> CropDay | None:
         """Return day on the curve of the latest pruning, whose last day holds until the next."""

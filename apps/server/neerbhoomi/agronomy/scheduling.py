@@ -62,10 +62,18 @@ class Decision(StrEnum):
     # The last days before the harvest.
     DRYING = "drying"
     READY_TO_HARVEST = "ready_to_harvest"
+    # Harvested, with no next crop entered.
+    EMPTY = "empty"
 
 
 OUT_OF_SEASON_DECISIONS = frozenset(
-    {Decision.NOT_SOWN, Decision.RESTING, Decision.DRYING, Decision.READY_TO_HARVEST}
+    {
+        Decision.NOT_SOWN,
+        Decision.RESTING,
+        Decision.DRYING,
+        Decision.READY_TO_HARVEST,
+        Decision.EMPTY,
+    }
 )
 
 
@@ -241,6 +249,8 @@ class Scheduler:
         """Return the decision of a day on which no state of the soil leads to a watering."""
         calendar = self.rules.calendar
         is_rainfed = self.system.irrigation_type is IrrigationType.RAINFED
+        if calendar.has_ended_by(day.date):
+            return Decision.EMPTY
         if day.stage is GrowthStage.NOT_SOWN:
             return Decision.NOT_SOWN if is_rainfed else None
         if day.stage is GrowthStage.MATURE:

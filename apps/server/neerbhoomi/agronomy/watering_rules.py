@@ -149,7 +149,7 @@ class WateringRules:
 
     def is_due(self, day: BalanceDay) -> bool:
         if day.inputs.stage is GrowthStage.NOT_SOWN:
-            return self._needs_preparation(day)
+            return not self.calendar.has_ended_by(day.date) and self._needs_preparation(day)
         if day.water_level_mm is not None:
             return day.water_level_mm <= self._get_lowest_level(day)
         return day.depletion_mm >= self.compute_trigger(day) and not self._is_rooting(day)

@@ -85,7 +85,9 @@ def insert_temperature_alerts(recipients: Recipients, day: date, send_at: dateti
         AlertTopic.WEATHER, Alert.date <= day, (Alert.date == day) | is_same_spell
     )
     recipients = recipients.join(Field.active_season).where(
-        (WeatherDay.t_min_c <= MAX_FROST_C) | (WeatherDay.t_max_c >= LOWEST_HEAT_LIMIT), ~is_alerted
+        Season.end_date.is_(None),
+        (WeatherDay.t_min_c <= MAX_FROST_C) | (WeatherDay.t_max_c >= LOWEST_HEAT_LIMIT),
+        ~is_alerted,
     )
     # Nothing can be done against a frost once its date has begun.
     is_frost_ahead = literal(day > send_at.date())

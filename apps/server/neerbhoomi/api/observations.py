@@ -20,9 +20,10 @@ def request_field_observations(field: Field, *, has_new_zones: bool = False) -> 
     task is lost or the account is over IMMEDIATE_JOB_LIMIT.
     """
     cell = request_field_weather(field, compute_first_date(field))
-    subscription = subscribe_field(field, has_new_zones=has_new_zones)
+    subscription = None if field.is_empty else subscribe_field(field, has_new_zones=has_new_zones)
     is_immediate = reserve_quota(IMMEDIATE_JOB_LIMIT, field.user_id)
     db.session.commit()
     if is_immediate:
         refresh_cell_weather.delay(cell.id)
+    if is_immediate and subscription:
         search_area_products.delay(subscription.area_id)

@@ -28,6 +28,18 @@ class Zone(TypedDict):
     lon: float
 
 
+class SeasonConditions(TypedDict):
+    """What an ended season was grown in. Both mappings are keyed by ISO date."""
+
+    soil_type: str
+    irrigation_type: str
+    area_ha: float
+    # Pairs of ET0 and rain in mm.
+    weather: dict[str, list[float | None]]
+    sensor_zone_id: int | None
+    sensor_moisture_pct: dict[str, float]
+
+
 class Field(Base):
     __tablename__ = "fields"
 
@@ -44,13 +56,22 @@ class Field(Base):
     irrigation_type: Mapped[IrrigationType]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
-    # A field always has exactly one active season.
+    # The newest season. It is closed while the field is empty.
     active_season: Mapped["Season"] = relationship(
-        primaryjoin="and_(Season.field_id == Field.id, Season.status == 'active')",
+        primaryjoin="and_(Season.field_id == Field.id, Season.is_current)",
         lazy="joined",
         innerjoin=True,
         viewonly=True,
     )
+
+    @property
+    def is_empty(self) -> bool:
+        """Whether the crop has been harvested and no next one is entered."""
+        return self.active_season.end_date is not None
+
+    @property
+    def crop_code(self) -> str | None:
+        return None if self.is_empty else self.active_season.crop_code
 
     def get_local_date(self) -> date:
         return get_local_time(self.time_zone).date()
@@ -74,7 +95,7 @@ class Season(Base):
             "uq_seasons_active_field_id",
             "field_id",
             unique=True,
-            postgresql_where=text("status = 'active'"),
+            postgresql_where=text("is_current"),
         ),
     )
 
@@ -84,8 +105,20 @@ class Season(Base):
     # The transplanting date of a transplanted crop.
     sowing_date: Mapped[date]
     duration_days: Mapped[int]
+    # The end of the previous season, so that a watering before sowing belongs to this one.
+    start_date: Mapped[date | None]
     end_date: Mapped[date | None]
     status: Mapped[SeasonStatus] = mapped_column(default=SeasonStatus.ACTIVE)
+    # True for exactly one season of a field, the newest.
+    is_current: Mapped[bool] = mapped_column(server_default="true")
+    # Otherwise a closed season was ended by a change of crop.
+    is_harvested: Mapped[bool] = mapped_column(server_default="false")
+    yield_kg: Mapped[float | None]
+    # The farmer's own routine for this crop, against which a saving is stated.
+    usual_watering_count: Mapped[int | None]
+    usual_watering_minutes: Mapped[float | None]
+    # Copied when the season ends, since the field can be edited and weather is pruned.
+    conditions: Mapped[SeasonConditions | None] = mapped_column(JSONB(none_as_null=True))
     # Kept per season, so that a closed season's scenes survive a change of the boundary.
     zones: Mapped[list[Zone]] = mapped_column(JSONB)
     # The water options. None selects the crop's default.

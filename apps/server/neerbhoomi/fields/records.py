@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import date
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import bindparam, delete, func, select
 
@@ -10,7 +10,7 @@ from neerbhoomi.accounts.models import User
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
 from neerbhoomi.fields.boundaries import list_vertices, parse_boundary
 from neerbhoomi.fields.geometry import GeoJsonPolygon
-from neerbhoomi.fields.models import DeletedField, Field
+from neerbhoomi.fields.models import DeletedField, Field, Season
 from neerbhoomi.fields.seasons import Planting, add_season, apply_planting
 from neerbhoomi.fields.time_zones import select_time_zone
 from neerbhoomi.fields.zones import build_zones
@@ -73,7 +73,8 @@ def find_created_field(user: User, field_id: UUID) -> Field | None:
     field = db.session.get(Field, field_id)
     if field is None and db.session.get(DeletedField, (user.id, field_id)) is not None:
         raise NotFoundError("field_not_found", f"field {field_id} was deleted")
-    if field and field.user_id != user.id:
+    is_in_use = field.user_id != user.id if field else db.session.get(Season, field_id) is not None
+    if is_in_use:
         raise ConflictError("id_in_use", f"field id {field_id} is in use")
     return field
 
@@ -111,7 +112,8 @@ def add_field(user: User, new_field: NewField) -> Field:
     db.session.add(field)
     db.session.flush()
     planting = Planting(new_field.crop_code, new_field.sowing_date, new_field.duration_days)
-    add_season(field, uuid4(), planting, build_zones(field.boundary))
+    # With the field's id, a phone can address this season before the field is delivered.
+    add_season(field, field.id, planting, build_zones(field.boundary))
     return field
 
 
@@ -129,8 +131,11 @@ def change_field(field: Field, changes: FieldChanges) -> None:
         field.soil_detected = False
     if changes.boundary and is_new_boundary(field, changes.boundary):
         apply_boundary(field, changes.boundary, field.time_zone)
-        season.zones = build_zones(field.boundary)
+        if not field.is_empty:
+            season.zones = build_zones(field.boundary)
     if changes.crop_code or changes.sowing_date or changes.duration_days:
+        if field.is_empty:
+            raise ConflictError("field_empty", f"field {field.id} has no active season to correct")
         crop_code = changes.crop_code or season.crop_code
         kept_duration_days = season.duration_days if crop_code == season.crop_code else None
         planting = Planting(

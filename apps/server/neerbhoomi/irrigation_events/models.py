@@ -1,10 +1,12 @@
 import datetime as dt
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, SmallInteger
+from sqlalchemy import ForeignKey, Index, SmallInteger, func, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
+from neerbhoomi.fields.models import Season
+from neerbhoomi.fields.seasons import NEWEST_FIRST
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import Base
 
@@ -15,7 +17,7 @@ class IrrigationEvent(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     field_id: Mapped[UUID] = mapped_column(ForeignKey("fields.id", ondelete="CASCADE"))
-    date: Mapped[dt.date]
+    date: Mapped[dt.date] = mapped_column()
     # Net: what reached the root zone.
     mm: Mapped[float]
     duration_minutes: Mapped[float | None]
@@ -26,6 +28,19 @@ class IrrigationEvent(Base):
     # The amount repeats daily for a week, or until a later routine starts.
     is_routine: Mapped[bool] = mapped_column(server_default="false")
     created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time)
+    # The newest season that had started. On the day of a change, the order of entry decides.
+    season_id: Mapped[UUID] = column_property(
+        select(Season.id)
+        .where(
+            Season.field_id == field_id,
+            tuple_(func.coalesce(Season.start_date, dt.date.min), Season.created_at)
+            < tuple_(date, created_at),
+        )
+        .order_by(*NEWEST_FIRST)
+        .limit(1)
+        .correlate_except(Season)
+        .scalar_subquery()
+    )
 
 
 class RainCorrection(Base):

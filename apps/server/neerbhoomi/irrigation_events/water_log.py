@@ -38,9 +38,14 @@ WATERING_ARRAYS = (
         func.array_agg(aggregate_order_by(IrrigationEvent.is_routine, *CREATION_ORDER)).label(
             "watering_routines"
         ),
+        func.array_agg(
+            aggregate_order_by(func.coalesce(IrrigationEvent.duration_minutes, 0), *CREATION_ORDER)
+        ).label("watering_durations"),
     )
     .where(
-        IrrigationEvent.field_id == Season.field_id, IrrigationEvent.date >= bindparam("first_date")
+        IrrigationEvent.field_id == Season.field_id,
+        IrrigationEvent.date >= bindparam("first_date"),
+        IrrigationEvent.season_id == Season.id,
     )
     .lateral()
 )
@@ -67,7 +72,7 @@ DRAINAGE_ARRAYS = (
 # where there are no records.
 LOG_QUERY = (
     select(
-        Season.field_id,
+        Season.id,
         IrrigationSetup,
         LogConfirmation.date.label("confirmed_date"),
         LogConfirmation.is_since_sowing,
@@ -90,6 +95,8 @@ class LoggedWatering(NamedTuple):
     mm: float
     fills_soil: bool = False
     is_routine: bool = False
+    # 0 unless the farmer gave the pump's running time.
+    duration_minutes: float = 0
 
 
 @dataclass(frozen=True)
@@ -132,21 +139,21 @@ def expand_routines(events: Sequence[LoggedWatering]) -> list[LoggedWatering]:
     return sorted(waterings)
 
 
-def load_water_logs(fields: Sequence[Field], first_date: date) -> dict[UUID, WaterLog]:
-    """Return each field's log from first_date on, in one query."""
-    season_ids = [field.active_season.id for field in fields]
+def load_season_logs(season_ids: Sequence[UUID], first_date: date) -> dict[UUID, WaterLog]:
+    """Return each season's log from first_date on, in one query."""
     empty_log = WaterLog(waterings=[], rain_mm_by_date={})
     # A field that has been deleted since it was loaded has no row, and must not fail the others.
-    logs = {field.id: empty_log for field in fields}
+    logs = dict.fromkeys(season_ids, empty_log)
     for row in db.session.execute(LOG_QUERY, {"season_ids": season_ids, "first_date": first_date}):
         columns = (
             row.watering_dates,
             row.watering_depths,
             row.watering_fills,
             row.watering_routines,
+            row.watering_durations,
         )
         drainage = zip(row.drained_dates or [], row.percolations or [], strict=True)
-        logs[row.field_id] = WaterLog(
+        logs[row.id] = WaterLog(
             waterings=expand_routines(list(map(LoggedWatering, *columns)))
             if row.watering_dates
             else [],
@@ -157,3 +164,9 @@ def load_water_logs(fields: Sequence[Field], first_date: date) -> dict[UUID, Wat
             percolation_mm_by_drained_date=dict(drainage),
         )
     return logs
+
+
+def load_water_logs(fields: Sequence[Field], first_date: date) -> dict[UUID, WaterLog]:
+    """Return the log of each field's current season by field id."""
+    logs = load_season_logs([field.active_season.id for field in fields], first_date)
+    return {field.id: logs[field.active_season.id] for field in fields}

@@ -140,9 +140,11 @@ def update_irrigation_event(
 
 def recompute_timed_depths(field: Field, previous_system: IrrigationSystem) -> None:
     """Spread the active season's logged pump hours over field as it is after a correction."""
+    if field.is_empty:
+        return
     season, setup = field.active_season, find_setup(field)
     events = select(IrrigationEvent).where(
-        IrrigationEvent.field_id == field.id, IrrigationEvent.date >= season.sowing_date
+        IrrigationEvent.field_id == field.id, IrrigationEvent.season_id == season.id
     )
     for event in db.session.scalars(events):
         system = build_irrigation_system(field, season, event.date, setup)

@@ -1,5 +1,6 @@
 """Whether a low index value means stress at a crop's age."""
 
+from dataclasses import replace
 from datetime import date
 from enum import StrEnum
 
@@ -39,6 +40,11 @@ def build_calendar(season: Season) -> CropCalendar:
         },
         rest_start_date=season.rest_start_date,
     )
+
+
+def build_field_calendar(season: Season) -> CropCalendar:
+    """Return the calendar for advice, in which the field is bare from season's end on."""
+    return replace(build_calendar(season), end_date=season.end_date)
 
 
 def get_canopy_phase(calendar: CropCalendar, day: date) -> CanopyPhase:

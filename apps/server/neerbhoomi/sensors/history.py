@@ -12,7 +12,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import Row, bindparam, func, select, true
 
 from neerbhoomi.fields.geometry import LocalPlane
-from neerbhoomi.fields.models import Field, Season, SeasonStatus
+from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.sensors.models import ExclusionReason, Sensor, SensorDay, SensorReading
 
@@ -58,7 +58,7 @@ SENSORS_QUERY = (
     .join_from(Sensor, Season, Season.field_id == Sensor.field_id)
     .outerjoin(LATEST_READING, true())
     .join(DAY_ARRAYS, true())
-    .where(Sensor.field_id.in_(bindparam("field_ids")), Season.status == SeasonStatus.ACTIVE)
+    .where(Sensor.field_id.in_(bindparam("field_ids")), Season.is_current)
 )
 
 

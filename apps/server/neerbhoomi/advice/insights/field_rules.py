@@ -56,6 +56,9 @@ def is_past_watering(observations: FieldObservations) -> bool:
 def diagnose_off_season(observations: FieldObservations) -> Conclusion | None:
     """Before sowing and after the last watering, no stress calls for action."""
     state = observations.state
+    if state.season.end_date:
+        harvest = Evidence(EvidenceKind.HARVESTED, state.season.end_date)
+        return Conclusion(Diagnosis.NOT_SOWN, [harvest])
     if state.today < state.season.sowing_date:
         sowing = Evidence(EvidenceKind.SOWING_DATE, state.season.sowing_date)
         return Conclusion(Diagnosis.NOT_SOWN, [sowing])

@@ -111,6 +111,7 @@ class EvidenceKind(StrEnum):
     CROP_AGE = "calendar.crop_age"
     SOWING_DATE = "calendar.sowing_date"
     HARVEST_DATE = "calendar.harvest_date"
+    HARVESTED = "calendar.harvested"
     FELT_DRY = "farmer.felt_dry"
     FELT_MOIST = "farmer.felt_moist"
     SAW_DRY = "farmer.saw_dry"

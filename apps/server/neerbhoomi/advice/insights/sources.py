@@ -87,7 +87,7 @@ def summarize_farmer(observations: FieldObservations, finding: Finding) -> Sourc
 def summarize_sources(
     observations: FieldObservations, finding: Finding
 ) -> tuple[SourceSummary, ...]:
-    if observations.state.today < observations.state.season.sowing_date:
+    if not observations.state.calendar.has_crop_on(observations.state.today):
         return ()
     summaries = (
         summarize_image(finding),

@@ -113,7 +113,8 @@ def list_scenes(field: Field, query: SceneQuery) -> SatelliteSceneList:
 @router.route("POST", "/fields/{fieldId}/scenes/retry")
 def retry_scenes(field: Field) -> None:
     consume_rate_limit(RETRY_LIMIT, str(field.user_id))
-    request_field_scenes(field)
+    if not field.is_empty:
+        request_field_scenes(field)
 
 
 @router.route("GET", "/fields/{fieldId}/index-history")

@@ -1,59 +1,83 @@
+from collections.abc import Callable
 from uuid import UUID
 
+from neerbhoomi.advice.season_rotation import suggest_next_crop
+from neerbhoomi.advice.season_states import capture_conditions
 from neerbhoomi.advice.season_summary import summarize_seasons
 from neerbhoomi.api.observations import request_field_observations
 from neerbhoomi.api.routing import Router
-from neerbhoomi.api.schemas.fields import FieldZone, FieldZoneList, SeasonCreation, SeasonResponse
-from neerbhoomi.fields.models import Field
-from neerbhoomi.fields.seasons import Planting, get_season, list_seasons, start_season
-from neerbhoomi.infrastructure.schema import CamelModel, Page
+from neerbhoomi.api.schemas.fields import FieldZone, FieldZoneList, SeasonResponse
+from neerbhoomi.api.schemas.seasons import (
+    HarvestUpdate,
+    SeasonChange,
+    SeasonList,
+    SeasonPath,
+    SummarizedSeason,
+    UsualWatering,
+)
+from neerbhoomi.fields import seasons
+from neerbhoomi.fields.models import Field, Season
+from neerbhoomi.fields.seasons import Harvest, Planting, get_season, list_seasons, lock_field
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.satellite.subscriptions import cancel_subscription
 
 router = Router("seasons")
 
 
-class SeasonPath(CamelModel):
-    season_id: UUID
-
-
-class SeasonSummaryResponse(CamelModel):
-    image_count: int
-    peak_ndvi: float | None
-    mean_ndvi: float | None
-    applied_mm: float
-    rain_mm: float | None
-    stress_day_count: int | None
-
-
-class SummarizedSeason(SeasonResponse):
-    summary: SeasonSummaryResponse
-
-
-class SeasonList(Page[SummarizedSeason]):
-    pass
-
-
 @router.route("GET", "/fields/{fieldId}/seasons")
 def list_field_seasons(field: Field) -> SeasonList:
-    """The active season comes first, then the closed ones from the newest."""
-    seasons = list_seasons(field)
-    summaries = summarize_seasons(field, seasons)
+    """The current season comes first, then the ended ones from the newest."""
+    items = list_seasons(field)
     return SeasonList(
-        items=[
-            SummarizedSeason(
-                **dict(SeasonResponse.model_validate(season)),
-                summary=SeasonSummaryResponse.model_validate(summaries[season.id]),
-            )
-            for season in seasons
-        ]
+        items=list(map(SummarizedSeason.from_summary, items, summarize_seasons(field, items))),
+        next_crop_code=suggest_next_crop(field, items),
     )
 
 
 @router.route("POST", "/fields/{fieldId}/seasons", 201)
-def create_season(field: Field, body: SeasonCreation) -> SeasonResponse:
+def create_season(field: Field, body: SeasonChange) -> SeasonResponse:
     planting = Planting(body.crop_code, body.sowing_date, body.duration_days)
-    season = start_season(field, body.id, planting)
+    season = seasons.start_season(field, body.id, planting, body.date, capture_conditions(field))
     request_field_observations(field)
     return SeasonResponse.model_validate(season)
+
+
+def undo_season_end(field: Field, season_id: UUID, undo: Callable[[Field, Season], None]) -> None:
+    """Commit undo, and observe the season that it reopens, whose boundary may have changed."""
+    lock_field(field)
+    zones_by_season_id = {season.id: season.zones for season in list_seasons(field)}
+    undo(field, get_season(field, season_id))
+    has_new_zones = field.active_season.zones != zones_by_season_id.get(field.active_season.id)
+    request_field_observations(field, has_new_zones=has_new_zones)
+
+
+@router.route("DELETE", "/fields/{fieldId}/seasons/{seasonId}", 204)
+def delete_season(field: Field, path: SeasonPath) -> None:
+    """Deleting the current season restores the previous one. The field keeps its waterings."""
+    undo_season_end(field, path.season_id, seasons.delete_season)
+
+
+@router.route("PUT", "/fields/{fieldId}/seasons/{seasonId}/harvest", 204)
+def save_harvest(field: Field, path: SeasonPath, body: HarvestUpdate) -> None:
+    """Harvesting the current season leaves the field empty: its activeSeason is then closed."""
+    lock_field(field)
+    season, harvest = get_season(field, path.season_id), Harvest(body.date, body.yield_kg)
+    seasons.save_harvest(field, season, harvest, capture_conditions(field))
+    if field.is_empty:
+        cancel_subscription(field)
+    db.session.commit()
+
+
+@router.route("DELETE", "/fields/{fieldId}/seasons/{seasonId}/harvest", 204)
+def delete_harvest(field: Field, path: SeasonPath) -> None:
+    undo_season_end(field, path.season_id, seasons.delete_harvest)
+
+
+@router.route("PUT", "/fields/{fieldId}/seasons/{seasonId}/usual-watering", 204)
+def save_usual_watering(field: Field, path: SeasonPath, body: UsualWatering) -> None:
+    season = get_season(field, path.season_id)
+    season.usual_watering_count, season.usual_watering_minutes = body.count, body.minutes
+    db.session.commit()
 
 
 @router.route("GET", "/fields/{fieldId}/seasons/{seasonId}/zones")

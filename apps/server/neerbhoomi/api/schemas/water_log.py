@@ -67,6 +67,7 @@ class IrrigationEventResponse(CamelModel):
 
     id: UUID
     field_id: UUID
+    season_id: UUID | None
     date: dt.date
     mm: Rounded
     duration_minutes: float | None

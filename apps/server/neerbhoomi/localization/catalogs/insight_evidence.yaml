@@ -168,6 +168,10 @@ calendar:
     en: "The season starts on {date}."
     hi: "सीज़न {date} से शुरू होगा।"
     ta: "பருவம் {date} அன்று தொடங்கும்."
+  harvested:
+    en: "The last crop was harvested on {date}."
+    hi: "पिछली फसल {date} को कटी।"
+    ta: "முந்தைய பயிர் {date} அன்று அறுவடையானது."
   harvest_date:
     en: "By the crop's age, harvest is due around {date}."
     hi: "फसल की उम्र के हिसाब से कटाई {date} के आस-पास बनती है।"

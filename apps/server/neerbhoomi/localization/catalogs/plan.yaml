@@ -25,6 +25,7 @@ status:
   resting: {en: Before flowering, hi: फूल आने से पहले, ta: பூக்கும் முன்}
   drying: {en: The crop is almost ripe, hi: फसल लगभग पक गई है, ta: பயிர் முற்றி வருகிறது}
   ready_to_harvest: {en: The season is complete, hi: सीज़न पूरा हुआ, ta: பருவம் முடிந்தது}
+  empty: {en: Harvested, hi: कटाई हो गई, ta: அறுவடை முடிந்தது}
 headline:
   pump: {en: 'Run the pump {amount}', hi: 'पंप {amount} चलाएँ', ta: '{amount} மோட்டாரை ஓட்டுங்கள்'}
   drip: {en: 'Run the drip {amount}', hi: 'ड्रिप {amount} चलाएँ', ta: '{amount} சொட்டுநீர் விடுங்கள்'}
@@ -53,6 +54,7 @@ headline:
   drying: {en: Stop watering, hi: सिंचाई बंद करें, ta: பாசனத்தை நிறுத்துங்கள்}
   rainfed_drying: {en: Get ready to harvest, hi: कटाई की तैयारी करें, ta: அறுவடைக்குத் தயாராகுங்கள்}
   ready_to_harvest: {en: Ready to harvest, hi: कटाई के लिए तैयार, ta: அறுவடைக்குத் தயார்}
+  empty: {en: The field is empty, hi: खेत खाली है, ta: வயல் காலியாக உள்ளது}
 daily_amount: {en: '{amount} a day', hi: 'रोज़ {amount}', ta: 'தினமும் {amount}'}
 detail:
   unlogged: {en: 'If not: {advice}.', hi: 'नहीं दिया हो तो {advice}।', ta: 'இல்லையெனில் {advice}.'}
@@ -179,6 +181,10 @@ detail:
     hi: कटाई {date} के आसपास होगी। फसल अभी हरी हो तो उसके दिन बढ़ा दें।
     ta: அறுவடை சுமார் {date} அன்று வரும். பயிர் பச்சையாக இருந்தால் நாட்களைக் கூட்டுங்கள்.
   ready_to_harvest:
+    en: The crop needs no more water.
+    hi: फसल को अब पानी नहीं चाहिए।
+    ta: பயிருக்கு இனி நீர் வேண்டாம்.
+  empty:
     en: Start a new season when you sow again or keep a ratoon.
     hi: दोबारा बुवाई करें या पेड़ी रखें, तब नया सीज़न शुरू करें।
     ta: மீண்டும் விதைத்தாலோ மறுதாம்பு விட்டாலோ புதிய பருவம் தொடங்குங்கள்.

@@ -26,6 +26,7 @@ const DECISION_ICONS: Record<AdviceDay["decision"], IconName> = {
   not_sown: "calendar",
   drying: "sunny",
   ready_to_harvest: "basket",
+  empty: "basket",
 };
 
 export function AdviceCard({ field, view }: { field: Field; view: PlanView }) {

@@ -32,7 +32,7 @@ function describeBoundary(boundary: GeoPolygon) {
 
 export function createSeason(
   fieldId: string,
-  body: Schemas["SeasonCreation"],
+  body: Schemas["SeasonChange"],
 ): FieldResponse["activeSeason"] {
   const { id, cropCode, sowingDate } = body;
   const durationDays = body.durationDays ?? 0;

@@ -31,6 +31,7 @@ function createEvent(
   return {
     id,
     fieldId,
+    seasonId: null,
     date: watering.date,
     // Only the server converts a pump time or a full watering to a depth.
     mm: watering.mm ?? 0,

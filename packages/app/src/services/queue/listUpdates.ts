@@ -9,11 +9,11 @@ function hasProperties<Item>(item: Item, properties: Partial<Item>): boolean {
   return Object.entries(properties).every(([name, value]) => item[name as keyof Item] === value);
 }
 
-export function updateItems<Item>(
-  page: Page<Item>,
+export function updateItems<Item, Rest>(
+  page: Page<Item> & Rest,
   properties: Partial<NoInfer<Item>>,
   update: (item: Item) => NoInfer<Item>,
-): Page<Item> {
+): Page<Item> & Rest {
   const items = page.items.map((item) => (hasProperties(item, properties) ? update(item) : item));
   return { ...page, items };
 }

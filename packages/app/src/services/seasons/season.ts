@@ -11,3 +11,24 @@ export interface SeasonMetric {
   fullScale: number;
   formatValue: (value: number) => string;
 }
+
+/** Of a season that the server has not summarized. */
+export const EMPTY_SEASON_DETAILS: Omit<Season, keyof Schemas["SeasonResponse"]> = {
+  isHarvested: false,
+  yieldKg: null,
+  usualWatering: { count: null, minutes: null },
+  record: null,
+  summary: {
+    imageCount: 0,
+    peakNdvi: null,
+    meanNdvi: null,
+    appliedMm: 0,
+    rainMm: null,
+    stressDayCount: null,
+  },
+};
+
+/** Returns whether the crop has been harvested and no next one is entered. */
+export function isFieldEmpty(field: { activeSeason: Schemas["SeasonResponse"] }): boolean {
+  return field.activeSeason.status === "closed";
+}

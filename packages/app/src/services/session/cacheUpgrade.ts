@@ -1,6 +1,7 @@
 import type { Schemas } from "@neerbhoomi/api";
 import type { DehydratedState } from "@tanstack/react-query";
 import type { KeyValueStoreService } from "../platform/keyValueStore";
+import { EMPTY_SEASON_DETAILS } from "../seasons/season";
 import { readJson } from "../storedJson";
 
 /** Version 1 kept every reply in this one row. */
@@ -105,13 +106,15 @@ const ITEM_UPGRADES: Record<string, (item: never) => unknown> = {
   "GET /fields": upgradeField,
   "GET /fields/{fieldId}/irrigation-events": (
     event: EventV1,
-  ): Schemas["IrrigationEventResponse"] => ({ ...event, isRoutine: false }),
+  ): Schemas["IrrigationEventResponse"] => ({ ...event, isRoutine: false, seasonId: null }),
   "GET /fields/{fieldId}/rain-corrections": (rain: {
     date: string;
     rainMm: number;
   }): Schemas["RainCorrectionResponse"] => rain,
-  "GET /fields/{fieldId}/seasons": (season: SummarizedSeasonV1): Schemas["SummarizedSeason"] =>
-    season,
+  "GET /fields/{fieldId}/seasons": (season: SummarizedSeasonV1): Schemas["SummarizedSeason"] => ({
+    ...EMPTY_SEASON_DETAILS,
+    ...season,
+  }),
   "GET /sensors": (sensor: SensorV1): Schemas["SensorResponse"] => ({ ...sensor, scale: null }),
 };
 

@@ -8,6 +8,7 @@ sowing_windows:
   - {season: autumn, start: 10-01, end: 11-15, regions: [west, central, south]}
   - {season: masi, start: 02-01, end: 04-30, regions: [tamil_nadu]}
   - {season: karthigai, start: 11-01, end: 01-31, regions: [tamil_nadu]}
+next_crops: [banana, rice]
 spacing: {row_cm: 180, plant_cm: 180}
 regional_durations:
   - {min_latitude_deg: 0, duration_days: 350}

@@ -11,6 +11,7 @@ seasonal_durations:
   - {start: 11-16, end: 11-30, duration_pct: 93}
   - {start: 12-01, end: 12-15, duration_pct: 86}
   - {start: 12-16, end: 01-31, duration_pct: 79}
+next_crops: [pearl_millet, green_gram]
 spacing: {row_cm: 22.5}
 stage_days: [15, 25, 50, 30]
 stage_source: fao56_india

@@ -11,6 +11,8 @@ sowing_windows:
   - {season: purattasi, start: 09-15, end: 10-31, regions: [tamil_nadu]}
   - {season: thai, start: 01-01, end: 02-15, regions: [tamil_nadu]}
   - {season: chithirai, start: 04-01, end: 04-30, regions: [tamil_nadu]}
+next_crops: [wheat, rice]
+southern_next_crops: [rice, sorghum]
 spacing: {row_cm: 30, plant_cm: 10}
 seasonal_durations:
   - {start: 02-15, end: 04-30, duration_pct: 85}

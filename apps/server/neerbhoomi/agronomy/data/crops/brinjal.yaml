@@ -8,6 +8,7 @@ sowing_windows:
   - {season: zaid, start: 02-01, end: 03-15}
   - {season: kharif, start: 05-01, end: 06-30, regions: [tamil_nadu]}
   - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
+next_crops: [green_gram, onion, maize]
 spacing: {row_cm: 75, plant_cm: 60}
 regional_durations:
   - {min_latitude_deg: 0, duration_days: 160}

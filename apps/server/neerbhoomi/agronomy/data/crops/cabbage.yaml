@@ -4,6 +4,7 @@ aliases: [patta gobhi, pattagobhi, band gobhi, bandh gobhi, पत्ता ग�
 group: vegetable
 sowing_windows:
   - {season: rabi, start: 08-15, end: 10-31}
+next_crops: [tomato, cucumber, maize]
 spacing: {row_cm: 45, plant_cm: 45}
 stage_days: [20, 30, 20, 10]
 stage_source: fao56_abroad

@@ -5,6 +5,7 @@ group: vegetable
 sowing_windows:
   - {season: kharif, start: 04-15, end: 06-30}
   - {season: autumn, start: 09-01, end: 10-15}
+next_crops: [groundnut, black_gram]
 spacing: {row_cm: 90, plant_cm: 90}
 regional_durations:
   - {min_latitude_deg: 0, duration_days: 285}

@@ -5,6 +5,7 @@ group: oilseed
 sowing_windows:
   - {season: kharif, start: 06-15, end: 07-31}
   - {season: kharif, start: 07-15, end: 08-31, regions: [west, north_west]}
+next_crops: [pearl_millet, groundnut]
 spacing: {row_cm: 120, plant_cm: 90}
 stage_days: [25, 40, 65, 50]
 stage_source: fao56_abroad

@@ -5,6 +5,7 @@ group: vegetable
 sowing_windows:
   - {season: kharif, start: 05-15, end: 06-30}
   - {season: rabi, start: 07-15, end: 10-15}
+next_crops: [tomato, cucumber, maize]
 spacing: {row_cm: 45, plant_cm: 45}
 stage_days: [14, 18, 43, 10]
 stage_source: iit_bombay

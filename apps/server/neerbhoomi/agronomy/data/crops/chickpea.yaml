@@ -11,6 +11,8 @@ seasonal_durations:
   - {start: 11-11, end: 11-25, duration_pct: 93}
   - {start: 11-26, end: 12-10, duration_pct: 86}
   - {start: 12-11, end: 01-31, duration_pct: 79}
+next_crops: [soybean, maize]
+southern_next_crops: [maize, green_gram]
 spacing: {row_cm: 30, plant_cm: 10}
 stage_days: [20, 30, 40, 20]
 stage_source: borrowed

@@ -8,6 +8,7 @@ sowing_windows:
   - {season: kharif, start: 06-01, end: 07-31, regions: [tamil_nadu]}
   - {season: purattasi, start: 09-01, end: 10-15, regions: [tamil_nadu]}
   - {season: thai, start: 01-01, end: 02-28, regions: [tamil_nadu]}
+next_crops: [green_gram, maize, cotton]
 spacing: {row_cm: 60, plant_cm: 45}
 regional_durations:
   - {min_latitude_deg: 0, duration_days: 180}

@@ -7,6 +7,8 @@ sowing_windows:
   - {season: kharif, start: 04-01, end: 05-15, regions: [north_west]}
   - {season: adi, start: 08-01, end: 09-30, regions: [tamil_nadu]}
   - {season: masi, start: 02-01, end: 03-15, regions: [tamil_nadu]}
+next_crops: [wheat, green_gram, cotton]
+southern_next_crops: [sorghum, black_gram, cotton]
 spacing: {row_cm: 90, plant_cm: 60}
 stage_days: [30, 50, 55, 45]
 stage_source: iit_bombay

@@ -5,6 +5,7 @@ group: vegetable
 sowing_windows:
   - {season: zaid, start: 01-15, end: 03-15}
   - {season: kharif, start: 06-01, end: 07-15}
+next_crops: [cauliflower, maize]
 spacing: {row_cm: 150, plant_cm: 60}
 stage_days: [20, 30, 40, 15]
 stage_source: fao56_abroad

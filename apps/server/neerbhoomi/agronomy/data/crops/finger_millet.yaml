@@ -7,6 +7,7 @@ sowing_windows:
   - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
   - {season: purattasi, start: 09-01, end: 10-31, regions: [tamil_nadu]}
   - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
+next_crops: [groundnut, black_gram]
 spacing: {row_cm: 30, plant_cm: 10}
 stage_days: [15, 25, 40, 25]
 stage_source: fao56_abroad

@@ -8,6 +8,8 @@ sowing_windows:
   - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
   - {season: purattasi, start: 09-15, end: 10-31, regions: [tamil_nadu]}
   - {season: thai, start: 01-01, end: 02-15, regions: [tamil_nadu]}
+next_crops: [rice, wheat]
+southern_next_crops: [rice, sorghum]
 spacing: {row_cm: 30, plant_cm: 10}
 stage_days: [8, 12, 24, 16]
 stage_source: iit_bombay

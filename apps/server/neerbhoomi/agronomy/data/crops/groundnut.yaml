@@ -10,6 +10,8 @@ sowing_windows:
   - {season: chithirai, start: 04-01, end: 05-15, regions: [tamil_nadu]}
   - {season: adi, start: 06-15, end: 08-15, regions: [tamil_nadu]}
   - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
+next_crops: [wheat, chickpea, groundnut]
+southern_next_crops: [sorghum, sesame, rice]
 spacing: {row_cm: 30, plant_cm: 10}
 stage_days: [23, 32, 42, 23]
 stage_source: iit_bombay

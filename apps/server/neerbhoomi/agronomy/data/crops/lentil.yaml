@@ -11,6 +11,7 @@ seasonal_durations:
   - {start: 11-11, end: 11-25, duration_pct: 93}
   - {start: 11-26, end: 12-10, duration_pct: 86}
   - {start: 12-11, end: 01-31, duration_pct: 79}
+next_crops: [rice, maize]
 spacing: {row_cm: 22.5}
 stage_days: [20, 30, 60, 40]
 stage_source: fao56_abroad

@@ -12,6 +12,8 @@ sowing_windows:
   - {season: thai, start: 01-01, end: 02-28, regions: [tamil_nadu]}
 seasonal_durations:
   - {start: 05-15, end: 08-15, duration_pct: 84}
+next_crops: [wheat, mustard, green_gram, rice]
+southern_next_crops: [chickpea, groundnut, black_gram]
 spacing: {row_cm: 60, plant_cm: 20}
 stage_days: [20, 35, 40, 30]
 stage_source: fao56_india

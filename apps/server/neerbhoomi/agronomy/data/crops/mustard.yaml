@@ -11,6 +11,7 @@ seasonal_durations:
   - {start: 11-01, end: 11-15, duration_pct: 93}
   - {start: 11-16, end: 11-30, duration_pct: 86}
   - {start: 12-01, end: 01-31, duration_pct: 79}
+next_crops: [pearl_millet, green_gram]
 spacing: {row_cm: 45, plant_cm: 15}
 stage_days: [20, 35, 45, 25]
 stage_source: borrowed

@@ -7,6 +7,8 @@ sowing_windows:
   - {season: rabi, start: 10-15, end: 11-20}
 seasonal_durations:
   - {start: 06-15, end: 08-31, duration_pct: 88}
+next_crops: [soybean, maize, wheat]
+southern_next_crops: [maize, groundnut]
 spacing: {row_cm: 15, plant_cm: 10}
 stage_days: [12, 19, 54, 30]
 stage_source: iit_bombay

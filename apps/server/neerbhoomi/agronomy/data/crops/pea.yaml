@@ -4,6 +4,7 @@ aliases: [peas, green pea, green peas, field pea, matar, mattar, mutter, pattani
 group: pulse
 sowing_windows:
   - {season: rabi, start: 10-15, end: 11-15}
+next_crops: [maize, rice]
 spacing: {row_cm: 30, plant_cm: 10}
 stage_days: [20, 30, 35, 15]
 stage_source: fao56_abroad

@@ -8,6 +8,8 @@ sowing_windows:
   - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
   - {season: purattasi, start: 09-01, end: 10-31, regions: [tamil_nadu]}
   - {season: masi, start: 02-01, end: 03-15, regions: [tamil_nadu]}
+next_crops: [mustard, wheat, chickpea]
+southern_next_crops: [groundnut, black_gram]
 spacing: {row_cm: 45, plant_cm: 15}
 stage_days: [13, 21, 34, 22]
 stage_source: iit_bombay

@@ -7,6 +7,8 @@ sowing_windows:
   - {season: kharif, start: 05-15, end: 06-15, regions: [north_west]}
   - {season: adi, start: 06-15, end: 08-15, regions: [tamil_nadu]}
   - {season: purattasi, start: 09-01, end: 10-15, regions: [tamil_nadu]}
+next_crops: [wheat, green_gram, sorghum]
+southern_next_crops: [sorghum, groundnut]
 spacing: {row_cm: 90, plant_cm: 25}
 stage_days: [28, 46, 50, 41]
 stage_source: iit_bombay

@@ -7,6 +7,8 @@ sowing_windows:
   - {season: rabi, start: 09-25, end: 10-25, regions: [north_west]}
   - {season: zaid, start: 03-01, end: 04-30, regions: [hills, tamil_nadu]}
   - {season: autumn, start: 08-01, end: 09-15, regions: [tamil_nadu]}
+next_crops: [maize, green_gram, wheat]
+southern_next_crops: [finger_millet, cabbage]
 spacing: {row_cm: 60, plant_cm: 20}
 stage_days: [25, 30, 30, 20]
 stage_source: iit_bombay

@@ -18,6 +18,8 @@ regional_durations:
   - {min_latitude_deg: 0, duration_days: 115}
 seasonal_durations:
   - {start: 12-01, end: 01-31, duration_pct: 108}
+next_crops: [wheat, green_gram, rice]
+southern_next_crops: [rice, black_gram, groundnut]
 spacing: {row_cm: 20, plant_cm: 15}
 stage_days: [30, 30, 60, 30]
 stage_source: fao56_abroad

@@ -8,6 +8,7 @@ seasonal_durations:
   - {start: 11-11, end: 11-25, duration_pct: 93}
   - {start: 11-26, end: 12-10, duration_pct: 86}
   - {start: 12-11, end: 01-31, duration_pct: 79}
+next_crops: [green_gram, soybean]
 spacing: {row_cm: 45, plant_cm: 15}
 stage_days: [20, 35, 45, 25]
 stage_source: fao56_abroad

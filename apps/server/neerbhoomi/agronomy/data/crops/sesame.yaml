@@ -8,6 +8,7 @@ sowing_windows:
   - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
   - {season: karthigai, start: 11-01, end: 12-15, regions: [tamil_nadu]}
   - {season: masi, start: 02-01, end: 03-31, regions: [tamil_nadu]}
+next_crops: [chickpea, rice]
 spacing: {row_cm: 30, plant_cm: 15}
 regional_durations:
   - {min_latitude_deg: 0, duration_days: 90}

@@ -8,6 +8,7 @@ sowing_windows:
   - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
   - {season: purattasi, start: 09-01, end: 10-31, regions: [tamil_nadu]}
   - {season: thai, start: 01-01, end: 02-28, regions: [tamil_nadu]}
+next_crops: [chickpea, green_gram, cotton]
 spacing: {row_cm: 45, plant_cm: 15}
 stage_days: [20, 30, 40, 30]
 stage_source: iit_bombay

@@ -6,6 +6,8 @@ sowing_windows:
   - {season: kharif, start: 06-15, end: 07-10}
   - {season: adi, start: 06-15, end: 07-31, regions: [tamil_nadu]}
   - {season: purattasi, start: 09-01, end: 10-31, regions: [tamil_nadu]}
+next_crops: [wheat, chickpea]
+southern_next_crops: [chickpea, sorghum]
 spacing: {row_cm: 45, plant_cm: 5}
 stage_days: [16, 23, 47, 19]
 stage_source: iit_bombay

@@ -14,6 +14,7 @@ sowing_windows:
 seasonal_durations:
   - {start: 07-01, end: 08-31, duration_pct: 135}
   - {start: 09-01, end: 11-30, duration_pct: 117}
+next_crops: [sugarcane, wheat]
 spacing: {row_cm: 90}
 stage_days: [28, 48, 151, 138]
 stage_source: iit_bombay

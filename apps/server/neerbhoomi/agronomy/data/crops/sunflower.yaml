@@ -10,6 +10,7 @@ sowing_windows:
   - {season: margazhi, start: 12-01, end: 01-31, regions: [tamil_nadu]}
 seasonal_durations:
   - {start: 06-15, end: 08-31, duration_pct: 88}
+next_crops: [maize, chickpea]
 spacing: {row_cm: 60, plant_cm: 30}
 stage_days: [17, 29, 38, 21]
 stage_source: iit_bombay

@@ -7,6 +7,7 @@ sowing_windows:
   - {season: rabi, start: 10-01, end: 11-30}
   - {season: kharif, start: 05-01, end: 06-30, regions: [tamil_nadu]}
   - {season: rabi, start: 11-01, end: 12-31, regions: [tamil_nadu]}
+next_crops: [onion, green_gram, maize]
 spacing: {row_cm: 75, plant_cm: 45}
 stage_days: [30, 41, 41, 25]
 stage_source: iit_bombay

@@ -4,6 +4,7 @@ aliases: [termeric, haldi, manjal, manjal payir, மஞ்சள் பயிர
 group: commercial
 sowing_windows:
   - {season: kharif, start: 05-01, end: 06-30}
+next_crops: [maize, rice]
 spacing: {row_cm: 45, plant_cm: 15}
 stage_days: [40, 67, 73, 60]
 stage_source: iit_bombay

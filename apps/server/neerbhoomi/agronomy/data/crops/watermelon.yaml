@@ -5,6 +5,7 @@ group: fruit
 sowing_windows:
   - {season: zaid, start: 01-15, end: 03-15}
   - {season: zaid, start: 11-15, end: 01-31, regions: [south, tamil_nadu, west]}
+next_crops: [rice, maize]
 spacing: {row_cm: 250, plant_cm: 60}
 regional_durations:
   - {min_latitude_deg: 0, duration_days: 100}

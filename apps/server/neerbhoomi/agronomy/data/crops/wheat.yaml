@@ -15,6 +15,7 @@ seasonal_durations:
   - {start: 11-16, end: 11-30, duration_pct: 93}
   - {start: 12-01, end: 12-15, duration_pct: 86}
   - {start: 12-16, end: 01-31, duration_pct: 79}
+next_crops: [rice, maize, green_gram]
 spacing: {row_cm: 20}
 stage_days: [15, 25, 50, 30]
 stage_source: fao56_india
