@@ -12,7 +12,7 @@ from rasterio.mask import mask
 from rasterio.warp import transform_geom
 from scipy import ndimage
 
-from neerbhoomi.advice.field_state import load_field_state
+from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.fields.geometry import GeoJsonPolygon
 from neerbhoomi.infrastructure.database import db

@@ -20,6 +20,7 @@ LAYERS = (
     "assistant alerts",
     "advice",
     "weather satellite sensors field_checks irrigation_events conversations prices",
+    "water_sources",
     "fields",
     "accounts gazetteer updates",
     "providers",

@@ -1,12 +1,18 @@
 """Committed waterings and pump set-ups for tests, scenarios and sample farms."""
 
+from collections.abc import Mapping, Sequence
+from dataclasses import replace
 from datetime import timedelta
 from uuid import uuid4
 
 from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.database import db
+from neerbhoomi.irrigation_events.models import IrrigationSetup
 from neerbhoomi.irrigation_events.setups import save_setup
+from neerbhoomi.irrigation_events.water_log import WaterLog
 from neerbhoomi.irrigation_events.waterings import WateringAmount, create_irrigation_event
+from neerbhoomi.water_sources.models import WaterSource
+from neerbhoomi.water_sources.records import PUMP_COLUMNS, save_field_pump, save_source
 
 # 72,000 L/h.
 TUBE_WELL = {"drum_litres": 200, "drum_fill_seconds": 10}
@@ -35,7 +41,31 @@ def seed_watering(
     db.session.commit()
 
 
+def split_setup_values(values: Mapping[str, object]) -> tuple[dict[str, object], dict[str, object]]:
+    """Return the columns of IrrigationSetup and those of WaterSource."""
+    return (
+        {name: value for name, value in values.items() if name not in PUMP_COLUMNS},
+        {name: value for name, value in values.items() if name in PUMP_COLUMNS},
+    )
+
+
 def seed_setup(field: Field, **values: object) -> None:
-    """Store values, which are columns of IrrigationSetup."""
-    save_setup(field, values)
+    """Store values, which are columns of IrrigationSetup or of the field's own pump."""
+    setup_values, pump_values = split_setup_values(values)
+    if pump_values:
+        save_field_pump(field, pump_values)
+    if setup_values:
+        save_setup(field, setup_values)
     db.session.commit()
+
+
+def seed_shared_pump(fields: Sequence[Field], **values: object) -> None:
+    """Store values, which are columns of WaterSource, as the one pump of fields."""
+    save_source(fields[0].user_id, uuid4(), values, [field.id for field in fields])
+    db.session.commit()
+
+
+def add_setup(log: WaterLog, **values: object) -> WaterLog:
+    """Return log with the set-up that seed_setup would store."""
+    setup_values, pump_values = split_setup_values(values)
+    return replace(log, setup=IrrigationSetup(**setup_values), source=WaterSource(**pump_values))

@@ -72,7 +72,7 @@ def build_scheduler(state: FieldState) -> Scheduler:
         paddy_method=state.season.paddy_method or PaddyMethod.FLOODED,
     )
     routine_dates = frozenset(state.log.routine_mm_by_date)
-    return Scheduler(rules, state.system, find_water_limit(state), routine_dates)
+    return Scheduler(rules, state.system, find_water_limit(state), routine_dates, state.pump_turns)
 
 
 def get_creation_date(state: FieldState) -> date:

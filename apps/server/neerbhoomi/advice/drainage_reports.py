@@ -6,7 +6,8 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from neerbhoomi.advice.balance_inputs import build_balance_inputs, build_root_zone
-from neerbhoomi.advice.field_state import FieldState, load_field_state
+from neerbhoomi.advice.farm_state import load_field_state
+from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.agronomy.percolation import estimate_percolation
 from neerbhoomi.agronomy.water_balance import compute_balance
 from neerbhoomi.fields.models import Field

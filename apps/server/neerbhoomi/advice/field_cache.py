@@ -5,7 +5,8 @@ these stamps over a field's rows, so no writer in any process has to invalidate 
 """
 
 import time
-from collections.abc import Callable, Hashable
+from collections.abc import Callable, Hashable, Mapping
+from dataclasses import replace
 from functools import cache
 from itertools import batched
 from typing import Any
@@ -14,7 +15,8 @@ from uuid import UUID
 from cachetools import TTLCache
 from sqlalchemy import Select, Table, Text, bindparam, cast, column, func, select, union_all
 
-from neerbhoomi.advice.field_state import FieldState, load_field_states
+from neerbhoomi.advice.field_state import FieldState, load_unscheduled_states
+from neerbhoomi.agronomy.pump_schedule import PumpTurns
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import Base, db
@@ -42,6 +44,8 @@ UNVERSIONED_TABLES = (
     # Thousands of rows a field, which change only together with its sensors row.
     "sensor_readings",
 )
+
+type FieldVersions = Mapping[UUID, Hashable]
 
 _results: TTLCache[Hashable, Any] = TTLCache(MAX_RESULT_COUNT, PERIOD_SECONDS)
 
@@ -85,33 +89,41 @@ def select_field_versions() -> Select[UUID, Any]:
     ).subquery()
     field_keys = [cast(keys.c[name], Text) for name in KEY_NAME_BY_PARENT_TABLE.values()]
     return (
-        select(keys.c.field_id, func.sum(checksums.c.checksum))
+        select(keys.c.field_id, func.sum(checksums.c.checksum).label("checksum"))
         .join(checksums, checksums.c.key.in_(field_keys))
         .group_by(keys.c.field_id, keys.c.created_at)
         .order_by(keys.c.created_at, keys.c.field_id)
     )
 
 
-def list_field_results[Result, *Arguments](
-    user_id: UUID, compute: Callable[[FieldState, *Arguments], Result], *arguments: *Arguments
-) -> list[Result]:
-    """Return compute(state, *arguments) for each of the user's fields, oldest first.
-
-    Call it before the session loads a field, whose values could be older than its version.
-    Requests share the results, which must therefore hold no ORM object and never be changed.
-    """
+def load_field_versions(user_id: UUID) -> FieldVersions:
+    """Return the user's fields, oldest first, each with a value that changes with its advice."""
     period = get_current_time().timestamp() // PERIOD_SECONDS
+    rows = db.session.execute(select_field_versions(), {"user_id": user_id}).all()
+    return {row.field_id: (row.checksum, period) for row in rows}
+
+
+def load_cached_results[Result, *Arguments](
+    versions: FieldVersions,
+    turns_by_field_id: Mapping[UUID, PumpTurns],
+    compute: Callable[[FieldState, *Arguments], Result],
+    *arguments: *Arguments,
+) -> dict[UUID, Result]:
+    """Return compute(state, *arguments) for each field of versions, in that order."""
     keys = {
-        field_id: (compute, arguments, field_id, version, period)
-        for field_id, version in db.session.execute(select_field_versions(), {"user_id": user_id})
+        field_id: (compute, arguments, field_id, version, turns_by_field_id.get(field_id))
+        for field_id, version in versions.items()
     }
     results = {field_id: _results.get(key) for field_id, key in keys.items()}
     missing_ids = [field_id for field_id, result in results.items() if result is None]
     for field_ids in batched(missing_ids, BATCH_SIZE):
-        fields = db.session.scalars(select(Field).where(Field.id.in_(field_ids))).all()
-        for field_id, state in load_field_states(fields).items():
-            results[field_id] = _results[keys[field_id]] = compute(state, *arguments)
+        # A field that the session has loaded earlier could be older than its version.
+        query = select(Field).where(Field.id.in_(field_ids))
+        fields = db.session.scalars(query.execution_options(populate_existing=True)).all()
+        for field_id, state in load_unscheduled_states(fields).items():
+            scheduled_state = replace(state, pump_turns=turns_by_field_id.get(field_id))
+            results[field_id] = _results[keys[field_id]] = compute(scheduled_state, *arguments)
             # Under gevent, this lets the other requests and calls of the process run.
             time.sleep(0)
     # A field that was deleted meanwhile has no result.
-    return [result for result in results.values() if result is not None]
+    return {field_id: result for field_id, result in results.items() if result is not None}

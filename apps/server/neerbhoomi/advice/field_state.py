@@ -11,6 +11,7 @@ from neerbhoomi.agronomy.crops import MAX_DURATION_DAYS
 from neerbhoomi.agronomy.growth import CropCalendar
 from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
 from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi.agronomy.pump_schedule import PumpTurns
 from neerbhoomi.field_checks.history import NO_CHECKS, FieldChecks, load_field_checks
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.clock import get_local_time
@@ -40,6 +41,8 @@ class FieldState:
     scenes: SceneHistory
     sensor: SensorHistory | None
     checks: FieldChecks = NO_CHECKS
+    # None unless the field shares its pump.
+    pump_turns: PumpTurns | None = None
 
     @cached_property
     def today(self) -> date:
@@ -51,7 +54,9 @@ class FieldState:
 
     @cached_property
     def system(self) -> IrrigationSystem:
-        return build_irrigation_system(self.field, self.season, self.today, self.log.setup)
+        return build_irrigation_system(
+            self.field, self.season, self.today, self.log.setup, self.log.source
+        )
 
     @cached_property
     def imagery(self) -> SeasonImagery:
@@ -66,8 +71,11 @@ def compute_first_date(field: Field) -> date:
     return max(today - MAX_HISTORY, first_date)
 
 
-def load_field_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:
-    """Return the state of each field's active season, in a constant number of queries."""
+def load_unscheduled_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:
+    """Return the state of each field's active season, in a constant number of queries.
+
+    The states lack their pump turns. Advice loads them through farm_state.
+    """
     if not fields:
         return {}
     first_date = min(map(compute_first_date, fields))
@@ -90,7 +98,3 @@ def load_field_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:
         )
         for field in fields
     }
-
-
-def load_field_state(field: Field) -> FieldState:
-    return load_field_states([field])[field.id]

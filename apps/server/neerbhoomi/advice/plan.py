@@ -1,6 +1,6 @@
 """The irrigation plan of a field."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from datetime import date
 from itertools import dropwhile
 from typing import NamedTuple
@@ -117,7 +117,7 @@ def build_daily_advice(
     is_wet = day.date == state.today and is_need_cancelled_by_sensor(state)
     net_mm = 0.0 if is_wet or decision in OUT_OF_SEASON_DECISIONS else round(day.depletion_mm, 2)
     is_watering_day = decision is Decision.WATER_TODAY
-    lacks_water = is_watering_day or decision is Decision.WAIT_FOR_CANAL
+    lacks_water = is_watering_day or decision in (Decision.WAIT_FOR_CANAL, Decision.WAIT_FOR_PUMP)
     return DailyAdvice(
         date=day.date,
         decision=decision,
@@ -155,7 +155,8 @@ def list_daily_advice(
 def find_following_date(today: DailyAdvice, projection: Sequence[BalanceDay]) -> date | None:
     if today.watering is None:
         return None
-    later_days = iter(projection[1:])
+    last_date = today.watering.runs[-1].date if today.watering.runs else today.date
+    later_days: Iterator[BalanceDay] = (day for day in projection if day.date > last_date)
     if today.watering.day_count > 1:
         later_days = dropwhile(lambda day: day.inputs.irrigation_mm, later_days)
     return next((day.date for day in later_days if day.inputs.irrigation_mm), None)

@@ -1,10 +1,11 @@
 """An advised watering as the one amount that the farmer applies, rounded as a farmer says it."""
 
 from collections.abc import Mapping, Sequence
-from datetime import timedelta
+from datetime import date, datetime, time, timedelta
 from itertools import takewhile
+from typing import NamedTuple
 
-from neerbhoomi.advice.plan_types import Watering
+from neerbhoomi.advice.plan_types import DatedRun, Watering
 from neerbhoomi.agronomy.irrigation_system import AmountUnit, IrrigationSystem
 from neerbhoomi.agronomy.runs import MAX_REMAINDER_MM, MAX_RUN_DAYS
 from neerbhoomi.agronomy.scheduling import Scheduler
@@ -50,18 +51,56 @@ def compute_minutes(system: IrrigationSystem, net_mm: float, logged_mm: float = 
     return round(min(minutes, system.max_daily_minutes - logged_mm / system.net_mm_per_minute))
 
 
+class WateringPart(NamedTuple):
+    date: date
+    net_mm: float
+    minutes: int | None
+
+
+def list_parts(
+    scheduler: Scheduler, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
+) -> list[WateringPart]:
+    """Return each day's part of a watering: its turns on a shared pump, or else all the power."""
+    day, system, turns = history[-1], scheduler.system, scheduler.pump_turns
+    if turns and turns.find_run(day.date) and system.net_mm_per_minute:
+        return [
+            WateringPart(run.date, run.minutes * system.net_mm_per_minute, run.minutes)
+            for run in turns.list_watering_runs(day.date)
+        ]
+    return [
+        WateringPart(
+            date=day.date + timedelta(days=index),
+            net_mm=net_mm,
+            minutes=compute_minutes(system, net_mm, 0 if index else day.inputs.irrigation_mm),
+        )
+        for index, net_mm in enumerate(list_daily_depths(scheduler, history, forecast))
+    ]
+
+
+def add_minutes(start_time: time, minutes: int) -> time:
+    return (datetime.combine(date.min, start_time) + timedelta(minutes=minutes)).time()
+
+
+def find_start_time(scheduler: Scheduler, day: BalanceDay) -> time | None:
+    power_start_time = scheduler.system.power_start_time
+    if power_start_time is None or scheduler.system.net_mm_per_minute is None:
+        return None
+    if scheduler.pump_turns and (run := scheduler.pump_turns.find_run(day.date)):
+        return add_minutes(power_start_time, run.offset_minutes)
+    # The log does not say at what time a part of the day's run ended.
+    return None if day.inputs.irrigation_mm else power_start_time
+
+
 def build_watering(
     scheduler: Scheduler, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
 ) -> Watering:
     """Return the watering that starts on history's last day, up to the end of a canal turn."""
     day, system, min_mm = history[-1], scheduler.system, scheduler.rules.limits.min_mm
-    all_depths_mm = list_daily_depths(scheduler, history, forecast)
-    dates = (day.date + timedelta(days=index) for index in range(len(all_depths_mm)))
-    day_count = len(list(takewhile(system.canal_turns.has_water_on, dates)))
-    daily_mm, *later_depths_mm = all_depths_mm[:day_count]
-    net_mm = daily_mm + sum(later_depths_mm)
-    daily_minutes = compute_minutes(system, daily_mm, day.inputs.irrigation_mm)
-    later_minutes = sum(compute_minutes(system, depth_mm) or 0 for depth_mm in later_depths_mm)
+    all_parts = list_parts(scheduler, history, forecast)
+    parts = list(takewhile(lambda part: system.canal_turns.has_water_on(part.date), all_parts))
+    _, daily_mm, daily_minutes = parts[0]
+    net_mm, day_count = sum(part.net_mm for part in parts), len(parts)
+    runs = tuple(DatedRun(part.date, part.minutes) for part in parts if part.minutes)
     is_continued = scheduler.is_run_open(history, forecast)
     return Watering(
         purpose=scheduler.rules.get_purpose(day),
@@ -73,10 +112,12 @@ def build_watering(
         gross_litres=system.compute_litres(net_mm / system.efficiency),
         is_light=net_mm <= min_mm and not is_continued,
         is_continued=is_continued,
-        is_cut_short=day_count < len(all_depths_mm),
-        duration_minutes=daily_minutes and daily_minutes + later_minutes,
+        is_cut_short=day_count < len(all_parts),
+        duration_minutes=daily_minutes and sum(run.minutes for run in runs),
         daily_minutes=daily_minutes,
         day_count=day_count,
         litres_per_plant=system.compute_litres_per_plant(net_mm / system.efficiency),
         supply_fraction=scheduler.compute_supply_fraction(forecast),
+        runs=runs,
+        start_time=find_start_time(scheduler, day),
     )

@@ -12,6 +12,12 @@ from neerbhoomi.agronomy.watering_rules import WateringPurpose
 
 
 @dataclass(frozen=True)
+class DatedRun:
+    date: dt.date
+    minutes: int
+
+
+@dataclass(frozen=True)
 class Watering:
     """An advised watering, in each unit that the field's set-up allows."""
 
@@ -37,6 +43,10 @@ class Watering:
     litres_per_plant: float | None
     # Of the coming week's use. Below 1 where pump, power or canal cannot keep up.
     supply_fraction: float
+    # Each day's pump time. Empty where the flow is unknown.
+    runs: tuple[DatedRun, ...]
+    # Of the first run, where the farmer has given the time at which the power comes.
+    start_time: dt.time | None
 
 
 @dataclass(frozen=True)

@@ -8,7 +8,7 @@ from itertools import islice
 from typing import NamedTuple
 
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.advice.plan_amounts import compute_amount
+from neerbhoomi.advice.plan_amounts import add_minutes, compute_amount
 from neerbhoomi.advice.plan_types import DailyAdvice, Plan, Watering
 from neerbhoomi.agronomy.irrigation_system import MINUTES_PER_HOUR, AmountUnit
 from neerbhoomi.agronomy.kinds import IrrigationType
@@ -17,6 +17,7 @@ from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.agronomy.watering_rules import WateringPurpose
 from neerbhoomi.localization import Language, translate
 from neerbhoomi.localization.formatting import (
+    format_clock_time,
     format_date,
     format_duration,
     format_quantity,
@@ -43,6 +44,17 @@ class AdviceText:
     detail: str
     # The headline and the detail, with amounts that a speech engine can read.
     spoken: str
+    # The headline alone, as a spoken sentence.
+    instruction: str
+    # For a screen that draws a watering's runs and depth: the detail without them.
+    note: str
+
+
+def format_relative_day(language: Language, day: date, today: date) -> str:
+    offset = (day - today).days
+    format_name = format_weekday if 0 < offset <= MAX_WEEKDAY_OFFSET else format_date
+    key = f"plan.day.{DAY_NAMES.get(offset, 'other')}"
+    return translate(language, key, day=format_name(language, day))
 
 
 class Message(NamedTuple):
@@ -60,10 +72,19 @@ class AdviceRenderer:
     # The date on which the text is read.
     today: date
     is_spoken: bool = False
+    describes_runs: bool = True
 
     @property
     def asks_about_watering(self) -> bool:
         return self.day.unlogged_since_date is not None and self.day.date == self.today
+
+    @property
+    def is_early_turn(self) -> bool:
+        system = self.state.system
+        is_free_to_wait = not (
+            system.irrigation_type is IrrigationType.DRIP or system.canal_turns.is_restricted
+        )
+        return self.state.pump_turns is not None and is_free_to_wait and not self.day.is_due
 
     def translate(self, key: str, **parameters: object) -> str:
         return translate(
@@ -78,10 +99,7 @@ class AdviceRenderer:
         return self.translate(key, date=format_date(self.language, day or self.day.date))
 
     def format_day(self, day: date) -> str:
-        offset = (day - self.today).days
-        format_name = format_weekday if 0 < offset <= MAX_WEEKDAY_OFFSET else format_date
-        key = f"plan.day.{DAY_NAMES.get(offset, 'other')}"
-        return translate(self.language, key, day=format_name(self.language, day))
+        return format_relative_day(self.language, day, self.today)
 
     def format_fraction(self, value: float, unit: str) -> str | None:
         """Return value as "2½ inches", if it is written and has such a fraction."""
@@ -118,11 +136,19 @@ class AdviceRenderer:
         return self.translate(f"headline.{name}", amount=text)
 
     def render_watering_headline(self, watering: Watering) -> str:
-        system = self.state.system
+        system, start_time = self.state.system, watering.start_time
+        is_drip = system.irrigation_type is IrrigationType.DRIP
+        if start_time and watering.daily_minutes and not is_drip:
+            end_time = add_minutes(start_time, watering.daily_minutes)
+            return self.translate(
+                "headline.pump_times",
+                start=format_clock_time(self.language, start_time),
+                end=format_clock_time(self.language, end_time),
+            )
         return self.render_instruction(
             watering.daily_minutes,
             watering.amount,
-            is_daily=system.irrigation_type is IrrigationType.DRIP and not watering.is_continued,
+            is_daily=is_drip and not watering.is_continued,
             is_pond_refill=system.is_ponded and watering.purpose is WateringPurpose.REFILL,
         )
 
@@ -131,9 +157,11 @@ class AdviceRenderer:
         system, calendar = self.state.system, self.state.calendar
         if watering.is_continued and not watering.is_cut_short:
             yield self.translate("detail.continued")
+        elif self.is_early_turn:
+            yield self.translate("detail.early_turn")
         if watering.is_cut_short:
             yield self.translate("detail.next_turn")
-        elif watering.duration_minutes and watering.day_count > 1:
+        elif self.describes_runs and watering.duration_minutes and watering.day_count > 1:
             total = self.format_minutes(watering.duration_minutes)
             yield self.translate("detail.several_days", total=total, count=watering.day_count)
         if watering.supply_fraction < MIN_SUFFICIENT_SUPPLY_FRACTION:
@@ -141,7 +169,7 @@ class AdviceRenderer:
             percentage = format_quantity(self.language, supply_pct, "percent")
             yield self.translate("detail.short_supply", percentage=percentage)
 
-        is_single_run = watering.daily_minutes and watering.day_count == 1
+        is_single_run = self.describes_runs and watering.daily_minutes and watering.day_count == 1
         if watering.purpose in PREPARATION_PURPOSES:
             yield self.translate(f"detail.{watering.purpose}")
         elif system.amount_unit is AmountUnit.INCH and system.watered_share < 1:
@@ -209,6 +237,9 @@ class AdviceRenderer:
                 return name, [self.render_next_rain(), self.translate("detail.wait_for_rain")]
             case Decision.WAIT_FOR_CANAL:
                 return name, [*next_watering, self.translate("detail.wait_for_canal")]
+            case Decision.WAIT_FOR_PUMP if day.next_irrigation_date:
+                next_day = self.format_day(day.next_irrigation_date)
+                return name, [self.translate("detail.pump_turn", next_day=next_day)]
             case Decision.WAIT_FOR_WIND:
                 return name, [self.translate("detail.wait_for_wind"), *next_watering]
             case Decision.SAVE_WATER if day.next_irrigation_date:
@@ -250,14 +281,14 @@ class AdviceRenderer:
             [self.translate("detail.unlogged", advice=message.headline)],
         )
 
-    def render_speech(self) -> str:
-        status, headline, details = replace(self, is_spoken=True).render_message()
+    def render_sentence(self, text: str) -> str:
+        return text if text.endswith("?") else self.translate("sentence", text=text)
+
+    def render_speech(self, message: Message) -> str:
+        status, headline, details = message
         # Only the status of a watering names its day.
         has_status = self.day.watering and not self.asks_about_watering
-        sentences = [
-            text if text.endswith("?") else self.translate("sentence", text=text)
-            for text in ([status, headline] if has_status else [headline])
-        ]
+        sentences = map(self.render_sentence, [status, headline] if has_status else [headline])
         return " ".join([*sentences, *details])
 
 
@@ -271,7 +302,20 @@ def render_advice(
     status, headline = (
         SPACE_AFTER_NUMBER_PATTERN.sub("\u00a0", text) for text in (status, headline)
     )
-    return AdviceText(status, headline, " ".join(details), renderer.render_speech())
+    spoken_message = replace(renderer, is_spoken=True).render_message()
+    notes = (
+        replace(renderer, describes_runs=False).render_message().details
+        if day.watering
+        else details
+    )
+    return AdviceText(
+        status=status,
+        headline=headline,
+        detail=" ".join(details),
+        spoken=renderer.render_speech(spoken_message),
+        instruction=renderer.render_sentence(spoken_message.headline),
+        note=" ".join(notes),
+    )
 
 
 def render_next_amount(

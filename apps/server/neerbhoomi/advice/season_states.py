@@ -5,7 +5,8 @@ from dataclasses import replace
 from datetime import date, datetime, time
 
 from neerbhoomi.advice.balance_inputs import ONE_DAY, compute_fallen_rain
-from neerbhoomi.advice.field_state import FALLOW_HISTORY, FieldState, load_field_state
+from neerbhoomi.advice.farm_state import load_field_state
+from neerbhoomi.advice.field_state import FALLOW_HISTORY, FieldState
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
 from neerbhoomi.field_checks.history import load_field_checks
 from neerbhoomi.fields.models import Field, Season, SeasonConditions

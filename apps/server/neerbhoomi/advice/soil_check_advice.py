@@ -4,6 +4,7 @@ from dataclasses import dataclass, replace
 from datetime import date
 from enum import StrEnum
 
+from neerbhoomi.advice.farm_state import reschedule_state
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.plan_types import Plan, QuestionKind
@@ -43,7 +44,7 @@ def is_correctable(plan: Plan) -> bool:
 
 def compute_check_effect(state: FieldState, feel: SoilFeel) -> SoilCheckEffect:
     checks = replace(state.checks, feel_by_date={**state.checks.feel_by_date, state.today: feel})
-    plan = compute_plan(replace(state, checks=checks))
+    plan = compute_plan(reschedule_state(replace(state, checks=checks)))
     return SoilCheckEffect(feel, plan.today.next_irrigation_date if plan else None)
 
 

@@ -1,7 +1,7 @@
 """Conversions between the depth that the crop needs and what the farmer pumps."""
 
 from dataclasses import dataclass, field
-from datetime import date
+from datetime import date, time
 from enum import StrEnum
 from functools import cached_property
 
@@ -38,6 +38,10 @@ def estimate_pump_flow(horsepower: float, lift_m: float, irrigation_type: Irriga
     head_m = lift_m + PIPE_HEAD_M + PRESSURE_HEADS_M.get(irrigation_type, 0)
     hydraulic_watts = PUMP_EFFICIENCY * WATTS_PER_HORSEPOWER * horsepower
     return SECONDS_PER_HOUR * hydraulic_watts / (GRAVITY_M_S2 * head_m)
+
+
+def compute_daily_minutes(power_hours_per_day: float | None) -> int:
+    return int(MINUTES_PER_HOUR * (power_hours_per_day or DEFAULT_DAILY_RUN_HOURS))
 
 
 class AmountUnit(StrEnum):
@@ -83,6 +87,7 @@ class IrrigationSystem:
     is_flow_estimated: bool = False
     plant_area_m2: float | None = None
     power_hours_per_day: float | None = None
+    power_start_time: time | None = None
     canal_turns: CanalTurns = field(default_factory=CanalTurns)
     # The part of area_ha to which depths apply. Below 1 in the basins of an orchard.
     watered_share: float = 1
@@ -102,7 +107,7 @@ class IrrigationSystem:
 
     @property
     def max_daily_minutes(self) -> int:
-        return int(MINUTES_PER_HOUR * (self.power_hours_per_day or DEFAULT_DAILY_RUN_HOURS))
+        return compute_daily_minutes(self.power_hours_per_day)
 
     @cached_property
     def daily_capacity_mm(self) -> float:

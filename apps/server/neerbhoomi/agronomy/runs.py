@@ -29,7 +29,11 @@ def remove_irrigation(day: BalanceDay) -> BalanceDay:
 
 
 def compute_run_remainder(
-    history: Sequence[BalanceDay], rules: WateringRules, canal_turns: CanalTurns
+    history: Sequence[BalanceDay],
+    rules: WateringRules,
+    canal_turns: CanalTurns,
+    *,
+    is_pump_shared: bool,
 ) -> float:
     """Return the net depth in mm that a recently started watering still lacks, or 0."""
     days = history[-MAX_RUN_DAYS:]
@@ -39,8 +43,11 @@ def compute_run_remainder(
         if day.inputs.irrigation_mm and not target_mm:
             wetting_date = days[index - 1].last_wetting_date if index else None
             dry_day = remove_irrigation(day)._replace(last_wetting_date=wetting_date)
-            # A canal turn is used before the watering is due.
-            if canal_turns.is_restricted or rules.is_due(dry_day):
+            # A turn on a canal or a shared pump is used before the watering is due.
+            is_early_turn = canal_turns.is_restricted or (
+                is_pump_shared and rules.is_nearly_due(dry_day)
+            )
+            if is_early_turn or rules.is_due(dry_day):
                 target_mm, applied_mm = rules.compute_full_depth(dry_day), -day.effective_rain_mm
         if not target_mm:
             continue

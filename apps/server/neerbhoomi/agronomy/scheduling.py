@@ -16,6 +16,7 @@ from neerbhoomi.agronomy.growth import EARLY_STAGES, GrowthStage
 from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.limited_water import WaterLimit, schedule_limited_waterings
+from neerbhoomi.agronomy.pump_schedule import PumpTurns
 from neerbhoomi.agronomy.runs import COMPLETE_FRACTION, compute_run_remainder
 from neerbhoomi.agronomy.water_balance import (
     PADDY_REFILL_LEVEL_MM,
@@ -50,6 +51,8 @@ class Decision(StrEnum):
     WAIT_FOR_RAIN = "wait_for_rain"
     WAIT_FOR_WIND = "wait_for_wind"
     WAIT_FOR_CANAL = "wait_for_canal"
+    # Due, but the day's power goes to other fields.
+    WAIT_FOR_PUMP = "wait_for_pump"
     # Due, but the farmer's limited water is used up, or is worth more on a later date.
     SAVE_WATER = "save_water"
     # Not due by a balance that had to assume a full soil.
@@ -111,12 +114,34 @@ class Scheduler:
     system: IrrigationSystem
     water_limit: WaterLimit | None = None
     routine_dates: frozenset[date] = frozenset()
+    # None unless the field shares its pump.
+    pump_turns: PumpTurns | None = None
 
     @property
     def is_drip(self) -> bool:
         return self.system.irrigation_type is IrrigationType.DRIP
 
     def decide_day(self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> Decision:
+        decision, turns, day = self._decide_by_need(history, forecast), self.pump_turns, history[-1]
+        if turns is None or decision not in (Decision.WATER_TODAY, Decision.NOT_YET):
+            return decision
+        if turns.find_run(day.date):
+            return Decision.WATER_TODAY
+        is_waiting = decision is Decision.WATER_TODAY and day.date in turns.busy_dates
+        return Decision.WAIT_FOR_PUMP if is_waiting else decision
+
+    def can_start_early(self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> bool:
+        """Return whether a watering that is not due yet would do no harm."""
+        return (
+            self.rules.is_nearly_due(history[-1])
+            and self.water_limit is None
+            and self.system.canal_turns.has_water_on(history[-1].date)
+            and not self._has_lodging_risk(forecast)
+        )
+
+    def _decide_by_need(
+        self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
+    ) -> Decision:
         day = history[-1]
         if decision := self._decide_by_calendar(day.inputs):
             return decision
@@ -146,7 +171,7 @@ class Scheduler:
     def is_run_open(self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> bool:
         """Return whether a part of a watering is logged and the rest is still due."""
         if not self.is_drip:
-            return compute_run_remainder(history, self.rules, self.system.canal_turns) > 0
+            return self._compute_run_remainder(history) > 0
         inputs = history[-1].inputs
         if not inputs.irrigation_mm or inputs.is_refilled:
             return False
@@ -160,7 +185,7 @@ class Scheduler:
         if self.is_drip:
             depth_mm = min(compute_routine_depth(day, forecast), self.system.daily_capacity_mm)
             return depth_mm - day.inputs.irrigation_mm
-        remainder_mm = compute_run_remainder(history, self.rules, self.system.canal_turns)
+        remainder_mm = self._compute_run_remainder(history)
         if not remainder_mm:
             return self.rules.compute_full_depth(day)
         if self.compute_supply_fraction(forecast) < 1:
@@ -180,6 +205,9 @@ class Scheduler:
         self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
     ) -> float:
         """Return the part of compute_depth that the day's remaining power can pump."""
+        run = self.pump_turns.find_run(history[-1].date) if self.pump_turns else None
+        if run and self.system.net_mm_per_minute:
+            return run.minutes * self.system.net_mm_per_minute
         capacity_mm = self.system.daily_capacity_mm - history[-1].inputs.irrigation_mm
         return min(self.compute_depth(history, forecast), capacity_mm)
 
@@ -244,6 +272,11 @@ class Scheduler:
                 watered = inputs._replace(irrigation_mm=depth_mm)
                 days[-1] = advance_balance(previous, watered, self.rules.root_zone)
         return days[len(history) - 1 :]
+
+    def _compute_run_remainder(self, history: Sequence[BalanceDay]) -> float:
+        return compute_run_remainder(
+            history, self.rules, self.system.canal_turns, is_pump_shared=self.pump_turns is not None
+        )
 
     def _decide_by_calendar(self, day: DayInput) -> Decision | None:
         """Return the decision of a day on which no state of the soil leads to a watering."""

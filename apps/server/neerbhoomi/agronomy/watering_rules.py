@@ -6,6 +6,7 @@ from enum import StrEnum
 from functools import cached_property
 from typing import NamedTuple
 
+from neerbhoomi.agronomy.balance_equations import compute_stress_coefficient
 from neerbhoomi.agronomy.growth import (
     EARLY_STAGES,
     CropCalendar,
@@ -42,6 +43,17 @@ PUDDLING_LEAD_DAYS = 2
 PUDDLING_MM = 130
 # A seedbed with less than this depletion is moist enough to sow into.
 PRE_SOWING_TRIGGER_FRACTION = 0.4
+# A watering before this fraction of the trigger would add too many waterings to the season.
+EARLY_START_FRACTION = 0.6
+# A paddy with no more than this standing has room for most of a refill.
+EARLY_START_LEVEL_MM = 15
+# How much more or less yield a dry day costs than at an ordinary stage. Assumed, not measured.
+CRITICAL_YIELD_FACTOR = 2.0
+TOLERANT_YIELD_FACTOR = 0.5
+# A field that loses its turn waits about this long for the next one.
+TYPICAL_DELAY_DAYS = 3
+# A watering that is due before the root zone is dry, as for crown roots, still has a cost.
+MIN_DELAY_STRESS = 0.1
 
 
 class WateringPurpose(StrEnum):
@@ -153,6 +165,24 @@ class WateringRules:
         if day.water_level_mm is not None:
             return day.water_level_mm <= self._get_lowest_level(day)
         return day.depletion_mm >= self.compute_trigger(day) and not self._is_rooting(day)
+
+    def is_nearly_due(self, day: BalanceDay) -> bool:
+        if day.water_level_mm is not None:
+            return day.water_level_mm <= self._get_lowest_level(day) + EARLY_START_LEVEL_MM
+        early_trigger_mm = EARLY_START_FRACTION * self.compute_trigger(day)
+        return day.depletion_mm >= early_trigger_mm and not self._is_rooting(day)
+
+    def estimate_delay_loss(self, day: BalanceDay) -> float:
+        """Return the relative daily loss of yield if a watering waits: Ky (1 - Ks)."""
+        deficit_mm = day.depletion_mm if day.water_level_mm is None else -day.water_level_mm
+        deficit_mm += TYPICAL_DELAY_DAYS * day.inputs.kc * day.inputs.et0_mm
+        stress = 1 - compute_stress_coefficient(deficit_mm, day.taw_mm, day.raw_mm)
+        yield_factor = 1.0
+        if self._compute_critical_factor(day.date) < 1 or self._find_topsoil_watering(day):
+            yield_factor = CRITICAL_YIELD_FACTOR
+        elif self.calendar.crop.is_drought_tolerant or day.inputs.stage is GrowthStage.LATE:
+            yield_factor = TOLERANT_YIELD_FACTOR
+        return yield_factor * max(MIN_DELAY_STRESS, stress)
 
     def get_purpose(self, day: BalanceDay) -> WateringPurpose:
         if day.inputs.stage is GrowthStage.NOT_SOWN:

@@ -6,7 +6,8 @@ from datetime import date, timedelta
 from functools import cached_property
 
 from neerbhoomi.accounts.models import User
-from neerbhoomi.advice.field_state import FieldState, load_field_state
+from neerbhoomi.advice.farm_state import load_field_state
+from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.assistant.product_safety.checks import TargetCrop
 from neerbhoomi.assistant.replies import AnswerCardRow
 from neerbhoomi.assistant.state import Request

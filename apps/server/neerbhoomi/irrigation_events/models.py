@@ -82,22 +82,17 @@ class LogConfirmation(Base):
 
 
 class IrrigationSetup(Base):
-    """The pump, drip lines, power and canal of a field, as the farmer described them."""
+    """The drip lines and canal turns of a field, as the farmer described them."""
 
     __tablename__ = "irrigation_setups"
 
     field_id: Mapped[UUID] = mapped_column(
         ForeignKey("fields.id", ondelete="CASCADE"), primary_key=True
     )
-    drum_litres: Mapped[float | None]
-    drum_fill_seconds: Mapped[float | None]
-    horsepower: Mapped[float | None]
-    lift_m: Mapped[float | None]
     row_spacing_m: Mapped[float | None]
     plant_spacing_m: Mapped[float | None]
     emitters_per_plant: Mapped[float | None]
     emitter_litres_per_hour: Mapped[float | None]
-    power_hours_per_day: Mapped[float | None]
     canal_weekdays: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), default=list)
     # Together they replace canal_weekdays.
     canal_interval_days: Mapped[int | None]

@@ -1,4 +1,4 @@
-"""A field's pump, drip lines, power and canal."""
+"""A field's drip lines and canal turns, which with its water source form its irrigation system."""
 
 from collections.abc import Mapping
 from datetime import date
@@ -18,6 +18,8 @@ from neerbhoomi.fields.geometry import SQUARE_METRES_PER_HECTARE
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.models import IrrigationSetup
+from neerbhoomi.water_sources.models import WaterSource
+from neerbhoomi.water_sources.records import find_source
 
 UNPONDED_TYPES = frozenset({IrrigationType.DRIP, IrrigationType.SPRINKLER})
 
@@ -37,30 +39,35 @@ def find_plant_area(field: Field, setup: IrrigationSetup) -> float | None:
     return None
 
 
-def find_measured_flow(field: Field, setup: IrrigationSetup) -> float | None:
+def find_measured_flow(field: Field, setup: IrrigationSetup, source: WaterSource) -> float | None:
     """Return the flow in L/h of the emitters, or else that of the drum test."""
     plant_area_m2 = find_plant_area(field, setup)
     if plant_area_m2 and setup.emitters_per_plant and setup.emitter_litres_per_hour:
         plant_count = field.area_ha * SQUARE_METRES_PER_HECTARE / plant_area_m2
         return plant_count * setup.emitters_per_plant * setup.emitter_litres_per_hour
-    if setup.drum_litres and setup.drum_fill_seconds:
-        return SECONDS_PER_HOUR * setup.drum_litres / setup.drum_fill_seconds
+    if source.drum_litres and source.drum_fill_seconds:
+        return SECONDS_PER_HOUR * source.drum_litres / source.drum_fill_seconds
     return None
 
 
-def find_estimated_flow(field: Field, setup: IrrigationSetup) -> float | None:
-    if setup.horsepower and setup.lift_m is not None:
-        return estimate_pump_flow(setup.horsepower, setup.lift_m, field.irrigation_type)
+def find_estimated_flow(field: Field, source: WaterSource) -> float | None:
+    if source.horsepower and source.lift_m is not None:
+        return estimate_pump_flow(source.horsepower, source.lift_m, field.irrigation_type)
     return None
 
 
 def build_irrigation_system(
-    field: Field, season: Season, today: date, setup: IrrigationSetup | None
+    field: Field,
+    season: Season,
+    today: date,
+    setup: IrrigationSetup | None,
+    source: WaterSource | None,
 ) -> IrrigationSystem:
-    crop, setup = CROPS[season.crop_code], setup or IrrigationSetup()
+    crop = CROPS[season.crop_code]
+    setup, source = setup or IrrigationSetup(), source or WaterSource()
     plant_area_m2 = find_plant_area(field, setup) or get_usual_plant_area(crop)
-    measured_flow = find_measured_flow(field, setup)
-    flow = measured_flow or find_estimated_flow(field, setup)
+    measured_flow = find_measured_flow(field, setup, source)
+    flow = measured_flow or find_estimated_flow(field, source)
     basin_share = compute_basin_share(crop, today - season.sowing_date, plant_area_m2)
     return IrrigationSystem(
         irrigation_type=field.irrigation_type,
@@ -68,7 +75,8 @@ def build_irrigation_system(
         flow_litres_per_hour=flow,
         is_flow_estimated=flow != measured_flow,
         plant_area_m2=plant_area_m2,
-        power_hours_per_day=setup.power_hours_per_day,
+        power_hours_per_day=source.power_hours_per_day,
+        power_start_time=source.power_start_time,
         canal_turns=CanalTurns(
             weekdays=frozenset(setup.canal_weekdays or ()),
             interval_days=setup.canal_interval_days,
@@ -87,7 +95,7 @@ def find_setup(field: Field) -> IrrigationSetup | None:
 
 def load_irrigation_system(field: Field) -> IrrigationSystem:
     return build_irrigation_system(
-        field, field.active_season, field.get_local_date(), find_setup(field)
+        field, field.active_season, field.get_local_date(), find_setup(field), find_source(field)
     )
 
 

@@ -22,6 +22,7 @@ from neerbhoomi.irrigation_events.models import (
     LogConfirmation,
     RainCorrection,
 )
+from neerbhoomi.water_sources.models import FieldWaterSource, WaterSource
 
 CREATION_ORDER = (IrrigationEvent.created_at, IrrigationEvent.id)
 WATERING_ARRAYS = (
@@ -74,6 +75,7 @@ LOG_QUERY = (
     select(
         Season.id,
         IrrigationSetup,
+        WaterSource,
         LogConfirmation.date.label("confirmed_date"),
         LogConfirmation.is_since_sowing,
         WATERING_ARRAYS,
@@ -82,11 +84,14 @@ LOG_QUERY = (
     )
     .select_from(Season)
     .outerjoin(IrrigationSetup, IrrigationSetup.field_id == Season.field_id)
+    .outerjoin(FieldWaterSource, FieldWaterSource.field_id == Season.field_id)
+    .outerjoin(WaterSource, WaterSource.id == FieldWaterSource.source_id)
     .outerjoin(LogConfirmation)
     .join(WATERING_ARRAYS, true())
     .join(RAIN_ARRAYS, true())
     .join(DRAINAGE_ARRAYS, true())
     .where(Season.id.in_(bindparam("season_ids")))
+    .execution_options(populate_existing=True)
 )
 
 
@@ -108,6 +113,7 @@ class WaterLog:
     confirmed_date: date | None = None
     is_confirmed_since_sowing: bool = False
     setup: IrrigationSetup | None = None
+    source: WaterSource | None = None
     # The days without standing water, each with the percolation that it implies.
     percolation_mm_by_drained_date: Mapping[date, float | None] = field(default_factory=dict)
 
@@ -161,6 +167,7 @@ def load_season_logs(season_ids: Sequence[UUID], first_date: date) -> dict[UUID,
             confirmed_date=row.confirmed_date,
             is_confirmed_since_sowing=bool(row.is_since_sowing),
             setup=row.IrrigationSetup,
+            source=row.WaterSource,
             percolation_mm_by_drained_date=dict(drainage),
         )
     return logs

@@ -18,6 +18,7 @@ from neerbhoomi.irrigation_events.setups import (
     find_setup,
     load_irrigation_system,
 )
+from neerbhoomi.water_sources.records import find_source
 
 MAX_DEPTH_MM = 500
 MAX_DURATION_MINUTES = 14 * 24 * 60
@@ -142,12 +143,12 @@ def recompute_timed_depths(field: Field, previous_system: IrrigationSystem) -> N
     """Spread the active season's logged pump hours over field as it is after a correction."""
     if field.is_empty:
         return
-    season, setup = field.active_season, find_setup(field)
+    season, setup, source = field.active_season, find_setup(field), find_source(field)
     events = select(IrrigationEvent).where(
         IrrigationEvent.field_id == field.id, IrrigationEvent.season_id == season.id
     )
     for event in db.session.scalars(events):
-        system = build_irrigation_system(field, season, event.date, setup)
+        system = build_irrigation_system(field, season, event.date, setup, source)
         # The flow of emitters follows the area. An earlier pump keeps its own.
         if event.flow_litres_per_hour != previous_system.flow_litres_per_hour:
             system = replace(system, flow_litres_per_hour=event.flow_litres_per_hour)

@@ -1,7 +1,7 @@
 """Numbers, dates and quantities as text. Units are whole words, so that they can be spoken."""
 
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, time
 from decimal import ROUND_HALF_UP, localcontext
 
 from babel import dates, lists, numbers
@@ -10,6 +10,13 @@ from neerbhoomi.localization.catalog import LOCALES, translate
 from neerbhoomi.localization.preferences import Language, Preferences
 
 MIN_WHOLE_AMOUNT = 10
+PERIOD_BY_FIRST_HOUR = {
+    20: "night",
+    16: "evening",
+    12: "afternoon",
+    4: "morning",
+    0: "after_midnight",
+}
 
 
 def format_number(value: float, max_fraction_digits: int = 0) -> str:
@@ -64,6 +71,15 @@ def format_date(language: Language, day: date, *, has_year: bool = False) -> str
 
 def format_weekday(language: Language, day: date) -> str:
     return dates.format_date(day, "EEEE", locale=LOCALES[language])
+
+
+def format_clock_time(language: Language, value: time) -> str:
+    """Return value as 10 pm or 5:30 am. Hindi and Tamil leave "o'clock" to the sentence."""
+    period = next(name for hour, name in PERIOD_BY_FIRST_HOUR.items() if value.hour >= hour)
+    digits = dates.format_time(
+        value, "h:mm" if value.minute else "h", locale=LOCALES[Language.ENGLISH]
+    )
+    return translate(language, f"clock.{period}", time=digits)
 
 
 def format_list(language: Language, items: Sequence[str]) -> str:

@@ -12,9 +12,8 @@ from neerbhoomi.agronomy.daily_inputs import Observations, WaterDay, list_day_in
 from neerbhoomi.agronomy.kinds import PaddyMethod, SoilType
 from neerbhoomi.agronomy.soils import SOILS
 from neerbhoomi.agronomy.water_balance import compute_balance
-from neerbhoomi.irrigation_events.models import IrrigationSetup
-from neerbhoomi.irrigation_events.water_log import WaterLog
 from neerbhoomi_dev.simulated_field import SimulatedField, list_dates
+from neerbhoomi_dev.water_builders import add_setup
 
 SOWING_DATE = date(2026, 11, 1)
 UPLAND_CROP_CODES = [code for code, crop in CROPS.items() if not crop.is_paddy]
@@ -26,7 +25,7 @@ def create_field(crop_code, soil_type="alluvial", irrigation_type="flood", **set
     field = SimulatedField(
         crop_code, SOWING_DATE, {}, soil_type=soil_type, irrigation_type=irrigation_type
     )
-    field.log = WaterLog([], {}, setup=IrrigationSetup(**setup))
+    field.log = add_setup(field.log, **setup)
     return field
 
 

@@ -1,6 +1,7 @@
 import pytest
 
 from neerbhoomi_dev.builders import build_boundary, create_field, seed_weather
+from neerbhoomi_dev.scenarios.farm import create_farm
 from neerbhoomi_dev.scenarios.irrigation import create_wheat
 from neerbhoomi_dev.water_builders import seed_watering
 
@@ -61,3 +62,12 @@ def test_reminder_waits_for_morning_in_field_time_zone(user, run_alert_job):
     seed_watering(field, days_ago=20)
 
     assert [len(run_alert_job(minutes=minutes)) for minutes in (59, 1)] == [0, 1]
+
+
+def test_farm_gets_one_reminder_that_leads_with_its_first_field(user, run_alert_job):
+    create_farm(user, [17, 18], drum_fill_seconds=5)
+
+    (message,) = run_alert_job()
+
+    assert message.title.endswith("· Nahar wala")
+    assert message.body.endswith("Then Bagiya today.")

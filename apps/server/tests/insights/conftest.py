@@ -1,6 +1,6 @@
 import pytest
 
-from neerbhoomi.advice.field_state import load_field_state
+from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.advice.insights.insight import build_insight
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi_dev.scenarios.insights import create_observed_field

@@ -21,6 +21,7 @@ from neerbhoomi.satellite.encoding import encode_values
 from neerbhoomi.satellite.indices import IndexName, estimate_indices
 from neerbhoomi.satellite.measurement import IndexValues
 from neerbhoomi.sensors.history import LatestReading, SensorHistory
+from neerbhoomi.water_sources.models import WaterSource
 from neerbhoomi_dev.scene_builders import build_scene_history
 from neerbhoomi_dev.simulated_field import ZONES, SimulatedField
 from neerbhoomi_dev.water_builders import TUBE_WELL
@@ -95,13 +96,13 @@ def build_state(random):
         day: build_scene_values(random, field_ndvi, zone_ranges) if random.random() < 0.85 else None
         for day in sample_recent_dates(5)
     }
-    setup = IrrigationSetup(**TUBE_WELL, canal_weekdays=random.choice([[], [1], [6]]))
+    setup = IrrigationSetup(canal_weekdays=random.choice([[], [1], [6]]))
     return replace(
         state,
         log=replace(
             state.log,
             waterings=[LoggedWatering(day, 50) for day in sample_recent_dates(3)],
-            setup=random.choice([None, setup]),
+            **random.choice([{}, {"setup": setup, "source": WaterSource(**TUBE_WELL)}]),
         ),
         scenes=build_scene_history(values_by_date),
         sensor=random.choice([None, build_sensor(random, state.now)]),

@@ -1,6 +1,6 @@
 import pytest
 
-from neerbhoomi.advice.field_state import load_field_state
+from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.advice.weather_conditions import list_weather_conditions
 from neerbhoomi_dev.builders import seed_weather
 

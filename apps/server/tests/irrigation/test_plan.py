@@ -6,7 +6,7 @@ import pytest
 from pytest import approx
 from sqlalchemy import event
 
-from neerbhoomi.advice.field_state import load_field_states
+from neerbhoomi.advice.farm_state import load_field_states
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi_dev.builders import create_field, seed_weather

@@ -1,6 +1,5 @@
 """Properties of the plan, over every crop, soil and irrigation method."""
 
-from dataclasses import replace
 from datetime import date, timedelta
 from itertools import product
 from random import Random
@@ -10,11 +9,11 @@ import pytest
 from neerbhoomi.advice.plan_wording import render_advice
 from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.agronomy.kinds import IrrigationType, PaddyMethod, SoilType
-from neerbhoomi.irrigation_events.models import IrrigationSetup
 from neerbhoomi.irrigation_events.water_log import LoggedWatering
 from neerbhoomi.localization import Language
 from neerbhoomi.providers.weather import DayWeather
 from neerbhoomi_dev.simulated_field import SimulatedField, list_dates
+from neerbhoomi_dev.water_builders import add_setup
 
 IRRIGATED_TYPES = [item for item in IrrigationType if item is not IrrigationType.RAINFED]
 MAX_DRY_DAYS = 30
@@ -29,7 +28,7 @@ def create_random_setup(random, today):
         {"canal_weekdays": random.sample(range(1, 8), random.randint(1, 4))},
         {"canal_interval_days": random.randint(2, 21), "canal_turn_date": today},
     ]
-    return IrrigationSetup(
+    return dict(
         **random.choice([{}, pump, pump]),
         **random.choice([{}, power]),
         **random.choice([{}, {}, *canals]),
@@ -61,7 +60,7 @@ def list_random_cases(crop_code, irrigation_types=IRRIGATED_TYPES):
         )
         field.season.created_at += timedelta(days=age_days)
         field.season.paddy_method = method
-        field.log = replace(field.log, setup=create_random_setup(random, today))
+        field.log = add_setup(field.log, **create_random_setup(random, today))
         watering_date = today - timedelta(days=random.randint(1, MAX_DRY_DAYS))
         field.add_watering(LoggedWatering(watering_date, 50, fills_soil=True))
         yield field, today

@@ -6,7 +6,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import create_engine, delete, event
 
-from neerbhoomi.advice.field_state import load_field_state
+from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.database import db
 from tests.access.operations import post_field

@@ -30,6 +30,11 @@ OPENAPI_PATHS = json.loads((DIRECTORY.parents[1] / "openapi.json").read_bytes())
 # A migration that moves, renames or converts released data adds the query that gives the released
 # table back. If no query can, the migration loses data.
 QUERY_BY_RELEASED_TABLE = {
+    "irrigation_setups": """
+        SELECT * FROM irrigation_setups
+        LEFT JOIN field_water_sources USING (field_id)
+        LEFT JOIN water_sources ON water_sources.id = source_id
+    """,
     "weather_cells": """
         SELECT id, key, lat, lon, time_zone, first_needed_date, next_refresh_at, failure_count,
             fetched_at, viewed_at, nullif(locked_until, 'epoch') AS locked_until

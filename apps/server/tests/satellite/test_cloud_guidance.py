@@ -5,7 +5,7 @@ import pytest
 
 from neerbhoomi.advice.cloud_guidance import CloudSituation, build_cloud_guidance
 from neerbhoomi.advice.cloud_wording import render_cloud_guidance
-from neerbhoomi.advice.field_state import load_field_state
+from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
 from neerbhoomi.localization import Language

@@ -20,6 +20,7 @@ SHORTAGE_DECISIONS = frozenset(
         Decision.WATER_TODAY,
         Decision.WAIT_FOR_RAIN,
         Decision.WAIT_FOR_CANAL,
+        Decision.WAIT_FOR_PUMP,
         Decision.WAIT_FOR_WIND,
         Decision.SAVE_WATER,
         Decision.RAINFED,

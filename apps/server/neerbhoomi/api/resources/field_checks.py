@@ -1,4 +1,4 @@
-from neerbhoomi.advice.field_state import load_field_state
+from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.soil_check_advice import find_soil_check_reason, list_check_effects
 from neerbhoomi.api.routing import Router

@@ -1,7 +1,7 @@
 from neerbhoomi.accounts.models import User
-from neerbhoomi.advice.field_cache import list_field_results
+from neerbhoomi.advice.farm_state import list_field_results, load_field_state
 from neerbhoomi.advice.field_overview import build_field_overview
-from neerbhoomi.advice.field_state import FieldState, load_field_state
+from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.api.field_zones import add_unknown_zones, compute_zones_version
 from neerbhoomi.api.observations import request_field_observations
 from neerbhoomi.api.routing import Router

@@ -1,7 +1,7 @@
 from dataclasses import replace
 
 from neerbhoomi.accounts.models import User
-from neerbhoomi.advice.field_state import load_field_state
+from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.advice.insights.insight import build_insight
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.api.routing import Router

@@ -1,5 +1,5 @@
 from neerbhoomi.accounts.models import User
-from neerbhoomi.advice.field_state import load_field_state
+from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.irrigation import IrrigationPlanResponse, IrrigationQuery

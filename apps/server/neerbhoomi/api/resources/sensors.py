@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from neerbhoomi.accounts.models import User
-from neerbhoomi.advice.field_state import load_field_state
+from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.sensor_report import build_sensor_report
 from neerbhoomi.api.routing import Router

@@ -16,6 +16,7 @@ from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events import rain_corrections, waterings
 from neerbhoomi.irrigation_events.setups import save_setup
+from neerbhoomi.water_sources.records import PUMP_COLUMNS, save_field_pump, save_source
 
 # More than a year of daily drip.
 MAX_LISTED_COUNT = 400
@@ -92,5 +93,11 @@ def delete_drainage_report(field: Field, path: LogDatePath) -> None:
 
 @router.route("PUT", "/fields/{fieldId}/irrigation-setup", 204)
 def save_irrigation_setup(field: Field, body: IrrigationSetupUpdate) -> None:
-    save_setup(field, body.model_dump(by_alias=False))
+    pump = body.model_dump(by_alias=False, include=set(PUMP_COLUMNS))
+    if source := body.source:
+        values = pump | {"name": source.name, "power_start_time": source.power_start_time}
+        save_source(field.user_id, source.id, values, {field.id, *source.field_ids})
+    else:
+        save_field_pump(field, pump)
+    save_setup(field, body.model_dump(by_alias=False, exclude={*PUMP_COLUMNS, "source"}))
     db.session.commit()

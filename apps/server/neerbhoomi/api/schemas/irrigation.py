@@ -8,6 +8,7 @@ from uuid import UUID, uuid5
 from neerbhoomi.advice.balance_inputs import build_scheduler
 from neerbhoomi.advice.cloud_guidance import CloudSituation, classify_situation
 from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.advice.need_terms import NeedCause, list_need_terms
 from neerbhoomi.advice.plan import list_followed_days, list_limited_waterings
 from neerbhoomi.advice.plan_evidence import list_source_effects
 from neerbhoomi.advice.plan_types import AdviceSource, Plan, QuestionKind, UniformReason
@@ -70,6 +71,14 @@ class IrrigationEffect(CamelModel):
     source: AdviceSource
     date: dt.date
     change_mm: Rounded
+
+
+class IrrigationNeedTerm(CamelModel):
+    """The terms add up to today's rounded need. They cover the time since the last watering."""
+
+    cause: NeedCause
+    date: dt.date
+    mm: int
 
 
 class IrrigationZone(CamelModel):
@@ -135,6 +144,7 @@ class IrrigationAdvice(CamelModel):
     needs_hand_check: bool
     question: IrrigationQuestion | None
     effects: list[IrrigationEffect]
+    need_terms: list[IrrigationNeedTerm]
     uniform_reason: UniformReason | None
     dry_region: FieldRegion | None
     past_soil_water: list[int]
@@ -172,6 +182,7 @@ class IrrigationAdvice(CamelModel):
             needs_hand_check=plan.needs_hand_check,
             question=IrrigationQuestion.from_optional(plan.question),
             effects=list(map(IrrigationEffect.model_validate, list_source_effects(state, plan))),
+            need_terms=list(map(IrrigationNeedTerm.model_validate, list_need_terms(state, plan))),
             uniform_reason=plan.uniform_reason,
             dry_region=find_dry_region(state),
             past_soil_water=list_soil_water(plan.history[-CHART_DAY_COUNT:-1]),
@@ -230,7 +241,7 @@ class IrrigationPlanResponse(CamelModel):
             next_irrigation_date=plan.today.next_irrigation_date if plan else None,
             zones=list(map(IrrigationZone.model_validate, plan.zones if plan else ())),
             delivery=IrrigationDelivery.from_system(state.system),
-            setup=IrrigationSetupResponse.model_validate(state.log.setup or {}),
+            setup=IrrigationSetupResponse.from_log(state.log),
             options=WaterOptionsResponse.from_state(state),
             advice=IrrigationAdvice.from_plan(state, plan, language) if plan else None,
         )

@@ -16,10 +16,16 @@ from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.localization import Language
 
 
+class AdvisedRun(CamelModel):
+    date: dt.date
+    minutes: int
+
+
 class AdvisedWatering(CamelModel):
     """With limited power, dailyMinutes is the first of dayCount days' share of durationMinutes.
 
-    amount is what the farmer applies, in the unit delivery.amountUnit.
+    amount is what the farmer applies, in the unit delivery.amountUnit. runs has each day's pump
+    time, and startTime the local time at which the first begins.
     """
 
     purpose: WateringPurpose
@@ -33,6 +39,8 @@ class AdvisedWatering(CamelModel):
     daily_minutes: int | None
     day_count: int
     litres_per_plant: Rounded | None
+    runs: list[AdvisedRun]
+    start_time: dt.time | None
 
 
 class ExpectedRain(CamelModel):
@@ -41,11 +49,12 @@ class ExpectedRain(CamelModel):
 
 
 class IrrigationText(CamelModel):
-    """The advice in words, as it reads on its own date."""
+    """The advice in words, as it reads on its own date. note is detail without what runs shows."""
 
     status: str
     headline: str
     detail: str
+    note: str
     spoken: str
 
 

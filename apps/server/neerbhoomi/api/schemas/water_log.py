@@ -6,7 +6,9 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, model_validator
 
+from neerbhoomi.api.schemas.fields import FieldName
 from neerbhoomi.infrastructure.schema import CamelModel, Page
+from neerbhoomi.irrigation_events.water_log import WaterLog
 from neerbhoomi.irrigation_events.waterings import (
     MAX_DEPTH_MM,
     MAX_DURATION_MINUTES,
@@ -15,7 +17,9 @@ from neerbhoomi.irrigation_events.waterings import (
 
 MAX_RAIN_MM = 1000
 MAX_FLOW_LITRES_PER_HOUR = 1_000_000_000
+MAX_SOURCE_FIELD_COUNT = 200
 
+LocalTime = Annotated[dt.time, AfterValidator(lambda value: dt.time(value.hour, value.minute))]
 Rounded = Annotated[float, AfterValidator(lambda value: round(value, 2))]
 Depth = Annotated[float, Field(ge=0.01, le=MAX_DEPTH_MM)]
 
@@ -107,18 +111,38 @@ class LogConfirmationUpdate(CamelModel):
     is_since_sowing: bool
 
 
-class IrrigationSetupUpdate(CamelModel):
-    """Flow comes from the four drip values, else from the drum, else from horsepower and lift."""
+class PumpValues(CamelModel):
+    """Flow comes from the drum, or else from horsepower and lift."""
 
     drum_litres: Annotated[float, Field(ge=1, le=5000)] | None = None
     drum_fill_seconds: Annotated[float, Field(ge=1, le=3600)] | None = None
     horsepower: Annotated[float, Field(ge=0.5, le=50)] | None = None
     lift_m: Annotated[float, Field(ge=0, le=400)] | None = None
+    power_hours_per_day: Annotated[float, Field(ge=1, le=24)] | None = None
+
+
+class WaterSourceDetails(CamelModel):
+    """powerStartTime is local. A time before 04:00 belongs to the night of the previous date."""
+
+    id: UUID
+    name: FieldName | None
+    power_start_time: LocalTime | None
+    field_ids: list[UUID] = Field(max_length=MAX_SOURCE_FIELD_COUNT)
+
+
+class IrrigationSetupUpdate(PumpValues):
+    """The pump values are those of the field's water source, and so apply to all of its fields.
+
+    With source, they are saved under that id, for this field and fieldIds. Without it, they change
+    the field's present source, or if all are null, take the field off it. The four drip values
+    give the flow in place of the pump.
+    """
+
+    source: WaterSourceDetails | None = None
     row_spacing_m: Annotated[float, Field(ge=0.05, le=15)] | None = None
     plant_spacing_m: Annotated[float, Field(ge=0.05, le=15)] | None = None
     emitters_per_plant: Annotated[float, Field(ge=0.1, le=20)] | None = None
     emitter_litres_per_hour: Annotated[float, Field(ge=0.5, le=100)] | None = None
-    power_hours_per_day: Annotated[float, Field(ge=1, le=24)] | None = None
     canal_weekdays: list[Annotated[int, Field(ge=1, le=7)]] = Field(
         default=[], max_length=7, description="ISO weekdays: 1 is Monday."
     )
@@ -133,4 +157,8 @@ class IrrigationSetupUpdate(CamelModel):
 
 
 class IrrigationSetupResponse(IrrigationSetupUpdate):
-    pass
+    @classmethod
+    def from_log(cls, log: WaterLog) -> Self:
+        pump = PumpValues.model_validate(log.source or {})
+        source = WaterSourceDetails.from_optional(log.source)
+        return cls.model_validate(log.setup or {}).model_copy(update=dict(pump, source=source))

@@ -1,6 +1,7 @@
 """Questions about water, answered from the plan that the Irrigation tab shows."""
 
-from neerbhoomi.advice.field_state import FieldState, load_field_states
+from neerbhoomi.advice.farm_state import load_field_states
+from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import compute_plan, estimate_next_watering
 from neerbhoomi.advice.plan_evidence import list_source_effects
 from neerbhoomi.advice.plan_types import DailyAdvice, Plan

@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import uuid4
 
-from neerbhoomi.advice.field_state import load_field_state
+from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.agronomy.scheduling import find_partial_run_minutes
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field

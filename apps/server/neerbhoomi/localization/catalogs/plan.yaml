@@ -16,6 +16,7 @@ status:
   skip_routine: {en: This week’s routine, hi: इस हफ़्ते का नियम, ta: இந்த வார வழக்கம்}
   wait_for_rain: {en: Rain is coming, hi: बारिश आने वाली है, ta: மழை வருகிறது}
   wait_for_wind: {en: Strong wind is coming, hi: तेज़ हवा आने वाली है, ta: பலத்த காற்று வருகிறது}
+  wait_for_pump: {en: The pump is busy, hi: पंप खाली नहीं है, ta: மோட்டார் வேறு வயலுக்கு}
   wait_for_canal: {en: The crop needs water, hi: फसल को पानी चाहिए, ta: பயிருக்கு நீர் தேவை}
   save_water: {en: Your water is limited, hi: पानी सीमित है, ta: நீர் குறைவாக உள்ளது}
   last_watering_unknown: {en: One question first, hi: पहले एक सवाल, ta: முதலில் ஒரு கேள்வி}
@@ -28,6 +29,7 @@ status:
   empty: {en: Harvested, hi: कटाई हो गई, ta: அறுவடை முடிந்தது}
 headline:
   pump: {en: 'Run the pump {amount}', hi: 'पंप {amount} चलाएँ', ta: '{amount} மோட்டாரை ஓட்டுங்கள்'}
+  pump_times: {en: 'Run the pump {start} to {end}', hi: '{start} से {end} बजे तक पंप चलाएँ', ta: '{start} முதல் {end} மணி வரை மோட்டாரை ஓட்டுங்கள்'}
   drip: {en: 'Run the drip {amount}', hi: 'ड्रिप {amount} चलाएँ', ta: '{amount} சொட்டுநீர் விடுங்கள்'}
   field: {en: 'Give {amount} of water', hi: '{amount} पानी दें', ta: '{amount} நீர் பாய்ச்சுங்கள்'}
   litre: {en: 'Give {amount}', hi: '{amount} पानी दें', ta: '{amount} நீர் விடுங்கள்'}
@@ -40,6 +42,7 @@ headline:
   skip_routine: {en: 'Skip the drip {day}', hi: '{day} ड्रिप न चलाएँ', ta: '{day} சொட்டுநீர் வேண்டாம்'}
   wait_for_rain: {en: Wait for the rain, hi: बारिश का इंतज़ार करें, ta: மழைக்குக் காத்திருங்கள்}
   wait_for_wind: {en: Water after the wind drops, hi: हवा थमने पर पानी दें, ta: காற்று ஓய்ந்த பின் பாய்ச்சுங்கள்}
+  wait_for_pump: {en: Wait for the pump, hi: पंप की बारी आने दें, ta: முறை வரும் வரை பொறுங்கள்}
   wait_for_canal: {en: Water at your next canal turn, hi: नहर की अगली बारी पर पानी दें, ta: அடுத்த வாய்க்கால் முறையில் பாய்ச்சுங்கள்}
   save_water: {en: Keep your water for later, hi: पानी बाद के लिए बचाएँ, ta: நீரைச் சேமித்து வையுங்கள்}
   last_watering_unknown: {en: 'When did you last water?', hi: 'पिछली बार पानी कब दिया?', ta: 'கடைசியாக எப்போது நீர் விட்டீர்கள்?'}
@@ -136,6 +139,18 @@ detail:
     en: In wet soil, strong gusts can flatten the crop.
     hi: गीली मिट्टी में तेज़ झोंकों से फसल गिर सकती है।
     ta: ஈர மண்ணில் பலத்த காற்றால் பயிர் சாய்ந்துவிடும்.
+  wait_for_pump:
+    en: Your other fields take all the power. If you have other water, do not wait.
+    hi: सारी बिजली दूसरे खेतों में लग रही है। दूसरा पानी मिल सके तो इंतज़ार न करें।
+    ta: மின்சாரம் முழுவதும் மற்ற வயல்களுக்குப் போகிறது. வேறு நீர் இருந்தால் காத்திருக்க வேண்டாம்.
+  pump_turn:
+    en: Another field comes first. This one has its turn {next_day}.
+    hi: पहले दूसरे खेत की बारी है। इस खेत की बारी {next_day} है।
+    ta: முதலில் வேறு வயல். இந்த வயலின் முறை {next_day}.
+  early_turn:
+    en: It is a little early, so that the pump is free for your other fields.
+    hi: यह थोड़ा पहले है, ताकि पंप दूसरे खेतों के लिए खाली रहे।
+    ta: மற்ற வயல்களுக்கு மோட்டார் கிடைக்க, சற்று முன்னதாகவே பாய்ச்சுங்கள்.
   wait_for_canal:
     en: If you have other water, do not wait.
     hi: दूसरा पानी मिल सके तो इंतज़ार न करें।

@@ -20,6 +20,7 @@ const DECISION_ICONS: Record<AdviceDay["decision"], IconName> = {
   save_water: "hourglass",
   resting: "moon",
   wait_for_canal: "time",
+  wait_for_pump: "time",
   last_watering_unknown: "help-circle",
   sensor_wet: "bluetooth",
   rainfed: "rainy",

@@ -21,6 +21,7 @@ const EMPTY_SETUP: Plan["setup"] = {
   canalWeekdays: [],
   canalIntervalDays: null,
   canalTurnDate: null,
+  source: null,
 };
 
 function createEvent(

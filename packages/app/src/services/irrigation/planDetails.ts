@@ -6,6 +6,7 @@ type DetailContext = Omit<TextContext, "field">;
 const WAITING_DECISIONS: AdviceDay["decision"][] = [
   "wait_for_rain",
   "wait_for_wind",
+  "wait_for_pump",
   "save_water",
   "sensor_wet",
   "rainfed",
@@ -35,7 +36,13 @@ export function getAdviceText({
 }: Omit<DetailContext, "format">): AdviceDay["text"] {
   if (!queuedChange) return day.text;
   const [headline, detail] = [t(`headlines.queued.${queuedChange}`), t("notes.queued")];
-  return { status: t("statuses.queued"), headline, detail, spoken: `${headline}. ${detail}` };
+  return {
+    status: t("statuses.queued"),
+    headline,
+    detail,
+    note: detail,
+    spoken: `${headline}. ${detail}`,
+  };
 }
 
 /** Returns a paddy's standing water in mm, or null if that rests on an assumed start. */

@@ -6,7 +6,7 @@ const METRES_PER_FOOT = 0.3048;
 export type CanalTurns = Required<
   Pick<Setup, "canalWeekdays" | "canalIntervalDays" | "canalTurnDate">
 >;
-export type SetupInput = Exclude<keyof Setup, keyof CanalTurns>;
+export type SetupInput = Exclude<keyof Setup, keyof CanalTurns | "source">;
 
 /** The range of each input in the unit that farmers type, and its factor to the API's unit. */
 export const INPUT_RULES: Record<SetupInput, { min: number; max: number; factor: number }> = {

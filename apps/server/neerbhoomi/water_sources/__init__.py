@@ -1,0 +1,1 @@
+"""A farmer's pumps, each of which serves any of the fields."""
