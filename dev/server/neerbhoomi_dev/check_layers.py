@@ -19,7 +19,8 @@ LAYERS = (
     "runtime",
     "assistant alerts",
     "advice",
-    "weather satellite sensors field_checks irrigation_events conversations prices",
+    "weather satellite sensors field_checks field_operations irrigation_events "
+    "conversations prices",
     "water_sources",
     "fields",
     "accounts gazetteer updates",

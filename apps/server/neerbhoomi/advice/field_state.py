@@ -13,6 +13,7 @@ from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.pump_schedule import PumpTurns
 from neerbhoomi.field_checks.history import NO_CHECKS, FieldChecks, load_field_checks
+from neerbhoomi.field_operations.history import LoggedOperation, load_operations
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.irrigation_events.setups import build_irrigation_system
@@ -27,6 +28,8 @@ MAX_HISTORY = timedelta(days=MAX_DURATION_DAYS)
 # The weather that decides how moist an unwatered field is at sowing. For a winter crop it has to
 # reach back into the monsoon.
 FALLOW_HISTORY = timedelta(days=60)
+# The first dose of fertilizer goes in while the land is prepared.
+PREPARATION_HISTORY = timedelta(days=15)
 
 
 @dataclass(frozen=True)
@@ -43,6 +46,8 @@ class FieldState:
     checks: FieldChecks = NO_CHECKS
     # None unless the field shares its pump.
     pump_turns: PumpTurns | None = None
+    # In date order. They reach back before the season.
+    operations: Sequence[LoggedOperation] = ()
 
     @cached_property
     def today(self) -> date:
@@ -84,6 +89,7 @@ def load_unscheduled_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:
     scenes = load_scene_histories([field.active_season.id for field in fields])
     sensors = load_sensor_histories(fields)
     checks = load_field_checks([field.id for field in fields], first_date)
+    operations = load_operations([field.id for field in fields], first_date - PREPARATION_HISTORY)
     return {
         field.id: FieldState(
             field=field,
@@ -95,6 +101,7 @@ def load_unscheduled_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:
             scenes=SceneHistory() if field.is_empty else scenes[field.active_season.id],
             sensor=sensors.get(field.id),
             checks=checks[field.id],
+            operations=operations[field.id],
         )
         for field in fields
     }

@@ -9,6 +9,7 @@ from neerbhoomi.irrigation_events.waterings import list_irrigation_events
 from neerbhoomi_dev.builders import create_field, create_user, seed_weather
 from neerbhoomi_dev.check_builders import seed_inspection
 from neerbhoomi_dev.conversation_builders import ask_questions, store_conversation
+from neerbhoomi_dev.operation_builders import seed_operation
 from neerbhoomi_dev.scene_builders import Pass, seed_scenes
 from neerbhoomi_dev.sensor_builders import seed_sensor
 from neerbhoomi_dev.water_builders import TUBE_WELL, seed_setup, seed_watering
@@ -46,6 +47,7 @@ def create_account(stopped_clock, create_client):
             "eventId": list_irrigation_events(field, 1)[0].id,
             "fieldId": field.id,
             "inspectionId": seed_inspection(field, [0]).id,
+            "operationId": seed_operation(field).id,
             "seasonId": field.active_season.id,
             "sessionId": decode_session_id(create_session_token(user)),
             # The greeting and the question precede the answer.

@@ -16,6 +16,7 @@ from neerbhoomi.satellite.models import SatelliteProduct, SceneRequest, SceneSub
 from neerbhoomi.tasks.maintenance import delete_expired_rows
 from neerbhoomi_dev.builders import create_field, create_user, seed_weather
 from neerbhoomi_dev.check_builders import seed_inspection, seed_soil_check
+from neerbhoomi_dev.operation_builders import seed_operation
 from neerbhoomi_dev.scenarios.conversations import create_history
 from neerbhoomi_dev.scene_builders import Pass, seed_scenes
 from neerbhoomi_dev.sensor_builders import seed_sensor
@@ -90,6 +91,7 @@ def fill_account(user, client):
     seed_sensor(field, {2: 25, 1: 24})
     seed_soil_check(field)
     seed_inspection(field, [0])
+    seed_operation(field)
     db.session.add(DeletedField(user_id=user.id, id=uuid4()))
     create_history(user, [field, field])
     db.session.merge(RainCorrection(field_id=field.id, date=today, rain_mm=12))

@@ -5,6 +5,7 @@ import { conversationWrites } from "../conversations/conversationWrites";
 import { fieldWrites } from "../fields/fieldWrites";
 import { irrigationWrites } from "../irrigation/irrigationWrites";
 import { waterOptionWrites } from "../irrigation/waterOptionWrites";
+import { operationWrites } from "../operations/operationWrites";
 import { seasonWrites } from "../seasons/seasonWrites";
 import { sensorWrites } from "../sensor/sensorWrites";
 import type { QueueItem, WriteRoute } from "./queuedRequests";
@@ -16,6 +17,7 @@ const FEATURES = [
   fieldWrites,
   irrigationWrites,
   waterOptionWrites,
+  operationWrites,
   profileWrites,
   seasonWrites,
   sensorWrites,

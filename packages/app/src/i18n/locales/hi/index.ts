@@ -10,6 +10,7 @@ import fields from "./fields.json";
 import insights from "./insights.json";
 import irrigation from "./irrigation.json";
 import notifications from "./notifications.json";
+import operations from "./operations.json";
 import report from "./report.json";
 import satellite from "./satellite.json";
 import seasons from "./seasons.json";
@@ -31,6 +32,7 @@ export const hi = {
   insights,
   irrigation,
   notifications,
+  operations,
   report,
   satellite,
   seasons,
