@@ -9,7 +9,7 @@ test("a logged watering ends the advice, and deleting it brings the advice back"
   await app.getButton("common:actions.save").tap();
   await app.expectAdvice("watered");
 
-  await app.scrollAndTap(app.getText("irrigation:log.title"));
+  await app.scrollAndTap(app.getText("seasons:title"));
   await app.getText("irrigation:log.watering", { amount: "10 h 30 min" }).tap();
   await app.getButton("common:actions.delete").tap();
   await app.getButton("common:actions.back").tap();

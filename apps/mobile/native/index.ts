@@ -10,6 +10,7 @@ import { map } from "./map";
 import { motion } from "./motion";
 import { network } from "./network";
 import { notifications } from "./notifications";
+import { pictureSharing } from "./pictureSharing";
 import { print } from "./print";
 import { secureStore } from "./secureStore";
 import { simNumber } from "./simNumber";
@@ -30,6 +31,7 @@ export const nativeServices: PlatformServices = {
   motion,
   network,
   notifications,
+  pictureSharing,
   print,
   secureStore,
   simNumber,

@@ -137,7 +137,7 @@ test("a timed drum turns the depth into pump hours", async () => {
 test("a watering can be corrected in the log", async () => {
   const { api, fieldIds } = await renderApp({
     scenario: "irrigation_log",
-    route: "/field/{fieldId}/log",
+    route: "/field/{fieldId}/season",
   });
   fireEvent.press(await screen.findByText("Watered 3.9 inches"));
 

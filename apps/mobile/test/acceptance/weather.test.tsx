@@ -46,7 +46,7 @@ test("a tap on an alert leaves the open screen for that field's weather", async 
   });
   await waitForProfile(api, { pushToken: expect.any(String) });
   const [alert] = await runAlertCheck(api);
-  act(() => router.push(`/field/${fieldIds[0]}/log`));
+  act(() => router.push(`/field/${fieldIds[0]}/season`));
 
   act(() => notificationControls.tapNotification(alert?.data ?? {}));
 

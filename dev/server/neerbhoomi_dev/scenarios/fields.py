@@ -1,15 +1,11 @@
 from datetime import timedelta
-from uuid import uuid4
 
 from shapely import Polygon
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.fields.geometry import LocalPlane
 from neerbhoomi.fields.models import Field
-from neerbhoomi.fields.seasons import Planting, start_season
 from neerbhoomi.irrigation_events.waterings import (
-    WateringAmount,
-    create_irrigation_event,
     record_last_watering,
 )
 from neerbhoomi.localization import Language
@@ -67,22 +63,4 @@ def create_field_list(user: User) -> None:
     subscribe_field(failed_field, has_new_zones=False).search_status = SearchStatus.FAILED
 
 
-def create_season_history(user: User) -> None:
-    """A closed season of maize, followed by wheat that is ready to harvest."""
-    field = create_field(user, crop_code="maize", days_since_sowing=290)
-    today = field.get_local_date()
-    rainy_offsets = (-280, -268, -255, -240, -231, -214, -120, -62)
-    seed_weather(field, {offset: {"rain_mm": 38} for offset in rainy_offsets}, et0_mm=4)
-    seed_scenes(field, [Pass(days_ago) for days_ago in range(170, 290, 15)])
-    maize_season = field.active_season
-
-    start_season(field, uuid4(), Planting("wheat", today - timedelta(days=152)))
-    maize_season.end_date = today - timedelta(days=162)
-    seed_scenes(field, [Pass(days_ago) for days_ago in range(2, 150, 10)])
-    for days_ago in (200, 130, 106, 84, 66, 44, 26):
-        create_irrigation_event(
-            field, uuid4(), today - timedelta(days=days_ago), WateringAmount(mm=60)
-        )
-
-
-SCENARIOS = {"field_list": create_field_list, "compared_seasons": create_season_history}
+SCENARIOS = {"field_list": create_field_list}

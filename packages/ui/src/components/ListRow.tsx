@@ -23,6 +23,8 @@ export interface ListRowProps {
   onPress?: () => void;
   /** Makes the row one of a set of radio buttons. */
   isSelected?: boolean;
+  /** For rows that follow each other without a separator. */
+  isCompact?: boolean;
 }
 
 export function ListRow({
@@ -35,6 +37,7 @@ export function ListRow({
   trailing,
   onPress,
   isSelected,
+  isCompact,
 }: ListRowProps) {
   const isRadio = isSelected !== undefined;
   const hasChevron = onPress && !isRadio && trailing === undefined;
@@ -67,13 +70,14 @@ export function ListRow({
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const style = [styles.row, isCompact && styles.compact];
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
     <Touchable
       role={isRadio ? "radio" : "button"}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={styles.row}
+      style={style}
     >
       {content}
     </Touchable>
@@ -89,6 +93,7 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     paddingHorizontal: 16,
   },
+  compact: { paddingVertical: 6 },
   texts: { flex: 1 },
   value: { maxWidth: "40%", textAlign: "right" },
 });

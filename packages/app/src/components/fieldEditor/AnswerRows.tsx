@@ -16,10 +16,11 @@ interface AnswerRowsProps {
   form: FieldForm;
   crop: Crop | undefined;
   isNewField: boolean;
+  hasCrop: boolean;
 }
 
 /** Each answer of the field form. A tap asks its question again. */
-export function AnswerRows({ form, crop, isNewField }: AnswerRowsProps) {
+export function AnswerRows({ form, crop, isNewField, hasCrop }: AnswerRowsProps) {
   const { t } = useTranslation(["fields", "seasons"]);
   const { formatDate } = useFormatters();
   const getCropName = useCropName();
@@ -51,28 +52,32 @@ export function AnswerRows({ form, crop, isNewField }: AnswerRowsProps) {
         }
         onPress={() => reviseStep("soil")}
       />
-      <ListRow
-        leading={<CropPicture code={planting.cropCode} size={PICTURE_SIZE} />}
-        title={getCropName(planting.cropCode)}
-        subtitle={t(isNewField ? "seasons:crop.label" : "form.cropHint")}
-        onPress={() => reviseStep("crop")}
-      />
-      <ListRow
-        leading={
-          values.isDateConfirmed ? (
-            <IconTile icon="calendar" tone="primary" size={PICTURE_SIZE} />
-          ) : (
-            missingPicture
-          )
-        }
-        title={
-          values.isDateConfirmed
-            ? formatDate(planting.sowingDate, "withYear")
-            : t("form.unanswered")
-        }
-        subtitle={t(`seasons:date.${getDateKind(crop)}`)}
-        onPress={() => reviseStep("date")}
-      />
+      {hasCrop && (
+        <ListRow
+          leading={<CropPicture code={planting.cropCode} size={PICTURE_SIZE} />}
+          title={getCropName(planting.cropCode)}
+          subtitle={t(isNewField ? "seasons:crop.label" : "form.cropHint")}
+          onPress={() => reviseStep("crop")}
+        />
+      )}
+      {hasCrop && (
+        <ListRow
+          leading={
+            values.isDateConfirmed ? (
+              <IconTile icon="calendar" tone="primary" size={PICTURE_SIZE} />
+            ) : (
+              missingPicture
+            )
+          }
+          title={
+            values.isDateConfirmed
+              ? formatDate(planting.sowingDate, "withYear")
+              : t("form.unanswered")
+          }
+          subtitle={t(`seasons:date.${getDateKind(crop)}`)}
+          onPress={() => reviseStep("date")}
+        />
+      )}
       {irrigationType && (
         <ListRow
           leading={<IrrigationPicture irrigationType={irrigationType} size={PICTURE_SIZE} />}

@@ -8,6 +8,7 @@ import { measureAreaHa } from "../../services/fields/boundaryRules";
 import type { Field } from "../../services/fields/field";
 import { MAX_NAME_LENGTH } from "../../services/fields/fieldForm";
 import { createPolygon } from "../../services/geometry/plane";
+import { isFieldEmpty } from "../../services/seasons/season";
 import { DeleteFieldSheet } from "../fields/DeleteFieldSheet";
 import { ZoneMap } from "../map/ZoneMap";
 import { DurationStepper } from "../seasons/DurationStepper";
@@ -30,6 +31,8 @@ export function FieldReview({ form, field, isSaving, onBack, onSave }: FieldRevi
   const [isDeleting, setIsDeleting] = useState(false);
   const { name, corners, planting } = form.values;
   const crop = useCrops().data?.find(({ code }) => code === planting.cropCode);
+  // An ended season keeps its planting.
+  const hasCrop = !field || !isFieldEmpty(field);
   const nameError = name.trim() ? undefined : t("form.nameRequired");
 
   function requestSave() {
@@ -63,7 +66,7 @@ export function FieldReview({ form, field, isSaving, onBack, onSave }: FieldRevi
           onPress={() => form.reviseStep("boundary")}
         />
       </Card>
-      <AnswerRows form={form} crop={crop} isNewField={!field} />
+      <AnswerRows form={form} crop={crop} isNewField={!field} hasCrop={hasCrop} />
       <TextField
         label={t("form.name")}
         error={nameError}
@@ -74,7 +77,7 @@ export function FieldReview({ form, field, isSaving, onBack, onSave }: FieldRevi
         value={name}
         onChangeText={(newName) => form.changeValues({ name: newName })}
       />
-      {crop && (
+      {hasCrop && crop && (
         <DurationStepper
           crop={crop}
           value={planting}

@@ -11,7 +11,7 @@ import {
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
-import { useCropName } from "../../hooks/crops/useCropName";
+import { useFieldCropName } from "../../hooks/seasons/useFieldCropName";
 import { useFields } from "../../hooks/fields/useFields";
 import { useAdviceStatus, useFollowedDay } from "../../hooks/irrigation/useAdviceStatus";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
@@ -54,7 +54,7 @@ export function FieldCard({ field, onPress }: FieldCardProps) {
   const translateFinding = useTranslation("insights").t;
   const { theme } = useUnistyles();
   const { formatArea, formatDate } = useFormatters();
-  const getCropName = useCropName();
+  const cropName = useFieldCropName(field);
   const getErrorMessage = useErrorMessage("fields");
   const today = useToday(field.timeZone);
   const adviceStatus = useAdviceStatus(field.id, useFields().dataUpdatedAt);
@@ -71,6 +71,8 @@ export function FieldCard({ field, onPress }: FieldCardProps) {
   function describeImage(): string {
     if (field.rejectedRequest) return getErrorMessage(field.rejectedRequest.error);
     if (!field.isOnServer) return t("card.savedOnPhone");
+    const { endDate } = field.activeSeason;
+    if (endDate) return t("changes.harvested", { date: formatDate(endDate, "short") });
     if (cloudSituation === "not_sown")
       return t("card.sowing", { date: formatDate(field.activeSeason.sowingDate, "short") });
     if (!image && nextPassDate && nextPassDate >= today && sceneStatus === "cloudy")
@@ -107,9 +109,7 @@ export function FieldCard({ field, onPress }: FieldCardProps) {
             <Icon name="chevron-forward" size={18} />
           </View>
           <Text variant="callout" color="textSecondary" maxFontSizeMultiplier={1.15}>
-            {[getCropName(field.activeSeason.cropCode), formatArea(field.areaHa)].join(
-              hasLargeText ? "\n" : " · ",
-            )}
+            {[cropName, formatArea(field.areaHa)].join(hasLargeText ? "\n" : " · ")}
           </Text>
           {!hasLargeText && status}
         </View>

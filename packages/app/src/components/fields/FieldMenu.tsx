@@ -7,12 +7,12 @@ import { DeleteFieldSheet } from "./DeleteFieldSheet";
 
 /** The button on a field's map that opens its less frequent actions. */
 export function FieldMenu({ field }: { field: Field }) {
-  const { t } = useTranslation("fields");
+  const { t } = useTranslation(["fields", "seasons"]);
   const router = useRouter();
   const [openSheet, setOpenSheet] = useState<"menu" | "delete" | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
-  function runAction(action: "edit" | "seasons" | "delete") {
+  function runAction(action: "edit" | "season" | "delete") {
     if (action === "delete") setOpenSheet("delete");
     else router.push(`/field/${field.id}/${action}`);
   }
@@ -31,7 +31,7 @@ export function FieldMenu({ field }: { field: Field }) {
         title={field.name}
         options={[
           { value: "edit", label: t("menu.edit"), icon: "create", tone: "primary" },
-          { value: "seasons", label: t("menu.seasons"), icon: "stats-chart", tone: "primary" },
+          { value: "season", label: t("seasons:title"), icon: "book", tone: "primary" },
           { value: "delete", label: t("menu.delete"), icon: "trash", tone: "danger" },
         ]}
         onSelect={runAction}

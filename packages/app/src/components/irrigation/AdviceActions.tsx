@@ -8,13 +8,12 @@ import type { Field } from "../../services/fields/field";
 import { assumesStandingWater } from "../../services/irrigation/planDetails";
 import type { PlanView } from "../../services/irrigation/planView";
 import { suggestWatering } from "../../services/irrigation/wateringForm";
-import { ChangeCropSheet } from "../seasons/ChangeCropSheet";
-import { NewSeasonButton } from "../seasons/NewSeasonButton";
+import { HarvestButtons } from "../seasons/HarvestButtons";
 import { LastWateringSheet } from "./LastWateringSheet";
 import { WateringSheet } from "./WateringSheet";
 import { WrappingRow } from "./WrappingRow";
 
-type SheetName = "watering" | "lastWatering" | "changeCrop";
+type SheetName = "watering" | "lastWatering";
 
 interface AdviceActionsProps {
   field: Field;
@@ -49,9 +48,6 @@ export function AdviceActions(props: AdviceActionsProps) {
         isOpen={sheetName === "lastWatering"}
         onClose={closeSheet}
       />
-      {view.day.decision === "ready_to_harvest" && (
-        <ChangeCropSheet field={field} isOpen={sheetName === "changeCrop"} onClose={closeSheet} />
-      )}
     </>
   );
 }
@@ -68,6 +64,7 @@ function ActionButtons({
 
   switch (day.decision) {
     case "rainfed":
+    case "empty":
     case "resting":
     case "skip_routine":
       return null;
@@ -81,16 +78,7 @@ function ActionButtons({
         />
       );
     case "ready_to_harvest":
-      return (
-        <>
-          <NewSeasonButton field={field} variant="onCropGradient" />
-          <Button
-            label={t("actions.changeCrop")}
-            variant="onGradientMuted"
-            onPress={() => openSheet("changeCrop")}
-          />
-        </>
-      );
+      return <HarvestButtons field={field} />;
   }
 
   if (day.textIfUnwatered && !queuedChange) {

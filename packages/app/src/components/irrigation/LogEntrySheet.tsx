@@ -1,8 +1,12 @@
-import { Button, DateField, Sheet } from "@neerbhoomi/ui";
+import { Button, DateField, Notice, Sheet } from "@neerbhoomi/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useLogDates } from "../../hooks/irrigation/useLogDates";
+import { useToday } from "../../hooks/useToday";
+import { addCalendarDays } from "../../services/calendarDates";
 import type { Field } from "../../services/fields/field";
+
+/** Inside the server's range, so that a date stays valid while it waits in the queue. */
+const MAX_AGE_DAYS = 500;
 
 export interface LogSheetProps {
   field: Field;
@@ -17,6 +21,8 @@ interface LogEntrySheetProps extends LogSheetProps {
   date: string;
   onDateChange: (date: string) => void;
   onSubmit: () => void;
+  /** What saving would overwrite. */
+  warning?: string;
   children: ReactNode;
 }
 
@@ -27,13 +33,15 @@ export function LogEntrySheet({
   onDateChange,
   onSubmit,
   onDelete,
+  warning,
   children,
   ...sheetProps
 }: LogEntrySheetProps) {
   const { t } = useTranslation(["irrigation", "common"]);
-  const dates = useLogDates(field);
+  const today = useToday(field.timeZone);
   const footer = (
     <>
+      {warning ? <Notice tone="warning" message={warning} /> : null}
       <Button label={t("common:actions.save")} onPress={onSubmit} />
       {onDelete && (
         <Button
@@ -48,7 +56,14 @@ export function LogEntrySheet({
   return (
     <Sheet {...sheetProps} footer={footer}>
       {children}
-      <DateField {...dates} label={t("log.date")} value={date} onChange={onDateChange} />
+      <DateField
+        today={today}
+        minDate={addCalendarDays(today, -MAX_AGE_DAYS)}
+        maxDate={today}
+        label={t("log.date")}
+        value={date}
+        onChange={onDateChange}
+      />
     </Sheet>
   );
 }

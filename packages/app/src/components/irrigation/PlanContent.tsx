@@ -9,6 +9,7 @@ import { isInSeason, type PlanView } from "../../services/irrigation/planView";
 import type { WaterOptions } from "../../services/irrigation/types";
 import { SoilCheckRequest } from "../checks/SoilCheckRequest";
 import { CloudGuidanceCard } from "../satellite/CloudGuidanceCard";
+import { SeasonLink } from "../seasons/SeasonLink";
 import { SuspectReadingNotice } from "../sensor/SuspectReadingNotice";
 import { WateringQuestion } from "../sensor/WateringQuestion";
 import { FieldWarnings } from "../weather/FieldWarnings";
@@ -79,16 +80,13 @@ export function PlanContent({ field, view, options, depths }: PlanContentProps) 
         </>
       )}
       <ListGroup>
-        <ListRow
-          icon="list"
-          tone="water"
-          title={t("log.title")}
+        <SeasonLink
+          fieldId={field.id}
           subtitle={
             advice.lastWateringDate
               ? t("links.lastWatering", { day: formatDay(advice.lastWateringDate, day.date) })
-              : t("links.noWatering")
+              : undefined
           }
-          onPress={() => router.push(`/field/${field.id}/log`)}
         />
         {isIrrigated && !isPumpPrompted && pumpRow}
       </ListGroup>

@@ -1,8 +1,11 @@
 import { TextField } from "@neerbhoomi/ui";
-import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
+import { useApiQuery } from "../../hooks/api/useApiQuery";
+import { useFormatters } from "../../hooks/useFormatters";
+import { useSheetForm } from "../../hooks/useSheetForm";
 import { parseNumber } from "../../i18n/parseNumber";
 import type { Rain } from "../../services/irrigation/types";
+import { EMPTY_PAGE } from "../../services/queue/listUpdates";
 import { ChipGroup } from "../fields/ChipGroup";
 import { LogEntrySheet, type LogSheetProps } from "./LogEntrySheet";
 
@@ -21,22 +24,26 @@ interface RainSheetProps extends LogSheetProps {
 }
 
 export function RainSheet({ rain, onSave, ...sheetProps }: RainSheetProps) {
-  const { t } = useTranslation("irrigation");
-  const form = useFormik({
+  const { t } = useTranslation(["irrigation", "seasons"]);
+  const { formatDate, formatMm } = useFormatters();
+  const { field, isOpen, onClose } = sheetProps;
+  const form = useSheetForm({
+    isOpen,
+    onClose,
     initialValues: { date: rain.date, rainMm: String(rain.rainMm ?? "") },
-    enableReinitialize: true,
     validate: ({ rainMm }) =>
       (parseNumber(rainMm) ?? Infinity) > MAX_RAIN_MM
         ? { rainMm: t("invalidRange", { min: 0, max: MAX_RAIN_MM }) }
         : {},
-    onSubmit: ({ date, rainMm }, { resetForm }) => {
-      // A second tap while the sheet is closing would save the reset values over the new ones.
-      if (!sheetProps.isOpen) return;
-      sheetProps.onClose();
-      onSave({ date, rainMm: Number(parseNumber(rainMm)) });
-      resetForm();
-    },
+    onSubmit: ({ date, rainMm }) => onSave({ date, rainMm: Number(parseNumber(rainMm)) }),
   });
+  const corrections = useApiQuery(
+    "GET /fields/{fieldId}/rain-corrections",
+    { path: { fieldId: field.id } },
+    { enabled: isOpen && field.isOnServer, fallbackData: EMPTY_PAGE },
+  );
+  const isOwnDate = rain.rainMm !== undefined && rain.date === form.values.date;
+  const replacedRain = corrections.data?.items.find(({ date }) => date === form.values.date);
   const setRainMm = form.handleChange("rainMm");
 
   return (
@@ -46,6 +53,14 @@ export function RainSheet({ rain, onSave, ...sheetProps }: RainSheetProps) {
       date={form.values.date}
       onDateChange={form.handleChange("date")}
       onSubmit={form.handleSubmit}
+      warning={
+        isOpen && !isOwnDate && replacedRain
+          ? t("seasons:journal.replacesRain", {
+              date: formatDate(replacedRain.date, "long"),
+              depth: formatMm(replacedRain.rainMm),
+            })
+          : undefined
+      }
     >
       <ChipGroup
         options={TYPICAL_RAINS.map(({ name, rainMm }) => ({
@@ -58,7 +73,7 @@ export function RainSheet({ rain, onSave, ...sheetProps }: RainSheetProps) {
       <TextField
         label={t("rain.mm")}
         hint={t("rain.hint")}
-        error={form.submitCount > 0 ? form.errors.rainMm : undefined}
+        error={form.errors.rainMm}
         value={form.values.rainMm}
         onChangeText={setRainMm}
         keyboardType="decimal-pad"

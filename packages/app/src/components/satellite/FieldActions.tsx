@@ -5,9 +5,11 @@ import { useTranslation } from "react-i18next";
 import { useSoilCheckAdvice } from "../../hooks/checks/useSoilCheckAdvice";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
 import type { Field } from "../../services/fields/field";
+import { isFieldEmpty } from "../../services/seasons/season";
 import { SoilCheckSheet } from "../checks/SoilCheckSheet";
 import { ReportSheet } from "../report/ReportSheet";
 import { ChangeCropSheet } from "../seasons/ChangeCropSheet";
+import { SeasonLink } from "../seasons/SeasonLink";
 
 export function FieldActions({ field }: { field: Field }) {
   const { t } = useTranslation(["satellite", "ar", "insights", "report"]);
@@ -17,6 +19,7 @@ export function FieldActions({ field }: { field: Field }) {
   const isPonded = useSoilCheckAdvice(field)?.isPonded;
   const [isChecking, setIsChecking] = useState(false);
   const [isReportOpen, setIsReportOpen] = useState(false);
+  const hasCrop = !isFieldEmpty(field);
 
   function openIrrigation() {
     selectField(field.id);
@@ -32,7 +35,8 @@ export function FieldActions({ field }: { field: Field }) {
           tone="water"
           onPress={openIrrigation}
         />
-        {!isPonded && (
+        <SeasonLink fieldId={field.id} />
+        {hasCrop && !isPonded && (
           <ListRow
             title={t("insights:soilCheck.action")}
             icon="hand-left"
@@ -46,13 +50,15 @@ export function FieldActions({ field }: { field: Field }) {
           tone="water"
           onPress={() => router.push(`/field/${field.id}/sensor`)}
         />
-        <ListRow
-          title={t("ar:title")}
-          subtitle={t("ar:description")}
-          icon="camera"
-          tone="primary"
-          onPress={() => router.push(`/field/${field.id}/ar`)}
-        />
+        {hasCrop && (
+          <ListRow
+            title={t("ar:title")}
+            subtitle={t("ar:description")}
+            icon="camera"
+            tone="primary"
+            onPress={() => router.push(`/field/${field.id}/ar`)}
+          />
+        )}
         <ListRow
           title={t("report:title")}
           subtitle={t("report:description")}
@@ -60,12 +66,14 @@ export function FieldActions({ field }: { field: Field }) {
           tone="primary"
           onPress={() => setIsReportOpen(true)}
         />
-        <ListRow
-          title={t("actions.changeCrop")}
-          icon="leaf"
-          tone="primary"
-          onPress={() => setIsChangingCrop(true)}
-        />
+        {hasCrop && (
+          <ListRow
+            title={t("actions.changeCrop")}
+            icon="leaf"
+            tone="primary"
+            onPress={() => setIsChangingCrop(true)}
+          />
+        )}
       </ListGroup>
       <SoilCheckSheet field={field} isOpen={isChecking} onClose={() => setIsChecking(false)} />
       <ReportSheet field={field} isOpen={isReportOpen} onClose={() => setIsReportOpen(false)} />

@@ -2,7 +2,7 @@ import { Button } from "@neerbhoomi/ui";
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { useCropName } from "../../hooks/crops/useCropName";
-import { useStartSeason } from "../../hooks/seasons/useStartSeason";
+import { useSeasonActions } from "../../hooks/seasons/useSeasonActions";
 import { useToday } from "../../hooks/useToday";
 import type { Field } from "../../services/fields/field";
 
@@ -15,7 +15,7 @@ export function NewSeasonButton({ field, variant }: NewSeasonButtonProps) {
   const { t } = useTranslation("seasons");
   const getCropName = useCropName();
   const today = useToday(field.timeZone);
-  const startSeason = useStartSeason(field.id);
+  const { startSeason } = useSeasonActions(field);
   const { cropCode, sowingDate, durationDays } = field.activeSeason;
   return (
     <Button

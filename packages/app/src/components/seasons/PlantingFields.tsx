@@ -29,15 +29,25 @@ interface PlantingFieldsProps {
   /** The field's position, which selects a crop's usual season and duration. */
   position: Position;
   today: string;
+  /** When the previous crop can have left the field; empty for no such limit. */
+  earliestDate: string;
 }
 
 /** The inputs of a new season: crop, sowing date and duration. */
-export function PlantingFields({ value, onChange, position, today }: PlantingFieldsProps) {
+export function PlantingFields({
+  value,
+  onChange,
+  position,
+  today,
+  earliestDate,
+}: PlantingFieldsProps) {
   const { t } = useTranslation("seasons");
   const getSeasonWarning = useSeasonWarning(position);
   const query = useCrops();
   const crop = query.data?.find(({ code }) => code === value.cropCode);
   const warning = crop && getSeasonWarning(crop, value.sowingDate);
+  const { minDate, maxDate } = getSowingDateRange(crop, today);
+  const ages = listCropAges(crop, today).filter(({ date }) => date >= earliestDate);
 
   function setCrop(newCrop: Crop) {
     const sowingDate = isSowingDateValid(value.sowingDate, newCrop, today)
@@ -74,10 +84,11 @@ export function PlantingFields({ value, onChange, position, today }: PlantingFie
           value={value.sowingDate}
           onChange={setSowingDate}
           today={today}
-          {...getSowingDateRange(crop, today)}
+          minDate={earliestDate > minDate ? earliestDate : minDate}
+          maxDate={maxDate}
         />
         <ChipGroup
-          options={listCropAges(crop, today).map(({ key, date }) => ({
+          options={ages.map(({ key, date }) => ({
             value: date,
             label: t(`ages.${key}`),
           }))}

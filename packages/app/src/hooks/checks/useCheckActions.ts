@@ -31,18 +31,20 @@ export function useCheckActions(fieldId: string) {
     );
   }
 
+  function deleteInspection(inspectionId: string) {
+    queue.enqueue("DELETE /fields/{fieldId}/inspections/{inspectionId}", {
+      path: { fieldId, inspectionId },
+    });
+  }
+
   function addInspection(inspection: Omit<Schemas["InspectionCreation"], "id">) {
     const id = randomUUID();
     queue.enqueue("POST /fields/{fieldId}/inspections", {
       path: { fieldId },
       body: { ...inspection, id },
     });
-    confirmChange(t("inspection.saved"), () =>
-      queue.enqueue("DELETE /fields/{fieldId}/inspections/{inspectionId}", {
-        path: { fieldId, inspectionId: id },
-      }),
-    );
+    confirmChange(t("inspection.saved"), () => deleteInspection(id));
   }
 
-  return { setSoilCheck, addInspection };
+  return { setSoilCheck, addInspection, deleteInspection };
 }

@@ -8,7 +8,7 @@ import { colorZones, colorZonesByLevel } from "../../services/satellite/heatmap"
 import { rateImage } from "../../services/satellite/imageAge";
 import { colorOverviewZones } from "../../services/satellite/overviewZones";
 import type { IndexName } from "../../services/satellite/scenes";
-import { useCropName } from "../crops/useCropName";
+import { useFieldCropName } from "../seasons/useFieldCropName";
 import { useFormatters } from "../useFormatters";
 import { useToday } from "../useToday";
 import { useSceneSelection } from "./useSceneSelection";
@@ -25,7 +25,7 @@ export interface MapFocus {
 export function useFieldMap(field: Field) {
   const { t } = useTranslation("satellite");
   const { formatDate, formatLocalArea, formatPercent } = useFormatters();
-  const getCropName = useCropName();
+  const cropName = useFieldCropName(field);
   const today = useToday(field.timeZone);
   const scale = useUnistyles().theme.scales.health;
   const [focus, setFocus] = useState<MapFocus>({ date: null, indexName: "ndvi", zoneIds: null });
@@ -46,8 +46,7 @@ export function useFieldMap(field: Field) {
   }
 
   function describeImage(): string {
-    if (!date)
-      return `${getCropName(field.activeSeason.cropCode)} · ${formatLocalArea(field.areaHa)}`;
+    if (!date) return `${cropName} · ${formatLocalArea(field.areaHa)}`;
     const cloudPct = pass?.cloudPct ?? null;
     const parts = [
       formatDate(date, "long"),

@@ -2,6 +2,7 @@ import type { Schemas } from "@neerbhoomi/api";
 import type { QueryState } from "../api/queryState";
 import type { Field } from "../../services/fields/field";
 import { findAssessedScene, isClearScene, type ClearScene } from "../../services/satellite/scenes";
+import { isFieldEmpty } from "../../services/seasons/season";
 import { useApiQuery } from "../api/useApiQuery";
 import { useScenes } from "./useScenes";
 
@@ -22,7 +23,7 @@ export function useSceneSelection(field: Field, pickedDate: string | null): Scen
   const query = useScenes(field);
   const isOtherSeason = query.data !== undefined && query.data.seasonId !== field.activeSeason.id;
   const isAwaitingSync = field.zones.length === 0 || isOtherSeason;
-  const list = isAwaitingSync ? undefined : query.data;
+  const list = isAwaitingSync || isFieldEmpty(field) ? undefined : query.data;
 
   const assessedDate = findAssessedScene(list?.items ?? [])?.date ?? "";
   const isPickable = list?.passes.some((pass) => pass.date === pickedDate);

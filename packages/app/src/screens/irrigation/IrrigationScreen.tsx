@@ -1,19 +1,29 @@
-import { EmptyState, Screen, Skeleton, TitleHeader, useTitleCollapse } from "@neerbhoomi/ui";
+import {
+  EmptyState,
+  ListGroup,
+  Screen,
+  Skeleton,
+  TitleHeader,
+  useTitleCollapse,
+} from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { FieldPicker } from "../../components/fields/FieldPicker";
 import { NoFieldState } from "../../components/fields/NoFieldState";
 import { PlanContent } from "../../components/irrigation/PlanContent";
 import { QueryView } from "../../components/query/QueryView";
+import { EmptyFieldCard } from "../../components/seasons/EmptyFieldCard";
+import { SeasonLink } from "../../components/seasons/SeasonLink";
 import { WeatherPendingState } from "../../components/weather/WeatherPendingState";
 import { SyncNotice } from "../../components/sync/SyncNotice";
-import { useCropName } from "../../hooks/crops/useCropName";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
 import { useAdviceStatus } from "../../hooks/irrigation/useAdviceStatus";
 import { usePlanQuery } from "../../hooks/irrigation/usePlanQuery";
+import { useFieldCropName } from "../../hooks/seasons/useFieldCropName";
 import { useToday } from "../../hooks/useToday";
 import { countDaysBetween } from "../../services/calendarDates";
 import type { Field } from "../../services/fields/field";
 import { selectPlanView, type PlanView } from "../../services/irrigation/planView";
+import { isFieldEmpty } from "../../services/seasons/season";
 
 export function IrrigationScreen() {
   const { t } = useTranslation(["irrigation", "common"]);
@@ -37,6 +47,8 @@ function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields
   const status = useAdviceStatus(field.id);
   const plan = query.data;
   const view = plan ? selectPlanView(plan, field, today, status) : null;
+  const isEmpty = isFieldEmpty(field);
+  const isAwaitingSync = status === "invalid" || !field.isOnServer;
 
   return (
     <Screen
@@ -52,14 +64,23 @@ function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields
       onRefresh={() => Promise.all([refetchFields(), field.isOnServer && query.refetch()])}
     >
       <SyncNotice recordKey={["fields", field.id]} />
-      {status === "invalid" || !field.isOnServer ? (
+      {isEmpty && (
+        <>
+          <EmptyFieldCard key={field.id} field={field} />
+          <ListGroup>
+            <SeasonLink fieldId={field.id} />
+          </ListGroup>
+        </>
+      )}
+      {!isEmpty && isAwaitingSync && (
         <EmptyState
           icon="cloud-upload"
           tone="water"
           title={t("waiting.sync.title")}
           message={t("waiting.sync.message")}
         />
-      ) : (
+      )}
+      {!isEmpty && !isAwaitingSync && (
         <QueryView query={query} skeleton={<PlanSkeleton />}>
           {({ zones, options }) => {
             if (view)
@@ -90,11 +111,11 @@ function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields
 }
 
 /** Returns "Wheat · day 58 · Full growth". A perennial has no day number. */
-function useSubtitle({ activeSeason }: Field, view: PlanView | null): string {
+function useSubtitle(field: Field, view: PlanView | null): string {
   const { t } = useTranslation(["irrigation", "crops"]);
-  const cropName = useCropName()(activeSeason.cropCode);
-  if (!view) return cropName;
-  const dayNumber = countDaysBetween(activeSeason.sowingDate, view.day.date);
+  const cropName = useFieldCropName(field);
+  if (!view || isFieldEmpty(field)) return cropName;
+  const dayNumber = countDaysBetween(field.activeSeason.sowingDate, view.day.date);
   const hasDayNumber = dayNumber > 0 && view.advice.harvestDate !== null;
   return [
     cropName,

@@ -9,6 +9,7 @@ import { FieldRoute } from "../../components/fields/FieldRoute";
 import { ZoneMap } from "../../components/map/ZoneMap";
 import { FirstAdvice } from "../../components/fields/FirstAdvice";
 import { QueryView } from "../../components/query/QueryView";
+import { EmptyFieldCard } from "../../components/seasons/EmptyFieldCard";
 import { SyncNotice } from "../../components/sync/SyncNotice";
 import { FieldActions } from "../../components/satellite/FieldActions";
 import { IndexChips } from "../../components/satellite/IndexChips";
@@ -19,6 +20,7 @@ import { ZoneSheet } from "../../components/satellite/ZoneSheet";
 import { WeatherCredit } from "../../components/weather/WeatherCredit";
 import { useFieldMap, type MapFocus } from "../../hooks/satellite/useFieldMap";
 import type { Field } from "../../services/fields/field";
+import { isFieldEmpty } from "../../services/seasons/season";
 
 const FIELD_HEIGHT_FRACTION = 0.22;
 const MAX_FIELD_HEIGHT = 200;
@@ -40,6 +42,7 @@ function FieldDetail({ field }: { field: Field }) {
   const map = useFieldMap(field);
   const { selection, focus } = map;
   const { scene } = selection;
+  const isEmpty = isFieldEmpty(field);
   const [isZoneSheetOpen, setIsZoneSheetOpen] = useState(false);
   const selectedZone = field.zones.find((zone) => zone.zoneId === focus.zoneIds?.[0]);
 
@@ -82,10 +85,11 @@ function FieldDetail({ field }: { field: Field }) {
       }
     >
       <SyncNotice recordKey={["fields", field.id]} hasPendingNotice />
-      <FirstAdvice field={field} />
-      {selection.isAwaitingSync ? (
+      {isEmpty ? <EmptyFieldCard field={field} /> : <FirstAdvice field={field} />}
+      {!isEmpty && selection.isAwaitingSync && (
         <Notice icon="planet" title={t("unsynced.title")} message={t("unsynced.message")} />
-      ) : (
+      )}
+      {!isEmpty && !selection.isAwaitingSync && (
         <QueryView query={selection.query} skeleton={<SceneSectionSkeleton />}>
           {(list) => (
             <SceneSection

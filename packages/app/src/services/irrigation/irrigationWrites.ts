@@ -78,7 +78,7 @@ export const irrigationWrites = {
       adviceStatus: "watered",
       describe: ({ body }, { t, format }) =>
         t("changes.watering", { date: format.formatDate(body.date) }),
-      getEditPath: ({ path }) => `/field/${path.fieldId}/log`,
+      getEditPath: ({ path }) => `/field/${path.fieldId}/season`,
     },
     "PUT /fields/{fieldId}/irrigation-events/{eventId}": {
       getRecordKey: ({ path }) => ["fields", path.fieldId, "watering", path.eventId],
@@ -91,7 +91,7 @@ export const irrigationWrites = {
       adviceStatus: "outdated",
       describe: ({ body }, { t, format }) =>
         t("changes.watering", { date: format.formatDate(body.date) }),
-      getEditPath: ({ path }) => `/field/${path.fieldId}/log`,
+      getEditPath: ({ path }) => `/field/${path.fieldId}/season`,
     },
     "DELETE /fields/{fieldId}/irrigation-events/{eventId}": {
       getRecordKey: ({ path }) => ["fields", path.fieldId, "watering", path.eventId],
@@ -118,7 +118,7 @@ export const irrigationWrites = {
         findRainQuestion(plan, path.date)?.rainMm === body.rainMm ? "current" : "outdated",
       describe: ({ path }, { t, format }) =>
         t("changes.rain", { date: format.formatDate(path.date) }),
-      getEditPath: ({ path }) => `/field/${path.fieldId}/log`,
+      getEditPath: ({ path }) => `/field/${path.fieldId}/season`,
     },
     "DELETE /fields/{fieldId}/rain-corrections/{date}": {
       getRecordKey: ({ path }) => ["fields", path.fieldId, "rain", path.date],

@@ -10,7 +10,10 @@ interface EntryBase {
 }
 
 export type LogEntry = EntryBase &
-  ({ kind: "watering"; record: Watering } | { kind: "rain"; record: Rain });
+  (
+    | { kind: "watering"; record: Watering; seasonId?: string | null }
+    | { kind: "rain"; record: Rain }
+  );
 
 /** Returns `event` in the unit in which the farmer entered it. */
 function convertEvent(event: Schemas["IrrigationEventResponse"]): Watering {
@@ -30,6 +33,7 @@ export function listLogEntries(
     ...events.map((event): LogEntry => ({
       id: event.id,
       kind: "watering",
+      seasonId: event.seasonId,
       record: convertEvent(event),
     })),
     ...rains.map((rain): LogEntry => ({ id: rain.date, kind: "rain", record: rain })),

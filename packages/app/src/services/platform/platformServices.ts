@@ -9,6 +9,7 @@ import type { MapService } from "./map";
 import type { MotionService } from "./motion";
 import type { NetworkService } from "./network";
 import type { NotificationsService } from "./notifications";
+import type { PictureSharingService } from "./pictureSharing";
 import type { PrintService } from "./print";
 import type { SecureStoreService } from "./secureStore";
 import type { SimNumberService } from "./simNumber";
@@ -30,6 +31,7 @@ export interface PlatformServices {
   motion: MotionService;
   network: NetworkService;
   notifications: NotificationsService;
+  pictureSharing: PictureSharingService;
   print: PrintService;
   secureStore: SecureStoreService;
   simNumber: SimNumberService;

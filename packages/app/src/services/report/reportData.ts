@@ -131,8 +131,10 @@ async function loadWaterLog(options: LoadOptions) {
     }),
   ]);
   if (!events || !rains) return null;
-  const entries = listLogEntries(events.data.items, rains.data.items).filter(
-    ({ record }) => record.date >= activeSeason.sowingDate,
+  const entries = listLogEntries(events.data.items, rains.data.items).filter((entry) =>
+    entry.kind === "watering" && entry.seasonId
+      ? entry.seasonId === activeSeason.id
+      : entry.record.date >= activeSeason.sowingDate,
   );
   return createSource({ entries, delivery: plan?.data.delivery }, events, rains);
 }

@@ -3,6 +3,8 @@ import type { IconName, Tone } from "@neerbhoomi/ui";
 
 export type Season = Schemas["SummarizedSeason"];
 
+export type SeasonRecord = NonNullable<Season["record"]>;
+
 export interface SeasonMetric {
   key: Exclude<keyof Season["summary"], "imageCount">;
   icon: IconName;
@@ -11,6 +13,8 @@ export interface SeasonMetric {
   fullScale: number;
   formatValue: (value: number) => string;
 }
+
+export const KG_PER_QUINTAL = 100;
 
 /** Of a season that the server has not summarized. */
 export const EMPTY_SEASON_DETAILS: Omit<Season, keyof Schemas["SeasonResponse"]> = {

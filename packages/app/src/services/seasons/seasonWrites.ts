@@ -108,7 +108,7 @@ export const seasonWrites = {
       adviceStatus: getEndAdviceStatus,
       describe: ({ body }, { t, format }) =>
         t("changes.harvested", { date: format.formatDate(body.date) }),
-      getEditPath: ({ path }) => `/field/${path.fieldId}/seasons`,
+      getEditPath: ({ path }) => `/field/${path.fieldId}/season`,
     },
     "DELETE /fields/{fieldId}/seasons/{seasonId}/harvest": {
       getRecordKey: ({ path }) => [...getSeasonKey(path), "harvest"],

@@ -9,12 +9,21 @@ import type { Session } from "./session";
 const HOUR_MS = 3_600_000;
 const LATENCY_MS = 100;
 const RESOURCES = ["irrigation", "weather", "scenes", "cloud-guidance", "insight"];
+const SEASON_RESOURCES = [
+  "seasons",
+  "irrigation-events",
+  "rain-corrections",
+  "soil-checks",
+  "inspections",
+];
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 function listExpectedRequests(...fieldIds: string[]) {
-  return [...fieldIds.flatMap((id) => RESOURCES.map((name) => `${id}/${name}`)), "archive"];
+  const listRequests = (names: string[]) =>
+    fieldIds.flatMap((id) => names.map((name) => `${id}/${name}`));
+  return [...listRequests(RESOURCES), ...listRequests(SEASON_RESOURCES), "archive"];
 }
 
 function createApp(fieldIds: string[], errors: Record<string, ApiError> = {}) {

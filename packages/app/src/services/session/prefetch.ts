@@ -17,6 +17,13 @@ const MAX_AGE_MS = 3 * 60 * 60_000;
 const IDLE_CHECK_INTERVAL_MS = 1_000;
 /** These can concern a single field, which must not keep the others out of the cache. */
 const SKIPPED_STATUSES: (number | null)[] = [404, 500];
+const SEASON_ROUTES = [
+  "GET /fields/{fieldId}/seasons",
+  "GET /fields/{fieldId}/irrigation-events",
+  "GET /fields/{fieldId}/rain-corrections",
+  "GET /fields/{fieldId}/soil-checks",
+  "GET /fields/{fieldId}/inspections",
+] as const;
 
 interface PrefetchOptions {
   queryClient: QueryClient;
@@ -42,6 +49,10 @@ function listFieldQueries({ session: { api }, language }: PrefetchOptions, field
   ];
 }
 
+function listSeasonQueries({ session: { api } }: PrefetchOptions, fieldId: string) {
+  return SEASON_ROUTES.map((route) => createApiQuery(api, route, { path: { fieldId } }));
+}
+
 function listQueries(options: PrefetchOptions): PrefetchQuery[] {
   const { queryClient, session, selectedFieldId } = options;
   const { queryKey } = createApiQuery(session.api, "GET /fields");
@@ -51,9 +62,10 @@ function listQueries(options: PrefetchOptions): PrefetchQuery[] {
   const orderedFields = [
     ...fields.filter(({ id }) => id === selectedFieldId),
     ...fields.filter(({ id }) => id !== selectedFieldId),
-  ];
+  ].slice(0, MAX_FIELD_COUNT);
   return [
-    ...orderedFields.slice(0, MAX_FIELD_COUNT).flatMap(({ id }) => listFieldQueries(options, id)),
+    ...orderedFields.flatMap(({ id }) => listFieldQueries(options, id)),
+    ...orderedFields.flatMap(({ id }) => listSeasonQueries(options, id)),
     createArchiveQuery(session.api, session.storage),
   ];
 }

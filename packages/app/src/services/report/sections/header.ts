@@ -30,7 +30,12 @@ function listFacts({ language, format, field, crop, cropName }: ReportContext, v
       label: t(`seasons:date.${getDateKind(crop)}`),
       value: format.formatDate(activeSeason.sowingDate, "withYear"),
     },
-    { label: t("facts.stage"), value: view ? t(`crops:stages.${view.day.stage}`) : "" },
+    activeSeason.endDate
+      ? {
+          label: t("seasons:harvest.date"),
+          value: format.formatDate(activeSeason.endDate, "withYear"),
+        }
+      : { label: t("facts.stage"), value: view ? t(`crops:stages.${view.day.stage}`) : "" },
     {
       label: t("facts.harvest"),
       value: harvestDate ? format.formatDate(harvestDate, "withYear") : "",

@@ -1,1 +1,0 @@
-export { WaterLogScreen as default } from "@neerbhoomi/app/src/screens/irrigation/WaterLogScreen";

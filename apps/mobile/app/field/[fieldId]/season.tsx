@@ -1,0 +1,1 @@
+export { SeasonScreen as default } from "@neerbhoomi/app/src/screens/seasons/SeasonScreen";

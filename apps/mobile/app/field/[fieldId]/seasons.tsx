@@ -1,1 +1,0 @@
-export { SeasonHistoryScreen as default } from "@neerbhoomi/app/src/screens/fields/SeasonHistoryScreen";

@@ -1,0 +1,32 @@
+import { Icon, Text, type IconName } from "@neerbhoomi/ui";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+interface SeasonHeadlineProps {
+  icon: IconName;
+  status: string;
+  headline: string;
+}
+
+/** The top of a gradient card about a season. */
+export function SeasonHeadline({ icon, status, headline }: SeasonHeadlineProps) {
+  return (
+    <View style={styles.texts}>
+      <View style={styles.statusRow}>
+        <Icon name={icon} size={20} color="onGradient" />
+        <Text weight="semibold" color="onGradient" style={styles.status}>
+          {status}
+        </Text>
+      </View>
+      <Text role="heading" variant="answer" color="onGradient">
+        {headline}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { gap: 8 },
+  statusRow: { flexDirection: "row", alignItems: "center", gap: 8 },
+  status: { flex: 1 },
+});
