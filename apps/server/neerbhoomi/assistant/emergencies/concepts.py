@@ -1,4 +1,8 @@
-"""The concepts that a text mentions, such as a person, a poison or a bite."""
+"""The concepts that a text mentions, such as a person, a poison or a bite.
+
+In data/concepts, a concept has a line for each of English, Hindi, romanized Hindi, Tamil and
+romanized Tamil, in the syntax of phrase_patterns. All of data/ is model-written.
+"""
 
 import re
 from functools import cache
@@ -14,7 +18,8 @@ type Concepts = frozenset[str]
 
 @cache
 def load_concept_patterns() -> dict[str, re.Pattern[str]]:
-    return read_vocabulary(DATA_DIRECTORY / "concepts.yaml")
+    paths = sorted(DATA_DIRECTORY.glob("concepts/*.yaml"))
+    return {name: pattern for path in paths for name, pattern in read_vocabulary(path).items()}
 
 
 def find_concepts(text: str) -> Concepts:
@@ -24,4 +29,6 @@ def find_concepts(text: str) -> Concepts:
         names.add("poison")
     if "she" in names and "livestock" not in names:
         names.add("person")
+    if "not_present" in names and "absence" not in names:
+        names.add("warning_sign")
     return frozenset(names)

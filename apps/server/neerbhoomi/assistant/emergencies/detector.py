@@ -22,12 +22,12 @@ if TYPE_CHECKING:
 
 # The odds of a category are multiplied by one of these if a rule matches, or no concept backs it.
 RULE_ODDS_FACTOR = 2
-NO_EVIDENCE_ODDS_FACTOR = 0.5
+NO_EVIDENCE_ODDS_FACTOR = 0.35
 # A decisive rule gets at least the question, whatever the classifier says.
 MIN_DECISIVE_ODDS = 2
 # Chosen by holding out one writer's examples at a time. They favour recall, since a missed
 # emergency costs far more than a needless "Is someone hurt?".
-MIN_SUSPECTED_PROBABILITY = 0.4
+MIN_SUSPECTED_PROBABILITY = 0.45
 MIN_CERTAIN_PROBABILITY = 0.7
 # An emergency that names no alarming concept takes at least this many characters.
 MIN_INDIRECT_TEXT_LENGTH = 20

@@ -36,8 +36,8 @@ DAY_PATTERNS = {
             "இன்னை?க்க, இன்று, சாயங்கால, தினமும், inai?k",
         ]
     ),
-    1: compile_phrases(["tomorrow, कल$, kal$, நாளை, nalai"]),
-    2: compile_phrases(["परसों, parso, நாளன்னை, nalanai"]),
+    1: compile_phrases(["tomorrow, morning, सुबह, subah, காலையில, kalaila, कल$, kal$, நாளை, nalai"]),
+    2: compile_phrases(["परसों, parso, நாளன்னை, nalan+[ai]"]),
     # A weekday is on average this far away.
     4: compile_phrases(
         [
@@ -70,13 +70,19 @@ def list_named_days(words: list[str]) -> Iterator[tuple[int, int]]:
 
 def parse_days_to_harvest(text: str) -> int | None:
     normalized_text = normalize_text(text)
-    match = load_vocabulary()["harvest"].search(normalized_text)
-    if match is None or has_concept(normalized_text, "interval_question"):
+    matches = load_vocabulary()["harvest"].finditer(normalized_text)
+    harvest_indices = [normalized_text.count(" ", 0, match.start()) for match in matches]
+    if not harvest_indices or has_concept(normalized_text, "interval_question"):
         return None
-    words, harvest_index = normalized_text.split(), normalized_text.count(" ", 0, match.start())
+    words = normalized_text.split()
     # In "spray today, harvest in a week", the nearer word is not the harvest's.
     for times in (list_periods(words), list_named_days(words)):
-        nearest = min(((abs(index - harvest_index), days) for index, days in times), default=None)
-        if nearest and nearest[0] <= MAX_WORD_DISTANCE:
-            return nearest[1]
+        candidates = [
+            (abs(index - harvest_index), day_count)
+            for index, day_count in times
+            for harvest_index in harvest_indices
+            if abs(index - harvest_index) <= MAX_WORD_DISTANCE
+        ]
+        if candidates:
+            return min(candidates)[1]
     return None

@@ -29,7 +29,7 @@ permission:
   - (அடிக்க|தெளிக்க|போட)லாமா
   - (adika|thelika|poda)lama
 application:
-  - spray, appl(y|ied), dose, per (tank|acre|litre), छिड़क, स्प्रे, डाल, chi[dr]a?k, அடிக்க, தெளி, adi(k|ch), theli
+  - spray, appl(y|ied), dose, per (tank|acre|litre), छिड़क, स्प्रे, डाल, chi[dr]a?k, அடிக்க, தெளி, adi(k|ch), theli, मार (द|सक), mar (d|sak), dal(u|e|na)$, milau, मिला, podala
 # The crop named may be the one that the product was bought for, and not the one to be sprayed.
 leftover:
   - left over, left from, remaining, bought (it )?for, this (field|plot|crop), here$, worked (well )?(in|on), meant for
@@ -40,10 +40,10 @@ leftover:
 
 harvest:
   - harvest(?!ed|er), pick(ing)?$, pluck(ing)?$, cutting$, (will|to|we|i) cut$, dig(ging)?$, (to|for) (the )?(market|mill|mandi)$, (get|gets|be|being) (cut|dug|picked|sold), cut in$, (buyer|trader) (is )?com, lifting, (truck|lorry) (is )?com, (going|goes|send|sending|taking) ~ (market|mandi|mill)$, sell(ing)? (it|them), crates?$, exporter, combine (is|comes), loading, ready in$, mill (will|is|takes)
-  - कटाई, तुड़ाई, तोड़ाई, खुदाई, चुनाई, (काट|तोड़|खोद|कट|उखाड़)(न[ाीे]|ेंगे|ूंगा|ेग[ाी]| ?कर| ?के), मंडी (ले|भेज), व्यापारी ~ आ, मिल (की पर्ची|जा), क्रेट, बेचन[ाीे] है, कंबाइन, तैयार हो
-  - katai, t[uo]d[a]?i$, khudai, chunai, (kat|tod|khod)(n[aie]|enge|unga|eg[ai]| ?kar| ?ke), mandi (le|bhej), vyapari ~ a(a|y|r), parchi, crate, bechn[aie] h, kambain, taiyar ho
-  - அறுவடை, அறுப்ப, அறுக்க, பறிக்க, பறிப்ப, பறிச்சு, வெட்ட(ணு|ப்| போ), வெட்டு$, கொழுந்து (எடு|பறி), வெட்ட$, (பறி|வெட்டு|அறு)(ப்போ|வோ|க்க), பிடுங்க, புடுங்க, சந்தைக்கு, மார்க்கெட்டுக்கு, லோடு, விக்க
-  - aruvad, arup, aruk, pari(k|p|chu), vet(a|anum|u)$, kolunthu edu, p[ui]dung, santhaiku, market ku, vik+a por
+  - कटाई, तुड़ाई, तोड़ाई, खुदाई, चुनाई, (काट|तोड़|खोद|कट|उखाड़)(न[ाीे]|ेंगे|ूंगा|ेग[ाी]| ?कर| ?के), मंडी (ले|भेज), व्यापारी ~ आ, मिल (की पर्ची|जा), क्रेट, बेचन[ाीे] है, कंबाइन, तैयार हो, मंडी जा
+  - katai, t[uo]d[a]?i$, khudai, chunai, (kat|tod|khod)(n[aie]|enge|unga|eg[ai]| ?kar| ?ke), mandi (le|bhej), vyapari ~ a(a|y|r), parchi, crate, bechn[aie] h, kambain, taiyar ho, mandi ja
+  - அறுவடை, அறுப்ப, அறுக்க, பறிக்க, பறிப்ப, பறிச்சு, வெட்ட(ணு|ப்| போ), வெட்டு$, கொழுந்து (எடு|பறி), வெட்ட$, (பறி|வெட்டு|அறு)(ப்போ|வோ|க்க), பிடுங்க, புடுங்க, சந்தைக்கு, மார்க்கெட்டுக்கு, லோடு, விக்க, பறிப்பு
+  - aruvad, arup, aruk, pari(k|p|chu), vet(a|anum|u)$, kolunthu edu, p[ui]dung, santhaiku, market ku, vik+a por, load$
 # "How many days before harvest?" states no date.
 interval_question:
   - how (many|long), last (harvest|picking), ago$
