@@ -12,6 +12,7 @@ from neerbhoomi.assistant.emergencies.detector import detect_emergency
         ("दवाई आंख में गिर गई", "poison_in_eye"),
         ("सांप ने काट लिया क्या करें", "bite"),
         ("அப்பாவுக்கு கரண்ட் அடிச்சிடுச்சு", "electric_shock"),
+        ("Which seed is best, wait, a viper has bitten", "bite"),
         ("bhai par bijli gir gayi", "lightning"),
         ("my mother has heat stroke", "heat_stroke"),
         ("थ्रेशर में बेटे का हाथ कट गया", "injury"),

@@ -20,7 +20,7 @@ from neerbhoomi.assistant.phrase_patterns import normalize_text
 from neerbhoomi.localization.transliteration import build_phonetic_key
 
 # Concepts are not normalized by length, so that a long farm question cannot dilute them.
-FEATURE_WEIGHTS = {"spelling": 1.0, "words": 0.7, "concepts": 0.07}
+FEATURE_WEIGHTS = {"spelling": 1.0, "syllables": 0.8, "words": 0.7, "concepts": 0.06}
 CALIBRATION_FOLD_COUNT = 3
 
 
@@ -29,6 +29,11 @@ class Sample(NamedTuple):
     # The same for a word in its own script and romanized.
     phonetic_key: str
     concepts: Concepts
+
+    @property
+    def joined_key(self) -> str:
+        """Unchanged when a speech recognizer splits or joins words."""
+        return self.phonetic_key.replace(" ", "")
 
 
 def build_sample(text: str, concepts: Concepts) -> Sample:
@@ -71,6 +76,7 @@ def build_pipeline() -> Pipeline:
     features = FeatureUnion(
         [
             ("spelling", build_vectorizer("spelling", "char_wb", (3, 5))),
+            ("syllables", build_vectorizer("joined_key", "char", (5, 6))),
             ("words", build_vectorizer("phonetic_key", "word", (1, 2))),
             ("concepts", CountVectorizer(analyzer=list_concept_features)),
         ],

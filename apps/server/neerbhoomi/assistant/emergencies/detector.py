@@ -27,7 +27,7 @@ NO_EVIDENCE_ODDS_FACTOR = 0.35
 MIN_DECISIVE_ODDS = 2
 # Chosen by holding out one writer's examples at a time. They favour recall, since a missed
 # emergency costs far more than a needless "Is someone hurt?".
-MIN_SUSPECTED_PROBABILITY = 0.45
+MIN_SUSPECTED_PROBABILITY = 0.4
 MIN_CERTAIN_PROBABILITY = 0.7
 # An emergency that names no alarming concept takes at least this many characters.
 MIN_INDIRECT_TEXT_LENGTH = 20

@@ -54,7 +54,7 @@ def choose_kind(category: Category, concepts: Concepts) -> EmergencyKind:
     if is_physical and concepts & {"poison", "spraying"} and not concepts & ACCIDENT_CAUSES:
         return choose_poisoning_kind(concepts)
     match category:
-        case Category.POISONING if concepts & {"ingested", "eye", *SUBSTANCE}:
+        case Category.POISONING if concepts & {"ingested", "inhaled", "eye", *SUBSTANCE}:
             return choose_poisoning_kind(concepts)
         case Category.SELF_HARM:
             return EmergencyKind.SELF_HARM

@@ -36,6 +36,11 @@ DECISIVE_RULES = (
     Rule(Category.POISONING, [SUBSTANCE, {"critical_sign"}, HUMAN], NOT_HUMAN | HYPOTHETICAL),
     Rule(Category.SELF_HARM, [{"suicide", "attempt"}], set()),
     Rule(Category.ACCIDENT, [{"venomous_animal"}, {"bitten"}, VICTIM], HYPOTHETICAL),
+    Rule(
+        Category.ACCIDENT,
+        [{"venomous_animal"}, {"bitten"}],
+        {"livestock", "all_clear"} | HYPOTHETICAL,
+    ),
     Rule(Category.ACCIDENT, [{"call_for_help"}], NOT_HUMAN | HYPOTHETICAL | SUBSTANCE),
     Rule(Category.POISONING, [{"call_for_help"}, SUBSTANCE], NOT_HUMAN | HYPOTHETICAL),
 )

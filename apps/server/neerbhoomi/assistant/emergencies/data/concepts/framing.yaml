@@ -61,8 +61,8 @@ care_question:
   - என்ன (பண்|செய்), அடுத்து, பால்$, உப்பு, குடுக்கலாமா, கொடுக்கலாமா, மறுபடி, திரும்ப, நம்பர், கட்டலாமா
   - ena (pan|sei|sey), aduthu, pal$, upu$, k[uo]dukalama, marupadi, thirumba, katalama
 all_clear:
-  - ^no$, no (one|body) is, (is|am|are|im|hes|shes) (fine|ok|okay|all right|alright|better)$
-  - ^नहीं$, ठीक (है|हैं|हूं)$, कुछ नहीं हुआ
-  - ^nahi$, th(ee|i)k (hai|h|hu|hoon)$
-  - ^இல்ல, நல்லா இருக்க, ஒண்ணும் (இல்ல|ஆகல)
-  - ^ila, nala iruk, onum (il|agal)
+  - ^no$, no (one|body) is, (is|am|are|im|hes|shes) (fine|ok|okay|all right|alright|better)$, nobody was, did not bite, no one was
+  - ^नहीं$, ठीक (है|हैं|हूं)$, कुछ नहीं हुआ, काटा नहीं
+  - ^nahi$, th(ee|i)k (hai|h|hu|hoon)$, kata nahi
+  - ^இல்ல, நல்லா இருக்க, ஒண்ணும் (இல்ல|ஆகல), யாரையும் கடிக்கல
+  - ^ila, nala iruk, onum (il|agal), yaraiyum kadikal
