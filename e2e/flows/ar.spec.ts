@@ -11,7 +11,7 @@ test("the AR view turns a farmer towards the stressed zone", async ({ app, page 
   await expect(app.getText("ar:instructions.right")).toBeVisible();
   await expect(pin).toBeHidden();
 
-  await app.callStandIn("motion", "setPose", { headingDeg: 50 });
+  await app.callStandIn("motion", "setPose", { headingDeg: 35 });
 
   await expect(app.getText("ar:instructions.ahead")).toBeVisible();
   await expect(pin).toBeVisible();

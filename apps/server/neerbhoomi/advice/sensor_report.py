@@ -4,12 +4,12 @@ from collections import Counter
 from dataclasses import dataclass
 from datetime import date, timedelta
 
+from neerbhoomi.advice.assessment import load_assessment
 from neerbhoomi.advice.field_state import FieldState, compute_first_date
 from neerbhoomi.advice.plan_types import Plan
 from neerbhoomi.advice.soil_moisture import (
     MoistureClass,
     assess_sensor,
-    classify_soil_moisture,
     get_full_moisture_pct,
 )
 from neerbhoomi.advice.water_inputs import WaterInput, list_water_inputs
@@ -58,7 +58,7 @@ def find_sensor_jump(state: FieldState) -> MoistureJump | None:
 def build_sensor_report(
     state: FieldState, plan: Plan | None, sensor: SensorHistory
 ) -> SensorReport:
-    moisture_class = classify_soil_moisture(state, plan) or MoistureClass.UNCALIBRATED
+    moisture_class = load_assessment(state, plan).moisture_class or MoistureClass.UNCALIBRATED
     first_date = min(compute_first_date(state.field), state.today - MIN_CHART_PERIOD)
     return SensorReport(
         wetness=moisture_class if assess_sensor(state, plan, state.today) else None,

@@ -116,7 +116,8 @@ def assess_sensor(state: FieldState, plan: Plan | None, day: date) -> SensorAsse
     if (reading_date := next(dates, None)) is None:
         return None
     moisture_class = classify_reading(state, sensor, plan, reading_date)
-    if not moisture_class.has_enough_water and has_water_since(state, reading_date, day):
+    is_low = moisture_class in (MoistureClass.DRYING, MoistureClass.DRY)
+    if is_low and has_water_since(state, reading_date, day):
         return None
     return SensorAssessment(reading_date, sensor.moisture_pct_by_date[reading_date], moisture_class)
 

@@ -1,5 +1,6 @@
 """Correction of depletion by a soil sensor that calibrates itself against the balance."""
 
+import math
 from datetime import date
 from typing import NamedTuple
 
@@ -16,6 +17,9 @@ MIN_CAPACITY_FRACTION = 0.3
 # this fraction of the range over which this sensor has already seen the soil dry.
 MAX_TRUSTED_DRAWDOWN = 0.035
 MAX_TRUSTED_RANGE_FRACTION = 0.7
+# Evaporation and the densest roots dry the soil at the sensor up to this many times as much as the
+# whole root zone. MAX_GAIN allows for that in a sparse reading, but frequent ones add up.
+MAX_TOPSOIL_DRYING_RATIO = 2
 
 
 class SensorObservation(NamedTuple):
@@ -64,6 +68,11 @@ def update_calibration(
     return SensorCalibration(full_content, count + 1, reading.date, lowest_content, wetted_content)
 
 
+def shows_remaining_water(drawdown: float, calibration: SensorCalibration) -> bool:
+    observed_range = calibration.full_water_content - calibration.lowest_water_content
+    return drawdown <= max(MAX_TRUSTED_DRAWDOWN, MAX_TRUSTED_RANGE_FRACTION * observed_range)
+
+
 def fuse_reading(
     depletion_mm: float,
     root_depth_m: float,
@@ -76,9 +85,11 @@ def fuse_reading(
     implied_full_content = reading.water_content + depletion_mm / mm_per_water_content
     updated = update_calibration(calibration, reading, implied_full_content, soil)
     drawdown = max(0.0, updated.full_water_content - reading.water_content)
-    correction_mm = drawdown * mm_per_water_content - depletion_mm
-    observed_range = updated.full_water_content - updated.lowest_water_content
-    if drawdown > max(MAX_TRUSTED_DRAWDOWN, MAX_TRUSTED_RANGE_FRACTION * observed_range):
-        correction_mm = max(0.0, correction_mm)
-    day_count = (reading.date - calibration.last_date).days if calibration else float("inf")
-    return depletion_mm + min(MAX_GAIN, GAIN_PER_DAY * day_count) * correction_mm, updated
+    sensor_mm = drawdown * mm_per_water_content
+    day_count = (reading.date - calibration.last_date).days if calibration else math.inf
+    gain = min(MAX_GAIN, GAIN_PER_DAY * day_count)
+    if sensor_mm < depletion_mm and not shows_remaining_water(drawdown, updated):
+        sensor_mm = depletion_mm
+    elif sensor_mm > depletion_mm and gain < MAX_GAIN:
+        sensor_mm = max(depletion_mm, sensor_mm / MAX_TOPSOIL_DRYING_RATIO)
+    return depletion_mm + gain * (sensor_mm - depletion_mm), updated

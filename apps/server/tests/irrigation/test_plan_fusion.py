@@ -44,7 +44,7 @@ def test_rain_effect_is_the_difference_to_a_dry_week(field, get_advice):
 
 def test_sensor_effect_is_the_difference_to_the_balance_alone(user, get_plan):
     field = create_watered_field(user)
-    seed_daily_readings(field, [26, 24, 22, 20, 18])
+    seed_daily_readings(field, [34, 30, 25, 20, 14])
 
     plan = get_plan(field)
 

@@ -69,7 +69,7 @@ def test_later_batch_completes_stuck_run(post_readings, get_report):
     assert (report["setAside"], report["days"]) == ([{"reason": "stuck", "readingCount": 30}], [])
 
 
-def test_future_dated_reading_stays_set_aside_after_its_time(
+def test_future_dated_reading_stays_excluded_after_its_time(
     post_readings, get_report, time_machine
 ):
     post_readings({-2: 40})

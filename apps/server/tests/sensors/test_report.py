@@ -105,3 +105,12 @@ def test_six_days_below_the_wilting_point_are_never_moist(field, get_report):
     seed_sensor(field, {6: 10, 0: 7.5})
 
     assert get_report()["wetness"] == "disputed"
+
+
+def test_first_reading_on_a_watering_day_is_not_called_old(field, post_readings, get_report):
+    seed_weather(field, et0_mm=3.6)
+    seed_watering(field, days_ago=0)
+
+    post_readings({0: 28})
+
+    assert get_report()["wetness"] == "moist"

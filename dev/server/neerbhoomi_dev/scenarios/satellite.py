@@ -9,7 +9,7 @@ from neerbhoomi_dev.builders import build_boundary, create_closed_season, create
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes, seed_unread_scene
 from neerbhoomi_dev.water_builders import seed_watering
 
-DRY_CORNER = [Patch(share=0.25, canopy=-0.25, moisture=-0.2), Patch(share=0.1, canopy=-0.25)]
+DRY_CORNER = [Patch(share=0.25, canopy=-0.25, moisture=-0.2), Patch(share=0.18, canopy=-0.25)]
 DRYING_CORNER = [Patch(share=0.2, canopy=-0.2, moisture=-0.1)]
 READY_PASSES = [Pass(12), Pass(7, patches=DRYING_CORNER), Pass(2, patches=DRY_CORNER)]
 CLOUDED_PASSES = [Pass(12, patches=DRY_CORNER), Pass(7, cloud_share=0.88), Pass(2, cloud_share=0.6)]

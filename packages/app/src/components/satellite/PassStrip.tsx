@@ -15,7 +15,7 @@ import { ROW_GAP, ScrollingRow } from "./ScrollingRow";
 
 type ScenePass = Schemas["ScenePassResponse"];
 
-const TILE_WIDTH = 64;
+const TILE_WIDTH = 68;
 const STATUS_ICONS: Record<Exclude<ScenePass["status"], "ready">, IconName> = {
   cloudy: "cloud",
   pending: "hourglass-outline",
