@@ -4,16 +4,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 
+from neerbhoomi.knowledge_base.fertilizer_products import DAP, POTASH, UREA, Fertilizer
 from neerbhoomi.knowledge_base.lookup import get_nutrient_schedule
 from neerbhoomi.knowledge_base.models.crops import CropGuide, NutrientSplit
 
-UREA_N_FRACTION = 0.46
-DAP_N_FRACTION = 0.18
-DAP_P2O5_FRACTION = 0.46
-POTASH_K2O_FRACTION = 0.60
-UREA_BAG_KG = 45
-DAP_BAG_KG = 50
-POTASH_BAG_KG = 50
 GRAMS_PER_KG = 1000
 DAYS_PER_YEAR = 365
 # A split is still worth applying this long after its date.
@@ -28,17 +22,22 @@ class FertilizerAmounts:
     dap_kg: float
     potash_kg: float
 
+    def list_weights(self) -> list[tuple[Fertilizer, float]]:
+        """Return each product that is needed, with its kilograms."""
+        weights = ((UREA, self.urea_kg), (DAP, self.dap_kg), (POTASH, self.potash_kg))
+        return [(product, amount_kg) for product, amount_kg in weights if amount_kg]
+
     @property
     def urea_bags(self) -> float:
-        return self.urea_kg / UREA_BAG_KG
+        return self.urea_kg / UREA.bag_kg
 
     @property
     def dap_bags(self) -> float:
-        return self.dap_kg / DAP_BAG_KG
+        return self.dap_kg / DAP.bag_kg
 
     @property
     def potash_bags(self) -> float:
-        return self.potash_kg / POTASH_BAG_KG
+        return self.potash_kg / POTASH.bag_kg
 
 
 @dataclass(frozen=True)
@@ -49,8 +48,6 @@ class FertilizerApplication:
 
 @dataclass(frozen=True)
 class DueApplication:
-    """`due_date` is at most GRACE_PERIOD in the past."""
-
     application: FertilizerApplication
     due_date: date
 
@@ -61,6 +58,8 @@ def compute_applications(
     plant_count: float | None = None,
     state: str | None = None,
     age_days: int | None = None,
+    *,
+    is_rainfed: bool = False,
 ) -> list[FertilizerApplication]:
     """Return the products for each split of crop on area_ha in state.
 
@@ -80,17 +79,22 @@ def compute_applications(
 
     if age_days is not None:
         scale *= _get_age_fraction(crop, age_days)
+    splits = schedule.splits
+    if is_rainfed:
+        scale *= schedule.rainfed_fraction
+        if schedule.has_single_rainfed_dose:
+            splits = (splits[0].model_copy(update=dict(schedule.total)),)
 
     applications = []
     nitrogen_credit_kg = 0.0
-    for split in schedule.splits:
-        dap_kg = split.p2o5 * scale / DAP_P2O5_FRACTION
-        nitrogen_balance_kg = split.n * scale - dap_kg * DAP_N_FRACTION - nitrogen_credit_kg
+    for split in splits:
+        dap_kg = split.p2o5 * scale / DAP.p2o5_fraction
+        nitrogen_balance_kg = split.n * scale - dap_kg * DAP.n_fraction - nitrogen_credit_kg
         nitrogen_credit_kg = max(0.0, -nitrogen_balance_kg)
         amounts = FertilizerAmounts(
-            urea_kg=max(0.0, nitrogen_balance_kg) / UREA_N_FRACTION,
+            urea_kg=max(0.0, nitrogen_balance_kg) / UREA.n_fraction,
             dap_kg=dap_kg,
-            potash_kg=split.k2o * scale / POTASH_K2O_FRACTION,
+            potash_kg=split.k2o * scale / POTASH.k2o_fraction,
         )
         applications.append(FertilizerApplication(split, amounts))
     return applications
@@ -104,17 +108,24 @@ def sum_applications(applications: Sequence[FertilizerApplication]) -> Fertilize
     )
 
 
+def list_due_applications(
+    applications: Sequence[FertilizerApplication], sowing_date: date, today: date
+) -> list[DueApplication]:
+    """Return applications on their dates, in order. A yearly one is listed for two years."""
+    due_applications = (
+        DueApplication(application, due_date)
+        for application in applications
+        for due_date in _list_due_dates(application.split, sowing_date, today)
+    )
+    return sorted(due_applications, key=lambda item: item.due_date)
+
+
 def find_next_application(
     applications: Sequence[FertilizerApplication], sowing_date: date, today: date
 ) -> DueApplication | None:
     """Return the application that is due now or next, or None after the season's last one."""
-    pending_applications = [
-        DueApplication(application, due_date)
-        for application in applications
-        for due_date in _list_due_dates(application.split, sowing_date, today)
-        if due_date >= today - GRACE_PERIOD
-    ]
-    return min(pending_applications, key=lambda pending: pending.due_date, default=None)
+    due_applications = list_due_applications(applications, sowing_date, today)
+    return next((item for item in due_applications if item.due_date >= today - GRACE_PERIOD), None)
 
 
 def _get_age_fraction(crop: CropGuide, age_days: int) -> float:

@@ -136,7 +136,7 @@ class Amount(StrEnum):
 
     DEPTH_MM = "depth"
     PERCENTAGE = "percentage"
-    KILOGRAMS = "weight"
+    UREA_KG = "weight"
     HECTARES = "area"
     DAYS = "days"
     COUNT = "count"
@@ -201,6 +201,8 @@ class ActionKind(StrEnum):
     HOLD_SPRAY = "remedy.hold_spray"
     APPLY_UREA = "remedy.apply_urea"
     DELAY_UREA = "remedy.delay_urea"
+    GIVE_DUE_UREA = "remedy.give_due_urea"
+    AWAIT_UREA_EFFECT = "remedy.await_urea_effect"
     SKIP_UREA = "remedy.skip_urea"
     TEST_SOIL = "remedy.test_soil"
     FILL_GAPS = "remedy.fill_gaps"

@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date
 
+from neerbhoomi.advice.fertilizer_wording import render_weight
 from neerbhoomi.advice.insights.findings import (
     Action,
     ActionKind,
@@ -18,6 +19,7 @@ from neerbhoomi.advice.insights.findings import (
     SourceSummary,
     SourceTone,
 )
+from neerbhoomi.knowledge_base.fertilizer_products import UREA
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.localization import Language, Preferences, translate
 from neerbhoomi.localization.formatting import (
@@ -27,7 +29,6 @@ from neerbhoomi.localization.formatting import (
     format_millimetres,
     format_number,
     format_quantity,
-    get_fraction_digits,
 )
 from neerbhoomi.localization.sentences import capitalize_first
 from neerbhoomi.satellite.regions import format_region, format_region_locative
@@ -75,8 +76,8 @@ def format_amount(preferences: Preferences, amount: Amount, value: float) -> str
     match amount:
         case Amount.DEPTH_MM:
             return format_millimetres(language, value)
-        case Amount.KILOGRAMS:
-            return format_quantity(language, value, "kilogram", get_fraction_digits(value))
+        case Amount.UREA_KG:
+            return render_weight(UREA, value, language)
         case Amount.PERCENTAGE:
             return format_quantity(language, value, "percent")
         case Amount.DAYS:

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field, PositiveFloat
 
 from neerbhoomi.field_operations.models import OperationKind
 from neerbhoomi.infrastructure.schema import CamelModel, Page
+from neerbhoomi.localization import Language
 from neerbhoomi.localization.sentences import capitalize_first
 
 MAX_WAITING_DAYS = 400
@@ -33,6 +34,33 @@ class OperationResponse(OperationUpdate):
 
 class OperationList(Page[OperationResponse]):
     """Newest first."""
+
+
+class OperationAdviceQuery(CamelModel):
+    language: Language | None = None
+
+
+class AdvisedProduct(CamelModel):
+    product_code: str
+    amount_kg: float
+
+
+class DueOperationResponse(CamelModel):
+    """An operation of this kind from firstDate on completes it. It lapses after lastDate."""
+
+    kind: OperationKind
+    first_date: dt.date
+    last_date: dt.date
+    title: str
+    detail: str
+    spoken: str
+    products: list[AdvisedProduct]
+
+
+class OperationAdviceResponse(CamelModel):
+    items: list[DueOperationResponse] = Field(description="At most three, the earliest first.")
+    operations: list[OperationResponse] = Field(description="The season's sprays.")
+    unknown_waiting_days: int = Field(description="How long a spray without waitingDays warns.")
 
 
 class ProductNames(CamelModel):

@@ -119,6 +119,8 @@ class NutrientSchedule(RegionalEntry):
     total: Nutrients
     splits: Annotated[tuple[NutrientSplit, ...], Field(min_length=1)]
     advice: LocalizedText
+    rainfed_fraction: Annotated[float, Field(gt=0, le=1)] = 1
+    has_single_rainfed_dose: bool = False
 
     @model_validator(mode="after")
     def validate_sums(self) -> Self:

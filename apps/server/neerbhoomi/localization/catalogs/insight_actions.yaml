@@ -93,6 +93,14 @@ remedy:
     en: "Add no urea before the heavy rain of {date}, which would wash it away."
     hi: "{date} की तेज़ बारिश से पहले यूरिया न डालें, वह बह जाएगा।"
     ta: "{date} கனமழைக்கு முன் யூரியா இட வேண்டாம், அது அடித்துச் செல்லப்படும்."
+  give_due_urea:
+    en: "The next dose is due soon: {weight} of urea for the whole field. Add nothing beyond it."
+    hi: "अगली खाद का समय पास है: पूरे खेत के लिए {weight} यूरिया। इससे ज़्यादा न डालें।"
+    ta: "அடுத்த உர நேரம் நெருங்கிவிட்டது: முழு வயலுக்கும் {weight} யூரியா. அதற்கு மேல் இட வேண்டாம்."
+  await_urea_effect:
+    en: "You gave fertilizer on {date}. Leaves take about two weeks to green, so add no more yet."
+    hi: "आपने {date} को खाद डाली थी। पत्तियाँ हरी होने में करीब दो हफ़्ते लगते हैं, अभी और न डालें।"
+    ta: "{date} அன்று உரம் இட்டீர்கள். இலை பச்சையாக இரண்டு வாரம் ஆகும்; இப்போது மேலும் இட வேண்டாம்."
   skip_urea:
     en: "It is too late in the season for more urea to pay."
     hi: "अब इस सीज़न में और यूरिया डालने से फ़ायदा नहीं होगा।"

@@ -10,6 +10,7 @@
   nutrients:
     unit: kg_per_hectare
     total: {n: 90, p2o5: 90, k2o: 240}
+    rainfed_fraction: 0.5
     splits:
       - {stage: planting, day: 0, n: 45, p2o5: 90, k2o: 120}
       - {stage: earthing_up, day: 90, n: 45, k2o: 120}

@@ -14,6 +14,7 @@
   nutrients:
     unit: kg_per_hectare
     total: {n: 90, p2o5: 45, k2o: 45}
+    rainfed_fraction: 0.67
     splits:
       - {stage: sowing, day: 0, n: 30, p2o5: 45, k2o: 45}
       - {stage: branching, day: 30, n: 30}

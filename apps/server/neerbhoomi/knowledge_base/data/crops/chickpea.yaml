@@ -16,6 +16,7 @@
   nutrients:
     unit: kg_per_hectare
     total: {n: 20, p2o5: 40, k2o: 20}
+    rainfed_fraction: 0.5
     splits:
       - {stage: sowing, day: 0, n: 20, p2o5: 40, k2o: 20}
     advice:

@@ -9,6 +9,8 @@
   nutrients:
     unit: kg_per_hectare
     total: {n: 80, p2o5: 40, k2o: 20}
+    rainfed_fraction: 0.5
+    has_single_rainfed_dose: true
     splits:
       - {stage: sowing, day: 0, n: 40, p2o5: 40, k2o: 20}
       - {stage: branching, day: 35, n: 40}

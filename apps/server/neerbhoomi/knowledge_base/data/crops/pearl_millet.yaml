@@ -10,6 +10,7 @@
   nutrients:
     unit: kg_per_hectare
     total: {n: 80, p2o5: 40, k2o: 40}
+    rainfed_fraction: 0.5
     splits:
       - {stage: sowing, day: 0, n: 20, p2o5: 40, k2o: 40}
       - {stage: vegetative, day: 15, n: 40}

@@ -12,6 +12,7 @@
   nutrients:
     unit: kg_per_hectare
     total: {n: 25, p2o5: 50, k2o: 25}
+    rainfed_fraction: 0.5
     splits:
       - {stage: sowing, day: 0, n: 25, p2o5: 50, k2o: 25}
     advice:

@@ -10,6 +10,7 @@
   nutrients:
     unit: kg_per_hectare
     total: {n: 35, p2o5: 23, k2o: 23}
+    rainfed_fraction: 0.67
     splits:
       - {stage: sowing, day: 0, n: 35, p2o5: 23, k2o: 23}
     advice:

@@ -10,6 +10,7 @@
   nutrients:
     unit: kg_per_hectare
     total: {n: 90, p2o5: 45, k2o: 45}
+    rainfed_fraction: 0.5
     splits:
       - {stage: sowing, day: 0, n: 45, p2o5: 45, k2o: 45}
       - {stage: vegetative, day: 15, n: 22.5}

@@ -19,6 +19,7 @@
   nutrients:
     unit: kg_per_hectare
     total: {n: 120, p2o5: 60, k2o: 40}
+    rainfed_fraction: 0.33
     splits:
       - {stage: sowing, day: 0, n: 60, p2o5: 60, k2o: 40}
       - {stage: crown_root, day: 21, n: 30}
