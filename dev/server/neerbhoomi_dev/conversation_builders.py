@@ -24,8 +24,9 @@ def ask_questions(user: User, field: Field, questions: Sequence[str]) -> list[Ex
     for text in questions:
         language = detect_language(text, user.language)
         state = exchanges[-1].reply.state if exchanges else None
+        field_id = exchanges[-1].reply.selected_field_id if exchanges else field.id
         reply = answer_question(
-            user=user, field_id=field.id, text=text, language=language, state=state
+            user=user, field_id=field_id, text=text, language=language, state=state
         )
         exchanges.append(transcript.build_exchange(text, language, reply))
     return exchanges

@@ -20,6 +20,7 @@ from neerbhoomi_dev.databases import (
     create_database,
     create_temporary_database,
 )
+from neerbhoomi_dev.price_builders import seed_sample_prices
 from neerbhoomi_dev.sample_farms import TEST_LOGIN_PHONE, seed_test_login
 from neerbhoomi_dev.stand_ins.speech import describe_recognizer
 
@@ -35,6 +36,7 @@ def prepare_database(database_url: str, *, is_temporary: bool) -> None:
             load_gazetteer(SAMPLE_STATES)
         else:
             load_gazetteer()
+            seed_sample_prices()
             seed_test_login()
         db.engine.dispose()
 

@@ -1,6 +1,5 @@
 """The farmer, field and crop that one answer is about. Records are read only when needed."""
 
-import re
 from dataclasses import dataclass
 from datetime import date, timedelta
 from functools import cached_property
@@ -8,12 +7,15 @@ from functools import cached_property
 from neerbhoomi.accounts.models import User
 from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.assistant.inflection import inflect_names
 from neerbhoomi.assistant.product_safety.checks import TargetCrop
 from neerbhoomi.assistant.replies import AnswerCardRow
 from neerbhoomi.assistant.state import Request
 from neerbhoomi.assistant.understanding.vocabulary import load_crop_terms
+from neerbhoomi.assistant.understanding.words import collect_name_forms
 from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.time_zones import INDIA_TIME_ZONE
+from neerbhoomi.gazetteer.places import Place
 from neerbhoomi.gazetteer.regions import find_region
 from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
@@ -21,14 +23,8 @@ from neerbhoomi.knowledge_base.models.base import LocalizedText
 from neerbhoomi.knowledge_base.models.crops import CropGuide, MinorCrop
 from neerbhoomi.localization import Language, Preferences, translate
 from neerbhoomi.localization.sentences import capitalize_first
+from neerbhoomi.prices.markets import find_named_town
 from neerbhoomi.satellite.canopy import build_calendar
-
-
-def inflect_hindi_noun(text: str, noun: str) -> str:
-    """Put noun in the oblique case where a postposition follows it: गन्ने की, not गन्ना की."""
-    if not noun.endswith("ा"):
-        return text
-    return re.sub(f"{re.escape(noun)}(?= (का|की|के|को|में) )", f"{noun[:-1]}े", text)
 
 
 @dataclass(frozen=True)
@@ -55,15 +51,13 @@ class Context:
 
     @property
     def crop_code(self) -> str | None:
-        return self.request.crop_code or (
-            self.field.active_season.crop_code if self.field else None
-        )
+        return self.request.crop_code or (self.field.crop_code if self.field else None)
 
     @property
     def crop_field(self) -> Field | None:
         """The field, if it grows the crop in question."""
         field = self.field
-        return field if field and field.active_season.crop_code == self.crop_code else None
+        return field if field and field.crop_code == self.crop_code else None
 
     @cached_property
     def field_state(self) -> FieldState | None:
@@ -91,10 +85,16 @@ class Context:
         return self.today + timedelta(days=self.request.day_offset or 0)
 
     @cached_property
+    def named_town(self) -> Place | None:
+        return find_named_town(collect_name_forms(self.request.place_names))
+
+    @cached_property
     def state_name(self) -> str | None:
         """The Indian state that the request names, or else the field's."""
         if self.request.state_name:
             return self.request.state_name
+        if self.named_town:
+            return self.named_town.state
         field = self.field
         region = find_region(field.centroid_lat, field.centroid_lon) if field else None
         return region.state if region else None
@@ -112,7 +112,7 @@ class Context:
         text = translate(
             self.language, f"assistant/{key}", plural_count=plural_count, **(names | parameters)
         )
-        return inflect_hindi_noun(text, crop)
+        return inflect_names(text, crop, names["field"])
 
     def build_row(self, label_name: str, text: str) -> AnswerCardRow:
         label = self.translate(f"labels.{label_name}")

@@ -4,8 +4,21 @@ from collections.abc import Iterator
 from typing import NamedTuple
 
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.replies import Intent
+from neerbhoomi.assistant.state import Request
+from neerbhoomi.assistant.understanding.intents import INTENT_BY_CATEGORY
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.facts import Category, Fact, Topic
+
+# A farmer's question does not keep these apart: "which fertilizer for bigger bulbs?".
+RELATED_INTENTS = (
+    {Intent.SOWING_DATE, Intent.SEED_VARIETY},
+    {Intent.CROP_HEALTH, Intent.FERTILIZER_DOSE},
+    {Intent.CROP_HEALTH, Intent.HARVEST},
+    {Intent.CROP_HEALTH, Intent.SOWING_DATE},
+    {Intent.PEST_CONTROL, Intent.SYMPTOM_DIAGNOSIS},
+    {Intent.GOVERNMENT_SCHEME, Intent.OUT_OF_SCOPE},
+)
 
 
 class FactMatch(NamedTuple):
@@ -15,28 +28,30 @@ class FactMatch(NamedTuple):
     topic: Topic | None
 
 
-def list_candidates(context: Context) -> Iterator[FactMatch]:
+def list_candidates(request: Request) -> Iterator[FactMatch]:
     knowledge = load_knowledge_base()
-    for code in context.request.topic_codes:
-        topic = knowledge.topics[code]
+    for topic in filter(None, map(knowledge.topics.get, request.topic_codes)):
         yield from (FactMatch(fact, topic.category, topic) for fact in topic.facts)
     yield from (FactMatch(fact, fact.category, None) for fact in knowledge.crop_facts)
 
 
-def is_applicable(context: Context, fact: Fact) -> bool:
+def is_applicable(context: Context, match: FactMatch) -> bool:
+    fact, intents = match.fact, {INTENT_BY_CATEGORY[match.category], context.request.intent}
     return (
-        all(map(context.has_attribute, fact.attributes))
-        and (not fact.crops or context.crop_code in fact.crops)
+        (not fact.crops or context.crop_code in fact.crops)
+        and all(map(context.has_attribute, fact.attributes))
+        and (len(intents) == 1 or intents in RELATED_INTENTS)
         and (not fact.states or context.state_name in fact.states)
     )
 
 
 def rank_match(match: FactMatch) -> tuple[int, ...]:
     fact = match.fact
-    return len(fact.attributes) + bool(match.topic), bool(fact.crops), bool(fact.states)
+    is_named = match.topic is not None
+    return len(fact.attributes) + is_named, is_named, bool(fact.crops), bool(fact.states)
 
 
 def find_fact(context: Context) -> FactMatch | None:
-    """Return the fact that explains most of the request, or else the first such in the files."""
-    matches = [match for match in list_candidates(context) if is_applicable(context, match.fact)]
+    """Return the fact that explains most of the request, and of those the first in the files."""
+    matches = [item for item in list_candidates(context.request) if is_applicable(context, item)]
     return max(matches, key=rank_match, default=None)

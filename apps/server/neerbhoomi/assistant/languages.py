@@ -20,7 +20,9 @@ def detect_language(text: str, previous_language: Language) -> Language:
     letter_counts = {key: len(pattern.findall(text)) for key, pattern in SCRIPT_PATTERNS.items()}
     if any(letter_counts.values()):
         return max(letter_counts, key=lambda language: letter_counts[language])
-    language, probability = load_interpreter().predict_language(text)
+    interpreter = load_interpreter()
+    probabilities = interpreter.classifier.predict_languages(interpreter.parser.parse_text(text))
+    language, probability = max(probabilities.items(), key=lambda item: item[1])
     if len(text.split()) >= MIN_WORD_COUNT:
         is_clear = probability >= MIN_PROBABILITY
     else:

@@ -83,7 +83,7 @@ def describe_farm(context: Context) -> list[str]:
         answer_crop_health(replace(context, request=Request())),
         answer_weather(replace(context, request=Request(day_count=CONTEXT_DAY_COUNT))),
     ):
-        lines += filter(None, answer.sentences)
+        lines += filter(None, [answer.subject, *answer.sentences])
         lines += [f"{row.label or ''} {row.text}" for card in answer.cards for row in card.rows]
     return lines
 

@@ -78,7 +78,7 @@ class AnswerCard(CamelModel):
 
 @dataclass(frozen=True)
 class Reply:
-    # At most three sentences besides warnings and a precaution, with units as words.
+    # About ten seconds of speech, with units as words.
     text: str
     language: Language
     intent: Intent
@@ -94,3 +94,5 @@ class Reply:
     state: dict[str, JsonValue]
     # The exchange must not appear in a title, a summary or a search result: phones are shared.
     is_private: bool = False
+    # The field that the next turn is about, unless it names another.
+    selected_field_id: UUID | None = None

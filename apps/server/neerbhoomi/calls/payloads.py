@@ -127,6 +127,8 @@ class CallCaption(CallTurn):
 
     is_final: bool = True
     suggestions: tuple[str, ...] = ()
+    # On an answer: the field that the next question is about, which a spoken name can change.
+    selected_field_id: UUID | None = None
 
 
 class CallActivity(StrEnum):

@@ -46,6 +46,7 @@ class CallStore:
     def __init__(self, app: Flask, session_id: str, connection_id: str, start: CallStart) -> None:
         self.start = start
         self.dialogue_state: dict[str, JsonValue] | None = None
+        self._field_id = start.field_id
         self._app = app
         self._session_id = session_id
         self._connection_id = connection_id
@@ -82,7 +83,7 @@ class CallStore:
             self._check_ownership()
             reply = answer_question(
                 user=user,
-                field_id=self.start.field_id,
+                field_id=self._field_id,
                 text=text,
                 language=language,
                 state=self.dialogue_state,
@@ -104,9 +105,10 @@ class CallStore:
             saved = CallSaved(
                 conversation=ConversationSummary.model_validate(conversation),
                 turns=[ConversationTurn.model_validate(turn) for turn in turns],
-                writes=list_writes(self.dialogue_state, exchange.reply.state),
+                writes=list_writes(exchange.reply.state),
             )
         self.dialogue_state = exchange.reply.state
+        self._field_id = exchange.reply.selected_field_id
         self._turn_count = conversation.turn_count
         return saved
 

@@ -44,6 +44,7 @@ def build_exchange(text: str, language: Language, reply: Reply) -> Exchange:
         is_answered=reply.is_answered,
         cards=reply.cards,
         suggestions=reply.suggestions,
+        selected_field_id=reply.selected_field_id,
     )
     return Exchange(CallCaption(role=TurnRole.USER, text=text, language=language), answer, reply)
 

@@ -2,26 +2,58 @@
 
 from pydantic import JsonValue
 
-from neerbhoomi.assistant.state import DialogueState
+from neerbhoomi.assistant.state import DialogueState, Record, RecordKind
 from neerbhoomi.calls.payloads import CallWrite
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.models import IrrigationEvent
 
 EVENTS_PATH = "/fields/{fieldId}/irrigation-events"
+PATH_BY_KIND = {
+    RecordKind.WATERING: f"{EVENTS_PATH}/{{eventId}}",
+    RecordKind.RAIN: "/fields/{fieldId}/rain-corrections/{date}",
+    RecordKind.SOIL_CHECK: "/fields/{fieldId}/soil-checks/{date}",
+    RecordKind.JOB: "/fields/{fieldId}/operations/{operationId}",
+}
 
 
-def list_writes(
-    previous_state: dict[str, JsonValue] | None, state: dict[str, JsonValue]
-) -> list[CallWrite]:
-    """Return the writes of the turn that took the dialogue from previous_state to state."""
-    logged = DialogueState.model_validate(state).logged_watering
-    event = db.session.get(IrrigationEvent, logged.event_id) if logged else None
-    if event is None:
-        return []
-    path = {"fieldId": str(event.field_id)}
-    body: dict[str, JsonValue] = {"date": event.date.isoformat(), "mm": event.mm}
-    confirmed = DialogueState.model_validate(previous_state or {}).watering
-    if confirmed and confirmed.is_logged:
-        path["eventId"] = str(event.id)
-        return [CallWrite(route=f"PUT {EVENTS_PATH}/{{eventId}}", path=path, body=body)]
-    return [CallWrite(route=f"POST {EVENTS_PATH}", path=path, body={"id": str(event.id), **body})]
+def build_write(
+    method: str, template: str, record: Record, body: dict[str, JsonValue] | None = None
+) -> CallWrite:
+    values = {
+        "fieldId": record.field_id,
+        "eventId": record.id,
+        "operationId": record.id,
+        "date": record.date,
+    }
+    path = {name: str(value) for name, value in values.items() if f"{{{name}}}" in template}
+    return CallWrite(route=f"{method} {template}", path=path, body=body)
+
+
+def build_body(record: Record) -> dict[str, JsonValue]:
+    if record.kind is RecordKind.WATERING:
+        event = db.session.get_one(IrrigationEvent, record.id)
+        return {"date": record.date.isoformat(), "mm": event.mm}
+    if record.kind is RecordKind.JOB:
+        return {
+            "date": record.date.isoformat(),
+            "kind": record.operation_kind,
+            "productCode": record.product_code,
+            "amountKg": record.amount_kg,
+        }
+    return {"feel": record.soil_feel} if record.soil_feel else {"rainMm": record.depth_mm}
+
+
+def list_writes(state: dict[str, JsonValue]) -> list[CallWrite]:
+    """Return the writes of the turn that led to state."""
+    change = DialogueState.model_validate(state).stored_change
+    writes = []
+    if change and (old := change.old) and not change.is_update:
+        writes.append(build_write("DELETE", PATH_BY_KIND[old.kind], old))
+    if change and (new := change.new):
+        if new.kind is RecordKind.WATERING and not change.is_update:
+            writes.append(
+                build_write("POST", EVENTS_PATH, new, {"id": str(new.id), **build_body(new)})
+            )
+        else:
+            writes.append(build_write("PUT", PATH_BY_KIND[new.kind], new, build_body(new)))
+    return writes

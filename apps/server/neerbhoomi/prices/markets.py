@@ -6,6 +6,7 @@ from collections.abc import Collection
 from rapidfuzz.distance import Indel
 from sqlalchemy import select
 
+from neerbhoomi.gazetteer.models import PlaceName
 from neerbhoomi.gazetteer.places import Place, build_name_keys
 from neerbhoomi.gazetteer.search import score_region, search_by_name
 from neerbhoomi.infrastructure.database import db
@@ -18,6 +19,9 @@ YARD_PATTERN = re.compile(
 )
 # Unrelated short words can share a phonetic key, so their spelling has to be close too.
 MIN_SPELLING_SIMILARITY = 0.6
+# Almost any word is the name of some village.
+MIN_TOWN_POPULATION = 50_000
+MIN_TOWN_SIMILARITY = 0.8
 
 
 def remove_matches(pattern: re.Pattern[str], name: str) -> str:
@@ -91,3 +95,22 @@ def find_named_markets(names: Collection[str]) -> list[Market]:
     return [market for market in markets if is_named(market.town)] or [
         market for market in markets if is_named(market.district)
     ]
+
+
+def find_named_town(names: Collection[str]) -> Place | None:
+    """Return the largest town that is one of names, in any script."""
+    spelling_by_key = {keys.phonetic: keys.spelling for keys in map(build_name_keys, names)}
+    if not spelling_by_key:
+        return None
+    towns = db.session.scalars(
+        select(PlaceName)
+        .where(
+            PlaceName.phonetic_key.in_(spelling_by_key), PlaceName.population >= MIN_TOWN_POPULATION
+        )
+        .order_by(PlaceName.population.desc())
+    )
+    for town in towns:
+        spelling = spelling_by_key[town.phonetic_key]
+        if Indel.normalized_similarity(spelling, town.spelling_key) >= MIN_TOWN_SIMILARITY:
+            return Place(town.name, town.district, town.state, town.lat, town.lon)
+    return None

@@ -5,54 +5,50 @@ import pytest
 
 from neerbhoomi.assistant.dialogue import is_complete_question
 from neerbhoomi.assistant.languages import detect_language
-from neerbhoomi.assistant.understanding.field_names import mark_field_name
-from neerbhoomi.assistant.understanding.interpreter import load_interpreter
-from neerbhoomi.assistant.understanding.slots import extract_slots
+from neerbhoomi.assistant.understanding.requests import Speaker, parse_requests
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.catalog import load_catalog
 
 FRIDAY = date(2027, 1, 8)
 
 
-def parse_text(text):
-    return load_interpreter().parser.parse_text(text)
+def list_requests(text, field_names=None, **values):
+    return parse_requests(text, Speaker(FRIDAY, field_names or {}, **values))[1]
 
 
-def predict_label(text):
-    return load_interpreter().predict_label(parse_text(text)).confident_label
-
-
-def read_slots(text, is_past=False, bighas_per_acre=None):
-    return extract_slots(parse_text(text), FRIDAY, is_past=is_past, bighas_per_acre=bighas_per_acre)
+def read_slots(text, is_past=False, **values):
+    return list_requests(text, is_past_implied=is_past, **values)[0]
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_label"),
+    ("text", "expected_intent"),
     [
         ("wen to irigate my barly", "irrigation"),
         ("बाजरे में कितनी खाद डालनी है", "fertilizer_dose"),
         ("jau ka rate kya hai mandi me", "market_price"),
         ("சோளத்தில் களை அதிகம் என்ன செய்வது", "weed_control"),
         ("kambu eppo aruvadai seiyalam", "harvest"),
-        ("who won the football match", "out_of_scope"),
+        ("my buffalo gives less milk", "out_of_scope"),
     ],
 )
-def test_unseen_question_is_classified(text, expected_label):
-    assert predict_label(text) == expected_label
+def test_unseen_question_is_classified(text, expected_intent):
+    assert read_slots(text).intent == expected_intent
 
 
 @pytest.mark.parametrize("text", ["", "?!", "xqzv plmk wrtg"])
-def test_classifier_abstains_on_nonsense(text):
-    assert predict_label(text) is None
+def test_nonsense_has_no_intent(text):
+    assert read_slots(text).intent is None
 
 
 def test_every_suggestion_means_the_same_in_three_languages():
-    labels_by_key = {
-        key: {predict_label(text) for text in message.values()}
+    meanings_by_key = {
+        key: {
+            read_slots(text).select_slots("intent", "act", "crop_code") for text in message.values()
+        }
         for key, message in load_catalog("assistant/suggestions").items()
     }
 
-    assert [key for key, labels in labels_by_key.items() if len(labels) > 1 or None in labels] == []
+    assert [key for key, meanings in meanings_by_key.items() if len(meanings) > 1] == []
 
 
 @pytest.mark.parametrize(
@@ -137,9 +133,9 @@ def test_bigha_counts_only_with_its_confirmed_size():
     ],
 )
 def test_field_name_is_found(name, text, is_expected):
-    sentence = mark_field_name(parse_text(text), {uuid4(): name}, load_interpreter().parser)
+    request = read_slots(text, field_names={uuid4(): name})
 
-    assert (sentence.find_code("field") is not None) == is_expected
+    assert (request.field_id is not None) == is_expected
 
 
 @pytest.mark.parametrize(

@@ -5,16 +5,14 @@ from dataclasses import KW_ONLY, dataclass
 
 from neerbhoomi.assistant.emergencies.kinds import EmergencyKind
 from neerbhoomi.assistant.replies import AnswerCard, Intent
-from neerbhoomi.assistant.state import PendingDiagnosis, PendingWatering, Request
+from neerbhoomi.assistant.state import PendingDiagnosis, RecordChange, Request
 from neerbhoomi.localization import Language
-from neerbhoomi.localization.sentences import capitalize_first, split_sentences
-
-MAX_SENTENCE_COUNT = 3
+from neerbhoomi.localization.sentences import capitalize_first
 
 
 @dataclass(frozen=True)
 class Answer:
-    # The most important first, since only MAX_SENTENCE_COUNT are spoken. None is skipped.
+    # The asked fact first. What exceeds a short reply is offered as "more". None is skipped.
     sentences: Sequence[str | None]
     _: KW_ONLY
     # Spoken before and after sentences, whatever their number.
@@ -30,8 +28,9 @@ class Answer:
     # Keys of the suggestions catalog.
     suggestions: Sequence[str] = ()
     diagnosis: PendingDiagnosis | None = None
-    watering: PendingWatering | None = None
-    logged_watering: PendingWatering | None = None
+    pending_change: RecordChange | None = None
+    stored_change: RecordChange | None = None
+    incomplete_report: Request | None = None
     awaits_watering_date: bool = False
     emergency_kind: EmergencyKind | None = None
     product_codes: tuple[str, ...] = ()
@@ -41,6 +40,5 @@ class Answer:
     request: Request | None = None
 
     def join_sentences(self) -> str:
-        sentences = [item for text in self.sentences if text for item in split_sentences(text)]
-        texts = [*self.warnings, *sentences[:MAX_SENTENCE_COUNT], self.precaution]
+        texts = [*self.warnings, *self.sentences, self.precaution]
         return " ".join(capitalize_first(text) for text in texts if text)

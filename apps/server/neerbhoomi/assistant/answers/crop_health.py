@@ -8,6 +8,7 @@ from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.agronomy.named_stages import NamedStage, get_shown_stage
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
+from neerbhoomi.assistant.answers.farm import answer_weekly_work
 from neerbhoomi.assistant.answers.irrigation import render_sensor
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.wording import WEATHER_SOURCE, format_sources
@@ -18,6 +19,8 @@ from neerbhoomi.knowledge_base.models.crops import CropGuide
 from neerbhoomi.localization.formatting import format_date, format_quantity
 from neerbhoomi.localization.sentences import split_sentences
 from neerbhoomi.satellite.indices import IndexName
+
+GROWTH_ATTRIBUTES = ("growth", "tillering", "flowering", "fruit_size")
 
 
 def answer_growth(context: Context, guide: CropGuide) -> Answer:
@@ -48,15 +51,22 @@ def list_image_rows(
 
 
 def render_asked_figure(context: Context, state: FieldState) -> str | None:
+    request, scene = context.request, state.scenes.latest_trusted_scene
+    if scene and request.has_any("image", "satellite") and request.has_any("age", "time", "amount"):
+        return context.translate(
+            "cultivation.growth.image_age",
+            date=format_date(context.language, scene.date),
+            age=format_quantity(context.language, (state.today - scene.date).days, "day"),
+        )
     age_days = (state.today - state.season.sowing_date).days
-    if context.has_attribute("age") and age_days > 0:
+    if request.has_any("age") and not request.has_any("image") and age_days > 0:
         age = format_quantity(context.language, age_days, "day")
         stage = get_shown_stage(state.calendar, state.today)
         if isinstance(stage, NamedStage):
             name = context.get_text(load_knowledge_base().stages[stage].name)
             return context.translate("cultivation.growth.stage", age=age, stage=name)
         return context.translate("cultivation.growth.age", age=age)
-    if context.has_attribute("ndvi") and (scene := state.scenes.latest_trusted_scene):
+    if request.has_any("ndvi") and scene:
         return context.translate(
             "cultivation.growth.ndvi",
             value=f"{scene.means[IndexName.NDVI]:.2f}",
@@ -118,8 +128,13 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
 
 
 def answer_crop_health(context: Context) -> Answer:
-    is_about_status = "satellite" in context.request.attributes or context.has_attribute("status")
-    is_about_growth = context.has_attribute("growth") and not context.has_attribute("location")
+    request = context.request
+    if request.has_any("jobs") and not request.has_any("health", "image", *GROWTH_ATTRIBUTES):
+        return answer_weekly_work(context) if context.field else ask_for_field(context)
+    is_about_status = request.has_any("satellite", "status", "image", "ndvi")
+    is_about_growth = request.has_any(*GROWTH_ATTRIBUTES) and not request.has_any(
+        "zone", "location"
+    )
     if (is_about_status or not is_about_growth) and context.field_state:
         return answer_field_status(context, context.field_state)
     if is_about_status or context.crop_code is None:

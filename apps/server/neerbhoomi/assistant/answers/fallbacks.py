@@ -21,9 +21,9 @@ def render_referral(context: Context) -> str:
     return context.translate("general.referral", phone=CALL_CENTRE_PHONE)
 
 
-def answer_unknown(context: Context, key: str = "general.unknown") -> Answer:
+def answer_unknown(context: Context, key: str = "general.unknown", **parameters: str) -> Answer:
     return Answer(
-        [context.translate(key), render_referral(context)],
+        [context.translate(key, plural_count=0, **parameters), render_referral(context)],
         cards=[build_call_centre_card(context)],
         is_answered=False,
         is_unknown=True,
@@ -31,6 +31,8 @@ def answer_unknown(context: Context, key: str = "general.unknown") -> Answer:
 
 
 def answer_out_of_scope(context: Context) -> Answer:
+    if context.has_attribute("livestock"):
+        return Answer([context.translate("general.livestock")], is_answered=False)
     return Answer(
         [context.translate("general.out_of_scope"), render_referral(context)],
         cards=[build_call_centre_card(context)],
@@ -39,9 +41,14 @@ def answer_out_of_scope(context: Context) -> Answer:
     )
 
 
+def render_unknown_word(context: Context) -> str | None:
+    word = context.request.unknown_subject
+    return context.translate("general.unknown_word", word=word) if word else None
+
+
 def ask_for_crop(context: Context) -> Answer:
     return Answer(
-        [context.translate("general.which_crop")],
+        [render_unknown_word(context), context.translate("general.which_crop")],
         is_answered=False,
         suggestions=("rice", "wheat", "cotton", "maize"),
     )

@@ -2,236 +2,222 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from datetime import timedelta
 
-from neerbhoomi.advice.insights.nitrogen_actions import LEACHING_DAY_COUNT, MIN_LEACHING_RAIN_MM
+from neerbhoomi.advice.fertilizer_doses import find_next_dose, list_field_applications
+from neerbhoomi.advice.fertilizer_wording import (
+    render_amounts,
+    render_fertilizer_advice,
+    render_timing,
+)
+from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.facts import answer_topic
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
+from neerbhoomi.assistant.answers.nitrogen import answer_nitrogen_shortage
 from neerbhoomi.assistant.answers.remedies import answer_problem
-from neerbhoomi.assistant.answers.topics import answer_topic, build_topic_answer
 from neerbhoomi.assistant.answers.wording import (
     choose_area,
-    format_day,
-    format_depth,
     format_month,
     format_sources,
     format_stage,
+    list_area_notices,
 )
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
-from neerbhoomi.fields.geometry import SQUARE_METRES_PER_HECTARE
-from neerbhoomi.fields.models import Field
-from neerbhoomi.irrigation_events.setups import load_irrigation_system
 from neerbhoomi.knowledge_base.fertilizer import (
-    GRAMS_PER_KG,
     FertilizerAmounts,
     FertilizerApplication,
     compute_applications,
-    find_next_application,
     sum_applications,
 )
-from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.lookup import get_nutrient_schedule, list_problems
 from neerbhoomi.knowledge_base.models.crops import CropGuide, NutrientSplit
-from neerbhoomi.localization.formatting import format_list, format_quantity
+from neerbhoomi.localization.formatting import format_list
 from neerbhoomi.localization.sentences import capitalize_first
-from neerbhoomi.weather.field_weather import load_field_weather
 
 PRODUCT_NAMES = ("urea", "dap", "potash")
-DUE_SOON = timedelta(days=3)
-MIN_SPOKEN_BAG_COUNT = 0.1
-# A smaller number of days is a period, as in "this week", and not the crop's age.
+MAX_SPOKEN_SPLIT_COUNT = 4
+# A smaller number of days is a period, as in "for 7 days", and not the crop's age.
 MIN_CROP_AGE_DAYS = 10
 
 
-def choose_age_days(context: Context) -> int | None:
-    """Return the age that the question names, or else that of the field's crop."""
-    if named_age_days := context.request.plant_age_days:
-        return round(named_age_days)
-    field = context.crop_field
-    return (context.today - field.active_season.sowing_date).days if field else None
+def get_named_age_days(context: Context) -> int | None:
+    days = round(context.request.span_days or 0)
+    return days if days >= MIN_CROP_AGE_DAYS else None
 
 
-class FertilizerPlan:
+def select_named_products(context: Context, amounts: FertilizerAmounts) -> FertilizerAmounts:
+    """Return amounts with 0 for each product that the question does not name."""
+    return replace(
+        amounts, **{f"{name}_kg": 0 for name in PRODUCT_NAMES if not context.has_attribute(name)}
+    )
+
+
+class FertilizerSchedule:
     """A crop's applications on the area in question, and their wording."""
 
     def __init__(self, context: Context, guide: CropGuide) -> None:
         self.context = context
-        area_ha, self.area = choose_area(context)
-        state_name, field = context.state_name, context.crop_field
-        self.schedule = get_nutrient_schedule(guide, state_name)
-        is_per_plant = self.schedule.unit == "g_per_plant"
-        plant_area_m2 = (
-            load_irrigation_system(field).plant_area_m2 if field and is_per_plant else None
-        )
-        plant_count = area_ha * SQUARE_METRES_PER_HECTARE / plant_area_m2 if plant_area_m2 else None
-        age_days = choose_age_days(context)
-        self.applications = compute_applications(guide, area_ha, plant_count, state_name, age_days)
-        self._plant_applications = (
-            compute_applications(guide, area_ha, 1, state_name, age_days) if is_per_plant else []
-        )
-
-    def render_timing(self, split: NutrientSplit) -> str:
-        context = self.context
-        stage = format_stage(context, split.stage, split.day)
-        if split.month is None:
-            return stage
-        return f"{stage} ({format_month(context, split.month)})"
-
-    def render_products(self, applications: Sequence[FertilizerApplication]) -> str:
-        """Return the sum of applications in kilograms and bags, and if known in grams a plant."""
-        products = self._render_amounts(sum_applications(applications), is_per_plant=False)
-        splits = [application.split for application in applications]
-        if plant_applications := [
-            item for item in self._plant_applications if item.split in splits
-        ]:
-            per_plant = self._render_amounts(
-                sum_applications(plant_applications), is_per_plant=True
+        self.area_ha, self.area = choose_area(context)
+        state, state_name = context.field_state, context.state_name
+        self.nutrients = get_nutrient_schedule(guide, state_name)
+        age_days = get_named_age_days(context)
+        if state and age_days is None:
+            age_days = (state.today - state.season.sowing_date).days
+            self.applications = list_field_applications(state, self.area_ha)
+        else:
+            self.applications = compute_applications(
+                guide, self.area_ha, None, state_name, age_days
             )
-            return self.context.translate("fertilizer.per_plant", products=products, each=per_plant)
-        return products
+        self.is_per_plant = self.nutrients.unit == "g_per_plant"
+        # Trees are fertilized one by one, so their dose is spoken by the plant.
+        self.spoken_applications = (
+            compute_applications(guide, self.area_ha, 1, state_name, age_days)
+            if self.is_per_plant
+            else self.applications
+        )
 
-    def _render_amounts(self, amounts: FertilizerAmounts, *, is_per_plant: bool) -> str:
-        context, language = self.context, self.context.language
-        texts = []
-        for name, kilograms, bags in (
-            ("urea", amounts.urea_kg, amounts.urea_bags),
-            ("dap", amounts.dap_kg, amounts.dap_bags),
-            ("potash", amounts.potash_kg, amounts.potash_bags),
-        ):
-            if not kilograms:
-                continue
-            if is_per_plant:
-                weight = format_quantity(language, kilograms * GRAMS_PER_KG, "gram")
-            else:
-                weight = format_quantity(language, kilograms, "kilogram", 1 if kilograms < 5 else 0)
-            has_bags = not is_per_plant and bags >= MIN_SPOKEN_BAG_COUNT
-            texts.append(
-                context.translate(
-                    "fertilizer.weight_and_bags" if has_bags else "fertilizer.weight",
-                    product=context.translate(f"fertilizer.product.{name}"),
-                    weight=weight,
-                    bags=format_quantity(language, bags, "bag", 1),
-                )
-            )
-        return format_list(language, texts) or context.translate("fertilizer.nothing")
+    def list_asked_applications(self) -> list[FertilizerApplication]:
+        """Return the applications with a product that the question names, or else all."""
+        return [
+            item
+            for item in self.spoken_applications
+            if select_named_products(self.context, item.amounts).list_weights()
+        ] or self.spoken_applications
 
-    def render_application(
-        self, name: str, application: FertilizerApplication, day: str = ""
-    ) -> str:
-        return self.context.translate(
+    def render_label(self, split: NutrientSplit) -> str:
+        stage = capitalize_first(format_stage(self.context, split.stage, split.day))
+        return f"{stage} ({format_month(self.context, split.month)})" if split.month else stage
+
+    def render_time(self, split: NutrientSplit) -> str:
+        name = "month" if split.month else "day" if split.day else "start"
+        month = format_month(self.context, split.month) if split.month else ""
+        return self.context.translate(f"fertilizer.timing.{name}", day=split.day, month=month)
+
+    def render_dose(self, name: str, applications: Sequence[FertilizerApplication]) -> str:
+        context, amounts = self.context, sum_applications(applications)
+        named_products = render_amounts(select_named_products(context, amounts), context.language)
+        target_key = f"fertilizer.{'plant' if self.is_per_plant else 'area'}"
+        return context.translate(
             f"fertilizer.{name}",
-            area=self.area,
-            timing=self.render_timing(application.split),
-            products=self.render_products([application]),
-            day=day,
+            target=context.translate(target_key, area=self.area),
+            products=named_products or render_amounts(amounts, context.language),
+            timing=format_list(
+                context.language, [self.render_time(item.split) for item in applications]
+            ),
         )
 
     def render_total(self) -> str:
-        count = len(self.applications)
-        products = self.render_products(self.applications)
-        return self.context.translate(
-            "fertilizer.total", plural_count=count, count=count, area=self.area, products=products
-        )
+        applications = self.list_asked_applications()
+        if len(applications) == 1:
+            return self.render_dose("at_stage", applications)
+        name = "splits" if len(applications) <= MAX_SPOKEN_SPLIT_COUNT else "many_splits"
+        return f"{self.render_dose('total', applications)} {self.render_dose(name, applications)}"
 
 
-def build_card(
-    context: Context, guide: CropGuide, plan: FertilizerPlan, *, has_weather: bool = False
-) -> AnswerCard:
-    rows = [
-        AnswerCardRow(
-            label=capitalize_first(plan.render_timing(item.split)),
-            text=plan.render_products([item]),
-        )
-        for item in plan.applications
-    ]
+def build_card(context: Context, guide: CropGuide, schedule: FertilizerSchedule) -> AnswerCard:
+    def render_row(amounts: FertilizerAmounts) -> str:
+        text = render_amounts(amounts, context.language, is_spoken=False)
+        return text or context.translate("fertilizer.nothing")
+
     return AnswerCard(
         kind="fertilizer",
         title=context.translate("fertilizer.title"),
-        subtitle=plan.area,
+        subtitle=schedule.area,
         rows=(
-            *rows,
-            context.build_row("total", plan.render_products(plan.applications)),
-            context.build_row("note", context.get_text(plan.schedule.advice)),
-            context.build_row("note", context.translate("fertilizer.basis")),
+            *(
+                AnswerCardRow(
+                    label=schedule.render_label(item.split), text=render_row(item.amounts)
+                )
+                for item in schedule.applications
+            ),
+            context.build_row("total", render_row(sum_applications(schedule.applications))),
+            context.build_row("note", context.get_text(schedule.nutrients.advice)),
         ),
-        source=format_sources(context, guide.sources, has_weather=has_weather),
+        source=format_sources(context, guide.sources, has_weather=context.crop_field is not None),
     )
 
 
-def render_rain_hold(context: Context, field: Field) -> str | None:
-    for day in load_field_weather(field, context.today).days.values():
-        is_soon = (day.date - context.today).days < LEACHING_DAY_COUNT
-        if is_soon and (rain_mm := day.rain_mm or 0) >= MIN_LEACHING_RAIN_MM:
-            when, rain = format_day(context, day.date), format_depth(context, rain_mm)
-            return context.translate("fertilizer.hold", day=when, rain=rain)
-    return None
-
-
-def render_doses(context: Context, plan: FertilizerPlan) -> list[str]:
-    first, *later = plan.applications
-    field, request = context.crop_field, context.request
-    if request.day_offset == 0 and (age_days := request.day_count or 0) >= MIN_CROP_AGE_DAYS:
-        nearest = min(plan.applications, key=lambda item: abs((item.split.day or 0) - age_days))
-        return [plan.render_application("at_stage", nearest)]
-    if context.has_attribute("basal"):
-        return [plan.render_application("at_stage", first), plan.render_total()]
-    if field is None and context.has_attribute("top_dressing") and later:
-        return [plan.render_application("at_stage", application) for application in later]
-    if field is None or request.area_ha or context.has_attribute("season_total"):
-        # With grams a plant, two lists of amounts are too long to listen to.
-        has_first = later and plan.schedule.unit != "g_per_plant"
-        return [
-            plan.render_total(),
-            *([plan.render_application("first", first)] if has_first else []),
-        ]
-    due = find_next_application(plan.applications, field.active_season.sowing_date, context.today)
-    if due is None:
-        return [plan.render_application("finished", plan.applications[-1]), plan.render_total()]
-    name = "due_now" if due.due_date <= context.today + DUE_SOON else "due_later"
-    dose = plan.render_application(name, due.application, format_day(context, due.due_date))
-    amounts = due.application.amounts
-    kilograms = {"urea": amounts.urea_kg, "dap": amounts.dap_kg, "potash": amounts.potash_kg}
-    lacks_named_product = any(
-        context.has_attribute(key) and not kilograms[key] for key in kilograms
+def render_field_dose(context: Context, schedule: FertilizerSchedule, state: FieldState) -> str:
+    """Return the next dose as the week's card has it, scaled to an area that is named."""
+    language, plan = context.language, compute_plan(state)
+    dose = find_next_dose(state, plan)
+    if dose and schedule.area_ha != state.field.area_ha:
+        factor = schedule.area_ha / state.field.area_ha
+        weights = {
+            f"{name}_kg": getattr(dose.amounts, f"{name}_kg") * factor for name in PRODUCT_NAMES
+        }
+        return context.translate(
+            "fertilizer.at_stage",
+            target=context.translate("fertilizer.area", area=schedule.area),
+            products=render_amounts(FertilizerAmounts(**weights), language),
+            timing=render_timing(dose.timing, language, state.today),
+        )
+    advice = f"{state.field.name}: {' '.join(render_fertilizer_advice(state, plan, language))}"
+    lacks_named_product = dose is None or (
+        context.request.has_any(*PRODUCT_NAMES)
+        and not select_named_products(context, dose.amounts).list_weights()
     )
-    return [dose, plan.render_total()] if lacks_named_product else [dose]
+    if lacks_named_product:
+        return f"{advice} {schedule.render_dose('season', schedule.list_asked_applications())}"
+    return advice
 
 
-def answer_fertilizer_topic(context: Context) -> Answer | None:
-    topics = load_knowledge_base().topics
-    if answer := answer_topic(context, "fertilizer"):
-        return answer
-    # An amount that is meant for the soil would scorch the crop as a spray.
-    if "spray" in context.request.attributes:
-        return build_topic_answer(context, topics["foliar_feeding"])
-    if context.has_attribute("dap") and context.has_attribute("substitute"):
-        return build_topic_answer(context, topics["dap_substitute"])
-    if context.has_attribute("micronutrient") and not any(
-        map(context.has_attribute, PRODUCT_NAMES)
-    ):
-        return build_topic_answer(context, topics["micronutrients"])
-    return None
+def render_doses(context: Context, schedule: FertilizerSchedule) -> list[str]:
+    state, request = context.field_state, context.request
+    applications = schedule.spoken_applications
+    first, *later = applications
+    if (age_days := get_named_age_days(context)) and first.split.month is None:
+        nearest = min(applications, key=lambda item: abs((item.split.day or 0) - age_days))
+        return [schedule.render_dose("at_stage", [nearest])]
+    if request.has_any("basal", "sowing") and not request.has_any("top_dressing"):
+        return [schedule.render_dose("at_stage", [first])]
+    if state is None and request.has_any("top_dressing") and later:
+        return [schedule.render_dose("at_stage", [application]) for application in later]
+    if state is None or request.has_any("season_total", "schedule", "interval", "per_plant"):
+        return [schedule.render_total()]
+    return [render_field_dose(context, schedule, state)]
+
+
+def answer_implied_topic(context: Context) -> Answer | None:
+    request = context.request
+    is_implied_by_code = {
+        # An amount that is meant for the soil would scorch the crop as a spray.
+        "foliar_feeding": request.has_any("spray"),
+        "dap_substitute": request.has_any("dap") and request.has_any("substitute"),
+        "organic_manure": request.has_any("organic"),
+        "micronutrients": request.has_any("micronutrient") and not request.has_any(*PRODUCT_NAMES),
+        "sulphur_nutrition": request.has_any("sulphur") and not request.has_any(*PRODUCT_NAMES),
+    }
+    codes = [code for code, is_implied in is_implied_by_code.items() if is_implied]
+    return answer_topic(context, codes[0]) if codes else None
 
 
 def answer_fertilizer_dose(context: Context) -> Answer:
     guide = context.guide
+    if answer := answer_nitrogen_shortage(context):
+        return answer
     for problem in list_problems(context.crop_code) if guide else ():
         if problem.code in context.request.problem_codes and problem.group.kind == "deficiency":
             return answer_problem(context, problem)
-    topic_answer = answer_fertilizer_topic(context)
-    if guide is None:
+    topic_answer = answer_implied_topic(context)
+    if topic_answer or guide is None:
         return topic_answer or answer_without_guide(context)
 
-    plan = FertilizerPlan(context, guide)
-    if topic_answer:
-        return replace(topic_answer, cards=[*topic_answer.cards, build_card(context, guide, plan)])
-    hold = render_rain_hold(context, context.crop_field) if context.crop_field else None
-    card = build_card(context, guide, plan, has_weather=hold is not None)
+    schedule = FertilizerSchedule(context, guide)
+    card = build_card(context, guide, schedule)
+    is_about_order = context.has_attribute("order")
     return Answer(
-        [hold, *render_doses(context, plan), context.get_text(plan.schedule.advice)],
+        [context.translate("fertilizer.order")]
+        if is_about_order
+        else render_doses(context, schedule),
+        warnings=list_area_notices(context),
         cards=[card],
         subject=card.title,
-        reasons=[hold, plan.render_total(), context.translate("fertilizer.basis")],
+        reasons=[
+            context.translate("fertilizer.basis"),
+            context.get_text(schedule.nutrients.advice),
+        ],
         suggestions=("why", "weather"),
     )

@@ -2,9 +2,9 @@
 
 from datetime import timedelta
 
+from neerbhoomi.advice.waiting_periods import render_waiting_warning
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
-from neerbhoomi.assistant.answers.topics import answer_topic
 from neerbhoomi.assistant.answers.weather import OUTLOOK_DAY_COUNT, list_days, render_rain_outlook
 from neerbhoomi.assistant.answers.wording import format_range, format_sources
 from neerbhoomi.assistant.context import Context
@@ -34,12 +34,9 @@ def render_timing(context: Context, guide: CropGuide) -> tuple[str | None, str |
 
 
 def answer_harvest(context: Context) -> Answer:
-    guide, topic_answer = context.guide, answer_topic(context, "harvest")
+    guide = context.guide
     if guide is None:
-        return topic_answer or answer_without_guide(context)
-    is_about_storage = context.has_attribute("storage")
-    if topic_answer and not (is_about_storage and context.request.crop_code):
-        return topic_answer
+        return answer_without_guide(context)
 
     timing, rain = render_timing(context, guide)
     signs, storage = context.get_text(guide.harvest_signs), context.get_text(guide.storage.text)
@@ -50,10 +47,17 @@ def answer_harvest(context: Context) -> Answer:
         rows=tuple(context.build_row(name, text) for name, text in texts.items() if text),
         source=format_sources(context, guide.sources, has_weather=rain is not None),
     )
-    if is_about_storage:
+    if context.has_attribute("storage"):
         sentences: list[str | None] = [
             context.translate("cultivation.harvest.storage", advice=storage)
         ]
     else:
         sentences = [timing, rain, signs if timing else f"{card.title}: {signs}"]
-    return Answer(sentences, cards=[card], subject=card.title, suggestions=("price",))
+    warning = context.field_state and render_waiting_warning(context.field_state, context.language)
+    return Answer(
+        sentences,
+        warnings=[warning] if warning else (),
+        cards=[card],
+        subject=card.title,
+        suggestions=("price",),
+    )

@@ -1,6 +1,5 @@
 """Questions about water, answered from the plan that the Irrigation tab shows."""
 
-from neerbhoomi.advice.farm_state import load_field_states
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import compute_plan, estimate_next_watering
 from neerbhoomi.advice.plan_evidence import list_source_effects
@@ -12,8 +11,8 @@ from neerbhoomi.agronomy.named_stages import compute_critical_dates
 from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
+from neerbhoomi.assistant.answers.farm import answer_farm_order, answer_season_water
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
-from neerbhoomi.assistant.answers.topics import answer_topic
 from neerbhoomi.assistant.answers.weather import render_staleness
 from neerbhoomi.assistant.answers.wording import (
     WEATHER_SOURCE,
@@ -25,14 +24,12 @@ from neerbhoomi.assistant.answers.wording import (
 )
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget
-from neerbhoomi.fields.records import list_owned_fields
 from neerbhoomi.knowledge_base.models.crops import CropGuide
 from neerbhoomi.localization.formatting import format_date, format_list, format_quantity
 from neerbhoomi.localization.sentences import capitalize_first, split_sentences
 from neerbhoomi.satellite.regions import FieldRegion, format_region_locative
 
 MIN_SPOKEN_EFFECT_MM = 1
-MAX_FIELD_CARD_COUNT = 3
 
 
 def answer_stages(context: Context, guide: CropGuide) -> Answer:
@@ -147,6 +144,11 @@ def build_plan_card(
     )
 
 
+def is_about_past(context: Context) -> bool:
+    request = context.request
+    return request.is_past and (request.has_any("time") or context.asked_date < context.today)
+
+
 def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
     day = next((item for item in plan.coming_days if item.date == context.asked_date), plan.today)
     text = render_advice(state, plan, day, context.language, context.today)
@@ -158,7 +160,7 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
     elif day is plan.today and day.unlogged_since_date:
         details.append(context.translate("irrigation.date_example"))
     elif (
-        context.has_attribute("water_amount")
+        context.has_attribute("amount")
         and not day.watering
         and (watering := estimate_next_watering(state, plan))
     ):
@@ -172,64 +174,40 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
     opening = None
     if context.asked_date > day.date:
         opening = context.translate("irrigation.too_far")
-    elif context.has_attribute("last_watering"):
+    elif context.has_attribute("last_watering") or is_about_past(context):
         opening = render_last_watering(context, plan) or context.translate("irrigation.none_logged")
     elif context.has_attribute("irrigation_end"):
         opening = render_irrigation_end(context, state)
     elif context.has_attribute("soil_moisture"):
         opening = sensor or render_water_left(context, day)
-    elif context.has_attribute("location"):
+    elif context.request.has_any("location", "zone"):
         opening, dry_region = dry_region or context.translate("irrigation.uniform"), None
-    elif context.has_attribute("schedule") and context.guide:
+    elif context.request.has_any("schedule", "interval", "control", "first") and context.guide:
         stages = answer_stages(context, context.guide)
         opening, cards = stages.sentences[0], [*cards, *stages.cards]
 
-    sentences = [opening, headline, render_staleness(context, state.weather), *details]
+    sentences = [opening, " ".join([headline, *details])]
     last_suggestion = "watered" if day.watering else "weather"
     follows_balance = day.net_mm > 0 or day.depletion_mm == 0
     return Answer(
-        list(dict.fromkeys([*sentences, dry_region if day.watering else None])),
+        [*sentences, dry_region if day.watering else None],
+        precaution=render_staleness(context, state.weather),
         cards=cards,
         subject=context.translate("irrigation.subject"),
         reasons=list_reasons(context, state, plan, day) if follows_balance else [sensor, headline],
         suggestions=("watered",) if is_start_unknown else ("why", "tomorrow", last_suggestion),
-        awaits_watering_date=is_start_unknown,
+        awaits_watering_date=is_start_unknown or plan.today.unlogged_since_date is not None,
     )
 
 
-def answer_all_fields(context: Context) -> Answer:
-    cards = []
-    names_by_key: dict[str, list[str]] = {
-        "due": [],
-        "wet_but_due": [],
-        "unknown": [],
-        "not_due": [],
-    }
-    for state in load_field_states(list_owned_fields(context.user)).values():
-        plan = compute_plan(state)
-        if plan is None or plan.today.decision is Decision.LAST_WATERING_UNKNOWN:
-            key = "unknown"
-        elif plan.today.watering:
-            key = "due"
-            cards.append(build_plan_card(context, state, plan, plan.today))
-        elif plan.today.decision is Decision.SENSOR_WET and plan.today.is_due:
-            key = "wet_but_due"
-        else:
-            key = "not_due"
-        names_by_key[key].append(state.field.name)
-    sentences = [
-        context.translate(f"irrigation.fields.{key}", names=format_list(context.language, names))
-        for key, names in names_by_key.items()
-        if names
-    ]
-    return Answer(sentences, cards=cards[:MAX_FIELD_CARD_COUNT])
-
-
 def answer_irrigation(context: Context) -> Answer:
-    if context.has_attribute("all_fields") and context.field:
-        return answer_all_fields(context)
-    if topic_answer := answer_topic(context, "irrigation", "weather"):
-        return topic_answer
+    request = context.request
+    if request.has_any("all_fields") and context.field:
+        return answer_farm_order(context)
+    is_past_amount = request.is_past and request.has_any("amount", "interval", "schedule")
+    is_about_total = request.has_any("season_total") or (is_past_amount and not request.day_count)
+    if is_about_total and context.crop_field and not request.has_any("last_watering"):
+        return answer_season_water(context, context.crop_field)
     state = context.field_state
     if state is None:
         if context.guide:

@@ -9,13 +9,18 @@ from neerbhoomi.knowledge_base.models.crops import MinorCrop
 from neerbhoomi.localization.formatting import format_list
 from neerbhoomi.localization.sentences import capitalize_first
 
-UNCOVERED_ASPECTS = {
+UNCOVERED_ATTRIBUTES = {
     Intent.SOWING_DATE: {"spacing"},
     Intent.SEED_VARIETY: {"seed_rate", "seed_treatment"},
     Intent.HARVEST: {"storage"},
     Intent.CROP_HEALTH: set(),
     Intent.IRRIGATION: {"irrigation_end"},
 }
+# A list of varieties holds for none of these.
+CONDITIONS = (
+    *("late", "early", "rainfed", "saline", "hybrid", "short_duration", "resistant"),
+    *("direct_seeded", "summer"),
+)
 ROW_LABELS = {
     Intent.SOWING_DATE: "sowing",
     Intent.SEED_VARIETY: "varieties",
@@ -41,8 +46,7 @@ def render_sections(context: Context, crop: MinorCrop) -> dict[Intent, str]:
         Intent.SOWING_DATE: context.translate(
             "cultivation.sowing.months", periods=format_list(context.language, periods)
         ),
-        Intent.SEED_VARIETY: context.translate("cultivation.seed.varieties", varieties=varieties)
-        + f" {context.translate('cultivation.seed.supplier')}",
+        Intent.SEED_VARIETY: context.translate("cultivation.seed.varieties", varieties=varieties),
         Intent.IRRIGATION: context.translate(
             "cultivation.irrigation", advice=context.get_text(crop.irrigation_advice.text)
         ),
@@ -59,7 +63,7 @@ def answer_without_guide(context: Context) -> Answer:
         return ask_for_crop(context)
     crop, intent = context.minor_crop, context.request.intent
     sections = render_sections(context, crop) if crop else {}
-    if not (crop and intent in sections) or UNCOVERED_ASPECTS[intent] & set(
+    if not (crop and intent in sections) or UNCOVERED_ATTRIBUTES[intent] & set(
         context.request.attributes
     ):
         return answer_unknown(context, "general.no_guide")
@@ -70,4 +74,12 @@ def answer_without_guide(context: Context) -> Answer:
         source=format_sources(context, crop.sources),
     )
     subject = f"{card.title} · {context.translate(f'labels.{ROW_LABELS[intent]}')}"
-    return Answer([sections[intent]], cards=[card], subject=subject)
+    sentences = [sections[intent]]
+    if intent is Intent.SOWING_DATE and context.has_attribute("cultivation"):
+        sentences = [
+            f"{sections[intent]} {sections[Intent.SEED_VARIETY]}",
+            sections[Intent.HARVEST],
+        ]
+    elif intent is Intent.SEED_VARIETY and context.request.has_any(*CONDITIONS):
+        sentences = [f"{sections[intent]} {context.translate('cultivation.seed.unknown_fit')}"]
+    return Answer(sentences, cards=[card], subject=subject)

@@ -11,7 +11,6 @@ from neerbhoomi.assistant.answers.fallbacks import (
     render_missing_product,
 )
 from neerbhoomi.assistant.answers.remedies import answer_problem, render_problem_title
-from neerbhoomi.assistant.answers.topics import answer_topic
 from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, Intent
@@ -117,8 +116,4 @@ def answer_described_problem(context: Context) -> Answer:
 
 
 def answer_crop_problem(context: Context) -> Answer:
-    return (
-        answer_named_problem(context)
-        or answer_topic(context, "pest", "harvest")
-        or answer_described_problem(context)
-    )
+    return answer_named_problem(context) or answer_described_problem(context)

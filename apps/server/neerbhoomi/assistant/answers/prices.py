@@ -5,15 +5,16 @@ from neerbhoomi.assistant.answers.fallbacks import answer_unknown, ask_for_crop
 from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
-from neerbhoomi.assistant.understanding.words import list_base_forms
+from neerbhoomi.assistant.understanding.words import collect_name_forms, split_words
 from neerbhoomi.knowledge_base.lookup import list_support_prices
 from neerbhoomi.knowledge_base.models.general import SupportPrice
 from neerbhoomi.localization.formatting import format_date, format_number, format_quantity
 from neerbhoomi.localization.sentences import capitalize_first
-from neerbhoomi.prices.markets import find_named_markets
+from neerbhoomi.prices.markets import find_named_markets, find_named_town
 from neerbhoomi.prices.quotes import Quote, list_quotes
 
-STEADY_CHANGE_SHARE = 0.01
+STEADY_CHANGE_FRACTION = 0.01
+MIN_SPOKEN_DISTANCE_KM = 30
 LISTED_SUPPORT_PRICE_COUNT = 3
 UNNAMED_VARIETIES = ("", "other", "faq", "f.a.q.")
 
@@ -30,12 +31,9 @@ def find_quotes(context: Context, crop_code: str) -> tuple[list[Quote], bool]:
     """Return the quotes, and whether they are of a market that the question names."""
     field, request = context.field, context.request
     position = (field.centroid_lat, field.centroid_lon) if field else None
-    # Only Tamil attaches case endings to a town's name.
-    names = {
-        form
-        for name in request.place_names
-        for form in ([name] if name.isascii() else list_base_forms(name))
-    }
+    names = collect_name_forms(request.place_names)
+    if town := context.named_town:
+        position, names = (town.lat, town.lon), {*names, town.name}
     named_ids = [market.id for market in find_named_markets(names)]
     for market_ids in [named_ids, []] if named_ids else [[]]:
         for form in (*request.form_codes[:1], None):
@@ -51,11 +49,12 @@ def render_produce(context: Context, quote: Quote) -> str:
     return context.translate(f"prices.form.{quote.price.form or 'usual'}")
 
 
-def render_quote(context: Context, quote: Quote, is_named: bool) -> str:
+def render_quote(context: Context, quote: Quote, *, is_named: bool) -> str:
+    distance_km = 0 if is_named or context.named_town else quote.distance_km or 0
     market = context.translate(
-        "prices.named_market" if is_named else "prices.nearby_market",
+        "prices.distant_market" if distance_km >= MIN_SPOKEN_DISTANCE_KM else "prices.named_market",
         market=quote.market.name,
-        distance=format_quantity(context.language, max(1, quote.distance_km or 0), "kilometre"),
+        distance=format_quantity(context.language, distance_km, "kilometre"),
     )
     return context.translate(
         "prices.old" if quote.is_old(context.today) else "prices.current",
@@ -71,7 +70,7 @@ def render_trend(context: Context, quote: Quote) -> str | None:
     if earlier is None:
         return None
     change = quote.price.modal_price - earlier.modal_price
-    is_steady = abs(change) < STEADY_CHANGE_SHARE * earlier.modal_price
+    is_steady = abs(change) < STEADY_CHANGE_FRACTION * earlier.modal_price
     return context.translate(
         f"prices.trend.{'steady' if is_steady else 'up' if change > 0 else 'down'}",
         change=format_price(context, abs(change)),
@@ -99,13 +98,43 @@ def build_quote_row(context: Context, quote: Quote) -> AnswerCardRow:
         parts.append(render_produce(context, quote))
     elif price.variety.lower() not in UNNAMED_VARIETIES:
         parts.append(price.variety)
-    if quote.distance_km is not None:
+    if quote.distance_km is not None and context.named_town is None:
         parts.append(format_quantity(context.language, max(1, quote.distance_km), "kilometre"))
     label = ", ".join(dict.fromkeys(filter(None, (quote.market.name, quote.market.district))))
     return AnswerCardRow(label=label, text=" · ".join(parts))
 
 
+def refuse_other_goods(context: Context) -> Answer | None:
+    """Return the reply about anything but a crop, whose price must not be given in its place."""
+    request = context.request
+    if request.ingredient_code or request.has_any(
+        "fertilizer", "medicine", "seed", "micronutrient"
+    ):
+        return Answer([context.translate("prices.input")], is_answered=False)
+    if request.crop_code and not request.is_follow_up:
+        return None
+    if request.topic_codes or request.has_any("pump", "livestock"):
+        return answer_unknown(context)
+    goods = [
+        word
+        for word in request.unexplained_words
+        if request.unknown_subject
+        and word != request.market_name
+        and not find_named_markets(names := collect_name_forms(split_words(word)))
+        and not find_named_town(names)
+    ]
+    return answer_unknown(context, "prices.unknown_good", word=goods[0]) if goods else None
+
+
+def render_missing_market(context: Context) -> str | None:
+    request, town = context.request, context.named_town
+    name = town.name if town else request.market_name or request.unknown_subject
+    return context.translate("prices.no_market", market=name.title()) if name else None
+
+
 def answer_market_price(context: Context) -> Answer:
+    if refusal := refuse_other_goods(context):
+        return refusal
     if context.crop_code is None:
         return ask_for_crop(context)
     quotes, is_named = find_quotes(context, context.crop_code)
@@ -127,17 +156,25 @@ def answer_market_price(context: Context) -> Answer:
         ),
         source=" · ".join(filter(None, ("Agmarknet" if quotes else "", support_sources))),
     )
-    market_texts = (
-        [render_quote(context, quotes[0], is_named), render_trend(context, quotes[0])]
-        if quotes
-        else [context.translate("prices.none")]
-    )
-    if context.has_attribute("support_price"):
-        sentences = [
-            *(support_texts[:2] or [context.translate("prices.no_support")]),
-            *market_texts,
-        ]
+    if quotes:
+        notice = None if is_named else render_missing_market(context)
+        quote = " ".join(
+            filter(
+                None,
+                (notice, capitalize_first(render_quote(context, quotes[0], is_named=is_named))),
+            )
+        )
+        sentences = [quote, render_trend(context, quotes[0])]
     else:
-        sentences = [*market_texts, *support_texts]
+        sentences = [f"{context.translate('prices.none')} {support_texts[0]}", *support_texts[1:2]]
+    if context.has_attribute("support_price"):
+        sentences = [*support_texts[:2]] or [context.translate("prices.no_support"), *sentences]
+    is_forecast = context.request.has_any("outlook") or (context.request.day_offset or 0) > 0
     subject = f"{card.title}, {quotes[0].market.town}" if is_named else card.title
-    return Answer(sentences, cards=[card], subject=subject)
+    return Answer(
+        sentences,
+        warnings=[context.translate("prices.no_outlook")] if is_forecast else (),
+        cards=[card],
+        subject=subject,
+        reasons=support_texts[:1],
+    )

@@ -75,7 +75,7 @@ def add_warnings(context: Context, answer: Answer, checks: Sequence[ProductCheck
         and intent not in REPLACED_INTENTS
         and codes.isdisjoint(find_product_codes(answer.join_sentences()))
     )
-    if is_alternative or answer.watering or answer.logged_watering:
+    if is_alternative or answer.pending_change or answer.stored_change:
         return replace(answer, warnings=warnings)
     product = checks[0].product
     return Answer(

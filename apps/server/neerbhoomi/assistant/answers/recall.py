@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.wording import format_day
 from neerbhoomi.assistant.context import Context
-from neerbhoomi.assistant.queries import PROBLEM_INTENTS
+from neerbhoomi.assistant.references import PROBLEM_INTENTS
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget, Intent
 from neerbhoomi.assistant.state import Request
 from neerbhoomi.conversations.models import Turn
@@ -18,7 +18,7 @@ from neerbhoomi.localization.sentences import split_sentences
 MAX_AGE = timedelta(days=366)
 CANDIDATE_TURN_COUNT = 30
 SPOKEN_SENTENCE_COUNT = 2
-INTENTS_BY_CONCEPT = {
+INTENTS_BY_ATTRIBUTE = {
     "water": [Intent.IRRIGATION],
     "pump": [Intent.IRRIGATION],
     "health": [Intent.CROP_HEALTH],
@@ -44,8 +44,9 @@ INTENTS_BY_CONCEPT = {
 
 def collect_intents(request: Request) -> set[Intent]:
     """Return the intents whose subject the question names, or all if it names none."""
-    names = request.attributes + request.attributes
-    intents = {intent for name in names for intent in INTENTS_BY_CONCEPT.get(name, ())}
+    intents = {
+        intent for name in request.attributes for intent in INTENTS_BY_ATTRIBUTE.get(name, ())
+    }
     if request.problem_codes or request.symptom_codes or request.group_code:
         intents.update(PROBLEM_INTENTS)
     if request.scheme_code:

@@ -1,18 +1,25 @@
 """Government schemes: what they give, who qualifies, how to apply and whom to call."""
 
 from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.facts import build_helpline_card
 from neerbhoomi.assistant.answers.fallbacks import build_call_centre_card, render_referral
 from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
-from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget
+from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
 from neerbhoomi.assistant.state import Request
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.general import Scheme, SchemeQuestion
 from neerbhoomi.localization.formatting import format_list
-from neerbhoomi.localization.sentences import capitalize_first, split_sentences
+from neerbhoomi.localization.sentences import capitalize_first
 
 SPOKEN_SCHEME_COUNT = 5
 LISTED_SCHEME_COUNT = 10
+ATTRIBUTES_BY_SECTION = {
+    "eligibility": ("eligibility",),
+    "application": ("application", "documents", "method", "location"),
+    "contact": ("contact", "office", "status"),
+    "benefit": ("benefit", "amount"),
+}
 
 
 def find_scheme(request: Request) -> tuple[Scheme | None, SchemeQuestion | None]:
@@ -42,9 +49,9 @@ def list_schemes(context: Context) -> Answer:
         "general.schemes.overview",
         schemes=format_list(context.language, names[:SPOKEN_SCHEME_COUNT]),
     )
-    if context.request.has_unknown_name:
+    if context.request.has_unknown_name or context.has_attribute("livestock"):
         return Answer(
-            [context.translate("general.schemes.unknown"), render_referral(context), overview],
+            [context.translate("general.schemes.unknown"), render_referral(context)],
             cards=[build_call_centre_card(context), card],
             is_answered=False,
         )
@@ -70,25 +77,28 @@ def answer_government_scheme(context: Context) -> Answer:
     rows = [context.build_row(label, text) for label, text in texts.items()]
     if scheme.website:
         rows.append(AnswerCardRow(label=context.translate("labels.website"), text=scheme.website))
+    asked = [
+        texts[key]
+        for key, names in ATTRIBUTES_BY_SECTION.items()
+        if context.request.has_any(*names)
+    ]
     if question:
         sentences = [context.get_text(question.answer)]
+    elif context.has_attribute("deadline"):
+        sentences = [context.translate("general.schemes.no_deadline")]
     else:
-        sentences = [
-            text for attribute, text in texts.items() if context.has_attribute(attribute)
-        ] or [split_sentences(texts[attribute])[0] for attribute in ("benefit", "application")]
-    if not sentences[0].startswith(name):
+        sentences = asked or [texts["benefit"], texts["application"]]
+    if name.lower() not in sentences[0].lower() and not context.request.is_follow_up:
         sentences[0] = f"{name}: {sentences[0]}"
+    helpline = context.translate("general.schemes.helpline", phone=scheme.phone)
+    if context.has_attribute("contact") and scheme.phone not in sentences[0]:
+        sentences[0] = f"{helpline} {sentences[0]}"
     source = format_sources(context, scheme.sources)
     return Answer(
-        [*sentences, context.translate("general.schemes.helpline", phone=scheme.phone)],
+        sentences,
         cards=[
             AnswerCard(kind="scheme", title=name, rows=tuple(rows), source=source),
-            AnswerCard(
-                kind="phone",
-                title=context.translate("labels.helpline"),
-                subtitle=scheme.phone,
-                target=AnswerCardTarget(screen="phone", phone=scheme.phone),
-            ),
+            build_helpline_card(context, scheme.phone),
         ],
         subject=name,
         reasons=[texts["benefit"], texts["eligibility"]],

@@ -1,12 +1,17 @@
 """Varieties, seed rate, seed treatment and spacing."""
 
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
-from neerbhoomi.assistant.answers.topics import answer_topic
-from neerbhoomi.assistant.answers.wording import choose_area, format_range, format_sources
+from neerbhoomi.assistant.answers.facts import answer_topic
+from neerbhoomi.assistant.answers.minor_crops import CONDITIONS, answer_without_guide
+from neerbhoomi.assistant.answers.wording import (
+    choose_area,
+    format_range,
+    format_sources,
+    list_area_notices,
+)
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard
-from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.assistant.understanding.words import split_words
 from neerbhoomi.knowledge_base.lookup import list_varieties
 from neerbhoomi.knowledge_base.models.crops import CropGuide
 from neerbhoomi.localization.formatting import format_list, format_quantity
@@ -20,11 +25,12 @@ def render_seed_rate(context: Context, guide: CropGuide) -> str:
     area_ha, area = choose_area(context)
     rate = guide.seed_rate
     unit = {"kg": "kilogram", "g": "gram", "setts": "sett", "plants": "plant"}[rate.unit]
-    return context.translate(
+    text = context.translate(
         "cultivation.seed.weight" if rate.unit in ("kg", "g") else "cultivation.seed.count",
         area=area,
         amount=format_range(context, rate.per_hectare, unit, area_ha),
     )
+    return " ".join([*list_area_notices(context), text])
 
 
 def render_rate_note(context: Context, guide: CropGuide) -> str | None:
@@ -46,10 +52,27 @@ def render_spacing(context: Context, guide: CropGuide) -> str:
     )
 
 
+def render_varieties(context: Context, guide: CropGuide) -> str:
+    names = list_varieties(guide, context.state_name)[:SPOKEN_VARIETY_COUNT]
+    varieties = format_list(context.language, names)
+    return context.translate("cultivation.seed.varieties", varieties=varieties)
+
+
+def render_variety_status(context: Context, name: str, varieties: list[str]) -> str:
+    is_listed = split_words(name) in map(split_words, varieties)
+    key = "cultivation.seed.listed_variety" if is_listed else "cultivation.seed.unknown_variety"
+    return context.translate(key, name=name)
+
+
 def answer_seed_variety(context: Context) -> Answer:
-    guide = context.guide
+    guide, request = context.guide, context.request
+    if request.has_any("location") and (answer := answer_topic(context, "buying_seed")):
+        return answer
     if guide is None:
-        return answer_topic(context, "sowing") or answer_without_guide(context)
+        general = (
+            answer_topic(context, "seed_treatment") if request.has_any("seed_treatment") else None
+        )
+        return general or answer_without_guide(context)
 
     varieties = list_varieties(guide, context.state_name)
     seed_rate = render_seed_rate(context, guide)
@@ -68,19 +91,20 @@ def answer_seed_variety(context: Context) -> Answer:
         ),
         source=format_sources(context, guide.sources),
     )
-    names = format_list(context.language, varieties[:SPOKEN_VARIETY_COUNT])
-    recommendation = context.translate("cultivation.seed.varieties", varieties=names)
+    recommendation = render_varieties(context, guide)
     sentences: list[str | None]
-    if context.has_attribute("seed_treatment"):
-        sentences = [treatment, seed_rate]
-    elif context.has_attribute("seed_rate"):
-        is_about_variety = "variety" in context.request.attributes
-        sentences = [seed_rate, recommendation if is_about_variety else rate_note, treatment]
-    elif context.request.has_condition or context.request.season_code:
-        sentences = [recommendation, context.translate("cultivation.seed.unknown_fit")]
-    elif "buying_seed" in context.request.topic_codes or context.has_attribute("location"):
-        summary = load_knowledge_base().topics["buying_seed"].facts[0].text
-        sentences = [context.get_text(summary), recommendation]
+    if request.has_any("seed_treatment"):
+        sentences = [treatment]
+    elif request.has_any("seed_rate") and request.has_any("variety"):
+        sentences = [f"{recommendation} {seed_rate}", rate_note]
+    elif request.has_any("seed_rate", "amount"):
+        sentences = [seed_rate, rate_note]
+    elif request.variety_name:
+        sentences = [
+            f"{render_variety_status(context, request.variety_name, varieties)} {recommendation}"
+        ]
+    elif request.has_any(*CONDITIONS) or request.season_code:
+        sentences = [f"{recommendation} {context.translate('cultivation.seed.unknown_fit')}"]
     else:
-        sentences = [recommendation, supplier]
+        sentences = [recommendation]
     return Answer(sentences, cards=[card], subject=card.title, suggestions=("seed_rate", "sowing"))

@@ -6,8 +6,12 @@ from datetime import timedelta
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_crop
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
-from neerbhoomi.assistant.answers.seed import render_rate_note, render_seed_rate, render_spacing
-from neerbhoomi.assistant.answers.topics import answer_topic
+from neerbhoomi.assistant.answers.seed import (
+    render_rate_note,
+    render_seed_rate,
+    render_spacing,
+    render_varieties,
+)
 from neerbhoomi.assistant.answers.wording import format_alternatives, format_sources
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
@@ -37,20 +41,28 @@ def build_period_row(context: Context, term: Term, period: SowingPeriod) -> Answ
 
 
 def answer_crop_choice(context: Context) -> Answer:
-    """List the crops whose sowing period is open or opens soon."""
+    """List the crops that are sown in the season or month named, or else within a month."""
+    month, season_code = context.request.month, context.request.season_code
+    day = context.today
+    if month and month != day.month:
+        day = day.replace(year=day.year + (month < day.month), month=month, day=1)
     choices = [
         (crop, period)
         for crop in load_knowledge_base().crops.values()
         if crop.duration_days
-        for period in list_sowing_periods(crop, context.state_name, context.today)[:1]
-        if period.start_date <= context.today + OPENING_SOON
+        for period in list_sowing_periods(crop, context.state_name, day)
+        if (
+            period.window.season.code == season_code
+            if season_code
+            else period.start_date <= day + OPENING_SOON
+        )
     ]
     if not choices:
         return ask_for_crop(context)
     # A period of the farmer's own region shows that the crop is grown there.
     choices.sort(key=lambda choice: (not choice[1].window.regions, not choice[1].is_open))
     choices = choices[:LISTED_CROP_COUNT]
-    names = [context.get_text(crop.name) for crop, _ in choices[:SPOKEN_CROP_COUNT]]
+    names = list(dict.fromkeys(context.get_text(crop.name) for crop, _ in choices))
     card = AnswerCard(
         kind="seed",
         title=context.translate("cultivation.sowing.choice_title"),
@@ -59,7 +71,8 @@ def answer_crop_choice(context: Context) -> Answer:
         source=format_sources(context, (item for crop, _ in choices for item in crop.sources)),
     )
     text = context.translate(
-        "cultivation.sowing.choice", crops=format_list(context.language, names)
+        f"cultivation.sowing.{'choice_then' if month or season_code else 'choice'}",
+        crops=format_list(context.language, names[:SPOKEN_CROP_COUNT]),
     )
     return Answer([text], cards=[card], subject=card.title)
 
@@ -88,19 +101,20 @@ def render_periods(
     return sentences
 
 
+def is_transplanted(guide: CropGuide) -> bool:
+    return guide.seed_rate.note is not None and "nursery" in guide.seed_rate.note.en
+
+
 def answer_sowing_date(context: Context) -> Answer:
-    if context.has_attribute("any_crop"):
+    guide, request = context.guide, context.request
+    is_open_choice = request.crop_code is None and (request.month or request.season_code)
+    if request.has_any("any_crop") or is_open_choice:
         return answer_crop_choice(context)
-    guide, topic_answer = context.guide, answer_topic(context, "sowing")
-    is_about_time = "time" in context.request.attributes
-    if topic_answer and not is_about_time:
-        return topic_answer
     if guide is None:
         return answer_without_guide(context)
 
     periods = list_sowing_periods(guide, context.state_name, context.today)
     seed_rate, spacing = render_seed_rate(context, guide), render_spacing(context, guide)
-    # It says when the dates are those of the nursery, so it must not be cut off.
     note = render_rate_note(context, guide)
     card = AnswerCard(
         kind="seed",
@@ -115,9 +129,17 @@ def answer_sowing_date(context: Context) -> Answer:
         source=format_sources(context, guide.sources),
     )
     dates = render_periods(context, guide, periods)
-    is_about_spacing = context.has_attribute("spacing") and not is_about_time
+    if request.has_any("spacing"):
+        sentences = [spacing, seed_rate]
+    elif request.has_any("method", "cultivation") and not request.has_any("time"):
+        sentences = [f"{dates[0]} {seed_rate}", spacing, render_varieties(context, guide)]
+    else:
+        # The note says when the dates are those of the nursery, so it must not be cut off.
+        sentences = (
+            [f"{dates[0]} {note or ''}".strip(), *dates[1:]] if is_transplanted(guide) else dates
+        )
     return Answer(
-        [spacing, seed_rate, *dates] if is_about_spacing else [*[*dates, seed_rate][:2], note],
+        sentences,
         cards=[card],
         subject=card.title,
         suggestions=("variety", "seed_treatment"),

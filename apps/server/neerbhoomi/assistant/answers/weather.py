@@ -7,7 +7,7 @@ from datetime import timedelta
 from neerbhoomi.advice.weather_outlook import list_field_warnings, render_warning_action
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
-from neerbhoomi.assistant.answers.topics import answer_topic
+from neerbhoomi.assistant.answers.past_rain import answer_past_rain
 from neerbhoomi.assistant.answers.wording import (
     WEATHER_SOURCE,
     format_day,
@@ -24,6 +24,7 @@ from neerbhoomi.weather.spray import MAX_FROST_C
 from neerbhoomi.weather.warnings import WarningType, WeatherWarning, get_action_date
 
 OUTLOOK_DAY_COUNT = 7
+MAX_DAY_COUNT = 31
 
 
 def list_days(context: Context, weather: FieldWeather, day_count: int) -> list[DayWeather]:
@@ -96,7 +97,7 @@ def render_rain_outlook(context: Context, days: Sequence[DayWeather]) -> str | N
     if len(days) <= 1:
         return None
     wettest_day = max(days, key=lambda day: day.rain_mm or 0)
-    tense = "past" if days[-1].date < context.today else "coming"
+    tense = "past" if days[0].date < context.today else "coming"
     period_key = "weather.period.next" if days[0].date == context.today else "weather.period.dated"
     return context.translate(
         f"weather.{tense}.{'wet' if wettest_day.rain_mm else 'dry'}",
@@ -149,54 +150,57 @@ def render_frost(context: Context, field: Field, weather: FieldWeather) -> str |
 def render_forecast(context: Context, field: Field, weather: FieldWeather) -> list[str | None]:
     if context.has_attribute("frost") and context.asked_date >= context.today:
         return [render_frost(context, field, weather)]
-    is_open_ended = context.has_attribute("rain") and context.request.day_count is None
-    day_count = OUTLOOK_DAY_COUNT if is_open_ended else context.request.day_count or 1
+    request = context.request
+    day_count = round(min(request.span_days or 0, MAX_DAY_COUNT)) or request.day_count
+    day_count = day_count or (OUTLOOK_DAY_COUNT if request.has_any("rain") else 1)
     days = list_days(context, weather, day_count)
-    if len(days) > 1:
-        temperatures = render_temperatures(context, days)
-        return [
-            render_rain_outlook(context, days),
-            render_first_warning(context, field, days),
-            temperatures and context.translate("weather.range", temperatures=temperatures),
-        ]
     if not days:
         return []
     day, week = days[0], list_days(context, weather, OUTLOOK_DAY_COUNT)
-    summary = context.translate(
-        "weather.past.day" if day.date < context.today else "weather.coming.day",
-        day=format_day(context, day.date),
-        conditions=render_conditions(context, day),
-    )
-    is_general = context.request.day_count is None and not context.has_attribute("wind")
-    detail = render_rain_outlook(context, week) if is_general else render_wind(context, day)
-    if context.request.depth_mm or (context.has_attribute("rain") and day.date < context.today):
-        detail = context.translate("weather.correct_rain")
-    return [summary, render_first_warning(context, field, week), detail]
+    if len(days) > 1:
+        temperatures = render_temperatures(context, days)
+        texts = [
+            render_rain_outlook(context, days),
+            temperatures and context.translate("weather.range", temperatures=temperatures),
+        ]
+        summary, detail = reversed(texts) if request.has_any("temperature") else texts
+    else:
+        summary = context.translate(
+            "weather.past.day" if day.date < context.today else "weather.coming.day",
+            day=format_day(context, day.date),
+            conditions=render_conditions(context, day),
+        )
+        detail = render_rain_outlook(context, week) if day.date == context.today else None
+    if request.has_any("wind"):
+        summary, detail = render_wind(context, day) or summary, summary
+    # A warning is part of the first item, so that it is never left for "more".
+    warning = render_first_warning(context, field, week if len(days) == 1 else days)
+    return [" ".join(filter(None, (summary, warning))), detail]
 
 
 def answer_weather(context: Context) -> Answer:
-    protection = answer_topic(context, "weather")
-    if protection and context.has_attribute("protection"):
-        return protection
-    field = context.field
+    field, request = context.field, context.request
     if field is None:
-        return protection or ask_for_field(context)
+        return ask_for_field(context)
+    is_past = (
+        request.is_past or request.has_any("season_total") or context.asked_date < context.today
+    )
+    if is_past and request.has_any("rain") and context.asked_date <= context.today:
+        return answer_past_rain(context, field)
     weather = load_field_weather(field, context.asked_date)
     sentences = render_forecast(context, field, weather)
     if not any(sentences):
         return answer_without_weather(context, weather)
 
     week = list_days(context, weather, OUTLOOK_DAY_COUNT)
-    names_place = context.has_attribute("place") and context.request.place_names
-    own_fields_only = context.translate("weather.own_fields_only") if names_place else None
+    is_elsewhere = request.market_name or request.state_name or context.named_town
     title = context.translate("weather.title")
     texts = {day: render_conditions(context, day).capitalize() for day in week}
     return Answer(
-        [own_fields_only, sentences[0], render_staleness(context, weather), *sentences[1:]],
-        cards=[
-            build_forecast_card(context, field, "weather", title, texts),
-            *(protection.cards if protection else ()),
-        ],
+        sentences,
+        warnings=[context.translate("weather.own_fields_only")] if is_elsewhere else (),
+        precaution=render_staleness(context, weather),
+        cards=[build_forecast_card(context, field, "weather", title, texts)],
         subject=title,
         reasons=[context.translate("weather.reason")],
         suggestions=("spray", "irrigation"),

@@ -3,17 +3,16 @@
 from dataclasses import replace
 
 from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.facts import answer_topic
 from neerbhoomi.assistant.answers.fallbacks import ask_for_crop, render_missing_product
 from neerbhoomi.assistant.answers.product_warnings import (
     render_remedy_precaution,
     render_remedy_warning,
 )
 from neerbhoomi.assistant.answers.remedies import render_remedy
-from neerbhoomi.assistant.answers.topics import build_topic_answer, list_topics
 from neerbhoomi.assistant.answers.wording import format_range, format_sources
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard
-from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.crops import Herbicide
 
 GENERAL_TOPIC_CODE = "weed_control"
@@ -52,12 +51,10 @@ def choose_herbicides(context: Context, herbicides: tuple[Herbicide, ...]) -> li
 
 def answer_weed_control(context: Context) -> Answer:
     guide = context.guide
-    topics = [topic for topic in list_topics(context, "weed") if topic.code != GENERAL_TOPIC_CODE]
-    if context.crop_code is None and not topics:
-        return ask_for_crop(context)
     if guide is None:
-        topic = topics[0] if topics else load_knowledge_base().topics[GENERAL_TOPIC_CODE]
-        answer = build_topic_answer(context, topic)
+        answer = answer_topic(context, GENERAL_TOPIC_CODE) if context.crop_code else None
+        if answer is None:
+            return ask_for_crop(context)
         return replace(answer, sentences=[*answer.sentences, render_missing_product(context)])
 
     practice = context.get_text(guide.weed_control.practice.text)
@@ -75,10 +72,6 @@ def answer_weed_control(context: Context) -> Answer:
         rows=(context.build_row("first", practice), *rows),
         source=format_sources(context, guide.sources),
     )
-    if topics:
-        answer = build_topic_answer(context, topics[0])
-        return replace(answer, cards=[*answer.cards, card])
-
     chosen = choose_herbicides(context, herbicides)
     advice = [render_herbicide(context, herbicide) for herbicide in chosen[:1]]
     precaution = None

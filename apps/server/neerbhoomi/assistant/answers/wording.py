@@ -85,12 +85,17 @@ def format_reference_area(context: Context) -> str:
 
 def choose_area(context: Context) -> tuple[float, str]:
     """Return the area named, or the field's, or the reference area: in hectares and in words."""
-    area_ha = context.request.area_ha or (
-        context.crop_field.area_ha if context.crop_field else None
-    )
-    if area_ha is None:
+    request, field = context.request, context.crop_field
+    area_ha = request.area_ha or (field.area_ha if field else None)
+    if area_ha is None or request.has_unknown_area:
         return get_reference_area_ha(context), format_reference_area(context)
-    return area_ha, format_area(context.preferences, area_ha)
+    unit = request.area_unit or context.user.area_unit
+    return area_ha, format_area(replace(context.preferences, area_unit=unit), area_ha)
+
+
+def list_area_notices(context: Context) -> list[str]:
+    """Return the notice that choose_area could not use the farmer's unit, if that is so."""
+    return [context.translate("general.unknown_area")] if context.request.has_unknown_area else []
 
 
 def format_source(context: Context, source: Source) -> str:

@@ -67,7 +67,7 @@ def categorize_mention(mention: Mention) -> str | None:
             return f"ingredient:{knowledge.ingredients[mention.code].kind}"
         case "topic":
             return f"topic:{knowledge.topics[mention.code].category}"
-        case "attribute" | "concept":
+        case "attribute":
             return f"{mention.kind}:{mention.code}"
         case "crop" | "symptom" | "scheme" | "banned_pesticide":
             return mention.kind

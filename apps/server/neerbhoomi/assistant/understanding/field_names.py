@@ -16,15 +16,15 @@ MIN_BARE_NAME_LENGTH = 3
 
 
 def collect_keys(sentence: Sentence, index: int) -> set[str]:
-    """Return the forms of a word, their consonants, and the digits of a number word."""
+    """Return the forms of a word, their consonants, and the code of a number or landmark."""
     forms = list_base_forms(sentence.original_words[index])
     consonants = {get_consonants(form) for form in forms}
-    digits = {
+    codes = {
         mention.code
         for mention in sentence.mentions
-        if mention.kind == "number" and index in mention.word_indices
+        if mention.kind in ("number", "landmark") and index in mention.word_indices
     }
-    return {*forms, *digits, *(f"~{key}" for key in consonants if len(key) >= MIN_CONSONANT_COUNT)}
+    return {*forms, *codes, *(f"~{key}" for key in consonants if len(key) >= MIN_CONSONANT_COUNT)}
 
 
 def is_same_word(name: Sentence, name_index: int, sentence: Sentence, index: int) -> bool:
@@ -57,10 +57,10 @@ def complete_name(name: str) -> str:
     return name if len(name) >= MIN_BARE_NAME_LENGTH else f"field {name}"
 
 
-def mark_field_name(
+def mark_field_names(
     sentence: Sentence, names_by_id: Mapping[UUID, str], parser: SentenceParser
 ) -> Sentence:
-    """Return sentence with a `field` mention for the longest of the names that it contains."""
+    """Return sentence with a `field` mention for each name that is not part of a longer one."""
     matches = [
         Mention("field", str(field_id), indices, is_exact=True)
         for field_id, name in names_by_id.items()
@@ -69,8 +69,11 @@ def mark_field_name(
         and not indices <= sentence.collect_word_indices("field_word")
         and indices.isdisjoint(sentence.collect_word_indices("quantity"))
     ]
-    if not matches:
-        return sentence
-    field = max(matches, key=lambda mention: len(mention.word_indices))
-    others = [item for item in sentence.mentions if not item.word_indices <= field.word_indices]
-    return replace(sentence, mentions=(*others, field))
+    fields = [
+        match
+        for match in matches
+        if not any(match.word_indices < other.word_indices for other in matches)
+    ]
+    field_indices = {index for field in fields for index in field.word_indices}
+    others = [item for item in sentence.mentions if not item.word_indices <= field_indices]
+    return replace(sentence, mentions=(*others, *fields))

@@ -7,7 +7,7 @@ from typing import NamedTuple
 from rapidfuzz.distance import Indel
 
 from neerbhoomi.assistant.understanding.spelling import get_consonants
-from neerbhoomi.assistant.understanding.words import list_base_forms, split_words
+from neerbhoomi.assistant.understanding.words import fold_letters, list_base_forms, split_words
 
 # "Yellow leaves" is also said as "the leaves are turning yellow".
 FREE_ORDER_KINDS = frozenset({"symptom", "scheme_question"})
@@ -25,17 +25,22 @@ FUNCTION_WORDS = frozenset(
 # "gram", and "yellow rust" hides the symptom "yellow".
 COMPETING_KINDS = (
     frozenset({"problem", "group", "symptom"}),
-    frozenset({"day", "two_way_day", "unit"}),
+    frozenset({"day", "two_way_day"}),
 )
-# "Green gram" is no green form of gram, மஞ்சள் is both turmeric and yellow, "cut worm" is not about
-# cutting, and "irrigated crop" is not about irrigating.
+# "Green gram" is no green form of gram, மஞ்சள் is both turmeric and yellow, "late blight" is not
+# about late sowing, and "Tamil Nadu" asks for no language.
 HIDDEN_KIND_PAIRS = {
     ("form", "crop"),
+    ("state", "crop"),
+    ("unit", "day"),
+    ("crop", "unit"),
     ("crop", "symptom"),
-    ("concept", "crop"),
-    ("concept", "problem"),
-    ("concept", "condition"),
+    ("attribute", "crop"),
+    ("attribute", "day"),
+    ("attribute", "problem"),
+    ("language", "state"),
 }
+STEM_MARK = "*"
 
 
 class Phrase(NamedTuple):
@@ -93,8 +98,13 @@ class Lexicon:
         """Index names, given as (kind, code, text)."""
         self._phrases_by_first_word: dict[str, dict[Phrase, None]] = defaultdict(dict)
         self._problems_by_consonants: dict[str, list[Phrase]] = defaultdict(list)
+        self._phrases_by_stem: dict[str, list[Phrase]] = defaultdict(list)
         self.words: dict[str, None] = {}
         for kind, code, text in names:
+            if text.endswith(STEM_MARK):
+                stem = fold_letters(text.strip().removesuffix(STEM_MARK))
+                self._phrases_by_stem[stem].append(Phrase(kind, code, (stem,)))
+                continue
             words = split_words(text)
             if kind in FREE_ORDER_KINDS:
                 words = tuple(word for word in words if word not in FUNCTION_WORDS)
@@ -117,7 +127,13 @@ class Lexicon:
         for form in sorted(list_base_forms(word)):
             yield from self._phrases_by_first_word.get(form, ())
 
+    def list_stem_phrases(self, word: str) -> list[Phrase]:
+        prefixes = (word[: length + 1] for length in range(len(word)))
+        return [phrase for prefix in prefixes for phrase in self._phrases_by_stem.get(prefix, ())]
+
     def _match_phrases(self, words: Sequence[str], start: int) -> Iterator[Mention]:
+        for phrase in self.list_stem_phrases(words[start]):
+            yield Mention(phrase.kind, phrase.code, frozenset({start}), False)
         for phrase in self._list_phrases(words[start]):
             match = match_in_any_order if phrase.kind in FREE_ORDER_KINDS else match_in_order
             if indices := match(phrase, words, start):

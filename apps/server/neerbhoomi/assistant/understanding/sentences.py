@@ -1,112 +1,142 @@
 """A sentence with the names and quantities that it contains."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Mapping
 from dataclasses import dataclass
 
 from neerbhoomi.assistant.understanding.lexicon import Lexicon, Mention
-from neerbhoomi.assistant.understanding.spelling import SpellingCorrector
+from neerbhoomi.assistant.understanding.quantities import Quantity, read_quantities
+from neerbhoomi.assistant.understanding.spelling import SpellingCorrector, get_word_frequency
 from neerbhoomi.assistant.understanding.vocabulary import list_names
-from neerbhoomi.assistant.understanding.words import is_numeral, split_words
+from neerbhoomi.assistant.understanding.words import fold_word, is_numeral, split_written_words
 
 MAX_WORD_COUNT = 80
-# Without a number, all but "and" mean one: "an hour", "per acre".
-NUMBER_JOINERS = split_words("and a an per prati प्रति")
-QUARTER = 0.25
+# About the 500 commonest words of a language, among which there are hardly any names of things.
+MIN_FUNCTION_WORD_FREQUENCY = 2e-4
+# The towns and goods in the examples occur less often than this.
+MIN_COMMON_WORD_COUNT = 2
+MIN_CONTENT_WORD_LENGTH = 3
+NAME_KINDS = ("crop", "problem", "group", "ingredient", "season")
 
 
 @dataclass(frozen=True)
 class Sentence:
+    written_words: tuple[str, ...]
     # Before spelling correction, which does not know the names of fields and markets.
     original_words: tuple[str, ...]
     words: tuple[str, ...]
     mentions: tuple[Mention, ...]
-    quantity_by_unit: dict[str, float]
-    unknown_word_indices: frozenset[int]
+    quantities: tuple[Quantity, ...]
+    content_word_indices: frozenset[int]
 
-    def list_codes(self, kind: str) -> list[str]:
+    def list_mentions(self, *kinds: str) -> list[Mention]:
+        return [mention for mention in self.mentions if mention.kind in kinds]
+
+    def list_codes(self, kind: str) -> tuple[str, ...]:
         """Return the codes of kind that are named: the longest name first, then the earliest."""
-        mentions = [mention for mention in self.mentions if mention.kind == kind]
-        mentions.sort(key=lambda mention: -len(mention.word_indices))
-        return list(dict.fromkeys(mention.code for mention in mentions))
+        mentions = sorted(self.list_mentions(kind), key=lambda item: -len(item.word_indices))
+        return tuple(dict.fromkeys(mention.code for mention in mentions))
 
     def find_code(self, kind: str) -> str | None:
         return next(iter(self.list_codes(kind)), None)
 
+    def find_code_at(self, kind: str, *indices: int) -> str | None:
+        """Return the code of kind at the first of indices that has one."""
+        mentions = self.list_mentions(kind)
+        codes = (item.code for index in indices for item in mentions if index in item.word_indices)
+        return next(codes, None)
+
     def collect_word_indices(self, *kinds: str) -> set[int]:
-        return {
-            index
-            for mention in self.mentions
-            if mention.kind in kinds
+        return {index for mention in self.list_mentions(*kinds) for index in mention.word_indices}
+
+    def is_corrected(self, mention: Mention) -> bool:
+        return any(
+            self.words[index] != self.original_words[index] for index in mention.word_indices
+        )
+
+    def list_unexplained_indices(self) -> list[int]:
+        explained_indices = {index for item in self.mentions for index in item.word_indices}
+        return sorted(self.content_word_indices - explained_indices)
+
+
+def is_false_inflection(mention: Mention, written_words: tuple[str, ...]) -> bool:
+    """A very common word is no inflection of a name: எல்லாம் (all) is not எள் (sesame)."""
+    return (
+        mention.kind in NAME_KINDS
+        and not mention.is_exact
+        and all(
+            get_word_frequency(written_words[index]) >= MIN_FUNCTION_WORD_FREQUENCY
             for index in mention.word_indices
-        }
+        )
+    )
 
 
-def combine_numbers(numbers: Sequence[float]) -> float:
-    """Return the value of adjacent numbers: "twenty five", "two and a half", "सवा दो"."""
-    *earlier_numbers, last = numbers
-    if not earlier_numbers:
-        # Alone, सवा and पौन are a quarter more and a quarter less than one.
-        return 1 + last if abs(last) == QUARTER else last
-    previous = earlier_numbers[-1]
-    is_compound = previous < 1 or last < 1 or (previous % 10 == 0 and last < 10)
-    return previous + last if is_compound else last
-
-
-def read_quantity(
-    words: Sequence[str], number_by_index: dict[int, float], unit_index: int
-) -> tuple[float, range] | None:
-    """Return the number before unit_index and the indices of its words."""
-    if unit_index > 0 and is_numeral(words[unit_index - 1]):
-        return float(words[unit_index - 1]), range(unit_index - 1, unit_index)
-    start = unit_index
-    while start > 0 and (start - 1 in number_by_index or words[start - 1] in NUMBER_JOINERS):
-        start -= 1
-    indices = range(start, unit_index)
-    if numbers := [number_by_index[index] for index in indices if index in number_by_index]:
-        return combine_numbers(numbers), indices
-    return (1, indices) if indices and words[unit_index - 1] != "and" else None
-
-
-def extract_quantities(
-    words: tuple[str, ...], mentions: list[Mention]
-) -> tuple[list[Mention], dict[str, float]]:
-    """Return mentions with each number and its unit joined, and the quantities by unit."""
-    number_by_index = {
-        min(mention.word_indices): float(mention.code)
-        for mention in mentions
-        if mention.kind == "number"
-    }
-    quantity_by_unit = {}
-    for unit in [mention for mention in mentions if mention.kind == "unit"]:
-        if quantity := read_quantity(words, number_by_index, min(unit.word_indices)):
-            value, number_indices = quantity
-            has_trailing_half = words[max(unit.word_indices) + 1 :][:3] == ("and", "a", "half")
-            quantity_by_unit[unit.code] = value + (0.5 if has_trailing_half else 0)
-            indices = unit.word_indices.union(number_indices)
-            # "50 gram" names no crop.
+def mark_quantities(mentions: list[Mention], quantities: tuple[Quantity, ...]) -> list[Mention]:
+    """Replace the mentions inside each quantity, since "50 gram" names no crop."""
+    for quantity in quantities:
+        if quantity.unit:
+            indices = frozenset(quantity.word_indices)
             mentions = [mention for mention in mentions if not mention.word_indices <= indices]
-            mentions.append(Mention("quantity", unit.code, indices, is_exact=True))
-    return mentions, quantity_by_unit
+            mentions.append(Mention("quantity", quantity.unit, indices, is_exact=True))
+    return mentions
 
 
 class SentenceParser:
-    def __init__(self, ordinary_words: Iterable[str]) -> None:
-        """ordinary_words are known to be spelt correctly, so "price" never becomes "rice"."""
+    def __init__(self, example_word_counts: Mapping[str, int]) -> None:
+        self._example_word_counts = example_word_counts
         self._lexicon = Lexicon(list_names())
-        self._corrector = SpellingCorrector([*self._lexicon.words, *ordinary_words])
+        self._corrector = SpellingCorrector([*self._lexicon.words, *example_word_counts])
+
+    def _correct_word(self, written_word: str) -> str:
+        """An everyday word is never corrected, or "bank" would become a farming term."""
+        word = fold_word(written_word)
+        is_correct = (
+            is_numeral(word)
+            or get_word_frequency(written_word)
+            or self._lexicon.list_stem_phrases(word)
+        )
+        return word if is_correct else self._corrector.correct_word(word)
+
+    def _split_compound(self, written_word: str) -> tuple[str, ...]:
+        is_unknown = (
+            written_word.isascii()
+            and written_word.isalpha()
+            and not get_word_frequency(written_word)
+            and not self._corrector.is_known(self._correct_word(written_word))
+        )
+        return self._corrector.split_compound(written_word) if is_unknown else (written_word,)
+
+    def _is_content_word(self, written_word: str, word: str) -> bool:
+        return (
+            len(word) >= MIN_CONTENT_WORD_LENGTH
+            and not is_numeral(word)
+            and get_word_frequency(written_word) < MIN_FUNCTION_WORD_FREQUENCY
+            and self._example_word_counts.get(word, 0) < MIN_COMMON_WORD_COUNT
+        )
 
     def parse_text(self, text: str) -> Sentence:
-        original_words = split_words(text)[:MAX_WORD_COUNT]
-        words = tuple(
-            word if is_numeral(word) else self._corrector.correct_word(word)
-            for word in original_words
+        written_words = tuple(
+            part
+            for word in split_written_words(text)[:MAX_WORD_COUNT]
+            for part in self._split_compound(word)
         )
-        mentions, quantity_by_unit = extract_quantities(
-            words, self._lexicon.find_mentions(words, original_words)
-        )
-        unknown_indices = frozenset(
+        original_words = tuple(map(fold_word, written_words))
+        words = tuple(map(self._correct_word, written_words))
+        mentions = [
+            mention
+            for mention in self._lexicon.find_mentions(words, original_words)
+            if not is_false_inflection(mention, written_words)
+        ]
+        quantities = tuple(read_quantities(words, mentions))
+        content_indices = frozenset(
             index
             for index, word in enumerate(words)
-            if not is_numeral(word) and not self._corrector.is_known(word)
+            if self._is_content_word(written_words[index], word)
         )
-        return Sentence(original_words, words, tuple(mentions), quantity_by_unit, unknown_indices)
+        return Sentence(
+            written_words,
+            original_words,
+            words,
+            tuple(mark_quantities(mentions, quantities)),
+            quantities,
+            content_indices,
+        )

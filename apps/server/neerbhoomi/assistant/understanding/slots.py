@@ -1,73 +1,81 @@
 """Fills a request's slots from a sentence."""
 
+import re
 from datetime import date
 from itertools import pairwise
 from uuid import UUID
 
-from neerbhoomi.agronomy.durations import DAYS_PER_YEAR
 from neerbhoomi.assistant.state import Request
-from neerbhoomi.assistant.understanding.interpreter import load_interpreter
-from neerbhoomi.assistant.understanding.sentences import Sentence
+from neerbhoomi.assistant.understanding.sentences import MIN_CONTENT_WORD_LENGTH, Sentence
+from neerbhoomi.assistant.understanding.times import (
+    read_clock_range_minutes,
+    read_dates,
+    read_duration_minutes,
+    read_period,
+    read_span_days,
+    sum_quantities,
+)
 from neerbhoomi.assistant.understanding.words import is_numeral, split_words
 from neerbhoomi.localization import AreaUnit
 from neerbhoomi.localization.preferences import ACRES_PER_HECTARE, UNITS_PER_ACRE
 
-DAYS_PER_WEEK = 7
-MAX_DAY_COUNT = 366
 MAX_AREA_HA = 1000
-MINUTES_BY_UNIT = {"hour": 60.0, "minute": 1.0}
 MILLIMETRES_BY_UNIT = {"millimetre": 1.0, "centimetre": 10.0, "inch": 25.4}
-DAYS_BY_AGE_UNIT = {"year_of_age": DAYS_PER_YEAR, "month_of_age": DAYS_PER_YEAR / 12}
-MIN_PLACE_NAME_LENGTH = 3
 MAX_NAME_DISTANCE = 2
-CROP_POSTPOSITIONS = tuple(
-    map(split_words, ("me", "mein", "ki fasal", "ki kheti", "में", "की फसल", "की खेती", "la"))
+# In a clause of so few words, every word matters.
+MAX_KEYWORD_COUNT = 6
+SUBJECT_POSTPOSITIONS = frozenset(split_words("me mein mai main ka ki ke में का की के la ku"))
+SUBJECT_PREPOSITIONS = frozenset({"in", "of", "on", "for", "about"})
+VERB_ENDING_PATTERN = re.compile(
+    "(ing|ed|ly|ना|ने|नी|ता|ते|ती|गा|गी|गे|ें|एं|ऊं|ूं|या|ओ|ुं|"
+    "ும்|மா|ாம்|ங்க|து|தா|ேன்|ோம்|ச்சு|ச்சா|க்க|ட்டு|ன்னு|num|numa|lama|uthu|udhu|nga|chu)$"
 )
+VARIETY_PATTERN = re.compile(r"\b([a-z]{1,5}|\S*[\u0900-\u0bff]) (\d{1,5})\b(?!\.)")
+BROADER_ATTRIBUTES = {
+    "fertilizer": {"urea", "dap", "potash", "npk", "basal", "top_dressing"},
+    "micronutrient": {"zinc", "boron", "iron"},
+    "attack": {"pest", "disease"},
+    "water": {"irrigating"},
+    "weed": {"grasses", "broadleaf"},
+    "seed": {"seed_rate", "seed_treatment"},
+}
+COMBINED_ATTRIBUTES = {
+    "seed_rate": {"seed", "amount"},
+    "seed_treatment": {"seed", "control"},
+}
 
 
-def sum_quantities(sentence: Sentence, factor_by_unit: dict[str, float]) -> float | None:
-    quantities = sentence.quantity_by_unit
-    return sum(quantities.get(unit, 0) * factor for unit, factor in factor_by_unit.items()) or None
+def list_attributes(sentence: Sentence) -> tuple[str, ...]:
+    named = sentence.list_codes("attribute")
+    broader = (name for name, parts in BROADER_ATTRIBUTES.items() if not parts.isdisjoint(named))
+    combined = (name for name, parts in COMBINED_ATTRIBUTES.items() if parts.issubset(named))
+    return tuple(dict.fromkeys((*named, *broader, *combined)))
 
 
-def read_area_ha(sentence: Sentence, bighas_per_acre: float | None) -> float | None:
-    """Return None for bighas unless the farmer has confirmed their size, which varies fourfold."""
+def read_area(sentence: Sentence, bighas_per_acre: float | None) -> Request:
+    """Bighas give an area only if the farmer has set their size, which varies fourfold."""
     units_per_acre = UNITS_PER_ACRE | ({AreaUnit.BIGHA: bighas_per_acre} if bighas_per_acre else {})
-    area_ha = sum_quantities(
-        sentence, {unit: 1 / (count * ACRES_PER_HECTARE) for unit, count in units_per_acre.items()}
-    )
-    return area_ha if area_ha and area_ha <= MAX_AREA_HA else None
-
-
-def read_days(sentence: Sentence, today: date, is_past: bool) -> tuple[int, int] | None:
-    """Return the first day named, as an offset from today, and the number of days."""
-    if code := sentence.find_code("day"):
-        offset, count = code.split(":")
-        return int(offset), int(count)
-    if code := sentence.find_code("two_way_day"):
-        return -int(code) if is_past else int(code), 1
-    if code := sentence.find_code("weekday"):
-        difference = int(code) - today.weekday()
-        return -(-difference % DAYS_PER_WEEK) if is_past else difference % DAYS_PER_WEEK, 1
-    day_count = int(sentence.quantity_by_unit.get("day", 0))
-    if 0 < day_count <= MAX_DAY_COUNT:
-        return -day_count if is_past else 0, day_count
-    return None
+    areas = [(item.value, item.unit) for item in reversed(sentence.quantities)]
+    # ஏக்கருக்கு is "per acre".
+    areas += [(1, code) for code in sentence.list_codes("unit") if code in ("acre", "bigha")]
+    for count, unit in areas:
+        if unit in units_per_acre:
+            area_ha = count / (units_per_acre[AreaUnit(unit)] * ACRES_PER_HECTARE)
+            if 0 < area_ha <= MAX_AREA_HA:
+                return Request(area_ha=area_ha, area_unit=AreaUnit(unit))
+        elif unit in ("bigha", "local_area"):
+            return Request(has_unknown_area=True)
+    return Request()
 
 
 def list_place_names(sentence: Sentence) -> tuple[str, ...]:
-    explained_indices = {
-        index
-        for mention in sentence.mentions
-        for index in mention.word_indices
-        if sentence.words[index] == sentence.original_words[index]
-    }
+    """Return the words and pairs that can name a town, also those that were corrected."""
+    unexplained_indices = sentence.list_unexplained_indices()
     words_by_index = {
         index: word
         for index, word in enumerate(sentence.original_words)
-        if len(word) >= MIN_PLACE_NAME_LENGTH
-        and not (index in explained_indices or is_numeral(word))
-        and not load_interpreter().is_common_word(word)
+        if index in unexplained_indices
+        or (word != sentence.words[index] and len(word) > MIN_CONTENT_WORD_LENGTH)
     }
     pairs = [
         f"{words_by_index[first]} {words_by_index[second]}"
@@ -77,64 +85,125 @@ def list_place_names(sentence: Sentence) -> tuple[str, ...]:
     return (*words_by_index.values(), *pairs)
 
 
-def has_unknown_name(sentence: Sentence) -> bool:
-    """Return whether an unknown word stands beside "disease", "scheme" or the like."""
-    return any(
-        abs(index - unknown_index) <= MAX_NAME_DISTANCE
-        for mention in sentence.mentions
-        if mention.kind == "concept" and mention.code in ("attack", "scheme")
+def list_unexplained_nouns(sentence: Sentence) -> list[int]:
+    return [
+        index
+        for index in sentence.list_unexplained_indices()
+        if not VERB_ENDING_PATTERN.search(sentence.written_words[index])
+    ]
+
+
+def find_word_beside(sentence: Sentence, *attributes: str) -> str | None:
+    """Return the unexplained noun nearest to a word such as "disease", "scheme" or "mandi"."""
+    distances = [
+        (abs(index - noun_index), sentence.written_words[noun_index])
+        for mention in sentence.list_mentions("attribute")
+        if mention.code in attributes
         for index in mention.word_indices
-        for unknown_index in sentence.unknown_word_indices
+        for noun_index in list_unexplained_nouns(sentence)
+    ]
+    distance, word = min(distances, default=(0, None))
+    return word if distance <= MAX_NAME_DISTANCE else None
+
+
+def find_unknown_subject(sentence: Sentence) -> str | None:
+    """Return an unexplained noun that the answer can depend on, as in "aphids in quinoa"."""
+    words, indices = sentence.words, list_unexplained_nouns(sentence)
+    keyword_count = len(words) - len(sentence.collect_word_indices("filler"))
+    for index in indices:
+        following, previous = words[index + 1 :][:1], words[:index][-1:]
+        is_at_edge = index <= 1 or index >= len(words) - 2
+        has_subject_position = not (
+            SUBJECT_POSTPOSITIONS.isdisjoint(following)
+            and SUBJECT_PREPOSITIONS.isdisjoint(previous)
+        )
+        if keyword_count <= MAX_KEYWORD_COUNT or (has_subject_position and is_at_edge):
+            end = index + 1 + (index + 1 in indices)
+            return " ".join(sentence.written_words[index:end])
+    return None
+
+
+def find_variety_name(sentence: Sentence) -> str | None:
+    """Return a word and a bare number, such as "RNR 15048"."""
+    explained_indices = sentence.collect_word_indices("attribute", "month", "topic", "filler")
+    for _, unit, indices in sentence.quantities:
+        name = " ".join(sentence.written_words[max(0, indices.start - 1) : indices.stop])
+        if (
+            not unit
+            and indices.start - 1 not in explained_indices
+            and VARIETY_PATTERN.fullmatch(name)
+        ):
+            return name.upper()
+    return None
+
+
+def list_crop_codes(sentence: Sentence) -> list[str]:
+    """Prefer crops that are not part of a pest's name, as in "tobacco caterpillar on soybean"."""
+    name_indices = sentence.collect_word_indices("problem", "symptom", "topic")
+    crops = sentence.list_mentions("crop")
+    crops = [mention for mention in crops if not mention.word_indices <= name_indices] or crops
+    crops = [mention for mention in crops if not sentence.is_corrected(mention)] or crops
+    return list(dict.fromkeys(mention.code for mention in crops))
+
+
+def find_scheme_code(sentence: Sentence) -> str | None:
+    """Of two schemes, prefer the one whose question is asked."""
+    asked_codes = {code.partition(".")[0] for code in sentence.list_codes("scheme_question")}
+    return max(sentence.list_codes("scheme"), key=asked_codes.__contains__, default=None)
+
+
+def has_unread_number(sentence: Sentence, today: date) -> bool:
+    """Return whether a numeral is no part of a date, a duration or a quantity."""
+    name_indices = sentence.collect_word_indices("field", "crop", "topic")
+    bare_count = sum(
+        unit in ("", "ordinal") and is_numeral(sentence.words[indices.start])
+        for _, unit, indices in sentence.quantities
+        if indices.start not in name_indices
     )
-
-
-def has_unknown_crop(sentence: Sentence) -> bool:
-    """Return whether an unknown word has the crop's position: "kangni me ...", "... in quinoa"."""
-    if sentence.collect_word_indices("crop", "field"):
-        return False
-    words, unknown_indices = sentence.words, sentence.unknown_word_indices
-    is_first_word = 0 in unknown_indices and any(
-        words[1 : 1 + len(postposition)] == postposition for postposition in CROP_POSTPOSITIONS
-    )
-    is_last_word = len(words) - 1 in unknown_indices and words[-2:-1] == ("in",)
-    return is_first_word or is_last_word
-
-
-def find_crop_code(sentence: Sentence) -> str | None:
-    """Prefer a crop that is not part of a pest's name, as in "tobacco caterpillar on soybean"."""
-    problem_indices = sentence.collect_word_indices("problem", "symptom", "topic")
-    crops = [mention for mention in sentence.mentions if mention.kind == "crop"]
-    crops.sort(key=lambda mention: mention.word_indices <= problem_indices)
-    return crops[0].code if crops else None
+    date_count = len(list(read_dates(sentence, today, is_past=True)))
+    return bare_count > date_count and read_clock_range_minutes(sentence) is None
 
 
 def extract_slots(
     sentence: Sentence, today: date, *, is_past: bool, bighas_per_acre: float | None
 ) -> Request:
     field_code = sentence.find_code("field")
-    day_offset, day_count = read_days(sentence, today, is_past) or (None, None)
-    return Request(
-        field_id=UUID(field_code) if field_code else None,
-        crop_code=find_crop_code(sentence),
-        form_codes=tuple(sentence.list_codes("form")),
-        problem_codes=tuple(sentence.list_codes("problem")),
-        group_code=sentence.find_code("group"),
-        symptom_codes=tuple(sentence.list_codes("symptom")),
-        ingredient_code=sentence.find_code("ingredient"),
-        banned_pesticide_code=sentence.find_code("banned_pesticide"),
-        scheme_code=sentence.find_code("scheme") or sentence.find_code("subsidized_item"),
-        scheme_question_codes=tuple(sentence.list_codes("scheme_question")),
-        topic_codes=tuple(sentence.list_codes("topic")),
-        season_code=sentence.find_code("season"),
-        attributes=(*sentence.list_codes("attribute"), *sentence.list_codes("concept")),
-        day_offset=day_offset,
-        day_count=day_count,
-        area_ha=read_area_ha(sentence, bighas_per_acre),
-        plant_age_days=sum_quantities(sentence, DAYS_BY_AGE_UNIT),
-        duration_minutes=sum_quantities(sentence, MINUTES_BY_UNIT),
-        depth_mm=sum_quantities(sentence, MILLIMETRES_BY_UNIT),
-        has_unknown_name=has_unknown_name(sentence),
-        has_unknown_crop=has_unknown_crop(sentence),
-        has_condition=sentence.find_code("condition") is not None,
-        place_names=list_place_names(sentence),
-    )
+    day_offset, day_count = read_period(sentence, today, is_past=is_past) or (None, None)
+    slots = {
+        "field_id": UUID(field_code) if field_code else None,
+        "crop_code": next(iter(list_crop_codes(sentence)), None),
+        "form_codes": sentence.list_codes("form"),
+        "problem_codes": sentence.list_codes("problem"),
+        "group_code": sentence.find_code("group"),
+        "symptom_codes": sentence.list_codes("symptom"),
+        "ingredient_code": sentence.find_code("ingredient"),
+        "banned_pesticide_code": sentence.find_code("banned_pesticide"),
+        "scheme_code": find_scheme_code(sentence),
+        "scheme_question_codes": sentence.list_codes("scheme_question"),
+        "topic_codes": sentence.list_codes("topic"),
+        "variety_name": find_variety_name(sentence),
+        "attributes": list_attributes(sentence),
+        "state_name": sentence.find_code("state"),
+        "place_names": list_place_names(sentence),
+        "market_name": find_word_beside(sentence, "market", "place"),
+        "season_code": sentence.find_code("season"),
+        "month": sentence.find_code("month"),
+        "is_past": is_past,
+        "day_offset": day_offset,
+        "day_count": day_count,
+        "span_days": read_span_days(sentence),
+        "duration_minutes": read_duration_minutes(sentence),
+        "depth_mm": sum_quantities(sentence, MILLIMETRES_BY_UNIT),
+        "weight_kg": sum_quantities(sentence, {"kilogram": 1}),
+        "bag_count": sum_quantities(sentence, {"bag": 1}),
+        "soil_feel": sentence.find_code("soil_feel"),
+        "rain_size": sentence.find_code("rain_size"),
+        "language": sentence.find_code("language"),
+        "unexplained_words": [
+            sentence.written_words[index] for index in list_unexplained_nouns(sentence)
+        ],
+        "unknown_subject": find_unknown_subject(sentence),
+        "has_unknown_name": bool(find_word_beside(sentence, "pest", "disease", "attack", "scheme")),
+        "has_unread_number": has_unread_number(sentence, today),
+    }
+    return Request.model_validate(slots).merge_slots(read_area(sentence, bighas_per_acre))

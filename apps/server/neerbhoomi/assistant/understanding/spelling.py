@@ -7,9 +7,11 @@ from functools import lru_cache
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA, Indel
+from wordfreq import get_frequency_dict
 
 from neerbhoomi.assistant.understanding.words import WORD_CACHE_SIZE, list_base_forms
 from neerbhoomi.gazetteer.places import build_name_keys
+from neerbhoomi.localization import Language
 from neerbhoomi.localization.transliteration import REPEATED_LETTER_PATTERN
 
 # Romanized Hindi and Tamil have no standard spelling: phool, fool and ful are one word.
@@ -20,6 +22,8 @@ MIN_RESPELT_LENGTH = 3
 MIN_CORRECTED_LENGTH = 5
 MIN_SOUND_ALIKE_SIMILARITY = 0.82
 MIN_LENGTH_FOR_TWO_EDITS = 9
+MIN_COMPOUND_PART_LENGTH = 4
+JOINED_WORDS = ("in", "of", "on", "the", "for", "me")
 VOWEL_REMOVAL = str.maketrans("", "", "aiuy")
 
 get_word_keys = lru_cache(maxsize=WORD_CACHE_SIZE)(build_name_keys)
@@ -28,6 +32,13 @@ get_word_keys = lru_cache(maxsize=WORD_CACHE_SIZE)(build_name_keys)
 @lru_cache(maxsize=WORD_CACHE_SIZE)
 def get_consonants(word: str) -> str:
     return get_word_keys(word).phonetic.translate(VOWEL_REMOVAL)
+
+
+def get_word_frequency(written_word: str) -> float:
+    """Return the share of written_word in general text, or 0 below one in a million words."""
+    return max(
+        get_frequency_dict(language, "small").get(written_word, 0.0) for language in Language
+    )
 
 
 def simplify_spelling(word: str) -> str:
@@ -60,6 +71,18 @@ class SpellingCorrector:
         if len(word) < MIN_CORRECTED_LENGTH or self.is_known(word):
             return word
         return self._find_sound_alike(word) or self._find_edit_distance_match(word) or word
+
+    def split_compound(self, word: str) -> tuple[str, ...]:
+        """Return the two known words that a missing space has joined, as in "inpaddy"."""
+        for index in range(1, len(word)):
+            parts = word[:index], word[index:]
+            if all(
+                part in JOINED_WORDS
+                or (len(part) >= MIN_COMPOUND_PART_LENGTH and self.is_known(part))
+                for part in parts
+            ):
+                return parts
+        return (word,)
 
     def _find_sound_alike(self, word: str) -> str | None:
         spelling, phonetic_key = get_word_keys(word)

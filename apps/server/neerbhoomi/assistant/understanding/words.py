@@ -6,6 +6,7 @@ Names are matched in their own script, because romanization makes different word
 
 import re
 import unicodedata
+from collections.abc import Iterable
 from functools import lru_cache
 
 WORD_CACHE_SIZE = 50_000
@@ -14,7 +15,10 @@ MIN_STEM_LENGTH = 2
 # \w leaves out the vowel signs of Devanagari and Tamil.
 WORD_PATTERN = re.compile(r"\d+(?:\.\d+)?|[a-z]+|[\u0900-\u0963]+|[\u0b82-\u0bd7]+")
 # Letters that writers and speech recognizers confuse, and marks that they leave out.
-FOLDED_LETTERS = str.maketrans("ँीूईऊशषணநறளழ", "ंिुइउससனனரலல", "\u093c\u200c\u200d'’")
+FOLDED_LETTERS = str.maketrans("ँीूईऊशषணநறளழ", "ंिुइउससனனரலல", "\u093c")
+SILENT_MARKS = str.maketrans("", "", "\u200c\u200d'’")
+# Not a fertilizer grade such as 12:32:16.
+CLOCK_PATTERN = re.compile(r"(?<![\d:])(\d\d?):([0-5][05])(?![\d:])")
 # Tamil repeats the next word's first consonant at the end of a word.
 SANDHI_PATTERN = re.compile("(?<=...)[கசதப]்$")
 
@@ -47,7 +51,11 @@ INFLECTIONS = [
         ("ियां|ियों", ["ी", "ा"]),
         ("ों|ें|ओं|एं", ["", "ा"]),
         ("(?<=..)(ना|ने|ता|ते|ती|कर|ऊं|यें)", [""]),
-        (TAMIL_NOUN_SUFFIX, ["", "்", "ு", "ம்"]),
+        (TAMIL_NOUN_SUFFIX, ["", "்", "ு"]),
+        (f"(?=த்த|ங்கள){TAMIL_NOUN_SUFFIX}|த்த", ["ம்"]),
+        # Speech adds a polite ங்க, and drops a final ஐ: மழை becomes மழ.
+        ("ு?ங்க", ["", "்", "ு"]),
+        ("(?<=[க-ஹ])(க்கு|யில|ங்க)?", ["ை"]),
         ("(?<=...)(த்தார்|க்காய்|ப்பழ|ச்செடி|ப்பயிர|த்தோட்ட|க்கன்ற|வயல|மர[மத]).*", [""]),
         (f"(?<=...)({TAMIL_VERB_SUFFIX})", ["", "்", "ு"]),
     )
@@ -57,9 +65,21 @@ ANY_SUFFIX_PATTERN = re.compile(
 )
 
 
+def split_written_words(text: str) -> tuple[str, ...]:
+    """Return the words as they are spelt in text, except that 1:30 becomes 1.5."""
+    text = unicodedata.normalize("NFKC", text).lower().translate(SILENT_MARKS)
+    text = CLOCK_PATTERN.sub(lambda match: f"{int(match[1]) + int(match[2]) / 60:.4f}", text)
+    return tuple(
+        word[:MAX_WORD_LENGTH] for word in WORD_PATTERN.findall(text) if fold_letters(word[0])
+    )
+
+
+def fold_word(word: str) -> str:
+    return SANDHI_PATTERN.sub("", fold_letters(word))
+
+
 def split_words(text: str) -> tuple[str, ...]:
-    words = WORD_PATTERN.findall(fold_letters(text))
-    return tuple(SANDHI_PATTERN.sub("", word[:MAX_WORD_LENGTH]) for word in words)
+    return tuple(map(fold_word, split_written_words(text)))
 
 
 @lru_cache(maxsize=WORD_CACHE_SIZE)
@@ -71,6 +91,13 @@ def list_base_forms(word: str) -> frozenset[str]:
             if pattern.fullmatch(word, match.start()):
                 forms.update(word[: match.start()] + ending for ending in endings)
     return frozenset(forms)
+
+
+def collect_name_forms(names: Iterable[str]) -> set[str]:
+    """Only Tamil attaches case endings to a town's name."""
+    return {
+        form for name in names for form in ([name] if name.isascii() else list_base_forms(name))
+    }
 
 
 def is_numeral(word: str) -> bool:

@@ -22,7 +22,7 @@ export function useOpenCall(): (params: CallParams) => void {
 
 interface CallRoute {
   options: CallOptions;
-  fieldName: string | undefined;
+  getFieldName: (fieldId: string | undefined) => string | undefined;
   buildOptions: (params: CallParams) => CallOptions;
   replaceCall: (options: CallOptions) => void;
 }
@@ -48,7 +48,7 @@ export function useCallRoute(): CallRoute {
 
   return {
     options,
-    fieldName: query.data?.find(({ id }) => id === options.fieldId)?.name,
+    getFieldName: (fieldId) => query.data?.find(({ id }) => id === fieldId)?.name,
     buildOptions,
     replaceCall: setOptions,
   };

@@ -14,10 +14,11 @@ export function CallScreen() {
   const navigation = useNavigation();
   const showToast = useToast();
   const isFocused = useIsFocused();
-  const { options, fieldName, buildOptions, replaceCall } = useCallRoute();
+  const { options, getFieldName, buildOptions, replaceCall } = useCallRoute();
   const call = useCall(options);
   const endReason = useValue(() => call?.state$.endReason.get());
-  const title = fieldName ?? t("common:tabs.assistant");
+  const fieldId = useValue(() => call?.state$.fieldId.get()) ?? options.fieldId;
+  const title = getFieldName(fieldId) ?? t("common:tabs.assistant");
 
   useEffect(() => {
     isCallHidden$.set(!isFocused && !endReason);

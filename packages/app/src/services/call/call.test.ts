@@ -112,6 +112,16 @@ test("a reconnection resumes the conversation in the language last spoken", asyn
   ]);
 });
 
+test("a reconnection resumes the conversation on the field last named", async () => {
+  const { server, listSent } = await createCall();
+  server.emit("caption", buildCaption("answer", { selectedFieldId: "river" }));
+
+  server.emit("disconnect");
+  server.emit("connect");
+
+  expect(listSent("call:start")).toMatchObject([{ fieldId: "river" }]);
+});
+
 test.each([
   { outcome: "lost", turns: [], sendCount: 2 },
   { outcome: "stored", turns: [buildCaption("question")], sendCount: 1 },

@@ -43,7 +43,7 @@ export function startCall(
   service: CallAudioService,
   options: CallOptions,
 ): Call {
-  const state$ = createCallState(options.language);
+  const state$ = createCallState(options.language, options.fieldId);
   const isActive = () => state$.phase.peek() === "active";
   const isEnded = () => state$.phase.peek() === "ended";
   const hasStarted = () => state$.startedAt.peek() !== null;
@@ -148,10 +148,11 @@ export function startCall(
   }
 
   function handleCaption(caption: Caption): void {
-    const { captions, pendingQuestion } = state$.peek();
+    const { captions, fieldId, pendingQuestion } = state$.peek();
     state$.assign({
       captions: addCaption(captions, caption),
       language: caption.language,
+      fieldId: (caption.isFinal ? caption.selectedFieldId : null) ?? fieldId,
       pendingQuestion: caption.role === "user" ? null : pendingQuestion,
       hasLostAudio: false,
       error: null,
@@ -189,8 +190,8 @@ export function startCall(
   }
 
   socket.on("connect", () => {
-    const { conversationId, fieldId } = options;
-    const { language, hasLostAudio } = state$.peek();
+    const { conversationId } = options;
+    const { language, fieldId, hasLostAudio } = state$.peek();
     socket.emit("call:start", {
       conversationId,
       fieldId,

@@ -19,6 +19,8 @@ export interface CallState {
   /** Whether the reason is shown. It is not, once the farmer has sent a question. */
   hasTextChatNotice: boolean;
   language: Language;
+  /** The field that a question is about unless it names another, which then replaces it. */
+  fieldId: string | undefined;
   isMuted: boolean;
   isSpeakerOn: boolean;
   isHalfDuplex: boolean;
@@ -42,13 +44,14 @@ export interface CallState {
   level: number;
 }
 
-export function createCallState(language: Language): Observable<CallState> {
+export function createCallState(language: Language, fieldId?: string): Observable<CallState> {
   return observable<CallState>({
     phase: "connecting",
     endReason: null,
     textChatReason: null,
     hasTextChatNotice: true,
     language,
+    fieldId,
     isMuted: false,
     isSpeakerOn: true,
     isHalfDuplex: false,

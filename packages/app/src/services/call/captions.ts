@@ -18,7 +18,7 @@ export function restoreCaptions(
   if (turns.length === 0) return captions.slice(0, 1);
   return turns.map((turn) => {
     const suggestions = captions.find(({ id }) => id === turn.id)?.suggestions ?? [];
-    return { ...turn, isFinal: true, suggestions };
+    return { ...turn, isFinal: true, suggestions, selectedFieldId: null };
   });
 }
 

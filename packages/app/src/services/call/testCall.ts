@@ -18,6 +18,7 @@ export function buildCaption(id: string, changes: Partial<Caption> = {}): Captio
     isFinal: true,
     cards: [],
     suggestions: [],
+    selectedFieldId: null,
     ...changes,
   };
 }

@@ -11,6 +11,10 @@ growth:
     en: The last reliable image is of {date}, and the crop may have changed since.
     hi: आखिरी भरोसेमंद तस्वीर {date} की है, तब से फसल बदल सकती है।
     ta: கடைசியாகக் கிடைத்த நம்பகமான படம் {date} அன்று எடுத்தது; அதன் பிறகு பயிர் மாறியிருக்கலாம்.
+  image_age:
+    en: The last clear image of {field} is of {date}, {age} ago.
+    hi: '{field} की आखिरी साफ़ तस्वीर {date} की है, यानी {age} पुरानी।'
+    ta: '{field} கடைசியாகத் தெளிவாகத் தெரிந்த படம் {age} முன்பு, {date} அன்று எடுத்தது.'
   age:
     en: The {crop} was sown or planted {age} ago.
     hi: '{crop} की बुवाई या रोपाई को {age} हो गए हैं।'
@@ -82,6 +86,10 @@ sowing:
     en: Now or within a month, it is the time to sow {crops}. Choose by your water and your market.
     hi: 'अभी या महीने भर में इनकी बुवाई का समय है: {crops}। अपना पानी और मंडी देखकर चुनें।'
     ta: 'இப்போது அல்லது ஒரு மாதத்துக்குள் விதைக்கக்கூடியவை: {crops}. உங்கள் தண்ணீர் வசதியையும் சந்தையையும் பார்த்துத் தேர்ந்தெடுங்கள்.'
+  choice_then:
+    en: That is the time to sow {crops}. Choose by your water and your market.
+    hi: उस समय {crops} बो सकते हैं। अपना पानी और मंडी देखकर चुनें।
+    ta: அந்தப் பருவத்தில் {crops} விதைக்கலாம். தண்ணீர் வசதியையும் சந்தையையும் பார்த்துத் தேர்ந்தெடுங்கள்.
   months:
     en: In the plains, {crop} is usually sown or planted from {periods}.
     hi: मैदानी इलाकों में {crop} की बुवाई या रोपाई आम तौर पर {periods} तक होती है।
@@ -115,6 +123,14 @@ seed:
     en: Sow {crop} in rows {row} apart.
     hi: '{crop} की कतारों के बीच {row} दूरी रखें।'
     ta: '{crop} வரிசைகளுக்கு இடையே {row} இடைவெளி விடுங்கள்.'
+  listed_variety:
+    en: '{name} is recommended for your region, but I have no more details of it.'
+    hi: '{name} आपके इलाके के लिए सुझाई गई किस्म है, पर इसका और ब्योरा मेरे पास नहीं है।'
+    ta: '{name} உங்கள் பகுதிக்குப் பரிந்துரைக்கப்பட்ட ரகம்; மேல் விவரம் என்னிடம் இல்லை.'
+  unknown_variety:
+    en: I have no details of {name}.
+    hi: '{name} का ब्योरा मेरे पास नहीं है।'
+    ta: '{name} பற்றிய விவரம் என்னிடம் இல்லை.'
   unknown_fit:
     en: I do not know which of them suits that season or condition, so ask your Krishi Vigyan Kendra before you buy.
     hi: इनमें से कौन सी उस मौसम या हालात के लिए ठीक है, यह मुझे नहीं पता, इसलिए खरीदने से पहले कृषि विज्ञान केंद्र से पूछ लें।

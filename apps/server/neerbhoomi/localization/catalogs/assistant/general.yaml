@@ -47,10 +47,48 @@ anything_else:
   en: All right. Is there anything else?
   hi: ठीक है। और कुछ पूछना है?
   ta: சரி. வேறு ஏதாவது கேட்க வேண்டுமா?
-not_logged:
-  en: All right, I have not logged it.
-  hi: ठीक है, मैंने इसे दर्ज नहीं किया।
-  ta: சரி, நான் பதிவு செய்யவில்லை.
+offer_more:
+  en: Want more?
+  hi: और बताऊँ?
+  ta: இன்னும் சொல்லவா?
+field_selected:
+  en: We are now on {field}, with {crop}. What would you like to know?
+  hi: अब {field} की बात करते हैं, जिसमें {crop} है। क्या जानना है?
+  ta: இப்போது {crop} உள்ள {field} பற்றிப் பேசுவோம். என்ன தெரிய வேண்டும்?
+language_selected:
+  en: I will speak English now. What would you like to know?
+  hi: अब मैं हिंदी में बोलूँगी। आप क्या जानना चाहेंगे?
+  ta: இனி தமிழில் பேசுகிறேன். என்ன தெரிய வேண்டும்?
+crop_advice:
+  en: Growing {crop}
+  hi: '{crop} की खेती'
+  ta: '{crop} சாகுபடி'
+unknown_word:
+  en: I have nothing on “{word}”.
+  hi: “{word}” की जानकारी मेरे पास नहीं है।
+  ta: “{word}” பற்றி என்னிடம் தகவல் இல்லை.
+unknown_area:
+  en: That land unit differs from place to place, so this is by the acre.
+  hi: ज़मीन का यह नाप हर जगह अलग होता है, इसलिए एकड़ का हिसाब बता रही हूँ।
+  ta: அந்த நில அளவு ஊருக்கு ஊர் மாறும், அதனால் ஏக்கர் கணக்கில் சொல்கிறேன்.
+no_fact:
+  en: I do not know {matter}.
+  hi: '{matter}, यह मुझे नहीं पता।'
+  ta: '{matter} என்று எனக்குத் தெரியாது.'
+missing:
+  compatibility: {en: 'whether those can be mixed, so apply them separately', hi: इन्हें मिला सकते हैं या नहीं, ta: இவற்றைக் கலக்கலாமா}
+  cost: {en: what that costs, hi: इसका दाम क्या है, ta: அதன் விலை என்ன}
+  location: {en: where that is in stock, hi: यह कहाँ मिलेगा, ta: அது எங்கே கிடைக்கும்}
+  preparation: {en: how that is made, hi: यह कैसे बनता है, ta: அதை எப்படித் தயாரிப்பது}
+  intercrop: {en: 'which intercrop suits {crop}', hi: '{crop} के साथ कौन सी फसल ठीक रहेगी', ta: '{crop} பயிருக்கு ஏற்ற ஊடுபயிர் எது'}
+  land_preparation: {en: 'how to prepare land for {crop}', hi: '{crop} के लिए खेत कैसे तैयार करें', ta: '{crop} பயிருக்கு நிலத்தை எப்படித் தயாரிப்பது'}
+  depth: {en: 'how deep to sow {crop}', hi: '{crop} की बुवाई कितनी गहरी हो', ta: '{crop} எவ்வளவு ஆழத்தில் விதைப்பது'}
+  yield: {en: 'what yield of {crop} to expect', hi: '{crop} की पैदावार कितनी होगी', ta: '{crop} மகசூல் எவ்வளவு வரும்'}
+  pruning: {en: 'how to prune {crop}', hi: '{crop} की छँटाई कैसे करें', ta: '{crop} கவாத்து எப்படிச் செய்வது'}
+livestock:
+  en: I only know about crops, not animals. Ask your veterinary hospital, or call the free animal helpline on 1962.
+  hi: मुझे फसलों की जानकारी है, पशुओं की नहीं। पशु अस्पताल में पूछें, या मुफ़्त पशु हेल्पलाइन 1962 पर फ़ोन करें।
+  ta: எனக்குப் பயிர்கள் பற்றி மட்டுமே தெரியும். கால்நடை மருத்துவமனையில் கேளுங்கள், அல்லது இலவச எண் 1962-ஐ அழையுங்கள்.
 see_source:
   en: That comes from the sources named on the card, which also has the details.
   hi: यह जानकारी कार्ड पर लिखे स्रोतों से है, और पूरी बात भी वहीं है।
@@ -68,9 +106,9 @@ out_of_scope:
   hi: इसमें मैं मदद नहीं कर सकती, मुझे सिर्फ़ फसल, पानी, मौसम, भाव और योजनाओं की जानकारी है।
   ta: இதில் என்னால் உதவ முடியாது; பயிர், பாசனம், வானிலை, விலை, திட்டங்கள் பற்றி மட்டுமே எனக்குத் தெரியும்.
 referral:
-  en: The Kisan Call Centre answers any farming question free on {phone}.
-  hi: खेती के किसी भी सवाल के लिए किसान कॉल सेंटर का मुफ़्त नंबर {phone} है।
-  ta: எந்த விவசாயக் கேள்விக்கும் கிசான் அழைப்பு மையத்தை {phone} என்ற இலவச எண்ணில் அழைக்கலாம்.
+  en: Ask the Kisan Call Centre, free on {phone}.
+  hi: किसान कॉल सेंटर के मुफ़्त नंबर {phone} पर पूछ लें।
+  ta: கிசான் அழைப்பு மையத்தின் இலவச எண் {phone}.
 call_centre:
   en: Kisan Call Centre
   hi: किसान कॉल सेंटर
@@ -112,6 +150,10 @@ schemes:
     en: I do not know that scheme.
     hi: इस योजना की जानकारी मेरे पास नहीं है।
     ta: அந்தத் திட்டம் பற்றி எனக்குத் தெரியாது.
+  no_deadline:
+    en: I do not know the last date, which each state sets. Ask your block agriculture office.
+    hi: आखिरी तारीख हर राज्य अलग तय करता है, वह मुझे नहीं पता। ब्लॉक के कृषि कार्यालय में पूछ लें।
+    ta: கடைசித் தேதியை மாநில அரசு அறிவிக்கும்; அது எனக்குத் தெரியாது. வட்டார வேளாண் அலுவலகத்தில் கேளுங்கள்.
   helpline:
     en: For help, call {phone}.
     hi: मदद के लिए {phone} पर फ़ोन करें।

@@ -90,23 +90,31 @@ none_logged:
   en: No watering is logged for this crop.
   hi: इस फसल की कोई सिंचाई दर्ज नहीं है।
   ta: இந்தப் பயிருக்குப் பாசனம் எதுவும் பதிவாகவில்லை.
-fields:
-  due:
-    en: Water {names} today.
-    hi: 'आज इनमें पानी दें: {names}।'
-    ta: 'இன்று தண்ணீர் பாய்ச்ச வேண்டியவை: {names}.'
-  unknown:
-    en: I cannot tell yet for {names}.
-    hi: 'इनके बारे में अभी नहीं कह सकती: {names}।'
-    ta: 'இவற்றைப் பற்றி இப்போது சொல்ல முடியாது: {names}.'
-  wet_but_due:
-    en: At {names}, the sensor reads wet although water was due, so check the soil by hand.
-    hi: '{names}: पानी का समय हो गया था, पर सेंसर मिट्टी गीली बता रहा है, इसलिए मिट्टी हाथ से जाँचें।'
-    ta: '{names}: பாசன நேரம் வந்தும் சென்சார் ஈரம் காட்டுகிறது, அதனால் மண்ணைக் கையால் சோதியுங்கள்.'
-  not_due:
-    en: No watering is advised today for {names}.
-    hi: 'इनमें आज सिंचाई की सलाह नहीं है: {names}।'
-    ta: 'இன்று பாசனம் வேண்டாதவை: {names}.'
+wet_but_due:
+  en: At {names}, the sensor reads wet although water was due, so check the soil by hand.
+  hi: '{names}: पानी का समय हो गया था, पर सेंसर मिट्टी गीली बता रहा है, इसलिए मिट्टी हाथ से जाँचें।'
+  ta: '{names}: பாசன நேரம் வந்தும் சென்சார் ஈரம் காட்டுகிறது, அதனால் மண்ணைக் கையால் சோதியுங்கள்.'
+order_subject: {en: Which field first, hi: पहले कौन सा खेत, ta: முதலில் எந்த வயல்}
+order_reason:
+  en: The field that would lose most by waiting comes first.
+  hi: जिस खेत को देर होने से सबसे ज़्यादा नुकसान होगा, उसकी बारी पहले है।
+  ta: தாமதமானால் அதிகம் பாதிக்கும் வயலுக்கே முதலில் தண்ணீர்.
+work_subject: {en: This week’s work, hi: इस हफ़्ते के काम, ta: இந்த வார வேலைகள்}
+no_other_work:
+  en: No other work is due this week.
+  hi: इस हफ़्ते और कोई काम ज़रूरी नहीं है।
+  ta: இந்த வாரம் வேறு வேலை எதுவும் இல்லை.
+season:
+  waterings:
+    en:
+      one: '{field} has had one watering this season, about {depth}.'
+      other: '{field} has had {count} waterings this season, about {depth} in all.'
+    hi: '{field} में इस सीज़न {count} बार सिंचाई हुई है, कुल करीब {depth}।'
+    ta: '{field} இந்தப் பருவத்தில் {count} முறை, மொத்தம் சுமார் {depth} பாசனம் பெற்றுள்ளது.'
+  pump:
+    en: The pump ran {duration}.
+    hi: पंप {duration} चला।
+    ta: மோட்டார் {duration} ஓடியது.
 date_example:
   en: Tell me, for example, "I watered 10 days ago".
   hi: मुझे बताइए, जैसे "मैंने 10 दिन पहले पानी दिया"।

@@ -10,10 +10,26 @@ named_market:
   en: at {market}
   hi: '{market} मंडी में'
   ta: '{market} சந்தையில்'
-nearby_market:
+distant_market:
   en: at {market}, {distance} from your field,
   hi: खेत से {distance} दूर {market} मंडी में
   ta: வயலிலிருந்து {distance} தொலைவில் உள்ள {market} சந்தையில்
+no_market:
+  en: I have no {crop} price from {market}.
+  hi: '{market} का {crop} का भाव मेरे पास नहीं है।'
+  ta: '{market} சந்தையின் {crop} விலை என்னிடம் இல்லை.'
+unknown_good:
+  en: I have no price for “{word}”, only mandi prices of crops.
+  hi: “{word}” का भाव मेरे पास नहीं है, सिर्फ़ फसलों के मंडी भाव हैं।
+  ta: “{word}” விலை என்னிடம் இல்லை; பயிர்களின் சந்தை விலை மட்டுமே உள்ளது.
+input:
+  en: I have no prices of fertilizer, seed or pesticide. Pay no more than the price printed on the pack, and take a bill.
+  hi: खाद, बीज और दवा के दाम मेरे पास नहीं हैं। पैक पर छपे दाम से ज़्यादा न दें, और बिल ज़रूर लें।
+  ta: உரம், விதை, மருந்து விலை என்னிடம் இல்லை. பையில் அச்சிட்ட விலைக்கு மேல் தராதீர்கள்; ரசீது வாங்குங்கள்.
+no_outlook:
+  en: I cannot say where the price will go.
+  hi: आगे भाव क्या होगा, यह मैं नहीं बता सकती।
+  ta: விலை இனி எப்படிப் போகும் என்று என்னால் சொல்ல முடியாது.
 current:
   en: '{produce} sold {market} for {price} a quintal on {date}.'
   hi: '{market} {date} को {produce} का भाव {price} प्रति क्विंटल था।'

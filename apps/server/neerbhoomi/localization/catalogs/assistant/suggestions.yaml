@@ -118,3 +118,11 @@ maize:
   en: Maize
   hi: मक्का
   ta: மக்காச்சோளம்
+more:
+  en: Tell me more
+  hi: और बताइए
+  ta: இன்னும் சொல்லுங்கள்
+undo:
+  en: Undo that
+  hi: इसे हटा दो
+  ta: அதை நீக்குங்கள்

@@ -102,10 +102,25 @@ own_fields_only:
   en: I have forecasts only for your own fields.
   hi: मेरे पास सिर्फ़ आपके खेतों का मौसम है।
   ta: உங்கள் வயல்களுக்கான வானிலை மட்டுமே என்னிடம் உள்ளது.
-correct_rain:
-  en: If your field had another amount, correct the rain in the watering log.
-  hi: आपके खेत में बारिश इससे अलग हुई हो तो सिंचाई के रिकॉर्ड में उसे ठीक कर दें।
-  ta: உங்கள் வயலில் வேறு அளவு பெய்திருந்தால் பாசனப் பதிவில் மழையைத் திருத்துங்கள்.
+fallen:
+  title: {en: Rain so far, hi: अब तक की बारिश, ta: இதுவரை பெய்த மழை}
+  since: {en: 'since {date}', hi: '{date} से अब तक', ta: '{date} முதல் இதுவரை'}
+  wet:
+    en: '{field} had about {total} of rain {period}.'
+    hi: '{field} में {period} करीब {total} बारिश हुई।'
+    ta: '{field} பகுதியில் {period} சுமார் {total} மழை பெய்தது.'
+  dry:
+    en: '{field} had no rain {period}.'
+    hi: '{field} में {period} बारिश नहीं हुई।'
+    ta: '{field} பகுதியில் {period} மழை பெய்யவில்லை.'
+  last:
+    en: It last rained at {field} {period}, about {total}.
+    hi: '{field} में आखिरी बारिश {period} हुई, करीब {total}।'
+    ta: '{field} பகுதியில் கடைசியாக {period} சுமார் {total} மழை பெய்தது.'
+  correction:
+    en: If you saw another amount, tell me and I will log it.
+    hi: आपने कुछ और देखा हो तो बताइए, मैं दर्ज कर दूँगी।
+    ta: வேறு அளவு பெய்திருந்தால் சொல்லுங்கள், பதிவு செய்கிறேன்.
 no_frost:
   en: No frost is expected at {field} for a week. The lowest temperature is {value} degrees, {day}.
   hi: '{field}: हफ़्ते भर पाले का अनुमान नहीं है। सबसे कम तापमान {day} {value} डिग्री रहेगा।'

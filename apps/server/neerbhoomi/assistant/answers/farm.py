@@ -1,0 +1,86 @@
+"""The order of the fields, the week's work and the season's totals, as their screens give them."""
+
+from neerbhoomi.advice.farm_plan import load_farm_plan
+from neerbhoomi.advice.farm_state import load_field_states
+from neerbhoomi.advice.farm_wording import render_farm_order
+from neerbhoomi.advice.operation_advice import render_weekly_operations
+from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.advice.plan_wording import render_advice
+from neerbhoomi.advice.season_summary import summarize_current_season
+from neerbhoomi.agronomy.scheduling import Decision
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.wording import WEATHER_SOURCE, format_day_label, format_depth
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget
+from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.records import list_owned_fields
+from neerbhoomi.localization.formatting import format_duration, format_list
+
+MAX_CARD_COUNT = 3
+
+
+def answer_farm_order(context: Context) -> Answer:
+    plan = load_farm_plan(context.user.id, context.language)
+    wet_names = [
+        item.name
+        for item in plan.fields
+        if item.advice and item.advice.decision is Decision.SENSOR_WET and item.advice.is_due
+    ]
+    names = format_list(context.language, wet_names)
+    cards = [
+        AnswerCard(
+            kind="water",
+            title=item.text.headline,
+            subtitle=f"{item.name} · {format_day_label(context, item.date)}",
+            source=WEATHER_SOURCE,
+            target=AnswerCardTarget(screen="irrigation", field_id=item.field_id),
+        )
+        for item in plan.fields
+        if item.text and item.is_watered_today
+    ]
+    return Answer(
+        render_farm_order(plan, context.language),
+        precaution=context.translate("irrigation.wet_but_due", names=names) if names else None,
+        cards=cards[:MAX_CARD_COUNT],
+        subject=context.translate("irrigation.order_subject"),
+        reasons=[context.translate("irrigation.order_reason")],
+    )
+
+
+def answer_weekly_work(context: Context) -> Answer:
+    """Return the work of the field that is named, or else of the whole farm."""
+    request, language = context.request, context.language
+    if (request.field_id or request.crop_code) and (state := context.field_state):
+        states, plan = [state], compute_plan(state)
+        advice = plan and render_advice(state, plan, plan.today, language, context.today).spoken
+        sentences = [f"{state.field.name}: {advice}"] if advice else []
+    else:
+        states = list(load_field_states(list_owned_fields(context.user)).values())
+        sentences = [
+            " ".join(render_farm_order(load_farm_plan(context.user.id, language), language))
+        ]
+    jobs = [
+        f"{state.field.name}: {' '.join(texts)}"
+        for state in states
+        if (texts := render_weekly_operations(state, compute_plan(state), language))
+    ]
+    return Answer(
+        [*sentences, *(jobs or [context.translate("irrigation.no_other_work")])],
+        subject=context.translate("irrigation.work_subject"),
+        suggestions=("weather", "crop_health"),
+    )
+
+
+def answer_season_water(context: Context, field: Field) -> Answer:
+    water = summarize_current_season(field).water
+    total = context.translate(
+        "irrigation.season.waterings" if water.watering_count else "irrigation.none_logged",
+        plural_count=water.watering_count,
+        count=water.watering_count,
+        depth=format_depth(context, water.applied_mm),
+    )
+    pumping = None
+    if water.pump_minutes:
+        duration = format_duration(context.language, water.pump_minutes)
+        pumping = context.translate("irrigation.season.pump", duration=duration)
+    return Answer([total, pumping], subject=context.translate("irrigation.subject"))

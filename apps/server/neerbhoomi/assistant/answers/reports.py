@@ -1,0 +1,221 @@
+"""What the farmer tells: each record is read back, and stored only after a plain yes."""
+
+from dataclasses import replace
+
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.fallbacks import ask_for_field
+from neerbhoomi.assistant.answers.wording import format_day, format_depth
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.records import apply_change, list_records, validate_record
+from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget, Intent
+from neerbhoomi.assistant.reported_values import build_record
+from neerbhoomi.assistant.state import (
+    DialogueAct,
+    DialogueState,
+    Record,
+    RecordChange,
+    RecordKind,
+    Request,
+)
+from neerbhoomi.field_operations.products import find_product
+from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.records import get_owned_field
+from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
+from neerbhoomi.localization.formatting import format_date, format_duration, format_quantity
+
+EXPLAINED_ERROR_CODES = ("date_in_future", "watering_too_deep")
+
+
+def render_entry(context: Context, record: Record) -> str:
+    """Return what record holds, as a noun phrase: "a watering of 3 hours"."""
+    if record.soil_feel:
+        return context.translate(f"records.entry.{record.soil_feel}")
+    if kind := record.operation_kind:
+        product = find_product(kind, record.product_code)
+        name = (
+            context.get_text(product.names)
+            if product
+            else context.translate(
+                f"records.product.{'fertilizer' if kind == 'fertilizer' else 'spray'}"
+            )
+        )
+        weight = (
+            format_quantity(context.language, record.amount_kg, "kilogram")
+            if record.amount_kg
+            else ""
+        )
+        key = f"records.entry.{'weighed_' if weight else ''}{kind}"
+        return context.translate(key, product=name, weight=weight)
+    if record.duration_minutes:
+        amount = format_duration(context.language, record.duration_minutes)
+    elif record.depth_mm:
+        amount = format_depth(context, record.depth_mm)
+    else:
+        return context.translate(f"records.entry.{record.kind}_without_amount")
+    return context.translate(f"records.entry.{record.kind}", amount=amount)
+
+
+def render_record(context: Context, name: str, record: Record) -> str:
+    context = replace(context, field=get_owned_field(context.user, record.field_id))
+    entry, day = render_entry(context, record), format_day(context, record.date)
+    return context.translate(f"records.{name}", entry=entry, day=day)
+
+
+def build_answer(context: Context, *sentences: str | None) -> Answer:
+    """A correction can follow this answer, and "why?" is then about the watering advice."""
+    request = Request(intent=Intent.IRRIGATION, act=DialogueAct.REPORT)
+    subject = context.translate("records.subject")
+    return Answer(
+        sentences, is_answered=False, subject=subject, intent=request.intent, request=request
+    )
+
+
+def refuse_record(context: Context, error_code: str) -> Answer:
+    name = error_code if error_code in EXPLAINED_ERROR_CODES else "refused"
+    return build_answer(context, context.translate(f"records.{name}"))
+
+
+def propose_change(context: Context, change: RecordChange, *sentences: str | None) -> Answer:
+    answer = build_answer(context, *sentences)
+    return replace(answer, suggestions=("yes", "no"), pending_change=change)
+
+
+def store_change(context: Context, change: RecordChange) -> Answer:
+    record = change.new or change.old
+    if record is None:
+        raise ValueError("change has neither an old nor a new record")
+    try:
+        apply_change(context.user, change)
+    except (InvalidInputError, NotFoundError) as error:
+        return refuse_record(context, error.code)
+    field = get_owned_field(context.user, record.field_id)
+    name = "stored" if change.new else "deleted"
+    card = AnswerCard(
+        kind="water",
+        title=context.translate(f"records.title.{record.kind if change.new else name}"),
+        subtitle=f"{field.name} · {format_date(context.language, record.date)}",
+        target=AnswerCardTarget(screen="irrigation", field_id=field.id),
+    )
+    return replace(
+        build_answer(context, render_record(context, name, record)),
+        is_answered=True,
+        subject=card.title,
+        cards=[card],
+        suggestions=("next_watering", "undo") if change.new else ("next_watering",),
+        stored_change=change,
+    )
+
+
+def find_missing_detail(request: Request, is_correction: bool) -> str | None:
+    """Return the key of the question to ask, since a record is never stored on a guess."""
+    if (request.day_count or 1) > 1 or (request.span_days and request.day_count is None):
+        return "which_day"
+    if request.has_unread_number:
+        return "unread_number"
+    has_rain_amount = request.depth_mm is not None or request.rain_size or request.is_not_done
+    is_rain = request.record_kind is RecordKind.RAIN
+    return "how_much_rain" if is_rain and not (has_rain_amount or is_correction) else None
+
+
+def propose_new_record(context: Context, field: Field, record: Record) -> Answer:
+    """Read record back, unless the log already has it."""
+    request = context.request
+    stored_records = [
+        item
+        for item in list_records(field, record.kind, record.date)
+        if (item.operation_kind, item.product_code) == (record.operation_kind, record.product_code)
+    ]
+    if not stored_records:
+        note = None
+        if (
+            request.duration_minutes
+            and record.kind is RecordKind.WATERING
+            and not record.duration_minutes
+        ):
+            duration = format_duration(context.language, request.duration_minutes)
+            note = context.translate("records.no_pump", duration=duration)
+        question = render_record(context, "question", record)
+        return propose_change(context, RecordChange(new=record), note, question)
+
+    same = [item for item in stored_records if item.model_copy(update={"id": record.id}) == record]
+    stored = (same or stored_records)[0]
+    notice = render_record(context, "exists", stored)
+    is_watering = record.kind is RecordKind.WATERING
+    is_duplicate = same or (is_watering and not (request.duration_minutes or request.depth_mm))
+    if is_duplicate and not (is_watering and request.has_any("again", "substitute")):
+        answer = build_answer(context, notice, context.translate("records.duplicate"))
+        return replace(answer, is_answered=True)
+    is_addition = is_watering and not request.is_correction
+    question = context.translate(
+        "records.addition" if is_addition else "records.replacement",
+        entry=render_entry(context, record),
+    )
+    if is_addition:
+        return propose_change(context, RecordChange(new=record), notice, question)
+    change = RecordChange(old=stored, new=record.model_copy(update={"id": stored.id}))
+    return propose_change(context, change, notice, question)
+
+
+def propose_deletion(context: Context, field: Field, kind: RecordKind) -> Answer | None:
+    is_dated = context.request.day_count or context.request.is_not_done
+    for record in list_records(field, kind, context.asked_date if is_dated else None):
+        question = render_record(context, "deletion", record)
+        return propose_change(context, RecordChange(old=record), question)
+    return None
+
+
+def find_corrected_change(request: Request, state: DialogueState) -> RecordChange | None:
+    """Return the change that request corrects: the one read back, or the one just stored."""
+    change = state.pending_change
+    if change is None and state.request.act is DialogueAct.REPORT:
+        change = RecordChange(old=state.last_record, new=state.last_record)
+    is_same_kind = change and change.new and change.new.kind is request.record_kind
+    return change if request.is_correction and is_same_kind else None
+
+
+def answer_report(context: Context, state: DialogueState) -> Answer:
+    request, field = context.request, context.crop_field
+    if field is None or request.record_kind is None:
+        return ask_for_field(context)
+    if request.is_not_done and request.record_kind is not RecordKind.RAIN:
+        return propose_deletion(context, field, request.record_kind) or replace(
+            build_answer(context, context.translate("records.not_done")),
+            suggestions=("irrigation",),
+        )
+    corrected = find_corrected_change(request, state)
+    if name := find_missing_detail(request, is_correction=corrected is not None):
+        answer = build_answer(context, context.translate(f"records.{name}"))
+        return replace(answer, incomplete_report=request.omit_slots("span_days"))
+
+    base = corrected.new if corrected else None
+    is_whole_run = state.awaits_watering_date or request.has_any("last_watering")
+    record = build_record(context, field, base, is_whole_run=is_whole_run)
+    try:
+        validate_record(field, record)
+    except InvalidInputError as error:
+        return refuse_record(context, error.code)
+    if corrected and corrected.old:
+        question = render_record(context, "correction", record)
+        return propose_change(context, RecordChange(old=corrected.old, new=record), question)
+    return propose_new_record(context, field, record)
+
+
+def answer_undo(context: Context, state: DialogueState) -> Answer:
+    """Delete this conversation's last record at once, and any other only after a yes."""
+    request, record, field = context.request, state.last_record, context.crop_field
+    if state.pending_change and state.pending_change.new is None:
+        return store_change(context, state.pending_change)
+    if state.incomplete_report or (state.pending_change and state.pending_change.old is None):
+        return build_answer(context, context.translate("records.not_stored"))
+    is_last_record = (
+        record is not None
+        and request.record_kind in (None, record.kind)
+        and (request.day_count is None or context.asked_date == record.date)
+        and not (field and (request.field_id or request.crop_code) and field.id != record.field_id)
+    )
+    if is_last_record:
+        return store_change(context, RecordChange(old=record))
+    kind = request.record_kind or RecordKind.WATERING
+    return (field and propose_deletion(context, field, kind)) or build_answer(
+        context, context.translate("records.not_found")
+    )

@@ -1,0 +1,49 @@
+# Further ways to ask a question of the knowledge base. Their words can come in any order.
+scheme_question:
+  pm_kisan.next_instalment: when instalment, when installment, when money, kist kab, किस्त कब, தவணை எப்போது
+  pm_kisan.missing_instalment: not received, not come, didnt come, hasnt come, didnt get, stopped, nahi aaya, nahi aayi, nahi mila, नहीं आया, नहीं आई, नहीं मिला, नहीं मिली, रुक गया, रुक गई, வரல, வரவில்லை, ஏறல, varala
+  crop_insurance.claim_status: not received, not come, hasnt come, nahi aaya, nahi mila, नहीं आया, नहीं मिला, வரல, வரவில்லை, varala
+  crop_insurance.report_loss: damage, destroyed, ruined, flood, hail, kharab, nuksan, barbad, खराब, नुकसान, बर्बाद, சேதம், நஷ்டம், அழிந்து, claim, क्लेम, ओले, கிளைம்
+
+# The form in which a crop is sold, as in prices/commodities.py.
+form:
+  green: green, raw, hara, hari, हरा, कच्चा, பச்சை, pachai, வாழைக்காய்
+  dry: dry, red, lal, sukhi, लाल, सूखा, வற்றல், காய்ந்த, vathal
+  basmati: basmati, बासमती, பாஸ்மதி
+  kabuli: kabuli, काबुली
+  copra: copra, खोपरा, கொப்பரை, kopparai
+  lemon: lemon, lime, nimbu, नींबू, எலுமிச்சை
+  orange: orange, santra, संतरा, ஆரஞ்சு
+  sweet_lime: sweet lime, mosambi, मौसंबी, சாத்துக்குடி
+  kinnow: kinnow, किन्नू
+
+# In a question about schemes, these point to the scheme that pays for them.
+subsidized_item:
+  micro_irrigation: drip, sprinkler, rain gun, irrigation, fawara, favvara, ड्रिप, स्प्रिंकलर, फव्वारा, टपक, சொட்டு நீர், தெளிப்பு நீர், sottu neer
+  water_source_subsidy: borewell, tubewell, well, kuan, boring, pond, pump, pipe, pipeline, pump set, diggi, talab, nalkoop, बोरिंग, नलकूप, ट्यूबवेल, तालाब, कुआँ, पाइप, கிணறு, ஆழ்துளை, குட்டை
+  machinery_subsidy: machine, equipment, implement, sprayer, harvester, reaper, plough, weeder, baler, seeder, leveller, chaff cutter, drone, seed drill, cultivator, yantra, यंत्र, मशीन, இயந்திரம், கருவி
+  soil_health_card: soil
+  seed_subsidy: seed, beej, बीज, விதை, vithai, vidhai
+  horticulture_subsidy: horticulture, orchard, greenhouse, vegetable, bagwani, बागवानी, தோட்டக்கலை
+  crop_insurance: insure, premium, इंश्योरेंस, இன்சூரன்ஸ்
+  pm_kisan: instalment, installment, kist, किस्त, किश्त, தவணை
+
+soil_feel:
+  dry: dry, dusty, hard, crumbles, crumbly, falls apart, fell apart, sukhi, sukha, सूखी, सूखा, सूख गई, बिखर*, भुरभुरी, காஞ்ச*, காய்ந்*, வறண்*, உதிரு*, kanju, kaanju, kanjirukku
+  drying: drying, slightly moist, little moist, bit dry, slightly dry, slightly damp, cracks, sukh rahi, halki nami, thodi nami, सूख रही, सूखने, हल्की नमी, थोड़ी नमी, नमी कम, कम नमी, காயுது, காய்கிறது, லேசா ஈரம், கொஞ்சம் ஈரம், ஈரம் கம்மி
+  moist: moist, damp, moisture, forms a ball, makes a ball, nam, nami, नम, नमी, लड्डू बन, ஈரம், ஈரமா*, eeram, eerama
+  wet: wet, muddy, soaked, sticky, gili, geeli, gila, गीली, गीला, कीचड़, சேறு, சேறா*, சொதசொத*, சகதி*
+rain_size:
+  light: light, lightly, little, drizzle, drizzled, halki, thodi, हल्की, थोड़ी, बूंदाबांदी, லேசா*, தூறல், கொஞ்சம், lesa
+  good: moderate, medium, good, well, theek thak, achhi, अच्छी, ठीक ठाक, मध्यम, நல்ல, நல்லா, மிதமான, சுமார*, nalla
+  heavy: heavy, heavily, lot, tez, bhari, khoob, भारी, तेज, खूब, जोरदार, கன, கனமழை, பலத்த, செம
+language:
+  en: english, angrezi, इंग्लिश, अंग्रेजी, ஆங்கிலம், இங்கிலீஷ்*, இங்லீஷ்*
+  hi: hindi, हिंदी, हिन्दी, இந்தி, ஹிந்தி
+  ta: tamil, tamizh, thamizh, तमिल, தமிழ்
+negation:
+  # English puts it before what it denies, and Hindi and Tamil after.
+  before: no, not, without, isnt, wasnt, neither, nor
+  after: nahi, nahin, nhi, nai, नहीं, नही, कोनी, இல்லை, இல்ல, இல்லீங்க, அல்ல, கிடையாது, illa, illai, ila
+plant_part:
+  part: leaf, root, stem, flower, fruit, bud, shoot, pod, plant, tip, ear, panicle, patta, patti, pattiyan, jad, phool, ful, phal, fal, bali, baur, paudha, ped, पत्ता, पत्ती, जड़, तना, फूल, फल, फली, बाली, बौर, पौधा, पेड़, இலை, எல, வேர், வேரு, தண்டு, பூ, காய், பிஞ்சு, ஓலை, நுனி, மொட்டு, குருத்து, செடி, ilai, chedi

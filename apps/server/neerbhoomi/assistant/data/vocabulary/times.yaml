@@ -1,0 +1,50 @@
+# Every file of this directory maps a kind and a code to its names, separated by commas. A name
+# that ends in * is a stem. Crops, problems, symptoms, schemes and topics are in the knowledge base.
+
+# The first day as an offset from today, and the number of days.
+day:
+  "0:1": today, todays, tonight, this morning, this evening, this afternoon, aaj, aj, आज, இன்று, இன்றைய, இன்றைக்கு, இன்னைக்*, இன்னிக்*, இன்னக்கி, innaiku, innaikku, inniku, innikku, innaiki, indru, indraiku
+  "1:1": tomorrow, tomorow, tmrw, நாளை, நாளைய, நாளைக்*, naalai, nalai, naalaikku, nalaiku, naalaiku, nalaiki
+  "2:1": day after tomorrow, நாளை மறுநாள், நாளன்னைக்*, நாளான்னைக்*, நாளன்னிக்*, naalai marunaal, naalannaikku
+  "-1:1": yesterday, yesterdays, last night, last evening, बीती रात, நேற்று, நேத்து, நேத்தி*, நேத்தை*, நேத்தே, நேற்றை*, nethu, netru, nethiku
+  "-2:1": day before yesterday, day before, முந்தாநாள், முந்தா நாள், முந்தாநேத்து, முந்தா நேத்து, நேற்று முன்தினம், munthanaal, munthanethu
+  "7:7": next week, agle hafte, agle saptah, अगले हफ्ते, अगले सप्ताह, அடுத்த வாரம், adutha vaaram, adutha varam
+  "-7:8": last week, past week, last few days, recently, pichle hafte, pichhle hafte, पिछले हफ्ते, पिछले सप्ताह, पिछले दिनों, போன வாரம், கடந்த வாரம், சென்ற வாரம், pona vaaram, pona varam
+  "-30:31": last month, past month, pichle mahine, पिछले महीने, போன மாசம், போன மாதம், கடந்த மாதம், pona masam
+  "30:30": next month, agle mahine, अगले महीने, அடுத்த மாசம், அடுத்த மாதம்
+# These point either way, as a weekday does: forward, or back if the clause is in the past tense.
+two_way_day:
+  "1:1": kal, कल, काल
+  "2:1": parso, parson, परसों, परसो
+  "3:1": tarso, narso, तरसों, नरसों
+  "0:7": week, this week, coming days, next few days, hafta, saptah, हफ्ता, सप्ताह, आने वाले दिनों, வாரம், vaaram, varam
+weekday:
+  "0": monday, somvar, somwar, सोमवार, திங்கள், திங்கட்கிழமை, திங்கள்கிழமை, திங்கக்கிழமை, thingal
+  "1": tuesday, mangalvar, mangalwar, मंगलवार, मंगल, செவ்வாய், செவ்வாய்க்கிழமை, செவ்வாக்கிழமை, sevvai
+  "2": wednesday, budhvar, budhwar, बुधवार, बुध, புதன், புதன்கிழமை, budhan
+  "3": thursday, guruvar, guruwar, veervar, गुरुवार, वीरवार, बृहस्पतिवार, வியாழன், வியாழக்கிழமை, viyazhan
+  "4": friday, shukravar, shukrawar, शुक्रवार, வெள்ளி, வெள்ளிக்கிழமை, vellikizhamai
+  "5": saturday, weekend, shanivar, shaniwar, शनिवार, சனி, சனிக்கிழமை, sanikizhamai
+  "6": sunday, ravivar, raviwar, itwar, रविवार, इतवार, ஞாயிறு, ஞாயிற்றுக்கிழமை, ஞாயித்துக்கிழமை, nyayiru
+month:
+  "1": january, jan, janvari, जनवरी, ஜனவரி
+  "2": february, feb, farvari, फरवरी, பிப்ரவரி
+  "3": march, मार्च, மார்ச்
+  "4": april, apr, अप्रैल, ஏப்ரல்
+  "5": in may, of may, for may, may month, th may, मई, மே
+  "6": june, जून, ஜூன்
+  "7": july, जुलाई, ஜூலை
+  "8": august, aug, अगस्त, ஆகஸ்ட்
+  "9": september, sept, sep, सितंबर, सितम्बर, செப்டம்பர்
+  "10": october, oct, अक्टूबर, அக்டோபர்
+  "11": november, nov, नवंबर, नवम्बर, நவம்பர்
+  "12": december, dec, दिसंबर, दिसम्बर, டிசம்பர்
+direction:
+  ago: ago, back, before, earlier, pehle, pahle, पहले, முன்பு, முன், முன்னாடி, முன்ன, முன்னால, முந்தி, munnadi
+  last: last, past, pichle, pichhle, पिछले, बीते, கடந்த, போன, pona
+  later: later, after, baad, बाद, கழித்து, கழிச்சு, kalichu
+  until: to, till, until, se, से, முதல், இருந்து, லிருந்து, லேருந்து, irunthu, muthal
+day_period:
+  morning: am, morning, subah, savere, सुबह, सवेरे, காலை, காலைல, காலையில, kaalai, kalaila
+  afternoon: pm, afternoon, evening, noon, sham, shaam, dopahar, शाम, दोपहर, மாலை, சாயங்காலம், சாயந்திரம், மதியம், மத்தியானம், sayangalam
+  night: night, raat, rat, रात, இரவு, ராத்திரி, நைட்*, rathiri

@@ -1,0 +1,244 @@
+"""Completes a request with what the turns before it imply."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from neerbhoomi.assistant.replies import Intent
+from neerbhoomi.assistant.state import DialogueAct, DialogueState, RecordKind, Request
+from neerbhoomi.fields.models import Field
+
+PROBLEM_INTENTS = (Intent.PEST_CONTROL, Intent.SYMPTOM_DIAGNOSIS)
+PESTICIDE_INTENTS = (*PROBLEM_INTENTS, Intent.WEED_CONTROL)
+PRODUCT_INTENTS = (*PESTICIDE_INTENTS, Intent.FERTILIZER_DOSE)
+# "Which variety?" after "When do I sow mustard?" is about mustard, but "Should I water?" is not.
+CULTIVATION_INTENTS = (*PRODUCT_INTENTS, Intent.SOWING_DATE, Intent.SEED_VARIETY, Intent.HARVEST)
+PRODUCT_ATTRIBUTES = (
+    *("mixing", "compatibility", "waiting_period", "safety", "rainfast"),
+    *("interval", "again", "substitute", "organic", "cost", "order"),
+)
+# A follow-up with one of these asks something new about the same subject.
+ASKED_ATTRIBUTES = frozenset(
+    {
+        *PRODUCT_ATTRIBUTES,
+        *("amount", "time", "method", "preparation", "prevention", "symptoms", "cause", "benefit"),
+        *("location", "eligibility", "application", "documents", "contact", "status", "claim"),
+        *("deadline", "season_total", "per_plant", "outlook", "traits", "duration", "zone"),
+        *("all_fields", "last_watering", "irrigation_end", "schedule", "first", "jobs"),
+    }
+)
+# These occur in a question about anything: "how do I recharge my phone?".
+GENERAL_ATTRIBUTES = frozenset({"time", "method", "cause", "status", "location", "preparation"})
+RECORD_SLOTS = (
+    "day_offset",
+    "duration_minutes",
+    "depth_mm",
+    "soil_feel",
+    "rain_size",
+    "weight_kg",
+    "bag_count",
+)
+DETAIL_SLOTS = (
+    *("day_offset", "duration_minutes", "depth_mm", "weight_kg", "bag_count"),
+    *("field_id", "crop_code", "state_name", "season_code", "month", "span_days", "area_ha"),
+    *("has_unknown_area", "attributes", "scheme_question_codes", "form_codes"),
+)
+# These describe one clause's wording, so a later turn never inherits them.
+WORDING_SLOTS = (
+    *("act", "language", "is_question", "is_follow_up", "is_correction", "is_plain_yes"),
+    *("is_not_done", "record_kind", "has_unread_number", "unexplained_words", "unknown_subject"),
+    *("has_unknown_name", "has_unknown_area"),
+)
+
+
+def mentions_any(request: Request, *slot_names: str) -> bool:
+    return request.select_slots(*slot_names) != Request()
+
+
+def resolve_report(request: Request, state: DialogueState) -> Request | None:
+    """Return the report that request completes or corrects, as "no, yesterday" does."""
+    if request.act is DialogueAct.UNDO or request.is_question:
+        return None
+    is_elliptical = request.intent is None or request.record_kind or request.soil_feel
+    if not (
+        is_elliptical
+        and mentions_any(request, *RECORD_SLOTS, "field_id", "crop_code", "ingredient_code")
+    ):
+        return None
+    report = request.merge_slots(Request(act=DialogueAct.REPORT))
+    if state.incomplete_report:
+        return state.incomplete_report.omit_slots("has_unread_number").merge_slots(report)
+    if state.awaits_watering_date and request.day_count and request.act is not DialogueAct.REPORT:
+        return report.merge_slots(Request(record_kind=RecordKind.WATERING))
+    is_after_record = state.request.act is DialogueAct.REPORT and request.is_correction
+    record = state.pending_change.new if state.pending_change else None
+    record = record or (state.last_record if is_after_record else None)
+    if record is None or request.record_kind not in (None, record.kind):
+        return None
+    return report.merge_slots(Request(record_kind=record.kind, is_correction=True))
+
+
+def refers_to_product(request: Request, previous: Request) -> bool:
+    """Return whether request asks more about the last product: "in how much water?"."""
+    names_subject = request.problem_codes or request.group_code or request.symptom_codes
+    if previous.intent not in PRODUCT_INTENTS or names_subject:
+        return False
+    is_pesticide = previous.intent is not Intent.FERTILIZER_DOSE
+    match request.intent:
+        case Intent.IRRIGATION:
+            is_about_field = request.has_any("irrigating") or request.day_count or request.field_id
+            asks_amount = is_pesticide and request.has_any("amount") and not is_about_field
+            return request.has_any("mixing", "compatibility", "order") or asks_amount
+        case Intent.PEST_CONTROL:
+            is_same = request.ingredient_code in (None, previous.ingredient_code)
+            return request.has_any("compatibility") or (is_same and not request.has_any("attack"))
+        case Intent.SPRAY_WINDOW:
+            return request.has_any("interval", "again", "rainfast")
+        case Intent.FERTILIZER_DOSE:
+            return is_pesticide and request.has_any("compatibility")
+        case Intent.HARVEST:
+            return is_pesticide and bool(previous.ingredient_code) and not request.crop_code
+    return False
+
+
+def build_follow_up(previous: Request, request: Request) -> Request:
+    """Return previous with the new slots. A new field or crop replaces both old ones."""
+    if request.field_id or request.crop_code:
+        previous = previous.omit_slots(
+            "field_id", "crop_code", "form_codes", "span_days", "variety_name"
+        )
+    if request.place_names or request.state_name:
+        previous = previous.omit_slots("place_names", "market_name", "state_name")
+    kept = previous.attributes
+    if not ASKED_ATTRIBUTES.isdisjoint(request.attributes):
+        kept = tuple(name for name in kept if name not in ASKED_ATTRIBUTES)
+        previous = previous.omit_slots("scheme_question_codes")
+    elif request.field_id or request.crop_code:
+        kept = tuple(name for name in kept if name != "all_fields")
+    attributes = tuple(dict.fromkeys((*request.attributes, *kept)))
+    return previous.merge_slots(request).merge_slots(
+        Request(intent=previous.intent, attributes=attributes, is_follow_up=True)
+    )
+
+
+def build_product_follow_up(previous: Request, request: Request) -> Request:
+    attributes = request.attributes
+    if request.intent is Intent.HARVEST:
+        attributes = ("waiting_period",)
+    elif request.intent is Intent.IRRIGATION and not request.has_any("order"):
+        attributes = ("mixing",)
+    return build_follow_up(previous, request.merge_slots(Request(attributes=attributes)))
+
+
+def list_inherited_slots(request: Request, previous: Request) -> list[str]:
+    is_about_other_crop = request.field_id or request.crop_code not in (None, previous.crop_code)
+    if is_about_other_crop or (request.unknown_subject and not request.crop_code):
+        return []
+    names = []
+    if previous.intent in CULTIVATION_INTENTS and request.intent in (
+        *CULTIVATION_INTENTS,
+        Intent.MARKET_PRICE,
+    ):
+        names += ["crop_code", "state_name"]
+    if previous.intent in PROBLEM_INTENTS and request.intent is Intent.IRRIGATION:
+        # "So should I water it?" is about the sick crop, and "today" about the farmer's field.
+        names += [] if request.day_count else ["crop_code"]
+    if request.intent is previous.intent:
+        names += ["crop_code"]
+        is_about_same_subject = not (request.scheme_code or request.topic_codes) and (
+            request.scheme_question_codes or not ASKED_ATTRIBUTES.isdisjoint(request.attributes)
+        )
+        if request.intent is Intent.GOVERNMENT_SCHEME and is_about_same_subject:
+            names += ["scheme_code", "topic_codes"]
+    return names
+
+
+def continue_symptoms(request: Request, state: DialogueState) -> Request:
+    """Add what the farmer sees to the symptoms of the open diagnosis."""
+    previous = state.request
+    denied_codes = state.diagnosis.asked_codes[-1:] if state.diagnosis and request.act else ()
+    slots = Request(
+        symptom_codes=tuple(dict.fromkeys(request.symptom_codes + previous.symptom_codes)),
+        negated_codes=(*request.negated_codes, *previous.negated_codes, *denied_codes),
+    )
+    return request.merge_slots(slots)
+
+
+def resolve_question(request: Request, state: DialogueState) -> Request:
+    """Complete a request that names its own area."""
+    previous = state.request.omit_slots(*WORDING_SLOTS)
+    is_same_crop = request.crop_code in (None, previous.crop_code)
+    if state.diagnosis and request.intent is Intent.SYMPTOM_DIAGNOSIS and is_same_crop:
+        request = continue_symptoms(request, state)
+    request = request.omit_slots("act")
+    if refers_to_product(request, previous):
+        return build_product_follow_up(previous, request)
+    # "Can I spray tomorrow?" in between does not change which medicine is meant.
+    problem = state.problem_request
+    is_about_product = request.has_any("medicine", "mixing")
+    if problem and is_about_product and refers_to_product(request, problem):
+        return build_product_follow_up(problem.omit_slots(*WORDING_SLOTS), request)
+    request = previous.select_slots(*list_inherited_slots(request, previous)).merge_slots(request)
+    if (
+        problem
+        and request.intent is Intent.FERTILIZER_DOSE
+        and request.crop_code in (None, problem.crop_code)
+    ):
+        return problem.select_slots("problem_codes").merge_slots(request)
+    return request
+
+
+def resolve_fragment(request: Request, state: DialogueState) -> Request:
+    """Complete a request that names no area: "yes", "why?", "and the mustard?"."""
+    previous = state.request.omit_slots(*WORDING_SLOTS)
+    names_place = request.place_names and previous.intent in (Intent.MARKET_PRICE, Intent.WEATHER)
+    is_reaction = request.act in (DialogueAct.WHY, DialogueAct.REPEAT, DialogueAct.MORE)
+    has_details = mentions_any(request, *DETAIL_SLOTS) and not (
+        is_reaction and not request.has_any("amount")
+    )
+    if (request.act or request.language) and not has_details:
+        return previous.merge_slots(request.select_slots("act", "language", "is_plain_yes"))
+    request = request.omit_slots("act")
+    if previous.intent is Intent.SPRAY_WINDOW and request.has_any("amount", *PRODUCT_ATTRIBUTES):
+        previous = (state.problem_request or previous).omit_slots(*WORDING_SLOTS)
+    is_anchored = names_place or mentions_any(request, "crop_code", "field_id", "area_ha")
+    is_specific = not (ASKED_ATTRIBUTES - GENERAL_ATTRIBUTES).isdisjoint(request.attributes)
+    is_new_subject = request.unknown_subject and not (is_anchored or is_specific)
+    if previous.intent in (None, Intent.OUT_OF_SCOPE) or is_new_subject:
+        return request
+    return build_follow_up(previous, request) if has_details or names_place else request
+
+
+def resolve_references(request: Request, state: DialogueState) -> Request:
+    """Fill "that medicine", "how much?" and "no, yesterday" from the conversation."""
+    if report := resolve_report(request, state):
+        return report
+    if request.act in (
+        DialogueAct.REPORT,
+        DialogueAct.UNDO,
+        DialogueAct.RECALL,
+        DialogueAct.SELECT_FIELD,
+    ):
+        return request
+    is_awaited = (state.diagnosis and request.intent in (None, *PROBLEM_INTENTS)) or (
+        state.pending_change and not request.is_question
+    )
+    if is_awaited and request.act is DialogueAct.AFFIRM:
+        return resolve_fragment(request.select_slots("act", "is_plain_yes"), state)
+    if request.has_any("again") and state.request.intent in PRODUCT_INTENTS and not request.act:
+        request = request.merge_slots(Request(attributes=("interval", *request.attributes)))
+    return resolve_question(request, state) if request.intent else resolve_fragment(request, state)
+
+
+def choose_field(
+    request: Request, fields: Sequence[Field], selected_id: UUID | None
+) -> Field | None:
+    """Return the field named, else one with the crop named, else the selected or first one."""
+    return max(
+        fields,
+        key=lambda field: (
+            field.id == request.field_id,
+            request.crop_code is not None and field.crop_code == request.crop_code,
+            field.id == selected_id,
+        ),
+        default=None,
+    )
