@@ -1,8 +1,11 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { mkdtempSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import { createServer, type AddressInfo } from "node:net";
+import { tmpdir } from "node:os";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
+import { getClockOffset } from "./clock";
 
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, "../..");
 const START_TIMEOUT_MS = 300_000;
@@ -65,13 +68,32 @@ async function startServer({
   );
 }
 
-/** Starts the development API and a worker on a temporary database. */
-export function startApiServer(): Promise<RunningServer> {
-  return startServer({
+export interface ApiServer extends RunningServer {
+  /** Moves the clock of the API and of its worker. */
+  shiftClock(offsetMs: number): void;
+}
+
+/** Starts the development API and a worker on a temporary database and on the test clock. */
+export async function startApiServer(): Promise<ApiServer> {
+  const directory = mkdtempSync(path.join(tmpdir(), "neerbhoomi-clock-"));
+  const clockFile = path.join(directory, "offset");
+  let totalOffsetMs = 0;
+
+  function shiftClock(offsetMs: number): void {
+    totalOffsetMs += offsetMs;
+    // A rename is atomic, so the server never reads an empty file.
+    writeFileSync(`${clockFile}.new`, String(totalOffsetMs));
+    renameSync(`${clockFile}.new`, clockFile);
+  }
+
+  shiftClock(getClockOffset());
+  const { url, stop } = await startServer({
     executable: "scripts/python",
     commandArguments: ["-m", "neerbhoomi_dev.serve", "--temporary"],
     readinessPath: "/dev/ready",
+    environment: { CLOCK_OFFSET_FILE: clockFile },
   });
+  return { url, shiftClock, stop: () => stop().then(() => rmSync(directory, { recursive: true })) };
 }
 
 /** Starts Metro on the dev entry point. The production mode bundle loads several times faster. */

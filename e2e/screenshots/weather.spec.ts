@@ -44,7 +44,8 @@ test("weather: a cached forecast, read on later days", async ({ app, page }) => 
     [6, "stale.title", "six-days-offline"],
     [14, "empty.expired.title", "expired"],
   ] as const) {
-    await page.clock.setFixedTime(Date.parse(`${items[0]?.date}T23:59+05:30`) + dayCount * DAY_MS);
+    const timeMs = Date.parse(`${items[0]?.date}T23:50+05:30`) + dayCount * DAY_MS;
+    await app.shiftClock(timeMs - (await page.evaluate(() => Date.now())));
     await page.reload();
     await expect(app.getText(`weather:${textKey}`)).toBeVisible();
     await app.capture(`weather-${name}`);

@@ -7,6 +7,7 @@ import {
   resolveAppRoute,
   type TestAccount,
 } from "@neerbhoomi/dev/testing/accounts";
+import { shiftDate } from "@neerbhoomi/dev/testing/clock";
 import { createMemoryStore } from "@neerbhoomi/dev/testing/memoryStore";
 import { createTranslate, type Translate } from "@neerbhoomi/dev/testing/translations";
 import { expect, type Locator, type Page } from "@playwright/test";
@@ -95,6 +96,12 @@ export class AppDriver {
     await this.page.routeWebSocket(/\/(hot|message)\b/, () => {});
     await this.page.goto(`${process.env.APP_URL}${route}`);
     await expect(this.page.locator("#root")).not.toBeEmpty();
+  }
+
+  /** Moves the phone's clock, which keeps running. It also holds after a reload. */
+  async shiftClock(offsetMs: number): Promise<void> {
+    await this.page.addInitScript(shiftDate, offsetMs);
+    await this.page.evaluate(shiftDate, offsetMs);
   }
 
   getButton(key: string, values?: Record<string, unknown>): Locator {

@@ -1,3 +1,4 @@
+import { startTestClock } from "@neerbhoomi/dev/testing/clock";
 import {
   startApiServer,
   startAppServer,
@@ -28,6 +29,7 @@ export default async function startServers(): Promise<() => Promise<unknown>> {
   try {
     process.env.APP_URL ??= registerServer(await startAppServer());
     await buildBundle(process.env.APP_URL);
+    if (!process.env.API_URL) startTestClock();
     process.env.API_URL ??= registerServer(await startApiServer());
   } catch (error) {
     await stopServers();

@@ -1,4 +1,7 @@
+import { getClockOffset, shiftDate } from "@neerbhoomi/dev/testing/clock";
 import "@neerbhoomi/ui/src/theme";
+
+shiftDate(getClockOffset());
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => ({
