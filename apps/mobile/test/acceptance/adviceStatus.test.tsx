@@ -27,6 +27,7 @@ const CHANGES = [
   ["PATCH /fields/{fieldId}", { irrigationType: "drip" }],
   ["PATCH /fields/{fieldId}", { boundary: buildSquare(50) }],
   ["POST /fields/{fieldId}/seasons", { id: "season", cropCode: "mustard", sowingDate: TODAY }],
+  ["PUT /fields/{fieldId}/seasons/{seasonId}/harvest", { date: TODAY }],
   ["PUT /fields/{fieldId}/soil-checks/{date}", { feel: "wet" }],
   ["PUT /fields/{fieldId}/soil-checks/{date}", { feel: "dry" }],
   ["PATCH /users/me", { theme: "dark" }],
@@ -46,7 +47,12 @@ test("after any queued changes, Irrigation, Field detail, the card and the PDF a
   const print = { readFont: async () => "", createPdf: jest.fn(async () => "file:///report.pdf") };
   const app = await renderApp({ scenario: "irrigation_water_today", services: { print } });
   const storage = createAccountStorage(app.services.keyValueStore, app.user.id);
-  const path = { fieldId: app.fieldIds[0], eventId: "event", date: YESTERDAY };
+  const path = {
+    fieldId: app.fieldIds[0],
+    seasonId: app.fieldIds[0],
+    eventId: "event",
+    date: YESTERDAY,
+  };
   await waitForArchive(app);
   setOnline(false);
 

@@ -107,7 +107,15 @@ test("a season that was never opened shows its journal offline", async () => {
 
   await restart(`/field/${path.fieldId}/season`);
 
-  expect(await screen.findByText("The soil felt dry")).toBeOnTheScreen();
+  for (const text of [
+    "Watered 15 h",
+    "14 mm of rain",
+    "The soil felt dry",
+    /^You saw/,
+    /urea/i,
+    /rust/i,
+  ])
+    expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
 test("a stated routine turns the headline into the saving", async () => {

@@ -28,7 +28,8 @@ class SeasonWater:
     pump_minutes: float | None
     # Net depth of the logged waterings.
     applied_mm: float
-    rain_mm_by_date: dict[date, float]
+    # The weather service's rain on the dates that the farmer has not corrected.
+    reported_rain_mm_by_date: dict[date, float]
     # Both are None where too little of the season's weather is known.
     rain_mm: float | None
     stress_day_count: int | None
@@ -85,7 +86,11 @@ def compute_season_water(state: FieldState, last_date: date) -> SeasonWater:
         watering_dates=list_watering_dates(state, waterings),
         pump_minutes=sum(durations) if durations and all(durations) else None,
         applied_mm=sum(item.mm for item in waterings),
-        rain_mm_by_date=rain_mm_by_date,
+        reported_rain_mm_by_date={
+            day: rain_mm
+            for day, rain_mm in rain_mm_by_date.items()
+            if day not in state.log.rain_mm_by_date
+        },
         rain_mm=sum(rain_mm_by_date.values()) if has_rain_total else None,
         stress_day_count=count_stress_days(state, balance) if has_weather else None,
         balance=balance,

@@ -1,9 +1,11 @@
 from dataclasses import dataclass
+from uuid import uuid4
 
 import pytest
 from flask.testing import FlaskClient
 
 from neerbhoomi.accounts.sessions import create_session_token, decode_session_id
+from neerbhoomi.fields.seasons import Planting, start_season
 from neerbhoomi.irrigation_events.rain_corrections import correct_rain
 from neerbhoomi.irrigation_events.waterings import list_irrigation_events
 from neerbhoomi_dev.builders import create_field, create_user, seed_weather
@@ -33,6 +35,8 @@ def create_account(stopped_clock, create_client):
     def store_account():
         user = create_user()
         field = create_field(user, days_since_sowing=30)
+        # The only season of a field cannot be deleted.
+        start_season(field, uuid4(), Planting("wheat", field.active_season.sowing_date))
         seed_weather(field)
         seed_scenes(field, [Pass(2)])
         seed_sensor(field, {1: 25, 0: 24})

@@ -43,6 +43,14 @@ def test_wheat_is_alerted_only_in_a_sensitive_stage(
     assert len(run_alert_job()) == expected_count
 
 
+def test_empty_field_gets_no_frost_alert(client, seed_field, run_alert_job):
+    field = seed_field({1: FROST})
+    harvest = {"date": field.get_local_date().isoformat()}
+    client.put(f"/fields/{field.id}/seasons/{field.active_season.id}/harvest", json=harvest)
+
+    assert run_alert_job() == []
+
+
 def test_frost_that_has_passed_sends_no_alert(seed_field, run_alert_job):
     seed_field({0: FROST})
 

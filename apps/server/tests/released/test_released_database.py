@@ -13,8 +13,10 @@ import flask_migrate
 import psycopg
 import pytest
 import time_machine
+from sqlalchemy import delete
 
 from neerbhoomi.infrastructure.database import db
+from neerbhoomi.weather.models import WeatherDay
 from neerbhoomi_dev.application import (
     IN_MEMORY_BROKER_URL,
     create_development_app,
@@ -139,6 +141,25 @@ def test_every_read_of_a_released_field_succeeds(client, released_account):
     }
 
     assert {path: client.get(path).status_code for path in paths} == dict.fromkeys(paths, 200)
+
+
+def list_closed_seasons(client, field_ids):
+    pages = (client.get(f"/fields/{field_id}/seasons").json for field_id in field_ids)
+    return [season for page in pages for season in page["items"] if season["status"] == "closed"]
+
+
+@pytest.mark.parametrize("released_account", ACCOUNTS[:1])
+def test_released_closed_season_outlasts_its_weather_and_a_field_edit(client, released_account):
+    field_ids = [field["id"] for field in released_account["replies"]["/fields"]["items"]]
+    expected = list_closed_seasons(client, field_ids)
+
+    db.session.execute(delete(WeatherDay))
+    db.session.commit()
+    for field_id in field_ids:
+        client.patch(f"/fields/{field_id}", json={"soilType": "clay", "irrigationType": "drip"})
+
+    assert any(season["record"]["soilWater"] for season in expected)
+    assert list_closed_seasons(client, field_ids) == expected
 
 
 def test_released_conversation_can_be_continued(client, caller, released_account):

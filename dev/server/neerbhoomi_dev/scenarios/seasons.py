@@ -4,6 +4,9 @@ from uuid import uuid4
 from neerbhoomi.accounts.models import User
 from neerbhoomi.advice.season_states import capture_conditions
 from neerbhoomi.agronomy.soil_feel import SoilFeel
+from neerbhoomi.field_operations.history import LoggedOperation
+from neerbhoomi.field_operations.models import OperationKind
+from neerbhoomi.field_operations.records import save_operation
 from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.seasons import Harvest, Planting, save_harvest, start_season
 from neerbhoomi.irrigation_events.rain_corrections import correct_rain
@@ -26,9 +29,13 @@ def seed_harvest(field: Field, days_ago: int, yield_kg: float) -> None:
 
 
 def seed_observations(user: User, field: Field, days_ago: int) -> None:
-    """Store a soil check, and an inspection and a conversation from the week before it."""
+    """Store a soil check, and a job, an inspection and a conversation of the week before it."""
     seed_soil_check(field, SoilFeel.DRY, days_ago)
     seed_inspection(field, [0], days_ago=days_ago + 6)
+    operation_date = field.get_local_date() - timedelta(days=days_ago + 3)
+    save_operation(
+        field, uuid4(), LoggedOperation(operation_date, OperationKind.FERTILIZER, "urea", 45)
+    )
     exchanges = ask_questions(user, field, [QUESTIONS[user.language]])
     store_conversation(user, exchanges, field=field, age=timedelta(days=days_ago + 5))
 

@@ -96,7 +96,7 @@ class SeasonRecord(CamelModel):
             saving=SeasonSaving.from_optional(summary.saving),
             rain_days=[
                 SeasonRain(date=day, rain_mm=rain_mm)
-                for day, rain_mm in water.rain_mm_by_date.items()
+                for day, rain_mm in water.reported_rain_mm_by_date.items()
                 if compute_effective_rain(rain_mm)
             ],
             soil_water=list_soil_water(water.balance),

@@ -1,10 +1,9 @@
 import { ListGroup, Notice, SegmentedControl, SwitchRow, TextField } from "@neerbhoomi/ui";
-import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
-import { useValueAtOpening } from "../../hooks/useValueAtOpening";
+import { useSheetForm } from "../../hooks/useSheetForm";
 import { getAmountScale } from "../../services/irrigation/amounts";
 import type { Delivery, Watering } from "../../services/irrigation/types";
 import { createWateringValues, parseWatering } from "../../services/irrigation/wateringForm";
@@ -21,21 +20,21 @@ interface WateringSheetProps extends LogSheetProps {
 export function WateringSheet({ delivery, watering, onSave, ...sheetProps }: WateringSheetProps) {
   const { t } = useTranslation("irrigation");
   const format = useFormatters();
-  const form = useFormik({
-    initialValues: useValueAtOpening(createWateringValues(watering, delivery), sheetProps.isOpen),
-    enableReinitialize: true,
-    onSubmit: (values, { resetForm }) => {
+  const form = useSheetForm({
+    isOpen: sheetProps.isOpen,
+    onClose: sheetProps.onClose,
+    initialValues: createWateringValues(watering, delivery),
+    validate: (values) =>
+      parseWatering(values, delivery)
+        ? {}
+        : { amount: t(values.unit === "time" ? "watering.invalidTime" : "watering.invalidAmount") },
+    onSubmit: (values) => {
       const result = parseWatering(values, delivery);
-      // A second tap can arrive while the sheet is closing.
-      if (!result || !sheetProps.isOpen) return;
-      sheetProps.onClose();
-      onSave(result);
-      resetForm();
+      if (result) onSave(result);
     },
   });
   const { values } = form;
-  const result = parseWatering(values, delivery);
-  const hasError = form.submitCount > 0 && !result;
+  const error = form.errors.amount;
   const amountUnit = getAmountScale(delivery).unit;
   const canRepeat = sheetProps.field.irrigationType === "drip" && values.unit !== "unknown";
   const canEnterTime = delivery?.netMmPerMinute || watering.durationMinutes;
@@ -81,13 +80,13 @@ export function WateringSheet({ delivery, watering, onSave, ...sheetProps }: Wat
               </View>
             ))}
           </View>
-          {hasError && <Notice tone="danger" message={t("watering.invalidTime")} />}
+          {error ? <Notice tone="danger" message={error} /> : null}
         </>
       )}
       {values.unit === "amount" && (
         <TextField
           {...bindInput("amount")}
-          error={hasError ? t("watering.invalidAmount") : undefined}
+          error={error}
         />
       )}
       {values.unit === "unknown" && <Notice tone="water" message={unknownHint} />}

@@ -1,4 +1,4 @@
-import { Button, Card, EmptyState, Notice, Skeleton } from "@neerbhoomi/ui";
+import { Card, Chip, EmptyState, Notice, Skeleton } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,6 +14,8 @@ import { QueryView } from "../query/QueryView";
 import { JournalMonthCard } from "./JournalMonthCard";
 import { JournalSheets } from "./JournalSheets";
 
+const ADDED_KINDS = ["watering", "rain", "operation"] as const;
+
 interface JournalProps {
   field: Field;
   season: Season;
@@ -22,7 +24,7 @@ interface JournalProps {
 
 /** What happened in `season`, by month. A tap edits an entry. */
 export function Journal({ field, season, seasons }: JournalProps) {
-  const { t } = useTranslation("irrigation");
+  const { t } = useTranslation(["irrigation", "seasons"]);
   const router = useRouter();
   const today = useToday(field.timeZone);
   const query = useJournal(field);
@@ -64,22 +66,19 @@ export function Journal({ field, season, seasons }: JournalProps) {
     ));
   }
 
-  const buttonProps = { variant: "secondary", size: "compact", style: styles.button } as const;
   return (
     <>
       <WrappingRow>
-        <Button
-          {...buttonProps}
-          label={t("log.addWatering")}
-          icon="water"
-          onPress={() => openSheet("watering")}
-        />
-        <Button
-          {...buttonProps}
-          label={t("log.addRain")}
-          icon="rainy"
-          onPress={() => openSheet("rain")}
-        />
+        {ADDED_KINDS.map((kind) => (
+          <Chip
+            key={kind}
+            label={t(`seasons:journal.kinds.${kind}`)}
+            accessibilityLabel={t(`seasons:journal.add.${kind}`)}
+            icon="add"
+            onPress={() => openSheet(kind)}
+            style={styles.chip}
+          />
+        ))}
       </WrappingRow>
       {query.isPartial && <Notice icon="cloud-offline-outline" message={t("log.partial")} />}
       <QueryView
@@ -102,5 +101,5 @@ export function Journal({ field, season, seasons }: JournalProps) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
+  chip: { flexGrow: 1, paddingHorizontal: 12 },
 });

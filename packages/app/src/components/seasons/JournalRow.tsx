@@ -1,5 +1,6 @@
 import { ListRow, type IconName, type Tone } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
+import { useDescribeOperation } from "../../hooks/operations/useDescribeOperation";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormatters } from "../../hooks/useFormatters";
 import { describeLogEntry } from "../../services/irrigation/logText";
@@ -12,6 +13,7 @@ const APPEARANCES: Record<JournalEntry["kind"], { icon: IconName; tone: Tone }> 
   reportedRain: { icon: "rainy", tone: "neutral" },
   soilCheck: { icon: "hand-left", tone: "warning" },
   inspection: { icon: "walk", tone: "warning" },
+  operation: { icon: "flask", tone: "primary" },
   conversation: { icon: "chatbubble-ellipses", tone: "primary" },
 };
 const REJECTED_APPEARANCE = { icon: "alert-circle", tone: "danger" } as const;
@@ -26,6 +28,8 @@ export function JournalRow({ entry, delivery, onPress }: JournalRowProps) {
   const { t } = useTranslation(["irrigation", "seasons", "insights"]);
   const format = useFormatters();
   const getErrorMessage = useErrorMessage("irrigation");
+  const describeOperation = useDescribeOperation();
+  const operation = entry.kind === "operation" ? describeOperation(entry.record) : undefined;
   const request = "request" in entry ? entry.request : undefined;
   const isRejected = request?.status === "rejected";
 
@@ -42,6 +46,8 @@ export function JournalRow({ entry, delivery, onPress }: JournalRowProps) {
         return t("seasons:journal.inspection", {
           outcome: t(`insights:inspection.outcomes.${entry.record.outcome}`),
         });
+      case "operation":
+        return describeOperation(entry.record).title;
       case "conversation":
         return entry.record.title;
     }
@@ -49,6 +55,7 @@ export function JournalRow({ entry, delivery, onPress }: JournalRowProps) {
 
   const details = [
     format.formatDate(entry.record.date, "long"),
+    operation?.detail,
     entry.kind === "reportedRain" && t("seasons:journal.reported"),
     request?.status === "pending" && t("log.waiting"),
     isRejected && getErrorMessage(request.error),
@@ -57,6 +64,7 @@ export function JournalRow({ entry, delivery, onPress }: JournalRowProps) {
     <ListRow
       isCompact
       {...(isRejected ? REJECTED_APPEARANCE : APPEARANCES[entry.kind])}
+      {...(operation && { icon: operation.icon })}
       title={describeEntry()}
       subtitle={details.filter(Boolean).join(" · ")}
       onPress={onPress}

@@ -8,6 +8,7 @@ import type { JournalEntry } from "../../services/seasons/journal";
 import { SoilCheckSheet } from "../checks/SoilCheckSheet";
 import { RainSheet } from "../irrigation/RainSheet";
 import { WateringSheet } from "../irrigation/WateringSheet";
+import { OperationSheet } from "../operations/OperationSheet";
 
 interface JournalSheetsProps {
   field: Field;
@@ -70,6 +71,12 @@ export function JournalSheets({
         field={field}
         date={entry?.record.date}
         isOpen={openKind === "soilCheck"}
+        onClose={onClose}
+      />
+      <OperationSheet
+        field={field}
+        operation={entry?.kind === "operation" ? entry.record : undefined}
+        isOpen={openKind === "operation"}
         onClose={onClose}
       />
       <ConfirmSheet

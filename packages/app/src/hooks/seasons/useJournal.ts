@@ -23,6 +23,7 @@ export function useJournal(field: Field): JournalQuery {
   const rains = useApiQuery("GET /fields/{fieldId}/rain-corrections", input, options);
   const soilChecks = useApiQuery("GET /fields/{fieldId}/soil-checks", input, options);
   const inspections = useApiQuery("GET /fields/{fieldId}/inspections", input, options);
+  const operations = useApiQuery("GET /fields/{fieldId}/operations", input, options);
   const conversations = useArchive().data ?? [];
   const unsentItems = useUnsentItems();
   const isOnline = useIsOnline();
@@ -44,6 +45,11 @@ export function useJournal(field: Field): JournalQuery {
       id: record.id,
       record,
     })),
+    ...(operations.data?.items ?? []).map((record): JournalEntry => ({
+      kind: "operation",
+      id: record.id,
+      record,
+    })),
     ...conversations
       .filter(({ fieldId }) => fieldId === field.id)
       .map(({ id, title, lastTurnAt }): JournalEntry => ({
@@ -52,7 +58,7 @@ export function useJournal(field: Field): JournalQuery {
         record: { title, date: getCalendarDate(lastTurnAt, field.timeZone) },
       })),
   ];
-  const queries = [events, rains, soilChecks, inspections];
+  const queries = [events, rains, soilChecks, inspections, operations];
   const dataUpdatedAt = Math.min(...queries.map((query) => query.dataUpdatedAt));
   const isComplete = dataUpdatedAt > 0 || !field.isOnServer;
   return {

@@ -15,6 +15,7 @@ export type JournalEntry =
   | Entry<"reportedRain", Rain>
   | Entry<"soilCheck", Schemas["SoilCheckResponse"]>
   | Entry<"inspection", Schemas["InspectionResponse"]>
+  | Entry<"operation", Schemas["OperationResponse"]>
   | Entry<"conversation", { date: string; title: string }>;
 
 export interface JournalMonth {

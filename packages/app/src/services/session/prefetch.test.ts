@@ -15,6 +15,7 @@ const SEASON_RESOURCES = [
   "rain-corrections",
   "soil-checks",
   "inspections",
+  "operations",
 ];
 
 beforeEach(() => void vi.useFakeTimers());

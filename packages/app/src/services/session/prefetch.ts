@@ -23,6 +23,7 @@ const SEASON_ROUTES = [
   "GET /fields/{fieldId}/rain-corrections",
   "GET /fields/{fieldId}/soil-checks",
   "GET /fields/{fieldId}/inspections",
+  "GET /fields/{fieldId}/operations",
 ] as const;
 
 interface PrefetchOptions {
