@@ -43,7 +43,7 @@ test("a field goes from sowing through a watering and the harvest to the next cr
   await advanceDays(60);
   await app.expectAdvice("ready_to_harvest");
   await app.getButton("seasons:harvest.action").tap();
-  await page.getByLabel(app.t("seasons:harvest.yield")).fill("19");
+  await page.getByRole("textbox", { name: app.t("seasons:harvest.yield") }).fill("19");
   await app.getButton("common:actions.save").tap();
   await app.expectAdvice("empty");
 

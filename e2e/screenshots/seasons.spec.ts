@@ -13,8 +13,8 @@ test("season: current", async ({ app, page }) => {
   const depth = app.t("common:units.mm", { value: 4 });
   await app.scrollAndTap(app.getText("irrigation:week.rain", { depth }));
   await page.getByRole("button", { name: `${app.t("irrigation:log.date")}: ` }).tap();
-  await page.getByLabel(/^3 \S+ 2027$/).tap();
-  await expect(page.getByLabel(/^3 \S+ 2027$/)).toBeHidden();
+  await page.getByRole("radio", { name: /^3 \S+ 2027$/ }).tap();
+  await expect(page.getByRole("radio", { name: /^3 \S+ 2027$/ })).toBeHidden();
   await app.capture("season-rain-correction");
 
   await app.getButton("common:actions.close").tap();
@@ -30,7 +30,7 @@ test("season: current", async ({ app, page }) => {
 test("season: harvest and empty field", async ({ app, page }) => {
   const { fieldIds } = await app.open({ scenario: "season_ripe" });
   await app.getButton("seasons:harvest.action").tap();
-  await page.getByLabel(app.t("seasons:harvest.yield")).fill("29");
+  await page.getByRole("textbox", { name: app.t("seasons:harvest.yield") }).fill("29");
   await app.capture("season-harvest");
 
   await app.getButton("common:actions.save").tap();
@@ -46,8 +46,8 @@ test("season: harvest and empty field", async ({ app, page }) => {
 test("season: ended, share and compare", async ({ app, page }, { project }) => {
   await app.open({ scenario: "season_harvested", route });
   await app.scrollAndTap(app.getText("seasons:usual.question"));
-  await page.getByLabel(app.t("seasons:usual.count")).fill("6");
-  await page.getByLabel(app.t("seasons:usual.hours")).fill("15");
+  await page.getByRole("textbox", { name: app.t("seasons:usual.count") }).fill("6");
+  await page.getByRole("textbox", { name: app.t("seasons:usual.hours") }).fill("15");
   await app.capture("season-usual-watering");
 
   await app.getButton("common:actions.save").tap();

@@ -83,12 +83,7 @@ export function WateringSheet({ delivery, watering, onSave, ...sheetProps }: Wat
           {error ? <Notice tone="danger" message={error} /> : null}
         </>
       )}
-      {values.unit === "amount" && (
-        <TextField
-          {...bindInput("amount")}
-          error={error}
-        />
-      )}
+      {values.unit === "amount" && <TextField {...bindInput("amount")} error={error} />}
       {values.unit === "unknown" && <Notice tone="water" message={unknownHint} />}
       {canRepeat && (
         <ListGroup>

@@ -5,7 +5,12 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
 import type { Delivery } from "../../services/irrigation/types";
-import type { JournalEntry, JournalMonth } from "../../services/seasons/journal";
+import {
+  sumPumpMinutes,
+  type JournalEntry,
+  type JournalMonth,
+} from "../../services/seasons/journal";
+import { formatPumpTime } from "../../services/seasons/seasonText";
 import { CardHeading } from "../irrigation/CardHeading";
 import { JournalRow } from "./JournalRow";
 
@@ -22,17 +27,22 @@ interface JournalMonthCardProps extends JournalMonth {
 export function JournalMonthCard(props: JournalMonthCardProps) {
   const { month, entries, wateringDates, delivery, onOpenEntry } = props;
   const { t } = useTranslation("seasons");
-  const { formatDate } = useFormatters();
+  const format = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsed = !isExpanded && entries.length > COLLAPSED_ROW_COUNT + 1;
   const count = wateringDates.filter((date) => date.startsWith(month)).length;
+  const pumpMinutes = sumPumpMinutes(entries);
+  const totals = [
+    count > 0 && `${count} ${t("totals.waterings", { count })}`,
+    pumpMinutes > 0 && formatPumpTime(format, pumpMinutes),
+  ];
 
   return (
     <Card isPadded={false} style={styles.card}>
       <View style={styles.heading}>
         <CardHeading
-          title={formatDate(`${month}-01`, "monthAndYear")}
-          detail={count > 0 ? `${count} ${t("totals.waterings", { count })}` : undefined}
+          title={format.formatDate(`${month}-01`, "monthAndYear")}
+          detail={totals.filter(Boolean).join(" · ")}
         />
       </View>
       {entries.slice(0, isCollapsed ? COLLAPSED_ROW_COUNT : undefined).map((entry) => (

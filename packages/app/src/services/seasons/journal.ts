@@ -40,6 +40,14 @@ function listReportedRain(season: Season, entries: readonly JournalEntry[]): Jou
     .map((rain) => ({ kind: "reportedRain", id: rain.date, record: rain }));
 }
 
+/** Returns 0 unless each watering is one run with a known time. */
+export function sumPumpMinutes(entries: readonly JournalEntry[]): number {
+  const durations = entries.flatMap(({ kind, record }) =>
+    kind === "watering" ? (!record.isRoutine && record.durationMinutes) || 0 : [],
+  );
+  return durations.includes(0) ? 0 : durations.reduce((sum, minutes) => sum + minutes, 0);
+}
+
 /** Returns the entries of `season`, one of the field's `seasons`, by month and newest first. */
 export function listJournalMonths(
   entries: readonly JournalEntry[],
