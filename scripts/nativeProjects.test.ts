@@ -85,6 +85,7 @@ describe("Android manifest", () => {
       "INTERNET",
       "MODIFY_AUDIO_SETTINGS",
       "RECORD_AUDIO",
+      "SCHEDULE_EXACT_ALARM",
       "VIBRATE",
       "WAKE_LOCK",
     ]);
@@ -95,7 +96,6 @@ describe("Android manifest", () => {
       "ACCESS_WIFI_STATE",
       "ACTIVITY_RECOGNITION",
       "READ_EXTERNAL_STORAGE",
-      "RECEIVE_BOOT_COMPLETED",
       "SYSTEM_ALERT_WINDOW",
       "WRITE_EXTERNAL_STORAGE",
     ]);

@@ -82,6 +82,8 @@ export const buildConfig = (apiUrl: string): ExpoConfig => ({
     permissions: [
       // Without it, Android 12 and later limit the compass to about 5 Hz.
       "android.permission.HIGH_SAMPLING_RATE_SENSORS",
+      // Without it, Android 12 and later may delay the notification to stop the pump.
+      "android.permission.SCHEDULE_EXACT_ALARM",
       // For a call's proximity lock. react-native-incall-manager declares no permission.
       "android.permission.WAKE_LOCK",
     ],
@@ -89,7 +91,6 @@ export const buildConfig = (apiUrl: string): ExpoConfig => ({
       "android.permission.ACCESS_WIFI_STATE",
       "android.permission.ACTIVITY_RECOGNITION",
       "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.RECEIVE_BOOT_COMPLETED",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],

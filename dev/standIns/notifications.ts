@@ -1,4 +1,5 @@
 import type {
+  Alarm,
   NotificationPermission,
   NotificationsService,
 } from "@neerbhoomi/app/src/services/platform/notifications";
@@ -14,6 +15,7 @@ interface PhoneState {
   pushToken: string | null;
   /** The notification that started the app. */
   launchData: NotificationData | null;
+  alarms: Map<string, Alarm>;
 }
 
 const tapListeners = new Set<(data: NotificationData) => void>();
@@ -29,6 +31,7 @@ function getPhoneState(): PhoneState {
         answer: "granted",
         pushToken: `ExponentPushToken[${Math.random().toString(36).slice(2)}]`,
         launchData: null,
+        alarms: new Map(),
         ...getStandInOptions<PhoneState>("notifications"),
       },
     };
@@ -44,6 +47,9 @@ export const notifications: NotificationsService = {
     return state.permission;
   },
   async saveChannels() {},
+  scheduleAlarm: async (id, alarm) => void getPhoneState().alarms.set(id, alarm),
+  cancelAlarm: async (id) => void getPhoneState().alarms.delete(id),
+  cancelAllAlarms: async () => getPhoneState().alarms.clear(),
   async fetchPushToken() {
     const { pushToken } = getPhoneState();
     if (!pushToken) throw new Error("the pushToken option of the notifications stand-in is null");
@@ -60,6 +66,7 @@ export const notifications: NotificationsService = {
 
 export const notificationControls = {
   changePhoneState: (changes: Partial<PhoneState>) => void Object.assign(getPhoneState(), changes),
+  listAlarms: () => [...getPhoneState().alarms.values()],
   tapNotification: (data: NotificationData) => tapListeners.forEach((listener) => listener(data)),
 };
 

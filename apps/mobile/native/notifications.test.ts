@@ -3,11 +3,13 @@ import { notifications } from "./notifications";
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: "date" },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   clearLastNotificationResponse: jest.fn(),
   getExpoPushTokenAsync: async () => ({ type: "expo", data: "ExponentPushToken[phone]" }),
   getLastNotificationResponse: jest.fn(() => null),
   getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler() {},
 }));
@@ -32,11 +34,12 @@ test.each([
   expect(await notifications.getPermission()).toBe(expected);
 });
 
-test("each topic has a channel, and only weather interrupts", async () => {
-  await notifications.saveChannels({ weather: "Storms", watering: "Reminder" });
+test("each topic has a channel, and only the reminder does not interrupt", async () => {
+  await notifications.saveChannels({ weather: "Storms", watering: "Reminder", pump: "Timer" });
   expect(library.setNotificationChannelAsync.mock.calls).toEqual([
     ["weather", { name: "Storms", importance: Notifications.AndroidImportance.HIGH }],
     ["watering", { name: "Reminder", importance: Notifications.AndroidImportance.DEFAULT }],
+    ["pump", { name: "Timer", importance: Notifications.AndroidImportance.HIGH }],
   ]);
 });
 
@@ -57,4 +60,16 @@ test("the tap that started the app is reported and cleared", () => {
   notifications.subscribeToTaps(listener);
   expect(listener.mock.calls).toEqual([[data]]);
   expect(library.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+test("an alarm is scheduled by the phone's own clock", async () => {
+  jest.spyOn(Date, "now").mockReturnValueOnce(1_000);
+
+  await notifications.scheduleAlarm("field-1", { title: "Stop", body: "", data, delayMs: 60_000 });
+
+  expect(library.scheduleNotificationAsync.mock.lastCall?.[0].trigger).toEqual({
+    type: "date",
+    date: 61_000,
+    channelId: "pump",
+  });
 });

@@ -36,7 +36,25 @@ export const notifications: NotificationsService = {
       name: names.watering,
       importance: Notifications.AndroidImportance.DEFAULT,
     });
+    await Notifications.setNotificationChannelAsync("pump", {
+      name: names.pump,
+      importance: Notifications.AndroidImportance.HIGH,
+    });
   },
+
+  async scheduleAlarm(identifier, { delayMs, ...content }) {
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { ...content, sound: true },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: Date.now() + delayMs,
+        channelId: "pump",
+      },
+    });
+  },
+  cancelAlarm: (identifier) => Notifications.cancelScheduledNotificationAsync(identifier),
+  cancelAllAlarms: () => Notifications.cancelAllScheduledNotificationsAsync(),
 
   fetchPushToken: async () => (await Notifications.getExpoPushTokenAsync()).data,
 

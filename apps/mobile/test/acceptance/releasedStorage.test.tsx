@@ -92,7 +92,7 @@ test.each([
 test.each([
   ["the rejection", "/", t("sync:notice.rejected")],
   ["a field's crop and area", "/fields", /^Wheat · 0\.60\sha/],
-  ["the water badge", "/fields", t("fields:statuses.waterToday")],
+  ["the water badge", "/fields", t("farm:turns.today")],
   ["a field's detail", FIELD_ROUTE, "Canal plot"],
   ["a field's form", `${FIELD_ROUTE}/edit`, "Time to harvest"],
   ["the water log", `${FIELD_ROUTE}/season`, /11\smm/],

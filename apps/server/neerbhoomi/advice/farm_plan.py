@@ -27,7 +27,6 @@ class FarmField:
     advice: DailyAdvice | None = None
     text: AdviceText | None = None
     next_irrigation_date: dt.date | None = None
-    last_watering_date: dt.date | None = None
     delay_loss: float = 0
     # Of the coming week, on a shared pump.
     runs: tuple[PumpRun, ...] = ()
@@ -60,7 +59,6 @@ def build_farm_field(state: FieldState, language: Language) -> FarmField:
         advice=plan.today,
         text=render_advice(state, plan, plan.today, language),
         next_irrigation_date=find_next_irrigation_date(plan),
-        last_watering_date=plan.last_watering_date,
         delay_loss=build_scheduler(state).rules.estimate_delay_loss(plan.history[-1])
         if plan.today.is_due
         else 0,

@@ -48,7 +48,14 @@ def create_farm(
     return fields
 
 
+def create_rained_farm(user: User) -> None:
+    for field in create_farm(user, [18, 18, 18]):
+        seed_weather(field, {-1: {"rain_mm": 35}}, et0_mm=4.9)
+
+
 SCENARIOS = {
     "farm_five_plots": create_farm,
+    "farm_two_plots_tonight": partial(create_farm, watered_days_ago=[18, 17], drum_fill_seconds=10),
+    "farm_rain_question": create_rained_farm,
     "farm_short_power": partial(create_farm, watered_days_ago=[17] * 5, power_hours_per_day=4),
 }

@@ -29,7 +29,6 @@ class FarmPlanField(CamelModel):
     decision: Decision | None
     asks_about_watering: bool
     next_irrigation_date: dt.date | None
-    last_watering_date: dt.date | None
     runs: list[FarmPumpRun]
     lacks_power: bool
 
@@ -41,7 +40,6 @@ class FarmPlanField(CamelModel):
             decision=field.advice.decision if field.advice else None,
             asks_about_watering=bool(field.advice and field.advice.unlogged_since_date),
             next_irrigation_date=field.next_irrigation_date,
-            last_watering_date=field.last_watering_date,
             runs=list(map(FarmPumpRun.model_validate, field.runs)),
             lacks_power=field.lacks_power,
         )

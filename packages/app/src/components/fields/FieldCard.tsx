@@ -1,7 +1,6 @@
 import {
   Badge,
   Card,
-  Icon,
   Skeleton,
   Text,
   useFontScale,
@@ -12,8 +11,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useFieldCropName } from "../../hooks/seasons/useFieldCropName";
+import { useWaterTurn } from "../../hooks/farm/useWaterTurn";
 import { useFields } from "../../hooks/fields/useFields";
-import { useAdviceStatus, useFollowedDay } from "../../hooks/irrigation/useAdviceStatus";
+import { useAdviceStatus } from "../../hooks/irrigation/useAdviceStatus";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
@@ -38,8 +38,6 @@ const BADGES: Record<FieldStatus, { icon: IconName; tone: Tone }> = {
   failed: { icon: "warning", tone: "warning" },
   waitingToSync: { icon: "cloud-upload", tone: "neutral" },
   rejected: { icon: "close-circle", tone: "danger" },
-  waterToday: { icon: "water", tone: "water" },
-  waterTomorrow: { icon: "water-outline", tone: "water" },
   needsRain: { icon: "rainy", tone: "warning" },
   harvest: { icon: "basket", tone: "primary" },
 };
@@ -58,7 +56,7 @@ export function FieldCard({ field, onPress }: FieldCardProps) {
   const getErrorMessage = useErrorMessage("fields");
   const today = useToday(field.timeZone);
   const adviceStatus = useAdviceStatus(field.id, useFields().dataUpdatedAt);
-  const followedDay = useFollowedDay(field.id);
+  const turn = useWaterTurn(field);
   const hasLargeText = useFontScale() > 1.15;
   const { image, sceneStatus, cloudSituation, nextPassDate, findings } = field.overview;
   const zones = colorOverviewZones(field, theme.scales.health);
@@ -86,28 +84,28 @@ export function FieldCard({ field, onPress }: FieldCardProps) {
 
   const status = (
     <>
-      <View style={styles.badges}>
-        {listFieldStatuses(field, today, adviceStatus, followedDay).map((key) => (
-          <Badge key={key} label={describeStatus(key)} {...BADGES[key]} />
-        ))}
-      </View>
       <Text variant="callout" color="textSecondary">
         {describeImage()}
       </Text>
+      <View style={styles.badges}>
+        {turn.tone !== "neutral" && turn.kind !== "needsRain" && (
+          <Badge icon="water" tone={turn.tone} label={turn.label} />
+        )}
+        {listFieldStatuses(field, today, adviceStatus).map((key) => (
+          <Badge key={key} label={describeStatus(key)} {...BADGES[key]} />
+        ))}
+      </View>
     </>
   );
 
   return (
     <Card onPress={onPress} isPadded={false} style={styles.card}>
       <View style={styles.row}>
-        <FieldShape boundary={field.boundary} zones={zones} size={hasLargeText ? 68 : 84} />
+        <FieldShape boundary={field.boundary} zones={zones} size={72} />
         <View style={styles.fill}>
-          <View style={styles.titleRow}>
-            <Text variant="subheading" maxFontSizeMultiplier={1.15} style={styles.fill}>
-              {field.name}
-            </Text>
-            <Icon name="chevron-forward" size={18} />
-          </View>
+          <Text variant="subheading" maxFontSizeMultiplier={1.15}>
+            {field.name}
+          </Text>
           <Text variant="callout" color="textSecondary" maxFontSizeMultiplier={1.15}>
             {[cropName, formatArea(field.areaHa)].join(hasLargeText ? "\n" : " · ")}
           </Text>
@@ -122,7 +120,7 @@ export function FieldCard({ field, onPress }: FieldCardProps) {
 export function FieldCardSkeleton() {
   return (
     <Card isPadded={false} style={[styles.card, styles.row]}>
-      <Skeleton width={84} height={84} radius={18} />
+      <Skeleton width={72} height={72} radius={18} />
       <View style={styles.skeletonLines}>
         <Skeleton width="50%" height={18} />
         <Skeleton width="80%" height={14} />
@@ -138,6 +136,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 14 },
   fill: { flex: 1 },
   skeletonLines: { flex: 1, gap: 10 },
-  titleRow: { flexDirection: "row", alignItems: "center", gap: 4 },
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginVertical: 6 },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 6 },
 });

@@ -12,16 +12,17 @@ interface FieldShapeProps {
   /** Without zones, the shape is a dashed outline. */
   zones?: readonly MapZone[];
   size: number;
+  hasTile?: boolean;
 }
 
 /** A square thumbnail of a field. */
-export function FieldShape({ boundary, zones = [], size }: FieldShapeProps) {
+export function FieldShape({ boundary, zones = [], size, hasTile = true }: FieldShapeProps) {
   const { colors } = useUnistyles().theme;
   const frame = { width: size, height: size };
   const camera = fitCamera(listCorners(boundary), frame, createPadding(size * 0.11));
   const projection = createProjection(camera, frame);
   return (
-    <View aria-hidden style={[styles.tile, frame, { borderRadius: size * 0.22 }]}>
+    <View aria-hidden style={[hasTile && styles.tile, frame, { borderRadius: size * 0.22 }]}>
       <Svg {...frame}>
         {zones.length > 0 ? (
           <ZoneLayer zones={zones} projection={projection} />

@@ -8,6 +8,7 @@ import type { Field } from "../../services/fields/field";
 import { assumesStandingWater } from "../../services/irrigation/planDetails";
 import type { PlanView } from "../../services/irrigation/planView";
 import { suggestWatering } from "../../services/irrigation/wateringForm";
+import { PumpButtons } from "../farm/PumpButtons";
 import { HarvestButtons } from "../seasons/HarvestButtons";
 import { LastWateringSheet } from "./LastWateringSheet";
 import { WateringSheet } from "./WateringSheet";
@@ -104,9 +105,16 @@ function ActionButtons({
   const isRoutineDue =
     isDue && field.irrigationType === "drip" && day.watering?.isContinued === false;
   const wateringKey = isRoutineDue ? "actions.confirmRoutine" : "actions.markIrrigated";
+  const runMinutes = isDue && !isRoutineDue ? (day.watering?.dailyMinutes ?? null) : null;
   return (
     <>
-      {(isDue || !asksLastWatering) && (
+      {runMinutes !== null && (
+        <PumpButtons
+          run={{ fieldId: field.id, date: day.date, minutes: runMinutes }}
+          onLog={() => openSheet("watering")}
+        />
+      )}
+      {runMinutes === null && (isDue || !asksLastWatering) && (
         <Button
           label={t(day.decision === "routine" ? "actions.changeRoutine" : wateringKey)}
           icon={isDue ? "checkmark-circle" : undefined}

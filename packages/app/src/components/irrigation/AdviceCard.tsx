@@ -2,12 +2,23 @@ import { GradientCard, Icon, Text, type IconName } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { usePumpTimers } from "../../hooks/farm/usePumpTimers";
+import { useFields } from "../../hooks/fields/useFields";
+import { useCropSummary } from "../../hooks/irrigation/useCropSummary";
 import type { Field } from "../../services/fields/field";
-import { getAdviceText, getAdviceTone, isWaterDue } from "../../services/irrigation/planDetails";
+import {
+  getAdviceText,
+  getAdviceTone,
+  hasOwnStatus,
+  isWaterDue,
+} from "../../services/irrigation/planDetails";
 import type { PlanView } from "../../services/irrigation/planView";
 import type { AdviceDay } from "../../services/irrigation/types";
+import { PumpTimerCard } from "../farm/PumpTimerCard";
 import { ReadAloudButton } from "../ReadAloudButton";
 import { AdviceActions } from "./AdviceActions";
+import { RunBar } from "./RunBar";
+import { SoilGauge } from "./SoilGauge";
 
 const DECISION_ICONS: Record<AdviceDay["decision"], IconName> = {
   water_today: "water",
@@ -30,11 +41,28 @@ const DECISION_ICONS: Record<AdviceDay["decision"], IconName> = {
   empty: "basket",
 };
 
-export function AdviceCard({ field, view }: { field: Field; view: PlanView }) {
+interface AdviceCardProps {
+  field: Field;
+  view: PlanView;
+}
+
+export function AdviceCard({ field, view }: AdviceCardProps) {
+  const timer = usePumpTimers().timers.find(({ fieldId }) => fieldId === field.id);
+  if (timer) return <PumpTimerCard field={field} timer={timer} delivery={view.delivery} />;
+  return <DailyAdviceCard field={field} view={view} />;
+}
+
+function DailyAdviceCard({ field, view }: AdviceCardProps) {
   const { t } = useTranslation("irrigation");
-  const { status, headline, detail, spoken } = getAdviceText({ ...view, t });
-  const { decision } = view.day;
+  const { status, headline, detail, note, spoken } = getAdviceText({ ...view, t });
+  const { cropAndAge } = useCropSummary(field, view);
+  const namesField = (useFields().data?.length ?? 0) > 1;
+  const { decision, watering } = view.day;
   const isDue = isWaterDue(view);
+  const hasRunBar = isDue && watering !== null && watering.runs.length > 1;
+  const lines = [namesField && hasOwnStatus(view) && status, hasRunBar ? note : detail].filter(
+    Boolean,
+  );
 
   return (
     <GradientCard gradient={getAdviceTone(view)}>
@@ -46,7 +74,7 @@ export function AdviceCard({ field, view }: { field: Field; view: PlanView }) {
             color="onGradient"
           />
           <Text weight="semibold" color="onGradient" style={styles.status}>
-            {status}
+            {namesField ? `${field.name} · ${cropAndAge}` : status}
           </Text>
           <ReadAloudButton text={spoken} variant="onGradient" />
         </View>
@@ -54,7 +82,9 @@ export function AdviceCard({ field, view }: { field: Field; view: PlanView }) {
           {headline}
         </Text>
       </View>
-      {detail !== "" && <Text color="onGradientSecondary">{detail}</Text>}
+      {hasRunBar && <RunBar watering={watering} delivery={view.delivery} />}
+      {lines.length > 0 && <Text color="onGradientSecondary">{lines.join("\n")}</Text>}
+      <SoilGauge fieldId={field.id} view={view} />
       <AdviceActions field={field} view={view} isDue={isDue} />
     </GradientCard>
   );

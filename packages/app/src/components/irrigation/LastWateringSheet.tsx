@@ -9,6 +9,7 @@ interface LastWateringSheetProps {
   canAnswerNever: boolean;
   isOpen: boolean;
   onClose: () => void;
+  onAnswer?: () => void;
 }
 
 export function LastWateringSheet({
@@ -16,6 +17,7 @@ export function LastWateringSheet({
   canAnswerNever,
   isOpen,
   onClose,
+  onAnswer,
 }: LastWateringSheetProps) {
   const { t } = useTranslation("irrigation");
   const { addWatering, confirmNoWatering } = useLogActions(field.id);
@@ -27,6 +29,7 @@ export function LastWateringSheet({
     onClose();
     if (date) addWatering({ date, fillsSoil: true });
     else confirmNoWatering(true);
+    onAnswer?.();
   }
 
   return (

@@ -2,12 +2,14 @@ import type { Schemas } from "@neerbhoomi/api";
 import { ListGroup, ListRow, Notice, Text } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { useAbsence } from "../../hooks/farm/useAbsence";
 import { useFormatters } from "../../hooks/useFormatters";
 import type { Field } from "../../services/fields/field";
 import { describeUncertainty, roundLitres } from "../../services/irrigation/planDetails";
 import { isInSeason, type PlanView } from "../../services/irrigation/planView";
 import type { WaterOptions } from "../../services/irrigation/types";
 import { SoilCheckRequest } from "../checks/SoilCheckRequest";
+import { PumpWeekCard } from "../farm/PumpWeekCard";
 import { CloudGuidanceCard } from "../satellite/CloudGuidanceCard";
 import { SeasonLink } from "../seasons/SeasonLink";
 import { SuspectReadingNotice } from "../sensor/SuspectReadingNotice";
@@ -15,12 +17,11 @@ import { WateringQuestion } from "../sensor/WateringQuestion";
 import { FieldWarnings } from "../weather/FieldWarnings";
 import { WeatherCredit } from "../weather/WeatherCredit";
 import { AdviceCard } from "./AdviceCard";
-import { FigureGrid } from "./FigureGrid";
+import { FigureTable } from "./FigureTable";
 import { LimitedWaterList } from "./LimitedWaterList";
+import { NeedCard } from "./NeedCard";
 import { RainQuestion } from "./RainQuestion";
-import { ReasonList } from "./ReasonList";
 import { SoilWaterCard } from "./SoilWaterCard";
-import { SourceBadges } from "./SourceBadges";
 import { WaterOptionRows } from "./WaterOptionRows";
 import { WeekCard } from "./WeekCard";
 import { ZoneDepthCard } from "./ZoneDepthCard";
@@ -40,6 +41,8 @@ export function PlanContent({ field, view, options, depths }: PlanContentProps) 
   const isIrrigated = field.irrigationType !== "rainfed";
   const hasFigures = isInSeason(day) && !view.queuedChange;
   const isWateringDay = hasFigures && day.watering !== null;
+  const isSoilKnown = day.decision !== "last_watering_unknown";
+  const repeatsAbsenceQuestion = useAbsence().needsAnswer(field) && day.textIfUnwatered !== null;
   const flow = delivery.flowLitresPerHour;
   const isPumpPrompted = isWateringDay && !flow && field.irrigationType !== "manual";
   const flowKey = delivery.isFlowEstimated ? "links.estimatedFlow" : "links.flow";
@@ -57,9 +60,9 @@ export function PlanContent({ field, view, options, depths }: PlanContentProps) 
   return (
     <>
       <DataNotice view={view} />
-      <AdviceCard field={field} view={view} />
+      {!repeatsAbsenceQuestion && <AdviceCard field={field} view={view} />}
+      <PumpWeekCard fieldId={field.id} />
       <FieldWarnings field={field} />
-      {hasFigures && <SourceBadges view={view} />}
       {question?.kind === "rain" && (
         <RainQuestion field={field} rain={{ date: question.date, rainMm: question.rainMm ?? 0 }} />
       )}
@@ -71,12 +74,14 @@ export function PlanContent({ field, view, options, depths }: PlanContentProps) 
       {!isWateringDay && <WeekCard view={view} />}
       {hasFigures && (
         <>
-          {isIrrigated && <ZoneDepthCard field={field} view={view} depths={depths} />}
+          {isIrrigated && day.decision !== "resting" && (
+            <ZoneDepthCard field={field} view={view} depths={depths} />
+          )}
           <CloudGuidanceCard fieldId={field.id} guidance={advice.cloudGuidance} />
+          {isSoilKnown && <NeedCard view={view} />}
           {isWateringDay && <WeekCard view={view} />}
-          {day.decision !== "last_watering_unknown" && <SoilWaterCard view={view} />}
-          <ReasonList view={view} />
-          <FigureGrid view={view} />
+          {isSoilKnown && <SoilWaterCard view={view} />}
+          <FigureTable field={field} view={view} />
         </>
       )}
       <ListGroup>

@@ -1,11 +1,13 @@
 import { TextField } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { useApiQuery } from "../../hooks/api/useApiQuery";
+import { useNeighbourRain } from "../../hooks/farm/useNeighbourRain";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useSheetForm } from "../../hooks/useSheetForm";
 import { parseNumber } from "../../i18n/parseNumber";
 import type { Rain } from "../../services/irrigation/types";
 import { EMPTY_PAGE } from "../../services/queue/listUpdates";
+import { NeighbourRainSwitch } from "../farm/NeighbourRainSwitch";
 import { ChipGroup } from "../fields/ChipGroup";
 import { LogEntrySheet, type LogSheetProps } from "./LogEntrySheet";
 
@@ -27,6 +29,8 @@ export function RainSheet({ rain, onSave, ...sheetProps }: RainSheetProps) {
   const { t } = useTranslation(["irrigation", "seasons"]);
   const { formatDate, formatMm } = useFormatters();
   const { field, isOpen, onClose } = sheetProps;
+  // A correction of a stored entry leaves the neighbours' own entries alone, unless asked.
+  const neighbourRain = useNeighbourRain(field, !sheetProps.onDelete);
   const form = useSheetForm({
     isOpen,
     onClose,
@@ -35,7 +39,11 @@ export function RainSheet({ rain, onSave, ...sheetProps }: RainSheetProps) {
       (parseNumber(rainMm) ?? Infinity) > MAX_RAIN_MM
         ? { rainMm: t("invalidRange", { min: 0, max: MAX_RAIN_MM }) }
         : {},
-    onSubmit: ({ date, rainMm }) => onSave({ date, rainMm: Number(parseNumber(rainMm)) }),
+    onSubmit: ({ date, rainMm }) => {
+      const savedRain = { date, rainMm: Number(parseNumber(rainMm)) };
+      onSave(savedRain);
+      neighbourRain.copyRain(savedRain);
+    },
   });
   const corrections = useApiQuery(
     "GET /fields/{fieldId}/rain-corrections",
@@ -79,6 +87,7 @@ export function RainSheet({ rain, onSave, ...sheetProps }: RainSheetProps) {
         keyboardType="decimal-pad"
         maxLength={6}
       />
+      <NeighbourRainSwitch {...neighbourRain} />
     </LogEntrySheet>
   );
 }

@@ -1,5 +1,5 @@
 import type { Schemas } from "@neerbhoomi/api";
-import { Card, Text } from "@neerbhoomi/ui";
+import { Card, ListGroup, ListRow, Text } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,6 +8,7 @@ import { useFormatters } from "../../hooks/useFormatters";
 import type { Field } from "../../services/fields/field";
 import { buildDepthMap } from "../../services/irrigation/depthMap";
 import type { PlanView } from "../../services/irrigation/planView";
+import { FieldShape } from "../fields/FieldShape";
 import { ZoneMap } from "../map/ZoneMap";
 
 const MAP_HEIGHT = 200;
@@ -24,9 +25,22 @@ export function ZoneDepthCard({ field, view, depths }: ZoneDepthCardProps) {
   const colors = useUnistyles().theme.scales.depth;
   const context = { ...view, field, t, format: useFormatters() };
   const { zones, title, scaleLabels, notes } = buildDepthMap(context, depths, colors);
+  const openField = () => router.push(`/field/${field.id}`);
 
+  if (scaleLabels.length === 0) {
+    return (
+      <ListGroup>
+        <ListRow
+          leading={<FieldShape boundary={field.boundary} zones={zones} size={40} />}
+          title={title}
+          subtitle={notes[0]}
+          onPress={openField}
+        />
+      </ListGroup>
+    );
+  }
   return (
-    <Card isPadded={false} onPress={() => router.push(`/field/${field.id}`)}>
+    <Card isPadded={false} onPress={openField}>
       <ZoneMap
         boundary={field.boundary}
         zones={zones}

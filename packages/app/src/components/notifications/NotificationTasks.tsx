@@ -21,13 +21,14 @@ export function NotificationTasks() {
 }
 
 function useChannelNames(): void {
-  const { t } = useTranslation("notifications");
+  const { t } = useTranslation(["notifications", "farm"]);
   const { notifications } = usePlatform();
   const weather = t("weather.title");
   const watering = t("watering.title");
+  const pump = t("farm:timer.channel");
   useEffect(() => {
-    void notifications.saveChannels({ weather, watering });
-  }, [notifications, weather, watering]);
+    void notifications.saveChannels({ weather, watering, pump });
+  }, [notifications, weather, watering, pump]);
 }
 
 /** Saving a field is the first moment at which there is something to warn about. */

@@ -1,3 +1,5 @@
+import { useVisitRecording } from "../../hooks/farm/useAbsence";
+import { useFirstFieldSelection } from "../../hooks/fields/useSelectedField";
 import { useCrops } from "../../hooks/seasons/useCrops";
 import { usePrefetch } from "../../hooks/session/usePrefetch";
 import { NotificationTasks } from "../notifications/NotificationTasks";
@@ -9,6 +11,8 @@ export function AccountTasks() {
   // Cached in advance, so that a field can be added without a network.
   useCrops();
   usePrefetch();
+  useVisitRecording();
+  useFirstFieldSelection();
   return (
     <>
       <SensorSync />

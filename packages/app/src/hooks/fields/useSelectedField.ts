@@ -1,38 +1,62 @@
-import { useSyncExternalStore } from "react";
-import type { AccountStorage } from "../../services/session/credentials";
-import { trySetItem } from "../../services/storedJson";
-import type { QueryState } from "../api/queryState";
+import { focusManager } from "@tanstack/react-query";
+import { useEffect, useEffectEvent, useLayoutEffect } from "react";
+import { orderFields } from "../../services/farm/farmPlan";
 import type { Field } from "../../services/fields/field";
-import { createListeners } from "../../services/listeners";
-import { useSession } from "../session/useSession";
+import type { QueryState } from "../api/queryState";
+import { useFarmPlan } from "../farm/useFarmPlan";
+import { usePumpTimers } from "../farm/usePumpTimers";
+import { useStoredValue } from "../session/useStoredValue";
 import { useFields } from "./useFields";
 
-const STORAGE_KEY = "selectedFieldId";
-const listeners = createListeners();
-/** Keeps a choice that a full storage cannot. */
-const selectedIds = new WeakMap<AccountStorage, string>();
+/** A farmer who opens the app later than this wants the day's job, not the field last looked at. */
+const CHOICE_LIFETIME_MS = 60 * 60_000;
 
 interface FieldSelection {
+  /** In the order of the farm plan. */
   query: QueryState<Field[]>;
   field: Field | undefined;
   selectField: (fieldId: string) => void;
 }
 
-/** Returns the field that every tab shows: the last one chosen, or else the first. */
+function useFieldChoice() {
+  return useStoredValue<{ fieldId: string; chosenAt: number }>("fieldChoice");
+}
+
+/** Returns the field that every tab shows: the one chosen, or else the one to water now. */
 export function useSelectedField(): FieldSelection {
-  const { storage } = useSession();
   const query = useFields();
-  const selectedId = useSyncExternalStore(
-    listeners.subscribe,
-    () => selectedIds.get(storage) ?? storage.getItem(STORAGE_KEY),
-  );
+  const { plan, today, refetch } = useFarmPlan();
+  const { timers } = usePumpTimers();
+  const [choice, saveChoice] = useFieldChoice();
+  const fields = query.data && orderFields(query.data, plan, today);
 
-  function selectField(fieldId: string) {
-    selectedIds.set(storage, fieldId);
-    trySetItem(storage, STORAGE_KEY, fieldId);
-    listeners.notify();
-  }
+  return {
+    query: { ...query, data: fields, refetch: () => Promise.all([query.refetch(), refetch()]) },
+    field:
+      fields?.find(({ id }) => id === choice?.fieldId) ??
+      fields?.find(({ id }) => timers.some(({ fieldId }) => fieldId === id)) ??
+      fields?.[0],
+    selectField: (fieldId) => saveChoice({ fieldId, chosenAt: Date.now() }),
+  };
+}
 
-  const field = query.data?.find(({ id }) => id === selectedId) ?? query.data?.[0];
-  return { query, field, selectField };
+/** Opens each visit on the field to water first, and stays on it when a log changes the order. */
+export function useFirstFieldSelection(): void {
+  const [choice, saveChoice] = useFieldChoice();
+  const { field, selectField } = useSelectedField();
+  const { plan, isFetching } = useFarmPlan();
+
+  const expireChoice = useEffectEvent(() => {
+    if (choice && Date.now() - choice.chosenAt > CHOICE_LIFETIME_MS) saveChoice(null);
+  });
+  useLayoutEffect(() => {
+    expireChoice();
+    return focusManager.subscribe((isFocused) => isFocused && expireChoice());
+  }, []);
+
+  const keepField = useEffectEvent(() => field && selectField(field.id));
+  const isOrderFinal = !choice && plan !== undefined && !isFetching;
+  useEffect(() => {
+    if (isOrderFinal) keepField();
+  }, [isOrderFinal]);
 }

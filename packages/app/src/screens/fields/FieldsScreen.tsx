@@ -4,6 +4,7 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { FarmMap } from "../../components/farm/FarmMap";
 import { DraftNotice } from "../../components/fieldEditor/DraftNotice";
 import { FieldCard, FieldCardSkeleton } from "../../components/fields/FieldCard";
 import { NoFieldState } from "../../components/fields/NoFieldState";
@@ -79,6 +80,7 @@ export function FieldsScreen() {
               <DraftNotice key={field.id} field={field} />
             ))}
             <SyncNotice recordKey={["fields"]} />
+            <FarmMap fields={fields} onPress={openField} />
           </View>
         }
         renderItem={({ item }) => (

@@ -7,6 +7,9 @@ import {
   useTitleCollapse,
 } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
+import { AbsenceCard } from "../../components/farm/AbsenceCard";
+import { FieldStrip } from "../../components/farm/FieldStrip";
+import { PumpTimerCard } from "../../components/farm/PumpTimerCard";
 import { FieldPicker } from "../../components/fields/FieldPicker";
 import { NoFieldState } from "../../components/fields/NoFieldState";
 import { PlanContent } from "../../components/irrigation/PlanContent";
@@ -15,20 +18,21 @@ import { EmptyFieldCard } from "../../components/seasons/EmptyFieldCard";
 import { SeasonLink } from "../../components/seasons/SeasonLink";
 import { WeatherPendingState } from "../../components/weather/WeatherPendingState";
 import { SyncNotice } from "../../components/sync/SyncNotice";
+import { usePumpTimers } from "../../hooks/farm/usePumpTimers";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
 import { useAdviceStatus } from "../../hooks/irrigation/useAdviceStatus";
+import { useCropSummary } from "../../hooks/irrigation/useCropSummary";
 import { usePlanQuery } from "../../hooks/irrigation/usePlanQuery";
-import { useFieldCropName } from "../../hooks/seasons/useFieldCropName";
 import { useToday } from "../../hooks/useToday";
-import { countDaysBetween } from "../../services/calendarDates";
 import type { Field } from "../../services/fields/field";
-import { selectPlanView, type PlanView } from "../../services/irrigation/planView";
+import { selectPlanView } from "../../services/irrigation/planView";
 import { isFieldEmpty } from "../../services/seasons/season";
 
 export function IrrigationScreen() {
   const { t } = useTranslation(["irrigation", "common"]);
   const { query, field } = useSelectedField();
-  if (field) return <FieldIrrigation field={field} refetchFields={query.refetch} />;
+  if (field && query.data)
+    return <FieldIrrigation field={field} fields={query.data} refetchFields={query.refetch} />;
 
   return (
     <Screen header={<TitleHeader title={t("common:tabs.index")} />} onRefresh={query.refetch}>
@@ -39,7 +43,13 @@ export function IrrigationScreen() {
   );
 }
 
-function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields: () => unknown }) {
+interface FieldIrrigationProps {
+  field: Field;
+  fields: Field[];
+  refetchFields: () => unknown;
+}
+
+function FieldIrrigation({ field, fields, refetchFields }: FieldIrrigationProps) {
   const { t } = useTranslation(["irrigation", "common"]);
   const { isCollapsed, handleScroll } = useTitleCollapse();
   const today = useToday(field.timeZone);
@@ -49,21 +59,30 @@ function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields
   const view = plan ? selectPlanView(plan, field, today, status) : null;
   const isEmpty = isFieldEmpty(field);
   const isAwaitingSync = status === "invalid" || !field.isOnServer;
+  const hasAdviceCard = view !== null && !isEmpty && !isAwaitingSync;
+  const hasStrip = fields.length > 1;
+  const { cropAndAge, stage } = useCropSummary(field, view);
+  const timer = usePumpTimers().timers.find(({ fieldId }) => fieldId === field.id);
 
   return (
     <Screen
       header={
         <TitleHeader
           title={t("common:tabs.index")}
-          subtitle={useSubtitle(field, view)}
-          trailing={<FieldPicker />}
+          subtitle={hasStrip ? undefined : [cropAndAge, stage].filter(Boolean).join(" · ")}
+          trailing={hasStrip ? undefined : <FieldPicker />}
           isCollapsed={isCollapsed}
         />
       }
       onScroll={handleScroll}
       onRefresh={() => Promise.all([refetchFields(), field.isOnServer && query.refetch()])}
     >
+      {hasStrip && <FieldStrip />}
       <SyncNotice recordKey={["fields", field.id]} />
+      <AbsenceCard fields={fields} selectedField={field} />
+      {timer && !hasAdviceCard && (
+        <PumpTimerCard field={field} timer={timer} delivery={plan?.delivery} />
+      )}
       {isEmpty && (
         <>
           <EmptyFieldCard key={field.id} field={field} />
@@ -110,25 +129,10 @@ function FieldIrrigation({ field, refetchFields }: { field: Field; refetchFields
   );
 }
 
-/** Returns "Wheat · day 58 · Full growth". A perennial has no day number. */
-function useSubtitle(field: Field, view: PlanView | null): string {
-  const { t } = useTranslation(["irrigation", "crops"]);
-  const cropName = useFieldCropName(field);
-  if (!view || isFieldEmpty(field)) return cropName;
-  const dayNumber = countDaysBetween(field.activeSeason.sowingDate, view.day.date);
-  const hasDayNumber = dayNumber > 0 && view.advice.harvestDate !== null;
-  return [
-    cropName,
-    ...(hasDayNumber ? [t("dayNumber", { dayNumber })] : []),
-    t(`crops:stages.${view.day.stage}`),
-  ].join(" · ");
-}
-
 function PlanSkeleton() {
   return (
     <>
       <Skeleton height={290} radius={24} />
-      <Skeleton width="70%" height={28} radius={14} />
       <Skeleton height={280} radius={24} />
     </>
   );

@@ -12,27 +12,33 @@ import {
   TextField,
   useToast,
 } from "@neerbhoomi/ui";
+import { randomUUID } from "expo-crypto";
 import { useFormik } from "formik";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
+import { ServedFieldList, SourceChooser, StartTimeRow } from "../../components/farm/SourceFields";
 import { FieldRoute } from "../../components/fields/FieldRoute";
 import { CanalTurnFields } from "../../components/irrigation/CanalTurnFields";
 import { DrumTimer } from "../../components/irrigation/DrumTimer";
 import { QueryView } from "../../components/query/QueryView";
+import { useFarmPlan } from "../../hooks/farm/useFarmPlan";
 import { useExitGuard } from "../../hooks/fields/useExitGuard";
+import { useFields } from "../../hooks/fields/useFields";
 import { usePlanQuery } from "../../hooks/irrigation/usePlanQuery";
 import { useQueue } from "../../hooks/queue/useQueue";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useToday } from "../../hooks/useToday";
+import { findSource, type WaterSource } from "../../services/farm/farmPlan";
 import type { Field } from "../../services/fields/field";
 import {
   createSetupValues,
   INPUT_RULES,
   INPUTS_BY_METHOD,
-  listFlowMethods,
   listInvalidInputs,
   parseSetup,
+  replaceSource,
+  selectFlowMethod,
   type SetupInput,
 } from "../../services/irrigation/setupForm";
 import type { Setup } from "../../services/irrigation/types";
@@ -49,7 +55,17 @@ function SetupHeader({ field }: { field: Field }) {
 
 function PumpSetup({ field }: { field: Field }) {
   const query = usePlanQuery(field);
-  if (query.data) return <SetupForm field={field} setup={query.data.setup} />;
+  const { plan } = useFarmPlan();
+  if (query.data) {
+    // Only the farm plan has a queued change that was made on another field of the same pump.
+    const { setup } = query.data;
+    return (
+      <SetupForm
+        field={field}
+        setup={plan ? replaceSource(setup, findSource(plan, field.id)) : setup}
+      />
+    );
+  }
   return (
     <Screen header={<SetupHeader field={field} />}>
       <QueryView query={query} skeleton={<Skeleton height={360} radius={24} />}>
@@ -60,14 +76,23 @@ function PumpSetup({ field }: { field: Field }) {
 }
 
 function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
-  const { t } = useTranslation(["irrigation", "common", "fields"]);
+  const { t } = useTranslation(["irrigation", "common", "fields", "farm"]);
   const queue = useQueue();
   const showToast = useToast();
   const goBack = useGoBack();
   const today = useToday(field.timeZone);
   const isDrip = field.irrigationType === "drip";
+  const [newSourceId] = useState(randomUUID);
+  const fields = useFields().data ?? [];
+  const otherFields = fields.filter(
+    ({ id, irrigationType }) => id !== field.id && irrigationType !== "rainfed",
+  );
+  const sources = useFarmPlan().plan?.sources ?? [];
+  const canChooseSource = sources.some(({ details }) =>
+    details.fieldIds.some((id) => id !== field.id),
+  );
   const form = useFormik({
-    initialValues: createSetupValues(setup, isDrip),
+    initialValues: createSetupValues(setup, isDrip, newSourceId),
     validate: (values) =>
       Object.fromEntries(
         listInvalidInputs(values).map((name) => [name, t("invalidRange", INPUT_RULES[name])]),
@@ -75,14 +100,14 @@ function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
     onSubmit: (values) => {
       queue.enqueue("PUT /fields/{fieldId}/irrigation-setup", {
         path: { fieldId: field.id },
-        body: parseSetup(values),
+        body: parseSetup(values, field.id),
       });
       playHaptic("success");
       showToast({ message: t("toasts.saved") });
       leaveScreen();
     },
   });
-  const { method, canalTurns } = form.values;
+  const { method, methods, canalTurns } = form.values;
   const [isLeaving, setIsLeaving] = useState(false);
   const allowExit = useExitGuard(form.dirty, () => setIsLeaving(true));
 
@@ -90,6 +115,21 @@ function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
     setIsLeaving(false);
     allowExit();
     goBack();
+  }
+
+  function submitForm(): void {
+    // An error must be on the tab that is shown.
+    void form.setFieldValue("method", selectFlowMethod(form.values));
+    form.handleSubmit();
+  }
+
+  function selectSource(source?: WaterSource): void {
+    const dripTexts = INPUTS_BY_METHOD.emitters.map((name) => [name, form.values[name]]);
+    void form.setValues({
+      ...createSetupValues(replaceSource(setup, source), isDrip, newSourceId),
+      ...Object.fromEntries(dripTexts),
+      canalTurns,
+    });
   }
 
   function renderInput(name: SetupInput, hint?: string) {
@@ -110,12 +150,20 @@ function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
   return (
     <Screen
       header={<SetupHeader field={field} />}
-      footer={<Button label={t("common:actions.save")} onPress={form.handleSubmit} />}
+      footer={<Button label={t("common:actions.save")} onPress={submitForm} />}
     >
+      {canChooseSource && (
+        <SourceChooser
+          sources={sources}
+          fields={fields}
+          sourceId={form.values.sourceId}
+          onSelect={selectSource}
+        />
+      )}
       <SectionTitle>{t("setup.flowTitle")}</SectionTitle>
       <Card style={styles.card}>
         <SegmentedControl
-          options={listFlowMethods(isDrip).map((value) => ({
+          options={methods.map((value) => ({
             value,
             label: t(`setup.methods.${value}.label`),
           }))}
@@ -132,6 +180,28 @@ function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
       </Card>
       <SectionTitle>{t("setup.supplyTitle")}</SectionTitle>
       <Card style={styles.card}>{renderInput("powerHoursPerDay", t("setup.powerHint"))}</Card>
+      <StartTimeRow
+        value={form.values.powerStartTime}
+        onChange={form.handleChange("powerStartTime")}
+      />
+      {otherFields.length > 0 && (
+        <>
+          <ServedFieldList
+            fields={otherFields}
+            servedIds={form.values.fieldIds}
+            onChange={(fieldIds) => form.setFieldValue("fieldIds", fieldIds)}
+          />
+          <Card>
+            <TextField
+              label={t("farm:source.name")}
+              hint={t("farm:source.nameHint")}
+              value={form.values.sourceName}
+              onChangeText={form.handleChange("sourceName")}
+              maxLength={40}
+            />
+          </Card>
+        </>
+      )}
       <SectionTitle>{t("setup.canalTitle")}</SectionTitle>
       <Card style={styles.card}>
         <CanalTurnFields

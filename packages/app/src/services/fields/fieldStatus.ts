@@ -1,5 +1,4 @@
 import type { Schemas } from "@neerbhoomi/api";
-import { countDaysBetween } from "../calendarDates";
 import type { AdviceStatus } from "../queue/writeDeclaration";
 import type { Field } from "./field";
 
@@ -10,8 +9,6 @@ export type FieldStatus =
   | "outdated"
   | "waitingToSync"
   | "rejected"
-  | "waterToday"
-  | "waterTomorrow"
   | "needsRain"
   | "harvest";
 
@@ -30,12 +27,11 @@ function listImageStatuses({
   return isProblem ? [image.condition, status] : [status];
 }
 
-/** Returns the badges of a field's card. */
+/** Returns the badges of a field's card, except for its turn for water. */
 export function listFieldStatuses(
   field: Field,
   today: string,
   adviceStatus: AdviceStatus,
-  followedDay?: Schemas["IrrigationDay"],
 ): FieldStatus[] {
   const statuses: FieldStatus[] = [];
   if (field.syncStatus === "rejected") statuses.push("rejected");
@@ -44,14 +40,6 @@ export function listFieldStatuses(
   if (isReadyToHarvest(field, today)) return [...statuses, "harvest"];
 
   statuses.push(...listImageStatuses(field));
-  if (adviceStatus === "followed")
-    return followedDay?.watering ? [...statuses, "waterToday"] : statuses;
-  if (adviceStatus !== "current") return statuses;
-  const { nextIrrigationDate, needsRain } = field.overview;
-  if (needsRain) return [...statuses.filter((status) => status !== "healthy"), "needsRain"];
-  if (nextIrrigationDate) {
-    const dayCount = countDaysBetween(today, nextIrrigationDate);
-    if (dayCount <= 1) statuses.push(dayCount === 1 ? "waterTomorrow" : "waterToday");
-  }
-  return statuses;
+  if (adviceStatus !== "current" || !field.overview.needsRain) return statuses;
+  return [...statuses.filter((status) => status !== "healthy"), "needsRain"];
 }

@@ -1,5 +1,6 @@
 import type { Schemas } from "@neerbhoomi/api";
 import { hashKey } from "@tanstack/react-query";
+import { applySetup } from "../farm/farmPlan";
 import { appendItem, createItem, removeItems, updateItems } from "../queue/listUpdates";
 import type { FeatureWrites } from "../queue/writeDeclaration";
 import { JUMP_ANSWER_UPDATES } from "../sensor/sensorWrites";
@@ -147,6 +148,10 @@ export const irrigationWrites = {
         "GET /fields/{fieldId}/irrigation": (plan, { body }) => ({
           ...plan,
           setup: { ...EMPTY_SETUP, ...body },
+        }),
+        "GET /farm-plan": (plan, { path, body }) => ({
+          ...plan,
+          sources: applySetup(plan.sources, path.fieldId, { ...EMPTY_SETUP, ...body }),
         }),
       },
       isShownWhenRejected: true,

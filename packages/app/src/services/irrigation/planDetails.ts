@@ -23,7 +23,14 @@ export function getAdviceTone(view: PlanView): "water" | "warning" | "crop" {
   return isDue && !view.queuedChange && WAITING_DECISIONS.includes(decision) ? "warning" : "crop";
 }
 
-/** An amount to apply is not known to the litre. */
+/** Returns whether the day's status says something that its headline does not. */
+export function hasOwnStatus({ advice, day, queuedChange }: PlanView): boolean {
+  if (queuedChange) return false;
+  if (day.textIfUnwatered) return true;
+  return day.watering !== null && (day.watering.purpose !== "refill" || advice.isEstimate);
+}
+
+/** A pump's flow is not known to the litre. */
 export function roundLitres(litres: number): number {
   return Number(litres.toPrecision(3));
 }
@@ -60,20 +67,16 @@ export function assumesStandingWater({ decision, waterLevelMm }: AdviceDay): boo
 }
 
 /** Returns the figures behind the advice, each with a plain name. */
-export function listFigures({ t, format, advice, day, delivery }: DetailContext) {
-  const { formatDay, formatLitres, formatMm, formatNumber, formatPercent } = format;
+export function listFigures({ t, format, advice, day, field }: TextContext) {
+  const { formatDay, formatLitres, formatMm, formatNumber } = format;
   const figures: { label: string; value: string }[] = [
     // A small need keeps two decimals, so that it agrees with the litres beside it.
     { label: t("figures.need"), value: formatMm(day.netMm, day.netMm < 10 ? 2 : 0) },
-    { label: t("figures.needLitres"), value: formatLitres(day.netLitres) },
   ];
+  if (field.irrigationType !== "rainfed")
+    figures.push({ label: t("figures.needLitres"), value: formatLitres(day.netLitres) });
   const nextDate = day.decision === "last_watering_unknown" ? null : day.nextIrrigationDate;
   if (nextDate) figures.push({ label: t("figures.next"), value: formatDay(nextDate, day.date) });
-  if (day.watering)
-    figures.push(
-      { label: t("figures.efficiency"), value: formatPercent(100 * delivery.efficiency) },
-      { label: t("figures.gross"), value: formatLitres(roundLitres(day.watering.grossLitres)) },
-    );
   const waterLevelMm = getKnownWaterLevel(day);
   if (waterLevelMm !== null && advice.percolationMm !== null)
     figures.push(

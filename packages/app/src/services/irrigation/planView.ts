@@ -53,8 +53,8 @@ export function selectPlanView(
   };
 }
 
-export function isInSeason({ decision }: AdviceDay): boolean {
-  return !["not_sown", "drying", "ready_to_harvest", "empty"].includes(decision);
+export function isInSeason({ decision, stage }: AdviceDay): boolean {
+  return stage !== "not_sown" && !["drying", "ready_to_harvest", "empty"].includes(decision);
 }
 
 /** Returns the chart's values: `past` ends with the view's day, and `future` follows it. */

@@ -1,4 +1,5 @@
 import { parseNumber } from "../../i18n/parseNumber";
+import type { WaterSource } from "../farm/farmPlan";
 import type { Setup } from "./types";
 
 const METRES_PER_FOOT = 0.3048;
@@ -31,50 +32,111 @@ type FlowMethod = keyof typeof INPUTS_BY_METHOD;
 
 type SetupValues = Record<SetupInput, string> & {
   method: FlowMethod;
+  /** The tabs, in the order in which the server prefers their flows. */
+  methods: FlowMethod[];
   canalTurns: CanalTurns;
+  sourceId: string;
+  sourceName: string;
+  /** "HH:MM:SS", or empty. */
+  powerStartTime: string;
+  fieldIds: string[];
 };
 
-export function listFlowMethods(isDrip: boolean): FlowMethod[] {
-  return isDrip ? ["emitters", "horsepower"] : ["drum", "horsepower"];
+const EMPTY_PUMP: WaterSource["pump"] = {
+  drumLitres: null,
+  drumFillSeconds: null,
+  horsepower: null,
+  liftM: null,
+  powerHoursPerDay: null,
+};
+
+function listFlowMethods(setup: Setup, isDrip: boolean): FlowMethod[] {
+  if (!isDrip) return ["drum", "horsepower"];
+  return setup.drumLitres ? ["emitters", "drum", "horsepower"] : ["emitters", "horsepower"];
 }
 
-export function createSetupValues(setup: Setup, isDrip: boolean): SetupValues {
+/** `newSourceId` is used where `setup` has no source. */
+export function createSetupValues(setup: Setup, isDrip: boolean, newSourceId: string): SetupValues {
   const texts = Object.entries(INPUT_RULES).map(([name, { factor }]) => {
     const value = setup[name as SetupInput];
     return [name, value == null ? "" : String(Number((value / factor).toFixed(2)))];
   });
-  const usedMethod = listFlowMethods(isDrip).find((method) =>
+  const methods = listFlowMethods(setup, isDrip);
+  const usedMethod = methods.find((method) =>
     INPUTS_BY_METHOD[method].every((name) => setup[name] != null),
   );
   return {
     ...(Object.fromEntries(texts) as Record<SetupInput, string>),
     method: usedMethod ?? (isDrip ? "emitters" : "drum"),
+    methods,
     canalTurns: {
       canalWeekdays: setup.canalWeekdays ?? [],
       canalIntervalDays: setup.canalIntervalDays ?? null,
       canalTurnDate: setup.canalTurnDate ?? null,
     },
+    sourceId: setup.source?.id ?? newSourceId,
+    sourceName: setup.source?.name ?? "",
+    powerStartTime: setup.source?.powerStartTime ?? "",
+    fieldIds: setup.source?.fieldIds ?? [],
   };
+}
+
+/** Returns `setup` with the pump of `source`, or with none. */
+export function replaceSource(setup: Setup, source: WaterSource | undefined): Setup {
+  return { ...setup, ...(source?.pump ?? EMPTY_PUMP), source: source?.details };
+}
+
+function hasText(values: SetupValues, names: readonly SetupInput[]): boolean {
+  return names.some((name) => values[name].trim());
+}
+
+function isInputValid(values: SetupValues, name: SetupInput): boolean {
+  const value = parseNumber(values[name]);
+  return value !== null && value >= INPUT_RULES[name].min && value <= INPUT_RULES[name].max;
+}
+
+/** Looking at an empty tab does not give up the flow that another tab has. */
+export function selectFlowMethod(values: SetupValues): FlowMethod {
+  const candidates = [values.method, ...values.methods];
+  return candidates.find((method) => hasText(values, INPUTS_BY_METHOD[method])) ?? values.method;
 }
 
 /** A group of inputs counts once any of them is filled: a canal farmer may have no pump. */
 function listUsedInputs(values: SetupValues): SetupInput[] {
-  const groups: SetupInput[][] = [INPUTS_BY_METHOD[values.method], ["powerHoursPerDay"]];
-  return groups.filter((names) => names.some((name) => values[name].trim())).flat();
+  const method = selectFlowMethod(values);
+  const groups: SetupInput[][] = [INPUTS_BY_METHOD[method], ["powerHoursPerDay"]];
+  // These cannot override the chosen flow, and other fields on the pump may depend on them.
+  const keptGroups = values.methods
+    .slice(values.methods.indexOf(method) + 1)
+    .map((laterMethod) => INPUTS_BY_METHOD[laterMethod])
+    .filter((names) => names.every((name) => isInputValid(values, name)));
+  return [...groups.filter((names) => hasText(values, names)), ...keptGroups].flat();
 }
 
 export function listInvalidInputs(values: SetupValues): SetupInput[] {
-  return listUsedInputs(values).filter((name) => {
-    const value = parseNumber(values[name]);
-    return value === null || value < INPUT_RULES[name].min || value > INPUT_RULES[name].max;
-  });
+  return listUsedInputs(values).filter((name) => !isInputValid(values, name));
 }
 
 /** `values` must have no invalid input. */
-export function parseSetup(values: SetupValues): Setup {
-  const numbers = listUsedInputs(values).map((name) => [
+export function parseSetup(values: SetupValues, fieldId: string): Setup {
+  const names = listUsedInputs(values);
+  const numbers = names.map((name) => [
     name,
     Number(parseNumber(values[name])) * INPUT_RULES[name].factor,
   ]);
-  return { ...Object.fromEntries(numbers), ...values.canalTurns };
+  const source = {
+    id: values.sourceId,
+    name: values.sourceName.trim() || null,
+    powerStartTime: values.powerStartTime || null,
+    fieldIds: [...new Set([fieldId, ...values.fieldIds])].sort(),
+  };
+  const hasSource =
+    names.some((name) => name in EMPTY_PUMP) ||
+    source.fieldIds.length > 1 ||
+    (source.name ?? source.powerStartTime) !== null;
+  return {
+    ...Object.fromEntries(numbers),
+    ...values.canalTurns,
+    source: hasSource ? source : null,
+  };
 }

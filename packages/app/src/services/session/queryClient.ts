@@ -1,5 +1,6 @@
 import { ApiError } from "@neerbhoomi/api";
 import { focusManager, onlineManager, QueryClient, type Query } from "@tanstack/react-query";
+import { changesPumpTurns } from "../farm/sharedPumpQueries";
 import { invalidatesQuery } from "../queue/pendingChanges";
 import type { QueueItem } from "../queue/queuedRequests";
 import type { StoredCache } from "./queryCache";
@@ -50,7 +51,10 @@ export function createQueryClient(getStoredCache: () => StoredCache | undefined)
  */
 export async function refreshQueries(queryClient: QueryClient, item?: QueueItem): Promise<void> {
   const predicate = (query: Query) =>
-    !query.isStatic() && (!item || invalidatesQuery(item, query.queryKey));
+    !query.isStatic() &&
+    (!item ||
+      invalidatesQuery(item, query.queryKey) ||
+      changesPumpTurns(queryClient, item, query.queryKey));
   await queryClient.cancelQueries({ predicate });
   await queryClient.invalidateQueries({ predicate });
 }

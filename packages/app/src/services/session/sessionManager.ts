@@ -57,6 +57,7 @@ export function createSessionManager(platform: PlatformServices): SessionManager
     setState({ session: null, endReason });
     queryClient.clear();
     platform.print.deletePdfs();
+    void platform.notifications.cancelAllAlarms();
   }
 
   function eraseSession(session: Session, endReason?: EndReason): void {

@@ -6,6 +6,7 @@ import conversations from "./conversations.json";
 import crops from "./crops.json";
 import drawing from "./drawing.json";
 import emergency from "./emergency.json";
+import farm from "./farm.json";
 import fields from "./fields.json";
 import insights from "./insights.json";
 import irrigation from "./irrigation.json";
@@ -28,6 +29,7 @@ export const en = {
   crops,
   drawing,
   emergency,
+  farm,
   fields,
   insights,
   irrigation,

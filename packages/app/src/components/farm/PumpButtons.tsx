@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import { useFarmPlan } from "../../hooks/farm/useFarmPlan";
+import { usePumpActions } from "../../hooks/farm/usePumpActions";
+import { usePumpTimers } from "../../hooks/farm/usePumpTimers";
+import { findSource, listRuns } from "../../services/farm/farmPlan";
+import type { PlannedRun } from "../../services/farm/pumpTimer";
+import { ActionRow } from "./ActionRow";
+
+/** Times the advised `run`, or logs one that is over. */
+export function PumpButtons({ run, onLog }: { run: PlannedRun; onLog: () => void }) {
+  const { t } = useTranslation(["farm", "irrigation"]);
+  const { plan } = useFarmPlan();
+  const { timers } = usePumpTimers();
+  const { startTimer } = usePumpActions();
+  const source = findSource(plan, run.fieldId);
+  const dayRuns = source ? listRuns(plan, run.date, source) : [];
+  const nextRuns = dayRuns.slice(dayRuns.findIndex(({ fieldId }) => fieldId === run.fieldId) + 1);
+
+  return (
+    <ActionRow
+      actions={[
+        {
+          label: t("timer.start"),
+          icon: "play",
+          variant: "onWaterGradient",
+          isDisabled: timers.some(({ fieldId }) => source?.details.fieldIds.includes(fieldId)),
+          onPress: () => startTimer([run, ...nextRuns]),
+        },
+        {
+          label: t("irrigation:actions.markIrrigated"),
+          variant: "onGradientMuted",
+          onPress: onLog,
+        },
+      ]}
+    />
+  );
+}
