@@ -3,7 +3,10 @@ import { expect, test } from "../support/test";
 const HOUR_MS = 3_600_000;
 
 test("farm: tonight's job, the timer and a week away", async ({ app, page }) => {
-  await app.open({ scenario: "farm_five_plots" });
+  await app.open({
+    scenario: "farm_five_plots",
+    standIns: { notifications: { permission: "granted" } },
+  });
   await app.expectAdvice("water_today");
   await expect(app.getText("farm:week.title", { name: "Tube well" })).toBeVisible();
   await app.capture("farm");
@@ -13,7 +16,7 @@ test("farm: tonight's job, the timer and a week away", async ({ app, page }) => 
   await app.setOnline(false);
 
   await app.getButton("farm:timer.start").tap();
-  await page.clock.setSystemTime(Date.now() + 4.34 * HOUR_MS);
+  await app.shiftClock(4.34 * HOUR_MS);
   await page.reload();
   await expect(app.getButton("farm:timer.stop")).toBeVisible();
   await app.capture("farm-pump-running");
@@ -21,13 +24,13 @@ test("farm: tonight's job, the timer and a week away", async ({ app, page }) => 
   await app.getButton("farm:timer.pause").tap();
   await app.capture("farm-power-cut");
 
-  await page.clock.setSystemTime(Date.now() + 24 * HOUR_MS);
+  await app.shiftClock(24 * HOUR_MS);
   await page.reload();
   await expect(app.getText("farm:timer.question")).toBeVisible();
   await app.capture("farm-timer-question");
   await app.scrollAndTap(app.getButton("farm:timer.discard"));
 
-  await page.clock.setSystemTime(Date.now() + 10 * 24 * HOUR_MS);
+  await app.shiftClock(10 * 24 * HOUR_MS);
   await page.reload();
   await expect(app.getText("farm:absence.title", { dayCount: 9 })).toBeVisible();
   await app.capture("farm-absence", { isFullHeight: true });
@@ -55,5 +58,5 @@ test("farm: fields and pump", async ({ app, page }) => {
 test("farm: rain on neighbouring fields", async ({ app }) => {
   await app.open({ scenario: "farm_rain_question" });
   await expect(app.getText("farm:neighbourRain")).toBeVisible();
-  await app.capture("farm-rain-question");
+  await app.capture("farm-rain-question", { isFullHeight: true });
 });

@@ -17,7 +17,7 @@ async function listLoggedMinutes({ api, fieldIds }: App) {
 }
 
 async function openOffline(scenario = "farm_five_plots") {
-  const app = await renderApp({ scenario });
+  const app = await renderApp({ scenario, standIns: { notifications: { permission: "granted" } } });
   await screen.findByText(t("farm:week.title", { name: "Tube well" }));
   setOnline(false);
   return app;

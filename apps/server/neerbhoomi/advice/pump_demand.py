@@ -27,10 +27,11 @@ def build_demand_day(scheduler: Scheduler, day: DecidedDay, net_mm_per_minute: f
         decision is Decision.NOT_YET and scheduler.can_start_early(history, forecast)
     ):
         return DemandDay()
-    minutes = convert_to_minutes(scheduler.compute_depth(history, forecast), net_mm_per_minute)
+    depth_mm = scheduler.compute_depth(history, forecast)
     # Serving the highest cost per minute first gives the least total cost (Smith's rule).
-    loss = scheduler.rules.estimate_delay_loss(history[-1])
-    return DemandDay(minutes, is_due, loss * scheduler.system.area_ha / minutes)
+    loss = scheduler.rules.estimate_delay_loss(history[-1]) * scheduler.system.area_ha
+    delay_cost = loss / (depth_mm / net_mm_per_minute)
+    return DemandDay(convert_to_minutes(depth_mm, net_mm_per_minute), is_due, delay_cost)
 
 
 def list_watering_demands(

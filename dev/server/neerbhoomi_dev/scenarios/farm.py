@@ -49,7 +49,7 @@ def create_farm(
 
 
 def create_rained_farm(user: User) -> None:
-    for field in create_farm(user, [18, 18, 18]):
+    for field in create_farm(user, [18, 18, 18], drum_fill_seconds=5):
         seed_weather(field, {-1: {"rain_mm": 35}}, et0_mm=4.9)
 
 

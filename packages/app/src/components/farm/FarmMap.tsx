@@ -119,6 +119,7 @@ function TurnLabel({ field, point }: { field: Field; point: Point }) {
 const styles = StyleSheet.create((theme) => ({
   map: {
     height: HEIGHT,
+    marginTop: 8,
     marginBottom: 4,
     overflow: "hidden",
     borderRadius: theme.radii.card,

@@ -35,6 +35,7 @@ test.each([
   ["2027-01-15", PLAN_DATE, "current", "weekday"],
   ["2027-01-16", PLAN_DATE, "current", "later"],
   [PLAN_DATE, "2027-01-11", "current", "waiting"],
+  [PLAN_DATE, "2027-01-16", "current", "pending"],
   [PLAN_DATE, PLAN_DATE, "watered", "watered"],
   [PLAN_DATE, PLAN_DATE, "outdated", "pending"],
 ] as const)(

@@ -46,6 +46,7 @@ export function selectWaterTurn(field: Field, options: TurnOptions): WaterTurn {
   }
 
   const entry = plan?.fields.find(({ fieldId }) => fieldId === field.id);
+  if (entry && countDaysBetween(entry.date, today) >= WEEK_DAY_COUNT) return { kind: "pending" };
   const { nextIrrigationDate } = entry ?? field.overview;
   if (field.overview.needsRain) return { kind: "needsRain" };
   if (entry?.asksAboutWatering || entry?.decision === "last_watering_unknown")
