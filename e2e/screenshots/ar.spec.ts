@@ -9,7 +9,11 @@ async function captureState(app: AppDriver, name: string, textKey: string): Prom
 }
 
 test("walk to a stressed zone", async ({ app }) => {
-  const { api, fieldIds } = await app.open({ scenario: "satellite_ready", route });
+  const { api, fieldIds } = await app.open({
+    scenario: "satellite_ready",
+    route,
+    standIns: { motion: { pose: { headingDeg: 36 } } },
+  });
   const { zones, overview } = await api.request("GET /fields/{fieldId}", {
     path: { fieldId: fieldIds[0] ?? "" },
   });

@@ -113,7 +113,9 @@ function CheckEffect({ field, feel }: { field: Field; feel: SoilFeel }) {
     if (date === null) return t("soilCheck.effects.none");
     if (date === today) return t("soilCheck.effects.today");
     const key = date === plannedDate ? "same" : "moved";
-    return t(`soilCheck.effects.${key}`, { date: formatDate(date, "weekdayAndDate") });
+    return t(`soilCheck.effects.${key}`, {
+      date: `${formatDate(date, "weekdayLong")}, ${formatDate(date)}`,
+    });
   }
   return <Notice tone="water" icon="calendar" message={describeDate(effect.nextIrrigationDate)} />;
 }
