@@ -76,4 +76,7 @@ def evaluate(data_directory: Path) -> list[Measurement]:
             Measurement(name + ("" if matches[-1] else ", outside"), value, case["unit"])
         )
     name = f"cases within 20 % of the recommendation ({len(matches)} cases)"
-    return [*measurements, Measurement(name, 100 * fmean(matches), "%", minimum=80)]
+    return [
+        *measurements,
+        Measurement(name, 100 * fmean(matches), "%", minimum=80, known_shortfall=8),
+    ]

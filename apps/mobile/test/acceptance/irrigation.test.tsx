@@ -79,6 +79,7 @@ test("a field edited offline does not show the advice for its previous inputs", 
   setOnline(false);
   await restart(`/field/${fieldIds[0]}/edit`);
 
+  fireEvent.press(await screen.findByText(t("fields:irrigationTypes.flood")));
   await chooseOption(t("fields:irrigationTypes.drip"));
   await pressButton(t("fields:form.save"));
 

@@ -234,11 +234,19 @@ def list_followed_days(state: FieldState, plan: Plan) -> list[DailyAdvice]:
 
 def list_limited_waterings(state: FieldState, plan: Plan) -> list[ScheduledWatering]:
     """Return the waterings for which a farmer with limited water has enough."""
-    first_date = plan.today.next_irrigation_date or plan.forecast[-1].date
-    calendar = state.calendar
+    calendar, next_date, watering = (
+        state.calendar,
+        plan.today.next_irrigation_date,
+        plan.today.watering,
+    )
+    first_date = next_date or plan.forecast[-1].date
+    dates = list(build_scheduler(state).list_limited_dates(plan.history, first_date))
+    if dates and next_date and not (watering and watering.is_continued):
+        # A wilting crop gets its watering before the scheduled date.
+        dates[0] = next_date
     return [
         ScheduledWatering(day, find_critical_stage(calendar, day) or get_shown_stage(calendar, day))
-        for day in build_scheduler(state).list_limited_dates(plan.history, first_date)
+        for day in dates
     ]
 
 

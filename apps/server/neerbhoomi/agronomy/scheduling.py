@@ -38,6 +38,8 @@ LODGING_GUST_KM_H = 45
 # Gusts below those of a storm can last for weeks in the monsoon, and then defer nothing.
 STORM_GUST_KM_H = 60
 MAX_WIND_DEFERRAL_DAYS = 3
+# Limited water is used early at this point: in AquaCrop, maize on sand dies before its date.
+WILTING_WATER_LEFT_PCT = 15
 
 
 class Decision(StrEnum):
@@ -294,8 +296,12 @@ class Scheduler:
 
     def _is_water_saved(self, history: Sequence[BalanceDay]) -> bool:
         day = history[-1]
-        is_sown = day.inputs.stage is not GrowthStage.NOT_SOWN
-        return is_sown and next(self.list_limited_dates(history, day.date), None) != day.date
+        if day.inputs.stage is GrowthStage.NOT_SOWN:
+            return False
+        next_date = next(self.list_limited_dates(history, day.date), None)
+        return next_date is None or (
+            next_date > day.date and day.water_left_pct > WILTING_WATER_LEFT_PCT
+        )
 
     def _has_lodging_risk(self, forecast: Sequence[DayInput]) -> bool:
         if self.is_drip or not self.rules.calendar.crop.can_lodge:

@@ -25,12 +25,23 @@ def test_limited_waterings_have_dates_and_stages(user, save_options, get_advice)
     assert stages == ["crown_root", "jointing"]
 
 
-def test_last_watering_is_saved_for_its_stage(due_field, save_options, get_today):
-    save_options(due_field, remainingWateringCount=1)
+def test_wilting_crop_gets_its_last_watering_early(field, save_options, get_advice):
+    seed_weather(field, et0_mm=5)
+    seed_watering(field, 45)
 
-    today = get_today(due_field)
+    save_options(field, remainingWateringCount=1)
 
-    assert (today["decision"], today["nextIrrigationDate"]) == ("save_water", "2027-02-06")
+    assert [item["date"] for item in get_advice(field)["limitedWaterings"]] == ["2027-01-09"]
+
+
+def test_last_watering_is_saved_for_the_middle_of_the_remaining_use(field, save_options, get_today):
+    seed_weather(field, et0_mm=3)
+    seed_watering(field, 26)
+    save_options(field, remainingWateringCount=1)
+
+    today = get_today(field)
+
+    assert (today["decision"], today["nextIrrigationDate"]) == ("save_water", "2027-01-26")
 
 
 def test_field_without_water_needs_rain(due_field, save_options, get_today):

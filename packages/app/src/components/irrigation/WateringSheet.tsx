@@ -37,6 +37,7 @@ export function WateringSheet({ delivery, watering, onSave, ...sheetProps }: Wat
   const error = form.errors.amount;
   const amountUnit = getAmountScale(delivery).unit;
   const canRepeat = sheetProps.field.irrigationType === "drip" && values.unit !== "unknown";
+  const newTitleKey = canRepeat && values.isRoutine ? "watering.routineTitle" : "watering.title";
   const canEnterTime = delivery?.netMmPerMinute || watering.durationMinutes;
   const unknownHint = values.assumedMinutes
     ? t("watering.partialRunHint", {
@@ -58,7 +59,7 @@ export function WateringSheet({ delivery, watering, onSave, ...sheetProps }: Wat
   return (
     <LogEntrySheet
       {...sheetProps}
-      title={t(sheetProps.onDelete ? "watering.correctTitle" : "watering.title")}
+      title={t(sheetProps.onDelete ? "watering.correctTitle" : newTitleKey)}
       date={values.date}
       onDateChange={form.handleChange("date")}
       onSubmit={form.handleSubmit}
