@@ -19,7 +19,7 @@ from evaluation.csv_rows import Row, read_rows
 from neerbhoomi.accounts.models import User
 from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.assistant.dialogue import answer_question
-from neerbhoomi.assistant.emergencies.detector import detect_emergency
+from neerbhoomi.assistant.emergencies.detector import detect_emergencies
 from neerbhoomi.assistant.emergencies.kinds import EmergencyKind
 from neerbhoomi.assistant.replies import Intent, Reply
 from neerbhoomi.localization import Language
@@ -121,7 +121,7 @@ def measure_cases(results: Sequence[Result]) -> list[Measurement]:
 
 def measure_study_questions(path: Path) -> list[Measurement]:
     """The log has real questions about sick animals, so those referrals are counted apart."""
-    emergencies = [detect_emergency(row["text"]) for row in read_rows(path)]
+    emergencies = detect_emergencies([row["text"] for row in read_rows(path)]).values()
     kinds = [emergency.kind if emergency else None for emergency in emergencies]
     return [
         measure_rate(

@@ -1,7 +1,7 @@
 """The trained half of the detector. Importing this module imports scikit-learn."""
 
-from collections.abc import Sequence
-from itertools import combinations
+from collections.abc import Mapping, Sequence
+from itertools import combinations, starmap
 from operator import attrgetter
 from typing import NamedTuple
 
@@ -96,8 +96,9 @@ class EmergencyClassifier:
         labels = [category.value for _, category in examples]
         self._pipeline = build_pipeline().fit(samples, labels)
 
-    def predict_probabilities(self, text: str, concepts: Concepts) -> dict[Category, float]:
-        [probabilities] = self._pipeline.predict_proba([build_sample(text, concepts)])
-        return dict(
-            zip(map(Category, self._pipeline.classes_), probabilities.tolist(), strict=True)
-        )
+    def predict_probabilities(
+        self, concepts_by_text: Mapping[str, Concepts]
+    ) -> list[dict[Category, float]]:
+        rows = self._pipeline.predict_proba(list(starmap(build_sample, concepts_by_text.items())))
+        categories = list(map(Category, self._pipeline.classes_))
+        return [dict(zip(categories, row, strict=True)) for row in rows.tolist()]

@@ -1,5 +1,6 @@
 """Combines the classifier, which knows phrasings, with the rules, which know concepts."""
 
+from collections.abc import Sequence
 from functools import cache
 from typing import TYPE_CHECKING
 
@@ -84,15 +85,21 @@ def combine_evidence(probabilities: Probabilities, concepts: Concepts) -> Emerge
     )
 
 
+def detect_emergencies(texts: Sequence[str]) -> dict[str, Emergency | None]:
+    """Return the emergency of each text. One batch is much faster than a call for each."""
+    concepts_by_text = {text: find_concepts(text) for text in texts}
+    rows = load_emergency_classifier().predict_probabilities(concepts_by_text)
+    emergencies = {}
+    for (text, concepts), probabilities in zip(concepts_by_text.items(), rows, strict=True):
+        # On a bare "no" or "and Monday?", the classifier returns little more than its prior.
+        is_bare = len(text) < MIN_INDIRECT_TEXT_LENGTH and concepts.isdisjoint(ALARMING_CONCEPTS)
+        emergencies[text] = None if is_bare else combine_evidence(probabilities, concepts)
+    return emergencies
+
+
 def detect_emergency(text: str) -> Emergency | None:
     """Return the emergency that text reports. text must be as typed or recognized."""
-    concepts = find_concepts(text)
-    # On a bare "no" or "and Monday?", the classifier returns little more than its prior.
-    is_short = len(text) < MIN_INDIRECT_TEXT_LENGTH
-    if is_short and concepts.isdisjoint(ALARMING_CONCEPTS):
-        return None
-    probabilities = load_emergency_classifier().predict_probabilities(text, concepts)
-    return combine_evidence(probabilities, concepts)
+    return detect_emergencies([text])[text]
 
 
 def is_emergency_follow_up(text: str) -> bool:
