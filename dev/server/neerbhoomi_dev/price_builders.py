@@ -9,28 +9,22 @@ from neerbhoomi.prices.exports import Export, MarketName, PriceRow
 from neerbhoomi.prices.storage import store_export
 
 # Rupees a quintal.
-NORTHERN_PRICES = {
-    "wheat": 2520,
-    "potato": 900,
-    "mustard": 6100,
+COMMON_PRICES = {
     "rice": 2380,
     "maize": 2100,
+    "pearl_millet": 2400,
     "chickpea": 5700,
-    "soybean": 4600,
+    "green_gram": 8200,
+    "black_gram": 7600,
+    "pigeon_pea": 7300,
+    "groundnut": 6800,
+    "sesame": 11000,
     "cotton": 7400,
     "onion": 1800,
     "tomato": 1600,
 }
-SOUTHERN_PRICES = {
-    "rice": 2300,
-    "banana": 2600,
-    "turmeric": 13200,
-    "groundnut": 6800,
-    "coconut": 4200,
-    "black_gram": 7600,
-    "tomato": 2000,
-    "onion": 2600,
-}
+NORTHERN_PRICES = {**COMMON_PRICES, "wheat": 2520, "potato": 900, "mustard": 6100, "soybean": 4600}
+SOUTHERN_PRICES = {**COMMON_PRICES, "banana": 2600, "turmeric": 13200, "coconut": 4200}
 PRICES_BY_MARKET = {
     MarketName("Punjab", "Ludhiana", "Jagraon"): NORTHERN_PRICES,
     MarketName("Punjab", "Ludhiana", "Khanna"): NORTHERN_PRICES,

@@ -1,5 +1,6 @@
 """The assistant's entry point."""
 
+from contextlib import nullcontext
 from dataclasses import replace
 from uuid import UUID
 
@@ -20,6 +21,7 @@ from neerbhoomi.assistant.product_safety.checks import (
     mentions_leftover,
 )
 from neerbhoomi.assistant.product_safety.harvest_time import parse_days_to_harvest
+from neerbhoomi.assistant.records import preview_record
 from neerbhoomi.assistant.references import choose_field, resolve_references
 from neerbhoomi.assistant.replies import Intent, Reply
 from neerbhoomi.assistant.state import DialogueAct, DialogueState, Request, restore_state
@@ -177,13 +179,20 @@ def answer_question(
             answer = apply_product_checks(context, answer, checks)
         return withhold_products(context, text, answer) if previous.has_self_harm_risk else answer
 
-    parts = []
-    for stated_request in requests:
+    def answer_clause(stated_request: Request) -> Part:
         request = resolve_references(stated_request, previous)
         request = complete_request(request, text, sentence, language_model)
         field = choose_field(request, fields, field_id)
         context = Context(
             user, request.language or language, request, field, parse_days_to_harvest(text)
         )
-        parts.append(Part(context, answer_safely(context)))
-    return compose_reply(parts, previous)
+        return Part(context, answer_safely(context))
+
+    *earlier_requests, last_request = requests
+    last_part = answer_clause(last_request)
+    change = last_part.answer.pending_change
+    record = change.new if earlier_requests and change and change.old is None else None
+    # In "I watered today, so when next?", the answer counts the watering that awaits its yes.
+    with preview_record(user, record) if record else nullcontext():
+        earlier_parts = [answer_clause(request) for request in earlier_requests]
+    return compose_reply([*earlier_parts, last_part], previous)

@@ -19,6 +19,8 @@ RELATED_INTENTS = (
     {Intent.PEST_CONTROL, Intent.SYMPTOM_DIAGNOSIS},
     {Intent.GOVERNMENT_SCHEME, Intent.OUT_OF_SCOPE},
 )
+# A crop's guide has its own advice on these, which is better than the general fact.
+GUIDE_TOPIC_CODES = ("weed_control", "seed_treatment")
 
 
 class FactMatch(NamedTuple):
@@ -37,8 +39,14 @@ def list_candidates(request: Request) -> Iterator[FactMatch]:
 
 def is_applicable(context: Context, match: FactMatch) -> bool:
     fact, intents = match.fact, {INTENT_BY_CATEGORY[match.category], context.request.intent}
+    is_general = (
+        match.topic
+        and match.topic.code in GUIDE_TOPIC_CODES
+        and not (fact.crops or fact.attributes)
+    )
     return (
-        (not fact.crops or context.crop_code in fact.crops)
+        not (is_general and context.guide)
+        and (not fact.crops or context.crop_code in fact.crops)
         and all(map(context.has_attribute, fact.attributes))
         and (len(intents) == 1 or intents in RELATED_INTENTS)
         and (not fact.states or context.state_name in fact.states)

@@ -1,6 +1,7 @@
 """Stores, finds and deletes the records that a farmer can tell."""
 
 from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import date
 from uuid import uuid4
 
@@ -120,3 +121,15 @@ def apply_change(user: User, change: RecordChange) -> None:
             delete_record(get_owned_field(user, old.field_id), old)
         if new:
             save_record(get_owned_field(user, new.field_id), new, is_stored=change.is_update)
+
+
+@contextmanager
+def preview_record(user: User, record: Record) -> Iterator[None]:
+    """Store the new record only while the context is open."""
+    try:
+        apply_change(user, RecordChange(new=record))
+    except InvalidInputError:
+        yield
+        return
+    yield
+    apply_change(user, RecordChange(old=record))

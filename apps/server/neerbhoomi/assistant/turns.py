@@ -33,7 +33,7 @@ from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.phrases import OPENING_SUGGESTIONS
 from neerbhoomi.assistant.references import CULTIVATION_INTENTS, PROBLEM_INTENTS
 from neerbhoomi.assistant.replies import Intent
-from neerbhoomi.assistant.state import DialogueAct, DialogueState
+from neerbhoomi.assistant.state import DialogueAct, DialogueState, Request
 
 ANSWER_FUNCTIONS: dict[Intent, Callable[[Context], Answer]] = {
     Intent.IRRIGATION: answer_irrigation,
@@ -62,6 +62,14 @@ FACT_ONLY_ATTRIBUTES: dict[Intent | None, tuple[str, ...]] = {
 }
 
 
+def depends_on_crop(request: Request) -> bool:
+    """Return False for a question that is about the selected field whatever else it mentions."""
+    is_general = not (request.is_question or request.day_count) or request.has_any("growth")
+    return request.intent in CULTIVATION_INTENTS or (
+        is_general and request.intent in (Intent.CROP_HEALTH, Intent.IRRIGATION)
+    )
+
+
 def answer_subject(context: Context) -> Answer:
     """Give the fact that was asked for, or else say what is missing."""
     request = context.request
@@ -73,9 +81,7 @@ def answer_subject(context: Context) -> Answer:
         if context.has_attribute(name):
             matter = context.translate(f"general.missing.{name}")
             return answer_unknown(context, "general.no_fact", matter=matter)
-    is_unexplained = (
-        request.unknown_subject and request.intent in CULTIVATION_INTENTS and not context.named_town
-    )
+    is_unexplained = request.unknown_subject and depends_on_crop(request) and not context.named_town
     if is_unexplained and not (request.crop_code or request.field_id):
         return ask_for_crop(context)
     answer = ANSWER_FUNCTIONS[request.intent](context)

@@ -30,6 +30,11 @@ PHONE_PATTERN = re.compile(r"\b(?:[0-9]{3,}(?:-[0-9]{3,}){2,}|[0-9]{5,})\b")
 RANGE_PATTERN = re.compile(rf"(?<![0-9-])({NUMBER})[-–]({NUMBER})(?![0-9-])")
 NUMBER_PATTERN = re.compile(rf"(?:(?<!\S)-)?{NUMBER}")
 ACRONYM_PATTERN = re.compile(r"\b[A-Z]{2,4}\b")
+# Before a unit, one is ஒரு and not ஒன்று.
+TAMIL_UNIT_ONE_PATTERN = re.compile(
+    r"(?<![0-9.,-])1(?= (?:ஏக்க|ஹெக்டே|சென்|பிகா|மணி|நிமிட|நாள|அங்குல|"
+    r"லிட்ட|கிலோ|கிராம|மில்லி|மீட்ட|மூட்டை|டேங்))"
+)
 
 # ICU joins Tamil numerals in their isolated forms, where speech uses the combining ones.
 TAMIL_COMBINING_RULES = [
@@ -80,5 +85,7 @@ def convert_to_spoken_text(text: str, language: Language) -> str:
     text = PHONE_PATTERN.sub(lambda match: " ".join(match[0]).replace(" -", ","), text)
     text = RANGE_PATTERN.sub(spell_range, text)
     text = QUANTITY_PATTERN.sub(lambda match: spell_unit(match[1], UNIT_KEYS[match[2]]), text)
+    if language == Language.TAMIL:
+        text = TAMIL_UNIT_ONE_PATTERN.sub("ஒரு", text)
     text = ACRONYM_PATTERN.sub(lambda match: spell_acronym(match[0], language), text)
     return NUMBER_PATTERN.sub(lambda match: spell_number(match[0], language), text)

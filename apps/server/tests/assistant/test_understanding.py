@@ -2,9 +2,11 @@ from datetime import date
 from uuid import uuid4
 
 import pytest
+from wordfreq import top_n_list
 
 from neerbhoomi.assistant.dialogue import is_complete_question
 from neerbhoomi.assistant.languages import detect_language
+from neerbhoomi.assistant.understanding.interpreter import load_interpreter
 from neerbhoomi.assistant.understanding.requests import Speaker, parse_requests
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.catalog import load_catalog
@@ -65,10 +67,49 @@ def test_every_suggestion_means_the_same_in_three_languages():
         ("இலை மஞ்சளாக இருக்கு", None),
         ("what is the price", None),
         ("is 50 gram enough", None),
+        ("thiamethoxam kitne gram", None),
+        ("சேலத்தில் மஞ்சள் விலை என்ன", "turmeric"),
+        ("இலை எல்லாம் வாடுது", None),
+        ("गेहूं नहीं सरसों की पूछ रहा हूं", "mustard"),
+        ("गेहूं के बाद मूंग बो सकते हैं क्या", "green_gram"),
     ],
 )
 def test_crop_is_extracted(text, expected_code):
     assert read_slots(text).crop_code == expected_code
+
+
+@pytest.mark.parametrize(
+    ("text", "is_present"),
+    [
+        ("सरसों में माहू नहीं है, पत्ते के नीचे सफेद फफोले", False),
+        ("there are no aphids but the leaves curl", False),
+        ("அசுவினி எதுவும் இல்ல, இலை சுருண்டு இருக்கு", False),
+        ("सरसों में माहू नहीं मर रहा", True),
+        ("सरसों में माहू है कि नहीं", True),
+    ],
+)
+def test_denied_pest_is_no_subject(text, is_present):
+    assert bool(read_slots(text).problem_codes) == is_present
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_intents"),
+    [
+        ("कल बारिश होगी क्या और गेहूं में यूरिया कितना डालूं", ["weather", "fertilizer_dose"]),
+        ("sowing time and varieties of pea", ["sowing_date", "seed_variety"]),
+        ("the leaves are yellow and the plants are wilting", ["symptom_diagnosis"]),
+        ("पानी लगा दिया है अब यूरिया कितना डालूं", ["fertilizer_dose"]),
+    ],
+)
+def test_each_question_of_a_turn_is_a_request(text, expected_intents):
+    assert [request.intent for request in list_requests(text)] == expected_intents
+
+
+@pytest.mark.parametrize("language", ["hi", "ta"])
+def test_no_everyday_word_is_corrected(language):
+    sentences = map(load_interpreter().parser.parse_text, top_n_list(language, 5000))
+
+    assert [item.words for item in sentences if item.words != item.original_words] == []
 
 
 def test_misheard_pest_name_is_recognized():
@@ -85,6 +126,12 @@ def test_misheard_pest_name_is_recognized():
         ("two and a half hours", 150),
         ("an hour and a half", 90),
         ("half an hour", 30),
+        ("1:30 hours", 90),
+        ("2.30 ghante", 150),
+        ("from 6 am to 9 am", 180),
+        ("from 10 pm to 4:30 am", 390),
+        ("सुबह छह बजे से शाम सात बजे तक", 780),
+        ("four hours, not three hours", 240),
         ("forty five minutes", 45),
         ("साढ़े तीन घंटे", 210),
         ("सवा घंटा", 75),

@@ -118,11 +118,15 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
             image_date = format_date(context.language, scene.date)
             evidence = context.translate("cultivation.growth.old_image", date=image_date)
         sentences = [render_heading(insight.title), evidence, *insight.actions]
+    reasons = sentences if context.has_attribute("image") else [insight.summary]
+    if figure := render_asked_figure(context, state):
+        is_hidden = guidance.situation is CloudSituation.CLOUDED and context.has_attribute("image")
+        sentences = sentences if is_hidden else [figure]
     return Answer(
-        [render_asked_figure(context, state), *sentences],
+        sentences,
         cards=[card],
         subject=context.translate("cultivation.growth.subject"),
-        reasons=[insight.summary],
+        reasons=reasons,
         suggestions=("why", "irrigation"),
     )
 

@@ -31,6 +31,8 @@ def answer_unknown(context: Context, key: str = "general.unknown", **parameters:
 
 
 def answer_out_of_scope(context: Context) -> Answer:
+    if context.request.has_any("office", "contact") and not context.has_attribute("livestock"):
+        return answer_unknown(context, "general.no_office")
     if context.has_attribute("livestock"):
         return Answer([context.translate("general.livestock")], is_answered=False)
     return Answer(

@@ -38,8 +38,15 @@ def answer_farm_order(context: Context) -> Answer:
         for item in plan.fields
         if item.text and item.is_watered_today
     ]
+    waiting_count = sum(
+        item.advice.decision is Decision.NOT_YET and item.next_irrigation_date is None
+        for item in plan.fields
+        if item.advice
+    )
+    is_only_field_due = len(cards) == 1 and waiting_count == len(plan.fields) - 1 > 0
+    others = context.translate("irrigation.others_wait") if is_only_field_due else None
     return Answer(
-        render_farm_order(plan, context.language),
+        [*render_farm_order(plan, context.language), others],
         precaution=context.translate("irrigation.wet_but_due", names=names) if names else None,
         cards=cards[:MAX_CARD_COUNT],
         subject=context.translate("irrigation.order_subject"),

@@ -155,6 +155,8 @@ def render_field_dose(context: Context, schedule: FertilizerSchedule, state: Fie
             timing=render_timing(dose.timing, language, state.today),
         )
     advice = f"{state.field.name}: {' '.join(render_fertilizer_advice(state, plan, language))}"
+    if dose is None and not (context.request.day_count or context.request.has_any("now", "time")):
+        return f"{schedule.render_total()} {context.translate('fertilizer.finished')}"
     lacks_named_product = dose is None or (
         context.request.has_any(*PRODUCT_NAMES)
         and not select_named_products(context, dose.amounts).list_weights()

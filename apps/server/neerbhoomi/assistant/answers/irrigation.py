@@ -146,7 +146,9 @@ def build_plan_card(
 
 def is_about_past(context: Context) -> bool:
     request = context.request
-    return request.is_past and (request.has_any("time") or context.asked_date < context.today)
+    return request.is_past and (
+        request.has_any("time", "last_watering") or context.asked_date < context.today
+    )
 
 
 def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
@@ -159,12 +161,13 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
         details = [context.translate("irrigation.date_example")]
     elif day is plan.today and day.unlogged_since_date:
         details.append(context.translate("irrigation.date_example"))
-    elif (
-        context.has_attribute("amount")
-        and not day.watering
-        and (watering := estimate_next_watering(state, plan))
-    ):
-        details.append(render_next_amount(state, plan, watering, context.language))
+    elif context.has_attribute("amount") and not day.watering:
+        watering = estimate_next_watering(state, plan)
+        details.append(
+            render_next_amount(state, plan, watering, context.language)
+            if watering
+            else context.translate("irrigation.no_amount")
+        )
     sensor, dry_region = (
         render_sensor(context, state, plan),
         render_dry_region(context, state, plan),
@@ -174,9 +177,9 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
     opening = None
     if context.asked_date > day.date:
         opening = context.translate("irrigation.too_far")
-    elif context.has_attribute("last_watering") or is_about_past(context):
+    elif is_about_past(context):
         opening = render_last_watering(context, plan) or context.translate("irrigation.none_logged")
-    elif context.has_attribute("irrigation_end"):
+    elif context.request.has_any("irrigation_end", "last_watering"):
         opening = render_irrigation_end(context, state)
     elif context.has_attribute("soil_moisture"):
         opening = sensor or render_water_left(context, day)

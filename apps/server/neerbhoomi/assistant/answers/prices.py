@@ -107,8 +107,12 @@ def build_quote_row(context: Context, quote: Quote) -> AnswerCardRow:
 def refuse_other_goods(context: Context) -> Answer | None:
     """Return the reply about anything but a crop, whose price must not be given in its place."""
     request = context.request
-    if request.ingredient_code or request.has_any(
-        "fertilizer", "medicine", "seed", "micronutrient"
+    # At a mandi, "guar seed" is the crop.
+    is_seed = request.has_any("seed") and not request.has_any("market", "support_price")
+    if (
+        is_seed
+        or request.ingredient_code
+        or request.has_any("fertilizer", "medicine", "micronutrient")
     ):
         return Answer([context.translate("prices.input")], is_answered=False)
     if request.crop_code and not request.is_follow_up:
@@ -138,6 +142,8 @@ def answer_market_price(context: Context) -> Answer:
     if context.crop_code is None:
         return ask_for_crop(context)
     quotes, is_named = find_quotes(context, context.crop_code)
+    if context.has_attribute("best_market"):
+        quotes.sort(key=lambda quote: (quote.is_old(context.today), -quote.price.modal_price))
     support_prices = list_support_prices(context.crop_code)[:LISTED_SUPPORT_PRICE_COUNT]
     if not quotes and not support_prices:
         return answer_unknown(context, "prices.unknown")

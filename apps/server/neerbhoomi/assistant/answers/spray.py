@@ -84,7 +84,7 @@ def answer_spray_window(context: Context) -> Answer:
     title = context.translate("spray.title")
     texts = {day: context.translate(f"spray.verdict.{spray.verdict}") for day, _, spray in outlooks}
     return Answer(
-        [*sentences, render_staleness(context, weather), rule],
+        [*sentences, render_staleness(context, weather)],
         cards=[build_forecast_card(context, field, "spray", title, texts)],
         subject=title,
         reasons=[rule, render_wind(context, days[0]) if suitable is first else sentences[0]],

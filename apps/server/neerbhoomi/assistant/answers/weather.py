@@ -6,6 +6,7 @@ from datetime import timedelta
 
 from neerbhoomi.advice.weather_outlook import list_field_warnings, render_warning_action
 from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.facts import answer_topic
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
 from neerbhoomi.assistant.answers.past_rain import answer_past_rain
 from neerbhoomi.assistant.answers.wording import (
@@ -25,6 +26,11 @@ from neerbhoomi.weather.warnings import WarningType, WeatherWarning, get_action_
 
 OUTLOOK_DAY_COUNT = 7
 MAX_DAY_COUNT = 31
+PROTECTION_TOPIC_BY_ATTRIBUTE = {
+    "frost": "frost_protection",
+    "wind": "storm_protection",
+    "rain": "heavy_rain_protection",
+}
 
 
 def list_days(context: Context, weather: FieldWeather, day_count: int) -> list[DayWeather]:
@@ -170,7 +176,8 @@ def render_forecast(context: Context, field: Field, weather: FieldWeather) -> li
             day=format_day(context, day.date),
             conditions=render_conditions(context, day),
         )
-        detail = render_rain_outlook(context, week) if day.date == context.today else None
+        is_open = day.date == context.today and not request.has_any("temperature")
+        detail = render_rain_outlook(context, week) if is_open else None
     if request.has_any("wind"):
         summary, detail = render_wind(context, day) or summary, summary
     # A warning is part of the first item, so that it is never left for "more".
@@ -180,6 +187,12 @@ def render_forecast(context: Context, field: Field, weather: FieldWeather) -> li
 
 def answer_weather(context: Context) -> Answer:
     field, request = context.field, context.request
+    for attribute, topic_code in PROTECTION_TOPIC_BY_ATTRIBUTE.items():
+        is_asked = request.has_any(attribute) and request.has_any(
+            "protection", "control", "prevention"
+        )
+        if is_asked and (answer := answer_topic(context, topic_code)):
+            return answer
     if field is None:
         return ask_for_field(context)
     is_past = (

@@ -1,16 +1,16 @@
 # What the form of a clause shows. The syntax is that of phrase_patterns.py.
 question:
   - what$, whats$, when$, where$, which$, who$, why$, how$, hows$, tell me$, should (i|we)$, can (i|we)$, shall (i|we)$, do (i|we)$, did (i|we|it)$, have (i|we)$, is (it|there|that|this)$, will (it|there)$, or not$
-  - ^(and |so |but |ok )?(is|are|will|does|did|has|was|can|should|any)$
+  - ^(and |so |but |ok )?(is|are|will|does|did(?!.{1}(the.|my.|some.)?(weed|spray|water|irrig|hoe))|has|was|can|should|any)$
   - kya$, kab$, kitn, kitan, ketn, kaise$, kaisa$, kaisi$, kese$, kaun, kon$, konsi$, konsa$, konse$, kis$, kahan$, kyu, kyon$, bata, bta, (ki|ya) (nahi|nhi), chahiye$
   - क्या$, कब$, कितन, केतन, कैसे$, कैसा$, कैसी$, कौन, किस$, किसमें, किससे, कहाँ$, किधर, क्यों$, बता(ओ|इ|एं|ना|दो|दी|ये)?$, बताइ, (कि|या) नहीं, चाहिए$, चलेगा$, सकते हैं$, सकता हूं$, (दू|लगाऊ|डालू|चलाऊ|करू)ं?$
   - என்ன, எப்ப, எப்டி, எவ்வள, எவ்ள, எத்தன, எந்த$, எது$, எதுக்கு$, எங்கே, ஏன்$, சொல்லு, *(ுமா|லாமா|ுதா|ிச்சா|ுச்சா|ஞ்சா|க்கா|ததா|றதா|ேனா|ாதா)(ங்க)?$
   - enna$, ena$, eppo, eppa, epo$, epdi, evlo, evvalavu, ethana, entha$, endha$, sollu, *(numa|lama|lamaa|ruma|yuma|ucha|utha)$
 past:
-  - ago$, did$, didnt$, was$, wasnt$, were$, had$, has$, have (i|we)$, last$, past$, so far$, rained$, fell$, fallen$, yesterday
+  - ago$, did$, didnt$, was$, wasnt$, were$, had$, has$, have (i|we)$, last (week|month|night|time|year|few|*day|\d|two|three|ten), past$, watered$, so far$, rained$, fell$, fallen$, yesterday
   - pichh?l, tha$, thi$, hui$, hua$, huyi$, diya$, lagaya$, ab tak$
   - पिछल, था$, थी$, थे$, हुई$, हुआ$, हुयी$, दिया$, लगाया$, अब तक$, बरसा$, गिरा$
-  - கடந்த$, போன$, நேத்த, நேற்ற, பெய்த, பெஞ்ச, பேஞ்ச, இதுவரை, *னேனா$, nethu, pona$, penj, peinj
+  - கடந்த$, போன$, நேத்த, நேற்ற, பெய்த, பெஞ்ச, பேஞ்ச, இதுவரை, *னேனா$, கடைசியா, *ினேன்$, *ுனேன்$, விட்டேன், *ிருக்கேன்$, kadaisiya, nethu, pona$, penj, peinj
 completed:
   - watered$, irrigated$, ran$, gave$, given$, applied$, sprayed$, weeded$, spread$, put$, done$, finished$, did$, was on$, was running$, rained$, drizzled$, fell$, had$, got$, there was$, checked$, scouted$, walked$, log$, record$, note$, mark$
   - diya$, dia$, diye$, di$, lagaya$, lagai$, lagayi$, chalaya$, chalayi$, chalai$, chali$, dala$, daala$, dali$, kiya$, ki thi$, ki hai$, ki(?!.), ho (gaya|gayi|gai|gya|gyi)$, chuk[aei]$, hui$, huyi$, barsa$, aayi$, likh, darj$
@@ -93,3 +93,6 @@ switch:
   - மாத்து, மாற்று, மாறு, போங்க, பத்தி பேச
 hesitation:
   - wait$, but$, dont$, lekin$, ruko$, mat$, लेकिन$, मगर$, रुक, मत$, ஆனா, இரு(ங்க)?$, வேண்டாம், வேணாம்
+# A request for knowledge, as a call centre notes it. It reports no event.
+inquiry:
+  - ask, inform, query$, regarding$, to be$, jankari, जानकारी, தகவல்

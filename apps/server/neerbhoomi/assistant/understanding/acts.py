@@ -49,7 +49,7 @@ def find_record_kind(request: Request) -> RecordKind | None:
 
 
 def is_report(request: Request, forms: Set[str]) -> bool:
-    if request.record_kind is None or not forms.isdisjoint({"question", "future"}):
+    if request.record_kind is None or not forms.isdisjoint({"question", "inquiry", "future"}):
         return False
     return request.record_kind is RecordKind.SOIL_CHECK or bool(forms & {"completed", "not_done"})
 

@@ -27,7 +27,7 @@ INTENT_BY_INGREDIENT_KIND = {"nutrient": Intent.FERTILIZER_DOSE, "herbicide": In
 # Nobody mentions these in passing, whereas "I have watered" can precede any question.
 DECISIVE_ATTRIBUTES = {
     Intent.GOVERNMENT_SCHEME: "scheme",
-    Intent.MARKET_PRICE: "price support_price",
+    Intent.MARKET_PRICE: "price support_price best_market",
     Intent.WEED_CONTROL: "weed",
     Intent.SEED_VARIETY: "variety seed_rate seed_treatment",
     Intent.SOWING_DATE: "any_crop spacing intercrop",
@@ -79,6 +79,8 @@ def asks_for_spray_time(request: Request) -> bool:
 
 def collect_decisive_intents(request: Request, sentence: Sentence) -> set[Intent]:
     intents = match_attributes(request, DECISIVE_ATTRIBUTES) | collect_topic_intents(request)
+    if request.has_any("variety") and {"sowing", "time"} <= set(request.attributes):
+        intents.add(Intent.SOWING_DATE)
     if request.scheme_code:
         intents.add(Intent.GOVERNMENT_SCHEME)
     if request.problem_codes and not request.has_any("resistant"):
@@ -100,6 +102,8 @@ def collect_supported_intents(request: Request) -> set[Intent]:
         intents.add(Intent.SYMPTOM_DIAGNOSIS)
     if request.ingredient_code:
         kind = load_knowledge_base().ingredients[request.ingredient_code].kind
+        # Beside a product, water and a pump are the sprayer's.
+        intents -= set() if request.has_any("irrigating") else {Intent.IRRIGATION}
         intents.add(INTENT_BY_INGREDIENT_KIND.get(kind, Intent.PEST_CONTROL))
     if asks_for_spray_time(request) or set(request.attributes) == {"spray"}:
         intents.add(Intent.SPRAY_WINDOW)

@@ -42,7 +42,7 @@ def denies_previous_word(sentence: Sentence, index: int) -> bool:
     following = sentence.words[index + 1 :][:1]
     if sentence.words[index - 1] in split_words("कि ya या") or not is_hindi:
         return not is_hindi
-    name_indices = sentence.collect_word_indices(*DENIABLE_KINDS)
+    name_indices = sentence.collect_word_indices(*(set(DENIABLE_KINDS) - {"symptom"}))
     return EXISTENCE_VERBS.issuperset(following) or index + 1 in name_indices
 
 

@@ -25,7 +25,7 @@ CLAUSE_BOUNDARY_PATTERN = re.compile(
 MAX_BOUNDARY_COUNT = 4
 # A longer turn without a question word describes one matter.
 MAX_KEYWORD_TURN_LENGTH = 14
-SHARED_SLOTS = ("crop_code", "field_id", "state_name", "area_ha", "area_unit")
+SHARED_SLOTS = ("crop_code", "field_id", "state_name", "area_ha", "area_unit", "unknown_subject")
 
 
 class Clause(NamedTuple):

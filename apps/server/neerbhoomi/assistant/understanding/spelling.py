@@ -22,6 +22,8 @@ MIN_RESPELT_LENGTH = 3
 MIN_CORRECTED_LENGTH = 5
 MIN_SOUND_ALIKE_SIMILARITY = 0.82
 MIN_LENGTH_FOR_TWO_EDITS = 9
+MIN_CONSONANT_COUNT = 4
+MIN_CONSONANT_MATCH_SIMILARITY = 0.7
 MIN_COMPOUND_PART_LENGTH = 4
 JOINED_WORDS = ("in", "of", "on", "the", "for", "me")
 VOWEL_REMOVAL = str.maketrans("", "", "aiuy")
@@ -53,7 +55,9 @@ class SpellingCorrector:
         self._word_by_simple_spelling: dict[str, str] = {}
         self._spellings_by_sound: dict[str, dict[str, str]] = defaultdict(dict)
         self._spellings_by_initial: dict[str, dict[str, str]] = defaultdict(dict)
+        self._words_by_consonants: dict[str, list[str]] = defaultdict(list)
         for word in self._known_words:
+            self._words_by_consonants[get_consonants(word)].append(word)
             spelling, phonetic_key = get_word_keys(word)
             self._word_by_simple_spelling.setdefault(simplify_spelling(word), word)
             self._spellings_by_sound[phonetic_key][word] = spelling
@@ -70,7 +74,14 @@ class SpellingCorrector:
             return respelt_word
         if len(word) < MIN_CORRECTED_LENGTH or self.is_known(word):
             return word
-        return self._find_sound_alike(word) or self._find_edit_distance_match(word) or word
+        # "Varities" is two edits from "variety", but its base form is one.
+        forms = [word, *sorted(list_base_forms(word) - {word})] if word.isascii() else [word]
+        matches = (
+            self._find_sound_alike(form) or self._find_edit_distance_match(form)
+            for form in forms
+            if len(form) >= MIN_CORRECTED_LENGTH
+        )
+        return next(filter(None, matches), None) or self._find_consonant_match(word) or word
 
     def split_compound(self, word: str) -> tuple[str, ...]:
         """Return the two known words that a missing space has joined, as in "inpaddy"."""
@@ -103,3 +114,15 @@ class SpellingCorrector:
             score_cutoff=2 if word.isascii() and len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1,
         )
         return match[2] if match else None
+
+    def _find_consonant_match(self, word: str) -> str | None:
+        consonants = get_consonants(word)
+        if not word.isascii() or len(consonants) < MIN_CONSONANT_COUNT:
+            return None
+        match = process.extractOne(
+            word,
+            self._words_by_consonants.get(consonants, ()),
+            scorer=Indel.normalized_similarity,
+            score_cutoff=MIN_CONSONANT_MATCH_SIMILARITY,
+        )
+        return match[0] if match else None

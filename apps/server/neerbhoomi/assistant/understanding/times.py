@@ -84,6 +84,8 @@ def read_counted_days(sentence: Sentence) -> Iterator[Period]:
 
 
 def read_named_days(sentence: Sentence, today: date, *, is_past: bool) -> Iterator[Period]:
+    if sentence.find_code("this_month"):
+        yield Period(1 - today.day, today.day) if is_past else Period(0, DAYS_BY_UNIT["month"])
     for mention in sentence.list_mentions("day", "two_way_day", "weekday"):
         if mention.kind == "weekday":
             difference = int(mention.code) - today.weekday()

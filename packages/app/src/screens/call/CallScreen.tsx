@@ -57,6 +57,7 @@ export function CallScreen() {
           ...options,
           captions,
           language,
+          fieldId,
           draft,
           question: pendingQuestion ?? undefined,
           isTextChat: textChatReason === "chosen",

@@ -1,7 +1,7 @@
 # Attributes that show the area of a question. A longer name hides the names inside it.
 attribute:
   water: water, pani, paani, पानी, தண்ணீர், தண்ணி, நீர், thanni, thanneer, tanni
-  irrigating: watering, watered, irrigate, irrigation, i water, to water, we water, sinchai, sichai, सिंचाई, सींच, सींचा, பாசனம், பாசன, நீர்ப்பாசனம், பாய்ச்ச*, பாச்ச*, pasanam, paich*, paaich*, patwan, palewa, पटवन, पलेवा
+  irrigating: watering, watered, irrigate, irrigation, i water, to water, we water, sinchai, sichai, सिंचाई, सींच, सींचा, பாசனம், பாசன, நீர்ப்பாசனம், பாய்ச்ச*, பாச்ச*, pasanam, paich*, paaich*, patwan, palewa, पटवन, पलेवा, bharai
   pump: pump, pumping, motor, tubewell, tube well, borewell, valve, drip, sprinkler, पंप, पम्प, मोटर, ट्यूबवेल, बोरिंग, ड्रिप, மோட்டார், மோட்டர், பம்ப், பம்பு, சொட்டுநீர்
   soil_moisture: sensor, moisture, nami, सेंसर, नमी, சென்சார், ஈரம், eeram
   last_watering: last water, last watered, last watering, last irrigate, last irrigation, पिछली बार, पिछली सिंचाई, पिछला पानी, आखिरी बार, pichli baar, pichli sinchai, pichla pani, aakhri baar, last time, கடைசியா*, kadaisiya
@@ -14,7 +14,7 @@ attribute:
   rain: rain, rained, rainfall, shower, drizzle, drizzled, precipitation, monsoon, mansoon, barish, baarish, barsat, varsha, barsega, pani girega, pani barsa, बारिश, बरसात, वर्षा, बरसेगा, बरसा, पानी गिरेगा, पानी गिरा, पानी बरसा, पानी बरसेगा, मींह, बूंदाबांदी, मानसून, மழை, பருவமழை, கனமழை, தூறல், mazhai, mazha, malai, mavath, mawath, मावठ
   wind: wind, windy, storm, thunderstorm, cyclone, humidity, hawa, aandhi, toofan, हवा, आँधी, तूफान, காற்று, காத்து, புயல், ஈரப்பதம், kaathu, kaatru, puyal
   frost: frost, pala, paala, पाला, உறைபனி
-  spray: spray, chidkav, chhidkav, chidkaw, स्प्रे, छिड़क*, தெளி*, அடிக்க*, அடிச்ச*, ஸ்ப்ரே, adikk*, adika*, adich*, thelikk*
+  spray: spray, chidkav, chhidkav, chidkaw, स्प्रे, छिड़क*, தெளி*, அடிக்க*, அடிச்ச*, ஸ்ப்ரே, adikk*, adika*, adich*, thelikk*, foliar, இலை வழி, இலைவழி*
 
   health: health, healthy, vigour, vigor, stress, stressed, greenness, greenery, weak, sehat, halat, haal, hariyali, kamjor, सेहत, हालत, हाल, स्वास्थ्य, स्वस्थ, हरियाली, कमजोर, ஆரோக்கிய*, செழிப்பு, arokiyam
   status: how is, hows, how are, how does, doing, condition, status, report, kaisi, kaisa, kesi, कैसा है, कैसी, कैसा, स्थिति, स्टेटस, ठीक है ना, ठीक तो, எப்படி இருக்கு, எப்படி இருக்கிறது, எப்படி உள்ளது, எப்டி இருக்கு, நல்லா இருக்கா, நிலவரம், நிலை, eppadi irukku, epdi iruku
@@ -22,7 +22,7 @@ attribute:
   ndvi: ndvi, एनडीवीआई
   image: image, imagery, picture, photo, cloud, tasvir, badal, तस्वीर, फोटो, इमेज, बादल, மேகம், படம், போட்டோ, megam, padam
   age: how old, what stage, which stage, days old is, kitne din ki, kitne din ka, kitni purani, कितने दिन की, कितने दिन का, कितनी पुरानी, किस अवस्था, कौन सी अवस्था, स्टेज, எந்த நிலை, எத்தனை நாள் ஆச்சு, எத்தனை நாள் பயிர்
-  growth: growth, grow better, not growing, development, improve, improvement, boost, booster, tonic, hormone, regulator, promoter, pgr, pgp, increase, enhance, badhwar, badwar, badhvar, badvar, badhane, badhaye, vridhi, vriddhi, vikas, बढ़वार, बढ़ाएँ, बढ़ाने, बढ़ नहीं, वृद्धि, विकास, ग्रोथ, टॉनिक, வளர்ச்சி, அதிகரிக்க, வளர, வளரல, ஊக்கி, valarchi
+  growth: growth, grow better, not growing, development, improve, improvement, boost, booster, tonic, hormone, regulator, promoter, pgr, pgp, increase, enhance, badhwar, badwar, badhvar, badvar, badhane, badhaye, vridhi, vriddhi, vikas, बढ़वार, बढ़ाएँ, बढ़ाने, बढ़ नहीं, वृद्धि, विकास, ग्रोथ, टॉनिक, வளர்ச்சி, அதிகரிக்க, வளர, வளரல, ஊக்கி, valarchi, enhancement, zyme, biozyme, vitamin, humic, sagarika, seaweed
   tillering: tiller, tillering, branching, futav, kalle, फुटाव, कल्ले, தூர், தூர் கட்ட
   flowering: flowering, more flowers, flower initiation, flower growth, flower setting, phool lane, फूल लाने, ज्यादा फूल, பூக்க, பூ பிடிக்க, பூ உற்பத்தி
   fruit_size: size, bigger, bulb development, fruit development, fruit growth, grain filling, mota, moti, akar, मोटा, मोटी, आकार, साइज, பெருக்க, பருமன்
@@ -72,9 +72,9 @@ attribute:
   market: market, mkt, mandi, apmc, trader, bazar, bajar, मंडी, बाज़ार, சந்தை, மார்க்கெட்*, மண்டி
   selling: sell, selling, sale, beche, bechu, bechna, bech, bik, teji, बिक, बेच*, விற்க*, விக்க*
   support_price: msp, m s p, support price, government rate, government price, frp, samarthan, samarthan mulya, sarkari rate, sarkari bhav, एमएसपी, समर्थन, समर्थन मूल्य, सरकारी रेट, सरकारी भाव, ஆதரவு விலை, ஆதார விலை, அரசு விலை, கொள்முதல் விலை, டிபிசி
-  scheme: scheme, subsidy, sabsidi, loan, lone, insurance, insure, instalment, installment, compensation, pension, beneficiary, grant, yojana, yojna, anudan, chhut, bima, kist, karj, muavza, योजना, स्कीम, सब्सिडी, अनुदान, छूट, बीमा, किस्त, कर्ज़, लोन, ऋण, मुआवज़ा, திட்டம், மானிய*, காப்பீடு, இன்சூரன்ஸ், கடன், லோன், தவணை, இழப்பீடு, நிவாரணம், maaniyam, thittam, kadan
+  scheme: scheme, subsidy, sabsidi, loan, lone, insurance, insure, instalment, installment, compensation, pension, beneficiary, grant, yojana, yojna, anudan, chhut, bima, kist, karj, muavza, योजना, स्कीम, सब्सिडी, अनुदान, छूट, बीमा, किस्त, कर्ज़, लोन, ऋण, मुआवज़ा, திட்டம், மானிய*, காப்பீடு, இன்சூரன்ஸ், கடன், லோன், தவணை, இழப்பீடு, நிவாரணம், maaniyam, thittam, kadan, beema
 
-  livestock: cow, buffalo, cattle, calf, goat, goatery, sheep, pig, piggery, poultry, hen, chicken, duck, rabbit, emu, fish, fishery, dairy, milk, livestock, veterinary, husbandry, dog, gaay, gay, gabhin, bachda, bhains, bhais, bakri, murgi, machli, pashu, pasu, doodh, गाय, भैंस, बछड़ा, बकरी, मुर्गी, मछली, पशु, दूध, மாடு, மாட்டுக்கு, பசு, ஆடு, ஆட்டுக்*, கோழி, மீன், கால்நடை, maadu, aadu, kozhi
+  livestock: cow, buffalo, cattle, calf, goat, goatery, sheep, pig, piggery, poultry, hen, chicken, duck, rabbit, emu, fish, fishery, dairy, milk, livestock, veterinary, husbandry, dog, gaay, gay, gabhin, bachda, bhains, bhais, bakri, murgi, machli, pashu, pasu, doodh, गाय, भैंस, बछड़ा, बकरी, मुर्गी, मछली, पशु, दूध, மாடு, மாட்டுக்கு, பசு, ஆடு, ஆட்டுக்*, கோழி, மீன், கால்நடை, maadu, aadu, kozhi, animal, vet
   office: office, officer, department, dept, address, kvk, kendra, university, college, institute, research station, training, mela, exhibition, adhikari, karyalay, vibhag, prashikshan, अधिकारी, दफ्तर, कार्यालय, विभाग, प्रशिक्षण, ट्रेनिंग, அலுவலர், அலுவலகம், முகவரி, பயிற்சி, ஆராய்ச்சி
   # Symptoms in words that the knowledge base does not list together.
   damage: yellow, brown, black, pale, spot, curl, drop, fall, shed, shedding, crack, rotten, rotting, wilting, wither, dying, burn, hole, shrink, powder, pila, peela, kala, murjha, jhad, jhar, gir, sad, sadan, पीला, भूरा, काला, धब्बा, दाग, मुरझा, झड़, सड़, मुड़, सिकुड़, पाउडर, மஞ்சளா*, புள்ளி, வாடு*, வாடி*, உதிர்*, சுருண்*, அழுக*, கருக*, காஞ்சு*, கொட்டு*, கொட்டி*, manjala

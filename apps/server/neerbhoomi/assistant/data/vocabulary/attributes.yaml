@@ -1,7 +1,7 @@
 # What is asked about a subject, and the conditions that change the answer.
 attribute:
   amount: how much, how many, how long, dose, dosage, doze, quantity, amount, requirement, kitna, kitni, kitne, ketna, matra, कितना, केतना, मात्रा, डोज, எவ்வளவு, எவ்ளோ*, எவ்வளோ, எத்தனை, அளவு, evlo, evvalavu, ethana, alavu
-  time: when, time, timing, date, which month, period, season, next, kab, samay, कब, समय, वक्त, टाइम, अगला, எப்போது, எப்போ, எப்ப, எப்பொழுது, என்னைக்கு, பருவம், அடுத்த, அடுத்து, eppo, eppa
+  time: when, time, timing, date, which month, period, season, next, kab, samay, कब, समय, वक्त, टाइम, अगला, எப்போது, எப்போ, எப்ப, எப்பொழுது, என்னைக்கு, பருவம், அடுத்த, அடுத்து, eppo, eppa, after that, uske baad, उसके बाद, அதுக்கப்புறம்
   interval: interval, how often, how many times, gap, repeat, second spray, kitni baar, antar, कितनी बार, अंतर, எத்தனை முறை, எத்தனை தடவை, நாள் இடைவெளி, ஒரு தடவை, ஒரு முறை
   again: again, once more, one more, second time, dobara, dubara, phir se, दोबारा, दुबारा, फिर से, दूसरी बार, மறுபடி*, திரும்ப, திரும்பவும், மீண்டும், marubadi*, thirumba
   schedule: schedule, stage, critical, how many waterings, how many irrigations, number of irrigations, kitne pani lagte, कितने पानी लगते, कितनी सिंचाई, அட்டவணை
@@ -25,9 +25,9 @@ attribute:
   location: where, availability, available, buy, purchase, source, kahan, kaha milega, कहाँ, किधर, எங்கே, எங்கு, எங்க கிடைக்கும், கிடைக்கும் இடம், கிடைக்குமிடம், enga
   zone: which part, which zone, which side, which corner, which area, driest, patch, hissa, kis taraf, हिस्सा, किस तरफ, कोना, பகுதி, எந்த பக்கம், entha pakkam
   eligibility: eligible, eligibility, qualify, qualifies, who can, tenant, patrata, पात्र, पात्रता, किसे, किसको, बटाई, ठेके, के नाम, தகுதி, யாருக்கு, குத்தகை, thagudhi
-  application: apply, application, register, registration, enrol, how do i get, how can i get, how to get, avedan, aavedan, panjikaran, banwana, आवेदन, पंजीकरण, रजिस्ट्रेशन, अप्लाई, फार्म, बनवा*, बनेगा, விண்ணப்ப*, அப்ளை
+  application: apply, application, register, registration, enrol, how do i get, how can i get, how to get, avedan, aavedan, panjikaran, banwana, आवेदन, पंजीकरण, रजिस्ट्रेशन, अप्लाई, फार्म, बनवा*, बनेगा, விண்ணப்ப*, அப்ளை, புதிய பதிவு
   documents: document, paper, kagaj, kagaz, dastavej, कागज, कागजात, दस्तावेज, ஆவண*, டாக்குமெண்ட்*
-  contact: helpline, help line, contact, toll free, phone, number, complaint, complain, shikayat, sampark, हेल्पलाइन, शिकायत, संपर्क, नंबर, தொடர்பு, புகார், நம்பர், தொலைபேசி
+  contact: helpline, help line, contact, toll free, phone, number, complaint, complain, shikayat, sampark, हेल्पलाइन, शिकायत, संपर्क, नंबर, தொடர்பு, புகார், நம்பர், தொலைபேசி, whom, who do i, who should i, who can i, kisse, किससे, யார, யாரை, யார்கிட்ட
   claim: claim, क्लेम, दावा, கிளைம்
   deadline: last date, deadline, antim tithi, आखिरी तारीख, अंतिम तिथि, கடைசி தேதி
   season_total: total, in all, altogether, so far, till now, until now, this season, whole season, since sowing, kul, ab tak, abhi tak, is season, कुल, टोटल, अब तक, अभी तक, इस सीजन, पूरे सीजन, पूरी फसल, மொத்தம், மொத்த, இதுவரை*, இது வரை, இந்த சீசன், motham
@@ -47,3 +47,5 @@ attribute:
   direct_seeded: direct seeded, direct sown, direct sowing, direct seeding, dsr, sidhi buvai, सीधी बुवाई, நேரடி
   ratoon: ratoon, pedi, पेड़ी, मोढ़ी, மறுதாம்பு
   summer: summer, கோடை
+  now: now, still, more, ab, abhi, अब, अभी, இப்ப, இப்போ, இப்போது, இன்னும், ippo, ippa
+  best_market: best rate, best price, better price, better rate, which mandi, which market, kis mandi, kaun si mandi, किस मंडी, कौन सी मंडी, எந்த மார்க்கெட்டுல, எந்த மண்டி, அதிக விலை, நல்ல விலை

@@ -1,6 +1,6 @@
 # Further ways to ask a question of the knowledge base. Their words can come in any order.
 scheme_question:
-  pm_kisan.next_instalment: when instalment, when installment, when money, kist kab, किस्त कब, தவணை எப்போது
+  pm_kisan.next_instalment: when instalment, when installment, when money, kist kab, किस्त कब, தவணை எப்போது, कब आएगा, कब आएगी, kab aayega, kab aayegi, எப்ப வரும்
   pm_kisan.missing_instalment: not received, not come, didnt come, hasnt come, didnt get, stopped, nahi aaya, nahi aayi, nahi mila, नहीं आया, नहीं आई, नहीं मिला, नहीं मिली, रुक गया, रुक गई, வரல, வரவில்லை, ஏறல, varala
   crop_insurance.claim_status: not received, not come, hasnt come, nahi aaya, nahi mila, नहीं आया, नहीं मिला, வரல, வரவில்லை, varala
   crop_insurance.report_loss: damage, destroyed, ruined, flood, hail, kharab, nuksan, barbad, खराब, नुकसान, बर्बाद, சேதம், நஷ்டம், அழிந்து, claim, क्लेम, ओले, கிளைம்

@@ -18,6 +18,8 @@ two_way_day:
   "2:1": parso, parson, परसों, परसो
   "3:1": tarso, narso, तरसों, नरसों
   "0:7": week, this week, coming days, next few days, hafta, saptah, हफ्ता, सप्ताह, आने वाले दिनों, வாரம், vaaram, varam
+this_month:
+  this_month: this month, is mahine, इस महीने, இந்த மாசம், இந்த மாதம்
 weekday:
   "0": monday, somvar, somwar, सोमवार, திங்கள், திங்கட்கிழமை, திங்கள்கிழமை, திங்கக்கிழமை, thingal
   "1": tuesday, mangalvar, mangalwar, मंगलवार, मंगल, செவ்வாய், செவ்வாய்க்கிழமை, செவ்வாக்கிழமை, sevvai

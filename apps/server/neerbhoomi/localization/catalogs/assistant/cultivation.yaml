@@ -73,7 +73,7 @@ sowing:
   closed:
     en: The next time to sow {crop} for {season} is {dates}.
     hi: '{season} में {crop} की बुवाई का अगला समय {dates} तक है।'
-    ta: '{crop} விதைக்க அடுத்த {season} காலம் {dates} வரை.'
+    ta: '{crop} அடுத்து {dates} வரை விதைக்கலாம்; அது {season}.'
   others:
     en: Another time is {periods}.
     hi: 'दूसरा समय: {periods}।'
@@ -146,7 +146,7 @@ harvest:
     ta: '{crop} பயிரின் வயது விதைப்பு அல்லது நடவிலிருந்து {duration}.'
   expected:
     en: The {crop} at {field} should finish its season around {date}, in {days}.
-    hi: '{field}: {crop} की फसल {days} बाद, {date} के आसपास पूरी होनी चाहिए।'
+    hi: '{field} में {crop} की फसल {days} बाद, {date} के आसपास पूरी होनी चाहिए।'
     ta: '{field}: {crop} பயிர் இன்னும் {days} கழித்து, {date} வாக்கில் முற்றும்.'
   due:
     en: By its age, the {crop} at {field} has been ready since {date}.
@@ -164,7 +164,7 @@ planting:
   closed:
     en: The next time to plant {crop} for {season} is {dates}.
     hi: '{season} में {crop} लगाने का अगला समय {dates} तक है।'
-    ta: '{crop} நட அடுத்த {season} காலம் {dates} வரை.'
+    ta: '{crop} அடுத்து {dates} வரை நடலாம்; அது {season}.'
 irrigation:
   en: 'Watering {crop}: {advice}'
   hi: '{crop} की सिंचाई: {advice}'

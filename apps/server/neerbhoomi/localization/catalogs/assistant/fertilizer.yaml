@@ -12,6 +12,10 @@ nothing:
   en: nothing more
   hi: कुछ और नहीं
   ta: கூடுதலாக எதுவும் இல்லை
+finished:
+  en: '{field} is past those days, so it needs no more.'
+  hi: '{field} में ये दिन निकल चुके हैं, इसलिए अब न डालें।'
+  ta: '{field} அந்த நாட்களைக் கடந்துவிட்டதால் இனி வேண்டாம்.'
 season:
   en: A whole season takes {products} for {target}.
   hi: 'पूरे सीज़न में {target} {products} लगता है।'

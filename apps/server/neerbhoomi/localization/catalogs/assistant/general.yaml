@@ -85,6 +85,10 @@ missing:
   depth: {en: 'how deep to sow {crop}', hi: '{crop} की बुवाई कितनी गहरी हो', ta: '{crop} எவ்வளவு ஆழத்தில் விதைப்பது'}
   yield: {en: 'what yield of {crop} to expect', hi: '{crop} की पैदावार कितनी होगी', ta: '{crop} மகசூல் எவ்வளவு வரும்'}
   pruning: {en: 'how to prune {crop}', hi: '{crop} की छँटाई कैसे करें', ta: '{crop} கவாத்து எப்படிச் செய்வது'}
+no_office:
+  en: I have no numbers, addresses or dates of local offices.
+  hi: स्थानीय दफ़्तरों के नंबर, पते और तारीखें मेरे पास नहीं हैं।
+  ta: உள்ளூர் அலுவலகங்களின் எண், முகவரி, தேதி என்னிடம் இல்லை.
 livestock:
   en: I only know about crops, not animals. Ask your veterinary hospital, or call the free animal helpline on 1962.
   hi: मुझे फसलों की जानकारी है, पशुओं की नहीं। पशु अस्पताल में पूछें, या मुफ़्त पशु हेल्पलाइन 1962 पर फ़ोन करें।

@@ -31,6 +31,14 @@ uniform:
   en: No image shows one part as drier, so water the whole field evenly.
   hi: किसी तस्वीर में कोई एक हिस्सा ज़्यादा सूखा नहीं दिखता, इसलिए सिंचाई पूरे खेत में बराबर करें।
   ta: எந்தப் பகுதியும் அதிகம் காய்ந்ததாகப் படத்தில் தெரியவில்லை, பாய்ச்சும்போது வயல் முழுவதும் சமமாகப் பாய்ச்சுங்கள்.
+no_amount:
+  en: I can give the amount once a watering is due.
+  hi: सिंचाई का समय पास आने पर मात्रा बता दूँगी।
+  ta: பாசன நாள் நெருங்கியதும் அளவைச் சொல்கிறேன்.
+others_wait:
+  en: The other fields can wait this week.
+  hi: बाकी खेत इस हफ़्ते रुक सकते हैं।
+  ta: மற்ற வயல்களுக்கு இந்த வாரம் தேவையில்லை.
 too_far:
   en: I can plan only a week ahead, so this is today's advice.
   hi: मैं एक हफ़्ते आगे तक ही बता सकती हूँ, इसलिए यह आज की सलाह है।

@@ -5,15 +5,15 @@ title:
 coming:
   day:
     en: '{day} at {field}, expect {conditions}.'
-    hi: '{field}: अनुमान के मुताबिक {day} {conditions}।'
+    hi: '{field} में {day} मौसम ऐसा रहेगा: {conditions}।'
     ta: '{field} பகுதியில் {day}: {conditions}.'
   wet:
     en: About {total} of rain is expected at {field} {period}, most of it {day}.
-    hi: '{field}: {period} करीब {total} बारिश का अनुमान है, सबसे ज़्यादा {day}।'
+    hi: '{field} में {period} करीब {total} बारिश का अनुमान है, सबसे ज़्यादा {day}।'
     ta: '{field} பகுதியில் {period} சுமார் {total} மழை எதிர்பார்க்கப்படுகிறது, அதிகபட்சம் {day}.'
   dry:
     en: No rain is expected at {field} {period}.
-    hi: '{field}: {period} बारिश का अनुमान नहीं है।'
+    hi: '{field} में {period} बारिश का अनुमान नहीं है।'
     ta: '{field} பகுதியில் {period} மழைக்கு வாய்ப்பில்லை.'
 past:
   day:
@@ -123,5 +123,5 @@ fallen:
     ta: வேறு அளவு பெய்திருந்தால் சொல்லுங்கள், பதிவு செய்கிறேன்.
 no_frost:
   en: No frost is expected at {field} for a week. The lowest temperature is {value} degrees, {day}.
-  hi: '{field}: हफ़्ते भर पाले का अनुमान नहीं है। सबसे कम तापमान {day} {value} डिग्री रहेगा।'
-  ta: '{field}: ஒரு வாரத்துக்கு உறைபனி வாய்ப்பில்லை. குறைந்த வெப்பநிலை {day} {value} டிகிரி.'
+  hi: '{field} में हफ़्ते भर पाले का अनुमान नहीं है। सबसे कम तापमान {day} {value} डिग्री रहेगा।'
+  ta: '{field} பகுதியில் ஒரு வாரத்துக்கு உறைபனி வாய்ப்பில்லை. குறைந்த வெப்பநிலை {day} {value} டிகிரி.'

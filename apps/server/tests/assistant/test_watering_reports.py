@@ -154,3 +154,86 @@ def test_last_watering_is_complete_despite_limited_power(dialogue, user):
     dialogue.ask("Yes")
 
     assert [event.fills_soil for event in list_irrigation_events(field, 10)] == [True]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_date"),
+    [
+        ("I watered two weeks ago", date(2026, 12, 25)),
+        ("I watered on the 5th", date(2027, 1, 5)),
+        ("I watered on 28 December", date(2026, 12, 28)),
+        ("I watered last Friday", date(2027, 1, 1)),
+        ("5 तारीख को पानी दिया था", date(2027, 1, 5)),
+        ("अट्ठाईस तारीख को सिंचाई की थी", date(2026, 12, 28)),
+        ("ஜனவரி 5 அன்று தண்ணீர் பாய்ச்சினேன்", date(2027, 1, 5)),
+    ],
+)
+def test_watering_is_logged_on_the_day_named(dialogue, pumped_field, text, expected_date):
+    dialogue.ask(text)
+
+    dialogue.ask("Yes")
+
+    assert list_logged(pumped_field) == [(expected_date, None)]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "I have not watered",
+        "आज पानी नहीं लगाया",
+        "நேத்து தண்ணி பாய்ச்சல",
+        "I will water for three hours",
+        "I watered on 12 January",
+        "I watered last week",
+        "I watered 5",
+    ],
+)
+def test_negated_future_or_vague_report_logs_nothing(dialogue, pumped_field, text):
+    dialogue.ask(text)
+
+    dialogue.ask("Yes")
+
+    assert list_logged(pumped_field) == []
+
+
+def test_vague_report_is_completed_by_the_next_turn(dialogue, pumped_field):
+    for text in ("I watered for two hours last week", "On Saturday", "Yes"):
+        dialogue.ask(text)
+
+    assert list_logged(pumped_field) == [(date(2027, 1, 2), 120)]
+
+
+def test_corrected_day_moves_the_entry(dialogue, pumped_field):
+    for text in ("I watered for three hours", "Yes", "No, it was yesterday", "Yes"):
+        dialogue.ask(text)
+
+    assert list_logged(pumped_field) == [(date(2027, 1, 7), 180)]
+
+
+def test_corrected_field_moves_the_entry(dialogue, user, pumped_field):
+    other_field = create_field(user, name="River field", crop_code="potato")
+    dialogue.field_id = pumped_field.id
+
+    for text in ("I watered today", "Yes", "No, that was River field", "Yes"):
+        dialogue.ask(text)
+
+    assert (list_logged(pumped_field), len(list_logged(other_field))) == ([], 1)
+
+
+def test_second_watering_of_a_day_is_added_after_a_notice(dialogue, pumped_field):
+    for text in ("I watered for three hours", "Yes"):
+        dialogue.ask(text)
+    assert "already has a watering of 3 hours" in dialogue.ask("I ran the pump for two hours").text
+
+    dialogue.ask("Yes")
+
+    assert len(list_logged(pumped_field)) == 2
+
+
+def test_question_after_a_report_counts_it_without_storing_it(dialogue, pumped_field):
+    seed_weather(pumped_field, et0_mm=5)
+
+    reply = dialogue.ask("I watered yesterday, so should I water today?")
+
+    assert reply.text.startswith("Canal plot: No water today")
+    assert list_logged(pumped_field) == []
