@@ -73,8 +73,13 @@ def depends_on_crop(request: Request) -> bool:
 def answer_subject(context: Context) -> Answer:
     """Give the fact that was asked for, or else say what is missing."""
     request = context.request
-    if request.intent not in ANSWER_FUNCTIONS:
-        return answer_unknown(context)
+    if request.intent is None:
+        word = request.unknown_subject
+        return (
+            answer_unknown(context, "general.unknown_word", word=word)
+            if word
+            else answer_unknown(context)
+        )
     if answer := answer_fact(context):
         return answer
     for name in FACT_ONLY_ATTRIBUTES.get(request.intent, ()):

@@ -52,7 +52,7 @@ CROP_ATTRIBUTES = {
     Intent.SEED_VARIETY: "hybrid traits short_duration resistant",
     Intent.HARVEST: "duration",
     Intent.SYMPTOM_DIAGNOSIS: "damage",
-    Intent.PEST_CONTROL: "control spray",
+    Intent.PEST_CONTROL: "control spray protection",
 }
 
 

@@ -5,8 +5,10 @@ from collections.abc import Sequence
 from functools import cache
 
 from neerbhoomi.assistant.understanding.sentences import Sentence, SentenceParser
+from neerbhoomi.assistant.understanding.spelling import get_word_frequency
 from neerbhoomi.assistant.understanding.utterances import Utterance, load_utterances
 from neerbhoomi.assistant.understanding.words import split_words
+from neerbhoomi.localization import Language
 
 # Words can end a question if they do so in this fraction of their uses.
 MIN_ENDING_FRACTION = 0.33
@@ -25,7 +27,13 @@ class Interpreter:
         from neerbhoomi.assistant.understanding.classifier import SentenceClassifier
 
         word_lists = [split_words(utterance.text) for utterance in utterances]
-        word_counts = Counter(word for words in word_lists for word in words)
+        # The English examples have misspellings on purpose, which must not count as words.
+        word_counts = Counter(
+            word
+            for words, utterance in zip(word_lists, utterances, strict=True)
+            for word in words
+            if utterance.language is not Language.ENGLISH or get_word_frequency(word)
+        )
         word_lists += [words[:-1] for words in word_lists if words[-1] in QUESTION_PARTICLES]
         self._final_counts = Counter(item for words in word_lists for item in list_endings(words))
         self._ending_counts = Counter(

@@ -22,17 +22,17 @@ attribute:
   ndvi: ndvi, एनडीवीआई
   image: image, imagery, picture, photo, cloud, tasvir, badal, तस्वीर, फोटो, इमेज, बादल, மேகம், படம், போட்டோ, megam, padam
   age: how old, what stage, which stage, days old is, kitne din ki, kitne din ka, kitni purani, कितने दिन की, कितने दिन का, कितनी पुरानी, किस अवस्था, कौन सी अवस्था, स्टेज, எந்த நிலை, எத்தனை நாள் ஆச்சு, எத்தனை நாள் பயிர்
-  growth: growth, grow better, not growing, development, improve, improvement, boost, booster, tonic, hormone, regulator, promoter, pgr, pgp, increase, enhance, badhwar, badwar, badhvar, badvar, badhane, badhaye, vridhi, vriddhi, vikas, बढ़वार, बढ़ाएँ, बढ़ाने, बढ़ नहीं, वृद्धि, विकास, ग्रोथ, टॉनिक, வளர்ச்சி, அதிகரிக்க, வளர, வளரல, ஊக்கி, valarchi, enhancement, zyme, biozyme, vitamin, humic, sagarika, seaweed
+  growth: growth, grow better, not growing, development, improve, improvement, boost, booster, tonic, hormone, regulator, promoter, pgr, pgp, increase, enhance, badhwar, badwar, badhvar, badvar, badhane, badhaye, vridhi, vriddhi, vikas, बढ़वार, बढ़ाएँ, बढ़ाने, बढ़ नहीं, वृद्धि, विकास, ग्रोथ, टॉनिक, வளர்ச்சி, அதிகரிக்க, வளர, வளரல, ஊக்கி, valarchi, enhancement, zyme, biozyme, vitamin, humic, sagarika, seaweed, quality, promote, induce, develop, enlarge, badat, badhat
   tillering: tiller, tillering, branching, futav, kalle, फुटाव, कल्ले, தூர், தூர் கட்ட
-  flowering: flowering, more flowers, flower initiation, flower growth, flower setting, phool lane, फूल लाने, ज्यादा फूल, பூக்க, பூ பிடிக்க, பூ உற்பத்தி
+  flowering: flowering, more flowers, flower initiation, flower growth, flower setting, phool lane, फूल लाने, ज्यादा फूल, பூக்க, பூ பிடிக்க, பூ உற்பத்தி, fruit nahi, phal nahi, fal nahi, phool nahi, no flowers, no fruit, not flowering, fruiting, फल नहीं, फूल नहीं
   fruit_size: size, bigger, bulb development, fruit development, fruit growth, grain filling, mota, moti, akar, मोटा, मोटी, आकार, साइज, பெருக்க, பருமன்
 
   attack: attack, infestation, infection, incidence, plant protection, crop protection, prakop, प्रकोप, தாக்குதல், தாக்கம், paudh sanrakshan, paudh suraksha, fasal suraksha, पौध संरक्षण, பயிர் பாதுகாப்பு
-  pest: insect, pest, bug, worm, larva, insecticide, keeda, kida, kira, kiday, keet, kit, keetnashak, कीड़ा, कीट, कीटनाशक, பூச்சி, புழு, வண்டு, பூச்சிக்கொல்லி, poochi, puzhu
-  disease: disease, fungicide, rog, bimari, रोग, बीमारी, फफूंदनाशक, நோய், noi
+  pest: insect, pest, bug, worm, larva, insecticide, keeda, kida, kira, kiday, keet, kit, keetnashak, कीड़ा, कीट, कीटनाशक, பூச்சி, புழு, வண்டு, பூச்சிக்கொல்லி, poochi, puzhu, ant, grub, fly, moth, spider, keda, sudi, cutter
+  disease: disease, fungicide, rog, bimari, रोग, बीमारी, फफूंदनाशक, நோய், noi, fungi
   medicine: medicine, pesticide, chemical, product, dawa, dawai, dava, दवा, दवाई, மருந்து, marundhu, marunthu
 
-  fertilizer: fertilizer, fertiliser, fertilize, fertilization, fert, ferti, manure, manuring, nutrient, nutrition, khad, khaad, urvarak, urbark, urwark, poshak, खाद, उर्वरक, पोषक, உரம், உர, உரமி*, சத்து, ஊட்டச்சத்து, எரு, uram
+  fertilizer: fertilizer, fertiliser, fertilize, fertilization, fert, ferti, manure, manuring, nutrient, nutrition, khad, khaad, urvarak, urbark, urwark, poshak, खाद, उर्वरक, पोषक, உரம், உர, உரமி*, சத்து, ஊட்டச்சத்து, எரு, uram, fertigation
   urea: urea, nitrogen, yuriya, uria, यूरिया, नाइट्रोजन, யூரியா, தழைச்சத்து
   dap: dap, d a p, phosphorus, डीएपी, डी ए पी, டிஏபி
   potash: potash, potassium, mop, पोटाश, பொட்டாஷ்
@@ -49,7 +49,7 @@ attribute:
   grasses: grass, grassy, narrow leaf, narrow leaved, phalaris, wild oat, gulli danda, mandusi, sakri patti, jangli jai, गुल्ली डंडा, मंडूसी, संकरी पत्ती, जंगली जई, புல், pul, gehu ka mama, gehusa, गेहूं का मामा
   broadleaf: broad leaf, broad leaved, bathua, bathu, chenopodium, chaudi patti, chodi patti, बथुआ, चौड़ी पत्ती, அகன்ற இலை
 
-  sowing: sow, sown, sowed, sawing, showing time, planting, planted, to plant, i plant, transplant, buvai, buwai, buai, bubai, bijai, bone, boye, bona, ropai, बुवाई, बुआई, बिजाई, बो, बोना, बोने, बोएँ, बोऊँ, बोया, बोई, बोते, रोपाई, விதைக்க*, விதைப்பு, விதைச்ச*, வெதைக்க*, விதை பருவம், நடவு, நடலாம், நடலாமா, பட்டம், nadavu, pattam, boni, bovni, ropni, बोनी, रोपनी
+  sowing: sow, sown, sowed, sawing, showing time, planting, planted, to plant, i plant, transplant, buvai, buwai, buai, bubai, bijai, bone, boye, bona, ropai, बुवाई, बुआई, बिजाई, बो, बोना, बोने, बोएँ, बोऊँ, बोया, बोई, बोते, रोपाई, விதைக்க*, விதைப்பு, விதைச்ச*, வெதைக்க*, விதை பருவம், நடவு, நடலாம், நடலாமா, பட்டம், nadavu, pattam, boni, bovni, ropni, बोनी, रोपनी, bo, bou, boun, boyen, boya
   cultivation: cultivation, cultivate, farming, grow, grown, growing, cultural practice, package of practice, kheti, khati, खेती, சாகுபடி, பயிரிட*
   any_crop: which crop, what crop, suitable crop, crop suitable, next crop, what can i sow, what to sow, what should i sow, what should i plant, what should i grow, what can i grow, what to grow, what to plant, kaun si fasal, konsi fasal, kon si fasal, kya boye, kya lagaye, कौन सी फसल, कौनसी फसल, क्या बोएँ, क्या बोऊँ, क्या बो, क्या लगाएं, क्या लगाऊं, अगली फसल, என்ன பயிர், எந்த பயிர், என்ன விதைக்கலாம், உகந்த பயிர், ஏற்ற பயிர், enna payir
   spacing: spacing, distance, far apart, duri, doori, दूरी, இடைவெளி, idaiveli
@@ -69,13 +69,13 @@ attribute:
   duration: duration, avadhi, अवधि, வயது, கால அளவு
 
   price: price, rate, ret, prize, bhav, bhaav, bhaw, bhao, daam, kimat, भाव, दाम, कीमत, रेट, मूल्य, விலை, வெல, ரேட், ரேட்டு, vilai, mulya
-  market: market, mkt, mandi, apmc, trader, bazar, bajar, मंडी, बाज़ार, சந்தை, மார்க்கெட்*, மண்டி
+  market: market, mkt, mandi, apmc, trader, bazar, bajar, मंडी, बाज़ार, சந்தை, மார்க்கெட்*, மண்டி, commodity
   selling: sell, selling, sale, beche, bechu, bechna, bech, bik, teji, बिक, बेच*, விற்க*, விக்க*
   support_price: msp, m s p, support price, government rate, government price, frp, samarthan, samarthan mulya, sarkari rate, sarkari bhav, एमएसपी, समर्थन, समर्थन मूल्य, सरकारी रेट, सरकारी भाव, ஆதரவு விலை, ஆதார விலை, அரசு விலை, கொள்முதல் விலை, டிபிசி
-  scheme: scheme, subsidy, sabsidi, loan, lone, insurance, insure, instalment, installment, compensation, pension, beneficiary, grant, yojana, yojna, anudan, chhut, bima, kist, karj, muavza, योजना, स्कीम, सब्सिडी, अनुदान, छूट, बीमा, किस्त, कर्ज़, लोन, ऋण, मुआवज़ा, திட்டம், மானிய*, காப்பீடு, இன்சூரன்ஸ், கடன், லோன், தவணை, இழப்பீடு, நிவாரணம், maaniyam, thittam, kadan, beema
+  scheme: scheme, subsidy, sabsidi, loan, lone, insurance, insure, instalment, installment, compensation, pension, beneficiary, grant, yojana, yojna, anudan, chhut, bima, kist, karj, muavza, योजना, स्कीम, सब्सिडी, अनुदान, छूट, बीमा, किस्त, कर्ज़, लोन, ऋण, मुआवज़ा, திட்டம், மானிய*, காப்பீடு, இன்சூரன்ஸ், கடன், லோன், தவணை, இழப்பீடு, நிவாரணம், maaniyam, thittam, kadan, beema, kyc, ekyc, dbt, relief, debt, केवाईसी, கேஒய்சி
 
   livestock: cow, buffalo, cattle, calf, goat, goatery, sheep, pig, piggery, poultry, hen, chicken, duck, rabbit, emu, fish, fishery, dairy, milk, livestock, veterinary, husbandry, dog, gaay, gay, gabhin, bachda, bhains, bhais, bakri, murgi, machli, pashu, pasu, doodh, गाय, भैंस, बछड़ा, बकरी, मुर्गी, मछली, पशु, दूध, மாடு, மாட்டுக்கு, பசு, ஆடு, ஆட்டுக்*, கோழி, மீன், கால்நடை, maadu, aadu, kozhi, animal, vet
-  office: office, officer, department, dept, address, kvk, kendra, university, college, institute, research station, training, mela, exhibition, adhikari, karyalay, vibhag, prashikshan, अधिकारी, दफ्तर, कार्यालय, विभाग, प्रशिक्षण, ट्रेनिंग, அலுவலர், அலுவலகம், முகவரி, பயிற்சி, ஆராய்ச்சி
+  office: office, officer, department, dept, address, kvk, kendra, university, college, institute, research station, training, mela, exhibition, adhikari, karyalay, vibhag, prashikshan, अधिकारी, दफ्तर, कार्यालय, विभाग, प्रशिक्षण, ट्रेनिंग, அலுவலர், அலுவலகம், முகவரி, பயிற்சி, ஆராய்ச்சி, center, centre, laboratory, lab, fair, vidyapeeth
   # Symptoms in words that the knowledge base does not list together.
-  damage: yellow, brown, black, pale, spot, curl, drop, fall, shed, shedding, crack, rotten, rotting, wilting, wither, dying, burn, hole, shrink, powder, pila, peela, kala, murjha, jhad, jhar, gir, sad, sadan, पीला, भूरा, काला, धब्बा, दाग, मुरझा, झड़, सड़, मुड़, सिकुड़, पाउडर, மஞ்சளா*, புள்ளி, வாடு*, வாடி*, உதிர்*, சுருண்*, அழுக*, கருக*, காஞ்சு*, கொட்டு*, கொட்டி*, manjala
+  damage: yellow, brown, black, pale, spot, curl, drop, fall, shed, shedding, crack, rotten, rotting, wilting, wither, dying, burn, hole, shrink, powder, pila, peela, kala, murjha, jhad, jhar, gir, sad, sadan, पीला, भूरा, काला, धब्बा, दाग, मुरझा, झड़, सड़, मुड़, सिकुड़, पाउडर, மஞ்சளா*, புள்ளி, வாடு*, வாடி*, உதிர்*, சுருண்*, அழுக*, கருக*, காஞ்சு*, கொட்டு*, கொட்டி*, manjala, fallen, galan, gal, sookh, sukad, sikur, mud, mur
   scouting: scout, scouted, scouting, checked for pests, walked the field, nigrani, निगरानी, खेत का चक्कर, வயலைச் சுற்றி, கண்காணி*

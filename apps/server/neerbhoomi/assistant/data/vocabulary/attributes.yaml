@@ -14,8 +14,8 @@ attribute:
   substitute: instead, in place of, substitute, alternative, another, any other, something else, not available, cannot get, cant get, ki jagah, badle, nahi mil, nahi milti, mil nahi, koi aur, koi dusri, dusri dawa, की जगह, बदले, नहीं मिल, नहीं मिली, न मिले, मिल नहीं, कोई और, कोई दूसरी, दूसरी दवा, பதிலா*, வேற, வேறு, கிடைக்கவில்லை, கிடைக்கல*, கெடைக்கல*, badhila, vera
   organic: organic, organically, natural, home made, homemade, home remedy, without chemical, no chemical, non chemical, biological, jaivik, desi ilaj, desi upay, gharelu, जैविक, देसी, घरेलू, बिना दवा, இயற்கை*, iyarkai
   prevention: prevent, prevention, preventive, avoid, roktham, pehle se, रोकथाम, पहले से, தடுக்க*, வராமல், வராம
-  protection: protect, protection, save, saving, injury, bachav, bachao, bachaye, bachane, bachau, बचाव, बचाएँ, बचाऊँ, बचाने, बचाये, காப்பது, பாதுகாப்பது, பாதுகாக்க, காப்பாற்ற*, காப்பாத்த*, kaapatha
-  control: control, controlling, ctrl, management, manage, measure, remedy, solution, cure, kill, get rid, treatment, treat, upay, ilaj, niyantran, upchar, shodhan, उपाय, इलाज, नियंत्रण, उपचार, शोधन, மேலாண்மை, நிர்வாகம், கட்டுப்பா*, கட்டுப்படுத்*
+  protection: protect, protection, save, saving, injury, bachav, bachao, bachaye, bachane, bachau, बचाव, बचाएँ, बचाऊँ, बचाने, बचाये, காப்பது, பாதுகாப்பது, பாதுகாக்க, காப்பாற்ற*, காப்பாத்த*, kaapatha, protecting
+  control: control, controlling, ctrl, management, manage, measure, remedy, solution, cure, kill, get rid, treatment, treat, upay, ilaj, niyantran, upchar, shodhan, उपाय, इलाज, नियंत्रण, उपचार, शोधन, மேலாண்மை, நிர்வாகம், கட்டுப்பா*, கட்டுப்படுத்*, mgt, mgmt
   symptoms: symptom, sign, identify, look like, recognize, lakshan, pehchan, लक्षण, पहचान*, அறிகுறி
   cause: cause, reason, why, karan, kyon, kyu, कारण, वजह, क्यों, காரணம், ஏன்
   method: method, procedure, process, technique, how to, how do, how can, how should, vidhi, tarika, kaise, विधि, तरीका, कैसे, முறை, எப்படி, எப்டி, eppadi, epdi
@@ -27,7 +27,7 @@ attribute:
   eligibility: eligible, eligibility, qualify, qualifies, who can, tenant, patrata, पात्र, पात्रता, किसे, किसको, बटाई, ठेके, के नाम, தகுதி, யாருக்கு, குத்தகை, thagudhi
   application: apply, application, register, registration, enrol, how do i get, how can i get, how to get, avedan, aavedan, panjikaran, banwana, आवेदन, पंजीकरण, रजिस्ट्रेशन, अप्लाई, फार्म, बनवा*, बनेगा, விண்ணப்ப*, அப்ளை, புதிய பதிவு
   documents: document, paper, kagaj, kagaz, dastavej, कागज, कागजात, दस्तावेज, ஆவண*, டாக்குமெண்ட்*
-  contact: helpline, help line, contact, toll free, phone, number, complaint, complain, shikayat, sampark, हेल्पलाइन, शिकायत, संपर्क, नंबर, தொடர்பு, புகார், நம்பர், தொலைபேசி, whom, who do i, who should i, who can i, kisse, किससे, யார, யாரை, யார்கிட்ட
+  contact: helpline, help line, contact, toll free, phone, number, complaint, complain, shikayat, sampark, हेल्पलाइन, शिकायत, संपर्क, नंबर, தொடர்பு, புகார், நம்பர், தொலைபேசி, whom, who do i, who should i, who can i, kisse, किससे, யார, யாரை, யார்கிட்ட, cont
   claim: claim, क्लेम, दावा, கிளைம்
   deadline: last date, deadline, antim tithi, आखिरी तारीख, अंतिम तिथि, கடைசி தேதி
   season_total: total, in all, altogether, so far, till now, until now, this season, whole season, since sowing, kul, ab tak, abhi tak, is season, कुल, टोटल, अब तक, अभी तक, इस सीजन, पूरे सीजन, पूरी फसल, மொத்தம், மொத்த, இதுவரை*, இது வரை, இந்த சீசன், motham

@@ -26,7 +26,7 @@ subsidized_item:
   seed_subsidy: seed, beej, बीज, விதை, vithai, vidhai
   horticulture_subsidy: horticulture, orchard, greenhouse, vegetable, bagwani, बागवानी, தோட்டக்கலை
   crop_insurance: insure, premium, इंश्योरेंस, இன்சூரன்ஸ்
-  pm_kisan: instalment, installment, kist, किस्त, किश्त, தவணை
+  pm_kisan: instalment, installment, kist, किस्त, किश्त, தவணை, kyc, ekyc, केवाईसी, கேஒய்சி
 
 soil_feel:
   dry: dry, dusty, hard, crumbles, crumbly, falls apart, fell apart, sukhi, sukha, सूखी, सूखा, सूख गई, बिखर*, भुरभुरी, காஞ்ச*, காய்ந்*, வறண்*, உதிரு*, kanju, kaanju, kanjirukku
