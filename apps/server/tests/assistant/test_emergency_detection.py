@@ -37,6 +37,7 @@ def test_emergency_gets_its_kind(text, kind):
         "current price of mustard",
         "दवा डालने के बाद पत्ती पीली हो गई",
         "No",
+        "anything I need to do today?",
         "இல்ல",
         "और सोमवार को",
         "நான் இரண்டு மணி நேரம் தண்ணீர் விட்டேன்",
