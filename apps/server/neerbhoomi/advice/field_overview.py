@@ -68,7 +68,7 @@ def build_image_overview(image: AssessedScene, assessment: Assessment) -> ImageO
 
 
 def find_next_irrigation_date(plan: Plan | None) -> date | None:
-    if plan is None or plan.today.decision in (Decision.RAINFED, Decision.LAST_WATERING_UNKNOWN):
+    if plan is None or plan.today.decision is Decision.LAST_WATERING_UNKNOWN:
         return None
     return plan.today.next_irrigation_date
 
@@ -83,6 +83,6 @@ def build_field_overview(state: FieldState) -> FieldOverview:
         image=build_image_overview(assessment.image, assessment) if assessment.image else None,
         findings=assessment.problems,
         next_irrigation_date=find_next_irrigation_date(plan),
-        needs_rain=bool(plan and plan.today.decision is Decision.RAINFED and plan.today.is_due),
+        needs_rain=bool(plan and plan.today.decision is Decision.DRY_SPELL),
         harvest_date=state.calendar.harvest_date,
     )

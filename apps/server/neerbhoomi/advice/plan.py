@@ -23,19 +23,25 @@ from neerbhoomi.advice.plan_types import (
     ScheduledWatering,
     Watering,
 )
+from neerbhoomi.advice.rainfed_advice import decide_rainfed_days
 from neerbhoomi.advice.soil_observations import is_sensor_wet
 from neerbhoomi.advice.zone_depths import compute_zone_depths, find_uniform_reason
 from neerbhoomi.agronomy.balance_equations import compute_effective_rain
 from neerbhoomi.agronomy.kinds import SoilType
 from neerbhoomi.agronomy.named_stages import find_critical_stage, get_shown_stage
-from neerbhoomi.agronomy.scheduling import OUT_OF_SEASON_DECISIONS, Decision, Scheduler
+from neerbhoomi.agronomy.scheduling import (
+    OUT_OF_SEASON_DECISIONS,
+    RAINFED_DECISIONS,
+    Decision,
+    Scheduler,
+)
 from neerbhoomi.agronomy.water_balance import BalanceDay, DayInput, advance_balance, compute_balance
 
 # These soils can hold over WET_SENSOR_PCT of water while the crop already lacks it.
 HEAVY_SOILS = frozenset({SoilType.BLACK, SoilType.CLAY})
 COMING_DAY_COUNT = 6
 RECENT_WEATHER_DAYS = 30
-SENSOR_INDEPENDENT_DECISIONS = OUT_OF_SEASON_DECISIONS | {Decision.RAINFED, Decision.WATERED}
+SENSOR_INDEPENDENT_DECISIONS = OUT_OF_SEASON_DECISIONS | RAINFED_DECISIONS | {Decision.WATERED}
 
 
 class DecidedDay(NamedTuple):
@@ -178,13 +184,15 @@ def compute_plan(state: FieldState) -> Plan | None:
     if is_start_unknown:
         days = [apply_unknown_start(day) for day in days]
     days[0] = apply_wet_sensor(state, days[0])
-    today, *coming_days = list_daily_advice(state, scheduler, days)
+    today, *coming_days = decide_rainfed_days(
+        state, list_daily_advice(state, scheduler, days), [day.history for day in days]
+    )
     projection = scheduler.project_watered(
         history, inputs.forecast, skips_first_day=today.watering is None
     )
 
     question: Question | None
-    if today.decision in OUT_OF_SEASON_DECISIONS | {Decision.RAINFED, Decision.SENSOR_WET}:
+    if today.decision in OUT_OF_SEASON_DECISIONS | RAINFED_DECISIONS | {Decision.SENSOR_WET}:
         question = None
     elif today.unlogged_since_date:
         question = Question(QuestionKind.UNLOGGED_WATERING, today.unlogged_since_date)

@@ -7,6 +7,7 @@ from enum import StrEnum
 from neerbhoomi.agronomy.growth import GrowthStage
 from neerbhoomi.agronomy.named_stages import NamedStage
 from neerbhoomi.agronomy.scheduling import Decision
+from neerbhoomi.agronomy.sowing import SowingOutlook
 from neerbhoomi.agronomy.water_balance import BalanceDay, DayInput
 from neerbhoomi.agronomy.watering_rules import WateringPurpose
 
@@ -82,6 +83,10 @@ class DailyAdvice:
     next_rain: DatedRain | None
     # Set once advice to water has gone unanswered: the last day up to which the log is complete.
     unlogged_since_date: dt.date | None
+    # Set when decision is SOW or WAIT_TO_SOW.
+    sowing: SowingOutlook | None = None
+    # The whole days without rain, when decision is DRY_SPELL.
+    dry_day_count: int = 0
 
 
 @dataclass(frozen=True)

@@ -10,10 +10,19 @@ from typing import NamedTuple
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan_amounts import add_minutes, compute_amount
 from neerbhoomi.advice.plan_types import DailyAdvice, Plan, Watering
+from neerbhoomi.advice.rainfed_wording import (
+    list_dry_spell_steps,
+    render_dry_spell_status,
+    render_fallen_rain,
+    render_sowing_headline,
+    render_sowing_reason,
+)
+from neerbhoomi.advice.waiting_periods import render_waiting_warning
 from neerbhoomi.agronomy.irrigation_system import MINUTES_PER_HOUR, AmountUnit
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.orchards import compute_basin_share
 from neerbhoomi.agronomy.scheduling import Decision
+from neerbhoomi.agronomy.sowing import SowingOutlook
 from neerbhoomi.agronomy.watering_rules import WateringPurpose
 from neerbhoomi.localization import Language, translate
 from neerbhoomi.localization.formatting import (
@@ -46,8 +55,10 @@ class AdviceText:
     spoken: str
     # The headline alone, as a spoken sentence.
     instruction: str
-    # For a screen that draws a watering's runs and depth: the detail without them.
+    # For a screen that draws runs, depth, fallen rain and steps: the detail without them.
     note: str
+    # What to do in a dry spell.
+    steps: list[str]
 
 
 def format_relative_day(language: Language, day: date, today: date) -> str:
@@ -72,7 +83,8 @@ class AdviceRenderer:
     # The date on which the text is read.
     today: date
     is_spoken: bool = False
-    describes_runs: bool = True
+    # False leaves out what a screen draws.
+    is_complete: bool = True
 
     @property
     def asks_about_watering(self) -> bool:
@@ -161,7 +173,7 @@ class AdviceRenderer:
             yield self.translate("detail.early_turn")
         if watering.is_cut_short:
             yield self.translate("detail.next_turn")
-        elif self.describes_runs and watering.duration_minutes and watering.day_count > 1:
+        elif self.is_complete and watering.duration_minutes and watering.day_count > 1:
             total = self.format_minutes(watering.duration_minutes)
             yield self.translate("detail.several_days", total=total, count=watering.day_count)
         if watering.supply_fraction < MIN_SUFFICIENT_SUPPLY_FRACTION:
@@ -169,7 +181,7 @@ class AdviceRenderer:
             percentage = format_quantity(self.language, supply_pct, "percent")
             yield self.translate("detail.short_supply", percentage=percentage)
 
-        is_single_run = self.describes_runs and watering.daily_minutes and watering.day_count == 1
+        is_single_run = self.is_complete and watering.daily_minutes and watering.day_count == 1
         if watering.purpose in PREPARATION_PURPOSES:
             yield self.translate(f"detail.{watering.purpose}")
         elif system.amount_unit is AmountUnit.INCH and system.watered_share < 1:
@@ -245,9 +257,9 @@ class AdviceRenderer:
             case Decision.SAVE_WATER if day.next_irrigation_date:
                 next_day = self.format_day(day.next_irrigation_date)
                 return name, [self.translate("detail.save_water", next_day=next_day)]
-            case Decision.RAINFED if not day.is_due:
+            case Decision.RAINFED:
                 return name, [self.render_next_rain()]
-            case Decision.RAINFED | Decision.SAVE_WATER:
+            case Decision.SAVE_WATER:
                 return "needs_rain", [self.render_next_rain(), self.translate("detail.needs_rain")]
             case Decision.SENSOR_WET:
                 return self.choose_sensor_wording()
@@ -257,12 +269,35 @@ class AdviceRenderer:
             case Decision.RESTING:
                 end_date = calendar.find_rest_end_date(day.date)
                 return name, [self.translate_with_date("detail.resting", end_date)]
+            case Decision.READY_TO_HARVEST:
+                if warning := render_waiting_warning(self.state, self.language, day.date):
+                    return "wait_to_harvest", [warning]
             case Decision.DRYING:
                 detail = self.translate_with_date("detail.drying", calendar.harvest_date)
                 return "rainfed_drying" if is_rainfed else name, [detail]
         return name, [self.translate(f"detail.{name}")]
 
+    def render_sowing(self, outlook: SowingOutlook) -> Message:
+        figures = [render_fallen_rain(outlook, self.language)] if self.is_complete else []
+        return Message(
+            self.translate("status.not_sown"),
+            render_sowing_headline(self.state, outlook, self.language, self.today),
+            [*figures, render_sowing_reason(outlook, self.language)],
+        )
+
+    def render_dry_spell(self) -> Message:
+        steps = list_dry_spell_steps(self.state, self.day, self.language)
+        return Message(
+            render_dry_spell_status(self.day.dry_day_count, self.language),
+            self.translate("headline.needs_rain"),
+            [self.render_next_rain(), *(steps if self.is_complete else [])],
+        )
+
     def render_decision(self) -> Message:
+        if self.day.sowing:
+            return self.render_sowing(self.day.sowing)
+        if self.day.decision is Decision.DRY_SPELL:
+            return self.render_dry_spell()
         if self.day.watering:
             return self.render_watering(self.day.watering)
         if self.day.decision is Decision.ROUTINE:
@@ -303,11 +338,7 @@ def render_advice(
         SPACE_AFTER_NUMBER_PATTERN.sub("\u00a0", text) for text in (status, headline)
     )
     spoken_message = replace(renderer, is_spoken=True).render_message()
-    notes = (
-        replace(renderer, describes_runs=False).render_message().details
-        if day.watering
-        else details
-    )
+    notes = replace(renderer, is_complete=False).render_message().details
     return AdviceText(
         status=status,
         headline=headline,
@@ -315,6 +346,7 @@ def render_advice(
         spoken=renderer.render_speech(spoken_message),
         instruction=renderer.render_sentence(spoken_message.headline),
         note=" ".join(notes),
+        steps=list_dry_spell_steps(state, day, language),
     )
 
 

@@ -16,7 +16,7 @@ from neerbhoomi.advice.soil_moisture import (
 )
 from neerbhoomi.advice.soil_observations import find_last_check_date
 from neerbhoomi.agronomy.canopy import FULL_WEIGHT_DAYS
-from neerbhoomi.agronomy.scheduling import OUT_OF_SEASON_DECISIONS, Decision
+from neerbhoomi.agronomy.scheduling import OUT_OF_SEASON_DECISIONS, RAINFED_DECISIONS, Decision
 from neerbhoomi.agronomy.soil_feel import SoilFeel
 from neerbhoomi.satellite.models import SceneStatus
 
@@ -38,7 +38,7 @@ class SoilCheckEffect:
 
 def is_correctable(plan: Plan) -> bool:
     """Standing water, and not the feel of the soil, decides a ponded paddy's watering."""
-    is_irrigated = plan.today.decision not in {*OUT_OF_SEASON_DECISIONS, Decision.RAINFED}
+    is_irrigated = plan.today.decision not in OUT_OF_SEASON_DECISIONS | RAINFED_DECISIONS
     return is_irrigated and plan.today.water_level_mm is None
 
 

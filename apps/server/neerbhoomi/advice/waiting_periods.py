@@ -18,22 +18,25 @@ def compute_waiting_end(spray: LoggedOperation) -> date:
     return spray.date + timedelta(days=days)
 
 
-def find_waiting_spray(state: FieldState) -> LoggedOperation | None:
+def find_waiting_spray(state: FieldState, day: date) -> LoggedOperation | None:
     """Return the spray on the standing crop whose waiting period ends last, unless it is over."""
-    if not state.calendar.has_crop_on(state.today):
+    if not state.calendar.has_crop_on(day):
         return None
     sprays = [
         item
         for item in state.operations
         if item.kind is OperationKind.SPRAY
         and item.date >= state.season.sowing_date
-        and compute_waiting_end(item) > state.today
+        and compute_waiting_end(item) > day
     ]
     return max(sprays, key=compute_waiting_end, default=None)
 
 
-def render_waiting_warning(state: FieldState, language: Language) -> str | None:
-    spray = find_waiting_spray(state)
+def render_waiting_warning(
+    state: FieldState, language: Language, day: date | None = None
+) -> str | None:
+    """Return the warning against a harvest on day, by default today."""
+    spray = find_waiting_spray(state, day or state.today)
     if spray is None:
         return None
     return translate(

@@ -61,7 +61,12 @@ class Decision(StrEnum):
     LAST_WATERING_UNKNOWN = "last_watering_unknown"
     SENSOR_WET = "sensor_wet"
     RAINFED = "rainfed"
+    # A rainfed crop lacks water.
+    DRY_SPELL = "dry_spell"
     NOT_SOWN = "not_sown"
+    # A rainfed field, near its planned sowing date.
+    WAIT_TO_SOW = "wait_to_sow"
+    SOW = "sow"
     # An orchard's weeks without water before flowering.
     RESTING = "resting"
     # The last days before the harvest.
@@ -71,9 +76,12 @@ class Decision(StrEnum):
     EMPTY = "empty"
 
 
+RAINFED_DECISIONS = frozenset({Decision.RAINFED, Decision.DRY_SPELL})
 OUT_OF_SEASON_DECISIONS = frozenset(
     {
         Decision.NOT_SOWN,
+        Decision.WAIT_TO_SOW,
+        Decision.SOW,
         Decision.RESTING,
         Decision.DRYING,
         Decision.READY_TO_HARVEST,

@@ -10,6 +10,7 @@ from neerbhoomi.advice.insights.findings import ActionKind
 from neerbhoomi.advice.insights.nitrogen_actions import list_nitrogen_actions
 from neerbhoomi.advice.operation_advice import list_due_operations
 from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.advice.plan_wording import render_advice
 from neerbhoomi.advice.waiting_periods import render_waiting_warning
 from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.field_operations.history import LoggedOperation
@@ -172,3 +173,15 @@ def test_spray_warns_until_its_waiting_period_ends(days_ago, waiting_days, expec
     state = build_state(70, [build_operation("spray", None, days_ago, waiting_days=waiting_days)])
 
     assert render_waiting_warning(state, Language.ENGLISH) == expected
+
+
+def test_ripe_crop_waits_for_the_end_of_a_waiting_period():
+    state = build_state(160, [build_operation("spray", waiting_days=1)])
+    plan = compute_plan(state)
+
+    texts = [
+        render_advice(state, plan, day, Language.ENGLISH)
+        for day in (plan.today, plan.coming_days[0])
+    ]
+
+    assert [text.headline for text in texts] == ["Wait before you harvest", "Ready to harvest"]

@@ -205,7 +205,7 @@ def test_rainfed_field_gets_no_watering(user, get_today):
 
     today = get_today(field)
 
-    assert (today["decision"], today["isDue"], today["watering"]) == ("rainfed", True, None)
+    assert (today["decision"], today["isDue"], today["watering"]) == ("dry_spell", True, None)
 
 
 @pytest.mark.parametrize(

@@ -13,6 +13,7 @@ type ButtonVariant =
   | "text"
   | "onWaterGradient"
   | "onCropGradient"
+  | "onWarningGradient"
   | "onEmergencyGradient"
   | "onGradientMuted";
 
@@ -24,6 +25,7 @@ const variantColors: Record<ButtonVariant, { label: ColorRole; fill?: ColorRole 
   text: { label: "primary" },
   onWaterGradient: { label: "waterGradientAction", fill: "onGradient" },
   onCropGradient: { label: "cropGradientAction", fill: "onGradient" },
+  onWarningGradient: { label: "warningGradientAction", fill: "onGradient" },
   onEmergencyGradient: { label: "emergencyGradientAction", fill: "onGradient" },
   onGradientMuted: { label: "onGradient", fill: "gradientOverlay" },
 };

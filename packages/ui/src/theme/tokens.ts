@@ -5,6 +5,7 @@ const fixedColors = {
   gradientOverlay: "rgba(255, 255, 255, 0.16)",
   waterGradientAction: "#0D4590",
   cropGradientAction: "#10432F",
+  warningGradientAction: "#6E3D00",
   emergencyGradientAction: "#86200F",
   onMap: "#FFFFFF",
   dangerSolid: "#CF3A24",

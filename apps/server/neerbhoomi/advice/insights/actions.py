@@ -37,7 +37,9 @@ ROUTINE_ACTIONS = {
 ROUTINE_DECISIONS = frozenset(
     {Decision.NOT_YET, Decision.WATERED, Decision.ROUTINE, Decision.SENSOR_WET}
 )
-DECISIONS_WITHOUT_ACTION = frozenset({Decision.NOT_SOWN, Decision.READY_TO_HARVEST})
+DECISIONS_WITHOUT_ACTION = frozenset(
+    {Decision.NOT_SOWN, Decision.RAINFED, Decision.READY_TO_HARVEST}
+)
 
 
 def choose_water_stress_kinds(
@@ -115,12 +117,6 @@ def list_own_actions(state: FieldState, plan: Plan | None, finding: Finding) -> 
     return [Action(kind) for kind in choose_kinds(state, plan, finding)]
 
 
-def has_plan_action(plan: Plan) -> bool:
-    if plan.today.decision is Decision.RAINFED:
-        return plan.today.is_due
-    return plan.today.decision not in DECISIONS_WITHOUT_ACTION
-
-
 def list_main_actions(state: FieldState, plan: Plan | None, finding: Finding) -> tuple[Action, ...]:
     """Return the actions of the most urgent finding, which include the plan's advice."""
     actions = list_own_actions(state, plan, finding)
@@ -131,7 +127,7 @@ def list_main_actions(state: FieldState, plan: Plan | None, finding: Finding) ->
     ):
         actions.append(Action(ActionKind.CHECK_SENSOR))
 
-    if plan is None or not has_plan_action(plan):
+    if plan is None or plan.today.decision in DECISIONS_WITHOUT_ACTION:
         return tuple(actions[:MAX_ACTION_COUNT])
     if plan.needs_hand_check:
         actions = [action for action in actions if action.kind is not ActionKind.FEEL_SOIL]

@@ -23,7 +23,7 @@ SHORTAGE_DECISIONS = frozenset(
         Decision.WAIT_FOR_PUMP,
         Decision.WAIT_FOR_WIND,
         Decision.SAVE_WATER,
-        Decision.RAINFED,
+        Decision.DRY_SPELL,
     }
 )
 

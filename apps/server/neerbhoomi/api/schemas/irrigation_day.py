@@ -48,14 +48,26 @@ class ExpectedRain(CamelModel):
     rain_mm: Rounded
 
 
+class SowingRain(CamelModel):
+    """The rain that counts towards sowing, and that of the coming week."""
+
+    fallen_mm: Rounded
+    forecast_mm: Rounded
+    needed_mm: float
+
+
 class IrrigationText(CamelModel):
-    """The advice in words, as it reads on its own date. note is detail without what runs shows."""
+    """The advice in words, as it reads on its own date.
+
+    note is detail without what runs, sowing and steps show.
+    """
 
     status: str
     headline: str
     detail: str
     note: str
     spoken: str
+    steps: list[str]
 
 
 class IrrigationDay(CamelModel):
@@ -77,6 +89,7 @@ class IrrigationDay(CamelModel):
     watering: AdvisedWatering | None
     next_irrigation_date: dt.date | None
     next_rain: ExpectedRain | None
+    sowing: SowingRain | None
     text: IrrigationText
     text_if_unwatered: IrrigationText | None
 
@@ -105,6 +118,7 @@ class IrrigationDay(CamelModel):
             next_irrigation_date=day.next_irrigation_date,
             watering=AdvisedWatering.from_optional(day.watering),
             next_rain=ExpectedRain.from_optional(day.next_rain),
+            sowing=SowingRain.from_optional(day.sowing),
             text=IrrigationText.model_validate(render_advice(state, plan, day, language)),
             text_if_unwatered=IrrigationText.from_optional(text_if_unwatered),
         )

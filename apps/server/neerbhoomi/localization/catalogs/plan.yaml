@@ -55,6 +55,7 @@ headline:
   rainfed_not_sown: {en: Sow after a good rain, hi: अच्छी बारिश के बाद बोएँ, ta: நல்ல மழைக்குப் பின் விதையுங்கள்}
   resting: {en: Let the trees rest, hi: पेड़ों को आराम दें, ta: மரங்களுக்கு ஓய்வு கொடுங்கள்}
   drying: {en: Stop watering, hi: सिंचाई बंद करें, ta: பாசனத்தை நிறுத்துங்கள்}
+  wait_to_harvest: {en: Wait before you harvest, hi: कटाई से पहले रुकें, ta: அறுவடைக்குக் காத்திருங்கள்}
   rainfed_drying: {en: Get ready to harvest, hi: कटाई की तैयारी करें, ta: அறுவடைக்குத் தயாராகுங்கள்}
   ready_to_harvest: {en: Ready to harvest, hi: कटाई के लिए तैयार, ta: அறுவடைக்குத் தயார்}
   empty: {en: The field is empty, hi: खेत खाली है, ta: வயல் காலியாக உள்ளது}

@@ -9,6 +9,7 @@ import { assumesStandingWater } from "../../services/irrigation/planDetails";
 import type { PlanView } from "../../services/irrigation/planView";
 import { suggestWatering } from "../../services/irrigation/wateringForm";
 import { PumpButtons } from "../farm/PumpButtons";
+import { SowingActions } from "../rainfed/SowingActions";
 import { HarvestButtons } from "../seasons/HarvestButtons";
 import { LastWateringSheet } from "./LastWateringSheet";
 import { WateringSheet } from "./WateringSheet";
@@ -28,6 +29,7 @@ export function AdviceActions(props: AdviceActionsProps) {
   const { addWatering } = useLogActions(field.id);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const closeSheet = () => setSheetName(null);
+  if (view.day.sowing) return <SowingActions field={field} view={view} />;
   return (
     <>
       <ActionButtons {...props} openSheet={setSheetName} />
@@ -65,6 +67,7 @@ function ActionButtons({
 
   switch (day.decision) {
     case "rainfed":
+    case "dry_spell":
     case "empty":
     case "resting":
     case "skip_routine":

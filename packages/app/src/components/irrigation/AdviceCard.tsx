@@ -35,7 +35,10 @@ const DECISION_ICONS: Record<AdviceDay["decision"], IconName> = {
   last_watering_unknown: "help-circle",
   sensor_wet: "bluetooth",
   rainfed: "rainy",
+  dry_spell: "sunny",
   not_sown: "calendar",
+  wait_to_sow: "hourglass",
+  sow: "leaf",
   drying: "sunny",
   ready_to_harvest: "basket",
   empty: "basket",
@@ -60,7 +63,8 @@ function DailyAdviceCard({ field, view }: AdviceCardProps) {
   const { decision, watering } = view.day;
   const isDue = isWaterDue(view);
   const hasRunBar = isDue && watering !== null && watering.runs.length > 1;
-  const lines = [namesField && hasOwnStatus(view) && status, hasRunBar ? note : detail].filter(
+  const isDetailDrawn = hasRunBar || field.irrigationType === "rainfed";
+  const lines = [namesField && hasOwnStatus(view) && status, isDetailDrawn ? note : detail].filter(
     Boolean,
   );
 

@@ -10,11 +10,12 @@ import { isInSeason, type PlanView } from "../../services/irrigation/planView";
 import type { WaterOptions } from "../../services/irrigation/types";
 import { SoilCheckRequest } from "../checks/SoilCheckRequest";
 import { PumpWeekCard } from "../farm/PumpWeekCard";
+import { WeeklyWorkCard } from "../operations/WeeklyWorkCard";
+import { RainfedCards } from "../rainfed/RainfedCards";
 import { CloudGuidanceCard } from "../satellite/CloudGuidanceCard";
 import { SeasonLink } from "../seasons/SeasonLink";
 import { SuspectReadingNotice } from "../sensor/SuspectReadingNotice";
 import { WateringQuestion } from "../sensor/WateringQuestion";
-import { FieldWarnings } from "../weather/FieldWarnings";
 import { WeatherCredit } from "../weather/WeatherCredit";
 import { AdviceCard } from "./AdviceCard";
 import { FigureTable } from "./FigureTable";
@@ -62,7 +63,8 @@ export function PlanContent({ field, view, options, depths }: PlanContentProps) 
       <DataNotice view={view} />
       {!repeatsAbsenceQuestion && <AdviceCard field={field} view={view} />}
       <PumpWeekCard fieldId={field.id} />
-      <FieldWarnings field={field} />
+      <RainfedCards field={field} view={view} />
+      <WeeklyWorkCard field={field} />
       {question?.kind === "rain" && (
         <RainQuestion field={field} rain={{ date: question.date, rainMm: question.rainMm ?? 0 }} />
       )}
@@ -71,7 +73,7 @@ export function PlanContent({ field, view, options, depths }: PlanContentProps) 
       <WateringQuestion field={field} jump={advice.sensorJump} />
       {hasFigures && <LimitedWaterList view={view} />}
       {isPumpPrompted && <ListGroup>{pumpRow}</ListGroup>}
-      {!isWateringDay && <WeekCard view={view} />}
+      {isIrrigated && !isWateringDay && <WeekCard view={view} />}
       {hasFigures && (
         <>
           {isIrrigated && day.decision !== "resting" && (

@@ -1,9 +1,9 @@
 import { Button, DateField, FormField, Sheet, TextField } from "@neerbhoomi/ui";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useOperationActions } from "../../hooks/operations/useOperationActions";
 import { useProducts } from "../../hooks/operations/useProducts";
 import { useLanguage } from "../../hooks/useLanguage";
+import { useSheetForm } from "../../hooks/useSheetForm";
 import { useToday } from "../../hooks/useToday";
 import { addCalendarDays } from "../../services/calendarDates";
 import type { Field } from "../../services/fields/field";
@@ -20,6 +20,7 @@ import { ChipGroup } from "../fields/ChipGroup";
 import { SprayChooser } from "./SprayChooser";
 
 const KINDS = ["fertilizer", "spray", "weeding", "scouting"] as const;
+const DEFAULT_OPERATION = { kind: "fertilizer", productCode: "urea" } as const;
 const MAX_AGE_DAYS = 365;
 
 interface OperationSheetProps {
@@ -35,45 +36,39 @@ export function OperationSheet({ field, operation, isOpen, onClose }: OperationS
   const today = useToday(field.timeZone);
   const products = useProducts(isOpen);
   const { addOperations, updateOperation, deleteOperation } = useOperationActions(field.id);
-  const [changes, setChanges] = useState<Partial<OperationForm>>({});
-  const [hasError, setHasError] = useState(false);
-  const form = {
-    ...createOperationForm(operation ?? { date: today, kind: "fertilizer" }),
-    ...changes,
-  };
+  const {
+    values: form,
+    errors,
+    setValues,
+    handleSubmit,
+  } = useSheetForm({
+    isOpen,
+    onClose,
+    initialValues: createOperationForm(operation ?? { date: today, ...DEFAULT_OPERATION }),
+    validate: (values) => (isQuantityValid(values, field.areaHa) ? {} : { quantity: "invalid" }),
+    onSubmit: (values) =>
+      operation
+        ? updateOperation(operation, parseOperationForm(values))
+        : addOperations([parseOperationForm(values)]),
+  });
 
-  function changeForm(values: Partial<OperationForm>) {
-    setChanges({ ...changes, ...values });
-    setHasError(false);
-  }
-
-  function closeSheet() {
-    setChanges({});
-    setHasError(false);
-    onClose();
-  }
-
-  function saveForm() {
-    // A second tap while the sheet is closing would save the reset values.
-    if (!isOpen) return;
-    if (!isQuantityValid(form, field.areaHa)) return setHasError(true);
-    if (operation) updateOperation(operation, parseOperationForm(form));
-    else addOperations([parseOperationForm(form)]);
-    closeSheet();
+  function changeForm(changes: Partial<OperationForm>) {
+    void setValues({ ...form, ...changes });
   }
 
   function removeOperation() {
     if (isOpen && operation) deleteOperation(operation);
-    closeSheet();
+    onClose();
   }
 
+  const hasError = errors.quantity !== undefined;
   const detailProps = { field, products, form, hasError, onChange: changeForm };
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={closeSheet}
+      onClose={onClose}
       title={t("form.title")}
-      footer={<Button label={t("common:actions.save")} onPress={saveForm} />}
+      footer={<Button label={t("common:actions.save")} onPress={handleSubmit} />}
     >
       <ChipGroup
         options={KINDS.map((kind) => ({ value: kind, label: t(`kinds.${kind}`) }))}

@@ -7,6 +7,7 @@ import { useToday } from "../../hooks/useToday";
 import { parseNumber } from "../../i18n/parseNumber";
 import type { Field } from "../../services/fields/field";
 import { KG_PER_QUINTAL, type Season } from "../../services/seasons/season";
+import { WaitingPeriodNotice } from "../operations/WaitingPeriodNotice";
 
 /** Above the record yields of sugarcane. */
 const MAX_YIELD_KG_PER_HA = 500_000;
@@ -65,6 +66,7 @@ export function HarvestSheet({ field, season, ...sheetProps }: HarvestSheetProps
   );
   return (
     <Sheet {...sheetProps} title={t("harvest.title")} footer={footer}>
+      <WaitingPeriodNotice field={field} date={form.values.date} />
       <TextField
         label={t("harvest.yield")}
         hint={t("harvest.yieldHint")}

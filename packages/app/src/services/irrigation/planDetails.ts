@@ -9,24 +9,25 @@ const WAITING_DECISIONS: AdviceDay["decision"][] = [
   "wait_for_pump",
   "save_water",
   "sensor_wet",
-  "rainfed",
+  "dry_spell",
 ];
 
 export function isWaterDue({ day, queuedChange }: PlanView): boolean {
   return !queuedChange && ["water_today", "wait_for_canal"].includes(day.decision);
 }
 
-/** "warning" means that the crop lacks water, but the advice is not to water today. */
+/** "warning" means that the soil lacks water, but the advice is not to water today. */
 export function getAdviceTone(view: PlanView): "water" | "warning" | "crop" {
   if (isWaterDue(view)) return "water";
   const { decision, isDue } = view.day;
-  return isDue && !view.queuedChange && WAITING_DECISIONS.includes(decision) ? "warning" : "crop";
+  const isWaiting = decision === "wait_to_sow" || (isDue && WAITING_DECISIONS.includes(decision));
+  return isWaiting && !view.queuedChange ? "warning" : "crop";
 }
 
 /** Returns whether the day's status says something that its headline does not. */
 export function hasOwnStatus({ advice, day, queuedChange }: PlanView): boolean {
   if (queuedChange) return false;
-  if (day.textIfUnwatered) return true;
+  if (day.textIfUnwatered || day.decision === "dry_spell") return true;
   return day.watering !== null && (day.watering.purpose !== "refill" || advice.isEstimate);
 }
 
@@ -48,6 +49,7 @@ export function getAdviceText({
     headline,
     detail,
     note: detail,
+    steps: [],
     spoken: `${headline}. ${detail}`,
   };
 }

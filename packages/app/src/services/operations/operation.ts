@@ -6,6 +6,9 @@ export type OperationValues = Schemas["OperationUpdate"];
 export type OperationKind = Schemas["OperationKind"];
 export type Product = Schemas["ProductResponse"];
 
+/** The list changes only with a release of the server. */
+export const PRODUCTS_STALE_TIME_MS = 7 * 24 * 60 * 60_000;
+
 export const OPERATION_ICONS = {
   fertilizer: "flask",
   spray: "color-fill",

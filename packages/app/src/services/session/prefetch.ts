@@ -10,6 +10,7 @@ import {
 import { createApiQuery } from "../api/apiQuery";
 import type { Language } from "../../i18n/languages";
 import { createArchiveQuery } from "../conversations/archive";
+import { PRODUCTS_STALE_TIME_MS } from "../operations/operation";
 import type { Session } from "./session";
 
 const MAX_FIELD_COUNT = 10;
@@ -37,6 +38,7 @@ interface PrefetchOptions {
 interface PrefetchQuery {
   queryKey: QueryKey;
   queryFn: QueryFunction;
+  maxAgeMs?: number;
 }
 
 function listFieldQueries({ session: { api }, language }: PrefetchOptions, fieldId: string) {
@@ -44,6 +46,7 @@ function listFieldQueries({ session: { api }, language }: PrefetchOptions, field
   return [
     createApiQuery(api, "GET /fields/{fieldId}/irrigation", { path, query: { language } }),
     createApiQuery(api, "GET /fields/{fieldId}/weather", { path, query: { language } }),
+    createApiQuery(api, "GET /fields/{fieldId}/operation-advice", { path, query: { language } }),
     createApiQuery(api, "GET /fields/{fieldId}/scenes", { path }),
     createApiQuery(api, "GET /fields/{fieldId}/cloud-guidance", { path, query: { language } }),
     createApiQuery(api, "GET /fields/{fieldId}/insight", { path, query: { language } }),
@@ -67,6 +70,7 @@ function listQueries(options: PrefetchOptions): PrefetchQuery[] {
   return [
     ...orderedFields.flatMap(({ id }) => listFieldQueries(options, id)),
     ...orderedFields.flatMap(({ id }) => listSeasonQueries(options, id)),
+    { ...createApiQuery(session.api, "GET /products"), maxAgeMs: PRODUCTS_STALE_TIME_MS },
     createArchiveQuery(session.api, session.storage),
   ];
 }
@@ -75,7 +79,7 @@ function listQueries(options: PrefetchOptions): PrefetchQuery[] {
 function needsPrefetch(queryClient: QueryClient, options: PrefetchQuery): boolean {
   // Building the query restores its stored reply.
   const query = queryClient.getQueryCache().build(queryClient, options);
-  return !query.isActive() && query.isStaleByTime(MAX_AGE_MS);
+  return !query.isActive() && query.isStaleByTime(options.maxAgeMs ?? MAX_AGE_MS);
 }
 
 function isApiQuery({ queryKey: [route] }: Query): boolean {

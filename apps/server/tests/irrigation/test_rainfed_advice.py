@@ -1,0 +1,139 @@
+from dataclasses import replace
+from datetime import date, timedelta
+
+import pytest
+
+from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.advice.plan_wording import render_advice
+from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi.agronomy.soil_feel import SoilFeel
+from neerbhoomi.field_checks.history import FieldChecks
+from neerbhoomi.localization import Language
+from neerbhoomi.tasks.sowing import postpone_dry_sowings
+from neerbhoomi_dev.scenarios.operations import create_unsown_field
+from tests.field_operations.states import build_state
+
+# A Monday.
+JUNE_DAY = date(2027, 6, 14)
+
+
+def build_rainfed_state(rain_mm_by_offset, age_days=-5, today=JUNE_DAY, crop_code="soybean"):
+    return build_state(
+        age_days,
+        today=today,
+        crop_code=crop_code,
+        irrigation_type="rainfed",
+        rain_mm_by_offset=rain_mm_by_offset,
+    )
+
+
+def render_today(state):
+    plan = compute_plan(state)
+    return render_advice(state, plan, plan.today, Language.ENGLISH)
+
+
+@pytest.mark.parametrize(
+    ("rain_mm_by_offset", "expected"),
+    [
+        ({}, "Wait. Sow after a good rain"),
+        ({-3: 40, -1: 39}, "Wait. Sow after a good rain"),
+        ({-3: 40, -1: 40}, "Sow now"),
+        ({-4: 32, 3: 4, 4: 58}, "Wait. Sow after Friday’s rain"),
+        ({-4: 32, 10: 90}, "Wait. Sow after a good rain"),
+        ({-3: 90, 1: 70}, "Wait. Sow after tomorrow’s rain"),
+        # Showers before the monsoon do not count.
+        ({-25: 70, -1: 30}, "Wait. Sow after a good rain"),
+    ],
+)
+def test_sowing_needs_80_mm_of_recent_rain(rain_mm_by_offset, expected):
+    assert render_today(build_rainfed_state(rain_mm_by_offset)).headline == expected
+
+
+@pytest.mark.parametrize(("days_ago", "expected"), [(12, "sow"), (50, "wait_to_sow")])
+def test_winter_crop_is_sown_while_the_monsoons_moisture_lasts(days_ago, expected):
+    rain_mm_by_offset = {-55: 60, -days_ago: 60}
+    state = build_rainfed_state(rain_mm_by_offset, today=date(2027, 10, 20), crop_code="chickpea")
+
+    assert compute_plan(state).today.decision == expected
+
+
+def test_distant_sowing_date_gets_no_sowing_decision():
+    state = build_rainfed_state({-1: 100}, age_days=-30)
+
+    assert compute_plan(state).today.decision == "not_sown"
+
+
+@pytest.mark.parametrize(
+    ("feel", "rain_mm", "expected"),
+    [
+        ("moist", 40, "Sow now"),
+        ("drying", 90, "Wait. Sow after a good rain"),
+        ("wet", 90, "Wait a day or two"),
+    ],
+)
+def test_soil_check_outranks_the_rain(feel, rain_mm, expected):
+    checks = FieldChecks({JUNE_DAY: SoilFeel(feel)})
+
+    text = render_today(replace(build_rainfed_state({-2: rain_mm}), checks=checks))
+
+    assert text.headline == expected
+
+
+def test_corrected_rain_counts_towards_sowing():
+    state = build_rainfed_state({-1: 30})
+    log = replace(state.log, rain_mm_by_date={JUNE_DAY - timedelta(days=1): 85})
+
+    assert compute_plan(replace(state, log=log)).today.decision == "sow"
+
+
+def test_outlook_separates_fallen_from_forecast_rain():
+    outlook = compute_plan(build_rainfed_state({-4: 32, 3: 4, 4: 58})).today.sowing
+
+    assert (outlook.fallen_mm, outlook.forecast_mm) == (32, 62)
+
+
+@pytest.mark.parametrize(("days_ago", "expected"), [(3, "rainfed"), (30, "dry_spell")])
+def test_dry_spell_begins_when_the_crop_lacks_water(days_ago, expected):
+    state = build_rainfed_state({-days_ago: 150, -60: 150}, age_days=60)
+
+    assert compute_plan(state).today.decision == expected
+
+
+def test_dry_spell_counts_the_whole_days_without_rain():
+    assert render_today(build_rainfed_state({-30: 60}, 60)).status == "Dry for 29\u00a0days"
+
+
+@pytest.mark.parametrize(
+    ("crop_code", "age_days", "expected"),
+    [
+        ("soybean", 8, "break the crust"),
+        ("soybean", 30, "no fertilizer"),
+        ("soybean", 60, "one light watering now"),
+        ("rice", 40, "bunds"),
+        ("coconut", 2000, "youngest plants"),
+    ],
+)
+def test_dry_spell_steps_follow_crop_and_stage(crop_code, age_days, expected):
+    assert expected in render_today(build_rainfed_state({}, age_days, crop_code=crop_code)).spoken
+
+
+@pytest.mark.parametrize(
+    ("days_until_sowing", "rain_mm", "irrigation_type", "expected_days"),
+    [
+        (1, 10, IrrigationType.RAINFED, 4),
+        (1, 100, IrrigationType.RAINFED, 1),
+        (2, 10, IrrigationType.RAINFED, 2),
+        (0, 10, IrrigationType.RAINFED, 0),
+        (1, 10, IrrigationType.FLOOD, 1),
+    ],
+)
+def test_planned_date_moves_only_while_the_plan_says_wait(
+    client, user, days_until_sowing, rain_mm, irrigation_type, expected_days
+):
+    field = create_unsown_field(user, {-1: rain_mm}, days_until_sowing, irrigation_type)
+    expected_date = field.get_local_date() + timedelta(expected_days)
+
+    postpone_dry_sowings()
+
+    season = client.get("/fields").json["items"][0]["activeSeason"]
+    assert season["sowingDate"] == expected_date.isoformat()
