@@ -28,12 +28,20 @@ from neerbhoomi.localization.formatting import (
 EVENT_TIMINGS = (TimingKind.AFTER_WATERING, TimingKind.AFTER_RAIN, TimingKind.AFTER_HEAVY_RAIN)
 
 
+def render_bags(bag_count: float, language: Language, *, is_spoken: bool) -> str:
+    if bag_count < 1:
+        return translate(language, "operations.half_bag")
+    number = format_number(bag_count, 1)
+    value = number if is_spoken else number.replace(".5", "½")
+    return translate(language, "units.bag", plural_count=bag_count, value=value)
+
+
 def render_weight(
     product: Fertilizer, amount_kg: float, language: Language, *, is_spoken: bool = True
 ) -> str:
     """Return amount_kg of product, rounded, in bags, kilograms or grams."""
     if bag_count := product.count_bags(amount_kg):
-        return format_quantity(language, bag_count, "bag", 1)
+        return render_bags(bag_count, language, is_spoken=is_spoken)
     amount_kg = product.round_weight(amount_kg)
     if amount_kg < 1:
         return format_quantity(language, amount_kg * GRAMS_PER_KG, "gram")

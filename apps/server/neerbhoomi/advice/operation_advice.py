@@ -157,7 +157,9 @@ def find_due_scouting(state: FieldState, language: Language) -> DueOperation | N
         *(item.date for item in list_season_operations(state, OperationKind.SCOUTING)),
         *(item.date for item in list_season_operations(state, OperationKind.SPRAY)),
     ]
-    is_exposed = state.calendar.get_crop_day(state.today).stage in SCOUTED_STAGES
+    # A tree's pests follow its flushes and flowering, which its stage does not tell.
+    stage = state.calendar.get_crop_day(state.today).stage
+    is_exposed = stage in SCOUTED_STAGES and not state.calendar.crop.is_perennial
     problem = find_favoured_problem(state)
     if problem is None or not is_exposed or any(day >= first_date for day in visit_dates):
         return None

@@ -59,6 +59,7 @@ def test_unrecorded_split_is_not_added_to_the_next():
 @pytest.mark.parametrize(
     ("amount_kg", "expected"),
     [
+        (23, "half a bag"),
         (43, "1 bag"),
         (65, "1.5 bags"),
         (36, "35 kilograms"),

@@ -1,4 +1,5 @@
 kilograms: {en: "{value}\_kg", hi: "{value}\_किलो", ta: "{value}\_கிலோ"}
+half_bag: {en: half a bag, hi: आधी बोरी, ta: அரை மூட்டை}
 product_weight: {en: '{weight} of {product}', hi: '{weight} {product}', ta: '{weight} {product}'}
 from_day: {en: 'from {day}, {text}', hi: '{day} से, {text}', ta: '{day} முதல், {text}'}
 timing:

@@ -8,7 +8,14 @@ import type { Session } from "./session";
 
 const HOUR_MS = 3_600_000;
 const LATENCY_MS = 100;
-const RESOURCES = ["irrigation", "weather", "scenes", "cloud-guidance", "insight"];
+const RESOURCES = [
+  "irrigation",
+  "weather",
+  "operation-advice",
+  "scenes",
+  "cloud-guidance",
+  "insight",
+];
 const SEASON_RESOURCES = [
   "seasons",
   "irrigation-events",
@@ -32,9 +39,11 @@ function createApp(fieldIds: string[], errors: Record<string, ApiError> = {}) {
   const controller = new AbortController();
   const queryClient = createQueryClient(() => undefined);
   queryClient.setQueryData(["GET /fields", {}], { items: fieldIds.map((id) => ({ id })) });
+  queryClient.setQueryData(["GET /products", {}], { items: [] });
 
-  async function sendRequest(route: string, { path }: { path?: { fieldId: string } }) {
-    const name = path ? `${path.fieldId}/${route.split("/").at(-1)}` : "archive";
+  async function sendRequest(route: string, { path }: { path?: { fieldId: string } } = {}) {
+    const accountName = route === "GET /products" ? "products" : "archive";
+    const name = path ? `${path.fieldId}/${route.split("/").at(-1)}` : accountName;
     requests.push(name);
     await new Promise((resolve) => setTimeout(resolve, LATENCY_MS));
     if (errors[name]) throw errors[name];
@@ -64,6 +73,16 @@ test("the selected field comes first, and the conversations last", async () => {
   const { runPrefetch } = createApp(["a", "b", "c"]);
 
   expect(await runPrefetch("b")).toEqual(listExpectedRequests("b", "a", "c"));
+});
+
+test.each([
+  { dayCount: 6, isExpected: false },
+  { dayCount: 7, isExpected: true },
+])("products of $dayCount days ago are fetched again: $isExpected", async (item) => {
+  const { runPrefetch } = createApp(["a"]);
+  vi.setSystemTime(Date.now() + item.dayCount * 24 * HOUR_MS);
+
+  expect((await runPrefetch()).includes("products")).toBe(item.isExpected);
 });
 
 test("at most ten fields are fetched, the selected one among them", async () => {

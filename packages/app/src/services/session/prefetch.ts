@@ -38,6 +38,7 @@ interface PrefetchOptions {
 interface PrefetchQuery {
   queryKey: QueryKey;
   queryFn: QueryFunction;
+  /** For reference data, which a write does not make stale. */
   maxAgeMs?: number;
 }
 
@@ -79,7 +80,10 @@ function listQueries(options: PrefetchOptions): PrefetchQuery[] {
 function needsPrefetch(queryClient: QueryClient, options: PrefetchQuery): boolean {
   // Building the query restores its stored reply.
   const query = queryClient.getQueryCache().build(queryClient, options);
-  return !query.isActive() && query.isStaleByTime(options.maxAgeMs ?? MAX_AGE_MS);
+  const isStale = options.maxAgeMs
+    ? Date.now() - query.state.dataUpdatedAt >= options.maxAgeMs
+    : query.isStaleByTime(MAX_AGE_MS);
+  return isStale && !query.isActive();
 }
 
 function isApiQuery({ queryKey: [route] }: Query): boolean {
