@@ -1,6 +1,7 @@
 """What the assistant returns for one turn. All text is already in the reply's language."""
 
 from dataclasses import dataclass
+from datetime import date
 from enum import StrEnum
 from typing import Literal
 from uuid import UUID
@@ -9,6 +10,7 @@ from pydantic import JsonValue
 
 from neerbhoomi.assistant.emergencies.kinds import EmergencyKind
 from neerbhoomi.infrastructure.schema import CamelModel
+from neerbhoomi.knowledge_base.models.problems import SymptomPictureCode
 from neerbhoomi.localization import Language
 
 
@@ -65,6 +67,32 @@ class AnswerCardTarget(CamelModel):
     phone: str | None = None
 
 
+class SymptomChoice(CamelModel):
+    """A possible cause as a picture. Choosing it sends the card's title as the next turn."""
+
+    picture: SymptomPictureCode
+    label: str
+
+
+class RemedyDetails(CamelModel):
+    """A product to mix in a sprayer's tank."""
+
+    product_code: str
+    product_name: str
+    # The English name, which is the one printed on the pack.
+    pack_name: str
+    registration: str | None
+    tank_dose: AnswerCardRow
+    tank_count: AnswerCardRow | None
+    # Holds only on `advice_date`.
+    spray_time: AnswerCardRow | None
+    advice_date: date
+    total_amount: str | None
+    precaution: str | None
+    # The field on which the spray can be recorded.
+    field_id: UUID | None
+
+
 class AnswerCard(CamelModel):
     kind: CardKind
     title: str
@@ -74,6 +102,8 @@ class AnswerCard(CamelModel):
     target: AnswerCardTarget | None = None
     # Makes a `phone` card the emergency card, with the app's own first aid for this kind.
     emergency_kind: EmergencyKind | None = None
+    symptom: SymptomChoice | None = None
+    remedy: RemedyDetails | None = None
 
 
 @dataclass(frozen=True)

@@ -10,8 +10,9 @@ import yaml
 from neerbhoomi.knowledge_base.models.base import Entry, KnowledgeModel, Practice, Source, Term
 from neerbhoomi.knowledge_base.models.crops import CropGuide, MinorCrop, Region
 from neerbhoomi.knowledge_base.models.facts import CropFact, Topic
+from neerbhoomi.knowledge_base.models.formulations import Formulation
 from neerbhoomi.knowledge_base.models.general import Scheme, SupportPrice
-from neerbhoomi.knowledge_base.models.problems import Problem, ProblemGroup, Symptom
+from neerbhoomi.knowledge_base.models.problems import Problem, ProblemGroup, Symptom, SymptomPicture
 from neerbhoomi.knowledge_base.models.remedies import BannedPesticide, Ingredient, Registration
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
@@ -34,6 +35,8 @@ class KnowledgeBase:
     crops: Mapping[str, CropGuide]
     minor_crops: Mapping[str, MinorCrop]
     problems: Mapping[str, Problem]
+    formulations: tuple[Formulation, ...]
+    symptom_pictures: tuple[SymptomPicture, ...]
     schemes: Mapping[str, Scheme]
     topics: Mapping[str, Topic]
     crop_facts: tuple[CropFact, ...]
@@ -88,6 +91,8 @@ def load_knowledge_base() -> KnowledgeBase:
         crops=reader.read_table("crops", CropGuide),
         minor_crops=reader.read_table("minor_crops", MinorCrop),
         problems=reader.read_table("problems", Problem),
+        formulations=tuple(reader.read_rows("formulations", Formulation)),
+        symptom_pictures=tuple(reader.read_rows("symptom_pictures", SymptomPicture)),
         schemes=reader.read_table("schemes", Scheme),
         topics=reader.read_table("topics", Topic),
         crop_facts=tuple(reader.read_rows("crop_facts", CropFact)),

@@ -1,6 +1,7 @@
 """From a symptom or a vague name to the likely cause, through at most two questions."""
 
 from dataclasses import replace
+from functools import partial
 
 from neerbhoomi.advice.insights.insight import build_insight
 from neerbhoomi.advice.plan import compute_plan
@@ -10,10 +11,12 @@ from neerbhoomi.assistant.answers.fallbacks import answer_unknown
 from neerbhoomi.assistant.answers.remedies import (
     answer_problem,
     build_problem_card,
+    list_legal_treatments,
     render_problem_title,
 )
 from neerbhoomi.assistant.answers.wording import format_alternatives
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.replies import AnswerCard, SymptomChoice
 from neerbhoomi.assistant.state import PendingDiagnosis
 from neerbhoomi.knowledge_base.diagnosis import Candidate, rank_problems
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
@@ -30,20 +33,28 @@ def rank_candidates(context: Context) -> list[Candidate]:
     findings = (
         build_insight(state, compute_plan(state), context.preferences).findings if state else []
     )
-    minor_crop = context.minor_crop
-    candidates = rank_problems(
-        minor_crop.similar_crop.code if minor_crop else context.crop_code,
-        context.request.symptom_codes,
+    rank_for_crop = partial(
+        rank_problems,
+        symptom_codes=context.request.symptom_codes,
         group_code=context.request.group_code,
         weather=list_weather_conditions(state) if state else (),
         index_signals={signal for item in findings for signal in item.finding.index_signals},
     )
-    if minor_crop:
-        candidates = [
+    candidates = rank_for_crop(context.crop_code)
+    if context.minor_crop:
+        candidates += [
             item
-            for item in candidates
-            if len(item.problem.crop_codes) > 1 and item.score >= MIN_MINOR_CROP_SCORE
+            for item in rank_for_crop(context.minor_crop.similar_crop.code)
+            if len(item.problem.crop_codes) > 1
+            and context.crop_code not in item.problem.crop_codes
+            and item.score >= MIN_MINOR_CROP_SCORE
+            # The crop's own pests and diseases replace those of the similar crop.
+            and not (candidates and item.problem.group.kind in ("pest", "disease"))
         ]
+    candidates = sorted(
+        (item for item in candidates if item.problem.code not in context.request.negated_codes),
+        key=lambda item: -item.score,
+    )
     if context.request.symptom_codes:
         return candidates
     # "An insect" or "a disease" is then all that is known.
@@ -73,12 +84,39 @@ def render_subject(context: Context) -> str:
     return render_problem_title(context, name)
 
 
+def build_candidate_cards(context: Context, candidates: list[Candidate]) -> list[AnswerCard]:
+    """Return a card for each candidate, with a picture if that shows no other candidate."""
+    codes = {item.problem.code for item in candidates}
+    choices = {}
+    for picture in load_knowledge_base().symptom_pictures:
+        if len(shown_codes := codes.intersection(picture.problem_codes)) == 1:
+            label = context.get_text(picture.label)
+            choices[shown_codes.pop()] = SymptomChoice(picture=picture.code, label=label)
+    subtitle = context.translate("problems.unconfirmed")
+    return [
+        build_problem_card(context, item.problem, list_evidence(context, item)).model_copy(
+            update={"subtitle": subtitle, "symptom": choices.get(item.problem.code)}
+        )
+        for item in candidates
+    ]
+
+
+def has_common_dose(context: Context, candidates: list[Candidate]) -> bool:
+    """Return whether one registered dose leads for all of the insects that the farmer can mean."""
+    if not context.request.group_code or candidates[0].problem.group.kind != "pest":
+        return False
+    first, *others = (list_legal_treatments(context, item.problem)[:1] for item in candidates)
+    return bool(first and first[0].amount_per_litre) and all(item == first for item in others)
+
+
 def start_diagnosis(context: Context, candidates: list[Candidate]) -> Answer:
     """Name the likely causes, give a step that does no harm, and ask about the first cause."""
     likely_candidates = candidates[:MAX_QUESTION_COUNT]
     problem = candidates[0].problem
     if problem.code in context.request.symptom_codes:
         # Flower drop and the like are both the symptom and the problem.
+        return answer_problem(context, problem)
+    if has_common_dose(context, likely_candidates):
         return answer_problem(context, problem)
     names = [context.get_text(candidate.problem.name) for candidate in likely_candidates]
     subject = render_subject(context)
@@ -93,12 +131,7 @@ def start_diagnosis(context: Context, candidates: list[Candidate]) -> Answer:
         first_step = context.translate("problems.if_cause", cause=names[0], practice=practice)
     return Answer(
         [causes, first_step, context.get_text(problem.question)],
-        cards=[
-            build_problem_card(context, item.problem, list_evidence(context, item)).model_copy(
-                update={"subtitle": context.translate("problems.unconfirmed")}
-            )
-            for item in likely_candidates
-        ],
+        cards=build_candidate_cards(context, likely_candidates),
         subject=subject,
         reasons=[causes, *list_evidence(context, candidates[0])],
         suggestions=QUESTION_SUGGESTIONS,

@@ -18,6 +18,7 @@ from neerbhoomi.assistant.state import Request
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.lookup import list_problems
 from neerbhoomi.knowledge_base.models.problems import Problem, ProblemGroup
+from neerbhoomi.knowledge_base.treatments import list_treatments
 from neerbhoomi.localization.sentences import capitalize_first
 
 # The practices against a problem of this many crops do not depend on the crop.
@@ -77,8 +78,8 @@ def answer_named_problem(context: Context) -> Answer | None:
 
 def answer_named_ingredient(context: Context) -> Answer:
     for problem in list_problems(context.crop_code):
-        remedies = problem.list_remedies(context.crop_code)
-        if any(remedy.ingredient.code == context.request.ingredient_code for remedy in remedies):
+        treatments = list_treatments(problem, context.crop_code)
+        if any(item.ingredient.code == context.request.ingredient_code for item in treatments):
             return answer_problem(context, problem)
     return replace(answer_unknown(context, "problems.unknown_product"), is_unknown=False)
 

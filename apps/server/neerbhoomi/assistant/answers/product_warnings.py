@@ -10,7 +10,7 @@ from neerbhoomi.assistant.product_safety.checks import ProductCheck, Verdict, ch
 from neerbhoomi.assistant.product_safety.names import find_product_codes
 from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.assistant.state import Request
-from neerbhoomi.knowledge_base.models.remedies import Remedy
+from neerbhoomi.knowledge_base.treatments import Treatment
 from neerbhoomi.localization.formatting import format_quantity
 
 MAX_WARNING_COUNT = 2
@@ -41,25 +41,24 @@ def render_precaution(context: Context, waiting_days: int | None) -> str:
     return context.translate("products.precautions.waiting", days=days)
 
 
-def check_remedy(context: Context, remedy: Remedy) -> ProductCheck | None:
+def check_remedy(context: Context, remedy: Treatment) -> ProductCheck | None:
     """Return None for a remedy that leaves no pesticide on the standing crop."""
     if not remedy.ingredient.is_chemical_pesticide or remedy.method == "seed_treatment":
         return None
     return check_product(remedy.ingredient.code, context.target_crop)
 
 
-def render_remedy_warning(context: Context, remedy: Remedy) -> str | None:
+def render_remedy_warning(context: Context, remedy: Treatment) -> str | None:
     """Return why remedy must not be used now, or None if it may be."""
     check = check_remedy(context, remedy)
     return render_verdict(context, check) if check and not check.is_allowed else None
 
 
-def render_remedy_precaution(context: Context, remedy: Remedy) -> str | None:
+def render_remedy_precaution(context: Context, remedy: Treatment) -> str | None:
     if remedy.ingredient.kind == "nutrient":
         return None
     check = check_remedy(context, remedy)
-    # The sentence with the dose already has that dose's waiting period.
-    if check is None or (remedy.dose and remedy.dose.waiting_days) or remedy.method == "bait":
+    if check is None or remedy.method == "bait":
         return context.translate("products.precautions.clothing")
     return render_precaution(context, check.waiting_days)
 

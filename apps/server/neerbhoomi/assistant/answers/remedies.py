@@ -1,80 +1,43 @@
-"""The control of one problem: non-chemical practices first, then a product and its dose."""
+"""The control of one problem: a registered dose if there is one, and otherwise its practices."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.dose_questions import (
+    TREATMENT_SUGGESTIONS,
+    answer_dose_question,
+    choose_treatment,
+    record_treatment,
+    render_other_product_notice,
+)
+from neerbhoomi.assistant.answers.doses import (
+    build_remedy_details,
+    list_mixing_notes,
+    render_treatment,
+)
 from neerbhoomi.assistant.answers.fallbacks import render_missing_product
 from neerbhoomi.assistant.answers.product_warnings import (
     render_remedy_precaution,
     render_remedy_warning,
 )
-from neerbhoomi.assistant.answers.wording import (
-    format_range,
-    format_reference_area,
-    format_sources,
-    get_reference_area_ha,
-)
+from neerbhoomi.assistant.answers.wording import format_sources, list_area_notices
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard
 from neerbhoomi.assistant.state import Request
-from neerbhoomi.knowledge_base.models.base import Range
 from neerbhoomi.knowledge_base.models.problems import Problem
-from neerbhoomi.knowledge_base.models.remedies import Dose, Remedy
-from neerbhoomi.localization.formatting import format_quantity
+from neerbhoomi.knowledge_base.treatments import Treatment, list_treatments
 from neerbhoomi.localization.sentences import capitalize_first
 
-# A knapsack sprayer.
-TANK_LITRES = 15
-UNIT_BY_SYMBOL = {"ml": "millilitre", "g": "gram", "kg": "kilogram"}
 
-
-def render_dose(context: Context, dose: Dose | None) -> str:
-    if dose is None:
-        return context.translate("problems.dose.label")
-    symbol, basis = dose.unit.split("_per_")
-    if basis == "litre":
-        amount = format_range(context, dose.amount, UNIT_BY_SYMBOL[symbol])
-        tank = format_range(context, dose.amount, UNIT_BY_SYMBOL[symbol], TANK_LITRES)
-        return context.translate(
-            "problems.dose.per_litre", amount=amount, tank=tank, litres=TANK_LITRES
-        )
-    area_ha, area = get_reference_area_ha(context), format_reference_area(context)
-    amount = format_range(context, dose.amount, UNIT_BY_SYMBOL[symbol], area_ha)
-    if (litres := dose.water_litres_per_hectare) is None:
-        return context.translate("problems.dose.per_area", amount=amount, area=area)
-    water = format_range(context, Range(minimum=litres, maximum=litres), "litre", area_ha)
-    return context.translate("problems.dose.in_water", amount=amount, area=area, water=water)
-
-
-def render_remedy(context: Context, remedy: Remedy) -> str:
-    """Return one sentence, in lower case so that a condition can precede it."""
-    dose = remedy.dose
-    names = (context.get_text(remedy.ingredient.name), dose.formulation if dose else None)
-    instruction = context.translate(
-        f"problems.method.{remedy.method}",
-        product=" ".join(filter(None, names)),
-        dose=render_dose(context, dose),
-    )
-    if dose is None or dose.waiting_days is None:
-        return context.translate("general.sentence", text=instruction)
-    days = format_quantity(context.language, dose.waiting_days, "day")
-    return context.translate("problems.waiting", instruction=instruction, days=days)
-
-
-def list_registered_remedies(context: Context, problem: Problem) -> list[Remedy]:
-    """Return the remedies, the one named first. A product is registered for named crops only."""
-    if context.crop_code not in problem.crop_codes:
-        return []
-    remedies = problem.list_remedies(context.crop_code)
-    return sorted(
-        remedies, key=lambda item: item.ingredient.code != context.request.ingredient_code
-    )
-
-
-def list_legal_remedies(context: Context, problem: Problem) -> list[Remedy]:
-    """Return the registered remedies whose waiting period ends before the harvest."""
-    remedies = list_registered_remedies(context, problem)
-    return [remedy for remedy in remedies if render_remedy_warning(context, remedy) is None]
+def list_legal_treatments(context: Context, problem: Problem) -> list[Treatment]:
+    """Return the treatments that pass the product check, without chemicals if that is asked."""
+    return [
+        treatment
+        for treatment in list_treatments(problem, context.crop_code)
+        if render_remedy_warning(context, treatment) is None
+        and (treatment.ingredient.kind == "biological" or not context.has_attribute("organic"))
+    ]
 
 
 def render_problem_title(context: Context, name: str) -> str:
@@ -82,61 +45,87 @@ def render_problem_title(context: Context, name: str) -> str:
 
 
 def build_problem_card(
-    context: Context, problem: Problem, evidence: Sequence[str] = ()
+    context: Context, problem: Problem, evidence: Sequence[str], chosen: Treatment | None = None
 ) -> AnswerCard:
-    remedies = list_legal_remedies(context, problem)
+    treatments = sorted(list_legal_treatments(context, problem), key=lambda item: item != chosen)
+    texts = (
+        " ".join([render_treatment(context, item), *list_mixing_notes(context, item)])
+        for item in treatments
+    )
     rows = [
         context.build_row("check", context.get_text(problem.question)),
         *(context.build_row("your_field", text) for text in evidence),
         *(context.build_row("first", context.get_text(item.text)) for item in problem.practices),
-        *(
-            context.build_row("alternative" if index else "product", render_remedy(context, remedy))
-            for index, remedy in enumerate(remedies)
-        ),
     ]
-    if any(remedy.ingredient.kind != "nutrient" for remedy in remedies):
-        rows.append(context.build_row("safety", context.translate("products.precautions.clothing")))
-    dose_sources = [
-        item.source for remedy in remedies if remedy.dose for item in remedy.dose.evidence
-    ]
+    for index, (treatment, text) in enumerate(zip(treatments, texts, strict=True)):
+        precaution = render_remedy_precaution(context, treatment) or ""
+        label_name = "alternative" if index else "product"
+        rows.append(context.build_row(label_name, f"{text} {precaution}".strip()))
+    dose_sources = [source for item in treatments for source in item.sources]
     return AnswerCard(
         kind="fertilizer" if problem.group.kind == "deficiency" else "pest",
         title=capitalize_first(render_problem_title(context, context.get_text(problem.name))),
         rows=tuple(rows),
-        source=format_sources(context, [*problem.sources, *dose_sources]),
+        source=format_sources(context, [*dose_sources, *problem.sources]),
+        remedy=build_remedy_details(context, chosen) if chosen else None,
     )
 
 
-def render_first_remedy(context: Context, problem: Problem) -> str | None:
-    if remedies := list_legal_remedies(context, problem):
-        text = render_remedy(context, remedies[0])
-        is_nutrient = remedies[0].ingredient.kind == "nutrient"
-        return text if is_nutrient else context.translate("problems.if_needed", remedy=text)
-    if remedies := list_registered_remedies(context, problem):
-        return render_remedy_warning(context, remedies[0])
-    return render_missing_product(context) if problem.remedies else None
+def list_untreated_sentences(context: Context, problem: Problem, title: str) -> list[str | None]:
+    """Give the practices, and say why no product follows."""
+    first, *others = (context.get_text(item.text) for item in problem.practices)
+    if context.has_attribute("substitute") and list_legal_treatments(context, problem):
+        return [context.translate("doses.no_other"), first]
+    reason = None
+    if not context.has_attribute("organic"):
+        if treatments := list_treatments(problem, context.crop_code):
+            reason = render_remedy_warning(context, treatments[0])
+        elif any(list_treatments(problem, code) for code in problem.crop_codes):
+            reason = render_missing_product(context)
+    return [f"{title}: {first}", *others[:1], reason]
+
+
+def list_treatment_sentences(
+    context: Context, problem: Problem, treatment: Treatment
+) -> list[str | None]:
+    practice = context.get_text(problem.practices[0].text)
+    text = render_treatment(context, treatment)
+    has_dose = treatment.amount_per_litre or treatment.soil_kg_per_hectare
+    # A spray only helps a waterlogged or underfed crop along: the practice is the cure.
+    is_supplement = problem.group.kind == "disorder" or treatment.ingredient.code == "urea"
+    if problem.group.code == "virus" and has_dose:
+        return [text, context.translate("problems.virus"), practice]
+    if context.has_attribute("substitute") or (
+        has_dose and not is_supplement and not context.has_attribute("prevention")
+    ):
+        return [text]
+    is_nutrient = treatment.ingredient.kind == "nutrient"
+    return [practice, text if is_nutrient else context.translate("problems.if_needed", remedy=text)]
 
 
 def answer_problem(
     context: Context, problem: Problem, opening: str | None = None, evidence: Sequence[str] = ()
 ) -> Answer:
-    card = build_problem_card(context, problem, evidence)
-    first_practice, *other_practices = (context.get_text(item.text) for item in problem.practices)
-    remedy = render_first_remedy(context, problem)
-    remedies = list_legal_remedies(context, problem)
-    precaution = render_remedy_precaution(context, remedies[0]) if remedies else None
-    if opening:
-        sentences = [opening, first_practice, remedy, *other_practices]
-    elif precaution:
-        sentences = [f"{card.title}: {first_practice}", remedy]
-    else:
-        sentences = [f"{card.title}: {first_practice}", *other_practices[:1], remedy]
-    return Answer(
-        sentences,
-        precaution=precaution,
-        cards=[card],
-        subject=card.title,
-        reasons=evidence,
-        suggestions=("spray",) if remedies else (),
-        request=context.request.merge_slots(Request(problem_codes=(problem.code,))),
+    request = context.request.merge_slots(Request(problem_codes=(problem.code,)))
+    context = replace(context, request=request)
+    treatment = choose_treatment(request, list_legal_treatments(context, problem))
+    if treatment and (fact := answer_dose_question(context, treatment)):
+        return fact
+    card = build_problem_card(context, problem, evidence, treatment)
+    reasons = [*evidence, *(context.get_text(item.text) for item in problem.practices[:2])]
+    answer = Answer([], cards=[card], subject=card.title, reasons=reasons, request=request)
+    if treatment is None:
+        return replace(answer, sentences=list_untreated_sentences(context, problem, card.title))
+    first, *others = list_treatment_sentences(context, problem, treatment)
+    return replace(
+        answer,
+        sentences=[
+            render_other_product_notice(context, treatment),
+            *([opening, first] if opening else [f"{card.title}: {first}"]),
+            *others,
+            *list_area_notices(context),
+        ],
+        precaution=render_remedy_precaution(context, treatment),
+        suggestions=TREATMENT_SUGGESTIONS if treatment.sources else ("spray",),
+        request=record_treatment(request, treatment),
     )

@@ -1,88 +1,134 @@
-"""Weeding first, then a herbicide."""
+"""A herbicide that suits the weed and the crop's age, and otherwise weeding."""
 
 from dataclasses import replace
 
 from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.dose_questions import (
+    answer_dose_question,
+    choose_treatment,
+    record_treatment,
+    render_other_product_notice,
+)
+from neerbhoomi.assistant.answers.doses import (
+    build_remedy_details,
+    list_mixing_notes,
+    render_treatment,
+)
 from neerbhoomi.assistant.answers.facts import answer_topic
 from neerbhoomi.assistant.answers.fallbacks import ask_for_crop, render_missing_product
 from neerbhoomi.assistant.answers.product_warnings import (
     render_remedy_precaution,
     render_remedy_warning,
 )
-from neerbhoomi.assistant.answers.remedies import render_remedy
-from neerbhoomi.assistant.answers.wording import format_range, format_sources
+from neerbhoomi.assistant.answers.wording import format_range, format_sources, list_area_notices
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard
-from neerbhoomi.knowledge_base.models.crops import Herbicide
+from neerbhoomi.knowledge_base.treatments import Herbicide, list_herbicides
 
 GENERAL_TOPIC_CODE = "weed_control"
-# A pre-emergence herbicide acts on germinating weeds only.
-PRE_EMERGENCE_DAY_COUNT = 3
+WEED_KINDS = ("sedges", "grasses", "broadleaf")
 
 
 def render_herbicide(context: Context, herbicide: Herbicide) -> str:
-    days = herbicide.days_after_sowing
     return context.translate(
-        "cultivation.weeds.timed_herbicide" if days else "cultivation.weeds.herbicide",
-        target=context.translate(f"cultivation.weeds.target.{herbicide.target}"),
-        days=format_range(context, days, "day") if days else "",
-        remedy=render_remedy(context, herbicide),
+        "cultivation.weeds.timed_herbicide",
+        target=context.translate(f"cultivation.weeds.target.{herbicide.weed_kind}"),
+        days=format_range(context, herbicide.days_after_sowing, "day"),
+        remedy=render_treatment(context, herbicide.treatment),
     )
 
 
+def compute_age_days(context: Context) -> float | None:
+    """Return the crop's age as the farmer states it, or else as the field has it."""
+    if context.request.span_days or context.crop_field is None:
+        return context.request.span_days
+    return (context.today - context.crop_field.active_season.sowing_date).days
+
+
 def is_too_late(context: Context, herbicide: Herbicide) -> bool:
-    if context.crop_field is None:
-        return False
-    age_days = (context.today - context.crop_field.active_season.sowing_date).days
-    if herbicide.days_after_sowing:
-        return age_days > herbicide.days_after_sowing.maximum
-    return herbicide.method == "pre_emergence" and age_days > PRE_EMERGENCE_DAY_COUNT
+    return (compute_age_days(context) or 0) > herbicide.days_after_sowing.maximum
 
 
-def choose_herbicides(context: Context, herbicides: tuple[Herbicide, ...]) -> list[Herbicide]:
-    """Return the herbicide named, or those for the kind of weed named, timely ones first."""
-    named = [item for item in herbicides if item.ingredient.code == context.request.ingredient_code]
-    targets = [target for target in ("grasses", "broadleaf") if context.has_attribute(target)]
-    suitable = [item for item in herbicides if not targets or item.target in (*targets, "mixed")]
-    return named or sorted(
-        suitable, key=lambda item: (is_too_late(context, item), item.target not in targets)
+def is_too_early(context: Context, herbicide: Herbicide) -> bool:
+    age_days = compute_age_days(context)
+    return age_days is not None and age_days < herbicide.days_after_sowing.minimum
+
+
+def choose_herbicide(context: Context, herbicides: list[Herbicide]) -> Herbicide | None:
+    """Return the herbicide named, or one for the kind of weed named, a timely one if possible."""
+    kinds = [kind for kind in WEED_KINDS if context.has_attribute(kind)]
+    suitable = sorted(
+        (item for item in herbicides if not kinds or item.weed_kind in (*kinds, "mixed")),
+        key=lambda item: (is_too_late(context, item), item.weed_kind not in kinds),
+    )
+    treatment = choose_treatment(context.request, [item.treatment for item in suitable])
+    return next((item for item in suitable if item.treatment is treatment), None)
+
+
+def build_weed_card(context: Context, herbicides: list[Herbicide]) -> AnswerCard:
+    guide = context.guide
+    practices = [context.get_text(guide.weed_control.practice.text)] if guide else []
+    rows = [context.build_row("first", text) for text in practices]
+    for herbicide in herbicides:
+        texts = [
+            render_herbicide(context, herbicide),
+            *list_mixing_notes(context, herbicide.treatment),
+            render_remedy_precaution(context, herbicide.treatment),
+        ]
+        rows.append(context.build_row("product", " ".join(filter(None, texts))))
+    sources = [source for item in herbicides for source in item.treatment.sources]
+    return AnswerCard(
+        kind="weed",
+        title=context.translate("cultivation.weeds.title"),
+        rows=tuple(rows),
+        source=format_sources(context, [*sources, *(guide.sources if guide else ())]),
+    )
+
+
+def answer_herbicide(context: Context, herbicide: Herbicide, card: AnswerCard) -> Answer:
+    treatment = herbicide.treatment
+    text = f"{card.title}: {render_herbicide(context, herbicide)}"
+    if is_too_late(context, herbicide):
+        days = format_range(context, herbicide.days_after_sowing, "day")
+        name = context.get_text(treatment.ingredient.name)
+        refusal = context.translate("doses.too_late", product=name, days=days)
+        return Answer([f"{card.title}: {refusal}"], cards=[card], subject=card.title)
+    if fact := answer_dose_question(context, treatment):
+        return fact
+    remedy = build_remedy_details(context, treatment)
+    if remedy and is_too_early(context, herbicide):
+        remedy = remedy.model_copy(update={"spray_time": None})
+    return Answer(
+        [
+            render_other_product_notice(context, treatment),
+            text,
+            *list_area_notices(context),
+            context.translate("doses.sole_crop"),
+        ],
+        precaution=render_remedy_precaution(context, treatment),
+        cards=[card.model_copy(update={"remedy": remedy})],
+        subject=card.title,
+        suggestions=("other_product", "spray"),
+        request=record_treatment(context.request, treatment),
     )
 
 
 def answer_weed_control(context: Context) -> Answer:
-    guide = context.guide
-    if guide is None:
-        answer = answer_topic(context, GENERAL_TOPIC_CODE) if context.crop_code else None
-        if answer is None:
-            return ask_for_crop(context)
+    if context.crop_code is None:
+        return ask_for_crop(context)
+    registered = list_herbicides(context.crop_code)
+    legal = [item for item in registered if render_remedy_warning(context, item.treatment) is None]
+    card = build_weed_card(context, legal)
+    if herbicide := choose_herbicide(context, [] if context.has_attribute("organic") else legal):
+        return answer_herbicide(context, herbicide, card)
+    if context.guide is None:
+        answer = answer_topic(context, GENERAL_TOPIC_CODE) or Answer([])
         return replace(answer, sentences=[*answer.sentences, render_missing_product(context)])
-
-    practice = context.get_text(guide.weed_control.practice.text)
-    herbicides = tuple(
-        item
-        for item in guide.weed_control.herbicides
-        if render_remedy_warning(context, item) is None
-    )
-    rows = [context.build_row("product", render_herbicide(context, item)) for item in herbicides]
-    if rows:
-        rows.append(context.build_row("safety", context.translate("products.precautions.clothing")))
-    card = AnswerCard(
-        kind="weed",
-        title=context.translate("cultivation.weeds.title"),
-        rows=(context.build_row("first", practice), *rows),
-        source=format_sources(context, guide.sources),
-    )
-    chosen = choose_herbicides(context, herbicides)
-    advice = [render_herbicide(context, herbicide) for herbicide in chosen[:1]]
-    precaution = None
-    if chosen and is_too_late(context, chosen[0]):
-        advice.append(context.translate("cultivation.weeds.too_late"))
-    elif chosen:
-        precaution = render_remedy_precaution(context, chosen[0])
-    return Answer(
-        [f"{card.title}: {practice}", *advice],
-        precaution=precaution,
-        cards=[card],
-        subject=card.title,
-        suggestions=("spray",) if chosen else (),
-    )
+    reason = None
+    if legal and context.has_attribute("substitute"):
+        reason = context.translate("doses.no_other")
+    elif excluded := choose_herbicide(context, registered):
+        if is_too_late(context, excluded):
+            return answer_herbicide(context, excluded, card)
+        reason = render_remedy_warning(context, excluded.treatment)
+    return Answer([f"{card.title}: {card.rows[0].text}", reason], cards=[card], subject=card.title)

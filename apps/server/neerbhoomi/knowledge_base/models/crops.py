@@ -25,7 +25,6 @@ from neerbhoomi.knowledge_base.models.base import (
     Term,
     build_reference_validator,
 )
-from neerbhoomi.knowledge_base.models.remedies import Remedy
 
 NON_LEAP_YEAR = 2001
 
@@ -131,14 +130,8 @@ class NutrientSchedule(RegionalEntry):
         return self
 
 
-class Herbicide(Remedy):
-    target: Literal["grasses", "broadleaf", "mixed"]
-    days_after_sowing: Range | None = None
-
-
 class WeedControl(KnowledgeModel):
     practice: PracticeReference
-    herbicides: tuple[Herbicide, ...] = ()
 
 
 class CropGuide(Term):

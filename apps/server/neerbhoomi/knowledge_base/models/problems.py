@@ -1,11 +1,13 @@
 """Pests, diseases, deficiencies and disorders, and the symptoms that identify them."""
 
+from enum import StrEnum
 from typing import Annotated, Literal
 
 from pydantic import Field, field_validator
 
 from neerbhoomi.knowledge_base.models.base import (
     Code,
+    KnowledgeModel,
     LocalizedText,
     PracticeReference,
     SourceReferences,
@@ -32,6 +34,44 @@ class Symptom(Term):
         if tuple(aliases) != LANGUAGE_FORMS or not all(aliases.values()):
             raise ValueError(f"aliases {aliases} must have entries for each of {LANGUAGE_FORMS}")
         return [alias for form_aliases in aliases.values() for alias in form_aliases]
+
+
+class SymptomPictureCode(StrEnum):
+    WET_PATCH = "wet_patch"
+    RING_SPOTS = "ring_spots"
+    ROUND_SPOTS = "round_spots"
+    ANGULAR_SPOTS = "angular_spots"
+    WHITE_POWDER = "white_powder"
+    WHITE_BLISTERS = "white_blisters"
+    MOSAIC = "mosaic"
+    YELLOW_VEINS = "yellow_veins"
+    SCORCHED_EDGES = "scorched_edges"
+    LEAF_TRAILS = "leaf_trails"
+    CHEWED_LEAF = "chewed_leaf"
+    APHID_CLUSTER = "aphid_cluster"
+    WHITE_FLIES = "white_flies"
+    SILVER_STREAKS = "silver_streaks"
+    YELLOW_STRIPES = "yellow_stripes"
+    RUST_DOTS = "rust_dots"
+    EYE_SPOTS = "eye_spots"
+    DRY_TIP = "dry_tip"
+    PALE_BANDS = "pale_bands"
+    OLD_LEAVES_YELLOW = "old_leaves_yellow"
+    NEW_LEAVES_YELLOW = "new_leaves_yellow"
+    DEAD_HEART = "dead_heart"
+    WILTED_PLANT = "wilted_plant"
+    CURLED_LEAVES = "curled_leaves"
+    CUPPED_LEAF = "cupped_leaf"
+    BORED_FRUIT = "bored_fruit"
+    BLACK_END = "black_end"
+
+
+class SymptomPicture(KnowledgeModel):
+    """A drawing that tells the problems of `problem_codes` from their look-alikes."""
+
+    code: SymptomPictureCode
+    label: LocalizedText
+    problem_codes: Annotated[tuple[Code, ...], Field(min_length=1)]
 
 
 class ProblemGroup(Term):

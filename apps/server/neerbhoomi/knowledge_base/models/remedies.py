@@ -1,31 +1,24 @@
-"""Active ingredients, their doses and the evidence that a dose requires."""
+"""Active ingredients, their legal status and the remedies that name them."""
 
 from typing import Annotated, Literal, Self
 
-from pydantic import Field, PositiveInt, model_validator
+from pydantic import Field, PositiveFloat, PositiveInt, model_validator
 
 from neerbhoomi.knowledge_base.models.base import (
-    MODEL_WRITTEN_SOURCE_CODE,
     Code,
     KnowledgeModel,
     NonEmptyString,
-    Range,
     SourceReference,
     SourceReferences,
     Term,
     build_reference_validator,
 )
 
-MIN_DOSE_PUBLISHER_COUNT = 2
-
 IngredientKind = Literal[
     "insecticide", "fungicide", "herbicide", "rodenticide", "biological", "hormone", "nutrient"
 ]
 ApplicationMethod = Literal[
     "spray", "seed_treatment", "drench", "soil", "bait", "pre_emergence", "post_emergence"
-]
-DoseUnit = Literal[
-    "ml_per_litre", "g_per_litre", "ml_per_hectare", "g_per_hectare", "kg_per_hectare"
 ]
 
 
@@ -64,62 +57,27 @@ class BannedPesticide(Product):
     sources: SourceReferences
 
 
-class DoseEvidence(KnowledgeModel):
-    """The amount that `source` states on `page` of its PDF, in the unit of the dose."""
+class NutrientDose(KnowledgeModel):
+    """An amount of the fertilizer as sold, whose grade is `formulation`."""
 
-    source: SourceReference
-    page: PositiveInt | None = None
-    amount: Range
-
-
-class Dose(KnowledgeModel):
-    """An amount of the product as sold (`formulation`), not of its active ingredient.
-
-    `waiting_days` is the registered minimum between the application and the harvest.
-    """
-
-    amount: Range
-    unit: DoseUnit
+    amount: PositiveFloat
+    unit: Literal["g_per_litre", "kg_per_hectare"]
     formulation: NonEmptyString | None = None
-    water_litres_per_hectare: PositiveInt | None = None
-    waiting_days: PositiveInt | None = None
-    evidence: tuple[DoseEvidence, ...] = ()
-
-    @model_validator(mode="after")
-    def validate_agreement(self) -> Self:
-        for item in self.evidence:
-            if not item.amount.contains_range(self.amount):
-                raise ValueError(
-                    f"amount ({self.amount}) is outside that of {item.source.code} ({item.amount})"
-                )
-        return self
 
 
 class Remedy(KnowledgeModel):
-    """A product to apply. Without `dose`, the answer refers to the product's label.
+    """A nutrient, or a product without a registered dose, for which the answer cites the label.
 
     Empty `crop_codes` means every crop of the problem.
     """
 
     ingredient: IngredientReference
     method: ApplicationMethod = "spray"
-    dose: Dose | None = None
+    dose: NutrientDose | None = None
     crop_codes: tuple[Code, ...] = ()
 
     @model_validator(mode="after")
-    def validate_pesticide_dose(self) -> Self:
-        if self.dose is None or self.ingredient.kind == "nutrient":
-            return self
-        publishers = {
-            item.source.publisher
-            for item in self.dose.evidence
-            if item.source.code != MODEL_WRITTEN_SOURCE_CODE
-        }
-        if len(publishers) < MIN_DOSE_PUBLISHER_COUNT:
-            raise ValueError(
-                f"dose of {self.ingredient.code} has evidence from {len(publishers)} publishers, "
-                f"expected at least {MIN_DOSE_PUBLISHER_COUNT}"
-            )
-        if self.dose.formulation is None:
-            raise ValueError(f"dose of {self.ingredient.code} has no formulation")
+    def validate_dose(self) -> Self:
+        if self.dose and self.ingredient.kind != "nutrient":
+            raise ValueError(f"dose of {self.ingredient.code} must be a use in formulations/")
         return self

@@ -35,21 +35,6 @@
   growth_advice: grow_cotton
   weed_control:
     practice: weed_field_crop
-    herbicides:
-      - ingredient: pendimethalin
-        method: pre_emergence
-        target: mixed
-        days_after_sowing: 1
-        dose:
-          formulation: 30% EC
-          amount: 2500
-          unit: ml_per_hectare
-          water_litres_per_hectare: 500
-          evidence:
-            - {source: cibrc_herbicides, amount: [2500, 4165]}
-            - {source: pau_kharif, page: 56, amount: 2500}
-      - {ingredient: pyrithiobac, method: post_emergence, target: broadleaf, days_after_sowing: [20, 30]}
-      - {ingredient: quizalofop, method: post_emergence, target: grasses, days_after_sowing: [20, 30]}
   harvest_signs:
     en: Pick the fully open bolls after the dew has dried, every two to three weeks.
     hi: ओस सूखने के बाद पूरे खिले टिंडे हर दो-तीन हफ्ते में चुनें।

@@ -31,8 +31,6 @@
   growth_advice: grow_pulse
   weed_control:
     practice: weed_short_crop
-    herbicides:
-      - {ingredient: imazethapyr, method: post_emergence, target: mixed, days_after_sowing: [15, 20]}
   harvest_signs:
     en: Harvest when 80 percent of the pods have turned dark, before they shatter.
     hi: करीब 80 प्रतिशत फलियां काली पड़ने पर, चटकने से पहले काटें।

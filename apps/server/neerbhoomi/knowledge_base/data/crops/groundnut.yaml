@@ -31,9 +31,6 @@
   growth_advice: grow_groundnut
   weed_control:
     practice: weed_groundnut
-    herbicides:
-      - {ingredient: imazethapyr, method: post_emergence, target: mixed, days_after_sowing: [10, 20]}
-      - {ingredient: quizalofop, method: post_emergence, target: grasses, days_after_sowing: [15, 25]}
   harvest_signs:
     en: Lift when the older leaves turn yellow and most shells are dark on the inside.
     hi: पुरानी पत्तियां पीली पड़ें और ज़्यादातर फलियों का छिलका अंदर से गहरा हो जाए, तब खुदाई करें।

@@ -31,20 +31,6 @@
   growth_advice: grow_thinning
   weed_control:
     practice: weed_field_crop
-    herbicides:
-      - ingredient: atrazine
-        method: pre_emergence
-        target: mixed
-        days_after_sowing: [1, 3]
-        dose:
-          formulation: 50% WP
-          amount: [1250, 2000]
-          unit: g_per_hectare
-          water_litres_per_hectare: 500
-          evidence:
-            - {source: cibrc_herbicides, amount: [1000, 2000]}
-            - {source: pau_kharif, page: 39, amount: [1250, 2000]}
-      - {ingredient: tembotrione, method: post_emergence, target: mixed, days_after_sowing: [15, 20]}
   harvest_signs:
     en: Harvest when the husk is dry and the kernels are hard, with a black spot at their base.
     hi: भुट्टे का छिलका सूख जाए, दाने सख्त हों और उनकी जड़ पर काला निशान दिखे, तब तोड़ें।

@@ -25,8 +25,6 @@
   growth_advice: grow_tuber
   weed_control:
     practice: weed_vegetable
-    herbicides:
-      - {ingredient: quizalofop, method: post_emergence, target: grasses, days_after_sowing: [20, 25]}
   harvest_signs:
     en: Lift when about half of the tops have fallen over, and stop watering 10 to 15 days before.
     hi: करीब आधे पौधों की गर्दन गिर जाए तब उखाड़ें, और उससे 10 से 15 दिन पहले पानी बंद कर दें।

@@ -22,9 +22,6 @@
   growth_advice: grow_pulse
   weed_control:
     practice: weed_field_crop
-    herbicides:
-      - {ingredient: pendimethalin, method: pre_emergence, target: mixed, days_after_sowing: [1, 2]}
-      - {ingredient: imazethapyr, method: post_emergence, target: mixed, days_after_sowing: [15, 20]}
   harvest_signs:
     en: Cut the plants when 80 percent of the pods are brown.
     hi: करीब 80 प्रतिशत फलियां भूरी होने पर पौधे काटें।

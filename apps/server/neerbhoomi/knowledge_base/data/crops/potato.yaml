@@ -28,8 +28,6 @@
   growth_advice: grow_tuber
   weed_control:
     practice: weed_vegetable
-    herbicides:
-      - {ingredient: metribuzin, method: pre_emergence, target: mixed, days_after_sowing: [3, 4]}
   harvest_signs:
     en: Cut the tops when they turn yellow, and dig 10 to 15 days later when the skin no longer rubs off.
     hi: बेल पीली पड़ने पर काट दें और 10 से 15 दिन बाद, छिलका पक्का होने पर खुदाई करें।

@@ -47,31 +47,6 @@
   growth_advice: grow_cereal
   weed_control:
     practice: weed_rice
-    herbicides:
-      - ingredient: pretilachlor
-        method: pre_emergence
-        target: mixed
-        days_after_sowing: [2, 3]
-        dose:
-          formulation: 50% EC
-          amount: 1500
-          unit: ml_per_hectare
-          evidence:
-            - {source: cibrc_herbicides, amount: [1000, 1500]}
-            - {source: pau_kharif, page: 16, amount: 1500}
-      - ingredient: bispyribac
-        method: post_emergence
-        target: mixed
-        days_after_sowing: [10, 25]
-        dose:
-          formulation: 10% SC
-          amount: 250
-          unit: ml_per_hectare
-          water_litres_per_hectare: 300
-          waiting_days: 78
-          evidence:
-            - {source: cibrc_herbicides, amount: [200, 250]}
-            - {source: pau_kharif, page: 17, amount: 250}
   harvest_signs:
     en: Harvest when about 80 percent of the grains are straw-coloured, and drain the field 10 days before.
     hi: करीब 80 प्रतिशत दाने सुनहरे होने पर कटाई करें और उससे 10 दिन पहले खेत का पानी निकाल दें।

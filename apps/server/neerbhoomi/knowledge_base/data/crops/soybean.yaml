@@ -24,21 +24,6 @@
   growth_advice: grow_pulse
   weed_control:
     practice: weed_field_crop
-    herbicides:
-      - {ingredient: pendimethalin, method: pre_emergence, target: mixed, days_after_sowing: [1, 2]}
-      - ingredient: imazethapyr
-        method: post_emergence
-        target: mixed
-        days_after_sowing: [10, 20]
-        dose:
-          formulation: 10% SL
-          amount: 750
-          unit: ml_per_hectare
-          water_litres_per_hectare: 375
-          waiting_days: 72
-          evidence:
-            - {source: cibrc_herbicides, amount: [750, 1000]}
-            - {source: pau_kharif, page: 82, amount: 750}
   harvest_signs:
     en: Harvest when the leaves have dropped and the pods are brown, before they split.
     hi: पत्तियां झड़ जाएं और फलियां भूरी हो जाएं, तो चटकने से पहले काट लें।

@@ -45,20 +45,6 @@
   growth_advice: grow_sugarcane
   weed_control:
     practice: weed_long_crop
-    herbicides:
-      - ingredient: atrazine
-        method: pre_emergence
-        target: mixed
-        days_after_sowing: [2, 3]
-        dose:
-          formulation: 50% WP
-          amount: 2000
-          unit: g_per_hectare
-          water_litres_per_hectare: 500
-          evidence:
-            - {source: cibrc_herbicides, amount: [1000, 4000]}
-            - {source: pau_kharif, page: 91, amount: 2000}
-      - {ingredient: metribuzin, method: post_emergence, target: mixed, days_after_sowing: [25, 30]}
   harvest_signs:
     en: Cut at ground level when the lower leaves have dried, the buds swell and the cane rings when tapped.
     hi: नीचे की पत्तियां सूख जाएं, आंखें उभरें और ठोकने पर गन्ना खनके, तब ज़मीन से सटाकर काटें।

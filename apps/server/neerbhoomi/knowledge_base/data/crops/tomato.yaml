@@ -25,8 +25,6 @@
   growth_advice: grow_vegetable
   weed_control:
     practice: weed_vegetable
-    herbicides:
-      - {ingredient: metribuzin, method: post_emergence, target: mixed, days_after_sowing: [15, 20]}
   harvest_signs:
     en: Pick as the fruit turns pink for a distant market, or red for a near one.
     hi: दूर की मंडी के लिए फल गुलाबी होते ही और पास की मंडी के लिए लाल होने पर तोड़ें।

@@ -31,9 +31,6 @@
   growth_advice: grow_cereal
   weed_control:
     practice: weed_wheat
-    herbicides:
-      - {ingredient: clodinafop, method: post_emergence, target: grasses, days_after_sowing: [30, 35]}
-      - {ingredient: metsulfuron, method: post_emergence, target: broadleaf, days_after_sowing: [30, 35]}
   harvest_signs:
     en: Harvest when the straw is golden and dry and the grain is hard to bite.
     hi: जब डंठल सुनहरा और सूखा हो जाए और दाना दांत से सख्त लगे, तब कटाई करें।

@@ -12,29 +12,6 @@
   favouring_weather: [cool, humid]
   index_signal: ndvi_patches
   practices: [scout_patches, limit_nitrogen, resistant_variety]
-  remedies:
-    - ingredient: propiconazole
-      crop_codes: [wheat]
-      dose:
-        formulation: 25% EC
-        amount: 500
-        unit: ml_per_hectare
-        water_litres_per_hectare: 750
-        waiting_days: 30
-        evidence:
-          - {source: cibrc_fungicides, amount: 500}
-          - {source: pau_rabi, page: 28, amount: 500}
-    - ingredient: tebuconazole_trifloxystrobin
-      crop_codes: [wheat]
-      dose:
-        formulation: 50% + 25% WG
-        amount: 300
-        unit: g_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 40
-        evidence:
-          - {source: cibrc_fungicides, amount: 300}
-          - {source: pau_rabi, page: 27, amount: 300}
   sources: [cibrc_fungicides, pau_rabi, model_written]
 
 - code: wheat_brown_rust
@@ -51,17 +28,6 @@
   favouring_weather: [humid]
   index_signal: ndvi_decline
   practices: [scout_patches, resistant_variety]
-  remedies:
-    - ingredient: propiconazole
-      dose:
-        formulation: 25% EC
-        amount: 500
-        unit: ml_per_hectare
-        water_litres_per_hectare: 750
-        waiting_days: 30
-        evidence:
-          - {source: cibrc_fungicides, amount: 500}
-          - {source: pau_rabi, page: 28, amount: 500}
   sources: [cibrc_fungicides, pau_rabi, model_written]
 
 - code: wheat_aphid
@@ -78,17 +44,6 @@
   favouring_weather: [cool]
   practices: [spare_predators, limit_nitrogen]
   remedies:
-    - ingredient: thiamethoxam
-      crop_codes: [wheat]
-      dose:
-        formulation: 25% WG
-        amount: 50
-        unit: g_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 21
-        evidence:
-          - {source: cibrc_insecticides, amount: 50}
-          - {source: pau_rabi, page: 26, amount: 50}
     - {ingredient: neem}
   sources: [cibrc_insecticides, pau_rabi, model_written]
 
@@ -121,17 +76,6 @@
     ta: சில மணிகள் உள்ளே கருத்து, மீன் வாடை வீசுகிறதா?
   favouring_weather: [cool, rainy]
   practices: [clean_seed, limit_nitrogen]
-  remedies:
-    - ingredient: propiconazole
-      dose:
-        formulation: 25% EC
-        amount: 500
-        unit: ml_per_hectare
-        water_litres_per_hectare: 750
-        waiting_days: 30
-        evidence:
-          - {source: cibrc_fungicides, amount: 500}
-          - {source: pau_rabi, page: 25, amount: 500}
   sources: [cibrc_fungicides, pau_rabi, model_written]
 
 - code: wheat_leaf_blight
@@ -148,8 +92,6 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [balanced_fertilizer, clean_seed]
-  remedies:
-    - {ingredient: mancozeb, crop_codes: [wheat]}
   sources: [cibrc_fungicides, model_written]
 
 - code: wheat_manganese_deficiency
@@ -175,7 +117,7 @@
   aliases: [गुलाबी सुंडी, gulabi sundi, stem borer, stemborer, तना छेदक, तना बेधक, tana chedak, tana chhedak, தண்டு துளைப்பான், தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi, tana bedhak, tana bhedak]
   group: borer
   secondary_group: caterpillar
-  crop_codes: [wheat, finger_millet]
+  crop_codes: [wheat, finger_millet, maize]
   prevalence: 1
   symptom_codes: [dead_heart, white_ears, stem_holes]
   question:
@@ -222,29 +164,6 @@
   index_signal: ndvi_decline
   practices: [sand_in_whorl, pheromone_traps, bird_perches]
   remedies:
-    - ingredient: chlorantraniliprole
-      crop_codes: [maize]
-      dose:
-        formulation: 18.5% SC
-        amount: 0.4
-        unit: ml_per_litre
-        water_litres_per_hectare: 500
-        waiting_days: 10
-        evidence:
-          - {source: cibrc_insecticides, amount: 0.4}
-          - {source: pau_kharif, page: 46, amount: 0.4}
-          - {source: tnau_agriculture, page: 121, amount: 0.4}
-    - ingredient: spinetoram
-      crop_codes: [maize]
-      dose:
-        formulation: 11.7% SC
-        amount: 0.5
-        unit: ml_per_litre
-        water_litres_per_hectare: 500
-        waiting_days: 32
-        evidence:
-          - {source: cibrc_insecticides, amount: 0.5}
-          - {source: pau_kharif, page: 46, amount: 0.5}
     - {ingredient: metarhizium}
   sources: [cibrc_insecticides, pau_kharif, tnau_agriculture, model_written]
 
@@ -264,7 +183,6 @@
   index_signal: ndvi_patches
   practices: [remove_dead_hearts, trichogramma, clear_residue]
   remedies:
-    - {ingredient: chlorantraniliprole, crop_codes: [maize]}
     - {ingredient: neem}
   sources: [cibrc_insecticides, pau_kharif, model_written]
 
@@ -302,8 +220,6 @@
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, clear_residue, resistant_variety]
   remedies:
-    - {ingredient: mancozeb, crop_codes: [maize]}
-    - {ingredient: azoxystrobin_difenoconazole, crop_codes: [maize]}
     - {ingredient: pseudomonas}
   sources: [cibrc_fungicides, model_written]
 

@@ -40,7 +40,7 @@
   name: {en: Fusarium wilt, hi: उकठा रोग, ta: வாடல் நோய்}
   aliases: [wilt, wilt disease, उकठा, उखटा, उखेड़ा, विल्ट, uktha, ukhta, ukta, வாடல், vadal noi, vaadal, ukatha, ukhtha, ukheda, ugra rog]
   group: fungus
-  crop_codes: [tomato, brinjal, chilli, cucumber, watermelon, cotton, castor, safflower, sugarcane, green_gram, black_gram, sesame]
+  crop_codes: [tomato, brinjal, chilli, cucumber, watermelon, cotton, castor, safflower, sugarcane, green_gram, black_gram, sesame, cumin, coriander, guava, okra]
   prevalence: 2
   symptom_codes: [wilting, yellow_leaves, plant_death]
   question:
@@ -76,7 +76,7 @@
   name: {en: powdery mildew, hi: चूर्णिल आसिता, ta: சாம்பல் நோய்}
   aliases: [powdery, powder mildew, छाछिया, भभूतिया, पाउडरी मिल्ड्यू, chhachiya, bhabhutiya, sambal noi, chachya, chhachya, छाछ्या]
   group: fungus
-  crop_codes: [pea, green_gram, black_gram, chilli, tomato, cucumber, watermelon, grapes, mustard, wheat, sesame, sunflower]
+  crop_codes: [pea, green_gram, black_gram, chilli, tomato, cucumber, watermelon, grapes, mustard, wheat, sesame, sunflower, okra, cumin, coriander, fenugreek, cowpea, guar, apple, papaya, citrus, rose, ber, bottle_gourd, bitter_gourd, ridge_gourd, snake_gourd, pumpkin, muskmelon]
   prevalence: 2
   symptom_codes: [white_powder, white_spots, leaf_drop]
   question:
@@ -87,19 +87,5 @@
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, open_canopy]
   remedies:
-    - ingredient: azoxystrobin_difenoconazole
-      crop_codes: [chilli]
-      dose:
-        formulation: 18.2% + 11.4% SC
-        amount: 1
-        unit: ml_per_litre
-        water_litres_per_hectare: 500
-        waiting_days: 5
-        evidence:
-          - {source: cibrc_fungicides, amount: 1}
-          - {source: tnau_horticulture, page: 91, amount: 1}
-    - {ingredient: carbendazim, crop_codes: [cucumber, watermelon]}
-    - {ingredient: hexaconazole, crop_codes: [grapes]}
-    - {ingredient: wettable_sulphur, crop_codes: [pea, green_gram, black_gram, chilli, grapes, wheat]}
     - {ingredient: neem}
   sources: [cibrc_fungicides, tnau_horticulture, model_written]

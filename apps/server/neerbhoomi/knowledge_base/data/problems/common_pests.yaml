@@ -2,7 +2,7 @@
   name: {en: aphid, hi: माहू, ta: அசுவினி}
   aliases: [aphids, afid, माहो, मोयला, चेपा, एफिड, mahu, mahoo, maho, moyla, chepa, அசுவிணி, அஸ்வினி, asuvini, aswini, moila, mowa, mahun]
   group: sucking_pest
-  crop_codes: [chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, tomato, brinjal, chilli, cabbage, cauliflower, cucumber, watermelon, sorghum, pearl_millet, finger_millet, cotton, groundnut, safflower, potato, maize, citrus, banana, sugarcane, soybean, sesame]
+  crop_codes: [chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, tomato, brinjal, chilli, cabbage, cauliflower, cucumber, watermelon, sorghum, pearl_millet, finger_millet, cotton, groundnut, safflower, potato, maize, citrus, banana, sugarcane, soybean, sesame, okra, cumin, coriander, fennel, fenugreek, cowpea, beans, capsicum, pomegranate, radish, bottle_gourd, bitter_gourd, ridge_gourd, snake_gourd, pumpkin, muskmelon]
   prevalence: 2
   symptom_codes: [green_insects, dark_insects, sticky_leaves, leaf_curl]
   question:
@@ -12,20 +12,6 @@
   favouring_weather: [cool]
   practices: [remove_infested_parts, yellow_traps, spare_predators]
   remedies:
-    - ingredient: flonicamid
-      crop_codes: [cotton]
-      dose:
-        formulation: 50% WG
-        amount: 150
-        unit: g_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 25
-        evidence:
-          - {source: cibrc_insecticides, amount: 150}
-          - {source: tnau_agriculture, page: 283, amount: 150}
-    - {ingredient: flonicamid, crop_codes: [tomato, chilli, potato, soybean]}
-    - {ingredient: imidacloprid, crop_codes: [groundnut]}
-    - {ingredient: acetamiprid, crop_codes: [cabbage]}
     - {ingredient: neem}
   sources: [cibrc_insecticides, tnau_agriculture, model_written]
 
@@ -33,7 +19,7 @@
   name: {en: whitefly, hi: सफेद मक्खी, ta: வெள்ளை ஈ}
   aliases: [white fly, whiteflies, white flies, सफ़ेद मक्खी, सफेद मच्छर, safed makkhi, safed makhi, safed machhar, வெள்ளை ஈக்கள், vellai ee]
   group: sucking_pest
-  crop_codes: [tomato, brinjal, chilli, green_gram, black_gram, cucumber, watermelon, soybean, potato, cassava, sunflower, castor, sugarcane, citrus]
+  crop_codes: [tomato, brinjal, chilli, green_gram, black_gram, cucumber, watermelon, soybean, potato, cassava, sunflower, castor, sugarcane, citrus, okra, pomegranate, bitter_gourd, ridge_gourd, bottle_gourd, capsicum, guar]
   prevalence: 2
   symptom_codes: [white_insects, sticky_leaves, yellow_leaves, leaf_curl]
   question:
@@ -43,8 +29,6 @@
   favouring_weather: [warm, dry]
   practices: [yellow_traps, clear_weeds, spare_predators]
   remedies:
-    - {ingredient: diafenthiuron, crop_codes: [tomato, brinjal, watermelon]}
-    - {ingredient: flonicamid, crop_codes: [chilli, soybean, potato]}
     - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
@@ -52,7 +36,7 @@
   name: {en: jassid, hi: हरा तेला, ta: பச்சைத் தத்துப்பூச்சி}
   aliases: [jassids, leafhopper, leaf hopper, तेला, जैसिड, हरा मच्छर, hara tela, tela, hara machhar, தத்துப்பூச்சி, thathu poochi]
   group: sucking_pest
-  crop_codes: [brinjal, groundnut, potato, sunflower, castor, soybean, green_gram, black_gram, sesame]
+  crop_codes: [brinjal, groundnut, potato, sunflower, castor, soybean, green_gram, black_gram, sesame, okra, tomato, chilli, cucumber, guar, cowpea]
   prevalence: 2
   symptom_codes: [green_insects, tip_burn, leaf_curl, yellow_leaves]
   question:
@@ -62,8 +46,6 @@
   favouring_weather: [warm, humid]
   practices: [yellow_traps, limit_nitrogen]
   remedies:
-    - {ingredient: imidacloprid, crop_codes: [groundnut, sunflower]}
-    - {ingredient: flonicamid, crop_codes: [potato, soybean]}
     - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
@@ -71,7 +53,7 @@
   name: {en: thrips, hi: थ्रिप्स, ta: இலைப்பேன்}
   aliases: [thrip, thirps, थ्रिप, चुरड़ा, churda, இலைப் பேன், ilai pen, ilaipen]
   group: sucking_pest
-  crop_codes: [groundnut, green_gram, black_gram, tomato, brinjal, cucumber, watermelon, grapes, mango, citrus, tea, turmeric, potato, banana]
+  crop_codes: [groundnut, green_gram, black_gram, tomato, brinjal, cucumber, watermelon, grapes, mango, citrus, tea, turmeric, potato, banana, okra, pomegranate, bitter_gourd, ridge_gourd, capsicum, garlic, cumin, rose]
   prevalence: 2
   symptom_codes: [silver_streaks, leaf_curl, insects, flower_drop]
   question:
@@ -81,9 +63,6 @@
   favouring_weather: [hot, dry]
   practices: [blue_traps, clear_weeds]
   remedies:
-    - {ingredient: cyantraniliprole, crop_codes: [tomato, brinjal, watermelon, grapes, citrus, potato]}
-    - {ingredient: lambda_cyhalothrin, crop_codes: [groundnut]}
-    - {ingredient: spinetoram, crop_codes: [mango]}
     - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
@@ -92,7 +71,7 @@
   aliases: [spider mite, red mite, lal makdi, சிவப்புச் சிலந்தி, mite, mites, मकड़ी, माइट, makdi, சிலந்தி, silanthi]
   group: mite
   secondary_group: sucking_pest
-  crop_codes: [tea, brinjal, tomato, cucumber, watermelon, cotton, cassava, grapes, citrus]
+  crop_codes: [tea, brinjal, tomato, cucumber, watermelon, cotton, cassava, grapes, citrus, okra, apple, jasmine, rose]
   prevalence: 2
   symptom_codes: [webbing, red_leaves, white_spots, yellow_leaves]
   question:
@@ -103,19 +82,6 @@
   index_signal: ndvi_decline
   practices: [wash_leaves, spare_predators]
   remedies:
-    - ingredient: spiromesifen
-      crop_codes: [tea]
-      dose:
-        formulation: 22.9% SC
-        amount: 1
-        unit: ml_per_litre
-        water_litres_per_hectare: 400
-        waiting_days: 7
-        evidence:
-          - {source: cibrc_insecticides, amount: 1}
-          - {source: tnau_horticulture, page: 209, amount: 1}
-    - {ingredient: spiromesifen, crop_codes: [brinjal, tomato, cotton]}
-    - {ingredient: propargite, crop_codes: [tea, brinjal]}
     - {ingredient: neem}
   sources: [cibrc_insecticides, tnau_horticulture, model_written]
 
@@ -123,7 +89,7 @@
   name: {en: mealybug, hi: मिलीबग, ta: மாவுப்பூச்சி}
   aliases: [mealy bug, mealybugs, milibug, मिली बग, மாவுப் பூச்சி, maavu poochi, mavu poochi]
   group: sucking_pest
-  crop_codes: [cotton, grapes, cassava, citrus, sugarcane, brinjal, tomato, coconut]
+  crop_codes: [cotton, grapes, cassava, citrus, sugarcane, brinjal, tomato, coconut, papaya, guava, okra, pomegranate]
   prevalence: 2
   symptom_codes: [white_insects, sticky_leaves, small_leaves]
   question:
@@ -134,7 +100,6 @@
   index_signal: ndvi_patches
   practices: [remove_infested_parts, clear_weeds, spare_predators]
   remedies:
-    - {ingredient: buprofezin, crop_codes: [grapes]}
     - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
@@ -142,7 +107,7 @@
   name: {en: tobacco caterpillar, hi: तंबाकू की इल्ली, ta: புரோடீனியா புழு}
   aliases: [spodoptera, prodenia, leaf eating caterpillar, defoliator, पत्ती खाने वाली इल्ली, tambaku illi, புகையிலைப் புழு, இலை தின்னும் புழு, புரோடீனியா]
   group: caterpillar
-  crop_codes: [soybean, groundnut, castor, sunflower, cotton, chilli, tomato, cabbage, cauliflower, green_gram, black_gram, onion, potato, banana, cucumber, watermelon]
+  crop_codes: [soybean, groundnut, castor, sunflower, cotton, chilli, tomato, cabbage, cauliflower, green_gram, black_gram, onion, potato, banana, cucumber, watermelon, okra, capsicum]
   prevalence: 2
   symptom_codes: [leaf_holes, fruit_holes]
   question:
@@ -153,8 +118,6 @@
   index_signal: ndvi_decline
   practices: [handpick_larvae, pheromone_traps, bird_perches]
   remedies:
-    - {ingredient: chlorantraniliprole, crop_codes: [soybean, groundnut, cotton, chilli, green_gram]}
-    - {ingredient: spinetoram, crop_codes: [tomato]}
     - {ingredient: bacillus_thuringiensis}
   sources: [cibrc_insecticides, model_written]
 
@@ -180,7 +143,7 @@
   name: {en: leaf miner, hi: पत्ती सुरंगक, ta: இலைத் துளைப்பான்}
   aliases: [leafminer, leaf minor, लीफ माइनर, सुरंगी कीट, surangi keet]
   group: fly
-  crop_codes: [tomato, cucumber, watermelon, pea, mustard, castor, citrus]
+  crop_codes: [tomato, cucumber, watermelon, pea, mustard, castor, citrus, bitter_gourd, ridge_gourd, bottle_gourd]
   prevalence: 2
   symptom_codes: [leaf_tunnels, silver_streaks, leaf_curl]
   question:
@@ -190,7 +153,6 @@
   favouring_weather: [warm]
   practices: [remove_infested_parts, spare_predators]
   remedies:
-    - {ingredient: cyantraniliprole, crop_codes: [tomato, watermelon]}
     - {ingredient: imidacloprid, crop_codes: [citrus]}
     - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
@@ -229,18 +191,6 @@
   index_signal: ndvi_patches
   practices: [irrigate_against_pest, rotted_manure, neem_cake]
   remedies:
-    - ingredient: chlorantraniliprole
-      method: drench
-      crop_codes: [sugarcane]
-      dose:
-        formulation: 18.5% SC
-        amount: 500
-        unit: ml_per_hectare
-        water_litres_per_hectare: 1000
-        waiting_days: 208
-        evidence:
-          - {source: cibrc_insecticides, amount: [500, 625]}
-          - {source: pau_kharif, page: 98, amount: 500}
     - {ingredient: metarhizium, method: soil}
     - {ingredient: beauveria, method: soil}
   sources: [cibrc_insecticides, pau_kharif, model_written]

@@ -12,9 +12,6 @@
     ta: பூக்கள் முறுக்கி மூடியுள்ளதா, அல்லது காயின் உள்ளே இளஞ்சிவப்புப் புழு உள்ளதா?
   favouring_weather: [warm]
   practices: [remove_rosette_flowers, pheromone_traps, clear_residue]
-  remedies:
-    - {ingredient: emamectin}
-    - {ingredient: spinetoram}
   sources: [cibrc_insecticides, pau_kharif, model_written]
 
 - code: cotton_american_bollworm
@@ -31,27 +28,6 @@
     ta: மொட்டிலும் காயிலும் பெரிய வட்டத் துளையும் வெளியே கழிவும் உள்ளதா?
   favouring_weather: [warm]
   practices: [handpick_larvae, pheromone_traps, bird_perches]
-  remedies:
-    - ingredient: emamectin
-      dose:
-        formulation: 5% SG
-        amount: [190, 220]
-        unit: g_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 10
-        evidence:
-          - {source: cibrc_insecticides, amount: [190, 220]}
-          - {source: tnau_agriculture, page: 279, amount: [190, 220]}
-    - ingredient: chlorantraniliprole
-      dose:
-        formulation: 18.5% SC
-        amount: 150
-        unit: ml_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 9
-        evidence:
-          - {source: cibrc_insecticides, amount: 150}
-          - {source: tnau_agriculture, page: 280, amount: 150}
   sources: [cibrc_insecticides, tnau_agriculture, model_written]
 
 - code: cotton_whitefly
@@ -68,28 +44,6 @@
   favouring_weather: [hot]
   index_signal: ndvi_decline
   practices: [yellow_traps, clear_weeds, spare_predators]
-  remedies:
-    - ingredient: flonicamid
-      dose:
-        formulation: 50% WG
-        amount: 150
-        unit: g_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 25
-        evidence:
-          - {source: cibrc_insecticides, amount: 150}
-          - {source: tnau_agriculture, page: 281, amount: 150}
-    - ingredient: diafenthiuron
-      dose:
-        formulation: 50% WP
-        amount: 600
-        unit: g_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 21
-        evidence:
-          - {source: cibrc_insecticides, amount: 600}
-          - {source: tnau_agriculture, page: 281, amount: 600}
-    - {ingredient: pyriproxyfen}
   sources: [cibrc_insecticides, tnau_agriculture, model_written]
 
 - code: cotton_jassid
@@ -106,27 +60,6 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [limit_nitrogen, yellow_traps, spare_predators]
-  remedies:
-    - ingredient: flonicamid
-      dose:
-        formulation: 50% WG
-        amount: 150
-        unit: g_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 25
-        evidence:
-          - {source: cibrc_insecticides, amount: 150}
-          - {source: tnau_agriculture, page: 283, amount: 150}
-    - ingredient: thiamethoxam
-      dose:
-        formulation: 25% WG
-        amount: 100
-        unit: g_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 21
-        evidence:
-          - {source: cibrc_insecticides, amount: 100}
-          - {source: pau_kharif, page: 62, amount: 100}
   sources: [cibrc_insecticides, tnau_agriculture, pau_kharif, model_written]
 
 - code: cotton_thrips
@@ -142,27 +75,6 @@
     ta: இலையின் அடிப்பக்கம் வெள்ளி நிறமாகி, நுண்ணிய பூச்சிகள் உள்ளதா?
   favouring_weather: [hot, dry]
   practices: [blue_traps, spare_predators]
-  remedies:
-    - ingredient: spinetoram
-      dose:
-        formulation: 11.7% SC
-        amount: 420
-        unit: ml_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 30
-        evidence:
-          - {source: cibrc_insecticides, amount: 420}
-          - {source: tnau_agriculture, page: 282, amount: [420, 470]}
-    - ingredient: flonicamid
-      dose:
-        formulation: 50% WG
-        amount: 150
-        unit: g_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 25
-        evidence:
-          - {source: cibrc_insecticides, amount: 150}
-          - {source: tnau_agriculture, page: 282, amount: 150}
   sources: [cibrc_insecticides, tnau_agriculture, model_written]
 
 - code: cotton_leaf_curl
@@ -179,8 +91,6 @@
   favouring_weather: [hot]
   index_signal: ndvi_patches
   practices: [remove_virus_plants, yellow_traps, resistant_variety]
-  remedies:
-    - {ingredient: flonicamid}
   sources: [model_written]
 
 - code: cotton_bacterial_blight
@@ -216,17 +126,6 @@
   favouring_weather: [humid]
   index_signal: ndvi_decline
   practices: [balanced_fertilizer, clear_residue]
-  remedies:
-    - ingredient: azoxystrobin_difenoconazole
-      dose:
-        formulation: 18.2% + 11.4% SC
-        amount: 1
-        unit: ml_per_litre
-        water_litres_per_hectare: 500
-        waiting_days: 12
-        evidence:
-          - {source: cibrc_fungicides, amount: 1}
-          - {source: pau_kharif, page: 68, amount: 1}
   sources: [cibrc_fungicides, pau_kharif, model_written]
 
 - code: cotton_boll_rot

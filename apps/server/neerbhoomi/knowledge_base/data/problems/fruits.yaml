@@ -11,26 +11,6 @@
     ta: பூங்கிளையை அசைத்தால் சிறு பூச்சிகள் தத்திப் பறக்கின்றனவா?
   favouring_weather: [humid]
   practices: [open_canopy, spare_pollinators]
-  remedies:
-    - ingredient: thiamethoxam
-      dose:
-        formulation: 25% WG
-        amount: 0.1
-        unit: g_per_litre
-        water_litres_per_hectare: 1000
-        waiting_days: 30
-        evidence:
-          - {source: cibrc_insecticides, amount: 0.1}
-          - {source: tnau_horticulture, page: 18, amount: 0.1}
-    - ingredient: buprofezin
-      dose:
-        formulation: 25% SC
-        amount: 1
-        unit: ml_per_litre
-        waiting_days: 20
-        evidence:
-          - {source: cibrc_insecticides, amount: [1, 2]}
-          - {source: tnau_horticulture, page: 18, amount: 1}
   sources: [cibrc_insecticides, tnau_horticulture, model_written]
 
 - code: mango_powdery_mildew
@@ -46,24 +26,13 @@
     ta: பூக்களிலும் பிஞ்சுகளிலும் வெள்ளைப் பொடி படிந்துள்ளதா?
   favouring_weather: [cool, humid]
   practices: [open_canopy, prune_dead_wood]
-  remedies:
-    - ingredient: hexaconazole
-      dose:
-        formulation: 5% EC
-        amount: 1
-        unit: ml_per_litre
-        waiting_days: 30
-        evidence:
-          - {source: cibrc_fungicides, amount: 1}
-          - {source: tnau_horticulture, page: 19, amount: 1}
-    - {ingredient: wettable_sulphur}
   sources: [cibrc_fungicides, tnau_horticulture, model_written]
 
 - code: fruit_anthracnose
   name: {en: anthracnose, hi: एन्थ्रेक्नोज़, ta: ஆந்த்ராக்னோஸ் நோய்}
   aliases: [blossom blight, fruit rot, leaf spot, श्याम वर्ण, பறவைக்கண் நோய், blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
-  crop_codes: [mango, grapes]
+  crop_codes: [mango, grapes, guava]
   prevalence: 2
   symptom_codes: [black_spots, fruit_spots, fruit_rot, leaf_drying]
   question:
@@ -72,8 +41,6 @@
     ta: மழைக்குப் பின் தளிர், பூ அல்லது காயில் குழிவான கரும்புள்ளிகள் வந்ததா?
   favouring_weather: [warm, rainy]
   practices: [prune_dead_wood, remove_damaged_fruit]
-  remedies:
-    - {ingredient: carbendazim_mancozeb}
   sources: [cibrc_fungicides, model_written]
 
 - code: mango_malformation
@@ -146,7 +113,7 @@
   name: {en: fruit fly, hi: फल मक्खी, ta: பழ ஈ}
   aliases: [fruitfly, fruit flies, फल की मक्खी, fal makkhi, phal makhi, pazha ee]
   group: fly
-  crop_codes: [mango, citrus, cucumber, watermelon]
+  crop_codes: [mango, citrus, cucumber, watermelon, guava, ber, bottle_gourd, bitter_gourd, ridge_gourd, snake_gourd, pumpkin, muskmelon]
   prevalence: 3
   symptom_codes: [fruit_holes, fruit_rot, fruit_drop, small_fruit]
   question:
@@ -174,7 +141,7 @@
   index_signal: ndvi_decline
   practices: [prune_dead_wood, balanced_fertilizer]
   remedies:
-    - {ingredient: copper_oxychloride}
+    - {ingredient: copper_oxychloride, crop_codes: [mango]}
   sources: [model_written]
 
 - code: gummosis
@@ -209,8 +176,6 @@
     ta: இலையிலும் காயிலும் மஞ்சள் வளையத்துடன் சொரசொரப்பான புள்ளிகள் உள்ளதா?
   favouring_weather: [warm, rainy]
   practices: [prune_dead_wood]
-  remedies:
-    - {ingredient: copper_oxychloride}
   sources: [cibrc_fungicides, model_written]
 
 - code: citrus_psylla
@@ -226,8 +191,6 @@
     ta: புதுத் தளிரில் சிறு பழுப்புப் பூச்சிகள் வாலைத் தூக்கியபடி உள்ளதா?
   favouring_weather: [warm]
   practices: [remove_infested_parts, yellow_traps]
-  remedies:
-    - {ingredient: thiamethoxam}
   sources: [cibrc_insecticides, model_written]
 
 - code: citrus_greening
@@ -275,6 +238,4 @@
     ta: கவாத்துக்குப் பின் சிறு பளபளப்பான வண்டுகள் மொட்டுகளைத் தின்கின்றனவா?
   favouring_weather: [warm]
   practices: [handpick_adults, clear_weeds]
-  remedies:
-    - {ingredient: imidacloprid}
   sources: [cibrc_insecticides, model_written]

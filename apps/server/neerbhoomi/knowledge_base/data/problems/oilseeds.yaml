@@ -13,16 +13,6 @@
   index_signal: ndvi_decline
   practices: [remove_infested_parts, spare_pollinators, sow_on_time]
   remedies:
-    - ingredient: thiamethoxam
-      dose:
-        formulation: 25% WG
-        amount: 100
-        unit: g_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 21
-        evidence:
-          - {source: cibrc_insecticides, amount: [50, 100]}
-          - {source: pau_rabi, page: 62, amount: 100}
     - {ingredient: neem}
   sources: [cibrc_insecticides, pau_rabi, model_written]
 
@@ -41,7 +31,6 @@
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, keep_leaves_dry, sow_on_time]
   remedies:
-    - {ingredient: metalaxyl_mancozeb}
     - {ingredient: metalaxyl, method: seed_treatment}
   sources: [cibrc_fungicides, model_written]
 
@@ -60,8 +49,6 @@
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, clean_seed, clear_residue]
   remedies:
-    - {ingredient: metalaxyl_mancozeb, crop_codes: [mustard]}
-    - {ingredient: mancozeb, crop_codes: [cauliflower]}
     - {ingredient: pseudomonas}
   sources: [cibrc_fungicides, model_written]
 
@@ -147,18 +134,6 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [scout_patches, clear_residue, rotate_crops]
-  remedies:
-    - ingredient: chlorothalonil
-      dose:
-        formulation: 75% WP
-        amount: 1000
-        unit: g_per_hectare
-        water_litres_per_hectare: 600
-        waiting_days: 14
-        evidence:
-          - {source: cibrc_fungicides, amount: [880, 1150]}
-          - {source: tnau_agriculture, page: 202, amount: 1000}
-    - {ingredient: tebuconazole}
   sources: [cibrc_fungicides, tnau_agriculture, model_written]
 
 - code: groundnut_rust
@@ -175,18 +150,6 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [scout_patches, clear_residue]
-  remedies:
-    - ingredient: chlorothalonil
-      dose:
-        formulation: 75% WP
-        amount: 1000
-        unit: g_per_hectare
-        water_litres_per_hectare: 600
-        waiting_days: 14
-        evidence:
-          - {source: cibrc_fungicides, amount: [880, 1150]}
-          - {source: tnau_agriculture, page: 201, amount: 1000}
-    - {ingredient: tebuconazole}
   sources: [cibrc_fungicides, tnau_agriculture, model_written]
 
 - code: groundnut_leaf_miner
@@ -203,8 +166,6 @@
   favouring_weather: [hot, dry]
   index_signal: ndvi_decline
   practices: [light_trap, even_moisture]
-  remedies:
-    - {ingredient: lambda_cyhalothrin}
   sources: [cibrc_insecticides, model_written]
 
 - code: bud_necrosis

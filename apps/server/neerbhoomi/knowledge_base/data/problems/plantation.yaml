@@ -12,9 +12,6 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, improve_drainage]
-  remedies:
-    - {ingredient: mancozeb}
-    - {ingredient: tebuconazole_trifloxystrobin}
   sources: [cibrc_fungicides, model_written]
 
 - code: banana_panama_wilt
@@ -186,8 +183,6 @@
     ta: நடுக்குருத்து பழுப்பாகி, இழுத்தால் துர்நாற்றத்துடன் வந்துவிடுகிறதா?
   favouring_weather: [humid, rainy]
   practices: [clean_wound]
-  remedies:
-    - {ingredient: copper_oxychloride}
   sources: [cibrc_fungicides, model_written]
 
 - code: coconut_basal_stem_rot
@@ -236,8 +231,6 @@
     ta: கொழுந்து இலைகளில் சிறு வட்டக் கரும்புள்ளிகள் நிறைய உள்ளதா?
   favouring_weather: [warm, humid]
   practices: [remove_infested_parts, clear_weeds]
-  remedies:
-    - {ingredient: thiamethoxam}
   sources: [cibrc_insecticides, tnau_horticulture, model_written]
 
 - code: tea_blister_blight
@@ -254,6 +247,4 @@
   favouring_weather: [cool, humid]
   index_signal: ndvi_decline
   practices: [open_canopy, remove_diseased_leaves]
-  remedies:
-    - {ingredient: hexaconazole}
   sources: [cibrc_fungicides, tnau_horticulture, model_written]

@@ -3,7 +3,7 @@
   aliases: [gram pod borer, helicoverpa, heliothis, घेंटी छेदक, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan, ghenti illi, fali bhedak, fali bedhak]
   group: caterpillar
   secondary_group: borer
-  crop_codes: [chickpea, pigeon_pea, pea, lentil]
+  crop_codes: [chickpea, pigeon_pea, pea, lentil, soybean]
   prevalence: 3
   symptom_codes: [fruit_holes, leaf_holes, empty_grains]
   question:
@@ -12,40 +12,6 @@
     ta: காயில் வட்டத் துளை இருந்து, புழு பாதி உடலை உள்ளே விட்டுத் தின்கிறதா?
   practices: [bird_perches, pheromone_traps, handpick_larvae]
   remedies:
-    - ingredient: chlorantraniliprole
-      crop_codes: [chickpea]
-      dose:
-        formulation: 18.5% SC
-        amount: 125
-        unit: ml_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 11
-        evidence:
-          - {source: cibrc_insecticides, amount: 125}
-          - {source: pau_rabi, page: 46, amount: 125}
-    - ingredient: chlorantraniliprole
-      crop_codes: [pigeon_pea]
-      dose:
-        formulation: 18.5% SC
-        amount: 150
-        unit: ml_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 29
-        evidence:
-          - {source: cibrc_insecticides, amount: 150}
-          - {source: tnau_agriculture, page: 137, amount: 150}
-    - ingredient: emamectin
-      crop_codes: [pigeon_pea]
-      dose:
-        formulation: 5% SG
-        amount: 220
-        unit: g_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 14
-        evidence:
-          - {source: cibrc_insecticides, amount: 220}
-          - {source: tnau_agriculture, page: 137, amount: 220}
-    - {ingredient: emamectin, crop_codes: [chickpea]}
     - {ingredient: bacillus_thuringiensis}
   sources: [cibrc_insecticides, pau_rabi, tnau_agriculture, model_written]
 
@@ -54,7 +20,7 @@
   aliases: [maruca, pod borer, फली छेदक, காய்த் துளைப்பான், பூப் புழு, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan]
   group: caterpillar
   secondary_group: borer
-  crop_codes: [green_gram, black_gram, pigeon_pea]
+  crop_codes: [green_gram, black_gram, pigeon_pea, cowpea, beans]
   prevalence: 2
   symptom_codes: [fruit_holes, webbing, flower_drop, folded_leaves]
   question:
@@ -63,8 +29,6 @@
     ta: பூக்களும் காய்களும் வலையால் பின்னப்பட்டு, உள்ளே புள்ளிப் புழு உள்ளதா?
   favouring_weather: [warm, humid]
   practices: [remove_infested_parts, bird_perches]
-  remedies:
-    - {ingredient: chlorantraniliprole}
   sources: [cibrc_insecticides, tnau_agriculture, model_written]
 
 - code: pigeon_pea_pod_fly
@@ -80,8 +44,6 @@
     ta: காய் வெளியே நன்றாக இருந்தும், உள்ளே விதை குடையப்பட்டு வெள்ளைப் புழு உள்ளதா?
   favouring_weather: [cool]
   practices: [sow_on_time, resistant_variety]
-  remedies:
-    - {ingredient: lambda_cyhalothrin}
   sources: [cibrc_insecticides, model_written]
 
 - code: pulse_wilt
@@ -136,7 +98,6 @@
   index_signal: ndre_low
   practices: [remove_virus_plants, yellow_traps, resistant_variety]
   remedies:
-    - {ingredient: flonicamid, crop_codes: [soybean]}
     - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
@@ -176,7 +137,7 @@
   name: {en: leaf spot, hi: पत्ती धब्बा रोग, ta: இலைப்புள்ளி நோய்}
   aliases: [cercospora, anthracnose, pod blight, web blight, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
-  crop_codes: [green_gram, black_gram, soybean]
+  crop_codes: [green_gram, black_gram, soybean, cowpea]
   prevalence: 2
   symptom_codes: [brown_spots, black_spots, fruit_spots, leaf_drying]
   question:
@@ -187,8 +148,6 @@
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, clean_seed, clear_residue]
   remedies:
-    - {ingredient: tebuconazole, crop_codes: [black_gram, soybean]}
-    - {ingredient: carbendazim, crop_codes: [green_gram]}
     - {ingredient: pseudomonas}
   sources: [cibrc_fungicides, model_written]
 
@@ -206,9 +165,6 @@
   favouring_weather: [humid]
   index_signal: ndvi_decline
   practices: [scout_patches, resistant_variety]
-  remedies:
-    - {ingredient: hexaconazole, crop_codes: [soybean]}
-    - {ingredient: wettable_sulphur, crop_codes: [pea]}
   sources: [cibrc_fungicides, model_written]
 
 - code: soybean_girdle_beetle
@@ -225,8 +181,6 @@
     ta: தண்டில் இரண்டு வளைய வெட்டுகள் இருந்து, அதற்கு மேல் பகுதி வாடியுள்ளதா?
   favouring_weather: [warm, humid]
   practices: [remove_infested_parts, summer_ploughing]
-  remedies:
-    - {ingredient: chlorantraniliprole}
   sources: [cibrc_insecticides, model_written]
 
 - code: stem_fly
@@ -245,7 +199,6 @@
   index_signal: ndvi_patches
   practices: [remove_sick_plants, sow_on_time]
   remedies:
-    - {ingredient: chlorantraniliprole, crop_codes: [soybean]}
     - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
@@ -264,7 +217,6 @@
   index_signal: ndvi_decline
   practices: [bird_perches, handpick_larvae]
   remedies:
-    - {ingredient: chlorantraniliprole, crop_codes: [soybean]}
     - {ingredient: bacillus_thuringiensis}
   sources: [cibrc_insecticides, model_written]
 

@@ -14,26 +14,6 @@
   index_signal: ndvi_patches
   practices: [pheromone_traps, trichogramma, limit_nitrogen]
   remedies:
-    - ingredient: chlorantraniliprole
-      dose:
-        formulation: 18.5% SC
-        amount: 150
-        unit: ml_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 47
-        evidence:
-          - {source: cibrc_insecticides, amount: 150}
-          - {source: pau_kharif, page: 22, amount: 150}
-    - ingredient: flubendiamide
-      dose:
-        formulation: 39.35% SC
-        amount: 50
-        unit: ml_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 40
-        evidence:
-          - {source: cibrc_insecticides, amount: 50}
-          - {source: pau_kharif, page: 22, amount: 50}
     - {ingredient: cartap, method: soil}
   sources: [cibrc_insecticides, pau_kharif, model_written]
 
@@ -51,27 +31,6 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [drag_rope, limit_nitrogen, trichogramma]
-  remedies:
-    - ingredient: chlorantraniliprole
-      dose:
-        formulation: 18.5% SC
-        amount: 150
-        unit: ml_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 47
-        evidence:
-          - {source: cibrc_insecticides, amount: 150}
-          - {source: pau_kharif, page: 23, amount: 150}
-    - ingredient: flubendiamide
-      dose:
-        formulation: 39.35% SC
-        amount: 50
-        unit: ml_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 40
-        evidence:
-          - {source: cibrc_insecticides, amount: 50}
-          - {source: pau_kharif, page: 23, amount: 50}
   sources: [cibrc_insecticides, pau_kharif, model_written]
 
 - code: rice_planthopper
@@ -88,18 +47,6 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_patches
   practices: [drain_paddy, open_alleys, spare_predators]
-  remedies:
-    - ingredient: pymetrozine
-      dose:
-        formulation: 50% WG
-        amount: 300
-        unit: g_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 19
-        evidence:
-          - {source: cibrc_insecticides, amount: 300}
-          - {source: pau_kharif, page: 23, amount: 300}
-    - {ingredient: triflumezopyrim}
   sources: [cibrc_insecticides, pau_kharif, model_written]
 
 - code: rice_blast
@@ -117,18 +64,6 @@
   index_signal: ndvi_patches
   practices: [limit_nitrogen, clear_weeds, resistant_variety]
   remedies:
-    - ingredient: azoxystrobin_difenoconazole
-      crop_codes: [rice]
-      dose:
-        formulation: 18.2% + 11.4% SC
-        amount: 1
-        unit: ml_per_litre
-        water_litres_per_hectare: 500
-        waiting_days: 31
-        evidence:
-          - {source: cibrc_fungicides, amount: 1}
-          - {source: pau_kharif, page: 25, amount: 1}
-    - {ingredient: isoprothiolane, crop_codes: [rice]}
     - {ingredient: pseudomonas}
   sources: [cibrc_fungicides, pau_kharif, model_written]
 
@@ -146,8 +81,6 @@
   favouring_weather: [warm, rainy]
   index_signal: ndvi_patches
   practices: [drain_paddy, contain_water, resistant_variety]
-  remedies:
-    - {ingredient: copper_hydroxide}
   sources: [cibrc_fungicides, model_written]
 
 - code: rice_sheath_blight
@@ -164,18 +97,6 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_patches
   practices: [limit_nitrogen, open_alleys, clear_weeds]
-  remedies:
-    - ingredient: thifluzamide
-      dose:
-        formulation: 24% SC
-        amount: 375
-        unit: ml_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 28
-        evidence:
-          - {source: cibrc_fungicides, amount: 375}
-          - {source: pau_kharif, page: 25, amount: 375}
-    - {ingredient: validamycin}
   sources: [cibrc_fungicides, pau_kharif, model_written]
 
 - code: rice_false_smut
@@ -191,8 +112,6 @@
     ta: சில நெல்மணிகள் மஞ்சள் அல்லது கரும்பச்சைப் பொடி உருண்டையாக மாறியுள்ளதா?
   favouring_weather: [humid, rainy]
   practices: [bag_diseased_ears, limit_nitrogen, clean_seed]
-  remedies:
-    - {ingredient: copper_hydroxide}
   sources: [cibrc_fungicides, pau_kharif, model_written]
 
 - code: rice_brown_spot
@@ -209,8 +128,6 @@
   favouring_weather: [humid]
   index_signal: ndre_low
   practices: [balanced_fertilizer, clean_seed]
-  remedies:
-    - {ingredient: propineb}
   sources: [cibrc_fungicides, model_written]
 
 - code: rice_sheath_rot
@@ -260,8 +177,6 @@
     ta: ஆங்காங்கே பயிர் குட்டையாகி, இலைகள் ஆரஞ்சு மஞ்சளாக உள்ளதா?
   index_signal: ndvi_patches
   practices: [remove_virus_plants, light_trap, resistant_variety]
-  remedies:
-    - {ingredient: flonicamid}
   sources: [model_written]
 
 - code: rice_green_leafhopper
@@ -277,8 +192,6 @@
     ta: வயலில் நடக்கும்போது இலையிலிருந்து சிறு பச்சைப் பூச்சிகள் தத்துகின்றனவா?
   favouring_weather: [warm]
   practices: [light_trap, limit_nitrogen]
-  remedies:
-    - {ingredient: flonicamid}
   sources: [cibrc_insecticides, model_written]
 
 - code: rice_gall_midge
@@ -294,8 +207,6 @@
     ta: சில தூர்கள் வெங்காயத் தாள் போல வெள்ளைக் குழாயாக மாறியுள்ளதா?
   favouring_weather: [humid, rainy]
   practices: [light_trap, clear_weeds, resistant_variety]
-  remedies:
-    - {ingredient: fipronil}
   sources: [cibrc_insecticides, model_written]
 
 - code: rice_earhead_bug
@@ -363,8 +274,6 @@
     ta: ஈரக் கையை நாற்றின் மேல் தடவினால் நுண்ணிய கரும்பூச்சிகள் ஒட்டுகின்றனவா?
   favouring_weather: [dry]
   practices: [flood_nursery]
-  remedies:
-    - {ingredient: lambda_cyhalothrin}
   sources: [cibrc_insecticides, model_written]
 
 - code: rice_khaira

@@ -12,18 +12,6 @@
   favouring_weather: [cool, humid]
   index_signal: ndvi_patches
   practices: [keep_leaves_dry, remove_diseased_leaves, clean_seed]
-  remedies:
-    - {ingredient: cymoxanil_mancozeb}
-    - ingredient: mancozeb
-      crop_codes: [potato]
-      dose:
-        formulation: 75% WP
-        amount: [1500, 1750]
-        unit: g_per_hectare
-        water_litres_per_hectare: 750
-        evidence:
-          - {source: cibrc_fungicides, amount: [1500, 2000]}
-          - {source: pau_vegetables, page: 123, amount: [1250, 1750]}
   sources: [cibrc_fungicides, pau_vegetables, model_written]
 
 - code: early_blight
@@ -40,9 +28,6 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, balanced_fertilizer, rotate_crops]
-  remedies:
-    - {ingredient: mancozeb}
-    - {ingredient: copper_oxychloride}
   sources: [cibrc_fungicides, pau_vegetables, model_written]
 
 - code: potato_black_scurf
@@ -99,7 +84,7 @@
   name: {en: mosaic virus, hi: मोज़ेक रोग, ta: தேமல் நோய்}
   aliases: [leaf roll, mosaic, mosiac, मोज़ेक, मोजेक, தேமல், themal]
   group: virus
-  crop_codes: [potato, tomato, brinjal, chilli, cucumber, watermelon]
+  crop_codes: [potato, tomato, brinjal, chilli, cucumber, watermelon, papaya, bottle_gourd, bitter_gourd, ridge_gourd, snake_gourd, pumpkin, muskmelon]
   prevalence: 2
   symptom_codes: [mosaic, leaf_curl, stunting, small_fruit]
   question:
@@ -116,7 +101,7 @@
   name: {en: leaf curl virus, hi: पत्ती मरोड़ रोग, ta: இலைச் சுருள் நோய்}
   aliases: [कुकड़ा, चुर्रा मुर्रा, माथा बंधना, kukda, churda murda, leaf curl, leafcurl, पत्ती मरोड़, पत्ता मरोड़, मरोड़िया, पर्ण कुंचन, लीफ कर्ल, patti marod, patta marod, marodiya, இலை சுருட்டல், இலைச்சுருள், ilai suruttal, kukra, gurcha, kokda, matha bandhna, murda, murda rog, मुर्रा रोग]
   group: virus
-  crop_codes: [chilli, tomato, potato]
+  crop_codes: [chilli, tomato, potato, papaya, capsicum, okra]
   prevalence: 3
   symptom_codes: [leaf_curl, small_leaves, stunting, yellow_leaves]
   question:
@@ -127,7 +112,6 @@
   index_signal: ndvi_patches
   practices: [remove_virus_plants, yellow_traps, resistant_variety]
   remedies:
-    - {ingredient: flonicamid}
     - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
@@ -144,18 +128,6 @@
     ta: இலைகள் படகு போல மேல்நோக்கிச் சுருண்டு, பூவில் நுண்ணிய பூச்சிகள் உள்ளதா?
   favouring_weather: [hot, dry]
   practices: [blue_traps, limit_nitrogen]
-  remedies:
-    - ingredient: emamectin
-      dose:
-        formulation: 5% SG
-        amount: 0.4
-        unit: g_per_litre
-        water_litres_per_hectare: 500
-        waiting_days: 3
-        evidence:
-          - {source: cibrc_insecticides, amount: 0.4}
-          - {source: tnau_horticulture, page: 90, amount: 0.4}
-    - {ingredient: spinetoram}
   sources: [cibrc_insecticides, tnau_horticulture, model_written]
 
 - code: chilli_mite
@@ -172,18 +144,6 @@
     ta: இலைகள் கீழ்நோக்கிச் சுருண்டு, நீண்டு, மொரமொரப்பாக உள்ளதா?
   favouring_weather: [warm]
   practices: [remove_infested_parts, wash_leaves]
-  remedies:
-    - ingredient: emamectin
-      dose:
-        formulation: 5% SG
-        amount: 0.4
-        unit: g_per_litre
-        water_litres_per_hectare: 500
-        waiting_days: 3
-        evidence:
-          - {source: cibrc_insecticides, amount: 0.4}
-          - {source: tnau_horticulture, page: 90, amount: 0.4}
-    - {ingredient: spiromesifen}
   sources: [cibrc_insecticides, tnau_horticulture, model_written]
 
 - code: chilli_anthracnose
@@ -200,9 +160,6 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [prune_dead_wood, remove_damaged_fruit, clean_seed]
-  remedies:
-    - {ingredient: difenoconazole}
-    - {ingredient: azoxystrobin}
   sources: [cibrc_fungicides, model_written]
 
 - code: fruit_borer
@@ -210,7 +167,7 @@
   aliases: [helicoverpa, pod borer, fruitborer, फल बेधक, fal chedak, phal chhedak, காய்த் துளைப்பான், காய் புழு, kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan]
   group: caterpillar
   secondary_group: borer
-  crop_codes: [tomato, chilli]
+  crop_codes: [tomato, chilli, capsicum]
   prevalence: 3
   symptom_codes: [fruit_holes, fruit_drop, leaf_holes]
   question:
@@ -219,30 +176,6 @@
     ta: காயில் பெரிய வட்டத் துளை இருந்து, புழு பாதி உள்ளே நுழைந்துள்ளதா?
   favouring_weather: [warm]
   practices: [remove_damaged_fruit, pheromone_traps, trichogramma]
-  remedies:
-    - ingredient: chlorantraniliprole
-      crop_codes: [tomato]
-      dose:
-        formulation: 18.5% SC
-        amount: 150
-        unit: ml_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 3
-        evidence:
-          - {source: cibrc_insecticides, amount: 150}
-          - {source: pau_vegetables, page: 48, amount: 150}
-    - ingredient: chlorantraniliprole
-      crop_codes: [chilli]
-      dose:
-        formulation: 18.5% SC
-        amount: 0.3
-        unit: ml_per_litre
-        water_litres_per_hectare: 500
-        waiting_days: 3
-        evidence:
-          - {source: cibrc_insecticides, amount: 0.3}
-          - {source: tnau_horticulture, page: 90, amount: 0.3}
-    - {ingredient: flubendiamide}
   sources: [cibrc_insecticides, pau_vegetables, tnau_horticulture, model_written]
 
 - code: tomato_pinworm
@@ -260,8 +193,6 @@
   favouring_weather: [warm, dry]
   index_signal: ndvi_decline
   practices: [remove_infested_parts, pheromone_traps]
-  remedies:
-    - {ingredient: spinetoram}
   sources: [cibrc_insecticides, model_written]
 
 - code: blossom_end_rot
@@ -315,27 +246,6 @@
     ta: நுனிக் குருத்து வாடி, காயில் துளையும் உள்ளே புழுவும் உள்ளதா?
   favouring_weather: [warm, humid]
   practices: [remove_infested_parts, remove_damaged_fruit, pheromone_traps]
-  remedies:
-    - ingredient: emamectin
-      dose:
-        formulation: 5% SG
-        amount: 200
-        unit: g_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 3
-        evidence:
-          - {source: cibrc_insecticides, amount: 200}
-          - {source: pau_vegetables, page: 54, amount: 200}
-    - ingredient: chlorantraniliprole
-      dose:
-        formulation: 18.5% SC
-        amount: 200
-        unit: ml_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 22
-        evidence:
-          - {source: cibrc_insecticides, amount: 200}
-          - {source: pau_vegetables, page: 54, amount: 200}
   sources: [cibrc_insecticides, pau_vegetables, model_written]
 
 - code: brinjal_little_leaf
@@ -358,7 +268,7 @@
   name: {en: leaf spot, hi: पत्ती धब्बा रोग, ta: இலைப்புள்ளி நோய்}
   aliases: [cercospora, frog eye spot, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
-  crop_codes: [chilli, brinjal, cucumber, watermelon]
+  crop_codes: [chilli, brinjal, cucumber, watermelon, bottle_gourd, okra]
   prevalence: 2
   symptom_codes: [brown_spots, ring_spots, leaf_drop]
   question:
@@ -368,9 +278,6 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, keep_leaves_dry]
-  remedies:
-    - {ingredient: mancozeb, crop_codes: [chilli]}
-    - {ingredient: carbendazim, crop_codes: [brinjal, cucumber, watermelon]}
   sources: [cibrc_fungicides, model_written]
 
 - code: vegetable_fruit_rot
@@ -387,7 +294,5 @@
   favouring_weather: [warm, rainy]
   practices: [remove_damaged_fruit, mulch_soil, improve_drainage]
   remedies:
-    - {ingredient: mancozeb, crop_codes: [tomato]}
-    - {ingredient: carbendazim, crop_codes: [brinjal]}
     - {ingredient: pseudomonas}
   sources: [cibrc_fungicides, model_written]

@@ -13,17 +13,6 @@
   favouring_weather: [hot, dry]
   index_signal: ndvi_patches
   practices: [remove_dead_hearts, mulch_soil, trichogramma]
-  remedies:
-    - ingredient: chlorantraniliprole
-      dose:
-        formulation: 18.5% SC
-        amount: 375
-        unit: ml_per_hectare
-        water_litres_per_hectare: 1000
-        waiting_days: 208
-        evidence:
-          - {source: cibrc_insecticides, amount: 375}
-          - {source: tnau_agriculture, page: 305, amount: 375}
   sources: [cibrc_insecticides, tnau_agriculture, model_written]
 
 - code: sugarcane_top_borer
@@ -40,18 +29,6 @@
     ta: மேல் இலைகளில் வரிசையாகத் துளைகளும், நுனியில் கொத்தான கிளைப்பும் உள்ளதா?
   favouring_weather: [warm, humid]
   practices: [remove_dead_hearts, trichogramma]
-  remedies:
-    - ingredient: chlorantraniliprole
-      method: drench
-      dose:
-        formulation: 18.5% SC
-        amount: 375
-        unit: ml_per_hectare
-        water_litres_per_hectare: 1000
-        waiting_days: 208
-        evidence:
-          - {source: cibrc_insecticides, amount: 375}
-          - {source: tnau_agriculture, page: 306, amount: 375}
   sources: [cibrc_insecticides, tnau_agriculture, model_written]
 
 - code: sugarcane_internode_borer

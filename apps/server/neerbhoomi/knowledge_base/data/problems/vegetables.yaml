@@ -12,25 +12,13 @@
   favouring_weather: [dry]
   index_signal: ndvi_decline
   practices: [blue_traps, limit_nitrogen]
-  remedies:
-    - ingredient: fipronil
-      dose:
-        formulation: 80% WG
-        amount: 75
-        unit: g_per_hectare
-        water_litres_per_hectare: 500
-        waiting_days: 15
-        evidence:
-          - {source: cibrc_insecticides, amount: 75}
-          - {source: pau_vegetables, page: 81, amount: 75}
-    - {ingredient: lambda_cyhalothrin}
   sources: [cibrc_insecticides, pau_vegetables, model_written]
 
 - code: onion_purple_blotch
   name: {en: purple blotch, hi: बैंगनी धब्बा रोग, ta: ஊதாக் கருகல் நோய்}
   aliases: [stemphylium blight, leaf spot, पर्पल ब्लॉच, baingani dhabba, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
-  crop_codes: [onion]
+  crop_codes: [onion, garlic]
   prevalence: 3
   symptom_codes: [brown_spots, tip_burn, red_leaves, yellow_leaves]
   question:
@@ -40,16 +28,13 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [keep_leaves_dry, improve_drainage, rotate_crops]
-  remedies:
-    - {ingredient: tebuconazole}
-    - {ingredient: difenoconazole}
   sources: [cibrc_fungicides, tnau_horticulture, model_written]
 
 - code: onion_basal_rot
   name: {en: basal rot, hi: कंद सड़न, ta: அடி அழுகல் நோய்}
   aliases: [bulb rot, root rot, white rot, कंद गलन, जड़ गलन, kand sadan, jad galan, வேர் அழுகல், adi azhugal]
   group: fungus
-  crop_codes: [onion]
+  crop_codes: [onion, garlic]
   prevalence: 2
   symptom_codes: [fruit_rot, root_rot, yellow_leaves, plant_death]
   question:
@@ -96,17 +81,6 @@
   favouring_weather: [warm, dry]
   practices: [pheromone_traps, handpick_larvae]
   remedies:
-    - ingredient: emamectin
-      crop_codes: [cabbage]
-      dose:
-        formulation: 5% SG
-        amount: 0.3
-        unit: g_per_litre
-        water_litres_per_hectare: 500
-        waiting_days: 3
-        evidence:
-          - {source: cibrc_insecticides, amount: [0.3, 0.4]}
-          - {source: tnau_horticulture, page: 136, amount: 0.3}
     - {ingredient: bacillus_thuringiensis}
   sources: [cibrc_insecticides, tnau_horticulture, model_written]
 
@@ -148,7 +122,7 @@
   name: {en: red pumpkin beetle, hi: लाल भृंग, ta: சிவப்புப் பூசணி வண்டு}
   aliases: [pumpkin beetle, red beetle, लाल कीड़ा, lal keeda, பூசணி வண்டு]
   group: beetle
-  crop_codes: [cucumber, watermelon]
+  crop_codes: [cucumber, watermelon, bottle_gourd, bitter_gourd, ridge_gourd, snake_gourd, pumpkin, muskmelon]
   prevalence: 3
   symptom_codes: [leaf_holes, insects]
   question:
@@ -165,7 +139,7 @@
   name: {en: downy mildew, hi: डाउनी मिल्ड्यू, ta: அடிச்சாம்பல் நோய்}
   aliases: [downy, मृदुरोमिल आसिता, तुलासिता, அடிச்சாம்பல், adi sambal noi]
   group: fungus
-  crop_codes: [cucumber, watermelon, grapes, onion, mustard, cabbage, cauliflower]
+  crop_codes: [cucumber, watermelon, grapes, onion, mustard, cabbage, cauliflower, bottle_gourd, bitter_gourd, ridge_gourd, snake_gourd, pumpkin, muskmelon]
   prevalence: 2
   symptom_codes: [mould_growth, mosaic, leaf_drying, leaf_spots]
   question:
@@ -176,9 +150,6 @@
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, keep_leaves_dry, open_canopy]
   remedies:
-    - {ingredient: cymoxanil_mancozeb, crop_codes: [cucumber, grapes]}
-    - {ingredient: chlorothalonil, crop_codes: [watermelon]}
-    - {ingredient: azoxystrobin_difenoconazole, crop_codes: [onion]}
     - {ingredient: metalaxyl_mancozeb, crop_codes: [mustard]}
     - {ingredient: pseudomonas}
   sources: [cibrc_fungicides, model_written]
@@ -187,7 +158,7 @@
   name: {en: rhizome rot, hi: कंद सड़न, ta: கிழங்கு அழுகல்}
   aliases: [root rot, soft rot, प्रकंद सड़न, कंद गलन, kand sadan, வேர் அழுகல், kilangu azhugal]
   group: fungus
-  crop_codes: [turmeric]
+  crop_codes: [turmeric, ginger]
   prevalence: 3
   symptom_codes: [fruit_rot, root_rot, stem_rot, yellow_leaves, wilting]
   question:
@@ -199,14 +170,13 @@
   practices: [improve_drainage, remove_sick_plants, clean_seed]
   remedies:
     - {ingredient: trichoderma, method: soil}
-    - {ingredient: azoxystrobin_difenoconazole}
   sources: [cibrc_fungicides, model_written]
 
 - code: turmeric_leaf_spot
   name: {en: leaf spot, hi: पत्ती धब्बा रोग, ta: இலைப்புள்ளி நோய்}
   aliases: [leaf blotch, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
-  crop_codes: [turmeric]
+  crop_codes: [turmeric, ginger]
   prevalence: 3
   symptom_codes: [brown_spots, leaf_drying]
   question:
@@ -216,8 +186,6 @@
   favouring_weather: [humid]
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, rotate_crops]
-  remedies:
-    - {ingredient: azoxystrobin_difenoconazole}
   sources: [cibrc_fungicides, model_written]
 
 - code: turmeric_shoot_borer

@@ -45,22 +45,18 @@ weeds:
       en: broad-leaved weeds
       hi: चौड़ी पत्ती के खरपतवार
       ta: அகன்ற இலைக் களைகளுக்கு
+    sedges:
+      en: nut grass
+      hi: मोथा
+      ta: கோரைக்கு
     mixed:
       en: mixed weeds
       hi: मिले-जुले खरपतवार
       ta: எல்லா வகைக் களைகளுக்கும்
-  herbicide:
-    en: For {target}, {remedy}
-    hi: '{target} के लिए {remedy}'
-    ta: '{target} {remedy}'
   timed_herbicide:
-    en: For {target}, {days} after sowing or planting, {remedy}
+    en: for {target}, {days} after sowing or planting, {remedy}
     hi: '{target} के लिए बुवाई या रोपाई के {days} बाद {remedy}'
     ta: '{target}, விதைப்பு அல்லது நடவுக்கு {days} கழித்து {remedy}'
-  too_late:
-    en: The crop at {field} is already too old for this spray, so weed it by hand.
-    hi: '{field} की फसल इस छिड़काव की उम्र पार कर चुकी है, वहाँ हाथ से निराई करें।'
-    ta: '{field} பயிர் இந்த மருந்துக்கான வயதைக் கடந்துவிட்டது, அங்கு கைக்களை எடுங்கள்.'
 sowing:
   title:
     en: Sowing {crop}

@@ -76,56 +76,10 @@ if_needed:
   en: If it spreads, {remedy}
   hi: समस्या बढ़े तो {remedy}
   ta: பாதிப்பு அதிகமானால் {remedy}
-waiting:
-  en: '{instruction}, and wait {days} before harvest.'
-  hi: '{instruction}, और {days} तक कटाई या तुड़ाई न करें।'
-  ta: '{instruction}; பிறகு {days} அறுவடை செய்யக் கூடாது.'
-method:
-  spray:
-    en: spray {product} {dose}
-    hi: '{product} {dose} छिड़कें'
-    ta: '{product} {dose} தெளியுங்கள்'
-  post_emergence:
-    en: spray {product} {dose}
-    hi: '{product} {dose} छिड़कें'
-    ta: '{product} {dose} தெளியுங்கள்'
-  pre_emergence:
-    en: spray moist soil with {product} {dose} before the weeds come up
-    hi: खरपतवार उगने से पहले नम मिट्टी पर {product} {dose} छिड़कें
-    ta: களை முளைக்கும் முன் ஈர மண்ணில் {product} {dose} தெளியுங்கள்
-  seed_treatment:
-    en: treat the next sowing's seed with {product} {dose}
-    hi: अगली बुवाई में {product} से {dose} बीज उपचार करें
-    ta: அடுத்த விதைப்பில் {product} கொண்டு {dose} விதை நேர்த்தி செய்யுங்கள்
-  drench:
-    en: drench the roots with {product} {dose}
-    hi: '{product} {dose} जड़ों के पास डालें'
-    ta: '{product} {dose} வேர்ப் பகுதியில் ஊற்றுங்கள்'
-  soil:
-    en: apply {product} to the soil {dose}
-    hi: '{product} {dose} मिट्टी में डालें'
-    ta: '{product} {dose} மண்ணில் இடுங்கள்'
-  bait:
-    en: put out {product} bait {dose}
-    hi: '{product} का चारा {dose} रखें'
-    ta: '{product} கலந்த இரையை {dose} வையுங்கள்'
-dose:
-  label:
-    en: at the dose on its label
-    hi: लेबल पर लिखी मात्रा में
-    ta: லேபிளில் உள்ள அளவில்
-  per_litre:
-    en: at {amount} in each litre of water ({tank} in a {litres} litre tank)
-    hi: '{amount} प्रति लीटर पानी ({litres} लीटर की टंकी में {tank}) मिलाकर'
-    ta: ஒரு லிட்டர் தண்ணீருக்கு {amount} ({litres} லிட்டர் டேங்குக்கு {tank}) கலந்து
-  per_area:
-    en: at {amount} for {area}
-    hi: '{area} में {amount} के हिसाब से'
-    ta: '{area} பரப்புக்கு {amount} வீதம்'
-  in_water:
-    en: at {amount} in {water} of water for {area}
-    hi: '{area} के लिए {amount}, {water} पानी में मिलाकर'
-    ta: '{area} பரப்புக்கு {amount}, {water} தண்ணீரில் கலந்து'
+virus:
+  en: No spray cures the virus; this stops the insects that spread it.
+  hi: वायरस दवा से ठीक नहीं होता, यह दवा उसे फैलाने वाले कीट रोकती है।
+  ta: வைரஸை மருந்து குணப்படுத்தாது; இது அதைப் பரப்பும் பூச்சிகளைத் தடுக்கும்.
 name_pest:
   en: Tell me the pest or what you see, and I will suggest another way.
   hi: कीट का नाम या लक्षण बताइए, मैं दूसरा उपाय बताऊँगी।

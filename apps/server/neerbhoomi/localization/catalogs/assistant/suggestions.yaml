@@ -126,3 +126,15 @@ undo:
   en: Undo that
   hi: इसे हटा दो
   ta: அதை நீக்குங்கள்
+spray_interval:
+  en: When again?
+  hi: दोबारा कब?
+  ta: மறுபடி எப்போது?
+waiting_period:
+  en: How long until harvest?
+  hi: कटाई कितने दिन बाद?
+  ta: அறுவடை எத்தனை நாள் கழித்து?
+other_product:
+  en: Another medicine?
+  hi: कोई दूसरी दवा?
+  ta: வேறு மருந்து?

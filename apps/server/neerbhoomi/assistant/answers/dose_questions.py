@@ -1,0 +1,94 @@
+"""Questions about a treatment, each of which gets that one fact: "in how much water?"."""
+
+from collections.abc import Sequence
+
+from neerbhoomi.advice.waiting_periods import render_waiting_warning
+from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.doses import list_mixing_notes, translate_dose
+from neerbhoomi.assistant.answers.product_warnings import check_remedy, render_remedy_precaution
+from neerbhoomi.assistant.answers.spray import RAINFAST_HOUR_COUNT
+from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.state import Request
+from neerbhoomi.knowledge_base.treatments import Treatment
+from neerbhoomi.localization.formatting import format_quantity
+
+TREATMENT_SUGGESTIONS = ("spray_interval", "waiting_period", "other_product", "spray")
+
+
+def choose_treatment(request: Request, treatments: Sequence[Treatment]) -> Treatment | None:
+    """Return the treatment named, or the one after it if the farmer asks for another."""
+    codes = [item.ingredient.code for item in treatments]
+    index = 0
+    if request.ingredient_code in codes:
+        index = codes.index(request.ingredient_code) + request.has_any("substitute")
+    return treatments[index] if index < len(treatments) else None
+
+
+def record_treatment(request: Request, treatment: Treatment) -> Request:
+    """Return the request that later turns continue, in which "that medicine" is treatment."""
+    attributes = tuple(name for name in request.attributes if name != "substitute")
+    return request.model_copy(
+        update={"ingredient_code": treatment.ingredient.code, "attributes": attributes}
+    )
+
+
+def render_other_product_notice(context: Context, treatment: Treatment) -> str | None:
+    """Keep the dose of treatment from being taken for that of the product that was named."""
+    request = context.request
+    is_other = request.ingredient_code not in (None, treatment.ingredient.code)
+    is_implied = request.is_follow_up or request.has_any("substitute")
+    return context.translate("doses.other_product") if is_other and not is_implied else None
+
+
+def list_mixing_sentences(context: Context, treatment: Treatment) -> list[str]:
+    if treatment.soil_kg_per_hectare:
+        return [translate_dose(context, "mixing.dry", treatment)]
+    if treatment.amount_per_litre is None:
+        return [translate_dose(context, "mixing.label", treatment)]
+    keys = ["mixing.tank", *(["mixing.total"] if treatment.water_litres_per_hectare else [])]
+    sentences = [translate_dose(context, key, treatment) for key in keys]
+    return sentences + list_mixing_notes(context, treatment)
+
+
+def render_waiting_period(context: Context, treatment: Treatment) -> str:
+    check = check_remedy(context, treatment)
+    name = context.get_text(treatment.ingredient.name)
+    if check and check.waiting_days:
+        days = format_quantity(context.language, check.waiting_days, "day")
+        return context.translate("doses.waiting.days", product=name, days=days)
+    key = "none" if treatment.ingredient.kind == "nutrient" else "label"
+    return context.translate(f"doses.waiting.{key}", product=name)
+
+
+def list_asked_sentences(context: Context, treatment: Treatment) -> Sequence[str | None]:
+    request = context.request
+    if request.has_any("waiting_period"):
+        state = context.field_state
+        warning = render_waiting_warning(state, context.language) if state else None
+        return [render_waiting_period(context, treatment), warning]
+    # The other words also occur in a first question: "aphids again, how much in a tank?".
+    if not request.is_follow_up:
+        return []
+    if request.has_any("compatibility"):
+        return [translate_dose(context, "compatibility", treatment)]
+    if request.has_any("mixing"):
+        return list_mixing_sentences(context, treatment)
+    if request.has_any("rainfast"):
+        return [context.translate("doses.rainfast", hours=RAINFAST_HOUR_COUNT)]
+    if request.has_any("interval", "again"):
+        is_single = treatment.ingredient.kind == "herbicide" or treatment.method != "spray"
+        return [context.translate(f"doses.interval.{'once' if is_single else 'repeat'}")]
+    if request.has_any("cost"):
+        return [translate_dose(context, "cost", treatment)]
+    if request.has_any("safety"):
+        return [render_remedy_precaution(context, treatment), context.translate("doses.safety")]
+    return []
+
+
+def answer_dose_question(context: Context, treatment: Treatment) -> Answer | None:
+    """Return None if the request asks for the treatment itself."""
+    sentences = list_asked_sentences(context, treatment)
+    if not sentences:
+        return None
+    request = record_treatment(context.request, treatment)
+    return Answer(sentences, suggestions=TREATMENT_SUGGESTIONS, request=request)
