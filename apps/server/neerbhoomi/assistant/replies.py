@@ -89,8 +89,9 @@ class RemedyDetails(CamelModel):
     advice_date: date
     total_amount: str | None
     precaution: str | None
-    # The field on which the spray can be recorded.
+    # The spray can be recorded on this field, as long as this season lasts.
     field_id: UUID | None
+    season_id: UUID | None
 
 
 class AnswerCard(CamelModel):

@@ -74,7 +74,9 @@ def list_treatments(problem: Problem, crop_code: str | None) -> list[Treatment]:
     pesticides.sort(
         key=lambda item: registrations[item.ingredient.code].waiting_days_by_crop[crop_code] is None
     )
-    return pesticides + [_build_remedy(item, crop_code) for item in problem.list_remedies(crop_code)]
+    return pesticides + [
+        _build_remedy(item, crop_code) for item in problem.list_remedies(crop_code)
+    ]
 
 
 def list_herbicides(crop_code: str | None) -> list[Herbicide]:

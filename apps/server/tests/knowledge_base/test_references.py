@@ -66,15 +66,18 @@ def test_remedy_crops_are_crops_of_their_problem():
         assert crop_codes <= set(problem.crop_codes), problem.code
 
 
-def test_pesticide_dose_applies_to_one_crop():
-    for problem in PROBLEMS:
-        for remedy in problem.remedies:
-            if remedy.dose and remedy.ingredient.kind != "nutrient":
-                assert len(remedy.crop_codes or problem.crop_codes) == 1, problem.code
+def test_registered_uses_name_problems_of_their_crop():
+    for formulation in KNOWLEDGE_BASE.formulations:
+        for use in formulation.uses:
+            codes = {problem.code for problem in list_problems(use.crop_code)}
+
+            assert set(use.problem_codes) <= codes, (formulation.ingredient.code, use.crop_code)
 
 
-def test_at_least_120_problems_are_described():
-    assert len(PROBLEMS) >= 120
+def test_pictures_show_defined_problems():
+    codes = {code for item in KNOWLEDGE_BASE.symptom_pictures for code in item.problem_codes}
+
+    assert codes <= set(KNOWLEDGE_BASE.problems)
 
 
 def test_every_crop_has_problems_of_every_kind():

@@ -100,7 +100,7 @@ def test_name_identifies_one_question_of_its_scheme():
 
 @pytest.mark.parametrize("attribute", ["name", "question"])
 def test_problems_of_one_crop_are_distinguishable(attribute):
-    for crop_code in KNOWLEDGE_BASE.crops:
+    for crop_code in (*KNOWLEDGE_BASE.crops, *KNOWLEDGE_BASE.minor_crops):
         problems = list_problems(crop_code)
         texts = [text for problem in problems for _, text in getattr(problem, attribute)]
 

@@ -117,7 +117,7 @@ const CaptionView = memo(function CaptionView({ call, caption }: { call: Call; c
     );
   }
   return (
-    <Answer turn={caption}>
+    <Answer turn={caption} onReply={call.sendQuestion}>
       <Text variant="heading" maxFontSizeMultiplier={1.15} weight="regular" style={styles.answer}>
         {text.slice(0, spokenLength)}
         <Text color="textSecondary">{text.slice(spokenLength)}</Text>

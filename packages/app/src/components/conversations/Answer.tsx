@@ -8,14 +8,18 @@ import { findEmergencyKind, FIRST_AID } from "../../services/emergency/firstAid"
 import { FirstAidSteps } from "../emergency/FirstAidSteps";
 import { HelplineCard } from "../emergency/HelplineCard";
 import { AnswerCard } from "./AnswerCard";
+import { RemedyCard } from "./RemedyCard";
+import { SymptomChoices } from "./SymptomChoices";
 
 interface AnswerProps {
   turn: Schemas["CallTurn"];
   /** The answer's text. */
   children: ReactNode;
+  /** Sends the next turn of a live call. */
+  onReply?: (text: string) => void;
 }
 
-export function Answer({ turn, children }: AnswerProps) {
+export function Answer({ turn, children, onReply }: AnswerProps) {
   const { t } = useTranslation("conversations");
   const emergencyKind = findEmergencyKind(turn.cards);
   if (emergencyKind) {
@@ -30,15 +34,22 @@ export function Answer({ turn, children }: AnswerProps) {
       </View>
     );
   }
+  const symptomCards = turn.cards.filter((card) => card.symptom);
+  const otherCards = turn.cards.filter((card) => !card.symptom);
   return (
     <View style={styles.answer}>
       {children}
       {turn.isInterrupted && turn.intent !== "greeting" && (
         <Badge icon="hand-left" label={t("transcript.interrupted")} />
       )}
-      {turn.cards.map((card, index) => (
-        <AnswerCard key={index} card={card} />
-      ))}
+      {symptomCards.length > 0 && <SymptomChoices cards={symptomCards} onReply={onReply} />}
+      {otherCards.map((card, index) =>
+        card.remedy ? (
+          <RemedyCard key={index} card={card} remedy={card.remedy} />
+        ) : (
+          <AnswerCard key={index} card={card} />
+        ),
+      )}
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import type { Schemas } from "@neerbhoomi/api";
-import { Button, Card, ListGroup, ListRow, Sheet, Text } from "@neerbhoomi/ui";
+import { Button, Card, ListRow } from "@neerbhoomi/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useOpenCardTarget } from "../../hooks/conversations/useOpenCardTarget";
 import { CARD_APPEARANCES } from "../../services/conversations/topics";
+import { AnswerCardSheet, SourceLine } from "./AnswerCardSheet";
 
 /** Opens its details if it has any, and otherwise its screen. */
 export function AnswerCard({ card }: { card: Schemas["AnswerCard"] }) {
@@ -20,11 +21,6 @@ export function AnswerCard({ card }: { card: Schemas["AnswerCard"] }) {
         openCardTarget(target);
       }
     : undefined;
-  const sourceLine = source ? (
-    <Text variant="caption" color="textSecondary" style={styles.source}>
-      {source}
-    </Text>
-  ) : null;
 
   return (
     <View style={styles.card}>
@@ -36,42 +32,24 @@ export function AnswerCard({ card }: { card: Schemas["AnswerCard"] }) {
           onPress={rows.length > 0 ? () => setIsOpen(true) : openTarget}
         />
       </Card>
-      {rows.length === 0 && sourceLine}
-      <Sheet
+      {rows.length === 0 && <SourceLine source={source} />}
+      <AnswerCardSheet
+        card={card}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        title={title}
         footer={
-          target &&
-          openTarget && (
+          target && openTarget ? (
             <Button
               label={t(`card.open.${target.screen}`, { phone: target.phone })}
               onPress={openTarget}
             />
-          )
+          ) : undefined
         }
-      >
-        {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
-        <ListGroup>
-          {rows.map(({ label, text }, index) => (
-            <View key={index} style={styles.row}>
-              {label ? (
-                <Text variant="callout" weight="medium" color="textSecondary">
-                  {label}
-                </Text>
-              ) : null}
-              <Text selectable>{text}</Text>
-            </View>
-          ))}
-        </ListGroup>
-        {sourceLine}
-      </Sheet>
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
-  source: { paddingHorizontal: 4 },
-  row: { paddingVertical: 12, paddingHorizontal: 16 },
 });

@@ -1,0 +1,59 @@
+import csv
+from pathlib import Path
+
+import pytest
+
+from neerbhoomi.knowledge_base.treatments import list_herbicides, list_treatments, round_amount
+from tests.knowledge_base.traversal import KNOWLEDGE_BASE
+
+# As the Punjab and Tamil Nadu universities publish them, independently of the register.
+UNIVERSITY_DOSES = list(
+    csv.DictReader(Path(__file__).with_name("university_doses.csv").read_text().splitlines())
+)
+
+
+def get_treatment(problem_code, crop_code, ingredient_code):
+    treatments = list_treatments(KNOWLEDGE_BASE.problems[problem_code], crop_code)
+    return next(item for item in treatments if item.ingredient.code == ingredient_code)
+
+
+@pytest.mark.parametrize("row", UNIVERSITY_DOSES, ids=lambda row: row["problem"])
+def test_dose_agrees_with_the_state_university(row):
+    treatment = get_treatment(row["problem"], row["crop"], row["ingredient"])
+    litres = treatment.water_litres_per_hectare if row["basis"] == "hectare" else 1
+
+    amount = round(treatment.amount_per_litre * litres, 3)
+
+    assert float(row["minimum"]) <= amount <= float(row["maximum"])
+
+
+@pytest.mark.parametrize(
+    ("amount", "expected"), [(30, 30), (18.75, 19), (4.5, 4.5), (5.7, 6), (0.6, 0.6)]
+)
+def test_amount_is_rounded_to_what_can_be_measured(amount, expected):
+    assert round_amount(amount) == expected
+
+
+@pytest.mark.parametrize("area_ha", [0.01, 0.03, 0.05, 0.25, 4])
+def test_tanks_deliver_the_registered_amount_on_any_area(area_ha):
+    treatment = get_treatment("late_blight", "potato", "mancozeb")
+
+    total_g = treatment.tank_amount * treatment.compute_tank_count(area_ha)
+
+    assert total_g == pytest.approx(1500 * area_ha, rel=0.07)
+
+
+def test_dilution_for_trees_has_no_tank_count():
+    assert get_treatment("apple_scab", "apple", "mancozeb").compute_tank_count(1) is None
+
+
+def test_dose_of_one_crop_is_not_given_for_another():
+    assert list_treatments(KNOWLEDGE_BASE.problems["onion_purple_blotch"], "garlic") == []
+
+
+def test_every_herbicide_use_is_listed():
+    for formulation in KNOWLEDGE_BASE.formulations:
+        for use in formulation.uses if formulation.ingredient.kind == "herbicide" else ():
+            ingredients = [item.treatment.ingredient for item in list_herbicides(use.crop_code)]
+
+            assert formulation.ingredient in ingredients
