@@ -23,7 +23,8 @@ def test_crop_named_after_an_unknown_one_completes_the_question(dialogue):
 
 
 @pytest.mark.parametrize(
-    ("crop", "expected_title"), [("apple", "Fungal disease"), ("potato", "Common scab")]
+    ("crop", "expected_title"),
+    [("apple", "Scab"), ("pear", "Fungal disease"), ("potato", "Common scab")],
 )
 def test_cause_of_scab_depends_on_the_crop(dialogue, crop, expected_title):
     assert dialogue.ask(f"scab in {crop}").text.startswith(f"{expected_title} in {crop}")

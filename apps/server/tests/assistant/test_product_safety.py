@@ -101,7 +101,7 @@ def test_warning_comes_first_in_any_question(wheat_dialogue, text):
 
 
 def test_ban_is_followed_by_a_legal_remedy(dialogue):
-    assert "If it spreads, spray" in dialogue.ask("How much endosulfan for pod borer in gram?").text
+    assert "chlorantraniliprole" in dialogue.ask("How much endosulfan for pod borer in gram?").text
 
 
 def test_registered_product_gets_the_spray_weather(wheat_dialogue):

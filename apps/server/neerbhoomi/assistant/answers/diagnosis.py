@@ -20,11 +20,15 @@ from neerbhoomi.assistant.replies import AnswerCard, SymptomChoice
 from neerbhoomi.assistant.state import PendingDiagnosis
 from neerbhoomi.knowledge_base.diagnosis import Candidate, rank_problems
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.knowledge_base.models.problems import Problem
+from neerbhoomi.knowledge_base.treatments import Treatment
 from neerbhoomi.localization.sentences import split_sentences
 
 MAX_QUESTION_COUNT = 2
 # A similar crop's problem is suggested only for a symptom that is its own, not a related one.
 MIN_MINOR_CROP_SCORE = 0.55
+# Excludes a problem that is one step less prevalent.
+MIN_LIKELY_SCORE_FRACTION = 0.86
 QUESTION_SUGGESTIONS = ("yes", "no", "unsure")
 
 
@@ -101,12 +105,25 @@ def build_candidate_cards(context: Context, candidates: list[Candidate]) -> list
     ]
 
 
-def has_common_dose(context: Context, candidates: list[Candidate]) -> bool:
-    """Return whether one registered dose leads for all of the insects that the farmer can mean."""
+def answer_insect_group(context: Context, candidates: list[Candidate]) -> Answer | None:
+    """Skip the question if one product leads for the likeliest insects, and name those."""
     if not context.request.group_code or candidates[0].problem.group.kind != "pest":
-        return False
-    first, *others = (list_legal_treatments(context, item.problem)[:1] for item in candidates)
-    return bool(first and first[0].amount_per_litre) and all(item == first for item in others)
+        return None
+    problems_by_treatment: dict[Treatment | None, list[Problem]] = {}
+    for item in candidates:
+        if item.score >= MIN_LIKELY_SCORE_FRACTION * candidates[0].score:
+            treatments = list_legal_treatments(context, item.problem)
+            dosed = next((option for option in treatments if option.amount_per_litre), None)
+            problems_by_treatment.setdefault(dosed, []).append(item.problem)
+    untreated = problems_by_treatment.pop(None, [])
+    problems = max(problems_by_treatment.values(), key=len, default=[])
+    is_only_cause = len(problems_by_treatment) == 1 and not untreated
+    if not (is_only_cause or len(problems) > 1):
+        return None
+    if len(problems) == 1:
+        return answer_problem(context, problems[0])
+    names = format_alternatives(context, [context.get_text(item.name) for item in problems])
+    return answer_problem(context, problems[0], f"{render_problem_title(context, names)}:")
 
 
 def start_diagnosis(context: Context, candidates: list[Candidate]) -> Answer:
@@ -116,8 +133,8 @@ def start_diagnosis(context: Context, candidates: list[Candidate]) -> Answer:
     if problem.code in context.request.symptom_codes:
         # Flower drop and the like are both the symptom and the problem.
         return answer_problem(context, problem)
-    if has_common_dose(context, likely_candidates):
-        return answer_problem(context, problem)
+    if answer := answer_insect_group(context, candidates):
+        return answer
     names = [context.get_text(candidate.problem.name) for candidate in likely_candidates]
     subject = render_subject(context)
     causes = context.translate(

@@ -94,7 +94,7 @@ def list_treatment_sentences(
     # A spray only helps a waterlogged or underfed crop along: the practice is the cure.
     is_supplement = problem.group.kind == "disorder" or treatment.ingredient.code == "urea"
     if problem.group.code == "virus" and has_dose:
-        return [text, context.translate("problems.virus"), practice]
+        return [text, practice]
     if context.has_attribute("substitute") or (
         has_dose and not is_supplement and not context.has_attribute("prevention")
     ):

@@ -57,12 +57,21 @@ def is_too_early(context: Context, herbicide: Herbicide) -> bool:
 def choose_herbicide(context: Context, herbicides: list[Herbicide]) -> Herbicide | None:
     """Return the herbicide named, or one for the kind of weed named, a timely one if possible."""
     kinds = [kind for kind in WEED_KINDS if context.has_attribute(kind)]
+    # Herbicides for mixed annual weeds do not kill nut grass, which regrows from its tubers.
+    suitable_kinds = kinds if "sedges" in kinds else [*kinds, "mixed"]
     suitable = sorted(
-        (item for item in herbicides if not kinds or item.weed_kind in (*kinds, "mixed")),
+        (item for item in herbicides if not kinds or item.weed_kind in suitable_kinds),
         key=lambda item: (is_too_late(context, item), item.weed_kind not in kinds),
     )
     treatment = choose_treatment(context.request, [item.treatment for item in suitable])
     return next((item for item in suitable if item.treatment is treatment), None)
+
+
+def has_specific_herbicide(context: Context) -> bool:
+    """Return whether a herbicide for the weed named is better than a general fact about it."""
+    return context.has_attribute("sedges") and bool(
+        choose_herbicide(context, list_herbicides(context.crop_code))
+    )
 
 
 def build_weed_card(context: Context, herbicides: list[Herbicide]) -> AnswerCard:

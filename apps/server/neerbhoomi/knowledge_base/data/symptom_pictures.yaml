@@ -61,7 +61,7 @@
   problem_codes: [nitrogen_deficiency]
 - code: new_leaves_yellow
   label: {en: 'Top leaves yellow', hi: 'ऊपर की पत्तियाँ पीली', ta: 'மேல் இலைகள் மஞ்சள்'}
-  problem_codes: [iron_deficiency, sulphur_deficiency]
+  problem_codes: [iron_deficiency]
 - code: dead_heart
   label: {en: 'Central shoot dry', hi: 'बीच की गोभ सूखी', ta: 'நடுக்குருத்து காய்ந்தது'}
   problem_codes: [rice_stem_borer, maize_stem_borer, pink_stem_borer, shoot_fly, sugarcane_early_shoot_borer, turmeric_shoot_borer]

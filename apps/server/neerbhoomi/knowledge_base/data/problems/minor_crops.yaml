@@ -30,8 +30,8 @@
   sources: [model_written]
 
 - code: cumin_blight
-  name: {en: cumin blight, hi: झुलसा रोग, ta: கருகல் நோய்}
-  aliases: [blight, alternaria, leaf blight, झुलसा, ब्लाइट, कालिया, चरमा, चरमी, jhulsa, kaliya, kaliyo, charmi, charma]
+  name: {en: blight, hi: झुलसा रोग, ta: கருகல் நோய்}
+  aliases: [alternaria, leaf blight, झुलसा, ब्लाइट, कालिया, चरमा, चरमी, jhulsa, kaliya, kaliyo, charmi, charma]
   group: fungus
   crop_codes: [cumin]
   prevalence: 3
@@ -61,8 +61,8 @@
   sources: [model_written]
 
 - code: apple_scab
-  name: {en: apple scab, hi: स्कैब रोग, ta: சொறி நோய்}
-  aliases: [scab, स्कैब]
+  name: {en: scab, hi: स्कैब रोग, ta: சொறி நோய்}
+  aliases: [स्कैब]
   group: fungus
   crop_codes: [apple]
   prevalence: 3

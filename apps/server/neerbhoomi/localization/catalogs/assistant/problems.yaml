@@ -76,10 +76,6 @@ if_needed:
   en: If it spreads, {remedy}
   hi: समस्या बढ़े तो {remedy}
   ta: பாதிப்பு அதிகமானால் {remedy}
-virus:
-  en: No spray cures the virus; this stops the insects that spread it.
-  hi: वायरस दवा से ठीक नहीं होता, यह दवा उसे फैलाने वाले कीट रोकती है।
-  ta: வைரஸை மருந்து குணப்படுத்தாது; இது அதைப் பரப்பும் பூச்சிகளைத் தடுக்கும்.
 name_pest:
   en: Tell me the pest or what you see, and I will suggest another way.
   hi: कीट का नाम या लक्षण बताइए, मैं दूसरा उपाय बताऊँगी।

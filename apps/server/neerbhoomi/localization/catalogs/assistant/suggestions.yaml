@@ -136,5 +136,5 @@ waiting_period:
   ta: அறுவடை எத்தனை நாள் கழித்து?
 other_product:
   en: Another medicine?
-  hi: कोई दूसरी दवा?
+  hi: कोई और दवा?
   ta: வேறு மருந்து?
