@@ -144,7 +144,8 @@ def find_rain_question(
         for day in history[-RAIN_QUESTION_DAYS:]
         if day.effective_rain_mm and day.date not in state.log.rain_mm_by_date
     }
-    if not rain_mm_by_date or scheduler.rules.is_due(history[-1]):
+    has_pump_turn = scheduler.pump_turns and scheduler.pump_turns.find_run(today.date)
+    if not rain_mm_by_date or has_pump_turn or scheduler.rules.is_due(history[-1]):
         return None
     dry_day = rerun_balance(
         history,

@@ -1,22 +1,27 @@
 """The day's one watering reminder. It is worded at delivery, from the farm plan of that moment."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from uuid import UUID
 
-from neerbhoomi.advice.farm_plan import load_farm_plan
+from neerbhoomi.advice.farm_plan import build_farm_field, get_order_key
+from neerbhoomi.advice.farm_state import load_field_states
 from neerbhoomi.advice.farm_wording import render_later_fields, render_power_shortage
+from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.alerts.subjects import AlertSubject, AlertText, Notification
 
 
-def render_watering_reminder(subjects: Sequence[AlertSubject]) -> Notification | None:
+def render_watering_reminder(
+    subjects: Sequence[AlertSubject], states: Mapping[UUID, FieldState]
+) -> Notification | None:
     """Return the reminder for the subjects of one phone, if any field is to be watered."""
     language, day = subjects[0].language, subjects[0].date
-    fields = load_farm_plan(subjects[0].field.user_id, language).fields
-    due_fields = [field for field in fields if field.is_watered_today and field.date == day]
     subject_by_field_id = {subject.field.id: subject for subject in subjects}
+    fields = [build_farm_field(states[field_id], language) for field_id in subject_by_field_id]
+    fields.sort(key=get_order_key)
+    due_fields = [field for field in fields if field.is_watered_today and field.date == day]
     first = next(iter(due_fields), None)
-    # The first field has no subject when its reminder has already been sent.
-    if first is None or first.text is None or first.field_id not in subject_by_field_id:
+    if first is None or first.text is None:
         return None
     lines = (
         first.text.status,
@@ -26,7 +31,7 @@ def render_watering_reminder(subjects: Sequence[AlertSubject]) -> Notification |
     )
     return Notification(
         AlertText(f"{first.text.headline} · {first.name}", "\n".join(filter(None, lines))),
-        [subject for field in due_fields if (subject := subject_by_field_id.get(field.field_id))],
+        [subject_by_field_id[field.field_id] for field in due_fields],
     )
 
 
@@ -34,4 +39,6 @@ def render_watering_reminders(subjects: Sequence[AlertSubject]) -> list[Notifica
     subjects_by_phone = defaultdict(list)
     for subject in subjects:
         subjects_by_phone[subject.push_token, subject.date].append(subject)
-    return list(filter(None, map(render_watering_reminder, subjects_by_phone.values())))
+    states = load_field_states([subject.field for subject in subjects])
+    reminders = (render_watering_reminder(items, states) for items in subjects_by_phone.values())
+    return [reminder for reminder in reminders if reminder]

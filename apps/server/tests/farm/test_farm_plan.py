@@ -6,6 +6,7 @@ import pytest
 from neerbhoomi.advice.farm_plan import load_farm_plan
 from neerbhoomi.advice.farm_wording import render_farm_order
 from neerbhoomi.localization import Language
+from neerbhoomi_dev.builders import seed_weather
 from neerbhoomi_dev.scenarios.farm import create_farm
 
 
@@ -72,6 +73,16 @@ def test_colliding_field_starts_before_it_is_due(user, get_today):
     today = get_today(create_farm(user, [14, 14, 14, 14])[0])
 
     assert (today["decision"], today["isDue"]) == ("water_today", False)
+
+
+def test_early_watering_has_no_rain_question(user, get_plan):
+    fields = create_farm(user, [18, 18, 18])
+    for field in fields:
+        seed_weather(field, {-1: {"rain_mm": 35}}, et0_mm=4.9)
+
+    advice = [get_plan(field)["advice"] for field in fields]
+
+    assert [item["question"] for item in advice if item["days"][0]["watering"]] == [None]
 
 
 def test_early_watering_continues_on_the_next_day(client, user, get_today, time_machine):

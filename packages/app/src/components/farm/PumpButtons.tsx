@@ -2,12 +2,19 @@ import { useTranslation } from "react-i18next";
 import { useFarmPlan } from "../../hooks/farm/useFarmPlan";
 import { usePumpActions } from "../../hooks/farm/usePumpActions";
 import { usePumpTimers } from "../../hooks/farm/usePumpTimers";
-import { findSource, listRuns } from "../../services/farm/farmPlan";
+import { getCurrentTime } from "../../services/clock";
+import { findSource, listRuns, selectRunDate } from "../../services/farm/farmPlan";
 import type { PlannedRun } from "../../services/farm/pumpTimer";
 import { ActionRow } from "./ActionRow";
 
+interface PumpButtonsProps {
+  run: PlannedRun;
+  startTime: string | null | undefined;
+  onLog: () => void;
+}
+
 /** Times the advised `run`, or logs one that is over. */
-export function PumpButtons({ run, onLog }: { run: PlannedRun; onLog: () => void }) {
+export function PumpButtons({ run, startTime, onLog }: PumpButtonsProps) {
   const { t } = useTranslation(["farm", "irrigation"]);
   const { plan } = useFarmPlan();
   const { timers } = usePumpTimers();
@@ -15,6 +22,12 @@ export function PumpButtons({ run, onLog }: { run: PlannedRun; onLog: () => void
   const source = findSource(plan, run.fieldId);
   const dayRuns = source ? listRuns(plan, run.date, source) : [];
   const nextRuns = dayRuns.slice(dayRuns.findIndex(({ fieldId }) => fieldId === run.fieldId) + 1);
+
+  function startRuns() {
+    const hour = new Date(getCurrentTime()).getHours();
+    const date = selectRunDate(run.date, hour, startTime);
+    startTimer([run, ...nextRuns].map((item) => ({ ...item, date })));
+  }
 
   return (
     <ActionRow
@@ -24,7 +37,7 @@ export function PumpButtons({ run, onLog }: { run: PlannedRun; onLog: () => void
           icon: "play",
           variant: "onWaterGradient",
           isDisabled: timers.some(({ fieldId }) => source?.details.fieldIds.includes(fieldId)),
-          onPress: () => startTimer([run, ...nextRuns]),
+          onPress: startRuns,
         },
         {
           label: t("irrigation:actions.markIrrigated"),

@@ -4,9 +4,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { useLogActions } from "../../hooks/irrigation/useLogActions";
+import { useNow } from "../../hooks/useNow";
 import type { Field } from "../../services/fields/field";
 import { assumesStandingWater } from "../../services/irrigation/planDetails";
-import type { PlanView } from "../../services/irrigation/planView";
+import { selectLoggedDay, type PlanView } from "../../services/irrigation/planView";
 import { suggestWatering } from "../../services/irrigation/wateringForm";
 import { PumpButtons } from "../farm/PumpButtons";
 import { SowingActions } from "../rainfed/SowingActions";
@@ -28,6 +29,7 @@ export function AdviceActions(props: AdviceActionsProps) {
   const { field, view } = props;
   const { addWatering } = useLogActions(field.id);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const hour = new Date(useNow()).getHours();
   const closeSheet = () => setSheetName(null);
   if (view.day.sowing) return <SowingActions field={field} view={view} />;
   return (
@@ -39,7 +41,11 @@ export function AdviceActions(props: AdviceActionsProps) {
         watering={
           view.queuedChange
             ? { date: view.day.date }
-            : suggestWatering(view.day, view.delivery, field.irrigationType === "drip")
+            : suggestWatering(
+                selectLoggedDay(view, hour),
+                view.delivery,
+                field.irrigationType === "drip",
+              )
         }
         isOpen={sheetName === "watering"}
         onClose={closeSheet}
@@ -114,6 +120,7 @@ function ActionButtons({
       {runMinutes !== null && (
         <PumpButtons
           run={{ fieldId: field.id, date: day.date, minutes: runMinutes }}
+          startTime={day.watering?.startTime}
           onLog={() => openSheet("watering")}
         />
       )}

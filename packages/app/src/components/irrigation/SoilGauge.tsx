@@ -24,7 +24,7 @@ export function SoilGauge({ fieldId, view }: { fieldId: string; view: PlanView }
   // Between a watering's delivery and the new plan, the gauge keeps its estimate.
   const isAwaitingPlan = view.queuedChange !== null && waterings.length === 0;
   const targetPct = estimateWaterLeft(view, waterings);
-  const levelPct = useSharedValue(targetPct);
+  const levelPct = useSharedValue(view.day.waterLeftPct);
 
   useEffect(() => {
     // withTiming follows the reduce-motion setting.

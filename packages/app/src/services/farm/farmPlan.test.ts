@@ -2,7 +2,7 @@ import { QueryClient } from "@tanstack/react-query";
 import { expect, test } from "vitest";
 import { buildField } from "../fields/testBuilders";
 import { buildItem } from "../queue/testBuilders";
-import { listRunSpans, orderFields } from "./farmPlan";
+import { listRunSpans, orderFields, selectRunDate } from "./farmPlan";
 import { placeLabels } from "./mapLabels";
 import { changesPumpTurns } from "./sharedPumpQueries";
 import { buildFarmPlan, PLAN_DATE } from "./testBuilders";
@@ -75,4 +75,12 @@ test("a label moves above its field or is dropped where others cover it", () => 
     { x: 120, y: 65 },
     null,
   ]);
+});
+
+test.each([
+  [6, "22:00:00", "2027-01-08"],
+  [23, "22:00:00", PLAN_DATE],
+  [6, "05:00:00", PLAN_DATE],
+])("a run logged at hour %i with power from %s belongs to %s", (hour, startTime, expected) => {
+  expect(selectRunDate(PLAN_DATE, hour, startTime)).toBe(expected);
 });

@@ -1,11 +1,13 @@
 import type { Schemas } from "@neerbhoomi/api";
-import { countDaysBetween } from "../calendarDates";
+import { addCalendarDays, countDaysBetween } from "../calendarDates";
 import { measureDistance, type Position } from "../geometry/plane";
 
 export type FarmPlan = Schemas["FarmPlanResponse"];
 export type WaterSource = Schemas["FarmWaterSource"];
 
 export const WEEK_DAY_COUNT = 7;
+/** Until this hour, a farmer with power at night means the night that is ending or just over. */
+const NIGHT_LOG_END_HOUR = 10;
 /** One shower usually covers fields this close to each other. */
 const NEIGHBOUR_DISTANCE_M = 2_000;
 
@@ -23,6 +25,20 @@ export function findSource(plan: FarmPlan | undefined, fieldId: string): WaterSo
 /** `time` is "HH:MM:SS". */
 export function isNightTime(time: string | null | undefined): boolean {
   return time != null && (time >= "18" || time < "04");
+}
+
+/**
+ * Returns the date under which to log a run at `hour` on `date`. Power at night belongs to the date
+ * of its evening: under the morning's date, the run would use up the coming night's power.
+ */
+export function selectRunDate(
+  date: string,
+  hour: number,
+  powerStartTime: string | null | undefined,
+): string {
+  return isNightTime(powerStartTime) && hour < NIGHT_LOG_END_HOUR
+    ? addCalendarDays(date, -1)
+    : date;
 }
 
 /** Returns the runs of `date` in the order in which they start. */

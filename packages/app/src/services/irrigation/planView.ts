@@ -1,6 +1,7 @@
 import type { Schemas } from "@neerbhoomi/api";
 import type { TFunction } from "i18next";
 import type { Formatters } from "../../i18n/formatters";
+import { selectRunDate } from "../farm/farmPlan";
 import type { Field } from "../fields/field";
 import type { AdviceStatus } from "../queue/writeDeclaration";
 import { listFollowedDays } from "./adviceStatus";
@@ -51,6 +52,13 @@ export function selectPlanView(
     question: null,
     queuedChange: status === "watered" ? "watering" : "correction",
   };
+}
+
+/** Returns the day whose watering a farmer means who logs one at `hour`. */
+export function selectLoggedDay({ advice, day }: PlanView, hour: number): AdviceDay {
+  const date = selectRunDate(day.date, hour, day.watering?.startTime);
+  if (date === day.date) return day;
+  return advice.days.find((item) => item.date === date && item.watering) ?? { ...day, date };
 }
 
 export function isInSeason({ decision, stage }: AdviceDay): boolean {
