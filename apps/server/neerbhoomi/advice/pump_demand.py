@@ -30,7 +30,8 @@ def build_demand_day(scheduler: Scheduler, day: DecidedDay, net_mm_per_minute: f
     depth_mm = scheduler.compute_depth(history, forecast)
     # Serving the highest cost per minute first gives the least total cost (Smith's rule).
     loss = scheduler.rules.estimate_delay_loss(history[-1]) * scheduler.system.area_ha
-    delay_cost = loss / (depth_mm / net_mm_per_minute)
+    # Rounded, so that floating-point noise does not reorder equal fields from day to day.
+    delay_cost = round(loss / (depth_mm / net_mm_per_minute), 10)
     return DemandDay(convert_to_minutes(depth_mm, net_mm_per_minute), is_due, delay_cost)
 
 

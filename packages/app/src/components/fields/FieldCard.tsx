@@ -88,7 +88,7 @@ export function FieldCard({ field, onPress }: FieldCardProps) {
         {describeImage()}
       </Text>
       <View style={styles.badges}>
-        {turn.tone !== "neutral" && turn.kind !== "needsRain" && (
+        {turn.tone !== "neutral" && field.irrigationType !== "rainfed" && (
           <Badge icon="water" tone={turn.tone} label={turn.label} />
         )}
         {listFieldStatuses(field, today, adviceStatus).map((key) => (

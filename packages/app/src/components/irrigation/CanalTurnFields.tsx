@@ -46,7 +46,7 @@ export function CanalTurnFields({ today, value, onChange }: CanalTurnFieldsProps
             value={canalIntervalDays}
             min={MIN_INTERVAL_DAYS}
             max={MAX_INTERVAL_DAYS}
-            formatValue={(count) => t("sources.days", { count })}
+            formatValue={(count) => t("setup.days", { count })}
             onChange={(days) => onChange({ canalWeekdays, canalIntervalDays: days, canalTurnDate })}
           />
           <DateField

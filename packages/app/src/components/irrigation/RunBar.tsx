@@ -60,6 +60,7 @@ const styles = StyleSheet.create((theme) => ({
   captions: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignItems: "baseline",
     justifyContent: "space-between",
     columnGap: 8,
   },

@@ -12,6 +12,7 @@ import { findSource, isNightTime, listRuns, WEEK_DAY_COUNT, type FarmPlan } from
 export type WaterTurn =
   | { kind: "pumpOn" | "today" | "tonight" | "tomorrow" | "waiting" | "question" | "watered" }
   | { kind: "needsRain" | "noNeed" | "notSown" | "ripe" | "empty" | "pending" }
+  | { kind: "waitToSow" | "sow" }
   | { kind: "weekday"; date: string }
   | { kind: "later"; dayCount: number };
 
@@ -55,13 +56,15 @@ export function selectWaterTurn(field: Field, options: TurnOptions): WaterTurn {
   if (nextIrrigationDate) return selectDatedTurn(field, nextIrrigationDate, options);
   if (!entry?.decision) return { kind: "pending" };
   if (entry.decision === "not_sown") return { kind: "notSown" };
+  if (entry.decision === "wait_to_sow") return { kind: "waitToSow" };
+  if (entry.decision === "sow") return { kind: "sow" };
   const isWaiting = entry.decision.startsWith("wait_for_") || entry.decision === "save_water";
   return { kind: isWaiting ? "waiting" : "noNeed" };
 }
 
 export function getTurnTone({ kind }: WaterTurn): "water" | "warning" | "neutral" {
   if (["pumpOn", "today", "tonight", "tomorrow", "weekday"].includes(kind)) return "water";
-  return ["waiting", "question", "needsRain"].includes(kind) ? "warning" : "neutral";
+  return ["waiting", "question", "needsRain", "waitToSow"].includes(kind) ? "warning" : "neutral";
 }
 
 export function describeTurn(turn: WaterTurn, t: TFunction<"farm">, format: Formatters): string {
