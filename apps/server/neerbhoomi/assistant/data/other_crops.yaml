@@ -1,4 +1,4 @@
-# Crops that are recognized by name although the knowledge base has nothing on them.
+# Crops that are recognized by name although they have no guide. Some have crop facts.
 - code: apple
   name: {en: apple, hi: सेब, ta: ஆப்பிள்}
   aliases: [seb]
@@ -62,7 +62,7 @@
   aliases: [sem, dolichos, avarai]
 - code: sponge_gourd
   name: {en: sponge gourd, hi: गिलकी, ta: நுரைப்பீர்க்கு}
-  aliases: [gilki, nenua, नेनुआ]
+  aliases: [gilki, galka, nenua, नेनुआ]
 - code: ash_gourd
   name: {en: ash gourd, hi: पेठा, ta: சாம்பல் பூசணி}
   aliases: [petha]
@@ -71,7 +71,7 @@
   aliases: [shalgam]
 - code: yam
   name: {en: yam, hi: जिमीकंद, ta: சேனைக்கிழங்கு}
-  aliases: [suran, सूरन]
+  aliases: [suran, elephant foot yam, கருணைக்கிழங்கு, सूरन]
 - code: napier
   name: {en: napier grass, hi: नेपियर घास, ta: கம்பு நேப்பியர்}
   aliases: [napier]
@@ -124,3 +124,36 @@
   name: {en: broccoli, hi: ब्रोकली, ta: ப்ரோக்கோலி}
 - code: eucalyptus
   name: {en: eucalyptus, hi: यूकेलिप्टस, ta: யூகலிப்டஸ்}
+- code: round_gourd
+  name: {en: tinda, hi: टिंडा सब्ज़ी, ta: டிண்டா}
+  aliases: [round gourd, round melon]
+- code: lucerne
+  name: {en: lucerne, hi: रिजका, ta: குதிரைமசால்}
+  aliases: [alfalfa, rijka, rajka, lucern]
+- code: oats
+  name: {en: oats, hi: जई, ta: ஓட்ஸ்}
+  aliases: [oat]
+- code: mushroom
+  name: {en: mushroom, hi: मशरूम, ta: காளான்}
+  aliases: [mashroom, mushrum, masroom, khumbi, kalan]
+- code: aloe_vera
+  name: {en: aloe vera, hi: एलोवेरा, ta: கற்றாழை}
+  aliases: [alovera, alo vera, gwarpatha, ग्वारपाठा]
+- code: ashwagandha
+  name: {en: ashwagandha, hi: अश्वगंधा, ta: அஸ்வகந்தா}
+  aliases: [aswagandha, asgandh]
+- code: teak
+  name: {en: teak, hi: सागवान, ta: தேக்கு மரம்}
+  aliases: [sagwan, sagon, सागौन]
+- code: bamboo
+  name: {en: bamboo, hi: बांस, ta: மூங்கில்}
+- code: apricot
+  name: {en: apricot, hi: खुबानी, ta: ஆப்ரிகாட்}
+  aliases: [khubani]
+- code: gladiolus
+  name: {en: gladiolus, hi: ग्लैडियोलस, ta: கிளாடியோலஸ்}
+- code: hibiscus
+  name: {en: hibiscus, hi: गुड़हल, ta: செம்பருத்தி}
+  aliases: [gudhal]
+- code: nutmeg
+  name: {en: nutmeg, hi: जायफल, ta: ஜாதிக்காய்}

@@ -103,6 +103,21 @@
   publisher: Press Information Bureau
   url: https://github.com/herbariumlabs/vocalpipe/tree/HEAD/datasets
 
+- code: natural_farming_module
+  title: Natural farming awareness module for Krishi Sakhis
+  publisher: Ministry of Agriculture and Farmers Welfare
+- code: midh_guidelines
+  title: Horticulture mission operational guidelines, 2025
+  publisher: Ministry of Agriculture and Farmers Welfare
+- code: aif_guidelines
+  title: Agriculture Infrastructure Fund guidelines
+  publisher: Ministry of Agriculture and Farmers Welfare
+- code: fpo_guidelines
+  title: Farmer producer organization scheme guidelines
+  publisher: Ministry of Agriculture and Farmers Welfare
+- code: pmfme_questions
+  title: PMFME frequently asked questions
+  publisher: Ministry of Food Processing Industries
 - code: msp_kharif_2026
   title: Support prices for kharif crops, marketing season 2026-27
   publisher: Press Information Bureau

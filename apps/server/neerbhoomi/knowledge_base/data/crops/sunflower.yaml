@@ -15,9 +15,9 @@
       - {stage: sowing, day: 0, n: 30, p2o5: 60, k2o: 30}
       - {stage: budding, day: 30, n: 30}
     advice: &nutrient_advice
-      en: For better seed filling spray borax at 2 grams a litre on the heads as they open.
-      hi: अच्छे दाने भरने के लिए फूल खुलते समय 2 ग्राम प्रति लीटर बोरेक्स छिड़कें।
-      ta: விதை நன்கு பிடிக்க, பூ மலரும்போது லிட்டருக்கு 2 கிராம் போராக்ஸ் தெளியுங்கள்.
+      en: For better seed filling spray borax at 30 grams per 15-litre tank on the heads as they open.
+      hi: अच्छे दाने भरने के लिए फूल खुलते समय 15 लीटर की टंकी में 30 ग्राम बोरेक्स छिड़कें।
+      ta: விதை நன்கு பிடிக்க, பூ மலரும்போது 15 லிட்டர் டேங்குக்கு 30 கிராம் போராக்ஸ் தெளியுங்கள்.
   regional_nutrients:
     - regions: [tamil_nadu]
       unit: kg_per_hectare

@@ -45,9 +45,9 @@
     ta: பதிவு பெற்ற நாற்றங்காலில் நல்ல கன்றுகளை வாங்கி, ஒவ்வொரு குழியிலும் மக்கிய எருவும் டிரைக்கோடெர்மாவும் கலந்து நடுங்கள்.
 - code: grow_cereal
   text:
-    en: For more tillers give each urea dose on time in moist, weed-free soil, and for fuller grain spray potassium nitrate at 10 grams a litre when the ears form.
-    hi: ज़्यादा कल्लों के लिए यूरिया समय पर, नम और साफ खेत में डालें, और मोटे दाने के लिए बाली बनते समय 10 ग्राम प्रति लीटर पोटैशियम नाइट्रेट छिड़कें।
-    ta: அதிக தூருக்கு களையில்லாத ஈர மண்ணில் நேரத்தில் யூரியா இடுங்கள்; மணி நன்கு பிடிக்க கதிர் உருவாகும்போது லிட்டருக்கு 10 கிராம் பொட்டாசியம் நைட்ரேட் தெளியுங்கள்.
+    en: For more tillers give each urea dose on time in moist, weed-free soil, and for fuller grain spray potassium nitrate at 150 grams per 15-litre tank when the ears form.
+    hi: ज़्यादा कल्लों के लिए यूरिया समय पर, नम और साफ खेत में डालें, और मोटे दाने के लिए बाली बनते समय 15 लीटर की टंकी में 150 ग्राम पोटैशियम नाइट्रेट छिड़कें।
+    ta: அதிக தூருக்கு களையில்லாத ஈர மண்ணில் நேரத்தில் யூரியா இடுங்கள்; மணி நன்கு பிடிக்க கதிர் உருவாகும்போது 15 லிட்டர் டேங்குக்கு 150 கிராம் பொட்டாசியம் நைட்ரேட் தெளியுங்கள்.
 - code: grow_thinning
   text:
     en: Thin to one strong plant a hill, keep the first month free of weeds and give each urea dose on moist soil.
@@ -55,9 +55,9 @@
     ta: குத்துக்கு ஒரு நல்ல செடி மட்டும் விட்டு, முதல் மாதம் களையின்றி வைத்து, ஈர மண்ணில் யூரியா இடுங்கள்.
 - code: grow_pulse
   text:
-    en: For more pods spray strained DAP solution at 20 grams a litre in the evening when flowering starts and 15 days later; extra urea only makes leaves.
-    hi: ज़्यादा फलियों के लिए फूल शुरू होने पर और 15 दिन बाद शाम को 20 ग्राम प्रति लीटर डीएपी का छना घोल छिड़कें; ज़्यादा यूरिया से सिर्फ पत्ते बढ़ते हैं।
-    ta: அதிக காய்க்கு, பூக்கத் தொடங்கும்போதும் 15 நாள் கழித்தும் லிட்டருக்கு 20 கிராம் டிஏபி கரைசலை வடிகட்டி மாலையில் தெளியுங்கள்; அதிக யூரியா இலையை மட்டுமே வளர்க்கும்.
+    en: For more pods spray strained DAP solution at 300 grams per 15-litre tank in the evening when flowering starts and 15 days later; extra urea only makes leaves.
+    hi: ज़्यादा फलियों के लिए फूल शुरू होने पर और 15 दिन बाद शाम को 15 लीटर की टंकी में 300 ग्राम डीएपी का छना घोल छिड़कें; ज़्यादा यूरिया से सिर्फ पत्ते बढ़ते हैं।
+    ta: அதிக காய்க்கு, பூக்கத் தொடங்கும்போதும் 15 நாள் கழித்தும் 15 லிட்டர் டேங்குக்கு 300 கிராம் டிஏபி கரைசலை வடிகட்டி மாலையில் தெளியுங்கள்; அதிக யூரியா இலையை மட்டுமே வளர்க்கும்.
 - code: grow_groundnut
   text:
     en: For full pods apply gypsum and earth up at about 45 days, then keep the soil moist and do not disturb it.
@@ -70,9 +70,9 @@
     ta: மூன்று வாரத்தில் பயிர் கலைத்து, கந்தகம் இட்டு, தேனீக்களைக் காக்க பூக்கும்போது மருந்து தெளிப்பதைத் தவிருங்கள்.
 - code: grow_cotton
   text:
-    en: For more and bigger bolls spray potassium nitrate at 20 grams a litre weekly, up to four times from the start of flowering.
-    hi: ज़्यादा और बड़े टिंडों के लिए फूल शुरू होने से हर हफ्ते, चार बार तक, 20 ग्राम प्रति लीटर पोटैशियम नाइट्रेट छिड़कें।
-    ta: அதிக, பெரிய காய்களுக்குப் பூக்கத் தொடங்கியதும் வாரம் ஒருமுறை, நான்கு முறை வரை, லிட்டருக்கு 20 கிராம் பொட்டாசியம் நைட்ரேட் தெளியுங்கள்.
+    en: For more and bigger bolls spray potassium nitrate at 300 grams per 15-litre tank weekly, up to four times from the start of flowering.
+    hi: ज़्यादा और बड़े टिंडों के लिए फूल शुरू होने से हर हफ्ते, चार बार तक, 15 लीटर की टंकी में 300 ग्राम पोटैशियम नाइट्रेट छिड़कें।
+    ta: அதிக, பெரிய காய்களுக்குப் பூக்கத் தொடங்கியதும் வாரம் ஒருமுறை, நான்கு முறை வரை, 15 லிட்டர் டேங்குக்கு 300 கிராம் பொட்டாசியம் நைட்ரேட் தெளியுங்கள்.
 - code: grow_sugarcane
   text:
     en: For thick cane fill the gaps early, finish the urea by earthing up, mulch with trash and tie the canes before they lodge.
@@ -80,14 +80,14 @@
     ta: கரும்பு பருக்க, போக்கிடங்களை நிரப்பி, மண் அணைப்பதற்குள் யூரியாவை முடித்து, சோகை மூடாக்கு இட்டு, சாயும் முன் விட்டம் கட்டுங்கள்.
 - code: grow_tuber
   text:
-    en: For size keep the moisture even, stop urea once swelling starts, and spray potassium sulphate at 10 grams a litre.
-    hi: बड़े कंद के लिए नमी एक जैसी रखें, कंद फूलने लगे तो यूरिया बंद करें और 10 ग्राम प्रति लीटर पोटैशियम सल्फेट छिड़कें।
-    ta: கிழங்கு பெருக்க, சீரான ஈரம் வைத்து, பெருக்கத் தொடங்கியதும் யூரியாவை நிறுத்தி, லிட்டருக்கு 10 கிராம் பொட்டாசியம் சல்பேட் தெளியுங்கள்.
+    en: For size keep the moisture even, stop urea once swelling starts, and spray potassium sulphate at 150 grams per 15-litre tank.
+    hi: बड़े कंद के लिए नमी एक जैसी रखें, कंद फूलने लगे तो यूरिया बंद करें और 15 लीटर की टंकी में 150 ग्राम पोटैशियम सल्फेट छिड़कें।
+    ta: கிழங்கு பெருக்க, சீரான ஈரம் வைத்து, பெருக்கத் தொடங்கியதும் யூரியாவை நிறுத்தி, 15 லிட்டர் டேங்குக்கு 150 கிராம் பொட்டாசியம் சல்பேட் தெளியுங்கள்.
 - code: grow_vegetable
   text:
-    en: Keep the moisture even, and if growth is weak spray a balanced water-soluble NPK at 5 grams a litre in the evening.
-    hi: नमी एक जैसी रखें, और बढ़वार कमज़ोर हो तो शाम को 5 ग्राम प्रति लीटर घुलनशील संतुलित एनपीके छिड़कें।
-    ta: சீரான ஈரம் வைத்து, வளர்ச்சி குறைவாக இருந்தால் நீரில் கரையும் சமச்சீர் என்பிகே உரத்தை லிட்டருக்கு 5 கிராம் மாலையில் தெளியுங்கள்.
+    en: Keep the moisture even, and if growth is weak spray 19-19-19 at 75 grams per 15-litre tank in the evening.
+    hi: नमी एक जैसी रखें, और बढ़वार कमज़ोर हो तो शाम को 15 लीटर की टंकी में 75 ग्राम 19-19-19 छिड़कें।
+    ta: சீரான ஈரம் வைத்து, வளர்ச்சி குறைவாக இருந்தால் 19-19-19 உரத்தை 15 லிட்டர் டேங்குக்கு 75 கிராம் மாலையில் தெளியுங்கள்.
 - code: grow_banana
   text:
     en: For a heavy bunch remove side suckers monthly, cut off the male bud after the last hand opens, and prop the plant.

@@ -48,6 +48,55 @@
         en: One instalment is paid in each of April to July, August to November and December to March. The government announces the exact day on the PM-KISAN website, and I do not have it.
         hi: अप्रैल से जुलाई, अगस्त से नवंबर और दिसंबर से मार्च के बीच एक-एक किस्त आती है। पक्की तारीख सरकार पीएम किसान की वेबसाइट पर बताती है, वह मेरे पास नहीं है।
         ta: ஏப்ரல் முதல் ஜூலை, ஆகஸ்ட் முதல் நவம்பர், டிசம்பர் முதல் மார்ச் என ஒவ்வொரு காலத்திலும் ஒரு தவணை வரும். சரியான தேதியை அரசு பிஎம் கிசான் இணையதளத்தில் அறிவிக்கும்; அது என்னிடம் இல்லை.
+    - code: aadhaar_link
+      name: {en: linking Aadhaar to the bank, hi: बैंक से आधार जोड़ना, ta: வங்கியுடன் ஆதார் இணைப்பு}
+      aliases: [aadhaar seeding, aadhar seeding, adhar seeding, bank seeding, aadhaar link, aadhar link, npci, आधार सीडिंग, आधार लिंक, एनपीसीआई, ஆதார் இணைப்பு]
+      answer:
+        en: Ask your bank to link your account to Aadhaar for government payments, which it calls NPCI seeding. A new India Post Payments Bank account also works.
+        hi: बैंक से कहें कि सरकारी भुगतान के लिए खाता आधार से जोड़ दे; इसे एनपीसीआई सीडिंग कहते हैं। डाकघर के पेमेंट्स बैंक में नया खाता भी चलता है।
+        ta: அரசுப் பணம் வர உங்கள் கணக்கை ஆதாருடன் இணைக்க, வங்கியில் என்பிசிஐ இணைப்பு கேளுங்கள். அஞ்சலக பேமெண்ட்ஸ் வங்கியில் புதிய கணக்கும் தொடங்கலாம்.
+    - code: land_verification
+      name: {en: land verification, hi: भूमि सत्यापन, ta: நிலச் சரிபார்ப்பு}
+      aliases: [land seeding, bhulekh ankan, लैंड सीडिंग, भूलेख अंकन]
+      answer:
+        en: If your status shows land seeding as No, take your land record and Aadhaar to the village revenue officer or the agriculture office. Payments resume after they verify it.
+        hi: स्टेटस में लैंड सीडिंग नहीं दिखे तो खतौनी और आधार लेकर पटवारी, लेखपाल या कृषि कार्यालय जाएं। सत्यापन के बाद किस्त फिर आने लगती है।
+        ta: நில இணைப்பு இல்லை என்று காட்டினால், பட்டா, ஆதாருடன் கிராம நிர்வாக அலுவலர் அல்லது வேளாண் அலுவலகத்தை அணுகுங்கள். சரிபார்த்த பின் தவணை மீண்டும் வரும்.
+    - code: pending_approval
+      name: {en: pending approval, hi: मंज़ूरी बाकी, ta: ஒப்புதல் நிலுவை}
+      aliases: [pending district, pending state, pending level, registration pending, application rejected, registration rejected, पेंडिंग, रिजेक्ट, நிராகரிப்பு]
+      answer:
+        en: A new PM-KISAN registration must be approved by the block, district and state. If it is stuck or rejected, take your Aadhaar, land record and passbook to the agriculture office.
+        hi: पीएम किसान का नया पंजीकरण ब्लॉक, ज़िले और राज्य से मंज़ूर होता है। अटका या रद्द हो तो आधार, खतौनी और पासबुक लेकर कृषि कार्यालय जाएं।
+        ta: புதிய பிஎம் கிசான் பதிவுக்கு வட்டார, மாவட்ட, மாநில ஒப்புதல் தேவை. தாமதமானாலோ நிராகரிக்கப்பட்டாலோ ஆதார், பட்டா, வங்கிப் புத்தகத்துடன் வேளாண் அலுவலகம் செல்லுங்கள்.
+    - code: registration_number
+      name: {en: registration number, hi: पंजीकरण संख्या, ta: பதிவு எண்}
+      aliases: [registration id, रजिस्ट्रेशन नंबर]
+      answer:
+        en: On the PM-KISAN website, open Know Your Status and choose Know Your Registration Number. Enter your Aadhaar or mobile number and the OTP that you receive.
+        hi: पीएम किसान की वेबसाइट पर नो योर स्टेटस खोलकर नो योर रजिस्ट्रेशन नंबर चुनें। आधार या मोबाइल नंबर और आया हुआ ओटीपी डालें।
+        ta: பிஎம் கிசான் இணையதளத்தில் நிலை அறியும் பக்கத்தில், பதிவு எண்ணை அறிக என்பதைத் தேர்ந்தெடுங்கள். ஆதார் அல்லது கைபேசி எண்ணையும், வரும் ஓடிபியையும் உள்ளிடுங்கள்.
+    - code: bank_account
+      name: {en: changing the bank account, hi: बैंक खाता बदलना, ta: வங்கிக் கணக்கு மாற்றம்}
+      aliases: [change account, wrong account, account correction, update account, khata badalna, गलत खाता, दूसरे खाते]
+      answer:
+        en: PM-KISAN pays into the account most recently linked to your Aadhaar for government payments. To change it, ask the bank that you prefer to make that link.
+        hi: पीएम किसान का पैसा उस खाते में जाता है जो सरकारी भुगतान के लिए सबसे बाद में आधार से जुड़ा। बदलना हो तो अपनी पसंद के बैंक में आधार सीडिंग कराएं।
+        ta: அரசுப் பணத்துக்காகக் கடைசியாக ஆதாருடன் இணைத்த கணக்குக்கே பிஎம் கிசான் பணம் போகும். மாற்ற, நீங்கள் விரும்பும் வங்கியில் அந்த இணைப்பைச் செய்யுங்கள்.
+    - code: inheritance
+      name: {en: after the holder dies, hi: लाभार्थी की मृत्यु, ta: பயனாளி இறப்பு}
+      aliases: [death, died, heir, inherited, virasat, मृत्यु, वरासत, வாரிசு]
+      answer:
+        en: PM-KISAN does not pass on by itself, so report the death to the agriculture office. Once the land is in their name, the heirs can register afresh.
+        hi: पीएम किसान अपने आप वारिस को नहीं मिलता, इसलिए मृत्यु की सूचना कृषि कार्यालय को दें। ज़मीन नाम होने के बाद वारिस नया पंजीकरण करा सकते हैं।
+        ta: பிஎம் கிசான் தானாக வாரிசுக்கு மாறாது; இறப்பை வேளாண் அலுவலகத்தில் தெரிவியுங்கள். பட்டா மாறிய பின் வாரிசுகள் புதிதாகப் பதியலாம்.
+    - code: refund
+      name: {en: returning payments, hi: पैसा लौटाना, ta: பணத்தைத் திருப்புதல்}
+      aliases: [refund, surrender, recovery notice, सरेंडर, वसूली]
+      answer:
+        en: If you do not qualify, surrender the benefit and refund it on the PM-KISAN website. If you were removed by mistake, appeal at the district agriculture office.
+        hi: आप पात्र नहीं हैं तो पीएम किसान की वेबसाइट पर लाभ छोड़ें और पैसा लौटाएं। नाम गलती से कटा हो तो ज़िला कृषि कार्यालय में अपील करें।
+        ta: தகுதி இல்லையெனில் பிஎம் கிசான் இணையதளத்தில் விலகி, பணத்தைத் திருப்பிச் செலுத்துங்கள். தவறாக நீக்கப்பட்டிருந்தால் மாவட்ட வேளாண் அலுவலகத்தில் முறையிடுங்கள்.
     - code: correction
       name: {en: correcting details, hi: जानकारी में सुधार, ta: விவரத் திருத்தம்}
       aliases: [correction, change mobile number, update mobile, wrong name, change bank account, सुधार, नाम गलत, नंबर बदल, sudhar, naam galat, திருத்தம், பெயர் மாற்றம்]
@@ -86,6 +135,20 @@
         en: Report damage from hail, flooding or rain after harvest within 72 hours on 14447, in the Crop Insurance app or at your bank, and keep photographs. If you are not insured, ask the village revenue officer to record it for disaster relief.
         hi: ओले, जलभराव या कटाई के बाद बारिश से हुए नुकसान की सूचना 72 घंटे में 14447, क्रॉप इंश्योरेंस ऐप या बैंक को दें और फोटो रखें। बीमा न हो तो आपदा राहत के लिए पटवारी से नुकसान दर्ज कराएं।
         ta: ஆலங்கட்டி, வெள்ளம், அறுவடைக்குப் பிந்தைய மழைச் சேதத்தை 72 மணி நேரத்துக்குள் 14447 எண், காப்பீட்டுச் செயலி அல்லது வங்கியில் தெரிவித்து, படம் எடுத்து வையுங்கள். காப்பீடு இல்லையென்றால் நிவாரணத்துக்குக் கிராம நிர்வாக அலுவலரிடம் பதிவு செய்யுங்கள்.
+    - code: enrolment_deadline
+      name: {en: last date to enrol, hi: बीमा की आखिरी तारीख, ta: காப்பீட்டுக் கடைசி நாள்}
+      aliases: [insurance last date, bima last date, pmfby last date, बीमा अंतिम तिथि, காப்பீடு கடைசி தேதி]
+      answer:
+        en: Crop insurance usually closes on 31 July for kharif and 31 December for rabi. Some states and crops close earlier, so confirm your date on 14447.
+        hi: फसल बीमा आम तौर पर खरीफ में 31 जुलाई और रबी में 31 दिसंबर को बंद होता है। कुछ राज्यों और फसलों में पहले, इसलिए तारीख 14447 पर पक्की करें।
+        ta: பயிர்க் காப்பீடு பொதுவாகக் காரிஃபுக்கு ஜூலை 31, ரபிக்கு டிசம்பர் 31 அன்று முடியும். சம்பா நெல் போன்றவற்றுக்கு முன்பே முடியும் என்பதால் 14447 இல் உறுதி செய்யுங்கள்.
+    - code: rejected_claim
+      name: {en: a rejected claim, hi: दावा खारिज, ta: இழப்பீடு மறுப்பு}
+      aliases: [claim rejected, claim denied, claim less, क्लेम रिजेक्ट, क्लेम कम]
+      answer:
+        en: Call 14447 with your policy number, ask for the reason and note the complaint number. If it is not settled, appeal in writing at the district agriculture office.
+        hi: पॉलिसी नंबर के साथ 14447 पर फोन करें, कारण पूछें और शिकायत संख्या लिख लें। हल न हो तो ज़िला कृषि कार्यालय में लिखित अपील करें।
+        ta: பாலிசி எண்ணுடன் 14447 ஐ அழைத்து, காரணம் கேட்டு, புகார் எண்ணைக் குறித்துக்கொள்ளுங்கள். தீராவிட்டால் மாவட்ட வேளாண் அலுவலகத்தில் எழுத்து மூலம் முறையிடுங்கள்.
     - code: claim_status
       name: {en: claim status, hi: क्लेम की स्थिति, ta: இழப்பீட்டு நிலை}
       aliases: [status, claim not received, not received, स्टेटस, नहीं मिला, नहीं आया, कब मिलेगा, nahi mila, nahi aaya, kab milega, வரவில்லை, கிடைக்கவில்லை, varala]

@@ -1,7 +1,7 @@
 - code: soil_testing
   category: fertilizer
   name: {en: soil testing, hi: मिट्टी की जांच, ta: மண் பரிசோதனை}
-  aliases: [soil test, test my soil, soil tested, soil sample, soil sampling, मिट्टी जांच, मिट्टी की जाँच, मिट्टी परीक्षण, मृदा परीक्षण, मिट्टी का नमूना, mitti ki janch, mitti jaanch, mitti parikshan, மண் மாதிரி, மண் ஆய்வு, mann parisothanai]
+  aliases: [soil test, test my soil, soil tested, soil sample, soil sampling, मिट्टी जांच, मिट्टी की जाँच, मिट्टी परीक्षण, मृदा परीक्षण, मिट्टी का नमूना, mitti ki janch, mitti jaanch, mitti parikshan, மண் மாதிரி, மண் ஆய்வு, mann parisothanai, soil analysis, soil lab, soil checking, mitti janch, mrida parikshan]
   facts:
     - text:
         en: Before adding fertilizer, take a slice of soil 15 centimetres deep from about ten spots across the field. Mix them, dry half a kilo in the shade and take it to the agriculture office or a soil laboratory.
@@ -12,6 +12,16 @@
           hi: मेड़, खाद के ढेर और पेड़ के नीचे से नमूना न लें।
           ta: வரப்பு, எருக்குவியல், மர நிழலில் மாதிரி எடுக்காதீர்கள்.
       sources: [model_written]
+    - &soil_testing_location
+      attributes: [location]
+      text:
+        en: Your block agriculture office or Krishi Vigyan Kendra takes soil samples and can tell you the nearest laboratory. The test is free under the Soil Health Card scheme.
+        hi: मिट्टी का नमूना ब्लॉक का कृषि कार्यालय या कृषि विज्ञान केंद्र लेता है और पास की प्रयोगशाला भी बताता है। मृदा स्वास्थ्य कार्ड योजना में जांच मुफ्त है।
+        ta: வட்டார வேளாண் அலுவலகம் அல்லது வேளாண் அறிவியல் நிலையத்தில் மண் மாதிரியைக் கொடுக்கலாம்; அருகிலுள்ள ஆய்வகத்தையும் சொல்வார்கள். மண்வள அட்டைத் திட்டத்தில் பரிசோதனை இலவசம்.
+      sources: [model_written]
+    - {<<: *soil_testing_location, attributes: [contact]}
+    - {<<: *soil_testing_location, attributes: [cost]}
+    - {<<: *soil_testing_location, attributes: [office]}
 
 - code: organic_manure
   category: fertilizer
@@ -31,7 +41,7 @@
 - code: vermicompost
   category: fertilizer
   name: {en: vermicompost, hi: केंचुआ खाद, ta: மண்புழு உரம்}
-  aliases: [vermi compost, vermicomposting, वर्मी कम्पोस्ट, वर्मीकम्पोस्ट, kenchua khad, மண் புழு உரம், manpuzhu uram]
+  aliases: [vermi compost, vermicomposting, वर्मी कम्पोस्ट, वर्मीकम्पोस्ट, kenchua khad, மண் புழு உரம், manpuzhu uram, vermi, earthworm, kechua khad, varmi compost, केंचुआ, மண்புழு]
   facts:
     - text:
         en: Fill a shaded bed with half-rotted dung and crop waste, add earthworms and keep it just moist for two to three months. Use 1 to 2 tonnes an acre.
@@ -53,45 +63,12 @@
 - code: biofertilizer
   category: fertilizer
   name: {en: biofertilizers, hi: जैव उर्वरक, ta: உயிர் உரம்}
-  aliases: [biofertilizer, bio fertilizer, rhizobium, azospirillum, azotobacter, phosphobacteria, psb, राइजोबियम, एजोटोबैक्टर, அசோஸ்பைரில்லம், ரைசோபியம், பாஸ்போபாக்டீரியா, uyir uram]
+  aliases: [biofertilizer, bio fertilizer, rhizobium, azospirillum, azotobacter, phosphobacteria, psb, राइजोबियम, एजोटोबैक्टर, அசோஸ்பைரில்லம், ரைசோபியம், பாஸ்போபாக்டீரியா, uyir uram, azophos, rhizobium culture, mycorrhiza, உயிர் உரங்கள், உயிர் உரமிடுதல்]
   facts:
     - text:
         en: Use Rhizobium for pulses, Azospirillum or Azotobacter for other crops, and phosphate bacteria for all. Coat 10 kg of seed with a 200 gram packet just before sowing, and do not mix it with chemicals.
         hi: दलहन में राइज़ोबियम, बाकी फसलों में एज़ोस्पिरिलम या एज़ोटोबैक्टर और सभी में पीएसबी लें। बुवाई से ठीक पहले 10 किलो बीज पर 200 ग्राम का पैकेट लगाएं और इसे रसायनों में न मिलाएं।
         ta: பயறுக்கு ரைசோபியம், மற்ற பயிருக்கு அசோஸ்பைரில்லம், எல்லாவற்றுக்கும் பாஸ்போபாக்டீரியா பயன்படுத்துங்கள். விதைக்கும் முன் 10 கிலோ விதைக்கு 200 கிராம் கலக்குங்கள்; இரசாயனங்களுடன் சேர்க்காதீர்கள்.
-      sources: [model_written]
-
-- code: nano_urea
-  category: fertilizer
-  name: {en: nano urea, hi: नैनो यूरिया, ta: நானோ யூரியா}
-  aliases: [nano dap, liquid urea, neno urea, नैनो डीएपी, नेनो यूरिया, நானோ டிஏபி]
-  facts:
-    - text:
-        en: Nano urea is sprayed on the leaves at the rate on the bottle, at tillering or branching and again before flowering. It holds very little nitrogen, so do not cut the fertilizer that you put in the soil because of it.
-        hi: नैनो यूरिया बोतल पर लिखी मात्रा में, कल्ले या शाखाएं निकलते समय और फिर फूल से पहले पत्तियों पर छिड़का जाता है। इसमें नाइट्रोजन बहुत कम होती है, इसलिए इसके भरोसे मिट्टी में दी जाने वाली खाद न घटाएं।
-        ta: நானோ யூரியாவைப் புட்டியில் உள்ள அளவில், தூர் கட்டும்போதும் பூக்கும் முன்பும் இலையில் தெளிக்கலாம். இதில் தழைச்சத்து மிகக் குறைவு, எனவே இதை நம்பி மண்ணில் இடும் உரத்தைக் குறைக்காதீர்கள்.
-      sources: [model_written]
-
-- code: foliar_feeding
-  category: fertilizer
-  name: {en: foliar feeding, hi: पत्तियों पर खाद का छिड़काव, ta: இலைவழி உரம்}
-  aliases: [foliar spray, water soluble fertilizer, 19 19 19, 0 52 34, 0 0 50, 13 0 45, npk spray, घुलनशील खाद, एनपीके स्प्रे, இலைவழி தெளிப்பு, நீரில் கரையும் உரம்]
-  facts:
-    - text:
-        en: Spray 5 to 10 grams of soluble fertilizer a litre in the evening, in about 150 litres an acre. Use a balanced grade for growth, a phosphate-rich one before flowering and a potash-rich one while grain or fruit fills.
-        hi: शाम को 5 से 10 ग्राम घुलनशील खाद प्रति लीटर, करीब 150 लीटर पानी प्रति एकड़ में छिड़कें। बढ़वार के लिए संतुलित, फूल से पहले फॉस्फोरस वाली और दाना या फल भरते समय पोटाश वाली खाद लें।
-        ta: நீரில் கரையும் உரத்தை லிட்டருக்கு 5 முதல் 10 கிராம், ஏக்கருக்கு 150 லிட்டர் நீரில் மாலையில் தெளியுங்கள். வளர்ச்சிக்குச் சமச்சீர் உரமும், பூக்கும் முன் மணிச்சத்தும், காய் பிடிக்கும்போது சாம்பல் சத்தும் கொடுங்கள்.
-      sources: [model_written]
-
-- code: micronutrients
-  category: fertilizer
-  name: {en: micronutrients, hi: सूक्ष्म पोषक तत्व, ta: நுண்ணூட்டச் சத்து}
-  aliases: [micronutrient, micro nutrient, micro nutrients, सूक्ष्म तत्व, माइक्रोन्यूट्रिएंट, நுண்ணூட்டம், நுண்ணூட்டக் கலவை, nunnoottam, sukshm poshak, suksham poshak]
-  facts:
-    - text:
-        en: 'Zinc is the one most often short: add 10 kg of 21 percent zinc sulphate an acre at sowing, apart from DAP. Add boron or iron only when a soil test or the leaves show a need.'
-        hi: 'सबसे ज़्यादा कमी जिंक की होती है: बुवाई पर प्रति एकड़ 10 किलो 21 प्रतिशत वाला जिंक सल्फेट, डीएपी से अलग डालें। बोरॉन या लोहा तभी दें जब जांच या पत्तियों में कमी दिखे।'
-        ta: 'துத்தநாகமே அதிகம் குறைகிறது: விதைக்கும்போது ஏக்கருக்கு 10 கிலோ 21 சதவீத ஜிங்க் சல்பேட்டை டிஏபியுடன் கலக்காமல் இடுங்கள். போரான், இரும்பைப் பற்றாக்குறை தெரிந்தால் மட்டும் இடுங்கள்.'
       sources: [model_written]
 
 - code: dap_substitute
@@ -119,7 +96,7 @@
 - code: natural_farming
   category: fertilizer
   name: {en: organic and natural farming, hi: जैविक और प्राकृतिक खेती, ta: இயற்கை விவசாயம்}
-  aliases: [organic farming, natural farming, jeevamrut, jeevamrit, panchagavya, जैविक खेती, प्राकृतिक खेती, जीवामृत, पंचगव्य, jaivik kheti, ஜீவாமிர்தம், பஞ்சகவ்யா, பஞ்சகவ்யம், iyarkai vivasayam]
+  aliases: [organic farming, natural farming, जैविक खेती, प्राकृतिक खेती, jaivik kheti, iyarkai vivasayam]
   facts:
     - text:
         en: Start on a small part of the farm, because yields often dip for two or three years. Feed the soil with compost, green manure and pulses in rotation, and manage pests with traps, neem and Trichoderma.
@@ -145,3 +122,49 @@
           hi: सिंगल सुपर फॉस्फेट में भी गंधक होता है, इसलिए वह डाला हो तो ज़रूरत कम रहती है। ऊसर सुधार में जिप्सम कहीं ज़्यादा लगता है और उसकी मात्रा मिट्टी की जांच से तय होती है।
           ta: சூப்பர் பாஸ்பேட்டிலும் கந்தகம் உண்டு; அதை இட்ட வயலுக்குக் குறைவாகவே தேவை. களர் நிலத்தைச் சீராக்க மிக அதிக ஜிப்சம் தேவை; அளவை மண் பரிசோதனையே முடிவு செய்யும்.
       sources: [model_written]
+
+- code: complex_fertilizer
+  category: fertilizer
+  name: {en: complex fertilizer, hi: मिश्रित खाद, ta: கூட்டு உரம்}
+  aliases: [12 32 16, 10 26 26, 20 20 0 13]
+  facts:
+    - text:
+        en: Give complex fertilizer at planting, in place of DAP. One bag of DAP has as much phosphate as 70 kg of 12-32-16, 90 kg of 10-26-26 or 115 kg of 20-20-0-13.
+        hi: मिश्रित खाद बुवाई पर डीएपी की जगह दें। एक बोरी डीएपी जितना फास्फोरस 70 किलो 12-32-16, 90 किलो 10-26-26 या 115 किलो 20-20-0-13 में होता है।
+        ta: கூட்டு உரத்தை டிஏபிக்குப் பதிலாக அடியுரமாக இடுங்கள். ஒரு மூட்டை டிஏபியின் மணிச்சத்து 70 கிலோ 12-32-16, 90 கிலோ 10-26-26 அல்லது 115 கிலோ 20-20-0-13 உரத்தில் உள்ளது.
+      sources: [model_written]
+
+- code: fertigation
+  category: fertilizer
+  name: {en: fertigation, hi: फर्टिगेशन, ta: நீர்வழி உரமிடல்}
+  aliases: [fertilizer through drip, drip fertilizer, ड्रिप से खाद, drip se khad, உரப்பாசனம், சொட்டுநீரில் உரம்]
+  facts:
+    - text:
+        en: Through drip, give only urea, white potash or fully soluble grades, split into weekly parts. Inject them in the middle of a watering, then flush with plain water.
+        hi: ड्रिप से सिर्फ यूरिया, सफेद पोटाश या पूरी घुलने वाली खाद, हफ्तेवार हिस्सों में दें। खाद सिंचाई के बीच में छोड़ें और बाद में सादा पानी चलाएं।
+        ta: சொட்டுநீரில் யூரியா, வெள்ளைப் பொட்டாஷ் அல்லது முழுதும் கரையும் உரங்களை மட்டும் வாராவாரம் பிரித்துக் கொடுங்கள். பாசனத்தின் நடுவில் செலுத்தி, பிறகு வெறும் நீரை ஓட விடுங்கள்.
+      sources: [model_written]
+
+- code: neem_cake
+  category: fertilizer
+  name: {en: neem cake, hi: नीम की खली, ta: வேப்பம் புண்ணாக்கு}
+  aliases: [neem khali, neem ki khali, नीम खली, வேப்பம்பிண்ணாக்கு, வேப்பம் பிண்ணாக்கு]
+  facts:
+    - text:
+        en: Mix 80 to 100 kg of neem cake an acre into the soil at the last ploughing. It feeds the crop slowly and discourages nematodes and soil insects.
+        hi: आखिरी जुताई में 80 से 100 किलो नीम की खली प्रति एकड़ मिलाएं। यह धीरे-धीरे पोषण देती है और सूत्रकृमि व मिट्टी के कीड़े घटाती है।
+        ta: கடைசி உழவில் ஏக்கருக்கு 80 முதல் 100 கிலோ வேப்பம் புண்ணாக்கு இடுங்கள். மெதுவாகச் சத்து தரும்; நூற்புழுவையும் மண் பூச்சிகளையும் குறைக்கும்.
+      sources: [model_written]
+
+- code: buying_fertilizer
+  category: fertilizer
+  name: {en: buying fertilizer, hi: खाद खरीदना, ta: உரம் வாங்குதல்}
+  facts:
+    - &buying_fertilizer_fertilizer_location
+      attributes: [fertilizer, location]
+      text:
+        en: Buy fertilizer with your Aadhaar at the cooperative society or a licensed dealer, and take a receipt. Report a shortage or overcharging to the block agriculture officer.
+        hi: खाद सहकारी समिति या लाइसेंसी दुकान से आधार दिखाकर लें और रसीद लें। खाद न मिले या ज़्यादा दाम मांगें तो ब्लॉक के कृषि अधिकारी से शिकायत करें।
+        ta: கூட்டுறவுச் சங்கம் அல்லது உரிமம் பெற்ற கடையில் ஆதாருடன் உரம் வாங்கி, ரசீது பெறுங்கள். தட்டுப்பாடோ கூடுதல் விலையோ இருந்தால் வட்டார வேளாண் அலுவலரிடம் புகார் செய்யுங்கள்.
+      sources: [model_written]
+    - {<<: *buying_fertilizer_fertilizer_location, attributes: [fertilizer, contact]}

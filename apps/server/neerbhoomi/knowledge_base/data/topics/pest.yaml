@@ -16,7 +16,7 @@
 - code: neem_spray
   category: pest
   name: {en: neem spray, hi: नीम का छिड़काव, ta: வேம்புக் கரைசல்}
-  aliases: [neem oil, neem seed extract, organic pesticide, biopesticide, नीम का तेल, नीम तेल, जैविक कीटनाशक, neem ka tel, neem tel, வேப்பெண்ணெய், வேப்ப எண்ணெய், பூச்சி விரட்டி, veppennai, poochi viratti]
+  aliases: [neem oil, organic pesticide, biopesticide, नीम का तेल, नीम तेल, जैविक कीटनाशक, neem ka tel, neem tel, வேப்பெண்ணெய், வேப்ப எண்ணெய், பூச்சி விரட்டி, veppennai, poochi viratti]
   facts:
     - text:
         en: Neem works best early, on young caterpillars and sucking pests. Mix it as its label says with a little soap, spray both sides of the leaves in the evening and repeat after a week.
@@ -38,7 +38,7 @@
 - code: insect_traps
   category: pest
   name: {en: insect traps, hi: कीट ट्रैप, ta: பூச்சிப் பொறிகள்}
-  aliases: [pheromone trap, pheromone traps, sticky trap, sticky traps, light trap, integrated pest management, ipm, फेरोमोन ट्रैप, चिपचिपे ट्रैप, लाइट ट्रैप, இனக்கவர்ச்சிப் பொறி, ஒட்டுப்பொறி, விளக்குப் பொறி]
+  aliases: [pheromone trap, pheromone traps, sticky trap, sticky traps, light trap, integrated pest management, ipm, फेरोमोन ट्रैप, चिपचिपे ट्रैप, लाइट ट्रैप, இனக்கவர்ச்சிப் பொறி, ஒட்டுப்பொறி, விளக்குப் பொறி, pheromone, pheromon, feromon, yellow trap, solar trap, फेरोमोन, ஒட்டுப் பொறி]
   facts:
     - text:
         en: Use about five pheromone traps an acre for moths, and ten yellow sticky traps for whiteflies and aphids or blue ones for thrips. Check them twice a week and spray only when the catch and the damage rise.
