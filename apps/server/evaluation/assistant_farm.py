@@ -13,6 +13,8 @@ from neerbhoomi.assistant.dialogue import answer_question
 from neerbhoomi.assistant.languages import detect_language
 from neerbhoomi.assistant.replies import Reply
 from neerbhoomi.fields.models import Field
+from neerbhoomi.gazetteer.bundle import BUNDLE_SOURCE, read_bundled_places
+from neerbhoomi.gazetteer.storage import replace_places
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.localization import Language
 from neerbhoomi.prices.exports import read_export
@@ -25,7 +27,7 @@ from neerbhoomi_dev.scene_builders import Pass, seed_scenes
 from neerbhoomi_dev.water_builders import TUBE_WELL, seed_setup, seed_watering
 
 NOW = datetime(2027, 1, 9, 3, 30, tzinfo=UTC)
-GAZETTEER_STATES = ("Punjab", "Haryana", "Rajasthan", "Madhya Pradesh", "Tamil Nadu")
+FARM_STATES = ("Punjab", "Tamil Nadu")
 SOUTHERN_STATE = "Tamilnadu"
 
 
@@ -60,7 +62,15 @@ def create_southern_farm() -> Field:
 def open_farms(data_directory: Path) -> Iterator[tuple[Field, Field]]:
     """Yield the selected fields of the northern and the southern farmer."""
     with time_machine.travel(NOW, tick=False), open_temporary_app():
-        builders.load_gazetteer(GAZETTEER_STATES)
+        # The villages of other states would take a minute to load, and no question names one.
+        replace_places(
+            BUNDLE_SOURCE,
+            (
+                item
+                for item in read_bundled_places()
+                if item.state in FARM_STATES or item.population
+            ),
+        )
         for path in sorted(data_directory.glob("prices/datagovin*.csv")):
             store_export(read_export(path, NOW.date()))
         seed_sample_prices()

@@ -95,9 +95,19 @@ class Context:
             return self.request.state_name
         if self.named_town:
             return self.named_town.state
+        if state := self._find_season_state():
+            return state
         field = self.field
         region = find_region(field.centroid_lat, field.centroid_lon) if field else None
         return region.state if region else None
+
+    def _find_season_state(self) -> str | None:
+        """A season that only one region has, such as samba, names that region."""
+        windows = self.guide.sowing_windows if self.guide else ()
+        regions = {item.regions for item in windows if item.season.code == self.request.season_code}
+        return next(
+            (items[0].states[0] for items in regions if len(regions) == len(items) == 1), None
+        )
 
     def has_attribute(self, attribute: str) -> bool:
         return attribute in self.request.attributes

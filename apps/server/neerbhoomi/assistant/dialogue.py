@@ -22,11 +22,12 @@ from neerbhoomi.assistant.product_safety.checks import (
 )
 from neerbhoomi.assistant.product_safety.harvest_time import parse_days_to_harvest
 from neerbhoomi.assistant.records import preview_record
-from neerbhoomi.assistant.references import choose_field, resolve_references
+from neerbhoomi.assistant.references import PROBLEM_INTENTS, choose_field, resolve_references
 from neerbhoomi.assistant.replies import Intent, Reply
 from neerbhoomi.assistant.state import DialogueAct, DialogueState, Request, restore_state
 from neerbhoomi.assistant.triage import triage_turn
 from neerbhoomi.assistant.turns import answer_request
+from neerbhoomi.assistant.understanding.acts import collect_forms
 from neerbhoomi.assistant.understanding.intents import guess_intent
 from neerbhoomi.assistant.understanding.interpreter import load_interpreter
 from neerbhoomi.assistant.understanding.requests import Speaker, parse_requests
@@ -87,9 +88,15 @@ def complete_request(
     is_bare_name = not (request.unexplained_words or request.attributes)
     if request.field_id and is_bare_name:
         return request.merge_slots(Request(act=DialogueAct.SELECT_FIELD))
-    if request.crop_code and is_bare_name:
+    if (
+        request.crop_code
+        and is_bare_name
+        and (len(sentence.words) <= 2 or "inquiry" in collect_forms(text))
+    ):
         return request.merge_slots(Request(intent=Intent.SOWING_DATE, attributes=("cultivation",)))
-    intent = None if request.unexplained_words else guess_intent(sentence)
+    intent = guess_intent(sentence)
+    if request.unknown_subject and intent not in (Intent.OUT_OF_SCOPE, *PROBLEM_INTENTS):
+        intent = None
     if intent is None and language_model:
         return request.omit_slots("unknown_subject").merge_slots(
             Request(intent=resolve_intent(language_model, text))
@@ -159,6 +166,8 @@ def answer_question(
         field_names={field.id: field.name for field in fields},
         bighas_per_acre=user.bighas_per_acre,
         is_past_implied=previous.is_about_past,
+        language=language,
+        has_subject=previous.request.intent is not None,
     )
     sentence, requests = parse_requests(text, speaker)
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from neerbhoomi.assistant.replies import Intent
-from neerbhoomi.assistant.state import DialogueAct, DialogueState, RecordKind, Request
+from neerbhoomi.assistant.state import DialogueAct, DialogueState, Record, RecordKind, Request
 from neerbhoomi.fields.models import Field
 
 PROBLEM_INTENTS = (Intent.PEST_CONTROL, Intent.SYMPTOM_DIAGNOSIS)
@@ -23,7 +23,7 @@ ASKED_ATTRIBUTES = frozenset(
         *("amount", "time", "method", "preparation", "prevention", "symptoms", "cause", "benefit"),
         *("location", "eligibility", "application", "documents", "contact", "status", "claim"),
         *("deadline", "season_total", "per_plant", "outlook", "traits", "duration", "zone"),
-        *("all_fields", "last_watering", "irrigation_end", "schedule", "first", "jobs"),
+        *("last_watering", "irrigation_end", "schedule", "first", "next", "change", "age"),
     }
 )
 # These occur in a question about anything: "how do I recharge my phone?".
@@ -40,7 +40,7 @@ RECORD_SLOTS = (
 DETAIL_SLOTS = (
     *("day_offset", "duration_minutes", "depth_mm", "weight_kg", "bag_count"),
     *("field_id", "crop_code", "state_name", "season_code", "month", "span_days", "area_ha"),
-    *("has_unknown_area", "attributes", "scheme_question_codes", "form_codes"),
+    *("volume_litres", "has_unknown_area", "attributes", "scheme_question_codes", "form_codes"),
 )
 # These describe one clause's wording, so a later turn never inherits them.
 WORDING_SLOTS = (
@@ -54,14 +54,33 @@ def mentions_any(request: Request, *slot_names: str) -> bool:
     return request.select_slots(*slot_names) != Request()
 
 
+def assign_bare_number(request: Request, record: Record) -> Request:
+    """Read "make it two and a half" as hours, if record has hours."""
+    if not (request.bare_number and record.duration_minutes):
+        return request
+    duration = Request(duration_minutes=60 * request.bare_number)
+    return request.omit_slots("has_unread_number").merge_slots(duration)
+
+
 def resolve_report(request: Request, state: DialogueState) -> Request | None:
     """Return the report that request completes or corrects, as "no, yesterday" does."""
     if request.act is DialogueAct.UNDO or request.is_question:
         return None
+    is_after_record = state.request.act is DialogueAct.REPORT and request.is_correction
+    record = state.pending_change.new if state.pending_change else None
+    record = record or (state.last_record if is_after_record else None)
+    if (
+        record
+        and request.is_correction
+        and not mentions_any(request, *RECORD_SLOTS, "field_id", "crop_code")
+    ):
+        request = assign_bare_number(request, record)
     is_elliptical = request.intent is None or request.record_kind or request.soil_feel
     if not (
         is_elliptical
-        and mentions_any(request, *RECORD_SLOTS, "field_id", "crop_code", "ingredient_code")
+        and mentions_any(
+            request, *RECORD_SLOTS, "field_id", "crop_code", "ingredient_code", "has_unread_number"
+        )
     ):
         return None
     report = request.merge_slots(Request(act=DialogueAct.REPORT))
@@ -69,9 +88,6 @@ def resolve_report(request: Request, state: DialogueState) -> Request | None:
         return state.incomplete_report.omit_slots("has_unread_number").merge_slots(report)
     if state.awaits_watering_date and request.day_count and request.act is not DialogueAct.REPORT:
         return report.merge_slots(Request(record_kind=RecordKind.WATERING))
-    is_after_record = state.request.act is DialogueAct.REPORT and request.is_correction
-    record = state.pending_change.new if state.pending_change else None
-    record = record or (state.last_record if is_after_record else None)
     if record is None or request.record_kind not in (None, record.kind):
         return None
     return report.merge_slots(Request(record_kind=record.kind, is_correction=True))
@@ -93,10 +109,19 @@ def refers_to_product(request: Request, previous: Request) -> bool:
             return request.has_any("compatibility") or (is_same and not request.has_any("attack"))
         case Intent.SPRAY_WINDOW:
             return request.has_any("interval", "again", "rainfast")
+        case Intent.WEATHER:
+            return request.has_any("rainfast")
+        case Intent.MARKET_PRICE:
+            return is_pesticide and not (request.crop_code or request.has_any("market"))
         case Intent.FERTILIZER_DOSE:
             return is_pesticide and request.has_any("compatibility")
         case Intent.HARVEST:
-            return is_pesticide and bool(previous.ingredient_code) and not request.crop_code
+            is_same_crop = request.crop_code in (None, previous.crop_code)
+            return (
+                is_pesticide
+                and is_same_crop
+                and bool(previous.ingredient_code or request.has_any("spray"))
+            )
     return False
 
 
@@ -108,11 +133,13 @@ def build_follow_up(previous: Request, request: Request) -> Request:
         )
     if request.place_names or request.state_name:
         previous = previous.omit_slots("place_names", "market_name", "state_name")
+    if request.day_count or request.span_days or request.has_any("next"):
+        previous = previous.omit_slots("is_past", "day_offset", "day_count")
     kept = previous.attributes
     if not ASKED_ATTRIBUTES.isdisjoint(request.attributes):
         kept = tuple(name for name in kept if name not in ASKED_ATTRIBUTES)
         previous = previous.omit_slots("scheme_question_codes")
-    elif request.field_id or request.crop_code:
+    if request.field_id or request.crop_code:
         kept = tuple(name for name in kept if name != "all_fields")
     attributes = tuple(dict.fromkeys((*request.attributes, *kept)))
     return previous.merge_slots(request).merge_slots(
@@ -124,6 +151,8 @@ def build_product_follow_up(previous: Request, request: Request) -> Request:
     attributes = request.attributes
     if request.intent is Intent.HARVEST:
         attributes = ("waiting_period",)
+    elif request.intent is Intent.MARKET_PRICE:
+        attributes = ("cost",)
     elif request.intent is Intent.IRRIGATION and not request.has_any("order"):
         attributes = ("mixing",)
     return build_follow_up(previous, request.merge_slots(Request(attributes=attributes)))
@@ -142,6 +171,8 @@ def list_inherited_slots(request: Request, previous: Request) -> list[str]:
     if previous.intent in PROBLEM_INTENTS and request.intent is Intent.IRRIGATION:
         # "So should I water it?" is about the sick crop, and "today" about the farmer's field.
         names += [] if request.day_count else ["crop_code"]
+    if previous.intent is Intent.MARKET_PRICE and request.has_any("storage"):
+        names += ["crop_code"]
     if request.intent is previous.intent:
         names += ["crop_code"]
         is_about_same_subject = not (request.scheme_code or request.topic_codes) and (
@@ -170,8 +201,20 @@ def resolve_question(request: Request, state: DialogueState) -> Request:
     if state.diagnosis and request.intent is Intent.SYMPTOM_DIAGNOSIS and is_same_crop:
         request = continue_symptoms(request, state)
     request = request.omit_slots("act")
+    is_bare_choice = request.has_any("all_fields") and not request.has_any("water", "pump")
+    if is_bare_choice and previous.intent is Intent.CROP_HEALTH:
+        return build_follow_up(previous, request)
     if refers_to_product(request, previous):
         return build_product_follow_up(previous, request)
+    if (
+        previous.has_any("image", "satellite")
+        and request.has_any("water", "fertilizer")
+        and request.problem_codes
+    ):
+        # "Is that a lack of water or of fertilizer?" asks what the image shows.
+        return previous.select_slots("intent", "crop_code").merge_slots(
+            Request(act=DialogueAct.WHY)
+        )
     # "Can I spray tomorrow?" in between does not change which medicine is meant.
     problem = state.problem_request
     is_about_product = request.has_any("medicine", "mixing")
@@ -195,9 +238,18 @@ def resolve_fragment(request: Request, state: DialogueState) -> Request:
     has_details = mentions_any(request, *DETAIL_SLOTS) and not (
         is_reaction and not request.has_any("amount")
     )
-    if (request.act or request.language) and not has_details:
+    if request.language or (request.act and not has_details):
         return previous.merge_slots(request.select_slots("act", "language", "is_plain_yes"))
     request = request.omit_slots("act")
+    if previous.intent in PESTICIDE_INTENTS and request.day_count == 1 and not request.is_past:
+        # After a remedy, "is tomorrow all right?" asks when to spray it.
+        return request.merge_slots(Request(intent=Intent.SPRAY_WINDOW))
+    if (
+        request.has_any("jobs")
+        and previous.intent in (None, Intent.IRRIGATION)
+        and request.is_question
+    ):
+        return request.merge_slots(Request(intent=Intent.CROP_HEALTH))
     if previous.intent is Intent.SPRAY_WINDOW and request.has_any("amount", *PRODUCT_ATTRIBUTES):
         previous = (state.problem_request or previous).omit_slots(*WORDING_SLOTS)
     is_anchored = names_place or mentions_any(request, "crop_code", "field_id", "area_ha")
@@ -206,6 +258,13 @@ def resolve_fragment(request: Request, state: DialogueState) -> Request:
     if previous.intent in (None, Intent.OUT_OF_SCOPE) or is_new_subject:
         return request
     return build_follow_up(previous, request) if has_details or names_place else request
+
+
+def asks_for_remedy(request: Request) -> bool:
+    names_subject = request.problem_codes or request.symptom_codes or request.group_code
+    return not names_subject and request.has_any(
+        "medicine", "spray", "control", "amount", "jobs", "fertilizer", *PRODUCT_ATTRIBUTES
+    )
 
 
 def resolve_references(request: Request, state: DialogueState) -> Request:
@@ -222,7 +281,11 @@ def resolve_references(request: Request, state: DialogueState) -> Request:
     is_awaited = (state.diagnosis and request.intent in (None, *PROBLEM_INTENTS)) or (
         state.pending_change and not request.is_question
     )
-    if is_awaited and request.act is DialogueAct.AFFIRM:
+    if state.diagnosis and asks_for_remedy(request):
+        # The farmer has skipped the question, so the likeliest cause is treated.
+        problem = state.request.merge_slots(Request(problem_codes=state.diagnosis.asked_codes[-1:]))
+        state = state.model_copy(update={"request": problem, "diagnosis": None})
+    elif is_awaited and request.act is DialogueAct.AFFIRM:
         return resolve_fragment(request.select_slots("act", "is_plain_yes"), state)
     if request.has_any("again") and state.request.intent in PRODUCT_INTENTS and not request.act:
         request = request.merge_slots(Request(attributes=("interval", *request.attributes)))

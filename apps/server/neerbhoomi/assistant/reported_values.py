@@ -15,7 +15,7 @@ RAIN_MM_BY_SIZE = {"light": 4, "good": 20, "heavy": 50}
 
 
 def choose_operation_kind(request: Request) -> OperationKind | None:
-    if request.has_any("fertilizer") and not request.has_any("spray"):
+    if request.has_any("fertilizer", "micronutrient", "sulphur") and not request.has_any("spray"):
         return OperationKind.FERTILIZER
     if request.has_any("spray", "medicine") or request.ingredient_code:
         return OperationKind.SPRAY

@@ -96,6 +96,9 @@ class Request(StateModel):
     depth_mm: float | None = None
     weight_kg: float | None = None
     bag_count: float | None = None
+    # In a correction, it has the unit of the amount that it replaces.
+    bare_number: float | None = None
+    volume_litres: float | None = None
 
     record_kind: RecordKind | None = None
     soil_feel: SoilFeel | None = None

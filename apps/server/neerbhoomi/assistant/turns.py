@@ -11,6 +11,7 @@ from neerbhoomi.assistant.answers.emergencies import ask_whether_hurt
 from neerbhoomi.assistant.answers.facts import answer_fact
 from neerbhoomi.assistant.answers.fallbacks import (
     answer_out_of_scope,
+    answer_unclear,
     answer_unknown,
     ask_for_crop,
     ask_for_field,
@@ -34,6 +35,8 @@ from neerbhoomi.assistant.phrases import OPENING_SUGGESTIONS
 from neerbhoomi.assistant.references import CULTIVATION_INTENTS, PROBLEM_INTENTS
 from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.assistant.state import DialogueAct, DialogueState, Request
+from neerbhoomi.assistant.understanding.spelling import get_word_frequency
+from neerbhoomi.localization import Language
 
 ANSWER_FUNCTIONS: dict[Intent, Callable[[Context], Answer]] = {
     Intent.IRRIGATION: answer_irrigation,
@@ -57,6 +60,7 @@ ANSWER_FUNCTIONS: dict[Intent, Callable[[Context], Answer]] = {
 FACT_ONLY_ATTRIBUTES: dict[Intent | None, tuple[str, ...]] = {
     Intent.FERTILIZER_DOSE: ("compatibility", "cost", "location", "preparation"),
     Intent.SOWING_DATE: ("intercrop", "land_preparation", "depth"),
+    Intent.IRRIGATION: ("water_saved", "cost"),
     Intent.HARVEST: ("yield",),
     Intent.CROP_HEALTH: ("pruning",),
 }
@@ -74,12 +78,7 @@ def answer_subject(context: Context) -> Answer:
     """Give the fact that was asked for, or else say what is missing."""
     request = context.request
     if request.intent is None:
-        word = request.unknown_subject
-        return (
-            answer_unknown(context, "general.unknown_word", word=word)
-            if word
-            else answer_unknown(context)
-        )
+        return answer_unclear(context)
     if answer := answer_fact(context):
         return answer
     for name in FACT_ONLY_ATTRIBUTES.get(request.intent, ()):
@@ -91,7 +90,13 @@ def answer_subject(context: Context) -> Answer:
         return ask_for_crop(context)
     answer = ANSWER_FUNCTIONS[request.intent](context)
     if is_unexplained and answer.is_answered and request.intent not in PROBLEM_INTENTS:
-        notice = None if request.variety_name else render_unknown_word(context)
+        # In speech, and in a misspelling, a stray word seldom changes the answer.
+        is_stray = (
+            request.is_question
+            or context.language is Language.HINDI
+            or not any(map(get_word_frequency, request.unexplained_words))
+        )
+        notice = None if request.variety_name or is_stray else render_unknown_word(context)
         return replace(answer, warnings=[*answer.warnings, *filter(None, [notice])])
     return answer
 
@@ -170,6 +175,11 @@ def answer_request(context: Context, state: DialogueState, conversation_id: UUID
             return explain_answer(context)
         case DialogueAct.AFFIRM | DialogueAct.DENY | DialogueAct.UNSURE | DialogueAct.THANKS:
             return answer_yes_or_no(context, state)
+        case None if request.intent is None:
+            # A turn that was not understood leaves the conversation where it was.
+            return replace(
+                answer_unclear(context), request=state.request, diagnosis=state.diagnosis
+            )
         case None:
             return answer_subject(context)
     return build_fixed_answer(context, "general.introduction")

@@ -8,7 +8,7 @@ from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.agronomy.named_stages import NamedStage, get_shown_stage
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
-from neerbhoomi.assistant.answers.farm import answer_weekly_work
+from neerbhoomi.assistant.answers.farm import answer_farm_health, answer_weekly_work
 from neerbhoomi.assistant.answers.irrigation import render_sensor
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.wording import WEATHER_SOURCE, format_sources
@@ -52,7 +52,16 @@ def list_image_rows(
 
 def render_asked_figure(context: Context, state: FieldState) -> str | None:
     request, scene = context.request, state.scenes.latest_trusted_scene
-    if scene and request.has_any("image", "satellite") and request.has_any("age", "time", "amount"):
+    if request.has_any("change") and len(scenes := state.scenes.trusted_scenes) > 1:
+        earlier, latest = (f"{item.means[IndexName.NDVI]:.2f}" for item in scenes[-2:])
+        date = format_date(context.language, scenes[-2].date)
+        return context.translate(
+            "cultivation.growth.change", earlier=earlier, latest=latest, date=date
+        )
+    asks_image_age = request.has_any("image", "satellite") and request.has_any(
+        "age", "time", "amount"
+    )
+    if scene and asks_image_age and not request.has_any("next"):
         return context.translate(
             "cultivation.growth.image_age",
             date=format_date(context.language, scene.date),
@@ -102,7 +111,13 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
     def render_heading(title: str) -> str:
         return context.translate("general.sentence", text=f"{state.field.name}: {title}")
 
-    if context.has_attribute("image"):
+    request = context.request
+    is_about_images = request.has_any("cloud", "fog", "next") or (
+        request.has_any("image")
+        and request.has_any("cause", "age", "time")
+        and not (request.has_any("zone") or request.symptom_codes)
+    )
+    if is_about_images:
         message = split_sentences(clouds.message)
         steps = [step.text for step in clouds.steps]
         heading = render_heading(clouds.title)
@@ -111,6 +126,8 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
             image_date = format_date(context.language, guidance.image_date)
             heading = context.translate("cultivation.growth.clouded", date=image_date)
         sentences = [heading, message[0], *steps[:1], *message[1:]]
+        if request.has_any("cloud", "fog") and guidance.situation is CloudSituation.CLEAR:
+            sentences = [f"{heading} {context.translate('cultivation.growth.under_cloud')}"]
     else:
         evidence = split_sentences(insight.summary)[0]
         is_current = guidance.situation in (CloudSituation.CLEAR, CloudSituation.PARTLY_CLOUDED)
@@ -118,7 +135,7 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
             image_date = format_date(context.language, scene.date)
             evidence = context.translate("cultivation.growth.old_image", date=image_date)
         sentences = [render_heading(insight.title), evidence, *insight.actions]
-    reasons = sentences if context.has_attribute("image") else [insight.summary]
+    reasons = sentences if is_about_images else [insight.summary]
     if figure := render_asked_figure(context, state):
         is_hidden = guidance.situation is CloudSituation.CLOUDED and context.has_attribute("image")
         sentences = sentences if is_hidden else [figure]
@@ -135,7 +152,9 @@ def answer_crop_health(context: Context) -> Answer:
     request = context.request
     if request.has_any("jobs") and not request.has_any("health", "image", *GROWTH_ATTRIBUTES):
         return answer_weekly_work(context) if context.field else ask_for_field(context)
-    is_about_status = request.has_any("satellite", "status", "image", "ndvi")
+    if request.has_any("all_fields") and context.field:
+        return answer_farm_health(context)
+    is_about_status = request.has_any("satellite", "status", "image", "ndvi", "cloud", "change")
     is_about_growth = request.has_any(*GROWTH_ATTRIBUTES) and not request.has_any(
         "zone", "location"
     )

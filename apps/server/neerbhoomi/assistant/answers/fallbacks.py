@@ -30,11 +30,18 @@ def answer_unknown(context: Context, key: str = "general.unknown", **parameters:
     )
 
 
+def answer_unclear(context: Context) -> Answer:
+    if word := context.request.unknown_subject:
+        return answer_unknown(context, "general.unknown_word", word=word)
+    return answer_unknown(context)
+
+
 def answer_out_of_scope(context: Context) -> Answer:
-    if context.request.has_any("office", "contact") and not context.has_attribute("livestock"):
+    for name in ("livestock", "other_language", "reminder"):
+        if context.has_attribute(name):
+            return Answer([context.translate(f"general.{name}")], is_answered=False)
+    if context.request.has_any("office", "contact"):
         return answer_unknown(context, "general.no_office")
-    if context.has_attribute("livestock"):
-        return Answer([context.translate("general.livestock")], is_answered=False)
     return Answer(
         [context.translate("general.out_of_scope"), render_referral(context)],
         cards=[build_call_centre_card(context)],

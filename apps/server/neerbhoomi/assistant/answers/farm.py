@@ -3,6 +3,7 @@
 from neerbhoomi.advice.farm_plan import load_farm_plan
 from neerbhoomi.advice.farm_state import load_field_states
 from neerbhoomi.advice.farm_wording import render_farm_order
+from neerbhoomi.advice.insights.insight import build_insight
 from neerbhoomi.advice.operation_advice import render_weekly_operations
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.plan_wording import render_advice
@@ -54,6 +55,22 @@ def answer_farm_order(context: Context) -> Answer:
     )
 
 
+def answer_farm_health(context: Context) -> Answer:
+    """Return each field's finding, those with a problem first."""
+    insights = {
+        state.field.name: build_insight(state, compute_plan(state), context.preferences)
+        for state in load_field_states(list_owned_fields(context.user)).values()
+    }
+    names = sorted(insights, key=lambda name: not insights[name].findings[0].finding.is_problem)
+    return Answer(
+        [
+            context.translate("general.sentence", text=f"{name}: {insights[name].title}")
+            for name in names
+        ],
+        subject=context.translate("cultivation.growth.farm_subject"),
+    )
+
+
 def answer_weekly_work(context: Context) -> Answer:
     """Return the work of the field that is named, or else of the whole farm."""
     request, language = context.request, context.language
@@ -86,7 +103,9 @@ def answer_season_water(context: Context, field: Field) -> Answer:
         count=water.watering_count,
         depth=format_depth(context, water.applied_mm),
     )
-    pumping = None
+    pumping = (
+        context.translate("irrigation.season.no_hours") if context.has_attribute("pump") else None
+    )
     if water.pump_minutes:
         duration = format_duration(context.language, water.pump_minutes)
         pumping = context.translate("irrigation.season.pump", duration=duration)

@@ -144,6 +144,15 @@ def build_plan_card(
     )
 
 
+def render_usual_amount(context: Context, state: FieldState, plan: Plan) -> str:
+    """Return the pump time of a watering that is due only after the forecast's end."""
+    if not state.system.net_mm_per_minute or plan.today.decision is not Decision.NOT_YET:
+        return context.translate("irrigation.no_amount")
+    hours = max(1, round(plan.trigger_mm / state.system.net_mm_per_minute / 60))
+    duration = format_quantity(context.language, hours, "hour")
+    return context.translate("irrigation.usual_amount", duration=duration)
+
+
 def is_about_past(context: Context) -> bool:
     request = context.request
     return request.is_past and (
@@ -166,7 +175,7 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
         details.append(
             render_next_amount(state, plan, watering, context.language)
             if watering
-            else context.translate("irrigation.no_amount")
+            else render_usual_amount(context, state, plan)
         )
     sensor, dry_region = (
         render_sensor(context, state, plan),
@@ -185,7 +194,11 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
         opening = sensor or render_water_left(context, day)
     elif context.request.has_any("location", "zone"):
         opening, dry_region = dry_region or context.translate("irrigation.uniform"), None
-    elif context.request.has_any("schedule", "interval", "control", "first") and context.guide:
+    elif (
+        context.request.has_any("schedule", "interval", "control", "first")
+        and not context.request.is_follow_up
+        and context.guide
+    ):
         stages = answer_stages(context, context.guide)
         opening, cards = stages.sentences[0], [*cards, *stages.cards]
 

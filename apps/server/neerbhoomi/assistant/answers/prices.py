@@ -10,6 +10,7 @@ from neerbhoomi.knowledge_base.lookup import list_support_prices
 from neerbhoomi.knowledge_base.models.general import SupportPrice
 from neerbhoomi.localization.formatting import format_date, format_number, format_quantity
 from neerbhoomi.localization.sentences import capitalize_first
+from neerbhoomi.prices.commodities import COMMODITIES
 from neerbhoomi.prices.markets import find_named_markets, find_named_town
 from neerbhoomi.prices.quotes import Quote, list_quotes
 
@@ -35,13 +36,15 @@ def find_quotes(context: Context, crop_code: str) -> tuple[list[Quote], bool]:
     if town := context.named_town:
         position, names = (town.lat, town.lon), {*names, town.name}
     named_ids = [market.id for market in find_named_markets(names)]
+    # Copra must not get the price of coconuts, but a red onion is just an onion.
+    forms = (form for form in request.form_codes if (crop_code, form) in COMMODITIES.values())
+    form = next(forms, None)
     for market_ids in [named_ids, []] if named_ids else [[]]:
-        for form in (*request.form_codes[:1], None):
-            quotes = list_quotes(
-                crop_code, context.today, position=position, market_ids=market_ids, form=form
-            )
-            if quotes:
-                return quotes, bool(market_ids)
+        quotes = list_quotes(
+            crop_code, context.today, position=position, market_ids=market_ids, form=form
+        )
+        if quotes:
+            return quotes, bool(market_ids)
     return [], False
 
 
@@ -174,7 +177,7 @@ def answer_market_price(context: Context) -> Answer:
     else:
         sentences = [f"{context.translate('prices.none')} {support_texts[0]}", *support_texts[1:2]]
     if context.has_attribute("support_price"):
-        sentences = [*support_texts[:2]] or [context.translate("prices.no_support"), *sentences]
+        sentences = [*support_texts[:1]] or [context.translate("prices.no_support"), *sentences]
     is_forecast = context.request.has_any("outlook") or (context.request.day_offset or 0) > 0
     subject = f"{card.title}, {quotes[0].market.town}" if is_named else card.title
     return Answer(
@@ -182,5 +185,5 @@ def answer_market_price(context: Context) -> Answer:
         warnings=[context.translate("prices.no_outlook")] if is_forecast else (),
         cards=[card],
         subject=subject,
-        reasons=support_texts[:1],
+        reasons=support_texts[:2],
     )

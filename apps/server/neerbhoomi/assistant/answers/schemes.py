@@ -79,8 +79,9 @@ def answer_government_scheme(context: Context) -> Answer:
         rows.append(AnswerCardRow(label=context.translate("labels.website"), text=scheme.website))
     asked = [
         texts[key]
+        for attribute in context.request.attributes
         for key, names in ATTRIBUTES_BY_SECTION.items()
-        if context.request.has_any(*names)
+        if attribute in names
     ]
     if question:
         sentences = [context.get_text(question.answer)]

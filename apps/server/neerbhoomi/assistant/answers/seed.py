@@ -98,7 +98,7 @@ def answer_seed_variety(context: Context) -> Answer:
     elif request.has_any("seed_rate") and request.has_any("variety"):
         sentences = [f"{recommendation} {seed_rate}", rate_note]
     elif request.has_any("seed_rate", "amount"):
-        sentences = [seed_rate, rate_note]
+        sentences = [" ".join(filter(None, (seed_rate, rate_note)))]
     elif request.variety_name:
         sentences = [
             f"{render_variety_status(context, request.variety_name, varieties)} {recommendation}"

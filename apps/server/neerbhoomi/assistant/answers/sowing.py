@@ -3,6 +3,8 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
+from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.advice.plan_wording import render_advice
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_crop
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
@@ -22,6 +24,7 @@ from neerbhoomi.knowledge_base.models.crops import CropGuide
 from neerbhoomi.localization.formatting import format_date, format_list
 from neerbhoomi.localization.sentences import capitalize_first
 
+MISSED_PERIOD_AGE = timedelta(days=90)
 OPENING_SOON = timedelta(days=30)
 SPOKEN_CROP_COUNT = 5
 LISTED_CROP_COUNT = 12
@@ -101,6 +104,21 @@ def render_periods(
     return sentences
 
 
+def render_missed_period(
+    context: Context, guide: CropGuide, periods: Sequence[SowingPeriod]
+) -> str | None:
+    """Answer "can I still sow?" with the day on which the last period ended."""
+    if any(period.is_open for period in periods) or not context.has_attribute("now"):
+        return None
+    earlier = list_sowing_periods(guide, context.state_name, context.today - MISSED_PERIOD_AGE)
+    end_dates = [period.end_date for period in earlier if period.end_date < context.today]
+    if not end_dates:
+        return None
+    return context.translate(
+        "cultivation.sowing.missed", date=format_date(context.language, max(end_dates))
+    )
+
+
 def is_transplanted(guide: CropGuide) -> bool:
     return guide.seed_rate.note is not None and "nursery" in guide.seed_rate.note.en
 
@@ -129,6 +147,12 @@ def answer_sowing_date(context: Context) -> Answer:
         source=format_sources(context, guide.sources),
     )
     dates = render_periods(context, guide, periods)
+    state = context.field_state
+    if state and (plan := compute_plan(state)) and plan.today.sowing:
+        advice = render_advice(state, plan, plan.today, context.language).spoken
+        dates.insert(0, f"{state.field.name}: {advice}")
+    elif missed := render_missed_period(context, guide, periods):
+        dates[0] = f"{missed} {dates[0]}"
     if request.has_any("spacing"):
         sentences = [spacing, seed_rate]
     elif request.has_any("method", "cultivation") and not request.has_any("time"):

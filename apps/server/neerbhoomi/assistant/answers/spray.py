@@ -65,6 +65,8 @@ def answer_spray_window(context: Context) -> Answer:
         return ask_for_field(context)
     weather = load_field_weather(field, context.today)
     days = list_days(context, weather, OUTLOOK_DAY_COUNT)
+    if context.has_attribute("other_day"):
+        days = days[1:]
     if not days:
         return answer_without_weather(context, weather)
 

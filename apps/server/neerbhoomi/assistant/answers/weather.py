@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import timedelta
 
 from neerbhoomi.advice.weather_outlook import list_field_warnings, render_warning_action
@@ -185,6 +186,15 @@ def render_forecast(context: Context, field: Field, weather: FieldWeather) -> li
     return [" ".join(filter(None, (summary, warning))), detail]
 
 
+def list_limitations(context: Context) -> list[str]:
+    request = context.request
+    is_missing_by_key = {
+        "weather.own_fields_only": request.market_name or request.state_name or context.named_town,
+        "weather.no_fog": request.has_any("fog"),
+    }
+    return [context.translate(key) for key, is_missing in is_missing_by_key.items() if is_missing]
+
+
 def answer_weather(context: Context) -> Answer:
     field, request = context.field, context.request
     for attribute, topic_code in PROTECTION_TOPIC_BY_ATTRIBUTE.items():
@@ -199,19 +209,18 @@ def answer_weather(context: Context) -> Answer:
         request.is_past or request.has_any("season_total") or context.asked_date < context.today
     )
     if is_past and request.has_any("rain") and context.asked_date <= context.today:
-        return answer_past_rain(context, field)
+        return replace(answer_past_rain(context, field), warnings=list_limitations(context))
     weather = load_field_weather(field, context.asked_date)
     sentences = render_forecast(context, field, weather)
     if not any(sentences):
         return answer_without_weather(context, weather)
 
     week = list_days(context, weather, OUTLOOK_DAY_COUNT)
-    is_elsewhere = request.market_name or request.state_name or context.named_town
     title = context.translate("weather.title")
     texts = {day: render_conditions(context, day).capitalize() for day in week}
     return Answer(
         sentences,
-        warnings=[context.translate("weather.own_fields_only")] if is_elsewhere else (),
+        warnings=list_limitations(context),
         precaution=render_staleness(context, weather),
         cards=[build_forecast_card(context, field, "weather", title, texts)],
         subject=title,

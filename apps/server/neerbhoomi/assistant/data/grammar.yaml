@@ -2,10 +2,11 @@
 question:
   - what$, whats$, when$, where$, which$, who$, why$, how$, hows$, tell me$, should (i|we)$, can (i|we)$, shall (i|we)$, do (i|we)$, did (i|we|it)$, have (i|we)$, is (it|there|that|this)$, will (it|there)$, or not$
   - ^(and |so |but |ok )?(is|are|will|does|did(?!.{1}(the.|my.|some.)?(weed|spray|water|irrig|hoe))|has|was|can|should|any)$
-  - kya$, kab$, kitn, kitan, ketn, kaise$, kaisa$, kaisi$, kese$, kaun, kon$, konsi$, konsa$, konse$, kis$, kahan$, kyu, kyon$, bata, bta, (ki|ya) (nahi|nhi), chahiye$
-  - क्या$, कब$, कितन, केतन, कैसे$, कैसा$, कैसी$, कौन, किस$, किसमें, किससे, कहाँ$, किधर, क्यों$, बता(ओ|इ|एं|ना|दो|दी|ये)?$, बताइ, (कि|या) नहीं, चाहिए$, चलेगा$, सकते हैं$, सकता हूं$, (दू|लगाऊ|डालू|चलाऊ|करू)ं?$
+  - kya$, kab$, kitn, kitan, ketn, kaise$, kaisa$, kaisi$, kese$, kaun, kon$, konsi$, konsa$, konse$, kis$, kahan$, kaha$, kisko$, kisme$, kisse$, kyu, kyon$, bata, bta, (ki|ya) (nahi|nhi), chahiye$
+  - क्या$, कब$, कितन, केतन, कैसे$, कैसा$, कैसी$, कौन, किस$, किसमें, किसको, किससे, कहाँ$, किधर, क्यों$, बता(ओ|इ|एं|ना|दो|दी|ये)?$, बताइ, (कि|या) नहीं, चाहिए$, चलेगा$, सकते हैं$, सकता हूं$, (दू|लगाऊ|डालू|चलाऊ|करू)ं?$
   - என்ன, எப்ப, எப்டி, எவ்வள, எவ்ள, எத்தன, எந்த$, எது$, எதுக்கு$, எங்கே, ஏன்$, சொல்லு, *(ுமா|லாமா|ுதா|ிச்சா|ுச்சா|ஞ்சா|க்கா|ததா|றதா|ேனா|ாதா)(ங்க)?$
   - enna$, ena$, eppo, eppa, epo$, epdi, evlo, evvalavu, ethana, entha$, endha$, sollu, *(numa|lama|lamaa|ruma|yuma|ucha|utha)$
+  - (right|na|ना|न|thane|தானே)(?!.), (hui|gayi|gai|गई|हुई|हो) (to|तो)(?!.), anything$, *(வா|யா)(?!.), *(uma|aya|iya|uka|kka)(?!.), yaa?ra?$, edhu$, ethu$
 past:
   - ago$, did$, didnt$, was$, wasnt$, were$, had$, has$, have (i|we)$, last (week|month|night|time|year|few|*day|\d|two|three|ten), past$, watered$, so far$, rained$, fell$, fallen$, yesterday
   - pichh?l, tha$, thi$, hui$, hua$, huyi$, diya$, lagaya$, ab tak$
@@ -16,16 +17,16 @@ completed:
   - diya$, dia$, diye$, di$, lagaya$, lagai$, lagayi$, chalaya$, chalayi$, chalai$, chali$, dala$, daala$, dali$, kiya$, ki thi$, ki hai$, ki(?!.), ho (gaya|gayi|gai|gya|gyi)$, chuk[aei]$, hui$, huyi$, barsa$, aayi$, likh, darj$
   - दिया$, दिए$, दिये$, दी$, लगाया$, लगाई$, लगाए$, लग गया$, चलाया$, चलाई$, चलायी$, चलाए$, चली$, चला था$, डाला$, डाली$, किया$, की थी$, की है$, की(?!.), कर ली$, हो (गया|गई|गयी)$, चुक[ाेी]$, हुई$, हुयी$, बरसा$, गिरा$, आई$, पड़ी$, लिख, दर्ज$, नोट$
   - '*(ினேன்|ுனேன்|ட்டேன்|ட்டன்|த்தேன்|்தேன்|ச்சேன்|ண்ணேன்|ினோம்|ுனோம்|ட்டோம்|த்தோம்|ச்சோம்|ாச்சு|னேங்க|ட்டேங்க|ச்சேங்க)*, ஓடுச்சு, ஓடிச்சு, ஓடியது, பெய்தது, பெஞ்ச, பேஞ்ச, முடிஞ்ச, முடிந்த, பதிவு, எழுதி, குறிச்சு, நோட்'
-  - '*(inen|unen|iten|uten|ten|chen|achu|inom|tom)$, penj, peinj'
+  - '*(inen|unen|iten|uten|ten|chen|achu|inom|tom|chom)$, ezhuth, kurich, penj, peinj'
 # The verb is negated, so the event did not happen.
 not_done:
   - (not|didnt|havent|hasnt|never|couldnt|wasnt) (yet |really |actually |even )?(water|irrigat|run|give|rain|appl|spray|weed|do|done|put), no (rain|water)
-  - (nahi|nahin|nhi) (di|de|lag|chal|dal|daal|ki|hu|ho|bars|aa|kar), (hui|diya|lagaya) (hi )?(nahi|nhi)
-  - नहीं? (दि|दे|लग|चल|डाल|कि|हु|हो|बरस|आ|गिर|कर|पड़), (हुई|दिया|लगाया|चली) (ही )?नहीं?
-  - (பாய்ச்ச|பாச்ச|விட|கட்ட|ஓட்ட|ஓட|போட|பெய்ய|பேய|வர|அடிக்க|எடுக்க|செய்ய|பண்ண)(ல|லை|லங்க|லைங்க|வில்லை|வே இல்ல*)$, மழை?(யே)? இல்ல
-  - (paicha|paacha|vida|poda|peiya|peyya|vara|otta)la
+  - (nahi|nahin|nhi) (diya|dia|di|lagaya|lagai|laga|chalaya|chalayi|chalai|chali|dala|daala|dali|kiya|ki|hui|huyi|hua|barsa|aayi|* (paya|paye|saka))$, (hui|diya|lagaya) (hi )?(nahi|nhi)
+  - नहीं? (दिया|दी|लगाया|लगाई|लगा|चलाया|चलाई|चली|डाला|डाली|किया|की|हुई|हुआ|बरसा|आई|गिरा|पड़ी|* (पाया|पाए|सका))$, (हुई|दिया|लगाया|चली) (ही )?नहीं?
+  - (பாய்ச்ச|பாச்ச|விட|கட்ட|ஓட்ட|ஓட|போட|பெய்ய|பேய|வர|அடிக்க|எடுக்க|செய்ய|பண்ண)(ல|லை*|லங்க|வில்லை|வே இல்ல*)$, மழை?(யே)? இல்ல
+  - (paicha|paaicha|paacha|vida|katta|poda|peiya|peyya|vara|otta|adika|panna)la
 future:
-  - will$, going to$, plan, want to$, thinking$, about to$, need to$
+  - if$, suppose$, agar$, अगर$, मान लो, *(ஞ்சா|ச்சுன்னா)$, will$, going to$, plan, want to$, thinking$, about to$, need to$
   - '*(unga|ungi|enge|ega|egi)$, soch, (dena|lagana|dalna|karna|karni) h'
   - '*(ूंगा|ऊंगा|ूंगी|ेंगे|एंगे|ेगा|ेगी)$, सोच, (देना|लगाना|डालना|करना|करनी) है'
   - போறேன், போகிறேன், *லாம்னு
@@ -52,17 +53,17 @@ mistake:
   - गलती, गलत$, बदल, सुधार, सॉरी, माफ, कर दो$, असल में, रुको
   - தப்ப, தவற, மாத்த, மாற்ற, திருத்த, சாரி$
 undo:
-  - cancel, undo$, delete$, erase$, remove (it|that|this|the (last |watering|entry|record|rain|log|soil)|todays|yesterdays), take (it|that) (back|off|out)$, scratch that$
+  - cancel, undo$, delete$, erase$, remove (it|that|this|the (last |watering|entry|record|rain|log|soil)|todays|yesterdays), take (it|that) (back|off|out)$, (scratch|scrap|strike|forget|drop) (that|it)$
   - hata (do|de|dij), hatao$, mita, kaat do$, radd$
   - कैंसिल, कैंसल, कैन्सल, कैन्सिल, डिलीट, हटा (दो|दे|दीज), हटाओ$, मिटा, काट दो$, रद्द$
-  - கேன்சல், கான்சல், டெலிட், டிலீட், ரத்து, நீக்கு, நீக்கிடு, அழிச்சி?ு?டு, அழித்துவிடு, எடுத்து(டு|ரு|விடு), eduthudu, azhichidu
+  - கேன்சல், கான்சல், டெலிட், டிலீட், ரத்து, நீக்கு, நீக்கிடு, அழிச்சி?ு?டு, அழித்துவிடு, எடுத்து(டு|ரு|விடு), eduthu[dr]u, azhi(ch|th), neeku
 recall:
   - did (you|we|i) (tell|say|talk|suggest|ask|advise|recommend|discuss), what you (said|told), you (told|said) ~ (last|earlier|before|yesterday), your (earlier|last|previous) (answer|advice), was your advice, remind me what
   - (kya|kaun si ~ |kitn*) (bataya|batayi|batai|kaha|bola|salah di) th, kya baat hui
   - (क्या|कौन सी|कौन सा|कितन) ~ (बताया|बताई|बतायी|कहा|बोला|सलाह दी) थ, क्या बात हुई, याद दिला
   - (என்ன|எந்த) ~ (சொன்னீ|சொன்னாய்|சொன்ன$|பேசினோம்), ஞாபகப்படுத்து, enna (sonn|pesinom)
 repeat:
-  - say (that |it )?again$, repeat(?!.), repeat (that|please|slowly|what), (can you|please) repeat, (didnt|did not|couldnt|could not) (hear|understand|catch|get that), once more(?!.), ^(sorry )?what(?!.), pardon, come again, slowly$, tell (me )?again
+  - say (that |it )?again$, repeat(?!.), repeat (that|please|slowly|what), (can you|please) repeat, (didnt|did not|couldnt|could not) (hear|understand|catch|get that), once more(?!.), ^(sorry )?what(?!.), pardon, come again, slow(ly|er)$, louder$, tell (me )?again
   - (phir se|fir se|dobara|dubara) (bol|bata|kah), ek baar (aur|phir), (sunai|samajh) (me )?(nahi|nhi), dhire, (marubadiyum|thirumba) sollu, innoru thadava, kekkala, puriyala
   - (फिर से|दोबारा|दुबारा|फिर) (बोल|बता|कह|समझा), एक बार (और|फिर), (सुनाई|समझ) (में )?नहीं, समझा नहीं, क्या (कहा|बोला)(?!.), धीरे
   - (மறுபடி|திரும்ப|மீண்டும்|மெதுவா) ~ சொல், இன்னொரு (முறை|தடவ), கேட்கவில்லை, கே(ட்)?க்?கல, புரிய(ல|வில்லை)
@@ -95,4 +96,4 @@ hesitation:
   - wait$, but$, dont$, lekin$, ruko$, mat$, लेकिन$, मगर$, रुक, मत$, ஆனா, இரு(ங்க)?$, வேண்டாம், வேணாம்
 # A request for knowledge, as a call centre notes it. It reports no event.
 inquiry:
-  - ask, inform, query$, regarding$, to be$, jankari, जानकारी, தகவல்
+  - tell me about$, detail, ask, inform, info$, query$, regarding$, to be$, jankari, जानकारी, தகவல்

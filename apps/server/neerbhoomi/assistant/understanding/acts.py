@@ -19,7 +19,7 @@ SUBJECTLESS_ACTS = (
     DialogueAct.AFFIRM,
     DialogueAct.HELLO,
 )
-JOB_ATTRIBUTES = ("fertilizer", "weed", "spray", "medicine", "scouting")
+JOB_ATTRIBUTES = ("fertilizer", "micronutrient", "sulphur", "weed", "spray", "medicine", "scouting")
 
 
 @cache
@@ -51,7 +51,12 @@ def find_record_kind(request: Request) -> RecordKind | None:
 def is_report(request: Request, forms: Set[str]) -> bool:
     if request.record_kind is None or not forms.isdisjoint({"question", "inquiry", "future"}):
         return False
-    return request.record_kind is RecordKind.SOIL_CHECK or bool(forms & {"completed", "not_done"})
+    corrects_amount = request.is_correction and (request.duration_minutes or request.depth_mm)
+    return (
+        bool(corrects_amount)
+        or request.record_kind is RecordKind.SOIL_CHECK
+        or bool(forms & {"completed", "not_done"})
+    )
 
 
 def choose_act(request: Request, forms: Set[str]) -> DialogueAct | None:
@@ -64,4 +69,6 @@ def choose_act(request: Request, forms: Set[str]) -> DialogueAct | None:
     if request.intent is None and "switch" in forms and (request.field_id or request.crop_code):
         return DialogueAct.SELECT_FIELD
     acts = SUBJECTLESS_ACTS if request.intent is None else (DialogueAct.DENY, DialogueAct.AFFIRM)
-    return next((act for act in acts if act in forms), None)
+    act = next((act for act in acts if act in forms), None)
+    # "Okay, and is that enough?" agrees to nothing.
+    return None if act is DialogueAct.AFFIRM and "question" in forms else act

@@ -8,7 +8,7 @@ from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.facts import Category
 
 # Without a word that names an area, the classifier alone has to be this sure.
-MIN_UNSUPPORTED_PROBABILITY = 0.9
+MIN_UNSUPPORTED_PROBABILITY = 0.8
 INTENT_BY_CATEGORY: dict[Category, Intent] = {
     "weather": Intent.WEATHER,
     "fertilizer": Intent.FERTILIZER_DOSE,
@@ -31,12 +31,13 @@ DECISIVE_ATTRIBUTES = {
     Intent.WEED_CONTROL: "weed",
     Intent.SEED_VARIETY: "variety seed_rate seed_treatment",
     Intent.SOWING_DATE: "any_crop spacing intercrop",
-    Intent.CROP_HEALTH: "satellite ndvi",
+    Intent.CROP_HEALTH: "satellite ndvi image",
+    Intent.OUT_OF_SCOPE: "other_language reminder",
 }
 SUPPORTING_ATTRIBUTES = {
     Intent.IRRIGATION: "water pump soil_moisture last_watering irrigation_end all_fields",
-    Intent.WEATHER: "weather temperature rain wind frost",
-    Intent.CROP_HEALTH: "health image age growth tillering flowering fruit_size pruning",
+    Intent.WEATHER: "weather temperature rain wind frost fog cloud",
+    Intent.CROP_HEALTH: "health cloud age growth tillering flowering fruit_size pruning",
     Intent.PEST_CONTROL: "attack medicine",
     Intent.FERTILIZER_DOSE: "fertilizer micronutrient sulphur",
     Intent.SOWING_DATE: "sowing",
@@ -51,7 +52,6 @@ CROP_ATTRIBUTES = {
     Intent.SOWING_DATE: "cultivation nursery land_preparation depth direct_seeded",
     Intent.SEED_VARIETY: "hybrid traits short_duration resistant",
     Intent.HARVEST: "duration",
-    Intent.SYMPTOM_DIAGNOSIS: "damage",
     Intent.PEST_CONTROL: "control spray protection",
 }
 
@@ -71,9 +71,16 @@ def collect_topic_intents(request: Request) -> set[Intent]:
 
 
 def asks_for_spray_time(request: Request) -> bool:
-    return request.has_any("spray") and (
-        (request.day_offset or 0) >= 0
-        and (request.day_count is not None or request.has_any("time", "weather", "wind", "rain"))
+    """Tell "can I spray tomorrow?" from "what do I spray at flowering?"."""
+    is_timed = request.day_count or request.has_any("time", "weather", "wind", "rain", "fog")
+    asks_for_product = request.has_any("flowering") or (
+        request.has_any("which") and not request.has_any("time", "weather")
+    )
+    return (
+        request.has_any("spray")
+        and bool(is_timed)
+        and (request.day_offset or 0) >= 0
+        and not asks_for_product
     )
 
 
@@ -85,8 +92,18 @@ def collect_decisive_intents(request: Request, sentence: Sentence) -> set[Intent
         intents.add(Intent.GOVERNMENT_SCHEME)
     if request.problem_codes and not request.has_any("resistant"):
         intents.add(Intent.PEST_CONTROL)
-    elif (request.symptom_codes or request.has_any("damage")) and sentence.find_code("plant_part"):
+    elif request.symptom_codes and sentence.find_code("plant_part"):
         intents.add(Intent.SYMPTOM_DIAGNOSIS)
+    if request.has_any("jobs") and request.day_count and not intents:
+        return (
+            {Intent.CROP_HEALTH}
+            if not request.has_any("spray", "water", "rain", "frost")
+            else set()
+        )
+    if request.has_any("cloud") and request.has_any("method") and not request.has_any("weather"):
+        intents.add(Intent.CROP_HEALTH)
+    if request.has_any("all_fields") and request.has_any("health", "status"):
+        return {Intent.CROP_HEALTH}
     if request.has_any("livestock") and not (request.crop_code or request.topic_codes):
         return intents & {Intent.GOVERNMENT_SCHEME} or {Intent.OUT_OF_SCOPE}
     if intents and asks_for_spray_time(request) and request.day_count:
@@ -96,22 +113,31 @@ def collect_decisive_intents(request: Request, sentence: Sentence) -> set[Intent
 
 def collect_supported_intents(request: Request) -> set[Intent]:
     intents = match_attributes(request, SUPPORTING_ATTRIBUTES)
+    if request.soil_feel and request.has_any("soil"):
+        intents.add(Intent.IRRIGATION)
     if request.group_code or request.banned_pesticide_code:
         intents.add(Intent.PEST_CONTROL)
-    if request.symptom_codes:
+    if request.symptom_codes and not request.has_any("soil", "soil_moisture"):
         intents.add(Intent.SYMPTOM_DIAGNOSIS)
     if request.ingredient_code:
         kind = load_knowledge_base().ingredients[request.ingredient_code].kind
         # Beside a product, water and a pump are the sprayer's.
         intents -= set() if request.has_any("irrigating") else {Intent.IRRIGATION}
         intents.add(INTENT_BY_INGREDIENT_KIND.get(kind, Intent.PEST_CONTROL))
-    if asks_for_spray_time(request) or set(request.attributes) == {"spray"}:
-        intents.add(Intent.SPRAY_WINDOW)
+    if asks_for_spray_time(request):
+        return intents - {Intent.WEATHER} | {Intent.SPRAY_WINDOW}
+    if request.has_any("spray") and not intents:
+        asks_for_product = (
+            request.has_any("which", "amount", "flowering") or not request.is_question
+        )
+        intents.add(Intent.PEST_CONTROL if asks_for_product else Intent.SPRAY_WINDOW)
     return intents
 
 
 def collect_crop_intents(request: Request, sentence: Sentence) -> set[Intent]:
-    if request.has_any("jobs") and request.day_count:
+    if request.has_any("jobs") and (
+        request.day_count or request.span_days or request.has_any("which")
+    ):
         return {Intent.CROP_HEALTH}
     if not sentence.collect_word_indices("crop", "field", "field_word", "crop_word"):
         return set()

@@ -40,6 +40,7 @@ HIDDEN_KIND_PAIRS = {
     ("attribute", "problem"),
     ("language", "state"),
 }
+NAME_KINDS = ("crop", "problem", "ingredient", "season", "topic")
 STEM_MARK = "*"
 
 
@@ -83,6 +84,9 @@ def match_in_any_order(phrase: Phrase, words: Sequence[str], start: int) -> list
 
 
 def is_hidden(mention: Mention, other: Mention) -> bool:
+    if (mention.kind, other.kind) == ("symptom", "crop") and len(other.word_indices) > 1:
+        # "An insect in black gram" is no black insect.
+        return not mention.word_indices.isdisjoint(other.word_indices)
     is_weaker = mention.word_indices < other.word_indices or (
         mention.word_indices == other.word_indices and other.is_exact and not mention.is_exact
     )
@@ -90,6 +94,13 @@ def is_hidden(mention: Mention, other: Mention) -> bool:
         mention.kind == other.kind
         or any({mention.kind, other.kind} <= kinds for kinds in COMPETING_KINDS)
         or (mention.kind, other.kind) in HIDDEN_KIND_PAIRS
+        # A word that is listed as it stands is no inflection of a name.
+        or (
+            mention.kind in NAME_KINDS
+            and not mention.is_exact
+            and other.kind in ("attribute", "filler")
+            and len(other.word_indices) == 1
+        )
     )
 
 
@@ -100,6 +111,7 @@ class Lexicon:
         self._problems_by_consonants: dict[str, list[Phrase]] = defaultdict(list)
         self._phrases_by_stem: dict[str, list[Phrase]] = defaultdict(list)
         self.words: dict[str, None] = {}
+        self.name_words: set[str] = set()
         for kind, code, text in names:
             if text.endswith(STEM_MARK):
                 stem = fold_letters(text.strip().removesuffix(STEM_MARK))
@@ -115,6 +127,8 @@ class Lexicon:
 
     def _add_phrase(self, phrase: Phrase) -> None:
         self.words.update(dict.fromkeys(phrase.words))
+        if phrase.kind in NAME_KINDS and len(phrase.words) == 1:
+            self.name_words.update(phrase.words)
         if phrase.kind == "problem":
             self._problems_by_consonants["".join(map(get_consonants, phrase.words))].append(phrase)
         first_word = phrase.words[0]
@@ -126,6 +140,10 @@ class Lexicon:
     def _list_phrases(self, word: str) -> Iterator[Phrase]:
         for form in sorted(list_base_forms(word)):
             yield from self._phrases_by_first_word.get(form, ())
+
+    @property
+    def stems(self) -> list[str]:
+        return list(self._phrases_by_stem)
 
     def list_stem_phrases(self, word: str) -> list[Phrase]:
         prefixes = (word[: length + 1] for length in range(len(word)))

@@ -9,6 +9,7 @@ from neerbhoomi.assistant.understanding.words import split_words
 SUBJECT_KINDS = ("problem", "group", "symptom")
 DENIABLE_KINDS = (
     *SUBJECT_KINDS,
+    "symptom_hint",
     "crop",
     "field",
     "ingredient",
@@ -19,10 +20,11 @@ DENIABLE_KINDS = (
     "soil_feel",
 )
 DENIABLE_ATTRIBUTES = ("pest", "disease", "urea", "dap", "potash")
+ECHO_LENGTH = 3
 SKIPPED_WORDS = frozenset(
     split_words(
-        "the a an any for in on about to koi bhi ka ki me mein wala तो कोई भी का की के में को लिए "
-        "वाला वीड़ा எதுவும் ஒன்னும் ஒண்ணும் எல்லாம் ethuvum onnum"
+        "the a an any for in on about to koi kuch bhi ka ki me mein wala तो कोई कुछ भी का की के में "
+        "को लिए वाला எதுவும் ஒன்னும் ஒண்ணும் எல்லாம் ethuvum onnum"
     )
 )
 # Before any other word, a negation belongs to that verb: "माहू नहीं मर रहा" has aphids.
@@ -31,8 +33,21 @@ EXISTENCE_VERBS = frozenset(
 )
 
 
+def is_echo_word(sentence: Sentence, index: int) -> bool:
+    """Speech repeats a noun with another first letter: "powder wowder", "कीड़ा वीड़ा"."""
+    words = sentence.original_words
+    return (
+        index > 0
+        and len(words[index]) > ECHO_LENGTH
+        and words[index][-ECHO_LENGTH:] == words[index - 1][-ECHO_LENGTH:]
+        and words[index] != words[index - 1]
+    )
+
+
 def skip_words(sentence: Sentence, index: int, step: int) -> int:
-    while 0 <= index < len(sentence.words) and sentence.words[index] in SKIPPED_WORDS:
+    while 0 <= index < len(sentence.words) and (
+        sentence.words[index] in SKIPPED_WORDS or is_echo_word(sentence, index)
+    ):
         index += step
     return index
 
@@ -42,7 +57,9 @@ def denies_previous_word(sentence: Sentence, index: int) -> bool:
     following = sentence.words[index + 1 :][:1]
     if sentence.words[index - 1] in split_words("कि ya या") or not is_hindi:
         return not is_hindi
-    name_indices = sentence.collect_word_indices(*(set(DENIABLE_KINDS) - {"symptom"}))
+    name_indices = sentence.collect_word_indices(
+        *(set(DENIABLE_KINDS) - {"symptom", "symptom_hint"})
+    )
     return EXISTENCE_VERBS.issuperset(following) or index + 1 in name_indices
 
 

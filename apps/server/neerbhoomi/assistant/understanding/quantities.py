@@ -25,6 +25,8 @@ class Quantity(NamedTuple):
 def read_number(words: Sequence[str], values: dict[int, float], start: int) -> tuple[float, int]:
     """Return the value that begins at start, as in "twenty five" or "सवा दो", and its end index."""
     value, end = values[start], start + 1
+    if words[end : end + 1] == ("past",) and end + 1 in values and value < 1:
+        return values[end + 1] + value, end + 2
     following = None if is_numeral(words[start]) else values.get(end)
     if following is not None and (value < 1 or (value % 10 == 0 and following < 10)):
         return value + following, end + 1

@@ -15,7 +15,12 @@ from neerbhoomi.assistant.understanding.intents import choose_intent, find_neare
 from neerbhoomi.assistant.understanding.interpreter import load_interpreter
 from neerbhoomi.assistant.understanding.negation import remove_denied_names
 from neerbhoomi.assistant.understanding.sentences import Sentence
-from neerbhoomi.assistant.understanding.slots import extract_slots, list_crop_codes
+from neerbhoomi.assistant.understanding.slots import (
+    extract_slots,
+    has_subject_position,
+    list_crop_codes,
+)
+from neerbhoomi.localization import Language
 
 CLAUSE_BOUNDARY_PATTERN = re.compile(
     r"(?<=[?।,;+&])|(?<=\.)\s|\s(?=(?:and|also|now|so|aur|ab|और|अब|तो|तथा|மற்றும்|அப்புறம்|அப்பறம்|"
@@ -25,6 +30,7 @@ CLAUSE_BOUNDARY_PATTERN = re.compile(
 MAX_BOUNDARY_COUNT = 4
 # A longer turn without a question word describes one matter.
 MAX_KEYWORD_TURN_LENGTH = 14
+MULTIPLE_FACT_INTENTS = (Intent.MARKET_PRICE, Intent.GOVERNMENT_SCHEME, Intent.WEATHER)
 SHARED_SLOTS = ("crop_code", "field_id", "state_name", "area_ha", "area_unit", "unknown_subject")
 
 
@@ -42,11 +48,16 @@ class Speaker:
     bighas_per_acre: float | None = None
     # The last turn was about the past, so a bare "कल" is yesterday.
     is_past_implied: bool = False
+    language: Language = Language.ENGLISH
+    # An earlier turn has set the subject, so a stray word is unlikely to be a new one.
+    has_subject: bool = False
 
 
 def parse_clause(text: str, speaker: Speaker) -> Clause:
     parser, forms = load_interpreter().parser, collect_forms(text)
-    sentence = mark_field_names(parser.parse_text(text), speaker.field_names, parser)
+    sentence = mark_field_names(
+        parser.parse_text(text, speaker.language), speaker.field_names, parser
+    )
     sentence, negated_codes = remove_denied_names(sentence)
     is_question = "question" in forms
     is_past = "future" not in forms and (
@@ -58,9 +69,13 @@ def parse_clause(text: str, speaker: Speaker) -> Clause:
     request = extract_slots(
         sentence, speaker.today, is_past=is_past, bighas_per_acre=speaker.bighas_per_acre
     )
-    intent = choose_intent(request, sentence)
+    if speaker.has_subject and not has_subject_position(sentence):
+        request = request.omit_slots("unknown_subject")
+    intent = choose_intent(request.merge_slots(Request(is_question=is_question)), sentence)
     crop_codes = list_crop_codes(sentence)
-    is_about_subsidy = intent is Intent.GOVERNMENT_SCHEME and request.scheme_code is None
+    is_about_subsidy = intent is Intent.GOVERNMENT_SCHEME and not (
+        request.scheme_code or request.has_unknown_name
+    )
     request = request.merge_slots(
         Request(
             intent=intent,
@@ -87,6 +102,8 @@ def get_subject(request: Request) -> tuple[object, ...]:
 def are_separate(first: Clause, second: Clause) -> bool:
     """Return whether each clause needs an answer of its own."""
     one, other = first.request, second.request
+    if one.intent is Intent.GOVERNMENT_SCHEME and other.intent is None:
+        return one.is_question and other.is_question and bool(other.attributes)
     if one.intent is None or other.intent is None or other.act is DialogueAct.REPORT:
         return False
     if one.act is DialogueAct.REPORT:
@@ -98,8 +115,11 @@ def are_separate(first: Clause, second: Clause) -> bool:
     is_elaboration = one.intent is other.intent and not (
         any(get_subject(one)[1:]) and any(get_subject(other)[1:])
     )
+    are_questions = one.is_question and other.is_question
+    if are_questions and one.intent is other.intent and one.intent in MULTIPLE_FACT_INTENTS:
+        return one.attributes != other.attributes
     return (
-        (is_list or (one.is_question and other.is_question))
+        (is_list or are_questions)
         and get_subject(one) != get_subject(other)
         and not (is_about_symptom or is_elaboration)
     )
@@ -123,6 +143,8 @@ def split_subjects(clause: Clause) -> list[Request]:
         *(Request(field_id=UUID(code)) for code in field_codes[1:]),
         *(Request(crop_code=code) for code in crop_codes if code != request.crop_code),
     ]
+    if others and request.intent is Intent.IRRIGATION and request.has_any("first", "which"):
+        return [Request(intent=request.intent, attributes=("all_fields",))]
     return [request, *(request.merge_slots(other) for other in others[:1])]
 
 
@@ -131,10 +153,14 @@ def parse_requests(text: str, speaker: Speaker) -> tuple[Sentence, list[Request]
     whole = parse_clause(text, speaker)
     boundaries = [match.start() for match in CLAUSE_BOUNDARY_PATTERN.finditer(text.rstrip(" ?.।"))]
     for index in boundaries[:MAX_BOUNDARY_COUNT] if whole.request.intent else ():
-        first, second = (parse_clause(part, speaker) for part in (text[:index], text[index:]))
+        first, second = (
+            parse_clause(part, speaker) for part in (text[:index], text[index:].rstrip(" ?"))
+        )
         if not are_separate(first, second):
             continue
         one, other = first.request, share_slots(second.request, first.request)
+        if other.intent in (None, one.intent):
+            other = one.select_slots("intent", "scheme_code", "topic_codes").merge_slots(other)
         if not one.is_question:
             one = share_slots(one, other)
         if one.act is not DialogueAct.REPORT:

@@ -3,11 +3,16 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 
-from neerbhoomi.assistant.understanding.lexicon import Lexicon, Mention
+from neerbhoomi.assistant.understanding.lexicon import NAME_KINDS, Lexicon, Mention
 from neerbhoomi.assistant.understanding.quantities import Quantity, read_quantities
-from neerbhoomi.assistant.understanding.spelling import SpellingCorrector, get_word_frequency
-from neerbhoomi.assistant.understanding.vocabulary import list_names
+from neerbhoomi.assistant.understanding.spelling import (
+    NativeSpellings,
+    SpellingCorrector,
+    get_word_frequency,
+)
+from neerbhoomi.assistant.understanding.vocabulary import DATA_DIRECTORY, list_names, read_data_file
 from neerbhoomi.assistant.understanding.words import fold_word, is_numeral, split_written_words
+from neerbhoomi.localization import Language
 
 MAX_WORD_COUNT = 80
 # About the 500 commonest words of a language, among which there are hardly any names of things.
@@ -15,7 +20,6 @@ MIN_FUNCTION_WORD_FREQUENCY = 2e-4
 # The towns and goods in the examples occur less often than this.
 MIN_COMMON_WORD_COUNT = 2
 MIN_CONTENT_WORD_LENGTH = 3
-NAME_KINDS = ("crop", "problem", "group", "ingredient", "season")
 
 
 @dataclass(frozen=True)
@@ -84,17 +88,36 @@ class SentenceParser:
     def __init__(self, example_word_counts: Mapping[str, int]) -> None:
         self._example_word_counts = example_word_counts
         self._lexicon = Lexicon(list_names())
-        self._corrector = SpellingCorrector([*self._lexicon.words, *example_word_counts])
+        known_words = [*self._lexicon.words, *example_word_counts]
+        self._corrector = SpellingCorrector(known_words)
+        # By sound alone, "potten" (I put) would be புதினா (mint).
+        self._native_spellings = NativeSpellings(
+            [word for word in known_words if word not in self._lexicon.name_words],
+            self._lexicon.stems,
+        )
+        self._homographs = read_data_file(DATA_DIRECTORY / "homographs.yaml")
 
-    def _correct_word(self, written_word: str) -> str:
+    def _correct_word(self, written_word: str, language: Language = Language.ENGLISH) -> str:
         """An everyday word is never corrected, or "bank" would become a farming term."""
+        if meaning := self._homographs[language].get(written_word):
+            return fold_word(meaning)
         word = fold_word(written_word)
         is_correct = (
             is_numeral(word)
             or get_word_frequency(written_word)
             or self._lexicon.list_stem_phrases(word)
         )
-        return word if is_correct else self._corrector.correct_word(word)
+        if is_correct:
+            return word
+        is_romanized = word.isascii() and language is not Language.ENGLISH
+        is_unknown = is_romanized and not self._corrector.is_known(
+            self._corrector.respell_word(word)
+        )
+        if is_unknown and (native_word := self._native_spellings.find_word(word, language)):
+            return native_word
+        # An English plural keeps its "s" in a Hindi or Tamil sentence.
+        is_english = word.isascii() and (not is_romanized or word.endswith("s"))
+        return self._corrector.correct_word(word, is_english=is_english)
 
     def _split_compound(self, written_word: str) -> tuple[str, ...]:
         is_unknown = (
@@ -113,14 +136,14 @@ class SentenceParser:
             and self._example_word_counts.get(word, 0) < MIN_COMMON_WORD_COUNT
         )
 
-    def parse_text(self, text: str) -> Sentence:
+    def parse_text(self, text: str, language: Language = Language.ENGLISH) -> Sentence:
         written_words = tuple(
             part
             for word in split_written_words(text)[:MAX_WORD_COUNT]
-            for part in self._split_compound(word)
+            for part in (self._split_compound(word) if language is not Language.TAMIL else (word,))
         )
         original_words = tuple(map(fold_word, written_words))
-        words = tuple(map(self._correct_word, written_words))
+        words = tuple(self._correct_word(word, language) for word in written_words)
         mentions = [
             mention
             for mention in self._lexicon.find_mentions(words, original_words)

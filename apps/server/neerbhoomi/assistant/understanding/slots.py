@@ -6,6 +6,7 @@ from itertools import pairwise
 from uuid import UUID
 
 from neerbhoomi.assistant.state import Request
+from neerbhoomi.assistant.understanding.lexicon import Mention
 from neerbhoomi.assistant.understanding.sentences import MIN_CONTENT_WORD_LENGTH, Sentence
 from neerbhoomi.assistant.understanding.times import (
     read_clock_range_minutes,
@@ -24,11 +25,12 @@ MILLIMETRES_BY_UNIT = {"millimetre": 1.0, "centimetre": 10.0, "inch": 25.4}
 MAX_NAME_DISTANCE = 2
 # In a clause of so few words, every word matters.
 MAX_KEYWORD_COUNT = 6
+MAX_SHORT_CLAUSE_LENGTH = 3
 SUBJECT_POSTPOSITIONS = frozenset(split_words("me mein mai main ka ki ke में का की के la ku"))
 SUBJECT_PREPOSITIONS = frozenset({"in", "of", "on", "for", "about"})
 VERB_ENDING_PATTERN = re.compile(
     "(ing|ed|ly|ना|ने|नी|ता|ते|ती|गा|गी|गे|ें|एं|ऊं|ूं|या|ओ|ुं|"
-    "ும்|மா|ாம்|ங்க|து|தா|ேன்|ோம்|ச்சு|ச்சா|க்க|ட்டு|ன்னு|num|numa|lama|uthu|udhu|nga|chu)$"
+    "ும்|மா|ாம்|ங்க|து|தா|ேன்|ோம்|ச்சு|ச்சா|க்க|ட்டு|ன்னு|வா|யா|num|uma|lama|uthu|udhu|nga|chu|ten|ega|egi|ke|ne)$"
 )
 VARIETY_PATTERN = re.compile(r"\b([a-z]{1,5}|\S*[\u0900-\u0bff]) (\d{1,5})\b(?!\.)")
 BROADER_ATTRIBUTES = {
@@ -108,18 +110,27 @@ def find_word_beside(sentence: Sentence, *attributes: str) -> str | None:
     return word if distance <= MAX_NAME_DISTANCE else None
 
 
+def is_subject_position(words: tuple[str, ...], index: int) -> bool:
+    """Return whether the word stands as in "गुड़ का भाव" or "aphids in quinoa"."""
+    return (index <= 1 and not SUBJECT_POSTPOSITIONS.isdisjoint(words[index + 1 :][:1])) or (
+        index >= len(words) - 2 and not SUBJECT_PREPOSITIONS.isdisjoint(words[:index][-1:])
+    )
+
+
+def has_subject_position(sentence: Sentence) -> bool:
+    indices = list_unexplained_nouns(sentence)
+    leads_short_clause = 0 in indices and len(sentence.words) <= MAX_SHORT_CLAUSE_LENGTH
+    return leads_short_clause or any(
+        is_subject_position(sentence.words, index) for index in indices
+    )
+
+
 def find_unknown_subject(sentence: Sentence) -> str | None:
-    """Return an unexplained noun that the answer can depend on, as in "aphids in quinoa"."""
-    words, indices = sentence.words, list_unexplained_nouns(sentence)
-    keyword_count = len(words) - len(sentence.collect_word_indices("filler"))
+    """Return an unexplained noun that the answer can depend on."""
+    indices = list_unexplained_nouns(sentence)
+    keyword_count = len(sentence.words) - len(sentence.collect_word_indices("filler"))
     for index in indices:
-        following, previous = words[index + 1 :][:1], words[:index][-1:]
-        is_at_edge = index <= 1 or index >= len(words) - 2
-        has_subject_position = not (
-            SUBJECT_POSTPOSITIONS.isdisjoint(following)
-            and SUBJECT_PREPOSITIONS.isdisjoint(previous)
-        )
-        if keyword_count <= MAX_KEYWORD_COUNT or (has_subject_position and is_at_edge):
+        if keyword_count <= MAX_KEYWORD_COUNT or is_subject_position(sentence.words, index):
             end = index + 1 + (index + 1 in indices)
             return " ".join(sentence.written_words[index:end])
     return None
@@ -139,13 +150,41 @@ def find_variety_name(sentence: Sentence) -> str | None:
     return None
 
 
+def is_previous_crop(sentence: Sentence, crop: Mention) -> bool:
+    """English says "after the paddy", and Hindi and Tamil put that word behind the crop."""
+    first, last = min(crop.word_indices), max(crop.word_indices)
+    following = [
+        index
+        for index in (last + 1, last + 2, last + 3)
+        if sentence.words[index:][:1] != ("after",)
+    ]
+    return (
+        "after" in sentence.words[:first][-2:]
+        or sentence.find_code_at("direction", *following) == "later"
+    )
+
+
 def list_crop_codes(sentence: Sentence) -> list[str]:
     """Prefer crops that are not part of a pest's name, as in "tobacco caterpillar on soybean"."""
     name_indices = sentence.collect_word_indices("problem", "symptom", "topic")
     crops = sentence.list_mentions("crop")
     crops = [mention for mention in crops if not mention.word_indices <= name_indices] or crops
+    crops = [mention for mention in crops if not is_previous_crop(sentence, mention)] or crops
     crops = [mention for mention in crops if not sentence.is_corrected(mention)] or crops
     return list(dict.fromkeys(mention.code for mention in crops))
+
+
+def list_symptom_codes(sentence: Sentence) -> tuple[str, ...]:
+    """A bare "pale" or "black" is a symptom only of a plant, and only if none is described."""
+    crop_indices = sentence.collect_word_indices("crop")
+    name_indices = sentence.collect_word_indices("crop", "problem", "topic")
+    has_part = sentence.find_code("plant_part") is not None
+    for kind in ("symptom", "symptom_hint") if has_part or crop_indices else ("symptom",):
+        # Alone, மஞ்சள் is turmeric and not yellow, and black gram is never black.
+        is_described = has_part and kind == "symptom"
+        if sentence.collect_word_indices(kind) - (set() if is_described else name_indices):
+            return sentence.list_codes(kind)
+    return ()
 
 
 def find_scheme_code(sentence: Sentence) -> str | None:
@@ -154,11 +193,22 @@ def find_scheme_code(sentence: Sentence) -> str | None:
     return max(sentence.list_codes("scheme"), key=asked_codes.__contains__, default=None)
 
 
+def find_bare_number(sentence: Sentence) -> float | None:
+    """Without a unit, "one" is mostly a pronoun, ஒரு an article, and दो a verb."""
+    values = (
+        value
+        for value, unit, indices in reversed(sentence.quantities)
+        if not unit and sentence.words[indices.start] not in ("do", "दो", "one", "ஒரு")
+    )
+    return next(values, None)
+
+
 def has_unread_number(sentence: Sentence, today: date) -> bool:
     """Return whether a numeral is no part of a date, a duration or a quantity."""
     name_indices = sentence.collect_word_indices("field", "crop", "topic")
     bare_count = sum(
-        unit in ("", "ordinal") and is_numeral(sentence.words[indices.start])
+        (unit in ("", "ordinal") and is_numeral(sentence.words[indices.start]))
+        or (unit == "clock" and read_duration_minutes(sentence) is None)
         for _, unit, indices in sentence.quantities
         if indices.start not in name_indices
     )
@@ -177,7 +227,7 @@ def extract_slots(
         "form_codes": sentence.list_codes("form"),
         "problem_codes": sentence.list_codes("problem"),
         "group_code": sentence.find_code("group"),
-        "symptom_codes": sentence.list_codes("symptom"),
+        "symptom_codes": list_symptom_codes(sentence),
         "ingredient_code": sentence.find_code("ingredient"),
         "banned_pesticide_code": sentence.find_code("banned_pesticide"),
         "scheme_code": find_scheme_code(sentence),
@@ -197,6 +247,8 @@ def extract_slots(
         "duration_minutes": read_duration_minutes(sentence),
         "depth_mm": sum_quantities(sentence, MILLIMETRES_BY_UNIT),
         "weight_kg": sum_quantities(sentence, {"kilogram": 1}),
+        "volume_litres": sum_quantities(sentence, {"litre": 1}),
+        "bare_number": find_bare_number(sentence),
         "bag_count": sum_quantities(sentence, {"bag": 1}),
         "soil_feel": sentence.find_code("soil_feel"),
         "rain_size": sentence.find_code("rain_size"),

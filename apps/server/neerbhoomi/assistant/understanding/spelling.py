@@ -24,6 +24,8 @@ MIN_SOUND_ALIKE_SIMILARITY = 0.82
 MIN_LENGTH_FOR_TWO_EDITS = 9
 MIN_CONSONANT_COUNT = 4
 MIN_CONSONANT_MATCH_SIMILARITY = 0.7
+# A phonetic key has no "a", so a shorter one fits too many words.
+MIN_NATIVE_KEY_LENGTH = 4
 MIN_COMPOUND_PART_LENGTH = 4
 JOINED_WORDS = ("in", "of", "on", "the", "for", "me")
 VOWEL_REMOVAL = str.maketrans("", "", "aiuy")
@@ -41,6 +43,12 @@ def get_word_frequency(written_word: str) -> float:
     return max(
         get_frequency_dict(language, "small").get(written_word, 0.0) for language in Language
     )
+
+
+def get_script_language(word: str) -> Language:
+    if word.isascii():
+        return Language.ENGLISH
+    return Language.HINDI if word[0] < "\u0b80" else Language.TAMIL
 
 
 def simplify_spelling(word: str) -> str:
@@ -66,7 +74,10 @@ class SpellingCorrector:
     def is_known(self, word: str) -> bool:
         return not self._known_words.keys().isdisjoint(list_base_forms(word))
 
-    def correct_word(self, word: str) -> str:
+    def respell_word(self, word: str) -> str:
+        return self._word_by_simple_spelling.get(simplify_spelling(word), word)
+
+    def correct_word(self, word: str, *, is_english: bool) -> str:
         """Return the known word that word most likely is, or word itself."""
         if len(word) < MIN_RESPELT_LENGTH or word in self._known_words:
             return word
@@ -74,13 +85,14 @@ class SpellingCorrector:
             return respelt_word
         if len(word) < MIN_CORRECTED_LENGTH or self.is_known(word):
             return word
+        match = self._find_sound_alike(word) or self._find_edit_distance_match(word)
+        if match or not is_english:
+            return match or word
         # "Varities" is two edits from "variety", but its base form is one.
-        forms = [word, *sorted(list_base_forms(word) - {word})] if word.isascii() else [word]
-        matches = (
-            self._find_sound_alike(form) or self._find_edit_distance_match(form)
-            for form in forms
-            if len(form) >= MIN_CORRECTED_LENGTH
-        )
+        forms = [
+            form for form in sorted(list_base_forms(word)) if len(form) >= MIN_CORRECTED_LENGTH
+        ]
+        matches = map(self._find_edit_distance_match, forms)
         return next(filter(None, matches), None) or self._find_consonant_match(word) or word
 
     def split_compound(self, word: str) -> tuple[str, ...]:
@@ -126,3 +138,27 @@ class SpellingCorrector:
             score_cutoff=MIN_CONSONANT_MATCH_SIMILARITY,
         )
         return match[0] if match else None
+
+
+class NativeSpellings:
+    """Finds the Hindi or Tamil word or stem that a romanized word sounds like."""
+
+    def __init__(self, words: Iterable[str], stems: Iterable[str]) -> None:
+        self._words, self._stems = (
+            {
+                (get_script_language(item), get_word_keys(item).phonetic): item
+                for item in reversed(list(items))
+            }
+            for items in (words, stems)
+        )
+
+    def find_word(self, word: str, language: Language) -> str | None:
+        keys = [get_word_keys(form).phonetic for form in (word, *sorted(list_base_forms(word)))]
+        prefixes = [keys[0][:length] for length in range(len(keys[0]), 0, -1)]
+        matches = (
+            table.get((language, key))
+            for table, candidates in ((self._words, keys), (self._stems, prefixes))
+            for key in candidates
+            if len(key) >= MIN_NATIVE_KEY_LENGTH
+        )
+        return next(filter(None, matches), None)

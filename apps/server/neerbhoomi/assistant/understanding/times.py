@@ -60,6 +60,12 @@ def read_dates(sentence: Sentence, today: date, *, is_past: bool) -> Iterator[Pe
                 yield Period(offset)
 
 
+def read_festivals(sentence: Sentence, today: date) -> Iterator[Period]:
+    for code in sentence.list_codes("festival"):
+        month, day = map(int, code.split("-"))
+        yield Period(find_date_offset(today, day, month, is_past=False) or 0)
+
+
 def find_direction(sentence: Sentence, quantity: Quantity) -> str | None:
     """Return "ago", "later" or "last" if that word stands beside quantity."""
     after = sentence.find_code_at("direction", quantity.word_indices.stop)
@@ -102,14 +108,23 @@ def read_period(sentence: Sentence, today: date, *, is_past: bool) -> Period | N
     """Prefer a single day, as in "on Monday last week", that agrees with the tense."""
     periods = [
         *read_dates(sentence, today, is_past=is_past),
+        *read_festivals(sentence, today),
         *read_counted_days(sentence),
         *read_named_days(sentence, today, is_past=is_past),
     ]
-    return min(
+    period = min(
         periods,
         key=lambda period: (period.day_offset < 0 and not is_past, period.day_count > 1),
         default=None,
     )
+    if period is None and not is_past and sentence.find_code("day_period"):
+        return Period(0)
+    range_words = sentence.list_codes("range_word")
+    if period and period.day_offset < 0 and "since" in range_words:
+        return Period(period.day_offset, 1 - period.day_offset)
+    if period and period.day_offset > 0 and "until" in range_words:
+        return Period(0, period.day_offset + period.day_count)
+    return period
 
 
 def read_span_days(sentence: Sentence) -> float | None:

@@ -1,26 +1,26 @@
 # Attributes that show the area of a question. A longer name hides the names inside it.
 attribute:
   water: water, pani, paani, पानी, தண்ணீர், தண்ணி, நீர், thanni, thanneer, tanni
-  irrigating: watering, watered, irrigate, irrigation, i water, to water, we water, sinchai, sichai, सिंचाई, सींच, सींचा, பாசனம், பாசன, நீர்ப்பாசனம், பாய்ச்ச*, பாச்ச*, pasanam, paich*, paaich*, patwan, palewa, पटवन, पलेवा, bharai
-  pump: pump, pumping, motor, tubewell, tube well, borewell, valve, drip, sprinkler, पंप, पम्प, मोटर, ट्यूबवेल, बोरिंग, ड्रिप, மோட்டார், மோட்டர், பம்ப், பம்பு, சொட்டுநீர்
-  soil_moisture: sensor, moisture, nami, सेंसर, नमी, சென்சார், ஈரம், eeram
-  last_watering: last water, last watered, last watering, last irrigate, last irrigation, पिछली बार, पिछली सिंचाई, पिछला पानी, आखिरी बार, pichli baar, pichli sinchai, pichla pani, aakhri baar, last time, கடைசியா*, kadaisiya
+  irrigating: watering, watered, irrigate, irrigation, i water, to water, we water, sinchai, sichai, सिंचाई, सींच, सींचा, பாசனம், பாசன, நீர்ப்பாசனம், பாய்ச்ச*, பாச்ச*, pasanam, paich*, paaich*, patwan, palewa, पटवन, पलेवा, bharai, canal turn, my turn, nahar ki bari, नहर की बारी, नहर का पानी, second irrigation, third irrigation
+  pump: pump, pumping, motor, tubewell, tube well, borewell, valve, drip, sprinkler, पंप, पम्प, मोटर, ट्यूबवेल, बोरिंग, ड्रिप, மோட்டார், மோட்டர், பம்ப், பம்பு, சொட்டுநீர், hp, power, electricity, bijli, boring, बिजली, लाइट, எச்பி, கரண்ட்
+  soil_moisture: sensor, moisture, nami, सेंसर, नमी, சென்சார், ஈரம், eeram, how dry, how wet, water left, kitna pani bacha, पानी बचा है, कितनी नमी
+  last_watering: last water, last watered, last watering, last irrigate, last irrigation, पिछली बार, पिछली सिंचाई, पिछला पानी, आखिरी बार, pichli baar, pichli sinchai, pichla pani, aakhri baar, last time, கடைசியா*, kadaisiya, days since, long since, कितने दिन हो गए, kitne din ho gaye
   irrigation_end: stop water, stop watering, stop irrigation, stop irrigating, final irrigation, kab band, कब बंद, बंद कब, आखिरी पानी, आखिरी सिंचाई, aakhri pani, last pani, கடைசி தண்ணி, நிறுத்த*, niruthanum
-  all_fields: which field, which plot, which one first, my fields, all fields, all the fields, all three, three fields, every field, each field, any field, kis khet, kaun se khet, kaun sa khet, konse khet, konsa khet, sab khet, sabhi khet, teeno, किस खेत, कौन से खेत, कौन सा खेत, कौनसे खेत, सभी खेत, सब खेत, सारे खेत, तीनों, पहले किसमें, पहले किसको, पहले किसे, எந்த வயல், எல்லா வயல், மூணு வயல், எதுக்கு முதல்ல, endha vayal, entha vayal
-  jobs: job, task, work, to do list, what should i do, what do i have to do, what to do, what do i need to do, kaam, काम, क्या क्या करना, வேலை, velai
+  all_fields: which field, which plot, which one first, my fields, all fields, all the fields, all three, three fields, every field, each field, any field, kis khet, kaun se khet, kaun sa khet, konse khet, konsa khet, sab khet, sabhi khet, teeno, किस खेत, कौन से खेत, कौन सा खेत, कौनसे खेत, सभी खेत, सब खेत, सारे खेत, तीनों, पहले किसमें, पहले किसको, पहले किसे, எந்த வயல், எல்லா வயல், மூணு வயல், எதுக்கு முதல்ல, endha vayal, entha vayal, which of the, which of my, which one, of the three, kisme pehle, pehle kisko, pehle kisme, pehle kise, teeno me, तीनों में, किसमें पहले, किसको पहले, மூணு வயல்ல, moonu vayal, everything, other two, kisme, किसमें, बाकी दोनों, बाकी खेत, baki dono, baki khet, மத்த வயல், matha vayal
+  jobs: job, task, work, to do list, what should i do, what do i have to do, what to do, what do i need to do, kaam, काम, क्या क्या करना, வேலை, velai, left to do, need to do, have to do, to be done, kya karna hai, क्या करना है, என்ன பண்ணணும், என்ன செய்யணும், enna pannanum
 
-  weather: weather, whether data, whether information, whether report, forecast, climate, sunny, sun, fog, foggy, hail, hailstorm, cloudy, mausam, mosam, mousam, mausum, kohra, dhoop, मौसम, कोहरा, धुंध, ओले, धूप, வானிலை, வெதர், கிளைமேட், பனி, பனிமூட்டம், vaanilai
+  weather: weather, whether data, whether information, whether report, forecast, climate, sunny, sun, hail, hailstorm, cloudy, mausam, mosam, mousam, mausum, dhoop, मौसम, ओले, धूप, வானிலை, வெதர், கிளைமேட், பனி, vaanilai
   temperature: temperature, hot, heat, cold, cold wave, heat wave, degrees, garmi, tapman, thand, sardi, गर्मी, तापमान, ठंड, सर्दी, टेंपरेचर, வெப்பநிலை, வெப்பம், வெயில், குளிர், veyil, kulir
   rain: rain, rained, rainfall, shower, drizzle, drizzled, precipitation, monsoon, mansoon, barish, baarish, barsat, varsha, barsega, pani girega, pani barsa, बारिश, बरसात, वर्षा, बरसेगा, बरसा, पानी गिरेगा, पानी गिरा, पानी बरसा, पानी बरसेगा, मींह, बूंदाबांदी, मानसून, மழை, பருவமழை, கனமழை, தூறல், mazhai, mazha, malai, mavath, mawath, मावठ
   wind: wind, windy, storm, thunderstorm, cyclone, humidity, hawa, aandhi, toofan, हवा, आँधी, तूफान, காற்று, காத்து, புயல், ஈரப்பதம், kaathu, kaatru, puyal
-  frost: frost, pala, paala, पाला, உறைபனி
+  frost: frost, pala, paala, पाला, உறைபனி, பனி விழுமா
   spray: spray, chidkav, chhidkav, chidkaw, स्प्रे, छिड़क*, தெளி*, அடிக்க*, அடிச்ச*, ஸ்ப்ரே, adikk*, adika*, adich*, thelikk*, foliar, இலை வழி, இலைவழி*
 
-  health: health, healthy, vigour, vigor, stress, stressed, greenness, greenery, weak, sehat, halat, haal, hariyali, kamjor, सेहत, हालत, हाल, स्वास्थ्य, स्वस्थ, हरियाली, कमजोर, ஆரோக்கிய*, செழிப்பு, arokiyam
-  status: how is, hows, how are, how does, doing, condition, status, report, kaisi, kaisa, kesi, कैसा है, कैसी, कैसा, स्थिति, स्टेटस, ठीक है ना, ठीक तो, எப்படி இருக்கு, எப்படி இருக்கிறது, எப்படி உள்ளது, எப்டி இருக்கு, நல்லா இருக்கா, நிலவரம், நிலை, eppadi irukku, epdi iruku
-  satellite: satellite, ndwi, ndre, evi, savi, remote sensing, vegetation index, सैटेलाइट, सेटेलाइट, सैटलाइट, उपग्रह, செயற்கைக்கோள், செயற்கைகோள், சாட்டிலைட்*, சேட்டிலைட்*
+  health: health, healthy, vigour, vigor, stress, stressed, greenness, greenery, weak, sehat, halat, haal, hariyali, kamjor, सेहत, हालत, हाल, स्वास्थ्य, स्वस्थ, हरियाली, कमजोर, ஆரோக்கிய*, செழிப்பு, arokiyam, worst, sabse kharab, सबसे खराब, மோச*
+  status: how is, hows, how are, how does, doing, condition, status, report, kaisi, kaisa, kesi, कैसा है, कैसी, कैसा, स्थिति, स्टेटस, ठीक है ना, ठीक तो, எப்படி இருக்கு, எப்படி இருக்கிறது, எப்படி உள்ளது, எப்டி இருக்கு, நல்லா இருக்கா, நிலவரம், நிலை, eppadi irukku, epdi iruku, looking, theek hai na, thik hai na, theek to, sahi hai na, nalla iruka
+  satellite: satellite, ndwi, ndre, evi, savi, remote sensing, vegetation index, सैटेलाइट, सेटेलाइट, सैटलाइट, उपग्रह, செயற்கைக்கோள், செயற்கைகோள், சாட்டிலைட்*, சேட்டிலைட்*, set light, सेट लाइट, सैट लाइट, satelite
   ndvi: ndvi, एनडीवीआई
-  image: image, imagery, picture, photo, cloud, tasvir, badal, तस्वीर, फोटो, इमेज, बादल, மேகம், படம், போட்டோ, megam, padam
+  image: image, imagery, picture, photo, tasvir, तस्वीर, फोटो, इमेज, படம், போட்டோ, padam
   age: how old, what stage, which stage, days old is, kitne din ki, kitne din ka, kitni purani, कितने दिन की, कितने दिन का, कितनी पुरानी, किस अवस्था, कौन सी अवस्था, स्टेज, எந்த நிலை, எத்தனை நாள் ஆச்சு, எத்தனை நாள் பயிர்
   growth: growth, grow better, not growing, development, improve, improvement, boost, booster, tonic, hormone, regulator, promoter, pgr, pgp, increase, enhance, badhwar, badwar, badhvar, badvar, badhane, badhaye, vridhi, vriddhi, vikas, बढ़वार, बढ़ाएँ, बढ़ाने, बढ़ नहीं, वृद्धि, विकास, ग्रोथ, टॉनिक, வளர்ச்சி, அதிகரிக்க, வளர, வளரல, ஊக்கி, valarchi, enhancement, zyme, biozyme, vitamin, humic, sagarika, seaweed, quality, promote, induce, develop, enlarge, badat, badhat
   tillering: tiller, tillering, branching, futav, kalle, फुटाव, कल्ले, தூர், தூர் கட்ட
@@ -30,13 +30,13 @@ attribute:
   attack: attack, infestation, infection, incidence, plant protection, crop protection, prakop, प्रकोप, தாக்குதல், தாக்கம், paudh sanrakshan, paudh suraksha, fasal suraksha, पौध संरक्षण, பயிர் பாதுகாப்பு
   pest: insect, pest, bug, worm, larva, insecticide, keeda, kida, kira, kiday, keet, kit, keetnashak, कीड़ा, कीट, कीटनाशक, பூச்சி, புழு, வண்டு, பூச்சிக்கொல்லி, poochi, puzhu, ant, grub, fly, moth, spider, keda, sudi, cutter
   disease: disease, fungicide, rog, bimari, रोग, बीमारी, फफूंदनाशक, நோய், noi, fungi
-  medicine: medicine, pesticide, chemical, product, dawa, dawai, dava, दवा, दवाई, மருந்து, marundhu, marunthu
+  medicine: medicine, pesticide, chemical, product, dawa, dawai, dava, दवा, दवाई, மருந்து, marundhu, marunthu, केमिकल, கெமிக்கல், दावा
 
-  fertilizer: fertilizer, fertiliser, fertilize, fertilization, fert, ferti, manure, manuring, nutrient, nutrition, khad, khaad, urvarak, urbark, urwark, poshak, खाद, उर्वरक, पोषक, உரம், உர, உரமி*, சத்து, ஊட்டச்சத்து, எரு, uram, fertigation
-  urea: urea, nitrogen, yuriya, uria, यूरिया, नाइट्रोजन, யூரியா, தழைச்சத்து
+  fertilizer: fertilizer, fertiliser, fertilize, fertilization, fert, ferti, manure, manuring, nutrient, nutrition, khad, khaad, urvarak, urbark, urwark, poshak, खाद, उर्वरक, पोषक, உரம், உர, உரமி*, சத்து, ஊட்டச்சத்து, எரு, uram, fertigation, another bag
+  urea: urea, nitrogen, yuriya, uria, यूरिया, नाइट्रोजन, யூரியா, தழைச்சத்து, you rear, your area, urya, यूरिआ, உரியா
   dap: dap, d a p, phosphorus, डीएपी, डी ए पी, டிஏபி
   potash: potash, potassium, mop, पोटाश, பொட்டாஷ்
-  npk: npk, एनपीके, காம்ப்ளெக்ஸ்
+  npk: npk, एनपीके, காம்ப்ளெக்ஸ், complex
   zinc: zinc, zink, zn, znso, zinc sulphate, jink, जिंक, துத்தநாகம், ஜிங்க், ஜின்க், சிங்க்
   boron: boron, borax, बोरॉन, बोरान, போரான்
   iron: iron, ferrous, ferrous sulphate, लोहा, இரும்பு
@@ -49,33 +49,35 @@ attribute:
   grasses: grass, grassy, narrow leaf, narrow leaved, phalaris, wild oat, gulli danda, mandusi, sakri patti, jangli jai, गुल्ली डंडा, मंडूसी, संकरी पत्ती, जंगली जई, புல், pul, gehu ka mama, gehusa, गेहूं का मामा
   broadleaf: broad leaf, broad leaved, bathua, bathu, chenopodium, chaudi patti, chodi patti, बथुआ, चौड़ी पत्ती, அகன்ற இலை
 
-  sowing: sow, sown, sowed, sawing, showing time, planting, planted, to plant, i plant, transplant, buvai, buwai, buai, bubai, bijai, bone, boye, bona, ropai, बुवाई, बुआई, बिजाई, बो, बोना, बोने, बोएँ, बोऊँ, बोया, बोई, बोते, रोपाई, விதைக்க*, விதைப்பு, விதைச்ச*, வெதைக்க*, விதை பருவம், நடவு, நடலாம், நடலாமா, பட்டம், nadavu, pattam, boni, bovni, ropni, बोनी, रोपनी, bo, bou, boun, boyen, boya
+  sowing: sow, sown, sowed, sawing, showing time, planting, planted, to plant, i plant, transplant, buvai, buwai, buai, bubai, bijai, bone, boye, bona, ropai, बुवाई, बुआई, बिजाई, बो, बोना, बोने, बोएँ, बोऊँ, बोया, बोई, बोते, रोपाई, விதைக்க*, விதைப்பு, விதைச்ச*, வெதைக்க*, விதை பருவம், நடவு, நடலாம், நடலாமா, பட்டம், nadavu, pattam, boni, bovni, ropni, बोनी, रोपनी, bo, bou, boun, boyen, boya, vedhaik*, vidhaik*, vithaik*, vethaik*, நடணும், நடுறது, நடவேண்டும், nadalam, nadanum, sowing
   cultivation: cultivation, cultivate, farming, grow, grown, growing, cultural practice, package of practice, kheti, khati, खेती, சாகுபடி, பயிரிட*
-  any_crop: which crop, what crop, suitable crop, crop suitable, next crop, what can i sow, what to sow, what should i sow, what should i plant, what should i grow, what can i grow, what to grow, what to plant, kaun si fasal, konsi fasal, kon si fasal, kya boye, kya lagaye, कौन सी फसल, कौनसी फसल, क्या बोएँ, क्या बोऊँ, क्या बो, क्या लगाएं, क्या लगाऊं, अगली फसल, என்ன பயிர், எந்த பயிர், என்ன விதைக்கலாம், உகந்த பயிர், ஏற்ற பயிர், enna payir
+  any_crop: which crop, what crop, suitable crop, crop suitable, next crop, what can i sow, what to sow, what should i sow, what should i plant, what should i grow, what can i grow, what to grow, what to plant, kaun si fasal, konsi fasal, kon si fasal, kya boye, kya lagaye, कौन सी फसल, कौनसी फसल, क्या बोएँ, क्या बोऊँ, क्या बो, क्या लगाएं, क्या लगाऊं, अगली फसल, என்ன பயிர், எந்த பயிர், என்ன விதைக்கலாம், உகந்த பயிர், ஏற்ற பயிர், enna payir, seasonal crop, vegetable crops, suitable vegetable, vegetables suitable
   spacing: spacing, distance, far apart, duri, doori, दूरी, இடைவெளி, idaiveli
   depth: depth, deep, gahrai, गहराई, गहरा, ஆழம்
   nursery: nursery, narsari, bichda, bichra, paniri, नर्सरी, बिचड़ा, पनीरी, நாற்றங்கால்
   intercrop: intercrop, inter crop, intercropping, mixed crop, mixed cropping, sahfasli, सहफसली, अंतरवर्ती, ஊடுபயிர், ஊடு பயிர்
   pruning: pruning, prune, katai chatai, chatai, छंटाई, कटाई छंटाई, கவாத்து
   land_preparation: land preparation, field preparation, ploughing, jutai, khet ki taiyari, जुताई, खेत की तैयारी, உழவு
-  soil: soil, ground, mitti, मिट्टी, மண், மண்ணு, mannu
+  soil: soil, ground, mitti, मिट्टी, மண், மண்ணு, mannu, zameen, jameen, mud, land, ज़मीन, माटी
   variety: variety, var, verity, cultivar, species, kism, kisme, kisam, prajati, jati, किस्म, प्रजाति, वैरायटी, वेरायटी, ரகம், இரகம், ragam, rakam
-  seed: seed, seedling, sapling, planting material, beej, bij, बीज, விதை, வெத, கன்று, நாற்று, vidhai, vithai
-  seed_rate: seed rate, seed requirement, beej dar, बीज दर, விதையளவு, விதை அளவு
-  seed_treatment: seed treatment, sett treatment, seedling treatment, bijopchar, beej shodhan, बीजोपचार, நேர்த்தி, விதைநேர்த்தி, nerthi
-  harvest: harvest, ripe, ready, mature, maturity, picking, pick, pluck, dig, digging, threshing, katai, khudai, tudai, कटाई, काट, कटेगी, कटेगा, खुदाई, खोद, तुड़ाई, तोड़, चुनाई, पकेगी, पकेगा, पकने, तैयार हो, तैयार होगी, तैयार होगा, அறுவடை, அறுப்பு, அறுக்க*, வெட்டலாம், வெட்டணும், பறிக்க*, பிடுங்கலாம், தோண்டலாம், katne, aruvadai, katni, gahai, chunai, कटनी, गहाई
+  seed: seed, seedling, sapling, planting material, beej, bij, बीज, விதை, வெத, கன்று, நாற்று, vidhai, vithai, vedhai, vethai
+  seed_rate: seed rate, seed requirement, beej dar, बीज दर, விதையளவு, விதை அளவு, seed per, seed an acre
+  seed_treatment: seed treatment, sett treatment, seedling treatment, bijopchar, beej shodhan, बीजोपचार, நேர்த்தி, விதைநேர்த்தி, nerthi, treat the seed, treat seed, beej ko kya laga, बीज को क्या लगा, बीज में क्या लगा
+  harvest: harvest, ripe, ready, mature, maturity, picking, pick, pluck, dig, digging, threshing, katai, khudai, tudai, कटाई, काट, कटेगी, कटेगा, खुदाई, खोद, तुड़ाई, तोड़, चुनाई, पकेगी, पकेगा, पकने, तैयार हो, तैयार होगी, तैयार होगा, அறுவடை, அறுப்பு, அறுக்க*, வெட்டலாம், வெட்டணும், பறிக்க*, பிடுங்கலாம், தோண்டலாம், katne, aruvadai, katni, gahai, chunai, कटनी, गहाई, thondalam, arukkalam, khodu, khodna, khodne
   storage: store, storage, storing, post harvest, bhandaran, भंडारण, स्टोर, சேமிப்பு, சேமிப்பது, சேமிக்க*, semikkanum
   yield: yield, production, paidawar, upaj, utpadan, पैदावार, उपज, उत्पादन, झाड़, மகசூல், விளைச்சல், magasool
   duration: duration, avadhi, अवधि, வயது, கால அளவு
 
-  price: price, rate, ret, prize, bhav, bhaav, bhaw, bhao, daam, kimat, भाव, दाम, कीमत, रेट, मूल्य, விலை, வெல, ரேட், ரேட்டு, vilai, mulya
+  price: price, rate, ret, prize, bhav, bhaav, bhaw, bhao, daam, kimat, भाव, दाम, कीमत, रेट, मूल्य, விலை, வெல, ரேட், ரேட்டு, vilai, mulya, fetching, going for, selling at
   market: market, mkt, mandi, apmc, trader, bazar, bajar, मंडी, बाज़ार, சந்தை, மார்க்கெட்*, மண்டி, commodity
   selling: sell, selling, sale, beche, bechu, bechna, bech, bik, teji, बिक, बेच*, விற்க*, விக்க*
-  support_price: msp, m s p, support price, government rate, government price, frp, samarthan, samarthan mulya, sarkari rate, sarkari bhav, एमएसपी, समर्थन, समर्थन मूल्य, सरकारी रेट, सरकारी भाव, ஆதரவு விலை, ஆதார விலை, அரசு விலை, கொள்முதல் விலை, டிபிசி
-  scheme: scheme, subsidy, sabsidi, loan, lone, insurance, insure, instalment, installment, compensation, pension, beneficiary, grant, yojana, yojna, anudan, chhut, bima, kist, karj, muavza, योजना, स्कीम, सब्सिडी, अनुदान, छूट, बीमा, किस्त, कर्ज़, लोन, ऋण, मुआवज़ा, திட்டம், மானிய*, காப்பீடு, இன்சூரன்ஸ், கடன், லோன், தவணை, இழப்பீடு, நிவாரணம், maaniyam, thittam, kadan, beema, kyc, ekyc, dbt, relief, debt, केवाईसी, கேஒய்சி
+  support_price: msp, m s p, support price, government rate, government price, frp, samarthan, samarthan mulya, sarkari rate, sarkari bhav, एमएसपी, समर्थन, समर्थन मूल्य, सरकारी रेट, सरकारी भाव, ஆதரவு விலை, ஆதார விலை, அரசு விலை, கொள்முதல் விலை, டிபிசி, government paying, government pay, government buying, sarkar kya de, सरकार क्या दे
+  scheme: scheme, subsidy, sabsidi, loan, lone, insurance, insure, instalment, installment, compensation, pension, beneficiary, grant, yojana, yojna, anudan, chhut, bima, kist, karj, muavza, योजना, स्कीम, सब्सिडी, अनुदान, छूट, बीमा, किस्त, कर्ज़, लोन, ऋण, मुआवज़ा, திட்டம், மானிய*, காப்பீடு, இன்சூரன்ஸ், கடன், லோன், தவணை, இழப்பீடு, நிவாரணம், maaniyam, thittam, kadan, beema, kyc, ekyc, dbt, relief, debt, केवाईसी, கேஒய்சி, के वाई सी, kisan card, किसान कार्ड, லிமிட்
 
-  livestock: cow, buffalo, cattle, calf, goat, goatery, sheep, pig, piggery, poultry, hen, chicken, duck, rabbit, emu, fish, fishery, dairy, milk, livestock, veterinary, husbandry, dog, gaay, gay, gabhin, bachda, bhains, bhais, bakri, murgi, machli, pashu, pasu, doodh, गाय, भैंस, बछड़ा, बकरी, मुर्गी, मछली, पशु, दूध, மாடு, மாட்டுக்கு, பசு, ஆடு, ஆட்டுக்*, கோழி, மீன், கால்நடை, maadu, aadu, kozhi, animal, vet
+  livestock: cow, buffalo, cattle, calf, goat, goatery, sheep, pig, piggery, poultry, hen, chicken, duck, rabbit, emu, fish, fishery, dairy, milk, livestock, veterinary, husbandry, dog, gaay, gay, gabhin, bachda, bhains, bhais, bakri, murgi, machli, pashu, pasu, doodh, गाय, भैंस, बछड़ा, बकरी, मुर्गी, मछली, पशु, दूध, மாடு, மாட்டுக்கு, பசு, ஆடு, ஆட்டுக்*, கோழி, மீன், கால்நடை, maadu, aadu, kozhi, animal, vet, dariy
   office: office, officer, department, dept, address, kvk, kendra, university, college, institute, research station, training, mela, exhibition, adhikari, karyalay, vibhag, prashikshan, अधिकारी, दफ्तर, कार्यालय, विभाग, प्रशिक्षण, ट्रेनिंग, அலுவலர், அலுவலகம், முகவரி, பயிற்சி, ஆராய்ச்சி, center, centre, laboratory, lab, fair, vidyapeeth
-  # Symptoms in words that the knowledge base does not list together.
-  damage: yellow, brown, black, pale, spot, curl, drop, fall, shed, shedding, crack, rotten, rotting, wilting, wither, dying, burn, hole, shrink, powder, pila, peela, kala, murjha, jhad, jhar, gir, sad, sadan, पीला, भूरा, काला, धब्बा, दाग, मुरझा, झड़, सड़, मुड़, सिकुड़, पाउडर, மஞ்சளா*, புள்ளி, வாடு*, வாடி*, உதிர்*, சுருண்*, அழுக*, கருக*, காஞ்சு*, கொட்டு*, கொட்டி*, manjala, fallen, galan, gal, sookh, sukad, sikur, mud, mur
   scouting: scout, scouted, scouting, checked for pests, walked the field, nigrani, निगरानी, खेत का चक्कर, வயலைச் சுற்றி, கண்காணி*
+  fog: fog, foggy, smog, kohra, dhund, dhundh, कोहरा, धुंध, பனிமூட்டம், மூடுபனி
+  cloud: cloud, badal, बादल, மேகம், மேகமூட்ட*, megam
+  other_language: punjabi, telugu, marathi, bengali, gujarati, kannada, malayalam, पंजाबी, தெலுங்கு, மலையாளம்
+  reminder: remind me to, reminder, alarm, yaad dilana, याद दिलाना, याद दिला देना, अलार्म

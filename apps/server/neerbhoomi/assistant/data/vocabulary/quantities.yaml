@@ -1,7 +1,7 @@
 # A number word counts only before a unit, beside a month or in a range of hours.
 number:
   "-0.25": paune, pauna, पौने, पौना, पौन
-  "0.25": sava, sawa, सवा
+  "0.25": sava, sawa, सवा, quarter
   "0.5": half, aadha, adha, sadhe, saadhe, आधा, साढ़े, அரை, arai
   "0.75": முக்கால், mukkaal
   "1": one, ek, एक, ஒரு, ஒன்று, ஒண்ணு, ஒண்ணாம், ஒன்றாம், oru
@@ -47,10 +47,11 @@ number:
   "70": seventy, sattar, सत्तर, எழுபது
   "80": eighty, assi, अस्सी, எண்பது
   "90": ninety, nabbe, नब्बे, தொண்ணூறு
+  "100": hundred, sau, सौ, நூறு, nooru
 unit:
   hour: hour, hr, hrs, h, ghanta, gante, घंटा, घण्टा, घन्टा, மணி நேரம், மணிநேரம், mani neram
   minute: minute, min, minat, मिनट, நிமிடம், நிமிஷம், nimisham, nimidam
-  clock: am, pm, a m, p m, oclock, o clock, baje, बजे, மணி, மணிக்கு, மணியிலிருந்து, மணிலேருந்து, மணிலிருந்து, mani, manikku
+  clock: am, pm, a m, p m, oclock, o clock, baje, बजे, மணி, மணிக்கு, மணியிலிருந்து, மணிலேருந்து, மணிலிருந்து, mani, manikku, manila, maniku, மணில
   day_of_month: tarikh, tareekh, तारीख, தேதி, ஆம் தேதி, ம் தேதி, ந்தேதி, thethi, am thethi
   ordinal: st, nd, rd, th
   millimetre: mm, millimetre, millimeter, मिमी, मिलीमीटर, एमएम, மிமீ, மி மீ, மில்லிமீட்டர், மில்லி மீட்டர்
@@ -71,4 +72,4 @@ unit:
   cent: cent, सेंट, சென்ட்
   kanal: kanal, कनाल
   # Their sizes differ by district.
-  local_area: katha, kattha, biswa, कट्ठा, बिस्वा, மா, குழி, காணி
+  local_area: katha, kattha, biswa, कट्ठा, बिस्वा, மா, குழி, காணி, kuzhi, maa

@@ -1,7 +1,8 @@
 # Further ways to ask a question of the knowledge base. Their words can come in any order.
 scheme_question:
-  pm_kisan.next_instalment: when instalment, when installment, when money, kist kab, किस्त कब, தவணை எப்போது, कब आएगा, कब आएगी, kab aayega, kab aayegi, எப்ப வரும்
-  pm_kisan.missing_instalment: not received, not come, didnt come, hasnt come, didnt get, stopped, nahi aaya, nahi aayi, nahi mila, नहीं आया, नहीं आई, नहीं मिला, नहीं मिली, रुक गया, रुक गई, வரல, வரவில்லை, ஏறல, varala
+  pm_kisan.e_kyc: वाई सी, kyc
+  pm_kisan.next_instalment: when instalment, when installment, when money, kist kab, किस्त कब, தவணை எப்போது, कब आएगा, कब आएगी, kab aayega, kab aayegi, எப்ப வரும், காசு எப்ப, பணம் எப்ப, paisa kab, पैसा कब
+  pm_kisan.missing_instalment: not received, not come, didnt come, hasnt come, didnt get, stopped, nahi aaya, nahi aayi, nahi mila, नहीं आया, नहीं आई, नहीं मिला, नहीं मिली, रुक गया, रुक गई, வரல, வரவில்லை, ஏறல, varala, land seeding, pending, problem payment, rejected
   crop_insurance.claim_status: not received, not come, hasnt come, nahi aaya, nahi mila, नहीं आया, नहीं मिला, வரல, வரவில்லை, varala
   crop_insurance.report_loss: damage, destroyed, ruined, flood, hail, kharab, nuksan, barbad, खराब, नुकसान, बर्बाद, சேதம், நஷ்டம், அழிந்து, claim, क्लेम, ओले, கிளைம்
 
@@ -19,6 +20,7 @@ form:
 
 # In a question about schemes, these point to the scheme that pays for them.
 subsidized_item:
+  kisan_credit_card: kisan card, किसान कार्ड
   micro_irrigation: drip, sprinkler, rain gun, irrigation, fawara, favvara, ड्रिप, स्प्रिंकलर, फव्वारा, टपक, சொட்டு நீர், தெளிப்பு நீர், sottu neer
   water_source_subsidy: borewell, tubewell, well, kuan, boring, pond, pump, pipe, pipeline, pump set, diggi, talab, nalkoop, बोरिंग, नलकूप, ट्यूबवेल, तालाब, कुआँ, पाइप, கிணறு, ஆழ்துளை, குட்டை
   machinery_subsidy: machine, equipment, implement, sprayer, harvester, reaper, plough, weeder, baler, seeder, leveller, chaff cutter, drone, seed drill, cultivator, yantra, यंत्र, मशीन, இயந்திரம், கருவி
@@ -32,7 +34,7 @@ soil_feel:
   dry: dry, dusty, hard, crumbles, crumbly, falls apart, fell apart, sukhi, sukha, सूखी, सूखा, सूख गई, बिखर*, भुरभुरी, காஞ்ச*, காய்ந்*, வறண்*, உதிரு*, kanju, kaanju, kanjirukku
   drying: drying, slightly moist, little moist, bit dry, slightly dry, slightly damp, cracks, sukh rahi, halki nami, thodi nami, सूख रही, सूखने, हल्की नमी, थोड़ी नमी, नमी कम, कम नमी, காயுது, காய்கிறது, லேசா ஈரம், கொஞ்சம் ஈரம், ஈரம் கம்மி
   moist: moist, damp, moisture, forms a ball, makes a ball, nam, nami, नम, नमी, लड्डू बन, ஈரம், ஈரமா*, eeram, eerama
-  wet: wet, muddy, soaked, sticky, gili, geeli, gila, गीली, गीला, कीचड़, சேறு, சேறா*, சொதசொத*, சகதி*
+  wet: wet, muddy, soaked, sticky, gili, geeli, gila, गीली, गीला, कीचड़, சேறு, சேறா*, சொதசொத*, சகதி*, chipak, चिपक*, ஒட்டுது
 rain_size:
   light: light, lightly, little, drizzle, drizzled, halki, thodi, हल्की, थोड़ी, बूंदाबांदी, லேசா*, தூறல், கொஞ்சம், lesa
   good: moderate, medium, good, well, theek thak, achhi, अच्छी, ठीक ठाक, मध्यम, நல்ல, நல்லா, மிதமான, சுமார*, nalla
@@ -47,3 +49,21 @@ negation:
   after: nahi, nahin, nhi, nai, नहीं, नही, कोनी, இல்லை, இல்ல, இல்லீங்க, அல்ல, கிடையாது, illa, illai, ila
 plant_part:
   part: leaf, root, stem, flower, fruit, bud, shoot, pod, plant, tip, ear, panicle, patta, patti, pattiyan, jad, phool, ful, phal, fal, bali, baur, paudha, ped, पत्ता, पत्ती, जड़, तना, फूल, फल, फली, बाली, बौर, पौधा, पेड़, இலை, எல, வேர், வேரு, தண்டு, பூ, காய், பிஞ்சு, ஓலை, நுனி, மொட்டு, குருத்து, செடி, ilai, chedi
+# One word that suggests a symptom, where the sentence describes none more fully.
+symptom_hint:
+  yellow_leaves: yellow, pale, pila, peela, pele, पीला, மஞ்சளா*, வெளிறி*, manjala
+  black_spots: black, kala, काला, கருப்பா*, karuppa
+  brown_spots: brown, bhura, भूरा, பழுப்பு
+  red_leaves: reddish, लाल, சிவப்பா*, செவப்பா*
+  leaf_spots: spot, blotch, dhabba, daag, धब्बा, दाग, புள்ளி
+  leaf_curl: curl, shrink, mud, mur, sikur, sukad, मुड़, सिकुड़, சுருண்*, சுருங்*
+  leaf_drying: burn, scorch, jhulas, जल रहे, जल रही, கருக*, கருகி*
+  wilting: wilting, wither, droop, murjha, मुरझा, வாடு*, வாடி*
+  plant_death: dying, sookh, sukh, सूख, காஞ்சு*
+  leaf_holes: hole, ched, छेद, ஓட்டை
+  root_rot: rot, rotten, rotting, sad, sadan, galan, gal, सड़, गल, அழுக*
+  fruit_drop: drop, fall, fallen, shed, shedding, jhad, jhar, gir, झड़, உதிர்*, கொட்டு*, கொட்டி*
+  fruit_cracking: crack, फट, வெடி*
+  white_powder: powder, पाउडर
+problem:
+  waterlogging: standing water, water is standing, pani khada, पानी खड़ा, தண்ணி தேங்கி

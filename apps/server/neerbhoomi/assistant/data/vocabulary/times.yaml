@@ -5,12 +5,12 @@
 day:
   "0:1": today, todays, tonight, this morning, this evening, this afternoon, aaj, aj, आज, இன்று, இன்றைய, இன்றைக்கு, இன்னைக்*, இன்னிக்*, இன்னக்கி, innaiku, innaikku, inniku, innikku, innaiki, indru, indraiku
   "1:1": tomorrow, tomorow, tmrw, நாளை, நாளைய, நாளைக்*, naalai, nalai, naalaikku, nalaiku, naalaiku, nalaiki
-  "2:1": day after tomorrow, நாளை மறுநாள், நாளன்னைக்*, நாளான்னைக்*, நாளன்னிக்*, naalai marunaal, naalannaikku
+  "2:1": day after tomorrow, நாளை மறுநாள், நாளன்னைக்*, நாளான்னைக்*, நாளன்னிக்*, naalai marunaal, naalannaikku, naalanniku, nalanniku
   "-1:1": yesterday, yesterdays, last night, last evening, बीती रात, நேற்று, நேத்து, நேத்தி*, நேத்தை*, நேத்தே, நேற்றை*, nethu, netru, nethiku
-  "-2:1": day before yesterday, day before, முந்தாநாள், முந்தா நாள், முந்தாநேத்து, முந்தா நேத்து, நேற்று முன்தினம், munthanaal, munthanethu
+  "-2:1": day before yesterday, day before, முந்தாநாள், முந்தா நாள், முந்தாநேத்து, முந்தா நேத்து, நேற்று முன்தினம், munthanaal, munthanethu, night before
   "7:7": next week, agle hafte, agle saptah, अगले हफ्ते, अगले सप्ताह, அடுத்த வாரம், adutha vaaram, adutha varam
   "-7:8": last week, past week, last few days, recently, pichle hafte, pichhle hafte, पिछले हफ्ते, पिछले सप्ताह, पिछले दिनों, போன வாரம், கடந்த வாரம், சென்ற வாரம், pona vaaram, pona varam
-  "-30:31": last month, past month, pichle mahine, पिछले महीने, போன மாசம், போன மாதம், கடந்த மாதம், pona masam
+  "-30:31": last month, past month, pichle mahine, पिछले महीने, போன மாசம், போன மாதம், கடந்த மாதம், pona masam, pona maasam
   "30:30": next month, agle mahine, अगले महीने, அடுத்த மாசம், அடுத்த மாதம்
 # These point either way, as a weekday does: forward, or back if the clause is in the past tense.
 two_way_day:
@@ -18,6 +18,16 @@ two_way_day:
   "2:1": parso, parson, परसों, परसो
   "3:1": tarso, narso, तरसों, नरसों
   "0:7": week, this week, coming days, next few days, hafta, saptah, हफ्ता, सप्ताह, आने वाले दिनों, வாரம், vaaram, varam
+festival:
+  "1-1": new year, naye saal, नए साल, நியூ இயர்
+  "1-13": lohri, लोहड़ी, போகி
+  "1-14": sankranti, sankrant, संक्रांति, संक्रांत, सकरात, खिचड़ी
+  "1-15": pongal, பொங்கல்
+  "1-26": republic day
+  "12-25": christmas, क्रिसमस, கிறிஸ்துமஸ்
+range_word:
+  since: since, se ab tak, से अब तक, से अभी तक, से लेकर
+  until: till, until, before, by, tak, तक, வரை, வரைக்கும், varaikum
 this_month:
   this_month: this month, is mahine, इस महीने, இந்த மாசம், இந்த மாதம்
 weekday:
@@ -47,6 +57,6 @@ direction:
   later: later, after, baad, बाद, கழித்து, கழிச்சு, kalichu
   until: to, till, until, se, से, முதல், இருந்து, லிருந்து, லேருந்து, irunthu, muthal
 day_period:
-  morning: am, morning, subah, savere, सुबह, सवेरे, காலை, காலைல, காலையில, kaalai, kalaila
-  afternoon: pm, afternoon, evening, noon, sham, shaam, dopahar, शाम, दोपहर, மாலை, சாயங்காலம், சாயந்திரம், மதியம், மத்தியானம், sayangalam
-  night: night, raat, rat, रात, இரவு, ராத்திரி, நைட்*, rathiri
+  morning: morning, subah, savere, सुबह, सवेरे, காலை, காலைல, காலையில, kaalai, kalaila
+  afternoon: afternoon, evening, noon, sham, shaam, dopahar, शाम, दोपहर, மாலை, சாயங்காலம், சாயந்திரம், மதியம், மத்தியானம், sayangalam
+  night: night, raat, रात, இரவு, ராத்திரி, நைட்*, rathiri

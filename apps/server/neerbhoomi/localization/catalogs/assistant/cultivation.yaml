@@ -11,6 +11,15 @@ growth:
     en: The last reliable image is of {date}, and the crop may have changed since.
     hi: आखिरी भरोसेमंद तस्वीर {date} की है, तब से फसल बदल सकती है।
     ta: கடைசியாகக் கிடைத்த நம்பகமான படம் {date} அன்று எடுத்தது; அதன் பிறகு பயிர் மாறியிருக்கலாம்.
+  under_cloud:
+    en: Under cloud or fog I go by the weather and your waterings, and may ask you to feel the soil.
+    hi: बादल या कोहरे में मैं मौसम और आपकी सिंचाई से हिसाब लगाती हूँ, और मिट्टी हाथ से जाँचने को कहती हूँ।
+    ta: மேகம் மறைத்தால் வானிலையையும் உங்கள் பாசனத்தையும் வைத்துக் கணக்கிடுவேன்; மண்ணைக் கையால் சோதிக்கச் சொல்வேன்.
+  change:
+    en: On a scale of 0 to 1, the greenness of {field} is {latest}. On {date} it was {earlier}.
+    hi: 0 से 1 के पैमाने पर {field} की हरियाली अभी {latest} है। {date} को यह {earlier} थी।
+    ta: 0 முதல் 1 வரையான அளவில் {field} பசுமை இப்போது {latest}. {date} அன்று {earlier}.
+  farm_subject: {en: Health of the fields, hi: खेतों का हाल, ta: வயல்களின் நிலவரம்}
   image_age:
     en: The last clear image of {field} is of {date}, {age} ago.
     hi: '{field} की आखिरी साफ़ तस्वीर {date} की है, यानी {age} पुरानी।'
@@ -82,6 +91,10 @@ sowing:
     en: Now or within a month, it is the time to sow {crops}. Choose by your water and your market.
     hi: 'अभी या महीने भर में इनकी बुवाई का समय है: {crops}। अपना पानी और मंडी देखकर चुनें।'
     ta: 'இப்போது அல்லது ஒரு மாதத்துக்குள் விதைக்கக்கூடியவை: {crops}. உங்கள் தண்ணீர் வசதியையும் சந்தையையும் பார்த்துத் தேர்ந்தெடுங்கள்.'
+  missed:
+    en: It is too late now, as the last good day was {date}.
+    hi: अब देर हो चुकी है, सही समय {date} तक था।
+    ta: இப்போது தாமதம்; ஏற்ற காலம் {date} அன்றே முடிந்தது.
   choice_then:
     en: That is the time to sow {crops}. Choose by your water and your market.
     hi: उस समय {crops} बो सकते हैं। अपना पानी और मंडी देखकर चुनें।

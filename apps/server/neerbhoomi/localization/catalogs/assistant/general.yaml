@@ -84,11 +84,20 @@ missing:
   land_preparation: {en: 'how to prepare land for {crop}', hi: '{crop} के लिए खेत कैसे तैयार करें', ta: '{crop} பயிருக்கு நிலத்தை எப்படித் தயாரிப்பது'}
   depth: {en: 'how deep to sow {crop}', hi: '{crop} की बुवाई कितनी गहरी हो', ta: '{crop} எவ்வளவு ஆழத்தில் விதைப்பது'}
   yield: {en: 'what yield of {crop} to expect', hi: '{crop} की पैदावार कितनी होगी', ta: '{crop} மகசூல் எவ்வளவு வரும்'}
+  water_saved: {en: how much water you have saved, hi: आपने कितना पानी बचाया, ta: எவ்வளவு தண்ணீர் மிச்சமானது}
   pruning: {en: 'how to prune {crop}', hi: '{crop} की छँटाई कैसे करें', ta: '{crop} கவாத்து எப்படிச் செய்வது'}
 no_office:
   en: I have no numbers, addresses or dates of local offices.
   hi: स्थानीय दफ़्तरों के नंबर, पते और तारीखें मेरे पास नहीं हैं।
   ta: உள்ளூர் அலுவலகங்களின் எண், முகவரி, தேதி என்னிடம் இல்லை.
+other_language:
+  en: I can speak only Hindi, Tamil and English.
+  hi: मैं सिर्फ़ हिंदी, तमिल और अंग्रेज़ी बोल सकती हूँ।
+  ta: எனக்குத் தமிழ், இந்தி, ஆங்கிலம் மட்டுமே தெரியும்.
+reminder:
+  en: I cannot set a reminder. Turn on the watering reminder in Settings, and the app tells you when water is due.
+  hi: मैं अलार्म नहीं लगा सकती। सेटिंग में सिंचाई की याद चालू कर दें, तो पानी का समय होने पर ऐप बता देगा।
+  ta: என்னால் நினைவூட்டல் வைக்க முடியாது. அமைப்புகளில் பாசன நினைவூட்டலை இயக்கினால், நேரம் வந்ததும் செயலி சொல்லும்.
 livestock:
   en: I only know about crops, not animals. Ask your veterinary hospital, or call the free animal helpline on 1962.
   hi: मुझे फसलों की जानकारी है, पशुओं की नहीं। पशु अस्पताल में पूछें, या मुफ़्त पशु हेल्पलाइन 1962 पर फ़ोन करें।

@@ -31,6 +31,10 @@ uniform:
   en: No image shows one part as drier, so water the whole field evenly.
   hi: किसी तस्वीर में कोई एक हिस्सा ज़्यादा सूखा नहीं दिखता, इसलिए सिंचाई पूरे खेत में बराबर करें।
   ta: எந்தப் பகுதியும் அதிகம் காய்ந்ததாகப் படத்தில் தெரியவில்லை, பாய்ச்சும்போது வயல் முழுவதும் சமமாகப் பாய்ச்சுங்கள்.
+usual_amount:
+  en: When it is due, the pump will need roughly {duration}.
+  hi: समय आने पर पंप अंदाज़न {duration} चलाना होगा।
+  ta: அந்த நாள் வரும்போது மோட்டார் சுமார் {duration} ஓட வேண்டும்.
 no_amount:
   en: I can give the amount once a watering is due.
   hi: सिंचाई का समय पास आने पर मात्रा बता दूँगी।
@@ -119,6 +123,10 @@ season:
       other: '{field} has had {count} waterings this season, about {depth} in all.'
     hi: '{field} में इस सीज़न {count} बार सिंचाई हुई है, कुल करीब {depth}।'
     ta: '{field} இந்தப் பருவத்தில் {count} முறை, மொத்தம் சுமார் {depth} பாசனம் பெற்றுள்ளது.'
+  no_hours:
+    en: No pump hours are logged.
+    hi: पंप के घंटे दर्ज नहीं हैं।
+    ta: மோட்டார் ஓடிய நேரம் பதிவாகவில்லை.
   pump:
     en: The pump ran {duration}.
     hi: पंप {duration} चला।

@@ -125,3 +125,7 @@ no_frost:
   en: No frost is expected at {field} for a week. The lowest temperature is {value} degrees, {day}.
   hi: '{field} में हफ़्ते भर पाले का अनुमान नहीं है। सबसे कम तापमान {day} {value} डिग्री रहेगा।'
   ta: '{field} பகுதியில் ஒரு வாரத்துக்கு உறைபனி வாய்ப்பில்லை. குறைந்த வெப்பநிலை {day} {value} டிகிரி.'
+no_fog:
+  en: I have no forecast of fog.
+  hi: कोहरे का अनुमान मेरे पास नहीं है।
+  ta: பனிமூட்டம் பற்றிய முன்னறிவிப்பு என்னிடம் இல்லை.
