@@ -18,8 +18,6 @@ export function useSeasonMetrics(): SeasonMetric[] {
     formatValue: (value: number) => formatMm(value, 0),
   } as const;
   return [
-    { key: "peakNdvi", icon: "trending-up", ...ndvi },
-    { key: "meanNdvi", icon: "leaf", ...ndvi },
     { key: "appliedMm", icon: "water", ...depth },
     { key: "rainMm", icon: "rainy", ...depth },
     {
@@ -29,5 +27,7 @@ export function useSeasonMetrics(): SeasonMetric[] {
       fullScale: 30,
       formatValue: (count) => t("dayCount", { count }),
     },
+    { key: "peakNdvi", icon: "trending-up", ...ndvi },
+    { key: "meanNdvi", icon: "leaf", ...ndvi },
   ];
 }
