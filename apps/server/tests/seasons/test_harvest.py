@@ -12,6 +12,7 @@ from neerbhoomi.infrastructure.database import db
 from neerbhoomi.providers.weather import DayWeather
 from neerbhoomi.satellite.models import SceneSubscription
 from neerbhoomi_dev.builders import build_boundary, create_field, load_gazetteer, seed_weather
+from neerbhoomi_dev.conversation_builders import ask_questions
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes
 from neerbhoomi_dev.sensor_builders import seed_sensor
 
@@ -99,6 +100,15 @@ def test_empty_field_has_no_frost_warning(field, empty_seasons):
     db.session.expire_all()
 
     assert list_field_warnings(field, DayWeather(field.get_local_date(), t_min_c=-5)) == []
+
+
+@pytest.mark.parametrize("question", ["Should I water today?", "How is my crop?"])
+def test_assistant_reports_the_empty_field(user, field, empty_seasons, question):
+    db.session.expire_all()
+
+    [exchange] = ask_questions(user, field, [question])
+
+    assert "The field is empty" in exchange.reply.text
 
 
 def test_empty_field_requests_no_scenes(client, empty_seasons):

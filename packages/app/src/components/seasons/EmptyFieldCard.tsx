@@ -19,6 +19,7 @@ export function EmptyFieldCard({ field }: { field: Field }) {
   const nextCropCode = useSeasons(field).data?.nextCropCode;
   const { endDate } = field.activeSeason;
   if (!endDate) return null;
+  const suggestion = nextCropCode ? t("empty.suggestion", { crop: getCropName(nextCropCode) }) : "";
 
   return (
     <GradientCard gradient="crop">
@@ -26,14 +27,13 @@ export function EmptyFieldCard({ field }: { field: Field }) {
         icon="basket"
         status={t("status.harvested", { date: formatDate(endDate, "long") })}
         headline={t("empty.headline")}
+        spokenText={`${t("empty.headline")}. ${suggestion}`}
       />
       {nextCropCode ? (
         <View style={styles.suggestion}>
-          <View style={styles.picture}>
-            <CropPicture code={nextCropCode} size={44} />
-          </View>
+<CropPicture code={nextCropCode} size={48} />
           <Text color="onGradient" style={styles.text}>
-            {t("empty.suggestion", { crop: getCropName(nextCropCode) })}
+            {suggestion}
           </Text>
         </View>
       ) : null}
@@ -43,8 +43,7 @@ export function EmptyFieldCard({ field }: { field: Field }) {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   suggestion: { flexDirection: "row", alignItems: "center", gap: 12 },
-  picture: { padding: 4, borderRadius: theme.radii.tile, backgroundColor: theme.colors.surface },
   text: { flex: 1 },
-}));
+});

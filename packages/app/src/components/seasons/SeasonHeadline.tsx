@@ -1,15 +1,17 @@
 import { Icon, Text, type IconName } from "@neerbhoomi/ui";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { ReadAloudButton } from "../ReadAloudButton";
 
 interface SeasonHeadlineProps {
   icon: IconName;
   status: string;
   headline: string;
+  spokenText?: string;
 }
 
 /** The top of a gradient card about a season. */
-export function SeasonHeadline({ icon, status, headline }: SeasonHeadlineProps) {
+export function SeasonHeadline({ icon, status, headline, spokenText }: SeasonHeadlineProps) {
   return (
     <View style={styles.texts}>
       <View style={styles.statusRow}>
@@ -17,6 +19,7 @@ export function SeasonHeadline({ icon, status, headline }: SeasonHeadlineProps) 
         <Text weight="semibold" color="onGradient" style={styles.status}>
           {status}
         </Text>
+        {spokenText ? <ReadAloudButton text={spokenText} variant="onGradient" /> : null}
       </View>
       <Text role="heading" variant="answer" color="onGradient">
         {headline}
