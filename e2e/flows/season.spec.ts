@@ -49,11 +49,9 @@ test("a field goes from sowing through a watering and the harvest to the next cr
   }
 
   await advanceDays(60);
-  await app.expectAdvice("water_today");
-  await app.scrollAndTap(app.getText("seasons:title"));
-  await app.scrollAndTap(app.getButton("seasons:journal.add.watering"));
+  await app.getButton("irrigation:actions.no").tap();
+  await app.getButton("irrigation:actions.markIrrigated").tap();
   await app.getButton("common:actions.save").tap();
-  await app.getButton("common:actions.back").tap();
   await app.expectAdvice("watered");
 
   await advanceDays(60);

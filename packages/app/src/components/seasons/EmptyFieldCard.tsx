@@ -31,7 +31,7 @@ export function EmptyFieldCard({ field }: { field: Field }) {
       />
       {nextCropCode ? (
         <View style={styles.suggestion}>
-<CropPicture code={nextCropCode} size={48} />
+          <CropPicture code={nextCropCode} size={48} />
           <Text color="onGradient" style={styles.text}>
             {suggestion}
           </Text>
