@@ -35,26 +35,38 @@ def build_demand_day(scheduler: Scheduler, day: DecidedDay, net_mm_per_minute: f
     return DemandDay(convert_to_minutes(depth_mm, net_mm_per_minute), is_due, delay_cost)
 
 
+def list_decided_days(scheduler: Scheduler, plan: Plan) -> list[DecidedDay]:
+    # The plan's own decisions also account for the sensor and an unknown last watering.
+    decisions = {day.date: day.decision for day in (plan.today, *plan.coming_days)}
+    return [
+        day._replace(decision=decisions.get(day.date, day.decision))
+        for day in decide_unwatered_days(scheduler, plan.history, plan.forecast)
+    ]
+
+
 def list_watering_demands(
     scheduler: Scheduler, plan: Plan, net_mm_per_minute: float
 ) -> list[DemandDay]:
-    # The plan's own decisions also heed the sensor and an unknown last watering.
-    decisions = {day.date: day.decision for day in (plan.today, *plan.coming_days)}
-    days = (
-        day._replace(decision=decisions.get(day.date, day.decision))
-        for day in decide_unwatered_days(scheduler, plan.history, plan.forecast)
-    )
+    days = list_decided_days(scheduler, plan)
     return [build_demand_day(scheduler, day, net_mm_per_minute) for day in days]
 
 
-def list_drip_demands(plan: Plan, logged_mm: float, net_mm_per_minute: float) -> list[DemandDay]:
-    depths_mm = [day.inputs.irrigation_mm for day in plan.projection]
-    depths_mm[0] -= logged_mm
+def list_drip_demands(
+    scheduler: Scheduler, plan: Plan, logged_mm: float, net_mm_per_minute: float
+) -> list[DemandDay]:
+    depth_mm_by_date = {day.date: day.inputs.irrigation_mm for day in plan.projection}
+    depth_mm_by_date[plan.today.date] -= logged_mm
+    # A routine stays in the log when rain, a wet sensor or the end of the season suspends it.
+    suspended_dates = scheduler.routine_dates.intersection(
+        day.date
+        for day in list_decided_days(scheduler, plan)
+        if day.decision is not Decision.ROUTINE
+    )
     return [
         DemandDay(convert_to_minutes(depth_mm, net_mm_per_minute), is_due=True)
-        if depth_mm > 0
+        if depth_mm > 0 and day not in suspended_dates
         else DemandDay()
-        for depth_mm in depths_mm
+        for day, depth_mm in depth_mm_by_date.items()
     ]
 
 
@@ -80,7 +92,7 @@ def compute_pump_demand(state: FieldState) -> PumpDemand:
     return PumpDemand(
         field_id=state.field.id,
         days=tuple(
-            list_drip_demands(plan, logged_mm, net_mm_per_minute)
+            list_drip_demands(scheduler, plan, logged_mm, net_mm_per_minute)
             if scheduler.is_drip
             else list_watering_demands(scheduler, plan, net_mm_per_minute)
         ),

@@ -16,18 +16,21 @@ MAX_RUN_GAP_DAYS = 3
 MAX_CRITICAL_STAGE_SHIFT_DAYS = 10
 
 
+def list_start_dates(watering_dates: Iterable[date]) -> list[date]:
+    """Return the first date of each watering. watering_dates are in order."""
+    pairs = pairwise([date.min, *watering_dates])
+    return [day for previous, day in pairs if (day - previous).days > MAX_RUN_GAP_DAYS]
+
+
 class WaterLimit(NamedTuple):
-    """The farmer had water for watering_count waterings on the morning of start_date."""
+    """The farmer has water for watering_count waterings that begin on start_date or later."""
 
     watering_count: int
     start_date: date
 
     def count_remaining(self, watering_dates: Iterable[date]) -> int:
         """watering_dates are in order."""
-        dates = [date.min, *(day for day in watering_dates if day >= self.start_date)]
-        used_count = sum(
-            (day - previous).days > MAX_RUN_GAP_DAYS for previous, day in pairwise(dates)
-        )
+        used_count = sum(day >= self.start_date for day in list_start_dates(watering_dates))
         return max(0, self.watering_count - used_count)
 
 

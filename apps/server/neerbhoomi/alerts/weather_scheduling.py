@@ -3,11 +3,12 @@
 from collections import defaultdict
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import ARRAY, Text, any_, case, func, literal, true
+from sqlalchemy import ARRAY, Text, any_, case, cast, literal, true, tuple_
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import defer
 
 from neerbhoomi.agronomy.crops import CROPS
+from neerbhoomi.agronomy.growth import MIN_DORMANCY_LATITUDE_DEG
 from neerbhoomi.agronomy.temperature_limits import (
     HEAT_WAVE_C,
     TemperatureLimits,
@@ -49,7 +50,18 @@ LOWEST_HEAT_LIMIT = case(
     else_=HEAT_WAVE_C,
 )
 # Seasons with the same key are in the same stage on every date.
-CALENDAR_KEY = func.concat(Season.crop_code, Season.sowing_date, Season.duration_days)
+CALENDAR_KEY = cast(
+    tuple_(
+        Season.crop_code,
+        Season.sowing_date,
+        Season.duration_days,
+        Season.foundation_pruning_date,
+        Season.fruit_pruning_date,
+        Season.rest_start_date,
+        Field.centroid_lat >= MIN_DORMANCY_LATITUDE_DEG,
+    ),
+    Text,
+)
 
 
 def insert_severe_weather_alerts(recipients: Recipients, day: date, send_at: datetime) -> int:

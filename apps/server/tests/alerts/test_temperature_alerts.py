@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from neerbhoomi.agronomy.kinds import IrrigationType
@@ -41,6 +43,19 @@ def test_wheat_is_alerted_only_in_a_sensitive_stage(
     seed_field({1: weather}, "wheat", days_since_sowing)
 
     assert len(run_alert_job()) == expected_count
+
+
+def test_vineyards_of_one_age_follow_their_own_pruning_dates(client, seed_field, run_alert_job):
+    for name, days_since_pruning in (("Ripening", 90), ("Budding", 5)):
+        field = seed_field({1: FROST}, "grapes", 2500, name=name)
+        today = field.get_local_date()
+        pruning_date = today - timedelta(days=days_since_pruning)
+        client.put(
+            f"/fields/{field.id}/seasons/{field.active_season.id}/water-options",
+            json={"date": str(today), "fruitPruningDate": str(pruning_date)},
+        )
+
+    assert [message.body.split()[0] for message in run_alert_job()] == ["Budding"]
 
 
 def test_empty_field_gets_no_frost_alert(client, seed_field, run_alert_job):

@@ -64,6 +64,22 @@ def test_earlier_watering_of_the_same_day_keeps_the_count(field, save_options, g
     assert get_plan(field)["options"]["remainingWateringCount"] == 2
 
 
+def test_rest_of_a_begun_watering_keeps_the_count(field, save_options, get_plan):
+    seed_watering(field, 1)
+    save_options(field, remainingWateringCount=1)
+    seed_watering(field, 0)
+
+    assert get_plan(field)["options"]["remainingWateringCount"] == 1
+
+
+def test_count_stated_after_the_second_day_of_a_watering_is_kept(field, save_options, get_plan):
+    seed_watering(field, 1)
+    seed_watering(field, 0)
+    save_options(field, remainingWateringCount=1)
+
+    assert get_plan(field)["options"]["remainingWateringCount"] == 1
+
+
 def test_negative_count_is_rejected(field, save_options):
     assert save_options(field, remainingWateringCount=-1).status_code == 422
 
