@@ -37,16 +37,16 @@ privacy:
       ta: "நாங்கள் சேமிப்பவை"
     text:
       en: |-
-        Your name, mobile number and settings, and the model and notification address of each phone that is signed in.
-        Your fields: their exact boundaries, crops, maps, pump details, sensor readings and the work that you record.
+        Your name, mobile number and settings, and the model, last use and notification address of each phone that is signed in.
+        Your fields: their exact boundaries, crops, maps, pump details, sensor readings, and what you record: waterings, rain, soil checks, inspections, fertilizer, sprays and other work, harvests and yields.
         Your conversations with the assistant, as text.
       hi: |-
-        आपका नाम, मोबाइल नंबर और सेटिंग, और साइन इन किए हर फ़ोन का मॉडल और सूचना भेजने का पता।
-        आपके खेत: उनकी सटीक मेड़, फसलें, नक्शे, पंप की जानकारी, सेंसर की रीडिंग और आपके दर्ज किए काम।
+        आपका नाम, मोबाइल नंबर और सेटिंग, और साइन इन किए हर फ़ोन का मॉडल, आखिरी इस्तेमाल का समय और सूचना भेजने का पता।
+        आपके खेत: उनकी सटीक मेड़, फसलें, नक्शे, पंप की जानकारी, सेंसर की रीडिंग, और जो आप दर्ज करते हैं: सिंचाई, बारिश, मिट्टी की जाँच, खेत का मुआयना, खाद, छिड़काव और दूसरे काम, कटाई और उपज।
         सहायक से हुई बातचीत, लिखे हुए रूप में।
       ta: |-
-        உங்கள் பெயர், மொபைல் எண், அமைப்புகள், உள்நுழைந்த ஒவ்வொரு போனின் வகையும் அறிவிப்பு முகவரியும்.
-        உங்கள் வயல்கள்: சரியான எல்லை, பயிர், வரைபடம், மோட்டார் விவரம், சென்சார் அளவுகள், நீங்கள் பதிந்த வேலைகள்.
+        உங்கள் பெயர், மொபைல் எண், அமைப்புகள், உள்நுழைந்த ஒவ்வொரு போனின் வகை, கடைசியாகப் பயன்படுத்திய நேரம், அறிவிப்பு முகவரி.
+        உங்கள் வயல்கள்: சரியான எல்லை, பயிர், வரைபடம், மோட்டார் விவரம், சென்சார் அளவுகள். நீங்கள் பதிபவை: பாசனம், மழை, மண் சோதனை, வயல் ஆய்வு, உரம், தெளிப்பு, பிற வேலைகள், அறுவடை, மகசூல்.
         உதவியாளருடன் நடந்த உரையாடல்கள், எழுத்தாக.
   never_stored:
     title:
@@ -104,12 +104,15 @@ privacy:
     text:
       en: |-
         Until you delete it or your account. It is then erased at once, and leaves our backups within 30 days.
+        When a phone is signed out from another one, or the account is deleted, we keep that sign-in’s random id for two years, so that the phone erases its copy. It is not linked to your name or number.
         To prevent misuse, we count requests by internet address and keep technical logs. They hold no name, number or conversation.
       hi: |-
         जब तक आप इसे या अपना खाता न हटाएँ। तब यह तुरंत मिट जाती है, और 30 दिन के अंदर बैकअप से भी।
+        किसी फ़ोन को दूसरे फ़ोन से साइन आउट करने या खाता हटाने पर हम उस साइन इन की आईडी दो साल रखते हैं, ताकि वह फ़ोन अपनी कॉपी मिटा दे। यह आपके नाम या नंबर से जुड़ी नहीं होती।
         दुरुपयोग रोकने के लिए हम इंटरनेट पते के हिसाब से अनुरोध गिनते हैं और तकनीकी लॉग रखते हैं। इनमें नाम, नंबर या बातचीत नहीं होती।
       ta: |-
         நீங்கள் அதையோ கணக்கையோ நீக்கும் வரை. நீக்கியதும் உடனே அழியும்; காப்பு நகல்களில் 30 நாட்களுக்குள் அழியும்.
+        ஒரு போனை வேறு போனிலிருந்து வெளியேற்றினாலோ கணக்கை நீக்கினாலோ, அந்த போன் தன் நகலை அழிப்பதற்காக அந்த உள்நுழைவின் அடையாளத்தை இரண்டு ஆண்டுகள் வைத்திருப்போம். அது உங்கள் பெயருடனோ எண்ணுடனோ இணைந்திருக்காது.
         தவறான பயன்பாட்டைத் தடுக்க, இணைய முகவரி வாரியாகக் கோரிக்கைகளை எண்ணி, தொழில்நுட்பப் பதிவுகளை வைக்கிறோம். அவற்றில் பெயர், எண், உரையாடல் இருக்காது.
   choices:
     title:

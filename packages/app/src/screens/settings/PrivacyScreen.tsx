@@ -21,7 +21,9 @@ const SECTIONS = [
     items: [
       { name: "profile", icon: "person" },
       { name: "fields", icon: "leaf" },
+      { name: "records", icon: "create" },
       { name: "conversations", icon: "chatbubbles" },
+      { name: "sessions", icon: "key" },
       { name: "phone", icon: "phone-portrait" },
     ],
   },
