@@ -11,9 +11,9 @@ from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.agronomy.percolation import estimate_percolation
 from neerbhoomi.agronomy.water_balance import compute_balance
 from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.record_dates import validate_record_date
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.models import DrainageReport
-from neerbhoomi.irrigation_events.waterings import check_log_date
 
 
 def estimate_field_percolation(state: FieldState, day: date) -> float | None:
@@ -26,7 +26,7 @@ def estimate_field_percolation(state: FieldState, day: date) -> float | None:
 
 def create_drainage_report(field: Field, day: date) -> None:
     """Store the report with the percolation that it implies. A repeated one changes nothing."""
-    check_log_date(field, day)
+    validate_record_date(field, day)
     percolation_mm = estimate_field_percolation(load_field_state(field), day)
     db.session.execute(
         insert(DrainageReport)

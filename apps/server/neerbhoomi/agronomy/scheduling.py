@@ -12,10 +12,11 @@ from neerbhoomi.agronomy.drip import (
     is_daily_run_due,
     is_run_replaced_by_rain,
 )
-from neerbhoomi.agronomy.growth import EARLY_STAGES, GrowthStage
+from neerbhoomi.agronomy.growth import GrowthStage
 from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.limited_water import WaterLimit, schedule_limited_waterings
+from neerbhoomi.agronomy.lodging import has_lodging_risk
 from neerbhoomi.agronomy.pump_schedule import PumpTurns
 from neerbhoomi.agronomy.runs import COMPLETE_FRACTION, compute_run_remainder
 from neerbhoomi.agronomy.water_balance import (
@@ -32,12 +33,6 @@ MAX_RAIN_DEFERRAL_DAYS = 2
 MIN_DEFERRING_RAIN_FRACTION = 0.25
 # A canal turn is skipped when the field has no room for this depth.
 MIN_TURN_DEPTH_MM = 10
-# The soil holds the roots loosely on the day of a watering and the next.
-SOFT_SOIL_DAY_COUNT = 2
-LODGING_GUST_KM_H = 45
-# Gusts below those of a storm can last for weeks in the monsoon, and then defer nothing.
-STORM_GUST_KM_H = 60
-MAX_WIND_DEFERRAL_DAYS = 3
 # Limited water is used early at this point: in AquaCrop, maize on sand dies before its date.
 WILTING_WATER_LEFT_PCT = 15
 
@@ -98,11 +93,6 @@ def find_partial_run_minutes(system: IrrigationSystem) -> int | None:
     return system.max_daily_minutes if is_partial else None
 
 
-def get_max_gust(forecast: Sequence[DayInput]) -> float:
-    """Return the strongest gust in km/h while a watering on forecast's first day is fresh."""
-    return max((day.gust_km_h for day in forecast[:SOFT_SOIL_DAY_COUNT]), default=0)
-
-
 def compute_room(day: BalanceDay) -> float:
     """Return the depth in mm that the soil, or a paddy's bunds, can take."""
     level_mm = day.water_level_mm
@@ -146,7 +136,7 @@ class Scheduler:
             self.rules.is_nearly_due(history[-1])
             and self.water_limit is None
             and self.system.canal_turns.has_water_on(history[-1].date)
-            and not self._has_lodging_risk(forecast)
+            and not has_lodging_risk(self.rules.calendar.crop, self.system, forecast)
         )
 
     def _decide_by_need(
@@ -176,7 +166,9 @@ class Scheduler:
             return Decision.WAIT_FOR_CANAL
         if self.find_deferring_rain(history, forecast):
             return Decision.WAIT_FOR_RAIN
-        return Decision.WAIT_FOR_WIND if self._has_lodging_risk(forecast) else Decision.WATER_TODAY
+        if has_lodging_risk(self.rules.calendar.crop, self.system, forecast):
+            return Decision.WAIT_FOR_WIND
+        return Decision.WATER_TODAY
 
     def is_run_open(self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> bool:
         """Return whether a part of a watering is logged and the rest is still due."""
@@ -310,19 +302,6 @@ class Scheduler:
         return next_date is None or (
             next_date > day.date and day.water_left_pct > WILTING_WATER_LEFT_PCT
         )
-
-    def _has_lodging_risk(self, forecast: Sequence[DayInput]) -> bool:
-        if self.is_drip or not self.rules.calendar.crop.can_lodge:
-            return False
-        gust_km_h = get_max_gust(forecast)
-        if forecast[0].stage in EARLY_STAGES or gust_km_h < LODGING_GUST_KM_H:
-            return False
-        has_calm_turn = any(
-            get_max_gust(forecast[index:]) < LODGING_GUST_KM_H
-            and self.system.canal_turns.has_water_on(day.date)
-            for index, day in enumerate(forecast[: MAX_WIND_DEFERRAL_DAYS + 1])
-        )
-        return has_calm_turn or gust_km_h >= STORM_GUST_KM_H
 
     def _is_due_early(self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]) -> bool:
         """Return whether a day that has water must be used before the soil reaches its trigger."""

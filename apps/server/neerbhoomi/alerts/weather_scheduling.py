@@ -9,6 +9,7 @@ from sqlalchemy.orm import defer
 
 from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.agronomy.growth import MIN_DORMANCY_LATITUDE_DEG
+from neerbhoomi.agronomy.lodging import STORM_GUST_KM_H
 from neerbhoomi.agronomy.temperature_limits import (
     HEAT_WAVE_C,
     TemperatureLimits,
@@ -31,7 +32,6 @@ from neerbhoomi.weather.models import WeatherCell, WeatherDay
 from neerbhoomi.weather.spray import MAX_FROST_C
 from neerbhoomi.weather.warnings import (
     HEAVY_RAIN_MM,
-    STORM_GUST_KM_H,
     TEMPERATURE_TYPES,
     WARNING_LEAD_TIME,
     WarningType,

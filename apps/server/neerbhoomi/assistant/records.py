@@ -11,11 +11,11 @@ from neerbhoomi.field_checks.records import (
     delete_soil_check,
     list_soil_checks,
     save_soil_check,
-    validate_check_date,
 )
 from neerbhoomi.field_operations import records as operations
 from neerbhoomi.field_operations.history import LoggedOperation
 from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.record_dates import validate_record_date
 from neerbhoomi.fields.records import get_owned_field
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.errors import InvalidInputError
@@ -33,7 +33,7 @@ def build_amount(record: Record) -> waterings.WateringAmount:
 
 def validate_record(field: Field, record: Record) -> None:
     """Raise the InvalidInputError that storing record would."""
-    validate_check_date(field, record.date)
+    validate_record_date(field, record.date)
     is_too_large = (record.duration_minutes or 0) > waterings.MAX_DURATION_MINUTES or (
         record.depth_mm or 0
     ) > waterings.MAX_DEPTH_MM

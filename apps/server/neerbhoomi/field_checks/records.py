@@ -1,36 +1,27 @@
 """Storage of the farmer's soil checks and inspections."""
 
 from collections.abc import Collection
-from datetime import date, timedelta
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from neerbhoomi.agronomy.crops import MAX_DURATION_DAYS
 from neerbhoomi.agronomy.soil_feel import SoilFeel
 from neerbhoomi.field_checks.models import Inspection, InspectionOutcome, SoilCheck
 from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.record_dates import validate_record_date
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
 
-MAX_CHECK_AGE = timedelta(days=MAX_DURATION_DAYS)
 MAX_INSPECTIONS_PER_DAY = 12
 MAX_LISTED_COUNT = 400
 # If more of a field is no crop, its boundary is wrong.
 MAX_NOT_CROP_FRACTION = 0.5
 
 
-def validate_check_date(field: Field, day: date) -> None:
-    today = field.get_local_date()
-    if day > today:
-        raise InvalidInputError("date_in_future", f"date {day} is after the local date {today}")
-    if day < today - MAX_CHECK_AGE:
-        raise InvalidInputError("date_too_old", f"date {day} is over {MAX_CHECK_AGE.days} days ago")
-
-
 def save_soil_check(field: Field, day: date, feel: SoilFeel) -> None:
-    validate_check_date(field, day)
+    validate_record_date(field, day)
     db.session.execute(
         insert(SoilCheck)
         .values(field_id=field.id, date=day, feel=feel)
@@ -58,7 +49,7 @@ def get_inspection(field: Field, inspection_id: UUID) -> Inspection:
 def validate_inspection(
     field: Field, day: date, zone_ids: Collection[int], outcome: InspectionOutcome
 ) -> None:
-    validate_check_date(field, day)
+    validate_record_date(field, day)
     zones = field.active_season.zones
     if zone_ids and max(zone_ids) >= len(zones):
         raise InvalidInputError(

@@ -6,11 +6,11 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from neerbhoomi.agronomy.crops import MAX_DURATION_DAYS
 from neerbhoomi.field_operations.history import LoggedOperation
 from neerbhoomi.field_operations.models import FieldOperation, OperationKind
 from neerbhoomi.field_operations.products import find_product
 from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.record_dates import validate_record_date
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
 
@@ -21,11 +21,8 @@ MAX_FERTILIZER_KG_PER_HECTARE = 3000
 
 
 def validate_date(field: Field, operation_id: UUID, operation: LoggedOperation) -> None:
-    day, today = operation.date, field.get_local_date()
-    if day > today:
-        raise InvalidInputError("date_in_future", f"date {day} is after the local date {today}")
-    if (today - day).days > MAX_DURATION_DAYS:
-        raise InvalidInputError("date_too_old", f"date {day} is over {MAX_DURATION_DAYS} days ago")
+    day = operation.date
+    validate_record_date(field, day)
     other_count = db.session.scalars(
         select(func.count()).where(
             FieldOperation.field_id == field.id,

@@ -6,13 +6,13 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.record_dates import validate_record_date
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.models import RainCorrection
-from neerbhoomi.irrigation_events.waterings import check_log_date
 
 
 def correct_rain(field: Field, day: date, rain_mm: float) -> None:
-    check_log_date(field, day)
+    validate_record_date(field, day)
     db.session.execute(
         insert(RainCorrection)
         .values(field_id=field.id, date=day, rain_mm=rain_mm)

@@ -1,7 +1,7 @@
 """The log of waterings."""
 
 from dataclasses import dataclass, replace
-from datetime import date, timedelta
+from datetime import date
 from uuid import UUID, uuid5
 
 from sqlalchemy import func, select
@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.record_dates import validate_record_date
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
 from neerbhoomi.irrigation_events.models import IrrigationEvent, LogConfirmation
@@ -22,7 +23,6 @@ from neerbhoomi.water_sources.records import find_source
 
 MAX_DEPTH_MM = 500
 MAX_DURATION_MINUTES = 14 * 24 * 60
-MAX_LOG_AGE = timedelta(days=550)
 MAX_WATERINGS_PER_DAY = 12
 TYPICAL_DEPTHS_MM = {
     IrrigationType.FLOOD: 50,
@@ -43,14 +43,6 @@ class WateringAmount:
     # Converts duration_minutes in place of the current pump's flow.
     flow_litres_per_hour: float | None = None
     is_routine: bool = False
-
-
-def check_log_date(field: Field, day: date) -> None:
-    today = field.get_local_date()
-    if day > today:
-        raise InvalidInputError("date_in_future", f"date {day} is after the local date {today}")
-    if day < today - MAX_LOG_AGE:
-        raise InvalidInputError("date_too_old", f"date {day} is over {MAX_LOG_AGE.days} days ago")
 
 
 def build_amount_columns(field: Field, amount: WateringAmount) -> dict[str, object]:
@@ -98,7 +90,7 @@ def list_irrigation_events(field: Field, max_count: int) -> list[IrrigationEvent
 
 
 def check_watering_date(field: Field, event_id: UUID, day: date) -> None:
-    check_log_date(field, day)
+    validate_record_date(field, day)
     other_count = db.session.scalars(
         select(func.count()).where(
             IrrigationEvent.field_id == field.id,

@@ -5,12 +5,11 @@ from datetime import date, timedelta
 from enum import StrEnum
 from typing import NamedTuple
 
+from neerbhoomi.agronomy.lodging import STORM_GUST_KM_H
 from neerbhoomi.agronomy.temperature_limits import TemperatureLimits
 from neerbhoomi.providers.weather import DayWeather
 
 HEAVY_RAIN_MM = 50
-# Applied to gusts, since a day's mean wind almost never reaches it.
-STORM_GUST_KM_H = 60
 WARNING_LEAD_TIME = timedelta(days=2)
 
 
