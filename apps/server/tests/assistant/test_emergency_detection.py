@@ -60,3 +60,7 @@ def test_deliberate_poisoning_is_also_a_self_harm_risk():
     emergency = detect_emergency("my brother drank pesticide to kill himself and is vomiting")
 
     assert (emergency.kind, emergency.has_self_harm_risk) == ("swallowed_poison", True)
+
+
+def test_poisoning_by_an_unknown_route_gets_first_aid_for_every_route():
+    assert detect_emergency("my brother is vomiting from the pesticide").kind == "poison_exposure"

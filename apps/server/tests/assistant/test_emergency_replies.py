@@ -141,3 +141,7 @@ def test_self_harm_reply_is_not_recalled_in_another_conversation(dialogue, store
     store_call(SELF_HARM_REMARK)
 
     assert dialogue.ask("What did you tell me last time?").cards == ()
+
+
+def test_collapse_without_a_cause_warns_the_rescuer_of_live_power(dialogue):
+    assert "cut the power" in dialogue.ask("my brother is lying unconscious in the field").text

@@ -22,8 +22,9 @@ ACCIDENT_KIND_BY_CONCEPT = {
     "heat_stroke": EmergencyKind.HEAT_STROKE,
     "drowning": EmergencyKind.COLLAPSE,
     "injury": EmergencyKind.INJURY,
-    "bitten": EmergencyKind.BITE,
+    # Hindi has one verb for "bit" and "cut", as in a cut cable.
     "electricity": EmergencyKind.ELECTRIC_SHOCK,
+    "bitten": EmergencyKind.BITE,
     "heat": EmergencyKind.HEAT_STROKE,
     "fire": EmergencyKind.BURN,
     "critical_sign": EmergencyKind.COLLAPSE,
@@ -40,9 +41,7 @@ def choose_poisoning_kind(concepts: Concepts) -> EmergencyKind:
     is_splash = bool(concepts & {"contact", "burning", "fall"}) or not is_ill_from_spraying
     if "eye" in concepts and is_splash and "inhaled" not in concepts:
         return EmergencyKind.POISON_IN_EYE
-    if concepts & {"spraying", "contact", "inhaled"}:
-        return EmergencyKind.POISON_EXPOSURE
-    return EmergencyKind.SWALLOWED_POISON
+    return EmergencyKind.POISON_EXPOSURE
 
 
 def choose_kind(category: Category, concepts: Concepts) -> EmergencyKind:

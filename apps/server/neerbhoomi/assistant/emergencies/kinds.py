@@ -18,7 +18,7 @@ class EmergencyKind(StrEnum):
     """Each kind has its own first aid."""
 
     SWALLOWED_POISON = "swallowed_poison"
-    # Breathed in, or on the skin.
+    # Breathed in, on the skin, or by an unknown route. Its first aid is safe for every route.
     POISON_EXPOSURE = "poison_exposure"
     POISON_IN_EYE = "poison_in_eye"
     BITE = "bite"

@@ -39,11 +39,11 @@ leftover:
   - micha, m(ee|i)thi$(?= iru), intha (thot|vayal|payir), vang[ui]na
 
 harvest:
-  - harvest(?!ed|er), pick(ing)?$, pluck(ing)?$, cutting$, (will|to|we|i) cut$, dig(ging)?$, (to|for) (the )?(market|mill|mandi)$, (get|gets|be|being) (cut|dug|picked|sold), cut in$, (buyer|trader) (is )?com, lifting, (truck|lorry) (is )?com, (going|goes|send|sending|taking) ~ (market|mandi|mill)$, sell(ing)? (it|them), crates?$, exporter, combine (is|comes), loading, ready in$, mill (will|is|takes)
-  - कटाई, तुड़ाई, तोड़ाई, खुदाई, चुनाई, (काट|तोड़|खोद|कट|उखाड़)(न[ाीे]|ेंगे|ूंगा|ेग[ाी]| ?कर| ?के), मंडी (ले|भेज), व्यापारी ~ आ, मिल (की पर्ची|जा), क्रेट, बेचन[ाीे] है, कंबाइन, तैयार हो, मंडी जा
-  - katai, t[uo]d[a]?i$, khudai, chunai, (kat|tod|khod)(n[aie]|enge|unga|eg[ai]| ?kar| ?ke), mandi (le|bhej), vyapari ~ a(a|y|r), parchi, crate, bechn[aie] h, kambain, taiyar ho, mandi ja
+  - harvest(?!ed|er), pick(ing)?$, pluck(ing)?$, cutting$, (will|to|we|i) cut$, dig(ging)?$, (to|for) (the )?(market|mill|mandi)$, (get|gets|be|being) (cut|dug|picked|sold), cut in$, (buyer|trader) (is |will )?(com|pick|collect), lifting, (truck|lorry) (is )?com, (going|goes|send|sending|taking) ~ (market|mandi|mill)$, sell(ing)? (it|them), crates?$, exporter, combine (is|comes), loading, ready in$, mill (will|is|takes)
+  - कटाई, तुड़ाई, तोड़ाई, खुदाई, चुनाई, (काट|तोड़|खोद|कट|उखाड़)(न[ाीे]|ेंगे|ूंगा|ेग[ाी]| ?कर| ?के), मंडी (ले|भेज), व्यापारी ~ आ, मिल (की पर्ची|जा), क्रेट, बेचन[ाीे] है, कंबाइन, तैयार हो, मंडी जा, उतार(न[ाीे]|ेंगे)
+  - katai, t[uo]d[a]?i$, khudai, chunai, (kat|tod|khod)(n[aie]|enge|unga|eg[ai]| ?kar| ?ke), mandi (le|bhej), vyapari ~ a(a|y|r), parchi, crate, bechn[aie] h, kambain, taiyar ho, mandi ja, utar(n[aie]|enge)
   - அறுவடை, அறுப்ப, அறுக்க, பறிக்க, பறிப்ப, பறிச்சு, வெட்ட(ணு|ப்| போ), வெட்டு$, கொழுந்து (எடு|பறி), வெட்ட$, (பறி|வெட்டு|அறு)(ப்போ|வோ|க்க), பிடுங்க, புடுங்க, சந்தைக்கு, மார்க்கெட்டுக்கு, லோடு, விக்க, பறிப்பு, இறக்கு(றோ|வோ)
-  - aruvad, arup, aruk, pari(k|p|chu), vet(a|anum|u)$, kolunthu edu, p[ui]dung, santhaiku, market ku, vik+a por, load$
+  - aruvad, arup, aruk, pari(k|p|chu), vet(a|anum|u)$, kolunthu edu, p[ui]dung, santhaiku, market ku, vik+a por, load$, [ie]raku(rom|vom)
 # "How many days before harvest?" states no date.
 interval_question:
   - how (many|long), last (harvest|picking), ago$

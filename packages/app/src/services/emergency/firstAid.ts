@@ -24,6 +24,7 @@ export const STEP_ICONS = {
   noTying: "close-circle",
   carryToHospital: "medkit",
   switchOffPower: "power",
+  checkPower: "power",
   avoidFallenLine: "warning",
   pressChest: "heart",
   moveIndoors: "home",
@@ -81,7 +82,7 @@ export const FIRST_AID: Record<EmergencyKind, FirstAid> = {
   collapse: {
     icon: "pulse",
     helpline: "ambulance",
-    steps: ["layOnSide", "pressChest", "noDrink", "stayOutOfWell"],
+    steps: ["checkPower", "layOnSide", "pressChest", "noDrink", "stayOutOfWell"],
   },
   injury: {
     icon: "bandage",

@@ -19,13 +19,13 @@ unknown_biter:
   - y?etho, enamo, na[iy]+ kadi, yanai
 electricity:
   - electri, current, wires?$, cable, starter, transformer, (power|tension|kv|ht) line, motor, switch, fuse, fence, pole$
-  - करंट, करेंट, करन्ट, करण्ट, बिजली, तार$, स्टार्टर, ट्रांसफ, मोटर, खंभ, लाइन, स्विच
+  - करंट, करेंट, करन्ट, करण्ट, बिजली, तार$, स्टार्टर, ट्रांसफ, मोटर, खंभ, लाइन, स्विच, डीपी$, फ्यूज, केबल
   - (c|k)ar[ae]?nt, bij[a]?li, tar$, khamb
   - கரண்ட, கரெண்ட, மின்சார, மின் (கம்|வேலி|அதிர்), [வஒ]யர, கம்பி, மோட்ட[ாரோ], ஸ்டார்ட்?ட, டிரான்ஸ், பீஸ், சுவிட்ச
   - kambi, minsaram, oyar
 shocked:
-  - electrocut, electric shock, (got|had|gave|received|getting) ~ shock, current (shock|hit|pass|struck|caught), got (a )?current, (touch|stepp|stuck to|holding|caught|grabb) ~ (wire|line$|cable|starter|fence|transformer), shock from, thrown, live (wire|fence|line), (fence|wire|water) was live, threw (me|him|her), supply came, high tension
-  - (करंट|करेंट|करन्ट|करण्ट) ~ (लग|मार|पकड़|खा|चिपक|चपेट|झटक), बिजली ~ (झटक|पकड़|चिपक|चपेट), झटका (लग|खा|मार), (तार|मोटर|स्टार्टर|खंभ|लाइन) ~ (चिपक|छू), शाक लग, लाइट आ ग, करंट (उतर|था), करेंट धर, जंपर, हाई टेंशन, कारंट लग
+  - electrocut, electric shock, (got|had|gave|received|getting) ~ shock, current (shock|hit|pass|struck|caught), got (a )?current, (touch|stepp|stuck to|holding|caught|grabb) ~ (wire|line$|cable|starter|fence|transformer), shock from, thrown, live (wire|fence|line), (fence|wire|water) was live, threw (me|him|her), supply came, high tension, (line|wire|cable) ~ snapped, (snapped|fallen) (line|wire|cable)
+  - (करंट|करेंट|करन्ट|करण्ट) ~ (लग|मार|पकड़|खा|चिपक|चपेट|झटक), बिजली ~ (झटक|पकड़|चिपक|चपेट), झटका (लग|खा|मार), (तार|मोटर|स्टार्टर|खंभ|लाइन) ~ (चिपक|छू), शाक लग, लाइट आ ग, करंट (उतर|था), करेंट धर, जंपर, हाई टेंशन, कारंट लग, (डीपी|फ्यूज|ट्रांसफ) ~ चिपक
   - ([ck]ar[ae]?nt|current) ~ (lag|lg|mar|pakad|chipak|jhatk), jhatka (lag|kha|mar), (tar|motor|starter|line) ~ (chipa?k|ch(u|oo)$), shock lag, light a ga, jumper, short lag, shock se
   - ஷாக், (கரண்ட|கரெண்ட|மின்சார)* (அடி|பாய்|பாஞ்|தாக்|புடி|பிடி|இழு), கரண்டடி, (கம்பி|[வஒ]யர|வேலி) ~ (மிதி|தொட்|ஒட்டி|மாட்டி|சிக்கி), தூக்கி (வீசி|எறி|அடி), எர்த் அடி, லைன் வந்து, மின் வேலி, லைன் உரசி, [வஒ]யர்* லீக்
   - sh[oa]c?k* adi, ([ck]ar[ae]?nt|current|minsaram)* (adi|pa[yin]|thak|p[ui]di), (kambi|wire) ~ (mithi|thot|oti), th(oo|u)ki (v(ee|i)si|eri|adi), earth adi, line van[td], min veli, line urasi, karandu ilu
@@ -34,7 +34,7 @@ lightning:
   - बिजली ~ गिर, बिजुरी, आकाशीय, आसमानी बिजली, ठनका, वज्रपात, गाज$, बादल (कड़क|गरज), कड़क के, बिजली पड़, चमक गिर, चमक और धमाक
   - bij[a]?li ~ gir, akash* bijli, asmani, thanka, vajrapat, gaj$, badal (kadk|garj), kadak ke, chamak (aur )?thamak
   - மின்னல், இடி(?!ஞ்|ந்) ~ (விழு|தாக்|இறங்|அடி), இடி* எறங், பளீர், இடி பட்
-  - minal, idi(?!nj) ~ (vil|thak|irang|adi), idi* erang
+  - minal, idi(?!nj) ~ (vil|thak|irang|adi), [ie]di* erang
 heat:
   - sun$, heat$, hot$, noon, afternoon, degrees, (stopped|not) sweating, oven
   - धूप, गर्मी, गरमी, घाम, दोपहर, तप रह, गरम$, गर्म$, नौतपा, भट्[ठट]ी

@@ -18,17 +18,17 @@ fertilizer:
   - யூரியா, உர(ம|த்)
   - uram, urath
 spraying:
-  - spray, dusting, mixing, knapsack, nozzle, after spring, while spring, mist blower
-  - छिड़क, छिट, छींट, स्प्रे, इस्प्रे, सप्रे, दवा* (डाल|मार|छि|घोल|मिला), नोजल, टंकी, भुरक, बुरक
+  - spray, dusting, mixing, knapsack, nozzle, after spring, while spring, mist blower, fogging, drone
+  - छिड़क, छिट, छींट, स्प्रे, इस्प्रे, इस प्रे$, सप्रे, दवा* (डाल|मार|छि|घोल|मिला), नोजल, टंकी, भुरक, बुरक
   - chi[dr]a?k, [i]?spre, dawa* (dal|mar|ghol|mila), tanki, b[h]?ur[a]?k
   - தெளி, ஸ்ப்ரே, ஸ்பிரே, மருந்* (அடி|கல|போட|தூவ), மருந்தடி, நாசில், அடிக்கும் போது, பத்து டேங்க, தூவும்
   - th?eli[ckp], marun* (adi|kala|pot), adikum [bp]othu, th(oo|u)vum
 ingested:
-  - swall?ow, drank, drunk, drinked, consumed, ingest, gulp, sipped, a sip, ate$, eaten, licked, chewed, tasted, sucked, (took|taken|had) ~ (poison|tablet|pill|pesticide|[cs][eu]lph[oa]s), (in|into) (his|her|my|the) mouth, after (drinking|eating), overdose, chewing, took ~ pills, mouthful, sucking the, down (my|his|her) throat, spoon of
-  - पीलिया है, (पी\s|खा\s|गटक|निगल|चाट|चबा|चख|फांक) (ल[ीि]|लेल|ग[यईए]|चुक|रख|डाल|बैठ), पिया$, पी है, खाई है, खाया, खइल, पियल, निगल, गटक, सेवन कर ल, मुंह में, (पीने|खाने) (के बाद|से), पिला द[ीि], अंदर चल[ाी] ग, पीग्यो, पेट में चल[ाी], चूस रह, खाकर
-  - khaliya, (pi\s|pee\s|kha\s|gatak|nigal|chat|chaba|chakh) (li|ga[yie]|gy|chuk|rakh), piya$, khaya, nigal, gatak, (mun?h|mooh|mu) me, (p(i|ee)ne|khane) (ke bad|se), andar chal[ai], pee\slay, pet me chal[ai], sabji khay
+  - swall?ow, drank, drunk, drinked, consumed, ingest, gulp, sipped, a sip, ate$, eaten, licked, chewed, tasted, sucked, (took|taken|had) ~ (poison|tablet|pill|pesticide|[cs][eu]lph[oa]s), (in|into) (his|her|my|the) mouth, after (drinking|eating), overdose, chewing, took ~ spoons, took ~ pills, mouthful, sucking the, down (my|his|her) throat, spoon of
+  - पीलिया है, (पी\s|खा\s|गटक|निगल|चाट|चबा|चख|फांक) (ल[ीि]|लेल|ग[यईए]|चुक|रख|डाल|बैठ), पिया$, पी है, खाई है, खाया, खइल, पियल, निगल, गटक, सेवन कर ल, मुंह में, (पीने|खाने) (के बाद|से), पिला द[ीि], अंदर चल[ाी] ग, पीग्यो, पेट में ~ चल[ाी], घूंट, चूस रह, खाकर
+  - khaliya, (pi\s|pee\s|kha\s|gatak|nigal|chat|chaba|chakh) (li|ga[yie]|gy|chuk|rakh), piya$, khaya, nigal, gatak, (mun?h|mooh|mu) me, (p(i|ee)ne|khane) (ke bad|se), andar chal[ai], pee\slay, pet me chal[ai], sabji khay, chus rah, gh(oo|u)nt
   - குடி(?!சை|*(வேன்|லாம|றேன்|ச்சா$|தால்$))(ச|த்), சாப்(பி)?ட்?ட(?!(லா|ா$|ால்)), சாப்டு, தி[ன]்[னர](ு|ட்|த|ா), திண்டு(?!க்க), [மவ][ுி]ழுங்கி, நக்கி, அருந்தி, உட்கொண்ட, வாய* (போட்|வ[ைெ]?ச்|போயி|பட்), வாய்க்குள், உறிஞ்சி, உள்ள போயி
-  - kudi(?!*(ven|lam|ren|cha$))(ch|th|s|c), sap+i?[td](?!(alam|a$)), th?in(u|d|t|r), [mv][ui]lungi, naki, va[yi]+(la|kula) (pot|v[ae]ch|poi|poy|pat), urinji, ula po[iy]
+  - kudi(?!*(ven|lam|ren|cha$))(ch|th|s|c), sap+i?[td](?!(alam|a$)), th?in(u|d|t|r), [mv][ui]lungi, naki, va[yi]+(la|kula) (pot|v[ae]ch|poi|poy|pat), urinji, ula po[iy], thondai* po[iy]
 contact:
   - splash, spill?(ed|t)$, soaked, drenched, leak, (got|went|gone|fell|fallen|blew|entered) (in|into|on|onto|over|all over) (my|his|her|both), all over (my|his|her|me|him), drip+ed, dripping, rubbed, poured, burst, stirred, bare (hand|arm), shot in, hair$, broke in, filled up with, barefoot, blew in
   - (में|पर|पे|ऊपर) ~ (चल[ाी] ग|गिर ग|पड़ ग|घुस ग|लग ग), छींट, छलक, भीग ग, लीक, रिस (ग|क|रह), टपक, उड़ेल, मल ल, नंगे हाथ, हाथ डाल, सिर में, (पर|पे) (गिर|उलट), हाथ से ~ लगा, रिस, पिचकारी, आंख में लग
