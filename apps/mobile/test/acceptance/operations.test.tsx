@@ -12,7 +12,8 @@ async function fetchOperations({ api, fieldIds }: App) {
 
 async function completeFertilizer() {
   await screen.findByText(UREA_TITLE);
-  const [button] = screen.getAllByRole("button", { name: t("operations:week.done") });
+  // It waits for a watering, so it is listed after the scouting.
+  const button = screen.getAllByRole("button", { name: t("operations:week.done") }).at(-1);
   if (button) fireEvent.press(button);
 }
 

@@ -1,4 +1,4 @@
-import { Button, Card, ListRow, Text } from "@neerbhoomi/ui";
+import { Button, Card, ListRow, Text, useFontScale } from "@neerbhoomi/ui";
 import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -12,10 +12,16 @@ import { useForecastQuery } from "../../hooks/weather/useForecastQuery";
 import { useWarningTexts } from "../../hooks/weather/useWarningTexts";
 import type { Field } from "../../services/fields/field";
 import { OPERATION_ICONS } from "../../services/operations/operation";
-import { listCompletionRecords, selectDueOperations } from "../../services/operations/weeklyWork";
+import {
+  listCompletionRecords,
+  selectDueOperations,
+  type DueOperation,
+} from "../../services/operations/weeklyWork";
 import { FLAG_APPEARANCES } from "../../services/weather/dayFlags";
 import { selectCurrentForecast } from "../../services/weather/forecast";
 import { ReadAloudButton } from "../ReadAloudButton";
+
+const MAX_FONT_SCALE_FOR_TRAILING_BUTTON = 1.15;
 
 /** "Also this week": due operations, weather warnings and a spray's waiting period, if any. */
 export function WeeklyWorkCard({ field }: { field: Field }) {
@@ -51,20 +57,10 @@ export function WeeklyWorkCard({ field }: { field: Field }) {
         <ListRow key={type} {...FLAG_APPEARANCES[type]} title={title} subtitle={action} />
       ))}
       {dueOperations.map((due) => (
-        <ListRow
+        <DueOperationRow
           key={due.kind}
-          icon={OPERATION_ICONS[due.kind]}
-          tone="primary"
-          title={due.title}
-          subtitle={due.detail}
-          trailing={
-            <Button
-              label={t("week.done")}
-              variant="tonal"
-              size="compact"
-              onPress={() => addOperations(listCompletionRecords(due, today))}
-            />
-          }
+          due={due}
+          onDone={() => addOperations(listCompletionRecords(due, today))}
         />
       ))}
       {waitingWarning && (
@@ -79,8 +75,27 @@ export function WeeklyWorkCard({ field }: { field: Field }) {
   );
 }
 
+function DueOperationRow({ due, onDone }: { due: DueOperation; onDone: () => void }) {
+  const { t } = useTranslation("operations");
+  const isButtonBelow = useFontScale() > MAX_FONT_SCALE_FOR_TRAILING_BUTTON;
+  const button = <Button label={t("week.done")} variant="tonal" size="compact" onPress={onDone} />;
+  return (
+    <>
+      <ListRow
+        icon={OPERATION_ICONS[due.kind]}
+        tone="primary"
+        title={due.title}
+        subtitle={due.detail}
+        trailing={!isButtonBelow && button}
+      />
+      {isButtonBelow && <View style={styles.buttonRow}>{button}</View>}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { paddingTop: 10, paddingBottom: 4 },
   heading: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: 16 },
   title: { flex: 1 },
+  buttonRow: { alignItems: "flex-start", paddingLeft: 66, paddingBottom: 12 },
 });

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
   },
   // Aligns the label, rather than its touch area, with the card's padding.
-  action: { marginVertical: -10, marginRight: -14 },
+  action: { marginVertical: -10, marginHorizontal: -16 },
 });
