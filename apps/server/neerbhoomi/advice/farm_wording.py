@@ -3,9 +3,8 @@
 from collections.abc import Sequence
 
 from neerbhoomi.advice.farm_plan import FarmField, FarmPlan
-from neerbhoomi.advice.plan_wording import format_relative_day
 from neerbhoomi.localization import Language, translate
-from neerbhoomi.localization.formatting import format_list
+from neerbhoomi.localization.formatting import format_list, format_relative_day
 
 # A listener cannot keep a longer list in mind.
 MAX_NAMED_FIELD_COUNT = 3

@@ -10,13 +10,13 @@ from neerbhoomi.advice.fertilizer_doses import (
 )
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan_types import Plan
-from neerbhoomi.advice.plan_wording import MAX_WEEKDAY_OFFSET
 from neerbhoomi.field_operations.models import OperationKind
 from neerbhoomi.knowledge_base.fertilizer import GRAMS_PER_KG, FertilizerAmounts
 from neerbhoomi.knowledge_base.fertilizer_credit import MAX_CREDIT_AGE
 from neerbhoomi.knowledge_base.fertilizer_products import Fertilizer
 from neerbhoomi.localization import Language, translate
 from neerbhoomi.localization.formatting import (
+    MAX_WEEKDAY_OFFSET,
     format_date,
     format_list,
     format_number,

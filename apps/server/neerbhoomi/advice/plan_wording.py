@@ -30,11 +30,9 @@ from neerbhoomi.localization.formatting import (
     format_date,
     format_duration,
     format_quantity,
-    format_weekday,
+    format_relative_day,
 )
 
-DAY_NAMES = {0: "today", 1: "tomorrow"}
-MAX_WEEKDAY_OFFSET = 6
 FRACTION_SIGNS = {0.25: "¼", 0.5: "½", 0.75: "¾"}
 SPACE_AFTER_NUMBER_PATTERN = re.compile(r"(?<=[\d¼½¾]) ")
 FEET_PER_METRE = 3.28
@@ -59,13 +57,6 @@ class AdviceText:
     note: str
     # What to do in a dry spell.
     steps: list[str]
-
-
-def format_relative_day(language: Language, day: date, today: date) -> str:
-    offset = (day - today).days
-    format_name = format_weekday if 0 < offset <= MAX_WEEKDAY_OFFSET else format_date
-    key = f"plan.day.{DAY_NAMES.get(offset, 'other')}"
-    return translate(language, key, day=format_name(language, day))
 
 
 class Message(NamedTuple):

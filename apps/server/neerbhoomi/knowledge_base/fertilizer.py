@@ -27,18 +27,6 @@ class FertilizerAmounts:
         weights = ((UREA, self.urea_kg), (DAP, self.dap_kg), (POTASH, self.potash_kg))
         return [(product, amount_kg) for product, amount_kg in weights if amount_kg]
 
-    @property
-    def urea_bags(self) -> float:
-        return self.urea_kg / UREA.bag_kg
-
-    @property
-    def dap_bags(self) -> float:
-        return self.dap_kg / DAP.bag_kg
-
-    @property
-    def potash_bags(self) -> float:
-        return self.potash_kg / POTASH.bag_kg
-
 
 @dataclass(frozen=True)
 class FertilizerApplication:
@@ -118,14 +106,6 @@ def list_due_applications(
         for due_date in _list_due_dates(application.split, sowing_date, today)
     )
     return sorted(due_applications, key=lambda item: item.due_date)
-
-
-def find_next_application(
-    applications: Sequence[FertilizerApplication], sowing_date: date, today: date
-) -> DueApplication | None:
-    """Return the application that is due now or next, or None after the season's last one."""
-    due_applications = list_due_applications(applications, sowing_date, today)
-    return next((item for item in due_applications if item.due_date >= today - GRACE_PERIOD), None)
 
 
 def _get_age_fraction(crop: CropGuide, age_days: int) -> float:

@@ -10,6 +10,8 @@ from neerbhoomi.localization.catalog import LOCALES, translate
 from neerbhoomi.localization.preferences import Language, Preferences
 
 MIN_WHOLE_AMOUNT = 10
+DAY_NAME_BY_OFFSET = {-1: "yesterday", 0: "today", 1: "tomorrow"}
+MAX_WEEKDAY_OFFSET = 6
 PERIOD_BY_FIRST_HOUR = {
     20: "night",
     16: "evening",
@@ -71,6 +73,14 @@ def format_date(language: Language, day: date, *, has_year: bool = False) -> str
 
 def format_weekday(language: Language, day: date) -> str:
     return dates.format_date(day, "EEEE", locale=LOCALES[language])
+
+
+def format_relative_day(language: Language, day: date, today: date) -> str:
+    """Return day as an adverb: "tomorrow", "on Friday" or "on 20 January"."""
+    offset = (day - today).days
+    format_name = format_weekday if 0 < offset <= MAX_WEEKDAY_OFFSET else format_date
+    key = f"days.{DAY_NAME_BY_OFFSET.get(offset, 'other')}"
+    return translate(language, key, day=format_name(language, day))
 
 
 def format_clock_time(language: Language, value: time) -> str:

@@ -16,22 +16,16 @@ from neerbhoomi.localization.formatting import (
     format_millimetres,
     format_number,
     format_quantity,
+    format_relative_day,
     format_weekday,
 )
 from neerbhoomi.localization.preferences import ACRES_PER_HECTARE
 
-DAY_NAMES = {-1: "yesterday", 0: "today", 1: "tomorrow"}
-MAX_WEEKDAY_OFFSET = 6
 WEATHER_SOURCE = "Open-Meteo"
 
 
 def format_day(context: Context, day: date) -> str:
-    """Return day as an adverb: "tomorrow", "on Friday" or "on 20 January"."""
-    offset = (day - context.today).days
-    if offset in DAY_NAMES:
-        return context.translate(f"general.day.{DAY_NAMES[offset]}")
-    format_name = format_weekday if 0 < offset <= MAX_WEEKDAY_OFFSET else format_date
-    return context.translate("general.day.other", day=format_name(context.language, day))
+    return format_relative_day(context.language, day, context.today)
 
 
 def format_day_label(context: Context, day: date) -> str:

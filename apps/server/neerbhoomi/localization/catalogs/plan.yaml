@@ -1,7 +1,3 @@
-day:
-  today: {en: today, hi: आज, ta: இன்று}
-  tomorrow: {en: tomorrow, hi: कल, ta: நாளை}
-  other: {en: 'on {day}', hi: '{day} को', ta: '{day} அன்று'}
 status:
   refill: {en: 'Water {day}', hi: '{day} पानी दें', ta: '{day} நீர் தேவை'}
   estimate: {en: 'Water {day}, by our estimate', hi: 'अनुमान है कि {day} पानी चाहिए', ta: '{day} நீர் தேவைப்படலாம்'}
