@@ -9,8 +9,8 @@ const ASSETS_DIRECTORY = "apps/mobile/assets";
 
 interface IconImage {
   sizePx: number;
-  /** The mark's height as a share of the image's. */
-  markShare: number;
+  /** The mark's height as a fraction of the image's. */
+  markFraction: number;
   water: string;
   land: string;
   background?: string;
@@ -24,23 +24,28 @@ const silhouette = { water: "white", land: "white" };
 
 // A launcher shows the central 2/3 of an adaptive icon, and may crop that to a circle.
 const IMAGES: Record<string, IconImage> = {
-  icon: { sizePx: 1024, markShare: 0.68, ...onGradient, background: gradient },
-  "adaptive-icon": { sizePx: 432, markShare: 0.45, ...onGradient },
-  "monochrome-icon": { sizePx: 432, markShare: 0.45, ...silhouette },
-  "notification-icon": { sizePx: 96, markShare: 0.92, ...silhouette },
+  icon: { sizePx: 1024, markFraction: 0.68, ...onGradient, background: gradient },
+  "adaptive-icon": { sizePx: 432, markFraction: 0.45, ...onGradient },
+  "monochrome-icon": { sizePx: 432, markFraction: 0.45, ...silhouette },
+  "notification-icon": { sizePx: 96, markFraction: 0.92, ...silhouette },
   "splash-light": {
     sizePx: 512,
-    markShare: 1,
+    markFraction: 1,
     water: light.scales.depth[2],
     land: light.colors.primary,
   },
-  "splash-dark": { sizePx: 512, markShare: 1, water: dark.colors.water, land: dark.colors.primary },
+  "splash-dark": {
+    sizePx: 512,
+    markFraction: 1,
+    water: dark.colors.water,
+    land: dark.colors.primary,
+  },
 };
 
-function buildPage({ markShare, water, land, background = "none" }: IconImage): string {
+function buildPage({ markFraction, water, land, background = "none" }: IconImage): string {
   return `<style>
     body { display: grid; place-items: center; height: 100vh; margin: 0; background: ${background} }
-    svg { height: ${100 * markShare}vh; --water: ${water}; --land: ${land} }
+    svg { height: ${100 * markFraction}vh; --water: ${water}; --land: ${land} }
   </style>${readFileSync(path.join(ASSETS_DIRECTORY, "mark.svg"), "utf8")}`;
 }
 

@@ -94,7 +94,7 @@ test("sensor: low battery", async ({ app }) => {
 test("sensor: suspect readings", async ({ app }) => {
   await app.open({ scenario: "sensor_out_of_soil", route });
   await expect(app.getText("sensor:chart.month")).toBeVisible();
-  await expect(app.getText("sensor:meaning.setAside")).toBeVisible();
+  await expect(app.getText("sensor:meaning.excluded")).toBeVisible();
   await app.capture("sensor-suspect-readings");
 
   await app.getButton("common:actions.back").tap();

@@ -39,11 +39,11 @@ def create_wheat_farm(user: User) -> Field:
     for days_ago in (62, 42, 21):
         seed_watering(field, days_ago)
     dry_corner = [
-        Patch(share=0.3, canopy=-0.3, moisture=-0.1),
-        Patch(share=0.1, canopy=-0.25, moisture=-0.1),
+        Patch(fraction=0.3, canopy=-0.3, moisture=-0.1),
+        Patch(fraction=0.1, canopy=-0.25, moisture=-0.1),
     ]
     earlier_passes = [
-        Pass(days_ago, cloud_share=days_ago in (27, 52)) for days_ago in range(12, 85, 5)
+        Pass(days_ago, cloud_fraction=days_ago in (27, 52)) for days_ago in range(12, 85, 5)
     ]
     seed_scenes(field, [*earlier_passes, Pass(7, patches=dry_corner), Pass(2, patches=dry_corner)])
     seed_sensor(field, {22: 25, 21: 32, 1: 23.5})
@@ -110,7 +110,7 @@ def create_clouded_farm(user: User) -> None:
     for days_ago in range(2, 65, 5):
         seed_watering(field, days_ago)
     clear_passes = [Pass(days_ago) for days_ago in range(12, 65, 5)]
-    seed_scenes(field, [*clear_passes, Pass(7, cloud_share=0.9), Pass(2, cloud_share=0.6)])
+    seed_scenes(field, [*clear_passes, Pass(7, cloud_fraction=0.9), Pass(2, cloud_fraction=0.6)])
 
 
 def create_sample_farms(user: User) -> None:

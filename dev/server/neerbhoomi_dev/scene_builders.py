@@ -37,7 +37,7 @@ class Patch:
     """A part of the field at a compass point or the centre. The attributes are those of Pass."""
 
     region: FieldRegion = FieldRegion.NORTH_EAST
-    share: float = 0.2
+    fraction: float = 0.2
     ndvi: float | None = None
     canopy: float = 0
     moisture: float = 0
@@ -47,7 +47,7 @@ class Patch:
 @dataclass(frozen=True)
 class Pass:
     days_ago: int
-    cloud_share: float = 0
+    cloud_fraction: float = 0
     # None gives a healthy stand of the crop at that age.
     ndvi: float | None = None
     # Added to NDVI. The other indices follow, as on a thinner stand of healthy leaves.
@@ -61,13 +61,13 @@ class Pass:
 
 
 class FieldParts:
-    """Selects whole 20 m pixels that cover a given share of a field."""
+    """Selects whole 20 m pixels that cover a given fraction of a field."""
 
     def __init__(self, outlines: ZoneOutlines) -> None:
         window = outlines.get_window(0)
         coverage = build_coverage_matrix(outlines.x, outlines.y, outlines.vertex_counts, window)
         self._outlines = outlines
-        self._pixel_shares = coverage.sum(axis=0) / coverage.sum()
+        self._pixel_fractions = coverage.sum(axis=0) / coverage.sum()
         self._pixel_centres = list_pixel_centres(window, 10)
 
     def _measure_distance(self, region: FieldRegion, x: Floats, y: Floats) -> Floats:
@@ -82,15 +82,15 @@ class FieldParts:
         return distance
 
     def select_part(
-        self, region: FieldRegion, share: float, x: Floats, y: Floats
+        self, region: FieldRegion, fraction: float, x: Floats, y: Floats
     ) -> NDArray[np.bool_]:
-        if share in (0, 1):
-            return np.full(x.shape, bool(share))
+        if fraction in (0, 1):
+            return np.full(x.shape, bool(fraction))
         distances, indices = np.unique(
             self._measure_distance(region, *self._pixel_centres).ravel(), return_inverse=True
         )
-        shares = np.bincount(indices, self._pixel_shares).cumsum()
-        max_distance = float(distances[np.abs(shares - share).argmin()])
+        fractions = np.bincount(indices, self._pixel_fractions).cumsum()
+        max_distance = float(distances[np.abs(fractions - fraction).argmin()])
         return self._measure_distance(region, x, y) <= max_distance
 
 
@@ -100,12 +100,12 @@ def describe_ground(
     ndvi = np.full(x.shape, (healthy_ndvi if scene.ndvi is None else scene.ndvi) + scene.canopy)
     moisture, nitrogen = np.full(x.shape, scene.moisture), np.full(x.shape, scene.nitrogen)
     for patch in scene.patches:
-        is_inside = parts.select_part(patch.region, patch.share, x, y)
+        is_inside = parts.select_part(patch.region, patch.fraction, x, y)
         patch_ndvi = (ndvi if patch.ndvi is None else patch.ndvi) + patch.canopy
         ndvi = np.where(is_inside, patch_ndvi, ndvi)
         moisture = moisture + is_inside * patch.moisture
         nitrogen = nitrogen + is_inside * patch.nitrogen
-    is_cloud = parts.select_part(scene.cloud_region, scene.cloud_share, x, y)
+    is_cloud = parts.select_part(scene.cloud_region, scene.cloud_fraction, x, y)
     ndvi = ndvi * (1 + variation * compute_variation(x, y, seed=3))
     return Ground(ndvi, is_cloud, moisture, nitrogen)
 
@@ -115,8 +115,8 @@ def seed_scenes(
 ) -> None:
     """Store a scene per pass for season, by default the active one.
 
-    variation is the share by which NDVI differs across the field; 0 makes it uniform. Shares of the
-    field are rounded to whole 20 m pixels, of which a hectare has 25.
+    variation is the fraction by which NDVI differs across the field; 0 makes it uniform. Parts of
+    the field are rounded to whole 20 m pixels, of which a hectare has 25.
     """
     season = season or field.active_season
     calendar = build_calendar(season)

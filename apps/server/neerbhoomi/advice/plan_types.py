@@ -38,7 +38,7 @@ class Watering:
     # The canal turn ends before the field has had a whole watering.
     is_cut_short: bool
     duration_minutes: int | None
-    # With limited power: the first day's share, and the number of days that the run takes.
+    # With limited power: the first day's part, and the number of days that the run takes.
     daily_minutes: int | None
     day_count: int
     litres_per_plant: float | None

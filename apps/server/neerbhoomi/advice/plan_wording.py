@@ -20,7 +20,7 @@ from neerbhoomi.advice.rainfed_wording import (
 from neerbhoomi.advice.waiting_periods import render_waiting_warning
 from neerbhoomi.agronomy.irrigation_system import MINUTES_PER_HOUR, AmountUnit
 from neerbhoomi.agronomy.kinds import IrrigationType
-from neerbhoomi.agronomy.orchards import compute_basin_share
+from neerbhoomi.agronomy.orchards import compute_basin_fraction
 from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.agronomy.sowing import SowingOutlook
 from neerbhoomi.agronomy.watering_rules import WateringPurpose
@@ -132,7 +132,7 @@ class AdviceRenderer:
         elif is_pond_refill:
             name = "paddy"
         else:
-            name = "basin" if system.watered_share < 1 else "field"
+            name = "basin" if system.watered_fraction < 1 else "field"
         text = self.format_minutes(minutes) if minutes else self.format_amount(amount)
         if is_daily:
             text = self.translate("daily_amount", amount=text)
@@ -175,9 +175,9 @@ class AdviceRenderer:
         is_single_run = self.is_complete and watering.daily_minutes and watering.day_count == 1
         if watering.purpose in PREPARATION_PURPOSES:
             yield self.translate(f"detail.{watering.purpose}")
-        elif system.amount_unit is AmountUnit.INCH and system.watered_share < 1:
+        elif system.amount_unit is AmountUnit.INCH and system.watered_fraction < 1:
             age = self.state.today - calendar.sowing_date
-            is_young = system.watered_share == compute_basin_share(calendar.crop, age)
+            is_young = system.watered_fraction == compute_basin_fraction(calendar.crop, age)
             feet = round(FEET_PER_METRE * (calendar.crop.basin_diameter_m or 0))
             yield self.translate("detail.young_basin" if is_young else "detail.basin", feet=feet)
         elif system.is_ponded and watering.daily_minutes:

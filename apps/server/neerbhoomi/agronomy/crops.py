@@ -83,8 +83,8 @@ class TemperatureLimit:
 
 @dataclass(frozen=True)
 class CrownGrowth:
-    # The crown's width at planting, as a share of a grown plant's.
-    planting_share: float
+    # The crown's width at planting, as a fraction of a grown plant's.
+    planting_fraction: float
     full_size_years: float
 
 

@@ -11,9 +11,9 @@ from typing import NamedTuple
 from neerbhoomi.agronomy.crops import Crop, Pruning, PruningKind
 from neerbhoomi.agronomy.durations import DAYS_PER_YEAR
 from neerbhoomi.agronomy.orchards import (
-    MIN_BEARING_CROWN_SHARE,
-    MIN_TABLE_CROWN_SHARE,
-    compute_crown_share,
+    MIN_BEARING_CROWN_FRACTION,
+    MIN_TABLE_CROWN_FRACTION,
+    compute_crown_fraction,
 )
 
 INITIAL_ROOT_DEPTH_M = 0.3
@@ -98,18 +98,20 @@ def compute_crop_day(crop: Crop, duration_days: int, day_number: int) -> CropDay
     return CropDay(GrowthStage.MATURE, kc_end, root_depth_m, ndvi_end)
 
 
-def scale_to_crown(grown_day: CropDay, crown_share: float) -> CropDay:
+def scale_to_crown(grown_day: CropDay, crown_fraction: float) -> CropDay:
     """Return grown_day for smaller plants. Kc and root depth are those of the watered ground.
 
     Scaling by the crown's width reproduces the citrus rows of FAO-56 Tables 12 and 22.
     """
-    if crown_share == 1:
+    if crown_fraction == 1:
         return grown_day
-    table_share = max(MIN_TABLE_CROWN_SHARE, crown_share)
+    table_fraction = max(MIN_TABLE_CROWN_FRACTION, crown_fraction)
     return grown_day._replace(
-        kc=interpolate_value(BARE_SOIL_KC, grown_day.kc, table_share),
-        root_depth_m=interpolate_value(INITIAL_ROOT_DEPTH_M, grown_day.root_depth_m, table_share),
-        expected_ndvi=interpolate_value(BARE_SOIL_NDVI, grown_day.expected_ndvi, crown_share**2),
+        kc=interpolate_value(BARE_SOIL_KC, grown_day.kc, table_fraction),
+        root_depth_m=interpolate_value(
+            INITIAL_ROOT_DEPTH_M, grown_day.root_depth_m, table_fraction
+        ),
+        expected_ndvi=interpolate_value(BARE_SOIL_NDVI, grown_day.expected_ndvi, crown_fraction**2),
     )
 
 
@@ -184,7 +186,7 @@ class CropCalendar:
         if month := self.crop.cycle_start_month:
             day_index = count_days_since_anniversary(date(day.year, month, 1), day)
             grown_day = self._find_pruned_day(day) or self._crop_days[day_index]
-            return scale_to_crown(grown_day, compute_crown_share(self.crop, age))
+            return scale_to_crown(grown_day, compute_crown_fraction(self.crop, age))
         return self._crop_days[min(age.days, self.duration_days)]
 
     def find_pruning_date(self, pruning: Pruning, year: int) -> date | None:
@@ -195,8 +197,8 @@ class CropCalendar:
 
     def find_rest_start_date(self, day: date) -> date | None:
         """Return a start of the yearly rest, or None if the crop needs none at its age on day."""
-        crown_share = compute_crown_share(self.crop, day - self.sowing_date)
-        if self.crop.rest_period is None or crown_share < MIN_BEARING_CROWN_SHARE:
+        crown_fraction = compute_crown_fraction(self.crop, day - self.sowing_date)
+        if self.crop.rest_period is None or crown_fraction < MIN_BEARING_CROWN_FRACTION:
             return None
         usual_date = date.fromisoformat(f"{day.year}-{self.crop.rest_period.start}")
         return self.rest_start_date or usual_date

@@ -10,7 +10,7 @@ from neerbhoomi.agronomy.kinds import IrrigationType
 LITRES_PER_MM_HECTARE = 10_000
 MINUTES_PER_HOUR = 60
 SECONDS_PER_HOUR = 3600
-# The share of the pumped water that reaches the root zone. Typical values, not measured.
+# The fraction of the pumped water that reaches the root zone. Typical values, not measured.
 EFFICIENCIES = {
     IrrigationType.FLOOD: 0.60,
     IrrigationType.SPRINKLER: 0.75,
@@ -90,7 +90,7 @@ class IrrigationSystem:
     power_start_time: time | None = None
     canal_turns: CanalTurns = field(default_factory=CanalTurns)
     # The part of area_ha to which depths apply. Below 1 in the basins of an orchard.
-    watered_share: float = 1
+    watered_fraction: float = 1
     # Bunded paddy, which keeps water standing.
     is_ponded: bool = False
 
@@ -129,9 +129,9 @@ class IrrigationSystem:
         return self.efficiency / (self.compute_litres_per_plant(1) or self.compute_litres(1))
 
     def compute_litres(self, depth_mm: float) -> float:
-        return depth_mm * self.area_ha * self.watered_share * LITRES_PER_MM_HECTARE
+        return depth_mm * self.area_ha * self.watered_fraction * LITRES_PER_MM_HECTARE
 
     def compute_litres_per_plant(self, depth_mm: float) -> float | None:
         if self.plant_area_m2 is None or self.amount_unit is not AmountUnit.PLANT_LITRE:
             return None
-        return depth_mm * self.plant_area_m2 * self.watered_share
+        return depth_mm * self.plant_area_m2 * self.watered_fraction

@@ -52,7 +52,7 @@ class PumpRun(NamedTuple):
 
 @dataclass(frozen=True)
 class PumpTurns:
-    """One field's share of a pump."""
+    """One field's runs on a shared pump."""
 
     runs: tuple[PumpRun, ...] = ()
     # The dates, also past ones, on which the pump serves any of its fields.

@@ -16,7 +16,7 @@ class SoilFeel(StrEnum):
 
 
 class DepletionRange(NamedTuple):
-    """In multiples of the readily available water, so that dry soil is due on any crop."""
+    """In multiples of the readily available water. Dry soil has used all of it."""
 
     low: float
     typical: float

@@ -16,7 +16,7 @@ from neerbhoomi.infrastructure.rate_limits import GLOBAL_SUBJECT, get_used_count
 from neerbhoomi.runtime import get_settings
 from neerbhoomi.satellite.models import SatelliteArea, SatelliteProduct, SceneRequest
 from neerbhoomi.weather.models import WeatherCell
-from neerbhoomi.weather.quota import QUOTA_SHARES, build_share_limit
+from neerbhoomi.weather.quota import QUOTA_FRACTIONS, build_quota_limit
 
 # The time from which each row of a job may run. A lease or a retry delay moves it forward.
 DUE_TIME_QUERIES: dict[str, Select[datetime] | Select[datetime | None]] = {
@@ -72,7 +72,10 @@ def collect_quota_metrics() -> list[Metric]:
     settings = get_settings()
     limits = [
         build_daily_code_limit(settings),
-        *(build_share_limit(name, settings.open_meteo_daily_call_limit) for name in QUOTA_SHARES),
+        *(
+            build_quota_limit(name, settings.open_meteo_daily_call_limit)
+            for name in QUOTA_FRACTIONS
+        ),
     ]
     for limit in limits:
         used_counts.add_metric([limit.name], get_used_count(limit, GLOBAL_SUBJECT))

@@ -13,7 +13,7 @@ from neerbhoomi.agronomy.irrigation_system import (
     estimate_pump_flow,
 )
 from neerbhoomi.agronomy.kinds import IrrigationType, PaddyMethod
-from neerbhoomi.agronomy.orchards import compute_basin_share, get_usual_plant_area
+from neerbhoomi.agronomy.orchards import compute_basin_fraction, get_usual_plant_area
 from neerbhoomi.fields.geometry import SQUARE_METRES_PER_HECTARE
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.database import db
@@ -68,7 +68,7 @@ def build_irrigation_system(
     plant_area_m2 = find_plant_area(field, setup) or get_usual_plant_area(crop)
     measured_flow = find_measured_flow(field, setup, source)
     flow = measured_flow or find_estimated_flow(field, source)
-    basin_share = compute_basin_share(crop, today - season.sowing_date, plant_area_m2)
+    basin_fraction = compute_basin_fraction(crop, today - season.sowing_date, plant_area_m2)
     return IrrigationSystem(
         irrigation_type=field.irrigation_type,
         area_ha=field.area_ha,
@@ -83,7 +83,7 @@ def build_irrigation_system(
             turn_date=setup.canal_turn_date,
         ),
         # A sprinkler cannot leave out the ground between the plants.
-        watered_share=1 if field.irrigation_type is IrrigationType.SPRINKLER else basin_share,
+        watered_fraction=1 if field.irrigation_type is IrrigationType.SPRINKLER else basin_fraction,
         is_ponded=can_pond_water(field, crop)
         and season.paddy_method is not PaddyMethod.DIRECT_SEEDED,
     )

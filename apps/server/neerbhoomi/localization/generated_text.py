@@ -12,7 +12,7 @@ SCRIPT_BY_LANGUAGE = {
     Language.TAMIL: "TAMIL",
 }
 # Leaves room for names such as DAP and NDVI in Hindi and Tamil.
-MIN_SCRIPT_SHARE = 0.8
+MIN_SCRIPT_FRACTION = 0.8
 
 NUMERAL_PATTERN = re.compile(r"\d+(?:,\d{2,3})*(?:\.\d+)?|(?<!\S)\.\d+")
 # \w leaves out the vowel signs of Devanagari and Tamil.
@@ -53,7 +53,7 @@ def has_expected_script(text: str, language: Language) -> bool:
     return (
         bool(scripts)
         and set(scripts) <= {expected_script, "LATIN"}
-        and scripts.count(expected_script) >= MIN_SCRIPT_SHARE * len(scripts)
+        and scripts.count(expected_script) >= MIN_SCRIPT_FRACTION * len(scripts)
     )
 
 

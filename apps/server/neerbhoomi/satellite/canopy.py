@@ -6,14 +6,14 @@ from enum import StrEnum
 
 from neerbhoomi.agronomy.crops import CROPS, PruningKind
 from neerbhoomi.agronomy.growth import EARLY_STAGES, CropCalendar, GrowthStage
-from neerbhoomi.agronomy.orchards import compute_crown_share
+from neerbhoomi.agronomy.orchards import compute_crown_fraction
 from neerbhoomi.fields.models import Season
 from neerbhoomi.satellite.indices import INDEX_SCALES, IndexName
 
 # A healthy stand varies by about 0.1 around its expected NDVI.
 MIN_GROWN_NDVI = INDEX_SCALES[IndexName.NDVI].healthy + 0.1
 # Narrower crowns leave so much bare ground that a healthy orchard has a low index.
-MIN_GROWN_CROWN_SHARE = 0.75
+MIN_GROWN_CROWN_FRACTION = 0.75
 # An early variety or a hot spring brings ripening forward by up to about a month.
 MAX_EARLY_RIPENING_DAYS = 30
 MIN_COLLAPSE_NDVI_DEFICIT = 0.25
@@ -51,8 +51,8 @@ def get_canopy_phase(calendar: CropCalendar, day: date) -> CanopyPhase:
     crop_day = calendar.get_crop_day(day)
     if calendar.crop.is_perennial:
         is_leafless = crop_day.expected_ndvi < INDEX_SCALES[IndexName.NDVI].stressed
-        crown_share = compute_crown_share(calendar.crop, day - calendar.sowing_date)
-        is_young = crown_share < MIN_GROWN_CROWN_SHARE
+        crown_fraction = compute_crown_fraction(calendar.crop, day - calendar.sowing_date)
+        is_young = crown_fraction < MIN_GROWN_CROWN_FRACTION
         return CanopyPhase.SMALL if is_leafless or is_young else CanopyPhase.GROWN
     if crop_day.stage is GrowthStage.MATURE:
         return CanopyPhase.RIPENING

@@ -1,4 +1,4 @@
-"""One account's share of the Copernicus quota. Work beyond it is delayed, never refused."""
+"""One account's part of the Copernicus quota. Work beyond it is delayed, never refused."""
 
 from datetime import timedelta
 

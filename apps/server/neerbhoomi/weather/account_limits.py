@@ -14,7 +14,7 @@ from neerbhoomi.weather.rain import PAST_RAIN_PERIOD
 
 # Above the number of fields per account, so only repeated moves or deletions reach it.
 NEW_CELL_LIMIT = RateLimit("new_weather_cells", 150, timedelta(days=1))
-# A tenth of the free tier's history share: 120 days for each of 42 cells.
+# A tenth of the free tier's history quota: 120 days for each of 42 cells.
 BACK_FILL_LIMIT = RateLimit("weather_back_fill_calls", 144, timedelta(days=1))
 VIEW_REFRESH_LIMIT = RateLimit("weather_view_refreshes", 100, timedelta(days=1))
 

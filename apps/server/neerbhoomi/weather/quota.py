@@ -6,25 +6,27 @@ from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.rate_limits import GLOBAL_SUBJECT, RateLimit, consume_rate_limit
 from neerbhoomi.providers.open_meteo import compute_forecast_weight
 
-# Separate shares, so that a busy day of views or new fields cannot stop the daily forecasts.
-QUOTA_SHARES = {"scheduled": 0.6, "viewed": 0.25, "history": 0.15}
+# Separate quotas, so that a busy day of views or new fields cannot stop the daily forecasts.
+QUOTA_FRACTIONS = {"scheduled": 0.6, "viewed": 0.25, "history": 0.15}
 # The free tier allows 5,000 calls an hour and 600 a minute of its 10,000 a day.
-HOURLY_SHARE = 0.5
-MINUTE_SHARE = 0.06
+HOURLY_FRACTION = 0.5
+MINUTE_FRACTION = 0.06
 MIN_REFRESH_INTERVAL = timedelta(hours=6)
 
 
-def build_share_limit(share_name: str, daily_call_limit: int) -> RateLimit:
-    max_count = QUOTA_SHARES[share_name] * daily_call_limit
-    return RateLimit(f"open_meteo_{share_name}", max_count, timedelta(days=1))
+def build_quota_limit(quota_name: str, daily_call_limit: int) -> RateLimit:
+    max_count = QUOTA_FRACTIONS[quota_name] * daily_call_limit
+    return RateLimit(f"open_meteo_{quota_name}", max_count, timedelta(days=1))
 
 
-def reserve_calls(share_name: str, call_weight: float, daily_call_limit: int) -> None:
+def reserve_calls(quota_name: str, call_weight: float, daily_call_limit: int) -> None:
     """Count call_weight against the quota, or raise RateLimitError."""
     limits = (
-        build_share_limit(share_name, daily_call_limit),
-        RateLimit("open_meteo_hourly", HOURLY_SHARE * daily_call_limit, timedelta(hours=1)),
-        RateLimit("open_meteo_per_minute", MINUTE_SHARE * daily_call_limit, timedelta(minutes=1)),
+        build_quota_limit(quota_name, daily_call_limit),
+        RateLimit("open_meteo_hourly", HOURLY_FRACTION * daily_call_limit, timedelta(hours=1)),
+        RateLimit(
+            "open_meteo_per_minute", MINUTE_FRACTION * daily_call_limit, timedelta(minutes=1)
+        ),
     )
     with db.session.begin_nested():
         for limit in limits:
@@ -32,7 +34,7 @@ def reserve_calls(share_name: str, call_weight: float, daily_call_limit: int) ->
 
 
 def compute_refresh_interval(cell_count: int, daily_call_limit: int) -> timedelta:
-    """Return the shortest interval at which cell_count cells fit in the scheduled share."""
+    """Return the shortest interval at which cell_count cells fit in the scheduled quota."""
     calls_per_round = cell_count * compute_forecast_weight(has_hours=False)
-    interval = timedelta(days=calls_per_round / (QUOTA_SHARES["scheduled"] * daily_call_limit))
+    interval = timedelta(days=calls_per_round / (QUOTA_FRACTIONS["scheduled"] * daily_call_limit))
     return max(MIN_REFRESH_INTERVAL, interval)

@@ -92,7 +92,7 @@ def reserve_forecast_request(
     """Return the forecast that cell needs, or None if it is current. Can raise RateLimitError."""
     if needs_hours(cell) and reserve_hourly_forecast(daily_call_limit):
         return ForecastResolution.HOURLY
-    # Views and back-fill retries must not spend the share of the scheduled forecasts.
+    # Views and back-fill retries must not spend the quota of the scheduled forecasts.
     if has_forecast_within(cell, interval):
         return None
     reserve_calls("scheduled", compute_forecast_weight(has_hours=False), daily_call_limit)

@@ -10,7 +10,7 @@ from neerbhoomi.infrastructure.rate_limits import GLOBAL_SUBJECT, get_used_count
 from neerbhoomi.providers.open_meteo import compute_history_weight
 from neerbhoomi.tasks.weather import refresh_due_weather, resume_weather_back_fills
 from neerbhoomi.weather import account_limits
-from neerbhoomi.weather.quota import build_share_limit
+from neerbhoomi.weather.quota import build_quota_limit
 from neerbhoomi_dev.builders import create_field, create_user, seed_weather
 from tests.access.operations import post_field
 
@@ -47,13 +47,13 @@ def test_deleting_an_account_does_not_reset_its_code_limit(app, code_sender, cre
 
 
 def test_back_fill_over_account_limit_spends_no_quota(stopped_clock, add_field, settings):
-    share = build_share_limit("history", settings.open_meteo_daily_call_limit)
+    limit = build_quota_limit("history", settings.open_meteo_daily_call_limit)
     add_field(lat=20)
-    used_count = get_used_count(share, GLOBAL_SUBJECT)
+    used_count = get_used_count(limit, GLOBAL_SUBJECT)
 
     add_field(lat=21)
 
-    assert get_used_count(share, GLOBAL_SUBJECT) == used_count > 0
+    assert get_used_count(limit, GLOBAL_SUBJECT) == used_count > 0
 
 
 def test_deferred_back_fill_runs_on_next_day(stopped_clock, add_field, client):

@@ -6,7 +6,7 @@ from pytest import approx
 
 from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.agronomy.growth import CropCalendar, list_crop_days, scale_to_crown
-from neerbhoomi.agronomy.orchards import compute_basin_share
+from neerbhoomi.agronomy.orchards import compute_basin_fraction
 
 TODAY = date(2027, 7, 1)
 PERENNIAL_CODES = [code for code, crop in CROPS.items() if crop.is_perennial]
@@ -14,7 +14,7 @@ PERENNIAL_CODES = [code for code, crop in CROPS.items() if crop.is_perennial]
 
 def compute_field_kc(crop, age):
     basin_kc = CropCalendar(crop, TODAY - age, 365).get_crop_day(TODAY).kc
-    return basin_kc * compute_basin_share(crop, age)
+    return basin_kc * compute_basin_fraction(crop, age)
 
 
 @pytest.mark.parametrize(
@@ -38,4 +38,4 @@ def test_water_use_rises_with_age(crop_code):
 
 
 def test_annual_crop_is_watered_over_the_whole_field():
-    assert compute_basin_share(CROPS["wheat"], timedelta(days=1)) == 1
+    assert compute_basin_fraction(CROPS["wheat"], timedelta(days=1)) == 1

@@ -72,7 +72,7 @@ def test_frost_that_has_passed_sends_no_alert(seed_field, run_alert_job):
     assert run_alert_job() == []
 
 
-def test_rainfed_field_is_not_told_to_water(seed_field, run_alert_job):
+def test_rainfed_field_is_not_advised_to_water(seed_field, run_alert_job):
     seed_field({1: FROST}, irrigation_type=IrrigationType.RAINFED)
 
     assert "Cover what you can" in run_alert_job()[0].body

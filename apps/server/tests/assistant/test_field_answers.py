@@ -143,7 +143,7 @@ def test_crop_health_is_the_insight(dialogue, user, dry_field):
 
 
 def test_crop_health_under_cloud_names_the_image_date(dialogue, dry_field):
-    seed_scenes(dry_field, [Pass(days_ago=12), Pass(days_ago=2, cloud_share=1)])
+    seed_scenes(dry_field, [Pass(days_ago=12), Pass(days_ago=2, cloud_fraction=1)])
 
     assert "27 December" in dialogue.ask("How is my crop?").text
 

@@ -47,14 +47,14 @@ def test_frost_question_is_answered_about_frost(dialogue, field, t_min_c, expect
 
 
 def test_missing_image_is_explained_without_the_map(dialogue, watered_field):
-    seed_scenes(watered_field, [Pass(30), Pass(2, cloud_share=1)])
+    seed_scenes(watered_field, [Pass(30), Pass(2, cloud_fraction=1)])
 
     text = dialogue.ask("Why is there no new picture of my field?").text
 
     assert text.startswith("Clouds have hidden Canal plot from the satellite since")
 
 
-def test_young_orchard_is_told_to_water_its_basins(dialogue, user):
+def test_young_orchard_is_advised_to_water_its_basins(dialogue, user):
     field = create_field(user, crop_code="mango", days_since_sowing=60, days_since_creation=0)
     seed_weather(field, et0_mm=5)
     seed_watering(field, 50)

@@ -167,7 +167,7 @@ def test_another_users_answer_cannot_be_saved(client, other_conversation):
     assert save_answer(client, other_conversation).status_code == 404
 
 
-def test_deletion_of_all_spares_other_users(create_client, client, user):
+def test_deletion_of_all_keeps_other_users(create_client, client, user):
     create_conversation(user, "Mustard price?")
 
     create_client(create_user()).delete("/conversations")
@@ -185,7 +185,7 @@ def test_deletion_leaves_none_of_the_conversations_own_words(client, user):
     assert sorted(load_vocabulary(user.id).words) == ["answer", "mustard"]
 
 
-def test_deletion_of_all_spares_later_conversations(client, user):
+def test_deletion_of_all_keeps_later_conversations(client, user):
     create_conversation(user, "Older", age_days=3)
     until = create_conversation(user, "Old", age_days=2).last_turn_at
     create_conversation(user, "New")

@@ -6,7 +6,7 @@ from neerbhoomi_dev.scenarios.insights import create_observed_field
 from neerbhoomi_dev.scene_builders import Pass
 from neerbhoomi_dev.water_builders import seed_watering
 
-LONG_CLOUD = [Pass(17), Pass(7, cloud_share=1), Pass(2, cloud_share=1)]
+LONG_CLOUD = [Pass(17), Pass(7, cloud_fraction=1), Pass(2, cloud_fraction=1)]
 
 
 @pytest.fixture

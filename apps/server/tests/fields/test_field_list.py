@@ -47,7 +47,7 @@ def test_card_has_the_latest_images_date_and_ndvi(client, field):
 
 
 def test_clouded_field_keeps_its_last_clear_image(client, field):
-    seed_scenes(field, [Pass(7), Pass(2, cloud_share=0.6)])
+    seed_scenes(field, [Pass(7), Pass(2, cloud_fraction=0.6)])
 
     overview = get_overview(client)
 

@@ -89,7 +89,7 @@ def test_irrigation_and_reading_name_a_dry_patch_alike(user, get_reply):
 
 
 def test_hazy_image_before_cloud_gives_no_second_age(user, get_reply):
-    passes = [Pass(17), Pass(12, canopy=-0.3), Pass(2, cloud_share=1)]
+    passes = [Pass(17), Pass(12, canopy=-0.3), Pass(2, cloud_fraction=1)]
     field = create_observed_field(user, passes)
 
     card_date = get_reply(field, "")["overview"]["image"]["date"]
@@ -98,7 +98,7 @@ def test_hazy_image_before_cloud_gives_no_second_age(user, get_reply):
 
 
 def test_reading_of_a_clouded_field_starts_with_the_cloud(create_insight):
-    insight = create_insight([Pass(7), Pass(2, cloud_share=0.67)])
+    insight = create_insight([Pass(7), Pass(2, cloud_fraction=0.67)])
 
     assert insight.summary.startswith("Cloud has hidden the field since the image of 2 January.")
 
@@ -107,7 +107,7 @@ def test_finding_keeps_its_id_at_the_next_pass(user, get_reply):
     field = create_observed_field(user, [Pass(7, patches=[THIN_CORNER])])
     first_id = get_reply(field, "/insight")["id"]
 
-    seed_scenes(field, [Pass(2, patches=[Patch(share=0.35, canopy=-0.3)])])
+    seed_scenes(field, [Pass(2, patches=[Patch(fraction=0.35, canopy=-0.3)])])
 
     assert get_reply(field, "/insight")["id"] == first_id
 
@@ -132,7 +132,7 @@ def test_trend_compares_with_the_previous_pass(create_insight, earlier_canopy, c
 
 
 def test_patch_keeps_its_identity_through_a_pass_that_cloud_hides_it_in(user, get_reply):
-    hidden = Pass(7, cloud_share=0.25, cloud_region=FieldRegion.NORTH_EAST)
+    hidden = Pass(7, cloud_fraction=0.25, cloud_region=FieldRegion.NORTH_EAST)
     passes = [Pass(12, patches=[THIN_CORNER]), hidden, Pass(2, patches=[THIN_CORNER])]
 
     insight = get_reply(create_observed_field(user, passes), "/insight")

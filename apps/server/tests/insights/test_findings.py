@@ -52,26 +52,26 @@ def test_summary_states_date_of_old_image(create_insight):
 
 
 def test_clouded_zones_are_no_patch(create_insight):
-    insight = create_insight([Pass(2, cloud_share=0.05)])
+    insight = create_insight([Pass(2, cloud_fraction=0.05)])
 
     assert insight.diagnosis is Diagnosis.HEALTHY
     assert "Cloud hid part of the field." in insight.summary
 
 
 def test_mild_difference_along_edge_is_no_patch(create_insight):
-    passes = [Pass(2, patches=[Patch(FieldRegion.NORTH, share=0.08, moisture=-0.12)])]
+    passes = [Pass(2, patches=[Patch(FieldRegion.NORTH, fraction=0.08, moisture=-0.12)])]
 
     assert create_insight(passes).diagnosis is Diagnosis.HEALTHY
 
 
 def test_same_difference_in_interior_is_patch(create_insight):
-    passes = [Pass(2, patches=[Patch(FieldRegion.CENTRE, share=0.15, moisture=-0.12)])]
+    passes = [Pass(2, patches=[Patch(FieldRegion.CENTRE, fraction=0.15, moisture=-0.12)])]
 
     assert create_insight(passes).diagnosis is Diagnosis.UNEVEN_WATERING
 
 
 def test_leaves_are_not_called_normal_where_water_map_shows_stress(create_insight):
-    insight = create_insight([Pass(2, patches=[Patch(share=0.35, ndvi=0.1)])])
+    insight = create_insight([Pass(2, patches=[Patch(fraction=0.35, ndvi=0.1)])])
 
     assert "do not look dry" not in insight.summary
 

@@ -71,7 +71,7 @@ def test_dry_corner_gets_more_than_the_field(user, get_plan):
 
 def test_covered_zones_get_the_fields_depth(user, get_plan):
     field = create_watered_field(user)
-    seed_scenes(field, [Pass(2, cloud_share=0.05, patches=DRY_CORNER)])
+    seed_scenes(field, [Pass(2, cloud_fraction=0.05, patches=DRY_CORNER)])
 
     plan = get_plan(field)
 

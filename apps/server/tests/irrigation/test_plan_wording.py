@@ -43,7 +43,7 @@ def test_coming_day_is_worded_for_its_own_date(field, get_advice):
     assert get_advice(field)["days"][1]["text"]["detail"] == "The next watering is due tomorrow."
 
 
-def test_ripening_rainfed_crop_is_not_told_to_stop_watering(user, get_today):
+def test_ripening_rainfed_crop_is_not_advised_to_stop_watering(user, get_today):
     field = create_field(
         user, crop_code="groundnut", days_since_sowing=115, irrigation_type=IrrigationType.RAINFED
     )
@@ -52,7 +52,7 @@ def test_ripening_rainfed_crop_is_not_told_to_stop_watering(user, get_today):
     assert get_today(field)["text"]["headline"] == "Get ready to harvest"
 
 
-def test_canal_user_without_a_pump_is_not_told_to_pump(due_field, get_today):
+def test_canal_user_without_a_pump_is_not_advised_to_pump(due_field, get_today):
     seed_setup(due_field, canal_weekdays=[6])
 
     assert "pump" not in get_today(due_field)["text"]["spoken"]

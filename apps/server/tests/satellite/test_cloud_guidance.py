@@ -15,11 +15,11 @@ from neerbhoomi_dev.builders import create_field, seed_weather
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes, seed_unread_scene
 from tests.fixtures.satellite import START_TIME
 
-CLOUDED_PASSES = [Pass(12), Pass(7, cloud_share=1), Pass(2, cloud_share=0.6)]
+CLOUDED_PASSES = [Pass(12), Pass(7, cloud_fraction=1), Pass(2, cloud_fraction=0.6)]
 PASSES_BY_SITUATION = {
     "pending": [],
     "clear": [Pass(2)],
-    "partly_clouded": [Pass(2, cloud_share=0.1)],
+    "partly_clouded": [Pass(2, cloud_fraction=0.1)],
     "unconfirmed_drop": [Pass(7), Pass(2, canopy=-0.3)],
     "clouded": CLOUDED_PASSES,
     "never_clear": CLOUDED_PASSES[1:],
@@ -60,7 +60,7 @@ def test_future_sowing_date_is_not_pending(user):
     ("age_days", "expected"), [(5, "high"), (6, "medium"), (11, "low"), (19, "low"), (20, "none")]
 )
 def test_confidence_falls_with_age(field, age_days, expected):
-    assert build_guidance(field, [Pass(age_days), Pass(1, cloud_share=1)]).confidence == expected
+    assert build_guidance(field, [Pass(age_days), Pass(1, cloud_fraction=1)]).confidence == expected
 
 
 @pytest.mark.parametrize(
@@ -82,13 +82,13 @@ def test_next_pass_uses_the_forecast_of_its_date(field, cloud_pct, chance_pct, o
 
 
 def test_walk_goes_to_the_weakest_zones_of_the_last_image(field):
-    passes = [Pass(7, patches=[Patch(FieldRegion.SOUTH_EAST, ndvi=0.2)]), Pass(2, cloud_share=1)]
+    passes = [Pass(7, patches=[Patch(FieldRegion.SOUTH_EAST, ndvi=0.2)]), Pass(2, cloud_fraction=1)]
 
     assert build_guidance(field, passes).walk_region == "south_east"
 
 
 def test_walk_goes_to_the_covered_zones_of_a_partly_clouded_image(field):
-    passes = [Pass(2, cloud_share=0.05, cloud_region=FieldRegion.NORTH_WEST)]
+    passes = [Pass(2, cloud_fraction=0.05, cloud_region=FieldRegion.NORTH_WEST)]
 
     assert build_guidance(field, passes).walk_region == "north_west"
 
@@ -155,7 +155,7 @@ def test_clouded_note_names_the_image_the_next_pass_and_the_basis(field):
 
 
 def test_image_that_advice_no_longer_uses_is_not_named_as_a_basis(field):
-    guidance = build_guidance(field, [Pass(22), Pass(2, cloud_share=1)])
+    guidance = build_guidance(field, [Pass(22), Pass(2, cloud_fraction=1)])
 
     assert render_cloud_guidance(guidance, Language.ENGLISH).message.endswith("the crop's age.")
 
@@ -191,4 +191,4 @@ def test_drop_lowers_kc_only_once_the_next_pass_confirms_it(user):
 
 
 def test_image_with_many_covered_zones_has_medium_confidence(field):
-    assert build_guidance(field, [Pass(1, cloud_share=0.35)]).confidence == "medium"
+    assert build_guidance(field, [Pass(1, cloud_fraction=0.35)]).confidence == "medium"

@@ -40,7 +40,7 @@ def test_ready_scene_has_five_indices_for_every_zone(client, field):
 
 
 def test_cloudy_scene_has_no_indices(client, field):
-    seed_scenes(field, [Pass(2, cloud_share=1)])
+    seed_scenes(field, [Pass(2, cloud_fraction=1)])
 
     (scene,) = get_scenes(client, field)["items"]
 
@@ -48,7 +48,7 @@ def test_cloudy_scene_has_no_indices(client, field):
 
 
 def test_covered_zones_are_left_out_and_never_stressed(client, field):
-    seed_scenes(field, [Pass(2, cloud_share=0.2)])
+    seed_scenes(field, [Pass(2, cloud_fraction=0.2)])
 
     zones = get_scenes(client, field)["items"][0]["indices"]["ndvi"]["zones"]
 
@@ -57,7 +57,7 @@ def test_covered_zones_are_left_out_and_never_stressed(client, field):
 
 
 def test_change_skips_cloudy_and_hazy_passes(client, field):
-    seed_scenes(field, [Pass(17), Pass(12, canopy=-0.3), Pass(7, cloud_share=1), Pass(2)])
+    seed_scenes(field, [Pass(17), Pass(12, canopy=-0.3), Pass(7, cloud_fraction=1), Pass(2)])
 
     scene = get_scenes(client, field)["items"][0]
 
@@ -77,7 +77,7 @@ def test_change_lists_the_zones_that_fell(client, field):
 
 
 def test_pages_hold_every_pass_once(client, field):
-    seed_scenes(field, [Pass(days, cloud_share=days % 15 == 0) for days in range(0, 70, 5)])
+    seed_scenes(field, [Pass(days, cloud_fraction=days % 15 == 0) for days in range(0, 70, 5)])
 
     first_page = get_scenes(client, field)
     last_page = get_scenes(client, field, cursor=first_page["nextCursor"])
@@ -101,7 +101,7 @@ def test_season_of_another_field_is_not_found(client, user, field):
 
 
 def test_history_keeps_a_closed_season_by_days_since_sowing(client, field):
-    seed_scenes(field, [Pass(10), Pass(5, cloud_share=1)])
+    seed_scenes(field, [Pass(10), Pass(5, cloud_fraction=1)])
     start_season(field, uuid4(), Planting("mustard", field.get_local_date()))
     db.session.commit()
 

@@ -15,7 +15,7 @@ from neerbhoomi.tasks.weather import (
 from neerbhoomi.weather.cells import register_field
 from neerbhoomi.weather.field_weather import compute_elapsed_rain, load_field_weather
 from neerbhoomi.weather.models import WeatherDay
-from neerbhoomi.weather.quota import QUOTA_SHARES, compute_refresh_interval
+from neerbhoomi.weather.quota import QUOTA_FRACTIONS, compute_refresh_interval
 from neerbhoomi.weather.refresh import lease_due_cell
 from neerbhoomi_dev.builders import THANJAVUR, build_boundary, create_field
 from neerbhoomi_dev.stand_ins.weather import StandInWeatherProvider
@@ -208,10 +208,10 @@ def test_timeout_ends_round(two_due_cells, weather_provider, time_machine):
     assert weather_provider.fetch_forecast.call_count == 1
 
 
-def test_views_do_not_spend_scheduled_share(
+def test_views_do_not_spend_scheduled_quota(
     field, fetch_weather, weather_provider, run_queued_tasks, time_machine, monkeypatch
 ):
-    monkeypatch.setitem(QUOTA_SHARES, "viewed", 0)
+    monkeypatch.setitem(QUOTA_FRACTIONS, "viewed", 0)
     weather = fetch_weather(field)
     time_machine.shift(timedelta(hours=1))
 

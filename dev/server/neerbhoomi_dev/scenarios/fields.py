@@ -50,7 +50,7 @@ def create_field_list(user: User) -> None:
     stressed_field = create_field(user)
     seed_weather(stressed_field, et0_mm=4)
     record_last_watering(stressed_field, stressed_field.get_local_date() - timedelta(days=24))
-    patches = [Patch(share=0.35, ndvi=0.45), Patch(share=0.08, ndvi=0.2)]
+    patches = [Patch(fraction=0.35, ndvi=0.45), Patch(fraction=0.08, ndvi=0.2)]
     seed_scenes(stressed_field, [Pass(2, ndvi=0.75, patches=patches)])
 
     seed_scenes(create_plot(user, "well", crop_code="mustard"), [Pass(2, ndvi=0.74)])

@@ -106,12 +106,13 @@ FIELD_BUILDERS: dict[Diagnosis, Callable[[User], Field]] = {
     Diagnosis.RIPENING: partial(create_observed_field, days_since_sowing=135),
     Diagnosis.EARLY_GROWTH: partial(create_observed_field, days_since_sowing=22),
     Diagnosis.HEALTHY: partial(create_observed_field, readings=MOIST_READINGS),
-    Diagnosis.MOSTLY_CLOUDED: partial(create_observed_field, passes=[Pass(2, cloud_share=0.3)]),
+    Diagnosis.MOSTLY_CLOUDED: partial(create_observed_field, passes=[Pass(2, cloud_fraction=0.3)]),
     Diagnosis.NOT_SOWN: partial(
         create_observed_field, passes=(), days_since_sowing=-25, watered_days_ago=()
     ),
     Diagnosis.NOT_ENOUGH_EVIDENCE: partial(
-        create_observed_field, passes=[Pass(27), Pass(7, cloud_share=1), Pass(2, cloud_share=1)]
+        create_observed_field,
+        passes=[Pass(27), Pass(7, cloud_fraction=1), Pass(2, cloud_fraction=1)],
     ),
 }
 

@@ -19,9 +19,9 @@ from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes
 from neerbhoomi_dev.water_builders import BANANA_DRIP, TUBE_WELL, seed_setup, seed_watering
 
 DRY_CORNER = (
-    Patch(share=0.7, moisture=-0.08),
-    Patch(share=0.3, moisture=-0.1),
-    Patch(share=0.12, moisture=-0.2),
+    Patch(fraction=0.7, moisture=-0.08),
+    Patch(fraction=0.3, moisture=-0.1),
+    Patch(fraction=0.12, moisture=-0.2),
 )
 # At ET0 of 4 mm, wheat in full growth is due this many days after a watering.
 DUE_DAYS = 19
@@ -107,7 +107,7 @@ def create_drip_field(user: User) -> None:
     )
     seed_weather(field, et0_mm=4.2)
     seed_setup(field, **BANANA_DRIP)
-    seed_scenes(field, [Pass(3, cloud_share=0.2)])
+    seed_scenes(field, [Pass(3, cloud_fraction=0.2)])
     for days_ago in range(2, 17, 2):
         seed_watering(field, days_ago, duration_minutes=155)
 
@@ -188,7 +188,7 @@ SCENARIOS = {
     "irrigation_drying": partial(create_field_of_age, days_since_sowing=143),
     "irrigation_harvest": partial(create_field_of_age, days_since_sowing=152),
     "irrigation_clouded": partial(
-        create_wheat, watered_days_ago=8, passes=(Pass(22), Pass(2, cloud_share=1))
+        create_wheat, watered_days_ago=8, passes=(Pass(22), Pass(2, cloud_fraction=1))
     ),
     "irrigation_stale_weather": partial(
         create_wheat, watered_days_ago=8, weather_age=timedelta(days=3)

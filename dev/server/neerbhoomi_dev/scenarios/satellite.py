@@ -9,16 +9,20 @@ from neerbhoomi_dev.builders import build_boundary, create_closed_season, create
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes, seed_unread_scene
 from neerbhoomi_dev.water_builders import seed_watering
 
-DRY_CORNER = [Patch(share=0.25, canopy=-0.25, moisture=-0.2), Patch(share=0.18, canopy=-0.25)]
-DRYING_CORNER = [Patch(share=0.2, canopy=-0.2, moisture=-0.1)]
+DRY_CORNER = [Patch(fraction=0.25, canopy=-0.25, moisture=-0.2), Patch(fraction=0.18, canopy=-0.25)]
+DRYING_CORNER = [Patch(fraction=0.2, canopy=-0.2, moisture=-0.1)]
 READY_PASSES = [Pass(12), Pass(7, patches=DRYING_CORNER), Pass(2, patches=DRY_CORNER)]
-CLOUDED_PASSES = [Pass(12, patches=DRY_CORNER), Pass(7, cloud_share=0.88), Pass(2, cloud_share=0.6)]
+CLOUDED_PASSES = [
+    Pass(12, patches=DRY_CORNER),
+    Pass(7, cloud_fraction=0.88),
+    Pass(2, cloud_fraction=0.6),
+]
 
 
 def list_ordinary_passes(first_days_ago: int, last_days_ago: int, canopy: float = 0) -> list[Pass]:
     """Return a pass every five days, with a little scatter and every fifth one clouded."""
     return [
-        Pass(days_ago, cloud_share=index % 5 == 3, canopy=canopy + (index * 2 % 5 - 2) / 80)
+        Pass(days_ago, cloud_fraction=index % 5 == 3, canopy=canopy + (index * 2 % 5 - 2) / 80)
         for index, days_ago in enumerate(range(last_days_ago, first_days_ago + 1, 5))
     ]
 
@@ -57,11 +61,15 @@ def create_field_with_seasons(user: User) -> None:
 SCENARIOS = {
     "satellite_pending": partial(create_observed_field, passes=[]),
     "satellite_ready": partial(create_observed_field, passes=READY_PASSES),
-    "satellite_partly_clouded": partial(create_observed_field, passes=[Pass(2, cloud_share=0.1)]),
+    "satellite_partly_clouded": partial(
+        create_observed_field, passes=[Pass(2, cloud_fraction=0.1)]
+    ),
     "satellite_clouded": partial(create_observed_field, passes=CLOUDED_PASSES),
     "satellite_never_clear": partial(
         create_observed_field,
-        passes=[Pass(days_ago, cloud_share=1 - days_ago % 4 / 10) for days_ago in range(27, 0, -5)],
+        passes=[
+            Pass(days_ago, cloud_fraction=1 - days_ago % 4 / 10) for days_ago in range(27, 0, -5)
+        ],
         days_since_sowing=30,
     ),
     "satellite_unconfirmed_drop": partial(create_observed_field, passes=[Pass(2, canopy=-0.28)]),
@@ -75,7 +83,7 @@ SCENARIOS = {
         create_observed_field,
         passes=[
             Pass(22, patches=DRY_CORNER),
-            *(Pass(age, cloud_share=1) for age in (17, 12, 7, 2)),
+            *(Pass(age, cloud_fraction=1) for age in (17, 12, 7, 2)),
         ],
     ),
     "satellite_long_name": create_field_with_long_name,

@@ -126,7 +126,7 @@ class IrrigationAdvice(CamelModel):
     days starts with today, and holds if nothing is logged. followedDays starts tomorrow, and holds
     if each watering is logged as advised; it is empty unless one is advised today.
 
-    The soil water series hold the share of available water in %, or a paddy's water level in mm.
+    The soil water series hold the available water in %, or a paddy's water level in mm.
     pastSoilWater ends yesterday. projectedSoilWater starts tomorrow and follows the advice.
     """
 
@@ -175,7 +175,7 @@ class IrrigationAdvice(CamelModel):
             following_irrigation_date=plan.following_irrigation_date,
             last_watering_date=plan.last_watering_date,
             harvest_date=calendar.harvest_date,
-            is_young_orchard=state.system.watered_share < 1
+            is_young_orchard=state.system.watered_fraction < 1
             and is_young_orchard(calendar.crop, state.today - calendar.sowing_date),
             is_estimate=plan.is_estimate,
             missing_weather_day_count=plan.missing_weather_day_count,

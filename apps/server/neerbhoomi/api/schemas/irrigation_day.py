@@ -22,7 +22,7 @@ class AdvisedRun(CamelModel):
 
 
 class AdvisedWatering(CamelModel):
-    """With limited power, dailyMinutes is the first of dayCount days' share of durationMinutes.
+    """With limited power, dailyMinutes is the first of dayCount days' parts of durationMinutes.
 
     amount is what the farmer applies, in the unit delivery.amountUnit. runs has each day's pump
     time, and startTime the local time at which the first begins.

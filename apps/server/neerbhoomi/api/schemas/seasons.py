@@ -74,7 +74,7 @@ class SeasonRain(CamelModel):
 class SeasonRecord(CamelModel):
     """soilWater has a value for each day from the first stage's date on.
 
-    It is the share of available water in %, or the water level in mm if isPonded.
+    It is the percentage of available water, or the water level in mm if isPonded.
     """
 
     area_ha: float

@@ -95,7 +95,7 @@ class SensorWaterInput(CamelModel):
     irrigation_mm: float
 
 
-class SensorSetAsideCount(CamelModel):
+class SensorExclusionCount(CamelModel):
     reason: ExclusionReason
     reading_count: int
 
@@ -116,5 +116,5 @@ class SensorReportResponse(CamelModel):
     readings: list[SensorReadingResponse]
     days: list[SensorDayResponse]
     water_inputs: list[SensorWaterInput]
-    set_aside: list[SensorSetAsideCount]
+    set_aside: list[SensorExclusionCount]
     unexplained_jump: SensorMoistureJump | None

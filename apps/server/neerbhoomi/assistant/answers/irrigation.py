@@ -58,13 +58,13 @@ def answer_stages(context: Context, guide: CropGuide) -> Answer:
 
 
 def render_sensor(context: Context, state: FieldState, plan: Plan | None) -> str | None:
-    verdict = assess_sensor(state, plan, state.today)
-    if verdict is None:
+    assessment = assess_sensor(state, plan, state.today)
+    if assessment is None:
         return None
     return context.translate(
         "irrigation.sensor",
-        day=format_day(context, verdict.date),
-        moisture=format_quantity(context.language, verdict.moisture_pct, "percent"),
+        day=format_day(context, assessment.date),
+        moisture=format_quantity(context.language, assessment.moisture_pct, "percent"),
     )
 
 
@@ -72,8 +72,8 @@ def render_water_left(context: Context, day: DailyAdvice) -> str:
     if day.water_level_mm is not None:
         level = format_quantity(context.language, day.water_level_mm, "millimetre")
         return context.translate("irrigation.standing_water", level=level)
-    share = format_quantity(context.language, day.water_left_pct, "percent")
-    return context.translate("irrigation.water_left", share=share)
+    percentage = format_quantity(context.language, day.water_left_pct, "percent")
+    return context.translate("irrigation.water_left", percentage=percentage)
 
 
 def render_dry_region(context: Context, state: FieldState, plan: Plan) -> str | None:

@@ -39,7 +39,7 @@ def get_consonants(word: str) -> str:
 
 
 def get_word_frequency(written_word: str) -> float:
-    """Return the share of written_word in general text, or 0 below one in a million words."""
+    """Return the fraction of written_word in general text, or 0 below one in a million words."""
     return max(
         get_frequency_dict(language, "small").get(written_word, 0.0) for language in Language
     )

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-/** From the outermost ring to the disc: diameter as a share of the size, and opacity. */
+/** From the outermost ring to the disc: diameter as a fraction of the size, and opacity. */
 const CIRCLES = [
   [1, 0.09],
   [0.85, 0.18],
@@ -19,8 +19,8 @@ interface OrbProps {
 export function Orb({ size, isActive, children }: OrbProps) {
   return (
     <View style={styles.orb(size)}>
-      {CIRCLES.map(([share, opacity]) => (
-        <View key={share} style={styles.circle(size * share, opacity, isActive)} />
+      {CIRCLES.map(([fraction, opacity]) => (
+        <View key={fraction} style={styles.circle(size * fraction, opacity, isActive)} />
       ))}
       <View>{children}</View>
     </View>

@@ -69,12 +69,14 @@ export function ChangeCard(props: ChangeCardProps) {
         )}
       </View>
       {changedParts.map(({ direction, zoneIds }) => {
-        const share = formatPercent(100 * measureAreaFraction(zones, (id) => zoneIds.includes(id)));
+        const percentage = formatPercent(
+          100 * measureAreaFraction(zones, (id) => zoneIds.includes(id)),
+        );
         const isSelected = selectedZoneIds === zoneIds;
         return (
           <Chip
             key={direction}
-            label={t(`change.part.${direction}`, { share })}
+            label={t(`change.part.${direction}`, { percentage })}
             icon={DIRECTION_ICONS[direction]}
             trailingIcon="locate"
             isSelected={isSelected}

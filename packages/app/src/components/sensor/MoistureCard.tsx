@@ -19,7 +19,7 @@ interface MoistureCardProps {
 
 function selectMeaning({ sensor, report }: MoistureCardProps) {
   if (!sensor.latestReading) return "missing";
-  if (sensor.latestReading.setAsideReason) return "setAside";
+  if (sensor.latestReading.setAsideReason) return "excluded";
   // The report describes an earlier reading until the queued ones have arrived.
   if (!report || sensor.queuedReadingCount > 0) return "pending";
   return report.wetness ?? "old";
@@ -50,7 +50,7 @@ export function MoistureCard({ sensor, report }: MoistureCardProps) {
   return (
     <GradientCard gradient={meaningKey === "dry" ? "water" : "crop"}>
       <View style={styles.heading}>
-        <Icon name={meaningKey === "setAside" ? "warning" : "water"} size={20} color="onGradient" />
+        <Icon name={meaningKey === "excluded" ? "warning" : "water"} size={20} color="onGradient" />
         <Text weight="medium" color="onGradient" style={styles.title}>
           {t("moisture")}
         </Text>

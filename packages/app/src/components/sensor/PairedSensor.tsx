@@ -44,7 +44,7 @@ export function PairedSensor({ field, sensor, header }: PairedSensorProps) {
     <Screen header={header} onRefresh={refreshScreen}>
       <OfflineNotice query={sensorsQuery} />
       <MoistureCard sensor={sensor} report={reportQuery.data} />
-      <SensorNotices sensor={sensor} setAside={reportQuery.data?.setAside} />
+      <SensorNotices sensor={sensor} exclusions={reportQuery.data?.setAside} />
       {!sensor.scale && <SensorScale sensor={sensor} />}
       <SoilCheckRequest field={field} />
       <WateringQuestion field={field} jump={reportQuery.data?.unexplainedJump} />

@@ -12,11 +12,11 @@ const LOW_BATTERY_PCT = 15;
 
 interface SensorNoticesProps {
   sensor: Sensor;
-  setAside?: readonly Schemas["SensorSetAsideCount"][];
+  exclusions?: readonly Schemas["SensorExclusionCount"][];
 }
 
 /** Everything about a paired sensor that needs the farmer's attention. */
-export function SensorNotices({ sensor, setAside = [] }: SensorNoticesProps) {
+export function SensorNotices({ sensor, exclusions = [] }: SensorNoticesProps) {
   const { t } = useTranslation("sensor");
   const isOnline = useIsOnline();
   return (
@@ -37,17 +37,17 @@ export function SensorNotices({ sensor, setAside = [] }: SensorNoticesProps) {
           message={t("lowBattery.message")}
         />
       )}
-      {setAside.map(({ reason, readingCount }) => {
+      {exclusions.map(({ reason, readingCount }) => {
         const isOngoing = reason === sensor.latestReading?.setAsideReason;
-        const cause = t(`setAside.${reason}.cause`);
+        const cause = t(`exclusions.${reason}.cause`);
         // The latest reading is never a future-dated one.
         const needsRemedy = isOngoing || reason === "future_dated";
         return (
           <Notice
             key={reason}
             tone={isOngoing ? "warning" : "neutral"}
-            title={t("setAside.title", { count: readingCount })}
-            message={needsRemedy ? `${cause} ${t(`setAside.${reason}.remedy`)}` : cause}
+            title={t("exclusions.title", { count: readingCount })}
+            message={needsRemedy ? `${cause} ${t(`exclusions.${reason}.remedy`)}` : cause}
           />
         );
       })}

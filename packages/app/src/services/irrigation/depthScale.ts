@@ -4,8 +4,8 @@ import { computeCenter, measureDistance } from "../geometry/plane";
 /** The scale spans at least these factors, so that noise does not look like a dry patch. */
 const MAX_LOW_FACTOR = 0.94;
 const MIN_HIGH_FACTOR = 1.1;
-/** Labels are at least this share of the field's radius apart. */
-const MIN_LABEL_DISTANCE_SHARE = 0.6;
+/** Labels are at least this fraction of the field's radius apart. */
+const MIN_LABEL_DISTANCE_FRACTION = 0.6;
 
 type DepthZone = Schemas["FieldZone"] & { factor: number; isCovered: boolean };
 
@@ -47,7 +47,7 @@ export function selectLabelledZones(zones: readonly DepthZone[]): DepthZone[] {
     const isDistinct = labelledZones.every(
       (zone) =>
         zone.factor !== candidate.factor &&
-        measureDistance(zone, candidate) >= MIN_LABEL_DISTANCE_SHARE * radiusM,
+        measureDistance(zone, candidate) >= MIN_LABEL_DISTANCE_FRACTION * radiusM,
     );
     if (isDistinct) labelledZones.push(candidate);
   }

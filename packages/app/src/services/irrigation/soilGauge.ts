@@ -1,7 +1,7 @@
 import type { PlanView } from "./planView";
 import type { Watering } from "./types";
 
-/** A paddy has a water level in place of a share of the soil's water. */
+/** A paddy has a water level in place of a fraction of the soil's water. */
 export function hasSoilGauge({ day, queuedChange }: PlanView): boolean {
   if (day.waterLevelMm !== null || day.decision === "last_watering_unknown") return false;
   return queuedChange ? queuedChange === "watering" : ["not_yet", "watered"].includes(day.decision);

@@ -14,7 +14,7 @@ const TICK_STEP = 4;
 const AXIS_MARGIN = 1;
 const MAX_BAR_WIDTH = 14;
 const MIN_BAR_WIDTH = 3;
-const MAX_BAR_HEIGHT_SHARE = 0.35;
+const MAX_BAR_HEIGHT_FRACTION = 0.35;
 const MIN_FULL_BAR_MM = 40;
 
 export type ChartData = Pick<Schemas["SensorReportResponse"], "readings" | "days" | "waterInputs">;
@@ -90,7 +90,7 @@ export function computeWaterBars(data: ChartData, frame: ChartFrame): WaterBar[]
   const inputs = data.waterInputs.filter(({ date }) => date >= frame.firstDate);
   const totalsMm = inputs.map(({ rainMm, irrigationMm }) => rainMm + irrigationMm);
   const heightPerMm =
-    (MAX_BAR_HEIGHT_SHARE * frame.height) / Math.max(MIN_FULL_BAR_MM, ...totalsMm);
+    (MAX_BAR_HEIGHT_FRACTION * frame.height) / Math.max(MIN_FULL_BAR_MM, ...totalsMm);
   const width = Math.max(MIN_BAR_WIDTH, Math.min(MAX_BAR_WIDTH, frame.width / frame.dayCount - 1));
   return inputs.flatMap(({ date, rainMm, irrigationMm }) => {
     const createBar = (kind: WaterBar["kind"], baseMm: number, depthMm: number) => ({

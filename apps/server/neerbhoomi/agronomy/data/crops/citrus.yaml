@@ -21,7 +21,7 @@ root_depth_m: 1.35
 shallow_root_depth_m: 1.2
 depletion_fraction: 0.5
 cycle_start_month: 1
-crown_growth: {planting_share: 0.15, full_size_years: 6}
+crown_growth: {planting_fraction: 0.15, full_size_years: 6}
 basin_diameter_m: 3.6
 rest_period: {start: 11-20, day_count: 42}
 establishment_days: [0, 5, 12, 19, 26]

@@ -19,6 +19,6 @@ root_depth_m: 0.9
 shallow_root_depth_m: 0.7
 depletion_fraction: 0.65
 cycle_start_month: 1
-crown_growth: {planting_share: 0.2, full_size_years: 5}
+crown_growth: {planting_fraction: 0.2, full_size_years: 5}
 basin_diameter_m: 3.6
 establishment_days: [0, 5, 12, 19, 26]

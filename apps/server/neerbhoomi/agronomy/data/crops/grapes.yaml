@@ -19,7 +19,7 @@ root_depth_m: 1.5
 shallow_root_depth_m: 1.0
 depletion_fraction: 0.35
 cycle_start_month: 4
-crown_growth: {planting_share: 0.3, full_size_years: 2}
+crown_growth: {planting_fraction: 0.3, full_size_years: 2}
 # Kc follows the schedule of ICAR-NRC for Grapes: 0.42 of pan evaporation while shoots or berries
 # grow, and 0.14 while the canes mature.
 prunings:

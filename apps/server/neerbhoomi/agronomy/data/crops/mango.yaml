@@ -19,7 +19,7 @@ shallow_root_depth_m: 1.2
 depletion_fraction: 0.5
 coefficients_borrowed_from: avocado, with the roots of citrus
 cycle_start_month: 11
-crown_growth: {planting_share: 0.1, full_size_years: 8}
+crown_growth: {planting_fraction: 0.1, full_size_years: 8}
 basin_diameter_m: 3.6
 rest_period: {start: 10-01, day_count: 92}
 establishment_days: [0, 5, 12, 19, 26]

@@ -18,5 +18,5 @@ root_depth_m: 1.2
 shallow_root_depth_m: 0.9
 depletion_fraction: 0.4
 cycle_start_month: 1
-crown_growth: {planting_share: 0.4, full_size_years: 4}
+crown_growth: {planting_fraction: 0.4, full_size_years: 4}
 establishment_days: [0, 5, 12, 19, 26]

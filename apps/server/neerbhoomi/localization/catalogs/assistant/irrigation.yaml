@@ -12,9 +12,9 @@ end:
     hi: '{field}: फसल पूरी होने तक, यानी करीब {harvest_date} तक पानी देते रहें।'
     ta: '{field}: அறுவடை வரை, அதாவது சுமார் {harvest_date} வரை தண்ணீர் விடுங்கள்.'
 water_left:
-  en: The soil has {share} of its water left.
-  hi: मिट्टी में {share} पानी बचा है।
-  ta: மண்ணில் {share} தண்ணீர் மீதம் உள்ளது.
+  en: The soil has {percentage} of its water left.
+  hi: मिट्टी में {percentage} पानी बचा है।
+  ta: மண்ணில் {percentage} தண்ணீர் மீதம் உள்ளது.
 standing_water:
   en: About {level} of water is standing in the field.
   hi: खेत में करीब {level} पानी खड़ा है।

@@ -72,7 +72,7 @@ export function renderSensor(context: ReportContext, data: SectionData<"sensor">
   const details = [
     reading.tempC !== null && format.formatCelsius(reading.tempC),
     format.formatInstant(reading.at),
-    reading.setAsideReason && t("sensor:meaning.setAside"),
+    reading.setAsideReason && t("sensor:meaning.excluded"),
   ];
   return html`<p>
       ${t("sensor.lastReading")}: <b>${format.formatPercent(reading.moisturePct)}</b> ·
