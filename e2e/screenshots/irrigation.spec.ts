@@ -67,14 +67,12 @@ test("irrigation: no fields", async ({ app }) => {
   await app.capture("irrigation-no-fields");
 });
 
-test("irrigation: field picker", async ({ app, page }) => {
+test("irrigation: field strip", async ({ app, page }) => {
   const { api } = await app.open({ scenario: "field_list" });
   const { items } = await api.request("GET /fields");
 
-  await page.getByRole("button", { name: items[0]?.name }).first().tap();
-
   await expect(page.getByRole("radio")).toHaveCount(items.length);
-  await app.capture("irrigation-field-picker");
+  await app.capture("irrigation-field-strip");
 });
 
 test("irrigation: water today, then offline", async ({ app }) => {

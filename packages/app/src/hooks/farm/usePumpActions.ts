@@ -43,8 +43,10 @@ export function usePumpActions() {
   /** Starts the first of `runs`. `previousTimer` is that of the field that had the pump before. */
   function startTimer([run, ...nextRuns]: PlannedRun[], previousTimer?: PumpTimer): void {
     if (!run) return;
-    saveTimer(createTimer(run, nextRuns, randomUUID(), getCurrentTime()), previousTimer);
-    if (access === "unrequested") void requestAccess();
+    const timer = createTimer(run, nextRuns, randomUUID(), getCurrentTime());
+    saveTimer(timer, previousTimer);
+    // iOS can drop a notification that was scheduled before the permission was granted.
+    if (access === "unrequested") void requestAccess().then(() => scheduleAlarm(timer));
   }
 
   function removeTimer({ fieldId }: PumpTimer): void {

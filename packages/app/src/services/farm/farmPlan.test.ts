@@ -1,6 +1,7 @@
 import { QueryClient } from "@tanstack/react-query";
 import { expect, test } from "vitest";
 import { buildField } from "../fields/testBuilders";
+import { selectAdviceStatus } from "../irrigation/adviceStatus";
 import { buildItem } from "../queue/testBuilders";
 import { listRunSpans, orderFields, selectRunDate } from "./farmPlan";
 import { placeLabels } from "./mapLabels";
@@ -83,4 +84,14 @@ test.each([
   [6, "05:00:00", PLAN_DATE],
 ])("a run logged at hour %i with power from %s belongs to %s", (hour, startTime, expected) => {
   expect(selectRunDate(PLAN_DATE, hour, startTime)).toBe(expected);
+});
+
+test("a queued change of a pump outdates the advice of its other fields", () => {
+  const item = buildItem("PUT /fields/{fieldId}/irrigation-setup", {
+    path: { fieldId: "first" },
+    body: { powerHoursPerDay: 4, source: PLAN.sources[0]?.details },
+  });
+  const options = { fieldId: "second", today: PLAN_DATE, plan: undefined, dataUpdatedAt: 0 };
+
+  expect(selectAdviceStatus([item], options)).toBe("outdated");
 });

@@ -54,13 +54,22 @@ function followsAdvice(items: QueueItem[], advice: Advice, today: string): boole
   );
 }
 
+/** A pump is saved on one of its fields, and changes the advice of all. */
+function changesPump(item: QueueItem, fieldId: string): boolean {
+  if (!hasRoute(item, "PUT /fields/{fieldId}/irrigation-setup")) return false;
+  return item.body.source?.fieldIds.includes(fieldId) ?? false;
+}
+
 export function selectAdviceStatus(
   items: readonly QueueItem[],
   { fieldId, today, plan, dataUpdatedAt }: AdviceStatusOptions,
 ): AdviceStatus {
   const day = plan?.advice?.days.find(({ date }) => date >= today);
   const netItems = listItemsSince(items, dataUpdatedAt)
-    .filter((item) => item.status !== "rejected" && concernsField(item, fieldId))
+    .filter(
+      (item) =>
+        item.status !== "rejected" && (concernsField(item, fieldId) || changesPump(item, fieldId)),
+    )
     .reduce(mergeItem, []);
   const statuses = netItems.map((item) => {
     const { adviceStatus } = getDeclaration(item);
