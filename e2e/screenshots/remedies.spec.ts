@@ -27,7 +27,7 @@ test("symptom pictures and the remedy card", async ({ app, page }) => {
   await app.getButton("call:ended.openTranscript").tap();
   await expect(page.getByRole("radio")).toHaveCount(2);
   await app.getButton("conversations:remedy.sprayed").tap();
-  await expect(app.getButton("conversations:remedy.recorded")).toBeVisible();
+  await expect(app.getText("conversations:remedy.recorded")).toBeVisible();
   await app.capture("remedy-transcript");
 
   await app.getButton("conversations:remedy.showShop").tap();

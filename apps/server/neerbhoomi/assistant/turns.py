@@ -29,7 +29,7 @@ from neerbhoomi.assistant.answers.seed import answer_seed_variety
 from neerbhoomi.assistant.answers.sowing import answer_sowing_date
 from neerbhoomi.assistant.answers.spray import answer_spray_window
 from neerbhoomi.assistant.answers.weather import answer_weather
-from neerbhoomi.assistant.answers.weeds import answer_weed_control
+from neerbhoomi.assistant.answers.weeds import answer_weed_control, has_specific_herbicide
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.phrases import OPENING_SUGGESTIONS
 from neerbhoomi.assistant.references import CULTIVATION_INTENTS, PROBLEM_INTENTS
@@ -79,7 +79,7 @@ def answer_subject(context: Context) -> Answer:
     request = context.request
     if request.intent is None:
         return answer_unclear(context)
-    if answer := answer_fact(context):
+    if not has_specific_herbicide(context) and (answer := answer_fact(context)):
         return answer
     for name in FACT_ONLY_ATTRIBUTES.get(request.intent, ()):
         if context.has_attribute(name):

@@ -32,15 +32,14 @@ class Treatment:
     needs_surfactant: bool = False
     sources: tuple[Source, ...] = ()
 
-    @property
-    def tank_amount(self) -> float:
-        return round_amount((self.amount_per_litre or 0) * TANK_LITRES)
+    def compute_tank_amount(self, tank_litres: float = TANK_LITRES) -> float:
+        return round_amount((self.amount_per_litre or 0) * tank_litres)
 
-    def compute_tank_count(self, area_ha: float) -> float | None:
+    def compute_tank_count(self, area_ha: float, tank_litres: float = TANK_LITRES) -> float | None:
         """Return whole tanks, or a fraction where a whole one would overdose a small plot."""
         if self.water_litres_per_hectare is None:
             return None
-        count = self.water_litres_per_hectare * area_ha / TANK_LITRES
+        count = self.water_litres_per_hectare * area_ha / tank_litres
         return round_amount(count)
 
 

@@ -25,6 +25,15 @@ def test_tanks_follow_the_area_named(dialogue, field):
     assert "100 tanks for 2 hectares" in dialogue.ask("yellow rust in 2 hectares of wheat").text
 
 
+def test_dose_follows_the_tank_named(dialogue, field):
+    dialogue.ask(RUST_QUESTION)
+
+    text = dialogue.ask("How much in a 30 litre tank?").text
+
+    assert "20 millilitres of propiconazole 25% EC in 30 litres" in text
+    assert "15 tanks" in text
+
+
 def test_confirmed_symptom_gets_the_dose(dialogue, field):
     dialogue.ask("There is yellow powder on the wheat leaves")
 

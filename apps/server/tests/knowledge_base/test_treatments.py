@@ -38,7 +38,7 @@ def test_amount_is_rounded_to_what_can_be_measured(amount, expected):
 def test_tanks_deliver_the_registered_amount_on_any_area(area_ha):
     treatment = get_treatment("late_blight", "potato", "mancozeb")
 
-    total_g = treatment.tank_amount * treatment.compute_tank_count(area_ha)
+    total_g = treatment.compute_tank_amount() * treatment.compute_tank_count(area_ha)
 
     assert total_g == pytest.approx(1500 * area_ha, rel=0.07)
 

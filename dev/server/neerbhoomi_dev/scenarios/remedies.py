@@ -2,11 +2,12 @@
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi_dev.builders import create_field, seed_weather
-from neerbhoomi_dev.scenarios.weather import CALM_DAY
+
+STILL_DAY = {"wind_km_h": 4, "humidity_pct": 60}
 
 
 def create_potato_field(user: User) -> None:
-    seed_weather(create_field(user, crop_code="potato", days_since_sowing=50), {0: CALM_DAY})
+    seed_weather(create_field(user, crop_code="potato", days_since_sowing=50), {0: STILL_DAY})
 
 
 SCENARIOS = {"remedies_potato": create_potato_field}

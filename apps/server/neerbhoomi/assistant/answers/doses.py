@@ -13,6 +13,13 @@ from neerbhoomi.weather.field_weather import load_field_weather
 
 # Less than this cannot be measured with the spoon or cap that comes with a pack.
 MIN_MEASURABLE_AMOUNT = 3
+# A smaller volume can be that of the product: "is 1 litre enough?".
+MIN_TANK_LITRES = 2
+
+
+def get_tank_litres(context: Context) -> float:
+    litres = context.request.volume_litres or 0
+    return litres if litres >= MIN_TANK_LITRES else TANK_LITRES
 
 
 def format_product(name: str, treatment: Treatment) -> str:
@@ -35,13 +42,15 @@ def collect_dose_parameters(context: Context, treatment: Treatment) -> dict[str,
     area_ha, area = choose_area(context)
     parameters = {
         "product": format_product(context.get_text(treatment.ingredient.name), treatment),
-        "amount": format_amount(context, treatment, treatment.tank_amount),
-        "litres": str(TANK_LITRES),
+        "amount": format_amount(
+            context, treatment, treatment.compute_tank_amount(get_tank_litres(context))
+        ),
+        "litres": format_number(get_tank_litres(context), 1),
         "area": area,
     }
-    if count := treatment.compute_tank_count(area_ha):
+    if count := treatment.compute_tank_count(area_ha, get_tank_litres(context)):
         number = format_number(count, 2)
-        total = float(f"{treatment.tank_amount * count:.2g}")
+        total = float(f"{treatment.compute_tank_amount(get_tank_litres(context)) * count:.2g}")
         parameters |= {
             "count": number,
             "tanks": context.translate("doses.tanks", plural_count=count, number=number),
@@ -76,9 +85,10 @@ def render_treatment(context: Context, treatment: Treatment) -> str:
 
 
 def list_mixing_notes(context: Context, treatment: Treatment) -> list[str]:
-    count = treatment.compute_tank_count(choose_area(context)[0]) or 0
+    count = treatment.compute_tank_count(choose_area(context)[0], get_tank_litres(context)) or 0
     is_needed_by_key = {
-        "stock_solution": count > 1 and treatment.tank_amount < MIN_MEASURABLE_AMOUNT,
+        "stock_solution": count > 1
+        and treatment.compute_tank_amount(get_tank_litres(context)) < MIN_MEASURABLE_AMOUNT,
         "surfactant": treatment.needs_surfactant,
     }
     return [
@@ -122,7 +132,8 @@ def build_remedy_details(context: Context, treatment: Treatment) -> RemedyDetail
 
     count_label = translate_label("tanks_here" if is_for_field else "tanks_for_area")
     dose = context.translate(
-        f"doses.card.{get_unit(treatment)}", value=format_number(treatment.tank_amount, 2)
+        f"doses.card.{get_unit(treatment)}",
+        value=format_number(treatment.compute_tank_amount(get_tank_litres(context)), 2),
     )
     return RemedyDetails(
         product_code=ingredient.code,

@@ -76,7 +76,7 @@
   problem_codes: [chilli_thrips]
 - code: bored_fruit
   label: {en: 'A hole in the fruit', hi: 'फल में छेद', ta: 'காயில் துளை'}
-  problem_codes: [fruit_borer, brinjal_shoot_borer, pomegranate_fruit_borer, cotton_american_bollworm]
+  problem_codes: [fruit_borer, brinjal_shoot_borer, pomegranate_fruit_borer]
 - code: black_end
   label: {en: 'Black at the bottom', hi: 'नीचे से काला', ta: 'அடிப்பகுதி கருப்பு'}
   problem_codes: [blossom_end_rot]

@@ -38,7 +38,9 @@ export function RemedyCard({ card, remedy }: { card: Schemas["AnswerCard"]; reme
       <View style={styles.figures}>
         {figures.map(({ label, text }) => (
           <View key={label} accessible style={styles.figure}>
-            <Text variant="heading">{text}</Text>
+            <View style={styles.value}>
+              <Text variant="heading">{text}</Text>
+            </View>
             <Text variant="callout" color="textSecondary">
               {label}
             </Text>
@@ -97,12 +99,16 @@ function SprayedButton({ field, productCode }: { field: Field; productCode: stri
   const isRecorded = data?.items.some(
     (item) => item.kind === "spray" && item.date === date && item.productCode === productCode,
   );
+  if (isRecorded) {
+    return (
+      <View style={styles.recorded}>
+        <Badge icon="checkmark" tone="primary" label={t("remedy.recorded")} />
+      </View>
+    );
+  }
   return (
     <Button
-      label={t(isRecorded ? "remedy.recorded" : "remedy.sprayed")}
-      icon={isRecorded ? "checkmark" : undefined}
-      variant={isRecorded ? "tonal" : "primary"}
-      isDisabled={isRecorded}
+      label={t("remedy.sprayed")}
       size="compact"
       style={styles.action}
       onPress={() => addOperations([{ date, kind: "spray", productCode }])}
@@ -120,6 +126,8 @@ const styles = StyleSheet.create((theme) => ({
   titles: { flex: 1, gap: 4 },
   figures: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, rowGap: 8 },
   figure: { flexGrow: 1, maxWidth: "100%" },
+  // The line height of Devanagari, so that values in any script share a baseline.
+  value: { minHeight: 33, justifyContent: "center" },
   precaution: {
     flexDirection: "row",
     alignItems: "center",
@@ -130,5 +138,6 @@ const styles = StyleSheet.create((theme) => ({
   },
   precautionText: { flex: 1 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 4 },
+  recorded: { justifyContent: "center" },
   action: { flexGrow: 1 },
 }));
