@@ -1,7 +1,11 @@
 import { PlatformContext } from "@neerbhoomi/app/src/hooks/usePlatform";
 import { i18n } from "@neerbhoomi/app/src/i18n";
 import { ArScreen } from "@neerbhoomi/app/src/screens/ar/ArScreen";
-import { buildField, buildImage } from "@neerbhoomi/app/src/services/fields/testBuilders";
+import {
+  buildField,
+  buildFinding,
+  buildImage,
+} from "@neerbhoomi/app/src/services/fields/testBuilders";
 import { standInServices } from "@neerbhoomi/dev/standIns";
 import { act, render } from "@testing-library/react-native";
 import { I18nextProvider } from "react-i18next";
@@ -9,6 +13,7 @@ import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 const mockField = buildField({
   image: { ...buildImage("stressed"), zoneLevels: [0], affectedZoneCount: 1 },
+  findings: [buildFinding()],
 });
 const mockRenderedNames: string[] = [];
 

@@ -1,6 +1,12 @@
 import type { ApiClient } from "@neerbhoomi/api";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { chooseSowingDate, drawAtLocation, fakeMap, RECTANGLE } from "../support/drawing";
+import {
+  answerQuestions,
+  chooseSowingDate,
+  drawAtLocation,
+  fakeMap,
+  RECTANGLE,
+} from "../support/drawing";
 import { chooseOption, pressButton, renderApp, setOnline, t } from "../support/renderApp";
 import { stallRequests } from "../support/stallRequests";
 
@@ -18,13 +24,6 @@ async function openDetails() {
   await pressButton(t("fields:addField"));
   await drawAtLocation(RECTANGLE);
   await pressButton(t("drawing:next"));
-}
-
-async function answerQuestions() {
-  await chooseOption("Wheat");
-  await chooseSowingDate("3 months ago");
-  await chooseOption("Flood");
-  await chooseOption("7 days ago");
 }
 
 async function saveAndReturnToList() {

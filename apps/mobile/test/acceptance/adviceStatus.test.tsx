@@ -1,101 +1,140 @@
-import { addCalendarDays, getCalendarDate } from "@neerbhoomi/app/src/services/calendarDates";
-import { buildSquare } from "@neerbhoomi/app/src/services/fields/testBuilders";
+import { declarationsByRoute } from "@neerbhoomi/app/src/services/queue/writes";
 import { createAccountStorage } from "@neerbhoomi/app/src/services/session/credentials";
+import { DAY_MS } from "@neerbhoomi/dev/testing/clock";
 import { screen } from "@testing-library/react-native";
 import { array, assert, asyncProperty, constantFrom, record } from "fast-check";
+import { ADVICE_CHANGES, TODAY, YESTERDAY } from "../support/adviceChanges";
 import { waitForArchive } from "../support/archive";
-import { pressButton, renderApp, setOnline, t } from "../support/renderApp";
+import { shiftPhoneClock } from "../support/clock";
+import { openScreen, pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
-const TODAY = getCalendarDate(Date.now());
-const YESTERDAY = addCalendarDays(TODAY, -1);
-const NOW = new Date().toISOString();
-const CHANGES = [
-  ["POST /fields/{fieldId}/irrigation-events", { id: "event", date: TODAY, mm: 40 }],
-  ["POST /fields/{fieldId}/irrigation-events", { id: "earlier", date: YESTERDAY, fillsSoil: true }],
-  ["PUT /fields/{fieldId}/irrigation-events/{eventId}", { date: TODAY, mm: 20 }],
-  ["DELETE /fields/{fieldId}/irrigation-events/{eventId}"],
-  ["PUT /fields/{fieldId}/rain-corrections/{date}", { rainMm: 30 }],
-  ["DELETE /fields/{fieldId}/rain-corrections/{date}"],
-  ["PUT /fields/{fieldId}/log-confirmation", { isSinceSowing: false }],
-  ["PUT /fields/{fieldId}/irrigation-setup", { drumLitres: 200, drumFillSeconds: 30 }],
-  ["PUT /fields/{fieldId}/sensor", { id: "C4:7C", name: "Flower care" }],
-  ["PATCH /fields/{fieldId}/sensor", { dismissedJumpDate: TODAY }],
-  ["DELETE /fields/{fieldId}/sensor"],
-  ["POST /fields/{fieldId}/sensor/readings", { readings: [{ at: NOW, moisturePct: 40 }] }],
-  ["POST /fields/{fieldId}/sensor/readings", { readings: [{ at: NOW, moisturePct: 18 }] }],
-  ["PATCH /fields/{fieldId}", { name: "North plot" }],
-  ["PATCH /fields/{fieldId}", { irrigationType: "drip" }],
-  ["PATCH /fields/{fieldId}", { boundary: buildSquare(50) }],
-  ["POST /fields/{fieldId}/seasons", { id: "season", cropCode: "mustard", sowingDate: TODAY }],
-  ["PUT /fields/{fieldId}/seasons/{seasonId}/harvest", { date: TODAY }],
-  ["PUT /fields/{fieldId}/soil-checks/{date}", { feel: "wet" }],
-  ["PUT /fields/{fieldId}/soil-checks/{date}", { feel: "dry" }],
-  ["PATCH /users/me", { theme: "dark" }],
-];
+const SEED = 20270109;
+/** After this write, no screen shows the field. */
+const FIELD_DELETION_ROUTE = "DELETE /fields/{fieldId}";
+const STATEMENT_PATTERNS = {
+  order: /Run the pump|Water today/,
+  continued: /the rest of the watering that you began/,
+  notDue: /No water today/,
+  watered: new RegExp(t("irrigation:headlines.queued.watering")),
+  outdated: new RegExp(t("irrigation:headlines.queued.correction")),
+};
+
+const queuedChange = record({
+  change: constantFrom(...ADVICE_CHANGES),
+  status: constantFrom("pending", "pending", "delivered", "rejected"),
+});
+
+afterEach(() => jest.restoreAllMocks());
 
 /** Names each statement about water for which `hasText` is true. */
 function listStatements(hasText: (pattern: RegExp) => boolean): string[] {
-  const patterns = {
-    order: /Run the pump|Water today/,
-    watered: new RegExp(t("irrigation:headlines.queued.watering")),
-    outdated: new RegExp(t("irrigation:headlines.queued.correction")),
-  };
-  return Object.keys(patterns).filter((name) => hasText(patterns[name]));
+  return Object.keys(STATEMENT_PATTERNS).filter((name) => hasText(STATEMENT_PATTERNS[name]));
 }
 
-test("after any queued changes, Irrigation, Field detail, the card and the PDF agree", async () => {
+function isOnScreen(text: string | RegExp): boolean {
+  return screen.queryAllByText(text).length > 0;
+}
+
+async function renderOfflineApp(scenario: string) {
   const print = { readFont: async () => "", createPdf: jest.fn(async () => "file:///report.pdf") };
-  const app = await renderApp({ scenario: "irrigation_water_today", services: { print } });
-  const storage = createAccountStorage(app.services.keyValueStore, app.user.id);
-  const path = {
-    fieldId: app.fieldIds[0],
-    seasonId: app.fieldIds[0],
-    eventId: "event",
-    date: YESTERDAY,
-  };
+  const app = await renderApp({ scenario, services: { print } });
   await waitForArchive(app);
   setOnline(false);
+  return app;
+}
 
-  async function readScreen(route: string) {
-    await app.restart(route);
-    await screen.findAllByText(/(Canal|North) plot/);
-    return listStatements((pattern) => screen.queryAllByText(pattern).length > 0);
-  }
-
-  async function hasWaterBadge() {
-    await readScreen("/fields");
-    return screen.queryAllByText(t("farm:turns.today")).length > 0;
-  }
-
-  async function readReport() {
-    await pressButton(new RegExp(t("report:title")));
-    await screen.findByText(t("report:sheet.success.title"));
-    return listStatements((pattern) => pattern.test(print.createPdf.mock.lastCall[0]));
-  }
-
-  const queuedChange = record({
-    change: constantFrom(...CHANGES),
-    status: constantFrom("pending", "pending", "delivered", "rejected"),
+function storeQueue({ services, user, fieldIds: [fieldId] }, changes) {
+  const path = { fieldId, seasonId: fieldId, eventId: "event", date: YESTERDAY };
+  const items = changes.map(({ change: [route, body], status }, index) => {
+    const deliveredAt = status === "delivered" ? Date.now() : undefined;
+    return { id: String(index), route, path, body, status, createdAt: Date.now(), deliveredAt };
   });
-  const outcomes = new Set<string>();
-  const property = asyncProperty(
-    array(queuedChange, { minLength: 1, maxLength: 4 }),
-    async (changes) => {
-      const items = changes.map(({ change: [route, body], status }, index) => {
-        const deliveredAt = status === "delivered" ? Date.now() : undefined;
-        return { id: String(index), route, path, body, status, createdAt: Date.now(), deliveredAt };
+  const storage = createAccountStorage(services.keyValueStore, user.id);
+  storage.setItem("requestQueue", JSON.stringify(items).replaceAll('"{fieldId}"', `"${fieldId}"`));
+}
+
+async function readReport({ services: { print } }) {
+  await pressButton(new RegExp(t("report:title")));
+  await screen.findByText(t("report:sheet.success.title"));
+  return listStatements((pattern) => pattern.test(print.createPdf.mock.lastCall[0]));
+}
+
+/** Restarts with `changes` queued. Returns the statements that all screens and the PDF share. */
+async function expectAgreement(app, changes): Promise<string> {
+  storeQueue(app, changes);
+  await app.restart();
+  await screen.findAllByText(/(Canal|North) plot/);
+  const statements = listStatements(isOnScreen);
+
+  openScreen("/fields");
+  await screen.findByText(/^1 field/);
+  expect(isOnScreen(t("farm:turns.today"))).toBe(statements.includes("order"));
+
+  openScreen(`/field/${app.fieldIds[0]}`);
+  await screen.findAllByText(t("report:title"));
+  expect(listStatements(isOnScreen)).toEqual(statements);
+
+  expect(await readReport(app)).toEqual(statements);
+  return statements.join();
+}
+
+test("ADVICE_CHANGES has every write that can change advice", () => {
+  const knownRoutes = [FIELD_DELETION_ROUTE, ...ADVICE_CHANGES.map(([route]) => route)];
+
+  const missingRoutes = [...declarationsByRoute]
+    .filter(
+      ([route, { adviceStatus }]) => adviceStatus !== "current" && !knownRoutes.includes(route),
+    )
+    .map(([route]) => route);
+
+  expect(missingRoutes).toEqual([]);
+});
+
+describe("Irrigation, Field detail, the card and the PDF agree", () => {
+  test("after each single change", async () => {
+    const app = await renderOfflineApp("irrigation_water_today");
+    const outcomes = new Set<string>();
+    const property = asyncProperty(constantFrom(...ADVICE_CHANGES), async (change) => {
+      outcomes.add(await expectAgreement(app, [{ change, status: "pending" }]));
+    });
+
+    const examples = ADVICE_CHANGES.map((change) => [change]);
+    await assert(property, { examples, numRuns: examples.length, endOnFailure: true });
+
+    expect(outcomes).toEqual(new Set(["order", "watered", "outdated", ""]));
+  });
+
+  test("after any sequence of changes", async () => {
+    const app = await renderOfflineApp("irrigation_water_today");
+    const sequence = array(queuedChange, { minLength: 2, maxLength: 4 });
+    const property = asyncProperty(sequence, async (changes) => {
+      await expectAgreement(app, changes);
+    });
+
+    await assert(property, { seed: SEED, numRuns: 12, endOnFailure: true });
+  });
+
+  test.each([
+    ["a whole watering", "irrigation_water_today", 630, "notDue"],
+    ["day 1 of a 3-day watering", "irrigation_limited_power", 360, "order,continued"],
+  ])(
+    "on the day after %s as advised, with any further changes",
+    async (_name, scenario, durationMinutes, expectedOutcome) => {
+      const app = await renderOfflineApp(scenario);
+      const body = { id: "advised", date: TODAY, durationMinutes };
+      const watering = {
+        change: ["POST /fields/{fieldId}/irrigation-events", body],
+        status: "pending",
+      };
+      const sequence = array(queuedChange, { minLength: 1, maxLength: 2 });
+      const property = asyncProperty(sequence, async (changes) => {
+        await expectAgreement(app, [watering, ...changes]);
       });
-      storage.setItem("requestQueue", JSON.stringify(items));
 
-      const statements = await readScreen("/");
-      outcomes.add(statements.join());
+      shiftPhoneClock(DAY_MS);
 
-      expect(await hasWaterBadge()).toBe(statements.includes("order"));
-      expect(await readScreen(`/field/${path.fieldId}`)).toEqual(statements);
-      expect(await readReport()).toEqual(statements);
+      expect(await expectAgreement(app, [watering])).toBe(expectedOutcome);
+      await assert(property, { seed: SEED, numRuns: 5, endOnFailure: true });
     },
   );
-
-  await assert(property, { seed: 20270109, numRuns: 30, endOnFailure: true });
-  expect(outcomes).toEqual(new Set(["order", "watered", "outdated", ""]));
 });

@@ -45,7 +45,7 @@ testWithRecognizer(
     callAudioControls.speakSamples(...synthesizeSpeech("क्या आज पानी दूँ?", "hi"));
 
     await screen.findByText("क्या आज पानी दूँ?");
-    await screen.findByText(/पंप/);
+    await screen.findByText(/पंप 10\sघंटे 30\sमिनट चलाएँ/);
     expect(screen.getByText("हिन्दी")).toBeOnTheScreen();
     await waitFor(() =>
       expect(callAudioControls.getPlayedByteCount()).toBeGreaterThan(greetingByteCount),

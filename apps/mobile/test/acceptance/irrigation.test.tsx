@@ -1,3 +1,5 @@
+import { countDaysBetween } from "@neerbhoomi/app/src/services/calendarDates";
+import { DAY_MS } from "@neerbhoomi/dev/testing/clock";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { shiftPhoneClock } from "../support/clock";
 import {
@@ -9,7 +11,6 @@ import {
   t,
 } from "../support/renderApp";
 
-const DAY_MS = 86_400_000;
 const WATER_TODAY = "Water today";
 
 afterEach(() => jest.restoreAllMocks());
@@ -88,11 +89,13 @@ test("a field edited offline does not show the advice for its previous inputs", 
 });
 
 test("a later day offline shows that day's projection", async () => {
-  const { restart } = await renderApp({ scenario: "irrigation_not_yet" });
+  const { api, fieldIds, restart } = await renderApp({ scenario: "irrigation_not_yet" });
+  const path = { fieldId: String(fieldIds[0]) };
+  const { date, advice } = await api.request("GET /fields/{fieldId}/irrigation", { path });
   await screen.findByText("No water today");
   setOnline(false);
 
-  shiftPhoneClock(5 * DAY_MS);
+  shiftPhoneClock(countDaysBetween(date, advice.days[0].nextIrrigationDate) * DAY_MS);
   await restart();
 
   expect(await screen.findByText(WATER_TODAY)).toBeOnTheScreen();

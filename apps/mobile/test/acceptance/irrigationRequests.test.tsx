@@ -7,6 +7,8 @@ import { renderApp, t } from "../support/renderApp";
 jest.mock("@neerbhoomi/app/src/hooks/session/usePrefetch", () => ({ usePrefetch() {} }));
 
 const WATER_TODAY = "Water today";
+/** The cards under the advice request these once it is drawn. */
+const CARD_RESOURCES = ["operation-advice", "weather", "soil-check-advice"];
 const sendToServer = axios.getAdapter(axios.defaults.adapter);
 const sendRequest = jest.fn(sendToServer);
 axios.defaults.adapter = sendRequest;
@@ -41,13 +43,16 @@ test.each([
   ["irrigation_clouded", t("satellite:guidance.steps")],
   ["irrigation_sensor_jump", t("sensor:question.yes")],
   ["sensor_out_of_soil", t("sensor:suspect.title")],
-])("opening and refreshing %s take two requests each", async (scenario, text) => {
+])("the advice of %s takes two requests to open and two to refresh", async (scenario, text) => {
   const { fieldIds } = await renderApp({ scenario });
   await screen.findByText(text);
+  const fieldUrl = `/fields/${fieldIds[0]}`;
+  const adviceUrls = ["/fields", `${fieldUrl}/irrigation`];
+  const openingUrls = [...adviceUrls, ...CARD_RESOURCES.map((name) => `${fieldUrl}/${name}`)];
+  await waitFor(() => expect(listRequestedUrls()).toEqual(openingUrls));
 
   act(() => getRefreshControl().onRefresh());
   await waitFor(() => expect(getRefreshControl().refreshing).toBe(false));
 
-  const expectedUrls = ["/fields", `/fields/${fieldIds[0]}/irrigation`];
-  expect(listRequestedUrls()).toEqual([...expectedUrls, ...expectedUrls]);
+  expect(listRequestedUrls()).toEqual([...openingUrls, ...adviceUrls]);
 });

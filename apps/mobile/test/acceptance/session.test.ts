@@ -5,8 +5,7 @@ import { createAccount, fetchLastCode, getApiUrl } from "@neerbhoomi/dev/testing
 import { createMemoryStore } from "@neerbhoomi/dev/testing/memoryStore";
 import { onlineManager, QueryObserver } from "@tanstack/react-query";
 import { waitFor } from "@testing-library/react-native";
-import { setTimeout } from "node:timers/promises";
-import { setNetworkState, setServerReachable } from "../support/network";
+import { setNetworkState, setServerReachable, waitForFailedRequest } from "../support/network";
 
 const DEFAULT_LANGUAGE = { language: "en", isExplicit: false } as const;
 const QUERY_KEY = ["GET /sensors"];
@@ -32,14 +31,14 @@ async function startOfflineSession({ isExpired = false } = {}) {
     keyValueStore: createMemoryStore(),
     secureStore: createMemoryStore(),
     print: { deletePdfs: jest.fn() },
+    notifications: { cancelAllAlarms: jest.fn() },
   };
   saveCredentials(platform, isExpired ? { ...account, token: "expired" } : account);
   setNetworkState(false);
   const manager = startManager(platform);
   const { queue } = manager.getState().session;
   await manager.queryClient.query({ queryKey: QUERY_KEY, queryFn: () => ["Canal plot"] });
-  // The persister writes in the next task.
-  await setTimeout(1);
+  await waitFor(() => expect(platform.keyValueStore.getAllKeys().join()).toContain(QUERY_KEY[0]));
   queue.enqueue("PATCH /users/me", { body: { name: "Queued name" } });
   await queue.flush();
   return { account, platform, manager, queue };
@@ -113,6 +112,20 @@ test("signing out deletes the account's reports", async () => {
   expect(platform.print.deletePdfs).toHaveBeenCalledTimes(1);
 });
 
+test("signing out cancels the account's alarms", async () => {
+  const { manager, platform } = await startOfflineSession();
+
+  manager.signOut();
+
+  expect(platform.notifications.cancelAllAlarms).toHaveBeenCalledTimes(1);
+});
+
+async function signOutWithoutServer(manager) {
+  const failure = waitForFailedRequest("/auth/sign-out");
+  manager.signOut();
+  await failure;
+}
+
 function waitForRevocation({ api }) {
   return waitFor(() => expect(api.request("GET /users/me")).rejects.toMatchObject({ status: 401 }));
 }
@@ -120,8 +133,7 @@ function waitForRevocation({ api }) {
 test("the token of an offline sign-out is revoked when the network returns", async () => {
   const { manager, account } = await startOfflineSession();
   onlineManager.setOnline(false);
-  manager.signOut();
-  await setTimeout(1);
+  await signOutWithoutServer(manager);
 
   setNetworkState(true);
   onlineManager.setOnline(true);
@@ -138,8 +150,7 @@ test("a sign-out that fails while the phone has a network is retried", async () 
   setIntervalSpy.mockRestore();
   setServerReachable(false);
   setNetworkState(true);
-  manager.signOut();
-  await setTimeout(1);
+  await signOutWithoutServer(manager);
   setServerReachable(true);
 
   runRetry();

@@ -1,5 +1,6 @@
 import { createApiClient } from "@neerbhoomi/api";
 import type { PlatformServices } from "@neerbhoomi/app/src/services/platform/platformServices";
+import { loadCredentials } from "@neerbhoomi/app/src/services/session/credentials";
 import {
   createAccount,
   createWrongCode,

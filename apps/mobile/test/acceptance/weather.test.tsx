@@ -4,16 +4,9 @@ import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { randomUUID } from "node:crypto";
-import { drawAtLocation, fakeMap, RECTANGLE } from "../support/drawing";
+import { answerQuestions, drawAtLocation, fakeMap, RECTANGLE } from "../support/drawing";
 import { waitForProfile } from "../support/profile";
-import {
-  chooseOption,
-  getPathname,
-  pressButton,
-  renderApp,
-  setOnline,
-  t,
-} from "../support/renderApp";
+import { getPathname, pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
 const PUSH_TOKEN = `ExponentPushToken[${randomUUID()}]`;
 const RAIN_WARNING = /^Heavy rain \w+ · 70\smm$/;
@@ -89,7 +82,7 @@ test("saving a field asks for permission and registers the phone", async () => {
   await pressButton(t("fields:addField"));
   await drawAtLocation(RECTANGLE);
   await pressButton(t("drawing:next"));
-  await chooseOption("Wheat");
+  await answerQuestions();
 
   await pressButton(t("fields:form.save"));
 

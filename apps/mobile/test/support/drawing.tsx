@@ -62,3 +62,10 @@ export async function chooseSowingDate(name: string): Promise<void> {
   const confirmation = screen.queryByRole("button", { name: t("seasons:date.confirm") });
   if (confirmation) fireEvent.press(confirmation);
 }
+
+export async function answerQuestions(): Promise<void> {
+  await chooseOption("Wheat");
+  await chooseSowingDate("3 months ago");
+  await chooseOption("Flood");
+  await chooseOption("7 days ago");
+}

@@ -1,13 +1,16 @@
 import type { NetworkService } from "@neerbhoomi/app/src/services/platform/network";
 import axios, { AxiosError, getAdapter } from "axios";
+import { EventEmitter, once } from "node:events";
 
 const listeners = new Set<(isOnline: boolean) => void>();
+const failedRequests = new EventEmitter();
 let isOnline = true;
 let isServerReachable = true;
 
 const httpAdapter = getAdapter("http");
 axios.defaults.adapter = async (config) => {
   if (!isOnline || !isServerReachable) {
+    failedRequests.emit(String(config.url));
     throw new AxiosError("The test is offline", AxiosError.ERR_NETWORK, config);
   }
   // Without keep-alive, the server cannot close an idle connection just as a request reuses it.
@@ -36,4 +39,9 @@ export function setNetworkState(newIsOnline: boolean): void {
 /** While the server is unreachable, every request fails although the phone has a network. */
 export function setServerReachable(isReachable: boolean): void {
   isServerReachable = isReachable;
+}
+
+/** Waits for the next request to `url` that fails for lack of a network or a server. */
+export async function waitForFailedRequest(url: string): Promise<void> {
+  await once(failedRequests, url);
 }

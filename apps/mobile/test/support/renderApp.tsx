@@ -12,7 +12,7 @@ import {
 import { createMemoryStore } from "@neerbhoomi/dev/testing/memoryStore";
 import { createTranslate } from "@neerbhoomi/dev/testing/translations";
 import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
-import { ExpoRoot, usePathname } from "expo-router";
+import { ExpoRoot, router, usePathname } from "expo-router";
 import { readdirSync } from "node:fs";
 import path from "node:path";
 import { useEffect, type PropsWithChildren } from "react";
@@ -33,6 +33,8 @@ const routeContext = Object.assign((key: string) => require(path.join(ROUTES_DIR
 configure({ asyncUtilTimeout: 60_000 });
 
 beforeEach(() => {
+  // The calls that React Native's mocks record would keep every rendered tree in memory.
+  jest.clearAllMocks();
   setNetworkState(true);
   // Replies of the real server arrive at any time, so their updates cannot be inside act().
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
@@ -117,6 +119,10 @@ export const t = createTranslate("en");
 
 export function getPathname(): string {
   return currentPathname;
+}
+
+export function openScreen(route: string): void {
+  act(() => router.navigate(route));
 }
 
 export function setOnline(isOnline: boolean): void {

@@ -2,6 +2,8 @@ import { getClockOffset, shiftDate } from "@neerbhoomi/dev/testing/clock";
 import "@neerbhoomi/ui/src/theme";
 
 shiftDate(getClockOffset());
+// React records a stack trace for every element. Jest raises this limit from Node's 10 to 100.
+Error.stackTraceLimit = 10;
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => ({

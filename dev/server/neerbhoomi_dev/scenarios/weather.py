@@ -9,6 +9,7 @@ from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.weather.cells import link_field_to_cell
 from neerbhoomi_dev.builders import THANJAVUR, build_boundary, create_field, seed_weather
+from neerbhoomi_dev.water_builders import seed_watering
 
 type DayChanges = Mapping[str, float | None]
 
@@ -38,7 +39,10 @@ def create_forecast_field(
 
 
 def create_dry_and_rainy_fields(user: User) -> None:
-    seed_weather(create_field(user, name="Well side", days_since_sowing=80))
+    dry_field = create_field(user, name="Well side", days_since_sowing=80)
+    seed_weather(dry_field, et0_mm=5)
+    # It is due, so the app opens on it and not on the rainy field.
+    seed_watering(dry_field, 16)
     create_forecast_field(user, {1: HEAVY_RAIN_DAY})
 
 

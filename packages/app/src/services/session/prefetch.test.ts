@@ -185,3 +185,13 @@ test("advice that was in flight during a write is requested again", async () => 
 
   expect(requests).toEqual(["a/irrigation", ...listExpectedRequests("a")]);
 });
+
+test("an aborted prefetch leaves no timer", async () => {
+  const { controller, startPrefetch } = createApp(["a"]);
+  const start = startPrefetch();
+
+  controller.abort();
+
+  expect(vi.getTimerCount()).toBe(0);
+  await start;
+});

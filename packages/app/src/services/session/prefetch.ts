@@ -90,8 +90,18 @@ function isApiQuery({ queryKey: [route] }: Query): boolean {
   return String(route).startsWith("GET ");
 }
 
-function waitForIdleCheck(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, IDLE_CHECK_INTERVAL_MS));
+/** Resolves early when `signal` aborts, so that no timer outlives the session. */
+function waitForIdleCheck(signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(finishWaiting, IDLE_CHECK_INTERVAL_MS);
+    signal.addEventListener("abort", finishWaiting);
+
+    function finishWaiting(): void {
+      clearTimeout(timer);
+      signal.removeEventListener("abort", finishWaiting);
+      resolve();
+    }
+  });
 }
 
 /** Caches what unopened screens need offline, one request at a time while no other is in flight. */
@@ -99,11 +109,11 @@ export async function prefetchOfflineData(options: PrefetchOptions): Promise<voi
   const { queryClient, signal } = options;
   const skippedKeys = new Set<string>();
   // The visible screen has not started its requests yet.
-  await waitForIdleCheck();
+  await waitForIdleCheck(signal);
 
   while (!signal.aborted) {
     if (queryClient.isFetching({ predicate: isApiQuery }) > 0) {
-      await waitForIdleCheck();
+      await waitForIdleCheck(signal);
       continue;
     }
     // Searched from the start each time: a delivered write cancels and invalidates queries.
