@@ -14,6 +14,7 @@ attribute:
   thaladi: thaladi, late samba, pishanam, தாளடி, பிசானம்
   short_duration: early maturing, jaldi pakne, shighra pakne, जल्दी पकने, शीघ्र पकने
   oil: oil, तेल, எண்ணெய்
+  cane: sugarcane, cane, sugar mill, ganna, ganne, गन्ना, गन्ने, चीनी मिल, கரும்பு*, சர்க்கரை ஆலை
   excess_growth: excess growth, excessive growth, extra growth, over growth, growth retardant, stop growth, reduce growth, too tall, badhwar rokne, ज्यादा बढ़वार, बढ़वार रोकने, அதிக வளர்ச்சி
 
   growth: groth, grouth, vitamin, badbaar, excess growth, excessive growth, extra growth, over growth, growth retardant, stop growth, reduce growth, too tall, badhwar rokne, ज्यादा बढ़वार, बढ़वार रोकने, அதிக வளர்ச்சி

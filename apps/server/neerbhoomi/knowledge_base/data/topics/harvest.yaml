@@ -4,7 +4,7 @@
   aliases: [stored grain, storage pest, storage pests, store grain, भंडारण, अनाज में घुन, घुन, bhandaran, ghun, சேமிப்புப் பூச்சி, தானியம் சேமிக்க]
   facts:
     - text:
-        en: Dry the grain until it cracks between the teeth, cool it, and seal it in clean airtight bins or bags off the floor. Sun it again if weevils appear, and never use fumigant tablets in a house, because the gas kills.
+        en: Dry the grain until it cracks between the teeth, cool it, and seal it in clean airtight bins or bags off the floor. Sun it again if weevils appear, and never use fumigant tablets indoors, because the gas kills.
         hi: दाना कट की आवाज़ आने तक सुखाएं, ठंडा करें और साफ हवाबंद कोठी या बोरी में ज़मीन से ऊपर रखें। घुन दिखे तो फिर धूप दिखाएं, और घर में गैस वाली गोलियां कभी न रखें, उनकी गैस जानलेवा है।
         ta: தானியத்தை நன்கு காயவைத்து, ஆறவிட்டு, காற்றுப் புகாத கலனில் தரைக்கு மேல் வையுங்கள். வண்டு வந்தால் மீண்டும் வெயிலில் போடுங்கள்; புகை மாத்திரையின் வாயு உயிரைக் கொல்லும், வீட்டில் அதைப் பயன்படுத்தவே கூடாது.
       sources: [model_written]

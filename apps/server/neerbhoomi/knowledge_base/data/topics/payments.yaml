@@ -2,14 +2,16 @@
 - code: cane_payment
   category: scheme
   name: {en: sugarcane payment, hi: गन्ना भुगतान, ta: கரும்புப் பணம்}
-  aliases: [cane payment, cane arrears, sugarcane arrears, cane dues, sugarcane dues, payment of sugarcane, mill payment, ganna bhugtan, ganne ka bhugtan, ganne ka payment, ganna payment, ganne ka paisa, गन्ने का भुगतान, गन्ने का पैसा, गन्ने का पेमेंट, गन्ना बकाया, கரும்பு நிலுவை, கரும்பு பாக்கி]
+  aliases: [payment, arrears, not paid, bhugtan, bakaya, ganne ka paisa, भुगतान, पेमेंट, बकाया, गन्ने का पैसा, मिल से पैसा, मिल ने पैसा, நிலுவை, பாக்கி, ஆலை பணம்]
   facts:
-    - text:
+    - attributes: [cane]
+      text:
         en: A sugar mill must pay for cane within 14 days of delivery, or add 15 percent yearly interest. Take your weighment slips to the cane officer and complain in writing.
         hi: चीनी मिल को गन्ना लेने के 14 दिन में भुगतान करना होता है, वरना 15 प्रतिशत सालाना ब्याज बनता है। तौल पर्चियां लेकर गन्ना अधिकारी को लिखित शिकायत दें।
         ta: கரும்பு கொடுத்த 14 நாளுக்குள் ஆலை பணம் தர வேண்டும்; தவறினால் ஆண்டுக்கு 15 சதவீத வட்டி உண்டு. எடைச் சீட்டுகளுடன் கரும்பு அலுவலரிடம் எழுத்துப் புகார் கொடுங்கள்.
       sources: [model_written]
-    - states: [Uttar Pradesh]
+    - attributes: [cane]
+      states: [Uttar Pradesh]
       text:
         en: Check your cane payment in the E-Ganna app. The mill must pay within 14 days; if it has not, tell your cane society or call the cane helpline on 1800-121-3203.
         hi: गन्ने का भुगतान ई-गन्ना ऐप में देखें। मिल को 14 दिन में पैसा देना होता है; न मिले तो गन्ना समिति को बताएं या हेल्पलाइन 1800-121-3203 पर फोन करें।
@@ -20,7 +22,7 @@
 - code: cane_slips
   category: scheme
   name: {en: sugarcane supply slips, hi: गन्ना पर्ची, ta: கரும்பு வெட்டு உத்தரவு}
-  aliases: [cane slip, sugarcane slip, sugarcane parchi, cane calendar, sugarcane calendar, sugarcane survey, sugarcane bond, sugarcane mill, sugar mill, cutting order, ganna parchi, ganne ki parchi, ganna satta, e ganna, गन्ने की पर्ची, गन्ना सट्टा, गन्ना कैलेंडर, गन्ना सर्वे, கட்டிங் ஆர்டர்]
+  aliases: [cane slip, sugarcane slip, sugarcane parchi, cane calendar, sugarcane calendar, sugarcane survey, sugarcane bond, sugarcane mill, cutting order, ganna parchi, ganne ki parchi, ganna satta, e ganna, गन्ने की पर्ची, गन्ना सट्टा, गन्ना कैलेंडर, गन्ना सर्वे, கட்டிங் ஆர்டர்]
   facts:
     - text:
         en: Your cane society or the mill's cane office issues supply slips and corrects your survey or bond. In Uttar Pradesh, slips come by SMS; see the E-Ganna app or call 1800-121-3203.
