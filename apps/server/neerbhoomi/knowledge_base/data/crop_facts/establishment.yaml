@@ -243,3 +243,12 @@
 - {<<: *teak_cultivation, attributes: [sowing]}
 - {<<: *teak_cultivation, attributes: [seed]}
 - {<<: *teak_cultivation, attributes: [location]}
+
+- category: sowing
+  crops: [rice]
+  attributes: [seed, seed_rate, basmati]
+  text:
+    en: For an acre of transplanted basmati, sow 8 kg of heavy, treated seed in the nursery. Transplant it at 25 to 30 days.
+    hi: एक एकड़ बासमती की रोपाई के लिए नर्सरी में 8 किलो भारी, उपचारित बीज बोएं। 25 से 30 दिन की पौध रोपें।
+    ta: ஒரு ஏக்கர் பாஸ்மதி நடவுக்கு, நேர்த்தி செய்த திரட்சியான விதை 8 கிலோவை நாற்றங்காலில் விதையுங்கள். 25 முதல் 30 நாளில் நடுங்கள்.
+  sources: [pau_kharif]

@@ -236,16 +236,17 @@
     ta: பெர்சீம், குதிரைமசால் விரைவாகத் தழைக்க, தரைக்குச் சில விரல் மேலே அறுத்து, ஒவ்வொரு அறுப்புக்குப் பின்னும் நீர் பாய்ச்சுங்கள். யூரியாவைவிட அடியுரமாகச் சூப்பர் பாஸ்பேட்டே தேவை.
   sources: [model_written]
 
-- &mint_growth_oil
+- &mint_oil_growth
   category: growth
   crops: [mint]
-  attributes: [growth, oil]
+  attributes: [oil, growth]
   text:
     en: For the most mentha oil, harvest as flowering begins, on a sunny day after a dry spell. An acre gives 100 to 125 quintals of herb, with 0.5 to 0.75 percent oil.
     hi: मेंथा से सबसे ज़्यादा तेल के लिए फूल शुरू होते ही, सूखे खेत में धूप वाले दिन काटें। एक एकड़ से 100 से 125 क्विंटल हरी फसल मिलती है, जिसमें 0.5 से 0.75 प्रतिशत तेल होता है।
     ta: புதினாவில் அதிக எண்ணெய் பெற, பூக்கத் தொடங்கும்போது வயல் காய்ந்த வெயில் நாளில் அறுங்கள். ஏக்கருக்கு 100 முதல் 125 குவிண்டால் தழை கிடைக்கும்; அதில் 0.5 முதல் 0.75 சதவீதம் எண்ணெய் இருக்கும்.
   sources: [pau_rabi, model_written]
-- {<<: *mint_growth_oil, attributes: [yield]}
+- {<<: *mint_oil_growth, attributes: [oil, method]}
+- {<<: *mint_oil_growth, attributes: [yield]}
 
 - &apple_growth
   category: growth

@@ -52,12 +52,18 @@
 - code: green_manure
   category: fertilizer
   name: {en: green manure, hi: हरी खाद, ta: பசுந்தாள் உரம்}
-  aliases: [dhaincha, daincha, sunhemp, sunnhemp, ढैंचा, सनई, hari khad, தக்கைப்பூண்டு, சணப்பை, pasunthal uram]
+  aliases: [dhaincha, daincha, sunhemp, sunnhemp, ढैंचा, सनई, hari khad, தக்கைப்பூண்டு, சணப்பை, pasunthal uram, dhencha, dencha]
   facts:
     - text:
         en: Sow about 20 kg of dhaincha or sunn hemp an acre, and plough it in at 45 days, before it turns woody. It can replace about a quarter of the next crop's urea.
         hi: प्रति एकड़ करीब 20 किलो ढैंचा या सनई बोएं और 45 दिन पर, तना कड़ा होने से पहले मिट्टी में पलट दें। इससे अगली फसल का करीब एक चौथाई यूरिया बचता है।
         ta: ஏக்கருக்கு 20 கிலோ தக்கைப்பூண்டு அல்லது சணப்பை விதைத்து, 45 நாளில் மடக்கி உழுங்கள். அடுத்த பயிருக்கான யூரியாவில் கால் பங்கு மிச்சமாகும்.
+      sources: [model_written]
+    - attributes: [location]
+      text:
+        en: The block agriculture office usually sells dhaincha and sunn hemp seed at a subsidy before the monsoon. You need about 20 kg an acre.
+        hi: ढैंचा और सनई का बीज आम तौर पर मानसून से पहले ब्लॉक के कृषि कार्यालय में अनुदान पर मिलता है। एक एकड़ में करीब 20 किलो लगता है।
+        ta: தக்கைப்பூண்டு, சணப்பை விதை பொதுவாகப் பருவமழைக்கு முன் வட்டார வேளாண் அலுவலகத்தில் மானியத்தில் கிடைக்கும். ஏக்கருக்குச் சுமார் 20 கிலோ தேவை.
       sources: [model_written]
 
 - code: biofertilizer

@@ -22,7 +22,7 @@
 - code: cane_slips
   category: scheme
   name: {en: sugarcane supply slips, hi: गन्ना पर्ची, ta: கரும்பு வெட்டு உத்தரவு}
-  aliases: [cane slip, sugarcane slip, sugarcane parchi, cane calendar, sugarcane calendar, sugarcane survey, sugarcane bond, sugarcane mill, cutting order, ganna parchi, ganne ki parchi, ganna satta, e ganna, गन्ने की पर्ची, गन्ना सट्टा, गन्ना कैलेंडर, गन्ना सर्वे, கட்டிங் ஆர்டர்]
+  aliases: [cane slip, sugarcane slip, sugarcane parchi, cane calendar, sugarcane calendar, sugarcane survey, sugarcane bond, sugarcane mill, cutting order, ganna parchi, ganne ki parchi, ganna satta, e ganna, ganna vibhag, cane department, गन्ना विभाग, गन्ने की पर्ची, गन्ना सट्टा, गन्ना कैलेंडर, गन्ना सर्वे, கட்டிங் ஆர்டர்]
   facts:
     - text:
         en: Your cane society or the mill's cane office issues supply slips and corrects your survey or bond. In Uttar Pradesh, slips come by SMS; see the E-Ganna app or call 1800-121-3203.

@@ -16,17 +16,19 @@
   name: {en: fishery schemes, hi: मछली पालन योजनाएं, ta: மீன்வளத் திட்டங்கள்}
   aliases: [fish, fishery, fisheries, matsya sampada, pmmsy, machli palan, मछली पालन, मत्स्य, மீன் வளர்ப்பு]
   facts:
-    - attributes: [scheme]
+    - &fishery_schemes_scheme
+      attributes: [scheme]
       text:
         en: The district fisheries office handles subsidies for fish ponds, seed and feed. Apply there with your land record or lease before you dig, and ask about training.
         hi: मछली के तालाब, बीज और दाने पर अनुदान ज़िला मत्स्य कार्यालय देता है। खुदाई से पहले ज़मीन के कागज़ या पट्टे के साथ वहां आवेदन करें और प्रशिक्षण भी पूछें।
         ta: மீன் குளம், குஞ்சு, தீவன மானியத்தை மாவட்ட மீன்வள அலுவலகம் தருகிறது. குளம் வெட்டும் முன் நில ஆவணத்துடன் அங்கே விண்ணப்பித்து, பயிற்சி பற்றியும் கேளுங்கள்.
       sources: [model_written]
+    - {<<: *fishery_schemes_scheme, attributes: [contact]}
 
 - code: storage_schemes
   category: scheme
   name: {en: storage schemes, hi: भंडारण योजनाएं, ta: சேமிப்புக் கிடங்குத் திட்டங்கள்}
-  aliases: [warehouse, godown, cold storage, cold store, onion storage, storage structure, infrastructure fund, kanda chawl, गोदाम, कोल्ड स्टोरेज, प्याज भंडारण, கிடங்கு]
+  aliases: [warehouse, godown, cold storage, cold store, onion storage, storage structure, infrastructure fund, aif, kanda chawl, गोदाम, कोल्ड स्टोरेज, प्याज भंडारण, கிடங்கு]
   facts:
     - attributes: [scheme]
       text:
