@@ -14,7 +14,6 @@ attribute:
   thaladi: thaladi, late samba, pishanam, தாளடி, பிசானம்
   short_duration: early maturing, jaldi pakne, shighra pakne, जल्दी पकने, शीघ्र पकने
   oil: oil, तेल, எண்ணெய்
-  cane: sugarcane, cane, sugar mill, ganna, ganne, गन्ना, गन्ने, चीनी मिल, கரும்பு*, சர்க்கரை ஆலை
   excess_growth: excess growth, excessive growth, extra growth, over growth, growth retardant, stop growth, reduce growth, too tall, badhwar rokne, ज्यादा बढ़वार, बढ़वार रोकने, அதிக வளர்ச்சி
 
   growth: more flowers, flower increase, increase flower, groth, grouth, vitamin, badbaar, excess growth, excessive growth, extra growth, over growth, growth retardant, stop growth, reduce growth, too tall, badhwar rokne, ज्यादा बढ़वार, बढ़वार रोकने, அதிக வளர்ச்சி
@@ -24,11 +23,6 @@ attribute:
   intercrop: sah fasal, sahfasal, सह फसल
   zinc: துத்தநாக, துத்தநாக சல்பேட், ஜிங்க் சல்பேட், ஜின்க் சல்பேட்
   scheme: aif, infrastructure fund, pmfme, ekyc, e kyc, credit card, anudaan, chhoot, subcidy
-
-# A topic of these general words answers only a question with one of its facts' attributes.
-topic:
-  buying_fertilizer: fertilizer, fertiliser, urea, dap, khad, खाद, यूरिया, डीएपी, உரம், யூரியா
-  livestock_schemes: animal, animal husbandry, pashu, pashupalan, pashu palan, पशु, पशुपालन, கால்நடை
 
 scheme:
   pm_kisan: pmksny, pm ksny, sanman nidhi, saman nidhi

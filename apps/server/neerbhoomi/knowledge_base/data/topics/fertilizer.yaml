@@ -165,12 +165,10 @@
 - code: buying_fertilizer
   category: fertilizer
   name: {en: buying fertilizer, hi: खाद खरीदना, ta: உரம் வாங்குதல்}
+  aliases: [fertilizer availability, availability of fertilizer, buy fertilizer, fertilizer shortage, fertilizer is not available, urea availability, urea shortage, buy urea, khad kahan, खाद कहां, यूरिया कहां, डीएपी कहां, உரம் எங்கே, உரம் கிடைக்கும் இடம்]
   facts:
-    - &buying_fertilizer_fertilizer_location
-      attributes: [fertilizer, location]
-      text:
+    - text:
         en: Buy fertilizer with your Aadhaar at the cooperative society or a licensed dealer, and take a receipt. Report a shortage or overcharging to the block agriculture officer.
         hi: खाद सहकारी समिति या लाइसेंसी दुकान से आधार दिखाकर लें और रसीद लें। खाद न मिले या ज़्यादा दाम मांगें तो ब्लॉक के कृषि अधिकारी से शिकायत करें।
         ta: கூட்டுறவுச் சங்கம் அல்லது உரிமம் பெற்ற கடையில் ஆதாருடன் உரம் வாங்கி, ரசீது பெறுங்கள். தட்டுப்பாடோ கூடுதல் விலையோ இருந்தால் வட்டார வேளாண் அலுவலரிடம் புகார் செய்யுங்கள்.
       sources: [model_written]
-    - {<<: *buying_fertilizer_fertilizer_location, attributes: [fertilizer, contact]}

@@ -53,8 +53,8 @@
 
 - code: manganese_nutrition
   category: fertilizer
-  name: {en: manganese, hi: मैंगनीज़, ta: மாங்கனீசு}
-  aliases: [manganese sulphate, mnso 4, मैंगनीज सल्फेट]
+  name: {en: manganese sulphate, hi: मैंगनीज़ सल्फेट, ta: மாங்கனீசு சல்பேட்}
+  aliases: [mnso 4, manganese spray]
   facts:
     - text:
         en: Spray 75 grams of manganese sulphate per 15-litre tank, up to four times a week apart, on sunny days. In wheat, start just before the first irrigation.
@@ -64,8 +64,8 @@
 
 - code: magnesium_nutrition
   category: fertilizer
-  name: {en: magnesium, hi: मैग्नीशियम, ta: மெக்னீசியம்}
-  aliases: [magnesium sulphate, epsom salt, mgso 4, மக்னீசியம்]
+  name: {en: magnesium sulphate, hi: मैग्नीशियम सल्फेट, ta: மெக்னீசியம் சல்பேட்}
+  aliases: [epsom salt, mgso 4, magnesium spray]
   facts:
     - text:
         en: Spray 75 grams of magnesium sulphate per 15-litre tank when older leaves yellow between the veins. Repeat after a fortnight.

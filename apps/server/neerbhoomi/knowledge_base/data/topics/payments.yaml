@@ -2,16 +2,14 @@
 - code: cane_payment
   category: scheme
   name: {en: sugarcane payment, hi: गन्ना भुगतान, ta: கரும்புப் பணம்}
-  aliases: [payment, arrears, not paid, bhugtan, bakaya, ganne ka paisa, भुगतान, पेमेंट, बकाया, गन्ने का पैसा, मिल से पैसा, मिल ने पैसा, நிலுவை, பாக்கி, ஆலை பணம்]
+  aliases: [cane payment, cane arrears, sugarcane arrears, cane dues, sugarcane dues, payment of sugarcane, payment for sugarcane, mill payment, mill has not paid, ganna bhugtan, ganne ka bhugtan, ganne ka payment, ganna payment, ganne ka paisa, गन्ने का भुगतान, गन्ने का पैसा, गन्ने का पेमेंट, गन्ना बकाया, गन्ने का बकाया, मिल से पैसा, मिल ने पैसा, கரும்பு நிலுவை, கரும்பு பாக்கி, ஆலை பணம்]
   facts:
-    - attributes: [cane]
-      text:
+    - text:
         en: A sugar mill must pay for cane within 14 days of delivery, or add 15 percent yearly interest. Take your weighment slips to the cane officer and complain in writing.
         hi: चीनी मिल को गन्ना लेने के 14 दिन में भुगतान करना होता है, वरना 15 प्रतिशत सालाना ब्याज बनता है। तौल पर्चियां लेकर गन्ना अधिकारी को लिखित शिकायत दें।
         ta: கரும்பு கொடுத்த 14 நாளுக்குள் ஆலை பணம் தர வேண்டும்; தவறினால் ஆண்டுக்கு 15 சதவீத வட்டி உண்டு. எடைச் சீட்டுகளுடன் கரும்பு அலுவலரிடம் எழுத்துப் புகார் கொடுங்கள்.
       sources: [model_written]
-    - attributes: [cane]
-      states: [Uttar Pradesh]
+    - states: [Uttar Pradesh]
       text:
         en: Check your cane payment in the E-Ganna app. The mill must pay within 14 days; if it has not, tell your cane society or call the cane helpline on 1800-121-3203.
         hi: गन्ने का भुगतान ई-गन्ना ऐप में देखें। मिल को 14 दिन में पैसा देना होता है; न मिले तो गन्ना समिति को बताएं या हेल्पलाइन 1800-121-3203 पर फोन करें।

@@ -2,7 +2,7 @@
 - code: livestock_schemes
   category: scheme
   name: {en: livestock schemes, hi: पशुपालन योजनाएं, ta: கால்நடைத் திட்டங்கள்}
-  aliases: [pashu credit card, pashu kisan, livestock mission, dairy, poultry, goat, sheep, cow, buffalo, cattle, piggery, bakri, murgi, bhains, डेयरी, बकरी, मुर्गी, गाय, भैंस, ஆடு, கோழி, மாடு]
+  aliases: [pashu credit card, pashu kisan, livestock mission, dairy loan, dairy subsidy, dairy scheme, loan for dairy, subsidy for dairy, subsidy on dairy, poultry loan, poultry subsidy, loan for poultry, subsidy for poultry, subsidy on poultry, goat loan, loan for goat, subsidy for goat, cattle loan, cattle insurance, animal loan, animal husbandry scheme, scheme of animal, pashu loan, pashu bima, pashupalan yojana, डेयरी लोन, पशु लोन, पशु बीमा, बकरी पालन योजना, கறவை மாடு கடன், ஆடு வளர்ப்பு மானியம்]
   facts:
     - attributes: [scheme]
       text:
@@ -14,7 +14,7 @@
 - code: fishery_schemes
   category: scheme
   name: {en: fishery schemes, hi: मछली पालन योजनाएं, ta: மீன்வளத் திட்டங்கள்}
-  aliases: [fish, fishery, fisheries, matsya sampada, pmmsy, machli palan, मछली पालन, मत्स्य, மீன் வளர்ப்பு]
+  aliases: [fishery department, fishery scheme, fishery subsidy, fish farming subsidy, subsidy for fish, subsidy on fish, matsya sampada, pmmsy, मत्स्य संपदा, मत्स्य विभाग, மீன்வளத் துறை]
   facts:
     - &fishery_schemes_scheme
       attributes: [scheme]
