@@ -36,6 +36,7 @@ PLAYBACK_REPORT_TIMEOUT_SECONDS = 3
 # and a slow download. The rest of an interrupted reply then costs neither CPU time nor data.
 SYNTHESIS_LEAD_SECONDS = 6
 ECHO_TAIL_SAMPLE_COUNT = SAMPLE_RATE_HZ // 2
+# Repeated echo shows that the phone's echo canceller fails. From then on, only a tap interrupts.
 ECHO_COUNT_FOR_HALF_DUPLEX = 2
 
 logger = logging.getLogger(__name__)

@@ -9,7 +9,9 @@ from neerbhoomi.providers.speech.pcm import Samples
 
 SPEECH_START_PROBABILITY = 0.5
 SPEECH_CONTINUE_PROBABILITY = 0.35
+# Frames are counted instead of wall time, so that network delay does not move the end of a turn.
 ONSET_FRAME_COUNT = 4
+# Recognition starts at a pause, so that it runs during the wait for END_FRAME_COUNT.
 PAUSE_FRAME_COUNT = 6
 END_FRAME_COUNT = 22
 PRE_ROLL_FRAME_COUNT = 14

@@ -7,6 +7,7 @@ from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.lookup import list_problems
 from neerbhoomi.knowledge_base.models.problems import IndexSignal, Problem, WeatherCondition
 
+# The weights are model-chosen, and not fitted to field diagnoses.
 TYPICAL_SYMPTOM_WEIGHT = 1.0
 SECONDARY_SYMPTOM_WEIGHT = 0.7
 RELATED_SYMPTOM_FACTOR = 0.7
