@@ -1,13 +1,15 @@
 """Finds the small fact that covers a request's subject and attributes."""
 
 from collections.abc import Iterator
+from functools import partial
 from typing import NamedTuple
 
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.assistant.state import Request
-from neerbhoomi.assistant.understanding.intents import INTENT_BY_CATEGORY
+from neerbhoomi.assistant.understanding.intents import INTENT_BY_CATEGORY, list_area_attributes
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.knowledge_base.lookup import list_problems
 from neerbhoomi.knowledge_base.models.facts import Category, Fact, Topic
 
 # A farmer's question does not keep these apart: "which fertilizer for bigger bulbs?".
@@ -44,8 +46,12 @@ def is_applicable(context: Context, match: FactMatch) -> bool:
         and match.topic.code in GUIDE_TOPIC_CODES
         and not (fact.crops or fact.attributes)
     )
+    has_remedy = match.category == "pest" and any(
+        problem.code in context.request.problem_codes for problem in list_problems(context.crop_code)
+    )
     return (
-        not (is_general and context.guide)
+        not (has_remedy and context.request.crop_code and not context.request.is_follow_up)
+        and not (is_general and context.guide)
         and (not fact.crops or context.crop_code in fact.crops)
         and all(map(context.has_attribute, fact.attributes))
         and (len(intents) == 1 or intents in RELATED_INTENTS)
@@ -53,13 +59,13 @@ def is_applicable(context: Context, match: FactMatch) -> bool:
     )
 
 
-def rank_match(match: FactMatch) -> tuple[int, ...]:
-    fact = match.fact
-    is_named = match.topic is not None
-    return len(fact.attributes) + is_named, is_named, bool(fact.crops), bool(fact.states)
+def rank_match(request: Request, match: FactMatch) -> tuple[int, ...]:
+    fact, is_named = match.fact, match.topic is not None
+    is_asked = not set(fact.attributes).isdisjoint(list_area_attributes(request.intent))
+    return len(fact.attributes) + is_named, is_named, is_asked, bool(fact.crops), bool(fact.states)
 
 
 def find_fact(context: Context) -> FactMatch | None:
     """Return the fact that explains most of the request, and of those the first in the files."""
     matches = [item for item in list_candidates(context.request) if is_applicable(context, item)]
-    return max(matches, key=rank_match, default=None)
+    return max(matches, key=partial(rank_match, context.request), default=None)

@@ -1,6 +1,7 @@
 """Replies that answer nothing: a question back, or a referral to the Kisan Call Centre."""
 
 from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.facts import answer_topic
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.phrases import OPENING_SUGGESTIONS
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget
@@ -41,7 +42,8 @@ def answer_out_of_scope(context: Context) -> Answer:
         if context.has_attribute(name):
             return Answer([context.translate(f"general.{name}")], is_answered=False)
     if context.request.has_any("office", "contact"):
-        return answer_unknown(context, "general.no_office")
+        office = answer_topic(context, "agriculture_office")
+        return office or answer_unknown(context, "general.no_office")
     return Answer(
         [context.translate("general.out_of_scope"), render_referral(context)],
         cards=[build_call_centre_card(context)],

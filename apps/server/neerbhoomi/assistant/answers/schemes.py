@@ -8,6 +8,7 @@ from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
 from neerbhoomi.assistant.state import Request
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.knowledge_base.lookup import list_support_prices
 from neerbhoomi.knowledge_base.models.general import Scheme, SchemeQuestion
 from neerbhoomi.localization.formatting import format_list
 from neerbhoomi.localization.sentences import capitalize_first
@@ -27,10 +28,16 @@ def find_scheme(request: Request) -> tuple[Scheme | None, SchemeQuestion | None]
     schemes = load_knowledge_base().schemes
     for code in request.scheme_question_codes:
         scheme_code, question_code = code.split(".")
-        if request.scheme_code in (None, scheme_code):
+        is_implied = request.scheme_code is None and not request.has_unknown_name
+        if is_implied or request.scheme_code == scheme_code:
             scheme = schemes[scheme_code]
             return scheme, next(item for item in scheme.questions if item.code == question_code)
-    return schemes.get(request.scheme_code or ""), None
+    scheme_code = request.scheme_code
+    if scheme_code is None and request.crop_code and not request.has_unknown_name:
+        # The crops with a support price are the field crops.
+        is_field_crop = bool(list_support_prices(request.crop_code))
+        scheme_code = "seed_subsidy" if is_field_crop else "horticulture_subsidy"
+    return schemes.get(scheme_code or ""), None
 
 
 def list_schemes(context: Context) -> Answer:

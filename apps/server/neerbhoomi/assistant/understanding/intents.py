@@ -56,6 +56,11 @@ CROP_ATTRIBUTES = {
 }
 
 
+def list_area_attributes(intent: Intent | None) -> list[str]:
+    tables = (DECISIVE_ATTRIBUTES, SUPPORTING_ATTRIBUTES)
+    return [name for table in tables for key, names in table.items() if key is intent for name in names.split()]
+
+
 def match_attributes(request: Request, table: dict[Intent, str]) -> set[Intent]:
     return {intent for intent, names in table.items() if request.has_any(*names.split())}
 
@@ -113,6 +118,9 @@ def collect_decisive_intents(request: Request, sentence: Sentence) -> set[Intent
 
 def collect_supported_intents(request: Request) -> set[Intent]:
     intents = match_attributes(request, SUPPORTING_ATTRIBUTES)
+    if request.has_any("growth"):
+        # "Which fertilizer increases the yield?" asks how to grow the crop.
+        intents -= {Intent.HARVEST} if request.has_any("amount") else {Intent.HARVEST, Intent.FERTILIZER_DOSE}
     if request.soil_feel and request.has_any("soil"):
         intents.add(Intent.IRRIGATION)
     if request.group_code or request.banned_pesticide_code:
@@ -169,7 +177,7 @@ def guess_intent(sentence: Sentence) -> Intent | None:
 
 def find_nearest_crop(sentence: Sentence, intent: Intent, crop_codes: list[str]) -> str:
     """Of several crops, return the one beside the question: "after wheat, can I sow moong?"."""
-    names = f"{DECISIVE_ATTRIBUTES.get(intent)} {SUPPORTING_ATTRIBUTES.get(intent)}".split()
+    names = list_area_attributes(intent)
     anchors = [item for item in sentence.list_mentions("attribute") if item.code in names]
     if not anchors or intent is Intent.MARKET_PRICE:
         return crop_codes[0]

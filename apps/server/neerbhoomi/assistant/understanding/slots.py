@@ -51,9 +51,7 @@ def list_attributes(sentence: Sentence) -> tuple[str, ...]:
     named = sentence.list_codes("attribute")
     broader = (name for name, parts in BROADER_ATTRIBUTES.items() if not parts.isdisjoint(named))
     combined = (name for name, parts in COMBINED_ATTRIBUTES.items() if parts.issubset(named))
-    # "Increase the yield" asks how to grow the crop, and not what it yields.
-    omitted = "yield" if "growth" in named else None
-    return tuple(name for name in dict.fromkeys((*named, *broader, *combined)) if name != omitted)
+    return tuple(dict.fromkeys((*named, *broader, *combined)))
 
 
 def read_area(sentence: Sentence, bighas_per_acre: float | None) -> Request:
