@@ -10,6 +10,7 @@ from neerbhoomi.accounts.models import User
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.emergencies import answer_emergency, withhold_products
 from neerbhoomi.assistant.answers.product_warnings import apply_product_checks
+from neerbhoomi.assistant.answers.reports import repeat_proposal
 from neerbhoomi.assistant.composition import Part, compose_reply
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.emergencies.detector import load_emergency_classifier
@@ -24,7 +25,7 @@ from neerbhoomi.assistant.product_safety.harvest_time import parse_days_to_harve
 from neerbhoomi.assistant.records import preview_record
 from neerbhoomi.assistant.references import PROBLEM_INTENTS, choose_field, resolve_references
 from neerbhoomi.assistant.replies import Intent, Reply
-from neerbhoomi.assistant.state import DialogueAct, DialogueState, Request, restore_state
+from neerbhoomi.assistant.state import DialogueAct, DialogueState, Record, Request, restore_state
 from neerbhoomi.assistant.triage import triage_turn
 from neerbhoomi.assistant.turns import answer_request
 from neerbhoomi.assistant.understanding.acts import collect_forms
@@ -77,6 +78,14 @@ def select_field(state: DialogueState, field_id: UUID | None) -> DialogueState:
     return state.model_copy(
         update={"selected_field_id": field_id, **(changes if is_changed else {})}
     )
+
+
+def find_skipped_record(state: DialogueState, request: Request) -> Record | None:
+    """Return the record that was just read back, if request asks about its effect instead."""
+    change = state.pending_change if state.request.act is DialogueAct.REPORT else None
+    is_related = request.intent in (Intent.IRRIGATION, Intent.FERTILIZER_DOSE)
+    is_question = request.is_question and request.act is None
+    return change.new if change and change.old is None and is_related and is_question else None
 
 
 def complete_request(
@@ -198,6 +207,10 @@ def answer_question(
         return Part(context, answer_safely(context))
 
     *earlier_requests, last_request = requests
+    if not earlier_requests and (skipped := find_skipped_record(previous, last_request)):
+        with preview_record(user, skipped):
+            context, answer = answer_clause(last_request)
+        return compose_reply([Part(context, repeat_proposal(context, answer, skipped))], previous)
     last_part = answer_clause(last_request)
     change = last_part.answer.pending_change
     record = change.new if earlier_requests and change and change.old is None else None

@@ -39,23 +39,30 @@ def list_candidates(request: Request) -> Iterator[FactMatch]:
     yield from (FactMatch(fact, fact.category, None) for fact in knowledge.crop_facts)
 
 
+def has_better_answer(context: Context, match: FactMatch) -> bool:
+    """Return whether the crop's own guide or remedy says more than a general fact."""
+    request, (fact, category, topic) = context.request, match
+    if topic is None or fact.crops:
+        return False
+    if topic.code in GUIDE_TOPIC_CODES and not fact.attributes:
+        return context.guide is not None
+    codes = (
+        {problem.code for problem in list_problems(request.crop_code)}
+        if request.crop_code
+        else set()
+    )
+    names_problem = not (request.is_follow_up or codes.isdisjoint(request.problem_codes))
+    return names_problem and category in ("pest", "fertilizer") and not fact.attributes
+
+
 def is_applicable(context: Context, match: FactMatch) -> bool:
     fact, intents = match.fact, {INTENT_BY_CATEGORY[match.category], context.request.intent}
-    is_general = (
-        match.topic
-        and match.topic.code in GUIDE_TOPIC_CODES
-        and not (fact.crops or fact.attributes)
-    )
-    has_remedy = match.category == "pest" and any(
-        problem.code in context.request.problem_codes for problem in list_problems(context.crop_code)
-    )
     return (
-        not (has_remedy and context.request.crop_code and not context.request.is_follow_up)
-        and not (is_general and context.guide)
-        and (not fact.crops or context.crop_code in fact.crops)
+        (not fact.crops or context.crop_code in fact.crops)
         and all(map(context.has_attribute, fact.attributes))
         and (len(intents) == 1 or intents in RELATED_INTENTS)
         and (not fact.states or context.state_name in fact.states)
+        and not has_better_answer(context, match)
     )
 
 

@@ -6,6 +6,7 @@ from datetime import date
 from uuid import uuid4
 
 from neerbhoomi.accounts.models import User
+from neerbhoomi.agronomy.drip import ROUTINE_DAY_COUNT
 from neerbhoomi.assistant.state import Record, RecordChange, RecordKind
 from neerbhoomi.field_checks.records import (
     delete_soil_check,
@@ -27,7 +28,9 @@ MAX_LISTED_COUNT = 100
 
 def build_amount(record: Record) -> waterings.WateringAmount:
     return waterings.WateringAmount(
-        gross_mm=record.depth_mm, duration_minutes=record.duration_minutes
+        gross_mm=record.depth_mm,
+        duration_minutes=record.duration_minutes,
+        is_routine=record.is_routine,
     )
 
 
@@ -52,6 +55,7 @@ def list_values(field: Field, kind: RecordKind) -> Iterator[dict[str, object]]:
                 yield {
                     "id": event.id,
                     "date": event.date,
+                    "is_routine": event.is_routine,
                     "duration_minutes": event.duration_minutes,
                     "depth_mm": round(event.mm / efficiency, 1) if has_depth else None,
                 }
@@ -72,13 +76,17 @@ def list_values(field: Field, kind: RecordKind) -> Iterator[dict[str, object]]:
                 }
 
 
+def covers_day(record: Record, day: date) -> bool:
+    return 0 <= (day - record.date).days < (ROUTINE_DAY_COUNT if record.is_routine else 1)
+
+
 def list_records(field: Field, kind: RecordKind, day: date | None) -> list[Record]:
     """Return the stored records of day, or of any day if it is None, newest first."""
-    return [
+    records = (
         Record.model_validate({"kind": kind, "id": uuid4(), "field_id": field.id, **values})
         for values in list_values(field, kind)
-        if day in (None, values["date"])
-    ]
+    )
+    return [record for record in records if day is None or covers_day(record, day)]
 
 
 def save_record(field: Field, record: Record, *, is_stored: bool) -> None:

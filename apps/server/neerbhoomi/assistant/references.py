@@ -40,7 +40,8 @@ RECORD_SLOTS = (
 DETAIL_SLOTS = (
     *("day_offset", "duration_minutes", "depth_mm", "weight_kg", "bag_count"),
     *("field_id", "crop_code", "state_name", "season_code", "month", "span_days", "area_ha"),
-    *("volume_litres", "has_unknown_area", "attributes", "scheme_question_codes", "form_codes"),
+    *("negated_codes", "volume_litres"),
+    *("has_unknown_area", "attributes", "scheme_question_codes", "form_codes"),
 )
 # These describe one clause's wording, so a later turn never inherits them.
 WORDING_SLOTS = (
@@ -128,6 +129,7 @@ def refers_to_product(request: Request, previous: Request) -> bool:
 def build_follow_up(previous: Request, request: Request) -> Request:
     """Return previous with the new slots. A new field or crop replaces both old ones."""
     if request.field_id or request.crop_code:
+        request = request.omit_slots("unknown_subject")
         previous = previous.omit_slots(
             "field_id", "crop_code", "form_codes", "span_days", "variety_name"
         )
@@ -236,12 +238,13 @@ def resolve_fragment(request: Request, state: DialogueState) -> Request:
     names_place = request.place_names and previous.intent in (Intent.MARKET_PRICE, Intent.WEATHER)
     is_reaction = request.act in (DialogueAct.WHY, DialogueAct.REPEAT, DialogueAct.MORE)
     has_details = mentions_any(request, *DETAIL_SLOTS) and not (
-        is_reaction and not request.has_any("amount")
+        is_reaction and not request.has_any("amount", "interval")
     )
     if request.language or (request.act and not has_details):
         return previous.merge_slots(request.select_slots("act", "language", "is_plain_yes"))
     request = request.omit_slots("act")
-    if previous.intent in PESTICIDE_INTENTS and request.day_count == 1 and not request.is_past:
+    names_time = request.day_count == 1 or request.has_any("time_of_day")
+    if previous.intent in PESTICIDE_INTENTS and names_time and not request.is_past:
         # After a remedy, "is tomorrow all right?" asks when to spray it.
         return request.merge_slots(Request(intent=Intent.SPRAY_WINDOW))
     if (

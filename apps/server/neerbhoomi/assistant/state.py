@@ -145,6 +145,7 @@ class Record(StateModel):
     date: date
     duration_minutes: float | None = None
     depth_mm: float | None = None
+    is_routine: bool = False
     soil_feel: SoilFeel | None = None
     operation_kind: OperationKind | None = None
     product_code: str | None = None

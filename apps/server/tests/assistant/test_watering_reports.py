@@ -1,9 +1,14 @@
 from datetime import date, timedelta
+from uuid import uuid4
 
 import pytest
 
 from neerbhoomi.assistant.dialogue import is_complete_question
-from neerbhoomi.irrigation_events.waterings import list_irrigation_events
+from neerbhoomi.irrigation_events.waterings import (
+    WateringAmount,
+    create_irrigation_event,
+    list_irrigation_events,
+)
 from neerbhoomi_dev.builders import create_field, seed_weather
 from neerbhoomi_dev.water_builders import TUBE_WELL, seed_setup
 
@@ -237,3 +242,17 @@ def test_question_after_a_report_counts_it_without_storing_it(dialogue, pumped_f
 
     assert reply.text.startswith("Canal plot: No water today")
     assert list_logged(pumped_field) == []
+
+
+def test_skipped_confirmation_is_asked_again(dialogue, pumped_field):
+    for text in ("kal do ghante pani diya", "When should I water next?", "Yes"):
+        dialogue.ask(text)
+
+    assert list_logged(pumped_field) == [(date(2027, 1, 7), 120)]
+
+
+def test_watering_within_a_routine_is_a_duplicate(dialogue, pumped_field):
+    routine = WateringAmount(duration_minutes=60, is_routine=True)
+    create_irrigation_event(pumped_field, uuid4(), date(2027, 1, 5), routine)
+
+    assert "already has" in dialogue.ask("I watered today").text

@@ -170,7 +170,9 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
         details = [context.translate("irrigation.date_example")]
     elif day is plan.today and day.unlogged_since_date:
         details.append(context.translate("irrigation.date_example"))
-    elif context.has_attribute("amount") and not day.watering:
+    elif context.has_attribute("amount") and not (
+        day.watering or context.has_attribute("soil_moisture")
+    ):
         watering = estimate_next_watering(state, plan)
         details.append(
             render_next_amount(state, plan, watering, context.language)

@@ -152,7 +152,8 @@ def propose_new_record(context: Context, field: Field, record: Record) -> Answer
     )
     if is_addition:
         return propose_change(context, RecordChange(new=record), notice, question)
-    change = RecordChange(old=stored, new=record.model_copy(update={"id": stored.id}))
+    identity = stored.model_dump(include={"id", "date", "is_routine"})
+    change = RecordChange(old=stored, new=record.model_copy(update=identity))
     return propose_change(context, change, notice, question)
 
 
@@ -218,4 +219,14 @@ def answer_undo(context: Context, state: DialogueState) -> Answer:
     kind = request.record_kind or RecordKind.WATERING
     return (field and propose_deletion(context, field, kind)) or build_answer(
         context, context.translate("records.not_found")
+    )
+
+
+def repeat_proposal(context: Context, answer: Answer, record: Record) -> Answer:
+    """End answer with the question that the farmer skipped, so that record is not lost."""
+    return replace(
+        answer,
+        sentences=[*answer.sentences, render_record(context, "question", record)],
+        suggestions=("yes", "no"),
+        pending_change=RecordChange(new=record),
     )

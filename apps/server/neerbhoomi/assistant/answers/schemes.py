@@ -32,12 +32,11 @@ def find_scheme(request: Request) -> tuple[Scheme | None, SchemeQuestion | None]
         if is_implied or request.scheme_code == scheme_code:
             scheme = schemes[scheme_code]
             return scheme, next(item for item in scheme.questions if item.code == question_code)
-    scheme_code = request.scheme_code
-    if scheme_code is None and request.crop_code and not request.has_unknown_name:
+    if request.scheme_code is None and request.crop_code and not request.has_unknown_name:
         # The crops with a support price are the field crops.
         is_field_crop = bool(list_support_prices(request.crop_code))
-        scheme_code = "seed_subsidy" if is_field_crop else "horticulture_subsidy"
-    return schemes.get(scheme_code or ""), None
+        return schemes["seed_subsidy" if is_field_crop else "horticulture_subsidy"], None
+    return schemes.get(request.scheme_code or ""), None
 
 
 def list_schemes(context: Context) -> Answer:

@@ -6,16 +6,16 @@ question:
   - क्या$, कब$, कितन, केतन, कैसे$, कैसा$, कैसी$, कौन, किस$, किसमें, किसको, किससे, कहाँ$, किधर, क्यों$, बता(ओ|इ|एं|ना|दो|दी|ये)?$, बताइ, (कि|या) नहीं, चाहिए$, चलेगा$, सकते हैं$, सकता हूं$, (दू|लगाऊ|डालू|चलाऊ|करू)ं?$
   - என்ன, எப்ப, எப்டி, எவ்வள, எவ்ள, எத்தன, எந்த$, எது$, எதுக்கு$, எங்கே, ஏன்$, சொல்லு, *(ுமா|லாமா|ுதா|ிச்சா|ுச்சா|ஞ்சா|க்கா|ததா|றதா|ேனா|ாதா)(ங்க)?$
   - enna$, ena$, eppo, eppa, epo$, epdi, evlo, evvalavu, ethana, entha$, endha$, sollu, *(numa|lama|lamaa|ruma|yuma|ucha|utha)$
-  - (right|na|ना|न|thane|தானே)(?!.), (hui|gayi|gai|गई|हुई|हो) (to|तो)(?!.), anything$, *(வா|யா)(?!.), *(uma|aya|iya|uka|kka)(?!.), yaa?ra?$, edhu$, ethu$
+  - (right|na|ना|न|thane|தானே)(?!.), (hui|gayi|gai|गई|हुई|हो) (to|तो)(?!.), anything$, *(வா|யா)(?!.), *(uma|ruka|viya|ilaya)(?!.), yaa?ra?$, edhu$, ethu$
 past:
   - ago$, did$, didnt$, was$, wasnt$, were$, had$, has$, have (i|we)$, last (week|month|night|time|year|few|*day|\d|two|three|ten), past$, watered$, so far$, rained$, fell$, fallen$, yesterday
-  - pichh?l, tha$, thi$, hui$, hua$, huyi$, diya$, lagaya$, ab tak$
+  - pichh?l, tha$, thi$, hui$, hua$, huyi$, diya$, lagaya$, pada$, ab tak$
   - पिछल, था$, थी$, थे$, हुई$, हुआ$, हुयी$, दिया$, लगाया$, अब तक$, बरसा$, गिरा$
   - கடந்த$, போன$, நேத்த, நேற்ற, பெய்த, பெஞ்ச, பேஞ்ச, இதுவரை, *னேனா$, கடைசியா, *ினேன்$, *ுனேன்$, விட்டேன், *ிருக்கேன்$, kadaisiya, nethu, pona$, penj, peinj
 completed:
   - watered$, irrigated$, ran$, gave$, given$, applied$, sprayed$, weeded$, spread$, put$, done$, finished$, did$, was on$, was running$, rained$, drizzled$, fell$, had$, got$, there was$, checked$, scouted$, walked$, log$, record$, note$, mark$
-  - diya$, dia$, diye$, di$, lagaya$, lagai$, lagayi$, chalaya$, chalayi$, chalai$, chali$, dala$, daala$, dali$, kiya$, ki thi$, ki hai$, ki(?!.), ho (gaya|gayi|gai|gya|gyi)$, chuk[aei]$, hui$, huyi$, barsa$, aayi$, likh, darj$
-  - दिया$, दिए$, दिये$, दी$, लगाया$, लगाई$, लगाए$, लग गया$, चलाया$, चलाई$, चलायी$, चलाए$, चली$, चला था$, डाला$, डाली$, किया$, की थी$, की है$, की(?!.), कर ली$, हो (गया|गई|गयी)$, चुक[ाेी]$, हुई$, हुयी$, बरसा$, गिरा$, आई$, पड़ी$, लिख, दर्ज$, नोट$
+  - diya$, dia$, diye$, di$, lagaya$, lagai$, lagayi$, chalaya$, chalayi$, chalai$, chali$, dala$, daala$, dali$, kiya$, ki thi$, ki hai$, (sin?chai|nirai|gudai|spray) ki$, ho (gaya|gayi|gai|gya|gyi)$, chuk[aei]$, hui$, huyi$, barsa$, aayi$, likh, darj$
+  - दिया$, दिए$, दिये$, दी$, लगाया$, लगाई$, लगाए$, लग गया$, चलाया$, चलाई$, चलायी$, चलाए$, चली$, चला था$, डाला$, डाली$, किया$, की थी$, की है$, (सिंचाई|निराई|गुड़ाई|स्प्रे) की$, कर ली$, हो (गया|गई|गयी)$, चुक[ाेी]$, हुई$, हुयी$, बरसा$, गिरा$, आई$, पड़ी$, लिख, दर्ज$, नोट$
   - '*(ினேன்|ுனேன்|ட்டேன்|ட்டன்|த்தேன்|்தேன்|ச்சேன்|ண்ணேன்|ினோம்|ுனோம்|ட்டோம்|த்தோம்|ச்சோம்|ாச்சு|னேங்க|ட்டேங்க|ச்சேங்க)*, ஓடுச்சு, ஓடிச்சு, ஓடியது, பெய்தது, பெஞ்ச, பேஞ்ச, முடிஞ்ச, முடிந்த, பதிவு, எழுதி, குறிச்சு, நோட்'
   - '*(inen|unen|iten|uten|ten|chen|achu|inom|tom|chom)$, ezhuth, kurich, penj, peinj'
 # The verb is negated, so the event did not happen.
@@ -75,11 +75,11 @@ more:
 why:
   - why$, the reason$, how do you know$, explain$, work that out$, are you sure$
   - kyu, kyon$, wajah$, kaise pata$, yen$, edhukku$, eppadi solreenga
-  - क्यों$, क्यूं$, वजह$, कैसे पता$, समझाइए, पक्का$
+  - क्यों$, क्यूं$, वजह$, कैसे पता$, समझाइए, पक्का(?!.)
   - ஏன்$, காரணம், எப்படி* சொல், விளக்கு, எதனால், எதுக்கு(?!.)
 thanks:
   - thank, bye$, goodbye$, (that is|thats) all$, nothing else$, good night$, got it$
-  - dhanyav, shukriya, bas itna, alvida, nandri, nanri, podhum
+  - dhanyav, shukriya, bas itna, alvida, nandri, nanri, podhum(?!.)
   - धन्यवाद, शुक्रिया, थैंक, बस इतना, और कुछ नहीं, फिर मिलेंगे, मेहरबानी, समझ गया
   - நன்றி, தேங்க்ஸ், அவ்வளவுதான், அவ்ளோதான், போதும்(?!.), போய் வருகிறேன், வச்சிடறேன்
 hello:

@@ -58,7 +58,13 @@ CROP_ATTRIBUTES = {
 
 def list_area_attributes(intent: Intent | None) -> list[str]:
     tables = (DECISIVE_ATTRIBUTES, SUPPORTING_ATTRIBUTES)
-    return [name for table in tables for key, names in table.items() if key is intent for name in names.split()]
+    return [
+        name
+        for table in tables
+        for key, names in table.items()
+        if key is intent
+        for name in names.split()
+    ]
 
 
 def match_attributes(request: Request, table: dict[Intent, str]) -> set[Intent]:
@@ -107,9 +113,9 @@ def collect_decisive_intents(request: Request, sentence: Sentence) -> set[Intent
         )
     if request.has_any("cloud") and request.has_any("method") and not request.has_any("weather"):
         intents.add(Intent.CROP_HEALTH)
-    if request.has_any("all_fields") and request.has_any("health", "status"):
+    if request.has_any("all_fields") and request.has_any("health", "status", "worst"):
         return {Intent.CROP_HEALTH}
-    if request.has_any("livestock") and not (request.crop_code or request.topic_codes):
+    if request.has_any("livestock") and not (request.crop_code or collect_topic_intents(request)):
         return intents & {Intent.GOVERNMENT_SCHEME} or {Intent.OUT_OF_SCOPE}
     if intents and asks_for_spray_time(request) and request.day_count:
         intents.add(Intent.SPRAY_WINDOW)
@@ -120,7 +126,11 @@ def collect_supported_intents(request: Request) -> set[Intent]:
     intents = match_attributes(request, SUPPORTING_ATTRIBUTES)
     if request.has_any("growth"):
         # "Which fertilizer increases the yield?" asks how to grow the crop.
-        intents -= {Intent.HARVEST} if request.has_any("amount") else {Intent.HARVEST, Intent.FERTILIZER_DOSE}
+        intents -= (
+            {Intent.HARVEST}
+            if request.has_any("amount")
+            else {Intent.HARVEST, Intent.FERTILIZER_DOSE}
+        )
     if request.soil_feel and request.has_any("soil"):
         intents.add(Intent.IRRIGATION)
     if request.group_code or request.banned_pesticide_code:

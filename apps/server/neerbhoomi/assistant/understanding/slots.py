@@ -49,9 +49,15 @@ COMBINED_ATTRIBUTES = {
 
 def list_attributes(sentence: Sentence) -> tuple[str, ...]:
     named = sentence.list_codes("attribute")
+    named += ("time_of_day",) if sentence.find_code("day_period") else ()
     broader = (name for name, parts in BROADER_ATTRIBUTES.items() if not parts.isdisjoint(named))
     combined = (name for name, parts in COMBINED_ATTRIBUTES.items() if parts.issubset(named))
-    return tuple(dict.fromkeys((*named, *broader, *combined)))
+    is_seed_dressing = {"control", "sowing"} <= set(named) or (
+        "seed" in named and sentence.find_code("ingredient")
+    )
+    is_seed_dressing = is_seed_dressing and {"weed", "fertilizer", "urea", "dap"}.isdisjoint(named)
+    implied = ("seed_treatment",) if is_seed_dressing else ()
+    return tuple(dict.fromkeys((*named, *broader, *implied, *combined)))
 
 
 def read_area(sentence: Sentence, bighas_per_acre: float | None) -> Request:

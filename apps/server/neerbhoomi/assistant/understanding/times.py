@@ -117,8 +117,6 @@ def read_period(sentence: Sentence, today: date, *, is_past: bool) -> Period | N
         key=lambda period: (period.day_offset < 0 and not is_past, period.day_count > 1),
         default=None,
     )
-    if period is None and not is_past and sentence.find_code("day_period"):
-        return Period(0)
     range_words = sentence.list_codes("range_word")
     if period and period.day_offset < 0 and "since" in range_words:
         return Period(period.day_offset, 1 - period.day_offset)

@@ -22,12 +22,12 @@ form:
 subsidized_item:
   kisan_credit_card: kisan card, किसान कार्ड
   micro_irrigation: drip, sprinkler, rain gun, irrigation, fawara, favvara, ड्रिप, स्प्रिंकलर, फव्वारा, टपक, சொட்டு நீர், தெளிப்பு நீர், sottu neer
-  water_source_subsidy: borewell, tubewell, well, kuan, boring, pond, pump, pipe, pipeline, pump set, diggi, talab, nalkoop, बोरिंग, नलकूप, ट्यूबवेल, तालाब, कुआँ, पाइप, கிணறு, ஆழ்துளை, குட்டை
+  water_source_subsidy: borewell, tubewell, well, kuan, boring, pond, pump, pipe, pipeline, pump set, diggi, talab, nalkoop, बोरिंग, नलकूप, ट्यूबवेल, तालाब, कुआँ, पाइप, கிணறு, ஆழ்துளை, குட்டை, bore
   machinery_subsidy: machine, equipment, implement, sprayer, harvester, reaper, plough, weeder, baler, seeder, leveller, chaff cutter, drone, seed drill, cultivator, yantra, यंत्र, मशीन, இயந்திரம், கருவி
   soil_health_card: soil
   seed_subsidy: seed, beej, बीज, விதை, vithai, vidhai
   horticulture_subsidy: horticulture, orchard, greenhouse, vegetable, bagwani, बागवानी, தோட்டக்கலை
-  crop_insurance: insure, premium, इंश्योरेंस, இன்சூரன்ஸ்
+  crop_insurance: insure, premium, इंश्योरेंस, இன்சூரன்ஸ், kaapeedu, kappeedu
   pm_kisan: instalment, installment, kist, किस्त, किश्त, தவணை, kyc, ekyc, केवाईसी, கேஒய்சி
 
 soil_feel:
@@ -59,7 +59,7 @@ symptom_hint:
   leaf_curl: curl, shrink, mud, mur, sikur, sukad, मुड़, सिकुड़, சுருண்*, சுருங்*
   leaf_drying: burn, scorch, jhulas, जल रहे, जल रही, கருக*, கருகி*
   wilting: wilting, wither, droop, murjha, मुरझा, வாடு*, வாடி*
-  plant_death: dying, sookh, sukh, सूख, காஞ்சு*
+  plant_death: dying, sookh, sukh, सूख, காஞ்சு*, suk
   leaf_holes: hole, ched, छेद, ஓட்டை
   root_rot: rot, rotten, rotting, sad, sadan, galan, gal, सड़, गल, அழுக*
   fruit_drop: drop, fall, fallen, shed, shedding, jhad, jhar, gir, झड़, உதிர்*, கொட்டு*, கொட்டி*

@@ -9,7 +9,7 @@ day:
   "-1:1": yesterday, yesterdays, last night, last evening, बीती रात, நேற்று, நேத்து, நேத்தி*, நேத்தை*, நேத்தே, நேற்றை*, nethu, netru, nethiku
   "-2:1": day before yesterday, day before, முந்தாநாள், முந்தா நாள், முந்தாநேத்து, முந்தா நேத்து, நேற்று முன்தினம், munthanaal, munthanethu, night before
   "7:7": next week, agle hafte, agle saptah, अगले हफ्ते, अगले सप्ताह, அடுத்த வாரம், adutha vaaram, adutha varam
-  "-7:8": last week, past week, last few days, recently, pichle hafte, pichhle hafte, पिछले हफ्ते, पिछले सप्ताह, पिछले दिनों, போன வாரம், கடந்த வாரம், சென்ற வாரம், pona vaaram, pona varam
+  "-7:8": last week, past week, last few days, recently, pichle hafte, pichhle hafte, पिछले हफ्ते, पिछले सप्ताह, पिछले दिनों, போன வாரம், கடந்த வாரம், சென்ற வாரம், pona vaaram, pona varam, beete hafte, बीते हफ्ते
   "-30:31": last month, past month, pichle mahine, पिछले महीने, போன மாசம், போன மாதம், கடந்த மாதம், pona masam, pona maasam
   "30:30": next month, agle mahine, अगले महीने, அடுத்த மாசம், அடுத்த மாதம்
 # These point either way, as a weekday does: forward, or back if the clause is in the past tense.
