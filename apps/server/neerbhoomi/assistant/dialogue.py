@@ -104,12 +104,10 @@ def complete_request(
     ):
         return request.merge_slots(Request(intent=Intent.SOWING_DATE, attributes=("cultivation",)))
     intent = guess_intent(sentence)
-    if request.unknown_subject and intent not in (Intent.OUT_OF_SCOPE, *PROBLEM_INTENTS):
+    if request.unclear_word and intent not in (Intent.OUT_OF_SCOPE, *PROBLEM_INTENTS):
         intent = None
-    if intent is None and language_model:
-        return request.omit_slots("unknown_subject").merge_slots(
-            Request(intent=resolve_intent(language_model, text))
-        )
+    if intent is None and language_model and (intent := resolve_intent(language_model, text)):
+        request = request.omit_slots("unknown_subject")
     return request.merge_slots(Request(intent=intent))
 
 

@@ -28,6 +28,14 @@ ASKED_ATTRIBUTES = frozenset(
 )
 # These occur in a question about anything: "how do I recharge my phone?".
 GENERAL_ATTRIBUTES = frozenset({"time", "method", "cause", "status", "location", "preparation"})
+SELF_EXPLAINING_ATTRIBUTES = (
+    *("which", "jobs", "all_fields", "medicine", "control", "variety", "spacing", "seed_rate"),
+    *("seed_treatment", "soil_moisture", "other_day", "time_of_day"),
+)
+SUBJECT_SLOTS = (
+    *("field_id", "crop_code", "problem_codes", "group_code", "negated_codes", "ingredient_code"),
+    *("banned_pesticide_code", "scheme_code", "scheme_question_codes", "topic_codes"),
+)
 RECORD_SLOTS = (
     "day_offset",
     "duration_minutes",
@@ -47,7 +55,7 @@ DETAIL_SLOTS = (
 WORDING_SLOTS = (
     *("act", "language", "is_question", "is_follow_up", "is_correction", "is_plain_yes"),
     *("is_not_done", "record_kind", "has_unread_number", "unexplained_words", "unknown_subject"),
-    *("has_unknown_name", "has_unknown_area"),
+    *("has_unknown_name", "has_unknown_area", "unclear_word"),
 )
 
 
@@ -165,7 +173,7 @@ def list_inherited_slots(request: Request, previous: Request) -> list[str]:
     if is_about_other_crop or (request.unknown_subject and not request.crop_code):
         return []
     names = []
-    if previous.intent in CULTIVATION_INTENTS and request.intent in (
+    if previous.intent in (None, *CULTIVATION_INTENTS) and request.intent in (
         *CULTIVATION_INTENTS,
         Intent.MARKET_PRICE,
     ):
@@ -270,6 +278,20 @@ def asks_for_remedy(request: Request) -> bool:
     )
 
 
+def is_unclear(request: Request, previous: Request) -> bool:
+    """Return whether a later turn asks its question in words that nothing explains.
+
+    "Then shall I postpone the harvest?" names an area, but that area's usual answer misses it.
+    """
+    can_name_place = (request.intent or previous.intent) in (Intent.MARKET_PRICE, Intent.WEATHER)
+    is_specific = (
+        request.has_any(*ASKED_ATTRIBUTES, *SELF_EXPLAINING_ATTRIBUTES)
+        or mentions_any(request, *SUBJECT_SLOTS, "day_count", "area_ha", "act", "language")
+        or request.intent is Intent.OUT_OF_SCOPE
+    )
+    return bool(request.unclear_word) and not (is_specific or can_name_place)
+
+
 def resolve_references(request: Request, state: DialogueState) -> Request:
     """Fill "that medicine", "how much?" and "no, yesterday" from the conversation."""
     if report := resolve_report(request, state):
@@ -290,6 +312,8 @@ def resolve_references(request: Request, state: DialogueState) -> Request:
         state = state.model_copy(update={"request": problem, "diagnosis": None})
     elif is_awaited and request.act is DialogueAct.AFFIRM:
         return resolve_fragment(request.select_slots("act", "is_plain_yes"), state)
+    if state.request.intent and is_unclear(request, state.request):
+        return request.select_slots("unclear_word", "is_question")
     if request.has_any("again") and state.request.intent in PRODUCT_INTENTS and not request.act:
         request = request.merge_slots(Request(attributes=("interval", *request.attributes)))
     return resolve_question(request, state) if request.intent else resolve_fragment(request, state)

@@ -112,6 +112,8 @@ class Request(StateModel):
     # Nouns that no name or attribute explains, and the one that the answer can depend on.
     unexplained_words: tuple[str, ...] = ()
     unknown_subject: str | None = None
+    # An unexplained word of any kind, in a clause that describes no plant.
+    unclear_word: str | None = None
     # An unexplained word stands beside "pest", "disease" or "scheme".
     has_unknown_name: bool = False
 

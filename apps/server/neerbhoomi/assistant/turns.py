@@ -37,6 +37,7 @@ from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.assistant.state import DialogueAct, DialogueState, Request
 from neerbhoomi.assistant.understanding.spelling import get_word_frequency
 from neerbhoomi.localization import Language
+from neerbhoomi.localization.sentences import capitalize_first
 
 ANSWER_FUNCTIONS: dict[Intent, Callable[[Context], Answer]] = {
     Intent.IRRIGATION: answer_irrigation,
@@ -64,6 +65,7 @@ FACT_ONLY_ATTRIBUTES: dict[Intent | None, tuple[str, ...]] = {
     Intent.HARVEST: ("yield",),
     Intent.CROP_HEALTH: ("pruning",),
 }
+DISTINCT_ATTRIBUTES = ("location", "cost", "deadline", "prevention", "preparation", "compatibility")
 
 
 def depends_on_crop(request: Request) -> bool:
@@ -98,6 +100,16 @@ def answer_subject(context: Context) -> Answer:
         )
         notice = None if request.variety_name or is_stray else render_unknown_word(context)
         return replace(answer, warnings=[*answer.warnings, *filter(None, [notice])])
+    return answer
+
+
+def answer_follow_up(context: Context, state: DialogueState) -> Answer:
+    """The last reply once more is no answer to a new attribute, such as "where do I get it?"."""
+    answer = answer_subject(context)
+    new_attributes = set(context.request.attributes) - set(state.request.attributes)
+    first_text = capitalize_first(next(filter(None, answer.sentences), ""))
+    if first_text in (state.last_text or "") and not new_attributes.isdisjoint(DISTINCT_ATTRIBUTES):
+        return replace(answer_unknown(context, "general.nothing_more"), request=state.request)
     return answer
 
 
@@ -176,10 +188,13 @@ def answer_request(context: Context, state: DialogueState, conversation_id: UUID
         case DialogueAct.AFFIRM | DialogueAct.DENY | DialogueAct.UNSURE | DialogueAct.THANKS:
             return answer_yes_or_no(context, state)
         case None if request.intent is None:
-            # A turn that was not understood leaves the conversation where it was.
-            return replace(
-                answer_unclear(context), request=state.request, diagnosis=state.diagnosis
-            )
+            # A turn that was not understood leaves the conversation where it was, or on its crop.
+            kept = Request(crop_code=request.crop_code) if request.crop_code else state.request
+            return replace(answer_unclear(context), request=kept, diagnosis=state.diagnosis)
         case None:
-            return answer_subject(context)
+            return (
+                answer_follow_up(context, state)
+                if request.is_follow_up
+                else answer_subject(context)
+            )
     return build_fixed_answer(context, "general.introduction")

@@ -34,6 +34,9 @@ def answer_unknown(context: Context, key: str = "general.unknown", **parameters:
 def answer_unclear(context: Context) -> Answer:
     if word := context.request.unknown_subject:
         return answer_unknown(context, "general.unknown_word", word=word)
+    if word := context.request.unclear_word:
+        question = context.translate("general.unclear_word", word=word)
+        return Answer([question], is_answered=False, is_unknown=True)
     return answer_unknown(context)
 
 

@@ -26,7 +26,7 @@ MAX_NAME_DISTANCE = 2
 # In a clause of so few words, every word matters.
 MAX_KEYWORD_COUNT = 6
 MAX_SHORT_CLAUSE_LENGTH = 3
-SUBJECT_POSTPOSITIONS = frozenset(split_words("me mein mai main ka ki ke में का की के la ku"))
+SUBJECT_POSTPOSITIONS = frozenset(split_words("me mein mai main ka ki ke में का की के la ku can"))
 SUBJECT_PREPOSITIONS = frozenset({"in", "of", "on", "for", "about"})
 VERB_ENDING_PATTERN = re.compile(
     "(ing|ed|ly|ना|ने|नी|ता|ते|ती|गा|गी|गे|ें|एं|ऊं|ूं|या|ओ|ुं|"
@@ -138,6 +138,11 @@ def find_unknown_subject(sentence: Sentence) -> str | None:
             end = index + 1 + (index + 1 in indices)
             return " ".join(sentence.written_words[index:end])
     return None
+
+
+def find_unclear_word(sentence: Sentence) -> str | None:
+    indices = [] if sentence.find_code("plant_part") else sentence.list_unexplained_indices()
+    return next((sentence.written_words[index] for index in indices), None)
 
 
 def find_variety_name(sentence: Sentence) -> str | None:
@@ -260,8 +265,11 @@ def extract_slots(
         "unexplained_words": [
             sentence.written_words[index] for index in list_unexplained_nouns(sentence)
         ],
+        "unclear_word": find_unclear_word(sentence),
         "unknown_subject": find_unknown_subject(sentence),
-        "has_unknown_name": bool(find_word_beside(sentence, "pest", "disease", "attack", "scheme")),
+        "has_unknown_name": bool(
+            find_word_beside(sentence, "pest", "disease", "attack", "control", "scheme")
+        ),
         "has_unread_number": has_unread_number(sentence, today),
     }
     return Request.model_validate(slots).merge_slots(read_area(sentence, bighas_per_acre))

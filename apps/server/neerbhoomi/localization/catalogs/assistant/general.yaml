@@ -50,6 +50,14 @@ unknown_word:
   en: I have nothing on “{word}”.
   hi: “{word}” की जानकारी मेरे पास नहीं है।
   ta: “{word}” பற்றி என்னிடம் தகவல் இல்லை.
+unclear_word:
+  en: I did not follow “{word}”. Could you ask that in other words?
+  hi: “{word}” मेरी समझ में नहीं आया। दूसरे शब्दों में पूछेंगे?
+  ta: “{word}” என்பது புரியவில்லை. வேறு வார்த்தைகளில் கேட்கிறீர்களா?
+nothing_more:
+  en: I know no more about that than I have said.
+  hi: इस बारे में इससे ज़्यादा मुझे नहीं पता।
+  ta: அது பற்றி இதற்கு மேல் எனக்குத் தெரியாது.
 unknown_area:
   en: That land unit differs from place to place, so this is by the acre.
   hi: ज़मीन का यह नाप हर जगह अलग होता है, इसलिए एकड़ का हिसाब बता रही हूँ।
