@@ -7,7 +7,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import bindparam, func, select, update
-from sqlalchemy.orm import defer, joinedload
+from sqlalchemy.orm import defer
 
 from neerbhoomi.accounts.models import User, UserSession
 from neerbhoomi.alerts.models import Alert, AlertTopic
@@ -75,10 +75,8 @@ def load_subjects(topic: AlertTopic, alert_ids: Sequence[UUID]) -> list[AlertSub
         .order_by(Field.created_at, Field.name)
     )
     if topic is AlertTopic.WEATHER:
-        # The boundary and the zones are most of a field's bytes, and a warning needs neither.
-        query = query.options(
-            defer(Field.boundary), joinedload(Field.active_season).defer(Season.zones)
-        )
+        # A warning needs no boundary. Its crop calendar reads the season's zones.
+        query = query.options(defer(Field.boundary))
     return [
         AlertSubject(row.Field, row.date, row.language, row.push_token, row.id)
         for row in db.session.execute(query)

@@ -5,7 +5,6 @@ from datetime import date, datetime, timedelta
 
 from sqlalchemy import ARRAY, Text, any_, case, cast, literal, true, tuple_
 from sqlalchemy.dialects.postgresql import distinct_on
-from sqlalchemy.orm import defer
 
 from neerbhoomi.agronomy.crops import CROPS
 from neerbhoomi.agronomy.growth import MIN_DORMANCY_LATITUDE_DEG
@@ -78,7 +77,6 @@ def group_calendar_keys(recipients: Recipients, day: date) -> dict[TemperatureLi
     rows = db.session.execute(
         recipients.with_only_columns(CALENDAR_KEY, Season)
         .ext(distinct_on(CALENDAR_KEY))
-        .options(defer(Season.zones))
     )
     keys_by_limits = defaultdict(list)
     for key, season in rows:

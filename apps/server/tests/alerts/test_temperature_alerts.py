@@ -1,8 +1,10 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import event
 
 from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi_dev.builders import create_field, seed_weather
 
 FROST = {"t_min_c": 1}
@@ -108,3 +110,15 @@ def test_heat_forecast_at_night_is_announced_in_the_morning(seed_field, run_aler
     seed_field({1: HEAT})
 
     assert [len(run_alert_job(hours=hours)) for hours in (0, 4.5)] == [0, 1]
+
+
+def test_seasons_are_not_read_one_by_one(seed_field, run_alert_job):
+    seed_field({1: FROST})
+    db.session.commit()
+    db.session.expunge_all()
+    statements = []
+    event.listen(db.engine, "before_cursor_execute", lambda *values: statements.append(values[2]))
+
+    run_alert_job()
+
+    assert [statement for statement in statements if "WHERE seasons.id = " in statement] == []
