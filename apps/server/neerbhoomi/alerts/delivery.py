@@ -16,7 +16,7 @@ from neerbhoomi.alerts.subjects import AlertSubject, Notification
 from neerbhoomi.alerts.subscribers import build_subscriber_condition
 from neerbhoomi.alerts.weather_wording import render_weather_alerts
 from neerbhoomi.alerts.wording import render_watering_reminders
-from neerbhoomi.fields.models import Field, Season
+from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.leases import lease_due_rows

@@ -75,8 +75,7 @@ def insert_severe_weather_alerts(recipients: Recipients, day: date, send_at: dat
 def group_calendar_keys(recipients: Recipients, day: date) -> dict[TemperatureLimits, list[str]]:
     """Return the CALENDAR_KEY of each of recipients' growing crops, by its limits on day."""
     rows = db.session.execute(
-        recipients.with_only_columns(CALENDAR_KEY, Season)
-        .ext(distinct_on(CALENDAR_KEY))
+        recipients.with_only_columns(CALENDAR_KEY, Season).ext(distinct_on(CALENDAR_KEY))
     )
     keys_by_limits = defaultdict(list)
     for key, season in rows:

@@ -20,6 +20,13 @@ def correct_rain(field: Field, day: date, rain_mm: float) -> None:
     )
 
 
+def copy_rain(field: Field, day: date, rain_mm: float, previous_rain_mm: float | None) -> None:
+    """Store a neighbour's rain_mm, unless field has an entry other than previous_rain_mm."""
+    stored = db.session.get(RainCorrection, (field.id, day), with_for_update=True)
+    if stored is None or stored.rain_mm == previous_rain_mm:
+        correct_rain(field, day, rain_mm)
+
+
 def restore_modelled_rain(field: Field, day: date) -> None:
     db.session.execute(delete(RainCorrection).filter_by(field_id=field.id, date=day))
 

@@ -129,6 +129,25 @@ def test_second_rain_correction_replaces_the_first(client, field):
     assert client.get(url).json["items"] == [{"date": TODAY, "rainMm": 25}]
 
 
+@pytest.mark.parametrize(
+    ("stored_mm", "previous_mm", "expected_mm"),
+    [
+        pytest.param(None, None, 25, id="no entry"),
+        pytest.param(10, None, 10, id="own entry"),
+        pytest.param(10, 40, 10, id="own entry, corrected copy"),
+        pytest.param(40, 40, 25, id="earlier copy"),
+    ],
+)
+def test_copied_rain_keeps_the_fields_own_entry(client, field, stored_mm, previous_mm, expected_mm):
+    url = f"/fields/{field.id}/rain-corrections"
+    if stored_mm:
+        client.put(f"{url}/{TODAY}", json={"rainMm": stored_mm})
+
+    client.put(f"{url}/{TODAY}", json={"rainMm": 25, "isCopy": True, "previousRainMm": previous_mm})
+
+    assert client.get(url).json["items"] == [{"date": TODAY, "rainMm": expected_mm}]
+
+
 def test_deleted_rain_correction_restores_the_model(client, field, get_plan):
     seed_weather(field)
     url = f"/fields/{field.id}/rain-corrections/{TODAY}"

@@ -68,7 +68,10 @@ def list_rain_corrections(field: Field) -> RainCorrectionList:
 
 @router.route("PUT", "/fields/{fieldId}/rain-corrections/{date}", 204)
 def save_rain_correction(field: Field, path: LogDatePath, body: RainCorrectionUpdate) -> None:
-    rain_corrections.correct_rain(field, path.date, body.rain_mm)
+    if body.is_copy:
+        rain_corrections.copy_rain(field, path.date, body.rain_mm, body.previous_rain_mm)
+    else:
+        rain_corrections.correct_rain(field, path.date, body.rain_mm)
     db.session.commit()
 
 

@@ -89,7 +89,11 @@ class IrrigationEventPath(CamelModel):
 
 
 class RainCorrectionUpdate(CamelModel):
+    """With isCopy, a stored entry is kept unless it equals previousRainMm, an earlier copy."""
+
     rain_mm: Annotated[float, Field(ge=0, le=MAX_RAIN_MM)]
+    is_copy: bool = False
+    previous_rain_mm: Annotated[float, Field(ge=0, le=MAX_RAIN_MM)] | None = None
 
 
 class RainCorrectionResponse(CamelModel):

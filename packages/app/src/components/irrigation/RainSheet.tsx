@@ -29,8 +29,13 @@ export function RainSheet({ rain, onSave, ...sheetProps }: RainSheetProps) {
   const { t } = useTranslation(["irrigation", "seasons"]);
   const { formatDate, formatMm } = useFormatters();
   const { field, isOpen, onClose } = sheetProps;
-  // A correction of a stored entry leaves the neighbours' own entries alone, unless asked.
+  // A correction of a stored entry is copied to the neighbours only on request.
   const neighbourRain = useNeighbourRain(field, !sheetProps.onDelete);
+  const corrections = useApiQuery(
+    "GET /fields/{fieldId}/rain-corrections",
+    { path: { fieldId: field.id } },
+    { enabled: isOpen && field.isOnServer, fallbackData: EMPTY_PAGE },
+  );
   const form = useSheetForm({
     isOpen,
     onClose,
@@ -42,14 +47,9 @@ export function RainSheet({ rain, onSave, ...sheetProps }: RainSheetProps) {
     onSubmit: ({ date, rainMm }) => {
       const savedRain = { date, rainMm: Number(parseNumber(rainMm)) };
       onSave(savedRain);
-      neighbourRain.copyRain(savedRain);
+      neighbourRain.copyRain(savedRain, corrections.data?.items.find((item) => item.date === date)?.rainMm);
     },
   });
-  const corrections = useApiQuery(
-    "GET /fields/{fieldId}/rain-corrections",
-    { path: { fieldId: field.id } },
-    { enabled: isOpen && field.isOnServer, fallbackData: EMPTY_PAGE },
-  );
   const isOwnDate = rain.rainMm !== undefined && rain.date === form.values.date;
   const replacedRain = corrections.data?.items.find(({ date }) => date === form.values.date);
   const setRainMm = form.handleChange("rainMm");

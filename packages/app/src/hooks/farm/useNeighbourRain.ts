@@ -9,8 +9,8 @@ export interface NeighbourRain {
   neighbours: Field[];
   isShared: boolean;
   setIsShared: (isShared: boolean) => void;
-  /** Does nothing unless `isShared`. */
-  copyRain: (rain: Rain) => void;
+  /** Does nothing unless `isShared`. Replaces only entries that equal `previousRainMm`. */
+  copyRain: (rain: Rain, previousRainMm?: number) => void;
 }
 
 /** Lets a rain correction of `field` cover the fields around it. */
@@ -20,11 +20,11 @@ export function useNeighbourRain(field: Field, isSharedByDefault: boolean): Neig
   const [choice, setIsShared] = useState<boolean>();
   const isShared = choice ?? isSharedByDefault;
 
-  function copyRain({ date, rainMm }: Rain): void {
+  function copyRain({ date, rainMm }: Rain, previousRainMm?: number): void {
     for (const { id } of isShared ? neighbours : [])
       queue.enqueue("PUT /fields/{fieldId}/rain-corrections/{date}", {
         path: { fieldId: id, date },
-        body: { rainMm },
+        body: { rainMm, isCopy: true, previousRainMm },
       });
   }
 

@@ -107,8 +107,11 @@ export const irrigationWrites = {
     "PUT /fields/{fieldId}/rain-corrections/{date}": {
       getRecordKey: ({ path }) => ["fields", path.fieldId, "rain", path.date],
       updates: {
-        "GET /fields/{fieldId}/rain-corrections": (page, { path: { date }, body }) =>
-          appendItem(removeItems(page, { date }), { date, ...body }),
+        "GET /fields/{fieldId}/rain-corrections": (page, { path: { date }, body }) => {
+          const stored = page.items.find((item) => item.date === date);
+          if (body.isCopy && stored && stored.rainMm !== body.previousRainMm) return page;
+          return appendItem(removeItems(page, { date }), { date, rainMm: body.rainMm });
+        },
         "GET /fields/{fieldId}/irrigation": (plan, { path }) =>
           findRainQuestion(plan, path.date) ? removeQuestion(plan) : plan,
       },
