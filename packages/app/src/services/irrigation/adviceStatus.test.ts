@@ -30,7 +30,7 @@ function buildRain(rainMm: number) {
 
 function getStatus(items, { today = TODAY, ...advice } = {}) {
   const question = { kind: "rain", date: "2027-01-08", rainMm: 30 };
-  const plan = { advice: { days: [DUE_DAY], followedDays: [], question, ...advice } };
+  const plan = { advice: { days: [DUE_DAY], followedDays: [], question, ...advice }, delivery: { netMmPerUnit: 15 } };
   return selectAdviceStatus(items, { fieldId: "field", today, plan, dataUpdatedAt: 100 });
 }
 
@@ -100,4 +100,18 @@ test.each([
   expect(getStatus(items, { today, days: RUN_DAYS, followedDays: RUN_DAYS.slice(1) })).toBe(
     expected,
   );
+});
+
+test("the advised amount counts as followed although it is rounded", () => {
+  const day = { ...DUE_DAY, watering: { netMm: 33.8, amount: 2.5 } };
+  const advice = { today: DAY_2, days: [day], followedDays: RUN_DAYS.slice(1) };
+
+  expect(getStatus([buildWatering(TODAY, { mm: 37.5 })], advice)).toBe("followed");
+});
+
+test("one routine counts as followed on its third day", () => {
+  const routine = buildWatering(TODAY, { durationMinutes: 480, isRoutine: true });
+  const advice = { today: DAY_3, days: RUN_DAYS, followedDays: RUN_DAYS.slice(1) };
+
+  expect(getStatus([routine], advice)).toBe("followed");
 });

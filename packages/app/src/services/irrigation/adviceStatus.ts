@@ -1,3 +1,4 @@
+import { countDaysBetween } from "../calendarDates";
 import { concernsField, listItemsSince } from "../queue/pendingChanges";
 import { getMethod, hasRoute, type QueueItem } from "../queue/queuedRequests";
 import type { AdviceContext, AdviceStatus } from "../queue/writeDeclaration";
@@ -8,6 +9,7 @@ import type { Advice, AdviceDay, Watering } from "./types";
 const STATUS_PRECEDENCE = ["invalid", "watered", "outdated"] as const;
 /** A watering this close to the advised amount hardly changes the next day's advice. */
 const AMOUNT_TOLERANCE = 0.1;
+const ROUTINE_DAY_COUNT = 7;
 
 interface AdviceStatusOptions {
   fieldId: string;
@@ -34,23 +36,39 @@ export function listFollowedDays({ days, followedDays }: Advice): AdviceDay[] {
   return days.map((day) => followedDays.find(({ date }) => date === day.date) ?? day);
 }
 
-function isAsAdvised({ date, durationMinutes, mm }: Watering, day: AdviceDay): boolean {
+function isAsAdvised(
+  { durationMinutes, mm }: Watering,
+  { watering }: AdviceDay,
+  delivery: Delivery,
+): boolean {
   const [logged, advised] = durationMinutes
-    ? [durationMinutes, day.watering?.dailyMinutes]
-    : [mm, day.watering?.netMm];
-  if (date !== day.date || !logged || !advised) return false;
+    ? [durationMinutes, watering?.dailyMinutes]
+    : [mm, watering && watering.amount * delivery.netMmPerUnit];
+  if (!logged || !advised) return false;
   return Math.abs(logged / advised - 1) <= AMOUNT_TOLERANCE;
 }
 
-function followsAdvice(items: QueueItem[], advice: Advice, today: string): boolean {
-  const waterings = items.filter((item) =>
-    hasRoute(item, "POST /fields/{fieldId}/irrigation-events"),
-  );
-  const dueDays = listFollowedDays(advice).filter(({ date, watering }) => date < today && watering);
+/** As on the server, a routine repeats for a week or until a later routine starts. */
+function listWateringsOn(waterings: Watering[], date: string): Watering[] {
+  const routines = waterings
+    .filter((item) => item.isRoutine && item.date <= date)
+    .filter((item) => countDaysBetween(item.date, date) < ROUTINE_DAY_COUNT)
+    .sort((first, second) => first.date.localeCompare(second.date));
+  return [...waterings.filter((item) => !item.isRoutine && item.date === date), ...routines.slice(-1)];
+}
+
+function followsAdvice(items: QueueItem[], advice: Advice, delivery: Delivery, today: string): boolean {
+  const waterings = items
+    .filter((item) => hasRoute(item, "POST /fields/{fieldId}/irrigation-events"))
+    .map(({ body }) => body);
+  const pastDays = listFollowedDays(advice).filter(({ date }) => date < today);
   return (
     advice.followedDays.some(({ date }) => date === today) &&
-    waterings.length === dueDays.length &&
-    dueDays.every((day) => waterings.some(({ body }) => isAsAdvised(body, day)))
+    waterings.every(({ date }) => pastDays.some((day) => day.date === date)) &&
+    pastDays.every((day) => {
+      const [watering, ...others] = listWateringsOn(waterings, day.date);
+      return watering ? others.length === 0 && isAsAdvised(watering, day, delivery) : !day.watering;
+    })
   );
 }
 
@@ -77,5 +95,5 @@ export function selectAdviceStatus(
   });
   const status = STATUS_PRECEDENCE.find((candidate) => statuses.includes(candidate)) ?? "current";
   if (status !== "watered" || statuses.includes("outdated") || !plan?.advice) return status;
-  return followsAdvice(netItems, plan.advice, today) ? "followed" : status;
+  return followsAdvice(netItems, plan.advice, plan.delivery, today) ? "followed" : status;
 }
