@@ -61,7 +61,11 @@ def find_water_limit(state: FieldState) -> WaterLimit | None:
     watering_count, start_date = state.season.watering_limit, state.season.watering_limit_date
     if watering_count is None or start_date is None or not can_limit_water(state):
         return None
-    return WaterLimit(watering_count, start_date)
+    # The balance of a sown crop lacks the watering that prepared its seedbed.
+    sowing_date = state.season.sowing_date
+    earlier_dates = (item.date for item in state.log.waterings if item.date < sowing_date)
+    remaining_count = WaterLimit(watering_count, start_date).count_remaining(earlier_dates)
+    return WaterLimit(remaining_count, max(start_date, sowing_date))
 
 
 def build_scheduler(state: FieldState) -> Scheduler:

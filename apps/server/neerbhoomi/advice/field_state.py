@@ -28,7 +28,7 @@ MAX_HISTORY = timedelta(days=MAX_DURATION_DAYS)
 # The weather that decides how moist an unwatered field is at sowing. For a winter crop it has to
 # reach back into the monsoon.
 FALLOW_HISTORY = timedelta(days=60)
-# The first dose of fertilizer goes in while the land is prepared.
+# The first watering and the first dose of fertilizer go in while the land is prepared.
 PREPARATION_HISTORY = timedelta(days=15)
 
 
@@ -85,7 +85,7 @@ def load_unscheduled_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:
         return {}
     first_date = min(map(compute_first_date, fields))
     weather = load_weather_by_field(fields, first_date)
-    logs = load_water_logs(fields, first_date)
+    logs = load_water_logs(fields, first_date - PREPARATION_HISTORY)
     scenes = load_scene_histories([field.active_season.id for field in fields])
     sensors = load_sensor_histories(fields)
     checks = load_field_checks([field.id for field in fields], first_date)

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -76,6 +77,16 @@ def test_count_stated_after_the_second_day_of_a_watering_is_kept(field, save_opt
     seed_watering(field, 1)
     seed_watering(field, 0)
     save_options(field, remainingWateringCount=1)
+
+    assert get_plan(field)["options"]["remainingWateringCount"] == 1
+
+
+def test_pre_sowing_watering_still_counts_after_sowing(user, save_options, get_plan, time_machine):
+    field = create_field(user, days_since_sowing=-3, days_since_creation=0)
+    save_options(field, remainingWateringCount=2)
+    seed_watering(field, 0)
+
+    time_machine.shift(timedelta(days=4))
 
     assert get_plan(field)["options"]["remainingWateringCount"] == 1
 

@@ -56,7 +56,9 @@ class WaterOptionsResponse(CamelModel):
             for pruning in calendar.crop.prunings
         }
         paddy_method = state.season.paddy_method or PaddyMethod.FLOODED
-        watering_dates = (watering.date for watering in state.log.waterings)
+        watering_dates = (
+            item.date for item in state.log.waterings if item.date >= calendar.sowing_date
+        )
         return cls(
             is_soil_shallow=calendar.is_soil_shallow,
             paddy_method=paddy_method if can_pond_water(state.field, calendar.crop) else None,
