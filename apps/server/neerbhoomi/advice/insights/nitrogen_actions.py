@@ -3,8 +3,6 @@
 from datetime import date, timedelta
 
 from neerbhoomi.advice.fertilizer_doses import (
-    LEACHING_DAY_COUNT,
-    MIN_LEACHING_RAIN_MM,
     find_leaching_date,
     find_next_dose,
     list_field_applications,
@@ -14,8 +12,6 @@ from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.insights.findings import Action, ActionKind, Amount
 from neerbhoomi.field_operations.models import OperationKind
 from neerbhoomi.knowledge_base.fertilizer_products import FERTILIZERS
-
-__all__ = ["LEACHING_DAY_COUNT", "MIN_LEACHING_RAIN_MM", "list_nitrogen_actions"]
 
 # About 25 kg an acre. A correction never exceeds a scheduled dose either.
 MAX_UREA_KG_PER_HECTARE = 60

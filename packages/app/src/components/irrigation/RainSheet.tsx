@@ -47,7 +47,10 @@ export function RainSheet({ rain, onSave, ...sheetProps }: RainSheetProps) {
     onSubmit: ({ date, rainMm }) => {
       const savedRain = { date, rainMm: Number(parseNumber(rainMm)) };
       onSave(savedRain);
-      neighbourRain.copyRain(savedRain, corrections.data?.items.find((item) => item.date === date)?.rainMm);
+      neighbourRain.copyRain(
+        savedRain,
+        corrections.data?.items.find((item) => item.date === date)?.rainMm,
+      );
     },
   });
   const isOwnDate = rain.rainMm !== undefined && rain.date === form.values.date;

@@ -30,7 +30,10 @@ function buildRain(rainMm: number) {
 
 function getStatus(items, { today = TODAY, ...advice } = {}) {
   const question = { kind: "rain", date: "2027-01-08", rainMm: 30 };
-  const plan = { advice: { days: [DUE_DAY], followedDays: [], question, ...advice }, delivery: { netMmPerUnit: 15 } };
+  const plan = {
+    advice: { days: [DUE_DAY], followedDays: [], question, ...advice },
+    delivery: { netMmPerUnit: 15 },
+  };
   return selectAdviceStatus(items, { fieldId: "field", today, plan, dataUpdatedAt: 100 });
 }
 

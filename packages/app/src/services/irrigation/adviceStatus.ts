@@ -54,10 +54,18 @@ function listWateringsOn(waterings: Watering[], date: string): Watering[] {
     .filter((item) => item.isRoutine && item.date <= date)
     .filter((item) => countDaysBetween(item.date, date) < ROUTINE_DAY_COUNT)
     .sort((first, second) => first.date.localeCompare(second.date));
-  return [...waterings.filter((item) => !item.isRoutine && item.date === date), ...routines.slice(-1)];
+  return [
+    ...waterings.filter((item) => !item.isRoutine && item.date === date),
+    ...routines.slice(-1),
+  ];
 }
 
-function followsAdvice(items: QueueItem[], advice: Advice, delivery: Delivery, today: string): boolean {
+function followsAdvice(
+  items: QueueItem[],
+  advice: Advice,
+  delivery: Delivery,
+  today: string,
+): boolean {
   const waterings = items
     .filter((item) => hasRoute(item, "POST /fields/{fieldId}/irrigation-events"))
     .map(({ body }) => body);

@@ -45,3 +45,22 @@ test("a queued answer removes the plan's rain question", () => {
 
   expect(advice.question).toBeNull();
 });
+
+test.each([
+  [undefined, 10],
+  [10, 25],
+])(
+  "a queued copy of rain with previousRainMm %s leaves an entry of 10 mm at %s",
+  (previousRainMm, expected) => {
+    const date = "2027-01-08";
+    const copy = buildItem("PUT /fields/{fieldId}/rain-corrections/{date}", {
+      path: { date },
+      body: { rainMm: 25, isCopy: true, previousRainMm },
+    });
+    const queryKey = ["GET /fields/{fieldId}/rain-corrections", { path: { fieldId: "field" } }];
+
+    const { items } = applyPendingChanges([copy], queryKey, { items: [{ date, rainMm: 10 }] }, 0);
+
+    expect(items).toEqual([{ date, rainMm: expected }]);
+  },
+);
