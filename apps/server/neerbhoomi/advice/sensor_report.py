@@ -65,7 +65,7 @@ def build_sensor_report(
         full_moisture_pct=get_full_moisture_pct(plan),
         readings=list_hourly_readings(state.field, state.now - RECENT_PERIOD),
         days=list_measured_days(state.field, first_date),
-        water_inputs=list_water_inputs(state),
+        water_inputs=[item for item in list_water_inputs(state) if item.date >= first_date],
         set_aside=count_recent_exclusions(sensor, state.today),
         unexplained_jump=find_sensor_jump(state),
     )

@@ -85,7 +85,7 @@ def fill_account(user, client):
     field = create_field(user)
     today = field.get_local_date()
     seed_weather(field)
-    seed_setup(field, **TUBE_WELL)
+    seed_setup(field, **TUBE_WELL, canal_weekdays=[1])
     seed_watering(field, days_ago=5)
     seed_scenes(field, [Pass(2)])
     seed_sensor(field, {2: 25, 1: 24})

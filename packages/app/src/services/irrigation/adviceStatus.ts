@@ -3,7 +3,7 @@ import { concernsField, listItemsSince } from "../queue/pendingChanges";
 import { getMethod, hasRoute, type QueueItem } from "../queue/queuedRequests";
 import type { AdviceContext, AdviceStatus } from "../queue/writeDeclaration";
 import { getDeclaration, getRecordKey, isForRecord } from "../queue/writes";
-import type { Advice, AdviceDay, Watering } from "./types";
+import type { Advice, AdviceDay, Delivery, Watering } from "./types";
 
 /** Of several changes, the one whose status comes first here decides. */
 const STATUS_PRECEDENCE = ["invalid", "watered", "outdated"] as const;
