@@ -5,6 +5,7 @@ from tests.access.operations import DOCUMENT
 
 SCHEMA_NAMES = {
     "audio:played": "CallSentencePlayed",
+    "audio:silence": "CallSilence",
     "call:start": "CallStart",
     "chat:text": "ChatText",
 }

@@ -42,9 +42,9 @@ pest:
   - p(oo|u)chi(?! (koli|marun)), pulu, asuvini, noi$
 body:
   - hands?$, arms?$, legs?$, foot$, feet$, finger(?! millet), thumb, toes?$, ankle, knee, head$, face$, skin, body, chest$, stomach, throat, mouth, lips?$, tongue, neck$(?! blast), back$, nose$, clothes, shirt, thigh, hip$, spine, shin$, wrist, shoulder
-  - हाथ, पैर, पांव, टांग, उंगल, अंगुल, अंगूठ, सिर$, सर (में|पर|पे)$, माथ[ाे], चेहर, चमड़ी, त्वचा, शरीर, बदन, देह$, छाती, सीन[ाे], पेट$, गल[ाे]$, मुंह, मुह$, होंठ, जीभ, गर्दन, पीठ, कमर$, नाक$, कपड़, जांघ, बांह, बाजू, कान$, गोड़$, कंध
+  - हाथ, पैर, पांव, टांग, उंगल, अंगुल, अंगूठ, सिर$, सर (में|पर|पे)$, माथ[ाे], चेहर, चमड़ी, त्वचा, शरीर, बदन, देह$, छाती, सीन[ाे], पेट$, गल[ाे]$, मुंह, मुह$, होंठ, जीभ, गर्दन, पीठ(?! (पतंग|कीट|कीड|शलभ)), कमर$, नाक$, कपड़, जांघ, बांह, बाजू, कान$, गोड़$, कंध
   - hath, pair, pao?n?v$, tang$, ungl, sir$(?= (me|par|pe|se|dard|fat|ghum)$), sar (me|par|pe)$, ch?ehr[ae], chamdi, shar(i|ee)r, badan, chati, s(ee|i)n[ae]$, pet$, gal[ae]$, mun?h$, mooh, hon?th, j(ee|i)bh, gardan, p(ee|i)th$, kamar, kapd, kanth[ae]$
-  - கை(ய|ல|கா|வி|$), கால(்|ு|ுல|்ல|ில்|ில)$, விரல, தல(ை|$), முக(ம்|த்), மூஞ்சி, தோல், உடம்ப, ஒடம்ப, உடல, நெஞ்ச, வயிற, வயித்த, வயிறு, தொண்ட, வாய(்|ில|ில்|்ல|ிலிருந்து)$, உதடு, நாக்கு, கழுத்த, முதுக, இடுப்ப, மூக்கு, தொடை, சேலை, சட்டை, துணி
+  - கை(ய|ல|கா|வி|$), கால(்|ு|ுல|்ல|ில்|ில)$, விரல, தல(ை|$), முக(ம்|த்), மூஞ்சி, தோல், உடம்ப, ஒடம்ப, உடல, நெஞ்ச, வயிற, வயித்த, வயிறு, தொண்ட, வாய(்|ில|ில்|்ல|ிலிருந்து)$, உதடு, நாக்கு, கழுத்த, முதுக(?!* (அந்து|பூச்சி|புழு)), இடுப்ப, மூக்கு, தொடை, சேலை, சட்டை, துணி
   - kai(y|l|$), kal(u|ula|il|\sla)$, viral, thala, mugam, mugath, m(oo|u)nji, [uo]damb, nenj, vay[ia](r|th), thonda, va[yi]+la, kaluth, muthug, idup, m(oo|u)ku, [uo]thadu
 eye:
   - eyes?$, eyelid, eyesight, both ice$, my ice$, (cant|cannot) see$, (his|her|sons?) ice$, specs$, (his|her|my) glasses, in my i$
