@@ -3,8 +3,9 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from neerbhoomi.assistant.record_references import resolve_report
 from neerbhoomi.assistant.replies import Intent
-from neerbhoomi.assistant.state import DialogueAct, DialogueState, Record, RecordKind, Request
+from neerbhoomi.assistant.state import DialogueAct, DialogueState, Request
 from neerbhoomi.fields.models import Field
 
 PROBLEM_INTENTS = (Intent.PEST_CONTROL, Intent.SYMPTOM_DIAGNOSIS)
@@ -23,7 +24,16 @@ ASKED_ATTRIBUTES = frozenset(
         *("amount", "time", "method", "preparation", "prevention", "symptoms", "cause", "benefit"),
         *("location", "eligibility", "application", "documents", "contact", "status", "claim"),
         *("deadline", "season_total", "per_plant", "outlook", "traits", "duration", "zone"),
-        *("last_watering", "irrigation_end", "schedule", "first", "next", "change", "age"),
+        *(
+            "last_watering",
+            "irrigation_end",
+            "schedule",
+            "first",
+            "next",
+            "change",
+            "age",
+            "soil_moisture",
+        ),
     }
 )
 # These occur in a question about anything: "how do I recharge my phone?".
@@ -36,15 +46,6 @@ SUBJECT_SLOTS = (
     *("field_id", "crop_code", "problem_codes", "group_code", "negated_codes", "ingredient_code"),
     *("banned_pesticide_code", "scheme_code", "scheme_question_codes", "topic_codes"),
 )
-RECORD_SLOTS = (
-    "day_offset",
-    "duration_minutes",
-    "depth_mm",
-    "soil_feel",
-    "rain_size",
-    "weight_kg",
-    "bag_count",
-)
 DETAIL_SLOTS = (
     *("day_offset", "duration_minutes", "depth_mm", "weight_kg", "bag_count"),
     *("field_id", "crop_code", "state_name", "season_code", "month", "span_days", "area_ha"),
@@ -54,58 +55,24 @@ DETAIL_SLOTS = (
 # These describe one clause's wording, so a later turn never inherits them.
 WORDING_SLOTS = (
     *("act", "language", "is_question", "is_follow_up", "is_correction", "is_plain_yes"),
-    *("is_not_done", "record_kind", "has_unread_number", "unexplained_words", "unknown_subject"),
+    *(
+        "is_done",
+        "is_not_done",
+        "record_kind",
+        "has_unread_number",
+        "unexplained_words",
+        "unknown_subject",
+    ),
     *("has_unknown_name", "has_unknown_area", "unclear_word"),
 )
-
-
-def mentions_any(request: Request, *slot_names: str) -> bool:
-    return request.select_slots(*slot_names) != Request()
-
-
-def assign_bare_number(request: Request, record: Record) -> Request:
-    """Read "make it two and a half" as hours, if record has hours."""
-    if not (request.bare_number and record.duration_minutes):
-        return request
-    duration = Request(duration_minutes=60 * request.bare_number)
-    return request.omit_slots("has_unread_number").merge_slots(duration)
-
-
-def resolve_report(request: Request, state: DialogueState) -> Request | None:
-    """Return the report that request completes or corrects, as "no, yesterday" does."""
-    if request.act is DialogueAct.UNDO or request.is_question:
-        return None
-    is_after_record = state.request.act is DialogueAct.REPORT and request.is_correction
-    record = state.pending_change.new if state.pending_change else None
-    record = record or (state.last_record if is_after_record else None)
-    if (
-        record
-        and request.is_correction
-        and not mentions_any(request, *RECORD_SLOTS, "field_id", "crop_code")
-    ):
-        request = assign_bare_number(request, record)
-    is_elliptical = request.intent is None or request.record_kind or request.soil_feel
-    if not (
-        is_elliptical
-        and mentions_any(
-            request, *RECORD_SLOTS, "field_id", "crop_code", "ingredient_code", "has_unread_number"
-        )
-    ):
-        return None
-    report = request.merge_slots(Request(act=DialogueAct.REPORT))
-    if state.incomplete_report:
-        return state.incomplete_report.omit_slots("has_unread_number").merge_slots(report)
-    if state.awaits_watering_date and request.day_count and request.act is not DialogueAct.REPORT:
-        return report.merge_slots(Request(record_kind=RecordKind.WATERING))
-    if record is None or request.record_kind not in (None, record.kind):
-        return None
-    return report.merge_slots(Request(record_kind=record.kind, is_correction=True))
 
 
 def refers_to_product(request: Request, previous: Request) -> bool:
     """Return whether request asks more about the last product: "in how much water?"."""
     names_subject = request.problem_codes or request.group_code or request.symptom_codes
-    if previous.intent not in PRODUCT_INTENTS or names_subject:
+    if previous.intent not in PRODUCT_INTENTS or (
+        names_subject and not request.has_any("compatibility")
+    ):
         return False
     is_pesticide = previous.intent is not Intent.FERTILIZER_DOSE
     match request.intent:
@@ -165,6 +132,7 @@ def build_product_follow_up(previous: Request, request: Request) -> Request:
         attributes = ("cost",)
     elif request.intent is Intent.IRRIGATION and not request.has_any("order"):
         attributes = ("mixing",)
+    request = request.omit_slots("problem_codes", "group_code", "symptom_codes")
     return build_follow_up(previous, request.merge_slots(Request(attributes=attributes)))
 
 
@@ -245,7 +213,7 @@ def resolve_fragment(request: Request, state: DialogueState) -> Request:
     previous = state.request.omit_slots(*WORDING_SLOTS)
     names_place = request.place_names and previous.intent in (Intent.MARKET_PRICE, Intent.WEATHER)
     is_reaction = request.act in (DialogueAct.WHY, DialogueAct.REPEAT, DialogueAct.MORE)
-    has_details = mentions_any(request, *DETAIL_SLOTS) and not (
+    has_details = request.has_any_slot(*DETAIL_SLOTS) and not (
         is_reaction and not request.has_any("amount", "interval")
     )
     if request.language or (request.act and not has_details):
@@ -263,7 +231,7 @@ def resolve_fragment(request: Request, state: DialogueState) -> Request:
         return request.merge_slots(Request(intent=Intent.CROP_HEALTH))
     if previous.intent is Intent.SPRAY_WINDOW and request.has_any("amount", *PRODUCT_ATTRIBUTES):
         previous = (state.problem_request or previous).omit_slots(*WORDING_SLOTS)
-    is_anchored = names_place or mentions_any(request, "crop_code", "field_id", "area_ha")
+    is_anchored = names_place or request.has_any_slot("crop_code", "field_id", "area_ha")
     is_specific = not (ASKED_ATTRIBUTES - GENERAL_ATTRIBUTES).isdisjoint(request.attributes)
     is_new_subject = request.unknown_subject and not (is_anchored or is_specific)
     if previous.intent in (None, Intent.OUT_OF_SCOPE) or is_new_subject:
@@ -274,7 +242,14 @@ def resolve_fragment(request: Request, state: DialogueState) -> Request:
 def asks_for_remedy(request: Request) -> bool:
     names_subject = request.problem_codes or request.symptom_codes or request.group_code
     return not names_subject and request.has_any(
-        "medicine", "spray", "control", "amount", "jobs", "fertilizer", *PRODUCT_ATTRIBUTES
+        "medicine",
+        "spray",
+        "control",
+        "amount",
+        "jobs",
+        "next_step",
+        "fertilizer",
+        *PRODUCT_ATTRIBUTES,
     )
 
 
@@ -286,7 +261,7 @@ def is_unclear(request: Request, previous: Request) -> bool:
     can_name_place = (request.intent or previous.intent) in (Intent.MARKET_PRICE, Intent.WEATHER)
     is_specific = (
         request.has_any(*ASKED_ATTRIBUTES, *SELF_EXPLAINING_ATTRIBUTES)
-        or mentions_any(request, *SUBJECT_SLOTS, "day_count", "area_ha", "act", "language")
+        or request.has_any_slot(*SUBJECT_SLOTS, "day_count", "area_ha", "act", "language")
         or request.intent is Intent.OUT_OF_SCOPE
     )
     return bool(request.unclear_word) and not (is_specific or can_name_place)

@@ -103,6 +103,7 @@ class Request(StateModel):
     record_kind: RecordKind | None = None
     soil_feel: SoilFeel | None = None
     rain_size: str | None = None
+    is_done: bool = False
     is_not_done: bool = False
     is_correction: bool = False
     # A yes without a "but" or a question. Nothing less stores a record.
@@ -119,6 +120,9 @@ class Request(StateModel):
 
     def has_any(self, *attributes: str) -> bool:
         return any(attribute in self.attributes for attribute in attributes)
+
+    def has_any_slot(self, *names: str) -> bool:
+        return bool(self.model_dump(include=set(names), exclude_defaults=True))
 
     def merge_slots(self, other: Self) -> Self:
         """Return this request with the slots that other mentions replaced."""

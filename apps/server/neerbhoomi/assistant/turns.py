@@ -61,7 +61,8 @@ ANSWER_FUNCTIONS: dict[Intent, Callable[[Context], Answer]] = {
 FACT_ONLY_ATTRIBUTES: dict[Intent | None, tuple[str, ...]] = {
     Intent.FERTILIZER_DOSE: ("compatibility", "cost", "location", "preparation"),
     Intent.SOWING_DATE: ("intercrop", "land_preparation", "depth"),
-    Intent.IRRIGATION: ("water_saved", "cost"),
+    Intent.IRRIGATION: ("water_saved", "cost", "benefit"),
+    Intent.WEATHER: ("benefit",),
     Intent.HARVEST: ("yield",),
     Intent.CROP_HEALTH: ("pruning",),
 }

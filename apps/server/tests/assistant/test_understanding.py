@@ -129,6 +129,8 @@ def test_misheard_pest_name_is_recognized():
         ("1:30 hours", 90),
         ("2.30 ghante", 150),
         ("from 6 am to 9 am", 180),
+        ("nine at night to two in the morning", 300),
+        ("from seven till half past ten", 210),
         ("from 10 pm to 4:30 am", 390),
         ("सुबह छह बजे से शाम सात बजे तक", 780),
         ("four hours, not three hours", 240),

@@ -1,9 +1,7 @@
 """Varieties, seed rate, seed treatment and spacing."""
 
-from dataclasses import replace
-
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.facts import answer_fact, answer_topic
+from neerbhoomi.assistant.answers.facts import answer_topic
 from neerbhoomi.assistant.answers.minor_crops import CONDITIONS, answer_without_guide
 from neerbhoomi.assistant.answers.wording import (
     choose_area,
@@ -13,7 +11,6 @@ from neerbhoomi.assistant.answers.wording import (
 )
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard
-from neerbhoomi.assistant.state import Request
 from neerbhoomi.assistant.understanding.words import split_words
 from neerbhoomi.knowledge_base.lookup import list_varieties
 from neerbhoomi.knowledge_base.models.crops import CropGuide
@@ -71,10 +68,6 @@ def answer_seed_variety(context: Context) -> Answer:
     guide, request = context.guide, context.request
     if request.has_any("location") and (answer := answer_topic(context, "buying_seed")):
         return answer
-    if request.variety_name and request.topic_codes and not request.has_any("variety"):
-        traits = request.merge_slots(Request(attributes=("variety",)))
-        if answer := answer_fact(replace(context, request=traits)):
-            return answer
     if guide is None:
         general = (
             answer_topic(context, "seed_treatment") if request.has_any("seed_treatment") else None

@@ -30,6 +30,7 @@ MAX_DAY_COUNT = 31
 PROTECTION_TOPIC_BY_ATTRIBUTE = {
     "frost": "frost_protection",
     "wind": "storm_protection",
+    "storm": "storm_protection",
     "rain": "heavy_rain_protection",
 }
 
@@ -179,6 +180,8 @@ def render_forecast(context: Context, field: Field, weather: FieldWeather) -> li
         )
         is_open = day.date == context.today and not request.has_any("temperature")
         detail = render_rain_outlook(context, week) if is_open else None
+    if request.has_any("storm") and not request.has_any("wind"):
+        return [render_first_warning(context, field, week) or context.translate("weather.no_storm")]
     if request.has_any("wind"):
         summary, detail = render_wind(context, day) or summary, summary
     # A warning is part of the first item, so that it is never left for "more".

@@ -14,8 +14,8 @@ past:
   - கடந்த$, போன$, நேத்த, நேற்ற, பெய்த, பெஞ்ச, பேஞ்ச, இதுவரை, *னேனா$, கடைசியா, *ினேன்$, *ுனேன்$, விட்டேன், *ிருக்கேன்$, kadaisiya, nethu, pona$, penj, peinj
 completed:
   - watered$, irrigated$, ran$, gave$, given$, applied$, sprayed$, weeded$, spread$, put$, done$, finished$, did$, was on$, was running$, rained$, drizzled$, fell$, had$, got$, there was$, checked$, scouted$, walked$, log$, record$, note$, mark$
-  - diya$, dia$, diye$, di$, lagaya$, lagai$, lagayi$, chalaya$, chalayi$, chalai$, chali$, dala$, daala$, dali$, kiya$, ki thi$, ki hai$, (sin?chai|nirai|gudai|spray) ki$, ho (gaya|gayi|gai|gya|gyi)$, chuk[aei]$, hui$, huyi$, barsa$, aayi$, likh, darj$
-  - दिया$, दिए$, दिये$, दी$, लगाया$, लगाई$, लगाए$, लग गया$, चलाया$, चलाई$, चलायी$, चलाए$, चली$, चला था$, डाला$, डाली$, किया$, की थी$, की है$, (सिंचाई|निराई|गुड़ाई|स्प्रे) की$, कर ली$, हो (गया|गई|गयी)$, चुक[ाेी]$, हुई$, हुयी$, बरसा$, गिरा$, आई$, पड़ी$, लिख, दर्ज$, नोट$
+  - diya$, dia$, diye$, di$, lagaya$, lagai$, lagayi$, chalaya$, chalayi$, chalai$, chali$, dala$, daala$, dali$, mara$, mari$, chidka$, kiya$, ki thi$, ki hai$, (sin?chai|nirai|gudai|spray) ki$, ho (gaya|gayi|gai|gya|gyi)$, chuk[aei]$, hui$, huyi$, barsa$, aayi$, likh, darj$
+  - दिया$, दिए$, दिये$, दी$, लगाया$, लगाई$, लगाए$, लग गया$, चलाया$, चलाई$, चलायी$, चलाए$, चली$, चला था$, डाला$, डाली$, (डाले|मारे) थे$, मारा$, मारी$, छींटा$, छिड़का$, छिड़की$, किया$, की थी$, की है$, (सिंचाई|निराई|गुड़ाई|स्प्रे) की$, कर ली$, हो (गया|गई|गयी)$, चुक[ाेी]$, हुई$, हुयी$, बरसा$, गिरा$, आई$, पड़ी$, लिख, दर्ज$, नोट$
   - '*(ினேன்|ுனேன்|ட்டேன்|ட்டன்|த்தேன்|்தேன்|ச்சேன்|ண்ணேன்|ினோம்|ுனோம்|ட்டோம்|த்தோம்|ச்சோம்|ாச்சு|னேங்க|ட்டேங்க|ச்சேங்க)*, ஓடுச்சு, ஓடிச்சு, ஓடியது, பெய்தது, பெஞ்ச, பேஞ்ச, முடிஞ்ச, முடிந்த, பதிவு, எழுதி, குறிச்சு, நோட்'
   - '*(inen|unen|iten|uten|ten|chen|achu|inom|tom|chom)$, ezhuth, kurich, penj, peinj'
 # The verb is negated, so the event did not happen.

@@ -36,7 +36,7 @@ DECISIVE_ATTRIBUTES = {
 }
 SUPPORTING_ATTRIBUTES = {
     Intent.IRRIGATION: "water pump soil_moisture last_watering irrigation_end all_fields",
-    Intent.WEATHER: "weather temperature rain wind frost fog cloud",
+    Intent.WEATHER: "weather temperature rain wind storm frost fog cloud",
     Intent.CROP_HEALTH: "health cloud age growth tillering flowering fruit_size pruning",
     Intent.PEST_CONTROL: "attack medicine",
     Intent.FERTILIZER_DOSE: "fertilizer micronutrient sulphur",
@@ -50,7 +50,7 @@ SUPPORTING_ATTRIBUTES = {
 CROP_ATTRIBUTES = {
     Intent.CROP_HEALTH: "status zone",
     Intent.SOWING_DATE: "cultivation nursery land_preparation depth direct_seeded",
-    Intent.SEED_VARIETY: "hybrid traits short_duration resistant",
+    Intent.SEED_VARIETY: "best hybrid traits short_duration resistant",
     Intent.HARVEST: "duration",
     Intent.PEST_CONTROL: "control spray protection",
 }

@@ -73,6 +73,7 @@ def parse_clause(text: str, speaker: Speaker) -> Clause:
         request = request.omit_slots("unknown_subject")
     intent = choose_intent(request.merge_slots(Request(is_question=is_question)), sentence)
     crop_codes = list_crop_codes(sentence)
+    is_about_variety = intent is Intent.SEED_VARIETY and not request.has_any("seed", "variety")
     is_about_subsidy = intent is Intent.GOVERNMENT_SCHEME and not (
         request.scheme_code or request.has_unknown_name
     )
@@ -87,6 +88,9 @@ def parse_clause(text: str, speaker: Speaker) -> Clause:
             record_kind=find_record_kind(request),
             is_question=is_question,
             is_correction=bool(forms & {"deny", "mistake"} or sentence.list_mentions("denied")),
+            is_done="completed" in forms
+            and forms.isdisjoint({"question", "inquiry", "future", "not_done"}),
+            attributes=(*request.attributes, "variety") if is_about_variety else (),
             is_not_done="not_done" in forms,
             is_plain_yes="affirm" in forms
             and not (is_question or "hesitation" in forms or sentence.list_mentions("negation")),

@@ -16,7 +16,7 @@ from neerbhoomi.assistant.understanding.times import (
     read_span_days,
     sum_quantities,
 )
-from neerbhoomi.assistant.understanding.words import is_numeral, split_words
+from neerbhoomi.assistant.understanding.words import split_words
 from neerbhoomi.localization import AreaUnit
 from neerbhoomi.localization.preferences import ACRES_PER_HECTARE, UNITS_PER_ACRE
 
@@ -33,6 +33,8 @@ VERB_ENDING_PATTERN = re.compile(
     "ும்|மா|ாம்|ங்க|து|தா|ேன்|ோம்|ச்சு|ச்சா|க்க|ட்டு|ன்னு|வா|யா|num|uma|lama|uthu|udhu|nga|chu|ten|ega|egi|ke|ne)$"
 )
 VARIETY_PATTERN = re.compile(r"\b([a-z]{1,5}|\S*[\u0900-\u0bff]) (\d{1,5})\b(?!\.)")
+# Without a unit, "one" is mostly a pronoun, ஒரு an article, and दो a verb.
+AMBIGUOUS_NUMBER_WORDS = split_words("one ek एक ஒரு oru do दो half tin che das")
 BROADER_ATTRIBUTES = {
     "fertilizer": {"urea", "dap", "potash", "npk", "basal", "top_dressing"},
     "micronutrient": {"zinc", "boron", "iron"},
@@ -49,6 +51,9 @@ COMBINED_ATTRIBUTES = {
 
 def list_attributes(sentence: Sentence) -> tuple[str, ...]:
     named = sentence.list_codes("attribute")
+    if "amount" in named:
+        # "How much do I mix?" asks for the dose, and not whether two products go together.
+        named = tuple("mixing" if name == "compatibility" else name for name in named)
     named += ("time_of_day",) if sentence.find_code("day_period") else ()
     broader = (name for name, parts in BROADER_ATTRIBUTES.items() if not parts.isdisjoint(named))
     combined = (name for name, parts in COMBINED_ATTRIBUTES.items() if parts.issubset(named))
@@ -203,11 +208,10 @@ def find_scheme_code(sentence: Sentence) -> str | None:
 
 
 def find_bare_number(sentence: Sentence) -> float | None:
-    """Without a unit, "one" is mostly a pronoun, ஒரு an article, and दो a verb."""
     values = (
         value
         for value, unit, indices in reversed(sentence.quantities)
-        if not unit and sentence.words[indices.start] not in ("do", "दो", "one", "ஒரு")
+        if not unit and sentence.words[indices.start] not in AMBIGUOUS_NUMBER_WORDS
     )
     return next(values, None)
 
@@ -216,13 +220,18 @@ def has_unread_number(sentence: Sentence, today: date) -> bool:
     """Return whether a numeral is no part of a date, a duration or a quantity."""
     name_indices = sentence.collect_word_indices("field", "crop", "topic")
     bare_count = sum(
-        (unit in ("", "ordinal") and is_numeral(sentence.words[indices.start]))
+        (unit in ("", "ordinal") and sentence.words[indices.start] not in AMBIGUOUS_NUMBER_WORDS)
         or (unit == "clock" and read_duration_minutes(sentence) is None)
         for _, unit, indices in sentence.quantities
         if indices.start not in name_indices
     )
     date_count = len(list(read_dates(sentence, today, is_past=True)))
-    return bare_count > date_count and read_clock_range_minutes(sentence) is None
+    # "Not four, six hours" leaves a number over, but it is no part of the record.
+    return (
+        bare_count > date_count
+        and read_clock_range_minutes(sentence) is None
+        and not sentence.list_mentions("negation")
+    )
 
 
 def extract_slots(

@@ -18,6 +18,11 @@ HOURS_PER_DAY = 24
 # "At night" is before midnight from this hour on, and after midnight below it.
 FIRST_NIGHT_HOUR = 6
 MAX_RANGE_GAP = 4
+PERIOD_BY_SUFFIX = {
+    **dict.fromkeys(("am", "morning"), "morning"),
+    **dict.fromkeys(("pm", "afternoon", "evening"), "afternoon"),
+    "night": "night",
+}
 
 
 class Period(NamedTuple):
@@ -140,10 +145,9 @@ def read_span_days(sentence: Sentence) -> float | None:
 def read_clock_hour(sentence: Sentence, quantity: Quantity) -> float | None:
     """Return the hour from 0 to 24, or None if the sentence does not say which half of the day."""
     start, stop = quantity.word_indices.start, quantity.word_indices.stop
-    suffix = "".join(sentence.words[start + 1 : stop])
-    period = {"am": "morning", "pm": "afternoon"}.get(suffix) or sentence.find_code_at(
-        "day_period", start - 1
-    )
+    suffixes = ("".join(sentence.words[start + 1 : stop]), sentence.words[stop - 1])
+    period = next(filter(None, map(PERIOD_BY_SUFFIX.get, suffixes)), None)
+    period = period or sentence.find_code_at("day_period", start - 1)
     hour = quantity.value % NOON_HOUR
     if period is None:
         return quantity.value if quantity.value > NOON_HOUR else None

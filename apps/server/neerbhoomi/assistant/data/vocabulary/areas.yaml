@@ -9,15 +9,15 @@ attribute:
   all_fields: which field, which plot, which one first, my fields, all fields, all the fields, all three, three fields, every field, each field, any field, kis khet, kaun se khet, kaun sa khet, konse khet, konsa khet, sab khet, sabhi khet, teeno, किस खेत, कौन से खेत, कौन सा खेत, कौनसे खेत, सभी खेत, सब खेत, सारे खेत, तीनों, पहले किसमें, पहले किसको, पहले किसे, எந்த வயல், எல்லா வயல், மூணு வயல், எதுக்கு முதல்ல, endha vayal, entha vayal, which of the, which of my, which one, of the three, kisme pehle, pehle kisko, pehle kisme, pehle kise, teeno me, तीनों में, किसमें पहले, किसको पहले, மூணு வயல்ல, moonu vayal, everything, other two, kisme, किसमें, बाकी दोनों, बाकी खेत, baki dono, baki khet, மத்த வயல், matha vayal
   jobs: job, task, work, to do list, what should i do, what do i have to do, what to do, what do i need to do, kaam, काम, क्या क्या करना, வேலை, velai, left to do, need to do, have to do, to be done, kya karna hai, क्या करना है, என்ன பண்ணணும், என்ன செய்யணும், enna pannanum
 
-  weather: weather, whether data, whether information, whether report, forecast, climate, sunny, sun, hail, hailstorm, cloudy, mausam, mosam, mousam, mausum, dhoop, मौसम, ओले, धूप, வானிலை, வெதர், கிளைமேட், பனி, vaanilai, wather
+  weather: weather, whether data, whether information, whether report, forecast, climate, sunny, sun, cloudy, mausam, mosam, mousam, mausum, dhoop, मौसम, धूप, வானிலை, வெதர், கிளைமேட், vaanilai, wather
   temperature: temperature, hot, heat, cold, cold wave, heat wave, degrees, garmi, tapman, thand, sardi, गर्मी, तापमान, ठंड, सर्दी, टेंपरेचर, வெப்பநிலை, வெப்பம், வெயில், குளிர், veyil, kulir
   rain: rain, rained, rainfall, shower, drizzle, drizzled, precipitation, monsoon, mansoon, barish, baarish, barsat, varsha, barsega, pani girega, pani barsa, बारिश, बरसात, वर्षा, बरसेगा, बरसा, पानी गिरेगा, पानी गिरा, पानी बरसा, पानी बरसेगा, मींह, बूंदाबांदी, मानसून, மழை, பருவமழை, கனமழை, தூறல், mazhai, mazha, malai, mavath, mawath, मावठ, meeh, meh, मेह
-  wind: wind, windy, storm, thunderstorm, cyclone, humidity, hawa, aandhi, toofan, हवा, आँधी, तूफान, காற்று, காத்து, புயல், ஈரப்பதம், kaathu, kaatru, puyal
+  wind: wind, windy, humidity, hawa, हवा, காற்று, காத்து, ஈரப்பதம், kaathu, kaatru
   frost: frost, pala, paala, पाला, உறைபனி, பனி விழுமா
   spray: spray, chidkav, chhidkav, chidkaw, स्प्रे, छिड़क*, தெளி*, அடிக்க*, அடிச்ச*, ஸ்ப்ரே, adikk*, adika*, adich*, thelikk*, foliar, இலை வழி, இலைவழி*
 
   health: health, healthy, vigour, vigor, stress, stressed, greenness, greenery, weak, sehat, halat, haal, hariyali, kamjor, सेहत, हालत, हाल, स्वास्थ्य, स्वस्थ, हरियाली, कमजोर, ஆரோக்கிய*, செழிப்பு, arokiyam
-  status: how is, hows, how are, how does, doing, condition, status, report, kaisi, kaisa, kesi, कैसा है, कैसी, कैसा, स्थिति, स्टेटस, ठीक है ना, ठीक तो, எப்படி இருக்கு, எப்படி இருக்கிறது, எப்படி உள்ளது, எப்டி இருக்கு, நல்லா இருக்கா, நிலவரம், நிலை, eppadi irukku, epdi iruku, looking, theek hai na, thik hai na, theek to, sahi hai na, nalla iruka, nilavaram
+  status: how is, hows, how are, how does, doing, condition, status, report, kaisi, kaisa, kesi, कैसा है, कैसी, कैसा, स्थिति, स्टेटस, ठीक है ना, ठीक तो, எப்படி இருக்கு, எப்படி இருக்கிறது, எப்படி உள்ளது, எப்டி இருக்கு, நல்லா இருக்கா, நிலவரம், நிலை, eppadi irukku, epdi iruku, looking, theek hai na, thik hai na, theek to, sahi hai na, nalla iruka, nilavaram, any problem, anything wrong, koi dikkat, कोई दिक्कत
   satellite: satellite, ndwi, ndre, evi, savi, remote sensing, vegetation index, सैटेलाइट, सेटेलाइट, सैटलाइट, उपग्रह, செயற்கைக்கோள், செயற்கைகோள், சாட்டிலைட்*, சேட்டிலைட்*, set light, सेट लाइट, सैट लाइट, satelite
   ndvi: ndvi, एनडीवीआई
   image: image, imagery, picture, photo, tasvir, तस्वीर, फोटो, इमेज, படம், போட்டோ, padam
@@ -63,7 +63,7 @@ attribute:
   seed: seed, seedling, sapling, planting material, beej, bij, बीज, விதை, வெத, கன்று, நாற்று, vidhai, vithai, vedhai, vethai
   seed_rate: seed rate, seed requirement, beej dar, बीज दर, விதையளவு, விதை அளவு, seed per, seed an acre
   seed_treatment: seed treatment, sett treatment, seedling treatment, bijopchar, beej shodhan, बीजोपचार, நேர்த்தி, விதைநேர்த்தி, nerthi, treat the seed, treat seed, beej ko kya laga, बीज को क्या लगा, बीज में क्या लगा
-  harvest: harvest, ripe, ready, mature, maturity, picking, pick, pluck, dig, digging, threshing, katai, khudai, tudai, कटाई, काट, कटेगी, कटेगा, खुदाई, खोद, तुड़ाई, तोड़, चुनाई, पकेगी, पकेगा, पकने, तैयार हो, तैयार होगी, तैयार होगा, அறுவடை, அறுப்பு, அறுக்க*, வெட்டலாம், வெட்டணும், பறிக்க*, பிடுங்கலாம், தோண்டலாம், katne, aruvadai, katni, gahai, chunai, कटनी, गहाई, thondalam, arukkalam, khodu, khodna, khodne
+  harvest: harvest, ripe, ready, mature, maturity, picking, pick, pluck, dig, digging, threshing, katai, khudai, tudai, कटाई, काट, कटेगी, कटेगा, खुदाई, खोद, तुड़ाई, तोड़, चुनाई, पकेगी, पकेगा, पकने, तैयार हो, तैयार होगी, तैयार होगा, அறுவடை, அறுப்பு, அறுக்க*, வெட்டலாம், வெட்டணும், பறிக்க*, பிடுங்கலாம், தோண்டலாம், katne, aruvadai, katni, gahai, chunai, कटनी, गहाई, thondalam, arukkalam, khodu, khodna, khodne, pak jayega, pakega, pakegi, पक जाएगा, पक जाएगी
   storage: store, storage, storing, post harvest, bhandaran, भंडारण, स्टोर, சேமிப்பு, சேமிப்பது, சேமிக்க*, semikkanum
   yield: yield, production, paidawar, upaj, utpadan, पैदावार, उपज, उत्पादन, झाड़, மகசூல், விளைச்சல், magasool
   duration: duration, avadhi, अवधि, வயது, கால அளவு
@@ -77,7 +77,8 @@ attribute:
   livestock: cow, buffalo, cattle, calf, goat, goatery, sheep, pig, piggery, poultry, hen, chicken, duck, rabbit, emu, fish, fishery, dairy, milk, livestock, veterinary, husbandry, dog, gaay, gay, gabhin, bachda, bhains, bhais, bakri, murgi, machli, pashu, pasu, doodh, गाय, भैंस, बछड़ा, बकरी, मुर्गी, मछली, पशु, दूध, மாடு, மாட்டுக்கு, பசு, ஆடு, ஆட்டுக்*, கோழி, மீன், கால்நடை, maadu, aadu, kozhi, animal, vet, dariy
   office: office, officer, department, dept, address, kvk, kendra, university, college, institute, research station, training, mela, exhibition, adhikari, karyalay, vibhag, prashikshan, अधिकारी, दफ्तर, कार्यालय, विभाग, प्रशिक्षण, ट्रेनिंग, அலுவலர், அலுவலகம், முகவரி, பயிற்சி, ஆராய்ச்சி, center, centre, laboratory, lab, fair, vidyapeeth
   scouting: scout, scouted, scouting, checked for pests, walked the field, nigrani, निगरानी, खेत का चक्कर, வயலைச் சுற்றி, கண்காணி*
-  fog: fog, foggy, smog, kohra, dhund, dhundh, कोहरा, धुंध, பனிமூட்டம், மூடுபனி
+  fog: fog, foggy, smog, kohra, dhund, dhundh, कोहरा, धुंध, பனிமூட்டம், மூடுபனி, பனி
   cloud: cloud, badal, बादल, மேகம், மேகமூட்ட*, megam
   other_language: punjabi, telugu, marathi, bengali, gujarati, kannada, malayalam, पंजाबी, தெலுங்கு, மலையாளம்
   reminder: remind me to, reminder, alarm, yaad dilana, याद दिलाना, याद दिला देना, अलार्म
+  storm: storm, thunderstorm, cyclone, hail, hailstorm, aandhi, toofan, ole, आँधी, तूफान, ओले, புயல், ஆலங்கட்டி, puyal

@@ -51,7 +51,7 @@ number:
 unit:
   hour: hour, hr, hrs, h, ghanta, gante, घंटा, घण्टा, घन्टा, மணி நேரம், மணிநேரம், mani neram
   minute: minute, min, minat, मिनट, நிமிடம், நிமிஷம், nimisham, nimidam
-  clock: am, pm, a m, p m, oclock, o clock, baje, बजे, மணி, மணிக்கு, மணியிலிருந்து, மணிலேருந்து, மணிலிருந்து, mani, manikku, manila, maniku, மணில
+  clock: am, pm, a m, p m, oclock, o clock, baje, बजे, மணி, மணிக்கு, மணியிலிருந்து, மணிலேருந்து, மணிலிருந்து, mani, manikku, manila, maniku, மணில, at night, in the night, in the morning, in the evening, in the afternoon
   day_of_month: tarikh, tareekh, तारीख, தேதி, ஆம் தேதி, ம் தேதி, ந்தேதி, thethi, am thethi
   ordinal: st, nd, rd, th
   millimetre: mm, millimetre, millimeter, मिमी, मिलीमीटर, एमएम, மிமீ, மி மீ, மில்லிமீட்டர், மில்லி மீட்டர்

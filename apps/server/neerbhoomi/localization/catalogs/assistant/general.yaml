@@ -76,6 +76,7 @@ missing:
   depth: {en: 'how deep to sow {crop}', hi: '{crop} की बुवाई कितनी गहरी हो', ta: '{crop} எவ்வளவு ஆழத்தில் விதைப்பது'}
   yield: {en: 'what yield of {crop} to expect', hi: '{crop} की पैदावार कितनी होगी', ta: '{crop} மகசூல் எவ்வளவு வரும்'}
   water_saved: {en: how much water you have saved, hi: आपने कितना पानी बचाया, ta: எவ்வளவு தண்ணீர் மிச்சமானது}
+  benefit: {en: 'whether that will help the {crop}', hi: 'इससे {crop} को फ़ायदा होगा या नहीं', ta: 'அது {crop} பயிருக்கு நல்லதா'}
   pruning: {en: 'how to prune {crop}', hi: '{crop} की छँटाई कैसे करें', ta: '{crop} கவாத்து எப்படிச் செய்வது'}
 no_office:
   en: I have no numbers, addresses or dates of local offices.
