@@ -1,8 +1,10 @@
 """The farmer, field and crop that one answer is about. Records are read only when needed."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 from functools import cached_property
+from uuid import UUID
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.advice.farm_state import load_field_state
@@ -25,6 +27,21 @@ from neerbhoomi.localization import Language, Preferences, translate
 from neerbhoomi.localization.sentences import capitalize_first
 from neerbhoomi.prices.markets import find_named_town
 from neerbhoomi.satellite.canopy import build_calendar
+
+
+def choose_field(
+    request: Request, fields: Sequence[Field], selected_id: UUID | None
+) -> Field | None:
+    """Return the field named, else one with the crop named, else the selected or first one."""
+    return max(
+        fields,
+        key=lambda field: (
+            field.id == request.field_id,
+            request.crop_code is not None and field.crop_code == request.crop_code,
+            field.id == selected_id,
+        ),
+        default=None,
+    )
 
 
 @dataclass(frozen=True)

@@ -12,7 +12,7 @@ from neerbhoomi.assistant.answers.emergencies import answer_emergency, withhold_
 from neerbhoomi.assistant.answers.product_warnings import apply_product_checks
 from neerbhoomi.assistant.answers.reports import repeat_proposal
 from neerbhoomi.assistant.composition import Part, compose_reply
-from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.context import Context, choose_field
 from neerbhoomi.assistant.emergencies.detector import load_emergency_classifier
 from neerbhoomi.assistant.open_questions import answer_open_question, resolve_intent
 from neerbhoomi.assistant.product_safety.checks import (
@@ -23,7 +23,7 @@ from neerbhoomi.assistant.product_safety.checks import (
 )
 from neerbhoomi.assistant.product_safety.harvest_time import parse_days_to_harvest
 from neerbhoomi.assistant.records import preview_record
-from neerbhoomi.assistant.references import PROBLEM_INTENTS, choose_field, resolve_references
+from neerbhoomi.assistant.references import PROBLEM_INTENTS, resolve_references
 from neerbhoomi.assistant.replies import Intent, Reply
 from neerbhoomi.assistant.state import DialogueAct, DialogueState, Record, Request, restore_state
 from neerbhoomi.assistant.triage import triage_turn

@@ -1,12 +1,8 @@
 """Completes a request with what the turns before it imply."""
 
-from collections.abc import Sequence
-from uuid import UUID
-
 from neerbhoomi.assistant.record_references import resolve_report
 from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.assistant.state import DialogueAct, DialogueState, Request
-from neerbhoomi.fields.models import Field
 
 PROBLEM_INTENTS = (Intent.PEST_CONTROL, Intent.SYMPTOM_DIAGNOSIS)
 PESTICIDE_INTENTS = (*PROBLEM_INTENTS, Intent.WEED_CONTROL)
@@ -292,18 +288,3 @@ def resolve_references(request: Request, state: DialogueState) -> Request:
     if request.has_any("again") and state.request.intent in PRODUCT_INTENTS and not request.act:
         request = request.merge_slots(Request(attributes=("interval", *request.attributes)))
     return resolve_question(request, state) if request.intent else resolve_fragment(request, state)
-
-
-def choose_field(
-    request: Request, fields: Sequence[Field], selected_id: UUID | None
-) -> Field | None:
-    """Return the field named, else one with the crop named, else the selected or first one."""
-    return max(
-        fields,
-        key=lambda field: (
-            field.id == request.field_id,
-            request.crop_code is not None and field.crop_code == request.crop_code,
-            field.id == selected_id,
-        ),
-        default=None,
-    )
