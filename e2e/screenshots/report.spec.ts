@@ -31,7 +31,7 @@ for (const state of ["pending", "clouded"]) {
 
 test("offline report", async ({ app }) => {
   await app.open({ scenario: "satellite_partly_clouded", route });
-  await expect(app.getText("satellite:history.daysSinceSowing")).toBeVisible();
+  await expect(app.getText("satellite:history.key.observed")).toBeVisible();
   await app.waitForPrefetch();
   await app.setOnline(false);
   await requestReport(app);

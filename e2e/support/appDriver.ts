@@ -10,10 +10,8 @@ import {
 import { shiftDate } from "@neerbhoomi/dev/testing/clock";
 import { createMemoryStore } from "@neerbhoomi/dev/testing/memoryStore";
 import { createTranslate, type Translate } from "@neerbhoomi/dev/testing/translations";
-import { expect, type Locator, type Page } from "@playwright/test";
-import { captureScreen, type CaptureOptions } from "./capture";
-
-const SCROLL_END_DELAY_MS = 500;
+import { expect, type Locator, type Page, type Request } from "@playwright/test";
+import { captureScreen, waitForStableFrame, type CaptureOptions } from "./capture";
 
 export interface DisplayOptions {
   language: Language;
@@ -43,6 +41,7 @@ export class AppDriver {
   readonly t: Translate;
   readonly consoleErrors: string[] = [];
   private account?: TestAccount;
+  private readonly pendingRequests = new Set<Request>();
 
   constructor(
     readonly page: Page,
@@ -50,6 +49,9 @@ export class AppDriver {
     private readonly projectName: string,
   ) {
     this.t = createTranslate(display.language);
+    page.on("request", (request) => this.pendingRequests.add(request));
+    page.on("requestfinished", (request) => this.pendingRequests.delete(request));
+    page.on("requestfailed", (request) => this.pendingRequests.delete(request));
     page.on("pageerror", (error) => this.consoleErrors.push(error.stack ?? error.message));
     page.on("console", (message) => {
       // Chromium logs each failed request, also those that the app handles.
@@ -133,8 +135,16 @@ export class AppDriver {
   /** Scrolling collapses the title, which moves the target just as Playwright would tap it. */
   async scrollAndTap(target: Locator): Promise<void> {
     await target.scrollIntoViewIfNeeded();
-    await this.page.waitForTimeout(SCROLL_END_DELAY_MS);
+    await this.page.evaluate(waitForStableFrame);
     await target.tap();
+  }
+
+  /** Waits until the screen has requested, received and drawn its data. */
+  async waitForContent(): Promise<void> {
+    await this.page.evaluate(waitForStableFrame);
+    await expect.poll(() => [...this.pendingRequests].map((request) => request.url())).toEqual([]);
+    await expect(this.page.getByTestId("skeleton").filter({ visible: true })).toHaveCount(0);
+    await this.page.evaluate(waitForStableFrame);
   }
 
   /** Waits for the last step of the prefetch. The Assistant tab performs that step by itself. */

@@ -33,6 +33,8 @@ def test_list_advice_and_insight_agree_in_any_season(app, create_client, time_ma
         "River field": ("healthy", "not_yet", "healthy"),
         "Upland plot": ("healthy", "rainfed", "healthy"),
         "Low field": ("healthy", "not_yet", "healthy"),
+        "Well side": ("healthy", "not_yet", "healthy"),
+        "Temple plot": ("healthy", "not_yet", "healthy"),
     }
 
 

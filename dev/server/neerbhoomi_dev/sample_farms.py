@@ -1,6 +1,6 @@
 """The test login's fields, dated relative to today."""
 
-from datetime import timedelta
+from datetime import time, timedelta
 
 from sqlalchemy import select
 
@@ -21,7 +21,7 @@ from neerbhoomi_dev.scenarios.conversations import create_history
 from neerbhoomi_dev.scenarios.fields import create_plot
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes
 from neerbhoomi_dev.sensor_builders import seed_sensor
-from neerbhoomi_dev.water_builders import BANANA_DRIP, TUBE_WELL, seed_setup, seed_watering
+from neerbhoomi_dev.water_builders import BANANA_DRIP, TUBE_WELL, seed_setup, seed_shared_pump, seed_watering
 
 TEST_LOGIN_PHONE = "+919876543210"
 MAX_SAMPLE_AGE = timedelta(days=1)
@@ -29,6 +29,14 @@ THIRUVARUR = (10.7921, 79.5812)
 VIDISHA = (23.5814, 77.8623)
 # The wheat and the potato are neighbours, so they have the same weather.
 PUNJAB_ET0_MM = 3.6
+# 90,000 L/h from 9 pm to 7 am.
+SHARED_PUMP = {
+    "name": "Tube well",
+    "drum_litres": 200,
+    "drum_fill_seconds": 8,
+    "power_hours_per_day": 10,
+    "power_start_time": time(21),
+}
 
 
 def create_wheat_farm(user: User) -> Field:
@@ -104,21 +112,33 @@ def create_rainfed_farm(user: User) -> None:
     seed_scenes(field, [Pass(days_ago) for days_ago in range(4, 60, 5)])
 
 
-def create_clouded_farm(user: User) -> None:
+def create_clouded_farm(user: User) -> Field:
     field = create_plot(user, "low", crop_code="potato", days_since_sowing=65)
     seed_weather(field, et0_mm=PUNJAB_ET0_MM)
     for days_ago in range(2, 65, 5):
         seed_watering(field, days_ago)
     clear_passes = [Pass(days_ago) for days_ago in range(12, 65, 5)]
     seed_scenes(field, [*clear_passes, Pass(7, cloud_fraction=0.9), Pass(2, cloud_fraction=0.6)])
+    return field
 
 
-def create_sample_farms(user: User) -> None:
-    discussed_fields = [create_wheat_farm(user), create_banana_farm(user)]
+def create_sample_farms(user: User) -> list[Field]:
+    """Store one farm of each kind, and return the neighbouring fields in Punjab."""
+    wheat_field, banana_field = create_wheat_farm(user), create_banana_farm(user)
     create_paddy_farm(user)
     create_rainfed_farm(user)
-    create_clouded_farm(user)
-    create_history(user, discussed_fields, newest_age=timedelta(minutes=10))
+    potato_field = create_clouded_farm(user)
+    create_history(user, [wheat_field, banana_field], newest_age=timedelta(minutes=10))
+    return [wheat_field, potato_field]
+
+
+def create_wheat_plot(user: User, plot_key: str, watered_days_ago: int) -> Field:
+    field = create_plot(user, plot_key, crop_code="wheat", days_since_sowing=80)
+    seed_weather(field, et0_mm=PUNJAB_ET0_MM)
+    for days_ago in range(watered_days_ago, 65, 20):
+        seed_watering(field, days_ago)
+    seed_scenes(field, [Pass(days_ago) for days_ago in range(2, 80, 5)])
+    return field
 
 
 def seed_test_login() -> None:
@@ -128,7 +148,12 @@ def seed_test_login() -> None:
             return
         delete_user(user)
     user = create_user()
-    create_sample_farms(user)
+    neighbouring_fields = [
+        *create_sample_farms(user),
+        create_wheat_plot(user, "well", watered_days_ago=18),
+        create_wheat_plot(user, "temple", watered_days_ago=15),
+    ]
+    seed_shared_pump(neighbouring_fields, **SHARED_PUMP)
     # Set last, so that an interrupted start leaves no test login with half of its fields.
     user.phone = TEST_LOGIN_PHONE
     db.session.commit()

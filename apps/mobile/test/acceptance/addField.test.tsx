@@ -48,7 +48,7 @@ test("acceptance check 4: a 4-point boundary saved with Wheat shows its area in 
   await saveAndReturnToList();
 
   expect(await screen.findByText("Pending")).toBeOnTheScreen();
-  expect(screen.getByText("Wheat · 0.60 ha (1.5 acres)")).toBeOnTheScreen();
+  expect(screen.getByText("Wheat · 1.5 acres (0.60 ha)")).toBeOnTheScreen();
   expect(await waitForServerField(api)).toMatchObject({
     areaHa: expect.closeTo(0.6),
     overview: { sceneStatus: "pending" },

@@ -71,7 +71,7 @@ describe("tap mode", () => {
 
     tapMap([{ x: 0, y: 40 }]);
 
-    expect(screen.getByText("0.65 ha")).toBeOnTheScreen();
+    expect(screen.getByText(/^0\.65\sha ·/)).toBeOnTheScreen();
   });
 
   test("a selected corner can be removed", async () => {
@@ -81,7 +81,7 @@ describe("tap mode", () => {
 
     await pressButton(t("drawing:removeCorner"));
 
-    expect(screen.getByText("0.30 ha")).toBeOnTheScreen();
+    expect(screen.getByText(/^0\.30\sha ·/)).toBeOnTheScreen();
   });
 
   test("going back from a one-point shape asks first and saves nothing", async () => {
@@ -108,7 +108,7 @@ describe("walk mode", () => {
     reportFixes(listSteps(RECTANGLE.slice(1)));
     await pressButton(t("drawing:walk.finish"));
 
-    expect(await screen.findByText("0.60 ha")).toBeOnTheScreen();
+    expect(await screen.findByText(/^0\.60\sha ·/)).toBeOnTheScreen();
   });
 
   test("fixes worse than 10 m are shown as weak GPS and not recorded", async () => {

@@ -39,7 +39,7 @@ test("an unfinished boundary gives way to the old one only after a confirmation"
 
   await pressButton(t("common:actions.discard"));
 
-  expect(screen.getByText("0.60 ha (1.5 acres)")).toBeOnTheScreen();
+  expect(screen.getByText("1.5 acres (0.60 ha)")).toBeOnTheScreen();
 });
 
 test("an orchard keeps its planting date after a mistaken tap on another crop", async () => {

@@ -91,7 +91,7 @@ test.each([
 
 test.each([
   ["the rejection", "/", t("sync:notice.rejected")],
-  ["a field's crop and area", "/fields", /^Wheat · 0\.60\sha/],
+  ["a field's crop and area", "/fields", /^Wheat · .*\(0\.60\sha\)/],
   ["the water badge", "/fields", t("farm:turns.today")],
   ["a field's detail", FIELD_ROUTE, "Canal plot"],
   ["a field's form", `${FIELD_ROUTE}/edit`, "Time to harvest"],

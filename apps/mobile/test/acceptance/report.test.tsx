@@ -65,7 +65,7 @@ test("the report is shared under the field's name", async () => {
 test("areas are in the farmer's unit", async () => {
   const { createReport } = await openApp("satellite_ready", { profile: { areaUnit: "kanal" } });
 
-  expect(await createReport()).toMatch(/0\.86\sha\s\(17\skanals\)/);
+  expect(await createReport()).toMatch(/17\skanals\s\(0\.86\sha\)/);
 });
 
 test("a drop that may be haze is not called stressed", async () => {

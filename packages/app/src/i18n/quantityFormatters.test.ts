@@ -36,12 +36,12 @@ test.each([
 
 test.each([
   ["hectare", null, "0.40 ha"],
-  ["acre", null, "0.40 ha (1 acre)"],
-  ["guntha", null, "0.40 ha (40 gunthas)"],
-  ["cent", null, "0.40 ha (100 cents)"],
-  ["kanal", null, "0.40 ha (8 kanals)"],
-  ["bigha", 1.6, "0.40 ha (1.6 bighas)"],
-  ["bigha", null, "0.40 ha (1 acre)"],
+  ["acre", null, "1 acre (0.40 ha)"],
+  ["guntha", null, "40 gunthas (0.40 ha)"],
+  ["cent", null, "100 cents (0.40 ha)"],
+  ["kanal", null, "8 kanals (0.40 ha)"],
+  ["bigha", 1.6, "1.6 bighas (0.40 ha)"],
+  ["bigha", null, "1 acre (0.40 ha)"],
 ] as const)(
   "one acre in unit %s with bighasPerAcre %s is %s",
   (areaUnit, bighasPerAcre, expected) => {

@@ -20,7 +20,7 @@ export interface QuantityFormatters {
   formatHectares(areaHa: number): string;
   /** "1.5 acres", in the farmer's unit. */
   formatLocalArea(areaHa: number): string;
-  /** "0.60 ha (1.5 acres)" */
+  /** "1.5 acres (0.60 ha)" */
   formatArea(areaHa: number): string;
 }
 
@@ -72,6 +72,6 @@ export function createQuantityFormatters(
     formatArea: (areaHa) =>
       areaPreference.areaUnit === "hectare"
         ? formatHectares(areaHa)
-        : `${formatHectares(areaHa)} (${formatLocalArea(areaHa)})`,
+        : `${formatLocalArea(areaHa)} (${formatHectares(areaHa)})`,
   };
 }

@@ -34,9 +34,9 @@ export function TapPanel({ drawing, isNewField, onDone }: TapPanelProps) {
       {error === null && (
         <PanelHeading
           isFigure
-          title={formatHectares(areaHa)}
+          title={formatLocalArea(areaHa)}
           message={
-            areaUnit === "hectare" ? cornerText : `${formatLocalArea(areaHa)} · ${cornerText}`
+            areaUnit === "hectare" ? cornerText : `${formatHectares(areaHa)} · ${cornerText}`
           }
         />
       )}
