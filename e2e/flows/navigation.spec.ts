@@ -7,7 +7,9 @@ test("a swipe moves from Irrigation to Fields", async ({ app, page }) => {
   // The pager ignores a swipe until it has measured its width.
   await expect(async () => {
     await app.swipe({ x: 360, y: 200 }, { x: 30, y: 200 });
-    await expect(page.getByRole("tab", { name: "Fields", selected: true })).toBeVisible();
+    await expect(page.getByRole("tab", { name: "Fields", selected: true })).toBeVisible({
+      timeout: 5_000,
+    });
   }).toPass();
 });
 

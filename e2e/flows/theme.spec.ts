@@ -66,14 +66,14 @@ for (const [theme, colorScheme, display] of [
     });
 
     test.describe(`in ${display.language}`, () => {
-    test.use(display);
+      test.use(display);
 
-    test("every screen is readable after a restart", async ({ app, page }) => {
-      const account = await app.open({ scenario: "conversation_history", profile: { theme } });
+      test("every screen is readable after a restart", async ({ app, page }) => {
+        const account = await app.open({ scenario: "conversation_history", profile: { theme } });
 
-      await expect(page.locator("html")).toHaveClass(theme);
-      await checkEveryScreen(app, account);
-    });
+        await expect(page.locator("html")).toHaveClass(theme);
+        await checkEveryScreen(app, account);
+      });
     });
 
     // Before sign-in there is no chosen theme.

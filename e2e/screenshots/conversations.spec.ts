@@ -1,7 +1,5 @@
 import { expect, test } from "../support/test";
 
-/** A conversation's summary is one line by design. */
-const LIST_OPTIONS = { ignore: /^clipped or overflowing text ".*[.।?]"$/ };
 const MISSPELLED_WORDS = { en: "aphyds", hi: "बताईए", ta: "அசுவனிக்கு" };
 const COMMON_WORDS = { en: "wheat", hi: "गेहूं", ta: "கோதுமை" };
 
@@ -10,10 +8,10 @@ test("history, filters and search", async ({ app, page }) => {
   const [latest] = (await api.request("GET /conversations")).items;
   const latestRow = page.getByRole("button", { name: latest?.title });
   await expect(latestRow).toBeVisible();
-  await app.capture("assistant-history", LIST_OPTIONS);
+  await app.capture("assistant-history");
 
   await app.getButton("conversations:filters.open").tap();
-  await app.capture("assistant-filters", LIST_OPTIONS);
+  await app.capture("assistant-filters");
   await app.getButton("conversations:filters.saved").tap();
   await expect(app.getText("conversations:noSaved.title")).toBeVisible();
   await app.capture("assistant-no-saved-answers");
@@ -35,7 +33,7 @@ test("history, filters and search", async ({ app, page }) => {
   await app.capture("assistant-search-none");
   await search.fill(COMMON_WORDS[app.display.language]);
   await expect(latestRow).toBeVisible();
-  await app.capture("assistant-search", LIST_OPTIONS);
+  await app.capture("assistant-search");
 
   const reply = page.waitForResponse(/q=/);
   await search.fill(MISSPELLED_WORDS[app.display.language]);
@@ -53,7 +51,7 @@ test("history offline", async ({ app, page }) => {
   await expect(app.getText("common:dates.yesterday")).toBeVisible();
   await app.setOnline(false);
   await expect(app.getButton("common:query.offlineTitle")).toBeDisabled();
-  await app.capture("assistant-offline", LIST_OPTIONS);
+  await app.capture("assistant-offline");
 });
 
 test("history without data", async ({ app, page }) => {

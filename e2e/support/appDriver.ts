@@ -193,12 +193,14 @@ export class AppDriver {
   async swipe(start: { x: number; y: number }, end: { x: number; y: number }): Promise<void> {
     const session = await this.page.context().newCDPSession(this.page);
     await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [start] });
-    for (const fraction of [0.1, 0.2, 0.4, 0.6, 0.8, 1]) {
+    // A gesture counts from the move that it is recognized at, so the first moves are short.
+    for (const fraction of [0.06, 0.09, 0.12, 0.15, 0.2, 0.4, 0.7, 1]) {
       const point = {
         x: start.x + (end.x - start.x) * fraction,
         y: start.y + (end.y - start.y) * fraction,
       };
       await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [point] });
+      await this.page.evaluate(() => new Promise(requestAnimationFrame));
     }
     await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   }

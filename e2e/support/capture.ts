@@ -8,8 +8,6 @@ const MAX_VIEWPORT_HEIGHT = 4_000;
 export interface CaptureOptions {
   /** Extends the viewport until the scrolling content is visible as a whole. */
   isFullHeight?: boolean;
-  /** Matches the reported defects that are intended. */
-  ignore?: RegExp;
 }
 
 export async function waitForStableFrame(): Promise<void> {
@@ -36,7 +34,7 @@ function measureHiddenHeight(): number {
 export async function captureScreen(
   page: Page,
   fileName: string,
-  { isFullHeight, ignore }: CaptureOptions,
+  { isFullHeight }: CaptureOptions,
 ): Promise<void> {
   const viewport = page.viewportSize();
   if (!viewport) throw new Error("captureScreen requires a page with a fixed viewport");
@@ -50,10 +48,5 @@ export async function captureScreen(
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
   const defects = await page.evaluate(findDefects);
   await page.setViewportSize(viewport);
-  expect
-    .soft(
-      defects.filter((defect) => !ignore?.test(defect)),
-      `defects in ${fileName}`,
-    )
-    .toEqual([]);
+  expect.soft(defects, `defects in ${fileName}`).toEqual([]);
 }

@@ -18,6 +18,8 @@ export function findDefects(): string[] {
   }
 
   function isClipped(element: Element): boolean {
+    // An excerpt ends in an ellipsis by design.
+    if (element.closest("[data-testid=excerpt]")) return false;
     const isTruncated =
       element.scrollHeight > element.clientHeight + 8 &&
       getComputedStyle(element).overflowY !== "visible";

@@ -21,7 +21,13 @@ from neerbhoomi_dev.scenarios.conversations import create_history
 from neerbhoomi_dev.scenarios.fields import create_plot
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes
 from neerbhoomi_dev.sensor_builders import seed_sensor
-from neerbhoomi_dev.water_builders import BANANA_DRIP, TUBE_WELL, seed_setup, seed_shared_pump, seed_watering
+from neerbhoomi_dev.water_builders import (
+    BANANA_DRIP,
+    TUBE_WELL,
+    seed_setup,
+    seed_shared_pump,
+    seed_watering,
+)
 
 TEST_LOGIN_PHONE = "+919876543210"
 MAX_SAMPLE_AGE = timedelta(days=1)

@@ -45,7 +45,7 @@ export function ConversationRow({ row }: { row: HistoryRow }) {
                 matchedWords={excerpt.matchedWords}
               />
             ) : (
-              <Text variant="callout" numberOfLines={1}>
+              <Text variant="callout" numberOfLines={1} testID="excerpt">
                 {conversation.summary}
               </Text>
             )}
