@@ -32,7 +32,7 @@ def build_write(
 def build_body(record: Record) -> dict[str, JsonValue]:
     if record.kind is RecordKind.WATERING:
         event = db.session.get_one(IrrigationEvent, record.id)
-        return {"date": record.date.isoformat(), "mm": event.mm}
+        return {"date": record.date.isoformat(), "mm": event.mm, "isRoutine": event.is_routine}
     if record.kind is RecordKind.JOB:
         return {
             "date": record.date.isoformat(),
