@@ -153,16 +153,17 @@ def delete_irrigation_event(field: Field, event_id: UUID) -> None:
     db.session.delete(get_irrigation_event(field, event_id))
 
 
-def confirm_log(field: Field, *, is_since_sowing: bool) -> None:
-    """Record that the log of the active season lacks no watering as of today."""
+def confirm_log(field: Field, day: date | None = None, *, is_since_sowing: bool) -> None:
+    """Record that the log of the active season lacks no watering as of day, by default today."""
     today = field.get_local_date()
+    day = min(day or today, today)
     db.session.execute(
         insert(LogConfirmation)
-        .values(season_id=field.active_season.id, date=today, is_since_sowing=is_since_sowing)
+        .values(season_id=field.active_season.id, date=day, is_since_sowing=is_since_sowing)
         .on_conflict_do_update(
             index_elements=["season_id"],
             set_={
-                "date": today,
+                "date": func.greatest(LogConfirmation.date, day),
                 "is_since_sowing": LogConfirmation.is_since_sowing | is_since_sowing,
             },
         )

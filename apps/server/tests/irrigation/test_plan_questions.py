@@ -16,8 +16,9 @@ def new_field(user):
     return field
 
 
-def confirm_log(client, field, is_since_sowing):
-    client.put(f"/fields/{field.id}/log-confirmation", json={"isSinceSowing": is_since_sowing})
+def confirm_log(client, field, is_since_sowing, **values):
+    body = {"isSinceSowing": is_since_sowing, **values}
+    client.put(f"/fields/{field.id}/log-confirmation", json=body)
 
 
 def test_assumed_full_soil_never_gives_no_water_needed(new_field, get_advice):
@@ -84,6 +85,32 @@ def test_confirmed_log_is_not_questioned_again(client, field, get_advice):
     advice = get_advice(field)
 
     assert (advice["question"], advice["isEstimate"]) == (None, False)
+
+
+def test_delayed_confirmation_does_not_cover_later_days(client, field, get_advice):
+    seed_weather(field, et0_mm=5)
+
+    confirm_log(client, field, is_since_sowing=False, date="2027-01-03")
+
+    assert get_advice(field)["question"]["date"] == "2027-01-03"
+
+
+def test_delayed_confirmation_keeps_a_newer_one(client, field, get_advice):
+    seed_weather(field, et0_mm=5)
+    confirm_log(client, field, is_since_sowing=False)
+
+    confirm_log(client, field, is_since_sowing=False, date="2027-01-03")
+
+    assert get_advice(field)["question"] is None
+
+
+def test_confirmation_does_not_cover_future_days(client, field, get_advice, time_machine):
+    seed_weather(field, et0_mm=5)
+    confirm_log(client, field, is_since_sowing=False, date="2027-02-01")
+
+    time_machine.shift(timedelta(days=4))
+
+    assert get_advice(field)["question"]["date"] == "2027-01-09"
 
 
 def test_rain_that_cancels_a_watering_is_questioned(field, get_advice):

@@ -56,7 +56,7 @@ def delete_irrigation_event(field: Field, path: IrrigationEventPath) -> None:
 @router.route("PUT", "/fields/{fieldId}/log-confirmation", 204)
 def confirm_water_log(field: Field, body: LogConfirmationUpdate) -> None:
     """Record that no watering of the active season is missing from the log."""
-    waterings.confirm_log(field, is_since_sowing=body.is_since_sowing)
+    waterings.confirm_log(field, body.date, is_since_sowing=body.is_since_sowing)
     db.session.commit()
 
 

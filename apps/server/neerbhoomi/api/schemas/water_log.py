@@ -110,9 +110,13 @@ class LogDatePath(CamelModel):
 
 
 class LogConfirmationUpdate(CamelModel):
-    """isSinceSowing extends the confirmation to the days before the field was added."""
+    """isSinceSowing extends the confirmation to the days before the field was added.
+
+    date is the day on which the farmer confirmed it. It is at most, and by default, today.
+    """
 
     is_since_sowing: bool
+    date: dt.date | None = None
 
 
 class PumpValues(CamelModel):

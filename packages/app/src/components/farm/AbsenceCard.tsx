@@ -90,10 +90,11 @@ function ChangeSummary({
 function AnswerRow({ field, onAnswer }: { field: Field; onAnswer: () => void }) {
   const { t } = useTranslation("irrigation");
   const { confirmNoWatering } = useLogActions(field.id);
+  const today = useToday(field.timeZone);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function answerNo() {
-    confirmNoWatering(false);
+    confirmNoWatering(today);
     onAnswer();
   }
 

@@ -103,7 +103,7 @@ function ActionButtons({
         <Button
           label={t("actions.no")}
           variant="onGradientMuted"
-          onPress={() => confirmNoWatering(false)}
+          onPress={() => confirmNoWatering(day.date)}
           style={styles.answer}
         />
       </WrappingRow>

@@ -28,7 +28,7 @@ export function LastWateringSheet({
     if (!isOpen) return;
     onClose();
     if (date) addWatering({ date, fillsSoil: true });
-    else confirmNoWatering(true);
+    else confirmNoWatering(dates.today, { isSinceSowing: true });
     onAnswer?.();
   }
 

@@ -62,10 +62,10 @@ export function useLogActions(fieldId: string) {
     );
   }
 
-  function confirmNoWatering(isSinceSowing: boolean) {
+  function confirmNoWatering(date: string, { isSinceSowing = false } = {}) {
     queue.enqueue("PUT /fields/{fieldId}/log-confirmation", {
       path: { fieldId },
-      body: { isSinceSowing },
+      body: { date, isSinceSowing },
     });
     confirmChange(t("toasts.saved"));
   }
