@@ -14,7 +14,7 @@ from neerbhoomi.agronomy.limited_water import WaterLimit
 from neerbhoomi.agronomy.percolation import average_percolation
 from neerbhoomi.agronomy.scheduling import Scheduler
 from neerbhoomi.agronomy.soils import SOILS
-from neerbhoomi.agronomy.water_balance import DayInput, RootZone
+from neerbhoomi.agronomy.water_balance import DayInput, RootZone, advance_balance
 from neerbhoomi.agronomy.watering_rules import WateringRules
 from neerbhoomi.providers.weather import FORECAST_DAY_COUNT, DayWeather
 from neerbhoomi.satellite.indices import IndexName
@@ -68,15 +68,24 @@ def find_water_limit(state: FieldState) -> WaterLimit | None:
     return WaterLimit(remaining_count, max(start_date, sowing_date))
 
 
-def build_scheduler(state: FieldState) -> Scheduler:
-    rules = WateringRules(
+def build_rules(state: FieldState) -> WateringRules:
+    return WateringRules(
         calendar=state.calendar,
         root_zone=build_root_zone(state),
         irrigation_type=state.field.irrigation_type,
         paddy_method=state.season.paddy_method or PaddyMethod.FLOODED,
     )
-    routine_dates = frozenset(state.log.routine_mm_by_date)
-    return Scheduler(rules, state.system, find_water_limit(state), routine_dates, state.pump_turns)
+
+
+def build_scheduler(state: FieldState) -> Scheduler:
+    return Scheduler(
+        rules=build_rules(state),
+        system=state.system,
+        water_limit=find_water_limit(state),
+        routine_dates=frozenset(state.log.routine_mm_by_date),
+        pump_turns=state.pump_turns,
+        skipped_dates=state.skipped_routine_dates,
+    )
 
 
 def get_creation_date(state: FieldState) -> date:
@@ -139,7 +148,7 @@ def list_water_days(
 
     A day without ET0 repeats the last known one, which is et0_mm at first.
     """
-    irrigation_mm_by_date = state.log.sum_depths_by_date()
+    irrigation_mm_by_date = state.sum_depths_by_date()
     refill_dates = {watering.date for watering in state.log.waterings if watering.fills_soil}
 
     days, missing_dates = [], []
@@ -178,6 +187,14 @@ def build_observations(state: FieldState) -> Observations:
     )
 
 
+def add_check_trigger(day: DayInput, rules: WateringRules) -> DayInput:
+    if day.soil_check is None:
+        return day
+    # The refill trigger does not depend on earlier days.
+    trigger_mm = rules.compute_refill_trigger(advance_balance(None, day, rules.root_zone))
+    return day._replace(soil_check=day.soil_check._replace(trigger_mm=trigger_mm))
+
+
 def build_balance_inputs(state: FieldState) -> BalanceInputs | None:
     """Return None while there is no weather, or its history is being fetched."""
     et0_mm = find_latest_et0(state)
@@ -187,7 +204,11 @@ def build_balance_inputs(state: FieldState) -> BalanceInputs | None:
     if state.weather.is_refreshing and start_date not in state.weather.days:
         return None
     water_days, missing_dates = list_water_days(state, start_date, et0_mm)
-    days = list_day_inputs(state.calendar, water_days, build_observations(state))
+    rules = build_rules(state)
+    days = [
+        add_check_trigger(day, rules)
+        for day in list_day_inputs(state.calendar, water_days, build_observations(state))
+    ]
     today_index = (state.today - start_date).days
     past = [*days[:today_index], days[today_index]._replace(rain_mm=compute_fallen_rain(state))]
     return BalanceInputs(past, days[today_index:], is_start_assumed, missing_dates)

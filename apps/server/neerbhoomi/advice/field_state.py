@@ -1,5 +1,6 @@
 """A field's records, read once. Every kind of advice is a function of this state."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
@@ -8,6 +9,7 @@ from uuid import UUID
 
 from neerbhoomi.advice.imagery.scenes import SeasonImagery
 from neerbhoomi.agronomy.crops import MAX_DURATION_DAYS
+from neerbhoomi.agronomy.drip import is_run_replaced_by_rain
 from neerbhoomi.agronomy.growth import CropCalendar
 from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
 from neerbhoomi.agronomy.kinds import IrrigationType
@@ -17,7 +19,7 @@ from neerbhoomi.field_operations.history import LoggedOperation, load_operations
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.irrigation_events.setups import build_irrigation_system
-from neerbhoomi.irrigation_events.water_log import WaterLog, load_water_logs
+from neerbhoomi.irrigation_events.water_log import LoggedWatering, WaterLog, load_water_logs
 from neerbhoomi.satellite.canopy import build_field_calendar
 from neerbhoomi.satellite.history import SceneHistory, load_scene_histories
 from neerbhoomi.sensors.history import SensorHistory, load_sensor_histories
@@ -66,6 +68,35 @@ class FieldState:
     @cached_property
     def imagery(self) -> SeasonImagery:
         return SeasonImagery(self.calendar, self.season.zones, self.scenes, self.checks.inspections)
+
+    @cached_property
+    def skipped_routine_dates(self) -> frozenset[date]:
+        return frozenset(
+            day
+            for day, run_mm in self.log.routine_mm_by_date.items()
+            if is_run_replaced_by_rain(day, run_mm, self.get_rain)
+        )
+
+    @cached_property
+    def applied_waterings(self) -> list[LoggedWatering]:
+        """The log's waterings without the routine runs that the advice skips for rain."""
+        return [
+            item
+            for item in self.log.waterings
+            if not (item.is_routine and item.date in self.skipped_routine_dates)
+        ]
+
+    def get_rain(self, day: date) -> float:
+        """Return the whole day's rain in mm, as the farmer corrected it, or 0 if it is unknown."""
+        weather = self.weather.days.get(day)
+        return self.log.rain_mm_by_date.get(day, weather.rain_mm if weather else None) or 0
+
+    def sum_depths_by_date(self) -> dict[date, float]:
+        """Return the net depth in mm of each date that has an applied watering."""
+        depths_mm: dict[date, float] = defaultdict(float)
+        for watering in self.applied_waterings:
+            depths_mm[watering.date] += watering.mm
+        return dict(depths_mm)
 
 
 def compute_first_date(field: Field) -> date:

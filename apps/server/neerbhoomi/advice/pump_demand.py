@@ -56,7 +56,7 @@ def list_drip_demands(
 ) -> list[DemandDay]:
     depth_mm_by_date = {day.date: day.inputs.irrigation_mm for day in plan.projection}
     depth_mm_by_date[plan.today.date] -= logged_mm
-    # A routine stays in the log when rain, a wet sensor or the end of the season suspends it.
+    # A routine stays in the balance when a wet sensor or the end of the season suspends it.
     suspended_dates = scheduler.routine_dates.intersection(
         day.date
         for day in list_decided_days(scheduler, plan)
@@ -85,8 +85,9 @@ def compute_pump_demand(state: FieldState) -> PumpDemand:
         return PumpDemand(state.field.id)
     scheduler = build_scheduler(state)
     # A routine is logged in advance, so its run of today is still to come.
-    routine_mm = state.log.routine_mm_by_date.get(state.today, 0)
-    logged_mm = plan.history[-1].inputs.irrigation_mm - routine_mm
+    logged_mm = sum(
+        item.mm for item in state.log.waterings if item.date == state.today and not item.is_routine
+    )
     tolerance_mm = min(MAX_REMAINDER_MM, (1 - COMPLETE_FRACTION) * scheduler.rules.limits.min_mm)
     past_days = plan.history[-MAX_UNLOGGED_ADVICE_DAYS - 1 : -1]
     return PumpDemand(

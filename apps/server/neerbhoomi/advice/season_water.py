@@ -12,6 +12,8 @@ from neerbhoomi.advice.balance_inputs import (
 )
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi.agronomy.limited_water import list_start_dates
+from neerbhoomi.agronomy.scheduling import list_watering_dates
 from neerbhoomi.agronomy.water_balance import BalanceDay, compute_balance
 from neerbhoomi.irrigation_events.water_log import LoggedWatering
 
@@ -43,11 +45,25 @@ class SeasonWater:
         return len(self.watering_dates)
 
 
-def list_watering_dates(state: FieldState, waterings: Sequence[LoggedWatering]) -> list[date]:
-    """Pump runs on consecutive days are one watering, except with drip."""
+def list_resumed_dates(state: FieldState, balance: Sequence[BalanceDay]) -> list[date]:
+    """Return the dates that continue an unfinished watering, within the gap of a water limit."""
+    scheduler, dates = build_scheduler(state), list_watering_dates(balance)
+    close_dates = set(dates).difference(list_start_dates(dates))
+    return [
+        day.date
+        for index, day in enumerate(balance)
+        if day.date in close_dates and scheduler.is_run_open(balance[:index], forecast=())
+    ]
+
+
+def list_first_dates(
+    state: FieldState, waterings: Sequence[LoggedWatering], balance: Sequence[BalanceDay]
+) -> list[date]:
+    """Pump runs on consecutive days, or resumed after a pause, are one watering, except drip."""
     dates = {item.date for item in waterings}
     if state.field.irrigation_type is not IrrigationType.DRIP:
         dates -= {item.date + ONE_DAY for item in waterings if item.duration_minutes}
+        dates -= set(list_resumed_dates(state, balance))
     return sorted(dates)
 
 
@@ -77,13 +93,13 @@ def compute_season_water(state: FieldState, last_date: date) -> SeasonWater:
     days = compute_balance(inputs.past, build_scheduler(state).rules.root_zone) if inputs else []
     has_weather = inputs and len(inputs.missing_dates) <= (1 - MIN_WEATHER_FRACTION) * len(days)
     balance = [day for day in days if has_weather and sowing_date <= day.date <= last_date]
-    waterings = [item for item in state.log.waterings if item.date <= last_date]
+    waterings = [item for item in state.applied_waterings if item.date <= last_date]
     durations = [item.duration_minutes for item in waterings]
     rain_mm_by_date = collect_rain(state, last_date)
     day_count = (last_date - sowing_date).days + 1
     has_rain_total = len(rain_mm_by_date) >= MIN_WEATHER_FRACTION * day_count
     return SeasonWater(
-        watering_dates=list_watering_dates(state, waterings),
+        watering_dates=list_first_dates(state, waterings, balance),
         pump_minutes=sum(durations) if durations and all(durations) else None,
         applied_mm=sum(item.mm for item in waterings),
         reported_rain_mm_by_date={

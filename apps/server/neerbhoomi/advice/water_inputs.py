@@ -24,7 +24,7 @@ def list_water_inputs(state: FieldState) -> list[WaterInput]:
         | dict(state.log.rain_mm_by_date)
         | {state.today: compute_fallen_rain(state)}
     )
-    irrigation_mm_by_date = state.log.sum_depths_by_date()
+    irrigation_mm_by_date = state.sum_depths_by_date()
     inputs = [
         WaterInput(day, rain_mm_by_date.get(day, 0), irrigation_mm_by_date.get(day, 0))
         for day in sorted(rain_mm_by_date.keys() | irrigation_mm_by_date.keys())

@@ -1,6 +1,8 @@
 """Drip replaces the crop's use every day, with one amount for a whole week."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
+from datetime import date, timedelta
+from itertools import accumulate
 
 from neerbhoomi.agronomy.balance_equations import compute_effective_rain
 from neerbhoomi.agronomy.runs import COMPLETE_FRACTION, remove_irrigation
@@ -37,11 +39,8 @@ def is_daily_run_due(history: Sequence[BalanceDay], forecast: Sequence[DayInput]
     )
 
 
-def is_run_replaced_by_rain(history: Sequence[BalanceDay], today: DayInput) -> bool:
-    """Return whether the rain of today or of the last days equals their routine runs."""
-    rain_mm = compute_effective_rain(today.rain_mm)
-    for day_count, day in enumerate(reversed(history[-MAX_RAIN_PAUSE_DAYS:]), 1):
-        rain_mm += day.effective_rain_mm if day_count > 1 else 0
-        if rain_mm >= day_count * today.irrigation_mm:
-            return True
-    return False
+def is_run_replaced_by_rain(day: date, run_mm: float, get_rain: Callable[[date], float]) -> bool:
+    """Return whether the rain of day or of the days before it equals their routine runs."""
+    dates = (day - timedelta(days=age) for age in range(MAX_RAIN_PAUSE_DAYS))
+    sums_mm = accumulate(compute_effective_rain(get_rain(item)) for item in dates)
+    return any(rain_mm >= day_count * run_mm for day_count, rain_mm in enumerate(sums_mm, 1))

@@ -6,12 +6,7 @@ from datetime import date, timedelta
 from enum import StrEnum
 from itertools import count, takewhile
 
-from neerbhoomi.agronomy.drip import (
-    compute_daily_use,
-    compute_routine_depth,
-    is_daily_run_due,
-    is_run_replaced_by_rain,
-)
+from neerbhoomi.agronomy.drip import compute_daily_use, compute_routine_depth, is_daily_run_due
 from neerbhoomi.agronomy.growth import GrowthStage
 from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
 from neerbhoomi.agronomy.kinds import IrrigationType
@@ -116,6 +111,8 @@ class Scheduler:
     routine_dates: frozenset[date] = frozenset()
     # None unless the field shares its pump.
     pump_turns: PumpTurns | None = None
+    # The routine_dates whose run is replaced by rain.
+    skipped_dates: frozenset[date] = frozenset()
 
     @property
     def is_drip(self) -> bool:
@@ -146,8 +143,7 @@ class Scheduler:
         if decision := self._decide_by_calendar(day.inputs):
             return decision
         if day.date in self.routine_dates:
-            is_skipped = is_run_replaced_by_rain(history, forecast[0])
-            return Decision.SKIP_ROUTINE if is_skipped else Decision.ROUTINE
+            return Decision.SKIP_ROUTINE if day.date in self.skipped_dates else Decision.ROUTINE
         is_run_open = self.is_run_open(history, forecast)
         if day.inputs.irrigation_mm:
             has_power = day.inputs.irrigation_mm < COMPLETE_FRACTION * self.system.daily_capacity_mm

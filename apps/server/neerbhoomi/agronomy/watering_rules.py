@@ -149,13 +149,17 @@ class WateringRules:
             fraction = interpolate_value(HARVEST_FRACTION, fraction, remaining_fraction)
         return fraction * self._compute_critical_factor(day.date)
 
-    def compute_trigger(self, day: BalanceDay) -> float:
-        """Return the depletion in mm at which a watering is due."""
+    def compute_refill_trigger(self, day: BalanceDay) -> float:
+        """Return the depletion in mm at which the root zone is refilled."""
         fraction = self.compute_allowed_fraction(day)
         if day.inputs.stage in EARLY_STAGES and not self.calendar.crop.is_drought_tolerant:
             fraction = min(fraction, MAX_EARLY_FRACTION)
         trigger_mm = min(fraction * day.taw_mm, self.limits.max_trigger_mm)
-        trigger_mm = max(trigger_mm, min(self.limits.min_mm, MAX_FRACTION * day.taw_mm))
+        return max(trigger_mm, min(self.limits.min_mm, MAX_FRACTION * day.taw_mm))
+
+    def compute_trigger(self, day: BalanceDay) -> float:
+        """Return the depletion in mm at which a watering is due."""
+        trigger_mm = self.compute_refill_trigger(day)
         topsoil_watering = self._find_topsoil_watering(day)
         return min(trigger_mm, topsoil_watering.trigger_mm) if topsoil_watering else trigger_mm
 

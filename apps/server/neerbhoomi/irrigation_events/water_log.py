@@ -1,6 +1,5 @@
 """Everything that the farmer has told us about a field's water, as immutable values."""
 
-from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date, timedelta
@@ -120,13 +119,6 @@ class WaterLog:
     @cached_property
     def routine_mm_by_date(self) -> dict[date, float]:
         return {watering.date: watering.mm for watering in self.waterings if watering.is_routine}
-
-    def sum_depths_by_date(self) -> dict[date, float]:
-        """Return the net depth in mm of each date that has a watering."""
-        depths_mm: dict[date, float] = defaultdict(float)
-        for watering in self.waterings:
-            depths_mm[watering.date] += watering.mm
-        return dict(depths_mm)
 
 
 def expand_routines(events: Sequence[LoggedWatering]) -> list[LoggedWatering]:

@@ -58,6 +58,14 @@ def test_check_replaces_an_unknown_last_watering(user, get_decision, feel, expec
     assert get_decision(field) == expected
 
 
+def test_dry_check_makes_a_drought_tolerant_crop_due(user, get_decision):
+    field = create_observed_field(user, watered_days_ago=(), crop_code="chickpea")
+
+    seed_soil_check(field, SoilFeel.DRY)
+
+    assert get_decision(field) == "water_today"
+
+
 def test_check_that_agrees_with_the_balance_changes_nothing(user, get_plan):
     field = create_observed_field(user)
     expected_mm = get_plan(field)["netMm"]

@@ -68,6 +68,32 @@ def test_routine_is_skipped_after_rain(coconut, confirm_routine, get_advice):
     assert decisions == ["routine"] * 3 + ["skip_routine"] * 3 + ["routine"]
 
 
+def test_skipped_run_does_not_wet_the_soil(coconut, confirm_routine, get_advice):
+    confirm_routine(120)
+
+    previous_day, skipped_day = get_advice(coconut)["days"][4:6]
+
+    assert skipped_day["netMm"] - previous_day["netMm"] == approx(skipped_day["etcMm"], abs=0.1)
+
+
+def test_skipped_runs_are_not_in_the_season_record(client, coconut, confirm_routine, time_machine):
+    confirm_routine(120)
+    time_machine.shift(timedelta(days=6))
+
+    [season] = client.get(f"/fields/{coconut.id}/seasons").json["items"]
+
+    assert [int(day[-2:]) for day in season["record"]["wateringDates"]] == [3, 9, 10, 11, 15]
+
+
+def test_routine_runs_if_the_farmer_saw_no_rain(client, coconut, confirm_routine, get_today):
+    seed_weather(coconut, {-1: {"rain_mm": 30}}, et0_mm=5)
+    confirm_routine(120)
+
+    client.put(f"/fields/{coconut.id}/rain-corrections/2027-01-08", json={"rainMm": 0})
+
+    assert get_today(coconut)["decision"] == "routine"
+
+
 def test_routine_is_due_again_after_a_week(coconut, confirm_routine, get_today):
     confirm_routine(120)
 

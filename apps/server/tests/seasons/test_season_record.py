@@ -168,6 +168,20 @@ def test_pump_runs_on_consecutive_days_are_one_watering(seasons):
     assert seasons.get_first_season()["record"]["wateringDates"] == ["2026-12-09", "2027-01-03"]
 
 
+def test_watering_resumed_after_a_pause_is_one_watering(dry_seasons):
+    for days_ago in (30, 27):
+        dry_seasons.log_watering(days_ago, mm=20)
+
+    assert dry_seasons.get_first_season()["record"]["wateringDates"] == ["2026-12-09"]
+
+
+def test_watering_soon_after_a_complete_one_is_a_second_watering(dry_seasons):
+    for days_ago in (30, 27):
+        dry_seasons.log_watering(days_ago, mm=75)
+
+    assert dry_seasons.get_first_season()["record"]["wateringDates"] == ["2026-12-09", "2026-12-12"]
+
+
 def test_undoing_a_change_restores_the_season(dry_seasons):
     expected = dry_seasons.list_seasons()
     season_id = dry_seasons.change_crop(days_since_sowing=5).json["id"]
