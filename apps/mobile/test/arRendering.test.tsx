@@ -131,6 +131,6 @@ test("a GPS fix renders only what shows the position, once each", async () => {
     "PositionLayer",
     "ProjectedGround",
     "WalkLayer",
-    "WalkStatus",
+    "WalkProgress",
   ]);
 });

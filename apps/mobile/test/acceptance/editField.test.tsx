@@ -1,6 +1,10 @@
+import { POLL_INTERVAL_MS } from "@neerbhoomi/app/src/hooks/fields/useFields";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { shortenInterval } from "../support/clock";
 import { fakeMap, RECTANGLE, tapMap } from "../support/drawing";
 import { chooseOption, pressButton, renderApp, t } from "../support/renderApp";
+
+afterEach(() => jest.restoreAllMocks());
 
 async function renderEditor() {
   const app = await renderApp({
@@ -56,6 +60,7 @@ test("an orchard keeps its planting date after a mistaken tap on another crop", 
 });
 
 test("Fields keeps polling while the image of a month-old field is pending", async () => {
+  shortenInterval(POLL_INTERVAL_MS);
   const { api, fieldIds } = await renderApp({ scenario: "old_mango", route: "/fields" });
   await screen.findByText("Pending");
 

@@ -1,6 +1,6 @@
 import { RECOVERY_INTERVAL_MS } from "@neerbhoomi/app/src/services/session/queryClient";
 import { screen, waitFor } from "@testing-library/react-native";
-import { getRealTime, shiftPhoneClock } from "../support/clock";
+import { getRealTime, shiftPhoneClock, shortenInterval } from "../support/clock";
 import { setServerReachable } from "../support/network";
 import { pressButton, renderApp, t } from "../support/renderApp";
 
@@ -13,15 +13,6 @@ afterEach(() => {
   jest.restoreAllMocks();
   setServerReachable(true);
 });
-
-function shortenRecoveryInterval() {
-  const startInterval = setInterval;
-  jest
-    .spyOn(globalThis, "setInterval")
-    .mockImplementation((callback, delayMs) =>
-      startInterval(callback, delayMs === RECOVERY_INTERVAL_MS ? 500 : delayMs),
-    );
-}
 
 async function renderAdvice() {
   const app = await renderApp({ scenario: "irrigation_water_today" });
@@ -45,7 +36,7 @@ test("during a server outage, the cached advice is shown with its age", async ()
 });
 
 test("after a server outage, the advice is refreshed without a tap", async () => {
-  shortenRecoveryInterval();
+  shortenInterval(RECOVERY_INTERVAL_MS);
   await restartDuringOutage(HOUR_MS);
   await screen.findByText(OUTDATED_NOTICE);
 

@@ -5,6 +5,7 @@ from datetime import timedelta
 from functools import partial
 
 from neerbhoomi.accounts.models import User
+from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.weather.cells import link_field_to_cell
@@ -33,17 +34,17 @@ MIXED_DAYS: dict[int, DayChanges] = {
 
 def create_forecast_field(
     user: User, changes_by_offset: Mapping[int, DayChanges], age: timedelta = timedelta(hours=1)
-) -> None:
+) -> Field:
     field = create_field(user, crop_code="banana", boundary=build_boundary(THANJAVUR))
     seed_weather(field, {**MIXED_DAYS, **changes_by_offset}, age=age)
+    return field
 
 
 def create_dry_and_rainy_fields(user: User) -> None:
-    dry_field = create_field(user, name="Well side", days_since_sowing=80)
-    seed_weather(dry_field, et0_mm=5)
-    # It is due, so the app opens on it and not on the rainy field.
-    seed_watering(dry_field, 16)
-    create_forecast_field(user, {1: HEAVY_RAIN_DAY})
+    seed_weather(create_field(user, name="Well side", days_since_sowing=80))
+    rainy_field = create_forecast_field(user, {1: HEAVY_RAIN_DAY})
+    # Only the dry field is due, so the app opens on that one.
+    seed_watering(rainy_field, 1)
 
 
 def create_frost_field(user: User) -> None:

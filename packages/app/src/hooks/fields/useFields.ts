@@ -6,7 +6,7 @@ import { useApiQuery } from "../api/useApiQuery";
 import { useQueue } from "../queue/useQueue";
 import { useQueueItems } from "../queue/useQueueItems";
 
-const POLL_INTERVAL_MS = 15_000;
+export const POLL_INTERVAL_MS = 15_000;
 
 /** True for a new field, and again after a change of its boundary or crop. */
 function isAwaitingFirstImage({ overview }: Schemas["FieldResponse"]): boolean {
