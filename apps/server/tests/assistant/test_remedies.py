@@ -34,6 +34,12 @@ def test_dose_follows_the_tank_named(dialogue, field):
     assert "15 tanks" in text
 
 
+def test_water_for_the_field_is_the_same_with_any_tank(dialogue, field):
+    dialogue.ask(RUST_QUESTION)
+
+    assert "300 millilitres in 450 litres" in dialogue.ask("How much in a 30 litre tank?").text
+
+
 def test_confirmed_symptom_gets_the_dose(dialogue, field):
     dialogue.ask("There is yellow powder on the wheat leaves")
 

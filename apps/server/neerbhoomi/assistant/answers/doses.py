@@ -40,22 +40,21 @@ def format_amount(context: Context, treatment: Treatment, amount: float) -> str:
 def collect_dose_parameters(context: Context, treatment: Treatment) -> dict[str, str]:
     """Return the catalog's parameters. Those of the field are absent without a water volume."""
     area_ha, area = choose_area(context)
+    tank_litres = get_tank_litres(context)
     parameters = {
         "product": format_product(context.get_text(treatment.ingredient.name), treatment),
-        "amount": format_amount(
-            context, treatment, treatment.compute_tank_amount(get_tank_litres(context))
-        ),
-        "litres": format_number(get_tank_litres(context), 1),
+        "amount": format_amount(context, treatment, treatment.compute_tank_amount(tank_litres)),
+        "litres": format_number(tank_litres, 1),
         "area": area,
     }
-    if count := treatment.compute_tank_count(area_ha, get_tank_litres(context)):
+    if count := treatment.compute_tank_count(area_ha, tank_litres):
         number = format_number(count, 2)
-        total = float(f"{treatment.compute_tank_amount(get_tank_litres(context)) * count:.2g}")
+        total = float(f"{treatment.compute_tank_amount(tank_litres) * count:.2g}")
         parameters |= {
             "count": number,
             "tanks": context.translate("doses.tanks", plural_count=count, number=number),
             "total": format_amount(context, treatment, total),
-            "water": format_quantity(context.language, count * TANK_LITRES, "litre", 1),
+            "water": format_quantity(context.language, count * tank_litres, "litre", 1),
         }
     return parameters
 

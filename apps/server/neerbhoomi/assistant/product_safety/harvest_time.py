@@ -29,6 +29,10 @@ UNIT_PATTERNS = {
     7: compile_phrases(["week, हफ्त, सप्ताह, haft, வார(ம்|த்), var(am|ath)"]),
     30: compile_phrases(["month, महीन, mah(i|ee)n, மாச, மாத(ம்|த்), mas(am|ath)"]),
 }
+# After a period, these make it the crop's age or a past event: "90 days old", "a week back".
+ELAPSED_PATTERN = compile_phrases(
+    ["old$, back$, क[ाी] (हो ग|है$|फसल), k[ai] (ho ga|hai$|fasal), ஆச்ச, பயிர், achu$"]
+)
 DAY_PATTERNS = {
     0: compile_phrases(
         [
@@ -49,12 +53,12 @@ DAY_PATTERNS = {
 
 
 def list_periods(words: list[str]) -> Iterator[tuple[int, int]]:
-    """Yield the word index and the length in days of each period, such as "two weeks"."""
+    """Yield the word index and the length in days of each coming period, such as "two weeks"."""
     for index, word in enumerate(words):
         previous = words[index - 1] if index else ""
         count = int(previous[:4]) if previous.isdigit() else NUMBER_BY_WORD.get(previous, 1)
         for day_count, pattern in UNIT_PATTERNS.items():
-            if pattern.match(word):
+            if pattern.match(word) and not ELAPSED_PATTERN.match(" ".join(words[index + 1 :])):
                 yield index, int(count * day_count)
 
 
