@@ -35,7 +35,7 @@ test("sensor: from the introduction to a paired sensor", async ({ app, page }) =
 
   await app.callStandIn("bluetooth", "setOptions", { connection: "succeeds" });
   await flowerCare.tap();
-  await expect(app.getText("sensor:meaning.uncalibrated")).toBeVisible();
+  await expect(app.getText("sensor:meaning.dry")).toBeVisible();
   await app.capture("sensor-just-paired");
 
   await app.getText("sensor:position.unmarked.title").tap();

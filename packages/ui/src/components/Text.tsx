@@ -13,7 +13,7 @@ import {
   type TextVariant,
 } from "../typography/typeScale";
 
-interface Appearance {
+interface Appearance extends Pick<NativeTextProps, "maxFontSizeMultiplier"> {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorRole;
@@ -40,8 +40,9 @@ export function Text(props: TextProps) {
     variant: variant ?? parent.variant ?? "body",
     weight: weight ?? parent.weight,
     color: color ?? parent.color ?? "text",
+    maxFontSizeMultiplier: maxFontSizeMultiplier ?? parent.maxFontSizeMultiplier ?? Infinity,
   };
-  const fontScale = Math.min(useFontScale(), maxFontSizeMultiplier ?? Infinity);
+  const fontScale = Math.min(useFontScale(), appearance.maxFontSizeMultiplier);
   const script = detectScript(collectText(children));
   const font = getFontStyle({ ...appearance, script, fontScale });
   // iOS does not centre a font in a shorter line: all of the overflow is at the top.

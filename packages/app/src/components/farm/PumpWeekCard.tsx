@@ -28,7 +28,7 @@ function formatQuarterHours(minutes: number): string {
 
 /** The coming week of the pump that the field shares with others. */
 export function PumpWeekCard({ fieldId }: { fieldId: string }) {
-  const { t } = useTranslation("farm");
+  const { t, i18n } = useTranslation("farm");
   const { formatDuration } = useFormatters();
   const { plan, today } = useFarmPlan();
   const source = findSource(plan, fieldId);
@@ -40,6 +40,8 @@ export function PumpWeekCard({ fieldId }: { fieldId: string }) {
   const { details, pump, shortageText } = source;
   const powerKey = isNightTime(details.powerStartTime) ? "week.nightPower" : "week.dayPower";
   const dates = Array.from({ length: WEEK_DAY_COUNT }, (_, index) => addCalendarDays(today, index));
+  // One Tamil word can be wider than NAME_WIDTH.
+  const isNameAbove = i18n.language === "ta";
 
   return (
     <Card>
@@ -51,7 +53,7 @@ export function PumpWeekCard({ fieldId }: { fieldId: string }) {
             : undefined
         }
       />
-      <View aria-hidden style={styles.days}>
+      <View aria-hidden style={styles.days(isNameAbove)}>
         {dates.map((date) => (
           <Text
             key={date}
@@ -67,14 +69,20 @@ export function PumpWeekCard({ fieldId }: { fieldId: string }) {
         ))}
       </View>
       {rows.map((row) => (
-        <FieldRow key={row.fieldId} {...row} />
+        <FieldRow key={row.fieldId} {...row} isNameAbove={isNameAbove} />
       ))}
       {shortageText && <Notice tone="warning" icon="flash-off" message={shortageText} />}
     </Card>
   );
 }
 
-function FieldRow({ fieldId, spans }: { fieldId: string; spans: RunSpan[] }) {
+interface FieldRowProps {
+  fieldId: string;
+  spans: RunSpan[];
+  isNameAbove: boolean;
+}
+
+function FieldRow({ fieldId, spans, isNameAbove }: FieldRowProps) {
   const { t } = useTranslation("farm");
   const { formatDate, formatDuration } = useFormatters();
   const { today, dataUpdatedAt } = useFarmPlan();
@@ -88,7 +96,12 @@ function FieldRow({ fieldId, spans }: { fieldId: string; spans: RunSpan[] }) {
 
   return (
     <View accessible aria-label={[field.name, ...spanLabels].join(", ")} style={styles.row}>
-      <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1} style={styles.name}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        maxFontSizeMultiplier={1}
+        style={styles.name(isNameAbove)}
+      >
         {field.name}
       </Text>
       <View style={styles.track}>
@@ -112,11 +125,14 @@ function FieldRow({ fieldId, spans }: { fieldId: string; spans: RunSpan[] }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  days: { flexDirection: "row", marginLeft: NAME_WIDTH },
+  days: (isNameAbove: boolean) => ({
+    flexDirection: "row",
+    marginLeft: isNameAbove ? 0 : NAME_WIDTH,
+  }),
   day: { flex: 1 },
-  row: { flexDirection: "row", alignItems: "center" },
-  name: { width: NAME_WIDTH, paddingRight: 4 },
-  track: { flex: 1, height: 26 },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  name: (isNameAbove: boolean) => ({ width: isNameAbove ? "100%" : NAME_WIDTH, paddingRight: 4 }),
+  track: { flexGrow: 1, flexBasis: "50%", height: 26 },
   bar: (dayIndex: number, dayCount: number) => ({
     position: "absolute",
     left: `${(100 * dayIndex) / WEEK_DAY_COUNT}%`,

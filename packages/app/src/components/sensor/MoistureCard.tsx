@@ -25,6 +25,12 @@ function selectMeaning({ sensor, report }: MoistureCardProps) {
   return report.wetness ?? "old";
 }
 
+/** Green says that all is well, so a doubtful reading or a waterlogged soil is amber. */
+function selectGradient(meaningKey: ReturnType<typeof selectMeaning>) {
+  if (meaningKey === "dry") return "water";
+  return ["excluded", "disputed", "old", "saturated"].includes(meaningKey) ? "warning" : "crop";
+}
+
 export function MoistureCard({ sensor, report }: MoistureCardProps) {
   const { t } = useTranslation("sensor");
   const { formatAge, formatCelsius, formatPercent } = useFormatters();
@@ -36,6 +42,7 @@ export function MoistureCard({ sensor, report }: MoistureCardProps) {
   const tempC = latestReading?.tempC ?? null;
   const meaningKey = selectMeaning({ sensor, report });
   const meaning = t(`meaning.${meaningKey}`);
+  const gradient = selectGradient(meaningKey);
   const stats = [
     { label: t("temperature"), value: tempC === null ? UNKNOWN_VALUE : formatCelsius(tempC) },
     { label: t("battery"), value: batteryPct === null ? UNKNOWN_VALUE : formatPercent(batteryPct) },
@@ -48,9 +55,9 @@ export function MoistureCard({ sensor, report }: MoistureCardProps) {
   }
 
   return (
-    <GradientCard gradient={meaningKey === "dry" ? "water" : "crop"}>
+    <GradientCard gradient={gradient}>
       <View style={styles.heading}>
-        <Icon name={meaningKey === "excluded" ? "warning" : "water"} size={20} color="onGradient" />
+        <Icon name={gradient === "warning" ? "warning" : "water"} size={20} color="onGradient" />
         <Text weight="medium" color="onGradient" style={styles.title}>
           {t("moisture")}
         </Text>
