@@ -5,7 +5,7 @@ from pathlib import Path
 
 import pytest
 
-from neerbhoomi.advice.plan import WET_SENSOR_PCT
+from neerbhoomi.advice.soil_observations import WET_SENSOR_PCT
 from neerbhoomi.conversations.words import (
     Vocabulary,
     find_matching_words,

@@ -69,6 +69,7 @@ def test_verdict_follows_the_register(product, crop_code, days_to_harvest, verdi
         ("இன்னும் 5 நாள்ல அறுவடை", 5),
         ("my tomato is 90 days old, picking tomorrow", 1),
         ("sprayed two weeks back, picking tomorrow", 1),
+        ("sprayed ten days ago, picking tomorrow", 1),
         ("टमाटर 90 दिन का है, कल तुड़ाई है", 1),
         ("90 நாள் ஆச்சு, நாளைக்கு அறுவடை", 1),
         ("how many days before harvest must I stop", None),

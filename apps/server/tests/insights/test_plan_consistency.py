@@ -1,5 +1,7 @@
 """An insight never contradicts the Irrigation screen, whatever the sources say."""
 
+import pytest
+
 from neerbhoomi.advice.assessment import assess_field
 from neerbhoomi.advice.insights.findings import ActionKind, Diagnosis
 from neerbhoomi.advice.insights.observations import SHORTAGE_DECISIONS
@@ -9,6 +11,8 @@ from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.localization import Language, Preferences, translate
 from neerbhoomi.localization.generated_text import has_expected_script
 from tests.insights.generated_states import given_random_states
+
+pytestmark = pytest.mark.usefixtures("app")
 
 DECISIONS_BY_ACTION = {
     ActionKind.START_AT_PATCH: {Decision.WATER_TODAY},

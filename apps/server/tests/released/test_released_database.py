@@ -15,6 +15,7 @@ import pytest
 import time_machine
 from sqlalchemy import delete
 
+from neerbhoomi.infrastructure.counters import pop_pending_rows
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.weather.models import WeatherDay
 from neerbhoomi_dev.application import (
@@ -65,6 +66,8 @@ def released_database():
 
 @pytest.fixture(scope="module")
 def migrated_database_name():
+    # Storing an earlier test's counts would leave a connection open, which a template cannot have.
+    pop_pending_rows()
     with restore_dump() as url:
         settings = load_development_settings(url)
         settings.broker_url, settings.voice_input_enabled = IN_MEMORY_BROKER_URL, False

@@ -31,7 +31,7 @@ UNIT_PATTERNS = {
 }
 # After a period, these make it the crop's age or a past event: "90 days old", "a week back".
 ELAPSED_PATTERN = compile_phrases(
-    ["old$, back$, क[ाी] (हो ग|है$|फसल), k[ai] (ho ga|hai$|fasal), ஆச்ச, பயிர், achu$"]
+    ["old$, back$, ago$, क[ाी] (हो ग|है$|फसल), k[ai] (ho ga|hai$|fasal), ஆச்ச, பயிர், achu$"]
 )
 DAY_PATTERNS = {
     0: compile_phrases(

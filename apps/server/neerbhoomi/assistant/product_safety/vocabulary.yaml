@@ -46,5 +46,5 @@ harvest:
   - aruvad, arup, aruk, pari(k|p|chu), vet(a|anum|u)$, kolunthu edu, p[ui]dung, santhaiku, market ku, vik+a por, load$, [ie]raku(rom|vom)
 # "How many days before harvest?" states no date.
 interval_question:
-  - how (many|long), last (harvest|picking), ago$
+  - how (many|long), last (harvest|picking)
   - कितने दिन, kitne din, எத்தன, ethan
