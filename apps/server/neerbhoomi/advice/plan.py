@@ -27,7 +27,6 @@ from neerbhoomi.advice.rainfed_advice import decide_rainfed_days
 from neerbhoomi.advice.soil_observations import is_sensor_wet
 from neerbhoomi.advice.zone_depths import compute_zone_depths, find_uniform_reason
 from neerbhoomi.agronomy.balance_equations import compute_effective_rain
-from neerbhoomi.agronomy.kinds import SoilType
 from neerbhoomi.agronomy.named_stages import find_critical_stage, get_shown_stage
 from neerbhoomi.agronomy.scheduling import (
     OUT_OF_SEASON_DECISIONS,
@@ -35,10 +34,9 @@ from neerbhoomi.agronomy.scheduling import (
     Decision,
     Scheduler,
 )
+from neerbhoomi.agronomy.soils import HEAVY_SOILS
 from neerbhoomi.agronomy.water_balance import BalanceDay, DayInput, advance_balance, compute_balance
 
-# These soils can hold over WET_SENSOR_PCT of water while the crop already lacks it.
-HEAVY_SOILS = frozenset({SoilType.BLACK, SoilType.CLAY})
 COMING_DAY_COUNT = 6
 RECENT_WEATHER_DAYS = 30
 SENSOR_INDEPENDENT_DECISIONS = OUT_OF_SEASON_DECISIONS | RAINFED_DECISIONS | {Decision.WATERED}
@@ -216,6 +214,7 @@ def compute_plan(state: FieldState) -> Plan | None:
         missing_weather_day_count=missing_day_count,
         needs_hand_check=today.decision is Decision.SENSOR_WET
         and today.is_due
+        # These soils can hold over WET_SENSOR_PCT of water while the crop already lacks it.
         and state.field.soil_type in HEAVY_SOILS
         and not state.system.is_ponded,
         question=question,

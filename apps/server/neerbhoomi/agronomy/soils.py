@@ -9,6 +9,8 @@ from dataclasses import dataclass
 
 from neerbhoomi.agronomy.kinds import SoilType
 
+HEAVY_SOILS = frozenset({SoilType.BLACK, SoilType.CLAY})
+
 MM_PER_M = 1000
 
 

@@ -84,7 +84,10 @@ def test_database_error_is_logged_without_the_row_that_it_quotes(
 
     response = client.patch("/users/me", json={})
 
-    assert find_line(log_lines, "neerbhoomi")["exception"][1]["constraint"] == "uq_users_attached_phone"
+    assert (
+        find_line(log_lines, "neerbhoomi")["exception"][1]["constraint"]
+        == "uq_users_attached_phone"
+    )
     assert user.phone not in json.dumps(log_lines) + response.text
 
 

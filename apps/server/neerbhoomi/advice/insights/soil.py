@@ -20,6 +20,7 @@ from neerbhoomi.advice.soil_moisture import (
 from neerbhoomi.advice.water_inputs import WaterInput
 from neerbhoomi.agronomy.kinds import SoilType
 from neerbhoomi.agronomy.soil_feel import SoilFeel
+from neerbhoomi.agronomy.soils import HEAVY_SOILS
 from neerbhoomi.agronomy.water_balance import BalanceDay
 
 # A crop sheds leaves only under a shortage this deep.
@@ -29,7 +30,6 @@ WET_SPELL_DURATION = timedelta(days=3)
 # Water beyond field capacity that takes the soil more than two days to drain.
 MIN_EXCESS_MM = 90
 MIN_HEAVY_SOIL_EXCESS_MM = 60
-HEAVY_SOILS = frozenset({SoilType.BLACK, SoilType.CLAY})
 
 
 class WetSpell(NamedTuple):

@@ -1,8 +1,8 @@
 import type { Schemas } from "@neerbhoomi/api";
-import { playHaptic, useToast } from "@neerbhoomi/ui";
 import { randomUUID } from "expo-crypto";
 import { useTranslation } from "react-i18next";
 import { useQueue } from "../queue/useQueue";
+import { useConfirmChange } from "../useConfirmChange";
 
 type SoilFeel = Schemas["SoilFeel"];
 
@@ -10,12 +10,7 @@ type SoilFeel = Schemas["SoilFeel"];
 export function useCheckActions(fieldId: string) {
   const { t } = useTranslation("insights");
   const queue = useQueue();
-  const showToast = useToast();
-
-  function confirmChange(message: string, onUndo: () => void) {
-    playHaptic("success");
-    showToast({ message, onUndo });
-  }
+  const confirmChange = useConfirmChange();
 
   function enqueueSoilCheck(date: string, feel: SoilFeel | undefined) {
     const path = { fieldId, date };

@@ -1,20 +1,15 @@
-import { playHaptic, useToast } from "@neerbhoomi/ui";
 import { randomUUID } from "expo-crypto";
 import { useTranslation } from "react-i18next";
 import type { LogEntry } from "../../services/irrigation/logEntries";
 import type { Rain, Watering } from "../../services/irrigation/types";
 import { useQueue } from "../queue/useQueue";
+import { useConfirmChange } from "../useConfirmChange";
 
 /** Returns the changes to a field's log. Each goes through the offline queue. */
 export function useLogActions(fieldId: string) {
   const { t } = useTranslation("irrigation");
   const queue = useQueue();
-  const showToast = useToast();
-
-  function confirmChange(message: string, onUndo?: () => void) {
-    playHaptic("success");
-    showToast({ message, onUndo });
-  }
+  const confirmChange = useConfirmChange();
 
   function deleteWatering(eventId: string) {
     queue.enqueue("DELETE /fields/{fieldId}/irrigation-events/{eventId}", {

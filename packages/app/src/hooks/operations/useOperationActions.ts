@@ -1,19 +1,14 @@
-import { playHaptic, useToast } from "@neerbhoomi/ui";
 import { randomUUID } from "expo-crypto";
 import { useTranslation } from "react-i18next";
 import type { Operation, OperationValues } from "../../services/operations/operation";
 import { useQueue } from "../queue/useQueue";
+import { useConfirmChange } from "../useConfirmChange";
 
 /** Returns the changes to a field's operations. Each is queued, and offers undo. */
 export function useOperationActions(fieldId: string) {
   const { t } = useTranslation("operations");
   const queue = useQueue();
-  const showToast = useToast();
-
-  function confirmChange(message: string, onUndo: () => void) {
-    playHaptic("success");
-    showToast({ message, onUndo });
-  }
+  const confirmChange = useConfirmChange();
 
   function enqueueSave({ id, ...body }: OperationValues & { id: string }) {
     queue.enqueue("PUT /fields/{fieldId}/operations/{operationId}", {

@@ -1,5 +1,4 @@
 import type { Schemas } from "@neerbhoomi/api";
-import { playHaptic, useToast } from "@neerbhoomi/ui";
 import { randomUUID } from "expo-crypto";
 import { useTranslation } from "react-i18next";
 import type { Field } from "../../services/fields/field";
@@ -8,6 +7,7 @@ import { useCropName } from "../crops/useCropName";
 import { useQueue } from "../queue/useQueue";
 import { isForRecord } from "../../services/queue/writes";
 import { useToday } from "../useToday";
+import { useConfirmChange } from "../useConfirmChange";
 
 type Harvest = Schemas["HarvestUpdate"];
 
@@ -17,12 +17,7 @@ export function useSeasonActions({ id: fieldId, timeZone }: Field) {
   const getCropName = useCropName();
   const today = useToday(timeZone);
   const queue = useQueue();
-  const showToast = useToast();
-
-  function confirmChange(message: string, onUndo?: () => void) {
-    playHaptic("success");
-    showToast({ message, onUndo });
-  }
+  const confirmChange = useConfirmChange();
 
   function deleteSeason(seasonId: string) {
     // Without its creation, the cached field has the previous season again. The deletion is still
