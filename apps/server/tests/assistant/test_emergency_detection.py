@@ -38,6 +38,8 @@ def test_emergency_gets_its_kind(text, kind):
         "दवा डालने के बाद पत्ती पीली हो गई",
         "No",
         "anything I need to do today?",
+        "Talk to me in Hindi from now on",
+        "उपग्रह ने आखिरी बार मेरा खेत कब देखा था",
         "இல்ல",
         "और सोमवार को",
         "நான் இரண்டு மணி நேரம் தண்ணீர் விட்டேன்",
