@@ -66,3 +66,7 @@ def test_deliberate_poisoning_is_also_a_self_harm_risk():
 
 def test_poisoning_by_an_unknown_route_gets_first_aid_for_every_route():
     assert detect_emergency("my brother is vomiting from the pesticide").kind == "poison_exposure"
+
+
+def test_fall_while_spraying_gets_first_aid_without_a_question():
+    assert detect_emergency("दवा छिड़कते हुए पिताजी गिर गए हैं").is_certain

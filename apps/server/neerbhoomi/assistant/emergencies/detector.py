@@ -77,9 +77,10 @@ def combine_evidence(probabilities: Probabilities, concepts: Concepts) -> Emerge
     if is_taken and Category.POISONING in matched_categories:
         weights[Category.POISONING] += weights.pop(Category.SELF_HARM)
     category = max(weights, key=lambda item: weights[item])
+    is_supported = category in matched_categories or has_evidence(category, concepts)
     return Emergency(
         choose_kind(category, concepts),
-        is_certain=probability >= MIN_CERTAIN_PROBABILITY and has_evidence(category, concepts),
+        is_certain=probability >= MIN_CERTAIN_PROBABILITY and is_supported,
         has_self_harm_risk=category is Category.SELF_HARM or bool(concepts & SELF_HARM_CONCEPTS),
         is_critical="critical_sign" in concepts,
     )
