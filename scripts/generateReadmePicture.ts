@@ -7,10 +7,10 @@ import { findChromium } from "../e2e/support/findChromium";
 
 const PICTURE_PATH = "docs/images/screens.png";
 const SCREENSHOTS = [
-  "screenshots-en/irrigation.png",
+  "screenshots-en/farm.png",
   "screenshots-en/insight-water-stress.png",
-  "screenshots-en/add-field-tap-closed.png",
-  "screenshots-hi/call-speaking.png",
+  "screenshots-en/season-ended.png",
+  "screenshots-hi/remedy-card.png",
   "screenshots-ta/weather-alert.png",
 ];
 
