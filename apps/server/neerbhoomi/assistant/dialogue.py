@@ -107,7 +107,7 @@ def complete_request(
     if request.unclear_word and intent not in (Intent.OUT_OF_SCOPE, *PROBLEM_INTENTS):
         intent = None
     if intent is None and language_model and (intent := resolve_intent(language_model, text)):
-        request = request.omit_slots("unknown_subject")
+        request = request.omit_slots("unknown_subject", "has_weak_evidence")
     return request.merge_slots(Request(intent=intent))
 
 
@@ -174,7 +174,7 @@ def answer_question(
         bighas_per_acre=user.bighas_per_acre,
         is_past_implied=previous.is_about_past,
         language=language,
-        has_subject=previous.request.intent is not None,
+        has_subject=previous.request.has_any_slot("intent", "crop_code"),
     )
     sentence, requests = parse_requests(text, speaker)
 

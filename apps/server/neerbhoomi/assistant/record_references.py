@@ -19,11 +19,14 @@ RECORD_KIND_BY_INTENT: dict[Intent | None, RecordKind] = {
 
 
 def assign_bare_number(request: Request, record: Record) -> Request:
-    """Read "make it two and a half" as hours, if record has hours."""
-    if not (request.bare_number and record.duration_minutes):
+    """Read "make it two and a half" as hours if record has hours, and as millimetres of rain."""
+    if request.bare_number and record.duration_minutes:
+        amount = Request(duration_minutes=60 * request.bare_number)
+    elif request.bare_number and record.kind is RecordKind.RAIN:
+        amount = Request(depth_mm=request.bare_number)
+    else:
         return request
-    duration = Request(duration_minutes=60 * request.bare_number)
-    return request.omit_slots("has_unread_number").merge_slots(duration)
+    return request.omit_slots("has_unread_number").merge_slots(amount)
 
 
 def resolve_report(request: Request, state: DialogueState) -> Request | None:

@@ -60,6 +60,7 @@ WORDING_SLOTS = (
         "unknown_subject",
     ),
     *("has_unknown_name", "has_unknown_area", "unclear_word"),
+    *("has_weak_evidence", "is_product_uncertain", "is_possible_report"),
 )
 
 
@@ -77,7 +78,11 @@ def refers_to_product(request: Request, previous: Request) -> bool:
             asks_amount = is_pesticide and request.has_any("amount") and not is_about_field
             return request.has_any("mixing", "compatibility", "order") or asks_amount
         case Intent.PEST_CONTROL:
-            is_same = request.ingredient_code in (None, previous.ingredient_code)
+            is_same = request.ingredient_code in (
+                None,
+                previous.ingredient_code,
+                *request.tried_codes,
+            )
             return request.has_any("compatibility") or (is_same and not request.has_any("attack"))
         case Intent.SPRAY_WINDOW:
             return request.has_any("interval", "again", "rainfast")
@@ -112,11 +117,21 @@ def build_follow_up(previous: Request, request: Request) -> Request:
     if not ASKED_ATTRIBUTES.isdisjoint(request.attributes):
         kept = tuple(name for name in kept if name not in ASKED_ATTRIBUTES)
         previous = previous.omit_slots("scheme_question_codes")
+    if request.area_ha:
+        # An area asks for an amount, which none of these has.
+        kept = tuple(
+            name for name in kept if name not in ("compatibility", "waiting_period", "variety")
+        )
     if request.field_id or request.crop_code:
         kept = tuple(name for name in kept if name != "all_fields")
     attributes = tuple(dict.fromkeys((*request.attributes, *kept)))
     return previous.merge_slots(request).merge_slots(
-        Request(intent=previous.intent, attributes=attributes, is_follow_up=True)
+        Request(
+            intent=previous.intent,
+            attributes=attributes,
+            is_follow_up=True,
+            tried_codes=(*previous.tried_codes, *request.tried_codes),
+        )
     )
 
 
@@ -137,12 +152,23 @@ def list_inherited_slots(request: Request, previous: Request) -> list[str]:
     if is_about_other_crop or (request.unknown_subject and not request.crop_code):
         return []
     names = []
-    if previous.intent in (None, *CULTIVATION_INTENTS) and request.intent in (
+    if previous.intent in (
+        None,
+        Intent.IRRIGATION,
+        Intent.CROP_HEALTH,
+        *CULTIVATION_INTENTS,
+    ) and request.intent in (
         *CULTIVATION_INTENTS,
         Intent.MARKET_PRICE,
     ):
         names += ["crop_code", "state_name"]
-    if previous.intent in PROBLEM_INTENTS and request.intent is Intent.IRRIGATION:
+    asks_for_schedule = request.has_any("time", "interval", "schedule") and not request.has_any(
+        "pump", "next", "last_watering", "all_fields"
+    )
+    is_same_crop = previous.intent in PROBLEM_INTENTS or (
+        previous.intent in CULTIVATION_INTENTS and asks_for_schedule
+    )
+    if is_same_crop and request.intent is Intent.IRRIGATION:
         # "So should I water it?" is about the sick crop, and "today" about the farmer's field.
         names += [] if request.day_count else ["crop_code"]
     if previous.intent is Intent.MARKET_PRICE and request.has_any("storage"):
@@ -191,7 +217,9 @@ def resolve_question(request: Request, state: DialogueState) -> Request:
         )
     # "Can I spray tomorrow?" in between does not change which medicine is meant.
     problem = state.problem_request
-    is_about_product = request.has_any("medicine", "mixing")
+    is_about_product = request.has_any("medicine") or (
+        request.has_any("mixing") and previous.intent is not Intent.FERTILIZER_DOSE
+    )
     if problem and is_about_product and refers_to_product(request, problem):
         return build_product_follow_up(problem.omit_slots(*WORDING_SLOTS), request)
     request = previous.select_slots(*list_inherited_slots(request, previous)).merge_slots(request)
@@ -215,6 +243,8 @@ def resolve_fragment(request: Request, state: DialogueState) -> Request:
     if request.language or (request.act and not has_details):
         return previous.merge_slots(request.select_slots("act", "language", "is_plain_yes"))
     request = request.omit_slots("act")
+    if request.has_any("rainfast") and previous.intent not in PRODUCT_INTENTS:
+        return request.merge_slots(Request(intent=Intent.SPRAY_WINDOW))
     names_time = request.day_count == 1 or request.has_any("time_of_day")
     if previous.intent in PESTICIDE_INTENTS and names_time and not request.is_past:
         # After a remedy, "is tomorrow all right?" asks when to spray it.
@@ -230,6 +260,9 @@ def resolve_fragment(request: Request, state: DialogueState) -> Request:
     is_anchored = names_place or request.has_any_slot("crop_code", "field_id", "area_ha")
     is_specific = not (ASKED_ATTRIBUTES - GENERAL_ATTRIBUTES).isdisjoint(request.attributes)
     is_new_subject = request.unknown_subject and not (is_anchored or is_specific)
+    if not (state.was_answered or is_anchored):
+        # "Which crop is it?" is still open, so the selected field's crop is not assumed.
+        previous = previous.merge_slots(state.request.select_slots("unknown_subject"))
     if previous.intent in (None, Intent.OUT_OF_SCOPE) or is_new_subject:
         return request
     return build_follow_up(previous, request) if has_details or names_place else request
@@ -237,7 +270,9 @@ def resolve_fragment(request: Request, state: DialogueState) -> Request:
 
 def asks_for_remedy(request: Request) -> bool:
     names_subject = request.problem_codes or request.symptom_codes or request.group_code
-    return not names_subject and request.has_any(
+    if names_subject:
+        return False
+    return bool(request.tried_codes) or request.has_any(
         "medicine",
         "spray",
         "control",
@@ -263,6 +298,14 @@ def is_unclear(request: Request, previous: Request) -> bool:
     return bool(request.unclear_word) and not (is_specific or can_name_place)
 
 
+def asks_for_unknown_dose(request: Request, previous: Request) -> bool:
+    """Return whether "how much X?" names something else than the product being discussed."""
+    is_bare = request.attributes == ("amount",) and not request.has_any_slot(
+        "intent", "area_ha", "has_unknown_area", "volume_litres"
+    )
+    return is_bare and bool(request.unexplained_words) and previous.intent in PRODUCT_INTENTS
+
+
 def resolve_references(request: Request, state: DialogueState) -> Request:
     """Fill "that medicine", "how much?" and "no, yesterday" from the conversation."""
     if report := resolve_report(request, state):
@@ -277,6 +320,8 @@ def resolve_references(request: Request, state: DialogueState) -> Request:
     is_awaited = (state.diagnosis and request.intent in (None, *PROBLEM_INTENTS)) or (
         state.pending_change and not request.is_question
     )
+    if asks_for_unknown_dose(request, state.request):
+        return request.merge_slots(Request(has_weak_evidence=True))
     if state.diagnosis and asks_for_remedy(request):
         # The farmer has skipped the question, so the likeliest cause is treated.
         problem = state.request.merge_slots(Request(problem_codes=state.diagnosis.asked_codes[-1:]))

@@ -103,6 +103,7 @@ class Request(StateModel):
     record_kind: RecordKind | None = None
     soil_feel: SoilFeel | None = None
     rain_size: str | None = None
+    is_possible_report: bool = False
     is_done: bool = False
     is_not_done: bool = False
     is_correction: bool = False
@@ -117,6 +118,11 @@ class Request(StateModel):
     unclear_word: str | None = None
     # An unexplained word stands beside "pest", "disease" or "scheme".
     has_unknown_name: bool = False
+    has_weak_evidence: bool = False
+    # ingredient_code comes from a spelling correction, and the farmer has not confirmed it.
+    is_product_uncertain: bool = False
+    # Ingredients that the farmer has already used against the problem.
+    tried_codes: tuple[str, ...] = ()
 
     def has_any(self, *attributes: str) -> bool:
         return any(attribute in self.attributes for attribute in attributes)

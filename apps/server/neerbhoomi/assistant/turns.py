@@ -15,6 +15,8 @@ from neerbhoomi.assistant.answers.fallbacks import (
     answer_unknown,
     ask_for_crop,
     ask_for_field,
+    ask_to_confirm_product,
+    ask_to_rephrase,
     render_unknown_word,
 )
 from neerbhoomi.assistant.answers.fertilizer import answer_fertilizer_dose
@@ -23,21 +25,31 @@ from neerbhoomi.assistant.answers.irrigation import answer_irrigation
 from neerbhoomi.assistant.answers.pests import answer_crop_problem
 from neerbhoomi.assistant.answers.prices import answer_market_price
 from neerbhoomi.assistant.answers.recall import recall_answer
-from neerbhoomi.assistant.answers.reports import answer_report, answer_undo, store_change
+from neerbhoomi.assistant.answers.reports import (
+    answer_possible_report,
+    answer_report,
+    answer_undo,
+    store_change,
+)
 from neerbhoomi.assistant.answers.schemes import answer_government_scheme
 from neerbhoomi.assistant.answers.seed import answer_seed_variety
 from neerbhoomi.assistant.answers.sowing import answer_sowing_date
 from neerbhoomi.assistant.answers.spray import answer_spray_window
 from neerbhoomi.assistant.answers.weather import answer_weather
 from neerbhoomi.assistant.answers.weeds import answer_weed_control, has_specific_herbicide
+from neerbhoomi.assistant.composition import MAX_SPOKEN_LENGTH, partition_sentences
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.phrases import OPENING_SUGGESTIONS
-from neerbhoomi.assistant.references import CULTIVATION_INTENTS, PROBLEM_INTENTS
+from neerbhoomi.assistant.references import (
+    ASKED_ATTRIBUTES,
+    CULTIVATION_INTENTS,
+    PESTICIDE_INTENTS,
+    PROBLEM_INTENTS,
+)
 from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.assistant.state import DialogueAct, DialogueState, Request
 from neerbhoomi.assistant.understanding.spelling import get_word_frequency
 from neerbhoomi.localization import Language
-from neerbhoomi.localization.sentences import capitalize_first
 
 ANSWER_FUNCTIONS: dict[Intent, Callable[[Context], Answer]] = {
     Intent.IRRIGATION: answer_irrigation,
@@ -59,7 +71,7 @@ ANSWER_FUNCTIONS: dict[Intent, Callable[[Context], Answer]] = {
 }
 # Only a fact can answer these. The area's usual answer would be about something else.
 FACT_ONLY_ATTRIBUTES: dict[Intent | None, tuple[str, ...]] = {
-    Intent.FERTILIZER_DOSE: ("compatibility", "cost", "location", "preparation"),
+    Intent.FERTILIZER_DOSE: ("compatibility", "cost", "location", "preparation", "other_nutrient"),
     Intent.SOWING_DATE: ("intercrop", "land_preparation", "depth"),
     Intent.IRRIGATION: ("water_saved", "cost", "benefit"),
     Intent.WEATHER: ("benefit",),
@@ -67,6 +79,23 @@ FACT_ONLY_ATTRIBUTES: dict[Intent | None, tuple[str, ...]] = {
     Intent.CROP_HEALTH: ("pruning",),
 }
 DISTINCT_ATTRIBUTES = ("location", "cost", "deadline", "prevention", "preparation", "compatibility")
+# These often ask again for a part of the last reply.
+RESTATING_ATTRIBUTES = frozenset(
+    {
+        "amount",
+        "time",
+        "next",
+        "first",
+        "mixing",
+        "season_total",
+        "method",
+        "application",
+        "per_plant",
+        "safety",
+    }
+)
+# The usual answers of these areas do not say when.
+UNTIMED_INTENTS = (Intent.SEED_VARIETY, Intent.GOVERNMENT_SCHEME, *PROBLEM_INTENTS)
 
 
 def depends_on_crop(request: Request) -> bool:
@@ -77,17 +106,37 @@ def depends_on_crop(request: Request) -> bool:
     )
 
 
+def is_outside_health_summary(request: Request) -> bool:
+    """Return whether a follow-up asks when or how much, which the crop's health does not say."""
+    return (
+        request.intent is Intent.CROP_HEALTH
+        and request.is_follow_up
+        and request.has_any("time", "amount")
+        and not request.has_any(
+            "image", "satellite", "ndvi", "cloud", "jobs", "age", "zone", "location", "health"
+        )
+    )
+
+
 def answer_subject(context: Context) -> Answer:
     """Give the fact that was asked for, or else say what is missing."""
     request = context.request
     if request.intent is None:
         return answer_unclear(context)
+    if (
+        request.is_product_uncertain
+        and request.ingredient_code
+        and request.intent in PESTICIDE_INTENTS
+    ):
+        return ask_to_confirm_product(context, request.ingredient_code)
     if not has_specific_herbicide(context) and (answer := answer_fact(context)):
         return answer
     for name in FACT_ONLY_ATTRIBUTES.get(request.intent, ()):
         if context.has_attribute(name):
             matter = context.translate(f"general.missing.{name}")
             return answer_unknown(context, "general.no_fact", matter=matter)
+    if is_outside_health_summary(request):
+        return ask_to_rephrase(context)
     is_unexplained = request.unknown_subject and depends_on_crop(request) and not context.named_town
     if is_unexplained and not (request.crop_code or request.field_id):
         return ask_for_crop(context)
@@ -105,13 +154,28 @@ def answer_subject(context: Context) -> Answer:
 
 
 def answer_follow_up(context: Context, state: DialogueState) -> Answer:
-    """The last reply once more is no answer to a new attribute, such as "where do I get it?"."""
-    answer = answer_subject(context)
-    new_attributes = set(context.request.attributes) - set(state.request.attributes)
-    first_text = capitalize_first(next(filter(None, answer.sentences), ""))
-    if first_text in (state.last_text or "") and not new_attributes.isdisjoint(DISTINCT_ATTRIBUTES):
+    """The last reply once more is no answer to a new question, such as "where do I get it?"."""
+    request, answer = context.request, answer_subject(context)
+    spoken_texts, _ = partition_sentences(answer, MAX_SPOKEN_LENGTH)
+    if not (answer.is_answered and all(text in (state.last_text or "") for text in spoken_texts)):
+        return answer
+    new_attributes = set(request.attributes) - set(state.request.attributes)
+    if not new_attributes.isdisjoint(DISTINCT_ATTRIBUTES):
         return replace(answer_unknown(context, "general.nothing_more"), request=state.request)
+    asks_for_time = "time" in new_attributes and request.intent in UNTIMED_INTENTS
+    is_new_question = (
+        request.is_follow_up and (new_attributes & ASKED_ATTRIBUTES) - RESTATING_ATTRIBUTES
+    )
+    if request.unclear_word or asks_for_time or is_new_question:
+        return keep_subject(ask_to_rephrase(context), Request(), state)
     return answer
+
+
+def keep_subject(answer: Answer, request: Request, state: DialogueState) -> Answer:
+    """A turn that was not understood leaves the conversation where it was, or on its crop."""
+    is_new_crop = request.crop_code not in (None, state.request.crop_code)
+    kept = Request(crop_code=request.crop_code) if is_new_crop else state.request
+    return replace(answer, request=kept, diagnosis=state.diagnosis)
 
 
 def build_fixed_answer(context: Context, key: str) -> Answer:
@@ -154,6 +218,8 @@ def answer_yes_or_no(context: Context, state: DialogueState) -> Answer:
         return build_fixed_answer(context, "records.not_stored")
     if request.act is DialogueAct.THANKS:
         return build_fixed_answer(context, "general.welcome")
+    if state.request.is_product_uncertain and is_yes and not state.was_answered:
+        return answer_subject(context)
     if state.diagnosis:
         return continue_diagnosis(context, state.diagnosis, is_yes)
     if state.awaits_watering_date and is_yes:
@@ -188,14 +254,12 @@ def answer_request(context: Context, state: DialogueState, conversation_id: UUID
             return explain_answer(context)
         case DialogueAct.AFFIRM | DialogueAct.DENY | DialogueAct.UNSURE | DialogueAct.THANKS:
             return answer_yes_or_no(context, state)
+        case None if request.is_possible_report and not request.is_follow_up:
+            return answer_possible_report(context, state)
         case None if request.intent is None:
-            # A turn that was not understood leaves the conversation where it was, or on its crop.
-            kept = Request(crop_code=request.crop_code) if request.crop_code else state.request
-            return replace(answer_unclear(context), request=kept, diagnosis=state.diagnosis)
+            return keep_subject(answer_unclear(context), request, state)
+        case None if request.has_weak_evidence and request.intent is not Intent.OUT_OF_SCOPE:
+            return keep_subject(ask_to_rephrase(context), request, state)
         case None:
-            return (
-                answer_follow_up(context, state)
-                if request.is_follow_up
-                else answer_subject(context)
-            )
+            return answer_follow_up(context, state)
     return build_fixed_answer(context, "general.introduction")

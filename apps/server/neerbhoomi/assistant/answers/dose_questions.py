@@ -15,8 +15,15 @@ from neerbhoomi.localization.formatting import format_quantity
 TREATMENT_SUGGESTIONS = ("spray_interval", "waiting_period", "other_product", "spray")
 
 
+def is_tried(request: Request, treatment: Treatment) -> bool:
+    """A product that was used is not prescribed again, but its waiting period can be asked."""
+    is_about_use = request.has_any("waiting_period", "rainfast", "safety")
+    return treatment.ingredient.code in request.tried_codes and not is_about_use
+
+
 def choose_treatment(request: Request, treatments: Sequence[Treatment]) -> Treatment | None:
     """Return the treatment named, or the one after it if the farmer asks for another."""
+    treatments = [item for item in treatments if not is_tried(request, item)]
     codes = [item.ingredient.code for item in treatments]
     index = 0
     if request.ingredient_code in codes:
@@ -36,7 +43,7 @@ def render_other_product_notice(context: Context, treatment: Treatment) -> str |
     """Keep the dose of treatment from being taken for that of the product that was named."""
     request = context.request
     is_other = request.ingredient_code not in (None, treatment.ingredient.code)
-    is_implied = request.is_follow_up or request.has_any("substitute")
+    is_implied = request.is_follow_up or request.tried_codes or request.has_any("substitute")
     return context.translate("doses.other_product") if is_other and not is_implied else None
 
 

@@ -4,9 +4,18 @@ from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.facts import answer_topic
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.phrases import OPENING_SUGGESTIONS
-from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget
+from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget, Intent
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
 
 CALL_CENTRE_PHONE = "1800-180-1551"
+SYMPTOM_SUGGESTIONS = ("yellow_leaves", "leaf_spots", "wilting", "insects")
+SUGGESTIONS_BY_INTENT: dict[Intent | None, tuple[str, ...]] = {
+    Intent.IRRIGATION: ("irrigation", "next_watering", "watered"),
+    Intent.PEST_CONTROL: SYMPTOM_SUGGESTIONS,
+    Intent.SYMPTOM_DIAGNOSIS: SYMPTOM_SUGGESTIONS,
+    Intent.SEED_VARIETY: ("variety", "seed_rate", "seed_treatment"),
+    Intent.GOVERNMENT_SCHEME: ("pm_kisan", "insurance", "credit_card"),
+}
 
 
 def build_call_centre_card(context: Context) -> AnswerCard:
@@ -31,13 +40,26 @@ def answer_unknown(context: Context, key: str = "general.unknown", **parameters:
     )
 
 
+def ask_to_rephrase(context: Context) -> Answer:
+    word = context.request.unclear_word
+    return Answer(
+        [context.translate("general.unclear_word" if word else "general.unclear", word=word)],
+        is_answered=False,
+        is_unknown=True,
+        suggestions=SUGGESTIONS_BY_INTENT.get(context.request.intent, OPENING_SUGGESTIONS),
+    )
+
+
+def ask_to_confirm_product(context: Context, ingredient_code: str) -> Answer:
+    name = context.get_text(load_knowledge_base().ingredients[ingredient_code].name)
+    question = context.translate("general.which_product", product=name)
+    return Answer([question], is_answered=False, suggestions=("yes", "no"))
+
+
 def answer_unclear(context: Context) -> Answer:
     if word := context.request.unknown_subject:
         return answer_unknown(context, "general.unknown_word", word=word)
-    if word := context.request.unclear_word:
-        question = context.translate("general.unclear_word", word=word)
-        return Answer([question], is_answered=False, is_unknown=True)
-    return answer_unknown(context)
+    return ask_to_rephrase(context) if context.request.unclear_word else answer_unknown(context)
 
 
 def answer_out_of_scope(context: Context) -> Answer:

@@ -1,5 +1,7 @@
 """Questions about water, answered from the plan that the Irrigation tab shows."""
 
+from dataclasses import replace
+
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import compute_plan, estimate_next_watering
 from neerbhoomi.advice.plan_evidence import list_source_effects
@@ -24,6 +26,7 @@ from neerbhoomi.assistant.answers.wording import (
 )
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget
+from neerbhoomi.fields.records import list_owned_fields
 from neerbhoomi.knowledge_base.models.crops import CropGuide
 from neerbhoomi.localization.formatting import format_date, format_list, format_quantity
 from neerbhoomi.localization.sentences import capitalize_first, split_sentences
@@ -218,12 +221,24 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
     )
 
 
+def answer_farm_water(context: Context) -> Answer:
+    totals = []
+    for field in list_owned_fields(context.user):
+        text = answer_season_water(replace(context, field=field), field).sentences[0] or ""
+        totals.append(text if field.name in text else f"{field.name}: {text}")
+    return Answer([" ".join(totals)])
+
+
 def answer_irrigation(context: Context) -> Answer:
     request = context.request
+    if request.has_any("all_fields") and request.has_any("season_total") and context.field:
+        return answer_farm_water(context)
     if request.has_any("all_fields") and context.field:
         return answer_farm_order(context)
     is_past_amount = request.is_past and request.has_any("amount", "interval", "schedule")
-    is_about_total = request.has_any("season_total") or (is_past_amount and not request.day_count)
+    is_about_total = request.has_any("season_total") or (
+        is_past_amount and not (request.day_count or request.has_any("now"))
+    )
     if is_about_total and context.crop_field and not request.has_any("last_watering"):
         return answer_season_water(context, context.crop_field)
     state = context.field_state

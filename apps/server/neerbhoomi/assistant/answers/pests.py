@@ -5,6 +5,7 @@ from dataclasses import replace
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.diagnosis import rank_candidates, start_diagnosis
 from neerbhoomi.assistant.answers.fallbacks import (
+    SYMPTOM_SUGGESTIONS,
     answer_unknown,
     ask_for_crop,
     build_call_centre_card,
@@ -95,13 +96,14 @@ def answer_described_problem(context: Context) -> Answer:
             request.intent is Intent.SYMPTOM_DIAGNOSIS
             or request.has_unknown_name
             or not request.attributes
+            # "Medicine" alone is no sign that the selected field has a pest.
+            or not (request.has_any("attack") or request.has_any_slot("crop_code", "field_id"))
         ):
-            suggestions = ("yellow_leaves", "leaf_spots", "wilting", "insects")
             text = context.translate("problems.describe")
             unknown = (
                 context.translate("problems.unknown_name") if request.has_unknown_name else None
             )
-            return Answer([unknown, text], is_answered=False, suggestions=suggestions)
+            return Answer([unknown, text], is_answered=False, suggestions=SYMPTOM_SUGGESTIONS)
     # Farmers often blame a fungus or an insect for a symptom that has another cause.
     for omitted_slots in ({}, {"group_code": None}, {"symptom_codes": ()}):
         attempt = replace(context, request=request.model_copy(update=omitted_slots))

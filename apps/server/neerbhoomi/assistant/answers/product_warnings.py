@@ -10,6 +10,7 @@ from neerbhoomi.assistant.product_safety.checks import ProductCheck, Verdict, ch
 from neerbhoomi.assistant.product_safety.names import find_product_codes
 from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.assistant.state import Request
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.treatments import Treatment
 from neerbhoomi.localization.formatting import format_quantity
 
@@ -22,6 +23,19 @@ REPLACED_INTENTS = (
     Intent.GREETING,
     Intent.OUT_OF_SCOPE,
     None,
+)
+# Bees do not work these crops, or they are harvested before they flower.
+CROP_CODES_WITHOUT_BEES = (
+    "wheat",
+    "rice",
+    "barley",
+    "sugarcane",
+    "potato",
+    "cabbage",
+    "cauliflower",
+    "turmeric",
+    "ginger",
+    "garlic",
 )
 
 
@@ -39,6 +53,17 @@ def render_precaution(context: Context, waiting_days: int | None) -> str:
         return context.translate("products.precautions.label")
     days = format_quantity(context.language, waiting_days, "day")
     return context.translate("products.precautions.waiting", days=days)
+
+
+def append_bee_precaution(context: Context, precaution: str) -> str:
+    if context.crop_code in CROP_CODES_WITHOUT_BEES:
+        return precaution
+    return f"{precaution} {context.translate('products.bees')}"
+
+
+def is_insecticide(check: ProductCheck) -> bool:
+    ingredient = load_knowledge_base().ingredients.get(check.product.code if check.product else "")
+    return ingredient is not None and ingredient.kind == "insecticide"
 
 
 def check_remedy(context: Context, remedy: Treatment) -> ProductCheck | None:
@@ -60,7 +85,9 @@ def render_remedy_precaution(context: Context, remedy: Treatment) -> str | None:
     check = check_remedy(context, remedy)
     if check is None or remedy.method == "bait":
         return context.translate("products.precautions.clothing")
-    return render_precaution(context, check.waiting_days)
+    precaution = render_precaution(context, check.waiting_days)
+    reaches_flowers = remedy.method == "spray" and is_insecticide(check)
+    return append_bee_precaution(context, precaution) if reaches_flowers else precaution
 
 
 def add_warnings(context: Context, answer: Answer, checks: Sequence[ProductCheck]) -> Answer:
@@ -97,10 +124,15 @@ def apply_product_checks(
     elif checks and answer.precaution is None:
         periods = [check.waiting_days for check in checks if check.waiting_days]
         waiting_days = max(periods) if len(periods) == len(checks) else None
-        answer = replace(answer, precaution=render_precaution(context, waiting_days))
+        precaution = render_precaution(context, waiting_days)
+        if any(map(is_insecticide, checks)):
+            precaution = append_bee_precaution(context, precaution)
+        answer = replace(answer, precaution=precaution)
     elif not checks and answer.is_answered and context.request.intent is Intent.SPRAY_WINDOW:
         # The question may name a product that nothing recognized as one.
-        precaution = context.translate("products.precautions.weather_only")
+        precaution = append_bee_precaution(
+            context, context.translate("products.precautions.weather_only")
+        )
         answer = answer if answer.intent else replace(answer, precaution=precaution)
     codes = dict.fromkeys(check.product.code for check in checks if check.product)
     return replace(answer, product_codes=tuple(codes))

@@ -8,6 +8,7 @@ from neerbhoomi.assistant.answers.dose_questions import (
     TREATMENT_SUGGESTIONS,
     answer_dose_question,
     choose_treatment,
+    is_tried,
     record_treatment,
     render_other_product_notice,
 )
@@ -36,6 +37,7 @@ def list_legal_treatments(context: Context, problem: Problem) -> list[Treatment]
         treatment
         for treatment in list_treatments(problem, context.crop_code)
         if render_remedy_warning(context, treatment) is None
+        and not is_tried(context.request, treatment)
         and (treatment.ingredient.kind == "biological" or not context.has_attribute("organic"))
     ]
 
@@ -74,7 +76,8 @@ def build_problem_card(
 def list_untreated_sentences(context: Context, problem: Problem, title: str) -> list[str | None]:
     """Give the practices, and say why no product follows."""
     first, *others = (context.get_text(item.text) for item in problem.practices)
-    if context.has_attribute("substitute") and list_legal_treatments(context, problem):
+    asks_for_other = context.has_attribute("substitute") and list_legal_treatments(context, problem)
+    if asks_for_other or context.request.tried_codes:
         return [context.translate("doses.no_other"), first]
     reason = None
     if not context.has_attribute("organic"):

@@ -216,6 +216,8 @@ def answer_undo(context: Context, state: DialogueState) -> Answer:
     )
     if is_last_record:
         return store_change(context, RecordChange(old=record))
+    if not request.has_any_slot("record_kind", "day_count"):
+        return build_answer(context, context.translate("records.which_entry"))
     kind = request.record_kind or RecordKind.WATERING
     return (field and propose_deletion(context, field, kind)) or build_answer(
         context, context.translate("records.not_found")
@@ -230,3 +232,11 @@ def repeat_proposal(context: Context, answer: Answer, record: Record) -> Answer:
         suggestions=("yes", "no"),
         pending_change=RecordChange(new=record),
     )
+
+
+def answer_possible_report(context: Context, state: DialogueState) -> Answer:
+    """Read a dated statement back as a record. Without a date, today is not assumed."""
+    if context.request.day_count:
+        return answer_report(context, state)
+    answer = build_answer(context, context.translate("records.possible_watering"))
+    return replace(answer, suggestions=("watered", "irrigation"), incomplete_report=context.request)

@@ -60,6 +60,8 @@ def render_refusal(context: Context, outlook: DayOutlook) -> str:
 
 
 def answer_spray_window(context: Context) -> Answer:
+    if context.has_attribute("rainfast") and not context.request.day_count:
+        return Answer([context.translate("doses.rainfast", hours=RAINFAST_HOUR_COUNT)])
     field = context.field
     if field is None:
         return ask_for_field(context)

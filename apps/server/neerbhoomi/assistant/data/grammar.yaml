@@ -8,16 +8,16 @@ question:
   - enna$, ena$, eppo, eppa, epo$, epdi, evlo, evvalavu, ethana, entha$, endha$, sollu, *(numa|lama|lamaa|ruma|yuma|ucha|utha)$
   - (right|na|ना|न|thane|தானே)(?!.), (hui|gayi|gai|गई|हुई|हो) (to|तो)(?!.), anything$, *(வா|யா)(?!.), *(uma|ruka|viya|ilaya)(?!.), yaa?ra?$, edhu$, ethu$
 past:
-  - ago$, did$, didnt$, was$, wasnt$, were$, had$, has$, have (i|we)$, last (week|month|night|time|year|few|*day|\d|two|three|ten), past$, watered$, so far$, rained$, fell$, fallen$, yesterday
+  - ago$, recorded$, logged$, did$, didnt$, was$, wasnt$, were$, had$, has$, have (i|we)$, last (week|month|night|time|year|few|*day|\d|two|three|ten), past$, watered$, so far$, rained$, fell$, fallen$, yesterday
   - pichh?l, tha$, thi$, hui$, hua$, huyi$, diya$, lagaya$, pada$, ab tak$
   - पिछल, था$, थी$, थे$, हुई$, हुआ$, हुयी$, दिया$, लगाया$, अब तक$, बरसा$, गिरा$
   - கடந்த$, போன$, நேத்த, நேற்ற, பெய்த, பெஞ்ச, பேஞ்ச, இதுவரை, *னேனா$, கடைசியா, *ினேன்$, *ுனேன்$, விட்டேன், *ிருக்கேன்$, kadaisiya, nethu, pona$, penj, peinj
 completed:
-  - watered$, irrigated$, ran$, gave$, given$, applied$, sprayed$, weeded$, spread$, put$, done$, finished$, did$, was on$, was running$, rained$, drizzled$, fell$, had$, got$, there was$, checked$, scouted$, walked$, log$, record$, note$, mark$
-  - diya$, dia$, diye$, di$, lagaya$, lagai$, lagayi$, chalaya$, chalayi$, chalai$, chali$, dala$, daala$, dali$, mara$, mari$, chidka$, kiya$, ki thi$, ki hai$, (sin?chai|nirai|gudai|spray) ki$, ho (gaya|gayi|gai|gya|gyi)$, chuk[aei]$, hui$, huyi$, barsa$, aayi$, likh, darj$
-  - दिया$, दिए$, दिये$, दी$, लगाया$, लगाई$, लगाए$, लग गया$, चलाया$, चलाई$, चलायी$, चलाए$, चली$, चला था$, डाला$, डाली$, (डाले|मारे) थे$, मारा$, मारी$, छींटा$, छिड़का$, छिड़की$, किया$, की थी$, की है$, (सिंचाई|निराई|गुड़ाई|स्प्रे) की$, कर ली$, हो (गया|गई|गयी)$, चुक[ाेी]$, हुई$, हुयी$, बरसा$, गिरा$, आई$, पड़ी$, लिख, दर्ज$, नोट$
+  - watered$, irrigated$, ran$, gave$, given$, applied$, sprayed$, weeded$, spread$, put$, done$, finished$, did$, was on$, was (running|going)$, kept running$, rained$, drizzled$, fell$, had$, got$, there was$, checked$, scouted$, walked$, log$, record$, note$, mark$
+  - diya$, dia$, diye$, di$, lagaya$, lagai$, lagayi$, chalaya$, chalayi$, chalai$, chali$, chalt[ai] rah[ai]$, dala$, daala$, dali$, mara$, mari$, chidka$, kiya$, ki thi$, ki hai$, (sin?chai|nirai|gudai|spray) ki$, ho (gaya|gayi|gai|gya|gyi)$, chuk[aei]$, hui$, huyi$, barsa$, aayi$, likh, darj$
+  - दिया$, दिए$, दिये$, दी$, लगाया$, लगाई$, लगाए$, लग गया$, चलाया$, चलाई$, चलायी$, चलाए$, चली$, चला था$, चलत[ाी] रह[ाी]$, डाला$, डाली$, (डाले|मारे) थे$, मारा$, मारी$, छींटा$, छिड़का$, छिड़की$, किया$, की थी$, की है$, (सिंचाई|निराई|गुड़ाई|स्प्रे) की$, कर ली$, हो (गया|गई|गयी)$, चुक[ाेी]$, हुई$, हुयी$, बरसा$, गिरा$, आई$, पड़ी$, लिख, दर्ज$, नोट$
   - '*(ினேன்|ுனேன்|ட்டேன்|ட்டன்|த்தேன்|்தேன்|ச்சேன்|ண்ணேன்|ினோம்|ுனோம்|ட்டோம்|த்தோம்|ச்சோம்|ாச்சு|னேங்க|ட்டேங்க|ச்சேங்க)*, ஓடுச்சு, ஓடிச்சு, ஓடியது, பெய்தது, பெஞ்ச, பேஞ்ச, முடிஞ்ச, முடிந்த, பதிவு, எழுதி, குறிச்சு, நோட்'
-  - '*(inen|unen|iten|uten|ten|chen|achu|inom|tom|chom)$, ezhuth, kurich, penj, peinj'
+  - '*(inen|unen|iten|uten|ten|chen|achu|inom|tom|chom)$, odichu$, oduchu$, odiduchu$, ottinen, ezhuth, kurich, penj, peinj'
 # The verb is negated, so the event did not happen.
 not_done:
   - (not|didnt|havent|hasnt|never|couldnt|wasnt) (yet |really |actually |even )?(water|irrigat|run|give|rain|appl|spray|weed|do|done|put), no (rain|water)
@@ -25,6 +25,14 @@ not_done:
   - नहीं? (दिया|दी|लगाया|लगाई|लगा|चलाया|चलाई|चली|डाला|डाली|किया|की|हुई|हुआ|बरसा|आई|गिरा|पड़ी|* (पाया|पाए|सका))$, (हुई|दिया|लगाया|चली) (ही )?नहीं?
   - (பாய்ச்ச|பாச்ச|விட|கட்ட|ஓட்ட|ஓட|போட|பெய்ய|பேய|வர|அடிக்க|எடுக்க|செய்ய|பண்ண)(ல|லை*|லங்க|வில்லை|வே இல்ல*)$, மழை?(யே)? இல்ல
   - (paicha|paaicha|paacha|vida|katta|poda|peiya|peyya|vara|otta|adika|panna)la
+# A product was used before, or was used and failed.
+tried:
+  - tried$, (i|we|he|she) used$, already$, pehle (hi|se|bhi)$, chuk[aei]$, (dal|daal|kar|chidak|mar) ke dekh, पहले (ही|से|भी)$, चुक[ाेी]$, (डाल|कर|छिड़क|मार) के देख, आजमा
+  - ஏற்கனவே, ஏற்கெனவே, (அடிச்சு|போட்டு|தெளிச்சு) பா(ர்)?த்த, y?erkanave, (adichu|potu) paa?th
+ineffective:
+  - (didnt|did not|doesnt|does not|hasnt|has not) (help|kill|control), (it|that|this|spray|medicine|but) (didnt|did not|hasnt|has not) work, no (effect|result|improvement)$, (sprayed|used) ~ (but|and) ~ still$
+  - (asar|fark|farak|aram) (hi )?(nahi|nhi), (fayda|kaam) (nahi|nhi) (hua|kiya), (असर|फर्क|फरक|आराम) (ही )?नहीं, (फायदा|काम) नहीं (हुआ|किया), मर[ाेी] (ही )?नहीं, नहीं मर[ाेी]$, mare (hi )?(nahi|nhi), (nahi|nhi) mare$
+  - (அடிச்சும்|தெளிச்சும்|அடித்தும்|தெளித்தும்)$, (பலன்|பிரயோஜனம்) இல்ல, கட்டுப்பட(ல|வில்லை), adichum$, palan il
 future:
   - if$, suppose$, agar$, अगर$, मान लो, *(ஞ்சா|ச்சுன்னா)$, will$, going to$, plan, want to$, thinking$, about to$, need to$
   - '*(unga|ungi|enge|ega|egi)$, soch, (dena|lagana|dalna|karna|karni) h'

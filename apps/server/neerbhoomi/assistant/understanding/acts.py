@@ -49,7 +49,9 @@ def find_record_kind(request: Request) -> RecordKind | None:
 
 
 def is_report(request: Request, forms: Set[str]) -> bool:
-    if request.record_kind is None or not forms.isdisjoint({"question", "inquiry", "future"}):
+    if request.record_kind is None or not forms.isdisjoint(
+        {"question", "inquiry", "future", "ineffective"}
+    ):
         return False
     corrects_amount = request.is_correction and (request.duration_minutes or request.depth_mm)
     return (
@@ -72,3 +74,17 @@ def choose_act(request: Request, forms: Set[str]) -> DialogueAct | None:
     act = next((act for act in acts if act in forms), None)
     # "Okay, and is that enough?" agrees to nothing.
     return None if act is DialogueAct.AFFIRM and "question" in forms else act
+
+
+def is_possible_report(request: Request, forms: Set[str]) -> bool:
+    """Return whether a statement tells of a watering or rain without a known verb."""
+    day_offset = request.day_offset or 0
+    has_time = request.duration_minutes or day_offset < 0 or request.has_any("time_of_day")
+    has_amount = request.depth_mm or (request.rain_size and day_offset < 0)
+    is_watering = request.record_kind is RecordKind.WATERING and has_time
+    is_rain = request.record_kind is RecordKind.RAIN and request.day_count and has_amount
+    return (
+        bool(is_watering or is_rain)
+        and day_offset <= 0
+        and forms.isdisjoint({"question", "inquiry", "future"})
+    )

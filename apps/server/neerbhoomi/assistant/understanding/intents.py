@@ -39,7 +39,7 @@ SUPPORTING_ATTRIBUTES = {
     Intent.WEATHER: "weather temperature rain wind storm frost fog cloud",
     Intent.CROP_HEALTH: "health cloud age growth tillering flowering fruit_size pruning",
     Intent.PEST_CONTROL: "attack medicine",
-    Intent.FERTILIZER_DOSE: "fertilizer micronutrient sulphur",
+    Intent.FERTILIZER_DOSE: "fertilizer micronutrient sulphur other_nutrient",
     Intent.SOWING_DATE: "sowing",
     Intent.SEED_VARIETY: "seed",
     Intent.HARVEST: "harvest storage yield",
@@ -96,6 +96,9 @@ def asks_for_spray_time(request: Request) -> bool:
 
 
 def collect_decisive_intents(request: Request, sentence: Sentence) -> set[Intent]:
+    asks_for_market_contact = {"market", "contact"} <= set(request.attributes)
+    if (request.has_any("non_farming") or asks_for_market_contact) and not request.crop_code:
+        return {Intent.OUT_OF_SCOPE}
     intents = match_attributes(request, DECISIVE_ATTRIBUTES) | collect_topic_intents(request)
     if request.has_any("variety") and {"sowing", "time"} <= set(request.attributes):
         intents.add(Intent.SOWING_DATE)
@@ -103,7 +106,9 @@ def collect_decisive_intents(request: Request, sentence: Sentence) -> set[Intent
         intents.add(Intent.GOVERNMENT_SCHEME)
     if request.problem_codes and not request.has_any("resistant"):
         intents.add(Intent.PEST_CONTROL)
-    elif request.symptom_codes and sentence.find_code("plant_part"):
+    elif request.symptom_codes and (
+        sentence.find_code("plant_part") or request.has_any("suspected_cause")
+    ):
         intents.add(Intent.SYMPTOM_DIAGNOSIS)
     if request.has_any("jobs") and request.day_count and not intents:
         return (
@@ -131,6 +136,10 @@ def collect_supported_intents(request: Request) -> set[Intent]:
             if request.has_any("amount")
             else {Intent.HARVEST, Intent.FERTILIZER_DOSE}
         )
+    if request.has_any("storage"):
+        intents -= {Intent.SEED_VARIETY, Intent.PEST_CONTROL}
+    if request.has_any("rainfast") and request.has_any("rain") and not request.day_count:
+        return {Intent.SPRAY_WINDOW}
     if request.soil_feel and request.has_any("soil"):
         intents.add(Intent.IRRIGATION)
     if request.group_code or request.banned_pesticide_code:

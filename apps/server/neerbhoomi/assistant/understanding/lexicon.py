@@ -39,6 +39,7 @@ HIDDEN_KIND_PAIRS = {
     ("attribute", "day"),
     ("attribute", "problem"),
     ("language", "state"),
+    ("symptom_hint", "soil_type"),
 }
 NAME_KINDS = ("crop", "problem", "ingredient", "season", "topic")
 STEM_MARK = "*"

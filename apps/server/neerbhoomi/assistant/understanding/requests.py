@@ -9,7 +9,13 @@ from uuid import UUID
 
 from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.assistant.state import DialogueAct, Request
-from neerbhoomi.assistant.understanding.acts import choose_act, collect_forms, find_record_kind
+from neerbhoomi.assistant.understanding.acts import (
+    choose_act,
+    collect_forms,
+    find_record_kind,
+    is_possible_report,
+)
+from neerbhoomi.assistant.understanding.evidence import has_weak_evidence, is_product_uncertain
 from neerbhoomi.assistant.understanding.field_names import mark_field_names
 from neerbhoomi.assistant.understanding.intents import choose_intent, find_nearest_crop
 from neerbhoomi.assistant.understanding.interpreter import load_interpreter
@@ -71,15 +77,22 @@ def parse_clause(text: str, speaker: Speaker) -> Clause:
     )
     if speaker.has_subject and not has_subject_position(sentence):
         request = request.omit_slots("unknown_subject")
+    if "ineffective" in forms:
+        request = request.merge_slots(Request(attributes=(*request.attributes, "substitute")))
     intent = choose_intent(request.merge_slots(Request(is_question=is_question)), sentence)
     crop_codes = list_crop_codes(sentence)
     is_about_variety = intent is Intent.SEED_VARIETY and not request.has_any("seed", "variety")
     is_about_subsidy = intent is Intent.GOVERNMENT_SCHEME and not (
         request.scheme_code or request.has_unknown_name
     )
+    # "8 nahi 18" replaces one number with another.
+    replaces_number = len(sentence.quantities) > 1 and sentence.list_mentions("negation")
     request = request.merge_slots(
         Request(
             intent=intent,
+            tried_codes=sentence.list_codes("ingredient")
+            if forms & {"tried", "ineffective"}
+            else (),
             scheme_code=sentence.find_code("subsidized_item") if is_about_subsidy else None,
             crop_code=find_nearest_crop(sentence, intent, crop_codes)
             if intent and crop_codes
@@ -87,7 +100,11 @@ def parse_clause(text: str, speaker: Speaker) -> Clause:
             negated_codes=negated_codes,
             record_kind=find_record_kind(request),
             is_question=is_question,
-            is_correction=bool(forms & {"deny", "mistake"} or sentence.list_mentions("denied")),
+            is_correction=bool(
+                forms & {"deny", "mistake"}
+                or sentence.list_mentions("denied")
+                or (replaces_number and intent is None)
+            ),
             is_done="completed" in forms
             and forms.isdisjoint({"question", "inquiry", "future", "not_done"}),
             attributes=(*request.attributes, "variety") if is_about_variety else (),
@@ -96,7 +113,13 @@ def parse_clause(text: str, speaker: Speaker) -> Clause:
             and not (is_question or "hesitation" in forms or sentence.list_mentions("negation")),
         )
     )
-    return Clause(sentence, request.merge_slots(Request(act=choose_act(request, forms))))
+    reading = Request(
+        act=choose_act(request, forms),
+        is_possible_report=is_possible_report(request, forms),
+        has_weak_evidence=has_weak_evidence(request, sentence) and "ineffective" not in forms,
+        is_product_uncertain=is_product_uncertain(request, sentence) and not request.tried_codes,
+    )
+    return Clause(sentence, request.merge_slots(reading))
 
 
 def get_subject(request: Request) -> tuple[object, ...]:

@@ -103,6 +103,8 @@ def list_unexplained_nouns(sentence: Sentence) -> list[int]:
         index
         for index in sentence.list_unexplained_indices()
         if not VERB_ENDING_PATTERN.search(sentence.written_words[index])
+        # In "सोने का भाव" (the price of gold), a noun ends like a verb.
+        or (index == 0 and is_subject_position(sentence.words, index))
     ]
 
 
@@ -203,6 +205,11 @@ def list_symptom_codes(sentence: Sentence) -> tuple[str, ...]:
 
 def find_scheme_code(sentence: Sentence) -> str | None:
     """Of two schemes, prefer the one whose question is asked."""
+    scheme_indices = sentence.collect_word_indices("scheme")
+    for item in sentence.list_mentions("subsidized_item"):
+        # "Subsidy on seed drill" begins with the name of the seed subsidy.
+        if item.word_indices & scheme_indices and item.word_indices - scheme_indices:
+            return item.code
     asked_codes = {code.partition(".")[0] for code in sentence.list_codes("scheme_question")}
     return max(sentence.list_codes("scheme"), key=asked_codes.__contains__, default=None)
 

@@ -26,6 +26,7 @@ MIN_CONSONANT_COUNT = 4
 MIN_CONSONANT_MATCH_SIMILARITY = 0.7
 # A phonetic key has no "a", so a shorter one fits too many words.
 MIN_NATIVE_KEY_LENGTH = 4
+MIN_HINDI_SIMILARITY = 0.65
 MIN_COMPOUND_PART_LENGTH = 4
 JOINED_WORDS = ("in", "of", "on", "the", "for", "me")
 VOWEL_REMOVAL = str.maketrans("", "", "aiuy")
@@ -140,6 +141,13 @@ class SpellingCorrector:
         return match[0] if match else None
 
 
+def is_spelt_alike(word: str, native_word: str) -> bool:
+    """A phonetic key joins b with p and d with t, as Tamil does. In Hindi they tell words apart."""
+    native = get_word_keys(native_word).spelling
+    spelling = get_word_keys(word).spelling[: len(native) + 1]
+    return Indel.normalized_similarity(spelling, native) >= MIN_HINDI_SIMILARITY
+
+
 class NativeSpellings:
     """Finds the Hindi or Tamil word or stem that a romanized word sounds like."""
 
@@ -161,4 +169,11 @@ class NativeSpellings:
             for key in candidates
             if len(key) >= MIN_NATIVE_KEY_LENGTH
         )
-        return next(filter(None, matches), None)
+        return next(
+            (
+                match
+                for match in filter(None, matches)
+                if language is Language.TAMIL or is_spelt_alike(word, match)
+            ),
+            None,
+        )

@@ -1,19 +1,19 @@
 # Attributes that show the area of a question. A longer name hides the names inside it.
 attribute:
   water: water, pani, paani, पानी, தண்ணீர், தண்ணி, நீர், thanni, thanneer, tanni
-  irrigating: watering, watered, irrigate, irrigation, i water, to water, we water, sinchai, sichai, सिंचाई, सींच, सींचा, பாசனம், பாசன, நீர்ப்பாசனம், பாய்ச்ச*, பாச்ச*, pasanam, paich*, paaich*, patwan, palewa, पटवन, पलेवा, bharai, canal turn, my turn, nahar ki bari, नहर की बारी, नहर का पानी, second irrigation, third irrigation
-  pump: pump, pumping, motor, tubewell, tube well, borewell, valve, drip, sprinkler, पंप, पम्प, मोटर, ट्यूबवेल, बोरिंग, ड्रिप, மோட்டார், மோட்டர், பம்ப், பம்பு, சொட்டுநீர், hp, power, electricity, bijli, boring, बिजली, लाइट, எச்பி, கரண்ட்
+  irrigating: watering, watered, irrigate, irrigation, i water, to water, we water, sinchai, sichai, सिंचाई, सींच, सींचा, பாசனம், பாசன, நீர்ப்பாசனம், பாய்ச்ச*, பாச்ச*, pasanam, paich*, paaich*, patwan, palewa, पटवन, पलेवा, bharai, canal turn, my turn, nahar ki bari, नहर की बारी, नहर का पानी, second irrigation, third irrigation, पानी दूं, पानी दें, पानी देना, पानी लगाऊं, पानी कितना दूं, पानी कितना दें, pani du, pani dena, pani lagau, pani kitna du, எவ்வளவு விடணும், தண்ணி விடணும், evlo vidanum, thanni vidanum
+  pump: pump, pumping, motor, tubewell, tube well, borewell, valve, drip, sprinkler, पंप, पम्प, मोटर, ट्यूबवेल, बोरिंग, ड्रिप, மோட்டார், மோட்டர், பம்ப், பம்பு, சொட்டுநீர், hp, power, electricity, bijli, boring, बिजली, लाइट, எச்பி, கரண்ட், fuhara, fuhare, fawara, फुहारा
   soil_moisture: sensor, moisture, nami, सेंसर, नमी, சென்சார், ஈரம், eeram, how dry, how wet, water left, kitna pani bacha, पानी बचा है, कितनी नमी
-  last_watering: last water, last watered, last watering, last irrigate, last irrigation, पिछली बार, पिछली सिंचाई, पिछला पानी, आखिरी बार, pichli baar, pichli sinchai, pichla pani, aakhri baar, last time, கடைசியா*, kadaisiya, days since, long since, कितने दिन हो गए, kitne din ho gaye
+  last_watering: last water, last watered, last watering, last irrigate, last irrigation, पिछली बार, पिछली सिंचाई, पिछला पानी, आखिरी बार, pichli baar, pichli sinchai, pichla pani, aakhri baar, last time, கடைசியா*, kadaisiya, days since, long since, कितने दिन हो गए, kitne din ho gaye, did you write, did you log, did you note, got recorded, you recorded, you logged, kya likha, kya darj, क्या लिखा, क्या दर्ज
   irrigation_end: stop water, stop watering, stop irrigation, stop irrigating, final irrigation, kab band, कब बंद, बंद कब, आखिरी पानी, आखिरी सिंचाई, aakhri pani, last pani, கடைசி தண்ணி, நிறுத்த*, niruthanum, sinchai band kare, pani band kare, pani band karu, सिंचाई बंद करें, पानी बंद करें, पानी बंद करूं
-  all_fields: which field, which plot, which one first, my fields, all fields, all the fields, all three, three fields, every field, each field, any field, kis khet, kaun se khet, kaun sa khet, konse khet, konsa khet, sab khet, sabhi khet, teeno, किस खेत, कौन से खेत, कौन सा खेत, कौनसे खेत, सभी खेत, सब खेत, सारे खेत, तीनों, पहले किसमें, पहले किसको, पहले किसे, எந்த வயல், எல்லா வயல், மூணு வயல், எதுக்கு முதல்ல, endha vayal, entha vayal, which of the, which of my, which one, of the three, kisme pehle, pehle kisko, pehle kisme, pehle kise, teeno me, तीनों में, किसमें पहले, किसको पहले, மூணு வயல்ல, moonu vayal, everything, other two, kisme, किसमें, बाकी दोनों, बाकी खेत, baki dono, baki khet, மத்த வயல், matha vayal
-  jobs: job, task, work, to do list, what should i do, what do i have to do, what to do, what do i need to do, kaam, काम, क्या क्या करना, வேலை, velai, left to do, need to do, have to do, to be done, kya karna hai, क्या करना है, என்ன பண்ணணும், என்ன செய்யணும், enna pannanum
+  all_fields: which field, which plot, which one first, my fields, all fields, all the fields, all three, three fields, every field, each field, any field, kis khet, kaun se khet, kaun sa khet, konse khet, konsa khet, sab khet, sabhi khet, teeno, किस खेत, कौन से खेत, कौन सा खेत, कौनसे खेत, सभी खेत, सब खेत, सारे खेत, तीनों, पहले किसमें, पहले किसको, पहले किसे, எந்த வயல், எல்லா வயல், மூணு வயல், எதுக்கு முதல்ல, endha vayal, entha vayal, which of the, which of my, which one, of the three, kisme pehle, pehle kisko, pehle kisme, pehle kise, teeno me, तीनों में, किसमें पहले, किसको पहले, மூணு வயல்ல, moonu vayal, everything, other two, kisme, किसमें, बाकी दोनों, बाकी खेत, baki dono, baki khet, மத்த வயல், matha vayal, matha rendum, மத்த ரெண்டும், மற்ற வயல்
+  jobs: job, task, work, to do list, what should i do, what do i have to do, what to do, what do i need to do, kaam, काम, क्या क्या करना, வேலை, velai, left to do, need to do, have to do, to be done, kya karna hai, क्या करना है, என்ன பண்ணணும், என்ன செய்யணும், enna pannanum, kaam chhut, kaam chhoot, काम छूट
 
   weather: weather, whether data, whether information, whether report, forecast, climate, sunny, sun, cloudy, mausam, mosam, mousam, mausum, dhoop, मौसम, धूप, வானிலை, வெதர், கிளைமேட், vaanilai, wather
   temperature: temperature, hot, heat, cold, cold wave, heat wave, degrees, garmi, tapman, thand, sardi, गर्मी, तापमान, ठंड, सर्दी, टेंपरेचर, வெப்பநிலை, வெப்பம், வெயில், குளிர், veyil, kulir
-  rain: rain, rained, rainfall, shower, drizzle, drizzled, precipitation, monsoon, mansoon, barish, baarish, barsat, varsha, barsega, pani girega, pani barsa, बारिश, बरसात, वर्षा, बरसेगा, बरसा, पानी गिरेगा, पानी गिरा, पानी बरसा, पानी बरसेगा, मींह, बूंदाबांदी, मानसून, மழை, பருவமழை, கனமழை, தூறல், mazhai, mazha, malai, mavath, mawath, मावठ, meeh, meh, मेह
+  rain: rain, rained, rainfall, shower, drizzle, drizzled, precipitation, monsoon, mansoon, barish, baarish, barsat, varsha, barsega, pani girega, pani barsa, बारिश, बरसात, वर्षा, बरसेगा, बरसा, पानी गिरेगा, पानी गिरा, पानी बरसा, पानी बरसेगा, मींह, बूंदाबांदी, मानसून, மழை, பருவமழை, கனமழை, தூறல், mazhai, mazha, malai, mavath, mawath, मावठ, meeh, meh, मेह, bauchhar, बौछार, बरसेंगे, சாரல்
   wind: wind, windy, humidity, hawa, हवा, காற்று, காத்து, ஈரப்பதம், kaathu, kaatru
-  frost: frost, pala, paala, पाला, உறைபனி, பனி விழுமா
+  frost: frost, pala, paala, पाला, உறைபனி, பனி விழுமா, freeze, freezing
   spray: spray, chidkav, chhidkav, chidkaw, स्प्रे, छिड़क*, தெளி*, அடிக்க*, அடிச்ச*, ஸ்ப்ரே, adikk*, adika*, adich*, thelikk*, foliar, இலை வழி, இலைவழி*
 
   health: health, healthy, vigour, vigor, stress, stressed, greenness, greenery, weak, sehat, halat, haal, hariyali, kamjor, सेहत, हालत, हाल, स्वास्थ्य, स्वस्थ, हरियाली, कमजोर, ஆரோக்கிய*, செழிப்பு, arokiyam
@@ -21,7 +21,7 @@ attribute:
   satellite: satellite, ndwi, ndre, evi, savi, remote sensing, vegetation index, सैटेलाइट, सेटेलाइट, सैटलाइट, उपग्रह, செயற்கைக்கோள், செயற்கைகோள், சாட்டிலைட்*, சேட்டிலைட்*, set light, सेट लाइट, सैट लाइट, satelite
   ndvi: ndvi, एनडीवीआई
   image: image, imagery, picture, photo, tasvir, तस्वीर, फोटो, इमेज, படம், போட்டோ, padam
-  age: how old, what stage, which stage, days old is, kitne din ki, kitne din ka, kitni purani, कितने दिन की, कितने दिन का, कितनी पुरानी, किस अवस्था, कौन सी अवस्था, स्टेज, எந்த நிலை, எத்தனை நாள் ஆச்சு, எத்தனை நாள் பயிர்
+  age: how old, what stage, which stage, days old is, kitne din ki, kitne din ka, kitni purani, कितने दिन की, कितने दिन का, कितनी पुरानी, किस अवस्था, कौन सी अवस्था, स्टेज, எந்த நிலை, எத்தனை நாள் ஆச்சு, எத்தனை நாள் பயிர், எந்தப் பருவத்துல, எந்த பருவத்துல, ethana naal aachu, kis stage, kis avastha
   growth: growth, grow better, not growing, development, improve, improvement, boost, booster, tonic, hormone, regulator, promoter, pgr, pgp, increase, enhance, badhwar, badwar, badhvar, badvar, badhane, badhaye, vridhi, vriddhi, vikas, बढ़वार, बढ़ाएँ, बढ़ाने, बढ़ नहीं, वृद्धि, विकास, ग्रोथ, टॉनिक, வளர்ச்சி, அதிகரிக்க, வளர, வளரல, ஊக்கி, valarchi, enhancement, zyme, biozyme, vitamin, humic, sagarika, seaweed, quality, promote, induce, develop, enlarge, badat, badhat
   tillering: tiller, tillering, branching, futav, kalle, फुटाव, कल्ले, தூர், தூர் கட்ட
   flowering: flowering, more flowers, flower initiation, flower growth, flower setting, phool lane, फूल लाने, ज्यादा फूल, பூக்க, பூ பிடிக்க, பூ உற்பத்தி, fruit nahi, phal nahi, fal nahi, phool nahi, no flowers, no fruit, not flowering, fruiting, फल नहीं, फूल नहीं
@@ -36,12 +36,13 @@ attribute:
   urea: urea, nitrogen, yuriya, uria, यूरिया, नाइट्रोजन, யூரியா, தழைச்சத்து, you rear, your area, urya, यूरिआ, உரியா
   dap: dap, d a p, phosphorus, डीएपी, डी ए पी, டிஏபி
   potash: potash, potassium, mop, पोटाश, பொட்டாஷ்
-  npk: npk, एनपीके, காம்ப்ளெக்ஸ், complex
+  npk: npk, एनपीके, காம்ப்ளெக்ஸ், complex, காம்ப்ளக்ஸ்
   zinc: zinc, zink, zn, znso, zinc sulphate, jink, जिंक, துத்தநாகம், ஜிங்க், ஜின்க், சிங்க்
-  boron: boron, borax, बोरॉन, बोरान, போரான்
+  boron: boron, borax, बोरॉन, बोरान, போரான், बोरेक्स, सुहागा, போராக்ஸ்
   iron: iron, ferrous, ferrous sulphate, लोहा, இரும்பு
   sulphur: sulphur, sulfur, gandhak, सल्फर, गंधक, கந்தகம்
-  micronutrient: micronutrient, micro nutrient, manganese, magnesium, सूक्ष्म पोषक, நுண்ணூட்ட*
+  micronutrient: micronutrient, micro nutrient, manganese, magnesium, सूक्ष्म पोषक, நுண்ணூட்ட*, मैंगनीज, मैगनीज, मैग्नीज, மாங்கனீசு, மாங்கனீஸ்
+  other_nutrient: calcium, molybdenum, मैग्नीशियम, मैगनीशियम, कैल्शियम, मोलिब्डेनम, மெக்னீசியம், கால்சியம்
   basal: basal, அடியுரம், அடி உரம், அடி உர, adi uram, adiyuram
   top_dressing: top dressing, top dress, second dose, next dose, dusri khad, टॉप ड्रेसिंग, दूसरी खाद, மேலுரம், மேலுர, மேல் உரம், மேல் உர, mel uram
 
@@ -58,12 +59,12 @@ attribute:
   intercrop: intercrop, inter crop, intercropping, mixed crop, mixed cropping, sahfasli, सहफसली, अंतरवर्ती, ஊடுபயிர், ஊடு பயிர்
   pruning: pruning, prune, katai chatai, chatai, छंटाई, कटाई छंटाई, கவாத்து
   land_preparation: land preparation, field preparation, ploughing, jutai, khet ki taiyari, जुताई, खेत की तैयारी, உழவு
-  soil: soil, ground, mitti, मिट्टी, மண், மண்ணு, mannu, zameen, jameen, mud, land, ज़मीन, माटी
+  soil: soil, ground, mitti, मिट्टी, மண், மண்ணு, mannu, zameen, jameen, mud, land, ज़मीन, माटी, khurpi, खुरपी, mutthi, मुट्ठी
   variety: variety, var, verity, cultivar, species, kism, kisme, kisam, prajati, jati, किस्म, प्रजाति, वैरायटी, वेरायटी, ரகம், இரகம், ragam, rakam
   seed: seed, seedling, sapling, planting material, beej, bij, बीज, விதை, வெத, கன்று, நாற்று, vidhai, vithai, vedhai, vethai
-  seed_rate: seed rate, seed requirement, beej dar, बीज दर, விதையளவு, விதை அளவு, seed per, seed an acre
-  seed_treatment: seed treatment, sett treatment, seedling treatment, bijopchar, beej shodhan, बीजोपचार, நேர்த்தி, விதைநேர்த்தி, nerthi, treat the seed, treat seed, beej ko kya laga, बीज को क्या लगा, बीज में क्या लगा
-  harvest: harvest, ripe, ready, mature, maturity, picking, pick, pluck, dig, digging, threshing, katai, khudai, tudai, कटाई, काट, कटेगी, कटेगा, खुदाई, खोद, तुड़ाई, तोड़, चुनाई, पकेगी, पकेगा, पकने, तैयार हो, तैयार होगी, तैयार होगा, அறுவடை, அறுப்பு, அறுக்க*, வெட்டலாம், வெட்டணும், பறிக்க*, பிடுங்கலாம், தோண்டலாம், katne, aruvadai, katni, gahai, chunai, कटनी, गहाई, thondalam, arukkalam, khodu, khodna, khodne, pak jayega, pakega, pakegi, पक जाएगा, पक जाएगी
+  seed_rate: seed rate, seed requirement, beej dar, बीज दर, விதையளவு, விதை அளவு, seed per, seed an acre, more seed, beej zyada, beej jyada, zyada beej, jyada beej, बीज ज्यादा, ज्यादा बीज
+  seed_treatment: seed treatment, sett treatment, seedling treatment, bijopchar, beej shodhan, बीजोपचार, நேர்த்தி, விதைநேர்த்தி, nerthi, treat the seed, treat seed, beej ko kya laga, बीज को क्या लगा, बीज में क्या लगा, soak the seed, soak seed, seed soaking, beej bhigo, बीज भिगो, ஊற வைக்கணும், ஊற வைக்க, oora vaikanum
+  harvest: harvest, ripe, ready, mature, maturity, picking, pick, pluck, dig, digging, threshing, katai, khudai, tudai, कटाई, काट, कटेगी, कटेगा, खुदाई, खोद, तुड़ाई, तोड़, चुनाई, पकेगी, पकेगा, पकने, तैयार हो, तैयार होगी, तैयार होगा, அறுவடை, அறுப்பு, அறுக்க*, வெட்டலாம், வெட்டணும், பறிக்க*, பிடுங்கலாம், தோண்டலாம், katne, aruvadai, katni, gahai, chunai, कटनी, गहाई, thondalam, arukkalam, khodu, khodna, khodne, pak jayega, pakega, pakegi, पक जाएगा, पक जाएगी, parikalam, parikkalam, todu, tode, todna
   storage: store, storage, storing, post harvest, bhandaran, भंडारण, स्टोर, சேமிப்பு, சேமிப்பது, சேமிக்க*, semikkanum
   yield: yield, production, paidawar, upaj, utpadan, पैदावार, उपज, उत्पादन, झाड़, மகசூல், விளைச்சல், magasool
   duration: duration, avadhi, अवधि, வயது, கால அளவு
@@ -82,3 +83,4 @@ attribute:
   other_language: punjabi, telugu, marathi, bengali, gujarati, kannada, malayalam, पंजाबी, தெலுங்கு, மலையாளம்
   reminder: remind me to, reminder, alarm, yaad dilana, याद दिलाना, याद दिला देना, अलार्म
   storm: storm, thunderstorm, cyclone, hail, hailstorm, aandhi, toofan, ole, आँधी, तूफान, ओले, புயல், ஆலங்கட்டி, puyal
+  non_farming: bijli kab aayegi, light kab aayegi, बिजली कब आएगी, लाइट कब आएगी, கரண்ட் எப்ப வரும், current eppo varum, movie, cinema, song, joke, election, lottery, horoscope, chunav, rashifal, फिल्म, सिनेमा, चुनाव, चुटकुला, लॉटरी, राशिफल, சினிமா, ரிலீஸ், தேர்தல், ஜோக், ராசிபலன்

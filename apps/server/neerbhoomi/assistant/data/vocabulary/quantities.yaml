@@ -57,6 +57,7 @@ unit:
   millimetre: mm, millimetre, millimeter, मिमी, मिलीमीटर, एमएम, மிமீ, மி மீ, மில்லிமீட்டர், மில்லி மீட்டர்
   centimetre: cm, centimetre, centimeter, सेंटीमीटर, சென்டிமீட்டர்
   inch: inch, इंच, அங்குலம், இன்ச், இஞ்ச்
+  finger: finger, ungal, ungli, उंगल, अंगुल, उंगली, விரக்கடை, விரற்கடை
   day: day, das, din, dino, दिन, நாள், நாட்கள், naal, naalla, naalukku
   week: week, hafta, saptah, हफ्ता, सप्ताह, வாரம், vaaram
   month: month, mahina, महीना, மாதம், மாசம், masam
@@ -72,4 +73,4 @@ unit:
   cent: cent, सेंट, சென்ட்
   kanal: kanal, कनाल
   # Their sizes differ by district.
-  local_area: katha, kattha, biswa, कट्ठा, बिस्वा, மா, குழி, காணி, kuzhi, maa
+  local_area: marla, marle, मरला, katha, kattha, biswa, कट्ठा, बिस्वा, மா, குழி, காணி, kuzhi, maa

@@ -23,7 +23,7 @@ subsidized_item:
   kisan_credit_card: kisan card, किसान कार्ड
   micro_irrigation: drip, sprinkler, rain gun, irrigation, fawara, favvara, ड्रिप, स्प्रिंकलर, फव्वारा, टपक, சொட்டு நீர், தெளிப்பு நீர், sottu neer
   water_source_subsidy: borewell, tubewell, well, kuan, boring, pond, pump, pipe, pipeline, pump set, diggi, talab, nalkoop, बोरिंग, नलकूप, ट्यूबवेल, तालाब, कुआँ, पाइप, கிணறு, ஆழ்துளை, குட்டை, bore
-  machinery_subsidy: machine, equipment, implement, sprayer, harvester, reaper, plough, weeder, baler, seeder, leveller, chaff cutter, drone, seed drill, cultivator, yantra, यंत्र, मशीन, இயந்திரம், கருவி
+  machinery_subsidy: machine, equipment, implement, sprayer, harvester, reaper, plough, weeder, baler, seeder, leveller, chaff cutter, drone, seed drill, cultivator, yantra, यंत्र, मशीन, இயந்திரம், கருவி, rotavator, सीडर, ड्रिल, रोटावेटर, रीपर, बेलर, ड्रोन, कल्टीवेटर, ரோட்டவேட்டர், டில்லர், ட்ரோன்
   soil_health_card: soil
   seed_subsidy: seed, beej, बीज, விதை, vithai, vidhai
   horticulture_subsidy: horticulture, orchard, greenhouse, vegetable, bagwani, बागवानी, தோட்டக்கலை
@@ -67,3 +67,13 @@ symptom_hint:
   white_powder: powder, पाउडर
 problem:
   waterlogging: standing water, water is standing, pani khada, पानी खड़ा, தண்ணி தேங்கி
+  nitrogen_deficiency: n deficiency
+topic:
+  manganese_nutrition: manganese, मैंगनीज, मैगनीज, मैग्नीज, மாங்கனீசு, மாங்கனீஸ்
+crop:
+  jasmine: malli mottu, malli poo, gundu malli, மல்லி மொட்டு, மல்லி பூ
+# The colour of a soil is no symptom.
+soil_type:
+  black: black soil, kali mitti, काली मिट्टी, kali zameen, काली जमीन
+  red: red soil, lal mitti, लाल मिट्टी
+  yellow: pili mitti, पीली मिट्टी

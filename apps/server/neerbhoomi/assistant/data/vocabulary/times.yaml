@@ -19,7 +19,7 @@ two_way_day:
   "3:1": tarso, narso, तरसों, नरसों
   "0:7": week, this week, coming days, next few days, hafta, saptah, हफ्ता, सप्ताह, आने वाले दिनों, வாரம், vaaram, varam
 festival:
-  "1-1": new year, naye saal, नए साल, நியூ இயர்
+  "1-1": new year, naye saal, नए साल, நியூ இயர், புது வருஷம், புது வருஷத்தன்னைக்கு
   "1-13": lohri, लोहड़ी, போகி
   "1-14": sankranti, sankrant, संक्रांति, संक्रांत, सकरात, खिचड़ी
   "1-15": pongal, பொங்கல்

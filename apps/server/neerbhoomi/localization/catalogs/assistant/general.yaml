@@ -54,6 +54,14 @@ unclear_word:
   en: I did not follow “{word}”. Could you ask that in other words?
   hi: “{word}” मेरी समझ में नहीं आया। दूसरे शब्दों में पूछेंगे?
   ta: “{word}” என்பது புரியவில்லை. வேறு வார்த்தைகளில் கேட்கிறீர்களா?
+unclear:
+  en: I am not sure what you mean. Could you ask that in other words?
+  hi: मैं आपकी बात ठीक से नहीं समझी। दूसरे शब्दों में पूछेंगे?
+  ta: நீங்கள் கேட்பது சரியாகப் புரியவில்லை. வேறு வார்த்தைகளில் கேட்கிறீர்களா?
+which_product:
+  en: Do you mean {product}?
+  hi: क्या आपका मतलब {product} से है?
+  ta: நீங்கள் சொல்வது {product} தானா?
 nothing_more:
   en: I know no more about that than I have said.
   hi: इस बारे में इससे ज़्यादा मुझे नहीं पता।
@@ -67,6 +75,10 @@ no_fact:
   hi: '{matter}, यह मुझे नहीं पता।'
   ta: '{matter} என்று எனக்குத் தெரியாது.'
 missing:
+  other_nutrient:
+    en: how much of that nutrient to give
+    hi: यह पोषक तत्व कितना देना है
+    ta: அந்தச் சத்தை எவ்வளவு இட வேண்டும்
   compatibility: {en: 'whether those can be mixed, so apply them separately', hi: इन्हें मिला सकते हैं या नहीं, ta: இவற்றைக் கலக்கலாமா}
   cost: {en: what that costs, hi: इसका दाम क्या है, ta: அதன் விலை என்ன}
   location: {en: where that is in stock, hi: यह कहाँ मिलेगा, ta: அது எங்கே கிடைக்கும்}

@@ -60,3 +60,7 @@ precautions:
     en: Spray only what is labelled for your crop, wearing gloves and a mask.
     hi: वही दवा छिड़कें जिसके लेबल पर आपकी फसल हो, और दस्ताने व मास्क पहनें।
     ta: லேபிளில் உங்கள் பயிர் உள்ள மருந்தை மட்டும், கையுறையும் முகக்கவசமும் அணிந்து தெளியுங்கள்.
+bees:
+  en: Insecticides kill bees, so on a crop in flower spray them only in the evening.
+  hi: कीटनाशक से मधुमक्खियाँ मरती हैं, इसलिए फसल में फूल हों तो इसे शाम को ही छिड़कें।
+  ta: பூச்சிக்கொல்லி தேனீக்களைக் கொல்லும்; பயிர் பூத்திருந்தால் அதை மாலையில் மட்டும் தெளியுங்கள்.

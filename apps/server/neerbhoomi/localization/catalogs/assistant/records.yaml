@@ -61,6 +61,14 @@ not_done:
   en: All right, I have logged nothing. Tell me once it is done.
   hi: ठीक है, मैंने कुछ दर्ज नहीं किया। हो जाए तब बता दीजिए।
   ta: சரி, எதையும் பதிவு செய்யவில்லை. முடிந்ததும் சொல்லுங்கள்.
+which_entry:
+  en: I have removed nothing. To remove an entry, name it, as in “delete yesterday's watering”.
+  hi: मैंने कुछ नहीं हटाया। जो हटाना है उसका नाम लें, जैसे “कल की सिंचाई हटा दो”।
+  ta: எதையும் நீக்கவில்லை. எதை நீக்க வேண்டும் என்று சொல்லுங்கள்; உதாரணமாக, “நேற்றைய பாசனத்தை நீக்கு”.
+possible_watering:
+  en: If that is a watering for the log, which day was it?
+  hi: यह सिंचाई दर्ज करनी हो तो बताइए, किस दिन हुई थी?
+  ta: இந்தப் பாசனத்தைப் பதிவு செய்ய வேண்டும் என்றால், அது எந்த நாள்?
 not_found:
   en: The log has no such entry, so I have removed nothing.
   hi: रिकॉर्ड में ऐसा कुछ दर्ज नहीं है, इसलिए कुछ नहीं हटाया।

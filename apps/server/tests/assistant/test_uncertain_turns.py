@@ -1,0 +1,162 @@
+import pytest
+
+from neerbhoomi.assistant.replies import Intent
+from neerbhoomi.assistant.understanding.interpreter import load_interpreter
+from neerbhoomi.localization import Language
+from neerbhoomi_dev.builders import create_field, seed_weather
+
+RUST_QUESTION = "How to control yellow rust?"
+
+
+def test_nutrient_named_during_a_diagnosis_gets_no_fungicide(dialogue, field):
+    dialogue.ask("गेहूं की पत्तियों पर धब्बे हैं", language=Language.HINDI)
+
+    text = dialogue.ask("मैंगनीज कितना लगेगा", language=Language.HINDI).text
+
+    assert "सल्फेट" in text
+    assert "WP" not in text
+
+
+def test_unknown_name_does_not_inherit_the_last_dose(dialogue, field):
+    dialogue.ask(RUST_QUESTION)
+
+    assert not dialogue.ask("How much kerosene?").is_answered
+
+
+def test_corrected_product_name_is_confirmed_first(dialogue, field):
+    assert dialogue.ask("propiconazol dose").text.startswith("Do you mean propiconazole?")
+
+
+def test_confirmed_product_name_gets_its_dose(dialogue, field):
+    dialogue.ask("propiconazol dose")
+
+    assert "millilitres of propiconazole" in dialogue.ask("Yes").text
+
+
+@pytest.mark.parametrize(
+    "text", ["I already tried propiconazole", "I sprayed propiconazole but it did not work"]
+)
+def test_tried_product_is_not_prescribed_again(dialogue, field, text):
+    dialogue.ask(RUST_QUESTION)
+
+    reply = dialogue.ask(text)
+
+    assert reply.is_answered
+    assert "propiconazole" not in reply.text
+
+
+@pytest.mark.parametrize(
+    ("question", "is_expected"),
+    [("aphids in mustard", True), ("white rust in mustard", False), ("aphids in wheat", False)],
+)
+def test_insecticide_on_a_crop_with_bees_has_the_precaution(dialogue, field, question, is_expected):
+    assert ("bees" in dialogue.ask(question).text) is is_expected
+
+
+def test_spray_window_on_a_crop_with_bees_has_the_precaution(dialogue, user):
+    seed_weather(create_field(user, crop_code="mustard"))
+
+    assert "bees" in dialogue.ask("Can I spray tomorrow?").text
+
+
+def test_undo_offers_no_record_that_was_not_made_or_named(dialogue, field):
+    assert dialogue.ask("Scrap that").text.startswith("I have removed nothing.")
+
+
+@pytest.mark.parametrize("text", ["Is brackish effluent water toxic?", "Will they do for seed?"])
+def test_weak_evidence_gets_a_question(dialogue, field, text):
+    assert dialogue.ask(text).text.endswith("in other words?")
+
+
+def test_new_question_does_not_get_the_last_reply(dialogue, field):
+    dialogue.ask("Which wheat variety is good?")
+
+    assert not dialogue.ask("And when?").is_answered
+
+
+def test_repeated_question_gets_the_same_reply(dialogue, field):
+    assert dialogue.ask(RUST_QUESTION).text == dialogue.ask(RUST_QUESTION).text
+
+
+def test_statement_with_pump_hours_can_become_a_record(dialogue, field):
+    dialogue.ask("Pump 3 hours")
+
+    assert "pending_change" in dialogue.ask("Yesterday").state
+
+
+def test_planned_pump_hours_are_no_record(dialogue, field):
+    assert "incomplete_report" not in dialogue.ask("I will run the pump 3 hours").state
+
+
+def test_partly_understood_description_is_not_diagnosed(dialogue, field):
+    assert not dialogue.ask("The stem of my wheat is brown and it is hollow and spongy").is_answered
+
+
+def test_when_after_a_health_summary_gets_a_question(dialogue, field):
+    dialogue.ask("How old is the crop?")
+
+    assert not dialogue.ask("And when do the ears come?").is_answered
+
+
+def test_season_total_of_all_fields_names_each_field(dialogue, user, field):
+    other_field = create_field(user, crop_code="mustard", name="Well side")
+    seed_weather(field)
+
+    text = dialogue.ask("How much water so far on all fields?").text
+
+    assert field.name in text
+    assert other_field.name in text
+
+
+def test_rain_told_without_a_verb_is_read_back(dialogue, field):
+    assert "pending_change" in dialogue.ask("Heavy rain yesterday").state
+
+
+def test_nutrient_without_a_fact_does_not_get_the_urea_dose(dialogue, field):
+    assert "urea" not in dialogue.ask("How much molybdenum for wheat?").text
+
+
+def test_named_crop_lasts_through_a_watering_question(dialogue, field):
+    dialogue.ask("When do I sow onion?")
+    dialogue.ask("How often should I water?")
+
+    assert "onion" in dialogue.ask("How much fertilizer?").text
+
+
+def test_bare_number_corrects_the_rain(dialogue, field):
+    dialogue.ask("It rained 8 mm yesterday")
+
+    assert "18 millimetres" in dialogue.ask("8 nahi 18").text
+
+
+def test_unknown_crop_is_not_replaced_by_the_selected_field(dialogue, field):
+    dialogue.ask("fertilizer for quinoa")
+
+    assert not dialogue.ask("How much?").is_answered
+
+
+def test_medicine_alone_starts_no_diagnosis(dialogue, field):
+    assert "diagnosis" not in dialogue.ask("dosage of products").state
+
+
+def test_wash_off_after_a_spray_report_gets_the_rainfast_time(dialogue, field):
+    dialogue.ask("I sprayed propiconazole today")
+
+    assert "6 dry hours" in dialogue.ask("Will it wash off?").text
+
+
+def test_longer_item_name_chooses_the_scheme(dialogue, field):
+    state = dialogue.ask("subsidy on seed drill").state
+
+    assert state["request"]["scheme_code"] == "machinery_subsidy"
+
+
+def test_phone_number_of_a_market_is_no_price_question(dialogue, field):
+    assert dialogue.ask("mandi phone number").intent is Intent.OUT_OF_SCOPE
+
+
+@pytest.mark.parametrize("text", ["barish boli thi par ek boond nahi giri", "kali mitti hai"])
+def test_everyday_words_are_no_symptom(text):
+    sentence = load_interpreter().parser.parse_text(text, Language.HINDI)
+
+    assert sentence.list_mentions("symptom", "symptom_hint", "group") == []
