@@ -58,7 +58,7 @@ test("acceptance check 11: in airplane mode, fields and the last heatmap are vis
   await restart("/fields");
 
   expect(await screen.findByText("Well side")).toBeOnTheScreen();
-  fireEvent.press(screen.getByText(/^Wheat · 0.60/));
+  fireEvent.press(screen.getByText(/^Wheat · 1.5 acres/));
   expect(await listHeatmapColors()).toHaveLength(firstField!.zones.length);
   await restart("/assistant");
   expect(await screen.findByRole("button", { name: "No connection" })).toBeDisabled();
