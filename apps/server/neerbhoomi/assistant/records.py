@@ -134,6 +134,10 @@ def apply_change(user: User, change: RecordChange) -> None:
 @contextmanager
 def preview_record(user: User, record: Record) -> Iterator[None]:
     """Store the new record only while the context is open."""
+    # A misheard "dry" would order a full watering, so a soil check counts only once confirmed.
+    if record.kind is RecordKind.SOIL_CHECK:
+        yield
+        return
     try:
         apply_change(user, RecordChange(new=record))
     except InvalidInputError:

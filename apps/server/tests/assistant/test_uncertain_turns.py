@@ -160,3 +160,16 @@ def test_everyday_words_are_no_symptom(text):
     sentence = load_interpreter().parser.parse_text(text, Language.HINDI)
 
     assert sentence.list_mentions("symptom", "symptom_hint", "group") == []
+
+
+def test_unconfirmed_dry_soil_orders_no_watering(dialogue, user):
+    field = create_field(user)
+    seed_weather(field)
+    dialogue.ask("I watered nine days ago")
+    dialogue.ask("Yes")
+
+    assert "Water today" not in dialogue.ask("The soil is dry, should I water today?").text
+
+
+def test_yellow_lines_on_wheat_suggest_rust(dialogue, field):
+    assert "rust" in dialogue.ask("My wheat has yellow lines on the leaves").text.lower()

@@ -181,9 +181,9 @@
 - code: rust_powder
   name: {en: yellow or rusty powder, hi: पीला या जंग जैसा पाउडर, ta: மஞ்சள் அல்லது துரு நிறப் பொடி}
   aliases:
-    en: [yellow powder, orange powder, brown powder, yellow stripes, pustules, orange spots, rusty]
-    hi: [पीला पाउडर, हल्दी जैसा, पीली धारी, पीली धारियां, जंग जैसा, नारंगी, फफोले]
-    hi_latn: [peela powder, pila powder, haldi jaisa, peeli dhari, jang jaisa]
+    en: [yellow powder, orange powder, brown powder, yellow stripes, yellow lines, yellow streaks, like turmeric, pustules, orange spots, rusty]
+    hi: [पीला पाउडर, हल्दी जैसा, पीली धारी, पीली धारियां, पीली लकीर, जंग जैसा, नारंगी, फफोले]
+    hi_latn: [peela powder, pila powder, haldi jaisa, peeli dhari, peeli lakeer, jang jaisa]
     ta: [மஞ்சள் பொடி, துரு போல, ஆரஞ்சு புள்ளி, மஞ்சள் கோடு]
     ta_latn: [manjal podi, thuru pola, manjal kodu]
 
