@@ -5,7 +5,7 @@ test("a tapped alert opens that field's warning, and its day has the detail", as
   page,
 }) => {
   const { fieldIds } = await app.open({ scenario: "weather_two_fields" });
-  await expect(page.getByText("Well side")).toBeVisible();
+  await expect(page.getByRole("radio", { name: /^Well side/ })).toBeChecked();
 
   await app.callStandIn("notifications", "tapNotification", {
     topic: "weather",
