@@ -1,10 +1,11 @@
 """The encoding of a reply's sentences for the phone."""
 
 import tempfile
+from functools import cache
 
-import gevent
 import numpy as np
 import soundfile
+from gevent.threadpool import ThreadPool
 
 from neerbhoomi.calls.payloads import LEVEL_INTERVAL_MS, AudioFormat
 from neerbhoomi.providers.speech.pcm import FULL_SCALE, SAMPLE_RATE_HZ, Samples, encode_pcm
@@ -12,6 +13,12 @@ from neerbhoomi.providers.speech.pcm import FULL_SCALE, SAMPLE_RATE_HZ, Samples,
 # At 16 kHz, libsndfile maps this level to 24 kbit/s. PCM takes 256 kbit/s.
 MP3_COMPRESSION_LEVEL = 0.88
 LEVEL_SAMPLE_COUNT = SAMPLE_RATE_HZ * LEVEL_INTERVAL_MS // 1_000
+
+
+@cache
+def get_encoder_pool() -> ThreadPool:
+    """One thread: soundfile holds a gevent-patched lock, on which a second thread can hang."""
+    return ThreadPool(1)
 
 
 def encode_mp3(samples: Samples) -> bytes:
@@ -34,7 +41,7 @@ def encode_sentence(samples: Samples, audio_format: AudioFormat) -> bytes:
     if audio_format is AudioFormat.PCM:
         return encode_pcm(samples)
     # About 5 ms for each second of audio, during which other calls must go on.
-    return bytes(gevent.get_hub().threadpool.apply(encode_mp3, (samples,)))
+    return bytes(get_encoder_pool().apply(encode_mp3, (samples,)))
 
 
 def measure_levels_db(samples: Samples) -> list[int]:
