@@ -82,7 +82,7 @@ def create_field(
     if days_since_creation is None:
         days_since_creation = max(0, days_since_sowing)
     created_at = get_current_time() - timedelta(days=days_since_creation)
-    field.created_at = field.active_season.created_at = created_at
+    field.created_at = field.current_season.created_at = created_at
     db.session.commit()
     return field
 
@@ -101,7 +101,7 @@ def create_closed_season(
         status=SeasonStatus.CLOSED,
         is_current=False,
         created_at=get_current_time() - timedelta(days=days_since_sowing),
-        zones=field.active_season.zones,
+        zones=field.current_season.zones,
     )
     db.session.add(season)
     db.session.commit()
@@ -122,7 +122,7 @@ def seed_weather(
     """
     provider = StandInWeatherProvider({"rain_mm": 0, **daily_values}, changes_by_offset)
     link_field_to_cell(field, f"seeded:{field.id}")
-    cell = register_field(field, field.active_season.sowing_date)
+    cell = register_field(field, field.current_season.sowing_date)
     today = field.get_local_date()
     store_series(cell, provider.fetch_history(cell.location, cell.first_needed_date, today))
     store_series(cell, provider.fetch_forecast(cell.location, has_hours=True))

@@ -118,7 +118,7 @@ def seed_scenes(
     variation is the fraction by which NDVI differs across the field; 0 makes it uniform. Parts of
     the field are rounded to whole 20 m pixels, of which a hectare has 25.
     """
-    season = season or field.active_season
+    season = season or field.current_season
     calendar = build_calendar(season)
     bounds = Bounds(*(field.centroid_lon, field.centroid_lat) * 2)
     today = field.get_local_date()
@@ -138,7 +138,7 @@ def seed_scenes(
 def seed_unread_scene(field: Field, days_ago: int, status: SceneStatus) -> None:
     """Store a pending or failed scene."""
     day = field.get_local_date() - timedelta(days=days_ago)
-    db.session.add(SatelliteScene(season_id=field.active_season.id, date=day, status=status))
+    db.session.add(SatelliteScene(season_id=field.current_season.id, date=day, status=status))
     db.session.commit()
 
 

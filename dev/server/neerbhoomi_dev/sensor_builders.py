@@ -21,7 +21,7 @@ STAND_IN_DEVICE_ID = "C4:7C:8D:6A:3E:7A"
 def find_outermost_zone(field: Field, region: FieldRegion) -> Zone:
     bearing = math.radians(45 * COMPASS_REGIONS.index(region))
     return max(
-        field.active_season.zones,
+        field.current_season.zones,
         key=lambda zone: zone["lon"] * math.sin(bearing) + zone["lat"] * math.cos(bearing),
     )
 

@@ -101,8 +101,8 @@ class FieldState:
 
 def compute_first_date(field: Field) -> date:
     today = field.get_local_date()
-    first_date = min(today, field.active_season.sowing_date)
-    if field.irrigation_type is IrrigationType.RAINFED or today < field.active_season.sowing_date:
+    first_date = min(today, field.current_season.sowing_date)
+    if field.irrigation_type is IrrigationType.RAINFED or today < field.current_season.sowing_date:
         first_date -= FALLOW_HISTORY
     return max(today - MAX_HISTORY, first_date)
 
@@ -117,19 +117,19 @@ def load_unscheduled_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:
     first_date = min(map(compute_first_date, fields))
     weather = load_weather_by_field(fields, first_date)
     logs = load_water_logs(fields, first_date - PREPARATION_HISTORY)
-    scenes = load_scene_histories([field.active_season.id for field in fields])
+    scenes = load_scene_histories([field.current_season.id for field in fields])
     sensors = load_sensor_histories(fields)
     checks = load_field_checks([field.id for field in fields], first_date)
     operations = load_operations([field.id for field in fields], first_date - PREPARATION_HISTORY)
     return {
         field.id: FieldState(
             field=field,
-            season=field.active_season,
+            season=field.current_season,
             now=get_local_time(field.time_zone),
             weather=weather[field.id],
             log=logs[field.id],
             # The images of a harvested crop do not describe the field.
-            scenes=SceneHistory() if field.is_empty else scenes[field.active_season.id],
+            scenes=SceneHistory() if field.is_empty else scenes[field.current_season.id],
             sensor=sensors.get(field.id),
             checks=checks[field.id],
             operations=operations[field.id],

@@ -80,4 +80,4 @@ def summarize_seasons(field: Field, seasons: Sequence[Season]) -> list[SeasonSum
 
 def summarize_current_season(field: Field) -> SeasonSummary:
     """For an empty field, this is the season that was harvested last."""
-    return summarize_seasons(field, [field.active_season])[0]
+    return summarize_seasons(field, [field.current_season])[0]

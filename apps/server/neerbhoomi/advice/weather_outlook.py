@@ -27,7 +27,7 @@ class DayOutlook(NamedTuple):
 
 
 def list_field_warnings(field: Field, day: DayWeather) -> list[WeatherWarning]:
-    calendar = build_field_calendar(field.active_season)
+    calendar = build_field_calendar(field.current_season)
     return list_day_warnings(day, find_temperature_limits(calendar, day.date))
 
 
@@ -42,7 +42,7 @@ def render_warning_action(field: Field, warning: WeatherWarning, language: Langu
     key = f"warnings.{warning.type}.action"
     if warning.type not in TEMPERATURE_TYPES:
         return translate(language, key)
-    crop = CROPS[field.active_season.crop_code]
+    crop = CROPS[field.current_season.crop_code]
     if crop.is_paddy:
         variant = "paddy"
     else:

@@ -93,7 +93,7 @@ def insert_temperature_alerts(recipients: Recipients, day: date, send_at: dateti
     is_alerted = build_alerted_condition(
         AlertTopic.WEATHER, Alert.date <= day, (Alert.date == day) | is_same_spell
     )
-    recipients = recipients.join(Field.active_season).where(
+    recipients = recipients.join(Field.current_season).where(
         Season.end_date.is_(None),
         (WeatherDay.t_min_c <= MAX_FROST_C) | (WeatherDay.t_max_c >= LOWEST_HEAT_LIMIT),
         ~is_alerted,

@@ -84,7 +84,7 @@ class Context:
     def target_crop(self) -> TargetCrop:
         if self.stated_days_to_harvest is not None or self.crop_field is None:
             return TargetCrop(self.crop_code, self.stated_days_to_harvest)
-        harvest_date = build_calendar(self.crop_field.active_season).harvest_date
+        harvest_date = build_calendar(self.crop_field.current_season).harvest_date
         return TargetCrop(
             self.crop_code, (harvest_date - self.today).days if harvest_date else None
         )

@@ -50,7 +50,7 @@ def validate_inspection(
     field: Field, day: date, zone_ids: Collection[int], outcome: InspectionOutcome
 ) -> None:
     validate_record_date(field, day)
-    zones = field.active_season.zones
+    zones = field.current_season.zones
     if zone_ids and max(zone_ids) >= len(zones):
         raise InvalidInputError(
             "invalid_request", f"zone id {max(zone_ids)} is not among {len(zones)} zones"
@@ -76,7 +76,7 @@ def create_inspection(
     """
     if db.session.get(Inspection, inspection_id) is None:
         validate_inspection(field, day, zone_ids, outcome)
-        zones = [field.active_season.zones[zone_id] for zone_id in sorted(zone_ids)]
+        zones = [field.current_season.zones[zone_id] for zone_id in sorted(zone_ids)]
         positions = [[zone["lon"], zone["lat"]] for zone in zones]
         db.session.execute(
             insert(Inspection)

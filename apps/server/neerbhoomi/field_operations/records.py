@@ -60,7 +60,7 @@ def save_operation(field: Field, operation_id: UUID, operation: LoggedOperation)
     validate_details(field, operation)
     product = find_product(operation.kind, operation.product_code)
     if product and operation.kind is OperationKind.SPRAY and operation.waiting_days is None:
-        waiting_days = product.get_waiting_days(field.active_season.crop_code)
+        waiting_days = product.get_waiting_days(field.current_season.crop_code)
         operation = replace(operation, waiting_days=waiting_days)
     db.session.execute(
         insert(FieldOperation)

@@ -57,7 +57,7 @@ class Field(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     # The newest season. It is closed while the field is empty.
-    active_season: Mapped["Season"] = relationship(
+    current_season: Mapped["Season"] = relationship(
         primaryjoin="and_(Season.field_id == Field.id, Season.is_current)",
         lazy="joined",
         innerjoin=True,
@@ -67,11 +67,11 @@ class Field(Base):
     @property
     def is_empty(self) -> bool:
         """Whether the crop has been harvested and no next one is entered."""
-        return self.active_season.end_date is not None
+        return self.current_season.end_date is not None
 
     @property
     def crop_code(self) -> str | None:
-        return None if self.is_empty else self.active_season.crop_code
+        return None if self.is_empty else self.current_season.crop_code
 
     def get_local_date(self) -> date:
         return get_local_time(self.time_zone).date()

@@ -123,7 +123,7 @@ def is_new_boundary(field: Field, polygon: GeoJsonPolygon) -> bool:
 
 def change_field(field: Field, changes: FieldChanges) -> None:
     """Apply changes. The crop, sowing date and duration correct the active season."""
-    season = field.active_season
+    season = field.current_season
     field.name = changes.name or field.name
     field.irrigation_type = changes.irrigation_type or field.irrigation_type
     if changes.soil_type and changes.soil_type != field.soil_type:

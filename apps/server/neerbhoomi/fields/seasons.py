@@ -89,7 +89,7 @@ def add_season(field: Field, season_id: UUID, planting: Planting, zones: list[Zo
     apply_planting(field, season, planting)
     db.session.add(season)
     db.session.flush()
-    db.session.expire(field, ["active_season"])
+    db.session.expire(field, ["current_season"])
     return season
 
 
@@ -98,7 +98,7 @@ def lock_field(field: Field) -> None:
     query = select(Field.id).where(Field.id == field.id).with_for_update(key_share=True)
     if db.session.scalar(query) is None:
         raise NotFoundError("field_not_found", f"field {field.id} does not exist")
-    db.session.expire(field.active_season)
+    db.session.expire(field.current_season)
     db.session.refresh(field)
 
 
@@ -126,7 +126,7 @@ def start_season(
             raise ConflictError("id_in_use", f"season id {season_id} is in use")
         return existing_season
 
-    previous_season, today = field.active_season, field.get_local_date()
+    previous_season, today = field.current_season, field.get_local_date()
     validate_sowing_date(get_crop(planting.crop_code), planting.sowing_date, today)
     if not field.is_empty:
         end_date = max(min(change_date or today, today), previous_season.start_date or date.min)
@@ -183,7 +183,7 @@ def delete_season(field: Field, season: Season) -> None:
         if not newest_season.is_harvested:
             reopen_season(field, newest_season)
         db.session.flush()
-        db.session.expire(field, ["active_season"])
+        db.session.expire(field, ["current_season"])
 
 
 def get_season(field: Field, season_id: UUID) -> Season:

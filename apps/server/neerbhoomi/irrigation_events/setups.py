@@ -95,7 +95,7 @@ def find_setup(field: Field) -> IrrigationSetup | None:
 
 def load_irrigation_system(field: Field) -> IrrigationSystem:
     return build_irrigation_system(
-        field, field.active_season, field.get_local_date(), find_setup(field), find_source(field)
+        field, field.current_season, field.get_local_date(), find_setup(field), find_source(field)
     )
 
 

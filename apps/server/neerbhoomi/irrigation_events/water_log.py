@@ -167,5 +167,5 @@ def load_season_logs(season_ids: Sequence[UUID], first_date: date) -> dict[UUID,
 
 def load_water_logs(fields: Sequence[Field], first_date: date) -> dict[UUID, WaterLog]:
     """Return the log of each field's current season by field id."""
-    logs = load_season_logs([field.active_season.id for field in fields], first_date)
-    return {field.id: logs[field.active_season.id] for field in fields}
+    logs = load_season_logs([field.current_season.id for field in fields], first_date)
+    return {field.id: logs[field.current_season.id] for field in fields}

@@ -135,7 +135,7 @@ def recompute_timed_depths(field: Field, previous_system: IrrigationSystem) -> N
     """Spread the active season's logged pump hours over field as it is after a correction."""
     if field.is_empty:
         return
-    season, setup, source = field.active_season, find_setup(field), find_source(field)
+    season, setup, source = field.current_season, find_setup(field), find_source(field)
     events = select(IrrigationEvent).where(
         IrrigationEvent.field_id == field.id, IrrigationEvent.season_id == season.id
     )
@@ -159,7 +159,7 @@ def confirm_log(field: Field, day: date | None = None, *, is_since_sowing: bool)
     day = min(day or today, today)
     db.session.execute(
         insert(LogConfirmation)
-        .values(season_id=field.active_season.id, date=day, is_since_sowing=is_since_sowing)
+        .values(season_id=field.current_season.id, date=day, is_since_sowing=is_since_sowing)
         .on_conflict_do_update(
             index_elements=["season_id"],
             set_={
@@ -172,7 +172,7 @@ def confirm_log(field: Field, day: date | None = None, *, is_since_sowing: bool)
 
 def record_last_watering(field: Field, day: date | None) -> None:
     """Record the answer to "When did you last water?". None means not since sowing."""
-    season = field.active_season
+    season = field.current_season
     if day is None or day < season.sowing_date:
         confirm_log(field, is_since_sowing=True)
     else:

@@ -84,5 +84,5 @@ def load_season_curves(field: Field) -> list[SeasonCurves]:
     return [
         build_season_curves(season, histories[season.id], field.get_local_date())
         for season in seasons
-        if season.id == field.active_season.id or histories[season.id].clear_scenes
+        if season.id == field.current_season.id or histories[season.id].clear_scenes
     ]

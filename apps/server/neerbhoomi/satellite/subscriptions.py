@@ -56,7 +56,7 @@ def cancel_subscription(field: Field) -> None:
 
 def subscribe_field(field: Field, *, has_new_zones: bool) -> SceneSubscription:
     """Replace the field's subscription, and delete the scenes that no longer fit its season."""
-    season = field.active_season
+    season = field.current_season
     cancel_subscription(field)
     obsolete_scenes = delete(SatelliteScene).where(SatelliteScene.season_id == season.id)
     if not has_new_zones:

@@ -125,7 +125,7 @@ class SensorHistory:
 def find_nearest_zone_id(field: Field, lat: float, lon: float) -> int:
     plane = LocalPlane.from_origin(lat, lon)
     nearest_zone = min(
-        field.active_season.zones,
+        field.current_season.zones,
         key=lambda zone: math.hypot(*plane.project_point(zone["lon"], zone["lat"])),
     )
     return nearest_zone["zone_id"]

@@ -137,7 +137,7 @@ def rescreen_period(field: Field, start: datetime, end: datetime) -> None:
     reasons = screen_readings(
         [convert_row(row) for row in dated_rows],
         field.soil_type,
-        is_paddy=CROPS[field.active_season.crop_code].is_paddy,
+        is_paddy=CROPS[field.current_season.crop_code].is_paddy,
     )
     for row in dated_rows:
         if start <= row.at <= end:

@@ -36,7 +36,7 @@ def create_account(stopped_clock, create_client):
         user = create_user()
         field = create_field(user, days_since_sowing=30)
         # The only season of a field cannot be deleted.
-        start_season(field, uuid4(), Planting("wheat", field.active_season.sowing_date))
+        start_season(field, uuid4(), Planting("wheat", field.current_season.sowing_date))
         seed_weather(field)
         seed_scenes(field, [Pass(2)])
         seed_sensor(field, {1: 25, 0: 24})
@@ -52,7 +52,7 @@ def create_account(stopped_clock, create_client):
             "fieldId": field.id,
             "inspectionId": seed_inspection(field, [0]).id,
             "operationId": seed_operation(field).id,
-            "seasonId": field.active_season.id,
+            "seasonId": field.current_season.id,
             "sessionId": decode_session_id(create_session_token(user)),
             # The greeting and the question precede the answer.
             "turnId": conversation.turns[2].id,

@@ -62,7 +62,7 @@ def seed_job_rows(field):
     """Store what the alert, insight and satellite jobs keep while they are under way."""
     now, today = get_current_time(), field.get_local_date()
     subscription = db.session.scalars(
-        select(SceneSubscription).filter_by(season_id=field.active_season.id)
+        select(SceneSubscription).filter_by(season_id=field.current_season.id)
     ).one()
     product = SatelliteProduct(id=str(uuid4()), date=today, description={}, next_attempt_at=now)
     db.session.add(product)
@@ -97,7 +97,7 @@ def fill_account(user, client):
     db.session.merge(RainCorrection(field_id=field.id, date=today, rain_mm=12))
     db.session.merge(DrainageReport(field_id=field.id, date=today))
     db.session.merge(
-        LogConfirmation(season_id=field.active_season.id, date=today, is_since_sowing=True)
+        LogConfirmation(season_id=field.current_season.id, date=today, is_since_sowing=True)
     )
     db.session.commit()
     client.post(f"/fields/{field.id}/scenes/retry")

@@ -53,7 +53,7 @@ def test_vineyards_of_one_age_follow_their_own_pruning_dates(client, seed_field,
         today = field.get_local_date()
         pruning_date = today - timedelta(days=days_since_pruning)
         client.put(
-            f"/fields/{field.id}/seasons/{field.active_season.id}/water-options",
+            f"/fields/{field.id}/seasons/{field.current_season.id}/water-options",
             json={"date": str(today), "fruitPruningDate": str(pruning_date)},
         )
 
@@ -63,7 +63,7 @@ def test_vineyards_of_one_age_follow_their_own_pruning_dates(client, seed_field,
 def test_empty_field_gets_no_frost_alert(client, seed_field, run_alert_job):
     field = seed_field({1: FROST})
     harvest = {"date": field.get_local_date().isoformat()}
-    client.put(f"/fields/{field.id}/seasons/{field.active_season.id}/harvest", json=harvest)
+    client.put(f"/fields/{field.id}/seasons/{field.current_season.id}/harvest", json=harvest)
 
     assert run_alert_job() == []
 

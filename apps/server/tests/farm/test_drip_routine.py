@@ -38,7 +38,7 @@ def test_routine_has_no_pump_run_on_days_skipped_for_rain(client, coconut):
 
 
 def test_routine_has_no_pump_run_after_the_harvest(client, coconut):
-    url = f"/fields/{coconut.id}/seasons/{coconut.active_season.id}/harvest"
+    url = f"/fields/{coconut.id}/seasons/{coconut.current_season.id}/harvest"
 
     client.put(url, json={"date": "2027-01-09"})
 

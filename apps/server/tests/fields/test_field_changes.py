@@ -67,7 +67,7 @@ def test_invalid_boundary_changes_nothing(client, field):
 def test_corrected_crop_stays_in_the_same_season(client, field):
     season = patch_field(client, field, cropCode="mustard")["activeSeason"]
 
-    assert (season["id"], season["cropCode"]) == (str(field.active_season.id), "mustard")
+    assert (season["id"], season["cropCode"]) == (str(field.current_season.id), "mustard")
 
 
 def test_corrected_crop_gets_its_own_duration(client, field):

@@ -76,7 +76,7 @@ def test_condition_follows_zones_and_crop_age(
 def test_every_zone_of_a_failed_crop_counts_as_stressed(client, field):
     seed_scenes(field, [Pass(2, ndvi=0.2)])
 
-    assert get_overview(client)["image"]["affectedZoneCount"] == len(field.active_season.zones)
+    assert get_overview(client)["image"]["affectedZoneCount"] == len(field.current_season.zones)
 
 
 @pytest.mark.parametrize("days_since_watering", [4, 14])

@@ -60,12 +60,12 @@ def test_invalid_season_leaves_the_previous_one_active(client, field):
 
 
 def test_id_of_another_fields_season_is_refused(client, user, field):
-    other_season_id = str(create_field(user).active_season.id)
+    other_season_id = str(create_field(user).current_season.id)
 
     assert post_season(client, field, id=other_season_id).json["error"]["code"] == "id_in_use"
 
 
-def test_concurrent_changes_leave_one_active_season(create_client, user, field):
+def test_concurrent_changes_leave_one_current_season(create_client, user, field):
     clients = [create_client(user) for _ in range(4)]
 
     with ThreadPoolExecutor(len(clients)) as executor:
@@ -75,14 +75,14 @@ def test_concurrent_changes_leave_one_active_season(create_client, user, field):
     assert [status for _, status in list_statuses(clients[0], field)] == ["active"] + ["closed"] * 4
 
 
-def test_database_refuses_a_second_active_season(field):
+def test_database_refuses_a_second_current_season(field):
     with pytest.raises(IntegrityError, match="uq_seasons_active_field_id"):
         add_season(field, uuid4(), Planting("mustard", date(2027, 1, 8)), zones=[])
 
 
 def test_closed_season_keeps_its_zones_after_a_boundary_change(client, field):
     original_zones = client.get(f"/fields/{field.id}").json["zones"]
-    zones_url = f"/fields/{field.id}/seasons/{field.active_season.id}/zones"
+    zones_url = f"/fields/{field.id}/seasons/{field.current_season.id}/zones"
     post_season(client, field)
 
     client.patch(f"/fields/{field.id}", json={"boundary": build_boundary(area_ha=2)})
@@ -91,7 +91,7 @@ def test_closed_season_keeps_its_zones_after_a_boundary_change(client, field):
 
 
 def test_zones_of_another_fields_season_answer_404(client, user, field):
-    other_season_id = create_field(user).active_season.id
+    other_season_id = create_field(user).current_season.id
 
     assert client.get(f"/fields/{field.id}/seasons/{other_season_id}/zones").status_code == 404
 

@@ -45,7 +45,7 @@ def test_location_is_in_area_unit_of_user(client, dry_field):
 
 def test_zones_of_finding_lie_in_named_corner(client, dry_field):
     zones = [
-        dry_field.active_season.zones[index] for index in get_insight(client, dry_field)["zoneIds"]
+        dry_field.current_season.zones[index] for index in get_insight(client, dry_field)["zoneIds"]
     ]
 
     assert fmean(zone["lat"] for zone in zones) > dry_field.centroid_lat

@@ -11,7 +11,7 @@ from neerbhoomi.weather.storage import store_series
 
 @pytest.fixture
 def cell(field, weather_provider):
-    cell = register_field(field, field.active_season.sowing_date)
+    cell = register_field(field, field.current_season.sowing_date)
     store_series(cell, weather_provider.fetch_forecast(cell.location, has_hours=True))
     cell.fetched_at = cell.next_refresh_at
     db.session.commit()

@@ -10,7 +10,7 @@ from neerbhoomi_dev.water_builders import seed_watering
 @pytest.fixture
 def save_options(client):
     def put_options(field, **options):
-        url = f"/fields/{field.id}/seasons/{field.active_season.id}/water-options"
+        url = f"/fields/{field.id}/seasons/{field.current_season.id}/water-options"
         return client.put(url, json={"date": "2027-01-09", **options})
 
     return put_options

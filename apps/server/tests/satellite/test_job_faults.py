@@ -137,11 +137,11 @@ def test_unreachable_catalogue_shows_as_failed_and_recovers(pipeline):
     field = pipeline.add_field()
 
     run_attempts(pipeline, 4)
-    assert load_scene_history(field.active_season).status == "failed"
+    assert load_scene_history(field.current_season).status == "failed"
 
     pipeline.stop_intercepting()
     run_attempts(pipeline, 1)
-    assert load_scene_history(field.active_season).status == "ready"
+    assert load_scene_history(field.current_season).status == "ready"
 
 
 def test_worker_killed_in_mid_product_loses_and_duplicates_nothing(pipeline, settings):

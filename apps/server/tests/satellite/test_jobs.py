@@ -74,7 +74,7 @@ def test_field_stays_pending_while_an_older_pass_may_be_clear(pipeline):
 
     pipeline.process_product()
 
-    assert load_scene_history(field.active_season).status == "pending"
+    assert load_scene_history(field.current_season).status == "pending"
 
 
 def test_fields_of_an_area_share_one_search(pipeline):
@@ -213,7 +213,7 @@ def test_later_duplicate_wins_by_version_and_then_time(pipeline, properties, exp
 def test_closed_season_keeps_its_scenes_and_gets_no_more(pipeline):
     pipeline.publish_product(5)
     field = pipeline.add_field()
-    closed_season = field.active_season
+    closed_season = field.current_season
     pipeline.run_jobs()
 
     start_season(field, uuid4(), Planting("mustard", field.get_local_date()))
@@ -231,7 +231,7 @@ def test_later_sowing_date_removes_earlier_scenes(pipeline):
     field = pipeline.add_field()
     pipeline.run_jobs()
 
-    field.active_season.sowing_date = field.get_local_date() - timedelta(days=10)
+    field.current_season.sowing_date = field.get_local_date() - timedelta(days=10)
     pipeline.subscribe_field(field)
 
     assert list_ndvi_means(field) == [0.2]

@@ -36,7 +36,7 @@ def test_ready_scene_has_five_indices_for_every_zone(client, field):
         "level": 4,
     }
     zone_counts = [len(index["zones"]) for index in indices.values()]
-    assert zone_counts == [len(field.active_season.zones)] * 5
+    assert zone_counts == [len(field.current_season.zones)] * 5
 
 
 def test_cloudy_scene_has_no_indices(client, field):
@@ -52,7 +52,7 @@ def test_covered_zones_are_left_out_and_never_stressed(client, field):
 
     zones = get_scenes(client, field)["items"][0]["indices"]["ndvi"]["zones"]
 
-    assert len(zones) < len(field.active_season.zones)
+    assert len(zones) < len(field.current_season.zones)
     assert {zone["class"] for zone in zones} == {"healthy"}
 
 
@@ -95,7 +95,7 @@ def test_field_of_few_pixels_has_approximate_zones(client, user, area_ha, expect
 
 
 def test_season_of_another_field_is_not_found(client, user, field):
-    season_id = create_field(user).active_season.id
+    season_id = create_field(user).current_season.id
 
     assert client.get(f"/fields/{field.id}/scenes?seasonId={season_id}").status_code == 404
 

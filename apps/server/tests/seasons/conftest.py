@@ -15,7 +15,7 @@ class SeasonClient:
 
     def __init__(self, client, field):
         self.client, self.field, self.url = client, field, f"/fields/{field.id}"
-        self.first_season_url = f"{self.url}/seasons/{field.active_season.id}"
+        self.first_season_url = f"{self.url}/seasons/{field.current_season.id}"
 
     def format_date(self, days_ago):
         return (self.field.get_local_date() - timedelta(days=days_ago)).isoformat()

@@ -210,4 +210,4 @@ def test_deleted_middle_season_passes_its_waterings_on(seasons):
 
 
 def test_only_season_cannot_be_deleted(field, seasons):
-    assert seasons.delete_season(field.active_season.id).json["error"]["code"] == "only_season"
+    assert seasons.delete_season(field.current_season.id).json["error"]["code"] == "only_season"

@@ -20,7 +20,7 @@ def create_lost_phone(user: User) -> None:
 
 def create_old_mango(user: User) -> None:
     field = create_field(user, crop_code="mango", days_since_creation=30)
-    field.active_season.sowing_date = date(2015, 7, 15)
+    field.current_season.sowing_date = date(2015, 7, 15)
 
 
 SCENARIOS = {

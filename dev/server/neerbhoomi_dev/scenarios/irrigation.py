@@ -129,7 +129,7 @@ def create_orchard(user: User, crop_code: str) -> Field:
 
 def create_resting_orchard(user: User) -> None:
     field = create_orchard(user, "mango")
-    field.active_season.rest_start_date = field.get_local_date() - timedelta(days=5)
+    field.current_season.rest_start_date = field.get_local_date() - timedelta(days=5)
     db.session.commit()
 
 
@@ -137,7 +137,10 @@ def create_field_with_limited_water(user: User) -> None:
     field = create_field(user, crop_code="maize", days_since_sowing=35, duration_days=125)
     seed_weather(field, et0_mm=6)
     save_water_options(
-        field, field.active_season, WaterOptions(remaining_watering_count=2), field.get_local_date()
+        field,
+        field.current_season,
+        WaterOptions(remaining_watering_count=2),
+        field.get_local_date(),
     )
     db.session.commit()
 

@@ -35,7 +35,7 @@ def create_unsown_field(
     )
     rain = {offset: {"rain_mm": depth_mm} for offset, depth_mm in rain_mm_by_offset.items()}
     seed_weather(field, rain, et0_mm=4)
-    field.active_season.sowing_date = field.get_local_date() + timedelta(days=days_until_sowing)
+    field.current_season.sowing_date = field.get_local_date() + timedelta(days=days_until_sowing)
     db.session.commit()
     return field
 

@@ -25,7 +25,7 @@ QUESTIONS = {
 
 def seed_harvest(field: Field, days_ago: int, yield_kg: float) -> None:
     harvest = Harvest(field.get_local_date() - timedelta(days=days_ago), yield_kg)
-    save_harvest(field, field.active_season, harvest, capture_conditions(field))
+    save_harvest(field, field.current_season, harvest, capture_conditions(field))
 
 
 def seed_observations(user: User, field: Field, days_ago: int) -> None:

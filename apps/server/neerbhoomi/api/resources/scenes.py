@@ -91,7 +91,7 @@ def assess_scenes(season: Season, history: SceneHistory) -> dict[date, AssessedS
 
 @router.route("GET", "/fields/{fieldId}/scenes")
 def list_scenes(field: Field, query: SceneQuery) -> SatelliteSceneList:
-    season = get_season(field, query.season_id) if query.season_id else field.active_season
+    season = get_season(field, query.season_id) if query.season_id else field.current_season
     history = load_scene_history(season)
     images = assess_scenes(season, history)
     last_date = query.cursor or date.max

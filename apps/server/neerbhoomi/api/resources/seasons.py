@@ -47,7 +47,7 @@ def undo_season_end(field: Field, season_id: UUID, undo: Callable[[Field, Season
     lock_field(field)
     zones_by_season_id = {season.id: season.zones for season in list_seasons(field)}
     undo(field, get_season(field, season_id))
-    has_new_zones = field.active_season.zones != zones_by_season_id.get(field.active_season.id)
+    has_new_zones = field.current_season.zones != zones_by_season_id.get(field.current_season.id)
     request_field_observations(field, has_new_zones=has_new_zones)
 
 

@@ -146,5 +146,5 @@ def build_remedy_details(context: Context, treatment: Treatment) -> RemedyDetail
         total_amount=translate_label("total") if count else None,
         precaution=render_remedy_precaution(context, treatment),
         field_id=field.id if field else None,
-        season_id=field.active_season.id if field else None,
+        season_id=field.current_season.id if field else None,
     )

@@ -34,7 +34,7 @@ def answer_past_rain(context: Context, field: Field) -> Answer:
         first_date = context.asked_date
         last_date = first_date + timedelta(days=request.day_count - 1)
     elif request.has_any("season_total"):
-        first_date = min(today, field.active_season.sowing_date)
+        first_date = min(today, field.current_season.sowing_date)
     fallen_mm = list_fallen_rain(
         load_field_weather(field, first_date),
         load_water_logs([field], first_date)[field.id].rain_mm_by_date,

@@ -42,7 +42,7 @@ def compute_age_days(context: Context) -> float | None:
     """Return the crop's age as the farmer states it, or else as the field has it."""
     if context.request.span_days or context.crop_field is None:
         return context.request.span_days
-    return (context.today - context.crop_field.active_season.sowing_date).days
+    return (context.today - context.crop_field.current_season.sowing_date).days
 
 
 def is_too_late(context: Context, herbicide: Herbicide) -> bool:
