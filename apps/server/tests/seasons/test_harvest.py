@@ -66,6 +66,33 @@ def test_undone_harvest_resumes_the_advice(client, empty_seasons):
     assert empty_seasons.get_json("/irrigation")["advice"]["days"][0]["decision"] == "water_today"
 
 
+def test_undone_harvest_keeps_the_scenes(client, field, seasons):
+    seed_scenes(field, [Pass(7), Pass(2)])
+    seasons.save_harvest()
+
+    client.delete(f"{seasons.first_season_url}/harvest")
+
+    assert len(seasons.get_json("/scenes")["items"]) == 2
+
+
+def test_undone_change_of_crop_keeps_the_scenes(field, seasons):
+    seed_scenes(field, [Pass(7), Pass(2)])
+
+    seasons.delete_season(seasons.change_crop().json["id"])
+
+    assert len(seasons.get_json("/scenes")["items"]) == 2
+
+
+def test_harvest_undone_after_a_boundary_change_deletes_the_scenes(client, field, seasons):
+    seed_scenes(field, [Pass(2)])
+    seasons.save_harvest()
+    client.patch(seasons.url, json={"boundary": build_boundary(area_ha=2)})
+
+    client.delete(f"{seasons.first_season_url}/harvest")
+
+    assert seasons.get_json("/scenes")["items"] == []
+
+
 @pytest.mark.parametrize("crop_code", ["wheat", "rice", "mango"])
 @pytest.mark.parametrize("irrigation_type", ["flood", "drip", "rainfed"])
 def test_empty_field_is_never_due(user, open_seasons, crop_code, irrigation_type):

@@ -4,6 +4,7 @@ from uuid import UUID
 from neerbhoomi.advice.season_rotation import suggest_next_crop
 from neerbhoomi.advice.season_states import capture_conditions
 from neerbhoomi.advice.season_summary import summarize_seasons
+from neerbhoomi.api.field_zones import compute_zones_version
 from neerbhoomi.api.observations import request_field_observations
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.fields import FieldZone, FieldZoneList, SeasonResponse
@@ -45,9 +46,10 @@ def create_season(field: Field, body: SeasonChange) -> SeasonResponse:
 def undo_season_end(field: Field, season_id: UUID, undo: Callable[[Field, Season], None]) -> None:
     """Commit undo, and observe the season that it reopens, whose boundary may have changed."""
     lock_field(field)
-    zones_by_season_id = {season.id: season.zones for season in list_seasons(field)}
+    zones_versions = {item.id: compute_zones_version(item.zones) for item in list_seasons(field)}
     undo(field, get_season(field, season_id))
-    has_new_zones = field.current_season.zones != zones_by_season_id.get(field.current_season.id)
+    season = field.current_season
+    has_new_zones = compute_zones_version(season.zones) != zones_versions.get(season.id)
     request_field_observations(field, has_new_zones=has_new_zones)
 
 
