@@ -1,11 +1,13 @@
 import pytest
 from sqlalchemy import func, select
 
+from neerbhoomi.advice.field_state import FALLOW_HISTORY
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.models import IrrigationEvent
 from neerbhoomi.satellite.models import SatelliteScene
 from neerbhoomi.sensors.models import Sensor
+from neerbhoomi.weather.cells import find_field_cell
 from neerbhoomi_dev.builders import build_boundary, create_user
 from neerbhoomi_dev.scene_builders import Pass, seed_scenes
 from neerbhoomi_dev.sensor_builders import seed_sensor
@@ -22,6 +24,13 @@ def test_edits_of_different_properties_both_survive(client, field):
     reply = patch_field(client, field, irrigationType="drip")
 
     assert (reply["name"], reply["irrigationType"]) == ("Well side", "drip")
+
+
+def test_change_to_rainfed_requests_the_weather_before_sowing(client, field):
+    patch_field(client, field, irrigationType="rainfed")
+
+    expected_date = field.current_season.sowing_date - FALLOW_HISTORY
+    assert find_field_cell(field).first_needed_date == expected_date
 
 
 def test_last_edit_of_a_property_wins(client, field):

@@ -1,7 +1,7 @@
 from neerbhoomi.accounts.models import User
 from neerbhoomi.advice.farm_state import list_field_results, load_field_state
 from neerbhoomi.advice.field_overview import build_field_overview
-from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.advice.field_state import FieldState, compute_first_date
 from neerbhoomi.api.field_zones import add_unknown_zones, compute_zones_version
 from neerbhoomi.api.observations import request_field_observations
 from neerbhoomi.api.routing import Router
@@ -88,9 +88,11 @@ def get_field(field: Field) -> FieldResponse:
 def update_field(field: Field, body: FieldUpdate) -> FieldResponse:
     lock_field(field)
     previous_boundary, previous_system = field.boundary, load_irrigation_system(field)
+    previous_first_date = compute_first_date(field)
     change_field(field, FieldChanges(**body.model_dump(by_alias=False)))
     recompute_timed_depths(field, previous_system)
-    if body.boundary or body.sowing_date or body.crop_code or body.duration_days:
+    needs_earlier_weather = compute_first_date(field) < previous_first_date
+    if body.boundary or body.sowing_date or needs_earlier_weather:
         request_field_observations(field, has_new_zones=field.boundary != previous_boundary)
     db.session.commit()
     return build_field_response(load_field_state(field))
