@@ -11,12 +11,15 @@ PUMP = ", ".join(PUMP_COLUMNS)
 # About 2 km. Equal values farther apart are two pumps of one size.
 MAX_DISTANCE_DEG = 0.02
 
-# A pump that was typed in for several neighbouring fields becomes one source, which takes the id
-# of the oldest of them.
+# A drum test that was entered for several neighbouring fields becomes one source, which takes the
+# id of the oldest of them. Horsepower, lift and power hours are the same for most wells of a
+# village, and fields that wrongly shared a source would be told to wait for each other.
 MATCH_PUMPS = f"""
     CREATE TEMPORARY TABLE pump_matches ON COMMIT DROP AS
     WITH pumps AS (
-        SELECT field_id, user_id, created_at, centroid_lat, centroid_lon, row({PUMP})::text AS pump
+        SELECT field_id, user_id, created_at, centroid_lat, centroid_lon,
+            CASE WHEN num_nulls(drum_litres, drum_fill_seconds) = 0 THEN row({PUMP})::text
+                ELSE field_id::text END AS pump
         FROM irrigation_setups JOIN fields ON fields.id = field_id
         WHERE num_nonnulls({PUMP}) > 0
     )

@@ -6,10 +6,11 @@ import pytest
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.water_sources.records import find_source, list_sources
 from neerbhoomi_dev.application import open_temporary_app
-from neerbhoomi_dev.builders import THANJAVUR, build_boundary, create_field, create_user
+from neerbhoomi_dev.builders import PUNJAB, THANJAVUR, build_boundary, create_field, create_user
 from neerbhoomi_dev.water_builders import TUBE_WELL, seed_setup
 
 DRUM_TEST = {"drumLitres": 200, "drumFillSeconds": 10}
+RATED_PUMP = {"horsepower": 5, "lift_m": 20, "power_hours_per_day": 7}
 
 
 def build_source(source_id, *fields):
@@ -80,15 +81,27 @@ def test_field_of_another_user_is_ignored(field, put_setup):
     assert find_source(field).field_ids == [field.id]
 
 
-def test_migration_merges_only_equal_pumps_of_neighbouring_fields():
+@pytest.mark.parametrize(
+    ("first_pump", "second_pump", "second_location", "expected_field_counts"),
+    [
+        (TUBE_WELL, TUBE_WELL, PUNJAB, [2]),
+        (TUBE_WELL, TUBE_WELL, THANJAVUR, [1, 1]),
+        (TUBE_WELL, TUBE_WELL | {"drum_fill_seconds": 11}, PUNJAB, [1, 1]),
+        (RATED_PUMP, RATED_PUMP, PUNJAB, [1, 1]),
+    ],
+)
+def test_migration_merges_only_nearby_pumps_with_the_same_drum_test(
+    first_pump, second_pump, second_location, expected_field_counts
+):
     with open_temporary_app():
         user = create_user()
-        for boundary in (build_boundary(), build_boundary(), build_boundary(THANJAVUR)):
-            seed_setup(create_field(user, boundary=boundary), **TUBE_WELL)
-        seed_setup(create_field(user), horsepower=5, lift_m=20)
+        seed_setup(create_field(user), **first_pump)
+        seed_setup(create_field(user, boundary=build_boundary(second_location)), **second_pump)
         flask_migrate.downgrade(revision="0007")
 
         flask_migrate.upgrade()
 
-        assert sorted(len(source.field_ids) for source in list_sources(user.id)) == [1, 1, 2]
+        field_counts = [len(source.field_ids) for source in list_sources(user.id)]
         db.session.close()
+
+    assert field_counts == expected_field_counts
