@@ -13,6 +13,7 @@ from neerbhoomi.fields.models import Field, Season, SeasonStatus
 from neerbhoomi.fields.seasons import lock_field
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
+from neerbhoomi.satellite.subscriptions import subscribe_field
 
 # Once the rain has come, the plan says "Sow now" for up to this long before it assumes a crop.
 POSTPONEMENT = timedelta(days=3)
@@ -40,3 +41,4 @@ def postpone_sowing(field: Field) -> None:
     # Days without weather count as dry, which is no reason to change the farmer's date.
     if plan and plan.today.decision is Decision.WAIT_TO_SOW and not plan.missing_weather_day_count:
         state.season.sowing_date += POSTPONEMENT
+        subscribe_field(field, has_new_zones=False)

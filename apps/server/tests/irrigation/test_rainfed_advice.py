@@ -2,13 +2,17 @@ from dataclasses import replace
 from datetime import date, timedelta
 
 import pytest
+from sqlalchemy import select
 
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.plan_wording import render_advice
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.soil_feel import SoilFeel
 from neerbhoomi.field_checks.history import FieldChecks
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.localization import Language
+from neerbhoomi.satellite.models import SceneSubscription
+from neerbhoomi.satellite.subscriptions import subscribe_field
 from neerbhoomi.tasks.sowing import postpone_dry_sowings
 from neerbhoomi_dev.scenarios.operations import create_unsown_field
 from tests.field_operations.states import build_state
@@ -137,3 +141,14 @@ def test_planned_date_moves_only_while_the_plan_says_wait(
 
     season = client.get("/fields").json["items"][0]["activeSeason"]
     assert season["sowingDate"] == expected_date.isoformat()
+
+
+def test_postponed_sowing_gets_no_scenes_before_its_new_date(user):
+    field = create_unsown_field(user, {-1: 10}, days_until_sowing=1)
+    subscribe_field(field, has_new_zones=False)
+    db.session.commit()
+
+    postpone_dry_sowings()
+
+    expected_date = field.get_local_date() + timedelta(days=4)
+    assert db.session.scalar(select(SceneSubscription.first_date)) == expected_date
