@@ -40,14 +40,8 @@ def decode_session_id(token: str, *, allow_expired: bool = False) -> str | None:
         return None
 
 
-def find_session_user(session_id: str) -> User | None:
-    """Return the session's user, or None after sign-out or account deletion."""
-    return db.session.scalar(
-        select(User).join(UserSession).where(UserSession.id == UUID(session_id))
-    )
-
-
 def find_session(session_id: str) -> UserSession | None:
+    """Return the session with its user, or None after sign-out or account deletion."""
     query = select(UserSession).filter_by(id=UUID(session_id))
     return db.session.scalar(query.options(joinedload(UserSession.user, innerjoin=True)))
 

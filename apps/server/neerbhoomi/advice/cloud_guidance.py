@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from enum import StrEnum
 
-from neerbhoomi.advice.balance_inputs import build_root_zone
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.soil_moisture import MAX_READING_AGE_DAYS
 from neerbhoomi.agronomy.canopy import FULL_WEIGHT_DAYS, ZERO_WEIGHT_DAYS
@@ -35,6 +34,9 @@ class CloudSituation(StrEnum):
     NOT_SOWN = "not_sown"
     PENDING = "pending"
     FAILED = "failed"
+
+
+SITUATIONS_WITHOUT_STEPS = (CloudSituation.CLEAR, CloudSituation.NOT_SOWN, CloudSituation.PENDING)
 
 
 class ImageConfidence(StrEnum):
@@ -177,14 +179,12 @@ def has_recent_reading(state: FieldState) -> bool:
 
 
 def list_steps(state: FieldState, situation: CloudSituation) -> tuple[GuidanceStep, ...]:
-    is_drying = state.today >= (state.calendar.irrigation_end_date or date.max)
-    needs_no_step = (CloudSituation.CLEAR, CloudSituation.NOT_SOWN, CloudSituation.PENDING)
-    if is_drying or situation in needs_no_step:
+    if situation in SITUATIONS_WITHOUT_STEPS or state.calendar.has_irrigation_ended_by(state.today):
         return ()
     if situation in (CloudSituation.PARTLY_CLOUDED, CloudSituation.UNCONFIRMED_DROP):
         is_ripening = get_canopy_phase(state.calendar, state.today) is CanopyPhase.RIPENING
         return () if is_ripening else (GuidanceStep.WALK,)
-    if build_root_zone(state).is_ponded:
+    if state.system.is_ponded:
         return (GuidanceStep.WALK, GuidanceStep.CHECK_WATER_LEVEL)
     if has_recent_reading(state):
         return (GuidanceStep.WALK, GuidanceStep.HAND_TEST)
@@ -213,7 +213,7 @@ def build_cloud_guidance(state: FieldState) -> CloudGuidance:
         next_pass=forecast_next_pass(state),
         upcoming_passes=forecast_passes(state, UPCOMING_PASS_COUNT),
         uses_image=confidence is not ImageConfidence.NONE,
-        uses_sensor=has_recent_reading(state) and not build_root_zone(state).is_ponded,
+        uses_sensor=has_recent_reading(state) and not state.system.is_ponded,
         steps=steps,
         walk_zone_ids=walk_zone_ids,
         walk_region=locate_zones(state.season.zones, walk_zone_ids) if walk_zone_ids else None,

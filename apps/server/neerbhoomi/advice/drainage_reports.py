@@ -1,4 +1,4 @@
-"""The farmer's word that no water is standing in a paddy."""
+"""Reports that a paddy has no standing water."""
 
 from datetime import date
 

@@ -138,6 +138,6 @@ def find_next_dose(state: FieldState, plan: Plan | None) -> Dose | None:
     ]
     applications = list_field_applications(state)
     due = find_open_application(applications, given, state.season.sowing_date, state.today)
-    if due is None or due.due_date >= (state.calendar.irrigation_end_date or date.max):
+    if due is None or state.calendar.has_irrigation_ended_by(due.due_date):
         return None
     return Dose(due.application.amounts, due.due_date, choose_timing(state, plan, due.due_date))

@@ -176,6 +176,9 @@ class CropCalendar:
     def has_ended_by(self, day: date) -> bool:
         return self.end_date is not None and day >= self.end_date
 
+    def has_irrigation_ended_by(self, day: date) -> bool:
+        return self.irrigation_end_date is not None and day >= self.irrigation_end_date
+
     def has_crop_on(self, day: date) -> bool:
         return day >= self.sowing_date and not self.has_ended_by(day)
 
@@ -213,7 +216,7 @@ class CropCalendar:
 
     def needs_water_on(self, day: date) -> bool:
         """Return whether the crop is growing on day, and neither resting nor left to dry."""
-        is_drying = self.irrigation_end_date is not None and day >= self.irrigation_end_date
+        is_drying = self.has_irrigation_ended_by(day)
         return self.has_crop_on(day) and not is_drying and not self.find_rest_end_date(day)
 
     def _find_pruned_day(self, day: date) -> CropDay | None:

@@ -3,16 +3,7 @@
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Exists,
-    Null,
-    Select,
-    delete,
-    literal,
-    null,
-    select,
-)
+from sqlalchemy import ColumnElement, Exists, Null, Select, delete, literal, null, select
 from sqlalchemy.dialects.postgresql import insert
 
 from neerbhoomi.accounts.models import User, UserSession

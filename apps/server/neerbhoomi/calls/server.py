@@ -8,7 +8,7 @@ import gevent
 from flask import Flask, request
 from flask_socketio import SocketIO
 
-from neerbhoomi.accounts.sessions import decode_session_id, find_session_user
+from neerbhoomi.accounts.sessions import decode_session_id, find_session
 from neerbhoomi.calls.call import Call
 from neerbhoomi.calls.channel import CallChannel
 from neerbhoomi.calls.failures import parse_payload, report_failures
@@ -108,10 +108,10 @@ def authenticate_handshake(auth: object) -> str:
     """Return the session id of the handshake's token, or refuse the connection."""
     token = auth.get("token") if isinstance(auth, dict) else None
     session_id = decode_session_id(token) if isinstance(token, str) and token.isascii() else None
-    if session_id is None or (user := find_session_user(session_id)) is None:
+    if session_id is None or (session := find_session(session_id)) is None:
         raise flask_socketio.ConnectionRefusedError("unauthorized")
     try:
-        count_user_request(user.id)
+        count_user_request(session.user_id)
     except RateLimitError as error:
         raise flask_socketio.ConnectionRefusedError(error.code) from None
     return session_id

@@ -11,7 +11,7 @@ from sqlalchemy import select, update
 from sqlalchemy.orm import undefer
 
 from neerbhoomi.accounts.models import User
-from neerbhoomi.accounts.sessions import find_session_user
+from neerbhoomi.accounts.sessions import find_session
 from neerbhoomi.assistant.dialogue import answer_question
 from neerbhoomi.calls import transcript
 from neerbhoomi.calls.payloads import (
@@ -137,10 +137,10 @@ class CallStore:
             db.session.commit()
 
     def _load_user(self) -> User:
-        user = find_session_user(self._session_id)
-        if user is None:
+        session = find_session(self._session_id)
+        if session is None:
             raise CallRevokedError(CallEndReason.SIGNED_OUT)
-        return user
+        return session.user
 
     def _check_ownership(self) -> None:
         """Take no lock, which would be held for as long as a language model answers."""

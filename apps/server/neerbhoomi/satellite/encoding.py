@@ -6,7 +6,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from neerbhoomi.satellite.indices import IndexName
-from neerbhoomi.satellite.measurement import IndexValues
+from neerbhoomi.satellite.measurement import IndexMeans
 
 VALUE_SCALE = 1_000
 COVERED_VALUE = -32_768
@@ -14,7 +14,7 @@ INDEX_NAMES = tuple(IndexName)
 ROW_FORMAT = struct.Struct(f"<{len(INDEX_NAMES)}h")
 
 
-def encode_values(values: IndexValues) -> bytes:
+def encode_values(values: IndexMeans) -> bytes:
     scaled = np.rint(np.append(values.means, values.zone_means) * VALUE_SCALE)
     return np.where(np.isnan(scaled), COVERED_VALUE, scaled).astype("<i2").tobytes()
 

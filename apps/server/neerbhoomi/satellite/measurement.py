@@ -32,7 +32,7 @@ INDICES_OF_20M = (IndexName.NDWI, IndexName.NDRE, IndexName.MSI)
 REFLECTANCE_BANDS = [band for band in Band if band is not Band.CLASSIFICATION]
 
 
-class IndexValues(NamedTuple):
+class IndexMeans(NamedTuple):
     """Area-weighted means over clear pixels, with the indices in the order of IndexName."""
 
     # Over the whole boundary.
@@ -46,7 +46,7 @@ class FieldMeasurement(NamedTuple):
     coverage_pct: float
     cloud_pct: float
     # None when the field is cloudy or was missed.
-    values: IndexValues | None = None
+    values: IndexMeans | None = None
 
     @property
     def is_missed(self) -> bool:
@@ -128,7 +128,7 @@ def measure_batch(
     # The margin can cover every zone of a small field that has little cloud.
     for index in np.flatnonzero(is_ready & (sum_by_field(is_zone_clear)[:, 0] > 0)).tolist():
         offset = zone_offsets[index]
-        values = IndexValues(means[index], zone_means[offset : offset + len(fields[index])])
+        values = IndexMeans(means[index], zone_means[offset : offset + len(fields[index])])
         measurements[index] = measurements[index]._replace(values=values)
     return measurements
 

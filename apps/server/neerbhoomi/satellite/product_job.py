@@ -10,9 +10,7 @@ from neerbhoomi.fields.models import Season, Zone
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.leases import lease_due_rows
-from neerbhoomi.providers.copernicus.products import (
-    Product,
-)
+from neerbhoomi.providers.copernicus.products import Product
 from neerbhoomi.satellite.area_search import LEASE_DURATION
 from neerbhoomi.satellite.measurement import FieldMeasurement
 from neerbhoomi.satellite.models import (

@@ -13,10 +13,7 @@ from neerbhoomi.alerts.receipts import (
     list_alerts_awaiting_receipt,
     record_receipts,
 )
-from neerbhoomi.alerts.scheduling import (
-    delete_old_alerts,
-    schedule_watering_reminders,
-)
+from neerbhoomi.alerts.scheduling import delete_old_alerts, schedule_watering_reminders
 from neerbhoomi.alerts.weather_scheduling import schedule_weather_alerts
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.infrastructure.task_queue import celery_app

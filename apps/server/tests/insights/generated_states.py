@@ -19,7 +19,7 @@ from neerbhoomi.irrigation_events.water_log import LoggedWatering
 from neerbhoomi.providers.weather import DayWeather
 from neerbhoomi.satellite.encoding import encode_values
 from neerbhoomi.satellite.indices import IndexName, estimate_indices
-from neerbhoomi.satellite.measurement import IndexValues
+from neerbhoomi.satellite.measurement import IndexMeans
 from neerbhoomi.sensors.history import LatestReading, SensorHistory
 from neerbhoomi.water_sources.models import WaterSource
 from neerbhoomi_dev.scene_builders import build_scene_history
@@ -48,7 +48,7 @@ def build_scene_values(random, field_ndvi, zone_ranges):
     values = np.stack([ndvi, ndwi, ndre, savi, (1 - ndwi) / (1 + ndwi)], axis=1)
     if random.random() < 0.2:
         values[sample_zone_range(random)] = np.nan
-    return encode_values(IndexValues(np.nanmean(values, axis=0), values))
+    return encode_values(IndexMeans(np.nanmean(values, axis=0), values))
 
 
 def build_sensor(random, now):

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from neerbhoomi.advice.imagery.conditions import CropCondition
 from neerbhoomi.advice.insights.actions import list_main_actions, list_own_actions
-from neerbhoomi.advice.insights.evidence import Conclusion, build_finding, cite_image
+from neerbhoomi.advice.insights.evidence import Conclusion, build_finding, build_image_evidence
 from neerbhoomi.advice.insights.field_rules import (
     conclude_without_problem,
     diagnose_dry_soil,
@@ -29,7 +29,9 @@ def list_anomaly_findings(observations: FieldObservations) -> list[Finding]:
 def list_recovery_findings(observations: FieldObservations) -> list[Finding]:
     if (image := observations.image) is None:
         return []
-    conclusion = Conclusion(Diagnosis.RECOVERED, [cite_image(EvidenceKind.RECOVERED_PATCH, image)])
+    conclusion = Conclusion(
+        Diagnosis.RECOVERED, [build_image_evidence(EvidenceKind.RECOVERED_PATCH, image)]
+    )
     return [
         build_finding(observations, conclusion, patch)
         for patch in observations.state.imagery.list_recovered_patches(image)

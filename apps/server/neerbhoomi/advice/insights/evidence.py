@@ -40,7 +40,7 @@ INDICES_BY_KIND = {
 }
 # No source can see the cause of these; only the farmer can.
 UNCONFIRMABLE_DIAGNOSES = frozenset({Diagnosis.NITROGEN_SHORTAGE, Diagnosis.NEEDS_SCOUTING})
-MAX_JUDGED_COVERED_FRACTION = 0.5
+MAX_ASSESSED_COVERED_FRACTION = 0.5
 MIN_MEDIUM_CONFIDENCE_SCORE = 2
 MIN_HIGH_CONFIDENCE_SCORE = 3
 
@@ -56,7 +56,9 @@ class Conclusion:
     is_current: bool = True
 
 
-def cite_image(kind: EvidenceKind, image: AssessedScene, stand: Stand | None = None) -> Evidence:
+def build_image_evidence(
+    kind: EvidenceKind, image: AssessedScene, stand: Stand | None = None
+) -> Evidence:
     """Return kind with the index values of stand, by default the whole field."""
     stand = stand or image.whole_field
     figures = tuple(
@@ -66,7 +68,9 @@ def cite_image(kind: EvidenceKind, image: AssessedScene, stand: Stand | None = N
     return Evidence(kind, image.scene.date, figures=figures)
 
 
-def cite_normal_leaves(kind: EvidenceKind, image: AssessedScene, stand: Stand) -> Evidence | None:
+def build_normal_leaf_evidence(
+    kind: EvidenceKind, image: AssessedScene, stand: Stand
+) -> Evidence | None:
     """Return kind, unless its index cannot tell or the map shows that index as stressed."""
     index_name = INDICES_BY_KIND[kind][0]
     zone_classes = image.scene.classify_zones(index_name)
@@ -74,10 +78,10 @@ def cite_normal_leaves(kind: EvidenceKind, image: AssessedScene, stand: Stand) -
     if not stand.has_readable_leaves or is_stressed:
         return None
     # The value is normal for the stand's own density, whatever the rest of the field has.
-    return cite_image(kind, image, replace(stand, reference=None))
+    return build_image_evidence(kind, image, replace(stand, reference=None))
 
 
-def cite_sensor(kind: EvidenceKind, sensor: SensorAssessment | None) -> Evidence | None:
+def build_sensor_evidence(kind: EvidenceKind, sensor: SensorAssessment | None) -> Evidence | None:
     """Return kind with the reading, if sensor says what kind says."""
     if sensor is None:
         return None
@@ -90,7 +94,7 @@ def cite_sensor(kind: EvidenceKind, sensor: SensorAssessment | None) -> Evidence
     return Evidence(kind, sensor.date, amounts) if is_matching else None
 
 
-def cite_dry_check(check: DatedCheck | None) -> Evidence | None:
+def build_dry_check_evidence(check: DatedCheck | None) -> Evidence | None:
     return (
         Evidence(EvidenceKind.FELT_DRY, check.date)
         if check and check.feel is SoilFeel.DRY
@@ -98,7 +102,7 @@ def cite_dry_check(check: DatedCheck | None) -> Evidence | None:
     )
 
 
-def cite_moist_check(check: DatedCheck | None) -> Evidence | None:
+def build_moist_check_evidence(check: DatedCheck | None) -> Evidence | None:
     return (
         Evidence(EvidenceKind.FELT_MOIST, check.date)
         if check and check.feel.has_enough_water
@@ -107,20 +111,20 @@ def cite_moist_check(check: DatedCheck | None) -> Evidence | None:
 
 
 def is_mostly_clouded(image: AssessedScene) -> bool:
-    return image.zones.covered_fraction > MAX_JUDGED_COVERED_FRACTION
+    return image.zones.covered_fraction > MAX_ASSESSED_COVERED_FRACTION
 
 
-def cite_shortage(day: BalanceDay) -> Evidence:
+def build_shortage_evidence(day: BalanceDay) -> Evidence:
     if day.water_level_mm is not None:
         return Evidence(EvidenceKind.PADDY_DRAINED, day.date)
     return Evidence(EvidenceKind.SOIL_LOW, day.date, {Amount.DEPTH_MM: day.depletion_mm})
 
 
-def cite_wet_spell(spell: WetSpell) -> Evidence:
+def build_wet_spell_evidence(spell: WetSpell) -> Evidence:
     return Evidence(EvidenceKind.EXCESS_WATER, spell.end_date, {Amount.DEPTH_MM: spell.depth_mm})
 
 
-def cite_crop_age(state: FieldState) -> Evidence:
+def build_crop_age_evidence(state: FieldState) -> Evidence:
     age_days = (state.today - state.season.sowing_date).days
     return Evidence(EvidenceKind.CROP_AGE, amounts={Amount.DAYS: age_days})
 

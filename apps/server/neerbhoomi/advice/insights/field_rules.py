@@ -3,14 +3,14 @@
 from neerbhoomi.advice.imagery.scenes import AssessedScene
 from neerbhoomi.advice.insights.evidence import (
     Conclusion,
-    cite_crop_age,
-    cite_dry_check,
-    cite_image,
-    cite_moist_check,
-    cite_normal_leaves,
-    cite_sensor,
-    cite_shortage,
-    cite_wet_spell,
+    build_crop_age_evidence,
+    build_dry_check_evidence,
+    build_image_evidence,
+    build_moist_check_evidence,
+    build_normal_leaf_evidence,
+    build_sensor_evidence,
+    build_shortage_evidence,
+    build_wet_spell_evidence,
     is_mostly_clouded,
 )
 from neerbhoomi.advice.insights.findings import Diagnosis, Evidence, EvidenceKind
@@ -39,18 +39,15 @@ def conclude_ripening(observations: FieldObservations) -> Conclusion:
     if image is None:
         return Conclusion(diagnosis, [harvest])
     if not is_green(observations):
-        return Conclusion(diagnosis, [cite_image(EvidenceKind.FADING_CANOPY, image), harvest])
-    green_canopy = cite_image(EvidenceKind.GREEN_CANOPY, image)
-    is_fresh = not observations.is_image_old
+        return Conclusion(
+            diagnosis, [build_image_evidence(EvidenceKind.FADING_CANOPY, image), harvest]
+        )
+    green_canopy = build_image_evidence(EvidenceKind.GREEN_CANOPY, image)
     # Water advice has stopped by now, which harms a variety that needs longer.
-    if is_fresh and is_past_watering(observations) and not state.calendar.crop.is_picked_green:
+    is_drying = state.calendar.has_irrigation_ended_by(state.today)
+    if is_drying and not observations.is_image_old and not state.calendar.crop.is_picked_green:
         return Conclusion(diagnosis, [harvest], disagreeing=[green_canopy])
     return Conclusion(diagnosis, [harvest], context=[green_canopy])
-
-
-def is_past_watering(observations: FieldObservations) -> bool:
-    end_date = observations.state.calendar.irrigation_end_date
-    return end_date is not None and observations.state.today >= end_date
 
 
 def diagnose_off_season(observations: FieldObservations) -> Conclusion | None:
@@ -62,7 +59,8 @@ def diagnose_off_season(observations: FieldObservations) -> Conclusion | None:
     if state.today < state.season.sowing_date:
         sowing = Evidence(EvidenceKind.SOWING_DATE, state.season.sowing_date)
         return Conclusion(Diagnosis.NOT_SOWN, [sowing])
-    return conclude_ripening(observations) if is_past_watering(observations) else None
+    is_drying = state.calendar.has_irrigation_ended_by(state.today)
+    return conclude_ripening(observations) if is_drying else None
 
 
 def build_normal_canopy_evidence(observations: FieldObservations) -> Evidence | None:
@@ -72,14 +70,16 @@ def build_normal_canopy_evidence(observations: FieldObservations) -> Evidence | 
         return None
     if not observations.assess_past_soil(image.scene.date).is_wilting:
         return None
-    return cite_normal_leaves(EvidenceKind.NORMAL_LEAF_WATER, image, image.whole_field)
+    return build_normal_leaf_evidence(EvidenceKind.NORMAL_LEAF_WATER, image, image.whole_field)
 
 
-def cite_undamaged_canopy(observations: FieldObservations) -> Evidence | None:
+def build_undamaged_canopy_evidence(observations: FieldObservations) -> Evidence | None:
     """Return why the map marks nothing beside a finding about the soil."""
     image = observations.image
     return (
-        cite_image(EvidenceKind.NO_DAMAGE, image) if image and not image.anomalous_stands else None
+        build_image_evidence(EvidenceKind.NO_DAMAGE, image)
+        if image and not image.anomalous_stands
+        else None
     )
 
 
@@ -90,31 +90,34 @@ def diagnose_dry_soil(observations: FieldObservations) -> Conclusion | None:
     return Conclusion(
         Diagnosis.WATER_STRESS,
         [
-            cite_shortage(soil.balance),
-            cite_dry_check(soil.check),
-            cite_sensor(EvidenceKind.SENSOR_DRY, soil.sensor),
+            build_shortage_evidence(soil.balance),
+            build_dry_check_evidence(soil.check),
+            build_sensor_evidence(EvidenceKind.SENSOR_DRY, soil.sensor),
         ],
         [
-            cite_sensor(EvidenceKind.SENSOR_MOIST, soil.sensor),
-            cite_moist_check(soil.check),
+            build_sensor_evidence(EvidenceKind.SENSOR_MOIST, soil.sensor),
+            build_moist_check_evidence(soil.check),
             build_normal_canopy_evidence(observations),
         ],
-        [cite_undamaged_canopy(observations)],
+        [build_undamaged_canopy_evidence(observations)],
     )
 
 
 def diagnose_saturated_soil(observations: FieldObservations) -> Conclusion | None:
     soil = observations.soil
-    causes = [cite_sensor(EvidenceKind.SENSOR_SATURATED, soil.sensor)]
+    causes = [build_sensor_evidence(EvidenceKind.SENSOR_SATURATED, soil.sensor)]
     if soil.wet_spell and observations.state.today - soil.wet_spell.end_date < WET_SPELL_DURATION:
-        causes.append(cite_wet_spell(soil.wet_spell))
+        causes.append(build_wet_spell_evidence(soil.wet_spell))
     if not observations.can_be_waterlogged or not any(causes):
         return None
     return Conclusion(
         Diagnosis.WATERLOGGING,
         causes,
-        [cite_sensor(EvidenceKind.SENSOR_DRY, soil.sensor), cite_dry_check(soil.check)],
-        [cite_undamaged_canopy(observations)],
+        [
+            build_sensor_evidence(EvidenceKind.SENSOR_DRY, soil.sensor),
+            build_dry_check_evidence(soil.check),
+        ],
+        [build_undamaged_canopy_evidence(observations)],
     )
 
 
@@ -123,9 +126,11 @@ def list_soil_disagreement(observations: FieldObservations) -> list[Evidence]:
     plan, soil = observations.plan, observations.soil
     if plan is None:
         return []
-    if plan.today.is_due and (moist := cite_sensor(EvidenceKind.SENSOR_MOIST, soil.sensor)):
-        return [moist, cite_shortage(plan.history[-1])] if soil.is_low else []
-    dry = cite_sensor(EvidenceKind.SENSOR_DRY, soil.sensor)
+    if plan.today.is_due and (
+        moist := build_sensor_evidence(EvidenceKind.SENSOR_MOIST, soil.sensor)
+    ):
+        return [moist, build_shortage_evidence(plan.history[-1])] if soil.is_low else []
+    dry = build_sensor_evidence(EvidenceKind.SENSOR_DRY, soil.sensor)
     if dry is None or not soil.is_moist:
         return []
     return [dry, Evidence(EvidenceKind.SOIL_MOIST, observations.state.today)]
@@ -145,8 +150,8 @@ def conclude_without_problem(observations: FieldObservations) -> Conclusion:
 
     disagreeing = list_soil_disagreement(observations)
     moist_soil = [
-        cite_moist_check(soil.check),
-        cite_sensor(EvidenceKind.SENSOR_MOIST, soil.sensor),
+        build_moist_check_evidence(soil.check),
+        build_sensor_evidence(EvidenceKind.SENSOR_MOIST, soil.sensor),
         Evidence(EvidenceKind.SOIL_MOIST, state.today) if soil.is_moist else None,
     ]
     if disagreeing:
@@ -157,15 +162,18 @@ def conclude_without_problem(observations: FieldObservations) -> Conclusion:
     if image is None or image.scene is not state.scenes.latest_scene:
         return Conclusion(Diagnosis.NOT_ENOUGH_EVIDENCE, [], disagreeing, moist_soil)
     if phase is CanopyPhase.SMALL:
-        supporting = [cite_crop_age(state), cite_image(EvidenceKind.YOUNG_CANOPY, image)]
+        supporting = [
+            build_crop_age_evidence(state),
+            build_image_evidence(EvidenceKind.YOUNG_CANOPY, image),
+        ]
         return Conclusion(Diagnosis.EARLY_GROWTH, supporting, disagreeing, moist_soil)
     if is_mostly_clouded(image):
         return Conclusion(Diagnosis.MOSTLY_CLOUDED, [], disagreeing, moist_soil)
     canopy_kind = EvidenceKind.EVEN_CANOPY if is_even(image) else EvidenceKind.ADEQUATE_CANOPY
     leaves = [
-        cite_normal_leaves(kind, image, image.whole_field)
+        build_normal_leaf_evidence(kind, image, image.whole_field)
         for kind in (EvidenceKind.NORMAL_NITROGEN, EvidenceKind.NORMAL_LEAF_WATER)
     ]
-    reasons = [cite_image(canopy_kind, image), *moist_soil]
+    reasons = [build_image_evidence(canopy_kind, image), *moist_soil]
     is_current = state.scenes.status is not SceneStatus.CLOUDY and not observations.is_image_old
     return Conclusion(Diagnosis.HEALTHY, reasons, disagreeing, leaves, is_current)

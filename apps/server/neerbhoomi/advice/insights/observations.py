@@ -8,7 +8,7 @@ from neerbhoomi.advice.cloud_guidance import ImageConfidence, rate_confidence
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.imagery.anomalies import SceneZones
 from neerbhoomi.advice.imagery.scenes import AssessedScene
-from neerbhoomi.advice.insights.soil import SoilWater, assess_soil
+from neerbhoomi.advice.insights.soil import SoilAssessment, assess_soil
 from neerbhoomi.advice.plan_types import Plan
 from neerbhoomi.advice.water_inputs import WaterInput, list_water_inputs
 from neerbhoomi.agronomy.scheduling import Decision
@@ -39,7 +39,7 @@ class FieldObservations:
     past_peaks: Sequence[SceneZones]
     water_inputs: Sequence[WaterInput]
     # Today.
-    soil: SoilWater
+    soil: SoilAssessment
 
     @property
     def lacks_water(self) -> bool:
@@ -57,7 +57,7 @@ class FieldObservations:
         """Whether a present excess of water is possible for the crop and agrees with the plan."""
         return not self.state.calendar.crop.is_paddy and not self.needs_water
 
-    def assess_past_soil(self, day: date) -> SoilWater:
+    def assess_past_soil(self, day: date) -> SoilAssessment:
         return assess_soil(self.state, self.plan, self.water_inputs, day)
 
 

@@ -43,7 +43,7 @@ class DatedCheck(NamedTuple):
 
 
 @dataclass(frozen=True)
-class SoilWater:
+class SoilAssessment:
     balance: BalanceDay | None
     is_low: bool
     is_moist: bool
@@ -97,12 +97,12 @@ def find_wet_spell(
 
 def assess_soil(
     state: FieldState, plan: Plan | None, inputs: Sequence[WaterInput], day: date
-) -> SoilWater:
+) -> SoilAssessment:
     balance = find_balance_day(plan, day)
     used_fraction = compute_used_fraction(balance) if balance else None
     is_lower_bound = plan is not None and is_start_unknown(plan)
     recent_inputs = [item for item in inputs if day - RECENT_PERIOD <= item.date <= day]
-    return SoilWater(
+    return SoilAssessment(
         balance=balance,
         is_low=used_fraction is not None and used_fraction >= MIN_DRY_FRACTION,
         is_moist=used_fraction is not None

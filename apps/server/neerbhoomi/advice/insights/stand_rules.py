@@ -7,18 +7,18 @@ from neerbhoomi.advice.imagery.scenes import AssessedScene
 from neerbhoomi.advice.imagery.stands import Stand
 from neerbhoomi.advice.insights.evidence import (
     Conclusion,
-    cite_crop_age,
-    cite_dry_check,
-    cite_image,
-    cite_moist_check,
-    cite_normal_leaves,
-    cite_sensor,
-    cite_shortage,
-    cite_wet_spell,
+    build_crop_age_evidence,
+    build_dry_check_evidence,
+    build_image_evidence,
+    build_moist_check_evidence,
+    build_normal_leaf_evidence,
+    build_sensor_evidence,
+    build_shortage_evidence,
+    build_wet_spell_evidence,
 )
 from neerbhoomi.advice.insights.findings import Amount, Diagnosis, Evidence, EvidenceKind
 from neerbhoomi.advice.insights.observations import FieldObservations
-from neerbhoomi.advice.insights.soil import RECENT_PERIOD, SoilWater
+from neerbhoomi.advice.insights.soil import RECENT_PERIOD, SoilAssessment
 from neerbhoomi.agronomy.growth import EARLY_STAGES
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.field_checks.models import InspectionOutcome
@@ -37,8 +37,8 @@ class StandContext:
     observations: FieldObservations
     image: AssessedScene
     stand: Stand
-    # On the eve of the image, which is taken in the morning.
-    soil: SoilWater
+    # At the end of the day before the image, which is taken in the morning.
+    soil: SoilAssessment
 
     @property
     def is_patch(self) -> bool:
@@ -49,44 +49,48 @@ class StandContext:
         sensor = self.observations.state.sensor
         return sensor is not None and (not self.is_patch or sensor.zone_id in self.stand.zone_ids)
 
-    def cite_indices(self, kind: EvidenceKind) -> Evidence:
-        return cite_image(kind, self.image, self.stand)
+    def build_index_evidence(self, kind: EvidenceKind) -> Evidence:
+        return build_image_evidence(kind, self.image, self.stand)
 
-    def cite_normal_index(self, kind: EvidenceKind) -> Evidence | None:
-        return cite_normal_leaves(kind, self.image, self.stand)
+    def build_normal_index_evidence(self, kind: EvidenceKind) -> Evidence | None:
+        return build_normal_leaf_evidence(kind, self.image, self.stand)
 
     def build_low_ndvi_evidence(self) -> Evidence | None:
         kind = EvidenceKind.THIN_PATCH if self.is_patch else EvidenceKind.THIN_FIELD
-        return self.cite_indices(kind) if self.stand.anomalies.is_thin else None
+        return self.build_index_evidence(kind) if self.stand.anomalies.is_thin else None
 
     def build_low_ndwi_evidence(self) -> Evidence | None:
         kind = EvidenceKind.DRY_PATCH if self.is_patch else EvidenceKind.DRY_FIELD
-        return self.cite_indices(kind) if self.stand.anomalies.is_dry else None
+        return self.build_index_evidence(kind) if self.stand.anomalies.is_dry else None
 
     def build_low_ndre_evidence(self) -> Evidence | None:
-        return self.cite_indices(EvidenceKind.PALE_LEAVES) if self.stand.anomalies.is_pale else None
+        return (
+            self.build_index_evidence(EvidenceKind.PALE_LEAVES)
+            if self.stand.anomalies.is_pale
+            else None
+        )
 
-    def cite_trend(self) -> Evidence | None:
+    def build_trend_evidence(self) -> Evidence | None:
         if self.stand.greener_date:
             return Evidence(EvidenceKind.DECLINE, self.stand.greener_date)
         is_repeated = self.stand.first_seen_date < self.image.scene.date
         return Evidence(EvidenceKind.REPEATED, self.stand.first_seen_date) if is_repeated else None
 
-    def cite_local_sensor(self, kind: EvidenceKind) -> Evidence | None:
-        return cite_sensor(kind, self.soil.sensor) if self.has_sensor else None
+    def build_local_sensor_evidence(self, kind: EvidenceKind) -> Evidence | None:
+        return build_sensor_evidence(kind, self.soil.sensor) if self.has_sensor else None
 
-    def cite_moist_soil(self) -> Evidence | None:
+    def build_moist_soil_evidence(self) -> Evidence | None:
         evidence = Evidence(EvidenceKind.SOIL_WAS_MOIST, self.image.scene.date)
         return evidence if self.soil.is_moist else None
 
-    def cite_low_soil(self) -> Evidence | None:
+    def build_low_soil_evidence(self) -> Evidence | None:
         today = self.observations.soil.balance
         if today and self.observations.lacks_water:
-            return cite_shortage(today)
+            return build_shortage_evidence(today)
         evidence = Evidence(EvidenceKind.SOIL_WAS_LOW, self.image.scene.date)
         return evidence if self.soil.is_low else None
 
-    def cite_later_water(self) -> Evidence | None:
+    def build_later_water_evidence(self) -> Evidence | None:
         inputs = self.observations.water_inputs
         if self.observations.soil.is_moist and inputs and inputs[-1].date >= self.image.scene.date:
             return Evidence(EvidenceKind.WATERED_SINCE, inputs[-1].date)
@@ -122,21 +126,25 @@ def diagnose_waterlogging(context: StandContext) -> Conclusion | None:
     observations, stand, soil = context.observations, context.stand, context.soil
     if observations.state.calendar.crop.is_paddy or stand.anomalies.is_dry:
         return None
-    causes = [context.cite_local_sensor(EvidenceKind.SENSOR_SATURATED)]
+    causes = [context.build_local_sensor_evidence(EvidenceKind.SENSOR_SATURATED)]
     if (spell := soil.wet_spell) and spell.end_date < stand.first_seen_date:
-        causes.append(cite_wet_spell(spell))
+        causes.append(build_wet_spell_evidence(spell))
     if not any(causes):
         return None
-    wet_ground = context.cite_indices(EvidenceKind.WET_PATCH) if stand.has_wet_ground else None
+    wet_ground = (
+        context.build_index_evidence(EvidenceKind.WET_PATCH) if stand.has_wet_ground else None
+    )
     today = observations.soil
-    is_recent = bool(today.wet_spell or cite_sensor(EvidenceKind.SENSOR_SATURATED, today.sensor))
+    is_recent = bool(
+        today.wet_spell or build_sensor_evidence(EvidenceKind.SENSOR_SATURATED, today.sensor)
+    )
     return Conclusion(
         Diagnosis.WATERLOGGING,
         [
             context.build_low_ndvi_evidence() or context.build_low_ndre_evidence(),
             *causes,
             wet_ground,
-            context.cite_trend(),
+            context.build_trend_evidence(),
         ],
         is_current=is_recent and observations.can_be_waterlogged,
     )
@@ -174,19 +182,19 @@ def diagnose_poor_emergence(context: StandContext) -> Conclusion | None:
         return None
     return Conclusion(
         Diagnosis.POOR_EMERGENCE,
-        [context.build_low_ndvi_evidence(), context.cite_trend()],
-        context=[cite_crop_age(context.observations.state)],
+        [context.build_low_ndvi_evidence(), context.build_trend_evidence()],
+        context=[build_crop_age_evidence(context.observations.state)],
     )
 
 
 def diagnose_root_damage(context: StandContext) -> Conclusion | None:
     """Dry leaves over soil that the sensor found moist: more water would not help."""
-    moist_soil = context.cite_local_sensor(EvidenceKind.SENSOR_MOIST)
+    moist_soil = context.build_local_sensor_evidence(EvidenceKind.SENSOR_MOIST)
     if not context.stand.anomalies.is_dry or moist_soil is None or context.soil.is_low:
         return None
     return Conclusion(
         Diagnosis.NEEDS_SCOUTING,
-        [context.build_low_ndwi_evidence(), context.cite_trend()],
+        [context.build_low_ndwi_evidence(), context.build_trend_evidence()],
         [moist_soil],
     )
 
@@ -201,8 +209,8 @@ def diagnose_uneven_watering(context: StandContext) -> Conclusion | None:
     supporting = [
         context.build_low_ndwi_evidence(),
         Evidence(EvidenceKind.WATERED_BEFORE, soil.watering_date),
-        context.cite_local_sensor(EvidenceKind.SENSOR_DRY),
-        context.cite_trend(),
+        context.build_local_sensor_evidence(EvidenceKind.SENSOR_DRY),
+        context.build_trend_evidence(),
     ]
     return Conclusion(Diagnosis.UNEVEN_WATERING, supporting)
 
@@ -218,20 +226,20 @@ def diagnose_water_stress(context: StandContext) -> Conclusion | None:
         Diagnosis.WATER_STRESS,
         supporting=[
             context.build_low_ndwi_evidence() or context.build_low_ndvi_evidence(),
-            cite_dry_check(observations.soil.check),
-            cite_sensor(EvidenceKind.SENSOR_DRY, sensor),
-            context.cite_low_soil(),
-            context.cite_trend(),
+            build_dry_check_evidence(observations.soil.check),
+            build_sensor_evidence(EvidenceKind.SENSOR_DRY, sensor),
+            context.build_low_soil_evidence(),
+            context.build_trend_evidence(),
         ],
         disagreeing=[
-            None if context.is_patch else cite_moist_check(observations.soil.check),
-            context.cite_local_sensor(EvidenceKind.SENSOR_MOIST),
-            None if observations.lacks_water else context.cite_moist_soil(),
+            None if context.is_patch else build_moist_check_evidence(observations.soil.check),
+            context.build_local_sensor_evidence(EvidenceKind.SENSOR_MOIST),
+            None if observations.lacks_water else context.build_moist_soil_evidence(),
         ],
         context=[
-            context.cite_later_water(),
+            context.build_later_water_evidence(),
             context.build_low_ndre_evidence()
-            or context.cite_normal_index(EvidenceKind.NORMAL_NITROGEN),
+            or context.build_normal_index_evidence(EvidenceKind.NORMAL_NITROGEN),
         ],
         is_current=observations.lacks_water,
     )
@@ -243,9 +251,10 @@ def diagnose_nitrogen_shortage(context: StandContext) -> Conclusion | None:
         return None
     supporting = [
         context.build_low_ndre_evidence(),
-        context.cite_normal_index(EvidenceKind.NORMAL_LEAF_WATER),
-        context.cite_trend(),
-        context.cite_local_sensor(EvidenceKind.SENSOR_MOIST) or context.cite_moist_soil(),
+        context.build_normal_index_evidence(EvidenceKind.NORMAL_LEAF_WATER),
+        context.build_trend_evidence(),
+        context.build_local_sensor_evidence(EvidenceKind.SENSOR_MOIST)
+        or context.build_moist_soil_evidence(),
     ]
     return Conclusion(Diagnosis.NITROGEN_SHORTAGE, supporting)
 
@@ -253,10 +262,11 @@ def diagnose_nitrogen_shortage(context: StandContext) -> Conclusion | None:
 def conclude_unknown_cause(context: StandContext) -> Conclusion:
     supporting = [
         context.build_low_ndvi_evidence(),
-        context.cite_trend(),
+        context.build_trend_evidence(),
         context.build_low_ndre_evidence(),
-        context.cite_normal_index(EvidenceKind.NORMAL_LEAF_WATER),
-        context.cite_local_sensor(EvidenceKind.SENSOR_MOIST) or context.cite_moist_soil(),
+        context.build_normal_index_evidence(EvidenceKind.NORMAL_LEAF_WATER),
+        context.build_local_sensor_evidence(EvidenceKind.SENSOR_MOIST)
+        or context.build_moist_soil_evidence(),
     ]
     return Conclusion(Diagnosis.NEEDS_SCOUTING, supporting)
 
