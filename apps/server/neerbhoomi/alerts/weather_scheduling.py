@@ -28,7 +28,6 @@ from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.satellite.canopy import build_calendar
 from neerbhoomi.weather.models import WeatherCell, WeatherDay
-from neerbhoomi.weather.spray import MAX_FROST_C
 from neerbhoomi.weather.warnings import (
     HEAVY_RAIN_MM,
     TEMPERATURE_TYPES,
@@ -43,6 +42,7 @@ SEVERE_WEATHER_TYPE = case(
     (WeatherDay.gust_km_h >= STORM_GUST_KM_H, WarningType.STORM.value),
     (WeatherDay.rain_mm >= HEAVY_RAIN_MM, WarningType.HEAVY_RAIN.value),
 )
+HIGHEST_FROST_LIMIT_C = max(crop.frost.limit_c for crop in CROPS.values() if crop.frost)
 LOWEST_HEAT_LIMIT = case(
     {code: crop.heat.limit_c for code, crop in CROPS.items() if crop.heat},
     value=Season.crop_code,
@@ -95,7 +95,7 @@ def insert_temperature_alerts(recipients: Recipients, day: date, send_at: dateti
     )
     recipients = recipients.join(Field.current_season).where(
         Season.end_date.is_(None),
-        (WeatherDay.t_min_c <= MAX_FROST_C) | (WeatherDay.t_max_c >= LOWEST_HEAT_LIMIT),
+        (WeatherDay.t_min_c <= HIGHEST_FROST_LIMIT_C) | (WeatherDay.t_max_c >= LOWEST_HEAT_LIMIT),
         ~is_alerted,
     )
     # Nothing can be done against a frost once its date has begun.

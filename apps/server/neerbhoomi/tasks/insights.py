@@ -30,6 +30,3 @@ def request_reworded_summary(field_id: UUID, insight: Insight) -> str | None:
         db.session.commit()
         reword_insight.delay(field_id)
     return summary
-
-
-SCHEDULE: dict[str, object] = {}

@@ -2,14 +2,14 @@ from neerbhoomi.accounts.models import User
 from neerbhoomi.advice.farm_plan import load_farm_plan
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.farm_plan import FarmPlanField, FarmPlanResponse, FarmWaterSource
-from neerbhoomi.api.schemas.irrigation import IrrigationQuery
+from neerbhoomi.api.schemas.language import LanguageQuery
 from neerbhoomi.water_sources.records import list_sources
 
 router = Router("farm_plan")
 
 
 @router.route("GET", "/farm-plan")
-def get_farm_plan(user: User, query: IrrigationQuery) -> FarmPlanResponse:
+def get_farm_plan(user: User, query: LanguageQuery) -> FarmPlanResponse:
     """The order of the fields, and each pump's week."""
     language = query.language or user.language
     plan = load_farm_plan(user.id, language)

@@ -5,7 +5,6 @@ from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.waiting_periods import UNKNOWN_WAITING_DAYS
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.field_operations import (
-    OperationAdviceQuery,
     OperationAdviceResponse,
     OperationList,
     OperationPath,
@@ -13,6 +12,7 @@ from neerbhoomi.api.schemas.field_operations import (
     OperationUpdate,
     ProductList,
 )
+from neerbhoomi.api.schemas.language import LanguageQuery
 from neerbhoomi.field_operations import products, records
 from neerbhoomi.field_operations.history import LoggedOperation
 from neerbhoomi.field_operations.models import OperationKind
@@ -28,9 +28,7 @@ def list_products() -> ProductList:
 
 
 @router.route("GET", "/fields/{fieldId}/operation-advice")
-def get_operation_advice(
-    user: User, field: Field, query: OperationAdviceQuery
-) -> OperationAdviceResponse:
+def get_operation_advice(user: User, field: Field, query: LanguageQuery) -> OperationAdviceResponse:
     state = load_field_state(field)
     items = list_due_operations(state, compute_plan(state), query.language or user.language)
     sprays = [

@@ -5,7 +5,8 @@ from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.advice.insights.insight import build_insight
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.api.routing import Router
-from neerbhoomi.api.schemas.assessment import InsightFinding, InsightQuery, InsightResponse
+from neerbhoomi.api.schemas.assessment import InsightFinding, InsightResponse
+from neerbhoomi.api.schemas.language import LanguageQuery
 from neerbhoomi.fields.models import Field
 from neerbhoomi.tasks.insights import request_reworded_summary
 
@@ -13,7 +14,7 @@ router = Router("insights")
 
 
 @router.route("GET", "/fields/{fieldId}/insight")
-def get_insight(user: User, field: Field, query: InsightQuery) -> InsightResponse:
+def get_insight(user: User, field: Field, query: LanguageQuery) -> InsightResponse:
     state = load_field_state(field)
     preferences = replace(user.preferences, language=query.language or user.language)
     insight = build_insight(state, compute_plan(state), preferences)

@@ -2,7 +2,8 @@ from neerbhoomi.accounts.models import User
 from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.api.routing import Router
-from neerbhoomi.api.schemas.irrigation import IrrigationPlanResponse, IrrigationQuery
+from neerbhoomi.api.schemas.irrigation import IrrigationPlanResponse
+from neerbhoomi.api.schemas.language import LanguageQuery
 from neerbhoomi.fields.models import Field
 from neerbhoomi.tasks.weather import request_viewed_weather
 
@@ -10,7 +11,7 @@ router = Router("irrigation")
 
 
 @router.route("GET", "/fields/{fieldId}/irrigation")
-def get_irrigation_plan(user: User, field: Field, query: IrrigationQuery) -> IrrigationPlanResponse:
+def get_irrigation_plan(user: User, field: Field, query: LanguageQuery) -> IrrigationPlanResponse:
     state = load_field_state(field)
     request_viewed_weather(field, state.weather)
     language = query.language or user.language

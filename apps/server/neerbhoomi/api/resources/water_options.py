@@ -1,5 +1,6 @@
 from neerbhoomi.api.routing import Router
-from neerbhoomi.api.schemas.water_options import WaterOptionsPath, WaterOptionsUpdate
+from neerbhoomi.api.schemas.seasons import SeasonPath
+from neerbhoomi.api.schemas.water_options import WaterOptionsUpdate
 from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.seasons import get_season
 from neerbhoomi.infrastructure.database import db
@@ -9,7 +10,7 @@ router = Router("water_options")
 
 
 @router.route("PUT", "/fields/{fieldId}/seasons/{seasonId}/water-options", 204)
-def update_water_options(field: Field, path: WaterOptionsPath, body: WaterOptionsUpdate) -> None:
+def update_water_options(field: Field, path: SeasonPath, body: WaterOptionsUpdate) -> None:
     """Replace the season's options. One that does not apply to its crop has no effect."""
     save_water_options(field, get_season(field, path.season_id), body.options, body.date)
     db.session.commit()

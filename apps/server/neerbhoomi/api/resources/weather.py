@@ -3,6 +3,7 @@ from datetime import datetime, timedelta
 from neerbhoomi.accounts.models import User
 from neerbhoomi.advice.weather_outlook import DayOutlook, assess_day, render_warning_action
 from neerbhoomi.api.routing import Router
+from neerbhoomi.api.schemas.language import LanguageQuery
 from neerbhoomi.api.schemas.weather import (
     DayWarningResponse,
     DrySpellResponse,
@@ -11,7 +12,6 @@ from neerbhoomi.api.schemas.weather import (
     WeatherDayResponse,
     WeatherForecast,
     WeatherHourResponse,
-    WeatherQuery,
     WeatherWarningResponse,
 )
 from neerbhoomi.fields.models import Field
@@ -89,7 +89,7 @@ def build_day_response(
 
 
 @router.route("GET", "/fields/{fieldId}/weather")
-def get_weather_forecast(user: User, field: Field, query: WeatherQuery) -> WeatherForecast:
+def get_weather_forecast(user: User, field: Field, query: LanguageQuery) -> WeatherForecast:
     """The cached forecast from the field's today. An old one is refreshed in the background."""
     language = query.language or user.language
     now = get_local_time(field.time_zone)

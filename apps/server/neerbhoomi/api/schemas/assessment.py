@@ -52,12 +52,6 @@ class FieldFinding(CamelModel):
     outcome: InspectionOutcome | None
 
 
-class InsightQuery(CamelModel):
-    """language defaults to that of the profile."""
-
-    language: Language | None = None
-
-
 class InsightSource(CamelModel):
     source: EvidenceSource
     tone: SourceTone

@@ -15,12 +15,6 @@ from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.localization import Language
 
 
-class CloudGuidanceQuery(CamelModel):
-    """language defaults to that of the profile."""
-
-    language: Language | None = None
-
-
 class NextPassResponse(CamelModel):
     date: dt.date
     clear_chance_pct: int | None

@@ -6,7 +6,6 @@ from pydantic import AfterValidator, Field, PositiveFloat
 
 from neerbhoomi.field_operations.models import OperationKind
 from neerbhoomi.infrastructure.schema import CamelModel, Page
-from neerbhoomi.localization import Language
 from neerbhoomi.localization.sentences import capitalize_first
 
 MAX_WAITING_DAYS = 400
@@ -34,10 +33,6 @@ class OperationResponse(OperationUpdate):
 
 class OperationList(Page[OperationResponse]):
     """Newest first."""
-
-
-class OperationAdviceQuery(CamelModel):
-    language: Language | None = None
 
 
 class AdvisedProduct(CamelModel):

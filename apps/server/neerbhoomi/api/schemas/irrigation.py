@@ -42,12 +42,6 @@ def list_soil_water(days: Sequence[BalanceDay]) -> list[int]:
     ]
 
 
-class IrrigationQuery(CamelModel):
-    """language defaults to the user's."""
-
-    language: Language | None = None
-
-
 class LimitedWatering(CamelModel):
     date: dt.date
     stage: GrowthStage | NamedStage

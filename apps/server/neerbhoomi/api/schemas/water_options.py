@@ -1,6 +1,5 @@
 import datetime as dt
 from typing import Annotated, Self
-from uuid import UUID
 
 from pydantic import Field
 
@@ -12,10 +11,6 @@ from neerbhoomi.agronomy.limited_water import MAX_WATERING_LIMIT
 from neerbhoomi.infrastructure.schema import CamelModel
 from neerbhoomi.irrigation_events.setups import can_pond_water
 from neerbhoomi.irrigation_events.water_options import WaterOptions
-
-
-class WaterOptionsPath(CamelModel):
-    season_id: UUID
 
 
 class WaterOptionsUpdate(CamelModel):

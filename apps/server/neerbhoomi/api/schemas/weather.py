@@ -7,12 +7,6 @@ from neerbhoomi.weather.spray import SprayVerdict
 from neerbhoomi.weather.warnings import WarningType
 
 
-class WeatherQuery(CamelModel):
-    """language is the user's by default."""
-
-    language: Language | None = None
-
-
 class WeatherHourResponse(CamelModel):
     """The daylight hour that starts at `hour` o'clock, local time."""
 
