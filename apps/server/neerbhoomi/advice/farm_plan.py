@@ -1,44 +1,13 @@
 """The plans of all of a farmer's fields, in the order in which to water them."""
 
-import datetime as dt
-from dataclasses import dataclass
+from collections.abc import Iterable
+from dataclasses import dataclass, replace
 from uuid import UUID
 
-from neerbhoomi.advice.balance_inputs import build_scheduler
-from neerbhoomi.advice.farm_state import list_field_results
-from neerbhoomi.advice.field_overview import find_next_irrigation_date
-from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.advice.plan import COMING_DAY_COUNT, compute_plan
-from neerbhoomi.advice.plan_types import DailyAdvice
-from neerbhoomi.advice.plan_wording import AdviceText, render_advice
-from neerbhoomi.agronomy.pump_schedule import PumpRun, PumpTurns
+from neerbhoomi.advice.farm_field import FarmField, get_order_key
+from neerbhoomi.advice.summaries.farm_summaries import load_farm_summaries
+from neerbhoomi.advice.summaries.field_summary import FieldSummary
 from neerbhoomi.localization import Language
-
-# A field can wait this long at its trigger without a loss that a farmer would notice.
-MAX_HARMLESS_WAIT_DAYS = 2
-
-
-@dataclass(frozen=True)
-class FarmField:
-    field_id: UUID
-    name: str
-    date: dt.date
-    # Both are None until the field's weather has arrived.
-    advice: DailyAdvice | None = None
-    text: AdviceText | None = None
-    next_irrigation_date: dt.date | None = None
-    delay_loss: float = 0
-    # Of the coming week, on a shared pump.
-    runs: tuple[PumpRun, ...] = ()
-    waiting_day_count: int = 0
-
-    @property
-    def is_watered_today(self) -> bool:
-        return self.advice is not None and self.advice.watering is not None
-
-    @property
-    def lacks_power(self) -> bool:
-        return self.waiting_day_count > MAX_HARMLESS_WAIT_DAYS
 
 
 @dataclass(frozen=True)
@@ -47,32 +16,12 @@ class FarmPlan:
     fields: list[FarmField]
 
 
-def build_farm_field(state: FieldState, language: Language) -> FarmField:
-    plan, turns = compute_plan(state), state.pump_turns or PumpTurns()
-    if plan is None:
-        return FarmField(state.field.id, state.field.name, state.today)
-    last_date = state.today + dt.timedelta(days=COMING_DAY_COUNT)
-    return FarmField(
-        field_id=state.field.id,
-        name=state.field.name,
-        date=state.today,
-        advice=plan.today,
-        text=render_advice(state, plan, plan.today, language),
-        next_irrigation_date=find_next_irrigation_date(plan),
-        delay_loss=build_scheduler(state).rules.estimate_delay_loss(plan.history[-1])
-        if plan.today.is_due
-        else 0,
-        runs=tuple(run for run in turns.runs if run.date <= last_date),
-        waiting_day_count=sum(day <= last_date for day in turns.waiting_dates),
+def build_farm_plan(summaries: Iterable[FieldSummary], language: Language) -> FarmPlan:
+    fields = (
+        replace(item.farm_field, text=item.watering_texts.get(language)) for item in summaries
     )
-
-
-def get_order_key(field: FarmField) -> tuple[dt.date, int, float]:
-    day = field.next_irrigation_date
-    offset_minutes = next((run.offset_minutes for run in field.runs if run.date == day), 0)
-    return day or dt.date.max, offset_minutes, -field.delay_loss
+    return FarmPlan(sorted(fields, key=get_order_key))
 
 
 def load_farm_plan(user_id: UUID, language: Language) -> FarmPlan:
-    fields = list_field_results(user_id, build_farm_field, language)
-    return FarmPlan(sorted(fields, key=get_order_key))
+    return build_farm_plan(load_farm_summaries(user_id).values(), language)

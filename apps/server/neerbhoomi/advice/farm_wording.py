@@ -2,7 +2,8 @@
 
 from collections.abc import Sequence
 
-from neerbhoomi.advice.farm_plan import FarmField, FarmPlan
+from neerbhoomi.advice.farm_field import FarmField
+from neerbhoomi.advice.farm_plan import FarmPlan
 from neerbhoomi.localization import Language, translate
 from neerbhoomi.localization.formatting import format_list, format_relative_day
 
@@ -37,13 +38,13 @@ def render_power_shortage(fields: Sequence[FarmField], language: Language) -> st
 def render_farm_order(plan: FarmPlan, language: Language) -> list[str]:
     """Return the spoken answer to "Which field first?"."""
     first = next(iter(plan.fields), None)
-    if first is None or first.next_irrigation_date is None or first.text is None:
+    if first is None or first.next_irrigation_date is None:
         return [translate(language, "farm.none_due")]
     day = format_relative_day(language, first.next_irrigation_date, first.date)
     key = "farm.first" if first.is_watered_today else "farm.first_later"
     sentences = (
         translate(language, key, name=first.name, day=day),
-        first.text.instruction if first.is_watered_today else None,
+        first.text.instruction if first.text else None,
         render_later_fields(plan.fields[1:], language),
         render_power_shortage(plan.fields, language),
     )

@@ -1,11 +1,15 @@
 """A field's records, read once. Every kind of advice is a function of this state."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
+from copy import copy
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from functools import cached_property
+from typing import Self
 from uuid import UUID
+
+from sqlalchemy import select
 
 from neerbhoomi.advice.imagery.scenes import SeasonImagery
 from neerbhoomi.agronomy.crops import MAX_DURATION_DAYS
@@ -18,6 +22,7 @@ from neerbhoomi.field_checks.history import NO_CHECKS, FieldChecks, load_field_c
 from neerbhoomi.field_operations.history import LoggedOperation, load_operations
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.clock import get_local_time
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.setups import build_irrigation_system
 from neerbhoomi.irrigation_events.water_log import LoggedWatering, WaterLog, load_water_logs
 from neerbhoomi.satellite.canopy import build_field_calendar
@@ -86,6 +91,12 @@ class FieldState:
             if not (item.is_routine and item.date in self.skipped_routine_dates)
         ]
 
+    def replace_turns(self, turns: PumpTurns | None) -> Self:
+        """Return a copy with turns. It keeps the cached properties, which must not read them."""
+        state = copy(self)
+        object.__setattr__(state, "pump_turns", turns)
+        return state
+
     def get_rain(self, day: date) -> float:
         """Return the whole day's rain in mm, as the farmer corrected it, or 0 if it is unknown."""
         weather = self.weather.days.get(day)
@@ -136,3 +147,11 @@ def load_unscheduled_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:
         )
         for field in fields
     }
+
+
+def reload_unscheduled_states(field_ids: Collection[UUID]) -> dict[UUID, FieldState]:
+    """Like load_unscheduled_states, but a field that the session holds is read again."""
+    if not field_ids:
+        return {}
+    query = select(Field).where(Field.id.in_(field_ids)).execution_options(populate_existing=True)
+    return load_unscheduled_states(db.session.scalars(query).all())

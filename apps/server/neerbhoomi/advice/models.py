@@ -22,3 +22,18 @@ class InsightRewording(Base):
     # None until the model has answered, and when its answer was rejected.
     summary: Mapped[str | None]
     requested_at: Mapped[datetime]
+
+
+class StoredSummary(Base):
+    """A field's latest FieldSummary. Any row can be deleted, since a request computes it again."""
+
+    __tablename__ = "field_summaries"
+
+    field_id: Mapped[UUID] = mapped_column(
+        ForeignKey("fields.id", ondelete="CASCADE"), primary_key=True
+    )
+    # The field's version at the computation. None for a provisional summary, which is not reused.
+    version: Mapped[str | None]
+    computed_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+    json: Mapped[str]

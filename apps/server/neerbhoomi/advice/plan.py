@@ -5,7 +5,8 @@ from datetime import date
 from itertools import dropwhile
 from typing import NamedTuple
 
-from neerbhoomi.advice.balance_inputs import BalanceInputs, build_balance_inputs, build_scheduler
+from neerbhoomi.advice.balance_inputs import BalanceInputs, build_scheduler
+from neerbhoomi.advice.field_balance import FieldBalance, compute_field_balance
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan_amounts import build_watering
 from neerbhoomi.advice.plan_evidence import (
@@ -35,7 +36,7 @@ from neerbhoomi.agronomy.scheduling import (
     Scheduler,
 )
 from neerbhoomi.agronomy.soils import HEAVY_SOILS
-from neerbhoomi.agronomy.water_balance import BalanceDay, DayInput, advance_balance, compute_balance
+from neerbhoomi.agronomy.water_balance import BalanceDay, DayInput, advance_balance
 
 COMING_DAY_COUNT = 6
 RECENT_WEATHER_DAYS = 30
@@ -172,11 +173,12 @@ def count_missing_days(state: FieldState, inputs: BalanceInputs) -> int:
 
 def compute_plan(state: FieldState) -> Plan | None:
     """Return the plan, or None until the field's weather has arrived."""
-    inputs = build_balance_inputs(state)
-    if inputs is None:
-        return None
-    scheduler = build_scheduler(state)
-    history = compute_balance(inputs.past, scheduler.rules.root_zone)
+    balance = compute_field_balance(state)
+    return build_plan(state, balance) if balance else None
+
+
+def build_plan(state: FieldState, balance: FieldBalance) -> Plan:
+    scheduler, inputs, history = build_scheduler(state), balance.inputs, balance.history
     is_start_unknown = inputs.is_start_assumed and not is_soil_water_known(history)
     days = decide_unwatered_days(scheduler, history, inputs.forecast)
     if is_start_unknown:

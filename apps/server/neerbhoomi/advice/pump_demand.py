@@ -1,12 +1,14 @@
 """What a field would ask of its pump, if it had the pump to itself."""
 
 from collections.abc import Sequence
-from dataclasses import replace
+from datetime import date
 from itertools import pairwise
+from typing import NamedTuple
 
 from neerbhoomi.advice.balance_inputs import build_scheduler
+from neerbhoomi.advice.field_balance import FieldBalance, compute_field_balance
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.advice.plan import DecidedDay, compute_plan, decide_unwatered_days
+from neerbhoomi.advice.plan import DecidedDay, build_plan, decide_unwatered_days
 from neerbhoomi.advice.plan_amounts import MINUTE_STEPS, round_to_step
 from neerbhoomi.advice.plan_evidence import MAX_UNLOGGED_ADVICE_DAYS
 from neerbhoomi.advice.plan_types import Plan
@@ -14,6 +16,12 @@ from neerbhoomi.agronomy.pump_schedule import DemandDay, PumpDemand, PumpTurns
 from neerbhoomi.agronomy.runs import COMPLETE_FRACTION, MAX_REMAINDER_MM
 from neerbhoomi.agronomy.scheduling import Decision, Scheduler, list_watering_dates
 from neerbhoomi.agronomy.water_balance import BalanceDay
+
+
+class DatedDemand(NamedTuple):
+    # Of the first of demand.days.
+    date: date
+    demand: PumpDemand
 
 
 def convert_to_minutes(net_mm: float, net_mm_per_minute: float) -> int:
@@ -78,12 +86,16 @@ def find_watering_interval(projection: Sequence[BalanceDay]) -> int | None:
 
 
 def compute_pump_demand(state: FieldState) -> PumpDemand:
+    return build_pump_demand(state, compute_field_balance(state))
+
+
+def build_pump_demand(state: FieldState, balance: FieldBalance | None) -> PumpDemand:
     """Return a demand without days while the field's weather or its pump's flow is unknown."""
-    state = replace(state, pump_turns=PumpTurns())
     net_mm_per_minute = state.system.net_mm_per_minute
-    if net_mm_per_minute is None or (plan := compute_plan(state)) is None:
+    if net_mm_per_minute is None or balance is None:
         return PumpDemand(state.field.id)
-    scheduler = build_scheduler(state)
+    state = state.replace_turns(PumpTurns())
+    scheduler, plan = build_scheduler(state), build_plan(state, balance)
     # A routine is logged in advance, so its run of today is still to come.
     logged_mm = sum(
         item.mm for item in state.log.waterings if item.date == state.today and not item.is_routine

@@ -1,16 +1,18 @@
 """Storage of fields."""
 
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, func, select
+from sqlalchemy.orm import joinedload
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
 from neerbhoomi.fields.boundaries import list_vertices, parse_boundary
 from neerbhoomi.fields.geometry import GeoJsonPolygon
-from neerbhoomi.fields.models import DeletedField, Field, Season
+from neerbhoomi.fields.models import DeletedField, Field, Season, Zone
 from neerbhoomi.fields.seasons import Planting, add_season, apply_planting
 from neerbhoomi.fields.time_zones import select_time_zone
 from neerbhoomi.fields.zones import build_zones
@@ -62,6 +64,21 @@ def list_owned_fields(user: User) -> list[Field]:
             select(Field).where(Field.user_id == user.id).order_by(Field.created_at, Field.id)
         )
     )
+
+
+def list_fields_without_zones(field_ids: Collection[UUID]) -> Sequence[Field]:
+    query = select(Field).where(Field.id.in_(field_ids)).order_by(Field.created_at, Field.id)
+    return db.session.scalars(
+        query.options(joinedload(Field.current_season).defer(Season.zones))
+    ).all()
+
+
+def load_zones(field_ids: Collection[UUID]) -> dict[UUID, list[Zone]]:
+    """Return the zones of each field's current season."""
+    query = select(Season.field_id, Season.zones).where(
+        Season.field_id.in_(field_ids), Season.is_current
+    )
+    return {row.field_id: row.zones for row in db.session.execute(query)}
 
 
 def find_created_field(user: User, field_id: UUID) -> Field | None:

@@ -10,6 +10,7 @@ from neerbhoomi.providers.errors import ProviderError, ProviderRateLimitError
 from neerbhoomi.providers.weather import WeatherProvider
 from neerbhoomi.runtime import get_providers, get_settings
 from neerbhoomi.tasks.alerts import check_cell_alerts
+from neerbhoomi.tasks.summaries import request_cell_summaries
 from neerbhoomi.weather import refresh
 from neerbhoomi.weather.account_limits import (
     VIEW_REFRESH_LIMIT,
@@ -69,10 +70,11 @@ def refresh_due_cells(provider: WeatherProvider, daily_call_limit: int) -> None:
 
 @celery_app.task(queue=WEATHER_QUEUE)
 def refresh_cell_weather(cell_id: int) -> None:
-    """Refresh the cell if it is due, and alert its fields without waiting for the schedule."""
+    """Refresh the cell if it is due, and its alerts and summaries without waiting for beat."""
     daily_call_limit = get_settings().open_meteo_daily_call_limit
     refresh_cell(cell_id, get_providers().weather_provider, daily_call_limit)
     check_cell_alerts(cell_id)
+    request_cell_summaries(cell_id)
 
 
 @celery_app.task(queue=WEATHER_QUEUE)

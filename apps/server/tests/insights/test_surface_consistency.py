@@ -10,7 +10,7 @@ from functools import cached_property
 import pytest
 
 from neerbhoomi.advice.cloud_guidance import build_cloud_guidance
-from neerbhoomi.advice.field_overview import build_field_overview
+from neerbhoomi.advice.field_overview import build_field_overview, build_finding_overview
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.insights.findings import EvidenceKind, EvidenceSource
 from neerbhoomi.advice.insights.insight import build_insight
@@ -122,12 +122,14 @@ def test_stressed_zone_makes_the_leading_finding_stressed_until_watering_ends(st
 
 @given_random_states
 def test_card_has_the_findings_of_the_reading(state):
-    assert build_field_overview(state).findings == Surfaces(state).problems
+    findings = build_field_overview(state, compute_plan(state)).findings
+
+    assert findings == list(map(build_finding_overview, Surfaces(state).problems))
 
 
 @given_random_states
 def test_card_has_the_zones_of_the_ndvi_map(state):
-    image = build_field_overview(state).image
+    image = build_field_overview(state, compute_plan(state)).image
 
     for zone_id, zone in Surfaces(state).maps.get(IndexName.NDVI, {}).items():
         assert (image.zone_conditions[zone_id], image.zone_levels[zone_id]) == (
@@ -138,7 +140,7 @@ def test_card_has_the_zones_of_the_ndvi_map(state):
 
 @given_random_states
 def test_all_surfaces_give_one_image_date(state):
-    image = build_field_overview(state).image
+    image = build_field_overview(state, compute_plan(state)).image
     evidence_dates = {
         item.date
         for finding in Surfaces(state).findings

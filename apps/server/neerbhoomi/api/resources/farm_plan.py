@@ -1,8 +1,10 @@
 from neerbhoomi.accounts.models import User
-from neerbhoomi.advice.farm_plan import load_farm_plan
+from neerbhoomi.advice.farm_plan import build_farm_plan
+from neerbhoomi.advice.summaries.farm_summaries import load_farm_summaries
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.farm_plan import FarmPlanField, FarmPlanResponse, FarmWaterSource
 from neerbhoomi.api.schemas.language import LanguageQuery
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi.water_sources.records import list_sources
 
 router = Router("farm_plan")
@@ -12,7 +14,8 @@ router = Router("farm_plan")
 def get_farm_plan(user: User, query: LanguageQuery) -> FarmPlanResponse:
     """The order of the fields, and each pump's week."""
     language = query.language or user.language
-    plan = load_farm_plan(user.id, language)
+    plan = build_farm_plan(load_farm_summaries(user.id, stores_new=True).values(), language)
+    db.session.commit()
     return FarmPlanResponse(
         fields=list(map(FarmPlanField.from_field, plan.fields)),
         sources=[

@@ -1,8 +1,11 @@
+from collections.abc import Sequence
+
 from neerbhoomi.accounts.models import User
-from neerbhoomi.advice.farm_state import list_field_results, load_field_state
-from neerbhoomi.advice.field_overview import build_field_overview
-from neerbhoomi.advice.field_state import FieldState, compute_first_date
-from neerbhoomi.api.field_zones import add_unknown_zones, compute_zones_version
+from neerbhoomi.advice.field_state import compute_first_date
+from neerbhoomi.advice.farm_state import load_field_state
+from neerbhoomi.advice.field_overview import FieldOverview, build_field_overview
+from neerbhoomi.advice.plan import compute_plan
+from neerbhoomi.advice.summaries.farm_summaries import load_farm_summaries
 from neerbhoomi.api.observations import request_field_observations
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.fields import (
@@ -17,13 +20,15 @@ from neerbhoomi.api.schemas.fields import (
     GeoPolygon,
     SeasonResponse,
 )
-from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.models import Field, Zone
 from neerbhoomi.fields.records import (
     FieldChanges,
     NewField,
     add_field,
     change_field,
     find_created_field,
+    list_fields_without_zones,
+    load_zones,
     remove_field,
 )
 from neerbhoomi.fields.seasons import lock_field
@@ -34,8 +39,9 @@ from neerbhoomi.irrigation_events.waterings import recompute_timed_depths, recor
 router = Router("fields")
 
 
-def build_field_response(state: FieldState) -> FieldResponse:
-    field = state.field
+def build_field_response(
+    field: Field, overview: FieldOverview, zones: Sequence[Zone]
+) -> FieldResponse:
     return FieldResponse(
         id=field.id,
         user_id=field.user_id,
@@ -48,21 +54,38 @@ def build_field_response(state: FieldState) -> FieldResponse:
         soil_detected=field.soil_detected,
         irrigation_type=field.irrigation_type,
         created_at=field.created_at,
-        active_season=SeasonResponse.model_validate(state.season),
-        zones=[FieldZone.model_validate(zone) for zone in state.season.zones],
-        zones_version=compute_zones_version(state.season.zones),
-        overview=FieldOverviewResponse.model_validate(build_field_overview(state)),
+        active_season=SeasonResponse.model_validate(field.current_season),
+        zones=[FieldZone.model_validate(zone) for zone in zones],
+        zones_version=overview.zones_version,
+        overview=FieldOverviewResponse.model_validate(overview),
     )
 
 
-def build_response_without_zones(state: FieldState) -> FieldResponse:
-    return build_field_response(state).model_copy(update={"zones": []})
+def load_field_response(field: Field) -> FieldResponse:
+    state = load_field_state(field)
+    overview = build_field_overview(state, compute_plan(state))
+    return build_field_response(field, overview, state.season.zones)
 
 
 @router.route("GET", "/fields")
 def list_fields(user: User, query: FieldListQuery) -> FieldList:
-    fields = list_field_results(user.id, build_response_without_zones)
-    return FieldList(items=add_unknown_zones(fields, query.known_zones.split(",")))
+    summaries = load_farm_summaries(user.id, stores_new=True)
+    db.session.commit()
+    # Zone polygons are most of a field's bytes, so the list omits those that the client has.
+    known_versions = query.known_zones.split(",")
+    zones = load_zones(
+        [
+            key
+            for key, item in summaries.items()
+            if item.overview.zones_version not in known_versions
+        ]
+    )
+    return FieldList(
+        items=[
+            build_field_response(field, summaries[field.id].overview, zones.get(field.id, ()))
+            for field in list_fields_without_zones(summaries)
+        ]
+    )
 
 
 @router.route("POST", "/fields", 201)
@@ -76,12 +99,12 @@ def create_field(user: User, body: FieldCreation) -> FieldResponse:
             day = body.last_watering.date
             record_last_watering(field, day and min(day, field.get_local_date()))
     request_field_observations(field)
-    return build_field_response(load_field_state(field))
+    return load_field_response(field)
 
 
 @router.route("GET", "/fields/{fieldId}")
 def get_field(field: Field) -> FieldResponse:
-    return build_field_response(load_field_state(field))
+    return load_field_response(field)
 
 
 @router.route("PATCH", "/fields/{fieldId}")
@@ -95,7 +118,7 @@ def update_field(field: Field, body: FieldUpdate) -> FieldResponse:
     if body.boundary or body.sowing_date or needs_earlier_weather:
         request_field_observations(field, has_new_zones=field.boundary != previous_boundary)
     db.session.commit()
-    return build_field_response(load_field_state(field))
+    return load_field_response(field)
 
 
 @router.route("DELETE", "/fields/{fieldId}")

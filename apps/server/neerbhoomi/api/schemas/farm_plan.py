@@ -4,7 +4,8 @@ import datetime as dt
 from typing import Self
 from uuid import UUID
 
-from neerbhoomi.advice.farm_plan import FarmField, FarmPlan
+from neerbhoomi.advice.farm_field import FarmField
+from neerbhoomi.advice.farm_plan import FarmPlan
 from neerbhoomi.advice.farm_wording import render_power_shortage
 from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.api.schemas.water_log import PumpValues, WaterSourceDetails
