@@ -105,6 +105,8 @@ def fill_account(user, client):
     db.session.commit()
     client.post("/auth/code", json={"phone": user.phone})
     client.post("/users/me/deletion-code")
+    # Stores the summaries.
+    client.get("/fields")
 
 
 @pytest.fixture

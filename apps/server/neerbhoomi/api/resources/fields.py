@@ -1,9 +1,9 @@
 from collections.abc import Sequence
 
 from neerbhoomi.accounts.models import User
-from neerbhoomi.advice.field_state import compute_first_date
 from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.advice.field_overview import FieldOverview, build_field_overview
+from neerbhoomi.advice.field_state import compute_first_date
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.summaries.farm_summaries import load_farm_summaries
 from neerbhoomi.api.observations import request_field_observations
