@@ -1,10 +1,10 @@
 from collections.abc import Callable
 from uuid import UUID
 
+from neerbhoomi.advice.field_overview import compute_zones_version
 from neerbhoomi.advice.season_rotation import suggest_next_crop
 from neerbhoomi.advice.season_states import capture_conditions
 from neerbhoomi.advice.season_summary import summarize_seasons
-from neerbhoomi.api.field_zones import compute_zones_version
 from neerbhoomi.api.observations import request_field_observations
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.fields import FieldZone, FieldZoneList, SeasonResponse
