@@ -5,8 +5,8 @@ import hi from "./locales/hi.json";
 import ta from "./locales/ta.json";
 
 // An update reaches only builds of its own version. Raise both numbers for every store release.
-const VERSION = "1.0.0";
-const BUILD_NUMBER = 1;
+const VERSION = "1.1.0";
+const BUILD_NUMBER = 2;
 const BRAND_COLOR = "#17694A";
 
 const { APPLICATION_ID = "org.neerbhoomi.app", UPDATES_CERTIFICATE } = process.env;
