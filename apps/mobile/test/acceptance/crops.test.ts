@@ -1,5 +1,5 @@
 /** The app's crop rules against the crop list of the real server. */
-import { searchCrops } from "@neerbhoomi/app/src/services/seasons/cropSearch";
+import { searchByName } from "@neerbhoomi/app/src/services/search/nameSearch";
 import { computeDefaultDuration, type Crop } from "@neerbhoomi/app/src/services/seasons/planting";
 import { findMissedSeason } from "@neerbhoomi/app/src/services/seasons/sowingSeasons";
 import { createAccount } from "@neerbhoomi/dev/testing/accounts";
@@ -28,11 +28,11 @@ test.each([
   ["sugercane", "sugarcane"],
   ["black gram", "black_gram"],
 ])("a search for %s finds %s first", (text, expectedCode) => {
-  expect(searchCrops(crops, text)[0]?.code).toBe(expectedCode);
+  expect(searchByName(crops, text)[0]?.code).toBe(expectedCode);
 });
 
 test("a search for an unlisted crop finds nothing", () => {
-  expect(searchCrops(crops, "avocado")).toEqual([]);
+  expect(searchByName(crops, "avocado")).toEqual([]);
 });
 
 test.each(durationCases)(

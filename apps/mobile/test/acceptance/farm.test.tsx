@@ -1,7 +1,15 @@
 import { notificationControls } from "@neerbhoomi/dev/standIns/notifications";
-import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { focusManager } from "@tanstack/react-query";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { shiftPhoneClock } from "../support/clock";
-import { chooseOption, pressButton, renderApp, setOnline, t } from "../support/renderApp";
+import {
+  chooseOption,
+  openScreen,
+  pressButton,
+  renderApp,
+  setOnline,
+  t,
+} from "../support/renderApp";
 
 const HOUR_MS = 3_600_000;
 const TONIGHTS_JOB = "Run the pump 10 pm to 5 am";
@@ -47,6 +55,27 @@ test("a later visit opens on tonight's field, whichever was chosen before", asyn
   expect(await screen.findByRole("radio", { name: /Bagiya/, checked: true })).toBeOnTheScreen();
 });
 
+test("a return to the app opens on the first field of the new plan", async () => {
+  const { api } = await renderApp({ scenario: "farm_five_plots" });
+  await screen.findByText(t("farm:week.title", { name: "Tube well" }));
+  const [{ fieldId }] = (await api.request("GET /farm-plan")).fields;
+  act(() => focusManager.setFocused(false));
+  await api.request("PATCH /fields/{fieldId}", {
+    path: { fieldId },
+    body: { irrigationType: "rainfed" },
+  });
+  const path = (await api.request("GET /farm-plan")).fields[0];
+  const { name } = await api.request("GET /fields/{fieldId}", { path });
+
+  shiftPhoneClock(2 * HOUR_MS);
+  act(() => focusManager.setFocused(true));
+
+  expect(
+    await screen.findByRole("radio", { name: new RegExp(name), checked: true }),
+  ).toBeOnTheScreen();
+  expect(path.fieldId).not.toBe(fieldId);
+});
+
 test("a timer logs its pump time without a power cut, across restarts and offline", async () => {
   const app = await openOffline();
   await pressButton(t("farm:timer.start"));
@@ -80,6 +109,17 @@ test("a power cut cancels the notification to stop", async () => {
   await pressButton(t("farm:timer.start"));
 
   await pressButton(t("farm:timer.pause"));
+
+  expect(notificationControls.listAlarms()).toEqual([]);
+});
+
+test("deleting a field cancels its notification to stop", async () => {
+  const { fieldIds } = await openOffline();
+  await pressButton(t("farm:timer.start"));
+
+  openScreen(`/field/${fieldIds[0]}/edit`);
+  await pressButton(t("fields:menu.delete"));
+  fireEvent.press(screen.getAllByRole("button", { name: t("fields:menu.delete") }).at(-1));
 
   expect(notificationControls.listAlarms()).toEqual([]);
 });

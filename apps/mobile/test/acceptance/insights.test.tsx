@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { openStoredQueue } from "../support/queue";
 import { pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
 const route = "/field/{fieldId}";
@@ -18,6 +19,18 @@ test("what the farmer saw settles the finding", async () => {
   fireEvent.press(await screen.findByLabelText(t("insights:inspection.outcomes.not_crop")));
 
   expect(await screen.findByText("The crop looks healthy")).toBeOnTheScreen();
+});
+
+test("a double tap in a sheet saves one answer", async () => {
+  const app = await renderApp({ scenario: "insight_needs_scouting", route });
+  await pressButton(t("insights:inspection.action"));
+  const tile = await screen.findByLabelText(t("insights:inspection.outcomes.pests"));
+
+  // fireEvent.press would call the tile's own onPress prop, and bypass Touchable.
+  fireEvent(tile, "click");
+  fireEvent(tile, "click");
+
+  expect(openStoredQueue(app).getItems()).toHaveLength(1);
 });
 
 test("a soil check that is saved offline reaches the server later", async () => {

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { waitForStoredReply } from "../support/archive";
 import { chooseOption, pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
 async function chooseSymptom(label: string) {
-  await renderApp({
+  const app = await renderApp({
     scenario: "remedies_potato",
     route: "/assistant",
     standIns: { callAudio: { access: "denied" } },
@@ -16,6 +17,7 @@ async function chooseSymptom(label: string) {
   );
   await pressButton(t("call:controls.send"));
   await chooseOption(label);
+  return app;
 }
 
 test("a picture leads to the dose for its cause", async () => {
@@ -42,4 +44,17 @@ test("a spray is recorded once without a network", async () => {
 
   expect(await screen.findByText(t("conversations:remedy.recorded"))).toBeOnTheScreen();
   expect(screen.queryByText(t("conversations:remedy.sprayed"))).toBeNull();
+});
+
+test("a spray that is recorded offline warns for its registered 35 days", async () => {
+  const app = await chooseSymptom("Dry, with rings");
+  await screen.findByText("30 g");
+  await waitForStoredReply(app, "GET /products");
+  await waitForStoredReply(app, "GET /fields/{fieldId}/irrigation");
+  setOnline(false);
+
+  await pressButton(t("conversations:remedy.sprayed"));
+  await app.restart();
+
+  expect(await screen.findByText(/^No harvest before 13\sFeb/)).toBeOnTheScreen();
 });

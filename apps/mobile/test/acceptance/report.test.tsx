@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { waitForArchive } from "../support/archive";
 import { pressButton, renderApp, setOnline, t } from "../support/renderApp";
 
 const route = "/field/{fieldId}";
@@ -104,6 +105,26 @@ test("a watering that waits in the queue replaces the advice to water", async ()
   const text = getSectionText(await createReport(), "prescription");
 
   expect(text).toContain(t("irrigation:headlines.queued.watering"));
+});
+
+test("a watering that waits in the queue is marked in the water log", async () => {
+  const app = await openApp("irrigation_water_today", { route: "/" });
+  await waitForArchive(app);
+  setOnline(false);
+  await pressButton(t("irrigation:actions.markIrrigated"));
+  await pressButton(t("common:actions.save"));
+  await screen.findByText(t("irrigation:headlines.queued.watering"));
+  await app.restart(`/field/${app.fieldId}`);
+
+  expect(getSectionText(await app.createReport(), "waterLog")).toContain(
+    t("irrigation:log.waiting"),
+  );
+});
+
+test("advice to wait on dry soil has the warning colour, as on the screen", async () => {
+  const { createReport } = await openApp("operations_dry_spell");
+
+  expect(await createReport()).toContain('class="advice tone-warning"');
 });
 
 test("a report that failed can be made again", async () => {

@@ -120,6 +120,12 @@ test("signing out cancels the account's alarms", async () => {
   expect(platform.notifications.cancelAllAlarms).toHaveBeenCalledTimes(1);
 });
 
+test("an expired session keeps the alarm of a running pump", async () => {
+  const { platform } = await startExpiredSession();
+
+  expect(platform.notifications.cancelAllAlarms).not.toHaveBeenCalled();
+});
+
 async function signOutWithoutServer(manager) {
   const failure = waitForFailedRequest("/auth/sign-out");
   manager.signOut();

@@ -1,3 +1,4 @@
+import type { ReadRoute } from "@neerbhoomi/app/src/services/api/apiQuery";
 import { readArchive } from "@neerbhoomi/app/src/services/conversations/archive";
 import { createAccountStorage } from "@neerbhoomi/app/src/services/session/credentials";
 import { waitFor } from "@testing-library/react-native";
@@ -7,4 +8,11 @@ import type { renderApp } from "./renderApp";
 export async function waitForArchive(app: Awaited<ReturnType<typeof renderApp>>): Promise<void> {
   const storage = createAccountStorage(app.services.keyValueStore, app.user.id);
   await waitFor(() => expect(readArchive(storage)).toBeDefined());
+}
+
+export async function waitForStoredReply(
+  { services }: Awaited<ReturnType<typeof renderApp>>,
+  route: ReadRoute,
+): Promise<void> {
+  await waitFor(() => expect(services.keyValueStore.getAllKeys().join()).toContain(`"${route}"`));
 }

@@ -16,8 +16,6 @@ export function useSheetForm<Values extends FormikValues>(options: SheetFormOpti
     initialValues,
     validate,
     onSubmit: (values) => {
-      // A second tap can arrive while the sheet is closing.
-      if (!isOpen) return;
       onClose();
       onSubmit(values);
     },

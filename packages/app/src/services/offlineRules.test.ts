@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import cases from "../../../../apps/server/tests/offline_rule_cases.json";
 import { convertArea } from "../i18n/areaUnits";
-import { findMatchingWords, splitNormalizedWords } from "./conversations/words";
+import { findMatchingWords, splitNormalizedWords } from "./search/words";
 import { WET_SENSOR_PCT } from "./sensor/sensorWrites";
 
 test.each(cases.wordSearch)(

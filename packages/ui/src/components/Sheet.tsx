@@ -13,6 +13,7 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useUiLocalization } from "../localization";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { ClosingSheetContext } from "./closingSheetContext";
 
 const TALL_DETENT = 0.92;
 /** The strip of the dimmed screen that stays visible below the status bar. */
@@ -44,11 +45,13 @@ export function Sheet(props: SheetProps) {
   }
   if (dismissedCount === opening.count) return null;
   return (
-    <PresentedSheet
-      key={opening.count}
-      {...props}
-      onDismissed={() => setDismissedCount((count) => Math.max(count, opening.count))}
-    />
+    <ClosingSheetContext value={!props.isOpen}>
+      <PresentedSheet
+        key={opening.count}
+        {...props}
+        onDismissed={() => setDismissedCount((count) => Math.max(count, opening.count))}
+      />
+    </ClosingSheetContext>
   );
 }
 

@@ -7,7 +7,7 @@ import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
 import type { HistoryRow } from "../../services/conversations/historyRows";
 import { getTopicAppearance } from "../../services/conversations/topics";
-import { shortenAroundMatch } from "../../services/conversations/words";
+import { shortenAroundMatch } from "../../services/search/words";
 import { HighlightedText } from "./HighlightedText";
 
 /** The rows of one day together look like one card. */

@@ -1,7 +1,7 @@
 import { Text } from "@neerbhoomi/ui";
 import type { ComponentProps } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { splitAtMatches } from "../../services/conversations/words";
+import { splitAtMatches } from "../../services/search/words";
 
 interface HighlightedTextProps extends ComponentProps<typeof Text> {
   text: string;

@@ -7,8 +7,10 @@ import { StyleSheet } from "react-native-unistyles";
 import { useApiQuery } from "../../hooks/api/useApiQuery";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
 import { useOperationActions } from "../../hooks/operations/useOperationActions";
+import { useProducts } from "../../hooks/operations/useProducts";
 import { useToday } from "../../hooks/useToday";
 import type { Field } from "../../services/fields/field";
+import { findProduct, getWaitingDays } from "../../services/operations/operation";
 import { EMPTY_PAGE } from "../../services/queue/listUpdates";
 import { isFieldEmpty } from "../../services/seasons/season";
 import { AnswerCardSheet } from "./AnswerCardSheet";
@@ -91,6 +93,12 @@ function SprayedButton({ field, productCode }: { field: Field; productCode: stri
   const { t } = useTranslation("conversations");
   const date = useToday(field.timeZone);
   const { addOperations } = useOperationActions(field.id);
+  const spray = { date, kind: "spray", productCode } as const;
+  // The server would fill it in, but the warning against a harvest must be right offline too.
+  const waitingDays = getWaitingDays(
+    findProduct(useProducts(), spray),
+    field.activeSeason.cropCode,
+  );
   const { data } = useApiQuery(
     "GET /fields/{fieldId}/operations",
     { path: { fieldId: field.id } },
@@ -111,7 +119,7 @@ function SprayedButton({ field, productCode }: { field: Field; productCode: stri
       label={t("remedy.sprayed")}
       size="compact"
       style={styles.action}
-      onPress={() => addOperations([{ date, kind: "spray", productCode }])}
+      onPress={() => addOperations([{ ...spray, waitingDays }])}
     />
   );
 }

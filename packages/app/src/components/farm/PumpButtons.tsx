@@ -9,12 +9,12 @@ import { ActionRow } from "./ActionRow";
 
 interface PumpButtonsProps {
   run: PlannedRun;
-  startTime: string | null | undefined;
+  powerStartTime: string | null;
   onLog: () => void;
 }
 
 /** Times the advised `run`, or logs one that is over. */
-export function PumpButtons({ run, startTime, onLog }: PumpButtonsProps) {
+export function PumpButtons({ run, powerStartTime, onLog }: PumpButtonsProps) {
   const { t } = useTranslation(["farm", "irrigation"]);
   const { plan } = useFarmPlan();
   const { timers } = usePumpTimers();
@@ -25,7 +25,7 @@ export function PumpButtons({ run, startTime, onLog }: PumpButtonsProps) {
 
   function startRuns() {
     const hour = new Date(getCurrentTime()).getHours();
-    const date = selectRunDate(run.date, hour, startTime);
+    const date = selectRunDate(run.date, hour, powerStartTime);
     startTimer([run, ...nextRuns].map((item) => ({ ...item, date })));
   }
 

@@ -41,7 +41,7 @@ export function PumpTimerCard(props: PumpTimerCardProps) {
 
   function finishRun(watering?: Watering) {
     if (watering) addWatering(watering, { id: timer.eventId });
-    removeTimer(timer);
+    removeTimer(field.id);
   }
 
   return (
@@ -69,7 +69,7 @@ function Countdown({ timer, onFinish }: TimerContentProps) {
 
   function switchField(fieldId: string) {
     stopPump();
-    startTimer(timer.nextRuns, timer);
+    startTimer(timer.nextRuns);
     selectField(fieldId);
   }
 

@@ -1,6 +1,7 @@
 import { ConfirmSheet, useToast } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { usePumpActions } from "../../hooks/farm/usePumpActions";
 import { useQueue } from "../../hooks/queue/useQueue";
 import type { Field } from "../../services/fields/field";
 
@@ -15,9 +16,11 @@ export function DeleteFieldSheet({ field, isOpen, onClose }: DeleteFieldSheetPro
   const router = useRouter();
   const queue = useQueue();
   const showToast = useToast();
+  const { removeTimer } = usePumpActions();
 
   function deleteField() {
     queue.enqueue("DELETE /fields/{fieldId}", { path: { fieldId: field.id } });
+    removeTimer(field.id);
     onClose();
     router.dismissTo("/fields");
     showToast({ message: t("delete.done", { name: field.name }) });

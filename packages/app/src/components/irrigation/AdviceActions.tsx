@@ -63,7 +63,7 @@ export function AdviceActions(props: AdviceActionsProps) {
 
 function ActionButtons({
   field,
-  view: { day, question, queuedChange },
+  view: { day, powerStartTime, question, queuedChange },
   isDue,
   openSheet,
 }: AdviceActionsProps & { openSheet: (name: SheetName) => void }) {
@@ -120,7 +120,7 @@ function ActionButtons({
       {runMinutes !== null && (
         <PumpButtons
           run={{ fieldId: field.id, date: day.date, minutes: runMinutes }}
-          startTime={day.watering?.startTime}
+          powerStartTime={powerStartTime}
           onLog={() => openSheet("watering")}
         />
       )}

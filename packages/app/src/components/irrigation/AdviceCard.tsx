@@ -2,7 +2,7 @@ import { GradientCard, Icon, Text, type IconName } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { usePumpTimers } from "../../hooks/farm/usePumpTimers";
+import { usePumpTimer } from "../../hooks/farm/usePumpTimers";
 import { useFields } from "../../hooks/fields/useFields";
 import { useCropSummary } from "../../hooks/irrigation/useCropSummary";
 import type { Field } from "../../services/fields/field";
@@ -50,7 +50,7 @@ interface AdviceCardProps {
 }
 
 export function AdviceCard({ field, view }: AdviceCardProps) {
-  const timer = usePumpTimers().timers.find(({ fieldId }) => fieldId === field.id);
+  const timer = usePumpTimer(field.id);
   if (timer) return <PumpTimerCard field={field} timer={timer} delivery={view.delivery} />;
   return <DailyAdviceCard field={field} view={view} />;
 }
@@ -86,7 +86,7 @@ function DailyAdviceCard({ field, view }: AdviceCardProps) {
           {headline}
         </Text>
       </View>
-      {hasRunBar && <RunBar watering={watering} delivery={view.delivery} />}
+      {hasRunBar && <RunBar watering={watering} view={view} />}
       {lines.length > 0 && <Text color="onGradientSecondary">{lines.join("\n")}</Text>}
       <SoilGauge fieldId={field.id} view={view} />
       <AdviceActions field={field} view={view} isDue={isDue} />

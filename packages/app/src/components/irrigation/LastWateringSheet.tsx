@@ -24,8 +24,6 @@ export function LastWateringSheet({
   const dates = useLogDates(field);
 
   function saveAnswer(date: string | null) {
-    // A second tap can arrive while the sheet is closing.
-    if (!isOpen) return;
     onClose();
     if (date) addWatering({ date, fillsSoil: true });
     else confirmNoWatering(dates.today, { isSinceSowing: true });

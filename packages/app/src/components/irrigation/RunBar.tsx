@@ -6,22 +6,22 @@ import { StyleSheet } from "react-native-unistyles";
 import { useFormatters } from "../../hooks/useFormatters";
 import { isNightTime } from "../../services/farm/farmPlan";
 import { formatAmount } from "../../services/irrigation/amounts";
-import type { Delivery } from "../../services/irrigation/types";
+import type { PlanView } from "../../services/irrigation/planView";
 
 interface RunBarProps {
   watering: Schemas["AdvisedWatering"];
-  delivery: Delivery;
+  view: PlanView;
 }
 
 /** Today's part of a watering that takes several days of power. */
-export function RunBar({ watering, delivery }: RunBarProps) {
+export function RunBar({ watering, view: { delivery, powerStartTime } }: RunBarProps) {
   const { t } = useTranslation("farm");
   const format = useFormatters();
   const amountContext = { t: useTranslation("irrigation").t, format };
-  const { runs, startTime, isContinued } = watering;
+  const { runs, isContinued } = watering;
   const laterRuns = runs.slice(1);
   if (!laterRuns[0]) return null;
-  const period = isNightTime(startTime) ? "night" : "day";
+  const period = isNightTime(powerStartTime) ? "night" : "day";
 
   return (
     <View style={styles.frame}>

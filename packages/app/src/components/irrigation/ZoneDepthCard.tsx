@@ -49,22 +49,18 @@ export function ZoneDepthCard({ field, view, depths }: ZoneDepthCardProps) {
       />
       <View style={styles.caption}>
         <Text weight="semibold">{title}</Text>
-        {scaleLabels.length > 0 && (
-          <>
-            <View style={styles.scale}>
-              {colors.map((color) => (
-                <View key={color} style={styles.swatch(color)} />
-              ))}
-            </View>
-            <View style={styles.scaleLabels}>
-              {scaleLabels.map((label) => (
-                <Text key={label} variant="callout" color="textSecondary">
-                  {label}
-                </Text>
-              ))}
-            </View>
-          </>
-        )}
+        <View style={styles.scale}>
+          {colors.map((color) => (
+            <View key={color} style={styles.swatch(color)} />
+          ))}
+        </View>
+        <View style={styles.scaleLabels}>
+          {scaleLabels.map((label) => (
+            <Text key={label} variant="callout" color="textSecondary">
+              {label}
+            </Text>
+          ))}
+        </View>
         {notes.map((note) => (
           <Text key={note} variant="callout" color="textSecondary">
             {note}

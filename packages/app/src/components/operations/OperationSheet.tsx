@@ -7,7 +7,12 @@ import { useSheetForm } from "../../hooks/useSheetForm";
 import { useToday } from "../../hooks/useToday";
 import { addCalendarDays } from "../../services/calendarDates";
 import type { Field } from "../../services/fields/field";
-import { findProduct, type Operation, type Product } from "../../services/operations/operation";
+import {
+  findProduct,
+  getWaitingDays,
+  type Operation,
+  type Product,
+} from "../../services/operations/operation";
 import {
   computeMaxAmountKg,
   createOperationForm,
@@ -57,7 +62,7 @@ export function OperationSheet({ field, operation, isOpen, onClose }: OperationS
   }
 
   function removeOperation() {
-    if (isOpen && operation) deleteOperation(operation);
+    if (operation) deleteOperation(operation);
     onClose();
   }
 
@@ -141,8 +146,7 @@ function SprayFields({ field, products, form, hasError, onChange }: DetailProps)
   const { t } = useTranslation("operations");
 
   function selectProduct(product: Product | undefined) {
-    const registeredDays = product?.waitingDaysByCrop[field.activeSeason.cropCode];
-    const waitingDays = product?.hasWaitingPeriod === false ? 0 : registeredDays;
+    const waitingDays = getWaitingDays(product, field.activeSeason.cropCode);
     onChange({ productCode: product?.code ?? null, quantity: String(waitingDays ?? "") });
   }
 

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useLanguage } from "../../hooks/useLanguage";
 import type { Product } from "../../services/operations/operation";
-import { searchSprays } from "../../services/operations/productSearch";
+import { searchByName } from "../../services/search/nameSearch";
 
 /** More would push the rest of the form below the keyboard. */
 const MAX_RESULT_COUNT = 4;
@@ -19,8 +19,9 @@ export function SprayChooser({ products, value, onChange }: SprayChooserProps) {
   const language = useLanguage();
   const [text, setText] = useState("");
   const isSearching = text.trim() !== "";
+  const sprays = products.filter(({ kind }) => kind === "spray");
   const selection = value ? [value] : [];
-  const options = isSearching ? searchSprays(products, text).slice(0, MAX_RESULT_COUNT) : selection;
+  const options = isSearching ? searchByName(sprays, text).slice(0, MAX_RESULT_COUNT) : selection;
 
   function toggleProduct(product: Product) {
     onChange(product === value && !isSearching ? undefined : product);

@@ -1,9 +1,10 @@
 import type { Schemas } from "@neerbhoomi/api";
-import { Button, playHaptic, Text, useToast } from "@neerbhoomi/ui";
+import { Button, Text } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useQueue } from "../../hooks/queue/useQueue";
+import { useConfirmChange } from "../../hooks/useConfirmChange";
 import { useFormatters } from "../../hooks/useFormatters";
 import type { Field } from "../../services/fields/field";
 import type { PlanView } from "../../services/irrigation/planView";
@@ -12,7 +13,7 @@ import type { PlanView } from "../../services/irrigation/planView";
 export function SowingActions({ field, view }: { field: Field; view: PlanView }) {
   const { t } = useTranslation("operations");
   const queue = useQueue();
-  const showToast = useToast();
+  const confirmChange = useConfirmChange();
   const { day, queuedChange } = view;
   const isWaiting = day.decision === "wait_to_sow" && !queuedChange;
 
@@ -23,8 +24,7 @@ export function SowingActions({ field, view }: { field: Field; view: PlanView })
   function confirmSowing() {
     const plannedDate = field.activeSeason.sowingDate;
     saveSowingDate(day.date);
-    playHaptic("success");
-    showToast({ message: t("sowing.saved"), onUndo: () => saveSowingDate(plannedDate) });
+    confirmChange(t("sowing.saved"), () => saveSowingDate(plannedDate));
   }
 
   return (

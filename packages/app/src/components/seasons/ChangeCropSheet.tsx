@@ -43,8 +43,6 @@ export function ChangeCropSheet({ field, isOpen, onClose }: ChangeCropSheetProps
   const isSown = sowingDate <= today;
 
   function submitPlanting() {
-    // A second tap can arrive while the sheet is closing.
-    if (!isOpen) return;
     onClose();
     startSeason(planting);
     setDraft(null);

@@ -11,7 +11,7 @@ import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCropName } from "../../hooks/crops/useCropName";
 import { useLanguage } from "../../hooks/useLanguage";
-import { searchCrops } from "../../services/seasons/cropSearch";
+import { searchByName } from "../../services/search/nameSearch";
 import type { Crop } from "../../services/seasons/planting";
 import { CropPicture } from "../pictures/CropPicture";
 
@@ -36,7 +36,7 @@ export function CropChooser({ crops, value, onChange, shortlistLength }: CropCho
   const shortlist =
     !value || commonCrops.includes(value) ? commonCrops : [...commonCrops.slice(0, -1), value];
 
-  const matches = searchCrops(crops, searchText);
+  const matches = searchByName(crops, searchText);
   const groups = [...new Set(matches.map((crop) => crop.group))];
 
   function openList() {

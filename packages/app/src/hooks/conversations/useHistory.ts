@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
+import { getCurrentTime } from "../../services/clock";
 import { applyPendingChanges } from "../../services/queue/pendingChanges";
 import type { QueryState } from "../api/queryState";
 import {
@@ -54,9 +55,9 @@ export function useHistory(filter: HistoryFilter): History {
   const items = selectItems();
 
   function deleteAll() {
-    // A filter can hide conversations that the archive lacks, and the phone's clock can be slow.
+    // A filter can hide conversations that the archive lacks, and the clock can lag a minute.
     const knownTimes = [...(archive.data ?? []), ...(items ?? [])].map((item) => item.lastTurnAt);
-    const times = [new Date().toISOString(), ...knownTimes];
+    const times = [new Date(getCurrentTime()).toISOString(), ...knownTimes];
     const until = times.sort((first, second) => Date.parse(first) - Date.parse(second)).at(-1);
     queue.enqueue("DELETE /conversations", { query: { until } });
   }

@@ -1,6 +1,5 @@
 import type { Schemas } from "@neerbhoomi/api";
 import { useToast } from "@neerbhoomi/ui";
-import { useQueryClient } from "@tanstack/react-query";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useSelectedField } from "../fields/useSelectedField";
@@ -10,7 +9,6 @@ import { useDialer } from "../useDialer";
 export function useOpenCardTarget(): (target: Schemas["AnswerCardTarget"]) => void {
   const { t } = useTranslation("conversations");
   const router = useRouter();
-  const queryClient = useQueryClient();
   const showToast = useToast();
   const dialPhone = useDialer();
   const { query, selectField } = useSelectedField();
@@ -26,8 +24,6 @@ export function useOpenCardTarget(): (target: Schemas["AnswerCardTarget"]) => vo
       return;
     }
     if (fieldId) selectField(fieldId);
-    // The answer may have logged a watering.
-    if (screen === "irrigation") void queryClient.invalidateQueries({ refetchType: "none" });
     const routes = {
       irrigation: "/",
       weather: "/weather",

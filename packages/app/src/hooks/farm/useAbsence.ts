@@ -1,10 +1,10 @@
-import { focusManager } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useSyncExternalStore } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { countDaysBetween } from "../../services/calendarDates";
 import type { Field } from "../../services/fields/field";
 import { isReadyToHarvest } from "../../services/fields/fieldStatus";
 import { isFieldEmpty } from "../../services/seasons/season";
 import { useStoredValue } from "../session/useStoredValue";
+import { useIsForeground } from "../useIsForeground";
 import { useToday } from "../useToday";
 
 const MIN_ABSENCE_DAYS = 7;
@@ -23,7 +23,7 @@ function useStoredAbsence() {
 /** Notes each day on which the app is open, and opens an absence after a week without one. */
 export function useVisitRecording(): void {
   const today = useToday();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
   const [lastDate, saveLastDate] = useStoredValue<string>("lastVisitDate");
   const [, saveAbsence] = useStoredAbsence();
 

@@ -12,7 +12,8 @@ interface FarmPlanState {
   plan: FarmPlan | undefined;
   today: string;
   dataUpdatedAt: number;
-  isFetching: boolean;
+  /** No newer plan is on its way, or about to be requested. */
+  isSettled: boolean;
   refetch: () => Promise<unknown> | undefined;
 }
 
@@ -24,7 +25,7 @@ export function useFarmPlan(): FarmPlanState {
   const isEnabled = fields.length > 1;
   const isIncomplete = (plan: FarmPlan) =>
     plan.fields.some(({ decision }) => !decision) || plan.fields.every(({ date }) => date < today);
-  const { data, dataUpdatedAt, isFetching, refetch } = useApiQuery(
+  const { data, dataUpdatedAt, isFetching, isStale, isError, refetch } = useApiQuery(
     "GET /farm-plan",
     { query: { language: useLanguage() } },
     {
@@ -37,7 +38,7 @@ export function useFarmPlan(): FarmPlanState {
     plan: isEnabled ? data : undefined,
     today,
     dataUpdatedAt,
-    isFetching,
+    isSettled: !isFetching && (!isStale || isError),
     refetch: () => (isEnabled ? refetch() : undefined),
   };
 }

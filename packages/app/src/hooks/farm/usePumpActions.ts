@@ -19,7 +19,7 @@ export function usePumpActions() {
   const { t } = useTranslation("farm");
   const { notifications } = usePlatform();
   const { access, requestAccess } = useNotificationAccess();
-  const { timers, saveTimers } = usePumpTimers();
+  const { setTimer } = usePumpTimers();
   const fields = useFields().data;
 
   function scheduleAlarm(timer: PumpTimer): Promise<void> {
@@ -33,24 +33,23 @@ export function usePumpActions() {
     });
   }
 
-  function saveTimer(timer: PumpTimer, previousTimer?: PumpTimer): void {
-    const replacedIds = [timer.fieldId, previousTimer?.fieldId];
-    saveTimers([...timers.filter(({ fieldId }) => !replacedIds.includes(fieldId)), timer]);
+  function saveTimer(timer: PumpTimer): void {
+    setTimer(timer.fieldId, timer);
     void scheduleAlarm(timer);
     playHaptic("selection");
   }
 
-  /** Starts the first of `runs`. `previousTimer` is that of the field that had the pump before. */
-  function startTimer([run, ...nextRuns]: PlannedRun[], previousTimer?: PumpTimer): void {
+  /** Starts the first of `runs`. The others follow it on the same power. */
+  function startTimer([run, ...nextRuns]: PlannedRun[]): void {
     if (!run) return;
     const timer = createTimer(run, nextRuns, randomUUID(), getCurrentTime());
-    saveTimer(timer, previousTimer);
+    saveTimer(timer);
     // iOS can drop a notification that was scheduled before the permission was granted.
     if (access === "unrequested") void requestAccess().then(() => scheduleAlarm(timer));
   }
 
-  function removeTimer({ fieldId }: PumpTimer): void {
-    saveTimers(timers.filter((timer) => timer.fieldId !== fieldId));
+  function removeTimer(fieldId: string): void {
+    setTimer(fieldId, undefined);
     void notifications.cancelAlarm(fieldId);
   }
 

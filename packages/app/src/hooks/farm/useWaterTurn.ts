@@ -13,7 +13,7 @@ import { useFormatters } from "../useFormatters";
 import { useNow } from "../useNow";
 import { useToday } from "../useToday";
 import { useFarmPlan } from "./useFarmPlan";
-import { usePumpTimers } from "./usePumpTimers";
+import { usePumpTimer } from "./usePumpTimers";
 
 export function useWaterTurn(field: Field) {
   const { t } = useTranslation("farm");
@@ -24,7 +24,7 @@ export function useWaterTurn(field: Field) {
   const fieldsQuery = useFields();
   const adviceStatus = useAdviceStatus(field.id, plan ? dataUpdatedAt : fieldsQuery.dataUpdatedAt);
   const followedDay = useFollowedDay(field.id);
-  const timer = usePumpTimers().timers.find(({ fieldId }) => fieldId === field.id);
+  const timer = usePumpTimer(field.id);
 
   function selectTurn(): WaterTurn {
     if (!timer) return selectWaterTurn(field, { plan, today, adviceStatus, followedDay });

@@ -44,7 +44,7 @@ export function useSelectedField(): FieldSelection {
 export function useFirstFieldSelection(): void {
   const [choice, saveChoice] = useFieldChoice();
   const { field, selectField } = useSelectedField();
-  const { plan, isFetching } = useFarmPlan();
+  const { plan, isSettled } = useFarmPlan();
 
   const expireChoice = useEffectEvent(() => {
     if (choice && Date.now() - choice.chosenAt > CHOICE_LIFETIME_MS) saveChoice(null);
@@ -55,7 +55,7 @@ export function useFirstFieldSelection(): void {
   }, []);
 
   const keepField = useEffectEvent(() => field && selectField(field.id));
-  const isOrderFinal = !choice && plan !== undefined && !isFetching;
+  const isOrderFinal = !choice && plan !== undefined && isSettled;
   useEffect(() => {
     if (isOrderFinal) keepField();
   }, [isOrderFinal]);

@@ -1,15 +1,15 @@
-import { useToast } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import type { Field } from "../../services/fields/field";
 import type { WaterOptions } from "../../services/irrigation/types";
 import { useQueue } from "../queue/useQueue";
+import { useConfirmChange } from "../useConfirmChange";
 import { useToday } from "../useToday";
 
 /** Returns the function that changes some of the active season's `options`. */
 export function useSaveWaterOptions(field: Field, options: WaterOptions) {
   const { t } = useTranslation("irrigation");
   const queue = useQueue();
-  const showToast = useToast();
+  const confirmChange = useConfirmChange();
   const today = useToday(field.timeZone);
 
   function enqueueOptions({ canLimitWater: _canLimitWater, ...values }: WaterOptions) {
@@ -21,6 +21,6 @@ export function useSaveWaterOptions(field: Field, options: WaterOptions) {
 
   return (changes: Partial<WaterOptions>) => {
     enqueueOptions({ ...options, ...changes });
-    showToast({ message: t("toasts.saved"), onUndo: () => enqueueOptions(options) });
+    confirmChange(t("toasts.saved"), () => enqueueOptions(options));
   };
 }

@@ -1,8 +1,7 @@
 import { getCalendarDate } from "../../services/calendarDates";
 import type { Field } from "../../services/fields/field";
-import { listLogEntries } from "../../services/irrigation/logEntries";
+import { addUnsentRequest, listLogEntries } from "../../services/irrigation/logEntries";
 import { EMPTY_PAGE } from "../../services/queue/listUpdates";
-import { isForRecord } from "../../services/queue/writes";
 import type { JournalEntry } from "../../services/seasons/journal";
 import type { QueryState } from "../api/queryState";
 import { useApiQuery } from "../api/useApiQuery";
@@ -29,12 +28,9 @@ export function useJournal(field: Field): JournalQuery {
   const isOnline = useIsOnline();
 
   const entries: JournalEntry[] = [
-    ...listLogEntries(events.data?.items ?? [], rains.data?.items ?? []).map((entry) => ({
-      ...entry,
-      request: unsentItems
-        .filter((item) => isForRecord(item, ["fields", field.id, entry.kind, entry.id]))
-        .at(-1),
-    })),
+    ...listLogEntries(events.data?.items ?? [], rains.data?.items ?? []).map((entry) =>
+      addUnsentRequest(entry, field.id, unsentItems),
+    ),
     ...(soilChecks.data?.items ?? []).map((record): JournalEntry => ({
       kind: "soilCheck",
       id: record.date,

@@ -1,8 +1,9 @@
-import { focusManager, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useSyncExternalStore } from "react";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
 import { prefetchOfflineData } from "../../services/session/prefetch";
 import { useSelectedField } from "../fields/useSelectedField";
 import { useQueueItems } from "../queue/useQueueItems";
+import { useIsForeground } from "../useIsForeground";
 import { useIsOnline } from "../useIsOnline";
 import { useLanguage } from "../useLanguage";
 import { useSession } from "./useSession";
@@ -17,7 +18,7 @@ export function usePrefetch(): void {
   const language = useLanguage();
   const { query, field } = useSelectedField();
   const isOnline = useIsOnline();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
   const canPrefetch = isOnline && isForeground && query.dataUpdatedAt > 0;
   const lastDeliveredItem = useQueueItems(session.queue)
     .filter(({ status }) => status === "delivered")

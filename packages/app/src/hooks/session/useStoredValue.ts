@@ -31,5 +31,10 @@ export function useStoredValue<Value>(key: string) {
     listeners.notify();
   }
 
-  return [value, saveValue] as const;
+  /** `update` receives the latest value, also after another change in the same event. */
+  function updateValue(update: (previous: Value | null) => Value): void {
+    saveValue(update(readValue(storage, key)));
+  }
+
+  return [value, saveValue, updateValue] as const;
 }

@@ -18,7 +18,7 @@ import { EmptyFieldCard } from "../../components/seasons/EmptyFieldCard";
 import { SeasonLink } from "../../components/seasons/SeasonLink";
 import { WeatherPendingState } from "../../components/weather/WeatherPendingState";
 import { SyncNotice } from "../../components/sync/SyncNotice";
-import { usePumpTimers } from "../../hooks/farm/usePumpTimers";
+import { usePumpTimer } from "../../hooks/farm/usePumpTimers";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
 import { useAdviceStatus } from "../../hooks/irrigation/useAdviceStatus";
 import { useCropSummary } from "../../hooks/irrigation/useCropSummary";
@@ -62,7 +62,7 @@ function FieldIrrigation({ field, fields, refetchFields }: FieldIrrigationProps)
   const hasAdviceCard = view !== null && !isEmpty && !isAwaitingSync;
   const hasStrip = fields.length > 1;
   const { cropAndAge, stage } = useCropSummary(field, view);
-  const timer = usePumpTimers().timers.find(({ fieldId }) => fieldId === field.id);
+  const timer = usePumpTimer(field.id);
 
   return (
     <Screen

@@ -3,14 +3,12 @@ import {
   Button,
   Card,
   ConfirmSheet,
-  playHaptic,
   Screen,
   SectionTitle,
   SegmentedControl,
   Skeleton,
   Text,
   TextField,
-  useToast,
 } from "@neerbhoomi/ui";
 import { randomUUID } from "expo-crypto";
 import { useFormik } from "formik";
@@ -27,6 +25,7 @@ import { useExitGuard } from "../../hooks/fields/useExitGuard";
 import { useFields } from "../../hooks/fields/useFields";
 import { usePlanQuery } from "../../hooks/irrigation/usePlanQuery";
 import { useQueue } from "../../hooks/queue/useQueue";
+import { useConfirmChange } from "../../hooks/useConfirmChange";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useToday } from "../../hooks/useToday";
 import { findSource, type WaterSource } from "../../services/farm/farmPlan";
@@ -78,7 +77,7 @@ function PumpSetup({ field }: { field: Field }) {
 function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
   const { t } = useTranslation(["irrigation", "common", "fields", "farm"]);
   const queue = useQueue();
-  const showToast = useToast();
+  const confirmChange = useConfirmChange();
   const goBack = useGoBack();
   const today = useToday(field.timeZone);
   const isDrip = field.irrigationType === "drip";
@@ -102,8 +101,7 @@ function SetupForm({ field, setup }: { field: Field; setup: Setup }) {
         path: { fieldId: field.id },
         body: parseSetup(values, field.id),
       });
-      playHaptic("success");
-      showToast({ message: t("toasts.saved") });
+      confirmChange(t("toasts.saved"));
       leaveScreen();
     },
   });

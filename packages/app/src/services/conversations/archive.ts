@@ -6,7 +6,7 @@ import { readJson, trySetItem } from "../storedJson";
 export type Conversation = Schemas["ConversationResponse"];
 
 /** The newest transcripts, for reading and searching offline. */
-export interface Archive {
+interface Archive {
   /** The latest turn first. */
   conversations: Conversation[];
   cursor: string | null;

@@ -1,7 +1,7 @@
 import type { Schemas } from "@neerbhoomi/api";
 import type { Conversation } from "./archive";
 import type { Topic } from "./topics";
-import { findMatchingWords, splitNormalizedWords, splitWords } from "./words";
+import { findMatchingWords, splitNormalizedWords, splitWords } from "../search/words";
 
 export type HistoryItem = Schemas["ConversationListItem"];
 type Turn = Schemas["ConversationTurn"];

@@ -31,11 +31,7 @@ export function isNightTime(time: string | null | undefined): boolean {
  * Returns the date under which to log a run at `hour` on `date`. Power at night belongs to the date
  * of its evening: under the morning's date, the run would use up the coming night's power.
  */
-export function selectRunDate(
-  date: string,
-  hour: number,
-  powerStartTime: string | null | undefined,
-): string {
+export function selectRunDate(date: string, hour: number, powerStartTime: string | null): string {
   return isNightTime(powerStartTime) && hour < NIGHT_LOG_END_HOUR
     ? addCalendarDays(date, -1)
     : date;

@@ -16,6 +16,6 @@ export function formatAmount(
   amount: number,
   delivery: Delivery | undefined,
 ): string {
-  const value = format.formatNumber(Number(amount.toPrecision(amount < 2 ? 3 : 2)), 2);
+  const value = format.formatNumber(amount, amount < 2 ? 2 : 1);
   return t(`amounts.${getAmountScale(delivery).unit}`, { count: amount, value });
 }

@@ -1,4 +1,5 @@
 import type { Schemas } from "@neerbhoomi/api";
+import { listUnsentItems } from "../queue/pendingChanges";
 import type { QueueItem } from "../queue/queuedRequests";
 import type { Rain, Watering } from "./types";
 
@@ -38,4 +39,16 @@ export function listLogEntries(
     })),
     ...rains.map((rain): LogEntry => ({ id: rain.date, kind: "rain", record: rain })),
   ].sort((first, second) => second.record.date.localeCompare(first.record.date));
+}
+
+/** Returns `entry` with its `request`, if one of `items` is unsent. */
+export function addUnsentRequest(
+  entry: LogEntry,
+  fieldId: string,
+  items: readonly QueueItem[],
+): LogEntry {
+  return {
+    ...entry,
+    request: listUnsentItems(items, ["fields", fieldId, entry.kind, entry.id]).at(-1),
+  };
 }

@@ -11,6 +11,8 @@ import type { Advice, AdviceDay, Delivery } from "./types";
 export interface PlanView {
   advice: Advice;
   delivery: Delivery;
+  /** "HH:MM:SS". It tells night from day, since a night's last run can start after dawn. */
+  powerStartTime: string | null;
   day: AdviceDay;
   /** 0 on the date of the plan. On a later date, `day` is a projection. */
   dayIndex: number;
@@ -27,7 +29,7 @@ export interface TextContext extends PlanView {
 
 /** Returns null when `plan` has no advice for the field's present crop on `today`. */
 export function selectPlanView(
-  { advice, delivery, seasonId }: Schemas["IrrigationPlanResponse"],
+  { advice, delivery, seasonId, setup }: Schemas["IrrigationPlanResponse"],
   field: Field,
   today: string,
   status: AdviceStatus,
@@ -37,7 +39,8 @@ export function selectPlanView(
   const days = status === "followed" ? listFollowedDays(advice) : advice.days;
   const day = days[dayIndex];
   if (!day) return null;
-  const view = { advice: { ...advice, days }, delivery, day, dayIndex };
+  const powerStartTime = setup.source?.powerStartTime ?? null;
+  const view = { advice: { ...advice, days }, delivery, powerStartTime, day, dayIndex };
   if (status === "followed") {
     view.advice.lastWateringDate =
       days
@@ -55,8 +58,11 @@ export function selectPlanView(
 }
 
 /** Returns the day whose watering a farmer means who logs one at `hour`. */
-export function selectLoggedDay({ advice, day }: PlanView, hour: number): AdviceDay {
-  const date = selectRunDate(day.date, hour, day.watering?.startTime);
+export function selectLoggedDay(
+  { advice, day, powerStartTime }: PlanView,
+  hour: number,
+): AdviceDay {
+  const date = selectRunDate(day.date, hour, powerStartTime);
   if (date === day.date) return day;
   return advice.days.find((item) => item.date === date && item.watering) ?? { ...day, date };
 }

@@ -6,9 +6,6 @@ export type OperationValues = Schemas["OperationUpdate"];
 export type OperationKind = Schemas["OperationKind"];
 export type Product = Schemas["ProductResponse"];
 
-/** The list changes only with a release of the server. */
-export const PRODUCTS_STALE_TIME_MS = 7 * 24 * 60 * 60_000;
-
 export const OPERATION_ICONS = {
   fertilizer: "flask",
   spray: "color-fill",
@@ -21,4 +18,10 @@ export function findProduct(
   { kind, productCode }: Pick<OperationValues, "kind" | "productCode">,
 ): Product | undefined {
   return products.find((product) => product.kind === kind && product.code === productCode);
+}
+
+/** Returns the registered days from a spray of `product` to the harvest, or null if unknown. */
+export function getWaitingDays(product: Product | undefined, cropCode: string): number | null {
+  if (!product) return null;
+  return product.hasWaitingPeriod ? (product.waitingDaysByCrop[cropCode] ?? null) : 0;
 }

@@ -5,7 +5,7 @@ import type { Operation, OperationValues } from "./operation";
 export type OperationAdvice = Schemas["OperationAdviceResponse"];
 export type DueOperation = Schemas["DueOperationResponse"];
 
-export interface WaitingPeriod {
+interface WaitingPeriod {
   spray: Operation;
   /** The first date without a warning. */
   endDate: string;

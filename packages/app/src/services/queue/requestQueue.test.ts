@@ -195,3 +195,17 @@ test("a delivered request is overlaid only on data fetched before its delivery",
   expect(listItemsSince(queue.getItems(), Date.now() - 1)).toHaveLength(1);
   expect(listItemsSince(queue.getItems(), Date.now() + 1)).toHaveLength(0);
 });
+
+test("the HTTP 500 replies to a discarded request do not count against the next", async () => {
+  const { queue, accepted } = startQueue(
+    Array(5).fill(new ApiError("internal_server_error", "bug", 500)),
+  );
+  const itemId = queue.enqueue("POST /fields", { body: { id: "a" } });
+  for (let attempt = 0; attempt < 4; attempt += 1) await queue.flush();
+
+  queue.discard(itemId);
+  queue.enqueue("POST /fields", { body: { id: "b" } });
+  await vi.runAllTimersAsync();
+
+  expect(accepted).toEqual(["POST /fields b"]);
+});

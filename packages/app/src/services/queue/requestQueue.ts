@@ -62,7 +62,8 @@ export function createRequestQueue({
   let isFlushWaiting = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
-  let internalErrorCount = 0;
+  /** By item object, so that the count starts again after `retry`. */
+  const internalErrorCounts = new WeakMap<QueueItem, number>();
 
   function saveItems(newItems: QueueItem[]): void {
     const expired = newItems
@@ -83,7 +84,9 @@ export function createRequestQueue({
       await send(item.route, item);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      if (error.status === 500) internalErrorCount += 1;
+      const internalErrorCount =
+        (internalErrorCounts.get(item) ?? 0) + Number(error.status === 500);
+      internalErrorCounts.set(item, internalErrorCount);
       // After a 401, the item waits for the account's next sign-in.
       const canSucceedLater = error.isRetryable || error.status === 401;
       if (canSucceedLater && internalErrorCount < MAX_INTERNAL_ERRORS) return null;
@@ -115,7 +118,6 @@ export function createRequestQueue({
         return;
       }
       failureCount = 0;
-      internalErrorCount = 0;
       updateItem(item.id, changes);
       onSettled(item);
     }

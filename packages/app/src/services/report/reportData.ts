@@ -4,7 +4,7 @@ import type { Language } from "../../i18n/languages";
 import { getCurrentMinute, convertToServerTime } from "../clock";
 import type { Field } from "../fields/field";
 import { selectAdviceStatus } from "../irrigation/adviceStatus";
-import { listLogEntries } from "../irrigation/logEntries";
+import { addUnsentRequest, listLogEntries } from "../irrigation/logEntries";
 import { selectPlanView } from "../irrigation/planView";
 import { applyPendingChanges } from "../queue/pendingChanges";
 import type { CachedData } from "../queue/writeDeclaration";
@@ -131,11 +131,13 @@ async function loadWaterLog(options: LoadOptions) {
     }),
   ]);
   if (!events || !rains) return null;
-  const entries = listLogEntries(events.data.items, rains.data.items).filter((entry) =>
-    entry.kind === "watering" && entry.seasonId
-      ? entry.seasonId === activeSeason.id
-      : entry.record.date >= activeSeason.sowingDate,
-  );
+  const entries = listLogEntries(events.data.items, rains.data.items)
+    .filter((entry) =>
+      entry.kind === "watering" && entry.seasonId
+        ? entry.seasonId === activeSeason.id
+        : entry.record.date >= activeSeason.sowingDate,
+    )
+    .map((entry) => addUnsentRequest(entry, fieldId, options.session.queue.getItems()));
   return createSource({ entries, delivery: plan?.data.delivery }, events, rains);
 }
 

@@ -48,7 +48,10 @@ export const SECTION_STYLES = html`<style>
     color: ${colors.onGradient};
     background: linear-gradient(135deg, ${gradients.crop.join()});
   }
-  .advice.due {
+  .advice.tone-warning {
+    background: linear-gradient(135deg, ${gradients.warning.join()});
+  }
+  .advice.tone-water {
     background: linear-gradient(135deg, ${gradients.water.join()});
   }
   .advice h3 {

@@ -97,3 +97,8 @@ export function listCropAges(crop: Crop | undefined, today: string) {
     date: addCalendarDays(today, -dayCount),
   }));
 }
+
+/** "Black gram" for "black_gram", where the crop's names are not on the phone. */
+export function formatCropCode(cropCode: string): string {
+  return cropCode.charAt(0).toUpperCase() + cropCode.slice(1).replaceAll("_", " ");
+}

@@ -1,6 +1,7 @@
 import type { Schemas } from "@neerbhoomi/api";
 import type { DehydratedState } from "@tanstack/react-query";
 import type { KeyValueStoreService } from "../platform/keyValueStore";
+import { formatCropCode } from "../seasons/planting";
 import { EMPTY_SEASON_DETAILS } from "../seasons/season";
 import { readJson } from "../storedJson";
 
@@ -79,7 +80,7 @@ type CropV1 = Pick<
 
 /** The code serves as the name until the next fetch. */
 function upgradeCrop(crop: CropV1): Schemas["CropResponse"] {
-  const name = crop.code.charAt(0).toUpperCase() + crop.code.slice(1).replaceAll("_", " ");
+  const name = formatCropCode(crop.code);
   return {
     ...crop,
     names: { en: name, hi: name, ta: name },

@@ -9,8 +9,8 @@ import {
 } from "@tanstack/react-query";
 import { createApiQuery } from "../api/apiQuery";
 import type { Language } from "../../i18n/languages";
+import { REFERENCE_MAX_AGE_MS } from "../api/referenceData";
 import { createArchiveQuery } from "../conversations/archive";
-import { PRODUCTS_STALE_TIME_MS } from "../operations/operation";
 import type { Session } from "./session";
 
 const MAX_FIELD_COUNT = 10;
@@ -71,7 +71,7 @@ function listQueries(options: PrefetchOptions): PrefetchQuery[] {
   return [
     ...orderedFields.flatMap(({ id }) => listFieldQueries(options, id)),
     ...orderedFields.flatMap(({ id }) => listSeasonQueries(options, id)),
-    { ...createApiQuery(session.api, "GET /products"), maxAgeMs: PRODUCTS_STALE_TIME_MS },
+    { ...createApiQuery(session.api, "GET /products"), maxAgeMs: REFERENCE_MAX_AGE_MS },
     createArchiveQuery(session.api, session.storage),
   ];
 }

@@ -12,7 +12,7 @@ type EndReason = "expired" | "signed_out" | "account_deleted";
 
 export interface SessionState {
   session: Session | null;
-  /** Why the server refused the last token. Only "expired" keeps the account's queue and cache. */
+  /** Why the server refused the last token. Only "expired" keeps the account's data and alarms. */
   endReason?: EndReason;
 }
 
@@ -57,12 +57,12 @@ export function createSessionManager(platform: PlatformServices): SessionManager
     setState({ session: null, endReason });
     queryClient.clear();
     platform.print.deletePdfs();
-    void platform.notifications.cancelAllAlarms();
   }
 
   function eraseSession(session: Session, endReason?: EndReason): void {
     closeSession(endReason);
     session.storage.eraseItems();
+    void platform.notifications.cancelAllAlarms();
   }
 
   function handleRefusedToken(session: Session, { details }: ApiError): void {

@@ -14,7 +14,7 @@ export interface LocalTime {
 }
 
 /** What still holds of a forecast, which can have been cached days ago. */
-export interface CurrentForecast {
+interface CurrentForecast {
   now: LocalTime;
   days: WeatherDay[];
   /** The warnings to act on. */

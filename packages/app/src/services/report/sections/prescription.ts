@@ -5,7 +5,7 @@ import { buildDepthMap } from "../../irrigation/depthMap";
 import {
   describeUncertainty,
   getAdviceText,
-  isWaterDue,
+  getAdviceTone,
   listFigures,
 } from "../../irrigation/planDetails";
 import { isInSeason } from "../../irrigation/planView";
@@ -41,7 +41,7 @@ export function renderPrescription(
   return [
     uncertainty && renderNotice(uncertainty, "warning"),
     html`<div class="columns">
-      <div class="advice ${isWaterDue(view) && "due"}">
+      <div class="advice tone-${getAdviceTone(view)}">
         <p>${format.formatDate(view.day.date, "long")} · <b>${status}</b></p>
         <h3>${headline}</h3>
         <p>${detail}</p>
