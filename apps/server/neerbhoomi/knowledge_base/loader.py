@@ -8,6 +8,7 @@ from pathlib import Path
 import yaml
 
 from neerbhoomi.knowledge_base.models.base import Entry, KnowledgeModel, Practice, Source, Term
+from neerbhoomi.knowledge_base.models.crop_groups import CropGroup
 from neerbhoomi.knowledge_base.models.crops import CropGuide, MinorCrop, Region
 from neerbhoomi.knowledge_base.models.facts import CropFact, Topic
 from neerbhoomi.knowledge_base.models.formulations import Formulation
@@ -26,6 +27,7 @@ class KnowledgeBase:
     regions: Mapping[str, Region]
     seasons: Mapping[str, Term]
     stages: Mapping[str, Term]
+    crop_groups: Mapping[str, CropGroup]
     practices: Mapping[str, Practice]
     ingredients: Mapping[str, Ingredient]
     registrations: Mapping[str, Registration]
@@ -80,6 +82,7 @@ def load_knowledge_base() -> KnowledgeBase:
         regions=reader.read_table("regions", Region),
         seasons=reader.read_table("seasons", Term),
         stages=reader.read_table("stages", Term),
+        crop_groups=reader.read_table("crop_groups", CropGroup),
         practices=reader.read_table("practices", Practice),
         ingredients=reader.read_table("ingredients", Ingredient),
         registrations={

@@ -1,6 +1,6 @@
 """What to apply to one crop against a problem or weeds, and how much goes in a sprayer's tank."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.base import Range, Source
@@ -11,7 +11,13 @@ from neerbhoomi.knowledge_base.models.remedies import ApplicationMethod, Ingredi
 # A knapsack sprayer.
 TANK_LITRES = 15
 # The register's commonest volume. It does not hold for trees, whose size varies.
-NUTRIENT_SPRAY_LITRES_PER_HECTARE = 500
+SPRAY_LITRES_PER_HECTARE = 500
+TREE_GROUP_CODES = ("fruit_trees", "plantation_trees")
+# Trichoderma overruns mushroom beds, and what kills caterpillars on mulberry kills silkworms.
+UNTREATED_CROP_CODES = ("mushroom", "mulberry")
+# These are picked every few days, so nobody observes a longer waiting period on them.
+PICKED_GROUP_CODES = ("fruit_vegetables", "gourds")
+MAX_PICKED_WAITING_DAYS = 10
 ROUNDING_STEPS = (1, 0.5, 0.1)
 # Less than the error of a measuring cap.
 MAX_ROUNDING_ERROR = 0.07
@@ -19,7 +25,7 @@ MAX_ROUNDING_ERROR = 0.07
 
 @dataclass(frozen=True)
 class Treatment:
-    """A product for one crop. With neither amount, its dose is the label's."""
+    """A product for one crop, with exactly one of its four amounts."""
 
     ingredient: Ingredient
     method: ApplicationMethod
@@ -28,7 +34,11 @@ class Treatment:
     amount_per_litre: float | None = None
     is_liquid: bool = False
     water_litres_per_hectare: int | None = None
+    # Litres if is_liquid.
     soil_kg_per_hectare: float | None = None
+    amount_per_kg_seed: float | None = None
+    # For one tree, or for one burrow if the method is a bait.
+    grams_per_site: float | None = None
     needs_surfactant: bool = False
     sources: tuple[Source, ...] = ()
 
@@ -60,22 +70,25 @@ def round_amount(amount: float) -> float:
 
 
 def list_treatments(problem: Problem, crop_code: str | None) -> list[Treatment]:
-    """Return the treatments of problem on crop_code, the preferred one first."""
-    if crop_code is None or crop_code not in problem.crop_codes:
+    """Return the treatments of problem on crop_code, the preferred one first.
+
+    A crop that problem does not list gets only the biological ones.
+    """
+    if crop_code is None or crop_code in UNTREATED_CROP_CODES:
         return []
-    registrations = load_knowledge_base().registrations
     pesticides = [
         _build_pesticide(formulation, use)
         for formulation, use in _list_uses(crop_code)
         if problem.code in use.problem_codes
     ]
-    # A stated waiting period is safer than "see the label".
-    pesticides.sort(
-        key=lambda item: registrations[item.ingredient.code].waiting_days_by_crop[crop_code] is None
-    )
-    return pesticides + [
-        _build_remedy(item, crop_code) for item in problem.list_remedies(crop_code)
+    pesticides.sort(key=lambda item: _rank_waiting_period(item.ingredient, crop_code))
+    remedies = [
+        _build_remedy(item, crop_code)
+        for item in problem.list_remedies(crop_code)
+        if crop_code in problem.crop_codes or item.ingredient.kind == "biological"
     ]
+    # A seed treatment does nothing for the standing crop.
+    return sorted([*pesticides, *remedies], key=lambda item: item.method == "seed_treatment")
 
 
 def list_herbicides(crop_code: str | None) -> list[Herbicide]:
@@ -84,6 +97,18 @@ def list_herbicides(crop_code: str | None) -> list[Herbicide]:
         for formulation, use in _list_uses(crop_code)
         if use.weed_kind and use.days_after_sowing
     ]
+
+
+def _is_in_groups(crop_code: str, group_codes: tuple[str, ...]) -> bool:
+    groups = load_knowledge_base().crop_groups
+    return any(crop_code in groups[code].crop_codes for code in group_codes)
+
+
+def _rank_waiting_period(ingredient: Ingredient, crop_code: str) -> tuple[bool, bool]:
+    """Return a sort key. A stated waiting period is safer than "see the label"."""
+    days = load_knowledge_base().registrations[ingredient.code].waiting_days_by_crop[crop_code]
+    is_long = (days or 0) > MAX_PICKED_WAITING_DAYS
+    return days is None, is_long and _is_in_groups(crop_code, PICKED_GROUP_CODES)
 
 
 def _list_uses(crop_code: str | None) -> list[tuple[Formulation, RegisteredUse]]:
@@ -96,26 +121,30 @@ def _build_pesticide(formulation: Formulation, use: RegisteredUse) -> Treatment:
         formulation.ingredient,
         use.method,
         formulation.name,
-        amount_per_litre=use.amount / use.water_litres,
+        amount_per_litre=use.amount / use.water_litres if use.water_litres else None,
         is_liquid=formulation.is_liquid,
         water_litres_per_hectare=None if use.is_dilution else use.water_litres,
+        soil_kg_per_hectare=use.amount / 1000 if use.method == "soil" else None,
+        amount_per_kg_seed=use.amount if use.method == "seed_treatment" else None,
+        grams_per_site=use.amount if use.method == "bait" else None,
         needs_surfactant=formulation.needs_surfactant,
         sources=formulation.sources,
     )
 
 
 def _build_remedy(remedy: Remedy, crop_code: str) -> Treatment:
-    ingredient, method, dose = remedy.ingredient, remedy.method, remedy.dose
-    if dose is None:
-        return Treatment(ingredient, method)
+    dose, is_tree = remedy.get_dose(), _is_in_groups(crop_code, TREE_GROUP_CODES)
+    treatment = Treatment(remedy.ingredient, remedy.method, dose.formulation, sources=dose.sources)
+    if is_tree and dose.g_per_tree:
+        return replace(treatment, grams_per_site=dose.g_per_tree)
     if dose.unit == "kg_per_hectare":
-        return Treatment(ingredient, method, dose.formulation, soil_kg_per_hectare=dose.amount)
-    guide = load_knowledge_base().crops.get(crop_code)
-    is_annual = guide is not None and guide.duration_days is not None
-    return Treatment(
-        ingredient,
-        method,
-        dose.formulation,
+        return replace(treatment, soil_kg_per_hectare=dose.amount)
+    if dose.unit == "g_per_kg_seed":
+        return replace(treatment, amount_per_kg_seed=dose.amount)
+    is_by_area = remedy.method == "spray" and not is_tree
+    return replace(
+        treatment,
         amount_per_litre=dose.amount,
-        water_litres_per_hectare=NUTRIENT_SPRAY_LITRES_PER_HECTARE if is_annual else None,
+        is_liquid=dose.unit == "ml_per_litre",
+        water_litres_per_hectare=SPRAY_LITRES_PER_HECTARE if is_by_area else None,
     )

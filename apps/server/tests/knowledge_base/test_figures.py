@@ -5,7 +5,7 @@ from itertools import pairwise
 import pytest
 
 from neerbhoomi.knowledge_base.lookup import list_support_prices
-from neerbhoomi.knowledge_base.models.remedies import NutrientDose
+from neerbhoomi.knowledge_base.models.remedies import Dose
 from tests.knowledge_base.traversal import KNOWLEDGE_BASE, TABLES, find_instances
 
 CROPS = KNOWLEDGE_BASE.crops.values()
@@ -14,7 +14,7 @@ SCHEDULES = [
 ]
 SQUARE_CM_PER_HECTARE = 10**8
 MAX_NUTRIENT_TOTALS = {"kg_per_hectare": 300, "g_per_plant": 1500}
-MAX_DOSES = {"g_per_litre": 20, "kg_per_hectare": 500}
+MAX_DOSES = {"ml_per_litre": 5, "g_per_kg_seed": 20, "g_per_litre": 20, "kg_per_hectare": 500}
 
 
 @pytest.mark.parametrize("attribute", ["sowing_windows", "varieties"])
@@ -73,8 +73,8 @@ def test_per_plant_schedule_has_a_plant_count_that_matches_the_spacing():
             assert crop.seed_rate.per_hectare.minimum == pytest.approx(expected_count, rel=0.02)
 
 
-def test_nutrient_doses_are_plausible_for_their_unit():
-    doses = find_instances(TABLES, NutrientDose)
+def test_doses_are_plausible_for_their_unit():
+    doses = find_instances(TABLES, Dose)
 
     assert [dose for dose in doses if dose.amount > MAX_DOSES[dose.unit]] == []
 

@@ -60,9 +60,9 @@ def test_problem_is_listed_under_its_secondary_group():
 
 
 def test_remedies_are_filtered_by_crop():
-    remedies = KNOWLEDGE_BASE.problems["gram_pod_borer"].list_remedies("pea")
+    remedies = KNOWLEDGE_BASE.problems["flower_drop"].list_remedies("pea")
 
-    assert [remedy.ingredient.code for remedy in remedies] == ["bacillus_thuringiensis"]
+    assert [remedy.ingredient.code for remedy in remedies] == ["borax"]
 
 
 def test_support_prices_start_with_the_latest_year():

@@ -42,6 +42,25 @@ def test_pesticide_dose_outside_the_register_is_rejected():
         Remedy.model_validate(row, context=TABLES)
 
 
+def test_remedy_without_a_dose_is_rejected():
+    with pytest.raises(ValidationError, match="neem has no dose for method soil"):
+        Remedy.model_validate({"ingredient": "neem", "method": "soil"}, context=TABLES)
+
+
+@pytest.mark.parametrize("changes", [{"method": "soil"}, {"water_litres": None}])
+def test_water_volume_must_agree_with_the_method(changes):
+    with pytest.raises(ValidationError, match="contradicts method"):
+        build_formulation(**changes)
+
+
+def test_crop_group_is_expanded_without_duplicates():
+    row = {"ingredient": "neem", "crop_codes": ["okra", "fruit_vegetables"]}
+
+    remedy = Remedy.model_validate(row, context=TABLES)
+
+    assert remedy.crop_codes == ("okra", "tomato", "brinjal", "chilli", "capsicum")
+
+
 def test_undefined_reference_is_rejected():
     with pytest.raises(ValidationError, match="'endosulfan' is not defined in ingredients"):
         Remedy.model_validate({"ingredient": "endosulfan"}, context=TABLES)

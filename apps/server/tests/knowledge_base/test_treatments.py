@@ -17,6 +17,11 @@ def get_treatment(problem_code, crop_code, ingredient_code):
     return next(item for item in treatments if item.ingredient.code == ingredient_code)
 
 
+def list_ingredient_codes(problem_code, crop_code):
+    treatments = list_treatments(KNOWLEDGE_BASE.problems[problem_code], crop_code)
+    return [item.ingredient.code for item in treatments]
+
+
 @pytest.mark.parametrize("row", UNIVERSITY_DOSES, ids=lambda row: row["problem"])
 def test_dose_agrees_with_the_state_university(row):
     treatment = get_treatment(row["problem"], row["crop"], row["ingredient"])
@@ -47,8 +52,28 @@ def test_dilution_for_trees_has_no_tank_count():
     assert get_treatment("apple_scab", "apple", "mancozeb").compute_tank_count(1) is None
 
 
-def test_dose_of_one_crop_is_not_given_for_another():
-    assert list_treatments(KNOWLEDGE_BASE.problems["onion_purple_blotch"], "garlic") == []
+def test_pesticide_of_one_crop_is_not_given_for_another():
+    assert list_ingredient_codes("onion_purple_blotch", "garlic") == ["pseudomonas"]
+
+
+def test_unlisted_crop_gets_only_biological_treatments():
+    assert list_ingredient_codes("aphid", "onion") == ["neem", "verticillium"]
+
+
+@pytest.mark.parametrize(
+    ("problem_code", "crop_code"), [("root_rot", "mushroom"), ("hairy_caterpillar", "mulberry")]
+)
+def test_biological_that_would_destroy_the_produce_is_not_given(problem_code, crop_code):
+    assert list_ingredient_codes(problem_code, crop_code) == []
+
+
+def test_seed_treatment_follows_the_treatment_of_the_standing_crop():
+    assert list_ingredient_codes("termite", "chickpea") == ["metarhizium", "imidacloprid"]
+
+
+def test_short_waiting_period_is_preferred_on_a_continually_picked_crop():
+    # 3 days, against chlorantraniliprole's 22.
+    assert list_ingredient_codes("brinjal_shoot_borer", "brinjal")[0] == "emamectin"
 
 
 def test_every_herbicide_use_is_listed():

@@ -4,7 +4,12 @@ from collections.abc import Sequence
 
 from neerbhoomi.advice.waiting_periods import render_waiting_warning
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.doses import list_mixing_notes, translate_dose
+from neerbhoomi.assistant.answers.doses import (
+    is_tank_product,
+    list_mixing_notes,
+    render_treatment,
+    translate_dose,
+)
 from neerbhoomi.assistant.answers.product_warnings import check_remedy, render_remedy_precaution
 from neerbhoomi.assistant.answers.spray import RAINFAST_HOUR_COUNT
 from neerbhoomi.assistant.context import Context
@@ -24,11 +29,11 @@ def is_tried(request: Request, treatment: Treatment) -> bool:
 def choose_treatment(request: Request, treatments: Sequence[Treatment]) -> Treatment | None:
     """Return the treatment named, or the one after it if the farmer asks for another."""
     treatments = [item for item in treatments if not is_tried(request, item)]
-    codes = [item.ingredient.code for item in treatments]
+    codes = list(dict.fromkeys(item.ingredient.code for item in treatments))
     index = 0
     if request.ingredient_code in codes:
         index = codes.index(request.ingredient_code) + request.has_any("substitute")
-    return treatments[index] if index < len(treatments) else None
+    return next((item for item in treatments if item.ingredient.code in codes[index:]), None)
 
 
 def record_treatment(request: Request, treatment: Treatment) -> Request:
@@ -48,10 +53,8 @@ def render_other_product_notice(context: Context, treatment: Treatment) -> str |
 
 
 def list_mixing_sentences(context: Context, treatment: Treatment) -> list[str]:
-    if treatment.soil_kg_per_hectare:
-        return [translate_dose(context, "mixing.dry", treatment)]
-    if treatment.amount_per_litre is None:
-        return [translate_dose(context, "mixing.label", treatment)]
+    if not is_tank_product(treatment):
+        return [render_treatment(context, treatment)]
     keys = ["mixing.tank", *(["mixing.total"] if treatment.water_litres_per_hectare else [])]
     sentences = [translate_dose(context, key, treatment) for key in keys]
     return sentences + list_mixing_notes(context, treatment)

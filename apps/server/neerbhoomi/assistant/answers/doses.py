@@ -15,6 +15,10 @@ from neerbhoomi.weather.field_weather import load_field_weather
 MIN_MEASURABLE_AMOUNT = 3
 # A smaller volume can be that of the product: "is 1 litre enough?".
 MIN_TANK_LITRES = 2
+# What spreads a small amount evenly: ICAR's manure for a biological, PAU's sand for a liquid.
+CARRIER_KG_PER_HECTARE = {"manure": 100, "sand": 50}
+# It is mixed from two substances, so it has a recipe instead of a pack.
+HOME_MADE_CODE = "bordeaux_mixture"
 
 
 def get_tank_litres(context: Context) -> float:
@@ -64,23 +68,46 @@ def translate_dose(context: Context, key: str, treatment: Treatment) -> str:
     return context.translate(f"doses.{key}", plural_count=0, **parameters)
 
 
+def render_soil_dose(context: Context, treatment: Treatment, kg_per_hectare: float) -> str:
+    area_ha, _ = choose_area(context)
+    parameters = collect_dose_parameters(context, treatment)
+    amount = float(f"{kg_per_hectare * area_ha * 1000:.2g}")
+    parameters["amount"] = format_amount(context, treatment, amount)
+    if treatment.ingredient.kind != "biological" and not treatment.is_liquid:
+        return context.translate("doses.soil", plural_count=0, **parameters)
+    carrier = "sand" if treatment.is_liquid else "manure"
+    carrier_kg = float(f"{CARRIER_KG_PER_HECTARE[carrier] * area_ha:.1g}")
+    parameters["carrier"] = format_quantity(context.language, carrier_kg, "kilogram", 1)
+    return context.translate(f"doses.with_{carrier}", plural_count=0, **parameters)
+
+
+def render_unit_dose(context: Context, treatment: Treatment, amount: float) -> str:
+    """Return the dose for one kilogram of seed, one burrow or one tree."""
+    is_with_manure = treatment.method == "soil" and treatment.ingredient.kind == "biological"
+    return context.translate(
+        f"doses.each.{'soil_with_manure' if is_with_manure else treatment.method}",
+        product=format_product(context.get_text(treatment.ingredient.name), treatment),
+        amount=format_amount(context, treatment, amount),
+    )
+
+
 def render_treatment(context: Context, treatment: Treatment) -> str:
     """Return one sentence, in lower case so that a condition can precede it."""
-    parameters = collect_dose_parameters(context, treatment)
     if treatment.soil_kg_per_hectare:
-        area_ha, area = choose_area(context)
-        weight_kg = float(f"{treatment.soil_kg_per_hectare * area_ha:.2g}")
-        amount = format_quantity(context.language, weight_kg, "kilogram", 1)
-        text = context.translate(
-            "doses.soil", product=parameters["product"], amount=amount, area=area
-        )
-    elif treatment.amount_per_litre:
+        text = render_soil_dose(context, treatment, treatment.soil_kg_per_hectare)
+    elif amount := treatment.amount_per_kg_seed or treatment.grams_per_site:
+        text = render_unit_dose(context, treatment, amount)
+    elif treatment.ingredient.code == HOME_MADE_CODE:
+        text = translate_dose(context, HOME_MADE_CODE, treatment)
+    else:
         text = translate_dose(context, f"tank.{treatment.method}", treatment)
         if treatment.water_litres_per_hectare:
             text += f"; {translate_dose(context, 'tank_count', treatment)}"
-    else:
-        text = translate_dose(context, f"label.{treatment.method}", treatment)
     return context.translate("general.sentence", text=text)
+
+
+def is_tank_product(treatment: Treatment) -> bool:
+    return treatment.amount_per_litre is not None and treatment.ingredient.code != HOME_MADE_CODE
 
 
 def list_mixing_notes(context: Context, treatment: Treatment) -> list[str]:
@@ -119,7 +146,7 @@ def build_spray_time(context: Context) -> AnswerCardRow | None:
 
 def build_remedy_details(context: Context, treatment: Treatment) -> RemedyDetails | None:
     """Return None for a treatment without a dose for the tank."""
-    if treatment.amount_per_litre is None:
+    if not is_tank_product(treatment):
         return None
     ingredient, field = treatment.ingredient, context.crop_field
     parameters = collect_dose_parameters(context, treatment)

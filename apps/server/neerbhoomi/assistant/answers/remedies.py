@@ -30,6 +30,8 @@ from neerbhoomi.knowledge_base.models.problems import Problem
 from neerbhoomi.knowledge_base.treatments import Treatment, list_treatments
 from neerbhoomi.localization.sentences import capitalize_first
 
+MAX_CARD_TREATMENT_COUNT = 5
+
 
 def list_legal_treatments(context: Context, problem: Problem) -> list[Treatment]:
     """Return the treatments that pass the product check, without chemicals if that is asked."""
@@ -50,6 +52,7 @@ def build_problem_card(
     context: Context, problem: Problem, evidence: Sequence[str], chosen: Treatment | None = None
 ) -> AnswerCard:
     treatments = sorted(list_legal_treatments(context, problem), key=lambda item: item != chosen)
+    treatments = treatments[:MAX_CARD_TREATMENT_COUNT]
     texts = (
         " ".join([render_treatment(context, item), *list_mixing_notes(context, item)])
         for item in treatments
@@ -93,17 +96,22 @@ def list_treatment_sentences(
 ) -> list[str | None]:
     practice = context.get_text(problem.practices[0].text)
     text = render_treatment(context, treatment)
-    has_dose = treatment.amount_per_litre or treatment.soil_kg_per_hectare
-    # A spray only helps a waterlogged or underfed crop along: the practice is the cure.
-    is_supplement = problem.group.kind == "disorder" or treatment.ingredient.code == "urea"
-    if problem.group.code == "virus" and has_dose:
-        return [text, practice]
-    if context.has_attribute("substitute") or (
-        has_dose and not is_supplement and not context.has_attribute("prevention")
-    ):
+    if context.has_attribute("substitute"):
         return [text]
-    is_nutrient = treatment.ingredient.kind == "nutrient"
-    return [practice, text if is_nutrient else context.translate("problems.if_needed", remedy=text)]
+    if context.has_attribute("prevention") and treatment.ingredient.is_chemical_pesticide:
+        return [practice, context.translate("problems.if_needed", remedy=text)]
+    if problem.is_practice_first:
+        # A disease of the soil is prevented at sowing better than it is cured.
+        seed_texts = (
+            render_treatment(context, item)
+            for item in list_legal_treatments(context, problem)
+            if item.method == "seed_treatment" and treatment.method == "soil"
+        )
+        return [practice, text, next(seed_texts, None)]
+    if treatment.ingredient.kind == "hormone":
+        return [text, context.translate("doses.hormone_limit"), practice]
+    is_cure = treatment.ingredient.is_chemical_pesticide and problem.group.code != "virus"
+    return [text] if is_cure else [text, practice]
 
 
 def answer_problem(

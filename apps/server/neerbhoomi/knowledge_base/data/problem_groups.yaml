@@ -33,9 +33,9 @@
   name: {en: sucking pests, hi: रस चूसने वाले कीट, ta: சாறு உறிஞ்சும் பூச்சிகள்}
   aliases: [sucking pest, sucking insect, sucking insects, sap sucking, suking pest, रस चूसक, रसचूसक, चूसक कीट, रस चूसने, मच्छर, ras chusak, ras chusne, chusak keet, machhar, சாறு உறிஞ்சும், saaru urinjum, saru urinjum poochi]
   advice:
-    en: Hang about ten sticky traps an acre, hold back urea and spray neem under the leaves. If they keep increasing, use an insecticide labelled for that pest and crop.
-    hi: प्रति एकड़ करीब दस चिपचिपे ट्रैप लगाएं, यूरिया रोकें और पत्तियों के नीचे नीम की दवा छिड़कें। कीट बढ़ते रहें तो उसी कीट और फसल के लिए मान्य दवा डालें।
-    ta: ஏக்கருக்குப் பத்து ஒட்டுப்பொறி வைத்து, யூரியாவைக் குறைத்து, இலையின் அடியில் வேம்பு மருந்து தெளியுங்கள். பூச்சி பெருகினால், அந்தப் பூச்சிக்கும் பயிருக்கும் உரிய மருந்தைப் பயன்படுத்துங்கள்.
+    en: Spray 75 ml of neem oil in each 15 litre tank with a little soap, under the leaves, and hang ten sticky traps an acre. If they keep increasing, use an insecticide labelled for that pest and crop.
+    hi: 15 लीटर की टंकी में 75 मिली नीम का तेल और थोड़ा साबुन मिलाकर पत्तियों के नीचे छिड़कें और एक एकड़ में दस चिपचिपे ट्रैप लगाएं। कीट बढ़ते रहें तो वही कीटनाशक लें जिसके लेबल पर वह कीट और फसल हो।
+    ta: 15 லிட்டர் டேங்குக்கு 75 மில்லி வேப்பெண்ணெயைச் சிறிது சோப்புடன் கலந்து இலையின் அடியில் தெளித்து, ஏக்கருக்குப் பத்து ஒட்டுப்பொறி வையுங்கள். தொடர்ந்து பெருகினால், அந்தப் பூச்சிக்கும் பயிருக்கும் உரிய மருந்தைப் பயன்படுத்துங்கள்.
   sources: [model_written]
 
 - code: caterpillar
@@ -43,9 +43,9 @@
   name: {en: caterpillars, hi: इल्ली, ta: புழுக்கள்}
   aliases: [caterpillar, catterpillar, caterpiller, larva, larvae, worm, worms, इल्लियां, सुंडी, सूंडी, लट, illi, elli, illiyan, sundi, soondi, புழு, puzhu, pulu, lat, hari lat, gidar, pillu, पिल्लू]
   advice:
-    en: Pick off egg masses and caterpillars, and set up pheromone traps and bird perches. Spray neem or Bacillus thuringiensis in the evening while they are small.
-    hi: अंडों के गुच्छे और इल्लियां चुनकर नष्ट करें, और फेरोमोन ट्रैप व चिड़ियों के बैठने की खूंटियां लगाएं। इल्ली छोटी हो तभी शाम को नीम या बैसिलस थुरिंजिएंसिस छिड़कें।
-    ta: முட்டைக் குவியல்களையும் புழுக்களையும் பொறுக்கி அழித்து, இனக்கவர்ச்சிப் பொறியும் பறவைத் தாங்கியும் வையுங்கள். புழு சிறியதாக இருக்கும்போதே மாலையில் வேம்பு அல்லது பேசில்லஸ் துரிஞ்சியென்சிஸ் தெளியுங்கள்.
+    en: Pick off the eggs and caterpillars, and while they are small spray 75 ml of neem oil in each 15 litre tank with a little soap. Set up five pheromone traps and twenty bird perches an acre.
+    hi: अंडे और इल्लियां चुनकर नष्ट करें और इल्लियां छोटी हों तभी 15 लीटर की टंकी में 75 मिली नीम का तेल और थोड़ा साबुन मिलाकर छिड़कें। एक एकड़ में पांच फेरोमोन ट्रैप और चिड़ियों के लिए बीस खूंटियां लगाएं।
+    ta: முட்டைகளையும் புழுக்களையும் பொறுக்கி அழித்து, புழு சிறிதாக இருக்கும்போதே 15 லிட்டர் டேங்குக்கு 75 மில்லி வேப்பெண்ணெயைச் சிறிது சோப்புடன் தெளியுங்கள். ஏக்கருக்கு ஐந்து இனக்கவர்ச்சிப் பொறியும் இருபது பறவை தாங்கியும் வையுங்கள்.
   sources: [model_written]
 
 - code: borer
@@ -63,9 +63,9 @@
   name: {en: mites, hi: मकड़ी, ta: சிலந்திப் பேன்}
   aliases: [mite, माइट, makdi, makadi, சிலந்தி, silanthi]
   advice:
-    en: Do not let the crop go dry, and wash the underside of the leaves with water or neem. Most insecticides make mites worse, so use only a product labelled for mites.
-    hi: फसल को सूखने न दें और पत्तियों के नीचे पानी या नीम की दवा का छिड़काव करें। ज़्यादातर कीटनाशकों से मकड़ी बढ़ती है, इसलिए सिर्फ मकड़ी की दवा लें।
-    ta: பயிரைக் காயவிடாமல், இலையின் அடிப்பக்கம் தண்ணீர் அல்லது வேம்பு மருந்து தெளியுங்கள். பல பூச்சிக்கொல்லிகளால் சிலந்தி பெருகும், எனவே சிலந்திக்கான மருந்தை மட்டும் பயன்படுத்துங்கள்.
+    en: Spray 75 ml of neem oil in each 15 litre tank with a little soap, under the leaves, and do not let the crop go dry. Most insecticides make mites worse, so use only a product labelled for mites.
+    hi: 15 लीटर की टंकी में 75 मिली नीम का तेल और थोड़ा साबुन मिलाकर पत्तियों के नीचे छिड़कें और फसल सूखने न दें। ज़्यादातर कीटनाशकों से मकड़ी बढ़ती है, इसलिए मकड़ी की ही दवा लें।
+    ta: 15 லிட்டர் டேங்குக்கு 75 மில்லி வேப்பெண்ணெயைச் சிறிது சோப்புடன் இலையின் அடியில் தெளித்து, பயிரைக் காய விடாதீர்கள். பல பூச்சிக்கொல்லிகள் சிலந்தியைப் பெருக்கும் என்பதால், சிலந்திக்கான மருந்தை மட்டும் பயன்படுத்துங்கள்.
   sources: [model_written]
 
 - code: soil_pest
@@ -73,9 +73,9 @@
   name: {en: soil pests, hi: मिट्टी के कीट, ta: மண் பூச்சிகள்}
   aliases: [soil pest, soil insects, भूमिगत कीट, जमीन के कीड़े, mitti ke keede, மண் பூச்சி, mann poochi]
   advice:
-    en: Use only well-rotted manure, clear old stubble and plough deep in summer. Mix neem cake or Metarhizium into moist soil near the roots.
-    hi: सिर्फ अच्छी सड़ी खाद डालें, पुराने ठूंठ हटाएं और गर्मी में गहरी जुताई करें। जड़ों के पास नम मिट्टी में नीम की खली या मेटाराइज़ियम मिलाएं।
-    ta: நன்கு மக்கிய எருவை மட்டும் இட்டு, பழைய தாள்களை அகற்றி, கோடையில் ஆழமாக உழுங்கள். வேர் அருகே ஈர மண்ணில் வேப்பம் புண்ணாக்கு அல்லது மெட்டாரைசியம் கலந்து விடுங்கள்.
+    en: Mix 100 kg of neem cake an acre into moist soil near the roots. Use only well-rotted manure, clear old stubble and plough deep in summer.
+    hi: जड़ों के पास नम मिट्टी में प्रति एकड़ 100 किलो नीम की खली मिलाएं। सड़ी हुई खाद ही डालें, पुराने ठूंठ हटाएं और गर्मी में गहरी जुताई करें।
+    ta: வேர்ப் பகுதி ஈர மண்ணில் ஏக்கருக்கு 100 கிலோ வேப்பம் புண்ணாக்கு இடுங்கள். மக்கிய எருவை மட்டும் இட்டு, பழைய தாள்களை அகற்றி, கோடையில் ஆழமாக உழுங்கள்.
   sources: [model_written]
 
 - code: beetle
@@ -83,9 +83,9 @@
   name: {en: beetles and other chewing insects, hi: भृंग और कुतरने वाले कीट, ta: வண்டுகளும் கடிக்கும் பூச்சிகளும்}
   aliases: [भृंग, வண்டுகள், beetle, beetles, weevil, बीटल, गुबरैला, bhring, வண்டு, vandu]
   advice:
-    en: Collect the beetles by hand early in the morning and clear the waste in which they breed. Neem keeps them from feeding.
-    hi: सुबह जल्दी भृंग हाथ से चुनकर नष्ट करें और वह कचरा हटाएं जिसमें ये पनपते हैं। नीम की दवा से ये खाना छोड़ देते हैं।
-    ta: அதிகாலையில் வண்டுகளைக் கையால் பிடித்து அழித்து, அவை பெருகும் குப்பைகளை அகற்றுங்கள். வேம்பு மருந்து அவை தின்பதைத் தடுக்கும்.
+    en: Collect the beetles early in the morning, and spray 75 ml of neem oil in each 15 litre tank with a little soap. Clear the waste in which they breed.
+    hi: सुबह जल्दी भृंग पकड़कर नष्ट करें और 15 लीटर की टंकी में 75 मिली नीम का तेल और थोड़ा साबुन मिलाकर छिड़कें। जिस कचरे में वे पनपते हैं उसे हटा दें।
+    ta: அதிகாலையில் வண்டுகளைப் பிடித்து அழித்து, 15 லிட்டர் டேங்குக்கு 75 மில்லி வேப்பெண்ணெயைச் சிறிது சோப்புடன் தெளியுங்கள். அவை பெருகும் குப்பைகளை அகற்றுங்கள்.
   sources: [model_written]
 
 - code: fly

@@ -146,3 +146,8 @@
   title: Support price for copra, 2026 season
   publisher: Press Information Bureau
   is_second_hand: true
+
+- code: cibrc_bio_insecticides
+  title: 'Major Uses of Pesticides: Bio-insecticides, 31 March 2026'
+  publisher: Central Insecticides Board and Registration Committee
+  url: https://ppqs.gov.in/divisions/cib-rc/major-uses-of-pesticides

@@ -8,8 +8,9 @@ from pydantic import Field, PositiveFloat, PositiveInt, model_validator
 from neerbhoomi.knowledge_base.models.base import Code, KnowledgeModel, Range, SourceReferences
 from neerbhoomi.knowledge_base.models.remedies import ApplicationMethod, IngredientReference
 
-LIQUID_TYPES = ("EC", "SC", "SL", "OD", "CS", "L")
-SOLID_TYPES = ("WP", "WG", "WDG", "SG", "SP", "DF")
+LIQUID_TYPES = ("EC", "SC", "SL", "OD", "CS", "L", "FS", "ZC")
+SOLID_TYPES = ("WP", "WG", "WDG", "SG", "SP", "DF", "GR", "WS", "RB")
+DRY_METHODS = ("soil", "seed_treatment", "bait")
 # The register rounds its figures.
 ACTIVE_TOLERANCE = 0.1
 # A liquid's concentration is by weight, and its dose by volume.
@@ -23,6 +24,7 @@ class RegisteredUse(KnowledgeModel):
     """`amount` of the product, which holds `active_g` of its ingredient, in `water_litres`.
 
     That covers a hectare, unless `is_dilution`: a tree takes as much as wets it.
+    A seed treatment covers a kilogram of seed, and a bait one burrow.
     `page` is that of the register's PDF. The waiting period is in registrations.yaml.
     """
 
@@ -33,13 +35,15 @@ class RegisteredUse(KnowledgeModel):
     method: ApplicationMethod = "spray"
     active_g: PositiveFloat
     amount: PositiveFloat
-    water_litres: Annotated[int, Field(ge=100, le=1000)]
+    water_litres: Annotated[int, Field(ge=100, le=2000)] | None = None
     is_dilution: bool = False
     page: PositiveInt | None = None
 
     @model_validator(mode="after")
     def validate_concentration(self) -> Self:
-        if self.amount > MAX_AMOUNT_PER_LITRE * self.water_litres:
+        if (self.water_litres is None) != (self.method in DRY_METHODS):
+            raise ValueError(f"water_litres {self.water_litres} contradicts method {self.method}")
+        if self.water_litres and self.amount > MAX_AMOUNT_PER_LITRE * self.water_litres:
             raise ValueError(
                 f"amount {self.amount} in water_litres {self.water_litres} "
                 f"exceeds {MAX_AMOUNT_PER_LITRE} a litre"

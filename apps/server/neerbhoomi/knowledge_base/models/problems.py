@@ -14,6 +14,7 @@ from neerbhoomi.knowledge_base.models.base import (
     Term,
     build_reference_validator,
 )
+from neerbhoomi.knowledge_base.models.crop_groups import CropCodes
 from neerbhoomi.knowledge_base.models.remedies import Remedy
 
 LANGUAGE_FORMS = ("en", "hi", "hi_latn", "ta", "ta_latn")
@@ -90,17 +91,19 @@ class Problem(Term):
 
     `prevalence` is 3 for a crop's leading problems and 1 for occasional ones.
     The conditions of `favouring_weather` hold together.
+    `is_practice_first` marks a problem whose first practice does more than any product.
     """
 
     group: ProblemGroupReference
     secondary_group: ProblemGroupReference | None = None
-    crop_codes: Annotated[tuple[Code, ...], Field(min_length=1)]
+    crop_codes: Annotated[CropCodes, Field(min_length=1)]
     prevalence: Literal[1, 2, 3]
     symptom_codes: Annotated[tuple[Code, ...], Field(min_length=1)]
     question: LocalizedText
     favouring_weather: tuple[WeatherCondition, ...] = ()
     index_signal: IndexSignal | None = None
     practices: Annotated[tuple[PracticeReference, ...], Field(min_length=1)]
+    is_practice_first: bool = False
     remedies: tuple[Remedy, ...] = ()
     sources: SourceReferences
 

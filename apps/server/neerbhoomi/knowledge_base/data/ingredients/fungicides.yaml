@@ -108,3 +108,11 @@
 - code: zineb
   kind: fungicide
   name: {en: zineb, hi: ज़िनेब, ta: சினெப்}
+- code: kasugamycin_copper_oxychloride
+  kind: fungicide
+  name: {en: kasugamycin with copper oxychloride, hi: कासुगामाइसिन और कॉपर ऑक्सीक्लोराइड का मिश्रण, ta: காசுகாமைசின் காப்பர் ஆக்ஸிகுளோரைடு கலவை}
+  brands: [conika]
+- code: metalaxyl_chlorothalonil
+  kind: fungicide
+  name: {en: metalaxyl with chlorothalonil, hi: मेटालैक्सिल और क्लोरोथैलोनिल का मिश्रण, ta: மெட்டலாக்சில் குளோரோதலோனில் கலவை}
+  brands: [folio gold]

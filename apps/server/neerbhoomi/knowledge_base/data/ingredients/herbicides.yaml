@@ -200,3 +200,14 @@
   kind: herbicide
   name: {en: '2,4-D', hi: '2,4-डी', ta: '2,4-டி'}
   brands: [24 d, 24d, two four d, tu for di, टू फोर डी, टू फॉर डी, 24 डी, दो चार डी, टूफोरडी, two for d, too for d, 2 4 di, 2 4 டீ, டூ ஃபோர் டி, டூ போர் டி, 24 டி, weedmar, वीडमार, fernoxone, to 4 d, 2 for d, two 4 d, tu four d, too four dee, 2 4 dee, weedar, वीडमर, बीडमार, टु फोर डी, टू फोर्टी, வீட்மார், வீடுமார், பெர்னாக்சோன், டூ ஃபோர் டீ, டூ போர் டீ, டூஃபோர்டி]
+- code: clodinafop_metsulfuron
+  kind: herbicide
+  name: {en: clodinafop with metsulfuron methyl, hi: क्लोडिनाफॉप और मेटसल्फ्यूरॉन मिथाइल का मिश्रण, ta: குளோடினாஃபாப் மெட்சல்ஃப்யூரான் மெத்தில் கலவை}
+  brands: [vesta, वेस्टा]
+- code: imazethapyr_imazamox
+  kind: herbicide
+  name: {en: imazethapyr with imazamox, hi: इमाज़ेथापायर और इमाज़ामॉक्स का मिश्रण, ta: இமாசெதாபைர் இமாசமாக்ஸ் கலவை}
+- code: propaquizafop_oxyfluorfen
+  kind: herbicide
+  name: {en: propaquizafop with oxyfluorfen, hi: प्रोपाक्विज़ाफॉप और ऑक्सीफ्लोरफेन का मिश्रण, ta: புரோபாகுயிசாஃபாப் ஆக்ஸிஃப்ளூர்ஃபென் கலவை}
+  brands: [dekel]

@@ -173,3 +173,24 @@
   kind: insecticide
   name: {en: triflumezopyrim, hi: ट्राइफ्लूमेज़ोपाइरिम, ta: டிரைஃப்ளூமெசோபைரிம்}
   aliases: [pexalon]
+- code: fipronil_imidacloprid
+  kind: insecticide
+  name: {en: fipronil with imidacloprid, hi: फिप्रोनिल और इमिडाक्लोप्रिड का मिश्रण, ta: ஃபிப்ரோனில் இமிடாகுளோபிரிட் கலவை}
+  brands: [lesenta, लेसेंटा]
+- code: fipronil_flonicamid
+  kind: insecticide
+  name: {en: fipronil with flonicamid, hi: फिप्रोनिल और फ्लोनिकामिड का मिश्रण, ta: ஃபிப்ரோனில் ஃப்ளோனிகாமிட் கலவை}
+- code: thiamethoxam_lambda_cyhalothrin
+  kind: insecticide
+  name: {en: thiamethoxam with lambda-cyhalothrin, hi: थायामेथोक्सम और लैम्डा साइहैलोथ्रिन का मिश्रण, ta: தயாமெத்தாக்சம் லாம்டா சைஹாலோத்ரின் கலவை}
+  brands: [alika, अलिका]
+- code: imidacloprid_lambda_cyhalothrin
+  kind: insecticide
+  name: {en: imidacloprid with lambda-cyhalothrin, hi: इमिडाक्लोप्रिड और लैम्डा साइहैलोथ्रिन का मिश्रण, ta: இமிடாகுளோபிரிட் லாம்டா சைஹாலோத்ரின் கலவை}
+- code: emamectin_thiamethoxam
+  kind: insecticide
+  name: {en: emamectin benzoate with thiamethoxam, hi: इमामेक्टिन बेंज़ोएट और थायामेथोक्सम का मिश्रण, ta: எமாமெக்டின் பென்சோயேட் தயாமெத்தாக்சம் கலவை}
+- code: profenofos_cypermethrin
+  kind: insecticide
+  name: {en: profenofos with cypermethrin, hi: प्रोफेनोफॉस और साइपरमेथ्रिन का मिश्रण, ta: புரோபனோபாஸ் சைபர்மெத்ரின் கலவை}
+  brands: [profex super, polytrin, प्रोफेक्स सुपर]

@@ -90,9 +90,9 @@
     ta: நீரைக் குறைத்து, மடிந்த நாற்றுகளை அகற்றி, மேட்டுப்பாத்தியில் கலக்கமாக விதையுங்கள்.
 - code: clean_wound
   text:
-    en: Cut away the rotten tissue and cover the wound with Bordeaux paste.
-    hi: सड़ा हिस्सा खुरचकर हटाएं और घाव पर बोर्डो पेस्ट लगाएं।
-    ta: அழுகிய பகுதியைச் செதுக்கி நீக்கி, காயத்தில் போர்டோ பசை பூசுங்கள்.
+    en: Cut away the rotten tissue and cover the wound with Bordeaux paste, made of 100 grams each of copper sulphate and lime in a litre of water.
+    hi: सड़ा हिस्सा खुरचकर हटाएं और घाव पर एक लीटर पानी में 100 ग्राम नीला थोथा और उतने ही चूने से बना बोर्डो पेस्ट लगाएं।
+    ta: அழுகிய பகுதியை வெட்டி நீக்கி, ஒரு லிட்டர் நீரில் மயில் துத்தம், சுண்ணாம்பு தலா 100 கிராம் கலந்த போர்டோ பசையைப் பூசுங்கள்.
 - code: isolate_palm
   text:
     en: Dig a trench around the sick palm, water it separately and give it 5 kg of neem cake a year.
@@ -108,3 +108,28 @@
     en: Pull out the parasite's shoots before they set seed and destroy them.
     hi: परजीवी के डंठल बीज बनने से पहले उखाड़कर नष्ट करें।
     ta: ஒட்டுண்ணிக் களையை விதை பிடிக்கும் முன் பிடுங்கி அழியுங்கள்.
+- code: keep_collar_dry
+  text:
+    en: Drain the basin, and keep irrigation water from touching the stem.
+    hi: थाले से पानी निकालें और सिंचाई का पानी तने से न लगने दें।
+    ta: பாத்தியில் தேங்கிய நீரை வடித்து, பாசன நீர் தண்டில் படாமல் பார்த்துக்கொள்ளுங்கள்.
+- code: starch_spray
+  text:
+    en: Boil 1 kg of fine flour in water, dilute it to 20 litres and spray it so that the film flakes off, and then treat the sucking insects that cause it.
+    hi: 1 किलो मैदा पानी में उबालकर 20 लीटर घोल बनाकर छिड़कें ताकि परत उतर जाए, फिर इसे पैदा करने वाले रस चूसक कीटों का इलाज करें।
+    ta: 1 கிலோ மைதாவை நீரில் காய்ச்சி 20 லிட்டராக்கித் தெளித்தால் படலம் உரிந்துவிடும்; பிறகு இதற்குக் காரணமான சாறு உறிஞ்சும் பூச்சிகளைக் கட்டுப்படுத்துங்கள்.
+- code: cut_malformed_shoots
+  text:
+    en: Cut off each bunched shoot or flower cluster with 20 centimetres of healthy twig, and burn it.
+    hi: हर गुच्छे वाली टहनी या बौर को 20 सेंटीमीटर स्वस्थ टहनी समेत काटकर जला दें।
+    ta: கொத்தாக மாறிய குருத்து அல்லது பூங்கொத்தை 20 சென்டிமீட்டர் நல்ல கிளையுடன் வெட்டி எரியுங்கள்.
+- code: spray_before_buds
+  text:
+    en: Once in October, and never on flowers, spray 65 ml of naphthyl acetic acid 4.5% in each 15 litre tank, wearing gloves and a mask.
+    hi: अक्टूबर में एक बार, दस्ताने और मास्क पहनकर, 15 लीटर की टंकी में 65 मिली नेफ्थाइल एसिटिक एसिड 4.5% छिड़कें, बौर पर कभी नहीं।
+    ta: அக்டோபரில் ஒரு முறை, கையுறையும் முகக்கவசமும் அணிந்து, 15 லிட்டர் டேங்குக்கு 65 மில்லி நாப்தைல் அசிட்டிக் அமிலம் 4.5% தெளியுங்கள்; பூக்களின் மேல் கூடாது.
+- code: float_seed
+  text:
+    en: Before sowing, stir the seed into 10 litres of water with 1 kg of salt, discard what floats and rinse the rest.
+    hi: बुवाई से पहले बीज को 10 लीटर पानी और 1 किलो नमक के घोल में डालें, तैरने वाला हटा दें और बाकी धो लें।
+    ta: விதைக்கும் முன் 10 லிட்டர் நீரில் 1 கிலோ உப்பைக் கரைத்து விதையைப் போட்டு, மிதப்பதை நீக்கி மீதியைக் கழுவுங்கள்.

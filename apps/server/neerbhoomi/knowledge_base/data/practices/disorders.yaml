@@ -53,3 +53,18 @@
     en: Irrigate, spray nothing more for ten days, and keep a separate sprayer for weedkillers.
     hi: सिंचाई करें, दस दिन तक कोई और दवा न छिड़कें और खरपतवारनाशक के लिए अलग स्प्रेयर रखें।
     ta: நீர் பாய்ச்சி, பத்து நாளுக்கு வேறு மருந்து தெளிக்காமல் இருங்கள்; களைக்கொல்லிக்குத் தனித் தெளிப்பான் வையுங்கள்.
+- code: lime_with_zinc
+  text:
+    en: Add half as much lime so that it does not scorch, and repeat after 10 days.
+    hi: पत्तियां न जलें इसलिए इससे आधा चूना मिलाएं और 10 दिन बाद दोहराएं।
+    ta: இலை கருகாமல் இருக்க அதில் பாதி அளவு சுண்ணாம்பு சேர்த்து, 10 நாட்கள் கழித்து மறுபடி தெளியுங்கள்.
+- code: repeat_nutrient_spray
+  text:
+    en: Spray two or three times, a week apart.
+    hi: एक-एक हफ्ते के अंतर पर दो या तीन छिड़काव करें।
+    ta: ஒரு வார இடைவெளியில் இரண்டு அல்லது மூன்று முறை தெளியுங்கள்.
+- code: copper_at_inlet
+  text:
+    en: When you refill the field, hang a cloth pouch of copper sulphate at the inlet, 500 grams an acre, unless the water reaches fish.
+    hi: दोबारा पानी भरते समय नाके पर कपड़े की पोटली में प्रति एकड़ 500 ग्राम नीला थोथा रखें, पर पानी मछलियों तक जाता हो तो नहीं।
+    ta: மீண்டும் நீர் பாய்ச்சும்போது ஏக்கருக்கு 500 கிராம் மயில் துத்தத்தைத் துணியில் கட்டி வாய்மடையில் வையுங்கள்; அந்த நீர் மீன்களுக்குச் சென்றால் வேண்டாம்.

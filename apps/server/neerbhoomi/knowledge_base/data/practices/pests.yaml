@@ -25,9 +25,9 @@
     ta: ஏக்கருக்கு இருபது பறவைத் தாங்கிகள் நடுங்கள்.
 - code: trichogramma
   text:
-    en: Release Trichogramma egg cards every week, but not within a week of a spray.
-    hi: हर हफ्ते ट्राइकोग्रामा कार्ड लगाएं, पर छिड़काव के एक हफ्ते के भीतर नहीं।
-    ta: வாரந்தோறும் டிரைக்கோகிரம்மா அட்டை கட்டுங்கள்; மருந்து தெளித்த வாரத்தில் வேண்டாம்.
+    en: Tie Trichogramma cards with 20,000 eggs an acre every 10 days, but not within a week of a spray.
+    hi: हर 10 दिन पर प्रति एकड़ 20,000 अंडों वाले ट्राइकोग्रामा कार्ड लगाएं, पर छिड़काव के एक हफ्ते के भीतर नहीं।
+    ta: ஏக்கருக்கு 20,000 முட்டைகள் கொண்ட டிரைக்கோகிரம்மா அட்டைகளை 10 நாட்களுக்கு ஒரு முறை கட்டுங்கள்; மருந்து தெளித்த ஒரு வாரத்துக்குள் வேண்டாம்.
 - code: handpick_larvae
   text:
     en: Pick off and destroy the egg masses and caterpillars.
@@ -130,14 +130,14 @@
     ta: டிசம்பரில் அடிமரத்தைச் சுற்றி வழவழப்பான பாலித்தீன் பட்டை கட்டி, கீழே மண்ணைக் கிளறுங்கள்.
 - code: hook_out_grubs
   text:
-    en: Pull the insects out of their holes with a wire hook and plug the holes.
-    hi: तार के हुक से छेद में से कीड़े निकालें और छेद बंद कर दें।
-    ta: கம்பிக் கொக்கியால் துளையிலுள்ள பூச்சியை எடுத்து அழித்து, துளையை அடையுங்கள்.
+    en: Clean each hole with a wire, push in cotton soaked in neem oil and seal it with wet clay.
+    hi: हर छेद को तार से साफ करें, उसमें नीम के तेल में भीगी रुई डालें और गीली मिट्टी से बंद कर दें।
+    ta: ஒவ்வொரு துளையையும் கம்பியால் சுத்தம் செய்து, வேப்பெண்ணெயில் நனைத்த பஞ்சை வைத்து, களிமண்ணால் அடையுங்கள்.
 - code: protect_palm_crown
   text:
-    en: Fill the top leaf axils with neem cake and sand, and turn over the manure pits nearby.
-    hi: ऊपरी पत्तों की जड़ में नीम की खली और रेत भरें और पास के खाद के गड्ढे पलटते रहें।
-    ta: மேல் மட்டை இடுக்குகளில் வேப்பம் புண்ணாக்கும் மணலும் இட்டு, அருகிலுள்ள எருக்குழிகளைக் கிளறிவிடுங்கள்.
+    en: Hook out the beetles, and fill the three innermost leaf axils of each palm with 250 grams of neem cake mixed with as much sand.
+    hi: भृंगों को तार के कांटे से निकालें और हर पेड़ की सबसे अंदर की तीन पत्तियों की जड़ में 250 ग्राम नीम की खली उतनी ही रेत में मिलाकर भरें।
+    ta: வண்டுகளைக் கம்பிக் கொக்கியால் எடுத்துவிட்டு, மரத்துக்கு 250 கிராம் வேப்பம் புண்ணாக்கைச் சம அளவு மணலுடன் கலந்து உள் மூன்று மட்டை இடுக்குகளில் இடுங்கள்.
 - code: avoid_wounds
   text:
     en: Avoid wounding the trunk, and cut and destroy palms that are past saving.
@@ -188,3 +188,23 @@
     en: Lay wet sacks in the evening and collect the snails from under them in the morning.
     hi: शाम को गीली बोरियां बिछाएं और सुबह उनके नीचे से घोंघे इकट्ठा करके नष्ट करें।
     ta: மாலையில் ஈரச் சாக்குகளைப் போட்டு, காலையில் அடியில் சேரும் நத்தைகளை அழியுங்கள்.
+- code: palm_traps
+  text:
+    en: Hang one pheromone bucket trap for this pest for every two or three acres, at the edge of the garden, and empty it weekly.
+    hi: बाग के किनारे हर दो-तीन एकड़ पर इस कीट का एक फेरोमोन बाल्टी ट्रैप लगाएं और उसे हर हफ्ते खाली करें।
+    ta: தோப்பின் ஓரத்தில் இரண்டு மூன்று ஏக்கருக்கு ஒரு இனக்கவர்ச்சி வாளிப் பொறி வைத்து, வாரந்தோறும் வண்டுகளை அழியுங்கள்.
+- code: flood_ant_nests
+  text:
+    en: Flood the nests, and look for the aphids or mealybugs whose honeydew draws the ants.
+    hi: बिलों में पानी भरें और माहू या मिलीबग देखें, जिनके मीठे रस पर चींटियां आती हैं।
+    ta: புற்றுகளில் நீர் பாய்ச்சுங்கள்; எறும்புகளை ஈர்க்கும் அசுவினி அல்லது மாவுப்பூச்சி உள்ளதா என்று பாருங்கள்.
+- code: net_beetles
+  text:
+    en: Collect the beetles in the morning with a net or gloves, because they blister bare skin.
+    hi: सुबह जाली या दस्ताने से भृंग पकड़कर नष्ट करें, क्योंकि नंगे हाथ छूने से फफोले पड़ते हैं।
+    ta: வெறும் கையில் பட்டால் கொப்புளம் வரும் என்பதால், காலையில் வலை அல்லது கையுறையால் வண்டுகளைப் பிடித்து அழியுங்கள்.
+- code: bag_fruit
+  text:
+    en: Cover the ripening fruit with paper or cloth bags, and catch the moths by torchlight after dusk.
+    hi: पकते फलों को कागज़ या कपड़े की थैली से ढकें और शाम के बाद टॉर्च की रोशनी में पतंगे पकड़ें।
+    ta: பழுக்கும் பழங்களைக் காகித அல்லது துணிப் பையால் மூடி, இருட்டியதும் விளக்கு வெளிச்சத்தில் அந்துப்பூச்சிகளைப் பிடியுங்கள்.

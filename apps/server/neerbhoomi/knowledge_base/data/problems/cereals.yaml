@@ -32,7 +32,7 @@
 
 - code: wheat_aphid
   name: {en: aphid, hi: माहू, ta: அசுவினி}
-  aliases: [aphids, afid, माहो, मोयला, चेपा, एफिड, mahu, mahoo, maho, moyla, chepa, அசுவிணி, அஸ்வினி, asuvini, aswini, moila, mowa, mahun]
+  aliases: [aphids, afid, माहो, मोयला, चेपा, एफिड, mahu, mahoo, maho, moyla, chepa, அசுவிணி, அஸ்வினி, asuvini, aswini, moila, mowa, mahun, tela, तेला]
   group: sucking_pest
   crop_codes: [wheat, barley]
   prevalence: 3
@@ -59,8 +59,7 @@
     hi: क्या पूरी बाली काले चूर्ण में बदल गई है?
     ta: கதிர் முழுவதும் கருப்புப் பொடியாக மாறியுள்ளதா?
   practices: [bag_diseased_ears, clean_seed]
-  remedies:
-    - {ingredient: carboxin, method: seed_treatment}
+  is_practice_first: true
   sources: [cibrc_fungicides, model_written]
 
 - code: wheat_karnal_bunt
@@ -92,6 +91,8 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [balanced_fertilizer, clean_seed]
+  remedies:
+    - {ingredient: pseudomonas, crop_codes: [barley]}
   sources: [cibrc_fungicides, model_written]
 
 - code: wheat_manganese_deficiency
@@ -106,7 +107,7 @@
     hi: क्या हल्की मिट्टी में पहली सिंचाई के बाद नसों के बीच स्लेटी या गुलाबी चित्तियां आईं?
     ta: மணற்பாங்கான மண்ணில் முதல் பாசனத்துக்குப் பின் நரம்புகளுக்கு இடையே சாம்பல் புள்ளிகள் வந்ததா?
   index_signal: ndre_low
-  practices: [soil_test]
+  practices: [repeat_nutrient_spray, soil_test]
   remedies:
     - ingredient: manganese_sulphate
       dose: {amount: 5, unit: g_per_litre}
@@ -151,7 +152,7 @@
 
 - code: fall_armyworm
   name: {en: fall armyworm, hi: फॉल आर्मीवर्म, ta: படைப்புழு}
-  aliases: [fall army worm, armyworm, army worm, faw, सैनिक कीट, आर्मी वर्म, sainik keet, அமெரிக்கன் படைப்புழு, படைப் புழு, padai puzhu, padaipulu]
+  aliases: [fall army worm, armyworm, army worm, faw, सैनिक कीट, आर्मी वर्म, sainik keet, அமெரிக்கன் படைப்புழு, படைப் புழு, padai puzhu, padaipulu, cob borer, leaf eating caterpillar, whorl worm]
   group: caterpillar
   crop_codes: [maize, sorghum]
   prevalence: 3
@@ -164,12 +165,13 @@
   index_signal: ndvi_decline
   practices: [sand_in_whorl, pheromone_traps, bird_perches]
   remedies:
+    - {ingredient: neem}
     - {ingredient: metarhizium}
   sources: [cibrc_insecticides, pau_kharif, tnau_agriculture, model_written]
 
 - code: maize_stem_borer
   name: {en: stem borer, hi: तना छेदक, ta: தண்டு துளைப்பான்}
-  aliases: [stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi, tana bedhak, tana bhedak]
+  aliases: [stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi, tana bedhak, tana bhedak, shoot borer]
   group: borer
   secondary_group: caterpillar
   crop_codes: [maize, sorghum, pearl_millet]
@@ -190,7 +192,7 @@
   name: {en: shoot fly, hi: तना मक्खी, ta: குருத்து ஈ}
   aliases: [shootfly, प्ररोह मक्खी, tana makkhi, kuruthu ee]
   group: fly
-  crop_codes: [sorghum, pearl_millet, maize]
+  crop_codes: [sorghum, pearl_millet, maize, wheat, small_millets]
   prevalence: 2
   symptom_codes: [dead_heart, seedling_death]
   question:
@@ -201,7 +203,6 @@
   index_signal: ndvi_patches
   practices: [remove_dead_hearts, sow_on_time]
   remedies:
-    - {ingredient: thiamethoxam, method: seed_treatment, crop_codes: [maize, sorghum]}
     - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
@@ -209,7 +210,7 @@
   name: {en: leaf blight, hi: पत्ती झुलसा, ta: இலைக் கருகல்}
   aliases: [turcicum blight, maydis blight, leaf spot, blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, கருகல் நோய், karugal noi, angmari, अंगमारी]
   group: fungus
-  crop_codes: [maize, sorghum]
+  crop_codes: [maize, sorghum, napier]
   prevalence: 2
   symptom_codes: [brown_spots, leaf_drying, spindle_spots]
   question:
@@ -237,6 +238,7 @@
   favouring_weather: [hot]
   index_signal: ndvi_patches
   practices: [remove_sick_plants, even_moisture, balanced_fertilizer]
+  is_practice_first: true
   remedies:
     - {ingredient: trichoderma, method: soil}
   sources: [model_written]
@@ -255,8 +257,9 @@
   favouring_weather: [humid, rainy]
   index_signal: ndvi_patches
   practices: [remove_sick_plants, resistant_variety]
+  is_practice_first: true
   remedies:
-    - {ingredient: metalaxyl, method: seed_treatment}
+    - {ingredient: pseudomonas}
   sources: [cibrc_fungicides, model_written]
 
 - code: millet_ergot
@@ -271,7 +274,7 @@
     hi: क्या बाली से शहद जैसी चिपचिपी गुलाबी बूंदें निकल रही हैं?
     ta: கதிரிலிருந்து தேன் போன்ற பிசுபிசுப்பான துளிகள் வடிகிறதா?
   favouring_weather: [humid, rainy]
-  practices: [bag_diseased_ears, keep_from_food, clean_seed]
+  practices: [bag_diseased_ears, keep_from_food, float_seed]
   sources: [model_written]
 
 - code: millet_smut
@@ -287,6 +290,7 @@
     ta: சில மணிகள் பருத்துக் கருப்புப் பொடி நிறைந்துள்ளதா?
   favouring_weather: [humid]
   practices: [bag_diseased_ears, clean_seed]
+  is_practice_first: true
   remedies:
-    - {ingredient: wettable_sulphur, method: seed_treatment, crop_codes: [sorghum]}
+    - {ingredient: trichoderma, method: seed_treatment}
   sources: [cibrc_fungicides, model_written]

@@ -2,7 +2,7 @@
   name: {en: root rot, hi: जड़ सड़न, ta: வேர் அழுகல்}
   aliases: [dry root rot, charcoal rot, rootrot, जड़ गलन, jad galan, jad sadan, வேரழுகல், ver azhugal, ver alugal]
   group: fungus
-  crop_codes: [chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, tomato, brinjal, chilli, soybean, groundnut, cotton, sesame, sunflower, castor, safflower, wheat, mustard]
+  crop_codes: [chickpea, cotton, wheat, pulses, oilseeds, seed_spices, fruit_vegetables, gourds, flowers, mint, jute, tobacco, maize, barley, cole_crops, carrot, spinach, strawberry, ashwagandha, aloe_vera]
   prevalence: 2
   symptom_codes: [root_rot, plant_death, wilting, yellow_leaves]
   question:
@@ -12,16 +12,17 @@
   favouring_weather: [hot]
   index_signal: ndvi_patches
   practices: [remove_sick_plants, even_moisture, rotate_crops]
+  is_practice_first: true
   remedies:
     - {ingredient: trichoderma, method: soil}
-    - {ingredient: trichoderma, method: seed_treatment}
+    - {ingredient: trichoderma, method: seed_treatment, crop_codes: [pulses, oilseeds, seed_spices, cotton, wheat, okra]}
   sources: [model_written]
 
 - code: collar_rot
   name: {en: collar rot, hi: कॉलर सड़न, ta: கழுத்து அழுகல்}
-  aliases: [stem rot, कॉलर रॉट, तना सड़न, तना गलन, tana galan, தண்டு அழுகல், thandu azhugal]
+  aliases: [stem rot, कॉलर रॉट, तना सड़न, तना गलन, tana galan, தண்டு அழுகல், thandu azhugal, coller rot, colar rot, foot rot, sclerotium]
   group: fungus
-  crop_codes: [groundnut, chickpea, soybean, lentil, tomato, brinjal, chilli]
+  crop_codes: [groundnut, chickpea, soybean, lentil, tomato, brinjal, chilli, black_gram, green_gram, cowpea, pea, sesame, sunflower, cauliflower, potato, capsicum, okra, gourds, jasmine, tuberose, jute, yam, mint]
   prevalence: 2
   symptom_codes: [stem_rot, seedling_death, mould_growth, plant_death]
   question:
@@ -31,16 +32,17 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_patches
   practices: [remove_sick_plants, improve_drainage, summer_ploughing]
+  is_practice_first: true
   remedies:
     - {ingredient: trichoderma, method: soil}
-    - {ingredient: carboxin_thiram, method: seed_treatment, crop_codes: [groundnut, soybean]}
+    - {ingredient: trichoderma, method: seed_treatment, crop_codes: [groundnut, chickpea, soybean, lentil]}
   sources: [cibrc_fungicides, model_written]
 
 - code: fusarium_wilt
   name: {en: Fusarium wilt, hi: उकठा रोग, ta: வாடல் நோய்}
   aliases: [wilt, wilt disease, उकठा, उखटा, उखेड़ा, विल्ट, uktha, ukhta, ukta, வாடல், vadal noi, vaadal, ukatha, ukhtha, ukheda, ugra rog]
   group: fungus
-  crop_codes: [tomato, brinjal, chilli, cucumber, watermelon, cotton, castor, safflower, sugarcane, green_gram, black_gram, sesame, cumin, coriander, guava, okra]
+  crop_codes: [tomato, brinjal, chilli, cotton, castor, safflower, sugarcane, green_gram, black_gram, sesame, guava, okra, gourds, seed_spices, capsicum, pomegranate, cowpea, guar, beans, kidney_bean, linseed, marigold, chrysanthemum, gladiolus, jasmine, mint, groundnut, jute]
   prevalence: 2
   symptom_codes: [wilting, yellow_leaves, plant_death]
   question:
@@ -50,15 +52,17 @@
   favouring_weather: [warm]
   index_signal: ndvi_patches
   practices: [remove_sick_plants, contain_water, rotate_crops]
+  is_practice_first: true
   remedies:
     - {ingredient: trichoderma, method: soil}
+    - {ingredient: trichoderma, method: seed_treatment, crop_codes: [seed_spices, cotton, castor, sesame, okra, green_gram, black_gram, cowpea, guar]}
   sources: [model_written]
 
 - code: damping_off
   name: {en: damping off, hi: आर्द्र गलन, ta: நாற்று அழுகல்}
   aliases: [dumping off, seedling rot, पौध गलन, कमर तोड़, paudh galan, நாற்றழுகல், natru azhugal]
   group: fungus
-  crop_codes: [tomato, brinjal, chilli, cabbage, cauliflower, cucumber, watermelon, onion]
+  crop_codes: [tomato, cabbage, cauliflower, onion, fruit_vegetables, gourds, broccoli, papaya, tobacco, beans, pea, marigold, spinach]
   prevalence: 2
   symptom_codes: [seedling_death, stem_rot, poor_germination]
   question:
@@ -69,14 +73,13 @@
   practices: [raised_nursery]
   remedies:
     - {ingredient: trichoderma, method: drench}
-    - {ingredient: mancozeb, method: drench, crop_codes: [chilli]}
   sources: [cibrc_fungicides, model_written]
 
 - code: powdery_mildew
   name: {en: powdery mildew, hi: चूर्णिल आसिता, ta: சாம்பல் நோய்}
   aliases: [powdery, powder mildew, छाछिया, भभूतिया, पाउडरी मिल्ड्यू, chhachiya, bhabhutiya, sambal noi, chachya, chhachya, छाछ्या]
   group: fungus
-  crop_codes: [pea, green_gram, black_gram, chilli, tomato, cucumber, watermelon, grapes, mustard, wheat, sesame, sunflower, okra, cumin, coriander, fenugreek, cowpea, guar, apple, papaya, citrus, rose, ber, bottle_gourd, bitter_gourd, ridge_gourd, snake_gourd, pumpkin, muskmelon]
+  crop_codes: [pea, green_gram, black_gram, chilli, tomato, grapes, mustard, wheat, sesame, sunflower, okra, cowpea, guar, apple, papaya, citrus, rose, ber, gourds, seed_spices, capsicum, beans, lentil, linseed, strawberry, peach]
   prevalence: 2
   symptom_codes: [white_powder, white_spots, leaf_drop]
   question:

@@ -2,7 +2,7 @@
   name: {en: aphid, hi: माहू, ta: அசுவினி}
   aliases: [aphids, afid, माहो, मोयला, चेपा, एफिड, mahu, mahoo, maho, moyla, chepa, அசுவிணி, அஸ்வினி, asuvini, aswini, moila, mowa, mahun]
   group: sucking_pest
-  crop_codes: [chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, tomato, brinjal, chilli, cabbage, cauliflower, cucumber, watermelon, sorghum, pearl_millet, finger_millet, cotton, groundnut, safflower, potato, maize, citrus, banana, sugarcane, soybean, sesame, okra, cumin, coriander, fennel, fenugreek, cowpea, beans, capsicum, pomegranate, radish, bottle_gourd, bitter_gourd, ridge_gourd, snake_gourd, pumpkin, muskmelon]
+  crop_codes: [chickpea, tomato, brinjal, chilli, sorghum, pearl_millet, finger_millet, cotton, groundnut, safflower, potato, maize, citrus, banana, sugarcane, soybean, sesame, okra, capsicum, pomegranate, pulses, seed_spices, gourds, cole_crops, rose, marigold, chrysanthemum, hibiscus, apple, peach, plum, spinach, mint, tobacco, taramira, carrot, colocasia, papaya, mango]
   prevalence: 2
   symptom_codes: [green_insects, dark_insects, sticky_leaves, leaf_curl]
   question:
@@ -10,16 +10,17 @@
     hi: क्या कोमल टहनियों पर नरम हरे या काले कीड़ों के गुच्छे हैं और चींटियां घूम रही हैं?
     ta: இளம் குருத்தில் பச்சை அல்லது கரும்பூச்சிகள் கூட்டமாக இருந்து, எறும்புகள் திரிகின்றனவா?
   favouring_weather: [cool]
-  practices: [remove_infested_parts, yellow_traps, spare_predators]
+  practices: [yellow_traps, remove_infested_parts, spare_predators]
   remedies:
     - {ingredient: neem}
+    - {ingredient: verticillium}
   sources: [cibrc_insecticides, tnau_agriculture, model_written]
 
 - code: whitefly
   name: {en: whitefly, hi: सफेद मक्खी, ta: வெள்ளை ஈ}
-  aliases: [white fly, whiteflies, white flies, सफ़ेद मक्खी, सफेद मच्छर, safed makkhi, safed makhi, safed machhar, வெள்ளை ஈக்கள், vellai ee]
+  aliases: [white fly, whiteflies, white flies, सफ़ेद मक्खी, सफेद मच्छर, safed makkhi, safed makhi, safed machhar, வெள்ளை ஈக்கள், vellai ee, sfed makhi, dholi makhi]
   group: sucking_pest
-  crop_codes: [tomato, brinjal, chilli, green_gram, black_gram, cucumber, watermelon, soybean, potato, cassava, sunflower, castor, sugarcane, citrus, okra, pomegranate, bitter_gourd, ridge_gourd, bottle_gourd, capsicum, guar]
+  crop_codes: [tomato, brinjal, chilli, green_gram, black_gram, soybean, potato, cassava, sunflower, castor, sugarcane, citrus, okra, pomegranate, capsicum, guar, gourds, cowpea, moth_bean, beans, papaya, guava, tobacco, mint, sesame, jasmine, hibiscus, betel_vine]
   prevalence: 2
   symptom_codes: [white_insects, sticky_leaves, yellow_leaves, leaf_curl]
   question:
@@ -30,13 +31,14 @@
   practices: [yellow_traps, clear_weeds, spare_predators]
   remedies:
     - {ingredient: neem}
+    - {ingredient: verticillium}
   sources: [cibrc_insecticides, model_written]
 
 - code: jassid
   name: {en: jassid, hi: हरा तेला, ta: பச்சைத் தத்துப்பூச்சி}
-  aliases: [jassids, leafhopper, leaf hopper, तेला, जैसिड, हरा मच्छर, hara tela, tela, hara machhar, தத்துப்பூச்சி, thathu poochi]
+  aliases: [jassids, leafhopper, leaf hopper, तेला, जैसिड, हरा मच्छर, hara tela, tela, hara machhar, தத்துப்பூச்சி, thathu poochi, plant hopper, hoppers]
   group: sucking_pest
-  crop_codes: [brinjal, groundnut, potato, sunflower, castor, soybean, green_gram, black_gram, sesame, okra, tomato, chilli, cucumber, guar, cowpea]
+  crop_codes: [brinjal, groundnut, potato, sunflower, castor, soybean, green_gram, black_gram, sesame, okra, tomato, chilli, cucumber, guar, cowpea, bitter_gourd, bottle_gourd, moth_bean, beans, pigeon_pea, capsicum]
   prevalence: 2
   symptom_codes: [green_insects, tip_burn, leaf_curl, yellow_leaves]
   question:
@@ -47,13 +49,14 @@
   practices: [yellow_traps, limit_nitrogen]
   remedies:
     - {ingredient: neem}
+    - {ingredient: verticillium}
   sources: [cibrc_insecticides, model_written]
 
 - code: thrips
   name: {en: thrips, hi: थ्रिप्स, ta: இலைப்பேன்}
-  aliases: [thrip, thirps, थ्रिप, चुरड़ा, churda, இலைப் பேன், ilai pen, ilaipen]
+  aliases: [thrip, thirps, थ्रिप, चुरड़ा, churda, இலைப் பேன், ilai pen, ilaipen, trips, thirips, thripes]
   group: sucking_pest
-  crop_codes: [groundnut, green_gram, black_gram, tomato, brinjal, cucumber, watermelon, grapes, mango, citrus, tea, turmeric, potato, banana, okra, pomegranate, bitter_gourd, ridge_gourd, capsicum, garlic, cumin, rose]
+  crop_codes: [groundnut, green_gram, black_gram, tomato, brinjal, grapes, mango, citrus, tea, turmeric, potato, banana, okra, pomegranate, capsicum, garlic, rose, gourds, seed_spices, guar, cowpea, pea, sunflower, castor, apple, cardamom, cashew, marigold, chrysanthemum, gladiolus, tuberose, jasmine, strawberry]
   prevalence: 2
   symptom_codes: [silver_streaks, leaf_curl, insects, flower_drop]
   question:
@@ -64,6 +67,7 @@
   practices: [blue_traps, clear_weeds]
   remedies:
     - {ingredient: neem}
+    - {ingredient: verticillium}
   sources: [cibrc_insecticides, model_written]
 
 - code: red_spider_mite
@@ -71,7 +75,7 @@
   aliases: [spider mite, red mite, lal makdi, சிவப்புச் சிலந்தி, mite, mites, मकड़ी, माइट, makdi, சிலந்தி, silanthi]
   group: mite
   secondary_group: sucking_pest
-  crop_codes: [tea, brinjal, tomato, cucumber, watermelon, cotton, cassava, grapes, citrus, okra, apple, jasmine, rose]
+  crop_codes: [tea, brinjal, tomato, cotton, cassava, grapes, citrus, okra, apple, jasmine, rose, gourds, potato, soybean, castor, marigold, chrysanthemum, beans, papaya, mango, ber, pomegranate, strawberry, arecanut, drumstick]
   prevalence: 2
   symptom_codes: [webbing, red_leaves, white_spots, yellow_leaves]
   question:
@@ -89,7 +93,7 @@
   name: {en: mealybug, hi: मिलीबग, ta: மாவுப்பூச்சி}
   aliases: [mealy bug, mealybugs, milibug, मिली बग, மாவுப் பூச்சி, maavu poochi, mavu poochi]
   group: sucking_pest
-  crop_codes: [cotton, grapes, cassava, citrus, sugarcane, brinjal, tomato, coconut, papaya, guava, okra, pomegranate]
+  crop_codes: [cotton, grapes, cassava, citrus, sugarcane, brinjal, tomato, coconut, papaya, guava, okra, pomegranate, custard_apple, hibiscus, rose, sapota, amla, jackfruit, pineapple, tuberose, coffee, cocoa, ber, fig, betel_vine]
   prevalence: 2
   symptom_codes: [white_insects, sticky_leaves, small_leaves]
   question:
@@ -101,13 +105,14 @@
   practices: [remove_infested_parts, clear_weeds, spare_predators]
   remedies:
     - {ingredient: neem}
+    - {ingredient: verticillium}
   sources: [cibrc_insecticides, model_written]
 
 - code: tobacco_caterpillar
   name: {en: tobacco caterpillar, hi: तंबाकू की इल्ली, ta: புரோடீனியா புழு}
-  aliases: [spodoptera, prodenia, leaf eating caterpillar, defoliator, पत्ती खाने वाली इल्ली, tambaku illi, புகையிலைப் புழு, இலை தின்னும் புழு, புரோடீனியா]
+  aliases: [spodoptera, prodenia, leaf eating caterpillar, defoliator, पत्ती खाने वाली इल्ली, tambaku illi, புகையிலைப் புழு, இலை தின்னும் புழு, புரோடீனியா, defoliators, leaf caterpillar, leaf eating worm]
   group: caterpillar
-  crop_codes: [soybean, groundnut, castor, sunflower, cotton, chilli, tomato, cabbage, cauliflower, green_gram, black_gram, onion, potato, banana, cucumber, watermelon, okra, capsicum]
+  crop_codes: [soybean, groundnut, castor, sunflower, cotton, chilli, tomato, cabbage, cauliflower, green_gram, black_gram, onion, potato, banana, cucumber, watermelon, okra, capsicum, tobacco, chickpea, pigeon_pea, cowpea, guar, brinjal, berseem, lucerne, mint, colocasia, spinach, beetroot, radish, broccoli, sweet_potato, fenugreek, coriander, garlic, rose, marigold]
   prevalence: 2
   symptom_codes: [leaf_holes, fruit_holes]
   question:
@@ -119,13 +124,14 @@
   practices: [handpick_larvae, pheromone_traps, bird_perches]
   remedies:
     - {ingredient: bacillus_thuringiensis}
+    - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
 - code: hairy_caterpillar
   name: {en: hairy caterpillar, hi: रोएंदार इल्ली, ta: கம்பளிப் புழு}
   aliases: [red hairy caterpillar, bihar hairy caterpillar, कातरा, कंबल कीट, बालदार सुंडी, katra, சிவப்புக் கம்பளிப் புழு, kambali puzhu]
   group: caterpillar
-  crop_codes: [groundnut, sesame, sunflower, castor, soybean, green_gram, black_gram, mustard, pearl_millet]
+  crop_codes: [groundnut, sesame, sunflower, castor, soybean, green_gram, black_gram, mustard, pearl_millet, jute, mint, drumstick, cowpea, guar, moth_bean]
   prevalence: 1
   symptom_codes: [hairy_larvae, leaf_holes]
   question:
@@ -137,13 +143,14 @@
   practices: [remove_infested_parts, light_trap, summer_ploughing]
   remedies:
     - {ingredient: bacillus_thuringiensis}
+    - {ingredient: neem}
   sources: [model_written]
 
 - code: leaf_miner
   name: {en: leaf miner, hi: पत्ती सुरंगक, ta: இலைத் துளைப்பான்}
   aliases: [leafminer, leaf minor, लीफ माइनर, सुरंगी कीट, surangi keet]
   group: fly
-  crop_codes: [tomato, cucumber, watermelon, pea, mustard, castor, citrus, bitter_gourd, ridge_gourd, bottle_gourd]
+  crop_codes: [tomato, pea, mustard, castor, citrus, gourds, beans, cowpea, chrysanthemum, marigold, fenugreek]
   prevalence: 2
   symptom_codes: [leaf_tunnels, silver_streaks, leaf_curl]
   question:
@@ -153,7 +160,6 @@
   favouring_weather: [warm]
   practices: [remove_infested_parts, spare_predators]
   remedies:
-    - {ingredient: imidacloprid, crop_codes: [citrus]}
     - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
@@ -162,7 +168,7 @@
   aliases: [cut worm, कटुआ, कटवर्म, katua, vettu puzhu]
   group: caterpillar
   secondary_group: soil_pest
-  crop_codes: [chickpea, potato, maize, cabbage, cauliflower, pea, lentil, tomato, onion]
+  crop_codes: [chickpea, potato, maize, cabbage, cauliflower, pea, lentil, tomato, onion, tobacco, chilli, wheat, green_gram, black_gram, mint, poppy]
   prevalence: 1
   symptom_codes: [cut_plants, seedling_death]
   question:
@@ -178,9 +184,9 @@
 
 - code: termite
   name: {en: termites, hi: दीमक, ta: கரையான்}
-  aliases: [termite, white ants, उदई, deemak, dimak, dimag keet, karaiyan, karayan, udai, udhai, siyonk]
+  aliases: [termite, white ants, उदई, deemak, dimak, dimag keet, karaiyan, karayan, udai, udhai, siyonk, termit, dimk, deemag]
   group: soil_pest
-  crop_codes: [wheat, barley, maize, sorghum, pearl_millet, finger_millet, sugarcane, groundnut, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, cotton, chilli, mustard, mango, citrus, coconut, tea, rice, potato]
+  crop_codes: [wheat, rice, cereals, pulses, oilseeds, cash_crops, seed_spices, fruit_vegetables, gourds, cole_crops, root_crops, flowers, fruit_trees, plantation_trees]
   prevalence: 2
   symptom_codes: [roots_eaten, plant_death, wilting]
   question:
@@ -192,15 +198,14 @@
   practices: [irrigate_against_pest, rotted_manure, neem_cake]
   remedies:
     - {ingredient: metarhizium, method: soil}
-    - {ingredient: beauveria, method: soil}
   sources: [cibrc_insecticides, pau_kharif, model_written]
 
 - code: white_grub
   name: {en: white grub, hi: सफेद लट, ta: வேர்ப்புழு}
-  aliases: [root grub, whitegrub, सफेद गिडार, गिडार, safed lat, safed gidar, வேர்ப் புழு, வெள்ளைப் புழு, ver puzhu]
+  aliases: [root grub, whitegrub, सफेद गिडार, गिडार, safed lat, safed gidar, வேர்ப் புழு, வெள்ளைப் புழு, ver puzhu, gidar, kurmula, humni]
   group: soil_pest
   secondary_group: beetle
-  crop_codes: [groundnut, sugarcane, soybean, potato, pearl_millet, maize, chilli]
+  crop_codes: [groundnut, sugarcane, soybean, potato, pearl_millet, maize, chilli, onion, garlic, ginger, turmeric, arecanut, coconut, apple, mint, sorghum]
   prevalence: 2
   symptom_codes: [roots_eaten, dead_patches, wilting]
   question:
@@ -218,7 +223,7 @@
   name: {en: nematodes, hi: सूत्रकृमि, ta: நூற்புழு}
   aliases: [nematode, root knot nematode, root knot, निमेटोड, नेमाटोड, जड़ गांठ रोग, मोल्या, sutrakrimi, வேர் முடிச்சு நூற்புழு, noorpuzhu]
   group: soil_pest
-  crop_codes: [tomato, brinjal, chilli, cucumber, watermelon, banana, turmeric, potato, rice, wheat, barley, citrus, grapes]
+  crop_codes: [tomato, banana, turmeric, potato, rice, wheat, barley, citrus, grapes, fruit_vegetables, gourds, carrot, guava, pomegranate, papaya, tuberose, gladiolus, ginger, black_pepper, tobacco]
   prevalence: 1
   symptom_codes: [root_knots, stunting, yellow_leaves, wilting]
   question:
@@ -236,7 +241,7 @@
   name: {en: grasshoppers and locusts, hi: टिड्डा और टिड्डी, ta: வெட்டுக்கிளி}
   aliases: [grasshopper, grass hopper, locust, locusts, टिड्डा, टिड्डी, फड़का, tidda, tiddi, fadka, vettukili]
   group: beetle
-  crop_codes: [rice, maize, sorghum, pearl_millet, finger_millet, sugarcane]
+  crop_codes: [rice, sugarcane, cereals]
   prevalence: 1
   symptom_codes: [leaf_holes, green_insects]
   question:
@@ -254,7 +259,7 @@
   name: {en: rats, hi: चूहे, ta: எலி}
   aliases: [rat, rodent, rodents, mice, चूहा, चूहों, chuha, chuhe, chuho, எலிகள், எலித் தொல்லை, eli, eli thollai]
   group: animal
-  crop_codes: [wheat, barley, rice, maize, sorghum, pearl_millet, finger_millet, cotton, sugarcane, soybean, groundnut, mustard, sunflower, sesame, castor, safflower, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, potato, onion, tomato, brinjal, chilli, cauliflower, cabbage, cucumber, watermelon, turmeric, cassava, banana, grapes, citrus, coconut, tea, mango]
+  crop_codes: [wheat, rice, cereals, pulses, oilseeds, cash_crops, seed_spices, fruit_vegetables, gourds, cole_crops, root_crops, flowers, fruit_trees, plantation_trees]
   prevalence: 1
   symptom_codes: [cut_plants]
   question:
@@ -263,15 +268,13 @@
     ta: வரப்பில் வளைகளும், அருகே கடிக்கப்பட்ட தண்டு அல்லது காய்களும் உள்ளதா?
   index_signal: ndvi_patches
   practices: [rat_control, bait_safety]
-  remedies:
-    - {ingredient: bromadiolone, method: bait, crop_codes: [rice, wheat, chickpea, groundnut, sugarcane, coconut]}
   sources: [model_written]
 
 - code: wild_animals
   name: {en: wild animals, hi: जंगली जानवर, ta: காட்டு விலங்குகள்}
   aliases: [wild boar, wild pig, nilgai, blue bull, monkey, monkeys, stray cattle, नीलगाय, जंगली सूअर, बंदर, आवारा पशु, neelgai, jangli suar, awara pashu, காட்டுப்பன்றி, காட்டுப் பன்றி, குரங்கு, kattu panri, ghodparas, rojda, rojada, suar, bandar, घोड़परास, रोजड़ा]
   group: animal
-  crop_codes: [wheat, barley, rice, maize, sorghum, pearl_millet, finger_millet, cotton, sugarcane, soybean, groundnut, mustard, sunflower, sesame, castor, safflower, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, potato, onion, tomato, brinjal, chilli, cauliflower, cabbage, cucumber, watermelon, turmeric, cassava, banana, grapes, citrus, coconut, tea, mango]
+  crop_codes: [wheat, rice, cereals, pulses, oilseeds, cash_crops, seed_spices, fruit_vegetables, gourds, cole_crops, root_crops, flowers, fruit_trees, plantation_trees]
   prevalence: 1
   symptom_codes: [cut_plants]
   question:
@@ -286,7 +289,7 @@
   name: {en: birds, hi: पक्षी, ta: பறவைகள்}
   aliases: [bird damage, parrots, peacock, तोते, चिड़िया, pakshi, chidiya, மயில், கிளி, mayil]
   group: animal
-  crop_codes: [maize, sorghum, pearl_millet, finger_millet, sunflower, rice, grapes, groundnut]
+  crop_codes: [maize, sorghum, pearl_millet, finger_millet, sunflower, rice, grapes, groundnut, wheat, guava, pomegranate]
   prevalence: 1
   symptom_codes: [empty_grains]
   question:
@@ -300,7 +303,7 @@
   name: {en: snails, hi: घोंघे, ta: நத்தை}
   aliases: [snail, slug, slugs, घोंघा, ghongha, nathai]
   group: animal
-  crop_codes: [rice, soybean, banana, cabbage, cauliflower, grapes]
+  crop_codes: [rice, soybean, banana, cabbage, cauliflower, grapes, papaya, marigold, arecanut]
   prevalence: 1
   symptom_codes: [leaf_holes, cut_plants]
   question:

@@ -12,11 +12,13 @@
     ta: பூக்கள் முறுக்கி மூடியுள்ளதா, அல்லது காயின் உள்ளே இளஞ்சிவப்புப் புழு உள்ளதா?
   favouring_weather: [warm]
   practices: [remove_rosette_flowers, pheromone_traps, clear_residue]
+  remedies:
+    - {ingredient: neem}
   sources: [cibrc_insecticides, pau_kharif, model_written]
 
 - code: cotton_american_bollworm
   name: {en: American bollworm, hi: अमेरिकन सुंडी, ta: அமெரிக்கன் காய்ப்புழு}
-  aliases: [spotted bollworm, helicoverpa, heliothis, चितकबरी सुंडी, american sundi, பச்சைக் காய்ப்புழு]
+  aliases: [spotted bollworm, helicoverpa, heliothis, चितकबरी सुंडी, american sundi, பச்சைக் காய்ப்புழு, fruit borer]
   group: caterpillar
   secondary_group: borer
   crop_codes: [cotton]
@@ -28,6 +30,10 @@
     ta: மொட்டிலும் காயிலும் பெரிய வட்டத் துளையும் வெளியே கழிவும் உள்ளதா?
   favouring_weather: [warm]
   practices: [handpick_larvae, pheromone_traps, bird_perches]
+  remedies:
+    - {ingredient: bacillus_thuringiensis}
+    - {ingredient: helicoverpa_npv}
+    - {ingredient: neem}
   sources: [cibrc_insecticides, tnau_agriculture, model_written]
 
 - code: cotton_whitefly
@@ -44,11 +50,14 @@
   favouring_weather: [hot]
   index_signal: ndvi_decline
   practices: [yellow_traps, clear_weeds, spare_predators]
+  remedies:
+    - {ingredient: neem}
+    - {ingredient: verticillium}
   sources: [cibrc_insecticides, tnau_agriculture, model_written]
 
 - code: cotton_jassid
   name: {en: jassid, hi: हरा तेला, ta: பச்சைத் தத்துப்பூச்சி}
-  aliases: [jassids, leafhopper, leaf hopper, तेला, जैसिड, हरा मच्छर, hara tela, tela, hara machhar, தத்துப்பூச்சி, thathu poochi]
+  aliases: [jassids, leafhopper, leaf hopper, तेला, जैसिड, हरा मच्छर, hara tela, tela, hara machhar, தத்துப்பூச்சி, thathu poochi, hoppers]
   group: sucking_pest
   crop_codes: [cotton]
   prevalence: 3
@@ -60,11 +69,13 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [limit_nitrogen, yellow_traps, spare_predators]
+  remedies:
+    - {ingredient: neem}
   sources: [cibrc_insecticides, tnau_agriculture, pau_kharif, model_written]
 
 - code: cotton_thrips
   name: {en: thrips, hi: थ्रिप्स, ta: இலைப்பேன்}
-  aliases: [thrip, thirps, थ्रिप, चुरड़ा, churda, இலைப் பேன், ilai pen, ilaipen]
+  aliases: [thrip, thirps, थ्रिप, चुरड़ा, churda, இலைப் பேன், ilai pen, ilaipen, trips, thirips]
   group: sucking_pest
   crop_codes: [cotton]
   prevalence: 3
@@ -75,6 +86,8 @@
     ta: இலையின் அடிப்பக்கம் வெள்ளி நிறமாகி, நுண்ணிய பூச்சிகள் உள்ளதா?
   favouring_weather: [hot, dry]
   practices: [blue_traps, spare_predators]
+  remedies:
+    - {ingredient: neem}
   sources: [cibrc_insecticides, tnau_agriculture, model_written]
 
 - code: cotton_leaf_curl
@@ -91,6 +104,8 @@
   favouring_weather: [hot]
   index_signal: ndvi_patches
   practices: [remove_virus_plants, yellow_traps, resistant_variety]
+  remedies:
+    - {ingredient: neem}
   sources: [model_written]
 
 - code: cotton_bacterial_blight
@@ -109,7 +124,6 @@
   practices: [limit_nitrogen, clear_residue, clean_seed]
   remedies:
     - {ingredient: pseudomonas}
-    - {ingredient: carboxin, method: seed_treatment}
   sources: [cibrc_fungicides, model_written]
 
 - code: cotton_leaf_spot
@@ -141,6 +155,9 @@
     ta: மழைக்குப் பின் அடிக்காய்கள் கருத்து அழுகுகின்றனவா?
   favouring_weather: [humid, rainy]
   practices: [remove_damaged_fruit, open_canopy, limit_nitrogen]
+  is_practice_first: true
+  remedies:
+    - {ingredient: pseudomonas}
   sources: [model_written]
 
 - code: cotton_reddening

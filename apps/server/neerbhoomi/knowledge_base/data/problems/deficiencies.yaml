@@ -2,7 +2,7 @@
   name: {en: nitrogen deficiency, hi: नाइट्रोजन की कमी, ta: தழைச்சத்துக் குறைபாடு}
   aliases: [नत्रजन की कमी, यूरिया की कमी, nitrogen ki kami, தழைச்சத்து குறைபாடு, thazhai sathu kuraipadu]
   group: deficiency
-  crop_codes: [wheat, barley, rice, maize, sorghum, pearl_millet, finger_millet, cotton, sugarcane, mustard, sunflower, sesame, castor, safflower, potato, onion, tomato, brinjal, chilli, cauliflower, cabbage, cucumber, watermelon, turmeric, cassava, banana, grapes, citrus, coconut, tea, mango]
+  crop_codes: [wheat, rice, cotton, sugarcane, mustard, sunflower, sesame, castor, safflower, banana, grapes, citrus, coconut, tea, mango, cereals, fruit_vegetables, gourds, cole_crops, root_crops, mint, spinach, jute, coriander, cumin, fennel, papaya]
   prevalence: 3
   symptom_codes: [yellow_leaves, stunting, few_tillers]
   question:
@@ -11,6 +11,7 @@
     ta: முதிர்ந்த அடி இலைகள் முதலில் சீராக வெளிர் மஞ்சளானதா?
   index_signal: ndre_low
   practices: [give_due_urea, soil_test]
+  is_practice_first: true
   remedies:
     - ingredient: urea
       dose: {amount: 10, unit: g_per_litre}
@@ -20,7 +21,7 @@
   name: {en: phosphorus deficiency, hi: फॉस्फोरस की कमी, ta: மணிச்சத்துக் குறைபாடு}
   aliases: [फास्फोरस की कमी, phosphorus ki kami, மணிச்சத்து குறைபாடு]
   group: deficiency
-  crop_codes: [wheat, barley, rice, maize, sorghum, pearl_millet, finger_millet, cotton, sugarcane, soybean, groundnut, mustard, sunflower, sesame, castor, safflower, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, potato, onion, tomato, brinjal, chilli, cauliflower, cabbage, cucumber, watermelon, turmeric, cassava, banana, grapes, citrus, coconut, tea, mango]
+  crop_codes: [wheat, rice, cereals, pulses, oilseeds, cash_crops, seed_spices, fruit_vegetables, gourds, cole_crops, root_crops, flowers, fruit_trees, plantation_trees]
   prevalence: 1
   symptom_codes: [red_leaves, stunting]
   question:
@@ -29,15 +30,17 @@
     ta: செடி சிறுத்து அடர் பச்சையாகி, முதிர்ந்த இலைகளில் ஊதா நிறம் உள்ளதா?
   favouring_weather: [cool]
   practices: [place_phosphate, soil_test]
+  is_practice_first: true
   remedies:
-    - {ingredient: dap, method: soil}
+    - ingredient: dap
+      dose: {amount: 10, unit: g_per_litre}
   sources: [model_written]
 
 - code: potassium_deficiency
   name: {en: potassium deficiency, hi: पोटाश की कमी, ta: சாம்பல் சத்துக் குறைபாடு}
   aliases: [potash deficiency, potash ki kami, பொட்டாஷ் குறைபாடு, potash kuraipadu]
   group: deficiency
-  crop_codes: [wheat, barley, rice, maize, sorghum, pearl_millet, finger_millet, cotton, sugarcane, soybean, groundnut, mustard, sunflower, sesame, castor, safflower, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, potato, onion, tomato, brinjal, chilli, cauliflower, cabbage, cucumber, watermelon, turmeric, cassava, banana, grapes, citrus, coconut, tea, mango]
+  crop_codes: [wheat, rice, cereals, pulses, oilseeds, cash_crops, seed_spices, fruit_vegetables, gourds, cole_crops, root_crops, flowers, fruit_trees, plantation_trees]
   prevalence: 2
   symptom_codes: [tip_burn, yellow_leaves, small_fruit]
   question:
@@ -55,7 +58,7 @@
   name: {en: zinc deficiency, hi: जिंक की कमी, ta: துத்தநாகக் குறைபாடு}
   aliases: [white bud, जस्ते की कमी, zinc ki kami, ஜிங்க் குறைபாடு, zinc kuraipadu]
   group: deficiency
-  crop_codes: [wheat, barley, maize, sorghum, pearl_millet, finger_millet, cotton, sugarcane, soybean, groundnut, mustard, sunflower, sesame, castor, safflower, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, potato, onion, tomato, brinjal, chilli, cauliflower, cabbage, cucumber, watermelon, turmeric, cassava, banana, grapes, citrus, coconut, tea, mango]
+  crop_codes: [cereals, pulses, oilseeds, cash_crops, seed_spices, fruit_vegetables, gourds, cole_crops, root_crops, flowers, fruit_trees, plantation_trees]
   prevalence: 2
   symptom_codes: [interveinal_yellowing, stunting, small_leaves, silver_streaks]
   question:
@@ -63,7 +66,7 @@
     hi: क्या पौधे छोटे हैं और नई या बीच की पत्तियों में नसों के बीच पीली-सफेद पट्टियां हैं?
     ta: செடி குட்டையாகி, இளம் இலைகளின் நரம்புகளுக்கு இடையே வெளிர் பட்டைகள் உள்ளதா?
   index_signal: ndre_low
-  practices: [soil_test]
+  practices: [lime_with_zinc, soil_test]
   remedies:
     - ingredient: zinc_sulphate
       dose: {formulation: 21% Zn, amount: 5, unit: g_per_litre}
@@ -71,9 +74,9 @@
 
 - code: iron_deficiency
   name: {en: iron deficiency, hi: लोहे की कमी, ta: இரும்புச்சத்துக் குறைபாடு}
-  aliases: [iron chlorosis, ferrous deficiency, आयरन की कमी, lohe ki kami, iron ki kami, இரும்புச் சத்து குறைபாடு]
+  aliases: [iron chlorosis, ferrous deficiency, आयरन की कमी, lohe ki kami, iron ki kami, இரும்புச் சத்து குறைபாடு, safeda rog, सफेदा रोग]
   group: deficiency
-  crop_codes: [groundnut, sugarcane, rice, soybean, chickpea, green_gram, black_gram, sorghum, citrus, grapes, turmeric, cassava, banana]
+  crop_codes: [groundnut, sugarcane, rice, soybean, chickpea, green_gram, black_gram, sorghum, citrus, grapes, turmeric, cassava, banana, jasmine, rose, guava, papaya, pomegranate, ginger, peach]
   prevalence: 2
   symptom_codes: [yellow_leaves, interveinal_yellowing, silver_streaks]
   question:
@@ -81,7 +84,7 @@
     hi: क्या सबसे नई पत्तियां पीली या लगभग सफेद हैं और पुरानी हरी हैं?
     ta: பழைய இலைகள் பச்சையாக இருக்க, புது இலைகள் மஞ்சளாக அல்லது வெள்ளையாக உள்ளதா?
   index_signal: ndre_low
-  practices: [soil_test]
+  practices: [repeat_nutrient_spray, soil_test]
   remedies:
     - ingredient: ferrous_sulphate
       dose: {amount: 5, unit: g_per_litre}
@@ -91,7 +94,7 @@
   name: {en: sulphur deficiency, hi: गंधक की कमी, ta: கந்தகக் குறைபாடு}
   aliases: [sulfur deficiency, सल्फर की कमी, sulphur ki kami, gandhak ki kami]
   group: deficiency
-  crop_codes: [mustard, groundnut, soybean, sunflower, sesame, wheat, onion, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea]
+  crop_codes: [mustard, groundnut, soybean, sunflower, sesame, wheat, onion, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, garlic]
   prevalence: 1
   symptom_codes: [yellow_leaves, stunting]
   question:
@@ -110,7 +113,7 @@
   name: {en: magnesium deficiency, hi: मैग्नीशियम की कमी, ta: மெக்னீசியம் குறைபாடு}
   aliases: [magnesium ki kami]
   group: deficiency
-  crop_codes: [coconut, banana, grapes, citrus, tomato, potato, tea]
+  crop_codes: [coconut, banana, grapes, citrus, tomato, potato, tea, arecanut]
   prevalence: 1
   symptom_codes: [interveinal_yellowing, red_leaves]
   question:
@@ -118,7 +121,7 @@
     hi: क्या सिर्फ पुरानी पत्तियां हरी नसों के बीच पीली हैं?
     ta: முதிர்ந்த இலைகளில் மட்டும் பச்சை நரம்புகளுக்கு இடையே மஞ்சளாக உள்ளதா?
   index_signal: ndre_low
-  practices: [soil_test]
+  practices: [repeat_nutrient_spray, soil_test]
   remedies:
     - ingredient: magnesium_sulphate
       dose: {amount: 5, unit: g_per_litre}
@@ -128,7 +131,7 @@
   name: {en: boron deficiency, hi: बोरॉन की कमी, ta: போரான் குறைபாடு}
   aliases: [browning of curd, बोरान की कमी, boron ki kami, boron kuraipadu]
   group: deficiency
-  crop_codes: [cabbage, cauliflower, sunflower, mustard, groundnut, coconut, tomato, banana, mango, grapes]
+  crop_codes: [cabbage, sunflower, mustard, groundnut, coconut, tomato, banana, mango, grapes, pomegranate, papaya, guava, apple, litchi, amla, cotton, okra, gourds, cole_crops, beetroot]
   prevalence: 1
   symptom_codes: [small_fruit, empty_grains, fruit_cracking, small_leaves]
   question:

@@ -2,7 +2,7 @@
   name: {en: flower drop, hi: फूल झड़ना, ta: பூ உதிர்வு}
   aliases: [flower dropping, flower shedding, square drop, square dropping, फूल गिरना, फूलों का झड़ना, phool jhadna, phool girna, பூ உதிர்தல், poo uthirvu]
   group: disorder
-  crop_codes: [tomato, brinjal, chilli, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, cucumber, watermelon, cotton, soybean, sesame, mango, citrus, grapes]
+  crop_codes: [tomato, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, cotton, soybean, sesame, mango, citrus, grapes, fruit_vegetables, gourds, cowpea, beans, lablab, guar, papaya, guava, pomegranate, litchi, sapota, amla, ber, drumstick, apple, pear, peach, plum, apricot, custard_apple, jamun]
   prevalence: 3
   symptom_codes: [flower_drop, no_flowering]
   question:
@@ -13,7 +13,13 @@
   index_signal: ndwi_low
   practices: [even_moisture, limit_nitrogen, spare_pollinators]
   remedies:
-    - {ingredient: naa, crop_codes: [cotton, chilli, tomato, mango, grapes]}
+    # 10 and 20 ppm: a stronger spray makes flowers fall.
+    - ingredient: naa
+      dose: {formulation: 4.5% SL, amount: 0.22, unit: ml_per_litre}
+      crop_codes: [chilli, cotton]
+    - ingredient: naa
+      dose: {formulation: 4.5% SL, amount: 0.435, unit: ml_per_litre}
+      crop_codes: [tomato, mango]
     - ingredient: borax
       dose: {amount: 1, unit: g_per_litre}
   sources: [model_written]
@@ -22,7 +28,7 @@
   name: {en: fruit drop, hi: फल झड़ना, ta: பிஞ்சு உதிர்வு}
   aliases: [fruit dropping, fruit shedding, boll shedding, boll drop, फलों का गिरना, टिंडे झड़ना, fal jhadna, fal girna, பிஞ்சு உதிர்தல், காய் உதிர்வு, pinju uthirvu]
   group: disorder
-  crop_codes: [mango, citrus, cotton, grapes, tomato, brinjal, chilli, cucumber, watermelon]
+  crop_codes: [mango, citrus, cotton, grapes, tomato, brinjal, chilli, gourds, capsicum, papaya, guava, pomegranate, litchi, sapota, amla, ber, apple, pear, peach, plum, apricot, jackfruit, custard_apple, jamun, arecanut]
   prevalence: 3
   symptom_codes: [fruit_drop]
   question:
@@ -33,14 +39,20 @@
   index_signal: ndwi_low
   practices: [even_moisture, mulch_soil]
   remedies:
-    - {ingredient: naa, crop_codes: [mango, cotton, grapes, tomato, chilli]}
+    # 10 and 20 ppm: a stronger spray makes flowers fall.
+    - ingredient: naa
+      dose: {formulation: 4.5% SL, amount: 0.22, unit: ml_per_litre}
+      crop_codes: [chilli, cotton]
+    - ingredient: naa
+      dose: {formulation: 4.5% SL, amount: 0.435, unit: ml_per_litre}
+      crop_codes: [tomato, mango]
     - ingredient: potassium_nitrate
       dose: {amount: 10, unit: g_per_litre}
   sources: [model_written]
 
 - code: coconut_button_shedding
   name: {en: button shedding, hi: छोटे नारियल झड़ना, ta: குரும்பை உதிர்தல்}
-  aliases: [button dropping, nut fall, nut drop, fruit drop, flower drop, குரும்பை உதிர்வு, kurumbai uthirvu]
+  aliases: [button dropping, nut fall, nut drop, fruit drop, flower drop, குரும்பை உதிர்வு, kurumbai uthirvu, flower dropping, fruit dropping]
   group: disorder
   crop_codes: [coconut]
   prevalence: 3
@@ -53,14 +65,16 @@
   index_signal: ndwi_low
   practices: [even_moisture, balanced_fertilizer, mulch_soil]
   remedies:
-    - {ingredient: borax, method: soil}
+    - ingredient: borax
+      method: soil
+      dose: {amount: 17.5, unit: kg_per_hectare, g_per_tree: 100, sources: [tnau_horticulture]}
   sources: [model_written]
 
 - code: fruit_cracking
   name: {en: fruit cracking, hi: फल फटना, ta: காய் வெடிப்பு}
   aliases: [fruit crack, fruit splitting, फलों का फटना, fal fatna, phal phatna, பழ வெடிப்பு, kai vedippu, kaai vedippu]
   group: disorder
-  crop_codes: [tomato, watermelon, citrus, mango, grapes, banana, potato]
+  crop_codes: [tomato, watermelon, citrus, mango, grapes, banana, potato, pomegranate, litchi, muskmelon, guava, apple, jackfruit]
   prevalence: 2
   symptom_codes: [fruit_cracking]
   question:
@@ -69,6 +83,7 @@
     ta: வறட்சிக்குப் பின் அதிக நீர் அல்லது மழை கிடைத்ததும் வெடித்ததா?
   favouring_weather: [hot]
   practices: [even_moisture, mulch_soil]
+  is_practice_first: true
   remedies:
     - ingredient: borax
       dose: {amount: 2, unit: g_per_litre}
@@ -80,7 +95,7 @@
   name: {en: irregular bearing, hi: एक साल छोड़कर फलना, ta: ஆண்டு விட்டு ஆண்டு காய்த்தல்}
   aliases: [alternate bearing, biennial bearing, अनियमित फलन]
   group: disorder
-  crop_codes: [mango, citrus]
+  crop_codes: [mango, citrus, litchi]
   prevalence: 3
   symptom_codes: [no_flowering]
   question:
@@ -88,6 +103,7 @@
     hi: क्या पेड़ पिछले साल बहुत फला था, या उसमें सिर्फ नई पत्तियां आई हैं?
     ta: மரம் சென்ற ஆண்டு அதிகம் காய்த்ததா, அல்லது தளிர் மட்டும் விட்டுள்ளதா?
   practices: [grow_orchard]
+  is_practice_first: true
   remedies:
     - ingredient: potassium_nitrate
       dose: {amount: 10, unit: g_per_litre}
@@ -97,7 +113,7 @@
   name: {en: water stress, hi: पानी की कमी, ta: நீர்ப் பற்றாக்குறை}
   aliases: [moisture stress, drought stress, नमी की कमी]
   group: disorder
-  crop_codes: [wheat, barley, rice, maize, sorghum, pearl_millet, finger_millet, cotton, sugarcane, soybean, groundnut, mustard, sunflower, sesame, castor, safflower, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, potato, onion, tomato, brinjal, chilli, cauliflower, cabbage, cucumber, watermelon, turmeric, cassava, banana, grapes, citrus, coconut, tea, mango]
+  crop_codes: [wheat, rice, cereals, pulses, oilseeds, cash_crops, seed_spices, fruit_vegetables, gourds, cole_crops, root_crops, flowers, fruit_trees, plantation_trees]
   prevalence: 2
   symptom_codes: [wilting, leaf_drying, plant_death, leaf_curl, stunting]
   question:
@@ -113,7 +129,7 @@
   name: {en: waterlogging, hi: जलभराव, ta: நீர்த் தேக்கம்}
   aliases: [water logging, waterlogged, जल भराव, jalbharav, நீர் தேக்கம், neer thekkam]
   group: disorder
-  crop_codes: [wheat, barley, maize, sorghum, pearl_millet, finger_millet, cotton, sugarcane, soybean, groundnut, mustard, sunflower, sesame, castor, safflower, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, potato, onion, tomato, brinjal, chilli, cauliflower, cabbage, cucumber, watermelon, turmeric, cassava, banana, grapes, citrus, coconut, tea, mango]
+  crop_codes: [cereals, pulses, oilseeds, cash_crops, seed_spices, fruit_vegetables, gourds, cole_crops, root_crops, flowers, fruit_trees, plantation_trees]
   prevalence: 1
   symptom_codes: [yellow_leaves, wilting, root_rot, stunting]
   question:
@@ -123,6 +139,7 @@
   favouring_weather: [rainy]
   index_signal: ndvi_patches
   practices: [improve_drainage]
+  is_practice_first: true
   remedies:
     - ingredient: urea
       dose: {amount: 10, unit: g_per_litre}
@@ -132,7 +149,7 @@
   name: {en: frost injury, hi: पाले से नुकसान, ta: உறைபனிச் சேதம்}
   aliases: [frost damage, cold injury, पाला लगना, पाला लग गया, pala lag gaya]
   group: disorder
-  crop_codes: [potato, mustard, tomato, brinjal, chilli, chickpea, pea, lentil, pigeon_pea, wheat, barley, banana, mango, tea]
+  crop_codes: [potato, mustard, tomato, brinjal, chilli, chickpea, pea, lentil, pigeon_pea, wheat, barley, banana, mango, tea, papaya, seed_spices]
   prevalence: 1
   symptom_codes: [leaf_drying, black_spots, empty_grains]
   question:
@@ -158,6 +175,7 @@
   favouring_weather: [hot]
   index_signal: ndwi_low
   practices: [even_moisture, mulch_soil]
+  is_practice_first: true
   remedies:
     - ingredient: potassium_nitrate
       dose: {amount: 10, unit: g_per_litre}
@@ -182,7 +200,7 @@
   name: {en: salt injury, hi: खारेपन से नुकसान, ta: உப்புப் பாதிப்பு}
   aliases: [salt damage, salt burn]
   group: disorder
-  crop_codes: [wheat, barley, rice, maize, sorghum, pearl_millet, finger_millet, cotton, sugarcane, soybean, groundnut, mustard, sunflower, sesame, castor, safflower, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, potato, onion, tomato, brinjal, chilli, cauliflower, cabbage, cucumber, watermelon, turmeric, cassava, banana, grapes, citrus, coconut, tea, mango]
+  crop_codes: [wheat, rice, cereals, pulses, oilseeds, cash_crops, seed_spices, fruit_vegetables, gourds, cole_crops, root_crops, flowers, fruit_trees, plantation_trees]
   prevalence: 1
   symptom_codes: [tip_burn, stunting, poor_germination]
   question:
@@ -198,7 +216,7 @@
   name: {en: germination failure, hi: बीज न जमना, ta: விதை முளைக்காமை}
   aliases: [germination problem, अंकुरण की समस्या]
   group: disorder
-  crop_codes: [wheat, barley, rice, maize, sorghum, pearl_millet, finger_millet, cotton, sugarcane, soybean, groundnut, mustard, sunflower, sesame, castor, safflower, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, potato, onion, tomato, brinjal, chilli, cauliflower, cabbage, cucumber, watermelon, turmeric, cassava]
+  crop_codes: [wheat, rice, cotton, sugarcane, cereals, pulses, oilseeds, seed_spices, fruit_vegetables, gourds, cole_crops, root_crops]
   prevalence: 2
   symptom_codes: [poor_germination]
   question:
@@ -213,7 +231,7 @@
   name: {en: spray injury, hi: दवा से नुकसान, ta: மருந்துப் பாதிப்பு}
   aliases: [herbicide injury, herbicide damage, weedicide effect, phytotoxicity, दवा से फसल जल, dawa se fasal jal, களைக்கொல்லி பாதிப்பு]
   group: disorder
-  crop_codes: [wheat, barley, rice, maize, sorghum, pearl_millet, finger_millet, cotton, sugarcane, soybean, groundnut, mustard, sunflower, sesame, castor, safflower, chickpea, pigeon_pea, green_gram, black_gram, lentil, pea, potato, onion, tomato, brinjal, chilli, cauliflower, cabbage, cucumber, watermelon, turmeric, cassava, banana, grapes, citrus, coconut, tea, mango]
+  crop_codes: [wheat, rice, cereals, pulses, oilseeds, cash_crops, seed_spices, fruit_vegetables, gourds, cole_crops, root_crops, flowers, fruit_trees, plantation_trees]
   prevalence: 1
   symptom_codes: [leaf_drying, leaf_curl, yellow_leaves]
   question:

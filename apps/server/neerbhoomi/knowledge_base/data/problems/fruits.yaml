@@ -1,6 +1,6 @@
 - code: mango_hopper
   name: {en: mango hopper, hi: भुनगा, ta: தத்துப்பூச்சி}
-  aliases: [hopper, hoppers, leaf hopper, फुदका, मधुआ, लस्सी कीट, bhunga, madhua, fudka, thathu poochi]
+  aliases: [hopper, hoppers, leaf hopper, फुदका, मधुआ, लस्सी कीट, bhunga, madhua, fudka, thathu poochi, plant hopper]
   group: sucking_pest
   crop_codes: [mango]
   prevalence: 3
@@ -11,6 +11,8 @@
     ta: பூங்கிளையை அசைத்தால் சிறு பூச்சிகள் தத்திப் பறக்கின்றனவா?
   favouring_weather: [humid]
   practices: [open_canopy, spare_pollinators]
+  remedies:
+    - {ingredient: neem}
   sources: [cibrc_insecticides, tnau_horticulture, model_written]
 
 - code: mango_powdery_mildew
@@ -32,7 +34,7 @@
   name: {en: anthracnose, hi: एन्थ्रेक्नोज़, ta: ஆந்த்ராக்னோஸ் நோய்}
   aliases: [blossom blight, fruit rot, leaf spot, श्याम वर्ण, பறவைக்கண் நோய், blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
-  crop_codes: [mango, grapes, guava]
+  crop_codes: [mango, grapes, guava, citrus, papaya, banana, cashew]
   prevalence: 2
   symptom_codes: [black_spots, fruit_spots, fruit_rot, leaf_drying]
   question:
@@ -41,6 +43,8 @@
     ta: மழைக்குப் பின் தளிர், பூ அல்லது காயில் குழிவான கரும்புள்ளிகள் வந்ததா?
   favouring_weather: [warm, rainy]
   practices: [prune_dead_wood, remove_damaged_fruit]
+  remedies:
+    - {ingredient: bordeaux_mixture}
   sources: [cibrc_fungicides, model_written]
 
 - code: mango_malformation
@@ -55,9 +59,7 @@
     hi: क्या बौर मोटा, घना गुच्छा बन गया है जिसमें फल नहीं लगते?
     ta: பூங்கொத்து தடித்து அடர்ந்து, காய் பிடிக்காமல் உள்ளதா?
   favouring_weather: [cool]
-  practices: [prune_dead_wood]
-  remedies:
-    - {ingredient: naa}
+  practices: [cut_malformed_shoots, spray_before_buds]
   sources: [model_written]
 
 - code: mango_mealybug
@@ -99,7 +101,7 @@
   name: {en: trunk borer, hi: तना छेदक, ta: தண்டு துளைப்பான்}
   aliases: [bark eating caterpillar, छाल खाने वाली इल्ली, stem borer, stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi, tana bedhak, tana bhedak]
   group: borer
-  crop_codes: [mango, citrus, grapes]
+  crop_codes: [mango, citrus, grapes, guava, pomegranate, apple, pear, peach, plum, apricot, walnut, jackfruit, litchi, amla, ber, cashew, coffee, drumstick, jamun, fig, teak]
   prevalence: 2
   symptom_codes: [stem_holes, twig_dieback, gum_oozing]
   question:
@@ -113,7 +115,7 @@
   name: {en: fruit fly, hi: फल मक्खी, ta: பழ ஈ}
   aliases: [fruitfly, fruit flies, फल की मक्खी, fal makkhi, phal makhi, pazha ee]
   group: fly
-  crop_codes: [mango, citrus, cucumber, watermelon, guava, ber, bottle_gourd, bitter_gourd, ridge_gourd, snake_gourd, pumpkin, muskmelon]
+  crop_codes: [mango, citrus, guava, ber, gourds, peach, pear, sapota, custard_apple, drumstick]
   prevalence: 3
   symptom_codes: [fruit_holes, fruit_rot, fruit_drop, small_fruit]
   question:
@@ -122,6 +124,7 @@
     ta: காயில் ஊசிக் குத்து போன்ற குறியும் உள்ளே வெள்ளைப் புழுக்களும் உள்ளதா?
   favouring_weather: [warm, humid]
   practices: [fruit_fly_traps, remove_damaged_fruit]
+  is_practice_first: true
   remedies:
     - {ingredient: neem}
   sources: [model_written]
@@ -130,7 +133,7 @@
   name: {en: dieback, hi: डाईबैक, ta: நுனிக் கருகல் நோய்}
   aliases: [die back, twig blight, wither tip, उल्टा सूखा, ulta sukha, பின்னோக்கிக் காய்தல்]
   group: fungus
-  crop_codes: [mango, citrus]
+  crop_codes: [mango, citrus, rose, guava, cashew, cocoa, nutmeg]
   prevalence: 2
   symptom_codes: [twig_dieback, leaf_drop, leaf_drying, plant_death]
   question:
@@ -140,15 +143,16 @@
   favouring_weather: [humid]
   index_signal: ndvi_decline
   practices: [prune_dead_wood, balanced_fertilizer]
+  is_practice_first: true
   remedies:
-    - {ingredient: copper_oxychloride, crop_codes: [mango]}
+    - {ingredient: bordeaux_mixture}
   sources: [model_written]
 
 - code: gummosis
   name: {en: gummosis, hi: गोंदिया रोग, ta: பிசின் வடிதல் நோய்}
   aliases: [foot rot, गमोसिस, gondiya]
   group: fungus
-  crop_codes: [citrus, mango]
+  crop_codes: [citrus, mango, peach, plum, apricot]
   prevalence: 2
   symptom_codes: [gum_oozing, stem_rot, yellow_leaves, root_rot]
   question:
@@ -158,14 +162,14 @@
   favouring_weather: [rainy]
   index_signal: ndvi_patches
   practices: [clean_wound, improve_drainage]
+  is_practice_first: true
   remedies:
-    - {ingredient: cymoxanil_mancozeb, method: drench, crop_codes: [citrus]}
     - {ingredient: trichoderma, method: soil}
   sources: [cibrc_fungicides, model_written]
 
 - code: citrus_canker
   name: {en: canker, hi: कैंकर रोग, ta: சொறி நோய்}
-  aliases: [citrus canker, कैंकर, திட்டு நோய், sori noi, kenkar, kankar rog]
+  aliases: [citrus canker, कैंकर, திட்டு நோய், sori noi, kenkar, kankar rog, cankar, bacterial blight]
   group: bacteria
   crop_codes: [citrus]
   prevalence: 3
@@ -176,6 +180,9 @@
     ta: இலையிலும் காயிலும் மஞ்சள் வளையத்துடன் சொரசொரப்பான புள்ளிகள் உள்ளதா?
   favouring_weather: [warm, rainy]
   practices: [prune_dead_wood]
+  is_practice_first: true
+  remedies:
+    - {ingredient: bordeaux_mixture}
   sources: [cibrc_fungicides, model_written]
 
 - code: citrus_psylla
@@ -191,6 +198,8 @@
     ta: புதுத் தளிரில் சிறு பழுப்புப் பூச்சிகள் வாலைத் தூக்கியபடி உள்ளதா?
   favouring_weather: [warm]
   practices: [remove_infested_parts, yellow_traps]
+  remedies:
+    - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
 - code: citrus_greening
@@ -206,6 +215,9 @@
     ta: சில கிளைகளில் இலைகள் சீரற்ற திட்டுகளுடனும், காய்கள் சிறுத்துக் கோணலாகவும் உள்ளதா?
   index_signal: ndvi_decline
   practices: [remove_virus_plants, clean_seed]
+  is_practice_first: true
+  remedies:
+    - {ingredient: neem}
   sources: [model_written]
 
 - code: citrus_butterfly
@@ -238,4 +250,6 @@
     ta: கவாத்துக்குப் பின் சிறு பளபளப்பான வண்டுகள் மொட்டுகளைத் தின்கின்றனவா?
   favouring_weather: [warm]
   practices: [handpick_adults, clear_weeds]
+  remedies:
+    - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]

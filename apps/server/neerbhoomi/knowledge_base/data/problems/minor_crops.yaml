@@ -1,6 +1,6 @@
 - code: okra_shoot_borer
   name: {en: shoot and fruit borer, hi: तना और फल छेदक, ta: தண்டு மற்றும் காய்த் துளைப்பான்}
-  aliases: [fruit borer, shoot borer, fruit and shoot borer, pod borer, spotted bollworm, फल छेदक, फल बेधक, तना छेदक, fal chedak, phal chhedak, காய்ப்புழு, காய்த் துளைப்பான், kai puzhu]
+  aliases: [fruit borer, shoot borer, fruit and shoot borer, pod borer, spotted bollworm, फल छेदक, फल बेधक, तना छेदक, fal chedak, phal chhedak, காய்ப்புழு, காய்த் துளைப்பான், kai puzhu, stem borer]
   group: borer
   secondary_group: caterpillar
   crop_codes: [okra]
@@ -12,11 +12,14 @@
     ta: குருத்து வாடித் தொங்கி, காய்கள் வளைந்து, துளைகளில் எச்சம் அடைத்துள்ளதா?
   favouring_weather: [warm]
   practices: [remove_damaged_fruit, pheromone_traps]
+  remedies:
+    - {ingredient: bacillus_thuringiensis}
+    - {ingredient: neem}
   sources: [model_written]
 
 - code: okra_yellow_vein_mosaic
   name: {en: yellow vein mosaic, hi: पीला शिरा मोज़ेक, ta: மஞ்சள் நரம்புத் தேமல்}
-  aliases: [yellow mosaic, mosaic, yvmv, vein clearing, पीला मोज़ेक, पीत शिरा, पीलिया, peela mosaic, piliya, மஞ்சள் தேமல், manjal themal]
+  aliases: [yellow mosaic, mosaic, yvmv, vein clearing, पीला मोज़ेक, पीत शिरा, पीलिया, peela mosaic, piliya, மஞ்சள் தேமல், manjal themal, ymv, yellow mosaic virus]
   group: virus
   crop_codes: [okra]
   prevalence: 3
@@ -27,13 +30,15 @@
     ta: பச்சை இலையில் நரம்புகள் மட்டும் மஞ்சள் வலை போல மாறியுள்ளதா?
   favouring_weather: [warm]
   practices: [remove_virus_plants, yellow_traps, resistant_variety]
+  remedies:
+    - {ingredient: neem}
   sources: [model_written]
 
 - code: cumin_blight
   name: {en: blight, hi: झुलसा रोग, ta: கருகல் நோய்}
   aliases: [alternaria, leaf blight, झुलसा, ब्लाइट, कालिया, चरमा, चरमी, jhulsa, kaliya, kaliyo, charmi, charma]
   group: fungus
-  crop_codes: [cumin]
+  crop_codes: [cumin, coriander, fennel, ajwain]
   prevalence: 3
   symptom_codes: [black_spots, leaf_drying, brown_spots, tip_burn]
   question:
@@ -43,6 +48,8 @@
   favouring_weather: [humid]
   index_signal: ndvi_patches
   practices: [limit_nitrogen, keep_leaves_dry, rotate_crops]
+  remedies:
+    - {ingredient: pseudomonas, crop_codes: [coriander, fennel, ajwain]}
   sources: [model_written]
 
 - code: coriander_stem_gall
@@ -58,6 +65,9 @@
     ta: தண்டில் கொப்புளம் போன்ற வீக்கமும், விதைகள் கிராம்பு போல நீண்டும் உள்ளதா?
   favouring_weather: [cool, humid]
   practices: [remove_sick_plants, clean_seed, rotate_crops]
+  is_practice_first: true
+  remedies:
+    - {ingredient: trichoderma, method: seed_treatment}
   sources: [model_written]
 
 - code: apple_scab
@@ -80,7 +90,7 @@
   aliases: [फल बेधक, fal chedak, phal chhedak, காய்ப்புழு, காய்த் துளைப்பான்]
   group: borer
   secondary_group: caterpillar
-  crop_codes: [pomegranate, guava, litchi]
+  crop_codes: [pomegranate, guava, litchi, amla, ber, sapota, tamarind]
   prevalence: 3
   symptom_codes: [fruit_holes, fruit_rot, fruit_drop]
   question:
@@ -94,7 +104,7 @@
 
 - code: pomegranate_fruit_spot
   name: {en: leaf and fruit spot, hi: पत्ती और फल धब्बा रोग, ta: இலை மற்றும் பழப்புள்ளி நோய்}
-  aliases: [leaf spot, fruit spot, cercospora, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி]
+  aliases: [leaf spot, fruit spot, cercospora, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, fruit rot, anthracnose]
   group: fungus
   crop_codes: [pomegranate]
   prevalence: 3
@@ -112,7 +122,7 @@
   aliases: [diaphania, fruit borer, फल छेदक, fal chedak, காய்ப்புழு]
   group: caterpillar
   secondary_group: borer
-  crop_codes: [bitter_gourd, ridge_gourd, bottle_gourd, snake_gourd, pumpkin]
+  crop_codes: [bitter_gourd, gourds]
   prevalence: 2
   symptom_codes: [leaf_holes, folded_leaves, fruit_holes]
   question:
@@ -129,7 +139,7 @@
   aliases: [bud worm, bud borer, மொக்குப் புழு, மொட்டுத் துளைப்பான், mottu puzhu, mokku puzhu]
   group: caterpillar
   secondary_group: borer
-  crop_codes: [jasmine]
+  crop_codes: [jasmine, sapota, tuberose]
   prevalence: 3
   symptom_codes: [flower_drop, webbing, fruit_holes]
   question:

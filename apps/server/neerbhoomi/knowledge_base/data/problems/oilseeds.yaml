@@ -1,6 +1,6 @@
 - code: mustard_aphid
   name: {en: aphid, hi: माहू, ta: அசுவினி}
-  aliases: [लाही कीट, aphids, afid, माहो, मोयला, चेपा, एफिड, mahu, mahoo, maho, moyla, chepa, அசுவிணி, அஸ்வினி, asuvini, aswini, moila, mowa, mahun, lahi ka prakop, lahi keet, lahi kit]
+  aliases: [लाही कीट, aphids, afid, माहो, मोयला, चेपा, एफिड, mahu, mahoo, maho, moyla, chepa, அசுவிணி, அஸ்வினி, asuvini, aswini, moila, mowa, mahun, lahi ka prakop, lahi keet, lahi kit, tela]
   group: sucking_pest
   crop_codes: [mustard]
   prevalence: 3
@@ -20,7 +20,7 @@
   name: {en: white rust, hi: सफेद रतुआ, ta: வெள்ளைத் துரு நோய்}
   aliases: [rust, stag head, सफेद रोली, सफेद गेरुई, safed ratua, safed roli, vellai thuru]
   group: fungus
-  crop_codes: [mustard]
+  crop_codes: [mustard, radish, taramira]
   prevalence: 3
   symptom_codes: [white_spots, malformed_flowers, mould_growth]
   question:
@@ -31,14 +31,14 @@
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, keep_leaves_dry, sow_on_time]
   remedies:
-    - {ingredient: metalaxyl, method: seed_treatment}
+    - {ingredient: pseudomonas, crop_codes: [radish, taramira]}
   sources: [cibrc_fungicides, model_written]
 
 - code: alternaria_blight
   name: {en: Alternaria blight, hi: अल्टरनेरिया झुलसा, ta: ஆல்டர்னேரியா கருகல்}
   aliases: [alternaria, leaf spot, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी, kaliya rog, कालिया रोग]
   group: fungus
-  crop_codes: [mustard, sunflower, safflower, sesame, cabbage, cauliflower]
+  crop_codes: [mustard, sunflower, safflower, sesame, cole_crops, castor, linseed, guar, marigold, carrot, taramira]
   prevalence: 3
   symptom_codes: [ring_spots, black_spots, brown_spots, leaf_drying]
   question:
@@ -56,7 +56,7 @@
   name: {en: Sclerotinia stem rot, hi: तना गलन, ta: தண்டு அழுகல்}
   aliases: [stem rot, sclerotinia, तना सड़न, पोलियो रोग, tana galan, tana sadan]
   group: fungus
-  crop_codes: [mustard]
+  crop_codes: [mustard, berseem]
   prevalence: 2
   symptom_codes: [stem_rot, mould_growth, lodging, plant_death]
   question:
@@ -66,6 +66,7 @@
   favouring_weather: [cool, humid]
   index_signal: ndvi_patches
   practices: [remove_sick_plants, keep_leaves_dry, rotate_crops]
+  is_practice_first: true
   remedies:
     - {ingredient: trichoderma, method: soil}
   sources: [model_written]
@@ -74,7 +75,7 @@
   name: {en: painted bug, hi: चितकबरा कीट, ta: வண்ண நாவாய்ப் பூச்சி}
   aliases: [bagrada, पेंटेड बग, धोलिया, dholiya]
   group: sucking_pest
-  crop_codes: [mustard]
+  crop_codes: [mustard, radish, cabbage, cauliflower]
   prevalence: 2
   symptom_codes: [white_spots, dark_insects, seedling_death]
   question:
@@ -92,7 +93,7 @@
   aliases: [saw fly, ara makkhi]
   group: caterpillar
   secondary_group: fly
-  crop_codes: [mustard]
+  crop_codes: [mustard, radish, turnip]
   prevalence: 2
   symptom_codes: [leaf_holes, dark_insects]
   question:
@@ -109,7 +110,7 @@
   name: {en: broomrape, hi: मरगोजा, ta: புகையிலைக் காளான்}
   aliases: [orobanche, ओरोबैंकी, भूंफोड़, margoja]
   group: soil_pest
-  crop_codes: [mustard, tomato, brinjal]
+  crop_codes: [mustard, tomato, brinjal, tobacco]
   prevalence: 1
   symptom_codes: [stunting, wilting]
   question:
@@ -122,7 +123,7 @@
 
 - code: groundnut_tikka
   name: {en: tikka leaf spot, hi: टिक्का रोग, ta: டிக்கா இலைப்புள்ளி நோய்}
-  aliases: [tikka, tikka disease, leaf spot, टिक्का, டிக்கா, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi]
+  aliases: [tikka, tikka disease, leaf spot, टिक्का, டிக்கா, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, blight, leaf blight]
   group: fungus
   crop_codes: [groundnut]
   prevalence: 3
@@ -154,7 +155,7 @@
 
 - code: groundnut_leaf_miner
   name: {en: leaf miner, hi: पत्ती सुरंगक, ta: சுருள் பூச்சி}
-  aliases: [சுருள்பூச்சி, surul poochi, leafminer, leaf minor, लीफ माइनर, सुरंगी कीट, surangi keet]
+  aliases: [சுருள்பூச்சி, surul poochi, leafminer, leaf minor, लीफ माइनर, सुरंगी कीट, surangi keet, leaf folder, leaf roller, leaf webber]
   group: caterpillar
   crop_codes: [groundnut]
   prevalence: 3
@@ -166,6 +167,8 @@
   favouring_weather: [hot, dry]
   index_signal: ndvi_decline
   practices: [light_trap, even_moisture]
+  remedies:
+    - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
 - code: bud_necrosis
@@ -204,10 +207,10 @@
 
 - code: capsule_borer
   name: {en: capsule borer, hi: फली छेदक, ta: காய்த் துளைப்பான்}
-  aliases: [head borer, leaf webber, shoot webber, pod borer, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan]
+  aliases: [head borer, leaf webber, shoot webber, pod borer, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan, heliothis, helicoverpa]
   group: caterpillar
   secondary_group: borer
-  crop_codes: [sesame, castor, sunflower, safflower]
+  crop_codes: [sesame, castor, sunflower, safflower, cardamom]
   prevalence: 2
   symptom_codes: [fruit_holes, webbing, folded_leaves]
   question:

@@ -28,6 +28,7 @@
   favouring_weather: [warm]
   index_signal: ndvi_patches
   practices: [remove_sick_plants, contain_water, clean_seed]
+  is_practice_first: true
   remedies:
     - {ingredient: trichoderma, method: soil}
   sources: [model_written]
@@ -46,6 +47,7 @@
     ta: தண்டின் சிறு துளைகளில் பிசின் வடிகிறதா, அல்லது கிழங்கில் குடைவுகள் உள்ளதா?
   favouring_weather: [warm]
   practices: [stem_traps, clear_residue]
+  is_practice_first: true
   remedies:
     - {ingredient: beauveria}
     - {ingredient: neem}
@@ -82,15 +84,16 @@
   favouring_weather: [hot, rainy]
   index_signal: ndvi_patches
   practices: [improve_drainage, remove_sick_plants]
+  is_practice_first: true
   remedies:
-    - {ingredient: pseudomonas, method: drench}
+    - {ingredient: pseudomonas, method: soil}
   sources: [model_written]
 
 - code: coconut_rhinoceros_beetle
   name: {en: rhinoceros beetle, hi: गैंडा भृंग, ta: காண்டாமிருக வண்டு}
   aliases: [rhino beetle, kandamiruga vandu]
   group: beetle
-  crop_codes: [coconut]
+  crop_codes: [coconut, oil_palm, date_palm]
   prevalence: 3
   symptom_codes: [leaf_holes, stem_holes, dead_heart]
   question:
@@ -98,9 +101,7 @@
     hi: क्या खुले पत्तों पर कैंची जैसे तिकोने कट हैं?
     ta: விரிந்த ஓலைகள் கத்தரித்தது போல முக்கோணமாக வெட்டுப்பட்டுள்ளதா?
   favouring_weather: [rainy]
-  practices: [hook_out_grubs, protect_palm_crown]
-  remedies:
-    - {ingredient: metarhizium, method: soil}
+  practices: [protect_palm_crown, palm_traps]
   sources: [model_written]
 
 - code: coconut_red_palm_weevil
@@ -108,14 +109,14 @@
   aliases: [palm weevil, weevil, கூன் வண்டு, sivappu koon vandu]
   group: beetle
   secondary_group: borer
-  crop_codes: [coconut]
+  crop_codes: [coconut, date_palm, arecanut]
   prevalence: 3
   symptom_codes: [stem_holes, gum_oozing, wilting]
   question:
     en: Are chewed fibre and brown fluid coming out of holes in the trunk?
     hi: क्या तने के छेदों से चबाया हुआ रेशा और भूरा रस निकल रहा है?
     ta: மரத்தின் துளைகளிலிருந்து சக்கையும் பழுப்புத் திரவமும் வருகிறதா?
-  practices: [avoid_wounds, protect_palm_crown]
+  practices: [palm_traps, avoid_wounds, protect_palm_crown]
   sources: [model_written]
 
 - code: coconut_whitefly
@@ -168,13 +169,15 @@
   favouring_weather: [hot, dry]
   index_signal: ndvi_decline
   practices: [remove_infested_parts, release_parasitoids]
+  remedies:
+    - {ingredient: bacillus_thuringiensis}
   sources: [model_written]
 
 - code: coconut_bud_rot
   name: {en: bud rot, hi: कली सड़न, ta: குருத்து அழுகல்}
   aliases: [crown rot, குருத்தழுகல், kuruthu azhugal]
   group: fungus
-  crop_codes: [coconut]
+  crop_codes: [coconut, arecanut]
   prevalence: 2
   symptom_codes: [dead_heart, stem_rot]
   question:
@@ -183,13 +186,16 @@
     ta: நடுக்குருத்து பழுப்பாகி, இழுத்தால் துர்நாற்றத்துடன் வந்துவிடுகிறதா?
   favouring_weather: [humid, rainy]
   practices: [clean_wound]
+  is_practice_first: true
+  remedies:
+    - {ingredient: bordeaux_mixture}
   sources: [cibrc_fungicides, model_written]
 
 - code: coconut_basal_stem_rot
   name: {en: basal stem rot, hi: तने का आधार सड़न, ta: தஞ்சாவூர் வாடல் நோய்}
   aliases: [thanjavur wilt, tanjore wilt, ganoderma, stem bleeding, wilt, வாடல் நோய், சாறு வடிதல் நோய், vadal noi]
   group: fungus
-  crop_codes: [coconut]
+  crop_codes: [coconut, arecanut]
   prevalence: 2
   symptom_codes: [gum_oozing, wilting, stem_rot, yellow_leaves]
   question:
@@ -199,6 +205,7 @@
   favouring_weather: [dry]
   index_signal: ndvi_patches
   practices: [isolate_palm, clean_wound]
+  is_practice_first: true
   remedies:
     - {ingredient: trichoderma, method: soil}
   sources: [model_written]
@@ -222,7 +229,7 @@
   name: {en: tea mosquito bug, hi: चाय का मच्छर कीट, ta: தேயிலைக் கொசு}
   aliases: [tea mosquito, mosquito bug, helopeltis, theyilai kosu]
   group: sucking_pest
-  crop_codes: [tea]
+  crop_codes: [tea, cashew, guava, cocoa]
   prevalence: 3
   symptom_codes: [black_spots, leaf_curl, twig_dieback]
   question:
@@ -231,6 +238,8 @@
     ta: கொழுந்து இலைகளில் சிறு வட்டக் கரும்புள்ளிகள் நிறைய உள்ளதா?
   favouring_weather: [warm, humid]
   practices: [remove_infested_parts, clear_weeds]
+  remedies:
+    - {ingredient: beauveria}
   sources: [cibrc_insecticides, tnau_horticulture, model_written]
 
 - code: tea_blister_blight

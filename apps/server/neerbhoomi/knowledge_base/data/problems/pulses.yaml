@@ -1,9 +1,9 @@
 - code: gram_pod_borer
   name: {en: pod borer, hi: फली छेदक, ta: காய்த் துளைப்பான்}
-  aliases: [gram pod borer, helicoverpa, heliothis, घेंटी छेदक, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan, ghenti illi, fali bhedak, fali bedhak]
+  aliases: [gram pod borer, helicoverpa, heliothis, घेंटी छेदक, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan, ghenti illi, fali bhedak, fali bedhak, fruit borer, chane ki illi]
   group: caterpillar
   secondary_group: borer
-  crop_codes: [chickpea, pigeon_pea, pea, lentil, soybean]
+  crop_codes: [chickpea, pigeon_pea, pea, lentil, soybean, green_gram, black_gram, groundnut, fenugreek, berseem, lucerne, grass_pea, kidney_bean]
   prevalence: 3
   symptom_codes: [fruit_holes, leaf_holes, empty_grains]
   question:
@@ -13,14 +13,16 @@
   practices: [bird_perches, pheromone_traps, handpick_larvae]
   remedies:
     - {ingredient: bacillus_thuringiensis}
+    - {ingredient: helicoverpa_npv}
+    - {ingredient: neem}
   sources: [cibrc_insecticides, pau_rabi, tnau_agriculture, model_written]
 
 - code: spotted_pod_borer
   name: {en: spotted pod borer, hi: चित्तीदार फली छेदक, ta: புள்ளிக் காய்ப்புழு}
-  aliases: [maruca, pod borer, फली छेदक, காய்த் துளைப்பான், பூப் புழு, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan]
+  aliases: [maruca, pod borer, फली छेदक, காய்த் துளைப்பான், பூப் புழு, podborer, फली बेधक, फली की इल्ली, fali chedak, phali chhedak, காய்ப்புழு, காய் துளைப்பான், kai puzhu, kai thulaippan, kaai puzhu, kaai thulaippan, fruit borer]
   group: caterpillar
   secondary_group: borer
-  crop_codes: [green_gram, black_gram, pigeon_pea, cowpea, beans]
+  crop_codes: [green_gram, black_gram, pigeon_pea, cowpea, beans, lablab]
   prevalence: 2
   symptom_codes: [fruit_holes, webbing, flower_drop, folded_leaves]
   question:
@@ -29,6 +31,9 @@
     ta: பூக்களும் காய்களும் வலையால் பின்னப்பட்டு, உள்ளே புள்ளிப் புழு உள்ளதா?
   favouring_weather: [warm, humid]
   practices: [remove_infested_parts, bird_perches]
+  remedies:
+    - {ingredient: bacillus_thuringiensis}
+    - {ingredient: neem}
   sources: [cibrc_insecticides, tnau_agriculture, model_written]
 
 - code: pigeon_pea_pod_fly
@@ -44,6 +49,8 @@
     ta: காய் வெளியே நன்றாக இருந்தும், உள்ளே விதை குடையப்பட்டு வெள்ளைப் புழு உள்ளதா?
   favouring_weather: [cool]
   practices: [sow_on_time, resistant_variety]
+  remedies:
+    - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
 - code: pulse_wilt
@@ -60,6 +67,7 @@
   favouring_weather: [warm]
   index_signal: ndvi_patches
   practices: [remove_sick_plants, rotate_crops, resistant_variety]
+  is_practice_first: true
   remedies:
     - {ingredient: trichoderma, method: soil}
     - {ingredient: trichoderma, method: seed_treatment}
@@ -80,6 +88,7 @@
   index_signal: ndvi_patches
   practices: [keep_leaves_dry, remove_sick_plants, clean_seed]
   remedies:
+    - {ingredient: pseudomonas}
     - {ingredient: trichoderma, method: seed_treatment}
   sources: [model_written]
 
@@ -87,7 +96,7 @@
   name: {en: yellow mosaic, hi: पीला मोज़ेक, ta: மஞ்சள் தேமல் நோய்}
   aliases: [yellow mosaic virus, yellow vein mosaic, ymv, पीला मोजेक, पीलिया, peela mosaic, pila mojek, மஞ்சள் தேமல், manjal themal, mosaic, mosiac, मोज़ेक, मोजेक, தேமல், themal]
   group: virus
-  crop_codes: [green_gram, black_gram, soybean]
+  crop_codes: [green_gram, black_gram, soybean, cowpea, moth_bean, horse_gram, beans, kidney_bean, lablab]
   prevalence: 3
   symptom_codes: [yellow_leaves, mosaic, stunting, white_insects]
   question:
@@ -137,7 +146,7 @@
   name: {en: leaf spot, hi: पत्ती धब्बा रोग, ta: இலைப்புள்ளி நோய்}
   aliases: [cercospora, anthracnose, pod blight, web blight, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
-  crop_codes: [green_gram, black_gram, soybean, cowpea]
+  crop_codes: [green_gram, black_gram, soybean, cowpea, pea, beans, kidney_bean, lablab, moth_bean, lentil, fenugreek]
   prevalence: 2
   symptom_codes: [brown_spots, black_spots, fruit_spots, leaf_drying]
   question:
@@ -155,7 +164,7 @@
   name: {en: rust, hi: रतुआ, ta: துரு நோய்}
   aliases: [गेरुआ, रोली, रस्ट, ratua, gerua, thuru noi, gerui, kungi, tambera, गेरुई]
   group: fungus
-  crop_codes: [soybean, pea, lentil]
+  crop_codes: [soybean, pea, lentil, green_gram, black_gram, beans, cowpea, linseed, sugarcane, maize, sorghum, pearl_millet, coffee, lucerne, fig]
   prevalence: 2
   symptom_codes: [rust_powder, brown_spots, leaf_drop]
   question:
@@ -165,6 +174,8 @@
   favouring_weather: [humid]
   index_signal: ndvi_decline
   practices: [scout_patches, resistant_variety]
+  remedies:
+    - {ingredient: neem}
   sources: [cibrc_fungicides, model_written]
 
 - code: soybean_girdle_beetle
@@ -181,14 +192,16 @@
     ta: தண்டில் இரண்டு வளைய வெட்டுகள் இருந்து, அதற்கு மேல் பகுதி வாடியுள்ளதா?
   favouring_weather: [warm, humid]
   practices: [remove_infested_parts, summer_ploughing]
+  remedies:
+    - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
 - code: stem_fly
   name: {en: stem fly, hi: तना मक्खी, ta: தண்டு ஈ}
-  aliases: [stemfly, tana makkhi, thandu ee]
+  aliases: [stemfly, tana makkhi, thandu ee, stem borer]
   group: fly
   secondary_group: borer
-  crop_codes: [soybean, green_gram, black_gram, pea]
+  crop_codes: [soybean, green_gram, black_gram, pea, beans, cowpea]
   prevalence: 2
   symptom_codes: [stem_holes, wilting, yellow_leaves, seedling_death]
   question:
@@ -204,9 +217,9 @@
 
 - code: semilooper
   name: {en: semilooper, hi: सेमीलूपर इल्ली, ta: காவடிப் புழு}
-  aliases: [semi looper, green semilooper, अर्धकुंडलक इल्ली, सेमीलूपर, kavadi puzhu]
+  aliases: [semi looper, green semilooper, अर्धकुंडलक इल्ली, सेमीलूपर, kavadi puzhu, looper, semiloopar, semilopper, kubdi illi, ardh kundalak]
   group: caterpillar
-  crop_codes: [soybean, castor]
+  crop_codes: [soybean, castor, green_gram, black_gram, chickpea, jute, tea, cabbage]
   prevalence: 3
   symptom_codes: [leaf_holes, flower_drop]
   question:
@@ -224,7 +237,7 @@
   name: {en: pod bug, hi: फली चूसक बग, ta: காய் நாவாய்ப் பூச்சி}
   aliases: [pod sucking bug, நாவாய்ப் பூச்சி, navai poochi]
   group: sucking_pest
-  crop_codes: [green_gram, black_gram, pigeon_pea]
+  crop_codes: [green_gram, black_gram, pigeon_pea, cowpea, lablab]
   prevalence: 1
   symptom_codes: [empty_grains, dark_insects, fruit_spots]
   question:

@@ -14,7 +14,8 @@
   index_signal: ndvi_patches
   practices: [pheromone_traps, trichogramma, limit_nitrogen]
   remedies:
-    - {ingredient: cartap, method: soil}
+    - {ingredient: neem}
+    - {ingredient: bacillus_thuringiensis}
   sources: [cibrc_insecticides, pau_kharif, model_written]
 
 - code: rice_leaf_folder
@@ -31,11 +32,14 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [drag_rope, limit_nitrogen, trichogramma]
+  remedies:
+    - {ingredient: neem}
+    - {ingredient: beauveria}
   sources: [cibrc_insecticides, pau_kharif, model_written]
 
 - code: rice_planthopper
   name: {en: planthopper, hi: भूरा फुदका, ta: புகையான்}
-  aliases: [brown planthopper, brown plant hopper, plant hopper, hopper, hopper burn, bph, wbph, फुदका, भूरा माहू, माहू, तेला, bhura fudka, fudka, bhura mahu, mahu, tela, pugaiyan, pugayan, bhura maho, maho, madhua, भूरा माहो]
+  aliases: [brown planthopper, brown plant hopper, plant hopper, hopper, hopper burn, bph, wbph, फुदका, भूरा माहू, माहू, तेला, bhura fudka, fudka, bhura mahu, mahu, tela, pugaiyan, pugayan, bhura maho, maho, madhua, भूरा माहो, hoppers, chepa, kala tela, bhura tela]
   group: sucking_pest
   crop_codes: [rice]
   prevalence: 3
@@ -47,13 +51,16 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_patches
   practices: [drain_paddy, open_alleys, spare_predators]
+  remedies:
+    - {ingredient: neem}
+    - {ingredient: metarhizium}
   sources: [cibrc_insecticides, pau_kharif, model_written]
 
 - code: rice_blast
   name: {en: blast, hi: झोंका रोग, ta: குலை நோய்}
   aliases: [leaf blast, neck blast, ब्लास्ट, झोंका, गर्दन तोड़, jhonka, gardan tod, குலைநோய், kulai noi, kulainoi, gardan marod, गर्दन मरोड़]
   group: fungus
-  crop_codes: [rice, finger_millet]
+  crop_codes: [rice, finger_millet, pearl_millet, small_millets]
   prevalence: 3
   symptom_codes: [spindle_spots, brown_spots, white_ears, empty_grains, leaf_drying]
   question:
@@ -81,6 +88,9 @@
   favouring_weather: [warm, rainy]
   index_signal: ndvi_patches
   practices: [drain_paddy, contain_water, resistant_variety]
+  is_practice_first: true
+  remedies:
+    - {ingredient: pseudomonas}
   sources: [cibrc_fungicides, model_written]
 
 - code: rice_sheath_blight
@@ -97,11 +107,13 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_patches
   practices: [limit_nitrogen, open_alleys, clear_weeds]
+  remedies:
+    - {ingredient: pseudomonas}
   sources: [cibrc_fungicides, pau_kharif, model_written]
 
 - code: rice_false_smut
   name: {en: false smut, hi: हल्दी रोग, ta: நெல் பழ நோய்}
-  aliases: [smut, कंडुआ, झूठा कंडुआ, हल्दिया, haldi rog, kandua, லட்சுமி நோய், மஞ்சள் கரிப்பூட்டை, nel pazham, ledha, lendha, लेढ़ा]
+  aliases: [smut, कंडुआ, झूठा कंडुआ, हल्दिया, haldi rog, kandua, லட்சுமி நோய், மஞ்சள் கரிப்பூட்டை, nel pazham, ledha, lendha, लेढ़ा, haldia, haldiya, haldi gaanth, lakshmi rog]
   group: fungus
   crop_codes: [rice]
   prevalence: 2
@@ -149,7 +161,7 @@
 
 - code: rice_bakanae
   name: {en: bakanae, hi: बकानी रोग, ta: பக்கானே நோய்}
-  aliases: [foot rot, bakani, बकानी, झंडा रोग, jhanda rog]
+  aliases: [foot rot, bakani, बकानी, झंडा रोग, jhanda rog, bakane, footrot]
   group: fungus
   crop_codes: [rice]
   prevalence: 1
@@ -160,8 +172,9 @@
     ta: சில பயிர்கள் மற்றவற்றைவிட மிக உயரமாக, மெலிந்து, வெளிறி உள்ளதா?
   favouring_weather: [warm]
   practices: [remove_sick_plants, clean_seed]
+  is_practice_first: true
   remedies:
-    - {ingredient: trichoderma, method: seed_treatment}
+    - {ingredient: trichoderma, method: seed_treatment, dose: {amount: 15, unit: g_per_kg_seed, sources: [pau_kharif]}}
   sources: [model_written]
 
 - code: rice_tungro
@@ -192,6 +205,8 @@
     ta: வயலில் நடக்கும்போது இலையிலிருந்து சிறு பச்சைப் பூச்சிகள் தத்துகின்றனவா?
   favouring_weather: [warm]
   practices: [light_trap, limit_nitrogen]
+  remedies:
+    - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
 - code: rice_gall_midge
@@ -207,11 +222,13 @@
     ta: சில தூர்கள் வெங்காயத் தாள் போல வெள்ளைக் குழாயாக மாறியுள்ளதா?
   favouring_weather: [humid, rainy]
   practices: [light_trap, clear_weeds, resistant_variety]
+  remedies:
+    - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
 - code: rice_earhead_bug
   name: {en: earhead bug, hi: गंधी कीट, ta: கதிர் நாவாய்ப் பூச்சி}
-  aliases: [gundhi bug, gandhi bug, ear head bug, stink bug, गंधी बग, गंधी, gandhi keet, நாவாய்ப் பூச்சி, navai poochi, gandhi kit, gandhi kida]
+  aliases: [gundhi bug, gandhi bug, ear head bug, stink bug, गंधी बग, गंधी, gandhi keet, நாவாய்ப் பூச்சி, navai poochi, gandhi kit, gandhi kida, gundhi, gundi bug, gandhibug, rice bug]
   group: sucking_pest
   crop_codes: [rice]
   prevalence: 2
@@ -274,11 +291,13 @@
     ta: ஈரக் கையை நாற்றின் மேல் தடவினால் நுண்ணிய கரும்பூச்சிகள் ஒட்டுகின்றனவா?
   favouring_weather: [dry]
   practices: [flood_nursery]
+  remedies:
+    - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
 - code: rice_khaira
   name: {en: khaira disease, hi: खैरा रोग, ta: துத்தநாகக் குறைபாடு}
-  aliases: [khaira, zinc deficiency, खैरा, जिंक की कमी, zinc ki kami, ஜிங்க் குறைபாடு, zinc kuraipadu]
+  aliases: [khaira, zinc deficiency, खैरा, जिंक की कमी, zinc ki kami, ஜிங்க் குறைபாடு, zinc kuraipadu, khera, khera rog, khaira rog, khaira bimari, खेरा रोग]
   group: deficiency
   crop_codes: [rice]
   prevalence: 3
@@ -288,8 +307,10 @@
     hi: क्या रोपाई के दो से चार हफ्ते बाद नीचे की पत्तियों पर कत्थई धब्बे आए?
     ta: நட்ட இரண்டு முதல் நான்கு வாரத்தில் அடி இலைகளில் துரு நிறத் திட்டுகள் வந்ததா?
   index_signal: ndre_low
-  practices: [soil_test]
+  practices: [lime_with_zinc, soil_test]
   remedies:
+    - ingredient: zinc_sulphate
+      dose: {formulation: 21% Zn, amount: 5, unit: g_per_litre, sources: [tnau_agriculture, pau_kharif]}
     - ingredient: zinc_sulphate
       method: soil
       dose: {formulation: 21% Zn, amount: 25, unit: kg_per_hectare}
@@ -306,5 +327,70 @@
     en: Is a green scum covering the water between the plants?
     hi: क्या पौधों के बीच पानी पर हरी काई जमी है?
     ta: பயிருக்கு இடையே நீரின் மேல் பச்சைப் பாசி படர்ந்துள்ளதா?
+  practices: [drain_paddy, copper_at_inlet]
+  sources: [model_written]
+
+- code: rice_root_weevil
+  name: {en: root weevil, hi: जड़ की सुंडी, ta: வேர் கூன்வண்டு}
+  aliases: [weevil, rice root weevil, jad ki sundi, jad sundi, जड़ की सूंडी]
+  group: soil_pest
+  secondary_group: beetle
+  crop_codes: [rice]
+  prevalence: 1
+  symptom_codes: [roots_eaten, stunting, yellow_leaves]
+  question:
+    en: Do yellow, stunted plants have small white legless grubs on their roots?
+    hi: क्या पीले, छोटे रह गए पौधों की जड़ों में चावल जैसी सफेद सुंडियां हैं?
+    ta: மஞ்சளாகி வளர்ச்சி குன்றிய பயிரின் வேரில் காலில்லாத சிறு வெள்ளைப் புழுக்கள் உள்ளதா?
+  practices: [drain_paddy, clear_weeds]
+  is_practice_first: true
+  remedies:
+    - {ingredient: metarhizium, method: soil}
+  sources: [model_written]
+
+- code: rice_whorl_maggot
+  name: {en: whorl maggot, hi: गोभ की मक्खी, ta: குருத்து ஈ}
+  aliases: [worl maggot, kuruthu ee]
+  group: fly
+  crop_codes: [rice]
+  prevalence: 1
+  symptom_codes: [whorl_damage, white_spots]
+  question:
+    en: Do the new leaves unfold with pale, ragged edges?
+    hi: क्या नई पत्तियां खुलने पर उनके किनारे सफेद और कटे-फटे दिखते हैं?
+    ta: புது இலைகள் விரியும்போது ஓரங்கள் வெளுத்துக் கிழிந்துள்ளதா?
   practices: [drain_paddy]
+  remedies:
+    - {ingredient: neem}
+  sources: [model_written]
+
+- code: rice_stem_rot
+  name: {en: stem rot, hi: तना गलन, ta: தண்டு அழுகல்}
+  aliases: [root rot, tana galan, tana sadan, jad galan, jad sadan, तना सड़न, जड़ गलन, जड़ सड़न, வேர் அழுகல், thandu azhugal]
+  group: fungus
+  crop_codes: [rice]
+  prevalence: 1
+  symptom_codes: [stem_rot, root_rot, lodging]
+  question:
+    en: Is the stem black and rotten at the water line, with tiny black grains inside?
+    hi: क्या पानी की सतह पर तना काला होकर गल रहा है और अंदर बारीक काले दाने हैं?
+    ta: நீர்மட்டத்தில் தண்டு கருத்து அழுகி, உள்ளே சிறு கருப்பு மணிகள் உள்ளதா?
+  practices: [drain_paddy, contain_water, clear_residue]
+  is_practice_first: true
+  remedies:
+    - {ingredient: pseudomonas, method: soil}
+  sources: [model_written]
+
+- code: rice_grain_discolouration
+  name: {en: grain discolouration, hi: दानों का बदरंग होना, ta: நெல்மணி நிறமாற்றம்}
+  aliases: [grain discoloration, dirty panicle, glume discoloration, badrang dana]
+  group: fungus
+  crop_codes: [rice]
+  prevalence: 2
+  symptom_codes: [discoloured_grain, black_spots]
+  question:
+    en: Do the husks have brown or black spots, on ears that came out fully?
+    hi: क्या पूरी निकली बालियों के दानों के छिलके पर भूरे या काले धब्बे हैं?
+    ta: முழுதாக வெளிவந்த கதிரின் நெல்மணிகளில் பழுப்பு அல்லது கருப்புப் புள்ளிகள் உள்ளதா?
+  practices: [limit_nitrogen, clean_seed]
   sources: [model_written]

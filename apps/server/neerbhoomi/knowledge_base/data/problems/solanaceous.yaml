@@ -43,8 +43,7 @@
     ta: கிழங்கில் கழுவினாலும் போகாத கருப்புப் பொருக்கு உள்ளதா?
   favouring_weather: [cool]
   practices: [clean_seed, rotate_crops]
-  remedies:
-    - {ingredient: thifluzamide, method: seed_treatment}
+  is_practice_first: true
   sources: [cibrc_fungicides, model_written]
 
 - code: potato_scab
@@ -60,6 +59,9 @@
     ta: கிழங்கில் சொரசொரப்பான பழுப்புக் குழிகள் உள்ளதா?
   favouring_weather: [dry]
   practices: [even_moisture, clean_seed, rotate_crops]
+  is_practice_first: true
+  remedies:
+    - {ingredient: pseudomonas, method: soil}
   sources: [model_written]
 
 - code: potato_tuber_moth
@@ -76,6 +78,7 @@
     ta: கிழங்கில் குடைவுகளும், கண் அருகே கழிவும் உள்ளதா?
   favouring_weather: [warm, dry]
   practices: [cover_tubers, pheromone_traps]
+  is_practice_first: true
   remedies:
     - {ingredient: bacillus_thuringiensis}
   sources: [model_written]
@@ -84,7 +87,7 @@
   name: {en: mosaic virus, hi: मोज़ेक रोग, ta: தேமல் நோய்}
   aliases: [leaf roll, mosaic, mosiac, मोज़ेक, मोजेक, தேமல், themal]
   group: virus
-  crop_codes: [potato, tomato, brinjal, chilli, cucumber, watermelon, papaya, bottle_gourd, bitter_gourd, ridge_gourd, snake_gourd, pumpkin, muskmelon]
+  crop_codes: [potato, tomato, brinjal, chilli, papaya, gourds, capsicum, tobacco]
   prevalence: 2
   symptom_codes: [mosaic, leaf_curl, stunting, small_fruit]
   question:
@@ -101,7 +104,7 @@
   name: {en: leaf curl virus, hi: पत्ती मरोड़ रोग, ta: இலைச் சுருள் நோய்}
   aliases: [कुकड़ा, चुर्रा मुर्रा, माथा बंधना, kukda, churda murda, leaf curl, leafcurl, पत्ती मरोड़, पत्ता मरोड़, मरोड़िया, पर्ण कुंचन, लीफ कर्ल, patti marod, patta marod, marodiya, இலை சுருட்டல், இலைச்சுருள், ilai suruttal, kukra, gurcha, kokda, matha bandhna, murda, murda rog, मुर्रा रोग]
   group: virus
-  crop_codes: [chilli, tomato, potato, papaya, capsicum, okra]
+  crop_codes: [chilli, tomato, potato, papaya, capsicum, okra, tobacco]
   prevalence: 3
   symptom_codes: [leaf_curl, small_leaves, stunting, yellow_leaves]
   question:
@@ -117,7 +120,7 @@
 
 - code: chilli_thrips
   name: {en: thrips, hi: थ्रिप्स, ta: இலைப்பேன்}
-  aliases: [black thrips, काली थ्रिप्स, thrip, thirps, थ्रिप, चुरड़ा, churda, இலைப் பேன், ilai pen, ilaipen]
+  aliases: [black thrips, काली थ्रिप्स, thrip, thirps, थ्रिप, चुरड़ा, churda, இலைப் பேன், ilai pen, ilaipen, trips, thirips]
   group: sucking_pest
   crop_codes: [chilli]
   prevalence: 3
@@ -128,6 +131,9 @@
     ta: இலைகள் படகு போல மேல்நோக்கிச் சுருண்டு, பூவில் நுண்ணிய பூச்சிகள் உள்ளதா?
   favouring_weather: [hot, dry]
   practices: [blue_traps, limit_nitrogen]
+  remedies:
+    - {ingredient: neem}
+    - {ingredient: verticillium}
   sources: [cibrc_insecticides, tnau_horticulture, model_written]
 
 - code: chilli_mite
@@ -135,7 +141,7 @@
   aliases: [broad mite, முரணை, muranai, mite, mites, मकड़ी, माइट, makdi, சிலந்தி, silanthi]
   group: mite
   secondary_group: sucking_pest
-  crop_codes: [chilli]
+  crop_codes: [chilli, capsicum, jute]
   prevalence: 2
   symptom_codes: [leaf_curl, small_leaves, flower_drop]
   question:
@@ -144,13 +150,15 @@
     ta: இலைகள் கீழ்நோக்கிச் சுருண்டு, நீண்டு, மொரமொரப்பாக உள்ளதா?
   favouring_weather: [warm]
   practices: [remove_infested_parts, wash_leaves]
+  remedies:
+    - {ingredient: neem}
   sources: [cibrc_insecticides, tnau_horticulture, model_written]
 
 - code: chilli_anthracnose
   name: {en: dieback and fruit rot, hi: डाईबैक और फल सड़न, ta: நுனிக் கருகல் மற்றும் பழ அழுகல்}
   aliases: [anthracnose, dieback, die back, fruit rot, डाईबैक, फल सड़न, फल गलन, fal sadan, பழ அழுகல், pazha azhugal, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, angmari, अंगमारी]
   group: fungus
-  crop_codes: [chilli]
+  crop_codes: [chilli, capsicum]
   prevalence: 3
   symptom_codes: [fruit_rot, twig_dieback, fruit_spots]
   question:
@@ -160,6 +168,8 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [prune_dead_wood, remove_damaged_fruit, clean_seed]
+  remedies:
+    - {ingredient: pseudomonas}
   sources: [cibrc_fungicides, model_written]
 
 - code: fruit_borer
@@ -176,6 +186,10 @@
     ta: காயில் பெரிய வட்டத் துளை இருந்து, புழு பாதி உள்ளே நுழைந்துள்ளதா?
   favouring_weather: [warm]
   practices: [remove_damaged_fruit, pheromone_traps, trichogramma]
+  remedies:
+    - {ingredient: bacillus_thuringiensis}
+    - {ingredient: helicoverpa_npv}
+    - {ingredient: neem}
   sources: [cibrc_insecticides, pau_vegetables, tnau_horticulture, model_written]
 
 - code: tomato_pinworm
@@ -193,6 +207,9 @@
   favouring_weather: [warm, dry]
   index_signal: ndvi_decline
   practices: [remove_infested_parts, pheromone_traps]
+  remedies:
+    - {ingredient: bacillus_thuringiensis}
+    - {ingredient: neem}
   sources: [cibrc_insecticides, model_written]
 
 - code: blossom_end_rot
@@ -218,7 +235,7 @@
   name: {en: bacterial wilt, hi: जीवाणु उकठा, ta: பாக்டீரியா வாடல்}
   aliases: [brown rot, jivanu uktha]
   group: bacteria
-  crop_codes: [tomato, brinjal, chilli, potato]
+  crop_codes: [tomato, brinjal, chilli, potato, capsicum, ginger]
   prevalence: 2
   symptom_codes: [wilting, plant_death]
   question:
@@ -228,8 +245,9 @@
   favouring_weather: [warm, rainy]
   index_signal: ndvi_patches
   practices: [remove_sick_plants, contain_water, rotate_crops]
+  is_practice_first: true
   remedies:
-    - {ingredient: pseudomonas, method: drench}
+    - {ingredient: pseudomonas, method: soil}
   sources: [model_written]
 
 - code: brinjal_shoot_borer
@@ -246,6 +264,9 @@
     ta: நுனிக் குருத்து வாடி, காயில் துளையும் உள்ளே புழுவும் உள்ளதா?
   favouring_weather: [warm, humid]
   practices: [remove_infested_parts, remove_damaged_fruit, pheromone_traps]
+  remedies:
+    - {ingredient: neem}
+    - {ingredient: bacillus_thuringiensis}
   sources: [cibrc_insecticides, pau_vegetables, model_written]
 
 - code: brinjal_little_leaf
@@ -268,7 +289,7 @@
   name: {en: leaf spot, hi: पत्ती धब्बा रोग, ta: இலைப்புள்ளி நோய்}
   aliases: [cercospora, frog eye spot, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
   group: fungus
-  crop_codes: [chilli, brinjal, cucumber, watermelon, bottle_gourd, okra]
+  crop_codes: [chilli, brinjal, okra, gourds, capsicum, spinach, beetroot, rose, jasmine, tuberose, chrysanthemum, tobacco, mint, strawberry]
   prevalence: 2
   symptom_codes: [brown_spots, ring_spots, leaf_drop]
   question:
@@ -278,13 +299,15 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, keep_leaves_dry]
+  remedies:
+    - {ingredient: pseudomonas}
   sources: [cibrc_fungicides, model_written]
 
 - code: vegetable_fruit_rot
   name: {en: fruit rot, hi: फल सड़न, ta: காய் அழுகல்}
-  aliases: [buckeye rot, phomopsis, फल गलन, fal sadan, பழ அழுகல், kai azhugal, kaai azhugal]
+  aliases: [buckeye rot, phomopsis, फल गलन, fal sadan, பழ அழுகல், kai azhugal, kaai azhugal, femopsis]
   group: fungus
-  crop_codes: [tomato, brinjal, cucumber, watermelon]
+  crop_codes: [tomato, brinjal, gourds]
   prevalence: 2
   symptom_codes: [fruit_rot, fruit_spots, mould_growth]
   question:

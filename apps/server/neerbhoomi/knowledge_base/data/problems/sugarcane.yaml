@@ -1,6 +1,6 @@
 - code: sugarcane_early_shoot_borer
   name: {en: early shoot borer, hi: कंसुआ, ta: இளங்குருத்துப் புழு}
-  aliases: [shoot borer, अंकुर बेधक, प्ररोह बेधक, kansua, குருத்துப் புழு, kuruthu puzhu]
+  aliases: [shoot borer, अंकुर बेधक, प्ररोह बेधक, kansua, குருத்துப் புழு, kuruthu puzhu, kansuwa, kanswa]
   group: borer
   secondary_group: caterpillar
   crop_codes: [sugarcane]
@@ -60,6 +60,7 @@
   favouring_weather: [warm, rainy]
   index_signal: ndvi_patches
   practices: [remove_sick_plants, contain_water, clean_seed, resistant_variety]
+  is_practice_first: true
   remedies:
     - {ingredient: trichoderma, method: soil}
   sources: [model_written]
@@ -77,11 +78,12 @@
     ta: கரும்பின் நுனியில் கருப்புச் சாட்டை போல வளர்ந்துள்ளதா?
   favouring_weather: [hot, dry]
   practices: [bag_diseased_ears, clean_seed]
+  is_practice_first: true
   sources: [model_written]
 
 - code: sugarcane_pokkah_boeng
   name: {en: pokkah boeng, hi: पोक्का बोइंग, ta: பொக்கா போயிங் நோய்}
-  aliases: [pokka boing, pokka boeng, top rot, पोका बोइंग, चोटी सड़न]
+  aliases: [pokka boing, pokka boeng, top rot, पोका बोइंग, चोटी सड़न, pokkah boing, pokka boeing, pokkaboing, poka boing]
   group: fungus
   crop_codes: [sugarcane]
   prevalence: 2
@@ -92,11 +94,13 @@
     ta: நுனி இலைகள் சுருங்கி முறுக்கி, அடிப்பகுதியில் வெளிறி உள்ளதா?
   favouring_weather: [humid, rainy]
   practices: [remove_diseased_leaves, limit_nitrogen, clean_seed]
+  remedies:
+    - {ingredient: bordeaux_mixture}
   sources: [model_written]
 
 - code: sugarcane_pyrilla
   name: {en: pyrilla, hi: पायरिला, ta: பைரில்லா தத்துப்பூச்சி}
-  aliases: [leafhopper, leaf hopper, पाइरिला, பைரில்லா]
+  aliases: [leafhopper, leaf hopper, पाइरिला, பைரில்லா, pyrila, payrilla, pairila]
   group: sucking_pest
   crop_codes: [sugarcane]
   prevalence: 2
@@ -125,4 +129,36 @@
     ta: கரும்புக்குப் பதில் புல் போன்ற மெல்லிய வெளிறிய தூர்கள் நிறைய வந்துள்ளதா?
   index_signal: ndvi_patches
   practices: [remove_sick_plants, clean_seed]
+  sources: [model_written]
+
+- code: sugarcane_black_bug
+  name: {en: black bug, hi: काला चिकटा, ta: கருநாவாய்ப் பூச்சி}
+  aliases: [blackbug, kala chikta, chikta, चिकटा, ब्लैक बग]
+  group: sucking_pest
+  crop_codes: [sugarcane, rice]
+  prevalence: 1
+  symptom_codes: [dark_insects, yellow_leaves]
+  question:
+    en: Are small black bugs hiding in the leaf sheaths of yellowing plants?
+    hi: क्या पीले पड़ते पौधों की पत्तियों के खोल में छोटे काले कीड़े छिपे हैं?
+    ta: மஞ்சளாகும் பயிரின் இலையுறைக்குள் சிறு கரும்பூச்சிகள் ஒளிந்துள்ளதா?
+  practices: [clear_weeds, limit_nitrogen]
+  remedies:
+    - {ingredient: neem}
+  sources: [model_written]
+
+- code: sugarcane_root_borer
+  name: {en: root borer, hi: जड़ बेधक, ta: வேர்த் துளைப்பான்}
+  aliases: [jad bedhak, jad chedak, जड़ छेदक]
+  group: borer
+  crop_codes: [sugarcane]
+  prevalence: 1
+  symptom_codes: [roots_eaten, dead_heart, yellow_leaves]
+  question:
+    en: Is the dead shoot hard to pull out, with a white larva in the cane below the soil?
+    hi: क्या सूखी गोभ खींचने पर नहीं निकलती और ज़मीन के नीचे गन्ने में सफेद सुंडी है?
+    ta: காய்ந்த குருத்து இழுத்தால் வராமல், மண்ணுக்கடியில் கரும்பில் வெள்ளைப் புழு உள்ளதா?
+  practices: [remove_dead_hearts, trichogramma]
+  remedies:
+    - {ingredient: metarhizium, method: soil}
   sources: [model_written]

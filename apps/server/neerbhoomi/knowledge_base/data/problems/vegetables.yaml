@@ -1,6 +1,6 @@
 - code: onion_thrips
   name: {en: thrips, hi: थ्रिप्स, ta: இலைப்பேன்}
-  aliases: [thrip, thirps, थ्रिप, चुरड़ा, churda, இலைப் பேன், ilai pen, ilaipen]
+  aliases: [thrip, thirps, थ्रिप, चुरड़ा, churda, இலைப் பேன், ilai pen, ilaipen, trips, thirips]
   group: sucking_pest
   crop_codes: [onion]
   prevalence: 3
@@ -12,6 +12,9 @@
   favouring_weather: [dry]
   index_signal: ndvi_decline
   practices: [blue_traps, limit_nitrogen]
+  remedies:
+    - {ingredient: neem}
+    - {ingredient: verticillium}
   sources: [cibrc_insecticides, pau_vegetables, model_written]
 
 - code: onion_purple_blotch
@@ -28,11 +31,13 @@
   favouring_weather: [warm, humid]
   index_signal: ndvi_decline
   practices: [keep_leaves_dry, improve_drainage, rotate_crops]
+  remedies:
+    - {ingredient: pseudomonas}
   sources: [cibrc_fungicides, tnau_horticulture, model_written]
 
 - code: onion_basal_rot
   name: {en: basal rot, hi: कंद सड़न, ta: அடி அழுகல் நோய்}
-  aliases: [bulb rot, root rot, white rot, कंद गलन, जड़ गलन, kand sadan, jad galan, வேர் அழுகல், adi azhugal]
+  aliases: [bulb rot, root rot, white rot, कंद गलन, जड़ गलन, kand sadan, jad galan, வேர் அழுகல், adi azhugal, wilt, collar rot]
   group: fungus
   crop_codes: [onion, garlic]
   prevalence: 2
@@ -44,6 +49,7 @@
   favouring_weather: [warm, rainy]
   index_signal: ndvi_patches
   practices: [improve_drainage, remove_sick_plants, rotate_crops]
+  is_practice_first: true
   remedies:
     - {ingredient: trichoderma, method: soil}
   sources: [model_written]
@@ -63,15 +69,15 @@
   index_signal: ndvi_patches
   practices: [improve_drainage, remove_sick_plants, limit_nitrogen]
   remedies:
+    - {ingredient: pseudomonas}
     - {ingredient: trichoderma, method: soil}
-    - {ingredient: tebuconazole}
   sources: [model_written]
 
 - code: diamondback_moth
   name: {en: diamondback moth, hi: हीरक पीठ पतंगा, ta: வைர முதுகு அந்துப்பூச்சி}
   aliases: [diamond back moth, dbm, डायमंड बैक मोथ, வைரமுதுகுப் புழு, hirak prishth, hirak keet]
   group: caterpillar
-  crop_codes: [cabbage, cauliflower]
+  crop_codes: [cole_crops]
   prevalence: 3
   symptom_codes: [leaf_holes, green_insects]
   question:
@@ -88,7 +94,7 @@
   name: {en: black rot, hi: काला सड़न, ta: கருப்பு அழுகல் நோய்}
   aliases: [ब्लैक रॉट, kala sadan, karuppu azhugal]
   group: bacteria
-  crop_codes: [cabbage, cauliflower]
+  crop_codes: [cabbage, cauliflower, broccoli]
   prevalence: 2
   symptom_codes: [tip_burn, yellow_leaves, fruit_rot]
   question:
@@ -116,13 +122,16 @@
   favouring_weather: [cool, rainy]
   index_signal: ndvi_patches
   practices: [remove_sick_plants, improve_drainage, rotate_crops]
+  is_practice_first: true
+  remedies:
+    - {ingredient: trichoderma, method: soil}
   sources: [model_written]
 
 - code: red_pumpkin_beetle
   name: {en: red pumpkin beetle, hi: लाल भृंग, ta: சிவப்புப் பூசணி வண்டு}
   aliases: [pumpkin beetle, red beetle, लाल कीड़ा, lal keeda, பூசணி வண்டு]
   group: beetle
-  crop_codes: [cucumber, watermelon, bottle_gourd, bitter_gourd, ridge_gourd, snake_gourd, pumpkin, muskmelon]
+  crop_codes: [gourds]
   prevalence: 3
   symptom_codes: [leaf_holes, insects]
   question:
@@ -139,7 +148,7 @@
   name: {en: downy mildew, hi: डाउनी मिल्ड्यू, ta: அடிச்சாம்பல் நோய்}
   aliases: [downy, मृदुरोमिल आसिता, तुलासिता, அடிச்சாம்பல், adi sambal noi]
   group: fungus
-  crop_codes: [cucumber, watermelon, grapes, onion, mustard, cabbage, cauliflower, bottle_gourd, bitter_gourd, ridge_gourd, snake_gourd, pumpkin, muskmelon]
+  crop_codes: [cucumber, grapes, onion, mustard, cabbage, cauliflower, gourds, isabgol, poppy, fenugreek, pea, spinach]
   prevalence: 2
   symptom_codes: [mould_growth, mosaic, leaf_drying, leaf_spots]
   question:
@@ -150,7 +159,6 @@
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, keep_leaves_dry, open_canopy]
   remedies:
-    - {ingredient: metalaxyl_mancozeb, crop_codes: [mustard]}
     - {ingredient: pseudomonas}
   sources: [cibrc_fungicides, model_written]
 
@@ -168,13 +176,14 @@
   favouring_weather: [warm, rainy]
   index_signal: ndvi_patches
   practices: [improve_drainage, remove_sick_plants, clean_seed]
+  is_practice_first: true
   remedies:
     - {ingredient: trichoderma, method: soil}
   sources: [cibrc_fungicides, model_written]
 
 - code: turmeric_leaf_spot
   name: {en: leaf spot, hi: पत्ती धब्बा रोग, ta: இலைப்புள்ளி நோய்}
-  aliases: [leaf blotch, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी]
+  aliases: [leaf blotch, blight, leaf blight, झुलसा, झुलसा रोग, ब्लाइट, jhulsa, இலைக் கருகல், கருகல் நோய், karugal noi, leafspot, पत्ती धब्बा, धब्बा रोग, dhabba rog, இலைப்புள்ளி, இலைப் புள்ளி, ilai pulli noi, angmari, अंगमारी, anthracnose]
   group: fungus
   crop_codes: [turmeric, ginger]
   prevalence: 3
@@ -186,6 +195,8 @@
   favouring_weather: [humid]
   index_signal: ndvi_decline
   practices: [remove_diseased_leaves, rotate_crops]
+  remedies:
+    - {ingredient: bordeaux_mixture}
   sources: [cibrc_fungicides, model_written]
 
 - code: turmeric_shoot_borer
@@ -193,7 +204,7 @@
   aliases: [stem borer, stemborer, तना बेधक, tana chedak, tana chhedak, தண்டுப் புழு, thandu thulaippan, tana sundi, gobh ki sundi, tana bedhak, tana bhedak]
   group: borer
   secondary_group: caterpillar
-  crop_codes: [turmeric]
+  crop_codes: [turmeric, ginger]
   prevalence: 2
   symptom_codes: [dead_heart, stem_holes]
   question:
@@ -237,6 +248,7 @@
   favouring_weather: [rainy]
   index_signal: ndvi_patches
   practices: [improve_drainage, remove_sick_plants]
+  is_practice_first: true
   remedies:
     - {ingredient: trichoderma, method: soil}
   sources: [model_written]

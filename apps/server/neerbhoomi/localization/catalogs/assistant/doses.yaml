@@ -24,6 +24,35 @@ soil:
   en: apply {amount} of {product} to the soil for {area}
   hi: '{area} में {amount} {product} मिट्टी में डालें'
   ta: '{area} பரப்புக்கு {amount} {product} மண்ணில் இடுங்கள்'
+with_manure:
+  en: mix {amount} of {product} with {carrier} of moist manure for {area}, and spread it near the roots
+  hi: '{area} के लिए {amount} {product} को {carrier} नम गोबर की खाद में मिलाकर जड़ों के पास डालें'
+  ta: '{area} பரப்புக்கு {amount} {product} மருந்தை {carrier} ஈரமான தொழு உரத்தில் கலந்து வேர்ப் பகுதியில் இடுங்கள்'
+with_sand:
+  en: mix {amount} of {product} with {carrier} of sand for {area}, spread it and irrigate
+  hi: '{area} के लिए {amount} {product} को {carrier} रेत में मिलाकर बिखेरें और सिंचाई करें'
+  ta: '{area} பரப்புக்கு {amount} {product} மருந்தை {carrier} மணலில் கலந்து தூவி, நீர் பாய்ச்சுங்கள்'
+each:
+  seed_treatment:
+    en: at the next sowing, treat each kilogram of seed with {amount} of {product}
+    hi: अगली बुवाई में हर किलो बीज को {amount} {product} से उपचारित करें
+    ta: அடுத்த விதைப்பில் ஒரு கிலோ விதைக்கு {amount} {product} கலந்து விதை நேர்த்தி செய்யுங்கள்
+  bait:
+    en: put {amount} of {product} bait deep inside each live burrow, away from children and animals
+    hi: हर चालू बिल में गहराई पर {amount} {product} का चारा रखें, बच्चों और पशुओं की पहुँच से दूर
+    ta: எலி உள்ள ஒவ்வொரு வளையின் ஆழத்திலும் {amount} {product} இரையை, குழந்தைகளுக்கும் கால்நடைகளுக்கும் எட்டாதபடி வையுங்கள்
+  soil:
+    en: work {amount} of {product} into the soil around each grown tree, twice a year
+    hi: साल में दो बार हर बड़े पेड़ के थाले में {amount} {product} मिलाएँ
+    ta: ஆண்டுக்கு இரு முறை வளர்ந்த மரம் ஒன்றுக்கு {amount} {product} மண்ணில் இடுங்கள்
+  soil_with_manure:
+    en: mix {amount} of {product} with a basket of moist manure, and work it in around each affected plant
+    hi: हर प्रभावित पौधे के थाले में {amount} {product} एक टोकरी नम गोबर की खाद में मिलाकर डालें
+    ta: பாதித்த மரம் ஒன்றுக்கு {amount} {product} மருந்தை ஒரு கூடை ஈரமான தொழு உரத்தில் கலந்து இடுங்கள்
+bordeaux_mixture:
+  en: spray {product}, made from {amount} each of copper sulphate and lime, dissolved separately, for {litres} litres of water
+  hi: '{litres} लीटर पानी के लिए {amount} नीला थोथा और उतना ही चूना अलग-अलग घोलकर मिलाएँ, और यह {product} छिड़कें'
+  ta: '{litres} லிட்டர் தண்ணீருக்கு மயில் துத்தம், சுண்ணாம்பு தலா {amount} தனித்தனியே கரைத்துச் சேர்த்து, இந்த {product} தெளியுங்கள்'
 label:
   spray:
     en: spray {product} at the dose on its label
@@ -66,6 +95,10 @@ stock_solution:
   en: To measure so little, stir {total} into {count} cups of water and put one cup in each tank; never drink from that cup.
   hi: इतनी कम दवा नापने के लिए {total} दवा {count} कप पानी में घोलें और हर टंकी में एक कप डालें; उस कप से कभी कुछ न पिएँ।
   ta: இவ்வளவு சிறிய அளவுக்கு, {total} மருந்தை {count} கப் தண்ணீரில் கரைத்து டேங்குக்கு ஒரு கப் ஊற்றுங்கள்; அந்தக் கப்பில் எதையும் குடிக்கக் கூடாது.
+hormone_limit:
+  en: Measure it exactly, as more makes them fall.
+  hi: ठीक नापकर डालें, ज़्यादा दवा से झड़ना बढ़ता है।
+  ta: சரியாக அளந்து கலக்குங்கள்; அளவு கூடினால் உதிர்வு அதிகமாகும்.
 surfactant:
   en: Add the surfactant that is sold with it, as its label says.
   hi: इसके साथ मिलने वाला चिपकाने का घोल लेबल के अनुसार मिलाएँ।
