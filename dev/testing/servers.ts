@@ -24,28 +24,15 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
-interface ServerCommand {
-  executable: string;
-  /** `--port` is appended to these. */
-  commandArguments: string[];
-  readinessPath: string;
-  environment?: Record<string, string>;
-}
-
-async function startServer({
-  executable,
-  commandArguments,
-  readinessPath,
-  environment,
-}: ServerCommand): Promise<RunningServer> {
+async function spawnApi(clockFile: string): Promise<RunningServer> {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(
-    path.join(REPOSITORY_DIRECTORY, executable),
-    [...commandArguments, "--port", String(port)],
+    path.join(REPOSITORY_DIRECTORY, "scripts/python"),
+    ["-m", "neerbhoomi_dev.serve", "--temporary", "--port", String(port)],
     {
       cwd: REPOSITORY_DIRECTORY,
-      env: { ...process.env, ...environment },
+      env: { ...process.env, CLOCK_OFFSET_FILE: clockFile },
       stdio: ["ignore", "ignore", "inherit"],
     },
   );
@@ -58,14 +45,12 @@ async function startServer({
 
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (child.exitCode === null && Date.now() < deadline) {
-    const response = await fetch(url + readinessPath).catch(() => null);
+    const response = await fetch(`${url}/dev/ready`).catch(() => null);
     if (response?.ok) return { url, stop };
     await sleep(POLL_INTERVAL_MS);
   }
   await stop();
-  throw new Error(
-    `${executable} ${commandArguments.join(" ")} did not answer at ${url}${readinessPath}`,
-  );
+  throw new Error(`the development API did not answer at ${url}`);
 }
 
 export interface ApiServer extends RunningServer {
@@ -87,26 +72,6 @@ export async function startApiServer(): Promise<ApiServer> {
   }
 
   shiftClock(getClockOffset());
-  const { url, stop } = await startServer({
-    executable: "scripts/python",
-    commandArguments: ["-m", "neerbhoomi_dev.serve", "--temporary"],
-    readinessPath: "/dev/ready",
-    environment: { CLOCK_OFFSET_FILE: clockFile },
-  });
+  const { url, stop } = await spawnApi(clockFile);
   return { url, shiftClock, stop: () => stop().then(() => rmSync(directory, { recursive: true })) };
-}
-
-/** Starts Metro on the dev entry point. The production mode bundle loads several times faster. */
-export function startAppServer(): Promise<RunningServer> {
-  return startServer({
-    executable: "node_modules/.bin/expo",
-    commandArguments: ["start", "dev", "--no-dev"],
-    readinessPath: "/status",
-    environment: {
-      CI: "1",
-      EXPO_OFFLINE: "1",
-      EXPO_NO_TELEMETRY: "1",
-      EXPO_NO_TYPESCRIPT_SETUP: "1",
-    },
-  });
 }

@@ -67,6 +67,6 @@ test("season: ended, share and compare", async ({ app, page }, { project }) => {
   await app.capture("season-picker");
 
   await app.getButton("seasons:compare.title").tap();
-  await expect(app.getText("seasons:choose")).toBeHidden();
+  await expect(app.getText("seasons:choose")).toHaveCount(0);
   await app.capture("season-compare");
 });

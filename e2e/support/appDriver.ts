@@ -94,8 +94,6 @@ export class AppDriver {
       },
       { options, storedEntries },
     );
-    // Without Metro's sockets, a saved file cannot reload the page during a test.
-    await this.page.routeWebSocket(/\/(hot|message)\b/, () => {});
     await this.page.goto(`${process.env.APP_URL}${route}`);
     await expect(this.page.locator("#root")).not.toBeEmpty();
   }
