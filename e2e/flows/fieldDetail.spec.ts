@@ -9,7 +9,7 @@ test("a clouded field leads from its card to what to do, and on to the sensor", 
   await expect(page.getByLabel(app.t("satellite:mapLabel"))).toBeVisible();
 
   await app.getButton("satellite:guidance.steps").tap();
-  await app.scrollAndTap(page.getByRole("button", { name: /soil sensor, pair it/ }));
+  await app.scrollAndTap(page.getByRole("button", { name: /Pair a soil sensor/ }));
 
   await expect(page).toHaveURL(/\/sensor$/);
 });

@@ -78,7 +78,7 @@ test("a field that was never clear is told how to test its soil", async () => {
 
   await pressButton(t("satellite:guidance.steps"));
 
-  expect(await screen.findByText(/squeeze some soil/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Squeeze soil/)).toBeOnTheScreen();
 });
 
 test("trying a failed scene again makes it pending", async () => {

@@ -74,7 +74,7 @@ test("a drop that may be haze is not called stressed", async () => {
 
   const document = await createReport();
 
-  expect(getSectionText(document, "guidance")).toContain("Thin haze can cause this");
+  expect(getSectionText(document, "guidance")).toContain("It may only be haze");
   expect(getSectionText(document, "heatmaps").match(/Stressed \d+/g)).toEqual(
     Array(5).fill("Stressed 0"),
   );

@@ -1,6 +1,6 @@
 """Cloud guidance in the farmer's language, for the screens, the assistant and the report."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 from neerbhoomi.advice.cloud_guidance import CloudGuidance, CloudSituation, GuidanceStep, NextPass
 from neerbhoomi.agronomy.kinds import SoilType
@@ -18,14 +18,18 @@ TEXTURE_BY_SOIL = {
     SoilType.CLAY: "heavy",
 }
 # The title of the others says all that there is to explain.
-EXPLAINED_SITUATIONS = frozenset(CloudSituation) - {CloudSituation.CLEAR, CloudSituation.CLOUDED}
+EXPLAINED_SITUATIONS = frozenset(CloudSituation) - {
+    CloudSituation.CLEAR,
+    CloudSituation.CLOUDED,
+    CloudSituation.OUTDATED,
+    CloudSituation.FAILED,
+}
 # With no current image, the farmer is told what advice rests on instead.
 IMAGELESS_SITUATIONS = frozenset(
     {
         CloudSituation.CLOUDED,
         CloudSituation.NEVER_CLEAR,
         CloudSituation.OUTDATED,
-        CloudSituation.PENDING,
         CloudSituation.FAILED,
     }
 )
@@ -42,7 +46,7 @@ class RenderedGuidance:
     # Has no final full stop.
     title: str
     message: str
-    # The message without the next pass, which an offline phone works out from dates.
+    # The card's one sentence. It omits the next pass, which an offline phone derives from dates.
     explanation: str
     steps: list[RenderedStep]
 
@@ -60,18 +64,27 @@ def render_next_pass(next_pass: NextPass, language: Language) -> str:
     return translate(language, key, date=format_date(language, next_pass.date))
 
 
+def render_cause(guidance: CloudGuidance, language: Language) -> str:
+    if guidance.situation not in EXPLAINED_SITUATIONS:
+        return ""
+    count = guidance.cloudy_pass_count
+    key = f"cloud.explanation.{guidance.situation}"
+    return translate(language, key, plural_count=count, count=count)
+
+
+def render_basis(guidance: CloudGuidance, language: Language) -> str:
+    if guidance.situation not in IMAGELESS_SITUATIONS:
+        return ""
+    basis = "sensor" if guidance.uses_sensor else "image" if guidance.uses_image else "weather"
+    return translate(language, f"cloud.basis.{basis}")
+
+
 def render_message(guidance: CloudGuidance, language: Language) -> str:
-    sentences = []
-    if guidance.situation in EXPLAINED_SITUATIONS:
-        count = guidance.cloudy_pass_count
-        key = f"cloud.explanation.{guidance.situation}"
-        sentences.append(translate(language, key, plural_count=count, count=count))
+    sentences = [render_cause(guidance, language)]
     if (next_pass := guidance.next_pass) and guidance.situation is not CloudSituation.PENDING:
         sentences.append(render_next_pass(next_pass, language))
-    if guidance.situation in IMAGELESS_SITUATIONS:
-        basis = "sensor" if guidance.uses_sensor else "image" if guidance.uses_image else "weather"
-        sentences.append(translate(language, f"cloud.basis.{basis}"))
-    return " ".join(sentences)
+    sentences.append(render_basis(guidance, language))
+    return " ".join(filter(None, sentences))
 
 
 def select_walk_reason(guidance: CloudGuidance) -> str:
@@ -94,7 +107,7 @@ def render_cloud_guidance(guidance: CloudGuidance, language: Language) -> Render
     return RenderedGuidance(
         title=render_title(guidance, language),
         message=render_message(guidance, language),
-        explanation=render_message(replace(guidance, next_pass=None), language),
+        explanation=render_basis(guidance, language) or render_cause(guidance, language),
         steps=[
             RenderedStep(step, render_step(guidance, step, language)) for step in guidance.steps
         ],

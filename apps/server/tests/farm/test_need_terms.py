@@ -2,8 +2,9 @@ import pytest
 
 from neerbhoomi.agronomy.soil_feel import SoilFeel
 from neerbhoomi.field_checks.records import save_soil_check
+from neerbhoomi.fields.records import list_owned_fields
 from neerbhoomi.infrastructure.database import db
-from neerbhoomi_dev.scenarios.irrigation import create_wheat
+from neerbhoomi_dev.scenarios.irrigation import create_paddy_field, create_wheat
 
 
 @pytest.fixture
@@ -48,3 +49,25 @@ def test_dry_soil_check_adds_to_the_need(user, get_terms):
     db.session.commit()
 
     assert get_terms(field)["soil_check"] > 0
+
+
+def test_image_that_changes_nothing_is_not_listed(user, get_terms):
+    assert "satellite" not in get_terms(create_wheat(user, 1))
+
+
+@pytest.fixture
+def due_paddy(user):
+    create_paddy_field(user, watered_days_ago=7)
+    return list_owned_fields(user)[0]
+
+
+def test_paddy_terms_add_up_to_its_refill(due_paddy, get_plan, get_terms):
+    watering = get_plan(due_paddy)["advice"]["days"][0]["watering"]
+
+    assert sum(get_terms(due_paddy).values()) == pytest.approx(watering["netMm"], abs=3)
+
+
+def test_paddy_crop_use_excludes_seepage(due_paddy, get_plan, get_terms):
+    etc_mm = get_plan(due_paddy)["advice"]["days"][0]["etcMm"]
+
+    assert get_terms(due_paddy)["crop_use"] == pytest.approx(7 * etc_mm, abs=2)

@@ -128,7 +128,7 @@ def test_wet_sensor_over_due_balance_on_clay_asks_for_hand_check(create_insight)
 def test_green_crop_at_harvest_date_suggests_longer_duration(create_insight):
     insight = create_insight([Pass(2, ndvi=0.75)], days_since_sowing=145)
 
-    assert "lengthen the crop duration" in insight.actions[-1]
+    assert "give the crop more days" in insight.actions[-1]
 
 
 def test_excluded_reading_is_reported(create_insight):

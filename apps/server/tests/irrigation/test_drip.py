@@ -44,7 +44,7 @@ def test_drip_is_advised_as_a_daily_run(coconut, get_today):
 def test_system_that_cannot_keep_up_is_reported(coconut, get_today):
     seed_setup(coconut, power_hours_per_day=1)
 
-    assert "cannot keep up: it covers about 60 percent" in get_today(coconut)["text"]["detail"]
+    assert "covers only about 60 percent" in get_today(coconut)["text"]["detail"]
 
 
 def test_routine_is_shown_as_confirmed(coconut, confirm_routine, get_advice):

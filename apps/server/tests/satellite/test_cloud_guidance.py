@@ -154,6 +154,14 @@ def test_clouded_note_names_the_image_the_next_pass_and_the_basis(field):
     )
 
 
+def test_card_of_a_field_without_a_clear_image_gives_only_the_basis(field):
+    guidance = build_guidance(field, [Pass(2, cloud_fraction=1)])
+
+    explanation = render_cloud_guidance(guidance, Language.ENGLISH).explanation
+
+    assert explanation == "Water advice follows the weather and the crop's age."
+
+
 def test_image_that_advice_no_longer_uses_is_not_named_as_a_basis(field):
     guidance = build_guidance(field, [Pass(22), Pass(2, cloud_fraction=1)])
 

@@ -25,9 +25,9 @@ dated_title:
     hi: "{date} को कुछ हिस्से पर बादल थे"
     ta: "{date} அன்று ஒரு பகுதியில் மேகம்"
   unconfirmed_drop:
-    en: Drop on {date}, to be confirmed
-    hi: "{date} की गिरावट अभी पक्की नहीं"
-    ta: "{date} சரிவு இன்னும் உறுதியாகவில்லை"
+    en: The crop looked less green on {date}
+    hi: "{date} को फसल कम हरी दिखी"
+    ta: "{date} அன்று பசுமை குறைந்து தெரிந்தது"
   clouded:
     en: Clouded. Showing {date}
     hi: बादल थे। यह तस्वीर {date} की है
@@ -42,13 +42,13 @@ dated_title:
     ta: புதிய படம் கிடைக்கவில்லை. இது {date} படம்
 explanation:
   partly_clouded:
-    en: Zones under cloud or shadow are left out, and get the field's average water.
-    hi: बादल या छाया वाले हिस्से गिने नहीं गए। उनके लिए खेत का औसत पानी बताया गया है।
-    ta: மேகம் அல்லது நிழல் மறைத்த பகுதிகள் கணக்கில் இல்லை. அவற்றுக்கு வயலின் சராசரி நீர் அளவே பொருந்தும்.
+    en: Zones under cloud get the field's average water.
+    hi: बादल वाले हिस्सों में खेत का औसत पानी माना है।
+    ta: மேகம் மறைத்த பகுதிகளுக்கு வயலின் சராசரி நீர் அளவு.
   unconfirmed_drop:
-    en: The crop suddenly looks less green. Thin haze can cause this, so water advice ignores it until the next clear image.
-    hi: फसल अचानक कम हरी दिख रही है। हल्की धुंध से भी ऐसा होता है, इसलिए अगली साफ़ तस्वीर तक पानी की सलाह में इसे नहीं गिना जाएगा।
-    ta: பயிரின் பசுமை திடீரெனக் குறைந்து தெரிகிறது. லேசான பனிமூட்டத்தாலும் இப்படி ஆகலாம், அதனால் அடுத்த தெளிவான படம் வரும் வரை பாசன ஆலோசனையில் இது சேராது.
+    en: It may only be haze, so water advice ignores it for now.
+    hi: यह धुंध भी हो सकती है, इसलिए पानी की सलाह नहीं बदली।
+    ta: இது பனிமூட்டமாக இருக்கலாம், அதனால் பாசன ஆலோசனை மாறவில்லை.
   never_clear:
     en:
       one: Cloud hid the field on the only pass so far.
@@ -59,22 +59,14 @@ explanation:
     ta:
       one: செயற்கைக்கோள் ஒரு முறை கடந்தது, அப்போது மேகம் வயலை மறைத்தது.
       other: செயற்கைக்கோள் கடந்த {count} முறையும் மேகம் வயலை மறைத்தது.
-  outdated:
-    en: The crop may have changed since then.
-    hi: तब से फसल बदल चुकी हो सकती है।
-    ta: அதன் பிறகு பயிர் மாறியிருக்கலாம்.
   not_sown:
     en: From the sowing date, the satellite looks at this field about every 5 days.
     hi: बुवाई के दिन से सैटेलाइट लगभग हर 5 दिन में इस खेत को देखेगा।
     ta: விதைத்த நாள் முதல் சுமார் 5 நாட்களுக்கு ஒரு முறை செயற்கைக்கோள் இந்த வயலைப் பார்க்கும்.
   pending:
-    en: This usually takes a few minutes, or up to 5 days just after sowing.
-    hi: इसमें आम तौर पर कुछ मिनट लगते हैं। बुवाई अभी हुई हो तो 5 दिन तक लग सकते हैं।
-    ta: பொதுவாகச் சில நிமிடங்கள் ஆகும். இப்போதுதான் விதைத்திருந்தால் 5 நாட்கள் வரை ஆகலாம்.
-  failed:
-    en: The satellite service did not deliver it.
-    hi: सैटेलाइट सेवा ने तस्वीर नहीं भेजी।
-    ta: செயற்கைக்கோள் சேவை படத்தை அனுப்பவில்லை.
+    en: It takes a few minutes, or up to 5 days after sowing.
+    hi: कुछ मिनट लगेंगे, नई बुवाई में 5 दिन तक।
+    ta: சில நிமிடங்கள் ஆகும்; புதிய விதைப்புக்கு 5 நாட்கள் வரை.
 next_pass:
   likely_clear:
     en: The next pass, on {date}, is likely to be clear.
@@ -115,18 +107,18 @@ walk:
     hi: "{where} देखें कि फसल मुरझाई या पीली तो नहीं, या कीट तो नहीं लगे।"
     ta: "{where} வாடல், மஞ்சள் நிறம் அல்லது பூச்சி உள்ளதா என்று பாருங்கள்."
   weakest:
-    en: Look at the crop {where}, where it was weakest in the last image.
-    hi: "{where} जाकर फसल देखें, पिछली तस्वीर में वहीं सबसे कमज़ोर थी।"
-    ta: "{where} பயிரைப் போய்ப் பாருங்கள், கடைசிப் படத்தில் அங்குதான் பலவீனமாக இருந்தது."
+    en: Look at the weakest crop, {where}.
+    hi: "{where} सबसे कमज़ोर फसल देखें।"
+    ta: "{where} பலவீனமான பயிரைப் பாருங்கள்."
 step:
   walk:
-    en: Walk the field from corner to corner, and look for wilting, yellowing or gaps.
-    hi: खेत में एक कोने से दूसरे कोने तक चलें और मुरझाए, पीले या खाली हिस्से देखें।
-    ta: வயலில் மூலைக்கு மூலை நடந்து வாடல், மஞ்சள் நிறம் அல்லது இடைவெளி உள்ளதா என்று பாருங்கள்.
+    en: Walk the field and look for wilting, yellowing or gaps.
+    hi: खेत में घूमकर मुरझाए, पीले या खाली हिस्से देखें।
+    ta: வயலைச் சுற்றி வாடல், மஞ்சள் நிறம், இடைவெளியைப் பாருங்கள்.
   hand_test:
-    en: Dig one hand deep and squeeze some soil in your fist. {dry_sign}
-    hi: एक बित्ता गहरा खोदकर मिट्टी मुट्ठी में दबाएँ। {dry_sign}
-    ta: ஒரு சாண் ஆழத்தில் மண் எடுத்துக் கையில் அழுத்துங்கள். {dry_sign}
+    en: Squeeze soil from a hand deep. {dry_sign}
+    hi: एक बित्ता गहरी मिट्टी मुट्ठी में दबाएँ। {dry_sign}
+    ta: ஒரு சாண் ஆழ மண்ணைக் கையில் அழுத்துங்கள். {dry_sign}
   check_water_level:
     en: Check the standing water at the highest spot. Do not let the soil crack.
     hi: खेत की सबसे ऊँची जगह पर खड़ा पानी देखें। मिट्टी में दरार न पड़ने दें।
@@ -136,9 +128,9 @@ step:
     hi: नई रीडिंग लेने के लिए फ़ोन को सेंसर के पास ले जाएँ।
     ta: புதிய அளவுகளைப் பெற போனை சென்சார் அருகே கொண்டு செல்லுங்கள்.
   pair_sensor:
-    en: If you have a soil sensor, pair it. It works under cloud too.
-    hi: मिट्टी का सेंसर हो तो उसे जोड़ें। वह बादलों में भी काम करता है।
-    ta: மண் சென்சார் இருந்தால் இணையுங்கள். அது மேகமூட்டத்திலும் வேலை செய்யும்.
+    en: Pair a soil sensor, if you have one.
+    hi: मिट्टी का सेंसर हो तो उसे जोड़ें।
+    ta: மண் சென்சார் இருந்தால் இணையுங்கள்.
 # How each texture feels once about half of its available water is used.
 dry_sign:
   coarse:

@@ -5,29 +5,29 @@ plan:
     ta: "முதலில் {where} நீர் பாய்ச்சுங்கள்."
 check:
   feel_soil:
-    en: "Feel the soil one hand deep at a few spots {where}. If it differs from the app, trust your hand."
-    hi: "{where} कुछ जगह एक बित्ता गहरी मिट्टी हाथ से जाँचें। ऐप से अलग लगे तो अपने हाथ पर भरोसा करें।"
-    ta: "{where} சில இடங்களில் ஒரு சாண் ஆழ மண்ணைக் கையால் சோதியுங்கள். செயலியோடு மாறுபட்டால், உங்கள் கையையே நம்புங்கள்."
+    en: "Feel the soil a hand deep {where}."
+    hi: "{where} एक बित्ता गहरी मिट्टी हाथ से जाँचें।"
+    ta: "{where} ஒரு சாண் ஆழ மண்ணைக் கையால் சோதியுங்கள்."
   recovery:
     en: "See whether the plants {where} have recovered."
     hi: "देखें कि {where} पौधे संभल गए हैं या नहीं।"
     ta: "{where} செடிகள் தேறிவிட்டனவா என்று பாருங்கள்."
   channel:
-    en: "Check the channel to that part for a blockage or leak, and see whether the ground is higher there."
-    hi: "उस हिस्से की नाली में रुकावट या रिसाव देखें, और यह भी कि वहाँ ज़मीन ऊँची तो नहीं।"
-    ta: "அந்தப் பகுதி வாய்க்காலில் அடைப்போ கசிவோ உள்ளதா, நிலம் மேடாக உள்ளதா என்று பாருங்கள்."
+    en: "Check its channel for a blockage, a leak or high ground."
+    hi: "वहाँ की नाली में रुकावट, रिसाव या ऊँची ज़मीन देखें।"
+    ta: "அதன் வாய்க்காலில் அடைப்பு, கசிவு, மேடு உள்ளதா பாருங்கள்."
   drippers:
-    en: "Look for blocked drippers {where}. Flush those lines and clean the filter."
-    hi: "{where} बंद ड्रिपर देखें। उन लाइनों और फ़िल्टर को साफ़ करें।"
-    ta: "{where} சொட்டுவான் அடைப்பைப் பாருங்கள். அந்தக் குழாய்களையும் வடிகட்டியையும் சுத்தம் செய்யுங்கள்."
+    en: "Flush blocked drippers {where}, and clean the filter."
+    hi: "{where} ड्रिप की लाइनें और फ़िल्टर साफ़ करें।"
+    ta: "{where} சொட்டுக் குழாய்களையும் வடிகட்டியையும் கழுவுங்கள்."
   sprinklers:
     en: "Check the sprinklers {where} for blocked nozzles or low pressure."
     hi: "{where} फव्वारों के नोज़ल और दबाव जाँचें।"
     ta: "{where} தெளிப்பான்களில் அடைப்போ அழுத்தக் குறைவோ உள்ளதா என்று பாருங்கள்."
   roots:
-    en: "Dig beside a few plants {where}. Look for rotten roots, grubs or termites."
-    hi: "{where} कुछ पौधों के पास खोदें। सड़ी जड़, सफ़ेद लट या दीमक देखें।"
-    ta: "{where} சில செடிகளின் அருகே தோண்டி, வேர் அழுகல், வேர்ப்புழு, கரையான் உள்ளதா என்று பாருங்கள்."
+    en: "Dig {where} for rotten roots, grubs or termites."
+    hi: "{where} खोदकर सड़ी जड़, सफ़ेद लट या दीमक देखें।"
+    ta: "{where} தோண்டி வேர் அழுகல், வேர்ப்புழு, கரையானைப் பாருங்கள்."
   old_leaves:
     en: "Look at the oldest leaves {where}. Yellow all over points to nitrogen; spots or stripes point to disease."
     hi: "{where} सबसे पुरानी पत्तियाँ देखें। पूरी पत्ती पीली हो तो नाइट्रोजन की कमी समझें; धब्बे या धारियाँ हों तो रोग।"
@@ -45,21 +45,21 @@ check:
     hi: "ऐप में फसल और बुवाई की तारीख जाँचें। कटाई हो चुकी हो तो नया सीज़न शुरू करें।"
     ta: "செயலியில் பயிரையும் விதைத்த தேதியையும் சரிபாருங்கள். அறுவடை முடிந்திருந்தால் புதிய பருவம் தொடங்குங்கள்."
   ripeness:
-    en: "Check a few plants for ripeness, and plan the harvest for dry days."
-    hi: "कुछ पौधे देखकर जाँचें कि फसल कितनी पकी है, और कटाई सूखे दिनों में रखें।"
-    ta: "சில செடிகளில் முதிர்ச்சியைப் பார்த்து, மழையில்லாத நாட்களில் அறுவடையைத் திட்டமிடுங்கள்."
+    en: "Check for ripeness, and plan to harvest on dry days."
+    hi: "देखें कि फसल कितनी पकी है, और कटाई सूखे दिनों में रखें।"
+    ta: "முதிர்ச்சியைப் பார்த்து, மழையில்லாத நாளில் அறுவடையைத் திட்டமிடுங்கள்."
   sensor:
     en: "Check that your sensor is clean and firmly in the soil."
     hi: "देखें कि सेंसर साफ़ है और मिट्टी में ठीक से गड़ा है।"
     ta: "சென்சார் சுத்தமாகவும் மண்ணில் உறுதியாகவும் உள்ளதா என்று பாருங்கள்."
   gaps:
-    en: "Walk a few rows {where}. In the gaps, look for a hard crust, rotten seed or cut seedlings."
-    hi: "{where} कुछ कतारें देखें। खाली जगहों में कड़ी पपड़ी, सड़ा बीज या कटे पौधे ढूँढें।"
-    ta: "{where} சில வரிசைகளைப் பாருங்கள். காலி இடங்களில் மண் இறுக்கம், அழுகிய விதை, வெட்டுண்ட நாற்று உள்ளதா என்று கவனியுங்கள்."
+    en: "Look in the gaps {where} for a crust, rotten seed or cut seedlings."
+    hi: "{where} खाली जगहों में पपड़ी, सड़ा बीज या कटे पौधे देखें।"
+    ta: "{where} காலி இடங்களில் மண் இறுக்கம், அழுகிய விதை, வெட்டுண்ட நாற்றைப் பாருங்கள்."
   problems:
-    en: "Look at 10 plants {where}, also under the leaves. Check first for {problems}."
-    hi: "{where} 10 पौधे देखें, पत्तियों के नीचे भी। पहले इन्हें ढूँढें: {problems}।"
-    ta: "{where} 10 செடிகளை, இலையின் அடியிலும் பாருங்கள். முதலில் கவனிக்க வேண்டியவை: {problems}."
+    en: "Check 10 plants {where}, also under the leaves, for {problems}."
+    hi: "{where} 10 पौधों पर, पत्तियों के नीचे भी, ये देखें: {problems}।"
+    ta: "{where} 10 செடிகளில், இலையின் அடியிலும் பாருங்கள்: {problems}."
   walk:
     en: "Walk the field this week and look for wilting, yellowing or pests."
     hi: "इस हफ़्ते खेत में घूमकर मुरझाना, पीलापन या कीट देखें।"
@@ -74,17 +74,17 @@ remedy:
     hi: "अगली तेज़ बारिश से पहले {where} निकास नालियाँ साफ़ करें।"
     ta: "அடுத்த கனமழைக்கு முன் {where} வடிகால்களைச் சுத்தம் செய்யுங்கள்."
   reach_patch:
-    en: "At the next watering, see that the soil gets soaked {where}."
-    hi: "अगली सिंचाई में ध्यान रखें कि {where} पानी ठीक से पहुँचे।"
-    ta: "அடுத்த பாசனத்தில் {where} நீர் நன்கு இறங்குவதை உறுதி செய்யுங்கள்."
+    en: "At the next watering, soak the soil {where}."
+    hi: "अगली सिंचाई में {where} पूरा पानी पहुँचाएँ।"
+    ta: "அடுத்த பாசனத்தில் {where} நன்கு நனையுங்கள்."
   hold_fertilizer:
     en: "Add no fertilizer until the soil has drained."
     hi: "पानी निकलने तक खाद न डालें।"
     ta: "நீர் வடியும் வரை உரம் இட வேண்டாம்."
   hold_spray:
-    en: "Do not spray until you know the cause. Tell the assistant what you see."
-    hi: "वजह जाने बिना छिड़काव न करें। जो दिखे, सहायक को बताएँ।"
-    ta: "காரணம் தெரியாமல் மருந்து தெளிக்க வேண்டாம். பார்த்ததை ‘உதவி’ பக்கத்தில் சொல்லுங்கள்."
+    en: "Do not spray until you know the cause."
+    hi: "वजह जाने बिना छिड़काव न करें।"
+    ta: "காரணம் தெரியாமல் மருந்து தெளிக்க வேண்டாம்."
   apply_urea:
     en: "Only if they are yellow all over, spread {weight} of urea over that area ({area}), on moist soil."
     hi: "पूरी पत्ती पीली हो तभी उस {area} में {weight} यूरिया नम मिट्टी पर डालें।"
@@ -106,9 +106,9 @@ remedy:
     hi: "अब इस सीज़न में और यूरिया डालने से फ़ायदा नहीं होगा।"
     ta: "இந்தப் பருவத்தில் இனி யூரியா இடுவதால் பலன் இல்லை."
   test_soil:
-    en: "Take a soil sample {where} and have it tested before you next buy fertilizer."
-    hi: "अगली बार खाद खरीदने से पहले {where} मिट्टी का नमूना लेकर जाँच कराएँ।"
-    ta: "அடுத்து உரம் வாங்கும் முன் {where} மண் மாதிரி எடுத்துப் பரிசோதியுங்கள்."
+    en: "Have the soil {where} tested before you buy fertilizer."
+    hi: "खाद खरीदने से पहले {where} मिट्टी की जाँच कराएँ।"
+    ta: "உரம் வாங்கும் முன் {where} மண்ணைப் பரிசோதியுங்கள்."
   fill_gaps:
     en: "Fill the gaps with seed or seedlings this week."
     hi: "इसी हफ़्ते खाली जगहों में बीज या पौध लगाएँ।"
@@ -118,9 +118,9 @@ remedy:
     hi: "जब तक फसल ज़मीन न ढक ले, खरपतवार निकालते रहें।"
     ta: "பயிர் மண்ணை மூடும் வரை களை எடுத்து வாருங்கள்."
   extend_season:
-    en: "If it is far from ripe, edit the field and lengthen the crop duration, so that water advice goes on."
-    hi: "पकने में अभी देर हो तो खेत की जानकारी में फसल की अवधि बढ़ाएँ, ताकि सिंचाई की सलाह मिलती रहे।"
-    ta: "முற்ற இன்னும் நாளாகும் என்றால், பாசன ஆலோசனை தொடர வயல் விவரத்தில் பயிர்க் காலத்தை நீட்டுங்கள்."
+    en: "If it is far from ripe, edit the field and give the crop more days."
+    hi: "पकने में देर हो तो खेत की जानकारी में फसल के दिन बढ़ाएँ।"
+    ta: "முற்ற நாளாகும் என்றால், வயல் விவரத்தில் பயிர்க் காலத்தை நீட்டுங்கள்."
   start_season:
     en: "When the crop is cut, tap Harvested."
     hi: "फसल कट जाए तो ‘कटाई हो गई’ दबाएँ।"

@@ -73,9 +73,9 @@ detail:
     hi: एक हिस्सा अच्छे से सींचें, और अगला हिस्सा नहर की अगली बारी पर।
     ta: ஒரு பகுதிக்கு நன்றாகப் பாய்ச்சி, அடுத்த பகுதிக்கு அடுத்த வாய்க்கால் முறையில் பாய்ச்சுங்கள்.
   short_supply:
-    en: 'Your water supply cannot keep up: it covers about {percentage} of the crop’s use.'
-    hi: 'आपका पानी कम पड़ रहा है: इससे फसल की करीब {percentage} ज़रूरत ही पूरी होती है।'
-    ta: 'உங்கள் நீர் வரத்து போதாது: பயிரின் தேவையில் சுமார் {percentage} மட்டுமே கிடைக்கிறது.'
+    en: Your supply covers only about {percentage} of the crop’s use.
+    hi: आपके पानी से फसल की करीब {percentage} ज़रूरत ही पूरी होती है।
+    ta: பயிரின் நீர்த் தேவையில் சுமார் {percentage} மட்டுமே கிடைக்கிறது.
   paddy:
     en: Stop when the water stands 2 inches deep.
     hi: 2 इंच पानी भर जाए तो रोक दें।
@@ -141,13 +141,13 @@ detail:
     hi: सारी बिजली दूसरे खेतों में लग रही है। दूसरा पानी मिल सके तो इंतज़ार न करें।
     ta: மின்சாரம் முழுவதும் மற்ற வயல்களுக்குப் போகிறது. வேறு நீர் இருந்தால் காத்திருக்க வேண்டாம்.
   pump_turn:
-    en: Another field comes first. This one has its turn {next_day}.
-    hi: पहले दूसरे खेत की बारी है। इस खेत की बारी {next_day} है।
-    ta: முதலில் வேறு வயல். இந்த வயலின் முறை {next_day}.
+    en: This field has its turn {next_day}.
+    hi: इस खेत की बारी {next_day} है।
+    ta: இந்த வயலின் முறை {next_day}.
   early_turn:
-    en: It is a little early, so that the pump is free for your other fields.
-    hi: यह थोड़ा पहले है, ताकि पंप दूसरे खेतों के लिए खाली रहे।
-    ta: மற்ற வயல்களுக்கு மோட்டார் கிடைக்க, சற்று முன்னதாகவே பாய்ச்சுங்கள்.
+    en: It is a little early, to free the pump for other fields.
+    hi: थोड़ा पहले दें, ताकि पंप दूसरे खेतों को मिले।
+    ta: மற்ற வயல்களுக்கு மோட்டார் கிடைக்க, சற்று முன்பே பாய்ச்சுங்கள்.
   wait_for_canal:
     en: If you have other water, do not wait.
     hi: दूसरा पानी मिल सके तो इंतज़ार न करें।
@@ -165,17 +165,17 @@ detail:
     hi: सेंसर के हिसाब से मिट्टी में पानी काफ़ी है।
     ta: மண்ணில் போதுமான ஈரம் இருப்பதாக சென்சார் காட்டுகிறது.
   wet_but_due:
-    en: Water was due by our count, so if you watered or it rained, add it to the log.
-    hi: हमारे हिसाब से पानी का समय हो गया था, इसलिए पानी दिया हो या बारिश हुई हो तो दर्ज करें।
-    ta: எங்கள் கணக்கில் நீர் தேவை; நீர் விட்டிருந்தாலோ மழை பெய்திருந்தாலோ பதிவு செய்யுங்கள்.
+    en: If you watered or it rained, add it to the log.
+    hi: पानी दिया हो या बारिश हुई हो तो दर्ज करें।
+    ta: நீர் விட்டிருந்தாலோ மழை பெய்திருந்தாலோ பதிவு செய்யுங்கள்.
   hand_check:
-    en: Heavy soil can read wet while the crop is thirsty. Dig a hand deep and squeeze the soil, and water today if the ball crumbles.
-    hi: भारी मिट्टी गीली दिखकर भी फसल को प्यासा रख सकती है। एक बित्ता खोदकर मिट्टी का लड्डू बनाएँ, बिखर जाए तो आज पानी दें।
-    ta: கனமான மண் ஈரம் காட்டினாலும் பயிர் வாடலாம். ஒரு சாண் தோண்டி மண்ணை உருட்டுங்கள்; உதிர்ந்தால் இன்றே நீர் பாய்ச்சுங்கள்.
+    en: Squeeze soil from a hand deep, and water today if the ball crumbles.
+    hi: एक बित्ता गहरी मिट्टी का लड्डू बनाएँ, बिखर जाए तो आज पानी दें।
+    ta: ஒரு சாண் ஆழ மண்ணை உருட்டுங்கள்; உதிர்ந்தால் இன்றே நீர் பாய்ச்சுங்கள்.
   standing_water:
-    en: If it is, give none today. If not, tell us, and we will say how much to give.
-    hi: खड़ा हो तो आज पानी न दें। न हो तो हमें बताएँ, हम मात्रा बता देंगे।
-    ta: நின்றால் இன்று நீர் வேண்டாம். இல்லையெனில் சொல்லுங்கள், அளவைச் சொல்கிறோம்.
+    en: If it is, give none today; if not, tell us.
+    hi: खड़ा हो तो आज पानी न दें, न हो तो हमें बताएँ।
+    ta: நின்றால் இன்று நீர் வேண்டாம்; இல்லையெனில் சொல்லுங்கள்.
   needs_rain:
     en: Weed and mulch to save moisture, and hold back fertilizer until it rains.
     hi: नमी बचाने के लिए निराई करें और पलवार बिछाएँ, और बारिश होने तक खाद न डालें।

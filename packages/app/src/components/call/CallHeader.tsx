@@ -47,7 +47,7 @@ function CallTimer({ call: { state$ } }: { call: Call }) {
     <Text
       role="timer"
       align="right"
-      color={isLastMinute ? "warning" : "textSecondary"}
+      color={isLastMinute && !endedAt ? "warning" : "textSecondary"}
       style={styles.timer}
     >
       {parts.map((part) => String(part).padStart(2, "0")).join(":")}

@@ -105,7 +105,7 @@ function AnswerRow({ field, onAnswer }: { field: Field; onAnswer: () => void }) 
       </Text>
       <Button
         label={t("actions.yes")}
-        variant="tonal"
+        variant="secondary"
         size="compact"
         onPress={() => setIsSheetOpen(true)}
         style={styles.answer}

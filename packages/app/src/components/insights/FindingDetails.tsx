@@ -24,7 +24,12 @@ export interface FindingProps {
   onShowFinding: (finding: Schemas["InsightFinding"]) => void;
 }
 
-export function FindingDetails({ field, finding, onShowFinding }: FindingProps) {
+interface FindingDetailsProps extends FindingProps {
+  /** The summary is a language model's own text. Otherwise it repeats the evidence sheet. */
+  isReworded?: boolean;
+}
+
+export function FindingDetails({ field, finding, isReworded, onShowFinding }: FindingDetailsProps) {
   const { t } = useTranslation("insights");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { confidence, evidence } = finding;
@@ -34,9 +39,10 @@ export function FindingDetails({ field, finding, onShowFinding }: FindingProps) 
       {evidence.some(({ stance }) => stance === "disagrees") && (
         <Badge label={t("disagreement")} icon="warning" tone="warning" />
       )}
+      {(isReworded || finding.sources.length === 0) && (
       <Text variant="callout" color="textSecondary">
         {finding.summary}
-      </Text>
+      </Text>)}
       <ActionList actions={finding.actions} />
       <FindingButtons field={field} finding={finding} />
       <FindingLocation finding={finding} onPress={() => onShowFinding(finding)} />

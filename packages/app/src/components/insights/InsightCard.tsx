@@ -46,7 +46,7 @@ export function InsightCard(props: Omit<FindingProps, "finding">) {
               language={insight.language}
             />
           </View>
-          <FindingDetails finding={insight} {...props} />
+          <FindingDetails finding={insight} isReworded={insight.isReworded} {...props} />
           {insight.otherFindings.map((finding) => (
             <OtherFinding key={finding.id} finding={finding} {...props} />
           ))}

@@ -1,4 +1,4 @@
-import { Card, Text } from "@neerbhoomi/ui";
+import { Card, Grid, Text } from "@neerbhoomi/ui";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -24,28 +24,20 @@ export function FigureTable({ field, view }: { field: Field; view: PlanView }) {
             : undefined
         }
       />
-      {listFigures({ ...view, field, t, format }).map(({ label, value }) => (
-        <View key={label} accessible style={styles.row}>
-          <Text variant="callout" color="textSecondary" style={styles.label}>
-            {label}
-          </Text>
-          <Text variant="callout" weight="semibold">
-            {value}
-          </Text>
-        </View>
-      ))}
+      <Grid columnCount={2}>
+        {listFigures({ ...view, field, t, format }).map(({ label, value }) => (
+          <View key={label} accessible style={styles.figure}>
+            <Text weight="semibold">{value}</Text>
+            <Text variant="caption" color="textSecondary">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </Grid>
     </Card>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
-    paddingTop: 7,
-    borderTopWidth: 1,
-    borderTopColor: theme.colors.border,
-  },
-  label: { flex: 1 },
+  figure: { paddingTop: 7, borderTopWidth: 1, borderTopColor: theme.colors.border },
 }));

@@ -14,28 +14,26 @@ const MIN_DIFFERENCE_MM = 6;
 const CAUSE_ICONS = {
   crop_use: { icon: "sunny", tone: "warning" },
   earlier_deficit: { icon: "hourglass", tone: "neutral" },
+  seepage: { icon: "arrow-down", tone: "neutral" },
   rain: { icon: "rainy", tone: "water" },
   satellite: { icon: "planet", tone: "primary" },
   sensor: { icon: "bluetooth", tone: "water" },
   soil_check: { icon: "hand-left", tone: "warning" },
 } as const;
 
-function getDirection(mm: number) {
-  if (mm === 0) return "same";
-  return mm > 0 ? "more" : "less";
-}
-
 /** The soil's need as a sum, with the source and the age of each term. */
 export function NeedCard({ view: { advice, day, dayIndex, delivery } }: { view: PlanView }) {
   const { t } = useTranslation("farm");
   const { formatAge, formatDate, formatDay, formatMm, formatPercent } = useFormatters();
-  if (advice.needTerms.length === 0) return null;
-  const totalMm = Math.round(day.netMm);
-  const laterMm = totalMm - advice.needTerms.reduce((sum, { mm }) => sum + mm, 0);
+  const isPonded = day.waterLevelMm !== null;
+  // A paddy's terms explain one refill, so they do not carry over to later days.
+  if (advice.needTerms.length === 0 || (isPonded && dayIndex > 0)) return null;
+  const sumMm = advice.needTerms.reduce((sum, { mm }) => sum + mm, 0);
+  const totalMm = isPonded ? sumMm : Math.round(day.netMm);
   const formatChange = (mm: number) => ["−", "", "+"][Math.sign(mm) + 1] + formatMm(Math.abs(mm));
 
   function describeTerm({ cause, date, mm }: NeedTerm) {
-    if (cause === "crop_use" || cause === "earlier_deficit" || cause === "rain")
+    if (cause !== "satellite" && cause !== "sensor" && cause !== "soil_check")
       return {
         title: t(`need.${cause}.title`),
         subtitle: t(`need.${cause}.origin`, { date: formatDate(date, "long") }),
@@ -46,7 +44,7 @@ export function NeedCard({ view: { advice, day, dayIndex, delivery } }: { view: 
       ? `${formatPercent(reading.moisturePct)} · ${formatAge(reading.at)}`
       : formatDay(date, day.date);
     return {
-      title: t(`need.${cause}.${getDirection(mm)}`),
+      title: mm === 0 ? t("need.unchanged") : t(`need.${cause}.${mm > 0 ? "more" : "less"}`),
       subtitle: t(`need.${cause}.origin`, { age }),
     };
   }
@@ -64,7 +62,7 @@ export function NeedCard({ view: { advice, day, dayIndex, delivery } }: { view: 
           <ListRow
             {...CAUSE_ICONS[term.cause]}
             {...describeTerm(term)}
-            value={formatChange(term.mm)}
+            value={term.mm === 0 ? undefined : formatChange(term.mm)}
           />
         </View>
       ))}
@@ -74,13 +72,13 @@ export function NeedCard({ view: { advice, day, dayIndex, delivery } }: { view: 
             icon="time"
             title={t("need.later.title")}
             subtitle={t("need.later.origin")}
-            value={formatChange(laterMm)}
+            value={formatChange(totalMm - sumMm)}
           />
         </View>
       )}
       <View style={styles.total}>
         <Text weight="semibold" style={styles.totalLabel}>
-          {t("need.total")}
+          {t(day.waterLevelMm === null ? "need.total" : "need.paddyTotal")}
         </Text>
         <Text variant="subheading">{formatMm(totalMm)}</Text>
       </View>

@@ -44,6 +44,9 @@ export function PlanContent({ field, view, options, depths }: PlanContentProps) 
   const isWateringDay = hasFigures && day.watering !== null;
   const isSoilKnown = day.decision !== "last_watering_unknown";
   const repeatsAbsenceQuestion = useAbsence().needsAnswer(field) && day.textIfUnwatered !== null;
+  // Without a usable image, the cloud guidance says why the zones do not differ.
+  const lacksImage = advice.uniformReason === "no_image" || advice.uniformReason === "old_image";
+  const hasZoneCard = isIrrigated && day.decision !== "resting" && !lacksImage;
   const flow = delivery.flowLitresPerHour;
   const isPumpPrompted = isWateringDay && !flow && field.irrigationType !== "manual";
   const flowKey = delivery.isFlowEstimated ? "links.estimatedFlow" : "links.flow";
@@ -62,26 +65,25 @@ export function PlanContent({ field, view, options, depths }: PlanContentProps) 
     <>
       <DataNotice view={view} />
       {!repeatsAbsenceQuestion && <AdviceCard field={field} view={view} />}
-      <PumpWeekCard fieldId={field.id} />
-      <RainfedCards field={field} view={view} />
-      <WeeklyWorkCard field={field} />
       {question?.kind === "rain" && (
         <RainQuestion field={field} rain={{ date: question.date, rainMm: question.rainMm ?? 0 }} />
       )}
       {advice.sensorReading?.setAsideReason && <SuspectReadingNotice fieldId={field.id} />}
-      <SoilCheckRequest field={field} />
       <WateringQuestion field={field} jump={advice.sensorJump} />
+      <PumpWeekCard fieldId={field.id} />
+      <RainfedCards field={field} view={view} />
+      <WeeklyWorkCard field={field} />
+      <SoilCheckRequest field={field} />
       {hasFigures && <LimitedWaterList view={view} />}
       {isPumpPrompted && <ListGroup>{pumpRow}</ListGroup>}
       {isIrrigated && !isWateringDay && <WeekCard view={view} />}
       {hasFigures && (
         <>
-          {isIrrigated && day.decision !== "resting" && (
+          {hasZoneCard && (
             <ZoneDepthCard field={field} view={view} depths={depths} />
           )}
           <CloudGuidanceCard fieldId={field.id} guidance={advice.cloudGuidance} />
           {isSoilKnown && <NeedCard view={view} />}
-          {isWateringDay && <WeekCard view={view} />}
           {isSoilKnown && <SoilWaterCard view={view} />}
           <FigureTable field={field} view={view} />
         </>

@@ -39,7 +39,7 @@ export function CloudGuidanceCard({ fieldId, guidance, onSelectZones }: CloudGui
   const today = useToday(useField(fieldId).data?.timeZone);
   if (!guidance) return null;
 
-  const { situation, title, message, steps, walkZoneIds, imageAgeDays, confidence } =
+  const { situation, title, explanation, message, steps, walkZoneIds, imageAgeDays, confidence } =
     updateGuidance(guidance, today);
   // An image that was current when it was fetched grows old while the phone is offline.
   if (situation === "clear" && (confidence === "high" || confidence === "medium")) return null;
@@ -50,7 +50,7 @@ export function CloudGuidanceCard({ fieldId, guidance, onSelectZones }: CloudGui
   }
 
   return (
-    <Notice {...APPEARANCES[situation]} title={title} message={message}>
+    <Notice {...APPEARANCES[situation]} title={title} message={isExpanded ? message : explanation}>
       {imageAgeDays !== null && <ImageConfidence ageDays={imageAgeDays} confidence={confidence} />}
       {situation === "failed" && (
         <Button
