@@ -20,6 +20,12 @@ os.environ.setdefault("DATABASE_STATEMENT_TIMEOUT_SECONDS", "30")
 
 
 def post_worker_init(worker: Worker) -> None:
+    # Imported here, after gevent's patching.
+    from neerbhoomi.assistant.dialogue import prepare_assistant
+
+    # Before the first request, so that no emergency waits for it. A thread is no alternative: a
+    # greenlet that waits for a thread's import lock is never woken.
+    prepare_assistant()
     configure_garbage_collection()
     gevent.spawn(close_calls_at_shutdown, worker)
 

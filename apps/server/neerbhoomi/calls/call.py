@@ -7,13 +7,12 @@ a slow answer never delays the audio that could interrupt it.
 from collections.abc import Callable
 from contextlib import suppress
 from datetime import timedelta
-from functools import cache, partial
+from functools import partial
 
 import gevent
-from gevent.event import AsyncResult
 from gevent.queue import Queue
 
-from neerbhoomi.assistant.dialogue import is_complete_question, prepare_assistant
+from neerbhoomi.assistant.dialogue import is_complete_question
 from neerbhoomi.assistant.languages import detect_language
 from neerbhoomi.assistant.phrases import build_disclaimer_turn
 from neerbhoomi.calls.channel import CallChannel
@@ -41,12 +40,6 @@ MAX_CALL_DURATION = timedelta(minutes=15)
 WARNING_LEAD_SECONDS = 60
 HEARTBEAT_INTERVAL_SECONDS = 5
 MAX_QUEUED_JOBS = 10
-
-
-@cache
-def start_assistant_preparation() -> AsyncResult:
-    """Load the assistant once per process, in a thread, so that other calls are not held up."""
-    return gevent.get_hub().threadpool.spawn(prepare_assistant)
 
 
 class Call:
@@ -79,7 +72,6 @@ class Call:
             self.speaker.speak_reply(greeting, is_fixed_phrase=True)
         elif self._store.start.has_lost_audio:
             self._speak_notice("calls.connection_restored")
-        self._jobs.put(start_assistant_preparation().get)
         gevent.spawn(self._run_jobs)
         gevent.spawn(self._supervise_call)
 
