@@ -31,7 +31,7 @@ test("the sheet is dragged over a map that stays in place", async ({ app, page }
 });
 
 test("the clouded note stays when the guidance cannot be loaded", async ({ app, page }) => {
-  await app.failRequests("/fields/*/cloud-guidance*");
+  await app.failRequests("/fields/*/cloud-guidance");
 
   await app.open({ scenario: "satellite_clouded", route: "/field/{fieldId}" });
 

@@ -82,12 +82,12 @@ test("field detail: history across seasons", async ({ app }) => {
 });
 
 test("field detail: loading and error", async ({ app, page }) => {
-  await app.stallRequests("/fields/*/scenes*");
+  await app.stallRequests("/fields/*/scenes");
   await app.open({ scenario: "satellite_pending", route });
   await expect(app.getButton("satellite:actions.changeCrop")).toBeVisible();
   await app.capture("field-detail-loading");
 
-  await app.failRequests("/fields/*/scenes*");
+  await app.failRequests("/fields/*/scenes");
   await page.reload();
   await expect(app.getText("common:query.errorTitle")).toBeVisible();
   await app.capture("field-detail-error");

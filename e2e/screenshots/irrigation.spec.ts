@@ -38,6 +38,7 @@ for (const [option, name] of Object.entries(OPTION_SCENARIOS)) {
     await app.open({ scenario: `irrigation_${name}` });
     const title = app.getText(`irrigation:options.${option}.title`);
     await expect(title).toBeVisible();
+    await app.waitForContent();
     await app.capture(fileName, { isFullHeight: true });
 
     await app.scrollAndTap(title);

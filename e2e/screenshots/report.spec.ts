@@ -31,7 +31,7 @@ for (const state of ["pending", "clouded"]) {
 
 test("offline report", async ({ app }) => {
   await app.open({ scenario: "satellite_partly_clouded", route });
-  await expect(app.getText("satellite:history.key.observed")).toBeVisible();
+  await expect(app.getText("satellite:history.key.expected")).toBeVisible();
   await app.waitForPrefetch();
   await app.setOnline(false);
   await requestReport(app);
@@ -43,7 +43,7 @@ test("offline report", async ({ app }) => {
 test("preparing the report", async ({ app }) => {
   await app.open({ scenario: "satellite_ready", route });
   await app.waitForPrefetch();
-  await app.stallRequests("/fields/*/weather*");
+  await app.stallRequests("/fields/*/weather");
   await requestReport(app);
   await expect(app.getText("report:sheet.pending.title")).toBeVisible();
   await app.capture("report-preparing");

@@ -114,12 +114,12 @@ test("weather: pending", async ({ app }) => {
 });
 
 test("weather: loading, then an error", async ({ app, page }) => {
-  await app.stallRequests("/fields/*/weather*");
+  await app.stallRequests("/fields/*/weather");
   const request = page.waitForRequest("**/fields/*/weather*");
   await openWeather(app, "weather_fair");
   await request;
   await app.capture("weather-loading");
-  await app.failRequests("/fields/*/weather*");
+  await app.failRequests("/fields/*/weather");
   await page.reload();
   await expect(app.getText("common:query.errorTitle")).toBeVisible();
   await app.capture("weather-error");

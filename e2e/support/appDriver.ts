@@ -36,6 +36,11 @@ interface ErrorReply {
   details?: object;
 }
 
+/** Matches `pathGlob` with or without a query string. */
+function buildUrlGlob(pathGlob: string): string {
+  return `${getApiUrl()}${pathGlob}{,?*}`;
+}
+
 /** Drives the dev entry point in one browser page. */
 export class AppDriver {
   readonly t: Translate;
@@ -118,7 +123,7 @@ export class AppDriver {
     return items.find(({ code }) => code === cropCode)?.names[this.display.language] ?? cropCode;
   }
 
-  /** Waits until the first field's plan has `decision`, and the screen shows its headline. */
+  /** Waits until the first field's plan has `decision`, and the screen shows it. */
   async expectAdvice(decision: Schemas["Decision"]): Promise<void> {
     if (!this.account) throw new Error("open() has not created an account");
     const { api, fieldIds } = this.account;
@@ -128,6 +133,7 @@ export class AppDriver {
     await expect.poll(async () => (await fetchToday())?.decision).toBe(decision);
     const name = (await fetchToday())?.text.headline;
     await expect(this.page.getByRole("heading", { name, exact: true })).toBeVisible();
+    await this.waitForContent();
   }
 
   /** Scrolling collapses the title, which moves the target just as Playwright would tap it. */
@@ -165,7 +171,7 @@ export class AppDriver {
 
   /** Leaves the requests whose path matches `pathGlob` unanswered. */
   async stallRequests(pathGlob: string): Promise<void> {
-    await this.page.route(getApiUrl() + pathGlob, () => {});
+    await this.page.route(buildUrlGlob(pathGlob), () => {});
   }
 
   /** Answers the requests whose path matches `pathGlob` with an error of the API. */
@@ -173,7 +179,7 @@ export class AppDriver {
     pathGlob: string,
     { status, ...error }: ErrorReply = { status: 503, code: "service_unavailable" },
   ): Promise<void> {
-    await this.page.route(getApiUrl() + pathGlob, (route) =>
+    await this.page.route(buildUrlGlob(pathGlob), (route) =>
       route.fulfill({ status, json: { error: { message: "injected by a test", ...error } } }),
     );
   }

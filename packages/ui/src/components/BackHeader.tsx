@@ -40,7 +40,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     gap: 12,
     paddingTop: 12,
-    paddingBottom: 8,
+    paddingBottom: 4,
     paddingHorizontal: theme.spacing.screen,
   },
   texts: { flex: 1 },

@@ -110,12 +110,13 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.background,
   }),
   // A shadow in the background's colour fades the content that scrolls under the header.
-  header: { zIndex: 1, boxShadow: `0px 4px 8px 0px ${theme.colors.background}` },
+  header: { zIndex: 1, boxShadow: `0px 4px 4px 0px ${theme.colors.background}` },
   fixedBody: { flex: 1 },
   scrollingContent: {
     flexGrow: 1,
     gap: theme.spacing.gap,
-    paddingTop: 4,
+    // Clears the header's shadow.
+    paddingTop: 8,
     paddingBottom: 20,
     paddingHorizontal: theme.spacing.screen,
   },

@@ -53,7 +53,7 @@ export function TitleHeader({ title, subtitle, trailing, isCollapsed }: TitleHea
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { paddingTop: 12, paddingBottom: 8, paddingHorizontal: theme.spacing.screen },
+  header: { paddingTop: 12, paddingBottom: 4, paddingHorizontal: theme.spacing.screen },
   titleRow: {
     minHeight: theme.sizes.touchTarget,
     flexDirection: "row",

@@ -14,7 +14,6 @@ import { useFieldCropName } from "../../hooks/seasons/useFieldCropName";
 import { useWaterTurn } from "../../hooks/farm/useWaterTurn";
 import { useFields } from "../../hooks/fields/useFields";
 import { useAdviceStatus } from "../../hooks/irrigation/useAdviceStatus";
-import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
 import type { Field } from "../../services/fields/field";
@@ -53,7 +52,6 @@ export function FieldCard({ field, onPress }: FieldCardProps) {
   const { theme } = useUnistyles();
   const { formatArea, formatDate } = useFormatters();
   const cropName = useFieldCropName(field);
-  const getErrorMessage = useErrorMessage("fields");
   const today = useToday(field.timeZone);
   const adviceStatus = useAdviceStatus(field.id, useFields().dataUpdatedAt);
   const turn = useWaterTurn(field);
@@ -67,7 +65,6 @@ export function FieldCard({ field, onPress }: FieldCardProps) {
   }
 
   function describeImage(): string {
-    if (field.rejectedRequest) return getErrorMessage(field.rejectedRequest.error);
     if (!field.isOnServer) return t("card.savedOnPhone");
     const { endDate } = field.activeSeason;
     if (endDate) return t("changes.harvested", { date: formatDate(endDate, "short") });

@@ -40,9 +40,10 @@ export function FindingDetails({ field, finding, isReworded, onShowFinding }: Fi
         <Badge label={t("disagreement")} icon="warning" tone="warning" />
       )}
       {(isReworded || finding.sources.length === 0) && (
-      <Text variant="callout" color="textSecondary">
-        {finding.summary}
-      </Text>)}
+        <Text variant="callout" color="textSecondary">
+          {finding.summary}
+        </Text>
+      )}
       <ActionList actions={finding.actions} />
       <FindingButtons field={field} finding={finding} />
       <FindingLocation finding={finding} onPress={() => onShowFinding(finding)} />

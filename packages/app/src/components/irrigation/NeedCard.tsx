@@ -26,8 +26,10 @@ export function NeedCard({ view: { advice, day, dayIndex, delivery } }: { view: 
   const { t } = useTranslation("farm");
   const { formatAge, formatDate, formatDay, formatMm, formatPercent } = useFormatters();
   const isPonded = day.waterLevelMm !== null;
+  // A single term only repeats the total, which is worth a card only to explain a watering.
+  if (advice.needTerms.length < (day.watering ? 1 : 2)) return null;
   // A paddy's terms explain one refill, so they do not carry over to later days.
-  if (advice.needTerms.length === 0 || (isPonded && dayIndex > 0)) return null;
+  if (isPonded && dayIndex > 0) return null;
   const sumMm = advice.needTerms.reduce((sum, { mm }) => sum + mm, 0);
   const totalMm = isPonded ? sumMm : Math.round(day.netMm);
   const formatChange = (mm: number) => ["−", "", "+"][Math.sign(mm) + 1] + formatMm(Math.abs(mm));

@@ -44,9 +44,6 @@ export function PlanContent({ field, view, options, depths }: PlanContentProps) 
   const isWateringDay = hasFigures && day.watering !== null;
   const isSoilKnown = day.decision !== "last_watering_unknown";
   const repeatsAbsenceQuestion = useAbsence().needsAnswer(field) && day.textIfUnwatered !== null;
-  // Without a usable image, the cloud guidance says why the zones do not differ.
-  const lacksImage = advice.uniformReason === "no_image" || advice.uniformReason === "old_image";
-  const hasZoneCard = isIrrigated && day.decision !== "resting" && !lacksImage;
   const flow = delivery.flowLitresPerHour;
   const isPumpPrompted = isWateringDay && !flow && field.irrigationType !== "manual";
   const flowKey = delivery.isFlowEstimated ? "links.estimatedFlow" : "links.flow";
@@ -70,16 +67,16 @@ export function PlanContent({ field, view, options, depths }: PlanContentProps) 
       )}
       {advice.sensorReading?.setAsideReason && <SuspectReadingNotice fieldId={field.id} />}
       <WateringQuestion field={field} jump={advice.sensorJump} />
+      <SoilCheckRequest field={field} />
       <PumpWeekCard fieldId={field.id} />
       <RainfedCards field={field} view={view} />
       <WeeklyWorkCard field={field} />
-      <SoilCheckRequest field={field} />
       {hasFigures && <LimitedWaterList view={view} />}
       {isPumpPrompted && <ListGroup>{pumpRow}</ListGroup>}
       {isIrrigated && !isWateringDay && <WeekCard view={view} />}
       {hasFigures && (
         <>
-          {hasZoneCard && (
+          {isIrrigated && day.decision !== "resting" && (
             <ZoneDepthCard field={field} view={view} depths={depths} />
           )}
           <CloudGuidanceCard fieldId={field.id} guidance={advice.cloudGuidance} />

@@ -32,13 +32,14 @@ export function WeekdayPicker({ value, onChange, ...texts }: WeekdayPickerProps)
             <Touchable
               key={weekday}
               role="checkbox"
+              aria-label={formatDate(date, "weekdayLong")}
               aria-checked={isChecked}
               onPress={() => toggleWeekday(weekday)}
               style={styles.weekday(isChecked)}
             >
               {isChecked && <Icon name="checkmark" size={16} color="onPrimary" />}
               <Text weight="medium" color={isChecked ? "onPrimary" : "text"}>
-                {formatDate(date, "weekdayLong")}
+                {formatDate(date, "weekday")}
               </Text>
             </Touchable>
           );
@@ -50,7 +51,7 @@ export function WeekdayPicker({ value, onChange, ...texts }: WeekdayPickerProps)
 
 const styles = StyleSheet.create((theme) => ({
   weekday: (isChecked: boolean) => ({
-    minWidth: 76,
+    minWidth: 66,
     minHeight: theme.sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",

@@ -28,6 +28,8 @@ export function ZoneDepthCard({ field, view, depths }: ZoneDepthCardProps) {
   const openField = () => router.push(`/field/${field.id}`);
 
   if (scaleLabels.length === 0) {
+    // One depth for all matters only when watering, and cloud guidance already explains it.
+    if (!view.day.watering || view.advice.cloudGuidance) return null;
     return (
       <ListGroup>
         <ListRow

@@ -54,7 +54,7 @@ export function WeeklyWorkCard({ field }: { field: Field }) {
         <ReadAloudButton text={sentences.join(" ")} />
       </View>
       {warnings.map(({ type, title, action }) => (
-        <ListRow key={type} {...FLAG_APPEARANCES[type]} title={title} subtitle={action} />
+        <ListRow isCompact key={type} {...FLAG_APPEARANCES[type]} title={title} subtitle={action} />
       ))}
       {dueOperations.map((due) => (
         <DueOperationRow
@@ -65,6 +65,7 @@ export function WeeklyWorkCard({ field }: { field: Field }) {
       ))}
       {waitingWarning && (
         <ListRow
+          isCompact
           icon="hourglass"
           tone="warning"
           title={waitingWarning.title}
@@ -82,6 +83,7 @@ function DueOperationRow({ due, onDone }: { due: DueOperation; onDone: () => voi
   return (
     <>
       <ListRow
+        isCompact
         icon={OPERATION_ICONS[due.kind]}
         tone="primary"
         title={due.title}
@@ -94,8 +96,8 @@ function DueOperationRow({ due, onDone }: { due: DueOperation; onDone: () => voi
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 10, paddingBottom: 4 },
+  card: { paddingTop: 8, paddingBottom: 10 },
   heading: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: 16 },
   title: { flex: 1 },
-  buttonRow: { alignItems: "flex-start", paddingLeft: 66, paddingBottom: 12 },
+  buttonRow: { alignItems: "flex-start", paddingLeft: 66, paddingBottom: 6 },
 });
