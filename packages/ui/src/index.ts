@@ -21,6 +21,7 @@ export { EmptyState } from "./components/EmptyState";
 export { FormField } from "./components/FormField";
 export { GradientCard } from "./components/GradientCard";
 export { GradientStats } from "./components/GradientStats";
+export { Grid } from "./components/Grid";
 export { Icon, type IconName } from "./components/Icon";
 export { IconButton, type IconButtonVariant } from "./components/IconButton";
 export { IconTile } from "./components/IconTile";
