@@ -56,3 +56,14 @@ test.each([
 
   expect(listRequestedUrls()).toEqual([...openingUrls, ...adviceUrls]);
 });
+
+test("a refresh that brings new advice also renews the week's jobs", async () => {
+  const { api, fieldIds } = await renderApp({ scenario: "operations_due" });
+  await screen.findByText("Look for yellow rust");
+  const path = { fieldId: String(fieldIds[0]) };
+  await api.request("PATCH /fields/{fieldId}", { path, body: { cropCode: "chickpea" } });
+
+  act(() => getRefreshControl().onRefresh());
+
+  await waitFor(() => expect(screen.queryByText("Look for yellow rust")).toBeNull());
+});

@@ -20,6 +20,7 @@ import { WeatherPendingState } from "../../components/weather/WeatherPendingStat
 import { SyncNotice } from "../../components/sync/SyncNotice";
 import { usePumpTimer } from "../../hooks/farm/usePumpTimers";
 import { useSelectedField } from "../../hooks/fields/useSelectedField";
+import { useAdviceRefresh } from "../../hooks/irrigation/useAdviceRefresh";
 import { useAdviceStatus } from "../../hooks/irrigation/useAdviceStatus";
 import { useCropSummary } from "../../hooks/irrigation/useCropSummary";
 import { usePlanQuery } from "../../hooks/irrigation/usePlanQuery";
@@ -31,8 +32,7 @@ import { isFieldEmpty } from "../../services/seasons/season";
 export function IrrigationScreen() {
   const { t } = useTranslation(["irrigation", "common"]);
   const { query, field } = useSelectedField();
-  if (field && query.data)
-    return <FieldIrrigation field={field} fields={query.data} refetchFields={query.refetch} />;
+  if (field && query.data) return <FieldIrrigation field={field} fields={query.data} />;
 
   return (
     <Screen header={<TitleHeader title={t("common:tabs.index")} />} onRefresh={query.refetch}>
@@ -46,14 +46,14 @@ export function IrrigationScreen() {
 interface FieldIrrigationProps {
   field: Field;
   fields: Field[];
-  refetchFields: () => unknown;
 }
 
-function FieldIrrigation({ field, fields, refetchFields }: FieldIrrigationProps) {
+function FieldIrrigation({ field, fields }: FieldIrrigationProps) {
   const { t } = useTranslation(["irrigation", "common"]);
   const { isCollapsed, handleScroll } = useTitleCollapse();
   const today = useToday(field.timeZone);
   const query = usePlanQuery(field);
+  const refreshAdvice = useAdviceRefresh();
   const status = useAdviceStatus(field.id);
   const plan = query.data;
   const view = plan ? selectPlanView(plan, field, today, status) : null;
@@ -75,7 +75,7 @@ function FieldIrrigation({ field, fields, refetchFields }: FieldIrrigationProps)
         />
       }
       onScroll={handleScroll}
-      onRefresh={() => Promise.all([refetchFields(), field.isOnServer && query.refetch()])}
+      onRefresh={refreshAdvice}
     >
       {hasStrip && <FieldStrip />}
       <SyncNotice recordKey={["fields", field.id]} />
