@@ -65,15 +65,16 @@ test.each([
   ).toBe(expected);
 });
 
-test("a label moves above its field or is dropped where others cover it", () => {
+test("a label moves around its field or is dropped where others cover it", () => {
   const outline = [
     { x: 100, y: 80 },
     { x: 140, y: 120 },
   ];
 
-  expect(placeLabels([outline, outline, outline], { width: 300, height: 200 })).toEqual([
+  expect(placeLabels([outline, outline, outline, outline], { width: 200, height: 200 })).toEqual([
     { x: 120, y: 135 },
     { x: 120, y: 65 },
+    { x: 52, y: 100 },
     null,
   ]);
 });

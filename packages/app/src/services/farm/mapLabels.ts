@@ -10,17 +10,23 @@ function isOverlapping(first: Point, second: Point): boolean {
   );
 }
 
-/** Returns the centre of a label below or above each outline, or null where earlier ones are. */
+/** Returns the centre of a label next to each outline, or null where earlier ones leave no room. */
 export function placeLabels(outlines: readonly Point[][], map: Size): (Point | null)[] {
   const [halfWidth, halfHeight] = [LABEL_SIZE.width / 2, LABEL_SIZE.height / 2];
   const centers: (Point | null)[] = [];
   for (const outline of outlines) {
     const [xs, ys] = [outline.map(({ x }) => x), outline.map(({ y }) => y)];
-    const middleX = (Math.min(...xs) + Math.max(...xs)) / 2;
-    const x = Math.min(map.width - halfWidth, Math.max(halfWidth, middleX));
-    const center = [Math.max(...ys) + halfHeight, Math.min(...ys) - halfHeight]
-      .filter((y) => y >= halfHeight && y <= map.height - halfHeight)
-      .map((y) => ({ x, y }))
+    const [left, right] = [Math.min(...xs), Math.max(...xs)];
+    const [top, bottom] = [Math.min(...ys), Math.max(...ys)];
+    const middleX = Math.min(map.width - halfWidth, Math.max(halfWidth, (left + right) / 2));
+    const center = [
+      { x: middleX, y: bottom + halfHeight },
+      { x: middleX, y: top - halfHeight },
+      { x: right + halfWidth, y: (top + bottom) / 2 },
+      { x: left - halfWidth, y: (top + bottom) / 2 },
+    ]
+      .filter(({ x }) => x >= halfWidth && x <= map.width - halfWidth)
+      .filter(({ y }) => y >= halfHeight && y <= map.height - halfHeight)
       .find((point) => !centers.some((other) => other && isOverlapping(point, other)));
     centers.push(center ?? null);
   }
