@@ -15,6 +15,16 @@ for (const decision of ["wait_to_sow", "sow", "dry_spell"] as const) {
   });
 }
 
+test("rainfed: assumed sowing", async ({ app }) => {
+  await app.open({ scenario: "operations_assumed_sowing" });
+  await expect(app.getText("operations:sowing.question")).toBeVisible();
+  await app.capture("rainfed-assumed-sowing");
+
+  await app.scrollAndTap(app.getButton("irrigation:actions.pickDay"));
+  await expect(app.getButton("operations:sowing.notYet")).toBeVisible();
+  await app.capture("rainfed-sowing-date");
+});
+
 test("operations: sheets", async ({ app, page }) => {
   await app.open({ scenario: "operations_sprayed", route: "/field/{fieldId}/season" });
   await app.scrollAndTap(app.getText("operations:kinds.spray"));

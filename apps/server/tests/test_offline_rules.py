@@ -5,7 +5,6 @@ from pathlib import Path
 
 import pytest
 
-from neerbhoomi.advice.soil_observations import WET_SENSOR_PCT
 from neerbhoomi.conversations.words import (
     Vocabulary,
     find_matching_words,
@@ -14,6 +13,7 @@ from neerbhoomi.conversations.words import (
 )
 from neerbhoomi.localization import AreaUnit, Language, Preferences
 from neerbhoomi.localization.transliteration import build_phonetic_key
+from neerbhoomi.sensors.history import WET_SENSOR_PCT
 
 CASES = json.loads(Path(__file__).with_name("offline_rule_cases.json").read_text("utf-8"))
 

@@ -130,12 +130,24 @@ describe("a rainfed field", () => {
     expect(await screen.findByText("82 mm has fallen")).toBeOnTheScreen();
   });
 
-  test("I have sown starts the season today", async () => {
-    await renderApp({ scenario: "operations_sow" });
+  test("I have sown starts the season on the chosen day", async () => {
+    const { api } = await renderApp({ scenario: "operations_sow" });
 
     await pressButton(t("operations:sowing.confirm"));
+    await chooseOption("7 January 2027");
 
-    expect(await screen.findByText("The soil has enough water")).toBeOnTheScreen();
+    await screen.findByText("The soil has enough water");
+    const [field] = (await api.request("GET /fields")).items;
+    expect(field?.activeSeason.sowingDate).toBe("2027-01-07");
+  });
+
+  test("Not sown yet withdraws an assumed sowing", async () => {
+    await renderApp({ scenario: "operations_assumed_sowing" });
+
+    await pressButton(t("irrigation:actions.pickDay"));
+    await pressButton(t("operations:sowing.notYet"));
+
+    expect(await screen.findByText(t("operations:sowing.confirm"))).toBeOnTheScreen();
   });
 
   test("a dry spell lists the steps of the crop's stage", async () => {

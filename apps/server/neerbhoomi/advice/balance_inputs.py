@@ -61,11 +61,7 @@ def find_water_limit(state: FieldState) -> WaterLimit | None:
     watering_count, start_date = state.season.watering_limit, state.season.watering_limit_date
     if watering_count is None or start_date is None or not can_limit_water(state):
         return None
-    # The balance of a sown crop lacks the watering that prepared its seedbed.
-    sowing_date = state.season.sowing_date
-    earlier_dates = (item.date for item in state.log.waterings if item.date < sowing_date)
-    remaining_count = WaterLimit(watering_count, start_date).count_remaining(earlier_dates)
-    return WaterLimit(remaining_count, max(start_date, sowing_date))
+    return WaterLimit(watering_count, start_date)
 
 
 def build_rules(state: FieldState) -> WateringRules:
@@ -85,6 +81,7 @@ def build_scheduler(state: FieldState) -> Scheduler:
         routine_dates=frozenset(state.log.routine_mm_by_date),
         pump_turns=state.pump_turns,
         skipped_dates=state.skipped_routine_dates,
+        logged_dates=frozenset(item.date for item in state.applied_waterings),
     )
 
 

@@ -1,5 +1,6 @@
 """The one wording of fertilizer, for the week's card, the assistant and the nitrogen finding."""
 
+from collections.abc import Iterable
 from datetime import date
 
 from neerbhoomi.advice.fertilizer_doses import (
@@ -50,10 +51,10 @@ def render_weight(
     return translate(language, "operations.kilograms", value=format_number(amount_kg, 1))
 
 
-def render_amounts(
-    amounts: FertilizerAmounts, language: Language, *, is_spoken: bool = True
+def render_weights(
+    weights: Iterable[tuple[Fertilizer, float]], language: Language, *, is_spoken: bool = True
 ) -> str:
-    """Return amounts as "1 bag of urea and 20 kilograms of potash", or "" if all are 0."""
+    """Return weights as "1 bag of urea and 20 kilograms of potash", or "" for none."""
     texts = [
         translate(
             language,
@@ -61,9 +62,15 @@ def render_amounts(
             product=product.name.get_text(language),
             weight=render_weight(product, amount_kg, language, is_spoken=is_spoken),
         )
-        for product, amount_kg in amounts.list_weights()
+        for product, amount_kg in weights
     ]
     return format_list(language, texts)
+
+
+def render_amounts(
+    amounts: FertilizerAmounts, language: Language, *, is_spoken: bool = True
+) -> str:
+    return render_weights(amounts.list_weights(), language, is_spoken=is_spoken)
 
 
 def format_coming_day(language: Language, day: date, today: date) -> str:

@@ -18,6 +18,7 @@ from neerbhoomi.agronomy.growth import CropCalendar
 from neerbhoomi.agronomy.irrigation_system import IrrigationSystem
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.pump_schedule import PumpTurns
+from neerbhoomi.agronomy.soil_feel import SoilFeel
 from neerbhoomi.field_checks.history import NO_CHECKS, FieldChecks, load_field_checks
 from neerbhoomi.field_operations.history import LoggedOperation, load_operations
 from neerbhoomi.fields.models import Field, Season
@@ -76,15 +77,12 @@ class FieldState:
 
     @cached_property
     def skipped_routine_dates(self) -> frozenset[date]:
-        return frozenset(
-            day
-            for day, run_mm in self.log.routine_mm_by_date.items()
-            if is_run_replaced_by_rain(day, run_mm, self.get_rain)
-        )
+        runs = (item for item in self.log.waterings if item.is_routine)
+        return frozenset(run.date for run in runs if self._is_run_suspended(run))
 
     @cached_property
     def applied_waterings(self) -> list[LoggedWatering]:
-        """The log's waterings without the routine runs that the advice skips for rain."""
+        """The log's waterings without the routine runs that the advice suspends."""
         return [
             item
             for item in self.log.waterings
@@ -108,6 +106,20 @@ class FieldState:
         for watering in self.applied_waterings:
             depths_mm[watering.date] += watering.mm
         return dict(depths_mm)
+
+    def is_sensor_wet_on(self, day: date) -> bool:
+        """Return whether the sensor zeroes day's need. A hand test of that day outranks it."""
+        is_felt_wet = self.checks.feel_by_date.get(day, SoilFeel.WET) is SoilFeel.WET
+        return self.sensor is not None and self.sensor.is_wet_on(day) and is_felt_wet
+
+    def _is_run_suspended(self, run: LoggedWatering) -> bool:
+        """Rain suspends any run. A wet sensor or a rest suspends a routine confirmed before it."""
+        if is_run_replaced_by_rain(run.date, run.mm, self.get_rain):
+            return True
+        confirmed_date = run.date - timedelta(days=run.routine_age_days)
+        if not self.calendar.needs_water_on(run.date):
+            return self.calendar.needs_water_on(confirmed_date)
+        return run.date > confirmed_date and self.is_sensor_wet_on(run.date)
 
 
 def compute_first_date(field: Field) -> date:

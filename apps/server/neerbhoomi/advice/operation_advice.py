@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 
 from neerbhoomi.advice.fertilizer_doses import TimingKind, find_next_dose, list_season_operations
-from neerbhoomi.advice.fertilizer_wording import render_amounts, render_start, render_timing
+from neerbhoomi.advice.fertilizer_wording import render_start, render_timing, render_weights
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import COMING_DAY_COUNT
 from neerbhoomi.advice.plan_types import Plan
@@ -15,6 +15,7 @@ from neerbhoomi.agronomy.growth import GrowthStage
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.field_operations.models import OperationKind
 from neerbhoomi.knowledge_base.fertilizer import GRACE_PERIOD
+from neerbhoomi.knowledge_base.fertilizer_products import Fertilizer
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.lookup import list_problems
 from neerbhoomi.knowledge_base.models.problems import Problem
@@ -38,6 +39,9 @@ LEADING_PREVALENCE = 3
 class ProductAmount:
     product_code: str
     amount_kg: float
+    # The operation's title and speech for this product alone.
+    title: str
+    spoken: str
 
 
 @dataclass(frozen=True)
@@ -59,28 +63,33 @@ def find_due_fertilizer(state: FieldState, plan: Plan, language: Language) -> Du
     if dose is None or dose.timing.kind is TimingKind.HELD_FOR_RAIN:
         return None
     given = list_season_operations(state, OperationKind.FERTILIZER)
-    # The rest of a dose is not asked for on the day of its first part.
-    if given and given[-1].date == state.today:
-        return None
-    first_date = min(state.today, dose.due_date - GRACE_PERIOD)
-    timing = render_timing(dose.timing, language, state.today)
-    products = render_amounts(dose.amounts, language, is_spoken=False)
+    first_date = max([dose.due_date - GRACE_PERIOD, *(item.date + ONE_DAY for item in given)])
+    timing, weights = render_timing(dose.timing, language, state.today), dose.amounts.list_weights()
+
+    def render_title(*weights: tuple[Fertilizer, float]) -> str:
+        products = render_weights(weights, language, is_spoken=False)
+        return translate(language, "operations.fertilizer.title", products=products)
+
+    def render_speech(*weights: tuple[Fertilizer, float]) -> str:
+        products = render_weights(weights, language)
+        return translate(language, "operations.fertilizer.spoken", products=products, timing=timing)
+
     return DueOperation(
         kind=OperationKind.FERTILIZER,
         date=dose.timing.date,
-        first_date=max([first_date, *(item.date + ONE_DAY for item in given)]),
+        first_date=min(state.today, first_date),
         last_date=dose.last_date,
-        title=translate(language, "operations.fertilizer.title", products=products),
+        title=render_title(*weights),
         detail=capitalize_first(timing),
-        spoken=translate(
-            language,
-            "operations.fertilizer.spoken",
-            products=render_amounts(dose.amounts, language),
-            timing=timing,
-        ),
+        spoken=render_speech(*weights),
         products=tuple(
-            ProductAmount(product.code, product.round_weight(amount_kg))
-            for product, amount_kg in dose.amounts.list_weights()
+            ProductAmount(
+                product_code=product.code,
+                amount_kg=product.round_weight(amount_kg),
+                title=render_title((product, amount_kg)),
+                spoken=render_speech((product, amount_kg)),
+            )
+            for product, amount_kg in weights
         ),
     )
 

@@ -16,6 +16,7 @@ from neerbhoomi.advice.plan_evidence import (
     is_soil_water_known,
 )
 from neerbhoomi.advice.plan_types import (
+    WATERING_QUESTION_KINDS,
     DailyAdvice,
     DatedRain,
     Plan,
@@ -24,8 +25,7 @@ from neerbhoomi.advice.plan_types import (
     ScheduledWatering,
     Watering,
 )
-from neerbhoomi.advice.rainfed_advice import decide_rainfed_days
-from neerbhoomi.advice.soil_observations import is_sensor_wet
+from neerbhoomi.advice.rainfed_advice import decide_rainfed_days, find_sowing_question
 from neerbhoomi.advice.zone_depths import compute_zone_depths, find_uniform_reason
 from neerbhoomi.agronomy.balance_equations import compute_effective_rain
 from neerbhoomi.agronomy.named_stages import find_critical_stage, get_shown_stage
@@ -81,7 +81,8 @@ def apply_unknown_start(day: DecidedDay) -> DecidedDay:
 
 def is_need_cancelled_by_sensor(state: FieldState) -> bool:
     """Mud reads wet with or without water above it, so a drainage report outranks the sensor."""
-    return is_sensor_wet(state) and state.today not in state.log.percolation_mm_by_drained_date
+    is_drained = state.today in state.log.percolation_mm_by_drained_date
+    return state.is_sensor_wet_on(state.today) and not is_drained
 
 
 def apply_wet_sensor(state: FieldState, today: DecidedDay) -> DecidedDay:
@@ -192,7 +193,9 @@ def build_plan(state: FieldState, balance: FieldBalance) -> Plan:
     )
 
     question: Question | None
-    if today.decision in OUT_OF_SEASON_DECISIONS | RAINFED_DECISIONS | {Decision.SENSOR_WET}:
+    if today.decision in RAINFED_DECISIONS:
+        question = find_sowing_question(state)
+    elif today.decision in OUT_OF_SEASON_DECISIONS | {Decision.SENSOR_WET}:
         question = None
     elif today.unlogged_since_date:
         question = Question(QuestionKind.UNLOGGED_WATERING, today.unlogged_since_date)
@@ -200,7 +203,7 @@ def build_plan(state: FieldState, balance: FieldBalance) -> Plan:
         question = Question(QuestionKind.LAST_WATERING, history[0].date)
     else:
         question = find_rain_question(state, history, inputs.forecast[0], scheduler)
-    lacks_watering = question is not None and question.kind is not QuestionKind.RAIN
+    lacks_watering = question is not None and question.kind in WATERING_QUESTION_KINDS
     missing_day_count = count_missing_days(state, inputs)
 
     return Plan(
@@ -243,14 +246,11 @@ def list_followed_days(state: FieldState, plan: Plan) -> list[DailyAdvice]:
 
 def list_limited_waterings(state: FieldState, plan: Plan) -> list[ScheduledWatering]:
     """Return the waterings for which a farmer with limited water has enough."""
-    calendar, next_date, watering = (
-        state.calendar,
-        plan.today.next_irrigation_date,
-        plan.today.watering,
-    )
+    calendar, next_date = state.calendar, plan.today.next_irrigation_date
+    scheduler = build_scheduler(state)
     first_date = next_date or plan.forecast[-1].date
-    dates = list(build_scheduler(state).list_limited_dates(plan.history, first_date))
-    if dates and next_date and not (watering and watering.is_continued):
+    dates = list(scheduler.list_limited_dates(plan.history, first_date))
+    if dates and next_date and not scheduler.is_run_open(plan.history, plan.forecast):
         # A wilting crop gets its watering before the scheduled date.
         dates[0] = next_date
     return [

@@ -95,7 +95,7 @@ def build_watering(
     scheduler: Scheduler, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
 ) -> Watering:
     """Return the watering that starts on history's last day, up to the end of a canal turn."""
-    day, system, min_mm = history[-1], scheduler.system, scheduler.rules.limits.min_mm
+    day, system = history[-1], scheduler.system
     all_parts = list_parts(scheduler, history, forecast)
     parts = list(takewhile(lambda part: system.canal_turns.has_water_on(part.date), all_parts))
     _, daily_mm, daily_minutes = parts[0]
@@ -105,12 +105,12 @@ def build_watering(
     return Watering(
         purpose=scheduler.rules.get_purpose(day),
         # Less than the shallowest watering goes to a part of the field.
-        amount=compute_amount(system, max(min_mm, net_mm)),
+        amount=compute_amount(system, max(scheduler.rules.get_min_depth(day), net_mm)),
         net_mm=net_mm,
         daily_net_mm=daily_mm,
         net_litres=system.compute_litres(net_mm),
         gross_litres=system.compute_litres(net_mm / system.efficiency),
-        is_light=net_mm <= min_mm and not is_continued,
+        is_light=net_mm <= scheduler.rules.limits.min_mm and not is_continued,
         is_continued=is_continued,
         is_cut_short=day_count < len(all_parts),
         duration_minutes=daily_minutes and sum(run.minutes for run in runs),

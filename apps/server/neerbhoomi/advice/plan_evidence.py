@@ -125,6 +125,8 @@ def find_unlogged_since_date(
         state.log.confirmed_date,
         find_last_watering_date(history),
         find_applied_check_date(history),
+        # A drainage report changes the past balance, which then implies advice that was not given.
+        max(state.log.percolation_mm_by_drained_date, default=None),
     )
     since_date = max(filter(None, known_dates))
     max_age = (history[-1].date - max(since_date, get_creation_date(state))).days
@@ -145,7 +147,8 @@ def find_rain_question(
         if day.effective_rain_mm and day.date not in state.log.rain_mm_by_date
     }
     has_pump_turn = scheduler.pump_turns and scheduler.pump_turns.find_run(today.date)
-    if not rain_mm_by_date or has_pump_turn or scheduler.rules.is_due(history[-1]):
+    has_drip_run = today.date in scheduler.routine_dates - scheduler.skipped_dates
+    if not rain_mm_by_date or has_pump_turn or has_drip_run or scheduler.rules.is_due(history[-1]):
         return None
     dry_day = rerun_balance(
         history,

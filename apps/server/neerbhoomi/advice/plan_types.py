@@ -99,12 +99,16 @@ class QuestionKind(StrEnum):
     LAST_WATERING = "last_watering"
     UNLOGGED_WATERING = "unlogged_watering"
     RAIN = "rain"
+    SOWING = "sowing"
+
+
+WATERING_QUESTION_KINDS = (QuestionKind.LAST_WATERING, QuestionKind.UNLOGGED_WATERING)
 
 
 @dataclass(frozen=True)
 class Question:
     kind: QuestionKind
-    # The day of the rain, or else the last day up to which the log is taken to be complete.
+    # Of the rain or the assumed sowing, or else the last day up to which the log is complete.
     date: dt.date
     rain_mm: float | None = None
 

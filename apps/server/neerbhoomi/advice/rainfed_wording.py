@@ -13,6 +13,8 @@ DAY_NAMES = {0: "today", 1: "tomorrow"}
 # After a more recent shower, the count would understate the shortage.
 MIN_NAMED_DRY_DAY_COUNT = 4
 STEP_NAMES = ("first", "second")
+# With this much rain forecast by tomorrow, hoeing or bought water would be wasted.
+MIN_RELIEVING_RAIN_MM = 15
 
 
 def render_sowing_headline(
@@ -54,6 +56,9 @@ def render_dry_spell_status(day_count: int, language: Language) -> str:
 def list_dry_spell_steps(state: FieldState, day: DailyAdvice, language: Language) -> list[str]:
     """Return what limits the loss at the crop's stage, or nothing outside a dry spell."""
     if day.decision is not Decision.DRY_SPELL:
+        return []
+    rain = day.next_rain
+    if rain and rain.rain_mm >= MIN_RELIEVING_RAIN_MM and (rain.date - day.date).days <= 1:
         return []
     if state.calendar.crop.is_perennial:
         name = "orchard"

@@ -5,17 +5,13 @@ from dataclasses import dataclass
 from datetime import date
 
 from neerbhoomi.advice.balance_inputs import (
-    ONE_DAY,
     build_balance_inputs,
     build_scheduler,
     compute_fallen_rain,
 )
+from neerbhoomi.advice.field_balance import compute_field_balance
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.agronomy.kinds import IrrigationType
-from neerbhoomi.agronomy.limited_water import list_start_dates
-from neerbhoomi.agronomy.scheduling import list_watering_dates
 from neerbhoomi.agronomy.water_balance import BalanceDay, compute_balance
-from neerbhoomi.irrigation_events.water_log import LoggedWatering
 
 STRESS_KS = 0.9
 # With less weather than this, a total would be misleadingly low.
@@ -45,26 +41,10 @@ class SeasonWater:
         return len(self.watering_dates)
 
 
-def list_resumed_dates(state: FieldState, balance: Sequence[BalanceDay]) -> list[date]:
-    """Return the dates that continue an unfinished watering, within the gap of a water limit."""
-    scheduler, dates = build_scheduler(state), list_watering_dates(balance)
-    close_dates = set(dates).difference(list_start_dates(dates))
-    return [
-        day.date
-        for index, day in enumerate(balance)
-        if day.date in close_dates and scheduler.is_run_open(balance[:index], forecast=())
-    ]
-
-
-def list_first_dates(
-    state: FieldState, waterings: Sequence[LoggedWatering], balance: Sequence[BalanceDay]
-) -> list[date]:
-    """Pump runs on consecutive days, or resumed after a pause, are one watering, except drip."""
-    dates = {item.date for item in waterings}
-    if state.field.irrigation_type is not IrrigationType.DRIP:
-        dates -= {item.date + ONE_DAY for item in waterings if item.duration_minutes}
-        dates -= set(list_resumed_dates(state, balance))
-    return sorted(dates)
+def list_start_dates(state: FieldState) -> list[date]:
+    """Return the first date of each of the season's waterings."""
+    balance = compute_field_balance(state)
+    return build_scheduler(state).list_start_dates(balance.history if balance else ())
 
 
 def collect_rain(state: FieldState, last_date: date) -> dict[date, float]:
@@ -90,7 +70,8 @@ def count_stress_days(state: FieldState, balance: Sequence[BalanceDay]) -> int:
 
 def compute_season_water(state: FieldState, last_date: date) -> SeasonWater:
     sowing_date, inputs = state.season.sowing_date, build_balance_inputs(state)
-    days = compute_balance(inputs.past, build_scheduler(state).rules.root_zone) if inputs else []
+    scheduler = build_scheduler(state)
+    days = compute_balance(inputs.past, scheduler.rules.root_zone) if inputs else []
     has_weather = inputs and len(inputs.missing_dates) <= (1 - MIN_WEATHER_FRACTION) * len(days)
     balance = [day for day in days if has_weather and sowing_date <= day.date <= last_date]
     waterings = [item for item in state.applied_waterings if item.date <= last_date]
@@ -99,7 +80,7 @@ def compute_season_water(state: FieldState, last_date: date) -> SeasonWater:
     day_count = (last_date - sowing_date).days + 1
     has_rain_total = len(rain_mm_by_date) >= MIN_WEATHER_FRACTION * day_count
     return SeasonWater(
-        watering_dates=list_first_dates(state, waterings, balance),
+        watering_dates=[day for day in scheduler.list_start_dates(days) if day <= last_date],
         pump_minutes=sum(durations) if durations and all(durations) else None,
         applied_mm=sum(item.mm for item in waterings),
         reported_rain_mm_by_date={

@@ -7,7 +7,7 @@ from enum import StrEnum
 from neerbhoomi.advice.farm_state import reschedule_state
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import compute_plan
-from neerbhoomi.advice.plan_types import Plan, QuestionKind
+from neerbhoomi.advice.plan_types import WATERING_QUESTION_KINDS, Plan
 from neerbhoomi.advice.soil_moisture import (
     MAX_READING_AGE_DAYS,
     MoistureClass,
@@ -20,7 +20,6 @@ from neerbhoomi.agronomy.scheduling import OUT_OF_SEASON_DECISIONS, RAINFED_DECI
 from neerbhoomi.agronomy.soil_feel import SoilFeel
 from neerbhoomi.satellite.models import SceneStatus
 
-WATERING_QUESTION_KINDS = (QuestionKind.LAST_WATERING, QuestionKind.UNLOGGED_WATERING)
 CLOUD_CHECK_INTERVAL_DAYS = 7
 
 

@@ -6,12 +6,11 @@ from enum import StrEnum
 
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan_types import Plan, QuestionKind
-from neerbhoomi.advice.soil_observations import WET_SENSOR_PCT, is_sensor_wet
 from neerbhoomi.advice.water_inputs import list_water_inputs
 from neerbhoomi.agronomy.daily_inputs import WET_DAY_MM
 from neerbhoomi.agronomy.soils import MM_PER_M, SOILS
 from neerbhoomi.agronomy.water_balance import BalanceDay
-from neerbhoomi.sensors.history import SensorHistory
+from neerbhoomi.sensors.history import WET_SENSOR_PCT, SensorHistory
 
 # With fewer days of readings, the calibration only repeats what the balance says.
 MIN_CALIBRATION_DAY_COUNT = 5
@@ -140,7 +139,7 @@ def classify_soil_moisture(state: FieldState, plan: Plan | None) -> MoistureClas
     estimate, sensor = classify_estimate(plan), assess_sensor(state, plan, state.today)
     if sensor is None:
         return estimate
-    if is_sensor_wet(state):
+    if state.is_sensor_wet_on(state.today):
         return sensor.moisture_class
     classes = (sensor.moisture_class, estimate or MoistureClass.MOIST)
     is_disputed = MoistureClass.DRY in classes and any(item.has_enough_water for item in classes)

@@ -3,18 +3,7 @@
 from datetime import date
 
 from neerbhoomi.advice.field_state import FieldState
-from neerbhoomi.agronomy.soil_feel import SoilCheckObservation, SoilFeel, compute_check_weight
-
-WET_SENSOR_PCT = 35
-
-
-def is_sensor_wet(state: FieldState) -> bool:
-    """Return whether a believable reading zeroes today's need. Today's hand test outranks it."""
-    reading = state.sensor.latest_reading if state.sensor else None
-    if reading is None or reading.local_date != state.today or reading.set_aside_reason:
-        return False
-    feel = state.checks.feel_by_date.get(state.today, SoilFeel.WET)
-    return reading.moisture_pct > WET_SENSOR_PCT and feel is SoilFeel.WET
+from neerbhoomi.agronomy.soil_feel import SoilCheckObservation, compute_check_weight
 
 
 def find_last_check_date(state: FieldState) -> date | None:

@@ -5,7 +5,7 @@ from datetime import date, timedelta
 from itertools import accumulate
 
 from neerbhoomi.agronomy.balance_equations import compute_effective_rain
-from neerbhoomi.agronomy.runs import COMPLETE_FRACTION, remove_irrigation
+from neerbhoomi.agronomy.runs import COMPLETE_FRACTION
 from neerbhoomi.agronomy.water_balance import BalanceDay, DayInput
 
 ROUTINE_DAY_COUNT = 7
@@ -25,7 +25,8 @@ def compute_daily_use(forecast: Sequence[DayInput]) -> float:
 def compute_routine_depth(day: BalanceDay, forecast: Sequence[DayInput]) -> float:
     """Return the daily net depth in mm of a routine that starts on day."""
     use_mm = compute_daily_use(forecast)
-    deficit_mm = max(0, remove_irrigation(day).depletion_mm - day.etc_mm - BUFFER_MM)
+    stored_mm = max(0, day.inputs.irrigation_mm - day.deep_percolation_mm)
+    deficit_mm = max(0, day.depletion_mm + stored_mm - day.etc_mm - BUFFER_MM)
     return use_mm + min(deficit_mm / ROUTINE_DAY_COUNT, MAX_CATCH_UP_FRACTION * use_mm)
 
 

@@ -3,23 +3,17 @@
 from bisect import bisect_left
 from collections.abc import Iterable, Iterator
 from datetime import date, timedelta
-from itertools import accumulate, pairwise
+from itertools import accumulate, count
 from typing import NamedTuple
 
 from neerbhoomi.agronomy.growth import CropCalendar
+from neerbhoomi.agronomy.irrigation_system import CanalTurns
 from neerbhoomi.agronomy.named_stages import compute_critical_dates
 from neerbhoomi.agronomy.watering_rules import list_topsoil_waterings
 
 MAX_WATERING_LIMIT = 6
-# Days of pumping that are at most this far apart are one watering.
-MAX_RUN_GAP_DAYS = 3
+MIN_INTERVAL = timedelta(days=4)
 MAX_CRITICAL_STAGE_SHIFT_DAYS = 10
-
-
-def list_start_dates(watering_dates: Iterable[date]) -> list[date]:
-    """Return the first date of each watering. watering_dates are in order."""
-    pairs = pairwise([date.min, *watering_dates])
-    return [day for previous, day in pairs if (day - previous).days > MAX_RUN_GAP_DAYS]
 
 
 class WaterLimit(NamedTuple):
@@ -28,9 +22,8 @@ class WaterLimit(NamedTuple):
     watering_count: int
     start_date: date
 
-    def count_remaining(self, watering_dates: Iterable[date]) -> int:
-        """watering_dates are in order."""
-        used_count = sum(day >= self.start_date for day in list_start_dates(watering_dates))
+    def count_remaining(self, start_dates: Iterable[date]) -> int:
+        used_count = sum(day >= self.start_date for day in start_dates)
         return max(0, self.watering_count - used_count)
 
 
@@ -54,8 +47,19 @@ def find_next_date(calendar: CropCalendar, last_date: date, watering_count: int)
     return min(near_dates, key=lambda day: abs(day - even_date), default=even_date)
 
 
+def find_nearest_turn(canal_turns: CanalTurns, best_date: date, first_date: date) -> date:
+    """Return the day with water, from first_date on, that is nearest to best_date."""
+    best_date = max(first_date, best_date)
+    dates = (best_date + timedelta(days=sign * offset) for offset in count() for sign in (-1, 1))
+    return next(day for day in dates if day >= first_date and canal_turns.has_water_on(day))
+
+
 def schedule_limited_waterings(
-    calendar: CropCalendar, watering_count: int, last_watering_date: date | None, today: date
+    calendar: CropCalendar,
+    canal_turns: CanalTurns,
+    watering_count: int,
+    last_watering_date: date | None,
+    today: date,
 ) -> Iterator[date]:
     """Yield at most watering_count dates from today on.
 
@@ -72,8 +76,8 @@ def schedule_limited_waterings(
         best_date = (
             first_dates.pop() if first_dates else find_next_date(calendar, day, remaining_count)
         )
-        day = max(today, best_date)
+        day = find_nearest_turn(canal_turns, best_date, today)
         if not calendar.needs_water_on(day):
             return
         yield day
-        today = day + timedelta(days=MAX_RUN_GAP_DAYS + 1)
+        today = day + MIN_INTERVAL

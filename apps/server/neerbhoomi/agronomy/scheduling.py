@@ -13,7 +13,7 @@ from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.limited_water import WaterLimit, schedule_limited_waterings
 from neerbhoomi.agronomy.lodging import has_lodging_risk
 from neerbhoomi.agronomy.pump_schedule import PumpTurns
-from neerbhoomi.agronomy.runs import COMPLETE_FRACTION, compute_run_remainder
+from neerbhoomi.agronomy.runs import COMPLETE_FRACTION, RunTracker
 from neerbhoomi.agronomy.water_balance import (
     PADDY_REFILL_LEVEL_MM,
     BalanceDay,
@@ -26,6 +26,9 @@ from neerbhoomi.agronomy.watering_rules import DEPTH_LIMITS, WateringPurpose, Wa
 MAX_RAIN_DEFERRAL_DAYS = 2
 # Rain is worth waiting for when it replaces this fraction of the watering.
 MIN_DEFERRING_RAIN_FRACTION = 0.25
+# However long a watering has been due, it waits a day for this much rain, which would otherwise
+# fall on a full soil and waterlog the crop.
+MIN_SOAKING_RAIN_MM = 50
 # A canal turn is skipped when the field has no room for this depth.
 MIN_TURN_DEPTH_MM = 10
 # Limited water is used early at this point: in AquaCrop, maize on sand dies before its date.
@@ -111,8 +114,10 @@ class Scheduler:
     routine_dates: frozenset[date] = frozenset()
     # None unless the field shares its pump.
     pump_turns: PumpTurns | None = None
-    # The routine_dates whose run is replaced by rain.
+    # The routine_dates without a run.
     skipped_dates: frozenset[date] = frozenset()
+    # The dates of the season's irrigation, also of that before the balance starts.
+    logged_dates: frozenset[date] = frozenset()
 
     @property
     def is_drip(self) -> bool:
@@ -186,8 +191,9 @@ class Scheduler:
         remainder_mm = self._compute_run_remainder(history)
         if not remainder_mm:
             return self.rules.compute_full_depth(day)
-        if self.compute_supply_fraction(forecast) < 1:
-            # A supply that cannot keep up has no power to spare once a run ends.
+        # A paddy is filled to its level, whatever has drained since the run began. A supply that
+        # cannot keep up has no power to spare once a run ends.
+        if self.system.is_ponded or self.compute_supply_fraction(forecast) < 1:
             capacity_mm = self.system.daily_capacity_mm - day.inputs.irrigation_mm
             return max(
                 remainder_mm,
@@ -218,13 +224,24 @@ class Scheduler:
         percolation_mm = root_zone.soil.percolation_mm if root_zone.is_ponded else 0
         return supply_mm / max(supply_mm, compute_daily_use(forecast) + percolation_mm)
 
+    def list_start_dates(self, history: Sequence[BalanceDay]) -> list[date]:
+        """Return the first date of each watering that is logged, or projected in history."""
+        dates = self.logged_dates.union(list_watering_dates(history))
+        return RunTracker(self.rules, self.system.canal_turns).list_start_dates(dates, history)
+
+    def count_remaining_waterings(self, history: Sequence[BalanceDay]) -> int | None:
+        """Return None for unlimited water."""
+        limit = self.water_limit
+        return limit.count_remaining(self.list_start_dates(history)) if limit else None
+
     def list_limited_dates(self, history: Sequence[BalanceDay], first_date: date) -> Iterator[date]:
         """Yield the dates of the waterings that water_limit leaves, from first_date on."""
-        if self.water_limit:
+        if remaining_count := self.count_remaining_waterings(history):
             calendar, dates = self.rules.calendar, list_watering_dates(history)
             last_date = max((day for day in dates if day >= calendar.sowing_date), default=None)
-            remaining_count = self.water_limit.count_remaining(dates)
-            yield from schedule_limited_waterings(calendar, remaining_count, last_date, first_date)
+            yield from schedule_limited_waterings(
+                calendar, self.system.canal_turns, remaining_count, last_date, first_date
+            )
 
     def find_deferring_rain(
         self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
@@ -235,10 +252,10 @@ class Scheduler:
             return None
         max_day_count = MAX_RAIN_DEFERRAL_DAYS + 2
         due_days = takewhile(self.rules.is_due, reversed(history[-max_day_count:]))
-        day_count = max_day_count - max(1, len(list(due_days)))
+        day_count, soaking_day_count = max_day_count - max(1, len(list(due_days))), 2
         if self.is_drip or self.rules.get_purpose(history[-1]) is WateringPurpose.ESTABLISHMENT:
             # A wetted bulb or a seedling's root ball holds water for one day.
-            day_count = 1
+            day_count = soaking_day_count = 1
         missing_rain_mm = MIN_DEFERRING_RAIN_FRACTION * self.compute_depth(history, forecast)
         for day in self.project_unwatered(history, forecast[:day_count]):
             missing_rain_mm -= day.effective_rain_mm
@@ -246,7 +263,11 @@ class Scheduler:
                 missing_rain_mm += history[-1].effective_rain_mm
             if missing_rain_mm <= 0 and not self.rules.is_due(day):
                 return day.inputs
-        return None
+        days = forecast[:soaking_day_count]
+        coming_mm = sum(item.rain_mm for item in days) - history[-1].inputs.rain_mm
+        if coming_mm < MIN_SOAKING_RAIN_MM:
+            return None
+        return max(days, key=lambda item: item.rain_mm)
 
     def project_unwatered(
         self, history: Sequence[BalanceDay], forecast: Sequence[DayInput]
@@ -272,9 +293,9 @@ class Scheduler:
         return days[len(history) - 1 :]
 
     def _compute_run_remainder(self, history: Sequence[BalanceDay]) -> float:
-        return compute_run_remainder(
-            history, self.rules, self.system.canal_turns, is_pump_shared=self.pump_turns is not None
-        )
+        is_pump_shared = self.pump_turns is not None
+        tracker = RunTracker(self.rules, self.system.canal_turns, allows_early_start=is_pump_shared)
+        return tracker.compute_remainder(history)
 
     def _decide_by_calendar(self, day: DayInput) -> Decision | None:
         """Return the decision of a day on which no state of the soil leads to a watering."""

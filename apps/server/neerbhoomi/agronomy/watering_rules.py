@@ -205,7 +205,11 @@ class WateringRules:
             depth_mm = PADDY_REFILL_LEVEL_MM - day.water_level_mm
         else:
             depth_mm = self._compute_useful_depth(day)
-        return min(self.limits.max_mm, max(self.limits.min_mm, depth_mm))
+        return min(self.limits.max_mm, max(self.get_min_depth(day), depth_mm))
+
+    def get_min_depth(self, day: BalanceDay) -> float:
+        """Return the net depth in mm that spreads over the field. On standing water, any does."""
+        return 0 if day.standing_water_mm else self.limits.min_mm
 
     def _count_days_since_sowing(self, day: BalanceDay) -> int:
         return (day.date - self.calendar.sowing_date).days

@@ -104,6 +104,8 @@ class Season(Base):
     crop_code: Mapped[str]
     # The transplanting date of a transplanted crop.
     sowing_date: Mapped[date]
+    # sowing_date was set ahead of time, and the farmer has not confirmed it since.
+    is_sowing_planned: Mapped[bool] = mapped_column(server_default="false")
     duration_days: Mapped[int]
     # The end of the previous season, so that a watering before sowing belongs to this one.
     start_date: Mapped[date | None]

@@ -79,6 +79,7 @@ def apply_planting(field: Field, season: Season, planting: Planting) -> None:
         follow_ended_seasons(season, planting.sowing_date)
     season.crop_code = crop.code
     season.sowing_date = planting.sowing_date
+    season.is_sowing_planned = planting.sowing_date > field.get_local_date()
     season.duration_days = planting.duration_days or get_default_duration(
         crop, field.centroid_lat, planting.sowing_date
     )

@@ -101,6 +101,8 @@ class LoggedWatering(NamedTuple):
     is_routine: bool = False
     # 0 unless the farmer gave the pump's running time.
     duration_minutes: float = 0
+    # Of a routine's run: the days since the farmer confirmed the routine.
+    routine_age_days: int = 0
 
 
 @dataclass(frozen=True)
@@ -131,7 +133,7 @@ def expand_routines(events: Sequence[LoggedWatering]) -> list[LoggedWatering]:
     for routine, next_routine in pairwise([*routines, LoggedWatering(date.max, 0)]):
         day_count = min(ROUTINE_DAY_COUNT, (next_routine.date - routine.date).days)
         waterings += [
-            routine._replace(date=routine.date + timedelta(days=offset))
+            routine._replace(date=routine.date + timedelta(days=offset), routine_age_days=offset)
             for offset in range(day_count)
         ]
     return sorted(waterings)

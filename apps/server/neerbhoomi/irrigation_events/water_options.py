@@ -1,15 +1,11 @@
 """What the farmer has told us about how a season is grown. Every option has a default."""
 
+from collections.abc import Container
 from dataclasses import dataclass
 from datetime import date
 
-from sqlalchemy import select
-
 from neerbhoomi.agronomy.kinds import PaddyMethod
-from neerbhoomi.agronomy.limited_water import list_start_dates
 from neerbhoomi.fields.models import Field, Season
-from neerbhoomi.infrastructure.database import db
-from neerbhoomi.irrigation_events.models import IrrigationEvent
 
 
 @dataclass(frozen=True)
@@ -23,16 +19,10 @@ class WaterOptions:
     remaining_watering_count: int | None = None
 
 
-def has_watering_started_on(season: Season, day: date) -> bool:
-    query = select(IrrigationEvent.date).where(
-        IrrigationEvent.field_id == season.field_id,
-        IrrigationEvent.date >= min(day, season.sowing_date),
-    )
-    return day in list_start_dates(db.session.scalars(query.order_by(IrrigationEvent.date)))
-
-
-def save_water_options(field: Field, season: Season, options: WaterOptions, day: date) -> None:
-    """Store options, which the farmer stated on day."""
+def save_water_options(
+    field: Field, season: Season, options: WaterOptions, day: date, start_dates: Container[date]
+) -> None:
+    """Store options, which the farmer stated on day. start_dates are those of logged waterings."""
     season.is_soil_shallow = options.is_soil_shallow
     season.paddy_method = options.paddy_method
     season.foundation_pruning_date = options.foundation_pruning_date
@@ -42,6 +32,6 @@ def save_water_options(field: Field, season: Season, options: WaterOptions, day:
     if options.remaining_watering_count is not None:
         day = min(day, field.get_local_date())
         # The limit counts from the morning of day, so it includes an already logged watering.
-        logged_count = int(has_watering_started_on(season, day))
+        logged_count = int(day in start_dates)
         season.watering_limit = options.remaining_watering_count + logged_count
         season.watering_limit_date = day

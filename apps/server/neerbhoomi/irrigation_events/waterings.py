@@ -170,10 +170,10 @@ def confirm_log(field: Field, day: date | None = None, *, is_since_sowing: bool)
     )
 
 
-def record_last_watering(field: Field, day: date | None) -> None:
+def record_last_watering(field: Field, day: date | None, answer_date: date | None = None) -> None:
     """Record the answer to "When did you last water?". None means not since sowing."""
     season = field.current_season
     if day is None or day < season.sowing_date:
-        confirm_log(field, is_since_sowing=True)
+        confirm_log(field, answer_date, is_since_sowing=True)
     else:
         create_irrigation_event(field, uuid5(season.id, day.isoformat()), day, WateringAmount())

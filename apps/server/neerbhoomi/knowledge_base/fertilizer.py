@@ -14,6 +14,8 @@ DAYS_PER_YEAR = 365
 GRACE_PERIOD = timedelta(days=10)
 # With the grace period, a yearly split stays due until about the end of its month.
 YEARLY_SPLIT_DAY_OF_MONTH = 20
+# A smaller lack or surplus of a nutrient is within the rounding to bags.
+MAX_ROUNDING_FRACTION = 0.25
 
 
 @dataclass(frozen=True)
@@ -78,9 +80,11 @@ def compute_applications(
     for split in splits:
         dap_kg = split.p2o5 * scale / DAP.p2o5_fraction
         nitrogen_balance_kg = split.n * scale - dap_kg * DAP.n_fraction - nitrogen_credit_kg
-        nitrogen_credit_kg = max(0.0, -nitrogen_balance_kg)
+        # A handful of urea beside the DAP cannot be spread, so it joins a later split, if any.
+        is_negligible = nitrogen_balance_kg <= MAX_ROUNDING_FRACTION * split.n * scale
+        nitrogen_credit_kg = -nitrogen_balance_kg if is_negligible else 0.0
         amounts = FertilizerAmounts(
-            urea_kg=max(0.0, nitrogen_balance_kg) / UREA.n_fraction,
+            urea_kg=0.0 if is_negligible else nitrogen_balance_kg / UREA.n_fraction,
             dap_kg=dap_kg,
             potash_kg=split.k2o * scale / POTASH.k2o_fraction,
         )

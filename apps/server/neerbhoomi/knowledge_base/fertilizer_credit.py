@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 from neerbhoomi.knowledge_base.fertilizer import (
     GRACE_PERIOD,
+    MAX_ROUNDING_FRACTION,
     DueApplication,
     FertilizerAmounts,
     FertilizerApplication,
@@ -17,8 +18,6 @@ from neerbhoomi.knowledge_base.fertilizer_products import DAP, FERTILIZERS, POTA
 MAX_CREDIT_AGE = timedelta(days=30)
 # A smaller remainder of a product is not worth another pass over the field.
 MIN_REMAINDER_FRACTION = 0.4
-# A smaller lack or surplus of a nutrient comes from rounding to bags.
-MAX_ROUNDING_FRACTION = 0.25
 
 
 class GivenFertilizer(NamedTuple):

@@ -20,6 +20,7 @@ from neerbhoomi.sensors.models import ExclusionReason, Sensor, SensorDay, Sensor
 MIN_JUMP_PCT = 4.0
 # A farmer cannot be expected to recall an older watering by its weekday.
 MAX_JUMP_AGE_DAYS = 6
+WET_SENSOR_PCT = 35
 
 LATEST_READING = (
     select(
@@ -103,6 +104,13 @@ class SensorHistory:
     moisture_pct_by_date: Mapping[date, float]
     exclusions: tuple[ExcludedReadings, ...] = ()
     dismissed_jump_date: date | None = None
+
+    def is_wet_on(self, day: date) -> bool:
+        """Return whether day's last reading is believable and above WET_SENSOR_PCT."""
+        reading = self.latest_reading
+        if reading and reading.local_date == day:
+            return reading.moisture_pct > WET_SENSOR_PCT and not reading.set_aside_reason
+        return self.moisture_pct_by_date.get(day, 0) > WET_SENSOR_PCT
 
     def find_unexplained_jump(self, today: date, wet_dates: Container[date]) -> MoistureJump | None:
         """Return the newest recent jump, unless rain or a watering on wet_dates explains it."""

@@ -134,7 +134,9 @@ def test_completed_operation_does_not_return_the_next_day(crop_code):
         state = build_state(age_days, crop_code=crop_code, **COOL_AND_HUMID)
         due = list_due_operations(state, compute_plan(state), Language.TAMIL)
         records = [
-            LoggedOperation(TODAY, item.kind, **(vars(product) if product else {}))
+            LoggedOperation(
+                TODAY, item.kind, *((product.product_code, product.amount_kg) if product else ())
+            )
             for item in due
             for product in item.products or [None]
         ]
@@ -185,3 +187,11 @@ def test_ripe_crop_waits_for_the_end_of_a_waiting_period():
     ]
 
     assert [text.headline for text in texts] == ["Wait before you harvest", "Ready to harvest"]
+
+
+def test_other_products_stay_due_on_the_day_of_the_first():
+    state = build_state(0, [LoggedOperation(TODAY, OperationKind.FERTILIZER, "dap")])
+
+    (operation,) = list_due_operations(state, compute_plan(state), Language.ENGLISH)
+
+    assert [item.product_code for item in operation.products] == ["urea", "potash"]

@@ -5,6 +5,8 @@ from uuid import uuid4
 import pytest
 
 from neerbhoomi.fields import records
+from neerbhoomi.infrastructure.database import db
+from neerbhoomi.irrigation_events.models import LogConfirmation
 from neerbhoomi_dev.builders import THANJAVUR, build_boundary, create_user
 
 
@@ -156,3 +158,11 @@ def test_repeated_creation_does_not_restore_deleted_field(client):
     response = post_field(client, id=field_id)
 
     assert (response.status_code, list_fields(client)) == (404, [])
+
+
+def test_never_watered_holds_only_up_to_the_date_of_the_answer(client):
+    last_watering = {"date": None, "answerDate": "2027-01-02"}
+
+    field_id = post_field(client, lastWatering=last_watering).json["id"]
+
+    assert db.session.get(LogConfirmation, field_id).date.isoformat() == "2027-01-02"

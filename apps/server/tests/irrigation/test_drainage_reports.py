@@ -54,3 +54,21 @@ def test_report_outranks_a_wet_sensor(client, paddy, report_url, get_today):
     client.put(report_url)
 
     assert get_today(paddy)["decision"] == "water_today"
+
+
+def test_report_raises_no_question_about_an_unlogged_watering(client, user, get_advice):
+    field = create_field(user, crop_code="rice", days_since_sowing=60)
+    seed_weather(field, et0_mm=5)
+    seed_watering(field, 10)
+
+    client.put(f"/fields/{field.id}/drainage-reports/2027-01-09")
+
+    assert get_advice(field)["question"] is None
+
+
+def test_advised_refill_of_a_leaky_paddy_leaves_no_remainder(client, paddy, report_url, get_today):
+    client.put(report_url)
+
+    seed_watering(paddy, 0, mm=get_today(paddy)["watering"]["netMm"])
+
+    assert get_today(paddy)["decision"] == "watered"

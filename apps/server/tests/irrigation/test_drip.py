@@ -6,6 +6,7 @@ from pytest import approx
 
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi_dev.builders import create_field, seed_weather
+from neerbhoomi_dev.scenarios.irrigation import seed_daily_readings
 from neerbhoomi_dev.water_builders import COCONUT_DRIP, seed_setup, seed_watering
 
 
@@ -111,3 +112,35 @@ def test_routine_without_an_amount_is_rejected(client, coconut):
     event = {"id": uuid4(), "date": "2027-01-09", "fillsSoil": True, "isRoutine": True}
 
     assert client.post(f"/fields/{coconut.id}/irrigation-events", json=event).status_code == 422
+
+
+def get_pump_minutes(client, field):
+    return client.get(f"/fields/{field.id}/seasons").json["items"][0]["record"]["pumpMinutes"]
+
+
+def create_routine_field(client, user, **values):
+    """Return a field with 60 minutes of drip a day since 5 January."""
+    field = create_field(user, irrigation_type=IrrigationType.DRIP, days_since_creation=5, **values)
+    seed_weather(field, et0_mm=4)
+    seed_setup(field, **COCONUT_DRIP)
+    event = {"id": uuid4(), "date": "2027-01-05", "durationMinutes": 60, "isRoutine": True}
+    client.post(f"/fields/{field.id}/irrigation-events", json=event)
+    return field
+
+
+def test_routine_days_with_a_wet_sensor_are_not_counted(client, user):
+    tomato = create_routine_field(client, user, crop_code="tomato")
+
+    seed_daily_readings(tomato, [37, 36, 33])
+
+    assert get_pump_minutes(client, tomato) == 180
+
+
+@pytest.mark.parametrize(("rest_day", "expected_minutes"), [(8, 180), (1, 300)])
+def test_rest_suspends_only_a_routine_confirmed_before_it(client, user, rest_day, expected_minutes):
+    citrus = create_routine_field(client, user, crop_code="citrus", days_since_sowing=2500)
+    url = f"/fields/{citrus.id}/seasons/{citrus.current_season.id}/water-options"
+
+    client.put(url, json={"date": "2027-01-09", "restStartDate": f"2027-01-0{rest_day}"})
+
+    assert get_pump_minutes(client, citrus) == expected_minutes

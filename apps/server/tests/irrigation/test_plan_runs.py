@@ -2,6 +2,7 @@
 
 import pytest
 
+from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi_dev.builders import create_field, seed_weather
 from neerbhoomi_dev.water_builders import TUBE_WELL, seed_setup, seed_watering
 
@@ -101,3 +102,31 @@ def test_followed_days_hold_the_later_days_of_a_run(due_field, get_advice):
     waterings = [day["watering"] for day in get_advice(due_field)["followedDays"][:3]]
 
     assert [item and item["dailyMinutes"] for item in waterings] == [240, 150, None]
+
+
+def test_canal_turn_tops_up_standing_water_to_its_level(user, get_today):
+    paddy = create_field(user, crop_code="rice", days_since_sowing=60)
+    seed_weather(paddy, et0_mm=5)
+    seed_setup(paddy, canal_weekdays=[6])
+    seed_watering(paddy, 2)
+
+    today = get_today(paddy)
+
+    assert today["waterLevelMm"] + today["watering"]["netMm"] == pytest.approx(50, abs=0.1)
+
+
+@pytest.mark.parametrize(
+    ("irrigation_type", "rain_mm", "expected"),
+    [
+        (IrrigationType.FLOOD, 70, "wait_for_rain"),
+        (IrrigationType.FLOOD, 30, "water_today"),
+        (IrrigationType.DRIP, 70, "water_today"),
+    ],
+)
+def test_overdue_flood_waits_only_for_a_soaking_rain_tomorrow(
+    user, get_today, irrigation_type, rain_mm, expected
+):
+    banana = create_field(user, crop_code="banana", irrigation_type=irrigation_type)
+    seed_weather(banana, {1: {"rain_mm": rain_mm}}, et0_mm=5)
+
+    assert get_today(banana)["decision"] == expected

@@ -1,5 +1,5 @@
 from dataclasses import replace
-from datetime import date, timedelta
+from datetime import UTC, date, datetime, timedelta
 
 import pytest
 from sqlalchemy import select
@@ -152,3 +152,34 @@ def test_postponed_sowing_gets_no_scenes_before_its_new_date(user):
 
     expected_date = field.get_local_date() + timedelta(days=4)
     assert db.session.scalar(select(SceneSubscription.first_date)) == expected_date
+
+
+@pytest.fixture
+def assumed_field(user, time_machine):
+    """Its planned sowing date passed yesterday."""
+    field = create_unsown_field(user, {-1: 100}, days_until_sowing=1)
+    time_machine.move_to(datetime.now(UTC) + timedelta(days=2))
+    return field
+
+
+def test_planned_date_that_has_passed_is_questioned(assumed_field, get_advice):
+    assert get_advice(assumed_field)["question"]["kind"] == "sowing"
+
+
+def test_confirming_the_planned_date_ends_the_question(client, assumed_field, get_advice):
+    sowing_date = assumed_field.current_season.sowing_date.isoformat()
+
+    client.patch(f"/fields/{assumed_field.id}", json={"sowingDate": sowing_date})
+
+    assert get_advice(assumed_field)["question"] is None
+
+
+@pytest.mark.parametrize(("age_days", "expected"), [(-10, "not_sown"), (-3, "sow")])
+def test_winter_crop_is_not_sown_long_before_its_date(age_days, expected):
+    state = build_rainfed_state({-2: 100}, age_days, date(2027, 10, 12), crop_code="chickpea")
+
+    assert compute_plan(state).today.decision == expected
+
+
+def test_dry_spell_has_no_steps_on_the_eve_of_rain():
+    assert render_today(build_rainfed_state({1: 25}, age_days=60)).steps == []

@@ -1,10 +1,10 @@
-from datetime import timedelta
+from datetime import date, timedelta
 from uuid import uuid4
 
 import pytest
 
 from neerbhoomi_dev.builders import create_field, seed_weather
-from neerbhoomi_dev.water_builders import seed_watering
+from neerbhoomi_dev.water_builders import seed_setup, seed_watering
 
 
 @pytest.fixture
@@ -129,3 +129,46 @@ def test_orchard_follows_the_farmers_date(
     save_options(field, **options)
 
     assert get_today(field)[name] == expected
+
+
+@pytest.fixture
+def canal_field(user):
+    """Wheat that has had the first two parts of a watering, on weekly turns."""
+    field = create_field(user, days_since_sowing=60)
+    seed_weather(field, et0_mm=4)
+    seed_setup(field, canal_weekdays=[6])
+    for days_ago in (14, 7):
+        seed_watering(field, days_ago, mm=20)
+    return field
+
+
+def test_watering_over_several_canal_turns_counts_once(canal_field, save_options, get_plan):
+    save_options(canal_field, remainingWateringCount=3, date="2026-12-20")
+
+    assert get_plan(canal_field)["options"]["remainingWateringCount"] == 2
+
+
+def test_season_lists_a_watering_over_several_canal_turns_once(client, canal_field):
+    season = client.get(f"/fields/{canal_field.id}/seasons").json["items"][0]
+
+    assert season["record"]["wateringDates"] == ["2026-12-26"]
+
+
+def test_limited_waterings_fall_on_canal_days(canal_field, save_options, get_advice):
+    save_options(canal_field, remainingWateringCount=2)
+
+    waterings = get_advice(canal_field)["limitedWaterings"]
+
+    assert [date.fromisoformat(item["date"]).isoweekday() for item in waterings] == [6, 6]
+
+
+def test_finished_watering_of_five_canal_turns_is_not_resumed(user, save_options, get_today):
+    field = create_field(user, days_since_sowing=100)
+    seed_weather(field, et0_mm=4)
+    seed_setup(field, canal_weekdays=[6])
+    for days_ago in range(14, 49, 7):
+        seed_watering(field, days_ago, mm=15)
+
+    save_options(field, remainingWateringCount=0)
+
+    assert get_today(field)["decision"] == "save_water"

@@ -11,6 +11,7 @@ from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.rain_corrections import correct_rain
 from neerbhoomi.irrigation_events.water_options import WaterOptions, save_water_options
+from neerbhoomi.irrigation_events.waterings import confirm_log
 from neerbhoomi.sensors.pairing import pair_sensor
 from neerbhoomi.sensors.readings import store_readings
 from neerbhoomi.sensors.screening import Reading
@@ -71,6 +72,8 @@ def create_unknown_watering(user: User) -> None:
 
 def create_canal_field(user: User) -> None:
     field = create_wheat(user)
+    # The last turn was missed.
+    confirm_log(field, is_since_sowing=False)
     seed_setup(field, canal_weekdays=[(field.get_local_date() + timedelta(days=2)).isoweekday()])
 
 
@@ -141,6 +144,7 @@ def create_field_with_limited_water(user: User) -> None:
         field.current_season,
         WaterOptions(remaining_watering_count=2),
         field.get_local_date(),
+        start_dates=(),
     )
     db.session.commit()
 

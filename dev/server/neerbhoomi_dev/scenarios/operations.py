@@ -36,6 +36,7 @@ def create_unsown_field(
     rain = {offset: {"rain_mm": depth_mm} for offset, depth_mm in rain_mm_by_offset.items()}
     seed_weather(field, rain, et0_mm=4)
     field.current_season.sowing_date = field.get_local_date() + timedelta(days=days_until_sowing)
+    field.current_season.is_sowing_planned = True
     db.session.commit()
     return field
 
@@ -54,5 +55,8 @@ SCENARIOS = {
         create_unsown_field, rain_mm_by_offset={-11: 6, -6: 21, -5: 5, 3: 4, 5: 38, 6: 20}
     ),
     "operations_sow": partial(create_unsown_field, rain_mm_by_offset={-6: 21, -3: 48, -2: 24}),
+    "operations_assumed_sowing": partial(
+        create_unsown_field, rain_mm_by_offset={-8: 48, -6: 45}, days_until_sowing=-3
+    ),
     "operations_dry_spell": create_dry_field,
 }

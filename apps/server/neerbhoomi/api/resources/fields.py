@@ -96,8 +96,8 @@ def create_field(user: User, body: FieldCreation) -> FieldResponse:
         field = add_field(user, NewField(**attributes))
         if body.last_watering:
             # The phone's date can be ahead of the field's.
-            day = body.last_watering.date
-            record_last_watering(field, day and min(day, field.get_local_date()))
+            day, answer_date = body.last_watering.date, body.last_watering.answer_date
+            record_last_watering(field, day and min(day, field.get_local_date()), answer_date)
     request_field_observations(field)
     return load_field_response(field)
 

@@ -36,8 +36,12 @@ class OperationList(Page[OperationResponse]):
 
 
 class AdvisedProduct(CamelModel):
+    """title and spoken replace the operation's once another of its products is recorded."""
+
     product_code: str
     amount_kg: float
+    title: str
+    spoken: str
 
 
 class DueOperationResponse(CamelModel):

@@ -1,3 +1,4 @@
+import datetime as dt
 from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
@@ -77,9 +78,13 @@ class SeasonResponse(CamelModel):
 
 
 class FieldLastWatering(CamelModel):
-    """A null date means that the field has not been watered since sowing."""
+    """A null date means that the field has not been watered since sowing.
 
-    date: date | None
+    answerDate is the day on which the farmer said so, by default today.
+    """
+
+    date: dt.date | None
+    answer_date: dt.date | None = None
 
 
 class FieldCreation(SeasonCreation):

@@ -236,6 +236,6 @@ class IrrigationPlanResponse(CamelModel):
             zones=list(map(IrrigationZone.model_validate, plan.zones if plan else ())),
             delivery=IrrigationDelivery.from_system(state.system),
             setup=IrrigationSetupResponse.from_log(state.log),
-            options=WaterOptionsResponse.from_state(state),
+            options=WaterOptionsResponse.from_plan(state, plan),
             advice=IrrigationAdvice.from_plan(state, plan, language) if plan else None,
         )

@@ -3,8 +3,9 @@ from typing import Annotated, Self
 
 from pydantic import Field
 
-from neerbhoomi.advice.balance_inputs import can_limit_water, find_water_limit
+from neerbhoomi.advice.balance_inputs import build_scheduler, can_limit_water
 from neerbhoomi.advice.field_state import FieldState
+from neerbhoomi.advice.plan_types import Plan
 from neerbhoomi.agronomy.crops import PruningKind
 from neerbhoomi.agronomy.kinds import PaddyMethod
 from neerbhoomi.agronomy.limited_water import MAX_WATERING_LIMIT
@@ -44,16 +45,13 @@ class WaterOptionsResponse(CamelModel):
     remaining_watering_count: int | None
 
     @classmethod
-    def from_state(cls, state: FieldState) -> Self:
-        calendar, limit = state.calendar, find_water_limit(state)
+    def from_plan(cls, state: FieldState, plan: Plan | None) -> Self:
+        calendar, history = state.calendar, plan.history if plan else ()
         pruning_dates = {
             pruning.kind: calendar.find_pruning_date(pruning, state.today.year)
             for pruning in calendar.crop.prunings
         }
         paddy_method = state.season.paddy_method or PaddyMethod.FLOODED
-        watering_dates = (
-            item.date for item in state.log.waterings if item.date >= calendar.sowing_date
-        )
         return cls(
             is_soil_shallow=calendar.is_soil_shallow,
             paddy_method=paddy_method if can_pond_water(state.field, calendar.crop) else None,
@@ -61,5 +59,5 @@ class WaterOptionsResponse(CamelModel):
             fruit_pruning_date=pruning_dates.get(PruningKind.FRUIT),
             rest_start_date=calendar.find_rest_start_date(state.today),
             can_limit_water=can_limit_water(state),
-            remaining_watering_count=limit.count_remaining(watering_dates) if limit else None,
+            remaining_watering_count=build_scheduler(state).count_remaining_waterings(history),
         )

@@ -58,7 +58,7 @@ export function WeeklyWorkCard({ field }: { field: Field }) {
       ))}
       {dueOperations.map((due) => (
         <DueOperationRow
-          key={due.kind}
+          key={due.title}
           due={due}
           onDone={() => addOperations(listCompletionRecords(due, today))}
         />

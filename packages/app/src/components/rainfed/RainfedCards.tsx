@@ -1,4 +1,4 @@
-import { Card, ListGroup, ListRow, Text } from "@neerbhoomi/ui";
+import { Button, Card, ListGroup, ListRow, Notice, Text } from "@neerbhoomi/ui";
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,15 +8,17 @@ import type { PlanView } from "../../services/irrigation/planView";
 import { SoilCheckSheet } from "../checks/SoilCheckSheet";
 import { ActionList } from "../insights/ActionList";
 import { FieldRainCard } from "./FieldRainCard";
+import { SowingSheet } from "./SowingSheet";
 
 /** What follows the advice card of a rainfed field. Renders nothing for another field. */
 export function RainfedCards({ field, view }: { field: Field; view: PlanView }) {
   const { t } = useTranslation("operations");
-  const { day, queuedChange } = view;
+  const { day, question, queuedChange } = view;
   if (field.irrigationType !== "rainfed") return null;
   return (
     <>
-      {day.decision === "dry_spell" && !queuedChange && (
+      {question?.kind === "sowing" && <SowingQuestion field={field} />}
+      {day.text.steps.length > 0 && !queuedChange && (
         <Card>
           <Text role="heading" weight="semibold">
             {t("drySpell.title")}
@@ -27,6 +29,28 @@ export function RainfedCards({ field, view }: { field: Field; view: PlanView }) 
       <FieldRainCard field={field} />
       {day.sowing && <SowingRows field={field} isPonded={day.waterLevelMm !== null} />}
     </>
+  );
+}
+
+function SowingQuestion({ field }: { field: Field }) {
+  const { t } = useTranslation(["operations", "irrigation"]);
+  const { formatDate } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <Notice
+      tone="warning"
+      icon="calendar"
+      title={t("sowing.question")}
+      message={t("sowing.assumed", { date: formatDate(field.activeSeason.sowingDate, "long") })}
+    >
+      <Button
+        label={t("irrigation:actions.pickDay")}
+        variant="secondary"
+        size="compact"
+        onPress={() => setIsOpen(true)}
+      />
+      <SowingSheet field={field} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </Notice>
   );
 }
 

@@ -1,31 +1,20 @@
 import type { Schemas } from "@neerbhoomi/api";
 import { Button, Text } from "@neerbhoomi/ui";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useQueue } from "../../hooks/queue/useQueue";
-import { useConfirmChange } from "../../hooks/useConfirmChange";
 import { useFormatters } from "../../hooks/useFormatters";
 import type { Field } from "../../services/fields/field";
 import type { PlanView } from "../../services/irrigation/planView";
+import { SowingSheet } from "./SowingSheet";
 
 /** The lower part of the advice card while a rainfed field waits to be sown. */
 export function SowingActions({ field, view }: { field: Field; view: PlanView }) {
   const { t } = useTranslation("operations");
-  const queue = useQueue();
-  const confirmChange = useConfirmChange();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { day, queuedChange } = view;
   const isWaiting = day.decision === "wait_to_sow" && !queuedChange;
-
-  function saveSowingDate(sowingDate: string) {
-    queue.enqueue("PATCH /fields/{fieldId}", { path: { fieldId: field.id }, body: { sowingDate } });
-  }
-
-  function confirmSowing() {
-    const plannedDate = field.activeSeason.sowingDate;
-    saveSowingDate(day.date);
-    confirmChange(t("sowing.saved"), () => saveSowingDate(plannedDate));
-  }
 
   return (
     <>
@@ -33,8 +22,9 @@ export function SowingActions({ field, view }: { field: Field; view: PlanView })
       <Button
         label={t("sowing.confirm")}
         variant={isWaiting ? "onWarningGradient" : "onCropGradient"}
-        onPress={confirmSowing}
+        onPress={() => setIsSheetOpen(true)}
       />
+      <SowingSheet field={field} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>
   );
 }

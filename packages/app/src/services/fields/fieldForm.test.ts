@@ -27,8 +27,8 @@ test("a suggested name skips the names in use", () => {
 
 test.each([
   ["unknown", null],
-  ["never", { date: null }],
-  ["2027-01-01", { date: "2027-01-01" }],
+  ["never", { date: null, answerDate: TODAY }],
+  ["2027-01-01", { date: "2027-01-01", answerDate: TODAY }],
 ])("the last watering %s is sent as %o", (lastWatering, expected) => {
   expect(buildLastWatering({ ...values, lastWatering }, TODAY)).toEqual(expected);
 });

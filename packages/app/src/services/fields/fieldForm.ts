@@ -71,7 +71,7 @@ export function buildLastWatering(
   today: string,
 ): Schemas["FieldLastWatering"] | null {
   if (!needsLastWatering(values, today) || values.lastWatering === "unknown") return null;
-  return { date: values.lastWatering === "never" ? null : values.lastWatering };
+  return { date: values.lastWatering === "never" ? null : values.lastWatering, answerDate: today };
 }
 
 /** Returns the properties that creation and update share. */

@@ -32,6 +32,22 @@ describe("selectDueOperations", () => {
     expect(selectDueOperations(advice, "2027-01-09")).toEqual(expected);
   });
 
+  test.each([
+    { productCode: "dap", expected: ["Give urea", "Give potash"] },
+    { productCode: "npk", expected: [] },
+  ])("a recorded $productCode leaves $expected of a dose", ({ productCode, expected }) => {
+    const products = ["urea", "dap", "potash"].map((code) => ({
+      productCode: code,
+      amountKg: 50,
+      title: `Give ${code}`,
+      spoken: "",
+    }));
+    const items: DueOperation[] = [{ ...WEEDING, kind: "fertilizer", products }];
+    const operations = [{ ...createOperation("fertilizer", "2027-01-09"), productCode }];
+    const due = selectDueOperations({ ...NO_OPERATION_ADVICE, items, operations }, "2027-01-09");
+    expect(due.map(({ title }) => title)).toEqual(expected);
+  });
+
   test("drops a cached operation after its last date", () => {
     const advice = { ...NO_OPERATION_ADVICE, items: [WEEDING] };
     expect(selectDueOperations(advice, "2027-01-17")).toEqual([]);

@@ -18,17 +18,30 @@ export const NO_OPERATION_ADVICE: OperationAdvice = {
   unknownWaitingDays: 21,
 };
 
+/** Only the server can credit a product that is not advised, so one completes the whole dose. */
+function listOpenParts(due: DueOperation, operations: readonly Operation[]): DueOperation[] {
+  const recordedCodes = operations
+    .filter(({ kind, date }) => kind === due.kind && date >= due.firstDate)
+    .map(({ productCode }) => productCode);
+  if (recordedCodes.length === 0) return [due];
+  const isAdvised = (code: string | null) => due.products.some((item) => item.productCode === code);
+  if (!recordedCodes.every(isAdvised)) return [];
+  return due.products
+    .filter(({ productCode }) => !recordedCodes.includes(productCode))
+    .map((item) => ({ ...due, title: item.title, spoken: item.spoken, products: [item] }));
+}
+
 /** Returns the advised operations that have neither lapsed nor been recorded since the reply. */
 export function selectDueOperations({ items, operations }: OperationAdvice, today: string) {
-  return items.filter(
-    ({ kind, firstDate, lastDate }) =>
-      today <= lastDate && !operations.some((item) => item.kind === kind && item.date >= firstDate),
-  );
+  return items
+    .filter(({ lastDate }) => today <= lastDate)
+    .flatMap((due) => listOpenParts(due, operations));
 }
 
 export function listCompletionRecords(due: DueOperation, date: string): OperationValues[] {
   const { kind, products } = due;
-  return products.length > 0 ? products.map((item) => ({ date, kind, ...item })) : [{ date, kind }];
+  if (products.length === 0) return [{ date, kind }];
+  return products.map(({ productCode, amountKg }) => ({ date, kind, productCode, amountKg }));
 }
 
 /** Returns the period that includes `date` and ends last, among the sprays since `sowingDate`. */
