@@ -6,7 +6,13 @@ const QUESTIONS = {
   ta: "உருளைக்கிழங்கு இலையில் புள்ளிகள் உள்ளன",
 } as const;
 
-test("symptom pictures and the remedy card", async ({ app, page }) => {
+const WATERING_REPORTS = {
+  en: "I watered today",
+  hi: "आज मैंने सिंचाई कर दी",
+  ta: "இன்று தண்ணி விட்டுட்டேன்",
+} as const;
+
+async function startChat(app: AppDriver, text: string): Promise<void> {
   await app.open({
     scenario: "remedies_potato",
     route: "/assistant",
@@ -14,8 +20,18 @@ test("symptom pictures and the remedy card", async ({ app, page }) => {
   });
   await app.getButton("call:typeQuestion").tap();
   await expect(app.getButton("call:controls.interrupt")).toBeVisible();
-  await page.getByLabel(app.t("call:typeQuestion")).last().fill(QUESTIONS[app.display.language]);
+  await app.page.getByLabel(app.t("call:typeQuestion")).last().fill(text);
   await app.getButton("call:controls.send").tap();
+}
+
+test("asking back before a record is stored", async ({ app }) => {
+  await startChat(app, WATERING_REPORTS[app.display.language]);
+  await expect(app.getButton("irrigation:actions.no")).toBeVisible();
+  await app.capture("call-asking-back");
+});
+
+test("symptom pictures and the remedy card", async ({ app, page }) => {
+  await startChat(app, QUESTIONS[app.display.language]);
   await expect(page.getByRole("radio")).toHaveCount(2);
   await app.capture("remedy-symptoms");
 

@@ -51,7 +51,7 @@ test("settings: signing out, offline with unsynced work", async ({ app, page }) 
 
   await app.setOnline(false);
   await page.getByRole("switch").last().tap();
-  await expect(app.getText("settings:unsynced", { count: 1 })).toBeVisible();
+  await expect(app.getText("settings:unsynced", { count: 1 }).first()).toBeVisible();
   await app.capture("settings-offline-notifications-refused", { isFullHeight: true });
   await openSheet(app, "settings:signOut.action");
   await app.capture("settings-sign-out-unsynced");

@@ -6,6 +6,8 @@ interface ChipGroupProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** For labels of which one would be left alone on a second line. */
+  hasTwoColumns?: boolean;
 }
 
 /** One choice among chips that wrap onto as many lines as they need. */
@@ -13,6 +15,7 @@ export function ChipGroup<Value extends string>({
   options,
   value,
   onChange,
+  hasTwoColumns,
 }: ChipGroupProps<Value>) {
   return (
     <View role="radiogroup" style={styles.group}>
@@ -22,7 +25,7 @@ export function ChipGroup<Value extends string>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.chip}
+          style={[styles.chip, hasTwoColumns && styles.column]}
         />
       ))}
     </View>
@@ -32,4 +35,5 @@ export function ChipGroup<Value extends string>({
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   chip: { flexGrow: 1, paddingHorizontal: 10 },
+  column: { minWidth: "45%" },
 });

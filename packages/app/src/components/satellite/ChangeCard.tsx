@@ -41,6 +41,9 @@ export function ChangeCard(props: ChangeCardProps) {
     { direction: "fell" as const, zoneIds: change.fallenZoneIds },
     { direction: "rose" as const, zoneIds: change.risenZoneIds },
   ].filter((part) => part.zoneIds.length > 0);
+  const isUntrusted = dropStatus === "unconfirmed" || dropStatus === "reversed";
+  // "About the same" would contradict the parts that are listed as changed.
+  const hasDirection = !isUntrusted && (change.direction !== "steady" || changedParts.length === 0);
 
   return (
     <Card>
@@ -58,9 +61,10 @@ export function ChangeCard(props: ChangeCardProps) {
         <Text variant="heading" weight="semibold" style={styles.mean}>
           {formatIndexValue(mean)}
         </Text>
-        {dropStatus === "unconfirmed" || dropStatus === "reversed" ? (
+        {isUntrusted && (
           <Badge label={t(`change.${dropStatus}`)} icon="help-circle" />
-        ) : (
+        )}
+        {hasDirection && (
           <Badge
             label={t(`change.direction.${change.direction}`)}
             icon={DIRECTION_ICONS[change.direction]}

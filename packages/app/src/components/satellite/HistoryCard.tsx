@@ -7,6 +7,7 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useApiQuery } from "../../hooks/api/useApiQuery";
 import { useCropName } from "../../hooks/crops/useCropName";
 import { useFormatters } from "../../hooks/useFormatters";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import type { Field } from "../../services/fields/field";
 import { listChartKeys, type SeasonHistory } from "../../services/satellite/historyChart";
 import type { IndexName } from "../../services/satellite/scenes";
@@ -25,6 +26,9 @@ export function HistoryCard(props: HistoryCardProps) {
   const query = useApiQuery("GET /fields/{fieldId}/index-history", {
     path: { fieldId: props.field.id },
   });
+  const isOnline = useIsOnline();
+  // The history is not prefetched, and the screen already says that it is offline.
+  if (!query.data && !isOnline) return null;
   return (
     <QueryView
       query={query}

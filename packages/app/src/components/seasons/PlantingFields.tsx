@@ -88,6 +88,7 @@ export function PlantingFields({
           maxDate={maxDate}
         />
         <ChipGroup
+          hasTwoColumns
           options={ages.map(({ key, date }) => ({
             value: date,
             label: t(`ages.${key}`),

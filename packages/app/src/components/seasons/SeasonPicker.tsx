@@ -2,6 +2,7 @@ import { Button, Chip, OptionSheet, Text } from "@neerbhoomi/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
+import { useCropName } from "../../hooks/crops/useCropName";
 import { useSeasonName } from "../../hooks/seasons/useSeasonName";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
@@ -9,6 +10,9 @@ import type { Season } from "../../services/seasons/season";
 import { describeStatus } from "../../services/seasons/seasonText";
 import { CropPicture } from "../pictures/CropPicture";
 import { CompareSheet } from "./CompareSheet";
+
+/** A longer name would wrap the header, so the chip then omits the years. */
+const MAX_CHIP_LABEL_LENGTH = 13;
 
 interface SeasonPickerProps {
   seasons: readonly Season[];
@@ -22,6 +26,8 @@ export function SeasonPicker({ seasons, value, onSelect }: SeasonPickerProps) {
   const format = useFormatters();
   const today = useToday();
   const getSeasonName = useSeasonName();
+  const getCropName = useCropName();
+  const name = getSeasonName(value);
   const [openSheet, setOpenSheet] = useState<"list" | "compare" | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -42,7 +48,8 @@ export function SeasonPicker({ seasons, value, onSelect }: SeasonPickerProps) {
     <>
       <Chip
         isCompact
-        label={getSeasonName(value)}
+        label={name.length > MAX_CHIP_LABEL_LENGTH ? getCropName(value.cropCode) : name}
+        accessibilityLabel={name}
         trailingIcon="chevron-down"
         onPress={() => setOpenSheet("list")}
         style={styles.chip}
