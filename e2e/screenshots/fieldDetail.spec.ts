@@ -90,5 +90,5 @@ test("field detail: loading and error", async ({ app, page }) => {
   await app.failRequests("/fields/*/scenes");
   await page.reload();
   await expect(app.getText("common:query.errorTitle")).toBeVisible();
-  await app.capture("field-detail-error");
+  await app.capture("field-detail-error", { isFullHeight: true });
 });

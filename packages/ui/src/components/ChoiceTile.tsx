@@ -37,6 +37,8 @@ export function ChoiceTile({ label, description, picture, isSelected, onPress }:
         weight="semibold"
         align="center"
         color={isSelected ? "primary" : "text"}
+        // At a larger size, the longest Tamil crop names break inside the word.
+        maxFontSizeMultiplier={1.1}
         style={styles.text}
       >
         {label}

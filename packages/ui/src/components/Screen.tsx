@@ -110,7 +110,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.background,
   }),
   // A shadow in the background's colour fades the content that scrolls under the header.
-  header: { zIndex: 1, boxShadow: `0px 4px 4px 0px ${theme.colors.background}` },
+  header: { zIndex: 1, boxShadow: `0px 4px 6px 0px ${theme.colors.background}` },
   fixedBody: { flex: 1 },
   scrollingContent: {
     flexGrow: 1,

@@ -43,7 +43,7 @@ export function TitleHeader({ title, subtitle, trailing, isCollapsed }: TitleHea
           onLayout={(event) => setSubtitleHeight(event.nativeEvent.layout.height)}
           style={subtitleStyle}
         >
-          <Text color="textSecondary" maxFontSizeMultiplier={1.15}>
+          <Text variant="callout" color="textSecondary" maxFontSizeMultiplier={1.1}>
             {subtitle}
           </Text>
         </Animated.View>

@@ -71,15 +71,15 @@ next_pass:
   likely_clear:
     en: The next pass, on {date}, is likely to be clear.
     hi: अगली तस्वीर {date} को ली जाएगी, तब आसमान साफ़ रहने की उम्मीद है।
-    ta: அடுத்த படம் {date} அன்று எடுக்கப்படும், அன்று வானம் தெளிவாக இருக்க வாய்ப்பு அதிகம்.
+    ta: அடுத்த படம் {date} அன்று; தெளிவாக வர வாய்ப்பு அதிகம்.
   uncertain:
     en: The next pass, on {date}, has about an even chance of being clear.
     hi: अगली तस्वीर {date} को ली जाएगी, उसके साफ़ आने की उम्मीद आधी है।
-    ta: அடுத்த படம் {date} அன்று எடுக்கப்படும், அது தெளிவாக வரப் பாதி வாய்ப்பு உள்ளது.
+    ta: அடுத்த படம் {date} அன்று; தெளிவாக வரப் பாதி வாய்ப்பு.
   likely_cloudy:
     en: The next pass, on {date}, is likely to be clouded.
     hi: अगली तस्वीर {date} को ली जाएगी, तब बादल रहने के आसार हैं।
-    ta: அடுத்த படம் {date} அன்று எடுக்கப்படும், அன்று மேகம் இருக்க வாய்ப்பு அதிகம்.
+    ta: அடுத்த படம் {date} அன்று; மேகம் இருக்க வாய்ப்பு அதிகம்.
   unknown:
     en: The next pass is expected on {date}.
     hi: अगली तस्वीर {date} को ली जानी है।
@@ -88,15 +88,15 @@ basis:
   sensor:
     en: Water advice still follows your sensor and the weather.
     hi: पानी की सलाह आपके सेंसर और मौसम के हिसाब से मिलती रहेगी।
-    ta: உங்கள் சென்சார், வானிலை அடிப்படையில் பாசன ஆலோசனை தொடரும்.
+    ta: சென்சார், வானிலைப்படி பாசன ஆலோசனை தொடரும்.
   image:
     en: Water advice follows the weather and the last clear image.
     hi: पानी की सलाह मौसम और पिछली साफ़ तस्वीर के हिसाब से है।
-    ta: வானிலை, கடைசித் தெளிவான படம் அடிப்படையில் பாசன ஆலோசனை தொடரும்.
+    ta: வானிலை, கடைசிப் படத்தின்படி பாசன ஆலோசனை தொடரும்.
   weather:
     en: Water advice follows the weather and the crop's age.
     hi: पानी की सलाह मौसम और फसल की उम्र के हिसाब से है।
-    ta: வானிலை, பயிரின் வயது அடிப்படையில் பாசன ஆலோசனை தொடரும்.
+    ta: வானிலை, பயிர் வயதின்படி பாசன ஆலோசனை தொடரும்.
 walk:
   covered:
     en: Look at the crop {where}, which the satellite could not see.

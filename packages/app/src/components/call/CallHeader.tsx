@@ -15,7 +15,7 @@ export function CallHeader({ call, title }: { call: Call; title: string }) {
       </View>
       <Text
         role="heading"
-        variant="subheading"
+        weight="semibold"
         align="center"
         maxFontSizeMultiplier={1}
         style={styles.title}
@@ -60,7 +60,7 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: 56,
     flexDirection: "row",
     alignItems: "center",
-    gap: 8,
+    gap: 4,
     paddingVertical: 4,
     paddingHorizontal: theme.spacing.screen,
   },

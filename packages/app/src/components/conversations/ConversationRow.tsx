@@ -3,6 +3,7 @@ import { useRouter } from "expo-router";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useConversationDetails } from "../../hooks/conversations/useConversationDetails";
+import { useFields } from "../../hooks/fields/useFields";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useToday } from "../../hooks/useToday";
 import type { HistoryRow } from "../../services/conversations/historyRows";
@@ -17,6 +18,9 @@ export function ConversationRow({ row }: { row: HistoryRow }) {
   const { formatDay } = useFormatters();
   const today = useToday();
   const details = useConversationDetails(conversation);
+  const fieldName = useFields().data?.find(({ id }) => id === conversation.fieldId)?.name;
+  // The details name the field already.
+  const summary = conversation.summary.replace(`${fieldName}: `, "");
 
   function openTranscript() {
     const match = excerpt && { turnId: excerpt.turnId, words: excerpt.matchedWords.join(" ") };
@@ -46,7 +50,7 @@ export function ConversationRow({ row }: { row: HistoryRow }) {
               />
             ) : (
               <Text variant="callout" numberOfLines={1} testID="excerpt">
-                {conversation.summary}
+                {summary}
               </Text>
             )}
             <Text variant="caption" color="textSecondary">

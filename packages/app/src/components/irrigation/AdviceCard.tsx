@@ -77,7 +77,12 @@ function DailyAdviceCard({ field, view }: AdviceCardProps) {
             size={20}
             color="onGradient"
           />
-          <Text weight="semibold" color="onGradient" style={styles.status}>
+          <Text
+            weight="semibold"
+            color="onGradient"
+            maxFontSizeMultiplier={1.1}
+            style={styles.status}
+          >
             {namesField ? `${field.name} · ${cropAndAge}` : status}
           </Text>
           <ReadAloudButton text={spoken} variant="onGradient" />
@@ -96,5 +101,5 @@ function DailyAdviceCard({ field, view }: AdviceCardProps) {
 
 const styles = StyleSheet.create({
   statusRow: { flexDirection: "row", alignItems: "center", gap: 8 },
-  status: { flex: 1 },
+  status: { flex: 1, paddingVertical: 4 },
 });

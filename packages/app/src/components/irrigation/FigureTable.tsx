@@ -28,7 +28,7 @@ export function FigureTable({ field, view }: { field: Field; view: PlanView }) {
         {listFigures({ ...view, field, t, format }).map(({ label, value }) => (
           <View key={label} accessible style={styles.figure}>
             <Text weight="semibold">{value}</Text>
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1}>
               {label}
             </Text>
           </View>

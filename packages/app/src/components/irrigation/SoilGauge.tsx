@@ -36,7 +36,10 @@ export function SoilGauge({ fieldId, view }: { fieldId: string; view: PlanView }
   return (
     <View style={styles.frame}>
       <View aria-hidden style={styles.track}>
-        <Animated.View testID="soil-gauge" style={[{ height: 8, borderRadius: 4, backgroundColor }, fillStyle]} />
+        <Animated.View
+          testID="soil-gauge"
+          style={[{ height: 8, borderRadius: 4, backgroundColor }, fillStyle]}
+        />
       </View>
       {!view.queuedChange && (
         <Text variant="callout" color="onGradientSecondary">

@@ -53,7 +53,7 @@ export function WeeklyWorkCard({ field }: { field: Field }) {
         </Text>
         <ReadAloudButton text={sentences.join(" ")} />
       </View>
-      {warnings.map(({ type, title, action }) => (
+      {warnings.map(({ type, titles: [title = ""], action }) => (
         <ListRow isCompact key={type} {...FLAG_APPEARANCES[type]} title={title} subtitle={action} />
       ))}
       {dueOperations.map((due) => (

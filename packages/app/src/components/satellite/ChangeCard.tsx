@@ -61,9 +61,7 @@ export function ChangeCard(props: ChangeCardProps) {
         <Text variant="heading" weight="semibold" style={styles.mean}>
           {formatIndexValue(mean)}
         </Text>
-        {isUntrusted && (
-          <Badge label={t(`change.${dropStatus}`)} icon="help-circle" />
-        )}
+        {isUntrusted && <Badge label={t(`change.${dropStatus}`)} icon="help-circle" />}
         {hasDirection && (
           <Badge
             label={t(`change.direction.${change.direction}`)}

@@ -36,7 +36,7 @@ export function IndexChips({ value, onChange }: IndexChipsProps) {
                 variant="callout"
                 weight="semibold"
                 color={isSelected ? "cropGradientAction" : "onMap"}
-                maxFontSizeMultiplier={1.15}
+                maxFontSizeMultiplier={1}
               >
                 {t(`indices.${indexName}.name`)}
               </Text>

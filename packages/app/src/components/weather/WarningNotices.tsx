@@ -10,8 +10,8 @@ interface WarningNoticesProps {
 }
 
 export function WarningNotices({ warnings, today }: WarningNoticesProps) {
-  return useWarningTexts(warnings, today).map(({ type, title, action, speech }) => (
-    <Notice key={type} {...FLAG_APPEARANCES[type]} title={title}>
+  return useWarningTexts(warnings, today).map(({ type, titles, action, speech }) => (
+    <Notice key={type} {...FLAG_APPEARANCES[type]} title={titles.join("\n")}>
       <SpokenMessage message={action} speech={speech} />
     </Notice>
   ));

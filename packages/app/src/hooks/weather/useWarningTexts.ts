@@ -22,6 +22,6 @@ export function useWarningTexts(warnings: readonly WeatherWarning[], today: stri
           value: valueFormatters[type](value),
         }),
       );
-    return { type, title: titles.join("\n"), action, speech: [...titles, action].join(". ") };
+    return { type, titles, action, speech: [...titles, action].join(". ") };
   });
 }

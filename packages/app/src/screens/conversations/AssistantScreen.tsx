@@ -104,6 +104,7 @@ export function AssistantScreen() {
       <FlatList
         data={buildHistoryRows(query.data ?? [])}
         renderItem={({ item }) => <ConversationRow row={item} />}
+        contentContainerStyle={{ paddingTop: 6 }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         showsVerticalScrollIndicator={false}

@@ -71,7 +71,7 @@ export function FieldsScreen() {
         onScroll={handleScroll}
         showsVerticalScrollIndicator={false}
         style={{ flex: 1 }}
-        contentContainerStyle={{ paddingBottom: 14 }}
+        contentContainerStyle={{ paddingTop: 6, paddingBottom: 14 }}
         ListHeaderComponent={
           <View style={styles.header}>
             <OfflineNotice query={query} />
