@@ -13,6 +13,8 @@ dependencies:
   - flask-socketio
   - simple-websocket
   - gevent
+  # Later versions raise in the finalizers that take one of gevent 25.9's locks at exit.
+  - greenlet<3.4
   - gunicorn
   - apispec
   - limits

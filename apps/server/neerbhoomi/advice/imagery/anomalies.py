@@ -108,6 +108,8 @@ class SceneZones:
         self.covered_ids = frozenset(np.flatnonzero(np.isnan(self._values[:, 0])).tolist())
         self._values[list(not_crop_ids)] = np.nan
         self.visible_ids = frozenset(np.flatnonzero(~np.isnan(self._values[:, 0])).tolist())
+        # Each of the following scenes compares itself with the same zones of this one.
+        self._means_by_zone_ids: dict[frozenset[int], IndexValues] = {}
 
     @property
     def covered_fraction(self) -> float:
@@ -129,11 +131,13 @@ class SceneZones:
 
     def compute_mean(self, zone_ids: Collection[int]) -> IndexValues | None:
         """Return the mean by area of zone_ids, or None if none of them is visible."""
-        visible_ids = sorted(self.visible_ids.intersection(zone_ids))
-        if not visible_ids:
-            return None
-        areas_ha = self.grid.areas_ha[visible_ids]
-        return IndexValues(*(areas_ha @ self._values[visible_ids] / areas_ha.sum()).tolist())
+        visible_ids = self.visible_ids.intersection(zone_ids)
+        if visible_ids and visible_ids not in self._means_by_zone_ids:
+            indices = sorted(visible_ids)
+            areas_ha = self.grid.areas_ha[indices]
+            means = areas_ha @ self._values[indices] / areas_ha.sum()
+            self._means_by_zone_ids[visible_ids] = IndexValues(*means.tolist())
+        return self._means_by_zone_ids.get(visible_ids)
 
     @cached_property
     def _residuals(self) -> tuple[Floats, Floats]:
