@@ -2,7 +2,6 @@
 
 import gc
 import os
-import sys
 
 import gevent
 from gunicorn.workers.base import Worker
@@ -49,11 +48,3 @@ def configure_garbage_collection() -> None:
     gc.freeze()
     # Above what one field's request allocates, so that its objects are freed without a collection.
     gc.set_threshold(20_000)
-
-
-def worker_exit(_arbiter: object, _worker: Worker) -> None:
-    """Drop the errors of finalizers while the interpreter exits.
-
-    gevent 25.9's locks raise "greenlet is being finalized" in those of logging and multiprocessing.
-    """
-    sys.unraisablehook = lambda _error: None
