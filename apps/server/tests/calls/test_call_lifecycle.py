@@ -27,12 +27,18 @@ def list_intents(conversation):
     return [turn["intent"] for turn in conversation["turns"] if turn["role"] == "assistant"]
 
 
-def test_call_opens_with_a_spoken_greeting_in_the_requested_language(caller):
+def test_call_opens_with_a_greeting_in_the_requested_language(caller):
     caller.start_call("ta")
     caller.wait_for_event("state")
 
     [greeting] = caller.list_payloads("caption")
     assert (greeting["text"], greeting["intent"]) == (get_greeting(Language.TAMIL), "greeting")
+
+
+def test_call_listens_after_speaking_its_greeting(caller):
+    caller.start_call()
+    caller.wait_for_event("state")
+
     states = [payload["state"] for payload in caller.list_payloads("state")]
     assert states == ["connecting", "listening", "speaking", "listening"]
 
@@ -75,10 +81,15 @@ def test_first_answered_question_names_the_conversation(caller, call, field, fet
     assert answer["text"].startswith(conversation["summary"])
 
 
+def test_hang_up_is_reported_as_the_end_reason(caller, call):
+    assert caller.end_call()["reason"] == "hang_up"
+
+
 def test_call_ends_with_the_spoken_disclaimer_in_the_last_language(caller, call):
     caller.type_question("गेहूँ कब बोएँ?")
 
-    assert caller.end_call()["reason"] == "hang_up"
+    caller.end_call()
+
     disclaimer = caller.list_payloads("caption")[-1]
     assert disclaimer["text"] == get_disclaimer(Language.HINDI)
     assert caller.list_payloads("audio:out", turnId=disclaimer["id"])

@@ -95,5 +95,5 @@ def test_repeated_request_stores_one_inspection(client, field, post_inspection):
     [("not_crop", {"zoneIds": []}), ("pests", {"zoneIds": [99]}), ("dry", {"date": "2027-01-10"})],
     ids=["whole field as a tree", "unknown zone", "future date"],
 )
-def test_impossible_inspection_is_not_stored(client, field, post_inspection, outcome, changes):
+def test_impossible_inspection_is_rejected(client, field, post_inspection, outcome, changes):
     assert "error" in post_inspection(outcome, **changes).json

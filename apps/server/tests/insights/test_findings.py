@@ -111,7 +111,7 @@ def test_dry_leaves_over_moist_balance_ask_for_hand_check(create_insight):
     assert insight.actions[0].startswith("Feel the soil")
 
 
-def test_unharmed_leaves_over_parched_balance_ask_for_hand_check(create_insight):
+def test_healthy_leaves_with_depleted_balance_request_a_soil_check(create_insight):
     insight = create_insight(watered_days_ago=[35])
 
     assert list_disagreeing_sources(insight) == ["satellite"]

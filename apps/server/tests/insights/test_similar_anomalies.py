@@ -7,7 +7,7 @@ from neerbhoomi.satellite.regions import FieldRegion
 from neerbhoomi_dev.scenarios.insights import MOIST_READINGS, build_passes
 from neerbhoomi_dev.scene_builders import Pass, Patch
 
-DOWNPOUR = {"rain_mm_by_offset": {-6: 90, -5: 70}}
+HEAVY_RAIN = {"rain_mm_by_offset": {-6: 90, -5: 70}}
 THIN_CORNER = Patch(canopy=-0.3)
 
 
@@ -25,7 +25,7 @@ def test_dry_patch_is_read_by_log_and_sensor(create_insight, options, expected):
 
 
 @pytest.mark.parametrize(
-    ("options", "expected"), [({}, "nitrogen_shortage"), (DOWNPOUR, "waterlogging")]
+    ("options", "expected"), [({}, "nitrogen_shortage"), (HEAVY_RAIN, "waterlogging")]
 )
 def test_pale_patch_is_read_by_rain(create_insight, options, expected):
     assert create_insight(build_passes(Patch(nitrogen=-0.14)), **options).diagnosis == expected
@@ -44,7 +44,7 @@ def test_pale_thin_patch_is_read_by_earlier_image(create_insight, is_repeated, e
     ("options", "expected"),
     [
         ({}, "needs_scouting"),
-        (DOWNPOUR, "waterlogging"),
+        (HEAVY_RAIN, "waterlogging"),
         ({"watered_days_ago": [40]}, "water_stress"),
     ],
 )

@@ -95,7 +95,7 @@ def test_verdict_agrees_with_figures_windows_hours_and_warnings(friday_morning, 
     check_forecast()
 
 
-def test_assistant_tells_the_verdicts_and_first_window_of_the_forecast(dialogue, client, user):
+def test_assistant_reports_the_verdicts_and_first_window_of_the_forecast(dialogue, client, user):
     field = seed_potato_field(user)
 
     @settings(max_examples=60)
