@@ -18,7 +18,6 @@ from neerbhoomi.agronomy.water_balance import DayInput, RootZone, advance_balanc
 from neerbhoomi.agronomy.watering_rules import WateringRules
 from neerbhoomi.providers.weather import FORECAST_DAY_COUNT, DayWeather
 from neerbhoomi.satellite.indices import IndexName
-from neerbhoomi.weather.field_weather import compute_elapsed_rain
 
 ONE_DAY = timedelta(days=1)
 # The soil is wet at sowing, and a seedling takes next to nothing from it in this time.
@@ -130,14 +129,6 @@ def find_latest_et0(state: FieldState) -> float | None:
     return next((day.et0_mm for day in days if day and day.et0_mm is not None), None)
 
 
-def compute_fallen_rain(state: FieldState) -> float:
-    """Return today's rain in mm so far."""
-    if state.today in state.log.rain_mm_by_date:
-        return state.log.rain_mm_by_date[state.today]
-    weather = state.weather.days.get(state.today)
-    return compute_elapsed_rain(weather, state.now.hour) if weather else 0
-
-
 def list_water_days(
     state: FieldState, start_date: date, et0_mm: float
 ) -> tuple[list[WaterDay], list[date]]:
@@ -152,7 +143,7 @@ def list_water_days(
     ordinals = range(start_date.toordinal(), find_last_weather_date(state).toordinal() + 1)
     for day in map(date.fromordinal, ordinals):
         weather = state.weather.days.get(day) or DayWeather(day)
-        rain_mm = state.log.rain_mm_by_date.get(day, weather.rain_mm)
+        rain_mm = state.rain.get_daily_total(day)
         if (rain_mm is None or weather.et0_mm is None) and day <= state.today:
             missing_dates.append(day)
         if weather.et0_mm is not None:
@@ -207,5 +198,6 @@ def build_balance_inputs(state: FieldState) -> BalanceInputs | None:
         for day in list_day_inputs(state.calendar, water_days, build_observations(state))
     ]
     today_index = (state.today - start_date).days
-    past = [*days[:today_index], days[today_index]._replace(rain_mm=compute_fallen_rain(state))]
+    fallen_mm = state.rain.compute_fallen_total(state.today) or 0
+    past = [*days[:today_index], days[today_index]._replace(rain_mm=fallen_mm)]
     return BalanceInputs(past, days[today_index:], is_start_assumed, missing_dates)

@@ -30,6 +30,7 @@ from neerbhoomi.satellite.canopy import build_field_calendar
 from neerbhoomi.satellite.history import SceneHistory, load_scene_histories
 from neerbhoomi.sensors.history import SensorHistory, load_sensor_histories
 from neerbhoomi.weather.field_weather import FieldWeather, load_weather_by_field
+from neerbhoomi.weather.rain import FieldRain
 
 # A perennial's balance has forgotten its starting value long before this.
 MAX_HISTORY = timedelta(days=MAX_DURATION_DAYS)
@@ -76,6 +77,10 @@ class FieldState:
         return SeasonImagery(self.calendar, self.season.zones, self.scenes, self.checks.inspections)
 
     @cached_property
+    def rain(self) -> FieldRain:
+        return FieldRain(self.weather, self.log.rain_mm_by_date, self.now)
+
+    @cached_property
     def skipped_routine_dates(self) -> frozenset[date]:
         runs = (item for item in self.log.waterings if item.is_routine)
         return frozenset(run.date for run in runs if self._is_run_suspended(run))
@@ -95,11 +100,6 @@ class FieldState:
         object.__setattr__(state, "pump_turns", turns)
         return state
 
-    def get_rain(self, day: date) -> float:
-        """Return the whole day's rain in mm, as the farmer corrected it, or 0 if it is unknown."""
-        weather = self.weather.days.get(day)
-        return self.log.rain_mm_by_date.get(day, weather.rain_mm if weather else None) or 0
-
     def sum_depths_by_date(self) -> dict[date, float]:
         """Return the net depth in mm of each date that has an applied watering."""
         depths_mm: dict[date, float] = defaultdict(float)
@@ -114,7 +114,8 @@ class FieldState:
 
     def _is_run_suspended(self, run: LoggedWatering) -> bool:
         """Rain suspends any run. A wet sensor or a rest suspends a routine confirmed before it."""
-        if is_run_replaced_by_rain(run.date, run.mm, self.get_rain):
+        rain = self.rain
+        if is_run_replaced_by_rain(run.date, run.mm, lambda day: rain.get_daily_total(day) or 0):
             return True
         confirmed_date = run.date - timedelta(days=run.routine_age_days)
         if not self.calendar.needs_water_on(run.date):

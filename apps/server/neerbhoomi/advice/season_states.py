@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date, datetime, time
 
-from neerbhoomi.advice.balance_inputs import ONE_DAY, compute_fallen_rain
+from neerbhoomi.advice.balance_inputs import ONE_DAY
 from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.advice.field_state import FALLOW_HISTORY, FieldState
 from neerbhoomi.agronomy.kinds import IrrigationType, SoilType
@@ -16,12 +16,13 @@ from neerbhoomi.irrigation_events.water_log import load_season_logs
 from neerbhoomi.providers.weather import DayWeather
 from neerbhoomi.satellite.history import load_scene_histories
 from neerbhoomi.sensors.history import SensorHistory, load_sensor_histories
-from neerbhoomi.weather.field_weather import FieldWeather, load_field_weather
+from neerbhoomi.weather.field_weather import FieldWeather, compute_elapsed_rain, load_field_weather
 
 
 def capture_conditions(field: Field) -> SeasonConditions:
     """Return the conditions of the field's current season up to now."""
     state = load_field_state(field)
+    hour = state.now.hour
     moisture_pct_by_date = state.sensor.moisture_pct_by_date if state.sensor else {}
     return SeasonConditions(
         soil_type=field.soil_type,
@@ -30,7 +31,7 @@ def capture_conditions(field: Field) -> SeasonConditions:
         weather={
             day.date.isoformat(): [
                 day.et0_mm,
-                day.rain_mm if day.date < state.today else compute_fallen_rain(state),
+                day.rain_mm if day.date < state.today else compute_elapsed_rain(day, hour),
             ]
             for day in state.weather.days.values()
             if day.date <= state.today

@@ -7,7 +7,6 @@ from datetime import date
 from neerbhoomi.advice.balance_inputs import (
     build_balance_inputs,
     build_scheduler,
-    compute_fallen_rain,
 )
 from neerbhoomi.advice.field_balance import compute_field_balance
 from neerbhoomi.advice.field_state import FieldState
@@ -49,13 +48,10 @@ def list_start_dates(state: FieldState) -> list[date]:
 
 def collect_rain(state: FieldState, last_date: date) -> dict[date, float]:
     """Return the rain in mm of each date of the season on which it is known."""
-    rain_mm_by_date = {day.date: day.rain_mm for day in state.weather.days.values()}
-    if state.today in rain_mm_by_date:
-        rain_mm_by_date[state.today] = compute_fallen_rain(state)
     return {
         day: rain_mm
-        for day, rain_mm in sorted({**rain_mm_by_date, **state.log.rain_mm_by_date}.items())
-        if state.season.sowing_date <= day <= last_date and rain_mm is not None
+        for day, rain_mm in state.rain.list_fallen_totals().items()
+        if state.season.sowing_date <= day <= last_date
     }
 
 

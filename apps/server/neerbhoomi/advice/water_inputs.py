@@ -3,7 +3,6 @@
 from dataclasses import dataclass
 from datetime import date
 
-from neerbhoomi.advice.balance_inputs import compute_fallen_rain
 from neerbhoomi.advice.field_state import FieldState
 
 # Below the balance's threshold, because the weather model can miss most of a local shower.
@@ -19,11 +18,7 @@ class WaterInput:
 
 def list_water_inputs(state: FieldState) -> list[WaterInput]:
     """Return the dates up to now on which rain fell or a watering was logged, in order."""
-    rain_mm_by_date = (
-        {day.date: day.rain_mm or 0 for day in state.weather.days.values()}
-        | dict(state.log.rain_mm_by_date)
-        | {state.today: compute_fallen_rain(state)}
-    )
+    rain_mm_by_date = state.rain.list_fallen_totals()
     irrigation_mm_by_date = state.sum_depths_by_date()
     inputs = [
         WaterInput(day, rain_mm_by_date.get(day, 0), irrigation_mm_by_date.get(day, 0))

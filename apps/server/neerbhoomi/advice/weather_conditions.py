@@ -26,7 +26,7 @@ def list_weather_conditions(state: FieldState) -> set[WeatherCondition]:
         if 0 <= (state.today - day).days < RECENT_DAY_COUNT
     ]
     conditions: set[WeatherCondition] = set()
-    if sum(list_known(day.rain_mm for day in days)) >= MIN_RAINY_MM:
+    if sum(list_known(state.rain.get_daily_total(day.date) for day in days)) >= MIN_RAINY_MM:
         conditions.add("rainy")
     if humidities_pct := list_known(day.humidity_pct for day in days):
         if fmean(humidities_pct) >= MIN_HUMID_PCT:

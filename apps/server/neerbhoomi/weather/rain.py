@@ -1,6 +1,7 @@
 """The rain that has fallen, and when the next rain ends."""
 
 from collections.abc import Mapping
+from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from typing import NamedTuple
 
@@ -21,19 +22,40 @@ class DrySpell(NamedTuple):
     is_start_known: bool
 
 
-def list_fallen_rain(
-    weather: FieldWeather, corrections_mm: Mapping[date, float], now: datetime
-) -> dict[date, float | None]:
-    """Return the rain in mm of each date up to now. The farmer's corrections take precedence."""
-    today = now.date()
-    rain_mm = {day.date: day.rain_mm for day in weather.days.values() if day.date < today}
-    current_day = weather.days.get(today)
-    rain_mm[today] = compute_elapsed_rain(current_day, now.hour) if current_day else 0
-    return {**rain_mm, **corrections_mm}
+@dataclass(frozen=True)
+class FieldRain:
+    """A field's rain in mm. The farmer's corrections take precedence over the weather."""
+
+    weather: FieldWeather
+    corrections_mm: Mapping[date, float]
+    # In the field's time zone.
+    now: datetime
+
+    def get_daily_total(self, day: date) -> float | None:
+        """Return the rain of the whole day, fallen or forecast, or None if it is unknown."""
+        weather = self.weather.days.get(day)
+        return self.corrections_mm.get(day, weather.rain_mm if weather else None)
+
+    def compute_fallen_total(self, day: date) -> float | None:
+        """Like get_daily_total, but without the forecast for the remaining hours of today."""
+        weather = self.weather.days.get(day)
+        if weather and day == self.now.date() and day not in self.corrections_mm:
+            return compute_elapsed_rain(weather, self.now.hour)
+        return self.get_daily_total(day)
+
+    def list_fallen_totals(self) -> dict[date, float]:
+        """Return the rain of each date up to now on which it is known, in date order."""
+        today = self.now.date()
+        return {
+            day: rain_mm
+            for day in sorted(self.weather.days.keys() | self.corrections_mm.keys())
+            if day <= today and (rain_mm := self.compute_fallen_total(day)) is not None
+        }
 
 
-def find_dry_spell(rain_mm_by_date: Mapping[date, float | None], today: date) -> DrySpell:
-    day = today
+def find_dry_spell(rain_mm_by_date: Mapping[date, float], today: date) -> DrySpell:
+    """Today counts as dry if its rain is unknown."""
+    day = today if today in rain_mm_by_date else today - timedelta(days=1)
     while (rain_mm := rain_mm_by_date.get(day)) is not None and rain_mm < MIN_RAINY_DAY_MM:
         day -= timedelta(days=1)
     return DrySpell(day + timedelta(days=1), is_start_known=rain_mm is not None)

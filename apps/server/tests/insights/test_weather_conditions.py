@@ -23,3 +23,11 @@ def test_recent_weather_is_classified(field, t_min_c, t_max_c, humidity_pct, rai
 
 def test_field_without_weather_has_no_conditions(field):
     assert list_weather_conditions(load_field_state(field)) == set()
+
+
+def test_corrected_rain_makes_the_weather_rainy(client, field):
+    seed_weather(field)
+
+    client.put(f"/fields/{field.id}/rain-corrections/{field.get_local_date()}", json={"rainMm": 40})
+
+    assert "rainy" in list_weather_conditions(load_field_state(field))

@@ -26,9 +26,9 @@ from neerbhoomi.weather.field_weather import STALE_AGE, load_field_weather
 from neerbhoomi.weather.rain import (
     MAX_DRY_SPELL,
     PAST_RAIN_PERIOD,
+    FieldRain,
     find_dry_spell,
     find_rain_end_hour,
-    list_fallen_rain,
 )
 from neerbhoomi.weather.spray import DAYLIGHT_HOURS, SprayVerdict, get_hour_verdict
 from neerbhoomi.weather.warnings import (
@@ -99,7 +99,7 @@ def get_weather_forecast(user: User, field: Field, query: LanguageQuery) -> Weat
     days = [day for day in weather.days.values() if day.date >= today][:FORECAST_DAY_COUNT]
     outlooks = [assess_day(field, day) for day in days]
     log = load_water_logs([field], today - MAX_DRY_SPELL)[field.id]
-    fallen_rain_mm = list_fallen_rain(weather, log.rain_mm_by_date, now)
+    fallen_rain_mm = FieldRain(weather, log.rain_mm_by_date, now).list_fallen_totals()
     past_dates = (today + timedelta(days=offset) for offset in range(-PAST_RAIN_PERIOD.days, 0))
     place_name = find_nearest_place_name(field.centroid_lat, field.centroid_lon)
     return WeatherForecast(

@@ -20,7 +20,7 @@ from neerbhoomi.weather.rain import (
     MAX_DRY_SPELL,
     MIN_RAINY_DAY_MM,
     PAST_RAIN_PERIOD,
-    list_fallen_rain,
+    FieldRain,
 )
 
 LISTED_DAY_COUNT = 5
@@ -35,15 +35,15 @@ def answer_past_rain(context: Context, field: Field) -> Answer:
         last_date = first_date + timedelta(days=request.day_count - 1)
     elif request.has_any("season_total"):
         first_date = min(today, field.current_season.sowing_date)
-    fallen_mm = list_fallen_rain(
+    rain = FieldRain(
         load_field_weather(field, first_date),
         load_water_logs([field], first_date)[field.id].rain_mm_by_date,
         get_local_time(field.time_zone),
     )
     known_mm = {
         day: rain_mm
-        for day, rain_mm in sorted(fallen_mm.items())
-        if first_date <= day <= last_date and rain_mm is not None
+        for day, rain_mm in rain.list_fallen_totals().items()
+        if first_date <= day <= last_date
     }
     if not known_mm:
         return Answer([context.translate("weather.no_such_day")], is_answered=False)
