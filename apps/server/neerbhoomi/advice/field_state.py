@@ -131,6 +131,16 @@ def compute_first_date(field: Field) -> date:
     return max(today - MAX_HISTORY, first_date)
 
 
+def compute_history_start(field: Field) -> date:
+    """Return the earliest date whose records advice reads.
+
+    A batch is loaded from its earliest start, so reading further back makes a field's advice
+    depend on the other fields of the batch.
+    """
+    fallow_start = field.get_local_date() - FALLOW_HISTORY
+    return min(compute_first_date(field) - PREPARATION_HISTORY, fallow_start)
+
+
 def load_unscheduled_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:
     """Return the state of each field's active season, in a constant number of queries.
 
@@ -138,13 +148,13 @@ def load_unscheduled_states(fields: Sequence[Field]) -> dict[UUID, FieldState]:
     """
     if not fields:
         return {}
-    first_date = min(map(compute_first_date, fields))
+    first_date = min(map(compute_history_start, fields))
     weather = load_weather_by_field(fields, first_date)
-    logs = load_water_logs(fields, first_date - PREPARATION_HISTORY)
+    logs = load_water_logs(fields, first_date)
     scenes = load_scene_histories([field.current_season.id for field in fields])
     sensors = load_sensor_histories(fields)
     checks = load_field_checks([field.id for field in fields], first_date)
-    operations = load_operations([field.id for field in fields], first_date - PREPARATION_HISTORY)
+    operations = load_operations([field.id for field in fields], first_date)
     return {
         field.id: FieldState(
             field=field,

@@ -14,7 +14,7 @@ IMMEDIATE_JOB_LIMIT = RateLimit("immediate_field_jobs", 10, timedelta(minutes=1)
 
 
 def request_field_observations(field: Field, *, has_new_zones: bool = False) -> None:
-    """Commit, and fetch the scenes and weather of the field's active season in the background.
+    """Commit, and fetch the scenes and weather of the field's current season in the background.
 
     Both requests share the field's transaction, so the schedule finds them within a minute if a
     task is lost or the account is over IMMEDIATE_JOB_LIMIT.

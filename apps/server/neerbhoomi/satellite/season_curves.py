@@ -78,7 +78,7 @@ def build_season_curves(season: Season, history: SceneHistory, today: date) -> S
 
 
 def load_season_curves(field: Field) -> list[SeasonCurves]:
-    """Return the active season, then those of the latest closed seasons that have an image."""
+    """Return the current season, then those of the latest closed seasons that have an image."""
     seasons = list_seasons(field)[:MAX_SEASON_COUNT]
     histories = load_scene_histories([season.id for season in seasons])
     return [

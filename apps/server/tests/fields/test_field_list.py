@@ -113,3 +113,15 @@ def test_query_count_does_not_grow_with_fields(client, user, field):
         seed_scenes(other_field, [Pass(2)])
 
     assert count_list_queries(client) == single_field_count
+
+
+def test_overview_does_not_depend_on_the_other_fields(client, user, field):
+    new_field = create_field(user, days_since_sowing=10)
+    seed_weather(new_field, {-2: {"rain_mm": 90}, -1: {"rain_mm": 120}})
+    new_field.current_season.sowing_date = new_field.get_local_date()
+    db.session.commit()
+    expected = client.get(f"/fields/{new_field.id}").json["overview"]
+
+    overviews = {item["id"]: item["overview"] for item in client.get("/fields").json["items"]}
+
+    assert overviews[str(new_field.id)] == expected
