@@ -93,7 +93,7 @@ def list_need_terms(state: FieldState, plan: Plan) -> list[NeedTerm]:
             sums_mm[cause] += depth_mm
             dates[cause] = start_date if cause is NeedCause.SEEPAGE else day.date
     reading = state.sensor.latest_reading if state.sensor and not is_ponded else None
-    if reading and not reading.set_aside_reason:
+    if reading and not reading.exclusion_reason:
         # A wet reading cancels the day's need.
         sums_mm[NeedCause.SENSOR] += need_mm - days[-1].depletion_mm
         dates[NeedCause.SENSOR] = reading.local_date

@@ -35,7 +35,7 @@ class SensorReport:
     readings: list[SensorReading]
     days: list[SensorDay]
     water_inputs: list[WaterInput]
-    set_aside: list[ExclusionCount]
+    exclusions: list[ExclusionCount]
     unexplained_jump: MoistureJump | None
 
 
@@ -66,6 +66,6 @@ def build_sensor_report(
         readings=list_hourly_readings(state.field, state.now - RECENT_PERIOD),
         days=list_measured_days(state.field, first_date),
         water_inputs=[item for item in list_water_inputs(state) if item.date >= first_date],
-        set_aside=count_recent_exclusions(sensor, state.today),
+        exclusions=count_recent_exclusions(sensor, state.today),
         unexplained_jump=find_sensor_jump(state),
     )

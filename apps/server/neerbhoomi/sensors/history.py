@@ -27,28 +27,28 @@ LATEST_READING = (
         SensorReading.at,
         SensorReading.moisture_pct,
         SensorReading.temp_c,
-        SensorReading.set_aside_reason,
+        SensorReading.exclusion_reason.label("exclusion_reason"),
     )
     .where(
         SensorReading.field_id == Sensor.field_id,
-        SensorReading.set_aside_reason.is_distinct_from(ExclusionReason.FUTURE_DATED),
+        SensorReading.exclusion_reason.is_distinct_from(ExclusionReason.FUTURE_DATED),
     )
     .order_by(SensorReading.at.desc())
     .limit(1)
     .lateral()
 )
 HAS_MOISTURE = SensorDay.moisture_pct.is_not(None)
-HAS_EXCLUSIONS = SensorDay.set_aside_reason.is_not(None)
+HAS_EXCLUSIONS = SensorDay.exclusion_reason.is_not(None)
 # A season of days is read several times faster as arrays than as rows. An empty array is NULL.
 DAY_ARRAYS = (
     select(
         func.array_agg(SensorDay.date).filter(HAS_MOISTURE).label("moisture_dates"),
         func.array_agg(SensorDay.moisture_pct).filter(HAS_MOISTURE).label("moistures_pct"),
         func.array_agg(SensorDay.date).filter(HAS_EXCLUSIONS).label("exclusion_dates"),
-        func.array_agg(SensorDay.set_aside_reason)
+        func.array_agg(SensorDay.exclusion_reason)
         .filter(HAS_EXCLUSIONS)
         .label("exclusion_reasons"),
-        func.array_agg(SensorDay.set_aside_count).filter(HAS_EXCLUSIONS).label("exclusion_counts"),
+        func.array_agg(SensorDay.exclusion_count).filter(HAS_EXCLUSIONS).label("exclusion_counts"),
     )
     .where(SensorDay.field_id == Season.field_id, SensorDay.date >= Season.sowing_date)
     .lateral()
@@ -69,7 +69,7 @@ class LatestReading:
     local_date: date
     moisture_pct: float
     temp_c: float | None
-    set_aside_reason: ExclusionReason | None
+    exclusion_reason: ExclusionReason | None
 
 
 @dataclass(frozen=True)
@@ -109,7 +109,7 @@ class SensorHistory:
         """Return whether day's last reading is believable and above WET_SENSOR_PCT."""
         reading = self.latest_reading
         if reading and reading.local_date == day:
-            return reading.moisture_pct > WET_SENSOR_PCT and not reading.set_aside_reason
+            return reading.moisture_pct > WET_SENSOR_PCT and not reading.exclusion_reason
         return self.moisture_pct_by_date.get(day, 0) > WET_SENSOR_PCT
 
     def find_unexplained_jump(self, today: date, wet_dates: Container[date]) -> MoistureJump | None:
@@ -145,7 +145,7 @@ def build_history(field: Field, row: Row[*tuple[Any, ...]]) -> SensorHistory:
     if row.at is not None:
         local_date = row.at.astimezone(ZoneInfo(field.time_zone)).date()
         latest_reading = LatestReading(
-            row.at, local_date, row.moisture_pct, row.temp_c, row.set_aside_reason
+            row.at, local_date, row.moisture_pct, row.temp_c, row.exclusion_reason
         )
     moistures = zip(row.moisture_dates or [], row.moistures_pct or [], strict=True)
     columns = (row.exclusion_dates, row.exclusion_reasons, row.exclusion_counts)

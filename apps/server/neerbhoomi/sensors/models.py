@@ -57,7 +57,7 @@ class SensorReading(Base):
     # What a relative probe reported.
     relative_pct: Mapped[float | None]
     temp_c: Mapped[float | None]
-    set_aside_reason: Mapped[ExclusionReason | None]
+    exclusion_reason: Mapped[ExclusionReason | None] = mapped_column("set_aside_reason")
 
 
 class SensorDay(Base):
@@ -72,6 +72,6 @@ class SensorDay(Base):
     # None where every reading of the date was excluded.
     moisture_pct: Mapped[float | None]
     temp_c: Mapped[float | None]
-    set_aside_count: Mapped[int]
+    exclusion_count: Mapped[int] = mapped_column("set_aside_count")
     # The most frequent reason of the date.
-    set_aside_reason: Mapped[ExclusionReason | None]
+    exclusion_reason: Mapped[ExclusionReason | None] = mapped_column("set_aside_reason")

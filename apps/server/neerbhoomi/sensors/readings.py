@@ -40,7 +40,7 @@ def store_readings(
             "moisture_pct": convert_to_volumetric(reading.moisture_pct, sensor.scale),
             "relative_pct": reading.moisture_pct if sensor.scale is SensorScale.RELATIVE else None,
             "temp_c": reading.temp_c,
-            "set_aside_reason": (
+            "exclusion_reason": (
                 ExclusionReason.FUTURE_DATED if reading.at > now + MAX_CLOCK_SKEW else None
             ),
         }
@@ -106,7 +106,7 @@ def list_hourly_readings(field: Field, start: datetime) -> list[SensorReading]:
     rows_by_hour = {
         row.at.replace(minute=0, second=0, microsecond=0): row
         for row in rows
-        if row.set_aside_reason is None
+        if row.exclusion_reason is None
     }
     return list(rows_by_hour.values())
 
@@ -133,7 +133,7 @@ def rescreen_period(field: Field, start: datetime, end: datetime) -> None:
     end = datetime.combine(end.astimezone(time_zone), time.max, time_zone)
     context = list_readings(field, start - SCREENING_CONTEXT, end + SCREENING_CONTEXT)
     # A future-dated reading stays excluded once its time has passed: its real time is unknown.
-    dated_rows = [row for row in context if row.set_aside_reason != ExclusionReason.FUTURE_DATED]
+    dated_rows = [row for row in context if row.exclusion_reason != ExclusionReason.FUTURE_DATED]
     reasons = screen_readings(
         [convert_row(row) for row in dated_rows],
         field.soil_type,
@@ -141,7 +141,7 @@ def rescreen_period(field: Field, start: datetime, end: datetime) -> None:
     )
     for row in dated_rows:
         if start <= row.at <= end:
-            row.set_aside_reason = reasons.get(row.at)
+            row.exclusion_reason = reasons.get(row.at)
 
     db.session.execute(
         delete(SensorDay).where(
@@ -155,15 +155,15 @@ def rescreen_period(field: Field, start: datetime, end: datetime) -> None:
 
 
 def summarize_day(local_date: date, rows: Sequence[SensorReading]) -> SensorDay:
-    accepted_rows = [row for row in rows if row.set_aside_reason is None]
+    accepted_rows = [row for row in rows if row.exclusion_reason is None]
     temperatures_c = [row.temp_c for row in accepted_rows if row.temp_c is not None]
-    reasons = [row.set_aside_reason for row in rows if row.set_aside_reason is not None]
+    reasons = [row.exclusion_reason for row in rows if row.exclusion_reason is not None]
     return SensorDay(
         field_id=rows[0].field_id,
         date=local_date,
         # The balance describes the end of a day, and the app shows this same reading.
         moisture_pct=accepted_rows[-1].moisture_pct if accepted_rows else None,
         temp_c=round(fmean(temperatures_c), 1) if temperatures_c else None,
-        set_aside_count=len(reasons),
-        set_aside_reason=mode(reasons) if reasons else None,
+        exclusion_count=len(reasons),
+        exclusion_reason=mode(reasons) if reasons else None,
     )

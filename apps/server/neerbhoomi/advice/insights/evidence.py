@@ -146,7 +146,7 @@ def list_caveats(observations: FieldObservations) -> list[Evidence]:
     elif image is None or observations.is_image_old:
         caveats.insert(0, Evidence(EvidenceKind.OLD_IMAGE, scene.date))
     reading = state.sensor.latest_reading if state.sensor else None
-    if reading and reading.set_aside_reason:
+    if reading and reading.exclusion_reason:
         caveats.append(Evidence(EvidenceKind.SENSOR_EXCLUDED, reading.local_date))
     return caveats
 

@@ -44,7 +44,7 @@ def build_reading_response(sensor: Sensor, reading: LatestReading) -> LatestSens
         at=reading.at,
         moisture_pct=reading.moisture_pct,
         temp_c=reading.temp_c,
-        set_aside_reason=reading.set_aside_reason,
+        exclusion_reason=reading.exclusion_reason,
     )
 
 

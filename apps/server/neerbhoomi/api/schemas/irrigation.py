@@ -5,6 +5,8 @@ from collections.abc import Sequence
 from typing import Literal, Self
 from uuid import UUID, uuid5
 
+from pydantic import Field
+
 from neerbhoomi.advice.balance_inputs import build_scheduler
 from neerbhoomi.advice.cloud_guidance import CloudSituation, classify_situation
 from neerbhoomi.advice.field_state import FieldState
@@ -87,7 +89,7 @@ class IrrigationZone(CamelModel):
 class IrrigationSensorReading(CamelModel):
     at: dt.datetime
     moisture_pct: float
-    set_aside_reason: ExclusionReason | None
+    exclusion_reason: ExclusionReason | None = Field(serialization_alias="setAsideReason")
 
 
 class IrrigationDelivery(CamelModel):

@@ -65,7 +65,7 @@ class SensorReadingResponse(CamelModel):
 
 class LatestSensorReading(SensorReadingResponse):
     sensor_id: str
-    set_aside_reason: ExclusionReason | None
+    exclusion_reason: ExclusionReason | None = Field(serialization_alias="setAsideReason")
 
 
 class SensorResponse(CamelModel):
@@ -116,5 +116,5 @@ class SensorReportResponse(CamelModel):
     readings: list[SensorReadingResponse]
     days: list[SensorDayResponse]
     water_inputs: list[SensorWaterInput]
-    set_aside: list[SensorExclusionCount]
+    exclusions: list[SensorExclusionCount] = Field(serialization_alias="setAside")
     unexplained_jump: SensorMoistureJump | None
