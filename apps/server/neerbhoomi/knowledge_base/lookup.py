@@ -46,7 +46,7 @@ def get_nutrient_schedule(crop: CropGuide, state: str | None) -> NutrientSchedul
 def list_problems(crop_code: str | None, group_code: str | None = None) -> list[Problem]:
     """Return the matching problems, most prevalent first. A None argument matches all."""
     problems = [
-        problem
+        problem.adapt_to_crop(crop_code)
         for problem in load_knowledge_base().problems.values()
         if crop_code in (None, *problem.crop_codes) and group_code in (None, *problem.group_codes)
     ]

@@ -61,6 +61,14 @@ def test_group_without_symptoms_is_ranked_by_prevalence():
     assert codes[:3] == ["cotton_whitefly", "cotton_jassid", "cotton_thrips"]
 
 
+@pytest.mark.parametrize(
+    ("crop_code", "group_code", "expected_code"),
+    [("cumin", "sucking_pest", "aphid"), ("chickpea", "caterpillar", "gram_pod_borer")],
+)
+def test_prevalence_depends_on_the_crop(crop_code, group_code, expected_code):
+    assert rank_codes(crop_code, [], group_code=group_code)[0] == expected_code
+
+
 def test_unknown_crop_ranks_the_problems_of_all_crops():
     assert rank_codes(None, ["red_pith"]) == ["sugarcane_red_rot", "banana_panama_wilt"]
 

@@ -66,6 +66,13 @@ def test_remedy_crops_are_crops_of_their_problem():
         assert crop_codes <= set(problem.crop_codes), problem.code
 
 
+def test_prevalence_overrides_name_crops_of_their_problem():
+    for problem in PROBLEMS:
+        crop_codes = {*problem.leading_crop_codes, *problem.occasional_crop_codes}
+
+        assert crop_codes <= set(problem.crop_codes), problem.code
+
+
 def test_registered_uses_name_problems_of_their_crop():
     for formulation in KNOWLEDGE_BASE.formulations:
         for use in formulation.uses:

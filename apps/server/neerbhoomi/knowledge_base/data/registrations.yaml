@@ -387,7 +387,7 @@
   waiting_days_by_crop: {mango: 30, rice: 21}
   source: cibrc_registered_uses
 - ingredient: two_four_d
-  waiting_days_by_crop: {maize: 60, rice: null, sorghum: null, sugarcane: null, wheat: null}
+  waiting_days_by_crop: {maize: 60, rice: null, sorghum: null, sugarcane: 300, wheat: null}
   source: cibrc_herbicides
 - ingredient: validamycin
   waiting_days_by_crop: {rice: null}

@@ -1,7 +1,7 @@
 """Pests, diseases, deficiencies and disorders, and the symptoms that identify them."""
 
 from enum import StrEnum
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
 from pydantic import Field, field_validator
 
@@ -89,7 +89,8 @@ ProblemGroupReference = Annotated[ProblemGroup, build_reference_validator("probl
 class Problem(Term):
     """`symptom_codes` starts with the most typical one; a yes to `question` confirms it.
 
-    `prevalence` is 3 for a crop's leading problems and 1 for occasional ones.
+    `prevalence` is 3 for a crop's leading problems and 1 for occasional ones; it is 3
+    on `leading_crop_codes` and 1 on `occasional_crop_codes`.
     The conditions of `favouring_weather` hold together.
     `is_practice_first` marks a problem whose first practice does more than any product.
     """
@@ -98,6 +99,8 @@ class Problem(Term):
     secondary_group: ProblemGroupReference | None = None
     crop_codes: Annotated[CropCodes, Field(min_length=1)]
     prevalence: Literal[1, 2, 3]
+    leading_crop_codes: CropCodes = ()
+    occasional_crop_codes: CropCodes = ()
     symptom_codes: Annotated[tuple[Code, ...], Field(min_length=1)]
     question: LocalizedText
     favouring_weather: tuple[WeatherCondition, ...] = ()
@@ -110,6 +113,14 @@ class Problem(Term):
     @property
     def group_codes(self) -> list[str]:
         return [group.code for group in (self.group, self.secondary_group) if group]
+
+    def adapt_to_crop(self, crop_code: str | None) -> Self:
+        """Return the problem with the prevalence that it has on crop_code."""
+        if crop_code in self.leading_crop_codes:
+            return self.model_copy(update={"prevalence": 3})
+        if crop_code in self.occasional_crop_codes:
+            return self.model_copy(update={"prevalence": 1})
+        return self
 
     def list_remedies(self, crop_code: str | None) -> list[Remedy]:
         """Return the alternatives for crop_code, preferred first; for None, the common ones."""

@@ -121,7 +121,6 @@
   uses:
     - {crop_code: wheat, weed_kind: broadleaf, method: post_emergence, days_after_sowing: [30, 35], active_g: 4, amount: 20, water_litres: 500}
     - {crop_code: rice, weed_kind: broadleaf, method: post_emergence, days_after_sowing: [20, 25], active_g: 4, amount: 20, water_litres: 500}
-    - {crop_code: sugarcane, weed_kind: broadleaf, method: post_emergence, days_after_sowing: [30, 45], active_g: 6, amount: 30, water_litres: 500}
 - ingredient: two_four_d
   name: amine salt 58% SL
   sources: [cibrc_herbicides]
@@ -142,7 +141,6 @@
   sources: [cibrc_herbicides]
   uses:
     - {crop_code: wheat, weed_kind: grasses, method: pre_emergence, days_after_sowing: [1, 2], active_g: 127.5, amount: 150, water_litres: 500}
-    - {crop_code: maize, weed_kind: grasses, method: pre_emergence, days_after_sowing: [1, 2], active_g: 127.5, amount: 150, water_litres: 500}
     - {crop_code: soybean, weed_kind: grasses, method: pre_emergence, days_after_sowing: [1, 2], active_g: 127.5, amount: 150, water_litres: 500}
 - ingredient: carfentrazone
   name: 40% DF
@@ -158,7 +156,7 @@
   name: 10% WP
   sources: [cibrc_herbicides]
   uses:
-    - {crop_code: rice, weed_kind: sedges, method: pre_emergence, days_after_sowing: [3, 7], active_g: 15, amount: 150, water_litres: 500}
+    - {crop_code: rice, weed_kind: mixed, method: pre_emergence, days_after_sowing: [3, 7], active_g: 15, amount: 150, water_litres: 500}
 - ingredient: ethoxysulfuron
   name: 15% WDG
   sources: [cibrc_herbicides]
@@ -199,3 +197,8 @@
   sources: [cibrc_herbicides]
   uses:
     - {crop_code: mint, weed_kind: grasses, method: post_emergence, days_after_sowing: [20, 30], active_g: 108, amount: 1000, water_litres: 500}
+- ingredient: two_four_d
+  name: sodium salt 80% WP
+  sources: [cibrc_herbicides]
+  uses:
+    - {crop_code: sugarcane, weed_kind: broadleaf, method: post_emergence, days_after_sowing: [45, 60], active_g: 2000, amount: 2500, water_litres: 600}

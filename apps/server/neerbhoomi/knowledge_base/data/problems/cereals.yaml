@@ -194,6 +194,7 @@
   group: fly
   crop_codes: [sorghum, pearl_millet, maize, wheat, small_millets]
   prevalence: 2
+  occasional_crop_codes: [wheat]
   symptom_codes: [dead_heart, seedling_death]
   question:
     en: Did the central leaf dry in the first month, and does it smell rotten when pulled out?
@@ -249,6 +250,7 @@
   group: fungus
   crop_codes: [pearl_millet, sorghum, maize]
   prevalence: 2
+  leading_crop_codes: [pearl_millet]
   symptom_codes: [mould_growth, malformed_flowers, yellow_leaves, silver_streaks]
   question:
     en: Do the leaves have pale stripes with white down beneath, or has the ear turned leafy?

@@ -24,6 +24,7 @@
   group: fungus
   crop_codes: [groundnut, chickpea, soybean, lentil, tomato, brinjal, chilli, black_gram, green_gram, cowpea, pea, sesame, sunflower, cauliflower, potato, capsicum, okra, gourds, jasmine, tuberose, jute, yam, mint]
   prevalence: 2
+  occasional_crop_codes: [gourds, jasmine, mint, potato, okra, cauliflower]
   symptom_codes: [stem_rot, seedling_death, mould_growth, plant_death]
   question:
     en: Is the stem rotting at the soil line, with white threads or black mould?
@@ -44,6 +45,8 @@
   group: fungus
   crop_codes: [tomato, brinjal, chilli, cotton, castor, safflower, sugarcane, green_gram, black_gram, sesame, guava, okra, gourds, seed_spices, capsicum, pomegranate, cowpea, guar, beans, kidney_bean, linseed, marigold, chrysanthemum, gladiolus, jasmine, mint, groundnut, jute]
   prevalence: 2
+  leading_crop_codes: [guava, cumin, castor]
+  occasional_crop_codes: [groundnut, jute, jasmine, mint]
   symptom_codes: [wilting, yellow_leaves, plant_death]
   question:
     en: Did the plant yellow and wilt slowly, and is the stem brown inside?
@@ -81,6 +84,7 @@
   group: fungus
   crop_codes: [pea, green_gram, black_gram, chilli, tomato, grapes, mustard, wheat, sesame, sunflower, okra, cowpea, guar, apple, papaya, citrus, rose, ber, gourds, seed_spices, capsicum, beans, lentil, linseed, strawberry, peach]
   prevalence: 2
+  leading_crop_codes: [gourds, pea, cumin, coriander, fenugreek, ber, grapes]
   symptom_codes: [white_powder, white_spots, leaf_drop]
   question:
     en: Is there a white, flour-like coating that rubs off the leaves?

@@ -4,6 +4,7 @@
   group: sucking_pest
   crop_codes: [chickpea, tomato, brinjal, chilli, sorghum, pearl_millet, finger_millet, cotton, groundnut, safflower, potato, maize, citrus, banana, sugarcane, soybean, sesame, okra, capsicum, pomegranate, pulses, seed_spices, gourds, cole_crops, rose, marigold, chrysanthemum, hibiscus, apple, peach, plum, spinach, mint, tobacco, taramira, carrot, colocasia, papaya, mango]
   prevalence: 2
+  leading_crop_codes: [seed_spices, safflower, lentil, cowpea, beans, radish, turnip, taramira, peach, plum, lucerne, spinach, potato, chrysanthemum]
   symptom_codes: [green_insects, dark_insects, sticky_leaves, leaf_curl]
   question:
     en: Are soft green or black insects clustered on the tender shoots, with ants about?
@@ -22,6 +23,7 @@
   group: sucking_pest
   crop_codes: [tomato, brinjal, chilli, green_gram, black_gram, soybean, potato, cassava, sunflower, castor, sugarcane, citrus, okra, pomegranate, capsicum, guar, gourds, cowpea, moth_bean, beans, papaya, guava, tobacco, mint, sesame, jasmine, hibiscus, betel_vine]
   prevalence: 2
+  leading_crop_codes: [green_gram, black_gram, moth_bean, okra]
   symptom_codes: [white_insects, sticky_leaves, yellow_leaves, leaf_curl]
   question:
     en: Do tiny white flies rise from under the leaves when you shake a plant?
@@ -40,6 +42,7 @@
   group: sucking_pest
   crop_codes: [brinjal, groundnut, potato, sunflower, castor, soybean, green_gram, black_gram, sesame, okra, tomato, chilli, cucumber, guar, cowpea, bitter_gourd, bottle_gourd, moth_bean, beans, pigeon_pea, capsicum]
   prevalence: 2
+  leading_crop_codes: [guar, okra]
   symptom_codes: [green_insects, tip_burn, leaf_curl, yellow_leaves]
   question:
     en: Are the leaf edges yellow and curled, with green insects walking sideways beneath?
@@ -58,6 +61,7 @@
   group: sucking_pest
   crop_codes: [groundnut, green_gram, black_gram, tomato, brinjal, grapes, mango, citrus, tea, turmeric, potato, banana, okra, pomegranate, capsicum, garlic, rose, gourds, seed_spices, guar, cowpea, pea, sunflower, castor, apple, cardamom, cashew, marigold, chrysanthemum, gladiolus, tuberose, jasmine, strawberry]
   prevalence: 2
+  leading_crop_codes: [garlic, cardamom, rose, capsicum, grapes]
   symptom_codes: [silver_streaks, leaf_curl, insects, flower_drop]
   question:
     en: When you tap a shoot over white paper, do tiny slender insects fall on it?
@@ -77,6 +81,7 @@
   secondary_group: sucking_pest
   crop_codes: [tea, brinjal, tomato, cotton, cassava, grapes, citrus, okra, apple, jasmine, rose, gourds, potato, soybean, castor, marigold, chrysanthemum, beans, papaya, mango, ber, pomegranate, strawberry, arecanut, drumstick]
   prevalence: 2
+  leading_crop_codes: [apple]
   symptom_codes: [webbing, red_leaves, white_spots, yellow_leaves]
   question:
     en: Are the leaves finely speckled, with tiny moving red dots or fine webs?
@@ -95,6 +100,7 @@
   group: sucking_pest
   crop_codes: [cotton, grapes, cassava, citrus, sugarcane, brinjal, tomato, coconut, papaya, guava, okra, pomegranate, custard_apple, hibiscus, rose, sapota, amla, jackfruit, pineapple, tuberose, coffee, cocoa, ber, fig, betel_vine]
   prevalence: 2
+  leading_crop_codes: [papaya, custard_apple, hibiscus]
   symptom_codes: [white_insects, sticky_leaves, small_leaves]
   question:
     en: Are shoots covered with white, cottony insects that do not fly?
@@ -114,6 +120,8 @@
   group: caterpillar
   crop_codes: [soybean, groundnut, castor, sunflower, cotton, chilli, tomato, cabbage, cauliflower, green_gram, black_gram, onion, potato, banana, cucumber, watermelon, okra, capsicum, tobacco, chickpea, pigeon_pea, cowpea, guar, brinjal, berseem, lucerne, mint, colocasia, spinach, beetroot, radish, broccoli, sweet_potato, fenugreek, coriander, garlic, rose, marigold]
   prevalence: 2
+  leading_crop_codes: [tobacco, mint]
+  occasional_crop_codes: [garlic, coriander, fenugreek, rose, brinjal, guar, chickpea, pigeon_pea]
   symptom_codes: [leaf_holes, fruit_holes]
   question:
     en: Are young caterpillars feeding in groups and leaving the leaves like lace?
@@ -152,6 +160,7 @@
   group: fly
   crop_codes: [tomato, pea, mustard, castor, citrus, gourds, beans, cowpea, chrysanthemum, marigold, fenugreek]
   prevalence: 2
+  leading_crop_codes: [citrus]
   symptom_codes: [leaf_tunnels, silver_streaks, leaf_curl]
   question:
     en: Are there winding white trails inside the leaves?
@@ -188,6 +197,7 @@
   group: soil_pest
   crop_codes: [wheat, rice, cereals, pulses, oilseeds, cash_crops, seed_spices, fruit_vegetables, gourds, cole_crops, root_crops, flowers, fruit_trees, plantation_trees]
   prevalence: 2
+  occasional_crop_codes: [gourds, cole_crops, flowers, fruit_vegetables, onion, garlic, banana, papaya]
   symptom_codes: [roots_eaten, plant_death, wilting]
   question:
     en: Do dried plants pull up easily, with chewed roots and soil packed inside?
@@ -207,6 +217,7 @@
   secondary_group: beetle
   crop_codes: [groundnut, sugarcane, soybean, potato, pearl_millet, maize, chilli, onion, garlic, ginger, turmeric, arecanut, coconut, apple, mint, sorghum]
   prevalence: 2
+  occasional_crop_codes: [garlic, onion, mint, ginger, turmeric, apple, coconut, sorghum]
   symptom_codes: [roots_eaten, dead_patches, wilting]
   question:
     en: Are there fat, white, C-shaped grubs in the soil under wilted plants?

@@ -103,6 +103,7 @@
   group: borer
   crop_codes: [mango, citrus, grapes, guava, pomegranate, apple, pear, peach, plum, apricot, walnut, jackfruit, litchi, amla, ber, cashew, coffee, drumstick, jamun, fig, teak]
   prevalence: 2
+  occasional_crop_codes: [grapes]
   symptom_codes: [stem_holes, twig_dieback, gum_oozing]
   question:
     en: Is sawdust coming out of holes in the trunk or branches?
@@ -117,6 +118,7 @@
   group: fly
   crop_codes: [mango, citrus, guava, ber, gourds, peach, pear, sapota, custard_apple, drumstick]
   prevalence: 3
+  occasional_crop_codes: [citrus, pear, sapota, custard_apple]
   symptom_codes: [fruit_holes, fruit_rot, fruit_drop, small_fruit]
   question:
     en: Do the fruits have tiny punctures and white maggots inside?
@@ -191,6 +193,7 @@
   group: sucking_pest
   crop_codes: [citrus]
   prevalence: 2
+  leading_crop_codes: [citrus]
   symptom_codes: [sticky_leaves, leaf_curl, dark_insects, flower_drop]
   question:
     en: Are small brown insects sitting tail-up on the new shoots?

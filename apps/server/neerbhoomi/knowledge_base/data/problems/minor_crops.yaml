@@ -92,6 +92,7 @@
   secondary_group: caterpillar
   crop_codes: [pomegranate, guava, litchi, amla, ber, sapota, tamarind]
   prevalence: 3
+  occasional_crop_codes: [sapota, ber]
   symptom_codes: [fruit_holes, fruit_rot, fruit_drop]
   question:
     en: Does the fruit have a round hole with dark droppings coming out?
@@ -141,6 +142,7 @@
   secondary_group: borer
   crop_codes: [jasmine, sapota, tuberose]
   prevalence: 3
+  occasional_crop_codes: [tuberose]
   symptom_codes: [flower_drop, webbing, fruit_holes]
   question:
     en: Are the buds bored and webbed together, with a green caterpillar inside?

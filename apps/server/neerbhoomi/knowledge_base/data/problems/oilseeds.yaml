@@ -77,6 +77,7 @@
   group: sucking_pest
   crop_codes: [mustard, radish, cabbage, cauliflower]
   prevalence: 2
+  occasional_crop_codes: [cabbage, cauliflower]
   symptom_codes: [white_spots, dark_insects, seedling_death]
   question:
     en: Are black bugs with orange marks feeding on the young plants?

@@ -4,6 +4,7 @@
   group: bacteria
   crop_codes: [guar, tomato, chilli, capsicum, cowpea, beans, sesame, soybean, castor, betel_vine]
   prevalence: 1
+  leading_crop_codes: [guar]
   symptom_codes: [black_spots, leaf_drying, fruit_spots]
   question:
     en: Are there small water-soaked spots that turn black, with a yellow ring?
@@ -53,6 +54,7 @@
   group: fungus
   crop_codes: [apple, pear, peach, plum, apricot, papaya, citrus, guava, pomegranate, drumstick, black_pepper, betel_vine, dragon_fruit]
   prevalence: 2
+  leading_crop_codes: [papaya, black_pepper]
   symptom_codes: [root_rot, stem_rot, wilting, yellow_leaves]
   question:
     en: Is the bark at soil level or on the roots soft and rotten?
@@ -133,6 +135,7 @@
   group: fungus
   crop_codes: [arecanut, jackfruit, cocoa, coconut, amla]
   prevalence: 2
+  leading_crop_codes: [arecanut]
   symptom_codes: [fruit_rot, fruit_drop, mould_growth]
   question:
     en: In wet weather, are young fruits rotting under mould and falling?

@@ -20,6 +20,7 @@
   group: sucking_pest
   crop_codes: [apple, sugarcane]
   prevalence: 2
+  leading_crop_codes: [apple]
   symptom_codes: [white_insects, sticky_leaves, black_powder]
   question:
     en: Are the insects packed together under white, woolly fluff?
@@ -37,6 +38,7 @@
   group: sucking_pest
   crop_codes: [citrus, pomegranate, apple, pear, peach, plum, mango, guava, sapota, rose, sugarcane, coconut, arecanut, coffee, black_pepper, betel_vine]
   prevalence: 1
+  leading_crop_codes: [black_pepper]
   symptom_codes: [dark_insects, twig_dieback, sticky_leaves]
   question:
     en: Are small, hard bumps that do not move stuck to the twigs or leaves?
@@ -71,6 +73,7 @@
   group: caterpillar
   crop_codes: [pigeon_pea, green_gram, black_gram, soybean, okra, cotton, brinjal, cabbage, cauliflower, turmeric, ginger, sapota, litchi, cashew, drumstick, jasmine, spinach]
   prevalence: 1
+  leading_crop_codes: [sapota, drumstick]
   symptom_codes: [folded_leaves, webbing, leaf_holes]
   question:
     en: Are leaves rolled or tied together with silk, with a caterpillar inside?

@@ -111,6 +111,7 @@
   secondary_group: borer
   crop_codes: [coconut, date_palm, arecanut]
   prevalence: 3
+  occasional_crop_codes: [arecanut]
   symptom_codes: [stem_holes, gum_oozing, wilting]
   question:
     en: Are chewed fibre and brown fluid coming out of holes in the trunk?
@@ -231,6 +232,7 @@
   group: sucking_pest
   crop_codes: [tea, cashew, guava, cocoa]
   prevalence: 3
+  occasional_crop_codes: [guava]
   symptom_codes: [black_spots, leaf_curl, twig_dieback]
   question:
     en: Do the tender leaves have many small, round, dark puncture marks?

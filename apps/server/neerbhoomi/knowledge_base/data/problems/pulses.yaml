@@ -5,6 +5,7 @@
   secondary_group: borer
   crop_codes: [chickpea, pigeon_pea, pea, lentil, soybean, green_gram, black_gram, groundnut, fenugreek, berseem, lucerne, grass_pea, kidney_bean]
   prevalence: 3
+  occasional_crop_codes: [green_gram, black_gram, groundnut, fenugreek]
   symptom_codes: [fruit_holes, leaf_holes, empty_grains]
   question:
     en: Do the pods have round holes, with a caterpillar feeding half inside?
@@ -24,6 +25,7 @@
   secondary_group: borer
   crop_codes: [green_gram, black_gram, pigeon_pea, cowpea, beans, lablab]
   prevalence: 2
+  leading_crop_codes: [green_gram, black_gram, cowpea, lablab]
   symptom_codes: [fruit_holes, webbing, flower_drop, folded_leaves]
   question:
     en: Are flowers and pods webbed together, with a spotted caterpillar inside?
@@ -148,6 +150,7 @@
   group: fungus
   crop_codes: [green_gram, black_gram, soybean, cowpea, pea, beans, kidney_bean, lablab, moth_bean, lentil, fenugreek]
   prevalence: 2
+  occasional_crop_codes: [pea, lentil, fenugreek]
   symptom_codes: [brown_spots, black_spots, fruit_spots, leaf_drying]
   question:
     en: Do leaves or pods have spots with pale centres and reddish-brown edges?
@@ -166,6 +169,7 @@
   group: fungus
   crop_codes: [soybean, pea, lentil, green_gram, black_gram, beans, cowpea, linseed, sugarcane, maize, sorghum, pearl_millet, coffee, lucerne, fig]
   prevalence: 2
+  occasional_crop_codes: [green_gram, black_gram, sugarcane, maize, sorghum]
   symptom_codes: [rust_powder, brown_spots, leaf_drop]
   question:
     en: Are there rusty, powdery dots under the leaves?
@@ -221,6 +225,7 @@
   group: caterpillar
   crop_codes: [soybean, castor, green_gram, black_gram, chickpea, jute, tea, cabbage]
   prevalence: 3
+  occasional_crop_codes: [chickpea, green_gram, black_gram, cabbage]
   symptom_codes: [leaf_holes, flower_drop]
   question:
     en: Do the caterpillars arch their backs as they walk?

@@ -79,6 +79,7 @@
   group: caterpillar
   crop_codes: [cole_crops]
   prevalence: 3
+  occasional_crop_codes: [radish, turnip]
   symptom_codes: [leaf_holes, green_insects]
   question:
     en: Do small green caterpillars wriggle and hang by a thread when touched?
@@ -150,6 +151,7 @@
   group: fungus
   crop_codes: [cucumber, grapes, onion, mustard, cabbage, cauliflower, gourds, isabgol, poppy, fenugreek, pea, spinach]
   prevalence: 2
+  leading_crop_codes: [gourds, grapes, isabgol, poppy]
   symptom_codes: [mould_growth, mosaic, leaf_drying, leaf_spots]
   question:
     en: Are there yellow patches on top of the leaf and a downy growth beneath them?
