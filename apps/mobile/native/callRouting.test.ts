@@ -13,7 +13,7 @@ NativeModules.InCallManager = {
 jest.replaceProperty(Platform, "OS", "ios");
 const { callRouting }: typeof import("./callRouting") = require("./callRouting");
 
-test("the screen locks at the cheek only on the earpiece", async () => {
+test("the proximity sensor is monitored only on the earpiece", async () => {
   await callRouting.startRouting();
   expect(isProximityMonitored).toBe(false);
 

@@ -36,7 +36,7 @@ test.each(["drawing:useBoundary", "common:actions.close"])(
   },
 );
 
-test("an unfinished boundary gives way to the old one only after a confirmation", async () => {
+test("an unfinished boundary is replaced by the old one only after a confirmation", async () => {
   await renderEditor();
   await redrawBoundary(1);
   await pressButton(t("common:actions.close"));

@@ -12,7 +12,7 @@ test("tapping a finding's location opens the map of its index", async () => {
   expect(await screen.findByRole("radio", { name: /NDRE/, checked: true })).toBeOnTheScreen();
 });
 
-test("what the farmer saw settles the finding", async () => {
+test("an inspection resolves the finding", async () => {
   await renderApp({ scenario: "insight_needs_scouting", route });
   await pressButton(t("insights:inspection.action"));
 

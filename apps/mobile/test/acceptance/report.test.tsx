@@ -1,6 +1,8 @@
+import { addCalendarDays } from "@neerbhoomi/app/src/services/calendarDates";
 import { screen, waitFor } from "@testing-library/react-native";
 import { waitForArchive } from "../support/archive";
 import { pressButton, renderApp, setOnline, t } from "../support/renderApp";
+import { stallRequests } from "../support/stallRequests";
 
 const route = "/field/{fieldId}";
 
@@ -82,6 +84,8 @@ test("a drop that may be haze is not called stressed", async () => {
 
 test("offline, the report dates the cached sections and names the missing ones", async () => {
   const { fieldId, createReport, restart } = await openApp("satellite_ready");
+  // Otherwise the prefetch could cache the log before the network goes.
+  stallRequests(`/fields/${fieldId}/irrigation-events`);
   await screen.findByText(t("satellite:indices.ndwi.name"));
   setOnline(false);
   await restart(`/field/${fieldId}`);
@@ -119,6 +123,17 @@ test("a watering that waits in the queue is marked in the water log", async () =
   expect(getSectionText(await app.createReport(), "waterLog")).toContain(
     t("irrigation:log.waiting"),
   );
+});
+
+test("rain from before the sowing is in the water log, as in the journal", async () => {
+  const { api, fieldId, createReport } = await openApp("satellite_ready");
+  const { activeSeason } = await api.request("GET /fields/{fieldId}", { path: { fieldId } });
+  await api.request("PUT /fields/{fieldId}/rain-corrections/{date}", {
+    path: { fieldId, date: addCalendarDays(activeSeason.sowingDate, -2) },
+    body: { rainMm: 37 },
+  });
+
+  expect(getSectionText(await createReport(), "waterLog")).toContain("37 mm");
 });
 
 test("advice to wait on dry soil has the warning colour, as on the screen", async () => {

@@ -3,15 +3,12 @@ import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useRef } from "react";
 import type { Field } from "../../services/fields/field";
+import { isAwaitingScenes } from "../../services/satellite/scenes";
 import { useApiQuery } from "../api/useApiQuery";
 
 type SceneList = Schemas["SatelliteSceneList"];
 
 const POLL_INTERVAL_MS = 5_000;
-
-function isAwaitingScenes({ passes }: SceneList): boolean {
-  return passes.length === 0 || passes.some((pass) => pass.status === "pending");
-}
 
 /** Returns the newest scenes of the field's active season, and polls while some are pending. */
 export function useScenes(field: Field): UseQueryResult<SceneList> {
@@ -23,7 +20,9 @@ export function useScenes(field: Field): UseQueryResult<SceneList> {
     {
       enabled: field.isOnServer,
       refetchInterval: ({ state }) =>
-        isFocused && state.data && isAwaitingScenes(state.data) ? POLL_INTERVAL_MS : false,
+        isFocused && state.data && isAwaitingScenes(field, state.data.passes)
+          ? POLL_INTERVAL_MS
+          : false,
     },
   );
 

@@ -79,7 +79,7 @@ test("a sentence that arrives after a tap is not played", async () => {
   expect(audio.enqueueAudio).toHaveBeenCalledOnce();
 });
 
-test("a provisional exchange disappears when the farmer goes on", async () => {
+test("a provisional exchange is removed when the farmer continues to speak", async () => {
   const { server, getState } = await createCall();
   server.emit("caption", buildCaption("question", { isFinal: false }));
   server.emit("caption", buildCaption("answer", { isFinal: false }));

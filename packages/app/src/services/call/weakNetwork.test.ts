@@ -33,7 +33,7 @@ test("a backlog of over ten seconds makes the call a text chat", async () => {
   expect(getState().textChatReason).toBe("weakNetwork");
 });
 
-test("a stall is noticed within five seconds while nobody speaks", async () => {
+test("a stall is detected within five seconds while nobody speaks", async () => {
   const { speakChunks, getState } = await createCall();
   installFakeTimers();
 
@@ -43,7 +43,7 @@ test("a stall is noticed within five seconds while nobody speaks", async () => {
   expect(getState().phase).toBe("reconnecting");
 });
 
-test("slow acknowledgements are no stall", async () => {
+test("slow acknowledgements are not treated as a stall", async () => {
   const { speakChunks, acknowledgeEvents, getState } = await createCall();
   installFakeTimers();
 

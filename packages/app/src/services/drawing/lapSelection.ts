@@ -13,7 +13,7 @@ export const MIN_WIDTH_FRACTION = 0.4;
 export const MAX_PATH_WIDTH_M = 8;
 /** The ends of a lap are apart by at most this fraction of its length. */
 const MAX_GAP_FRACTION = 0.15;
-/** A chord of length g across a right-angled bend encloses up to g²/4, so twice that never pays. */
+/** A chord of length g across a right-angled bend encloses up to g²/4, and costs twice that. */
 const GAP_PENALTY = 0.5;
 /** The smallest valid field, less its GPS error. A smaller loop leads around an obstacle. */
 const MIN_LAP_AREA_M2 = 300;

@@ -28,7 +28,7 @@ function finishTrace(trace: Position[]): Position[] {
   return simplifyTrace(closeTrace(trace));
 }
 
-test("a lap around a square is thinned to its four corners", () => {
+test("a lap around a square is simplified to its four corners", () => {
   expect(finishTrace(walkRoute(HECTARE_LAP))).toHaveLength(4);
 });
 

@@ -22,7 +22,7 @@ function listImageStatuses({
   if (cloudSituation === "not_sown") return ["notSown"];
   if (image && sceneStatus === "ready" && cloudSituation !== "outdated") return [image.condition];
   const status = sceneStatus === "ready" ? "outdated" : sceneStatus;
-  // Cloud does not cure what the last clear image showed.
+  // A problem in the last clear image stays listed until a newer clear image replaces it.
   const isProblem = image?.condition === "stressed" || image?.condition === "watch";
   return isProblem ? [image.condition, status] : [status];
 }

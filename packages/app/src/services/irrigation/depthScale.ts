@@ -38,7 +38,9 @@ export function selectLabelledZones(zones: readonly DepthZone[]): DepthZone[] {
   );
   const candidates = [
     byCentrality.reduce((deepest, zone) => (zone.factor > deepest.factor ? zone : deepest)),
-    byCentrality.reduce((lightest, zone) => (zone.factor < lightest.factor ? zone : lightest)),
+    byCentrality.reduce((shallowest, zone) =>
+      zone.factor < shallowest.factor ? zone : shallowest,
+    ),
     ...byCentrality.slice(0, 1),
   ];
 

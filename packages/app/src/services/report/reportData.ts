@@ -8,6 +8,7 @@ import { addUnsentRequest, listLogEntries } from "../irrigation/logEntries";
 import { selectPlanView } from "../irrigation/planView";
 import { applyPendingChanges } from "../queue/pendingChanges";
 import type { CachedData } from "../queue/writeDeclaration";
+import { findSeason } from "../seasons/journal";
 import { addSensorSyncState } from "../sensor/sensor";
 import type { Session } from "../session/session";
 import { selectCurrentForecast } from "../weather/forecast";
@@ -122,7 +123,8 @@ async function loadSeasons(options: LoadOptions) {
 
 async function loadWaterLog(options: LoadOptions) {
   const { id: fieldId, activeSeason } = options.field;
-  const [events, rains, plan] = await Promise.all([
+  const [seasons, events, rains, plan] = await Promise.all([
+    fetchReply(options, "GET /fields/{fieldId}/seasons", { path: { fieldId } }),
     fetchReply(options, "GET /fields/{fieldId}/irrigation-events", { path: { fieldId } }),
     fetchReply(options, "GET /fields/{fieldId}/rain-corrections", { path: { fieldId } }),
     fetchReply(options, "GET /fields/{fieldId}/irrigation", {
@@ -130,13 +132,9 @@ async function loadWaterLog(options: LoadOptions) {
       query: { language: options.language },
     }),
   ]);
-  if (!events || !rains) return null;
+  if (!seasons || !events || !rains) return null;
   const entries = listLogEntries(events.data.items, rains.data.items)
-    .filter((entry) =>
-      entry.kind === "watering" && entry.seasonId
-        ? entry.seasonId === activeSeason.id
-        : entry.record.date >= activeSeason.sowingDate,
-    )
+    .filter((entry) => findSeason(entry, seasons.data.items)?.id === activeSeason.id)
     .map((entry) => addUnsentRequest(entry, fieldId, options.session.queue.getItems()));
   return createSource({ entries, delivery: plan?.data.delivery }, events, rains);
 }

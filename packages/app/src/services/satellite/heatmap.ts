@@ -86,9 +86,9 @@ export function buildLegend(
   })).filter((segment) => segment.fraction > 0);
 
   const zoneConditions = zones.map((zone) => getZoneCondition(scene, indexName, zone.zoneId));
-  const isJudged = scene.canopyPhase === "grown" && !zoneConditions.includes("unconfirmed");
+  const isAssessed = scene.canopyPhase === "grown" && !zoneConditions.includes("unconfirmed");
   const names = LEGEND_ORDER.filter(
-    (name) => zoneConditions.includes(name) || (isJudged && STRESS_CONDITIONS.includes(name)),
+    (name) => zoneConditions.includes(name) || (isAssessed && STRESS_CONDITIONS.includes(name)),
   );
   // Rounding the running total, not each fraction, keeps the sum at 100.
   let totalPct = 0;

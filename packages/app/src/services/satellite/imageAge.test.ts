@@ -34,12 +34,12 @@ test("the confidence falls on the date that the server gave", () => {
   expect(updateGuidance(GUIDANCE, "2027-01-17").confidence).toBe("none");
 });
 
-test("a pass that has gone by gives way to the following one", () => {
+test("a past pass is replaced by the next one", () => {
   expect(updateGuidance(GUIDANCE, "2027-01-13").message).toBe(
     "Advice follows the weather. Next pass on 2027-01-17.",
   );
 });
 
-test("no pass is named once every predicted one has gone by", () => {
+test("no pass is named once every predicted one is in the past", () => {
   expect(updateGuidance(GUIDANCE, "2027-01-18").message).toBe("Advice follows the weather.");
 });

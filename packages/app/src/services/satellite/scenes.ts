@@ -1,4 +1,5 @@
 import type { Schemas } from "@neerbhoomi/api";
+import type { Field } from "../fields/field";
 
 export const INDEX_NAMES = ["ndvi", "ndwi", "ndre", "savi", "msi"] as const;
 export type IndexName = (typeof INDEX_NAMES)[number];
@@ -28,4 +29,13 @@ export function findZoneValue(
 
 export function formatIndexValue(value: number): string {
   return value.toFixed(2).replace("-0.00", "0.00");
+}
+
+/** No scenes are fetched for a field without a crop. */
+export function isAwaitingScenes(
+  field: Field,
+  passes: readonly Schemas["ScenePassResponse"][],
+): boolean {
+  if (field.overview.cloudSituation === "not_sown") return false;
+  return passes.length === 0 || passes.some((pass) => pass.status === "pending");
 }

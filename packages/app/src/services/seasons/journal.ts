@@ -25,7 +25,7 @@ export interface JournalMonth {
 }
 
 /** A season reaches back to the end of the previous one. `seasons` are newest first. */
-function findSeason(entry: JournalEntry, seasons: readonly Season[]): Season | undefined {
+export function findSeason(entry: JournalEntry, seasons: readonly Season[]): Season | undefined {
   const { date } = entry.record;
   const candidates = seasons.filter(({ endDate }) => date <= (endDate ?? date));
   const oldest = candidates.at(-1) ?? seasons[0];

@@ -2,7 +2,7 @@ import { observable } from "@legendapp/state";
 import type { Language } from "../../i18n/languages";
 
 export type CallParams = {
-  /** A key and not a text, so that a link cannot put words in the farmer's mouth. */
+  /** A key and not a text, so that a link cannot send arbitrary text as the farmer's turn. */
   question?: string;
   input?: "text";
   /** The conversation to continue, with its field and language. */
