@@ -4,7 +4,6 @@ import datetime as dt
 from dataclasses import dataclass
 from uuid import UUID
 
-from neerbhoomi.advice.balance_inputs import build_rules
 from neerbhoomi.advice.field_overview import find_next_irrigation_date
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import COMING_DAY_COUNT
@@ -52,7 +51,7 @@ def build_farm_field(state: FieldState, plan: Plan | None) -> FarmField:
         date=state.today,
         advice=plan.today,
         next_irrigation_date=find_next_irrigation_date(plan),
-        delay_loss=build_rules(state).estimate_delay_loss(plan.history[-1])
+        delay_loss=plan.scheduler.rules.estimate_delay_loss(plan.history[-1])
         if plan.today.is_due
         else 0,
         runs=tuple(run for run in turns.runs if run.date <= last_date),

@@ -1,8 +1,7 @@
 """The irrigation plan of a field."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from datetime import date
-from itertools import dropwhile
 from typing import NamedTuple
 
 from neerbhoomi.advice.balance_inputs import BalanceInputs, build_scheduler
@@ -158,16 +157,6 @@ def list_daily_advice(
     ]
 
 
-def find_following_date(today: DailyAdvice, projection: Sequence[BalanceDay]) -> date | None:
-    if today.watering is None:
-        return None
-    last_date = today.watering.runs[-1].date if today.watering.runs else today.date
-    later_days: Iterator[BalanceDay] = (day for day in projection if day.date > last_date)
-    if today.watering.day_count > 1:
-        later_days = dropwhile(lambda day: day.inputs.irrigation_mm, later_days)
-    return next((day.date for day in later_days if day.inputs.irrigation_mm), None)
-
-
 def count_missing_days(state: FieldState, inputs: BalanceInputs) -> int:
     return sum((state.today - day).days < RECENT_WEATHER_DAYS for day in inputs.missing_dates)
 
@@ -187,9 +176,6 @@ def build_plan(state: FieldState, balance: FieldBalance) -> Plan:
     days[0] = apply_wet_sensor(state, days[0])
     today, *coming_days = decide_rainfed_days(
         state, list_daily_advice(state, scheduler, days), [day.history for day in days]
-    )
-    projection = scheduler.project_watered(
-        history, inputs.forecast, skips_first_day=today.watering is None
     )
 
     question: Question | None
@@ -211,9 +197,8 @@ def build_plan(state: FieldState, balance: FieldBalance) -> Plan:
         coming_days=tuple(coming_days),
         history=tuple(history),
         forecast=tuple(inputs.forecast),
-        projection=tuple(projection),
+        scheduler=scheduler,
         trigger_mm=scheduler.rules.compute_trigger(history[-1]),
-        following_irrigation_date=find_following_date(today, projection),
         last_watering_date=find_last_watering_date(history),
         is_estimate=lacks_watering or missing_day_count > 0,
         missing_weather_day_count=missing_day_count,

@@ -1,12 +1,15 @@
 """The result of compute_plan."""
 
 import datetime as dt
+from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import cached_property
+from itertools import dropwhile
 
 from neerbhoomi.agronomy.growth import GrowthStage
 from neerbhoomi.agronomy.named_stages import NamedStage
-from neerbhoomi.agronomy.scheduling import Decision
+from neerbhoomi.agronomy.scheduling import Decision, Scheduler
 from neerbhoomi.agronomy.sowing import SowingOutlook
 from neerbhoomi.agronomy.water_balance import BalanceDay, DayInput
 from neerbhoomi.agronomy.watering_rules import WateringPurpose
@@ -159,12 +162,9 @@ class Plan:
     history: tuple[BalanceDay, ...]
     # From today on, with today's whole rain.
     forecast: tuple[DayInput, ...]
-    # From today on, if the farmer follows the advice.
-    projection: tuple[BalanceDay, ...]
+    scheduler: Scheduler
     # The depletion at which a watering is due today.
     trigger_mm: float
-    # The watering after the one that is advised today.
-    following_irrigation_date: dt.date | None
     last_watering_date: dt.date | None
     # The last watering is unknown, one seems to be unlogged, or weather days are missing.
     is_estimate: bool
@@ -174,6 +174,26 @@ class Plan:
     question: Question | None
     zones: tuple[ZoneDepth, ...]
     uniform_reason: UniformReason | None
+
+    @cached_property
+    def projection(self) -> list[BalanceDay]:
+        """From today on, if the farmer follows the advice. Lists and reminders do not need it."""
+        skips_today = self.today.watering is None
+        return self.scheduler.project_watered(
+            self.history, self.forecast, skips_first_day=skips_today
+        )
+
+    @property
+    def following_irrigation_date(self) -> dt.date | None:
+        """The watering after the one that is advised today."""
+        today = self.today
+        if today.watering is None:
+            return None
+        last_date = today.watering.runs[-1].date if today.watering.runs else today.date
+        later_days: Iterator[BalanceDay] = (day for day in self.projection if day.date > last_date)
+        if today.watering.day_count > 1:
+            later_days = dropwhile(lambda day: day.inputs.irrigation_mm, later_days)
+        return next((day.date for day in later_days if day.inputs.irrigation_mm), None)
 
     @property
     def last_wetting_date(self) -> dt.date:

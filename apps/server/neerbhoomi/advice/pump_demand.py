@@ -5,7 +5,6 @@ from datetime import date
 from itertools import pairwise
 from typing import NamedTuple
 
-from neerbhoomi.advice.balance_inputs import build_scheduler
 from neerbhoomi.advice.field_balance import FieldBalance, compute_field_balance
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import DecidedDay, build_plan, decide_unwatered_days
@@ -94,8 +93,8 @@ def build_pump_demand(state: FieldState, balance: FieldBalance | None) -> PumpDe
     net_mm_per_minute = state.system.net_mm_per_minute
     if net_mm_per_minute is None or balance is None:
         return PumpDemand(state.field.id)
-    state = state.replace_turns(PumpTurns())
-    scheduler, plan = build_scheduler(state), build_plan(state, balance)
+    plan = build_plan(state.replace_turns(PumpTurns()), balance)
+    scheduler = plan.scheduler
     # A routine is logged in advance, so its run of today is still to come.
     logged_mm = sum(
         item.mm for item in state.log.waterings if item.date == state.today and not item.is_routine

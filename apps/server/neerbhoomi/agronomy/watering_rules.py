@@ -137,6 +137,11 @@ class WateringRules:
     def _critical_dates(self) -> dict[str, date]:
         return compute_critical_dates(self.calendar)
 
+    @cached_property
+    def _critical_factor_by_date(self) -> dict[date, float]:
+        """Filled on demand, since a plan asks about each of its few dates many times."""
+        return {}
+
     def compute_allowed_fraction(self, day: BalanceDay) -> float:
         """Return the fraction of TAW that the crop can use up on day without a loss of yield."""
         crop = self.calendar.crop
@@ -147,7 +152,7 @@ class WateringRules:
             late_days = self.calendar.duration_days * crop.stage_days[-1] / sum(crop.stage_days)
             remaining_fraction = self._count_days_to_harvest(day) / late_days
             fraction = interpolate_value(HARVEST_FRACTION, fraction, remaining_fraction)
-        return fraction * self._compute_critical_factor(day.date)
+        return fraction * self._get_critical_factor(day.date)
 
     def compute_refill_trigger(self, day: BalanceDay) -> float:
         """Return the depletion in mm at which the root zone is refilled."""
@@ -182,7 +187,7 @@ class WateringRules:
         deficit_mm += TYPICAL_DELAY_DAYS * day.inputs.kc * day.inputs.et0_mm
         stress = 1 - compute_stress_coefficient(deficit_mm, day.taw_mm, day.raw_mm)
         yield_factor = 1.0
-        if self._compute_critical_factor(day.date) < 1 or self._find_topsoil_watering(day):
+        if self._get_critical_factor(day.date) < 1 or self._find_topsoil_watering(day):
             yield_factor = CRITICAL_YIELD_FACTOR
         elif self.calendar.crop.is_drought_tolerant or day.inputs.stage is GrowthStage.LATE:
             yield_factor = TOLERANT_YIELD_FACTOR
@@ -216,6 +221,11 @@ class WateringRules:
 
     def _count_days_to_harvest(self, day: BalanceDay) -> int:
         return self.calendar.duration_days - self._count_days_since_sowing(day)
+
+    def _get_critical_factor(self, day: date) -> float:
+        if day not in self._critical_factor_by_date:
+            self._critical_factor_by_date[day] = self._compute_critical_factor(day)
+        return self._critical_factor_by_date[day]
 
     def _compute_critical_factor(self, day: date) -> float:
         ages = ((day - stage_date).days for stage_date in self._critical_dates.values())
