@@ -24,7 +24,7 @@ export function BackHeader({ title, subtitle, onBack, trailing }: BackHeaderProp
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="callout" color="textSecondary" maxFontSizeMultiplier={1.15}>
+          <Text variant="callout" color="textSecondary" maxFontSizeMultiplier={trailing ? 1 : 1.15}>
             {subtitle}
           </Text>
         ) : null}

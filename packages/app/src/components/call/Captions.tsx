@@ -119,7 +119,7 @@ const CaptionView = memo(function CaptionView({ call, caption }: { call: Call; c
   const unspokenText = text.slice(spokenLength);
   return (
     <Answer turn={caption} onReply={call.sendQuestion}>
-      <Text variant="heading" maxFontSizeMultiplier={1.15} weight="regular" style={styles.answer}>
+      <Text variant="heading" maxFontSizeMultiplier={1} weight="regular" style={styles.answer}>
         {text.slice(0, spokenLength)}
         {unspokenText ? <Text color="textSecondary">{unspokenText}</Text> : null}
       </Text>

@@ -100,23 +100,25 @@ function AnswerRow({ field, onAnswer }: { field: Field; onAnswer: () => void }) 
 
   return (
     <View role="group" aria-label={field.name} style={styles.answerRow}>
-      <Text weight="medium" style={styles.title}>
+      <Text weight="medium" style={styles.name}>
         {field.name}
       </Text>
-      <Button
-        label={t("actions.yes")}
-        variant="secondary"
-        size="compact"
-        onPress={() => setIsSheetOpen(true)}
-        style={styles.answer}
-      />
-      <Button
-        label={t("actions.no")}
-        variant="secondary"
-        size="compact"
-        onPress={answerNo}
-        style={styles.answer}
-      />
+      <View style={styles.answers}>
+        <Button
+          label={t("actions.yes")}
+          variant="secondary"
+          size="compact"
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.answer}
+        />
+        <Button
+          label={t("actions.no")}
+          variant="secondary"
+          size="compact"
+          onPress={answerNo}
+          style={styles.answer}
+        />
+      </View>
       <LastWateringSheet
         field={field}
         canAnswerNever={false}
@@ -133,10 +135,14 @@ const styles = StyleSheet.create((theme) => ({
   title: { flex: 1 },
   answerRow: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
+    gap: 8,
     paddingTop: 8,
     borderTopWidth: 1,
     borderTopColor: theme.colors.border,
   },
-  answer: { minWidth: 64, marginLeft: 8 },
+  name: { flexGrow: 1, maxWidth: "100%" },
+  answers: { flexDirection: "row", gap: 8 },
+  answer: { minWidth: 64 },
 }));

@@ -16,7 +16,12 @@ export function SeasonHeadline({ icon, status, headline, spokenText }: SeasonHea
     <View style={styles.texts}>
       <View style={styles.statusRow}>
         <Icon name={icon} size={20} color="onGradient" />
-        <Text weight="semibold" color="onGradient" style={styles.status}>
+        <Text
+          weight="semibold"
+          color="onGradient"
+          maxFontSizeMultiplier={1.1}
+          style={styles.status}
+        >
           {status}
         </Text>
         {spokenText ? <ReadAloudButton text={spokenText} variant="onGradient" /> : null}
