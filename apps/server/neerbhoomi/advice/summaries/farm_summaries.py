@@ -31,8 +31,8 @@ class UnscheduledField:
 
 
 def yield_to_event_loop() -> None:
-    """Let the other requests and calls of a gevent process run."""
-    time.sleep(0)
+    """Let the process's other requests and calls run. With 0, gevent rarely polls its sockets."""
+    time.sleep(1e-6)
 
 
 def load_unscheduled_fields(field_ids: Collection[UUID]) -> dict[UUID, UnscheduledField]:
