@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.infrastructure.database import db
-from neerbhoomi_dev import sample_farms
+from neerbhoomi_dev import routes, sample_farms
 
 
 def find_test_login():
@@ -48,3 +48,15 @@ def test_interrupted_seeding_leaves_no_test_login(app, monkeypatch):
         sample_farms.seed_test_login()
 
     assert find_test_login() is None
+
+
+def test_sample_names_follow_the_test_logins_language(app, create_client):
+    app.after_request(routes.translate_test_login)
+    sample_farms.seed_test_login()
+    client = create_client(find_test_login())
+
+    client.patch("/users/me", json={"language": "ta"})
+
+    pumps = [source["details"] for source in client.get("/farm-plan").json["sources"]]
+    names = [item["name"] for item in (*client.get("/fields").json["items"], *pumps)]
+    assert [name for name in names if name and name.isascii()] == []

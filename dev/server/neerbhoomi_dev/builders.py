@@ -22,17 +22,13 @@ from neerbhoomi.infrastructure.database import db
 from neerbhoomi.localization import Language
 from neerbhoomi.weather.cells import link_field_to_cell, register_field
 from neerbhoomi.weather.storage import store_series
+from neerbhoomi_dev.sample_names import translate_name
 from neerbhoomi_dev.stand_ins.weather import StandInWeatherProvider
 
 # (latitude, longitude) of farmland.
 PUNJAB = (30.8312, 75.6418)
 THANJAVUR = (10.8862, 79.1204)
 FIELD_OUTLINE = Polygon([(-52, 24), (44, 36), (55, -6), (48, -30), (-44, -38)])
-FIELD_NAMES = {
-    Language.ENGLISH: "Canal plot",
-    Language.HINDI: "नहर वाला खेत",
-    Language.TAMIL: "வாய்க்கால் வயல்",
-}
 
 
 def build_boundary(location: tuple[float, float] = PUNJAB, area_ha: float = 0.6) -> GeoJsonPolygon:
@@ -69,7 +65,7 @@ def create_field(
         user,
         NewField(
             id=uuid4(),
-            name=name or FIELD_NAMES[user.language],
+            name=name or translate_name("Canal plot", user.language),
             boundary=boundary or build_boundary(),
             soil_type=soil_type,
             irrigation_type=irrigation_type,

@@ -8,7 +8,7 @@ from flask import Blueprint, Response, abort, jsonify, request
 from neerbhoomi.accounts.models import User
 from neerbhoomi.accounts.phone_numbers import normalize_phone
 from neerbhoomi.accounts.sessions import create_session_token
-from neerbhoomi.accounts.users import DORMANCY_PERIOD, update_profile
+from neerbhoomi.accounts.users import DORMANCY_PERIOD, find_user, update_profile
 from neerbhoomi.api.resources.users import UserUpdate
 from neerbhoomi.fields.records import list_owned_fields
 from neerbhoomi.infrastructure.database import db
@@ -16,6 +16,8 @@ from neerbhoomi.infrastructure.discovery import import_submodules
 from neerbhoomi.runtime import get_providers
 from neerbhoomi_dev import scenarios
 from neerbhoomi_dev.builders import create_user
+from neerbhoomi_dev.sample_farms import TEST_LOGIN_PHONE
+from neerbhoomi_dev.sample_names import translate_sample_names
 from neerbhoomi_dev.stand_ins.code_sender import StandInCodeSender
 
 blueprint = Blueprint("dev", __name__, url_prefix="/dev")
@@ -27,6 +29,16 @@ def find_scenario(name: str) -> Callable[[User], object] | None:
             scenario: Callable[[User], object] = module.SCENARIOS[name]
             return scenario
     return None
+
+
+@blueprint.after_app_request
+def translate_test_login(response: Response) -> Response:
+    """Give the test login's sample fields the language that it has chosen."""
+    is_profile_update = (request.method, request.path) == ("PATCH", "/users/me")
+    if is_profile_update and response.status_code == 200 and (user := find_user(TEST_LOGIN_PHONE)):
+        translate_sample_names(user)
+        db.session.commit()
+    return response
 
 
 @blueprint.get("/ready")

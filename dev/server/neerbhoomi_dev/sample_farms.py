@@ -17,6 +17,7 @@ from neerbhoomi_dev.builders import (
     create_user,
     seed_weather,
 )
+from neerbhoomi_dev.sample_names import translate_name
 from neerbhoomi_dev.scenarios.conversations import create_history
 from neerbhoomi_dev.scenarios.fields import create_plot
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes
@@ -67,7 +68,7 @@ def create_wheat_farm(user: User) -> Field:
 def create_banana_farm(user: User) -> Field:
     field = create_field(
         user,
-        name="Banana garden",
+        name=translate_name("Banana garden", user.language),
         crop_code="banana",
         days_since_sowing=210,
         days_since_creation=20,
@@ -87,7 +88,7 @@ def create_paddy_farm(user: User) -> None:
     """Heavy rain is forecast."""
     field = create_field(
         user,
-        name="River field",
+        name=translate_name("River field", user.language),
         crop_code="rice",
         days_since_sowing=55,
         soil_type=SoilType.CLAY,
@@ -103,7 +104,7 @@ def create_paddy_farm(user: User) -> None:
 def create_rainfed_farm(user: User) -> None:
     field = create_field(
         user,
-        name="Upland plot",
+        name=translate_name("Upland plot", user.language),
         crop_code="chickpea",
         days_since_sowing=60,
         soil_type=SoilType.BLACK,

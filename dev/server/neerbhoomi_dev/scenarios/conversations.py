@@ -10,6 +10,7 @@ from neerbhoomi.fields.models import Field
 from neerbhoomi.localization import Language
 from neerbhoomi_dev.builders import create_field, seed_weather
 from neerbhoomi_dev.conversation_builders import ask_questions, store_conversation
+from neerbhoomi_dev.sample_names import translate_name
 from neerbhoomi_dev.scenarios.irrigation import create_wheat
 
 # The questions of four calls, the newest first.
@@ -40,11 +41,6 @@ ENDINGS = [
     (timedelta(days=3), CallEndReason.CONNECTION_LOST),
     (timedelta(days=8), CallEndReason.HANG_UP),
 ]
-SECOND_FIELD_NAMES = {
-    Language.ENGLISH: "Well side",
-    Language.HINDI: "कुएँ वाला खेत",
-    Language.TAMIL: "கிணற்று வயல்",
-}
 
 
 def create_history(
@@ -62,7 +58,9 @@ def create_history(
 
 def create_two_fields_with_history(user: User) -> None:
     wheat = create_wheat(user)
-    mustard = create_field(user, name=SECOND_FIELD_NAMES[user.language], crop_code="mustard")
+    mustard = create_field(
+        user, name=translate_name("Well side", user.language), crop_code="mustard"
+    )
     seed_weather(mustard)
     create_history(user, [wheat, mustard])
 

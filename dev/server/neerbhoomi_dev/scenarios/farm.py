@@ -6,7 +6,9 @@ from functools import partial
 
 from neerbhoomi.accounts.models import User
 from neerbhoomi.fields.models import Field
+from neerbhoomi.infrastructure.database import db
 from neerbhoomi_dev.builders import PUNJAB, build_boundary, create_field, seed_weather
+from neerbhoomi_dev.sample_names import translate_sample_names
 from neerbhoomi_dev.scenarios.irrigation import DRY_CORNER
 from neerbhoomi_dev.scene_builders import Pass, seed_scenes
 from neerbhoomi_dev.water_builders import seed_shared_pump, seed_watering
@@ -45,6 +47,8 @@ def create_farm(
         seed_scenes(field, [Pass(7), Pass(2, canopy=0.05, patches=() if fields else DRY_CORNER)])
         fields.append(field)
     seed_shared_pump(fields, **NIGHT_PUMP | pump)
+    translate_sample_names(user)
+    db.session.commit()
     return fields
 
 

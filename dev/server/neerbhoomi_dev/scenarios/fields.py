@@ -8,38 +8,37 @@ from neerbhoomi.fields.models import Field
 from neerbhoomi.irrigation_events.waterings import (
     record_last_watering,
 )
-from neerbhoomi.localization import Language
 from neerbhoomi.satellite.models import SearchStatus
 from neerbhoomi.satellite.subscriptions import subscribe_field
 from neerbhoomi_dev.builders import PUNJAB, create_field, seed_weather
+from neerbhoomi_dev.sample_names import translate_name
 from neerbhoomi_dev.scene_builders import Pass, Patch, seed_scenes
 
-LANGUAGES = (Language.ENGLISH, Language.HINDI, Language.TAMIL)
-# Each plot's names in LANGUAGES, and its corners in metres from PUNJAB.
+# Each plot's name, and its corners in metres from PUNJAB.
 PLOTS = {
     "well": (
-        ("Well side", "कुएँ वाला खेत", "கிணற்று வயல்"),
+        "Well side",
         [(90, 110), (160, 138), (200, 40), (172, 12), (132, 14)],
     ),
     "low": (
-        ("Low field", "निचला खेत", "பள்ள வயல்"),
+        "Low field",
         [(-60, -90), (18, -86), (22, -118), (16, -142), (-54, -144)],
     ),
     "road": (
-        ("Road plot", "सड़क वाला खेत", "சாலை வயல்"),
+        "Road plot",
         [(-250, 110), (-124, 76), (-126, 24), (-146, -10), (-272, 24)],
     ),
     "temple": (
-        ("Temple plot", "मंदिर वाला खेत", "கோயில் வயல்"),
+        "Temple plot",
         [(110, -60), (200, -48), (184, -120), (118, -128)],
     ),
 }
 
 
 def create_plot(user: User, plot_key: str, crop_code: str, days_since_sowing: int = 70) -> Field:
-    names, corners = PLOTS[plot_key]
+    name, corners = PLOTS[plot_key]
     boundary = LocalPlane.from_origin(*PUNJAB).unproject_polygon(Polygon(corners))
-    name = names[LANGUAGES.index(user.language)]
+    name = translate_name(name, user.language)
     return create_field(
         user, name=name, boundary=boundary, crop_code=crop_code, days_since_sowing=days_since_sowing
     )
