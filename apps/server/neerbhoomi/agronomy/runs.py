@@ -97,8 +97,10 @@ class RunTracker:
                 run.pause_day_count = 0
             elif day is not history[-1]:
                 run.pause_day_count += self.canal_turns.has_water_on(day.date)
+                # A paddy that has drained again needs a whole new refill.
+                run.is_open = day.standing_water_mm != 0
             is_abandoned = run.pause_day_count > MAX_RUN_PAUSE_DAYS
-            run.is_open = not (day.inputs.is_refilled or run.is_complete or is_abandoned)
+            run.is_open &= not (day.inputs.is_refilled or run.is_complete or is_abandoned)
         return runs
 
     def _start_run(self, previous: BalanceDay | None, day: BalanceDay) -> Run | None:

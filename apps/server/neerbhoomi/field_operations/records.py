@@ -72,6 +72,20 @@ def save_operation(field: Field, operation_id: UUID, operation: LoggedOperation)
     return get_operation(field, operation_id)
 
 
+def recompute_waiting_periods(field: Field, previous_crop_code: str) -> None:
+    """Give the season's sprays the corrected crop's period, unless the farmer entered another."""
+    season = field.current_season
+    sprays = select(FieldOperation).where(
+        FieldOperation.field_id == field.id,
+        FieldOperation.kind == OperationKind.SPRAY,
+        FieldOperation.date >= season.sowing_date,
+    )
+    for spray in db.session.scalars(sprays):
+        product = find_product(spray.kind, spray.product_code)
+        if product and spray.waiting_days == product.get_waiting_days(previous_crop_code):
+            spray.waiting_days = product.get_waiting_days(season.crop_code)
+
+
 def delete_operation(field: Field, operation_id: UUID) -> None:
     db.session.delete(get_operation(field, operation_id))
 

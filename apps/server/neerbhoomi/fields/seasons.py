@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from itertools import pairwise
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
@@ -53,7 +54,7 @@ def validate_sowing_date(crop: Crop, sowing_date: date, today: date) -> None:
         )
 
 
-def follow_ended_seasons(season: Season, sowing_date: date) -> None:
+def follow_ended_seasons(field: Field, season: Season, sowing_date: date) -> None:
     """Start season where the field's earlier ones end, which is at sowing_date at the latest."""
     query = select(Season).where(
         Season.field_id == season.field_id, Season.id != season.id, WAS_SOWN
@@ -61,6 +62,9 @@ def follow_ended_seasons(season: Season, sowing_date: date) -> None:
     end_dates = []
     for ended in db.session.scalars(query):
         end_date = ended.end_date or sowing_date
+        if end_date == season.sowing_date and not ended.is_harvested:
+            # The date that is being corrected cut it short. It ran up to the change of crop.
+            end_date = max(end_date, season.created_at.astimezone(ZoneInfo(field.time_zone)).date())
         earliest_date = end_date if ended.is_harvested else ended.sowing_date
         if sowing_date < earliest_date:
             raise InvalidInputError(
@@ -76,7 +80,7 @@ def apply_planting(field: Field, season: Season, planting: Planting) -> None:
     crop = get_crop(planting.crop_code)
     validate_sowing_date(crop, planting.sowing_date, field.get_local_date())
     if planting.sowing_date != season.sowing_date:
-        follow_ended_seasons(season, planting.sowing_date)
+        follow_ended_seasons(field, season, planting.sowing_date)
     season.crop_code = crop.code
     season.sowing_date = planting.sowing_date
     season.is_sowing_planned = planting.sowing_date > field.get_local_date()

@@ -1,10 +1,12 @@
 """Postponement of planned sowing dates."""
 
+from contextlib import suppress
 from datetime import timedelta
 
 from neerbhoomi.advice.planned_sowing import list_fields_sown_tomorrow, postpone_sowing
 from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.errors import NotFoundError
 from neerbhoomi.infrastructure.task_queue import celery_app
 
 
@@ -12,7 +14,9 @@ from neerbhoomi.infrastructure.task_queue import celery_app
 def postpone_dry_sowings() -> None:
     for field_id in list_fields_sown_tomorrow():
         if field := db.session.get(Field, field_id):
-            postpone_sowing(field)
+            # The field can be deleted before it is locked.
+            with suppress(NotFoundError):
+                postpone_sowing(field)
         db.session.commit()
 
 

@@ -106,3 +106,9 @@ def test_session_keeps_device_name(sign_in, list_items):
     session = sign_in(startsNewAccount=True, deviceName="Redmi 9A")
 
     assert list_items("/users/me/sessions", session)[0]["deviceName"] == "Redmi 9A"
+
+
+def test_replaced_account_sends_no_deletion_code_to_the_new_holder(client, sign_in):
+    sign_in(startsNewAccount=True)
+
+    assert client.post("/users/me/deletion-code").json["error"]["code"] == "phone_detached"

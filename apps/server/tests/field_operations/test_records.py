@@ -82,3 +82,23 @@ def test_waiting_period_comes_from_the_label_or_the_register(put_operation, deta
 )
 def test_invalid_operation_is_rejected(put_operation, changes, expected):
     assert put_operation({**UREA, **changes}).json["error"]["code"] == expected
+
+
+def test_corrected_crop_changes_a_registered_waiting_period(
+    client, field, put_operation, list_operations
+):
+    put_operation({**SPRAY, "productCode": "propiconazole"})
+
+    client.patch(f"/fields/{field.id}", json={"cropCode": "cucumber"})
+
+    assert list_operations()[0]["waitingDays"] is None
+
+
+def test_corrected_crop_keeps_the_farmers_own_waiting_period(
+    client, field, put_operation, list_operations
+):
+    put_operation({**SPRAY, "productCode": "propiconazole", "waitingDays": 44})
+
+    client.patch(f"/fields/{field.id}", json={"cropCode": "cucumber"})
+
+    assert list_operations()[0]["waitingDays"] == 44

@@ -130,3 +130,13 @@ def test_overdue_flood_waits_only_for_a_soaking_rain_tomorrow(
     seed_weather(banana, {1: {"rain_mm": rain_mm}}, et0_mm=5)
 
     assert get_today(banana)["decision"] == expected
+
+
+def test_paddy_that_has_drained_since_a_partial_refill_starts_anew(user, get_today):
+    paddy = create_field(user, crop_code="rice", days_since_sowing=60)
+    seed_weather(paddy, et0_mm=5)
+    seed_setup(paddy, canal_weekdays=[6])
+    seed_watering(paddy, 14)
+    seed_watering(paddy, 7, mm=40)
+
+    assert get_today(paddy)["watering"]["isContinued"] is False

@@ -2,13 +2,15 @@ from dataclasses import replace
 from datetime import UTC, date, datetime, timedelta
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.advice.plan_wording import render_advice
+from neerbhoomi.advice.planned_sowing import postpone_sowing
 from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.soil_feel import SoilFeel
 from neerbhoomi.field_checks.history import FieldChecks
+from neerbhoomi.fields.models import Field
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.localization import Language
 from neerbhoomi.satellite.models import SceneSubscription
@@ -183,3 +185,22 @@ def test_winter_crop_is_not_sown_long_before_its_date(age_days, expected):
 
 def test_dry_spell_has_no_steps_on_the_eve_of_rain():
     assert render_today(build_rainfed_state({1: 25}, age_days=60)).steps == []
+
+
+def test_field_deleted_during_the_task_does_not_stop_it(user, monkeypatch):
+    fields = [create_unsown_field(user, {}, days_until_sowing=1) for _ in range(2)]
+    field_ids = [field.id for field in fields]
+    expected_date = fields[1].get_local_date() + timedelta(days=4)
+
+    def delete_and_postpone(field):
+        with db.engine.begin() as connection:
+            connection.execute(delete(Field).where(Field.id == field_ids[0]))
+        postpone_sowing(field)
+
+    monkeypatch.setattr("neerbhoomi.tasks.sowing.list_fields_sown_tomorrow", lambda: field_ids)
+    monkeypatch.setattr("neerbhoomi.tasks.sowing.postpone_sowing", delete_and_postpone)
+
+    postpone_dry_sowings()
+
+    db.session.expire_all()
+    assert fields[1].current_season.sowing_date == expected_date

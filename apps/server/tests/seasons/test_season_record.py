@@ -211,3 +211,11 @@ def test_deleted_middle_season_passes_its_waterings_on(seasons):
 
 def test_only_season_cannot_be_deleted(field, seasons):
     assert seasons.delete_season(field.current_season.id).json["error"]["code"] == "only_season"
+
+
+def test_corrected_sowing_date_returns_its_days_to_the_previous_season(client, seasons):
+    seasons.change_crop(days_since_sowing=40)
+
+    client.patch(seasons.url, json={"sowingDate": "2027-01-04"})
+
+    assert seasons.get_first_season()["endDate"] == "2027-01-04"

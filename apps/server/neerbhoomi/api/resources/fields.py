@@ -20,6 +20,7 @@ from neerbhoomi.api.schemas.fields import (
     GeoPolygon,
     SeasonResponse,
 )
+from neerbhoomi.field_operations.records import recompute_waiting_periods
 from neerbhoomi.fields.models import Field, Zone
 from neerbhoomi.fields.records import (
     FieldChanges,
@@ -112,8 +113,10 @@ def update_field(field: Field, body: FieldUpdate) -> FieldResponse:
     lock_field(field)
     previous_boundary, previous_system = field.boundary, load_irrigation_system(field)
     previous_first_date = compute_first_date(field)
+    previous_crop_code = field.current_season.crop_code
     change_field(field, FieldChanges(**body.model_dump(by_alias=False)))
     recompute_timed_depths(field, previous_system)
+    recompute_waiting_periods(field, previous_crop_code)
     needs_earlier_weather = compute_first_date(field) < previous_first_date
     if body.boundary or body.sowing_date or needs_earlier_weather:
         request_field_observations(field, has_new_zones=field.boundary != previous_boundary)

@@ -13,7 +13,7 @@ from neerbhoomi.api.one_time_codes import require_code, send_code
 from neerbhoomi.api.routing import Router
 from neerbhoomi.api.schemas.codes import SixDigitCode
 from neerbhoomi.infrastructure.database import db
-from neerbhoomi.infrastructure.errors import NotFoundError
+from neerbhoomi.infrastructure.errors import ConflictError, NotFoundError
 from neerbhoomi.infrastructure.schema import CamelModel, Page
 from neerbhoomi.localization import AreaUnit, Language
 
@@ -116,6 +116,8 @@ def revoke_session(user: User, path: UserSessionPath) -> None:
 
 @router.route("POST", "/users/me/deletion-code")
 def send_deletion_code(user: User) -> None:
+    if user.detached_at:
+        raise ConflictError("phone_detached", "the phone number belongs to a newer account")
     send_code(user.phone, CodePurpose.DELETION)
 
 
