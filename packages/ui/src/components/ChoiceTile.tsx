@@ -38,7 +38,7 @@ export function ChoiceTile({ label, description, picture, isSelected, onPress }:
         align="center"
         color={isSelected ? "primary" : "text"}
         // At a larger size, the longest Tamil crop names break inside the word.
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={1.05}
         style={styles.text}
       >
         {label}
@@ -79,7 +79,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     gap: 4,
     paddingVertical: 12,
-    paddingHorizontal: 6,
+    paddingHorizontal: 2,
     borderRadius: theme.radii.tile,
     borderCurve: "continuous",
     borderWidth: 1,

@@ -5,7 +5,6 @@ import { useWindowDimensions, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useWaterTurn } from "../../hooks/farm/useWaterTurn";
-import { useLanguage } from "../../hooks/useLanguage";
 import { listNeighbours } from "../../services/farm/farmPlan";
 import { LABEL_SIZE, placeLabels } from "../../services/farm/mapLabels";
 import type { Field } from "../../services/fields/field";
@@ -21,7 +20,6 @@ const HEIGHT = 228;
 const PADDING = { top: 20, right: 32, bottom: 44, left: 32 };
 /** More fields than this are too small to tell apart. */
 const MAX_FIELD_COUNT = 12;
-const TAMIL_LABEL_WIDTH = 120;
 
 interface FarmMapProps {
   /** In the order of the farm plan. */
@@ -48,7 +46,6 @@ function LabelledMap({ fields, onPress }: FarmMapProps) {
   const labelPoints = placeLabels(
     outlines.map((corners) => corners.map(projection.project)),
     size,
-    useLanguage() === "ta" ? TAMIL_LABEL_WIDTH : LABEL_SIZE.width,
   );
 
   function openNearestField(point: Point) {

@@ -79,6 +79,16 @@ test("a label moves around its field or is dropped where others cover it", () =>
   ]);
 });
 
+test("a label is not placed on another field", () => {
+  const upper = [
+    { x: 80, y: 60 },
+    { x: 120, y: 100 },
+  ];
+  const lower = upper.map(({ x, y }) => ({ x, y: y + 42 }));
+
+  expect(placeLabels([upper, lower], { width: 200, height: 200 })[0]).toEqual({ x: 100, y: 45 });
+});
+
 test.each([
   [6, "22:00:00", "2027-01-08"],
   [23, "22:00:00", PLAN_DATE],
