@@ -38,7 +38,7 @@ export function ChoiceTile({ label, description, picture, isSelected, onPress }:
         align="center"
         color={isSelected ? "primary" : "text"}
         // At a larger size, the longest Tamil crop names break inside the word.
-        maxFontSizeMultiplier={1.05}
+        maxFontSizeMultiplier={1}
         style={styles.text}
       >
         {label}
