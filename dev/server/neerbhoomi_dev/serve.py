@@ -55,6 +55,8 @@ def start_process(module_arguments: list[str], database_url: str) -> subprocess.
 
 def start_api(database_url: str, port: int) -> subprocess.Popen[bytes]:
     options = [f"--bind=127.0.0.1:{port}", "--graceful-timeout=1", "--log-level=warning"]
+    # Node reuses an idle connection for 5 s, and would race with a close after the default 2 s.
+    options.append("--keep-alive=75")
     return start_process(["gunicorn", *options, "neerbhoomi_dev.wsgi:app"], database_url)
 
 
