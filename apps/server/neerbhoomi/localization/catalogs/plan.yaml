@@ -165,9 +165,9 @@ detail:
     hi: सेंसर के हिसाब से मिट्टी में पानी काफ़ी है।
     ta: மண்ணில் போதுமான ஈரம் இருப்பதாக சென்சார் காட்டுகிறது.
   wet_but_due:
-    en: If you watered or it rained, add it to the log.
-    hi: पानी दिया हो या बारिश हुई हो तो दर्ज करें।
-    ta: நீர் விட்டிருந்தாலோ மழை பெய்திருந்தாலோ பதிவு செய்யுங்கள்.
+    en: Water was due by our count, so if you watered or it rained, add it to the log.
+    hi: हमारे हिसाब से पानी का समय हो गया था, इसलिए पानी दिया हो या बारिश हुई हो तो दर्ज करें।
+    ta: எங்கள் கணக்கில் நீர் தேவை; நீர் விட்டிருந்தாலோ மழை பெய்திருந்தாலோ பதிவு செய்யுங்கள்.
   hand_check:
     en: Squeeze soil from a hand deep, and water today if the ball crumbles.
     hi: एक बित्ता गहरी मिट्टी का लड्डू बनाएँ, बिखर जाए तो आज पानी दें।
