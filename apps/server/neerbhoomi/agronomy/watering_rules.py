@@ -152,7 +152,11 @@ class WateringRules:
             late_days = self.calendar.duration_days * crop.stage_days[-1] / sum(crop.stage_days)
             remaining_fraction = self._count_days_to_harvest(day) / late_days
             fraction = interpolate_value(HARVEST_FRACTION, fraction, remaining_fraction)
-        return fraction * self._get_critical_factor(day.date)
+        fraction *= self._get_critical_factor(day.date)
+        # A mild stress is accepted only to save a watering, which a rainfed field does not get.
+        if self.irrigation_type is IrrigationType.RAINFED:
+            return min(fraction, self.root_zone.depletion_fraction)
+        return fraction
 
     def compute_refill_trigger(self, day: BalanceDay) -> float:
         """Return the depletion in mm at which the root zone is refilled."""

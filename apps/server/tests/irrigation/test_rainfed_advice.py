@@ -11,11 +11,14 @@ from neerbhoomi.agronomy.kinds import IrrigationType
 from neerbhoomi.agronomy.soil_feel import SoilFeel
 from neerbhoomi.field_checks.history import FieldChecks
 from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.records import list_owned_fields
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.localization import Language
 from neerbhoomi.satellite.models import SceneSubscription
 from neerbhoomi.satellite.subscriptions import subscribe_field
 from neerbhoomi.tasks.sowing import postpone_dry_sowings
+from neerbhoomi_dev.builders import create_field, seed_weather
+from neerbhoomi_dev.scenarios.irrigation import create_rainfed_field
 from neerbhoomi_dev.scenarios.operations import create_unsown_field
 from tests.field_operations.states import build_state
 
@@ -103,6 +106,27 @@ def test_dry_spell_begins_when_the_crop_lacks_water(days_ago, expected):
     state = build_rainfed_state({-days_ago: 150, -60: 150}, age_days=60)
 
     assert compute_plan(state).today.decision == expected
+
+
+@pytest.mark.parametrize("crop_code", ["chickpea", "pearl_millet", "soybean", "cotton"])
+@pytest.mark.parametrize("age_days", [30, 55, 70])
+def test_stressed_crop_is_never_said_to_have_enough_water(crop_code, age_days):
+    states = (
+        build_rainfed_state({-days_ago: 200}, age_days, crop_code=crop_code)
+        for days_ago in range(1, 30, 2)
+    )
+    days = [compute_plan(state).today for state in states]
+
+    assert {day.ks for day in days if day.decision == "rainfed"} == {1}
+
+
+def test_chart_threshold_is_where_stress_begins(user, get_advice):
+    field = create_field(
+        user, crop_code="chickpea", days_since_sowing=45, irrigation_type=IrrigationType.RAINFED
+    )
+    seed_weather(field)
+
+    assert get_advice(field)["stressThresholdPct"] == 50
 
 
 def test_dry_spell_counts_the_whole_days_without_rain():
@@ -204,3 +228,11 @@ def test_field_deleted_during_the_task_does_not_stop_it(user, monkeypatch):
 
     db.session.expire_all()
     assert fields[1].current_season.sowing_date == expected_date
+
+
+def test_rainfed_scenario_has_an_unstressed_crop(user, get_today):
+    create_rainfed_field(user)
+
+    today = get_today(list_owned_fields(user)[0])
+
+    assert (today["decision"], today["ks"]) == ("rainfed", 1)

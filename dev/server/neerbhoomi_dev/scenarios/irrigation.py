@@ -81,7 +81,7 @@ def create_rainfed_field(user: User) -> None:
     field = create_field(
         user, crop_code="chickpea", days_since_sowing=45, irrigation_type=IrrigationType.RAINFED
     )
-    seed_weather(field, {-9: {"rain_mm": 16}, 4: {"rain_mm": 14}}, et0_mm=3.2)
+    seed_weather(field, {-9: {"rain_mm": 45}, 4: {"rain_mm": 14}}, et0_mm=3.2)
 
 
 def create_paddy_field(user: User, watered_days_ago: int = 7) -> None:
