@@ -24,6 +24,7 @@ from neerbhoomi.field_operations.history import LoggedOperation, load_operations
 from neerbhoomi.fields.models import Field, Season
 from neerbhoomi.infrastructure.clock import get_local_time
 from neerbhoomi.infrastructure.database import db
+from neerbhoomi.irrigation_events.duplicate_runs import remove_duplicate_runs
 from neerbhoomi.irrigation_events.setups import build_irrigation_system
 from neerbhoomi.irrigation_events.water_log import LoggedWatering, WaterLog, load_water_logs
 from neerbhoomi.satellite.canopy import build_field_calendar
@@ -87,10 +88,10 @@ class FieldState:
 
     @cached_property
     def applied_waterings(self) -> list[LoggedWatering]:
-        """The log's waterings without the routine runs that the advice suspends."""
+        """The log's waterings without duplicates and the routine runs that the advice suspends."""
         return [
             item
-            for item in self.log.waterings
+            for item in remove_duplicate_runs(self.log.waterings, self.system)
             if not (item.is_routine and item.date in self.skipped_routine_dates)
         ]
 
