@@ -76,7 +76,7 @@ def split_paddy_day(
 
 
 def list_need_terms(state: FieldState, plan: Plan) -> list[NeedTerm]:
-    """Return terms that add up to the rounded need, or to the depth that refills a due paddy."""
+    """Return terms that add up to the rounded need."""
     is_ponded = state.system.is_ponded
     if plan.today.decision in OUT_OF_SEASON_DECISIONS or (is_ponded and not plan.today.watering):
         return []
@@ -84,7 +84,7 @@ def list_need_terms(state: FieldState, plan: Plan) -> list[NeedTerm]:
     days = [day for day in plan.history if day.date >= start_date]
     if not days:
         return []
-    need_mm = compute_room(days[-1]) if is_ponded else plan.today.net_mm
+    need_mm = plan.today.net_mm
     split_change = split_paddy_day if is_ponded else split_day
     sums_mm = defaultdict(float, {NeedCause.EARLIER_DEFICIT: compute_room(days[0])})
     dates: dict[NeedCause, dt.date] = {}

@@ -33,6 +33,7 @@ from neerbhoomi.agronomy.scheduling import (
     RAINFED_DECISIONS,
     Decision,
     Scheduler,
+    compute_room,
 )
 from neerbhoomi.agronomy.soils import HEAVY_SOILS
 from neerbhoomi.agronomy.water_balance import BalanceDay, DayInput, advance_balance
@@ -120,8 +121,9 @@ def build_daily_advice(
     decision, history, forecast = days[0]
     day = history[-1]
     is_wet = day.date == state.today and is_need_cancelled_by_sensor(state)
-    net_mm = 0.0 if is_wet or decision in OUT_OF_SEASON_DECISIONS else round(day.depletion_mm, 2)
-    is_watering_day = decision is Decision.WATER_TODAY
+    is_due, is_watering_day = scheduler.rules.is_due(day), decision is Decision.WATER_TODAY
+    need_mm = max(0.0, compute_room(day)) if is_due or is_watering_day else day.depletion_mm
+    net_mm = 0.0 if is_wet or decision in OUT_OF_SEASON_DECISIONS else round(need_mm, 2)
     lacks_water = is_watering_day or decision in (Decision.WAIT_FOR_CANAL, Decision.WAIT_FOR_PUMP)
     return DailyAdvice(
         date=day.date,
@@ -136,7 +138,7 @@ def build_daily_advice(
         net_litres=state.system.compute_litres(net_mm),
         depletion_mm=day.depletion_mm,
         water_left_pct=day.water_left_pct,
-        is_due=scheduler.rules.is_due(day),
+        is_due=is_due,
         water_level_mm=day.standing_water_mm,
         watering=build_watering(scheduler, history, forecast) if is_watering_day else None,
         next_irrigation_date=find_next_irrigation_date(scheduler, days),

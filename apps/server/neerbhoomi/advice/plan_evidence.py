@@ -74,7 +74,8 @@ def list_source_effects(state: FieldState, plan: Plan) -> tuple[SourceEffect, ..
         effects.append(SourceEffect(AdviceSource.SATELLITE, scenes[-1].date, change_mm))
     if state.sensor and (reading := state.sensor.latest_reading):
         first_date = min(state.sensor.moisture_pct_by_date, default=state.today)
-        change_mm = compute_change(first_date, remove_sensor) + net_mm - depletion_mm
+        cancelled_mm = 0 if net_mm else depletion_mm
+        change_mm = compute_change(first_date, remove_sensor) - cancelled_mm
         effects.append(SourceEffect(AdviceSource.SENSOR, reading.local_date, change_mm))
     if check_date := find_applied_check_date(history):
         change_mm = compute_change(check_date, remove_soil_check)

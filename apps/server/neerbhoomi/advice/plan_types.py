@@ -69,7 +69,8 @@ class DailyAdvice:
     ks: float
     etc_mm: float
     effective_rain_mm: float
-    # The need that is shown. Unlike depletion_mm, it is 0 on a day when the sensor reads wet.
+    # The need that is shown. Unlike depletion_mm, it is 0 on a day when the sensor reads wet,
+    # and for a due paddy it is the whole refill, with what has seeped away.
     net_mm: float
     net_litres: float
     depletion_mm: float

@@ -71,3 +71,7 @@ def test_paddy_crop_use_excludes_seepage(due_paddy, get_plan, get_terms):
     etc_mm = get_plan(due_paddy)["advice"]["days"][0]["etcMm"]
 
     assert get_terms(due_paddy)["crop_use"] == pytest.approx(7 * etc_mm, abs=2)
+
+
+def test_paddy_terms_add_up_to_its_net_need(due_paddy, get_plan, get_terms):
+    assert sum(get_terms(due_paddy).values()) == round(get_plan(due_paddy)["netMm"]) == 53
