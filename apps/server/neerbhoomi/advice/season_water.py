@@ -27,7 +27,7 @@ class SeasonWater:
     applied_mm: float
     # The weather service's rain on the dates that the farmer has not corrected.
     reported_rain_mm_by_date: dict[date, float]
-    # Both are None where too little of the season's weather is known.
+    # Both are None where too little of the season's weather is known, and rain_mm before sowing.
     rain_mm: float | None
     stress_day_count: int | None
     # From sowing, or from the start of the log, to the last date.
@@ -74,7 +74,7 @@ def compute_season_water(state: FieldState, last_date: date) -> SeasonWater:
     durations = [item.duration_minutes for item in waterings]
     rain_mm_by_date = collect_rain(state, last_date)
     day_count = (last_date - sowing_date).days + 1
-    has_rain_total = len(rain_mm_by_date) >= MIN_WEATHER_FRACTION * day_count
+    has_rain_total = day_count > 0 and len(rain_mm_by_date) >= MIN_WEATHER_FRACTION * day_count
     return SeasonWater(
         watering_dates=[day for day in scheduler.list_start_dates(days) if day <= last_date],
         pump_minutes=sum(durations) if durations and all(durations) else None,

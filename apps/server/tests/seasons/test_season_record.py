@@ -7,6 +7,7 @@ from neerbhoomi.agronomy.kinds import SoilType
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.weather.models import WeatherDay
 from neerbhoomi_dev.builders import build_boundary, create_field, seed_weather
+from neerbhoomi_dev.scenarios.operations import create_unsown_field
 from neerbhoomi_dev.scene_builders import Pass, seed_scenes
 from neerbhoomi_dev.sensor_builders import seed_sensor
 
@@ -219,3 +220,9 @@ def test_corrected_sowing_date_returns_its_days_to_the_previous_season(client, s
     client.patch(seasons.url, json={"sowingDate": "2027-01-04"})
 
     assert seasons.get_first_season()["endDate"] == "2027-01-04"
+
+
+def test_unsown_season_has_no_rain_total(user, open_seasons):
+    seasons = open_seasons(create_unsown_field(user, {-4: 32}))
+
+    assert seasons.get_first_season()["summary"]["rainMm"] is None
