@@ -3,9 +3,11 @@ from datetime import timedelta
 import pytest
 
 from neerbhoomi.agronomy.kinds import IrrigationType
+from neerbhoomi.fields.records import list_owned_fields
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.waterings import record_last_watering
 from neerbhoomi_dev.builders import create_field, seed_weather
+from neerbhoomi_dev.scenarios.irrigation import create_canal_field
 from neerbhoomi_dev.water_builders import seed_watering
 
 
@@ -85,6 +87,16 @@ def test_confirmed_log_is_not_questioned_again(client, field, get_advice):
     advice = get_advice(field)
 
     assert (advice["question"], advice["isEstimate"]) == (None, False)
+
+
+@pytest.mark.parametrize("hours_later", [0, 14, 24])
+def test_confirmed_missed_turn_gets_the_canal_advice(user, get_today, time_machine, hours_later):
+    create_canal_field(user)
+
+    time_machine.shift(timedelta(hours=hours_later))
+
+    (field,) = list_owned_fields(user)
+    assert get_today(field)["text"]["headline"] == "Water at your next canal turn"
 
 
 def test_delayed_confirmation_does_not_cover_later_days(client, field, get_advice):
