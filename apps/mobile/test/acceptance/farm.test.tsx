@@ -46,6 +46,12 @@ test("five plots: tonight's job needs no tap, and two taps log it", async () => 
   await waitFor(async () => expect(await listLoggedMinutes(app)).toEqual([420]));
 });
 
+test("the card of a single field on night power says Tonight", async () => {
+  await renderApp({ scenario: "farm_one_plot_tonight", route: "/fields" });
+
+  expect(await screen.findByText(t("farm:turns.tonight"))).toBeOnTheScreen();
+});
+
 test("a later visit opens on tonight's field, whichever was chosen before", async () => {
   const app = await openOffline();
   await chooseOption(/Sadak wala/);

@@ -97,7 +97,9 @@ def build_pump_demand(state: FieldState, balance: FieldBalance | None) -> PumpDe
     scheduler = plan.scheduler
     # A routine is logged in advance, so its run of today is still to come.
     logged_mm = sum(
-        item.mm for item in state.applied_waterings if item.date == state.today and not item.is_routine
+        item.mm
+        for item in state.applied_waterings
+        if item.date == state.today and not item.is_routine
     )
     tolerance_mm = min(MAX_REMAINDER_MM, (1 - COMPLETE_FRACTION) * scheduler.rules.limits.min_mm)
     past_days = plan.history[-MAX_UNLOGGED_ADVICE_DAYS - 1 : -1]

@@ -59,6 +59,7 @@ def create_rained_farm(user: User) -> None:
 
 SCENARIOS = {
     "farm_five_plots": create_farm,
+    "farm_one_plot_tonight": partial(create_farm, watered_days_ago=[17]),
     "farm_two_plots_tonight": partial(create_farm, watered_days_ago=[18, 17], drum_fill_seconds=10),
     "farm_rain_question": create_rained_farm,
     "farm_short_power": partial(create_farm, watered_days_ago=[17] * 5, power_hours_per_day=4),

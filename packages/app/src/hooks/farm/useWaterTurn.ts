@@ -8,7 +8,7 @@ import {
 } from "../../services/farm/waterTurn";
 import type { Field } from "../../services/fields/field";
 import { useFields } from "../fields/useFields";
-import { useAdviceStatus, useFollowedDay } from "../irrigation/useAdviceStatus";
+import { useAdviceStatus, useCachedPlan, useFollowedDay } from "../irrigation/useAdviceStatus";
 import { useFormatters } from "../useFormatters";
 import { useNow } from "../useNow";
 import { useToday } from "../useToday";
@@ -24,10 +24,12 @@ export function useWaterTurn(field: Field) {
   const fieldsQuery = useFields();
   const adviceStatus = useAdviceStatus(field.id, plan ? dataUpdatedAt : fieldsQuery.dataUpdatedAt);
   const followedDay = useFollowedDay(field.id);
+  const powerStartTime = useCachedPlan(field.id).data?.setup.source?.powerStartTime;
   const timer = usePumpTimer(field.id);
 
   function selectTurn(): WaterTurn {
-    if (!timer) return selectWaterTurn(field, { plan, today, adviceStatus, followedDay });
+    if (!timer)
+      return selectWaterTurn(field, { plan, today, adviceStatus, followedDay, powerStartTime });
     if (isTimerAbandoned(timer, nowMs)) return { kind: "question" };
     return { kind: timer.isPaused ? "waiting" : "pumpOn" };
   }

@@ -10,7 +10,7 @@ import { useLanguage } from "../useLanguage";
 import { useToday } from "../useToday";
 
 /** Reads the plan as the server sent it, without a request. */
-function useCachedPlan(fieldId: string) {
+export function useCachedPlan(fieldId: string) {
   const { api } = useSession();
   const input = { path: { fieldId }, query: { language: useLanguage() } };
   return useQuery({

@@ -21,9 +21,12 @@ interface TurnOptions {
   today: string;
   adviceStatus: AdviceStatus;
   followedDay?: AdviceDay;
+  /** From the field's own plan, since a single field has no farm plan. */
+  powerStartTime?: string | null;
 }
 
-function selectDatedTurn(field: Field, date: string, { plan, today }: TurnOptions): WaterTurn {
+function selectDatedTurn(field: Field, date: string, options: TurnOptions): WaterTurn {
+  const { plan, today } = options;
   const dayCount = countDaysBetween(today, date);
   if (dayCount >= WEEK_DAY_COUNT) return { kind: "later", dayCount };
   if (dayCount > 0) return dayCount === 1 ? { kind: "tomorrow" } : { kind: "weekday", date };
@@ -32,7 +35,8 @@ function selectDatedTurn(field: Field, date: string, { plan, today }: TurnOption
   // The field's turn has passed while the phone was offline.
   if (dayCount < 0 && runs.length > 0 && !runs.some(({ fieldId }) => fieldId === field.id))
     return { kind: "waiting" };
-  return { kind: isNightTime(source?.details.powerStartTime) ? "tonight" : "today" };
+  const { powerStartTime } = source?.details ?? options;
+  return { kind: isNightTime(powerStartTime) ? "tonight" : "today" };
 }
 
 export function selectWaterTurn(field: Field, options: TurnOptions): WaterTurn {
