@@ -3,8 +3,10 @@ from collections import Counter
 
 import pytest
 
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.understanding.vocabulary import list_names, load_crop_terms
 from tests.knowledge_base.traversal import KNOWLEDGE_BASE
+from training.corpus import load_label_descriptions
 
 FACTS_BY_SUBJECT = {code: topic.facts for code, topic in KNOWLEDGE_BASE.topics.items()} | {
     "crop": KNOWLEDGE_BASE.crop_facts
@@ -16,7 +18,14 @@ TANK_LITRES = 15
 # The universities' strongest foliar feed is 2 %.
 MAX_SPRAY_GRAMS_PER_LITRE = 20
 # The answer to these comes from the guide or the field, and a fact would take its place.
-GUIDE_ATTRIBUTES = {"fertilizer", "growth", "harvest", "seed_rate", "sowing", "spacing", "variety"}
+GUIDE_KINDS = {
+    Kind.FERTILIZER_DOSE,
+    Kind.HARVEST_TIME,
+    Kind.SOW_SEED_RATE,
+    Kind.SOW_TIME,
+    Kind.SOW_SPACING,
+    Kind.SOW_VARIETY,
+}
 
 
 def find_ingredients(text):
@@ -106,7 +115,7 @@ def test_crop_fact_does_not_replace_an_answer_of_the_guide():
     assert [
         fact.text.en
         for fact in KNOWLEDGE_BASE.crop_facts
-        if set(fact.attributes) <= GUIDE_ATTRIBUTES and set(fact.crops) & set(KNOWLEDGE_BASE.crops)
+        if GUIDE_KINDS & set(fact.kinds) and not fact.attributes and set(fact.crops) & set(KNOWLEDGE_BASE.crops)
     ] == []
 
 
@@ -121,9 +130,11 @@ def test_variety_duration_is_within_the_range_of_the_guide(crop_code):
 
 def test_no_two_facts_answer_the_same_request():
     keys = Counter(
-        (subject, crop_code, frozenset(fact.attributes), state)
+        (subject, kind, attribute, crop_code, state)
         for subject, facts in FACTS_BY_SUBJECT.items()
         for fact in facts
+        for kind in fact.kinds or [None]
+        for attribute in fact.attributes or [None]
         for crop_code in fact.crops or [None]
         for state in fact.states or [None]
     )
@@ -131,8 +142,15 @@ def test_no_two_facts_answer_the_same_request():
     assert [key for key, count in keys.items() if count > 1] == []
 
 
-def test_attributes_are_in_the_vocabulary():
-    expected_codes = {code for kind, code, _ in list_names() if kind == "attribute"}
+def test_kinds_are_defined():
+    assert {kind for fact in FACTS for kind in fact.kinds} <= set(Kind)
+
+
+def test_attributes_are_flags_or_names():
+    expected_codes = {
+        *load_label_descriptions()["flags"],
+        *(name.code for name in list_names() if name.category in ("nutrient", "weed", "detail")),
+    }
 
     assert {code for fact in FACTS for code in fact.attributes} <= expected_codes
 

@@ -1,80 +1,69 @@
-"""What the classifiers see of a sentence."""
+"""What the network sees of each word. A change here needs a new training run."""
 
 from functools import lru_cache
-from itertools import groupby, pairwise
 
 from neerbhoomi.assistant.understanding.lexicon import Mention
 from neerbhoomi.assistant.understanding.sentences import Sentence
-from neerbhoomi.assistant.understanding.spelling import get_word_keys
-from neerbhoomi.assistant.understanding.words import WORD_CACHE_SIZE, is_numeral
+from neerbhoomi.assistant.understanding.words import (
+    WORD_CACHE_SIZE,
+    get_word_keys,
+    is_numeral,
+    simplify_spelling,
+)
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 
-NGRAM_LENGTHS = (3, 4, 5)
-# Which crop, field or day is named says nothing about the intent.
-PLACEHOLDER_BY_KIND = {
-    "crop": "<crop>",
-    "field": "<crop>",
-    "day": "<day>",
-    "two_way_day": "<day>",
-    "weekday": "<day>",
-    "quantity": "<quantity>",
-}
-LONG_SENTENCE_TOKEN_COUNT = 4
+MAX_SPELLING_FEATURE_COUNT = 48
+MAX_NAME_FEATURE_COUNT = 6
+# Which crop, number or day is named says nothing about what is asked. Which of these is, does.
+SPECIFIC_CATEGORIES = ("symptom", "scheme", "scheme_question", "topic", "unit", "direction", "cue")
 
 
-def list_tokens(sentence: Sentence) -> list[str]:
-    tokens = ["<number>" if is_numeral(word) else word for word in sentence.words]
-    for mention in sentence.mentions:
-        if placeholder := PLACEHOLDER_BY_KIND.get(mention.kind):
-            for index in mention.word_indices:
-                tokens[index] = placeholder
-    return [token for token, _ in groupby(tokens)]
+def list_ngrams(prefix: str, text: str, lengths: tuple[int, ...]) -> list[str]:
+    padded = f"<{text}>"
+    return [
+        prefix + padded[start : start + length]
+        for length in lengths
+        for start in range(len(padded) - length + 1)
+    ]
 
 
 @lru_cache(maxsize=WORD_CACHE_SIZE)
-def list_word_ngrams(word: str) -> tuple[str, ...]:
-    padded = f" {get_word_keys(word).spelling} "
-    return tuple(
-        padded[start : start + length]
-        for length in NGRAM_LENGTHS
-        for start in range(len(padded) - length + 1)
+def list_spelling_features(word: str) -> tuple[str, ...]:
+    """Return n-grams, which survive inflection and misspelling. Phonetic ones cross scripts."""
+    if is_numeral(word):
+        return (f"word:{word}", f"digits:{len(word)}", "script:digit")
+    key = get_word_keys(word).phonetic
+    script = "latin" if word.isascii() else "devanagari" if word < "\u0b80" else "tamil"
+    return (
+        f"word:{word}",
+        f"key:{key}",
+        f"script:{script}",
+        f"end:{word[-2:]}",
+        *list_ngrams("~", key, (4,)),
+        *list_ngrams("", simplify_spelling(word), (3, 4, 5)),
     )
 
 
-def list_character_features(sentence: Sentence) -> list[str]:
-    """Return n-grams of the romanized words, which survive inflection and misspelling."""
-    words = [token for token in list_tokens(sentence) if not token.startswith("<")]
-    return [ngram for word in words for ngram in list_word_ngrams(word)]
-
-
-def list_word_features(sentence: Sentence) -> list[str]:
-    """Return words and word pairs as phonetic keys, which are equal across scripts."""
-    keys = [
-        token if token.startswith("<") else get_word_keys(token).phonetic
-        for token in list_tokens(sentence)
-    ]
-    return [*keys, *map(" ".join, pairwise(["^", *keys, "$"]))]
-
-
-def categorize_mention(mention: Mention) -> str | None:
-    knowledge = load_knowledge_base()
-    match mention.kind:
+def describe_mention(mention: Mention) -> list[str]:
+    """Return the classes of a name, so that a pest that the corpus lacks is still a pest."""
+    knowledge, (category, code, *_) = load_knowledge_base(), mention
+    match category:
         case "problem":
-            return f"problem:{knowledge.problems[mention.code].group.kind}"
+            return [category, f"problem:{knowledge.problems[code].group.kind}"]
         case "group":
-            return f"problem:{knowledge.problem_groups[mention.code].kind}"
+            return ["problem", category]
         case "ingredient":
-            return f"ingredient:{knowledge.ingredients[mention.code].kind}"
-        case "topic":
-            return f"topic:{knowledge.topics[mention.code].category}"
-        case "attribute":
-            return f"{mention.kind}:{mention.code}"
-        case "crop" | "symptom" | "scheme" | "banned_pesticide":
-            return mention.kind
-    return None
+            return ["product", f"ingredient:{knowledge.ingredients[code].kind}"]
+        case "nutrient":
+            return ["product", "ingredient:nutrient"]
+        case "banned_pesticide":
+            return ["product", "ingredient:insecticide"]
+    return [category, f"{category}:{code}"] if category in SPECIFIC_CATEGORIES else [category]
 
 
-def list_name_features(sentence: Sentence) -> list[str]:
-    """Return the categories of the names, so that a pest absent from the examples is still one."""
-    token_count = min(len(list_tokens(sentence)), LONG_SENTENCE_TOKEN_COUNT)
-    return [*filter(None, map(categorize_mention, sentence.mentions)), f"length:{token_count}"]
+def list_name_features(sentence: Sentence) -> list[tuple[str, ...]]:
+    features: list[list[str]] = [[] for _ in sentence.words]
+    for mention in sentence.mentions:
+        for index in mention.indices:
+            features[index] += (f"name:{feature}" for feature in describe_mention(mention))
+    return [tuple(dict.fromkeys(items)) for items in features]

@@ -1,19 +1,24 @@
 """Every name that the assistant can recognize."""
 
-import re
 from collections import defaultdict
 from collections.abc import Iterator, Mapping
 from functools import cache
 from pathlib import Path
-from typing import Any
+from typing import Any, NamedTuple
 
 import yaml
 
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.base import Term
+from neerbhoomi.knowledge_base.models.remedies import Product
 
 DATA_DIRECTORY = Path(__file__).parent.parent / "data"
-NUMBERED_VARIETY_PATTERN = re.compile(r"[A-Za-z ]{2,} \d{2,}")
+
+
+class Name(NamedTuple):
+    category: str
+    code: str
+    text: str
 
 
 def read_data_file(path: Path) -> Any:  # noqa: ANN401
@@ -32,21 +37,20 @@ def load_crop_terms() -> dict[str, Term]:
     return {**{crop.code: crop for crop in other_crops}, **knowledge.minor_crops, **knowledge.crops}
 
 
-def list_variety_names() -> Iterator[tuple[str, str, str]]:
-    """Yield each numbered variety of only one crop, such as PBW 826, as a name of that crop."""
+def list_variety_names() -> Iterator[Name]:
+    """Yield each variety of only one crop, such as PBW 826, with the code of that crop."""
     codes_by_name = defaultdict(set)
     for code, crop in load_knowledge_base().crops.items():
         for name in (name for entry in crop.varieties for name in entry.names):
             codes_by_name[name].add(code)
     for name, codes in codes_by_name.items():
-        if len(codes) == 1 and NUMBERED_VARIETY_PATTERN.fullmatch(name):
-            yield "crop", codes.pop(), name
+        if len(codes) == 1:
+            yield Name("variety", codes.pop(), name)
 
 
-def list_names() -> Iterator[tuple[str, str, str]]:
-    """Yield (kind, code, text) for each name."""
+def list_names() -> Iterator[Name]:
     knowledge = load_knowledge_base()
-    terms_by_kind: dict[str, Mapping[str, Term]] = {
+    terms_by_category: dict[str, Mapping[str, Term]] = {
         "crop": load_crop_terms(),
         "problem": knowledge.problems,
         "group": knowledge.problem_groups,
@@ -62,11 +66,12 @@ def list_names() -> Iterator[tuple[str, str, str]]:
         "ingredient": knowledge.ingredients,
         "banned_pesticide": knowledge.banned_pesticides,
     }
-    for kind, terms in terms_by_kind.items():
+    for category, terms in terms_by_category.items():
         for code, term in terms.items():
-            yield from ((kind, code, name) for name in term.all_names)
+            brands = (*term.brands, *term.ambiguous_brands) if isinstance(term, Product) else ()
+            yield from (Name(category, code, text) for text in (*term.all_names, *brands))
     yield from list_variety_names()
     for path in sorted(DATA_DIRECTORY.glob("vocabulary/*.yaml")):
-        for kind, names_by_code in read_data_file(path).items():
-            for code, names in names_by_code.items():
-                yield from ((kind, code, name) for name in names.split(","))
+        for category, texts_by_code in read_data_file(path).items():
+            for code, texts in texts_by_code.items():
+                yield from (Name(category, code, text.strip()) for text in texts.split(","))

@@ -9,6 +9,9 @@ import unicodedata
 from collections.abc import Iterable
 from functools import lru_cache
 
+from neerbhoomi.gazetteer.places import build_name_keys
+from neerbhoomi.localization.transliteration import REPEATED_LETTER_PATTERN
+
 WORD_CACHE_SIZE = 50_000
 MAX_WORD_LENGTH = 40
 MIN_STEM_LENGTH = 2
@@ -21,6 +24,11 @@ SILENT_MARKS = str.maketrans("", "", "\u200c\u200d'’")
 CLOCK_PATTERN = re.compile(r"(?<![\d:])(\d\d?):([0-5][05])(?![\d:])")
 # Tamil repeats the next word's first consonant at the end of a word.
 SANDHI_PATTERN = re.compile("(?<=...)[கசதப]்$")
+# Romanized Hindi and Tamil have no standard spelling: phool, fool and ful are one word.
+EQUIVALENT_SPELLINGS = {"ee": "i", "oo": "u", "ph": "f", "sh": "s", "w": "v", "zh": "l", "z": "j"}
+EQUIVALENT_SPELLING_PATTERN = re.compile("|".join(EQUIVALENT_SPELLINGS))
+
+get_word_keys = lru_cache(maxsize=WORD_CACHE_SIZE)(build_name_keys)
 
 
 def fold_letters(text: str) -> str:
@@ -102,3 +110,11 @@ def collect_name_forms(names: Iterable[str]) -> set[str]:
 
 def is_numeral(word: str) -> bool:
     return word[0].isdigit()
+
+
+def simplify_spelling(word: str) -> str:
+    """Return word in Latin letters, without the differences between common ways to spell it."""
+    spelling = EQUIVALENT_SPELLING_PATTERN.sub(
+        lambda match: EQUIVALENT_SPELLINGS[match[0]], get_word_keys(word).spelling
+    )
+    return REPEATED_LETTER_PATTERN.sub(r"\1", spelling)

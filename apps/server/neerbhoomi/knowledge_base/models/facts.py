@@ -1,4 +1,4 @@
-"""Small facts, each keyed by a subject and the attributes that a question asks about."""
+"""Small facts, each keyed by a subject and the kinds of question that it answers."""
 
 from typing import Annotated, Literal
 
@@ -32,9 +32,12 @@ Category = Literal[
 class Fact(KnowledgeModel):
     """`text` is spoken, with the answer first; `details` are the card's lines and the "more".
 
-    The fact answers a question that has all of `attributes`. Empty `crops` or `states` match any.
+    The fact answers a request that has one of its `kinds`, one of its `attributes` (flags, and the
+    codes of the assistant's vocabulary), one of its `crops` and one of its `states`. An empty list
+    matches any.
     """
 
+    kinds: tuple[NonEmptyString, ...] = ()
     attributes: tuple[Code, ...] = ()
     crops: tuple[Code, ...] = ()
     states: tuple[NonEmptyString, ...] = ()
@@ -52,8 +55,9 @@ class Topic(Term):
 
 
 class CropFact(Fact):
-    """A fact whose subject is the crop itself, such as wheat's late varieties."""
+    """A fact whose subject is the crop itself, such as wheat's late varieties.
 
-    category: Category
-    attributes: Annotated[tuple[Code, ...], Field(min_length=1)]
-    crops: Annotated[tuple[Code, ...], Field(min_length=1)]
+    One without `crops` is the general answer for the crops of which nothing else is known.
+    """
+
+    kinds: Annotated[tuple[NonEmptyString, ...], Field(min_length=1)]

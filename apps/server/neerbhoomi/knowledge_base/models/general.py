@@ -8,14 +8,20 @@ from neerbhoomi.knowledge_base.models.base import (
     Code,
     KnowledgeModel,
     LocalizedText,
+    NonEmptyString,
     SourceReferences,
     Term,
 )
 
 
 class SchemeQuestion(Term):
-    """A frequent question about one scheme, such as PM-KISAN's e-KYC."""
+    """A frequent question about one scheme, such as PM-KISAN's e-KYC.
 
+    Besides by its name, it is asked by a request with one of `kinds` or of `attributes`.
+    """
+
+    kinds: tuple[NonEmptyString, ...] = ()
+    attributes: tuple[Code, ...] = ()
     answer: LocalizedText
 
 

@@ -36,5 +36,3 @@ state:
   Uttar Pradesh: uttar pradesh, in up, up me, u p, उत्तर प्रदेश, यूपी, உத்தரப் பிரதேசம்
   Uttarakhand: uttarakhand, उत्तराखंड
   West Bengal: west bengal, पश्चिम बंगाल, बंगाल
-crop_word:
-  crop: crop, fasal, फसल, பயிர், பயிரு, payir

@@ -12,16 +12,12 @@
           hi: मेड़, खाद के ढेर और पेड़ के नीचे से नमूना न लें।
           ta: வரப்பு, எருக்குவியல், மர நிழலில் மாதிரி எடுக்காதீர்கள்.
       sources: [model_written]
-    - &soil_testing_location
-      attributes: [location]
+    - kinds: [topic.contact, topic.cost, topic.apply]
       text:
         en: Your block agriculture office or Krishi Vigyan Kendra takes soil samples and can tell you the nearest laboratory. The test is free under the Soil Health Card scheme.
         hi: मिट्टी का नमूना ब्लॉक का कृषि कार्यालय या कृषि विज्ञान केंद्र लेता है और पास की प्रयोगशाला भी बताता है। मृदा स्वास्थ्य कार्ड योजना में जांच मुफ्त है।
         ta: வட்டார வேளாண் அலுவலகம் அல்லது வேளாண் அறிவியல் நிலையத்தில் மண் மாதிரியைக் கொடுக்கலாம்; அருகிலுள்ள ஆய்வகத்தையும் சொல்வார்கள். மண்வள அட்டைத் திட்டத்தில் பரிசோதனை இலவசம்.
       sources: [model_written]
-    - {<<: *soil_testing_location, attributes: [contact]}
-    - {<<: *soil_testing_location, attributes: [cost]}
-    - {<<: *soil_testing_location, attributes: [office]}
 
 - code: organic_manure
   category: fertilizer
@@ -59,7 +55,7 @@
         hi: प्रति एकड़ करीब 20 किलो ढैंचा या सनई बोएं और 45 दिन पर, तना कड़ा होने से पहले मिट्टी में पलट दें। इससे अगली फसल का करीब एक चौथाई यूरिया बचता है।
         ta: ஏக்கருக்கு 20 கிலோ தக்கைப்பூண்டு அல்லது சணப்பை விதைத்து, 45 நாளில் மடக்கி உழுங்கள். அடுத்த பயிருக்கான யூரியாவில் கால் பங்கு மிச்சமாகும்.
       sources: [model_written]
-    - attributes: [location]
+    - kinds: [topic.contact, product.where]
       text:
         en: The block agriculture office usually sells dhaincha and sunn hemp seed at a subsidy before the monsoon. You need about 20 kg an acre.
         hi: ढैंचा और सनई का बीज आम तौर पर मानसून से पहले ब्लॉक के कृषि कार्यालय में अनुदान पर मिलता है। एक एकड़ में करीब 20 किलो लगता है।

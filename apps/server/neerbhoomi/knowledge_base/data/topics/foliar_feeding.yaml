@@ -13,13 +13,14 @@
           hi: फूल से पहले 0-52-34, और दाना या फल भरते समय 13-0-45 लें।
           ta: பூக்கும் முன் 0-52-34, மணி அல்லது காய் பிடிக்கும்போது 13-0-45 பயன்படுத்துங்கள்.
       sources: [model_written]
-    - attributes: [zinc, micronutrient, urea]
+    - kinds: [product.mix]
+      attributes: [zinc]
       text:
         en: 'Zinc and urea can be sprayed together: use 75 grams of zinc sulphate of the 21 percent grade and 150 grams of urea per 15-litre tank, in the evening.'
         hi: 'जिंक और यूरिया साथ छिड़क सकते हैं: 15 लीटर की टंकी में 21 प्रतिशत वाला 75 ग्राम जिंक सल्फेट और 150 ग्राम यूरिया घोलकर शाम को छिड़कें।'
         ta: 'ஜிங்கையும் யூரியாவையும் சேர்த்துத் தெளிக்கலாம்: 15 லிட்டர் டேங்குக்கு 21 சதவீத ஜிங்க் சல்பேட் 75 கிராம், யூரியா 150 கிராம் கலந்து மாலையில் தெளியுங்கள்.'
       sources: [tnau_agriculture, model_written]
-    - attributes: [zinc, micronutrient]
+    - attributes: [zinc]
       text:
         en: Spray 75 grams of zinc sulphate of the 21 percent grade, with half as much lime, per 15-litre tank. Repeat after a fortnight.
         hi: 15 लीटर की टंकी में 21 प्रतिशत वाला 75 ग्राम जिंक सल्फेट और उसका आधा चूना घोलकर छिड़कें। दो हफ्ते बाद दोहराएं।
@@ -29,43 +30,37 @@
           hi: 33 प्रतिशत वाला हो तो एक टंकी में 45 ग्राम लें।
           ta: 33 சதவீத வகை என்றால் டேங்குக்கு 45 கிராம் போதும்.
       sources: [pau_rabi, pau_kharif]
-    - attributes: [boron, micronutrient]
+    - attributes: [boron]
       text:
         en: Dissolve 30 grams of borax in warm water, add it to a 15-litre tank and spray as flowering starts. Do not use more, because extra boron burns leaves.
         hi: 30 ग्राम बोरेक्स गुनगुने पानी में घोलकर 15 लीटर की टंकी में मिलाएं और फूल शुरू होने पर छिड़कें। इससे ज़्यादा बोरॉन पत्ते जला देता है।
         ta: 30 கிராம் போராக்ஸை வெந்நீரில் கரைத்து, 15 லிட்டர் டேங்கில் கலந்து பூக்கத் தொடங்கும்போது தெளியுங்கள். போரான் அதிகமானால் இலை கருகும்.
       sources: [tnau_horticulture, model_written]
-    - attributes: [iron, micronutrient]
+    - attributes: [iron]
       text:
         en: For iron, spray 75 grams of ferrous sulphate per 15-litre tank two or three times, a week apart. Spraying works better than adding it to the soil.
         hi: लोहे की कमी में 15 लीटर की टंकी में 75 ग्राम फेरस सल्फेट हफ्ते-हफ्ते पर दो-तीन बार छिड़कें। मिट्टी में डालने से छिड़काव बेहतर है।
         ta: இரும்புச் சத்துக்கு, 15 லிட்டர் டேங்குக்கு 75 கிராம் பெரஸ் சல்பேட் வாரம் ஒருமுறை, இரண்டு மூன்று முறை தெளியுங்கள். மண்ணில் இடுவதைவிடத் தெளிப்பதே நல்லது.
       sources: [pau_kharif, model_written]
-    - attributes: [urea, fertilizer]
+    - attributes: [urea]
       text:
         en: Spray 150 grams of urea per 15-litre tank in the evening; cereals and pulses can take twice that. It greens the crop quickly but does not replace urea in the soil.
         hi: 15 लीटर की टंकी में 150 ग्राम यूरिया शाम को छिड़कें; अनाज और दलहन में इसका दोगुना चल जाता है। हरियाली जल्दी आती है, पर यह मिट्टी वाली यूरिया की जगह नहीं लेता।
         ta: 15 லிட்டர் டேங்குக்கு 150 கிராம் யூரியா மாலையில் தெளியுங்கள்; தானியம், பயறுக்கு இருமடங்கு வரை தெளிக்கலாம். பயிர் விரைவில் பசுமையாகும்; ஆனால் மண்ணில் இடும் யூரியாவுக்கு ஈடாகாது.
       sources: [tnau_agriculture, model_written]
-    - attributes: [dap, fertilizer]
+    - attributes: [dap]
       text:
         en: Soak 300 grams of DAP overnight, strain the clear liquid into a 15-litre tank and spray in the evening. In pulses, spray at flowering and a fortnight later.
         hi: 300 ग्राम डीएपी रात भर भिगोएं, साफ घोल छानकर 15 लीटर की टंकी में डालें और शाम को छिड़कें। दलहन में फूल आने पर और दो हफ्ते बाद छिड़कें।
         ta: 300 கிராம் டிஏபியை இரவு ஊறவைத்து, தெளிந்த நீரை வடிகட்டி 15 லிட்டர் டேங்கில் கலந்து மாலையில் தெளியுங்கள். பயறு வகையில் பூக்கும்போதும் இரு வாரம் கழித்தும் தெளியுங்கள்.
       sources: [tnau_agriculture, model_written]
-    - attributes: [potash, fertilizer]
+    - attributes: [potash]
       text:
         en: To give potash through the leaves, spray 150 grams of potassium nitrate or potassium sulphate per 15-litre tank while grain or fruit is filling.
         hi: पत्तों से पोटाश देने के लिए दाना या फल भरते समय 15 लीटर की टंकी में 150 ग्राम पोटैशियम नाइट्रेट या पोटैशियम सल्फेट छिड़कें।
         ta: இலைவழியாகச் சாம்பல் சத்து தர, மணி அல்லது காய் பிடிக்கும்போது 15 லிட்டர் டேங்குக்கு 150 கிராம் பொட்டாசியம் நைட்ரேட் அல்லது பொட்டாசியம் சல்பேட் தெளியுங்கள்.
       sources: [model_written]
-    - attributes: [micronutrient, spray]
-      text:
-        en: Spray a micronutrient mixture of your state's grade at the rate on its label, at about one month and again before flowering. Spray in the evening, on moist soil.
-        hi: अपने राज्य के ग्रेड का सूक्ष्म पोषक मिश्रण लेबल की मात्रा में, करीब एक महीने पर और फिर फूल से पहले छिड़कें। छिड़काव शाम को, खेत में नमी रहते करें।
-        ta: உங்கள் மாநிலத் தர நுண்ணூட்டக் கலவையை லேபிள் அளவில், சுமார் ஒரு மாதத்திலும் பூக்கும் முன்பும் தெளியுங்கள். மண்ணில் ஈரம் இருக்கும்போது மாலையில் தெளியுங்கள்.
-      sources: [model_written]
-    - attributes: [sulphur, spray]
+    - attributes: [sulphur]
       text:
         en: Sulphur sprays mainly control mildew and mites, so use one only as its label says, and not in great heat. As a nutrient, sulphur works better in the soil, as gypsum.
         hi: गंधक का छिड़काव मुख्य रूप से छाछिया रोग और माइट के लिए है; इसे लेबल के अनुसार लें और तेज़ गर्मी में नहीं। पोषण के लिए मिट्टी में जिप्सम बेहतर है।

@@ -12,15 +12,12 @@
           hi: इसे छाया में ढककर रखें और सिंचाई के पानी के साथ दें।
           ta: நிழலில் மூடி வைத்து, பாசன நீருடன் கலந்து விடுங்கள்.
       sources: [natural_farming_module]
-    - &jeevamrit_amount
-      attributes: [amount]
+    - kinds: [product.dose, product.water, product.method, product.interval, product.time]
       text:
         en: Give 200 litres of jeevamrit an acre with the irrigation every fortnight. To spray it, strain 1 litre into a 15-litre tank.
         hi: हर दो हफ्ते 200 लीटर जीवामृत प्रति एकड़ सिंचाई के साथ दें। छिड़कना हो तो 15 लीटर की टंकी में 1 लीटर छानकर मिलाएं।
         ta: இரு வாரத்துக்கு ஒருமுறை ஏக்கருக்கு 200 லிட்டர் ஜீவாமிர்தத்தைப் பாசன நீரில் விடுங்கள். தெளிக்க, 15 லிட்டர் டேங்குக்கு 1 லிட்டர் வடிகட்டிக் கலக்குங்கள்.
       sources: [natural_farming_module]
-    - {<<: *jeevamrit_amount, attributes: [spray]}
-    - {<<: *jeevamrit_amount, attributes: [interval]}
 
 - code: ghanajeevamrit
   category: fertilizer
@@ -43,7 +40,7 @@
         hi: 15 लीटर की टंकी में 450 मिली पंचगव्य छानकर मिलाएं और हर दो हफ्ते सुबह या शाम छिड़कें।
         ta: 15 லிட்டர் டேங்குக்கு 450 மில்லி பஞ்சகவ்யாவை வடிகட்டிக் கலந்து, இரு வாரத்துக்கு ஒருமுறை காலை அல்லது மாலையில் தெளியுங்கள்.
       sources: [model_written]
-    - attributes: [preparation]
+    - kinds: [product.prepare]
       text:
         en: For panchagavya, keep 7 kg of cow dung with 1 kg of ghee for three days. Add 10 litres each of cow urine and water, and after a fortnight milk, curd, jaggery, coconut water and bananas.
         hi: पंचगव्य के लिए 7 किलो गोबर और 1 किलो घी मिलाकर तीन दिन रखें। फिर 10 लीटर गोमूत्र और उतना ही पानी, और दो हफ्ते बाद दूध, दही, गुड़, नारियल पानी और केले मिलाएं।
@@ -147,8 +144,7 @@
   name: {en: making Bordeaux mixture, hi: बोर्डो मिश्रण बनाना, ta: போர்டோ கலவை தயாரித்தல்}
   aliases: [bordeaux, bordo, बोर्डो, போர்டோ]
   facts:
-    - attributes: [preparation]
-      text:
+    - text:
         en: For Bordeaux mixture, dissolve 100 grams each of copper sulphate and lime separately, each in 5 litres of water in plastic buckets. Wearing gloves, pour the copper into the lime, and use it that day.
         hi: बोर्डो मिश्रण के लिए 100 ग्राम नीला थोथा और उतना ही चूना, अलग-अलग प्लास्टिक बाल्टी में 5 लीटर पानी में घोलें। दस्ताने पहनकर थोथे का घोल चूने में डालें और उसी दिन इस्तेमाल करें।
         ta: போர்டோ கலவைக்கு, தலா 100 கிராம் மயில்துத்தம், சுண்ணாம்பைத் தனித்தனி பிளாஸ்டிக் வாளியில் 5 லிட்டர் நீரில் கரையுங்கள். கையுறை அணிந்து, துத்தக் கரைசலைச் சுண்ணாம்பில் ஊற்றி அன்றே பயன்படுத்துங்கள்.

@@ -8,31 +8,25 @@
         hi: 'सबसे ज़्यादा कमी जिंक की होती है: बुवाई पर प्रति एकड़ 10 किलो 21 प्रतिशत वाला जिंक सल्फेट, डीएपी से अलग डालें। बोरॉन या लोहा तभी दें जब जांच या पत्तियों में कमी दिखे।'
         ta: 'துத்தநாகமே அதிகம் குறைகிறது: விதைக்கும்போது ஏக்கருக்கு 10 கிலோ 21 சதவீத ஜிங்க் சல்பேட்டை டிஏபியுடன் கலக்காமல் இடுங்கள். போரான், இரும்பைப் பற்றாக்குறை தெரிந்தால் மட்டும் இடுங்கள்.'
       sources: [model_written]
-    - attributes: [zinc, micronutrient, spray]
-      text:
-        en: Spray 75 grams of zinc sulphate of the 21 percent grade per 15-litre tank, with half as much lime, two or three times a fortnight apart.
-        hi: 15 लीटर की टंकी में 21 प्रतिशत वाला 75 ग्राम जिंक सल्फेट और उसका आधा चूना मिलाकर दो-दो हफ्ते पर दो-तीन बार छिड़कें।
-        ta: 15 லிட்டர் டேங்குக்கு 21 சதவீத ஜிங்க் சல்பேட் 75 கிராமும், அதில் பாதி சுண்ணாம்பும் கலந்து, இரு வார இடைவெளியில் இரண்டு மூன்று முறை தெளியுங்கள்.
-      sources: [pau_rabi]
-    - attributes: [zinc, micronutrient]
+    - attributes: [zinc]
       text:
         en: Add 10 kg of zinc sulphate of the 21 percent grade an acre at sowing, apart from DAP. In a standing crop, spray 75 grams of zinc sulphate per 15-litre tank.
         hi: बुवाई पर 21 प्रतिशत वाला 10 किलो जिंक सल्फेट प्रति एकड़, डीएपी से अलग डालें। खड़ी फसल में 15 लीटर की टंकी में 75 ग्राम घोलकर छिड़कें।
         ta: விதைக்கும்போது ஏக்கருக்கு 21 சதவீத ஜிங்க் சல்பேட் 10 கிலோ, டிஏபியுடன் கலக்காமல் இடுங்கள். வளர்ந்த பயிரில் 15 லிட்டர் டேங்குக்கு 75 கிராம் தெளியுங்கள்.
       sources: [tnau_agriculture, pau_rabi, model_written]
-    - attributes: [boron, micronutrient]
+    - attributes: [boron]
       text:
         en: For boron, spray 30 grams of borax per 15-litre tank as flowering starts. Add it to the soil only after a soil test, because a little too much harms the crop.
         hi: बोरॉन के लिए फूल शुरू होने पर 15 लीटर की टंकी में 30 ग्राम बोरेक्स छिड़कें। मिट्टी में इसे जांच के बाद ही डालें, क्योंकि थोड़ा भी ज़्यादा नुकसान करता है।
         ta: போரானுக்கு, பூக்கத் தொடங்கும்போது 15 லிட்டர் டேங்குக்கு 30 கிராம் போராக்ஸ் தெளியுங்கள். சிறிது கூடினாலும் பயிர் பாதிக்கும்; மண் பரிசோதனைக்குப் பிறகே மண்ணில் இடுங்கள்.
       sources: [tnau_horticulture, model_written]
-    - attributes: [iron, micronutrient]
+    - attributes: [iron]
       text:
         en: If young leaves are yellow between green veins, spray 75 grams of ferrous sulphate per 15-litre tank two or three times, a week apart.
         hi: नए पत्ते हरी नसों के बीच पीले हों तो 15 लीटर की टंकी में 75 ग्राम फेरस सल्फेट हफ्ते-हफ्ते पर दो-तीन बार छिड़कें।
         ta: இளம் இலைகளில் நரம்புக்கு இடையே மஞ்சளாக இருந்தால், 15 லிட்டர் டேங்குக்கு 75 கிராம் பெரஸ் சல்பேட் வாரம் ஒருமுறை, இரண்டு மூன்று முறை தெளியுங்கள்.
       sources: [pau_kharif, model_written]
-    - attributes: [micronutrient, spray]
+    - attributes: [spray]
       text:
         en: Spray a micronutrient mixture at the rate on its label, in the evening, during early growth and again before flowering. Do not mix it with phosphate fertilizer.
         hi: सूक्ष्म पोषक मिश्रण लेबल की मात्रा में शाम को, शुरुआती बढ़वार में और फिर फूल से पहले छिड़कें। इसे फास्फेट वाली खाद के साथ न मिलाएं।

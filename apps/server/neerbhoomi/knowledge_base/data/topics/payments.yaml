@@ -14,7 +14,7 @@
         en: Check your cane payment in the E-Ganna app. The mill must pay within 14 days; if it has not, tell your cane society or call the cane helpline on 1800-121-3203.
         hi: गन्ने का भुगतान ई-गन्ना ऐप में देखें। मिल को 14 दिन में पैसा देना होता है; न मिले तो गन्ना समिति को बताएं या हेल्पलाइन 1800-121-3203 पर फोन करें।
         ta: கரும்புப் பணத்தை இ-கன்னா செயலியில் பாருங்கள். ஆலை 14 நாளுக்குள் தர வேண்டும்; இல்லையெனில் கரும்புச் சங்கத்திடம் அல்லது உதவி எண் 1800-121-3203 இல் புகார் செய்யுங்கள்.
-      phone: '1800-121-3203'
+      phone: 1800-121-3203
       sources: [model_written]
 
 - code: cane_slips

@@ -8,7 +8,7 @@
         en: Nearly every district has a Krishi Vigyan Kendra for advice, training, seed and soil tests. For your district's number, call the Kisan Call Centre free on 1800-180-1551.
         hi: लगभग हर ज़िले में सलाह, प्रशिक्षण, बीज और मिट्टी जांच के लिए कृषि विज्ञान केंद्र है। अपने ज़िले का नंबर किसान कॉल सेंटर के मुफ्त नंबर 1800-180-1551 से लें।
         ta: ஆலோசனை, பயிற்சி, விதை, மண் பரிசோதனைக்கு அநேகமாக எல்லா மாவட்டத்திலும் வேளாண் அறிவியல் நிலையம் உள்ளது. அதன் எண்ணைக் கிசான் அழைப்பு மையத்தின் இலவச எண் 1800-180-1551 இல் கேளுங்கள்.
-      phone: '1800-180-1551'
+      phone: 1800-180-1551
       sources: [model_written]
 
 - code: agriculture_office
@@ -16,27 +16,23 @@
   name: {en: the agriculture office, hi: कृषि कार्यालय, ta: வேளாண் அலுவலகம்}
   aliases: [agriculture department, agricultural department, agri department, agriculture dept, agriculture office, agriculture officer, agricultural officer, department of agriculture, director of agriculture, horticulture department, horticulture officer, horticulture office, agricultural engineering, krishi vibhag, krishi adhikari, krishi bhawan, udyan vibhag, कृषि विभाग, कृषि अधिकारी, उद्यान विभाग, வேளாண் துறை, வேளாண்மை துறை, விவசாய துறை, தோட்டக்கலை துறை, தோட்டகலை துறை, வேளாண் அலுவலர்]
   facts:
-    - &agriculture_office_contact
-      attributes: [contact]
-      text:
+    - text:
         en: The agriculture and horticulture officers sit at your block or district headquarters. I do not have local numbers, but the Kisan Call Centre gives them free on 1800-180-1551.
         hi: कृषि और उद्यान अधिकारी आपके ब्लॉक या ज़िला मुख्यालय पर बैठते हैं। स्थानीय नंबर मेरे पास नहीं हैं, पर किसान कॉल सेंटर के मुफ्त नंबर 1800-180-1551 से मिल जाएंगे।
         ta: வேளாண், தோட்டக்கலை அலுவலர்கள் வட்டார அல்லது மாவட்டத் தலைமையிடத்தில் இருப்பார்கள். உள்ளூர் எண்கள் என்னிடம் இல்லை; கிசான் அழைப்பு மையத்தின் இலவச எண் 1800-180-1551 இல் கிடைக்கும்.
-      phone: '1800-180-1551'
+      phone: 1800-180-1551
       sources: [model_written]
-    - {<<: *agriculture_office_contact, attributes: [location]}
 
 - code: research_centres
   category: other
   name: {en: universities and research centres, hi: विश्वविद्यालय और शोध केंद्र, ta: பல்கலைக்கழகங்களும் ஆராய்ச்சி நிலையங்களும்}
   aliases: [university, research station, research centre, research center, research institute, agricultural college, tnau, pau, hau, aau, jau, iari, विश्वविद्यालय, பல்கலைக்கழகம், ஆராய்ச்சி நிலையம்]
   facts:
-    - attributes: [contact]
-      text:
+    - text:
         en: I do not have the numbers of universities or research stations. Their websites list them, or call the Kisan Call Centre free on 1800-180-1551.
         hi: विश्वविद्यालयों और शोध केंद्रों के नंबर मेरे पास नहीं हैं। ये उनकी वेबसाइट पर, या किसान कॉल सेंटर के मुफ्त नंबर 1800-180-1551 से मिलेंगे।
         ta: பல்கலைக்கழக, ஆராய்ச்சி நிலைய எண்கள் என்னிடம் இல்லை. அவற்றின் இணையதளத்தில் பாருங்கள், அல்லது கிசான் அழைப்பு மையத்தின் இலவச எண் 1800-180-1551 இல் கேளுங்கள்.
-      phone: '1800-180-1551'
+      phone: 1800-180-1551
       sources: [model_written]
 
 - code: call_centre
@@ -48,7 +44,7 @@
         en: The Kisan Call Centre answers farming questions free, in your language, on 1800-180-1551. It is open every day from 6 in the morning to 10 at night.
         hi: किसान कॉल सेंटर 1800-180-1551 पर आपकी भाषा में खेती के सवालों का मुफ्त जवाब देता है। यह रोज़ सुबह 6 से रात 10 बजे तक चलता है।
         ta: கிசான் அழைப்பு மையம் 1800-180-1551 என்ற எண்ணில் உங்கள் மொழியில் இலவசமாகப் பதில் தரும். தினமும் காலை 6 முதல் இரவு 10 மணி வரை இயங்கும்.
-      phone: '1800-180-1551'
+      phone: 1800-180-1551
       sources: [model_written]
 
 - code: farmer_training
@@ -101,16 +97,12 @@
   name: {en: veterinary services, hi: पशु चिकित्सा सेवा, ta: கால்நடை மருத்துவச் சேவை}
   aliases: [animal husbandry, veterinary, pashupalan, pashu palan, पशुपालन, पशु डॉक्टर, கால்நடை மருத்துவர், கால்நடை துறை]
   facts:
-    - &veterinary_services_contact
-      attributes: [contact]
-      text:
+    - text:
         en: For animals, go to the nearest government veterinary hospital, or call 1962, the mobile veterinary service in most states.
         hi: पशुओं के लिए पास के सरकारी पशु अस्पताल जाएं, या 1962 पर फोन करें; ज़्यादातर राज्यों में यह पशु एंबुलेंस का नंबर है।
         ta: கால்நடைகளுக்கு அருகிலுள்ள அரசு கால்நடை மருத்துவமனைக்குச் செல்லுங்கள், அல்லது பெரும்பாலான மாநிலங்களில் இயங்கும் நடமாடும் சேவை எண் 1962 ஐ அழையுங்கள்.
       phone: '1962'
       sources: [model_written]
-    - {<<: *veterinary_services_contact, attributes: [location]}
-    - {<<: *veterinary_services_contact, attributes: [office]}
 
 - code: bad_inputs
   category: other
@@ -128,8 +120,7 @@
   name: {en: land records, hi: ज़मीन के कागज़, ta: நில ஆவணங்கள்}
   aliases: [khatauni, khasra, jamabandi, bhulekh, खतौनी, खसरा, जमाबंदी, भूलेख, சிட்டா, அடங்கல்]
   facts:
-    - attributes: [location]
-      text:
+    - text:
         en: Get a copy of your land record from your state's land records website or a Common Service Centre. For corrections, go to the village revenue officer or the tehsil.
         hi: ज़मीन के कागज़ की नकल राज्य की भूलेख वेबसाइट या जन सेवा केंद्र से लें। सुधार के लिए पटवारी या तहसील जाएं।
         ta: பட்டா, சிட்டா நகலை மாநில நில ஆவண இணையதளம் அல்லது இ-சேவை மையத்தில் பெறலாம். அடங்கலுக்கும் திருத்தத்துக்கும் கிராம நிர்வாக அலுவலரை அணுகுங்கள்.

@@ -57,12 +57,8 @@
   name: {en: sowing without ploughing, hi: बिना जुताई बुवाई, ta: உழவில்லா விதைப்பு}
   aliases: [zero tillage, zero till, happy seeder, super seeder, smart seeder, जीरो टिलेज, हैप्पी सीडर, सुपर सीडर]
   facts:
-    - &zero_tillage_sowing
-      attributes: [sowing]
-      text:
+    - text:
         en: A Happy Seeder or zero-till drill sows wheat straight into paddy stubble. Spread the straw evenly, sow into moist soil with about 45 kg of seed an acre, and watch for rats.
         hi: हैप्पी सीडर या ज़ीरो टिल ड्रिल से गेहूं सीधे धान के ठूंठों में बोया जाता है। पराली बराबर फैलाएं, नम खेत में करीब 45 किलो बीज प्रति एकड़ बोएं और चूहों पर नज़र रखें।
         ta: ஹேப்பி சீடர் அல்லது உழவில்லா விதைக்கருவி நெல் தாளிலேயே கோதுமையை விதைக்கும். வைக்கோலைச் சீராகப் பரப்பி, ஈர மண்ணில் ஏக்கருக்குச் சுமார் 45 கிலோ விதைத்து, எலிகளைக் கவனியுங்கள்.
       sources: [model_written]
-    - {<<: *zero_tillage_sowing, attributes: [method]}
-    - {<<: *zero_tillage_sowing, attributes: [seed_rate]}

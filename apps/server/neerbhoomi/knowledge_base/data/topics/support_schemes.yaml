@@ -4,8 +4,7 @@
   name: {en: livestock schemes, hi: पशुपालन योजनाएं, ta: கால்நடைத் திட்டங்கள்}
   aliases: [pashu credit card, pashu kisan, livestock mission, dairy loan, dairy subsidy, dairy scheme, loan for dairy, subsidy for dairy, subsidy on dairy, poultry loan, poultry subsidy, loan for poultry, subsidy for poultry, subsidy on poultry, goat loan, loan for goat, subsidy for goat, cattle loan, cattle insurance, animal loan, animal husbandry scheme, scheme of animal, pashu loan, pashu bima, pashupalan yojana, डेयरी लोन, पशु लोन, पशु बीमा, बकरी पालन योजना, கறவை மாடு கடன், ஆடு வளர்ப்பு மானியம்]
   facts:
-    - attributes: [scheme]
-      text:
+    - text:
         en: A Kisan Credit Card also covers the running costs of dairy, goats and poultry. For subsidies or insurance on animals, apply through your government veterinary hospital.
         hi: किसान क्रेडिट कार्ड से डेयरी, बकरी और मुर्गी पालन के चालू खर्च का कर्ज़ भी मिलता है। पशुओं पर अनुदान या बीमा के लिए सरकारी पशु अस्पताल से आवेदन करें।
         ta: கறவை மாடு, ஆடு, கோழி வளர்ப்பின் நடைமுறைச் செலவுக்கும் கிசான் கடன் அட்டையில் கடன் உண்டு. மானியம், காப்பீட்டுக்கு அரசு கால்நடை மருத்துவமனை மூலம் விண்ணப்பியுங்கள்.
@@ -16,28 +15,23 @@
   name: {en: fishery schemes, hi: मछली पालन योजनाएं, ta: மீன்வளத் திட்டங்கள்}
   aliases: [fishery department, fishery scheme, fishery subsidy, fish farming subsidy, subsidy for fish, subsidy on fish, matsya sampada, pmmsy, मत्स्य संपदा, मत्स्य विभाग, மீன்வளத் துறை]
   facts:
-    - &fishery_schemes_scheme
-      attributes: [scheme]
-      text:
+    - text:
         en: The district fisheries office handles subsidies for fish ponds, seed and feed. Apply there with your land record or lease before you dig, and ask about training.
         hi: मछली के तालाब, बीज और दाने पर अनुदान ज़िला मत्स्य कार्यालय देता है। खुदाई से पहले ज़मीन के कागज़ या पट्टे के साथ वहां आवेदन करें और प्रशिक्षण भी पूछें।
         ta: மீன் குளம், குஞ்சு, தீவன மானியத்தை மாவட்ட மீன்வள அலுவலகம் தருகிறது. குளம் வெட்டும் முன் நில ஆவணத்துடன் அங்கே விண்ணப்பித்து, பயிற்சி பற்றியும் கேளுங்கள்.
       sources: [model_written]
-    - {<<: *fishery_schemes_scheme, attributes: [contact]}
 
 - code: storage_schemes
   category: scheme
   name: {en: storage schemes, hi: भंडारण योजनाएं, ta: சேமிப்புக் கிடங்குத் திட்டங்கள்}
   aliases: [warehouse, godown, cold storage, cold store, onion storage, storage structure, infrastructure fund, aif, kanda chawl, गोदाम, कोल्ड स्टोरेज, प्याज भंडारण, கிடங்கு]
   facts:
-    - attributes: [scheme]
-      text:
+    - text:
         en: The Agriculture Infrastructure Fund cuts interest by 3 percent for seven years on loans of up to 2 crore rupees for a godown or cold store. Apply through your bank.
         hi: कृषि अवसंरचना कोष में गोदाम या कोल्ड स्टोर के 2 करोड़ रुपये तक के कर्ज़ पर सात साल तक ब्याज में 3 प्रतिशत छूट मिलती है। बैंक से आवेदन करें।
         ta: கிடங்கு அல்லது குளிர்பதனக் கிடங்குக்கான 2 கோடி ரூபாய் வரையான கடனுக்கு, வேளாண் உட்கட்டமைப்பு நிதி ஏழு ஆண்டுகள் 3 சதவீத வட்டிச் சலுகை தருகிறது. வங்கி மூலம் விண்ணப்பியுங்கள்.
       sources: [aif_guidelines, model_written]
     - crops: [onion, garlic]
-      attributes: [scheme]
       text:
         en: The horticulture mission pays 50 percent of the approved cost of a low-cost onion or garlic store. Apply at the horticulture office before you build.
         hi: बागवानी मिशन प्याज़ या लहसुन के कम लागत वाले भंडार की तय लागत का 50 प्रतिशत देता है। बनाने से पहले उद्यान कार्यालय में आवेदन करें।
@@ -49,8 +43,7 @@
   name: {en: the food processing scheme, hi: खाद्य प्रसंस्करण योजना, ta: உணவுப் பதப்படுத்தும் திட்டம்}
   aliases: [pmfme, food processing, processing unit, dal mill, oil mill, flour mill, खाद्य प्रसंस्करण, दाल मिल, आटा चक्की, மதிப்புக்கூட்டல்]
   facts:
-    - attributes: [scheme]
-      text:
+    - text:
         en: The PMFME scheme pays 35 percent of a small food processing unit's cost, up to 10 lakh rupees, with a bank loan. Ask the district industries centre whether applications are open.
         hi: पीएमएफएमई योजना बैंक कर्ज़ के साथ छोटी खाद्य प्रसंस्करण इकाई की लागत का 35 प्रतिशत, 10 लाख रुपये तक देती है। आवेदन खुले हैं या नहीं, ज़िला उद्योग केंद्र से पूछें।
         ta: பிஎம்எஃப்எம்இ திட்டம் வங்கிக் கடனுடன் சிறு உணவுப் பதப்படுத்தும் தொழிலின் செலவில் 35 சதவீதம், 10 லட்சம் ரூபாய் வரை தருகிறது. விண்ணப்பம் பற்றி மாவட்டத் தொழில் மையத்தில் கேளுங்கள்.
