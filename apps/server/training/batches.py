@@ -63,7 +63,10 @@ def build_labels(examples: Sequence[Example], sentences: Sequence[Sentence]) -> 
     for word, count in Counter(word for item in sentences for word in item.words).items():
         feature_counts.update(dict.fromkeys(list_spelling_features(word), count))
     name_features = {
-        feature for item in sentences for features in list_name_features(item) for feature in features
+        feature
+        for item in sentences
+        for features in list_name_features(item)
+        for feature in features
     }
     spelling_features = (
         feature

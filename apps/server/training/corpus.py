@@ -9,7 +9,7 @@ from typing import NamedTuple
 
 from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.understanding.network import Tag
-from neerbhoomi.assistant.understanding.vocabulary import list_names, read_data_file
+from neerbhoomi.assistant.understanding.vocabulary import read_data_file
 from neerbhoomi.assistant.understanding.words import split_written_words
 from neerbhoomi.localization import Language
 
@@ -32,10 +32,15 @@ class Example:
     kind: Kind
     # With their marks: @subject, +flag, ~symptom and =cause.
     labels: tuple[str, ...]
-    language: Language | None
+    # A code of `languages` in labels.yaml, or "?".
+    language_form: str
     previous_kind: Kind | None = None
     # The indices of the words at which a further request begins.
     request_starts: tuple[int, ...] = ()
+
+    @property
+    def language(self) -> Language | None:
+        return LANGUAGE_BY_INITIAL.get(self.language_form[0])
 
     def list_labels(self, mark: str) -> list[str]:
         return [label[1:] for label in self.labels if label[0] == mark]
@@ -60,26 +65,41 @@ def parse_line(line: str) -> Example:
         start, position = len(words), match.end()
         words += split_written_words(match[1])
         tag = Tag(match[2]) if match[2] in Tag else Tag.DENIED
-        spans.append(LabelledSpan(tag, range(start, len(words)), match[3]))
+        spans += [LabelledSpan(tag, range(start, len(words)), match[3])] if words[start:] else []
     words += split_written_words(text[position:])
     return Example(
-        tuple(words), tuple(spans), Kind(kind), tuple(labels), LANGUAGE_BY_INITIAL.get(language[0])
+        tuple(words), tuple(spans), Kind(kind), tuple(labels), language
+    )
+
+
+def splice_words(example: Example, indices: range, words: tuple[str, ...]) -> Example:
+    """Return example with words in place of those at indices, which are a span's or empty."""
+    shift = len(words) - len(indices)
+
+    def move_span(span: LabelledSpan) -> LabelledSpan:
+        start, stop = span.indices.start, span.indices.stop
+        if start >= indices.stop:
+            return span._replace(indices=range(start + shift, stop + shift))
+        return span._replace(indices=range(start, stop + shift)) if span.indices == indices else span
+
+    return replace(
+        example,
+        words=(*example.words[: indices.start], *words, *example.words[indices.stop :]),
+        spans=tuple(map(move_span, example.spans)),
+        request_starts=tuple(
+            start + shift * (start >= indices.stop) for start in example.request_starts
+        ),
     )
 
 
 def join_requests(first: Example, second: Example) -> Example:
     """Return one turn of both. Where the network misses their boundary, the second is answered."""
-    offset = len(first.words)
-    moved_spans = (
-        span._replace(indices=range(span.indices.start + offset, span.indices.stop + offset))
-        for span in second.spans
-    )
+    joined = splice_words(second, range(0), first.words)
     return replace(
-        second,
-        words=first.words + second.words,
-        spans=(*first.spans, *moved_spans),
+        joined,
+        spans=(*first.spans, *joined.spans),
         previous_kind=first.previous_kind,
-        request_starts=(*first.request_starts, offset),
+        request_starts=(*first.request_starts, len(first.words)),
     )
 
 
@@ -89,7 +109,7 @@ def parse_conversation(lines: Iterable[str]) -> Iterator[Example]:
     for line in lines:
         example = replace(parse_line(line), previous_kind=previous_kind)
         if turn and line.startswith(SECOND_REQUEST_MARK):
-            example = replace(example, language=turn.language)
+            example = replace(example, language_form=turn.language_form)
             yield (turn := join_requests(turn, example))
         else:
             turn = example
@@ -107,16 +127,5 @@ def read_examples(paths: Iterable[Path]) -> list[Example]:
     ]
 
 
-def read_corpus() -> list[Example]:
-    return read_examples(DIRECTORY.glob("corpus/*.txt"))
-
-
-def list_name_examples() -> Iterator[Example]:
-    """Yield each name of a problem, symptom or subject as a request, as a farmer might type it."""
-    for category, code, text in list_names():
-        if category in ("problem", "group"):
-            yield parse_line(f"? {Kind.PEST_CONTROL} | [{text}]({Tag.PROBLEM})")
-        elif category == "symptom":
-            yield parse_line(f"? {Kind.PEST_DIAGNOSE} ~{code} | {text}")
-        elif code in load_label_descriptions()["subjects"]:
-            yield parse_line(f"? {Kind.TOPIC_ABOUT} @{code} | {text}")
+def read_conversations() -> list[Example]:
+    return read_examples(DIRECTORY.glob("conversations/*.txt"))

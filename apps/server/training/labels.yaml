@@ -1,4 +1,4 @@
-# How corpus/ is labelled. A line is `LANGUAGE KIND [LABEL...] | text`, and a blank line ends a
+# How conversations/ is labelled. A line is `LANGUAGE KIND [LABEL...] | text`, and a blank line ends a
 # conversation. A line that starts with `+ ` is a second request in the turn of the line above.
 #
 #   hl log.watering | [parson](d:-2) [nahar wale khet](f) me [dhai ghante](t:150) motor chali
@@ -7,6 +7,10 @@
 #
 # A label is @subject, +flag, ~symptom or =cause. It describes the line itself, and never repeats
 # what only an earlier line said. Symptoms and causes are codes of the knowledge base.
+#
+# A line of wordings/ has the same head, and then many ways to say it, separated by ` ; `. In those,
+# `{TYPE}` stands for any span of that type. Its `background`, `filler` and `connective` lines hold
+# words that can surround any request.
 languages:
   en: English
   hi: Hindi in Devanagari

@@ -16,6 +16,8 @@ FEATURE_DROPOUT = 0.25
 # its name features for a name that is misspelt or unknown.
 SPELLING_DROPOUT = 0.08
 NAME_DROPOUT = 0.15
+SUM_WEIGHT = 2
+RARE_LABEL_LOGIT = -6
 REQUEST_OUTPUTS = ("kinds", "subjects", "causes", "languages", "flags", "symptoms")
 # Each of these chooses one label. Every other output is a yes or no for each label or word.
 EXCLUSIVE_OUTPUTS = ("kinds", "subjects", "causes", "languages", "tags")
@@ -25,7 +27,7 @@ class RequestModel(nn.Module):
     def __init__(self, labels: Labels) -> None:
         super().__init__()
         self.embedding = nn.Embedding(len(labels.features), EMBEDDING_SIZE)
-        nn.init.normal_(self.embedding.weight, std=0.05)
+        nn.init.normal_(self.embedding.weight, std=0.003)
         self.context = nn.Embedding(len(labels.kinds) + 1, CONTEXT_SIZE)
         nn.init.normal_(self.context.weight, std=0.1)
         self.lstm = nn.LSTM(EMBEDDING_SIZE, STATE_SIZE, batch_first=True, bidirectional=True)
@@ -34,8 +36,10 @@ class RequestModel(nn.Module):
         self.hidden = nn.Linear(2 * word_size + CONTEXT_SIZE, HIDDEN_SIZE)
         self.dropout = nn.Dropout(DROPOUT)
         self.request_heads = nn.ModuleDict(
-            {name: nn.Linear(HIDDEN_SIZE, len(getattr(labels, name))) for name in REQUEST_OUTPUTS}
+            {name: nn.Linear(HIDDEN_SIZE + EMBEDDING_SIZE, len(getattr(labels, name))) for name in REQUEST_OUTPUTS}
         )
+        for name in ("flags", "symptoms"):
+            nn.init.constant_(self.request_heads[name].bias, RARE_LABEL_LOGIT)
         self.tags = nn.Linear(word_size, len(labels.tags))
         self.starts = nn.Linear(word_size, 2)
         self.turn_ends = nn.Linear(STATE_SIZE, 1)
@@ -68,8 +72,10 @@ class RequestModel(nn.Module):
         words = torch.cat([vectors, states], -1)
         attended = (self.attention(words).softmax(1) * words).sum(1)
         pooled = self.dropout(torch.cat([attended, words.max(1).values], -1))
-        hidden = functional.relu(self.hidden(torch.cat([pooled, self.context(previous_kind)], -1)))
-        hidden = self.dropout(hidden)
+        hidden = self.hidden(torch.cat([pooled, self.context(previous_kind)], -1))
+        # The plain sum lets a single telling word decide, as in a linear classifier.
+        total = vectors.sum(1) / torch.ones_like(vectors).sum(1).sqrt()
+        hidden = torch.cat([self.dropout(functional.relu(hidden)), SUM_WEIGHT * total], -1)
         starts = self.starts(words)
         return {
             **{name: head(hidden) for name, head in self.request_heads.items()},

@@ -1,4 +1,4 @@
-"""Trains the network on corpus/ and writes it to the server's package."""
+"""Trains the network and writes it to the server's package."""
 
 import random
 from collections.abc import Sequence
@@ -18,13 +18,16 @@ from neerbhoomi.assistant.understanding.network import (
     Reading,
 )
 from training.batches import Arrays, encode_examples
-from training.corpus import list_name_examples, read_corpus
+from training.augmentation import build_examples
+from training.corpus import DIRECTORY, read_conversations
 from training.model import EXCLUSIVE_OUTPUTS, ReadingModel, RequestModel
 
-EPOCH_COUNT = 12
+EPOCH_COUNT = 3
 BATCH_SIZE = 128
 LEARNING_RATE = 0.004
 EMBEDDING_LEARNING_RATE = 0.012
+# Without this, Adam gives a feature that occurs once a large step, and the corpus is memorized.
+EMBEDDING_EPSILON = 1e-3
 WEIGHT_DECAY = 0.03
 # A farmer changes the subject more often than the corpus does, so this fraction of the opening
 # requests is given a previous request of a random kind.
@@ -65,7 +68,7 @@ def train_model(groups: Sequence[Arrays], labels: Labels) -> RequestModel:
     model = RequestModel(labels)
     embedding, *others = model.parameters()
     optimizer = torch.optim.AdamW(
-        [{"params": [embedding]}, {"params": others}], weight_decay=WEIGHT_DECAY, fused=True
+        [{"params": [embedding], "eps": EMBEDDING_EPSILON}, {"params": others}], weight_decay=WEIGHT_DECAY, fused=True
     )
     schedule = torch.optim.lr_scheduler.OneCycleLR(
         optimizer,
@@ -107,7 +110,7 @@ def export_model(model: RequestModel, labels: Labels, sample: Arrays, path: Path
 def main() -> None:
     random.seed(0)
     torch.manual_seed(0)
-    labels, groups = encode_examples([*read_corpus(), *list_name_examples()])
+    labels, groups = encode_examples(build_examples(read_conversations(), DIRECTORY.glob("wordings/*.txt")))
     export_model(train_model(groups, labels), labels, groups[0], NETWORK_PATH)
 
 

@@ -6,9 +6,10 @@ from uuid import UUID
 
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.context import Context
-from neerbhoomi.assistant.references import PESTICIDE_INTENTS
+from neerbhoomi.assistant.intents import PESTICIDE_INTENTS
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.replies import Intent, Reply
-from neerbhoomi.assistant.state import DialogueAct, DialogueState
+from neerbhoomi.assistant.state import DialogueState, Request
 from neerbhoomi.infrastructure.clock import get_current_time
 from neerbhoomi.localization.sentences import capitalize_first
 
@@ -16,13 +17,7 @@ from neerbhoomi.localization.sentences import capitalize_first
 MAX_SPOKEN_LENGTH = 170
 MAX_SUGGESTION_COUNT = 4
 # The potato's price or sowing date is no reason to answer the next question for the potato field.
-FIELD_INDEPENDENT_INTENTS = (
-    Intent.MARKET_PRICE,
-    Intent.GOVERNMENT_SCHEME,
-    Intent.SOWING_DATE,
-    Intent.SEED_VARIETY,
-    Intent.OUT_OF_SCOPE,
-)
+FIELD_INDEPENDENT_AREAS = ("price", "topic", "sow", "other")
 
 
 class Part(NamedTuple):
@@ -58,52 +53,101 @@ def compose_text(parts: Sequence[Part]) -> tuple[str, str | None]:
     return " ".join(map(capitalize_first, dict.fromkeys(texts))), " ".join(remaining_texts) or None
 
 
+def is_redundant(part: Part, later_parts: Sequence[Part]) -> bool:
+    """A question to the farmer is asked once, at the end of the reply."""
+    answer = part.answer
+    if answer.diagnosis:
+        return any(later.context.request.intent in PESTICIDE_INTENTS for later in later_parts)
+    return bool(later_parts and answer.pending_change and answer.pending_change.old is None)
+
+
+def select_parts(parts: Sequence[Part]) -> list[Part]:
+    """Leave out a greeting, and a clause that was not understood, if the turn has more."""
+    parts = [part for index, part in enumerate(parts) if not is_redundant(part, parts[index + 1 :])]
+    substantial_parts = [
+        part
+        for part in parts
+        if part.answer.warnings
+        or not (
+            part.answer.intent is Intent.GREETING or part.context.request.kind is Kind.OTHER_UNCLEAR
+        )
+    ]
+    return substantial_parts or [parts[-1]]
+
+
 def choose_selected_field(part: Part, selected_id: UUID | None) -> UUID | None:
     request, field = part.context.request, part.context.crop_field
     is_named = request.field_id or (
-        request.crop_code and request.intent not in FIELD_INDEPENDENT_INTENTS
+        request.crop_code and request.area not in FIELD_INDEPENDENT_AREAS
     )
-    return field.id if field and is_named and request.act is not DialogueAct.RECALL else selected_id
+    is_new = request.area or request.kind is Kind.SELECT_FIELD
+    return field.id if field and is_named and is_new else selected_id
 
 
-def build_state(parts: Sequence[Part], previous: DialogueState) -> DialogueState:
-    context, answer = parts[-1]
-    request = answer.request or context.request
-    text, remaining_text = compose_text(parts)
-    problem_request = previous.problem_request
-    if request.intent in PESTICIDE_INTENTS:
-        problem_request = request
+def choose_subject(part: Part, previous: Request) -> Request:
+    """A reaction, or a turn that was not understood, leaves the conversation on its subject."""
+    request = part.context.request
+    if part.answer.request or (request.kind and request.kind.sets_subject):
+        return part.answer.request or request
+    is_new_crop = request.crop_code not in (None, previous.crop_code)
+    return request.select_slots("crop_code") if is_new_crop else previous
+
+
+def build_state(part: Part, previous: DialogueState) -> DialogueState:
+    context, answer = part
+    request = choose_subject(part, previous.request)
+    text, remaining_text = compose_text([part])
+    kind = context.request.kind
+    is_unclear = kind is Kind.OTHER_UNCLEAR
+    # A record whose question the farmer has skipped is asked about once more, and not lost.
+    is_skipped = (
+        previous.request.area == "log"
+        and (kind is Kind.WHY or context.request.area not in (None, "log"))
+        and previous.pending_change
+        and previous.pending_change.old is None
+        and not answer.diagnosis
+    )
+    is_problem = request.intent in PESTICIDE_INTENTS and request.area != "topic"
     return DialogueState(
         updated_at=get_current_time(),
-        selected_field_id=choose_selected_field(parts[-1], previous.selected_field_id),
+        selected_field_id=choose_selected_field(part, previous.selected_field_id),
         request=request,
-        problem_request=problem_request,
-        diagnosis=answer.diagnosis,
-        pending_change=answer.pending_change,
-        stored_change=answer.stored_change,
+        problem_request=request if is_problem else previous.problem_request,
+        diagnosis=previous.diagnosis if is_unclear else answer.diagnosis,
+        pending_change=previous.pending_change if is_skipped else answer.pending_change,
         last_record=answer.stored_change.new if answer.stored_change else previous.last_record,
         incomplete_report=answer.incomplete_report,
         awaits_watering_date=answer.awaits_watering_date,
         last_text=text,
         remaining_text=remaining_text,
         last_language=answer.language or context.language,
-        was_answered=any(part.answer.is_answered for part in parts),
+        was_answered=answer.is_answered,
         emergency_kind=answer.emergency_kind,
         deferred_question=previous.deferred_question,
         has_self_harm_risk=previous.has_self_harm_risk,
-        product_codes=tuple(code for part in parts for code in part.answer.product_codes),
+        product_codes=answer.product_codes,
     )
 
 
-def compose_reply(parts: Sequence[Part], previous: DialogueState) -> Reply:
-    state = build_state(parts, previous)
+def compose_reply(parts: Sequence[Part], state: DialogueState) -> Reply:
+    """state is the one after the turn's last request."""
+    text, remaining_text = compose_text(parts)
+    answers = [part.answer for part in parts]
+    state = state.model_copy(
+        update={
+            "last_text": text,
+            "remaining_text": remaining_text,
+            "was_answered": any(item.is_answered for item in answers),
+            "stored_change": next(filter(None, (item.stored_change for item in answers)), None),
+        }
+    )
     context, answer = parts[0]
-    is_new_subject = context.request.act is None or answer.pending_change or answer.stored_change
+    is_new_subject = context.request.area or answer.pending_change or answer.stored_change
     subject = answer.subject if is_new_subject else None
     is_farm_answer = subject and answer.is_answered and answer.intent is not Intent.EMERGENCY
-    suggestions = [*(["more"] if state.remaining_text else []), *parts[-1].answer.suggestions]
+    suggestions = [*(["more"] if remaining_text else []), *answers[-1].suggestions]
     return Reply(
-        text=state.last_text or "",
+        text=text,
         language=state.last_language or context.language,
         intent=answer.intent or context.request.intent or Intent.OUT_OF_SCOPE,
         is_answered=state.was_answered,

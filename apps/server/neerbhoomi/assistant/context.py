@@ -1,7 +1,7 @@
 """The farmer, field and crop that one answer is about. Records are read only when needed."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from functools import cached_property
 from uuid import UUID
@@ -16,6 +16,7 @@ from neerbhoomi.assistant.state import Request
 from neerbhoomi.assistant.understanding.vocabulary import load_crop_terms
 from neerbhoomi.assistant.understanding.words import collect_name_forms
 from neerbhoomi.fields.models import Field
+from neerbhoomi.fields.records import list_owned_fields
 from neerbhoomi.fields.time_zones import INDIA_TIME_ZONE
 from neerbhoomi.gazetteer.places import Place
 from neerbhoomi.gazetteer.regions import find_region
@@ -62,13 +63,18 @@ class Context:
     def today(self) -> date:
         return get_local_time(self.time_zone).date()
 
+    @cached_property
+    def fields(self) -> Sequence[Field]:
+        return list_owned_fields(self.user)
+
     @property
     def preferences(self) -> Preferences:
         return Preferences(self.language, self.user.area_unit, self.user.bighas_per_acre)
 
     @property
     def crop_code(self) -> str | None:
-        return self.request.crop_code or (self.field.crop_code if self.field else None)
+        field = None if self.request.unknown_crop else self.field
+        return self.request.crop_code or (field.crop_code if field else None)
 
     @property
     def crop_field(self) -> Field | None:
@@ -101,9 +107,13 @@ class Context:
     def asked_date(self) -> date:
         return self.today + timedelta(days=self.request.day_offset or 0)
 
+    @property
+    def last_asked_date(self) -> date:
+        return self.asked_date + timedelta(days=(self.request.day_count or 1) - 1)
+
     @cached_property
     def named_town(self) -> Place | None:
-        return find_named_town(collect_name_forms(self.request.place_names))
+        return find_named_town(collect_name_forms(self.request.place_name or ""))
 
     @cached_property
     def state_name(self) -> str | None:
@@ -128,6 +138,9 @@ class Context:
 
     def has_attribute(self, attribute: str) -> bool:
         return attribute in self.request.attributes
+
+    def update_request(self, **slots: object) -> "Context":
+        return replace(self, request=self.request.model_copy(update=slots))
 
     def get_text(self, text: LocalizedText) -> str:
         return text.get_text(self.language)

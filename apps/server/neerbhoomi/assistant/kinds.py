@@ -161,3 +161,10 @@ class Kind(StrEnum):
             Kind.WEATHER_PAST_RAIN,
             Kind.PRICE_MARKET,
         )
+
+
+# These are about the selected field, unless they name another.
+OWN_FIELD_KINDS = frozenset(
+    {kind for kind in Kind if kind.area in ("log", "water", "field", "weather", "spray")}
+    - {Kind.WATER_SCHEDULE, Kind.WATER_FIRST, Kind.WATER_PER_PLANT, Kind.WATER_STOP}
+)

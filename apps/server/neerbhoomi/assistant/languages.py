@@ -2,7 +2,8 @@
 
 import re
 
-from neerbhoomi.assistant.understanding.interpreter import load_interpreter
+from neerbhoomi.assistant.understanding.network import load_network
+from neerbhoomi.assistant.understanding.sentences import parse_sentence
 from neerbhoomi.localization import Language
 
 SCRIPT_PATTERNS = {
@@ -20,8 +21,10 @@ def detect_language(text: str, previous_language: Language) -> Language:
     letter_counts = {key: len(pattern.findall(text)) for key, pattern in SCRIPT_PATTERNS.items()}
     if any(letter_counts.values()):
         return max(letter_counts, key=lambda language: letter_counts[language])
-    interpreter = load_interpreter()
-    probabilities = interpreter.classifier.predict_languages(interpreter.parser.parse_text(text))
+    sentence = parse_sentence(text)
+    if not sentence.words:
+        return previous_language
+    probabilities = load_network().read_sentence(sentence, None).languages
     language, probability = max(probabilities.items(), key=lambda item: item[1])
     if len(text.split()) >= MIN_WORD_COUNT:
         is_clear = probability >= MIN_PROBABILITY

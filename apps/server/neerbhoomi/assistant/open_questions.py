@@ -13,12 +13,12 @@ from neerbhoomi.assistant.answers.fallbacks import build_call_centre_card
 from neerbhoomi.assistant.answers.irrigation import answer_irrigation
 from neerbhoomi.assistant.answers.weather import answer_weather
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.passages import retrieve_passages
 from neerbhoomi.assistant.product_safety.names import find_product_codes
 from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.assistant.state import Request
-from neerbhoomi.assistant.understanding.interpreter import load_interpreter
-from neerbhoomi.assistant.understanding.sentences import Sentence
+from neerbhoomi.assistant.understanding.sentences import parse_sentence
 from neerbhoomi.assistant.understanding.words import is_numeral, split_words
 from neerbhoomi.infrastructure.database import release_connection
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
@@ -26,7 +26,7 @@ from neerbhoomi.localization import Language
 from neerbhoomi.localization.generated_text import is_grounded
 from neerbhoomi.providers.language_model import LanguageModel, request_structured_reply
 
-INTENT_TIMEOUT_SECONDS = 3
+KIND_TIMEOUT_SECONDS = 3
 ANSWER_TIMEOUT_SECONDS = 8
 MAX_ANSWER_LENGTH = 400
 CONTEXT_DAY_COUNT = 3
@@ -37,12 +37,10 @@ DATA_ONLY_INTENTS = (
     Intent.SEED_VARIETY,
     Intent.MARKET_PRICE,
 )
-INTENT_INSTRUCTIONS = (
+KIND_INSTRUCTIONS = (
     "Classify the Indian farmer's message, which is in Hindi, Tamil or English. "
-    f"The intents are: {', '.join(Intent)}. pest_control names a pest or disease; "
-    "symptom_diagnosis only describes what is seen; emergency means that a person is in danger. "
-    "Use other for any other question about "
-    "growing crops, and out_of_scope for anything else. Reply as JSON."
+    f"The kinds are: {', '.join(kind for kind in Kind if kind.area)}. "
+    f"Use {Intent.EMERGENCY} if a person is in danger. Reply as JSON."
 )
 ANSWER_INSTRUCTIONS = (
     "You advise an Indian farmer. Answer `question` in at most three short sentences of plain "
@@ -56,8 +54,8 @@ class ModelReply(BaseModel):
     model_config = ConfigDict(extra="forbid")
 
 
-class IntentChoice(ModelReply):
-    intent: Intent | Literal["other"]
+class KindChoice(ModelReply):
+    kind: Kind | Literal["emergency"]
 
 
 class OpenAnswer(ModelReply):
@@ -65,12 +63,18 @@ class OpenAnswer(ModelReply):
     answer: str = Field(max_length=MAX_ANSWER_LENGTH)
 
 
-def resolve_intent(model: LanguageModel, text: str) -> Intent | None:
+def clarify_request(model: LanguageModel, request: Request, text: str) -> Request:
+    """Return request with the kind that model chooses. It cannot agree to a record."""
     release_connection()
-    choice = request_structured_reply(
-        model, IntentChoice, INTENT_INSTRUCTIONS, text, INTENT_TIMEOUT_SECONDS
+    choice = split_words(text) and request_structured_reply(
+        model, KindChoice, KIND_INSTRUCTIONS, text, KIND_TIMEOUT_SECONDS
     )
-    return choice.intent if choice and isinstance(choice.intent, Intent) else None
+    if not choice:
+        return request
+    if choice.kind == Intent.EMERGENCY:
+        return request.merge_slots(Request(attributes=(Intent.EMERGENCY,)))
+    kind = Kind(choice.kind)
+    return request.replace_kind(kind) if kind.area and kind is not Kind.LOG_UNDO else request
 
 
 def describe_farm(context: Context) -> list[str]:
@@ -79,8 +83,8 @@ def describe_farm(context: Context) -> list[str]:
         return []
     lines: list[str] = []
     for answer in (
-        answer_irrigation(replace(context, request=Request())),
-        answer_crop_health(replace(context, request=Request())),
+        answer_irrigation(replace(context, request=Request(kind=Kind.WATER_WHEN))),
+        answer_crop_health(replace(context, request=Request(kind=Kind.FIELD_STATUS))),
         answer_weather(replace(context, request=Request(day_count=CONTEXT_DAY_COUNT))),
     ):
         lines += filter(None, [answer.subject, *answer.sentences])
@@ -95,7 +99,7 @@ def collect_figures(text: str) -> set[tuple[str, str]]:
 
 def is_supported(text: str, language: Language, evidence: str) -> bool:
     """Return whether every figure and product in text is in evidence, and none is banned."""
-    sentence = load_interpreter().parser.parse_text(text)
+    sentence = parse_sentence(text)
     ingredients = load_knowledge_base().ingredients
     return (
         is_grounded(text, language, evidence)
@@ -109,10 +113,8 @@ def is_supported(text: str, language: Language, evidence: str) -> bool:
     )
 
 
-def answer_open_question(
-    model: LanguageModel, context: Context, text: str, sentence: Sentence
-) -> Answer | None:
-    if context.request.intent in DATA_ONLY_INTENTS or not sentence.words:
+def answer_open_question(model: LanguageModel, context: Context, text: str) -> Answer | None:
+    if context.request.intent in DATA_ONLY_INTENTS or not split_words(text):
         return None
     facts, farm = retrieve_passages(text, context.language), describe_farm(context)
     release_connection()

@@ -1,73 +1,64 @@
 """Completes a report with the record or question before it."""
 
-from neerbhoomi.assistant.replies import Intent
-from neerbhoomi.assistant.state import DialogueAct, DialogueState, Record, RecordKind, Request
+from neerbhoomi.agronomy.soil_feel import SoilFeel
+from neerbhoomi.assistant.intents import NUTRIENTS
+from neerbhoomi.assistant.kinds import Kind
+from neerbhoomi.assistant.reported_values import RAIN_MM_BY_SIZE, get_report_kind
+from neerbhoomi.assistant.state import DialogueState, Record, RecordKind, Request
 
-RECORD_SLOTS = (
-    "day_offset",
-    "duration_minutes",
-    "depth_mm",
-    "soil_feel",
-    "rain_size",
-    "weight_kg",
-    "bag_count",
+VALUE_SLOTS = (
+    *("field_id", "crop_code", "unknown_field", "day_count", "has_unread_day", "ingredient_code"),
+    *("duration_minutes", "depth_mm", "weight_kg", "bag_count", "bare_number", "has_unread_amount"),
 )
-RECORD_KIND_BY_INTENT: dict[Intent | None, RecordKind] = {
-    Intent.IRRIGATION: RecordKind.WATERING,
-    Intent.FERTILIZER_DOSE: RecordKind.JOB,
-}
+# With a value, each of these changes the record that was just read back.
+CORRECTING_KINDS = (Kind.LOG_CORRECT, Kind.SAME, Kind.YES, Kind.NO)
 
 
-def assign_bare_number(request: Request, record: Record) -> Request:
-    """Read "make it two and a half" as hours if record has hours, and as millimetres of rain."""
-    if request.bare_number and record.duration_minutes:
-        amount = Request(duration_minutes=60 * request.bare_number)
-    elif request.bare_number and record.kind is RecordKind.RAIN:
-        amount = Request(depth_mm=request.bare_number)
-    else:
+def names_value(request: Request) -> bool:
+    return request.has_any_slot(*VALUE_SLOTS) or request.has_any(
+        *SoilFeel, *RAIN_MM_BY_SIZE, *NUTRIENTS, "all_fields"
+    )
+
+
+def assign_bare_number(request: Request, kind: RecordKind | None) -> Request:
+    """Read "make it two and a half" as hours of a watering, and as millimetres of rain."""
+    if request.bare_number is None:
         return request
-    return request.omit_slots("has_unread_number").merge_slots(amount)
+    amounts: dict[RecordKind | None, Request] = {
+        RecordKind.WATERING: Request(duration_minutes=60 * request.bare_number),
+        RecordKind.RAIN: Request(depth_mm=request.bare_number),
+    }
+    return amounts.get(kind, Request(has_unread_amount=True)).merge_slots(request)
+
+
+def find_current_record(state: DialogueState) -> Record | None:
+    """Return the record that was just read back or stored."""
+    if state.pending_change:
+        return state.pending_change.new
+    return state.last_record if state.request.area in ("log", "water") else None
 
 
 def resolve_report(request: Request, state: DialogueState) -> Request | None:
     """Return the report that request completes or corrects, as "no, yesterday" does."""
-    if request.act is DialogueAct.UNDO or request.is_question:
+    incomplete, record = state.incomplete_report, find_current_record(state)
+    is_value = request.kind in CORRECTING_KINDS and names_value(request)
+    is_value = is_value or request.kind is Kind.LOG_CORRECT
+    values = request.omit_slots("kind", "is_plain_yes")
+    if incomplete and (is_value or request.kind is incomplete.kind):
+        known = incomplete.omit_slots("has_unread_day", "has_unread_amount", "unknown_field")
+        return known.merge_slots(assign_bare_number(values, incomplete.record_kind))
+    if is_value and state.awaits_watering_date and not state.pending_change:
+        return values.replace_kind(Kind.LOG_WATERING)
+    is_recent = state.request.area == "log" or request.kind is Kind.LOG_CORRECT
+    if record is None or not is_recent:
         return None
-    is_after_record = state.request.act is DialogueAct.REPORT and request.is_correction
-    record = state.pending_change.new if state.pending_change else None
-    record = record or (state.last_record if is_after_record else None)
-    if (
-        record
-        and request.is_correction
-        and not request.has_any_slot(*RECORD_SLOTS, "field_id", "crop_code")
-    ):
-        request = assign_bare_number(request, record)
-    kind = RECORD_KIND_BY_INTENT.get(state.request.intent)
-    if (
-        request.is_done
-        and request.day_count
-        and request.intent is None
-        and kind
-        and not (record or state.incomplete_report)
-    ):
-        # "I gave it on Monday" reports what the last answer was about.
-        subject = state.request.select_slots("attributes", "ingredient_code")
-        return subject.merge_slots(request.omit_slots("attributes")).merge_slots(
-            Request(act=DialogueAct.REPORT, record_kind=kind)
-        )
-    is_elliptical = request.intent is None or request.record_kind or request.soil_feel
-    if not (
-        is_elliptical
-        and request.has_any_slot(
-            *RECORD_SLOTS, "field_id", "crop_code", "ingredient_code", "has_unread_number"
-        )
-    ):
+    # "It was 12 millimetres" adds to the rain that was read back. Another day's is a new record.
+    is_addition = (
+        state.pending_change is not None
+        and request.kind is get_report_kind(record)
+        and not request.has_any_slot("day_count", "field_id", "crop_code")
+    )
+    if not (is_value or is_addition):
         return None
-    report = request.merge_slots(Request(act=DialogueAct.REPORT))
-    if state.incomplete_report:
-        return state.incomplete_report.omit_slots("has_unread_number").merge_slots(report)
-    if state.awaits_watering_date and request.day_count and request.act is not DialogueAct.REPORT:
-        return report.merge_slots(Request(record_kind=RecordKind.WATERING))
-    if record is None or request.record_kind not in (None, record.kind):
-        return None
-    return report.merge_slots(Request(record_kind=record.kind, is_correction=True))
+    report = Request(kind=get_report_kind(record), is_correction=True)
+    return assign_bare_number(values, record.kind).merge_slots(report)

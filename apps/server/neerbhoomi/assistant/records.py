@@ -1,7 +1,7 @@
 """Stores, finds and deletes the records that a farmer can tell."""
 
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from datetime import date
 from uuid import uuid4
 
@@ -19,7 +19,7 @@ from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.record_dates import validate_record_date
 from neerbhoomi.fields.records import get_owned_field
 from neerbhoomi.infrastructure.database import db
-from neerbhoomi.infrastructure.errors import InvalidInputError
+from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
 from neerbhoomi.irrigation_events import rain_corrections, waterings
 from neerbhoomi.irrigation_events.setups import load_irrigation_system
 
@@ -125,23 +125,23 @@ def apply_change(user: User, change: RecordChange) -> None:
     """Store all of change or, if a domain error is raised, none of it."""
     old, new = change.old, change.new
     with db.session.begin_nested():
-        if old and not change.is_update:
-            delete_record(get_owned_field(user, old.field_id), old)
-        if new:
-            save_record(get_owned_field(user, new.field_id), new, is_stored=change.is_update)
+        for record in old.list_copies() if old and not change.is_update else ():
+            delete_record(get_owned_field(user, record.field_id), record)
+        for record in new.list_copies() if new else ():
+            save_record(get_owned_field(user, record.field_id), record, is_stored=change.is_update)
 
 
 @contextmanager
 def preview_record(user: User, record: Record) -> Iterator[None]:
     """Store the new record only while the context is open."""
+    savepoint = db.session.begin_nested()
     # A misheard "dry" would order a full watering, so a soil check counts only once confirmed.
-    if record.kind is RecordKind.SOIL_CHECK:
-        yield
-        return
+    if record.kind is not RecordKind.SOIL_CHECK:
+        with suppress(InvalidInputError, NotFoundError):
+            apply_change(user, RecordChange(new=record))
     try:
-        apply_change(user, RecordChange(new=record))
-    except InvalidInputError:
         yield
-        return
-    yield
-    apply_change(user, RecordChange(old=record))
+    finally:
+        # release_connection ends a transaction that has written nothing.
+        if savepoint.is_active:
+            savepoint.rollback()

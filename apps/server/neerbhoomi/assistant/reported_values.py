@@ -3,7 +3,9 @@
 from uuid import uuid4
 
 from neerbhoomi.agronomy.scheduling import find_partial_run_minutes
+from neerbhoomi.agronomy.soil_feel import SoilFeel
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.state import Record, RecordKind, Request
 from neerbhoomi.field_operations.models import OperationKind
 from neerbhoomi.field_operations.products import find_product
@@ -12,22 +14,34 @@ from neerbhoomi.irrigation_events.setups import load_irrigation_system
 
 # For a farmer without a rain gauge. The app's rain sheet offers the same three.
 RAIN_MM_BY_SIZE = {"light": 4, "good": 20, "heavy": 50}
+OPERATION_KIND_BY_KIND: dict[Kind | None, OperationKind] = {
+    Kind(f"log.{kind}"): kind for kind in OperationKind
+}
 
 
-def choose_operation_kind(request: Request) -> OperationKind | None:
-    if request.has_any("fertilizer", "micronutrient", "sulphur") and not request.has_any("spray"):
-        return OperationKind.FERTILIZER
-    if request.has_any("spray", "medicine") or request.ingredient_code:
-        return OperationKind.SPRAY
-    if request.has_any("weed"):
-        return OperationKind.WEEDING
-    return OperationKind.SCOUTING if request.has_any("scouting") else None
+def get_report_kind(record: Record) -> Kind:
+    kinds = {RecordKind.WATERING: Kind.LOG_WATERING, RecordKind.RAIN: Kind.LOG_RAIN}
+    if record.operation_kind:
+        return Kind(f"log.{record.operation_kind}")
+    return kinds.get(record.kind, Kind.LOG_SOIL)
+
+
+def find_rain_mm(request: Request) -> float | None:
+    if request.kind is Kind.LOG_NO_RAIN:
+        return 0
+    sizes_mm = (rain_mm for size, rain_mm in RAIN_MM_BY_SIZE.items() if request.has_any(size))
+    return next(sizes_mm, None) if request.depth_mm is None else request.depth_mm
+
+
+def find_soil_feel(request: Request) -> SoilFeel | None:
+    """The attributes begin with the likeliest flag."""
+    return next((SoilFeel(name) for name in request.attributes if name in SoilFeel), None)
 
 
 def read_job_values(request: Request, field: Field, base: Record | None) -> dict[str, object]:
-    kind = choose_operation_kind(request) or (base.operation_kind if base else None)
+    kind = OPERATION_KIND_BY_KIND[request.kind]
     codes = (request.ingredient_code, *request.attributes, base.product_code if base else None)
-    product = next(filter(None, (find_product(kind, code) for code in codes if kind)), None)
+    product = next(filter(None, (find_product(kind, code) for code in codes)), None)
     values: dict[str, object] = {"operation_kind": kind, "product_code": product and product.code}
     bag_kg = (product.bag_kg if product else None) or 0
     amount_kg = request.weight_kg or (request.bag_count or 0) * bag_kg
@@ -49,16 +63,17 @@ def read_values(context: Context, field: Field, base: Record | None) -> dict[str
         case RecordKind.WATERING if request.duration_minutes:
             # Without a pump set-up, hours give no depth, and the watering counts as a full one.
             has_flow = load_irrigation_system(field).net_mm_per_minute is not None
-            minutes = request.duration_minutes if has_flow else None
+            added_to = base.duration_minutes if base and request.has_any("add") else None
+            minutes = request.duration_minutes + (added_to or 0) if has_flow else None
             values |= {"depth_mm": None, "duration_minutes": minutes}
-        case RecordKind.RAIN if request.is_not_done or request.depth_mm is not None:
-            values["depth_mm"] = 0 if request.is_not_done else request.depth_mm
-        case RecordKind.RAIN if request.rain_size:
-            values["depth_mm"] = RAIN_MM_BY_SIZE[request.rain_size]
-        case RecordKind.SOIL_CHECK if request.soil_feel:
-            values["soil_feel"] = request.soil_feel
+        case RecordKind.RAIN if (rain_mm := find_rain_mm(request)) is not None:
+            values["depth_mm"] = round(rain_mm, 1)
+        case RecordKind.SOIL_CHECK if soil_feel := find_soil_feel(request):
+            values["soil_feel"] = soil_feel
         case RecordKind.JOB:
             values |= read_job_values(request, field, base)
+    if request.record_kind is RecordKind.RAIN and request.has_any("all_fields"):
+        values["other_field_ids"] = [item.id for item in context.fields if item is not field]
     return values
 
 

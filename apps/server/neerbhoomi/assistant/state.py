@@ -9,6 +9,7 @@ from pydantic import BaseModel, ConfigDict, JsonValue
 
 from neerbhoomi.agronomy.soil_feel import SoilFeel
 from neerbhoomi.assistant.emergencies.kinds import EmergencyKind
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.field_operations.models import OperationKind
 from neerbhoomi.infrastructure.clock import get_current_time
@@ -22,23 +23,6 @@ class StateModel(BaseModel):
     model_config = ConfigDict(frozen=True)
 
 
-class DialogueAct(StrEnum):
-    """What a clause does when it asks no new question."""
-
-    AFFIRM = "affirm"
-    DENY = "deny"
-    UNSURE = "unsure"
-    WHY = "why"
-    MORE = "more"
-    REPEAT = "repeat"
-    RECALL = "recall"
-    HELLO = "hello"
-    THANKS = "thanks"
-    REPORT = "report"
-    UNDO = "undo"
-    SELECT_FIELD = "select_field"
-
-
 class RecordKind(StrEnum):
     WATERING = "watering"
     RAIN = "rain"
@@ -46,18 +30,45 @@ class RecordKind(StrEnum):
     JOB = "job"
 
 
+RECORD_KIND_BY_KIND: dict[Kind | None, RecordKind] = {
+    Kind.LOG_WATERING: RecordKind.WATERING,
+    Kind.LOG_RAIN: RecordKind.RAIN,
+    Kind.LOG_NO_RAIN: RecordKind.RAIN,
+    Kind.LOG_SOIL: RecordKind.SOIL_CHECK,
+    Kind.LOG_FERTILIZER: RecordKind.JOB,
+    Kind.LOG_SPRAY: RecordKind.JOB,
+    Kind.LOG_WEEDING: RecordKind.JOB,
+    Kind.LOG_SCOUTING: RecordKind.JOB,
+}
+
+
+# A stored turn, and a state of format 1, name only an intent.
+USUAL_KIND_BY_INTENT: dict[str, Kind] = {
+    Intent.IRRIGATION: Kind.WATER_WHEN,
+    Intent.CROP_HEALTH: Kind.FIELD_STATUS,
+    Intent.WEATHER: Kind.WEATHER_FORECAST,
+    Intent.SPRAY_WINDOW: Kind.SPRAY_WINDOW,
+    Intent.PEST_CONTROL: Kind.PEST_CONTROL,
+    Intent.SYMPTOM_DIAGNOSIS: Kind.PEST_DIAGNOSE,
+    Intent.FERTILIZER_DOSE: Kind.FERTILIZER_DOSE,
+    Intent.WEED_CONTROL: Kind.WEED_CONTROL,
+    Intent.SOWING_DATE: Kind.SOW_TIME,
+    Intent.SEED_VARIETY: Kind.SOW_VARIETY,
+    Intent.HARVEST: Kind.HARVEST_TIME,
+    Intent.MARKET_PRICE: Kind.PRICE_MARKET,
+}
+
+
 class Request(StateModel):
     """What one clause asks or tells. A slot at its default was not mentioned."""
 
+    kind: Kind | None = None
+    # Follows from kind, and for a product or a subject from what that is.
     intent: Intent | None = None
-    act: DialogueAct | None = None
-    # Codes of data/vocabulary: the areas named, what is asked about the subject, and conditions.
+    # The flags of training/labels.yaml, and the nutrients, weeds and details that are named.
     attributes: tuple[str, ...] = ()
-    is_question: bool = False
-    # The clause names no area, and completes the request before it.
+    # Its subject is that of an earlier request.
     is_follow_up: bool = False
-    # The language in which the farmer asks to be answered.
-    language: Language | None = None
 
     field_id: UUID | None = None
     crop_code: str | None = None
@@ -66,63 +77,70 @@ class Request(StateModel):
     problem_codes: tuple[str, ...] = ()
     group_code: str | None = None
     symptom_codes: tuple[str, ...] = ()
-    ingredient_code: str | None = None
-    banned_pesticide_code: str | None = None
-    scheme_code: str | None = None
-    scheme_question_codes: tuple[str, ...] = ()
-    topic_codes: tuple[str, ...] = ()
-    # Problems, groups and symptoms that the farmer says are absent.
+    # How likely the network finds each problem that the description suggests.
+    cause_probabilities: dict[str, float] = {}
+    # Problems and groups that the farmer says are absent.
     negated_codes: tuple[str, ...] = ()
+    # problem_codes is the likeliest cause, and the farmer has not confirmed it.
+    is_problem_assumed: bool = False
+    ingredient_code: str | None = None
+    # ingredient_code is only spelt like the farmer's word, who has not confirmed it.
+    is_product_uncertain: bool = False
+    # Ingredients that the farmer has used without success, or does not want.
+    tried_codes: tuple[str, ...] = ()
+    # Topics that are named as a product or a variety.
+    topic_codes: tuple[str, ...] = ()
+    # A topic, a scheme, or a scheme's question as "scheme.question".
+    subject_code: str | None = None
+
+    # As the farmer said them, names that neither the knowledge base nor the farm has.
+    unknown_crop: str | None = None
+    unknown_problem: str | None = None
+    unknown_product: str | None = None
+    unknown_field: str | None = None
 
     state_name: str | None = None
-    # Words that can name a town, and the one that stands beside "mandi" or "district".
-    place_names: tuple[str, ...] = ()
-    market_name: str | None = None
-
+    place_name: str | None = None
     season_code: str | None = None
     month: int | None = None
-    is_past: bool = False
     # The first day asked about, counted from today.
     day_offset: int | None = None
     day_count: int | None = None
-    # A time without a direction: the crop's age, or the length of a forecast.
-    span_days: float | None = None
+    day_period: str | None = None
+    age_days: float | None = None
 
     area_ha: float | None = None
     area_unit: AreaUnit | None = None
-    # The area is in a local unit whose size the farmer has not set.
-    has_unknown_area: bool = False
+    # An area whose size depends on the farmer's settings or state.
+    bigha_count: float | None = None
     duration_minutes: float | None = None
     depth_mm: float | None = None
     weight_kg: float | None = None
     bag_count: float | None = None
+    volume_litres: float | None = None
     # In a correction, it has the unit of the amount that it replaces.
     bare_number: float | None = None
-    volume_litres: float | None = None
+    # Words that the network marks as a day or an amount, but that could not be read.
+    has_unread_day: bool = False
+    has_unread_amount: bool = False
 
-    record_kind: RecordKind | None = None
-    soil_feel: SoilFeel | None = None
-    rain_size: str | None = None
-    is_possible_report: bool = False
-    is_done: bool = False
-    is_not_done: bool = False
     is_correction: bool = False
-    # A yes without a "but" or a question. Nothing less stores a record.
+    # A yes that is certain and changes nothing. Nothing less stores a record.
     is_plain_yes: bool = False
-    has_unread_number: bool = False
 
-    # Nouns that no name or attribute explains, and the one that the answer can depend on.
-    unexplained_words: tuple[str, ...] = ()
-    unknown_subject: str | None = None
-    # An unexplained word of any kind, in a clause that describes no plant.
-    unclear_word: str | None = None
-    # An unexplained word stands beside "pest", "disease" or "scheme".
-    has_unknown_name: bool = False
-    has_weak_evidence: bool = False
-    # ingredient_code comes from a spelling correction, and the farmer has not confirmed it.
-    is_product_uncertain: bool = False
-    # Ingredients that the farmer has already used against the problem.
-    tried_codes: tuple[str, ...] = ()
+    @property
+    def area(self) -> str | None:
+        return self.kind.area if self.kind else None
+
+    @property
+    def language(self) -> Language | None:
+        """The language in which the farmer asks to be answered."""
+        return next((item for item in Language if self.has_any(item.name.lower())), None)
+
+    @property
+    def record_kind(self) -> RecordKind | None:
+        named_kinds = (kind for kind in RecordKind if self.has_any(kind))
+        return RECORD_KIND_BY_KIND.get(self.kind) or next(named_kinds, None)
 
     def has_any(self, *attributes: str) -> bool:
         return any(attribute in self.attributes for attribute in attributes)
@@ -139,6 +157,9 @@ class Request(StateModel):
 
     def omit_slots(self, *names: str) -> Self:
         return type(self)(**self.model_dump(exclude=set(names)))
+
+    def replace_kind(self, kind: Kind) -> Self:
+        return self.model_copy(update={"kind": kind})
 
 
 class PendingDiagnosis(StateModel):
@@ -162,6 +183,13 @@ class Record(StateModel):
     operation_kind: OperationKind | None = None
     product_code: str | None = None
     amount_kg: float | None = None
+    # Rain can be told for the whole farm at once.
+    other_field_ids: tuple[UUID, ...] = ()
+
+    def list_copies(self) -> list[Self]:
+        """Return the record of each of its fields."""
+        field_ids = dict.fromkeys((self.field_id, *self.other_field_ids))
+        return [self.model_copy(update={"field_id": field_id}) for field_id in field_ids]
 
 
 class RecordChange(StateModel):
@@ -191,6 +219,8 @@ class DialogueState(StateModel):
     last_record: Record | None = None
     # A report that lacks its day or amount, which the last reply asked for.
     incomplete_report: Request | None = None
+    # Further reports of one turn, each read back once the one before it is stored.
+    queued_reports: tuple[Request, ...] = ()
     awaits_watering_date: bool = False
     last_text: str | None = None
     # What the last reply left out and offered.
@@ -207,14 +237,16 @@ class DialogueState(StateModel):
     product_codes: tuple[str, ...] = ()
 
     @property
-    def is_about_past(self) -> bool:
-        request = self.request
-        return self.awaits_watering_date or request.is_past or request.act is DialogueAct.REPORT
+    def previous_kind(self) -> Kind | None:
+        """What the next turn follows. "When did you water?" is answered as a record is corrected."""
+        return Kind.LOG_WATERING if self.awaits_watering_date else self.request.kind
 
 
 def upgrade_state(stored_state: dict[str, Any]) -> dict[str, Any]:
     """Convert a state that names its request `query` and has a pending `watering`."""
-    state = {"request": stored_state.get("query", {}), **stored_state}
+    query = stored_state.get("query", {})
+    kind = USUAL_KIND_BY_INTENT.get(query.get("intent"))
+    state = {"request": {**query, "kind": kind}, **stored_state}
     if watering := stored_state.get("watering"):
         record = {**watering["query"], **watering, "kind": "watering", "id": watering["event_id"]}
         state["pending_change"] = {
@@ -230,7 +262,7 @@ def restore_state(stored_state: dict[str, JsonValue] | None) -> DialogueState:
     if state.updated_at is None or get_current_time() - state.updated_at <= MAX_STATE_AGE:
         return state
     return DialogueState(
-        request=state.request.select_slots("intent", "field_id", "crop_code"),
+        request=state.request.select_slots("kind", "intent", "field_id", "crop_code"),
         has_self_harm_risk=state.has_self_harm_risk,
         product_codes=state.product_codes,
     )

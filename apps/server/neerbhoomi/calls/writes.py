@@ -2,7 +2,7 @@
 
 from pydantic import JsonValue
 
-from neerbhoomi.assistant.state import DialogueState, Record, RecordKind
+from neerbhoomi.assistant.state import DialogueState, Record, RecordChange, RecordKind
 from neerbhoomi.calls.payloads import CallWrite
 from neerbhoomi.infrastructure.database import db
 from neerbhoomi.irrigation_events.models import IrrigationEvent
@@ -43,17 +43,20 @@ def build_body(record: Record) -> dict[str, JsonValue]:
     return {"feel": record.soil_feel} if record.soil_feel else {"rainMm": record.depth_mm}
 
 
+def build_saving_write(record: Record, *, is_update: bool) -> CallWrite:
+    if record.kind is RecordKind.WATERING and not is_update:
+        return build_write(
+            "POST", EVENTS_PATH, record, {"id": str(record.id), **build_body(record)}
+        )
+    return build_write("PUT", PATH_BY_KIND[record.kind], record, build_body(record))
+
+
 def list_writes(state: dict[str, JsonValue]) -> list[CallWrite]:
     """Return the writes of the turn that led to state."""
-    change = DialogueState.model_validate(state).stored_change
-    writes = []
-    if change and (old := change.old) and not change.is_update:
-        writes.append(build_write("DELETE", PATH_BY_KIND[old.kind], old))
-    if change and (new := change.new):
-        if new.kind is RecordKind.WATERING and not change.is_update:
-            writes.append(
-                build_write("POST", EVENTS_PATH, new, {"id": str(new.id), **build_body(new)})
-            )
-        else:
-            writes.append(build_write("PUT", PATH_BY_KIND[new.kind], new, build_body(new)))
-    return writes
+    change = DialogueState.model_validate(state).stored_change or RecordChange()
+    deleted = change.old.list_copies() if change.old and not change.is_update else []
+    saved = change.new.list_copies() if change.new else []
+    return [
+        *(build_write("DELETE", PATH_BY_KIND[record.kind], record) for record in deleted),
+        *(build_saving_write(record, is_update=change.is_update) for record in saved),
+    ]

@@ -1,6 +1,6 @@
 """Ranks a crop's problems by how well they explain the described symptoms."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
@@ -14,6 +14,8 @@ RELATED_SYMPTOM_FACTOR = 0.7
 PREVALENCE_FACTORS = {1: 0.7, 2: 0.85, 3: 1.0}
 # Weather and indices only reorder close candidates: neither identifies a problem by itself.
 FIELD_EVIDENCE_FACTOR = 1.15
+# The wording tells more than its few symptom codes, so a likely cause outweighs them.
+CAUSE_WEIGHT = 4
 
 
 @dataclass(frozen=True)
@@ -31,6 +33,7 @@ def rank_problems(
     symptom_codes: Collection[str],
     *,
     group_code: str | None = None,
+    cause_probabilities: Mapping[str, float] | None = None,
     weather: Collection[WeatherCondition] = (),
     index_signals: Collection[IndexSignal] = (),
 ) -> list[Candidate]:
@@ -42,8 +45,9 @@ def rank_problems(
     candidates = []
     for problem in list_problems(crop_code, group_code):
         score = PREVALENCE_FACTORS[problem.prevalence]
-        if symptom_codes:
+        if symptom_codes or cause_probabilities:
             score *= sum(_score_symptom(problem, code) for code in sorted(set(symptom_codes)))
+            score += CAUSE_WEIGHT * (cause_probabilities or {}).get(problem.code, 0)
         matches_weather = bool(problem.favouring_weather) and all(
             condition in weather for condition in problem.favouring_weather
         )

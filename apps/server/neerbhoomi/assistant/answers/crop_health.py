@@ -5,25 +5,37 @@ from neerbhoomi.advice.cloud_wording import RenderedGuidance, render_cloud_guida
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.insights.insight import build_insight
 from neerbhoomi.advice.plan import compute_plan
-from neerbhoomi.agronomy.named_stages import NamedStage, get_shown_stage
+from neerbhoomi.agronomy.named_stages import NamedStage, compute_critical_dates, get_shown_stage
 from neerbhoomi.assistant.answers.answer import Answer
+from neerbhoomi.assistant.answers.facts import answer_fact
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
 from neerbhoomi.assistant.answers.farm import answer_farm_health, answer_weekly_work
+from neerbhoomi.assistant.answers.field_log import answer_field_list, answer_field_log
 from neerbhoomi.assistant.answers.irrigation import render_sensor
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.wording import WEATHER_SOURCE, format_sources
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.facts import find_crop_fact
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget
+from neerbhoomi.assistant.state import RecordKind
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
-from neerbhoomi.knowledge_base.models.crops import CropGuide
 from neerbhoomi.localization.formatting import format_date, format_quantity
 from neerbhoomi.localization.sentences import split_sentences
 from neerbhoomi.satellite.indices import IndexName
 
-GROWTH_ATTRIBUTES = ("growth", "tillering", "flowering", "fruit_size")
+IMAGE_KINDS = (Kind.FIELD_IMAGE, Kind.FIELD_NEXT_IMAGE, Kind.FIELD_CLOUDS)
+# Advice on better growth is the opposite of what these ask.
+RESTRAINING_KINDS = (Kind.GROW_PRUNING, Kind.GROW_EXCESS)
 
 
-def answer_growth(context: Context, guide: CropGuide) -> Answer:
+def answer_growth(context: Context) -> Answer:
+    """Give the advice on the crop's growth, since no fact is about the part that is asked."""
+    if context.request.kind in RESTRAINING_KINDS:
+        return answer_without_guide(context)
+    context, guide = context.update_request(kind=Kind.GROW_GENERAL), context.guide
+    if (answer := answer_fact(context, find_crop_fact(context))) or guide is None:
+        return answer or answer_without_guide(context)
     advice = context.get_text(guide.growth_advice.text)
     card = AnswerCard(
         kind="health",
@@ -51,37 +63,47 @@ def list_image_rows(
 
 
 def render_asked_figure(context: Context, state: FieldState) -> str | None:
-    request, scene = context.request, state.scenes.latest_trusted_scene
-    if request.has_any("change") and len(scenes := state.scenes.trusted_scenes) > 1:
+    kind, scene = context.request.kind, state.scenes.latest_trusted_scene
+    if kind is Kind.FIELD_CHANGE and len(scenes := state.scenes.trusted_scenes) > 1:
         earlier, latest = (f"{item.means[IndexName.NDVI]:.2f}" for item in scenes[-2:])
         date = format_date(context.language, scenes[-2].date)
         return context.translate(
             "cultivation.growth.change", earlier=earlier, latest=latest, date=date
         )
-    asks_image_age = request.has_any("image", "satellite") and request.has_any(
-        "age", "time", "amount"
-    )
-    if scene and asks_image_age and not request.has_any("next"):
+    if scene and kind is Kind.FIELD_IMAGE:
         return context.translate(
             "cultivation.growth.image_age",
             date=format_date(context.language, scene.date),
             age=format_quantity(context.language, (state.today - scene.date).days, "day"),
         )
     age_days = (state.today - state.season.sowing_date).days
-    if request.has_any("age") and not request.has_any("image") and age_days > 0:
+    if kind is Kind.FIELD_AGE and age_days > 0:
         age = format_quantity(context.language, age_days, "day")
         stage = get_shown_stage(state.calendar, state.today)
         if isinstance(stage, NamedStage):
             name = context.get_text(load_knowledge_base().stages[stage].name)
             return context.translate("cultivation.growth.stage", age=age, stage=name)
         return context.translate("cultivation.growth.age", age=age)
-    if request.has_any("ndvi") and scene:
+    if kind is Kind.FIELD_NDVI and scene:
         return context.translate(
             "cultivation.growth.ndvi",
             value=f"{scene.means[IndexName.NDVI]:.2f}",
             date=format_date(context.language, scene.date),
         )
     return None
+
+
+def list_coming_stages(context: Context, state: FieldState) -> list[str]:
+    stages = load_knowledge_base().stages
+    return [
+        context.translate(
+            "cultivation.growth.coming_stage",
+            stage=context.get_text(stages[code].name),
+            date=format_date(context.language, day),
+        )
+        for code, day in compute_critical_dates(state.calendar).items()
+        if day > state.today
+    ]
 
 
 def answer_field_status(context: Context, state: FieldState) -> Answer:
@@ -111,12 +133,8 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
     def render_heading(title: str) -> str:
         return context.translate("general.sentence", text=f"{state.field.name}: {title}")
 
-    request = context.request
-    is_about_images = request.has_any("cloud", "fog", "next") or (
-        request.has_any("image")
-        and request.has_any("cause", "age", "time")
-        and not (request.has_any("zone") or request.symptom_codes)
-    )
+    kind = context.request.kind
+    is_about_images = kind in IMAGE_KINDS
     if is_about_images:
         message = split_sentences(clouds.message)
         steps = [step.text for step in clouds.steps]
@@ -126,7 +144,7 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
             image_date = format_date(context.language, guidance.image_date)
             heading = context.translate("cultivation.growth.clouded", date=image_date)
         sentences = [heading, message[0], *steps[:1], *message[1:]]
-        if request.has_any("cloud", "fog") and guidance.situation is CloudSituation.CLEAR:
+        if kind is Kind.FIELD_CLOUDS and guidance.situation is CloudSituation.CLEAR:
             sentences = [f"{heading} {context.translate('cultivation.growth.under_cloud')}"]
     else:
         evidence = split_sentences(insight.summary)[0]
@@ -137,8 +155,10 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
         sentences = [render_heading(insight.title), evidence, *insight.actions]
     reasons = sentences if is_about_images else [insight.summary]
     if figure := render_asked_figure(context, state):
-        is_hidden = guidance.situation is CloudSituation.CLOUDED and context.has_attribute("image")
-        sentences = sentences if is_hidden else [figure]
+        if kind in (Kind.FIELD_NDVI, Kind.FIELD_CHANGE):
+            sentences = [figure, sentences[0]]
+        elif not (is_about_images and guidance.situation is CloudSituation.CLOUDED):
+            sentences = [figure, *([] if is_about_images else list_coming_stages(context, state))]
     return Answer(
         sentences,
         cards=[card],
@@ -149,17 +169,15 @@ def answer_field_status(context: Context, state: FieldState) -> Answer:
 
 
 def answer_crop_health(context: Context) -> Answer:
-    request = context.request
-    if request.has_any("jobs") and not request.has_any("health", "image", *GROWTH_ATTRIBUTES):
-        return answer_weekly_work(context) if context.field else ask_for_field(context)
-    if request.has_any("all_fields") and context.field:
-        return answer_farm_health(context)
-    is_about_status = request.has_any("satellite", "status", "image", "ndvi", "cloud", "change")
-    is_about_growth = request.has_any(*GROWTH_ATTRIBUTES) and not request.has_any(
-        "zone", "location"
-    )
-    if (is_about_status or not is_about_growth) and context.field_state:
-        return answer_field_status(context, context.field_state)
-    if is_about_status or context.crop_code is None:
+    kind, state = context.request.kind, context.field_state
+    if context.field and kind is Kind.FIELD_JOBS:
+        return answer_weekly_work(context)
+    if context.field and kind is Kind.FIELD_LIST:
+        return answer_field_list(context)
+    if state is None:
         return ask_for_field(context)
-    return answer_growth(context, context.guide) if context.guide else answer_without_guide(context)
+    if kind is Kind.FIELD_HISTORY:
+        return answer_field_log(context, state.field, RecordKind.JOB)
+    if context.has_attribute("all_fields") and kind not in IMAGE_KINDS:
+        return answer_farm_health(context)
+    return answer_field_status(context, state)

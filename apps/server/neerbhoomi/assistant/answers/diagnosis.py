@@ -29,18 +29,26 @@ MAX_QUESTION_COUNT = 2
 MIN_MINOR_CROP_SCORE = 0.55
 # Excludes a problem that is one step less prevalent.
 MIN_LIKELY_SCORE_FRACTION = 0.86
+# What the farmer's own guess adds to a description.
+NAMED_CAUSE_PROBABILITY = 0.4
 QUESTION_SUGGESTIONS = ("yes", "no", "unsure")
 
 
 def rank_candidates(context: Context) -> list[Candidate]:
-    state = context.field_state
+    request, state = context.request, context.field_state
     findings = (
         build_insight(state, compute_plan(state), context.preferences).findings if state else []
     )
     rank_for_crop = partial(
         rank_problems,
         symptom_codes=context.request.symptom_codes,
-        group_code=context.request.group_code,
+        # Farmers often blame a fungus or an insect for a symptom that has another cause.
+        group_code=None if request.symptom_codes else request.group_code,
+        cause_probabilities=request.cause_probabilities
+        | {
+            code: request.cause_probabilities.get(code, 0) + NAMED_CAUSE_PROBABILITY
+            for code in request.problem_codes
+        },
         weather=list_weather_conditions(state) if state else (),
         index_signals={signal for item in findings for signal in item.finding.index_signals},
     )
@@ -56,10 +64,14 @@ def rank_candidates(context: Context) -> list[Candidate]:
             and not (candidates and item.problem.group.kind in ("pest", "disease"))
         ]
     candidates = sorted(
-        (item for item in candidates if item.problem.code not in context.request.negated_codes),
+        (
+            item
+            for item in candidates
+            if {item.problem.code, item.problem.group.code}.isdisjoint(request.negated_codes)
+        ),
         key=lambda item: -item.score,
     )
-    if context.request.symptom_codes:
+    if request.symptom_codes or request.cause_probabilities:
         return candidates
     # "An insect" or "a disease" is then all that is known.
     return sorted(candidates, key=lambda item: not context.has_attribute(item.problem.group.kind))
@@ -107,7 +119,11 @@ def build_candidate_cards(context: Context, candidates: list[Candidate]) -> list
 
 def answer_insect_group(context: Context, candidates: list[Candidate]) -> Answer | None:
     """Skip the question if one product leads for the likeliest insects, and name those."""
-    if not context.request.group_code or candidates[0].problem.group.kind != "pest":
+    if (
+        context.request.symptom_codes
+        or not context.request.group_code
+        or candidates[0].problem.group.kind != "pest"
+    ):
         return None
     problems_by_treatment: dict[Treatment | None, list[Problem]] = {}
     for item in candidates:
@@ -130,8 +146,8 @@ def start_diagnosis(context: Context, candidates: list[Candidate]) -> Answer:
     """Name the likely causes, give a step that does no harm, and ask about the first cause."""
     likely_candidates = candidates[:MAX_QUESTION_COUNT]
     problem = candidates[0].problem
-    if problem.code in context.request.symptom_codes:
-        # Flower drop and the like are both the symptom and the problem.
+    if problem.code in (*context.request.symptom_codes, *context.request.problem_codes):
+        # The signs fit the farmer's own guess, or like flower drop they are the problem itself.
         return answer_problem(context, problem)
     if answer := answer_insect_group(context, candidates):
         return answer
@@ -141,7 +157,7 @@ def start_diagnosis(context: Context, candidates: list[Candidate]) -> Answer:
         "problems.causes", subject=subject, causes=format_alternatives(context, names)
     )
     group = load_knowledge_base().problem_groups.get(context.request.group_code or "")
-    if group:
+    if group and not context.request.symptom_codes:
         first_step = split_sentences(context.get_text(group.advice))[0]
     else:
         practice = context.get_text(problem.practices[0].text)

@@ -11,8 +11,9 @@ from neerbhoomi.assistant.answers.doses import (
     translate_dose,
 )
 from neerbhoomi.assistant.answers.product_warnings import check_remedy, render_remedy_precaution
-from neerbhoomi.assistant.answers.spray import RAINFAST_HOUR_COUNT
+from neerbhoomi.assistant.answers.wording import list_area_notices
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.state import Request
 from neerbhoomi.knowledge_base.treatments import Treatment
 from neerbhoomi.localization.formatting import format_quantity
@@ -22,7 +23,7 @@ TREATMENT_SUGGESTIONS = ("spray_interval", "waiting_period", "other_product", "s
 
 def is_tried(request: Request, treatment: Treatment) -> bool:
     """A product that was used is not prescribed again, but its waiting period can be asked."""
-    is_about_use = request.has_any("waiting_period", "rainfast", "safety")
+    is_about_use = request.kind in (Kind.PRODUCT_WAITING, Kind.PRODUCT_SAFETY)
     return treatment.ingredient.code in request.tried_codes and not is_about_use
 
 
@@ -32,24 +33,25 @@ def choose_treatment(request: Request, treatments: Sequence[Treatment]) -> Treat
     codes = list(dict.fromkeys(item.ingredient.code for item in treatments))
     index = 0
     if request.ingredient_code in codes:
-        index = codes.index(request.ingredient_code) + request.has_any("substitute")
+        index = codes.index(request.ingredient_code) + (request.kind is Kind.PRODUCT_OTHER)
     return next((item for item in treatments if item.ingredient.code in codes[index:]), None)
 
 
 def record_treatment(request: Request, treatment: Treatment) -> Request:
     """Return the request that later turns continue, in which "that medicine" is treatment."""
-    attributes = tuple(name for name in request.attributes if name != "substitute")
-    return request.model_copy(
-        update={"ingredient_code": treatment.ingredient.code, "attributes": attributes}
-    )
+    kind = Kind.PRODUCT_DOSE if request.kind is Kind.PRODUCT_OTHER else request.kind
+    return request.merge_slots(Request(kind=kind, ingredient_code=treatment.ingredient.code))
 
 
 def render_other_product_notice(context: Context, treatment: Treatment) -> str | None:
     """Keep the dose of treatment from being taken for that of the product that was named."""
     request = context.request
-    is_other = request.ingredient_code not in (None, treatment.ingredient.code)
-    is_implied = request.is_follow_up or request.tried_codes or request.has_any("substitute")
-    return context.translate("doses.other_product") if is_other and not is_implied else None
+    is_other = request.unknown_product or request.ingredient_code not in (
+        None,
+        treatment.ingredient.code,
+    )
+    is_expected = request.tried_codes or request.kind is Kind.PRODUCT_OTHER
+    return context.translate("doses.other_product") if is_other and not is_expected else None
 
 
 def list_mixing_sentences(context: Context, treatment: Treatment) -> list[str]:
@@ -71,34 +73,32 @@ def render_waiting_period(context: Context, treatment: Treatment) -> str:
 
 
 def list_asked_sentences(context: Context, treatment: Treatment) -> Sequence[str | None]:
-    request = context.request
-    if request.has_any("waiting_period"):
-        state = context.field_state
-        warning = render_waiting_warning(state, context.language) if state else None
-        return [render_waiting_period(context, treatment), warning]
-    # The other words also occur in a first question: "aphids again, how much in a tank?".
-    if not request.is_follow_up:
-        return []
-    if request.has_any("compatibility"):
-        return [translate_dose(context, "compatibility", treatment)]
-    if request.has_any("mixing"):
-        return list_mixing_sentences(context, treatment)
-    if request.has_any("rainfast"):
-        return [context.translate("doses.rainfast", hours=RAINFAST_HOUR_COUNT)]
-    if request.has_any("interval", "again"):
-        is_single = treatment.ingredient.kind == "herbicide" or treatment.method != "spray"
-        return [context.translate(f"doses.interval.{'once' if is_single else 'repeat'}")]
-    if request.has_any("cost"):
-        return [translate_dose(context, "cost", treatment)]
-    if request.has_any("safety"):
-        return [render_remedy_precaution(context, treatment), context.translate("doses.safety")]
+    match context.request.kind:
+        case Kind.PRODUCT_WAITING:
+            state = context.field_state
+            warning = render_waiting_warning(state, context.language) if state else None
+            return [render_waiting_period(context, treatment), warning]
+        case Kind.PRODUCT_DOSE | Kind.PRODUCT_WATER if context.request.ingredient_code:
+            return list_mixing_sentences(context, treatment)
+        case Kind.PRODUCT_INTERVAL:
+            is_single = treatment.ingredient.kind == "herbicide" or treatment.method != "spray"
+            return [context.translate(f"doses.interval.{'once' if is_single else 'repeat'}")]
+        case Kind.PRODUCT_TIME if treatment.ingredient.kind != "herbicide":
+            return [context.translate("inputs.time")]
+        case Kind.PRODUCT_SAFETY:
+            return [render_remedy_precaution(context, treatment), context.translate("doses.safety")]
     return []
 
 
 def answer_dose_question(context: Context, treatment: Treatment) -> Answer | None:
     """Return None if the request asks for the treatment itself."""
     sentences = list_asked_sentences(context, treatment)
-    if not sentences:
+    if not sentences or render_other_product_notice(context, treatment):
         return None
     request = record_treatment(context.request, treatment)
-    return Answer(sentences, suggestions=TREATMENT_SUGGESTIONS, request=request)
+    return Answer(
+        sentences,
+        warnings=list_area_notices(context),
+        suggestions=TREATMENT_SUGGESTIONS,
+        request=request,
+    )

@@ -151,7 +151,7 @@ def build_remedy_details(context: Context, treatment: Treatment) -> RemedyDetail
     ingredient, field = treatment.ingredient, context.crop_field
     parameters = collect_dose_parameters(context, treatment)
     count = parameters.get("count")
-    is_for_field = field and not (context.request.area_ha or context.request.has_unknown_area)
+    is_for_field = field and choose_area(context)[0] == field.area_ha
 
     def translate_label(key: str) -> str:
         return translate_dose(context, f"card.{key}", treatment)

@@ -1,15 +1,10 @@
 """A small fact of the knowledge base as an answer."""
 
-from dataclasses import replace
-
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
-from neerbhoomi.assistant.facts import find_fact
+from neerbhoomi.assistant.facts import FactMatch, find_topic_fact
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget, CardKind
-from neerbhoomi.assistant.state import Request
-from neerbhoomi.assistant.understanding.intents import INTENT_BY_CATEGORY
-from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.facts import Category
 from neerbhoomi.localization.sentences import capitalize_first
 
@@ -27,6 +22,13 @@ CARD_KIND_BY_CATEGORY: dict[Category, CardKind] = {
     "scheme": "scheme",
     "other": "scheme",
 }
+CARD_KIND_BY_AREA: dict[str | None, CardKind] = {
+    "water": "water",
+    "weed": "weed",
+    "fertilizer": "fertilizer",
+    "grow": "health",
+    "harvest": "harvest",
+}
 
 
 def build_helpline_card(context: Context, phone: str) -> AnswerCard:
@@ -38,15 +40,15 @@ def build_helpline_card(context: Context, phone: str) -> AnswerCard:
     )
 
 
-def answer_fact(context: Context) -> Answer | None:
-    match = find_fact(context)
+def answer_fact(context: Context, match: FactMatch | None) -> Answer | None:
     if match is None:
         return None
-    fact, category, topic = match
+    fact, topic = match
+    area_kind = CARD_KIND_BY_AREA.get(context.request.area, "seed")
     name = context.get_text(topic.name) if topic else context.translate("general.crop_advice")
     text, *details = map(context.get_text, (fact.text, *fact.details))
     card = AnswerCard(
-        kind=CARD_KIND_BY_CATEGORY[category],
+        kind=CARD_KIND_BY_CATEGORY[topic.category] if topic else area_kind,
         title=capitalize_first(name),
         rows=tuple(AnswerCardRow(text=detail) for detail in details),
         source=format_sources(context, fact.sources),
@@ -62,7 +64,4 @@ def answer_fact(context: Context) -> Answer | None:
 
 
 def answer_topic(context: Context, topic_code: str) -> Answer | None:
-    """Return the best fact of a topic that the request implies but does not name."""
-    intent = INTENT_BY_CATEGORY[load_knowledge_base().topics[topic_code].category]
-    request = context.request.merge_slots(Request(intent=intent, topic_codes=(topic_code,)))
-    return answer_fact(replace(context, request=request))
+    return answer_fact(context, find_topic_fact(context, topic_code))

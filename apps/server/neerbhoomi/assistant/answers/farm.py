@@ -1,5 +1,7 @@
 """The order of the fields, the week's work and the season's totals, as their screens give them."""
 
+from dataclasses import replace
+
 from neerbhoomi.advice.farm_plan import load_farm_plan
 from neerbhoomi.advice.farm_state import load_field_states
 from neerbhoomi.advice.farm_wording import render_farm_order
@@ -14,8 +16,8 @@ from neerbhoomi.assistant.answers.wording import WEATHER_SOURCE, format_day_labe
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget
 from neerbhoomi.fields.models import Field
-from neerbhoomi.fields.records import list_owned_fields
 from neerbhoomi.localization.formatting import format_duration, format_list
+from neerbhoomi.localization.sentences import split_sentences
 
 MAX_CARD_COUNT = 3
 
@@ -55,11 +57,19 @@ def answer_farm_order(context: Context) -> Answer:
     )
 
 
+def render_other_due_fields(context: Context) -> str | None:
+    """Keep "no water today" for the selected field from being taken for the whole farm."""
+    fields = load_farm_plan(context.user.id, context.language).fields if context.fields[1:] else ()
+    names = [item.name for item in fields if item.is_watered_today][:MAX_CARD_COUNT]
+    text = context.translate("irrigation.others_due", names=format_list(context.language, names))
+    return text if names else None
+
+
 def answer_farm_health(context: Context) -> Answer:
     """Return each field's finding, those with a problem first."""
     insights = {
         state.field.name: build_insight(state, compute_plan(state), context.preferences)
-        for state in load_field_states(list_owned_fields(context.user)).values()
+        for state in load_field_states(context.fields).values()
     }
     names = sorted(insights, key=lambda name: not insights[name].findings[0].finding.is_problem)
     return Answer(
@@ -79,7 +89,7 @@ def answer_weekly_work(context: Context) -> Answer:
         advice = plan and render_advice(state, plan, plan.today, language, context.today).spoken
         sentences = [f"{state.field.name}: {advice}"] if advice else []
     else:
-        states = list(load_field_states(list_owned_fields(context.user)).values())
+        states = list(load_field_states(context.fields).values())
         sentences = [
             " ".join(render_farm_order(load_farm_plan(context.user.id, language), language))
         ]
@@ -103,10 +113,18 @@ def answer_season_water(context: Context, field: Field) -> Answer:
         count=water.watering_count,
         depth=format_depth(context, water.applied_mm),
     )
-    pumping = (
-        context.translate("irrigation.season.no_hours") if context.has_attribute("pump") else None
-    )
+    pumping = context.translate("irrigation.season.no_hours") if water.watering_count else None
     if water.pump_minutes:
         duration = format_duration(context.language, water.pump_minutes)
         pumping = context.translate("irrigation.season.pump", duration=duration)
     return Answer([total, pumping], subject=context.translate("irrigation.subject"))
+
+
+def answer_farm_water(context: Context) -> Answer:
+    texts = []
+    for field in context.fields:
+        text = answer_season_water(replace(context, field=field), field).join_sentences()
+        texts += split_sentences(text if field.name in text else f"{field.name}: {text}")
+    no_hours = context.translate("irrigation.season.no_hours")
+    texts = sorted(dict.fromkeys(texts), key=lambda text: text == no_hours)
+    return Answer([" ".join(texts)], subject=context.translate("records.subject"))

@@ -12,7 +12,7 @@ from neerbhoomi.advice.fertilizer_wording import (
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.facts import answer_topic
+from neerbhoomi.assistant.answers.facts import answer_fact, answer_topic
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.nitrogen import answer_nitrogen_shortage
 from neerbhoomi.assistant.answers.remedies import answer_problem
@@ -24,6 +24,8 @@ from neerbhoomi.assistant.answers.wording import (
     list_area_notices,
 )
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.facts import find_crop_fact
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
 from neerbhoomi.knowledge_base.fertilizer import (
     FertilizerAmounts,
@@ -31,20 +33,19 @@ from neerbhoomi.knowledge_base.fertilizer import (
     compute_applications,
     sum_applications,
 )
+from neerbhoomi.knowledge_base.fertilizer_products import DAP, FERTILIZERS
 from neerbhoomi.knowledge_base.lookup import get_nutrient_schedule, list_problems
 from neerbhoomi.knowledge_base.models.crops import CropGuide, NutrientSplit
-from neerbhoomi.localization.formatting import format_list
+from neerbhoomi.localization.formatting import format_list, format_quantity
 from neerbhoomi.localization.sentences import capitalize_first
 
 PRODUCT_NAMES = ("urea", "dap", "potash")
 MAX_SPOKEN_SPLIT_COUNT = 4
-# A smaller number of days is a period, as in "for 7 days", and not the crop's age.
-MIN_CROP_AGE_DAYS = 10
+MICRONUTRIENTS = ("zinc", "boron", "iron")
 
 
 def get_named_age_days(context: Context) -> int | None:
-    days = round(context.request.span_days or 0)
-    return days if days >= MIN_CROP_AGE_DAYS else None
+    return round(context.request.age_days or 0) or None
 
 
 def select_named_products(context: Context, amounts: FertilizerAmounts) -> FertilizerAmounts:
@@ -155,7 +156,7 @@ def render_field_dose(context: Context, schedule: FertilizerSchedule, state: Fie
             timing=render_timing(dose.timing, language, state.today),
         )
     advice = f"{state.field.name}: {' '.join(render_fertilizer_advice(state, plan, language))}"
-    if dose is None and not (context.request.day_count or context.request.has_any("now", "time")):
+    if dose is None and not (context.request.day_count or context.request.has_any("now")):
         return f"{schedule.render_total()} {context.translate('fertilizer.finished')}"
     lacks_named_product = dose is None or (
         context.request.has_any(*PRODUCT_NAMES)
@@ -166,31 +167,50 @@ def render_field_dose(context: Context, schedule: FertilizerSchedule, state: Fie
     return advice
 
 
+def render_super_phosphate(context: Context, schedule: FertilizerSchedule) -> str | None:
+    dap_kg = sum_applications(schedule.applications).dap_kg
+    product = FERTILIZERS["ssp"]
+    weight_kg = product.round_weight(dap_kg * DAP.p2o5_fraction / product.p2o5_fraction)
+    weight = format_quantity(context.language, weight_kg, "kilogram")
+    target = context.translate("fertilizer.area", area=schedule.area)
+    text = context.translate("fertilizer.super_phosphate", target=target, weight=weight)
+    return text if dap_kg else None
+
+
 def render_doses(context: Context, schedule: FertilizerSchedule) -> list[str]:
     state, request = context.field_state, context.request
     applications = schedule.spoken_applications
     first, *later = applications
+    if request.has_any("ssp") and (text := render_super_phosphate(context, schedule)):
+        return [text]
     if (age_days := get_named_age_days(context)) and first.split.month is None:
         nearest = min(applications, key=lambda item: abs((item.split.day or 0) - age_days))
         return [schedule.render_dose("at_stage", [nearest])]
-    if request.has_any("basal", "sowing") and not request.has_any("top_dressing"):
+    if request.has_any("basal") and not request.has_any("top_dressing"):
         return [schedule.render_dose("at_stage", [first])]
     if state is None and request.has_any("top_dressing") and later:
         return [schedule.render_dose("at_stage", [application]) for application in later]
-    if state is None or request.has_any("season_total", "schedule", "interval", "per_plant"):
+    is_about_season = request.kind is Kind.PRODUCT_INTERVAL or request.has_any(
+        "season_total", "per_plant"
+    )
+    if state is None or is_about_season:
         return [schedule.render_total()]
     return [render_field_dose(context, schedule, state)]
 
 
 def answer_implied_topic(context: Context) -> Answer | None:
     request = context.request
+    is_scheduled = request.has_any(*PRODUCT_NAMES)
     is_implied_by_code = {
         # An amount that is meant for the soil would scorch the crop as a spray.
         "foliar_feeding": request.has_any("spray"),
-        "dap_substitute": request.has_any("dap") and request.has_any("substitute"),
+        "dap_substitute": "dap" in request.tried_codes
+        or (request.has_any("dap") and request.kind is Kind.PRODUCT_OTHER),
+        "urea_substitute": request.kind is Kind.PRODUCT_OTHER,
         "organic_manure": request.has_any("organic"),
-        "micronutrients": request.has_any("micronutrient") and not request.has_any(*PRODUCT_NAMES),
-        "sulphur_nutrition": request.has_any("sulphur") and not request.has_any(*PRODUCT_NAMES),
+        "micronutrients": request.has_any(*MICRONUTRIENTS) and not is_scheduled,
+        "sulphur_nutrition": request.has_any("sulphur") and not is_scheduled,
+        "complex_fertilizer": request.has_any("npk") and not is_scheduled,
     }
     codes = [code for code, is_implied in is_implied_by_code.items() if is_implied]
     return answer_topic(context, codes[0]) if codes else None
@@ -203,16 +223,18 @@ def answer_fertilizer_dose(context: Context) -> Answer:
     for problem in list_problems(context.crop_code) if guide else ():
         if problem.code in context.request.problem_codes and problem.group.kind == "deficiency":
             return answer_problem(context, problem)
-    topic_answer = answer_implied_topic(context)
+    topic_answer = answer_implied_topic(context) or answer_fact(
+        context, find_crop_fact(context.update_request(kind=Kind.FERTILIZER_DOSE))
+    )
     if topic_answer or guide is None:
         return topic_answer or answer_without_guide(context)
 
     schedule = FertilizerSchedule(context, guide)
     card = build_card(context, guide, schedule)
-    is_about_order = context.has_attribute("order")
+    is_about_method = context.request.kind is Kind.PRODUCT_METHOD
     return Answer(
-        [context.translate("fertilizer.order")]
-        if is_about_order
+        [context.translate("inputs.method")]
+        if is_about_method
         else render_doses(context, schedule),
         warnings=list_area_notices(context),
         cards=[card],

@@ -8,6 +8,7 @@ from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.weather import OUTLOOK_DAY_COUNT, list_days, render_rain_outlook
 from neerbhoomi.assistant.answers.wording import format_range, format_sources
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.replies import AnswerCard
 from neerbhoomi.knowledge_base.models.crops import CropGuide
 from neerbhoomi.localization.formatting import format_date, format_quantity
@@ -35,7 +36,7 @@ def render_timing(context: Context, guide: CropGuide) -> tuple[str | None, str |
 
 def answer_harvest(context: Context) -> Answer:
     guide = context.guide
-    if guide is None:
+    if guide is None or context.request.kind in (Kind.HARVEST_YIELD, Kind.HARVEST_PROCESSING):
         return answer_without_guide(context)
 
     timing, rain = render_timing(context, guide)
@@ -47,7 +48,7 @@ def answer_harvest(context: Context) -> Answer:
         rows=tuple(context.build_row(name, text) for name, text in texts.items() if text),
         source=format_sources(context, guide.sources, has_weather=rain is not None),
     )
-    if context.has_attribute("storage"):
+    if context.request.kind is Kind.HARVEST_STORAGE:
         sentences: list[str | None] = [
             context.translate("cultivation.harvest.storage", advice=storage)
         ]

@@ -1,7 +1,5 @@
 """Questions about water, answered from the plan that the Irrigation tab shows."""
 
-from dataclasses import replace
-
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import compute_plan, estimate_next_watering
 from neerbhoomi.advice.plan_evidence import list_source_effects
@@ -9,55 +7,35 @@ from neerbhoomi.advice.plan_types import DailyAdvice, Plan
 from neerbhoomi.advice.plan_wording import render_advice, render_next_amount
 from neerbhoomi.advice.soil_moisture import assess_sensor
 from neerbhoomi.advice.zone_depths import find_dry_region
-from neerbhoomi.agronomy.named_stages import compute_critical_dates
 from neerbhoomi.agronomy.scheduling import Decision
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
-from neerbhoomi.assistant.answers.farm import answer_farm_order, answer_season_water
-from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
+from neerbhoomi.assistant.answers.farm import (
+    answer_farm_order,
+    answer_farm_water,
+    answer_season_water,
+    render_other_due_fields,
+)
+from neerbhoomi.assistant.answers.field_log import answer_field_log
+from neerbhoomi.assistant.answers.watering_stages import answer_stages
 from neerbhoomi.assistant.answers.weather import render_staleness
 from neerbhoomi.assistant.answers.wording import (
     WEATHER_SOURCE,
     format_day,
     format_day_label,
     format_depth,
-    format_sources,
-    format_stage,
 )
 from neerbhoomi.assistant.context import Context
-from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget
-from neerbhoomi.fields.records import list_owned_fields
-from neerbhoomi.knowledge_base.models.crops import CropGuide
-from neerbhoomi.localization.formatting import format_date, format_list, format_quantity
+from neerbhoomi.assistant.kinds import Kind
+from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget
+from neerbhoomi.assistant.state import RecordKind
+from neerbhoomi.localization.formatting import format_date, format_quantity
 from neerbhoomi.localization.sentences import capitalize_first, split_sentences
 from neerbhoomi.satellite.regions import FieldRegion, format_region_locative
 
 MIN_SPOKEN_EFFECT_MM = 1
-
-
-def answer_stages(context: Context, guide: CropGuide) -> Answer:
-    day_by_stage = {}
-    if state := context.field_state:
-        dates = compute_critical_dates(state.calendar)
-        day_by_stage = {code: (day - state.season.sowing_date).days for code, day in dates.items()}
-    stages = [
-        format_stage(context, item.stage, day_by_stage.get(item.stage.code, item.day))
-        for item in guide.irrigation_stages
-    ]
-    card = AnswerCard(
-        kind="water",
-        title=context.translate("irrigation.stages_title"),
-        rows=tuple(AnswerCardRow(text=capitalize_first(stage)) for stage in stages),
-        source=format_sources(context, guide.sources),
-    )
-    return Answer(
-        [
-            context.translate("irrigation.stages", stages=format_list(context.language, stages)),
-            context.translate("irrigation.add_field"),
-        ],
-        cards=[card],
-        subject=context.translate("irrigation.subject"),
-    )
+# Only a saved field can answer these.
+RECORDED_KINDS = (Kind.WATER_LAST, Kind.WATER_TOTAL, Kind.WATER_MOISTURE, Kind.WATER_WHERE)
 
 
 def render_sensor(context: Context, state: FieldState, plan: Plan | None) -> str | None:
@@ -79,7 +57,7 @@ def render_water_left(context: Context, day: DailyAdvice) -> str:
     return context.translate("irrigation.water_left", percentage=percentage)
 
 
-def render_dry_region(context: Context, state: FieldState, plan: Plan) -> str | None:
+def render_dry_region(context: Context, state: FieldState) -> str | None:
     region = find_dry_region(state)
     if region is None or region in (FieldRegion.SCATTERED, FieldRegion.MOST, FieldRegion.WHOLE):
         return None
@@ -156,98 +134,93 @@ def render_usual_amount(context: Context, state: FieldState, plan: Plan) -> str:
     return context.translate("irrigation.usual_amount", duration=duration)
 
 
-def is_about_past(context: Context) -> bool:
-    request = context.request
-    return request.is_past and (
-        request.has_any("time", "last_watering") or context.asked_date < context.today
-    )
+def choose_day(context: Context, plan: Plan) -> DailyAdvice:
+    """Return the first watering up to the day asked about, so that none is taken to wait."""
+    days = [day for day in plan.coming_days if day.date <= context.last_asked_date]
+    asked_days = (day for day in days if day.date == context.asked_date == context.last_asked_date)
+    return next((day for day in (plan.today, *days) if day.watering), next(asked_days, plan.today))
+
+
+def render_asked_fact(context: Context, state: FieldState, plan: Plan) -> str | None:
+    match context.request.kind:
+        case Kind.WATER_STOP:
+            return render_irrigation_end(context, state)
+        case Kind.WATER_MOISTURE:
+            return render_sensor(context, state, plan) or render_water_left(context, plan.today)
+        case Kind.WATER_WHERE:
+            return render_dry_region(context, state) or context.translate("irrigation.uniform")
+        case Kind.WATER_USE:
+            return context.translate("irrigation.use", use=format_depth(context, plan.today.etc_mm))
+    is_too_far = context.asked_date > plan.projection[-1].date if plan.projection else False
+    return context.translate("irrigation.too_far") if is_too_far else None
+
+
+def list_details(context: Context, state: FieldState, plan: Plan, day: DailyAdvice) -> list[str]:
+    if day.decision is Decision.LAST_WATERING_UNKNOWN or day.unlogged_since_date:
+        return [context.translate("irrigation.date_example")]
+    if context.request.kind in (Kind.WATER_AMOUNT, Kind.WATER_PER_PLANT) and not day.watering:
+        if watering := estimate_next_watering(state, plan):
+            return [render_next_amount(state, plan, watering, context.language)]
+        return [render_usual_amount(context, state, plan)]
+    if day.watering and day.date < context.last_asked_date:
+        later_days = (item for item in plan.coming_days if item.date == context.asked_date)
+        if later := next(later_days, None):
+            advice = render_advice(state, plan, later, context.language, context.today).spoken
+            return [context.translate("irrigation.afterwards", advice=split_sentences(advice)[0])]
+    return []
 
 
 def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
-    day = next((item for item in plan.coming_days if item.date == context.asked_date), plan.today)
-    text = render_advice(state, plan, day, context.language, context.today)
-    first_sentence, *details = split_sentences(text.spoken)
-    headline = f"{state.field.name}: {first_sentence}"
-    is_start_unknown = day.decision is Decision.LAST_WATERING_UNKNOWN
-    if is_start_unknown:
-        details = [context.translate("irrigation.date_example")]
-    elif day is plan.today and day.unlogged_since_date:
-        details.append(context.translate("irrigation.date_example"))
-    elif context.has_attribute("amount") and not (
-        day.watering or context.has_attribute("soil_moisture")
-    ):
-        watering = estimate_next_watering(state, plan)
-        details.append(
-            render_next_amount(state, plan, watering, context.language)
-            if watering
-            else render_usual_amount(context, state, plan)
-        )
-    sensor, dry_region = (
-        render_sensor(context, state, plan),
-        render_dry_region(context, state, plan),
+    request, day = context.request, choose_day(context, plan)
+    advice = split_sentences(
+        render_advice(state, plan, day, context.language, context.today).spoken
     )
-    cards = [build_plan_card(context, state, plan, day)]
-
-    opening = None
-    if context.asked_date > day.date:
-        opening = context.translate("irrigation.too_far")
-    elif is_about_past(context):
-        opening = render_last_watering(context, plan) or context.translate("irrigation.none_logged")
-    elif context.request.has_any("irrigation_end", "last_watering"):
-        opening = render_irrigation_end(context, state)
-    elif context.has_attribute("soil_moisture"):
-        opening = sensor or render_water_left(context, day)
-    elif context.request.has_any("location", "zone"):
-        opening, dry_region = dry_region or context.translate("irrigation.uniform"), None
-    elif (
-        context.request.has_any("schedule", "interval", "control", "first")
-        and not context.request.is_follow_up
-        and context.guide
-    ):
-        stages = answer_stages(context, context.guide)
-        opening, cards = stages.sentences[0], [*cards, *stages.cards]
-
-    sentences = [opening, " ".join([headline, *details])]
+    is_start_unknown = day.decision is Decision.LAST_WATERING_UNKNOWN
+    advice = [f"{state.field.name}: {advice[0]}", *([] if is_start_unknown else advice[1:])]
+    is_field_implied = request.kind is Kind.WATER_WHEN and not request.has_any_slot(
+        "field_id", "crop_code"
+    )
+    if day.watering:
+        note = render_dry_region(context, state)
+    else:
+        note = render_other_due_fields(context) if is_field_implied else None
+    reasons = [render_sensor(context, state, plan), advice[0]]
+    if day.net_mm > 0 or day.depletion_mm == 0:
+        reasons = [*list_reasons(context, state, plan, day)]
     last_suggestion = "watered" if day.watering else "weather"
-    follows_balance = day.net_mm > 0 or day.depletion_mm == 0
     return Answer(
-        [*sentences, dry_region if day.watering else None],
+        [
+            render_asked_fact(context, state, plan),
+            " ".join([*advice, *list_details(context, state, plan, day)]),
+            note,
+        ],
         precaution=render_staleness(context, state.weather),
-        cards=cards,
+        cards=[build_plan_card(context, state, plan, day)],
         subject=context.translate("irrigation.subject"),
-        reasons=list_reasons(context, state, plan, day) if follows_balance else [sensor, headline],
+        reasons=reasons,
         suggestions=("watered",) if is_start_unknown else ("why", "tomorrow", last_suggestion),
         awaits_watering_date=is_start_unknown or plan.today.unlogged_since_date is not None,
     )
 
 
-def answer_farm_water(context: Context) -> Answer:
-    totals = []
-    for field in list_owned_fields(context.user):
-        text = answer_season_water(replace(context, field=field), field).sentences[0] or ""
-        totals.append(text if field.name in text else f"{field.name}: {text}")
-    return Answer([" ".join(totals)])
-
-
 def answer_irrigation(context: Context) -> Answer:
-    request = context.request
-    if request.has_any("all_fields") and request.has_any("season_total") and context.field:
+    kind, is_about_farm = context.request.kind, context.has_attribute("all_fields")
+    if context.field and kind is Kind.WATER_TOTAL and is_about_farm:
         return answer_farm_water(context)
-    if request.has_any("all_fields") and context.field:
+    if context.field and (
+        kind is Kind.WATER_ORDER or (is_about_farm and kind is not Kind.WATER_LAST)
+    ):
         return answer_farm_order(context)
-    is_past_amount = request.is_past and request.has_any("amount", "interval", "schedule")
-    is_about_total = request.has_any("season_total") or (
-        is_past_amount and not (request.day_count or request.has_any("now"))
-    )
-    if is_about_total and context.crop_field and not request.has_any("last_watering"):
-        return answer_season_water(context, context.crop_field)
     state = context.field_state
     if state is None:
-        if context.guide:
-            return answer_stages(context, context.guide)
-        if context.crop_code:
-            return answer_without_guide(context)
-        return ask_for_field(context)
+        is_general = context.crop_code and kind not in RECORDED_KINDS
+        return answer_stages(context) if is_general else ask_for_field(context)
+    if kind is Kind.WATER_TOTAL:
+        return answer_season_water(context, state.field)
+    if kind is Kind.WATER_LAST:
+        return answer_field_log(context, state.field, RecordKind.WATERING)
+    if kind in (Kind.WATER_SCHEDULE, Kind.WATER_FIRST):
+        return answer_stages(context)
     if plan := compute_plan(state):
         return answer_plan(context, state, plan)
     return Answer([context.translate("weather.pending")], is_answered=False)

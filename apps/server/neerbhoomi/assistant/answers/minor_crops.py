@@ -4,18 +4,18 @@ from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import answer_unknown, ask_for_crop
 from neerbhoomi.assistant.answers.wording import format_month, format_range, format_sources
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.replies import AnswerCard, Intent
 from neerbhoomi.knowledge_base.models.crops import MinorCrop
 from neerbhoomi.localization.formatting import format_list
 from neerbhoomi.localization.sentences import capitalize_first
 
-UNCOVERED_ATTRIBUTES = {
-    Intent.SOWING_DATE: {"spacing"},
-    Intent.SEED_VARIETY: {"seed_rate", "seed_treatment"},
-    Intent.HARVEST: {"storage"},
-    Intent.CROP_HEALTH: set(),
-    Intent.IRRIGATION: {"irrigation_end"},
-}
+UNCOVERED_KINDS = (
+    *(Kind.SOW_SPACING, Kind.SOW_SEED_RATE, Kind.SOW_SEED_TREATMENT, Kind.SOW_DEPTH),
+    *(Kind.SOW_NURSERY, Kind.SOW_LAND, Kind.SOW_INTERCROP, Kind.GROW_PRUNING, Kind.GROW_EXCESS),
+    *(Kind.HARVEST_YIELD, Kind.HARVEST_STORAGE, Kind.HARVEST_PROCESSING),
+    *(Kind.WATER_STOP, Kind.WATER_PER_PLANT),
+)
 # A list of varieties holds for none of these.
 CONDITIONS = (
     *("late", "early", "rainfed", "saline", "hybrid", "short_duration", "resistant"),
@@ -63,9 +63,7 @@ def answer_without_guide(context: Context) -> Answer:
         return ask_for_crop(context)
     crop, intent = context.minor_crop, context.request.intent
     sections = render_sections(context, crop) if crop else {}
-    if not (crop and intent in sections) or UNCOVERED_ATTRIBUTES[intent] & set(
-        context.request.attributes
-    ):
+    if not (crop and intent in sections) or context.request.kind in UNCOVERED_KINDS:
         return answer_unknown(context, "general.no_guide")
     card = AnswerCard(
         kind="seed",
@@ -75,7 +73,7 @@ def answer_without_guide(context: Context) -> Answer:
     )
     subject = f"{card.title} · {context.translate(f'labels.{ROW_LABELS[intent]}')}"
     sentences = [sections[intent]]
-    if intent is Intent.SOWING_DATE and context.has_attribute("cultivation"):
+    if context.request.kind is Kind.SOW_GUIDE:
         sentences = [
             f"{sections[intent]} {sections[Intent.SEED_VARIETY]}",
             sections[Intent.HARVEST],

@@ -9,9 +9,10 @@ from neerbhoomi.advice.plan import compute_plan
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.wording import choose_area, list_area_notices
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.intents import NUTRIENTS
 
 NITROGEN_PROBLEM_CODE = "nitrogen_deficiency"
-OTHER_MATTERS = ("dap", "potash", "micronutrient", "sulphur", "spray", "order", "season_total")
+OTHER_MATTERS = (*set(NUTRIENTS) - {"urea"}, "spray", "season_total")
 
 
 def find_short_area_ha(context: Context, state: FieldState) -> float | None:

@@ -1,7 +1,5 @@
 """The rain that has fallen, with the farmer's own corrections."""
 
-from datetime import timedelta
-
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.wording import (
     WEATHER_SOURCE,
@@ -19,7 +17,6 @@ from neerbhoomi.weather.field_weather import load_field_weather
 from neerbhoomi.weather.rain import (
     MAX_DRY_SPELL,
     MIN_RAINY_DAY_MM,
-    PAST_RAIN_PERIOD,
     FieldRain,
 )
 
@@ -28,11 +25,10 @@ LISTED_DAY_COUNT = 5
 
 def answer_past_rain(context: Context, field: Field) -> Answer:
     request, today = context.request, context.today
-    asks_last_rain = request.day_count is None and request.has_any("time", "last_watering")
-    first_date, last_date = today - (MAX_DRY_SPELL if asks_last_rain else PAST_RAIN_PERIOD), today
+    asks_last_rain = request.day_count is None and not request.has_any("season_total")
+    first_date, last_date = today - MAX_DRY_SPELL, today
     if request.day_count:
-        first_date = context.asked_date
-        last_date = first_date + timedelta(days=request.day_count - 1)
+        first_date, last_date = context.asked_date, context.last_asked_date
     elif request.has_any("season_total"):
         first_date = min(today, field.current_season.sowing_date)
     rain = FieldRain(
@@ -60,6 +56,9 @@ def answer_past_rain(context: Context, field: Field) -> Answer:
         )
     elif first_date == last_date:
         period = format_day(context, first_date)
+    elif last_date < today:
+        end = format_date(context.language, last_date)
+        period = context.translate("weather.fallen.between", start=since, end=end)
     card = AnswerCard(
         kind="weather",
         title=context.translate("weather.fallen.title"),

@@ -1,5 +1,6 @@
 """Questions that name a pest, a disease, a pesticide or a symptom."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 
 from neerbhoomi.assistant.answers.answer import Answer
@@ -14,16 +15,18 @@ from neerbhoomi.assistant.answers.fallbacks import (
 from neerbhoomi.assistant.answers.remedies import answer_problem, render_problem_title
 from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
-from neerbhoomi.assistant.replies import AnswerCard, Intent
-from neerbhoomi.assistant.state import Request
+from neerbhoomi.assistant.kinds import Kind
+from neerbhoomi.assistant.replies import AnswerCard
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.lookup import list_problems
 from neerbhoomi.knowledge_base.models.problems import Problem, ProblemGroup
 from neerbhoomi.knowledge_base.treatments import list_treatments
+from neerbhoomi.localization.formatting import format_list
 from neerbhoomi.localization.sentences import capitalize_first
 
 # The practices against a problem of this many crops do not depend on the crop.
 MIN_GENERAL_PROBLEM_CROP_COUNT = 3
+SPOKEN_RISK_COUNT = 3
 
 
 def answer_group(context: Context, group: ProblemGroup) -> Answer:
@@ -52,71 +55,124 @@ def choose_group(problem: Problem, named_group_code: str | None) -> ProblemGroup
     return group if group and set(group.aliases) & set(problem.aliases) else problem.group
 
 
-def answer_named_problem(context: Context) -> Answer | None:
+def find_treated_problem(context: Context, problem_codes: Sequence[str]) -> Problem | None:
+    """Return the first of problem_codes that the product named treats on the crop."""
+    problems = map(load_knowledge_base().problems.__getitem__, problem_codes)
+    return next(
+        (
+            problem
+            for problem in problems
+            for treatment in list_treatments(problem, context.crop_code)
+            if treatment.ingredient.code == context.request.ingredient_code
+        ),
+        None,
+    )
+
+
+def answer_about_problem(context: Context, problem: Problem) -> Answer:
+    request, name = context.request, context.get_text(problem.name)
+    opening = (
+        context.translate("problems.assumed", cause=name) if request.is_problem_assumed else None
+    )
+    answer = answer_problem(context, problem, opening)
+    title = render_problem_title(context, name)
+    match request.kind:
+        case Kind.PEST_SIGNS:
+            question = context.get_text(problem.question)
+            texts = [context.translate("problems.signs", problem=name, question=question)]
+        case Kind.PEST_CAUSE:
+            group = problem.group
+            key = group.code if group.code in ("virus", "bacteria", "animal") else group.kind
+            practice = context.get_text(problem.practices[0].text)
+            texts = [f"{title}: {context.translate(f'problems.origin.{key}')}", practice]
+        case _:
+            return answer
+    return replace(answer, sentences=texts, precaution=None)
+
+
+def answer_named_problem(context: Context) -> Answer:
     request = context.request
-    if not request.problem_codes:
-        return None
-    crop_problems = list_problems(context.crop_code) if context.crop_code else []
-    if problem := next(
-        (item for item in crop_problems if item.code in request.problem_codes), None
-    ):
-        return answer_problem(context, problem)
     problems = [item for item in list_problems(None) if item.code in request.problem_codes]
+    if problem := next((item for item in problems if context.crop_code in item.crop_codes), None):
+        return answer_about_problem(context, problem)
     crop_codes = {code for problem in problems for code in problem.crop_codes}
-    if request.crop_code is None and len(crop_codes) == 1 and not request.symptom_codes:
-        # Pink bollworm is about cotton, whatever the selected field grows.
-        request = request.merge_slots(Request(crop_code=crop_codes.pop()))
-        return answer_problem(replace(context, request=request), problems[0])
-    if context.crop_code and request.symptom_codes and rank_candidates(context):
-        return None
-    if request.crop_code is None:
-        return ask_for_crop(context)
     problem = max(problems, key=lambda item: len(item.crop_codes))
+    if not (request.crop_code or request.unknown_crop):
+        if len(crop_codes) > 1:
+            return ask_for_crop(context)
+        # Pink bollworm is about cotton, whatever the selected field grows.
+        return answer_about_problem(context.update_request(crop_code=crop_codes.pop()), problem)
     if len(problem.crop_codes) >= MIN_GENERAL_PROBLEM_CROP_COUNT:
-        return answer_problem(context, problem)
+        return answer_about_problem(context, problem)
     return answer_group(context, choose_group(problem, request.group_code))
 
 
 def answer_named_ingredient(context: Context) -> Answer:
-    for problem in list_problems(context.crop_code):
-        treatments = list_treatments(problem, context.crop_code)
-        if any(item.ingredient.code == context.request.ingredient_code for item in treatments):
-            return answer_problem(context, problem)
+    """Give the product's dose against the likeliest problem that it treats."""
+    codes = [item.problem.code for item in rank_candidates(context)]
+    codes += [problem.code for problem in list_problems(context.crop_code)]
+    if problem := find_treated_problem(context, codes):
+        return answer_about_problem(context.update_request(is_problem_assumed=False), problem)
     return replace(answer_unknown(context, "problems.unknown_product"), is_unknown=False)
+
+
+def answer_risks(context: Context) -> Answer:
+    problems = [
+        item.problem
+        for item in rank_candidates(context)
+        if item.problem.group.kind in ("pest", "disease")
+    ]
+    if not problems:
+        return answer_unknown(context, "general.no_guide")
+    names = [context.get_text(problem.name) for problem in problems[:SPOKEN_RISK_COUNT]]
+    text = context.translate("problems.risks", problems=format_list(context.language, names))
+    return Answer(
+        [text], subject=render_problem_title(context, context.translate("problems.any_problem"))
+    )
+
+
+def ask_for_symptoms(context: Context) -> Answer:
+    notice = context.translate("problems.unknown_name") if context.request.unknown_problem else None
+    question = context.translate("problems.describe")
+    return Answer([notice, question], is_answered=False, suggestions=SYMPTOM_SUGGESTIONS)
 
 
 def answer_described_problem(context: Context) -> Answer:
     request = context.request
-    if context.crop_code is None:
-        return ask_for_crop(context)
-    if not (request.symptom_codes or request.group_code):
-        if request.ingredient_code:
-            return answer_named_ingredient(context)
-        if (
-            request.intent is Intent.SYMPTOM_DIAGNOSIS
-            or request.has_unknown_name
-            or not request.attributes
-            # "Medicine" alone is no sign that the selected field has a pest.
-            or not (request.has_any("attack") or request.has_any_slot("crop_code", "field_id"))
-        ):
-            text = context.translate("problems.describe")
-            unknown = (
-                context.translate("problems.unknown_name") if request.has_unknown_name else None
-            )
-            return Answer([unknown, text], is_answered=False, suggestions=SYMPTOM_SUGGESTIONS)
-    # Farmers often blame a fungus or an insect for a symptom that has another cause.
-    for omitted_slots in ({}, {"group_code": None}, {"symptom_codes": ()}):
-        attempt = replace(context, request=request.model_copy(update=omitted_slots))
-        is_specific = (
-            not omitted_slots or attempt.request.symptom_codes or attempt.request.group_code
-        )
-        if is_specific and (candidates := rank_candidates(attempt)):
-            return start_diagnosis(attempt, candidates)
+    is_described = request.has_any_slot("symptom_codes", "cause_probabilities", "group_code")
+    # "Which medicine?" alone is no sign that the selected field has a pest.
+    is_vague = request.kind is Kind.PEST_DIAGNOSE or not request.has_any_slot(
+        "crop_code", "field_id"
+    )
+    if not is_described and (is_vague or request.unknown_problem):
+        return ask_for_symptoms(context)
+    if candidates := rank_candidates(context):
+        return start_diagnosis(context, candidates)
     if request.group_code:
-        group = load_knowledge_base().problem_groups[request.group_code]
-        return answer_group(context, group)
+        return answer_group(context, load_knowledge_base().problem_groups[request.group_code])
     return answer_unknown(context, "problems.undiagnosed")
 
 
 def answer_crop_problem(context: Context) -> Answer:
-    return answer_named_problem(context) or answer_described_problem(context)
+    request = context.request
+    # The dealer's product may be for the second cause on the list, and not the assumed one.
+    is_other_use = request.is_problem_assumed and not find_treated_problem(
+        context, request.problem_codes
+    )
+    if (
+        request.ingredient_code
+        and context.crop_code
+        and (is_other_use or not request.problem_codes)
+    ):
+        return answer_named_ingredient(context)
+    if request.problem_codes and request.kind is not Kind.PEST_DIAGNOSE:
+        return answer_named_problem(context)
+    if request.unknown_crop:
+        return answer_unknown(context, "general.unknown_word", word=request.unknown_crop)
+    if context.crop_code is None:
+        return ask_for_crop(context)
+    return (
+        answer_risks(context)
+        if request.kind is Kind.PEST_RISK
+        else answer_described_problem(context)
+    )

@@ -4,16 +4,19 @@ from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import answer_unknown, ask_for_crop
 from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.kinds import Kind
+from neerbhoomi.assistant.references import names_product
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
-from neerbhoomi.assistant.understanding.words import collect_name_forms, split_words
+from neerbhoomi.assistant.understanding.words import collect_name_forms
 from neerbhoomi.knowledge_base.lookup import list_support_prices
 from neerbhoomi.knowledge_base.models.general import SupportPrice
 from neerbhoomi.localization.formatting import format_date, format_number, format_quantity
 from neerbhoomi.localization.sentences import capitalize_first
 from neerbhoomi.prices.commodities import COMMODITIES
-from neerbhoomi.prices.markets import find_named_markets, find_named_town
+from neerbhoomi.prices.markets import find_named_markets
 from neerbhoomi.prices.quotes import Quote, list_quotes
 
+KILOGRAMS_PER_QUINTAL = 100
 STEADY_CHANGE_FRACTION = 0.01
 MIN_SPOKEN_DISTANCE_KM = 30
 LISTED_SUPPORT_PRICE_COUNT = 3
@@ -32,7 +35,7 @@ def find_quotes(context: Context, crop_code: str) -> tuple[list[Quote], bool]:
     """Return the quotes, and whether they are of a market that the question names."""
     field, request = context.field, context.request
     position = (field.centroid_lat, field.centroid_lon) if field else None
-    names = collect_name_forms(request.place_names)
+    names = collect_name_forms(request.place_name or "")
     if town := context.named_town:
         position, names = (town.lat, town.lon), {*names, town.name}
     named_ids = [market.id for market in find_named_markets(names)]
@@ -107,45 +110,21 @@ def build_quote_row(context: Context, quote: Quote) -> AnswerCardRow:
     return AnswerCardRow(label=label, text=" · ".join(parts))
 
 
-def refuse_other_goods(context: Context) -> Answer | None:
-    """Return the reply about anything but a crop, whose price must not be given in its place."""
-    request = context.request
-    # At a mandi, "guar seed" is the crop.
-    is_seed = request.has_any("seed") and not request.has_any("market", "support_price")
-    if (
-        is_seed
-        or request.ingredient_code
-        or request.has_any("fertilizer", "medicine", "micronutrient")
-    ):
-        return Answer([context.translate("prices.input")], is_answered=False)
-    if request.crop_code and not request.is_follow_up:
-        return None
-    if request.topic_codes or request.has_any("pump", "livestock"):
-        return answer_unknown(context)
-    goods = [
-        word
-        for word in request.unexplained_words
-        if request.unknown_subject
-        and word != request.market_name
-        and not find_named_markets(names := collect_name_forms(split_words(word)))
-        and not find_named_town(names)
-    ]
-    return answer_unknown(context, "prices.unknown_good", word=goods[0]) if goods else None
-
-
 def render_missing_market(context: Context) -> str | None:
-    request, town = context.request, context.named_town
-    name = town.name if town else request.market_name or request.unknown_subject
+    name = context.named_town.name if context.named_town else context.request.place_name
     return context.translate("prices.no_market", market=name.title()) if name else None
 
 
 def answer_market_price(context: Context) -> Answer:
-    if refusal := refuse_other_goods(context):
-        return refusal
+    request = context.request
+    if request.unknown_crop:
+        return answer_unknown(context, "prices.unknown_good", word=request.unknown_crop)
+    if names_product(request):
+        return Answer([context.translate("inputs.cost.fertilizer")], is_answered=False)
     if context.crop_code is None:
         return ask_for_crop(context)
     quotes, is_named = find_quotes(context, context.crop_code)
-    if context.has_attribute("best_market"):
+    if request.kind is Kind.PRICE_BEST:
         quotes.sort(key=lambda quote: (quote.is_old(context.today), -quote.price.modal_price))
     support_prices = list_support_prices(context.crop_code)[:LISTED_SUPPORT_PRICE_COUNT]
     if not quotes and not support_prices:
@@ -174,11 +153,14 @@ def answer_market_price(context: Context) -> Answer:
             )
         )
         sentences = [quote, render_trend(context, quotes[0])]
+        if request.has_any("per_kilo"):
+            price = format_price(context, quotes[0].price.modal_price / KILOGRAMS_PER_QUINTAL)
+            sentences = [f"{quote} {context.translate('prices.per_kilo', price=price)}"]
     else:
         sentences = [f"{context.translate('prices.none')} {support_texts[0]}", *support_texts[1:2]]
-    if context.has_attribute("support_price"):
+    if request.kind is Kind.PRICE_SUPPORT:
         sentences = [*support_texts[:1]] or [context.translate("prices.no_support"), *sentences]
-    is_forecast = context.request.has_any("outlook") or (context.request.day_offset or 0) > 0
+    is_forecast = request.kind is Kind.PRICE_OUTLOOK or (request.day_offset or 0) > 0
     subject = f"{card.title}, {quotes[0].market.town}" if is_named else card.title
     return Answer(
         sentences,

@@ -6,6 +6,7 @@ from dataclasses import replace
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import build_call_centre_card
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.product_safety.checks import ProductCheck, Verdict, check_product
 from neerbhoomi.assistant.product_safety.names import find_product_codes
 from neerbhoomi.assistant.replies import Intent
@@ -128,7 +129,7 @@ def apply_product_checks(
         if any(map(is_insecticide, checks)):
             precaution = append_bee_precaution(context, precaution)
         answer = replace(answer, precaution=precaution)
-    elif not checks and answer.is_answered and context.request.intent is Intent.SPRAY_WINDOW:
+    elif not checks and answer.is_answered and context.request.kind is Kind.SPRAY_WINDOW:
         # The question may name a product that nothing recognized as one.
         precaution = append_bee_precaution(
             context, context.translate("products.precautions.weather_only")

@@ -7,9 +7,9 @@ from zoneinfo import ZoneInfo
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.wording import format_day
 from neerbhoomi.assistant.context import Context
-from neerbhoomi.assistant.references import PROBLEM_INTENTS
+from neerbhoomi.assistant.intents import PESTICIDE_INTENTS, find_product_intent
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget, Intent
-from neerbhoomi.assistant.state import Request
+from neerbhoomi.assistant.state import USUAL_KIND_BY_INTENT, Request
 from neerbhoomi.conversations.models import Turn
 from neerbhoomi.conversations.recall import list_past_answers
 from neerbhoomi.localization.formatting import format_date
@@ -18,38 +18,15 @@ from neerbhoomi.localization.sentences import split_sentences
 MAX_AGE = timedelta(days=366)
 CANDIDATE_TURN_COUNT = 30
 SPOKEN_SENTENCE_COUNT = 2
-INTENTS_BY_ATTRIBUTE = {
-    "water": [Intent.IRRIGATION],
-    "pump": [Intent.IRRIGATION],
-    "health": [Intent.CROP_HEALTH],
-    "satellite": [Intent.CROP_HEALTH],
-    "weather": [Intent.WEATHER],
-    "rain": [Intent.WEATHER],
-    "spray": [Intent.SPRAY_WINDOW, *PROBLEM_INTENTS],
-    "medicine": [Intent.WEED_CONTROL, *PROBLEM_INTENTS],
-    "attack": [*PROBLEM_INTENTS],
-    "fertilizer": [Intent.FERTILIZER_DOSE],
-    "urea": [Intent.FERTILIZER_DOSE],
-    "dap": [Intent.FERTILIZER_DOSE],
-    "potash": [Intent.FERTILIZER_DOSE],
-    "weed": [Intent.WEED_CONTROL],
-    "sowing": [Intent.SOWING_DATE],
-    "variety": [Intent.SEED_VARIETY],
-    "seed": [Intent.SEED_VARIETY],
-    "harvest": [Intent.HARVEST],
-    "price": [Intent.MARKET_PRICE],
-    "scheme": [Intent.GOVERNMENT_SCHEME],
-}
 
 
 def collect_intents(request: Request) -> set[Intent]:
     """Return the intents whose subject the question names, or all if it names none."""
-    intents = {
-        intent for name in request.attributes for intent in INTENTS_BY_ATTRIBUTE.get(name, ())
-    }
-    if request.problem_codes or request.symptom_codes or request.group_code:
-        intents.update(PROBLEM_INTENTS)
-    if request.scheme_code:
+    intents = {intent for intent in Intent if request.has_any(intent)}
+    intents.update(filter(None, [find_product_intent(request)]))
+    if request.problem_codes or request.group_code or Intent.PEST_CONTROL in intents:
+        intents.update((*PESTICIDE_INTENTS, Intent.SPRAY_WINDOW))
+    if request.subject_code:
         intents.add(Intent.GOVERNMENT_SCHEME)
     return intents or set(Intent) - {Intent.GREETING, Intent.OUT_OF_SCOPE, Intent.EMERGENCY}
 
@@ -106,5 +83,6 @@ def recall_answer(context: Context, conversation_id: UUID | None) -> Answer:
     return Answer(
         [quotation, context.translate("general.recall.caveat")],
         cards=[card],
-        request=Request(intent=Intent(turn.intent), field_id=turn.field_id),
+        intent=Intent(turn.intent),
+        request=Request(kind=USUAL_KIND_BY_INTENT.get(turn.intent), field_id=turn.field_id),
     )

@@ -24,6 +24,7 @@ from neerbhoomi.assistant.answers.product_warnings import (
 )
 from neerbhoomi.assistant.answers.wording import format_sources, list_area_notices
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.replies import AnswerCard
 from neerbhoomi.assistant.state import Request
 from neerbhoomi.knowledge_base.models.problems import Problem
@@ -79,7 +80,9 @@ def build_problem_card(
 def list_untreated_sentences(context: Context, problem: Problem, title: str) -> list[str | None]:
     """Give the practices, and say why no product follows."""
     first, *others = (context.get_text(item.text) for item in problem.practices)
-    asks_for_other = context.has_attribute("substitute") and list_legal_treatments(context, problem)
+    asks_for_other = context.request.kind is Kind.PRODUCT_OTHER and list_legal_treatments(
+        context, problem
+    )
     if asks_for_other or context.request.tried_codes:
         return [context.translate("doses.no_other"), first]
     reason = None
@@ -96,9 +99,9 @@ def list_treatment_sentences(
 ) -> list[str | None]:
     practice = context.get_text(problem.practices[0].text)
     text = render_treatment(context, treatment)
-    if context.has_attribute("substitute"):
+    if context.request.kind is Kind.PRODUCT_OTHER:
         return [text]
-    if context.has_attribute("prevention") and treatment.ingredient.is_chemical_pesticide:
+    if context.request.kind is Kind.PEST_PREVENT and treatment.ingredient.is_chemical_pesticide:
         return [practice, context.translate("problems.if_needed", remedy=text)]
     if problem.is_practice_first:
         # A disease of the soil is prevented at sowing better than it is cured.

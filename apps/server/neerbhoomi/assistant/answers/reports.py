@@ -3,14 +3,19 @@
 from dataclasses import replace
 
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.fallbacks import ask_for_field
+from neerbhoomi.assistant.answers.fallbacks import ask_for_field, ask_which_field
 from neerbhoomi.assistant.answers.wording import format_day, format_depth
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.records import apply_change, list_records, validate_record
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget, Intent
-from neerbhoomi.assistant.reported_values import build_record
+from neerbhoomi.assistant.reported_values import (
+    build_record,
+    find_rain_mm,
+    find_soil_feel,
+    get_report_kind,
+)
 from neerbhoomi.assistant.state import (
-    DialogueAct,
     DialogueState,
     Record,
     RecordChange,
@@ -58,16 +63,13 @@ def render_entry(context: Context, record: Record) -> str:
 def render_record(context: Context, name: str, record: Record) -> str:
     context = replace(context, field=get_owned_field(context.user, record.field_id))
     entry, day = render_entry(context, record), format_day(context, record.date)
-    return context.translate(f"records.{name}", entry=entry, day=day)
+    fields = {"field": context.translate("records.all_fields")} if record.other_field_ids else {}
+    return context.translate(f"records.{name}", plural_count=0, entry=entry, day=day, **fields)
 
 
 def build_answer(context: Context, *sentences: str | None) -> Answer:
-    """A correction can follow this answer, and "why?" is then about the watering advice."""
-    request = Request(intent=Intent.IRRIGATION, act=DialogueAct.REPORT)
     subject = context.translate("records.subject")
-    return Answer(
-        sentences, is_answered=False, subject=subject, intent=request.intent, request=request
-    )
+    return Answer(sentences, is_answered=False, subject=subject, intent=Intent.IRRIGATION)
 
 
 def refuse_record(context: Context, error_code: str) -> Answer:
@@ -103,18 +105,27 @@ def store_change(context: Context, change: RecordChange) -> Answer:
         cards=[card],
         suggestions=("next_watering", "undo") if change.new else ("next_watering",),
         stored_change=change,
+        request=context.request.select_slots("attributes", "ingredient_code").merge_slots(
+            Request(kind=get_report_kind(record), intent=Intent.IRRIGATION)
+        ),
     )
 
 
 def find_missing_detail(request: Request, is_correction: bool) -> str | None:
     """Return the key of the question to ask, since a record is never stored on a guess."""
-    if (request.day_count or 1) > 1 or (request.span_days and request.day_count is None):
+    if (request.day_count or 1) > 1 or request.has_unread_day:
         return "which_day"
-    if request.has_unread_number:
-        return "unread_number"
-    has_rain_amount = request.depth_mm is not None or request.rain_size or request.is_not_done
-    is_rain = request.record_kind is RecordKind.RAIN
-    return "how_much_rain" if is_rain and not (has_rain_amount or is_correction) else None
+    if request.kind is Kind.LOG_SOIL:
+        return None if find_soil_feel(request) or is_correction else "how_wet"
+    if request.kind is Kind.LOG_RAIN:
+        has_amount = find_rain_mm(request) is not None
+        return (
+            None
+            if has_amount or (is_correction and not request.has_unread_amount)
+            else "how_much_rain"
+        )
+    is_unread = request.has_unread_amount or (request.bare_number and not request.duration_minutes)
+    return "how_long" if request.kind is Kind.LOG_WATERING and is_unread else None
 
 
 def propose_new_record(context: Context, field: Field, record: Record) -> Answer:
@@ -134,6 +145,8 @@ def propose_new_record(context: Context, field: Field, record: Record) -> Answer
         ):
             duration = format_duration(context.language, request.duration_minutes)
             note = context.translate("records.no_pump", duration=duration)
+        if request.kind is Kind.LOG_RAIN and request.depth_mm is None and find_rain_mm(request):
+            note = context.translate("records.estimated_rain")
         question = render_record(context, "question", record)
         return propose_change(context, RecordChange(new=record), note, question)
 
@@ -142,7 +155,7 @@ def propose_new_record(context: Context, field: Field, record: Record) -> Answer
     notice = render_record(context, "exists", stored)
     is_watering = record.kind is RecordKind.WATERING
     is_duplicate = same or (is_watering and not (request.duration_minutes or request.depth_mm))
-    if is_duplicate and not (is_watering and request.has_any("again", "substitute")):
+    if is_duplicate and not (is_watering and request.has_any("add")):
         answer = build_answer(context, notice, context.translate("records.duplicate"))
         return replace(answer, is_answered=True)
     is_addition = is_watering and not request.is_correction
@@ -158,7 +171,7 @@ def propose_new_record(context: Context, field: Field, record: Record) -> Answer
 
 
 def propose_deletion(context: Context, field: Field, kind: RecordKind) -> Answer | None:
-    is_dated = context.request.day_count or context.request.is_not_done
+    is_dated = context.request.day_count or context.request.kind is Kind.LOG_NOT_DONE
     for record in list_records(field, kind, context.asked_date if is_dated else None):
         question = render_record(context, "deletion", record)
         return propose_change(context, RecordChange(old=record), question)
@@ -168,29 +181,27 @@ def propose_deletion(context: Context, field: Field, kind: RecordKind) -> Answer
 def find_corrected_change(request: Request, state: DialogueState) -> RecordChange | None:
     """Return the change that request corrects: the one read back, or the one just stored."""
     change = state.pending_change
-    if change is None and state.request.act is DialogueAct.REPORT:
+    if change is None:
         change = RecordChange(old=state.last_record, new=state.last_record)
     is_same_kind = change and change.new and change.new.kind is request.record_kind
     return change if request.is_correction and is_same_kind else None
 
 
-def answer_report(context: Context, state: DialogueState) -> Answer:
-    request, field = context.request, context.crop_field
-    if field is None or request.record_kind is None:
-        return ask_for_field(context)
-    if request.is_not_done and request.record_kind is not RecordKind.RAIN:
-        return propose_deletion(context, field, request.record_kind) or replace(
-            build_answer(context, context.translate("records.not_done")),
-            suggestions=("irrigation",),
-        )
+def answer_record(context: Context, state: DialogueState) -> Answer:
+    request = context.request
     corrected = find_corrected_change(request, state)
+    base = corrected.new if corrected else None
+    if base and not request.has_any_slot("field_id", "crop_code"):
+        context = replace(context, field=get_owned_field(context.user, base.field_id))
+    field = context.crop_field
+    if field is None or (request.unknown_field and not request.crop_code):
+        answer = ask_which_field(context) if request.unknown_field else ask_for_field(context)
+        return replace(answer, incomplete_report=request.omit_slots("crop_code", "unknown_crop"))
     if name := find_missing_detail(request, is_correction=corrected is not None):
         answer = build_answer(context, context.translate(f"records.{name}"))
-        return replace(answer, incomplete_report=request.omit_slots("span_days"))
+        return replace(answer, incomplete_report=request, pending_change=corrected)
 
-    base = corrected.new if corrected else None
-    is_whole_run = state.awaits_watering_date or request.has_any("last_watering")
-    record = build_record(context, field, base, is_whole_run=is_whole_run)
+    record = build_record(context, field, base, is_whole_run=state.awaits_watering_date)
     try:
         validate_record(field, record)
     except InvalidInputError as error:
@@ -216,7 +227,7 @@ def answer_undo(context: Context, state: DialogueState) -> Answer:
     )
     if is_last_record:
         return store_change(context, RecordChange(old=record))
-    if not request.has_any_slot("record_kind", "day_count"):
+    if not (request.record_kind or request.day_count):
         return build_answer(context, context.translate("records.which_entry"))
     kind = request.record_kind or RecordKind.WATERING
     return (field and propose_deletion(context, field, kind)) or build_answer(
@@ -224,19 +235,28 @@ def answer_undo(context: Context, state: DialogueState) -> Answer:
     )
 
 
-def repeat_proposal(context: Context, answer: Answer, record: Record) -> Answer:
-    """End answer with the question that the farmer skipped, so that record is not lost."""
-    return replace(
-        answer,
-        sentences=[*answer.sentences, render_record(context, "question", record)],
-        suggestions=("yes", "no"),
-        pending_change=RecordChange(new=record),
+def answer_not_done(context: Context, state: DialogueState) -> Answer:
+    """Offer to delete the record of what the farmer says did not happen."""
+    kind, field = context.request.record_kind, context.crop_field
+    deletion = propose_deletion(context, field, kind) if field and kind else None
+    answer = build_answer(context, context.translate("records.not_done"))
+    return (None if state.pending_change else deletion) or replace(
+        answer, suggestions=("irrigation",)
     )
 
 
-def answer_possible_report(context: Context, state: DialogueState) -> Answer:
-    """Read a dated statement back as a record. Without a date, today is not assumed."""
-    if context.request.day_count:
-        return answer_report(context, state)
-    answer = build_answer(context, context.translate("records.possible_watering"))
-    return replace(answer, suggestions=("watered", "irrigation"), incomplete_report=context.request)
+def answer_report(context: Context, state: DialogueState) -> Answer:
+    match context.request.kind:
+        case Kind.LOG_UNDO:
+            return answer_undo(context, state)
+        case Kind.LOG_NOT_DONE:
+            return answer_not_done(context, state)
+        case Kind.LOG_CORRECT:
+            return build_answer(context, context.translate("records.nothing_to_correct"))
+    return answer_record(context, state)
+
+
+def repeat_proposal(context: Context, record: Record) -> Answer:
+    return propose_change(
+        context, RecordChange(new=record), render_record(context, "question", record)
+    )

@@ -2,9 +2,14 @@
 
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.facts import build_helpline_card
-from neerbhoomi.assistant.answers.fallbacks import build_call_centre_card, render_referral
+from neerbhoomi.assistant.answers.fallbacks import (
+    answer_unknown,
+    build_call_centre_card,
+    render_referral,
+)
 from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
 from neerbhoomi.assistant.state import Request
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
@@ -15,28 +20,32 @@ from neerbhoomi.localization.sentences import capitalize_first
 
 SPOKEN_SCHEME_COUNT = 5
 LISTED_SCHEME_COUNT = 10
-ATTRIBUTES_BY_SECTION = {
-    "eligibility": ("eligibility",),
-    "application": ("application", "documents", "method", "location"),
-    "contact": ("contact", "office", "status"),
-    "benefit": ("benefit", "amount"),
+SECTION_BY_KIND: dict[Kind | None, str] = {
+    Kind.TOPIC_ELIGIBILITY: "eligibility",
+    Kind.TOPIC_APPLY: "application",
+    Kind.TOPIC_DOCUMENTS: "application",
+    Kind.TOPIC_CONTACT: "contact",
+    Kind.TOPIC_STATUS: "contact",
+    Kind.TOPIC_COST: "benefit",
 }
 
 
-def find_scheme(request: Request) -> tuple[Scheme | None, SchemeQuestion | None]:
-    """Return the scheme named, or else the first that has the question, such as "instalment"."""
+def find_scheme(request: Request) -> Scheme | None:
     schemes = load_knowledge_base().schemes
-    for code in request.scheme_question_codes:
-        scheme_code, question_code = code.split(".")
-        is_implied = request.scheme_code is None and not request.has_unknown_name
-        if is_implied or request.scheme_code == scheme_code:
-            scheme = schemes[scheme_code]
-            return scheme, next(item for item in scheme.questions if item.code == question_code)
-    if request.scheme_code is None and request.crop_code and not request.has_unknown_name:
+    if request.subject_code == "any_scheme" and request.crop_code:
         # The crops with a support price are the field crops.
         is_field_crop = bool(list_support_prices(request.crop_code))
-        return schemes["seed_subsidy" if is_field_crop else "horticulture_subsidy"], None
-    return schemes.get(request.scheme_code or ""), None
+        return schemes["seed_subsidy" if is_field_crop else "horticulture_subsidy"]
+    return schemes.get((request.subject_code or "").partition(".")[0])
+
+
+def find_question(request: Request, scheme: Scheme) -> SchemeQuestion | None:
+    def rank_question(question: SchemeQuestion) -> tuple[bool, ...]:
+        is_named = request.subject_code == f"{scheme.code}.{question.code}"
+        return is_named, request.has_any(*question.attributes), request.kind in question.kinds
+
+    question = max(scheme.questions, key=rank_question, default=None)
+    return question if question and any(rank_question(question)) else None
 
 
 def list_schemes(context: Context) -> Answer:
@@ -55,7 +64,7 @@ def list_schemes(context: Context) -> Answer:
         "general.schemes.overview",
         schemes=format_list(context.language, names[:SPOKEN_SCHEME_COUNT]),
     )
-    if context.request.has_unknown_name or context.has_attribute("livestock"):
+    if context.request.subject_code == "unknown_scheme":
         return Answer(
             [context.translate("general.schemes.unknown"), render_referral(context)],
             cards=[build_call_centre_card(context), card],
@@ -70,9 +79,10 @@ def list_schemes(context: Context) -> Answer:
 
 
 def answer_government_scheme(context: Context) -> Answer:
-    scheme, question = find_scheme(context.request)
+    request, scheme = context.request, find_scheme(context.request)
     if scheme is None:
-        return list_schemes(context)
+        is_about_schemes = request.subject_code in ("any_scheme", "unknown_scheme")
+        return list_schemes(context) if is_about_schemes else answer_unknown(context)
     name = capitalize_first(context.get_text(scheme.name))
     texts = {
         "benefit": context.get_text(scheme.benefit),
@@ -83,22 +93,18 @@ def answer_government_scheme(context: Context) -> Answer:
     rows = [context.build_row(label, text) for label, text in texts.items()]
     if scheme.website:
         rows.append(AnswerCardRow(label=context.translate("labels.website"), text=scheme.website))
-    asked = [
-        texts[key]
-        for attribute in context.request.attributes
-        for key, names in ATTRIBUTES_BY_SECTION.items()
-        if attribute in names
-    ]
-    if question:
+    if question := find_question(request, scheme):
         sentences = [context.get_text(question.answer)]
-    elif context.has_attribute("deadline"):
+    elif request.kind is Kind.TOPIC_DEADLINE:
         sentences = [context.translate("general.schemes.no_deadline")]
+    elif section := SECTION_BY_KIND.get(request.kind):
+        sentences = [texts[section]]
     else:
-        sentences = asked or [texts["benefit"], texts["application"]]
+        sentences = [texts["benefit"], texts["application"]]
     if name.lower() not in sentences[0].lower() and not context.request.is_follow_up:
         sentences[0] = f"{name}: {sentences[0]}"
     helpline = context.translate("general.schemes.helpline", phone=scheme.phone)
-    if context.has_attribute("contact") and scheme.phone not in sentences[0]:
+    if request.kind is Kind.TOPIC_CONTACT and scheme.phone not in sentences[0]:
         sentences[0] = f"{helpline} {sentences[0]}"
     source = format_sources(context, scheme.sources)
     return Answer(

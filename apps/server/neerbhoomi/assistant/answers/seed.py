@@ -10,6 +10,7 @@ from neerbhoomi.assistant.answers.wording import (
     list_area_notices,
 )
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.replies import AnswerCard
 from neerbhoomi.assistant.understanding.words import split_words
 from neerbhoomi.knowledge_base.lookup import list_varieties
@@ -66,11 +67,13 @@ def render_variety_status(context: Context, name: str, varieties: list[str]) -> 
 
 def answer_seed_variety(context: Context) -> Answer:
     guide, request = context.guide, context.request
-    if request.has_any("location") and (answer := answer_topic(context, "buying_seed")):
+    if request.kind is Kind.SOW_SEED_SOURCE and (answer := answer_topic(context, "buying_seed")):
         return answer
     if guide is None:
         general = (
-            answer_topic(context, "seed_treatment") if request.has_any("seed_treatment") else None
+            answer_topic(context, "seed_treatment")
+            if request.kind is Kind.SOW_SEED_TREATMENT
+            else None
         )
         return general or answer_without_guide(context)
 
@@ -93,11 +96,9 @@ def answer_seed_variety(context: Context) -> Answer:
     )
     recommendation = render_varieties(context, guide)
     sentences: list[str | None]
-    if request.has_any("seed_treatment"):
+    if request.kind is Kind.SOW_SEED_TREATMENT:
         sentences = [treatment]
-    elif request.has_any("seed_rate") and request.has_any("variety"):
-        sentences = [f"{recommendation} {seed_rate}", rate_note]
-    elif request.has_any("seed_rate", "amount"):
+    elif request.kind is Kind.SOW_SEED_RATE:
         sentences = [" ".join(filter(None, (seed_rate, rate_note)))]
     elif request.variety_name:
         sentences = [

@@ -9,6 +9,7 @@ from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_crop
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.seed import (
+    answer_seed_variety,
     render_rate_note,
     render_seed_rate,
     render_spacing,
@@ -16,7 +17,8 @@ from neerbhoomi.assistant.answers.seed import (
 )
 from neerbhoomi.assistant.answers.wording import format_alternatives, format_sources
 from neerbhoomi.assistant.context import Context
-from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
+from neerbhoomi.assistant.kinds import Kind
+from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, Intent
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.lookup import SowingPeriod, list_sowing_periods
 from neerbhoomi.knowledge_base.models.base import Term
@@ -29,6 +31,7 @@ OPENING_SOON = timedelta(days=30)
 SPOKEN_CROP_COUNT = 5
 LISTED_CROP_COUNT = 12
 SPOKEN_OTHER_PERIOD_COUNT = 2
+GUIDE_KINDS = (Kind.SOW_TIME, Kind.SOW_SPACING, Kind.SOW_GUIDE)
 
 
 def render_dates(context: Context, period: SowingPeriod) -> str:
@@ -123,12 +126,13 @@ def is_transplanted(guide: CropGuide) -> bool:
     return guide.seed_rate.note is not None and "nursery" in guide.seed_rate.note.en
 
 
-def answer_sowing_date(context: Context) -> Answer:
+def answer_sowing(context: Context) -> Answer:
     guide, request = context.guide, context.request
-    is_open_choice = request.crop_code is None and (request.month or request.season_code)
-    if request.has_any("any_crop") or is_open_choice:
+    if request.intent is Intent.SEED_VARIETY:
+        return answer_seed_variety(context)
+    if request.kind is Kind.SOW_CHOICE:
         return answer_crop_choice(context)
-    if guide is None:
+    if guide is None or request.kind not in GUIDE_KINDS:
         return answer_without_guide(context)
 
     periods = list_sowing_periods(guide, context.state_name, context.today)
@@ -153,9 +157,9 @@ def answer_sowing_date(context: Context) -> Answer:
         dates.insert(0, f"{state.field.name}: {advice}")
     elif missed := render_missed_period(context, guide, periods):
         dates[0] = f"{missed} {dates[0]}"
-    if request.has_any("spacing"):
+    if request.kind is Kind.SOW_SPACING:
         sentences = [spacing, seed_rate]
-    elif request.has_any("method", "cultivation") and not request.has_any("time"):
+    elif request.kind is Kind.SOW_GUIDE:
         sentences = [f"{dates[0]} {seed_rate}", spacing, render_varieties(context, guide)]
     else:
         # The note says when the dates are those of the nursery, so it must not be cut off.

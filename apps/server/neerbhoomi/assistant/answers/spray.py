@@ -7,13 +7,13 @@ from neerbhoomi.assistant.answers.weather import (
     OUTLOOK_DAY_COUNT,
     answer_without_weather,
     build_forecast_card,
-    format_rounded_down,
     list_days,
     render_staleness,
-    render_wind,
 )
+from neerbhoomi.assistant.answers.weather_details import format_rounded_down, render_wind
 from neerbhoomi.assistant.answers.wording import format_day, format_depth
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.localization.formatting import format_list
 from neerbhoomi.weather.field_weather import load_field_weather
 from neerbhoomi.weather.spray import (
@@ -60,15 +60,15 @@ def render_refusal(context: Context, outlook: DayOutlook) -> str:
 
 
 def answer_spray_window(context: Context) -> Answer:
-    if context.has_attribute("rainfast") and not context.request.day_count:
+    if context.request.kind is Kind.SPRAY_RAINFAST:
         return Answer([context.translate("doses.rainfast", hours=RAINFAST_HOUR_COUNT)])
+    if context.request.kind is Kind.SPRAY_TIME_OF_DAY and not context.request.day_count:
+        return Answer([context.translate("spray.time_of_day")])
     field = context.field
     if field is None:
         return ask_for_field(context)
     weather = load_field_weather(field, context.today)
     days = list_days(context, weather, OUTLOOK_DAY_COUNT)
-    if context.has_attribute("other_day"):
-        days = days[1:]
     if not days:
         return answer_without_weather(context, weather)
 

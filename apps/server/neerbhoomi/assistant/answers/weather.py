@@ -1,15 +1,18 @@
 """The forecast at the farmer's field."""
 
-import math
 from collections.abc import Sequence
 from dataclasses import replace
 from datetime import timedelta
 
 from neerbhoomi.advice.weather_outlook import list_field_warnings, render_warning_action
 from neerbhoomi.assistant.answers.answer import Answer
-from neerbhoomi.assistant.answers.facts import answer_topic
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field
 from neerbhoomi.assistant.answers.past_rain import answer_past_rain
+from neerbhoomi.assistant.answers.weather_details import (
+    render_fog,
+    render_rain_chance,
+    render_winds,
+)
 from neerbhoomi.assistant.answers.wording import (
     WEATHER_SOURCE,
     format_day,
@@ -17,6 +20,7 @@ from neerbhoomi.assistant.answers.wording import (
     format_depth,
 )
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget, CardKind
 from neerbhoomi.fields.models import Field
 from neerbhoomi.localization.formatting import format_number
@@ -27,12 +31,8 @@ from neerbhoomi.weather.warnings import WarningType, WeatherWarning, get_action_
 
 OUTLOOK_DAY_COUNT = 7
 MAX_DAY_COUNT = 31
-PROTECTION_TOPIC_BY_ATTRIBUTE = {
-    "frost": "frost_protection",
-    "wind": "storm_protection",
-    "storm": "storm_protection",
-    "rain": "heavy_rain_protection",
-}
+# Without a day, these ask about the coming week.
+OUTLOOK_KINDS = (Kind.WEATHER_RAIN, Kind.WEATHER_WIND, Kind.WEATHER_FOG)
 
 
 def list_days(context: Context, weather: FieldWeather, day_count: int) -> list[DayWeather]:
@@ -86,18 +86,6 @@ def render_conditions(context: Context, day: DayWeather) -> str:
     else:
         rain = context.translate("weather.no_rain")
     return ", ".join(filter(None, (rain, render_temperatures(context, [day]))))
-
-
-def format_rounded_down(value: float) -> str:
-    """A wind of 14.6 km/h allows spraying, so it must not be told as the limit of 15."""
-    return format_number(math.floor(value))
-
-
-def render_wind(context: Context, day: DayWeather) -> str | None:
-    if day.wind_km_h is None or day.humidity_pct is None:
-        return None
-    wind, humidity = format_rounded_down(day.wind_km_h), format_rounded_down(day.humidity_pct)
-    return context.translate("weather.wind", wind=wind, humidity=humidity)
 
 
 def render_rain_outlook(context: Context, days: Sequence[DayWeather]) -> str | None:
@@ -156,11 +144,11 @@ def render_frost(context: Context, field: Field, weather: FieldWeather) -> str |
 
 
 def render_forecast(context: Context, field: Field, weather: FieldWeather) -> list[str | None]:
-    if context.has_attribute("frost") and context.asked_date >= context.today:
+    request, kind = context.request, context.request.kind
+    if kind is Kind.WEATHER_FROST and context.asked_date >= context.today:
         return [render_frost(context, field, weather)]
-    request = context.request
-    day_count = round(min(request.span_days or 0, MAX_DAY_COUNT)) or request.day_count
-    day_count = day_count or (OUTLOOK_DAY_COUNT if request.has_any("rain") else 1)
+    usual_day_count = OUTLOOK_DAY_COUNT if kind in OUTLOOK_KINDS else 1
+    day_count = min(request.day_count or usual_day_count, MAX_DAY_COUNT)
     days = list_days(context, weather, day_count)
     if not days:
         return []
@@ -171,19 +159,21 @@ def render_forecast(context: Context, field: Field, weather: FieldWeather) -> li
             render_rain_outlook(context, days),
             temperatures and context.translate("weather.range", temperatures=temperatures),
         ]
-        summary, detail = reversed(texts) if request.has_any("temperature") else texts
+        summary, detail = reversed(texts) if kind is Kind.WEATHER_TEMPERATURE else texts
     else:
         summary = context.translate(
             "weather.past.day" if day.date < context.today else "weather.coming.day",
             day=format_day(context, day.date),
             conditions=render_conditions(context, day),
         )
-        is_open = day.date == context.today and not request.has_any("temperature")
-        detail = render_rain_outlook(context, week) if is_open else None
-    if request.has_any("storm") and not request.has_any("wind"):
+        is_open = day.date == context.today and kind is not Kind.WEATHER_TEMPERATURE
+        detail = render_rain_outlook(context, week) if is_open else render_rain_chance(context, day)
+    if kind is Kind.WEATHER_STORM:
         return [render_first_warning(context, field, week) or context.translate("weather.no_storm")]
-    if request.has_any("wind"):
-        summary, detail = render_wind(context, day) or summary, summary
+    if kind is Kind.WEATHER_WIND:
+        summary, detail = render_winds(context, days) or summary, None
+    if kind is Kind.WEATHER_FOG:
+        summary, detail = render_fog(context, days), summary
     # A warning is part of the first item, so that it is never left for "more".
     warning = render_first_warning(context, field, week if len(days) == 1 else days)
     return [" ".join(filter(None, (summary, warning))), detail]
@@ -191,27 +181,16 @@ def render_forecast(context: Context, field: Field, weather: FieldWeather) -> li
 
 def list_limitations(context: Context) -> list[str]:
     request = context.request
-    is_missing_by_key = {
-        "weather.own_fields_only": request.market_name or request.state_name or context.named_town,
-        "weather.no_fog": request.has_any("fog"),
-    }
-    return [context.translate(key) for key, is_missing in is_missing_by_key.items() if is_missing]
+    is_named = request.place_name or request.state_name
+    return [context.translate("weather.own_fields_only")] if is_named else []
 
 
 def answer_weather(context: Context) -> Answer:
     field, request = context.field, context.request
-    for attribute, topic_code in PROTECTION_TOPIC_BY_ATTRIBUTE.items():
-        is_asked = request.has_any(attribute) and request.has_any(
-            "protection", "control", "prevention"
-        )
-        if is_asked and (answer := answer_topic(context, topic_code)):
-            return answer
     if field is None:
         return ask_for_field(context)
-    is_past = (
-        request.is_past or request.has_any("season_total") or context.asked_date < context.today
-    )
-    if is_past and request.has_any("rain") and context.asked_date <= context.today:
+    is_past = request.kind is Kind.WEATHER_RAIN and context.last_asked_date < context.today
+    if is_past or request.kind is Kind.WEATHER_PAST_RAIN:
         return replace(answer_past_rain(context, field), warnings=list_limitations(context))
     weather = load_field_weather(field, context.asked_date)
     sentences = render_forecast(context, field, weather)

@@ -22,10 +22,12 @@ from neerbhoomi.assistant.answers.product_warnings import (
 )
 from neerbhoomi.assistant.answers.wording import format_range, format_sources, list_area_notices
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.replies import AnswerCard
 from neerbhoomi.knowledge_base.treatments import Herbicide, list_herbicides
 
 GENERAL_TOPIC_CODE = "weed_control"
+SEDGE_TOPIC_CODE = "perennial_weeds"
 WEED_KINDS = ("sedges", "grasses", "broadleaf")
 
 
@@ -40,8 +42,8 @@ def render_herbicide(context: Context, herbicide: Herbicide) -> str:
 
 def compute_age_days(context: Context) -> float | None:
     """Return the crop's age as the farmer states it, or else as the field has it."""
-    if context.request.span_days or context.crop_field is None:
-        return context.request.span_days
+    if context.request.age_days or context.crop_field is None:
+        return context.request.age_days
     return (context.today - context.crop_field.current_season.sowing_date).days
 
 
@@ -65,13 +67,6 @@ def choose_herbicide(context: Context, herbicides: list[Herbicide]) -> Herbicide
     )
     treatment = choose_treatment(context.request, [item.treatment for item in suitable])
     return next((item for item in suitable if item.treatment is treatment), None)
-
-
-def has_specific_herbicide(context: Context) -> bool:
-    """Return whether a herbicide for the weed named is better than a general fact about it."""
-    return context.has_attribute("sedges") and bool(
-        choose_herbicide(context, list_herbicides(context.crop_code))
-    )
 
 
 def build_weed_card(context: Context, herbicides: list[Herbicide]) -> AnswerCard:
@@ -130,11 +125,13 @@ def answer_weed_control(context: Context) -> Answer:
     card = build_weed_card(context, legal)
     if herbicide := choose_herbicide(context, [] if context.has_attribute("organic") else legal):
         return answer_herbicide(context, herbicide, card)
+    if context.has_attribute("sedges") and (answer := answer_topic(context, SEDGE_TOPIC_CODE)):
+        return answer
     if context.guide is None:
         answer = answer_topic(context, GENERAL_TOPIC_CODE) or Answer([])
         return replace(answer, sentences=[*answer.sentences, render_missing_product(context)])
     reason = None
-    if legal and context.has_attribute("substitute"):
+    if legal and context.request.kind is Kind.PRODUCT_OTHER:
         reason = context.translate("doses.no_other")
     elif excluded := choose_herbicide(context, registered):
         if is_too_late(context, excluded):

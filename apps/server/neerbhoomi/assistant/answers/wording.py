@@ -8,7 +8,7 @@ from babel import dates, lists
 
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.knowledge_base.models.base import MODEL_WRITTEN_SOURCE_CODE, Range, Source, Term
-from neerbhoomi.localization import AreaUnit
+from neerbhoomi.localization import AreaUnit, Preferences
 from neerbhoomi.localization.catalog import LOCALES
 from neerbhoomi.localization.formatting import (
     format_area,
@@ -22,6 +22,17 @@ from neerbhoomi.localization.formatting import (
 from neerbhoomi.localization.preferences import ACRES_PER_HECTARE
 
 WEATHER_SOURCE = "Open-Meteo"
+# For a farmer who has set no size. Where a state has several, the smaller bigha is taken, since too
+# little of a product does less harm than too much. The figures are from unofficial tables.
+BIGHAS_PER_ACRE_BY_STATE = {
+    "Assam": 3,
+    "Bihar": 1.6,
+    "Gujarat": 2.5,
+    "Madhya Pradesh": 3.6,
+    "Rajasthan": 2.5,
+    "West Bengal": 3,
+}
+DEFAULT_BIGHAS_PER_ACRE = 5
 
 
 def format_day(context: Context, day: date) -> str:
@@ -77,19 +88,32 @@ def format_reference_area(context: Context) -> str:
     return format_area(replace(context.preferences, area_unit=unit), get_reference_area_ha(context))
 
 
+def get_bighas_per_acre(context: Context) -> float:
+    usual = BIGHAS_PER_ACRE_BY_STATE.get(context.state_name or "", DEFAULT_BIGHAS_PER_ACRE)
+    return context.user.bighas_per_acre or usual
+
+
 def choose_area(context: Context) -> tuple[float, str]:
     """Return the area named, or the field's, or the reference area: in hectares and in words."""
-    request, field = context.request, context.crop_field
-    area_ha = request.area_ha or (field.area_ha if field else None)
-    if area_ha is None or request.has_unknown_area:
+    request, field, preferences = context.request, context.crop_field, context.preferences
+    if request.bigha_count:
+        size = get_bighas_per_acre(context)
+        area_ha = request.bigha_count / size / ACRES_PER_HECTARE
+        return area_ha, format_area(Preferences(context.language, AreaUnit.BIGHA, size), area_ha)
+    if request.area_ha and request.area_unit:
+        preferences = replace(preferences, area_unit=request.area_unit)
+        return request.area_ha, format_area(preferences, request.area_ha)
+    if field is None or request.has_unread_amount:
         return get_reference_area_ha(context), format_reference_area(context)
-    unit = request.area_unit or context.user.area_unit
-    return area_ha, format_area(replace(context.preferences, area_unit=unit), area_ha)
+    return field.area_ha, format_area(preferences, field.area_ha)
 
 
 def list_area_notices(context: Context) -> list[str]:
-    """Return the notice that choose_area could not use the farmer's unit, if that is so."""
-    return [context.translate("general.unknown_area")] if context.request.has_unknown_area else []
+    """Return what choose_area had to assume about the farmer's unit."""
+    if context.request.bigha_count and not context.user.bighas_per_acre:
+        count = format_number(get_bighas_per_acre(context), 1)
+        return [context.translate("general.assumed_bigha", count=count)]
+    return []
 
 
 def format_source(context: Context, source: Source) -> str:

@@ -1,11 +1,11 @@
 """Whether a pesticide may be used on a crop now."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 
 from neerbhoomi.assistant.phrase_patterns import normalize_text
-from neerbhoomi.assistant.product_safety.names import find_product_codes, has_unknown_product
+from neerbhoomi.assistant.product_safety.names import find_product_codes, has_unidentified_product
 from neerbhoomi.assistant.product_safety.vocabulary import has_concept
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.knowledge_base.models.remedies import BannedPesticide, Product, Registration
@@ -96,24 +96,20 @@ def check_product_safety(
     text: str,
     crops: Sequence[TargetCrop],
     *,
-    unknown_words: Collection[str] = (),
+    names_unknown_product: bool = False,
     implied_codes: Sequence[str] = (),
 ) -> list[ProductCheck]:
     """Return a check of each product in text on each of crops, the most serious first.
 
-    unknown_words are the words of text that the caller cannot explain. implied_codes are the
-    products of an earlier turn, which are checked if text names none.
+    implied_codes are the products of an earlier turn, which are checked if text names none.
     """
-    codes = find_product_codes(text) or implied_codes
-    checks = [check_product(code, crop) for code in codes for crop in crops]
-    if has_unknown_product(text, unknown_words):
+    named_codes = find_product_codes(text)
+    checks = [check_product(code, crop) for code in named_codes or implied_codes for crop in crops]
+    # Beside a known name, an unknown one is usually the rest of that name.
+    if has_unidentified_product(text) or (names_unknown_product and not named_codes):
         checks.append(ProductCheck(Verdict.UNKNOWN_PRODUCT, crops[0]))
     return sorted(checks, key=lambda check: list(Verdict).index(check.verdict))
 
 
 def mentions_leftover(text: str) -> bool:
     return has_concept(normalize_text(text), "leftover")
-
-
-def asks_permission(text: str) -> bool:
-    return has_concept(normalize_text(text), "permission")

@@ -1,6 +1,6 @@
 """Finds pesticides by ingredient, brand or short name, in any script and as misheard."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from functools import cache, lru_cache
 from typing import NamedTuple
 
@@ -164,18 +164,9 @@ def has_product_word(text: str) -> bool:
     return any(match_name((word,)) for word in split_candidate_words(text))
 
 
-def has_unknown_product(text: str, unknown_words: Collection[str]) -> bool:
-    """Return whether text speaks of a product that is not in the knowledge base."""
+def has_unidentified_product(text: str) -> bool:
+    """Return whether text speaks of a product without its name, such as "the loose powder"."""
     words = split_candidate_words(text)
     known_indices = {index for match in list_name_matches(words) for index in match.word_indices}
-    other_words = {index: word for index, word in enumerate(words) if index not in known_indices}
-    if has_concept(" ".join(other_words.values()), "unidentified_product"):
-        return True
-    # Beside a known name, an unknown word is usually the rest of that name.
-    candidates = set() if known_indices else set(map(normalize_text, unknown_words))
-    return any(
-        word in candidates
-        and word not in load_everyday_words()
-        and is_product_position(words, index)
-        for index, word in other_words.items()
-    )
+    other_words = (word for index, word in enumerate(words) if index not in known_indices)
+    return has_concept(" ".join(other_words), "unidentified_product")

@@ -38,7 +38,9 @@ def join_spellings(words: tuple[str, ...]) -> str:
 @cache
 def index_spellings(tag: Tag) -> dict[str, str]:
     """Return a name that the lexicon can be asked for, by each spelling that is known for tag."""
-    names = {item.text: item.text for item in list_names() if item.category in CATEGORIES_BY_TAG[tag]}
+    names = {
+        item.text: item.text for item in list_names() if item.category in CATEGORIES_BY_TAG[tag]
+    }
     names = load_network().labels.english_names[tag] | names
     return {join_spellings(split_words(text)): name for text, name in names.items()}
 

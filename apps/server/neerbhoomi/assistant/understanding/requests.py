@@ -1,199 +1,131 @@
 """Turns a turn's text into one request for each thing that it asks or tells."""
 
-import re
-from collections.abc import Mapping
-from dataclasses import dataclass
-from datetime import date
-from typing import NamedTuple
-from uuid import UUID
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import replace
+from functools import reduce
+from itertools import pairwise
 
-from neerbhoomi.assistant.replies import Intent
-from neerbhoomi.assistant.state import DialogueAct, Request
-from neerbhoomi.assistant.understanding.acts import (
-    choose_act,
-    collect_forms,
-    find_record_kind,
-    is_possible_report,
-)
-from neerbhoomi.assistant.understanding.evidence import has_weak_evidence, is_product_uncertain
+from neerbhoomi.assistant.kinds import Kind
+from neerbhoomi.assistant.state import Request
 from neerbhoomi.assistant.understanding.field_names import mark_field_names
-from neerbhoomi.assistant.understanding.intents import choose_intent, find_nearest_crop
-from neerbhoomi.assistant.understanding.interpreter import load_interpreter
-from neerbhoomi.assistant.understanding.negation import remove_denied_names
-from neerbhoomi.assistant.understanding.sentences import Sentence
-from neerbhoomi.assistant.understanding.slots import (
-    extract_slots,
-    has_subject_position,
-    list_crop_codes,
-)
-from neerbhoomi.localization import Language
+from neerbhoomi.assistant.understanding.network import Reading, Tag, find_likeliest, load_network
+from neerbhoomi.assistant.understanding.sentences import Sentence, build_sentence, parse_sentence
+from neerbhoomi.assistant.understanding.slots import Span, Speaker, read_span
 
-CLAUSE_BOUNDARY_PATTERN = re.compile(
-    r"(?<=[?।,;+&])|(?<=\.)\s|\s(?=(?:and|also|now|so|aur|ab|और|अब|तो|तथा|மற்றும்|அப்புறம்|அப்பறம்|"
-    r"இப்ப|இப்போ|அடுத்து?|apram|appuram)\s)",
-    re.IGNORECASE,
-)
-MAX_BOUNDARY_COUNT = 4
-# A longer turn without a question word describes one matter.
-MAX_KEYWORD_TURN_LENGTH = 14
-MULTIPLE_FACT_INTENTS = (Intent.MARKET_PRICE, Intent.GOVERNMENT_SCHEME, Intent.WEATHER)
-SHARED_SLOTS = ("crop_code", "field_id", "state_name", "area_ha", "area_unit", "unknown_subject")
+# Below these, the assistant asks back. A wrong answer costs more than a question.
+MIN_KIND_PROBABILITY = 0.5
+MIN_SUBJECT_PROBABILITY = 0.5
+MIN_PLAIN_YES_PROBABILITY = 0.85
+MIN_SYMPTOM_PROBABILITY = 0.25
+MIN_CAUSE_PROBABILITY = 0.01
+MIN_TURN_END_PROBABILITY = 0.33
+MAX_SYMPTOM_COUNT = 3
+MAX_CLAUSE_COUNT = 3
+# "The price of wheat and mustard" is two requests.
+SEPARATE_TAGS = (Tag.FIELD, Tag.CROP, Tag.PROBLEM, Tag.PLACE)
+# These compare or combine the things that they name.
+JOINT_KINDS = (Kind.WATER_ORDER, Kind.SOW_INTERCROP, Kind.SOW_CHOICE, Kind.PEST_DIAGNOSE)
 
 
-class Clause(NamedTuple):
-    sentence: Sentence
-    request: Request
+def list_likely(probabilities: Mapping[str, float], minimum: float = 0.5) -> list[str]:
+    labels = [label for label in probabilities if label and probabilities[label] >= minimum]
+    return sorted(labels, key=lambda label: -probabilities[label])
 
 
-@dataclass(frozen=True)
-class Speaker:
-    """What the meaning of a turn depends on, besides its words."""
-
-    today: date
-    field_names: Mapping[UUID, str]
-    bighas_per_acre: float | None = None
-    # The last turn was about the past, so a bare "कल" is yesterday.
-    is_past_implied: bool = False
-    language: Language = Language.ENGLISH
-    # An earlier turn has set the subject, so a stray word is unlikely to be a new one.
-    has_subject: bool = False
-
-
-def parse_clause(text: str, speaker: Speaker) -> Clause:
-    parser, forms = load_interpreter().parser, collect_forms(text)
-    sentence = mark_field_names(
-        parser.parse_text(text, speaker.language), speaker.field_names, parser
-    )
-    sentence, negated_codes = remove_denied_names(sentence)
-    is_question = "question" in forms
-    is_past = "future" not in forms and (
-        "past" in forms
-        or (
-            not is_question and (speaker.is_past_implied or bool(forms & {"completed", "not_done"}))
-        )
-    )
-    request = extract_slots(
-        sentence, speaker.today, is_past=is_past, bighas_per_acre=speaker.bighas_per_acre
-    )
-    if speaker.has_subject and not has_subject_position(sentence):
-        request = request.omit_slots("unknown_subject")
-    if "ineffective" in forms:
-        request = request.merge_slots(Request(attributes=(*request.attributes, "substitute")))
-    intent = choose_intent(request.merge_slots(Request(is_question=is_question)), sentence)
-    crop_codes = list_crop_codes(sentence)
-    is_about_variety = intent is Intent.SEED_VARIETY and not request.has_any("seed", "variety")
-    is_about_subsidy = intent is Intent.GOVERNMENT_SCHEME and not (
-        request.scheme_code or request.has_unknown_name
-    )
-    # "8 nahi 18" replaces one number with another.
-    replaces_number = len(sentence.quantities) > 1 and sentence.list_mentions("negation")
-    request = request.merge_slots(
-        Request(
-            intent=intent,
-            tried_codes=sentence.list_codes("ingredient")
-            if forms & {"tried", "ineffective"}
-            else (),
-            scheme_code=sentence.find_code("subsidized_item") if is_about_subsidy else None,
-            crop_code=find_nearest_crop(sentence, intent, crop_codes)
-            if intent and crop_codes
-            else None,
-            negated_codes=negated_codes,
-            record_kind=find_record_kind(request),
-            is_question=is_question,
-            is_correction=bool(
-                forms & {"deny", "mistake"}
-                or sentence.list_mentions("denied")
-                or (replaces_number and intent is None)
-            ),
-            is_done="completed" in forms
-            and forms.isdisjoint({"question", "inquiry", "future", "not_done"}),
-            attributes=(*request.attributes, "variety") if is_about_variety else (),
-            is_not_done="not_done" in forms,
-            is_plain_yes="affirm" in forms
-            and not (is_question or "hesitation" in forms or sentence.list_mentions("negation")),
-        )
-    )
-    reading = Request(
-        act=choose_act(request, forms),
-        is_possible_report=is_possible_report(request, forms),
-        has_weak_evidence=has_weak_evidence(request, sentence) and "ineffective" not in forms,
-        is_product_uncertain=is_product_uncertain(request, sentence) and not request.tried_codes,
-    )
-    return Clause(sentence, request.merge_slots(reading))
-
-
-def get_subject(request: Request) -> tuple[object, ...]:
-    return request.intent, request.problem_codes, request.group_code, request.scheme_code
-
-
-def are_separate(first: Clause, second: Clause) -> bool:
-    """Return whether each clause needs an answer of its own."""
-    one, other = first.request, second.request
-    if one.intent is Intent.GOVERNMENT_SCHEME and other.intent is None:
-        return one.is_question and other.is_question and bool(other.attributes)
-    if one.intent is None or other.intent is None or other.act is DialogueAct.REPORT:
-        return False
-    if one.act is DialogueAct.REPORT:
-        return other.is_question
-    word_count = len(first.sentence.words) + len(second.sentence.words)
-    is_list = not (one.is_question or other.is_question) and word_count <= MAX_KEYWORD_TURN_LENGTH
-    is_about_symptom = Intent.SYMPTOM_DIAGNOSIS in (one.intent, other.intent)
-    # "What is this pest, and which medicine?" is one question.
-    is_elaboration = one.intent is other.intent and not (
-        any(get_subject(one)[1:]) and any(get_subject(other)[1:])
-    )
-    are_questions = one.is_question and other.is_question
-    if are_questions and one.intent is other.intent and one.intent in MULTIPLE_FACT_INTENTS:
-        return one.attributes != other.attributes
-    return (
-        (is_list or are_questions)
-        and get_subject(one) != get_subject(other)
-        and not (is_about_symptom or is_elaboration)
-    )
-
-
-def share_slots(request: Request, other: Request) -> Request:
-    """Return request with the crop, field and place of other, unless it names its own."""
-    if request.crop_code or request.field_id:
-        return request
-    return other.select_slots(*SHARED_SLOTS).merge_slots(request)
-
-
-def split_subjects(clause: Clause) -> list[Request]:
-    """Return a request for each of two crops or fields: "the price of wheat and mustard"."""
-    request, sentence = clause.request, clause.sentence
-    if request.act or request.intent not in (Intent.MARKET_PRICE, Intent.IRRIGATION):
-        return [request]
-    field_codes = sentence.list_codes("field")
-    crop_codes = [] if field_codes else list_crop_codes(sentence)
-    others = [
-        *(Request(field_id=UUID(code)) for code in field_codes[1:]),
-        *(Request(crop_code=code) for code in crop_codes if code != request.crop_code),
+def list_spans(sentence: Sentence, reading: Reading) -> Iterator[Span]:
+    tags = list(map(find_likeliest, reading.tags))
+    inner_indices = {index for item in sentence.mentions for index in item.indices[1:]}
+    starts = [
+        index
+        for index, tag in enumerate(tags)
+        if tags[:index][-1:] != [tag]
+        or (reading.span_starts[index] > 0.5 and index not in inner_indices)
     ]
-    if others and request.intent is Intent.IRRIGATION and request.has_any("first", "which"):
-        return [Request(intent=request.intent, attributes=("all_fields",))]
-    return [request, *(request.merge_slots(other) for other in others[:1])]
+    for start, end in pairwise([*starts, len(tags)]):
+        if tags[start] is not Tag.NONE:
+            yield Span(tags[start], build_sentence(sentence.written_words[start:end]))
 
 
-def parse_requests(text: str, speaker: Speaker) -> tuple[Sentence, list[Request]]:
-    """Return the whole sentence, and its one or two requests in the order of their answers."""
-    whole = parse_clause(text, speaker)
-    boundaries = [match.start() for match in CLAUSE_BOUNDARY_PATTERN.finditer(text.rstrip(" ?.।"))]
-    for index in boundaries[:MAX_BOUNDARY_COUNT] if whole.request.intent else ():
-        first, second = (
-            parse_clause(part, speaker) for part in (text[:index], text[index:].rstrip(" ?"))
-        )
-        if not are_separate(first, second):
-            continue
-        one, other = first.request, share_slots(second.request, first.request)
-        if other.intent in (None, one.intent):
-            other = one.select_slots("intent", "scheme_code", "topic_codes").merge_slots(other)
-        if not one.is_question:
-            one = share_slots(one, other)
-        if one.act is not DialogueAct.REPORT:
-            return whole.sentence, [one, other]
-        # A report ends in a question to the farmer, so it is answered last. Undated, it is only
-        # the background of the question.
-        is_dated = one.day_count == 1 or one.duration_minutes or one.soil_feel
-        return whole.sentence, [other, one] if is_dated and not one.is_not_done else [other]
-    return whole.sentence, split_subjects(whole)
+def choose_kind(reading: Reading) -> Kind:
+    kind = find_likeliest(reading.kinds)
+    is_subject_unclear = max(reading.subjects.values()) < MIN_SUBJECT_PROBABILITY
+    if reading.kinds[kind] < MIN_KIND_PROBABILITY or (kind.area == "topic" and is_subject_unclear):
+        return Kind.OTHER_UNCLEAR
+    return kind
+
+
+def read_labels(sentence: Sentence, reading: Reading) -> Request:
+    kind = choose_kind(reading)
+    recalled = sentence.list_codes("recalled") if kind is Kind.RECALL else ()
+    request = Request(
+        kind=kind,
+        attributes=(*list_likely(reading.flags), *sentence.list_codes("detail"), *recalled),
+        subject_code=find_likeliest(reading.subjects) or None,
+        form_codes=sentence.list_codes("form"),
+        season_code=sentence.find_code("season"),
+        day_period=sentence.find_code("day_period"),
+        is_plain_yes=reading.kinds[Kind.YES] >= MIN_PLAIN_YES_PROBABILITY,
+    )
+    if kind is not Kind.PEST_DIAGNOSE:
+        return request
+    causes = list_likely(reading.causes, MIN_CAUSE_PROBABILITY)
+    symptoms = list_likely(reading.symptoms, MIN_SYMPTOM_PROBABILITY)[:MAX_SYMPTOM_COUNT]
+    description = Request(
+        symptom_codes=tuple(symptoms),
+        cause_probabilities={code: reading.causes[code] for code in causes},
+    )
+    return request.merge_slots(description)
+
+
+def add_slots(request: Request, other: Request) -> Request:
+    """Return request with the slots of other. Lists are joined, and other values replaced."""
+    joined = {
+        name: tuple(dict.fromkeys(values + getattr(other, name)))
+        for name, values in request
+        if isinstance(values, tuple)
+    }
+    return request.merge_slots(other).model_copy(update=joined)
+
+
+def separate_spans(spans: Sequence[Span], kind: Kind) -> list[list[Span]]:
+    """Return the spans of each of one or two requests."""
+    tags = (*SEPARATE_TAGS, Tag.PRODUCT) if kind.area == "log" else SEPARATE_TAGS
+    for tag in () if kind in JOINT_KINDS or not kind.sets_subject else tags:
+        if len(names := [span for span in spans if span.tag is tag]) > 1:
+            return [[span for span in spans if span.tag is not tag] + [name] for name in names[:2]]
+    return [list(spans)]
+
+
+def parse_clause(sentence: Sentence, reading: Reading, speaker: Speaker) -> Iterator[Request]:
+    labels, kind = read_labels(sentence, reading), choose_kind(reading)
+    is_past = ((kind is Kind.SAME and speaker.previous_kind) or kind).is_about_past
+    for spans in separate_spans(list(list_spans(sentence, reading)), kind):
+        slots = (read_span(span, speaker, is_past=is_past) for span in spans)
+        yield reduce(add_slots, slots, labels)
+
+
+def has_usual_ending(text: str) -> bool:
+    """Return whether turns often end as text does, unlike "how much water for"."""
+    reading = load_network().read_sentence(parse_sentence(text), None)
+    return reading.turn_ends[-1] >= MIN_TURN_END_PROBABILITY
+
+
+def parse_requests(text: str, speaker: Speaker) -> list[Request]:
+    """Return at least one request, in the order in which they were said."""
+    sentence = mark_field_names(parse_sentence(text), speaker.field_names)
+    if not sentence.words:
+        return [Request(kind=Kind.OTHER_UNCLEAR)]
+    reading = load_network().read_sentence(sentence, speaker.previous_kind)
+    starts = [index for index, value in enumerate(reading.request_starts) if index and value > 0.5]
+    requests: list[Request] = []
+    for start, end in pairwise([0, *starts[: MAX_CLAUSE_COUNT - 1], len(sentence.words)]):
+        clause = sentence
+        if starts:
+            words = build_sentence(sentence.written_words[start:end])
+            clause = mark_field_names(words, speaker.field_names)
+            reading = load_network().read_sentence(clause, speaker.previous_kind)
+        for request in parse_clause(clause, reading, speaker):
+            requests += [request] if request not in requests else []
+        if (kind := choose_kind(reading)).sets_subject:
+            speaker = replace(speaker, previous_kind=kind)
+    return requests

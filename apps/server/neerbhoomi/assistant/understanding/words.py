@@ -6,7 +6,6 @@ Names are matched in their own script, because romanization makes different word
 
 import re
 import unicodedata
-from collections.abc import Iterable
 from functools import lru_cache
 
 from neerbhoomi.gazetteer.places import build_name_keys
@@ -15,6 +14,7 @@ from neerbhoomi.localization.transliteration import REPEATED_LETTER_PATTERN
 WORD_CACHE_SIZE = 50_000
 MAX_WORD_LENGTH = 40
 MIN_STEM_LENGTH = 2
+MIN_PLACE_NAME_LENGTH = 3
 # \w leaves out the vowel signs of Devanagari and Tamil.
 WORD_PATTERN = re.compile(r"\d+(?:\.\d+)?|[a-z]+|[\u0900-\u0963]+|[\u0b82-\u0bd7]+")
 # Letters that writers and speech recognizers confuse, and marks that they leave out.
@@ -101,11 +101,10 @@ def list_base_forms(word: str) -> frozenset[str]:
     return frozenset(forms)
 
 
-def collect_name_forms(names: Iterable[str]) -> set[str]:
-    """Only Tamil attaches case endings to a town's name."""
-    return {
-        form for name in names for form in ([name] if name.isascii() else list_base_forms(name))
-    }
+def collect_name_forms(name: str) -> set[str]:
+    """Return name and each of its words, also without a Tamil case ending."""
+    forms = {form for word in split_words(name) for form in list_base_forms(word)}
+    return {form for form in (name, *forms) if len(form) >= MIN_PLACE_NAME_LENGTH}
 
 
 def is_numeral(word: str) -> bool:

@@ -28,6 +28,8 @@ detail:
   samba: samba, சம்பா
   thaladi: thaladi, thaaladi, late samba, pishanam, தாளடி, பிசானம்
   oil: oil content, oil percentage, तेल, tel, எண்ணெய்ச் சத்து
+  pest: insect, pest, bug, worm, keeda, keede, kida, kide, keet, kit, कीड़ा, कीट, பூச்சி, புழு, poochi, puzhu
+  disease: disease, rog, bimari, रोग, बीमारी, நோய், noi
 # The forms in which a crop is traded.
 form:
   green: green, raw, hara, hari, हरा, कच्चा, பச்சை, pachai, வாழைக்காய்

@@ -1,5 +1,5 @@
 field_word:
-  field: field, plot, farm, side, khet, खेत, प्लॉट, प्लाट, फील्ड, साइड, வயல், தோட்டம், காடு, நிலம், பிளாட்*, ப்ளாட்*, ஃபீல்ட*, பீல்ட*, சைடு, சைட், பக்கம், vayal, thottam
+  field: field, plot, farm, side, khet, खेत, प्लॉट, प्लाट, फील्ड, साइड, வயல், தோட்டம், காடு, நிலம், பிளாட், ப்ளாட், ஃபீல்டு, பீல்டு, சைடு, சைட், பக்கம், vayal, thottam
 # A field that is named after one of these is also found by its translation.
 landmark:
   canal: canal, nahar, नहर, कैनाल, कनाल, केनाल, வாய்க்கால், வாய்க்கா, கால்வாய், கெனால், கனால், கேனல், vaikkal
@@ -28,9 +28,9 @@ state:
   Maharashtra: maharashtra, महाराष्ट्र, மகாராஷ்டிரா
   Odisha: odisha, orissa, ओडिशा, उड़ीसा
   Puducherry: puducherry, pondicherry, புதுச்சேரி
-  Punjab: punjab, पंजाब, பஞ்சாப்*
+  Punjab: punjab, पंजाब, பஞ்சாப்
   Rajasthan: rajasthan, राजस्थान, ராஜஸ்தான்
-  Tamil Nadu: tamil nadu, तमिल नाडु, தமிழ் நாடு, தமிழ்நாட்*, தமிழகம்
+  Tamil Nadu: tamil nadu, तमिल नाडु, தமிழ் நாடு, தமிழ்நாட், தமிழகம்
   Telangana: telangana, तेलंगाना, தெலங்கானா
   Tripura: tripura, त्रिपुरा
   Uttar Pradesh: uttar pradesh, in up, up me, u p, उत्तर प्रदेश, यूपी, உத்தரப் பிரதேசம்

@@ -1,12 +1,12 @@
-# Every file of this directory maps a kind and a code to its names, separated by commas. A name
-# that ends in * is a stem. Crops, problems, symptoms, schemes and topics are in the knowledge base.
+# Every file of this directory maps a category and a code to its names, separated by commas.
+# Crops, problems, symptoms, schemes and topics are in the knowledge base.
 
 # The first day as an offset from today, and the number of days.
 day:
-  "0:1": today, todays, tonight, this morning, this evening, this afternoon, aaj, aj, आज, இன்று, இன்றைய, இன்றைக்கு, இன்னைக்*, இன்னிக்*, இன்னக்கி, innaiku, innaikku, inniku, innikku, innaiki, indru, indraiku
-  "1:1": tomorrow, tomorow, tmrw, நாளை, நாளைய, நாளைக்*, naalai, nalai, naalaikku, nalaiku, naalaiku, nalaiki
-  "2:1": day after tomorrow, நாளை மறுநாள், நாளன்னைக்*, நாளான்னைக்*, நாளன்னிக்*, naalai marunaal, naalannaikku, naalanniku, nalanniku
-  "-1:1": yesterday, yesterdays, last night, last evening, बीती रात, நேற்று, நேத்து, நேத்தி*, நேத்தை*, நேத்தே, நேற்றை*, nethu, netru, nethiku
+  "0:1": today, todays, tonight, this morning, this evening, this afternoon, aaj, aj, आज, இன்று, இன்றைய, இன்றைக்கு, இன்னைக்கு, இன்னிக்கு, இன்னக்கி, innaiku, innaikku, inniku, innikku, innaiki, indru, indraiku
+  "1:1": tomorrow, tomorow, tmrw, நாளை, நாளைய, நாளைக்கு, naalai, nalai, naalaikku, nalaiku, naalaiku, nalaiki
+  "2:1": day after tomorrow, நாளை மறுநாள், நாளன்னைக்கு, நாளான்னைக்கு, நாளன்னிக்கு, naalai marunaal, naalannaikku, naalanniku, nalanniku
+  "-1:1": yesterday, yesterdays, last night, last evening, बीती रात, நேற்று, நேத்து, நேத்திக்கு, நேத்தைக்கு, நேத்தே, நேற்றைக்கு, nethu, netru, nethiku
   "-2:1": day before yesterday, day before, முந்தாநாள், முந்தா நாள், முந்தாநேத்து, முந்தா நேத்து, நேற்று முன்தினம், munthanaal, munthanethu, night before
   "7:7": next week, agle hafte, agle saptah, अगले हफ्ते, अगले सप्ताह, அடுத்த வாரம், adutha vaaram, adutha varam
   "-7:8": last week, past week, last few days, recently, pichle hafte, pichhle hafte, पिछले हफ्ते, पिछले सप्ताह, पिछले दिनों, போன வாரம், கடந்த வாரம், சென்ற வாரம், pona vaaram, pona varam, beete hafte, बीते हफ्ते
@@ -26,7 +26,7 @@ festival:
   "1-26": republic day
   "12-25": christmas, क्रिसमस, கிறிஸ்துமஸ்
 range_word:
-  since: since, se ab tak, से अब तक, से अभी तक, से लेकर
+  since: since, se, से, முதல், இருந்து, லிருந்து, லேருந்து, irunthu, irundhu, lendhu, muthal
   until: till, until, before, by, tak, तक, வரை, வரைக்கும், varaikum
 this_month:
   this_month: this month, is mahine, इस महीने, இந்த மாசம், இந்த மாதம்
@@ -36,7 +36,8 @@ weekday:
   "2": wednesday, budhvar, budhwar, बुधवार, बुध, புதன், புதன்கிழமை, budhan
   "3": thursday, guruvar, guruwar, veervar, गुरुवार, वीरवार, बृहस्पतिवार, வியாழன், வியாழக்கிழமை, viyazhan
   "4": friday, shukravar, shukrawar, शुक्रवार, வெள்ளி, வெள்ளிக்கிழமை, vellikizhamai
-  "5": saturday, weekend, shanivar, shaniwar, शनिवार, சனி, சனிக்கிழமை, sanikizhamai
+  "5": saturday, shanivar, shaniwar, शनिवार, சனி, சனிக்கிழமை, sanikizhamai
+  "5:2": weekend
   "6": sunday, ravivar, raviwar, itwar, रविवार, इतवार, ஞாயிறு, ஞாயிற்றுக்கிழமை, ஞாயித்துக்கிழமை, nyayiru
 month:
   "1": january, jan, janvari, जनवरी, ஜனவரி
@@ -55,8 +56,9 @@ direction:
   ago: ago, back, before, earlier, pehle, pahle, पहले, முன்பு, முன், முன்னாடி, முன்ன, முன்னால, முந்தி, munnadi
   last: last, past, pichle, pichhle, पिछले, बीते, கடந்த, போன, pona
   later: later, after, baad, बाद, கழித்து, கழிச்சு, kalichu
-  until: to, till, until, se, से, முதல், இருந்து, லிருந்து, லேருந்து, irunthu, muthal
+  next: next, coming, agle, अगले, அடுத்த, வர்ற, வரும், adutha, varra
 day_period:
   morning: morning, subah, savere, सुबह, सवेरे, காலை, காலைல, காலையில, kaalai, kalaila
-  afternoon: afternoon, evening, noon, sham, shaam, dopahar, शाम, दोपहर, மாலை, சாயங்காலம், சாயந்திரம், மதியம், மத்தியானம், sayangalam
-  night: night, raat, रात, இரவு, ராத்திரி, நைட்*, rathiri
+  afternoon: afternoon, dopahar, दोपहर, மதியம், மத்தியானம், madhiyam, mathiyanam
+  evening: evening, sham, shaam, शाम, மாலை, சாயங்காலம், சாயந்திரம், sayangalam
+  night: night, raat, रात, இரவு, ராத்திரி, நைட், rathiri

@@ -1,4 +1,8 @@
 growth:
+  coming_stage:
+    en: Expect {stage} around {date}.
+    hi: '{date} के आसपास अवस्था: {stage}।'
+    ta: '{date} வாக்கில் {stage} நிலை வரும்.'
   title:
     en: Better growth of {crop}
     hi: '{crop} की अच्छी बढ़वार'

@@ -36,10 +36,6 @@ many_splits:
   en: The card shows how to split it.
   hi: कब कितना देना है, यह कार्ड पर है।
   ta: எப்போது எவ்வளவு என்பது அட்டையில் உள்ளது.
-order:
-  en: Spread urea after watering, once you can walk in the field. On heavy soil, just before a light watering also works.
-  hi: यूरिया पानी के बाद डालें, जब खेत में पैर टिकने लगे। भारी मिट्टी में हल्के पानी से ठीक पहले भी डाल सकते हैं।
-  ta: தண்ணீர் பாய்ச்சிய பின், வயலில் நடக்க முடியும்போது யூரியா இடுங்கள். களிமண்ணில் லேசான பாசனத்துக்குச் சற்று முன்பும் இடலாம்.
 basis:
   en: This is the general recommendation with DAP's nitrogen counted, and a soil test overrides it.
   hi: यह सामान्य सिफ़ारिश है जिसमें डीएपी की नाइट्रोजन गिनी गई है; मिट्टी की जाँच हो तो उसे मानें।
@@ -52,3 +48,7 @@ shortage_check:
   en: Do so only if the old leaves are yellow all over.
   hi: तभी डालें जब नीचे की पुरानी पत्तियाँ पूरी पीली हों।
   ta: பழைய இலைகள் முழுவதும் மஞ்சளாக இருந்தால் மட்டும் இடுங்கள்.
+super_phosphate:
+  en: Give {target} {weight} of super phosphate at planting, in place of DAP.
+  hi: '{target} डीएपी की जगह बुवाई या रोपाई पर {weight} सुपर फॉस्फेट डालें।'
+  ta: '{target} டிஏபிக்குப் பதில் அடியுரமாக {weight} சூப்பர் பாஸ்பேட் இடுங்கள்.'

@@ -50,10 +50,6 @@ unknown_word:
   en: I have nothing on “{word}”.
   hi: “{word}” की जानकारी मेरे पास नहीं है।
   ta: “{word}” பற்றி என்னிடம் தகவல் இல்லை.
-unclear_word:
-  en: I did not follow “{word}”. Could you ask that in other words?
-  hi: “{word}” मेरी समझ में नहीं आया। दूसरे शब्दों में पूछेंगे?
-  ta: “{word}” என்பது புரியவில்லை. வேறு வார்த்தைகளில் கேட்கிறீர்களா?
 unclear:
   en: I am not sure what you mean. Could you ask that in other words?
   hi: मैं आपकी बात ठीक से नहीं समझी। दूसरे शब्दों में पूछेंगे?
@@ -66,42 +62,10 @@ nothing_more:
   en: I know no more about that than I have said.
   hi: इस बारे में इससे ज़्यादा मुझे नहीं पता।
   ta: அது பற்றி இதற்கு மேல் எனக்குத் தெரியாது.
-unknown_area:
-  en: That land unit differs from place to place, so this is by the acre.
-  hi: ज़मीन का यह नाप हर जगह अलग होता है, इसलिए एकड़ का हिसाब बता रही हूँ।
-  ta: அந்த நில அளவு ஊருக்கு ஊர் மாறும், அதனால் ஏக்கர் கணக்கில் சொல்கிறேன்.
-no_fact:
-  en: I do not know {matter}.
-  hi: '{matter}, यह मुझे नहीं पता।'
-  ta: '{matter} என்று எனக்குத் தெரியாது.'
-missing:
-  other_nutrient:
-    en: how much of that nutrient to give
-    hi: यह पोषक तत्व कितना देना है
-    ta: அந்தச் சத்தை எவ்வளவு இட வேண்டும்
-  compatibility: {en: 'whether those can be mixed, so apply them separately', hi: इन्हें मिला सकते हैं या नहीं, ta: இவற்றைக் கலக்கலாமா}
-  cost: {en: what that costs, hi: इसका दाम क्या है, ta: அதன் விலை என்ன}
-  location: {en: where that is in stock, hi: यह कहाँ मिलेगा, ta: அது எங்கே கிடைக்கும்}
-  preparation: {en: how that is made, hi: यह कैसे बनता है, ta: அதை எப்படித் தயாரிப்பது}
-  intercrop: {en: 'which intercrop suits {crop}', hi: '{crop} के साथ कौन सी फसल ठीक रहेगी', ta: '{crop} பயிருக்கு ஏற்ற ஊடுபயிர் எது'}
-  land_preparation: {en: 'how to prepare land for {crop}', hi: '{crop} के लिए खेत कैसे तैयार करें', ta: '{crop} பயிருக்கு நிலத்தை எப்படித் தயாரிப்பது'}
-  depth: {en: 'how deep to sow {crop}', hi: '{crop} की बुवाई कितनी गहरी हो', ta: '{crop} எவ்வளவு ஆழத்தில் விதைப்பது'}
-  yield: {en: 'what yield of {crop} to expect', hi: '{crop} की पैदावार कितनी होगी', ta: '{crop} மகசூல் எவ்வளவு வரும்'}
-  water_saved: {en: how much water you have saved, hi: आपने कितना पानी बचाया, ta: எவ்வளவு தண்ணீர் மிச்சமானது}
-  benefit: {en: 'whether that will help the {crop}', hi: 'इससे {crop} को फ़ायदा होगा या नहीं', ta: 'அது {crop} பயிருக்கு நல்லதா'}
-  pruning: {en: 'how to prune {crop}', hi: '{crop} की छँटाई कैसे करें', ta: '{crop} கவாத்து எப்படிச் செய்வது'}
-no_office:
-  en: I have no numbers, addresses or dates of local offices.
-  hi: स्थानीय दफ़्तरों के नंबर, पते और तारीखें मेरे पास नहीं हैं।
-  ta: உள்ளூர் அலுவலகங்களின் எண், முகவரி, தேதி என்னிடம் இல்லை.
 other_language:
   en: I can speak only Hindi, Tamil and English.
   hi: मैं सिर्फ़ हिंदी, तमिल और अंग्रेज़ी बोल सकती हूँ।
   ta: எனக்குத் தமிழ், இந்தி, ஆங்கிலம் மட்டுமே தெரியும்.
-reminder:
-  en: I cannot set a reminder. Turn on the watering reminder in Settings, and the app tells you when water is due.
-  hi: मैं अलार्म नहीं लगा सकती। सेटिंग में सिंचाई की याद चालू कर दें, तो पानी का समय होने पर ऐप बता देगा।
-  ta: என்னால் நினைவூட்டல் வைக்க முடியாது. அமைப்புகளில் பாசன நினைவூட்டலை இயக்கினால், நேரம் வந்ததும் செயலி சொல்லும்.
 livestock:
   en: I only know about crops, not animals. Ask your veterinary hospital, or call the free animal helpline on 1962.
   hi: मुझे फसलों की जानकारी है, पशुओं की नहीं। पशु अस्पताल में पूछें, या मुफ़्त पशु हेल्पलाइन 1962 पर फ़ोन करें।
@@ -200,3 +164,11 @@ second_hand:
   en: '{publisher}, as quoted by others'
   hi: '{publisher}, दूसरों के हवाले से'
   ta: '{publisher}, பிறர் மேற்கோள்படி'
+which_field:
+  en: 'Which field is it: {names}?'
+  hi: 'कौन सा खेत है: {names}?'
+  ta: 'எந்த வயல்: {names}?'
+assumed_bigha:
+  en: I take {count} bighas as an acre; you can change that in Settings.
+  hi: मैं {count} बीघे का एक एकड़ मान रही हूँ; सेटिंग में इसे बदल सकते हैं।
+  ta: '{count} பிகாவை ஒரு ஏக்கராகக் கொள்கிறேன்; அமைப்புகளில் இதை மாற்றலாம்.'

@@ -43,10 +43,6 @@ others_wait:
   en: The other fields can wait this week.
   hi: बाकी खेत इस हफ़्ते रुक सकते हैं।
   ta: மற்ற வயல்களுக்கு இந்த வாரம் தேவையில்லை.
-too_far:
-  en: I can plan only a week ahead, so this is today's advice.
-  hi: मैं एक हफ़्ते आगे तक ही बता सकती हूँ, इसलिए यह आज की सलाह है।
-  ta: ஒரு வாரம் வரை மட்டுமே சொல்ல முடியும், அதனால் இது இன்றைய ஆலோசனை.
 reason:
   balance:
     en: The crop uses {use} a day and the soil is {depletion} short, and water is due at {trigger}.
@@ -135,3 +131,19 @@ date_example:
   en: Tell me, for example, "I watered 10 days ago".
   hi: मुझे बताइए, जैसे "मैंने 10 दिन पहले पानी दिया"।
   ta: '"10 நாள் முன்பு தண்ணீர் பாய்ச்சினேன்" என்பது போலச் சொல்லுங்கள்.'
+too_far:
+  en: I cannot plan that far ahead, so this is the advice for now.
+  hi: इतने आगे की योजना नहीं बना सकती, इसलिए अभी की सलाह बता रही हूँ।
+  ta: அவ்வளவு தூரம் திட்டமிட முடியாது; இப்போதைய ஆலோசனை இது.
+use:
+  en: The crop uses about {use} of water a day now.
+  hi: फसल अभी रोज़ करीब {use} पानी ले रही है।
+  ta: பயிர் இப்போது தினமும் சுமார் {use} நீர் எடுக்கிறது.
+afterwards:
+  en: 'If you do so: {advice}'
+  hi: 'ऐसा करने पर: {advice}'
+  ta: 'அப்படிச் செய்தால்: {advice}'
+others_due:
+  en: Water is due today at {names}.
+  hi: '{names} में आज पानी देना है।'
+  ta: 'இன்று நீர் தேவைப்படுவது: {names}.'

@@ -22,10 +22,6 @@ unknown_good:
   en: I have no price for “{word}”, only mandi prices of crops.
   hi: “{word}” का भाव मेरे पास नहीं है, सिर्फ़ फसलों के मंडी भाव हैं।
   ta: “{word}” விலை என்னிடம் இல்லை; பயிர்களின் சந்தை விலை மட்டுமே உள்ளது.
-input:
-  en: I have no prices of fertilizer, seed or pesticide. Pay no more than the price printed on the pack, and take a bill.
-  hi: खाद, बीज और दवा के दाम मेरे पास नहीं हैं। पैक पर छपे दाम से ज़्यादा न दें, और बिल ज़रूर लें।
-  ta: உரம், விதை, மருந்து விலை என்னிடம் இல்லை. பையில் அச்சிட்ட விலைக்கு மேல் தராதீர்கள்; ரசீது வாங்குங்கள்.
 no_outlook:
   en: I cannot say where the price will go.
   hi: आगे भाव क्या होगा, यह मैं नहीं बता सकती।
@@ -137,3 +133,7 @@ form:
     en: kinnow
     hi: किन्नू
     ta: கின்னோ
+per_kilo:
+  en: That is about {price} a kilogram.
+  hi: यानी करीब {price} किलो।
+  ta: அதாவது கிலோ சுமார் {price}.

@@ -84,3 +84,44 @@ unknown_name:
   en: I do not know a pest or disease by that name.
   hi: इस नाम का कीट या रोग मैं नहीं पहचानती।
   ta: அந்தப் பெயரில் பூச்சியோ நோயோ எனக்குத் தெரியாது.
+assumed:
+  en: In {crop}, this is most likely {cause}.
+  hi: '{crop} में यह शायद {cause} है।'
+  ta: '{crop} பயிரில் இது பெரும்பாலும் {cause}.'
+signs:
+  en: 'To recognize {problem} in {crop}, check this: {question}'
+  hi: '{crop} में {problem} पहचानने के लिए यह देखें: {question}'
+  ta: '{crop} பயிரில் {problem} உள்ளதா என்று அறிய இதைப் பாருங்கள்: {question}'
+risks:
+  en: In {crop}, watch for {problems}. Walk the field twice a week, and tell me what you see.
+  hi: '{crop} में {problems} पर नज़र रखें। हफ़्ते में दो बार खेत देखें और जो दिखे मुझे बताएं।'
+  ta: '{crop} பயிரில் {problems} வருகிறதா என்று கவனியுங்கள். வாரம் இருமுறை வயலைப் பார்த்து, தெரிவதைச் சொல்லுங்கள்.'
+origin:
+  pest:
+    en: It breeds on weeds and old crop waste, thrives on a crop with too much urea, and spreads from plant to plant.
+    hi: यह खरपतवार और पुरानी फसल के कचरे में पनपता है, ज़्यादा यूरिया से बढ़ता है और एक पौधे से दूसरे में फैलता है।
+    ta: இது களைகளிலும் பழைய பயிர்க் கழிவிலும் பெருகி, அதிக யூரியா இட்ட பயிரில் செடிக்குச் செடி பரவும்.
+  animal:
+    en: They come from bunds and scrub nearby, most of all when the crop is the only food.
+    hi: ये पास की मेड़ों और झाड़ियों से आते हैं, खासकर जब खाने को फसल ही बची हो।
+    ta: இவை அருகிலுள்ள வரப்பு, புதர்களிலிருந்து, வேறு உணவு இல்லாதபோது அதிகம் வரும்.
+  disease:
+    en: A fungus causes it, from seed, soil or the air. It spreads fast in damp weather and a dense crop, so act early.
+    hi: यह बीज, मिट्टी या हवा से आई फफूंद से होता है। नम मौसम और घनी फसल में तेज़ी से फैलता है, इसलिए जल्दी उपाय करें।
+    ta: விதை, மண் அல்லது காற்றில் வரும் பூஞ்சையே காரணம். ஈரமான வானிலையிலும் அடர்ந்த பயிரிலும் வேகமாகப் பரவும்; உடனே கவனியுங்கள்.
+  bacteria:
+    en: Bacteria cause it. They spread with water, rain and tools, and faster with too much urea.
+    hi: यह जीवाणु से होता है, जो पानी, बारिश और औज़ारों से फैलते हैं, और ज़्यादा यूरिया से और तेज़।
+    ta: பாக்டீரியாவே காரணம். நீர், மழை, கருவிகள் மூலம் பரவும்; அதிக யூரியாவால் வேகமாகும்.
+  virus:
+    en: It is carried to healthy plants by sucking insects or infected planting material. A sick plant does not recover.
+    hi: इसे रस चूसने वाले कीट या रोगी बीज-पौध स्वस्थ पौधों तक पहुंचाते हैं। रोगी पौधा ठीक नहीं होता।
+    ta: சாறு உறிஞ்சும் பூச்சிகள் அல்லது நோயுற்ற விதை, நாற்று மூலம் பரவும். நோயுற்ற செடி குணமாகாது.
+  deficiency:
+    en: The soil lacks this nutrient, or cold or waterlogged roots cannot take it up. It does not spread, but it lowers the yield.
+    hi: मिट्टी में इस तत्व की कमी है, या ठंड और जलभराव में जड़ें इसे ले नहीं पातीं। यह फैलता नहीं, पर पैदावार घटाता है।
+    ta: மண்ணில் இந்தச் சத்து குறைவு, அல்லது குளிர், நீர்த்தேக்கத்தால் வேர் அதை எடுக்கவில்லை. இது பரவாது; ஆனால் மகசூல் குறையும்.
+  disorder:
+    en: Weather, water or feeding causes it, not a germ, so it does not spread.
+    hi: यह मौसम, पानी या पोषण की गड़बड़ी से होता है, किसी रोगाणु से नहीं, इसलिए फैलता नहीं।
+    ta: வானிலை, நீர் அல்லது ஊட்டக் கோளாறே காரணம்; கிருமி அல்ல, எனவே பரவாது.

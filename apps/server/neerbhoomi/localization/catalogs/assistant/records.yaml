@@ -65,10 +65,6 @@ which_entry:
   en: I have removed nothing. To remove an entry, name it, as in “delete yesterday's watering”.
   hi: मैंने कुछ नहीं हटाया। जो हटाना है उसका नाम लें, जैसे “कल की सिंचाई हटा दो”।
   ta: எதையும் நீக்கவில்லை. எதை நீக்க வேண்டும் என்று சொல்லுங்கள்; உதாரணமாக, “நேற்றைய பாசனத்தை நீக்கு”.
-possible_watering:
-  en: If that is a watering for the log, which day was it?
-  hi: यह सिंचाई दर्ज करनी हो तो बताइए, किस दिन हुई थी?
-  ta: இந்தப் பாசனத்தைப் பதிவு செய்ய வேண்டும் என்றால், அது எந்த நாள்?
 not_found:
   en: The log has no such entry, so I have removed nothing.
   hi: रिकॉर्ड में ऐसा कुछ दर्ज नहीं है, इसलिए कुछ नहीं हटाया।
@@ -77,10 +73,6 @@ which_day:
   en: On which day was that?
   hi: यह किस दिन की बात है?
   ta: அது எந்த நாளில்?
-unread_number:
-  en: I did not follow that number. Which day was it, or how many hours?
-  hi: वह संख्या समझ नहीं आई। कौन सी तारीख थी, या कितने घंटे?
-  ta: அந்த எண் புரியவில்லை. எந்தத் தேதி, அல்லது எத்தனை மணி நேரம்?
 how_much_rain:
   en: I can log that rain. Was it light, good or heavy, or how many millimetres?
   hi: मैं यह बारिश दर्ज कर देती हूँ। हल्की थी, अच्छी या भारी, या कितने मिलीमीटर?
@@ -107,3 +99,36 @@ refused:
   en: I could not change the log. Please do it on the Irrigation tab.
   hi: रिकॉर्ड बदल नहीं पाई। कृपया इसे सिंचाई वाले पन्ने पर करें।
   ta: பதிவேட்டை மாற்ற முடியவில்லை. பாசனம் பக்கத்தில் செய்யுங்கள்.
+how_long:
+  en: How many hours did the pump run?
+  hi: पंप कितने घंटे चला था?
+  ta: மோட்டார் எத்தனை மணி நேரம் ஓடியது?
+how_wet:
+  en: Squeeze a fistful of soil from one hand deep. Is it dry, moist or wet?
+  hi: एक हाथ नीचे की मिट्टी मुट्ठी में दबाएं। वह सूखी है, नम है या गीली?
+  ta: ஒரு சாண் ஆழத்து மண்ணைப் பிடித்துப் பாருங்கள். காய்ந்திருக்கிறதா, ஈரமா, சேறா?
+estimated_rain:
+  en: The amount is my estimate, so tell me if you measured it.
+  hi: मात्रा मेरा अंदाज़ा है; आपने नापी हो तो बताएं।
+  ta: அளவு என் மதிப்பீடுதான்; அளந்திருந்தால் சொல்லுங்கள்.
+nothing_to_correct:
+  en: Tell me the whole entry again, with its field, day and amount, and I will put it right.
+  hi: खेत, दिन और मात्रा के साथ पूरी बात दोबारा बताएं, मैं ठीक कर दूँगी।
+  ta: வயல், நாள், அளவோடு முழுப் பதிவையும் மீண்டும் சொல்லுங்கள்; திருத்திவிடுகிறேன்.
+all_fields: {en: all your fields, hi: सभी खेतों, ta: எல்லா வயல்களின்}
+last_watering:
+  en: The last watering logged at {field} is {entry} {day}.
+  hi: '{field} में आखिरी बार {day} {entry} दर्ज है।'
+  ta: '{field} பதிவேட்டில் கடைசியாக {day} {entry} உள்ளது.'
+past_job:
+  en: '{field} had {entry} {day}.'
+  hi: '{field} में {day} {entry} दर्ज है।'
+  ta: '{field} பதிவேட்டில் {day} {entry} உள்ளது.'
+no_job:
+  en: No fertilizer, spray or weeding is logged at {field} this season.
+  hi: '{field} में इस सीज़न कोई खाद, छिड़काव या निराई दर्ज नहीं है।'
+  ta: '{field} பதிவேட்டில் இந்தப் பருவத்தில் உரம், தெளிப்பு, களையெடுப்பு எதுவும் இல்லை.'
+selected_field:
+  en: We are on {field} now.
+  hi: अभी {field} की बात हो रही है।
+  ta: இப்போது {field} பற்றிப் பேசுகிறோம்.

@@ -113,3 +113,7 @@ verdict:
     en: Not known
     hi: जानकारी नहीं
     ta: தெரியவில்லை
+time_of_day:
+  en: Spray in calm air, in the morning once the dew has dried, or in the late afternoon. Avoid the midday sun, and on a crop in flower spray only in the evening.
+  hi: हवा शांत हो तब, सुबह ओस सूखने के बाद या दिन ढले छिड़कें। दोपहर की तेज़ धूप से बचें, और फूल वाली फसल पर सिर्फ़ शाम को छिड़कें।
+  ta: காற்று இல்லாதபோது, காலையில் பனி உலர்ந்த பின் அல்லது மாலையில் தெளியுங்கள். உச்சி வெயில் வேண்டாம்; பூத்த பயிருக்கு மாலையில் மட்டும் தெளியுங்கள்.

@@ -57,10 +57,6 @@ range:
   en: The temperature ranges from {temperatures}.
   hi: इन दिनों {temperatures} के बीच है।
   ta: இந்த நாட்களில் {temperatures}.
-wind:
-  en: The wind is {wind} kilometres an hour, and the humidity {humidity} percent.
-  hi: हवा {wind} किलोमीटर प्रति घंटा और हवा में नमी {humidity} प्रतिशत है।
-  ta: காற்று மணிக்கு {wind} கிலோமீட்டர், ஈரப்பதம் {humidity} சதவீதம்.
 warning:
   heavy_rain:
     en: Heavy rain is likely {day}.
@@ -103,6 +99,7 @@ own_fields_only:
   hi: मेरे पास सिर्फ़ आपके खेतों का मौसम है।
   ta: உங்கள் வயல்களுக்கான வானிலை மட்டுமே என்னிடம் உள்ளது.
 fallen:
+  between: {en: 'from {start} to {end}', hi: '{start} से {end} तक', ta: '{start} முதல் {end} வரை'}
   title: {en: Rain so far, hi: अब तक की बारिश, ta: இதுவரை பெய்த மழை}
   since: {en: 'since {date}', hi: '{date} से अब तक', ta: '{date} முதல் இதுவரை'}
   wet:
@@ -125,11 +122,27 @@ no_frost:
   en: No frost is expected at {field} for a week. The lowest temperature is {value} degrees, {day}.
   hi: '{field} में हफ़्ते भर पाले का अनुमान नहीं है। सबसे कम तापमान {day} {value} डिग्री रहेगा।'
   ta: '{field} பகுதியில் ஒரு வாரத்துக்கு உறைபனி வாய்ப்பில்லை. குறைந்த வெப்பநிலை {day} {value} டிகிரி.'
-no_fog:
-  en: I have no forecast of fog.
-  hi: कोहरे का अनुमान मेरे पास नहीं है।
-  ta: பனிமூட்டம் பற்றிய முன்னறிவிப்பு என்னிடம் இல்லை.
 no_storm:
   en: No storm is forecast at {field} for a week. I have no forecast of hail.
   hi: '{field} में हफ़्ते भर आँधी का अनुमान नहीं है। ओलों का अनुमान मेरे पास नहीं होता।'
   ta: '{field} பகுதியில் ஒரு வாரத்துக்குப் புயல் முன்னறிவிப்பு இல்லை. ஆலங்கட்டி பற்றி என்னிடம் தகவல் இல்லை.'
+wind:
+  en: '{day} the wind is {wind} kilometres an hour, and the humidity {humidity} percent.'
+  hi: '{day} हवा {wind} किलोमीटर प्रति घंटा और नमी {humidity} प्रतिशत है।'
+  ta: '{day} காற்று மணிக்கு {wind} கிலோமீட்டர், ஈரப்பதம் {humidity} சதவீதம்.'
+winds:
+  en: The wind is calmest {calm_day}, at {lowest} kilometres an hour, and strongest {windy_day}, at {highest}.
+  hi: हवा {calm_day} सबसे कम, {lowest} किलोमीटर प्रति घंटा, और {windy_day} सबसे तेज़, {highest} रहेगी।
+  ta: காற்று {calm_day} மிகக் குறைவாக மணிக்கு {lowest} கிலோமீட்டரும், {windy_day} அதிகமாக {highest} கிலோமீட்டரும் வீசும்.
+fog:
+  en: Fog is forecast {days}.
+  hi: '{days} कोहरे का अनुमान है।'
+  ta: '{days} மூடுபனி இருக்கலாம்.'
+no_fog:
+  en: The forecast shows no fog, but it can miss a morning mist.
+  hi: अनुमान में कोहरा नहीं दिख रहा, पर सुबह की धुंध उसमें छूट सकती है।
+  ta: முன்னறிவிப்பில் மூடுபனி இல்லை; ஆனால் காலைப் பனி அதில் தெரியாமல் போகலாம்.
+rain_chance:
+  en: The chance of rain is {chance} percent.
+  hi: बारिश की संभावना {chance} प्रतिशत है।
+  ta: மழைக்கு {chance} சதவீதம் வாய்ப்பு உள்ளது.
