@@ -61,7 +61,9 @@ class Augmenter:
             if kind in SURROUNDING_HEADS:
                 self._pools[language_form, kind].append(split_written_words(text))
             else:
-                yield parse_line(f"{head} | {PLACEHOLDER_PATTERN.sub(rf'[{PLACEHOLDER}](\1:\1)', text)}")
+                yield parse_line(
+                    f"{head} | {PLACEHOLDER_PATTERN.sub(rf'[{PLACEHOLDER}](\1:\1)', text)}"
+                )
 
     def _draw_words(self, example: Example, name: str) -> Words:
         pool = self._pools[example.language_form, name, example.kind]
@@ -98,7 +100,11 @@ class Augmenter:
     def join_examples(self, examples: Sequence[Example]) -> Iterator[Example]:
         groups: dict[str, list[Example]] = defaultdict(list)
         for example in examples:
-            if example.language and example.kind.area not in (None, "other") and not example.request_starts:
+            if (
+                example.language
+                and example.kind.area not in (None, "other")
+                and not example.request_starts
+            ):
                 groups[example.language_form].append(example)
         for group in groups.values():
             for _ in range(round(JOINED_FRACTION * len(group))):
@@ -118,7 +124,9 @@ def list_name_examples() -> Iterator[Example]:
             yield parse_line(f"? {Kind.TOPIC_ABOUT} @{code} | {text}")
 
 
-def build_examples(conversations: Sequence[Example], wording_paths: Iterable[Path]) -> list[Example]:
+def build_examples(
+    conversations: Sequence[Example], wording_paths: Iterable[Path]
+) -> list[Example]:
     augmenter = Augmenter(conversations, wording_paths)
     variants = [
         augmenter.vary_example(example)

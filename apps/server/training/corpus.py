@@ -67,9 +67,7 @@ def parse_line(line: str) -> Example:
         tag = Tag(match[2]) if match[2] in Tag else Tag.DENIED
         spans += [LabelledSpan(tag, range(start, len(words)), match[3])] if words[start:] else []
     words += split_written_words(text[position:])
-    return Example(
-        tuple(words), tuple(spans), Kind(kind), tuple(labels), language
-    )
+    return Example(tuple(words), tuple(spans), Kind(kind), tuple(labels), language)
 
 
 def splice_words(example: Example, indices: range, words: tuple[str, ...]) -> Example:
@@ -80,7 +78,9 @@ def splice_words(example: Example, indices: range, words: tuple[str, ...]) -> Ex
         start, stop = span.indices.start, span.indices.stop
         if start >= indices.stop:
             return span._replace(indices=range(start + shift, stop + shift))
-        return span._replace(indices=range(start, stop + shift)) if span.indices == indices else span
+        return (
+            span._replace(indices=range(start, stop + shift)) if span.indices == indices else span
+        )
 
     return replace(
         example,

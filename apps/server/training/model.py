@@ -36,7 +36,10 @@ class RequestModel(nn.Module):
         self.hidden = nn.Linear(2 * word_size + CONTEXT_SIZE, HIDDEN_SIZE)
         self.dropout = nn.Dropout(DROPOUT)
         self.request_heads = nn.ModuleDict(
-            {name: nn.Linear(HIDDEN_SIZE + EMBEDDING_SIZE, len(getattr(labels, name))) for name in REQUEST_OUTPUTS}
+            {
+                name: nn.Linear(HIDDEN_SIZE + EMBEDDING_SIZE, len(getattr(labels, name)))
+                for name in REQUEST_OUTPUTS
+            }
         )
         for name in ("flags", "symptoms"):
             nn.init.constant_(self.request_heads[name].bias, RARE_LABEL_LOGIT)

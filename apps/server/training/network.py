@@ -17,8 +17,8 @@ from neerbhoomi.assistant.understanding.network import (
     Labels,
     Reading,
 )
-from training.batches import Arrays, encode_examples
 from training.augmentation import build_examples
+from training.batches import Arrays, encode_examples
 from training.corpus import DIRECTORY, read_conversations
 from training.model import EXCLUSIVE_OUTPUTS, ReadingModel, RequestModel
 
@@ -68,7 +68,9 @@ def train_model(groups: Sequence[Arrays], labels: Labels) -> RequestModel:
     model = RequestModel(labels)
     embedding, *others = model.parameters()
     optimizer = torch.optim.AdamW(
-        [{"params": [embedding], "eps": EMBEDDING_EPSILON}, {"params": others}], weight_decay=WEIGHT_DECAY, fused=True
+        [{"params": [embedding], "eps": EMBEDDING_EPSILON}, {"params": others}],
+        weight_decay=WEIGHT_DECAY,
+        fused=True,
     )
     schedule = torch.optim.lr_scheduler.OneCycleLR(
         optimizer,
@@ -110,7 +112,9 @@ def export_model(model: RequestModel, labels: Labels, sample: Arrays, path: Path
 def main() -> None:
     random.seed(0)
     torch.manual_seed(0)
-    labels, groups = encode_examples(build_examples(read_conversations(), DIRECTORY.glob("wordings/*.txt")))
+    labels, groups = encode_examples(
+        build_examples(read_conversations(), DIRECTORY.glob("wordings/*.txt"))
+    )
     export_model(train_model(groups, labels), labels, groups[0], NETWORK_PATH)
 
 

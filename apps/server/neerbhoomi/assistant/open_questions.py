@@ -71,9 +71,9 @@ def clarify_request(model: LanguageModel, request: Request, text: str) -> Reques
     )
     if not choice:
         return request
-    if choice.kind == Intent.EMERGENCY:
+    if not isinstance(choice.kind, Kind):
         return request.merge_slots(Request(attributes=(Intent.EMERGENCY,)))
-    kind = Kind(choice.kind)
+    kind = choice.kind
     return request.replace_kind(kind) if kind.area and kind is not Kind.LOG_UNDO else request
 
 

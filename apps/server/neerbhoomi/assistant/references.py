@@ -97,11 +97,13 @@ def inherit_crop(request: Request, previous: Request) -> Request:
         is_continued = previous.area != "price" or request.area in ("price", "harvest", "topic")
     is_same_place = request.area == "weather" and previous.area != "price"
     names = [*PLACE_SLOTS] if is_same_place or previous.area == request.area else []
-    if is_continued and request.field_id is None and request.unknown_crop is None:
-        if request.crop_code in (None, previous.crop_code):
-            names += [*CROP_SLOTS[:2], *PLACE_SLOTS, *AREA_SLOTS, "age_days", "form_codes"]
-            kept = (name for name in previous.attributes if name in CROP_ATTRIBUTES)
-            request = request.merge_slots(Request(attributes=(*request.attributes, *kept)))
+    names_other = request.has_any_slot("field_id", "unknown_crop") or (
+        request.crop_code not in (None, previous.crop_code)
+    )
+    if is_continued and not names_other:
+        names += ["crop_code", "unknown_crop", *PLACE_SLOTS, *AREA_SLOTS, "age_days", "form_codes"]
+        kept = (name for name in previous.attributes if name in CROP_ATTRIBUTES)
+        request = request.merge_slots(Request(attributes=(*request.attributes, *kept)))
     named = {name for group in SLOT_GROUPS[1:] if request.has_any_slot(*group) for name in group}
     return previous.select_slots(*set(names) - named).merge_slots(request)
 

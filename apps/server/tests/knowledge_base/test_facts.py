@@ -115,7 +115,9 @@ def test_crop_fact_does_not_replace_an_answer_of_the_guide():
     assert [
         fact.text.en
         for fact in KNOWLEDGE_BASE.crop_facts
-        if GUIDE_KINDS & set(fact.kinds) and not fact.attributes and set(fact.crops) & set(KNOWLEDGE_BASE.crops)
+        if GUIDE_KINDS & set(fact.kinds)
+        and not fact.attributes
+        and set(fact.crops) & set(KNOWLEDGE_BASE.crops)
     ] == []
 
 

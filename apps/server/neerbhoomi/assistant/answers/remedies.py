@@ -35,14 +35,22 @@ MAX_CARD_TREATMENT_COUNT = 5
 
 
 def list_legal_treatments(context: Context, problem: Problem) -> list[Treatment]:
-    """Return the treatments that pass the product check, without chemicals if that is asked."""
-    return [
+    """Return the treatments that pass the product check, and that are of the sort asked for."""
+    # A fungicide does bees no harm.
+    is_biological_only = context.has_attribute("organic") or (
+        context.has_attribute("bees")
+        and problem.group.kind == "pest"
+        and context.request.kind is not Kind.PRODUCT_SAFETY
+    )
+    treatments = [
         treatment
         for treatment in list_treatments(problem, context.crop_code)
         if render_remedy_warning(context, treatment) is None
         and not is_tried(context.request, treatment)
-        and (treatment.ingredient.kind == "biological" or not context.has_attribute("organic"))
+        and (treatment.ingredient.kind == "biological" or not is_biological_only)
     ]
+    wants_soil = context.has_attribute("soil")
+    return sorted(treatments, key=lambda item: wants_soil and item.method not in ("soil", "drench"))
 
 
 def render_problem_title(context: Context, name: str) -> str:

@@ -91,8 +91,8 @@ def read_named_days(span: Sentence, today: date, *, is_past: bool) -> Iterator[P
         day_count = monthrange(today.year, today.month)[1]
         yield Period(1 - today.day, today.day) if is_past else Period(0, day_count - today.day + 1)
     for month in map(int, span.list_codes("month")):
-        offset = find_date_offset(today, 1, month, is_past=is_past)
-        yield Period(offset or 0, monthrange(today.year, month)[1])
+        first_offset = find_date_offset(today, 1, month, is_past=is_past)
+        yield Period(first_offset or 0, monthrange(today.year, month)[1])
 
 
 def read_period(span: Sentence, today: date, *, is_past: bool) -> Period | None:

@@ -1,24 +1,36 @@
 """Numbers in digits or words, each with the unit that follows it."""
 
 import re
-from collections.abc import Iterator, Mapping
+from collections import defaultdict
+from collections.abc import Collection, Iterator, Mapping
 from functools import cache
 from typing import NamedTuple
 
 from neerbhoomi.assistant.understanding.sentences import Sentence, build_sentence
-from neerbhoomi.assistant.understanding.vocabulary import list_names
+from neerbhoomi.assistant.understanding.vocabulary import Name, list_names
 from neerbhoomi.assistant.understanding.words import (
+    fold_word,
     get_word_keys,
     is_numeral,
-    split_written_words,
+    list_base_forms,
+    simplify_spelling,
 )
 
 VALUE_CATEGORIES = (
     *("number", "unit", "day", "two_way_day", "weekday", "month", "festival"),
     *("direction", "range_word", "day_period", "this_month", "particle"),
 )
-MIN_STEM_KEY_LENGTH = 3
+MIN_KEY_LENGTH = 3
+MIN_STEM_KEY_LENGTH = 4
+# Each pattern's first group is a number's stem. The rest is the fraction given, or the second group.
+TAMIL_COMPOUND_PATTERNS = {
+    re.compile("(.+)emukal?.*"): "முக்கால்",
+    re.compile("(.+)ekal.*"): "கால்",
+    re.compile("(.+)ara(i.*|ku)?"): "அரை",
+    re.compile("(.+[pbv]a[td]h?)i?y?(.{3,})"): "",
+}
 QUARTER = 0.25
+COUNTED_UNITS = ("clock", "ordinal", "day_of_month", "day", "minute", "millimetre")
 # "2.30 hours" is how many people write two and a half.
 DOTTED_TIME_PATTERN = re.compile(r"(\d+)\.(15|30|45)")
 
@@ -31,32 +43,60 @@ class Quantity(NamedTuple):
 
 
 @cache
-def index_value_words() -> dict[str, str]:
+def index_value_words() -> dict[str, Name]:
     """Return the one-word names of numbers, units and days by their phonetic keys."""
-    codes_by_key: dict[str, dict[tuple[str, str], str]] = {}
-    for category, code, text in list_names():
-        if category in VALUE_CATEGORIES and len(words := split_written_words(text)) == 1:
-            codes_by_key.setdefault(get_word_keys(words[0]).phonetic, {})[category, code] = words[0]
+    names_by_key: dict[str, dict[tuple[str, str], Name]] = defaultdict(dict)
+    for name in list_names():
+        if name.category in VALUE_CATEGORIES and " " not in name.text:
+            names_by_key[get_word_keys(name.text).phonetic][name.category, name.code] = name
     return {
-        key: next(iter(words.values())) for key, words in codes_by_key.items() if len(words) == 1
+        key: next(iter(names.values()))
+        for key, names in names_by_key.items()
+        if len(names) == 1 and len(key) >= MIN_KEY_LENGTH
     }
 
 
+def find_value_word(word: str, categories: Collection[str]) -> str | None:
+    """Return the name that word sounds like. A long one may be followed by any ending."""
+    names_by_key = index_value_words()
+    keys = [
+        get_word_keys(form).phonetic for form in (word, *sorted(list_base_forms(fold_word(word))))
+    ]
+    stems = (keys[0][:length] for length in range(len(keys[0]), MIN_STEM_KEY_LENGTH - 1, -1))
+    names = [
+        *map(names_by_key.get, keys),
+        # An ending makes another number: அறுபது, 60, begins like ஆறு, 6.
+        *(name for name in map(names_by_key.get, stems) if name and name.category != "number"),
+    ]
+    return next((name.text for name in names if name and name.category in categories), None)
+
+
+def find_number_word(word: str) -> str | None:
+    is_known = build_sentence([word]).find_code("number")
+    return word if is_known else find_value_word(word, ["number"])
+
+
+def split_tamil_number(word: str) -> list[str]:
+    """Return the parts of a word such as இரண்டேகால், two and a quarter, or nothing."""
+    spelling = simplify_spelling(word)
+    for pattern, fraction in TAMIL_COMPOUND_PATTERNS.items():
+        if match := pattern.fullmatch(spelling):
+            parts = [find_number_word(f"{match[1]}u"), fraction or find_number_word(match[2])]
+            if all(parts):
+                return list(filter(None, parts))
+    return []
+
+
 def respell_value(span: Sentence) -> Sentence:
-    """Replace each unknown word with the number, unit or day that its beginning sounds like."""
-    known_indices, words_by_key = span.collect_indices(*VALUE_CATEGORIES), index_value_words()
-
-    def respell_word(word: str) -> str:
-        key = get_word_keys(word).phonetic
-        stems = (key[:length] for length in range(len(key), MIN_STEM_KEY_LENGTH - 1, -1))
-        return next(filter(None, map(words_by_key.get, stems)), word)
-
-    return build_sentence(
-        [
-            word if index in known_indices or is_numeral(word) else respell_word(word)
-            for index, word in enumerate(span.written_words)
-        ]
-    )
+    """Replace each unknown word with the number, unit or day that it sounds like."""
+    known_indices = span.collect_indices(*VALUE_CATEGORIES)
+    words = []
+    for index, word in enumerate(span.written_words):
+        if index in known_indices or is_numeral(word):
+            words.append(word)
+        else:
+            words += split_tamil_number(word) or [find_value_word(word, VALUE_CATEGORIES) or word]
+    return build_sentence(words)
 
 
 def combine_numbers(value: float, following: float) -> float | None:
@@ -74,7 +114,7 @@ def read_number(span: Sentence, values: Mapping[int, float], start: int) -> tupl
         index = end
         while span.words[index:][:1] in (("and",), ("a",), ("past",)):
             index += 1
-        if index not in values or is_numeral(span.words[index]):
+        if index not in values or (is_numeral(span.words[index]) and value >= 1):
             break
         if (combined := combine_numbers(value, values[index])) is None:
             break
@@ -102,16 +142,18 @@ def read_quantities(span: Sentence) -> Iterator[Quantity]:
         unit_index = end
         while unit_index not in units and span.find_code_at("particle", unit_index):
             unit_index += 1
-        if (unit := units.get(unit_index)) is None:
+        unit, dotted_time = units.get(unit_index), DOTTED_TIME_PATTERN.fullmatch(span.words[start])
+        if dotted_time and (unit is None or unit.code in ("hour", "clock")):
+            value = int(dotted_time[1]) + int(dotted_time[2]) / 60
+        if unit is None:
             yield Quantity(value, "", range(start, end))
             continue
         end = unit.indices.stop
         if span.words[end:][:2] == ("and", "a") and end + 2 in values:
             value, end = value + values[end + 2], end + 3
-        dotted_time = DOTTED_TIME_PATTERN.fullmatch(span.words[start])
-        if dotted_time and unit.code in ("hour", "clock"):
-            value = int(dotted_time[1]) + int(dotted_time[2]) / 60
-        if start in values or unit.code not in ("clock", "ordinal", "day_of_month", "day"):
+        # An unknown word before a unit is probably a number.
+        is_bare_unit = span.collect_indices(*VALUE_CATEGORIES).issuperset(range(start)[-1:])
+        if start in values or (is_bare_unit and unit.code not in COUNTED_UNITS):
             yield Quantity(value, unit.code, range(start, end))
 
 

@@ -77,6 +77,8 @@ def read_field(span: Sentence, speaker: Speaker) -> Request:
 
 def read_day(span: Sentence, today: date, *, is_past: bool) -> Request:
     period, month = read_period(span, today, is_past=is_past), span.find_code("month")
+    if period is None and is_past and span.find_code("day_period") == "night":
+        return Request(day_offset=-1, day_count=1)
     if period is None:
         return Request(has_unread_day=span.find_code("day_period") is None)
     return Request(**period._asdict(), month=int(month) if month else None)

@@ -125,3 +125,65 @@
         hi: ज़मीन के कागज़ की नकल राज्य की भूलेख वेबसाइट या जन सेवा केंद्र से लें। सुधार के लिए पटवारी या तहसील जाएं।
         ta: பட்டா, சிட்டா நகலை மாநில நில ஆவண இணையதளம் அல்லது இ-சேவை மையத்தில் பெறலாம். அடங்கலுக்கும் திருத்தத்துக்கும் கிராம நிர்வாக அலுவலரை அணுகுங்கள்.
       sources: [model_written]
+
+- code: farm_power_connection
+  category: scheme
+  name: {en: farm power connection, hi: खेती का बिजली कनेक्शन, ta: விவசாய மின் இணைப்பு}
+  aliases: [tatkal, தட்கல்]
+  facts:
+    - text:
+        en: Apply at your electricity section office or its website, with your land record, well certificate and Aadhaar. Free connections go by seniority; a tatkal scheme, when open, is quicker but you pay for the line.
+        hi: बिजली दफ़्तर या उसकी वेबसाइट पर ज़मीन के कागज़, कुएं के प्रमाण और आधार के साथ आवेदन करें। मुफ़्त कनेक्शन नंबर से मिलता है; तत्काल योजना खुली हो तो जल्दी मिलता है, पर लाइन का खर्च आपका।
+        ta: மின்வாரியப் பிரிவு அலுவலகத்திலோ இணையதளத்திலோ நில ஆவணம், கிணற்றுச் சான்று, ஆதாருடன் விண்ணப்பியுங்கள். இலவச இணைப்பு பதிவு மூப்புப்படி; தட்கல் திறந்திருந்தால் விரைவு, ஆனால் செலவு உங்களுடையது.
+      sources: [model_written]
+
+- code: farmer_accident_cover
+  category: scheme
+  name: {en: accident cover, hi: दुर्घटना बीमा, ta: விபத்துக் காப்பீடு}
+  facts:
+    - text:
+        en: Pradhan Mantri Suraksha Bima Yojana, from your bank, covers accidental death or disability for up to 2 lakh rupees. Many states also pay for farm accidents; ask at the tehsil office soon.
+        hi: बैंक से मिलने वाली प्रधानमंत्री सुरक्षा बीमा योजना दुर्घटना में मृत्यु या अपंगता पर 2 लाख रुपये तक देती है। कई राज्य खेती की दुर्घटना पर अलग मदद देते हैं; तहसील में जल्दी पूछें।
+        ta: வங்கி வழங்கும் பிரதமர் சுரக்ஷா பீமா திட்டம் விபத்து மரணம், ஊனத்துக்கு 2 லட்சம் ரூபாய் வரை தரும். பல மாநிலங்கள் தனி உதவியும் தருகின்றன; வட்டாட்சியர் அலுவலகத்தில் கேளுங்கள்.
+      sources: [model_written]
+
+- code: dealer_licence
+  category: scheme
+  name: {en: dealer's licence, hi: दुकान का लाइसेंस, ta: விற்பனை உரிமம்}
+  facts:
+    - text:
+        en: The district agriculture office licenses shops for seed, fertilizer and pesticide. The last two need a degree or diploma in agriculture or chemistry, or the input dealers' course.
+        hi: बीज, खाद और दवा की दुकान का लाइसेंस ज़िला कृषि कार्यालय देता है। खाद और दवा के लिए कृषि या रसायन की डिग्री, डिप्लोमा या विक्रेता कोर्स चाहिए।
+        ta: விதை, உரம், மருந்துக் கடை உரிமத்தை மாவட்ட வேளாண் அலுவலகம் தரும். உரம், மருந்துக்கு வேளாண்மை அல்லது வேதியியல் பட்டம், பட்டயம் அல்லது விற்பனையாளர் பயிற்சி தேவை.
+      sources: [model_written]
+
+- code: sms_service
+  category: other
+  name: {en: advisory text messages, hi: मैसेज सेवा, ta: குறுஞ்செய்தி சேவை}
+  aliases: [mkisan]
+  facts:
+    - text:
+        en: To start or stop the government's free price and weather messages, call the Kisan Call Centre on 1800-180-1551 from that phone.
+        hi: सरकार के मुफ़्त भाव और मौसम वाले मैसेज चालू या बंद कराने के लिए उसी फ़ोन से किसान कॉल सेंटर 1800-180-1551 पर फ़ोन करें।
+        ta: அரசின் இலவச விலை, வானிலைக் குறுஞ்செய்தியைத் தொடங்கவோ நிறுத்தவோ அதே கைபேசியிலிருந்து கிசான் அழைப்பு மையம் 1800-180-1551 எண்ணை அழையுங்கள்.
+      sources: [model_written]
+
+- code: land_units
+  category: other
+  name: {en: land units, hi: ज़मीन के नाप, ta: நில அளவுகள்}
+  facts:
+    - text:
+        en: An acre is 8 kanals, 40 gunthas or 100 cents, and a hectare is about 2.5 acres. A bigha varies from a fifth to five eighths of an acre, so set yours in Settings.
+        hi: एक एकड़ में 8 कनाल, 40 गुंठा या 100 सेंट होते हैं, और हेक्टेयर करीब ढाई एकड़ का। एक एकड़ में 1.6 से 5 बीघे तक होते हैं, इसलिए अपना बीघा सेटिंग में भरें।
+        ta: ஒரு ஏக்கர் என்பது 100 சென்ட், 40 குண்டா அல்லது 8 கனால்; ஒரு ஹெக்டேர் சுமார் இரண்டரை ஏக்கர். பிகா ஊருக்கு ஊர் மாறும்; அமைப்பில் அதைப் பதியுங்கள்.
+      sources: [model_written]
+
+- code: selling_produce
+  category: price
+  name: {en: selling produce, hi: उपज बेचना, ta: விளைபொருள் விற்பனை}
+  facts:
+    - text:
+        en: Clean, dry and grade the produce, and compare the regulated mandi, e-NAM, a government centre and a producer company. Watch the weighing, and take a sale slip that shows every deduction.
+        hi: उपज साफ़ करके सुखाएं और छांटें, फिर मंडी, ई-नाम, सरकारी केंद्र और किसान कंपनी के भाव मिलाएं। तौल अपने सामने कराएं और हर कटौती लिखी पर्ची लें।
+        ta: விளைபொருளைச் சுத்தம் செய்து உலர்த்தித் தரம் பிரித்து, ஒழுங்குமுறை விற்பனைக்கூடம், இ-நாம், அரசு மையம், உழவர் நிறுவன விலைகளை ஒப்பிடுங்கள். எடையைக் கவனித்து, பிடித்தம் எழுதிய ரசீது வாங்குங்கள்.
+      sources: [model_written]

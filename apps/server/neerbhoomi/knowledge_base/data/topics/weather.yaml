@@ -63,3 +63,33 @@
           hi: फसल का बीमा हो तो 72 घंटे में 14447 पर नुकसान बताएं।
           ta: காப்பீடு இருந்தால் 72 மணி நேரத்துக்குள் 14447 எண்ணில் சேதத்தைத் தெரிவியுங்கள்.
       sources: [model_written]
+
+- code: fog_protection
+  category: weather
+  name: {en: long fog, hi: लंबा कोहरा, ta: நீடித்த மூடுபனி}
+  facts:
+    - text:
+        en: Long fog keeps leaves wet, which brings blight in potato, rust in wheat and aphids in mustard. Check the crop every second day, hold back urea, and spray only on dry leaves.
+        hi: लंबे कोहरे में पत्ते गीले रहते हैं, जिससे आलू में झुलसा, गेहूं में रतुआ और सरसों में माहू आता है। हर दूसरे दिन फसल देखें, यूरिया रोकें और सूखे पत्तों पर ही छिड़कें।
+        ta: நீடித்த பனியில் இலை ஈரமாகவே இருப்பதால் கருகல், துரு நோய், அசுவினி வரும். இரண்டு நாளுக்கு ஒருமுறை பயிரைப் பாருங்கள்; யூரியாவை நிறுத்தி, உலர்ந்த இலையில் மட்டும் தெளியுங்கள்.
+      sources: [model_written]
+
+- code: monsoon_outlook
+  category: weather
+  name: {en: the monsoon, hi: मानसून, ta: பருவமழை}
+  facts:
+    - text:
+        en: I can forecast only two weeks. The monsoon usually reaches Kerala on 1 June and the north by early July, and Tamil Nadu's own rains start around 20 October.
+        hi: मैं सिर्फ़ दो हफ़्ते का अनुमान बता सकती हूँ। मानसून आम तौर पर 1 जून को केरल और जुलाई की शुरुआत तक उत्तर भारत पहुंचता है; तमिलनाडु की बारिश 20 अक्टूबर के आसपास शुरू होती है।
+        ta: இரண்டு வாரத்துக்கு மட்டுமே என்னால் கணிக்க முடியும். தென்மேற்குப் பருவமழை வழக்கமாக ஜூன் 1 அன்று கேரளத்திலும், வடகிழக்குப் பருவமழை அக்டோபர் 20 வாக்கில் தமிழ்நாட்டிலும் தொடங்கும்.
+      sources: [model_written]
+
+- code: forecast_reliability
+  category: weather
+  name: {en: how sure the forecast is, hi: अनुमान कितना पक्का है, ta: முன்னறிவிப்பின் உறுதி}
+  facts:
+    - text:
+        en: The forecast is fairly sure for three days and less so after that, and a local shower can miss your field. Tell me the rain that you really got, and I correct the advice.
+        hi: तीन दिन तक का अनुमान काफ़ी पक्का होता है, उसके बाद कम, और छिटपुट बारिश आपके खेत से चूक सकती है। असल बारिश मुझे बताएं, मैं सलाह सुधार दूँगी।
+        ta: மூன்று நாள் வரை முன்னறிவிப்பு ஓரளவு உறுதி; பிறகு குறையும். சிறு மழை உங்கள் வயலைத் தவறலாம். பெய்த மழையைச் சொன்னால் ஆலோசனையைத் திருத்துவேன்.
+      sources: [model_written]
