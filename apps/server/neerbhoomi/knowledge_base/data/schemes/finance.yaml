@@ -105,6 +105,13 @@
         en: Correct your name or mobile number in the Farmers Corner of the PM-KISAN website or at a Common Service Centre. The money goes to whichever account is linked to your Aadhaar, so change that at the bank.
         hi: नाम या मोबाइल नंबर पीएम किसान वेबसाइट के फार्मर्स कॉर्नर या जन सेवा केंद्र पर सुधरवाएं। पैसा आधार से जुड़े खाते में ही जाता है, इसलिए खाता बैंक में बदलवाएं।
         ta: பெயர், கைபேசி எண்ணை பிஎம் கிசான் இணையதளத்தில் அல்லது பொது சேவை மையத்தில் திருத்தலாம். ஆதார் இணைந்த கணக்குக்கே பணம் போகும், எனவே கணக்கை வங்கியில் மாற்றுங்கள்.
+    - code: tenant
+      attributes: [tenant]
+      name: {en: instalments for tenants, hi: बटाईदार को किस्त, ta: குத்தகைதாரருக்குத் தவணை}
+      answer:
+        en: Only the person named in the land record gets it, so a tenant or a son does not, until the land is in their own name.
+        hi: पैसा उसी को मिलता है जिसका नाम ज़मीन के रिकॉर्ड में है; बटाईदार या बेटे को तभी, जब ज़मीन उनके नाम हो जाए।
+        ta: நில ஆவணத்தில் பெயர் உள்ளவருக்கு மட்டுமே கிடைக்கும்; நிலம் தங்கள் பெயருக்கு மாறும் வரை குத்தகைதாரருக்கோ மகனுக்கோ கிடைக்காது.
   sources: [pm_kisan_guidelines, model_written]
 
 - code: crop_insurance
@@ -159,6 +166,13 @@
         en: Check with your policy receipt number on the PMFBY website, or call 14447. Claims for low yield are paid without an application once the state has measured the area's harvest.
         hi: पॉलिसी की रसीद के नंबर से योजना की वेबसाइट पर देखें या 14447 पर फोन करें। कम उपज का क्लेम क्षेत्र की फसल कटाई के आंकड़े आने पर बिना आवेदन के मिलता है।
         ta: காப்பீட்டு ரசீது எண்ணுடன் திட்ட இணையதளத்தில் பாருங்கள் அல்லது 14447 எண்ணை அழையுங்கள். மகசூல் இழப்புக்கான தொகை, அரசு அந்தப் பகுதியின் அறுவடையை அளந்த பின் விண்ணப்பம் இல்லாமலே வரும்.
+    - code: tenant
+      attributes: [tenant]
+      name: {en: insurance for tenants, hi: बटाईदार का बीमा, ta: குத்தகைதாரர் காப்பீடு}
+      answer:
+        en: Yes, tenants and sharecroppers can insure a notified crop. Bring the lease or a cultivation certificate from the village officer, with your own Aadhaar and passbook.
+        hi: हाँ, ठेके या बटाई पर खेती करने वाले भी अधिसूचित फसल का बीमा करा सकते हैं। इकरारनामा या पटवारी का बुवाई प्रमाण, अपना आधार और पासबुक ले जाएं।
+        ta: ஆம், குத்தகைதாரரும் அறிவிக்கப்பட்ட பயிருக்குக் காப்பீடு செய்யலாம். குத்தகை ஒப்பந்தம் அல்லது கிராம அலுவலரின் அடங்கல், உங்கள் ஆதார், வங்கிப் புத்தகம் கொண்டு செல்லுங்கள்.
   sources: [pmfby_guidelines, model_written]
 
 - code: kisan_credit_card
@@ -190,6 +204,25 @@
         en: Waivers are announced by each state, so ask your bank or society whether your name is on a list. Keep repaying until it is confirmed, or you lose the lower interest.
         hi: कर्ज़ माफी हर राज्य अलग से घोषित करता है, इसलिए बैंक या समिति से पूछें कि सूची में आपका नाम है या नहीं। पक्का होने तक किस्त भरते रहें, नहीं तो ब्याज की छूट चली जाएगी।
         ta: கடன் தள்ளுபடியை அந்தந்த மாநில அரசே அறிவிக்கும், எனவே பட்டியலில் உங்கள் பெயர் உள்ளதா என வங்கியில் கேளுங்கள். உறுதியாகும் வரை கடனைக் கட்டுங்கள், இல்லையென்றால் வட்டிச் சலுகை போய்விடும்.
+    - code: tenant
+      attributes: [tenant]
+      name: {en: loans for tenants, hi: बटाईदार को ऋण, ta: குத்தகைதாரர் கடன்}
+      answer:
+        en: Tenants can get a crop loan with a lease or a cultivation certificate. Without the owner's papers, form a joint liability group with a few other farmers and apply at the bank or society.
+        hi: ठेके वाले किसान को इकरारनामे या बुवाई प्रमाण पर फसल ऋण मिल सकता है। मालिक के कागज़ न हों तो कुछ किसानों के साथ संयुक्त देयता समूह बनाकर बैंक या समिति में आवेदन करें।
+        ta: குத்தகை ஒப்பந்தம் அல்லது அடங்கல் இருந்தால் குத்தகைதாரருக்கும் பயிர்க் கடன் கிடைக்கும். உரிமையாளர் ஆவணம் இல்லையெனில் சிலருடன் கூட்டுப் பொறுப்புக் குழு அமைத்து வங்கியிலோ சங்கத்திலோ கேளுங்கள்.
+    - code: renewal
+      name: {en: renewing or closing the card, hi: कार्ड का नवीनीकरण या बंद करना, ta: 'அட்டையைப் புதுப்பித்தல், முடித்தல்'}
+      answer:
+        en: Your bank branch renews the card each year once the dues are paid, and can raise the limit. To close or move it, repay in full and take a no-dues certificate.
+        hi: बकाया चुकाने पर बैंक शाखा हर साल कार्ड का नवीनीकरण करती है और सीमा बढ़ा सकती है। बंद कराने या बैंक बदलने के लिए पूरा चुकाकर नो-ड्यूज़ प्रमाण लें।
+        ta: நிலுவையைக் கட்டினால் வங்கிக் கிளை ஆண்டுதோறும் புதுப்பிக்கும்; வரம்பையும் உயர்த்தலாம். முடிக்கவோ மாற்றவோ முழுதாகக் கட்டி நிலுவையில்லாச் சான்று வாங்குங்கள்.
+    - code: overdue
+      name: {en: an overdue loan, hi: बकाया ऋण, ta: தவணை தவறிய கடன்}
+      answer:
+        en: Late repayment loses the interest rebate, so talk to your branch before the due date. After a declared crop loss, the bank can give you more time or smaller instalments.
+        hi: देर से चुकाने पर ब्याज की छूट नहीं मिलती, इसलिए तारीख से पहले शाखा में बात करें। फसल का नुकसान घोषित हुआ हो तो बैंक समय बढ़ा या किस्तें छोटी कर सकता है।
+        ta: தாமதமானால் வட்டிச் சலுகை போய்விடும்; கெடுவுக்கு முன்பே கிளையில் பேசுங்கள். பயிர் இழப்பு அறிவிக்கப்பட்டிருந்தால் வங்கி அவகாசமோ சிறு தவணைகளோ தரலாம்.
   sources: [kcc_releases, model_written]
 
 - code: farmer_pension

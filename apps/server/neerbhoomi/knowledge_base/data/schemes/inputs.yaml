@@ -42,6 +42,14 @@
     ta: புதுப்பிக்கத்தக்க எரிசக்தி அமைச்சக உதவி எண்ணை அழையுங்கள் அல்லது வேளாண் பொறியியல் அலுவலகத்தில் கேளுங்கள்.
   phone: 1800-180-3333
   website: https://pmkusum.mnre.gov.in
+  questions:
+    - code: own_share
+      kinds: [topic.cost]
+      name: {en: your share of a solar pump, hi: सोलर पंप में आपका हिस्सा, ta: சோலார் பம்பில் உங்கள் பங்கு}
+      answer:
+        en: You pay about 40 percent of the pump's cost, less in states that add their own subsidy. A bank can lend up to 30 percent.
+        hi: पंप की करीब 40 प्रतिशत लागत आपको देनी होती है; जहां राज्य अलग अनुदान दे वहां कम। 30 प्रतिशत तक बैंक ऋण मिल सकता है।
+        ta: பம்பின் விலையில் சுமார் 40 சதவீதம் உங்கள் பங்கு; மாநிலம் கூடுதல் மானியம் தந்தால் குறையும். 30 சதவீதம் வரை வங்கிக் கடன் கிடைக்கலாம்.
   sources: [model_written]
 
 - code: machinery_subsidy

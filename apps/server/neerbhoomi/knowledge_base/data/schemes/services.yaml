@@ -64,6 +64,20 @@
     hi: ब्लॉक के कृषि कार्यालय में पूछें या किसान कॉल सेंटर पर फोन करें।
     ta: வட்டார வேளாண் அலுவலகத்தில் கேளுங்கள் அல்லது கிசான் அழைப்பு மையத்தை அழையுங்கள்.
   phone: 1800-180-1551
+  questions:
+    - code: quality
+      name: {en: accepted moisture, hi: खरीद में नमी की सीमा, ta: ஏற்கப்படும் ஈரப்பதம்}
+      answer:
+        en: Government centres take paddy with up to 17 percent moisture, wheat and most pulses with 12, and mustard with 8. Dry and clean it first, or it can be refused.
+        hi: सरकारी केंद्र धान 17 प्रतिशत, गेहूं और ज़्यादातर दालें 12, और सरसों 8 प्रतिशत तक नमी पर लेते हैं। पहले सुखाकर साफ़ करें, वरना लौटाया जा सकता है।
+        ta: அரசு மையங்கள் நெல்லை 17 சதவீதம், கோதுமை, பயறுகளை 12, கடுகை 8 சதவீதம் ஈரப்பதம் வரை எடுக்கும். உலர்த்திச் சுத்தம் செய்யாவிட்டால் மறுக்கலாம்.
+    - code: payment
+      kinds: [topic.status]
+      name: {en: payment for produce, hi: उपज का भुगतान, ta: கொள்முதல் பணம்}
+      answer:
+        en: The money should reach your Aadhaar-linked account within about a week. If it has not, take your weighing receipt to the centre or the district supply office.
+        hi: पैसा करीब हफ़्ते भर में आधार से जुड़े खाते में आ जाना चाहिए। न आए तो तौल पर्ची लेकर केंद्र या ज़िला आपूर्ति कार्यालय जाएं।
+        ta: சுமார் ஒரு வாரத்தில் ஆதார் இணைந்த கணக்கில் பணம் வர வேண்டும். வராவிட்டால் எடை ரசீதுடன் மையத்துக்கோ மாவட்ட வழங்கல் அலுவலகத்துக்கோ செல்லுங்கள்.
   sources: [model_written]
 
 - code: farmer_registry

@@ -110,7 +110,7 @@
 
 - code: savings
   category: irrigation
-  name: {en: water saved, hi: पानी की बचत, ta: மிச்சமான நீர்}
+  name: {en: water saved, hi: अब तक की बचत, ta: மிச்சமான நீர்}
   facts:
     - text:
         en: I cannot say what you saved, as I do not know what you would have used. Ask me how much water or pump time this season took, and compare it with last year.

@@ -16,7 +16,7 @@
 - code: water_saving
   category: irrigation
   name: {en: saving water, hi: पानी की बचत, ta: நீர் சேமிப்பு}
-  aliases: [save water, water shortage, drought management, mulching, mulch, पानी बचा, कम पानी में, सूखे से बचा, मल्चिंग, pani bacha, kam pani me, தண்ணீர் சேமிக்க, வறட்சி மேலாண்மை, மூடாக்கு, moodakku]
+  aliases: [save water, water shortage, drought management, पानी बचा, कम पानी में, सूखे से बचा, pani bacha, kam pani me, தண்ணீர் சேமிக்க, வறட்சி மேலாண்மை, moodakku]
   facts:
     - text:
         en: Mulch the soil, remove weeds and irrigate in the evening, in every second furrow if water is short. Keep what water you have for flowering and grain filling.

@@ -19,9 +19,9 @@
   aliases: [neem oil, organic pesticide, biopesticide, नीम का तेल, नीम तेल, जैविक कीटनाशक, neem ka tel, neem tel, வேப்பெண்ணெய், வேப்ப எண்ணெய், பூச்சி விரட்டி, veppennai, poochi viratti]
   facts:
     - text:
-        en: Neem works best early, on young caterpillars and sucking pests. Mix it as its label says with a little soap, spray both sides of the leaves in the evening and repeat after a week.
-        hi: नीम शुरुआत में, छोटी इल्लियों और रस चूसने वाले कीटों पर सबसे अच्छा काम करता है। लेबल के अनुसार थोड़े साबुन के साथ घोलें, शाम को पत्तियों के दोनों तरफ छिड़कें और हफ्ते बाद दोहराएं।
-        ta: இளம் புழுக்களுக்கும் சாறு உறிஞ்சும் பூச்சிகளுக்கும் ஆரம்பத்திலேயே வேம்பு நன்கு வேலை செய்யும். லேபிளில் உள்ளபடி சிறிது சோப்புடன் கலந்து, மாலையில் இலையின் இருபுறமும் தெளித்து, ஒரு வாரத்தில் மீண்டும் தெளியுங்கள்.
+        en: Mix 75 ml of neem oil in a 15-litre tank, which is 5 ml a litre, with a little soap. Spray in the evening, and again after a week. It works on young caterpillars and sucking pests.
+        hi: 15 लीटर की टंकी में 75 मिली नीम तेल, यानी 5 मिली प्रति लीटर, थोड़े साबुन के साथ मिलाएं। शाम को छिड़कें और हफ़्ते बाद दोहराएं। यह छोटी इल्लियों और रस चूसक कीटों पर काम करता है।
+        ta: 15 லிட்டர் டேங்குக்கு 75 மில்லி வேப்பெண்ணெய், அதாவது லிட்டருக்கு 5 மில்லி, சிறிது சோப்புடன் கலக்குங்கள். மாலையில் தெளித்து, ஒரு வாரத்தில் மீண்டும் தெளியுங்கள். இளம் புழுவுக்கும் சாறு உறிஞ்சும் பூச்சிக்கும் பலன் தரும்.
       sources: [model_written]
 
 - code: trichoderma_use
@@ -30,9 +30,9 @@
   aliases: [trichoderma, pseudomonas, ट्राइकोडर्मा, स्यूडोमोनास, டிரைக்கோடெர்மா, சூடோமோனாஸ்]
   facts:
     - text:
-        en: 'Trichoderma and Pseudomonas prevent root rot and wilt: coat the seed, or mix them with moist manure for a week and spread it on damp soil. Use the label''s amount and keep them apart from chemical fungicides.'
-        hi: 'ट्राइकोडर्मा और स्यूडोमोनास जड़ सड़न और उकठा रोकते हैं: बीज पर लगाएं, या नम गोबर खाद में हफ्ते भर रखकर नम खेत में फैलाएं। मात्रा लेबल के अनुसार लें और रासायनिक फफूंदनाशक से अलग रखें।'
-        ta: 'டிரைக்கோடெர்மாவும் சூடோமோனாஸும் வேர் அழுகல், வாடலைத் தடுக்கும்: விதையில் கலக்குங்கள், அல்லது ஈர எருவில் ஒரு வாரம் வைத்து ஈர மண்ணில் இடுங்கள். லேபிளின் அளவைப் பின்பற்றி, இரசாயனப் பூஞ்சாணக்கொல்லியுடன் சேர்க்காதீர்கள்.'
+        en: Coat each kg of seed with 4 grams of Trichoderma or 10 of Pseudomonas, or spread 1 kg in 40 kg of moist manure an acre. They prevent root rot and wilt; keep them apart from chemical fungicides.
+        hi: हर किलो बीज पर 4 ग्राम ट्राइकोडर्मा या 10 ग्राम स्यूडोमोनास लगाएं, या प्रति एकड़ 1 किलो 40 किलो नम गोबर खाद में मिलाकर डालें। ये जड़ सड़न और उकठा रोकते हैं; रासायनिक फफूंदनाशक से अलग रखें।
+        ta: ஒரு கிலோ விதைக்கு 4 கிராம் டிரைக்கோடெர்மா அல்லது 10 கிராம் சூடோமோனாஸ் கலக்குங்கள்; அல்லது ஏக்கருக்கு 1 கிலோவை 40 கிலோ ஈர எருவில் கலந்து இடுங்கள். வேர் அழுகல், வாடலைத் தடுக்கும்; ரசாயனப் பூஞ்சாணக்கொல்லியுடன் சேர்க்காதீர்கள்.
       sources: [model_written]
 
 - code: insect_traps

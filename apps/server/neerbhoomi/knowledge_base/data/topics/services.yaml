@@ -173,8 +173,8 @@
   name: {en: land units, hi: ज़मीन के नाप, ta: நில அளவுகள்}
   facts:
     - text:
-        en: An acre is 8 kanals, 40 gunthas or 100 cents, and a hectare is about 2.5 acres. A bigha varies from a fifth to five eighths of an acre, so set yours in Settings.
-        hi: एक एकड़ में 8 कनाल, 40 गुंठा या 100 सेंट होते हैं, और हेक्टेयर करीब ढाई एकड़ का। एक एकड़ में 1.6 से 5 बीघे तक होते हैं, इसलिए अपना बीघा सेटिंग में भरें।
+        en: An acre is 8 kanals, 40 gunthas or 100 cents, and a hectare is about two and a half acres. A bigha differs from place to place, so set yours in Settings.
+        hi: एक एकड़ में 8 कनाल, 40 गुंठा या 100 सेंट होते हैं, और हेक्टेयर करीब ढाई एकड़ का। बीघा हर जगह अलग होता है, इसलिए अपना बीघा सेटिंग में भरें।
         ta: ஒரு ஏக்கர் என்பது 100 சென்ட், 40 குண்டா அல்லது 8 கனால்; ஒரு ஹெக்டேர் சுமார் இரண்டரை ஏக்கர். பிகா ஊருக்கு ஊர் மாறும்; அமைப்பில் அதைப் பதியுங்கள்.
       sources: [model_written]
 

@@ -13,7 +13,7 @@
   name: {en: a late watering, hi: सिंचाई में देरी, ta: தாமதப் பாசனம்}
   facts:
     - text:
-        en: A day or two late does little harm in cool weather. Missing a whole watering around flowering, or while grain or tubers fill, can cost a tenth to a quarter of the yield.
+        en: A day or two late does little harm in cool weather. Missing a whole watering around flowering, or while grain or tubers fill, can cost 10 to 25 percent of the yield.
         hi: ठंडे मौसम में एक-दो दिन की देरी से खास नुकसान नहीं होता। फूल आने या दाना-कंद भरने के समय पूरा पानी छूटे तो पैदावार 10 से 25 प्रतिशत घट सकती है।
         ta: குளிர்ந்த வானிலையில் ஓரிரு நாள் தாமதத்தால் பெரிய பாதிப்பு இல்லை. பூக்கும்போதோ மணி, கிழங்கு பிடிக்கும்போதோ ஒரு பாசனம் தவறினால் மகசூல் 10 முதல் 25 சதவீதம் குறையலாம்.
       sources: [model_written]
