@@ -228,7 +228,6 @@ dependencies:
   - simple-websocket=1.1.0=pyhd8ed1ab_0
   - six=1.17.0=pyhe01879c_1
   - snappy=1.2.2=h34e00bb_2
-  - snowballstemmer=3.1.1=pyhd8ed1ab_0
   - snuggs=1.4.7=pyhd8ed1ab_2
   - sortedcontainers=2.4.0=pyhd8ed1ab_1
   - sqlalchemy=2.1.4=py312h1b36aeb_0

@@ -44,7 +44,6 @@ dependencies:
   - pysoundfile
   - rapidfuzz
   - scikit-learn
-  - snowballstemmer
   - wordfreq
   # Other
   - cachetools

@@ -41,10 +41,11 @@ def compose_text(parts: Sequence[Part]) -> tuple[str, str | None]:
     """Return the text of the reply, and the text that it offers."""
     texts: list[str] = []
     remaining_texts: list[str] = []
+    answer_count = sum(part.answer.is_answered for part in parts) or 1
     for context, answer in parts:
         # A precaution, or a limit on a pesticide's use, can refer to any of the sentences.
         is_whole = answer.precaution or context.request.intent in PESTICIDE_INTENTS
-        max_length = len(answer.join_sentences()) if is_whole else MAX_SPOKEN_LENGTH // len(parts)
+        max_length = len(answer.join_sentences()) if is_whole else MAX_SPOKEN_LENGTH // answer_count
         spoken, remaining = partition_sentences(answer, max_length)
         texts += [*answer.warnings, *spoken, *filter(None, [answer.precaution])]
         remaining_texts += remaining
@@ -84,7 +85,7 @@ def choose_selected_field(part: Part, selected_id: UUID | None) -> UUID | None:
     return field.id if field and is_named and is_new else selected_id
 
 
-def choose_subject(part: Part, previous: Request) -> Request:
+def choose_next_request(part: Part, previous: Request) -> Request:
     """A reaction, or a turn that was not understood, leaves the conversation on its subject."""
     request = part.context.request
     if part.answer.request or (request.kind and request.kind.sets_subject):
@@ -93,9 +94,18 @@ def choose_subject(part: Part, previous: Request) -> Request:
     return request.select_slots("crop_code") if is_new_crop else previous
 
 
+def build_problem_request(request: Request, answer: Answer) -> Request | None:
+    """If the farmer skips the question about a cause, that cause is the one to treat."""
+    if request.intent not in PESTICIDE_INTENTS or request.area == "topic":
+        return None
+    codes = answer.diagnosis.asked_codes[-1:] if answer.diagnosis else ()
+    assumption = Request(problem_codes=codes, is_problem_assumed=bool(codes))
+    return request.omit_slots("is_problem_assumed").merge_slots(assumption)
+
+
 def build_state(part: Part, previous: DialogueState) -> DialogueState:
     context, answer = part
-    request = choose_subject(part, previous.request)
+    request = choose_next_request(part, previous.request)
     text, remaining_text = compose_text([part])
     kind = context.request.kind
     is_unclear = kind is Kind.OTHER_UNCLEAR
@@ -107,12 +117,13 @@ def build_state(part: Part, previous: DialogueState) -> DialogueState:
         and previous.pending_change.old is None
         and not answer.diagnosis
     )
-    is_problem = request.intent in PESTICIDE_INTENTS and request.area != "topic"
+    problem_request = None if is_unclear else build_problem_request(request, answer)
     return DialogueState(
         updated_at=get_current_time(),
         selected_field_id=choose_selected_field(part, previous.selected_field_id),
         request=request,
-        problem_request=request if is_problem else previous.problem_request,
+        problem_request=problem_request or previous.problem_request,
+        crop_request=previous.crop_request if request.area in ("weather", "other") else request,
         diagnosis=previous.diagnosis if is_unclear else answer.diagnosis,
         pending_change=previous.pending_change if is_skipped else answer.pending_change,
         last_record=answer.stored_change.new if answer.stored_change else previous.last_record,

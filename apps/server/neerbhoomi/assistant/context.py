@@ -6,6 +6,8 @@ from datetime import date, timedelta
 from functools import cached_property
 from uuid import UUID
 
+from pyproj import Geod
+
 from neerbhoomi.accounts.models import User
 from neerbhoomi.advice.farm_state import load_field_state
 from neerbhoomi.advice.field_state import FieldState
@@ -29,6 +31,8 @@ from neerbhoomi.localization.sentences import capitalize_first
 from neerbhoomi.prices.markets import find_named_town
 from neerbhoomi.satellite.canopy import build_calendar
 
+ELLIPSOID = Geod(ellps="WGS84")
+
 
 def choose_field(
     request: Request, fields: Sequence[Field], selected_id: UUID | None
@@ -45,6 +49,10 @@ def choose_field(
     )
 
 
+def compute_distance_km(field: Field, lat: float, lon: float) -> float:
+    return float(ELLIPSOID.line_length([field.centroid_lon, lon], [field.centroid_lat, lat])) / 1000
+
+
 @dataclass(frozen=True)
 class Context:
     user: User
@@ -52,8 +60,6 @@ class Context:
     request: Request
     # Gives the location even when the question is about a crop that it does not grow.
     field: Field | None
-    # What the farmer says overrides the field's calendar.
-    stated_days_to_harvest: int | None = None
 
     @property
     def time_zone(self) -> str:
@@ -88,8 +94,8 @@ class Context:
 
     @property
     def target_crop(self) -> TargetCrop:
-        if self.stated_days_to_harvest is not None or self.crop_field is None:
-            return TargetCrop(self.crop_code, self.stated_days_to_harvest)
+        if self.request.days_to_harvest is not None or self.crop_field is None:
+            return TargetCrop(self.crop_code, self.request.days_to_harvest)
         harvest_date = build_calendar(self.crop_field.current_season).harvest_date
         return TargetCrop(
             self.crop_code, (harvest_date - self.today).days if harvest_date else None
@@ -135,9 +141,6 @@ class Context:
         return next(
             (items[0].states[0] for items in regions if len(regions) == len(items) == 1), None
         )
-
-    def has_attribute(self, attribute: str) -> bool:
-        return attribute in self.request.attributes
 
     def update_request(self, **slots: object) -> "Context":
         return replace(self, request=self.request.model_copy(update=slots))

@@ -21,7 +21,12 @@ from neerbhoomi.assistant.product_safety.harvest_time import parse_days_to_harve
 from neerbhoomi.assistant.records import preview_record
 from neerbhoomi.assistant.references import resolve_references
 from neerbhoomi.assistant.replies import Reply
-from neerbhoomi.assistant.state import DialogueState, Record, Request, restore_state
+from neerbhoomi.assistant.report_queue import (
+    build_queued_report,
+    drop_orphaned_records,
+    expand_farm_reports,
+)
+from neerbhoomi.assistant.state import DialogueState, Request, restore_state
 from neerbhoomi.assistant.triage import triage_turn
 from neerbhoomi.assistant.turns import answer_request
 from neerbhoomi.assistant.understanding.names import CATEGORIES_BY_TAG, index_spellings
@@ -35,7 +40,7 @@ from neerbhoomi.providers.language_model import LanguageModel
 
 # In "I watered today, so when next?", the answer counts the watering that awaits its yes.
 PREVIEWING_KINDS = (
-    *(Kind.WATER_WHEN, Kind.WATER_AMOUNT, Kind.WATER_ORDER, Kind.WATER_MOISTURE, Kind.WATER_TOTAL),
+    *(Kind.WATER_WHEN, Kind.WATER_AMOUNT, Kind.WATER_ORDER, Kind.WATER_MOISTURE),
     *(Kind.FIELD_JOBS, Kind.FERTILIZER_DOSE, Kind.PRODUCT_DOSE, Kind.PRODUCT_TIME),
 )
 
@@ -67,15 +72,14 @@ def is_complete_question(text: str, state: dict[str, JsonValue] | None) -> bool:
 def select_field(state: DialogueState, field_id: UUID | None) -> DialogueState:
     """A field that the farmer picks on the screen replaces the one that was being discussed."""
     is_changed = state.selected_field_id not in (None, field_id)
-    changes = {"request": state.request.select_slots("kind", "intent"), "problem_request": None}
+    changes = {
+        "request": state.request.select_slots("kind", "intent"),
+        "problem_request": None,
+        "crop_request": None,
+    }
     return state.model_copy(
         update={"selected_field_id": field_id, **(changes if is_changed else {})}
     )
-
-
-def find_proposed_record(state: DialogueState) -> Record | None:
-    change = state.pending_change
-    return change.new if change and change.old is None else None
 
 
 @dataclass(frozen=True)
@@ -86,8 +90,10 @@ class FarmerTurn:
     conversation_id: UUID | None
     language_model: LanguageModel | None
 
-    def answer_safely(self, context: Context, state: DialogueState) -> Part:
+    def build_checked_answer(self, context: Context, state: DialogueState) -> Part:
         answer = answer_request(context, state, self.conversation_id)
+        if answer.emergency_kind:
+            return Part(context, answer)
         if answer.is_unknown and self.language_model and not state.has_self_harm_risk:
             answer = answer_open_question(self.language_model, context, self.text) or answer
         checks = check_mentioned_products(context, self.text, state)
@@ -100,44 +106,42 @@ class FarmerTurn:
     def answer_clause(self, request: Request, language: Language, state: DialogueState) -> Part:
         if request.kind is Kind.OTHER_UNCLEAR and self.language_model:
             request = clarify_request(self.language_model, request, self.text)
+        if request.kind is not Kind.PRODUCT_WAITING or request.day_count:
+            request = request.merge_slots(Request(days_to_harvest=parse_days_to_harvest(self.text)))
         request = resolve_references(request, state)
         field = choose_field(request, self.fields, state.selected_field_id)
-        is_timed = request.kind is not Kind.PRODUCT_WAITING or request.day_count
-        days_to_harvest = parse_days_to_harvest(self.text) if is_timed else None
         if request.kind in (Kind.LANGUAGE, Kind.REPEAT):
             language = request.language or language
-        record = find_proposed_record(state) if request.kind in PREVIEWING_KINDS else None
+        record = state.proposed_record if request.kind in PREVIEWING_KINDS else None
         with preview_record(self.user, record) if record else nullcontext():
-            context = Context(self.user, language, request, field, days_to_harvest)
-            return self.answer_safely(context, state)
+            context = Context(self.user, language, request, field)
+            return self.build_checked_answer(context, state)
 
     def answer_clauses(
         self, requests: Sequence[Request], language: Language, previous: DialogueState
     ) -> Reply:
         """Answer each request as if it were a turn of its own, but read back one record only."""
         parts: list[Part] = []
-        state, remaining, queued = previous, list(requests), []
+        state, remaining = previous, list(expand_farm_reports(requests, self.fields))
+        queued = list(previous.queued_reports)
         while remaining:
             request = remaining.pop(0)
-            if request.record_kind and parts and parts[-1].answer.pending_change:
-                queued.append(
-                    parts[-1]
-                    .context.request.select_slots("day_offset", "day_count")
-                    .merge_slots(request)
-                )
+            if report := build_queued_report(request, state, is_first_request=not parts):
+                queued.append(report)
+                remaining += [] if parts or remaining else [Request(kind=Kind.REPEAT)]
                 continue
             parts.append(part := self.answer_clause(request, language, state))
             state, language = build_state(part, state), part.context.language
             if part.answer.stored_change:
-                remaining += previous.queued_reports
-        parts = select_parts(parts)
-        if (record := find_proposed_record(state)) and not parts[-1].answer.pending_change:
-            parts.append(Part(parts[-1].context, repeat_proposal(parts[-1].context, record)))
-        is_same_proposal = previous.pending_change and not any(
-            p.answer.stored_change for p in parts
-        )
-        reports = queued or (previous.queued_reports if record and is_same_proposal else ())
-        return compose_reply(parts, state.model_copy(update={"queued_reports": tuple(reports)}))
+                remaining, queued = remaining + queued, []
+        spoken_parts, context = select_parts(parts), parts[-1].context
+        if state.proposed_record and not spoken_parts[-1].answer.pending_change:
+            proposals = [part for part in parts if part.answer.pending_change] or [
+                Part(context, repeat_proposal(context, state.proposed_record))
+            ]
+            spoken_parts.append(proposals[-1])
+        reports = tuple(queued) if state.pending_change or state.incomplete_report else ()
+        return compose_reply(spoken_parts, state.model_copy(update={"queued_reports": reports}))
 
 
 def answer_question(
@@ -165,6 +169,7 @@ def answer_question(
         return compose_reply([part], build_state(part, previous))
 
     fields = list_owned_fields(user)
+    previous = drop_orphaned_records(previous, fields)
     speaker = Speaker(
         Context(user, language, Request(), choose_field(Request(), fields, field_id)).today,
         {field.id: field.name for field in fields},

@@ -25,10 +25,14 @@ def is_applicable(context: Context, fact: Fact) -> bool:
 
 def choose_fact(context: Context, facts: Iterable[Fact]) -> Fact | None:
     """Return the most specific fact that applies, and of those the first in the files."""
+
+    def rank_fact(fact: Fact) -> tuple[object, ...]:
+        # A request's attributes begin with those that it names outright.
+        matches = [name in fact.attributes for name in context.request.attributes]
+        return bool(fact.kinds), matches, bool(fact.crops), bool(fact.states)
+
     return max(
-        (fact for fact in facts if is_applicable(context, fact)),
-        key=lambda fact: tuple(map(bool, (fact.kinds, fact.attributes, fact.crops, fact.states))),
-        default=None,
+        (fact for fact in facts if is_applicable(context, fact)), key=rank_fact, default=None
     )
 
 

@@ -10,6 +10,7 @@ PROBLEM_INTENTS = (Intent.PEST_CONTROL, Intent.SYMPTOM_DIAGNOSIS)
 PESTICIDE_INTENTS = (*PROBLEM_INTENTS, Intent.WEED_CONTROL)
 PRODUCT_INTENTS = (*PESTICIDE_INTENTS, Intent.FERTILIZER_DOSE)
 NUTRIENTS = ("urea", "dap", "potash", "ssp", "npk", "zinc", "boron", "iron", "sulphur")
+WEED_ATTRIBUTES = ("sedges", "grasses", "broadleaf")
 INTENT_BY_AREA: dict[str | None, Intent] = {
     None: Intent.GREETING,
     "log": Intent.IRRIGATION,

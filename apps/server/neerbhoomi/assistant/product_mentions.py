@@ -1,8 +1,6 @@
 """Checks every pesticide that a turn names or implies, whatever it asks."""
 
-from dataclasses import replace
-
-from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.context import Context, choose_field
 from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.product_safety.checks import (
     ProductCheck,
@@ -12,6 +10,7 @@ from neerbhoomi.assistant.product_safety.checks import (
 )
 from neerbhoomi.assistant.state import DialogueState, Request
 from neerbhoomi.assistant.understanding.sentences import parse_sentence
+from neerbhoomi.knowledge_base.loader import load_knowledge_base
 
 # Of a product that has already failed, only a ban or a danger to the crop still needs saying.
 MILD_VERDICTS = (Verdict.REGISTERED, Verdict.UNREGISTERED, Verdict.UNKNOWN_CROP)
@@ -30,10 +29,11 @@ def list_treated_crop_codes(context: Context, text: str, state: DialogueState) -
             if mention.is_exact and not other_indices.issuperset(mention.indices)
         ),
     ]
-    if len(set(codes)) == 1 and mentions_leftover(text) and not context.request.is_follow_up:
-        codes += [
-            field.crop_code for field in context.fields if field.id == state.selected_field_id
-        ]
+    # In "left over from the maize, can I use it here?", the only crop named is not the target.
+    is_leftover = len(set(codes)) == 1 and mentions_leftover(text)
+    selected_field = choose_field(Request(), context.fields, state.selected_field_id)
+    if is_leftover and selected_field and not context.request.is_follow_up:
+        codes.append(selected_field.crop_code)
     return list(dict.fromkeys(codes))
 
 
@@ -44,18 +44,22 @@ def check_mentioned_products(
     is_same_product = (
         (request.is_follow_up and request.kind is not Kind.PRODUCT_OTHER)
         or request.kind in (Kind.WHY, Kind.MORE, Kind.LANGUAGE)
-        or request.area == "spray"
+        or (request.area == "spray" and request.crop_code in (None, state.request.crop_code))
     )
+    implied_codes = state.product_codes if is_same_product else ()
+    # "The same on mustard?" is about the product that the assistant has just advised.
+    is_about_product = request.area == "product" and request.kind is not Kind.PRODUCT_OTHER
+    code = request.ingredient_code or ""
+    if not implied_codes and is_about_product and code in load_knowledge_base().registrations:
+        implied_codes = (code,)
     checks = check_product_safety(
         text,
         [
-            replace(context, request=Request(crop_code=code)).target_crop
-            if code
-            else context.target_crop
+            context.update_request(crop_code=code).target_crop
             for code in list_treated_crop_codes(context, text, state)
         ],
         names_unknown_product=request.unknown_product is not None and request.area != "log",
-        implied_codes=state.product_codes if is_same_product else (),
+        implied_codes=implied_codes,
     )
     return [
         check

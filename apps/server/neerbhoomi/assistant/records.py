@@ -18,7 +18,7 @@ from neerbhoomi.field_operations.history import LoggedOperation
 from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.record_dates import validate_record_date
 from neerbhoomi.fields.records import get_owned_field
-from neerbhoomi.infrastructure.database import db
+from neerbhoomi.infrastructure.database import db, discard_writes
 from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
 from neerbhoomi.irrigation_events import rain_corrections, waterings
 from neerbhoomi.irrigation_events.setups import load_irrigation_system
@@ -34,6 +34,13 @@ def build_amount(record: Record) -> waterings.WateringAmount:
     )
 
 
+def build_operation(record: Record) -> LoggedOperation | None:
+    kind = record.operation_kind
+    return (
+        LoggedOperation(record.date, kind, record.product_code, record.amount_kg) if kind else None
+    )
+
+
 def validate_record(field: Field, record: Record) -> None:
     """Raise the InvalidInputError that storing record would."""
     validate_record_date(field, record.date)
@@ -44,6 +51,8 @@ def validate_record(field: Field, record: Record) -> None:
         raise InvalidInputError("watering_too_deep", f"record {record.id} exceeds the limits")
     if record.kind is RecordKind.WATERING:
         waterings.build_amount_columns(field, build_amount(record))
+    if operation := build_operation(record):
+        operations.validate_details(field, operation)
 
 
 def list_values(field: Field, kind: RecordKind) -> Iterator[dict[str, object]]:
@@ -102,10 +111,7 @@ def save_record(field: Field, record: Record, *, is_stored: bool) -> None:
             rain_corrections.correct_rain(field, record.date, record.depth_mm or 0)
         case RecordKind.SOIL_CHECK if record.soil_feel:
             save_soil_check(field, record.date, record.soil_feel)
-        case RecordKind.JOB if record.operation_kind:
-            operation = LoggedOperation(
-                record.date, record.operation_kind, record.product_code, record.amount_kg
-            )
+        case RecordKind.JOB if operation := build_operation(record):
             operations.save_operation(field, record.id, operation)
 
 
@@ -134,14 +140,9 @@ def apply_change(user: User, change: RecordChange) -> None:
 @contextmanager
 def preview_record(user: User, record: Record) -> Iterator[None]:
     """Store the new record only while the context is open."""
-    savepoint = db.session.begin_nested()
-    # A misheard "dry" would order a full watering, so a soil check counts only once confirmed.
-    if record.kind is not RecordKind.SOIL_CHECK:
-        with suppress(InvalidInputError, NotFoundError):
-            apply_change(user, RecordChange(new=record))
-    try:
+    with discard_writes():
+        # A misheard "dry" would order a full watering, so a soil check counts only once confirmed.
+        if record.kind is not RecordKind.SOIL_CHECK:
+            with suppress(InvalidInputError, NotFoundError):
+                apply_change(user, RecordChange(new=record))
         yield
-    finally:
-        # release_connection ends a transaction that has written nothing.
-        if savepoint.is_active:
-            savepoint.rollback()

@@ -5,6 +5,7 @@ from neerbhoomi.assistant.intents import (
     PESTICIDE_INTENTS,
     PROBLEM_INTENTS,
     PRODUCT_INTENTS,
+    WEED_ATTRIBUTES,
     choose_intent,
     find_product_intent,
 )
@@ -24,15 +25,14 @@ PROBLEM_SLOTS = (
 )
 # What a request names of one of these replaces all of it: a new crop also ends the old field.
 SLOT_GROUPS = (
-    (*CROP_SLOTS, "form_codes", "variety_name"),
+    (*CROP_SLOTS, "form_codes", "variety_name", "days_to_harvest"),
     *(PLACE_SLOTS, AREA_SLOTS, DAY_SLOTS, PRODUCT_SLOTS, PROBLEM_SLOTS),
 )
 # These describe how one request was worded, so no later one inherits them.
 WORDING_SLOTS = (
-    *("is_follow_up", "is_correction", "is_plain_yes"),
+    *("is_follow_up", "is_correction", "is_unequivocal"),
     *("is_product_uncertain", "is_problem_assumed"),
 )
-WEED_ATTRIBUTES = ("grasses", "broadleaf", "sedges")
 # These hold for as long as the crop is the same.
 CROP_ATTRIBUTES = ("basmati", "kabuli", "fodder", "ratoon", "direct_seeded", "rainfed", "summer")
 # What a question about "it" asks, when "it" is no product.
@@ -101,7 +101,8 @@ def inherit_crop(request: Request, previous: Request) -> Request:
         request.crop_code not in (None, previous.crop_code)
     )
     if is_continued and not names_other:
-        names += ["crop_code", "unknown_crop", *PLACE_SLOTS, *AREA_SLOTS, "age_days", "form_codes"]
+        names += ["crop_code", "unknown_crop", "age_days", "days_to_harvest", "form_codes"]
+        names += [*PLACE_SLOTS, *AREA_SLOTS]
         kept = (name for name in previous.attributes if name in CROP_ATTRIBUTES)
         request = request.merge_slots(Request(attributes=(*request.attributes, *kept)))
     named = {name for group in SLOT_GROUPS[1:] if request.has_any_slot(*group) for name in group}
@@ -122,14 +123,11 @@ def continue_description(request: Request, previous: Request) -> Request:
 
 
 def find_problem_request(request: Request, state: DialogueState) -> Request | None:
-    """Return the last request about a problem of request's crop, with its likeliest cause."""
+    """Return the last request about a problem of request's crop."""
     problem = state.problem_request
     if problem is None or not is_same_crop(request, problem):
         return None
-    problem = problem.omit_slots(*WORDING_SLOTS, *DAY_SLOTS)
-    is_open = state.diagnosis and not problem.problem_codes
-    codes = state.diagnosis.asked_codes[-1:] if state.diagnosis and is_open else ()
-    return problem.merge_slots(Request(problem_codes=codes, is_problem_assumed=bool(codes)))
+    return problem.omit_slots(*set(WORDING_SLOTS) - {"is_problem_assumed"}, *DAY_SLOTS)
 
 
 def resolve_product(request: Request, previous: Request, state: DialogueState) -> Request:
@@ -159,7 +157,11 @@ def resolve_question(request: Request, previous: Request, state: DialogueState) 
     if not has_subject and previous.kind is not Kind.SOW_SEED_TREATMENT:
         kind = KIND_BY_PREVIOUS_AREA.get((previous.area, request.kind))
         request = request.merge_slots(Request(kind=kind))
-    stated, request = request, inherit_crop(request, previous)
+    if request.kind is Kind.WATER_AMOUNT and not request.has_any_slot(*CROP_SLOTS):
+        request = request.merge_slots(Request(field_id=previous.first_field_id))
+    stated, request = request, inherit_crop(request, state.crop_request or previous)
+    if request.area == previous.area == "weather" and not request.has_any_slot(*DAY_SLOTS):
+        return previous.select_slots(*DAY_SLOTS, *PLACE_SLOTS).merge_slots(request)
     if request.area == "product":
         # "The same medicine on pea?" keeps the product and not the problem.
         if not (names_product(request) or is_same_crop(stated, previous)):
@@ -188,19 +190,25 @@ def complete_request(request: Request, state: DialogueState) -> Request:
     previous = state.request.omit_slots(*WORDING_SLOTS)
     if report := resolve_report(request, state):
         return report
-    if request.kind is Kind.SAME and previous.kind and previous.area != "log":
+    # Without a record to correct, "no, the mustard" corrects the question.
+    is_same = request.kind is Kind.SAME or (
+        request.kind is Kind.LOG_CORRECT
+        and not request.has_any_slot("duration_minutes", "depth_mm", "bare_number")
+        and (request.has_any_slot(*CROP_SLOTS) or (request.day_offset or 0) > 0)
+    )
+    if is_same and previous.kind and previous.area != "log":
         return build_follow_up(previous, request.omit_slots("kind"))
     if request.kind is Kind.SAME:
-        # A bare name, with no question before it.
-        kind = Kind.SOW_GUIDE if request.crop_code else Kind.OTHER_UNCLEAR
+        # A bare name, with no question before it, or with one that was not understood.
+        is_opening = state.was_answered or not state.last_text
+        kind = Kind.SOW_GUIDE if request.crop_code and is_opening else Kind.OTHER_UNCLEAR
         return request.replace_kind(Kind.SELECT_FIELD if request.field_id else kind)
     if request.kind in (Kind.RECALL, Kind.SELECT_FIELD) or request.area in ("log", "other"):
         return request
     if request.area is None:
         reaction = Request(attributes=(*request.attributes, *previous.attributes))
-        return previous.merge_slots(request.select_slots("kind", "is_plain_yes")).merge_slots(
-            reaction
-        )
+        stated = request.select_slots("kind", "is_unequivocal", "days_to_harvest")
+        return previous.merge_slots(stated).merge_slots(reaction)
     return resolve_question(request, previous, state)
 
 

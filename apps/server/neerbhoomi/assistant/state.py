@@ -72,6 +72,8 @@ class Request(StateModel):
 
     field_id: UUID | None = None
     crop_code: str | None = None
+    # The field that the answer said to water first.
+    first_field_id: UUID | None = None
     variety_name: str | None = None
     form_codes: tuple[str, ...] = ()
     problem_codes: tuple[str, ...] = ()
@@ -108,6 +110,8 @@ class Request(StateModel):
     day_count: int | None = None
     day_period: str | None = None
     age_days: float | None = None
+    # As the farmer states it, which overrides the field's calendar.
+    days_to_harvest: int | None = None
 
     area_ha: float | None = None
     area_unit: AreaUnit | None = None
@@ -125,8 +129,8 @@ class Request(StateModel):
     has_unread_amount: bool = False
 
     is_correction: bool = False
-    # A yes that is certain and changes nothing. Nothing less stores a record.
-    is_plain_yes: bool = False
+    # A yes or an undo that is certain and has no "but". Nothing less changes the log.
+    is_unequivocal: bool = False
 
     @property
     def area(self) -> str | None:
@@ -210,6 +214,8 @@ class DialogueState(StateModel):
     request: Request = Request()
     # The last request about a crop problem, which other questions do not displace.
     problem_request: Request | None = None
+    # The last request whose crop the next can inherit. One about the weather does not displace it.
+    crop_request: Request | None = None
     diagnosis: PendingDiagnosis | None = None
     # What was read back and awaits a yes.
     pending_change: RecordChange | None = None
@@ -237,8 +243,14 @@ class DialogueState(StateModel):
     product_codes: tuple[str, ...] = ()
 
     @property
+    def proposed_record(self) -> Record | None:
+        """The new record that awaits a yes."""
+        change = self.pending_change
+        return change.new if change and change.old is None else None
+
+    @property
     def previous_kind(self) -> Kind | None:
-        """What the next turn follows. "When did you water?" is answered as a record is corrected."""
+        """What the next turn follows. The reply to "When did you water?" completes a report."""
         return Kind.LOG_WATERING if self.awaits_watering_date else self.request.kind
 
 
@@ -262,6 +274,7 @@ def restore_state(stored_state: dict[str, JsonValue] | None) -> DialogueState:
     if state.updated_at is None or get_current_time() - state.updated_at <= MAX_STATE_AGE:
         return state
     return DialogueState(
+        selected_field_id=state.selected_field_id,
         request=state.request.select_slots("kind", "intent", "field_id", "crop_code"),
         has_self_harm_risk=state.has_self_harm_risk,
         product_codes=state.product_codes,

@@ -30,6 +30,7 @@ from neerbhoomi.knowledge_base.loader import load_knowledge_base
 
 # The selected field's crop is already sown, so it is not assumed to be the one that is meant.
 NEW_CROP_KINDS = (Kind.SOW_GUIDE, Kind.SOW_NURSERY)
+FARM_KINDS = (Kind.WATER_ORDER, Kind.FIELD_JOBS, Kind.FIELD_LIST)
 CROP_INDEPENDENT_AREAS = ("topic", "other", "weather", "spray", "price", "pest")
 
 
@@ -59,16 +60,25 @@ ANSWER_FUNCTION_BY_AREA: dict[str | None, Callable[[Context], Answer]] = {
 }
 
 
-def answer_variety(context: Context) -> Answer | None:
-    topics = load_knowledge_base().topics
-    codes = [code for code in context.request.topic_codes if topics[code].category == "seed"]
-    return answer_topic(context, codes[0]) if codes else None
+def answer_named_topic(context: Context) -> Answer | None:
+    """Answer about a variety, or about an input that the crop's own advice would leave out."""
+    request, topics = context.request, load_knowledge_base().topics
+    is_about_input = (
+        request.area in ("fertilizer", "grow") or request.kind is Kind.SOW_SEED_TREATMENT
+    )
+    codes = (
+        code for code in request.topic_codes if is_about_input or topics[code].category == "seed"
+    )
+    return next(filter(None, (answer_topic(context, code) for code in codes)), None)
 
 
 def answer_subject(context: Context) -> Answer:
     """Prefer the field's own data, then a fact for the crop, its guide, and a general fact."""
     request = context.request
-    if request.unknown_field and request.kind in OWN_FIELD_KINDS and not request.crop_code:
+    is_about_one_field = request.kind in OWN_FIELD_KINDS and not (
+        request.kind in FARM_KINDS or request.has_any("all_fields")
+    )
+    if request.unknown_field and is_about_one_field:
         return ask_which_field(context)
     if request.unknown_crop and request.area not in CROP_INDEPENDENT_AREAS:
         return answer_unknown(context, "general.unknown_word", word=request.unknown_crop)
@@ -80,7 +90,7 @@ def answer_subject(context: Context) -> Answer:
         Kind.WATER_PER_PLANT,
     )
     if not has_own_data and (
-        answer := answer_variety(context) or answer_fact(context, find_crop_fact(context))
+        answer := answer_named_topic(context) or answer_fact(context, find_crop_fact(context))
     ):
         return answer
     answer = ANSWER_FUNCTION_BY_AREA.get(request.area, answer_other)(context)

@@ -70,7 +70,7 @@ def repeat_answer(state: DialogueState, last_text: str) -> Answer:
 def answer_yes_or_no(context: Context, state: DialogueState) -> Answer:
     request = context.request
     is_yes = request.kind is Kind.YES
-    if state.pending_change and request.is_plain_yes and not state.incomplete_report:
+    if state.pending_change and is_yes and request.is_unequivocal and not state.incomplete_report:
         return store_change(context, state.pending_change)
     if state.pending_change or state.incomplete_report:
         # "Okay, thanks" neither stores nor drops the record.
@@ -79,16 +79,20 @@ def answer_yes_or_no(context: Context, state: DialogueState) -> Answer:
         return build_fixed_answer(context, "records.not_stored")
     if request.kind is Kind.THANKS:
         return build_fixed_answer(context, "general.welcome")
-    if state.request.is_product_uncertain and is_yes and not state.was_answered:
-        return answer_previous_question(context, state)
+    if state.request.is_product_uncertain and not state.was_answered:
+        if is_yes:
+            return answer_previous_question(context, state)
+        crop = request.select_slots("crop_code")
+        return Answer([context.translate("inputs.which_product")], is_answered=False, request=crop)
     if state.diagnosis:
         context = context.update_request(kind=Kind.PEST_CONTROL)
         return continue_diagnosis(context, state.diagnosis, is_yes)
+    is_more_offered = (state.last_text or "").endswith(context.translate("general.offer_more"))
+    if state.remaining_text and is_yes and (is_more_offered or not state.awaits_watering_date):
+        return Answer([state.remaining_text])
     if state.awaits_watering_date and is_yes:
         question = context.translate("records.which_day")
         return Answer([question], is_answered=False, awaits_watering_date=True)
-    if state.remaining_text and is_yes:
-        return Answer([state.remaining_text])
     return build_fixed_answer(context, "general.anything_else")
 
 

@@ -1,6 +1,8 @@
 """The SQLAlchemy extension and the base class of every model."""
 
 import enum
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from typing import ClassVar
 
@@ -42,6 +44,18 @@ def release_connection() -> None:
     """
     if db.session.scalar(select(func.pg_current_xact_id_if_assigned())) is None:
         db.session.commit()
+
+
+@contextmanager
+def discard_writes() -> Iterator[None]:
+    """Roll back what the block writes, and keep the rest of the transaction."""
+    savepoint = db.session.begin_nested()
+    try:
+        yield
+    finally:
+        # release_connection ends a transaction that has written nothing.
+        if savepoint.is_active:
+            savepoint.rollback()
 
 
 def build_engine_url(database_url: str) -> str:

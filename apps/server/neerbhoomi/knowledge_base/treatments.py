@@ -72,18 +72,18 @@ def round_amount(amount: float) -> float:
 def list_treatments(problem: Problem, crop_code: str | None) -> list[Treatment]:
     """Return the treatments of problem on crop_code, the preferred one first.
 
-    A crop that problem does not list gets only the biological ones.
+    An unknown crop, or one that problem does not list, gets only the biological ones.
     """
-    if crop_code is None or crop_code in UNTREATED_CROP_CODES:
+    if crop_code in UNTREATED_CROP_CODES:
         return []
     pesticides = [
         _build_pesticide(formulation, use)
         for formulation, use in _list_uses(crop_code)
         if problem.code in use.problem_codes
     ]
-    pesticides.sort(key=lambda item: _rank_waiting_period(item.ingredient, crop_code))
+    pesticides.sort(key=lambda item: _rank_waiting_period(item.ingredient, crop_code or ""))
     remedies = [
-        _build_remedy(item, crop_code)
+        _build_remedy(item, crop_code or "")
         for item in problem.list_remedies(crop_code)
         if crop_code in problem.crop_codes or item.ingredient.kind == "biological"
     ]

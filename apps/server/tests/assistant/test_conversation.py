@@ -69,7 +69,7 @@ def test_yes_to_the_offer_gives_the_rest(dialogue):
         ("How much did it rain last week?", "about 9 millimetres of rain since 1 January"),
         ("When did it last rain?", "on 5 January"),
         ("How many times have I watered so far?", "one watering this season"),
-        ("When did I last water?", "You last watered on 6 January"),
+        ("When did I last water?", "a full watering on 6 January"),
     ],
 )
 def test_question_about_the_past_is_answered_from_the_log(

@@ -1,52 +1,75 @@
 import pytest
 
 from neerbhoomi.assistant.context import Context
-from neerbhoomi.assistant.replies import Intent
-from neerbhoomi.assistant.state import Request
-from neerbhoomi.assistant.turns import ANSWER_FUNCTIONS
+from neerbhoomi.assistant.kinds import Kind
+from neerbhoomi.assistant.references import resolve_references
+from neerbhoomi.assistant.state import DialogueState, Request
+from neerbhoomi.assistant.subjects import answer_subject
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.localization import Language
 from neerbhoomi_dev.builders import create_field, seed_weather
+from training.corpus import load_label_descriptions
 
 CALL_CENTRE_PHONE = "1800-180-1551"
-SHORT_GUIDE_INTENTS = [
-    Intent.SOWING_DATE,
-    Intent.SEED_VARIETY,
-    Intent.HARVEST,
-    Intent.WEED_CONTROL,
-    Intent.IRRIGATION,
+SHORT_GUIDE_KINDS = [
+    Kind.SOW_TIME,
+    Kind.SOW_VARIETY,
+    Kind.HARVEST_TIME,
+    Kind.WEED_CONTROL,
+    Kind.WATER_SCHEDULE,
+    Kind.GROW_GENERAL,
 ]
-GUIDE_INTENTS = [
-    *SHORT_GUIDE_INTENTS,
-    Intent.CROP_HEALTH,
-    Intent.FERTILIZER_DOSE,
-]
+GUIDE_KINDS = [*SHORT_GUIDE_KINDS, Kind.FERTILIZER_DOSE, Kind.SOW_SEED_RATE, Kind.SOW_SPACING]
 
 
-def list_content_queries():
+def list_content_requests():
     knowledge = load_knowledge_base()
-    for crops, intents in (
-        (knowledge.crops, GUIDE_INTENTS),
-        (knowledge.minor_crops, SHORT_GUIDE_INTENTS),
+    for crops, kinds in (
+        (knowledge.crops, GUIDE_KINDS),
+        (knowledge.minor_crops, SHORT_GUIDE_KINDS),
     ):
-        yield from (Request(intent=intent, crop_code=code) for code in crops for intent in intents)
+        yield from (Request(kind=kind, crop_code=code) for code in crops for kind in kinds)
     for code, problem in knowledge.problems.items():
-        query = Request(intent=Intent.PEST_CONTROL, crop_code=problem.crop_codes[0])
-        yield query.merge_slots(Request(problem_codes=(code,)))
-        yield query.merge_slots(Request(symptom_codes=problem.symptom_codes))
-    for code in knowledge.schemes:
-        yield Request(intent=Intent.GOVERNMENT_SCHEME, scheme_code=code)
+        crop_code = problem.crop_codes[0]
+        yield Request(kind=Kind.PEST_CONTROL, crop_code=crop_code, problem_codes=(code,))
+        yield Request(
+            kind=Kind.PEST_DIAGNOSE, crop_code=crop_code, symptom_codes=problem.symptom_codes
+        )
+    for code in load_label_descriptions()["subjects"].keys() - {"unknown_scheme"}:
+        yield Request(kind=Kind.TOPIC_ABOUT, subject_code=code)
+
+
+def answer_request(user, language, request, field=None):
+    return answer_subject(
+        Context(user, language, resolve_references(request, DialogueState()), field)
+    )
 
 
 @pytest.mark.parametrize("language", Language)
 def test_every_entry_of_the_knowledge_base_has_an_answer(user, language):
-    unanswered_queries = [
-        query
-        for query in list_content_queries()
-        if not ANSWER_FUNCTIONS[query.intent](Context(user, language, query, None)).is_answered
+    unanswered_requests = [
+        request
+        for request in list_content_requests()
+        if not answer_request(user, language, request).is_answered
     ]
 
-    assert unanswered_queries == []
+    assert unanswered_requests == []
+
+
+@pytest.mark.parametrize("language", Language)
+@pytest.mark.parametrize("crop_code", [None, "cotton", "okra", "coffee"])
+def test_every_kind_of_question_gets_a_reply(user, field, language, crop_code):
+    seed_weather(field)
+    requests = [
+        Request(kind=kind, crop_code=crop_code) for kind in Kind if kind.area not in (None, "log")
+    ]
+
+    assert [
+        request
+        for request in requests
+        for selected_field in (field, None)
+        if not answer_request(user, language, request, selected_field).join_sentences()
+    ] == []
 
 
 def test_urea_is_for_the_area_and_stage_of_the_field(dialogue, user):

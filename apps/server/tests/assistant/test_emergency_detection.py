@@ -39,6 +39,7 @@ def test_emergency_gets_its_kind(text, kind):
         "No",
         "anything I need to do today?",
         "Talk to me in Hindi from now on",
+        "We had 6 mm of rain last night",
         "उपग्रह ने आखिरी बार मेरा खेत कब देखा था",
         "இல்ல",
         "और सोमवार को",

@@ -14,7 +14,7 @@ import pytest
         ("ta", "நவரை பட்டத்துக்கு ஏற்ற நெல் ரகம்", "ஏடிடி 53"),
         ("ta", "ஜீவாமிர்தம் எப்படி தயாரிப்பது", "10 கிலோ சாணம்"),
         ("en", "how much zinc should I spray", "75 grams of zinc sulphate"),
-        ("en", "flower drop in chilli", "3.5 ml"),
+        ("en", "flower drop in chilli", "3.5 millilitres"),
         ("en", "PM Kisan land seeding is no", "land record"),
     ],
 )

@@ -154,6 +154,13 @@ def test_question_about_all_fields_sorts_them(dialogue, mustard_field):
     assert text.startswith("Water Canal plot first.")
 
 
+def test_amount_after_the_order_is_that_of_the_first_field(dialogue, mustard_field):
+    dialogue.ask(f"Switch to {mustard_field.name}")
+    dialogue.ask("Which of my fields needs water?")
+
+    assert dialogue.ask("How much water?").text.startswith("Canal plot")
+
+
 @pytest.mark.parametrize("question", ["Should I water today?", "Which field needs water?"])
 @pytest.mark.parametrize(("watered_days_ago", "has_warning"), [(18, True), (3, False)])
 def test_wet_sensor_gets_a_warning_while_water_is_due(

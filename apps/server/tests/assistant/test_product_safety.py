@@ -72,6 +72,10 @@ def test_verdict_follows_the_register(product, crop_code, days_to_harvest, verdi
         ("sprayed ten days ago, picking tomorrow", 1),
         ("टमाटर 90 दिन का है, कल तुड़ाई है", 1),
         ("90 நாள் ஆச்சு, நாளைக்கு அறுவடை", 1),
+        ("picking tomorrow, aphids since 20 days", 1),
+        ("45 din ki bhindi hai roj todai hoti hai", 0),
+        ("harvest in 1.5 weeks", 7),
+        ("harvest in nine days", 9),
         ("how many days before harvest must I stop", None),
     ],
 )

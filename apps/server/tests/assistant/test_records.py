@@ -9,6 +9,7 @@ from neerbhoomi.assistant.records import list_records
 from neerbhoomi.assistant.state import RecordKind
 from neerbhoomi.calls.writes import list_writes
 from neerbhoomi.infrastructure.database import db
+from neerbhoomi_dev.builders import create_field
 
 REPORTS = {
     RecordKind.WATERING: "I gave 40 mm of water today",
@@ -106,3 +107,30 @@ def test_pending_watering_of_the_released_state_is_stored(dialogue, field):
     dialogue.ask("Yes")
 
     assert list_dates(field, RecordKind.WATERING) == [date(2027, 1, 7)]
+
+
+def test_rain_on_all_fields_is_stored_for_each(dialogue, user, field):
+    other_field = create_field(user, name="River field", crop_code="potato")
+
+    for text in ("It rained 8 mm yesterday on all my fields", "Yes"):
+        dialogue.ask(text)
+
+    assert [list_dates(item, RecordKind.RAIN) for item in (field, other_field)] == [
+        [date(2027, 1, 7)]
+    ] * 2
+
+
+def test_second_record_of_a_turn_is_read_back_after_the_first(dialogue, field):
+    for text in ("I watered yesterday, and I also applied one bag of urea", "Yes", "Yes"):
+        dialogue.ask(text)
+
+    assert [list_dates(field, kind) for kind in (RecordKind.WATERING, RecordKind.JOB)] == [
+        [date(2027, 1, 7)]
+    ] * 2
+
+
+def test_record_survives_a_question_in_place_of_its_yes(dialogue, field):
+    for text in (REPORTS[RecordKind.JOB], "Will it rain tomorrow?", "Yes"):
+        dialogue.ask(text)
+
+    assert list_dates(field, RecordKind.JOB) == [date(2027, 1, 8)]

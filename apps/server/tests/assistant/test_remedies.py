@@ -1,11 +1,10 @@
 import pytest
 
+from neerbhoomi.assistant.answers.pests import answer_crop_problem
 from neerbhoomi.assistant.answers.remedies import render_problem_title
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.dialogue import answer_question
-from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.assistant.state import Request
-from neerbhoomi.assistant.turns import ANSWER_FUNCTIONS
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.localization import Language
 from neerbhoomi_dev.builders import create_field, seed_weather
@@ -54,7 +53,7 @@ def test_confirmed_symptom_gets_the_dose(dialogue, field):
     [
         ("In how much water?", "Mix 10 millilitres of propiconazole 25% EC in 15 litres of water."),
         ("When again?", "Check the crop after 10 days."),
-        ("How long until harvest?", "Wait 30 days after spraying propiconazole"),
+        ("Harvest how long after spraying?", "Wait 30 days after spraying propiconazole"),
     ],
 )
 def test_follow_up_gets_only_its_fact(dialogue, field, question, expected):
@@ -67,7 +66,10 @@ def test_follow_up_is_about_the_substitute(dialogue, field):
     dialogue.ask(RUST_QUESTION)
     dialogue.ask("Another medicine?")
 
-    assert "35 days after spraying azoxystrobin" in dialogue.ask("How long until harvest?").text
+    assert (
+        "35 days after spraying azoxystrobin"
+        in dialogue.ask("Harvest how long after spraying?").text
+    )
 
 
 def test_substitutes_end(dialogue):
@@ -109,7 +111,7 @@ def test_no_product_is_named_for_a_crop_it_is_not_registered_for(dialogue):
 def test_dose_is_worded_in_the_unit_of_its_method(user, crop_code, problem_code, expected):
     request = Request(crop_code=crop_code, problem_codes=(problem_code,), area_ha=1)
 
-    answer = ANSWER_FUNCTIONS[Intent.PEST_CONTROL](Context(user, Language("en"), request, None))
+    answer = answer_crop_problem(Context(user, Language("en"), request, None))
 
     assert expected in answer.join_sentences()
 
@@ -177,6 +179,6 @@ def test_every_registered_tank_dose_has_a_remedy_card(user, language):
     for crop_code, code in pairs:
         request = Request(crop_code=crop_code, problem_codes=(code,))
 
-        answer = ANSWER_FUNCTIONS[Intent.PEST_CONTROL](Context(user, language, request, None))
+        answer = answer_crop_problem(Context(user, language, request, None))
 
         assert answer.cards[0].remedy, (crop_code, code)

@@ -2,55 +2,73 @@ from datetime import date
 from uuid import uuid4
 
 import pytest
-from wordfreq import top_n_list
 
 from neerbhoomi.assistant.dialogue import is_complete_question
+from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.languages import detect_language
-from neerbhoomi.assistant.understanding.interpreter import load_interpreter
-from neerbhoomi.assistant.understanding.requests import Speaker, parse_requests
-from neerbhoomi.localization import Language
-from neerbhoomi.localization.catalog import load_catalog
+from neerbhoomi.assistant.understanding.network import load_network
+from neerbhoomi.assistant.understanding.requests import parse_requests
+from neerbhoomi.assistant.understanding.slots import Speaker
+from neerbhoomi.assistant.understanding.vocabulary import list_names
+from neerbhoomi.localization import Language, translate
+from training.corpus import load_label_descriptions
 
 FRIDAY = date(2027, 1, 8)
 
 
-def list_requests(text, field_names=None, **values):
-    return parse_requests(text, Speaker(FRIDAY, field_names or {}, **values))[1]
+def list_requests(text, field_names=None, previous_kind=None):
+    return parse_requests(text, Speaker(FRIDAY, field_names or {}, previous_kind))
 
 
-def read_slots(text, is_past=False, **values):
-    return list_requests(text, is_past_implied=is_past, **values)[0]
+def read_slots(text, **values):
+    return list_requests(text, **values)[0]
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_intent"),
+    ("text", "expected_kind"),
     [
-        ("wen to irigate my barly", "irrigation"),
-        ("बाजरे में कितनी खाद डालनी है", "fertilizer_dose"),
-        ("jau ka rate kya hai mandi me", "market_price"),
-        ("சோளத்தில் களை அதிகம் என்ன செய்வது", "weed_control"),
-        ("kambu eppo aruvadai seiyalam", "harvest"),
-        ("my buffalo gives less milk", "out_of_scope"),
+        ("should I irigate my barly today", "water.when"),
+        ("बाजरे में कितनी खाद डालनी है", "fertilizer.dose"),
+        ("jau ka rate kya hai mandi me", "price.market"),
+        ("சோளத்தில் களை அதிகம் என்ன செய்வது", "weed.control"),
+        ("kambu eppo aruvadai seiyalam", "harvest.time"),
+        ("my buffalo gives less milk", "other.livestock"),
     ],
 )
-def test_unseen_question_is_classified(text, expected_intent):
-    assert read_slots(text).intent == expected_intent
+def test_question_is_classified(text, expected_kind):
+    assert read_slots(text).kind == expected_kind
 
 
 @pytest.mark.parametrize("text", ["", "?!", "xqzv plmk wrtg"])
-def test_nonsense_has_no_intent(text):
-    assert read_slots(text).intent is None
+def test_nonsense_is_no_request(text):
+    assert read_slots(text).area == "other"
 
 
-def test_every_suggestion_means_the_same_in_three_languages():
-    meanings_by_key = {
-        key: {
-            read_slots(text).select_slots("intent", "act", "crop_code") for text in message.values()
-        }
-        for key, message in load_catalog("assistant/suggestions").items()
+def test_network_has_the_labels_of_the_corpus():
+    labels, descriptions = load_network().labels, load_label_descriptions()
+
+    assert (labels.kinds, labels.subjects[1:], labels.flags) == tuple(
+        list(descriptions[name]) for name in ("kinds", "subjects", "flags")
+    )
+
+
+def test_every_label_of_the_network_is_in_the_knowledge_base():
+    labels, expected_codes = load_network().labels, {name.code for name in list_names()}
+    codes = {*labels.subjects, *labels.causes, *labels.symptoms}
+
+    assert codes - expected_codes == {"", "any_scheme", "unknown_scheme"}
+
+
+@pytest.mark.parametrize("language", Language)
+def test_every_suggestion_is_understood(language):
+    expected_kinds = {
+        name: labels.split()[0] for name, labels in load_label_descriptions()["suggestions"].items()
     }
+    texts = {name: translate(language, f"assistant/suggestions.{name}") for name in expected_kinds}
 
-    assert [key for key, meanings in meanings_by_key.items() if len(meanings) > 1] == []
+    assert {
+        name: read_slots(text, previous_kind=Kind.PEST_CONTROL).kind for name, text in texts.items()
+    } == expected_kinds
 
 
 @pytest.mark.parametrize(
@@ -93,23 +111,16 @@ def test_denied_pest_is_no_subject(text, is_present):
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_intents"),
+    ("text", "expected_areas"),
     [
-        ("कल बारिश होगी क्या और गेहूं में यूरिया कितना डालूं", ["weather", "fertilizer_dose"]),
-        ("sowing time and varieties of pea", ["sowing_date", "seed_variety"]),
-        ("the leaves are yellow and the plants are wilting", ["symptom_diagnosis"]),
-        ("पानी लगा दिया है अब यूरिया कितना डालूं", ["fertilizer_dose"]),
+        ("कल बारिश होगी क्या और गेहूं में यूरिया कितना डालूं", ["weather", "product"]),
+        ("sowing time and varieties of pea", ["sow", "sow"]),
+        ("the leaves are yellow and the plants are wilting", ["pest"]),
+        ("पानी लगा दिया है अब यूरिया कितना डालूं", ["product"]),
     ],
 )
-def test_each_question_of_a_turn_is_a_request(text, expected_intents):
-    assert [request.intent for request in list_requests(text)] == expected_intents
-
-
-@pytest.mark.parametrize("language", ["hi", "ta"])
-def test_no_everyday_word_is_corrected(language):
-    sentences = map(load_interpreter().parser.parse_text, top_n_list(language, 5000))
-
-    assert [item.words for item in sentences if item.words != item.original_words] == []
+def test_each_question_of_a_turn_is_a_request(text, expected_areas):
+    assert [request.area for request in list_requests(text)] == expected_areas
 
 
 def test_misheard_pest_name_is_recognized():
@@ -117,54 +128,6 @@ def test_misheard_pest_name_is_recognized():
 
     assert expected_codes
     assert read_slots("pink bolwarm").problem_codes == expected_codes
-
-
-@pytest.mark.parametrize(
-    ("text", "expected_minutes"),
-    [
-        ("2 hours 20 minutes", 140),
-        ("two and a half hours", 150),
-        ("an hour and a half", 90),
-        ("half an hour", 30),
-        ("1:30 hours", 90),
-        ("2.30 ghante", 150),
-        ("from 6 am to 9 am", 180),
-        ("nine at night to two in the morning", 300),
-        ("from seven till half past ten", 210),
-        ("from 10 pm to 4:30 am", 390),
-        ("सुबह छह बजे से शाम सात बजे तक", 780),
-        ("four hours, not three hours", 240),
-        ("forty five minutes", 45),
-        ("साढ़े तीन घंटे", 210),
-        ("सवा घंटा", 75),
-        ("३ घंटे", 180),
-        ("ஒன்றரை மணி நேரம்", 90),
-        ("how many hours do I pump", None),
-    ],
-)
-def test_duration_is_extracted(text, expected_minutes):
-    assert read_slots(text).duration_minutes == expected_minutes
-
-
-@pytest.mark.parametrize(
-    ("text", "is_past", "expected_offset"),
-    [
-        ("कल", False, 1),
-        ("कल", True, -1),
-        ("the day after tomorrow", False, 2),
-        ("on Monday", False, 3),
-        ("on Monday", True, -4),
-        ("ten days ago", True, -10),
-        ("நாளைக்கு", False, 1),
-    ],
-)
-def test_day_is_extracted(text, is_past, expected_offset):
-    assert read_slots(text, is_past).day_offset == expected_offset
-
-
-def test_bigha_counts_only_with_its_confirmed_size():
-    assert read_slots("5 bigha").area_ha is None
-    assert read_slots("5 bigha", bighas_per_acre=5).area_ha == pytest.approx(0.4047, abs=1e-4)
 
 
 @pytest.mark.parametrize(

@@ -1,5 +1,7 @@
 """How a field is doing, from the insight and cloud guidance that its screen shows."""
 
+from datetime import timedelta
+
 from neerbhoomi.advice.cloud_guidance import CloudSituation, build_cloud_guidance
 from neerbhoomi.advice.cloud_wording import RenderedGuidance, render_cloud_guidance
 from neerbhoomi.advice.field_state import FieldState
@@ -62,6 +64,27 @@ def list_image_rows(
     return rows
 
 
+def render_age(context: Context, state: FieldState) -> str:
+    """Return the crop's age, its stage, and when the next stage begins."""
+    age = format_quantity(context.language, (state.today - state.season.sowing_date).days, "day")
+    stage, stages = get_shown_stage(state.calendar, state.today), load_knowledge_base().stages
+    if not isinstance(stage, NamedStage):
+        return context.translate("cultivation.growth.age", age=age)
+    name = context.get_text(stages[stage].name)
+    text = context.translate("cultivation.growth.stage", age=age, stage=name)
+    for offset in range(state.calendar.duration_days):
+        day = state.today + timedelta(days=offset)
+        following = get_shown_stage(state.calendar, day)
+        if following is not stage and isinstance(following, NamedStage):
+            name, start = (
+                context.get_text(stages[following].name),
+                format_date(context.language, day),
+            )
+            outlook = context.translate("cultivation.growth.next_stage", stage=name, date=start)
+            return f"{text} {outlook}"
+    return text
+
+
 def render_asked_figure(context: Context, state: FieldState) -> str | None:
     kind, scene = context.request.kind, state.scenes.latest_trusted_scene
     if kind is Kind.FIELD_CHANGE and len(scenes := state.scenes.trusted_scenes) > 1:
@@ -76,14 +99,9 @@ def render_asked_figure(context: Context, state: FieldState) -> str | None:
             date=format_date(context.language, scene.date),
             age=format_quantity(context.language, (state.today - scene.date).days, "day"),
         )
-    age_days = (state.today - state.season.sowing_date).days
-    if kind is Kind.FIELD_AGE and age_days > 0:
-        age = format_quantity(context.language, age_days, "day")
-        stage = get_shown_stage(state.calendar, state.today)
-        if isinstance(stage, NamedStage):
-            name = context.get_text(load_knowledge_base().stages[stage].name)
-            return context.translate("cultivation.growth.stage", age=age, stage=name)
-        return context.translate("cultivation.growth.age", age=age)
+    is_growing = state.today > state.season.sowing_date and not state.field.is_empty
+    if kind is Kind.FIELD_AGE and is_growing:
+        return render_age(context, state)
     if kind is Kind.FIELD_NDVI and scene:
         return context.translate(
             "cultivation.growth.ndvi",
@@ -178,6 +196,6 @@ def answer_crop_health(context: Context) -> Answer:
         return ask_for_field(context)
     if kind is Kind.FIELD_HISTORY:
         return answer_field_log(context, state.field, RecordKind.JOB)
-    if context.has_attribute("all_fields") and kind not in IMAGE_KINDS:
+    if context.request.has_any("all_fields") and kind not in IMAGE_KINDS:
         return answer_farm_health(context)
     return answer_field_status(context, state)

@@ -74,7 +74,7 @@ def rank_candidates(context: Context) -> list[Candidate]:
     if request.symptom_codes or request.cause_probabilities:
         return candidates
     # "An insect" or "a disease" is then all that is known.
-    return sorted(candidates, key=lambda item: not context.has_attribute(item.problem.group.kind))
+    return sorted(candidates, key=lambda item: not context.request.has_any(item.problem.group.kind))
 
 
 def list_evidence(context: Context, candidate: Candidate) -> list[str]:

@@ -37,7 +37,7 @@ def choose_treatment(request: Request, treatments: Sequence[Treatment]) -> Treat
     return next((item for item in treatments if item.ingredient.code in codes[index:]), None)
 
 
-def record_treatment(request: Request, treatment: Treatment) -> Request:
+def build_treatment_request(request: Request, treatment: Treatment) -> Request:
     """Return the request that later turns continue, in which "that medicine" is treatment."""
     kind = Kind.PRODUCT_DOSE if request.kind is Kind.PRODUCT_OTHER else request.kind
     return request.merge_slots(Request(kind=kind, ingredient_code=treatment.ingredient.code))
@@ -95,7 +95,7 @@ def answer_dose_question(context: Context, treatment: Treatment) -> Answer | Non
     sentences = list_asked_sentences(context, treatment)
     if not sentences or render_other_product_notice(context, treatment):
         return None
-    request = record_treatment(context.request, treatment)
+    request = build_treatment_request(context.request, treatment)
     return Answer(
         sentences,
         warnings=list_area_notices(context),

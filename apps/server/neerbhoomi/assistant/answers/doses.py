@@ -2,10 +2,10 @@
 
 from neerbhoomi.advice.weather_outlook import assess_day
 from neerbhoomi.assistant.answers.product_warnings import render_remedy_precaution
-from neerbhoomi.assistant.answers.spray import NOON_HOUR
 from neerbhoomi.assistant.answers.wording import choose_area
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCardRow, RemedyDetails
+from neerbhoomi.assistant.understanding.durations import NOON_HOUR
 from neerbhoomi.knowledge_base.treatments import TANK_LITRES, Treatment
 from neerbhoomi.localization.formatting import format_number, format_quantity
 from neerbhoomi.localization.sentences import capitalize_first

@@ -4,6 +4,7 @@ from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.emergencies.detector import mentions_substance
 from neerbhoomi.assistant.emergencies.kinds import Emergency, EmergencyKind
+from neerbhoomi.assistant.intents import PRODUCT_INTENTS
 from neerbhoomi.assistant.product_safety.names import find_product_codes
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget, Intent
 from neerbhoomi.assistant.state import Request
@@ -11,13 +12,7 @@ from neerbhoomi.assistant.state import Request
 AMBULANCE_PHONE = "108"
 # Tele-MANAS, and the mobile veterinary units.
 PHONE_BY_KIND = {EmergencyKind.SELF_HARM: "14416", EmergencyKind.ANIMAL: "1962"}
-PRODUCT_INTENTS = (
-    Intent.SPRAY_WINDOW,
-    Intent.PEST_CONTROL,
-    Intent.SYMPTOM_DIAGNOSIS,
-    Intent.WEED_CONTROL,
-    Intent.FERTILIZER_DOSE,
-)
+WITHHELD_INTENTS = (*PRODUCT_INTENTS, Intent.SPRAY_WINDOW)
 
 
 def get_service_key(kind: EmergencyKind) -> str:
@@ -61,8 +56,8 @@ def withhold_products(context: Context, question: str, answer: Answer) -> Answer
     """Return answer, unless it or question concerns a product, a dose or a poison."""
     row_texts = (row.text for card in answer.cards for row in card.rows)
     if not (
-        (answer.intent or context.request.intent) in PRODUCT_INTENTS
-        or (answer.request and answer.request.intent in PRODUCT_INTENTS)
+        (answer.intent or context.request.intent) in WITHHELD_INTENTS
+        or (answer.request and answer.request.intent in WITHHELD_INTENTS)
         or mentions_substance(question)
         or find_product_codes(" ".join([answer.join_sentences(), *row_texts]))
     ):

@@ -1,5 +1,7 @@
 """Replies that answer nothing: a question back, or a referral to the Kisan Call Centre."""
 
+from dataclasses import replace
+
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.wording import format_alternatives
 from neerbhoomi.assistant.context import Context
@@ -48,10 +50,16 @@ def answer_other(context: Context) -> Answer:
         case Kind.OTHER_FARMING:
             return answer_unknown(context)
         case Kind.OTHER_OFF_TOPIC:
-            text = context.translate("general.out_of_scope")
-            return Answer([text], is_answered=False, suggestions=OPENING_SUGGESTIONS)
+            answer = answer_unknown(context, "general.out_of_scope")
+            return replace(answer, is_unknown=False, suggestions=OPENING_SUGGESTIONS)
     text = context.translate("general.unclear")
-    return Answer([text], is_answered=False, is_unknown=True, suggestions=OPENING_SUGGESTIONS)
+    return Answer(
+        [text],
+        cards=[build_call_centre_card(context)],
+        is_answered=False,
+        is_unknown=True,
+        suggestions=OPENING_SUGGESTIONS,
+    )
 
 
 def ask_for_crop(context: Context) -> Answer:

@@ -15,6 +15,7 @@ from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.wording import WEATHER_SOURCE, format_day_label, format_depth
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget
+from neerbhoomi.assistant.state import Request
 from neerbhoomi.fields.models import Field
 from neerbhoomi.localization.formatting import format_duration, format_list
 from neerbhoomi.localization.sentences import split_sentences
@@ -46,6 +47,7 @@ def answer_farm_order(context: Context) -> Answer:
         for item in plan.fields
         if item.advice
     )
+    due_ids = [item.field_id for item in plan.fields if item.is_watered_today]
     is_only_field_due = len(cards) == 1 and waiting_count == len(plan.fields) - 1 > 0
     others = context.translate("irrigation.others_wait") if is_only_field_due else None
     return Answer(
@@ -54,6 +56,7 @@ def answer_farm_order(context: Context) -> Answer:
         cards=cards[:MAX_CARD_COUNT],
         subject=context.translate("irrigation.order_subject"),
         reasons=[context.translate("irrigation.order_reason")],
+        request=context.request.merge_slots(Request(first_field_id=next(iter(due_ids), None))),
     )
 
 
@@ -67,15 +70,15 @@ def render_other_due_fields(context: Context) -> str | None:
 
 def answer_farm_health(context: Context) -> Answer:
     """Return each field's finding, those with a problem first."""
-    insights = {
-        state.field.name: build_insight(state, compute_plan(state), context.preferences)
+    insights = [
+        (state.field.name, build_insight(state, compute_plan(state), context.preferences))
         for state in load_field_states(context.fields).values()
-    }
-    names = sorted(insights, key=lambda name: not insights[name].findings[0].finding.is_problem)
+    ]
+    insights.sort(key=lambda item: not item[1].findings[0].finding.is_problem)
     return Answer(
         [
-            context.translate("general.sentence", text=f"{name}: {insights[name].title}")
-            for name in names
+            context.translate("general.sentence", text=f"{name}: {insight.title}")
+            for name, insight in insights
         ],
         subject=context.translate("cultivation.growth.farm_subject"),
     )
@@ -126,5 +129,6 @@ def answer_farm_water(context: Context) -> Answer:
         text = answer_season_water(replace(context, field=field), field).join_sentences()
         texts += split_sentences(text if field.name in text else f"{field.name}: {text}")
     no_hours = context.translate("irrigation.season.no_hours")
-    texts = sorted(dict.fromkeys(texts), key=lambda text: text == no_hours)
+    if no_hours in texts:
+        texts = [*(text for text in texts if text != no_hours), no_hours]
     return Answer([" ".join(texts)], subject=context.translate("records.subject"))

@@ -15,6 +15,7 @@ from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.facts import answer_fact, answer_topic
 from neerbhoomi.assistant.answers.minor_crops import answer_without_guide
 from neerbhoomi.assistant.answers.nitrogen import answer_nitrogen_shortage
+from neerbhoomi.assistant.answers.pests import find_treated_problem
 from neerbhoomi.assistant.answers.remedies import answer_problem
 from neerbhoomi.assistant.answers.wording import (
     choose_area,
@@ -26,6 +27,7 @@ from neerbhoomi.assistant.answers.wording import (
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.facts import find_crop_fact
 from neerbhoomi.assistant.kinds import Kind
+from neerbhoomi.assistant.references import names_product
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
 from neerbhoomi.knowledge_base.fertilizer import (
     FertilizerAmounts,
@@ -51,7 +53,7 @@ def get_named_age_days(context: Context) -> int | None:
 def select_named_products(context: Context, amounts: FertilizerAmounts) -> FertilizerAmounts:
     """Return amounts with 0 for each product that the question does not name."""
     return replace(
-        amounts, **{f"{name}_kg": 0 for name in PRODUCT_NAMES if not context.has_attribute(name)}
+        amounts, **{f"{name}_kg": 0 for name in PRODUCT_NAMES if not context.request.has_any(name)}
     )
 
 
@@ -183,13 +185,19 @@ def render_doses(context: Context, schedule: FertilizerSchedule) -> list[str]:
     first, *later = applications
     if request.has_any("ssp") and (text := render_super_phosphate(context, schedule)):
         return [text]
-    if (age_days := get_named_age_days(context)) and first.split.month is None:
+    if age_days := get_named_age_days(context):
+        # A tree's age gives its dose for the year, and an annual's age the split that is due.
+        if first.split.month:
+            return [schedule.render_total()]
         nearest = min(applications, key=lambda item: abs((item.split.day or 0) - age_days))
         return [schedule.render_dose("at_stage", [nearest])]
     if request.has_any("basal") and not request.has_any("top_dressing"):
         return [schedule.render_dose("at_stage", [first])]
-    if state is None and request.has_any("top_dressing") and later:
-        return [schedule.render_dose("at_stage", [application]) for application in later]
+    has_next_dose = state and find_next_dose(state, compute_plan(state))
+    if request.has_any("top_dressing") and later and not has_next_dose:
+        texts = [schedule.render_dose("at_stage", [application]) for application in later]
+        # The notice is joined, so that the doses are never spoken without it.
+        return [" ".join([*texts, context.translate("fertilizer.finished")])] if state else texts
     is_about_season = request.kind is Kind.PRODUCT_INTERVAL or request.has_any(
         "season_total", "per_plant"
     )
@@ -221,7 +229,12 @@ def answer_fertilizer_dose(context: Context) -> Answer:
     if answer := answer_nitrogen_shortage(context):
         return answer
     for problem in list_problems(context.crop_code) if guide else ():
-        if problem.code in context.request.problem_codes and problem.group.kind == "deficiency":
+        is_named = (
+            problem.code in context.request.problem_codes and problem.group.kind == "deficiency"
+        )
+        if is_named and (
+            find_treated_problem(context, [problem.code]) or not names_product(context.request)
+        ):
             return answer_problem(context, problem)
     topic_answer = answer_implied_topic(context) or answer_fact(
         context, find_crop_fact(context.update_request(kind=Kind.FERTILIZER_DOSE))

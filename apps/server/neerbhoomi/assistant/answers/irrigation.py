@@ -1,5 +1,6 @@
 """Questions about water, answered from the plan that the Irrigation tab shows."""
 
+from neerbhoomi.advice.balance_inputs import build_scheduler
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import compute_plan, estimate_next_watering
 from neerbhoomi.advice.plan_evidence import list_source_effects
@@ -129,7 +130,8 @@ def render_usual_amount(context: Context, state: FieldState, plan: Plan) -> str:
     """Return the pump time of a watering that is due only after the forecast's end."""
     if not state.system.net_mm_per_minute or plan.today.decision is not Decision.NOT_YET:
         return context.translate("irrigation.no_amount")
-    hours = max(1, round(plan.trigger_mm / state.system.net_mm_per_minute / 60))
+    depth_mm = min(plan.trigger_mm, build_scheduler(state).rules.limits.max_mm)
+    hours = max(1, round(depth_mm / state.system.net_mm_per_minute / 60))
     duration = format_quantity(context.language, hours, "hour")
     return context.translate("irrigation.usual_amount", duration=duration)
 
@@ -204,7 +206,7 @@ def answer_plan(context: Context, state: FieldState, plan: Plan) -> Answer:
 
 
 def answer_irrigation(context: Context) -> Answer:
-    kind, is_about_farm = context.request.kind, context.has_attribute("all_fields")
+    kind, is_about_farm = context.request.kind, context.request.has_any("all_fields")
     if context.field and kind is Kind.WATER_TOTAL and is_about_farm:
         return answer_farm_water(context)
     if context.field and (

@@ -12,10 +12,10 @@ from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.intents import NUTRIENTS
 
 NITROGEN_PROBLEM_CODE = "nitrogen_deficiency"
-OTHER_MATTERS = (*set(NUTRIENTS) - {"urea"}, "spray", "season_total")
+NON_NITROGEN_ATTRIBUTES = (*set(NUTRIENTS) - {"urea"}, "spray", "season_total")
 
 
-def find_short_area_ha(context: Context, state: FieldState) -> float | None:
+def find_deficient_area_ha(context: Context, state: FieldState) -> float | None:
     if NITROGEN_PROBLEM_CODE in context.request.problem_codes:
         return choose_area(context)[0]
     if state.scenes.latest_scene is None:
@@ -38,8 +38,8 @@ def render_step(context: Context, action: Action) -> str:
 
 def answer_nitrogen_shortage(context: Context) -> Answer | None:
     """Return None if no shortage is known, and the schedule therefore holds."""
-    state = None if context.request.has_any(*OTHER_MATTERS) else context.field_state
-    area_ha = find_short_area_ha(context, state) if state else None
+    state = None if context.request.has_any(*NON_NITROGEN_ATTRIBUTES) else context.field_state
+    area_ha = find_deficient_area_ha(context, state) if state else None
     if state is None or area_ha is None:
         return None
     actions = list_nitrogen_actions(state, area_ha)

@@ -97,14 +97,36 @@ def answer_named_problem(context: Context) -> Answer:
         return answer_about_problem(context, problem)
     crop_codes = {code for problem in problems for code in problem.crop_codes}
     problem = max(problems, key=lambda item: len(item.crop_codes))
-    if not (request.crop_code or request.unknown_crop):
-        if len(crop_codes) > 1:
+    if not request.has_any_slot("crop_code", "unknown_crop", "field_id"):
+        if len(crop_codes) < MIN_GENERAL_PROBLEM_CROP_COUNT:
+            # Pink bollworm is about cotton, whatever the selected field grows.
+            return answer_about_problem(
+                context.update_request(crop_code=problem.crop_codes[0]), problem
+            )
+        if len(problem.crop_codes) < MIN_GENERAL_PROBLEM_CROP_COUNT:
             return ask_for_crop(context)
-        # Pink bollworm is about cotton, whatever the selected field grows.
-        return answer_about_problem(context.update_request(crop_code=crop_codes.pop()), problem)
+        answer, question = (
+            answer_about_problem(replace(context, field=None), problem),
+            ask_for_crop(context),
+        )
+        return replace(
+            answer,
+            precaution=context.translate("problems.name_crop"),
+            suggestions=question.suggestions,
+        )
+    group = choose_group(problem, request.group_code)
+    similar = context.update_request(problem_codes=(), group_code=group.code)
     if len(problem.crop_codes) >= MIN_GENERAL_PROBLEM_CROP_COUNT:
-        return answer_about_problem(context, problem)
-    return answer_group(context, choose_group(problem, request.group_code))
+        answer = answer_about_problem(context, problem)
+    elif context.guide and group.kind == "pest" and (candidates := rank_candidates(similar)):
+        # Another crop's borer probably means this crop's own.
+        answer = start_diagnosis(similar, candidates)
+    else:
+        answer = answer_group(context, group)
+    if not request.unknown_crop:
+        return answer
+    notice = context.translate("problems.general_advice", word=request.unknown_crop)
+    return replace(answer, sentences=[notice, *answer.sentences])
 
 
 def answer_named_ingredient(context: Context) -> Answer:

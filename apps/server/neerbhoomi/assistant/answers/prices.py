@@ -4,8 +4,8 @@ from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import answer_unknown, ask_for_crop
 from neerbhoomi.assistant.answers.wording import format_sources
 from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.intents import find_product_intent
 from neerbhoomi.assistant.kinds import Kind
-from neerbhoomi.assistant.references import names_product
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
 from neerbhoomi.assistant.understanding.words import collect_name_forms
 from neerbhoomi.knowledge_base.lookup import list_support_prices
@@ -119,7 +119,7 @@ def answer_market_price(context: Context) -> Answer:
     request = context.request
     if request.unknown_crop:
         return answer_unknown(context, "prices.unknown_good", word=request.unknown_crop)
-    if names_product(request):
+    if find_product_intent(request):
         return Answer([context.translate("inputs.cost.fertilizer")], is_answered=False)
     if context.crop_code is None:
         return ask_for_crop(context)
@@ -159,7 +159,10 @@ def answer_market_price(context: Context) -> Answer:
     else:
         sentences = [f"{context.translate('prices.none')} {support_texts[0]}", *support_texts[1:2]]
     if request.kind is Kind.PRICE_SUPPORT:
-        sentences = [*support_texts[:1]] or [context.translate("prices.no_support"), *sentences]
+        sentences = [
+            next(iter(support_texts), context.translate("prices.no_support")),
+            *sentences[: len(quotes[:1])],
+        ]
     is_forecast = request.kind is Kind.PRICE_OUTLOOK or (request.day_offset or 0) > 0
     subject = f"{card.title}, {quotes[0].market.town}" if is_named else card.title
     return Answer(

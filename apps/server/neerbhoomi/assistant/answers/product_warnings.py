@@ -25,6 +25,8 @@ REPLACED_INTENTS = (
     Intent.OUT_OF_SCOPE,
     None,
 )
+# The answers to these are themselves a part of the precaution.
+UNCAUTIONED_KINDS = (Kind.PRODUCT_WAITING, Kind.PRODUCT_SAFETY, Kind.PRODUCT_INTERVAL)
 # Bees do not work these crops, or they are harvested before they flower.
 CROP_CODES_WITHOUT_BEES = (
     "wheat",
@@ -122,7 +124,7 @@ def apply_product_checks(
 ) -> Answer:
     if failed_checks := [check for check in checks if not check.is_allowed]:
         answer = add_warnings(context, answer, failed_checks)
-    elif checks and answer.precaution is None:
+    elif checks and answer.precaution is None and context.request.kind not in UNCAUTIONED_KINDS:
         periods = [check.waiting_days for check in checks if check.waiting_days]
         waiting_days = max(periods) if len(periods) == len(checks) else None
         precaution = render_precaution(context, waiting_days)

@@ -47,8 +47,9 @@ def answer_general_question(context: Context) -> Answer:
 
 def answer_product(context: Context) -> Answer:
     request = context.request
-    if request.is_product_uncertain and request.ingredient_code:
-        return ask_to_confirm_product(context, request.ingredient_code)
+    ingredient = load_knowledge_base().ingredients.get(request.ingredient_code or "")
+    if ingredient and request.is_product_uncertain and not request.problem_codes:
+        return ask_to_confirm_product(context, ingredient.code)
     # A dose against the farmer's own pest says more than a general fact about neem.
     is_remedy = request.problem_codes and find_treated_problem(context, request.problem_codes)
     if not is_remedy and (answer := answer_input_topic(context)):

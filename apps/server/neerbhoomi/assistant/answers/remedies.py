@@ -7,9 +7,9 @@ from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.dose_questions import (
     TREATMENT_SUGGESTIONS,
     answer_dose_question,
+    build_treatment_request,
     choose_treatment,
     is_tried,
-    record_treatment,
     render_other_product_notice,
 )
 from neerbhoomi.assistant.answers.doses import (
@@ -37,8 +37,8 @@ MAX_CARD_TREATMENT_COUNT = 5
 def list_legal_treatments(context: Context, problem: Problem) -> list[Treatment]:
     """Return the treatments that pass the product check, and that are of the sort asked for."""
     # A fungicide does bees no harm.
-    is_biological_only = context.has_attribute("organic") or (
-        context.has_attribute("bees")
+    is_biological_only = context.request.has_any("organic") or (
+        context.request.has_any("bees")
         and problem.group.kind == "pest"
         and context.request.kind is not Kind.PRODUCT_SAFETY
     )
@@ -49,8 +49,10 @@ def list_legal_treatments(context: Context, problem: Problem) -> list[Treatment]
         and not is_tried(context.request, treatment)
         and (treatment.ingredient.kind == "biological" or not is_biological_only)
     ]
-    wants_soil = context.has_attribute("soil")
-    return sorted(treatments, key=lambda item: wants_soil and item.method not in ("soil", "drench"))
+    is_soil_requested = context.request.has_any("soil")
+    return sorted(
+        treatments, key=lambda item: is_soil_requested and item.method not in ("soil", "drench")
+    )
 
 
 def render_problem_title(context: Context, name: str) -> str:
@@ -94,7 +96,7 @@ def list_untreated_sentences(context: Context, problem: Problem, title: str) -> 
     if asks_for_other or context.request.tried_codes:
         return [context.translate("doses.no_other"), first]
     reason = None
-    if not context.has_attribute("organic"):
+    if not context.request.has_any("organic"):
         if treatments := list_treatments(problem, context.crop_code):
             reason = render_remedy_warning(context, treatments[0])
         elif any(list_treatments(problem, code) for code in problem.crop_codes):
@@ -149,5 +151,5 @@ def answer_problem(
         ],
         precaution=render_remedy_precaution(context, treatment),
         suggestions=TREATMENT_SUGGESTIONS if treatment.sources else ("spray",),
-        request=record_treatment(request, treatment),
+        request=build_treatment_request(request, treatment),
     )

@@ -1,12 +1,14 @@
 """What the farmer tells: each record is read back, and stored only after a plain yes."""
 
 from dataclasses import replace
+from uuid import uuid4
 
 from neerbhoomi.assistant.answers.answer import Answer
 from neerbhoomi.assistant.answers.fallbacks import ask_for_field, ask_which_field
 from neerbhoomi.assistant.answers.wording import format_day, format_depth
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.kinds import Kind
+from neerbhoomi.assistant.record_references import is_further_report, names_value
 from neerbhoomi.assistant.records import apply_change, list_records, validate_record
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardTarget, Intent
 from neerbhoomi.assistant.reported_values import (
@@ -26,8 +28,14 @@ from neerbhoomi.field_operations.products import find_product
 from neerbhoomi.fields.models import Field
 from neerbhoomi.fields.records import get_owned_field
 from neerbhoomi.infrastructure.errors import InvalidInputError, NotFoundError
-from neerbhoomi.localization.formatting import format_date, format_duration, format_quantity
+from neerbhoomi.localization.formatting import (
+    format_date,
+    format_duration,
+    format_list,
+    format_quantity,
+)
 
+MAX_NAMED_FIELD_COUNT = 2
 EXPLAINED_ERROR_CODES = ("date_in_future", "watering_too_deep")
 
 
@@ -61,10 +69,12 @@ def render_entry(context: Context, record: Record) -> str:
 
 
 def render_record(context: Context, name: str, record: Record) -> str:
-    context = replace(context, field=get_owned_field(context.user, record.field_id))
     entry, day = render_entry(context, record), format_day(context, record.date)
-    fields = {"field": context.translate("records.all_fields")} if record.other_field_ids else {}
-    return context.translate(f"records.{name}", plural_count=0, entry=entry, day=day, **fields)
+    names = [get_owned_field(context.user, item.field_id).name for item in record.list_copies()]
+    field = format_list(context.language, names)
+    if len(names) > MAX_NAMED_FIELD_COUNT:
+        field = context.translate("records.many_fields", count=len(names))
+    return context.translate(f"records.{name}", entry=entry, day=day, field=field)
 
 
 def build_answer(context: Context, *sentences: str | None) -> Answer:
@@ -113,6 +123,8 @@ def store_change(context: Context, change: RecordChange) -> Answer:
 
 def find_missing_detail(request: Request, is_correction: bool) -> str | None:
     """Return the key of the question to ask, since a record is never stored on a guess."""
+    if is_correction and not names_value(request):
+        return "what_to_change"
     if (request.day_count or 1) > 1 or request.has_unread_day:
         return "which_day"
     if request.kind is Kind.LOG_SOIL:
@@ -126,6 +138,11 @@ def find_missing_detail(request: Request, is_correction: bool) -> str | None:
         )
     is_unread = request.has_unread_amount or (request.bare_number and not request.duration_minutes)
     return "how_long" if request.kind is Kind.LOG_WATERING and is_unread else None
+
+
+def has_same_values(record: Record, other: Record) -> bool:
+    identity = {"id", "other_field_ids"}
+    return record.model_dump(exclude=identity) == other.model_dump(exclude=identity)
 
 
 def propose_new_record(context: Context, field: Field, record: Record) -> Answer:
@@ -150,7 +167,7 @@ def propose_new_record(context: Context, field: Field, record: Record) -> Answer
         question = render_record(context, "question", record)
         return propose_change(context, RecordChange(new=record), note, question)
 
-    same = [item for item in stored_records if item.model_copy(update={"id": record.id}) == record]
+    same = [item for item in stored_records if has_same_values(item, record)]
     stored = (same or stored_records)[0]
     notice = render_record(context, "exists", stored)
     is_watering = record.kind is RecordKind.WATERING
@@ -183,8 +200,11 @@ def find_corrected_change(request: Request, state: DialogueState) -> RecordChang
     change = state.pending_change
     if change is None:
         change = RecordChange(old=state.last_record, new=state.last_record)
-    is_same_kind = change and change.new and change.new.kind is request.record_kind
-    return change if request.is_correction and is_same_kind else None
+    if not (request.is_correction and change.new and change.new.kind is request.record_kind):
+        return None
+    if is_further_report(request):
+        return RecordChange(new=change.new.model_copy(update={"id": uuid4(), "amount_kg": None}))
+    return change
 
 
 def answer_record(context: Context, state: DialogueState) -> Answer:
@@ -206,27 +226,40 @@ def answer_record(context: Context, state: DialogueState) -> Answer:
         validate_record(field, record)
     except InvalidInputError as error:
         return refuse_record(context, error.code)
-    if corrected and corrected.old:
+    old = corrected.old if corrected else None
+    if old and (old.other_field_ids != record.other_field_ids or not has_same_values(old, record)):
         question = render_record(context, "correction", record)
-        return propose_change(context, RecordChange(old=corrected.old, new=record), question)
+        return propose_change(context, RecordChange(old=old, new=record), question)
     return propose_new_record(context, field, record)
 
 
 def answer_undo(context: Context, state: DialogueState) -> Answer:
-    """Delete this conversation's last record at once, and any other only after a yes."""
+    """Delete the record that the last turn stored at once, and any other only after a yes."""
     request, record, field = context.request, state.last_record, context.crop_field
-    if state.pending_change and state.pending_change.new is None:
-        return store_change(context, state.pending_change)
-    if state.incomplete_report or (state.pending_change and state.pending_change.old is None):
+    pending = state.pending_change
+    if state.incomplete_report or (pending and pending.new):
         return build_answer(context, context.translate("records.not_stored"))
+    # To "Shall I remove it?", "remove it" is a yes, but "cancel" can mean either.
+    if (
+        pending
+        and request.is_unequivocal
+        and not (request.has_any("cancel") or names_value(request))
+    ):
+        return store_change(context, pending)
+    record = pending.old if pending else record
     is_last_record = (
         record is not None
         and request.record_kind in (None, record.kind)
         and (request.day_count is None or context.asked_date == record.date)
         and not (field and (request.field_id or request.crop_code) and field.id != record.field_id)
     )
-    if is_last_record:
-        return store_change(context, RecordChange(old=record))
+    if record and is_last_record:
+        change, question = RecordChange(old=record), render_record(context, "deletion", record)
+        is_just_stored = state.stored_change is not None
+        # "The spray entry" is only parsed as some job, so it may not be this one.
+        if request.is_unequivocal and is_just_stored and request.record_kind is not RecordKind.JOB:
+            return store_change(context, change)
+        return propose_change(context, change, question)
     if not (request.record_kind or request.day_count):
         return build_answer(context, context.translate("records.which_entry"))
     kind = request.record_kind or RecordKind.WATERING

@@ -116,5 +116,5 @@ def answer_government_scheme(context: Context) -> Answer:
         subject=name,
         reasons=[texts["benefit"], texts["eligibility"]],
         suggestions=("eligibility", "application"),
-        request=context.request.merge_slots(Request(scheme_code=scheme.code)),
+        request=request.merge_slots(Request(subject_code=scheme.code)),
     )

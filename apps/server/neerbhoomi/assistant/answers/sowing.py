@@ -111,7 +111,7 @@ def render_missed_period(
     context: Context, guide: CropGuide, periods: Sequence[SowingPeriod]
 ) -> str | None:
     """Answer "can I still sow?" with the day on which the last period ended."""
-    if any(period.is_open for period in periods) or not context.has_attribute("now"):
+    if any(period.is_open for period in periods) or not context.request.has_any("now"):
         return None
     earlier = list_sowing_periods(guide, context.state_name, context.today - MISSED_PERIOD_AGE)
     end_dates = [period.end_date for period in earlier if period.end_date < context.today]

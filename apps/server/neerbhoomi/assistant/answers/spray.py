@@ -14,6 +14,7 @@ from neerbhoomi.assistant.answers.weather_details import format_rounded_down, re
 from neerbhoomi.assistant.answers.wording import format_day, format_depth
 from neerbhoomi.assistant.context import Context
 from neerbhoomi.assistant.kinds import Kind
+from neerbhoomi.assistant.understanding.durations import NOON_HOUR
 from neerbhoomi.localization.formatting import format_list
 from neerbhoomi.weather.field_weather import load_field_weather
 from neerbhoomi.weather.spray import (
@@ -23,7 +24,6 @@ from neerbhoomi.weather.spray import (
     assess_conditions,
 )
 
-NOON_HOUR = 12
 EVENING_HOUR = 16
 # A spray needs this long on the leaf before rain no longer washes it off.
 RAINFAST_HOUR_COUNT = 6
@@ -49,9 +49,9 @@ def render_time(context: Context, outlook: DayOutlook) -> str:
 def render_refusal(context: Context, outlook: DayOutlook) -> str:
     day, verdict = outlook.day, outlook.spray.verdict
     # A daily mean that is within its limit would contradict a refusal that rests on the hours.
-    rests_on_hours = verdict in MEAN_VERDICTS and assess_conditions(day) is not verdict
+    is_hourly_verdict = verdict in MEAN_VERDICTS and assess_conditions(day) is not verdict
     return context.translate(
-        f"spray.refusal.{'daylight_' if rests_on_hours else ''}{verdict}",
+        f"spray.refusal.{'daylight_' if is_hourly_verdict else ''}{verdict}",
         day=format_day(context, day.date),
         rain=format_depth(context, day.rain_mm or 0),
         wind=format_rounded_down(day.wind_km_h or 0),
@@ -88,7 +88,8 @@ def answer_spray_window(context: Context) -> Answer:
     title = context.translate("spray.title")
     texts = {day: context.translate(f"spray.verdict.{spray.verdict}") for day, _, spray in outlooks}
     return Answer(
-        [*sentences, render_staleness(context, weather)],
+        sentences,
+        warnings=[*filter(None, [render_staleness(context, weather)])],
         cards=[build_forecast_card(context, field, "spray", title, texts)],
         subject=title,
         reasons=[rule, render_wind(context, days[0]) if suitable is first else sentences[0]],

@@ -19,7 +19,7 @@ from neerbhoomi.assistant.answers.wording import (
     format_day_label,
     format_depth,
 )
-from neerbhoomi.assistant.context import Context
+from neerbhoomi.assistant.context import Context, compute_distance_km
 from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow, AnswerCardTarget, CardKind
 from neerbhoomi.fields.models import Field
@@ -31,6 +31,7 @@ from neerbhoomi.weather.warnings import WarningType, WeatherWarning, get_action_
 
 OUTLOOK_DAY_COUNT = 7
 MAX_DAY_COUNT = 31
+MAX_SAME_WEATHER_KM = 40
 # Without a day, these ask about the coming week.
 OUTLOOK_KINDS = (Kind.WEATHER_RAIN, Kind.WEATHER_WIND, Kind.WEATHER_FOG)
 
@@ -181,7 +182,11 @@ def render_forecast(context: Context, field: Field, weather: FieldWeather) -> li
 
 def list_limitations(context: Context) -> list[str]:
     request = context.request
-    is_named = request.place_name or request.state_name
+    town, field = context.named_town, context.field
+    is_near = (
+        town and field and compute_distance_km(field, town.lat, town.lon) <= MAX_SAME_WEATHER_KM
+    )
+    is_named = (request.place_name or request.state_name) and not is_near
     return [context.translate("weather.own_fields_only")] if is_named else []
 
 

@@ -100,8 +100,8 @@ def choose_area(context: Context) -> tuple[float, str]:
         size = get_bighas_per_acre(context)
         area_ha = request.bigha_count / size / ACRES_PER_HECTARE
         return area_ha, format_area(Preferences(context.language, AreaUnit.BIGHA, size), area_ha)
-    if request.area_ha and request.area_unit:
-        preferences = replace(preferences, area_unit=request.area_unit)
+    if request.area_ha:
+        preferences = replace(preferences, area_unit=request.area_unit or preferences.area_unit)
         return request.area_ha, format_area(preferences, request.area_ha)
     if field is None or request.has_unread_amount:
         return get_reference_area_ha(context), format_reference_area(context)

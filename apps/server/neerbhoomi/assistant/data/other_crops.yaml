@@ -94,7 +94,7 @@
   aliases: [kundru, coccinia, kovakkai]
 - code: small_millets
   name: {en: small millets, hi: कोदो, ta: சிறுதானியம்}
-  aliases: [kodo, kutki, foxtail millet, little millet, thinai, varagu, தினை, வரகு, குதிரைவாலி]
+  aliases: [kodo, kutki, foxtail millet, little millet, thinai, varagu, தினை, வரகு, குதிரைவாலி, tenai, navane]
 - code: grass_pea
   name: {en: grass pea, hi: खेसारी, ta: கேசரிப் பருப்பு}
   aliases: [khesari, lathyrus]
@@ -157,3 +157,33 @@
   aliases: [gudhal]
 - code: nutmeg
   name: {en: nutmeg, hi: जायफल, ta: ஜாதிக்காய்}
+- code: knol_khol
+  name: {en: knol khol, hi: गांठ गोभी, ta: நூல்கோல்}
+  aliases: [kohlrabi]
+- code: poplar
+  name: {en: poplar, hi: पॉपलर, ta: பாப்லர்}
+  aliases: [popular]
+- code: basil
+  name: {en: basil, hi: तुलसी, ta: துளசி}
+  aliases: [tulsi]
+- code: crossandra
+  name: {en: crossandra, hi: अबोली, ta: கனகாம்பரம்}
+  aliases: [kanakambaram]
+- code: curry_leaf
+  name: {en: curry leaf, hi: करी पत्ता, ta: கறிவேப்பிலை}
+  aliases: [karuveppilai]
+- code: nigella
+  name: {en: nigella, hi: कलौंजी, ta: கருஞ்சீரகம்}
+  aliases: [kalonji]
+- code: almond
+  name: {en: almond, hi: बादाम, ta: பாதாம்}
+  aliases: [badam]
+- code: bael
+  name: {en: bael, hi: बेलपत्र, ta: வில்வம்}
+  aliases: [beal]
+- code: amaranth
+  name: {en: amaranth, hi: चौलाई, ta: தண்டுக்கீரை}
+  aliases: [amaranthus, chaulai]
+- code: spine_gourd
+  name: {en: spine gourd, hi: ककोड़ा, ta: பழுபாகல்}
+  aliases: [kantola]

@@ -1,28 +1,14 @@
 """The time to harvest that a farmer states, as in "we pick on the day after tomorrow"."""
 
+import re
 from collections.abc import Iterator
+from functools import cache
 
 from neerbhoomi.assistant.phrase_patterns import compile_phrases, normalize_text
 from neerbhoomi.assistant.product_safety.vocabulary import has_concept, load_vocabulary
+from neerbhoomi.assistant.understanding.vocabulary import list_names
 
 MAX_WORD_DISTANCE = 5
-NUMBER_BY_WORD = {
-    word: number
-    for number, words in {
-        2: "two couple दो do இரண்டு ரெண்டு rendu",
-        3: "three few तीन teen tin மூன்று மூணு moonu munu",
-        4: "four चार char நான்கு நாலு naalu",
-        5: "five पांच panch ஐந்து அஞ்சு anju",
-        6: "six छह छे che ஆறு aaru",
-        7: "seven सात saat ஏழு ezhu",
-        8: "eight आठ aath எட்டு ettu",
-        10: "ten दस das பத்து pathu",
-        12: "twelve बारह barah",
-        15: "fifteen पंद्रह pandrah பதினைந்து பதினஞ்சு pathinanju",
-        20: "twenty बीस bees இருபது iruvathu",
-    }.items()
-    for word in normalize_text(words).split()
-}
 UNIT_PATTERNS = {
     1 / 24: compile_phrases(["hours$, घंट, ghant, மணி$, mani$"]),
     1: compile_phrases(["days?$, दिन, din(o|on)?$, நாள(்|ில|ுல|ையில|ு$), nal(a|ula|il)?$"]),
@@ -31,8 +17,9 @@ UNIT_PATTERNS = {
 }
 # After a period, these make it the crop's age or a past event: "90 days old", "a week back".
 ELAPSED_PATTERN = compile_phrases(
-    ["old$, back$, ago$, क[ाी] (हो ग|है$|फसल), k[ai] (ho ga|hai$|fasal), ஆச்ச, பயிர், achu$"]
+    ["old$, back$, ago$, क[ाी]$, से$, पहले$, k[ai]$, se$, p[ae]hle$, ஆச்ச, பயிர், achu$"]
 )
+ELAPSED_PREPOSITIONS = {"since", "for", "last", "past"}
 DAY_PATTERNS = {
     0: compile_phrases(
         [
@@ -52,11 +39,23 @@ DAY_PATTERNS = {
 }
 
 
+@cache
+def index_number_words() -> dict[str, int]:
+    """Return each number rounded down, since an earlier harvest is the safer reading."""
+    return {
+        normalize_text(name.text): int(float(name.code))
+        for name in list_names()
+        if name.category == "number"
+    }
+
+
 def list_periods(words: list[str]) -> Iterator[tuple[int, int]]:
     """Yield the word index and the length in days of each coming period, such as "two weeks"."""
     for index, word in enumerate(words):
         previous = words[index - 1] if index else ""
-        count = int(previous[:4]) if previous.isdigit() else NUMBER_BY_WORD.get(previous, 1)
+        count = int(previous[:4]) if previous.isdigit() else index_number_words().get(previous, 1)
+        if ELAPSED_PREPOSITIONS.intersection(words[max(0, index - 2) : index]):
+            continue
         for day_count, pattern in UNIT_PATTERNS.items():
             if pattern.match(word) and not ELAPSED_PATTERN.match(" ".join(words[index + 1 :])):
                 yield index, int(count * day_count)
@@ -73,7 +72,7 @@ def list_named_days(words: list[str]) -> Iterator[tuple[int, int]]:
 
 
 def parse_days_to_harvest(text: str) -> int | None:
-    normalized_text = normalize_text(text)
+    normalized_text = normalize_text(re.sub(r"(?<=\d)\.\d+", "", text))
     matches = load_vocabulary()["harvest"].finditer(normalized_text)
     harvest_indices = [normalized_text.count(" ", 0, match.start()) for match in matches]
     if not harvest_indices or has_concept(normalized_text, "interval_question"):

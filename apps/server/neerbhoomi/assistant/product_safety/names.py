@@ -10,11 +10,11 @@ from wordfreq import iter_wordlist
 
 from neerbhoomi.assistant.phrase_patterns import normalize_text
 from neerbhoomi.assistant.product_safety.vocabulary import has_concept, load_vocabulary
+from neerbhoomi.assistant.understanding.words import WORD_CACHE_SIZE
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
 from neerbhoomi.localization import Language
 from neerbhoomi.localization.transliteration import build_phonetic_key
 
-WORD_CACHE_SIZE = 50_000
 MAX_NAME_WORD_COUNT = 3
 MAX_MISHEARD_WORD_COUNT = 2
 # Shorter phonetic keys equal those of everyday words.

@@ -22,12 +22,6 @@ unidentified_product:
   - லேபி?ள* இல்ல, பே(ர்|ரு) தெரியா, பெயர் தெரியா, கடை ~ (ஏதோ|ஒரு) ~ (மருந்|பவுடர)
   - label il+a, peru? theriya, kadai ~ (y?etho|oru) ~ (marun|powder)
   - '[^\s][^\s][^\s]+(fos|thrin|azole|sulfuron|achlor|cloprid|thion|strobin|iliprole|mectin|mycin)$'
-permission:
-  - (can|may|shall) (i|we) (spray|use|apply|put), is it (ok|safe|fine|alright)
-  - (छिड़क|डाल|मार|कर) (दूं|दें|सकत)
-  - (chi[dr]a?k|dal|mar|kar) (du|doon|sakt)
-  - (அடிக்க|தெளிக்க|போட)லாமா
-  - (adika|thelika|poda)lama
 application:
   - spray, appl(y|ied), dose, per (tank|acre|litre), छिड़क, स्प्रे, डाल, chi[dr]a?k, அடிக்க, தெளி, adi(k|ch), theli, मार (द|सक), mar (d|sak), dal(u|e|na)$, milau, मिला, podala
 # The crop named may be the one that the product was bought for, and not the one to be sprayed.

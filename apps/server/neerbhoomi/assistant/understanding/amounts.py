@@ -7,22 +7,21 @@ from neerbhoomi.localization import AreaUnit
 from neerbhoomi.localization.preferences import ACRES_PER_HECTARE, UNITS_PER_ACRE
 
 MAX_AREA_HA = 1000
-MILLIMETRES_BY_UNIT = {"millimetre": 1, "centimetre": 10, "inch": 25.4}
+MILLIMETRES_BY_UNIT = {"millimetre": 1, "centimetre": 10, "inch": 25.4, "finger": 19}
 # Punjab's marla and the units of the Cauvery delta. A reply gives such an area in acres.
 LOCAL_UNITS_PER_ACRE = {"marla": 160, "kuzhi": 300, "ma": 3, "kani": 0.75, "veli": 0.15}
+HECTARES_BY_UNIT = {
+    unit: 1 / (count * ACRES_PER_HECTARE)
+    for unit, count in (*UNITS_PER_ACRE.items(), *LOCAL_UNITS_PER_ACRE.items())
+}
 BIGHAS_BY_UNIT = {"bigha": 1, "biswa": 0.05}
 
 
 def read_area(span: Sentence) -> Request:
-    for count, unit, _ in reversed(list(read_quantities(span))):
-        area_unit = AreaUnit(unit) if unit in AreaUnit else None
-        units_per_acre = (
-            UNITS_PER_ACRE.get(area_unit) if area_unit else LOCAL_UNITS_PER_ACRE.get(unit)
-        )
-        if units_per_acre:
-            area_ha = count / (units_per_acre * ACRES_PER_HECTARE)
-            if 0 < area_ha <= MAX_AREA_HA:
-                return Request(area_ha=area_ha, area_unit=area_unit or AreaUnit.ACRE)
+    area_ha = sum_quantities(span, HECTARES_BY_UNIT)
+    if area_ha and area_ha <= MAX_AREA_HA:
+        units = (AreaUnit(unit) for _, unit, _ in read_quantities(span) if unit in UNITS_PER_ACRE)
+        return Request(area_ha=area_ha, area_unit=next(units, AreaUnit.ACRE))
     return Request(bigha_count=sum_quantities(span, BIGHAS_BY_UNIT) or None)
 
 

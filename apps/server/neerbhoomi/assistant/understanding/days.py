@@ -18,6 +18,8 @@ DAYS_BY_UNIT = {
     "year": DAYS_PER_YEAR,
 }
 MAX_DAY_COUNT = 366
+# In the past tense, a date up to this far ahead is a slip, and a later one is last year's.
+MAX_MISTAKEN_OFFSET = 31
 
 
 class Period(NamedTuple):
@@ -31,7 +33,12 @@ def find_date_offset(today: date, day: int, month: int | None, *, is_past: bool)
     offsets = sorted(range(-MAX_DAY_COUNT, MAX_DAY_COUNT), key=abs)
     for offset in offsets:
         candidate = today + timedelta(days=offset)
-        is_possible = month == candidate.month if month else offset == 0 or is_past == (offset < 0)
+        if month:
+            is_possible = month == candidate.month and not (
+                is_past and offset > MAX_MISTAKEN_OFFSET
+            )
+        else:
+            is_possible = offset == 0 or is_past == (offset < 0)
         if candidate.day == day and is_possible:
             return offset
     return None
@@ -40,11 +47,12 @@ def find_date_offset(today: date, day: int, month: int | None, *, is_past: bool)
 def read_dates(span: Sentence, today: date, *, is_past: bool) -> Iterator[Period]:
     """Yield "5 January", "January 5th", "the fifth", "5 तारीख" and festivals of a fixed date."""
     month = span.find_code("month")
+    is_date = month or span.find_code("unit") == "day_of_month"
     dates = [
         (int(value), int(month) if month else None)
         for value, unit, indices in read_quantities(span)
         if unit in ("ordinal", "day_of_month")
-        or (unit == "" and (month or span.find_code_at("ordinal", indices[-1])))
+        or (unit == "" and (is_date or span.find_code_at("ordinal", indices[-1])))
     ]
     for code in span.list_codes("festival"):
         festival_month, day = map(int, code.split("-"))

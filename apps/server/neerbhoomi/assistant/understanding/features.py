@@ -1,5 +1,6 @@
 """What the network sees of each word. A change here needs a new training run."""
 
+import re
 from functools import lru_cache
 
 from neerbhoomi.assistant.understanding.lexicon import Mention
@@ -11,11 +12,44 @@ from neerbhoomi.assistant.understanding.words import (
     simplify_spelling,
 )
 from neerbhoomi.knowledge_base.loader import load_knowledge_base
+from neerbhoomi.localization.transliteration import REPEATED_LETTER_PATTERN
 
 MAX_SPELLING_FEATURE_COUNT = 48
 MAX_NAME_FEATURE_COUNT = 6
 # Which crop, number or day is named says nothing about what is asked. Which of these is, does.
-SPECIFIC_CATEGORIES = ("symptom", "scheme", "scheme_question", "topic", "unit", "direction", "cue")
+SPECIFIC_CATEGORIES = (
+    "symptom",
+    "scheme",
+    "scheme_question",
+    "topic",
+    "unit",
+    "direction",
+    "negation",
+)
+# Like the gazetteer's phonetic key, these make a word equal in its own script and in Latin letters.
+# They keep more vowels, since short words must stay apart.
+SOUND_RULES = [
+    (re.compile(pattern), replacement)
+    for pattern, replacement in (
+        ("zh", "l"),
+        ("ee", "i"),
+        ("oo", "u"),
+        ("(?<=[bcdgjkprst])h+", ""),
+        ("m(?=[cdgjkst])", "n"),
+        ("a[iy]", "e"),
+        ("ei", "e"),
+        ("(?<=[ei])y", ""),
+        (r"\Ba+", ""),
+    )
+]
+SIMILAR_CONSONANTS = str.maketrans("bfdgqcjzw", "pptkksssv")
+
+
+def build_sound_key(word: str) -> str:
+    key = get_word_keys(word).spelling
+    for pattern, replacement in SOUND_RULES:
+        key = pattern.sub(replacement, key)
+    return REPEATED_LETTER_PATTERN.sub(r"\1", key.translate(SIMILAR_CONSONANTS))
 
 
 def list_ngrams(prefix: str, text: str, lengths: tuple[int, ...]) -> list[str]:
@@ -32,15 +66,16 @@ def list_spelling_features(word: str) -> tuple[str, ...]:
     """Return n-grams, which survive inflection and misspelling. Phonetic ones cross scripts."""
     if is_numeral(word):
         return (f"word:{word}", f"digits:{len(word)}", "script:digit")
-    key = get_word_keys(word).phonetic
+    key, spelling = get_word_keys(word).phonetic, simplify_spelling(word)
     script = "latin" if word.isascii() else "devanagari" if word < "\u0b80" else "tamil"
     return (
         f"word:{word}",
         f"key:{key}",
         f"script:{script}",
         f"end:{word[-2:]}",
-        *list_ngrams("~", key, (4,)),
-        *list_ngrams("", simplify_spelling(word), (3, 4, 5)),
+        *list_ngrams("~", build_sound_key(word), (3, 4, 5)),
+        *list_ngrams("", spelling, (4,)),
+        *dict.fromkeys(f"<{spelling[:length]}" for length in (4, 5, 6)),
     )
 
 

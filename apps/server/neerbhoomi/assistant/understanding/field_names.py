@@ -6,7 +6,12 @@ from uuid import UUID
 
 from neerbhoomi.assistant.understanding.lexicon import Mention
 from neerbhoomi.assistant.understanding.sentences import Sentence, parse_sentence
-from neerbhoomi.assistant.understanding.words import get_word_keys, list_base_forms, split_words
+from neerbhoomi.assistant.understanding.words import (
+    get_word_keys,
+    is_numeral,
+    list_base_forms,
+    split_words,
+)
 
 LINKING_WORDS = frozenset(
     split_words("the of my ka ki ke wala wale wali vala vale का की के वाला वाले वाली")
@@ -67,10 +72,13 @@ def mark_fields(sentence: Sentence, fields: Sequence[Mention]) -> Sentence:
 
 def mark_field_names(sentence: Sentence, names_by_id: Mapping[UUID, str]) -> Sentence:
     """Return sentence with a `field` mention for each name that is not part of a longer one."""
+    # "The field 2 hours" does not name "Field 2".
+    unit_indices = sentence.collect_indices("unit")
     matches = [
         Mention("field", str(field_id), indices, is_exact=True)
         for field_id, name in names_by_id.items()
         if (indices := match_name(parse_field_name(name), sentence))
+        and not (indices.stop in unit_indices and is_numeral(sentence.words[indices[-1]]))
     ]
     fields = [
         match

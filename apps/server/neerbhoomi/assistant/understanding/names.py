@@ -1,10 +1,11 @@
 """Links the words that the network marks as a name to the entries of the knowledge base."""
 
+from collections.abc import Mapping
 from functools import cache
 from typing import NamedTuple
 
 from rapidfuzz import process
-from rapidfuzz.distance import Indel
+from rapidfuzz.distance import OSA
 
 from neerbhoomi.assistant.understanding.lexicon import Mention
 from neerbhoomi.assistant.understanding.network import Tag, load_network
@@ -18,14 +19,13 @@ CATEGORIES_BY_TAG = {
     Tag.WEED: ("weed",),
     Tag.PRODUCT: ("ingredient", "banned_pesticide", "nutrient", "topic"),
 }
-MIN_SIMILARITY = 0.8
+# One wrong letter in five, or two in nine.
+MIN_SIMILARITY = 0.76
 
 
 class Link(NamedTuple):
     # Empty for a name that the knowledge base lacks.
     mentions: list[Mention]
-    # The name is only spelt like a known one.
-    is_guess: bool = False
 
     def list_codes(self, category: str) -> list[str]:
         return [mention.code for mention in self.mentions if mention.category == category]
@@ -35,46 +35,51 @@ def join_spellings(words: tuple[str, ...]) -> str:
     return "".join(map(simplify_spelling, words))
 
 
-@cache
-def index_spellings(tag: Tag) -> dict[str, str]:
-    """Return a name that the lexicon can be asked for, by each spelling that is known for tag."""
-    names = {
-        item.text: item.text for item in list_names() if item.category in CATEGORIES_BY_TAG[tag]
-    }
-    names = load_network().labels.english_names[tag] | names
-    return {join_spellings(split_words(text)): name for text, name in names.items()}
-
-
 def list_longest_mentions(name: Sentence, tag: Tag) -> list[Mention]:
     mentions = name.list_mentions(*CATEGORIES_BY_TAG[tag])
     length = max((len(mention.indices) for mention in mentions), default=0)
     return [mention for mention in mentions if len(mention.indices) == length]
 
 
-def find_similar_name(span: Sentence, tag: Tag) -> tuple[float, str | None]:
-    """Return the known name that is spelt most like span or its base form, and their similarity."""
-    names = index_spellings(tag)
+def find_similar_name(words: tuple[str, ...], names_by_spelling: Mapping[str, str]) -> str | None:
+    """Return the name that is spelt most like words or their base form."""
     matches = (
         process.extractOne(
-            join_spellings((*span.words[:-1], form)),
-            names.keys(),
-            scorer=Indel.normalized_similarity,
+            join_spellings((*words[:-1], form)),
+            names_by_spelling.keys(),
+            scorer=OSA.normalized_similarity,
             score_cutoff=MIN_SIMILARITY,
         )
-        for form in sorted(list_base_forms(span.words[-1]), key=lambda form: (-len(form), form))
+        for form in sorted(list_base_forms(words[-1]), key=lambda form: (-len(form), form))
     )
     best = max(filter(None, matches), key=lambda match: match[1], default=None)
-    return (best[1], names[best[0]]) if best else (0, None)
+    return names_by_spelling[best[0]] if best else None
+
+
+@cache
+def index_spellings(tag: Tag) -> dict[str, str]:
+    """Return a name of the knowledge base for each spelling that it or the corpus has."""
+    names = {
+        item.text: item.text for item in list_names() if item.category in CATEGORIES_BY_TAG[tag]
+    }
+    learnt_names = load_network().labels.english_names[tag]
+    known_names = {
+        name
+        for name in set(learnt_names.values())
+        if list_longest_mentions(parse_sentence(name), tag)
+    }
+    names = {text: name for text, name in learnt_names.items() if name in known_names} | names
+    return {join_spellings(split_words(text)): name for text, name in names.items()}
 
 
 def link_name(span: Sentence, tag: Tag) -> Link:
     """Prefer the knowledge base's own name, then one of the corpus, then a similar spelling."""
     mentions = list_longest_mentions(span, tag)
-    is_whole = bool(mentions) and len(mentions[0].indices) == len(span.words)
-    if is_whole and any(mention.is_exact for mention in mentions):
-        return Link(mentions)
     name = load_network().labels.english_names[tag].get(" ".join(span.words))
-    similarity, name = (1, name) if name else find_similar_name(span, tag)
-    if name is None or (is_whole and similarity < 1):
+    is_whole = bool(mentions) and len(mentions[0].indices) == len(span.words)
+    if is_whole and (name is None or any(mention.is_exact for mention in mentions)):
         return Link(mentions)
-    return Link(list_longest_mentions(parse_sentence(name), tag) or mentions, similarity < 1)
+    if name and (named := list_longest_mentions(parse_sentence(name), tag)):
+        return Link(named)
+    name = find_similar_name(split_words(name or "") or span.words, index_spellings(tag))
+    return Link(list_longest_mentions(parse_sentence(name), tag) if name else mentions)

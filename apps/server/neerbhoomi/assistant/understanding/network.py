@@ -3,6 +3,7 @@
 from collections.abc import Iterable, Mapping, Sequence
 from enum import StrEnum
 from functools import cache
+from pathlib import Path
 from typing import NamedTuple
 
 import numpy as np
@@ -10,6 +11,7 @@ from numpy.typing import NDArray
 from pydantic import BaseModel
 
 from neerbhoomi.assistant.kinds import Kind
+from neerbhoomi.assistant.understanding import linear
 from neerbhoomi.assistant.understanding.features import (
     MAX_NAME_FEATURE_COUNT,
     MAX_SPELLING_FEATURE_COUNT,
@@ -20,7 +22,8 @@ from neerbhoomi.assistant.understanding.sentences import Sentence
 from neerbhoomi.assistant.understanding.vocabulary import DATA_DIRECTORY
 from neerbhoomi.localization import Language
 
-NETWORK_PATH = DATA_DIRECTORY / "network.onnx"
+MODEL_DIRECTORY = DATA_DIRECTORY / "model"
+NETWORK_FILE_NAME = "network.onnx"
 METADATA_KEY = "labels"
 INPUT_NAMES = ("spellings", "names", "previous_kind")
 
@@ -96,18 +99,19 @@ def label_probabilities[Label](labels: Sequence[Label], row: list[float]) -> dic
     return dict(zip(labels, row, strict=True))
 
 
-def find_likeliest[Label](probabilities: Mapping[Label, float]) -> Label:
+def find_likeliest_label[Label](probabilities: Mapping[Label, float]) -> Label:
     return max(probabilities, key=lambda label: probabilities[label])
 
 
 class Network:
-    def __init__(self, model: bytes) -> None:
+    def __init__(self, directory: Path) -> None:
         # Imported here, since workers and commands create the application but answer nobody.
         import onnxruntime
 
         options = onnxruntime.SessionOptions()
         options.intra_op_num_threads = options.inter_op_num_threads = 1
-        self._session = onnxruntime.InferenceSession(model, options)
+        self._session = onnxruntime.InferenceSession(directory / NETWORK_FILE_NAME, options)
+        self._linear_model = linear.read_linear_model(directory)
         metadata = self._session.get_modelmeta().custom_metadata_map
         self.labels = Labels.model_validate_json(metadata[METADATA_KEY])
         self._index_by_feature = {name: index for index, name in enumerate(self.labels.features)}
@@ -122,8 +126,12 @@ class Network:
             np.array(encode_previous_kind(labels, previous_kind)),
         )
         batch = {name: array[np.newaxis] for name, array in zip(INPUT_NAMES, inputs, strict=True)}
+        outputs = dict(zip(Reading._fields, self._session.run(Reading._fields, batch), strict=True))
+        row = linear.join_inputs(*batch.values(), feature_count=len(labels.features))
+        for name in linear.OUTPUT_NAMES:
+            outputs[name] = self._linear_model.combine_probabilities(name, row, outputs[name])
         kinds, subjects, causes, languages, flags, symptoms, tags, *boundaries = (
-            output[0].tolist() for output in self._session.run(Reading._fields, batch)
+            output[0].tolist() for output in outputs.values()
         )
         return Reading(
             label_probabilities(labels.kinds, kinds),
@@ -139,4 +147,4 @@ class Network:
 
 @cache
 def load_network() -> Network:
-    return Network(NETWORK_PATH.read_bytes())
+    return Network(MODEL_DIRECTORY)

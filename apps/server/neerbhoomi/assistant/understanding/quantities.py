@@ -14,6 +14,7 @@ from neerbhoomi.assistant.understanding.words import (
     is_numeral,
     list_base_forms,
     simplify_spelling,
+    split_words,
 )
 
 VALUE_CATEGORIES = (
@@ -22,7 +23,7 @@ VALUE_CATEGORIES = (
 )
 MIN_KEY_LENGTH = 3
 MIN_STEM_KEY_LENGTH = 4
-# Each pattern's first group is a number's stem. The rest is the fraction given, or the second group.
+# The first group is a number's stem. The fraction given, or else the second group, follows it.
 TAMIL_COMPOUND_PATTERNS = {
     re.compile("(.+)emukal?.*"): "முக்கால்",
     re.compile("(.+)ekal.*"): "கால்",
@@ -30,6 +31,8 @@ TAMIL_COMPOUND_PATTERNS = {
     re.compile("(.+[pbv]a[td]h?)i?y?(.{3,})"): "",
 }
 QUARTER = 0.25
+# ஒரு அரை is "about a half", and not one and a half.
+ARTICLES = split_words("ஒரு oru एक ek")
 COUNTED_UNITS = ("clock", "ordinal", "day_of_month", "day", "minute", "millimetre")
 # "2.30 hours" is how many people write two and a half.
 DOTTED_TIME_PATTERN = re.compile(r"(\d+)\.(15|30|45)")
@@ -102,7 +105,8 @@ def respell_value(span: Sentence) -> Sentence:
 def combine_numbers(value: float, following: float) -> float | None:
     """Return the value of "twenty five", "सवा दो", "two and a half" or "two hundred"."""
     if following in (100, 1000):
-        return (1 + value if abs(value) == QUARTER else value) * following
+        thousands = max(0, value) // 1000 * 1000
+        return thousands + (1 + value if abs(value) == QUARTER else value - thousands) * following
     is_compound = (value % 10 == 0 and following < 10) or (value % 100 == 0 and following < 100)
     return value + following if is_compound or value < 1 or 0 < following < 1 else None
 
@@ -116,9 +120,13 @@ def read_number(span: Sentence, values: Mapping[int, float], start: int) -> tupl
             index += 1
         if index not in values or (is_numeral(span.words[index]) and value >= 1):
             break
+        if span.words[start] in ARTICLES and 0 < values[index] < 1:
+            return read_number(span, values, index)
         if (combined := combine_numbers(value, values[index])) is None:
             break
         value, end = combined, index + 1
+    if span.find_code_at("particle", end) == "point" and end + 1 in values:
+        return float(f"{value:.0f}.{abs(values[end + 1]):.0f}"), end + 2
     # Alone, सवा and पौन are a quarter more and a quarter less than one.
     is_beside_one = span.find_code_at("beside_one", start) and end == start + 1
     return 1 + value if is_beside_one else value, end

@@ -1,107 +1,66 @@
 """Turns a turn's text into one request for each thing that it asks or tells."""
 
-from collections.abc import Iterator, Mapping, Sequence
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
 from dataclasses import replace
-from functools import reduce
 from itertools import pairwise
 
 from neerbhoomi.assistant.kinds import Kind
-from neerbhoomi.assistant.state import Request
+from neerbhoomi.assistant.state import RECORD_KIND_BY_KIND, Request
 from neerbhoomi.assistant.understanding.field_names import mark_field_names
-from neerbhoomi.assistant.understanding.network import Reading, Tag, find_likeliest, load_network
-from neerbhoomi.assistant.understanding.sentences import Sentence, build_sentence, parse_sentence
-from neerbhoomi.assistant.understanding.slots import Span, Speaker, read_span
+from neerbhoomi.assistant.understanding.labels import (
+    Clause,
+    choose_kind,
+    compute_certainty,
+    read_labels,
+)
+from neerbhoomi.assistant.understanding.network import Tag, load_network
+from neerbhoomi.assistant.understanding.sentences import build_sentence, parse_sentence
+from neerbhoomi.assistant.understanding.slots import Speaker, fill_slots
+from neerbhoomi.assistant.understanding.spans import VALUE_TAGS, Span, list_spans
+from neerbhoomi.assistant.understanding.spelling import correct_spelling
+from neerbhoomi.assistant.understanding.words import is_numeral, split_written_words
 
-# Below these, the assistant asks back. A wrong answer costs more than a question.
-MIN_KIND_PROBABILITY = 0.5
-MIN_SUBJECT_PROBABILITY = 0.5
-MIN_PLAIN_YES_PROBABILITY = 0.85
-MIN_SYMPTOM_PROBABILITY = 0.25
-MIN_CAUSE_PROBABILITY = 0.01
-MIN_TURN_END_PROBABILITY = 0.33
-MAX_SYMPTOM_COUNT = 3
+MIN_LISTED_PROBABILITY = 0.8
+MIN_TURN_END_PROBABILITY = 0.25
+MIN_SPLIT_PROBABILITY = 0.35
+MIN_SPLIT_REPORT_CERTAINTY = 0.8
 MAX_CLAUSE_COUNT = 3
 # "The price of wheat and mustard" is two requests.
 SEPARATE_TAGS = (Tag.FIELD, Tag.CROP, Tag.PROBLEM, Tag.PLACE)
+REPORT_SEPARATE_TAGS = (*SEPARATE_TAGS, Tag.PRODUCT, Tag.DAY)
 # These compare or combine the things that they name.
 JOINT_KINDS = (Kind.WATER_ORDER, Kind.SOW_INTERCROP, Kind.SOW_CHOICE, Kind.PEST_DIAGNOSE)
 
 
-def list_likely(probabilities: Mapping[str, float], minimum: float = 0.5) -> list[str]:
-    labels = [label for label in probabilities if label and probabilities[label] >= minimum]
-    return sorted(labels, key=lambda label: -probabilities[label])
-
-
-def list_spans(sentence: Sentence, reading: Reading) -> Iterator[Span]:
-    tags = list(map(find_likeliest, reading.tags))
-    inner_indices = {index for item in sentence.mentions for index in item.indices[1:]}
-    starts = [
-        index
-        for index, tag in enumerate(tags)
-        if tags[:index][-1:] != [tag]
-        or (reading.span_starts[index] > 0.5 and index not in inner_indices)
-    ]
-    for start, end in pairwise([*starts, len(tags)]):
-        if tags[start] is not Tag.NONE:
-            yield Span(tags[start], build_sentence(sentence.written_words[start:end]))
-
-
-def choose_kind(reading: Reading) -> Kind:
-    kind = find_likeliest(reading.kinds)
-    is_subject_unclear = max(reading.subjects.values()) < MIN_SUBJECT_PROBABILITY
-    if reading.kinds[kind] < MIN_KIND_PROBABILITY or (kind.area == "topic" and is_subject_unclear):
-        return Kind.OTHER_UNCLEAR
-    return kind
-
-
-def read_labels(sentence: Sentence, reading: Reading) -> Request:
-    kind = choose_kind(reading)
-    recalled = sentence.list_codes("recalled") if kind is Kind.RECALL else ()
-    request = Request(
-        kind=kind,
-        attributes=(*list_likely(reading.flags), *sentence.list_codes("detail"), *recalled),
-        subject_code=find_likeliest(reading.subjects) or None,
-        form_codes=sentence.list_codes("form"),
-        season_code=sentence.find_code("season"),
-        day_period=sentence.find_code("day_period"),
-        is_plain_yes=reading.kinds[Kind.YES] >= MIN_PLAIN_YES_PROBABILITY,
-    )
-    if kind is not Kind.PEST_DIAGNOSE:
-        return request
-    causes = list_likely(reading.causes, MIN_CAUSE_PROBABILITY)
-    symptoms = list_likely(reading.symptoms, MIN_SYMPTOM_PROBABILITY)[:MAX_SYMPTOM_COUNT]
-    description = Request(
-        symptom_codes=tuple(symptoms),
-        cause_probabilities={code: reading.causes[code] for code in causes},
-    )
-    return request.merge_slots(description)
-
-
-def add_slots(request: Request, other: Request) -> Request:
-    """Return request with the slots of other. Lists are joined, and other values replaced."""
-    joined = {
-        name: tuple(dict.fromkeys(values + getattr(other, name)))
-        for name, values in request
-        if isinstance(values, tuple)
-    }
-    return request.merge_slots(other).model_copy(update=joined)
-
-
 def separate_spans(spans: Sequence[Span], kind: Kind) -> list[list[Span]]:
-    """Return the spans of each of one or two requests."""
-    tags = (*SEPARATE_TAGS, Tag.PRODUCT) if kind.area == "log" else SEPARATE_TAGS
+    """Return each request's spans. "2 bags of urea and 1 of DAP" pairs its values in order."""
+    spans_by_tag: dict[Tag, list[Span]] = defaultdict(list)
+    for span in spans:
+        if span.probability >= MIN_LISTED_PROBABILITY:
+            spans_by_tag[span.tag].append(span)
+    tags = REPORT_SEPARATE_TAGS if kind in RECORD_KIND_BY_KIND else SEPARATE_TAGS
     for tag in () if kind in JOINT_KINDS or not kind.sets_subject else tags:
-        if len(names := [span for span in spans if span.tag is tag]) > 1:
-            return [[span for span in spans if span.tag is not tag] + [name] for name in names[:2]]
-    return [list(spans)]
+        count = len(spans_by_tag[tag])
+        paired_tags = [item for item in (tag, *VALUE_TAGS) if len(spans_by_tag[item]) == count]
+        # Two days without two amounts are one day, as in "yesterday ... in the morning".
+        if count > 1 and set(paired_tags) != {Tag.DAY}:
+            shared = [span for span in spans if span.tag not in paired_tags]
+            return [
+                shared + [spans_by_tag[item][index] for item in paired_tags]
+                for index in range(min(count, MAX_CLAUSE_COUNT))
+            ]
+    # Of two names for one slot, the likelier comes last and is kept.
+    return [sorted(spans, key=lambda span: span.probability)]
 
 
-def parse_clause(sentence: Sentence, reading: Reading, speaker: Speaker) -> Iterator[Request]:
-    labels, kind = read_labels(sentence, reading), choose_kind(reading)
-    is_past = ((kind is Kind.SAME and speaker.previous_kind) or kind).is_about_past
-    for spans in separate_spans(list(list_spans(sentence, reading)), kind):
-        slots = (read_span(span, speaker, is_past=is_past) for span in spans)
-        yield reduce(add_slots, slots, labels)
+def parse_clause(clause: Clause) -> Iterator[Request]:
+    labels, spans = read_labels(clause), list(list_spans(clause.sentence, clause.reading))
+    marked_words = {word for span in spans for word in span.words.words}
+    if labels.record_kind and any(map(is_numeral, set(clause.sentence.words) - marked_words)):
+        labels = labels.merge_slots(Request(has_unread_amount=True))
+    for group in separate_spans(spans, choose_kind(clause)):
+        yield fill_slots(labels, group, clause.speaker)
 
 
 def has_usual_ending(text: str) -> bool:
@@ -110,22 +69,55 @@ def has_usual_ending(text: str) -> bool:
     return reading.turn_ends[-1] >= MIN_TURN_END_PROBABILITY
 
 
+def read_clause(words: Sequence[str], speaker: Speaker) -> Clause:
+    sentence = mark_field_names(build_sentence(words), speaker.field_names)
+    return Clause(sentence, load_network().read_sentence(sentence, speaker.previous_kind), speaker)
+
+
+def is_own_request(clause: Clause) -> bool:
+    """A circumstance, such as "we have not watered yet", can look like a report."""
+    kind = choose_kind(clause)
+    if kind not in RECORD_KIND_BY_KIND:
+        return kind not in (Kind.OTHER_UNCLEAR, Kind.SAME)
+    is_denied = kind is Kind.LOG_WATERING and clause.sentence.list_mentions("negation")
+    return compute_certainty(clause, kind) >= MIN_SPLIT_REPORT_CERTAINTY and not is_denied
+
+
+def split_clauses(whole: Clause) -> list[Clause]:
+    """Split whole where a second request begins, if each part is then understood."""
+    sentence, reading, speaker = whole
+    starts = [
+        index
+        for index, value in enumerate(reading.request_starts)
+        if index and value > MIN_SPLIT_PROBABILITY
+    ]
+    bounds = [0, *starts[: MAX_CLAUSE_COUNT - 1], len(sentence.words)] if starts else []
+    clauses = []
+    for start, end in pairwise(bounds):
+        clause = read_clause(sentence.written_words[start:end], speaker)
+        if not is_own_request(clause) and choose_kind(whole) is not Kind.OTHER_UNCLEAR:
+            return [whole]
+        clauses.append(clause)
+        kind = choose_kind(clause)
+        speaker = replace(speaker, previous_kind=kind) if kind.sets_subject else speaker
+    return clauses or [whole]
+
+
 def parse_requests(text: str, speaker: Speaker) -> list[Request]:
     """Return at least one request, in the order in which they were said."""
-    sentence = mark_field_names(parse_sentence(text), speaker.field_names)
-    if not sentence.words:
+    if not (words := split_written_words(text)):
         return [Request(kind=Kind.OTHER_UNCLEAR)]
-    reading = load_network().read_sentence(sentence, speaker.previous_kind)
-    starts = [index for index, value in enumerate(reading.request_starts) if index and value > 0.5]
+    whole = read_clause(words, speaker)
+    if choose_kind(whole) is Kind.OTHER_UNCLEAR:
+        whole = read_clause(correct_spelling(whole.sentence), speaker)
     requests: list[Request] = []
-    for start, end in pairwise([0, *starts[: MAX_CLAUSE_COUNT - 1], len(sentence.words)]):
-        clause = sentence
-        if starts:
-            words = build_sentence(sentence.written_words[start:end])
-            clause = mark_field_names(words, speaker.field_names)
-            reading = load_network().read_sentence(clause, speaker.previous_kind)
-        for request in parse_clause(clause, reading, speaker):
+    for clause in split_clauses(whole):
+        for request in parse_clause(clause):
             requests += [request] if request not in requests else []
-        if (kind := choose_kind(reading)).sets_subject:
-            speaker = replace(speaker, previous_kind=kind)
+    if any(request.kind in (Kind.NO, Kind.LOG_CORRECT, Kind.OTHER_UNCLEAR) for request in requests):
+        requests = [request for request in requests if request.kind is not Kind.YES]
+    # In "sowing time and varieties of pea", the first request's crop comes last.
+    first, last = requests[0], requests[-1]
+    if first.area == last.area and not first.has_any_slot("crop_code", "field_id"):
+        requests[0] = first.merge_slots(last.select_slots("crop_code", "field_id", "unknown_crop"))
     return requests

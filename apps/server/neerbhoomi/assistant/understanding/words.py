@@ -22,6 +22,8 @@ FOLDED_LETTERS = str.maketrans("ँीूईऊशषணநறளழ", "ंि�
 SILENT_MARKS = str.maketrans("", "", "\u200c\u200d'’")
 # Not a fertilizer grade such as 12:32:16.
 CLOCK_PATTERN = re.compile(r"(?<![\d:])(\d\d?):([0-5][05])(?![\d:])")
+FRACTION_PATTERN = re.compile(r"(?<![\d/.])(?:(\d+) +)?([13])[/\u2044]([24])(?![\d/])")
+DIGIT_GROUP_SEPARATOR_PATTERN = re.compile(r"(?<=\d),(?=(?:\d\d,)*\d{3}(?!\d))")
 # Tamil repeats the next word's first consonant at the end of a word.
 SANDHI_PATTERN = re.compile("(?<=...)[கசதப]்$")
 # Romanized Hindi and Tamil have no standard spelling: phool, fool and ful are one word.
@@ -73,10 +75,19 @@ ANY_SUFFIX_PATTERN = re.compile(
 )
 
 
-def split_written_words(text: str) -> tuple[str, ...]:
-    """Return the words as they are spelt in text, except that 1:30 becomes 1.5."""
-    text = unicodedata.normalize("NFKC", text).lower().translate(SILENT_MARKS)
+def normalize_numerals(text: str) -> str:
+    """Return text in NFKC, with 1:30, 1½, 1 1/2, .5 and 1,200 as plain decimals."""
+    text = unicodedata.normalize("NFKC", re.sub(r"(?=[¼½¾])", " ", text))
+    text = re.sub(r"(?<!\S)(?=\.\d)", "0", DIGIT_GROUP_SEPARATOR_PATTERN.sub("", text))
     text = CLOCK_PATTERN.sub(lambda match: f"{int(match[1]) + int(match[2]) / 60:.4f}", text)
+    return FRACTION_PATTERN.sub(
+        lambda match: str(int(match[1] or 0) + int(match[2]) / int(match[3])), text
+    )
+
+
+def split_written_words(text: str) -> tuple[str, ...]:
+    """Return the words in lower case, but otherwise as they are spelt in text."""
+    text = normalize_numerals(text).lower().translate(SILENT_MARKS)
     return tuple(
         word[:MAX_WORD_LENGTH] for word in WORD_PATTERN.findall(text) if fold_letters(word[0])
     )

@@ -1,7 +1,7 @@
 - code: fungus
   kind: disease
   name: {en: fungal disease, hi: फफूंद रोग, ta: பூஞ்சை நோய்}
-  aliases: [fungus, fungal, fungal attack, fungal infection, fungicide, mould, फफूंद, फफूंदी, फंगस, फफूंदनाशक, कवक, fafund, fafundi, phaphund, fangas, பூஞ்சை, பூஞ்சாணம், பூஞ்சாண நோய், பூசணம், poonjai, poonjanam, scab, स्कैब, koleroga, mahali, phytophthora, pythium, rhizoctonia]
+  aliases: [leaf rot, fungus, fungal, fungal attack, fungal infection, fungicide, mould, फफूंद, फफूंदी, फंगस, फफूंदनाशक, कवक, fafund, fafundi, phaphund, fangas, பூஞ்சை, பூஞ்சாணம், பூஞ்சாண நோய், பூசணம், poonjai, poonjanam, scab, स्कैब, koleroga, mahali, phytophthora, pythium, rhizoctonia]
   advice:
     en: Remove the diseased leaves, drain standing water and hold back urea. Use a fungicide only if it keeps spreading, and choose one whose label names your crop.
     hi: रोगी पत्तियां हटाएं, खड़ा पानी निकालें और यूरिया रोक दें। रोग फैलता रहे तभी फफूंदनाशक डालें, और वही लें जिसके लेबल पर आपकी फसल लिखी हो।

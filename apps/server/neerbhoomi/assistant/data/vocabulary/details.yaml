@@ -30,6 +30,14 @@ detail:
   oil: oil content, oil percentage, तेल, tel, எண்ணெய்ச் சத்து
   pest: insect, pest, bug, worm, keeda, keede, kida, kide, keet, kit, कीड़ा, कीट, பூச்சி, புழு, poochi, puzhu
   disease: disease, rog, bimari, रोग, बीमारी, நோய், noi
+  also: also, too, as well, bhi, भी, கூட, kooda
+  cancel: cancel, कैंसिल, கேன்சல்
+# By the side on which they stand of what they deny.
+negation:
+  before: not, no, isnt, wasnt, without, instead, except
+  after: nahi, nahin, nhi, na, mat, नहीं, नही, ना, मत, कोनी, இல்ல, இல்லை, இல்லீங்க, இல்லங்க, வேணாம், வேண்டாம், illa, illai, illanga, venam, venaam, vendam
+hesitation:
+  hesitation: wait, but, dont, wrong, maybe, lekin, magar, ruko, galat, shayad, लेकिन, मगर, रुको, रुकिए, गलत, शायद, ஆனா, ஆனால், இரு, இருங்க, தப்பு, aana, irunga, thappu
 # The forms in which a crop is traded.
 form:
   green: green, raw, hara, hari, हरा, कच्चा, பச்சை, pachai, வாழைக்காய்

@@ -5,9 +5,9 @@ number:
   "0.75": முக்கால், mukkaal, முக்கா, mukka, mukkaa, mukkal, three quarters
   "1": one, first, ek, एक, ஒரு, ஒன்று, ஒண்ணு, ஒண்ணாம், ஒன்றாம், oru, onnu, ஒன்னு, pehli, पहली, इक, ஒண்ணே, onne, onu
   "1.5": dedh, derh, डेढ़, ஒன்றரை, ஒன்னரை, onnarai, ondrarai, ded, onnara, ஒன்றர
-  "2": two, second, do, दो, இரண்டு, ரெண்டு, இரண்டாம், ரெண்டாம், rendu, irandu, dui, दुइ, दुई, दू, ரெண்டே, இரண்டே, rende, rantu
+  "2": two, couple, second, do, दो, இரண்டு, ரெண்டு, இரண்டாம், ரெண்டாம், rendu, irandu, dui, दुइ, दुई, दू, ரெண்டே, இரண்டே, rende, rantu
   "2.5": dhai, dhaai, ढाई, अढ़ाई, இரண்டரை, ரெண்டரை, rendarai
-  "3": three, third, teen, tin, तीन, மூன்று, மூணு, மூன்றாம், மூணாம், moonu, moondru, munu, तिन्न, மூணே, moone
+  "3": three, few, third, teen, tin, तीन, மூன்று, மூணு, மூன்றாம், மூணாம், moonu, moondru, munu, तिन्न, மூணே, moone
   "3.5": மூன்றரை, மூணரை, moonarai
   "4": four, fourth, char, chaar, चार, நான்கு, நாலு, நான்காம், நாலாம், naalu, naangu, nalu, நாலே, naale
   "4.5": நான்கரை, நாலரை, naalarai
@@ -81,7 +81,7 @@ unit:
   bigha: bigha, beegha, बीघा, பிகா, बिगहा
   guntha: guntha, gunta, गुंठा, குண்டா
   cent: cent, सेंट, சென்ட், செண்டு, சென்டு
-  kanal: kanal, कनाल, canal
+  kanal: kanal, कनाल
   quintal: quintal, kuntal, क्विंटल, कुंतल, कुंटल, குவிண்டால்
   fortnight: fortnight, pakhwada, पखवाड़ा
   biswa: biswa, katha, kattha, कट्ठा, बिस्वा, bissa, बिस्सा
@@ -96,4 +96,5 @@ beside_one:
   quarter: sava, sawa, सवा, paune, pauna, paun, पौने, पौना, पौन
 # These can stand between a number and its unit, or beside a bare number.
 particle:
+  point: point, पॉइंट, प्वाइंट, दशमलव, புள்ளி, பாயிண்ட்
   particle: a, an, of, the, more, full, whole, about, only, odd, hi, ही, ko, को, ka, ki, ke, का, की, के, me, mein, में, ku, la, ek do, aur, और, per, prati, प्रति, each, another, har, हर

@@ -82,9 +82,11 @@
 - code: magnesium_sulphate
   kind: nutrient
   name: {en: magnesium sulphate, hi: मैग्नीशियम सल्फेट, ta: மெக்னீசியம் சல்பேட்}
+  aliases: [magnesium, मैग्नीशियम, மெக்னீசியம்]
 - code: manganese_sulphate
   kind: nutrient
   name: {en: manganese sulphate, hi: मैंगनीज़ सल्फेट, ta: மாங்கனீசு சல்பேட்}
+  aliases: [manganese, मैंगनीज, மாங்கனீசு]
 - code: potassium_nitrate
   kind: nutrient
   name: {en: potassium nitrate, hi: पोटैशियम नाइट्रेट, ta: பொட்டாசியம் நைட்ரேட்}

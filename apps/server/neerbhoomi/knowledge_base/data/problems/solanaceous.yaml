@@ -20,7 +20,7 @@
   group: fungus
   crop_codes: [potato, tomato]
   prevalence: 3
-  symptom_codes: [ring_spots, brown_spots, leaf_drying, yellow_leaves]
+  symptom_codes: [ring_spots, brown_spots, black_spots, leaf_drying, yellow_leaves]
   question:
     en: Do the lower leaves have dry brown spots with rings like a target?
     hi: क्या नीचे की पत्तियों पर छल्लेदार सूखे भूरे धब्बे हैं?

@@ -54,7 +54,7 @@
 
 - code: machinery_subsidy
   name: {en: farm machinery subsidy, hi: कृषि यंत्र अनुदान, ta: வேளாண் இயந்திர மானியம்}
-  aliases: [smam, machinery, farm implements, implements, equipment subsidy, tractor, rotavator, power tiller, thresher, custom hiring, krishi yantra, कृषि यंत्र, कृषि यंत्रों, ट्रैक्टर, रोटावेटर, டிராக்டர், பவர் டில்லர், வேளாண் கருவி, வேளாண் இயந்திரம்]
+  aliases: [smam, subsidy on seed drill, machinery, farm implements, implements, equipment subsidy, tractor, rotavator, power tiller, thresher, custom hiring, krishi yantra, कृषि यंत्र, कृषि यंत्रों, ट्रैक्टर, रोटावेटर, டிராக்டர், பவர் டில்லர், வேளாண் கருவி, வேளாண் இயந்திரம்]
   benefit:
     en: The farm mechanization scheme usually pays 40 to 50 percent of a machine's price, up to a limit for each machine.
     hi: कृषि यंत्रीकरण योजना में यंत्र की कीमत का आम तौर पर 40 से 50 प्रतिशत अनुदान, हर यंत्र की तय सीमा तक मिलता है।

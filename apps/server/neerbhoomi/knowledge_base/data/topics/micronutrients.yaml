@@ -48,7 +48,7 @@
 - code: manganese_nutrition
   category: fertilizer
   name: {en: manganese sulphate, hi: मैंगनीज़ सल्फेट, ta: மாங்கனீசு சல்பேட்}
-  aliases: [mnso 4, manganese spray]
+  aliases: [mnso 4, manganese, मैंगनीज, மாங்கனீசு]
   facts:
     - text:
         en: Spray 75 grams of manganese sulphate per 15-litre tank, up to four times a week apart, on sunny days. In wheat, start just before the first irrigation.
@@ -59,7 +59,7 @@
 - code: magnesium_nutrition
   category: fertilizer
   name: {en: magnesium sulphate, hi: मैग्नीशियम सल्फेट, ta: மெக்னீசியம் சல்பேட்}
-  aliases: [epsom salt, mgso 4, magnesium spray]
+  aliases: [epsom salt, mgso 4, magnesium, मैग्नीशियम, மெக்னீசியம்]
   facts:
     - text:
         en: Spray 75 grams of magnesium sulphate per 15-litre tank when older leaves yellow between the veins. Repeat after a fortnight.

@@ -36,6 +36,10 @@ growth:
     en: The {crop} was sown or planted {age} ago, so its stage should be {stage}.
     hi: '{crop} की फसल {age} की है, इसलिए अभी यह अवस्था होनी चाहिए: {stage}।'
     ta: '{crop} பயிரின் வயது {age}; இப்போது இருக்க வேண்டிய நிலை: {stage}.'
+  next_stage:
+    en: Next comes {stage}, from about {date}.
+    hi: 'अगली अवस्था लगभग {date} से: {stage}।'
+    ta: 'அடுத்த நிலை சுமார் {date} முதல்: {stage}.'
   clouded:
     en: Clouds have hidden {field} from the satellite since its image of {date}.
     hi: '{date} की तस्वीर के बाद से बादलों के कारण {field} सैटेलाइट को नहीं दिखा।'

@@ -53,27 +53,6 @@ bordeaux_mixture:
   en: spray {product}, made from {amount} each of copper sulphate and lime, dissolved separately, for {litres} litres of water
   hi: '{litres} लीटर पानी के लिए {amount} नीला थोथा और उतना ही चूना अलग-अलग घोलकर मिलाएँ, और यह {product} छिड़कें'
   ta: '{litres} லிட்டர் தண்ணீருக்கு மயில் துத்தம், சுண்ணாம்பு தலா {amount} தனித்தனியே கரைத்துச் சேர்த்து, இந்த {product} தெளியுங்கள்'
-label:
-  spray:
-    en: spray {product} at the dose on its label
-    hi: '{product} लेबल पर लिखी मात्रा में छिड़कें'
-    ta: '{product} லேபிளில் உள்ள அளவில் தெளியுங்கள்'
-  seed_treatment:
-    en: treat the next sowing's seed with {product} at the dose on its label
-    hi: अगली बुवाई में {product} से लेबल पर लिखी मात्रा में बीज उपचार करें
-    ta: அடுத்த விதைப்பில் {product} கொண்டு லேபிளில் உள்ள அளவில் விதை நேர்த்தி செய்யுங்கள்
-  drench:
-    en: drench the roots with {product} at the dose on its label
-    hi: '{product} लेबल पर लिखी मात्रा में जड़ों के पास डालें'
-    ta: '{product} லேபிளில் உள்ள அளவில் வேர்ப் பகுதியில் ஊற்றுங்கள்'
-  soil:
-    en: apply {product} to the soil at the dose on its label
-    hi: '{product} लेबल पर लिखी मात्रा में मिट्टी में डालें'
-    ta: '{product} லேபிளில் உள்ள அளவில் மண்ணில் இடுங்கள்'
-  bait:
-    en: put out {product} bait at the dose on its label
-    hi: '{product} का चारा लेबल पर लिखी मात्रा में रखें'
-    ta: '{product} கலந்த இரையை லேபிளில் உள்ள அளவில் வையுங்கள்'
 mixing:
   tank:
     en: Mix {amount} of {product} in {litres} litres of water.
@@ -83,14 +62,6 @@ mixing:
     en: For {area}, that is {total} in {water}, or {tanks}.
     hi: '{area} के लिए कुल {total} दवा और {water} पानी, यानी {tanks}।'
     ta: '{area} பரப்புக்கு மொத்தம் {total} மருந்தும் {water} தண்ணீரும், அதாவது {tanks}.'
-  label:
-    en: I have no checked dose of {product} for this, so mix it as its label says.
-    hi: इसके लिए {product} की जाँची हुई मात्रा मेरे पास नहीं है, लेबल के अनुसार ही घोलें।
-    ta: இதற்கு {product} மருந்தின் சரிபார்த்த அளவு என்னிடம் இல்லை; லேபிளில் உள்ளபடி கலக்குங்கள்.
-  dry:
-    en: Spread {product} dry on the soil; it needs no water.
-    hi: '{product} सूखा ही मिट्टी में डालें, इसे घोलना नहीं है।'
-    ta: '{product} அப்படியே மண்ணில் இடுங்கள்; கரைக்க வேண்டாம்.'
 stock_solution:
   en: To measure so little, stir {total} into {count} cups of water and put one cup in each tank; never drink from that cup.
   hi: इतनी कम दवा नापने के लिए {total} दवा {count} कप पानी में घोलें और हर टंकी में एक कप डालें; उस कप से कभी कुछ न पिएँ।
@@ -129,14 +100,6 @@ rainfast:
   en: The spray needs {hours} dry hours. If it rains sooner, check the crop after a few days before you spray again.
   hi: छिड़काव के बाद {hours} घंटे बारिश नहीं होनी चाहिए। पहले बारिश हो जाए तो कुछ दिन बाद फसल देखकर ही दोबारा छिड़कें।
   ta: தெளித்த பின் {hours} மணி நேரம் மழை இருக்கக் கூடாது. அதற்குள் பெய்தால், சில நாட்கள் கழித்துப் பயிரைப் பார்த்த பிறகே மறுபடி தெளியுங்கள்.
-compatibility:
-  en: Apply {product} on its own, unless both labels allow the mix.
-  hi: '{product} अकेले ही डालें; दोनों के लेबल पर लिखा हो तभी कुछ और मिलाएँ।'
-  ta: '{product} தனியாகவே பயன்படுத்துங்கள்; இரண்டு லேபிள்களும் அனுமதித்தால் மட்டும் கலக்குங்கள்.'
-cost:
-  en: I do not know the price of {product}. Compare brands by that name, and take a bill.
-  hi: '{product} का दाम मुझे नहीं पता। इसी नाम की अलग-अलग कंपनियों का दाम पूछें और बिल लें।'
-  ta: '{product} விலை எனக்குத் தெரியாது. இதே பெயரில் பல நிறுவன விலைகளைக் கேட்டு, ரசீது வாங்குங்கள்.'
 safety:
   en: Keep children and animals out of the field, spray when bees are not flying, and wash with soap afterwards.
   hi: बच्चों और पशुओं को खेत से दूर रखें, मधुमक्खियाँ उड़ती हों तब न छिड़कें, और बाद में साबुन से नहाएँ।

@@ -18,10 +18,6 @@ alternative:
   en: Or
   hi: या
   ta: அல்லது
-safety:
-  en: Safety
-  hi: सावधानी
-  ta: பாதுகாப்பு
 total:
   en: In all
   hi: कुल

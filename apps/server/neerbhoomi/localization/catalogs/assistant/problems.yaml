@@ -125,3 +125,11 @@ origin:
     en: Weather, water or feeding causes it, not a germ, so it does not spread.
     hi: यह मौसम, पानी या पोषण की गड़बड़ी से होता है, किसी रोगाणु से नहीं, इसलिए फैलता नहीं।
     ta: வானிலை, நீர் அல்லது ஊட்டக் கோளாறே காரணம்; கிருமி அல்ல, எனவே பரவாது.
+general_advice:
+  en: I have no guide for “{word}”, so this is general advice.
+  hi: “{word}” की अलग जानकारी मेरे पास नहीं है, इसलिए यह आम सलाह है।
+  ta: “{word}” பற்றித் தனித் தகவல் இல்லை, எனவே இது பொதுவான ஆலோசனை.
+name_crop:
+  en: Wear gloves and a mask. Tell me the crop, and I can name a stronger product.
+  hi: दस्ताने और मास्क पहनें। फसल बताएं तो और असरदार दवा बता सकती हूँ।
+  ta: கையுறை, முகக்கவசம் அணியுங்கள். பயிரைச் சொன்னால் இன்னும் வலுவான மருந்து சொல்வேன்.

@@ -115,7 +115,7 @@ nothing_to_correct:
   en: Tell me the whole entry again, with its field, day and amount, and I will put it right.
   hi: खेत, दिन और मात्रा के साथ पूरी बात दोबारा बताएं, मैं ठीक कर दूँगी।
   ta: வயல், நாள், அளவோடு முழுப் பதிவையும் மீண்டும் சொல்லுங்கள்; திருத்திவிடுகிறேன்.
-all_fields: {en: all your fields, hi: सभी खेतों, ta: எல்லா வயல்களின்}
+many_fields: {en: '{count} of your fields', hi: 'आपके {count} खेतों', ta: 'உங்கள் {count} வயல்களின்'}
 last_watering:
   en: The last watering logged at {field} is {entry} {day}.
   hi: '{field} में आखिरी बार {day} {entry} दर्ज है।'
@@ -132,3 +132,7 @@ selected_field:
   en: We are on {field} now.
   hi: अभी {field} की बात हो रही है।
   ta: இப்போது {field} பற்றிப் பேசுகிறோம்.
+what_to_change:
+  en: What is the right day, field or amount?
+  hi: सही दिन, खेत या मात्रा क्या है?
+  ta: சரியான நாள், வயல் அல்லது அளவு என்ன?

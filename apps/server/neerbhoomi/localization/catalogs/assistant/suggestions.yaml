@@ -131,9 +131,9 @@ spray_interval:
   hi: दोबारा कब?
   ta: மறுபடி எப்போது?
 waiting_period:
-  en: How long until harvest?
-  hi: कटाई कितने दिन बाद?
-  ta: அறுவடை எத்தனை நாள் கழித்து?
+  en: Harvest how long after spraying?
+  hi: दवा के कितने दिन बाद कटाई?
+  ta: தெளித்து எத்தனை நாளில் அறுவடை?
 other_product:
   en: Another medicine?
   hi: कोई और दवा?
