@@ -58,7 +58,9 @@ def collect_english_names(examples: Sequence[Example], tag: Tag) -> dict[str, st
     return {text: counts[text].most_common(1)[0][0] for text in sorted(counts)}
 
 
-def build_labels(examples: Sequence[Example], sentences: Sequence[Sentence]) -> Labels:
+def build_labels(
+    examples: Sequence[Example], sentences: Sequence[Sentence], conversations: Sequence[Example]
+) -> Labels:
     feature_counts: Counter[str] = Counter()
     for word, count in Counter(word for item in sentences for word in item.words).items():
         feature_counts.update(dict.fromkeys(list_spelling_features(word), count))
@@ -83,7 +85,8 @@ def build_labels(examples: Sequence[Example], sentences: Sequence[Sentence]) -> 
         flags=list(descriptions["flags"]),
         symptoms=list(load_knowledge_base().symptoms),
         tags=list(Tag),
-        english_names={tag: collect_english_names(examples, tag) for tag in CATEGORIES_BY_TAG},
+        # A varied example keeps its span's value when the words are exchanged.
+        english_names={tag: collect_english_names(conversations, tag) for tag in CATEGORIES_BY_TAG},
     )
 
 
@@ -108,10 +111,12 @@ def encode_targets(example: Example, labels: Labels) -> dict[str, object]:
     }
 
 
-def encode_examples(examples: Sequence[Example]) -> tuple[Labels, list[Arrays]]:
+def encode_examples(
+    examples: Sequence[Example], conversations: Sequence[Example]
+) -> tuple[Labels, list[Arrays]]:
     """Return the labels, and a group of arrays for each word count, so that none is padded."""
     sentences = list(map(build_training_sentence, examples))
-    labels = build_labels(examples, sentences)
+    labels = build_labels(examples, sentences, conversations)
     indices = {feature: index for index, feature in enumerate(labels.features)}
     words = list({word: None for sentence in sentences for word in sentence.words})
     spellings = list(map(list_spelling_features, words))

@@ -9,8 +9,8 @@
 # what only an earlier line said. Symptoms and causes are codes of the knowledge base.
 #
 # A line of wordings/ has the same head, and then many ways to say it, separated by ` ; `. In those,
-# `{TYPE}` stands for any span of that type. Its `background`, `filler` and `connective` lines hold
-# words that can surround any request.
+# `{TYPE}` stands for any span of that type, and `(a|b)` for either. Its `background`, `filler` and
+# `connective` lines hold words that can surround any request.
 languages:
   en: English
   hi: Hindi in Devanagari
@@ -359,3 +359,41 @@ subjects:
   photo_diagnosis: Sending a photo of a plant.
   app_cost: What the app costs, and who sees the data.
   savings: How much water, power or money the app has saved.
+
+# The labels of the texts that the app offers to tap.
+suggestions:
+  irrigation: water.when
+  weather: weather.rain
+  crop_health: field.status
+  fertilizer: product.dose
+  spray: spray.window
+  next_watering: water.when
+  watered: log.watering
+  why: why
+  tomorrow: same
+  "yes": "yes"
+  "no": "no"
+  unsure: unsure
+  sowing: sow.time
+  variety: sow.variety
+  seed_rate: sow.seed_rate
+  seed_treatment: sow.seed_treatment
+  price: price.market
+  pm_kisan: topic.about @pm_kisan
+  insurance: topic.about @crop_insurance
+  credit_card: topic.about @kisan_credit_card
+  eligibility: topic.eligibility
+  application: topic.apply
+  yellow_leaves: pest.diagnose ~yellow_leaves
+  leaf_spots: pest.diagnose ~leaf_spots
+  wilting: pest.diagnose ~wilting
+  insects: pest.diagnose ~insects
+  rice: same
+  wheat: same
+  cotton: same
+  maize: same
+  more: more
+  undo: log.undo
+  spray_interval: product.interval
+  waiting_period: product.waiting
+  other_product: product.other

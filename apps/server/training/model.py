@@ -10,8 +10,9 @@ EMBEDDING_SIZE = 96
 STATE_SIZE = 112
 CONTEXT_SIZE = 32
 HIDDEN_SIZE = 384
-DROPOUT = 0.25
-FEATURE_DROPOUT = 0.25
+WORD_HIDDEN_SIZE = 96
+DROPOUT = 0.15
+FEATURE_DROPOUT = 0.15
 # A word without its spelling stands for a name that only the knowledge base has, and one without
 # its name features for a name that is misspelt or unknown.
 SPELLING_DROPOUT = 0.08
@@ -30,6 +31,11 @@ class RequestModel(nn.Module):
         nn.init.normal_(self.embedding.weight, std=0.003)
         self.context = nn.Embedding(len(labels.kinds) + 1, CONTEXT_SIZE)
         nn.init.normal_(self.context.weight, std=0.1)
+        # Most kinds of one area are followed by the same requests.
+        areas = [None, *(kind.area for kind in labels.kinds)]
+        self.area_indices = torch.tensor(list(map(areas.index, areas)))
+        self.area_context = nn.Embedding(len(areas), CONTEXT_SIZE)
+        nn.init.normal_(self.area_context.weight, std=0.5)
         self.lstm = nn.LSTM(EMBEDDING_SIZE, STATE_SIZE, batch_first=True, bidirectional=True)
         word_size = EMBEDDING_SIZE + 2 * STATE_SIZE
         self.attention = nn.Linear(word_size, 1)
@@ -43,8 +49,10 @@ class RequestModel(nn.Module):
         )
         for name in ("flags", "symptoms"):
             nn.init.constant_(self.request_heads[name].bias, RARE_LABEL_LOGIT)
-        self.tags = nn.Linear(word_size, len(labels.tags))
-        self.starts = nn.Linear(word_size, 2)
+        self.word_hidden = nn.Linear(word_size + EMBEDDING_SIZE, WORD_HIDDEN_SIZE)
+        self.request_summary = nn.Linear(HIDDEN_SIZE + EMBEDDING_SIZE, WORD_HIDDEN_SIZE)
+        self.tags = nn.Linear(WORD_HIDDEN_SIZE, len(labels.tags))
+        self.starts = nn.Linear(WORD_HIDDEN_SIZE, 2)
         self.turn_ends = nn.Linear(STATE_SIZE, 1)
 
     def embed_words(self, indices: Tensor, word_dropout: float) -> Tensor:
@@ -70,15 +78,19 @@ class RequestModel(nn.Module):
     def forward(self, spellings: Tensor, names: Tensor, previous_kind: Tensor) -> dict[str, Tensor]:
         """Return the logits of each field of Reading."""
         vectors = self.embed_words(spellings, SPELLING_DROPOUT)
-        vectors = self.dropout(vectors + self.embed_words(names, NAME_DROPOUT))
+        name_vectors = self.embed_words(names, NAME_DROPOUT)
+        vectors = self.dropout(vectors + name_vectors)
         states, _ = self.lstm(vectors)
         words = torch.cat([vectors, states], -1)
         attended = (self.attention(words).softmax(1) * words).sum(1)
         pooled = self.dropout(torch.cat([attended, words.max(1).values], -1))
-        hidden = self.hidden(torch.cat([pooled, self.context(previous_kind)], -1))
+        context = self.context(previous_kind) + self.area_context(self.area_indices[previous_kind])
+        hidden = self.hidden(torch.cat([pooled, context], -1))
         # The plain sum lets a single telling word decide, as in a linear classifier.
         total = vectors.sum(1) / torch.ones_like(vectors).sum(1).sqrt()
         hidden = torch.cat([self.dropout(functional.relu(hidden)), SUM_WEIGHT * total], -1)
+        words = self.word_hidden(torch.cat([words, name_vectors], -1))
+        words = functional.relu(words + self.request_summary(hidden).unsqueeze(1))
         starts = self.starts(words)
         return {
             **{name: head(hidden) for name, head in self.request_heads.items()},

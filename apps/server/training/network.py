@@ -1,4 +1,4 @@
-"""Trains the network and writes it to the server's package."""
+"""Trains the network."""
 
 import random
 from collections.abc import Sequence
@@ -13,27 +13,27 @@ from torch.nn import functional
 from neerbhoomi.assistant.understanding.network import (
     INPUT_NAMES,
     METADATA_KEY,
-    NETWORK_PATH,
+    NETWORK_FILE_NAME,
     Labels,
     Reading,
 )
-from training.augmentation import build_examples
-from training.batches import Arrays, encode_examples
-from training.corpus import DIRECTORY, read_conversations
+from training.batches import Arrays
 from training.model import EXCLUSIVE_OUTPUTS, ReadingModel, RequestModel
 
 EPOCH_COUNT = 3
 BATCH_SIZE = 128
-LEARNING_RATE = 0.004
+LEARNING_RATE = 0.003
 EMBEDDING_LEARNING_RATE = 0.012
 # Without this, Adam gives a feature that occurs once a large step, and the corpus is memorized.
-EMBEDDING_EPSILON = 1e-3
+EMBEDDING_EPSILON = 3e-5
 WEIGHT_DECAY = 0.03
 # A farmer changes the subject more often than the corpus does, so this fraction of the opening
 # requests is given a previous request of a random kind.
 SUBJECT_CHANGE_FRACTION = 0.4
 # Outputs for each word add up over a sentence, and would otherwise outweigh the rest.
-LOSS_WEIGHTS = {"tags": 0.5, "span_starts": 0.2, "turn_ends": 0.1, "languages": 0.3}
+LOSS_WEIGHTS = {"span_starts": 0.2, "turn_ends": 0.1, "languages": 0.3}
+# These labels are so rare that the network would otherwise miss most of them.
+POSITIVE_WEIGHTS = {"flags": 5.0, "symptoms": 3.0, "request_starts": 1.5}
 
 type Batch = dict[str, Tensor]
 
@@ -58,8 +58,10 @@ def compute_loss(model: RequestModel, batch: Batch) -> Tensor:
             expected = batch[name].flatten().long()
             loss = functional.cross_entropy(logits.flatten(0, -2), expected, reduction="sum")
         else:
-            expected = batch[name].float()
-            loss = functional.binary_cross_entropy_with_logits(logits, expected, reduction="sum")
+            weight = torch.tensor(POSITIVE_WEIGHTS.get(name, 1.0))
+            loss = functional.binary_cross_entropy_with_logits(
+                logits, batch[name].float(), reduction="sum", pos_weight=weight
+            )
         total = total + LOSS_WEIGHTS.get(name, 1) * loss
     return total / BATCH_SIZE
 
@@ -109,14 +111,5 @@ def export_model(model: RequestModel, labels: Labels, sample: Arrays, path: Path
     onnx.save(exported, path)
 
 
-def main() -> None:
-    random.seed(0)
-    torch.manual_seed(0)
-    labels, groups = encode_examples(
-        build_examples(read_conversations(), DIRECTORY.glob("wordings/*.txt"))
-    )
-    export_model(train_model(groups, labels), labels, groups[0], NETWORK_PATH)
-
-
-if __name__ == "__main__":
-    main()
+def train_network(groups: Sequence[Arrays], labels: Labels, directory: Path) -> None:
+    export_model(train_model(groups, labels), labels, groups[0], directory / NETWORK_FILE_NAME)
