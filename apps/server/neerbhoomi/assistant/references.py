@@ -157,6 +157,10 @@ def resolve_question(request: Request, previous: Request, state: DialogueState) 
     if not has_subject and previous.kind is not Kind.SOW_SEED_TREATMENT:
         kind = KIND_BY_PREVIOUS_AREA.get((previous.area, request.kind))
         request = request.merge_slots(Request(kind=kind))
+    # Good weather must not read as leave to spray a weedkiller that was just refused.
+    has_no_herbicide = previous.kind is Kind.WEED_CONTROL and not previous.ingredient_code
+    if request.kind is Kind.SPRAY_WINDOW and has_no_herbicide and not has_subject:
+        request = request.replace_kind(Kind.WEED_CONTROL)
     if request.kind is Kind.WATER_AMOUNT and not request.has_any_slot(*CROP_SLOTS):
         request = request.merge_slots(Request(field_id=previous.first_field_id))
     stated, request = request, inherit_crop(request, state.crop_request or previous)

@@ -203,3 +203,17 @@ def test_bare_crop_after_an_unclear_turn_gets_a_question(dialogue, field):
     dialogue.ask("hmm uh the the")
 
     assert not dialogue.ask("And the mustard?").is_answered
+
+
+def test_crop_past_its_last_dose_gets_no_fertilizer(dialogue, field):
+    assert "little good" in dialogue.ask("How much urea for 90 days old wheat?").text
+
+
+def test_refused_weedkiller_gets_no_spray_window(dialogue, field):
+    dialogue.ask("How do I control weeds in 90 days old wheat?")
+
+    assert "too old" in dialogue.ask("Can I spray today?").text
+
+
+def test_crop_that_follows_another_gets_its_sowing_time(dialogue, field):
+    assert "maize" in dialogue.ask("Can I put in spring maize once the potato is out?").text

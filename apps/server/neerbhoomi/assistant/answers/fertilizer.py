@@ -35,6 +35,7 @@ from neerbhoomi.knowledge_base.fertilizer import (
     compute_applications,
     sum_applications,
 )
+from neerbhoomi.knowledge_base.fertilizer_credit import GRACE_PERIOD
 from neerbhoomi.knowledge_base.fertilizer_products import DAP, FERTILIZERS
 from neerbhoomi.knowledge_base.lookup import get_nutrient_schedule, list_problems
 from neerbhoomi.knowledge_base.models.crops import CropGuide, NutrientSplit
@@ -189,6 +190,11 @@ def render_doses(context: Context, schedule: FertilizerSchedule) -> list[str]:
         # A tree's age gives its dose for the year, and an annual's age the split that is due.
         if first.split.month:
             return [schedule.render_total()]
+        last_split = applications[-1].split
+        if age_days > (last_split.day or 0) + GRACE_PERIOD.days:
+            return [
+                context.translate("fertilizer.too_old", timing=schedule.render_time(last_split))
+            ]
         nearest = min(applications, key=lambda item: abs((item.split.day or 0) - age_days))
         return [schedule.render_dose("at_stage", [nearest])]
     if request.has_any("basal") and not request.has_any("top_dressing"):

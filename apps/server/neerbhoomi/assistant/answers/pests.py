@@ -187,7 +187,7 @@ def answer_crop_problem(context: Context) -> Answer:
         and (is_other_use or not request.problem_codes)
     ):
         return answer_named_ingredient(context)
-    if request.problem_codes and request.kind is not Kind.PEST_DIAGNOSE:
+    if request.problem_codes and not (request.kind is Kind.PEST_DIAGNOSE and request.symptom_codes):
         return answer_named_problem(context)
     if request.unknown_crop:
         return answer_unknown(context, "general.unknown_word", word=request.unknown_crop)

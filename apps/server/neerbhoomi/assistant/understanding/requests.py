@@ -36,8 +36,10 @@ JOINT_KINDS = (Kind.WATER_ORDER, Kind.SOW_INTERCROP, Kind.SOW_CHOICE, Kind.PEST_
 def separate_spans(spans: Sequence[Span], kind: Kind) -> list[list[Span]]:
     """Return each request's spans. "2 bags of urea and 1 of DAP" pairs its values in order."""
     spans_by_tag: dict[Tag, list[Span]] = defaultdict(list)
+    # Of "maize after the potato", either can be meant, and the wrong crop's figures would mislead.
+    min_probability = 0.5 if kind.area == "sow" else MIN_LISTED_PROBABILITY
     for span in spans:
-        if span.probability >= MIN_LISTED_PROBABILITY:
+        if span.probability >= min_probability:
             spans_by_tag[span.tag].append(span)
     tags = REPORT_SEPARATE_TAGS if kind in RECORD_KIND_BY_KIND else SEPARATE_TAGS
     for tag in () if kind in JOINT_KINDS or not kind.sets_subject else tags:

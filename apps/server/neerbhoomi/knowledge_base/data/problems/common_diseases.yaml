@@ -41,7 +41,7 @@
 
 - code: fusarium_wilt
   name: {en: Fusarium wilt, hi: उकठा रोग, ta: வாடல் நோய்}
-  aliases: [wilt, wilt disease, उकठा, उखटा, उखेड़ा, विल्ट, uktha, ukhta, ukta, வாடல், vadal noi, vaadal, ukatha, ukhtha, ukheda, ugra rog]
+  aliases: [wilt, root wilt, wilt disease, उकठा, उखटा, उखेड़ा, विल्ट, uktha, ukhta, ukta, வாடல், vadal noi, vaadal, ukatha, ukhtha, ukheda, ugra rog]
   group: fungus
   crop_codes: [tomato, brinjal, chilli, cotton, castor, safflower, sugarcane, green_gram, black_gram, sesame, guava, okra, gourds, seed_spices, capsicum, pomegranate, cowpea, guar, beans, kidney_bean, linseed, marigold, chrysanthemum, gladiolus, jasmine, mint, groundnut, jute]
   prevalence: 2

@@ -16,6 +16,10 @@ finished:
   en: '{field} is past those days, so it needs no more.'
   hi: '{field} में ये दिन निकल चुके हैं, इसलिए अब न डालें।'
   ta: '{field} அந்த நாட்களைக் கடந்துவிட்டதால் இனி வேண்டாம்.'
+too_old:
+  en: At that age, more fertilizer does little good. The last dose for {crop} is due {timing}.
+  hi: इस उम्र में और खाद से खास फायदा नहीं होता। {crop} में आखिरी खाद {timing} दी जाती है।
+  ta: இந்த வயதில் மேலும் உரம் இட்டால் பெரிய பலன் இல்லை. {crop} பயிருக்குக் கடைசி உரம் {timing} இட வேண்டும்.
 season:
   en: A whole season takes {products} for {target}.
   hi: 'पूरे सीज़न में {target} {products} लगता है।'
