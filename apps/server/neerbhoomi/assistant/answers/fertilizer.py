@@ -30,12 +30,12 @@ from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.references import names_product
 from neerbhoomi.assistant.replies import AnswerCard, AnswerCardRow
 from neerbhoomi.knowledge_base.fertilizer import (
+    GRACE_PERIOD,
     FertilizerAmounts,
     FertilizerApplication,
     compute_applications,
     sum_applications,
 )
-from neerbhoomi.knowledge_base.fertilizer_credit import GRACE_PERIOD
 from neerbhoomi.knowledge_base.fertilizer_products import DAP, FERTILIZERS
 from neerbhoomi.knowledge_base.lookup import get_nutrient_schedule, list_problems
 from neerbhoomi.knowledge_base.models.crops import CropGuide, NutrientSplit
