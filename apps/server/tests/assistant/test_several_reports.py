@@ -11,7 +11,8 @@ WATERING = "I gave 40 mm of water today"
 
 
 @pytest.fixture
-def mustard_field(user, field):
+def mustard_field(dialogue, user, field):
+    dialogue.field_id = field.id
     return create_field(user, crop_code="mustard", name="Well side")
 
 
