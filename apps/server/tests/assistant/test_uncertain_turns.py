@@ -6,7 +6,8 @@ from neerbhoomi.assistant.kinds import Kind
 from neerbhoomi.assistant.replies import Intent
 from neerbhoomi.assistant.understanding.labels import Clause, choose_kind
 from neerbhoomi.assistant.understanding.network import load_network
-from neerbhoomi.assistant.understanding.sentences import parse_sentence
+from neerbhoomi.assistant.understanding.requests import parse_requests
+from neerbhoomi.assistant.understanding.sentences import MAX_WORD_COUNT, parse_sentence
 from neerbhoomi.assistant.understanding.slots import Speaker
 from neerbhoomi.assistant.understanding.spelling import correct_spelling
 from neerbhoomi.localization import Language
@@ -217,3 +218,9 @@ def test_refused_weedkiller_gets_no_spray_window(dialogue, field):
 
 def test_crop_that_follows_another_gets_its_sowing_time(dialogue, field):
     assert "maize" in dialogue.ask("Can I put in spring maize once the potato is out?").text
+
+
+def test_words_beyond_the_limit_are_not_parsed():
+    text, speaker = "price " * MAX_WORD_COUNT, Speaker(date(2027, 1, 8))
+
+    assert parse_requests(f"{text} of onion", speaker) == parse_requests(text, speaker)

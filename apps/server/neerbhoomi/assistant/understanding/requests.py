@@ -15,7 +15,11 @@ from neerbhoomi.assistant.understanding.labels import (
     read_labels,
 )
 from neerbhoomi.assistant.understanding.network import Tag, load_network
-from neerbhoomi.assistant.understanding.sentences import build_sentence, parse_sentence
+from neerbhoomi.assistant.understanding.sentences import (
+    MAX_WORD_COUNT,
+    build_sentence,
+    parse_sentence,
+)
 from neerbhoomi.assistant.understanding.slots import Speaker, fill_slots
 from neerbhoomi.assistant.understanding.spans import VALUE_TAGS, Span, list_spans
 from neerbhoomi.assistant.understanding.spelling import correct_spelling
@@ -107,11 +111,12 @@ def split_clauses(whole: Clause) -> list[Clause]:
 
 def parse_requests(text: str, speaker: Speaker) -> list[Request]:
     """Return at least one request, in the order in which they were said."""
-    if not (words := split_written_words(text)):
+    if not (words := split_written_words(text)[:MAX_WORD_COUNT]):
         return [Request(kind=Kind.OTHER_UNCLEAR)]
     whole = read_clause(words, speaker)
     if choose_kind(whole) is Kind.OTHER_UNCLEAR:
-        whole = read_clause(correct_spelling(whole.sentence), speaker)
+        corrected_words = correct_spelling(whole.sentence)
+        whole = whole if corrected_words == words else read_clause(corrected_words, speaker)
     requests: list[Request] = []
     for clause in split_clauses(whole):
         for request in parse_clause(clause):
