@@ -234,7 +234,7 @@ def list_followed_days(state: FieldState, plan: Plan) -> list[DailyAdvice]:
 def list_limited_waterings(state: FieldState, plan: Plan) -> list[ScheduledWatering]:
     """Return the waterings for which a farmer with limited water has enough."""
     calendar, next_date = state.calendar, plan.today.next_irrigation_date
-    scheduler = build_scheduler(state)
+    scheduler = plan.scheduler
     first_date = next_date or plan.forecast[-1].date
     dates = list(scheduler.list_limited_dates(plan.history, first_date))
     if dates and next_date and not scheduler.is_run_open(plan.history, plan.forecast):

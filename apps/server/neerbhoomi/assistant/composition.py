@@ -113,8 +113,7 @@ def build_state(part: Part, previous: DialogueState) -> DialogueState:
     is_skipped = (
         previous.request.area == "log"
         and (kind is Kind.WHY or context.request.area not in (None, "log"))
-        and previous.pending_change
-        and previous.pending_change.old is None
+        and previous.proposed_record
         and not answer.diagnosis
     )
     problem_request = None if is_unclear else build_problem_request(request, answer)

@@ -31,9 +31,9 @@ def list_treated_crop_codes(context: Context, text: str, state: DialogueState) -
     ]
     # In "left over from the maize, can I use it here?", the only crop named is not the target.
     is_leftover = len(set(codes)) == 1 and mentions_leftover(text)
-    selected_field = choose_field(Request(), context.fields, state.selected_field_id)
-    if is_leftover and selected_field and not context.request.is_follow_up:
-        codes.append(selected_field.crop_code)
+    if is_leftover and not context.request.is_follow_up:
+        selected_field = choose_field(Request(), context.fields, state.selected_field_id)
+        codes += [selected_field.crop_code] if selected_field else []
     return list(dict.fromkeys(codes))
 
 

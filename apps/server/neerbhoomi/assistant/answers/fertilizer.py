@@ -199,8 +199,8 @@ def render_doses(context: Context, schedule: FertilizerSchedule) -> list[str]:
         return [schedule.render_dose("at_stage", [nearest])]
     if request.has_any("basal") and not request.has_any("top_dressing"):
         return [schedule.render_dose("at_stage", [first])]
-    has_next_dose = state and find_next_dose(state, compute_plan(state))
-    if request.has_any("top_dressing") and later and not has_next_dose:
+    is_top_dressing = request.has_any("top_dressing") and later
+    if is_top_dressing and not (state and find_next_dose(state, compute_plan(state))):
         texts = [schedule.render_dose("at_stage", [application]) for application in later]
         # The notice is joined, so that the doses are never spoken without it.
         return [" ".join([*texts, context.translate("fertilizer.finished")])] if state else texts

@@ -1,6 +1,5 @@
 """Questions about water, answered from the plan that the Irrigation tab shows."""
 
-from neerbhoomi.advice.balance_inputs import build_scheduler
 from neerbhoomi.advice.field_state import FieldState
 from neerbhoomi.advice.plan import compute_plan, estimate_next_watering
 from neerbhoomi.advice.plan_evidence import list_source_effects
@@ -130,7 +129,7 @@ def render_usual_amount(context: Context, state: FieldState, plan: Plan) -> str:
     """Return the pump time of a watering that is due only after the forecast's end."""
     if not state.system.net_mm_per_minute or plan.today.decision is not Decision.NOT_YET:
         return context.translate("irrigation.no_amount")
-    depth_mm = min(plan.trigger_mm, build_scheduler(state).rules.limits.max_mm)
+    depth_mm = min(plan.trigger_mm, plan.scheduler.rules.limits.max_mm)
     hours = max(1, round(depth_mm / state.system.net_mm_per_minute / 60))
     duration = format_quantity(context.language, hours, "hour")
     return context.translate("irrigation.usual_amount", duration=duration)

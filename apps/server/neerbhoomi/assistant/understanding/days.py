@@ -18,7 +18,7 @@ DAYS_BY_UNIT = {
     "year": DAYS_PER_YEAR,
 }
 MAX_DAY_COUNT = 366
-# In the past tense, a date up to this far ahead is a slip, and a later one is last year's.
+# In the past tense, a date up to this far ahead is a user error, and a later one is last year's.
 MAX_MISTAKEN_OFFSET = 31
 
 

@@ -77,10 +77,8 @@ def choose_subject(clause: Clause) -> str | None:
 def choose_kind(clause: Clause) -> Kind:
     reading = clause.reading
     kind = find_likeliest_label(reading.kinds)
-    is_subject_unclear = choose_subject(clause) is None
-    if compute_certainty(clause, kind) < MIN_CERTAINTY or (
-        kind.area == "topic" and is_subject_unclear
-    ):
+    is_subject_unclear = kind.area == "topic" and choose_subject(clause) is None
+    if compute_certainty(clause, kind) < MIN_CERTAINTY or is_subject_unclear:
         # However it is worded, a product that has failed calls for another.
         is_failed = Tag.TRIED_PRODUCT in map(find_likeliest_label, reading.tags)
         return Kind.PRODUCT_OTHER if is_failed else Kind.OTHER_UNCLEAR
